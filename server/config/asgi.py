@@ -1,0 +1,16 @@
+import os
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+from django.urls import path
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# The app registry must be loaded before the consumer imports models.
+http_application = get_asgi_application()
+
+from kitproof.realtime.consumers import EventConsumer  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter([path("ws", EventConsumer.as_asgi())])}  # type: ignore[list-item, arg-type]
+)

@@ -1,0 +1,169 @@
+"""Production settings. Every variable is documented in docs/deployment.md."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import environ
+from django.core.exceptions import ImproperlyConfigured
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+MIN_SECRET_KEY_LENGTH = 50
+SECRET_KEY: str = env.str("SECRET_KEY", default="")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(
+        f"SECRET_KEY must be set to at least {MIN_SECRET_KEY_LENGTH} random characters."
+    )
+
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[env.url("PUBLIC_URL").hostname])
+ALLOW_ORGANISATION_SIGNUP: bool = env.bool("ALLOW_ORGANISATION_SIGNUP", default=False)
+HR_ALLOWED_HOSTS: list[str] = env.list("HR_ALLOWED_HOSTS", default=[])
+
+# An app imports only from the apps above it; tests/test_import_order.py enforces that.
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "django_filters",
+    "drf_spectacular",
+    "kitproof.core",
+    "kitproof.audit",
+    "kitproof.sync",
+    "kitproof.writes",
+    "kitproof.accounts",
+    "kitproof.realtime",
+    "kitproof.media",
+    "kitproof.notifications",
+    "kitproof.checklists",
+    "kitproof.assets",
+    "kitproof.assignments",
+    "kitproof.issues",
+    "kitproof.inspections",
+    "kitproof.loans",
+    "kitproof.annotations",
+    "kitproof.shifts",
+    "kitproof.imports",
+    "kitproof.vision",
+    "kitproof.reports",
+    "kitproof.privacy",
+    "kitproof.operations",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "kitproof.core.middleware.limit_body_size",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+LANGUAGE_CODE = "en-gb"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+# TLS ends at a reverse proxy, which must set X-Forwarded-Proto.
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+# Persistent connections (CONN_MAX_AGE) leak under ASGI; the pool bounds them per process.
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "timeout": 20,
+}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+REDIS_URL: str = env.str("REDIS_URL")
+# Deployments that share a Redis server are separated by their database name.
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default=DATABASES["default"]["NAME"])
+REDIS_TIMEOUT_SECONDS = 1
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+AUTH_USER_MODEL = "accounts.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS: list[dict[str, Any]] = [
+    {
+        "NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator",
+        "OPTIONS": {"user_attributes": ["name", "email"]},
+    },
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(seconds=env.int("ACCESS_TOKEN_SECONDS", default=15 * 60)),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
+}
+
+vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_TIMEOUT = 20
+DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Kitproof <no-reply@{env.url('PUBLIC_URL').hostname}>")
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+S3_BUCKET: str = env.str("S3_BUCKET", default="")
+S3_OPTIONS: dict[str, Any] = {
+    "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+    "region_name": env.str("S3_REGION", default=None),
+    "access_key": env.str("S3_ACCESS_KEY_ID", default=None),
+    "secret_key": env.str("S3_SECRET_ACCESS_KEY", default=None),
+    "signature_version": "s3v4",
+}
+S3_PUBLIC_ENDPOINT_URL: str | None = env.str("S3_PUBLIC_ENDPOINT_URL", default=S3_OPTIONS["endpoint_url"])
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["kitproof.accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["kitproof.core.permissions.HasMinimumRole"],
+    "DEFAULT_PARSER_CLASSES": ["kitproof.core.json_codec.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["kitproof.core.json_codec.JsonRenderer"],
+    "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
+    "DEFAULT_PAGINATION_CLASS": "kitproof.core.pagination.ForwardCursorPagination",
+    "DEFAULT_SCHEMA_CLASS": "kitproof.core.schema.ErrorDocumentingSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "kitproof.core.error_responses.handle_api_exception",
+    "NON_FIELD_ERRORS_KEY": "body",
+    "URL_FORMAT_OVERRIDE": None,
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Kitproof API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "DEFAULT_QUERY_MANAGER": "_default_manager",
+    "SCHEMA_PATH_PREFIX": "/",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Enums stay inline, because several entities have a different `status` or `kind`.
+    "POSTPROCESSING_HOOKS": [],
+}

@@ -1,0 +1,99 @@
+import uuid
+from typing import Self
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from kitproof.core import audiences
+from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.models import Entity, SharedEntity
+from kitproof.core.roles import ROLE_RANKS, Role
+from kitproof.core.times import DEFAULT_TIME_ZONE
+
+DEFAULT_SITE_RADIUS_M = 150
+
+
+class Organisation(Entity):
+    entity_name = "organisation"
+
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    retention_years = models.PositiveSmallIntegerField(default=6)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    @classmethod
+    def get_visible_rows(cls, user: "User") -> models.QuerySet[Self]:
+        return cls.unscoped.filter(pk=user.organisation_id)
+
+    def get_audiences(self) -> list[str]:
+        return [audiences.MEMBERS]
+
+
+class Site(SharedEntity):
+    entity_name = "site"
+
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    address = models.CharField(max_length=300, default="")
+    lat = models.FloatField()
+    lng = models.FloatField()
+    radius_m = models.PositiveIntegerField(default=DEFAULT_SITE_RADIUS_M)
+    time_zone = models.CharField(max_length=64, default=DEFAULT_TIME_ZONE)
+
+    def get_audit_site_id(self) -> uuid.UUID:
+        return self.id
+
+
+class Team(SharedEntity):
+    entity_name = "team"
+
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+
+
+class User(SharedEntity, AbstractBaseUser):
+    entity_name = "user"
+    unaudited_fields = frozenset({"password"})
+
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    # Stored in lower case. Null after erasure.
+    email = models.EmailField(unique=True, null=True, blank=True)
+    role = models.CharField(max_length=16, choices=Role)
+    team_ids = ArrayField(models.UUIDField(), default=list)
+    is_active = models.BooleanField(default=True)
+    biometric_enabled = models.BooleanField(default=False)
+    must_change_password = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+    erased_at = models.DateTimeField(null=True)
+    last_login = None
+
+    USERNAME_FIELD = "email"
+
+    @property
+    def is_supervisor(self) -> bool:
+        """True for an Admin too."""
+        return self.has_role(Role.SUPERVISOR)
+
+    @property
+    def is_admin(self) -> bool:
+        return self.has_role(Role.ADMIN)
+
+    def has_role(self, minimum_role: Role) -> bool:
+        return ROLE_RANKS[self.role] >= ROLE_RANKS[minimum_role]
+
+    def get_memberships(self) -> list[str]:
+        """Return the audiences that include this user."""
+        memberships = [audiences.MEMBERS, audiences.get_user_audience(self.id)]
+        memberships += [audiences.get_team_audience(team_id) for team_id in self.team_ids]
+        if self.is_supervisor:
+            memberships.append(audiences.SUPERVISORS)
+        if self.is_admin:
+            memberships.append(audiences.ADMINS)
+        return memberships
+
+
+class Session(models.Model):
+    """One sign-in on one device. Deleting the row invalidates its access and refresh tokens."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    created_at = models.DateTimeField(default=timezone.now)

@@ -1,0 +1,10 @@
+from uuid import UUID
+
+from kitproof.accounts.models import User
+from kitproof.core.roles import Role
+
+
+def get_supervisor_ids(organisation_id: UUID) -> list[UUID]:
+    """Return the ids of the active Supervisors and Admins."""
+    users = User.get_organisation_rows(organisation_id).filter(is_active=True)
+    return list(users.filter(role__in=[Role.SUPERVISOR, Role.ADMIN]).values_list("id", flat=True))

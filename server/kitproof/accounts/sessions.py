@@ -1,0 +1,79 @@
+"""Sign-in and tokens. Refresh tokens are not rotated, so a lost refresh response signs no one out."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from django.contrib.auth.hashers import make_password
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+
+from kitproof.accounts.models import Session, User
+from kitproof.sync.events import revalidate_sockets
+
+SESSION_CLAIM = "sid"
+
+
+@dataclass(frozen=True)
+class SessionTokens:
+    access: str
+    refresh: str
+    user: User
+
+
+def create_session(user: User) -> SessionTokens:
+    refresh_token = RefreshToken.for_user(user)
+    refresh_token[SESSION_CLAIM] = str(Session.objects.create(user=user).id)
+    return SessionTokens(access=str(refresh_token.access_token), refresh=str(refresh_token), user=user)
+
+
+def authenticate_credentials(*, email: str, password: str) -> User:
+    user = User.unscoped.filter(email=email, is_active=True).first()
+    if user is None:
+        make_password(password)  # Takes as long as a password check, so timing reveals no address.
+    if user is None or not user.check_password(password):
+        raise AuthenticationFailed("No active user has this email and password.", "invalid_credentials")
+    return user
+
+
+def authenticate_access_token(encoded_token: str) -> tuple[Session, datetime]:
+    """Return the token's session and the token's expiry time."""
+    token = decode_token(AccessToken, encoded_token)
+    return get_active_session(token), datetime.fromtimestamp(token["exp"], UTC)
+
+
+def refresh_access_token(*, refresh: str) -> str:
+    token = decode_token(RefreshToken, refresh)
+    get_active_session(token)
+    assert isinstance(token, RefreshToken)
+    return str(token.access_token)
+
+
+def end_session(*, refresh: str) -> None:
+    """Invalidate the session of `refresh`. A session that has already ended is not an error."""
+    try:
+        session = get_active_session(decode_token(RefreshToken, refresh))
+    except AuthenticationFailed:
+        return
+    session.delete()
+    revalidate_sockets(session.user.organisation_id, session.user_id)
+
+
+def end_all_sessions(user: User) -> None:
+    user.sessions.all().delete()
+    revalidate_sockets(user.organisation_id, user.id)
+
+
+def decode_token(token_class: type[Token], encoded_token: str) -> Token:
+    try:
+        return token_class(encoded_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise AuthenticationFailed("The token is invalid or has expired.", "token_invalid") from error
+
+
+def get_active_session(token: Token) -> Session:
+    sessions = Session.objects.select_related("user").filter(user__is_active=True)
+    session = sessions.filter(pk=token[SESSION_CLAIM]).first()
+    if session is None:
+        raise AuthenticationFailed("The session of the token has ended.", "session_ended")
+    return session

@@ -1,0 +1,56 @@
+import factory
+
+from kitproof.accounts.models import Organisation, Site, Team, User
+from kitproof.core.models import WriteCounter
+
+PASSWORD = "correct-horse-battery"
+
+
+class WriteCounterFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = WriteCounter
+
+
+class OrganisationFactory(factory.django.DjangoModelFactory):
+    name = factory.Sequence(lambda index: f"Organisation {index}")
+    counter = factory.RelatedFactory(WriteCounterFactory, "organisation")
+
+    class Meta:
+        model = Organisation
+        skip_postgeneration_save = True
+
+
+class SiteFactory(factory.django.DjangoModelFactory):
+    name = factory.Sequence(lambda index: f"Site {index}")
+    lat = 53.8
+    lng = -1.55
+
+    class Meta:
+        model = Site
+
+
+class TeamFactory(factory.django.DjangoModelFactory):
+    name = factory.Sequence(lambda index: f"Team {index}")
+
+    class Meta:
+        model = Team
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    name = factory.Sequence(lambda index: f"User {index}")
+    email = factory.Sequence(lambda index: f"user{index}@example.com")
+    role = "staff"
+    password = factory.django.Password(PASSWORD)
+
+    class Meta:
+        model = User
+
+
+def build_registration_body(**overrides):
+    return {
+        "organisationName": "Aire Plant",
+        "name": "First Admin",
+        "email": "first.admin@example.com",
+        "password": PASSWORD,
+        "site": {"name": "Depot", "lat": 53.8, "lng": -1.55},
+    } | overrides

@@ -1,0 +1,60 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.utils import timezone
+
+from kitproof.accounts.sessions import create_session
+from kitproof.accounts.tests.factories import PASSWORD
+from tests.tenant import create_client
+
+
+def get_current_user(access_token):
+    return create_client().get("/me", headers={"Authorization": f"Bearer {access_token}"})
+
+
+def post_refresh(tokens):
+    return create_client().post("/auth/refresh", {"refresh": tokens.refresh})
+
+
+def test_email_matches_in_any_letter_case(tenant):
+    response = create_client().post(
+        "/auth/login", {"email": tenant.staff.email.upper(), "password": PASSWORD}
+    )
+
+    assert get_current_user(response.json()["access"]).json()["id"] == str(tenant.staff.id)
+
+
+@pytest.mark.parametrize("overrides", [{"password": "incorrect"}, {"email": "unknown@example.com"}])
+def test_invalid_credentials_are_refused(tenant, overrides):
+    response = create_client().post(
+        "/auth/login", {"email": tenant.staff.email, "password": PASSWORD} | overrides
+    )
+
+    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+
+
+def test_access_token_expires(tenant):
+    tokens = create_session(tenant.staff)
+
+    with time_machine.travel(timezone.now() + timedelta(minutes=16)):
+        assert get_current_user(tokens.access).status_code == 401
+
+
+def test_refresh_token_is_reusable(tenant):
+    tokens = create_session(tenant.staff)
+    post_refresh(tokens)
+
+    assert get_current_user(post_refresh(tokens).json()["access"]).status_code == 200
+
+
+def test_refresh_token_is_not_an_access_token(tenant):
+    assert get_current_user(create_session(tenant.staff).refresh).status_code == 401
+
+
+def test_logout_invalidates_both_tokens(tenant):
+    tokens = create_session(tenant.staff)
+
+    create_client().post("/auth/logout", {"refresh": tokens.refresh})
+
+    assert (get_current_user(tokens.access).status_code, post_refresh(tokens).status_code) == (401, 401)

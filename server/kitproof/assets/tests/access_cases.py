@@ -1,0 +1,24 @@
+from kitproof.accounts.tests.factories import TeamFactory
+from kitproof.assets.services import archive_asset
+from kitproof.assets.tests.factories import build_asset_body, create_asset
+from tests.access import AccessCase, Call, build_detail_call, build_list_call
+
+
+def build_save_call(tenant, actor):
+    team = TeamFactory(organisation=tenant.organisation)
+    return Call({"id": create_asset(tenant).id}, build_asset_body(tenant, responsibleTeamId=str(team.id)))
+
+
+def create_archived_asset(tenant):
+    return archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+
+
+ACCESS_CASES = [
+    AccessCase("GET /assets", "staff", build_list_call(create_asset)),
+    AccessCase("GET /assets/{id}", "staff", build_detail_call(create_asset)),
+    AccessCase("POST /assets", "supervisor", build_save_call),
+    AccessCase("PATCH /assets/{id}", "supervisor", build_save_call),
+    AccessCase("DELETE /assets/{id}", "supervisor", build_detail_call(create_asset)),
+    AccessCase("POST /assets/{id}/archive", "supervisor", build_detail_call(create_asset)),
+    AccessCase("POST /assets/{id}/restore", "supervisor", build_detail_call(create_archived_asset)),
+]

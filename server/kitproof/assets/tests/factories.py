@@ -1,0 +1,27 @@
+from kitproof.assets import services
+from kitproof.checklists.tests.factories import create_template
+from kitproof.media.tests.factories import create_media
+
+
+def create_asset(tenant, template=None, **overrides):
+    fields = {
+        "name": "Circular saw",
+        "category": "Power tools",
+        "site": tenant.site,
+        "interval_days": 7,
+    } | overrides
+    return services.create_asset(
+        actor=tenant.supervisor, template=template or create_template(tenant), **fields
+    )
+
+
+def build_asset_body(tenant, **overrides):
+    return {
+        "name": "Circular saw",
+        "category": "Power tools",
+        "serial": "CS7-190442",
+        "siteId": str(tenant.site.id),
+        "photoKeys": [str(create_media(tenant.supervisor, "reference").id)],
+        "intervalDays": 7,
+        "templateId": str(create_template(tenant).id),
+    } | overrides

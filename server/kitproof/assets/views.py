@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.assets import services
+from kitproof.assets.filters import AssetFilterSet
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import AssetInputSerializer, AssetSerializer
+from kitproof.core.roles import Role
+from kitproof.core.views import TenantViewSet
+
+
+class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Asset
+    serializer_class = AssetSerializer
+    filterset_class = AssetFilterSet
+    ordering = ("name", "id")
+    minimum_roles = {
+        "list": Role.STAFF,
+        "retrieve": Role.STAFF,
+        "create": Role.SUPERVISOR,
+        "partial_update": Role.SUPERVISOR,
+        "destroy": Role.SUPERVISOR,
+        "archive_asset": Role.SUPERVISOR,
+        "restore_asset": Role.SUPERVISOR,
+    }
+
+    @extend_schema(request=AssetInputSerializer)
+    def create(self, request: Request) -> Response:
+        asset = services.create_asset(actor=self.user, **self.validate_body(AssetInputSerializer))
+        return self.build_response(asset, status.HTTP_201_CREATED)
+
+    @extend_schema(request=AssetInputSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        asset = self.get_object()
+        changes = self.validate_body(AssetInputSerializer)
+        return self.build_response(services.update_asset(actor=self.user, asset=asset, **changes))
+
+    @extend_schema(responses={200: AssetSerializer, 204: None})
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Delete an asset that has no history (204). An asset with history is archived instead (200)."""
+        asset = services.delete_asset(actor=self.user, asset=self.get_object())
+        return Response(status=status.HTTP_204_NO_CONTENT) if asset.deleted_at else self.build_response(asset)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="archive")
+    def archive_asset(self, request: Request, pk: UUID) -> Response:
+        return self.build_response(services.archive_asset(actor=self.user, asset=self.get_object()))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="restore")
+    def restore_asset(self, request: Request, pk: UUID) -> Response:
+        return self.build_response(services.restore_asset(actor=self.user, asset=self.get_object()))

@@ -1,0 +1,57 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from kitproof.checklists.models import MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
+from kitproof.core.fields import FiniteFloatField, OptionalTextField
+from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.serializers import CamelCaseSerializer, DocumentSerializer, OutputSerializer
+
+
+class TemplateItemSerializer(DocumentSerializer):
+    id = serializers.UUIDField()
+    label = serializers.CharField(max_length=300)  # type: ignore[assignment]
+    type = serializers.ChoiceField(ItemType.choices)
+    critical = serializers.BooleanField(default=False)
+    min = FiniteFloatField(allow_null=True, default=None)
+    max = FiniteFloatField(allow_null=True, default=None)
+    unit = OptionalTextField(max_length=20)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        limits = [limit for limit in (attrs["min"], attrs["max"]) if limit is not None]
+        if limits and attrs["type"] != ItemType.NUMBER:
+            raise serializers.ValidationError({"type": "min and max apply only to the type number."})
+        if limits != sorted(limits):
+            raise serializers.ValidationError({"max": "max must not be less than min."})
+        return attrs
+
+
+def validate_unique_item_ids(items: list[dict[str, Any]]) -> None:
+    if len({item["id"] for item in items}) != len(items):
+        raise serializers.ValidationError("Item ids must be unique.")
+
+
+class TemplateInputSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    items = serializers.ListSerializer[Any](
+        child=TemplateItemSerializer(),
+        min_length=1,
+        max_length=MAX_ITEM_COUNT,
+        validators=[validate_unique_item_ids],
+    )
+
+
+class TemplateSerializer(OutputSerializer):
+    items = TemplateItemSerializer(many=True, read_only=True)
+
+    class Meta:
+        model = Template
+        fields = ["id", "name", "version", "items", "needs_review", "archived_at"]
+
+
+class TemplateVersionSerializer(OutputSerializer):
+    items = TemplateItemSerializer(many=True, read_only=True)
+
+    class Meta:
+        model = TemplateVersion
+        fields = ["id", "template_id", "version", "name", "items", "author_id", "created_at"]

@@ -1,0 +1,13 @@
+from uuid import uuid4
+
+from kitproof.checklists import services
+
+
+def build_item(**overrides):
+    defaults = {"id": str(uuid4()), "label": "Guard closes", "type": "pass_fail", "critical": True}
+    return defaults | services.ITEM_DEFAULTS | overrides
+
+
+def create_template(tenant, items=None, name="Saw check"):
+    """By default the template has one critical pass/fail item."""
+    return services.create_template(actor=tenant.admin, name=name, items=items or [build_item()])

@@ -1,0 +1,67 @@
+"""Serializer fields for request input."""
+
+import math
+from datetime import datetime
+from typing import Any
+
+from rest_framework import serializers
+
+from kitproof.core.limits import MAX_INSTANT, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH, MIN_INSTANT
+from kitproof.core.models import TenantEntity
+
+
+class RelatedIdField(serializers.UUIDField):
+    """Resolves an id to a row of `model` in the requesting user's organisation.
+
+    Declare it as `site_id = RelatedIdField(Site, source="site")`.
+    """
+
+    default_error_messages = {"does_not_exist": "No {entity_name} has the id {row_id}."}
+
+    def __init__(self, model: type[TenantEntity], **kwargs: Any) -> None:
+        self.model = model
+        super().__init__(**kwargs)
+
+    def to_internal_value(self, data: Any) -> Any:
+        row_id = super().to_internal_value(data)
+        rows = self.model.get_organisation_rows(self.context["request"].user.organisation_id)
+        return rows.filter(pk=row_id).first() or self.fail(
+            "does_not_exist", entity_name=self.model.entity_name, row_id=row_id
+        )
+
+
+class InstantField(serializers.DateTimeField):
+    """A date and time within a range where date arithmetic cannot overflow."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        instant = super().to_internal_value(value)
+        if not MIN_INSTANT <= instant < MAX_INSTANT:
+            message = f"The year must be from {MIN_INSTANT.year} to {MAX_INSTANT.year - 1}."
+            raise serializers.ValidationError(message)
+        return instant
+
+
+class FiniteFloatField(serializers.FloatField):
+    def to_internal_value(self, data: Any) -> float:
+        number = super().to_internal_value(data)
+        if not math.isfinite(number):
+            self.fail("invalid")
+        return number
+
+
+class OptionalTextField(serializers.CharField):
+    """Free text where an absent, null or blank value all mean the empty string."""
+
+    def __init__(self, max_length: int = MAX_TEXT_LENGTH, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, allow_blank=True, allow_null=True, default="", **kwargs)
+
+    def run_validation(self, data: Any = serializers.empty) -> str:
+        return super().run_validation(data) or ""
+
+
+class MediaKeysField(serializers.ListField):
+    def __init__(self, max_length: int = MAX_PHOTO_COUNT, **kwargs: Any) -> None:
+        super().__init__(child=serializers.UUIDField(), max_length=max_length, **kwargs)
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        return list(dict.fromkeys(super().to_internal_value(data)))

@@ -1,0 +1,15 @@
+"""Request limits that several apps share."""
+
+from datetime import UTC, datetime
+
+MEGABYTE = 1024 * 1024
+
+MAX_JSON_BODY_BYTES = 2 * MEGABYTE
+MAX_MULTIPART_BODY_BYTES = 26 * MEGABYTE
+
+MAX_NAME_LENGTH = 120
+MAX_TEXT_LENGTH = 2000
+MAX_PHOTO_COUNT = 10
+
+MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)

@@ -1,0 +1,113 @@
+import uuid
+from typing import TYPE_CHECKING, ClassVar, Self
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from kitproof.core import audiences
+
+if TYPE_CHECKING:
+    from kitproof.accounts.models import User
+
+NO_ROWS = Q(pk__in=[])
+
+
+class WriteCounter(models.Model):
+    """Locked by every write, so `version` and `audit_sequence` increase in commit order."""
+
+    organisation = models.OneToOneField("accounts.Organisation", models.PROTECT, primary_key=True)
+    version = models.BigIntegerField(default=0)
+    audit_sequence = models.BigIntegerField(default=0)
+    audit_head_hash = models.CharField(max_length=64, default="")
+    # A database restore replaces the epoch, which invalidates every sync cursor.
+    epoch = models.UUIDField(default=uuid.uuid4)
+
+
+class Entity(models.Model):
+    """A row that is written through `kitproof.writes` and therefore audited."""
+
+    # Names the entity in audit entries, sync changes and WebSocket events.
+    entity_name: ClassVar[str]
+    # Secrets and derived values, by attribute name. They never enter an audit payload.
+    unaudited_fields: ClassVar[frozenset[str]] = frozenset()
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+
+    # There is no `objects` manager: a query across organisations must say so.
+    unscoped: ClassVar[models.Manager[Self]] = models.Manager()
+
+    class Meta:
+        abstract = True
+
+    def get_audiences(self) -> list[str]:
+        """Return the audiences that may see this row. Must agree with `build_visibility_filter`."""
+        return [audiences.SUPERVISORS]
+
+    def get_audit_asset_id(self) -> uuid.UUID | None:
+        """Return the asset in whose audit trail changes to this row are listed."""
+        return getattr(self, "asset_id", None)
+
+    def get_audit_site_id(self) -> uuid.UUID | None:
+        """Return the site in whose audit report changes to this row are listed."""
+        return getattr(self, "site_id", None)
+
+
+class TenantEntity(Entity):
+    """An entity of one organisation. Staff see no row unless a subclass allows it."""
+
+    organisation = models.ForeignKey("accounts.Organisation", models.PROTECT, related_name="+")
+
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def build_visibility_filter(cls, user: "User") -> Q:
+        return Q() if user.is_supervisor else NO_ROWS
+
+    @classmethod
+    def get_organisation_rows(cls, organisation_id: uuid.UUID) -> models.QuerySet[Self]:
+        return cls.unscoped.filter(organisation_id=organisation_id)
+
+    @classmethod
+    def get_visible_rows(cls, user: "User") -> models.QuerySet[Self]:
+        return cls.get_organisation_rows(user.organisation_id).filter(cls.build_visibility_filter(user))
+
+
+class SharedEntity(TenantEntity):
+    """An entity that every member of the organisation may see."""
+
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def build_visibility_filter(cls, user: "User") -> Q:
+        return Q()
+
+    def get_audiences(self) -> list[str]:
+        return [audiences.MEMBERS]
+
+
+class RecordFlag(models.TextChoices):
+    """A reason for a Supervisor to review a stored field record."""
+
+    LOCATION_UNVERIFIED = "location_unverified"
+    CRITICAL_ITEM_NOT_APPLICABLE = "critical_item_not_applicable"
+    DEVICE_CLOCK_AHEAD = "device_clock_ahead"
+    ASSET_ARCHIVED = "asset_archived"
+    ASSIGNMENT_CLOSED = "assignment_closed"
+    TEMPLATE_OUTDATED = "template_outdated"
+    MEDIA_MISSING = "media_missing"
+
+
+class FieldRecord(TenantEntity):
+    """A record made on a device, possibly offline. Its `id` is the device's `clientId`."""
+
+    author = models.ForeignKey("accounts.User", models.PROTECT, related_name="+")
+    received_at = models.DateTimeField(default=timezone.now)
+    recorded_offline = models.BooleanField(default=False)
+    flags = ArrayField(models.CharField(max_length=40, choices=RecordFlag), default=list)
+
+    class Meta:
+        abstract = True

@@ -1,0 +1,7 @@
+from functools import cache
+
+
+@cache
+def convert_to_camel_case(snake_case_name: str) -> str:
+    first_word, *other_words = snake_case_name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)

@@ -1,0 +1,28 @@
+from typing import Any
+
+from rest_framework.pagination import CursorPagination
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+
+class ForwardCursorPagination(CursorPagination):
+    """Returns `{results, next}` in the order of the view's `ordering`."""
+
+    page_size = 50
+    page_size_query_param = "pageSize"
+    max_page_size = 200
+    # DRF pages through rows with equal sort keys by offset, and its default cap of 1,000 repeats pages.
+    offset_cutoff = 1_000_000
+
+    def get_ordering(self, request: Request, queryset: Any, view: Any) -> tuple[str, ...]:
+        return tuple(view.ordering)
+
+    def get_paginated_response(self, data: Any) -> Response:
+        return Response({"results": data, "next": self.get_next_link()})
+
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        return {
+            "type": "object",
+            "required": ["results", "next"],
+            "properties": {"results": schema, "next": {"type": "string", "format": "uri", "nullable": True}},
+        }

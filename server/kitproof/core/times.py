@@ -1,0 +1,19 @@
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+DEFAULT_TIME_ZONE = "Europe/London"
+DEVICE_CLOCK_TOLERANCE = timedelta(minutes=5)
+
+
+def get_start_of_day(day: date, time_zone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
+
+
+def get_end_of_next_day(instant: datetime, time_zone: str) -> datetime:
+    """Return 23:59:59 in `time_zone` on the day after `instant`."""
+    local_day = instant.astimezone(ZoneInfo(time_zone)).date()
+    return get_start_of_day(local_day + timedelta(days=2), time_zone) - timedelta(seconds=1)
+
+
+def is_device_clock_ahead(device_time: datetime, received_at: datetime) -> bool:
+    return device_time > received_at + DEVICE_CLOCK_TOLERANCE

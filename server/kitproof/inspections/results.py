@@ -1,0 +1,41 @@
+"""The result rule. The app has the same rule; both are tested against test/rule-cases.json."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from kitproof.checklists.models import ItemType
+from kitproof.inspections.models import InspectionResult
+
+NOT_APPLICABLE = "na"
+
+
+@dataclass(frozen=True)
+class AnsweredItem:
+    item: dict[str, Any]
+    answer: dict[str, Any]
+
+    @property
+    def is_not_applicable(self) -> bool:
+        return bool(self.answer["value"] == NOT_APPLICABLE)
+
+    @property
+    def is_assessed(self) -> bool:
+        return self.item["type"] in (ItemType.PASS_FAIL, ItemType.NUMBER) and not self.is_not_applicable
+
+    @property
+    def is_failed(self) -> bool:
+        if not self.is_assessed:
+            return False
+        value, minimum, maximum = self.answer["value"], self.item["min"], self.item["max"]
+        if self.item["type"] == ItemType.PASS_FAIL:
+            return bool(value == "fail")
+        return (minimum is not None and value < minimum) or (maximum is not None and value > maximum)
+
+    @property
+    def fails_inspection(self) -> bool:
+        return self.is_failed and (self.item["critical"] or self.item["type"] == ItemType.NUMBER)
+
+
+def compute_result(answered_items: list[AnsweredItem]) -> InspectionResult:
+    is_failed = any(answered_item.fails_inspection for answered_item in answered_items)
+    return InspectionResult.FAIL if is_failed else InspectionResult.PASS

@@ -1,0 +1,120 @@
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import ConditionSerializer
+from kitproof.assignments.models import Assignment
+from kitproof.audit.selectors import POSITION_KEYS
+from kitproof.checklists.models import MAX_ITEM_COUNT, Template
+from kitproof.core.fields import (
+    FiniteFloatField,
+    InstantField,
+    MediaKeysField,
+    OptionalTextField,
+    RelatedIdField,
+)
+from kitproof.core.serializers import DocumentSerializer, FieldRecordInputSerializer, OutputSerializer
+from kitproof.inspections.geofence import Position
+from kitproof.inspections.models import Inspection
+
+
+@extend_schema_field({"oneOf": [{"type": "string"}, {"type": "number"}]})
+class AnswerValueField(serializers.Field):
+    def to_internal_value(self, data: Any) -> Any:
+        is_number = isinstance(data, int | float) and not isinstance(data, bool)
+        return data if is_number else OptionalTextField().run_validation(data)
+
+    def to_representation(self, value: Any) -> Any:
+        return value
+
+
+class AnswerSerializer(DocumentSerializer):
+    item_id = serializers.UUIDField()
+    value = AnswerValueField(
+        allow_null=True,
+        default=None,
+        help_text="`pass`, `fail`, `na`, a number or text. Null for a photo item.",
+    )
+    note = OptionalTextField()
+    photo_keys = MediaKeysField(default=list)
+
+
+class InspectionInputSerializer(FieldRecordInputSerializer):
+    asset_id = RelatedIdField(Asset, source="asset")
+    template_id = RelatedIdField(Template, source="template")
+    template_version = serializers.IntegerField(min_value=1, max_value=1_000_000)
+    assignment_id = RelatedIdField(Assignment, source="assignment", allow_null=True, default=None)
+    answers = serializers.ListSerializer[Any](child=AnswerSerializer(), max_length=MAX_ITEM_COUNT)
+    photo_keys = MediaKeysField(required=False)
+    lat = FiniteFloatField(min_value=-90, max_value=90, allow_null=True, default=None)
+    lng = FiniteFloatField(min_value=-180, max_value=180, allow_null=True, default=None)
+    accuracy_m = FiniteFloatField(min_value=0, allow_null=True, default=None)
+    is_position_mocked = serializers.BooleanField(default=False)
+    location_reason = OptionalTextField()
+    ai_condition = ConditionSerializer()
+    started_at = InstantField()
+    submitted_at = InstantField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        assignment = attrs["assignment"]
+        if assignment and assignment.asset_id != attrs["asset"].id:
+            raise serializers.ValidationError({"assignmentId": "The assignment is for another asset."})
+        lat, lng, accuracy_m, is_mocked = (
+            attrs.pop(name) for name in ("lat", "lng", "accuracy_m", "is_position_mocked")
+        )
+        attrs["position"] = None if lat is None or lng is None else Position(lat, lng, accuracy_m, is_mocked)
+        return attrs
+
+
+class InspectionSerializer(OutputSerializer):
+    """`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff read a colleague's inspection."""
+
+    client_id = serializers.UUIDField(source="id", read_only=True)
+    user_id = serializers.UUIDField(source="author_id", read_only=True)
+    answers = AnswerSerializer(many=True, read_only=True)
+    ai_condition = ConditionSerializer(read_only=True)
+    issue_id = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Inspection
+        fields = [
+            "id",
+            "client_id",
+            "asset_id",
+            "site_id",
+            "assignment_id",
+            "user_id",
+            "template_id",
+            "template_version",
+            "answers",
+            "photo_keys",
+            "lat",
+            "lng",
+            "accuracy_m",
+            "distance_m",
+            "location_verified",
+            "location_reason",
+            "result",
+            "ai_condition",
+            "started_at",
+            "submitted_at",
+            "received_at",
+            "checked_at",
+            "recorded_offline",
+            "flags",
+            "issue_id",
+        ]
+
+    def get_issue_id(self, inspection: Inspection) -> UUID | None:
+        issue = getattr(inspection, "issue", None)
+        return issue.id if issue else None
+
+    def to_representation(self, instance: Inspection) -> dict[str, Any]:
+        representation = super().to_representation(instance)
+        reader = self.context["request"].user
+        if reader.is_supervisor or reader.id == instance.author_id:
+            return representation
+        return representation | dict.fromkeys(POSITION_KEYS)

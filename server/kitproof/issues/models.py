@@ -1,0 +1,53 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models import Q
+
+from kitproof.accounts.models import Site, User
+from kitproof.assets.models import Asset
+from kitproof.core.models import FieldRecord, SharedEntity
+
+
+class Severity(models.TextChoices):
+    LOW = "low"
+    MEDIUM = "medium"
+    HIGH = "high"
+    CRITICAL = "critical"
+
+
+class IssueStatus(models.TextChoices):
+    OPEN = "open"
+    ACKNOWLEDGED = "acknowledged"
+    RESOLVED = "resolved"
+
+
+class Issue(SharedEntity, FieldRecord):
+    entity_name = "issue"
+
+    asset = models.ForeignKey(Asset, models.PROTECT, related_name="issues", db_index=False)
+    # The asset's site when the issue was reported.
+    site = models.ForeignKey(Site, models.PROTECT, related_name="+")
+    inspection = models.OneToOneField(
+        "inspections.Inspection", models.PROTECT, related_name="issue", null=True
+    )
+    severity = models.CharField(max_length=16, choices=Severity)
+    # While a blocking issue is unresolved, the asset is out of service.
+    is_blocking = models.BooleanField()
+    description = models.TextField()
+    photo_keys = ArrayField(models.UUIDField(), default=list)
+    status = models.CharField(max_length=16, choices=IssueStatus, default=IssueStatus.OPEN)
+    reported_at = models.DateTimeField()
+    acknowledged_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    acknowledged_at = models.DateTimeField(null=True)
+    resolved_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    resolved_at = models.DateTimeField(null=True)
+    resolution_note = models.TextField(default="")
+    resolution_photo_keys = ArrayField(models.UUIDField(), default=list)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["organisation", "reported_at", "id"], name="issue_time_index"),
+            models.Index(fields=["asset", "reported_at", "id"], name="issue_asset_index"),
+            models.Index(
+                fields=["organisation", "id"], condition=Q(resolved_at=None), name="issue_unresolved_index"
+            ),
+        ]

@@ -1,0 +1,7 @@
+from django.db.models import Q
+
+from kitproof.issues.models import Issue
+from kitproof.issues.serializers import IssueSerializer
+from kitproof.sync.registry import ReplicatedEntity
+
+REPLICATED_ENTITIES = [ReplicatedEntity(Issue, IssueSerializer, lambda user: Q(resolved_at=None))]

@@ -1,0 +1,64 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+
+from kitproof.assets.tests.factories import create_asset
+from kitproof.issues.tests.factories import build_issue_body, create_issue
+
+
+def post_resolution(tenant, issue, note="Guard replaced"):
+    response = tenant.supervisor_client.post(f"/issues/{issue.id}/resolve", {"note": note})
+    issue.asset.refresh_from_db()
+    return response
+
+
+@pytest.mark.parametrize(
+    ("severity", "expected_status"), [("critical", "out_of_service"), ("high", "available")]
+)
+def test_only_critical_severity_blocks_asset(tenant, severity, expected_status):
+    asset = create_asset(tenant)
+
+    tenant.staff_client.post("/issues", build_issue_body(asset, severity=severity))
+
+    asset.refresh_from_db()
+    assert asset.status == expected_status
+
+
+def test_acknowledged_issue_still_blocks_asset(tenant):
+    issue = create_issue(tenant)
+
+    response = tenant.supervisor_client.post(f"/issues/{issue.id}/acknowledge")
+
+    issue.asset.refresh_from_db()
+    assert (response.json()["status"], issue.asset.status) == ("acknowledged", "out_of_service")
+
+
+def test_resolution_requires_note(tenant):
+    assert list(post_resolution(tenant, create_issue(tenant), note=" ").json()["fieldErrors"]) == ["note"]
+
+
+def test_asset_stays_out_of_service_while_another_blocking_issue_is_open(tenant):
+    issue = create_issue(tenant)
+    create_issue(tenant, issue.asset)
+
+    post_resolution(tenant, issue)
+
+    assert issue.asset.status == "out_of_service"
+
+
+def test_resolving_last_blocking_issue_makes_recheck_due_by_end_of_next_day(tenant):
+    issue = create_issue(tenant)
+
+    with time_machine.travel(datetime(2030, 7, 1, 9, tzinfo=UTC)):
+        post_resolution(tenant, issue)
+
+    assert issue.asset.status == "available"
+    assert issue.asset.next_due_at == datetime(2030, 7, 2, 22, 59, 59, tzinfo=UTC)
+
+
+def test_second_resolution_is_a_conflict(tenant):
+    issue = create_issue(tenant)
+    post_resolution(tenant, issue)
+
+    assert post_resolution(tenant, issue).json()["code"] == "issue_already_resolved"

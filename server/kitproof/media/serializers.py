@@ -1,0 +1,23 @@
+from rest_framework import serializers
+
+from kitproof.core.serializers import CamelCaseSerializer
+from kitproof.media.models import MediaKind
+
+
+class MediaUploadSerializer(CamelCaseSerializer):
+    file = serializers.FileField()
+    kind = serializers.ChoiceField(MediaKind.choices)
+    client_id = serializers.UUIDField(required=False)
+
+
+class MediaKeySerializer(CamelCaseSerializer):
+    key = serializers.UUIDField(source="id")
+
+
+class MediaQuerySerializer(CamelCaseSerializer):
+    size = serializers.ChoiceField(["full", "thumbnail"], default="full")
+
+
+class MediaUrlSerializer(CamelCaseSerializer):
+    url = serializers.URLField()
+    expires_at = serializers.DateTimeField()

@@ -1,0 +1,117 @@
+import secrets
+from collections.abc import Iterable
+from hashlib import sha256
+from uuid import UUID, uuid4
+
+from django.core.files.base import ContentFile
+from django.core.files.uploadedfile import UploadedFile
+
+from kitproof.accounts.models import User
+from kitproof.core.errors import ConflictError, NotFoundError, RequestError
+from kitproof.core.models import Entity
+from kitproof.media.images import STORED_MAX_EDGE_PX, create_thumbnail, decode_upload, encode_jpeg
+from kitproof.media.missing import update_missing_flags
+from kitproof.media.models import Media, MediaKind, MediaLink, get_thumbnail_name
+from kitproof.media.signals import media_uploaded
+from kitproof.media.storage import get_media_storage
+from kitproof.writes.transaction import Write, begin_write
+
+
+def upload_media(
+    *, actor: User, file: UploadedFile, kind: str, client_id: UUID | None = None
+) -> tuple[Media, bool]:
+    """Return the media and whether this call stored it. Stored bytes are never replaced."""
+    key = client_id or uuid4()
+    media = find_own_media(actor, key, kind)
+    if media and media.uploaded_at:
+        return media, False
+
+    image = decode_upload(file, max_edge_px=STORED_MAX_EDGE_PX, field_name="file")
+    content = encode_jpeg(image)
+    # The random suffix keeps simultaneous uploads of one key from overwriting each other.
+    storage_name = f"{actor.organisation_id}/{key.hex[:2]}/{key}-{secrets.token_hex(4)}.jpg"
+    storage = get_media_storage()
+    storage.save(storage_name, ContentFile(content))
+    storage.save(get_thumbnail_name(storage_name), ContentFile(encode_jpeg(create_thumbnail(image))))
+    stored_values = {"storage_name": storage_name, "sha256": sha256(content).hexdigest()}
+
+    with begin_write(actor) as write:
+        media = find_own_media(actor, key, kind)
+        if media is None:
+            media = Media(
+                id=key,
+                organisation_id=actor.organisation_id,
+                author=actor,
+                kind=kind,
+                uploaded_at=write.now,
+                **stored_values,
+            )
+            return write.create_row(media, action="uploaded"), True
+        if media.uploaded_at is None:
+            complete_reservation(write, media, stored_values)
+            return media, True
+    delete_stored_files(storage_name)
+    return media, False
+
+
+def complete_reservation(write: Write, media: Media, stored_values: dict[str, str]) -> None:
+    was_missing = media.is_missing
+    write.update_row(media, action="uploaded", uploaded_at=write.now, is_missing=False, **stored_values)
+    if was_missing:
+        update_missing_flags(write, media)
+    media_uploaded.send(Media, write=write, media=media)
+
+
+def delete_stored_files(storage_name: str) -> None:
+    get_media_storage().delete(storage_name)
+    get_media_storage().delete(get_thumbnail_name(storage_name))
+
+
+def find_own_media(actor: User, key: UUID, kind: str) -> Media | None:
+    media = Media.unscoped.filter(pk=key).first()
+    if media and (media.author_id != actor.id or media.kind != kind):
+        raise ConflictError("client_id_conflict", f"clientId {key} belongs to another author or kind.")
+    return media
+
+
+def link_media(
+    write: Write,
+    row: Entity,
+    keys: Iterable[UUID | str],
+    *,
+    author: User,
+    kind: MediaKind,
+    field_name: str,
+    signer: User | None = None,
+) -> None:
+    """Record that `row` names `keys`, and reserve for `author` those that are not uploaded yet."""
+    unique_keys = {UUID(str(key)) for key in keys}
+    if not unique_keys:
+        return
+    known_media = Media.unscoped.in_bulk(unique_keys)
+    for media in known_media.values():
+        validate_link(media, author=author, kind=kind, field_name=field_name, signer=signer)
+        write.update_row(media, action="signed", signer=signer)
+    Media.unscoped.bulk_create(
+        Media(id=key, organisation_id=write.organisation_id, author=author, kind=kind, signer=signer)
+        for key in unique_keys - known_media.keys()
+    )
+    links = [MediaLink(media_id=key, model_label=row._meta.label_lower, row_id=row.pk) for key in unique_keys]
+    MediaLink.objects.bulk_create(links, ignore_conflicts=True)
+
+
+def validate_link(
+    media: Media, *, author: User, kind: MediaKind, field_name: str, signer: User | None
+) -> None:
+    if media.organisation_id != author.organisation_id:
+        raise NotFoundError("not_found", f"No media has the key {media.id}.", field_name=field_name)
+    if media.kind != kind:
+        message = f"Media {media.id} has the kind {media.kind}; expected {kind}."
+        raise RequestError("media_key_invalid", message, field_name=field_name)
+    # Reference photos are shared between the Supervisors who edit an asset. Evidence is not.
+    is_foreign_evidence = kind != MediaKind.REFERENCE and media.author_id != author.id
+    is_foreign_signature = signer is not None and media.signer_id not in (None, signer.id)
+    if is_foreign_evidence or is_foreign_signature:
+        raise RequestError(
+            "media_key_invalid", f"Media {media.id} belongs to another user.", field_name=field_name
+        )

@@ -1,0 +1,9 @@
+from datetime import timedelta
+
+from kitproof.core.background import schedule_task
+from kitproof.media.missing import mark_missing_media
+
+
+@schedule_task(timedelta(minutes=10))
+def scan_missing_media() -> None:
+    mark_missing_media()

@@ -1,0 +1,70 @@
+from datetime import timedelta
+from io import BytesIO
+from uuid import uuid4
+
+import time_machine
+from django.utils import timezone
+from PIL import ExifTags, Image
+
+from kitproof.media.tests.factories import build_image_file, create_media
+
+
+def get_signed_url(tenant, key, size="full"):
+    return tenant.staff_client.get(f"/media/{key}", {"size": size}).json()["url"]
+
+
+def download_image(download_url, tenant, key, size="full"):
+    return Image.open(BytesIO(download_url(get_signed_url(tenant, key, size)).content))
+
+
+def create_rotated_media(tenant):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Model] = "Phone"
+    return create_media(tenant.staff, size=(4000, 3000), exif=exif, comment="Private")
+
+
+def test_exif_orientation_is_applied(tenant, download_url):
+    assert download_image(download_url, tenant, create_rotated_media(tenant).id).size == (1500, 2000)
+
+
+def test_metadata_is_stripped(tenant, download_url):
+    image = download_image(download_url, tenant, create_rotated_media(tenant).id)
+
+    assert image.info.keys() & {"exif", "comment"} == set()
+
+
+def test_thumbnail_is_400_pixels(tenant, download_url):
+    assert download_image(download_url, tenant, create_rotated_media(tenant).id, "thumbnail").size == (
+        300,
+        400,
+    )
+
+
+def test_transparent_pixels_become_white(tenant, download_url):
+    media = create_media(tenant.staff, mode="RGBA", colour=(0, 0, 0, 0), image_format="PNG")
+
+    assert download_image(download_url, tenant, media.id).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_repeated_upload_keeps_first_bytes(tenant, download_url):
+    body = {"kind": "evidence", "clientId": uuid4()}
+    tenant.staff_client.post("/media", body | {"file": build_image_file((10, 10))}, format="multipart")
+
+    tenant.staff_client.post("/media", body | {"file": build_image_file((20, 20))}, format="multipart")
+
+    assert download_image(download_url, tenant, body["clientId"]).size == (10, 10)
+
+
+def test_tampered_url_is_refused(tenant, download_url):
+    url = get_signed_url(tenant, create_media(tenant.staff).id)
+
+    assert download_url(url[:-8] + "00000000").status_code == 403
+
+
+def test_expired_url_is_refused(tenant, download_url):
+    media = create_media(tenant.staff)
+    with time_machine.travel(timezone.now() - timedelta(minutes=11)):
+        url = get_signed_url(tenant, media.id)
+
+    assert download_url(url).status_code in (400, 403)

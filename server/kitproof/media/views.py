@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.core.errors import NotFoundError
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView, FileViewMixin, PublicView
+from kitproof.media import serializers
+from kitproof.media.models import Media
+from kitproof.media.services import upload_media
+from kitproof.media.storage import URL_LIFETIME, get_media_storage, sign_media_url, verify_url_token
+
+
+class MediaUploadView(BaseView):
+    parser_classes = [MultiPartParser]
+    minimum_roles = {"post": Role.STAFF}
+
+    @extend_schema(
+        request=serializers.MediaUploadSerializer,
+        responses={200: serializers.MediaKeySerializer, 201: serializers.MediaKeySerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Store a JPEG, PNG or WebP image of at most 25 MB and 100 megapixels."""
+        media, is_created = upload_media(
+            actor=self.user, **self.validate_body(serializers.MediaUploadSerializer)
+        )
+        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+        return Response(serializers.MediaKeySerializer(media).data, status_code)
+
+
+class MediaUrlView(BaseView):
+    minimum_roles = {"get": Role.STAFF}
+
+    @extend_schema(parameters=[serializers.MediaQuerySerializer], responses=serializers.MediaUrlSerializer)
+    def get(self, request: Request, key: UUID) -> Response:
+        """Return a signed, expiring URL. A key that is still uploading gives 404 `media_pending`."""
+        size = self.validate_query(serializers.MediaQuerySerializer)["size"]
+        media = get_object_or_404(Media.get_visible_rows(self.user), pk=key)
+        if media.uploaded_at is None:
+            raise NotFoundError("media_pending", f"Media {key} is reserved but not uploaded yet.")
+        expires_at = timezone.now() + URL_LIFETIME
+        url = sign_media_url(media.thumbnail_storage_name if size == "thumbnail" else media.storage_name)
+        signed_url = {"url": request.build_absolute_uri(url), "expires_at": expires_at}
+        return Response(serializers.MediaUrlSerializer(signed_url).data)
+
+
+class MediaFileView(FileViewMixin, PublicView):
+    @extend_schema(exclude=True)
+    def get(self, request: Request, token: str) -> HttpResponse:
+        try:
+            with get_media_storage().open(verify_url_token(token)) as stored_file:
+                content = stored_file.read()
+        except FileNotFoundError as error:
+            raise NotFoundError("not_found", "The media file has been removed.") from error
+        return HttpResponse(
+            content, content_type="image/jpeg", headers={"Cache-Control": "private, no-store"}
+        )

@@ -1,0 +1,3 @@
+from tests.access import ANONYMOUS, AccessCase
+
+ACCESS_CASES = [AccessCase("GET /health", ANONYMOUS)]

@@ -1,0 +1,37 @@
+"""The working set: each app lists what devices replicate in `replication.REPLICATED_ENTITIES`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import cache
+from typing import TYPE_CHECKING, Any
+
+from django.db.models import Q, QuerySet
+from rest_framework.serializers import Serializer
+
+from kitproof.core.discovery import import_app_modules
+
+if TYPE_CHECKING:
+    from kitproof.accounts.models import User
+
+
+@dataclass(frozen=True)
+class ReplicatedEntity:
+    model: Any
+    serializer_class: type[Serializer]
+    # Narrows the visible rows to the working set, for example to those that are still open.
+    build_filter: Callable[["User"], Q] = lambda user: Q()
+    prefetched_relations: tuple[str, ...] = ()
+
+    def get_working_set(self, user: "User") -> QuerySet[Any]:
+        rows: QuerySet[Any] = self.model.get_visible_rows(user)
+        return rows.filter(self.build_filter(user)).prefetch_related(*self.prefetched_relations)
+
+
+@cache
+def get_replicated_entities() -> dict[str, ReplicatedEntity]:
+    """Return the entities by name, in the order in which a full pull sends them."""
+    return {
+        entity.model.entity_name: entity
+        for module in import_app_modules("replication")
+        for entity in module.REPLICATED_ENTITIES
+    }

@@ -1,0 +1,159 @@
+"""The only path by which an `Entity` is written: versioned, audited and announced in one transaction."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from contextlib import AbstractContextManager, contextmanager
+from typing import TYPE_CHECKING, Any, TypeVar
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from kitproof.audit.services import AuditEvent, append_audit_entries
+from kitproof.core.errors import NotFoundError
+from kitproof.core.models import Entity, WriteCounter
+from kitproof.core.naming import convert_to_camel_case
+from kitproof.sync.services import RowKey, record_changes
+
+if TYPE_CHECKING:
+    from kitproof.accounts.models import User
+
+EntityType = TypeVar("EntityType", bound=Entity)
+
+BATCH_SIZE = 1000
+
+
+def begin_write(actor: "User") -> AbstractContextManager["Write"]:
+    """Lock the organisation of `actor` until the block exits. Do no network or image work inside it."""
+    return _lock_organisation(actor.organisation_id, actor.id)
+
+
+def begin_system_write(organisation_id: UUID) -> AbstractContextManager["Write"]:
+    """Like `begin_write`, for a scheduled job: the audit entries have no actor."""
+    return _lock_organisation(organisation_id, None)
+
+
+@contextmanager
+def _lock_organisation(organisation_id: UUID, actor_id: UUID | None) -> Iterator["Write"]:
+    with transaction.atomic():
+        counters = WriteCounter.objects.filter(pk=organisation_id)
+        counter = counters.select_for_update().get()
+        unchanged_counters = counters.filter(version=counter.version, audit_sequence=counter.audit_sequence)
+        write = Write(organisation_id)
+        yield write
+        append_audit_entries(counter=counter, events=write.audit_events, actor_id=actor_id, at=write.now)
+        record_changes(counter=counter, audiences_by_row=write.audiences_by_row)
+        if not unchanged_counters.update(
+            version=counter.version,
+            audit_sequence=counter.audit_sequence,
+            audit_head_hash=counter.audit_head_hash,
+        ):
+            raise RuntimeError("begin_write blocks must not be nested: pass the outer Write to the callee.")
+
+
+def read_field_values(row: Entity) -> dict[str, Any]:
+    return {field.attname: getattr(row, field.attname) for field in row._meta.concrete_fields}
+
+
+def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]:
+    excluded_names = row.unaudited_fields | {"id", "organisation_id"}
+    return {
+        convert_to_camel_case(name): value for name, value in values.items() if name not in excluded_names
+    }
+
+
+class Write:
+    """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
+
+    def __init__(self, organisation_id: UUID) -> None:
+        self.organisation_id = organisation_id
+        self.now = timezone.now()
+        self.audit_events: list[AuditEvent] = []
+        self.audiences_by_row: dict[RowKey, set[str]] = defaultdict(set)
+
+    def reload_row(self, row: EntityType) -> EntityType:
+        """Return the current state of `row`. A row read before the lock may be stale."""
+        current_row = type(row).unscoped.filter(pk=row.pk).first()
+        if current_row is None:
+            raise NotFoundError("not_found", f"No {row.entity_name} has the id {row.pk}.")
+        return current_row
+
+    def create_row(self, row: EntityType, *, action: str = "created") -> EntityType:
+        self.create_rows([row], action=action)
+        return row
+
+    def create_rows(self, rows: Sequence[Entity], *, action: str = "created") -> None:
+        """Insert `rows`, all of one model."""
+        if rows:
+            type(rows[0]).unscoped.bulk_create(rows, batch_size=BATCH_SIZE)
+        for row in rows:
+            self.audit_action(row, action, after=build_audit_values(row, read_field_values(row)))
+            self.announce_change(row)
+
+    def update_row(self, row: EntityType, *, action: str = "updated", **changes: Any) -> EntityType:
+        """Apply `changes` to `row`. Values that are already current are neither saved nor audited."""
+        if changed_names := self._apply_changes(row, action, changes):
+            row.save(update_fields=changed_names)
+        return row
+
+    def update_rows(
+        self, updates: Iterable[tuple[Entity, Mapping[str, Any]]], *, action: str = "updated"
+    ) -> None:
+        """Apply `(row, changes)` pairs, all of one model, in bulk."""
+        rows_by_changed_names: dict[tuple[str, ...], list[Entity]] = defaultdict(list)
+        for row, changes in updates:
+            if changed_names := self._apply_changes(row, action, changes):
+                rows_by_changed_names[changed_names].append(row)
+        for changed_names, rows in rows_by_changed_names.items():
+            type(rows[0]).unscoped.bulk_update(rows, changed_names, batch_size=BATCH_SIZE)
+
+    def delete_rows(self, rows: Sequence[Entity], *, action: str = "deleted") -> None:
+        """Delete `rows`, all of one model."""
+        for row in rows:
+            self.audit_action(row, action, before=build_audit_values(row, read_field_values(row)))
+            self.announce_change(row)
+        if rows:
+            type(rows[0]).unscoped.filter(pk__in=[row.pk for row in rows]).delete()
+
+    def audit_action(
+        self,
+        row: Entity,
+        action: str,
+        *,
+        before: dict[str, Any] | None = None,
+        after: dict[str, Any] | None = None,
+    ) -> None:
+        """Append an audit entry about `row`. `action` is a past-tense verb in snake_case."""
+        self.audit_events.append(
+            AuditEvent(
+                entity=row.entity_name,
+                entity_id=row.pk,
+                action=action,
+                before=before,
+                after=after,
+                asset_id=row.get_audit_asset_id(),
+                site_id=row.get_audit_site_id(),
+            )
+        )
+
+    def announce_change(self, row: Entity) -> None:
+        """Make the current audiences of `row` pull it again."""
+        self.audiences_by_row[RowKey(row.entity_name, row.pk)].update(row.get_audiences())
+
+    def _apply_changes(self, row: Entity, action: str, changes: Mapping[str, Any]) -> tuple[str, ...]:
+        previous_values = read_field_values(row)
+        previous_audiences = row.get_audiences()
+        for name, value in changes.items():
+            row._meta.get_field(name)  # Raises FieldDoesNotExist, where setattr would drop the value.
+            setattr(row, name, value)
+        new_values = {
+            name: value for name, value in read_field_values(row).items() if value != previous_values[name]
+        }
+        if after := build_audit_values(row, new_values):
+            before = build_audit_values(row, {name: previous_values[name] for name in new_values})
+            self.audit_action(row, action, before=before, after=after)
+        if new_values:
+            self.announce_change(row)
+            # An audience that the row has left receives a tombstone.
+            self.audiences_by_row[RowKey(row.entity_name, row.pk)].update(previous_audiences)
+        return tuple(new_values)

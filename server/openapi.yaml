@@ -1,0 +1,2605 @@
+openapi: 3.0.3
+info:
+  title: Kitproof API
+  version: 1.0.0
+paths:
+  /annotations:
+    get:
+      operationId: annotations_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: issueId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: loanId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - annotations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnotationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: annotations_create
+      tags:
+      - annotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnotationInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets:
+    get:
+      operationId: assets_list
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Every word must occur in the name, tag or serial number.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 18acab1f9e9b52fa
+          enum:
+          - archived
+          - available
+          - on_loan
+          - out_of_service
+      - in: query
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: assets_create
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssetInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/{id}:
+    get:
+      operationId: assets_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: assets_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAssetInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: assets_destroy
+      description: Delete an asset that has no history (204). An asset with history
+        is archived instead (200).
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/{id}/archive:
+    post:
+      operationId: assets_archive_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/{id}/restore:
+    post:
+      operationId: assets_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /audit-entries:
+    get:
+      operationId: audit_entries_list
+      parameters:
+      - in: query
+        name: actorId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: entity
+        schema:
+          type: string
+      - in: query
+        name: entityId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - audit-entries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /audit-entries/verify:
+    get:
+      operationId: audit_entries_verify_retrieve
+      description: Recompute the organisation's hash chain.
+      tags:
+      - audit-entries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChainVerification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/register:
+    get:
+      operationId: auth_register_retrieve
+      description: Report whether this server accepts a new organisation.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegistrationStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: auth_register_create
+      description: Create an organisation with its first site, first Admin and starter
+        templates.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Return 200 when PostgreSQL is reachable, otherwise 503.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inspections:
+    get:
+      operationId: inspections_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assignmentId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: locationVerified
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: result
+        schema:
+          type: string
+          x-spec-enum-id: b6a4d68321b9dbff
+          enum:
+          - fail
+          - pass
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - inspections
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInspectionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: inspections_create
+      description: Store an inspection. The server computes `result` and `locationVerified`.
+      tags:
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inspections/{id}:
+    get:
+      operationId: inspections_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /issues:
+    get:
+      operationId: issues_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: severity
+        schema:
+          type: string
+          x-spec-enum-id: e88e28221543c897
+          enum:
+          - critical
+          - high
+          - low
+          - medium
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+          enum:
+          - acknowledged
+          - open
+          - resolved
+      tags:
+      - issues
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIssueList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: issues_create
+      tags:
+      - issues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IssueInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Issue'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Issue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /issues/{id}:
+    get:
+      operationId: issues_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - issues
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Issue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /issues/{id}/acknowledge:
+    post:
+      operationId: issues_acknowledge_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - issues
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Issue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /issues/{id}/resolve:
+    post:
+      operationId: issues_resolve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - issues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Issue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media:
+    post:
+      operationId: media_create
+      description: Store a JPEG, PNG or WebP image of at most 25 MB and 100 megapixels.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaKey'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media/{key}:
+    get:
+      operationId: media_retrieve
+      description: Return a signed, expiring URL. A key that is still uploading gives
+        404 `media_pending`.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 1934a75761ee1e9f
+          default: full
+          minLength: 1
+      tags:
+      - media
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites:
+    get:
+      operationId: sites_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - sites
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{id}:
+    get:
+      operationId: sites_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    get:
+      operationId: sync_retrieve
+      description: Return the changes to the user's working set since `cursor`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /templates:
+    get:
+      operationId: templates_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - templates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTemplateList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: templates_create
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /templates/{id}:
+    get:
+      operationId: templates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AccessToken:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        access:
+          type: string
+      required:
+      - access
+    Annotation:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        issueId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        loanId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        writtenAt:
+          type: string
+          format: date-time
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authorId
+      - id
+      - inspectionId
+      - issueId
+      - loanId
+      - receivedAt
+      - text
+      - writtenAt
+    AnnotationInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        inspectionId:
+          type: string
+          format: uuid
+        issueId:
+          type: string
+          format: uuid
+        loanId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        writtenAt:
+          type: string
+          format: date-time
+          description: Device time. Defaults to the time of receipt.
+      required:
+      - clientId
+      - text
+    Answer:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        value:
+          oneOf:
+          - type: string
+          - type: number
+          nullable: true
+          description: '`pass`, `fail`, `na`, a number or text. Null for a photo item.'
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - itemId
+    AnswerRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        value:
+          oneOf:
+          - type: string
+          - type: number
+          nullable: true
+          description: '`pass`, `fail`, `na`, a number or text. Null for a photo item.'
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - itemId
+    Asset:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+        serial:
+          type: string
+          readOnly: true
+        assetTag:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Photo keys
+          readOnly: true
+        intervalDays:
+          type: integer
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        responsibleTeamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - available
+          - on_loan
+          - out_of_service
+          - archived
+          type: string
+          x-spec-enum-id: 18acab1f9e9b52fa
+          readOnly: true
+        statusChangedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        loanDueAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        lastCheckAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        lastCheck:
+          allOf:
+          - $ref: '#/components/schemas/LastCheck'
+          readOnly: true
+          nullable: true
+        nextDueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        returnedToServiceAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        conditionScore:
+          type: integer
+          readOnly: true
+          nullable: true
+        hasHistory:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assetTag
+      - category
+      - conditionScore
+      - createdAt
+      - hasHistory
+      - id
+      - intervalDays
+      - lastCheck
+      - lastCheckAt
+      - loanDueAt
+      - name
+      - nextDueAt
+      - photoKeys
+      - responsibleTeamId
+      - returnedToServiceAt
+      - serial
+      - siteId
+      - status
+      - statusChangedAt
+      - templateId
+    AssetInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        category:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        serial:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        assetTag:
+          type: string
+          nullable: true
+          default: ''
+          description: Generated when blank.
+          maxLength: 40
+        siteId:
+          type: string
+          format: uuid
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        intervalDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        templateId:
+          type: string
+          format: uuid
+        responsibleTeamId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - intervalDays
+      - name
+      - photoKeys
+      - siteId
+      - templateId
+    AuditEntry:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sequence:
+          type: integer
+          readOnly: true
+        actorId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        entity:
+          type: string
+          readOnly: true
+        entityId:
+          type: string
+          format: uuid
+          readOnly: true
+        action:
+          type: string
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+        hash:
+          type: string
+          readOnly: true
+        before:
+          type: object
+          additionalProperties: {}
+          readOnly: true
+          nullable: true
+        after:
+          type: object
+          additionalProperties: {}
+          readOnly: true
+          nullable: true
+      required:
+      - action
+      - actorId
+      - after
+      - assetId
+      - at
+      - before
+      - entity
+      - entityId
+      - hash
+      - id
+      - sequence
+    ChainVerification:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isChainValid:
+          type: boolean
+        entryCount:
+          type: integer
+        headSequence:
+          type: integer
+        headHash:
+          type: string
+        firstInvalidSequence:
+          type: integer
+          nullable: true
+      required:
+      - entryCount
+      - firstInvalidSequence
+      - headHash
+      - headSequence
+      - isChainValid
+    Change:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        entity:
+          type: string
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        record:
+          type: object
+          additionalProperties: {}
+          nullable: true
+          readOnly: true
+          description: Null when the row has left the working set.
+      required:
+      - entity
+      - id
+      - record
+      - version
+    Condition:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: The user's final value.
+        aiScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        notes:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - score
+    ConditionRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: The user's final value.
+        aiScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        notes:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - score
+    CredentialsRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    CurrentUser:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+          readOnly: true
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Team ids
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        biometricEnabled:
+          type: boolean
+          readOnly: true
+        mustChangePassword:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - biometricEnabled
+      - email
+      - id
+      - mustChangePassword
+      - name
+      - orgId
+      - role
+      - teamIds
+    Error:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fieldErrors
+      - message
+    Health:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          x-spec-enum-id: 1a8344f4f44a3351
+      required:
+      - status
+    Inspection:
+      type: object
+      description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff
+        read a colleague''s inspection.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        assignmentId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateVersion:
+          type: integer
+          readOnly: true
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Answer'
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Photo keys
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        locationVerified:
+          type: boolean
+          readOnly: true
+        locationReason:
+          type: string
+          readOnly: true
+        result:
+          enum:
+          - pass
+          - fail
+          type: string
+          x-spec-enum-id: b6a4d68321b9dbff
+          readOnly: true
+        aiCondition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        checkedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        flags:
+          type: array
+          items:
+            enum:
+            - location_unverified
+            - critical_item_not_applicable
+            - device_clock_ahead
+            - asset_archived
+            - assignment_closed
+            - template_outdated
+            - media_missing
+            type: string
+            x-spec-enum-id: c3d64f0a2cb35093
+          readOnly: true
+        issueId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+      required:
+      - accuracyM
+      - aiCondition
+      - answers
+      - assetId
+      - assignmentId
+      - checkedAt
+      - clientId
+      - distanceM
+      - flags
+      - id
+      - issueId
+      - lat
+      - lng
+      - locationReason
+      - locationVerified
+      - photoKeys
+      - receivedAt
+      - recordedOffline
+      - result
+      - siteId
+      - startedAt
+      - submittedAt
+      - templateId
+      - templateVersion
+      - userId
+    InspectionInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        assetId:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        templateVersion:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+        assignmentId:
+          type: string
+          format: uuid
+          nullable: true
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerRequest'
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isPositionMocked:
+          type: boolean
+          default: false
+        locationReason:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        aiCondition:
+          $ref: '#/components/schemas/ConditionRequest'
+        startedAt:
+          type: string
+          format: date-time
+        submittedAt:
+          type: string
+          format: date-time
+      required:
+      - aiCondition
+      - answers
+      - assetId
+      - clientId
+      - startedAt
+      - submittedAt
+      - templateId
+      - templateVersion
+    Issue:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        severity:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+          readOnly: true
+        isBlocking:
+          type: boolean
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Photo keys
+          readOnly: true
+        status:
+          enum:
+          - open
+          - acknowledged
+          - resolved
+          type: string
+          x-spec-enum-id: 7f537da763d25c2c
+          readOnly: true
+        reportedBy:
+          type: string
+          format: uuid
+          readOnly: true
+        reportedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        flags:
+          type: array
+          items:
+            enum:
+            - location_unverified
+            - critical_item_not_applicable
+            - device_clock_ahead
+            - asset_archived
+            - assignment_closed
+            - template_outdated
+            - media_missing
+            type: string
+            x-spec-enum-id: c3d64f0a2cb35093
+          readOnly: true
+        acknowledgedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        resolvedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        resolutionNote:
+          type: string
+          readOnly: true
+        resolutionPhotoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Resolution photo keys
+          readOnly: true
+      required:
+      - acknowledgedAt
+      - acknowledgedBy
+      - assetId
+      - description
+      - flags
+      - id
+      - inspectionId
+      - isBlocking
+      - photoKeys
+      - receivedAt
+      - recordedOffline
+      - reportedAt
+      - reportedBy
+      - resolutionNote
+      - resolutionPhotoKeys
+      - resolvedAt
+      - resolvedBy
+      - severity
+      - siteId
+      - status
+    IssueInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        assetId:
+          type: string
+          format: uuid
+        severity:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        reportedAt:
+          type: string
+          format: date-time
+          description: Device time. Defaults to the time of receipt.
+      required:
+      - assetId
+      - clientId
+      - description
+      - severity
+    LastCheck:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        inspectionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        result:
+          enum:
+          - pass
+          - fail
+          type: string
+          x-spec-enum-id: 50e0cdd623e74afe
+        locationVerified:
+          type: boolean
+      required:
+      - inspectionId
+      - locationVerified
+      - result
+      - templateName
+      - userId
+    MediaKey:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        key:
+          type: string
+          format: uuid
+      required:
+      - key
+    MediaUploadRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        kind:
+          enum:
+          - reference
+          - evidence
+          - signature
+          type: string
+          x-spec-enum-id: 94e0a6fc75d53d8a
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - file
+      - kind
+    MediaUrl:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        url:
+          type: string
+          format: uri
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - url
+    PaginatedAnnotationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Annotation'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAssetList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Asset'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAuditEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedInspectionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Inspection'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedIssueList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Issue'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSiteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTemplateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedAssetInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        category:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        serial:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        assetTag:
+          type: string
+          nullable: true
+          default: ''
+          description: Generated when blank.
+          maxLength: 40
+        siteId:
+          type: string
+          format: uuid
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        intervalDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        templateId:
+          type: string
+          format: uuid
+        responsibleTeamId:
+          type: string
+          format: uuid
+          nullable: true
+    RefreshTokenRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refresh
+    RegistrationRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        organisationName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+        site:
+          $ref: '#/components/schemas/SiteInputRequest'
+      required:
+      - email
+      - name
+      - organisationName
+      - password
+      - site
+    RegistrationStatus:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isOpen:
+          type: boolean
+      required:
+      - isOpen
+    ResolutionRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - note
+    SessionTokens:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - access
+      - refresh
+      - user
+    Site:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        radiusM:
+          type: integer
+          readOnly: true
+        timeZone:
+          type: string
+          readOnly: true
+      required:
+      - address
+      - id
+      - lat
+      - lng
+      - name
+      - radiusM
+      - timeZone
+    SiteInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 300
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 10
+          default: 150
+        timeZone:
+          type: string
+          minLength: 1
+          default: Europe/London
+          maxLength: 64
+      required:
+      - lat
+      - lng
+      - name
+    SyncPage:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Change'
+        cursor:
+          type: string
+          readOnly: true
+        hasMore:
+          type: boolean
+        epoch:
+          type: string
+          format: uuid
+          description: Changes when the database is restored from a backup.
+        fullPullRowCount:
+          type: integer
+          nullable: true
+          description: Set on the first page of a full pull. Rows that it does not
+            resend are obsolete.
+      required:
+      - changes
+      - cursor
+      - epoch
+      - fullPullRowCount
+      - hasMore
+    Template:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateItem'
+          readOnly: true
+        needsReview:
+          type: boolean
+          readOnly: true
+        archivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - archivedAt
+      - id
+      - items
+      - name
+      - needsReview
+      - version
+    TemplateInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateItemRequest'
+      required:
+      - items
+      - name
+    TemplateItem:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 300
+        type:
+          enum:
+          - pass_fail
+          - number
+          - text
+          - photo
+          type: string
+          x-spec-enum-id: 48dbb81619b75128
+        critical:
+          type: boolean
+          default: false
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 20
+      required:
+      - id
+      - label
+      - type
+    TemplateItemRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          maxLength: 300
+        type:
+          enum:
+          - pass_fail
+          - number
+          - text
+          - photo
+          type: string
+          x-spec-enum-id: 48dbb81619b75128
+        critical:
+          type: boolean
+          default: false
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 20
+      required:
+      - id
+      - label
+      - type
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

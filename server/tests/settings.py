@@ -1,0 +1,22 @@
+import os
+from pathlib import Path
+from uuid import uuid4
+
+import environ
+
+REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
+for file_name in (".env", ".env.example"):
+    environ.Env.read_env(REPOSITORY_DIRECTORY / file_name)
+os.environ.update(
+    SECRET_KEY="test-" * 12,
+    PUBLIC_URL="http://testserver",
+    REDIS_KEY_PREFIX=f"test-{uuid4().hex}",
+    ALLOW_ORGANISATION_SIGNUP="false",
+    S3_BUCKET="",
+    AWS_EC2_METADATA_DISABLED="true",
+)
+
+from config.settings import *  # noqa: E402, F403
+
+SECURE_SSL_REDIRECT = False
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

@@ -1,0 +1,126 @@
+"""Every operation in openapi.yaml against every role and against another organisation."""
+
+import re
+from dataclasses import replace
+from importlib import import_module
+
+import pytest
+import yaml
+from django.apps import apps
+from django.conf import settings
+
+from kitproof.audit.models import AuditEntry, AuditPayload
+from kitproof.core.models import TenantEntity
+from tests.access import ANONYMOUS
+from tests.tenant import create_client
+
+ROLES = [ANONYMOUS, "staff", "supervisor", "admin"]
+REFERENCE_KEY_PATTERN = re.compile(r"(?!clientId$).*(Id|Ids|Key|Keys)$")
+SECRET_KEY_PATTERN = re.compile(r"password|secret|token|refresh", re.IGNORECASE)
+
+CASES = [
+    case
+    for path in sorted(settings.BASE_DIR.glob("kitproof/*/tests/access_cases.py"))
+    for case in import_module(f"kitproof.{path.parents[1].name}.tests.access_cases").ACCESS_CASES
+]
+AUTHENTICATED_CASES = [case for case in CASES if case.minimum_role != ANONYMOUS]
+WRITE_CASES = [case for case in CASES if not case.operation.startswith("GET ")]
+
+
+def parametrize_cases(cases):
+    return pytest.mark.parametrize("case", cases, ids=lambda case: case.operation)
+
+
+def send_call(case, call, user):
+    method, path = case.operation.split()
+    send_request = getattr(create_client(user), method.lower())
+    body_arguments = {} if method == "GET" else {"data": call.body, "format": call.body_format}
+    return send_request(path.format(**call.path_parameters), query_params=call.query, **body_arguments)
+
+
+def get_row_ids(tenant):
+    models = [model for model in apps.get_models() if issubclass(model, TenantEntity)]
+    rows = [row for model in models for row in model.get_organisation_rows(tenant.organisation.id)]
+    return {str(row.id) for row in [tenant.organisation, *rows]}
+
+
+@pytest.fixture(autouse=True)
+def allow_registration(settings):
+    settings.ALLOW_ORGANISATION_SIGNUP = True
+
+
+def test_every_operation_has_one_case():
+    paths = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_bytes())["paths"]
+    operations = [f"{method.upper()} {path}" for path, methods in paths.items() for method in methods]
+
+    assert sorted(case.operation for case in CASES) == sorted(operations)
+
+
+@parametrize_cases(CASES)
+@pytest.mark.parametrize("role", ROLES)
+def test_operation_requires_minimum_role(tenant, case, role):
+    user = None if role == ANONYMOUS else getattr(tenant, role)
+
+    response = send_call(case, case.build_call(tenant, user or tenant.admin), user)
+
+    if ROLES.index(role) >= ROLES.index(case.minimum_role):
+        assert 200 <= response.status_code < 300, response.content
+    else:
+        assert response.status_code == (401 if role == ANONYMOUS else 403)
+
+
+@parametrize_cases([case for case in AUTHENTICATED_CASES if re.search(r"{(id|key)}", case.operation)])
+def test_foreign_id_in_path_is_not_found(tenant, other_tenant, case):
+    own_call = case.build_call(tenant, tenant.admin)
+    foreign_call = case.build_call(other_tenant, other_tenant.admin)
+
+    response = send_call(case, replace(own_call, path_parameters=foreign_call.path_parameters), tenant.admin)
+
+    assert response.status_code == 404
+
+
+@parametrize_cases([case for case in WRITE_CASES if case in AUTHENTICATED_CASES])
+def test_each_foreign_id_in_body_is_not_found(tenant, other_tenant, case):
+    foreign_body = case.build_call(other_tenant, other_tenant.admin).body or {}
+    reference_keys = [
+        key for key, value in foreign_body.items() if value and REFERENCE_KEY_PATTERN.match(key)
+    ]
+
+    status_codes = {}
+    for key in reference_keys:
+        own_call = case.build_call(tenant, tenant.admin)
+        mixed_call = replace(own_call, body=own_call.body | {key: foreign_body[key]})
+        status_codes[key] = send_call(case, mixed_call, tenant.admin).status_code
+
+    assert status_codes == dict.fromkeys(reference_keys, 404)
+
+
+@parametrize_cases(AUTHENTICATED_CASES)
+def test_response_names_no_foreign_row(tenant, other_tenant, case):
+    case.build_call(other_tenant, other_tenant.admin)
+
+    content = send_call(case, case.build_call(tenant, tenant.admin), tenant.admin).getvalue()
+
+    assert [row_id for row_id in get_row_ids(other_tenant) if row_id.encode() in content] == []
+
+
+@parametrize_cases(WRITE_CASES)
+def test_write_is_audited_unless_listed_as_unaudited(tenant, case):
+    call = case.build_call(tenant, tenant.admin)
+    previous_entry_count = AuditEntry.unscoped.count()
+
+    send_call(case, call, tenant.admin)
+
+    assert (AuditEntry.unscoped.count() > previous_entry_count) == (case.unaudited_reason is None)
+
+
+@parametrize_cases(WRITE_CASES)
+def test_no_secret_enters_an_audit_payload(tenant, case):
+    call = case.build_call(tenant, tenant.admin)
+
+    send_call(case, call, tenant.admin)
+
+    body_secrets = [value for key, value in (call.body or {}).items() if SECRET_KEY_PATTERN.search(key)]
+    password_hashes = apps.get_model("accounts.User").unscoped.values_list("password", flat=True)
+    payloads = "".join(AuditPayload.unscoped.values_list("content", flat=True))
+    assert [secret for secret in [*body_secrets, *password_hashes] if secret and secret in payloads] == []
