@@ -1,0 +1,28 @@
+import DatePicker from 'react-native-date-picker';
+
+/** A modal picker that is open while it is mounted. `mode` is `date`, `time` or `datetime`. */
+const DateTimePicker = ({
+  value,
+  mode,
+  minimumDate,
+  title,
+  isDark,
+  onConfirm,
+  onCancel,
+}) => (
+  <DatePicker
+    modal
+    open
+    date={value}
+    mode={mode}
+    minimumDate={minimumDate}
+    title={title}
+    locale="en-GB"
+    is24hourSource="locale"
+    theme={isDark ? 'dark' : 'light'}
+    onConfirm={onConfirm}
+    onCancel={onCancel}
+  />
+);
+
+export default DateTimePicker;

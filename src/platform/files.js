@@ -1,0 +1,84 @@
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  stat,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import {AppError} from '@utils/AppError';
+
+const DOWNLOAD_TIMEOUT_MS = 120000;
+
+// Callers store relative paths, because iOS moves the app's container on update.
+const resolvePath = path => `${DocumentDirectoryPath}/${path}`;
+
+export const createDirectory = async path => {
+  await mkdir(resolvePath(path), {NSURLIsExcludedFromBackupKey: true});
+  return resolvePath(path);
+};
+
+const deleteFile = async path => {
+  if (await exists(resolvePath(path))) {
+    await unlink(resolvePath(path));
+  }
+};
+
+const prepareDestination = async path => {
+  await createDirectory(path.slice(0, path.lastIndexOf('/')));
+  await deleteFile(path);
+  return resolvePath(path);
+};
+
+/** Every `path` is relative to the app's private storage and includes a directory. */
+export const files = {
+  deleteFile,
+
+  /** @returns {Promise<string | null>} null if the file does not exist */
+  async getUri(path) {
+    return (await exists(resolvePath(path)))
+      ? `file://${resolvePath(path)}`
+      : null;
+  },
+
+  async copyFile(sourceUri, path) {
+    await copyFile(sourceUri, await prepareDestination(path));
+  },
+
+  async writeBase64(path, base64) {
+    await writeFile(await prepareDestination(path), base64, 'base64');
+  },
+
+  /**
+   * The file exists afterwards only if `status` is 200.
+   * @returns {Promise<{status: number, byteCount?: number, errorText?: string}>}
+   */
+  async downloadFile({url, path, headers = {}, onProgress}) {
+    const partialPath = await prepareDestination(`${path}.partial`);
+    try {
+      const response = await ReactNativeBlobUtil.config({
+        path: partialPath,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      })
+        .fetch('GET', url, headers)
+        .progress(byteCount => onProgress?.(Number(byteCount)))
+        .catch(error => {
+          throw new AppError('network_error', error.message);
+        });
+      const {status} = response.info();
+      if (status !== 200) {
+        return {status, errorText: await response.text()};
+      }
+      await moveFile(partialPath, await prepareDestination(path));
+      return {status, byteCount: (await stat(resolvePath(path))).size};
+    } finally {
+      await deleteFile(`${path}.partial`);
+    }
+  },
+
+  /** Returns the value that FormData accepts for a local file. */
+  createUploadPart: async ({uri, name, type}) => ({uri, name, type}),
+};

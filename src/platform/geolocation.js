@@ -1,0 +1,25 @@
+import Geolocation from 'react-native-geolocation-service';
+import {AppError} from '@utils/AppError';
+
+const ERROR_CODES = {1: 'location_denied', 3: 'location_timeout'};
+
+export const geolocation = {
+  /** @returns {Promise<{lat: number, lng: number, accuracyM: number, isMocked: boolean}>} */
+  getPosition: ({timeoutMs}) =>
+    new Promise((resolve, reject) => {
+      Geolocation.getCurrentPosition(
+        ({coords, mocked}) =>
+          resolve({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy,
+            isMocked: Boolean(mocked),
+          }),
+        ({code, message}) =>
+          reject(
+            new AppError(ERROR_CODES[code] ?? 'location_unavailable', message),
+          ),
+        {enableHighAccuracy: true, timeout: timeoutMs, maximumAge: 10000},
+      );
+    }),
+};

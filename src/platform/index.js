@@ -1,0 +1,29 @@
+import {biometrics} from './biometrics';
+import {camera} from './camera';
+import {credentialStore} from './credentialStore';
+import {database} from './database';
+import DateTimePicker from './DateTimePicker';
+import {documentPicker} from './documentPicker';
+import {files} from './files';
+import {geolocation} from './geolocation';
+import {links} from './links';
+import {createNetwork} from './network';
+import {permissions} from './permissions';
+import {shareSheet} from './shareSheet';
+import SignaturePad from './SignaturePad';
+
+export const createPlatformServices = ({apiUrl}) => ({
+  biometrics,
+  camera,
+  credentialStore,
+  database,
+  documentPicker,
+  files,
+  geolocation,
+  links,
+  network: createNetwork({apiUrl}),
+  permissions,
+  shareSheet,
+  DateTimePicker,
+  SignaturePad,
+});

@@ -1,0 +1,40 @@
+import {Platform} from 'react-native';
+import {
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  RESULTS,
+} from 'react-native-permissions';
+
+const NATIVE_PERMISSIONS = Platform.select({
+  ios: {
+    camera: [PERMISSIONS.IOS.CAMERA],
+    location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
+  },
+  android: {
+    camera: [PERMISSIONS.ANDROID.CAMERA],
+    // Android 12 ignores a request for fine location without coarse location.
+    location: [
+      PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+      PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+    ],
+  },
+});
+
+export const permissions = {
+  /**
+   * @param {'camera' | 'location' | 'notifications'} name
+   * @returns {Promise<boolean>} whether it is granted
+   */
+  async requestPermission(name) {
+    if (name === 'notifications') {
+      const {status} = await requestNotifications(['alert', 'sound']);
+      return status === RESULTS.GRANTED;
+    }
+    const statuses = await requestMultiple(NATIVE_PERMISSIONS[name]);
+    return Object.values(statuses).includes(RESULTS.GRANTED);
+  },
+
+  openSettings: () => openSettings('application'),
+};

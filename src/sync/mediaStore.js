@@ -1,0 +1,127 @@
+import {Semaphore} from 'async-mutex';
+import {v4 as generateUuid} from 'uuid';
+import {AppError} from '@utils/AppError';
+
+const MAX_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_PARALLEL_DOWNLOADS = 4;
+const SILENT = {isSilent: true};
+
+/** One user's photos on disk: those captured here, and a size-capped cache of downloads. */
+export const createMediaStore = ({
+  database,
+  httpClient,
+  files,
+  maxCacheBytes = MAX_CACHE_BYTES,
+}) => {
+  const userDirectory = `users/${database.userId}`;
+  const downloadSemaphore = new Semaphore(MAX_PARALLEL_DOWNLOADS);
+  const downloadsByPath = new Map();
+
+  const storeCapture = async ({kind, extension, writeFile}) => {
+    const key = generateUuid();
+    const path = `${userDirectory}/captures/${key}.${extension}`;
+    await database.runStatement(
+      'INSERT INTO uploads (key, kind, path, created_at_ms) VALUES (?, ?, ?, ?)',
+      [key, kind, path, Date.now()],
+      SILENT,
+    );
+    try {
+      await writeFile(path);
+    } catch (error) {
+      throw new AppError('storage_failed', error.message);
+    }
+    return key;
+  };
+
+  const evictLeastRecentFiles = async () => {
+    const rows = await database.selectRows(
+      `SELECT path FROM (SELECT path, sum(byte_count) OVER (ORDER BY used_at_ms DESC, rowid DESC) AS total FROM media_cache)
+       WHERE total > ?`,
+      [maxCacheBytes],
+    );
+    for (const {path} of rows) {
+      await files.deleteFile(path);
+      await database.runStatement(
+        'DELETE FROM media_cache WHERE path = ?',
+        [path],
+        SILENT,
+      );
+    }
+  };
+
+  const downloadToCache = async ({key, size, path}) => {
+    const {url} = await httpClient.sendRequest({
+      url: `/media/${key}`,
+      params: {size},
+    });
+    const {status, byteCount} = await files.downloadFile({url, path});
+    if (status !== 200) {
+      throw new AppError(
+        'service_unavailable',
+        `The download of media ${key} returned status ${status}.`,
+      );
+    }
+    await database.runStatement(
+      'INSERT OR REPLACE INTO media_cache VALUES (?, ?, ?)',
+      [path, byteCount, Date.now()],
+      SILENT,
+    );
+    await evictLeastRecentFiles();
+    return files.getUri(path);
+  };
+
+  return {
+    /** Copies a temporary photo into permanent storage and resolves to its media key. */
+    storePhoto: (uri, kind) =>
+      storeCapture({
+        kind,
+        extension: 'jpg',
+        writeFile: path => files.copyFile(uri, path),
+      }),
+
+    storeSignature: pngBase64 =>
+      storeCapture({
+        kind: 'signature',
+        extension: 'png',
+        writeFile: path => files.writeBase64(path, pngBase64),
+      }),
+
+    /**
+     * Resolves to a local URI, downloading the file if this device does not have it.
+     * @param {'thumbnail' | 'full'} size
+     */
+    async getMediaUri(key, size) {
+      const [capture] = await database.selectRows(
+        'SELECT path FROM uploads WHERE key = ?',
+        [key],
+      );
+      const captureUri = capture && (await files.getUri(capture.path));
+      if (captureUri) {
+        return captureUri;
+      }
+      const path = `${userDirectory}/cache/${key}.${size}.jpg`;
+      const cachedUri = await files.getUri(path);
+      if (cachedUri) {
+        // On a full disk the photo is still shown, with an outdated eviction order.
+        database
+          .runStatement(
+            'UPDATE media_cache SET used_at_ms = ? WHERE path = ?',
+            [Date.now(), path],
+            SILENT,
+          )
+          .catch(() => {});
+        return cachedUri;
+      }
+      if (!downloadsByPath.has(path)) {
+        const download = downloadSemaphore.runExclusive(() =>
+          downloadToCache({key, size, path}),
+        );
+        downloadsByPath.set(
+          path,
+          download.finally(() => downloadsByPath.delete(path)),
+        );
+      }
+      return downloadsByPath.get(path);
+    },
+  };
+};

@@ -1,0 +1,86 @@
+import {AppError} from '@utils/AppError';
+import {affectsAllRequests, isRefusal} from './failures';
+
+const UPLOAD_TIMEOUT_MS = 300000;
+
+export const createMediaUploader = ({
+  database,
+  httpClient,
+  files,
+  onProgress,
+}) => {
+  const uploadFile = async ({key, kind, path}) => {
+    const uri = await files.getUri(path);
+    if (!uri) {
+      throw new AppError('file_missing', `The file ${path} does not exist.`);
+    }
+    const type = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    const data = new FormData();
+    data.append('clientId', key);
+    data.append('kind', kind);
+    data.append(
+      'file',
+      await files.createUploadPart({uri, name: path.split('/').pop(), type}),
+    );
+    try {
+      const response = await httpClient.sendRequest({
+        method: 'POST',
+        url: '/media',
+        data,
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({progress = 0}) =>
+          onProgress({key, fraction: progress}),
+      });
+      if (response?.key !== key) {
+        throw new AppError(
+          'network_error',
+          `The response to the upload does not name key ${key}.`,
+        );
+      }
+    } finally {
+      onProgress(null);
+    }
+    await database.runStatement(
+      "UPDATE uploads SET state = 'acknowledged', error_code = NULL, acknowledged_at_ms = ? WHERE key = ?",
+      [Date.now(), key],
+    );
+  };
+
+  return {
+    /** Uploads the photos of an online-only form. Keys that are already uploaded are skipped. */
+    async uploadKeys(keys) {
+      const uploads = await database.selectRows(
+        "SELECT * FROM uploads WHERE state != 'acknowledged' AND key IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(keys)],
+      );
+      await Promise.all(uploads.map(uploadFile));
+    },
+
+    /** Uploads each pending file once. Rejects if any must be repeated. */
+    async uploadPendingFiles() {
+      let retryableError = null;
+      for (const upload of await database.selectRows(
+        "SELECT * FROM uploads WHERE state = 'pending' ORDER BY created_at_ms",
+      )) {
+        try {
+          await uploadFile(upload);
+        } catch (error) {
+          if (affectsAllRequests(error)) {
+            throw error;
+          }
+          if (isRefusal(error) || error.code === 'file_missing') {
+            await database.runStatement(
+              "UPDATE uploads SET state = 'refused', error_code = ? WHERE key = ?",
+              [error.code, upload.key],
+            );
+          } else {
+            retryableError = error;
+          }
+        }
+      }
+      if (retryableError) {
+        throw retryableError;
+      }
+    },
+  };
+};

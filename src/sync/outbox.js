@@ -1,0 +1,96 @@
+import {createMediaUploader} from './mediaUploader';
+import {
+  discardEntry,
+  getOutboxEntry,
+  insertEntries,
+  requeueEntry,
+} from './outboxStore';
+import {createRecordSender} from './recordSender';
+import {createRetryingJob} from './retryingJob';
+
+const RESPONSE_WAIT_MS = 5000;
+
+/** The only path for field writes. Records and photos have separate jobs, so an upload never delays a failure. */
+export const createOutbox = ({
+  database,
+  httpClient,
+  files,
+  onResponse,
+  onUploadProgress,
+}) => {
+  const awaitedEntries = new Map();
+  const uploader = createMediaUploader({
+    database,
+    httpClient,
+    files,
+    onProgress: onUploadProgress,
+  });
+  const uploadJob = createRetryingJob(uploader.uploadPendingFiles);
+  const recordJob = createRetryingJob(
+    createRecordSender({
+      database,
+      httpClient,
+      awaitedEntries,
+      onResponse() {
+        uploadJob.runJob();
+        onResponse();
+      },
+    }),
+  );
+
+  const sendUnsentWork = async () => {
+    await recordJob.runJob();
+    await uploadJob.runJob();
+  };
+
+  const waitForResponses = async entries => {
+    let timeoutId;
+    await Promise.race([
+      recordJob.runJob(),
+      new Promise(resolve => {
+        timeoutId = setTimeout(resolve, RESPONSE_WAIT_MS);
+      }),
+    ]);
+    clearTimeout(timeoutId);
+    entries.forEach(({id}) => awaitedEntries.delete(id));
+    // Waits for the commit of a response that arrived just before the timeout.
+    await database.runTransaction(() => []);
+    return Promise.all(entries.map(({id}) => getOutboxEntry(database, id)));
+  };
+
+  return {
+    sendUnsentWork,
+    uploadMedia: uploader.uploadKeys,
+    discardEntry: id => discardEntry(database, id),
+
+    /**
+     * Resolves once the entries are stored on the device. `responses` then resolves to the
+     * entries with their `state` when the server has answered, or after at most 5 s.
+     *
+     * @param {import('./outboxStore').NewOutboxEntry[]} entries
+     * @param {string} [options.draftKey] the draft to delete in the same transaction
+     * @param {boolean} [options.isRefusalFinal] the caller shows a refusal in `responses`, which is
+     *   then never retried; without it, a refused entry is sent again with `recordedOffline`
+     */
+    async submitEntries(entries, {draftKey, isRefusalFinal = false} = {}) {
+      entries.forEach(({id}) => awaitedEntries.set(id, {isRefusalFinal}));
+      await insertEntries(database, entries, draftKey);
+      return {responses: waitForResponses(entries)};
+    },
+
+    async retryEntry(id) {
+      await requeueEntry(database, id);
+      await sendUnsentWork();
+    },
+
+    startSending() {
+      recordJob.startJob();
+      uploadJob.startJob();
+    },
+
+    stopSending() {
+      recordJob.stopJob();
+      uploadJob.stopJob();
+    },
+  };
+};

@@ -1,0 +1,71 @@
+/**
+ * An overlay is the local effect of an outbox entry on one record. It stays applied
+ * until a pull that began after the server's acknowledgement has finished.
+ */
+
+/** Shows `record` until the server's copy arrives. */
+export const buildCreateOverlay = (entity, record) => ({
+  entity,
+  id: record.id,
+  record,
+});
+
+/** Overrides fields of an existing record. */
+export const buildPatchOverlay = (entity, id, patch) => ({entity, id, patch});
+
+/** Takes an asset out of service for every user of this device. Its entry cannot be discarded. */
+export const buildBlockOverlay = (assetId, {reason, blockedAt}) =>
+  buildPatchOverlay('asset', assetId, {localBlock: {reason, blockedAt}});
+
+export const isBlockOverlay = overlay => Boolean(overlay.patch?.localBlock);
+
+/** An overlay can block an asset or change its loan, but never clears the server's block. */
+const deriveAssetStatus = asset => {
+  if (asset.status === 'archived' || asset.status === 'out_of_service') {
+    return asset;
+  }
+  if (asset.localBlock) {
+    return {
+      ...asset,
+      status: 'out_of_service',
+      statusChangedAt: asset.localBlock.blockedAt,
+    };
+  }
+  return {...asset, status: asset.loanDueAt ? 'on_loan' : 'available'};
+};
+
+const applyOverlay = (record, overlay) => {
+  const baseRecord = record ?? overlay.record;
+  if (!baseRecord) {
+    return null;
+  }
+  const patchedRecord = {
+    ...baseRecord,
+    ...overlay.patch,
+    isUnsent: Boolean(baseRecord.isUnsent || overlay.isUnsent),
+  };
+  return overlay.entity === 'asset'
+    ? deriveAssetStatus(patchedRecord)
+    : patchedRecord;
+};
+
+/** Returns the record that screens show, or null if there is none. */
+export const applyOverlays = (serverRecord, overlays) =>
+  overlays.reduce(applyOverlay, serverRecord);
+
+/** Returns every applied overlay in order, each with the id of its `sourceId` entry. */
+export const getAppliedOverlays = async database => {
+  const sources = await database.selectRows(
+    `SELECT id, overlays, state != 'acknowledged' AS is_unsent, sequence FROM outbox WHERE is_applied
+     UNION ALL SELECT id, overlays, NOT is_acknowledged, 0 FROM foreign_blocks
+     ORDER BY sequence`,
+  );
+  return sources.flatMap(source =>
+    JSON.parse(source.overlays).map(overlay => ({
+      ...overlay,
+      sourceId: source.id,
+      sequence: source.sequence,
+      isUnsent: Boolean(source.is_unsent),
+    })),
+  );
+};

@@ -1,0 +1,36 @@
+/** @returns {Promise<{pendingCountsByKind: Record<string, number>, refusedCount: number}>} */
+export const getOutboxSummary = async database => {
+  const rows = await database.selectRows(
+    `SELECT kind, state, count(*) AS count FROM outbox WHERE state IN ('pending', 'refused') GROUP BY kind, state
+     UNION ALL
+     SELECT 'photo', iif(state = 'refused', 'refused', 'pending'), count(*) FROM uploads
+     WHERE state IN ('pending', 'refused') OR (
+       state = 'held' AND key IN (SELECT value FROM outbox, json_each(media_keys) WHERE outbox.state = 'pending')
+     )
+     GROUP BY 2`,
+  );
+  const pendingRows = rows.filter(row => row.state === 'pending');
+  const refusedRows = rows.filter(row => row.state === 'refused');
+  return {
+    pendingCountsByKind: Object.fromEntries(
+      pendingRows.map(row => [row.kind, row.count]),
+    ),
+    refusedCount: refusedRows.reduce((sum, row) => sum + row.count, 0),
+  };
+};
+
+/**
+ * Returns the bodies of this device's retained entries of `kind` whose body has `field` equal
+ * to `value`, newest first. They stand in for history that is unsent or cannot be fetched.
+ */
+export const listSubmittedRecords = async (database, kind, field, value) => {
+  const rows = await database.selectRows(
+    `SELECT id, body, state FROM outbox WHERE kind = ? AND json_set(body, '$.id', id) ->> ? = ? ORDER BY sequence DESC`,
+    [kind, field, value],
+  );
+  return rows.map(row => ({
+    ...JSON.parse(row.body),
+    id: row.id,
+    isUnsent: row.state !== 'acknowledged',
+  }));
+};

@@ -1,0 +1,35 @@
+import {splitSearchWords} from '@utils/searchText';
+
+export const getRecord = async (database, entity, id) =>
+  (
+    await database.selectData(
+      'SELECT data FROM records WHERE entity = ? AND id = ?',
+      [entity, id ?? null],
+    )
+  )[0] ?? null;
+
+/** For entities with few rows, such as sites, teams and templates. */
+export const listRecords = (database, entity) =>
+  database.selectData(
+    'SELECT data FROM records WHERE entity = ? ORDER BY name',
+    [entity],
+  );
+
+/**
+ * Joins `[sql, ...parameters]` conditions with AND. A falsy condition is skipped.
+ * @returns {{sql: string, parameters: unknown[]}}
+ */
+export const joinConditions = conditions => {
+  const activeConditions = conditions.filter(Boolean);
+  return {
+    sql: activeConditions.map(([sql]) => `(${sql})`).join(' AND '),
+    parameters: activeConditions.flatMap(([, ...parameters]) => parameters),
+  };
+};
+
+/** Returns one condition for each word of `search`, all of which must occur in `textExpression`. */
+export const buildSearchConditions = (
+  search = '',
+  textExpression = 'search_text',
+) =>
+  splitSearchWords(search).map(word => [`instr(${textExpression}, ?)`, word]);

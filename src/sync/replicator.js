@@ -1,0 +1,99 @@
+import {createListenerSet} from '@utils/createListenerSet';
+import {createTimer} from '@utils/createTimer';
+import {pullAllPages} from './deltaPull';
+import {createEventSocket} from './eventSocket';
+import {createRetryingJob} from './retryingJob';
+
+const POLL_INTERVAL_MS = 30000;
+// One change reaches every device at once, so their pulls are spread over this window.
+const EVENT_PULL_WINDOW_MS = 1500;
+
+/** Keeps the working set current: pulls after socket events, and polls while the socket is down. */
+export const createReplicator = ({
+  database,
+  httpClient,
+  network,
+  updateStatus,
+}) => {
+  const pageListeners = createListenerSet();
+  const messageListeners = createListenerSet();
+  let fullPull = null;
+  let lastServerVersion = null;
+
+  const handlePage = page => {
+    if (page.fullPullRowCount !== null) {
+      fullPull = {receivedCount: 0, totalCount: page.fullPullRowCount};
+    }
+    fullPull =
+      fullPull && page.hasMore
+        ? {
+            ...fullPull,
+            receivedCount: fullPull.receivedCount + page.changes.length,
+          }
+        : null;
+    updateStatus({
+      fullPull,
+      pullErrorCode: null,
+      ...(!page.hasMore && {lastSyncedAt: Date.now()}),
+    });
+    return Promise.all(pageListeners.notifyListeners(page));
+  };
+
+  const pullJob = createRetryingJob(() =>
+    pullAllPages({database, httpClient, onPage: handlePage}).catch(error => {
+      updateStatus({pullErrorCode: error.code ?? 'unknown'});
+      throw error;
+    }),
+  );
+  const eventPullTimer = createTimer(pullJob.runJob);
+  const pollTimer = createTimer(() => {
+    pollTimer.scheduleCall(POLL_INTERVAL_MS);
+    pullJob.runJob();
+  });
+
+  const startPolling = () => {
+    if (!pollTimer.isPending()) {
+      pollTimer.scheduleCall(POLL_INTERVAL_MS);
+    }
+  };
+
+  const handleMessage = message => {
+    if (message.type === 'ready') {
+      pollTimer.cancelCall();
+      pullJob.runJob();
+    } else if (
+      message.version !== lastServerVersion &&
+      !eventPullTimer.isPending()
+    ) {
+      // A pong with a new version reveals events that were dropped.
+      eventPullTimer.scheduleCall(Math.random() * EVENT_PULL_WINDOW_MS);
+    }
+    lastServerVersion = message.version;
+    messageListeners.notifyListeners(message);
+  };
+
+  const socket = createEventSocket({
+    network,
+    httpClient,
+    onMessage: handleMessage,
+    onClose: startPolling,
+  });
+
+  return {
+    pullChanges: pullJob.runJob,
+    openSocket: socket.openSocket,
+    subscribeToPages: pageListeners.addListener,
+    subscribeToMessages: messageListeners.addListener,
+    startReplication() {
+      pullJob.startJob();
+      socket.startSocket();
+      startPolling();
+    },
+    stopReplication() {
+      pullJob.stopJob();
+      socket.stopSocket();
+      pollTimer.cancelCall();
+      eventPullTimer.cancelCall();
+    },
+  };
+};

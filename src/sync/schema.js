@@ -1,0 +1,86 @@
+/**
+ * Migration n takes `PRAGMA user_version` from n to n + 1. A released migration
+ * never changes: append a new one.
+ */
+export const MIGRATIONS = [
+  [
+    // `server_data` is the pulled record and `data` is that record with unsent changes applied.
+    `CREATE TABLE records (
+      entity TEXT NOT NULL,
+      id TEXT NOT NULL,
+      is_obsolete INTEGER NOT NULL DEFAULT 0,
+      search_text TEXT NOT NULL,
+      name TEXT COLLATE NOCASE AS (data ->> 'name') STORED,
+      status TEXT AS (data ->> 'status') STORED,
+      category TEXT COLLATE NOCASE AS (data ->> 'category') STORED,
+      site_id TEXT AS (data ->> 'siteId') STORED,
+      asset_id TEXT AS (data ->> 'assetId') STORED,
+      due_at_ms INTEGER AS (round(1000 * unixepoch(coalesce(data ->> 'dueAt', data ->> 'nextDueAt'), 'subsec'))) STORED,
+      data TEXT NOT NULL,
+      server_data TEXT,
+      PRIMARY KEY (entity, id)
+    )`,
+    'CREATE INDEX records_by_name ON records (entity, name, id, status, site_id, category, search_text)',
+    'CREATE INDEX records_by_asset ON records (entity, asset_id) WHERE asset_id IS NOT NULL',
+    'CREATE INDEX records_by_due_time ON records (entity, due_at_ms, status) WHERE due_at_ms IS NOT NULL',
+    // `state` is pending, refused or acknowledged. `is_applied` is 1 while `overlays` affect `records`.
+    `CREATE TABLE outbox (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      kind TEXT NOT NULL,
+      asset_id TEXT,
+      url TEXT NOT NULL,
+      body TEXT NOT NULL,
+      media_keys TEXT NOT NULL,
+      overlays TEXT NOT NULL,
+      dependency_id TEXT,
+      is_blocking INTEGER NOT NULL,
+      is_applied INTEGER NOT NULL DEFAULT 1,
+      state TEXT NOT NULL DEFAULT 'pending',
+      error_code TEXT,
+      is_refusal_final INTEGER NOT NULL DEFAULT 0,
+      created_at_ms INTEGER NOT NULL,
+      acknowledged_at_ms INTEGER
+    )`,
+    'CREATE INDEX outbox_by_state ON outbox (state)',
+    'CREATE INDEX outbox_applied ON outbox (sequence) WHERE is_applied',
+    // `state` is held (until its record is acknowledged), pending, refused or acknowledged.
+    `CREATE TABLE uploads (
+      key TEXT PRIMARY KEY,
+      kind TEXT NOT NULL,
+      path TEXT NOT NULL,
+      state TEXT NOT NULL DEFAULT 'held',
+      error_code TEXT,
+      created_at_ms INTEGER NOT NULL,
+      acknowledged_at_ms INTEGER
+    )`,
+    // Failures that another user of this device recorded and this user has not pulled yet.
+    `CREATE TABLE foreign_blocks (
+      id TEXT PRIMARY KEY,
+      overlays TEXT NOT NULL,
+      is_acknowledged INTEGER NOT NULL DEFAULT 0
+    )`,
+    'CREATE TABLE media_cache (path TEXT PRIMARY KEY, byte_count INTEGER NOT NULL, used_at_ms INTEGER NOT NULL)',
+    'CREATE TABLE drafts (key TEXT PRIMARY KEY, data TEXT NOT NULL, updated_at_ms INTEGER NOT NULL)',
+    'CREATE TABLE metadata (key TEXT PRIMARY KEY, data TEXT NOT NULL)',
+  ],
+];
+
+export const migrateSchema = async (connection, migrations = MIGRATIONS) => {
+  const [{user_version: storedVersion}] = await connection.selectRows(
+    'PRAGMA user_version',
+    [],
+  );
+  if (storedVersion > migrations.length) {
+    throw new Error(
+      `The database has schema version ${storedVersion}; this app supports up to ${migrations.length}.`,
+    );
+  }
+  for (let version = storedVersion; version < migrations.length; version++) {
+    const statements = [
+      ...migrations[version],
+      `PRAGMA user_version = ${version + 1}`,
+    ];
+    await connection.executeBatch(statements.map(sql => [sql]));
+  }
+};

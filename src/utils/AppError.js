@@ -1,0 +1,11 @@
+/** An error with a stable `code`, which `describeError` translates for users. */
+export class AppError extends Error {
+  /** `status` is the HTTP status if the Kitproof server returned the error. */
+  constructor(code, message, {status = null, fieldErrors = {}} = {}) {
+    super(message);
+    this.name = 'AppError';
+    this.code = code;
+    this.status = status;
+    this.fieldErrors = fieldErrors;
+  }
+}

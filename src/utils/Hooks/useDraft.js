@@ -1,0 +1,64 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useSyncEngine} from '@providers/AccountContext';
+import {useToast} from '@providers/ToastProvider';
+import {deleteDraft, getDraft, saveDraft} from '@sync/drafts';
+import {useThrowInRender} from './useThrowInRender';
+
+/**
+ * Form state that is written to SQLite on every change, so it survives the app being killed.
+ * `draft` is undefined while loading. `createDraft` is called only if none is stored.
+ */
+export const useDraft = (draftKey, createDraft) => {
+  const {database, outbox} = useSyncEngine();
+  const {showError} = useToast();
+  const throwInRender = useThrowInRender();
+  const [state, setState] = useState({});
+  const createDraftRef = useRef(createDraft);
+  // Null once the draft is submitted or discarded, so that a late update cannot store it again.
+  const openDraftRef = useRef(null);
+
+  useEffect(() => {
+    getDraft(database, draftKey).then(storedDraft => {
+      const draft = storedDraft ?? createDraftRef.current();
+      openDraftRef.current = {draft, isStored: Boolean(storedDraft)};
+      setState({draft, isResumed: Boolean(storedDraft)});
+    }, throwInRender);
+  }, [database, draftKey, throwInRender]);
+
+  /** `getChanges(draft)` returns the fields to replace. */
+  const updateDraft = useCallback(
+    getChanges => {
+      if (!openDraftRef.current) {
+        return;
+      }
+      const {draft: previousDraft, isStored} = openDraftRef.current;
+      const draft = {...previousDraft, ...getChanges(previousDraft)};
+      openDraftRef.current = {draft, isStored: true};
+      setState(previousState => ({...previousState, draft}));
+      saveDraft(database, draftKey, draft, {isSilent: isStored}).catch(
+        showError,
+      );
+    },
+    [database, draftKey, showError],
+  );
+
+  const closeDraft = async commitDeletion => {
+    const openDraft = openDraftRef.current;
+    openDraftRef.current = null;
+    try {
+      return await commitDeletion();
+    } catch (error) {
+      openDraftRef.current = openDraft;
+      throw error;
+    }
+  };
+
+  return {
+    ...state,
+    updateDraft,
+    discardDraft: () => closeDraft(() => deleteDraft(database, draftKey)),
+    /** Replaces the draft with outbox entries in one transaction. See `outbox.submitEntries`. */
+    submitDraft: (entries, options) =>
+      closeDraft(() => outbox.submitEntries(entries, {...options, draftKey})),
+  };
+};

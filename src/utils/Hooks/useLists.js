@@ -1,0 +1,54 @@
+import {useMemo, useState} from 'react';
+import {useSyncEngine} from '@providers/AccountContext';
+import {useLocalQuery} from './useLocalQuery';
+
+const PAGE_SIZE = 30;
+
+/**
+ * What `PagedList` renders. `items` is undefined until the first page has loaded.
+ * @typedef {{items?: object[], error?: object, isLoadingMore?: boolean, loadMore(): void, refreshItems(): Promise<unknown>}} ListState
+ */
+
+/**
+ * Pages through `runQuery(database, filters, limit)`.
+ * @returns {ListState}
+ */
+export const useLocalList = (runQuery, filters) => {
+  const {synchroniseNow} = useSyncEngine();
+  const filterKey = JSON.stringify(filters);
+  const [paging, setPaging] = useState({filterKey, limit: PAGE_SIZE});
+  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const items = useLocalQuery(runQuery, filters, limit);
+
+  return {
+    items,
+    loadMore: () =>
+      items?.length === limit &&
+      setPaging({filterKey, limit: limit + PAGE_SIZE}),
+    refreshItems: synchroniseNow,
+  };
+};
+
+/**
+ * Adapts the result of a `defineListEndpoint` hook.
+ * @returns {ListState}
+ */
+export const useServerList = ({
+  currentData,
+  error,
+  isFetching,
+  isFetchingNextPage,
+  hasNextPage,
+  fetchNextPage,
+  refetch,
+}) => ({
+  items: useMemo(
+    () => currentData?.pages.flatMap(page => page.results),
+    [currentData],
+  ),
+  error: isFetching ? undefined : error,
+  hasMore: hasNextPage,
+  isLoadingMore: isFetchingNextPage,
+  loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
+  refreshItems: refetch,
+});

@@ -1,0 +1,43 @@
+import i18n from '@translations/i18n';
+import {
+  formatDay,
+  formatDaysAgo,
+  formatTimeOrDay,
+  getDayOffset,
+  isPast,
+} from './dates';
+
+/** Returns the note beside an asset's status badge, such as "Back today" or "Check overdue". */
+export const describeAssetState = (asset, timeZone) => {
+  if (asset.status === 'out_of_service' || asset.status === 'archived') {
+    return {
+      text: i18n.t('assetState.since', {
+        when: formatTimeOrDay(asset.statusChangedAt, timeZone),
+      }),
+    };
+  }
+  if (isPast(asset.nextDueAt)) {
+    return {text: i18n.t('assetState.checkOverdue'), isUrgent: true};
+  }
+  if (asset.status === 'on_loan') {
+    return isPast(asset.loanDueAt)
+      ? {text: i18n.t('assetState.returnOverdue'), isUrgent: true}
+      : {
+          text: i18n.t('assetState.back', {
+            when: formatDay(asset.loanDueAt, timeZone),
+          }),
+        };
+  }
+  if (asset.lastCheckAt && getDayOffset(asset.nextDueAt, timeZone) > 1) {
+    return {
+      text: i18n.t('assetState.checked', {
+        when: formatDaysAgo(asset.lastCheckAt, timeZone),
+      }),
+    };
+  }
+  return {
+    text: i18n.t('assetState.checkDue', {
+      when: formatDay(asset.nextDueAt, timeZone),
+    }),
+  };
+};

@@ -1,0 +1,47 @@
+import {number, string} from 'yup';
+import {MAX_NAME_LENGTH} from '@constants/limits';
+import i18n from '@translations/i18n';
+import {parseDecimal} from './numbers';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+const REQUIRED_MESSAGE = i18n.t('validation.required');
+
+export const defineOptionalText = (maxLength = MAX_NAME_LENGTH) =>
+  string()
+    .trim()
+    .max(maxLength, i18n.t('validation.tooLong', {count: maxLength}));
+
+export const defineRequiredText = maxLength =>
+  defineOptionalText(maxLength).required(REQUIRED_MESSAGE);
+
+export const defineRequiredChoice = () =>
+  string().required(i18n.t('validation.chooseOne'));
+
+export const defineEmail = () =>
+  defineRequiredText(254).email(i18n.t('validation.email'));
+
+export const definePassword = () => string().required(REQUIRED_MESSAGE);
+
+export const defineNewPassword = () =>
+  definePassword().min(
+    MIN_PASSWORD_LENGTH,
+    i18n.t('errors.password_too_short'),
+  );
+
+/** For a text field: the schema casts its text to a number. */
+export const defineDecimal = (
+  min,
+  max,
+  message = i18n.t('validation.numberRange', {min, max}),
+) =>
+  number()
+    .transform((_value, text) => parseDecimal(text) ?? undefined)
+    .required(message)
+    .min(min, message)
+    .max(max, message);
+
+export const defineInteger = (min, max) => {
+  const message = i18n.t('validation.integerRange', {min, max});
+  return defineDecimal(min, max, message).integer(message);
+};
