@@ -1,0 +1,5 @@
+/** The server enforces the same limits. */
+export const MAX_NAME_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 2000;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_REFERENCE_PHOTO_COUNT = 5;

@@ -1,0 +1,43 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {HISTORY_TAG, serverApi} from '@api/serverApi';
+import {AccountContext} from './AccountContext';
+import LookupProvider from './LookupProvider';
+import {useSessionManager} from './RuntimeContext';
+
+/** Keeps the account that was active when it mounted, so it must be remounted for another user. */
+const AccountProvider = ({user, children}) => {
+  const dispatch = useDispatch();
+  const [account] = useState(useSessionManager().getActiveAccount);
+  const contextValue = useMemo(() => ({account, user}), [account, user]);
+
+  useEffect(() => {
+    const {subscribeToPages, subscribeToStatus} = account.syncEngine;
+    let lastCursor = null;
+    // The cursor moves with every write, also to history that is not replicated.
+    const refetchHistory = ({cursor, hasMore}) => {
+      if (!hasMore && cursor !== lastCursor) {
+        lastCursor = cursor;
+        dispatch(serverApi.util.invalidateTags([HISTORY_TAG]));
+      }
+    };
+    const forgetCursorWhenOffline = ({hasConnection, pullErrorCode}) => {
+      if (!hasConnection || pullErrorCode) {
+        lastCursor = null;
+      }
+    };
+    const subscriptions = [
+      subscribeToPages(refetchHistory),
+      subscribeToStatus(forgetCursorWhenOffline),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [account, dispatch]);
+
+  return (
+    <AccountContext value={contextValue}>
+      <LookupProvider>{children}</LookupProvider>
+    </AccountContext>
+  );
+};
+
+export default AccountProvider;

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import PendingScreen from '@components/States/PendingScreen';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {useHasRole} from '@providers/AccountContext';
+import AssetChecksTab from '@screens/MainStack/Inspections/AssetChecksTab';
+import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
+import {listOpenIssues} from '@sync/queries/issues';
+import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import AssetActions from './AssetActions';
+import AssetMenu from './AssetMenu';
+import AssetOverview from './AssetOverview';
+
+const MAX_OPEN_ISSUE_COUNT = 99;
+const TAB_COMPONENTS = {
+  overview: AssetOverview,
+  checks: AssetChecksTab,
+  issues: AssetIssuesTab,
+};
+
+const AssetDetail = ({id, onClose}) => {
+  const {t} = useTranslation();
+  const isSupervisor = useHasRole('supervisor');
+  const [selectedTab, setSelectedTab] = useState('overview');
+  const asset = useLocalRecord('asset', id);
+  const openIssues =
+    useLocalQuery(listOpenIssues, {assetId: id}, MAX_OPEN_ISSUE_COUNT) ?? [];
+  if (!asset) {
+    return (
+      <PendingScreen
+        title={t('assetDetail.title')}
+        isMissing={asset === null}
+      />
+    );
+  }
+
+  const TabContent = TAB_COMPONENTS[selectedTab];
+  const tabs = Object.keys(TAB_COMPONENTS).map(value => ({
+    value,
+    label: t(`assetDetail.tabs.${value}`),
+    count: value === 'issues' ? openIssues.length : 0,
+  }));
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={asset.name}
+          actions={
+            isSupervisor && <AssetMenu asset={asset} onDeleted={onClose} />
+          }>
+          <UnderlineTabs
+            tabs={tabs}
+            value={selectedTab}
+            onChange={setSelectedTab}
+          />
+        </ScreenHeader>
+      }
+      footer={asset.status !== 'archived' && <AssetActions asset={asset} />}>
+      <TabContent
+        asset={asset}
+        openIssues={openIssues}
+        onSelectTab={setSelectedTab}
+      />
+    </ScreenLayout>
+  );
+};
+
+export default AssetDetail;

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import IconButton from '@components/Buttons/IconButton';
+import IdentifyButton from '@components/Buttons/IdentifyButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import {ROUTES} from '@constants/routeNames';
+import {useHasRole} from '@providers/AccountContext';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import AssetSearchList from './AssetSearchList';
+
+const AssetList = ({selectedId, onSelect}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const isSupervisor = useHasRole('supervisor');
+
+  const actions = (
+    <>
+      {isTablet && <IdentifyButton isInHeader />}
+      {isSupervisor && (
+        <IconButton
+          icon="plus"
+          color="link"
+          label={t('assetForm.addTitle')}
+          onPress={() => navigation.navigate(ROUTES.ASSET_FORM)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          leading="none"
+          title={t('routes.Assets')}
+          actions={actions}
+        />
+      }
+      floatingButton={!isTablet && <IdentifyButton />}>
+      <AssetSearchList
+        selectedIds={[selectedId]}
+        onSelect={onSelect}
+        hasFloatingButton={!isTablet}
+      />
+    </ScreenLayout>
+  );
+};
+
+export default AssetList;

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDeleteAssetMutation, useRestoreAssetMutation} from '@api/assetsApi';
+import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import MenuSheet from '@components/BottomSheets/MenuSheet';
+import IconButton from '@components/Buttons/IconButton';
+import {ROUTES} from '@constants/routeNames';
+import {useToast} from '@providers/ToastProvider';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useSheet} from '@utils/Hooks/useSheet';
+
+const AssetMenu = ({asset, onDeleted}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {showSuccess} = useToast();
+  const menuSheet = useSheet();
+  const removalSheet = useSheet();
+  const [deleteAsset] = useDeleteAssetMutation();
+  const [restoreAsset] = useRestoreAssetMutation();
+  const {id, name} = asset;
+  const removal = asset.hasHistory ? 'archive' : 'delete';
+
+  const [removeAsset] = useAsyncAction(async () => {
+    const archivedAsset = await deleteAsset(id).unwrap();
+    showSuccess(
+      t(archivedAsset ? 'assetMenu.archive.done' : 'assetMenu.delete.done', {
+        name,
+      }),
+    );
+    if (!archivedAsset) {
+      onDeleted();
+    }
+  });
+
+  const [unarchiveAsset] = useAsyncAction(async () => {
+    await restoreAsset(id).unwrap();
+    showSuccess(t('assetMenu.restored', {name}));
+  });
+
+  const lifecycleAction =
+    asset.status === 'archived'
+      ? {
+          icon: 'archive-arrow-up-outline',
+          label: t('assetMenu.restore'),
+          onPress: unarchiveAsset,
+        }
+      : {
+          icon: asset.hasHistory ? 'archive-outline' : 'trash-can-outline',
+          label: t(`assetMenu.${removal}.action`),
+          isDestructive: true,
+          onPress: removalSheet.openSheet,
+        };
+
+  return (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        size={24}
+        label={t('assetForm.editTitle')}
+        onPress={() => navigation.navigate(ROUTES.ASSET_FORM, {id})}
+      />
+      <IconButton
+        icon="dots-vertical"
+        size={24}
+        label={t('common.moreActions')}
+        onPress={menuSheet.openSheet}
+      />
+      <MenuSheet
+        {...menuSheet.props}
+        title={name}
+        actions={[lifecycleAction]}
+      />
+      <ConfirmSheet
+        {...removalSheet.props}
+        isDestructive
+        title={t(`assetMenu.${removal}.title`, {name})}
+        message={t(`assetMenu.${removal}.message`)}
+        confirmLabel={t(`assetMenu.${removal}.action`)}
+        onConfirmed={removeAsset}
+      />
+    </>
+  );
+};
+
+export default AssetMenu;

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import ScrollContent from '@components/Layout/ScrollContent';
+import {ROUTES} from '@constants/routeNames';
+import {useHasRole, useSyncEngine} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import RecentChecksCard from '@screens/MainStack/Inspections/RecentChecksCard';
+import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
+import AssetBanner from './AssetBanner';
+import AssetSummaryCard from './AssetSummaryCard';
+
+const AssetOverview = ({asset, openIssues, onSelectTab}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {synchroniseNow} = useSyncEngine();
+  const isSupervisor = useHasRole('supervisor');
+  const site = useLookup('site').byId[asset.siteId];
+  const addPhotosAction = {
+    label: t('assetDetail.addPhotos'),
+    onPress: () => navigation.navigate(ROUTES.ASSET_FORM, {id: asset.id}),
+  };
+
+  return (
+    <ScrollContent isWide onRefresh={synchroniseNow}>
+      <AssetBanner
+        asset={asset}
+        openIssues={openIssues}
+        timeZone={site?.timeZone}
+      />
+      {asset.photoKeys.length === 0 && (
+        <Banner
+          icon="camera-outline"
+          message={t('assetDetail.noPhotos')}
+          action={isSupervisor && addPhotosAction}
+        />
+      )}
+      <AssetSummaryCard asset={asset} site={site} />
+      {openIssues.length > 0 && (
+        <OpenIssuesCard
+          assetId={asset.id}
+          onSeeAll={() => onSelectTab('issues')}
+        />
+      )}
+      <RecentChecksCard asset={asset} onSeeAll={() => onSelectTab('checks')} />
+    </ScrollContent>
+  );
+};
+
+export default AssetOverview;

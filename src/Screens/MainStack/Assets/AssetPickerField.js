@@ -1,0 +1,135 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import Sheet from '@components/BottomSheets/Sheet';
+import ActionButton from '@components/Buttons/ActionButton';
+import IconButton from '@components/Buttons/IconButton';
+import ListRow from '@components/Cards/ListRow';
+import TextRow from '@components/Cards/TextRow';
+import FieldFrame from '@components/Forms/FieldFrame';
+import OptionRow from '@components/Forms/OptionRow';
+import Thumbnail from '@components/Media/Thumbnail';
+import SearchField from '@components/TextInput/SearchField';
+import {listAssets} from '@sync/queries/assets';
+import i18n from '@translations/i18n';
+import {useLocalList} from '@utils/Hooks/useLists';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {joinDetails} from '@utils/text';
+
+const buildRowProps = asset => ({
+  leading: <Thumbnail mediaKey={asset.photoKeys[0]} />,
+  title: asset.name,
+  subtitle: joinDetails(asset.assetTag, i18n.t(`assetStatus.${asset.status}`)),
+});
+
+const SelectedAsset = ({assetId, onRemove}) => {
+  const {t} = useTranslation();
+  const asset = useLocalRecord('asset', assetId);
+  return asset ? (
+    <ListRow
+      {...buildRowProps(asset)}
+      trailing={
+        <IconButton
+          icon="close"
+          size={22}
+          color="secondaryText"
+          label={t('assetPicker.remove', {name: asset.name})}
+          onPress={onRemove}
+        />
+      }
+    />
+  ) : null;
+};
+
+const AssetOptions = ({status, selectedIds, isMultiple, onToggle}) => {
+  const {t} = useTranslation();
+  const [search, setSearch] = useState('');
+  const {items, loadMore} = useLocalList(listAssets, {search, status});
+  return (
+    <>
+      <SearchField
+        label={t('assets.search')}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <FlatList
+        data={items}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={loadMore}
+        ListEmptyComponent={items && <TextRow text={t('states.noResults')} />}
+        renderItem={({item}) => (
+          <OptionRow
+            {...buildRowProps(item)}
+            isMultiple={isMultiple}
+            isSelected={selectedIds.includes(item.id)}
+            onPress={() => onToggle(item.id)}
+          />
+        )}
+      />
+    </>
+  );
+};
+
+/**
+ * @param {string | string[]} props.value one asset id, or an array to select several
+ * @param {string} [props.status] offers only assets with this status
+ */
+const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
+  const {t} = useTranslation();
+  const sheet = useSheet();
+  const isMultiple = Array.isArray(value);
+  const selectedIds = [value].flat().filter(Boolean);
+
+  const removeAsset = assetId =>
+    onChange(isMultiple ? value.filter(id => id !== assetId) : '');
+
+  const toggleAsset = assetId => {
+    if (!isMultiple) {
+      onChange(assetId);
+      sheet.closeSheet();
+    } else if (value.includes(assetId)) {
+      removeAsset(assetId);
+    } else {
+      onChange([...value, assetId]);
+    }
+  };
+
+  return (
+    <FieldFrame {...frameProps}>
+      {selectedIds.map(assetId => (
+        <SelectedAsset
+          key={assetId}
+          assetId={assetId}
+          onRemove={() => removeAsset(assetId)}
+        />
+      ))}
+      {(isMultiple || !value) && (
+        <ActionButton
+          variant="secondary"
+          icon="magnify"
+          label={t('assetPicker.choose')}
+          onPress={sheet.openSheet}
+        />
+      )}
+      <Sheet
+        {...sheet.props}
+        title={t('assetPicker.choose')}
+        isScrollable={false}
+        footer={
+          isMultiple && (
+            <ActionButton label={t('common.done')} onPress={sheet.closeSheet} />
+          )
+        }>
+        <AssetOptions
+          status={status}
+          selectedIds={selectedIds}
+          isMultiple={isMultiple}
+          onToggle={toggleAsset}
+        />
+      </Sheet>
+    </FieldFrame>
+  );
+};
+
+export default AssetPickerField;

@@ -1,0 +1,132 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RESULT_STYLES} from '@components/Badges/ResultBadge';
+import ChoiceButtons from '@components/Forms/ChoiceButtons';
+import Chip from '@components/Lists/Chip';
+import PhotoField from '@components/Media/PhotoField';
+import AppText from '@components/Text/AppText';
+import {SIGNED_DECIMAL_INPUT} from '@components/TextInput/keyboards';
+import TextField from '@components/TextInput/TextField';
+import {isItemFailed, NOT_APPLICABLE} from '@utils/inspectionRules';
+import {isAmbiguousDecimal, parseDecimal} from '@utils/numbers';
+import {describeRange} from './describeItem';
+
+const PassFailInput = ({item, answer, isMissing, onChange}) => {
+  const {t} = useTranslation();
+  const options = Object.entries(RESULT_STYLES).map(([value, style]) => ({
+    value,
+    label: t(`checklistItem.${value}`),
+    ...style,
+  }));
+  return (
+    <ChoiceButtons
+      groupLabel={item.label}
+      options={options}
+      value={answer.value}
+      error={isMissing && t('checklistItem.answerRequired')}
+      onChange={value => onChange({value})}
+    />
+  );
+};
+
+const NumberInput = ({item, answer, isMissing, onChange}) => {
+  const {t} = useTranslation();
+  const range = describeRange(item);
+  const [error] = [
+    isAmbiguousDecimal(answer.text) &&
+      t('checklistItem.ambiguousNumber', {
+        whole: answer.text.replace(',', ''),
+        decimal: answer.text.replace(',', '.'),
+      }),
+    isMissing && t('checklistItem.numberRequired'),
+    isItemFailed(item, answer.value) && t('checklistItem.outOfRange', {range}),
+  ].filter(Boolean);
+  return (
+    <TextField
+      {...SIGNED_DECIMAL_INPUT}
+      aria-label={item.label}
+      suffix={item.unit}
+      hint={range}
+      error={error}
+      value={answer.text}
+      onChangeText={text =>
+        onChange({
+          text,
+          value: isAmbiguousDecimal(text) ? null : parseDecimal(text),
+        })
+      }
+    />
+  );
+};
+
+const FreeTextInput = ({item, answer, isMissing, onChange}) => {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      aria-label={item.label}
+      multiline
+      error={isMissing && t('checklistItem.answerRequired')}
+      value={answer.text}
+      onChangeText={text => onChange({text, value: text.trim() || null})}
+    />
+  );
+};
+
+const PhotoInput = ({answer, isMissing, onChange}) => {
+  const {t} = useTranslation();
+  return (
+    <PhotoField
+      value={answer.photoKeys}
+      error={isMissing && t('validation.photoRequired')}
+      onChange={photoKeys => onChange({photoKeys})}
+    />
+  );
+};
+
+const INPUTS_BY_TYPE = {
+  number: NumberInput,
+  text: FreeTextInput,
+  photo: PhotoInput,
+};
+
+/** The control for an item's own answer. `onChange` receives the changed fields of the answer. */
+const AnswerInput = props => {
+  const {t} = useTranslation();
+  const {item, answer, onChange} = props;
+  if (item.type === 'pass_fail') {
+    return <PassFailInput {...props} />;
+  }
+  const Input = INPUTS_BY_TYPE[item.type];
+  // Text that is being typed, as on the way to "nail", keeps its field.
+  const isNotApplicable = answer.value === NOT_APPLICABLE && answer.text === '';
+  return (
+    <View style={styles.row}>
+      <View style={styles.input}>
+        {isNotApplicable ? (
+          <AppText color="secondaryText" style={styles.notApplicable}>
+            {t('checklistItem.notApplicable')}
+          </AppText>
+        ) : (
+          <Input {...props} />
+        )}
+      </View>
+      <Chip
+        role="checkbox"
+        aria-checked={isNotApplicable}
+        isSelected={isNotApplicable}
+        label={t('checklistItem.na')}
+        onPress={() =>
+          onChange({text: '', value: isNotApplicable ? null : NOT_APPLICABLE})
+        }
+      />
+    </View>
+  );
+};
+
+export default AnswerInput;
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  input: {flex: 1},
+  notApplicable: {paddingVertical: 12},
+});

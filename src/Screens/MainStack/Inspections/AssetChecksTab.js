@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import ResultBadge from '@components/Badges/ResultBadge';
+import UnsentBadge from '@components/Badges/UnsentBadge';
+import RecordCard from '@components/Cards/RecordCard';
+import {describeCondition} from '@components/Condition/conditionScores';
+import PagedList from '@components/Lists/PagedList';
+import EmptyState from '@components/States/EmptyState';
+import {useAssetChecks} from './useAssetChecks';
+import {useInspectionRowProps} from './useInspectionRowProps';
+
+const AssetChecksTab = ({asset}) => {
+  const {t} = useTranslation();
+  const getRowProps = useInspectionRowProps();
+  const list = useAssetChecks(asset);
+  return (
+    <PagedList
+      list={list}
+      emptyState={
+        <EmptyState
+          icon="clipboard-check-outline"
+          title={t('inspectionList.empty')}
+          message={t('inspectionList.emptyHint')}
+        />
+      }
+      renderItem={inspection => (
+        <RecordCard
+          {...getRowProps(inspection)}
+          badges={
+            <>
+              <ResultBadge result={inspection.result} />
+              {inspection.isUnsent && <UnsentBadge />}
+            </>
+          }
+          note={
+            inspection.aiCondition &&
+            describeCondition(inspection.aiCondition.score)
+          }
+        />
+      )}
+    />
+  );
+};
+
+export default AssetChecksTab;

@@ -1,0 +1,75 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import CriticalBadge from '@components/Badges/CriticalBadge';
+import Card from '@components/Cards/Card';
+import PhotoField from '@components/Media/PhotoField';
+import AppText from '@components/Text/AppText';
+import TextField from '@components/TextInput/TextField';
+import {isItemFailed} from '@utils/inspectionRules';
+import AnswerInput from './AnswerInput';
+import {isNoteRequired, listMissingFields} from './inspectionDraft';
+
+/** `onAnswer(itemId, changes)` must be stable, so that an answer re-renders only its own card. */
+const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
+  const {t} = useTranslation();
+  const isFailed = isItemFailed(item, answer.value);
+  const missingFields = showsErrors ? listMissingFields(item, answer) : [];
+  const changeAnswer = changes => onAnswer(item.id, changes);
+
+  return (
+    <Card
+      role="group"
+      aria-label={t('checklistItem.number', {number})}
+      isDanger={isFailed}>
+      <View style={styles.heading}>
+        <AppText
+          variant="cardTitle"
+          style={styles.label}>{`${number}. ${item.label}`}</AppText>
+        {item.critical && <CriticalBadge />}
+      </View>
+      <AnswerInput
+        item={item}
+        answer={answer}
+        isMissing={missingFields.includes(
+          item.type === 'photo' ? 'photoKeys' : 'value',
+        )}
+        onChange={changeAnswer}
+      />
+      {isNoteRequired(item, answer) && (
+        <TextField
+          label={t(
+            isFailed
+              ? 'checklistItem.failureNote'
+              : 'checklistItem.notApplicableNote',
+          )}
+          isRequired
+          multiline
+          value={answer.note}
+          error={
+            missingFields.includes('note') && t('checklistItem.noteRequired')
+          }
+          onChangeText={note => changeAnswer({note})}
+        />
+      )}
+      {isFailed && (
+        <PhotoField
+          label={t('photos.label')}
+          isRequired
+          value={answer.photoKeys}
+          error={
+            missingFields.includes('photoKeys') && t('validation.photoRequired')
+          }
+          onChange={photoKeys => changeAnswer({photoKeys})}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default memo(ChecklistItemCard);
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  label: {flex: 1},
+});

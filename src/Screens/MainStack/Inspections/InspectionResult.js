@@ -1,0 +1,147 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import ResultBadge from '@components/Badges/ResultBadge';
+import Banner from '@components/Banners/Banner';
+import ActionButton from '@components/Buttons/ActionButton';
+import ListRow from '@components/Cards/ListRow';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import Thumbnail from '@components/Media/Thumbnail';
+import EmptyState from '@components/States/EmptyState';
+import PendingScreen from '@components/States/PendingScreen';
+import {ROUTES} from '@constants/routeNames';
+import {
+  failsInspection,
+  isInspectionBlocking,
+  isItemFailed,
+} from '@utils/inspectionRules';
+import InspectionSummaryCard from './InspectionSummaryCard';
+import {useInspection} from './useInspection';
+
+const getBlockCause = answeredItems => {
+  const failure = answeredItems.find(({item, answer}) =>
+    failsInspection(item, answer.value),
+  );
+  return failure?.item.type ?? 'condition';
+};
+
+/** A pass never says "ready" while the asset is blocked for another reason. */
+const describeVerdict = (t, {inspection, asset, answeredItems}) => {
+  const {name} = asset;
+  const unusable = {
+    icon: 'hand-back-right-outline',
+    fill: 'danger',
+    title: t('inspectionResult.doNotUse'),
+  };
+  if (isInspectionBlocking(inspection)) {
+    const cause = t(`inspectionResult.causes.${getBlockCause(answeredItems)}`, {
+      name,
+    });
+    return {
+      ...unusable,
+      message: t(
+        inspection.isUnsent
+          ? 'inspectionResult.blockedUnsent'
+          : 'inspectionResult.blockedSent',
+        {cause},
+      ),
+    };
+  }
+  if (asset.status === 'out_of_service' || asset.status === 'archived') {
+    return {
+      ...unusable,
+      message: t(`inspectionResult.stillBlocked.${asset.status}`, {name}),
+    };
+  }
+  return {
+    icon: 'check-bold',
+    fill: 'success',
+    title: t('inspectionResult.passed'),
+    message: t('inspectionResult.passedHint', {name}),
+  };
+};
+
+const Verdict = ({details}) => {
+  const {t} = useTranslation();
+  const verdict = describeVerdict(t, details);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(verdict.title);
+  }, [verdict.title]);
+  return <EmptyState {...verdict} />;
+};
+
+const InspectionResult = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const {details} = useInspection(route.params.id);
+  if (!details) {
+    return <PendingScreen title={t('inspectionResult.title')} />;
+  }
+
+  const {inspection, asset, answeredItems} = details;
+  const failures = answeredItems.filter(({item, answer}) =>
+    isItemFailed(item, answer.value),
+  );
+
+  const reportFailures = () =>
+    navigation.navigate(ROUTES.REPORT_ISSUE, {
+      assetId: asset.id,
+      description: failures
+        .map(({item, answer}) => `${answer.note} (${item.label})`)
+        .join('\n'),
+      photoKeys: failures.flatMap(({answer}) => answer.photoKeys),
+    });
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader leading="close" title={t('inspectionResult.title')} />
+      }
+      footer={
+        <>
+          <ActionButton
+            variant="secondary"
+            label={t('inspectionResult.viewAsset')}
+            onPress={() =>
+              navigation.popTo(ROUTES.ASSET_DETAIL, {id: asset.id})
+            }
+          />
+          <ActionButton
+            label={t('common.done')}
+            onPress={navigation.popToTop}
+          />
+        </>
+      }>
+      <ScrollContent>
+        <Verdict details={details} />
+        {failures.length > 0 && !isInspectionBlocking(inspection) && (
+          <Banner
+            tone="warning"
+            message={t('inspectionResult.minorFailures', {
+              count: failures.length,
+            })}
+            action={{
+              label: t('assetDetail.reportIssue'),
+              onPress: reportFailures,
+            }}
+          />
+        )}
+        <InspectionSummaryCard
+          details={details}
+          leadingRows={failures.map(({item, answer}) => (
+            <ListRow
+              key={item.id}
+              leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
+              title={item.label}
+              subtitle={answer.note}
+              trailing={<ResultBadge result="fail" />}
+            />
+          ))}
+        />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default InspectionResult;

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import DetailRow from '@components/Cards/DetailRow';
+import SectionCard from '@components/Cards/SectionCard';
+import {describeCondition} from '@components/Condition/conditionScores';
+import {formatDateTime} from '@utils/dates';
+import {
+  isItemAssessed,
+  isItemFailed,
+  NOT_APPLICABLE,
+} from '@utils/inspectionRules';
+
+const countOutcomes = answeredItems => {
+  const countItems = predicate =>
+    answeredItems.filter(({item, answer}) => predicate(item, answer.value))
+      .length;
+  const failed = countItems(isItemFailed);
+  return {
+    passed: countItems(isItemAssessed) - failed,
+    failed,
+    notApplicable: countItems((_item, value) => value === NOT_APPLICABLE),
+  };
+};
+
+/** `leadingRows` and `children` are further rows before and after the summary. */
+const InspectionSummaryCard = ({
+  details: {inspection, site, answeredItems},
+  leadingRows,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const itemSummary = Object.entries(countOutcomes(answeredItems))
+    .filter(([, count]) => count > 0)
+    .map(([outcome, count]) => t(`inspectionSummary.${outcome}`, {count}))
+    .join(', ');
+
+  return (
+    <SectionCard>
+      {leadingRows}
+      {itemSummary !== '' && (
+        <DetailRow label={t('inspectionSummary.items')} value={itemSummary} />
+      )}
+      <DetailRow
+        label={t('condition.label')}
+        value={describeCondition(inspection.aiCondition.score)}
+      />
+      <DetailRow
+        label={t('inspectionSummary.location')}
+        value={t(
+          inspection.locationVerified
+            ? 'inspectionSummary.verified'
+            : 'inspectionSummary.unverified',
+          {site: site?.name},
+        )}
+        valueColor={inspection.locationVerified ? undefined : 'danger'}
+      />
+      {inspection.locationReason !== '' && (
+        <DetailRow
+          label={t('inspectionSummary.reason')}
+          value={inspection.locationReason}
+        />
+      )}
+      <DetailRow
+        label={t('inspectionSummary.submitted')}
+        value={formatDateTime(inspection.submittedAt, site?.timeZone)}
+      />
+      {children}
+    </SectionCard>
+  );
+};
+
+export default InspectionSummaryCard;

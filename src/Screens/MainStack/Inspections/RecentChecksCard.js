@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import ResultBadge from '@components/Badges/ResultBadge';
+import UnsentBadge from '@components/Badges/UnsentBadge';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import TextRow from '@components/Cards/TextRow';
+import {useAssetChecks} from './useAssetChecks';
+import {useInspectionRowProps} from './useInspectionRowProps';
+
+const MAX_ROW_COUNT = 3;
+
+const RecentChecksCard = ({asset, onSeeAll}) => {
+  const {t} = useTranslation();
+  const getRowProps = useInspectionRowProps();
+  const {items = []} = useAssetChecks(asset, MAX_ROW_COUNT);
+
+  return (
+    <SectionCard
+      title={t('inspectionList.recent')}
+      action={
+        items.length > 0 && {label: t('common.seeAll'), onPress: onSeeAll}
+      }>
+      {items.slice(0, MAX_ROW_COUNT).map(inspection => (
+        <ListRow
+          key={inspection.id}
+          {...getRowProps(inspection)}
+          trailing={
+            <View style={styles.badges}>
+              <ResultBadge result={inspection.result} />
+              {inspection.isUnsent && <UnsentBadge />}
+            </View>
+          }
+        />
+      ))}
+      {items.length === 0 && <TextRow text={t('inspectionList.emptyHint')} />}
+    </SectionCard>
+  );
+};
+
+export default RecentChecksCard;
+
+const styles = StyleSheet.create({badges: {alignItems: 'flex-end', gap: 4}});

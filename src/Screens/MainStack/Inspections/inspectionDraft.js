@@ -1,0 +1,120 @@
+import {v4 as generateUuid} from 'uuid';
+import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {buildBlockOverlay} from '@sync/overlays';
+import i18n from '@translations/i18n';
+import {
+  computeResult,
+  failsInspection,
+  isInspectionBlocking,
+  isItemFailed,
+  NOT_APPLICABLE,
+} from '@utils/inspectionRules';
+
+/** @typedef {import('@api/schema').components['schemas']['InspectionInputRequest']} InspectionInput */
+
+/** `text` is what was typed in a number or text item; `value` is what it means. */
+export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
+
+export const getInspectionDraftKey = (assetId, templateId) =>
+  `inspection:${assetId}:${templateId}`;
+
+/** The draft holds its own copy of the items, so a template edit cannot change a check in progress. */
+export const createInspectionDraft = ({
+  assetId,
+  assignmentId = null,
+  checklist,
+}) => ({
+  id: generateUuid(),
+  assetId,
+  assignmentId,
+  checklist,
+  startedAt: new Date().toISOString(),
+  answersByItemId: {},
+  locationReason: null,
+  condition: EMPTY_CONDITION,
+});
+
+export const listAnsweredItems = draft =>
+  draft.checklist.items.map(item => ({
+    item,
+    answer: draft.answersByItemId[item.id] ?? EMPTY_ANSWER,
+  }));
+
+export const isNoteRequired = (item, {value}) =>
+  isItemFailed(item, value) || (item.critical && value === NOT_APPLICABLE);
+
+export const isPhotoRequired = (item, {value}) =>
+  isItemFailed(item, value) ||
+  (item.type === 'photo' && value !== NOT_APPLICABLE);
+
+/** Returns which of `value`, `note` and `photoKeys` the answer still lacks. */
+export const listMissingFields = (item, answer) =>
+  [
+    item.type !== 'photo' && answer.value === null && 'value',
+    isNoteRequired(item, answer) && !answer.note.trim() && 'note',
+    isPhotoRequired(item, answer) &&
+      answer.photoKeys.length === 0 &&
+      'photoKeys',
+  ].filter(Boolean);
+
+/** A note or photo left from an earlier choice is hidden on screen, so it is not submitted. */
+const buildAnswerBody = ({item, answer}) => ({
+  itemId: item.id,
+  value: answer.value,
+  note: isNoteRequired(item, answer) ? answer.note.trim() : '',
+  photoKeys: isPhotoRequired(item, answer) ? answer.photoKeys : [],
+});
+
+const describeBlock = answeredItems => {
+  const failure = answeredItems.find(({item, answer}) =>
+    failsInspection(item, answer.value),
+  );
+  return failure?.answer.note.trim() ?? i18n.t('condition.unserviceableReason');
+};
+
+/**
+ * @param {{position: object | null, isVerified: boolean, reason: string}} siteCheck
+ * @returns {import('@sync/outboxStore').NewOutboxEntry}
+ */
+export const buildInspectionEntry = (draft, {position, isVerified, reason}) => {
+  const answeredItems = listAnsweredItems(draft);
+  const {photoKeys, score, aiScore, notes} = draft.condition;
+  /** @type {InspectionInput} */
+  const body = {
+    assetId: draft.assetId,
+    assignmentId: draft.assignmentId,
+    templateId: draft.checklist.templateId,
+    templateVersion: draft.checklist.version,
+    answers: answeredItems.map(buildAnswerBody),
+    photoKeys,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    accuracyM: position?.accuracyM ?? null,
+    isPositionMocked: position?.isMocked ?? false,
+    locationReason: isVerified ? '' : reason.trim(),
+    aiCondition: {score, aiScore, notes},
+    startedAt: draft.startedAt,
+    submittedAt: new Date().toISOString(),
+    // For display on this device until the record is sent. The server computes its own.
+    result: computeResult(answeredItems),
+    locationVerified: isVerified,
+  };
+  const block = {
+    reason: describeBlock(answeredItems),
+    blockedAt: body.submittedAt,
+  };
+  return {
+    id: draft.id,
+    kind: 'inspection',
+    assetId: draft.assetId,
+    url: '/inspections',
+    body,
+    mediaKeys: [
+      ...body.answers.flatMap(answer => answer.photoKeys),
+      ...photoKeys,
+    ],
+    overlays: isInspectionBlocking(body)
+      ? [buildBlockOverlay(draft.assetId, block)]
+      : [],
+  };
+};

@@ -1,0 +1,48 @@
+import {useGetInspectionQuery} from '@api/inspectionsApi';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import {listSubmittedRecords} from '@sync/queries/outbox';
+import {getTemplateVersion} from '@sync/queries/templates';
+import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+
+/**
+ * Loads an inspection from the server, or from this device's outbox while that is not possible.
+ * `details` is undefined until the inspection and the items that were asked are both known.
+ */
+export const useInspection = id => {
+  const user = useCurrentUser();
+  const localRecords = useLocalQuery(
+    listSubmittedRecords,
+    'inspection',
+    'id',
+    id,
+  );
+  const localRecord = localRecords?.[0];
+  const {
+    data: serverRecord,
+    error,
+    refetch,
+  } = useGetInspectionQuery(id, {skip: !localRecords || localRecord?.isUnsent});
+  const inspection =
+    serverRecord ??
+    (localRecord && {...localRecord, userId: user.id, flags: []});
+  const asset = useLocalRecord('asset', inspection?.assetId);
+  const site = useLookup('site').byId[inspection?.siteId ?? asset?.siteId];
+  const checklist = useLocalQuery(
+    getTemplateVersion,
+    inspection?.templateId,
+    inspection?.templateVersion,
+  );
+  if (!inspection || !asset || !checklist) {
+    return {error, refetch};
+  }
+
+  const answersByItemId = new Map(
+    inspection.answers.map(answer => [answer.itemId, answer]),
+  );
+  const answeredItems = checklist.items.map(item => ({
+    item,
+    answer: answersByItemId.get(item.id),
+  }));
+  return {details: {inspection, asset, site, checklist, answeredItems}};
+};

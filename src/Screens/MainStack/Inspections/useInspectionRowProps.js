@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ROUTES} from '@constants/routeNames';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import {formatDateTime} from '@utils/dates';
+import {joinDetails} from '@utils/text';
+
+/** Returns a function that gives the `title`, `subtitle` and `onPress` of an inspection in a list. */
+export const useInspectionRowProps = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const currentUser = useCurrentUser();
+  const usersById = useLookup('user').byId;
+  const templatesById = useLookup('template').byId;
+
+  return ({
+    id,
+    templateId,
+    templateName,
+    userId = currentUser.id,
+    submittedAt,
+    locationVerified,
+  }) => ({
+    title: templateName ?? templatesById[templateId]?.name,
+    subtitle: joinDetails(
+      formatDateTime(submittedAt),
+      usersById[userId]?.name,
+      t(
+        locationVerified
+          ? 'inspectionList.verified'
+          : 'inspectionList.unverified',
+      ),
+    ),
+    onPress: () => navigation.navigate(ROUTES.INSPECTION_DETAIL, {id}),
+  });
+};

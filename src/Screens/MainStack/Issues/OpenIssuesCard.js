@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import SeverityBadge from '@components/Badges/SeverityBadge';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import TextRow from '@components/Cards/TextRow';
+import Thumbnail from '@components/Media/Thumbnail';
+import {ROUTES} from '@constants/routeNames';
+import {listOpenIssues} from '@sync/queries/issues';
+import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+
+const MAX_ROW_COUNT = 3;
+
+const IssueRow = ({issue}) => {
+  const navigation = useNavigation();
+  const asset = useLocalRecord('asset', issue.assetId);
+  return (
+    <ListRow
+      leading={
+        <Thumbnail mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]} />
+      }
+      title={asset?.name}
+      subtitle={issue.description}
+      trailing={<SeverityBadge severity={issue.severity} />}
+      onPress={() => navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id})}
+    />
+  );
+};
+
+/** The most urgent open issues of the organisation, or of `assetId`. */
+const OpenIssuesCard = ({assetId, onSeeAll}) => {
+  const {t} = useTranslation();
+  const issues = useLocalQuery(listOpenIssues, {assetId}, MAX_ROW_COUNT);
+  return (
+    <SectionCard
+      title={t('issues.open')}
+      action={onSeeAll && {label: t('common.seeAll'), onPress: onSeeAll}}>
+      {issues?.map(issue => (
+        <IssueRow key={issue.id} issue={issue} />
+      ))}
+      {issues?.length === 0 && <TextRow text={t('issues.noneOpen')} />}
+    </SectionCard>
+  );
+};
+
+export default OpenIssuesCard;

@@ -1,0 +1,67 @@
+import 'intl-pluralrules';
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import assets from './en/assets.json';
+import assignments from './en/assignments.json';
+import audit from './en/audit.json';
+import auth from './en/auth.json';
+import common from './en/common.json';
+import condition from './en/condition.json';
+import errors from './en/errors.json';
+import home from './en/home.json';
+import identify from './en/identify.json';
+import imports from './en/imports.json';
+import insights from './en/insights.json';
+import inspections from './en/inspections.json';
+import issues from './en/issues.json';
+import loans from './en/loans.json';
+import notifications from './en/notifications.json';
+import organisation from './en/organisation.json';
+import people from './en/people.json';
+import privacy from './en/privacy.json';
+import reports from './en/reports.json';
+import settings from './en/settings.json';
+import shifts from './en/shifts.json';
+import sync from './en/sync.json';
+import templates from './en/templates.json';
+
+const BUNDLES = [
+  assets,
+  assignments,
+  audit,
+  auth,
+  common,
+  condition,
+  errors,
+  home,
+  identify,
+  imports,
+  insights,
+  inspections,
+  issues,
+  loans,
+  notifications,
+  organisation,
+  people,
+  privacy,
+  reports,
+  settings,
+  shifts,
+  sync,
+  templates,
+];
+
+const i18n = createInstance();
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: {},
+  // React Native renders strings as text, so escaping would show entities to users.
+  interpolation: {escapeValue: false},
+});
+
+// Bundles are merged deeply, so each feature adds its own `errors`, `routes` and `outboxKinds`.
+BUNDLES.forEach(bundle =>
+  i18n.addResourceBundle('en', 'translation', bundle, true),
+);
+
+export default i18n;

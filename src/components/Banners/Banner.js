@@ -1,0 +1,69 @@
+import {StyleSheet, View} from 'react-native';
+import LinkButton from '@components/Buttons/LinkButton';
+import Icon from '@components/Icons/Icon';
+import AppText from '@components/Text/AppText';
+import {CONTROL_RADIUS} from '@constants/sizing';
+import {useTheme} from '@providers/ThemeProvider';
+
+const TONES = {
+  info: {background: 'tint', foreground: 'text', icon: 'information-outline'},
+  success: {
+    background: 'successTint',
+    foreground: 'success',
+    icon: 'check-circle-outline',
+  },
+  warning: {
+    background: 'warningTint',
+    foreground: 'text',
+    icon: 'alert-outline',
+  },
+  danger: {
+    background: 'dangerTint',
+    foreground: 'danger',
+    icon: 'alert-circle-outline',
+  },
+};
+
+/** @param {{label: string, onPress(): void}} [props.action] */
+const Banner = ({tone = 'info', icon, title, message, action, style}) => {
+  const {colors} = useTheme();
+  const {background, foreground, icon: toneIcon} = TONES[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, {backgroundColor: colors[background]}, style]}>
+      <Icon name={icon ?? toneIcon} size={20} color={foreground} />
+      <View style={styles.texts}>
+        {Boolean(title) && (
+          <AppText variant="link" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(message) && (
+          <AppText variant="secondary" color={foreground}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <LinkButton {...action} color={foreground} style={styles.action} />
+      )}
+    </View>
+  );
+};
+
+export default Banner;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    borderRadius: CONTROL_RADIUS,
+  },
+  texts: {flex: 1, paddingVertical: 10},
+  action: {maxWidth: '35%'},
+});

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import Banner from './Banner';
+
+/** Says that a field record is not yet sent, and why the server flagged it for review. */
+const RecordNotices = ({record: {isUnsent, flags = []}}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      {isUnsent && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={t('common.notSent')}
+          message={t('common.notSentHint')}
+        />
+      )}
+      {flags.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="flag-outline"
+          title={t('recordFlags.title')}
+          message={flags.map(flag => t(`recordFlags.${flag}`)).join('\n')}
+        />
+      )}
+    </>
+  );
+};
+
+export default RecordNotices;

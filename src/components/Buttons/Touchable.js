@@ -1,0 +1,15 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+/** The base of every control: a button by default, dimmed while pressed. `onPress` takes no event. */
+const Touchable = ({style, onPress, ...pressableProps}) => (
+  <Pressable
+    role="button"
+    style={({pressed}) => [style, pressed && styles.pressed]}
+    onPress={() => onPress()}
+    {...pressableProps}
+  />
+);
+
+export default Touchable;
+
+const styles = StyleSheet.create({pressed: {opacity: 0.6}});

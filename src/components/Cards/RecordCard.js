@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '@components/Text/AppText';
+import Card from './Card';
+
+/** An item of a list screen: a picture, two lines of text, then badges with a short note. */
+const RecordCard = ({
+  leading,
+  title,
+  subtitle,
+  badges,
+  note,
+  isNoteUrgent = false,
+  trailing,
+  ...cardProps
+}) => (
+  <Card style={styles.card} {...cardProps}>
+    {leading}
+    <View style={styles.texts}>
+      <AppText variant="cardTitle" numberOfLines={2}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="secondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      )}
+      {Boolean(badges || note) && (
+        <View style={styles.badges}>
+          {badges}
+          {Boolean(note) && (
+            <AppText
+              variant={isNoteUrgent ? 'emphasis' : 'secondary'}
+              color={isNoteUrgent ? 'danger' : undefined}>
+              {note}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+    {trailing}
+  </Card>
+);
+
+export default RecordCard;
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', padding: 12},
+  texts: {flex: 1},
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+    marginTop: 5,
+  },
+});

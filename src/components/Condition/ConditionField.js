@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Banner from '@components/Banners/Banner';
+import FieldFrame from '@components/Forms/FieldFrame';
+import OptionRow from '@components/Forms/OptionRow';
+import Avatar from '@components/Icons/Avatar';
+import PhotoField from '@components/Media/PhotoField';
+import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {CONDITION_SCORES} from './conditionScores';
+
+const MAX_CONDITION_PHOTO_COUNT = 3;
+const SCORE_FILLS = {
+  5: 'success',
+  4: 'success',
+  3: 'due',
+  2: 'overdue',
+  1: 'danger',
+};
+
+/**
+ * The photos and score of an inspection, a handover or a return.
+ * @param {typeof import('./conditionScores').EMPTY_CONDITION} props.value
+ * @param props.onChange receives only the fields that changed
+ * @param {{score?: string, photoKeys?: string}} [props.errors]
+ */
+const ConditionField = ({
+  value,
+  onChange,
+  isPhotoRequired = false,
+  errors = {},
+}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <PhotoField
+        label={t('condition.photo')}
+        isRequired={isPhotoRequired}
+        maxCount={MAX_CONDITION_PHOTO_COUNT}
+        value={value.photoKeys}
+        error={errors.photoKeys}
+        onChange={photoKeys => onChange({photoKeys})}
+      />
+      <Banner
+        icon="creation-outline"
+        title={t('condition.aiUnavailable')}
+        message={t('condition.scoreManually')}
+      />
+      <FieldFrame label={t('condition.label')} isRequired error={errors.score}>
+        <View role="radiogroup" aria-label={t('condition.label')}>
+          {CONDITION_SCORES.map(score => (
+            <OptionRow
+              key={score}
+              leading={
+                <Avatar name={String(score)} fill={SCORE_FILLS[score]} />
+              }
+              title={t(`condition.names.${score}`)}
+              subtitle={t(`condition.hints.${score}`)}
+              isSelected={value.score === score}
+              onPress={() => onChange({score})}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      {value.score === UNSERVICEABLE_SCORE && (
+        <Banner tone="danger" message={t('condition.unserviceableWarning')} />
+      )}
+    </>
+  );
+};
+
+export default ConditionField;

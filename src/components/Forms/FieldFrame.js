@@ -1,0 +1,47 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import AppText from '@components/Text/AppText';
+
+/** The label above a control, and its error or hint below. */
+const FieldFrame = ({
+  label,
+  isRequired = false,
+  hint,
+  error,
+  style,
+  children,
+}) => {
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(
+        [label, error].filter(Boolean).join(': '),
+      );
+    }
+  }, [label, error]);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {Boolean(label) && (
+        <AppText variant="label">
+          {label}
+          {isRequired && (
+            <AppText variant="label" color="danger">
+              {' *'}
+            </AppText>
+          )}
+        </AppText>
+      )}
+      {children}
+      {Boolean(error) && (
+        <AppText role="alert" variant="emphasis" color="danger">
+          {error}
+        </AppText>
+      )}
+      {!error && Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
+    </View>
+  );
+};
+
+export default FieldFrame;
+
+const styles = StyleSheet.create({frame: {gap: 6}});

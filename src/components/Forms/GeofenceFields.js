@@ -1,0 +1,106 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Banner from '@components/Banners/Banner';
+import ActionButton from '@components/Buttons/ActionButton';
+import {
+  INTEGER_INPUT,
+  SIGNED_DECIMAL_INPUT,
+} from '@components/TextInput/keyboards';
+import {GAP} from '@constants/sizing';
+import {usePlatformServices} from '@providers/RuntimeContext';
+import {describeError} from '@utils/describeError';
+import {readPosition} from '@utils/readPosition';
+import {defineDecimal, defineInteger} from '@utils/validation';
+import FormField from './FormField';
+
+export const EMPTY_GEOFENCE = {lat: '', lng: '', radiusM: '150'};
+
+export const GEOFENCE_RULES = {
+  lat: defineDecimal(-90, 90),
+  lng: defineDecimal(-180, 180),
+  radiusM: defineInteger(10, 50000),
+};
+
+/** A site's `lat`, `lng` and `radiusM` in the enclosing form. */
+const GeofenceFields = ({namePrefix = ''}) => {
+  const {t} = useTranslation();
+  const platformServices = usePlatformServices();
+  const {setFieldValue} = useFormikContext();
+  const [{isLocating, accuracyM, error}, setReading] = useState({});
+
+  const fillFromPosition = async () => {
+    setReading({isLocating: true});
+    try {
+      const position = await readPosition(platformServices);
+      await setFieldValue(`${namePrefix}lat`, position.lat.toFixed(6));
+      await setFieldValue(`${namePrefix}lng`, position.lng.toFixed(6));
+      setReading({accuracyM: Math.round(position.accuracyM)});
+    } catch (positionError) {
+      setReading({error: positionError});
+    }
+  };
+
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: platformServices.permissions.openSettings,
+  };
+
+  return (
+    <>
+      <ActionButton
+        variant="secondary"
+        icon="crosshairs-gps"
+        label={t('geofence.useMyLocation')}
+        isLoading={isLocating}
+        onPress={fillFromPosition}
+      />
+      {error && (
+        <Banner
+          tone="warning"
+          message={describeError(error)}
+          action={error.code === 'location_denied' && settingsAction}
+        />
+      )}
+      {accuracyM !== undefined && (
+        <Banner
+          tone="success"
+          icon="map-marker-check-outline"
+          message={t('geofence.located', {accuracyM})}
+        />
+      )}
+      <View style={styles.row}>
+        <FormField
+          name={`${namePrefix}lat`}
+          isRequired
+          label={t('geofence.latitude')}
+          style={styles.column}
+          {...SIGNED_DECIMAL_INPUT}
+        />
+        <FormField
+          name={`${namePrefix}lng`}
+          isRequired
+          label={t('geofence.longitude')}
+          style={styles.column}
+          {...SIGNED_DECIMAL_INPUT}
+        />
+      </View>
+      <FormField
+        name={`${namePrefix}radiusM`}
+        isRequired
+        label={t('geofence.radius')}
+        hint={t('geofence.radiusHint')}
+        suffix={t('geofence.metres')}
+        {...INTEGER_INPUT}
+      />
+    </>
+  );
+};
+
+export default GeofenceFields;
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: GAP},
+  column: {flex: 1},
+});

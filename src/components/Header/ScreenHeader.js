@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import IconButton from '@components/Buttons/IconButton';
+import {useIsDetailPane} from '@components/Layout/DetailPaneContext';
+import ProgressBar from '@components/States/ProgressBar';
+import AppText from '@components/Text/AppText';
+import {GUTTER} from '@constants/sizing';
+import {useStyles} from '@providers/ThemeProvider';
+
+const LEADING_ICONS = {back: 'chevron-left', close: 'close'};
+
+/**
+ * @param {'back' | 'close' | 'none'} props.leading
+ * @param {number} [props.progress] from 0 to 1, for a multi-step flow
+ * @param props.actions controls at the end of the title row
+ * @param props.children content under the title row, such as tabs
+ */
+const ScreenHeader = ({
+  title,
+  overline,
+  subtitle,
+  leading: requestedLeading = 'back',
+  onLeadingPress,
+  progress,
+  actions,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const leading = useIsDetailPane() ? 'none' : requestedLeading;
+
+  return (
+    <View style={[styles.header, {paddingTop: insets.top}]}>
+      <View
+        style={[styles.row, leading === 'none' && styles.rowWithoutLeading]}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={LEADING_ICONS[leading]}
+            size={28}
+            label={t(`common.${leading}`)}
+            onPress={onLeadingPress ?? navigation.goBack}
+          />
+        )}
+        <View style={styles.titles}>
+          {Boolean(overline) && (
+            <AppText variant="secondary">{overline}</AppText>
+          )}
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+      {progress !== undefined && (
+        <ProgressBar fraction={progress} label={subtitle ?? title} />
+      )}
+    </View>
+  );
+};
+
+export default ScreenHeader;
+
+const buildStyles = ({colors}) =>
+  StyleSheet.create({
+    header: {backgroundColor: colors.card},
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: 60,
+      paddingLeft: 4,
+      paddingRight: 8,
+      paddingVertical: 6,
+    },
+    rowWithoutLeading: {paddingLeft: GUTTER},
+    titles: {flex: 1, paddingVertical: 2},
+  });

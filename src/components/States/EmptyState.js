@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import ActionButton from '@components/Buttons/ActionButton';
+import Card from '@components/Cards/Card';
+import IconCircle from '@components/Icons/IconCircle';
+import AppText from '@components/Text/AppText';
+
+/**
+ * @param [props.action] the props of an `ActionButton`
+ * @param [props.isPlain] omits the card
+ */
+const EmptyState = ({
+  icon,
+  fill,
+  title,
+  message,
+  action,
+  isPlain = false,
+  children,
+}) => {
+  const Container = isPlain ? View : Card;
+  return (
+    <Container style={styles.container}>
+      <IconCircle icon={icon} fill={fill} size={fill ? 84 : 108} />
+      <View style={styles.texts}>
+        <AppText
+          variant={fill ? 'display' : 'title'}
+          role="heading"
+          align="center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText color="secondaryText" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <ActionButton {...action} style={styles.action} />}
+      {children}
+    </Container>
+  );
+};
+
+export default EmptyState;
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'center', gap: 16, padding: 20, paddingTop: 28},
+  texts: {gap: 6, width: '100%', maxWidth: 420},
+  action: {width: '100%', maxWidth: 420},
+});

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {describeError} from '@utils/describeError';
+import EmptyState from './EmptyState';
+
+const STATES_BY_CODE = {
+  network_error: {
+    icon: 'cloud-off-outline',
+    titleKey: 'states.offline',
+    isRetryable: true,
+  },
+  permission_denied: {icon: 'lock-outline', titleKey: 'states.accessDenied'},
+  not_found: {icon: 'file-question-outline', titleKey: 'states.notFound'},
+};
+const DEFAULT_STATE = {
+  icon: 'alert-circle-outline',
+  titleKey: 'states.failed',
+  isRetryable: true,
+};
+
+/** The offline, access denied, not found and error states, chosen by `error.code`. */
+const ErrorState = ({error, onRetry}) => {
+  const {t} = useTranslation();
+  const {icon, titleKey, isRetryable} =
+    STATES_BY_CODE[error.code] ?? DEFAULT_STATE;
+  const retryAction = {
+    label: t('common.retry'),
+    icon: 'refresh',
+    variant: 'secondary',
+    onPress: onRetry,
+  };
+  return (
+    <EmptyState
+      icon={icon}
+      title={t(titleKey)}
+      message={describeError(error)}
+      action={isRetryable && onRetry ? retryAction : undefined}
+    />
+  );
+};
+
+export default ErrorState;

@@ -1,0 +1,32 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {useRouteTable} from './RouteTableContext';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const BottomTabs = () => {
+  const isTablet = useIsTablet();
+  const tabRoutes = useRouteTable().filter(route => route.tab);
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isTablet ? 'left' : 'bottom',
+      }}>
+      {tabRoutes.map(({name, component, tab}) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{iconName: tab.icon}}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+export default BottomTabs;

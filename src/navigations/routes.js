@@ -1,0 +1,59 @@
+import Home from '@screens/BottomTabs/Home/Home';
+import More from '@screens/BottomTabs/More/More';
+import assetsRoutes from '@screens/MainStack/Assets/routes';
+import assignmentsRoutes from '@screens/MainStack/Assignments/routes';
+import auditRoutes from '@screens/MainStack/Audit/routes';
+import identifyRoutes from '@screens/MainStack/Identify/routes';
+import importsRoutes from '@screens/MainStack/Imports/routes';
+import insightsRoutes from '@screens/MainStack/Insights/routes';
+import inspectionsRoutes from '@screens/MainStack/Inspections/routes';
+import issuesRoutes from '@screens/MainStack/Issues/routes';
+import loansRoutes from '@screens/MainStack/Loans/routes';
+import notificationsRoutes from '@screens/MainStack/Notifications/routes';
+import organisationRoutes from '@screens/MainStack/Organisation/routes';
+import peopleRoutes from '@screens/MainStack/People/routes';
+import privacyRoutes from '@screens/MainStack/Privacy/routes';
+import reportsRoutes from '@screens/MainStack/Reports/routes';
+import settingsRoutes from '@screens/MainStack/Settings/routes';
+import shiftsRoutes from '@screens/MainStack/Shifts/routes';
+import syncRoutes from '@screens/MainStack/Sync/routes';
+import templatesRoutes from '@screens/MainStack/Templates/routes';
+import {ROUTES} from '@constants/routeNames';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name `routes.<name>` translates the label of its tab or tile
+ * @property {Function} component
+ * @property {'supervisor' | 'admin'} [minimumRole] a lower role sees the access denied state
+ * @property {{icon: string}} [tab] makes the route a bottom tab
+ * @property {{icon: string, fill: string}} [tile] lists the route in More
+ * @property {string} [linkPath] opens the route from `kitproof://<linkPath>`; it may end with `/:id`
+ * @property {string} [entity] the entity whose record the route shows, given `{id}`
+ */
+
+/**
+ * Every signed-in route. Tabs and tiles appear in this order.
+ * @type {Route[]}
+ */
+export const FEATURE_ROUTES = [
+  {name: ROUTES.HOME, component: Home, tab: {icon: 'home-outline'}},
+  ...assetsRoutes,
+  ...assignmentsRoutes,
+  ...loansRoutes,
+  ...inspectionsRoutes,
+  ...identifyRoutes,
+  ...issuesRoutes,
+  ...shiftsRoutes,
+  ...insightsRoutes,
+  ...reportsRoutes,
+  ...templatesRoutes,
+  ...peopleRoutes,
+  ...organisationRoutes,
+  ...auditRoutes,
+  ...privacyRoutes,
+  ...importsRoutes,
+  ...notificationsRoutes,
+  ...syncRoutes,
+  ...settingsRoutes,
+  {name: ROUTES.MORE, component: More, tab: {icon: 'menu'}},
+];
