@@ -1,0 +1,1 @@
+"""Each module defines `build_events(demo)`. The seed runs the events of all modules in time order."""

@@ -1,0 +1,104 @@
+"""Checks when they fall due, a few of them late, and some failures with their repairs."""
+
+from collections.abc import Iterator
+from datetime import timedelta
+from functools import partial
+from typing import Any
+from uuid import uuid4
+
+from django.utils import timezone
+
+from demo.catalogue import EQUIPMENT, EQUIPMENT_BY_TAG, Equipment
+from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
+from demo.pictures.scenes import render_close_up
+from kitproof.assets.models import AssetStatus
+from kitproof.inspections.geofence import Position
+from kitproof.inspections.services import submit_inspection
+from kitproof.issues.services import report_issue, resolve_issue
+
+# Tag, days ago, index of the failed item, note, and the repair two days later if there is one.
+FAILURES = [
+    ("FL-003", 71, 2, "Oil dripping from the tilt ram", "Ram seal replaced and tested"),
+    ("PT-044", 58, 2, "Cable sheath split near the plug", "New cable fitted and PAT tested"),
+    ("LD-015", 44, 2, "Rear foot worn through", "Both rear feet replaced"),
+    ("PT-035", 30, 2, "Battery casing cracked", "Battery replaced"),
+    ("HN-102", 17, 3, "Leg buckle slips under load", "Buckle replaced by the manufacturer"),
+    ("PT-008", 1, 1, "Guard sticks open after a cut", None),
+]
+MINOR_ISSUES = [
+    ("FL-002", 4, "medium", "Left work light flickers"),
+    ("PL-002", 9, "low", "Handle grip is torn"),
+]
+OVERDUE_TAGS = ["FL-002", "LD-021"]
+READINGS_BY_UNIT = {"h": 2140, "%": 85, "mm": 1010}
+
+
+def build_events(demo: Demo) -> Iterator[Event]:
+    for days_ago in range(HISTORY_DAY_COUNT, 0, -1):
+        for equipment in EQUIPMENT:
+            if equipment.asset_tag not in OVERDUE_TAGS or days_ago > 9:
+                at = demo.get_time(days_ago, demo.random.uniform(7, 8.5))
+                yield Event(at, partial(inspect_if_due, demo, equipment))
+    for tag, days_ago, item_index, note, repair in FAILURES:
+        yield Event(
+            demo.get_time(days_ago, 10.7),
+            partial(inspect_asset, demo, EQUIPMENT_BY_TAG[tag], {item_index: note}),
+        )
+        if repair:
+            yield Event(demo.get_time(days_ago - 2, 14), partial(repair_asset, demo, tag, repair))
+    for tag, days_ago, severity, description in MINOR_ISSUES:
+        yield Event(
+            demo.get_time(days_ago, 11), partial(report_minor_issue, demo, tag, severity, description)
+        )
+
+
+def inspect_if_due(demo: Demo, equipment: Equipment) -> None:
+    asset = demo.get_asset(equipment.asset_tag)
+    is_due = asset.next_due_at < timezone.now() + timedelta(hours=26)
+    if is_due and asset.status != AssetStatus.OUT_OF_SERVICE and demo.random.random() < 0.7:
+        inspect_asset(demo, equipment, {})
+
+
+def build_passing_answer(item: dict[str, Any], upload_photo: partial[Any]) -> dict[str, Any]:
+    values = {"pass_fail": "pass", "number": READINGS_BY_UNIT.get(item["unit"]), "text": "Loading bay 2"}
+    photo_keys = [str(upload_photo())] if item["type"] == "photo" else []
+    return {"itemId": item["id"], "value": values.get(item["type"]), "note": "", "photoKeys": photo_keys}
+
+
+def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str]) -> None:
+    asset = demo.get_asset(equipment.asset_tag)
+    inspector = demo.random.choice(demo.get_site_staff(equipment.town))
+    upload_photo = partial(upload_picture, inspector, render_close_up(equipment), "evidence")
+    answers = [build_passing_answer(item, upload_photo) for item in asset.template.items]
+    for index, note in failure_notes.items():
+        answers[index] |= {"value": "fail", "note": note, "photoKeys": [str(upload_photo())]}
+    worn_score = max(3, (asset.condition_score or 5) - (demo.random.random() < 0.12))
+    is_off_site = demo.random.random() < 0.05
+    submit_inspection(
+        actor=inspector,
+        client_id=uuid4(),
+        asset=asset,
+        template=asset.template,
+        template_version=asset.template.version,
+        answers=answers,
+        position=Position(asset.site.lat + (0.03 if is_off_site else 0.0002), asset.site.lng, 9),
+        location_reason="Checked at the customer's site" if is_off_site else "",
+        ai_condition={
+            "score": 2 if failure_notes else worn_score,
+            "aiScore": None,
+            "notes": "AI unavailable",
+        },
+        started_at=timezone.now() - timedelta(minutes=3),
+        submitted_at=timezone.now(),
+    )
+
+
+def repair_asset(demo: Demo, asset_tag: str, note: str) -> None:
+    issue = demo.get_asset(asset_tag).issues.get(is_blocking=True, resolved_at=None)
+    resolve_issue(actor=demo.supervisor, issue=issue, note=note)
+
+
+def report_minor_issue(demo: Demo, asset_tag: str, severity: str, description: str) -> None:
+    reporter = demo.get_site_staff(EQUIPMENT_BY_TAG[asset_tag].town)[0]
+    asset = demo.get_asset(asset_tag)
+    report_issue(actor=reporter, client_id=uuid4(), asset=asset, severity=severity, description=description)

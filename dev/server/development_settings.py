@@ -1,0 +1,12 @@
+"""The production settings, changed for plain HTTP, the browser preview and the demo data."""
+
+from config import settings as production_settings
+from config.settings import *  # noqa: F403
+
+SECURE_SSL_REDIRECT = False
+# A phone or emulator reaches this machine under its own address.
+ALLOWED_HOSTS = ["*"]
+
+INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "demo"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]

@@ -1,0 +1,30 @@
+import {biometrics} from './biometrics';
+import {database} from './browserDatabase';
+import {camera} from './camera';
+import {credentialStore} from './credentialStore';
+import DateTimePicker from './DateTimePicker';
+import {documentPicker} from './documentPicker';
+import {files} from './files';
+import {geolocation} from './geolocation';
+import {links} from './links';
+import {network} from './network';
+import {permissions} from './permissions';
+import {shareSheet} from './shareSheet';
+import SignaturePad from './SignaturePad';
+
+/** Browser implementations of the services in src/platform. */
+export const createStandIns = () => ({
+  biometrics,
+  camera,
+  credentialStore,
+  database,
+  documentPicker,
+  files,
+  geolocation,
+  links,
+  network,
+  permissions,
+  shareSheet,
+  DateTimePicker,
+  SignaturePad,
+});

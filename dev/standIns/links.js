@@ -1,0 +1,6 @@
+import {subscribeToWindow} from './subscribeToWindow';
+
+export const links = {
+  subscribeToUrls: listener =>
+    subscribeToWindow(['kitproof:link'], event => listener(event.detail)),
+};

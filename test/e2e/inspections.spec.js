@@ -1,0 +1,175 @@
+const {createAsset, listRecords} = require('./support/api');
+const {
+  fillField,
+  getText,
+  openLink,
+  pressButton,
+  setControls,
+  signInUser,
+  takePhoto,
+  waitForHome,
+} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  getItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+
+const expectStoredInspection = (admin, expectedFields) =>
+  expect
+    .poll(() => listRecords(admin, '/inspections'))
+    .toMatchObject([expectedFields]);
+
+test.beforeEach(({page, admin}) => signInUser(page, admin));
+
+test('acceptance 3: a failed critical item opens an issue and takes the asset out of service', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 2, {note: 'Guard sticks open', photo});
+
+  await submitCheck(page, 'Poor');
+
+  await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
+  await expectStoredInspection(admin, {result: 'fail'});
+  await pressButton(page, 'View asset');
+  await pressButton(page, 'Review');
+  await expect(getText(page, 'Guard sticks open')).toBeVisible();
+  await expect(getText(page, 'Out of service')).toBeVisible();
+  expect(await listRecords(admin, '/assets')).toMatchObject([
+    {status: 'out_of_service'},
+  ]);
+});
+
+test('acceptance 4: a check 2 km from the site needs a reason and is unverified', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await setControls(page, {position: 'away'});
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await pressButton(page, 'Continue');
+  await expect(
+    getText(page, 'Say why you are checking it here.'),
+  ).toBeInViewport();
+
+  await fillField(page, 'Reason', 'At the customer’s site');
+  await submitCheck(page);
+
+  await expectStoredInspection(admin, {
+    locationVerified: false,
+    locationReason: 'At the customer’s site',
+  });
+});
+
+for (const [controls, expectedReason] of [
+  [{locationPermission: false}, 'Location permission denied'],
+  [{position: 'timeout'}, 'No position found in time'],
+  [{position: 'mocked'}, 'Device reported a simulated position'],
+]) {
+  test(`an unverified location is pre-filled with "${expectedReason}"`, async ({
+    page,
+    admin,
+    asset,
+  }) => {
+    await setControls(page, controls);
+    await startCheck(page, asset);
+    await passAllItems(page);
+
+    await submitCheck(page);
+
+    await expectStoredInspection(admin, {
+      locationVerified: false,
+      locationReason: expectedReason,
+    });
+  });
+}
+
+test('number, text and photo items are stored, with a decimal comma', async ({
+  page,
+  admin,
+  photo,
+}) => {
+  await startCheck(
+    page,
+    await createAsset(admin, photo, {templateName: 'Tower scaffold check'}),
+  );
+  await passAllItems(page);
+  await getItem(page, 6).getByRole('textbox').fill('1010,5');
+  await getItem(page, 7).getByRole('textbox').fill('Bay 2');
+  await takePhoto(getItem(page, 8), photo);
+
+  await submitCheck(page);
+
+  const passes = Array(5).fill({value: 'pass'});
+  await expectStoredInspection(admin, {
+    answers: [
+      ...passes,
+      {value: 1010.5},
+      {value: 'Bay 2'},
+      {photoKeys: [expect.any(String)]},
+    ],
+  });
+});
+
+test('a draft survives the app being killed', async ({page, asset, photo}) => {
+  await startCheck(page, asset);
+  await failItem(page, 1, {note: 'Casing cracked', photo});
+  await getText(page, '1 of 7 answered').waitFor();
+  await getItem(page, 1).locator('img').waitFor({state: 'attached'});
+
+  await page.reload();
+  await waitForHome(page);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await pressButton(page, 'Resume check');
+
+  await expect(page.getByLabel('What is wrong?')).toHaveValue('Casing cracked');
+  await expect(getText(page, '1 of 7 answered')).toBeVisible();
+});
+
+test('a clean ten-item check takes 14 taps from Asset detail', async ({
+  page,
+  admin,
+  photo,
+}) => {
+  const forklift = await createAsset(admin, photo, {
+    templateName: 'Lift truck check',
+  });
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    window.addEventListener('pointerdown', () => window.tapCount++, true);
+  });
+
+  await startCheck(page, forklift);
+  await passAllItems(page);
+  await getItem(page, 10).getByRole('textbox').click();
+  await page.keyboard.type('2140');
+  await submitCheck(page);
+
+  await expect(page.getByRole('heading', {name: 'Check passed'})).toBeVisible();
+  expect(await page.evaluate(() => window.tapCount)).toBe(14);
+});
+
+test('a submitted check can be annotated', async ({page, admin, asset}) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await submitCheck(page);
+  await pressButton(page, 'View asset');
+  await page.getByRole('button', {name: 'Power tool check'}).click();
+
+  await pressButton(page, 'Add note: Notes');
+  await fillField(page, 'Note', 'Blade changed afterwards');
+  await pressButton(page, 'Save note');
+
+  await expect
+    .poll(() => listRecords(admin, '/annotations'))
+    .toMatchObject([{text: 'Blade changed afterwards'}]);
+});

@@ -1,0 +1,3 @@
+const {buildConfig} = require('./support/buildConfig');
+
+module.exports = buildConfig({name: 'e2e'});

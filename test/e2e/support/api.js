@@ -1,0 +1,88 @@
+const {randomUUID} = require('node:crypto');
+const {ENVIRONMENT} = require('../../../dev/scripts/environment');
+
+const API_URL = `http://127.0.0.1:${ENVIRONMENT.TEST_API_PORT}`;
+const PASSWORD = 'correct-horse-battery';
+const SITE = {name: 'Leeds Depot', lat: 53.7862, lng: -1.5281, radiusM: 150};
+
+/** Returns `sendRequest('POST /assets', body)`, which rejects unless the status is 2xx. */
+const createApiClient = accessToken => async (operation, body) => {
+  const [method, path] = operation.split(' ');
+  const isJson = body && !(body instanceof FormData);
+  const response = await fetch(API_URL + path, {
+    method,
+    body: isJson ? JSON.stringify(body) : body,
+    headers: {
+      ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+      ...(isJson && {'Content-Type': 'application/json'}),
+    },
+  });
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`${operation} returned ${response.status}: ${text}`);
+  }
+  return text ? JSON.parse(text) : null;
+};
+
+const generateEmail = () => `${randomUUID()}@example.com`;
+
+/** A test user: the API's user with `password`, `tokens` and an authenticated `sendRequest`. */
+const buildTestUser = tokens => ({
+  ...tokens.user,
+  password: PASSWORD,
+  tokens,
+  sendRequest: createApiClient(tokens.access),
+});
+
+const registerAdmin = async () =>
+  buildTestUser(
+    await createApiClient()('POST /auth/register', {
+      organisationName: 'Aire Plant',
+      name: 'Alex Morgan',
+      email: generateEmail(),
+      password: PASSWORD,
+      site: SITE,
+    }),
+  );
+
+const listRecords = async (user, path) =>
+  (await user.sendRequest(`GET ${path}`)).results;
+
+const uploadPhoto = async (user, photo, kind) => {
+  const form = new FormData();
+  form.append('kind', kind);
+  form.append('file', new Blob([photo]), 'photo.jpg');
+  return (await user.sendRequest('POST /media', form)).key;
+};
+
+/** By default the asset is a circular saw on the starter template "Power tool check". */
+const createAsset = async (
+  admin,
+  photo,
+  {templateName = 'Power tool check', ...fields} = {},
+) => {
+  const [site] = await listRecords(admin, '/sites');
+  const templates = await listRecords(admin, '/templates');
+  return admin.sendRequest('POST /assets', {
+    name: 'Circular saw',
+    category: 'Power tools',
+    siteId: site.id,
+    templateId: templates.find(template => template.name === templateName).id,
+    intervalDays: 7,
+    photoKeys: [await uploadPhoto(admin, photo, 'reference')],
+    ...fields,
+  });
+};
+
+module.exports = {
+  API_URL,
+  PASSWORD,
+  SITE,
+  buildTestUser,
+  createApiClient,
+  createAsset,
+  generateEmail,
+  listRecords,
+  registerAdmin,
+  uploadPhoto,
+};

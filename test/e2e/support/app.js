@@ -1,0 +1,89 @@
+/** Drives the app in the preview as a user would. */
+const CONTROLS_STORAGE_KEY = 'kitproof.controls';
+
+const getButton = (scope, name) =>
+  scope.getByRole('button', {name, exact: true});
+
+const pressButton = (scope, name) => getButton(scope, name).click();
+
+const fillField = (scope, label, text) =>
+  scope.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
+
+/** Screens below the top of the stack stay mounted, so only visible text counts. */
+const getText = (scope, text) =>
+  scope.getByText(text).filter({visible: true}).first();
+
+const openTab = (page, name) => page.getByRole('tab', {name}).first().click();
+
+/** Changes the simulated device; see dev/preview/controls.js for the keys. */
+const setControls = (page, changes) =>
+  page.evaluate(
+    ([key, values]) => {
+      localStorage.setItem(
+        key,
+        JSON.stringify({...JSON.parse(localStorage.getItem(key)), ...values}),
+      );
+      window.dispatchEvent(new Event('storage'));
+    },
+    [CONTROLS_STORAGE_KEY, changes],
+  );
+
+const openLink = (page, url) =>
+  page.evaluate(
+    detail => window.dispatchEvent(new CustomEvent('kitproof:link', {detail})),
+    url,
+  );
+
+/** Launches the app on a device that has no biometric sensor, unless `controls` says otherwise. */
+const launchApp = async (page, controls) => {
+  await page.goto('/preview/app');
+  await setControls(page, {biometrics: 'unavailable', ...controls});
+};
+
+const submitCredentials = async (page, {email, password}) => {
+  await fillField(page, 'Email address', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+};
+
+const waitForHome = page => page.getByRole('tab', {name: 'Home'}).waitFor();
+
+const signInUser = async (page, user) => {
+  await launchApp(page);
+  await submitCredentials(page, user);
+  await waitForHome(page);
+};
+
+/** Presses `button` and answers the camera or document picker with `buffer`. */
+const supplyFile = async (
+  button,
+  buffer,
+  {name = 'photo.jpg', mimeType = 'image/jpeg'} = {},
+) => {
+  const [chooser] = await Promise.all([
+    button.page().waitForEvent('filechooser'),
+    button.click(),
+  ]);
+  await chooser.setFiles({name, mimeType, buffer});
+};
+
+const takePhoto = async (scope, photo) => {
+  await supplyFile(getButton(scope, 'Take photo'), photo);
+  await scope.getByRole('button', {name: /^Photo 1 of/}).waitFor();
+};
+
+module.exports = {
+  fillField,
+  getButton,
+  getText,
+  launchApp,
+  openLink,
+  openTab,
+  pressButton,
+  setControls,
+  signInUser,
+  submitCredentials,
+  supplyFile,
+  takePhoto,
+  waitForHome,
+};

@@ -1,0 +1,103 @@
+import initSqlJs from 'sql.js';
+import {AppError} from '@utils/AppError';
+import {createListenerSet} from '@utils/createListenerSet';
+import {createSqlJsDatabase} from '../../dev/standIns/sqlJsDatabase';
+
+const sqlJsPromise = initSqlJs();
+
+/** What survives a restart of the app. */
+export const createFakeDevice = () => ({
+  keychain: new Map(),
+  disk: new Map(),
+  isStorageFull: false,
+});
+
+const createFakeFiles = (disk, assertWritable) => {
+  const writeFile = async (path, content) => {
+    assertWritable();
+    disk.set(path, content);
+  };
+  return {
+    getUri: async path => (disk.has(path) ? `file:///${path}` : null),
+    copyFile: (sourceUri, path) => writeFile(path, sourceUri),
+    writeBase64: writeFile,
+    deleteFile: async path => {
+      disk.delete(path);
+    },
+    createUploadPart: async ({uri}) => uri,
+    downloadFile: async ({url}) => {
+      throw new AppError('network_error', `No response from ${url}.`);
+    },
+  };
+};
+
+/** Offline by default: a test replaces `httpAdapter` to answer requests. */
+const createFakeNetwork = () => {
+  const connectivityListeners = createListenerSet();
+  const foregroundListeners = createListenerSet();
+  return {
+    httpAdapter: () => Promise.reject(new Error('Network Error')),
+    createWebSocket: jest.fn(() => ({send: jest.fn(), close: jest.fn()})),
+    subscribeToConnectivity: connectivityListeners.addListener,
+    subscribeToForeground: foregroundListeners.addListener,
+    emitConnectivity: connectivityListeners.notifyListeners,
+    emitForeground: foregroundListeners.notifyListeners,
+  };
+};
+
+export const createFakePlatformServices = (device = createFakeDevice()) => {
+  const {keychain, disk} = device;
+  const urlListeners = createListenerSet();
+  const assertWritable = () => {
+    if (device.isStorageFull) {
+      throw new Error('database or disk is full');
+    }
+  };
+  return {
+    biometrics: {
+      getSensorType: jest.fn(async () => null),
+      promptUser: jest.fn(async () => 'failed'),
+    },
+    camera: {
+      takePhoto: jest.fn(async () => 'file:///camera.jpg'),
+      choosePhoto: jest.fn(async () => null),
+    },
+    credentialStore: {
+      getItem: async key => JSON.parse(keychain.get(key) ?? 'null'),
+      setItem: async (key, value) => {
+        keychain.set(key, JSON.stringify(value));
+      },
+      removeItem: async key => {
+        keychain.delete(key);
+      },
+    },
+    database: createSqlJsDatabase({
+      sqlJsPromise,
+      assertWritable,
+      readBytes: name => disk.get(name),
+      writeBytes: (name, bytes) => disk.set(name, bytes),
+    }),
+    documentPicker: {pickSpreadsheet: jest.fn(async () => null)},
+    files: createFakeFiles(disk, assertWritable),
+    geolocation: {
+      getPosition: jest.fn(async () => ({
+        lat: 53.8,
+        lng: -1.55,
+        accuracyM: 10,
+        isMocked: false,
+      })),
+    },
+    links: {
+      subscribeToUrls: urlListeners.addListener,
+      emitUrl: urlListeners.notifyListeners,
+    },
+    network: createFakeNetwork(),
+    permissions: {
+      requestPermission: jest.fn(async () => true),
+      openSettings: jest.fn(),
+    },
+    shareSheet: {shareFile: jest.fn()},
+    DateTimePicker: 'DateTimePicker',
+    SignaturePad: 'SignaturePad',
+  };
+};
