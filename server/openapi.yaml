@@ -432,6 +432,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/password:
+    post:
+      operationId: auth_password_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/refresh:
     post:
       operationId: auth_refresh_create
@@ -1017,6 +1043,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /teams:
+    get:
+      operationId: teams_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - teams
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: teams_create
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{id}:
+    get:
+      operationId: teams_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /templates:
     get:
       operationId: templates_list
@@ -1095,6 +1206,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users:
+    get:
+      operationId: users_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: users_create
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewUserRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}:
+    get:
+      operationId: users_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
           description: ''
         default:
           description: Error
@@ -2137,6 +2333,43 @@ components:
       required:
       - expiresAt
       - url
+    NewUserRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+        temporaryPassword:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - name
+      - role
+      - temporaryPassword
     PaginatedAnnotationList:
       type: object
       required:
@@ -2221,6 +2454,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedTeamList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Team'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedTemplateList:
       type: object
       required:
@@ -2235,6 +2482,38 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedUserList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PasswordChangeRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        currentPassword:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+        newPassword:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+      required:
+      - currentPassword
+      - newPassword
     PatchedAssetInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -2468,6 +2747,32 @@ components:
       - epoch
       - fullPullRowCount
       - hasMore
+    Team:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+    TeamInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - name
     Template:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -2598,6 +2903,48 @@ components:
       - id
       - label
       - type
+    User:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null when Staff read a colleague.
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+          readOnly: true
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Team ids
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - email
+      - id
+      - name
+      - role
+      - teamIds
   securitySchemes:
     accessToken:
       type: http

@@ -5,8 +5,9 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from kitproof.accounts.models import DEFAULT_SITE_RADIUS_M, Organisation, Site, Team, User
-from kitproof.core.fields import FiniteFloatField, OptionalTextField
+from kitproof.core.fields import FiniteFloatField, OptionalTextField, RelatedIdField
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from kitproof.core.roles import Role
 from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
@@ -110,3 +111,22 @@ class AccessTokenSerializer(CamelCaseSerializer):
 class SessionTokensSerializer(AccessTokenSerializer):
     refresh = serializers.CharField()
     user = CurrentUserSerializer()
+
+
+class PasswordChangeSerializer(CamelCaseSerializer):
+    current_password = PasswordField()
+    new_password = PasswordField()
+
+
+class TeamInputSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+
+
+class NewUserSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    email = LowerCaseEmailField()
+    role = serializers.ChoiceField(Role.choices)
+    team_ids = serializers.ListField(
+        child=RelatedIdField(Team), source="teams", max_length=50, required=False
+    )
+    temporary_password = PasswordField()

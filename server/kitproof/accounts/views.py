@@ -5,7 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.accounts import serializers
-from kitproof.accounts.models import Site
+from kitproof.accounts.models import Site, Team, User
+from kitproof.accounts.passwords import change_password
 from kitproof.accounts.registration import is_registration_open, register_organisation
 from kitproof.accounts.sessions import (
     authenticate_credentials,
@@ -13,6 +14,8 @@ from kitproof.accounts.sessions import (
     end_session,
     refresh_access_token,
 )
+from kitproof.accounts.teams import create_team
+from kitproof.accounts.users import create_user
 from kitproof.core.roles import Role
 from kitproof.core.views import BaseView, PublicView, TenantViewSet
 
@@ -70,3 +73,39 @@ class SiteViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     serializer_class = serializers.SiteSerializer
     ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+
+class PasswordChangeView(BaseView):
+    minimum_roles = {"post": Role.STAFF}
+    allows_temporary_password = True
+
+    @extend_schema(
+        request=serializers.PasswordChangeSerializer, responses=serializers.SessionTokensSerializer
+    )
+    def post(self, request: Request) -> Response:
+        tokens = change_password(actor=self.user, **self.validate_body(serializers.PasswordChangeSerializer))
+        return Response(serializers.SessionTokensSerializer(tokens).data)
+
+
+class TeamViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Team
+    serializer_class = serializers.TeamSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+    @extend_schema(request=serializers.TeamInputSerializer)
+    def create(self, request: Request) -> Response:
+        team = create_team(actor=self.user, **self.validate_body(serializers.TeamInputSerializer))
+        return self.build_response(team, status.HTTP_201_CREATED)
+
+
+class UserViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = User
+    serializer_class = serializers.UserSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+    @extend_schema(request=serializers.NewUserSerializer)
+    def create(self, request: Request) -> Response:
+        user = create_user(actor=self.user, **self.validate_body(serializers.NewUserSerializer))
+        return self.build_response(user, status.HTTP_201_CREATED)

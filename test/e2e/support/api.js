@@ -3,6 +3,7 @@ const {ENVIRONMENT} = require('../../../dev/scripts/environment');
 
 const API_URL = `http://127.0.0.1:${ENVIRONMENT.TEST_API_PORT}`;
 const PASSWORD = 'correct-horse-battery';
+const TEMPORARY_PASSWORD = 'temporary-ladder-42';
 const SITE = {name: 'Leeds Depot', lat: 53.7862, lng: -1.5281, radiusM: 150};
 
 /** Returns `sendRequest('POST /assets', body)`, which rejects unless the status is 2xx. */
@@ -45,6 +46,30 @@ const registerAdmin = async () =>
     }),
   );
 
+/** Returns a test user in the organisation of `admin` whose temporary password is already changed. */
+const createMember = async (
+  admin,
+  {role = 'staff', name = 'Megan Hart', teamIds = []} = {},
+) => {
+  const {email} = await admin.sendRequest('POST /users', {
+    name,
+    email: generateEmail(),
+    role,
+    teamIds,
+    temporaryPassword: TEMPORARY_PASSWORD,
+  });
+  const {access} = await createApiClient()('POST /auth/login', {
+    email,
+    password: TEMPORARY_PASSWORD,
+  });
+  return buildTestUser(
+    await createApiClient(access)('POST /auth/password', {
+      currentPassword: TEMPORARY_PASSWORD,
+      newPassword: PASSWORD,
+    }),
+  );
+};
+
 const listRecords = async (user, path) =>
   (await user.sendRequest(`GET ${path}`)).results;
 
@@ -78,9 +103,11 @@ module.exports = {
   API_URL,
   PASSWORD,
   SITE,
+  TEMPORARY_PASSWORD,
   buildTestUser,
   createApiClient,
   createAsset,
+  createMember,
   generateEmail,
   listRecords,
   registerAdmin,

@@ -1,5 +1,5 @@
 const playwright = require('@playwright/test');
-const {API_URL, createAsset, registerAdmin} = require('./api');
+const {API_URL, createAsset, createMember, registerAdmin} = require('./api');
 
 const {expect} = playwright;
 
@@ -53,6 +53,15 @@ const test = playwright.test.extend({
 
   /** The Admin of a new organisation with one site and the starter templates. */
   admin: async ({}, provideFixture) => provideFixture(await registerAdmin()),
+  /** `supervisor` and `staff` belong to the organisation of `admin`. */
+  supervisor: async ({admin}, provideFixture) =>
+    provideFixture(
+      await createMember(admin, {role: 'supervisor', name: 'Priya Nair'}),
+    ),
+  staff: async ({admin}, provideFixture) =>
+    provideFixture(
+      await createMember(admin, {role: 'staff', name: 'Sam Reed'}),
+    ),
   photo: async ({page}, provideFixture) =>
     provideFixture(await renderPhoto(page, {width: 640, height: 480})),
   asset: async ({admin, photo}, provideFixture) =>
