@@ -1,4 +1,4 @@
-import {del, get, set} from 'idb-keyval';
+import {delMany, get, keys, set} from 'idb-keyval';
 import {AppError} from '@utils/AppError';
 import {getControls} from '../preview/controls';
 import {isOnline} from './network';
@@ -29,8 +29,11 @@ export const files = {
     new File([await readBlob(uri)], name, {type}),
 
   async deleteFile(path) {
-    objectUrlsByPath.delete(path);
-    await del(path);
+    const deletedPaths = (await keys()).filter(key =>
+      `${key}/`.startsWith(`${path}/`),
+    );
+    deletedPaths.forEach(deletedPath => objectUrlsByPath.delete(deletedPath));
+    await delMany(deletedPaths);
   },
 
   async getUri(path) {

@@ -21,6 +21,7 @@ export const createDirectory = async path => {
   return resolvePath(path);
 };
 
+/** `path` may also be a directory, which is deleted with its content. */
 const deleteFile = async path => {
   if (await exists(resolvePath(path))) {
     await unlink(resolvePath(path));

@@ -1,0 +1,67 @@
+import axios from 'axios';
+import {useState} from 'react';
+import {useCurrentUser, useHttpClient} from '@providers/AccountContext';
+import {usePlatformServices} from '@providers/RuntimeContext';
+import {AppError} from '@utils/AppError';
+import {useAsyncAction} from './useAsyncAction';
+
+const MEDIA_TYPES = {
+  csv: 'text/csv',
+  json: 'application/json',
+  pdf: 'application/pdf',
+};
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
+
+const parseDownloadError = ({status, errorText}) => {
+  try {
+    const {code, message} = JSON.parse(errorText);
+    return new AppError(code, message, {status});
+  } catch {
+    return new AppError(
+      'service_unavailable',
+      `The download returned status ${status}.`,
+    );
+  }
+};
+
+/**
+ * Downloads a file from the API and opens the share sheet. A failure shows a toast.
+ * `exportFile({url, params, fileName})` takes the media type from the file name's extension.
+ */
+export const useFileExport = () => {
+  const httpClient = useHttpClient();
+  const {files, shareSheet} = usePlatformServices();
+  const exportDirectory = `users/${useCurrentUser().id}/exports`;
+  const [receivedByteCount, setReceivedByteCount] = useState(0);
+
+  const downloadFile = ({url, params, path}) =>
+    httpClient.runWithAccessToken(async accessToken => {
+      const response = await files.downloadFile({
+        url: axios.getUri({baseURL: httpClient.apiUrl, url, params}),
+        path,
+        headers: {Authorization: `Bearer ${accessToken}`},
+        onProgress: setReceivedByteCount,
+      });
+      if (response.status !== 200) {
+        throw parseDownloadError(response);
+      }
+    });
+
+  const [exportFile, isExporting] = useAsyncAction(
+    async ({url, params, fileName}) => {
+      const name = fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
+      const path = `${exportDirectory}/${name}`;
+      setReceivedByteCount(0);
+      // The receiving app may read a file after the sheet has closed, so it is kept until the next export.
+      await files.deleteFile(exportDirectory);
+      await downloadFile({url, params, path});
+      await shareSheet.shareFile({
+        uri: await files.getUri(path),
+        name,
+        type: MEDIA_TYPES[name.split('.').pop()],
+      });
+    },
+  );
+
+  return {exportFile, isExporting, receivedByteCount};
+};
