@@ -954,6 +954,170 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /shifts:
+    get:
+      operationId: shifts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: Staff get 403 for another user's id.
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: shifts_create
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/{id}:
+    get:
+      operationId: shifts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: shifts_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShiftInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: shifts_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites:
     get:
       operationId: sites_list
@@ -2440,6 +2604,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedShiftList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedSiteList:
       type: object
       required:
@@ -2560,6 +2738,23 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedShiftInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        userId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
     RefreshTokenRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -2643,6 +2838,73 @@ components:
       - access
       - refresh
       - user
+    Shift:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+          readOnly: true
+        end:
+          type: string
+          format: date-time
+          readOnly: true
+        source:
+          enum:
+          - manual
+          - csv
+          - hr
+          type: string
+          x-spec-enum-id: d5eed222ab5ba855
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - end
+      - externalId
+      - id
+      - siteId
+      - source
+      - start
+      - userId
+    ShiftInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        userId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - siteId
+      - start
+      - userId
     Site:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

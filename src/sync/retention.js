@@ -1,7 +1,9 @@
+import {deleteExpiredShifts} from './queries/shifts';
+
 /** Sent records and photos are kept this long, so that they can be replayed after a server restore. */
 export const REPLAY_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Deletes what the server confirmed before the replay window, and photos that no record or draft names. */
+/** Deletes what the server confirmed before the replay window, old shifts, and photos that no record or draft names. */
 export const deleteExpiredData = async ({database, files}) => {
   const cutoffMs = Date.now() - REPLAY_WINDOW_MS;
   await database.runStatement(
@@ -9,6 +11,7 @@ export const deleteExpiredData = async ({database, files}) => {
     [cutoffMs],
     {isSilent: true},
   );
+  await deleteExpiredShifts(database);
   const uploads = await database.selectRows(
     `SELECT key, path FROM uploads
      WHERE acknowledged_at_ms < ?1 OR (

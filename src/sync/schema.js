@@ -23,6 +23,7 @@ export const MIGRATIONS = [
     'CREATE INDEX records_by_name ON records (entity, name, id, status, site_id, category, search_text)',
     'CREATE INDEX records_by_asset ON records (entity, asset_id) WHERE asset_id IS NOT NULL',
     'CREATE INDEX records_by_due_time ON records (entity, due_at_ms, status) WHERE due_at_ms IS NOT NULL',
+    "CREATE INDEX records_shifts_by_start ON records (entity, unixepoch(data ->> 'start')) WHERE entity = 'shift'",
     // `state` is pending, refused or acknowledged. `is_applied` is 1 while `overlays` affect `records`.
     `CREATE TABLE outbox (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,

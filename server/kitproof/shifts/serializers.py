@@ -1,0 +1,17 @@
+from kitproof.accounts.models import Site, User
+from kitproof.core.fields import InstantField, RelatedIdField
+from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.shifts.models import Shift
+
+
+class ShiftSerializer(OutputSerializer):
+    class Meta:
+        model = Shift
+        fields = ["id", "user_id", "site_id", "start", "end", "source", "external_id"]
+
+
+class ShiftInputSerializer(CamelCaseSerializer):
+    user_id = RelatedIdField(User, source="user")
+    site_id = RelatedIdField(Site, source="site")
+    start = InstantField()
+    end = InstantField()

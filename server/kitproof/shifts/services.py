@@ -1,0 +1,52 @@
+from datetime import datetime
+from typing import Any
+
+from kitproof.accounts.models import User
+from kitproof.core.errors import ConflictError, RequestError
+from kitproof.shifts.models import MAX_SHIFT_DURATION, MAX_SHIFT_HOURS, Shift, ShiftSource
+from kitproof.writes.transaction import begin_write
+
+
+def create_shift(*, actor: User, **fields: Any) -> Shift:
+    shift = Shift(organisation_id=actor.organisation_id, **fields)
+    validate_period(shift.start, shift.end)
+    with begin_write(actor) as write:
+        validate_user_is_active(write.reload_row(shift.user))
+        return write.create_row(shift)
+
+
+def update_shift(*, actor: User, shift: Shift, **changes: Any) -> Shift:
+    with begin_write(actor) as write:
+        shift = write.reload_row(shift)
+        validate_is_editable(shift)
+        validate_period(changes.get("start", shift.start), changes.get("end", shift.end))
+        if "user" in changes and changes["user"].id != shift.user_id:
+            validate_user_is_active(write.reload_row(changes["user"]))
+        return write.update_row(shift, **changes)
+
+
+def delete_shift(*, actor: User, shift: Shift) -> None:
+    with begin_write(actor) as write:
+        shift = write.reload_row(shift)
+        validate_is_editable(shift)
+        write.delete_rows([shift])
+
+
+def validate_period(start: datetime, end: datetime) -> None:
+    if end <= start:
+        message = f"end {end.isoformat()} must be later than start {start.isoformat()}."
+        raise RequestError("shift_end_not_after_start", message, field_name="end")
+    if end - start > MAX_SHIFT_DURATION:
+        message = f"end must be at most {MAX_SHIFT_HOURS} hours after start."
+        raise RequestError("shift_too_long", message, field_name="end")
+
+
+def validate_user_is_active(user: User) -> None:
+    if not user.is_active:
+        raise ConflictError("shift_user_inactive", f"User {user.id} is deactivated.", field_name="userId")
+
+
+def validate_is_editable(shift: Shift) -> None:
+    """The next HR sync would revert any change to a shift that it manages."""
+    if shift.source == ShiftSource.HR:
+        raise ConflictError("shift_managed_by_hr", f"Shift {shift.id} has the source 'hr'.")

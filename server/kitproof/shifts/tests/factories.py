@@ -1,0 +1,20 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from kitproof.shifts import services
+
+
+def create_shift(tenant, **overrides):
+    start = overrides.get("start", timezone.now())
+    fields = {"user": tenant.staff, "site": tenant.site, "start": start, "end": start + timedelta(hours=8)}
+    return services.create_shift(actor=tenant.admin, **fields | overrides)
+
+
+def build_shift_body(tenant, **overrides):
+    return {
+        "userId": str(tenant.staff.id),
+        "siteId": str(tenant.site.id),
+        "start": "2027-01-08T07:00:00Z",
+        "end": "2027-01-08T15:30:00Z",
+    } | overrides
