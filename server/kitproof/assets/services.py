@@ -7,6 +7,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.signals import assets_changed
 from kitproof.assets.status import refresh_asset_status
 from kitproof.assets.tags import fill_blank_tags, is_tag_used_by_other_asset
+from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError
 from kitproof.core.times import get_end_of_next_day
 from kitproof.media.models import MediaKind
@@ -25,6 +26,7 @@ def create_asset(*, actor: User, **fields: Any) -> Asset:
 
 def insert_assets(write: Write, assets: Sequence[Asset]) -> None:
     """Store new assets, with generated tags where blank and their first due dates."""
+    validate_templates_not_archived(asset.template_id for asset in assets)
     fill_blank_tags(assets)
     for asset in assets:
         if asset.last_check_at:
@@ -40,6 +42,8 @@ def update_asset(*, actor: User, asset: Asset, **changes: Any) -> Asset:
         asset = write.reload_row(asset)
         changes["asset_tag"] = changes.get("asset_tag") or asset.asset_tag
         validate_tag(asset, changes["asset_tag"])
+        if "template" in changes and changes["template"].id != asset.template_id:
+            validate_templates_not_archived([changes["template"].id])
         write.update_row(asset, **changes, **get_schedule_changes(asset, changes))
         link_reference_photos(write, asset, actor)
         assets_changed.send(Asset, write=write, assets=[asset])
@@ -87,6 +91,7 @@ def restore_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         if asset.deleted_at is None:
+            validate_templates_not_archived([asset.template_id])
             write.update_row(asset, action="restored", archived_at=None)
             refresh_asset_status(write, asset)
             assets_changed.send(Asset, write=write, assets=[asset])

@@ -31,13 +31,29 @@ def validate_unique_item_ids(items: list[dict[str, Any]]) -> None:
         raise serializers.ValidationError("Item ids must be unique.")
 
 
-class TemplateInputSerializer(CamelCaseSerializer):
-    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-    items = serializers.ListSerializer[Any](
+def build_items_field(*, required: bool) -> serializers.ListSerializer[Any]:
+    return serializers.ListSerializer(
         child=TemplateItemSerializer(),
+        required=required,
         min_length=1,
         max_length=MAX_ITEM_COUNT,
         validators=[validate_unique_item_ids],
+    )
+
+
+class TemplateInputSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    items = build_items_field(required=True)
+
+
+class TemplateEditSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH, required=False)
+    items = build_items_field(required=False)
+    version = serializers.IntegerField(
+        source="base_version",
+        min_value=1,
+        required=False,
+        help_text="The version that the edit started from. Without it the save is unconditional.",
     )
 
 

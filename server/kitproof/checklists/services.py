@@ -1,10 +1,13 @@
 import json
+from collections.abc import Iterable
 from pathlib import Path
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
 from kitproof.checklists.models import Template, TemplateVersion
+from kitproof.checklists.signals import template_version_created
+from kitproof.core.errors import ConflictError
 from kitproof.writes.transaction import Write, begin_write
 
 STARTER_TEMPLATES_PATH = Path(__file__).with_name("starter_templates.json")
@@ -16,6 +19,58 @@ def create_template(*, actor: User, name: str, items: list[dict[str, Any]]) -> T
         template = write.create_row(Template(organisation_id=actor.organisation_id, name=name, items=items))
         write.create_row(build_template_version(template, author=actor))
     return template
+
+
+def update_template(
+    *,
+    actor: User,
+    template: Template,
+    name: str | None = None,
+    items: list[dict[str, Any]] | None = None,
+    base_version: int | None = None,
+) -> Template:
+    """Store a new version, unless `name` and `items` are already current. Any save counts as a review."""
+    with begin_write(actor) as write:
+        template = write.reload_row(template)
+        validate_templates_not_archived([template.id])
+        name, items = name or template.name, items or template.items
+        # Compared before `base_version`, so that a retry after a lost response is not a conflict.
+        if (name, items) == (template.name, template.items):
+            return write.update_row(template, action="reviewed", needs_review=False)
+        if base_version not in (None, template.version):
+            message = f"version is {base_version}, but template {template.id} is at {template.version}."
+            raise ConflictError("template_version_stale", message)
+        write.update_row(template, name=name, items=items, version=template.version + 1, needs_review=False)
+        write.create_row(build_template_version(template, author=actor))
+        template_version_created.send(Template, write=write, template=template)
+    return template
+
+
+def mark_template_reviewed(*, actor: User, template: Template) -> Template:
+    with begin_write(actor) as write:
+        return write.update_row(write.reload_row(template), action="reviewed", needs_review=False)
+
+
+def archive_template(*, actor: User, template: Template) -> Template:
+    with begin_write(actor) as write:
+        template = write.reload_row(template)
+        if asset_count := template.assets.filter(archived_at=None).count():
+            message = f"Template {template.id} is used by {asset_count} assets that are not archived."
+            raise ConflictError("template_in_use", message)
+        return write.update_row(template, action="archived", archived_at=template.archived_at or write.now)
+
+
+def restore_template(*, actor: User, template: Template) -> Template:
+    with begin_write(actor) as write:
+        return write.update_row(write.reload_row(template), action="restored", archived_at=None)
+
+
+def validate_templates_not_archived(template_ids: Iterable[UUID]) -> None:
+    """Call under the write lock before an asset or assignment takes one of `template_ids`."""
+    template = Template.unscoped.filter(id__in=set(template_ids)).exclude(archived_at=None).first()
+    if template:
+        message = f"Template {template.id} is archived."
+        raise ConflictError("template_archived", message, field_name="templateId")
 
 
 def create_starter_templates(*, write: Write, **signal_arguments: Any) -> None:

@@ -1,26 +1,17 @@
 from uuid import UUID
 
-from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.roles import Role
 from kitproof.core.views import FieldRecordViewSet
 from kitproof.issues import services
-from kitproof.issues.models import Issue, IssueStatus, Severity
+from kitproof.issues.filters import IssueFilterSet
+from kitproof.issues.models import Issue
 from kitproof.issues.serializers import IssueInputSerializer, IssueSerializer, ResolutionSerializer
-
-
-class IssueFilterSet(CamelCaseFilterSet):
-    asset_id = filters.UUIDFilter()
-    site_id = filters.UUIDFilter()
-    inspection_id = filters.UUIDFilter()
-    severity = filters.ChoiceFilter(choices=Severity.choices)
-    status = filters.ChoiceFilter(choices=IssueStatus.choices)
 
 
 class IssueViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):

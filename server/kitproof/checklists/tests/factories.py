@@ -11,3 +11,14 @@ def build_item(**overrides):
 def create_template(tenant, items=None, name="Saw check"):
     """By default the template has one critical pass/fail item."""
     return services.create_template(actor=tenant.admin, name=name, items=items or [build_item()])
+
+
+def create_archived_template(tenant):
+    return services.archive_template(actor=tenant.admin, template=create_template(tenant))
+
+
+def create_starter_template(tenant):
+    template = create_template(tenant)
+    template.needs_review = True
+    template.save()
+    return template

@@ -1,6 +1,6 @@
 import pytest
 
-from kitproof.checklists.tests.factories import build_item
+from kitproof.checklists.tests.factories import build_item, create_archived_template
 
 ITEM = build_item()
 
@@ -18,3 +18,15 @@ def test_new_template_is_version_one(tenant):
     body = tenant.admin_client.post("/templates", {"name": "Saw", "items": [ITEM]}).json()
 
     assert (body["version"], body["items"]) == (1, [ITEM])
+
+
+def test_archived_template_cannot_be_edited(tenant):
+    response = tenant.admin_client.patch(f"/templates/{create_archived_template(tenant).id}", {"name": "Saw"})
+
+    assert response.json()["code"] == "template_archived"
+
+
+def test_archived_template_can_be_restored(tenant):
+    response = tenant.admin_client.post(f"/templates/{create_archived_template(tenant).id}/restore")
+
+    assert response.json()["archivedAt"] is None

@@ -62,3 +62,14 @@ def test_second_resolution_is_a_conflict(tenant):
     post_resolution(tenant, issue)
 
     assert post_resolution(tenant, issue).json()["code"] == "issue_already_resolved"
+
+
+@pytest.mark.parametrize("search", ["RUNG", "ladder", "ld-014", "ladder loose"])
+def test_search_matches_description_and_asset(tenant, search):
+    ladder = create_asset(tenant, name="Extension ladder", asset_tag="LD-014")
+    create_issue(tenant, ladder, description="Rung is loose")
+    create_issue(tenant, description="Blade is loose")
+
+    results = tenant.staff_client.get("/issues", {"search": search}).json()["results"]
+
+    assert [issue["description"] for issue in results] == ["Rung is loose"]
