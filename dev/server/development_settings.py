@@ -10,3 +10,8 @@ ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "demo"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+# Plain text with complete tracebacks, and no line per request.
+LOGGING = production_settings.LOGGING | {
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "level": "WARNING"}}
+}

@@ -7,6 +7,8 @@ from typing import Any
 import environ
 from django.core.exceptions import ImproperlyConfigured
 
+from config import logs
+
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -57,12 +59,15 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "kitproof.core.middleware.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "kitproof.core.middleware.limit_body_size",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
+
+LOGGING = logs.LOGGING
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
@@ -136,6 +141,7 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Kitproof <no-reply@{env.url
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 S3_BUCKET: str = env.str("S3_BUCKET", default="")
+S3_SERVER_SIDE_ENCRYPTION: str = env.str("S3_SERVER_SIDE_ENCRYPTION", default="AES256")
 S3_OPTIONS: dict[str, Any] = {
     "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
     "region_name": env.str("S3_REGION", default=None),
@@ -144,6 +150,22 @@ S3_OPTIONS: dict[str, Any] = {
     "signature_version": "s3v4",
 }
 S3_PUBLIC_ENDPOINT_URL: str | None = env.str("S3_PUBLIC_ENDPOINT_URL", default=S3_OPTIONS["endpoint_url"])
+
+BACKUP_PUBLIC_KEYS: list[str] = env.list("BACKUP_PUBLIC_KEYS", default=[])
+BACKUP_RETENTION_DAYS: int = env.int("BACKUP_RETENTION_DAYS", default=30)
+BACKUP_DIRECTORY: str = env.str("BACKUP_DIRECTORY", default="")
+BACKUP_S3_BUCKET: str = env.str("BACKUP_S3_BUCKET", default="")
+BACKUP_S3_OPTIONS: dict[str, Any] = S3_OPTIONS | {
+    "location": env.str("BACKUP_S3_PREFIX", default="backups"),
+    "endpoint_url": env.str("BACKUP_S3_ENDPOINT_URL", default=S3_OPTIONS["endpoint_url"]),
+    "region_name": env.str("BACKUP_S3_REGION", default=S3_OPTIONS["region_name"]),
+    "access_key": env.str("BACKUP_S3_ACCESS_KEY_ID", default=S3_OPTIONS["access_key"]),
+    "secret_key": env.str("BACKUP_S3_SECRET_ACCESS_KEY", default=S3_OPTIONS["secret_key"]),
+}
+if bool(BACKUP_PUBLIC_KEYS) != bool(BACKUP_S3_BUCKET or BACKUP_DIRECTORY):
+    raise ImproperlyConfigured(
+        "BACKUP_PUBLIC_KEYS must be set together with BACKUP_S3_BUCKET or BACKUP_DIRECTORY."
+    )
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["kitproof.accounts.authentication.SessionTokenAuthentication"],

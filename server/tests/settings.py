@@ -13,6 +13,9 @@ os.environ.update(
     REDIS_KEY_PREFIX=f"test-{uuid4().hex}",
     ALLOW_ORGANISATION_SIGNUP="false",
     S3_BUCKET="",
+    BACKUP_PUBLIC_KEYS="",
+    BACKUP_DIRECTORY="",
+    BACKUP_S3_BUCKET="",
     AWS_EC2_METADATA_DISABLED="true",
 )
 

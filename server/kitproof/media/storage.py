@@ -18,6 +18,8 @@ SIGNING_SALT = "kitproof.media.url"
 @cache
 def get_s3_storage(bucket_name: str, endpoint_url: str | None) -> Storage:
     options = settings.S3_OPTIONS | {"bucket_name": bucket_name, "endpoint_url": endpoint_url}
+    if settings.S3_SERVER_SIDE_ENCRYPTION:
+        options["object_parameters"] = {"ServerSideEncryption": settings.S3_SERVER_SIDE_ENCRYPTION}
     storage: Storage = S3Storage(**options, querystring_expire=int(URL_LIFETIME.total_seconds()))
     return storage
 
