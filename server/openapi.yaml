@@ -311,6 +311,308 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assignments:
+    get:
+      operationId: assignments_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assigneeUserId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isCompletedLate
+        schema:
+          type: boolean
+      - in: query
+        name: isOpen
+        schema:
+          type: boolean
+      - in: query
+        name: isRecurring
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 0f5c560cc772ab8b
+            enum:
+            - cancelled
+            - done
+            - in_progress
+            - overdue
+            - pending
+        explode: true
+        style: form
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: Assigned to the user, or assigned to no user and completed by
+          them.
+      tags:
+      - assignments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssignmentList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: assignments_create
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/{id}:
+    get:
+      operationId: assignments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assignments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: assignments_partial_update
+      description: Reassign or reschedule an open assignment.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAssignmentChangeRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/{id}/cancel:
+    post:
+      operationId: assignments_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assignments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/{id}/start:
+    post:
+      operationId: assignments_start_create
+      description: Pin the template version. An assignment that is already started
+        or closed is returned unchanged.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentStartRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/bulk:
+    post:
+      operationId: assignments_bulk_create
+      description: Create one assignment for each asset, or none if any is refused.
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkAssignmentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/reassign:
+    post:
+      operationId: assignments_reassign_create
+      description: Move every open assignment of `fromUserId` to another user or to
+        a team.
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReassignmentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /audit-entries:
     get:
       operationId: audit_entries_list
@@ -574,9 +876,23 @@ paths:
         schema:
           type: string
       - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: hasFailedItems
+        schema:
+          type: boolean
+      - in: query
         name: locationVerified
         schema:
           type: boolean
+      - in: query
+        name: needsReview
+        schema:
+          type: boolean
+        description: Failed, unverified or flagged, and not reviewed.
       - name: pageSize
         required: false
         in: query
@@ -596,6 +912,17 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        description: Checks by the team's current members.
       - in: query
         name: userId
         schema:
@@ -653,6 +980,35 @@ paths:
   /inspections/{id}:
     get:
       operationId: inspections_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inspections/{id}/review:
+    post:
+      operationId: inspections_review_create
+      description: Remove the inspection from the review list. Its result and its
+        issue are unaffected.
       parameters:
       - in: path
         name: id
@@ -888,6 +1244,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/notification-settings:
+    get:
+      operationId: me_notification_settings_retrieve
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: me_notification_settings_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettingsRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/push-token:
+    put:
+      operationId: me_push_token_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: me_push_token_destroy
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /media:
     post:
       operationId: media_create
@@ -954,6 +1392,134 @@ paths:
               schema:
                 $ref: '#/components/schemas/MediaUrl'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isUnread
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: ad330ef90e8cb8ed
+          enum:
+          - assignment
+          - due_soon
+          - issue
+          - loan_due
+          - overdue
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: refId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}:
+    get:
+      operationId: notifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadAllRequest'
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1892,6 +2458,151 @@ components:
       - photoKeys
       - siteId
       - templateId
+    Assignment:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateVersion:
+          type: integer
+          readOnly: true
+        assigneeUserId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        remindAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - overdue
+          - cancelled
+          type: string
+          x-spec-enum-id: 0f5c560cc772ab8b
+          readOnly: true
+        isRecurring:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        startedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - assetId
+      - assigneeUserId
+      - completedAt
+      - completedBy
+      - createdAt
+      - dueAt
+      - id
+      - isRecurring
+      - remindAt
+      - siteId
+      - startedAt
+      - startedBy
+      - status
+      - teamId
+      - templateId
+      - templateVersion
+    AssignmentCount:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assignmentCount:
+          type: integer
+      required:
+      - assignmentCount
+    AssignmentInputRequest:
+      type: object
+      description: Takes exactly one of `assigneeUserId` and `teamId`.
+      properties:
+        assigneeUserId:
+          type: string
+          format: uuid
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
+        templateId:
+          type: string
+          format: uuid
+        assetId:
+          type: string
+          format: uuid
+      required:
+      - assetId
+      - dueAt
+      - templateId
+    AssignmentStartRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        templateVersion:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: Defaults to the newest version.
+        startedAt:
+          type: string
+          format: date-time
+          description: Device time. Defaults to the time of receipt.
     AuditEntry:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -1953,6 +2664,35 @@ components:
       - hash
       - id
       - sequence
+    BulkAssignmentInputRequest:
+      type: object
+      description: Takes exactly one of `assigneeUserId` and `teamId`.
+      properties:
+        assigneeUserId:
+          type: string
+          format: uuid
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
+        templateId:
+          type: string
+          format: uuid
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+      required:
+      - assetIds
+      - dueAt
+      - templateId
     ChainVerification:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -2265,11 +3005,30 @@ components:
             type: string
             x-spec-enum-id: c3d64f0a2cb35093
           readOnly: true
+        failedItemLabels:
+          type: array
+          items:
+            type: string
+            title: Failed item labels
+          readOnly: true
         issueId:
           type: string
           format: uuid
           nullable: true
           readOnly: true
+        needsReview:
+          type: boolean
+          readOnly: true
+        reviewedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        reviewedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
       required:
       - accuracyM
       - aiCondition
@@ -2279,6 +3038,7 @@ components:
       - checkedAt
       - clientId
       - distanceM
+      - failedItemLabels
       - flags
       - id
       - issueId
@@ -2286,10 +3046,13 @@ components:
       - lng
       - locationReason
       - locationVerified
+      - needsReview
       - photoKeys
       - receivedAt
       - recordedOffline
       - result
+      - reviewedAt
+      - reviewedBy
       - siteId
       - startedAt
       - submittedAt
@@ -2655,6 +3418,116 @@ components:
       - name
       - role
       - temporaryPassword
+    Notification:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - assignment
+          - due_soon
+          - overdue
+          - issue
+          - loan_due
+          type: string
+          x-spec-enum-id: ad330ef90e8cb8ed
+          readOnly: true
+        refEntity:
+          type: string
+          readOnly: true
+        refId:
+          type: string
+          format: uuid
+          readOnly: true
+        refCount:
+          type: integer
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        isUrgent:
+          type: boolean
+          readOnly: true
+        deduplicationKey:
+          type: string
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - body
+      - deduplicationKey
+      - id
+      - isUrgent
+      - kind
+      - readAt
+      - refCount
+      - refEntity
+      - refId
+      - sentAt
+      - title
+      - userId
+    NotificationSettings:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mutedKinds:
+          type: array
+          items:
+            enum:
+            - assignment
+            - due_soon
+            - overdue
+            - issue
+            - loan_due
+            type: string
+            x-spec-enum-id: ad330ef90e8cb8ed
+          maxItems: 5
+      required:
+      - id
+      - mutedKinds
+    NotificationSettingsRequest:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        mutedKinds:
+          type: array
+          items:
+            enum:
+            - assignment
+            - due_soon
+            - overdue
+            - issue
+            - loan_due
+            type: string
+            x-spec-enum-id: ad330ef90e8cb8ed
+          maxItems: 5
+      required:
+      - mutedKinds
     PaginatedAnnotationList:
       type: object
       required:
@@ -2679,6 +3552,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Asset'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAssignmentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
         next:
           type: string
           format: uri
@@ -2721,6 +3608,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Issue'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           format: uri
@@ -2859,6 +3760,21 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedAssignmentChangeRequest:
+      type: object
+      description: Takes exactly one of `assigneeUserId` and `teamId`.
+      properties:
+        assigneeUserId:
+          type: string
+          format: uuid
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
     PatchedShiftInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -2894,6 +3810,43 @@ components:
           minimum: 1
           description: The version that the edit started from. Without it the save
             is unconditional.
+    PushTokenRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - token
+    ReadAllRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        refId:
+          type: string
+          format: uuid
+          description: Limits the request to one record's notifications.
+    ReassignmentRequest:
+      type: object
+      description: Takes exactly one of `assigneeUserId` and `teamId`.
+      properties:
+        assigneeUserId:
+          type: string
+          format: uuid
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+        fromUserId:
+          type: string
+          format: uuid
+      required:
+      - fromUserId
     RefreshTokenRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -2,7 +2,7 @@ from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from kitproof.accounts.models import Team, User
+from kitproof.accounts.models import Site, Team, User
 from kitproof.assets.models import Asset
 from kitproof.checklists.models import Template
 from kitproof.core import audiences
@@ -17,18 +17,30 @@ class AssignmentStatus(models.TextChoices):
     CANCELLED = "cancelled"
 
 
-OPEN_STATUSES = [AssignmentStatus.PENDING, AssignmentStatus.IN_PROGRESS, AssignmentStatus.OVERDUE]
+NOT_YET_OVERDUE_STATUSES = [AssignmentStatus.PENDING, AssignmentStatus.IN_PROGRESS]
+OPEN_STATUSES = [*NOT_YET_OVERDUE_STATUSES, AssignmentStatus.OVERDUE]
 
 
 class Assignment(TenantEntity):
-    entity_name = "assignment"
+    """A check that is due. It never changes once it is done or cancelled."""
 
-    asset = models.ForeignKey(Asset, models.PROTECT, related_name="assignments")
+    entity_name = "assignment"
+    unaudited_fields = frozenset({"remind_at", "is_manually_assigned"})
+
+    asset = models.ForeignKey(Asset, models.PROTECT, related_name="assignments", db_index=False)
+    # Follows the asset's site while the assignment is open.
+    site = models.ForeignKey(Site, models.PROTECT, related_name="+", db_index=False)
     template = models.ForeignKey(Template, models.PROTECT, related_name="assignments")
     template_version = models.PositiveIntegerField()
-    assignee_user = models.ForeignKey(User, models.PROTECT, related_name="assignments", null=True)
-    team = models.ForeignKey(Team, models.PROTECT, related_name="assignments", null=True)
+    assignee_user = models.ForeignKey(
+        User, models.PROTECT, related_name="assignments", null=True, db_index=False
+    )
+    team = models.ForeignKey(Team, models.PROTECT, related_name="assignments", null=True, db_index=False)
+    # True when a Supervisor chose the assignee, which the asset's responsible team then does not replace.
+    is_manually_assigned = models.BooleanField(default=False)
     due_at = models.DateTimeField()
+    # The time of the due-soon reminder. Null once it is sent, or if `due_at` was too near for one.
+    remind_at = models.DateTimeField(null=True)
     status = models.CharField(max_length=16, choices=AssignmentStatus, default=AssignmentStatus.PENDING)
     is_recurring = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
@@ -36,6 +48,45 @@ class Assignment(TenantEntity):
     started_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     completed_at = models.DateTimeField(null=True)
     completed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["asset"],
+                condition=Q(is_recurring=True, status__in=OPEN_STATUSES),
+                name="assignment_recurring_unique",
+            ),
+            models.CheckConstraint(
+                condition=Q(assignee_user=None) | Q(team=None), name="assignment_single_assignee"
+            ),
+        ]
+        indexes = [
+            models.Index(fields=["organisation", "due_at", "id"], name="assignment_due_index"),
+            models.Index(fields=["site", "due_at", "id"], name="assignment_site_index"),
+            models.Index(fields=["assignee_user", "due_at", "id"], name="assignment_user_index"),
+            models.Index(fields=["team", "due_at", "id"], name="assignment_team_index"),
+            models.Index(fields=["asset", "created_at"], name="assignment_asset_index"),
+            models.Index(
+                fields=["organisation", "id"],
+                condition=Q(status__in=OPEN_STATUSES),
+                name="assignment_open_index",
+            ),
+            models.Index(
+                fields=["asset"], condition=Q(status__in=OPEN_STATUSES), name="assignment_open_asset_index"
+            ),
+            models.Index(
+                fields=["due_at"],
+                condition=Q(status__in=NOT_YET_OVERDUE_STATUSES),
+                name="assignment_deadline_index",
+            ),
+            models.Index(
+                fields=["remind_at"], condition=Q(remind_at__isnull=False), name="assignment_reminder_index"
+            ),
+        ]
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_STATUSES
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> Q:

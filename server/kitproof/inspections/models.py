@@ -1,7 +1,8 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.db.models import F, Q
 
-from kitproof.accounts.models import Site
+from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.assignments.models import Assignment
 from kitproof.checklists.models import Template
@@ -13,8 +14,12 @@ class InspectionResult(models.TextChoices):
     FAIL = "fail"
 
 
+# A flag that is raised after a review, such as missing media, needs another review.
+NEEDS_REVIEW = Q(result=InspectionResult.FAIL, reviewed_at=None) | ~Q(flags__contained_by=F("reviewed_flags"))
+
+
 class Inspection(SharedEntity, FieldRecord):
-    """A submitted check. Only `flags` changes afterwards."""
+    """A submitted check. Only `flags` and the review fields change afterwards."""
 
     entity_name = "inspection"
 
@@ -45,10 +50,25 @@ class Inspection(SharedEntity, FieldRecord):
     # The earlier of `submitted_at` (device time) and `received_at`. Scheduling and ordering use it.
     checked_at = models.DateTimeField()
 
+    reviewed_at = models.DateTimeField(null=True)
+    reviewed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True, db_index=False)
+    reviewed_flags = ArrayField(models.CharField(max_length=40), default=list)
+
     class Meta:
         indexes = [
             models.Index(fields=["organisation", "checked_at", "id"], name="inspection_time_index"),
             models.Index(fields=["asset", "checked_at", "id"], name="inspection_asset_index"),
             models.Index(fields=["site", "checked_at", "id"], name="inspection_site_index"),
             models.Index(fields=["author", "checked_at", "id"], name="inspection_author_index"),
+            models.Index(
+                fields=["organisation", "checked_at", "id"],
+                condition=NEEDS_REVIEW,
+                name="inspection_review_index",
+            ),
         ]
+
+    @property
+    def needs_review(self) -> bool:
+        """The value of `NEEDS_REVIEW` for this row."""
+        is_unreviewed_failure = self.result == InspectionResult.FAIL and self.reviewed_at is None
+        return is_unreviewed_failure or not set(self.flags) <= set(self.reviewed_flags)

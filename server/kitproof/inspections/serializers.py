@@ -76,6 +76,8 @@ class InspectionSerializer(OutputSerializer):
     user_id = serializers.UUIDField(source="author_id", read_only=True)
     answers = AnswerSerializer(many=True, read_only=True)
     ai_condition = ConditionSerializer(read_only=True)
+    reviewed_by = serializers.UUIDField(source="reviewed_by_id", read_only=True, allow_null=True)
+    needs_review = serializers.BooleanField(read_only=True)
     issue_id = serializers.SerializerMethodField()
 
     class Meta:
@@ -105,7 +107,11 @@ class InspectionSerializer(OutputSerializer):
             "checked_at",
             "recorded_offline",
             "flags",
+            "failed_item_labels",
             "issue_id",
+            "needs_review",
+            "reviewed_at",
+            "reviewed_by",
         ]
 
     def get_issue_id(self, inspection: Inspection) -> UUID | None:

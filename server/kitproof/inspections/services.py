@@ -3,15 +3,20 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
+from django.db.models import Q
+
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.assets.status import record_condition, register_history
-from kitproof.assignments.models import OPEN_STATUSES, Assignment
+from kitproof.assignments.lifecycle import complete_assignments
+from kitproof.assignments.models import Assignment
+from kitproof.assignments.recurring import reconcile_assignments
+from kitproof.assignments.selectors import get_open_assignments
 from kitproof.checklists.models import Template
 from kitproof.checklists.selectors import get_template_version
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.models import RecordFlag
-from kitproof.core.times import is_device_clock_ahead
+from kitproof.core.times import DEVICE_CLOCK_TOLERANCE, is_device_clock_ahead
 from kitproof.inspections.answers import match_answers
 from kitproof.inspections.geofence import Position, compute_distance_m, is_location_verified
 from kitproof.inspections.models import Inspection, InspectionResult
@@ -94,8 +99,43 @@ def store_inspection(
     record_condition(
         write, inspection.asset, score=inspection.ai_condition["score"], assessed_at=inspection.checked_at
     )
+    complete_assignments(
+        write,
+        find_satisfied_assignments(inspection),
+        completed_by=inspection.author,
+        completed_at=inspection.checked_at,
+        template_version=inspection.template_version,
+    )
     if is_blocking(inspection):
         open_blocking_issue(write, inspection, answered_items)
+    else:
+        reconcile_assignments(write, [inspection.asset], is_routine=True)
+
+
+def find_satisfied_assignments(inspection: Inspection) -> list[Assignment]:
+    """Return the open assignments of the asset and template that existed when the check was made."""
+    clock_tolerance = timedelta() if inspection.recorded_offline else DEVICE_CLOCK_TOLERANCE
+    return list(
+        get_open_assignments(inspection.organisation_id).filter(
+            Q(created_at__lte=inspection.checked_at + clock_tolerance) | Q(pk=inspection.assignment_id),
+            asset=inspection.asset,
+            template=inspection.template,
+        )
+    )
+
+
+def review_inspection(*, actor: User, inspection: Inspection) -> Inspection:
+    with begin_write(actor) as write:
+        inspection = write.reload_row(inspection)
+        if inspection.needs_review:
+            write.update_row(
+                inspection,
+                action="reviewed",
+                reviewed_at=write.now,
+                reviewed_by=actor,
+                reviewed_flags=inspection.flags,
+            )
+    return inspection
 
 
 def is_blocking(inspection: Inspection) -> bool:
@@ -125,7 +165,7 @@ def compute_flags(inspection: Inspection, answered_items: list[AnsweredItem]) ->
         ),
         RecordFlag.DEVICE_CLOCK_AHEAD: is_device_clock_ahead(inspection.submitted_at, inspection.received_at),
         RecordFlag.ASSET_ARCHIVED: inspection.asset.archived_at is not None,
-        RecordFlag.ASSIGNMENT_CLOSED: assignment is not None and assignment.status not in OPEN_STATUSES,
+        RecordFlag.ASSIGNMENT_CLOSED: assignment is not None and not assignment.is_open,
         RecordFlag.TEMPLATE_OUTDATED: inspection.template_version < expected_version,
     }
     return [flag for flag, applies in conditions.items() if applies]
@@ -139,7 +179,9 @@ def update_last_check(write: Write, inspection: Inspection, template_name: str) 
     precedes_repair = (
         asset.returned_to_service_at is not None and inspection.checked_at < asset.returned_to_service_at
     )
-    keeps_due_date = is_blocking(inspection) or precedes_repair
+    # A one-off check with another checklist does not stand in for the asset's recurring check.
+    uses_other_template = inspection.template_id != asset.template_id
+    keeps_due_date = is_blocking(inspection) or precedes_repair or uses_other_template
     write.update_row(
         asset,
         action="checked",

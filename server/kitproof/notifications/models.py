@@ -1,10 +1,13 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from kitproof.accounts.models import User
+from kitproof.accounts.models import Session, User
 from kitproof.core.audiences import get_user_audience
 from kitproof.core.models import TenantEntity
+
+MAX_PUSH_TOKEN_LENGTH = 255
 
 
 class NotificationKind(models.TextChoices):
@@ -22,6 +25,8 @@ class Notification(TenantEntity):
     kind = models.CharField(max_length=16, choices=NotificationKind)
     ref_entity = models.CharField(max_length=40)
     ref_id = models.UUIDField()
+    # Above 1 for a summary of several rows, of which `ref_id` is the first.
+    ref_count = models.PositiveIntegerField(default=1)
     # The text names assets but never people, so erasing a user leaves nothing to redact here.
     title = models.CharField(max_length=200)
     body = models.TextField()
@@ -35,7 +40,11 @@ class Notification(TenantEntity):
         constraints = [
             models.UniqueConstraint(fields=["deduplication_key", "user"], name="notification_unique")
         ]
-        indexes = [models.Index(fields=["user", "sent_at"], name="notification_user_index")]
+        indexes = [
+            models.Index(fields=["user", "sent_at"], name="notification_user_index"),
+            models.Index(fields=["sent_at"], name="notification_time_index"),
+            models.Index(fields=["ref_id"], condition=Q(read_at=None), name="notification_unread_index"),
+        ]
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> Q:
@@ -43,3 +52,33 @@ class Notification(TenantEntity):
 
     def get_audiences(self) -> list[str]:
         return [get_user_audience(self.user_id)]
+
+
+class NotificationSettings(TenantEntity):
+    """Exists once a user has changed a setting. Its `id` is the user's."""
+
+    entity_name = "notificationSettings"
+
+    # These kinds are listed in the app, but neither pushed nor e-mailed.
+    muted_kinds = ArrayField(models.CharField(max_length=16, choices=NotificationKind), default=list)
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> Q:
+        return Q(pk=user.id)
+
+    def get_audiences(self) -> list[str]:
+        return [get_user_audience(self.id)]
+
+
+class PushToken(models.Model):
+    """Addresses the device of one session, and is deleted with the session."""
+
+    session = models.OneToOneField(Session, models.CASCADE, primary_key=True, related_name="push_token")
+    token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH)
+
+
+class PendingEmail(models.Model):
+    """Queues a notification for the e-mail digest. A table of its own, so sending locks no notification."""
+
+    notification = models.OneToOneField(Notification, models.CASCADE, primary_key=True, related_name="+")
+    due_at = models.DateTimeField(db_index=True)

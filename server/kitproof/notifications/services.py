@@ -4,7 +4,9 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.core.models import Entity
+from kitproof.notifications.digests import queue_emails
 from kitproof.notifications.models import Notification, NotificationKind
+from kitproof.notifications.push import push_notifications
 from kitproof.writes.transaction import Write
 
 
@@ -19,6 +21,16 @@ class Message:
     title: str
     body: str
     is_urgent: bool = False
+    # True for a message that the recipients expect, such as tomorrow's daily check.
+    is_routine: bool = False
+    # Above 1 for a summary of several rows, of which `subject` is the first.
+    subject_count: int = 1
+
+    @property
+    def is_emailed_if_unread(self) -> bool:
+        if self.kind == NotificationKind.ASSIGNMENT:
+            return not self.is_routine
+        return self.kind == NotificationKind.ISSUE and self.is_urgent
 
     @property
     def deduplication_key(self) -> str:
@@ -26,12 +38,14 @@ class Message:
 
 
 def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notification]:
-    """Store a notification for each active recipient who has not yet received the message."""
+    """Store and push a notification for each active recipient who has not yet received the message."""
     unsent_messages = {
         (message.deduplication_key, user_id): message
         for message in messages
         for user_id in message.recipient_ids
     }
+    if not unsent_messages:
+        return []
     sent_notifications = Notification.get_organisation_rows(write.organisation_id).filter(
         deduplication_key__in={key for key, _ in unsent_messages}
     )
@@ -49,6 +63,7 @@ def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notifi
             kind=message.kind,
             ref_entity=message.subject.entity_name,
             ref_id=message.subject.pk,
+            ref_count=message.subject_count,
             title=message.title,
             body=message.body,
             is_urgent=message.is_urgent,
@@ -59,4 +74,7 @@ def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notifi
         if user_id in active_user_ids
     ]
     write.create_rows(notifications)
+    push_notifications(write.organisation_id, notifications)
+    emailed_keys = {message.deduplication_key for message in messages if message.is_emailed_if_unread}
+    queue_emails([row for row in notifications if row.deduplication_key in emailed_keys])
     return notifications

@@ -1,3 +1,5 @@
+from functools import partial
+
 from kitproof.assets.tests.factories import create_asset
 from kitproof.inspections.tests.factories import build_inspection_body, create_inspection
 from kitproof.media.tests.factories import create_media
@@ -12,4 +14,9 @@ ACCESS_CASES = [
     AccessCase("GET /inspections", "staff", build_list_call(create_inspection)),
     AccessCase("GET /inspections/{id}", "staff", build_detail_call(create_inspection)),
     AccessCase("POST /inspections", "staff", build_submit_call),
+    AccessCase(
+        "POST /inspections/{id}/review",
+        "supervisor",
+        build_detail_call(partial(create_inspection, is_failed=True)),
+    ),
 ]

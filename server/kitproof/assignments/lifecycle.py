@@ -1,0 +1,82 @@
+"""State transitions of assignments that were read under the lock."""
+
+from collections.abc import Mapping, Sequence
+from datetime import UTC, datetime, timedelta
+from typing import Any
+
+from kitproof.accounts.models import User
+from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.selectors import Assignee, get_assignee
+from kitproof.notifications.inbox import dismiss_notifications
+from kitproof.writes.transaction import Write
+
+REMINDER_LEAD_TIME = timedelta(hours=24)
+
+
+def compute_remind_at(due_at: datetime, now: datetime) -> datetime | None:
+    # In a zone with daylight saving, the subtraction would count wall-clock hours.
+    remind_at = due_at.astimezone(UTC) - REMINDER_LEAD_TIME
+    return remind_at if remind_at > now else None
+
+
+def change_due_times(write: Write, due_times: dict[Assignment, datetime]) -> list[Assignment]:
+    """Return the assignments whose due time changed."""
+    updates: dict[Assignment, dict[str, Any]] = {}
+    for assignment, due_at in due_times.items():
+        if due_at == assignment.due_at:
+            continue
+        updates[assignment] = {"due_at": due_at, "remind_at": compute_remind_at(due_at, write.now)}
+        if due_at > write.now:
+            status = AssignmentStatus.IN_PROGRESS if assignment.started_at else AssignmentStatus.PENDING
+            updates[assignment]["status"] = status
+    return apply_transition(write, updates, action="rescheduled")
+
+
+def change_assignees(write: Write, assignees: dict[Assignment, Assignee]) -> list[Assignment]:
+    """Return the assignments whose assignee changed. The new assignee has not started them."""
+    updates = {
+        assignment: {
+            "assignee_user_id": assignee.user_id,
+            "team_id": assignee.team_id,
+            "started_at": None,
+            "started_by_id": None,
+            "status": AssignmentStatus.OVERDUE
+            if assignment.status == AssignmentStatus.OVERDUE
+            else AssignmentStatus.PENDING,
+        }
+        for assignment, assignee in assignees.items()
+        if assignee != get_assignee(assignment)
+    }
+    return apply_transition(write, updates, action="reassigned")
+
+
+def cancel_assignments(write: Write, assignments: Sequence[Assignment]) -> None:
+    changes = {"status": AssignmentStatus.CANCELLED, "remind_at": None}
+    apply_transition(write, dict.fromkeys(assignments, changes), action="cancelled")
+
+
+def complete_assignments(
+    write: Write,
+    assignments: Sequence[Assignment],
+    *,
+    completed_by: User,
+    completed_at: datetime,
+    template_version: int,
+) -> None:
+    changes = {
+        "status": AssignmentStatus.DONE,
+        "completed_by": completed_by,
+        "completed_at": completed_at,
+        "template_version": template_version,
+        "remind_at": None,
+    }
+    apply_transition(write, dict.fromkeys(assignments, changes), action="completed")
+
+
+def apply_transition(
+    write: Write, updates: Mapping[Assignment, Mapping[str, Any]], *, action: str
+) -> list[Assignment]:
+    """Save `updates` and dismiss the notifications that they make obsolete."""
+    write.update_rows(updates.items(), action=action)
+    dismiss_notifications(write, [assignment.id for assignment in updates])
+    return list(updates)

@@ -1,0 +1,106 @@
+"""The notifications about assignments."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import Q, prefetch_related_objects
+from django.utils import dateformat
+
+from kitproof.accounts.models import User
+from kitproof.accounts.selectors import get_supervisor_ids
+from kitproof.assignments.models import Assignment
+from kitproof.assignments.selectors import Assignee, get_assignee
+from kitproof.notifications.models import NotificationKind
+from kitproof.notifications.services import Message, send_notifications
+from kitproof.writes.transaction import Write
+
+# Above this count, one assignee's assignments share a single notification.
+MAX_SEPARATE_MESSAGE_COUNT = 20
+
+
+@dataclass(frozen=True)
+class MessageType:
+    kind: NotificationKind
+    heading: str
+    # Follows a count, as in "25 checks overdue".
+    summary: str
+    is_routine: bool = False
+
+
+ASSIGNED = MessageType(NotificationKind.ASSIGNMENT, "New check", "new checks")
+RESCHEDULED = MessageType(NotificationKind.ASSIGNMENT, "Check rescheduled", "checks rescheduled")
+NEXT_CHECK = MessageType(NotificationKind.ASSIGNMENT, "Next check", "checks scheduled", is_routine=True)
+DUE_SOON = MessageType(NotificationKind.DUE_SOON, "Check due soon", "checks due soon")
+OVERDUE = MessageType(NotificationKind.OVERDUE, "Check overdue", "checks overdue")
+
+
+def notify_assignees(write: Write, assignments: Sequence[Assignment], message_type: MessageType) -> None:
+    assignments_by_assignee = defaultdict(list)
+    for assignment in sorted(assignments, key=lambda row: (row.due_at, row.id)):
+        assignments_by_assignee[get_assignee(assignment)].append(assignment)
+    member_ids = get_active_member_ids(write.organisation_id, assignments_by_assignee)
+    # Supervisors are told of an overdue check that has nobody else to tell.
+    fallback_ids = get_supervisor_ids(write.organisation_id) if message_type is OVERDUE else []
+
+    groups: list[list[Assignment]] = []
+    for rows in assignments_by_assignee.values():
+        groups += [rows] if len(rows) > MAX_SEPARATE_MESSAGE_COUNT else [[row] for row in rows]
+    prefetch_related_objects([group[0] for group in groups], "asset", "site")
+    messages = [
+        build_message(write, group, message_type, member_ids.get(get_assignee(group[0]), fallback_ids))
+        for group in groups
+    ]
+    send_notifications(write, messages)
+
+
+def get_active_member_ids(
+    organisation_id: UUID, assignees: Collection[Assignee]
+) -> dict[Assignee, list[UUID]]:
+    if not assignees:
+        return {}
+    users = User.get_organisation_rows(organisation_id).filter(
+        Q(pk__in=[assignee.user_id for assignee in assignees if assignee.user_id])
+        | Q(team_ids__overlap=[assignee.team_id for assignee in assignees if assignee.team_id]),
+        is_active=True,
+    )
+    member_ids = defaultdict(list)
+    for user_id, team_ids in users.values_list("id", "team_ids"):
+        member_ids[Assignee(user_id=user_id)].append(user_id)
+        for team_id in team_ids:
+            member_ids[Assignee(team_id=team_id)].append(user_id)
+    return member_ids
+
+
+def build_message(
+    write: Write, group: Sequence[Assignment], message_type: MessageType, recipient_ids: list[UUID]
+) -> Message:
+    assignment = group[0]
+    due_text = dateformat.format(
+        assignment.due_at.astimezone(ZoneInfo(assignment.site.time_zone)), "D j M, H:i"
+    )
+    if len(group) == 1:
+        title = f"{message_type.heading}: {assignment.asset.name}"
+        body = f"{assignment.asset.asset_tag} · Due {due_text}"
+    else:
+        title = f"{len(group):,} {message_type.summary}"
+        body = f"Earliest due {due_text}"
+    return Message(
+        recipient_ids=recipient_ids,
+        kind=message_type.kind,
+        subject=assignment,
+        subject_count=len(group),
+        topic=build_topic(write, assignment, message_type.kind),
+        title=title,
+        body=body,
+        is_routine=message_type.is_routine,
+    )
+
+
+def build_topic(write: Write, assignment: Assignment, kind: NotificationKind) -> str:
+    if kind == NotificationKind.ASSIGNMENT:
+        return f"{kind}:{write.now.timestamp()}"
+    # The app builds the same key for its local reminders, so that it never shows one twice.
+    return f"{kind}:{int(assignment.due_at.timestamp())}"

@@ -1,0 +1,86 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from kitproof.accounts.models import Team, User
+from kitproof.assignments.models import Assignment
+from kitproof.assignments.selectors import Assignee
+from kitproof.checklists.models import Template
+from kitproof.core.fields import InstantField, RelatedIdField
+from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+
+MAX_BULK_ASSET_COUNT = 1000
+
+
+class AssignmentSerializer(OutputSerializer):
+    started_by = serializers.UUIDField(source="started_by_id", read_only=True, allow_null=True)
+    completed_by = serializers.UUIDField(source="completed_by_id", read_only=True, allow_null=True)
+
+    class Meta:
+        model = Assignment
+        fields = [
+            "id",
+            "asset_id",
+            "site_id",
+            "template_id",
+            "template_version",
+            "assignee_user_id",
+            "team_id",
+            "due_at",
+            "remind_at",
+            "status",
+            "is_recurring",
+            "created_at",
+            "started_at",
+            "started_by",
+            "completed_at",
+            "completed_by",
+        ]
+
+
+class AssigneeInputSerializer(CamelCaseSerializer):
+    """Takes exactly one of `assigneeUserId` and `teamId`."""
+
+    assignee_user_id = RelatedIdField(User, source="assignee_user", allow_null=True, required=False)
+    team_id = RelatedIdField(Team, source="team", allow_null=True, required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if self.partial and attrs.keys().isdisjoint({"assignee_user", "team"}):
+            return attrs
+        user, team = attrs.pop("assignee_user", None), attrs.pop("team", None)
+        if (user is None) == (team is None):
+            raise serializers.ValidationError(
+                {"assigneeUserId": "Exactly one of assigneeUserId and teamId is required."}
+            )
+        return attrs | {"assignee": Assignee(user and user.id, team and team.id)}
+
+
+class AssignmentChangeSerializer(AssigneeInputSerializer):
+    due_at = InstantField()
+
+
+class AssignmentInputSerializer(AssignmentChangeSerializer):
+    template_id = RelatedIdField(Template, source="template")
+    asset_id = serializers.UUIDField()
+
+
+class BulkAssignmentInputSerializer(AssignmentChangeSerializer):
+    template_id = RelatedIdField(Template, source="template")
+    asset_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSET_COUNT
+    )
+
+
+class ReassignmentSerializer(AssigneeInputSerializer):
+    from_user_id = RelatedIdField(User, source="from_user")
+
+
+class AssignmentCountSerializer(CamelCaseSerializer):
+    assignment_count = serializers.IntegerField()
+
+
+class AssignmentStartSerializer(CamelCaseSerializer):
+    template_version = serializers.IntegerField(
+        min_value=1, max_value=1_000_000, required=False, help_text="Defaults to the newest version."
+    )
+    started_at = InstantField(required=False, help_text="Device time. Defaults to the time of receipt.")

@@ -1,0 +1,132 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from kitproof.accounts.models import User
+from kitproof.assets.models import Asset
+from kitproof.assignments import lifecycle, messages
+from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.selectors import Assignee, get_open_assignments
+from kitproof.checklists.models import Template
+from kitproof.checklists.selectors import get_template_version
+from kitproof.core.errors import ConflictError, NotFoundError
+from kitproof.writes.transaction import Write, begin_write
+
+
+def create_assignments(
+    *, actor: User, template: Template, asset_ids: Sequence[UUID], assignee: Assignee, due_at: datetime
+) -> list[Assignment]:
+    """Create one assignment for each asset, or none if any is refused."""
+    with begin_write(actor) as write:
+        template = write.reload_row(template)
+        if template.archived_at:
+            raise ConflictError(
+                "template_archived", f"Template {template.id} is archived.", field_name="templateId"
+            )
+        validate_assignee(write, assignee)
+        assignments = [
+            Assignment(
+                organisation_id=write.organisation_id,
+                asset=asset,
+                site_id=asset.site_id,
+                template=template,
+                template_version=template.version,
+                assignee_user_id=assignee.user_id,
+                team_id=assignee.team_id,
+                is_manually_assigned=True,
+                due_at=due_at,
+                remind_at=lifecycle.compute_remind_at(due_at, write.now),
+                created_at=write.now,
+            )
+            for asset in load_assignable_assets(actor, asset_ids)
+        ]
+        write.create_rows(assignments)
+        messages.notify_assignees(write, assignments, messages.ASSIGNED)
+    return assignments
+
+
+def update_assignment(
+    *, actor: User, assignment: Assignment, assignee: Assignee | None = None, due_at: datetime | None = None
+) -> Assignment:
+    """Reassign or reschedule. Rescheduling a recurring assignment moves its asset's `next_due_at` too."""
+    with begin_write(actor) as write:
+        assignment = reload_open_assignment(write, assignment)
+        rescheduled = lifecycle.change_due_times(write, {assignment: due_at or assignment.due_at})
+        if rescheduled and assignment.is_recurring:
+            write.update_row(assignment.asset, action="rescheduled", next_due_at=assignment.due_at)
+        reassigned = assign_manually(write, [assignment], assignee) if assignee else []
+        if not reassigned:
+            messages.notify_assignees(write, rescheduled, messages.RESCHEDULED)
+    return assignment
+
+
+def reassign_user_assignments(*, actor: User, from_user: User, assignee: Assignee) -> list[Assignment]:
+    with begin_write(actor) as write:
+        assignments = get_open_assignments(write.organisation_id).filter(assignee_user=from_user)
+        return assign_manually(write, list(assignments), assignee)
+
+
+def cancel_assignment(*, actor: User, assignment: Assignment) -> Assignment:
+    with begin_write(actor) as write:
+        assignment = reload_open_assignment(write, assignment)
+        if assignment.is_recurring:
+            message = f"Assignment {assignment.id} is recurring: reschedule it or archive its asset."
+            raise ConflictError("assignment_recurring", message)
+        lifecycle.cancel_assignments(write, [assignment])
+    return assignment
+
+
+def start_assignment(
+    *,
+    actor: User,
+    assignment: Assignment,
+    template_version: int | None = None,
+    started_at: datetime | None = None,
+) -> Assignment:
+    """Pin the template version. A device can send this late, so a started or closed one is left as it is."""
+    with begin_write(actor) as write:
+        assignment = write.reload_row(assignment)
+        if assignment.started_at or not assignment.is_open:
+            return assignment
+        checklist = get_template_version(assignment.template, template_version or assignment.template.version)
+        is_overdue = assignment.status == AssignmentStatus.OVERDUE
+        return write.update_row(
+            assignment,
+            action="started",
+            status=AssignmentStatus.OVERDUE if is_overdue else AssignmentStatus.IN_PROGRESS,
+            template_version=checklist.version,
+            started_at=min(started_at or write.now, write.now),
+            started_by=actor,
+        )
+
+
+def assign_manually(write: Write, assignments: Sequence[Assignment], assignee: Assignee) -> list[Assignment]:
+    validate_assignee(write, assignee)
+    reassigned = lifecycle.change_assignees(write, dict.fromkeys(assignments, assignee))
+    write.update_rows((assignment, {"is_manually_assigned": True}) for assignment in reassigned)
+    messages.notify_assignees(write, reassigned, messages.ASSIGNED)
+    return reassigned
+
+
+def load_assignable_assets(actor: User, asset_ids: Sequence[UUID]) -> list[Asset]:
+    assets_by_id = Asset.get_visible_rows(actor).in_bulk(asset_ids)
+    for asset_id in asset_ids:
+        if asset_id not in assets_by_id:
+            raise NotFoundError("not_found", f"No asset has the id {asset_id}.")
+        if assets_by_id[asset_id].archived_at:
+            raise ConflictError("asset_archived", f"Asset {asset_id} is archived.")
+    return [assets_by_id[asset_id] for asset_id in dict.fromkeys(asset_ids)]
+
+
+def validate_assignee(write: Write, assignee: Assignee) -> None:
+    inactive_users = User.get_organisation_rows(write.organisation_id).filter(is_active=False)
+    if assignee.user_id and inactive_users.filter(pk=assignee.user_id).exists():
+        message = f"User {assignee.user_id} is deactivated."
+        raise ConflictError("assignee_inactive", message, field_name="assigneeUserId")
+
+
+def reload_open_assignment(write: Write, assignment: Assignment) -> Assignment:
+    assignment = write.reload_row(assignment)
+    if not assignment.is_open:
+        raise ConflictError("assignment_closed", f"Assignment {assignment.id} is {assignment.status}.")
+    return assignment

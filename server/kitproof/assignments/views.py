@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.assignments import serializers, services
+from kitproof.assignments.filters import AssignmentFilterSet
+from kitproof.assignments.models import Assignment
+from kitproof.core.roles import Role
+from kitproof.core.views import TenantViewSet
+
+
+class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Assignment
+    serializer_class = serializers.AssignmentSerializer
+    filterset_class = AssignmentFilterSet
+    ordering = ("-due_at", "-id")
+    minimum_roles = {
+        "list": Role.STAFF,
+        "retrieve": Role.STAFF,
+        "start_assignment": Role.STAFF,
+        "create": Role.SUPERVISOR,
+        "create_in_bulk": Role.SUPERVISOR,
+        "partial_update": Role.SUPERVISOR,
+        "reassign_user_assignments": Role.SUPERVISOR,
+        "cancel_assignment": Role.SUPERVISOR,
+    }
+
+    @extend_schema(request=serializers.AssignmentInputSerializer)
+    def create(self, request: Request) -> Response:
+        fields = self.validate_body(serializers.AssignmentInputSerializer)
+        [assignment] = services.create_assignments(
+            actor=self.user, asset_ids=[fields.pop("asset_id")], **fields
+        )
+        return self.build_response(assignment, status.HTTP_201_CREATED)
+
+    @extend_schema(
+        request=serializers.BulkAssignmentInputSerializer,
+        responses={201: serializers.AssignmentCountSerializer},
+    )
+    @action(detail=False, methods=["post"], url_path="bulk")
+    def create_in_bulk(self, request: Request) -> Response:
+        """Create one assignment for each asset, or none if any is refused."""
+        fields = self.validate_body(serializers.BulkAssignmentInputSerializer)
+        assignments = services.create_assignments(actor=self.user, **fields)
+        return Response({"assignmentCount": len(assignments)}, status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.AssignmentChangeSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        """Reassign or reschedule an open assignment."""
+        assignment = self.get_object()
+        changes = self.validate_body(serializers.AssignmentChangeSerializer)
+        return self.build_response(
+            services.update_assignment(actor=self.user, assignment=assignment, **changes)
+        )
+
+    @extend_schema(
+        request=serializers.ReassignmentSerializer, responses=serializers.AssignmentCountSerializer
+    )
+    @action(detail=False, methods=["post"], url_path="reassign")
+    def reassign_user_assignments(self, request: Request) -> Response:
+        """Move every open assignment of `fromUserId` to another user or to a team."""
+        fields = self.validate_body(serializers.ReassignmentSerializer)
+        assignments = services.reassign_user_assignments(actor=self.user, **fields)
+        return Response({"assignmentCount": len(assignments)})
+
+    @extend_schema(request=serializers.AssignmentStartSerializer)
+    @action(detail=True, methods=["post"], url_path="start")
+    def start_assignment(self, request: Request, pk: UUID) -> Response:
+        """Pin the template version. An assignment that is already started or closed is returned unchanged."""
+        assignment = self.get_object()
+        fields = self.validate_body(serializers.AssignmentStartSerializer)
+        return self.build_response(
+            services.start_assignment(actor=self.user, assignment=assignment, **fields)
+        )
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="cancel")
+    def cancel_assignment(self, request: Request, pk: UUID) -> Response:
+        return self.build_response(services.cancel_assignment(actor=self.user, assignment=self.get_object()))

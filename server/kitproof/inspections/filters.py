@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django_filters import rest_framework as filters
+
+from kitproof.accounts.date_range_filters import SiteDateRangeFilterSet
+from kitproof.core.condition_filter import ConditionFilter
+from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
+
+
+class InspectionFilterSet(SiteDateRangeFilterSet):
+    date_field_name = "checked_at"
+
+    asset_id = filters.UUIDFilter()
+    site_id = filters.UUIDFilter()
+    assignment_id = filters.UUIDFilter()
+    user_id = filters.UUIDFilter(field_name="author_id")
+    team_id = filters.UUIDFilter(method="filter_team", help_text="Checks by the team's current members.")
+    result = filters.ChoiceFilter(choices=InspectionResult.choices)
+    location_verified = filters.BooleanFilter()
+    has_failed_items = ConditionFilter(~Q(failed_item_labels=[]))
+    needs_review = ConditionFilter(NEEDS_REVIEW, help_text="Failed, unverified or flagged, and not reviewed.")
+
+    def filter_team(self, rows: QuerySet[Inspection], name: str, team_id: UUID) -> QuerySet[Inspection]:
+        return rows.filter(author__team_ids__contains=[team_id])

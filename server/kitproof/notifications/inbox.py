@@ -1,0 +1,53 @@
+"""Changes to notifications after they are sent, and to a user's settings."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from kitproof.accounts.models import User
+from kitproof.notifications.models import Notification, NotificationSettings
+from kitproof.writes.batches import process_in_batches
+from kitproof.writes.transaction import Write, begin_write
+
+NOTIFICATION_LIFETIME = timedelta(days=30)
+
+
+def read_notification(*, actor: User, notification: Notification) -> Notification:
+    with begin_write(actor) as write:
+        mark_read(write, Notification.get_visible_rows(actor).filter(pk=notification.pk))
+        return write.reload_row(notification)
+
+
+def read_all_notifications(*, actor: User, ref_id: UUID | None = None) -> None:
+    notifications = Notification.get_visible_rows(actor)
+    with begin_write(actor) as write:
+        mark_read(write, notifications.filter(ref_id=ref_id) if ref_id else notifications)
+
+
+def dismiss_notifications(write: Write, subject_ids: Sequence[UUID]) -> None:
+    """Mark as read the notifications about rows that no longer need their recipients' attention."""
+    notifications = Notification.get_organisation_rows(write.organisation_id)
+    mark_read(write, notifications.filter(ref_id__in=subject_ids, ref_count=1))
+
+
+def mark_read(write: Write, notifications: QuerySet[Notification]) -> None:
+    unread_notifications = notifications.filter(read_at=None)
+    write.update_rows(((row, {"read_at": write.now}) for row in unread_notifications), action="read")
+
+
+def delete_expired_notifications() -> None:
+    expired_notifications = Notification.unscoped.filter(sent_at__lt=timezone.now() - NOTIFICATION_LIFETIME)
+    process_in_batches(expired_notifications, Write.delete_rows)
+
+
+def update_notification_settings(*, actor: User, muted_kinds: Sequence[str]) -> NotificationSettings:
+    unique_kinds = sorted(set(muted_kinds))
+    with begin_write(actor) as write:
+        if stored_settings := NotificationSettings.get_visible_rows(actor).first():
+            return write.update_row(stored_settings, muted_kinds=unique_kinds)
+        return write.create_row(
+            NotificationSettings(id=actor.id, organisation_id=actor.organisation_id, muted_kinds=unique_kinds)
+        )

@@ -1,0 +1,43 @@
+"""Push over the WebSocket. A device shows a push only if `tokens` holds the token that it registered."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from kitproof.accounts.models import Session
+from kitproof.core.audiences import get_user_audience
+from kitproof.notifications.models import Notification, PushToken
+from kitproof.notifications.selectors import exclude_muted
+from kitproof.notifications.serializers import NotificationSerializer
+from kitproof.sync.events import Event, publish_events
+
+
+def register_push_token(*, session: Session, token: str) -> None:
+    PushToken.objects.update_or_create(session=session, defaults={"token": token})
+
+
+def unregister_push_token(*, session: Session) -> None:
+    PushToken.objects.filter(session=session).delete()
+
+
+def push_notifications(organisation_id: UUID, notifications: Sequence[Notification]) -> None:
+    """Send each user's notifications as one message, so that the device can show one summary."""
+    audible_notifications = exclude_muted(organisation_id, notifications)
+    records = NotificationSerializer(audible_notifications, many=True).data
+    records_by_user = defaultdict(list)
+    for notification, record in zip(audible_notifications, records, strict=True):
+        records_by_user[notification.user_id].append(record)
+
+    push_tokens = PushToken.objects.filter(session__user_id__in=records_by_user)
+    tokens_by_user = defaultdict(list)
+    for user_id, token in push_tokens.values_list("session__user_id", "token"):
+        tokens_by_user[user_id].append(token)
+
+    events = [
+        Event(
+            [get_user_audience(user_id)],
+            {"type": "push", "tokens": tokens, "notifications": records_by_user[user_id]},
+        )
+        for user_id, tokens in tokens_by_user.items()
+    ]
+    publish_events(organisation_id, events)

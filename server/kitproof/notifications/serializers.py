@@ -1,0 +1,48 @@
+from rest_framework import serializers
+
+from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.notifications.models import (
+    MAX_PUSH_TOKEN_LENGTH,
+    Notification,
+    NotificationKind,
+    NotificationSettings,
+)
+
+
+class NotificationSerializer(OutputSerializer):
+    class Meta:
+        model = Notification
+        fields = [
+            "id",
+            "user_id",
+            "kind",
+            "ref_entity",
+            "ref_id",
+            "ref_count",
+            "title",
+            "body",
+            "is_urgent",
+            "deduplication_key",
+            "sent_at",
+            "read_at",
+        ]
+
+
+class ReadAllSerializer(CamelCaseSerializer):
+    ref_id = serializers.UUIDField(
+        required=False, help_text="Limits the request to one record's notifications."
+    )
+
+
+class NotificationSettingsSerializer(OutputSerializer):
+    muted_kinds = serializers.ListField(
+        child=serializers.ChoiceField(NotificationKind.choices), max_length=len(NotificationKind)
+    )
+
+    class Meta:
+        model = NotificationSettings
+        fields = ["id", "muted_kinds"]
+
+
+class PushTokenSerializer(CamelCaseSerializer):
+    token = serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH)
