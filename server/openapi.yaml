@@ -1224,6 +1224,444 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /loan-requests:
+    get:
+      operationId: loan_requests_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: borrowerUserId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Every word must occur in the borrower's name or the asset's name,
+          tag or serial number.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 2f7d297d220c41e3
+          enum:
+          - approved
+          - cancelled
+          - declined
+          - fulfilled
+          - requested
+      tags:
+      - loan-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLoanRequestList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: loan_requests_create
+      tags:
+      - loan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanRequestInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loan-requests/{id}:
+    get:
+      operationId: loan_requests_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loan-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loan-requests/{id}/approve:
+    post:
+      operationId: loan_requests_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanApprovalRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loan-requests/{id}/cancel:
+    post:
+      operationId: loan_requests_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loan-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loan-requests/{id}/decline:
+    post:
+      operationId: loan_requests_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanDeclineRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans:
+    get:
+      operationId: loans_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: borrowerUserId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: hasConflict
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Every word must occur in the borrower's name or the asset's name,
+          tag or serial number.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 225884202490eaca
+          enum:
+          - active
+          - overdue
+          - returned
+      tags:
+      - loans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLoanList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: loans_create
+      description: Store a handover. An unavailable asset gives 409, or `hasConflict`
+        with `recordedOffline`.
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans/{id}:
+    get:
+      operationId: loans_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans/{id}/extend:
+    post:
+      operationId: loans_extend_create
+      description: Move `dueAt` later. `signedDueAt` does not change.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanExtensionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans/{id}/return:
+    post:
+      operationId: loans_return_create
+      description: Store a return. A closed loan gives 409, or gains `duplicateReturns`
+        with `recordedOffline`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanReturnInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans/{id}/settle:
+    post:
+      operationId: loans_settle_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanSettlementRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3336,6 +3774,501 @@ components:
       - result
       - templateName
       - userId
+    Loan:
+      type: object
+      description: A signature key is null when Staff read a return that someone else
+        signed.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        borrowerUserId:
+          type: string
+          format: uuid
+          readOnly: true
+        issuedBy:
+          type: string
+          format: uuid
+          readOnly: true
+        loanRequestId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - active
+          - overdue
+          - returned
+          type: string
+          x-spec-enum-id: 225884202490eaca
+          readOnly: true
+        outAt:
+          type: string
+          format: date-time
+          readOnly: true
+        signedDueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        extensions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LoanExtension'
+          readOnly: true
+        outCondition:
+          allOf:
+          - $ref: '#/components/schemas/LoanCondition'
+          readOnly: true
+        outSignatureKey:
+          type: string
+          format: uuid
+          readOnly: true
+        returnedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        returnCondition:
+          allOf:
+          - $ref: '#/components/schemas/LoanCondition'
+          readOnly: true
+          nullable: true
+        returnSignatureKey:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        returnSignerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        duplicateReturns:
+          type: array
+          items:
+            $ref: '#/components/schemas/LoanReturn'
+          readOnly: true
+        hasConflict:
+          type: boolean
+          readOnly: true
+        conflictReason:
+          enum:
+          - asset_on_loan
+          - asset_out_of_service
+          - asset_archived
+          - borrower_inactive
+          - loan_request_closed
+          type: string
+          x-spec-enum-id: bfa8ad0f3201c265
+          readOnly: true
+        settledBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        settledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        settlementNote:
+          type: string
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        flags:
+          type: array
+          items:
+            enum:
+            - location_unverified
+            - critical_item_not_applicable
+            - device_clock_ahead
+            - asset_archived
+            - assignment_closed
+            - template_outdated
+            - media_missing
+            type: string
+            x-spec-enum-id: c3d64f0a2cb35093
+          readOnly: true
+      required:
+      - assetId
+      - borrowerUserId
+      - clientId
+      - conflictReason
+      - dueAt
+      - duplicateReturns
+      - extensions
+      - flags
+      - hasConflict
+      - id
+      - issuedBy
+      - loanRequestId
+      - outAt
+      - outCondition
+      - outSignatureKey
+      - receivedAt
+      - recordedOffline
+      - returnCondition
+      - returnSignatureKey
+      - returnSignerId
+      - returnedAt
+      - settledAt
+      - settledBy
+      - settlementNote
+      - signedDueAt
+      - siteId
+      - status
+    LoanApprovalRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+    LoanCondition:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: The user's final value.
+        aiScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        notes:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+          minItems: 1
+      required:
+      - photoKeys
+      - score
+    LoanConditionRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: The user's final value.
+        aiScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        notes:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+          minItems: 1
+      required:
+      - photoKeys
+      - score
+    LoanDeclineRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - reason
+    LoanExtension:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        extendedAt:
+          type: string
+          format: date-time
+        dueAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+      required:
+      - dueAt
+      - extendedAt
+      - reason
+      - userId
+    LoanExtensionInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - dueAt
+    LoanInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        signaturePointCount:
+          type: integer
+          description: At least 10.
+        assetId:
+          type: string
+          format: uuid
+        borrowerUserId:
+          type: string
+          format: uuid
+        loanRequestId:
+          type: string
+          format: uuid
+          nullable: true
+        outAt:
+          type: string
+          format: date-time
+        dueAt:
+          type: string
+          format: date-time
+        outCondition:
+          $ref: '#/components/schemas/LoanConditionRequest'
+        outSignatureKey:
+          type: string
+          format: uuid
+      required:
+      - assetId
+      - borrowerUserId
+      - clientId
+      - dueAt
+      - outAt
+      - outCondition
+      - outSignatureKey
+      - signaturePointCount
+    LoanRequest:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        borrowerUserId:
+          type: string
+          format: uuid
+          readOnly: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - approved
+          - declined
+          - cancelled
+          - fulfilled
+          type: string
+          x-spec-enum-id: 2f7d297d220c41e3
+          readOnly: true
+        requestedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        decisionReason:
+          type: string
+          readOnly: true
+      required:
+      - assetId
+      - borrowerUserId
+      - decidedAt
+      - decidedBy
+      - decisionReason
+      - dueAt
+      - id
+      - note
+      - requestedAt
+      - siteId
+      - status
+    LoanRequestInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assetId:
+          type: string
+          format: uuid
+        dueAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - assetId
+      - dueAt
+    LoanReturn:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        signerId:
+          type: string
+          format: uuid
+          readOnly: true
+        returnedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/LoanCondition'
+          readOnly: true
+        signatureKey:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+      required:
+      - condition
+      - id
+      - returnedAt
+      - signatureKey
+      - signerId
+    LoanReturnInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        signaturePointCount:
+          type: integer
+          description: At least 10.
+        returnedAt:
+          type: string
+          format: date-time
+        returnCondition:
+          $ref: '#/components/schemas/LoanConditionRequest'
+        returnSignatureKey:
+          type: string
+          format: uuid
+        isSignedByBorrower:
+          type: boolean
+          default: false
+          description: The borrower signed on a Supervisor's device. Otherwise the
+            sender signed.
+      required:
+      - clientId
+      - returnCondition
+      - returnSignatureKey
+      - returnedAt
+      - signaturePointCount
+    LoanSettlementRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isHeldByBorrower:
+          type: boolean
+          description: True keeps this loan and closes the asset's other open loans.
+            False closes this loan.
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - isHeldByBorrower
+      - note
     MediaKey:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -3608,6 +4541,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Issue'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLoanList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Loan'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLoanRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LoanRequest'
         next:
           type: string
           format: uri

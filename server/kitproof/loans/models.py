@@ -1,12 +1,142 @@
 from django.db import models
+from django.db.models import Q
 
+from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
-from kitproof.core.models import FieldRecord
+from kitproof.core import audiences
+from kitproof.core.models import FieldRecord, TenantEntity
+
+MIN_SIGNATURE_POINT_COUNT = 10
 
 
-class Loan(FieldRecord):
+class LoanRequestStatus(models.TextChoices):
+    REQUESTED = "requested"
+    APPROVED = "approved"
+    DECLINED = "declined"
+    CANCELLED = "cancelled"
+    FULFILLED = "fulfilled"
+
+
+OPEN_REQUEST_STATUSES = [LoanRequestStatus.REQUESTED, LoanRequestStatus.APPROVED]
+
+
+class LoanStatus(models.TextChoices):
+    ACTIVE = "active"
+    OVERDUE = "overdue"
+    RETURNED = "returned"
+
+
+class ConflictReason(models.TextChoices):
+    """Why a handover is refused online, or stored with `has_conflict` if it was recorded offline."""
+
+    ASSET_ON_LOAN = "asset_on_loan"
+    ASSET_OUT_OF_SERVICE = "asset_out_of_service"
+    ASSET_ARCHIVED = "asset_archived"
+    BORROWER_INACTIVE = "borrower_inactive"
+    LOAN_REQUEST_CLOSED = "loan_request_closed"
+
+
+class BorrowerEntity(TenantEntity):
+    """A row that only Supervisors and its borrower may see."""
+
+    borrower_user = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    # The asset's site when the row was created.
+    site = models.ForeignKey(Site, models.PROTECT, related_name="+")
+
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> Q:
+        return Q() if user.is_supervisor else Q(borrower_user=user)
+
+    def get_audiences(self) -> list[str]:
+        return [audiences.SUPERVISORS, audiences.get_user_audience(self.borrower_user_id)]
+
+
+class LoanRequest(BorrowerEntity):
+    entity_name = "loanRequest"
+
+    asset = models.ForeignKey(Asset, models.PROTECT, related_name="loan_requests")
+    due_at = models.DateTimeField()
+    note = models.TextField(default="")
+    status = models.CharField(max_length=16, choices=LoanRequestStatus, default=LoanRequestStatus.REQUESTED)
+    requested_at = models.DateTimeField()
+    # The Supervisor who approved or declined the request.
+    decided_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    decided_at = models.DateTimeField(null=True)
+    decision_reason = models.TextField(default="")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["organisation", "asset", "borrower_user"],
+                condition=Q(status__in=OPEN_REQUEST_STATUSES),
+                name="loan_request_open_unique",
+            )
+        ]
+        indexes = [
+            models.Index(fields=["organisation", "requested_at", "id"], name="loan_request_time_index"),
+            models.Index(fields=["borrower_user", "requested_at", "id"], name="loan_request_borrower_index"),
+        ]
+
+
+class Loan(BorrowerEntity, FieldRecord):
+    """A signed handover. `signed_due_at` and the `out_*` fields never change."""
+
     entity_name = "loan"
 
-    asset = models.ForeignKey(Asset, models.PROTECT, related_name="loans")
+    asset = models.ForeignKey(Asset, models.PROTECT, related_name="loans", db_index=False)
+    issued_by = models.ForeignKey(User, models.PROTECT, related_name="+")
+    loan_request = models.ForeignKey(LoanRequest, models.SET_NULL, related_name="loans", null=True)
+    out_at = models.DateTimeField()
+    signed_due_at = models.DateTimeField()
+    out_condition = models.JSONField()
+    out_signature_key = models.UUIDField()
+
+    status = models.CharField(max_length=16, choices=LoanStatus, default=LoanStatus.ACTIVE)
+    # `signed_due_at`, or the date of the last of `extensions`.
     due_at = models.DateTimeField()
+    extensions = models.JSONField(default=list)
+
+    # Copied from the `LoanReturn` that closed the loan. A settlement sets only `returned_at`.
     returned_at = models.DateTimeField(null=True)
+    return_condition = models.JSONField(null=True)
+    return_signature_key = models.UUIDField(null=True)
+    return_signer = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+
+    # A settlement clears `has_conflict` and keeps `conflict_reason`.
+    has_conflict = models.BooleanField(default=False)
+    conflict_reason = models.CharField(max_length=24, choices=ConflictReason, default="", blank=True)
+    settled_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    settled_at = models.DateTimeField(null=True)
+    settlement_note = models.TextField(default="")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["asset"], condition=Q(returned_at=None, has_conflict=False), name="loan_open_unique"
+            )
+        ]
+        indexes = [
+            models.Index(fields=["organisation", "out_at", "id"], name="loan_time_index"),
+            models.Index(fields=["organisation", "returned_at", "id"], name="loan_return_time_index"),
+            models.Index(fields=["asset", "out_at", "id"], name="loan_asset_index"),
+            models.Index(fields=["borrower_user", "out_at", "id"], name="loan_borrower_index"),
+            models.Index(fields=["asset"], condition=Q(returned_at=None), name="loan_open_index"),
+            models.Index(fields=["due_at"], condition=Q(status="active"), name="loan_due_index"),
+        ]
+
+
+class LoanReturn(FieldRecord):
+    """A signed return. A loan has several if it was also returned on a device that was offline."""
+
+    entity_name = "loanReturn"
+
+    loan = models.ForeignKey(Loan, models.CASCADE, related_name="returns")
+    signer = models.ForeignKey(User, models.PROTECT, related_name="+")
+    returned_at = models.DateTimeField()
+    condition = models.JSONField()
+    signature_key = models.UUIDField()
+    # True if the loan was already closed when this return was received.
+    is_duplicate = models.BooleanField()

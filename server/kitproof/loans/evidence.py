@@ -1,0 +1,70 @@
+"""The photos, score and signature that a handover and a return have in common."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from kitproof.accounts.models import User
+from kitproof.assets.status import record_condition, refresh_asset_status, register_history
+from kitproof.core.errors import RequestError
+from kitproof.issues.models import Severity
+from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, UNSERVICEABLE_SCORE, open_issue
+from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan
+from kitproof.media.models import MediaKind
+from kitproof.media.services import link_media
+from kitproof.writes.transaction import Write
+
+
+@dataclass(frozen=True, kw_only=True)
+class Evidence:
+    # `out` or `return`: the prefix of the request fields that an error names.
+    field_prefix: str
+    author: User
+    signer: User
+    signature_key: UUID
+    condition: dict[str, Any]
+    signed_at: datetime
+    recorded_offline: bool
+
+
+def validate_signature(point_count: int) -> None:
+    if point_count < MIN_SIGNATURE_POINT_COUNT:
+        message = f"signaturePointCount is {point_count}; expected at least {MIN_SIGNATURE_POINT_COUNT}."
+        raise RequestError("signature_too_short", message, field_name="signaturePointCount")
+
+
+def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
+    """Link the media of `evidence` to `loan`, then update the condition and status of its asset."""
+    photo_keys = [UUID(key) for key in evidence.condition["photoKeys"]]
+    link_media(
+        write,
+        loan,
+        photo_keys,
+        author=evidence.author,
+        kind=MediaKind.EVIDENCE,
+        field_name=f"{evidence.field_prefix}Condition",
+    )
+    link_media(
+        write,
+        loan,
+        [evidence.signature_key],
+        author=evidence.author,
+        kind=MediaKind.SIGNATURE,
+        field_name=f"{evidence.field_prefix}SignatureKey",
+        signer=evidence.signer,
+    )
+    register_history(write, loan.asset)
+    record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
+    if evidence.condition["score"] == UNSERVICEABLE_SCORE:
+        open_issue(
+            write,
+            asset=loan.asset,
+            author=evidence.author,
+            severity=Severity.CRITICAL,
+            description=UNSERVICEABLE_DESCRIPTION,
+            photo_keys=photo_keys,
+            reported_at=evidence.signed_at,
+            recorded_offline=evidence.recorded_offline,
+        )
+    refresh_asset_status(write, loan.asset)

@@ -1,0 +1,131 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from kitproof.accounts.models import User
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
+from kitproof.core.models import RecordFlag
+from kitproof.core.times import is_device_clock_ahead
+from kitproof.loans import messages
+from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
+from kitproof.loans.loan_requests import find_open_request
+from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.notifications.services import send_notifications
+from kitproof.writes.transaction import Write, begin_write
+
+CONFLICT_REASONS_BY_ASSET_STATUS: dict[str, ConflictReason] = {
+    AssetStatus.ON_LOAN: ConflictReason.ASSET_ON_LOAN,
+    AssetStatus.OUT_OF_SERVICE: ConflictReason.ASSET_OUT_OF_SERVICE,
+    AssetStatus.ARCHIVED: ConflictReason.ASSET_ARCHIVED,
+}
+
+
+def lend_asset(
+    *,
+    actor: User,
+    client_id: UUID,
+    asset: Asset,
+    borrower_user: User,
+    out_at: datetime,
+    due_at: datetime,
+    out_condition: dict[str, Any],
+    out_signature_key: UUID,
+    signature_point_count: int,
+    loan_request: LoanRequest | None = None,
+    recorded_offline: bool = False,
+) -> Loan:
+    validate_signature(signature_point_count)
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        open_request = find_open_request(asset, borrower_user)
+        loan = Loan(
+            id=client_id,
+            organisation_id=actor.organisation_id,
+            author=actor,
+            asset=asset,
+            site_id=asset.site_id,
+            borrower_user=write.reload_row(borrower_user),
+            loan_request=write.reload_row(loan_request) if loan_request else open_request,
+            out_at=min(out_at, write.now),
+            signed_due_at=due_at,
+            due_at=due_at,
+            out_condition=out_condition,
+            out_signature_key=out_signature_key,
+            received_at=write.now,
+            recorded_offline=recorded_offline,
+        )
+        loan.issued_by = actor if actor.is_supervisor else get_approver(loan)
+        loan.conflict_reason = find_conflict_reason(loan)
+        loan.has_conflict = bool(loan.conflict_reason)
+        loan.flags = compute_flags(loan, device_time=out_at)
+        store_loan(write, loan)
+        if open_request:
+            write.update_row(open_request, action="fulfilled", status=LoanRequestStatus.FULFILLED)
+    return loan
+
+
+def get_approver(loan: Loan) -> User:
+    """Return the Supervisor who approved a loan that Staff recorded. One approval covers one loan.
+
+    A request that was cancelled after its approval passes, because an offline device cannot know
+    of the cancellation. It is a conflict instead.
+    """
+    request = loan.loan_request
+    if (
+        request is None
+        or request.decided_by is None
+        or request.status not in (LoanRequestStatus.APPROVED, LoanRequestStatus.CANCELLED)
+        or loan.borrower_user_id != loan.author_id
+    ):
+        raise ForbiddenError("loan_not_approved", "Staff need an approved loan request of their own.")
+    if loan.due_at > request.due_at:
+        message = f"dueAt is later than the approved {request.due_at.isoformat()}."
+        raise ForbiddenError("loan_not_approved", message, field_name="dueAt")
+    return request.decided_by
+
+
+def find_conflict_reason(loan: Loan) -> str:
+    if loan.asset.status != AssetStatus.AVAILABLE:
+        return CONFLICT_REASONS_BY_ASSET_STATUS[loan.asset.status]
+    if not loan.borrower_user.is_active:
+        return ConflictReason.BORROWER_INACTIVE
+    is_request_cancelled = loan.loan_request and loan.loan_request.status == LoanRequestStatus.CANCELLED
+    if is_request_cancelled and not loan.author.is_supervisor:
+        return ConflictReason.LOAN_REQUEST_CLOSED
+    return ""
+
+
+def compute_flags(loan: Loan, *, device_time: datetime) -> list[str]:
+    conditions = {
+        RecordFlag.DEVICE_CLOCK_AHEAD: is_device_clock_ahead(device_time, loan.received_at),
+        RecordFlag.ASSET_ARCHIVED: loan.asset.archived_at is not None,
+    }
+    return [flag for flag, applies in conditions.items() if applies]
+
+
+def validate_online_loan(loan: Loan) -> None:
+    """These rules apply only while the handover can still be stopped."""
+    if loan.has_conflict:
+        code = str(loan.conflict_reason)
+        raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")
+    if loan.due_at <= loan.out_at:
+        raise RequestError("loan_due_in_past", "dueAt must be later than outAt.", field_name="dueAt")
+
+
+def store_loan(write: Write, loan: Loan) -> None:
+    if not loan.recorded_offline:
+        validate_online_loan(loan)
+    write.create_row(loan, action="lent")
+    evidence = Evidence(
+        field_prefix="out",
+        author=loan.author,
+        signer=loan.borrower_user,
+        signature_key=loan.out_signature_key,
+        condition=loan.out_condition,
+        signed_at=loan.out_at,
+        recorded_offline=loan.recorded_offline,
+    )
+    apply_evidence(write, loan, evidence)
+    if loan.has_conflict:
+        send_notifications(write, messages.build_conflict_messages(loan))

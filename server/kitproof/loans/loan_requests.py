@@ -1,0 +1,92 @@
+from datetime import datetime
+
+from kitproof.accounts.models import User
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.core.errors import ConflictError, RequestError
+from kitproof.loans import messages
+from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
+from kitproof.notifications.services import send_notifications
+from kitproof.writes.transaction import Write, begin_write
+
+
+def request_loan(*, actor: User, asset: Asset, due_at: datetime, note: str = "") -> LoanRequest:
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        validate_asset_in_service(asset)
+        if due_at <= write.now:
+            raise RequestError("loan_due_in_past", "dueAt must be in the future.", field_name="dueAt")
+        if find_open_request(asset, actor):
+            raise ConflictError("loan_request_exists", f"The user has an open request for asset {asset.id}.")
+        loan_request = LoanRequest(
+            organisation_id=actor.organisation_id,
+            asset=asset,
+            site_id=asset.site_id,
+            borrower_user=actor,
+            due_at=due_at,
+            note=note,
+            requested_at=write.now,
+        )
+        write.create_row(loan_request, action="requested")
+        send_notifications(write, [messages.build_request_message(loan_request)])
+    return loan_request
+
+
+def approve_request(*, actor: User, loan_request: LoanRequest, reason: str = "") -> LoanRequest:
+    with begin_write(actor) as write:
+        loan_request = reload_undecided_request(write, loan_request)
+        validate_asset_in_service(loan_request.asset)
+        if loan_request.due_at <= write.now:
+            raise ConflictError("loan_request_expired", f"The dueAt of request {loan_request.id} has passed.")
+        record_decision(write, loan_request, actor=actor, status=LoanRequestStatus.APPROVED, reason=reason)
+    return loan_request
+
+
+def decline_request(*, actor: User, loan_request: LoanRequest, reason: str) -> LoanRequest:
+    with begin_write(actor) as write:
+        loan_request = reload_undecided_request(write, loan_request)
+        record_decision(write, loan_request, actor=actor, status=LoanRequestStatus.DECLINED, reason=reason)
+    return loan_request
+
+
+def cancel_request(*, actor: User, loan_request: LoanRequest) -> LoanRequest:
+    with begin_write(actor) as write:
+        loan_request = write.reload_row(loan_request)
+        if loan_request.status not in OPEN_REQUEST_STATUSES:
+            raise ConflictError("loan_request_closed", f"Request {loan_request.id} is {loan_request.status}.")
+        write.update_row(loan_request, action="cancelled", status=LoanRequestStatus.CANCELLED)
+        if actor.id != loan_request.borrower_user_id:
+            send_notifications(write, [messages.build_decision_message(loan_request)])
+    return loan_request
+
+
+def find_open_request(asset: Asset, borrower_user: User) -> LoanRequest | None:
+    return asset.loan_requests.filter(borrower_user=borrower_user, status__in=OPEN_REQUEST_STATUSES).first()
+
+
+def validate_asset_in_service(asset: Asset) -> None:
+    """An asset that is on loan passes: its availability is checked at the handover."""
+    if asset.status == AssetStatus.ARCHIVED:
+        raise ConflictError("asset_archived", f"Asset {asset.id} is archived.")
+    if asset.status == AssetStatus.OUT_OF_SERVICE:
+        raise ConflictError("asset_out_of_service", f"Asset {asset.id} is out of service.")
+
+
+def reload_undecided_request(write: Write, loan_request: LoanRequest) -> LoanRequest:
+    loan_request = write.reload_row(loan_request)
+    if loan_request.status != LoanRequestStatus.REQUESTED:
+        raise ConflictError("loan_request_decided", f"Request {loan_request.id} is {loan_request.status}.")
+    return loan_request
+
+
+def record_decision(
+    write: Write, loan_request: LoanRequest, *, actor: User, status: LoanRequestStatus, reason: str
+) -> None:
+    write.update_row(
+        loan_request,
+        action=status.value,
+        status=status,
+        decided_by=actor,
+        decided_at=write.now,
+        decision_reason=reason,
+    )
+    send_notifications(write, [messages.build_decision_message(loan_request)])

@@ -1,0 +1,108 @@
+"""The notifications about loans and loan requests."""
+
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.utils import dateformat
+
+from kitproof.accounts.models import Site
+from kitproof.accounts.selectors import get_supervisor_ids
+from kitproof.assets.models import Asset
+from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.notifications.models import NotificationKind
+from kitproof.notifications.services import Message
+
+DECISION_BODIES: dict[str, str] = {
+    LoanRequestStatus.APPROVED: "Sign for {asset} when you collect it.",
+    LoanRequestStatus.DECLINED: "Open your request for {asset} to see why.",
+    LoanRequestStatus.CANCELLED: "A supervisor cancelled your request for {asset}.",
+}
+
+CONFLICT_BODIES: dict[str, str] = {
+    ConflictReason.ASSET_ON_LOAN: "{asset} was lent twice. Confirm who has it.",
+    ConflictReason.ASSET_OUT_OF_SERVICE: "{asset} was lent with no signal and is out of service.",
+    ConflictReason.ASSET_ARCHIVED: "{asset} was lent with no signal and is archived.",
+    ConflictReason.BORROWER_INACTIVE: "{asset} was lent to someone whose account is deactivated.",
+    ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is now cancelled.",
+}
+
+
+def describe_asset(asset: Asset) -> str:
+    return f"{asset.name} ({asset.asset_tag})"
+
+
+def format_site_time(instant: datetime, site: Site) -> str:
+    return dateformat.format(instant.astimezone(ZoneInfo(site.time_zone)), "D j M, H:i")
+
+
+def build_request_message(loan_request: LoanRequest) -> Message:
+    due_text = format_site_time(loan_request.due_at, loan_request.site)
+    return Message(
+        recipient_ids=get_supervisor_ids(loan_request.organisation_id),
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan_request,
+        topic="requested",
+        title="Loan request to review",
+        body=f"{describe_asset(loan_request.asset)} is requested until {due_text}.",
+    )
+
+
+def build_decision_message(loan_request: LoanRequest) -> Message:
+    return Message(
+        recipient_ids=[loan_request.borrower_user_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan_request,
+        topic=loan_request.status,
+        title=f"Loan request {loan_request.status}",
+        body=DECISION_BODIES[loan_request.status].format(asset=describe_asset(loan_request.asset)),
+    )
+
+
+def build_overdue_message(loan: Loan) -> Message:
+    return Message(
+        recipient_ids=[loan.borrower_user_id, loan.issued_by_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"overdue:{len(loan.extensions)}",
+        title="Loan overdue",
+        body=f"{describe_asset(loan.asset)} was due back {format_site_time(loan.due_at, loan.site)}.",
+    )
+
+
+def build_extension_message(loan: Loan) -> Message:
+    return Message(
+        recipient_ids=[loan.borrower_user_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"extended:{len(loan.extensions)}",
+        title="Loan extended",
+        body=f"{describe_asset(loan.asset)} is now due back {format_site_time(loan.due_at, loan.site)}.",
+    )
+
+
+def build_unsafe_message(loan: Loan, cause_id: UUID) -> Message:
+    """The borrower is warned once for each `cause_id`."""
+    return Message(
+        recipient_ids=[loan.borrower_user_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"unsafe:{cause_id}",
+        title=f"Do not use {loan.asset.name}",
+        body=f"{describe_asset(loan.asset)} is out of service. Stop using it and return it.",
+        is_urgent=True,
+    )
+
+
+def build_conflict_messages(loan: Loan) -> list[Message]:
+    is_unsafe = loan.conflict_reason == ConflictReason.ASSET_OUT_OF_SERVICE
+    supervisor_message = Message(
+        recipient_ids=get_supervisor_ids(loan.organisation_id),
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic="conflict",
+        title="Loan to settle",
+        body=CONFLICT_BODIES[loan.conflict_reason].format(asset=describe_asset(loan.asset)),
+        is_urgent=is_unsafe,
+    )
+    return [supervisor_message, build_unsafe_message(loan, loan.id)] if is_unsafe else [supervisor_message]

@@ -1,0 +1,179 @@
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from kitproof.accounts.models import User
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import ConditionSerializer
+from kitproof.core.fields import InstantField, MediaKeysField, OptionalTextField, RelatedIdField
+from kitproof.core.limits import MAX_TEXT_LENGTH
+from kitproof.core.serializers import (
+    CamelCaseSerializer,
+    DocumentSerializer,
+    FieldRecordInputSerializer,
+    OutputSerializer,
+)
+from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan, LoanRequest, LoanReturn
+
+
+def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
+    return reader.is_supervisor or reader.id == signer_id
+
+
+class LoanConditionSerializer(ConditionSerializer):
+    photo_keys = MediaKeysField(min_length=1)
+
+
+class LoanExtensionSerializer(DocumentSerializer):
+    user_id = serializers.UUIDField()
+    extended_at = serializers.DateTimeField()
+    due_at = serializers.DateTimeField()
+    reason = serializers.CharField()
+
+
+class LoanReturnSerializer(OutputSerializer):
+    condition = LoanConditionSerializer(read_only=True)
+    signature_key = serializers.SerializerMethodField()
+
+    class Meta:
+        model = LoanReturn
+        fields = ["id", "signer_id", "returned_at", "condition", "signature_key"]
+
+    def get_signature_key(self, loan_return: LoanReturn) -> UUID | None:
+        is_readable = can_read_signature(self.context["request"].user, loan_return.signer_id)
+        return loan_return.signature_key if is_readable else None
+
+
+class LoanSerializer(OutputSerializer):
+    """A signature key is null when Staff read a return that someone else signed."""
+
+    client_id = serializers.UUIDField(source="id", read_only=True)
+    issued_by = serializers.UUIDField(source="issued_by_id", read_only=True)
+    settled_by = serializers.UUIDField(source="settled_by_id", read_only=True, allow_null=True)
+    out_condition = LoanConditionSerializer(read_only=True)
+    extensions = LoanExtensionSerializer(many=True, read_only=True)
+    return_condition = LoanConditionSerializer(read_only=True, allow_null=True)
+    return_signature_key = serializers.SerializerMethodField()
+    duplicate_returns = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Loan
+        fields = [
+            "id",
+            "client_id",
+            "asset_id",
+            "site_id",
+            "borrower_user_id",
+            "issued_by",
+            "loan_request_id",
+            "status",
+            "out_at",
+            "signed_due_at",
+            "due_at",
+            "extensions",
+            "out_condition",
+            "out_signature_key",
+            "returned_at",
+            "return_condition",
+            "return_signature_key",
+            "return_signer_id",
+            "duplicate_returns",
+            "has_conflict",
+            "conflict_reason",
+            "settled_by",
+            "settled_at",
+            "settlement_note",
+            "received_at",
+            "recorded_offline",
+            "flags",
+        ]
+
+    def get_return_signature_key(self, loan: Loan) -> UUID | None:
+        is_readable = can_read_signature(self.context["request"].user, loan.return_signer_id)
+        return loan.return_signature_key if is_readable else None
+
+    @extend_schema_field(LoanReturnSerializer(many=True))
+    def get_duplicate_returns(self, loan: Loan) -> list[dict[str, Any]]:
+        return [
+            LoanReturnSerializer(loan_return, context=self.context).data
+            for loan_return in loan.returns.all()
+            if loan_return.is_duplicate
+        ]
+
+
+class SignedInputSerializer(FieldRecordInputSerializer):
+    signature_point_count = serializers.IntegerField(help_text=f"At least {MIN_SIGNATURE_POINT_COUNT}.")
+
+
+class LoanInputSerializer(SignedInputSerializer):
+    asset_id = RelatedIdField(Asset, source="asset")
+    borrower_user_id = RelatedIdField(User, source="borrower_user")
+    loan_request_id = RelatedIdField(LoanRequest, source="loan_request", allow_null=True, default=None)
+    out_at = InstantField()
+    due_at = InstantField()
+    out_condition = LoanConditionSerializer()
+    out_signature_key = serializers.UUIDField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        request = attrs["loan_request"]
+        expected_ids = (attrs["asset"].id, attrs["borrower_user"].id)
+        if request and (request.asset_id, request.borrower_user_id) != expected_ids:
+            raise serializers.ValidationError({"loanRequestId": "The request has another asset or borrower."})
+        return attrs
+
+
+class LoanReturnInputSerializer(SignedInputSerializer):
+    returned_at = InstantField()
+    return_condition = LoanConditionSerializer()
+    return_signature_key = serializers.UUIDField()
+    is_signed_by_borrower = serializers.BooleanField(
+        default=False, help_text="The borrower signed on a Supervisor's device. Otherwise the sender signed."
+    )
+
+
+class LoanExtensionInputSerializer(CamelCaseSerializer):
+    due_at = InstantField()
+    reason = OptionalTextField()
+
+
+class LoanSettlementSerializer(CamelCaseSerializer):
+    is_held_by_borrower = serializers.BooleanField(
+        help_text="True keeps this loan and closes the asset's other open loans. False closes this loan."
+    )
+    note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+
+
+class LoanRequestSerializer(OutputSerializer):
+    decided_by = serializers.UUIDField(source="decided_by_id", read_only=True, allow_null=True)
+
+    class Meta:
+        model = LoanRequest
+        fields = [
+            "id",
+            "asset_id",
+            "site_id",
+            "borrower_user_id",
+            "due_at",
+            "note",
+            "status",
+            "requested_at",
+            "decided_by",
+            "decided_at",
+            "decision_reason",
+        ]
+
+
+class LoanRequestInputSerializer(CamelCaseSerializer):
+    asset_id = RelatedIdField(Asset, source="asset")
+    due_at = InstantField()
+    note = OptionalTextField()
+
+
+class LoanApprovalSerializer(CamelCaseSerializer):
+    reason = OptionalTextField()
+
+
+class LoanDeclineSerializer(CamelCaseSerializer):
+    reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)

@@ -1,0 +1,86 @@
+"""Changes to an open loan other than its return."""
+
+from datetime import datetime
+from typing import Any
+
+from django.utils import timezone
+
+from kitproof.accounts.models import User
+from kitproof.assets.status import refresh_asset_status
+from kitproof.core.errors import ConflictError, RequestError
+from kitproof.issues.models import Issue
+from kitproof.loans import messages
+from kitproof.loans.models import Loan, LoanStatus
+from kitproof.notifications.services import send_notifications
+from kitproof.writes.transaction import Write, begin_system_write, begin_write
+
+
+def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") -> Loan:
+    with begin_write(actor) as write:
+        loan = reload_open_loan(write, loan)
+        if due_at <= max(loan.due_at, write.now):
+            message = "dueAt must be in the future and later than the current due date."
+            raise RequestError("loan_extension_too_early", message, field_name="dueAt")
+        extension = {
+            "userId": str(actor.id),
+            "extendedAt": write.now.isoformat(),
+            "dueAt": due_at.isoformat(),
+            "reason": reason,
+        }
+        write.update_row(
+            loan,
+            action="extended",
+            status=LoanStatus.ACTIVE,
+            due_at=due_at,
+            extensions=[*loan.extensions, extension],
+        )
+        refresh_asset_status(write, loan.asset)
+        send_notifications(write, [messages.build_extension_message(loan)])
+    return loan
+
+
+def settle_conflict(*, actor: User, loan: Loan, is_held_by_borrower: bool, note: str) -> Loan:
+    """Keep `loan` and close the asset's other open loans, or close `loan` alone. No record is deleted."""
+    with begin_write(actor) as write:
+        loan = reload_open_loan(write, loan)
+        other_loans = list(loan.asset.loans.filter(returned_at=None).exclude(pk=loan.pk))
+        if not any(open_loan.has_conflict for open_loan in [loan, *other_loans]):
+            raise ConflictError("loan_already_settled", f"Loan {loan.id} is not part of a conflict.")
+        settlement = {
+            "has_conflict": False,
+            "settled_by": actor,
+            "settled_at": write.now,
+            "settlement_note": note,
+        }
+        closure = settlement | {"status": LoanStatus.RETURNED, "returned_at": write.now}
+        closed_loans = other_loans if is_held_by_borrower else [loan]
+        # The closures come first, because `loan_open_unique` is checked per statement.
+        write.update_rows([(closed_loan, closure) for closed_loan in closed_loans], action="settled")
+        write.update_rows([(loan, settlement)], action="settled")
+        refresh_asset_status(write, loan.asset)
+    return loan
+
+
+def reload_open_loan(write: Write, loan: Loan) -> Loan:
+    loan = write.reload_row(loan)
+    if loan.returned_at:
+        raise ConflictError("loan_already_returned", f"Loan {loan.id} is already returned.")
+    return loan
+
+
+def mark_overdue_loans() -> None:
+    due_loans = Loan.unscoped.filter(status=LoanStatus.ACTIVE, due_at__lt=timezone.now())
+    for organisation_id in due_loans.values_list("organisation_id", flat=True).distinct():
+        with begin_system_write(organisation_id) as write:
+            loans = list(due_loans.filter(organisation_id=organisation_id).select_related("asset", "site"))
+            updates = [(loan, {"status": LoanStatus.OVERDUE}) for loan in loans]
+            write.update_rows(updates, action="marked_overdue")
+            # One call, so that each recipient's notifications can be pushed as one summary.
+            send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])
+
+
+def warn_borrowers(*, write: Write, issue: Issue, **kwargs: Any) -> None:
+    """Receives `issue_opened`."""
+    if issue.is_blocking and issue.asset.loan_due_at:
+        open_loans = issue.asset.loans.filter(returned_at=None)
+        send_notifications(write, [messages.build_unsafe_message(loan, issue.id) for loan in open_loans])

@@ -1,0 +1,9 @@
+from datetime import timedelta
+
+from kitproof.core.background import schedule_task
+from kitproof.loans.services import mark_overdue_loans
+
+
+@schedule_task(timedelta(seconds=15))
+def scan_overdue_loans() -> None:
+    mark_overdue_loans()

@@ -1,0 +1,54 @@
+from kitproof.assets.tests.factories import create_asset
+from kitproof.loans.tests.factories import (
+    build_loan_body,
+    build_return_body,
+    create_approved_request,
+    create_conflicting_loan,
+    create_loan,
+    create_loan_request,
+)
+from kitproof.media.tests.factories import create_media
+from tests.access import AccessCase, Call, build_detail_call, build_list_call
+
+FUTURE_INSTANT = "2199-01-01T12:00:00Z"
+SETTLEMENT_BODY = {"isHeldByBorrower": True, "note": "Seen in their van"}
+
+
+def build_lend_call(tenant, actor):
+    loan_request = create_approved_request(tenant, actor=actor)
+    references = {
+        "loanRequestId": str(loan_request.id),
+        "outSignatureKey": str(create_media(actor, "signature").id),
+    }
+    return Call(body=build_loan_body(loan_request.asset, actor, **references))
+
+
+def build_return_call(tenant, actor):
+    body = build_return_body(returnSignatureKey=str(create_media(actor, "signature").id))
+    return Call({"id": create_loan(tenant).id}, body)
+
+
+def build_request_call(tenant, actor):
+    return Call(body={"assetId": str(create_asset(tenant).id), "dueAt": FUTURE_INSTANT})
+
+
+build_decision_call = build_detail_call(create_loan_request, {"reason": "Needed on site"})
+
+ACCESS_CASES = [
+    AccessCase("GET /loans", "staff", build_list_call(create_loan)),
+    AccessCase("GET /loans/{id}", "staff", build_detail_call(create_loan)),
+    AccessCase("POST /loans", "staff", build_lend_call),
+    AccessCase("POST /loans/{id}/return", "staff", build_return_call),
+    AccessCase(
+        "POST /loans/{id}/extend", "supervisor", build_detail_call(create_loan, {"dueAt": FUTURE_INSTANT})
+    ),
+    AccessCase(
+        "POST /loans/{id}/settle", "supervisor", build_detail_call(create_conflicting_loan, SETTLEMENT_BODY)
+    ),
+    AccessCase("GET /loan-requests", "staff", build_list_call(create_loan_request)),
+    AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_loan_request)),
+    AccessCase("POST /loan-requests", "staff", build_request_call),
+    AccessCase("POST /loan-requests/{id}/approve", "supervisor", build_decision_call),
+    AccessCase("POST /loan-requests/{id}/decline", "supervisor", build_decision_call),
+    AccessCase("POST /loan-requests/{id}/cancel", "staff", build_detail_call(create_loan_request)),
+]

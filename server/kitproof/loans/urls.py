@@ -1,0 +1,7 @@
+from kitproof.core.routing import build_resource_urls
+from kitproof.loans.views import LoanRequestViewSet, LoanViewSet
+
+urlpatterns = [
+    *build_resource_urls("loans", LoanViewSet),
+    *build_resource_urls("loan-requests", LoanRequestViewSet),
+]

@@ -1,0 +1,111 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.core.roles import Role
+from kitproof.core.serializers import FieldRecordInputSerializer
+from kitproof.core.views import FieldRecordViewSet, TenantViewSet
+from kitproof.loans import handovers, loan_requests, returns, serializers, services
+from kitproof.loans.filters import LoanFilterSet, LoanRequestFilterSet
+from kitproof.loans.models import Loan, LoanRequest, LoanStatus
+
+
+class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
+    model = Loan
+    serializer_class = serializers.LoanSerializer
+    filterset_class = LoanFilterSet
+    ordering = ("-out_at", "-id")
+    minimum_roles = {
+        "list": Role.STAFF,
+        "retrieve": Role.STAFF,
+        "create": Role.STAFF,
+        "return_loan": Role.STAFF,
+        "extend_loan": Role.SUPERVISOR,
+        "settle_conflict": Role.SUPERVISOR,
+    }
+
+    def get_queryset(self) -> QuerySet[Loan]:
+        if self.request.query_params.get("status") == LoanStatus.RETURNED:
+            self.ordering = ("-returned_at", "-id")
+        return super().get_queryset().prefetch_related("returns")
+
+    @extend_schema(
+        request=serializers.LoanInputSerializer,
+        responses={200: serializers.LoanSerializer, 201: serializers.LoanSerializer},
+    )
+    def create(self, request: Request) -> Response:
+        """Store a handover. An unavailable asset gives 409, or `hasConflict` with `recordedOffline`."""
+        return self.create_record_once(serializers.LoanInputSerializer, handovers.lend_asset)
+
+    @extend_schema(request=serializers.LoanReturnInputSerializer)
+    @action(detail=True, methods=["post"], url_path="return")
+    def return_loan(self, request: Request, pk: UUID) -> Response:
+        """Store a return. A closed loan gives 409, or gains `duplicateReturns` with `recordedOffline`."""
+        loan = self.get_object()
+        client_id = self.validate_body(FieldRecordInputSerializer)["client_id"]
+        if returns.is_return_stored(actor=self.user, client_id=client_id, loan=loan):
+            return self.build_response(self.get_object())
+        fields = self.validate_body(serializers.LoanReturnInputSerializer)
+        return self.build_response(returns.return_loan(actor=self.user, loan=loan, **fields))
+
+    @extend_schema(request=serializers.LoanExtensionInputSerializer)
+    @action(detail=True, methods=["post"], url_path="extend")
+    def extend_loan(self, request: Request, pk: UUID) -> Response:
+        """Move `dueAt` later. `signedDueAt` does not change."""
+        loan = self.get_object()
+        fields = self.validate_body(serializers.LoanExtensionInputSerializer)
+        return self.build_response(services.extend_loan(actor=self.user, loan=loan, **fields))
+
+    @extend_schema(request=serializers.LoanSettlementSerializer)
+    @action(detail=True, methods=["post"], url_path="settle")
+    def settle_conflict(self, request: Request, pk: UUID) -> Response:
+        loan = self.get_object()
+        fields = self.validate_body(serializers.LoanSettlementSerializer)
+        return self.build_response(services.settle_conflict(actor=self.user, loan=loan, **fields))
+
+
+class LoanRequestViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = LoanRequest
+    serializer_class = serializers.LoanRequestSerializer
+    filterset_class = LoanRequestFilterSet
+    ordering = ("-requested_at", "-id")
+    minimum_roles = {
+        "list": Role.STAFF,
+        "retrieve": Role.STAFF,
+        "create": Role.STAFF,
+        "cancel_request": Role.STAFF,
+        "approve_request": Role.SUPERVISOR,
+        "decline_request": Role.SUPERVISOR,
+    }
+
+    @extend_schema(
+        request=serializers.LoanRequestInputSerializer, responses={201: serializers.LoanRequestSerializer}
+    )
+    def create(self, request: Request) -> Response:
+        fields = self.validate_body(serializers.LoanRequestInputSerializer)
+        loan_request = loan_requests.request_loan(actor=self.user, **fields)
+        return self.build_response(loan_request, status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.LoanApprovalSerializer)
+    @action(detail=True, methods=["post"], url_path="approve")
+    def approve_request(self, request: Request, pk: UUID) -> Response:
+        fields = {"loan_request": self.get_object()} | self.validate_body(serializers.LoanApprovalSerializer)
+        return self.build_response(loan_requests.approve_request(actor=self.user, **fields))
+
+    @extend_schema(request=serializers.LoanDeclineSerializer)
+    @action(detail=True, methods=["post"], url_path="decline")
+    def decline_request(self, request: Request, pk: UUID) -> Response:
+        fields = {"loan_request": self.get_object()} | self.validate_body(serializers.LoanDeclineSerializer)
+        return self.build_response(loan_requests.decline_request(actor=self.user, **fields))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="cancel")
+    def cancel_request(self, request: Request, pk: UUID) -> Response:
+        loan_request = loan_requests.cancel_request(actor=self.user, loan_request=self.get_object())
+        return self.build_response(loan_request)
