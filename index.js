@@ -5,8 +5,11 @@ import App from './App';
 import {name as appName} from './app.json';
 import {createPlatformServices} from './src/platform';
 
-if (!API_URL) {
-  throw new Error('API_URL must be set when the JavaScript bundle is built.');
+const requiredPrefix = __DEV__ ? 'http' : 'https://';
+if (!API_URL?.startsWith(requiredPrefix)) {
+  throw new Error(
+    `API_URL must start with ${requiredPrefix} when the bundle is built; it is ${API_URL}.`,
+  );
 }
 
 const apiUrl = API_URL.replace(/\/$/, '');

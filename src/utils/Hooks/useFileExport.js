@@ -1,10 +1,12 @@
 import axios from 'axios';
 import {useState} from 'react';
-import {useCurrentUser, useHttpClient} from '@providers/AccountContext';
+import {useHttpClient} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {AppError} from '@utils/AppError';
 import {useAsyncAction} from './useAsyncAction';
 
+// Android's share sheet may read only this directory; see share_download_paths.xml.
+const EXPORT_DIRECTORY = 'exports';
 const MEDIA_TYPES = {
   csv: 'text/csv',
   json: 'application/json',
@@ -31,7 +33,6 @@ const parseDownloadError = ({status, errorText}) => {
 export const useFileExport = () => {
   const httpClient = useHttpClient();
   const {files, shareSheet} = usePlatformServices();
-  const exportDirectory = `users/${useCurrentUser().id}/exports`;
   const [receivedByteCount, setReceivedByteCount] = useState(0);
 
   const downloadFile = ({url, params, path}) =>
@@ -50,10 +51,10 @@ export const useFileExport = () => {
   const [exportFile, isExporting] = useAsyncAction(
     async ({url, params, fileName}) => {
       const name = fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
-      const path = `${exportDirectory}/${name}`;
+      const path = `${EXPORT_DIRECTORY}/${name}`;
       setReceivedByteCount(0);
       // The receiving app may read a file after the sheet has closed, so it is kept until the next export.
-      await files.deleteFile(exportDirectory);
+      await files.deleteFile(EXPORT_DIRECTORY);
       await downloadFile({url, params, path});
       await shareSheet.shareFile({
         uri: await files.getUri(path),

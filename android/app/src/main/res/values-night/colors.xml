@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#040B11</color>
+</resources>
