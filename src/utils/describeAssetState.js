@@ -41,3 +41,8 @@ export const describeAssetState = (asset, timeZone) => {
     }),
   };
 };
+
+/** True if the asset has not been checked since it returned to service. */
+export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
+  Boolean(returnedToServiceAt) &&
+  (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));

@@ -1,20 +1,40 @@
-import {joinConditions} from './records';
+/** The working set holds only unresolved issues. */
+import {buildSearchConditions, joinConditions} from './records';
 
-/** The working set holds only unresolved issues. Blocking issues come first, then the newest. */
-export const listOpenIssues = (database, {assetId}, limit) => {
-  const {sql, parameters} = joinConditions([
+const ISSUE_AND_ASSET_TEXT = `search_text || ' ' || coalesce(
+  (SELECT asset.search_text FROM records AS asset WHERE asset.entity = 'asset' AND asset.id = records.asset_id), ''
+)`;
+
+const buildIssueCondition = ({
+  assetId,
+  siteId,
+  severity,
+  status,
+  search,
+} = {}) =>
+  joinConditions([
     ["entity = 'issue'"],
     assetId && ['asset_id = ?', assetId],
+    siteId && ['site_id = ?', siteId],
+    status && ['status = ?', status],
+    severity && ["data ->> 'severity' = ?", severity],
+    ...buildSearchConditions(search, ISSUE_AND_ASSET_TEXT),
   ]);
+
+/** Blocking issues come first, then the newest. */
+export const listOpenIssues = (database, filters, limit) => {
+  const {sql, parameters} = buildIssueCondition(filters);
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY data ->> 'isBlocking' DESC, data ->> 'reportedAt' DESC LIMIT ?`,
     [...parameters, limit],
   );
 };
 
-export const countOpenIssues = async database => {
+export const countOpenIssues = async (database, filters) => {
+  const {sql, parameters} = buildIssueCondition(filters);
   const [{count}] = await database.selectRows(
-    "SELECT count(*) AS count FROM records WHERE entity = 'issue'",
+    `SELECT count(*) AS count FROM records WHERE ${sql}`,
+    parameters,
   );
   return count;
 };

@@ -3,12 +3,9 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
 import {formatDay, isPast} from '@utils/dates';
+import {needsRecheck} from '@utils/describeAssetState';
 
 const getFirstLine = (text = '') => text.split('\n')[0].replace(/[.\s]+$/, '');
-
-const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
-  Boolean(returnedToServiceAt) &&
-  (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));
 
 /** States the most serious reason not to pick the asset up, if there is one. */
 const AssetBanner = ({asset, openIssues, timeZone}) => {

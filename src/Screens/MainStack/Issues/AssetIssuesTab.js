@@ -1,21 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useListIssuesInfiniteQuery} from '@api/issuesApi';
-import SeverityBadge from '@components/Badges/SeverityBadge';
-import RecordCard from '@components/Cards/RecordCard';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
-import {formatDateTime} from '@utils/dates';
 import {useServerList} from '@utils/Hooks/useLists';
+import {mergeRecords} from '@utils/mergeRecords';
+import IssueListItem from './IssueListItem';
 
-const AssetIssuesTab = ({asset}) => {
+/** `openIssues` come from the working set, so they are listed offline too. */
+const AssetIssuesTab = ({asset, openIssues}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const list = useServerList(useListIssuesInfiniteQuery({assetId: asset.id}));
+  const resolvedList = useServerList(
+    useListIssuesInfiniteQuery({assetId: asset.id, status: 'resolved'}),
+  );
+  const issues = mergeRecords(resolvedList.items, openIssues, 'reportedAt');
+  const items = [
+    ...issues.filter(issue => !issue.resolvedAt),
+    ...issues.filter(issue => issue.resolvedAt),
+  ];
   return (
     <PagedList
-      list={list}
+      list={items.length > 0 ? {...resolvedList, items} : resolvedList}
       emptyState={
         <EmptyState
           icon="check-circle-outline"
@@ -24,13 +31,11 @@ const AssetIssuesTab = ({asset}) => {
         />
       }
       renderItem={issue => (
-        <RecordCard
-          title={issue.description}
-          subtitle={formatDateTime(issue.reportedAt)}
-          badges={<SeverityBadge severity={issue.severity} />}
-          note={t(`issueStatus.${issue.status}`)}
-          onPress={() =>
-            navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id})
+        <IssueListItem
+          issue={issue}
+          showsAsset={false}
+          onSelect={id =>
+            navigation.navigate(ROUTES.ISSUE_DETAIL, {id}, {pop: true})
           }
         />
       )}

@@ -1,36 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useGetIssueQuery} from '@api/issuesApi';
 import AnnotationsCard from '@components/Annotations/AnnotationsCard';
-import SeverityBadge from '@components/Badges/SeverityBadge';
-import Card from '@components/Cards/Card';
-import DetailRow from '@components/Cards/DetailRow';
+import RecordNotices from '@components/Banners/RecordNotices';
+import ActionButton from '@components/Buttons/ActionButton';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
-import ListRow from '@components/Cards/ListRow';
-import SectionCard from '@components/Cards/SectionCard';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import PhotoGrid from '@components/Media/PhotoGrid';
 import PendingScreen from '@components/States/PendingScreen';
-import AppText from '@components/Text/AppText';
 import {ROUTES} from '@constants/routeNames';
+import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
-import {formatDateTime} from '@utils/dates';
-import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useSheet} from '@utils/Hooks/useSheet';
+import IssueActions from './IssueActions';
+import IssueBanner, {isRecheckOffered} from './IssueBanner';
+import IssueEvidenceCard from './IssueEvidenceCard';
+import IssueTimeline from './IssueTimeline';
+import ResolveIssueSheet from './ResolveIssueSheet';
+import {useIssue} from './useIssue';
 
 const IssueDetail = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const usersById = useLookup('user').byId;
-  const localIssue = useLocalRecord('issue', id);
-  // A resolved issue is not in the working set.
-  const {
-    data: serverIssue,
-    error,
-    refetch,
-  } = useGetIssueQuery(id, {skip: localIssue !== null});
-  const issue = localIssue ?? serverIssue;
+  const isSupervisor = useHasRole('supervisor');
+  const resolutionSheet = useSheet();
+  const {issue, asset, error, refetch} = useIssue(id);
+  const site = useLookup('site').byId[issue?.siteId];
   if (!issue) {
     return (
       <PendingScreen
@@ -41,49 +36,47 @@ const IssueDetail = ({id}) => {
     );
   }
 
+  const renderFooter = () => {
+    if (isRecheckOffered(issue, asset)) {
+      return (
+        <ActionButton
+          label={t('issueDetail.runRecheck')}
+          onPress={() =>
+            navigation.navigate(ROUTES.RUN_INSPECTION, {assetId: asset.id})
+          }
+        />
+      );
+    }
+    const canResolve =
+      isSupervisor && !issue.isUnsent && issue.status !== 'resolved';
+    return (
+      canResolve && (
+        <IssueActions issue={issue} onResolve={resolutionSheet.openSheet} />
+      )
+    );
+  };
+
   return (
-    <ScreenLayout header={<ScreenHeader title={t('issueDetail.title')} />}>
+    <ScreenLayout
+      header={
+        <ScreenHeader title={t('issueDetail.title')} subtitle={site?.name} />
+      }
+      footer={renderFooter()}>
       <ScrollContent>
+        {issue.isBlocking && <IssueBanner issue={issue} asset={asset} />}
+        <RecordNotices record={issue} />
+        <IssueEvidenceCard issue={issue} />
         <LinkedAssetCard assetId={issue.assetId} />
-        <Card>
-          <AppText>{issue.description}</AppText>
-          {issue.photoKeys.length > 0 && (
-            <PhotoGrid mediaKeys={issue.photoKeys} />
-          )}
-        </Card>
-        <SectionCard>
-          <DetailRow label={t('issueDetail.severity')}>
-            <SeverityBadge severity={issue.severity} />
-          </DetailRow>
-          <DetailRow
-            label={t('issueDetail.status')}
-            value={t(`issueStatus.${issue.status}`)}
-          />
-          <DetailRow
-            label={t('issueDetail.reportedBy')}
-            value={usersById[issue.reportedBy]?.name}
-          />
-          <DetailRow
-            label={t('issueDetail.reported')}
-            value={formatDateTime(issue.reportedAt)}
-          />
-          {issue.inspectionId && (
-            <ListRow
-              title={t('issueDetail.viewCheck')}
-              onPress={() =>
-                navigation.navigate(ROUTES.INSPECTION_DETAIL, {
-                  id: issue.inspectionId,
-                })
-              }
-            />
-          )}
-        </SectionCard>
+        <IssueTimeline issue={issue} />
         <AnnotationsCard
           subjectField="issueId"
           subjectId={id}
           assetId={issue.assetId}
         />
       </ScrollContent>
+      {isSupervisor && (
+        <ResolveIssueSheet {...resolutionSheet.props} issue={issue} />
+      )}
     </ScreenLayout>
   );
 };

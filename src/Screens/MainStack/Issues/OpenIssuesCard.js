@@ -6,23 +6,32 @@ import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
+import {useLookup} from '@providers/LookupProvider';
 import {listOpenIssues} from '@sync/queries/issues';
+import {formatDateTime} from '@utils/dates';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
 
 const MAX_ROW_COUNT = 3;
 
-const IssueRow = ({issue}) => {
+const IssueRow = ({issue, showsAsset}) => {
   const navigation = useNavigation();
   const asset = useLocalRecord('asset', issue.assetId);
+  const site = useLookup('site').byId[issue.siteId];
   return (
     <ListRow
       leading={
         <Thumbnail mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]} />
       }
-      title={asset?.name}
-      subtitle={issue.description}
+      title={showsAsset ? asset?.name : issue.description.split('\n')[0]}
+      subtitle={
+        showsAsset
+          ? issue.description
+          : formatDateTime(issue.reportedAt, site?.timeZone)
+      }
       trailing={<SeverityBadge severity={issue.severity} />}
-      onPress={() => navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id})}
+      onPress={() =>
+        navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id}, {pop: true})
+      }
     />
   );
 };
@@ -36,7 +45,7 @@ const OpenIssuesCard = ({assetId, onSeeAll}) => {
       title={t('issues.open')}
       action={onSeeAll && {label: t('common.seeAll'), onPress: onSeeAll}}>
       {issues?.map(issue => (
-        <IssueRow key={issue.id} issue={issue} />
+        <IssueRow key={issue.id} issue={issue} showsAsset={!assetId} />
       ))}
       {issues?.length === 0 && <TextRow text={t('issues.noneOpen')} />}
     </SectionCard>

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {needsRecheck} from '@utils/describeAssetState';
+
+/** True if resolving `issue` returned `asset` to service and nobody has checked it since. */
+export const isRecheckOffered = (issue, asset) =>
+  issue.isBlocking &&
+  issue.status === 'resolved' &&
+  ['available', 'on_loan'].includes(asset?.status) &&
+  needsRecheck(asset);
+
+/** States what a blocking issue now means for its asset. */
+const IssueBanner = ({issue, asset}) => {
+  const {t} = useTranslation();
+  if (issue.status !== 'resolved') {
+    return (
+      <Banner
+        tone="danger"
+        icon="cancel"
+        title={t('assetBanner.doNotUse')}
+        message={t(
+          issue.isUnsent
+            ? 'issueDetail.blockingUnsent'
+            : 'issueDetail.blocking',
+        )}
+      />
+    );
+  }
+  if (asset?.status === 'out_of_service') {
+    return (
+      <Banner
+        tone="danger"
+        icon="cancel"
+        title={t('issueDetail.stillBlocked')}
+        message={t('issueDetail.stillBlockedHint')}
+      />
+    );
+  }
+  return isRecheckOffered(issue, asset) ? (
+    <Banner
+      tone="warning"
+      icon="wrench-outline"
+      title={t('issueDetail.recheckDue')}
+      message={t('issueDetail.recheckDueHint')}
+    />
+  ) : null;
+};
+
+export default IssueBanner;

@@ -1,0 +1,127 @@
+import {StackActions} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Banner from '@components/Banners/Banner';
+import MenuSheet from '@components/BottomSheets/MenuSheet';
+import ActionButton from '@components/Buttons/ActionButton';
+import Card from '@components/Cards/Card';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import PhotoField from '@components/Media/PhotoField';
+import TextField from '@components/TextInput/TextField';
+import {ROUTES} from '@constants/routeNames';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useToast} from '@providers/ToastProvider';
+import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import {getFieldErrors} from '@utils/getFieldErrors';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useDraftExit} from '@utils/Hooks/useDraftExit';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {buildIssueEntry, hasIssueContent, ISSUE_SCHEMA} from './issueDraft';
+import SeverityField from './SeverityField';
+
+/** The props are the result of `useDraft`, once its draft has loaded. */
+const IssueForm = ({
+  draft,
+  isResumed,
+  updateDraft,
+  discardDraft,
+  submitDraft,
+}) => {
+  const {t} = useTranslation();
+  const {showSuccess} = useToast();
+  const user = useCurrentUser();
+  const asset = useLocalRecord('asset', draft.assetId);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const {exitScreen, sheetProps} = useDraftExit({
+    hasChanges: hasIssueContent(draft),
+    discardDraft,
+  });
+  const errors = showsErrors ? getFieldErrors(ISSUE_SCHEMA, draft) : {};
+  const changeFields = changes => updateDraft(() => changes);
+
+  const [submitIssue, isSubmitting] = useAsyncAction(async () => {
+    setShowsErrors(true);
+    if (!ISSUE_SCHEMA.isValidSync(draft)) {
+      return;
+    }
+    await submitDraft([
+      buildIssueEntry(draft, {siteId: asset?.siteId, reportedBy: user.id}),
+    ]);
+    showSuccess(t('reportIssue.saved'));
+    exitScreen(StackActions.replace(ROUTES.ISSUE_DETAIL, {id: draft.id}));
+  });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader leading="close" title={t('reportIssue.title')} />}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && (
+            <Banner
+              tone="danger"
+              message={t('forms.invalid')}
+              style={styles.banner}
+            />
+          )}
+          <ActionButton
+            label={t('reportIssue.submit')}
+            isLoading={isSubmitting}
+            onPress={submitIssue}
+          />
+        </>
+      }>
+      <ScrollContent>
+        {isResumed && (
+          <Banner icon="history" message={t('reportIssue.resumed')} />
+        )}
+        <Card>
+          <AssetPickerField
+            isRequired
+            label={t('reportIssue.asset')}
+            value={draft.assetId}
+            error={errors.assetId}
+            onChange={assetId => changeFields({assetId})}
+          />
+        </Card>
+        <Card>
+          <SeverityField
+            isRequired
+            label={t('reportIssue.severity')}
+            value={draft.severity}
+            error={errors.severity}
+            onChange={severity => changeFields({severity})}
+          />
+        </Card>
+        <Card>
+          <TextField
+            isRequired
+            multiline
+            label={t('reportIssue.description')}
+            hint={t('reportIssue.descriptionHint')}
+            value={draft.description}
+            error={errors.description}
+            onChangeText={description => changeFields({description})}
+          />
+          <PhotoField
+            label={t('photos.label')}
+            hint={t('reportIssue.photosHint')}
+            value={draft.photoKeys}
+            onChange={photoKeys => changeFields({photoKeys})}
+          />
+        </Card>
+      </ScrollContent>
+      <MenuSheet {...sheetProps} title={t('reportIssue.leaveTitle')}>
+        {draft.severity === 'critical' && (
+          <Banner tone="danger" message={t('reportIssue.leaveWarning')} />
+        )}
+      </MenuSheet>
+    </ScreenLayout>
+  );
+};
+
+export default IssueForm;
+
+const styles = StyleSheet.create({banner: {width: '100%'}});

@@ -1,0 +1,35 @@
+import {memo} from 'react';
+import RecordCard from '@components/Cards/RecordCard';
+import Thumbnail from '@components/Media/Thumbnail';
+import {useLookup} from '@providers/LookupProvider';
+import {formatTimeOrDay} from '@utils/dates';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails} from '@utils/text';
+import IssueBadges from './IssueBadges';
+
+/** `showsAsset` is false on the asset's own screen. */
+const IssueListItem = ({issue, showsAsset = true, isSelected, onSelect}) => {
+  const asset = useLocalRecord('asset', issue.assetId);
+  const reporter = useLookup('user').byId[issue.reportedBy];
+  const site = useLookup('site').byId[issue.siteId];
+  return (
+    <RecordCard
+      leading={
+        <Thumbnail
+          mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]}
+          size={72}
+        />
+      }
+      title={issue.description}
+      subtitle={
+        showsAsset ? joinDetails(asset?.assetTag, asset?.name) : reporter?.name
+      }
+      badges={<IssueBadges issue={issue} />}
+      note={formatTimeOrDay(issue.reportedAt, site?.timeZone)}
+      isSelected={isSelected}
+      onPress={() => onSelect(issue.id)}
+    />
+  );
+};
+
+export default memo(IssueListItem);

@@ -1,0 +1,61 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '@providers/ToastProvider';
+import {useAsyncAction} from './useAsyncAction';
+import {useSheet} from './useSheet';
+
+/**
+ * Asks whether to keep or discard a changed draft when the user leaves its screen.
+ * `sheetProps` are for a `MenuSheet`; `exitScreen(action)` navigates without asking.
+ */
+export const useDraftExit = ({hasChanges, discardDraft}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {showError} = useToast();
+  const sheet = useSheet();
+  const [exitAction, setExitAction] = useState(null);
+
+  usePreventRemove(hasChanges && !exitAction, sheet.openSheet);
+  // Runs after the render that lifts the removal guard.
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
+  const discardUnchangedDraft = useEffectEvent(() => {
+    if (!hasChanges) {
+      discardDraft().catch(showError);
+    }
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => discardUnchangedDraft()),
+    [navigation],
+  );
+
+  const exitScreen = (action = StackActions.pop()) => setExitAction(action);
+  const [discardAndExit] = useAsyncAction(async () => {
+    await discardDraft();
+    exitScreen();
+  });
+  const actions = [
+    {
+      icon: 'content-save-outline',
+      label: t('drafts.keep'),
+      hint: t('drafts.keepHint'),
+      onPress: exitScreen,
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('forms.discard'),
+      isDestructive: true,
+      onPress: discardAndExit,
+    },
+  ];
+  return {exitScreen, sheetProps: {...sheet.props, actions}};
+};

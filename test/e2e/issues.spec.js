@@ -1,0 +1,183 @@
+const {randomUUID} = require('node:crypto');
+const {listRecords} = require('./support/api');
+const {
+  fillField,
+  getButton,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  setControls,
+  signInUser,
+  takePhoto,
+  waitForHome,
+} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+
+const createIssue = (admin, asset, fields) =>
+  admin.sendRequest('POST /issues', {
+    clientId: randomUUID(),
+    assetId: asset.id,
+    severity: 'critical',
+    description: 'Guard is cracked',
+    ...fields,
+  });
+
+const openReportForm = async (page, asset) => {
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await pressButton(page, 'Report issue');
+};
+
+const fillCriticalReport = async page => {
+  await page.getByRole('radio', {name: /^Critical/}).click();
+  await fillField(page, 'What is wrong?', 'Guard is cracked');
+};
+
+const fillResolution = async (page, issue) => {
+  await openLink(page, `kitproof://issues/${issue.id}`);
+  await pressButton(page, 'Resolve');
+  await fillField(page, 'What was done?', 'Guard replaced');
+};
+
+test('a critical issue reported offline blocks the asset and is listed as not yet sent', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openReportForm(page, asset);
+  await setControls(page, {isAirplaneMode: true});
+  await fillCriticalReport(page);
+
+  await pressButton(page, 'Submit report');
+
+  await expect(getText(page, /^Out of service$/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Issues');
+  await expect(
+    page.getByRole('button', {name: /Guard is cracked.*Not yet sent/}),
+  ).toBeVisible();
+});
+
+test('an issue reported offline is stored once, with its photo, after reconnecting', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await openReportForm(page, asset);
+  await setControls(page, {isAirplaneMode: true});
+  await fillCriticalReport(page);
+  await takePhoto(page, photo);
+  await pressButton(page, 'Submit report');
+  await getText(page, '1 issue and 1 photo will send later').waitFor();
+
+  await setControls(page, {isAirplaneMode: false});
+
+  await expect(async () => {
+    const issues = await listRecords(admin, '/issues');
+    expect(issues).toMatchObject([
+      {description: 'Guard is cracked', isBlocking: true},
+    ]);
+    const {url} = await admin.sendRequest(
+      `GET /media/${issues[0].photoKeys[0]}`,
+    );
+    expect((await fetch(url)).status).toBe(200);
+  }).toPass();
+});
+
+test('an unfinished report survives a restart', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openReportForm(page, asset);
+  await fillCriticalReport(page);
+  await pressButton(page, 'Close');
+  await getText(page, 'Finish it later').click();
+  await getButton(page, 'Report issue').waitFor();
+
+  await page.reload();
+
+  await waitForHome(page);
+  await openReportForm(page, asset);
+  await expect(page.getByLabel('What is wrong?')).toHaveValue(
+    'Guard is cracked',
+  );
+});
+
+test('acknowledging an issue records who did it', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const issue = await createIssue(admin, asset);
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://issues/${issue.id}`);
+
+  await pressButton(page, 'Acknowledge');
+
+  await getText(page, 'Issue acknowledged').waitFor();
+  expect(await listRecords(admin, '/issues')).toMatchObject([
+    {status: 'acknowledged', acknowledgedBy: admin.id},
+  ]);
+});
+
+test('resolving the last blocking issue offers the re-check', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const issue = await createIssue(admin, asset);
+  await signInUser(page, admin);
+  await fillResolution(page, issue);
+  await takePhoto(page, photo);
+
+  await pressButton(page, 'Resolve issue');
+
+  await pressButton(page, 'Run the re-check');
+  await expect(getText(page, '1. Casing free from cracks')).toBeVisible();
+  expect(await listRecords(admin, '/issues')).toMatchObject([
+    {
+      resolutionNote: 'Guard replaced',
+      resolutionPhotoKeys: [expect.any(String)],
+    },
+  ]);
+});
+
+test('no re-check is offered while another issue blocks the asset', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const issue = await createIssue(admin, asset);
+  await createIssue(admin, asset, {description: 'Cable is split'});
+  await signInUser(page, admin);
+  await fillResolution(page, issue);
+
+  await pressButton(page, 'Resolve issue');
+
+  await expect(getText(page, 'Still out of service')).toBeVisible();
+  await expect(getButton(page, 'Run the re-check')).toBeHidden();
+});
+
+test('open issues are found by words of the asset and the description', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await createIssue(admin, asset);
+  await createIssue(admin, asset, {description: 'Cable is split'});
+  await signInUser(page, admin);
+  await openTab(page, 'More');
+  await pressButton(page, 'Issues');
+
+  await fillField(page, 'Asset, tag or description', 'saw cable');
+
+  await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
+    /Cable is split/,
+  ]);
+});
