@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+
+const STATE_STYLES = {
+  unsafe: {fill: 'danger', icon: 'cancel'},
+  conflict: {fill: 'purple', icon: 'call-split'},
+  overdue: {fill: 'overdue', icon: 'clock-alert-outline'},
+  dueToday: {fill: 'due', icon: 'clock-outline'},
+  out: {fill: 'primary', icon: 'swap-horizontal'},
+  returned: {fill: 'success', icon: 'check-circle-outline'},
+  closed: {fill: 'neutral', icon: 'close-circle-outline'},
+};
+
+/** `state` is a result of `getLoanState`. */
+const LoanBadge = ({state}) => {
+  const {t} = useTranslation();
+  return (
+    <StatusBadge {...STATE_STYLES[state]} label={t(`loans.badges.${state}`)} />
+  );
+};
+
+export default LoanBadge;

@@ -1,0 +1,43 @@
+import i18n from '@translations/i18n';
+import {getDayOffset, isPast} from '@utils/dates';
+
+/** The server enforces the same minimum. */
+export const MIN_SIGNATURE_POINT_COUNT = 10;
+
+export const isConditionComplete = ({score, photoKeys}) =>
+  score !== null && photoKeys.length > 0;
+
+export const hasConditionFallen = ({outCondition, returnCondition}) =>
+  Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;
+
+/** Returns why `asset` cannot be handed over, or undefined if it can. */
+export const describeUnavailability = ({status, name}) =>
+  status === 'available'
+    ? undefined
+    : i18n.t(`loans.unavailable.${status}`, {name});
+
+/** Returns the most important state of `loan`: a key of `loans.badges`. */
+export const getLoanState = (loan, asset, timeZone) => {
+  if (loan.returnedAt) {
+    return loan.returnCondition ? 'returned' : 'closed';
+  }
+  if (asset?.status === 'out_of_service') {
+    return 'unsafe';
+  }
+  if (loan.hasConflict) {
+    return 'conflict';
+  }
+  if (isPast(loan.dueAt)) {
+    return 'overdue';
+  }
+  return getDayOffset(loan.dueAt, timeZone) === 0 ? 'dueToday' : 'out';
+};
+
+export const isRequestOpen = ({status}) =>
+  status === 'requested' || status === 'approved';
+
+/** Returns the status of `loanRequest`, or `expired` if it is open after its due date. */
+export const getRequestState = loanRequest =>
+  isRequestOpen(loanRequest) && isPast(loanRequest.dueAt)
+    ? 'expired'
+    : loanRequest.status;

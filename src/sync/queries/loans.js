@@ -1,0 +1,72 @@
+import {buildSearchConditions, joinConditions} from './records';
+
+// An unsent return or handover closes a record that is still in the working set.
+const OPEN_CONDITION = "record.status NOT IN ('returned', 'fulfilled')";
+const SEARCH_TEXT =
+  "asset.search_text || ' ' || coalesce(borrower.search_text, '')";
+
+/** CROSS JOIN fixes the join order in SQLite, so the cost does not grow with the number of assets. */
+const buildOpenRecordSource = (
+  entity,
+  {search, assetId, borrowerUserId, dueBeforeMs},
+) => {
+  const {sql, parameters} = joinConditions([
+    ['record.entity = ?', entity],
+    [OPEN_CONDITION],
+    assetId && ['record.asset_id = ?', assetId],
+    borrowerUserId && ["record.data ->> 'borrowerUserId' = ?", borrowerUserId],
+    dueBeforeMs && ['record.due_at_ms < ?', dueBeforeMs],
+    ...buildSearchConditions(search, SEARCH_TEXT),
+  ]);
+  return {
+    sql: `records AS record
+      CROSS JOIN records AS asset ON asset.entity = 'asset' AND asset.id = record.asset_id
+      LEFT JOIN records AS borrower ON borrower.entity = 'user' AND borrower.id = record.data ->> 'borrowerUserId'
+      WHERE ${sql}`,
+    parameters,
+  };
+};
+
+/** Each loan has its `asset`. Unsafe assets come first, then conflicts, then the earliest due. */
+export const listOpenLoans = (database, filters, limit = -1) => {
+  const {sql, parameters} = buildOpenRecordSource('loan', filters);
+  return database.selectData(
+    `SELECT json_set(record.data, '$.asset', json(asset.data)) AS data FROM ${sql}
+     ORDER BY asset.status = 'out_of_service' DESC, record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
+     LIMIT ?`,
+    [...parameters, limit],
+  );
+};
+
+/** Undecided requests come first, oldest first. */
+export const listOpenLoanRequests = (database, filters) => {
+  const {sql, parameters} = buildOpenRecordSource('loanRequest', filters);
+  return database.selectData(
+    `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'requestedAt'`,
+    parameters,
+  );
+};
+
+const countOpenRecords = async (database, entity, filters) => {
+  const {sql, parameters} = buildOpenRecordSource(entity, filters);
+  const [{count}] = await database.selectRows(
+    `SELECT count(*) AS count FROM ${sql}`,
+    parameters,
+  );
+  return count;
+};
+
+export const countOpenLoans = (database, filters) =>
+  countOpenRecords(database, 'loan', filters);
+
+export const countOpenLoanRequests = (database, filters) =>
+  countOpenRecords(database, 'loanRequest', filters);
+
+/** Returns the assets in the order of `assetIds`, without those that have been deleted. */
+export const listHandoverAssets = (database, assetIds) =>
+  database.selectData(
+    `SELECT records.data FROM json_each(?) AS selection
+     CROSS JOIN records ON records.entity = 'asset' AND records.id = selection.value
+     ORDER BY selection.key`,
+    [JSON.stringify(assetIds)],
+  );
