@@ -2,7 +2,12 @@
 
 from datetime import timedelta
 from functools import cache
+from pathlib import Path
+from tempfile import TemporaryFile
+from typing import Any
 
+from botocore.config import Config
+from botocore.exceptions import BotoCoreError, ClientError
 from django.conf import settings
 from django.core import signing
 from django.core.files.storage import FileSystemStorage, Storage
@@ -13,6 +18,8 @@ from kitproof.core.errors import ForbiddenError
 
 URL_LIFETIME = timedelta(minutes=10)
 SIGNING_SALT = "kitproof.media.url"
+STORAGE_ERRORS = (OSError, BotoCoreError, ClientError)
+PROBE_CONFIG = Config(connect_timeout=2, read_timeout=2, retries={"total_max_attempts": 1})
 
 
 @cache
@@ -28,6 +35,25 @@ def get_media_storage() -> Storage:
     if settings.S3_BUCKET:
         return get_s3_storage(settings.S3_BUCKET, settings.S3_OPTIONS["endpoint_url"])
     return FileSystemStorage(settings.MEDIA_ROOT)
+
+
+@cache
+def get_s3_probe_client(endpoint_url: str | None) -> Any:
+    options = settings.S3_OPTIONS | {"endpoint_url": endpoint_url, "client_config": PROBE_CONFIG}
+    return S3Storage(**options).connection.meta.client
+
+
+def is_media_storage_available() -> bool:
+    try:
+        if settings.S3_BUCKET:
+            get_s3_probe_client(settings.S3_OPTIONS["endpoint_url"]).head_bucket(Bucket=settings.S3_BUCKET)
+        else:
+            Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
+            with TemporaryFile(dir=settings.MEDIA_ROOT, buffering=0) as probe_file:
+                probe_file.write(b"probe")
+    except STORAGE_ERRORS:
+        return False
+    return True
 
 
 def sign_media_url(storage_name: str) -> str:

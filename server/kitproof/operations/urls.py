@@ -1,5 +1,9 @@
 from django.urls import path
 
-from kitproof.operations.views import HealthView
+from kitproof.operations.views import BackupRequestView, BackupStatusView, HealthView
 
-urlpatterns = [path("health", HealthView.as_view())]
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("backups", BackupRequestView.as_view()),
+    path("backups/status", BackupStatusView.as_view()),
+]

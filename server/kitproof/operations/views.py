@@ -1,20 +1,32 @@
-from django.db import connection
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.core.serializers import CamelCaseSerializer
-from kitproof.core.views import PublicView
-
-
-class HealthSerializer(CamelCaseSerializer):
-    status = serializers.ChoiceField(["ok"])
+from kitproof.core.views import BaseView, PublicView
+from kitproof.operations.backups.schedule import get_backup_status, request_backup
+from kitproof.operations.health import OverallStatus, health_cache
+from kitproof.operations.serializers import BackupRunSerializer, BackupStatusSerializer, HealthSerializer
 
 
 class HealthView(PublicView):
-    @extend_schema(responses=HealthSerializer)
+    @extend_schema(responses={200: HealthSerializer, 503: HealthSerializer})
     def get(self, request: Request) -> Response:
-        """Return 200 when PostgreSQL is reachable, otherwise 503."""
-        connection.ensure_connection()
-        return Response({"status": "ok"})
+        """Report each component. The status is 503 only if PostgreSQL is unavailable."""
+        health = health_cache.get_health()
+        is_unavailable = health.status == OverallStatus.UNAVAILABLE
+        status_code = status.HTTP_503_SERVICE_UNAVAILABLE if is_unavailable else status.HTTP_200_OK
+        return Response(HealthSerializer(health).data, status_code)
+
+
+class BackupStatusView(BaseView):
+    @extend_schema(responses=BackupStatusSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(BackupStatusSerializer(get_backup_status(self.user.organisation)).data)
+
+
+class BackupRequestView(BaseView):
+    @extend_schema(request=None, responses={202: BackupRunSerializer})
+    def post(self, request: Request) -> Response:
+        """Queue a backup, or return the one that is already queued or running."""
+        return Response(BackupRunSerializer(request_backup(actor=self.user)).data, status.HTTP_202_ACCEPTED)

@@ -1,0 +1,6 @@
+class BackupError(OSError):
+    """A failed backup or restore. The message is written for the operator."""
+
+
+class BackupInProgressError(BackupError):
+    pass

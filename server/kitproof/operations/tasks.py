@@ -1,0 +1,20 @@
+from contextlib import suppress
+from datetime import timedelta
+
+from kitproof.core.background import schedule_task
+from kitproof.operations.backups.creation import create_backup
+from kitproof.operations.backups.errors import BackupInProgressError
+from kitproof.operations.backups.schedule import is_backup_due
+from kitproof.operations.health import store_beat_time
+
+
+@schedule_task(timedelta(seconds=15))
+def record_beat() -> None:
+    store_beat_time()
+
+
+@schedule_task(timedelta(seconds=15))
+def run_due_backup() -> None:
+    if is_backup_due():
+        with suppress(BackupInProgressError):
+            create_backup()

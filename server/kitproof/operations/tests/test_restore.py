@@ -1,0 +1,155 @@
+"""Runs `manage.py restore_backup` with the production settings against a database of its own."""
+
+from urllib.parse import urlsplit
+from uuid import uuid4
+
+import environ
+import psycopg
+import pyrage
+import pytest
+from django.db import connection
+
+from kitproof.media.services import delete_stored_files
+from kitproof.media.storage import get_media_storage
+from kitproof.media.tests.factories import create_media
+from kitproof.operations.backups.creation import create_backup
+from tests.access import load_access_cases, send_call
+from tests.commands import run_production_command
+
+pytestmark = pytest.mark.usefixtures("backup_directory")
+
+TABLES_CHANGED_BY_RESTORE = {"accounts_session", "core_writecounter", "operations_backuprun"}
+
+
+@pytest.fixture
+def target_database():
+    name = f"{connection.settings_dict['NAME']}_{uuid4().hex[:8]}"
+    with connection.cursor() as cursor:
+        cursor.execute(f'CREATE DATABASE "{name}"')
+    with psycopg.connect(**connection.get_connection_params() | {"dbname": name}, autocommit=True) as database:
+        yield database
+    with connection.cursor() as cursor:
+        cursor.execute(f'DROP DATABASE "{name}" (FORCE)')
+
+
+@pytest.fixture
+def run_restore(settings, target_database, key_file):
+    database_url = urlsplit(environ.Env().str("DATABASE_URL"))._replace(path=f"/{target_database.info.dbname}")
+    return lambda *arguments: run_production_command(
+        ["restore_backup", f"--key-file={key_file}", *arguments],
+        DATABASE_URL=database_url.geturl(),
+        MEDIA_ROOT=settings.MEDIA_ROOT,
+        S3_BUCKET=settings.S3_BUCKET,
+        S3_ENDPOINT_URL=settings.S3_OPTIONS["endpoint_url"],
+        S3_REGION=settings.S3_OPTIONS["region_name"],
+        S3_ACCESS_KEY_ID=settings.S3_OPTIONS["access_key"],
+        S3_SECRET_ACCESS_KEY=settings.S3_OPTIONS["secret_key"],
+        BACKUP_PUBLIC_KEYS=settings.BACKUP_PUBLIC_KEYS[0],
+        BACKUP_DIRECTORY=settings.BACKUP_DIRECTORY,
+        BACKUP_S3_BUCKET=settings.BACKUP_S3_BUCKET,
+        BACKUP_S3_PREFIX=settings.BACKUP_S3_OPTIONS["location"],
+    )
+
+
+@pytest.fixture
+def lost_media(tenant):
+    """A photo that is in a backup and no longer in the media storage."""
+    media = create_media(tenant.staff)
+    create_backup()
+    delete_stored_files(media.storage_name)
+    return media
+
+
+def read_rows(database):
+    names = {name for (name,) in database.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")}
+    return {
+        name: database.execute(f'SELECT to_jsonb(t)::text FROM "{name}" t ORDER BY 1').fetchall()
+        for name in names - TABLES_CHANGED_BY_RESTORE
+    }
+
+
+def read_stored_files(media):
+    storage, contents = get_media_storage(), []
+    for name in filter(storage.exists, [media.storage_name, media.thumbnail_storage_name]):
+        with storage.open(name) as stored_file:
+            contents.append(stored_file.read())
+    return contents
+
+
+def truncate_file(path):
+    path.write_bytes(path.read_bytes()[:-1])
+
+
+def test_restore_returns_the_same_rows_and_photos(backup_storage, tenant, target_database, run_restore):
+    for case in load_access_cases():
+        if case.operation in ("POST /assets", "POST /inspections", "POST /issues", "POST /loans"):
+            send_call(case, case.build_call(tenant, tenant.admin), tenant.admin)
+    media = create_media(tenant.staff)
+    create_backup()
+    expected_rows, expected_files = read_rows(connection.connection), read_stored_files(media)
+    delete_stored_files(media.storage_name)
+
+    process = run_restore()
+
+    assert "Every audit chain is valid." in process.stdout, process.stderr
+    target_database.execute("SET TIME ZONE 'UTC'")
+    assert read_rows(target_database) == expected_rows
+    assert read_stored_files(media) == expected_files
+
+
+def test_restore_ends_every_session_and_replaces_the_sync_epoch(tenant, target_database, run_restore):
+    previous_epoch = tenant.staff_client.get("/sync").json()["epoch"]
+    create_backup()
+
+    run_restore()
+
+    assert target_database.execute("SELECT id FROM accounts_session").fetchall() == []
+    epoch_query = "SELECT epoch = %s FROM core_writecounter"
+    assert target_database.execute(epoch_query, [previous_epoch]).fetchall() == [(False,)]
+
+
+def test_wrong_key_changes_nothing(lost_media, key_file, target_database, run_restore):
+    key_file.write_text(str(pyrage.x25519.Identity.generate()))
+
+    process = run_restore()
+
+    assert "No matching keys found" in process.stderr
+    assert (process.returncode, read_rows(target_database), read_stored_files(lost_media)) == (1, {}, [])
+
+
+@pytest.mark.parametrize("directory", ["database", "manifests", "media"])
+def test_truncated_file_changes_nothing(lost_media, backup_directory, target_database, run_restore, directory):
+    truncate_file(next((backup_directory / directory).rglob("*.age")))
+
+    process = run_restore()
+
+    assert "CommandError: Cannot decrypt" in process.stderr
+    assert (process.returncode, read_rows(target_database), read_stored_files(lost_media)) == (1, {}, [])
+
+
+def test_damaged_photo_can_be_skipped(lost_media, backup_directory, run_restore):
+    truncate_file(next(backup_directory.rglob("*.thumbnail.jpg.age")))
+
+    process = run_restore("--skip-damaged-media")
+
+    assert (process.returncode, process.stderr) == (0, f"Skipped {lost_media.thumbnail_storage_name}.\n")
+    assert len(read_stored_files(lost_media)) == 1
+
+
+def test_database_with_tables_is_refused(lost_media, target_database, run_restore):
+    target_database.execute("CREATE TABLE existing ()")
+
+    process = run_restore()
+
+    assert "it must be empty" in process.stderr
+    assert read_rows(target_database) == {"existing": []}
+
+
+def test_invalid_audit_chain_is_reported(tenant, run_restore):
+    with connection.cursor() as cursor:
+        cursor.execute("UPDATE core_writecounter SET audit_head_hash = 'forged'")
+    create_backup()
+
+    process = run_restore()
+
+    assert f"the audit chain is invalid for organisations {tenant.organisation.id}" in process.stderr
