@@ -1,3 +1,4 @@
+import pyrage
 import pytest
 
 from tests.tenant import Tenant
@@ -6,6 +7,12 @@ from tests.tenant import Tenant
 @pytest.fixture(autouse=True)
 def use_temporary_media_root(settings, tmp_path):
     settings.MEDIA_ROOT = str(tmp_path / "media")
+
+
+@pytest.fixture(autouse=True)
+def use_temporary_backup_directory(settings, tmp_path):
+    settings.BACKUP_DIRECTORY = str(tmp_path / "backups")
+    settings.BACKUP_PUBLIC_KEYS = [str(pyrage.x25519.Identity.generate().to_public())]
 
 
 @pytest.fixture

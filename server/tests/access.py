@@ -2,6 +2,11 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
+
+from django.conf import settings
+
+from tests.tenant import create_client
 
 ANONYMOUS = "anonymous"
 
@@ -41,3 +46,18 @@ def build_list_call(create_row):
         return Call()
 
     return build_call
+
+
+def load_access_cases():
+    return [
+        case
+        for path in sorted(settings.BASE_DIR.glob("kitproof/*/tests/access_cases.py"))
+        for case in import_module(f"kitproof.{path.parents[1].name}.tests.access_cases").ACCESS_CASES
+    ]
+
+
+def send_call(case, call, user):
+    method, path = case.operation.split()
+    send_request = getattr(create_client(user), method.lower())
+    body_arguments = {} if method == "GET" else {"data": call.body, "format": call.body_format}
+    return send_request(path.format(**call.path_parameters), query_params=call.query, **body_arguments)

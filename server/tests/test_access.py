@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import replace
-from importlib import import_module
 
 import pytest
 import yaml
@@ -11,31 +10,19 @@ from django.conf import settings
 
 from kitproof.audit.models import AuditEntry, AuditPayload
 from kitproof.core.models import TenantEntity
-from tests.access import ANONYMOUS
-from tests.tenant import create_client
+from tests.access import ANONYMOUS, load_access_cases, send_call
 
 ROLES = [ANONYMOUS, "staff", "supervisor", "admin"]
 REFERENCE_KEY_PATTERN = re.compile(r"(?!clientId$).*(Id|Ids|Key|Keys)$")
 SECRET_KEY_PATTERN = re.compile(r"password|secret|token|refresh", re.IGNORECASE)
 
-CASES = [
-    case
-    for path in sorted(settings.BASE_DIR.glob("kitproof/*/tests/access_cases.py"))
-    for case in import_module(f"kitproof.{path.parents[1].name}.tests.access_cases").ACCESS_CASES
-]
+CASES = load_access_cases()
 AUTHENTICATED_CASES = [case for case in CASES if case.minimum_role != ANONYMOUS]
 WRITE_CASES = [case for case in CASES if not case.operation.startswith("GET ")]
 
 
 def parametrize_cases(cases):
     return pytest.mark.parametrize("case", cases, ids=lambda case: case.operation)
-
-
-def send_call(case, call, user):
-    method, path = case.operation.split()
-    send_request = getattr(create_client(user), method.lower())
-    body_arguments = {} if method == "GET" else {"data": call.body, "format": call.body_format}
-    return send_request(path.format(**call.path_parameters), query_params=call.query, **body_arguments)
 
 
 def get_row_ids(tenant):

@@ -1,24 +1,25 @@
-import os
-import subprocess
-import sys
+import secrets
 
-from django.conf import settings
+from tests.commands import run_production_command
 
 
 def test_default_settings_refuse_to_start_without_secret_key():
-    environment = {
-        name: value
-        for name, value in os.environ.items()
-        if name not in ("SECRET_KEY", "DJANGO_SETTINGS_MODULE")
-    }
-
-    process = subprocess.run(
-        [sys.executable, "manage.py", "check"],
-        cwd=settings.BASE_DIR,
-        env=environment,
-        capture_output=True,
-        text=True,
-    )
+    process = run_production_command(["check"], SECRET_KEY=None)
 
     assert process.returncode == 1
     assert "SECRET_KEY must be set" in process.stderr
+
+
+def test_default_settings_refuse_a_backup_directory_without_a_key(tmp_path):
+    process = run_production_command(["check"], BACKUP_DIRECTORY=str(tmp_path))
+
+    assert process.returncode == 1
+    assert "BACKUP_PUBLIC_KEYS must be set" in process.stderr
+
+
+def test_deployment_check_is_clean():
+    process = run_production_command(
+        ["check", "--deploy", "--fail-level=WARNING"], SECRET_KEY=secrets.token_urlsafe(50)
+    )
+
+    assert process.returncode == 0, process.stderr

@@ -6,13 +6,22 @@ from rest_framework.exceptions import ParseError
 from rest_framework.parsers import BaseParser
 from rest_framework.renderers import BaseRenderer
 
+from kitproof.core.limits import MAX_JSON_DEPTH
+
 
 def encode_json(value: Any) -> bytes:
     return orjson.dumps(value, option=orjson.OPT_UTC_Z)
 
 
+def exceeds_depth(value: Any, max_depth: int) -> bool:
+    if not isinstance(value, (dict, list)):
+        return False
+    children = value.values() if isinstance(value, dict) else value
+    return max_depth == 0 or any(exceeds_depth(child, max_depth - 1) for child in children)
+
+
 class JsonParser(BaseParser):
-    """orjson refuses NaN, Infinity, lone surrogates and nesting deeper than 1,024 levels."""
+    """orjson refuses NaN, Infinity and lone surrogates."""
 
     media_type = "application/json"
 
@@ -25,6 +34,8 @@ class JsonParser(BaseParser):
             raise ParseError(f"The body is not valid JSON: {error}.") from error
         if not isinstance(body, dict):
             raise ParseError("The body must be a JSON object.")
+        if exceeds_depth(body, MAX_JSON_DEPTH):
+            raise ParseError(f"The body is nested deeper than {MAX_JSON_DEPTH} levels.")
         return body
 
 

@@ -17,7 +17,6 @@ DATABASE_TIMEOUT_SECONDS = 3
 MAX_BEAT_AGE = timedelta(minutes=2)
 
 
-
 class ComponentStatus(models.TextChoices):
     OK = "ok"
     UNAVAILABLE = "unavailable"

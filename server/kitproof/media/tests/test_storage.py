@@ -6,7 +6,9 @@ import time_machine
 from django.utils import timezone
 from PIL import ExifTags, Image
 
+from kitproof.media.storage import get_media_storage
 from kitproof.media.tests.factories import build_image_file, create_media
+from tests.s3 import configure_s3
 
 
 def get_signed_url(tenant, key, size="full"):
@@ -68,3 +70,15 @@ def test_expired_url_is_refused(tenant, download_url):
         url = get_signed_url(tenant, media.id)
 
     assert download_url(url).status_code in (400, 403)
+
+
+def test_s3_upload_requests_server_side_encryption(tenant, settings):
+    configure_s3(settings)
+    requests = []
+    events = get_media_storage().bucket.meta.client.meta.events
+    events.register("before-send.s3.PutObject", lambda request, **kwargs: requests.append(request), "test")
+
+    create_media(tenant.staff)
+
+    events.unregister("before-send.s3.PutObject", unique_id="test")
+    assert [request.headers["x-amz-server-side-encryption"] for request in requests] == [b"AES256"] * 2

@@ -48,7 +48,9 @@ def start_restore() -> AbstractContextManager[subprocess.Popen[bytes]]:
 def start_client(command: list[str]) -> Iterator[subprocess.Popen[bytes]]:
     """Run a PostgreSQL client program on DATABASE_URL, and raise its error output if it fails."""
     parameters = {
-        name: value for name, value in connection.get_connection_params().items() if isinstance(value, str | int)
+        name: value
+        for name, value in connection.get_connection_params().items()
+        if isinstance(value, str | int)
     }
     # Other users of the machine can read a command line, but not the environment.
     password_variable = {"PGPASSWORD": str(parameters.pop("password"))} if "password" in parameters else {}

@@ -31,7 +31,9 @@ def prune_backups(storage: Storage) -> None:
         if BACKUP_NAME_PATTERN.fullmatch(backup_name) and backup_name not in retained_names:
             storage.delete(f"{DATABASE_DIRECTORY}/{file_name}")
 
-    expired_copies = UnreferencedCopy.objects.filter(unreferenced_at__lte=parse_backup_name(retained_names[0]))
+    expired_copies = UnreferencedCopy.objects.filter(
+        unreferenced_at__lte=parse_backup_name(retained_names[0])
+    )
     for copy in expired_copies.iterator():
         storage.delete(copy.name)
     expired_copies.delete()

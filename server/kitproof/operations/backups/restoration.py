@@ -101,6 +101,8 @@ def restore_database(reader: BackupReader, backup_name: str) -> None:
     call_command("migrate", verbosity=0)
     # The dump holds sessions that were revoked after it was taken, and cannot tell which.
     Session.objects.all().delete()
-    BackupRun.objects.filter(started_at=parse_backup_name(backup_name)).update(status=BackupRunStatus.SUCCEEDED)
+    BackupRun.objects.filter(started_at=parse_backup_name(backup_name)).update(
+        status=BackupRunStatus.SUCCEEDED
+    )
     with connection.cursor() as cursor:
         cursor.execute("ANALYZE")

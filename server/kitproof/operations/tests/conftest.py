@@ -1,4 +1,5 @@
 from io import StringIO
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -17,10 +18,9 @@ def key_file(settings, tmp_path):
 
 
 @pytest.fixture
-def backup_directory(settings, tmp_path, key_file, transactional_db):
+def backup_directory(settings, key_file, transactional_db):
     """pg_dump has its own connection, so a test that takes a backup must commit its rows."""
-    settings.BACKUP_DIRECTORY = str(tmp_path / "backups")
-    return tmp_path / "backups"
+    return Path(settings.BACKUP_DIRECTORY)
 
 
 @pytest.fixture(params=["directory", "s3"])

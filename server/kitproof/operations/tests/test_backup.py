@@ -41,7 +41,9 @@ def test_every_backup_file_is_encrypted(tenant, backup_directory):
 
     create_backup()
 
-    assert [content[:21] for content in read_files(backup_directory).values()] == [b"age-encryption.org/v1"] * 4
+    assert [content[:21] for content in read_files(backup_directory).values()] == [
+        b"age-encryption.org/v1"
+    ] * 4
 
 
 def test_later_backup_copies_only_new_media(tenant, backup_directory):

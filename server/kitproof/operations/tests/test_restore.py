@@ -26,7 +26,9 @@ def target_database():
     name = f"{connection.settings_dict['NAME']}_{uuid4().hex[:8]}"
     with connection.cursor() as cursor:
         cursor.execute(f'CREATE DATABASE "{name}"')
-    with psycopg.connect(**connection.get_connection_params() | {"dbname": name}, autocommit=True) as database:
+    with psycopg.connect(
+        **connection.get_connection_params() | {"dbname": name}, autocommit=True
+    ) as database:
         yield database
     with connection.cursor() as cursor:
         cursor.execute(f'DROP DATABASE "{name}" (FORCE)')
@@ -34,7 +36,9 @@ def target_database():
 
 @pytest.fixture
 def run_restore(settings, target_database, key_file):
-    database_url = urlsplit(environ.Env().str("DATABASE_URL"))._replace(path=f"/{target_database.info.dbname}")
+    database_url = urlsplit(environ.Env().str("DATABASE_URL"))._replace(
+        path=f"/{target_database.info.dbname}"
+    )
     return lambda *arguments: run_production_command(
         ["restore_backup", f"--key-file={key_file}", *arguments],
         DATABASE_URL=database_url.geturl(),
@@ -61,7 +65,9 @@ def lost_media(tenant):
 
 
 def read_rows(database):
-    names = {name for (name,) in database.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")}
+    names = {
+        name for (name,) in database.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+    }
     return {
         name: database.execute(f'SELECT to_jsonb(t)::text FROM "{name}" t ORDER BY 1').fetchall()
         for name in names - TABLES_CHANGED_BY_RESTORE
@@ -118,7 +124,9 @@ def test_wrong_key_changes_nothing(lost_media, key_file, target_database, run_re
 
 
 @pytest.mark.parametrize("directory", ["database", "manifests", "media"])
-def test_truncated_file_changes_nothing(lost_media, backup_directory, target_database, run_restore, directory):
+def test_truncated_file_changes_nothing(
+    lost_media, backup_directory, target_database, run_restore, directory
+):
     truncate_file(next((backup_directory / directory).rglob("*.age")))
 
     process = run_restore()
@@ -152,4 +160,4 @@ def test_invalid_audit_chain_is_reported(tenant, run_restore):
 
     process = run_restore()
 
-    assert f"the audit chain is invalid for organisations {tenant.organisation.id}" in process.stderr
+    assert f"an audit chain is invalid: organisation {tenant.organisation.id}" in process.stderr

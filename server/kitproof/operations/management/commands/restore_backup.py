@@ -41,6 +41,6 @@ class Command(BaseCommand):
         if result.invalid_chain_organisation_ids:
             organisation_ids = ", ".join(map(str, result.invalid_chain_organisation_ids))
             raise CommandError(
-                f"Restored {backup_name}, but the audit chain is invalid for organisations {organisation_ids}."
+                f"Restored {backup_name}, but an audit chain is invalid: organisation {organisation_ids}."
             )
         self.stdout.write(f"Restored {backup_name}. Every audit chain is valid.")
