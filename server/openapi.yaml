@@ -834,16 +834,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /backups:
+    post:
+      operationId: backups_create
+      description: Queue a backup, or return the one that is already queued or running.
+      tags:
+      - backups
+      security:
+      - accessToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupRun'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /backups/status:
+    get:
+      operationId: backups_status_retrieve
+      tags:
+      - backups
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
-      description: Return 200 when PostgreSQL is reachable, otherwise 503.
+      description: Report each component. The status is 503 only if PostgreSQL is
+        unavailable.
       tags:
       - health
       security:
       - {}
       responses:
         '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
           content:
             application/json:
               schema:
@@ -3102,6 +3150,63 @@ components:
       - hash
       - id
       - sequence
+    BackupRun:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - queued
+          - running
+          - succeeded
+          - failed
+          type: string
+          x-spec-enum-id: f6eb95efbb794950
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - startedAt
+      - status
+    BackupStatus:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        state:
+          enum:
+          - not_configured
+          - awaiting_first
+          - current
+          - incomplete
+          - late
+          type: string
+          x-spec-enum-id: 2d97c5d7ee670121
+        lastSuccessAt:
+          type: string
+          format: date-time
+          nullable: true
+        nextBackupAt:
+          type: string
+          format: date-time
+          nullable: true
+        recentRuns:
+          type: array
+          items:
+            $ref: '#/components/schemas/BackupRun'
+      required:
+      - lastSuccessAt
+      - nextBackupAt
+      - recentRuns
+      - state
     BulkAssignmentInputRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -3320,10 +3425,45 @@ components:
         status:
           enum:
           - ok
+          - degraded
+          - unavailable
           type: string
-          x-spec-enum-id: 1a8344f4f44a3351
+          x-spec-enum-id: c8ae2ad8ca710878
+        database:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        redis:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        storage:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        beat:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        lastBeatAt:
+          type: string
+          format: date-time
+          nullable: true
       required:
+      - beat
+      - database
+      - lastBeatAt
+      - redis
       - status
+      - storage
     Inspection:
       type: object
       description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff

@@ -5,6 +5,7 @@ import assets from './en/assets.json';
 import assignments from './en/assignments.json';
 import audit from './en/audit.json';
 import auth from './en/auth.json';
+import backups from './en/backups.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
 import errors from './en/errors.json';
@@ -30,6 +31,7 @@ const BUNDLES = [
   assignments,
   audit,
   auth,
+  backups,
   common,
   condition,
   errors,

@@ -3,6 +3,7 @@ import More from '@screens/BottomTabs/More/More';
 import assetsRoutes from '@screens/MainStack/Assets/routes';
 import assignmentsRoutes from '@screens/MainStack/Assignments/routes';
 import auditRoutes from '@screens/MainStack/Audit/routes';
+import backupsRoutes from '@screens/MainStack/Backups/routes';
 import identifyRoutes from '@screens/MainStack/Identify/routes';
 import importsRoutes from '@screens/MainStack/Imports/routes';
 import insightsRoutes from '@screens/MainStack/Insights/routes';
@@ -51,6 +52,7 @@ export const FEATURE_ROUTES = [
   ...organisationRoutes,
   ...auditRoutes,
   ...privacyRoutes,
+  ...backupsRoutes,
   ...importsRoutes,
   ...notificationsRoutes,
   ...syncRoutes,
