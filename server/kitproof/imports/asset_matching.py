@@ -1,0 +1,85 @@
+"""Decides which stored asset each row describes. An asset is matched to at most one row."""
+
+import re
+from collections import defaultdict
+from collections.abc import Callable, Hashable, Iterable
+from typing import TypeVar
+
+from kitproof.accounts.models import Site
+from kitproof.assets.models import Asset
+from kitproof.imports.asset_rows import TAG, AssetRow
+from kitproof.imports.lookups import build_name_key
+
+Item = TypeVar("Item")
+Matches = dict[AssetRow, Asset]
+
+
+def match_assets(
+    rows: list[AssetRow], assets: list[Asset], default_site: Site | None
+) -> tuple[Matches, Matches]:
+    """Return the matches by tag or serial number, and those by description alone."""
+    identified = match_by_tag(rows, assets)
+    untagged_rows = [row for row in rows if not row.asset_tag]
+    identified |= match_by_serial(untagged_rows, get_unmatched_assets(assets, identified))
+    other_rows = [row for row in untagged_rows if row not in identified]
+    return identified, match_by_description(
+        other_rows, get_unmatched_assets(assets, identified), default_site
+    )
+
+
+def group_items(items: Iterable[Item], get_key: Callable[[Item], Hashable]) -> dict[Hashable, list[Item]]:
+    groups = defaultdict(list)
+    for item in items:
+        groups[get_key(item)].append(item)
+    return groups
+
+
+def get_unmatched_assets(assets: list[Asset], matches: Matches) -> list[Asset]:
+    matched_ids = {asset.id for asset in matches.values()}
+    return [asset for asset in assets if asset.id not in matched_ids]
+
+
+def match_by_tag(rows: list[AssetRow], assets: list[Asset]) -> Matches:
+    assets_by_tag = {asset.asset_tag.upper(): asset for asset in assets}
+    rows_by_tag = group_items((row for row in rows if row.asset_tag), lambda row: row.asset_tag.upper())
+    matches = {}
+    for first_row, *repeated_rows in rows_by_tag.values():
+        if asset := assets_by_tag.get(first_row.asset_tag.upper()):
+            matches[first_row] = asset
+        for repeated_row in repeated_rows:
+            repeated_row.row.add_problem(TAG, "tag_repeated")
+    return matches
+
+
+def match_by_serial(rows: list[AssetRow], assets: list[Asset]) -> Matches:
+    """Match a serial number that occurs once on each side. Placeholders such as "N/A" have no digit 1-9."""
+    assets_by_serial = group_items(assets, lambda asset: asset.serial.upper())
+    numbered_rows = (row for row in rows if re.search("[1-9]", row.serial))
+    matches = {}
+    for serial, serial_rows in group_items(numbered_rows, lambda row: row.serial.upper()).items():
+        serial_assets = assets_by_serial[serial]
+        if len(serial_rows) == len(serial_assets) == 1 and is_same_kind(serial_rows[0], serial_assets[0]):
+            matches[serial_rows[0]] = serial_assets[0]
+    return matches
+
+
+def is_same_kind(row: AssetRow, asset: Asset) -> bool:
+    """Different manufacturers reuse serial numbers."""
+    return build_name_key(row.name) == build_name_key(asset.name) or (
+        bool(row.category) and build_name_key(row.category) == build_name_key(asset.category)
+    )
+
+
+def match_by_description(rows: list[AssetRow], assets: list[Asset], default_site: Site | None) -> Matches:
+    """Pair identical rows with identical assets one for one, so twenty drills stay twenty."""
+    assets_by_key = group_items(assets, lambda asset: (build_description_key(asset), asset.site_id))
+    matches = {}
+    for row in rows:
+        site = row.site or default_site
+        if site and (candidates := assets_by_key[build_description_key(row), site.id]):
+            matches[row] = candidates.pop()
+    return matches
+
+
+def build_description_key(item: Asset | AssetRow) -> tuple[str, str, str]:
+    return build_name_key(item.name), build_name_key(item.category), item.serial.upper()

@@ -1,0 +1,65 @@
+"""Finds an organisation's people, sites and templates by the names that a file uses."""
+
+import re
+import unicodedata
+from collections import defaultdict
+from collections.abc import Callable, Iterable
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from kitproof.accounts.models import Site, User
+from kitproof.checklists.models import Template
+from kitproof.imports.problems import CellError
+
+NamedEntity = TypeVar("NamedEntity", User, Site, Template)
+
+
+def build_name_key(name: str) -> str:
+    """Ignore letter case, spacing, Unicode composition and the style of apostrophe."""
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("\u2019", "'").split())
+
+
+def build_person_key(name: str) -> str:
+    """Also make "Reed, Sam" equal to "Sam Reed"."""
+    return build_name_key(re.sub(r"^([^,]+),([^,]+)$", r"\2 \1", name))
+
+
+class NameLookup(Generic[NamedEntity]):
+    def __init__(
+        self,
+        model: type[NamedEntity],
+        rows: Iterable[NamedEntity],
+        build_key: Callable[[str], str] = build_name_key,
+    ) -> None:
+        self.entity_name = model.entity_name
+        self.build_key = build_key
+        self.rows_by_key: dict[str, list[NamedEntity]] = defaultdict(list)
+        for row in rows:
+            self.rows_by_key[build_key(row.name)].append(row)
+
+    def find_row(self, name: str) -> NamedEntity | None:
+        """Return None unless exactly one row has `name`."""
+        rows = self.rows_by_key.get(self.build_key(name), [])
+        return rows[0] if len(rows) == 1 else None
+
+    def get_row(self, name: str) -> NamedEntity:
+        if row := self.find_row(name):
+            return row
+        reason = "ambiguous" if self.build_key(name) in self.rows_by_key else "unknown"
+        raise CellError(f"{self.entity_name}_{reason}")
+
+
+def build_user_lookup(organisation_id: UUID, *, is_active: bool = True) -> NameLookup[User]:
+    """The lookup accepts an e-mail address as well as a name."""
+    users = User.get_organisation_rows(organisation_id).filter(is_active=is_active)
+    lookup = NameLookup(User, users, build_person_key)
+    lookup.rows_by_key.update({build_person_key(user.email): [user] for user in users if user.email})
+    return lookup
+
+
+def build_site_lookup(organisation_id: UUID) -> NameLookup[Site]:
+    return NameLookup(Site, Site.get_organisation_rows(organisation_id))
+
+
+def build_template_lookup(organisation_id: UUID) -> NameLookup[Template]:
+    return NameLookup(Template, Template.get_organisation_rows(organisation_id).filter(archived_at=None))

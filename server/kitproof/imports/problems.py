@@ -1,0 +1,50 @@
+"""Faults in a row. The app translates `code` and shows `value`."""
+
+from dataclasses import dataclass
+
+MESSAGES_BY_CODE = {
+    "column_missing": "No column is mapped to {field}, and it has no default.",
+    "value_missing": "{field} is blank.",
+    "value_too_long": "{field} {value!r} is too long.",
+    "extra_cells": "The row has more cells than the header; the first extra cell is {value!r}.",
+    "number_rounded": "{field} {value!r} is in scientific notation and has lost digits.",
+    "interval_invalid": "{field} {value!r} is not a whole number of days from 1 to 3650.",
+    "date_invalid": "{field} {value!r} is not a valid date in the file's date order.",
+    "date_missing": "{field} {value!r} has no date.",
+    "date_in_future": "{field} {value!r} is in the future.",
+    "time_invalid": "{field} {value!r} is not a valid time.",
+    "time_missing": "{field} {value!r} has no time.",
+    "user_unknown": "No active user has the e-mail address or name {value!r}.",
+    "user_ambiguous": "More than one active user has the name {value!r}.",
+    "site_unknown": "No site has the name {value!r}.",
+    "site_ambiguous": "More than one site has the name {value!r}.",
+    "template_unknown": "No active template has the name {value!r}.",
+    "template_ambiguous": "More than one active template has the name {value!r}.",
+    "tag_repeated": "An earlier row has the tag {value!r}.",
+    "shift_repeated": "An earlier row has the same user and start {value!r} with another end or site.",
+    "shift_period_invalid": "{field} {value!r} must be after the start by at most 48 hours.",
+    "shift_managed_by_hr": "A shift with the source 'hr' has the same user and start {value!r}.",
+}
+MAX_QUOTED_VALUE_LENGTH = 80
+
+
+class CellError(Exception):
+    """Raised by a cell parser, which does not know the row or column."""
+
+    def __init__(self, code: str) -> None:
+        super().__init__(code)
+        self.code = code
+
+
+@dataclass(frozen=True, kw_only=True)
+class Problem:
+    row: int
+    # The header in the file, or the field's usual header if the file has no such column.
+    column: str
+    field: str
+    code: str
+    value: str
+
+    @property
+    def message(self) -> str:
+        return MESSAGES_BY_CODE[self.code].format(field=self.field, value=self.value)

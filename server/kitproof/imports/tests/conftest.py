@@ -1,0 +1,27 @@
+import pytest
+
+from kitproof.accounts.models import Site
+from kitproof.checklists.tests.factories import create_template
+from kitproof.imports.tests.files import send_file
+
+
+@pytest.fixture
+def tenant(tenant):
+    Site.unscoped.filter(pk=tenant.site.id).update(name="Leeds")
+    return tenant
+
+
+@pytest.fixture
+def worker(tenant):
+    return tenant.create_user(name="Siân O'Neil", email="sian@example.com")
+
+
+@pytest.fixture
+def import_shifts(tenant, worker):
+    return lambda content, **options: send_file(tenant, "shifts", content, **options).json()
+
+
+@pytest.fixture
+def import_assets(tenant):
+    defaults = {"templateId": create_template(tenant).id}
+    return lambda content, **options: send_file(tenant, "assets", content, **defaults | options).json()

@@ -1,0 +1,160 @@
+import io
+import json
+from datetime import date, datetime, time
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+
+from kitproof.accounts.models import Site
+from kitproof.imports.tests.files import (
+    build_workbook,
+    encode_workbook,
+    get_counts,
+    get_errors,
+    list_values,
+    send_file,
+)
+
+ROTA = "Name,Site,Start,End\nSiân O'Neil,Leeds,2027-01-08 07:00,2027-01-08 15:30\n"
+ROTA_ROWS = [line.split(",") for line in ROTA.splitlines()]
+EXPECTED_PERIODS = [("2027-01-08T07:00:00Z", "2027-01-08T15:30:00Z")]
+
+ROTA_VARIANTS = {
+    "semicolon": ROTA.replace(",", ";"),
+    "tab": ROTA.replace(",", "\t"),
+    "crlf": ROTA.replace("\n", "\r\n"),
+    "cr": ROTA.replace("\n", "\r"),
+    "utf-8-bom": ROTA.encode("utf-8-sig"),
+    "utf-16": ROTA.encode("utf-16"),
+    "windows-1252": ROTA.replace("'", "\u2019").encode("cp1252"),
+    "upper-case": ROTA.upper(),
+    "title-rows": f"sep=,\nRota, week 1; draft\n\n{ROTA}",
+    "empty-rows": ROTA.replace("\n", "\n,,,\n\n"),
+    "repeated-header": ROTA + ROTA.splitlines()[0],
+    "column-order": 'end;start;name\n15:30;2027-01-08 07:00;"O\'Neil, Siân"',
+    "separate-date": "Email,Date,Start,End\nSian@Example.com,8 Jan 27,7am,3.30 pm",
+}
+
+
+def replace_workbook_part(path, replace_content):
+    output = io.BytesIO()
+    source = ZipFile(io.BytesIO(encode_workbook(build_workbook(ROTA_ROWS))))
+    with source, ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        for name in source.namelist():
+            archive.writestr(name, replace_content(source.read(name)) if name == path else source.read(name))
+    return output.getvalue()
+
+
+@pytest.mark.parametrize("variant", ROTA_VARIANTS)
+def test_csv_variant_gives_the_same_shift(tenant, import_shifts, variant):
+    import_shifts(ROTA_VARIANTS[variant])
+
+    assert list_values(tenant, "shifts", "start", "end") == EXPECTED_PERIODS
+
+
+def test_workbook_date_and_time_cells_are_read(tenant, import_shifts):
+    rows = [
+        ["January rota"],
+        [],
+        ["Email", "Date", "Start", "End"],
+        ["sian@example.com", date(2027, 1, 8), time(7), datetime.fromisoformat("2027-01-08 15:30")],
+    ]
+
+    import_shifts(encode_workbook(build_workbook(rows)))
+
+    assert list_values(tenant, "shifts", "start", "end") == EXPECTED_PERIODS
+
+
+def test_sheet_with_known_headers_is_chosen(import_shifts):
+    workbook = build_workbook(ROTA_ROWS)
+    workbook.create_sheet("Instructions", 0).append(["Fill in the next sheet", "then", "import it"])
+
+    assert import_shifts(encode_workbook(workbook))["sheetName"] == "Sheet"
+
+
+def test_workbook_number_format_keeps_leading_zeros(tenant, import_assets):
+    workbook = build_workbook([["Name", "Tag", "Serial"], ["Drill", 42, 123456789012345]])
+    workbook.active["B2"].number_format = "00000"
+
+    import_assets(encode_workbook(workbook))
+
+    assert list_values(tenant, "assets", "assetTag", "serial") == [("00042", "123456789012345")]
+
+
+@pytest.mark.parametrize("cell", ["007", '="007"', "'007"])
+def test_csv_keeps_leading_zeros(tenant, import_assets, cell):
+    import_assets(f"Name,Tag,Serial\nDrill,{cell},{cell}")
+
+    assert list_values(tenant, "assets", "assetTag", "serial") == [("007", "007")]
+
+
+def test_text_that_is_valid_in_two_encodings_is_read_as_utf_8(tenant, import_assets):
+    import_assets("Name,Tag,Site\r\nO\u2019Neil,001,Leeds\r\nMüller®,002,Leeds\r\n")
+
+    assert list_values(tenant, "assets", "name") == [("Müller®",), ("O\u2019Neil",)]
+
+
+def test_column_mapping_overrides_matched_columns(tenant, import_assets):
+    mapping = json.dumps({"name": "Kit", "serial": 2, "site": None})
+
+    import_assets("Kit,Location,Tag\nDrill,Van 3,A1", columnMapping=mapping)
+
+    assert list_values(tenant, "assets", "name", "serial", "assetTag") == [("Drill", "A1", "AS-001")]
+
+
+@pytest.mark.parametrize("mapping", [{"name": 9}, {"name": "Kit"}, {"colour": 0}, {"name": [0]}])
+def test_invalid_column_mapping_is_refused(import_assets, mapping):
+    assert import_assets("Name\nDrill", columnMapping=json.dumps(mapping))["code"] == "import_mapping_invalid"
+
+
+def test_unquoted_delimiter_is_reported(import_assets):
+    assert get_errors(import_assets("Name,Tag\nDrill, cordless,A1")) == [(2, "Tag", "extra_cells")]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_code"),
+    [
+        (b"", "import_file_empty"),
+        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(64), "import_file_unreadable"),
+        (b"PK\x03\x04 truncated", "import_file_unreadable"),
+        (b'Name,Tag\n"Drill,A1\nSaw,A2', "import_quotes_unbalanced"),
+    ],
+    ids=["empty", "xls", "truncated-workbook", "unclosed-quote"],
+)
+def test_unreadable_file_is_refused(import_assets, content, expected_code):
+    assert import_assets(content)["code"] == expected_code
+
+
+def test_file_over_10_mb_is_refused(import_assets):
+    assert import_assets(b"x" * (10 * 1024 * 1024 + 1))["code"] == "import_file_too_large"
+
+
+def test_file_over_20000_rows_is_refused(import_assets):
+    assert import_assets("Name\n" + "Drill\n" * 20_001)["code"] == "import_too_many_rows"
+
+
+def test_workbook_that_expands_hugely_is_refused(import_shifts):
+    content = replace_workbook_part("xl/worksheets/sheet1.xml", lambda xml: xml + b" " * 20_000_000)
+
+    assert import_shifts(content)["code"] == "import_file_too_large"
+
+
+def test_workbook_with_xml_entities_is_refused(import_shifts):
+    declaration = b'<!DOCTYPE worksheet [<!ENTITY text "expanded">]>'
+    content = replace_workbook_part("xl/worksheets/sheet1.xml", lambda xml: declaration + xml)
+
+    assert import_shifts(content)["code"] == "import_file_unreadable"
+
+
+@pytest.mark.usefixtures("import_assets")
+@pytest.mark.parametrize("kind", ["shifts", "assets"])
+def test_sample_file_imports_unchanged(tenant, kind):
+    sample = tenant.admin_client.get(f"/{kind}/import/sample.csv").content
+
+    assert get_counts(send_file(tenant, kind, sample).json()) == (2, 0, 0)
+
+
+def test_sample_file_escapes_formulas(tenant):
+    Site.unscoped.filter(pk=tenant.site.id).update(name="=1+1")
+
+    assert ",'=1+1," in tenant.admin_client.get("/shifts/import/sample.csv").text

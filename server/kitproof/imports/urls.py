@@ -1,0 +1,10 @@
+from django.urls import path
+
+from kitproof.imports import views
+
+urlpatterns = [
+    path("shifts/import", views.ShiftImportView.as_view()),
+    path("shifts/import/sample.csv", views.ShiftSampleView.as_view()),
+    path("assets/import", views.AssetImportView.as_view()),
+    path("assets/import/sample.csv", views.AssetSampleView.as_view()),
+]

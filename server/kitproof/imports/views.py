@@ -1,0 +1,67 @@
+import csv
+
+from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.core.roles import Role
+from kitproof.core.spreadsheets import escape_formula
+from kitproof.core.views import BaseView, FileViewMixin
+from kitproof.imports import serializers
+from kitproof.imports.asset_importer import ASSET_IMPORTER
+from kitproof.imports.samples import build_asset_sample, build_shift_sample
+from kitproof.imports.services import import_file
+from kitproof.imports.shift_importer import SHIFT_IMPORTER
+
+CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.BINARY}
+
+
+class ShiftImportView(BaseView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        request=serializers.ShiftImportSerializer, responses=serializers.ShiftImportResultSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Import a CSV or .xlsx rota. Nothing is stored unless `errors` is empty."""
+        options = self.validate_body(serializers.ShiftImportSerializer)
+        result = import_file(actor=self.user, importer=SHIFT_IMPORTER, **options)
+        return Response(serializers.ShiftImportResultSerializer(result).data)
+
+
+class AssetImportView(BaseView):
+    parser_classes = [MultiPartParser]
+    minimum_roles = {"post": Role.SUPERVISOR}
+
+    @extend_schema(
+        request=serializers.AssetImportSerializer, responses=serializers.AssetImportResultSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Import a CSV or .xlsx asset register. Nothing is stored unless `errors` is empty."""
+        options = self.validate_body(serializers.AssetImportSerializer)
+        result = import_file(actor=self.user, importer=ASSET_IMPORTER, **options)
+        return Response(serializers.AssetImportResultSerializer(result).data)
+
+
+class ShiftSampleView(FileViewMixin, BaseView):
+    @extend_schema(responses=CSV_RESPONSES)
+    def get(self, request: Request) -> HttpResponse:
+        return build_csv_response(build_shift_sample(self.user))
+
+
+class AssetSampleView(FileViewMixin, BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(responses=CSV_RESPONSES)
+    def get(self, request: Request) -> HttpResponse:
+        return build_csv_response(build_asset_sample(self.user))
+
+
+def build_csv_response(rows: list[list[str]]) -> HttpResponse:
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+    response = HttpResponse("\ufeff", content_type="text/csv; charset=utf-8")
+    csv.writer(response).writerows([escape_formula(cell) for cell in row] for row in rows)
+    return response
