@@ -311,6 +311,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/import:
+    post:
+      operationId: assets_import_create
+      description: Import a CSV or .xlsx asset register. Nothing is stored unless
+        `errors` is empty.
+      tags:
+      - assets
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AssetImportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssetImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/import/sample.csv:
+    get:
+      operationId: assets_import_sample.csv_retrieve
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assignments:
     get:
       operationId: assignments_list
@@ -2176,6 +2225,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /shifts/import:
+    post:
+      operationId: shifts_import_create
+      description: Import a CSV or .xlsx rota. Nothing is stored unless `errors` is
+        empty.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ShiftImportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/import/sample.csv:
+    get:
+      operationId: shifts_import_sample.csv_retrieve
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites:
     get:
       operationId: sites_list
@@ -2892,6 +2990,113 @@ components:
       - status
       - statusChangedAt
       - templateId
+    AssetImportRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+          description: Applies if the file fits both orders.
+        sheetName:
+          type: string
+          minLength: 1
+        columnMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from field name to column index (from 0), header
+            or null.
+        siteId:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        intervalDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+          default: 7
+      required:
+      - file
+    AssetImportResult:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isImported:
+          type: boolean
+          description: False for a dry run, or if any row has an error.
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        sheetName:
+          type: string
+          nullable: true
+        sheetNames:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        columnMapping:
+          type: object
+          additionalProperties:
+            type: integer
+            nullable: true
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: An example, if every date in the file fits both orders.
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetPreviewRow'
+      required:
+      - ambiguousDate
+      - columnMapping
+      - columns
+      - createdCount
+      - dateOrder
+      - errorCount
+      - errors
+      - isImported
+      - preview
+      - rowCount
+      - sheetName
+      - sheetNames
+      - unchangedCount
+      - updatedCount
     AssetInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -2944,6 +3149,78 @@ components:
       - photoKeys
       - siteId
       - templateId
+    AssetPreview:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        assetTag:
+          type: string
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+        serial:
+          type: string
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        intervalDays:
+          type: integer
+          readOnly: true
+        lastCheckAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - available
+          - on_loan
+          - out_of_service
+          - archived
+          type: string
+          x-spec-enum-id: 18acab1f9e9b52fa
+          readOnly: true
+      required:
+      - assetTag
+      - category
+      - intervalDays
+      - lastCheckAt
+      - name
+      - serial
+      - siteId
+      - status
+      - templateId
+    AssetPreviewRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        action:
+          enum:
+          - create
+          - update
+          - keep
+          type: string
+          x-spec-enum-id: 6facdd47a2ffb5e5
+        record:
+          $ref: '#/components/schemas/AssetPreview'
+      required:
+      - action
+      - record
+      - row
     Assignment:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -3464,6 +3741,62 @@ components:
       - redis
       - status
       - storage
+    ImportColumn:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        header:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - header
+    ImportProblem:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        column:
+          type: string
+        code:
+          enum:
+          - column_missing
+          - value_missing
+          - value_too_long
+          - extra_cells
+          - number_rounded
+          - interval_invalid
+          - date_invalid
+          - date_missing
+          - date_in_future
+          - time_invalid
+          - time_missing
+          - user_unknown
+          - user_ambiguous
+          - site_unknown
+          - site_ambiguous
+          - template_unknown
+          - template_ambiguous
+          - tag_repeated
+          - shift_repeated
+          - shift_period_invalid
+          - shift_managed_by_hr
+          type: string
+          x-spec-enum-id: a0ed2c00d5813f84
+        value:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - column
+      - message
+      - row
+      - value
     Inspection:
       type: object
       description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff
@@ -5076,6 +5409,105 @@ components:
       - source
       - start
       - userId
+    ShiftImportRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+          description: Applies if the file fits both orders.
+        sheetName:
+          type: string
+          minLength: 1
+        columnMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from field name to column index (from 0), header
+            or null.
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - file
+    ShiftImportResult:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isImported:
+          type: boolean
+          description: False for a dry run, or if any row has an error.
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        sheetName:
+          type: string
+          nullable: true
+        sheetNames:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        columnMapping:
+          type: object
+          additionalProperties:
+            type: integer
+            nullable: true
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: An example, if every date in the file fits both orders.
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftPreviewRow'
+      required:
+      - ambiguousDate
+      - columnMapping
+      - columns
+      - createdCount
+      - dateOrder
+      - errorCount
+      - errors
+      - isImported
+      - preview
+      - rowCount
+      - sheetName
+      - sheetNames
+      - unchangedCount
+      - updatedCount
     ShiftInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5098,6 +5530,52 @@ components:
       - siteId
       - start
       - userId
+    ShiftPreview:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+          readOnly: true
+        end:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - end
+      - siteId
+      - start
+      - userId
+    ShiftPreviewRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        action:
+          enum:
+          - create
+          - update
+          - keep
+          type: string
+          x-spec-enum-id: 6facdd47a2ffb5e5
+        record:
+          $ref: '#/components/schemas/ShiftPreview'
+      required:
+      - action
+      - record
+      - row
     Site:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

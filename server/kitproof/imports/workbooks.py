@@ -64,9 +64,12 @@ def read_worksheet_rows(worksheet: Any) -> Iterator[tuple[int, list[str]]]:
     with convert_parser_errors():
         # Explicit bounds replace the dimensions that the file declares, which some programs get wrong.
         rows = worksheet.iter_rows(max_row=LAST_EXCEL_ROW_NUMBER, max_col=MAX_COLUMN_COUNT)
+        previous_cells = None
         for row_number, cells in enumerate(rows, start=1):
-            if cells.count(EMPTY_CELL) < len(cells) and (texts := format_row(cells)):
+            # openpyxl fills a gap, which can be a million rows long, with one shared empty row.
+            if cells is not previous_cells and (texts := format_row(cells)):
                 yield row_number, texts
+            previous_cells = cells
 
 
 def format_row(cells: tuple[Any, ...]) -> list[str]:
