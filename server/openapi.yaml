@@ -786,6 +786,8 @@ paths:
   /auth/password:
     post:
       operationId: auth_password_create
+      description: Change the password, invalidate every token of the user and return
+        new ones.
       tags:
       - auth
       requestBody:
@@ -877,6 +879,30 @@ paths:
               schema:
                 $ref: '#/components/schemas/SessionTokens'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset:
+    post:
+      operationId: auth_reset_create
+      description: Email a reset link. The response is the same whether or not a user
+        has the address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1779,6 +1805,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/notification-settings:
     get:
       operationId: me_notification_settings_retrieve
@@ -2061,6 +2111,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /organisation:
+    get:
+      operationId: organisation_retrieve
+      tags:
+      - organisation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: organisation_partial_update
+      tags:
+      - organisation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganisationInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /shifts:
     get:
       operationId: shifts_list
@@ -2307,6 +2401,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    post:
+      operationId: sites_create
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{id}:
     get:
       operationId: sites_retrieve
@@ -2328,6 +2447,61 @@ paths:
               schema:
                 $ref: '#/components/schemas/Site'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: sites_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: sites_destroy
+      description: Delete a site that no record refers to and that is not the only
+        one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2442,6 +2616,60 @@ paths:
               schema:
                 $ref: '#/components/schemas/Team'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: teams_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTeamInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: teams_destroy
+      description: Delete a team that no asset or assignment refers to.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2652,6 +2880,10 @@ paths:
     get:
       operationId: users_list
       parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
       - name: cursor
         required: false
         in: query
@@ -2664,6 +2896,20 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: role
+        schema:
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+          enum:
+          - admin
+          - staff
+          - supervisor
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
       tags:
       - users
       security:
@@ -2683,6 +2929,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: users_create
+      description: Add a user. Without `temporaryPassword`, the user is invited by
+        email.
       tags:
       - users
       requestBody:
@@ -2718,6 +2966,99 @@ paths:
         required: true
       tags:
       - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: users_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/invitation:
+    post:
+      operationId: users_invitation_create
+      description: Email a new invitation. Earlier links stop working.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/temporary-password:
+    post:
+      operationId: users_temporary_password_create
+      description: Replace another user's password and end their sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemporaryPasswordRequest'
+        required: true
       security:
       - accessToken: []
       responses:
@@ -4813,17 +5154,17 @@ components:
           items:
             type: string
             format: uuid
-          maxItems: 50
+          maxItems: 100
         temporaryPassword:
           type: string
           writeOnly: true
+          nullable: true
           minLength: 1
           maxLength: 256
       required:
       - email
       - name
       - role
-      - temporaryPassword
     Notification:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -4934,6 +5275,30 @@ components:
           maxItems: 5
       required:
       - mutedKinds
+    Organisation:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        retentionYears:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - name
+      - retentionYears
     PaginatedAnnotationList:
       type: object
       required:
@@ -5148,6 +5513,18 @@ components:
       required:
       - currentPassword
       - newPassword
+    PasswordResetRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedAssetInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5209,6 +5586,26 @@ components:
         dueAt:
           type: string
           format: date-time
+    PatchedOrganisationInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+    PatchedProfileRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        biometricEnabled:
+          type: boolean
     PatchedShiftInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5226,6 +5623,56 @@ components:
         end:
           type: string
           format: date-time
+    PatchedSiteInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 300
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 10
+          default: 150
+        timeZone:
+          type: string
+          minLength: 1
+          default: Europe/London
+          maxLength: 64
+    PatchedTeamInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the members.
+          maxItems: 5000
     PatchedTemplateEditRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5244,6 +5691,36 @@ components:
           minimum: 1
           description: The version that the edit started from. Without it the save
             is unconditional.
+    PatchedUserInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        active:
+          type: boolean
+          description: False ends the user's sessions.
     PushTokenRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5704,6 +6181,13 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the members.
+          maxItems: 5000
       required:
       - name
     Template:
@@ -5836,6 +6320,18 @@ components:
       - id
       - label
       - type
+    TemporaryPasswordRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        temporaryPassword:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 256
+      required:
+      - temporaryPassword
     User:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -5871,12 +6367,33 @@ components:
         active:
           type: boolean
           readOnly: true
+        status:
+          enum:
+          - invited
+          - temporary_password
+          - active
+          - deactivated
+          - erased
+          - null
+          type: string
+          x-spec-enum-id: b8579f96fce04182
+          nullable: true
+          readOnly: true
+          description: Null unless an Admin reads it.
+        invitationExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: Null unless an Admin reads it.
       required:
       - active
       - email
       - id
+      - invitationExpiresAt
       - name
       - role
+      - status
       - teamIds
   securitySchemes:
     accessToken:

@@ -15,3 +15,9 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 LOGGING = production_settings.LOGGING | {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "level": "WARNING"}}
 }
+
+# Every end-to-end test registers an organisation and signs in from the same IP address.
+RATE_LIMITS = production_settings.RATE_LIMITS | {
+    "registration_per_address": "10000/minute",
+    "sign_in_per_address": "10000/minute",
+}

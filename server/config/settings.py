@@ -130,6 +130,21 @@ AUTH_PASSWORD_VALIDATORS: list[dict[str, Any]] = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 
+# The per-address limits leave room for a whole site's staff behind one IP address.
+RATE_LIMITS: dict[str, str] = {
+    name: env.str(f"RATE_LIMIT_{name.upper()}", default=default_limit)
+    for name, default_limit in {
+        "sign_in_per_account": "10/15 minutes",
+        "sign_in_per_address": "1000/5 minutes",
+        "reset_per_account": "5/hour",
+        "reset_per_address": "400/hour",
+        "registration_per_account": "20/hour",
+        "registration_per_address": "50/hour",
+        "password_change_per_account": "10/15 minutes",
+        "invitation_per_account": "5/hour",
+    }.items()
+}
+
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(seconds=env.int("ACCESS_TOKEN_SECONDS", default=15 * 60)),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=90),

@@ -23,3 +23,4 @@ from config.settings import *  # noqa: E402, F403
 
 SECURE_SSL_REDIRECT = False
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+RATE_LIMITS = dict.fromkeys(RATE_LIMITS, "1000000/minute")  # noqa: F405

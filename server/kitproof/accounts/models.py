@@ -13,6 +13,7 @@ from kitproof.core.roles import ROLE_RANKS, Role
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
 DEFAULT_SITE_RADIUS_M = 150
+MAX_PASSWORD_LENGTH = 256
 
 
 class Organisation(Entity):
@@ -50,6 +51,14 @@ class Team(SharedEntity):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
 
 
+class UserStatus(models.TextChoices):
+    INVITED = "invited"
+    TEMPORARY_PASSWORD = "temporary_password"  # noqa: S105
+    ACTIVE = "active"
+    DEACTIVATED = "deactivated"
+    ERASED = "erased"
+
+
 class User(SharedEntity, AbstractBaseUser):
     entity_name = "user"
     unaudited_fields = frozenset({"password"})
@@ -62,11 +71,23 @@ class User(SharedEntity, AbstractBaseUser):
     is_active = models.BooleanField(default=True)
     biometric_enabled = models.BooleanField(default=False)
     must_change_password = models.BooleanField(default=False)
+    # Null once the user has a password.
+    invitation_expires_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
     erased_at = models.DateTimeField(null=True)
     last_login = None
 
     USERNAME_FIELD = "email"
+
+    @property
+    def status(self) -> UserStatus:
+        if self.erased_at:
+            return UserStatus.ERASED
+        if not self.is_active:
+            return UserStatus.DEACTIVATED
+        if self.invitation_expires_at:
+            return UserStatus.INVITED
+        return UserStatus.TEMPORARY_PASSWORD if self.must_change_password else UserStatus.ACTIVE
 
     @property
     def is_supervisor(self) -> bool:
@@ -97,3 +118,23 @@ class Session(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
     created_at = models.DateTimeField(default=timezone.now)
+    # Only tokens issued for the current generation are valid.
+    generation = models.PositiveIntegerField(default=0)
+
+
+class LinkPurpose(models.TextChoices):
+    INVITATION = "invitation"
+    RESET = "reset"
+
+
+class PasswordLink(models.Model):
+    """An emailed link that sets a password. Deleting the row invalidates the link."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    # Null if a reset was requested for an unknown address. No email is sent then.
+    user = models.ForeignKey(User, models.CASCADE, related_name="password_links", null=True)
+    purpose = models.CharField(max_length=16, choices=LinkPurpose)
+    expires_at = models.DateTimeField()
+    # Null once the SMTP server has accepted the email.
+    next_attempt_at = models.DateTimeField(default=timezone.now, null=True)
+    attempt_count = models.PositiveSmallIntegerField(default=0)

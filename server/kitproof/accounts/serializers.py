@@ -1,15 +1,29 @@
+from datetime import datetime
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from kitproof.accounts.models import DEFAULT_SITE_RADIUS_M, Organisation, Site, Team, User
+from kitproof.accounts.models import (
+    DEFAULT_SITE_RADIUS_M,
+    MAX_PASSWORD_LENGTH,
+    Organisation,
+    Site,
+    Team,
+    User,
+    UserStatus,
+)
 from kitproof.core.fields import FiniteFloatField, OptionalTextField, RelatedIdField
-from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.roles import Role
 from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.times import DEFAULT_TIME_ZONE
+
+MAX_TEAM_COUNT_PER_USER = 100
+MAX_TEAM_MEMBER_COUNT = 5000
+USER_FIELDS = ["id", "name", "email", "role", "team_ids", "active"]
 
 get_time_zone_names = cache(available_timezones)
 
@@ -29,13 +43,17 @@ class LowerCaseEmailField(serializers.EmailField):
 
 class PasswordField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=256, trim_whitespace=False, write_only=True, **kwargs)
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, write_only=True, **kwargs)
 
 
 class OrganisationSerializer(OutputSerializer):
     class Meta:
         model = Organisation
         fields = ["id", "name", "retention_years", "created_at"]
+
+
+class OrganisationInputSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
 
 
 class SiteSerializer(OutputSerializer):
@@ -61,17 +79,36 @@ class TeamSerializer(OutputSerializer):
         fields = ["id", "name"]
 
 
+class TeamInputSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    member_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        max_length=MAX_TEAM_MEMBER_COUNT,
+        required=False,
+        help_text="Replaces the members.",
+    )
+
+
 class UserSerializer(OutputSerializer):
     email = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
     active = serializers.BooleanField(source="is_active", read_only=True)
+    status = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
+    invitation_expires_at = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
 
     class Meta:
         model = User
-        fields = ["id", "name", "email", "role", "team_ids", "active"]
+        fields = [*USER_FIELDS, "status", "invitation_expires_at"]
 
     def get_email(self, user: User) -> str | None:
         reader = self.context["request"].user
         return user.email if reader.id == user.id or reader.is_supervisor else None
+
+    @extend_schema_field(serializers.ChoiceField(UserStatus.choices, allow_null=True))
+    def get_status(self, user: User) -> str | None:
+        return user.status.value if self.context["request"].user.is_admin else None
+
+    def get_invitation_expires_at(self, user: User) -> datetime | None:
+        return user.invitation_expires_at if self.context["request"].user.is_admin else None
 
 
 class CurrentUserSerializer(OutputSerializer):
@@ -80,53 +117,30 @@ class CurrentUserSerializer(OutputSerializer):
 
     class Meta:
         model = User
-        fields = [*UserSerializer.Meta.fields, "org_id", "biometric_enabled", "must_change_password"]
+        fields = [*USER_FIELDS, "org_id", "biometric_enabled", "must_change_password"]
 
 
-class RegistrationSerializer(CamelCaseSerializer):
-    organisation_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+class ProfileSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-    email = LowerCaseEmailField()
-    password = PasswordField()
-    site = SiteInputSerializer()
+    biometric_enabled = serializers.BooleanField()
 
 
-class RegistrationStatusSerializer(CamelCaseSerializer):
-    is_open = serializers.BooleanField()
-
-
-class CredentialsSerializer(CamelCaseSerializer):
-    email = LowerCaseEmailField()
-    password = PasswordField()
-
-
-class RefreshTokenSerializer(CamelCaseSerializer):
-    refresh = serializers.CharField(max_length=MAX_TEXT_LENGTH)
-
-
-class AccessTokenSerializer(CamelCaseSerializer):
-    access = serializers.CharField()
-
-
-class SessionTokensSerializer(AccessTokenSerializer):
-    refresh = serializers.CharField()
-    user = CurrentUserSerializer()
-
-
-class PasswordChangeSerializer(CamelCaseSerializer):
-    current_password = PasswordField()
-    new_password = PasswordField()
-
-
-class TeamInputSerializer(CamelCaseSerializer):
-    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-
-
-class NewUserSerializer(CamelCaseSerializer):
+class UserDetailsSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     email = LowerCaseEmailField()
     role = serializers.ChoiceField(Role.choices)
     team_ids = serializers.ListField(
-        child=RelatedIdField(Team), source="teams", max_length=50, required=False
+        child=RelatedIdField(Team), source="teams", max_length=MAX_TEAM_COUNT_PER_USER, required=False
     )
+
+
+class NewUserSerializer(UserDetailsSerializer):
+    temporary_password = PasswordField(required=False, allow_null=True)
+
+
+class UserInputSerializer(UserDetailsSerializer):
+    active = serializers.BooleanField(source="is_active", help_text="False ends the user's sessions.")
+
+
+class TemporaryPasswordSerializer(CamelCaseSerializer):
     temporary_password = PasswordField()

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 
 from django.contrib.auth.hashers import make_password
+from django.db import transaction
+from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
@@ -12,6 +14,7 @@ from kitproof.accounts.models import Session, User
 from kitproof.sync.events import revalidate_sockets
 
 SESSION_CLAIM = "sid"
+GENERATION_CLAIM = "gen"
 
 
 @dataclass(frozen=True)
@@ -22,18 +25,39 @@ class SessionTokens:
 
 
 def create_session(user: User) -> SessionTokens:
-    refresh_token = RefreshToken.for_user(user)
-    refresh_token[SESSION_CLAIM] = str(Session.objects.create(user=user).id)
-    return SessionTokens(access=str(refresh_token.access_token), refresh=str(refresh_token), user=user)
+    return issue_tokens(Session.objects.create(user=user))
 
 
-def authenticate_credentials(*, email: str, password: str) -> User:
-    user = User.unscoped.filter(email=email, is_active=True).first()
+def renew_session(session: Session) -> SessionTokens:
+    """Invalidate every token of the user. The row of `session` stays, so its device keeps its push token."""
+    session.generation += 1
+    session.created_at = timezone.now()
+    session.save(update_fields=["generation", "created_at"])
+    session.user.sessions.exclude(pk=session.pk).delete()
+    revalidate_sockets(session.user.organisation_id, session.user_id)
+    return issue_tokens(session)
+
+
+def issue_tokens(session: Session) -> SessionTokens:
+    refresh_token = RefreshToken.for_user(session.user)
+    refresh_token[SESSION_CLAIM] = str(session.id)
+    refresh_token[GENERATION_CLAIM] = session.generation
+    return SessionTokens(
+        access=str(refresh_token.access_token), refresh=str(refresh_token), user=session.user
+    )
+
+
+def sign_in_user(*, email: str, password: str) -> SessionTokens:
+    matching_users = User.unscoped.filter(email=email, is_active=True)
+    user = matching_users.first()
     if user is None:
         make_password(password)  # Takes as long as a password check, so timing reveals no address.
-    if user is None or not user.check_password(password):
-        raise AuthenticationFailed("No active user has this email and password.", "invalid_credentials")
-    return user
+    elif user.check_password(password):
+        with transaction.atomic():
+            # A password reset or deactivation may have committed during the slow check.
+            if matching_users.filter(password=user.password).select_for_update(no_key=True).exists():
+                return create_session(user)
+    raise AuthenticationFailed("No active user has this email and password.", "invalid_credentials")
 
 
 def authenticate_access_token(encoded_token: str) -> tuple[Session, datetime]:
@@ -73,7 +97,7 @@ def decode_token(token_class: type[Token], encoded_token: str) -> Token:
 
 def get_active_session(token: Token) -> Session:
     sessions = Session.objects.select_related("user").filter(user__is_active=True)
-    session = sessions.filter(pk=token[SESSION_CLAIM]).first()
+    session = sessions.filter(pk=token[SESSION_CLAIM], generation=token.get(GENERATION_CLAIM)).first()
     if session is None:
         raise AuthenticationFailed("The session of the token has ended.", "session_ended")
     return session

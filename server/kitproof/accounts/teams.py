@@ -1,7 +1,48 @@
+from collections.abc import Collection
+from uuid import UUID
+
 from kitproof.accounts.models import Team, User
-from kitproof.writes.transaction import begin_write
+from kitproof.accounts.organisations import check_name_is_unique, delete_unreferenced_row
+from kitproof.core.errors import NotFoundError
+from kitproof.sync.events import revalidate_sockets
+from kitproof.writes.transaction import Write, begin_write
 
 
-def create_team(*, actor: User, name: str) -> Team:
+def create_team(*, actor: User, name: str, member_ids: Collection[UUID] = ()) -> Team:
+    team = Team(organisation_id=actor.organisation_id, name=name)
     with begin_write(actor) as write:
-        return write.create_row(Team(organisation_id=actor.organisation_id, name=name))
+        check_name_is_unique(team, name)
+        write.create_row(team)
+        replace_members(write, team, member_ids)
+    return team
+
+
+def update_team(
+    *, actor: User, team: Team, name: str | None = None, member_ids: Collection[UUID] | None = None
+) -> Team:
+    with begin_write(actor) as write:
+        team = write.reload_row(team)
+        if name is not None:
+            check_name_is_unique(team, name)
+            write.update_row(team, name=name)
+        if member_ids is not None:
+            replace_members(write, team, member_ids)
+    return team
+
+
+def delete_team(*, actor: User, team: Team) -> None:
+    with begin_write(actor) as write:
+        delete_unreferenced_row(write, write.reload_row(team))
+        replace_members(write, team, [])
+
+
+def replace_members(write: Write, team: Team, member_ids: Collection[UUID]) -> None:
+    users = User.get_organisation_rows(write.organisation_id)
+    new_members = set(users.filter(pk__in=member_ids))
+    if len(new_members) < len(set(member_ids)):
+        raise NotFoundError("not_found", "memberIds names an unknown user.", field_name="memberIds")
+    previous_members = set(users.filter(team_ids__contains=[team.id]))
+    team_ids_by_user = {user: {*user.team_ids, team.id} for user in new_members - previous_members}
+    team_ids_by_user |= {user: set(user.team_ids) - {team.id} for user in previous_members - new_members}
+    write.update_rows((user, {"team_ids": sorted(team_ids)}) for user, team_ids in team_ids_by_user.items())
+    revalidate_sockets(write.organisation_id, *(user.id for user in team_ids_by_user))

@@ -1,16 +1,20 @@
 from django.urls import path
 
-from kitproof.accounts import views
+from kitproof.accounts.views import auth, organisations, users
+from kitproof.accounts.views.password_page import handle_password_page
 from kitproof.core.routing import build_resource_urls
 
 urlpatterns = [
-    path("auth/register", views.RegistrationView.as_view()),
-    path("auth/login", views.LoginView.as_view()),
-    path("auth/refresh", views.RefreshView.as_view()),
-    path("auth/logout", views.LogoutView.as_view()),
-    path("auth/password", views.PasswordChangeView.as_view()),
-    path("me", views.CurrentUserView.as_view()),
-    *build_resource_urls("sites", views.SiteViewSet),
-    *build_resource_urls("teams", views.TeamViewSet),
-    *build_resource_urls("users", views.UserViewSet),
+    path("auth/register", auth.RegistrationView.as_view()),
+    path("auth/login", auth.LoginView.as_view()),
+    path("auth/refresh", auth.RefreshView.as_view()),
+    path("auth/logout", auth.LogoutView.as_view()),
+    path("auth/password", auth.PasswordChangeView.as_view()),
+    path("auth/reset", auth.PasswordResetView.as_view()),
+    path("set-password", handle_password_page, name="set-password"),
+    path("me", users.CurrentUserView.as_view()),
+    path("organisation", organisations.OrganisationView.as_view()),
+    *build_resource_urls("sites", organisations.SiteViewSet),
+    *build_resource_urls("teams", organisations.TeamViewSet),
+    *build_resource_urls("users", users.UserViewSet),
 ]

@@ -1,21 +1,149 @@
 """Administration of users."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from typing import Any
+from uuid import UUID
 
-from kitproof.accounts.models import Team, User
-from kitproof.accounts.passwords import hash_new_password
-from kitproof.core.errors import ConflictError
-from kitproof.writes.transaction import begin_write
+from django.db import IntegrityError
+
+from kitproof.accounts.models import LinkPurpose, Team, User, UserStatus
+from kitproof.accounts.password_links import create_password_link
+from kitproof.accounts.passwords import hash_new_password, store_password
+from kitproof.accounts.rate_limits import count_attempt
+from kitproof.accounts.sessions import end_all_sessions
+from kitproof.core.errors import ConflictError, ForbiddenError
+from kitproof.core.roles import Role
+from kitproof.sync.events import revalidate_sockets
+from kitproof.writes.transaction import Write, begin_write
 
 
 def create_user(
-    *, actor: User, name: str, email: str, role: str, temporary_password: str, teams: Sequence[Team] = ()
+    *,
+    actor: User,
+    name: str,
+    email: str,
+    role: str,
+    teams: Sequence[Team] = (),
+    temporary_password: str | None = None,
 ) -> User:
+    """Add a user. Without `temporary_password`, the user is invited by email."""
     user = User(organisation_id=actor.organisation_id, name=name, email=email, role=role)
-    user.team_ids = sorted({team.id for team in teams})
-    user.password = hash_new_password(temporary_password, user, field_name="temporaryPassword")
-    user.must_change_password = True
+    if temporary_password:
+        user.password = hash_new_password(temporary_password, user, field_name="temporaryPassword")
+        user.must_change_password = True
+    else:
+        user.set_unusable_password()
     with begin_write(actor) as write:
-        if User.unscoped.filter(email=email).exists():
-            raise ConflictError("email_in_use", "A user already has this email.", field_name="email")
-        return write.create_row(user)
+        user.team_ids = get_existing_team_ids(teams)
+        with translate_email_conflict():
+            write.create_row(user)
+        if not temporary_password:
+            invite_user(write, user)
+    return user
+
+
+def update_user(
+    *,
+    actor: User,
+    user: User,
+    teams: Sequence[Team] | None = None,
+    is_active: bool | None = None,
+    **changes: Any,
+) -> User:
+    with begin_write(actor) as write:
+        user = reload_editable_user(write, user)
+        previous_email = user.email
+        if changes.get("role", user.role) != Role.ADMIN:
+            check_not_last_admin(user)
+        if teams is not None:
+            changes["team_ids"] = get_existing_team_ids(teams)
+        with translate_email_conflict():
+            write.update_row(user, **changes)
+        if user.email != previous_email:
+            replace_links(write, user)
+        if is_active is False:
+            revoke_access(write, user)
+        elif is_active and not user.is_active:
+            write.update_row(user, action="reactivated", is_active=True)
+            replace_links(write, user)
+        revalidate_sockets(user.organisation_id, user.id)
+    return user
+
+
+def update_profile(*, actor: User, **changes: Any) -> User:
+    if actor.must_change_password:
+        raise ForbiddenError("password_change_required", "The temporary password must be changed first.")
+    with begin_write(actor) as write:
+        return write.update_row(reload_editable_user(write, actor), **changes)
+
+
+def resend_invitation(*, actor: User, user: User) -> User:
+    count_attempt("invitation_per_account", str(user.id))
+    with begin_write(actor) as write:
+        user = write.reload_row(user)
+        if user.status != UserStatus.INVITED:
+            raise ConflictError("user_not_invited", f"User {user.id} has the status {user.status}.")
+        replace_links(write, user)
+    return user
+
+
+def set_temporary_password(*, actor: User, user: User, temporary_password: str) -> User:
+    if user.id == actor.id:
+        raise ConflictError("own_password", "Use POST /auth/password to change the actor's own password.")
+    password_hash = hash_new_password(temporary_password, user, field_name="temporaryPassword")
+    with begin_write(actor) as write:
+        user = reload_editable_user(write, user)
+        store_password(write, user, password_hash, action="temporary_password_set", is_temporary=True)
+        end_all_sessions(user)
+    return user
+
+
+def revoke_access(write: Write, user: User) -> None:
+    """Deactivate `user` and invalidate their sessions, sockets and emailed links."""
+    check_not_last_admin(user)
+    write.update_row(user, action="deactivated", is_active=False)
+    user.password_links.all().delete()
+    end_all_sessions(user)
+
+
+def check_not_last_admin(user: User) -> None:
+    """Raise if only `user` can administer the organisation. An unaccepted invitation does not count."""
+    if not (user.is_admin and user.is_active):
+        return
+    admins = User.get_organisation_rows(user.organisation_id).filter(role=Role.ADMIN, is_active=True)
+    if not admins.filter(invitation_expires_at=None).exclude(pk=user.pk).exists():
+        raise ConflictError("last_admin", f"User {user.id} is the last active Admin.")
+
+
+def replace_links(write: Write, user: User) -> None:
+    """Invalidate the emailed links of `user`, and send a new invitation if they have yet to accept one."""
+    user.password_links.all().delete()
+    if user.status == UserStatus.INVITED:
+        invite_user(write, user)
+
+
+def invite_user(write: Write, user: User) -> None:
+    link = create_password_link(user, LinkPurpose.INVITATION)
+    write.update_row(user, action="invited", invitation_expires_at=link.expires_at)
+
+
+def reload_editable_user(write: Write, user: User) -> User:
+    user = write.reload_row(user)
+    if user.erased_at:
+        raise ConflictError("user_erased", f"User {user.id} has been erased.")
+    return user
+
+
+def get_existing_team_ids(teams: Sequence[Team]) -> list[UUID]:
+    """`User.team_ids` has no foreign key, and a team may have been deleted since validation."""
+    return sorted(Team.unscoped.filter(pk__in=[team.id for team in teams]).values_list("id", flat=True))
+
+
+@contextmanager
+def translate_email_conflict() -> Iterator[None]:
+    """Addresses are unique across organisations, so only the constraint can decide, not the write lock."""
+    try:
+        yield
+    except IntegrityError as error:
+        raise ConflictError("email_in_use", "A user already has this email.", field_name="email") from error

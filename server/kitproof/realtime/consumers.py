@@ -74,7 +74,7 @@ class EventConsumer(AsyncWebsocketConsumer):
                 await self.send(encoded_message)
 
     async def revalidate_user(self, group_message: dict[str, Any]) -> None:
-        if self.user and group_message["user_id"] == str(self.user.id):
+        if self.user and str(self.user.id) in group_message["user_ids"]:
             await self.load_user()
 
     async def load_user(self) -> User | None:

@@ -30,9 +30,9 @@ def publish_events(organisation_id: UUID, events: list[Event]) -> None:
         send_after_commit(organisation_id, {"type": "forward.events", "events": encoded_events})
 
 
-def revalidate_sockets(organisation_id: UUID, user_id: UUID) -> None:
-    """After commit, make the sockets of `user_id` reload their session, role and teams, or close."""
-    send_after_commit(organisation_id, {"type": "revalidate.user", "user_id": str(user_id)})
+def revalidate_sockets(organisation_id: UUID, *user_ids: UUID) -> None:
+    """After commit, make the sockets of `user_ids` reload their session, role and teams, or close."""
+    send_after_commit(organisation_id, {"type": "revalidate.user", "user_ids": list(map(str, user_ids))})
 
 
 def send_after_commit(organisation_id: UUID, group_message: dict[str, Any]) -> None:

@@ -1,9 +1,11 @@
 import factory
+from django.utils import timezone
 
 from kitproof.accounts.models import Organisation, Site, Team, User
 from kitproof.core.models import WriteCounter
 
 PASSWORD = "correct-horse-battery"
+NEW_PASSWORD = "staple-ladder-lantern"
 
 
 class WriteCounterFactory(factory.django.DjangoModelFactory):
@@ -44,6 +46,15 @@ class UserFactory(factory.django.DjangoModelFactory):
 
     class Meta:
         model = User
+
+
+class InvitedUserFactory(UserFactory):
+    password = factory.django.Password(None)
+    invitation_expires_at = factory.LazyFunction(timezone.now)
+
+
+def build_user_body(**overrides):
+    return {"name": "Sam Reed", "email": "sam@example.com", "role": "staff"} | overrides
 
 
 def build_registration_body(**overrides):

@@ -6,15 +6,8 @@ from django.utils import timezone
 
 from kitproof.accounts.sessions import create_session
 from kitproof.accounts.tests.factories import PASSWORD
+from kitproof.accounts.tests.requests import get_current_user, post_refresh
 from tests.tenant import create_client
-
-
-def get_current_user(access_token):
-    return create_client().get("/me", headers={"Authorization": f"Bearer {access_token}"})
-
-
-def post_refresh(tokens):
-    return create_client().post("/auth/refresh", {"refresh": tokens.refresh})
 
 
 def test_email_matches_in_any_letter_case(tenant):

@@ -1,0 +1,56 @@
+"""Administration of an organisation and its sites."""
+
+from typing import Any
+
+from django.db.models import ForeignObjectRel
+
+from kitproof.accounts.models import Organisation, Site, Team, User
+from kitproof.core.errors import ConflictError
+from kitproof.writes.transaction import Write, begin_write
+
+
+def update_organisation(*, actor: User, **changes: Any) -> Organisation:
+    with begin_write(actor) as write:
+        return write.update_row(Organisation.get_visible_rows(actor).get(), **changes)
+
+
+def create_site(*, actor: User, **fields: Any) -> Site:
+    site = Site(organisation_id=actor.organisation_id, **fields)
+    with begin_write(actor) as write:
+        check_name_is_unique(site, site.name)
+        return write.create_row(site)
+
+
+def update_site(*, actor: User, site: Site, **changes: Any) -> Site:
+    with begin_write(actor) as write:
+        if "name" in changes:
+            check_name_is_unique(site, changes["name"])
+        return write.update_row(write.reload_row(site), **changes)
+
+
+def delete_site(*, actor: User, site: Site) -> None:
+    with begin_write(actor) as write:
+        if not Site.get_organisation_rows(site.organisation_id).exclude(pk=site.pk).exists():
+            raise ConflictError("last_site", f"Site {site.id} is the only site of the organisation.")
+        delete_unreferenced_row(write, write.reload_row(site))
+
+
+def check_name_is_unique(row: Site | Team, name: str) -> None:
+    """Pickers and imports identify sites and teams by name."""
+    other_rows = row.get_organisation_rows(row.organisation_id).exclude(pk=row.pk)
+    if other_rows.filter(name__iexact=name).exists():
+        raise ConflictError("name_in_use", f"Another {row.entity_name} is named {name!r}.", field_name="name")
+
+
+def delete_unreferenced_row(write: Write, row: Site | Team) -> None:
+    # Catching ProtectedError instead would load every referencing row under the write lock.
+    for relation in row._meta.get_fields(include_hidden=True):
+        if isinstance(relation, ForeignObjectRel) and is_referenced(row, relation):
+            message = f"Other records refer to {row.entity_name} {row.id}."
+            raise ConflictError(f"{row.entity_name}_in_use", message)
+    write.delete_rows([row])
+
+
+def is_referenced(row: Site | Team, relation: ForeignObjectRel) -> bool:
+    foreign_key = relation.field
+    return foreign_key.model._default_manager.filter(**{foreign_key.name: row}).exists()

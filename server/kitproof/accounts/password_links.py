@@ -1,0 +1,24 @@
+"""The single-use links of invitations and password resets."""
+
+from datetime import timedelta
+
+from django.utils import timezone
+
+from kitproof.accounts.models import LinkPurpose, PasswordLink, User
+from kitproof.accounts.tasks import send_password_link
+from kitproof.core.background import enqueue_task
+
+LINK_LIFETIMES = {LinkPurpose.INVITATION: timedelta(days=7), LinkPurpose.RESET: timedelta(hours=1)}
+
+
+def create_password_link(user: User | None, purpose: LinkPurpose) -> PasswordLink:
+    """Store a link and email it after commit."""
+    expires_at = timezone.now() + LINK_LIFETIMES[purpose]
+    link = PasswordLink.objects.create(user=user, purpose=purpose, expires_at=expires_at)
+    enqueue_task(send_password_link, str(link.id))
+    return link
+
+
+def request_password_reset(*, email: str) -> None:
+    """An unknown `email` causes the same work, so the response time reveals no address."""
+    create_password_link(User.unscoped.filter(email=email, is_active=True).first(), LinkPurpose.RESET)

@@ -1,0 +1,41 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import RefreshToken
+
+from kitproof.accounts.emails import send_link_email
+from kitproof.accounts.models import PasswordLink, Session
+from kitproof.core.background import enqueue_task, schedule_task
+
+FIRST_RETRY_DELAY = timedelta(minutes=1)
+
+
+@shared_task
+def send_password_link(link_id: str) -> None:
+    """Make one delivery attempt. The retry is stored first, so it survives a crash of the worker."""
+    now = timezone.now()
+    due_links = PasswordLink.objects.filter(pk=link_id, next_attempt_at__lte=now)
+    link = due_links.select_related("user__organisation").first()
+    if link is None:
+        return
+    retry_at = now + FIRST_RETRY_DELAY * 2**link.attempt_count
+    if not due_links.update(next_attempt_at=retry_at, attempt_count=link.attempt_count + 1):
+        return  # Another worker has claimed this attempt.
+    if link.user:
+        send_link_email(link, link.user)
+    PasswordLink.objects.filter(pk=link_id).update(next_attempt_at=None)
+
+
+@schedule_task(timedelta(seconds=15))
+def retry_unsent_password_links() -> None:
+    now = timezone.now()
+    for link in PasswordLink.objects.filter(next_attempt_at__lte=now, expires_at__gt=now):
+        enqueue_task(send_password_link, str(link.id))
+
+
+@schedule_task(timedelta(hours=1))
+def delete_expired_credentials() -> None:
+    now = timezone.now()
+    PasswordLink.objects.filter(expires_at__lte=now).delete()
+    Session.objects.filter(created_at__lt=now - RefreshToken.lifetime).delete()

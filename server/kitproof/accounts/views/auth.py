@@ -1,0 +1,91 @@
+from typing import cast
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.throttling import BaseThrottle
+
+from kitproof.accounts import auth_serializers as serializers
+from kitproof.accounts.models import Session
+from kitproof.accounts.password_links import request_password_reset
+from kitproof.accounts.passwords import change_password
+from kitproof.accounts.rate_limits import clear_attempts, count_attempt
+from kitproof.accounts.registration import is_registration_open, register_organisation
+from kitproof.accounts.sessions import create_session, end_session, refresh_access_token, sign_in_user
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView, PublicView
+
+
+def get_client_address(request: Request) -> str:
+    """Return the IP address, trusting only the X-Forwarded-For entries that PROXY_COUNT proxies added."""
+    return str(BaseThrottle().get_ident(request))
+
+
+class RegistrationView(PublicView):
+    @extend_schema(responses=serializers.RegistrationStatusSerializer)
+    def get(self, request: Request) -> Response:
+        """Report whether this server accepts a new organisation."""
+        return Response(serializers.RegistrationStatusSerializer({"is_open": is_registration_open()}).data)
+
+    @extend_schema(
+        request=serializers.RegistrationSerializer, responses={201: serializers.SessionTokensSerializer}
+    )
+    def post(self, request: Request) -> Response:
+        """Create an organisation with its first site, first Admin and starter templates."""
+        registration = self.validate_body(serializers.RegistrationSerializer)
+        count_attempt("registration_per_address", get_client_address(request))
+        count_attempt("registration_per_account", registration["email"])
+        tokens = create_session(register_organisation(**registration))
+        return Response(serializers.SessionTokensSerializer(tokens).data, status.HTTP_201_CREATED)
+
+
+class LoginView(PublicView):
+    @extend_schema(request=serializers.CredentialsSerializer, responses=serializers.SessionTokensSerializer)
+    def post(self, request: Request) -> Response:
+        credentials = self.validate_body(serializers.CredentialsSerializer)
+        count_attempt("sign_in_per_address", get_client_address(request))
+        count_attempt("sign_in_per_account", credentials["email"])
+        tokens = sign_in_user(**credentials)
+        clear_attempts("sign_in_per_account", credentials["email"])
+        return Response(serializers.SessionTokensSerializer(tokens).data)
+
+
+class RefreshView(PublicView):
+    @extend_schema(request=serializers.RefreshTokenSerializer, responses=serializers.AccessTokenSerializer)
+    def post(self, request: Request) -> Response:
+        return Response(
+            {"access": refresh_access_token(**self.validate_body(serializers.RefreshTokenSerializer))}
+        )
+
+
+class LogoutView(PublicView):
+    @extend_schema(request=serializers.RefreshTokenSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        end_session(**self.validate_body(serializers.RefreshTokenSerializer))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PasswordResetView(PublicView):
+    @extend_schema(request=serializers.PasswordResetSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Email a reset link. The response is the same whether or not a user has the address."""
+        email = self.validate_body(serializers.PasswordResetSerializer)["email"]
+        count_attempt("reset_per_address", get_client_address(request))
+        count_attempt("reset_per_account", email)
+        request_password_reset(email=email)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PasswordChangeView(BaseView):
+    minimum_roles = {"post": Role.STAFF}
+    allows_temporary_password = True
+
+    @extend_schema(
+        request=serializers.PasswordChangeSerializer, responses=serializers.SessionTokensSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Change the password, invalidate every token of the user and return new ones."""
+        passwords = self.validate_body(serializers.PasswordChangeSerializer)
+        tokens = change_password(session=cast("Session", request.auth), **passwords)
+        return Response(serializers.SessionTokensSerializer(tokens).data)

@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.accounts import organisations, serializers, teams
+from kitproof.accounts.models import Site, Team
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView, TenantViewSet
+
+
+class OrganisationView(BaseView):
+    minimum_roles = {"get": Role.STAFF}
+
+    @extend_schema(responses=serializers.OrganisationSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(serializers.OrganisationSerializer(self.user.organisation).data)
+
+    @extend_schema(
+        request=serializers.OrganisationInputSerializer, responses=serializers.OrganisationSerializer
+    )
+    def patch(self, request: Request) -> Response:
+        changes = self.validate_body(serializers.OrganisationInputSerializer)
+        organisation = organisations.update_organisation(actor=self.user, **changes)
+        return Response(serializers.OrganisationSerializer(organisation).data)
+
+
+class SiteViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Site
+    serializer_class = serializers.SiteSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+    @extend_schema(request=serializers.SiteInputSerializer)
+    def create(self, request: Request) -> Response:
+        site = organisations.create_site(
+            actor=self.user, **self.validate_body(serializers.SiteInputSerializer)
+        )
+        return self.build_response(site, status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.SiteInputSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        site = self.get_object()
+        changes = self.validate_body(serializers.SiteInputSerializer)
+        return self.build_response(organisations.update_site(actor=self.user, site=site, **changes))
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Delete a site that no record refers to and that is not the only one."""
+        organisations.delete_site(actor=self.user, site=self.get_object())
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class TeamViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Team
+    serializer_class = serializers.TeamSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+    @extend_schema(request=serializers.TeamInputSerializer)
+    def create(self, request: Request) -> Response:
+        team = teams.create_team(actor=self.user, **self.validate_body(serializers.TeamInputSerializer))
+        return self.build_response(team, status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.TeamInputSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        team = self.get_object()
+        changes = self.validate_body(serializers.TeamInputSerializer)
+        return self.build_response(teams.update_team(actor=self.user, team=team, **changes))
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Delete a team that no asset or assignment refers to."""
+        teams.delete_team(actor=self.user, team=self.get_object())
+        return Response(status=status.HTTP_204_NO_CONTENT)
