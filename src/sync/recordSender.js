@@ -1,6 +1,11 @@
 import {AppError} from '@utils/AppError';
 import {affectsAllRequests, isRefusal} from './failures';
-import {acknowledgeEntry, listUnsentEntries, refuseEntry} from './outboxStore';
+import {
+  acknowledgeEntry,
+  listUnsentEntries,
+  refuseEntry,
+  requeueEntry,
+} from './outboxStore';
 
 /**
  * Sends outbox entries. `awaitedEntries` holds the entries whose user is still waiting
@@ -53,7 +58,17 @@ export const createRecordSender = ({
     const entries = await listUnsentEntries(database);
     const unsentIds = new Set(entries.map(entry => entry.id));
     const errorsByAssetId = new Map();
+    const acknowledgedAssetIds = new Set();
     for (const entry of entries) {
+      // A restored server refuses a return, for example, until its loan has been replayed.
+      if (
+        entry.errorCode === 'not_found' &&
+        !entry.isRefusalFinal &&
+        acknowledgedAssetIds.has(entry.assetId)
+      ) {
+        await requeueEntry(database, entry.id);
+        entry.state = 'pending';
+      }
       // A failure is never delayed by an earlier record: other users must learn of it.
       const isDelayed = errorsByAssetId.has(entry.assetId) && !entry.isBlocking;
       if (
@@ -66,6 +81,7 @@ export const createRecordSender = ({
       try {
         if ((await sendEntry(entry)) === 'acknowledged') {
           unsentIds.delete(entry.id);
+          acknowledgedAssetIds.add(entry.assetId);
         }
         onResponse();
       } catch (error) {

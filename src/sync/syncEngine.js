@@ -53,6 +53,13 @@ export const openSyncEngine = async ({
     return deleteExpiredData({database, files});
   });
 
+  // After a server restore, the first page of the full pull requeues the retained records.
+  replicator.subscribeToPages(({fullPullRowCount}) => {
+    if (fullPullRowCount !== null) {
+      outbox.sendUnsentWork();
+    }
+  });
+
   /** Sends and pulls at once, without waiting for a backoff. Resolves to the pull's error, or null. */
   const synchroniseNow = () => {
     outbox.sendUnsentWork();

@@ -7,43 +7,46 @@ const TEMPORARY_PASSWORD = 'temporary-ladder-42';
 const SITE = {name: 'Leeds Depot', lat: 53.7862, lng: -1.5281, radiusM: 150};
 
 /** Returns `sendRequest('POST /assets', body)`, which rejects unless the status is 2xx. */
-const createApiClient = accessToken => async (operation, body) => {
-  const [method, path] = operation.split(' ');
-  const isJson = body && !(body instanceof FormData);
-  const response = await fetch(API_URL + path, {
-    method,
-    body: isJson ? JSON.stringify(body) : body,
-    headers: {
-      ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
-      ...(isJson && {'Content-Type': 'application/json'}),
-    },
-  });
-  const text = await response.text();
-  if (!response.ok) {
-    throw new Error(`${operation} returned ${response.status}: ${text}`);
-  }
-  return text ? JSON.parse(text) : null;
-};
+const createApiClient =
+  (accessToken, apiUrl = API_URL) =>
+  async (operation, body) => {
+    const [method, path] = operation.split(' ');
+    const isJson = body && !(body instanceof FormData);
+    const response = await fetch(apiUrl + path, {
+      method,
+      body: isJson ? JSON.stringify(body) : body,
+      headers: {
+        ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+        ...(isJson && {'Content-Type': 'application/json'}),
+      },
+    });
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`${operation} returned ${response.status}: ${text}`);
+    }
+    return text ? JSON.parse(text) : null;
+  };
 
 const generateEmail = () => `${randomUUID()}@example.com`;
 
 /** A test user: the API's user with `password`, `tokens` and an authenticated `sendRequest`. */
-const buildTestUser = tokens => ({
+const buildTestUser = (tokens, apiUrl) => ({
   ...tokens.user,
   password: PASSWORD,
   tokens,
-  sendRequest: createApiClient(tokens.access),
+  sendRequest: createApiClient(tokens.access, apiUrl),
 });
 
-const registerAdmin = async () =>
+const registerAdmin = async apiUrl =>
   buildTestUser(
-    await createApiClient()('POST /auth/register', {
+    await createApiClient(null, apiUrl)('POST /auth/register', {
       organisationName: 'Aire Plant',
       name: 'Alex Morgan',
       email: generateEmail(),
       password: PASSWORD,
       site: SITE,
     }),
+    apiUrl,
   );
 
 /** Returns a test user in the organisation of `admin` whose temporary password is already changed. */

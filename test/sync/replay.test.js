@@ -1,0 +1,48 @@
+import {openLocalDatabase} from '@sync/localDatabase';
+import {buildReplay, getOutboxEntry, insertEntries} from '@sync/outboxStore';
+import {createRecordSender} from '@sync/recordSender';
+import {createFakePlatformServices} from '../fakes/platformServices';
+
+const LOAN = {
+  id: 'loan',
+  kind: 'loan',
+  assetId: 'saw',
+  url: '/loans',
+  body: {},
+};
+const RETURN = {...LOAN, id: 'return', url: '/loans/loan/return'};
+
+test('a return that a restored server refused is sent again after its loan is replayed', async () => {
+  const storedIds = new Set();
+  const sendRequest = async ({data: {clientId}}) => {
+    if (clientId === RETURN.id && !storedIds.has(LOAN.id)) {
+      throw Object.assign(new Error(), {code: 'not_found', status: 404});
+    }
+    storedIds.add(clientId);
+    return {id: clientId};
+  };
+  const database = await openLocalDatabase(
+    createFakePlatformServices().database,
+    'user',
+  );
+  const sendRecords = createRecordSender({
+    database,
+    httpClient: {sendRequest},
+    awaitedEntries: new Map(),
+    onResponse: jest.fn(),
+  });
+  await insertEntries(database, [LOAN]);
+  await sendRecords();
+  storedIds.clear();
+  await insertEntries(database, [RETURN]);
+  await sendRecords();
+  await database.runTransaction(
+    async () => (await buildReplay(database)).statements,
+  );
+
+  await sendRecords();
+
+  expect((await getOutboxEntry(database, RETURN.id)).state).toBe(
+    'acknowledged',
+  );
+});
