@@ -1,5 +1,6 @@
 """Variants of a valid request in which one field that the OpenAPI schema declares has an extreme value."""
 
+from base64 import b64encode
 from dataclasses import replace
 from functools import reduce
 
@@ -25,6 +26,7 @@ VALUES_BY_FORMAT_OR_TYPE = {
         "9999-12-31T23:59:59-23:59",
     ],
 }
+CURSORS = [b64encode(b"p=" + position).decode() for position in (b"x", b"%00", b"2027-01-01T00:00-23:59")]
 FILE_CONTENTS = [b"", b"\x00" * 64, b"\xff\xd8\xff\xe0", b"PK\x03\x04"]
 
 
@@ -68,7 +70,7 @@ def generate_call_variants(call, definition, components):
             for value in ["%00", "9" * 30, *VALUES_BY_FORMAT_OR_TYPE["uuid"]]:
                 yield replace(call, path_parameters=call.path_parameters | {name: value})
         else:
-            for value in list_form_values(parameter["schema"]):
+            for value in list_form_values(parameter["schema"]) + (CURSORS if name == "cursor" else []):
                 yield replace(call, query=(call.query or {}) | {name: value})
     content = definition.get("requestBody", {}).get("content", {})
     if call.body_format == "multipart":

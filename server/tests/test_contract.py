@@ -74,7 +74,8 @@ def assert_contract(case, call, user):
     with transaction.atomic():
         response = send_call(case, deepcopy(call), user)
         content = response.getvalue()
-        connection.check_constraints()
+        if response.status_code < 400:
+            connection.check_constraints()
         transaction.set_rollback(True)
     assert response.status_code < 500
     operation = get_operation(case)

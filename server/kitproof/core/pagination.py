@@ -1,5 +1,8 @@
 from typing import Any
 
+from django.core.exceptions import ValidationError
+from django.db import DataError
+from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -13,6 +16,15 @@ class ForwardCursorPagination(CursorPagination):
     max_page_size = 200
     # DRF pages through rows with equal sort keys by offset, and its default cap of 1,000 repeats pages.
     offset_cutoff = 1_000_000
+
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(queryset, request, view)
+        except (DataError, ValidationError, ValueError) as error:
+            # DRF filters by the position in the cursor without validating it.
+            if self.cursor_query_param in request.query_params:
+                raise NotFound(self.invalid_cursor_message) from error
+            raise
 
     def get_ordering(self, request: Request, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)

@@ -5,8 +5,7 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.core.errors import ForbiddenError
-from kitproof.core.filters import CamelCaseFilterSet
-from kitproof.core.limits import MIN_INSTANT
+from kitproof.core.filters import CamelCaseFilterSet, InstantFilter
 from kitproof.shifts.models import MAX_SHIFT_DURATION, Shift
 
 
@@ -14,8 +13,8 @@ class ShiftFilterSet(CamelCaseFilterSet):
     site_id = filters.UUIDFilter()
     user_id = filters.UUIDFilter(method="filter_by_user", help_text="Staff get 403 for another user's id.")
     team_id = filters.UUIDFilter(method="filter_by_team")
-    ends_after = filters.IsoDateTimeFilter(method="filter_by_end")
-    starts_before = filters.IsoDateTimeFilter(field_name="start", lookup_expr="lt")
+    ends_after = InstantFilter(method="filter_by_end")
+    starts_before = InstantFilter(field_name="start", lookup_expr="lt")
 
     def filter_by_user(self, shifts: QuerySet[Shift], name: str, user_id: UUID) -> QuerySet[Shift]:
         if user_id != self.request.user.id and not self.request.user.is_supervisor:
@@ -26,4 +25,4 @@ class ShiftFilterSet(CamelCaseFilterSet):
         return shifts.filter(user__team_ids__contains=[team_id])
 
     def filter_by_end(self, shifts: QuerySet[Shift], name: str, instant: datetime) -> QuerySet[Shift]:
-        return shifts.filter(end__gt=instant, start__gt=max(instant, MIN_INSTANT) - MAX_SHIFT_DURATION)
+        return shifts.filter(end__gt=instant, start__gt=instant - MAX_SHIFT_DURATION)
