@@ -9,6 +9,8 @@ from kitproof.core.limits import MEGABYTE
 
 MAX_IMAGE_BYTES = 25 * MEGABYTE
 MAX_PIXEL_COUNT = 100_000_000
+# Pillow scales the short edge of a much narrower image to 0 px.
+MAX_ASPECT_RATIO = 100
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 
 # A 12-megapixel JPEG decodes directly at half size, which is 2,000 px or slightly more.
@@ -34,6 +36,9 @@ def decode_image(image_file: IO[bytes], *, max_edge_px: int, field_name: str) ->
         if image.width * image.height > MAX_PIXEL_COUNT:
             message = f"{field_name} is {image.width}x{image.height} pixels; the limit is {MAX_PIXEL_COUNT}."
             raise TooLargeError("image_too_large", message, field_name=field_name)
+        if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+            message = f"{field_name} has an aspect ratio over {MAX_ASPECT_RATIO}:1."
+            raise RequestError("image_invalid", message, field_name=field_name)
         scale = max_edge_px / max(image.size)
         image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
         image.thumbnail((max_edge_px, max_edge_px))

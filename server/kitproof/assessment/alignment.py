@@ -1,0 +1,90 @@
+"""Warps a reference onto a photo, so that the two can be compared pixel by pixel."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+MAX_KEYPOINT_COUNT = 800
+MAX_SQUARED_DISTANCE_RATIO = 0.72
+MAX_REPROJECTION_ERROR_PX = 3
+MIN_INLIER_COUNT = 12
+# A logo or a letter that is repeated on another face gives many matches, of which few agree.
+MIN_INLIER_SHARE = 0.25
+MAX_INLIER_SPREAD = 2.5
+OVERLAP_MARGIN_PX = 7
+EXPOSURE_WINDOW_PX = (21, 21)
+
+
+@dataclass(frozen=True)
+class View:
+    grey: np.ndarray
+    points: np.ndarray
+    descriptors: np.ndarray
+
+
+@dataclass(frozen=True)
+class AlignedReference:
+    # The reference in the photo's geometry and exposure.
+    grey: np.ndarray
+    # The pixels between the matched keypoints, where the warp is reliable.
+    overlap: np.ndarray
+
+
+def describe_view(pixels: np.ndarray) -> View:
+    grey = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
+    height, width = grey.shape
+    centre_mask = np.zeros_like(grey)
+    cv2.ellipse(centre_mask, ((width / 2, height / 2), (width * 0.84, height * 0.9), 0), 255, cv2.FILLED)
+    detector = cv2.SIFT.create(MAX_KEYPOINT_COUNT, contrastThreshold=0.02)
+    keypoints, descriptors = detector.detectAndCompute(grey, centre_mask)
+    if not keypoints:
+        return View(grey, np.zeros((0, 2)), np.zeros((0, 128)))
+    root_descriptors = np.sqrt(descriptors / (descriptors.sum(axis=1, keepdims=True) + 1e-6))
+    return View(grey, np.array([keypoint.pt for keypoint in keypoints], np.float32), root_descriptors)
+
+
+def match_points(photo: View, reference: View) -> tuple[np.ndarray, np.ndarray]:
+    """Return the coordinates in `photo` and in `reference` of mutual, unambiguous nearest neighbours."""
+    distances = 1 - photo.descriptors @ reference.descriptors.T
+    nearest_indexes = distances.argmin(axis=1)
+    nearest, second_nearest = np.partition(distances, 1, axis=1)[:, :2].T
+    is_mutual = distances.argmin(axis=0)[nearest_indexes] == np.arange(len(nearest_indexes))
+    is_match = is_mutual & (nearest < MAX_SQUARED_DISTANCE_RATIO * second_nearest)
+    return photo.points[is_match], reference.points[nearest_indexes[is_match]]
+
+
+def align_reference(photo: View, reference: View) -> AlignedReference | None:
+    """Return None unless both views show the same face of the item."""
+    if min(len(photo.points), len(reference.points)) < MIN_INLIER_COUNT:
+        return None
+    photo_points, reference_points = match_points(photo, reference)
+    if len(photo_points) < MIN_INLIER_COUNT:
+        return None
+    homography, inlier_flags = cv2.findHomography(
+        reference_points, photo_points, cv2.USAC_MAGSAC, MAX_REPROJECTION_ERROR_PX, maxIters=1000
+    )
+    if homography is None or inlier_flags.sum() < max(MIN_INLIER_COUNT, MIN_INLIER_SHARE * len(photo_points)):
+        return None
+    inliers = photo_points[inlier_flags.ravel() > 0].astype(np.int32)
+    height, width = photo.grey.shape
+    warped = cv2.warpPerspective(reference.grey, homography, (width, height), borderMode=cv2.BORDER_REPLICATE)
+    return AlignedReference(match_exposure(warped, photo.grey, inliers), draw_overlap(warped.shape, inliers))
+
+
+def match_exposure(grey: np.ndarray, target_grey: np.ndarray, inliers: np.ndarray) -> np.ndarray:
+    """Measure the gain around `inliers`, because damage has not changed the surface there."""
+    columns, rows = inliers.T
+    levels = cv2.blur(grey, EXPOSURE_WINDOW_PX)[rows, columns]
+    target_levels = cv2.blur(target_grey, EXPOSURE_WINDOW_PX)[rows, columns]
+    return cv2.convertScaleAbs(grey, alpha=float(np.median(target_levels / (levels + 1.0))))
+
+
+def draw_overlap(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
+    """Fill the convex hull of `inliers`, without isolated ones that would stretch it over the background."""
+    distances = np.linalg.norm(inliers - np.median(inliers, axis=0), axis=1)
+    hull = cv2.convexHull(inliers[distances <= MAX_INLIER_SPREAD * np.median(distances)])
+    overlap = np.zeros(shape, np.uint8)
+    cv2.fillConvexPoly(overlap, hull, 1)
+    cv2.polylines(overlap, [hull], isClosed=True, color=1, thickness=2 * OVERLAP_MARGIN_PX)
+    return overlap > 0
