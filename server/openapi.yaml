@@ -82,6 +82,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assess:
+    post:
+      operationId: assess_create
+      description: Suggest a condition score. The suggestion is advisory and is not
+        stored. An unusable photo gives 422 `photo_dark`, `photo_blurred` or `photo_unrelated`,
+        with the key `photos.<index>` in `fieldErrors`.
+      tags:
+      - assess
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AssessmentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assessment'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets:
     get:
       operationId: assets_list
@@ -3218,6 +3253,38 @@ components:
           maxItems: 10
       required:
       - itemId
+    Assessment:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+        notes:
+          type: string
+          description: What was seen and where, in words for the user.
+      required:
+      - notes
+      - score
+    AssessmentInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        photos:
+          type: array
+          items:
+            type: string
+            format: binary
+          maxItems: 5
+          minItems: 1
+        assetId:
+          type: string
+          format: uuid
+      required:
+      - photos
     Asset:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

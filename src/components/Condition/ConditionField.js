@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Banner from '@components/Banners/Banner';
@@ -6,7 +7,13 @@ import OptionRow from '@components/Forms/OptionRow';
 import Avatar from '@components/Icons/Avatar';
 import PhotoField from '@components/Media/PhotoField';
 import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
-import {CONDITION_SCORES} from './conditionScores';
+import AssessmentPanel from './AssessmentPanel';
+import {
+  buildSuggestionChanges,
+  CONDITION_SCORES,
+  NO_SUGGESTION,
+} from './conditionScores';
+import {useConditionAssessment} from './useConditionAssessment';
 
 const MAX_CONDITION_PHOTO_COUNT = 3;
 const SCORE_FILLS = {
@@ -18,32 +25,41 @@ const SCORE_FILLS = {
 };
 
 /**
- * The photos and score of an inspection, a handover or a return.
+ * The photos, AI suggestion and score of an inspection, a handover or a return.
  * @param {typeof import('./conditionScores').EMPTY_CONDITION} props.value
  * @param props.onChange receives only the fields that changed
  * @param {{score?: string, photoKeys?: string}} [props.errors]
  */
 const ConditionField = ({
+  assetId,
   value,
   onChange,
   isPhotoRequired = false,
   errors = {},
 }) => {
   const {t} = useTranslation();
+  const photoFieldRef = useRef(null);
+  const assessment = useConditionAssessment({assetId, value, onChange});
+
   return (
     <>
       <PhotoField
+        ref={photoFieldRef}
         label={t('condition.photo')}
         isRequired={isPhotoRequired}
         maxCount={MAX_CONDITION_PHOTO_COUNT}
         value={value.photoKeys}
         error={errors.photoKeys}
-        onChange={photoKeys => onChange({photoKeys})}
+        onChange={photoKeys =>
+          onChange({photoKeys, ...buildSuggestionChanges(value, NO_SUGGESTION)})
+        }
       />
-      <Banner
-        icon="creation-outline"
-        title={t('condition.aiUnavailable')}
-        message={t('condition.scoreManually')}
+      <AssessmentPanel
+        assessment={assessment}
+        condition={value}
+        onRetake={() =>
+          photoFieldRef.current.retakePhoto(assessment.rejectedIndex)
+        }
       />
       <FieldFrame label={t('condition.label')} isRequired error={errors.score}>
         <View role="radiogroup" aria-label={t('condition.label')}>
@@ -56,7 +72,7 @@ const ConditionField = ({
               title={t(`condition.names.${score}`)}
               subtitle={t(`condition.hints.${score}`)}
               isSelected={value.score === score}
-              onPress={() => onChange({score})}
+              onPress={() => onChange({score, isPreselected: false})}
             />
           ))}
         </View>

@@ -1,13 +1,32 @@
 import i18n from '@translations/i18n';
+import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
 
 export const CONDITION_SCORES = [5, 4, 3, 2, 1];
 
-/** `score` is the user's final value; `aiScore` and `notes` are the assessment's. */
+/**
+ * `score` is the user's final value; `aiScore` and `notes` are the assessment's.
+ * `isPreselected` is true while `score` comes from the assessment and not from the user.
+ */
 export const EMPTY_CONDITION = {
   score: null,
+  isPreselected: false,
   aiScore: null,
   notes: '',
   photoKeys: [],
+};
+
+export const NO_SUGGESTION = {score: null, notes: ''};
+
+/**
+ * Returns the fields of `condition` that a suggestion changes. It never replaces the user's own
+ * choice, and never preselects the score that takes an asset out of service.
+ */
+export const buildSuggestionChanges = (condition, {score: aiScore, notes}) => {
+  if (condition.score !== null && !condition.isPreselected) {
+    return {aiScore, notes};
+  }
+  const score = aiScore === UNSERVICEABLE_SCORE ? null : aiScore;
+  return {aiScore, notes, score, isPreselected: score !== null};
 };
 
 /** "2 of 5, Poor" */

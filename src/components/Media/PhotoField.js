@@ -1,3 +1,4 @@
+import {useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Banner from '@components/Banners/Banner';
@@ -22,10 +23,11 @@ const AddTile = ({icon, label, onPress}) => {
 
 /**
  * `value` is a list of media keys. Evidence must come from the camera; a reference
- * photo may also come from the library.
+ * photo may also come from the library. `ref.current.retakePhoto(index)` replaces one photo.
  * @param {'evidence' | 'reference'} [props.kind]
  */
 const PhotoField = ({
+  ref,
   value,
   onChange,
   kind = 'evidence',
@@ -37,12 +39,19 @@ const PhotoField = ({
   const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera();
   const hasRoom = value.length < maxCount;
 
-  const [addPhoto] = useAsyncAction(async getPhotoUri => {
-    const uri = await getPhotoUri();
-    if (uri) {
-      onChange([...value, await media.storePhoto(uri, kind)]);
-    }
-  });
+  const [addPhoto] = useAsyncAction(
+    async (getPhotoUri, index = value.length) => {
+      const uri = await getPhotoUri();
+      if (uri) {
+        const key = await media.storePhoto(uri, kind);
+        onChange([...value.slice(0, index), key, ...value.slice(index + 1)]);
+      }
+    },
+  );
+
+  useImperativeHandle(ref, () => ({
+    retakePhoto: index => addPhoto(isDenied ? choosePhoto : takePhoto, index),
+  }));
 
   return (
     <FieldFrame {...frameProps}>

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {describeError} from '@utils/describeError';
+import SuggestionCard from './SuggestionCard';
+
+/** `assessment` is the result of `useConditionAssessment`. */
+const AssessmentPanel = ({assessment, condition, onRetake}) => {
+  const {t} = useTranslation();
+  const {status, error, rejectedIndex, retryRequest} = assessment;
+
+  switch (status) {
+    case 'noPhoto':
+      return (
+        <Banner
+          icon="creation-outline"
+          title={t('condition.assessment.noPhotoTitle')}
+          message={t('condition.assessment.noPhoto')}
+        />
+      );
+    case 'rejected':
+      return (
+        <Banner
+          tone="warning"
+          icon="camera-retake-outline"
+          title={t('condition.assessment.rejectedTitle', {
+            count: condition.photoKeys.length,
+            number: rejectedIndex + 1,
+          })}
+          message={describeError(error)}
+          action={{label: t('condition.assessment.retake'), onPress: onRetake}}
+        />
+      );
+    case 'offline':
+      return (
+        <Banner
+          icon="cloud-off-outline"
+          title={t('condition.aiUnavailable')}
+          message={t('condition.assessment.offline')}
+        />
+      );
+    case 'failed':
+      return (
+        <Banner
+          title={t('condition.aiUnavailable')}
+          message={t('condition.assessment.failed')}
+          action={{label: t('common.retry'), onPress: retryRequest}}
+        />
+      );
+    default:
+      return (
+        <SuggestionCard
+          condition={condition}
+          isPending={status === 'pending'}
+        />
+      );
+  }
+};
+
+export default AssessmentPanel;

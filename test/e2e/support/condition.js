@@ -1,0 +1,52 @@
+const {createAsset} = require('./api');
+const {pressButton, signInUser} = require('./app');
+const {passAllItems, startCheck} = require('./inspection');
+
+/** Returns a JPEG of a painted case, turned by `angle` radians and drawn through a CSS `filter`. */
+const renderCasePhoto = async (page, options = {}) => {
+  const dataUrl = await page.evaluate(
+    ({angle = 0, rustRadius = 0, filter = 'none'}) => {
+      const canvas = document.createElement('canvas');
+      Object.assign(canvas, {width: 640, height: 480});
+      const context = canvas.getContext('2d');
+      context.fillStyle = 'gainsboro';
+      context.fillRect(0, 0, 640, 480);
+      context.translate(320, 240);
+      context.rotate(angle);
+      context.fillStyle = 'steelblue';
+      context.fillRect(-220, -180, 440, 360);
+      context.fillStyle = 'white';
+      context.font = 'bold 44px sans-serif';
+      context.fillText('SAW 190 mm', -200, -120);
+      context.fillText('110 V 1400 W', -200, 150);
+
+      for (let x = -rustRadius; x < rustRadius; x += 3) {
+        for (let y = -rustRadius; y < rustRadius; y += 3) {
+          if (Math.hypot(x, y) < rustRadius) {
+            const noise = Math.abs(Math.sin(x * 13 + y * 79) * 10000) % 1;
+            context.fillStyle = `hsl(21 67% ${18 + noise * 30}%)`;
+            context.fillRect(x, y, 4, 4);
+          }
+        }
+      }
+
+      context.resetTransform();
+      context.filter = filter;
+      context.drawImage(canvas, 0, 0);
+      return canvas.toDataURL('image/jpeg');
+    },
+    options,
+  );
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+};
+
+/** Opens the last step of a check of a new asset whose reference shows the undamaged case. */
+const openConditionStep = async (page, admin) => {
+  const asset = await createAsset(admin, await renderCasePhoto(page));
+  await signInUser(page, admin);
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await pressButton(page, 'Continue');
+};
+
+module.exports = {openConditionStep, renderCasePhoto};
