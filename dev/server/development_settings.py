@@ -1,5 +1,9 @@
 """The production settings, changed for plain HTTP, the browser preview and the demo data."""
 
+from pathlib import Path
+
+from pyrage import x25519
+
 from config import settings as production_settings
 from config.settings import *  # noqa: F403
 
@@ -21,3 +25,10 @@ RATE_LIMITS = production_settings.RATE_LIMITS | {
     "registration_per_address": "10000/minute",
     "sign_in_per_address": "10000/minute",
 }
+
+BACKUP_DIRECTORY = str(Path(production_settings.MEDIA_ROOT).with_name("backups"))
+backup_key_path = Path(BACKUP_DIRECTORY).with_name("backup-key.txt")
+if not backup_key_path.exists():
+    backup_key_path.parent.mkdir(parents=True, exist_ok=True)
+    backup_key_path.write_text(str(x25519.Identity.generate()))
+BACKUP_PUBLIC_KEYS = [str(x25519.Identity.from_str(backup_key_path.read_text()).to_public())]

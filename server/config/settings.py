@@ -134,6 +134,7 @@ AUTH_PASSWORD_VALIDATORS: list[dict[str, Any]] = [
 RATE_LIMITS: dict[str, str] = {
     name: env.str(f"RATE_LIMIT_{name.upper()}", default=default_limit)
     for name, default_limit in {
+        "requests_per_user": "3000/minute",
         "sign_in_per_account": "10/15 minutes",
         "sign_in_per_address": "1000/5 minutes",
         "reset_per_account": "5/hour",
@@ -185,6 +186,7 @@ if bool(BACKUP_PUBLIC_KEYS) != bool(BACKUP_S3_BUCKET or BACKUP_DIRECTORY):
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["kitproof.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["kitproof.core.permissions.HasMinimumRole"],
+    "DEFAULT_THROTTLE_CLASSES": ["kitproof.accounts.rate_limits.UserRequestThrottle"],
     "DEFAULT_PARSER_CLASSES": ["kitproof.core.json_codec.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["kitproof.core.json_codec.JsonRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],

@@ -4,6 +4,7 @@ import logging
 import time
 from collections.abc import Callable
 from functools import cache
+from typing import Any
 
 from django.conf import settings
 from django.utils.crypto import salted_hmac
@@ -12,10 +13,23 @@ from limits.storage import MemoryStorage, RedisStorage
 from limits.strategies import FixedWindowRateLimiter, RateLimiter
 from redis import RedisError
 from rest_framework.exceptions import Throttled
+from rest_framework.request import Request
+from rest_framework.throttling import BaseThrottle
 
 logger = logging.getLogger(__name__)
 
+# After a failure Redis is skipped for this long, so that requests do not each wait for its timeout.
+REDIS_RETRY_SECONDS = 10
+
 fallback_limiter = FixedWindowRateLimiter(MemoryStorage())
+retry_times_by_redis_url: dict[str, float] = {}
+
+
+class UserRequestThrottle(BaseThrottle):
+    def allow_request(self, request: Request, view: Any) -> bool:
+        if request.user.is_authenticated:
+            count_attempt("requests_per_user", str(request.user.pk))
+        return True
 
 
 def count_attempt(limit_name: str, identifier: str) -> None:
@@ -41,11 +55,14 @@ def build_key(limit_name: str, identifier: str) -> str:
 
 
 def run_with_limiter(operation: Callable[[RateLimiter], None]) -> None:
-    try:
-        operation(get_redis_limiter(settings.REDIS_URL, settings.REDIS_KEY_PREFIX))
-    except RedisError as error:
-        logger.warning("Rate limits are counted per process because Redis failed: %s", error)
-        operation(fallback_limiter)
+    if time.monotonic() >= retry_times_by_redis_url.get(settings.REDIS_URL, 0):
+        try:
+            operation(get_redis_limiter(settings.REDIS_URL, settings.REDIS_KEY_PREFIX))
+            return
+        except RedisError as error:
+            logger.warning("Rate limits are counted per process because Redis failed: %s", error)
+            retry_times_by_redis_url[settings.REDIS_URL] = time.monotonic() + REDIS_RETRY_SECONDS
+    operation(fallback_limiter)
 
 
 @cache

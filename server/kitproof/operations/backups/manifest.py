@@ -1,36 +1,38 @@
-"""The list of a backup's media files: one `<media id> <storage name>` line each, in order of id."""
+"""The list of a backup's media files: one `<copy path> <storage name>` line each, grouped by directory."""
 
+import posixpath
 from collections.abc import Iterable, Iterator
+from hashlib import sha256
 from itertools import groupby
-from pathlib import PurePosixPath
 from typing import IO, NamedTuple
+
+from django.conf import settings
 
 from kitproof.media.models import Media, get_thumbnail_name
 from kitproof.operations.backups.destination import MEDIA_DIRECTORY
 
 
 class MediaFile(NamedTuple):
-    media_id: str
+    copy_path: str
     storage_name: str
 
     @property
     def copy_directory(self) -> str:
-        return f"{MEDIA_DIRECTORY}/{self.media_id[:2]}"
-
-    @property
-    def copy_path(self) -> str:
-        return f"{self.copy_directory}/{PurePosixPath(self.storage_name).name}.age"
+        return posixpath.dirname(self.copy_path)
 
 
 def list_media_files() -> Iterator[MediaFile]:
+    # With other keys the paths differ, so no backup relies on a copy that only a retired key can read.
+    key_digest = sha256(",".join(sorted(settings.BACKUP_PUBLIC_KEYS)).encode()).hexdigest()[:8]
     rows = Media.unscoped.exclude(storage_name="").order_by("id").values_list("id", "storage_name")
     for media_id, storage_name in rows.iterator():
-        yield MediaFile(media_id.hex, storage_name)
-        yield MediaFile(media_id.hex, get_thumbnail_name(storage_name))
+        directory = f"{MEDIA_DIRECTORY}/{media_id.hex[:2]}"
+        for name in (storage_name, get_thumbnail_name(storage_name)):
+            yield MediaFile(f"{directory}/{key_digest}-{posixpath.basename(name)}.age", name)
 
 
 def append_to_manifest(manifest: IO[bytes], media_files: Iterable[MediaFile]) -> None:
-    manifest.writelines(f"{file.media_id} {file.storage_name}\n".encode() for file in media_files)
+    manifest.writelines(f"{file.copy_path} {file.storage_name}\n".encode() for file in media_files)
 
 
 def read_manifest(manifest: IO[bytes]) -> Iterator[tuple[str, list[MediaFile]]]:

@@ -114,6 +114,19 @@ def test_restore_ends_every_session_and_replaces_the_sync_epoch(tenant, target_d
     assert target_database.execute(epoch_query, [previous_epoch]).fetchall() == [(False,)]
 
 
+def test_backup_after_a_key_change_needs_only_the_new_key(tenant, settings, key_file, run_restore):
+    create_media(tenant.staff)
+    create_backup()
+    new_key = pyrage.x25519.Identity.generate()
+    key_file.write_text(str(new_key))
+    settings.BACKUP_PUBLIC_KEYS = [str(new_key.to_public())]
+    create_backup()
+
+    process = run_restore()
+
+    assert process.returncode == 0, process.stderr
+
+
 def test_wrong_key_changes_nothing(lost_media, key_file, target_database, run_restore):
     key_file.write_text(str(pyrage.x25519.Identity.generate()))
 
