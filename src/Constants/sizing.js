@@ -1,9 +1,8 @@
 import {RFValue} from 'react-native-responsive-fontsize';
 import {widthPercentageToDP} from 'react-native-responsive-screen';
+import {clampNumber} from '@utils/numbers';
 
 const DESIGN_SCREEN_HEIGHT = 900;
-
-const clampNumber = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** Unclamped, RFValue would double text on a large tablet and shrink it on a small phone. */
 export const scaleFontSize = size =>

@@ -21,3 +21,6 @@ export const formatDistance = metres =>
 /** True for text such as "1,250", whose comma may separate thousands or decimals. */
 export const isAmbiguousDecimal = text =>
   /^[+-]?[1-9]\d{0,2},\d{3}$/.test(text.trim());
+
+export const clampNumber = (value, min, max) =>
+  Math.min(max, Math.max(min, value));

@@ -1,3 +1,5 @@
+import {buildSearchConditions, joinConditions} from './records';
+
 export const getTemplateVersion = async (database, templateId, version) => {
   const [templateVersion = null] = await database.selectData(
     "SELECT data FROM records WHERE entity = 'templateVersion' AND data ->> 'templateId' = ? AND data ->> 'version' = ?",
@@ -5,3 +7,42 @@ export const getTemplateVersion = async (database, templateId, version) => {
   );
   return templateVersion;
 };
+
+/** Newest first. Each version has `previous`, the version before it, or null. */
+export const listTemplateVersions = async (database, {templateId}, limit) => {
+  const versions = await database.selectData(
+    "SELECT data FROM records WHERE entity = 'templateVersion' AND data ->> 'templateId' = ? ORDER BY data ->> 'version' DESC LIMIT ?",
+    [templateId, limit + 1],
+  );
+  return versions
+    .slice(0, limit)
+    .map((version, index) => ({
+      ...version,
+      previous: versions[index + 1] ?? null,
+    }));
+};
+
+export const listTemplates = (database, {isArchived, search}, limit) => {
+  const {sql, parameters} = joinConditions([
+    ["entity = 'template'"],
+    ["(data ->> 'archivedAt' IS NOT NULL) = ?", Number(isArchived)],
+    ...buildSearchConditions(search),
+  ]);
+  return database.selectData(
+    `SELECT data FROM records WHERE ${sql} ORDER BY name, id LIMIT ?`,
+    [...parameters, limit],
+  );
+};
+
+/** Archived assets are not counted. */
+export const countAssetsByTemplateId = async database => {
+  const rows = await database.selectRows(
+    "SELECT data ->> 'templateId' AS id, count(*) AS count FROM records WHERE entity = 'asset' AND status != 'archived' GROUP BY 1",
+  );
+  return Object.fromEntries(rows.map(({id, count}) => [id, count]));
+};
+
+export const listTemplateDrafts = database =>
+  database.selectData(
+    "SELECT data FROM drafts WHERE key GLOB 'template:*' ORDER BY updated_at_ms DESC",
+  );

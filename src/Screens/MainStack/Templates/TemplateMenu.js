@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useArchiveTemplateMutation} from '@api/templatesApi';
+import MenuSheet from '@components/BottomSheets/MenuSheet';
+import IconButton from '@components/Buttons/IconButton';
+import {useToast} from '@providers/ToastProvider';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {TEMPLATE_ROUTES} from './routeNames';
+import TemplateConfirmSheet from './TemplateConfirmSheet';
+
+const TemplateMenu = ({template, assetCount}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {showNotice} = useToast();
+  const menuSheet = useSheet();
+  const archiveSheet = useSheet();
+  const [archiveTemplate] = useArchiveTemplateMutation();
+  const inUseMessage =
+    assetCount > 0 && t('templateDetail.archive.inUse', {count: assetCount});
+  const actions = [
+    {
+      icon: 'content-copy',
+      label: t('templateDetail.duplicate'),
+      onPress: () =>
+        navigation.navigate(TEMPLATE_ROUTES.EDITOR, {sourceId: template.id}),
+    },
+    !template.archivedAt && {
+      icon: 'archive-outline',
+      label: t('templateDetail.archive.action'),
+      hint: inUseMessage,
+      isDestructive: true,
+      onPress: inUseMessage
+        ? () => showNotice(inUseMessage)
+        : archiveSheet.openSheet,
+    },
+  ];
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        size={24}
+        label={t('common.moreActions')}
+        onPress={menuSheet.openSheet}
+      />
+      <MenuSheet {...menuSheet.props} title={template.name} actions={actions} />
+      <TemplateConfirmSheet
+        {...archiveSheet.props}
+        isDestructive
+        template={template}
+        action="archive"
+        sendMutation={archiveTemplate}
+      />
+    </>
+  );
+};
+
+export default TemplateMenu;

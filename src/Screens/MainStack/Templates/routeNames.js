@@ -1,0 +1,4 @@
+export const TEMPLATE_ROUTES = {
+  DETAIL: 'TemplateDetail',
+  EDITOR: 'TemplateEditor',
+};

@@ -1,0 +1,68 @@
+const {
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  signInUser,
+} = require('../e2e/support/app');
+const {
+  appendItem,
+  createTemplate,
+  openEditor,
+} = require('../e2e/support/templates');
+const {captureScreen, signInDemoUser, test} = require('./support');
+
+const openTemplates = async page => {
+  await signInDemoUser(page, 'admin');
+  await openTab(page, 'More');
+  await pressButton(page, 'Templates');
+};
+
+test('template list, detail and editor', async ({page}) => {
+  await openTemplates(page);
+  await captureScreen(page, 'templates-list');
+  await getText(page, 'Power tool check').click();
+  await openTab(page, 'Preview');
+  await captureScreen(page, 'templates-preview');
+  await openTab(page, 'History');
+  await captureScreen(page, 'templates-history');
+  await pressButton(page, 'Edit template');
+  await pressButton(page, 'Move item 1 down');
+  await captureScreen(page, 'templates-editor');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'templates-leave');
+});
+
+test('starter template', async ({page}) => {
+  await openTemplates(page);
+  await getText(page, 'Tower scaffold check').click();
+  await captureScreen(page, 'templates-needs-review');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'templates-menu');
+});
+
+test('new template', async ({page}) => {
+  await openTemplates(page);
+  await openTab(page, 'Archived');
+  await captureScreen(page, 'templates-archived-empty');
+  await pressButton(page, 'New template');
+  await captureScreen(page, 'templates-new');
+  await pressButton(page, 'Add item');
+  await fillField(page, 'What should be checked?', 'Tyre pressure');
+  await page.getByRole('radio', {name: 'Number'}).click();
+  await fillField(page, 'Minimum', '6');
+  await fillField(page, 'Maximum', '4');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'templates-item');
+});
+
+test('template conflict', async ({page, admin}) => {
+  const template = await createTemplate(admin);
+  await signInUser(page, admin);
+  await openEditor(page, template);
+  await pressButton(page, 'Move item 1 down');
+  await appendItem(admin, template, 'Stops when the trigger is released');
+  await pressButton(page, 'Save');
+  await getText(page, 'There is a newer version').waitFor();
+  await captureScreen(page, 'templates-conflict');
+});
