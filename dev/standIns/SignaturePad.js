@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 
-const SignaturePad = ({inkColor, backgroundColor, onStrokeStart, onChange}) => {
+const SignaturePad = ({inkColor, backgroundColor, onChange}) => {
   const pointCountRef = useRef(0);
   const canvasStyle = {
     width: '100%',
@@ -36,7 +36,6 @@ const SignaturePad = ({inkColor, backgroundColor, onStrokeStart, onChange}) => {
     canvas.setPointerCapture(event.pointerId);
     context.beginPath();
     addPoint(event);
-    onStrokeStart();
   };
 
   return (

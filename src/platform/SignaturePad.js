@@ -3,15 +3,16 @@ import SignatureCanvas from 'react-native-signature-canvas';
 
 const PAGE_STYLE = `
   body, html { height: 100%; }
-  .m-signature-pad, .m-signature-pad--body { border: none; box-shadow: none; }
+  .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas { border: none; box-shadow: none; }
   .m-signature-pad--footer { display: none; }
 `;
 
 /**
  * Fills its parent. Calls `onChange({pointCount, pngBase64})` after each stroke.
- * Remount it with a new `key` to clear it.
+ * Remount it with a new `key` to clear it. The library drops the background when it resizes an
+ * empty canvas, so the PNG can be transparent; the server flattens it onto white.
  */
-const SignaturePad = ({inkColor, backgroundColor, onStrokeStart, onChange}) => {
+const SignaturePad = ({inkColor, backgroundColor, onChange}) => {
   const canvasRef = useRef(null);
   const pointCountRef = useRef(0);
 
@@ -29,7 +30,10 @@ const SignaturePad = ({inkColor, backgroundColor, onStrokeStart, onChange}) => {
       penColor={inkColor}
       backgroundColor={backgroundColor}
       webStyle={PAGE_STYLE}
-      onBegin={onStrokeStart}
+      // On Android this stops the enclosing ScrollView from intercepting a stroke.
+      nestedScrollEnabled
+      minWidth={1}
+      maxWidth={3}
       onEnd={() => canvasRef.current.getData()}
       onGetData={handleStrokes}
       onOK={dataUrl =>

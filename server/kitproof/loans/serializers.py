@@ -139,8 +139,11 @@ class LoanExtensionInputSerializer(CamelCaseSerializer):
 
 
 class LoanSettlementSerializer(CamelCaseSerializer):
-    is_held_by_borrower = serializers.BooleanField(
-        help_text="True keeps this loan and closes the asset's other open loans. False closes this loan."
+    kept_loan_id = RelatedIdField(
+        Loan,
+        source="kept_loan",
+        allow_null=True,
+        help_text="The loan of the user who has the asset. Every other open loan of the asset is closed.",
     )
     note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
 

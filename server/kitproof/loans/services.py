@@ -39,13 +39,15 @@ def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") 
     return loan
 
 
-def settle_conflict(*, actor: User, loan: Loan, is_held_by_borrower: bool, note: str) -> Loan:
-    """Keep `loan` and close the asset's other open loans, or close `loan` alone. No record is deleted."""
+def settle_conflict(*, actor: User, loan: Loan, kept_loan: Loan | None, note: str) -> Loan:
+    """Close every open loan of the asset of `loan` except `kept_loan`. No record is deleted."""
+    if kept_loan and kept_loan.asset_id != loan.asset_id:
+        raise RequestError("validation_error", "The kept loan is for another asset.", field_name="keptLoanId")
     with begin_write(actor) as write:
-        loan = reload_open_loan(write, loan)
-        other_loans = list(loan.asset.loans.filter(returned_at=None).exclude(pk=loan.pk))
-        if not any(open_loan.has_conflict for open_loan in [loan, *other_loans]):
-            raise ConflictError("loan_already_settled", f"Loan {loan.id} is not part of a conflict.")
+        loan = write.reload_row(loan)
+        if loan.returned_at or not loan.has_conflict:
+            raise ConflictError("loan_already_settled", f"Loan {loan.id} has no open conflict.")
+        kept_loan = reload_open_loan(write, kept_loan) if kept_loan else None
         settlement = {
             "has_conflict": False,
             "settled_by": actor,
@@ -53,12 +55,13 @@ def settle_conflict(*, actor: User, loan: Loan, is_held_by_borrower: bool, note:
             "settlement_note": note,
         }
         closure = settlement | {"status": LoanStatus.RETURNED, "returned_at": write.now}
-        closed_loans = other_loans if is_held_by_borrower else [loan]
+        closed_loans = [other for other in loan.asset.loans.filter(returned_at=None) if other != kept_loan]
         # The closures come first, because `loan_open_unique` is checked per statement.
         write.update_rows([(closed_loan, closure) for closed_loan in closed_loans], action="settled")
-        write.update_rows([(loan, settlement)], action="settled")
+        if kept_loan:
+            write.update_row(kept_loan, action="settled", **settlement)
         refresh_asset_status(write, loan.asset)
-    return loan
+        return write.reload_row(loan)
 
 
 def reload_open_loan(write: Write, loan: Loan) -> Loan:

@@ -6,13 +6,13 @@ const SEARCH_TEXT =
   "asset.search_text || ' ' || coalesce(borrower.search_text, '')";
 
 /** CROSS JOIN fixes the join order in SQLite, so the cost does not grow with the number of assets. */
-const buildOpenRecordSource = (
+const buildRecordSource = (
   entity,
-  {search, assetId, borrowerUserId, dueBeforeMs},
+  {search, assetId, borrowerUserId, dueBeforeMs, isOpen = true},
 ) => {
   const {sql, parameters} = joinConditions([
     ['record.entity = ?', entity],
-    [OPEN_CONDITION],
+    [isOpen ? OPEN_CONDITION : `NOT (${OPEN_CONDITION})`],
     assetId && ['record.asset_id = ?', assetId],
     borrowerUserId && ["record.data ->> 'borrowerUserId' = ?", borrowerUserId],
     dueBeforeMs && ['record.due_at_ms < ?', dueBeforeMs],
@@ -29,7 +29,7 @@ const buildOpenRecordSource = (
 
 /** Each loan has its `asset`. Unsafe assets come first, then conflicts, then the earliest due. */
 export const listOpenLoans = (database, filters, limit = -1) => {
-  const {sql, parameters} = buildOpenRecordSource('loan', filters);
+  const {sql, parameters} = buildRecordSource('loan', filters);
   return database.selectData(
     `SELECT json_set(record.data, '$.asset', json(asset.data)) AS data FROM ${sql}
      ORDER BY asset.status = 'out_of_service' DESC, record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
@@ -38,9 +38,15 @@ export const listOpenLoans = (database, filters, limit = -1) => {
   );
 };
 
+/** Returns the loans whose return was signed on this device and has not been pulled back yet. */
+export const listLocallyReturnedLoans = (database, filters) => {
+  const {sql, parameters} = buildRecordSource('loan', {...filters, isOpen: false});
+  return database.selectData(`SELECT record.data FROM ${sql} ORDER BY record.data ->> 'returnedAt' DESC`, parameters);
+};
+
 /** Undecided requests come first, oldest first. */
 export const listOpenLoanRequests = (database, filters) => {
-  const {sql, parameters} = buildOpenRecordSource('loanRequest', filters);
+  const {sql, parameters} = buildRecordSource('loanRequest', filters);
   return database.selectData(
     `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'requestedAt'`,
     parameters,
@@ -48,7 +54,7 @@ export const listOpenLoanRequests = (database, filters) => {
 };
 
 const countOpenRecords = async (database, entity, filters) => {
-  const {sql, parameters} = buildOpenRecordSource(entity, filters);
+  const {sql, parameters} = buildRecordSource(entity, filters);
   const [{count}] = await database.selectRows(
     `SELECT count(*) AS count FROM ${sql}`,
     parameters,

@@ -11,7 +11,6 @@ from kitproof.media.tests.factories import create_media
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
 
 FUTURE_INSTANT = "2199-01-01T12:00:00Z"
-SETTLEMENT_BODY = {"isHeldByBorrower": True, "note": "Seen in their van"}
 
 
 def build_lend_call(tenant, actor):
@@ -26,6 +25,11 @@ def build_lend_call(tenant, actor):
 def build_return_call(tenant, actor):
     body = build_return_body(returnSignatureKey=str(create_media(actor, "signature").id))
     return Call({"id": create_loan(tenant).id}, body)
+
+
+def build_settle_call(tenant, actor):
+    loan = create_conflicting_loan(tenant)
+    return Call({"id": loan.id}, {"keptLoanId": str(loan.id), "note": "Seen in their van"})
 
 
 def build_request_call(tenant, actor):
@@ -43,7 +47,7 @@ ACCESS_CASES = [
         "POST /loans/{id}/extend", "supervisor", build_detail_call(create_loan, {"dueAt": FUTURE_INSTANT})
     ),
     AccessCase(
-        "POST /loans/{id}/settle", "supervisor", build_detail_call(create_conflicting_loan, SETTLEMENT_BODY)
+        "POST /loans/{id}/settle", "supervisor", build_settle_call
     ),
     AccessCase("GET /loan-requests", "staff", build_list_call(create_loan_request)),
     AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_loan_request)),

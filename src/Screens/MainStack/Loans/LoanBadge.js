@@ -8,10 +8,11 @@ const STATE_STYLES = {
   dueToday: {fill: 'due', icon: 'clock-outline'},
   out: {fill: 'primary', icon: 'swap-horizontal'},
   returned: {fill: 'success', icon: 'check-circle-outline'},
+  worse: {fill: 'overdue', icon: 'trending-down'},
   closed: {fill: 'neutral', icon: 'close-circle-outline'},
 };
 
-/** `state` is a result of `getLoanState`. */
+/** `state` is a key of `loans.badges`. */
 const LoanBadge = ({state}) => {
   const {t} = useTranslation();
   return (

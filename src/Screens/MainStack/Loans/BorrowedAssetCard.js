@@ -1,0 +1,22 @@
+import RecordCard from '@components/Cards/RecordCard';
+import Thumbnail from '@components/Media/Thumbnail';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails} from '@utils/text';
+import {useLoanLookups} from './useLoanLookups';
+
+/** A list item that names the asset and borrower of `record`, a loan or a loan request. */
+const BorrowedAssetCard = ({record, onSelect, ...cardProps}) => {
+  const asset = useLocalRecord('asset', record.assetId) ?? record.asset;
+  const {borrowerName} = useLoanLookups(record);
+  return (
+    <RecordCard
+      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
+      title={asset?.name}
+      subtitle={joinDetails(asset?.assetTag, borrowerName)}
+      onPress={() => onSelect(record.id)}
+      {...cardProps}
+    />
+  );
+};
+
+export default BorrowedAssetCard;

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import PendingScreen from '@components/States/PendingScreen';
+import {useHasRole} from '@providers/AccountContext';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {getRequestState} from '../loanRules';
+import ResultScreen from '../Signing/ResultScreen';
+import LendFlow from './LendFlow';
+import LendResult from './LendResult';
+import {useHandover} from './useHandover';
+
+const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
+  const {t} = useTranslation();
+  const handover = useHandover({assetId, loanRequest});
+  return handover ? <LendFlow handover={handover} onFinished={onFinished} /> : <PendingScreen title={t('lend.title')} />;
+};
+
+/** Route parameters: `assetId`, and `loanRequestId` of its approved request. Staff need both. */
+const LendEquipment = ({route}) => {
+  const {t} = useTranslation();
+  const {assetId, loanRequestId} = route.params ?? {};
+  const isSupervisor = useHasRole('supervisor');
+  const loanRequest = useLocalRecord('loanRequest', loanRequestId);
+  const [result, setResult] = useState(null);
+
+  if (result) {
+    return <LendResult {...result} />;
+  }
+  if (loanRequest === undefined) {
+    return <PendingScreen title={t('lend.title')} />;
+  }
+  const isApproved = loanRequestId ? loanRequest && getRequestState(loanRequest) === 'approved' : isSupervisor;
+  return isApproved ? (
+    <HandoverLoader assetId={assetId} loanRequest={loanRequest} onFinished={setResult} />
+  ) : (
+    <ResultScreen
+      title={t('lend.title')}
+      verdict={{icon: 'lock-outline', title: t('lend.notApproved'), message: t('errors.loan_not_approved')}}
+    />
+  );
+};
+
+export default LendEquipment;

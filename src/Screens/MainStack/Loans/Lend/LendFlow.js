@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {describeUnavailability} from '../loanRules';
+import ConditionsStep from '../Signing/ConditionsStep';
+import SignatureStep from '../Signing/SignatureStep';
+import StepFlow from '../Signing/StepFlow';
+import AssetWarnings from './AssetWarnings';
+import TermsCard from './TermsCard';
+import TermsStep from './TermsStep';
+import WithdrawSheet from './WithdrawSheet';
+
+const STEPS = ['terms', 'condition', 'signature'];
+
+/** `handover` is the result of `useHandover`. `onFinished` receives the props of `LendResult`. */
+const LendFlow = ({handover, onFinished}) => {
+  const {t} = useTranslation();
+  const [step, setStep] = useState(STEPS[0]);
+  const withdrawSheet = useSheet();
+  const {items, terms, timeZone, updateDraft} = handover;
+  if (items.length === 0 && step !== 'terms') {
+    setStep('terms');
+  }
+
+  const unserviceableItems = items.filter(item => item.condition.score === UNSERVICEABLE_SCORE);
+  const disabledReason = items.map(item => describeUnavailability(item.asset)).find(Boolean);
+
+  const [removeAssets] = useAsyncAction(async removedIds => {
+    const assetIds = terms.assetIds.filter(id => !removedIds.includes(id));
+    if (assetIds.length > 0) {
+      updateDraft(() => ({assetIds}));
+    } else {
+      await handover.discardDraft();
+      onFinished({responses: Promise.resolve([]), terms, timeZone});
+    }
+  });
+
+  const submitLoans = async signature => {
+    const {responses} = await handover.submitHandover(signature);
+    onFinished({responses, terms, timeZone});
+  };
+
+  const warnings = <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />;
+
+  return (
+    <StepFlow
+      title={t('lend.title')}
+      steps={STEPS}
+      step={step}
+      onStepChange={setStep}
+      hasEdits={handover.hasEdits}
+      conditions={items.map(item => item.condition)}
+      discardDraft={handover.discardDraft}>
+      {step === 'terms' && (
+        <TermsStep handover={handover} disabledReason={disabledReason} onContinue={() => setStep('condition')}>
+          {warnings}
+        </TermsStep>
+      )}
+      {step === 'condition' && (
+        <ConditionsStep
+          items={items}
+          updateDraft={updateDraft}
+          onContinue={unserviceableItems.length > 0 ? withdrawSheet.openSheet : () => setStep('signature')}>
+          {warnings}
+        </ConditionsStep>
+      )}
+      {step === 'signature' && (
+        <SignatureStep
+          key={terms.assetIds.join()}
+          title={t('signature.borrower')}
+          statement={t('lend.statement', {count: items.length})}
+          submitLabel={t('lend.confirm')}
+          disabledReason={disabledReason}
+          onSubmit={submitLoans}>
+          {warnings}
+          <TermsCard handover={handover} />
+        </SignatureStep>
+      )}
+      <WithdrawSheet
+        {...withdrawSheet.props}
+        items={unserviceableItems}
+        onConfirmed={() => removeAssets(unserviceableItems.map(item => item.id))}
+      />
+    </StepFlow>
+  );
+};
+
+export default LendFlow;

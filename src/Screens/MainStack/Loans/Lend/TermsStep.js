@@ -1,0 +1,60 @@
+import {yupToFormErrors} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import Card from '@components/Cards/Card';
+import SelectField from '@components/Forms/SelectField';
+import {useLookup} from '@providers/LookupProvider';
+import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import {buildRecordOptions} from '@utils/text';
+import DueBackField from '../DueBackField';
+import StepScreen from '../Signing/StepScreen';
+import {TERMS_SCHEMA} from './lendDraft';
+import TermsCard from './TermsCard';
+
+const validateTerms = terms => {
+  try {
+    TERMS_SCHEMA.validateSync(terms, {abortEarly: false});
+    return null;
+  } catch (error) {
+    return yupToFormErrors(error);
+  }
+};
+
+const TermsStep = ({handover, disabledReason, onContinue, children}) => {
+  const {t} = useTranslation();
+  const activeUsers = useLookup('user').list.filter(user => user.active);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const {terms, timeZone, isResumed, updateDraft} = handover;
+  const errors = validateTerms(terms);
+
+  const getFieldProps = name => ({
+    value: terms[name],
+    error: hasAttempted && errors?.[name],
+    onChange: value => updateDraft(() => ({[name]: value})),
+  });
+
+  return (
+    <StepScreen
+      errorMessage={hasAttempted && errors && t('forms.invalid')}
+      action={{disabledReason, onPress: errors ? () => setHasAttempted(true) : onContinue}}>
+      {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
+      {children}
+      {terms.loanRequestId ? (
+        <TermsCard handover={handover} />
+      ) : (
+        <>
+          <Card>
+            <AssetPickerField label={t('loans.equipment')} isRequired status="available" {...getFieldProps('assetIds')} />
+          </Card>
+          <Card>
+            <SelectField label={t('loans.borrower')} isRequired options={buildRecordOptions(activeUsers)} {...getFieldProps('borrowerUserId')} />
+            <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />
+          </Card>
+        </>
+      )}
+    </StepScreen>
+  );
+};
+
+export default TermsStep;

@@ -1,0 +1,42 @@
+import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {useCurrentUser, useHasRole} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import {listHandoverAssets} from '@sync/queries/loans';
+import {useDraft} from '@utils/Hooks/useDraft';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {getPresetDueAt} from '../dueDates';
+import {buildLendEntries, createLendDraft} from './lendDraft';
+
+/**
+ * The draft of a handover, joined with the current state of its assets. Undefined while loading.
+ * An approved `loanRequest` fixes the borrower and the due date.
+ */
+export const useHandover = ({assetId, loanRequest}) => {
+  const user = useCurrentUser();
+  const isSupervisor = useHasRole('supervisor');
+  const sites = useLookup('site');
+  const {draft, submitDraft, ...draftState} = useDraft(`loan:${loanRequest?.id ?? assetId ?? 'new'}`, () => createLendDraft(assetId));
+  const assets = useLocalQuery(listHandoverAssets, draft?.assetIds ?? []);
+  if (!draft || !assets) {
+    return undefined;
+  }
+
+  const {timeZone} = sites.byId[assets[0]?.siteId] ?? sites.list[0] ?? {};
+  const items = assets.map(asset => ({id: asset.id, asset, condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION}));
+  const terms = {
+    assetIds: assets.map(asset => asset.id),
+    borrowerUserId: loanRequest?.borrowerUserId ?? draft.borrowerUserId,
+    dueAt: loanRequest?.dueAt ?? draft.dueAt ?? getPresetDueAt('today', timeZone),
+    issuedBy: isSupervisor ? user.id : loanRequest.decidedBy,
+    loanRequestId: loanRequest?.id ?? null,
+  };
+
+  return {
+    ...draftState,
+    items,
+    terms,
+    timeZone,
+    hasEdits: JSON.stringify(draft) !== JSON.stringify(createLendDraft(assetId)),
+    submitHandover: signature => submitDraft(buildLendEntries(items, terms, signature), {isRefusalFinal: true}),
+  };
+};

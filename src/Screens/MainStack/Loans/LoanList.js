@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import FloatingButton from '@components/Buttons/FloatingButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import PagedList from '@components/Lists/PagedList';
+import EmptyState from '@components/States/EmptyState';
+import NoResults from '@components/States/NoResults';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import SearchField from '@components/TextInput/SearchField';
+import {ROUTES} from '@constants/routeNames';
+import {useHasRole} from '@providers/AccountContext';
+import {countOpenLoanRequests, countOpenLoans} from '@sync/queries/loans';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import LoanListItem from './LoanListItem';
+import {LOAN_ROUTES} from './loanRouteNames';
+import LoanRequestListItem from './Requests/LoanRequestListItem';
+import {useLoanList} from './useLoanList';
+
+const ICONS_BY_TAB = {
+  out: 'swap-horizontal',
+  overdue: 'clock-check-outline',
+  requests: 'hand-extended-outline',
+  returned: 'history',
+};
+
+/** Holds `{tab, setTab, search, setSearch}`, which outlive the list pane. */
+export const LoanFilterContext = createContext(null);
+
+const LoanList = ({selectedId, onSelect}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSupervisor = useHasRole('supervisor');
+  const {tab, setTab, search, setSearch} = useContext(LoanFilterContext);
+  const nowMs = useCurrentMinute();
+  const list = useLoanList({tab, search, nowMs});
+  const countsByTab = {
+    out: useLocalQuery(countOpenLoans, {search}),
+    overdue: useLocalQuery(countOpenLoans, {search, dueBeforeMs: nowMs}),
+    requests: useLocalQuery(countOpenLoanRequests, {search}),
+  };
+  const tabs = Object.keys(ICONS_BY_TAB).map(value => ({value, label: t(`loans.tabs.${value}`), count: countsByTab[value]}));
+
+  const renderItem = item => {
+    const cardProps = {isSelected: item.id === selectedId, onSelect};
+    return tab === 'requests' ? <LoanRequestListItem loanRequest={item} {...cardProps} /> : <LoanListItem loan={item} {...cardProps} />;
+  };
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader leading="none" title={t('routes.Loans')}>
+          <UnderlineTabs tabs={tabs} value={tab} onChange={setTab} />
+        </ScreenHeader>
+      }
+      floatingButton={
+        <FloatingButton
+          icon="plus"
+          label={t(isSupervisor ? 'loans.lend' : 'loans.request')}
+          onPress={() => navigation.navigate(isSupervisor ? ROUTES.LEND_EQUIPMENT : LOAN_ROUTES.REQUEST_EQUIPMENT)}
+        />
+      }>
+      <PagedList
+        key={tab}
+        list={list}
+        hasFloatingButton
+        header={<SearchField label={t('loans.search')} value={search} onChangeText={setSearch} />}
+        emptyState={
+          search ? (
+            <NoResults onClear={() => setSearch('')} />
+          ) : (
+            <EmptyState icon={ICONS_BY_TAB[tab]} title={t(`loans.empty.${tab}`)} message={t(`loans.emptyHint.${tab}`)} />
+          )
+        }
+        renderItem={renderItem}
+      />
+    </ScreenLayout>
+  );
+};
+
+export default LoanList;

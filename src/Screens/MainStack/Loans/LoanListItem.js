@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import UnsentBadge from '@components/Badges/UnsentBadge';
+import {formatDateTime, formatDaysAgo, formatTime} from '@utils/dates';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import BorrowedAssetCard from './BorrowedAssetCard';
+import LoanBadge from './LoanBadge';
+import {getLoanState, hasConditionFallen} from './loanRules';
+import {useLoanLookups} from './useLoanLookups';
+
+const describeLoanTime = (t, loan, state, timeZone) => {
+  if (loan.returnedAt) {
+    return formatDateTime(loan.returnedAt, timeZone);
+  }
+  return state === 'dueToday'
+    ? t('loans.byNote', {when: formatTime(loan.dueAt, timeZone)})
+    : t('loans.dueNote', {when: formatDaysAgo(loan.dueAt, timeZone)});
+};
+
+const LoanListItem = ({loan, ...cardProps}) => {
+  const {t} = useTranslation();
+  useCurrentMinute();
+  const {timeZone} = useLoanLookups(loan);
+  const state = getLoanState(loan, loan.asset, timeZone);
+  return (
+    <BorrowedAssetCard
+      record={loan}
+      badges={
+        <>
+          <LoanBadge state={hasConditionFallen(loan) ? 'worse' : state} />
+          {loan.isUnsent && <UnsentBadge />}
+        </>
+      }
+      note={describeLoanTime(t, loan, state, timeZone)}
+      isNoteUrgent={state === 'overdue'}
+      {...cardProps}
+    />
+  );
+};
+
+export default LoanListItem;

@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {useHasRole} from '@providers/AccountContext';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {LOAN_ROUTES} from '../loanRouteNames';
+
+/** What needs action on an open loan. */
+const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSupervisor = useHasRole('supervisor');
+  const asset = useLocalRecord('asset', assetId);
+  const settleAction = {
+    label: t('loanRecord.settle'),
+    onPress: () => navigation.navigate(LOAN_ROUTES.SETTLE_LOANS, {assetId}),
+  };
+  return (
+    <>
+      {asset?.status === 'out_of_service' && (
+        <Banner tone="danger" icon="cancel" title={t('assetBanner.doNotUse')} message={t('loanRecord.unsafeHint')} />
+      )}
+      {hasConflict && (
+        <Banner
+          tone="warning"
+          icon="call-split"
+          title={t('loanRecord.conflictTitle')}
+          message={t(`loanRecord.conflictReasons.${conflictReason}`)}
+          action={isSupervisor && settleAction}
+        />
+      )}
+    </>
+  );
+};
+
+export default LoanBanners;

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useGetLoanQuery} from '@api/loansApi';
+import AnnotationsCard from '@components/Annotations/AnnotationsCard';
+import RecordNotices from '@components/Banners/RecordNotices';
+import ActionButton from '@components/Buttons/ActionButton';
+import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import PendingScreen from '@components/States/PendingScreen';
+import {useHasRole} from '@providers/AccountContext';
+import {LOAN_ROUTES} from '../loanRouteNames';
+import {useLoanRecord} from '../useLoanRecord';
+import LoanBanners from './LoanBanners';
+import LoanChangesCard from './LoanChangesCard';
+import LoanEvidenceCard from './LoanEvidenceCard';
+import LoanTermsCard from './LoanTermsCard';
+
+const LoanRecord = ({id}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSupervisor = useHasRole('supervisor');
+  const {record: loan, error, refetch} = useLoanRecord('loan', id, useGetLoanQuery);
+  if (!loan) {
+    return <PendingScreen title={t('loanRecord.title')} error={error} onRetry={refetch} />;
+  }
+
+  const isOpen = !loan.returnedAt;
+  const actions = (
+    <>
+      {isSupervisor && (
+        <ActionButton
+          variant="secondary"
+          label={t('extendLoan.action')}
+          disabledReason={loan.isUnsent && t('extendLoan.unsent')}
+          onPress={() => navigation.navigate(LOAN_ROUTES.EXTEND_LOAN, {id})}
+        />
+      )}
+      <ActionButton label={t('loans.return')} onPress={() => navigation.navigate(LOAN_ROUTES.RETURN_EQUIPMENT, {id})} />
+    </>
+  );
+
+  return (
+    <ScreenLayout header={<ScreenHeader title={t('loanRecord.title')} />} footer={isOpen && actions}>
+      <ScrollContent>
+        {isOpen && <LoanBanners loan={loan} />}
+        <RecordNotices record={loan} />
+        <LinkedAssetCard assetId={loan.assetId} />
+        <LoanTermsCard loan={loan} />
+        <LoanEvidenceCard loan={loan} />
+        <LoanChangesCard loan={loan} />
+        <AnnotationsCard subjectField="loanId" subjectId={id} assetId={loan.assetId} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default LoanRecord;

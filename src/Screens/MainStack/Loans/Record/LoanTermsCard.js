@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import DetailRow from '@components/Cards/DetailRow';
+import SectionCard from '@components/Cards/SectionCard';
+import {useLookup} from '@providers/LookupProvider';
+import {formatDateTime} from '@utils/dates';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import LoanBadge from '../LoanBadge';
+import {getLoanState} from '../loanRules';
+import {useLoanLookups} from '../useLoanLookups';
+
+const LoanTermsCard = ({loan}) => {
+  const {t} = useTranslation();
+  useCurrentMinute();
+  const issuer = useLookup('user').byId[loan.issuedBy];
+  const {borrowerName, timeZone} = useLoanLookups(loan);
+  // The state of the asset has its own banner on this screen.
+  const state = getLoanState(loan, null, timeZone);
+  return (
+    <SectionCard>
+      <DetailRow label={t('loanRequest.status')}>
+        <LoanBadge state={state} />
+      </DetailRow>
+      <DetailRow label={t('loans.borrower')} value={borrowerName} />
+      <DetailRow label={t('loanRecord.issuedBy')} value={issuer?.name} />
+      <DetailRow label={t('loanRecord.lent')} value={formatDateTime(loan.outAt, timeZone)} />
+      <DetailRow label={t('loans.dueBack')} value={formatDateTime(loan.dueAt, timeZone)} valueColor={state === 'overdue' ? 'danger' : undefined} />
+      {loan.extensions.length > 0 && <DetailRow label={t('loanRecord.signedDue')} value={formatDateTime(loan.signedDueAt, timeZone)} />}
+      {Boolean(loan.returnedAt) && <DetailRow label={t(`loans.badges.${state}`)} value={formatDateTime(loan.returnedAt, timeZone)} />}
+    </SectionCard>
+  );
+};
+
+export default LoanTermsCard;

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import {getRequestState} from '../loanRules';
+
+const STATE_STYLES = {
+  requested: {fill: 'due', icon: 'timer-sand'},
+  approved: {fill: 'success', icon: 'check-circle-outline'},
+  declined: {fill: 'danger', icon: 'close-circle-outline'},
+  cancelled: {fill: 'neutral', icon: 'minus-circle-outline'},
+  expired: {fill: 'neutral', icon: 'clock-remove-outline'},
+  fulfilled: {fill: 'primary', icon: 'swap-horizontal'},
+};
+
+const LoanRequestBadge = ({loanRequest}) => {
+  const {t} = useTranslation();
+  const state = getRequestState(loanRequest);
+  return <StatusBadge {...STATE_STYLES[state]} label={t(`loanRequest.statuses.${state}`)} />;
+};
+
+export default LoanRequestBadge;

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import DetailRow from '@components/Cards/DetailRow';
+import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import {useLookup} from '@providers/LookupProvider';
+import {formatDateTime} from '@utils/dates';
+import {getRequestState, isRequestOpen} from '../loanRules';
+import {useLoanLookups} from '../useLoanLookups';
+import LoanRequestBadge from './LoanRequestBadge';
+
+const LoanRequestSummary = ({loanRequest}) => {
+  const {t} = useTranslation();
+  const {assetId, requestedAt, dueAt, note, decidedBy, decisionReason} = loanRequest;
+  const {borrowerName, timeZone} = useLoanLookups(loanRequest);
+  const supervisor = useLookup('user').byId[decidedBy];
+  return (
+    <>
+      {isRequestOpen(loanRequest) && <Banner message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)} />}
+      <LinkedAssetCard assetId={assetId} />
+      <SectionCard>
+        <DetailRow label={t('loanRequest.status')}>
+          <LoanRequestBadge loanRequest={loanRequest} />
+        </DetailRow>
+        <DetailRow label={t('loans.borrower')} value={borrowerName} />
+        <DetailRow label={t('loanRequest.requestedAt')} value={formatDateTime(requestedAt, timeZone)} />
+        <DetailRow label={t('loans.dueBack')} value={formatDateTime(dueAt, timeZone)} />
+        {Boolean(note) && <ListRow title={t('loanRequest.note')} subtitle={note} />}
+        {supervisor && <DetailRow label={t('loanRequest.decidedBy')} value={supervisor.name} />}
+        {Boolean(decisionReason) && <ListRow title={t('loanRequest.reason')} subtitle={decisionReason} />}
+      </SectionCard>
+    </>
+  );
+};
+
+export default LoanRequestSummary;

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import PendingScreen from '@components/States/PendingScreen';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import ResultScreen from '../Signing/ResultScreen';
+import ReturnFlow from './ReturnFlow';
+import ReturnResult from './ReturnResult';
+
+const ReturnEquipment = ({route}) => {
+  const {t} = useTranslation();
+  const loan = useLocalRecord('loan', route.params.id);
+  const [returnedLoans, setReturnedLoans] = useState(null);
+
+  if (returnedLoans) {
+    return <ReturnResult loans={returnedLoans} />;
+  }
+  if (loan === undefined) {
+    return <PendingScreen title={t('loanReturn.title')} />;
+  }
+  return loan ? (
+    <ReturnFlow loan={loan} onFinished={setReturnedLoans} />
+  ) : (
+    <ResultScreen
+      title={t('loanReturn.title')}
+      verdict={{icon: 'check-circle-outline', title: t('loanReturn.alreadyBack'), message: t('errors.loan_already_returned')}}
+    />
+  );
+};
+
+export default ReturnEquipment;

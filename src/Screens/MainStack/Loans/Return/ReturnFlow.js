@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import PendingScreen from '@components/States/PendingScreen';
+import {useSyncEngine} from '@providers/AccountContext';
+import {listOpenLoans} from '@sync/queries/loans';
+import {useDraft} from '@utils/Hooks/useDraft';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import ConditionsStep from '../Signing/ConditionsStep';
+import StepFlow from '../Signing/StepFlow';
+import OtherLoansCard from './OtherLoansCard';
+import {buildReturnEntry, createReturnDraft} from './returnDraft';
+import ReturnSignatureStep from './ReturnSignatureStep';
+
+const STEPS = ['condition', 'signature'];
+
+/** `onFinished` receives the returned loans. */
+const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
+  const {t} = useTranslation();
+  const {database} = useSyncEngine();
+  const [step, setStep] = useState(STEPS[0]);
+  const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(`loanReturn:${loanId}`, createReturnDraft);
+  const borrowerLoans = useLocalQuery(listOpenLoans, {borrowerUserId});
+  const firstLoan = borrowerLoans?.find(loan => loan.id === loanId);
+  if (!draft || !firstLoan) {
+    return <PendingScreen title={t('loanReturn.title')} />;
+  }
+
+  const otherLoans = borrowerLoans.filter(loan => loan !== firstLoan);
+  const additionalLoans = otherLoans.filter(loan => draft.additionalLoanIds.includes(loan.id));
+  const items = [firstLoan, ...additionalLoans].map(loan => ({...loan, condition: draft.conditionsById[loan.id] ?? EMPTY_CONDITION}));
+
+  const submitReturns = async (signature, signerId) => {
+    const entries = await Promise.all(
+      items.map(async item => {
+        const assetLoans = await listOpenLoans(database, {assetId: item.assetId});
+        return buildReturnEntry(item, {signature, signerId, assetLoans});
+      }),
+    );
+    await submitDraft(entries);
+    onFinished(items.map(item => ({...item, returnCondition: item.condition})));
+  };
+
+  return (
+    <StepFlow
+      title={t('loanReturn.title')}
+      steps={STEPS}
+      step={step}
+      onStepChange={setStep}
+      hasEdits={Object.keys(draft.conditionsById).length > 0}
+      conditions={items.map(item => item.condition)}
+      discardDraft={discardDraft}>
+      {step === 'condition' ? (
+        <ConditionsStep items={items} updateDraft={updateDraft} onContinue={() => setStep('signature')}>
+          {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
+          <OtherLoansCard
+            loans={otherLoans}
+            selectedIds={draft.additionalLoanIds}
+            onChange={additionalLoanIds => updateDraft(() => ({additionalLoanIds}))}
+          />
+        </ConditionsStep>
+      ) : (
+        <ReturnSignatureStep items={items} onSubmit={submitReturns} />
+      )}
+    </StepFlow>
+  );
+};
+
+export default ReturnFlow;

@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import Banner from '@components/Banners/Banner';
+import SectionCard from '@components/Cards/SectionCard';
+import {describeCondition} from '@components/Condition/conditionScores';
+import {ROUTES} from '@constants/routeNames';
+import {listHandoverAssets} from '@sync/queries/loans';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {hasConditionFallen} from '../loanRules';
+import AssetRow from '../Signing/AssetRow';
+import ResultScreen from '../Signing/ResultScreen';
+import {useLoanLookups} from '../useLoanLookups';
+
+// The server opens the issue for an unserviceable item.
+const needsIssueOffer = loan => hasConditionFallen(loan) && loan.returnCondition.score !== UNSERVICEABLE_SCORE;
+
+const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const title = t('loanReturn.worse', {name: asset.name});
+  const message = t('loanReturn.worseHint', {
+    before: describeCondition(outCondition.score),
+    after: describeCondition(returnCondition.score),
+  });
+  const reportIssue = () =>
+    navigation.navigate(ROUTES.REPORT_ISSUE, {assetId: asset.id, description: `${title}. ${message}`, photoKeys: returnCondition.photoKeys});
+  return <Banner tone="warning" icon="trending-down" title={title} message={message} action={{label: t('assetDetail.reportIssue'), onPress: reportIssue}} />;
+};
+
+const ReturnResult = ({loans}) => {
+  const {t} = useTranslation();
+  const {borrowerName} = useLoanLookups(loans[0]);
+  const assetIds = [...new Set(loans.map(loan => loan.assetId))];
+  const assets = useLocalQuery(listHandoverAssets, assetIds) ?? [];
+
+  return (
+    <ResultScreen
+      title={t('loanReturn.title')}
+      isUnsent={assets.some(asset => asset.isUnsent)}
+      verdict={{
+        icon: 'check-bold',
+        fill: 'success',
+        title: t('loanReturn.returned'),
+        message: t('loanReturn.returnedHint', {count: loans.length, name: borrowerName}),
+      }}>
+      {assets
+        .filter(asset => asset.status === 'out_of_service')
+        .map(({id, name}) => (
+          <Banner key={id} tone="danger" icon="cancel" title={t('assetBanner.doNotUse')} message={t('loanReturn.staysOut', {name})} />
+        ))}
+      {loans.filter(needsIssueOffer).map(loan => (
+        <IssueOffer key={loan.id} loan={loan} />
+      ))}
+      <SectionCard>
+        {assets.map(asset => (
+          <AssetRow key={asset.id} asset={asset} trailing={<AssetStatusBadge status={asset.status} />} />
+        ))}
+      </SectionCard>
+    </ResultScreen>
+  );
+};
+
+export default ReturnResult;

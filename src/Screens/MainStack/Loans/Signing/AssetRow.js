@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/Cards/ListRow';
+import Thumbnail from '@components/Media/Thumbnail';
+import {joinDetails} from '@utils/text';
+
+/** With `condition`, the row shows its photo and score. */
+const AssetRow = ({asset, condition, note, trailing}) => {
+  const {t} = useTranslation();
+  const conditionNote =
+    condition && t('loans.conditionNote', {score: condition.score, name: t(`condition.names.${condition.score}`)});
+  return (
+    <ListRow
+      leading={<Thumbnail mediaKey={(condition ?? asset).photoKeys[0]} />}
+      title={asset.name}
+      subtitle={joinDetails(asset.assetTag, conditionNote, note)}
+      trailing={trailing}
+    />
+  );
+};
+
+export default AssetRow;

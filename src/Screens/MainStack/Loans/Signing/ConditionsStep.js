@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '@components/Cards/Card';
+import ConditionField from '@components/Condition/ConditionField';
+import ConditionSummary, {ConditionComparison} from '../ConditionSummary';
+import {hasConditionFallen, isConditionComplete} from '../loanRules';
+import AssetRow from './AssetRow';
+import StepScreen from './StepScreen';
+
+/**
+ * A photo and a score for each item. An item with `outCondition` shows it beside the new one.
+ * @param {{id: string, asset: object, condition: object, outCondition?: object}[]} props.items
+ * @param props.updateDraft updates a draft that has `conditionsById`, keyed by item id
+ * @param props.children content above the items
+ */
+const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
+  const {t} = useTranslation();
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const isComplete = items.every(item => isConditionComplete(item.condition));
+
+  const updateCondition = (item, changes) =>
+    updateDraft(({conditionsById}) => ({
+      conditionsById: {...conditionsById, [item.id]: {...item.condition, ...conditionsById[item.id], ...changes}},
+    }));
+
+  const getErrors = ({score, photoKeys}) => ({
+    score: hasAttempted && score === null && t('condition.scoreRequired'),
+    photoKeys: hasAttempted && photoKeys.length === 0 && t('validation.photoRequired'),
+  });
+
+  return (
+    <StepScreen
+      errorMessage={hasAttempted && !isComplete && t('loanFlow.incomplete')}
+      action={{onPress: isComplete ? onContinue : () => setHasAttempted(true)}}>
+      {children}
+      {items.map(item => (
+        <Card key={item.id} role="group" aria-label={item.asset.name}>
+          <AssetRow asset={item.asset} />
+          {item.outCondition && (
+            <ConditionComparison>
+              <ConditionSummary label={t('loanReturn.atHandover')} condition={item.outCondition} />
+              <ConditionSummary
+                label={t('loanReturn.atReturn')}
+                condition={item.condition}
+                isWorse={hasConditionFallen({outCondition: item.outCondition, returnCondition: item.condition})}
+              />
+            </ConditionComparison>
+          )}
+          <ConditionField
+            assetId={item.asset.id}
+            isPhotoRequired
+            value={item.condition}
+            errors={getErrors(item.condition)}
+            onChange={changes => updateCondition(item, changes)}
+          />
+        </Card>
+      ))}
+    </StepScreen>
+  );
+};
+
+export default ConditionsStep;

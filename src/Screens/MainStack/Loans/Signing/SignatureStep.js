@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSyncEngine} from '@providers/AccountContext';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {MIN_SIGNATURE_POINT_COUNT} from '../loanRules';
+import SignatureCard from './SignatureCard';
+import StepScreen from './StepScreen';
+
+/**
+ * `children` shows what is signed. The signature is never part of a draft: change the `key` when
+ * the terms change, and it must be given again.
+ * @param {(signature: {key: string, pointCount: number}) => Promise<void>} props.onSubmit
+ */
+const SignatureStep = ({title, statement, submitLabel, disabledReason, onSubmit, children}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {media} = useSyncEngine();
+  const scrollViewRef = useRef(null);
+  const [signature, setSignature] = useState(null);
+  const [isDrawing, setIsDrawing] = useState(false);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const isSigned = signature?.pointCount >= MIN_SIGNATURE_POINT_COUNT;
+
+  // On iOS a stroke to the right would otherwise start the back gesture.
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: false});
+    return () => navigation.setOptions({gestureEnabled: true});
+  }, [navigation]);
+
+  const [submitSignature, isSubmitting] = useAsyncAction(async () => {
+    const key = await media.storeSignature(signature.pngBase64);
+    await onSubmit({key, pointCount: signature.pointCount});
+  });
+
+  const showSignatureError = () => {
+    setHasAttempted(true);
+    scrollViewRef.current.scrollToEnd();
+  };
+
+  return (
+    <StepScreen
+      ref={scrollViewRef}
+      scrollEnabled={!isDrawing}
+      errorMessage={hasAttempted && !isSigned && t(signature ? 'errors.signature_too_short' : 'signature.required')}
+      action={{
+        label: submitLabel,
+        isLoading: isSubmitting,
+        disabledReason: !isSubmitting && disabledReason,
+        onPress: isSigned ? submitSignature : showSignatureError,
+      }}>
+      {children}
+      <SignatureCard title={title} statement={statement} onChange={setSignature} onDrawingChange={setIsDrawing} />
+    </StepScreen>
+  );
+};
+
+export default SignatureStep;

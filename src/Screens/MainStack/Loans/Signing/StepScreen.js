@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Banner from '@components/Banners/Banner';
+import ActionButton from '@components/Buttons/ActionButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import {useCurrentStep} from './StepFlow';
+
+/**
+ * One step of a `StepFlow`.
+ * @param props.action the props of its `ActionButton`
+ * @param [props.errorMessage] shown above the button, where it is visible at any scroll offset
+ */
+const StepScreen = ({action, errorMessage, ...scrollProps}) => {
+  const {t} = useTranslation();
+  const {title, steps, step} = useCurrentStep();
+  const number = steps.indexOf(step) + 1;
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={t('loanFlow.step', {number, count: steps.length, name: t(`loanFlow.steps.${step}`)})}
+          leading={number === 1 ? 'close' : 'back'}
+          progress={number / steps.length}
+        />
+      }
+      footer={
+        <>
+          {Boolean(errorMessage) && <Banner tone="danger" message={errorMessage} style={styles.banner} />}
+          <ActionButton label={t('common.continue')} {...action} />
+        </>
+      }>
+      <ScrollContent {...scrollProps} />
+    </ScreenLayout>
+  );
+};
+
+export default StepScreen;
+
+const styles = StyleSheet.create({banner: {width: '100%'}});
