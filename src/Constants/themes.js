@@ -15,6 +15,9 @@ const SHARED_COLORS = {
   scrim: '#00000088',
   photoBackdrop: '#000000',
   onPhoto: '#FFFFFF',
+  // A stored signature is printed in reports, so it does not follow the theme.
+  signatureInk: '#1D2024',
+  signatureBackground: '#FFFFFF',
 };
 
 export const THEMES = {

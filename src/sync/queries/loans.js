@@ -40,8 +40,14 @@ export const listOpenLoans = (database, filters, limit = -1) => {
 
 /** Returns the loans whose return was signed on this device and has not been pulled back yet. */
 export const listLocallyReturnedLoans = (database, filters) => {
-  const {sql, parameters} = buildRecordSource('loan', {...filters, isOpen: false});
-  return database.selectData(`SELECT record.data FROM ${sql} ORDER BY record.data ->> 'returnedAt' DESC`, parameters);
+  const {sql, parameters} = buildRecordSource('loan', {
+    ...filters,
+    isOpen: false,
+  });
+  return database.selectData(
+    `SELECT record.data FROM ${sql} ORDER BY record.data ->> 'returnedAt' DESC`,
+    parameters,
+  );
 };
 
 /** Undecided requests come first, oldest first. */

@@ -46,9 +46,7 @@ ACCESS_CASES = [
     AccessCase(
         "POST /loans/{id}/extend", "supervisor", build_detail_call(create_loan, {"dueAt": FUTURE_INSTANT})
     ),
-    AccessCase(
-        "POST /loans/{id}/settle", "supervisor", build_settle_call
-    ),
+    AccessCase("POST /loans/{id}/settle", "supervisor", build_settle_call),
     AccessCase("GET /loan-requests", "staff", build_list_call(create_loan_request)),
     AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_loan_request)),
     AccessCase("POST /loan-requests", "staff", build_request_call),

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
 import {ROUTES} from '@constants/routeNames';
 import {getInspectionDraftKey} from '@screens/MainStack/Inspections/inspectionDraft';
+import AssetLoanButton from '@screens/MainStack/Loans/AssetLoanButton';
 import {hasDraft} from '@sync/drafts';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
@@ -22,6 +23,7 @@ const AssetActions = ({asset}) => {
         label={t('assetDetail.reportIssue')}
         onPress={() => navigation.navigate(ROUTES.REPORT_ISSUE, params)}
       />
+      <AssetLoanButton asset={asset} />
       <ActionButton
         label={t(
           isCheckStarted ? 'assetDetail.resumeCheck' : 'assetDetail.startCheck',

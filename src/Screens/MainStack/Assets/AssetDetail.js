@@ -7,6 +7,7 @@ import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {useHasRole} from '@providers/AccountContext';
 import AssetChecksTab from '@screens/MainStack/Inspections/AssetChecksTab';
 import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
+import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
 import {listOpenIssues} from '@sync/queries/issues';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import AssetActions from './AssetActions';
@@ -17,6 +18,7 @@ const MAX_OPEN_ISSUE_COUNT = 99;
 const TAB_COMPONENTS = {
   overview: AssetOverview,
   checks: AssetChecksTab,
+  loans: AssetLoansTab,
   issues: AssetIssuesTab,
 };
 

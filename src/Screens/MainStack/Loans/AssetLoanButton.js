@@ -10,21 +10,44 @@ import {describeUnavailability, getRequestState} from './loanRules';
 
 /** Staff replicate only their own loans and requests. */
 const chooseAction = ({asset, loan, loanRequest, isSupervisor}) => {
-  const availability = {params: {assetId: asset.id}, disabledReason: describeUnavailability(asset)};
+  const availability = {
+    params: {assetId: asset.id},
+    disabledReason: describeUnavailability(asset),
+  };
   if (loan) {
     // In a conflict the borrower is uncertain, so the record opens first.
-    const route = loan.hasConflict && isSupervisor ? ROUTES.LOAN_RECORD : LOAN_ROUTES.RETURN_EQUIPMENT;
+    const route =
+      loan.hasConflict && isSupervisor
+        ? ROUTES.LOAN_RECORD
+        : LOAN_ROUTES.RETURN_EQUIPMENT;
     return {labelKey: 'loans.return', route, params: {id: loan.id}};
   }
   if (isSupervisor) {
-    return {...availability, labelKey: 'loans.lend', route: ROUTES.LEND_EQUIPMENT};
+    return {
+      ...availability,
+      labelKey: 'loans.lend',
+      route: ROUTES.LEND_EQUIPMENT,
+    };
   }
   if (!loanRequest) {
-    return {...availability, labelKey: 'loans.request', route: LOAN_ROUTES.REQUEST_EQUIPMENT};
+    return {
+      ...availability,
+      labelKey: 'loans.request',
+      route: LOAN_ROUTES.REQUEST_EQUIPMENT,
+    };
   }
   return getRequestState(loanRequest) === 'approved'
-    ? {...availability, labelKey: 'loans.collect', route: ROUTES.LEND_EQUIPMENT, params: {assetId: asset.id, loanRequestId: loanRequest.id}}
-    : {labelKey: 'loans.viewRequest', route: LOAN_ROUTES.LOAN_REQUEST_RECORD, params: {id: loanRequest.id}};
+    ? {
+        ...availability,
+        labelKey: 'loans.collect',
+        route: ROUTES.LEND_EQUIPMENT,
+        params: {assetId: asset.id, loanRequestId: loanRequest.id},
+      }
+    : {
+        labelKey: 'loans.viewRequest',
+        route: LOAN_ROUTES.LOAN_REQUEST_RECORD,
+        params: {id: loanRequest.id},
+      };
 };
 
 /** Lend, Request, Collect or Return: the next loan action that the user has for `asset`. */
@@ -33,9 +56,22 @@ const AssetLoanButton = ({asset}) => {
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
   const [loan] = useLocalQuery(listOpenLoans, {assetId: asset.id}, 1) ?? [];
-  const [loanRequest] = useLocalQuery(listOpenLoanRequests, {assetId: asset.id}) ?? [];
-  const {labelKey, route, params, disabledReason} = chooseAction({asset, loan, loanRequest, isSupervisor});
-  return <ActionButton variant="secondary" label={t(labelKey)} disabledReason={disabledReason} onPress={() => navigation.navigate(route, params, {pop: true})} />;
+  const [loanRequest] =
+    useLocalQuery(listOpenLoanRequests, {assetId: asset.id}) ?? [];
+  const {labelKey, route, params, disabledReason} = chooseAction({
+    asset,
+    loan,
+    loanRequest,
+    isSupervisor,
+  });
+  return (
+    <ActionButton
+      variant="secondary"
+      label={t(labelKey)}
+      disabledReason={disabledReason}
+      onPress={() => navigation.navigate(route, params, {pop: true})}
+    />
+  );
 };
 
 export default AssetLoanButton;

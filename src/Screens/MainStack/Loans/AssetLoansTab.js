@@ -21,10 +21,14 @@ const AssetLoanItem = ({loan}) => {
   return (
     <LoanListItem
       loan={loan}
-      leading={<Thumbnail mediaKey={loan.outCondition.photoKeys[0]} size={72} />}
+      leading={
+        <Thumbnail mediaKey={loan.outCondition.photoKeys[0]} size={72} />
+      }
       title={borrowerName}
       subtitle={t('loans.lentNote', {when: formatDay(loan.outAt, timeZone)})}
-      onSelect={id => navigation.navigate(ROUTES.LOAN_RECORD, {id}, {pop: true})}
+      onSelect={id =>
+        navigation.navigate(ROUTES.LOAN_RECORD, {id}, {pop: true})
+      }
     />
   );
 };
@@ -34,13 +38,23 @@ const AssetLoansTab = ({asset}) => {
   const isSupervisor = useHasRole('supervisor');
   const filters = {assetId: asset.id};
   const openLoans = useLocalQuery(listOpenLoans, filters) ?? [];
-  const locallyReturnedLoans = useLocalQuery(listLocallyReturnedLoans, filters) ?? [];
+  const locallyReturnedLoans =
+    useLocalQuery(listLocallyReturnedLoans, filters) ?? [];
   const serverList = useServerList(useListLoansInfiniteQuery(filters));
   return (
     <PagedList
-      list={prependLocalItems([...openLoans, ...locallyReturnedLoans], serverList)}
+      list={prependLocalItems(
+        [...openLoans, ...locallyReturnedLoans],
+        serverList,
+      )}
       emptyState={
-        <EmptyState icon="swap-horizontal" title={t('loans.empty.asset')} message={t(isSupervisor ? 'loans.emptyHint.asset' : 'loans.emptyHint.ownAsset')} />
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('loans.empty.asset')}
+          message={t(
+            isSupervisor ? 'loans.emptyHint.asset' : 'loans.emptyHint.ownAsset',
+          )}
+        />
       }
       renderItem={loan => <AssetLoanItem loan={loan} />}
     />

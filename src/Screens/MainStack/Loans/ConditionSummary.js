@@ -10,10 +10,17 @@ import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
 
 /** Lays out `ConditionSummary` children side by side. */
-export const ConditionComparison = ({children}) => <View style={styles.row}>{children}</View>;
+export const ConditionComparison = ({children}) => (
+  <View style={styles.row}>{children}</View>
+);
 
 /** The photo and score of one handover or return. `children` follows the score. */
-const ConditionSummary = ({label, condition: {photoKeys, score}, isWorse = false, children}) => {
+const ConditionSummary = ({
+  label,
+  condition: {photoKeys, score},
+  isWorse = false,
+  children,
+}) => {
   const {t} = useTranslation();
   const [openIndex, setOpenIndex] = useState(null);
   const photoCount = photoKeys.length;
@@ -23,11 +30,18 @@ const ConditionSummary = ({label, condition: {photoKeys, score}, isWorse = false
         aria-label={`${t('photos.label')}: ${label}`}
         disabled={photoCount === 0}
         onPress={() => setOpenIndex(0)}>
-        <StoredImage mediaKey={photoKeys[0]} resolution="full" style={styles.photo} />
+        <StoredImage
+          mediaKey={photoKeys[0]}
+          resolution="full"
+          style={styles.photo}
+        />
       </Touchable>
       <View>
         <AppText variant="secondary">
-          {joinDetails(label, photoCount > 1 && t('loans.photoCount', {count: photoCount}))}
+          {joinDetails(
+            label,
+            photoCount > 1 && t('loans.photoCount', {count: photoCount}),
+          )}
         </AppText>
         <AppText variant="label" color={isWorse ? 'danger' : undefined}>
           {score ? describeCondition(score) : t('loanReturn.notScored')}
@@ -35,7 +49,12 @@ const ConditionSummary = ({label, condition: {photoKeys, score}, isWorse = false
       </View>
       {children}
       {openIndex !== null && (
-        <PhotoViewer mediaKeys={photoKeys} index={openIndex} onIndexChange={setOpenIndex} onClose={() => setOpenIndex(null)} />
+        <PhotoViewer
+          mediaKeys={photoKeys}
+          index={openIndex}
+          onIndexChange={setOpenIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </View>
   );

@@ -11,7 +11,9 @@ const CUSTOM_CHOICE = 'custom';
 const DueBackField = ({value, onChange, timeZone, error}) => {
   const {t} = useTranslation();
   const [isCustom, setIsCustom] = useState(false);
-  const matchingPreset = DUE_PRESETS.find(preset => getPresetDueAt(preset, timeZone) === value);
+  const matchingPreset = DUE_PRESETS.find(
+    preset => getPresetDueAt(preset, timeZone) === value,
+  );
   const choice = (!isCustom && matchingPreset) || CUSTOM_CHOICE;
 
   const selectChoice = newChoice => {
@@ -27,7 +29,10 @@ const DueBackField = ({value, onChange, timeZone, error}) => {
         label={t('loans.dueBack')}
         isRequired
         columnCount={2}
-        options={[...DUE_PRESETS, CUSTOM_CHOICE].map(name => ({value: name, label: t(`dueBack.${name}`)}))}
+        options={[...DUE_PRESETS, CUSTOM_CHOICE].map(name => ({
+          value: name,
+          label: t(`dueBack.${name}`),
+        }))}
         hint={choice !== CUSTOM_CHOICE && formatDateTime(value, timeZone)}
         value={choice}
         onChange={selectChoice}

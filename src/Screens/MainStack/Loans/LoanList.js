@@ -41,11 +41,19 @@ const LoanList = ({selectedId, onSelect}) => {
     overdue: useLocalQuery(countOpenLoans, {search, dueBeforeMs: nowMs}),
     requests: useLocalQuery(countOpenLoanRequests, {search}),
   };
-  const tabs = Object.keys(ICONS_BY_TAB).map(value => ({value, label: t(`loans.tabs.${value}`), count: countsByTab[value]}));
+  const tabs = Object.keys(ICONS_BY_TAB).map(value => ({
+    value,
+    label: t(`loans.tabs.${value}`),
+    count: countsByTab[value],
+  }));
 
   const renderItem = item => {
     const cardProps = {isSelected: item.id === selectedId, onSelect};
-    return tab === 'requests' ? <LoanRequestListItem loanRequest={item} {...cardProps} /> : <LoanListItem loan={item} {...cardProps} />;
+    return tab === 'requests' ? (
+      <LoanRequestListItem loanRequest={item} {...cardProps} />
+    ) : (
+      <LoanListItem loan={item} {...cardProps} />
+    );
   };
 
   return (
@@ -59,19 +67,35 @@ const LoanList = ({selectedId, onSelect}) => {
         <FloatingButton
           icon="plus"
           label={t(isSupervisor ? 'loans.lend' : 'loans.request')}
-          onPress={() => navigation.navigate(isSupervisor ? ROUTES.LEND_EQUIPMENT : LOAN_ROUTES.REQUEST_EQUIPMENT)}
+          onPress={() =>
+            navigation.navigate(
+              isSupervisor
+                ? ROUTES.LEND_EQUIPMENT
+                : LOAN_ROUTES.REQUEST_EQUIPMENT,
+            )
+          }
         />
       }>
       <PagedList
         key={tab}
         list={list}
         hasFloatingButton
-        header={<SearchField label={t('loans.search')} value={search} onChangeText={setSearch} />}
+        header={
+          <SearchField
+            label={t('loans.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        }
         emptyState={
           search ? (
             <NoResults onClear={() => setSearch('')} />
           ) : (
-            <EmptyState icon={ICONS_BY_TAB[tab]} title={t(`loans.empty.${tab}`)} message={t(`loans.emptyHint.${tab}`)} />
+            <EmptyState
+              icon={ICONS_BY_TAB[tab]}
+              title={t(`loans.empty.${tab}`)}
+              message={t(`loans.emptyHint.${tab}`)}
+            />
           )
         }
         renderItem={renderItem}

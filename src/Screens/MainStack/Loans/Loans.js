@@ -9,7 +9,10 @@ import LoanRequestRecord from './Requests/LoanRequestRecord';
 
 const DETAIL_PROPS_BY_ENTITY = {
   loan: {DetailPane: LoanRecord, detailRoute: ROUTES.LOAN_RECORD},
-  loanRequest: {DetailPane: LoanRequestRecord, detailRoute: LOAN_ROUTES.LOAN_REQUEST_RECORD},
+  loanRequest: {
+    DetailPane: LoanRequestRecord,
+    detailRoute: LOAN_ROUTES.LOAN_REQUEST_RECORD,
+  },
 };
 
 const Loans = () => {
@@ -23,7 +26,11 @@ const Loans = () => {
         key={entity}
         ListPane={LoanList}
         {...DETAIL_PROPS_BY_ENTITY[entity]}
-        placeholder={{icon: 'swap-horizontal', title: t(`loans.select.${entity}`), message: t(`loans.selectHint.${entity}`)}}
+        placeholder={{
+          icon: 'swap-horizontal',
+          title: t(`loans.select.${entity}`),
+          message: t(`loans.selectHint.${entity}`),
+        }}
       />
     </LoanFilterContext>
   );

@@ -15,4 +15,8 @@ export const getPresetDueAt = (preset, timeZone) =>
     .toISOString();
 
 export const defineDueAt = () =>
-  string().test('isFuture', i18n.t('errors.loan_due_in_past'), dueAt => !isPast(dueAt));
+  string().test(
+    'isFuture',
+    i18n.t('errors.loan_due_in_past'),
+    dueAt => !isPast(dueAt),
+  );

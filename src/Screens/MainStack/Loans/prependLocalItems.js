@@ -8,6 +8,8 @@ export const prependLocalItems = (localItems = [], serverList) => {
     return serverList;
   }
   const localIds = new Set(localItems.map(item => item.id));
-  const serverItems = (serverList.items ?? []).filter(item => !localIds.has(item.id));
+  const serverItems = (serverList.items ?? []).filter(
+    item => !localIds.has(item.id),
+  );
   return {...serverList, items: [...localItems, ...serverItems]};
 };

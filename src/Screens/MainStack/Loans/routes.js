@@ -11,15 +11,35 @@ import ReturnEquipment from './Return/ReturnEquipment';
 
 const LoanRecordRoute = ({route}) => <LoanRecord id={route.params.id} />;
 
-const LoanRequestRecordRoute = ({route}) => <LoanRequestRecord id={route.params.id} />;
+const LoanRequestRecordRoute = ({route}) => (
+  <LoanRequestRecord id={route.params.id} />
+);
 
 export default [
   {name: ROUTES.LOANS, component: Loans, tab: {icon: 'swap-horizontal'}},
-  {name: ROUTES.LOAN_RECORD, component: LoanRecordRoute, entity: 'loan', linkPath: 'loans/:id'},
-  {name: LOAN_ROUTES.LOAN_REQUEST_RECORD, component: LoanRequestRecordRoute, entity: 'loanRequest', linkPath: 'loan-requests/:id'},
+  {
+    name: ROUTES.LOAN_RECORD,
+    component: LoanRecordRoute,
+    entity: 'loan',
+    linkPath: 'loans/:id',
+  },
+  {
+    name: LOAN_ROUTES.LOAN_REQUEST_RECORD,
+    component: LoanRequestRecordRoute,
+    entity: 'loanRequest',
+    linkPath: 'loan-requests/:id',
+  },
   {name: ROUTES.LEND_EQUIPMENT, component: LendEquipment},
   {name: LOAN_ROUTES.RETURN_EQUIPMENT, component: ReturnEquipment},
   {name: LOAN_ROUTES.REQUEST_EQUIPMENT, component: RequestEquipment},
-  {name: LOAN_ROUTES.EXTEND_LOAN, component: ExtendLoan, minimumRole: 'supervisor'},
-  {name: LOAN_ROUTES.SETTLE_LOANS, component: SettleLoans, minimumRole: 'supervisor'},
+  {
+    name: LOAN_ROUTES.EXTEND_LOAN,
+    component: ExtendLoan,
+    minimumRole: 'supervisor',
+  },
+  {
+    name: LOAN_ROUTES.SETTLE_LOANS,
+    component: SettleLoans,
+    minimumRole: 'supervisor',
+  },
 ];

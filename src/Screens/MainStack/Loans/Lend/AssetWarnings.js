@@ -20,7 +20,10 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
           icon="cancel"
           title={t('lend.doNotHandOver')}
           message={unavailability}
-          action={{label: t('lend.remove'), onPress: () => onRemove([asset.id])}}
+          action={{
+            label: t('lend.remove'),
+            onPress: () => onRemove([asset.id]),
+          }}
         />
       );
     }
@@ -31,10 +34,14 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
           tone="warning"
           icon="clock-alert-outline"
           title={t('assetState.checkOverdue')}
-          message={t('lend.checkOverdue', {name: asset.name, when: formatDay(asset.nextDueAt, timeZone)})}
+          message={t('lend.checkOverdue', {
+            name: asset.name,
+            when: formatDay(asset.nextDueAt, timeZone),
+          })}
           action={{
             label: t('lend.checkNow'),
-            onPress: () => navigation.navigate(ROUTES.RUN_INSPECTION, {assetId: asset.id}),
+            onPress: () =>
+              navigation.navigate(ROUTES.RUN_INSPECTION, {assetId: asset.id}),
           }}
         />
       )

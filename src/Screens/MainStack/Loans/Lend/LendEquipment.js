@@ -12,7 +12,11 @@ import {useHandover} from './useHandover';
 const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
   const {t} = useTranslation();
   const handover = useHandover({assetId, loanRequest});
-  return handover ? <LendFlow handover={handover} onFinished={onFinished} /> : <PendingScreen title={t('lend.title')} />;
+  return handover ? (
+    <LendFlow handover={handover} onFinished={onFinished} />
+  ) : (
+    <PendingScreen title={t('lend.title')} />
+  );
 };
 
 /** Route parameters: `assetId`, and `loanRequestId` of its approved request. Staff need both. */
@@ -29,13 +33,23 @@ const LendEquipment = ({route}) => {
   if (loanRequest === undefined) {
     return <PendingScreen title={t('lend.title')} />;
   }
-  const isApproved = loanRequestId ? loanRequest && getRequestState(loanRequest) === 'approved' : isSupervisor;
+  const isApproved = loanRequestId
+    ? loanRequest && getRequestState(loanRequest) === 'approved'
+    : isSupervisor;
   return isApproved ? (
-    <HandoverLoader assetId={assetId} loanRequest={loanRequest} onFinished={setResult} />
+    <HandoverLoader
+      assetId={assetId}
+      loanRequest={loanRequest}
+      onFinished={setResult}
+    />
   ) : (
     <ResultScreen
       title={t('lend.title')}
-      verdict={{icon: 'lock-outline', title: t('lend.notApproved'), message: t('errors.loan_not_approved')}}
+      verdict={{
+        icon: 'lock-outline',
+        title: t('lend.notApproved'),
+        message: t('errors.loan_not_approved'),
+      }}
     />
   );
 };

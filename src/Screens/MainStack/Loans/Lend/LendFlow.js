@@ -24,8 +24,12 @@ const LendFlow = ({handover, onFinished}) => {
     setStep('terms');
   }
 
-  const unserviceableItems = items.filter(item => item.condition.score === UNSERVICEABLE_SCORE);
-  const disabledReason = items.map(item => describeUnavailability(item.asset)).find(Boolean);
+  const unserviceableItems = items.filter(
+    item => item.condition.score === UNSERVICEABLE_SCORE,
+  );
+  const disabledReason = items
+    .map(item => describeUnavailability(item.asset))
+    .find(Boolean);
 
   const [removeAssets] = useAsyncAction(async removedIds => {
     const assetIds = terms.assetIds.filter(id => !removedIds.includes(id));
@@ -42,7 +46,9 @@ const LendFlow = ({handover, onFinished}) => {
     onFinished({responses, terms, timeZone});
   };
 
-  const warnings = <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />;
+  const warnings = (
+    <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />
+  );
 
   return (
     <StepFlow
@@ -54,7 +60,10 @@ const LendFlow = ({handover, onFinished}) => {
       conditions={items.map(item => item.condition)}
       discardDraft={handover.discardDraft}>
       {step === 'terms' && (
-        <TermsStep handover={handover} disabledReason={disabledReason} onContinue={() => setStep('condition')}>
+        <TermsStep
+          handover={handover}
+          disabledReason={disabledReason}
+          onContinue={() => setStep('condition')}>
           {warnings}
         </TermsStep>
       )}
@@ -62,7 +71,11 @@ const LendFlow = ({handover, onFinished}) => {
         <ConditionsStep
           items={items}
           updateDraft={updateDraft}
-          onContinue={unserviceableItems.length > 0 ? withdrawSheet.openSheet : () => setStep('signature')}>
+          onContinue={
+            unserviceableItems.length > 0
+              ? withdrawSheet.openSheet
+              : () => setStep('signature')
+          }>
           {warnings}
         </ConditionsStep>
       )}
@@ -81,7 +94,9 @@ const LendFlow = ({handover, onFinished}) => {
       <WithdrawSheet
         {...withdrawSheet.props}
         items={unserviceableItems}
-        onConfirmed={() => removeAssets(unserviceableItems.map(item => item.id))}
+        onConfirmed={() =>
+          removeAssets(unserviceableItems.map(item => item.id))
+        }
       />
     </StepFlow>
   );

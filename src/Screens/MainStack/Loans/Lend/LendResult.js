@@ -20,24 +20,49 @@ const isLent = entry => Boolean(entry) && entry.state !== 'refused';
 const OutcomeRow = ({asset, entry}) => {
   const {t} = useTranslation();
   return isLent(entry) ? (
-    <AssetRow asset={asset} trailing={<AssetStatusBadge status={asset.status} />} />
+    <AssetRow
+      asset={asset}
+      trailing={<AssetStatusBadge status={asset.status} />}
+    />
   ) : (
     <AssetRow
       asset={asset}
-      note={entry ? t(`lend.refusals.${entry.errorCode}`, describeError({code: entry.errorCode})) : describeUnavailability(asset)}
-      trailing={<StatusBadge fill="danger" icon="cancel" label={t('lend.notLent')} />}
+      note={
+        entry
+          ? t(
+              `lend.refusals.${entry.errorCode}`,
+              describeError({code: entry.errorCode}),
+            )
+          : describeUnavailability(asset)
+      }
+      trailing={
+        <StatusBadge fill="danger" icon="cancel" label={t('lend.notLent')} />
+      }
     />
   );
 };
 
 const describeVerdict = (t, {lentCount, assetCount, lentHint}) => {
   if (lentCount === assetCount) {
-    return {icon: 'check-bold', fill: 'success', title: t('lend.lent'), message: lentHint};
+    return {
+      icon: 'check-bold',
+      fill: 'success',
+      title: t('lend.lent'),
+      message: lentHint,
+    };
   }
   const refusal = {icon: 'hand-back-right-outline', fill: 'danger'};
   return lentCount === 0
-    ? {...refusal, title: t('lend.doNotHandOver'), message: t('lend.refusedHint')}
-    : {...refusal, title: t('lend.partlyRefused', {count: assetCount - lentCount}), message: t('lend.partlyRefusedHint')};
+    ? {
+        ...refusal,
+        title: t('lend.doNotHandOver'),
+        message: t('lend.refusedHint'),
+      }
+    : {
+        ...refusal,
+        title: t('lend.partlyRefused', {count: assetCount - lentCount}),
+        message: t('lend.partlyRefusedHint'),
+      };
 };
 
 /** `responses` resolves to the outbox entries of the handover. An asset without an entry was not lent. */
@@ -56,20 +81,36 @@ const LendResult = ({responses, terms, timeZone}) => {
   usePreventRemove(!entries, () => showNotice(t('lend.waitingHint')));
 
   if (!entries || !assets) {
-    const verdict = {icon: 'timer-sand', fill: 'primary', title: t('lend.waiting'), message: t('lend.waitingHint')};
+    const verdict = {
+      icon: 'timer-sand',
+      fill: 'primary',
+      title: t('lend.waiting'),
+      message: t('lend.waitingHint'),
+    };
     return <ResultScreen title={t('lend.title')} verdict={verdict} isLoading />;
   }
 
   const verdict = describeVerdict(t, {
     lentCount: entries.filter(isLent).length,
     assetCount: terms.assetIds.length,
-    lentHint: t('lend.lentHint', {name: borrowerName, day: formatDay(terms.dueAt, timeZone), time: formatTime(terms.dueAt, timeZone)}),
+    lentHint: t('lend.lentHint', {
+      name: borrowerName,
+      day: formatDay(terms.dueAt, timeZone),
+      time: formatTime(terms.dueAt, timeZone),
+    }),
   });
   return (
-    <ResultScreen title={t('lend.title')} verdict={verdict} isUnsent={assets.some(asset => asset.isUnsent)}>
+    <ResultScreen
+      title={t('lend.title')}
+      verdict={verdict}
+      isUnsent={assets.some(asset => asset.isUnsent)}>
       <SectionCard>
         {assets.map(asset => (
-          <OutcomeRow key={asset.id} asset={asset} entry={entries.find(entry => entry.assetId === asset.id)} />
+          <OutcomeRow
+            key={asset.id}
+            asset={asset}
+            entry={entries.find(entry => entry.assetId === asset.id)}
+          />
         ))}
       </SectionCard>
     </ResultScreen>

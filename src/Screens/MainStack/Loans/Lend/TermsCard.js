@@ -12,10 +12,17 @@ const TermsCard = ({handover: {items, terms, timeZone}}) => {
   return (
     <SectionCard>
       {items.map(({id, asset, condition}) => (
-        <AssetRow key={id} asset={asset} condition={isConditionComplete(condition) ? condition : undefined} />
+        <AssetRow
+          key={id}
+          asset={asset}
+          condition={isConditionComplete(condition) ? condition : undefined}
+        />
       ))}
       <DetailRow label={t('loans.borrower')} value={borrowerName} />
-      <DetailRow label={t('loans.dueBack')} value={`${formatDate(terms.dueAt, timeZone)}, ${formatTime(terms.dueAt, timeZone)}`} />
+      <DetailRow
+        label={t('loans.dueBack')}
+        value={`${formatDate(terms.dueAt, timeZone)}, ${formatTime(terms.dueAt, timeZone)}`}
+      />
     </SectionCard>
   );
 };

@@ -37,7 +37,10 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   return (
     <StepScreen
       errorMessage={hasAttempted && errors && t('forms.invalid')}
-      action={{disabledReason, onPress: errors ? () => setHasAttempted(true) : onContinue}}>
+      action={{
+        disabledReason,
+        onPress: errors ? () => setHasAttempted(true) : onContinue,
+      }}>
       {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
       {children}
       {terms.loanRequestId ? (
@@ -45,10 +48,20 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
       ) : (
         <>
           <Card>
-            <AssetPickerField label={t('loans.equipment')} isRequired status="available" {...getFieldProps('assetIds')} />
+            <AssetPickerField
+              label={t('loans.equipment')}
+              isRequired
+              status="available"
+              {...getFieldProps('assetIds')}
+            />
           </Card>
           <Card>
-            <SelectField label={t('loans.borrower')} isRequired options={buildRecordOptions(activeUsers)} {...getFieldProps('borrowerUserId')} />
+            <SelectField
+              label={t('loans.borrower')}
+              isRequired
+              options={buildRecordOptions(activeUsers)}
+              {...getFieldProps('borrowerUserId')}
+            />
             <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />
           </Card>
         </>

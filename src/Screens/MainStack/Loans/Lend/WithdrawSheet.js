@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useCurrentUser, useSyncEngine} from '@providers/AccountContext';
-import {buildIssueEntry, createIssueDraft} from '@screens/MainStack/Issues/issueDraft';
+import {
+  buildIssueEntry,
+  createIssueDraft,
+} from '@screens/MainStack/Issues/issueDraft';
 
 /** Reports a blocking issue for each of `items`, which were scored Unserviceable at the handover. */
 const WithdrawSheet = ({items, ...sheetProps}) => {
@@ -25,7 +28,9 @@ const WithdrawSheet = ({items, ...sheetProps}) => {
       {...sheetProps}
       isDestructive
       title={t('lend.withdrawTitle')}
-      message={t('lend.withdrawMessage', {names: items.map(item => item.asset.name).join(', ')})}
+      message={t('lend.withdrawMessage', {
+        names: items.map(item => item.asset.name).join(', '),
+      })}
       confirmLabel={t('lend.withdraw')}
       onConfirm={() => outbox.submitEntries(items.map(buildEntry))}
     />

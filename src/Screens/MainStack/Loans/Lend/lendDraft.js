@@ -27,7 +27,11 @@ export const createLendDraft = assetId => ({
  * @param {{borrowerUserId: string, dueAt: string, issuedBy: string, loanRequestId: string | null}} terms
  * @returns {import('@sync/outboxStore').NewOutboxEntry[]}
  */
-export const buildLendEntries = (items, {borrowerUserId, dueAt, issuedBy, loanRequestId}, signature) => {
+export const buildLendEntries = (
+  items,
+  {borrowerUserId, dueAt, issuedBy, loanRequestId},
+  signature,
+) => {
   const outAt = new Date().toISOString();
   return items.map(({asset, condition: {score, aiScore, notes, photoKeys}}) => {
     const id = generateUuid();
@@ -57,8 +61,18 @@ export const buildLendEntries = (items, {borrowerUserId, dueAt, issuedBy, loanRe
       buildPatchOverlay('asset', asset.id, {loanDueAt: dueAt}),
     ];
     if (loanRequestId) {
-      overlays.push(buildPatchOverlay('loanRequest', loanRequestId, {status: 'fulfilled'}));
+      overlays.push(
+        buildPatchOverlay('loanRequest', loanRequestId, {status: 'fulfilled'}),
+      );
     }
-    return {id, kind: 'loan', assetId: asset.id, url: '/loans', body, mediaKeys: [...photoKeys, signature.key], overlays};
+    return {
+      id,
+      kind: 'loan',
+      assetId: asset.id,
+      url: '/loans',
+      body,
+      mediaKeys: [...photoKeys, signature.key],
+      overlays,
+    };
   });
 };

@@ -15,18 +15,26 @@ export const useHandover = ({assetId, loanRequest}) => {
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
   const sites = useLookup('site');
-  const {draft, submitDraft, ...draftState} = useDraft(`loan:${loanRequest?.id ?? assetId ?? 'new'}`, () => createLendDraft(assetId));
+  const {draft, submitDraft, ...draftState} = useDraft(
+    `loan:${loanRequest?.id ?? assetId ?? 'new'}`,
+    () => createLendDraft(assetId),
+  );
   const assets = useLocalQuery(listHandoverAssets, draft?.assetIds ?? []);
   if (!draft || !assets) {
     return undefined;
   }
 
   const {timeZone} = sites.byId[assets[0]?.siteId] ?? sites.list[0] ?? {};
-  const items = assets.map(asset => ({id: asset.id, asset, condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION}));
+  const items = assets.map(asset => ({
+    id: asset.id,
+    asset,
+    condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
+  }));
   const terms = {
     assetIds: assets.map(asset => asset.id),
     borrowerUserId: loanRequest?.borrowerUserId ?? draft.borrowerUserId,
-    dueAt: loanRequest?.dueAt ?? draft.dueAt ?? getPresetDueAt('today', timeZone),
+    dueAt:
+      loanRequest?.dueAt ?? draft.dueAt ?? getPresetDueAt('today', timeZone),
     issuedBy: isSupervisor ? user.id : loanRequest.decidedBy,
     loanRequestId: loanRequest?.id ?? null,
   };
@@ -36,7 +44,11 @@ export const useHandover = ({assetId, loanRequest}) => {
     items,
     terms,
     timeZone,
-    hasEdits: JSON.stringify(draft) !== JSON.stringify(createLendDraft(assetId)),
-    submitHandover: signature => submitDraft(buildLendEntries(items, terms, signature), {isRefusalFinal: true}),
+    hasEdits:
+      JSON.stringify(draft) !== JSON.stringify(createLendDraft(assetId)),
+    submitHandover: signature =>
+      submitDraft(buildLendEntries(items, terms, signature), {
+        isRefusalFinal: true,
+      }),
   };
 };

@@ -15,17 +15,25 @@ import {defineOptionalText} from '@utils/validation';
 import {defineDueAt, getPresetDueAt} from '../dueDates';
 import {useLoanLookups} from '../useLoanLookups';
 
-const SCHEMA = object({dueAt: defineDueAt(), reason: defineOptionalText(MAX_TEXT_LENGTH)});
+const SCHEMA = object({
+  dueAt: defineDueAt(),
+  reason: defineOptionalText(MAX_TEXT_LENGTH),
+});
 
 const suggestDueAt = ({dueAt}, timeZone) =>
-  isPast(dueAt) ? getPresetDueAt('tomorrow', timeZone) : getLocalMoment(dueAt, timeZone).add(1, 'day').toISOString();
+  isPast(dueAt)
+    ? getPresetDueAt('tomorrow', timeZone)
+    : getLocalMoment(dueAt, timeZone).add(1, 'day').toISOString();
 
 const ExtensionForm = ({loan, onSaved}) => {
   const {t} = useTranslation();
   const [extendLoan] = useExtendLoanMutation();
   const asset = useLocalRecord('asset', loan.assetId);
   const {borrowerName, timeZone} = useLoanLookups(loan);
-  const [initialValues] = useState({dueAt: suggestDueAt(loan, timeZone), reason: ''});
+  const [initialValues] = useState({
+    dueAt: suggestDueAt(loan, timeZone),
+    reason: '',
+  });
   return (
     <FormScreen
       title={t('routes.ExtendLoan')}
@@ -35,8 +43,19 @@ const ExtensionForm = ({loan, onSaved}) => {
       schema={SCHEMA}
       onSubmit={values => extendLoan({id: loan.id, ...values}).unwrap()}
       onSaved={onSaved}>
-      <FormSection title={asset?.name} hint={t('extendLoan.hint', {when: formatDateTime(loan.dueAt, timeZone)})}>
-        <FormField name="dueAt" as={DateTimeField} label={t('extendLoan.dueAt')} isRequired minimum={loan.dueAt} timeZone={timeZone} />
+      <FormSection
+        title={asset?.name}
+        hint={t('extendLoan.hint', {
+          when: formatDateTime(loan.dueAt, timeZone),
+        })}>
+        <FormField
+          name="dueAt"
+          as={DateTimeField}
+          label={t('extendLoan.dueAt')}
+          isRequired
+          minimum={loan.dueAt}
+          timeZone={timeZone}
+        />
         <FormField name="reason" label={t('extendLoan.reason')} multiline />
       </FormSection>
     </FormScreen>
@@ -56,7 +75,10 @@ const ExtendLoan = ({route, navigation}) => {
   return loan ? (
     <ExtensionForm loan={loan} onSaved={finishExtension} />
   ) : (
-    <PendingScreen title={t('routes.ExtendLoan')} error={loan === null && {code: 'loan_already_returned'}} />
+    <PendingScreen
+      title={t('routes.ExtendLoan')}
+      error={loan === null && {code: 'loan_already_returned'}}
+    />
   );
 };
 

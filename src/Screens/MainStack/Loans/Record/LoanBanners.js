@@ -18,7 +18,12 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
   return (
     <>
       {asset?.status === 'out_of_service' && (
-        <Banner tone="danger" icon="cancel" title={t('assetBanner.doNotUse')} message={t('loanRecord.unsafeHint')} />
+        <Banner
+          tone="danger"
+          icon="cancel"
+          title={t('assetBanner.doNotUse')}
+          message={t('loanRecord.unsafeHint')}
+        />
       )}
       {hasConflict && (
         <Banner

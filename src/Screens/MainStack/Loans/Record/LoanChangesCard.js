@@ -13,11 +13,24 @@ const LoanChangesCard = ({loan}) => {
   const usersById = useLookup('user').byId;
   const {timeZone} = useLoanLookups(loan);
   const changes = [
-    loan.conflictReason && {icon: 'call-split', title: t(`loanRecord.conflictReasons.${loan.conflictReason}`), at: loan.receivedAt},
-    loan.settledAt && {icon: 'scale-balance', title: t('loanRecord.settled'), note: loan.settlementNote, userId: loan.settledBy, at: loan.settledAt},
+    loan.conflictReason && {
+      icon: 'call-split',
+      title: t(`loanRecord.conflictReasons.${loan.conflictReason}`),
+      at: loan.receivedAt,
+    },
+    loan.settledAt && {
+      icon: 'scale-balance',
+      title: t('loanRecord.settled'),
+      note: loan.settlementNote,
+      userId: loan.settledBy,
+      at: loan.settledAt,
+    },
     ...loan.extensions.map(({dueAt, reason, userId, extendedAt}) => ({
       icon: 'calendar-arrow-right',
-      title: t('loanRecord.extended', {day: formatDay(dueAt, timeZone), time: formatTime(dueAt, timeZone)}),
+      title: t('loanRecord.extended', {
+        day: formatDay(dueAt, timeZone),
+        time: formatTime(dueAt, timeZone),
+      }),
       note: reason,
       userId,
       at: extendedAt,
@@ -29,7 +42,16 @@ const LoanChangesCard = ({loan}) => {
   return changes.length === 0 ? null : (
     <SectionCard title={t('loanRecord.history')}>
       {changes.map(({icon, title, note, userId, at}) => (
-        <ListRow key={at} leading={<IconCircle icon={icon} />} title={title} subtitle={joinDetails(note, usersById[userId]?.name, formatDateTime(at, timeZone))} />
+        <ListRow
+          key={at}
+          leading={<IconCircle icon={icon} />}
+          title={title}
+          subtitle={joinDetails(
+            note,
+            usersById[userId]?.name,
+            formatDateTime(at, timeZone),
+          )}
+        />
       ))}
     </SectionCard>
   );

@@ -13,7 +13,12 @@ const LoanEvidenceCard = ({loan}) => {
   return (
     <FormSection title={t('loanRecord.evidence')}>
       <ConditionComparison>
-        <SignedCondition label={t('loanReturn.atHandover')} condition={loan.outCondition} signatureKey={loan.outSignatureKey} signerId={loan.borrowerUserId} />
+        <SignedCondition
+          label={t('loanReturn.atHandover')}
+          condition={loan.outCondition}
+          signatureKey={loan.outSignatureKey}
+          signerId={loan.borrowerUserId}
+        />
         {loan.returnCondition && (
           <SignedCondition
             label={t('loanReturn.atReturn')}
@@ -23,15 +28,20 @@ const LoanEvidenceCard = ({loan}) => {
             signerId={loan.returnSignerId}
           />
         )}
-        {loan.duplicateReturns.map(({id, returnedAt, condition, signatureKey, signerId}) => (
-          <SignedCondition
-            key={id}
-            label={joinDetails(t('loanRecord.duplicateReturn'), formatDateTime(returnedAt, timeZone))}
-            condition={condition}
-            signatureKey={signatureKey}
-            signerId={signerId}
-          />
-        ))}
+        {loan.duplicateReturns.map(
+          ({id, returnedAt, condition, signatureKey, signerId}) => (
+            <SignedCondition
+              key={id}
+              label={joinDetails(
+                t('loanRecord.duplicateReturn'),
+                formatDateTime(returnedAt, timeZone),
+              )}
+              condition={condition}
+              signatureKey={signatureKey}
+              signerId={signerId}
+            />
+          ),
+        )}
       </ConditionComparison>
     </FormSection>
   );

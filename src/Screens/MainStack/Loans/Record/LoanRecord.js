@@ -21,9 +21,19 @@ const LoanRecord = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const {record: loan, error, refetch} = useLoanRecord('loan', id, useGetLoanQuery);
+  const {
+    record: loan,
+    error,
+    refetch,
+  } = useLoanRecord('loan', id, useGetLoanQuery);
   if (!loan) {
-    return <PendingScreen title={t('loanRecord.title')} error={error} onRetry={refetch} />;
+    return (
+      <PendingScreen
+        title={t('loanRecord.title')}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   }
 
   const isOpen = !loan.returnedAt;
@@ -37,12 +47,17 @@ const LoanRecord = ({id}) => {
           onPress={() => navigation.navigate(LOAN_ROUTES.EXTEND_LOAN, {id})}
         />
       )}
-      <ActionButton label={t('loans.return')} onPress={() => navigation.navigate(LOAN_ROUTES.RETURN_EQUIPMENT, {id})} />
+      <ActionButton
+        label={t('loans.return')}
+        onPress={() => navigation.navigate(LOAN_ROUTES.RETURN_EQUIPMENT, {id})}
+      />
     </>
   );
 
   return (
-    <ScreenLayout header={<ScreenHeader title={t('loanRecord.title')} />} footer={isOpen && actions}>
+    <ScreenLayout
+      header={<ScreenHeader title={t('loanRecord.title')} />}
+      footer={isOpen && actions}>
       <ScrollContent>
         {isOpen && <LoanBanners loan={loan} />}
         <RecordNotices record={loan} />
@@ -50,7 +65,11 @@ const LoanRecord = ({id}) => {
         <LoanTermsCard loan={loan} />
         <LoanEvidenceCard loan={loan} />
         <LoanChangesCard loan={loan} />
-        <AnnotationsCard subjectField="loanId" subjectId={id} assetId={loan.assetId} />
+        <AnnotationsCard
+          subjectField="loanId"
+          subjectId={id}
+          assetId={loan.assetId}
+        />
       </ScrollContent>
     </ScreenLayout>
   );

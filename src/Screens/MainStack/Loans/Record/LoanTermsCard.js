@@ -22,10 +22,27 @@ const LoanTermsCard = ({loan}) => {
       </DetailRow>
       <DetailRow label={t('loans.borrower')} value={borrowerName} />
       <DetailRow label={t('loanRecord.issuedBy')} value={issuer?.name} />
-      <DetailRow label={t('loanRecord.lent')} value={formatDateTime(loan.outAt, timeZone)} />
-      <DetailRow label={t('loans.dueBack')} value={formatDateTime(loan.dueAt, timeZone)} valueColor={state === 'overdue' ? 'danger' : undefined} />
-      {loan.extensions.length > 0 && <DetailRow label={t('loanRecord.signedDue')} value={formatDateTime(loan.signedDueAt, timeZone)} />}
-      {Boolean(loan.returnedAt) && <DetailRow label={t(`loans.badges.${state}`)} value={formatDateTime(loan.returnedAt, timeZone)} />}
+      <DetailRow
+        label={t('loanRecord.lent')}
+        value={formatDateTime(loan.outAt, timeZone)}
+      />
+      <DetailRow
+        label={t('loans.dueBack')}
+        value={formatDateTime(loan.dueAt, timeZone)}
+        valueColor={state === 'overdue' ? 'danger' : undefined}
+      />
+      {loan.extensions.length > 0 && (
+        <DetailRow
+          label={t('loanRecord.signedDue')}
+          value={formatDateTime(loan.signedDueAt, timeZone)}
+        />
+      )}
+      {Boolean(loan.returnedAt) && (
+        <DetailRow
+          label={t(`loans.badges.${state}`)}
+          value={formatDateTime(loan.returnedAt, timeZone)}
+        />
+      )}
     </SectionCard>
   );
 };

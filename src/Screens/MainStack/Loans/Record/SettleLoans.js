@@ -18,7 +18,10 @@ import {ConditionComparison} from '../ConditionSummary';
 import HolderField, {NO_HOLDER} from './HolderField';
 import SignedCondition from './SignedCondition';
 
-const SCHEMA = object({keptLoanId: defineRequiredChoice(), note: defineRequiredText(MAX_TEXT_LENGTH)});
+const SCHEMA = object({
+  keptLoanId: defineRequiredChoice(),
+  note: defineRequiredText(MAX_TEXT_LENGTH),
+});
 const INITIAL_VALUES = {keptLoanId: '', note: ''};
 
 /** Keeps the loans after their conflict ends, so the form stays mounted until its save finishes. */
@@ -38,13 +41,22 @@ const SettleLoans = ({route, navigation}) => {
   const [settleLoan] = useSettleLoanMutation();
   const {loans, isLoaded} = useConflictingLoans(route.params.assetId);
   if (!loans) {
-    return <PendingScreen title={t('routes.SettleLoans')} error={isLoaded && {code: 'loan_already_settled'}} />;
+    return (
+      <PendingScreen
+        title={t('routes.SettleLoans')}
+        error={isLoaded && {code: 'loan_already_settled'}}
+      />
+    );
   }
 
   const {id, asset} = loans.find(loan => loan.hasConflict);
 
   const submitSettlement = ({keptLoanId, note}) =>
-    settleLoan({id, keptLoanId: keptLoanId === NO_HOLDER ? null : keptLoanId, note}).unwrap();
+    settleLoan({
+      id,
+      keptLoanId: keptLoanId === NO_HOLDER ? null : keptLoanId,
+      note,
+    }).unwrap();
 
   const finishSettlement = () => {
     showSuccess(t('settleLoans.saved'));
@@ -65,7 +77,10 @@ const SettleLoans = ({route, navigation}) => {
           {loans.map(loan => (
             <SignedCondition
               key={loan.id}
-              label={formatDateTime(loan.outAt, sitesById[loan.siteId]?.timeZone)}
+              label={formatDateTime(
+                loan.outAt,
+                sitesById[loan.siteId]?.timeZone,
+              )}
               condition={loan.outCondition}
               signatureKey={loan.outSignatureKey}
               signerId={loan.borrowerUserId}
@@ -73,9 +88,16 @@ const SettleLoans = ({route, navigation}) => {
           ))}
         </ConditionComparison>
       </FormSection>
-      <FormSection title={t('settleLoans.question')} hint={t('settleLoans.hint')}>
+      <FormSection
+        title={t('settleLoans.question')}
+        hint={t('settleLoans.hint')}>
         <FormField name="keptLoanId" as={HolderField} loans={loans} />
-        <FormField name="note" label={t('settleLoans.note')} isRequired multiline />
+        <FormField
+          name="note"
+          label={t('settleLoans.note')}
+          isRequired
+          multiline
+        />
       </FormSection>
     </FormScreen>
   );

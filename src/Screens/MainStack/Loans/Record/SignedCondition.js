@@ -18,19 +18,32 @@ const SignedCondition = ({signatureKey, signerId, ...summaryProps}) => {
   return (
     <ConditionSummary {...summaryProps}>
       <AppText variant="secondary">
-        {aiScore ? t('loanRecord.aiScore', {score: aiScore}) : t('condition.aiUnavailable')}
+        {aiScore
+          ? t('loanRecord.aiScore', {score: aiScore})
+          : t('condition.aiUnavailable')}
       </AppText>
       {signatureKey ? (
-        <StoredImage mediaKey={signatureKey} resolution="full" resizeMode="contain" style={[styles.frame, isLoaded && styles.signature]} />
+        <StoredImage
+          mediaKey={signatureKey}
+          resolution="full"
+          resizeMode="contain"
+          style={[styles.frame, isLoaded && styles.signature]}
+        />
       ) : (
         <View style={[styles.frame, styles.hiddenSignature]}>
           <Icon name="lock-outline" size={20} color="secondaryText" />
-          <AppText variant="badge" color="secondaryText" align="center" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="badge"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.2}>
             {t('signature.private')}
           </AppText>
         </View>
       )}
-      <AppText variant="secondary">{t('signature.signedBy', {name: signer?.name})}</AppText>
+      <AppText variant="secondary">
+        {t('signature.signedBy', {name: signer?.name})}
+      </AppText>
     </ConditionSummary>
   );
 };
@@ -39,7 +52,13 @@ export default SignedCondition;
 
 const buildStyles = ({colors}) =>
   StyleSheet.create({
-    frame: {width: '100%', aspectRatio: 2, borderWidth: 1, borderColor: colors.border, borderRadius: 10},
+    frame: {
+      width: '100%',
+      aspectRatio: 2,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: 10,
+    },
     signature: {backgroundColor: colors.signatureBackground},
     hiddenSignature: {alignItems: 'center', justifyContent: 'center'},
   });

@@ -24,10 +24,16 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   if (isSupervisor && state === 'requested') {
     return (
       <>
-        <ActionButton variant="secondary" label={t('loanRequest.decline')} onPress={onDecline} />
+        <ActionButton
+          variant="secondary"
+          label={t('loanRequest.decline')}
+          onPress={onDecline}
+        />
         <ActionButton
           label={t('loanRequest.approve')}
-          disabledReason={asset.status !== 'on_loan' && describeUnavailability(asset)}
+          disabledReason={
+            asset.status !== 'on_loan' && describeUnavailability(asset)
+          }
           isLoading={isApproving}
           onPress={approveRequest}
         />
@@ -36,12 +42,21 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   }
   return (
     <>
-      <ActionButton variant="secondary" label={t('loanRequest.cancel')} onPress={onCancel} />
+      <ActionButton
+        variant="secondary"
+        label={t('loanRequest.cancel')}
+        onPress={onCancel}
+      />
       {state === 'approved' && (
         <ActionButton
           label={t(isSupervisor ? 'loanRequest.handOver' : 'loans.collect')}
           disabledReason={describeUnavailability(asset)}
-          onPress={() => navigation.navigate(ROUTES.LEND_EQUIPMENT, {assetId: asset.id, loanRequestId: loanRequest.id})}
+          onPress={() =>
+            navigation.navigate(ROUTES.LEND_EQUIPMENT, {
+              assetId: asset.id,
+              loanRequestId: loanRequest.id,
+            })
+          }
         />
       )}
     </>

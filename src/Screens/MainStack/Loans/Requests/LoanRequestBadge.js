@@ -14,7 +14,12 @@ const STATE_STYLES = {
 const LoanRequestBadge = ({loanRequest}) => {
   const {t} = useTranslation();
   const state = getRequestState(loanRequest);
-  return <StatusBadge {...STATE_STYLES[state]} label={t(`loanRequest.statuses.${state}`)} />;
+  return (
+    <StatusBadge
+      {...STATE_STYLES[state]}
+      label={t(`loanRequest.statuses.${state}`)}
+    />
+  );
 };
 
 export default LoanRequestBadge;

@@ -11,7 +11,9 @@ const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
     <BorrowedAssetCard
       record={loanRequest}
       badges={<LoanRequestBadge loanRequest={loanRequest} />}
-      note={t('loanRequest.until', {when: formatDay(loanRequest.dueAt, timeZone)})}
+      note={t('loanRequest.until', {
+        when: formatDay(loanRequest.dueAt, timeZone),
+      })}
       {...cardProps}
     />
   );

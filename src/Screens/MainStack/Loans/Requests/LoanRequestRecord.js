@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useCancelLoanRequestMutation, useDeclineLoanRequestMutation, useGetLoanRequestQuery} from '@api/loansApi';
+import {
+  useCancelLoanRequestMutation,
+  useDeclineLoanRequestMutation,
+  useGetLoanRequestQuery,
+} from '@api/loansApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import NoteSheet from '@components/BottomSheets/NoteSheet';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -22,7 +26,11 @@ const LoanRequestRecord = ({id}) => {
   const cancelSheet = useSheet();
   const [declineRequest] = useDeclineLoanRequestMutation();
   const [cancelRequest] = useCancelLoanRequestMutation();
-  const {record: loanRequest, error, refetch} = useLoanRecord('loanRequest', id, useGetLoanRequestQuery);
+  const {
+    record: loanRequest,
+    error,
+    refetch,
+  } = useLoanRecord('loanRequest', id, useGetLoanRequestQuery);
   const asset = useLocalRecord('asset', loanRequest?.assetId);
   const {borrowerName} = useLoanLookups(loanRequest ?? {});
 
@@ -33,8 +41,14 @@ const LoanRequestRecord = ({id}) => {
         <ScreenLayout
           header={<ScreenHeader title={t('loanRequest.title')} />}
           footer={
-            asset && isRequestOpen(loanRequest) && (
-              <LoanRequestActions loanRequest={loanRequest} asset={asset} onDecline={declineSheet.openSheet} onCancel={cancelSheet.openSheet} />
+            asset &&
+            isRequestOpen(loanRequest) && (
+              <LoanRequestActions
+                loanRequest={loanRequest}
+                asset={asset}
+                onDecline={declineSheet.openSheet}
+                onCancel={cancelSheet.openSheet}
+              />
             )
           }>
           <ScrollContent>
@@ -42,7 +56,11 @@ const LoanRequestRecord = ({id}) => {
           </ScrollContent>
         </ScreenLayout>
       ) : (
-        <PendingScreen title={t('loanRequest.title')} error={error} onRetry={refetch} />
+        <PendingScreen
+          title={t('loanRequest.title')}
+          error={error}
+          onRetry={refetch}
+        />
       )}
       <NoteSheet
         {...declineSheet.props}

@@ -12,23 +12,43 @@ import LoanRequestBadge from './LoanRequestBadge';
 
 const LoanRequestSummary = ({loanRequest}) => {
   const {t} = useTranslation();
-  const {assetId, requestedAt, dueAt, note, decidedBy, decisionReason} = loanRequest;
+  const {assetId, requestedAt, dueAt, note, decidedBy, decisionReason} =
+    loanRequest;
   const {borrowerName, timeZone} = useLoanLookups(loanRequest);
   const supervisor = useLookup('user').byId[decidedBy];
   return (
     <>
-      {isRequestOpen(loanRequest) && <Banner message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)} />}
+      {isRequestOpen(loanRequest) && (
+        <Banner
+          message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)}
+        />
+      )}
       <LinkedAssetCard assetId={assetId} />
       <SectionCard>
         <DetailRow label={t('loanRequest.status')}>
           <LoanRequestBadge loanRequest={loanRequest} />
         </DetailRow>
         <DetailRow label={t('loans.borrower')} value={borrowerName} />
-        <DetailRow label={t('loanRequest.requestedAt')} value={formatDateTime(requestedAt, timeZone)} />
-        <DetailRow label={t('loans.dueBack')} value={formatDateTime(dueAt, timeZone)} />
-        {Boolean(note) && <ListRow title={t('loanRequest.note')} subtitle={note} />}
-        {supervisor && <DetailRow label={t('loanRequest.decidedBy')} value={supervisor.name} />}
-        {Boolean(decisionReason) && <ListRow title={t('loanRequest.reason')} subtitle={decisionReason} />}
+        <DetailRow
+          label={t('loanRequest.requestedAt')}
+          value={formatDateTime(requestedAt, timeZone)}
+        />
+        <DetailRow
+          label={t('loans.dueBack')}
+          value={formatDateTime(dueAt, timeZone)}
+        />
+        {Boolean(note) && (
+          <ListRow title={t('loanRequest.note')} subtitle={note} />
+        )}
+        {supervisor && (
+          <DetailRow
+            label={t('loanRequest.decidedBy')}
+            value={supervisor.name}
+          />
+        )}
+        {Boolean(decisionReason) && (
+          <ListRow title={t('loanRequest.reason')} subtitle={decisionReason} />
+        )}
       </SectionCard>
     </>
   );

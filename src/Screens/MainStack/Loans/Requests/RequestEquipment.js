@@ -15,16 +15,27 @@ import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 import DueBackField from '../DueBackField';
 import {defineDueAt, getPresetDueAt} from '../dueDates';
 
-const SCHEMA = object({assetId: defineRequiredChoice(), dueAt: defineDueAt(), note: defineOptionalText(MAX_TEXT_LENGTH)});
+const SCHEMA = object({
+  assetId: defineRequiredChoice(),
+  dueAt: defineDueAt(),
+  note: defineOptionalText(MAX_TEXT_LENGTH),
+});
 
 const RequestFields = ({defaultTimeZone}) => {
   const {t} = useTranslation();
   const asset = useLocalRecord('asset', useFormikContext().values.assetId);
-  const timeZone = useLookup('site').byId[asset?.siteId]?.timeZone ?? defaultTimeZone;
+  const timeZone =
+    useLookup('site').byId[asset?.siteId]?.timeZone ?? defaultTimeZone;
   return (
     <>
       <Card>
-        <FormField name="assetId" as={AssetPickerField} label={t('loans.equipment')} isRequired status="available" />
+        <FormField
+          name="assetId"
+          as={AssetPickerField}
+          label={t('loans.equipment')}
+          isRequired
+          status="available"
+        />
       </Card>
       <Card>
         <FormField name="dueAt" as={DueBackField} timeZone={timeZone} />
@@ -39,7 +50,11 @@ const RequestEquipment = ({route, navigation}) => {
   const {showSuccess} = useToast();
   const [requestLoan] = useRequestLoanMutation();
   const defaultTimeZone = useLookup('site').list[0]?.timeZone;
-  const [initialValues] = useState({assetId: route.params?.assetId ?? '', dueAt: getPresetDueAt('today', defaultTimeZone), note: ''});
+  const [initialValues] = useState({
+    assetId: route.params?.assetId ?? '',
+    dueAt: getPresetDueAt('today', defaultTimeZone),
+    note: '',
+  });
 
   const finishRequest = () => {
     showSuccess(t('loanRequest.sent'));

@@ -7,7 +7,11 @@ import Thumbnail from '@components/Media/Thumbnail';
 const OtherLoansCard = ({loans, selectedIds, onChange}) => {
   const {t} = useTranslation();
   const toggleLoan = loanId =>
-    onChange(selectedIds.includes(loanId) ? selectedIds.filter(id => id !== loanId) : [...selectedIds, loanId]);
+    onChange(
+      selectedIds.includes(loanId)
+        ? selectedIds.filter(id => id !== loanId)
+        : [...selectedIds, loanId],
+    );
 
   return loans.length === 0 ? null : (
     <SectionCard title={t('loanReturn.alsoReturning')}>

@@ -22,7 +22,11 @@ const ReturnEquipment = ({route}) => {
   ) : (
     <ResultScreen
       title={t('loanReturn.title')}
-      verdict={{icon: 'check-circle-outline', title: t('loanReturn.alreadyBack'), message: t('errors.loan_already_returned')}}
+      verdict={{
+        icon: 'check-circle-outline',
+        title: t('loanReturn.alreadyBack'),
+        message: t('errors.loan_already_returned'),
+      }}
     />
   );
 };

@@ -20,7 +20,10 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   const {t} = useTranslation();
   const {database} = useSyncEngine();
   const [step, setStep] = useState(STEPS[0]);
-  const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(`loanReturn:${loanId}`, createReturnDraft);
+  const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(
+    `loanReturn:${loanId}`,
+    createReturnDraft,
+  );
   const borrowerLoans = useLocalQuery(listOpenLoans, {borrowerUserId});
   const firstLoan = borrowerLoans?.find(loan => loan.id === loanId);
   if (!draft || !firstLoan) {
@@ -28,13 +31,20 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   }
 
   const otherLoans = borrowerLoans.filter(loan => loan !== firstLoan);
-  const additionalLoans = otherLoans.filter(loan => draft.additionalLoanIds.includes(loan.id));
-  const items = [firstLoan, ...additionalLoans].map(loan => ({...loan, condition: draft.conditionsById[loan.id] ?? EMPTY_CONDITION}));
+  const additionalLoans = otherLoans.filter(loan =>
+    draft.additionalLoanIds.includes(loan.id),
+  );
+  const items = [firstLoan, ...additionalLoans].map(loan => ({
+    ...loan,
+    condition: draft.conditionsById[loan.id] ?? EMPTY_CONDITION,
+  }));
 
   const submitReturns = async (signature, signerId) => {
     const entries = await Promise.all(
       items.map(async item => {
-        const assetLoans = await listOpenLoans(database, {assetId: item.assetId});
+        const assetLoans = await listOpenLoans(database, {
+          assetId: item.assetId,
+        });
         return buildReturnEntry(item, {signature, signerId, assetLoans});
       }),
     );
@@ -52,12 +62,19 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
       conditions={items.map(item => item.condition)}
       discardDraft={discardDraft}>
       {step === 'condition' ? (
-        <ConditionsStep items={items} updateDraft={updateDraft} onContinue={() => setStep('signature')}>
-          {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
+        <ConditionsStep
+          items={items}
+          updateDraft={updateDraft}
+          onContinue={() => setStep('signature')}>
+          {isResumed && (
+            <Banner icon="history" message={t('loanFlow.resumed')} />
+          )}
           <OtherLoansCard
             loans={otherLoans}
             selectedIds={draft.additionalLoanIds}
-            onChange={additionalLoanIds => updateDraft(() => ({additionalLoanIds}))}
+            onChange={additionalLoanIds =>
+              updateDraft(() => ({additionalLoanIds}))
+            }
           />
         </ConditionsStep>
       ) : (

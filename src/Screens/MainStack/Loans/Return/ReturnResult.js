@@ -14,7 +14,9 @@ import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 
 // The server opens the issue for an unserviceable item.
-const needsIssueOffer = loan => hasConditionFallen(loan) && loan.returnCondition.score !== UNSERVICEABLE_SCORE;
+const needsIssueOffer = loan =>
+  hasConditionFallen(loan) &&
+  loan.returnCondition.score !== UNSERVICEABLE_SCORE;
 
 const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   const {t} = useTranslation();
@@ -25,8 +27,20 @@ const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
     after: describeCondition(returnCondition.score),
   });
   const reportIssue = () =>
-    navigation.navigate(ROUTES.REPORT_ISSUE, {assetId: asset.id, description: `${title}. ${message}`, photoKeys: returnCondition.photoKeys});
-  return <Banner tone="warning" icon="trending-down" title={title} message={message} action={{label: t('assetDetail.reportIssue'), onPress: reportIssue}} />;
+    navigation.navigate(ROUTES.REPORT_ISSUE, {
+      assetId: asset.id,
+      description: `${title}. ${message}`,
+      photoKeys: returnCondition.photoKeys,
+    });
+  return (
+    <Banner
+      tone="warning"
+      icon="trending-down"
+      title={title}
+      message={message}
+      action={{label: t('assetDetail.reportIssue'), onPress: reportIssue}}
+    />
+  );
 };
 
 const ReturnResult = ({loans}) => {
@@ -43,19 +57,32 @@ const ReturnResult = ({loans}) => {
         icon: 'check-bold',
         fill: 'success',
         title: t('loanReturn.returned'),
-        message: t('loanReturn.returnedHint', {count: loans.length, name: borrowerName}),
+        message: t('loanReturn.returnedHint', {
+          count: loans.length,
+          name: borrowerName,
+        }),
       }}>
       {assets
         .filter(asset => asset.status === 'out_of_service')
         .map(({id, name}) => (
-          <Banner key={id} tone="danger" icon="cancel" title={t('assetBanner.doNotUse')} message={t('loanReturn.staysOut', {name})} />
+          <Banner
+            key={id}
+            tone="danger"
+            icon="cancel"
+            title={t('assetBanner.doNotUse')}
+            message={t('loanReturn.staysOut', {name})}
+          />
         ))}
       {loans.filter(needsIssueOffer).map(loan => (
         <IssueOffer key={loan.id} loan={loan} />
       ))}
       <SectionCard>
         {assets.map(asset => (
-          <AssetRow key={asset.id} asset={asset} trailing={<AssetStatusBadge status={asset.status} />} />
+          <AssetRow
+            key={asset.id}
+            asset={asset}
+            trailing={<AssetStatusBadge status={asset.status} />}
+          />
         ))}
       </SectionCard>
     </ResultScreen>

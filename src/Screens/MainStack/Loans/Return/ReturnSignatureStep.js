@@ -20,7 +20,12 @@ const ReturnSignatureStep = ({items, onSubmit}) => {
     <SignatureStep
       key={signerId}
       title={t(signerId === user.id ? 'signature.own' : 'signature.borrower')}
-      statement={t(isBorrowerAbsent ? 'loanReturn.absentStatement' : 'loanReturn.statement', {count: items.length, name: borrowerName})}
+      statement={t(
+        isBorrowerAbsent
+          ? 'loanReturn.absentStatement'
+          : 'loanReturn.statement',
+        {count: items.length, name: borrowerName},
+      )}
       submitLabel={t('loanReturn.confirm')}
       onSubmit={signature => onSubmit(signature, signerId)}>
       <SectionCard>
@@ -29,7 +34,12 @@ const ReturnSignatureStep = ({items, onSubmit}) => {
         ))}
         <DetailRow label={t('loans.borrower')} value={borrowerName} />
         {!isOwn && (
-          <SwitchRow label={t('loanReturn.absent')} hint={t('loanReturn.absentHint')} value={isBorrowerAbsent} onChange={setIsBorrowerAbsent} />
+          <SwitchRow
+            label={t('loanReturn.absent')}
+            hint={t('loanReturn.absentHint')}
+            value={isBorrowerAbsent}
+            onChange={setIsBorrowerAbsent}
+          />
         )}
       </SectionCard>
     </SignatureStep>

@@ -5,7 +5,10 @@ import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanReturnInputRequest']} LoanReturnInput */
 
-export const createReturnDraft = () => ({additionalLoanIds: [], conditionsById: {}});
+export const createReturnDraft = () => ({
+  additionalLoanIds: [],
+  conditionsById: {},
+});
 
 /**
  * @param {object} item an open loan with its new `condition`
@@ -25,11 +28,22 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
   };
   const remainingLoan = assetLoans.find(loan => loan.id !== loanId);
   const overlays = [
-    buildPatchOverlay('loan', loanId, {...body, status: 'returned', returnSignerId: signerId}),
-    buildPatchOverlay('asset', assetId, {loanDueAt: remainingLoan?.dueAt ?? null}),
+    buildPatchOverlay('loan', loanId, {
+      ...body,
+      status: 'returned',
+      returnSignerId: signerId,
+    }),
+    buildPatchOverlay('asset', assetId, {
+      loanDueAt: remainingLoan?.dueAt ?? null,
+    }),
   ];
   if (score === UNSERVICEABLE_SCORE) {
-    overlays.push(buildBlockOverlay(assetId, {reason: i18n.t('condition.unserviceableReason'), blockedAt: body.returnedAt}));
+    overlays.push(
+      buildBlockOverlay(assetId, {
+        reason: i18n.t('condition.unserviceableReason'),
+        blockedAt: body.returnedAt,
+      }),
+    );
   }
   return {
     id: generateUuid(),

@@ -7,7 +7,11 @@ import {joinDetails} from '@utils/text';
 const AssetRow = ({asset, condition, note, trailing}) => {
   const {t} = useTranslation();
   const conditionNote =
-    condition && t('loans.conditionNote', {score: condition.score, name: t(`condition.names.${condition.score}`)});
+    condition &&
+    t('loans.conditionNote', {
+      score: condition.score,
+      name: t(`condition.names.${condition.score}`),
+    });
   return (
     <ListRow
       leading={<Thumbnail mediaKey={(condition ?? asset).photoKeys[0]} />}

@@ -20,12 +20,16 @@ const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
 
   const updateCondition = (item, changes) =>
     updateDraft(({conditionsById}) => ({
-      conditionsById: {...conditionsById, [item.id]: {...item.condition, ...conditionsById[item.id], ...changes}},
+      conditionsById: {
+        ...conditionsById,
+        [item.id]: {...item.condition, ...conditionsById[item.id], ...changes},
+      },
     }));
 
   const getErrors = ({score, photoKeys}) => ({
     score: hasAttempted && score === null && t('condition.scoreRequired'),
-    photoKeys: hasAttempted && photoKeys.length === 0 && t('validation.photoRequired'),
+    photoKeys:
+      hasAttempted && photoKeys.length === 0 && t('validation.photoRequired'),
   });
 
   return (
@@ -38,11 +42,17 @@ const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
           <AssetRow asset={item.asset} />
           {item.outCondition && (
             <ConditionComparison>
-              <ConditionSummary label={t('loanReturn.atHandover')} condition={item.outCondition} />
+              <ConditionSummary
+                label={t('loanReturn.atHandover')}
+                condition={item.outCondition}
+              />
               <ConditionSummary
                 label={t('loanReturn.atReturn')}
                 condition={item.condition}
-                isWorse={hasConditionFallen({outCondition: item.outCondition, returnCondition: item.condition})}
+                isWorse={hasConditionFallen({
+                  outCondition: item.outCondition,
+                  returnCondition: item.condition,
+                })}
               />
             </ConditionComparison>
           )}

@@ -10,7 +10,13 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 
 /** The end of a handover or a return. `verdict` holds the props of an `EmptyState`. */
-const ResultScreen = ({title, verdict, isUnsent, isLoading = false, children}) => {
+const ResultScreen = ({
+  title,
+  verdict,
+  isUnsent,
+  isLoading = false,
+  children,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   useEffect(() => {
@@ -20,7 +26,13 @@ const ResultScreen = ({title, verdict, isUnsent, isLoading = false, children}) =
   return (
     <ScreenLayout
       header={<ScreenHeader leading="close" title={title} />}
-      footer={<ActionButton label={t('common.done')} isLoading={isLoading} onPress={navigation.goBack} />}>
+      footer={
+        <ActionButton
+          label={t('common.done')}
+          isLoading={isLoading}
+          onPress={navigation.goBack}
+        />
+      }>
       <ScrollContent>
         <EmptyState {...verdict} />
         <RecordNotices record={{isUnsent}} />

@@ -4,7 +4,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
-import {CARD_PADDING, CONTROL_RADIUS, GUTTER, READABLE_WIDTH} from '@constants/sizing';
+import {
+  CARD_PADDING,
+  CONTROL_RADIUS,
+  GUTTER,
+  READABLE_WIDTH,
+} from '@constants/sizing';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 
@@ -18,7 +23,8 @@ const SignatureCard = ({title, statement, onChange, onDrawingChange}) => {
   const {width, height} = useWindowDimensions();
   const [clearCount, setClearCount] = useState(0);
   // The width is the same in both orientations, so a rotation cannot crop the strokes.
-  const maxWidth = Math.min(width, height, READABLE_WIDTH) - 2 * (GUTTER + CARD_PADDING);
+  const maxWidth =
+    Math.min(width, height, READABLE_WIDTH) - 2 * (GUTTER + CARD_PADDING);
 
   const clearPad = () => {
     setClearCount(clearCount + 1);
@@ -34,7 +40,9 @@ const SignatureCard = ({title, statement, onChange, onDrawingChange}) => {
           </AppText>
           <LinkButton label={t('signature.clear')} onPress={clearPad} />
         </View>
-        <AppText variant="secondary" color="text">{statement}</AppText>
+        <AppText variant="secondary" color="text">
+          {statement}
+        </AppText>
       </View>
       <View
         role="group"

@@ -12,7 +12,14 @@ import StepScreen from './StepScreen';
  * the terms change, and it must be given again.
  * @param {(signature: {key: string, pointCount: number}) => Promise<void>} props.onSubmit
  */
-const SignatureStep = ({title, statement, submitLabel, disabledReason, onSubmit, children}) => {
+const SignatureStep = ({
+  title,
+  statement,
+  submitLabel,
+  disabledReason,
+  onSubmit,
+  children,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {media} = useSyncEngine();
@@ -42,7 +49,11 @@ const SignatureStep = ({title, statement, submitLabel, disabledReason, onSubmit,
     <StepScreen
       ref={scrollViewRef}
       scrollEnabled={!isDrawing}
-      errorMessage={hasAttempted && !isSigned && t(signature ? 'errors.signature_too_short' : 'signature.required')}
+      errorMessage={
+        hasAttempted &&
+        !isSigned &&
+        t(signature ? 'errors.signature_too_short' : 'signature.required')
+      }
       action={{
         label: submitLabel,
         isLoading: isSubmitting,
@@ -50,7 +61,12 @@ const SignatureStep = ({title, statement, submitLabel, disabledReason, onSubmit,
         onPress: isSigned ? submitSignature : showSignatureError,
       }}>
       {children}
-      <SignatureCard title={title} statement={statement} onChange={setSignature} onDrawingChange={setIsDrawing} />
+      <SignatureCard
+        title={title}
+        statement={statement}
+        onChange={setSignature}
+        onDrawingChange={setIsDrawing}
+      />
     </StepScreen>
   );
 };

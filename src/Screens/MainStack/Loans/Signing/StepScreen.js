@@ -21,14 +21,24 @@ const StepScreen = ({action, errorMessage, ...scrollProps}) => {
       header={
         <ScreenHeader
           title={title}
-          subtitle={t('loanFlow.step', {number, count: steps.length, name: t(`loanFlow.steps.${step}`)})}
+          subtitle={t('loanFlow.step', {
+            number,
+            count: steps.length,
+            name: t(`loanFlow.steps.${step}`),
+          })}
           leading={number === 1 ? 'close' : 'back'}
           progress={number / steps.length}
         />
       }
       footer={
         <>
-          {Boolean(errorMessage) && <Banner tone="danger" message={errorMessage} style={styles.banner} />}
+          {Boolean(errorMessage) && (
+            <Banner
+              tone="danger"
+              message={errorMessage}
+              style={styles.banner}
+            />
+          )}
           <ActionButton label={t('common.continue')} {...action} />
         </>
       }>

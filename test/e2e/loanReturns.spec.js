@@ -1,0 +1,86 @@
+const {createAsset, listRecords} = require('./support/api');
+const {getText, pressButton, signInUser} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+const {
+  createLoan,
+  drawSignature,
+  pressAssetAction,
+  recordCondition,
+  returnAsset,
+} = require('./support/loans');
+
+test('an asset that fails a check on loan warns its borrower, is returned and stays out of service', async ({
+  page,
+  otherPage,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await createLoan(admin, {asset, borrower: staff, photo});
+  await signInUser(page, staff);
+  await signInUser(otherPage, admin);
+
+  await startCheck(otherPage, asset);
+  await passAllItems(otherPage);
+  await failItem(otherPage, 2, {note: 'Guard sticks open', photo});
+  await submitCheck(otherPage);
+  await expect(
+    page.getByRole('button', {name: /with you.*Do not use/}),
+  ).toBeVisible();
+  await returnAsset(page, {asset, photo});
+
+  await expect
+    .poll(() => admin.sendRequest(`GET /assets/${asset.id}`))
+    .toMatchObject({status: 'out_of_service', loanDueAt: null});
+  await expect(getText(page, 'Keep it apart')).toBeVisible();
+});
+
+test('a lower score at the return offers a pre-filled issue', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await returnAsset(page, {asset, photo, conditionName: 'Poor'});
+
+  await pressButton(page, 'Report issue');
+
+  await expect(page.getByRole('textbox')).toHaveValue(
+    'Circular saw came back worse. Lent as 4 of 5, Good. Returned as 2 of 5, Poor.',
+  );
+});
+
+test('a Supervisor signs once for two items of an absent borrower', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
+  await createLoan(admin, {asset, borrower: staff, photo});
+  await createLoan(admin, {asset: drill, borrower: staff, photo});
+  await signInUser(page, admin);
+
+  await pressAssetAction(page, asset, 'Return');
+  await page.getByRole('checkbox', {name: drill.name}).click();
+  await recordCondition(page, asset, photo);
+  await recordCondition(page, drill, photo);
+  await pressButton(page, 'Continue');
+  await page.getByRole('switch', {name: 'The borrower is not here'}).click();
+  await drawSignature(page);
+  await pressButton(page, 'Confirm return');
+
+  await expect
+    .poll(() => listRecords(admin, '/loans'))
+    .toMatchObject([{returnSignerId: admin.id}, {returnSignerId: admin.id}]);
+});
