@@ -5139,16 +5139,18 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
-        isHeldByBorrower:
-          type: boolean
-          description: True keeps this loan and closes the asset's other open loans.
-            False closes this loan.
+        keptLoanId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The loan of the user who has the asset. Every other open loan
+            of the asset is closed.
         note:
           type: string
           minLength: 1
           maxLength: 2000
       required:
-      - isHeldByBorrower
+      - keptLoanId
       - note
     MediaKey:
       type: object

@@ -1,0 +1,10 @@
+from kitproof.notifications.models import Notification
+
+
+def get_asset(tenant, asset_id):
+    return tenant.admin_client.get(f"/assets/{asset_id}").json()
+
+
+def list_notification_titles(user):
+    notifications = Notification.get_visible_rows(user).filter(kind="loan_due").order_by("sent_at")
+    return [notification.title for notification in notifications]

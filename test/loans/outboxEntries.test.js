@@ -1,0 +1,68 @@
+import {buildLendEntries} from '@screens/MainStack/Loans/Lend/lendDraft';
+import {buildReturnEntry} from '@screens/MainStack/Loans/Return/returnDraft';
+import {applyOverlays} from '@sync/overlays';
+
+const DUE_AT = '2027-01-11T15:30:00.000Z';
+const SIGNATURE = {key: 'signature', pointCount: 40};
+const TERMS = {
+  borrowerUserId: 'sam',
+  dueAt: DUE_AT,
+  issuedBy: 'priya',
+  loanRequestId: null,
+};
+const LOAN = {id: 'loan', assetId: 'saw', borrowerUserId: 'sam', dueAt: DUE_AT};
+
+const buildCondition = (score = 4) => ({
+  score,
+  aiScore: null,
+  notes: '',
+  photoKeys: ['photo'],
+});
+
+const buildReturn = ({score, assetLoans = [LOAN]} = {}) =>
+  buildReturnEntry(
+    {...LOAN, condition: buildCondition(score)},
+    {signature: SIGNATURE, signerId: 'sam', assetLoans},
+  );
+
+const getLocalStatus = (serverStatus, {overlays}) =>
+  applyOverlays(
+    {id: 'saw', status: serverStatus},
+    overlays.filter(overlay => overlay.entity === 'asset'),
+  ).status;
+
+test('an unsent loan shows the asset on loan', () => {
+  const [entry] = buildLendEntries(
+    [{asset: {id: 'saw'}, condition: buildCondition()}],
+    TERMS,
+    SIGNATURE,
+  );
+
+  expect(getLocalStatus('available', entry)).toBe('on_loan');
+});
+
+test('an unsent return shows the asset available', () => {
+  expect(getLocalStatus('on_loan', buildReturn())).toBe('available');
+});
+
+test('an unsent return keeps a blocked asset out of service', () => {
+  expect(getLocalStatus('out_of_service', buildReturn())).toBe(
+    'out_of_service',
+  );
+});
+
+test('an unsent return with score 1 shows the asset out of service', () => {
+  expect(getLocalStatus('on_loan', buildReturn({score: 1}))).toBe(
+    'out_of_service',
+  );
+});
+
+test('an unsent return keeps the asset on loan if a conflicting loan is open', () => {
+  const entry = buildReturn({assetLoans: [LOAN, {...LOAN, id: 'conflicting'}]});
+
+  expect(getLocalStatus('on_loan', entry)).toBe('on_loan');
+});
+
+test('a return depends on the outbox entry of its loan', () => {
+  expect(buildReturn().dependencyId).toBe('loan');
+});
