@@ -109,6 +109,8 @@
           <option value="succeeded">Recognised</option>
           <option value="cancelled">Cancelled</option>
           <option value="failed">Not recognised</option>
+          <option value="locked_out">Locked out</option>
+          <option value="not_enrolled">Nothing enrolled</option>
           <option value="unavailable">No sensor</option>
         </select></label
       >

@@ -1,33 +1,29 @@
-import {serverApi} from './serverApi';
+import {defineWriteEndpoint, serverApi} from './serverApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const {
   useGetRegistrationStatusQuery,
-  useRegisterOrganisationMutation,
-  useCreateSessionMutation,
+  useRequestPasswordResetMutation,
+  useUpdateProfileMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     getRegistrationStatus: builder.query({
       query: () => ({url: '/auth/register', isAnonymous: true}),
     }),
-    registerOrganisation: builder.mutation({
-      /** @param {Schemas['RegistrationRequest']} data */
+    requestPasswordReset: builder.mutation({
+      /** @param {Schemas['PasswordResetRequest']} data */
       query: data => ({
         method: 'POST',
-        url: '/auth/register',
+        url: '/auth/reset',
         data,
         isAnonymous: true,
       }),
     }),
-    createSession: builder.mutation({
-      /** @param {Schemas['CredentialsRequest']} data */
-      query: data => ({
-        method: 'POST',
-        url: '/auth/login',
-        data,
-        isAnonymous: true,
-      }),
-    }),
+    updateProfile: defineWriteEndpoint(
+      builder,
+      /** @param {Schemas['PatchedProfileRequest']} data */
+      data => ({method: 'PATCH', url: '/me', data}),
+    ),
   }),
 });

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import axios from 'axios';
 import {AppError} from '@utils/AppError';
 
@@ -67,6 +68,7 @@ export const createUserClient = ({
   credentials,
   onSessionEnded,
 }) => {
+  const replacementMutex = new Mutex();
   let pendingRefresh = null;
 
   const getTokens = () => {
@@ -93,6 +95,8 @@ export const createUserClient = ({
         await credentials.updateValue({access});
       }
     } catch (error) {
+      // A password change invalidates the old tokens before its response brings the new ones.
+      await replacementMutex.waitForUnlock();
       if (!isCurrentSession()) {
         return;
       }
@@ -134,6 +138,15 @@ export const createUserClient = ({
     sendRequest: config =>
       runWithAccessToken(accessToken =>
         anonymousClient.sendRequest({...config, accessToken}),
+      ),
+    /** Sends a request whose response is the user's new `SessionTokens`, and stores them. */
+    replaceTokens: config =>
+      runWithAccessToken(accessToken =>
+        replacementMutex.runExclusive(async () =>
+          credentials.updateValue(
+            await anonymousClient.sendRequest({...config, accessToken}),
+          ),
+        ),
       ),
   };
 };

@@ -10,8 +10,11 @@ import {
 } from '@providers/RuntimeContext';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {loadPreferences} from '@redux/Slices/preferencesSlice';
+import BiometricOptIn from '@screens/auth/BiometricOptIn';
+import ReplaceTemporaryPassword from '@screens/auth/ReplaceTemporaryPassword';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import LinkOpener from './LinkOpener';
+import LockGate from './LockGate';
 import SignedInStack from './SignedInStack';
 import SignedOutStack from './SignedOutStack';
 
@@ -28,7 +31,9 @@ const RootNavigator = () => {
   const sessionManager = useSessionManager();
   const {links} = usePlatformServices();
   const throwInRender = useThrowInRender();
-  const {isRestored, user} = useSelector(state => state.session);
+  const {isRestored, user, isLocked, lockSetting} = useSelector(
+    state => state.session,
+  );
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   // A link that arrives before sign-in is opened after it.
   const [pendingUrl, setPendingUrl] = useState(null);
@@ -44,30 +49,40 @@ const RootNavigator = () => {
     }
   }, [dispatch, isRestored, sessionManager, throwInRender]);
 
-  return (
-    <SafeAreaView edges={['left', 'right']} style={styles.root}>
-      {isRestored && (
-        <NavigationContainer
-          key={user?.id}
-          theme={navigationTheme}
-          documentTitle={{enabled: false}}>
-          {user ? (
-            <AccountProvider user={user}>
-              <SignedInStack>
-                {pendingUrl && (
-                  <LinkOpener
-                    url={pendingUrl}
-                    onOpened={() => setPendingUrl(null)}
-                  />
-                )}
-              </SignedInStack>
-            </AccountProvider>
-          ) : (
-            <SignedOutStack />
+  const renderScreens = () => {
+    if (!user) {
+      return !isLocked && <SignedOutStack pendingUrl={pendingUrl} />;
+    }
+    if (user.mustChangePassword) {
+      return <ReplaceTemporaryPassword />;
+    }
+    if (lockSetting === 'offered') {
+      return <BiometricOptIn />;
+    }
+    return (
+      <AccountProvider user={user}>
+        <SignedInStack>
+          {pendingUrl && (
+            <LinkOpener url={pendingUrl} onOpened={() => setPendingUrl(null)} />
           )}
-        </NavigationContainer>
-      )}
-    </SafeAreaView>
+        </SignedInStack>
+      </AccountProvider>
+    );
+  };
+
+  return (
+    <LockGate>
+      <SafeAreaView edges={['left', 'right']} style={styles.root}>
+        {isRestored && (
+          <NavigationContainer
+            key={user?.id}
+            theme={navigationTheme}
+            documentTitle={{enabled: false}}>
+            {renderScreens()}
+          </NavigationContainer>
+        )}
+      </SafeAreaView>
+    </LockGate>
   );
 };
 

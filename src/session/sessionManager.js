@@ -1,197 +1,193 @@
+import {Mutex} from 'async-mutex';
 import {createAnonymousClient} from '@api/httpClient';
-import {copyForeignBlocks} from '@sync/foreignBlocks';
-import {getOutboxSummary} from '@sync/queries/outbox';
+import {
+  createOrganisation,
+  createSession,
+  replacePassword,
+} from '@api/sessionRequests';
 import {AppError} from '@utils/AppError';
-import {coalesceCalls} from '@utils/coalesceCalls';
 import {createListenerSet} from '@utils/createListenerSet';
-import {openAccount} from './account';
-import {loadStoredValue} from './storedValue';
+import {createDeviceAccounts} from './deviceAccounts';
+import {loadLockStore} from './lockStore';
+import {createUnlockMethods} from './unlockMethods';
 
 /**
- * Tracks the users of this device. One account is active. A signed-out account stays
- * open to send its outbox, and its token is revoked once nothing is pending.
- *
- * `onChange({user, isExpired})` reports the active user, or null after sign-out.
+ * Signs the active user in and out, and locks their session.
+ * `onChange({user, isExpired, isLocked, lockSetting})` reports each change.
+ * After a launch with the lock on, `user` is null until the session is unlocked.
  */
 export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
+  const {biometrics, credentialStore, network} = platformServices;
   const anonymousClient = createAnonymousClient({
     apiUrl,
-    httpAdapter: platformServices.network.httpAdapter,
+    httpAdapter: network.httpAdapter,
   });
-  const accountsByUserId = new Map();
+  const accounts = createDeviceAccounts({
+    anonymousClient,
+    platformServices,
+    // Without an active account, `activateSession` is running and finds that the tokens are gone.
+    onSessionEnded: () => activeAccount && closeSession({isExpired: true}),
+  });
   const signOutListeners = createListenerSet();
+  // A sign-in, an unlock and a sign-out never overlap.
+  const transitionMutex = new Mutex();
   let activeAccount = null;
-  /** Holds `{activeUserId, userIds}`, where `userIds` have a token or unsent work. */
-  let deviceState = null;
+  let unsubscribeFromPages = null;
+  let lockStore = null;
+  let isLocked = false;
 
-  const getInactiveAccounts = () =>
-    [...accountsByUserId.values()].filter(account => account !== activeAccount);
+  const getUser = () => activeAccount?.credentials.getValue()?.user ?? null;
 
-  const revokeToken = refresh =>
-    anonymousClient.sendRequest({
-      method: 'POST',
-      url: '/auth/logout',
-      data: {refresh},
+  const reportSession = ({isExpired = false} = {}) =>
+    onChange({
+      user: getUser(),
+      isExpired,
+      isLocked,
+      lockSetting: lockStore?.getSetting() ?? null,
     });
 
-  const releaseAccount = async account => {
-    const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
-      account.syncEngine.database,
+  const getActiveAccount = () => {
+    if (!activeAccount) {
+      throw new AppError('session_ended', 'No user is signed in.');
+    }
+    return activeAccount;
+  };
+
+  const applyOwnUserChange = async ({changes}) => {
+    const user = getUser();
+    const ownChange = changes.find(
+      ({entity, id}) => entity === 'user' && id === user?.id,
     );
-    const tokens = account.credentials.getValue();
-    const isSignedOut = () =>
-      deviceState.getValue().activeUserId !== account.userId;
-    if (Object.keys(pendingCountsByKind).length > 0 || !isSignedOut()) {
+    if (ownChange) {
+      const pendingWrite = activeAccount.credentials.updateValue({
+        user: {...user, ...ownChange.record},
+      });
+      reportSession();
+      await pendingWrite;
+    }
+  };
+
+  const deactivateAccount = () => {
+    unsubscribeFromPages?.();
+    activeAccount?.syncEngine.stopReplication();
+    activeAccount = null;
+  };
+
+  const closeSession = async ({isExpired}) => {
+    const previousLockStore = lockStore;
+    deactivateAccount();
+    lockStore = null;
+    isLocked = false;
+    reportSession({isExpired});
+    if (previousLockStore) {
+      await accounts.saveSignOut();
+      await previousLockStore.removePassword();
+    }
+  };
+
+  const activateSession = async () => {
+    const account = await accounts.openActiveAccount();
+    const {credentials, syncEngine} = account;
+    if (!credentials.getValue()) {
+      await closeSession({isExpired: true});
       return;
     }
-    if (tokens) {
-      await revokeToken(tokens.refresh);
+    deactivateAccount();
+    activeAccount = account;
+    isLocked = false;
+    // The server refuses to synchronise until a temporary password is replaced.
+    if (!getUser().mustChangePassword) {
+      unsubscribeFromPages = syncEngine.subscribeToPages(applyOwnUserChange);
+      syncEngine.startReplication();
+      syncEngine.outbox.sendUnsentWork();
     }
-    // The user may have signed in again during the request.
-    if (isSignedOut() && account.credentials.getValue() === tokens) {
-      const userIds = deviceState
-        .getValue()
-        .userIds.filter(id => id !== account.userId || refusedCount > 0);
-      await Promise.all([
-        account.credentials.removeValue(),
-        deviceState.updateValue({userIds}),
-      ]);
-    }
+    reportSession();
   };
 
-  // A revocation that fails is repeated when the connection or the account's data next changes.
-  const releaseInactiveAccounts = coalesceCalls(() =>
-    Promise.allSettled(getInactiveAccounts().map(releaseAccount)),
-  );
-
-  const shareUnsentFailures = account =>
-    copyForeignBlocks(
-      account.syncEngine.database,
-      [...accountsByUserId.values()]
-        .filter(other => other !== account)
-        .map(other => other.syncEngine.database),
-    );
-
-  const updateUser = async (account, changes) => {
-    if (account === activeAccount) {
-      const user = {...account.credentials.getValue().user, ...changes};
-      onChange({user});
-      await account.credentials.updateValue({user});
-    }
+  // Hashing is slow, so it is not awaited. If it fails, the server checks the password at unlock.
+  const saveOfflinePassword = (email, password) => {
+    lockStore.savePassword({email, password}).catch(() => {});
   };
 
-  const deactivateAccount = async ({isExpired}) => {
-    activeAccount.syncEngine.stopReplication();
-    activeAccount = null;
-    onChange({user: null, isExpired});
-    await deviceState.updateValue({activeUserId: null});
-  };
-
-  const watchAccount = account => {
-    const {syncEngine, userId} = account;
-    syncEngine.subscribeToPages(({changes}) => {
-      const ownChange = changes.find(
-        ({entity, id}) => entity === 'user' && id === userId,
-      );
-      return ownChange && updateUser(account, ownChange.record);
-    });
-    syncEngine.subscribeToStatus(
-      () => account !== activeAccount && releaseInactiveAccounts(),
-    );
-    syncEngine.database.subscribeToChanges(() => {
-      if (account !== activeAccount) {
-        // If the copy fails, the earlier blocks stay applied, which is the safe state.
-        Promise.allSettled([
-          releaseInactiveAccounts(),
-          activeAccount && shareUnsentFailures(activeAccount),
-        ]);
+  const startSession = (tokens, password) =>
+    transitionMutex.runExclusive(async () => {
+      await accounts.saveSignIn(tokens);
+      lockStore = await loadLockStore(credentialStore, tokens.user.id);
+      const sensor = await biometrics.getSensor();
+      if (!lockStore.getSetting() && sensor.status === 'available') {
+        await lockStore.saveSetting('offered');
       }
+      saveOfflinePassword(tokens.user.email, password);
+      await activateSession();
     });
-  };
-
-  const getAccount = async userId => {
-    if (!accountsByUserId.has(userId)) {
-      const onSessionEnded = () =>
-        activeAccount?.userId === userId &&
-        deactivateAccount({isExpired: true});
-      const account = await openAccount({
-        userId,
-        anonymousClient,
-        platformServices,
-        onSessionEnded,
-      });
-      accountsByUserId.set(userId, account);
-      watchAccount(account);
-    }
-    return accountsByUserId.get(userId);
-  };
-
-  const activateAccount = async account => {
-    await shareUnsentFailures(account);
-    const user = account.credentials.getValue()?.user ?? null;
-    if (user) {
-      activeAccount = account;
-      account.syncEngine.startReplication();
-      account.syncEngine.outbox.sendUnsentWork();
-    }
-    onChange({user, isExpired: !user});
-  };
 
   return {
     anonymousClient,
+    getActiveAccount,
+    stopAccounts: accounts.stopAccounts,
 
     /** `listener()` runs at sign-out while the user's account is still active. It is not awaited. */
     subscribeToSignOut: signOutListeners.addListener,
 
-    updateActiveUser: changes => updateUser(activeAccount, changes),
-
-    getActiveAccount() {
-      if (!activeAccount) {
-        throw new AppError('session_ended', 'No user is signed in.');
-      }
-      return activeAccount;
-    },
+    ...createUnlockMethods({
+      anonymousClient,
+      biometrics,
+      getLockStore: () => lockStore,
+      onVerified: () =>
+        transitionMutex.runExclusive(() => isLocked && activateSession()),
+      onSignedIn: startSession,
+    }),
 
     async restoreSession() {
-      deviceState = await loadStoredValue(
-        platformServices.credentialStore,
-        'device',
-        {activeUserId: null, userIds: []},
-      );
-      const {activeUserId, userIds} = deviceState.getValue();
-      await Promise.all(userIds.map(getAccount));
-      if (activeUserId) {
-        await activateAccount(await getAccount(activeUserId));
+      await accounts.openSignedOutAccounts();
+      const userId = accounts.getActiveUserId();
+      lockStore = userId && (await loadLockStore(credentialStore, userId));
+      isLocked = lockStore?.getSetting() === 'on';
+      if (userId && !isLocked) {
+        await activateSession();
       } else {
-        onChange({user: null});
+        reportSession();
       }
-      releaseInactiveAccounts();
     },
 
-    /** @param {import('@api/schema').components['schemas']['SessionTokens']} tokens */
-    async startSession(tokens) {
-      const userId = tokens.user.id;
-      const account = await getAccount(userId);
-      const previousTokens = account.credentials.getValue();
-      const userIds = [...new Set([...deviceState.getValue().userIds, userId])];
-      await Promise.all([
-        deviceState.updateValue({activeUserId: userId, userIds}),
-        account.credentials.updateValue(tokens),
-      ]);
-      await activateAccount(account);
-      if (previousTokens) {
-        // If this fails, the token is already erased from the device and expires by itself.
-        revokeToken(previousTokens.refresh).catch(() => {});
+    signInUser: async credentials =>
+      startSession(
+        await createSession(anonymousClient, credentials),
+        credentials.password,
+      ),
+
+    registerOrganisation: async registration =>
+      startSession(
+        await createOrganisation(anonymousClient, registration),
+        registration.password,
+      ),
+
+    async changePassword({currentPassword, newPassword}) {
+      const {httpClient} = getActiveAccount();
+      const {email, mustChangePassword} = getUser();
+      await replacePassword(httpClient, {currentPassword, newPassword});
+      saveOfflinePassword(email, newPassword);
+      if (mustChangePassword) {
+        await activateSession();
       }
+    },
+
+    async saveLockSetting(setting) {
+      await lockStore.saveSetting(setting);
+      reportSession();
+    },
+
+    lockSession() {
+      isLocked = lockStore?.getSetting() === 'on';
+      reportSession();
     },
 
     async endSession() {
       signOutListeners.notifyListeners();
-      await deactivateAccount({isExpired: false});
-      await releaseInactiveAccounts();
+      await transitionMutex.runExclusive(() =>
+        closeSession({isExpired: false}),
+      );
+      await accounts.releaseSignedOutAccounts();
     },
-
-    stopAccounts: () =>
-      accountsByUserId.forEach(account => account.syncEngine.stopEngine()),
   };
 };

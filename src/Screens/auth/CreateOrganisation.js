@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {useRegisterOrganisationMutation} from '@api/authApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
@@ -34,8 +33,7 @@ const SCHEMA = object({
 
 const CreateOrganisation = () => {
   const {t} = useTranslation();
-  const {startSession} = useSessionManager();
-  const [registerOrganisation] = useRegisterOrganisationMutation();
+  const {registerOrganisation} = useSessionManager();
 
   return (
     <FormScreen
@@ -43,9 +41,7 @@ const CreateOrganisation = () => {
       submitLabel={t('createOrganisation.title')}
       initialValues={INITIAL_VALUES}
       schema={SCHEMA}
-      onSubmit={values =>
-        registerOrganisation(values).unwrap().then(startSession)
-      }>
+      onSubmit={registerOrganisation}>
       <FormSection
         title={t('createOrganisation.account')}
         hint={t('createOrganisation.accountHint')}>

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '@components/Buttons/IconButton';
 import AppText from '@components/Text/AppText';
 import {GAP, GUTTER} from '@constants/sizing';
+import {useIsLocked} from '@providers/LockContext';
 import {useStyles} from '@providers/ThemeProvider';
 
 /**
@@ -26,6 +27,7 @@ const Sheet = ({
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   const wasOpenRef = useRef(false);
 
   useEffect(() => {
@@ -52,13 +54,13 @@ const Sheet = ({
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
       customModalProps={{
-        visible: isOpen,
+        visible: isOpen && !isLocked,
         animationType: 'fade',
         statusBarTranslucent: true,
         supportedOrientations: ['portrait', 'landscape'],
         'aria-label': title,
         onRequestClose: onClose,
-        onDismiss,
+        onDismiss: isOpen ? undefined : onDismiss,
       }}>
       <View style={styles.heading}>
         <AppText variant="section" role="heading" style={styles.title}>

@@ -3,6 +3,7 @@ import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '@components/Buttons/IconButton';
 import AppText from '@components/Text/AppText';
+import {useIsLocked} from '@providers/LockContext';
 import {useStyles} from '@providers/ThemeProvider';
 import StoredImage from './StoredImage';
 
@@ -11,12 +12,14 @@ const PhotoViewer = ({mediaKeys, index, onIndexChange, onRemove, onClose}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   const photoCount = mediaKeys.length;
   const moveIndex = offset =>
     onIndexChange((index + offset + photoCount) % photoCount);
 
   return (
     <Modal
+      visible={!isLocked}
       animationType="fade"
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -1,14 +1,17 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+/** What `createSessionManager` reports. Tokens stay out of the store. */
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: {isRestored: false, user: null, isExpired: false},
+  initialState: {
+    isRestored: false,
+    user: null,
+    isExpired: false,
+    isLocked: false,
+    lockSetting: null,
+  },
   reducers: {
-    setSession: (_state, {payload: {user, isExpired = false}}) => ({
-      isRestored: true,
-      user,
-      isExpired,
-    }),
+    setSession: (_state, {payload}) => ({isRestored: true, ...payload}),
   },
 });
 

@@ -1,21 +1,29 @@
 import {useTranslation} from 'react-i18next';
-import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import Avatar from '@components/Icons/Avatar';
 import Icon from '@components/Icons/Icon';
+import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import {useCurrentUser} from '@providers/AccountContext';
-import {useSessionManager} from '@providers/RuntimeContext';
+import AppText from '@components/Text/AppText';
+import {useCurrentUser, useHasRole} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import SignOutSheet from '@screens/auth/SignOutSheet';
+import {ORGANISATION_ROUTES} from '@screens/MainStack/Organisation/routeNames';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
+import {version} from '../../../../package.json';
+import AppearanceCard from './AppearanceCard';
+import {SETTINGS_ROUTES} from './routeNames';
+import SecurityCard from './SecurityCard';
 
-const Settings = () => {
+const Settings = ({navigation}) => {
   const {t} = useTranslation();
   const {name, email, role} = useCurrentUser();
-  const {endSession} = useSessionManager();
+  const isAdmin = useHasRole('admin');
+  const [organisation] = useLookup('organisation').list;
   const signOutSheet = useSheet();
 
   return (
@@ -23,26 +31,38 @@ const Settings = () => {
       <ScrollContent>
         <SectionCard>
           <ListRow
-            leading={<Avatar name={name} size={48} />}
+            leading={<Avatar name={name} size={36} />}
             title={name}
             subtitle={joinDetails(t(`roles.${role}`), email)}
+            onPress={() => navigation.navigate(SETTINGS_ROUTES.PROFILE_FORM)}
           />
+          {isAdmin && organisation && (
+            <ListRow
+              leading={<IconCircle icon="domain" />}
+              title={organisation.name}
+              subtitle={t('organisation.title')}
+              onPress={() =>
+                navigation.navigate(ORGANISATION_ROUTES.ORGANISATION_FORM)
+              }
+            />
+          )}
+        </SectionCard>
+        <SecurityCard />
+        <AppearanceCard />
+        <SectionCard>
           <ListRow
             leading={<Icon name="logout" color="danger" />}
             title={t('settings.signOut')}
             titleColor="danger"
+            trailing={null}
             onPress={signOutSheet.openSheet}
           />
         </SectionCard>
+        <AppText variant="secondary" align="center">
+          {t('settings.version', {version})}
+        </AppText>
       </ScrollContent>
-      <ConfirmSheet
-        {...signOutSheet.props}
-        isDestructive
-        title={t('settings.signOutTitle')}
-        message={t('settings.signOutMessage')}
-        confirmLabel={t('settings.signOut')}
-        onConfirmed={endSession}
-      />
+      <SignOutSheet {...signOutSheet.props} />
     </ScreenLayout>
   );
 };

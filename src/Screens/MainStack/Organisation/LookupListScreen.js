@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import IconButton from '@components/Buttons/IconButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import FilterBar from '@components/Lists/FilterBar';
+import PagedList from '@components/Lists/PagedList';
+import NoResults from '@components/States/NoResults';
+import {useSyncEngine} from '@providers/AccountContext';
+
+/**
+ * The list screen of people, teams or sites, which are all in memory.
+ * @param {(filters: object) => object[]} props.selectRecords
+ * @param [props.emptyState] shown if there is no record at all
+ */
+const LookupListScreen = ({
+  title,
+  addAction,
+  searchLabel,
+  filterGroups,
+  selectRecords,
+  formatCount,
+  renderItem,
+  emptyState,
+}) => {
+  const {synchroniseNow} = useSyncEngine();
+  const [filters, setFilters] = useState({});
+  const records = selectRecords({search: '', ...filters});
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={title}
+          actions={<IconButton icon="plus" color="link" {...addAction} />}
+        />
+      }>
+      <PagedList
+        list={{items: records, refreshItems: synchroniseNow}}
+        header={
+          isFiltered || records.length > 0 ? (
+            <FilterBar
+              filters={filters}
+              onChange={setFilters}
+              groups={filterGroups}
+              searchLabel={searchLabel}
+              countLabel={formatCount(records.length)}
+            />
+          ) : null
+        }
+        renderItem={renderItem}
+        emptyState={
+          isFiltered ? <NoResults onClear={() => setFilters({})} /> : emptyState
+        }
+      />
+    </ScreenLayout>
+  );
+};
+
+export default LookupListScreen;

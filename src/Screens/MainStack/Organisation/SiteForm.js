@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {useDeleteSiteMutation, useSaveSiteMutation} from '@api/organisationApi';
+import FormField from '@components/Forms/FormField';
+import FormScreen from '@components/Forms/FormScreen';
+import FormSection from '@components/Forms/FormSection';
+import GeofenceFields, {
+  EMPTY_GEOFENCE,
+  GEOFENCE_RULES,
+} from '@components/Forms/GeofenceFields';
+import SelectField from '@components/Forms/SelectField';
+import {useCloseForm} from '@components/Forms/useCloseForm';
+import {useLookup} from '@providers/LookupProvider';
+import {
+  defineOptionalText,
+  defineRequiredChoice,
+  defineRequiredText,
+} from '@utils/validation';
+import DeleteRecordButton from './DeleteRecordButton';
+import {buildTimeZoneOptions, DEFAULT_TIME_ZONE} from './timeZones';
+
+const MAX_ADDRESS_LENGTH = 300;
+
+const SCHEMA = object({
+  name: defineRequiredText(),
+  address: defineOptionalText(MAX_ADDRESS_LENGTH),
+  timeZone: defineRequiredChoice(),
+  ...GEOFENCE_RULES,
+});
+
+const EMPTY_SITE = {
+  name: '',
+  address: '',
+  timeZone: DEFAULT_TIME_ZONE,
+  ...EMPTY_GEOFENCE,
+};
+
+const buildInitialValues = ({lat, lng, radiusM, ...site}) => ({
+  ...site,
+  lat: String(lat),
+  lng: String(lng),
+  radiusM: String(radiusM),
+});
+
+const SiteForm = ({route}) => {
+  const {t} = useTranslation();
+  // A snapshot, which stays available between the site's deletion and the form closing.
+  const [site] = useState(useLookup('site').byId[route.params?.id]);
+  const [saveSite] = useSaveSiteMutation();
+  const [deleteSite] = useDeleteSiteMutation();
+  const closeForm = useCloseForm();
+  const initialValues = buildInitialValues(site ?? EMPTY_SITE);
+
+  return (
+    <FormScreen
+      title={t(site ? 'sites.edit' : 'sites.add')}
+      headerActions={
+        site && (
+          <DeleteRecordButton
+            name={site.name}
+            label={t('sites.delete')}
+            message={t('sites.deleteMessage')}
+            onDelete={() => deleteSite(site.id).unwrap()}
+          />
+        )
+      }
+      submitLabel={t('sites.save')}
+      initialValues={initialValues}
+      schema={SCHEMA}
+      onSubmit={values => saveSite(values).unwrap()}
+      onSaved={({name}) => closeForm(t('organisation.saved', {name}))}>
+      <FormSection title={t('sites.details')}>
+        <FormField
+          name="name"
+          isRequired
+          label={t('createOrganisation.siteName')}
+          autoCapitalize="words"
+        />
+        <FormField
+          name="address"
+          label={t('sites.address')}
+          autoCapitalize="words"
+        />
+        <FormField
+          name="timeZone"
+          as={SelectField}
+          isRequired
+          label={t('sites.timeZone')}
+          hint={t('sites.timeZoneHint')}
+          options={buildTimeZoneOptions(initialValues.timeZone)}
+        />
+      </FormSection>
+      <FormSection title={t('sites.position')} hint={t('sites.positionHint')}>
+        <GeofenceFields />
+      </FormSection>
+    </FormScreen>
+  );
+};
+
+export default SiteForm;

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {useDeleteTeamMutation, useSaveTeamMutation} from '@api/organisationApi';
+import Card from '@components/Cards/Card';
+import FormField from '@components/Forms/FormField';
+import FormScreen from '@components/Forms/FormScreen';
+import {useCloseForm} from '@components/Forms/useCloseForm';
+import {useLookup} from '@providers/LookupProvider';
+import {defineRequiredText} from '@utils/validation';
+import DeleteRecordButton from './DeleteRecordButton';
+import TeamMembersField from './TeamMembersField';
+
+const SCHEMA = object({name: defineRequiredText()});
+
+const TeamForm = ({route}) => {
+  const {t} = useTranslation();
+  const id = route.params?.id;
+  const teams = useLookup('team');
+  const users = useLookup('user').list;
+  // A snapshot, which stays available between the team's deletion and the form closing.
+  const [initialValues] = useState(() => ({
+    id,
+    name: teams.byId[id]?.name ?? '',
+    memberIds: users
+      .filter(user => user.teamIds.includes(id))
+      .map(user => user.id),
+  }));
+  const [saveTeam] = useSaveTeamMutation();
+  const [deleteTeam] = useDeleteTeamMutation();
+  const closeForm = useCloseForm();
+
+  return (
+    <FormScreen
+      title={t(id ? 'teams.edit' : 'teams.add')}
+      headerActions={
+        id && (
+          <DeleteRecordButton
+            name={initialValues.name}
+            label={t('teams.delete')}
+            message={t('teams.deleteMessage')}
+            onDelete={() => deleteTeam(id).unwrap()}
+          />
+        )
+      }
+      submitLabel={t('teams.save')}
+      initialValues={initialValues}
+      schema={SCHEMA}
+      onSubmit={values => saveTeam(values).unwrap()}
+      onSaved={({name}) => closeForm(t('organisation.saved', {name}))}>
+      <Card>
+        <FormField name="name" isRequired label={t('teams.name')} />
+      </Card>
+      <FormField name="memberIds" as={TeamMembersField} />
+    </FormScreen>
+  );
+};
+
+export default TeamForm;

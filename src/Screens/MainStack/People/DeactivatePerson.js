@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {useSaveUserMutation} from '@api/organisationApi';
+import ActionButton from '@components/Buttons/ActionButton';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import {useCloseForm} from '@components/Forms/useCloseForm';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import IconCircle from '@components/Icons/IconCircle';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import {useLookup} from '@providers/LookupProvider';
+import HeldItemsCard from '@screens/MainStack/Loans/HeldItemsCard';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+
+const CONSEQUENCE_ICONS = {
+  access: 'logout',
+  records: 'file-document-check-outline',
+  unsent: 'cloud-upload-outline',
+};
+
+const DeactivatePerson = ({route}) => {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const name = useLookup('user').byId[id]?.name;
+  const [saveUser] = useSaveUserMutation();
+  const closeForm = useCloseForm();
+
+  const [deactivateUser, isDeactivating] = useAsyncAction(async () => {
+    await saveUser({id, active: false}).unwrap();
+    closeForm(t('deactivation.done', {name}));
+  });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('deactivation.action')} subtitle={name} />}
+      footer={
+        <ActionButton
+          variant="danger"
+          label={t('deactivation.submit', {name})}
+          isLoading={isDeactivating}
+          onPress={deactivateUser}
+        />
+      }>
+      <ScrollContent>
+        <HeldItemsCard userId={id} />
+        <SectionCard title={t('deactivation.heading')}>
+          {Object.entries(CONSEQUENCE_ICONS).map(([key, icon]) => (
+            <ListRow
+              key={key}
+              leading={<IconCircle icon={icon} />}
+              title={t(`deactivation.${key}`)}
+              subtitle={t(`deactivation.${key}Hint`)}
+            />
+          ))}
+        </SectionCard>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default DeactivatePerson;

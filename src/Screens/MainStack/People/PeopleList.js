@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useLookup} from '@providers/LookupProvider';
+import LookupListScreen from '@screens/MainStack/Organisation/LookupListScreen';
+import {searchRecords} from '@screens/MainStack/Organisation/searchRecords';
+import {ROLES} from '@utils/roles';
+import {buildRecordOptions} from '@utils/text';
+import PersonCard from './PersonCard';
+import {PEOPLE_ROUTES} from './routeNames';
+
+const STATUSES = ['active', 'invited', 'temporary_password', 'deactivated'];
+
+/** Returns the matching users, with the deactivated ones last. */
+const filterUsers = (users, {search, role, teamId, status}) => {
+  const matches = searchRecords(users, search, ['name', 'email'])
+    .filter(user => !role || user.role === role)
+    .filter(user => !teamId || user.teamIds.includes(teamId))
+    .filter(user => !status || user.status === status);
+  return [
+    ...matches.filter(user => user.active),
+    ...matches.filter(user => !user.active),
+  ];
+};
+
+const PeopleList = ({selectedId, onSelect}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const users = useLookup('user').list;
+  const teams = useLookup('team').list;
+  const filterGroups = [
+    {
+      key: 'role',
+      label: t('people.role'),
+      options: ROLES.map(value => ({value, label: t(`roles.${value}`)})),
+    },
+    {
+      key: 'teamId',
+      label: t('people.team'),
+      options: buildRecordOptions(teams),
+    },
+    {
+      key: 'status',
+      label: t('people.status'),
+      options: STATUSES.map(value => ({
+        value,
+        label: t(`people.statuses.${value}`),
+      })),
+    },
+  ];
+
+  return (
+    <LookupListScreen
+      title={t('routes.People')}
+      addAction={{
+        label: t('personForm.addTitle'),
+        onPress: () => navigation.navigate(PEOPLE_ROUTES.PERSON_FORM),
+      }}
+      searchLabel={t('people.search')}
+      filterGroups={filterGroups.filter(group => group.options.length > 0)}
+      selectRecords={filters => filterUsers(users, filters)}
+      formatCount={count => t('people.count', {count})}
+      renderItem={user => (
+        <PersonCard
+          user={user}
+          isSelected={user.id === selectedId}
+          onPress={() => onSelect(user.id)}
+        />
+      )}
+    />
+  );
+};
+
+export default PeopleList;

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import IconCircle from '@components/Icons/IconCircle';
+import {PEOPLE_ROUTES} from './routeNames';
+
+const PersonAccessCard = ({userId}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openRoute = name => navigation.navigate(name, {id: userId});
+
+  return (
+    <SectionCard title={t('person.access')}>
+      <ListRow
+        leading={<IconCircle icon="key-outline" />}
+        title={t('temporaryPassword.action')}
+        subtitle={t('temporaryPassword.actionHint')}
+        onPress={() => openRoute(PEOPLE_ROUTES.TEMPORARY_PASSWORD_FORM)}
+      />
+      <ListRow
+        leading={<IconCircle icon="account-off-outline" fill="danger" />}
+        title={t('deactivation.action')}
+        titleColor="danger"
+        subtitle={t('deactivation.actionHint')}
+        onPress={() => openRoute(PEOPLE_ROUTES.DEACTIVATE_PERSON)}
+      />
+    </SectionCard>
+  );
+};
+
+export default PersonAccessCard;

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import RecordCard from '@components/Cards/RecordCard';
+import Avatar from '@components/Icons/Avatar';
+import {joinDetails} from '@utils/text';
+import {getDisplayStatus} from './getDisplayStatus';
+import {useTeamNames} from './useTeamNames';
+
+const ROLE_FILLS = {staff: 'primary', supervisor: 'teal', admin: 'purple'};
+
+const STATUS_BADGES = {
+  invited: {fill: 'due', icon: 'email-outline'},
+  expired: {fill: 'overdue', icon: 'clock-alert-outline'},
+  temporary_password: {fill: 'due', icon: 'key-outline'},
+  deactivated: {fill: 'neutral', icon: 'account-off-outline'},
+  erased: {fill: 'neutral', icon: 'eraser'},
+};
+
+const PersonCard = ({user, ...cardProps}) => {
+  const {t} = useTranslation();
+  const teamNames = useTeamNames(user);
+  const status = getDisplayStatus(user);
+  const badge = STATUS_BADGES[status];
+
+  return (
+    <RecordCard
+      {...cardProps}
+      leading={
+        <Avatar
+          name={user.name}
+          size={48}
+          fill={user.active ? ROLE_FILLS[user.role] : 'neutral'}
+        />
+      }
+      title={user.name}
+      subtitle={joinDetails(t(`roles.${user.role}`), teamNames)}
+      badges={
+        badge && (
+          <StatusBadge {...badge} label={t(`people.statuses.${status}`)} />
+        )
+      }
+    />
+  );
+};
+
+export default PersonCard;

@@ -1,0 +1,4 @@
+export const SETTINGS_ROUTES = {
+  PROFILE_FORM: 'ProfileForm',
+  PASSWORD_FORM: 'PasswordForm',
+};

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {useServerForm} from '@components/Forms/useServerForm';
+import {useSessionManager} from '@providers/RuntimeContext';
+import AuthForm from './AuthForm';
+import AuthLayout from './AuthLayout';
+import AuthLink from './AuthLink';
+import PasswordChangeFields, {
+  PASSWORD_CHANGE_FORM,
+} from './PasswordChangeFields';
+
+const ReplaceTemporaryPassword = () => {
+  const {t} = useTranslation();
+  const {changePassword, endSession} = useSessionManager();
+  const form = useServerForm({
+    ...PASSWORD_CHANGE_FORM,
+    onSubmit: changePassword,
+  });
+
+  return (
+    <AuthLayout
+      title={t('changePassword.temporaryTitle')}
+      message={t('changePassword.temporaryMessage')}>
+      <AuthForm form={form} submitLabel={t('changePassword.submit')}>
+        <PasswordChangeFields
+          currentPasswordLabel={t('changePassword.temporary')}
+        />
+      </AuthForm>
+      <AuthLink
+        label={t('settings.signOut')}
+        disabled={form.isSubmitting}
+        onPress={endSession}
+      />
+    </AuthLayout>
+  );
+};
+
+export default ReplaceTemporaryPassword;

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {useRequestPasswordResetMutation} from '@api/authApi';
+import Banner from '@components/Banners/Banner';
+import ActionButton from '@components/Buttons/ActionButton';
+import FormField from '@components/Forms/FormField';
+import {useServerForm} from '@components/Forms/useServerForm';
+import {EMAIL_INPUT} from '@components/TextInput/keyboards';
+import {defineEmail} from '@utils/validation';
+import AuthForm from './AuthForm';
+import AuthLayout from './AuthLayout';
+import AuthLink from './AuthLink';
+
+export const RESET_PASSWORD_ROUTE = 'ResetPassword';
+
+const SCHEMA = object({email: defineEmail()});
+
+const ResetPassword = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const [requestReset] = useRequestPasswordResetMutation();
+  const form = useServerForm({
+    initialValues: {email: route.params.email},
+    schema: SCHEMA,
+    onSubmit: values => requestReset(values).unwrap(),
+  });
+  const backAction = {
+    label: t('resetPassword.back'),
+    onPress: navigation.goBack,
+  };
+
+  if (form.status.isSaved) {
+    return (
+      <AuthLayout
+        icon="email-check-outline"
+        title={t('resetPassword.sentTitle')}
+        message={t('resetPassword.sentMessage', form.values)}>
+        <Banner message={t('resetPassword.sentHint')} />
+        <ActionButton {...backAction} />
+      </AuthLayout>
+    );
+  }
+  return (
+    <AuthLayout
+      icon="lock-reset"
+      title={t('resetPassword.title')}
+      message={t('resetPassword.message')}>
+      <AuthForm form={form} submitLabel={t('resetPassword.submit')}>
+        <FormField
+          name="email"
+          label={t('signIn.email')}
+          {...EMAIL_INPUT}
+          returnKeyType="send"
+          onSubmitEditing={form.submitForm}
+        />
+      </AuthForm>
+      <AuthLink {...backAction} />
+    </AuthLayout>
+  );
+};
+
+export default ResetPassword;

@@ -1,0 +1,27 @@
+// These requests bypass RTK Query, so that no password or token enters a Redux action or the store.
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @param {Schemas['CredentialsRequest']} data */
+export const createSession = (anonymousClient, data, config) =>
+  anonymousClient.sendRequest({
+    method: 'POST',
+    url: '/auth/login',
+    data,
+    ...config,
+  });
+
+/** @param {Schemas['RegistrationRequest']} data */
+export const createOrganisation = (anonymousClient, data) =>
+  anonymousClient.sendRequest({method: 'POST', url: '/auth/register', data});
+
+export const revokeSession = (anonymousClient, refresh) =>
+  anonymousClient.sendRequest({
+    method: 'POST',
+    url: '/auth/logout',
+    data: {refresh},
+  });
+
+/** @param {Schemas['PasswordChangeRequest']} data */
+export const replacePassword = (userClient, data) =>
+  userClient.replaceTokens({method: 'POST', url: '/auth/password', data});

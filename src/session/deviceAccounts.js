@@ -1,0 +1,142 @@
+import {revokeSession} from '@api/sessionRequests';
+import {copyForeignBlocks} from '@sync/foreignBlocks';
+import {getOutboxSummary} from '@sync/queries/outbox';
+import {coalesceCalls} from '@utils/coalesceCalls';
+import {openAccount} from './account';
+import {loadStoredValue} from './storedValue';
+
+/**
+ * Tracks the users of this device, of whom at most one is signed in. A signed-out account
+ * stays open to send its outbox, and its token is revoked once nothing is pending.
+ */
+export const createDeviceAccounts = ({
+  anonymousClient,
+  platformServices,
+  onSessionEnded,
+}) => {
+  const accountsByUserId = new Map();
+  /** Holds `{activeUserId, userIds}`, where `userIds` have a token or unsent work. */
+  let deviceState = null;
+
+  const getActiveUserId = () => deviceState.getValue().activeUserId;
+  const isSignedOut = account => account.userId !== getActiveUserId();
+
+  const releaseAccount = async account => {
+    const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
+      account.syncEngine.database,
+    );
+    const tokens = account.credentials.getValue();
+    if (Object.keys(pendingCountsByKind).length > 0 || !isSignedOut(account)) {
+      return;
+    }
+    if (tokens) {
+      await revokeSession(anonymousClient, tokens.refresh);
+    }
+    // The user may have signed in again during the request.
+    if (isSignedOut(account) && account.credentials.getValue() === tokens) {
+      const userIds = deviceState
+        .getValue()
+        .userIds.filter(id => id !== account.userId || refusedCount > 0);
+      await Promise.all([
+        account.credentials.removeValue(),
+        deviceState.updateValue({userIds}),
+      ]);
+    }
+  };
+
+  // A revocation that fails is repeated when the connection or the account's data next changes.
+  const releaseSignedOutAccounts = coalesceCalls(() =>
+    Promise.allSettled(
+      [...accountsByUserId.values()].filter(isSignedOut).map(releaseAccount),
+    ),
+  );
+
+  const shareUnsentFailures = account =>
+    copyForeignBlocks(
+      account.syncEngine.database,
+      [...accountsByUserId.values()]
+        .filter(other => other !== account)
+        .map(other => other.syncEngine.database),
+    );
+
+  const watchAccount = account => {
+    account.syncEngine.subscribeToStatus(
+      () => isSignedOut(account) && releaseSignedOutAccounts(),
+    );
+    account.syncEngine.database.subscribeToChanges(() => {
+      if (isSignedOut(account)) {
+        const activeAccount = accountsByUserId.get(getActiveUserId());
+        // If the copy fails, the earlier blocks stay applied, which is the safe state.
+        Promise.allSettled([
+          releaseSignedOutAccounts(),
+          activeAccount && shareUnsentFailures(activeAccount),
+        ]);
+      }
+    });
+  };
+
+  const getAccount = async userId => {
+    if (!accountsByUserId.has(userId)) {
+      const account = await openAccount({
+        userId,
+        anonymousClient,
+        platformServices,
+        onSessionEnded: () => userId === getActiveUserId() && onSessionEnded(),
+      });
+      accountsByUserId.set(userId, account);
+      watchAccount(account);
+    }
+    return accountsByUserId.get(userId);
+  };
+
+  return {
+    getActiveUserId,
+    releaseSignedOutAccounts,
+
+    /** Reads neither the tokens nor the database of the signed-in user. */
+    async openSignedOutAccounts() {
+      deviceState = await loadStoredValue(
+        platformServices.credentialStore,
+        'device',
+        {activeUserId: null, userIds: []},
+      );
+      const {activeUserId, userIds} = deviceState.getValue();
+      await Promise.all(
+        userIds.filter(userId => userId !== activeUserId).map(getAccount),
+      );
+      releaseSignedOutAccounts();
+    },
+
+    async openActiveAccount() {
+      const account = await getAccount(getActiveUserId());
+      await shareUnsentFailures(account);
+      return account;
+    },
+
+    /** @param {import('@api/schema').components['schemas']['SessionTokens']} tokens */
+    async saveSignIn(tokens) {
+      const userId = tokens.user.id;
+      const account = await getAccount(userId);
+      const previousTokens = account.credentials.getValue();
+      const userIds = [...new Set([...deviceState.getValue().userIds, userId])];
+      await Promise.all([
+        deviceState.updateValue({activeUserId: userId, userIds}),
+        account.credentials.updateValue(tokens),
+      ]);
+      if (previousTokens) {
+        // If this fails, the token is already erased from the device and expires by itself.
+        revokeSession(anonymousClient, previousTokens.refresh).catch(() => {});
+      }
+    },
+
+    async saveSignOut() {
+      const userId = getActiveUserId();
+      await deviceState.updateValue({activeUserId: null});
+      // An account that was never unlocked opens now, to send its outbox.
+      await getAccount(userId);
+    },
+
+    stopAccounts: () =>
+      accountsByUserId.forEach(account => account.syncEngine.stopEngine()),
+  };
+};

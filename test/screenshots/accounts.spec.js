@@ -1,0 +1,84 @@
+const {openTile} = require('../e2e/support/accounts');
+const {
+  getText,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('../e2e/support/app');
+const {captureScreen, signInDemoUser, test} = require('./support');
+
+const pressRow = (page, name) => page.getByRole('button', {name}).click();
+
+const captureRow = async (page, rowName, screenName) => {
+  await pressRow(page, rowName);
+  await captureScreen(page, screenName);
+  await pressButton(page, 'Back');
+};
+
+/** On a phone the detail covers the list; on a tablet it does not. */
+const openPerson = async (page, name) => {
+  if (await page.getByLabel('Name or email address').isHidden()) {
+    await pressButton(page, 'Back');
+  }
+  await pressRow(page, name);
+};
+
+test('people', async ({page}) => {
+  await signInDemoUser(page, 'admin');
+  await openTile(page, 'People');
+  await getText(page, 'Amara Bello').waitFor();
+  await captureScreen(page, 'accounts-people');
+  await pressButton(page, 'Add person');
+  await captureScreen(page, 'accounts-person-form');
+  await page.getByRole('radio', {name: 'Give them a password'}).click();
+  await getText(page, 'Note it down').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'accounts-person-form-password');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard changes');
+  await pressRow(page, 'Amara Bello');
+  await captureScreen(page, 'accounts-person-invited');
+  await openPerson(page, 'Colin Firbank');
+  await captureScreen(page, 'accounts-person-deactivated');
+  await openPerson(page, 'Sam Reed');
+  await captureRow(
+    page,
+    'Set a temporary password',
+    'accounts-temporary-password',
+  );
+  await captureRow(page, /^Deactivate/, 'accounts-deactivation');
+});
+
+test('sites and teams', async ({page}) => {
+  await signInDemoUser(page, 'admin');
+  await openTile(page, 'Teams');
+  await captureRow(page, 'Leeds crew', 'accounts-team-form');
+  await captureScreen(page, 'accounts-teams');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sites');
+  await captureScreen(page, 'accounts-sites');
+  await pressRow(page, 'Leeds Depot');
+  await captureScreen(page, 'accounts-site-form');
+  await pressButton(page, 'Delete site');
+  await pressButton(page.getByRole('dialog'), 'Delete site');
+  await getText(page, 'so it has to stay').waitFor();
+  await captureScreen(page, 'accounts-site-in-use');
+});
+
+test('no teams', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openTile(page, 'Teams');
+  await getText(page, 'No teams yet').waitFor();
+  await captureScreen(page, 'accounts-teams-empty');
+});
+
+test('settings', async ({page}) => {
+  await signInDemoUser(page, 'admin');
+  await setControls(page, {biometrics: 'succeeded'});
+  await openTile(page, 'Settings');
+  await captureRow(page, 'Aire Valley Plant', 'accounts-organisation');
+  await captureScreen(page, 'accounts-settings');
+  await captureRow(page, 'Alex Morgan', 'accounts-profile');
+  await captureRow(page, 'Change password', 'accounts-change-password');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'accounts-sign-out');
+});

@@ -1,0 +1,104 @@
+import {createRuntime} from '@redux/Store/createRuntime';
+import {
+  createFakeDevice,
+  createFakePlatformServices,
+} from '../fakes/platformServices';
+
+export const PASSWORD = 'correct-horse-battery';
+export const ASSET = {
+  id: 'saw',
+  name: 'Saw',
+  assetTag: 'PT-1',
+  serial: '',
+  status: 'available',
+};
+
+const SYNC_PAGE = {
+  changes: [{entity: 'asset', id: ASSET.id, version: 1, record: ASSET}],
+  cursor: 'cursor-1',
+  epoch: 'epoch-1',
+  hasMore: false,
+  fullPullRowCount: null,
+};
+
+const throwHttpError = (status, code) => {
+  throw Object.assign(new Error(code), {
+    response: {status, data: {code, message: code, fieldErrors: {}}},
+  });
+};
+
+/** A user's id is the part of their email address before the @. */
+const createFakeServer = () => {
+  const server = {
+    isOnline: true,
+    acceptsRecords: true,
+    password: PASSWORD,
+    requests: [],
+  };
+
+  const issueTokens = id => ({
+    access: `access-${id}`,
+    refresh: `refresh-${id}`,
+    user: {id, email: `${id}@example.com`, role: 'staff'},
+  });
+  const handlersByUrl = {
+    '/auth/login': ({email, password}) =>
+      password === server.password
+        ? issueTokens(email.split('@')[0])
+        : throwHttpError(401, 'invalid_credentials'),
+    '/auth/password': () => issueTokens('sam'),
+    '/auth/logout': () => ({}),
+    '/issues': ({clientId}) =>
+      server.acceptsRecords
+        ? {id: clientId}
+        : throwHttpError(503, 'service_unavailable'),
+    '/sync': () => SYNC_PAGE,
+  };
+
+  server.httpAdapter = async config => {
+    if (!server.isOnline) {
+      throw new Error('Network Error');
+    }
+    const body = JSON.parse(config.data ?? '{}');
+    const data = handlersByUrl[config.url](body);
+    server.requests.push({
+      url: config.url,
+      token: config.accessToken ?? body.refresh,
+    });
+    return {status: 200, data, config};
+  };
+  return server;
+};
+
+/** A device and a server that outlive each launch of the app. */
+export const createEnvironment = () => {
+  const device = createFakeDevice();
+  const server = createFakeServer();
+  let runtime = null;
+  const stopApp = () => runtime?.sessionManager.stopAccounts();
+
+  const launchApp = async ({sensorStatus = 'available'} = {}) => {
+    stopApp();
+    const platformServices = createFakePlatformServices(device);
+    platformServices.network.httpAdapter = server.httpAdapter;
+    platformServices.biometrics.getSensor = async () => ({
+      status: sensorStatus,
+    });
+    jest.spyOn(platformServices.credentialStore, 'getItem');
+    jest.spyOn(platformServices.database, 'openConnection');
+    runtime = createRuntime({apiUrl: 'http://server.test', platformServices});
+    const {sessionManager, store} = runtime;
+    await sessionManager.restoreSession();
+    return {
+      ...runtime,
+      getSession: () => store.getState().session,
+      signInUser: id =>
+        sessionManager.signInUser({
+          email: `${id}@example.com`,
+          password: PASSWORD,
+        }),
+    };
+  };
+
+  return {device, server, launchApp, stopApp};
+};
