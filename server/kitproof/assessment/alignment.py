@@ -14,6 +14,13 @@ MIN_INLIER_SHARE = 0.25
 MAX_INLIER_SPREAD = 2.5
 OVERLAP_MARGIN_PX = 7
 EXPOSURE_WINDOW_PX = (21, 21)
+CORRELATION_WINDOW_PX = (17, 17)
+CORRELATION_SIGMA_PX = 1.2
+# Added to each variance, so that two plain surfaces do not correlate.
+VARIANCE_FLOOR = 20
+MIN_CORRELATION = 0.8
+# A window on the item's outline correlates although its centre is background.
+OUTLINE_KERNEL = np.ones((11, 11), np.uint8)
 
 
 @dataclass(frozen=True)
@@ -27,17 +34,20 @@ class View:
 class AlignedReference:
     # The reference in the photo's geometry and exposure.
     grey: np.ndarray
-    # The pixels between the matched keypoints, where the warp is reliable.
+    # The pixels where the warp is reliable.
     overlap: np.ndarray
+
+
+def draw_centre_mask(shape: tuple[int, ...], width_share: float, height_share: float) -> np.ndarray:
+    height, width = shape
+    ellipse = ((width / 2, height / 2), (width * width_share, height * height_share), 0)
+    return cv2.ellipse(np.zeros(shape, np.uint8), ellipse, 1, cv2.FILLED)
 
 
 def describe_view(pixels: np.ndarray) -> View:
     grey = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
-    height, width = grey.shape
-    centre_mask = np.zeros_like(grey)
-    cv2.ellipse(centre_mask, ((width / 2, height / 2), (width * 0.84, height * 0.9), 0), 255, cv2.FILLED)
     detector = cv2.SIFT.create(MAX_KEYPOINT_COUNT, contrastThreshold=0.02)
-    keypoints, descriptors = detector.detectAndCompute(grey, centre_mask)
+    keypoints, descriptors = detector.detectAndCompute(grey, draw_centre_mask(grey.shape, 0.84, 0.9))
     if not keypoints:
         return View(grey, np.zeros((0, 2)), np.zeros((0, 128)))
     root_descriptors = np.sqrt(descriptors / (descriptors.sum(axis=1, keepdims=True) + 1e-6))
@@ -69,7 +79,9 @@ def align_reference(photo: View, reference: View) -> AlignedReference | None:
     inliers = photo_points[inlier_flags.ravel() > 0].astype(np.int32)
     height, width = photo.grey.shape
     warped = cv2.warpPerspective(reference.grey, homography, (width, height), borderMode=cv2.BORDER_REPLICATE)
-    return AlignedReference(match_exposure(warped, photo.grey, inliers), draw_overlap(warped.shape, inliers))
+    grey = match_exposure(warped, photo.grey, inliers)
+    overlap = draw_inlier_hull(grey.shape, inliers) | draw_correlated_hull(grey, photo.grey, inliers)
+    return AlignedReference(grey, overlap)
 
 
 def match_exposure(grey: np.ndarray, target_grey: np.ndarray, inliers: np.ndarray) -> np.ndarray:
@@ -80,7 +92,7 @@ def match_exposure(grey: np.ndarray, target_grey: np.ndarray, inliers: np.ndarra
     return cv2.convertScaleAbs(grey, alpha=float(np.median(target_levels / (levels + 1.0))))
 
 
-def draw_overlap(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
+def draw_inlier_hull(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
     """Fill the convex hull of `inliers`, without isolated ones that would stretch it over the background."""
     distances = np.linalg.norm(inliers - np.median(inliers, axis=0), axis=1)
     hull = cv2.convexHull(inliers[distances <= MAX_INLIER_SPREAD * np.median(distances)])
@@ -88,3 +100,27 @@ def draw_overlap(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
     cv2.fillConvexPoly(overlap, hull, 1)
     cv2.polylines(overlap, [hull], isClosed=True, color=1, thickness=2 * OVERLAP_MARGIN_PX)
     return overlap > 0
+
+
+def draw_correlated_hull(grey: np.ndarray, other_grey: np.ndarray, inliers: np.ndarray) -> np.ndarray:
+    """Fill the convex hull of the central areas that touch `inliers` and look the same in both images."""
+    is_correlated = correlate_windows(grey, other_grey) > MIN_CORRELATION
+    _, labels = cv2.connectedComponents(is_correlated * draw_centre_mask(grey.shape, 0.6, 0.8))
+    columns, rows = inliers.T
+    areas = (np.isin(labels, labels[rows, columns]) & (labels > 0)).astype(np.uint8)
+    if areas.any():
+        cv2.fillConvexPoly(areas, cv2.convexHull(cv2.findNonZero(areas)), 1)
+    return cv2.erode(areas, OUTLINE_KERNEL) > 0
+
+
+def correlate_windows(grey: np.ndarray, other_grey: np.ndarray) -> np.ndarray:
+    first = cv2.GaussianBlur(grey.astype(np.float32), (0, 0), CORRELATION_SIGMA_PX)
+    second = cv2.GaussianBlur(other_grey.astype(np.float32), (0, 0), CORRELATION_SIGMA_PX)
+    first_variance = measure_covariance(first, first) + VARIANCE_FLOOR
+    second_variance = measure_covariance(second, second) + VARIANCE_FLOOR
+    return np.asarray(measure_covariance(first, second) / np.sqrt(first_variance * second_variance))
+
+
+def measure_covariance(first: np.ndarray, second: np.ndarray) -> np.ndarray:
+    product_of_means = cv2.blur(first, CORRELATION_WINDOW_PX) * cv2.blur(second, CORRELATION_WINDOW_PX)
+    return np.asarray(cv2.blur(first * second, CORRELATION_WINDOW_PX) - product_of_means)

@@ -10,12 +10,12 @@ from kitproof.assessment.alignment import View, align_reference, describe_view
 from kitproof.assessment.corrosion import collect_known_textures, find_corrosion
 from kitproof.assessment.findings import DamageKind, Finding, build_finding
 from kitproof.assessment.quality import is_blurred, is_dark
+from kitproof.assessment.resemblance import describe_item_colours, has_similar_colours
 from kitproof.assessment.surface import find_scratches, find_staining
 
 # Every threshold in pixels assumes an image of this area.
 ANALYSIS_PIXEL_COUNT = 352 * 352
 DEFAULT_SCORE = 4
-MIN_COLOUR_SIMILARITY = 0.5
 
 cv2.setNumThreads(1)
 
@@ -58,16 +58,9 @@ def resize_for_analysis(image: Image.Image) -> np.ndarray:
     return np.asarray(image.resize(size, Image.Resampling.LANCZOS))
 
 
-def describe_colours(pixels: np.ndarray) -> np.ndarray:
-    height, width = pixels.shape[:2]
-    centre = cv2.cvtColor(pixels[height // 4 : -height // 4, width // 4 : -width // 4], cv2.COLOR_RGB2HSV)
-    histogram = cv2.calcHist([centre], [0, 1, 2], None, [12, 4, 2], [0, 180, 0, 256, 0, 256]).ravel()
-    return np.asarray(np.sqrt(histogram / histogram.sum()))
-
-
 def describe_reference(image: Image.Image) -> Reference:
     pixels = resize_for_analysis(image)
-    return Reference(describe_view(pixels), collect_known_textures(pixels), describe_colours(pixels))
+    return Reference(describe_view(pixels), collect_known_textures(pixels), describe_item_colours(pixels))
 
 
 def assess_images(
@@ -98,17 +91,15 @@ def find_damage(
     aligned_references = [
         aligned for reference in references if (aligned := align_reference(view, reference.view))
     ]
-    if references and not aligned_references and not resembles_references(image, references):
-        raise UnusablePhotoError("unrelated", photo_index)
-
-    known_textures = [reference.known_textures for reference in references]
-    masks = {DamageKind.CORROSION: find_corrosion(pixels, known_textures)}
+    corrosion = find_corrosion(pixels, [reference.known_textures for reference in references])
     if aligned_references:
-        masks[DamageKind.STAINING] = find_staining(pixels, aligned_references)
-        masks[DamageKind.SCRATCHES] = find_scratches(pixels, aligned_references)
-    return masks
+        return {
+            DamageKind.CORROSION: corrosion,
+            DamageKind.STAINING: find_staining(pixels, aligned_references),
+            DamageKind.SCRATCHES: find_scratches(pixels, aligned_references),
+        }
 
-
-def resembles_references(image: Image.Image, references: list[Reference]) -> bool:
-    colours = describe_colours(resize_for_analysis(image))
-    return any(colours @ reference.colours >= MIN_COLOUR_SIMILARITY for reference in references)
+    colours = describe_item_colours(pixels, excluded_mask=corrosion)
+    if references and not has_similar_colours(colours, [reference.colours for reference in references]):
+        raise UnusablePhotoError("unrelated", photo_index)
+    return {DamageKind.CORROSION: corrosion}

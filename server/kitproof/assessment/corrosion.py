@@ -15,10 +15,10 @@ CELL_SMOOTHING_SIGMA = 0.9
 NEIGHBOUR_OFFSETS_PX = [(0, 2), (2, 0), (2, 1), (1, 2), (2, -1), (1, -2)]
 MAX_CELL_COUNT_PER_REFERENCE = 2500
 
-MIN_CELL_EVIDENCE = 0.05
+MIN_CELL_EVIDENCE = 0.02
 # Limits on the centre-weighted sum of the cells' evidence.
-MIN_TOTAL_EVIDENCE = 4.5
-MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES = 40
+MIN_TOTAL_EVIDENCE = 3
+MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES = 20
 
 
 class CellTextures(NamedTuple):
@@ -112,19 +112,20 @@ def find_corrosion(pixels: np.ndarray, known_textures_per_reference: list[np.nda
     """Return a mask of the corroded cells, which is all false if the evidence is weak."""
     textures = measure_textures(pixels)
     evidence: np.ndarray = (
-        np.interp(textures.saturation, [0.35, 0.45], [0, 1])
-        * np.interp(textures.roughness, [0.035, 0.06], [0, 1])
-        * np.interp(textures.isotropy, [0.6, 0.85], [0, 1])
-        * np.interp(textures.hue_deviation, [6, 9.5], [1, 0])
-        * (textures.coverage > 0.45)
+        np.interp(textures.saturation, [0.35, 0.42], [0, 1])
+        * np.interp(textures.roughness, [0.028, 0.042], [0, 1])
+        * np.interp(textures.isotropy, [0.68, 0.86], [0, 1])
+        * np.interp(textures.fineness, [0.27, 0.35], [0, 1])
+        * np.interp(textures.hue_deviation, [5.5, 10], [1, 0])
+        * np.interp(textures.coverage, [0.4, 0.5], [0, 1])
     )
     is_candidate = evidence > 0
     vectors = build_texture_vectors(textures)[is_candidate]
     novelty = measure_novelty(vectors, known_textures_per_reference)
-    evidence[is_candidate] *= np.interp(novelty, [0.9, 1.9], [0, 1])
+    evidence[is_candidate] *= np.interp(novelty, [0.8, 1.9], [0, 1])
 
     # The item is not segmented: the edges of the frame are assumed to be background.
-    centre_weights = np.interp(compute_cell_radii(textures), [0.15, 0.78], [1, 0])
+    centre_weights = np.interp(compute_cell_radii(textures), [0.15, 0.75], [1, 0])
     min_total = MIN_TOTAL_EVIDENCE if known_textures_per_reference else MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES
     if (evidence * centre_weights).sum() < min_total:
         return np.zeros(evidence.shape, bool)

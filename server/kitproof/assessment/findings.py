@@ -29,8 +29,8 @@ EXTENT_LIMITS = {
 # score is still absent from the references, and must not lower the score again at every check.
 MAX_SCORES = {
     DamageKind.CORROSION: [3, 2, 1],
-    DamageKind.STAINING: [4, 3, 2],
-    DamageKind.SCRATCHES: [4, 3, 2],
+    DamageKind.STAINING: [3, 3, 2],
+    DamageKind.SCRATCHES: [3, 3, 2],
 }
 # The fractions of the width and the height that divide the frame into 3 by 3 regions.
 REGION_EDGES = [0, 0.4, 0.6, 1]

@@ -14,11 +14,11 @@ SCRATCH_TOLERANCE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
 
 NOISE_LEVEL = 8.0
 MAX_STAIN_BRIGHTNESS_RATIO = 0.68
-MIN_STAIN_AREA_PX = 40
+MIN_STAIN_AREA_PX = 180
 MIN_SCRATCH_CONTRAST = 45
 MIN_SCRATCH_CHANGE = 32
 MIN_SCRATCH_LENGTH_PX = 12
-MIN_SCRATCH_AREA_PX = 20
+MIN_SCRATCH_AREA_PX = 60
 
 
 def find_staining(pixels: np.ndarray, references: list[AlignedReference]) -> np.ndarray:

@@ -49,7 +49,7 @@ def add_stain(photo, box):
 def add_scratches(photo):
     scratched = photo.copy()
     for top in (205, 225, 245):
-        ImageDraw.Draw(scratched).line((250, top, 390, top + 30), "white", width=2)
+        ImageDraw.Draw(scratched).line((250, top, 390, top + 30), "white", width=3)
     return scratched
 
 
