@@ -6,6 +6,7 @@ from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
+from benchmarks.assessment_damage import add_corrosion, estimate_object_mask
 from demo import history
 from demo.catalogue import EQUIPMENT
 from demo.context import HISTORY_DAY_COUNT, Demo, Event
@@ -44,3 +45,12 @@ def write_camera_samples() -> None:
         path = SAMPLES_DIRECTORY / f"{equipment.name} {equipment.asset_tag}.jpg"
         if not path.exists():
             render_picture(equipment, REFERENCE_VIEW_COUNT).save(path, quality=88)
+    write_corroded_sample()
+
+
+def write_corroded_sample() -> None:
+    equipment = EQUIPMENT[0]
+    path = SAMPLES_DIRECTORY / f"{equipment.name} {equipment.asset_tag} with synthetic rust.jpg"
+    if not path.exists():
+        picture = render_picture(equipment, REFERENCE_VIEW_COUNT)
+        add_corrosion(picture, estimate_object_mask(picture), coverage=0.2, seed=1).save(path, quality=88)
