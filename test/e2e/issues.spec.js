@@ -13,6 +13,12 @@ const {
   waitForHome,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
 
 const createIssue = (admin, asset, fields) =>
   admin.sendRequest('POST /issues', {
@@ -180,4 +186,40 @@ test('open issues are found by words of the asset and the description', async ({
   await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
     /Cable is split/,
   ]);
+});
+
+test('a failed non-critical item pre-fills the report', async ({
+  page,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, staff);
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 6, {note: 'Full of sawdust', photo});
+  await submitCheck(page);
+  await pressButton(page, 'Report issue');
+  await page.getByRole('radio', {name: /^Low/}).click();
+
+  await pressButton(page, 'Submit report');
+
+  await expect
+    .poll(() => listRecords(staff, '/issues'))
+    .toMatchObject([
+      {
+        description: 'Full of sawdust (Air vents clear)',
+        photoKeys: [expect.any(String)],
+      },
+    ]);
+});
+
+test('Staff are not offered Resolve', async ({page, admin, staff, asset}) => {
+  const issue = await createIssue(admin, asset);
+  await signInUser(page, staff);
+
+  await openLink(page, `kitproof://issues/${issue.id}`);
+
+  await getText(page, 'Waiting for a supervisor').waitFor();
+  await expect(getButton(page, 'Resolve')).toBeHidden();
 });

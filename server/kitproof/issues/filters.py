@@ -1,6 +1,8 @@
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from kitproof.assets.filters import AssetFilterSet
+from kitproof.assets.models import Asset
 from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.issues.models import Issue, IssueStatus, Severity
@@ -19,11 +21,9 @@ class IssueFilterSet(CamelCaseFilterSet):
     )
 
     def filter_by_words(self, issues: QuerySet[Issue], name: str, text: str) -> QuerySet[Issue]:
+        assets = Asset.get_visible_rows(self.request.user)
         for word in text.split():
-            issues = issues.filter(
-                Q(description__icontains=word)
-                | Q(asset__name__icontains=word)
-                | Q(asset__asset_tag__icontains=word)
-                | Q(asset__serial__icontains=word)
-            )
+            # With a list of ids, unlike a subquery, PostgreSQL uses an index for each side of the OR.
+            asset_ids = list(AssetFilterSet({"search": word}, assets).qs.values_list("id", flat=True))
+            issues = issues.filter(Q(description__icontains=word) | Q(asset_id__in=asset_ids))
         return issues

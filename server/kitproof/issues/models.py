@@ -1,6 +1,8 @@
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Upper
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
@@ -47,6 +49,7 @@ class Issue(SharedEntity, FieldRecord):
         indexes = [
             models.Index(fields=["organisation", "reported_at", "id"], name="issue_time_index"),
             models.Index(fields=["asset", "reported_at", "id"], name="issue_asset_index"),
+            GinIndex(OpClass(Upper("description"), name="gin_trgm_ops"), name="issue_search_index"),
             models.Index(
                 fields=["organisation", "id"], condition=Q(resolved_at=None), name="issue_unresolved_index"
             ),

@@ -42,6 +42,16 @@ const ItemFields = ({form, errors, onChange}) => {
         value={form.type}
         onChange={type => onChange({type})}
       />
+      <SwitchRow
+        label={t('severity.critical')}
+        hint={t(
+          isPassFail
+            ? 'templateItem.criticalHint'
+            : 'templateItem.criticalAnswerHint',
+        )}
+        value={form.critical}
+        onChange={critical => onChange({critical})}
+      />
       {form.type === 'number' && (
         <>
           <FieldFrame hint={t('templateItem.rangeHint')}>
@@ -67,16 +77,6 @@ const ItemFields = ({form, errors, onChange}) => {
           />
         </>
       )}
-      <SwitchRow
-        label={t('severity.critical')}
-        hint={t(
-          isPassFail
-            ? 'templateItem.criticalHint'
-            : 'templateItem.criticalAnswerHint',
-        )}
-        value={form.critical}
-        onChange={critical => onChange({critical})}
-      />
     </>
   );
 };
