@@ -4757,8 +4757,10 @@ components:
           - asset_archived
           - borrower_inactive
           - loan_request_closed
+          - null
           type: string
           x-spec-enum-id: bfa8ad0f3201c265
+          nullable: true
           readOnly: true
         settledBy:
           type: string

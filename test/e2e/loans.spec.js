@@ -58,7 +58,7 @@ const lendTwoAssets = async (page, {assets, borrower, photo}) => {
   await signAndConfirm(page, 'Confirm loan');
 };
 
-test('a signed loan puts the asset on loan, and a signed return makes it available', async ({
+test('acceptance 6: a signed loan puts the asset on loan, and a signed return makes it available', async ({
   page,
   admin,
   staff,
@@ -77,7 +77,7 @@ test('a signed loan puts the asset on loan, and a signed return makes it availab
   expect(await getAssetStatus(admin, asset)).toBe('available');
 });
 
-test('a blank or short signature blocks the loan with a message', async ({
+test('acceptance 7: a blank or short signature blocks the loan with a message', async ({
   page,
   admin,
   asset,

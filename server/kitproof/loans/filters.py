@@ -1,4 +1,6 @@
+from collections.abc import Iterable
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
@@ -8,6 +10,15 @@ from kitproof.assets.models import SEARCH_FIELDS, Asset
 from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.loans.models import LoanRequestStatus, LoanStatus
+
+MAX_LITERAL_ID_COUNT = 200
+
+
+def select_ids(rows: QuerySet[Any]) -> Iterable[UUID]:
+    """Return a list if there are few ids, so that an OR can use indexes; otherwise a subquery."""
+    row_ids = rows.values_list("id", flat=True)
+    first_ids = list(row_ids[: MAX_LITERAL_ID_COUNT + 1])
+    return first_ids if len(first_ids) <= MAX_LITERAL_ID_COUNT else row_ids
 
 
 class BorrowerFilterSet(CamelCaseFilterSet):
@@ -25,16 +36,19 @@ class BorrowerFilterSet(CamelCaseFilterSet):
         users = User.get_organisation_rows(self.request.user.organisation_id)
         for word in set(text.split()):
             asset_filter = Q(*((f"{field}__icontains", word) for field in SEARCH_FIELDS), _connector=Q.OR)
-            # With literal ids PostgreSQL can use the indexes; an OR of subqueries scans every row.
-            asset_ids = list(assets.filter(asset_filter).values_list("id", flat=True))
-            user_ids = list(users.filter(name__icontains=word).values_list("id", flat=True))
+            asset_ids = select_ids(assets.filter(asset_filter))
+            user_ids = select_ids(users.filter(name__icontains=word))
             rows = rows.filter(Q(asset_id__in=asset_ids) | Q(borrower_user_id__in=user_ids))
         return rows
 
 
 class LoanFilterSet(BorrowerFilterSet):
-    status = filters.ChoiceFilter(choices=LoanStatus.choices)
+    status = filters.ChoiceFilter(choices=LoanStatus.choices, method="filter_by_status")
     has_conflict = filters.BooleanFilter()
+
+    def filter_by_status(self, loans: QuerySet[Any], name: str, status: str) -> QuerySet[Any]:
+        # The redundant condition lets PostgreSQL use `loan_return_time_index`.
+        return loans.filter(status=status, returned_at__isnull=status != LoanStatus.RETURNED)
 
 
 class LoanRequestFilterSet(BorrowerFilterSet):

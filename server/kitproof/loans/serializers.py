@@ -15,7 +15,7 @@ from kitproof.core.serializers import (
     FieldRecordInputSerializer,
     OutputSerializer,
 )
-from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan, LoanRequest, LoanReturn
+from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, ConflictReason, Loan, LoanRequest, LoanReturn
 
 
 def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
@@ -57,6 +57,7 @@ class LoanSerializer(OutputSerializer):
     return_condition = LoanConditionSerializer(read_only=True, allow_null=True)
     return_signature_key = serializers.SerializerMethodField()
     duplicate_returns = serializers.SerializerMethodField()
+    conflict_reason = serializers.SerializerMethodField()
 
     class Meta:
         model = Loan
@@ -93,6 +94,10 @@ class LoanSerializer(OutputSerializer):
     def get_return_signature_key(self, loan: Loan) -> UUID | None:
         is_readable = can_read_signature(self.context["request"].user, loan.return_signer_id)
         return loan.return_signature_key if is_readable else None
+
+    @extend_schema_field(serializers.ChoiceField(ConflictReason.choices, allow_null=True))
+    def get_conflict_reason(self, loan: Loan) -> str | None:
+        return loan.conflict_reason or None
 
     @extend_schema_field(LoanReturnSerializer(many=True))
     def get_duplicate_returns(self, loan: Loan) -> list[dict[str, Any]]:

@@ -12,15 +12,20 @@ import {useSheet} from './useSheet';
 /**
  * Asks whether to keep or discard a changed draft when the user leaves its screen.
  * `sheetProps` are for a `MenuSheet`; `exitScreen(action)` navigates without asking.
+ * `interceptExit(action)` returns true if it has handled the navigation in place of the prompt.
  */
-export const useDraftExit = ({hasChanges, discardDraft}) => {
+export const useDraftExit = ({hasChanges, discardDraft, interceptExit}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showError} = useToast();
   const sheet = useSheet();
   const [exitAction, setExitAction] = useState(null);
 
-  usePreventRemove(hasChanges && !exitAction, sheet.openSheet);
+  usePreventRemove(hasChanges && !exitAction, ({data}) => {
+    if (!interceptExit?.(data.action)) {
+      sheet.openSheet();
+    }
+  });
   // Runs after the render that lifts the removal guard.
   useEffect(() => {
     if (exitAction) {

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
 
 import time_machine
 from django.utils import timezone
@@ -42,6 +43,18 @@ def test_overdue_loan_notifies_borrower_and_issuer_once(tenant):
     assert list_notification_titles(tenant.staff) == ["Loan overdue"]
     assert list_notification_titles(tenant.supervisor) == ["Loan overdue"]
     assert list_notification_titles(tenant.admin) == []
+
+
+def test_sixty_overdue_loans_make_one_push(tenant):
+    tenant.staff_client.put("/me/push-token", {"token": "phone"})
+    for _ in range(60):
+        create_late_loan(tenant)
+
+    with patch("kitproof.notifications.push.publish_events") as publish_events:
+        scan_overdue_loans()
+
+    events = [event for call in publish_events.call_args_list for event in call.args[1]]
+    assert [len(event.message["notifications"]) for event in events] == [60]
 
 
 def test_extension_keeps_the_signed_due_date(tenant):

@@ -1,4 +1,3 @@
-import {yupToFormErrors} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
@@ -6,40 +5,33 @@ import Card from '@components/Cards/Card';
 import SelectField from '@components/Forms/SelectField';
 import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import {getFieldErrors} from '@utils/getFieldErrors';
 import {buildRecordOptions} from '@utils/text';
 import DueBackField from '../DueBackField';
 import StepScreen from '../Signing/StepScreen';
 import {TERMS_SCHEMA} from './lendDraft';
 import TermsCard from './TermsCard';
 
-const validateTerms = terms => {
-  try {
-    TERMS_SCHEMA.validateSync(terms, {abortEarly: false});
-    return null;
-  } catch (error) {
-    return yupToFormErrors(error);
-  }
-};
-
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();
   const activeUsers = useLookup('user').list.filter(user => user.active);
   const [hasAttempted, setHasAttempted] = useState(false);
   const {terms, timeZone, isResumed, updateDraft} = handover;
-  const errors = validateTerms(terms);
+  const errors = getFieldErrors(TERMS_SCHEMA, terms);
+  const isValid = Object.keys(errors).length === 0;
 
   const getFieldProps = name => ({
     value: terms[name],
-    error: hasAttempted && errors?.[name],
+    error: hasAttempted && errors[name],
     onChange: value => updateDraft(() => ({[name]: value})),
   });
 
   return (
     <StepScreen
-      errorMessage={hasAttempted && errors && t('forms.invalid')}
+      errorMessage={hasAttempted && !isValid && t('forms.invalid')}
       action={{
         disabledReason,
-        onPress: errors ? () => setHasAttempted(true) : onContinue,
+        onPress: isValid ? onContinue : () => setHasAttempted(true),
       }}>
       {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
       {children}

@@ -10,8 +10,8 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
+import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {LOAN_ROUTES} from '../loanRouteNames';
-import {useLoanRecord} from '../useLoanRecord';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
 import LoanEvidenceCard from './LoanEvidenceCard';
@@ -25,7 +25,7 @@ const LoanRecord = ({id}) => {
     record: loan,
     error,
     refetch,
-  } = useLoanRecord('loan', id, useGetLoanQuery);
+  } = useClosableRecord('loan', id, useGetLoanQuery);
   if (!loan) {
     return (
       <PendingScreen

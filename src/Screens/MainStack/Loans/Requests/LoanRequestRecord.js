@@ -11,11 +11,11 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useToast} from '@providers/ToastProvider';
+import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {isRequestOpen} from '../loanRules';
 import {useLoanLookups} from '../useLoanLookups';
-import {useLoanRecord} from '../useLoanRecord';
 import LoanRequestActions from './LoanRequestActions';
 import LoanRequestSummary from './LoanRequestSummary';
 
@@ -30,38 +30,36 @@ const LoanRequestRecord = ({id}) => {
     record: loanRequest,
     error,
     refetch,
-  } = useLoanRecord('loanRequest', id, useGetLoanRequestQuery);
+  } = useClosableRecord('loanRequest', id, useGetLoanRequestQuery);
   const asset = useLocalRecord('asset', loanRequest?.assetId);
   const {borrowerName} = useLoanLookups(loanRequest ?? {});
+  if (!loanRequest) {
+    return (
+      <PendingScreen
+        title={t('loanRequest.title')}
+        error={error}
+        onRetry={refetch}
+      />
+    );
+  }
 
-  // The sheets stay mounted while a request that they closed is fetched from the server.
   return (
-    <>
-      {loanRequest ? (
-        <ScreenLayout
-          header={<ScreenHeader title={t('loanRequest.title')} />}
-          footer={
-            asset &&
-            isRequestOpen(loanRequest) && (
-              <LoanRequestActions
-                loanRequest={loanRequest}
-                asset={asset}
-                onDecline={declineSheet.openSheet}
-                onCancel={cancelSheet.openSheet}
-              />
-            )
-          }>
-          <ScrollContent>
-            <LoanRequestSummary loanRequest={loanRequest} />
-          </ScrollContent>
-        </ScreenLayout>
-      ) : (
-        <PendingScreen
-          title={t('loanRequest.title')}
-          error={error}
-          onRetry={refetch}
-        />
-      )}
+    <ScreenLayout
+      header={<ScreenHeader title={t('loanRequest.title')} />}
+      footer={
+        asset &&
+        isRequestOpen(loanRequest) && (
+          <LoanRequestActions
+            loanRequest={loanRequest}
+            asset={asset}
+            onDecline={declineSheet.openSheet}
+            onCancel={cancelSheet.openSheet}
+          />
+        )
+      }>
+      <ScrollContent>
+        <LoanRequestSummary loanRequest={loanRequest} />
+      </ScrollContent>
       <NoteSheet
         {...declineSheet.props}
         isDestructive
@@ -82,7 +80,7 @@ const LoanRequestRecord = ({id}) => {
         onConfirm={() => cancelRequest({id}).unwrap()}
         onConfirmed={() => showSuccess(t('loanRequest.cancelled'))}
       />
-    </>
+    </ScreenLayout>
   );
 };
 
