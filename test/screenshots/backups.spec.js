@@ -1,0 +1,41 @@
+const {getText, openLink, signInUser} = require('../e2e/support/app');
+const {captureScreen, test} = require('./support');
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const getNightlyTime = dayOffset =>
+  new Date(new Date().setUTCHours(2, 0, 0, 0) + dayOffset * DAY_MS);
+
+const buildStatus = (state, runStatuses) => {
+  const recentRuns = runStatuses.map((status, index) => ({
+    id: String(index),
+    status,
+    startedAt: getNightlyTime(-index),
+  }));
+  return {
+    state,
+    recentRuns,
+    lastSuccessAt:
+      recentRuns.find(run => run.status === 'succeeded')?.startedAt ?? null,
+    nextBackupAt: getNightlyTime(1),
+  };
+};
+
+// The state belongs to the whole server, so each one is supplied as a response.
+test('backup states', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://backups');
+  for (const [state, title, runStatuses] of [
+    ['late', 'Backups are late', ['running', 'failed', 'succeeded']],
+    ['current', /^Backed up$/, Array(7).fill('succeeded')],
+    ['incomplete', 'Backup is incomplete', ['succeeded']],
+    ['awaiting_first', 'No backup yet', ['queued']],
+    ['not_configured', 'Backups are not set up', []],
+  ]) {
+    await page.route('**/backups/status', route =>
+      route.fulfill({json: buildStatus(state, runStatuses)}),
+    );
+    await getText(page, title).waitFor();
+    await captureScreen(page, `backups-${state.replace('_', '-')}`);
+  }
+});
