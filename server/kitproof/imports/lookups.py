@@ -49,9 +49,9 @@ class NameLookup(Generic[NamedEntity]):
         raise CellError(f"{self.entity_name}_{reason}")
 
 
-def build_user_lookup(organisation_id: UUID, *, is_active: bool = True) -> NameLookup[User]:
+def build_user_lookup(organisation_id: UUID) -> NameLookup[User]:
     """The lookup accepts an e-mail address as well as a name."""
-    users = User.get_organisation_rows(organisation_id).filter(is_active=is_active)
+    users = User.get_organisation_rows(organisation_id).filter(is_active=True)
     lookup = NameLookup(User, users, build_person_key)
     lookup.rows_by_key.update({build_person_key(user.email): [user] for user in users if user.email})
     return lookup

@@ -1,0 +1,67 @@
+"""Turns a source's shifts into unsaved `Shift` rows of the organisation."""
+
+from dataclasses import dataclass, field
+
+from kitproof.accounts.models import Site, User
+from kitproof.hr.errors import FailureCode, HrReadError
+from kitproof.hr.models import HrConnection
+from kitproof.hr.source_shifts import Person, SourceShift
+from kitproof.imports.lookups import NameLookup, build_site_lookup, build_user_lookup
+from kitproof.shifts.models import MAX_EXTERNAL_ID_LENGTH, Shift, ShiftSource
+
+
+@dataclass
+class Rota:
+    shifts_by_external_id: dict[str | None, Shift] = field(default_factory=dict)
+    unmatched_people: set[Person] = field(default_factory=set)
+    unmatched_site_names: set[str] = field(default_factory=set)
+
+
+def build_rota(connection: HrConnection, source_shifts: list[SourceShift]) -> Rota:
+    users = build_user_lookup(connection.organisation_id)
+    sites = build_site_lookup(connection.organisation_id)
+    users_by_person = {
+        person: find_user(users, person) for person in {shift.person for shift in source_shifts}
+    }
+    rota = Rota()
+    for source_shift in source_shifts:
+        person = source_shift.person
+        if user := users_by_person[person]:
+            site = sites.find_row(source_shift.site_name)
+            if site is None and source_shift.site_name:
+                rota.unmatched_site_names.add(source_shift.site_name)
+            add_shift(rota, build_shift(source_shift, user, site or connection.default_site))
+        elif person.name or person.emails:  # An open shift names nobody.
+            rota.unmatched_people.add(person)
+    return rota
+
+
+def find_user(users: NameLookup[User], person: Person) -> User | None:
+    """A name counts only without an e-mail address, since a different address may be a namesake's."""
+    return next(filter(None, map(users.find_row, person.emails or [person.name])), None)
+
+
+def build_shift(source_shift: SourceShift, user: User, site: Site) -> Shift:
+    instants = source_shift.period.get_instants(site.time_zone)
+    if instants is None or len(source_shift.external_id) > MAX_EXTERNAL_ID_LENGTH:
+        raise HrReadError(FailureCode.RESPONSE_INVALID, "A shift has an invalid period or externalId.")
+    start, end = instants
+    return Shift(
+        organisation_id=site.organisation_id,
+        user_id=user.id,
+        site_id=site.id,
+        start=start,
+        end=end,
+        source=ShiftSource.HR,
+        external_id=source_shift.external_id or f"{user.id}/{start:%Y-%m-%dT%H:%M:%SZ}",
+    )
+
+
+def get_shift_values(shift: Shift) -> dict[str, object]:
+    return {"user_id": shift.user_id, "site_id": shift.site_id, "start": shift.start, "end": shift.end}
+
+
+def add_shift(rota: Rota, shift: Shift) -> None:
+    first_shift = rota.shifts_by_external_id.setdefault(shift.external_id, shift)
+    if get_shift_values(first_shift) != get_shift_values(shift):
+        raise HrReadError(FailureCode.RESPONSE_INVALID, "Two different shifts have the same externalId.")

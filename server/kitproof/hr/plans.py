@@ -1,0 +1,44 @@
+"""The difference between a complete read of the HR system and the stored HR shifts."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+
+from django.db.models import Q
+
+from kitproof.core.times import get_start_of_day
+from kitproof.hr.matching import Rota, build_rota, get_shift_values
+from kitproof.hr.models import HrConnection
+from kitproof.hr.source_shifts import SourceShift, build_window
+from kitproof.imports.plans import get_changed_values
+from kitproof.shifts.models import Shift, ShiftSource
+
+
+@dataclass(frozen=True)
+class SyncPlan:
+    rota: Rota
+    creations: list[Shift]
+    updates: list[tuple[Shift, dict[str, Any]]]
+    removals: list[Shift]
+
+
+def build_sync_plan(connection: HrConnection, source_shifts: list[SourceShift], now: datetime) -> SyncPlan:
+    """Shifts that have ended, or began before today, are history: a source need not list them any more."""
+    rota = build_rota(connection, source_shifts)
+    time_zone = connection.default_site.time_zone
+    is_removable = Q(
+        start__gte=get_start_of_day(build_window(now, time_zone).first_day, time_zone), end__gt=now
+    )
+    stored_shifts = Shift.get_organisation_rows(connection.organisation_id).filter(
+        is_removable | Q(external_id__in=list(rota.shifts_by_external_id)), source=ShiftSource.HR
+    )
+    new_shifts = dict(rota.shifts_by_external_id)
+    updates = []
+    removals = []
+    for stored_shift in stored_shifts:
+        shift = new_shifts.pop(stored_shift.external_id, None)
+        if shift is None:
+            removals.append(stored_shift)
+        elif changes := get_changed_values(stored_shift, get_shift_values(shift)):
+            updates.append((stored_shift, changes))
+    return SyncPlan(rota, list(new_shifts.values()), updates, removals)

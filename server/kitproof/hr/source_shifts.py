@@ -1,0 +1,37 @@
+"""What each HR source returns, before it is matched to Kitproof's people and sites."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from kitproof.imports.shift_rows import LocalPeriod
+
+WINDOW_LENGTH = timedelta(weeks=8)
+
+
+@dataclass(frozen=True)
+class Person:
+    name: str
+    emails: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class SourceShift:
+    # "" if the source has no ids.
+    external_id: str
+    person: Person
+    site_name: str
+    period: LocalPeriod
+
+
+@dataclass(frozen=True)
+class Window:
+    """The days on which the synchronised shifts start, both inclusive."""
+
+    first_day: date
+    last_day: date
+
+
+def build_window(now: datetime, time_zone: str) -> Window:
+    today = now.astimezone(ZoneInfo(time_zone)).date()
+    return Window(today, today + WINDOW_LENGTH - timedelta(days=1))

@@ -1,0 +1,93 @@
+import logging
+from contextlib import AbstractContextManager
+from dataclasses import asdict
+from datetime import datetime
+
+from django.utils import timezone
+
+from kitproof.accounts.models import Site, User
+from kitproof.core.errors import ConflictError
+from kitproof.hr.client import HrClient
+from kitproof.hr.credentials import decrypt_credentials
+from kitproof.hr.csv_source import read_csv_shifts
+from kitproof.hr.errors import HrReadError
+from kitproof.hr.frappe_source import read_frappe_shifts
+from kitproof.hr.models import HrConnection, HrSource
+from kitproof.hr.plans import build_sync_plan
+from kitproof.hr.results import SyncResult, describe_plan
+from kitproof.hr.source_shifts import SourceShift, build_window
+from kitproof.imports.plans import get_write_version, has_changes_since
+from kitproof.shifts.models import Shift
+from kitproof.writes.transaction import Write, begin_system_write, begin_write
+
+logger = logging.getLogger(__name__)
+
+
+def preview_sync(connection: HrConnection) -> SyncResult:
+    """Read the HR system and return what a sync would do. Nothing is stored."""
+    now = timezone.now()
+    try:
+        return describe_plan(build_sync_plan(connection, read_source_shifts(connection, now), now))
+    except HrReadError as error:
+        return describe_failure(connection, error)
+
+
+def synchronise_shifts(*, actor: User | None, connection: HrConnection) -> HrConnection:
+    """Make the stored HR shifts equal the source's. A failed read changes no shift."""
+    now = timezone.now()
+    try:
+        source_shifts = read_source_shifts(connection, now)
+        version = get_write_version(connection.organisation_id)
+        plan = build_sync_plan(connection, source_shifts, now)
+        with begin_sync_write(actor, connection) as write:
+            connection = reload_connection(write, connection, now)
+            if has_changes_since(write, version, [Shift, User, Site]):
+                plan = build_sync_plan(connection, source_shifts, now)
+            write.delete_rows(plan.removals)
+            write.update_rows(plan.updates)
+            write.create_rows(plan.creations, action="imported")
+            return store_result(write, actor, connection, describe_plan(plan), now)
+    except HrReadError as error:
+        with begin_sync_write(actor, connection) as write:
+            connection = reload_connection(write, connection, now)
+            return store_result(write, actor, connection, describe_failure(connection, error), now)
+
+
+def read_source_shifts(connection: HrConnection, now: datetime) -> list[SourceShift]:
+    client = HrClient(decrypt_credentials(connection.encrypted_credentials))
+    window = build_window(now, connection.default_site.time_zone)
+    if connection.source == HrSource.FRAPPE:
+        return read_frappe_shifts(client, window)
+    shifts = read_csv_shifts(client, connection.date_order)
+    return [shift for shift in shifts if window.first_day <= shift.period.start_day <= window.last_day]
+
+
+def describe_failure(connection: HrConnection, error: HrReadError) -> SyncResult:
+    logger.warning("The HR read for organisation %s failed: %s", connection.organisation_id, error)
+    return SyncResult(failure_code=error.code, failure_row=error.row_number)
+
+
+def begin_sync_write(actor: User | None, connection: HrConnection) -> AbstractContextManager[Write]:
+    return begin_write(actor) if actor else begin_system_write(connection.organisation_id)
+
+
+def reload_connection(write: Write, connection: HrConnection, read_at: datetime) -> HrConnection:
+    """Refuse a read that new credentials or a later read have made obsolete."""
+    current = write.reload_row(connection)
+    has_later_sync = current.last_sync_at is not None and current.last_sync_at > read_at
+    if has_later_sync or current.encrypted_credentials != connection.encrypted_credentials:
+        raise ConflictError("hr_sync_superseded", f"Connection {connection.id} changed during the read.")
+    return current
+
+
+def store_result(
+    write: Write, actor: User | None, connection: HrConnection, result: SyncResult, read_at: datetime
+) -> HrConnection:
+    if actor:
+        write.audit_action(connection, "sync_failed" if result.failure_code else "synced")
+    return write.update_row(
+        connection,
+        last_sync_at=read_at,
+        last_success_at=connection.last_success_at if result.failure_code else read_at,
+        last_result=asdict(result),
+    )
