@@ -4,9 +4,16 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {AppError} from '@utils/AppError';
 
-const copyToCache = async ({uri, name, type}) => {
+// A CSV attachment sent from Windows can have Excel's older media type.
+const EXTRA_TYPES = Platform.select({
+  android: ['text/tab-separated-values', types.xls],
+  ios: ['public.tab-separated-values-text'],
+});
+
+const copyToCache = async ({uri, name, type, size}) => {
   const fileName = name ?? 'spreadsheet';
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName}],
@@ -19,16 +26,17 @@ const copyToCache = async ({uri, name, type}) => {
   return {
     uri: copy.localUri,
     name: fileName,
+    size,
     type: type ?? 'application/octet-stream',
   };
 };
 
 export const documentPicker = {
-  /** @returns {Promise<{uri: string, name: string, type: string} | null>} null if the user cancels */
+  /** @returns {Promise<{uri: string, name: string, type: string, size: number | null} | null>} null if the user cancels */
   async pickSpreadsheet() {
     try {
       const [file] = await pick({
-        type: [types.csv, types.xlsx, types.plainText].flat(),
+        type: [types.csv, types.xlsx, types.plainText, EXTRA_TYPES].flat(),
       });
       return await copyToCache(file);
     } catch (error) {

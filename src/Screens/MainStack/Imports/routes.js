@@ -1,1 +1,6 @@
-export default [];
+import {ROUTES} from '@constants/routeNames';
+import ImportFile from './ImportFile';
+
+export default [
+  {name: ROUTES.IMPORT_FILE, component: ImportFile, minimumRole: 'supervisor'},
+];

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import i18n from '@translations/i18n';
 import {formatTime, getLocalMoment} from '@utils/dates';
 
 /** "07:00–15:30" */
@@ -30,4 +31,39 @@ export const findTodayShift = (shifts, sitesById, nowMs) => {
     todayShifts.find(shift => getShiftPhase(shift, nowMs) !== 'finished') ??
     todayShifts.at(-1)
   );
+};
+
+/** "8 h" or "8 h 30 min" of elapsed time, so a clock change adds or removes an hour. */
+export const formatShiftLength = ({start, end}) => {
+  const minuteCount = moment(end).diff(start, 'minutes');
+  const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
+  return i18n.t(minutes ? 'shifts.hoursAndMinutes' : 'shifts.hours', {
+    hours,
+    minutes,
+  });
+};
+
+export const endsOnLaterDay = ({start, end}, timeZone) =>
+  getLocalMoment(start, timeZone).isBefore(end, 'day');
+
+export const spansClockChange = ({start, end}, timeZone) =>
+  getLocalMoment(start, timeZone).utcOffset() !==
+  getLocalMoment(end, timeZone).utcOffset();
+
+/** Returns milliseconds on the wall clock of `timeZone`, on which every day has 24 hours. */
+export const getWallClockMs = (instant, timeZone) =>
+  getLocalMoment(instant, timeZone).utc(true).valueOf();
+
+/** Moves the end with the start, so 22:00–06:00 stays 22:00–06:00 on the night of a clock change. */
+export const moveShiftStart = (shift, start, timeZone) => {
+  const movedMs =
+    getWallClockMs(start, timeZone) - getWallClockMs(shift.start, timeZone);
+  const wallClockEnd = moment.utc(
+    getWallClockMs(shift.end, timeZone) + movedMs,
+  );
+  return {
+    ...shift,
+    start,
+    end: moment.tz(wallClockEnd.toArray(), timeZone).toISOString(),
+  };
 };

@@ -1,0 +1,47 @@
+"""A rota from four weeks ago to eight weeks ahead, imported from one file."""
+
+from collections.abc import Iterator
+from datetime import timedelta
+from functools import partial
+from zoneinfo import ZoneInfo
+
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from demo.context import Demo, Event
+from kitproof.core.times import DEFAULT_TIME_ZONE
+from kitproof.imports.dates import DateOrder
+from kitproof.imports.services import import_file
+from kitproof.imports.shift_importer import SHIFT_IMPORTER
+
+DAY_OFFSETS = range(-28, 56)
+# Person, town, weekdays from Monday as 0, start and end.
+PATTERNS = [
+    ("Sam", "Leeds", [0, 1, 2, 3, 4], "07:00", "15:30"),
+    ("Priya", "Leeds", [0, 1, 2, 3, 4], "08:00", "16:00"),
+    ("Łukasz", "Leeds", [1, 2, 3, 4, 5], "06:00", "14:00"),
+    ("Siân", "Leeds", [0, 1, 3, 4, 5], "14:00", "22:00"),
+    ("Dan", "York", [0, 1, 2, 3, 5], "08:00", "16:00"),
+    ("Megan", "York", [0, 2, 3, 4, 6], "10:00", "18:00"),
+    ("Ștefan", "York", [0, 1, 2, 3], "22:00", "06:00"),
+]
+
+
+def build_events(demo: Demo) -> Iterator[Event]:
+    yield Event(demo.get_time(30, 10), partial(import_rota, demo))
+
+
+def generate_lines(demo: Demo) -> Iterator[str]:
+    today = demo.now.astimezone(ZoneInfo(DEFAULT_TIME_ZONE)).date()
+    yield "Email,Site,Date,Start,End"
+    for day in (today + timedelta(days=offset) for offset in DAY_OFFSETS):
+        for name, town, weekdays, start, end in PATTERNS:
+            if day.weekday() in weekdays or (name, day) == ("Sam", today):
+                yield f"{demo.users[name].email},{demo.sites[town].name},{day},{start},{end}"
+
+
+def import_rota(demo: Demo) -> None:
+    file = SimpleUploadedFile("rota.csv", "\n".join(generate_lines(demo)).encode())
+    result = import_file(
+        actor=demo.admin, importer=SHIFT_IMPORTER, file=file, dry_run=False, date_order=DateOrder.DAY_FIRST
+    )
+    assert result["is_imported"], result["errors"]

@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import ListRow from '@components/Cards/ListRow';
+import {useLookup} from '@providers/LookupProvider';
+import {
+  formatShiftLength,
+  formatShiftTimes,
+} from '@screens/MainStack/Shifts/shiftTimes';
+import {formatDate} from '@utils/dates';
+import {joinDetails} from '@utils/text';
+import {IMPORT_ACTIONS} from './importActions';
+
+const PreviewRow = ({kind, item: {action, record}}) => {
+  const {t} = useTranslation();
+  const site = useLookup('site').byId[record.siteId];
+  const user = useLookup('user').byId[record.userId];
+  const template = useLookup('template').byId[record.templateId];
+  const {icon, fill} = IMPORT_ACTIONS[action];
+  const badge = (
+    <StatusBadge
+      icon={icon}
+      fill={fill}
+      label={t(`imports.actions.${action}`)}
+    />
+  );
+
+  if (kind === 'shifts') {
+    return (
+      <ListRow
+        title={user?.name}
+        subtitle={joinDetails(
+          `${formatDate(record.start, site?.timeZone)}, ${formatShiftTimes(record, site?.timeZone)}`,
+          formatShiftLength(record),
+          site?.name,
+        )}
+        trailing={badge}
+      />
+    );
+  }
+  const isOutOfService = record.status === 'out_of_service';
+  return (
+    <ListRow
+      title={joinDetails(
+        record.name,
+        isOutOfService && t('assetStatus.out_of_service'),
+      )}
+      titleColor={isOutOfService ? 'danger' : undefined}
+      subtitle={joinDetails(
+        record.assetTag,
+        record.serial,
+        site?.name,
+        t('imports.assets.schedule', {
+          name: template?.name,
+          count: record.intervalDays,
+        }),
+        record.lastCheckAt &&
+          t('imports.assets.lastCheck', {
+            date: formatDate(record.lastCheckAt, site?.timeZone),
+          }),
+      )}
+      trailing={badge}
+    />
+  );
+};
+
+export default PreviewRow;

@@ -1,0 +1,6 @@
+/** What an import does with a row, and the field of the result that counts such rows. */
+export const IMPORT_ACTIONS = {
+  create: {icon: 'plus', fill: 'success', countKey: 'createdCount'},
+  update: {icon: 'pencil-outline', fill: 'primary', countKey: 'updatedCount'},
+  keep: {icon: 'equal', fill: 'neutral', countKey: 'unchangedCount'},
+};

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {
+  useSaveHrConnectionMutation,
+  useSyncHrConnectionMutation,
+  useTestHrConnectionMutation,
+} from '@api/hrApi';
+import FormScreen from '@components/Forms/FormScreen';
+import {useLookup} from '@providers/LookupProvider';
+import {useToast} from '@providers/ToastProvider';
+import {AppError} from '@utils/AppError';
+import HrConnectionFields from './HrConnectionFields';
+import {HR_CONNECTION_SCHEMA} from './hrConnectionSchema';
+import HrConnectionTest from './HrConnectionTest';
+
+/** The server never returns the address or the secrets, so a replacement asks for them again. */
+const buildInitialValues = (connection, sites) => ({
+  source: connection?.source ?? 'frappe',
+  url: '',
+  apiKey: '',
+  apiSecret: '',
+  token: '',
+  defaultSiteId:
+    connection?.defaultSiteId ?? (sites.length === 1 ? sites[0].id : ''),
+  dateOrder: connection?.dateOrder ?? 'day_first',
+  isHourly: connection?.isHourly ?? true,
+});
+
+const HrConnectionForm = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const {showSuccess} = useToast();
+  const sites = useLookup('site').list;
+  const [testConnection] = useTestHrConnectionMutation();
+  const [saveConnection] = useSaveHrConnectionMutation();
+  const [syncConnection] = useSyncHrConnectionMutation();
+
+  // Testing first keeps a working connection from being replaced by one that fails.
+  const connectSystem = async values => {
+    const {failureCode} = await testConnection(values).unwrap();
+    if (failureCode) {
+      throw new AppError(failureCode, 'The connection test failed.');
+    }
+    await saveConnection(values).unwrap();
+    await syncConnection().unwrap();
+  };
+
+  const closeForm = () => {
+    showSuccess(t('hr.connected'));
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title={t('hr.connect')}
+      submitLabel={t('hr.save')}
+      initialValues={buildInitialValues(route.params.connection, sites)}
+      schema={HR_CONNECTION_SCHEMA}
+      onSubmit={connectSystem}
+      onSaved={closeForm}>
+      <HrConnectionFields />
+      <HrConnectionTest />
+    </FormScreen>
+  );
+};
+
+export default HrConnectionForm;

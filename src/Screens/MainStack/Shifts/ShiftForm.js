@@ -1,0 +1,125 @@
+import moment from 'moment-timezone';
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+import {useDeleteShiftMutation, useSaveShiftMutation} from '@api/shiftsApi';
+import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import IconButton from '@components/Buttons/IconButton';
+import Card from '@components/Cards/Card';
+import FormField from '@components/Forms/FormField';
+import FormScreen from '@components/Forms/FormScreen';
+import SelectField from '@components/Forms/SelectField';
+import {useLookup} from '@providers/LookupProvider';
+import {useToast} from '@providers/ToastProvider';
+import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
+import i18n from '@translations/i18n';
+import {formatDate} from '@utils/dates';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {buildRecordOptions} from '@utils/text';
+import {defineRequiredChoice} from '@utils/validation';
+import ShiftPeriodFields from './ShiftPeriodFields';
+
+const getHourCount = (end, {parent}) =>
+  moment(end).diff(parent.start, 'hours', true);
+
+const SCHEMA = object({
+  userId: defineRequiredChoice(),
+  siteId: defineRequiredChoice(),
+  start: string(),
+  end: string()
+    .test(
+      'afterStart',
+      i18n.t('errors.shift_end_not_after_start'),
+      (end, context) => getHourCount(end, context) > 0,
+    )
+    .test(
+      'maxLength',
+      i18n.t('errors.shift_too_long'),
+      (end, context) => getHourCount(end, context) <= MAX_SHIFT_HOURS,
+    ),
+});
+
+const buildInitialValues = (shift, sites) => {
+  const {timeZone} = sites.byId[shift.siteId] ?? sites.list[0];
+  const getInstant = time =>
+    moment.tz(`${shift.day} ${time}`, timeZone).toISOString();
+  return {
+    userId: shift.userId ?? '',
+    siteId: shift.siteId ?? (sites.list.length === 1 ? sites.list[0].id : ''),
+    start: shift.start ?? getInstant('08:00'),
+    end: shift.end ?? getInstant('16:00'),
+  };
+};
+
+/** `route.params.shift` is a stored shift, or the `{day, siteId?, userId?}` of a new one. */
+const ShiftForm = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const {showSuccess} = useToast();
+  const [saveShift] = useSaveShiftMutation();
+  const [deleteShift] = useDeleteShiftMutation();
+  const deletionSheet = useSheet();
+  const {shift} = route.params;
+  const sites = useLookup('site');
+  const users = useLookup('user').list.filter(
+    user => user.active || user.id === shift.userId,
+  );
+
+  const closeForm = message => {
+    showSuccess(message);
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title={t(shift.id ? 'shiftForm.editTitle' : 'shiftForm.addTitle')}
+      headerActions={
+        shift.id && (
+          <IconButton
+            icon="trash-can-outline"
+            size={24}
+            color="danger"
+            label={t('shiftForm.delete')}
+            onPress={deletionSheet.openSheet}
+          />
+        )
+      }
+      submitLabel={t('shiftForm.save')}
+      initialValues={buildInitialValues(shift, sites)}
+      schema={SCHEMA}
+      onSubmit={values => saveShift({id: shift.id, ...values}).unwrap()}
+      onSaved={() => closeForm(t('shiftForm.saved'))}>
+      <Card>
+        <FormField
+          name="userId"
+          as={SelectField}
+          isRequired
+          label={t('shiftFields.userId')}
+          options={buildRecordOptions(users)}
+        />
+        <FormField
+          name="siteId"
+          as={SelectField}
+          isRequired
+          label={t('shiftFields.siteId')}
+          options={buildRecordOptions(sites.list)}
+        />
+        <ShiftPeriodFields shiftId={shift.id} />
+      </Card>
+      {shift.id && (
+        <ConfirmSheet
+          {...deletionSheet.props}
+          isDestructive
+          title={t('shiftForm.deleteTitle')}
+          message={t('shiftForm.deleteMessage', {
+            name: shift.userName,
+            date: formatDate(shift.start, shift.timeZone),
+          })}
+          confirmLabel={t('shiftForm.delete')}
+          onConfirm={() => deleteShift(shift.id).unwrap()}
+          onConfirmed={() => closeForm(t('shiftForm.deleted'))}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default ShiftForm;

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {useHasRole} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import DayList from './DayList';
+import RotaActions from './RotaActions';
+import RotaToolbar from './RotaToolbar';
+import {useWeekShifts} from './useWeekShifts';
+import {getLocalDay, listWeekDays} from './weeks';
+import WeekView from './WeekView';
+
+const VIEWS = ['week', 'day'];
+
+const Shifts = ({initialFilters = {}}) => {
+  const {t} = useTranslation();
+  const isTablet = useIsTablet();
+  const isAdmin = useHasRole('admin');
+  const isSupervisor = useHasRole('supervisor');
+  const sites = useLookup('site');
+  const [filters, setFilters] = useState(initialFilters);
+  const timeZone = (sites.byId[filters.siteId] ?? sites.list[0])?.timeZone;
+  const today = getLocalDay(useCurrentMinute(), timeZone);
+  const [selectedDay, setSelectedDay] = useState(today);
+  const [view, setView] = useState('week');
+  const days = listWeekDays(selectedDay);
+  const list = useWeekShifts(days, filters);
+  const rota = {list, days, today, selectedDay, filters};
+
+  const showDay = day => {
+    setSelectedDay(day);
+    setView('day');
+  };
+  const toolbar = (
+    <RotaToolbar
+      rota={rota}
+      onSelectDay={setSelectedDay}
+      onChangeFilters={setFilters}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t(isSupervisor ? 'routes.Shifts' : 'shifts.ownTitle')}
+          actions={isAdmin && <RotaActions rota={rota} />}>
+          {!isTablet && (
+            <UnderlineTabs
+              tabs={VIEWS.map(value => ({
+                value,
+                label: t(`shifts.views.${value}`),
+              }))}
+              value={view}
+              onChange={setView}
+            />
+          )}
+        </ScreenHeader>
+      }>
+      <View style={styles.panes}>
+        {(isTablet || view === 'week') && (
+          <View style={styles.weekPane}>
+            <WeekView rota={rota} toolbar={toolbar} onSelectDay={showDay} />
+          </View>
+        )}
+        {(isTablet || view === 'day') && (
+          <View style={styles.dayPane}>
+            <DayList
+              rota={rota}
+              toolbar={!isTablet && toolbar}
+              onSelectDay={setSelectedDay}
+            />
+          </View>
+        )}
+      </View>
+    </ScreenLayout>
+  );
+};
+
+export default Shifts;
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  weekPane: {flex: 3},
+  dayPane: {flex: 2},
+});

@@ -1,0 +1,71 @@
+import moment from 'moment-timezone';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Touchable from '@components/Buttons/Touchable';
+import Icon from '@components/Icons/Icon';
+import AppText from '@components/Text/AppText';
+import {useTheme} from '@providers/ThemeProvider';
+import {formatTime} from '@utils/dates';
+import {formatShiftTimes} from './shiftTimes';
+
+/** A block of weekBlocks.js: part of one shift, or a head count. */
+const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
+  const {t} = useTranslation();
+  const {colors, fills} = useTheme();
+  const {day, startHour, endHour, shift, personCount} = block;
+  const {background, foreground} = isQuiet
+    ? {background: colors.tint, foreground: colors.text}
+    : fills.primary;
+  const description = shift
+    ? formatShiftTimes(shift, shift.timeZone)
+    : t('shifts.coverage', {count: personCount, startHour, endHour});
+
+  return (
+    <Touchable
+      aria-label={`${moment(day).format('dddd')}, ${description}`}
+      style={[
+        styles.block,
+        {
+          top: startHour * hourHeight,
+          height: (endHour - startHour) * hourHeight - 1,
+          backgroundColor: background,
+        },
+      ]}
+      onPress={onPress}>
+      {shift ? (
+        [shift.start, shift.end].map(instant => (
+          <AppText
+            key={instant}
+            variant="emphasis"
+            color={foreground}
+            allowFontScaling={false}
+            style={styles.time}>
+            {formatTime(instant, shift.timeZone)}
+          </AppText>
+        ))
+      ) : (
+        <>
+          <Icon name="account" size={14} color={foreground} />
+          <AppText variant="link" color={foreground} allowFontScaling={false}>
+            {personCount}
+          </AppText>
+        </>
+      )}
+    </Touchable>
+  );
+};
+
+export default WeekBlock;
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    left: 2,
+    right: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: 6,
+  },
+  time: {fontSize: 11, lineHeight: 16},
+});

@@ -1,0 +1,31 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const IMPORT_TIMEOUT_MS = 300000;
+
+/**
+ * @param {'assets' | 'shifts'} request.kind
+ * @param request.options the other multipart fields; an empty one is left out
+ * @returns {Promise<Schemas['AssetImportResult'] | Schemas['ShiftImportResult']>}
+ */
+export const sendImportFile = (
+  httpClient,
+  {kind, filePart, options, onUploadProgress},
+) => {
+  const data = new FormData();
+  data.append('file', filePart);
+  Object.entries(options)
+    .filter(([, value]) => value)
+    .forEach(([name, value]) =>
+      data.append(
+        name,
+        typeof value === 'string' ? value : JSON.stringify(value),
+      ),
+    );
+  return httpClient.sendRequest({
+    method: 'POST',
+    url: `/${kind}/import`,
+    data,
+    timeout: IMPORT_TIMEOUT_MS,
+    onUploadProgress: ({progress = 0}) => onUploadProgress(progress),
+  });
+};

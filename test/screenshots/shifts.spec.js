@@ -1,0 +1,74 @@
+const {listRecords} = require('../e2e/support/api');
+const {
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  signInUser,
+} = require('../e2e/support/app');
+const {openRotaMenuItem} = require('../e2e/support/imports');
+const {captureScreen, signInDemoUser, test} = require('./support');
+
+test('rota', async ({page}) => {
+  await signInDemoUser(page, 'admin');
+  await openLink(page, 'kitproof://shifts');
+  await getText(page, 'shifts in the week').waitFor();
+  await captureScreen(page, 'shifts-week');
+  await page.getByRole('button', {name: /^Thursday \d/}).click();
+  await captureScreen(page, 'shifts-day');
+  await page.getByRole('button', {name: /^Sam Reed/}).click();
+  await captureScreen(page, 'shifts-form');
+});
+
+test('own shifts', async ({page}) => {
+  await signInDemoUser(page, 'staff');
+  await page.getByRole('button', {name: '07:00–15:30'}).click();
+  // The working set does not reach this far back, so the week comes from the server.
+  for (let weekIndex = 0; weekIndex < 3; weekIndex++) {
+    await pressButton(page, 'Previous week');
+  }
+  await page.getByRole('button', {name: 'Monday, 07:00–15:30'}).waitFor();
+  await captureScreen(page, 'shifts-own-week');
+});
+
+test('HR sync', async ({page, admin}) => {
+  const [site] = await listRecords(admin, '/sites');
+  const showResult = async lastResult => {
+    const lastSyncAt = new Date().toISOString();
+    const connection = {
+      source: 'frappe',
+      host: 'hr.example.co.uk',
+      defaultSiteId: site.id,
+      isHourly: true,
+      lastSyncAt,
+      lastResult,
+    };
+    await page.route('**/hr-connection', route =>
+      route.fulfill({json: {connection}}),
+    );
+    await page.reload();
+    await page.getByRole('tab', {name: 'Home'}).waitFor();
+    await openRotaMenuItem(page, 'HR sync');
+    await getText(page, 'Sync every hour').waitFor();
+  };
+
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://shifts');
+  await captureScreen(page, 'shifts-empty');
+  await openRotaMenuItem(page, 'HR sync');
+  await captureScreen(page, 'shifts-hr-empty');
+  await pressButton(page, 'Connect HR system');
+  await captureScreen(page, 'shifts-hr-form');
+  await showResult({
+    shiftCount: 264,
+    createdCount: 33,
+    updatedCount: 2,
+    removedCount: 1,
+    unmatchedPersonCount: 2,
+    unmatchedPeople: ['Joanna Kaye', 'Tom Ellis'],
+    unmatchedSites: ['Hull Docks'],
+  });
+  await captureScreen(page, 'shifts-hr-result');
+  await showResult({failureCode: 'hr_unauthorised'});
+  await captureScreen(page, 'shifts-hr-failure');
+});
