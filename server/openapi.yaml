@@ -1013,6 +1013,140 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /hr-connection:
+    get:
+      operationId: hr_connection_retrieve
+      tags:
+      - hr-connection
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: hr_connection_update
+      tags:
+      - hr-connection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HrConnectionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrConnection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: hr_connection_partial_update
+      tags:
+      - hr-connection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHrOptionsRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrConnection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: hr_connection_destroy
+      description: Delete the connection and the HR shifts that have not started.
+      tags:
+      - hr-connection
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hr-connection/sync:
+    post:
+      operationId: hr_connection_sync_create
+      description: Sync now. A failed read is reported in `lastResult.failureCode`
+        and changes no shift.
+      tags:
+      - hr-connection
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrConnection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hr-connection/test:
+    post:
+      operationId: hr_connection_test_create
+      description: Read the HR system and store nothing. A failed read is reported
+        in `failureCode`.
+      tags:
+      - hr-connection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HrTestRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrSyncResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /inspections:
     get:
       operationId: inspections_list
@@ -4149,6 +4283,201 @@ components:
       - redis
       - status
       - storage
+    HrConnection:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        source:
+          enum:
+          - frappe
+          - csv_url
+          type: string
+          x-spec-enum-id: b92448abe6b571c8
+          readOnly: true
+        host:
+          type: string
+          readOnly: true
+        defaultSiteId:
+          type: string
+          format: uuid
+          readOnly: true
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          readOnly: true
+        isHourly:
+          type: boolean
+          readOnly: true
+        lastSyncAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        lastSuccessAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        lastResult:
+          allOf:
+          - $ref: '#/components/schemas/HrSyncResult'
+          readOnly: true
+          nullable: true
+      required:
+      - dateOrder
+      - defaultSiteId
+      - host
+      - id
+      - isHourly
+      - lastResult
+      - lastSuccessAt
+      - lastSyncAt
+      - source
+    HrConnectionInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        defaultSiteId:
+          type: string
+          format: uuid
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+        isHourly:
+          type: boolean
+          default: true
+        source:
+          enum:
+          - frappe
+          - csv_url
+          type: string
+          x-spec-enum-id: b92448abe6b571c8
+        url:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        apiKey:
+          nullable: true
+          description: For Frappe HR.
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[!-~]*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        apiSecret:
+          nullable: true
+          description: For Frappe HR.
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[!-~]*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        token:
+          nullable: true
+          description: The bearer token of a CSV URL.
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[!-~]*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+      required:
+      - defaultSiteId
+      - source
+      - url
+    HrStatus:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        connection:
+          allOf:
+          - $ref: '#/components/schemas/HrConnection'
+          nullable: true
+      required:
+      - connection
+    HrSyncResult:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        failureCode:
+          enum:
+          - hr_address_blocked
+          - hr_unreachable
+          - hr_timeout
+          - hr_redirected
+          - hr_unauthorised
+          - hr_forbidden
+          - hr_not_found
+          - hr_rate_limited
+          - hr_server_error
+          - hr_response_too_large
+          - hr_response_invalid
+          - hr_row_invalid
+          - hr_credentials_unreadable
+          - null
+          type: string
+          x-spec-enum-id: 84f65fb9189bf246
+          nullable: true
+        failureRow:
+          type: integer
+          nullable: true
+        shiftCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        removedCount:
+          type: integer
+        unmatchedPersonCount:
+          type: integer
+        unmatchedPeople:
+          type: array
+          items:
+            type: string
+        unmatchedSites:
+          type: array
+          items:
+            type: string
+      required:
+      - createdCount
+      - failureCode
+      - failureRow
+      - removedCount
+      - shiftCount
+      - unmatchedPeople
+      - unmatchedPersonCount
+      - unmatchedSites
+      - updatedCount
+    HrTestRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        connection:
+          allOf:
+          - $ref: '#/components/schemas/HrConnectionInputRequest'
+          description: The default is the stored connection.
     ImportColumn:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5657,6 +5986,24 @@ components:
         dueAt:
           type: string
           format: date-time
+    PatchedHrOptionsRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        defaultSiteId:
+          type: string
+          format: uuid
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+        isHourly:
+          type: boolean
+          default: true
     PatchedOrganisationInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

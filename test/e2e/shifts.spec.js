@@ -70,7 +70,7 @@ test('Staff see their shifts offline', async ({page, admin, staff}) => {
   const shiftCard = page.getByRole('button', {name: /^On shift/});
   await shiftCard.waitFor();
 
-  await setControls(page, {isOffline: true});
+  await setControls(page, {isAirplaneMode: true});
   await shiftCard.click();
   await openTab(page, 'Day');
 

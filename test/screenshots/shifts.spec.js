@@ -2,7 +2,6 @@ const {listRecords} = require('../e2e/support/api');
 const {
   getText,
   openLink,
-  openTab,
   pressButton,
   signInUser,
 } = require('../e2e/support/app');

@@ -7,6 +7,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import AssetListMenu from './AssetListMenu';
 import AssetSearchList from './AssetSearchList';
 
 const AssetList = ({selectedId, onSelect}) => {
@@ -26,6 +27,7 @@ const AssetList = ({selectedId, onSelect}) => {
           onPress={() => navigation.navigate(ROUTES.ASSET_FORM)}
         />
       )}
+      {isSupervisor && <AssetListMenu />}
     </>
   );
 

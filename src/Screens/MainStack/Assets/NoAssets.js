@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
+import ImportLink from '@screens/MainStack/Imports/ImportLink';
 
 const NoAssets = () => {
   const {t} = useTranslation();
@@ -19,8 +20,9 @@ const NoAssets = () => {
           label: t('assets.addFirst'),
           onPress: () => navigation.navigate(ROUTES.ASSET_FORM),
         }
-      }
-    />
+      }>
+      {isSupervisor && <ImportLink kind="assets" />}
+    </EmptyState>
   );
 };
 

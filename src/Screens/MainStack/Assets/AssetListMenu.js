@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import MenuSheet from '@components/BottomSheets/MenuSheet';
+import IconButton from '@components/Buttons/IconButton';
+import {ROUTES} from '@constants/routeNames';
+import {useSheet} from '@utils/Hooks/useSheet';
+
+const AssetListMenu = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const menuSheet = useSheet();
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        size={24}
+        label={t('assets.listMenu')}
+        onPress={menuSheet.openSheet}
+      />
+      <MenuSheet
+        {...menuSheet.props}
+        title={t('routes.Assets')}
+        actions={[
+          {
+            icon: 'file-upload-outline',
+            label: t('imports.assets.title'),
+            hint: t('imports.menuHint'),
+            onPress: () =>
+              navigation.navigate(ROUTES.IMPORT_FILE, {kind: 'assets'}),
+          },
+        ]}
+      />
+    </>
+  );
+};
+
+export default AssetListMenu;
