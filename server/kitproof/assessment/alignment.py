@@ -5,6 +5,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+# Keypoints outside this ellipse would align an unchanged background instead of the item.
+CENTRE_WIDTH_SHARE = 0.6
+CENTRE_HEIGHT_SHARE = 0.8
 MAX_KEYPOINT_COUNT = 800
 MAX_SQUARED_DISTANCE_RATIO = 0.72
 MAX_REPROJECTION_ERROR_PX = 3
@@ -38,16 +41,16 @@ class AlignedReference:
     overlap: np.ndarray
 
 
-def draw_centre_mask(shape: tuple[int, ...], width_share: float, height_share: float) -> np.ndarray:
+def draw_centre_mask(shape: tuple[int, ...]) -> np.ndarray:
     height, width = shape
-    ellipse = ((width / 2, height / 2), (width * width_share, height * height_share), 0)
+    ellipse = ((width / 2, height / 2), (width * CENTRE_WIDTH_SHARE, height * CENTRE_HEIGHT_SHARE), 0)
     return cv2.ellipse(np.zeros(shape, np.uint8), ellipse, 1, cv2.FILLED)
 
 
 def describe_view(pixels: np.ndarray) -> View:
     grey = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
     detector = cv2.SIFT.create(MAX_KEYPOINT_COUNT, contrastThreshold=0.02)
-    keypoints, descriptors = detector.detectAndCompute(grey, draw_centre_mask(grey.shape, 0.84, 0.9))
+    keypoints, descriptors = detector.detectAndCompute(grey, draw_centre_mask(grey.shape))
     if not keypoints:
         return View(grey, np.zeros((0, 2)), np.zeros((0, 128)))
     root_descriptors = np.sqrt(descriptors / (descriptors.sum(axis=1, keepdims=True) + 1e-6))
@@ -105,7 +108,7 @@ def draw_inlier_hull(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
 def draw_correlated_hull(grey: np.ndarray, other_grey: np.ndarray, inliers: np.ndarray) -> np.ndarray:
     """Fill the convex hull of the central areas that touch `inliers` and look the same in both images."""
     is_correlated = correlate_windows(grey, other_grey) > MIN_CORRELATION
-    _, labels = cv2.connectedComponents(is_correlated * draw_centre_mask(grey.shape, 0.6, 0.8))
+    _, labels = cv2.connectedComponents(is_correlated * draw_centre_mask(grey.shape))
     columns, rows = inliers.T
     areas = (np.isin(labels, labels[rows, columns]) & (labels > 0)).astype(np.uint8)
     if areas.any():

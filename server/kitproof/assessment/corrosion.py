@@ -14,10 +14,12 @@ CELL_SIZE_PX = 4
 CELL_SMOOTHING_SIGMA = 0.9
 NEIGHBOUR_OFFSETS_PX = [(0, 2), (2, 0), (2, 1), (1, 2), (2, -1), (1, -2)]
 MAX_CELL_COUNT_PER_REFERENCE = 2500
+MIN_CORNER_RADIUS = 1
+MAX_CENTRE_COVERAGE_WITH_BACKGROUND = 0.7
 
 MIN_CELL_EVIDENCE = 0.02
 # Limits on the centre-weighted sum of the cells' evidence.
-MIN_TOTAL_EVIDENCE = 3
+MIN_TOTAL_EVIDENCE = 3.2
 MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES = 20
 
 
@@ -108,6 +110,14 @@ def collect_known_textures(reference_pixels: np.ndarray) -> np.ndarray:
     return vectors[:: len(vectors) // MAX_CELL_COUNT_PER_REFERENCE + 1]
 
 
+def select_background_cells(textures: CellTextures) -> np.ndarray:
+    """Select rust-coloured corners, such as a brick wall, unless rust may fill the whole frame."""
+    radii = compute_cell_radii(textures)
+    if textures.coverage[radii < 0.3].mean() > MAX_CENTRE_COVERAGE_WITH_BACKGROUND:
+        return np.zeros(radii.shape, bool)
+    return (radii > MIN_CORNER_RADIUS) & (textures.coverage > 0.3)
+
+
 def find_corrosion(pixels: np.ndarray, known_textures_per_reference: list[np.ndarray]) -> np.ndarray:
     """Return a mask of the corroded cells, which is all false if the evidence is weak."""
     textures = measure_textures(pixels)
@@ -120,8 +130,9 @@ def find_corrosion(pixels: np.ndarray, known_textures_per_reference: list[np.nda
         * np.interp(textures.coverage, [0.4, 0.5], [0, 1])
     )
     is_candidate = evidence > 0
-    vectors = build_texture_vectors(textures)[is_candidate]
-    novelty = measure_novelty(vectors, known_textures_per_reference)
+    vectors = build_texture_vectors(textures)
+    background_textures = vectors[select_background_cells(textures)]
+    novelty = measure_novelty(vectors[is_candidate], [background_textures, *known_textures_per_reference])
     evidence[is_candidate] *= np.interp(novelty, [0.8, 1.9], [0, 1])
 
     # The item is not segmented: the edges of the frame are assumed to be background.

@@ -11,8 +11,11 @@ MARK_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (5, 5))
 # A pixel is compared with this neighbourhood of the reference, which tolerates an imperfect warp.
 STAIN_TOLERANCE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (3, 3))
 SCRATCH_TOLERANCE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
+SURROUNDINGS_KERNEL = np.ones((13, 13), np.uint8)
 
 NOISE_LEVEL = 8.0
+MAX_UNCHANGED_DIFFERENCE = 20
+MIN_UNCHANGED_SHARE = 0.6
 MAX_STAIN_BRIGHTNESS_RATIO = 0.68
 MIN_STAIN_AREA_PX = 180
 MIN_SCRATCH_CONTRAST = 45
@@ -31,7 +34,7 @@ def find_staining(pixels: np.ndarray, references: list[AlignedReference]) -> np.
     is_skin_coloured = (hue > 20) & (hue < 66) & (saturation > 0.2)
     candidates = is_darker & ~is_skin_coloured & merge_overlaps(references)
     stains = cv2.morphologyEx(candidates.astype(np.uint8), cv2.MORPH_OPEN, MARK_KERNEL) > 0
-    return clear_if_smaller(stains, MIN_STAIN_AREA_PX)
+    return clear_if_smaller(keep_isolated_marks(stains, grey, references), MIN_STAIN_AREA_PX)
 
 
 def find_scratches(pixels: np.ndarray, references: list[AlignedReference]) -> np.ndarray:
@@ -42,13 +45,33 @@ def find_scratches(pixels: np.ndarray, references: list[AlignedReference]) -> np
     candidates = (light_lines | dark_lines) & merge_overlaps(references)
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(candidates.astype(np.uint8))
     lengths_px = np.hypot(statistics[:, cv2.CC_STAT_WIDTH], statistics[:, cv2.CC_STAT_HEIGHT])
-    return clear_if_smaller(candidates & (lengths_px[labels] >= MIN_SCRATCH_LENGTH_PX), MIN_SCRATCH_AREA_PX)
+    scratches = candidates & (lengths_px[labels] >= MIN_SCRATCH_LENGTH_PX)
+    return clear_if_smaller(keep_isolated_marks(scratches, grey, references), MIN_SCRATCH_AREA_PX)
 
 
 def find_new_light_lines(grey: np.ndarray, reference_greys: list[np.ndarray]) -> np.ndarray:
     is_line = cv2.morphologyEx(grey, cv2.MORPH_TOPHAT, MARK_KERNEL) > MIN_SCRATCH_CONTRAST
     lightest = cv2.dilate(np.max(reference_greys, axis=0), SCRATCH_TOLERANCE_KERNEL)
     return is_line & (cv2.subtract(grey, lightest) > MIN_SCRATCH_CHANGE)
+
+
+def keep_isolated_marks(
+    marks: np.ndarray, grey: np.ndarray, references: list[AlignedReference]
+) -> np.ndarray:
+    """Keep the marks whose surroundings match a reference. Around a misalignment they differ too."""
+    label_count, labels = cv2.connectedComponents(cv2.dilate(marks.astype(np.uint8), MARK_KERNEL))
+    unchanged_masks = [
+        cv2.absdiff(grey, reference.grey) < MAX_UNCHANGED_DIFFERENCE for reference in references
+    ]
+    kept_labels = []
+    for label in range(1, label_count):
+        surroundings = (cv2.dilate((labels == label).astype(np.uint8), SURROUNDINGS_KERNEL) > 0) & (
+            labels == 0
+        )
+        unchanged_count = max(is_unchanged[surroundings].sum() for is_unchanged in unchanged_masks)
+        if unchanged_count >= MIN_UNCHANGED_SHARE * surroundings.sum():
+            kept_labels.append(label)
+    return np.asarray(marks & np.isin(labels, kept_labels))
 
 
 def merge_overlaps(references: list[AlignedReference]) -> np.ndarray:
