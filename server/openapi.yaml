@@ -319,6 +319,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/{id}/reference-photos:
+    post:
+      operationId: assets_reference_photos_create
+      description: Add one reference photo. An asset that already has five gives 409
+        `reference_photos_full`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReferencePhotoInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/{id}/restore:
     post:
       operationId: assets_restore_create
@@ -385,6 +420,40 @@ paths:
         '200':
           content:
             text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/labels.pdf:
+    get:
+      operationId: assets_labels.pdf_retrieve
+      description: 'Return A4 sheets of QR labels for the assets in service: all of
+        them, one site''s, or one.'
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
               schema:
                 type: string
                 format: binary
@@ -2324,6 +2393,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /recognise:
+    post:
+      operationId: recognise_create
+      description: Return up to three assets that the photo may show, best first.
+        The photo is not stored.
+      tags:
+      - recognise
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecognitionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Candidate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /shifts:
     get:
       operationId: shifts_list
@@ -4055,6 +4154,23 @@ components:
       - assetIds
       - dueAt
       - templateId
+    Candidate:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assetId:
+          type: string
+          format: uuid
+        confidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          description: 1 only when the asset's QR label is in the photo.
+      required:
+      - assetId
+      - confidence
     ChainVerification:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6176,6 +6292,26 @@ components:
           format: uuid
       required:
       - fromUserId
+    RecognitionInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
+    ReferencePhotoInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        photoKey:
+          type: string
+          format: uuid
+      required:
+      - photoKey
     RefreshTokenRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

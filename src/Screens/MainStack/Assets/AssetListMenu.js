@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
 import {ROUTES} from '@constants/routeNames';
+import LabelsSheet from '@screens/MainStack/Identify/LabelsSheet';
 import {useSheet} from '@utils/Hooks/useSheet';
 
 const AssetListMenu = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menuSheet = useSheet();
+  const labelsSheet = useSheet();
 
   return (
     <>
@@ -29,8 +31,15 @@ const AssetListMenu = () => {
             onPress: () =>
               navigation.navigate(ROUTES.IMPORT_FILE, {kind: 'assets'}),
           },
+          {
+            icon: 'qrcode',
+            label: t('labels.title'),
+            hint: t('labels.menuHint'),
+            onPress: labelsSheet.openSheet,
+          },
         ]}
       />
+      <LabelsSheet {...labelsSheet.props} />
     </>
   );
 };

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import Sheet from '@components/BottomSheets/Sheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import IconButton from '@components/Buttons/IconButton';
@@ -10,6 +10,7 @@ import FieldFrame from '@components/Forms/FieldFrame';
 import OptionRow from '@components/Forms/OptionRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import SearchField from '@components/TextInput/SearchField';
+import {usePickByCamera} from '@screens/MainStack/Identify/pickRequests';
 import {listAssets} from '@sync/queries/assets';
 import i18n from '@translations/i18n';
 import {useLocalList} from '@utils/Hooks/useLists';
@@ -95,6 +96,12 @@ const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
     }
   };
 
+  const pickByCamera = usePickByCamera({
+    requiredStatus: status,
+    onPicked: assetId =>
+      onChange(isMultiple ? [...new Set([...value, assetId])] : assetId),
+  });
+
   return (
     <FieldFrame {...frameProps}>
       {selectedIds.map(assetId => (
@@ -105,12 +112,22 @@ const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
         />
       ))}
       {(isMultiple || !value) && (
-        <ActionButton
-          variant="secondary"
-          icon="magnify"
-          label={t('assetPicker.choose')}
-          onPress={sheet.openSheet}
-        />
+        <View style={styles.buttons}>
+          <ActionButton
+            variant="secondary"
+            icon="magnify"
+            label={t('assetPicker.choose')}
+            style={styles.button}
+            onPress={sheet.openSheet}
+          />
+          <ActionButton
+            variant="secondary"
+            icon="camera-outline"
+            label={t('identify.byCamera')}
+            style={styles.button}
+            onPress={pickByCamera}
+          />
+        </View>
       )}
       <Sheet
         {...sheet.props}
@@ -133,3 +150,8 @@ const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
 };
 
 export default AssetPickerField;
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  button: {flexGrow: 1, maxWidth: '100%'},
+});

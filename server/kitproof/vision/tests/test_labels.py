@@ -1,0 +1,92 @@
+from io import BytesIO
+
+import zxingcpp
+from pypdf import PdfReader
+
+from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.assets.services import archive_asset
+from kitproof.assets.tests.factories import create_asset
+from kitproof.checklists.tests.factories import create_template
+from kitproof.vision.tests.factories import create_embedded_asset, get_listed_ids, post_photo
+from kitproof.vision.tests.photos import attach_label, render_other_view
+
+
+def get_label_pages(tenant, **query):
+    response = tenant.supervisor_client.get("/assets/labels.pdf", query)
+    return PdfReader(BytesIO(response.content)).pages
+
+
+def read_page_links(page):
+    codes = [image.image.convert("L") for image in page.images]
+    return [zxingcpp.read_barcode(code, is_pure=True).text for code in codes]
+
+
+def test_label_selects_one_of_two_identical_assets_with_confidence_1(tenant):
+    create_embedded_asset(tenant, 1)
+    asset = create_embedded_asset(tenant, 1)
+
+    response = post_photo(tenant, attach_label(render_other_view(1), asset))
+
+    assert response.json() == [{"assetId": str(asset.id), "confidence": 1}]
+
+
+def test_label_nearest_to_the_centre_is_first(tenant):
+    corner_asset, central_asset = create_asset(tenant), create_asset(tenant)
+    photo = attach_label(attach_label(render_other_view(1), corner_asset, (5, 5)), central_asset)
+
+    assert get_listed_ids(tenant, photo) == [str(central_asset.id), str(corner_asset.id)]
+
+
+def test_archived_assets_label_lists_no_look_alike(tenant):
+    create_embedded_asset(tenant, 1)
+    archived_asset = archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+
+    assert post_photo(tenant, attach_label(render_other_view(1), archived_asset)).json() == []
+
+
+def test_other_organisations_label_is_ignored(tenant, other_tenant):
+    photo = attach_label(render_other_view(1), create_asset(other_tenant))
+
+    assert post_photo(tenant, photo).json() == []
+
+
+def test_printed_code_is_the_assets_link(tenant):
+    create_asset(tenant)
+    asset = create_asset(tenant)
+
+    [page] = get_label_pages(tenant, assetId=asset.id)
+
+    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+
+
+def test_label_prints_tag_and_name_as_text(tenant):
+    create_asset(tenant, asset_tag="LD-014", name="Llŷr <b> ladder")
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[:2] == ["LD-014", "Llŷr <b> ladder"]
+
+
+def test_page_holds_21_labels(tenant):
+    template = create_template(tenant)
+    for _ in range(22):
+        create_asset(tenant, template)
+
+    assert [len(page.images) for page in get_label_pages(tenant)] == [21, 1]
+
+
+def test_site_filter_excludes_other_sites(tenant):
+    create_asset(tenant)
+    asset = create_asset(tenant, site=SiteFactory(organisation=tenant.organisation))
+
+    [page] = get_label_pages(tenant, siteId=asset.site_id)
+
+    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+
+
+def test_export_without_assets_in_service_is_refused(tenant):
+    archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+
+    response = tenant.supervisor_client.get("/assets/labels.pdf")
+
+    assert (response.status_code, response.json()["code"]) == (422, "no_assets_to_label")

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import RecordCard from '@components/Cards/RecordCard';
+import Icon from '@components/Icons/Icon';
+import Thumbnail from '@components/Media/Thumbnail';
+import AppText from '@components/Text/AppText';
+import {useLookup} from '@providers/LookupProvider';
+import {joinDetails} from '@utils/text';
+
+const CandidateOption = ({candidate, isSelected, onSelect}) => {
+  const {asset, confidence} = candidate;
+  const {t} = useTranslation();
+  const site = useLookup('site').byId[asset.siteId];
+
+  return (
+    <RecordCard
+      role="radio"
+      aria-checked={isSelected}
+      isSelected={isSelected}
+      isDanger={asset.status === 'out_of_service'}
+      leading={<Thumbnail mediaKey={asset.photoKeys[0]} size={56} />}
+      title={asset.name}
+      subtitle={joinDetails(asset.assetTag, site?.name)}
+      badges={<AssetStatusBadge status={asset.status} />}
+      trailing={
+        <>
+          <AppText variant="cardTitle">
+            {t('identify.confidence', {
+              percentage: Math.round(confidence * 100),
+            })}
+          </AppText>
+          <Icon
+            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+            color={isSelected ? 'link' : 'secondaryText'}
+          />
+        </>
+      }
+      onPress={() => onSelect(asset.id)}
+    />
+  );
+};
+
+export default CandidateOption;

@@ -1,0 +1,102 @@
+import {useTranslation} from 'react-i18next';
+import {ROUTES} from '@constants/routeNames';
+import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
+import {useToast} from '@providers/ToastProvider';
+import {getRecord} from '@sync/queries/records';
+import {isOffline} from '@sync/syncEngine';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useCamera} from '@utils/Hooks/useCamera';
+import CandidateStep from './CandidateStep';
+import CaptureStep from './CaptureStep';
+import MatchingStep from './MatchingStep';
+import {completePickRequest} from './pickRequests';
+import SearchStep from './SearchStep';
+import {useIdentification} from './useIdentification';
+import {useReferencePhoto} from './useReferencePhoto';
+
+/** Opens the confirmed asset, or returns it to the form that called `usePickByCamera`. */
+const IdentifyAsset = ({route, navigation}) => {
+  const {pickRequestId, requiredStatus} = route.params ?? {};
+  const {t} = useTranslation();
+  const {showNotice} = useToast();
+  const {database} = useSyncEngine();
+  const isDisconnected = useSyncStatus(isOffline);
+  const camera = useCamera();
+  const {step, matchPhoto, openCapture, openSearch, compareWithAsset} =
+    useIdentification({isDisconnected});
+  const {canSaveTo} = useReferencePhoto(step.photoUri);
+
+  const getRefusalReason = ({name, status}) =>
+    requiredStatus && status !== requiredStatus
+      ? t(`identify.cannotChoose.${status}`, {name})
+      : undefined;
+
+  const confirmAsset = asset => {
+    if (pickRequestId) {
+      completePickRequest(pickRequestId, asset.id);
+      navigation.goBack();
+    } else {
+      navigation.replace(ROUTES.ASSET_DETAIL, {id: asset.id});
+    }
+  };
+
+  const [capturePhoto] = useAsyncAction(async () => {
+    const photoUri = await camera.takePhoto();
+    if (photoUri) {
+      matchPhoto(photoUri);
+    }
+  });
+
+  const [chooseSearchResult] = useAsyncAction(async assetId => {
+    const asset = await getRecord(database, 'asset', assetId);
+    const refusalReason = getRefusalReason(asset);
+    if (refusalReason) {
+      showNotice(refusalReason);
+    } else if (canSaveTo(asset)) {
+      compareWithAsset(assetId);
+    } else {
+      confirmAsset(asset);
+    }
+  });
+
+  const cameraAction = step.photoUri
+    ? {label: t('identify.retake'), onPress: capturePhoto}
+    : {label: t('identify.useCamera'), onPress: openCapture};
+
+  const renderSearch = fallbackReason => (
+    <SearchStep
+      fallbackReason={fallbackReason}
+      headerAction={isDisconnected ? undefined : cameraAction}
+      onSelect={chooseSearchResult}
+    />
+  );
+
+  switch (step.name) {
+    case 'capture':
+      return (
+        <CaptureStep
+          camera={camera}
+          onCapture={capturePhoto}
+          onSearch={openSearch}
+        />
+      );
+    case 'matching':
+      return <MatchingStep photoUri={step.photoUri} onSearch={openSearch} />;
+    case 'candidates':
+      return (
+        <CandidateStep
+          photoUri={step.photoUri}
+          matches={step.matches}
+          emptyState={renderSearch('noMatch')}
+          getRefusalReason={getRefusalReason}
+          headerAction={cameraAction}
+          onSearch={openSearch}
+          onConfirm={confirmAsset}
+        />
+      );
+    default:
+      return renderSearch(step.fallbackReason);
+  }
+};
+
+export default IdentifyAsset;

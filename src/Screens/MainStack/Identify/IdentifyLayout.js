@@ -1,0 +1,24 @@
+import LinkButton from '@components/Buttons/LinkButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import {StyleSheet} from 'react-native';
+
+/** @param {{label: string, onPress(): void}} [props.headerAction] */
+const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
+  <ScreenLayout
+    header={
+      <ScreenHeader
+        leading="close"
+        title={title}
+        actions={
+          headerAction && <LinkButton {...headerAction} style={styles.action} />
+        }
+      />
+    }
+    {...layoutProps}
+  />
+);
+
+export default IdentifyLayout;
+
+const styles = StyleSheet.create({action: {paddingHorizontal: 8}});

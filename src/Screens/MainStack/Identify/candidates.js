@@ -1,0 +1,38 @@
+import {getRecord} from '@sync/queries/records';
+
+/** @typedef {import('@api/schema').components['schemas']['Candidate']} Match */
+
+const MIN_LISTED_CONFIDENCE = 0.6;
+const MAX_LOOK_ALIKE_CONFIDENCE_GAP = 0.15;
+
+/** @param {Match[]} matches */
+export const selectListedMatches = matches =>
+  matches.filter(({confidence}) => confidence >= MIN_LISTED_CONFIDENCE);
+
+/** The server gives confidence 1 only to an asset whose QR label is in the photo. */
+export const isLabelMatch = ({confidence}) => confidence === 1;
+
+/** Resolves to `{asset, confidence}` pairs. A local asset's status includes unsent failures. */
+export const listCandidates = async (database, matches) => {
+  const candidates = await Promise.all(
+    matches.map(async ({assetId, confidence}) => ({
+      asset: await getRecord(database, 'asset', assetId),
+      confidence,
+    })),
+  );
+  return candidates.filter(({asset}) => asset);
+};
+
+/**
+ * Returns the assets that `selected` could be mistaken for: those with a close or higher
+ * confidence, and any that is out of service.
+ */
+export const findLookAlikes = (candidates, selected) =>
+  candidates
+    .filter(
+      ({asset, confidence}) =>
+        asset.id !== selected.asset.id &&
+        (asset.status === 'out_of_service' ||
+          selected.confidence - confidence <= MAX_LOOK_ALIKE_CONFIDENCE_GAP),
+    )
+    .map(({asset}) => asset);

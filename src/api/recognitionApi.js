@@ -1,0 +1,30 @@
+import {defineWriteEndpoint, serverApi} from './serverApi';
+
+export const RECOGNITION_TIMEOUT_MS = 10000;
+
+export const {useRecognisePhotoMutation, useAddReferencePhotoMutation} =
+  serverApi.injectEndpoints({
+    endpoints: builder => ({
+      /** Takes an upload part and resolves to at most three `{assetId, confidence}`, best first. */
+      recognisePhoto: builder.mutation({
+        query: photoPart => {
+          const data = new FormData();
+          data.append('photo', photoPart);
+          return {
+            method: 'POST',
+            url: '/recognise',
+            data,
+            timeout: RECOGNITION_TIMEOUT_MS,
+            isReadOnly: true,
+          };
+        },
+      }),
+      addReferencePhoto: defineWriteEndpoint(
+        builder,
+        ({assetId, photoKey}) => ({
+          url: `/assets/${assetId}/reference-photos`,
+          data: {photoKey},
+        }),
+      ),
+    }),
+  });

@@ -1,0 +1,160 @@
+const {randomUUID} = require('node:crypto');
+const {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+const {createRecognisableAsset, photographItem} = require('./support/identify');
+
+const openIdentify = async (page, user) => {
+  await signInUser(page, user);
+  await openTab(page, 'Assets');
+  await getText(page, 'Circular saw').waitFor();
+  await pressButton(page, 'Identify');
+};
+
+const chooseSearchResult = page =>
+  page.getByRole('button', {name: 'Circular saw'}).click();
+
+test('acceptance 2: another view of an asset is matched, and confirming opens it', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  await createRecognisableAsset(page, admin);
+  await openIdentify(page, staff);
+
+  await photographItem(page);
+  await expect(page.getByRole('radio', {name: 'Circular saw'})).toBeChecked();
+  await expect(getText(page, 'Your photo')).toBeVisible();
+  await expect(getText(page, 'On record')).toBeVisible();
+  await pressButton(page, 'Confirm');
+
+  await expect(getButton(page, 'Start check')).toBeVisible();
+});
+
+test('an out-of-service look-alike is named beside the usable asset', async ({
+  page,
+  admin,
+}) => {
+  await createRecognisableAsset(page, admin, {assetTag: 'SAW-1'});
+  const {id} = await createRecognisableAsset(page, admin, {assetTag: 'SAW-2'});
+  await admin.sendRequest('POST /issues', {
+    clientId: randomUUID(),
+    assetId: id,
+    severity: 'critical',
+    description: 'Guard sticks open',
+  });
+  await openIdentify(page, admin);
+  await photographItem(page);
+
+  await page.getByRole('radio', {name: 'SAW-1'}).click();
+
+  await expect(getText(page, 'SAW-2 is out of service.')).toBeVisible();
+  await expect(getText(page, 'Check that the tag says SAW-1.')).toBeVisible();
+});
+
+test('"None of these" leads to the manual search', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  await createRecognisableAsset(page, admin);
+  await openIdentify(page, staff);
+  await photographItem(page);
+
+  await pressButton(page, 'None of these');
+  await chooseSearchResult(page);
+
+  await expect(getButton(page, 'Start check')).toBeVisible();
+});
+
+test('a Supervisor saves an unmatched photo as a reference', async ({
+  page,
+  admin,
+  supervisor,
+}) => {
+  const asset = await createRecognisableAsset(page, admin);
+  await openIdentify(page, supervisor);
+  await photographItem(page, 2);
+  await getText(page, 'No match for your photo').waitFor();
+  await chooseSearchResult(page);
+  await page.getByRole('switch', {name: 'Save as a reference photo'}).click();
+
+  await pressButton(page, 'Confirm');
+
+  await getButton(page, 'Start check').waitFor();
+  const {photoKeys} = await admin.sendRequest(`GET /assets/${asset.id}`);
+  expect(photoKeys).toHaveLength(2);
+});
+
+test('a denied camera permission offers settings and search', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await openIdentify(page, admin);
+  await setControls(page, {cameraPermission: false});
+
+  await pressButton(page, 'Take photo');
+
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await pressButton(page, 'Search instead');
+  await expect(getText(page, asset.assetTag)).toBeVisible();
+});
+
+test('offline, Identify opens the manual search', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await getText(page, asset.assetTag).waitFor();
+  await setControls(page, {isAirplaneMode: true});
+
+  await pressButton(page, 'Identify');
+
+  await expect(
+    getText(page, 'Matching a photo needs a connection'),
+  ).toBeVisible();
+});
+
+test('a response slower than 10 s falls back to the manual search', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await openIdentify(page, admin);
+  await page.route('**/recognise', () => {});
+
+  await photographItem(page);
+
+  await expect(getText(page, 'Matching took too long')).toBeVisible({
+    timeout: 30000,
+  });
+  await expect(getText(page, asset.assetTag)).toBeVisible();
+});
+
+test('a Supervisor exports QR labels as a PDF', async ({
+  page,
+  supervisor,
+  asset,
+}) => {
+  await signInUser(page, supervisor);
+  await openTab(page, 'Assets');
+  await getText(page, asset.assetTag).waitFor();
+  await pressButton(page, 'Asset list options');
+  await pressButton(page, 'Print QR labels');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'All assets'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('kitproof-labels-all.pdf');
+});
