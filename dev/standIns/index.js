@@ -1,3 +1,4 @@
+import {createPushService} from '../../src/platform/pushService';
 import {biometrics} from './biometrics';
 import {database} from './browserDatabase';
 import {camera} from './camera';
@@ -11,6 +12,7 @@ import {network} from './network';
 import {permissions} from './permissions';
 import {shareSheet} from './shareSheet';
 import SignaturePad from './SignaturePad';
+import {createSystemNotifications} from './systemNotifications';
 
 /** Browser implementations of the services in src/platform. */
 export const createStandIns = () => ({
@@ -24,7 +26,10 @@ export const createStandIns = () => ({
   links,
   network,
   permissions,
+  // It has no native part, so the preview uses the real one.
+  pushService: createPushService(),
   shareSheet,
+  systemNotifications: createSystemNotifications(),
   DateTimePicker,
   SignaturePad,
 });

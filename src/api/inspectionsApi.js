@@ -1,11 +1,22 @@
-import {defineDetailEndpoint, defineListEndpoint, serverApi} from './serverApi';
+import {
+  defineDetailEndpoint,
+  defineListEndpoint,
+  defineWriteEndpoint,
+  serverApi,
+} from './serverApi';
 
 /** @typedef {import('./schema').components['schemas']['Inspection']} Inspection */
 
-export const {useListInspectionsInfiniteQuery, useGetInspectionQuery} =
-  serverApi.injectEndpoints({
-    endpoints: builder => ({
-      listInspections: defineListEndpoint(builder, '/inspections'),
-      getInspection: defineDetailEndpoint(builder, '/inspections'),
-    }),
-  });
+export const {
+  useListInspectionsInfiniteQuery,
+  useGetInspectionQuery,
+  useReviewInspectionMutation,
+} = serverApi.injectEndpoints({
+  endpoints: builder => ({
+    listInspections: defineListEndpoint(builder, '/inspections'),
+    getInspection: defineDetailEndpoint(builder, '/inspections'),
+    reviewInspection: defineWriteEndpoint(builder, id => ({
+      url: `/inspections/${id}/review`,
+    })),
+  }),
+});

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
+import NotificationReceiver from '@screens/MainStack/Notifications/NotificationReceiver';
 import {hasRole} from '@utils/roles';
 import BottomTabs from './BottomTabs';
 import {FEATURE_ROUTES} from './routes';
@@ -34,6 +35,7 @@ const SignedInStack = ({children}) => {
           {() => (
             <>
               <BottomTabs />
+              <NotificationReceiver />
               {children}
             </>
           )}

@@ -17,7 +17,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
 
   return (
     <View role="tablist" style={barStyle}>
-      {state.routes.map(({key, name}, index) => {
+      {state.routes.map(({key, name, params}, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'link' : 'secondaryText';
         return (
@@ -26,7 +26,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
             role="tab"
             aria-selected={isSelected}
             style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
-            onPress={() => navigation.navigate(name)}>
+            onPress={() => navigation.navigate(name, params)}>
             <Icon name={descriptors[key].options.iconName} color={color} />
             <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
               {t(`routes.${name}`)}

@@ -9,8 +9,10 @@ import {geolocation} from './geolocation';
 import {links} from './links';
 import {createNetwork} from './network';
 import {permissions} from './permissions';
+import {createPushService} from './pushService';
 import {shareSheet} from './shareSheet';
 import SignaturePad from './SignaturePad';
+import {createSystemNotifications} from './systemNotifications';
 
 export const createPlatformServices = ({apiUrl}) => ({
   biometrics,
@@ -23,7 +25,9 @@ export const createPlatformServices = ({apiUrl}) => ({
   links,
   network: createNetwork({apiUrl}),
   permissions,
+  pushService: createPushService(),
   shareSheet,
+  systemNotifications: createSystemNotifications(),
   DateTimePicker,
   SignaturePad,
 });

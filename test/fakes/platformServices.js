@@ -2,6 +2,8 @@ import initSqlJs from 'sql.js';
 import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createSqlJsDatabase} from '../../dev/standIns/sqlJsDatabase';
+import {createFakePushService} from './pushService';
+import {createFakeSystemNotifications} from './systemNotifications';
 
 const sqlJsPromise = initSqlJs();
 
@@ -96,6 +98,8 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
       requestPermission: jest.fn(async () => true),
       openSettings: jest.fn(),
     },
+    pushService: createFakePushService(),
+    systemNotifications: createFakeSystemNotifications(),
     shareSheet: {shareFile: jest.fn()},
     DateTimePicker: 'DateTimePicker',
     SignaturePad: 'SignaturePad',

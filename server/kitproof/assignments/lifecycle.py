@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from typing import Any
+from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assignments.models import Assignment, AssignmentStatus
@@ -59,12 +60,14 @@ def complete_assignments(
     write: Write,
     assignments: Sequence[Assignment],
     *,
+    inspection_id: UUID,
     completed_by: User,
     completed_at: datetime,
     template_version: int,
 ) -> None:
     changes = {
         "status": AssignmentStatus.DONE,
+        "inspection_id": inspection_id,
         "completed_by": completed_by,
         "completed_at": completed_at,
         "template_version": template_version,

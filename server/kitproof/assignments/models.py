@@ -48,6 +48,8 @@ class Assignment(TenantEntity):
     started_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     completed_at = models.DateTimeField(null=True)
     completed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    # The inspection that completed it. Not a foreign key, since an inspection refers to its assignment.
+    inspection_id = models.UUIDField(null=True)
 
     class Meta:
         constraints = [

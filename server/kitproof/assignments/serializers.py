@@ -35,6 +35,7 @@ class AssignmentSerializer(OutputSerializer):
             "started_by",
             "completed_at",
             "completed_by",
+            "inspection_id",
         ]
 
 

@@ -9,6 +9,7 @@ from kitproof.assignments.models import Assignment, AssignmentStatus
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.checklists.models import Template
 from kitproof.checklists.selectors import get_template_version
+from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.writes.transaction import Write, begin_write
 
@@ -19,10 +20,7 @@ def create_assignments(
     """Create one assignment for each asset, or none if any is refused."""
     with begin_write(actor) as write:
         template = write.reload_row(template)
-        if template.archived_at:
-            raise ConflictError(
-                "template_archived", f"Template {template.id} is archived.", field_name="templateId"
-            )
+        validate_templates_not_archived([template.id])
         validate_assignee(write, assignee)
         assignments = [
             Assignment(

@@ -102,6 +102,7 @@ def store_inspection(
     complete_assignments(
         write,
         find_satisfied_assignments(inspection),
+        inspection_id=inspection.id,
         completed_by=inspection.author,
         completed_at=inspection.checked_at,
         template_version=inspection.template_version,

@@ -14,7 +14,13 @@ const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState(null);
+  // A list with tabs can change `detailRoute`, and an id is valid only for the route that selected it.
+  const [idsByRoute, setIdsByRoute] = useState({});
+  const selectedId = idsByRoute[detailRoute] ?? null;
+  const setSelectedId = useCallback(
+    id => setIdsByRoute({[detailRoute]: id}),
+    [detailRoute],
+  );
   const openDetail = useCallback(
     id => navigation.navigate(detailRoute, {id}),
     [navigation, detailRoute],

@@ -1,24 +1,19 @@
-import {useTranslation} from 'react-i18next';
-import EmptyState from '@components/States/EmptyState';
-import FirstSyncGate from '@components/States/FirstSyncGate';
 import {useHasRole} from '@providers/AccountContext';
 import NoAssets from '@screens/MainStack/Assets/NoAssets';
+import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
+import NoChecks from './NoChecks';
+import SetupCard from './SetupCard';
 
+/** Home while the organisation has no assets. */
 const EmptyHome = () => {
-  const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
+  const isAdmin = useHasRole('admin');
   return (
-    <FirstSyncGate>
-      {isSupervisor ? (
-        <NoAssets />
-      ) : (
-        <EmptyState
-          icon="clipboard-check-outline"
-          title={t('home.noChecks')}
-          message={t('home.noChecksHint')}
-        />
-      )}
-    </FirstSyncGate>
+    <>
+      <TodayShiftCard />
+      {isSupervisor ? <NoAssets /> : <NoChecks />}
+      {isAdmin && <SetupCard hasAssets={false} hasAssignedCheck={false} />}
+    </>
   );
 };
 

@@ -1,12 +1,13 @@
 import IdentifyButton from '@components/Buttons/IdentifyButton';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import FirstSyncGate from '@components/States/FirstSyncGate';
 import Skeleton from '@components/States/Skeleton';
 import {useSyncEngine} from '@providers/AccountContext';
-import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import {hasAssets} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import EmptyHome from './EmptyHome';
+import HomeCards from './HomeCards';
 import HomeHeader from './HomeHeader';
 
 const Home = () => {
@@ -17,10 +18,15 @@ const Home = () => {
     <ScreenLayout
       header={<HomeHeader isNewOrganisation={hasAnyAsset === false} />}
       floatingButton={hasAnyAsset && <IdentifyButton />}>
-      <ScrollContent hasFloatingButton onRefresh={synchroniseNow}>
-        {hasAnyAsset === undefined && <Skeleton />}
-        {hasAnyAsset === false && <EmptyHome />}
-        {hasAnyAsset && <OpenIssuesCard />}
+      <ScrollContent
+        hasFloatingButton
+        isWide={hasAnyAsset}
+        onRefresh={synchroniseNow}>
+        <FirstSyncGate>
+          {hasAnyAsset === undefined && <Skeleton />}
+          {hasAnyAsset === false && <EmptyHome />}
+          {hasAnyAsset && <HomeCards />}
+        </FirstSyncGate>
       </ScrollContent>
     </ScreenLayout>
   );

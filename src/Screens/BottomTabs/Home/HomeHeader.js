@@ -7,6 +7,7 @@ import Avatar from '@components/Icons/Avatar';
 import {ROUTES} from '@constants/routeNames';
 import {TOUCH_TARGET} from '@constants/sizing';
 import {useCurrentUser} from '@providers/AccountContext';
+import NotificationBell from '@screens/MainStack/Notifications/NotificationBell';
 import SyncStatusButton from '@screens/MainStack/Sync/SyncStatusButton';
 import {getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
@@ -36,6 +37,7 @@ const HomeHeader = ({isNewOrganisation}) => {
       actions={
         <>
           <SyncStatusButton />
+          <NotificationBell />
           <Touchable
             aria-label={t('routes.Settings')}
             style={styles.avatar}

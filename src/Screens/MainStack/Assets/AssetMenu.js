@@ -37,6 +37,12 @@ const AssetMenu = ({asset, onDeleted}) => {
     showSuccess(t('assetMenu.restored', {name}));
   });
 
+  const assignAction = asset.status !== 'archived' && {
+    icon: 'clipboard-account-outline',
+    label: t('routes.AssignmentForm'),
+    onPress: () => navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetId: id}),
+  };
+
   const lifecycleAction =
     asset.status === 'archived'
       ? {
@@ -68,7 +74,7 @@ const AssetMenu = ({asset, onDeleted}) => {
       <MenuSheet
         {...menuSheet.props}
         title={name}
-        actions={[lifecycleAction]}
+        actions={[assignAction, lifecycleAction]}
       />
       <ConfirmSheet
         {...removalSheet.props}

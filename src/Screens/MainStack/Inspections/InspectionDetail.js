@@ -16,14 +16,17 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import PhotoGrid from '@components/Media/PhotoGrid';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import AnswerRow from './AnswerRow';
 import InspectionSummaryCard from './InspectionSummaryCard';
+import MarkReviewedButton from './MarkReviewedButton';
 import {useInspection} from './useInspection';
 
 const InspectionDetail = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isSupervisor = useHasRole('supervisor');
   const usersById = useLookup('user').byId;
   const {details, error, refetch} = useInspection(id);
   if (!details) {
@@ -55,6 +58,10 @@ const InspectionDetail = ({id}) => {
           title={checklist.name}
           subtitle={t('inspectionDetail.version', {version: checklist.version})}
         />
+      }
+      footer={
+        isSupervisor &&
+        inspection.needsReview && <MarkReviewedButton inspectionId={id} />
       }>
       <ScrollContent>
         <RecordNotices record={inspection} />
@@ -78,6 +85,12 @@ const InspectionDetail = ({id}) => {
             label={t('inspectionDetail.checkedBy')}
             value={usersById[inspection.userId]?.name}
           />
+          {inspection.reviewedBy && (
+            <DetailRow
+              label={t('inspectionReview.reviewedBy')}
+              value={usersById[inspection.reviewedBy]?.name}
+            />
+          )}
           <DetailRow
             label={t('condition.aiSuggestion')}
             value={

@@ -9,6 +9,7 @@ import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import {useSyncEngine} from '@providers/AccountContext';
 import {formatDay, formatTime} from '@utils/dates';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useDraft} from '@utils/Hooks/useDraft';
@@ -22,21 +23,41 @@ import {
   getInspectionDraftKey,
   listAnsweredItems,
 } from './inspectionDraft';
+import {addScheduleOverlays} from './scheduleOverlays';
+import {useAssignmentStart} from './useAssignmentStart';
 import {useSiteCheck} from './useSiteCheck';
 
 /** @param {{templateId: string, version: number, name: string, items: object[]}} props.checklist */
-const InspectionFlow = ({asset, site, checklist, assignmentId}) => {
+const InspectionFlow = ({
+  asset,
+  site,
+  checklist,
+  assignment,
+  isOpenedFromAssignment,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {database} = useSyncEngine();
   const leaveSheet = useSheet();
   const [isConditionStep, setIsConditionStep] = useState(false);
   const [exitAction, setExitAction] = useState(null);
   const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(
     getInspectionDraftKey(asset.id, checklist.templateId),
-    () => createInspectionDraft({assetId: asset.id, assignmentId, checklist}),
+    () =>
+      createInspectionDraft({
+        assetId: asset.id,
+        assignmentId: assignment?.id,
+        checklist,
+      }),
   );
   const siteCheck = useSiteCheck(site, draft?.locationReason);
   const hasAnswers = Object.keys(draft?.answersByItemId ?? {}).length > 0;
+  useAssignmentStart({
+    // `assignment` changes if another is created or completed while this check is open.
+    assignment: assignment?.id === draft?.assignmentId ? assignment : null,
+    templateVersion: draft?.checklist.version,
+    hasBegun: isOpenedFromAssignment || hasAnswers,
+  });
 
   usePreventRemove(hasAnswers && !exitAction, () =>
     isConditionStep ? setIsConditionStep(false) : leaveSheet.openSheet(),
@@ -61,7 +82,12 @@ const InspectionFlow = ({asset, site, checklist, assignmentId}) => {
   };
 
   const submitCheck = async () => {
-    await submitDraft([buildInspectionEntry(draft, siteCheck)]);
+    const entry = await addScheduleOverlays(
+      database,
+      buildInspectionEntry(draft, siteCheck),
+      {asset, templateName: draft.checklist.name},
+    );
+    await submitDraft([entry]);
     setExitAction(
       StackActions.replace(ROUTES.INSPECTION_RESULT, {id: draft.id}),
     );

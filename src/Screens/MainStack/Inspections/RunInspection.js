@@ -1,28 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
-import {useLookup} from '@providers/LookupProvider';
-import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {getCheckSetup} from './checkSetup';
 import InspectionFlow from './InspectionFlow';
 
-const RunInspection = ({route}) => {
+/** Takes `{assetId}`, and `{templateId, assignmentId}` when it is opened from an assignment. */
+const RunInspection = ({route: {params}}) => {
   const {t} = useTranslation();
-  const asset = useLocalRecord('asset', route.params.assetId);
-  const site = useLookup('site').byId[asset?.siteId];
-  const template = useLookup('template').byId[asset?.templateId];
-  if (!site || !template) {
+  const user = useCurrentUser();
+  const setup = useLocalQuery(getCheckSetup, {...params, user});
+  if (!setup) {
     return (
       <PendingScreen
         title={t('inspectionDetail.title')}
-        isMissing={asset === null}
+        isMissing={setup === null}
       />
     );
   }
-  const {id: templateId, version, name, items} = template;
   return (
     <InspectionFlow
-      asset={asset}
-      site={site}
-      checklist={{templateId, version, name, items}}
+      {...setup}
+      isOpenedFromAssignment={Boolean(params.assignmentId)}
     />
   );
 };

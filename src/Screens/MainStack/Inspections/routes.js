@@ -1,6 +1,7 @@
 import {ROUTES} from '@constants/routeNames';
 import InspectionDetail from './InspectionDetail';
 import InspectionResult from './InspectionResult';
+import InspectionReview from './InspectionReview';
 import RunInspection from './RunInspection';
 
 const InspectionDetailRoute = ({route}) => (
@@ -10,6 +11,11 @@ const InspectionDetailRoute = ({route}) => (
 export default [
   {name: ROUTES.RUN_INSPECTION, component: RunInspection},
   {name: ROUTES.INSPECTION_RESULT, component: InspectionResult},
+  {
+    name: ROUTES.INSPECTION_REVIEW,
+    component: InspectionReview,
+    minimumRole: 'supervisor',
+  },
   {
     name: ROUTES.INSPECTION_DETAIL,
     component: InspectionDetailRoute,

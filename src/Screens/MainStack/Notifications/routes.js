@@ -1,1 +1,10 @@
-export default [];
+import {ROUTES} from '@constants/routeNames';
+import NotificationList from './NotificationList';
+
+export default [
+  {
+    name: ROUTES.NOTIFICATION_LIST,
+    component: NotificationList,
+    linkPath: 'notifications',
+  },
+];

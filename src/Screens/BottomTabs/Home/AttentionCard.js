@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import IconCircle from '@components/Icons/IconCircle';
+import {ROUTES} from '@constants/routeNames';
+import {useOpenRoute} from '@navigations/RouteTableContext';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
+import {useReviewList} from '@screens/MainStack/Inspections/useReviewList';
+import {buildAssigneeFilter} from '@sync/queries/assignments';
+
+const REVIEW_PAGE_SIZE = 10;
+
+/** The work that waits for a Supervisor. It renders nothing if there is none. */
+const AttentionCard = ({unassignedCount}) => {
+  const {t} = useTranslation();
+  const openRoute = useOpenRoute();
+  const ownCounts = useAssignmentCounts({
+    assignee: buildAssigneeFilter(useCurrentUser()),
+  });
+  const reviewList = useReviewList(REVIEW_PAGE_SIZE);
+
+  const rows = [
+    {
+      name: reviewList.hasMore ? 'reviewMany' : 'review',
+      icon: 'flag-outline',
+      count: reviewList.items?.length,
+      onPress: () => openRoute(ROUTES.INSPECTION_REVIEW),
+    },
+    {
+      name: 'unassigned',
+      icon: 'account-question-outline',
+      count: unassignedCount,
+      onPress: () => openRoute(ROUTES.CHECKS, {scope: 'unassigned'}),
+    },
+    {
+      name: 'own',
+      icon: 'clipboard-account-outline',
+      count: ownCounts && ownCounts.overdue + ownCounts.today,
+      onPress: () => openRoute(ROUTES.CHECKS, {scope: 'mine'}),
+    },
+  ].filter(({count}) => count > 0);
+
+  return rows.length === 0 ? null : (
+    <SectionCard title={t('home.attention.title')}>
+      {rows.map(({name, icon, count, onPress}) => (
+        <ListRow
+          key={name}
+          leading={<IconCircle icon={icon} />}
+          title={t(`home.attention.${name}`, {count})}
+          onPress={onPress}
+        />
+      ))}
+    </SectionCard>
+  );
+};
+
+export default AttentionCard;

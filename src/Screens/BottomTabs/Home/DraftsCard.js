@@ -1,0 +1,68 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import Thumbnail from '@components/Media/Thumbnail';
+import {ROUTES} from '@constants/routeNames';
+import {
+  listAnsweredItems,
+  listMissingFields,
+} from '@screens/MainStack/Inspections/inspectionDraft';
+import {listInspectionDrafts} from '@sync/queries/inspections';
+import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {computeResult} from '@utils/inspectionRules';
+import {joinDetails} from '@utils/text';
+
+const DraftRow = ({draft}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {assetId, checklist} = draft;
+  const asset = useLocalRecord('asset', assetId);
+  const answeredItems = listAnsweredItems(draft);
+  const progress = t('runInspection.progress', {
+    answeredCount: answeredItems.filter(
+      ({item, answer}) => listMissingFields(item, answer).length === 0,
+    ).length,
+    itemCount: answeredItems.length,
+  });
+
+  return (
+    <ListRow
+      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} />}
+      title={asset?.name ?? checklist.name}
+      subtitle={joinDetails(asset?.assetTag, progress)}
+      trailing={
+        computeResult(answeredItems) === 'fail' ? (
+          <StatusBadge
+            fill="danger"
+            icon="alert-outline"
+            label={t('home.faultFound')}
+          />
+        ) : undefined
+      }
+      onPress={() =>
+        navigation.navigate(ROUTES.RUN_INSPECTION, {
+          assetId,
+          templateId: checklist.templateId,
+        })
+      }
+    />
+  );
+};
+
+/** The checks that were begun on this device and not submitted. */
+const DraftsCard = () => {
+  const {t} = useTranslation();
+  // Answers are saved without notifying queries, so the focus argument reloads them on return.
+  const drafts = useLocalQuery(listInspectionDrafts, useIsFocused());
+  return drafts?.length > 0 ? (
+    <SectionCard title={t('home.unfinished')}>
+      {drafts.map(draft => (
+        <DraftRow key={draft.id} draft={draft} />
+      ))}
+    </SectionCard>
+  ) : null;
+};
+
+export default DraftsCard;

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import MetricTile from '@components/Cards/MetricTile';
+import {ROUTES} from '@constants/routeNames';
+import {useOpenRoute} from '@navigations/RouteTableContext';
+import {countOpenIssues} from '@sync/queries/issues';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+
+const HomeMetrics = ({checkCounts}) => {
+  const {t} = useTranslation();
+  const openRoute = useOpenRoute();
+  const isTablet = useIsTablet();
+  const issueCount = useLocalQuery(countOpenIssues);
+
+  const buildPeriodProps = period => ({
+    value: checkCounts[period],
+    label: t(`home.metrics.${period}`),
+    onPress: () => openRoute(ROUTES.CHECKS, {tab: period}),
+  });
+
+  return (
+    <View style={styles.row}>
+      <MetricTile
+        icon="clock-alert-outline"
+        fill="overdue"
+        {...buildPeriodProps('overdue')}
+      />
+      <MetricTile
+        icon="clipboard-check-outline"
+        fill="primary"
+        {...buildPeriodProps('today')}
+      />
+      {isTablet && (
+        <MetricTile
+          icon="calendar-outline"
+          fill="teal"
+          {...buildPeriodProps('upcoming')}
+        />
+      )}
+      <MetricTile
+        icon="alert-outline"
+        fill="danger"
+        value={issueCount}
+        label={t('home.metrics.issues')}
+        onPress={() => openRoute(ROUTES.ISSUES)}
+      />
+    </View>
+  );
+};
+
+export default HomeMetrics;
+
+const styles = StyleSheet.create({row: {flexDirection: 'row', gap: 8}});

@@ -1,0 +1,88 @@
+import {useCallback, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import Icon from '@components/Icons/Icon';
+import AppText from '@components/Text/AppText';
+import {ROUTES} from '@constants/routeNames';
+import {useOpenRoute} from '@navigations/RouteTableContext';
+import {useSyncEngine} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+import {useToast} from '@providers/ToastProvider';
+import {buildMetadataStatement, getMetadata} from '@sync/metadata';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+
+const HIDDEN_METADATA_KEY = 'isSetupHidden';
+
+/** A new Admin's first steps. Once they are all done, or the card is hidden, it does not return. */
+const SetupCard = ({hasAssets, hasAssignedCheck}) => {
+  const {t} = useTranslation();
+  const openRoute = useOpenRoute();
+  const {database} = useSyncEngine();
+  const {showError} = useToast();
+  const isVisible = useLocalQuery(getMetadata, HIDDEN_METADATA_KEY) === null;
+  const steps = [
+    {
+      name: 'site',
+      routeName: ROUTES.SITES,
+      isDone: useLookup('site').list.length > 0,
+    },
+    {name: 'assets', routeName: ROUTES.ASSETS, isDone: hasAssets},
+    {
+      name: 'team',
+      routeName: ROUTES.PEOPLE,
+      isDone: useLookup('user').list.length > 1,
+    },
+    {
+      name: 'check',
+      routeName: ROUTES.ASSIGNMENT_FORM,
+      isDone: hasAssignedCheck,
+    },
+  ];
+  const doneCount = steps.filter(step => step.isDone).length;
+  const isComplete = doneCount === steps.length;
+
+  const hideCard = useCallback(
+    () =>
+      database
+        .runStatement(...buildMetadataStatement(HIDDEN_METADATA_KEY, true))
+        .catch(showError),
+    [database, showError],
+  );
+  useEffect(() => {
+    if (isComplete && isVisible) {
+      hideCard();
+    }
+  }, [hideCard, isComplete, isVisible]);
+
+  if (isComplete || !isVisible) {
+    return null;
+  }
+  return (
+    <SectionCard
+      title={t('home.setup.title')}
+      caption={t('home.setup.progress', {doneCount, stepCount: steps.length})}
+      action={hasAssets && {label: t('home.setup.hide'), onPress: hideCard}}>
+      {steps.map(({name, routeName, isDone}) => (
+        <ListRow
+          key={name}
+          leading={
+            <Icon
+              name={isDone ? 'check-circle' : 'circle-outline'}
+              color={isDone ? 'success' : 'secondaryText'}
+            />
+          }
+          title={t(`home.setup.steps.${name}`)}
+          trailing={
+            isDone ? (
+              <AppText variant="secondary">{t('common.done')}</AppText>
+            ) : undefined
+          }
+          onPress={isDone ? undefined : () => openRoute(routeName)}
+        />
+      ))}
+    </SectionCard>
+  );
+};
+
+export default SetupCard;

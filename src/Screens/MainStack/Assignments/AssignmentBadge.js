@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import {useTheme} from '@providers/ThemeProvider';
+import {formatTime, getLocalMoment} from '@utils/dates';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {getAssignmentState} from './assignmentState';
+
+const STATE_STYLES = {
+  overdue: {fill: 'overdue', icon: 'clock-alert-outline'},
+  today: {fill: 'due', icon: 'clock-outline'},
+  upcoming: {icon: 'calendar-outline'},
+  done: {fill: 'success', icon: 'check'},
+  doneLate: {fill: 'overdue', icon: 'check'},
+  cancelled: {fill: 'neutral', icon: 'close'},
+};
+
+const AssignmentBadge = ({assignment, timeZone}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  useCurrentMinute();
+  const state = getAssignmentState(assignment, timeZone);
+  return (
+    <StatusBadge
+      fill={{background: colors.tint, foreground: colors.link}}
+      {...STATE_STYLES[state]}
+      label={t(`assignment.states.${state}`, {
+        time: formatTime(assignment.dueAt, timeZone),
+        date: getLocalMoment(assignment.dueAt, timeZone).format('D MMM'),
+      })}
+    />
+  );
+};
+
+export default AssignmentBadge;

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import DetailRow from '@components/Cards/DetailRow';
+import SectionCard from '@components/Cards/SectionCard';
+import {formatDateTime} from '@utils/dates';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import AssignmentBadge from './AssignmentBadge';
+import {useAssignmentLabels} from './useAssignmentLabels';
+
+const AssignmentSummaryCard = ({assignment}) => {
+  const {t} = useTranslation();
+  const asset = useLocalRecord('asset', assignment.assetId);
+  const {
+    timeZone,
+    siteName,
+    templateName,
+    assigneeName,
+    startedByText,
+    doneByText,
+  } = useAssignmentLabels(assignment);
+  const {dueAt, startedAt, completedAt, isRecurring, templateVersion} =
+    assignment;
+
+  return (
+    <SectionCard>
+      <DetailRow label={t('assignment.status')}>
+        <AssignmentBadge assignment={assignment} timeZone={timeZone} />
+      </DetailRow>
+      <DetailRow
+        label={t('assignment.due')}
+        value={formatDateTime(dueAt, timeZone)}
+      />
+      <DetailRow label={t('assignment.assignee')} value={assigneeName} />
+      {startedAt && (
+        <DetailRow
+          label={startedByText}
+          value={formatDateTime(startedAt, timeZone)}
+        />
+      )}
+      {completedAt && (
+        <DetailRow
+          label={doneByText}
+          value={formatDateTime(completedAt, timeZone)}
+        />
+      )}
+      <DetailRow
+        label={t('assignment.checklist')}
+        value={
+          startedAt || completedAt
+            ? t('assignment.pinnedVersion', {templateName, templateVersion})
+            : templateName
+        }
+      />
+      <DetailRow label={t('assetFields.site')} value={siteName} />
+      {asset && (
+        <DetailRow
+          label={t('assignment.repeats')}
+          value={
+            isRecurring
+              ? t('assignment.interval', {count: asset.intervalDays})
+              : t('assignment.oneOff')
+          }
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+export default AssignmentSummaryCard;

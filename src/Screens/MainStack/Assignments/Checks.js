@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import SplitView from '@components/Layout/SplitView';
+import {ROUTES} from '@constants/routeNames';
+import InspectionDetail from '@screens/MainStack/Inspections/InspectionDetail';
+import AssignmentDetail from './AssignmentDetail';
+import ChecksPane from './ChecksPane';
+
+/**
+ * Takes the optional parameters `tab` (`overdue`, `today`, `upcoming` or `done`) and, for a
+ * Supervisor, `scope` (`mine`, `everyone` or `unassigned`).
+ */
+const Checks = ({route}) => {
+  const {t} = useTranslation();
+  const isDoneTab = route.params?.tab === 'done';
+  return (
+    <SplitView
+      ListPane={ChecksPane}
+      DetailPane={isDoneTab ? InspectionDetail : AssignmentDetail}
+      detailRoute={
+        isDoneTab ? ROUTES.INSPECTION_DETAIL : ROUTES.ASSIGNMENT_DETAIL
+      }
+      placeholder={{
+        icon: 'clipboard-check-outline',
+        title: t('checks.select'),
+        message: t('checks.selectHint'),
+      }}
+    />
+  );
+};
+
+export default Checks;

@@ -1,0 +1,113 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import IconButton from '@components/Buttons/IconButton';
+import LinkButton from '@components/Buttons/LinkButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {ROUTES} from '@constants/routeNames';
+import {useCurrentUser, useHasRole} from '@providers/AccountContext';
+import {buildAssigneeFilter} from '@sync/queries/assignments';
+import DoneCheckList from './DoneCheckList';
+import OpenCheckList from './OpenCheckList';
+import ScopeChips from './ScopeChips';
+import {useAssignmentCounts} from './useAssignments';
+
+const PERIODS = ['overdue', 'today', 'upcoming'];
+
+const SupervisorActions = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <LinkButton
+        label={t('checks.toReview')}
+        onPress={() => navigation.navigate(ROUTES.INSPECTION_REVIEW)}
+      />
+      <IconButton
+        icon="plus"
+        color="link"
+        label={t('routes.AssignmentForm')}
+        onPress={() => navigation.navigate(ROUTES.ASSIGNMENT_FORM)}
+      />
+    </>
+  );
+};
+
+const ChecksPane = ({selectedId, onSelect}) => {
+  const {t} = useTranslation();
+  const {setParams} = useNavigation();
+  const {params = {}} = useRoute();
+  const user = useCurrentUser();
+  const isSupervisor = useHasRole('supervisor');
+  const [filters, setFilters] = useState({});
+
+  const scope = isSupervisor ? (params.scope ?? 'everyone') : 'mine';
+  const scopeFilters = {
+    assignee: scope === 'mine' ? buildAssigneeFilter(user) : undefined,
+    isUnassigned: scope === 'unassigned',
+  };
+  const counts = useAssignmentCounts({...filters, ...scopeFilters});
+  // Until the user chooses a tab, the most urgent one that has checks is shown.
+  const tab =
+    params.tab ?? PERIODS.find(period => counts?.[period] > 0) ?? 'today';
+  const setScope = newScope => setParams({scope: newScope});
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          leading="none"
+          title={t('routes.Checks')}
+          actions={isSupervisor && <SupervisorActions />}>
+          <UnderlineTabs
+            value={tab}
+            onChange={newTab => setParams({tab: newTab})}
+            tabs={[...PERIODS, 'done'].map(value => ({
+              value,
+              label: t(`checks.tabs.${value}`),
+              count: counts?.[value],
+            }))}
+          />
+        </ScreenHeader>
+      }>
+      {tab === 'done' ? (
+        <DoneCheckList
+          userId={scope === 'mine' ? user.id : undefined}
+          scopeChips={
+            isSupervisor && (
+              <ScopeChips
+                scopes={['mine', 'everyone']}
+                value={scope === 'mine' ? 'mine' : 'everyone'}
+                onChange={setScope}
+              />
+            )
+          }
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      ) : (
+        <OpenCheckList
+          period={tab}
+          scopeFilters={scopeFilters}
+          filters={filters}
+          onChangeFilters={setFilters}
+          scopeChips={
+            isSupervisor && (
+              <ScopeChips
+                scopes={['mine', 'everyone', 'unassigned']}
+                value={scope}
+                onChange={setScope}
+              />
+            )
+          }
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      )}
+    </ScreenLayout>
+  );
+};
+
+export default ChecksPane;

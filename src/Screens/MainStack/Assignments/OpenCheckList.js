@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import FilterBar from '@components/Lists/FilterBar';
+import PagedList from '@components/Lists/PagedList';
+import EmptyState from '@components/States/EmptyState';
+import NoResults from '@components/States/NoResults';
+import {GAP} from '@constants/sizing';
+import {useLookup} from '@providers/LookupProvider';
+import {buildRecordOptions} from '@utils/text';
+import AssignmentListItem from './AssignmentListItem';
+import {useAssignmentList} from './useAssignments';
+
+/** `filters` are those of the search field and the filter sheet; `scopeFilters` say whose checks to list. */
+const OpenCheckList = ({
+  period,
+  scopeFilters,
+  scopeChips,
+  filters,
+  onChangeFilters,
+  selectedId,
+  onSelect,
+}) => {
+  const {t} = useTranslation();
+  const sites = useLookup('site').list;
+  const templates = useLookup('template').list;
+  const list = useAssignmentList({...filters, ...scopeFilters, period});
+
+  return (
+    <PagedList
+      list={list}
+      header={
+        <View style={styles.header}>
+          {scopeChips}
+          <FilterBar
+            filters={filters}
+            onChange={onChangeFilters}
+            searchLabel={t('checks.search')}
+            groups={[
+              {
+                key: 'siteId',
+                label: t('assetFields.site'),
+                options: buildRecordOptions(sites),
+              },
+              {
+                key: 'templateId',
+                label: t('assignment.checklist'),
+                options: buildRecordOptions(templates),
+              },
+            ]}
+          />
+        </View>
+      }
+      emptyState={
+        Object.values(filters).some(Boolean) ? (
+          <NoResults onClear={() => onChangeFilters({})} />
+        ) : (
+          <EmptyState
+            icon="clipboard-check-outline"
+            title={t(`checks.empty.${period}.title`)}
+            message={t(`checks.empty.${period}.message`)}
+          />
+        )
+      }
+      renderItem={assignment => (
+        <AssignmentListItem
+          assignment={assignment}
+          isSelected={assignment.id === selectedId}
+          onSelect={onSelect}
+        />
+      )}
+    />
+  );
+};
+
+export default OpenCheckList;
+
+const styles = StyleSheet.create({header: {gap: GAP}});

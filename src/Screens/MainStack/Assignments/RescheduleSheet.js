@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import DateTimeField from '@components/Forms/DateTimeField';
+import {isPast} from '@utils/dates';
+
+/** `onSubmit` receives `{dueAt}`. */
+const RescheduleSheet = ({assignment, timeZone, onSubmit, ...sheetProps}) => {
+  const {t} = useTranslation();
+  const [pickedDueAt, setPickedDueAt] = useState(null);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const dueAt = pickedDueAt ?? assignment.dueAt;
+
+  const submitDueTime = () => {
+    setHasAttempted(true);
+    return !isPast(dueAt) && onSubmit({dueAt});
+  };
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('assignmentActions.reschedule.title')}
+      message={
+        assignment.isRecurring &&
+        t('assignmentActions.reschedule.recurringHint')
+      }
+      confirmLabel={t('common.save')}
+      onConfirm={submitDueTime}>
+      <DateTimeField
+        label={t('assignment.due')}
+        isRequired
+        value={dueAt}
+        onChange={setPickedDueAt}
+        timeZone={timeZone}
+        error={
+          hasAttempted && isPast(dueAt) && t('assignmentForm.futureRequired')
+        }
+      />
+    </ConfirmSheet>
+  );
+};
+
+export default RescheduleSheet;

@@ -1,0 +1,21 @@
+import {getDayOffset, isPast} from '@utils/dates';
+
+export const isAssignmentOpen = ({status}) =>
+  status !== 'done' && status !== 'cancelled';
+
+export const isAssignedTo = ({assigneeUserId, teamId}, user) =>
+  assigneeUserId === user.id || user.teamIds.includes(teamId);
+
+/** @returns {'done' | 'doneLate' | 'cancelled' | 'overdue' | 'today' | 'upcoming'} */
+export const getAssignmentState = ({status, dueAt, completedAt}, timeZone) => {
+  if (status === 'done') {
+    return Date.parse(completedAt) > Date.parse(dueAt) ? 'doneLate' : 'done';
+  }
+  if (status === 'cancelled') {
+    return status;
+  }
+  if (status === 'overdue' || isPast(dueAt)) {
+    return 'overdue';
+  }
+  return getDayOffset(dueAt, timeZone) === 0 ? 'today' : 'upcoming';
+};

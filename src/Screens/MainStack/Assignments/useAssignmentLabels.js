@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
+
+/** Resolves the ids in `assignment` to the text that screens show. */
+export const useAssignmentLabels = assignment => {
+  const {t} = useTranslation();
+  const currentUser = useCurrentUser();
+  const usersById = useLookup('user').byId;
+  const team = useLookup('team').byId[assignment.teamId];
+  const site = useLookup('site').byId[assignment.siteId];
+  const template = useLookup('template').byId[assignment.templateId];
+
+  const describeActor = (action, userId) =>
+    userId &&
+    t(`assignment.${action}${userId === currentUser.id ? 'ByYou' : 'By'}`, {
+      name: usersById[userId]?.name,
+    });
+
+  return {
+    siteName: site?.name,
+    timeZone: site?.timeZone,
+    templateName: template?.name,
+    assigneeName:
+      (usersById[assignment.assigneeUserId] ?? team)?.name ??
+      t('assignment.unassigned'),
+    startedByText: describeActor('started', assignment.startedBy),
+    doneByText: describeActor('done', assignment.completedBy),
+  };
+};

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import SplitView from '@components/Layout/SplitView';
+import PagedList from '@components/Lists/PagedList';
+import EmptyState from '@components/States/EmptyState';
+import {ROUTES} from '@constants/routeNames';
+import InspectionDetail from './InspectionDetail';
+import InspectionListItem from './InspectionListItem';
+import {useReviewList} from './useReviewList';
+
+const ReviewPane = ({selectedId, onSelect}) => {
+  const {t} = useTranslation();
+  const list = useReviewList();
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('routes.InspectionReview')}
+          subtitle={t('inspectionReview.subtitle')}
+        />
+      }>
+      <PagedList
+        list={list}
+        emptyState={
+          <EmptyState
+            icon="check-decagram-outline"
+            title={t('inspectionReview.empty')}
+            message={t('inspectionReview.emptyHint')}
+          />
+        }
+        renderItem={inspection => (
+          <InspectionListItem
+            inspection={inspection}
+            isSelected={inspection.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+};
+
+const InspectionReview = () => {
+  const {t} = useTranslation();
+  return (
+    <SplitView
+      ListPane={ReviewPane}
+      DetailPane={InspectionDetail}
+      detailRoute={ROUTES.INSPECTION_DETAIL}
+      placeholder={{
+        icon: 'flag-outline',
+        title: t('checks.select'),
+        message: t('checks.selectHint'),
+      }}
+    />
+  );
+};
+
+export default InspectionReview;

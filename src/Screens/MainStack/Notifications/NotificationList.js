@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReadNotificationsMutation} from '@api/notificationsApi';
+import StatusBadge from '@components/Badges/StatusBadge';
+import IconButton from '@components/Buttons/IconButton';
+import RecordCard from '@components/Cards/RecordCard';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import IconCircle from '@components/Icons/IconCircle';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import PagedList from '@components/Lists/PagedList';
+import EmptyState from '@components/States/EmptyState';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {
+  countUnreadNotifications,
+  listNotifications,
+} from '@sync/queries/notifications';
+import {formatDateTime} from '@utils/dates';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useLocalList} from '@utils/Hooks/useLists';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
+import {useNotificationOpener} from './useNotificationOpener';
+
+const NotificationListItem = ({notification, onPress}) => {
+  const {t} = useTranslation();
+  const {kind, title, body, isUrgent, sentAt, readAt} = notification;
+  return (
+    <RecordCard
+      leading={<IconCircle {...NOTIFICATION_KIND_STYLES[kind]} size={44} />}
+      title={title}
+      subtitle={body}
+      badges={
+        !readAt && (
+          <StatusBadge
+            fill={isUrgent ? 'danger' : 'primary'}
+            icon="bell-outline"
+            label={t('notifications.unread')}
+          />
+        )
+      }
+      note={formatDateTime(sentAt)}
+      isDanger={isUrgent && !readAt}
+      onPress={onPress}
+    />
+  );
+};
+
+const NotificationList = () => {
+  const {t} = useTranslation();
+  const [tab, setTab] = useState('all');
+  const list = useLocalList(listNotifications, {isUnread: tab === 'unread'});
+  const unreadCount = useLocalQuery(countUnreadNotifications);
+  const openNotification = useNotificationOpener();
+  const [readNotifications] = useReadNotificationsMutation();
+  const [markAllRead] = useAsyncAction(() => readNotifications().unwrap());
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('routes.NotificationList')}
+          actions={
+            unreadCount > 0 && (
+              <IconButton
+                icon="check-all"
+                color="link"
+                label={t('notifications.markAllRead')}
+                onPress={markAllRead}
+              />
+            )
+          }>
+          <UnderlineTabs
+            value={tab}
+            onChange={setTab}
+            tabs={[
+              {value: 'all', label: t('notifications.all')},
+              {
+                value: 'unread',
+                label: t('notifications.unread'),
+                count: unreadCount,
+              },
+            ]}
+          />
+        </ScreenHeader>
+      }>
+      <PagedList
+        list={list}
+        emptyState={
+          <EmptyState
+            icon="bell-check-outline"
+            title={t(`notifications.empty.${tab}`)}
+            message={t('notifications.emptyHint')}
+          />
+        }
+        renderItem={notification => (
+          <NotificationListItem
+            notification={notification}
+            onPress={() => openNotification(notification)}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+};
+
+export default NotificationList;

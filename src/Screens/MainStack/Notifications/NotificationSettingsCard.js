@@ -1,0 +1,79 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSaveMutedKindsMutation} from '@api/notificationsApi';
+import Banner from '@components/Banners/Banner';
+import SectionCard from '@components/Cards/SectionCard';
+import TextRow from '@components/Cards/TextRow';
+import SwitchRow from '@components/Forms/SwitchRow';
+import IconCircle from '@components/Icons/IconCircle';
+import {GAP} from '@constants/sizing';
+import {usePlatformServices} from '@providers/RuntimeContext';
+import {useToast} from '@providers/ToastProvider';
+import {listMutedKinds} from '@sync/queries/notifications';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
+
+/** Checks again when the user returns from the system settings. */
+const useIsPermissionDenied = () => {
+  const {network, systemNotifications} = usePlatformServices();
+  const [isDenied, setIsDenied] = useState(false);
+  useEffect(() => {
+    const checkPermission = async () =>
+      setIsDenied(!(await systemNotifications.hasPermission()));
+    checkPermission();
+    return network.subscribeToForeground(checkPermission);
+  }, [network, systemNotifications]);
+  return isDenied;
+};
+
+const NotificationSettingsCard = () => {
+  const {t} = useTranslation();
+  const {permissions} = usePlatformServices();
+  const {showError} = useToast();
+  const isPermissionDenied = useIsPermissionDenied();
+  const storedKinds = useLocalQuery(listMutedKinds) ?? [];
+  const [saveMutedKinds, request] = useSaveMutedKindsMutation();
+  const mutedKinds = request.isLoading ? request.originalArgs : storedKinds;
+
+  const setKindEnabled = (kind, isEnabled) =>
+    saveMutedKinds(
+      isEnabled
+        ? mutedKinds.filter(other => other !== kind)
+        : [...mutedKinds, kind],
+    )
+      .unwrap()
+      .catch(showError);
+
+  return (
+    <SectionCard title={t('routes.NotificationList')}>
+      {isPermissionDenied && (
+        <Banner
+          tone="warning"
+          icon="bell-off-outline"
+          message={t('notificationSettings.denied')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: permissions.openSettings,
+          }}
+          style={styles.banner}
+        />
+      )}
+      {Object.entries(NOTIFICATION_KIND_STYLES).map(([kind, iconProps]) => (
+        <SwitchRow
+          key={kind}
+          leading={<IconCircle {...iconProps} />}
+          label={t(`notificationSettings.kinds.${kind}.label`)}
+          hint={t(`notificationSettings.kinds.${kind}.hint`)}
+          value={!mutedKinds.includes(kind)}
+          onChange={isEnabled => setKindEnabled(kind, isEnabled)}
+        />
+      ))}
+      <TextRow text={t('notificationSettings.hint')} />
+    </SectionCard>
+  );
+};
+
+export default NotificationSettingsCard;
+
+const styles = StyleSheet.create({banner: {marginVertical: GAP}});

@@ -1,0 +1,136 @@
+import {Mutex} from 'async-mutex';
+import {buildMetadataStatement, getMetadata} from '@sync/metadata';
+import {getRecord} from '@sync/queries/records';
+import {buildAlerts} from './alerts';
+import {planReminderAlerts} from './reminderPlan';
+
+const LOG_METADATA_KEY = 'alertLog';
+// Long enough for a server that was down to send its own copy of a reminder.
+const LOG_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
+// The system's notifications are shared by all users of the device, and so is this lock.
+const mutex = new Mutex();
+
+/**
+ * Shows pushes and schedules local reminders for the user of `database`, each at most once.
+ * The log has an entry for each alert given to the system. An alert whose time
+ * has passed counts as shown, because the system shows it without running the app.
+ */
+export const createAlertScheduler = ({database, systemNotifications}) => {
+  const {userId} = database;
+  let isStopped = false;
+
+  const runExclusive = operation =>
+    mutex.runExclusive(() => (isStopped ? undefined : operation()));
+
+  const readLog = async nowMs => {
+    const entries = (await getMetadata(database, LOG_METADATA_KEY)) ?? [];
+    const shownEntries = entries.filter(
+      ({showAtMs}) => showAtMs <= nowMs && showAtMs > nowMs - LOG_RETENTION_MS,
+    );
+    return {
+      shownEntries,
+      shownKeys: new Set(shownEntries.flatMap(({keys}) => keys)),
+      scheduledEntries: entries.filter(({showAtMs}) => showAtMs > nowMs),
+    };
+  };
+
+  const writeLog = async alerts => {
+    const entries = alerts.map(({id, keys, showAtMs, data}) => ({
+      id,
+      keys,
+      showAtMs,
+      data,
+    }));
+    const storedEntries = (await getMetadata(database, LOG_METADATA_KEY)) ?? [];
+    if (JSON.stringify(entries) !== JSON.stringify(storedEntries)) {
+      await database.runStatement(
+        ...buildMetadataStatement(LOG_METADATA_KEY, entries),
+        {isSilent: true},
+      );
+    }
+  };
+
+  /** A push can arrive before its record, so a missing assignment closes only a reminder. */
+  const isObsolete = async ({kind, refEntity, refId, refCount}) => {
+    if (refEntity !== 'assignment' || refCount !== '1') {
+      return false;
+    }
+    const assignment = await getRecord(database, 'assignment', refId);
+    return assignment ? assignment.status === 'done' : kind !== 'assignment';
+  };
+
+  /** Cancels every other notification, those of other users too, and returns the ids that remain. */
+  const retainNotifications = async alerts => {
+    const retainedIds = new Set();
+    for (const notification of await systemNotifications.listNotifications()) {
+      if (
+        notification.userId === userId &&
+        alerts.some(({id}) => id === notification.id)
+      ) {
+        retainedIds.add(notification.id);
+      } else {
+        await systemNotifications.cancelNotification(notification.id);
+      }
+    }
+    return retainedIds;
+  };
+
+  const refreshReminders = async () => {
+    const nowMs = Date.now();
+    const {shownEntries, shownKeys} = await readLog(nowMs);
+    const user = await getRecord(database, 'user', userId);
+    const plannedAlerts = user
+      ? await planReminderAlerts(database, {user, nowMs, shownKeys})
+      : [];
+    const obsoleteFlags = await Promise.all(
+      shownEntries.map(({data}) => isObsolete(data)),
+    );
+    const retainedIds = await retainNotifications([
+      ...shownEntries.filter((_entry, index) => !obsoleteFlags[index]),
+      ...plannedAlerts,
+    ]);
+    for (const alert of plannedAlerts.filter(({id}) => !retainedIds.has(id))) {
+      await systemNotifications.scheduleNotification(alert, alert.showAtMs);
+    }
+    await writeLog([...shownEntries, ...plannedAlerts]);
+  };
+
+  const showPush = async notifications => {
+    const nowMs = Date.now();
+    const {shownEntries, shownKeys, scheduledEntries} = await readLog(nowMs);
+    const alerts = buildAlerts(
+      notifications.filter(
+        ({deduplicationKey}) => !shownKeys.has(deduplicationKey),
+      ),
+      {userId, showAtMs: nowMs},
+    );
+    // If the device's clock is behind the server's, the local copy of a reminder is still scheduled.
+    const pushedKeys = alerts.flatMap(({keys}) => keys);
+    const isSuperseded = ({keys}) => keys.some(key => pushedKeys.includes(key));
+    for (const {id} of scheduledEntries.filter(isSuperseded)) {
+      await systemNotifications.cancelNotification(id);
+    }
+    for (const alert of alerts) {
+      await systemNotifications.showNotification(alert);
+    }
+    await writeLog([
+      ...shownEntries,
+      ...alerts,
+      ...scheduledEntries.filter(entry => !isSuperseded(entry)),
+    ]);
+  };
+
+  return {
+    refreshReminders: () => runExclusive(refreshReminders),
+    showPush: ({notifications}) => runExclusive(() => showPush(notifications)),
+
+    /** Removes every displayed and scheduled notification. Nothing is shown or scheduled afterwards. */
+    clearAlerts() {
+      isStopped = true;
+      return mutex.runExclusive(() =>
+        systemNotifications.cancelAllNotifications(),
+      );
+    },
+  };
+};

@@ -1,0 +1,116 @@
+import {getLocalMoment} from '@utils/dates';
+import {buildSearchConditions, joinConditions, listRecords} from './records';
+
+/**
+ * @typedef {object} AssignmentFilters
+ * @property {number} [nowMs] the time that divides the periods; defaults to the current time
+ * @property {'overdue' | 'today' | 'upcoming'} [period] "today" ends at midnight at each check's site
+ * @property {{userId: string, teamIds: string[]}} [assignee] assigned to the user or to one of the teams
+ * @property {number} [dueAfterMs]
+ * @property {boolean} [isUnassigned]
+ * @property {string} [search] matches the asset
+ * @property {string} [siteId]
+ * @property {string} [assetId]
+ * @property {string} [templateId]
+ */
+
+// A check that was done on this device stays in the table, as `done`, until the server has it.
+const OPEN_SQL =
+  "entity = 'assignment' AND due_at_ms IS NOT NULL AND status != 'done'";
+const ASSIGNEE_ID_SQL =
+  "coalesce(data ->> 'assigneeUserId', data ->> 'teamId')";
+
+const buildPeriodExpression = async (database, nowMs = Date.now()) => {
+  const sites = await listRecords(database, 'site');
+  const dayEndsBySiteId = Object.fromEntries(
+    sites.map(({id, timeZone}) => [
+      id,
+      getLocalMoment(nowMs, timeZone).endOf('day').valueOf(),
+    ]),
+  );
+  return {
+    sql: `CASE WHEN status = 'overdue' OR due_at_ms < ? THEN 'overdue'
+               WHEN due_at_ms <= json_extract(?, '$."' || site_id || '"') THEN 'today'
+               ELSE 'upcoming' END`,
+    parameters: [nowMs, JSON.stringify(dayEndsBySiteId)],
+  };
+};
+
+const buildAssetSearchCondition = search => {
+  const {sql, parameters} = joinConditions([
+    ["entity = 'asset'"],
+    ...buildSearchConditions(search),
+  ]);
+  return [`asset_id IN (SELECT id FROM records WHERE ${sql})`, ...parameters];
+};
+
+const buildConditions = ({
+  assignee,
+  isUnassigned,
+  search,
+  siteId,
+  assetId,
+  templateId,
+  dueAfterMs,
+}) => [
+  [OPEN_SQL],
+  dueAfterMs && ['due_at_ms > ?', dueAfterMs],
+  assignee && [
+    `${ASSIGNEE_ID_SQL} IN (SELECT value FROM json_each(?))`,
+    JSON.stringify([assignee.userId, ...assignee.teamIds]),
+  ],
+  isUnassigned && [`${ASSIGNEE_ID_SQL} IS NULL`],
+  search && buildAssetSearchCondition(search),
+  siteId && ['site_id = ?', siteId],
+  assetId && ['asset_id = ?', assetId],
+  templateId && ["data ->> 'templateId' = ?", templateId],
+];
+
+/** Returns the `assignee` filter that matches the checks of `user` and of their teams. */
+export const buildAssigneeFilter = user => ({
+  userId: user.id,
+  teamIds: user.teamIds,
+});
+
+/**
+ * Lists open assignments, the earliest due first.
+ * @param {AssignmentFilters} filters
+ * @param [limit] SQLite reads the default, -1, as no limit
+ */
+export const listAssignments = async (database, filters, limit = -1) => {
+  const conditions = buildConditions(filters);
+  if (filters.period) {
+    const period = await buildPeriodExpression(database, filters.nowMs);
+    conditions.push([
+      `${period.sql} = ?`,
+      ...period.parameters,
+      filters.period,
+    ]);
+  }
+  const {sql, parameters} = joinConditions(conditions);
+  return database.selectData(
+    `SELECT data FROM records WHERE ${sql} ORDER BY due_at_ms, id LIMIT ?`,
+    [...parameters, limit],
+  );
+};
+
+/**
+ * Counts open assignments in each period, and in `total` and `unassigned`.
+ * @param {AssignmentFilters} filters
+ */
+export const countAssignments = async (database, filters) => {
+  const period = await buildPeriodExpression(database, filters.nowMs);
+  const {sql, parameters} = joinConditions(buildConditions(filters));
+  const rows = await database.selectRows(
+    `SELECT ${period.sql} AS period, count(*) AS row_count, count(${ASSIGNEE_ID_SQL}) AS assigned_count
+     FROM records WHERE ${sql} GROUP BY period`,
+    [...period.parameters, ...parameters],
+  );
+  const counts = {overdue: 0, today: 0, upcoming: 0, total: 0, unassigned: 0};
+  for (const row of rows) {
+    counts[row.period] = row.row_count;
+    counts.total += row.row_count;
+    counts.unassigned += row.row_count - row.assigned_count;
+  }
+  return counts;
+};

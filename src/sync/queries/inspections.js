@@ -1,0 +1,18 @@
+/** Returns the inspections that this device submitted and still retains. */
+export const listOwnInspections = async database => {
+  const rows = await database.selectRows(
+    "SELECT id, body, state FROM outbox WHERE kind = 'inspection'",
+  );
+  return rows.map(({id, body, state}) => ({
+    ...JSON.parse(body),
+    id,
+    userId: database.userId,
+    isUnsent: state !== 'acknowledged',
+  }));
+};
+
+/** Returns the unfinished checks, the most recently changed first. */
+export const listInspectionDrafts = database =>
+  database.selectData(
+    "SELECT data FROM drafts WHERE key GLOB 'inspection:*' ORDER BY updated_at_ms DESC",
+  );

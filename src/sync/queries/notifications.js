@@ -1,0 +1,30 @@
+import {getRecord, joinConditions} from './records';
+
+const buildCondition = ({isUnread, refId}) =>
+  joinConditions([
+    ["entity = 'notification'"],
+    isUnread && ["data ->> 'readAt' IS NULL"],
+    refId && ["data ->> 'refId' = ?", refId],
+  ]);
+
+export const listNotifications = (database, filters, limit) => {
+  const {sql, parameters} = buildCondition(filters);
+  return database.selectData(
+    `SELECT data FROM records WHERE ${sql} ORDER BY data ->> 'sentAt' DESC, id LIMIT ?`,
+    [...parameters, limit],
+  );
+};
+
+/** `refId` limits the count to the notifications about one record. */
+export const countUnreadNotifications = async (database, refId) => {
+  const {sql, parameters} = buildCondition({isUnread: true, refId});
+  const [{count}] = await database.selectRows(
+    `SELECT count(*) AS count FROM records WHERE ${sql}`,
+    parameters,
+  );
+  return count;
+};
+
+export const listMutedKinds = async database =>
+  (await getRecord(database, 'notificationSettings', database.userId))
+    ?.mutedKinds ?? [];

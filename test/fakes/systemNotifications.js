@@ -1,0 +1,32 @@
+import {createListenerSet} from '@utils/createListenerSet';
+
+export const createFakeSystemNotifications = () => {
+  const pressListeners = createListenerSet();
+  let notifications = [];
+
+  const scheduleNotification = async (notification, showAtMs) => {
+    notifications.push({...notification, showAtMs});
+  };
+
+  return {
+    hasPermission: async () => true,
+    scheduleNotification,
+    showNotification: notification =>
+      scheduleNotification(notification, Date.now()),
+    listNotifications: async () =>
+      notifications.map(({id, data}) => ({id, userId: data.userId})),
+    async cancelNotification(id) {
+      notifications = notifications.filter(
+        notification => notification.id !== id,
+      );
+    },
+    async cancelAllNotifications() {
+      notifications = [];
+    },
+    subscribeToPresses: pressListeners.addListener,
+    listDisplayed: () =>
+      notifications.filter(({showAtMs}) => showAtMs <= Date.now()),
+    listScheduled: () =>
+      notifications.filter(({showAtMs}) => showAtMs > Date.now()),
+  };
+};
