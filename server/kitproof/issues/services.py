@@ -17,6 +17,7 @@ from kitproof.issues.models import Issue, IssueStatus, Severity
 from kitproof.issues.signals import issue_opened
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write, begin_write
 
 UNSERVICEABLE_SCORE = 1
@@ -97,6 +98,7 @@ def resolve_issue(*, actor: User, issue: Issue, note: str, photo_keys: Sequence[
         )
         link_media(write, issue, photo_keys, author=actor, kind=MediaKind.EVIDENCE, field_name="photoKeys")
         refresh_asset_status(write, issue.asset)
+        dismiss_notifications(write, [issue.id])
         if issue.is_blocking and not has_unresolved_blocking_issue(issue.asset):
             schedule_recheck(write, issue.asset)
     return issue

@@ -2,9 +2,14 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from kitproof.accounts.tests.factories import TeamFactory
+from kitproof.assets.models import Asset
+from kitproof.assets.services import insert_assets
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.assignments.services import create_assignments
+from kitproof.checklists.tests.factories import create_template
+from kitproof.writes.transaction import begin_write
 
 
 def create_assignment(tenant, asset=None, *, user=None, team=None, due_at=None, template=None):
@@ -37,3 +42,19 @@ def build_bulk_body(tenant, assets):
 
 def find_recurring_assignment(asset):
     return get_open_assignments(asset.organisation_id).filter(asset=asset, is_recurring=True).first()
+
+
+def create_staff_team(tenant):
+    """Return a new team whose only member is `tenant.staff`."""
+    team = TeamFactory(organisation=tenant.organisation)
+    tenant.staff.team_ids.append(team.id)
+    tenant.staff.save()
+    return team
+
+
+def import_assets(tenant, asset_count, **overrides):
+    fields = {"organisation": tenant.organisation, "site": tenant.site, "template": create_template(tenant)}
+    assets = [Asset(name="Drill", interval_days=7, **fields, **overrides) for _ in range(asset_count)]
+    with begin_write(tenant.admin) as write:
+        insert_assets(write, assets)
+    return assets

@@ -6,6 +6,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
+import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {useReviewList} from '@screens/MainStack/Inspections/useReviewList';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 
@@ -25,7 +26,7 @@ const AttentionCard = ({unassignedCount}) => {
       name: reviewList.hasMore ? 'reviewMany' : 'review',
       icon: 'flag-outline',
       count: reviewList.items?.length,
-      onPress: () => openRoute(ROUTES.INSPECTION_REVIEW),
+      onPress: () => openRoute(INSPECTION_REVIEW_ROUTE),
     },
     {
       name: 'unassigned',

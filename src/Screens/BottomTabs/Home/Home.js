@@ -4,6 +4,7 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import FirstSyncGate from '@components/States/FirstSyncGate';
 import Skeleton from '@components/States/Skeleton';
 import {useSyncEngine} from '@providers/AccountContext';
+import BackupWarningBanner from '@screens/MainStack/Backups/BackupWarningBanner';
 import {hasAssets} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import EmptyHome from './EmptyHome';
@@ -22,6 +23,7 @@ const Home = () => {
         hasFloatingButton
         isWide={hasAnyAsset}
         onRefresh={synchroniseNow}>
+        <BackupWarningBanner />
         <FirstSyncGate>
           {hasAnyAsset === undefined && <Skeleton />}
           {hasAnyAsset === false && <EmptyHome />}

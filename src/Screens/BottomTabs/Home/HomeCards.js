@@ -6,6 +6,7 @@ import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
+import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
@@ -48,6 +49,7 @@ const HomeCards = () => {
           <DueChecksCard filters={filters} />
         </View>
         <View style={columnStyle}>
+          <LoansDueBackCard />
           <OpenIssuesCard onSeeAll={() => openRoute(ROUTES.ISSUES)} />
         </View>
       </View>

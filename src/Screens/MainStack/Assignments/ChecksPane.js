@@ -8,6 +8,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
+import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import DoneCheckList from './DoneCheckList';
 import OpenCheckList from './OpenCheckList';
@@ -23,7 +24,7 @@ const SupervisorActions = () => {
     <>
       <LinkButton
         label={t('checks.toReview')}
-        onPress={() => navigation.navigate(ROUTES.INSPECTION_REVIEW)}
+        onPress={() => navigation.navigate(INSPECTION_REVIEW_ROUTE)}
       />
       <IconButton
         icon="plus"

@@ -2,6 +2,7 @@ import {ROUTES} from '@constants/routeNames';
 import InspectionDetail from './InspectionDetail';
 import InspectionResult from './InspectionResult';
 import InspectionReview from './InspectionReview';
+import {INSPECTION_REVIEW_ROUTE} from './routeNames';
 import RunInspection from './RunInspection';
 
 const InspectionDetailRoute = ({route}) => (
@@ -12,7 +13,7 @@ export default [
   {name: ROUTES.RUN_INSPECTION, component: RunInspection},
   {name: ROUTES.INSPECTION_RESULT, component: InspectionResult},
   {
-    name: ROUTES.INSPECTION_REVIEW,
+    name: INSPECTION_REVIEW_ROUTE,
     component: InspectionReview,
     minimumRole: 'supervisor',
   },

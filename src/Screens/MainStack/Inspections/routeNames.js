@@ -1,0 +1,1 @@
+export const INSPECTION_REVIEW_ROUTE = 'InspectionReview';

@@ -1,0 +1,276 @@
+const {createAsset, createMember, listRecords} = require('./support/api');
+const {
+  fillField,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('./support/app');
+const {DAY_MS, assignCheck} = require('./support/assignments');
+const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  getItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+const {pressNotification, signInForPush} = require('./support/notifications');
+
+const pressMatchingButton = (page, pattern) =>
+  page.getByRole('button', {name: pattern}).click();
+
+const chooseAssignee = async (page, name) => {
+  await pressMatchingButton(page, /^Assign to(?! someone)/);
+  await page.getByRole('radio', {name}).click();
+};
+
+const expectAssignment = (user, {id}, expectedFields) =>
+  expect
+    .poll(() => user.sendRequest(`GET /assignments/${id}`))
+    .toMatchObject(expectedFields);
+
+test('the daily round: assign, fail, resolve, re-check, pass, and the next check is scheduled', async ({
+  page: staffPage,
+  otherPage: supervisorPage,
+  supervisor,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInForPush(staffPage, staff);
+  await signInForPush(supervisorPage, supervisor);
+
+  await test.step('the Supervisor assigns the check', async () => {
+    await openLink(supervisorPage, `kitproof://assets/${asset.id}`);
+    await pressButton(supervisorPage, 'More actions');
+    await supervisorPage
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Assign a check'})
+      .click();
+    await chooseAssignee(supervisorPage, 'Sam Reed');
+    await pressButton(supervisorPage, 'Assign');
+  });
+
+  await test.step('the assignee is notified and fails it', async () => {
+    await pressNotification(staffPage, 'New check: Circular saw');
+    await pressButton(staffPage, 'Start check');
+    await passAllItems(staffPage);
+    await failItem(staffPage, 2, {note: 'Guard sticks open', photo});
+    await submitCheck(staffPage, 'Poor');
+    await pressButton(staffPage, 'Done');
+  });
+
+  await test.step('the Supervisor is notified and resolves the issue', async () => {
+    await pressNotification(supervisorPage, 'Out of service: Circular saw');
+    await pressButton(supervisorPage, 'Resolve');
+    await fillField(supervisorPage, 'What was done?', 'Guard replaced');
+    await pressButton(supervisorPage, 'Resolve issue');
+  });
+
+  await test.step('the assignee passes the re-check', async () => {
+    await pressMatchingButton(staffPage, /Circular saw.*Power tool check.*Due/);
+    await pressButton(staffPage, 'Start check');
+    await passAllItems(staffPage);
+    await submitCheck(staffPage);
+    await expect(
+      getText(staffPage, 'Circular saw is ready to use.'),
+    ).toBeVisible();
+  });
+
+  await expect
+    .poll(() => listRecords(staff, '/inspections?result=pass'))
+    .toHaveLength(1);
+  const [{submittedAt}] = await listRecords(staff, '/inspections?result=pass');
+  const nextChecks = await listRecords(staff, '/assignments?isOpen=true');
+  expect(nextChecks).toMatchObject([
+    {isRecurring: true, assigneeUserId: staff.id},
+  ]);
+  expect(Date.parse(nextChecks[0].dueAt) - Date.parse(submittedAt)).toBe(
+    7 * DAY_MS,
+  );
+});
+
+test('acceptance 9: an assignment in progress keeps its items when the template is edited', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const assignment = await assignCheck(admin, asset, {
+    assigneeUserId: staff.id,
+  });
+  const template = await admin.sendRequest(
+    `GET /templates/${asset.templateId}`,
+  );
+  await signInUser(page, staff);
+  await openLink(page, `kitproof://assignments/${assignment.id}`);
+  await pressButton(page, 'Start check');
+  await expectAssignment(admin, assignment, {status: 'in_progress'});
+  await pressButton(page, 'Close');
+
+  await admin.sendRequest(`PATCH /templates/${template.id}`, {
+    name: 'Revised check',
+    items: [{...template.items[0], label: 'Blade is sharp'}],
+  });
+  await getText(page, 'Revised check, version 1').waitFor();
+  await startCheck(page, asset);
+
+  await expect(getItem(page, 1)).toContainText(template.items[0].label);
+  await expect(page.getByRole('group', {name: /^Item/})).toHaveCount(
+    template.items.length,
+  );
+  await passAllItems(page);
+  await submitCheck(page);
+  await expect
+    .poll(() => listRecords(admin, '/inspections'))
+    .toMatchObject([
+      {assignmentId: assignment.id, templateVersion: 1, flags: []},
+    ]);
+});
+
+test('a Supervisor assigns several assets to a team', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const grinder = await createAsset(admin, photo, {name: 'Angle grinder'});
+  const team = await admin.sendRequest('POST /teams', {name: 'Yard crew'});
+  await signInUser(page, admin);
+  await pressButton(page, 'Assign a check');
+  await pressMatchingButton(page, /^Choose/);
+  await page.getByRole('checkbox', {name: asset.name}).click();
+  await page.getByRole('checkbox', {name: grinder.name}).click();
+  await pressButton(page, 'Done');
+  await chooseAssignee(page, 'Yard crew');
+
+  await pressButton(page, 'Assign');
+
+  await expect(getText(page, '2 checks assigned')).toBeVisible();
+  expect(
+    await listRecords(admin, `/assignments?teamId=${team.id}`),
+  ).toHaveLength(2);
+});
+
+test('a Supervisor assigns an unassigned check from Home', async ({
+  page,
+  supervisor,
+  staff,
+  asset,
+}) => {
+  await signInUser(page, supervisor);
+  await pressButton(page, '1 unassigned check');
+  await pressMatchingButton(page, /Circular saw.*Power tool check.*Unassigned/);
+  await pressButton(page, 'Assign to someone');
+  await chooseAssignee(page, 'Sam Reed');
+
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => listRecords(staff, '/assignments'))
+    .toMatchObject([{assetId: asset.id}]);
+});
+
+test('a Supervisor reschedules a check', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const assignment = await assignCheck(admin, asset, {
+    assigneeUserId: staff.id,
+  });
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assignments/${assignment.id}`);
+  await pressButton(page, 'Reschedule');
+  await pressMatchingButton(page, /^Due/);
+  await page
+    .getByLabel('Date picker')
+    .getByLabel('Due')
+    .fill('2036-07-01T09:30');
+  await pressButton(page, 'Confirm');
+
+  await pressButton(page, 'Save');
+
+  await expectAssignment(admin, assignment, {dueAt: '2036-07-01T08:30:00Z'});
+});
+
+test('a Supervisor cancels a check', async ({page, admin, staff, asset}) => {
+  const assignment = await assignCheck(admin, asset, {
+    assigneeUserId: staff.id,
+  });
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assignments/${assignment.id}`);
+  await pressButton(page, 'Cancel check');
+
+  await pressButton(page.getByRole('dialog'), 'Cancel check');
+
+  await expect(getText(page, /^Cancelled$/)).toBeVisible();
+});
+
+test('a team’s check shows who has started it', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const team = await admin.sendRequest('POST /teams', {name: 'Yard crew'});
+  const starter = await createMember(admin, {
+    name: 'Megan Hart',
+    teamIds: [team.id],
+  });
+  const assignment = await assignCheck(admin, asset, {teamId: team.id});
+  await signInUser(
+    page,
+    await createMember(admin, {name: 'Sam Reed', teamIds: [team.id]}),
+  );
+  await openTab(page, 'Checks');
+
+  await starter.sendRequest(`POST /assignments/${assignment.id}/start`, {});
+
+  await expect(getText(page, /^Started by Megan Hart$/)).toBeVisible();
+});
+
+test('a check done offline leaves the open lists and moves the asset’s dates', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await pressMatchingButton(page, /Circular saw/);
+  await setControls(page, {isAirplaneMode: true});
+  await pressButton(page, 'Start check');
+  await passAllItems(page);
+
+  await submitCheck(page);
+
+  await pressButton(page, 'Done');
+  await expect(getText(page, 'No checks assigned')).toBeVisible();
+  await openTab(page, 'Assets');
+  await expect(getText(page, 'Checked today')).toBeVisible();
+  await openTab(page, 'Checks');
+  await openTab(page, 'Done');
+  await expect(
+    page.getByRole('button', {name: /Circular saw.*Passed.*Not yet sent/}),
+  ).toBeVisible();
+});
+
+test('Home resumes an unfinished check', async ({page, staff, asset}) => {
+  await signInUser(page, staff);
+  await startCheck(page, asset);
+  await getItem(page, 1).getByRole('radio', {name: 'Pass'}).click();
+  await getItem(page, 2).getByRole('radio', {name: 'Pass'}).click();
+  await pressButton(page, 'Close');
+  await pressMatchingButton(page, /^Finish it later/);
+  await pressButton(page, 'Back');
+
+  await pressMatchingButton(page, /Circular saw.*2 of \d+ answered/);
+
+  await expect(
+    getItem(page, 2).getByRole('radio', {name: 'Pass'}),
+  ).toBeChecked();
+});

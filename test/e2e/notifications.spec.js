@@ -1,0 +1,140 @@
+const {
+  getButton,
+  getText,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('./support/app');
+const {assignCheck} = require('./support/assignments');
+const {expect, test} = require('./support/fixtures');
+const {
+  listDisplayedTitles,
+  listSystemNotifications,
+  pressNotification,
+  signInForPush,
+} = require('./support/notifications');
+
+const OVERDUE_TITLE = 'Check overdue: Circular saw';
+const DUE_IN_MS = 10000;
+// Celery beat scans every 15 s.
+const REMINDER_TIMEOUT_MS = 90000;
+
+test('acceptance 5: an undone assignment becomes overdue and its assignee gets one push', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const pushedNotifications = await signInForPush(page, staff);
+
+  const {id} = await assignCheck(
+    admin,
+    asset,
+    {assigneeUserId: staff.id},
+    DUE_IN_MS,
+  );
+
+  await expect
+    .poll(() => pushedNotifications, {timeout: REMINDER_TIMEOUT_MS})
+    .toMatchObject([
+      {kind: 'assignment', refId: id},
+      {kind: 'overdue', refId: id},
+    ]);
+  expect(await staff.sendRequest(`GET /assignments/${id}`)).toMatchObject({
+    status: 'overdue',
+  });
+  await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Circular saw.*Overdue/}),
+  ).toBeVisible();
+  expect(await listDisplayedTitles(page)).toEqual([
+    'New check: Circular saw',
+    OVERDUE_TITLE,
+  ]);
+});
+
+test('an overdue reminder appears in airplane mode', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const {dueAt} = await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  await setControls(page, {isAirplaneMode: true});
+
+  await page.clock.setFixedTime(Date.parse(dueAt) + 1000);
+
+  await expect.poll(() => listDisplayedTitles(page)).toContain(OVERDUE_TITLE);
+});
+
+test('a notification that launches the app opens its record', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await signInForPush(page, staff);
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+
+  await pressNotification(page, 'New check: Circular saw', {isColdStart: true});
+
+  await expect(
+    page.getByRole('heading', {name: 'Assigned check'}),
+  ).toBeVisible();
+});
+
+test('opening a listed notification clears the unread badge', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await pressButton(page, 'Notifications, 1 unread');
+
+  await page.getByRole('button', {name: /^New check: Circular saw/}).click();
+
+  await getButton(page, 'Start check').waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Notifications')).toBeVisible();
+});
+
+test('turning a kind off in Settings cancels its scheduled reminder', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  await pressButton(page, 'Settings');
+
+  await page.getByRole('switch', {name: 'Checks due soon'}).click();
+
+  await expect
+    .poll(() => listSystemNotifications(page))
+    .toMatchObject([{title: OVERDUE_TITLE}]);
+});
+
+test('signing out removes the user’s reminders from the device', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await getText(page, 'Email address').waitFor();
+  await expect.poll(() => listSystemNotifications(page)).toEqual([]);
+});
