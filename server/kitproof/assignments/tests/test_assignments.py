@@ -153,7 +153,7 @@ def test_done_assignment_cannot_be_rescheduled(tenant):
 
 def test_reassigning_a_user_moves_only_their_open_assignments(tenant):
     open_assignment = create_assignment(tenant)
-    create_inspection(tenant, create_assignment(tenant).asset)
+    create_inspection(tenant, create_assignment(tenant).asset, is_failed=True)
 
     tenant.supervisor_client.post(
         "/assignments/reassign", {"fromUserId": tenant.staff.id, "assigneeUserId": tenant.admin.id}
