@@ -274,3 +274,26 @@ test('Home resumes an unfinished check', async ({page, staff, asset}) => {
     getItem(page, 2).getByRole('radio', {name: 'Pass'}),
   ).toBeChecked();
 });
+
+test('deactivating a person offers to reassign their checks', async ({
+  page,
+  admin,
+  staff,
+  supervisor,
+  asset,
+}) => {
+  const assignment = await assignCheck(admin, asset, {
+    assigneeUserId: staff.id,
+  });
+  await signInUser(page, admin);
+  await openTab(page, 'More');
+  await pressButton(page, 'People');
+  await pressMatchingButton(page, /Sam Reed.*Staff/);
+  await pressMatchingButton(page, /^Deactivate/);
+  await pressButton(page, 'Reassign: 1 open check');
+  await chooseAssignee(page, 'Priya Nair');
+
+  await pressButton(page, 'Reassign checks');
+
+  await expectAssignment(admin, assignment, {assigneeUserId: supervisor.id});
+});

@@ -46,6 +46,11 @@ class Notification(TenantEntity):
             models.Index(fields=["ref_id"], condition=Q(read_at=None), name="notification_unread_index"),
         ]
 
+    @property
+    def is_mandatory(self) -> bool:
+        """Muting loan reminders must not mute a warning that borrowed equipment is unsafe."""
+        return self.is_urgent and self.kind == NotificationKind.LOAN_DUE
+
     @classmethod
     def build_visibility_filter(cls, user: User) -> Q:
         return Q(user=user)

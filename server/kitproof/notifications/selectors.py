@@ -17,4 +17,8 @@ def exclude_muted(organisation_id: UUID, notifications: Sequence[Notification]) 
         .filter(pk__in={notification.user_id for notification in notifications})
         .values_list("id", "muted_kinds")
     )
-    return [row for row in notifications if row.kind not in muted_kinds_by_user.get(row.user_id, [])]
+    return [
+        row
+        for row in notifications
+        if row.is_mandatory or row.kind not in muted_kinds_by_user.get(row.user_id, [])
+    ]

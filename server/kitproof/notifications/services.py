@@ -30,7 +30,7 @@ class Message:
     def is_emailed_if_unread(self) -> bool:
         if self.kind == NotificationKind.ASSIGNMENT:
             return not self.is_routine
-        return self.kind == NotificationKind.ISSUE and self.is_urgent
+        return self.is_urgent
 
     @property
     def deduplication_key(self) -> str:

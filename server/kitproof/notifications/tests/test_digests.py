@@ -42,7 +42,7 @@ def test_unread_notifications_share_one_email_with_the_urgent_one_first(tenant, 
 
 
 @pytest.mark.parametrize("fields", [{"kind": "issue"}, {"kind": "overdue"}, {"is_routine": True}])
-def test_only_new_assignments_and_critical_issues_are_emailed(tenant, mailoutbox, fields):
+def test_minor_issues_reminders_and_routine_checks_are_not_emailed(tenant, mailoutbox, fields):
     send_message(tenant, **fields)
 
     scan_after(15)
@@ -66,6 +66,15 @@ def test_muted_kind_is_not_emailed(tenant, mailoutbox):
     scan_after(15)
 
     assert mailoutbox == []
+
+
+def test_unsafe_loan_warning_is_emailed_although_loans_are_muted(tenant, mailoutbox):
+    tenant.staff_client.put("/me/notification-settings", {"mutedKinds": ["loan_due"]})
+    send_message(tenant, kind="loan_due", is_urgent=True, title="Do not use Hoist")
+
+    scan_after(15)
+
+    assert [email.subject for email in mailoutbox] == ["Do not use Hoist"]
 
 
 def test_completed_assignment_is_not_emailed(tenant, mailoutbox):

@@ -11,6 +11,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
 import {useSheet} from '@utils/Hooks/useSheet';
 import IssueActions from './IssueActions';
 import IssueBanner, {isRecheckOffered} from './IssueBanner';
@@ -26,6 +27,7 @@ const IssueDetail = ({id}) => {
   const resolutionSheet = useSheet();
   const {issue, asset, error, refetch} = useIssue(id);
   const site = useLookup('site').byId[issue?.siteId];
+  useReadOnView(id);
   if (!issue) {
     return (
       <PendingScreen

@@ -9,6 +9,7 @@ import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {useLookup} from '@providers/LookupProvider';
+import ReassignChecksCard from '@screens/MainStack/Assignments/ReassignChecksCard';
 import HeldItemsCard from '@screens/MainStack/Loans/HeldItemsCard';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
@@ -42,6 +43,7 @@ const DeactivatePerson = ({route}) => {
         />
       }>
       <ScrollContent>
+        <ReassignChecksCard userId={id} />
         <HeldItemsCard userId={id} />
         <SectionCard title={t('deactivation.heading')}>
           {Object.entries(CONSEQUENCE_ICONS).map(([key, icon]) => (

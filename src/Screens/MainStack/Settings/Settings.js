@@ -11,6 +11,7 @@ import AppText from '@components/Text/AppText';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import SignOutSheet from '@screens/auth/SignOutSheet';
+import NotificationSettingsCard from '@screens/MainStack/Notifications/NotificationSettingsCard';
 import {ORGANISATION_ROUTES} from '@screens/MainStack/Organisation/routeNames';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
@@ -48,6 +49,7 @@ const Settings = ({navigation}) => {
           )}
         </SectionCard>
         <SecurityCard />
+        <NotificationSettingsCard />
         <AppearanceCard />
         <SectionCard>
           <ListRow

@@ -34,7 +34,7 @@ export const startDelivery = ({
         !replanTimer.isPending() && replanTimer.scheduleCall(REPLAN_DELAY_MS),
     ),
     network.subscribeToForeground(reminderJob.runJob),
-    // The token belongs to the session, which a password change replaces along with the socket.
+    // A restored server may have lost the token, and a failed registration need not wait for its backoff.
     syncEngine.subscribeToMessages(
       ({type}) => type === 'ready' && tokenJob.runJob(),
     ),

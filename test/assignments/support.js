@@ -1,0 +1,58 @@
+import {openLocalDatabase} from '@sync/localDatabase';
+import {buildWorkingSetStatements} from '@sync/workingSet';
+import {createFakePlatformServices} from '../fakes/platformServices';
+
+export const HOUR_MS = 60 * 60 * 1000;
+export const USER = {id: 'sam', name: 'Sam Reed', teamIds: ['crew']};
+export const ASSET = {
+  id: 'saw',
+  name: 'Circular saw',
+  assetTag: 'PT-008',
+  siteId: 'leeds',
+  templateId: 'tools',
+  intervalDays: 7,
+  status: 'available',
+  nextDueAt: '2030-06-14T08:00:00Z',
+};
+
+export const buildAssignment = overrides => ({
+  id: 'check',
+  assetId: ASSET.id,
+  siteId: ASSET.siteId,
+  templateId: ASSET.templateId,
+  templateVersion: 1,
+  assigneeUserId: USER.id,
+  teamId: null,
+  status: 'pending',
+  dueAt: ASSET.nextDueAt,
+  remindAt: null,
+  startedAt: null,
+  ...overrides,
+});
+
+const storeChanges = (database, changes) =>
+  database.runTransaction(() => buildWorkingSetStatements(database, {changes}));
+
+export const storeRecords = (database, entity, records) =>
+  storeChanges(
+    database,
+    records.map(record => ({entity, id: record.id, record})),
+  );
+
+export const storeTombstone = (database, entity, id) =>
+  storeChanges(database, [{entity, id, record: null}]);
+
+/** Returns the database of `USER`, which holds one site, `ASSET` and `assignments`. */
+export const createDatabase = async assignments => {
+  const database = await openLocalDatabase(
+    createFakePlatformServices().database,
+    USER.id,
+  );
+  await storeRecords(database, 'user', [USER]);
+  await storeRecords(database, 'site', [
+    {id: 'leeds', timeZone: 'Europe/London'},
+  ]);
+  await storeRecords(database, 'asset', [ASSET]);
+  await storeRecords(database, 'assignment', assignments.map(buildAssignment));
+  return database;
+};

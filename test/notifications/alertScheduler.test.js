@@ -1,0 +1,166 @@
+import {createAlertScheduler} from '@screens/MainStack/Notifications/delivery/alertScheduler';
+import {
+  createDatabase,
+  HOUR_MS,
+  storeRecords,
+  storeTombstone,
+  USER,
+} from '../assignments/support';
+import {createFakeSystemNotifications} from '../fakes/systemNotifications';
+
+const DUE_AT_MS = Date.parse('2030-06-14T08:00:00Z');
+const OVERDUE_PUSH = {
+  deduplicationKey: 'check:overdue:1907654400',
+  kind: 'overdue',
+  title: 'Check overdue: Circular saw',
+  body: 'PT-008 · Due Fri 14 Jun, 09:00',
+  refEntity: 'assignment',
+  refId: 'check',
+  refCount: 1,
+};
+
+let system;
+
+const setClock = nowMs => jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+
+const startScheduler = async assignments => {
+  const database = await createDatabase(assignments);
+  const scheduler = createAlertScheduler({
+    database,
+    systemNotifications: system,
+  });
+  await scheduler.refreshReminders();
+  return {database, ...scheduler};
+};
+
+const buildItems = (count, buildItem) =>
+  Array.from({length: count}, (_item, index) => buildItem(index));
+
+beforeEach(() => {
+  system = createFakeSystemNotifications();
+  setClock(DUE_AT_MS - 48 * HOUR_MS);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a check has a reminder a day before it is due and another when it is due', async () => {
+  await startScheduler([{remindAt: '2030-06-13T08:00:00Z'}]);
+
+  expect(system.listScheduled()).toMatchObject([
+    {title: 'Check due soon: Circular saw', showAtMs: DUE_AT_MS - 24 * HOUR_MS},
+    {title: OVERDUE_PUSH.title, body: OVERDUE_PUSH.body, showAtMs: DUE_AT_MS},
+  ]);
+});
+
+test('a colleague’s check has no reminder', async () => {
+  await startScheduler([{assigneeUserId: 'megan'}]);
+
+  expect(system.listScheduled()).toEqual([]);
+});
+
+test('only the nearest 64 reminders are scheduled', async () => {
+  await startScheduler(
+    buildItems(100, index => ({
+      id: `check-${index}`,
+      dueAt: new Date(DUE_AT_MS + index * HOUR_MS).toISOString(),
+    })),
+  );
+
+  expect(system.listScheduled().map(({showAtMs}) => showAtMs)).toEqual(
+    buildItems(64, index => DUE_AT_MS + index * HOUR_MS),
+  );
+});
+
+test('four reminders at one time are one summary', async () => {
+  await startScheduler(buildItems(4, index => ({id: `check-${index}`})));
+
+  expect(system.listScheduled()).toMatchObject([{title: '4 checks overdue'}]);
+});
+
+test.each([
+  [3, 3],
+  [4, 1],
+])(
+  'a push of %i notifications displays %i',
+  async (pushedCount, expectedCount) => {
+    const {showPush} = await startScheduler([]);
+
+    await showPush({
+      notifications: buildItems(pushedCount, index => ({
+        ...OVERDUE_PUSH,
+        deduplicationKey: `key-${index}`,
+      })),
+    });
+
+    expect(system.listDisplayed()).toHaveLength(expectedCount);
+  },
+);
+
+test('planning again schedules no duplicate', async () => {
+  const {refreshReminders} = await startScheduler([{}]);
+
+  await refreshReminders();
+
+  expect(system.listScheduled()).toHaveLength(1);
+});
+
+test('the reminder of a check that is done is cancelled', async () => {
+  const {database, refreshReminders} = await startScheduler([{}]);
+  await storeTombstone(database, 'assignment', 'check');
+
+  await refreshReminders();
+
+  expect(system.listScheduled()).toEqual([]);
+});
+
+test('the reminder of a muted kind is cancelled', async () => {
+  const {database, refreshReminders} = await startScheduler([{}]);
+  await storeRecords(database, 'notificationSettings', [
+    {id: USER.id, mutedKinds: ['overdue']},
+  ]);
+
+  await refreshReminders();
+
+  expect(system.listScheduled()).toEqual([]);
+});
+
+test('after a restart, a push does not repeat a reminder that fired locally', async () => {
+  const {database} = await startScheduler([{}]);
+  setClock(DUE_AT_MS + HOUR_MS);
+
+  await createAlertScheduler({database, systemNotifications: system}).showPush({
+    notifications: [OVERDUE_PUSH],
+  });
+
+  expect(system.listDisplayed()).toHaveLength(1);
+});
+
+test('a push that precedes its local reminder replaces it', async () => {
+  const {showPush, refreshReminders} = await startScheduler([{}]);
+  setClock(DUE_AT_MS - 60000);
+
+  await showPush({notifications: [OVERDUE_PUSH]});
+  await refreshReminders();
+
+  setClock(DUE_AT_MS + HOUR_MS);
+  expect(system.listDisplayed()).toHaveLength(1);
+});
+
+test('the reminders of a previous user are cancelled', async () => {
+  await system.scheduleNotification(
+    {id: 'other', data: {userId: 'megan'}},
+    DUE_AT_MS,
+  );
+
+  await startScheduler([]);
+
+  expect(system.listScheduled()).toEqual([]);
+});
+
+test('nothing is scheduled after the alerts are cleared', async () => {
+  const {clearAlerts, refreshReminders} = await startScheduler([{}]);
+
+  await Promise.all([clearAlerts(), refreshReminders()]);
+
+  expect(system.listScheduled()).toEqual([]);
+});
