@@ -3942,6 +3942,11 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
       required:
       - assetId
       - assigneeUserId
@@ -3950,6 +3955,7 @@ components:
       - createdAt
       - dueAt
       - id
+      - inspectionId
       - isRecurring
       - remindAt
       - siteId

@@ -8,7 +8,7 @@ from kitproof.writes.transaction import Write, begin_system_write
 
 RowType = TypeVar("RowType", bound=TenantEntity)
 
-ROWS_PER_WRITE = 2000
+ROWS_PER_WRITE = 1000
 
 
 def process_in_batches(

@@ -15,10 +15,7 @@ import {buildSearchConditions, joinConditions, listRecords} from './records';
  */
 
 // A check that was done on this device stays in the table, as `done`, until the server has it.
-const OPEN_SQL =
-  "entity = 'assignment' AND due_at_ms IS NOT NULL AND status != 'done'";
-const ASSIGNEE_ID_SQL =
-  "coalesce(data ->> 'assigneeUserId', data ->> 'teamId')";
+const OPEN_SQL = "entity = 'assignment' AND status != 'done'";
 
 const buildPeriodExpression = async (database, nowMs = Date.now()) => {
   const sites = await listRecords(database, 'site');
@@ -56,10 +53,10 @@ const buildConditions = ({
   [OPEN_SQL],
   dueAfterMs && ['due_at_ms > ?', dueAfterMs],
   assignee && [
-    `${ASSIGNEE_ID_SQL} IN (SELECT value FROM json_each(?))`,
+    'assignee_id IN (SELECT value FROM json_each(?))',
     JSON.stringify([assignee.userId, ...assignee.teamIds]),
   ],
-  isUnassigned && [`${ASSIGNEE_ID_SQL} IS NULL`],
+  isUnassigned && ['assignee_id IS NULL'],
   search && buildAssetSearchCondition(search),
   siteId && ['site_id = ?', siteId],
   assetId && ['asset_id = ?', assetId],
@@ -102,7 +99,7 @@ export const countAssignments = async (database, filters) => {
   const period = await buildPeriodExpression(database, filters.nowMs);
   const {sql, parameters} = joinConditions(buildConditions(filters));
   const rows = await database.selectRows(
-    `SELECT ${period.sql} AS period, count(*) AS row_count, count(${ASSIGNEE_ID_SQL}) AS assigned_count
+    `SELECT ${period.sql} AS period, count(*) AS row_count, count(assignee_id) AS assigned_count
      FROM records WHERE ${sql} GROUP BY period`,
     [...period.parameters, ...parameters],
   );
