@@ -52,14 +52,15 @@ def average_masked_cells(values: np.ndarray, mask: np.ndarray) -> np.ndarray:
 
 def measure_deviation(values: np.ndarray, mask: np.ndarray) -> np.ndarray:
     variance = average_masked_cells(values**2, mask) - average_masked_cells(values, mask) ** 2
-    return cv2.sqrt(variance.clip(min=0))
+    return np.asarray(np.sqrt(variance.clip(min=0)))
 
 
 def measure_contrast(lightness: np.ndarray, mask: np.ndarray, offset_px: tuple[int, int]) -> np.ndarray:
     """Average square roots of the differences, so that one strong edge counts less than many small pits."""
     differences = np.abs(lightness - np.roll(lightness, offset_px, axis=(0, 1)))
     pair_mask = mask & np.roll(mask, offset_px, axis=(0, 1))
-    return average_masked_cells(np.sqrt(differences), pair_mask) ** 2 / float(np.hypot(*offset_px) ** 0.5)
+    contrasts = average_masked_cells(np.sqrt(differences), pair_mask) ** 2
+    return np.asarray(contrasts / float(np.hypot(*offset_px) ** 0.5))
 
 
 def measure_textures(pixels: np.ndarray) -> CellTextures:
@@ -140,7 +141,7 @@ def find_corrosion(pixels: np.ndarray, known_textures_per_reference: list[np.nda
     min_total = MIN_TOTAL_EVIDENCE if known_textures_per_reference else MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES
     if (evidence * centre_weights).sum() < min_total:
         return np.zeros(evidence.shape, bool)
-    return (evidence > MIN_CELL_EVIDENCE) & (centre_weights > 0)
+    return np.asarray((evidence > MIN_CELL_EVIDENCE) & (centre_weights > 0))
 
 
 def measure_novelty(vectors: np.ndarray, known_textures_per_reference: list[np.ndarray]) -> np.ndarray:

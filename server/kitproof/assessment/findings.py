@@ -33,7 +33,7 @@ MAX_SCORES = {
     DamageKind.SCRATCHES: [3, 3, 2],
 }
 # The fractions of the width and the height that divide the frame into 3 by 3 regions.
-REGION_EDGES = [0, 0.4, 0.6, 1]
+REGION_EDGES = [0, 0.37, 0.63, 1]
 
 
 @dataclass(frozen=True)
