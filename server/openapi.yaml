@@ -4329,6 +4329,11 @@ components:
         mustChangePassword:
           type: boolean
           readOnly: true
+        pushTokens:
+          type: array
+          items:
+            type: string
+          readOnly: true
       required:
       - active
       - biometricEnabled
@@ -4337,6 +4342,7 @@ components:
       - mustChangePassword
       - name
       - orgId
+      - pushTokens
       - role
       - teamIds
     Error:

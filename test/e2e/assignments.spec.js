@@ -141,7 +141,7 @@ test('a Supervisor assigns several assets to a team', async ({
   const team = await admin.sendRequest('POST /teams', {name: 'Yard crew'});
   await signInUser(page, admin);
   await pressButton(page, 'Assign a check');
-  await pressMatchingButton(page, /^Choose/);
+  await pressButton(page, 'Choose equipment');
   await page.getByRole('checkbox', {name: asset.name}).click();
   await page.getByRole('checkbox', {name: grinder.name}).click();
   await pressButton(page, 'Done');

@@ -19,6 +19,16 @@ const DUE_IN_MS = 10000;
 // Celery beat scans every 15 s.
 const REMINDER_TIMEOUT_MS = 90000;
 
+/** Resolves to a new assignment of `staff` once the device has scheduled its two reminders. */
+const signInWithReminders = async ({page, admin, staff, asset}) => {
+  const assignment = await assignCheck(admin, asset, {
+    assigneeUserId: staff.id,
+  });
+  await signInUser(page, staff);
+  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  return assignment;
+};
+
 test('acceptance 5: an undone assignment becomes overdue and its assignee gets one push', async ({
   page,
   admin,
@@ -59,9 +69,7 @@ test('an overdue reminder appears in airplane mode', async ({
   staff,
   asset,
 }) => {
-  const {dueAt} = await assignCheck(admin, asset, {assigneeUserId: staff.id});
-  await signInUser(page, staff);
-  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  const {dueAt} = await signInWithReminders({page, admin, staff, asset});
   await setControls(page, {isAirplaneMode: true});
 
   await page.clock.setFixedTime(Date.parse(dueAt) + 1000);
@@ -109,9 +117,7 @@ test('turning a kind off in Settings cancels its scheduled reminder', async ({
   staff,
   asset,
 }) => {
-  await assignCheck(admin, asset, {assigneeUserId: staff.id});
-  await signInUser(page, staff);
-  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  await signInWithReminders({page, admin, staff, asset});
   await pressButton(page, 'Settings');
 
   await page.getByRole('switch', {name: 'Checks due soon'}).click();
@@ -127,9 +133,7 @@ test('signing out removes the user’s reminders from the device', async ({
   staff,
   asset,
 }) => {
-  await assignCheck(admin, asset, {assigneeUserId: staff.id});
-  await signInUser(page, staff);
-  await expect.poll(() => listSystemNotifications(page)).toHaveLength(2);
+  await signInWithReminders({page, admin, staff, asset});
   await pressButton(page, 'Settings');
   await pressButton(page, 'Sign out');
 

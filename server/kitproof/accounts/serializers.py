@@ -114,10 +114,14 @@ class UserSerializer(OutputSerializer):
 class CurrentUserSerializer(OutputSerializer):
     org_id = serializers.UUIDField(source="organisation_id", read_only=True)
     active = serializers.BooleanField(source="is_active", read_only=True)
+    push_tokens = serializers.SerializerMethodField()
 
     class Meta:
         model = User
-        fields = [*USER_FIELDS, "org_id", "biometric_enabled", "must_change_password"]
+        fields = [*USER_FIELDS, "org_id", "biometric_enabled", "must_change_password", "push_tokens"]
+
+    def get_push_tokens(self, user: User) -> list[str]:
+        return list(user.sessions.exclude(push_token=None).values_list("push_token__token", flat=True))
 
 
 class ProfileSerializer(CamelCaseSerializer):

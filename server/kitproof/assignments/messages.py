@@ -4,15 +4,14 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db.models import Q, prefetch_related_objects
-from django.utils import dateformat
 
 from kitproof.accounts.models import User
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee, get_assignee
+from kitproof.core.times import format_local_time
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message, send_notifications
 from kitproof.writes.transaction import Write
@@ -78,9 +77,7 @@ def build_message(
     write: Write, group: Sequence[Assignment], message_type: MessageType, recipient_ids: list[UUID]
 ) -> Message:
     assignment = group[0]
-    due_text = dateformat.format(
-        assignment.due_at.astimezone(ZoneInfo(assignment.site.time_zone)), "D j M, H:i"
-    )
+    due_text = format_local_time(assignment.due_at, assignment.site.time_zone)
     if len(group) == 1:
         title = f"{message_type.heading}: {assignment.asset.name}"
         body = f"{assignment.asset.asset_tag} · Due {due_text}"

@@ -1,6 +1,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from django.utils import dateformat
+
 DEFAULT_TIME_ZONE = "Europe/London"
 DEVICE_CLOCK_TOLERANCE = timedelta(minutes=5)
 
@@ -17,3 +19,8 @@ def get_end_of_next_day(instant: datetime, time_zone: str) -> datetime:
 
 def is_device_clock_ahead(device_time: datetime, received_at: datetime) -> bool:
     return device_time > received_at + DEVICE_CLOCK_TOLERANCE
+
+
+def format_local_time(instant: datetime, time_zone: str) -> str:
+    """Return text such as "Fri 8 Jan, 15:30"."""
+    return dateformat.format(instant.astimezone(ZoneInfo(time_zone)), "D j M, H:i")

@@ -1,14 +1,10 @@
 """The notifications about loans and loan requests."""
 
-from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from django.utils import dateformat
-
-from kitproof.accounts.models import Site
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.models import Asset
+from kitproof.core.times import format_local_time
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message
@@ -32,12 +28,12 @@ def describe_asset(asset: Asset) -> str:
     return f"{asset.name} ({asset.asset_tag})"
 
 
-def format_site_time(instant: datetime, site: Site) -> str:
-    return dateformat.format(instant.astimezone(ZoneInfo(site.time_zone)), "D j M, H:i")
+def format_due_time(row: Loan | LoanRequest) -> str:
+    return format_local_time(row.due_at, row.site.time_zone)
 
 
 def build_request_message(loan_request: LoanRequest) -> Message:
-    due_text = format_site_time(loan_request.due_at, loan_request.site)
+    due_text = format_due_time(loan_request)
     return Message(
         recipient_ids=get_supervisor_ids(loan_request.organisation_id),
         kind=NotificationKind.LOAN_DUE,
@@ -66,7 +62,7 @@ def build_overdue_message(loan: Loan) -> Message:
         subject=loan,
         topic=f"overdue:{len(loan.extensions)}",
         title="Loan overdue",
-        body=f"{describe_asset(loan.asset)} was due back {format_site_time(loan.due_at, loan.site)}.",
+        body=f"{describe_asset(loan.asset)} was due back {format_due_time(loan)}.",
     )
 
 
@@ -77,7 +73,7 @@ def build_extension_message(loan: Loan) -> Message:
         subject=loan,
         topic=f"extended:{len(loan.extensions)}",
         title="Loan extended",
-        body=f"{describe_asset(loan.asset)} is now due back {format_site_time(loan.due_at, loan.site)}.",
+        body=f"{describe_asset(loan.asset)} is now due back {format_due_time(loan)}.",
     )
 
 

@@ -8,6 +8,8 @@ from demo.context import Demo, Event
 from kitproof.assignments.reminders import send_due_reminders
 from kitproof.assignments.selectors import Assignee
 from kitproof.assignments.services import create_assignments, start_assignment
+from kitproof.inspections.models import NEEDS_REVIEW, Inspection
+from kitproof.inspections.services import review_inspection
 from kitproof.notifications.inbox import delete_expired_notifications, mark_read
 from kitproof.notifications.models import Notification, PendingEmail
 from kitproof.writes.transaction import begin_system_write
@@ -31,6 +33,7 @@ def build_events(demo: Demo) -> Iterator[Event]:
         )
     for days_ago in (2, 1, 0):
         yield Event(demo.get_time(days_ago, 6), send_due_reminders)
+    yield Event(demo.get_time(7, 17), partial(review_inspections, demo))
     yield Event(demo.now, partial(settle_notifications, demo))
 
 
@@ -48,6 +51,11 @@ def assign_check(
     )
     if starter_name:
         start_assignment(actor=demo.users[starter_name], assignment=assignment)
+
+
+def review_inspections(demo: Demo) -> None:
+    for inspection in Inspection.get_visible_rows(demo.supervisor).filter(NEEDS_REVIEW):
+        review_inspection(actor=demo.supervisor, inspection=inspection)
 
 
 def settle_notifications(demo: Demo) -> None:

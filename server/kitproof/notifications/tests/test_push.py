@@ -2,7 +2,6 @@ import pytest
 from channels.db import database_sync_to_async
 
 from kitproof.accounts.sessions import create_session
-from kitproof.notifications.models import PushToken
 from kitproof.notifications.tests.factories import send_message
 from kitproof.realtime.tests.sockets import RECEIVE_TIMEOUT_SECONDS, open_socket
 from tests.tenant import create_client
@@ -26,8 +25,8 @@ async def receive_push(socket):
             return message["tokens"], [notification["title"] for notification in message["notifications"]]
 
 
-def list_push_tokens():
-    return list(PushToken.objects.values_list("token", flat=True))
+def list_push_tokens(tenant):
+    return tenant.staff_client.get("/me").json()["pushTokens"]
 
 
 @pytest.mark.django_db(transaction=True)
@@ -56,7 +55,7 @@ def test_sign_out_removes_only_the_token_of_that_device(tenant, tokens):
 
     create_client().post("/auth/logout", {"refresh": tokens.refresh})
 
-    assert list_push_tokens() == ["tablet"]
+    assert list_push_tokens(tenant) == ["tablet"]
 
 
 def test_unregistering_removes_only_the_token_of_that_device(tenant, tokens):
@@ -64,4 +63,4 @@ def test_unregistering_removes_only_the_token_of_that_device(tenant, tokens):
 
     tenant.staff_client.delete("/me/push-token")
 
-    assert list_push_tokens() == ["phone"]
+    assert list_push_tokens(tenant) == ["phone"]

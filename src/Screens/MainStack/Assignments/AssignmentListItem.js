@@ -15,7 +15,11 @@ const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
     <RecordCard
       leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
       title={asset?.name}
-      subtitle={joinDetails(asset?.assetTag, labels.templateName)}
+      subtitle={joinDetails(
+        asset?.assetTag,
+        labels.templateName,
+        labels.overdueText,
+      )}
       badges={
         <>
           <AssignmentBadge assignment={assignment} timeZone={labels.timeZone} />

@@ -15,7 +15,8 @@ import OpenCheckList from './OpenCheckList';
 import ScopeChips from './ScopeChips';
 import {useAssignmentCounts} from './useAssignments';
 
-const PERIODS = ['overdue', 'today', 'upcoming'];
+const COUNTED_PERIODS = ['overdue', 'today'];
+const PERIODS = [...COUNTED_PERIODS, 'upcoming'];
 
 const SupervisorActions = () => {
   const {t} = useTranslation();
@@ -68,7 +69,9 @@ const ChecksPane = ({selectedId, onSelect}) => {
             tabs={[...PERIODS, 'done'].map(value => ({
               value,
               label: t(`checks.tabs.${value}`),
-              count: counts?.[value],
+              count: COUNTED_PERIODS.includes(value)
+                ? counts?.[value]
+                : undefined,
             }))}
           />
         </ScreenHeader>

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import {formatDaysAgo, formatTime, getDayOffset} from '@utils/dates';
+import {getAssignmentState} from './assignmentState';
 
 /** Resolves the ids in `assignment` to the text that screens show. */
 export const useAssignmentLabels = assignment => {
@@ -17,7 +19,20 @@ export const useAssignmentLabels = assignment => {
       name: usersById[userId]?.name,
     });
 
+  const describeMissedTime = ({dueAt}, timeZone) =>
+    t('assignment.dueWhen', {
+      when:
+        getDayOffset(dueAt, timeZone) === 0
+          ? formatTime(dueAt, timeZone)
+          : formatDaysAgo(dueAt, timeZone),
+    });
+  const isOverdue =
+    getAssignmentState(assignment, site?.timeZone) === 'overdue';
+
   return {
+    overdueText: isOverdue
+      ? describeMissedTime(assignment, site?.timeZone)
+      : null,
     siteName: site?.name,
     timeZone: site?.timeZone,
     templateName: template?.name,

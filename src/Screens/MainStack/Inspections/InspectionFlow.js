@@ -33,7 +33,7 @@ const InspectionFlow = ({
   site,
   checklist,
   assignment,
-  isOpenedFromAssignment,
+  requestedAssignmentId,
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -52,12 +52,7 @@ const InspectionFlow = ({
   );
   const siteCheck = useSiteCheck(site, draft?.locationReason);
   const hasAnswers = Object.keys(draft?.answersByItemId ?? {}).length > 0;
-  useAssignmentStart({
-    // `assignment` changes if another is created or completed while this check is open.
-    assignment: assignment?.id === draft?.assignmentId ? assignment : null,
-    templateVersion: draft?.checklist.version,
-    hasBegun: isOpenedFromAssignment || hasAnswers,
-  });
+  useAssignmentStart({assignment, requestedAssignmentId, draft, hasAnswers});
 
   usePreventRemove(hasAnswers && !exitAction, () =>
     isConditionStep ? setIsConditionStep(false) : leaveSheet.openSheet(),

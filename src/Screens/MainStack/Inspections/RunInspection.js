@@ -19,10 +19,7 @@ const RunInspection = ({route: {params}}) => {
     );
   }
   return (
-    <InspectionFlow
-      {...setup}
-      isOpenedFromAssignment={Boolean(params.assignmentId)}
-    />
+    <InspectionFlow {...setup} requestedAssignmentId={params.assignmentId} />
   );
 };
 

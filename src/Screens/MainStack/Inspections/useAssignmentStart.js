@@ -21,21 +21,29 @@ const buildStartEntry = (assignment, {templateVersion, userId}) => {
   };
 };
 
-/** Records the start of `assignment` once `hasBegun` is true, which pins `templateVersion`. */
-export const useAssignmentStart = ({assignment, templateVersion, hasBegun}) => {
+/**
+ * Records the start of `assignment`, which pins the version of `draft`: at once if the user asked for
+ * that assignment, otherwise at the first answer. One that appears during the check is not started.
+ */
+export const useAssignmentStart = ({
+  assignment,
+  requestedAssignmentId,
+  draft,
+  hasAnswers,
+}) => {
   const {outbox} = useSyncEngine();
   const {showError} = useToast();
   const userId = useCurrentUser().id;
   // A refusal removes the overlay, which must not queue the start again.
   const isRecordedRef = useRef(false);
+  const templateVersion = draft?.checklist.version;
+  const hasBegun =
+    Boolean(assignment && draft) &&
+    (assignment.id === requestedAssignmentId ||
+      (hasAnswers && assignment.id === draft.assignmentId));
 
   useEffect(() => {
-    if (
-      hasBegun &&
-      assignment &&
-      !assignment.startedAt &&
-      !isRecordedRef.current
-    ) {
+    if (hasBegun && !assignment.startedAt && !isRecordedRef.current) {
       isRecordedRef.current = true;
       outbox
         .submitEntries([buildStartEntry(assignment, {templateVersion, userId})])
