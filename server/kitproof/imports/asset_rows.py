@@ -33,7 +33,7 @@ STATUS = Field("status", ("Status", "Condition"))
 FIELDS = [NAME, MODEL, TAG, CATEGORY, SERIAL, SITE, INTERVAL, TEMPLATE, LAST_CHECK, STATUS]
 
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
-INTERVAL_PATTERN = re.compile(r"(\d{1,4})(?:[.,]00?)?(?: ?days?)?")
+INTERVAL_PATTERN = re.compile(r"(\d[, ]?\d{3}|\d{1,3})(?:[.,]00?)?(?: ?days?)?")
 INTERVAL_WORDS = {"daily": 1, "weekly": 7, "fortnightly": 14, "monthly": 30, "quarterly": 90, "yearly": 365}
 UNUSABLE_STATUS_PATTERN = re.compile(
     r"out.of.(service|order|use)|do.not.use|not.(deployable|working|safe|usable)|\brepair\b|quarantine"
@@ -92,7 +92,7 @@ def parse_code(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
 
 def parse_interval_days(text: str) -> int:
     match = INTERVAL_PATTERN.fullmatch(text.lower())
-    day_count = int(match[1]) if match else INTERVAL_WORDS.get(text.lower(), 0)
+    day_count = int(re.sub(r"\D", "", match[1])) if match else INTERVAL_WORDS.get(text.lower(), 0)
     if not 1 <= day_count <= MAX_INTERVAL_DAYS:
         raise CellError("interval_invalid")
     return day_count

@@ -35,6 +35,9 @@ TIME_PATTERN = re.compile(
 TIME_WORDS = {"noon": "12:00", "midday": "12:00", "midnight": "00:00"}
 ZONE_OFFSETS = {"z": "+0000", "utc": "+0000", "gmt": "+0000", "bst": "+0100"}
 MONTH_NAMES = parserinfo()
+# A date cell that has lost its format is a count of days, with the time as a fraction.
+SERIAL_DATE_PATTERN = re.compile(r"[3-6]\d{4}(\.\d+)?")
+SERIAL_DATE_EPOCH = date(1899, 12, 30)
 
 
 class DateOrder(models.TextChoices):
@@ -90,10 +93,18 @@ def parse_date_and_time(text: str, date_order: str) -> DateAndTime:
         if match := pattern.fullmatch(text):
             day = build_date(match.groupdict(), date_order)
             return DateAndTime(day, parse_time(match["time"]) if match["time"] else None)
+    if SERIAL_DATE_PATTERN.fullmatch(text):
+        return parse_serial_date(text)
     # Without a date, "07:00-12:00" is a range and not a time with an offset.
     if "-" in text:
         raise CellError("time_invalid")
     return DateAndTime(None, parse_time(text))
+
+
+def parse_serial_date(text: str) -> DateAndTime:
+    day_count, minute_count = divmod(round(float(text) * 24 * 60), 24 * 60)
+    clock_time = ClockTime(timedelta(minutes=minute_count)) if "." in text else None
+    return DateAndTime(SERIAL_DATE_EPOCH + timedelta(days=day_count), clock_time)
 
 
 def parse_date(text: str, date_order: str) -> date:

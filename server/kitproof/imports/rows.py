@@ -1,5 +1,6 @@
 """Reads cells by field and collects the problems that parsers raise."""
 
+import unicodedata
 from collections.abc import Callable, Iterator, Sequence
 from typing import TypeVar
 
@@ -22,7 +23,8 @@ class Row:
 
     def get_text(self, field: Field) -> str:
         index = self.table.column_mapping.get(field.name, len(self.cells))
-        return " ".join(self.cells[index].split()) if index < len(self.cells) else ""
+        cell = self.cells[index] if index < len(self.cells) else ""
+        return unicodedata.normalize("NFC", " ".join(cell.split()))
 
     def choose_field(self, *fields: Field) -> Field:
         """Return the first of `fields` that has text, else the first that has a column, else the first."""

@@ -1,5 +1,6 @@
 """Finds the header row and the data rows of a CSV file or workbook."""
 
+import re
 from collections.abc import Mapping, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
@@ -12,6 +13,7 @@ from kitproof.imports.sheets import MAX_FILE_BYTES, MAX_ROW_COUNT, Sheet, Unread
 from kitproof.imports.workbooks import ZIP_SIGNATURE, read_workbook_sheets
 
 HEADER_SEARCH_ROW_COUNT = 30
+TOTAL_ROW_PATTERN = re.compile(r"(grand |sub)?totals?:?[\d\s.,:£]*", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -67,11 +69,16 @@ def score_header(cells: list[str], fields: Sequence[Field]) -> tuple[int, int, i
     return (match_count if match_count > 1 else 0, min(filled_count, 3), match_count)
 
 
+def is_summary_row(cells: list[str], header: Header) -> bool:
+    """True for a repeated header, and for the word "Total" with only numbers beside it."""
+    return cells == header.cells or TOTAL_ROW_PATTERN.fullmatch("".join(cells)) is not None
+
+
 def read_data_rows(header: Header) -> list[tuple[int, list[str]]]:
     data_rows = (
         (row_number, cells)
         for row_number, cells in header.sheet.read_rows()
-        if row_number > header.row_number and cells != header.cells
+        if row_number > header.row_number and not is_summary_row(cells, header)
     )
     rows = list(islice(data_rows, MAX_ROW_COUNT + 1))
     if len(rows) > MAX_ROW_COUNT:

@@ -14,7 +14,7 @@ def test_formatted_date_round_trips(day, date_format):
     assert parse_date(day.strftime(date_format), "day_first") == day
 
 
-@pytest.mark.parametrize("text", ["31/02/2027", "8 Jan", "8 Jan 07:00", "8 Foo 27", "46395", "01/01/0001"])
+@pytest.mark.parametrize("text", ["31/02/2027", "8 Jan", "8 Jan 07:00", "8 Foo 27", "2027", "01/01/0001"])
 def test_invalid_or_incomplete_date_is_refused(text):
     with pytest.raises(CellError, match="date_invalid"):
         parse_date(text, "day_first")

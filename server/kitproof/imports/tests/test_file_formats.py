@@ -31,6 +31,8 @@ ROTA_VARIANTS = {
     "title-rows": f"sep=,\nRota, week 1; draft\n\n{ROTA}",
     "empty-rows": ROTA.replace("\n", "\n,,,\n\n"),
     "repeated-header": ROTA + ROTA.splitlines()[0],
+    "total-row": f"{ROTA}Total,,,8.5",
+    "serial-dates": "Email,Start,End\nsian@example.com,46395.29166666666,46395.645833333336",
     "column-order": 'end;start;name\n15:30;2027-01-08 07:00;"O\'Neil, Siân"',
     "separate-date": "Email,Date,Start,End\nSian@Example.com,8 Jan 27,7am,3.30 pm",
 }
@@ -92,6 +94,10 @@ def test_text_that_is_valid_in_two_encodings_is_read_as_utf_8(tenant, import_ass
     import_assets("Name,Tag,Site\r\nO\u2019Neil,001,Leeds\r\nMüller®,002,Leeds\r\n")
 
     assert list_values(tenant, "assets", "name") == [("Müller®",), ("O\u2019Neil",)]
+
+
+def test_name_that_starts_with_total_is_an_asset(import_assets):
+    assert get_counts(import_assets("Name,Tag\nTotal station,7\nTotal,1")) == (1, 0, 0)
 
 
 def test_column_mapping_overrides_matched_columns(tenant, import_assets):
