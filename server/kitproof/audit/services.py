@@ -6,6 +6,7 @@ from uuid import UUID
 
 from kitproof.audit.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit.models import AuditEntry, AuditPayload
+from kitproof.core.bulk import insert_rows
 from kitproof.core.json_codec import encode_json
 from kitproof.core.models import WriteCounter
 
@@ -49,5 +50,5 @@ def append_audit_entries(
         entry.hash = counter.audit_head_hash = compute_entry_hash(counter.audit_head_hash, entry)
         entries.append(entry)
         payloads.append(AuditPayload(entry_id=entry.id, salt=salt, content=content))
-    AuditEntry.unscoped.bulk_create(entries)
-    AuditPayload.unscoped.bulk_create(payloads)
+    insert_rows(entries)
+    insert_rows(payloads)
