@@ -21,7 +21,7 @@ test('rota', async ({page}) => {
 
 test('own shifts', async ({page}) => {
   await signInDemoUser(page, 'staff');
-  await page.getByRole('button', {name: '07:00–15:30'}).click();
+  await openLink(page, 'kitproof://shifts');
   // The working set does not reach this far back, so the week comes from the server.
   for (let weekIndex = 0; weekIndex < 3; weekIndex++) {
     await pressButton(page, 'Previous week');

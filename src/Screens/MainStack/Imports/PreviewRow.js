@@ -38,6 +38,17 @@ const PreviewRow = ({kind, item: {action, record}}) => {
     );
   }
   const isOutOfService = record.status === 'out_of_service';
+  const lines = [
+    joinDetails(record.assetTag, record.serial, site?.name),
+    t('imports.assets.schedule', {
+      name: template?.name,
+      count: record.intervalDays,
+    }),
+    record.lastCheckAt &&
+      t('imports.assets.lastCheck', {
+        date: formatDate(record.lastCheckAt, site?.timeZone),
+      }),
+  ];
   return (
     <ListRow
       title={joinDetails(
@@ -45,19 +56,7 @@ const PreviewRow = ({kind, item: {action, record}}) => {
         isOutOfService && t('assetStatus.out_of_service'),
       )}
       titleColor={isOutOfService ? 'danger' : undefined}
-      subtitle={joinDetails(
-        record.assetTag,
-        record.serial,
-        site?.name,
-        t('imports.assets.schedule', {
-          name: template?.name,
-          count: record.intervalDays,
-        }),
-        record.lastCheckAt &&
-          t('imports.assets.lastCheck', {
-            date: formatDate(record.lastCheckAt, site?.timeZone),
-          }),
-      )}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={badge}
     />
   );

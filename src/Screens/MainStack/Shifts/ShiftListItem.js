@@ -41,11 +41,7 @@ const ShiftListItem = ({shift, day, nowMs}) => {
     <RecordCard
       leading={<Avatar name={shift.userName} />}
       title={shift.userName}
-      subtitle={joinDetails(
-        formatShiftTimes(shift, timeZone),
-        formatShiftLength(shift),
-        site?.name,
-      )}
+      subtitle={joinDetails(formatShiftTimes(shift, timeZone), site?.name)}
       badges={
         getShiftPhase(shift, nowMs) === 'current' && (
           <StatusBadge
@@ -57,7 +53,8 @@ const ShiftListItem = ({shift, day, nowMs}) => {
       }
       note={joinDetails(
         endsOnLaterDay(shift, timeZone) && overnightNote,
-        spansClockChange(shift, timeZone) && t('shifts.clockChange'),
+        spansClockChange(shift, timeZone) &&
+          t('shifts.clockChange', {length: formatShiftLength(shift)}),
         isAdmin && isFromHr && t('shifts.fromHr'),
       )}
       trailing={

@@ -6,7 +6,6 @@ import {useLookup} from '@providers/LookupProvider';
 import {listShifts} from '@sync/queries/shifts';
 import {formatDate} from '@utils/dates';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {joinDetails} from '@utils/text';
 import {
   formatShiftLength,
   formatShiftTimes,
@@ -39,9 +38,11 @@ const ShiftPeriodFields = ({shiftId}) => {
         timeZone={timeZone}
         value={values.end}
         error={errors.end}
-        hint={joinDetails(
-          formatShiftLength(values),
-          spansClockChange(values, timeZone) && t('shifts.clockChange'),
+        hint={t(
+          spansClockChange(values, timeZone)
+            ? 'shifts.clockChange'
+            : 'shifts.length',
+          {length: formatShiftLength(values)},
         )}
         onChange={end => setFieldValue('end', end)}
       />

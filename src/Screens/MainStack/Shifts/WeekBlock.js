@@ -27,7 +27,7 @@ const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
         styles.block,
         {
           top: startHour * hourHeight,
-          height: (endHour - startHour) * hourHeight - 1,
+          height: (endHour - startHour) * hourHeight - 2,
           backgroundColor: background,
         },
       ]}
