@@ -1,8 +1,8 @@
 """Assesses decoded photos. It uses neither the database nor media storage."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
-import cv2
 import numpy as np
 from PIL import Image
 
@@ -10,14 +10,15 @@ from kitproof.assessment.alignment import View, align_reference, describe_view
 from kitproof.assessment.corrosion import collect_known_textures, find_corrosion
 from kitproof.assessment.findings import DamageKind, Finding, build_finding
 from kitproof.assessment.quality import is_blurred, is_dark
-from kitproof.assessment.resemblance import describe_item_colours, has_similar_colours
 from kitproof.assessment.surface import find_scratches, find_staining
+from kitproof.vision.engine.confidence import compute_confidence
+from kitproof.vision.engine.features import PhotoFeatures, extract_features
 
 # Every threshold in pixels assumes an image of this area.
 ANALYSIS_PIXEL_COUNT = 352 * 352
 DEFAULT_SCORE = 4
-
-cv2.setNumThreads(1)
+# Far below the confidence at which Identify lists an asset, because damage lowers it.
+MIN_RECOGNITION_CONFIDENCE = 0.15
 
 
 class UnusablePhotoError(Exception):
@@ -31,7 +32,12 @@ class UnusablePhotoError(Exception):
 class Reference:
     view: View
     known_textures: np.ndarray
-    colours: np.ndarray
+    image: Image.Image
+
+    @cached_property
+    def features(self) -> PhotoFeatures:
+        """Extracted on demand, because only a photo that aligns with no reference needs recognising."""
+        return extract_features(self.image)
 
 
 @dataclass(frozen=True)
@@ -60,7 +66,7 @@ def resize_for_analysis(image: Image.Image) -> np.ndarray:
 
 def describe_reference(image: Image.Image) -> Reference:
     pixels = resize_for_analysis(image)
-    return Reference(describe_view(pixels), collect_known_textures(pixels), describe_item_colours(pixels))
+    return Reference(describe_view(pixels), collect_known_textures(pixels), image)
 
 
 def assess_images(
@@ -99,7 +105,11 @@ def find_damage(
             DamageKind.SCRATCHES: find_scratches(pixels, aligned_references),
         }
 
-    colours = describe_item_colours(pixels, excluded_mask=corrosion)
-    if references and not has_similar_colours(colours, [reference.colours for reference in references]):
+    if references and not is_recognised(image, references):
         raise UnusablePhotoError("unrelated", photo_index)
     return {DamageKind.CORROSION: corrosion}
+
+
+def is_recognised(image: Image.Image, references: list[Reference]) -> bool:
+    confidence = compute_confidence(extract_features(image), [reference.features for reference in references])
+    return confidence >= MIN_RECOGNITION_CONFIDENCE
