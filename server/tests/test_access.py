@@ -31,6 +31,20 @@ def get_row_ids(tenant):
     return {str(row.id) for row in [tenant.organisation, *rows]}
 
 
+def find_references(body, path=()):
+    """Yield the path and value of each id in `body` and in the objects nested in it."""
+    for key, value in body.items():
+        if isinstance(value, dict):
+            yield from find_references(value, (*path, key))
+        elif value and REFERENCE_KEY_PATTERN.match(key):
+            yield (*path, key), value
+
+
+def replace_value(body, path, value):
+    key, *nested_path = path
+    return body | {key: replace_value(body[key], nested_path, value) if nested_path else value}
+
+
 @pytest.fixture(autouse=True)
 def allow_registration(settings):
     settings.ALLOW_ORGANISATION_SIGNUP = True
@@ -69,17 +83,15 @@ def test_foreign_id_in_path_is_not_found(tenant, other_tenant, case):
 @parametrize_cases([case for case in WRITE_CASES if case in AUTHENTICATED_CASES])
 def test_each_foreign_id_in_body_is_not_found(tenant, other_tenant, case):
     foreign_body = case.build_call(other_tenant, other_tenant.admin).body or {}
-    reference_keys = [
-        key for key, value in foreign_body.items() if value and REFERENCE_KEY_PATTERN.match(key)
-    ]
+    foreign_references = dict(find_references(foreign_body))
 
     status_codes = {}
-    for key in reference_keys:
+    for path, value in foreign_references.items():
         own_call = case.build_call(tenant, tenant.admin)
-        mixed_call = replace(own_call, body=own_call.body | {key: foreign_body[key]})
-        status_codes[key] = send_call(case, mixed_call, tenant.admin).status_code
+        mixed_call = replace(own_call, body=replace_value(own_call.body, path, value))
+        status_codes[path] = send_call(case, mixed_call, tenant.admin).status_code
 
-    assert status_codes == dict.fromkeys(reference_keys, 404)
+    assert status_codes == dict.fromkeys(foreign_references, 404)
 
 
 @parametrize_cases(AUTHENTICATED_CASES)

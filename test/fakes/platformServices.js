@@ -57,7 +57,7 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
   };
   return {
     biometrics: {
-      getSensorType: jest.fn(async () => null),
+      getSensor: jest.fn(async () => ({status: 'unavailable'})),
       promptUser: jest.fn(async () => 'failed'),
     },
     camera: {

@@ -62,6 +62,16 @@ def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]
     }
 
 
+def save_fields(rows: Sequence[Entity], field_names: Sequence[str]) -> None:
+    manager = type(rows[0]).unscoped
+    first_values = {name: getattr(rows[0], name) for name in field_names}
+    if all(getattr(row, name) == value for row in rows for name, value in first_values.items()):
+        # `bulk_update` builds a CASE branch for each row, which is several times slower.
+        manager.filter(pk__in=[row.pk for row in rows]).update(**first_values)
+    else:
+        manager.bulk_update(rows, field_names, batch_size=BATCH_SIZE)
+
+
 class Write:
     """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
 
@@ -105,7 +115,7 @@ class Write:
             if changed_names := self._apply_changes(row, action, changes):
                 rows_by_changed_names[changed_names].append(row)
         for changed_names, rows in rows_by_changed_names.items():
-            type(rows[0]).unscoped.bulk_update(rows, changed_names, batch_size=BATCH_SIZE)
+            save_fields(rows, changed_names)
 
     def delete_rows(self, rows: Sequence[Entity], *, action: str = "deleted") -> None:
         """Delete `rows`, all of one model."""

@@ -1,5 +1,6 @@
 from kitproof.assets.tests.factories import create_asset
 from kitproof.loans.tests.factories import (
+    build_condition,
     build_loan_body,
     build_return_body,
     create_approved_request,
@@ -13,17 +14,25 @@ from tests.access import AccessCase, Call, build_detail_call, build_list_call
 FUTURE_INSTANT = "2199-01-01T12:00:00Z"
 
 
+def build_uploaded_condition(actor):
+    return build_condition() | {"photoKeys": [str(create_media(actor, "evidence").id)]}
+
+
 def build_lend_call(tenant, actor):
     loan_request = create_approved_request(tenant, actor=actor)
     references = {
         "loanRequestId": str(loan_request.id),
+        "outCondition": build_uploaded_condition(actor),
         "outSignatureKey": str(create_media(actor, "signature").id),
     }
     return Call(body=build_loan_body(loan_request.asset, actor, **references))
 
 
 def build_return_call(tenant, actor):
-    body = build_return_body(returnSignatureKey=str(create_media(actor, "signature").id))
+    body = build_return_body(
+        returnCondition=build_uploaded_condition(actor),
+        returnSignatureKey=str(create_media(actor, "signature").id),
+    )
     return Call({"id": create_loan(tenant).id}, body)
 
 
