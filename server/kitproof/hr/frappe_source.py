@@ -23,7 +23,7 @@ EMPLOYEE_FIELDS = ["employee_name", "status", "branch", "company", "holiday_list
 def read_frappe_shifts(client: HrClient, window: Window) -> list[SourceShift]:
     try:
         shifts = list(islice(generate_shifts(client, window), MAX_SHIFT_COUNT + 1))
-    except (CellError, KeyError, TypeError, ValueError) as error:
+    except (AttributeError, CellError, KeyError, TypeError, ValueError) as error:
         message = f"A Frappe document is missing or malformed: {type(error).__name__}."
         raise HrReadError(FailureCode.RESPONSE_INVALID, message) from error
     if len(shifts) > MAX_SHIFT_COUNT:
