@@ -31,6 +31,10 @@ def insert_rows(rows: Sequence[Model]) -> None:
 
 def save_fields(rows: Sequence[Model], attribute_names: Sequence[str]) -> None:
     """Update `attribute_names` of `rows`. `bulk_update` is slower, as it builds a CASE branch per value."""
+    first_values = {name: getattr(rows[0], name) for name in attribute_names}
+    if all(getattr(row, name) == value for row in rows for name, value in first_values.items()):
+        type(rows[0])._default_manager.filter(pk__in=[row.pk for row in rows]).update(**first_values)
+        return
     connection = connections[DEFAULT_DB_ALIAS]
     quote_name = connection.ops.quote_name
     options = rows[0]._meta

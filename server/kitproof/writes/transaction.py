@@ -10,6 +10,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from kitproof.audit.services import AuditEvent, append_audit_entries
+from kitproof.core.bulk import insert_rows, save_fields
 from kitproof.core.errors import NotFoundError
 from kitproof.core.models import Entity, WriteCounter
 from kitproof.core.naming import convert_to_camel_case
@@ -19,8 +20,6 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 EntityType = TypeVar("EntityType", bound=Entity)
-
-BATCH_SIZE = 1000
 
 
 def begin_write(actor: "User") -> AbstractContextManager["Write"]:
@@ -62,16 +61,6 @@ def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]
     }
 
 
-def save_fields(rows: Sequence[Entity], field_names: Sequence[str]) -> None:
-    manager = type(rows[0]).unscoped
-    first_values = {name: getattr(rows[0], name) for name in field_names}
-    if all(getattr(row, name) == value for row in rows for name, value in first_values.items()):
-        # `bulk_update` builds a CASE branch for each row, which is several times slower.
-        manager.filter(pk__in=[row.pk for row in rows]).update(**first_values)
-    else:
-        manager.bulk_update(rows, field_names, batch_size=BATCH_SIZE)
-
-
 class Write:
     """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
 
@@ -94,8 +83,7 @@ class Write:
 
     def create_rows(self, rows: Sequence[Entity], *, action: str = "created") -> None:
         """Insert `rows`, all of one model."""
-        if rows:
-            type(rows[0]).unscoped.bulk_create(rows, batch_size=BATCH_SIZE)
+        insert_rows(rows)
         for row in rows:
             self.audit_action(row, action, after=build_audit_values(row, read_field_values(row)))
             self.announce_change(row)

@@ -1,0 +1,47 @@
+from uuid import uuid4
+
+from django.utils import timezone
+
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.checklists.tests.factories import create_template
+from kitproof.core.bulk import MIN_BULK_ROW_COUNT
+from kitproof.writes.transaction import begin_write, read_field_values
+
+TEXT_WITH_ESCAPES = 'tab\t newline\n backslash\\N quote" percent%s Ł'
+
+
+def create_assets(tenant):
+    values = {
+        "organisation": tenant.organisation,
+        "site": tenant.site,
+        "template": create_template(tenant),
+        "name": TEXT_WITH_ESCAPES,
+        "photo_keys": [uuid4()],
+        "status": AssetStatus.OUT_OF_SERVICE,
+        "last_check": {"templateName": TEXT_WITH_ESCAPES},
+        "interval_days": 7,
+        "next_due_at": timezone.now(),
+    }
+    assets = [Asset(asset_tag=f"{index:04}", **values) for index in range(MIN_BULK_ROW_COUNT)]
+    with begin_write(tenant.admin) as write:
+        write.create_rows(assets)
+    return assets
+
+
+def load_stored_values():
+    return list(Asset.unscoped.order_by("asset_tag").values())
+
+
+def test_large_insert_stores_every_value(tenant):
+    assets = create_assets(tenant)
+
+    assert load_stored_values() == [read_field_values(asset) for asset in assets]
+
+
+def test_update_stores_each_rows_own_values(tenant):
+    assets = create_assets(tenant)
+
+    with begin_write(tenant.admin) as write:
+        write.update_rows((asset, {"photo_keys": [uuid4()], "last_check": None}) for asset in assets)
+
+    assert load_stored_values() == [read_field_values(asset) for asset in assets]
