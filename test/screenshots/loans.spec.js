@@ -61,6 +61,8 @@ test('an extended loan', async ({page}) => {
   await captureScreen(page, 'loans-of-asset');
   await openItem(page, /Łukasz.*On loan/);
   await captureScreen(page, 'loans-record-open');
+  await getText(page, 'No notes yet.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'loans-record-extended');
   await pressButton(page, 'Extend');
   await captureScreen(page, 'loans-extend');
 });
@@ -118,7 +120,7 @@ test('Staff request equipment', async ({page}) => {
   await openDemoAsset(page, 'PT-044');
   await captureScreen(page, 'loans-asset-actions');
   await pressButton(page, 'Request');
-  await page.getByRole('radio', {name: 'Choose a date'}).click();
+  await page.getByRole('radio', {name: 'Other date'}).click();
   await fillField(page, 'What is it for?', 'Cutting rebar in bay 2');
   await captureScreen(page, 'loans-request-form');
 });

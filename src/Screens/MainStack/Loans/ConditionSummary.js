@@ -14,11 +14,12 @@ export const ConditionComparison = ({children}) => (
   <View style={styles.row}>{children}</View>
 );
 
-/** The photo and score of one handover or return. `children` follows the score. */
+/** The photo and score of one handover or return. `placeholder` replaces a null score. */
 const ConditionSummary = ({
   label,
   condition: {photoKeys, score},
   isWorse = false,
+  placeholder,
   children,
 }) => {
   const {t} = useTranslation();
@@ -44,7 +45,9 @@ const ConditionSummary = ({
           )}
         </AppText>
         <AppText variant="label" color={isWorse ? 'danger' : undefined}>
-          {score ? describeCondition(score) : t('loanReturn.notScored')}
+          {score
+            ? describeCondition(score)
+            : (placeholder ?? t('loanReturn.notScored'))}
         </AppText>
       </View>
       {children}

@@ -1,15 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import UnsentBadge from '@components/Badges/UnsentBadge';
-import {formatDateTime, formatDaysAgo, formatTime} from '@utils/dates';
+import {formatDate, formatDaysAgo, formatTime} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import BorrowedAssetCard from './BorrowedAssetCard';
 import LoanBadge from './LoanBadge';
 import {getLoanState, hasConditionFallen} from './loanRules';
 import {useLoanLookups} from './useLoanLookups';
+import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 
 const describeLoanTime = (t, loan, state, timeZone) => {
   if (loan.returnedAt) {
-    return formatDateTime(loan.returnedAt, timeZone);
+    return formatDate(loan.returnedAt, timeZone);
   }
   return state === 'dueToday'
     ? t('loans.byNote', {when: formatTime(loan.dueAt, timeZone)})
@@ -19,6 +20,7 @@ const describeLoanTime = (t, loan, state, timeZone) => {
 const LoanListItem = ({loan, ...cardProps}) => {
   const {t} = useTranslation();
   useCurrentMinute();
+  usePrefetchHandoverPhoto(loan);
   const {timeZone} = useLoanLookups(loan);
   const state = getLoanState(loan, loan.asset, timeZone);
   return (

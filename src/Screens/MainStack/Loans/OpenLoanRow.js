@@ -7,11 +7,13 @@ import {joinDetails} from '@utils/text';
 import LoanBadge from './LoanBadge';
 import {getLoanState} from './loanRules';
 import {useLoanLookups} from './useLoanLookups';
+import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 
 /** `loan` is a result of `listOpenLoans`. */
 const OpenLoanRow = ({loan, onPress}) => {
   const {t} = useTranslation();
   useCurrentMinute();
+  usePrefetchHandoverPhoto(loan);
   const {asset} = loan;
   const {holderText, timeZone} = useLoanLookups(loan);
   const state = getLoanState(loan, asset, timeZone);

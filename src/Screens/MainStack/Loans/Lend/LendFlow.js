@@ -81,7 +81,7 @@ const LendFlow = ({handover, onFinished}) => {
       )}
       {step === 'signature' && (
         <SignatureStep
-          key={terms.assetIds.join()}
+          key={JSON.stringify(terms)}
           title={t('signature.borrower')}
           statement={t('lend.statement', {count: items.length})}
           submitLabel={t('lend.confirm')}

@@ -10,7 +10,6 @@ import {formatDay, formatTime} from '@utils/dates';
 import {describeError} from '@utils/describeError';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
-import {describeUnavailability} from '../loanRules';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
@@ -33,7 +32,7 @@ const OutcomeRow = ({asset, entry}) => {
               `lend.refusals.${entry.errorCode}`,
               describeError({code: entry.errorCode}),
             )
-          : describeUnavailability(asset)
+          : t(`assetStatus.${asset.status}`)
       }
       trailing={
         <StatusBadge fill="danger" icon="cancel" label={t('lend.notLent')} />
@@ -42,7 +41,15 @@ const OutcomeRow = ({asset, entry}) => {
   );
 };
 
-const describeVerdict = (t, {lentCount, assetCount, lentHint}) => {
+const describeVerdict = (t, {lentCount, assetCount, lentHint, unsafeAsset}) => {
+  const refusal = {icon: 'hand-back-right-outline', fill: 'danger'};
+  if (lentCount === assetCount && unsafeAsset) {
+    return {
+      ...refusal,
+      title: t('assetBanner.doNotUse'),
+      message: t('lend.blockedHint', {name: unsafeAsset.name}),
+    };
+  }
   if (lentCount === assetCount) {
     return {
       icon: 'check-bold',
@@ -51,7 +58,6 @@ const describeVerdict = (t, {lentCount, assetCount, lentHint}) => {
       message: lentHint,
     };
   }
-  const refusal = {icon: 'hand-back-right-outline', fill: 'danger'};
   return lentCount === 0
     ? {
         ...refusal,
@@ -93,6 +99,7 @@ const LendResult = ({responses, terms, timeZone}) => {
   const verdict = describeVerdict(t, {
     lentCount: entries.filter(isLent).length,
     assetCount: terms.assetIds.length,
+    unsafeAsset: assets.find(asset => asset.status === 'out_of_service'),
     lentHint: t('lend.lentHint', {
       name: borrowerName,
       day: formatDay(terms.dueAt, timeZone),

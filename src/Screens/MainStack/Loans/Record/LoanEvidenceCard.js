@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
 import FormSection from '@components/Forms/FormSection';
 import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
-import {ConditionComparison} from '../ConditionSummary';
+import ConditionSummary, {ConditionComparison} from '../ConditionSummary';
 import {hasConditionFallen} from '../loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import SignedCondition from './SignedCondition';
@@ -19,13 +20,23 @@ const LoanEvidenceCard = ({loan}) => {
           signatureKey={loan.outSignatureKey}
           signerId={loan.borrowerUserId}
         />
-        {loan.returnCondition && (
+        {loan.returnCondition ? (
           <SignedCondition
             label={t('loanReturn.atReturn')}
             condition={loan.returnCondition}
             isWorse={hasConditionFallen(loan)}
             signatureKey={loan.returnSignatureKey}
             signerId={loan.returnSignerId}
+          />
+        ) : (
+          <ConditionSummary
+            label={t('loanReturn.atReturn')}
+            condition={EMPTY_CONDITION}
+            placeholder={t(
+              loan.returnedAt
+                ? 'loanRecord.notSigned'
+                : 'loanRecord.notReturned',
+            )}
           />
         )}
         {loan.duplicateReturns.map(

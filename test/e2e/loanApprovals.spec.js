@@ -1,0 +1,84 @@
+const {listRecords} = require('./support/api');
+const {
+  fillField,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  signInUser,
+} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+const {
+  createLoan,
+  pressAssetAction,
+  recordCondition,
+  signAndConfirm,
+} = require('./support/loans');
+
+test('Staff request an asset and collect it once it is approved', async ({
+  page,
+  otherPage,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, staff);
+  await signInUser(otherPage, admin);
+
+  await pressAssetAction(page, asset, 'Request');
+  await pressButton(page, 'Send request');
+  await openTab(otherPage, 'Loans');
+  await openTab(otherPage, 'Requests');
+  await otherPage.getByRole('button', {name: 'Waiting'}).click();
+  await pressButton(otherPage, 'Approve');
+  await pressButton(page, 'Collect');
+  await pressButton(page, 'Continue');
+  await recordCondition(page, asset, photo);
+  await signAndConfirm(page, 'Confirm loan');
+
+  await expect(getText(page, 'Loan recorded')).toBeVisible();
+  await expect
+    .poll(() => listRecords(staff, '/loans'))
+    .toMatchObject([{issuedBy: admin.id}]);
+});
+
+test('a Supervisor declines a request with a reason', async ({
+  page,
+  supervisor,
+  staff,
+  asset,
+}) => {
+  const {id} = await staff.sendRequest('POST /loan-requests', {
+    assetId: asset.id,
+    dueAt: asset.nextDueAt,
+  });
+  await signInUser(page, supervisor);
+  await openLink(page, `kitproof://loan-requests/${id}`);
+
+  await pressButton(page, 'Decline');
+  await fillField(page, 'Reason', 'Booked all week');
+  await pressButton(page, 'Decline request');
+
+  await expect(getText(page, 'Request declined')).toBeVisible();
+  expect(await listRecords(staff, '/loan-requests')).toMatchObject([
+    {status: 'declined', decisionReason: 'Booked all week'},
+  ]);
+});
+
+test('an extension is listed on the loan beside the signed date', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const {id} = await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://loans/${id}`);
+
+  await pressButton(page, 'Extend');
+  await pressButton(page, 'Extend loan');
+
+  await expect(getText(page, 'Extended to')).toBeVisible();
+  await expect(getText(page, 'Due date as signed')).toBeVisible();
+});
