@@ -3,6 +3,109 @@ info:
   title: Kitproof API
   version: 1.0.0
 paths:
+  /analytics:
+    get:
+      operationId: analytics_retrieve
+      description: '`teamId` selects the inspections of the team''s members and the
+        assets it is responsible for.'
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Analytics'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/idle-assets:
+    get:
+      operationId: analytics_idle_assets_list
+      description: List the assets that were not on loan at any time in the period.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /annotations:
     get:
       operationId: annotations_list
@@ -319,6 +422,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/{id}/lifecycle:
+    get:
+      operationId: assets_lifecycle_retrieve
+      description: Return the asset's latest condition scores and its hours on loan
+        by week.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssetLifecycle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/{id}/reference-photos:
     post:
       operationId: assets_reference_photos_create
@@ -478,6 +610,12 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: creditedTeamId
+        schema:
+          type: string
+          format: uuid
+        description: Assigned to the team, or matches `userId` for a current member.
       - name: cursor
         required: false
         in: query
@@ -489,6 +627,10 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: isCancelled
+        schema:
+          type: boolean
       - in: query
         name: isCompletedLate
         schema:
@@ -2393,6 +2535,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /performance:
+    get:
+      operationId: performance_retrieve
+      description: Return the rates and counts of each user and team, ordered by name.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - performance
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Performance'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recognise:
     post:
       operationId: recognise_create
@@ -3353,6 +3540,27 @@ components:
           type: string
       required:
       - access
+    Analytics:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        compliance:
+          $ref: '#/components/schemas/Compliance'
+        inspections:
+          $ref: '#/components/schemas/InspectionFigures'
+        downtime:
+          $ref: '#/components/schemas/AssetDuration'
+        resolution:
+          $ref: '#/components/schemas/ResolutionTimes'
+        utilisation:
+          $ref: '#/components/schemas/Utilisation'
+      required:
+      - compliance
+      - downtime
+      - inspections
+      - resolution
+      - utilisation
     Annotation:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -3631,6 +3839,37 @@ components:
       - status
       - statusChangedAt
       - templateId
+    AssetDuration:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        hours:
+          type: number
+          format: double
+        assetCount:
+          type: integer
+        mostFrequentAssets:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetFrequency'
+      required:
+      - assetCount
+      - hours
+      - mostFrequentAssets
+    AssetFrequency:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assetId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+      required:
+      - assetId
+      - count
     AssetImportRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -3790,6 +4029,22 @@ components:
       - photoKeys
       - siteId
       - templateId
+    AssetLifecycle:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionPoint'
+        usageWeeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/UsageWeek'
+      required:
+      - conditions
+      - usageWeeks
     AssetPreview:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -4222,6 +4477,33 @@ components:
       - id
       - record
       - version
+    Compliance:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assetCount:
+          type: integer
+        inDateCount:
+          type: integer
+        awaitingCheckCount:
+          type: integer
+        overdueCount:
+          type: integer
+        outOfServiceCount:
+          type: integer
+        inDateRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+      required:
+      - assetCount
+      - awaitingCheckCount
+      - inDateCount
+      - inDateRate
+      - outOfServiceCount
+      - overdueCount
     Condition:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -4243,6 +4525,19 @@ components:
           default: ''
           maxLength: 2000
       required:
+      - score
+    ConditionPoint:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assessedAt:
+          type: string
+          format: date-time
+        score:
+          type: integer
+      required:
+      - assessedAt
       - score
     ConditionRequest:
       type: object
@@ -4364,6 +4659,18 @@ components:
       - code
       - fieldErrors
       - message
+    FailedItem:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        itemLabel:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - itemLabel
     Health:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -4835,6 +5142,37 @@ components:
       - templateId
       - templateVersion
       - userId
+    InspectionFigures:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        totalCount:
+          type: integer
+        failedCount:
+          type: integer
+        verifiedCount:
+          type: integer
+        verifiedRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionWeek'
+        mostFailedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/FailedItem'
+      required:
+      - failedCount
+      - mostFailedItems
+      - totalCount
+      - verifiedCount
+      - verifiedRate
+      - weeks
     InspectionInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -4912,6 +5250,23 @@ components:
       - submittedAt
       - templateId
       - templateVersion
+    InspectionWeek:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        startDate:
+          type: string
+          format: date
+          description: A Monday. It may precede the period.
+        passedCount:
+          type: integer
+        failedCount:
+          type: integer
+      required:
+      - failedCount
+      - passedCount
+      - startDate
     Issue:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -6267,6 +6622,128 @@ components:
         active:
           type: boolean
           description: False ends the user's sessions.
+    Performance:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        total:
+          $ref: '#/components/schemas/PerformanceFigures'
+        teams:
+          type: array
+          items:
+            $ref: '#/components/schemas/PerformanceRow'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/PerformanceRow'
+      required:
+      - teams
+      - total
+      - users
+    PerformanceFigures:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assignedCount:
+          type: integer
+          description: Due in the period and not cancelled.
+        doneCount:
+          type: integer
+        onTimeCount:
+          type: integer
+        notYetDueCount:
+          type: integer
+        inspectionCount:
+          type: integer
+        inspectionWithFailedItemCount:
+          type: integer
+        assessedItemCount:
+          type: integer
+        failedItemCount:
+          type: integer
+        completionRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        onTimeRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        failedItemRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+      required:
+      - assessedItemCount
+      - assignedCount
+      - completionRate
+      - doneCount
+      - failedItemCount
+      - failedItemRate
+      - inspectionCount
+      - inspectionWithFailedItemCount
+      - notYetDueCount
+      - onTimeCount
+      - onTimeRate
+    PerformanceRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assignedCount:
+          type: integer
+          description: Due in the period and not cancelled.
+        doneCount:
+          type: integer
+        onTimeCount:
+          type: integer
+        notYetDueCount:
+          type: integer
+        inspectionCount:
+          type: integer
+        inspectionWithFailedItemCount:
+          type: integer
+        assessedItemCount:
+          type: integer
+        failedItemCount:
+          type: integer
+        completionRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        onTimeRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        failedItemRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        id:
+          type: string
+          format: uuid
+          description: The id of the user or team.
+      required:
+      - assessedItemCount
+      - assignedCount
+      - completionRate
+      - doneCount
+      - failedItemCount
+      - failedItemRate
+      - id
+      - inspectionCount
+      - inspectionWithFailedItemCount
+      - notYetDueCount
+      - onTimeCount
+      - onTimeRate
     PushTokenRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6392,6 +6869,25 @@ components:
           maxItems: 10
       required:
       - note
+    ResolutionTimes:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        resolvedCount:
+          type: integer
+        meanHours:
+          type: number
+          format: double
+          nullable: true
+        severities:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeverityResolution'
+      required:
+      - meanHours
+      - resolvedCount
+      - severities
     SessionTokens:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6407,6 +6903,28 @@ components:
       - access
       - refresh
       - user
+    SeverityResolution:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        severity:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+        resolvedCount:
+          type: integer
+        meanHours:
+          type: number
+          format: double
+      required:
+      - meanHours
+      - resolvedCount
+      - severity
     Shift:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -6898,6 +7416,20 @@ components:
           maxLength: 256
       required:
       - temporaryPassword
+    UsageWeek:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        startDate:
+          type: string
+          format: date
+        loanHours:
+          type: number
+          format: double
+      required:
+      - loanHours
+      - startDate
     User:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -6961,6 +7493,33 @@ components:
       - role
       - status
       - teamIds
+    Utilisation:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        hours:
+          type: number
+          format: double
+        assetCount:
+          type: integer
+        mostFrequentAssets:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetFrequency'
+        rate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        idleAssetCount:
+          type: integer
+      required:
+      - assetCount
+      - hours
+      - idleAssetCount
+      - mostFrequentAssets
+      - rate
   securitySchemes:
     accessToken:
       type: http

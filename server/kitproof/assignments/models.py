@@ -63,7 +63,12 @@ class Assignment(TenantEntity):
             ),
         ]
         indexes = [
-            models.Index(fields=["organisation", "due_at", "id"], name="assignment_due_index"),
+            # `include` lets analytics use an index-only scan.
+            models.Index(
+                fields=["organisation", "due_at", "id"],
+                include=["completed_at", "site", "team", "assignee_user", "completed_by", "status"],
+                name="assignment_due_index",
+            ),
             models.Index(fields=["site", "due_at", "id"], name="assignment_site_index"),
             models.Index(fields=["assignee_user", "due_at", "id"], name="assignment_user_index"),
             models.Index(fields=["team", "due_at", "id"], name="assignment_team_index"),

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.date_range_filters import SiteDateRangeFilterSet
 from kitproof.core.condition_filter import ConditionFilter
-from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
+from kitproof.inspections.models import HAS_FAILED_ITEMS, NEEDS_REVIEW, Inspection, InspectionResult
 
 
 class InspectionFilterSet(SiteDateRangeFilterSet):
@@ -18,7 +18,7 @@ class InspectionFilterSet(SiteDateRangeFilterSet):
     team_id = filters.UUIDFilter(method="filter_team", help_text="Checks by the team's current members.")
     result = filters.ChoiceFilter(choices=InspectionResult.choices)
     location_verified = filters.BooleanFilter()
-    has_failed_items = ConditionFilter(~Q(failed_item_labels=[]))
+    has_failed_items = ConditionFilter(HAS_FAILED_ITEMS)
     needs_review = ConditionFilter(NEEDS_REVIEW, help_text="Failed, unverified or flagged, and not reviewed.")
 
     def filter_team(self, rows: QuerySet[Inspection], name: str, team_id: UUID) -> QuerySet[Inspection]:

@@ -16,6 +16,7 @@ class InspectionResult(models.TextChoices):
 
 # A flag that is raised after a review, such as missing media, needs another review.
 NEEDS_REVIEW = Q(result=InspectionResult.FAIL, reviewed_at=None) | ~Q(flags__contained_by=F("reviewed_flags"))
+HAS_FAILED_ITEMS = ~Q(failed_item_labels=[])
 
 
 class Inspection(SharedEntity, FieldRecord):
@@ -56,7 +57,17 @@ class Inspection(SharedEntity, FieldRecord):
 
     class Meta:
         indexes = [
-            models.Index(fields=["organisation", "checked_at", "id"], name="inspection_time_index"),
+            # `include` lets analytics use an index-only scan.
+            models.Index(
+                fields=["organisation", "checked_at", "id"],
+                include=["site", "author", "assessed_item_count", "location_verified", "result"],
+                name="inspection_time_index",
+            ),
+            models.Index(
+                fields=["organisation", "checked_at"],
+                condition=HAS_FAILED_ITEMS,
+                name="inspection_failed_item_index",
+            ),
             models.Index(fields=["asset", "checked_at", "id"], name="inspection_asset_index"),
             models.Index(fields=["site", "checked_at", "id"], name="inspection_site_index"),
             models.Index(fields=["author", "checked_at", "id"], name="inspection_author_index"),

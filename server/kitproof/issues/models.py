@@ -6,6 +6,7 @@ from django.db.models.functions import Upper
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
+from kitproof.core.intervals import build_interval_end
 from kitproof.core.models import FieldRecord, SharedEntity
 
 
@@ -52,5 +53,11 @@ class Issue(SharedEntity, FieldRecord):
             GinIndex(OpClass(Upper("description"), name="gin_trgm_ops"), name="issue_search_index"),
             models.Index(
                 fields=["organisation", "id"], condition=Q(resolved_at=None), name="issue_unresolved_index"
+            ),
+            models.Index(
+                "organisation",
+                build_interval_end("resolved_at"),
+                include=["reported_at", "resolved_at", "asset", "site", "is_blocking", "severity"],
+                name="issue_interval_index",
             ),
         ]

@@ -4,6 +4,7 @@ from django.db.models import Q
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core import audiences
+from kitproof.core.intervals import build_interval_end
 from kitproof.core.models import FieldRecord, TenantEntity
 
 MIN_SIGNATURE_POINT_COUNT = 10
@@ -125,6 +126,12 @@ class Loan(BorrowerEntity, FieldRecord):
             models.Index(fields=["borrower_user", "out_at", "id"], name="loan_borrower_index"),
             models.Index(fields=["asset"], condition=Q(returned_at=None), name="loan_open_index"),
             models.Index(fields=["due_at"], condition=Q(status="active"), name="loan_due_index"),
+            models.Index(
+                "organisation",
+                build_interval_end("returned_at"),
+                include=["out_at", "returned_at", "asset", "site"],
+                name="loan_interval_index",
+            ),
         ]
 
 

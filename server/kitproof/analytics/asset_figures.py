@@ -1,0 +1,74 @@
+from typing import Any
+
+from django.db.models import Count, Exists, F, OuterRef, Q, QuerySet
+
+from kitproof.analytics.arithmetic import compute_ratio, convert_to_hours
+from kitproof.analytics.intervals import build_duration_sum, filter_intervals, remove_overlaps
+from kitproof.analytics.scope import Scope
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.issues.models import Issue
+from kitproof.loans.models import Loan
+
+MAX_LISTED_ASSET_COUNT = 3
+
+
+def compute_compliance(scope: Scope) -> dict[str, Any]:
+    """Classify the assets as they are at `scope.now`. The period does not apply."""
+    is_out_of_service = Q(status=AssetStatus.OUT_OF_SERVICE)
+    is_overdue = Q(next_due_at__lt=scope.now)
+    is_awaiting_check = Q(last_check_at=None) | Q(last_check_at__lt=F("returned_to_service_at"))
+    assets = scope.get_assets().filter(archived_at=None)
+    counts = assets.aggregate(
+        asset_count=Count("*"),
+        out_of_service_count=Count("id", filter=is_out_of_service),
+        overdue_count=Count("id", filter=~is_out_of_service & is_overdue),
+        awaiting_check_count=Count("id", filter=~is_out_of_service & ~is_overdue & is_awaiting_check),
+    )
+    asset_count = counts.pop("asset_count")
+    in_date_count = asset_count - sum(counts.values())
+    return {
+        **counts,
+        "asset_count": asset_count,
+        "in_date_count": in_date_count,
+        "in_date_rate": compute_ratio(in_date_count, asset_count),
+    }
+
+
+def compute_downtime(scope: Scope) -> dict[str, Any]:
+    issues = scope.get_asset_records(Issue).filter(is_blocking=True)
+    return summarise_intervals(filter_intervals(issues, scope, "reported_at", "resolved_at"), scope)
+
+
+def compute_utilisation(scope: Scope) -> dict[str, Any]:
+    summary = summarise_intervals(get_loan_intervals(scope), scope)
+    registered_duration = build_duration_sum(*scope.build_elapsed_range(), "created_at", "archived_at")
+    registered_hours = convert_to_hours(scope.get_assets().aggregate(total=registered_duration)["total"])
+    # A loan stays with its site when the asset moves, so a site's loans can exceed `registered_hours`.
+    rate = compute_ratio(min(summary["hours"], registered_hours), registered_hours)
+    return {**summary, "rate": rate, "idle_asset_count": get_idle_assets(scope).count()}
+
+
+def get_idle_assets(scope: Scope) -> QuerySet[Asset]:
+    loans = filter_intervals(
+        Loan.get_organisation_rows(scope.organisation_id), scope, "out_at", "returned_at"
+    )
+    return scope.get_assets().filter(
+        ~Exists(loans.filter(asset=OuterRef("pk"))), scope.build_end_filter("created_at"), archived_at=None
+    )
+
+
+def get_loan_intervals(scope: Scope) -> QuerySet[Loan]:
+    return filter_intervals(scope.get_asset_records(Loan), scope, "out_at", "returned_at")
+
+
+def summarise_intervals(intervals: QuerySet[Any], scope: Scope) -> dict[str, Any]:
+    totals = remove_overlaps(intervals).aggregate(
+        duration=build_duration_sum(*scope.build_elapsed_range()),
+        asset_count=Count("asset_id", distinct=True),
+    )
+    counts_by_asset = intervals.values("asset_id").annotate(count=Count("*")).order_by("-count", "asset_id")
+    return {
+        "hours": convert_to_hours(totals["duration"]),
+        "asset_count": totals["asset_count"],
+        "most_frequent_assets": list(counts_by_asset[:MAX_LISTED_ASSET_COUNT]),
+    }

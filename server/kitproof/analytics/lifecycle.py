@@ -1,0 +1,55 @@
+"""The figures of one asset. Every role reads them, so they identify no loan and no user."""
+
+from operator import itemgetter
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from django.db.models import Value
+from django.utils import timezone
+
+from kitproof.analytics.arithmetic import convert_to_hours
+from kitproof.analytics.intervals import build_duration_sum, filter_intervals, remove_overlaps
+from kitproof.analytics.scope import Scope
+from kitproof.analytics.weeks import WEEK, list_week_start_dates
+from kitproof.assets.models import Asset
+from kitproof.core.times import get_start_of_day
+
+MAX_CONDITION_COUNT = 20
+USAGE_WEEK_COUNT = 10
+
+
+def list_conditions(asset: Asset) -> list[dict[str, Any]]:
+    """Return the latest final scores of inspections, handovers and returns, oldest first."""
+    inspections = asset.inspections.order_by("-checked_at")
+    loans = asset.loans.order_by("-out_at")
+    sources = [
+        inspections.values_list("checked_at", "ai_condition__score"),
+        loans.values_list("out_at", "out_condition__score"),
+        loans.filter(return_condition__isnull=False).values_list("returned_at", "return_condition__score"),
+    ]
+    conditions = [
+        {"assessed_at": assessed_at, "score": score}
+        for source in sources
+        for assessed_at, score in source[:MAX_CONDITION_COUNT]
+    ]
+    return sorted(conditions, key=itemgetter("assessed_at"))[-MAX_CONDITION_COUNT:]
+
+
+def list_usage_weeks(asset: Asset) -> list[dict[str, Any]]:
+    time_zone = asset.site.time_zone
+    today = timezone.localdate(timezone=ZoneInfo(time_zone))
+    start_dates = list_week_start_dates(today - (USAGE_WEEK_COUNT - 1) * WEEK, today)
+    scope = Scope(asset.organisation_id, start_dates[0], today, asset.site)
+    loans = filter_intervals(asset.loans.all(), scope, "out_at", "returned_at")
+    duration_sums = {
+        f"week_{index}": build_duration_sum(
+            Value(get_start_of_day(start_date, time_zone)),
+            Value(min(get_start_of_day(start_date + WEEK, time_zone), scope.now)),
+        )
+        for index, start_date in enumerate(start_dates)
+    }
+    durations = remove_overlaps(loans).aggregate(**duration_sums)
+    return [
+        {"start_date": start_date, "loan_hours": convert_to_hours(durations[alias])}
+        for start_date, alias in zip(start_dates, duration_sums, strict=True)
+    ]

@@ -1,0 +1,137 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from kitproof.accounts.date_range_filters import DATE_VALIDATORS
+from kitproof.accounts.models import Site, Team
+from kitproof.core.errors import RequestError
+from kitproof.core.fields import RelatedIdField
+from kitproof.core.serializers import CamelCaseSerializer
+from kitproof.issues.models import Severity
+
+MAX_PERIOD_DAYS = 731
+
+
+class ScopeSerializer(CamelCaseSerializer):
+    start_date = serializers.DateField(validators=DATE_VALIDATORS)
+    end_date = serializers.DateField(validators=DATE_VALIDATORS, help_text="Inclusive.")
+    site_id = RelatedIdField(Site, source="site", required=False)
+    team_id = RelatedIdField(Team, source="team", required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
+        if day_count < 1:
+            raise serializers.ValidationError({"endDate": "endDate must not precede startDate."})
+        if day_count > MAX_PERIOD_DAYS:
+            message = f"startDate to endDate spans {day_count} days; the limit is {MAX_PERIOD_DAYS}."
+            raise RequestError("period_too_long", message, field_name="endDate")
+        return attrs
+
+
+class RateField(serializers.FloatField):
+    def __init__(self) -> None:
+        super().__init__(allow_null=True, help_text="From 0 to 1. Null if the denominator is zero.")
+
+
+class PerformanceFiguresSerializer(CamelCaseSerializer):
+    assigned_count = serializers.IntegerField(help_text="Due in the period and not cancelled.")
+    done_count = serializers.IntegerField()
+    on_time_count = serializers.IntegerField()
+    not_yet_due_count = serializers.IntegerField()
+    inspection_count = serializers.IntegerField()
+    inspection_with_failed_item_count = serializers.IntegerField()
+    assessed_item_count = serializers.IntegerField()
+    failed_item_count = serializers.IntegerField()
+    completion_rate = RateField()
+    on_time_rate = RateField()
+    failed_item_rate = RateField()
+
+
+class PerformanceRowSerializer(PerformanceFiguresSerializer):
+    id = serializers.UUIDField(help_text="The id of the user or team.")
+
+
+class PerformanceSerializer(CamelCaseSerializer):
+    total = PerformanceFiguresSerializer()
+    teams = PerformanceRowSerializer(many=True)
+    users = PerformanceRowSerializer(many=True)
+
+
+class ComplianceSerializer(CamelCaseSerializer):
+    asset_count = serializers.IntegerField()
+    in_date_count = serializers.IntegerField()
+    awaiting_check_count = serializers.IntegerField()
+    overdue_count = serializers.IntegerField()
+    out_of_service_count = serializers.IntegerField()
+    in_date_rate = RateField()
+
+
+class InspectionWeekSerializer(CamelCaseSerializer):
+    start_date = serializers.DateField(help_text="A Monday. It may precede the period.")
+    passed_count = serializers.IntegerField()
+    failed_count = serializers.IntegerField()
+
+
+class FailedItemSerializer(CamelCaseSerializer):
+    item_label = serializers.CharField(source="label")
+    count = serializers.IntegerField()
+
+
+class InspectionFiguresSerializer(CamelCaseSerializer):
+    total_count = serializers.IntegerField()
+    failed_count = serializers.IntegerField()
+    verified_count = serializers.IntegerField()
+    verified_rate = RateField()
+    weeks = InspectionWeekSerializer(many=True)
+    most_failed_items = FailedItemSerializer(many=True)
+
+
+class AssetFrequencySerializer(CamelCaseSerializer):
+    asset_id = serializers.UUIDField()
+    count = serializers.IntegerField()
+
+
+class AssetDurationSerializer(CamelCaseSerializer):
+    hours = serializers.FloatField()
+    asset_count = serializers.IntegerField()
+    most_frequent_assets = AssetFrequencySerializer(many=True)
+
+
+class UtilisationSerializer(AssetDurationSerializer):
+    rate = RateField()
+    idle_asset_count = serializers.IntegerField()
+
+
+class SeverityResolutionSerializer(CamelCaseSerializer):
+    severity = serializers.ChoiceField(Severity.choices)
+    resolved_count = serializers.IntegerField()
+    mean_hours = serializers.FloatField()
+
+
+class ResolutionTimesSerializer(CamelCaseSerializer):
+    resolved_count = serializers.IntegerField()
+    mean_hours = serializers.FloatField(allow_null=True)
+    severities = SeverityResolutionSerializer(many=True)
+
+
+class AnalyticsSerializer(CamelCaseSerializer):
+    compliance = ComplianceSerializer()
+    inspections = InspectionFiguresSerializer()
+    downtime = AssetDurationSerializer()
+    resolution = ResolutionTimesSerializer()
+    utilisation = UtilisationSerializer()
+
+
+class ConditionPointSerializer(CamelCaseSerializer):
+    assessed_at = serializers.DateTimeField()
+    score = serializers.IntegerField()
+
+
+class UsageWeekSerializer(CamelCaseSerializer):
+    start_date = serializers.DateField()
+    loan_hours = serializers.FloatField()
+
+
+class AssetLifecycleSerializer(CamelCaseSerializer):
+    conditions = ConditionPointSerializer(many=True)
+    usage_weeks = UsageWeekSerializer(many=True)

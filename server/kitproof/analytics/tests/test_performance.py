@@ -1,0 +1,164 @@
+import pytest
+
+from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.analytics.tests.history import (
+    NOVEMBER,
+    fetch_json,
+    record_answers,
+    record_assignment,
+    register_asset,
+)
+from kitproof.assignments.services import cancel_assignment
+from kitproof.assignments.tests.factories import create_staff_team
+
+DUE_AT = "2026-10-12 16:00"
+LATE_AT = "2026-10-12 16:01"
+
+
+def fetch_row(tenant, subject, **query):
+    body = fetch_json(tenant, "/performance", **query)
+    return next((row for row in body["users"] + body["teams"] if row["id"] == str(subject.id)), None)
+
+
+@pytest.fixture
+def team(tenant):
+    """Its member has four assignments: two done on time, one done late and one not done."""
+    team = create_staff_team(tenant)
+    record_assignment(tenant, DUE_AT, DUE_AT)
+    record_assignment(tenant, DUE_AT, "2026-10-11 09:00", team=team)
+    record_assignment(tenant, DUE_AT, LATE_AT)
+    record_assignment(tenant, DUE_AT)
+    return team
+
+
+def test_completion_rate_is_done_over_assigned(tenant, team):
+    row = fetch_row(tenant, tenant.staff)
+
+    assert (row["doneCount"], row["assignedCount"], row["completionRate"]) == (3, 4, 0.75)
+
+
+def test_on_time_rate_is_done_by_due_time_over_done(tenant, team):
+    row = fetch_row(tenant, tenant.staff)
+
+    assert (row["onTimeCount"], row["onTimeRate"]) == (2, 2 / 3)
+
+
+def test_failed_item_rate_excludes_not_applicable_answers(tenant):
+    record_answers(tenant, {"Guard": "fail", "Cable": "fail", "Blade": "pass", "Case": "na"})
+    record_answers(tenant, {"Guard": "pass", "Cable": "pass"})
+
+    row = fetch_row(tenant, tenant.staff)
+
+    assert (row["failedItemCount"], row["assessedItemCount"], row["failedItemRate"]) == (2, 5, 0.4)
+
+
+def test_zero_denominators_give_null_rates(tenant):
+    row = fetch_row(tenant, tenant.staff)
+
+    assert (row["completionRate"], row["onTimeRate"], row["failedItemRate"]) == (None, None, None)
+
+
+def test_cancelled_assignment_is_not_assigned(tenant):
+    cancel_assignment(actor=tenant.supervisor, assignment=record_assignment(tenant, DUE_AT))
+
+    assert fetch_row(tenant, tenant.staff)["assignedCount"] == 0
+
+
+def test_only_open_future_assignments_are_not_yet_due(tenant):
+    record_assignment(tenant, "2026-11-03 09:00")
+    record_assignment(tenant, "2026-11-05 09:00")
+    record_assignment(tenant, "2026-11-05 09:00", "2026-11-04 09:00")
+
+    row = fetch_row(tenant, tenant.staff, **NOVEMBER)
+
+    assert (row["assignedCount"], row["notYetDueCount"]) == (3, 1)
+
+
+def test_assignment_done_by_a_colleague_counts_for_its_assignee(tenant):
+    record_assignment(tenant, DUE_AT, DUE_AT, author=tenant.supervisor)
+
+    assert [fetch_row(tenant, user)["doneCount"] for user in (tenant.staff, tenant.supervisor)] == [1, 0]
+
+
+def test_team_counts_its_own_and_its_members_assignments_once(tenant, team):
+    record_assignment(tenant, DUE_AT, team=team)
+    record_assignment(tenant, DUE_AT, user=tenant.supervisor)
+
+    row = fetch_row(tenant, team)
+
+    assert (row["assignedCount"], row["completionRate"]) == (5, 0.6)
+
+
+def test_total_counts_a_member_of_two_teams_once(tenant, team):
+    create_staff_team(tenant)
+
+    assert fetch_json(tenant, "/performance")["total"]["assignedCount"] == 4
+
+
+def test_team_filter_keeps_only_its_members(tenant, team):
+    record_assignment(tenant, DUE_AT, user=tenant.supervisor)
+
+    body = fetch_json(tenant, "/performance", teamId=team.id)
+
+    assert [row["id"] for row in body["users"]] == [str(tenant.staff.id)]
+    assert body["total"]["assignedCount"] == 4
+
+
+def test_site_filter_keeps_only_its_assignments(tenant, team):
+    site = SiteFactory(organisation=tenant.organisation)
+    record_assignment(tenant, DUE_AT, asset=register_asset(tenant, site=site))
+
+    assert fetch_row(tenant, tenant.staff, siteId=site.id)["assignedCount"] == 1
+
+
+def test_users_are_ordered_by_name(tenant, team):
+    first_user = tenant.create_user(name="Aaron Bell")
+
+    assert fetch_json(tenant, "/performance")["users"][0]["id"] == str(first_user.id)
+
+
+def test_deactivated_user_is_listed_only_for_a_period_with_their_records(tenant):
+    record_assignment(tenant, DUE_AT, DUE_AT)
+    tenant.staff.is_active = False
+    tenant.staff.save()
+
+    assert fetch_row(tenant, tenant.staff)["doneCount"] == 1
+    assert fetch_row(tenant, tenant.staff, **NOVEMBER) is None
+
+
+@pytest.mark.parametrize(
+    ("count_name", "path", "team_parameter", "query", "expected_counts"),
+    [
+        ("assignedCount", "/assignments", "creditedTeamId", {"isCancelled": False}, [4, 5]),
+        ("doneCount", "/assignments", "creditedTeamId", {"status": "done"}, [3, 3]),
+        (
+            "onTimeCount",
+            "/assignments",
+            "creditedTeamId",
+            {"status": "done", "isCompletedLate": False},
+            [2, 2],
+        ),
+        ("inspectionCount", "/inspections", "teamId", {}, [4, 4]),
+        ("inspectionWithFailedItemCount", "/inspections", "teamId", {"hasFailedItems": True}, [1, 1]),
+    ],
+)
+def test_count_equals_listed_rows(tenant, team, count_name, path, team_parameter, query, expected_counts):
+    record_assignment(tenant, DUE_AT, team=team)
+    record_assignment(tenant, DUE_AT, DUE_AT, user=tenant.supervisor, author=tenant.supervisor)
+    cancel_assignment(actor=tenant.supervisor, assignment=record_assignment(tenant, DUE_AT))
+    record_answers(tenant, {"Guard": "fail", "Cable": "fail"})
+    subjects = {"userId": tenant.staff, team_parameter: team}
+
+    counts = [fetch_row(tenant, subject)[count_name] for subject in subjects.values()]
+    pages = [fetch_json(tenant, path, **query, **{name: subject.id}) for name, subject in subjects.items()]
+
+    assert counts == [len(page["results"]) for page in pages] == expected_counts
+
+
+def test_query_count_does_not_depend_on_user_count(tenant, team, django_assert_max_num_queries):
+    for _ in range(10):
+        tenant.create_user()
+    fetch_json(tenant, "/performance")
+
+    with django_assert_max_num_queries(7):
+        fetch_json(tenant, "/performance")

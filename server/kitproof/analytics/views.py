@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.analytics import asset_figures, serializers
+from kitproof.analytics.inspection_figures import compute_inspection_figures
+from kitproof.analytics.issue_figures import compute_resolution_times
+from kitproof.analytics.lifecycle import list_conditions, list_usage_weeks
+from kitproof.analytics.performance import compute_performance
+from kitproof.analytics.scope import Scope
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import AssetSerializer
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView, TenantViewSet
+
+
+class ScopedView(BaseView):
+    def validate_scope(self) -> Scope:
+        return Scope(self.user.organisation_id, **self.validate_query(serializers.ScopeSerializer))
+
+
+class PerformanceView(ScopedView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(parameters=[serializers.ScopeSerializer], responses=serializers.PerformanceSerializer)
+    def get(self, request: Request) -> Response:
+        """Return the rates and counts of each user and team, ordered by name."""
+        return Response(serializers.PerformanceSerializer(compute_performance(self.validate_scope())).data)
+
+
+class AnalyticsView(ScopedView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(parameters=[serializers.ScopeSerializer], responses=serializers.AnalyticsSerializer)
+    def get(self, request: Request) -> Response:
+        """`teamId` selects the inspections of the team's members and the assets it is responsible for."""
+        scope = self.validate_scope()
+        figures = {
+            "compliance": asset_figures.compute_compliance(scope),
+            "inspections": compute_inspection_figures(scope),
+            "downtime": asset_figures.compute_downtime(scope),
+            "resolution": compute_resolution_times(scope),
+            "utilisation": asset_figures.compute_utilisation(scope),
+        }
+        return Response(serializers.AnalyticsSerializer(figures).data)
+
+
+class IdleAssetViewSet(ScopedView, TenantViewSet):
+    model = Asset
+    serializer_class = AssetSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.SUPERVISOR}
+
+    @extend_schema(parameters=[serializers.ScopeSerializer])
+    def list(self, request: Request) -> Response:
+        """List the assets that were not on loan at any time in the period."""
+        page = self.paginate_queryset(asset_figures.get_idle_assets(self.validate_scope()))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+
+
+class AssetLifecycleViewSet(TenantViewSet):
+    model = Asset
+    serializer_class = serializers.AssetLifecycleSerializer
+    minimum_roles = {"get_lifecycle": Role.STAFF}
+
+    @action(detail=True, url_path="lifecycle")
+    def get_lifecycle(self, request: Request, pk: UUID) -> Response:
+        """Return the asset's latest condition scores and its hours on loan by week."""
+        asset = self.get_object()
+        return self.build_response(
+            {"conditions": list_conditions(asset), "usage_weeks": list_usage_weeks(asset)}
+        )
