@@ -10,7 +10,7 @@ from tests.access import AccessCase, Call, build_detail_call
 
 def build_period_call(tenant, actor):
     create_assignment(tenant, team=create_staff_team(tenant))
-    create_inspection(tenant, create_returned_loan(tenant).loan.asset, is_failed=True)
+    create_inspection(tenant, create_returned_loan(tenant).asset, is_failed=True)
     today = timezone.localdate()
     return Call(
         query={"startDate": str(today - timedelta(days=7)), "endDate": str(today + timedelta(days=7))}
@@ -24,6 +24,6 @@ ACCESS_CASES = [
     AccessCase(
         "GET /assets/{id}/lifecycle",
         "staff",
-        build_detail_call(lambda tenant: create_returned_loan(tenant).loan.asset),
+        build_detail_call(lambda tenant: create_returned_loan(tenant).asset),
     ),
 ]
