@@ -9,11 +9,24 @@ import {getLocalDay, getWeekPeriod} from './weeks';
 
 const MAX_PAGE_SIZE = 200;
 
+const listShiftsWithPeriod = async (database, period) => ({
+  periodKey: JSON.stringify(period),
+  shifts: await listShifts(database, period),
+});
+
+/** Returns undefined while a new period loads. The previous period's shifts would show as an empty week. */
+const useLocalShifts = period => {
+  const result = useLocalQuery(listShiftsWithPeriod, period);
+  return result?.periodKey === JSON.stringify(period)
+    ? result.shifts
+    : undefined;
+};
+
 /** Reads the working set, or every page from the server for a period before it. */
 const usePeriodShifts = period => {
   const {synchroniseNow} = useSyncEngine();
   const isReplicated = isPeriodReplicated(period.endsAfter);
-  const localShifts = useLocalQuery(listShifts, period);
+  const localShifts = useLocalShifts(period);
   const {items, error, hasMore, loadMore, refreshItems} = useServerList(
     useListShiftsInfiniteQuery(
       {...period, pageSize: MAX_PAGE_SIZE},
