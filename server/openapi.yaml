@@ -422,6 +422,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/{id}/evidence.pdf:
+    get:
+      operationId: assets_evidence.pdf_retrieve
+      description: Return the asset's checks, issues and loans. Too many give 422
+        `evidence_pack_too_large`.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/{id}/lifecycle:
     get:
       operationId: assets_lifecycle_retrieve
@@ -929,20 +973,40 @@ paths:
         schema:
           type: string
       - in: query
-        name: entity
+        name: endDate
         schema:
           type: string
+          format: date
+      - in: query
+        name: entity
+        schema:
+          type: array
+          items:
+            type: string
+        description: Multiple values may be separated by commas.
+        explode: false
+        style: form
       - in: query
         name: entityId
         schema:
           type: string
           format: uuid
+      - in: query
+        name: isSecondary
+        schema:
+          type: boolean
+        description: Uploads, notifications, return signatures and template versions.
       - name: pageSize
         required: false
         in: query
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
       tags:
       - audit-entries
       security:
@@ -963,7 +1027,34 @@ paths:
   /audit-entries/verify:
     get:
       operationId: audit_entries_verify_retrieve
-      description: Recompute the organisation's hash chain.
+      description: Recompute the organisation's hash chain, whole or in steps, and
+        compare a printed head with it.
+      parameters:
+      - in: query
+        name: afterSequence
+        schema:
+          type: integer
+          minimum: 0
+        description: '`nextAfterSequence` of the previous step.'
+      - in: query
+        name: printedHash
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: At least the first 16 digits of the hash in that footer.
+      - in: query
+        name: printedSequence
+        schema:
+          type: integer
+          minimum: 1
+        description: The entry number in a PDF's footer.
+      - in: query
+        name: stepSize
+        schema:
+          type: integer
+          minimum: 1
+        description: Verify at most this many entries. The default is all.
       tags:
       - audit-entries
       security:
@@ -1500,6 +1591,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inspections/{id}/evidence.pdf:
+    get:
+      operationId: inspections_evidence.pdf_retrieve
+      description: Staff may export only their own inspections.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -2063,6 +2183,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /loans/{id}/evidence.pdf:
+    get:
+      operationId: loans_evidence.pdf_retrieve
+      description: Staff may export only a loan on which every signature is their
+        own.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /loans/{id}/extend:
     post:
       operationId: loans_extend_create
@@ -2603,6 +2753,162 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Candidate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{type}.csv:
+    get:
+      operationId: reports_csv_retrieve
+      description: Stream every matching row, oldest first. The export is audited.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: path
+        name: type
+        schema:
+          type: string
+          enum:
+          - audit
+          - inspections
+          - issues
+          - loans
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{type}.pdf:
+    get:
+      operationId: reports_pdf_retrieve
+      description: More than `maxPdfRowCount` rows give 422 `report_too_large`. The
+        export is audited.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: path
+        name: type
+        schema:
+          type: string
+          enum:
+          - audit
+          - inspections
+          - issues
+          - loans
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{type}/count:
+    get:
+      operationId: reports_count_retrieve
+      description: Count the rows that the report would hold.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: path
+        name: type
+        schema:
+          type: string
+          enum:
+          - audit
+          - inspections
+          - issues
+          - loans
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportSize'
           description: ''
         default:
           description: Error
@@ -4268,55 +4574,73 @@ components:
           type: string
           format: date-time
           description: Device time. Defaults to the time of receipt.
+    AuditChange:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        label:
+          type: string
+        before:
+          type: string
+          nullable: true
+          description: Null for a created record.
+        after:
+          type: string
+          nullable: true
+          description: Null for a deleted record.
+      required:
+      - after
+      - before
+      - label
     AuditEntry:
       type: object
-      description: A read-only model representation. List a foreign key in `Meta.fields`
-        as `<name>_id`.
+      description: '`before` and `after` hold the stored values. `sentence` and `changes`
+        are in users'' words.'
       properties:
         id:
           type: string
           format: uuid
-          readOnly: true
         sequence:
           type: integer
-          readOnly: true
         actorId:
           type: string
           format: uuid
-          readOnly: true
           nullable: true
         entity:
           type: string
-          readOnly: true
         entityId:
           type: string
           format: uuid
-          readOnly: true
         action:
           type: string
-          readOnly: true
         assetId:
           type: string
           format: uuid
-          readOnly: true
           nullable: true
         at:
           type: string
           format: date-time
-          readOnly: true
         hash:
           type: string
-          readOnly: true
         before:
           type: object
           additionalProperties: {}
-          readOnly: true
           nullable: true
         after:
           type: object
           additionalProperties: {}
-          readOnly: true
           nullable: true
+        isErased:
+          type: boolean
+        timeZone:
+          type: string
+        sentence:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditChange'
       required:
       - action
       - actorId
@@ -4324,11 +4648,15 @@ components:
       - assetId
       - at
       - before
+      - changes
       - entity
       - entityId
       - hash
       - id
+      - isErased
+      - sentence
       - sequence
+      - timeZone
     BackupRun:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -4439,6 +4767,7 @@ components:
       properties:
         isChainValid:
           type: boolean
+          description: For a step, it covers only that step's entries.
         entryCount:
           type: integer
         headSequence:
@@ -4448,12 +4777,28 @@ components:
         firstInvalidSequence:
           type: integer
           nullable: true
+        nextAfterSequence:
+          type: integer
+          nullable: true
+          description: Null after the last step.
+        printedHeadStatus:
+          enum:
+          - matches
+          - differs
+          - after_head
+          - before_checkpoint
+          - null
+          type: string
+          x-spec-enum-id: eb54ee5a0f6d46b7
+          nullable: true
       required:
       - entryCount
       - firstInvalidSequence
       - headHash
       - headSequence
       - isChainValid
+      - nextAfterSequence
+      - printedHeadStatus
     Change:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6852,6 +7197,18 @@ components:
           type: boolean
       required:
       - isOpen
+    ReportSize:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        rowCount:
+          type: integer
+        maxPdfRowCount:
+          type: integer
+      required:
+      - maxPdfRowCount
+      - rowCount
     ResolutionRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

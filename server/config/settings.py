@@ -53,6 +53,7 @@ INSTALLED_APPS = [
     "kitproof.vision",
     "kitproof.assessment",
     "kitproof.analytics",
+    "kitproof.audit_trail",
     "kitproof.reports",
     "kitproof.privacy",
     "kitproof.operations",

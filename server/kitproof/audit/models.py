@@ -33,6 +33,11 @@ class AuditEntry(models.Model):
             models.Index(fields=["entity_id"], name="audit_entity_id_index"),
             models.Index(fields=["organisation", "entity", "sequence"], name="audit_entity_index"),
             models.Index(fields=["organisation", "at"], name="audit_time_index"),
+            models.Index(
+                fields=["organisation", "sequence"],
+                condition=models.Q(action="payloads_erased"),
+                name="audit_erasure_index",
+            ),
         ]
 
 

@@ -2,39 +2,41 @@ from typing import Any
 
 from rest_framework import serializers
 
-from kitproof.audit.models import AuditEntry
-from kitproof.audit.selectors import parse_visible_payload
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.audit.printed_heads import PrintedHeadStatus, parse_printed_hash
+from kitproof.audit.selectors import ChainLink
+from kitproof.core.serializers import CamelCaseSerializer
 
 
-class AuditEntrySerializer(OutputSerializer):
-    before = serializers.DictField(read_only=True, allow_null=True)
-    after = serializers.DictField(read_only=True, allow_null=True)
+class VerificationQuerySerializer(CamelCaseSerializer):
+    step_size = serializers.IntegerField(
+        min_value=1, required=False, help_text="Verify at most this many entries. The default is all."
+    )
+    after_sequence = serializers.IntegerField(
+        min_value=0, required=False, help_text="`nextAfterSequence` of the previous step."
+    )
+    printed_sequence = serializers.IntegerField(
+        min_value=1, required=False, help_text="The entry number in a PDF's footer."
+    )
+    printed_hash = serializers.CharField(
+        max_length=200, required=False, help_text="At least the first 16 digits of the hash in that footer."
+    )
 
-    class Meta:
-        model = AuditEntry
-        fields = [
-            "id",
-            "sequence",
-            "actor_id",
-            "entity",
-            "entity_id",
-            "action",
-            "asset_id",
-            "at",
-            "hash",
-            "before",
-            "after",
-        ]
-
-    def to_representation(self, instance: Any) -> dict[str, Any]:
-        payload = parse_visible_payload(instance.payload_content, self.context["request"].user)
-        return super().to_representation(instance) | payload
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        sequence, hash_text = attrs.pop("printed_sequence", None), attrs.pop("printed_hash", "")
+        if hash_text and not sequence:
+            raise serializers.ValidationError({"printedSequence": "printedHash needs printedSequence."})
+        try:
+            attrs["printed_head"] = ChainLink(sequence, parse_printed_hash(hash_text)) if sequence else None
+        except ValueError as error:
+            raise serializers.ValidationError({"printedHash": str(error)}) from error
+        return attrs
 
 
 class ChainVerificationSerializer(CamelCaseSerializer):
-    is_chain_valid = serializers.BooleanField()
+    is_chain_valid = serializers.BooleanField(help_text="For a step, it covers only that step's entries.")
     entry_count = serializers.IntegerField()
     head_sequence = serializers.IntegerField()
     head_hash = serializers.CharField()
     first_invalid_sequence = serializers.IntegerField(allow_null=True)
+    next_after_sequence = serializers.IntegerField(allow_null=True, help_text="Null after the last step.")
+    printed_head_status = serializers.ChoiceField(PrintedHeadStatus.choices, allow_null=True)

@@ -1,4 +1,5 @@
-from kitproof.audit.views import AuditEntryViewSet
-from kitproof.core.routing import build_resource_urls
+from django.urls import path
 
-urlpatterns = build_resource_urls("audit-entries", AuditEntryViewSet)
+from kitproof.audit.views import ChainVerificationView
+
+urlpatterns = [path("audit-entries/verify", ChainVerificationView.as_view())]

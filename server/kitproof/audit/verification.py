@@ -1,12 +1,19 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 import orjson
+from django.db.models import TextField
+from django.db.models.functions import Cast
 
-from kitproof.audit.hashing import compute_entry_hash, compute_payload_digest
-from kitproof.audit.models import AuditCheckpoint, AuditEntry
+from kitproof.audit.hashing import EntryHeader, compute_entry_hash, compute_payload_digest
+from kitproof.audit.models import AuditEntry
+from kitproof.audit.selectors import ChainLink, get_chain_checkpoint, get_chain_head, get_entries_in_range
 from kitproof.audit.services import PAYLOADS_ERASED_ACTION
-from kitproof.core.models import WriteCounter
+
+ENTRIES_PER_QUERY = 2000
+HEADER_COLUMNS = [Cast(name, TextField()) if name.endswith("id") else name for name in EntryHeader._fields]
 
 
 @dataclass(frozen=True)
@@ -15,43 +22,80 @@ class ChainVerification:
     head_sequence: int
     head_hash: str
     first_invalid_sequence: int | None
+    # The `after_sequence` of the next step. None once the head or an invalid entry is reached.
+    next_after_sequence: int | None
 
     @property
     def is_chain_valid(self) -> bool:
         return self.first_invalid_sequence is None
 
 
-def verify_audit_chain(organisation_id: UUID) -> ChainVerification:
-    counter = WriteCounter.objects.get(pk=organisation_id)
-    checkpoint = AuditCheckpoint.unscoped.filter(pk=organisation_id).first() or AuditCheckpoint()
+def verify_audit_chain(
+    organisation_id: UUID, *, after_sequence: int = 0, step_size: int | None = None
+) -> ChainVerification:
+    """Recompute the whole chain, or one step: the `step_size` entries that follow `after_sequence`."""
+    checkpoint, head = get_chain_checkpoint(organisation_id), get_chain_head(organisation_id)
+    start_sequence = min(max(after_sequence, checkpoint.sequence), head.sequence)
+    end_sequence = min(start_sequence + (step_size or head.sequence), head.sequence)
+    start = (
+        checkpoint if start_sequence == checkpoint.sequence else read_link(organisation_id, start_sequence)
+    )
+    end = head if end_sequence == head.sequence else read_link(organisation_id, end_sequence)
+
+    erased_sequences = list_erased_sequences(organisation_id, start, head)
+    invalid_sequence = find_first_invalid_sequence(organisation_id, start, end, erased_sequences)
+    if invalid_sequence is not None and get_chain_checkpoint(organisation_id) != checkpoint:
+        # Retention removed entries while they were being read.
+        return verify_audit_chain(organisation_id, after_sequence=after_sequence, step_size=step_size)
     return ChainVerification(
-        entry_count=counter.audit_sequence - checkpoint.sequence,
-        head_sequence=counter.audit_sequence,
-        head_hash=counter.audit_head_hash,
-        first_invalid_sequence=find_first_invalid_sequence(checkpoint, counter),
+        entry_count=head.sequence - checkpoint.sequence,
+        head_sequence=head.sequence,
+        head_hash=head.hash,
+        first_invalid_sequence=invalid_sequence,
+        next_after_sequence=end.sequence if invalid_sequence is None and end != head else None,
     )
 
 
-def find_first_invalid_sequence(checkpoint: AuditCheckpoint, counter: WriteCounter) -> int | None:
-    entries = AuditEntry.unscoped.filter(
-        organisation_id=counter.organisation_id,
-        sequence__gt=checkpoint.sequence,
-        sequence__lte=counter.audit_sequence,
+def read_link(organisation_id: UUID, sequence: int) -> ChainLink:
+    """Return the stored link at `sequence`. Its hash is empty if the entry does not exist."""
+    entries = AuditEntry.unscoped.filter(organisation_id=organisation_id, sequence=sequence)
+    return ChainLink(sequence, entries.values_list("hash", flat=True).first() or "")
+
+
+def list_erased_sequences(organisation_id: UUID, start: ChainLink, head: ChainLink) -> set[int]:
+    """Return the sequences whose payloads an entry after `start` declares erased."""
+    erasures = get_entries_in_range(organisation_id, start.sequence, head.sequence).filter(
+        action=PAYLOADS_ERASED_ACTION, payload__isnull=False
     )
-    sequence, chain_hash = checkpoint.sequence, checkpoint.hash
-    sequences_without_payload: set[int] = set()
-    for entry in entries.select_related("payload").order_by("sequence").iterator():
+    payloads = erasures.values_list("payload_digest", "payload__salt", "payload__content")
+    return {
+        sequence
+        for digest, salt, content in payloads
+        if compute_payload_digest(salt, content) == digest
+        for sequence in (orjson.loads(content)["after"] or {}).get("sequences", [])
+    }
+
+
+def find_first_invalid_sequence(
+    organisation_id: UUID, start: ChainLink, end: ChainLink, erased_sequences: set[int]
+) -> int | None:
+    sequence, chain_hash = start
+    for stored_hash, salt, content, *header_values in read_entry_rows(organisation_id, start, end):
+        header = EntryHeader(*header_values)
         sequence += 1
-        chain_hash = compute_entry_hash(chain_hash, entry)
-        if entry.sequence != sequence or entry.hash != chain_hash:
+        chain_hash = compute_entry_hash(chain_hash, header)
+        is_payload_valid = (
+            sequence in erased_sequences
+            if content is None
+            else compute_payload_digest(salt, content) == header.payload_digest
+        )
+        if header.sequence != sequence or stored_hash != chain_hash or not is_payload_valid:
             return sequence
-        payload = getattr(entry, "payload", None)
-        if payload is None:
-            sequences_without_payload.add(sequence)
-        elif compute_payload_digest(payload.salt, payload.content) != entry.payload_digest:
-            return sequence
-        elif entry.action == PAYLOADS_ERASED_ACTION:
-            sequences_without_payload -= set(orjson.loads(payload.content)["after"]["sequences"])
-    if chain_hash != counter.audit_head_hash:
-        return min(sequence + 1, counter.audit_sequence)
-    return min(sequences_without_payload, default=None)
+    return None if (sequence, chain_hash) == end else min(sequence + 1, end.sequence)
+
+
+def read_entry_rows(organisation_id: UUID, start: ChainLink, end: ChainLink) -> Iterator[tuple[Any, ...]]:
+    for after_sequence in range(start.sequence, end.sequence, ENTRIES_PER_QUERY):
+        last_sequence = min(after_sequence + ENTRIES_PER_QUERY, end.sequence)
+        entries = get_entries_in_range(organisation_id, after_sequence, last_sequence).order_by("sequence")
+        yield from entries.values_list("hash", "payload__salt", "payload__content", *HEADER_COLUMNS)

@@ -1,7 +1,3 @@
-from kitproof.assets.tests.factories import create_asset
-from tests.access import AccessCase, build_list_call
+from tests.access import AccessCase
 
-ACCESS_CASES = [
-    AccessCase("GET /audit-entries", "staff", build_list_call(create_asset)),
-    AccessCase("GET /audit-entries/verify", "supervisor"),
-]
+ACCESS_CASES = [AccessCase("GET /audit-entries/verify", "supervisor")]

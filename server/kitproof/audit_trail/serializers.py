@@ -1,0 +1,29 @@
+from rest_framework import serializers
+
+from kitproof.core.serializers import CamelCaseSerializer
+
+
+class AuditChangeSerializer(CamelCaseSerializer):
+    label = serializers.CharField()  # type: ignore[assignment]
+    before = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a created record.")
+    after = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a deleted record.")
+
+
+class AuditEntrySerializer(CamelCaseSerializer):
+    """`before` and `after` hold the stored values. `sentence` and `changes` are in users' words."""
+
+    id = serializers.UUIDField(source="entry.id")
+    sequence = serializers.IntegerField(source="entry.sequence")
+    actor_id = serializers.UUIDField(source="entry.actor_id", allow_null=True)
+    entity = serializers.CharField(source="entry.entity")
+    entity_id = serializers.UUIDField(source="entry.entity_id")
+    action = serializers.CharField(source="entry.action")
+    asset_id = serializers.UUIDField(source="entry.asset_id", allow_null=True)
+    at = serializers.DateTimeField(source="entry.at")
+    hash = serializers.CharField(source="entry.hash")
+    before = serializers.DictField(allow_null=True)
+    after = serializers.DictField(allow_null=True)
+    is_erased = serializers.BooleanField()
+    time_zone = serializers.CharField()
+    sentence = serializers.CharField()
+    changes = AuditChangeSerializer(many=True)

@@ -1,0 +1,28 @@
+from django.db.models import QuerySet
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.viewsets import GenericViewSet
+
+from kitproof.audit.models import AuditEntry
+from kitproof.audit.selectors import get_visible_audit_entries
+from kitproof.audit_trail.descriptions import describe_entries
+from kitproof.audit_trail.filters import AuditEntryFilterSet
+from kitproof.audit_trail.serializers import AuditEntrySerializer
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView
+
+
+class AuditEntryViewSet(BaseView, GenericViewSet):
+    serializer_class = AuditEntrySerializer
+    filterset_class = AuditEntryFilterSet
+    queryset = AuditEntry.unscoped.none()
+    ordering = ("-sequence",)
+    minimum_roles = {"list": Role.STAFF}
+
+    def get_queryset(self) -> QuerySet[AuditEntry]:
+        return get_visible_audit_entries(self.user)
+
+    def list(self, request: Request) -> Response:
+        entries = self.paginate_queryset(self.filter_queryset(self.get_queryset())) or []
+        serializer = self.get_serializer(describe_entries(entries, self.user), many=True)
+        return self.get_paginated_response(serializer.data)

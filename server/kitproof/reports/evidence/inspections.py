@@ -1,0 +1,85 @@
+from functools import cache
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from kitproof.checklists.models import ItemType, TemplateVersion
+from kitproof.checklists.wording import describe_item
+from kitproof.core.wording import describe_choice, format_number, join_lines
+from kitproof.inspections.models import Inspection
+from kitproof.inspections.results import AnsweredItem
+from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.pdf.images import Figure
+from kitproof.reports.pdf.text import AlertText
+from kitproof.reports.wording import describe_condition, describe_event, describe_state
+
+
+def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:
+    @cache
+    def get_checklist(template_id: UUID, version: int) -> TemplateVersion:
+        return TemplateVersion.unscoped.get(template_id=template_id, version=version)
+
+    rows = inspections.select_related("site", "author", "reviewed_by").prefetch_related(
+        prefetch_annotations()
+    )
+    return [
+        build_section(inspection, get_checklist(inspection.template_id, inspection.template_version))
+        for inspection in rows.order_by("checked_at", "id")
+    ]
+
+
+def build_section(inspection: Inspection, checklist: TemplateVersion) -> RecordSection:
+    answers_by_item_id = {answer["itemId"]: answer for answer in inspection.answers}
+    answer_rows, figures, fault_figures = [], [], []
+    for number, item in enumerate(checklist.items, start=1):
+        answer = answers_by_item_id[item["id"]]
+        answered_item = AnsweredItem(item, answer)
+        answer_rows.append([str(number), describe_item(item), describe_answer(answered_item), answer["note"]])
+        item_figures = [Figure(key, f"Item {number}") for key in answer["photoKeys"]]
+        figures += item_figures
+        if answered_item.is_failed:
+            fault_figures += item_figures
+    site = inspection.site
+    return RecordSection(
+        heading=f"Check on {describe_event(inspection.checked_at, site, inspection.author)}",
+        facts=[
+            ("Result", describe_state(inspection.result)),
+            ("Checklist", f"{checklist.name}, version {checklist.version}"),
+            ("Location", describe_location(inspection)),
+            ("Condition", describe_condition(inspection.ai_condition)),
+            ("Reviewed", describe_event(inspection.reviewed_at, site, inspection.reviewed_by)),
+            *list_closing_facts(inspection),
+        ],
+        answer_rows=answer_rows,
+        figures=[*figures, *(Figure(key, "Condition") for key in inspection.photo_keys)],
+        priority_figures=fault_figures,
+    )
+
+
+def describe_answer(answered_item: AnsweredItem) -> str:
+    item, value = answered_item.item, answered_item.answer["value"]
+    if answered_item.is_not_applicable:
+        return describe_choice(value)
+    match item["type"]:
+        case ItemType.PASS_FAIL:
+            return describe_state(value)
+        case ItemType.NUMBER:
+            reading = format_number(value, item["unit"])
+            return AlertText(f"{reading}, out of range") if answered_item.is_failed else reading
+        case ItemType.PHOTO:
+            return "Photo taken"
+        case _:
+            return str(value)
+
+
+def describe_location(inspection: Inspection) -> str:
+    status = "Verified" if inspection.location_verified else "Not verified"
+    details = []
+    if inspection.lat is not None and inspection.lng is not None:
+        details.append(f"position {inspection.lat:.5f}, {inspection.lng:.5f}")
+    if inspection.distance_m is not None:
+        details.append(f"{inspection.distance_m:,.0f} m from the site's centre")
+    if inspection.accuracy_m is not None:
+        details.append(f"accurate to {format_number(round(inspection.accuracy_m), 'm')}")
+    reason = inspection.location_reason and f"Reason given: {inspection.location_reason}"
+    return join_lines(" · ".join([f"{status} at {inspection.site.name}", *details]), reason)

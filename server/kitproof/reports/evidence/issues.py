@@ -1,0 +1,39 @@
+from django.db.models import QuerySet
+
+from kitproof.issues.models import Issue
+from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.pdf.images import Figure
+from kitproof.reports.wording import describe_event, describe_state
+
+
+def list_issue_sections(issues: QuerySet[Issue]) -> list[RecordSection]:
+    rows = issues.select_related("site", "author", "inspection", "acknowledged_by", "resolved_by")
+    rows = rows.prefetch_related(prefetch_annotations())
+    return [build_section(issue) for issue in rows.order_by("reported_at", "id")]
+
+
+def build_section(issue: Issue) -> RecordSection:
+    site = issue.site
+    figures = [
+        *(Figure(key, "As reported") for key in issue.photo_keys),
+        *(Figure(key, "As resolved") for key in issue.resolution_photo_keys),
+    ]
+    return RecordSection(
+        heading=f"Issue reported on {describe_event(issue.reported_at, site, issue.author)}",
+        facts=[
+            ("Status", describe_state(issue.status)),
+            ("Severity", describe_state(issue.severity)),
+            ("Taken out of service", "Yes" if issue.is_blocking else "No"),
+            (
+                "Found in the check on",
+                describe_event(issue.inspection.checked_at, site) if issue.inspection else "",
+            ),
+            ("Description", issue.description),
+            ("Acknowledged", describe_event(issue.acknowledged_at, site, issue.acknowledged_by)),
+            ("Resolved", describe_event(issue.resolved_at, site, issue.resolved_by)),
+            ("Resolution", issue.resolution_note),
+            *list_closing_facts(issue),
+        ],
+        figures=figures,
+        priority_figures=figures,
+    )

@@ -1,0 +1,54 @@
+from datetime import datetime
+from typing import Any
+
+from django.db.models import Prefetch, QuerySet
+
+from kitproof.accounts.models import User
+from kitproof.core.wording import describe_choice, join_lines
+from kitproof.loans.models import Loan, LoanReturn
+from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.pdf.images import Figure
+from kitproof.reports.wording import describe_condition, describe_event, describe_state
+
+
+def list_loan_sections(loans: QuerySet[Loan]) -> list[RecordSection]:
+    returns = Prefetch("returns", LoanReturn.unscoped.select_related("signer").order_by("received_at"))
+    rows = loans.select_related("site", "borrower_user", "issued_by", "settled_by")
+    rows = rows.prefetch_related(returns, prefetch_annotations()).order_by("out_at", "id")
+    user_ids = {extension["userId"] for loan in rows for extension in loan.extensions}
+    users_by_id = {str(user.id): user for user in User.unscoped.filter(pk__in=user_ids)}
+    return [build_section(loan, users_by_id) for loan in rows]
+
+
+def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
+    site = loan.site
+    facts = [
+        ("Status", describe_state(loan.status)),
+        ("Issued by", f"{loan.issued_by.name} at {site.name}"),
+        ("Due back, as signed", describe_event(loan.signed_due_at, site)),
+        *(("Extended", describe_extension(loan, extension, users_by_id)) for extension in loan.extensions),
+        ("Condition when lent", describe_condition(loan.out_condition)),
+    ]
+    signatures = [Figure(loan.out_signature_key, f"Loan signed by {loan.borrower_user.name}")]
+    figures = [*(Figure(key, "When lent") for key in loan.out_condition["photoKeys"]), *signatures]
+    for loan_return in loan.returns.all():
+        label = "Also returned offline" if loan_return.is_duplicate else "Returned"
+        facts.append((label, describe_event(loan_return.returned_at, site, loan_return.signer)))
+        facts.append(("Condition on return", describe_condition(loan_return.condition)))
+        signature = Figure(loan_return.signature_key, f"Return signed by {loan_return.signer.name}")
+        signatures.append(signature)
+        figures += [*(Figure(key, "On return") for key in loan_return.condition["photoKeys"]), signature]
+    settlement = join_lines(describe_event(loan.settled_at, site, loan.settled_by), loan.settlement_note)
+    facts += [("Conflict", describe_choice(loan.conflict_reason)), ("Conflict settled", settlement)]
+    return RecordSection(
+        heading=f"Loan to {loan.borrower_user.name} on {describe_event(loan.out_at, site)}",
+        facts=[*facts, *list_closing_facts(loan)],
+        figures=figures,
+        priority_figures=signatures,
+    )
+
+
+def describe_extension(loan: Loan, extension: dict[str, Any], users_by_id: dict[str, User]) -> str:
+    due_at, extended_at = (datetime.fromisoformat(extension[key]) for key in ("dueAt", "extendedAt"))
+    decision = describe_event(extended_at, loan.site, users_by_id[extension["userId"]])
+    return join_lines(f"To {describe_event(due_at, loan.site)} (on {decision})", extension["reason"])

@@ -1,0 +1,139 @@
+"""The PDF of one asset's history."""
+
+from typing import NamedTuple
+
+from django.db.models import Func, IntegerField, Q, QuerySet, Sum
+from django.utils import timezone
+from reportlab.platypus import Flowable
+
+from kitproof.accounts.date_range_filters import build_day_boundary_filter
+from kitproof.accounts.models import User
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.core.errors import UnprocessableError
+from kitproof.core.wording import describe_count, describe_score
+from kitproof.inspections.models import Inspection, InspectionResult
+from kitproof.issues.models import Issue
+from kitproof.loans.models import Loan
+from kitproof.reports.evidence.inspections import list_inspection_sections
+from kitproof.reports.evidence.issues import list_issue_sections
+from kitproof.reports.evidence.loans import list_loan_sections
+from kitproof.reports.evidence.sections import RecordSection
+from kitproof.reports.pdf.document import Cover, render_document
+from kitproof.reports.pdf.images import Figure, ImageSet
+from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
+from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_heading, build_paragraph
+from kitproof.reports.periods import Period
+from kitproof.reports.services import audit_export
+from kitproof.reports.wording import describe_asset, describe_event, describe_state
+
+MAX_RECORD_COUNT = 1500
+MAX_ANSWER_COUNT = 20_000
+
+
+class AssetHistory(NamedTuple):
+    inspections: QuerySet[Inspection]
+    issues: QuerySet[Issue]
+    loans: QuerySet[Loan]
+
+
+def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
+    history = select_history(actor, asset, period)
+    validate_size(history)
+    chapters = {
+        "Issues": list_issue_sections(history.issues),
+        "Checks": list_inspection_sections(history.inspections),
+        "Loans": list_loan_sections(history.loans),
+    }
+    sections = [section for chapter in chapters.values() for section in chapter]
+    reference_figures = [Figure(key, "Reference photo") for key in asset.photo_keys[:1]]
+    priority_figures = [figure for section in sections for figure in section.priority_figures]
+    all_figures = [figure for section in sections for figure in section.figures]
+    images = ImageSet(actor, [*reference_figures, *priority_figures, *all_figures])
+
+    content = [
+        *build_asset_facts(asset),
+        *images.build_grid(reference_figures),
+        *build_summary(history, images),
+    ]
+    for title, chapter in chapters.items():
+        content += build_chapter(title, chapter, images)
+    cover = Cover(
+        title=f"Evidence pack: {describe_asset(asset)}",
+        author=actor,
+        site_name=asset.site.name,
+        time_zone=asset.site.time_zone,
+        period=period,
+    )
+    audit_export(actor=actor, row=asset, values=period.audit_values)
+    return render_document(cover, content)
+
+
+def select_history(reader: User, asset: Asset, period: Period) -> AssetHistory:
+    """Select the inspections made in `period`, and the issues and loans that were open during it."""
+
+    def build_overlap_filter(start_field: str, end_field: str) -> Q:
+        organisation_id = reader.organisation_id
+        has_started = build_day_boundary_filter(organisation_id, f"{start_field}__lt", period.day_after_end)
+        has_ended = build_day_boundary_filter(organisation_id, f"{end_field}__lt", period.start_date)
+        return Q(asset=asset) & has_started & ~has_ended
+
+    return AssetHistory(
+        Inspection.get_visible_rows(reader).filter(build_overlap_filter("checked_at", "checked_at")),
+        Issue.get_visible_rows(reader).filter(build_overlap_filter("reported_at", "resolved_at")),
+        Loan.get_visible_rows(reader).filter(build_overlap_filter("out_at", "returned_at")),
+    )
+
+
+def validate_size(history: AssetHistory) -> None:
+    answer_counts = Func("answers", function="jsonb_array_length", output_field=IntegerField())
+    if (
+        sum(records.count() for records in history) > MAX_RECORD_COUNT
+        or history.inspections.aggregate(count=Sum(answer_counts, default=0))["count"] > MAX_ANSWER_COUNT
+    ):
+        message = (
+            f"An evidence pack holds at most {MAX_RECORD_COUNT} records and {MAX_ANSWER_COUNT} answers. "
+            "Request a shorter period."
+        )
+        raise UnprocessableError("evidence_pack_too_large", message)
+
+
+def build_asset_facts(asset: Asset) -> list[Flowable]:
+    facts = [
+        ("Asset", describe_asset(asset)),
+        ("Serial number", asset.serial),
+        ("Category", asset.category),
+        ("Status", describe_state(asset.status)),
+        ("Condition", describe_score(asset.condition_score) if asset.condition_score else ""),
+        ("Checklist", f"{asset.template.name}, every {describe_count(asset.interval_days, 'day')}"),
+        ("Last check", describe_event(asset.last_check_at, asset.site) or "Never checked"),
+        ("Next check due", describe_next_check(asset)),
+    ]
+    return [*build_heading("The equipment today", SECTION_STYLE), build_fact_table(facts)]
+
+
+def describe_next_check(asset: Asset) -> str:
+    if asset.status in (AssetStatus.ARCHIVED, AssetStatus.OUT_OF_SERVICE):
+        return ""
+    due_time = describe_event(asset.next_due_at, asset.site)
+    return AlertText(f"{due_time}, overdue") if asset.next_due_at < timezone.now() else due_time
+
+
+def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
+    counts = {
+        "Checks": history.inspections.count(),
+        "Failed checks": history.inspections.filter(result=InspectionResult.FAIL).count(),
+        "Issues": history.issues.count(),
+        "Unresolved issues": history.issues.filter(resolved_at=None).count(),
+        "Loans": history.loans.count(),
+    }
+    summary = [*build_heading("Summary of the period", SECTION_STYLE), build_summary_tiles(counts)]
+    if images.omitted_keys:
+        notice = f"{len(images.omitted_keys):,}, to limit the file size. A shorter period includes them."
+        summary.append(build_fact_table([("Pictures left out", notice)]))
+    return summary
+
+
+def build_chapter(title: str, sections: list[RecordSection], images: ImageSet) -> list[Flowable]:
+    flowables = [flowable for section in sections for flowable in section.build_flowables(images)]
+    empty_notice = build_paragraph(f"No {title.lower()} in this period.")
+    return [*build_heading(title, SECTION_STYLE), *(flowables or [empty_notice])]

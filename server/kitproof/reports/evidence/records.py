@@ -1,0 +1,41 @@
+"""The PDF of one inspection or one loan."""
+
+from kitproof.accounts.models import User
+from kitproof.core.errors import ForbiddenError
+from kitproof.inspections.models import Inspection
+from kitproof.loans.models import Loan
+from kitproof.reports.evidence.inspections import list_inspection_sections
+from kitproof.reports.evidence.loans import list_loan_sections
+from kitproof.reports.evidence.sections import RecordSection
+from kitproof.reports.pdf.document import Cover, render_document
+from kitproof.reports.pdf.images import ImageSet
+from kitproof.reports.pdf.tables import build_fact_table
+from kitproof.reports.services import audit_export
+from kitproof.reports.wording import describe_asset
+
+
+def export_inspection_pdf(*, actor: User, inspection: Inspection) -> bytes:
+    if not actor.is_supervisor and inspection.author_id != actor.id:
+        raise ForbiddenError("permission_denied", "The PDF would hold another user's coordinates.")
+    [section] = list_inspection_sections(Inspection.get_visible_rows(actor).filter(pk=inspection.pk))
+    return export_record_pdf(actor, inspection, "Inspection record", section)
+
+
+def export_loan_pdf(*, actor: User, loan: Loan) -> bytes:
+    if not actor.is_supervisor and loan.returns.exclude(signer=actor).exists():
+        raise ForbiddenError("permission_denied", "The PDF would hold another user's signature.")
+    [section] = list_loan_sections(Loan.get_visible_rows(actor).filter(pk=loan.pk))
+    return export_record_pdf(actor, loan, "Loan record", section)
+
+
+def export_record_pdf(actor: User, record: Inspection | Loan, title: str, section: RecordSection) -> bytes:
+    asset, site = record.asset, record.site
+    content = [
+        build_fact_table([("Asset", describe_asset(asset)), ("Serial number", asset.serial)]),
+        *section.build_flowables(ImageSet(actor, [*section.priority_figures, *section.figures])),
+    ]
+    cover = Cover(
+        title=f"{title}: {describe_asset(asset)}", author=actor, site_name=site.name, time_zone=site.time_zone
+    )
+    audit_export(actor=actor, row=record)
+    return render_document(cover, content)

@@ -1,0 +1,54 @@
+from dataclasses import dataclass, field
+
+from django.db.models import Prefetch
+from reportlab.platypus import Flowable
+
+from kitproof.annotations.models import Annotation
+from kitproof.core.wording import describe_choices, join_lines
+from kitproof.inspections.models import Inspection
+from kitproof.issues.models import Issue
+from kitproof.loans.models import Loan
+from kitproof.reports.pdf.images import Figure, ImageSet
+from kitproof.reports.pdf.tables import Column, build_data_table, build_fact_table
+from kitproof.reports.pdf.text import RECORD_STYLE, build_heading
+from kitproof.reports.wording import describe_event
+
+ANSWER_COLUMNS = [Column("Item", 6), Column("Question", 44), Column("Answer", 18), Column("Note", 32)]
+
+
+@dataclass(frozen=True, kw_only=True)
+class RecordSection:
+    """What a PDF prints about one inspection, issue or loan."""
+
+    heading: str
+    facts: list[tuple[str, str]]
+    answer_rows: list[list[str]] = field(default_factory=list)
+    figures: list[Figure]
+    # Signatures and photos of faults, which are the last of `figures` to be left out of a large pack.
+    priority_figures: list[Figure]
+
+    def build_flowables(self, images: ImageSet) -> list[Flowable]:
+        return [
+            *build_heading(self.heading, RECORD_STYLE),
+            build_fact_table(self.facts),
+            *([build_data_table(ANSWER_COLUMNS, self.answer_rows)] if self.answer_rows else []),
+            *images.build_grid(self.figures),
+        ]
+
+
+def prefetch_annotations() -> Prefetch:
+    return Prefetch("annotations", Annotation.unscoped.select_related("author").order_by("written_at"))
+
+
+def list_closing_facts(record: Inspection | Issue | Loan) -> list[tuple[str, str]]:
+    """Return the facts that every kind of field record has."""
+    receipt = f"Received {describe_event(record.received_at, record.site)}"
+    notes = [
+        join_lines(describe_event(annotation.written_at, record.site, annotation.author), annotation.text)
+        for annotation in record.annotations.all()
+    ]
+    return [
+        ("Recorded offline", receipt if record.recorded_offline else ""),
+        ("Flagged for review", describe_choices(record.flags)),
+        *(("Note added", note) for note in notes),
+    ]

@@ -1,0 +1,62 @@
+from collections.abc import Mapping, Sequence
+from typing import Any, NamedTuple
+
+from reportlab.lib.colors import white
+from reportlab.platypus import LongTable, Table
+
+from kitproof.reports.pdf import text
+
+# A row that does not fit on a page is split, into parts of at least this height in points.
+MIN_ROW_PART_HEIGHT = 30
+CELL_COMMANDS: list[Any] = [
+    ("FONTNAME", (0, 0), (-1, -1), text.BODY_STYLE.fontName),
+    ("VALIGN", (0, 0), (-1, -1), "TOP"),
+    ("LEFTPADDING", (0, 0), (-1, -1), 4),
+    ("RIGHTPADDING", (0, 0), (-1, -1), 4),
+]
+ROW_COMMANDS = [*CELL_COMMANDS, ("LINEBELOW", (0, 0), (-1, -1), 0.4, text.RULE_COLOUR)]
+
+
+class Column(NamedTuple):
+    heading: str
+    relative_width: float
+
+
+def build_data_table(columns: Sequence[Column], rows: Sequence[Sequence[str]]) -> Table:
+    """Return a full-width table whose headings repeat on each page."""
+    total_width = sum(column.relative_width for column in columns)
+    headings = [text.build_paragraph(column.heading, text.BOLD_STYLE) for column in columns]
+    return LongTable(
+        [headings, *([text.build_paragraph(cell) for cell in row] for row in rows)],
+        colWidths=[f"{100 * column.relative_width / total_width}%" for column in columns],
+        style=[*ROW_COMMANDS, ("BACKGROUND", (0, 0), (-1, 0), text.TINT_COLOUR)],
+        repeatRows=1,
+        splitInRow=MIN_ROW_PART_HEIGHT,
+        spaceBefore=6,
+    )
+
+
+def build_fact_table(facts: Sequence[tuple[str, str]]) -> Table:
+    """Return `(label, value)` rows, without those whose value is empty."""
+    rows = [
+        [text.build_paragraph(label, text.LABEL_STYLE), text.build_paragraph(value)]
+        for label, value in facts
+        if value
+    ]
+    return Table(rows, colWidths=["20%", "80%"], style=ROW_COMMANDS, splitInRow=MIN_ROW_PART_HEIGHT)
+
+
+def build_summary_tiles(counts_by_label: Mapping[str, int]) -> Table:
+    tiles = [
+        [text.build_paragraph(f"{count:,}", text.FIGURE_STYLE), text.build_paragraph(label)]
+        for label, count in counts_by_label.items()
+    ]
+    commands: list[Any] = [
+        *CELL_COMMANDS,
+        ("BACKGROUND", (0, 0), (-1, -1), text.TINT_COLOUR),
+        ("LINEAFTER", (0, 0), (-2, -1), 4, white),
+        ("LEFTPADDING", (0, 0), (-1, -1), 10),
+        ("TOPPADDING", (0, 0), (-1, -1), 6),
+        ("BOTTOMPADDING", (0, 0), (-1, -1), 8),
+    ]
+    return Table([tiles], colWidths=[f"{100 / len(tiles)}%"] * len(tiles), style=commands)

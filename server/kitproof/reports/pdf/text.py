@@ -1,0 +1,55 @@
+import unicodedata
+from xml.sax.saxutils import escape
+
+from reportlab.lib.colors import HexColor
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.lib.units import mm
+from reportlab.pdfbase import pdfmetrics
+from reportlab.platypus import CondPageBreak, Flowable, Paragraph
+
+from kitproof.core.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
+
+TEXT_COLOUR = HexColor("#2E2929")
+SECONDARY_COLOUR = HexColor("#5E5E5E")
+PRIMARY_COLOUR = HexColor("#006EC2")
+DANGER_COLOUR = HexColor("#C40909")
+TINT_COLOUR = HexColor("#E6F1FA")
+RULE_COLOUR = HexColor("#D0D0DA")
+
+BODY_STYLE = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9, leading=11.5, textColor=TEXT_COLOUR)
+LABEL_STYLE = ParagraphStyle("label", BODY_STYLE, textColor=SECONDARY_COLOUR)
+BOLD_STYLE = ParagraphStyle("bold", BODY_STYLE, fontName=BOLD_FONT)
+ALERT_STYLE = ParagraphStyle("alert", BOLD_STYLE, textColor=DANGER_COLOUR)
+FIGURE_STYLE = ParagraphStyle("figure", BOLD_STYLE, fontSize=18, leading=22)
+TITLE_STYLE = ParagraphStyle("title", BOLD_STYLE, fontSize=21, leading=25, spaceAfter=8)
+SECTION_STYLE = ParagraphStyle(
+    "section", BOLD_STYLE, fontSize=14, leading=17, spaceBefore=16, spaceAfter=6, textColor=PRIMARY_COLOUR
+)
+RECORD_STYLE = ParagraphStyle("record", BOLD_STYLE, fontSize=11.5, leading=14, spaceBefore=14, spaceAfter=4)
+
+# A heading starts a new page unless this much of the current one is left.
+MIN_HEIGHTS_BY_STYLE = {SECTION_STYLE: 60 * mm, RECORD_STYLE: 40 * mm}
+
+
+class AlertText(str):
+    """Text that is printed in bold red."""
+
+
+def replace_missing_characters(text: str) -> str:
+    """Write a character that the font lacks as its code point, so that nothing is silently dropped."""
+    register_fonts()
+    glyphs = pdfmetrics.getFont(REGULAR_FONT).face.charToGlyph
+    return "".join(
+        character if ord(character) in glyphs or character.isspace() else f"[U+{ord(character):04X}]"
+        for character in unicodedata.normalize("NFC", text)
+    )
+
+
+def build_paragraph(text: str, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
+    """Return `text` as wrapped lines. It is never interpreted as ReportLab markup."""
+    markup = "<br/>".join(escape(replace_missing_characters(text)).splitlines())
+    return Paragraph(markup, ALERT_STYLE if isinstance(text, AlertText) else style)
+
+
+def build_heading(text: str, style: ParagraphStyle) -> list[Flowable]:
+    return [CondPageBreak(MIN_HEIGHTS_BY_STYLE[style]), build_paragraph(text, style)]

@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from kitproof.core.wording import format_date
+
+
+@dataclass(frozen=True)
+class Period:
+    """Calendar dates, both inclusive."""
+
+    start_date: date
+    end_date: date
+
+    @property
+    def day_after_end(self) -> date:
+        return self.end_date + timedelta(days=1)
+
+    @property
+    def audit_values(self) -> dict[str, date]:
+        return {"startDate": self.start_date, "endDate": self.end_date}
+
+    def __str__(self) -> str:
+        return f"{format_date(self.start_date)} to {format_date(self.end_date)}"

@@ -1,0 +1,92 @@
+import csv
+from collections.abc import Iterator
+from io import StringIO
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from django.db.models import Max, Min, Q, QuerySet
+
+from kitproof.audit.models import AuditEntry
+from kitproof.audit.selectors import get_visible_audit_entries
+from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
+from kitproof.audit_trail.filters import build_entry_boundary_filter
+from kitproof.core.spreadsheets import escape_formula
+from kitproof.core.wording import format_instant
+from kitproof.reports.pdf.tables import Column
+from kitproof.reports.tabular.base import Report, encode_header
+
+CSV_HEADER = [
+    "entry",
+    "at",
+    "user",
+    "summary",
+    "changes",
+    "entity",
+    "action",
+    "entity_id",
+    "time_zone",
+    "hash",
+]
+SEQUENCES_PER_QUERY = 2000
+# Excel spills a cell of more than 32,767 characters into the following rows.
+MAX_CELL_LENGTH = 32_000
+
+
+class AuditReport(Report):
+    report_type = "audit"
+    title = "Audit trail report"
+    ordering = ("at", "sequence")
+    pdf_columns = [Column("Entry", 6), Column("When", 11), Column("What happened", 33), Column("Details", 50)]
+    summary_filters = {
+        "Entries": Q(),
+        "About checks": Q(entity__in=["assignment", "inspection"]),
+        "About issues": Q(entity="issue"),
+        "About loans": Q(entity__in=["loan", "loanRequest", "loanReturn"]),
+        "About assets": Q(entity="asset"),
+    }
+
+    build_boundary_filter = staticmethod(build_entry_boundary_filter)
+
+    def get_visible_rows(self) -> QuerySet[AuditEntry]:
+        return get_visible_audit_entries(self.reader)
+
+    def list_pdf_rows(self) -> list[list[str]]:
+        return [build_pdf_row(described) for described in describe_entries(list(self.rows), self.reader)]
+
+    def generate_csv(self, rows: QuerySet[Any]) -> Iterator[bytes]:
+        """Sentences are built in Python, so this report is read in batches instead of by COPY."""
+        yield encode_header(CSV_HEADER)
+        bounds = rows.aggregate(first=Min("sequence", default=1), last=Max("sequence", default=0))
+        for sequence in range(bounds["first"], bounds["last"] + 1, SEQUENCES_PER_QUERY):
+            entries = list(rows.filter(sequence__gte=sequence, sequence__lt=sequence + SEQUENCES_PER_QUERY))
+            chunk = StringIO()
+            writer = csv.writer(chunk, lineterminator="\n", quoting=csv.QUOTE_NONNUMERIC)
+            writer.writerows(map(build_csv_row, describe_entries(entries, self.reader)))
+            yield chunk.getvalue().encode()
+
+
+def describe_changes(described: DescribedEntry) -> str:
+    if described.is_erased:
+        return "The details were erased to protect personal data."
+    return " · ".join(map(str, described.changes))
+
+
+def build_pdf_row(described: DescribedEntry) -> list[str]:
+    local_time = format_instant(described.entry.at, described.time_zone)
+    return [str(described.entry.sequence), local_time, described.sentence, describe_changes(described)]
+
+
+def build_csv_row(described: DescribedEntry) -> list[Any]:
+    entry, changes = described.entry, describe_changes(described)
+    return [
+        entry.sequence,
+        f"{entry.at.astimezone(ZoneInfo(described.time_zone)):%Y-%m-%d %H:%M:%S}",
+        escape_formula(described.actor_name),
+        escape_formula(described.sentence),
+        escape_formula(changes if len(changes) <= MAX_CELL_LENGTH else f"{changes[:MAX_CELL_LENGTH]}…"),
+        entry.entity,
+        entry.action,
+        entry.entity_id,
+        described.time_zone,
+        entry.hash,
+    ]

@@ -1,0 +1,69 @@
+from abc import ABC, abstractmethod
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any, ClassVar
+
+from django.db.models import Count, Q, QuerySet
+
+from kitproof.accounts.date_range_filters import build_day_boundary_filter
+from kitproof.accounts.models import Site, User
+from kitproof.reports.pdf.tables import Column
+from kitproof.reports.periods import Period
+from kitproof.reports.streaming import copy_as_csv
+
+
+@dataclass
+class Report(ABC):
+    """The records of one type that `reader` may see in `period`, at `site` or at all sites."""
+
+    reader: User
+    period: Period
+    site: Site | None = None
+
+    report_type: ClassVar[str]
+    title: ClassVar[str]
+    # The first field decides whether a row is in the period.
+    ordering: ClassVar[tuple[str, str]]
+    # ORM expressions by column name.
+    csv_columns: ClassVar[Mapping[str, Any]]
+    pdf_columns: ClassVar[Sequence[Column]]
+    # The rows that each figure of the PDF's summary counts, by label.
+    summary_filters: ClassVar[Mapping[str, Q]]
+
+    build_boundary_filter = staticmethod(build_day_boundary_filter)
+
+    @abstractmethod
+    def get_visible_rows(self) -> QuerySet[Any]: ...
+
+    @abstractmethod
+    def list_pdf_rows(self) -> list[list[str]]: ...
+
+    @cached_property
+    def rows(self) -> QuerySet[Any]:
+        organisation_id, time_field = self.reader.organisation_id, self.ordering[0]
+        return (
+            self.get_visible_rows()
+            .filter(
+                self.build_boundary_filter(organisation_id, f"{time_field}__gte", self.period.start_date),
+                self.build_boundary_filter(organisation_id, f"{time_field}__lt", self.period.day_after_end),
+                Q(site_id=self.site.id) if self.site else Q(),
+            )
+            .order_by(*self.ordering)
+        )
+
+    def compute_summary(self) -> dict[str, int]:
+        conditions = enumerate(self.summary_filters.values())
+        counts = self.rows.aggregate(
+            **{f"count_{index}": Count("id", filter=condition or None) for index, condition in conditions}
+        )
+        return dict(zip(self.summary_filters, counts.values(), strict=True))
+
+    def generate_csv(self, rows: QuerySet[Any]) -> Iterator[bytes]:
+        yield encode_header(self.csv_columns)
+        yield from copy_as_csv(rows.values_list(*self.csv_columns.values()))
+
+
+def encode_header(column_names: Iterable[str]) -> bytes:
+    """Excel reads the file as UTF-8 only if it starts with a byte order mark."""
+    return f"{','.join(column_names)}\n".encode("utf-8-sig")

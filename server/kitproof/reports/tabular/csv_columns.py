@@ -1,0 +1,45 @@
+"""ORM expressions for CSV cells, so that no row passes through Python."""
+
+from typing import Any
+
+from django.db.models import Case, DateTimeField, Expression, F, Func, TextField, Value, When
+from django.db.models.functions import Cast, Concat, Left
+from django.db.models.lookups import In
+
+from kitproof.core.spreadsheets import FORMULA_PREFIXES
+
+
+def build_text_column(source: Any) -> Expression:
+    """The SQL equivalent of `escape_formula`. Every column that holds users' text needs it."""
+    text = F(source) if isinstance(source, str) else source
+    escaped_text = Concat(Value("'"), text, output_field=TextField())
+    is_formula = In(Left(text, 1), FORMULA_PREFIXES)
+    return Case(When(is_formula, then=escaped_text), default=text, output_field=TextField())
+
+
+def build_time_column(field_name: str) -> Expression:
+    """The local time at the row's site, in a format that Excel reads as a date in any locale."""
+    local_time = Func("site__time_zone", field_name, function="timezone", output_field=DateTimeField())
+    return Func(local_time, Value("YYYY-MM-DD HH24:MI:SS"), function="to_char", output_field=TextField())
+
+
+def build_boolean_column(field_name: str) -> Expression:
+    """`true` or `false`, where COPY would write `t` or `f`."""
+    return Cast(field_name, TextField())
+
+
+def build_list_column(field_name: str) -> Expression:
+    return Func(field_name, Value("; "), function="array_to_string", output_field=TextField())
+
+
+ASSET_COLUMNS = {
+    "asset": build_text_column("asset__name"),
+    "asset_tag": build_text_column("asset__asset_tag"),
+    "site": build_text_column("site__name"),
+}
+RECORD_COLUMNS = {
+    "flags": build_list_column("flags"),
+    "recorded_offline": build_boolean_column("recorded_offline"),
+    "time_zone": F("site__time_zone"),
+    "id": F("id"),
+}

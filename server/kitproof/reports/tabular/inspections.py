@@ -1,0 +1,73 @@
+from django.db.models import Q, QuerySet
+from django.db.models.fields.json import KT
+
+from kitproof.core.models import RecordFlag
+from kitproof.core.wording import describe_choices, describe_score, join_lines
+from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
+from kitproof.reports.pdf.tables import Column
+from kitproof.reports.tabular import csv_columns as columns
+from kitproof.reports.tabular.base import Report
+from kitproof.reports.wording import describe_asset, describe_event, describe_state
+
+
+class InspectionReport(Report):
+    report_type = "inspections"
+    title = "Inspections report"
+    ordering = ("checked_at", "id")
+    csv_columns = {
+        "checked_at": columns.build_time_column("checked_at"),
+        **columns.ASSET_COLUMNS,
+        "user": columns.build_text_column("author__name"),
+        "result": "result",
+        "verified": columns.build_boolean_column("location_verified"),
+        "location_reason": columns.build_text_column("location_reason"),
+        "failed_items": columns.build_text_column(columns.build_list_column("failed_item_labels")),
+        "condition_score": KT("ai_condition__score"),
+        "ai_score": KT("ai_condition__aiScore"),
+        "template": columns.build_text_column("template__name"),
+        "template_version": "template_version",
+        "reviewed_by": columns.build_text_column("reviewed_by__name"),
+        **columns.RECORD_COLUMNS,
+    }
+    pdf_columns = [
+        Column("Checked", 11),
+        Column("Asset", 17),
+        Column("Site", 10),
+        Column("Checked by", 11),
+        Column("Result", 6),
+        Column("Location", 11),
+        Column("Condition", 10),
+        Column("Failed items and flags", 22),
+    ]
+    summary_filters = {
+        "Checks": Q(),
+        "Passed": Q(result=InspectionResult.PASS),
+        "Failed": Q(result=InspectionResult.FAIL),
+        "Location verified": Q(location_verified=True),
+        "Awaiting review": NEEDS_REVIEW,
+    }
+
+    def get_visible_rows(self) -> QuerySet[Inspection]:
+        return Inspection.get_visible_rows(self.reader)
+
+    def list_pdf_rows(self) -> list[list[str]]:
+        inspections = self.rows.select_related("asset", "site", "author").defer("answers")
+        return [build_pdf_row(inspection) for inspection in inspections]
+
+
+def build_pdf_row(inspection: Inspection) -> list[str]:
+    other_flags = [flag for flag in inspection.flags if flag != RecordFlag.LOCATION_UNVERIFIED]
+    return [
+        describe_event(inspection.checked_at, inspection.site),
+        describe_asset(inspection.asset),
+        inspection.site.name,
+        inspection.author.name,
+        describe_state(inspection.result),
+        "Verified"
+        if inspection.location_verified
+        else join_lines("Not verified", inspection.location_reason),
+        describe_score(inspection.ai_condition["score"]),
+        join_lines(
+            *(f"Failed: {label}" for label in inspection.failed_item_labels), describe_choices(other_flags)
+        ),
+    ]

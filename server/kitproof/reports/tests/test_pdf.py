@@ -1,0 +1,91 @@
+import re
+
+import pytest
+
+from kitproof.inspections.tests.factories import create_inspection
+from kitproof.issues.tests.factories import create_issue
+from kitproof.loans.tests.factories import create_returned_loan
+from kitproof.reports.tabular.exports import REPORT_CLASSES
+from kitproof.reports.tests.downloads import ALL_DATES, download_pdf, download_pdf_text, extract_page_texts
+
+
+@pytest.mark.parametrize("report_type", REPORT_CLASSES)
+def test_empty_report_says_so(tenant, report_type):
+    assert "No records in this period." in download_pdf_text(
+        tenant.admin_client, f"/reports/{report_type}.pdf"
+    )
+
+
+@pytest.mark.parametrize(
+    ("report_type", "expected_text"),
+    [
+        ("inspections", "1 Checks 0 Passed 1 Failed 1 Location verified"),
+        ("inspections", "Failed: Guard closes"),
+        ("loans", "1 Loans 1 Returned on time 0 Returned late"),
+        ("issues", "0 Resolved 1 Not yet resolved"),
+        ("audit", "submitted a check of Circular saw"),
+    ],
+)
+def test_report_describes_its_records(tenant, report_type, expected_text):
+    create_inspection(tenant, is_failed=True)
+    create_returned_loan(tenant)
+
+    assert expected_text in download_pdf_text(tenant.admin_client, f"/reports/{report_type}.pdf")
+
+
+def test_cover_names_organisation_site_period_and_author(tenant, time_machine):
+    time_machine.move_to("2030-07-01T08:30Z", tick=False)
+
+    text = download_pdf_text(tenant.admin_client, "/reports/loans.pdf", siteId=tenant.site.id)
+
+    assert (
+        f"Organisation {tenant.organisation.name} Site {tenant.site.name} Period 1 Jan 2000 to 1 Jan 2199 "
+        f"Produced 1 Jul 2030, 09:30 by {tenant.admin.name}"
+    ) in text
+
+
+def test_row_taller_than_a_page_continues_under_repeated_headings(tenant):
+    create_issue(tenant, description="Worn\n" * 80)
+
+    pages = extract_page_texts(download_pdf(tenant.admin_client, "/reports/issues.pdf"))
+
+    assert [re.search(r"Page \d of \d", page)[0] for page in pages if "Severity Description" in page] == [
+        "Page 1 of 3",
+        "Page 2 of 3",
+        "Page 3 of 3",
+    ]
+    assert " ".join(pages).count("Worn") == 80
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_text"),
+    [
+        ("Glyndŵr Llŷn Łukasz Żółć Ștefan Țăranu", "Glyndŵr Llŷn Łukasz Żółć Ștefan Țăranu"),
+        ("<b>Gap < 5 &amp; <para", "<b>Gap < 5 &amp; <para"),
+        ("Hot 🔥 王", "Hot [U+1F525] [U+738B]"),
+    ],
+)
+def test_text_of_users_is_printed_without_loss(tenant, description, expected_text):
+    create_issue(tenant, description=description)
+
+    assert expected_text in download_pdf_text(tenant.admin_client, "/reports/issues.pdf")
+
+
+def test_printed_head_matches_the_chain_after_later_writes(tenant):
+    text = download_pdf_text(tenant.admin_client, "/reports/issues.pdf")
+    sequence, printed_hash = re.search(r"entry (\d+), fingerprint ([0-9a-f ]{71})", text).groups()
+    create_issue(tenant)
+
+    query = {"printedSequence": sequence, "printedHash": printed_hash}
+    body = tenant.admin_client.get("/audit-entries/verify", query).json()
+
+    assert (body["isChainValid"], body["printedHeadStatus"]) == (True, "matches")
+
+
+@pytest.mark.parametrize(("issue_count", "expected_status"), [(2, 200), (3, 422)])
+def test_row_limit_is_enforced(tenant, monkeypatch, issue_count, expected_status):
+    monkeypatch.setattr("kitproof.reports.tabular.exports.MAX_PDF_ROW_COUNT", 2)
+    for _ in range(issue_count):
+        create_issue(tenant)
+
+    assert tenant.admin_client.get("/reports/issues.pdf", ALL_DATES).status_code == expected_status

@@ -1,0 +1,116 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from django.shortcuts import get_object_or_404
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.assets.models import Asset
+from kitproof.core.errors import NotFoundError
+from kitproof.core.roles import Role
+from kitproof.core.views import BaseView, FileViewMixin
+from kitproof.inspections.models import Inspection
+from kitproof.loans.models import Loan
+from kitproof.reports.evidence.pack import export_evidence_pack
+from kitproof.reports.evidence.records import export_inspection_pdf, export_loan_pdf
+from kitproof.reports.serializers import PeriodQuerySerializer, ReportQuerySerializer, ReportSizeSerializer
+from kitproof.reports.streaming import UnbufferedResponse
+from kitproof.reports.tabular import exports
+from kitproof.reports.tabular.base import Report
+
+TYPE_PARAMETER = OpenApiParameter("type", str, OpenApiParameter.PATH, enum=list(exports.REPORT_CLASSES))
+PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
+
+
+def build_file_headers(file_name: str) -> dict[str, str]:
+    return {
+        "Content-Disposition": f'attachment; filename="kitproof-{file_name}"',
+        "Cache-Control": "no-store",
+    }
+
+
+def build_pdf_response(content: bytes, file_stem: str) -> HttpResponse:
+    return HttpResponse(
+        content, content_type="application/pdf", headers=build_file_headers(f"{file_stem}.pdf")
+    )
+
+
+class ReportView(BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    def build_report(self, report_type: str) -> Report:
+        if report_type not in exports.REPORT_CLASSES:
+            raise NotFoundError("not_found", f"type must be one of {', '.join(exports.REPORT_CLASSES)}.")
+        return exports.REPORT_CLASSES[report_type](self.user, **self.validate_query(ReportQuerySerializer))
+
+
+class ReportSizeView(ReportView):
+    @extend_schema(parameters=[TYPE_PARAMETER, ReportQuerySerializer], responses=ReportSizeSerializer)
+    def get(self, request: Request, **path: str) -> Response:
+        """Count the rows that the report would hold."""
+        row_count = self.build_report(path["type"]).rows.count()
+        size = {"row_count": row_count, "max_pdf_row_count": exports.MAX_PDF_ROW_COUNT}
+        return Response(ReportSizeSerializer(size).data)
+
+
+class ReportCsvView(FileViewMixin, ReportView):
+    @extend_schema(
+        operation_id="reports_csv_retrieve",
+        parameters=[TYPE_PARAMETER, ReportQuerySerializer],
+        responses={(200, "text/csv"): OpenApiTypes.BINARY},
+    )
+    def get(self, request: Request, **path: str) -> UnbufferedResponse:
+        """Stream every matching row, oldest first. The export is audited."""
+        report = self.build_report(path["type"])
+        return UnbufferedResponse(
+            exports.export_report_csv(report),
+            content_type="text/csv; charset=utf-8",
+            headers=build_file_headers(f"{report.report_type}.csv"),
+        )
+
+
+class ReportPdfView(FileViewMixin, ReportView):
+    @extend_schema(
+        operation_id="reports_pdf_retrieve",
+        parameters=[TYPE_PARAMETER, ReportQuerySerializer],
+        responses=PDF_RESPONSES,
+    )
+    def get(self, request: Request, **path: str) -> HttpResponse:
+        """More than `maxPdfRowCount` rows give 422 `report_too_large`. The export is audited."""
+        report = self.build_report(path["type"])
+        return build_pdf_response(exports.export_report_pdf(report), report.report_type)
+
+
+class EvidencePackView(FileViewMixin, BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(parameters=[PeriodQuerySerializer], responses=PDF_RESPONSES)
+    def get(self, request: Request, pk: UUID) -> HttpResponse:
+        """Return the asset's checks, issues and loans. Too many give 422 `evidence_pack_too_large`."""
+        asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
+        query = self.validate_query(PeriodQuerySerializer)
+        return build_pdf_response(
+            export_evidence_pack(actor=self.user, asset=asset, **query), "evidence-pack"
+        )
+
+
+class InspectionPdfView(FileViewMixin, BaseView):
+    minimum_roles = {"get": Role.STAFF}
+
+    @extend_schema(responses=PDF_RESPONSES)
+    def get(self, request: Request, pk: UUID) -> HttpResponse:
+        """Staff may export only their own inspections."""
+        inspection = get_object_or_404(Inspection.get_visible_rows(self.user), pk=pk)
+        return build_pdf_response(export_inspection_pdf(actor=self.user, inspection=inspection), "inspection")
+
+
+class LoanPdfView(FileViewMixin, BaseView):
+    minimum_roles = {"get": Role.STAFF}
+
+    @extend_schema(responses=PDF_RESPONSES)
+    def get(self, request: Request, pk: UUID) -> HttpResponse:
+        """Staff may export only a loan on which every signature is their own."""
+        loan = get_object_or_404(Loan.get_visible_rows(self.user), pk=pk)
+        return build_pdf_response(export_loan_pdf(actor=self.user, loan=loan), "loan")
