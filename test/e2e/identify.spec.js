@@ -9,12 +9,27 @@ const {
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {createRecognisableAsset, photographItem} = require('./support/identify');
+const {pressAssetAction} = require('./support/loans');
 
 const openIdentify = async (page, user) => {
   await signInUser(page, user);
   await openTab(page, 'Assets');
   await getText(page, 'Circular saw').waitFor();
   await pressButton(page, 'Identify');
+};
+
+const reportCriticalIssue = (user, assetId) =>
+  user.sendRequest('POST /issues', {
+    clientId: randomUUID(),
+    assetId,
+    severity: 'critical',
+    description: 'Guard sticks open',
+  });
+
+const pickByCamera = async page => {
+  await pressButton(page, 'Identify by camera');
+  await photographItem(page);
+  await pressButton(page, 'Confirm');
 };
 
 const chooseSearchResult = page =>
@@ -43,18 +58,13 @@ test('an out-of-service look-alike is named beside the usable asset', async ({
 }) => {
   await createRecognisableAsset(page, admin, {assetTag: 'SAW-1'});
   const {id} = await createRecognisableAsset(page, admin, {assetTag: 'SAW-2'});
-  await admin.sendRequest('POST /issues', {
-    clientId: randomUUID(),
-    assetId: id,
-    severity: 'critical',
-    description: 'Guard sticks open',
-  });
+  await reportCriticalIssue(admin, id);
   await openIdentify(page, admin);
   await photographItem(page);
 
   await page.getByRole('radio', {name: 'SAW-1'}).click();
 
-  await expect(getText(page, 'SAW-2 is out of service.')).toBeVisible();
+  await expect(getText(page, 'SAW-2 is out of service')).toBeVisible();
   await expect(getText(page, 'Check that the tag says SAW-1.')).toBeVisible();
 });
 
@@ -149,7 +159,7 @@ test('a Supervisor exports QR labels as a PDF', async ({
   await openTab(page, 'Assets');
   await getText(page, asset.assetTag).waitFor();
   await pressButton(page, 'Asset list options');
-  await pressButton(page, 'Print QR labels');
+  await page.getByRole('button', {name: 'Print QR labels'}).click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -157,4 +167,46 @@ test('a Supervisor exports QR labels as a PDF', async ({
   ]);
 
   expect(download.suggestedFilename()).toBe('kitproof-labels-all.pdf');
+});
+
+test('Report issue picks its asset by camera', async ({page, admin}) => {
+  const asset = await createRecognisableAsset(page, admin);
+  await signInUser(page, admin);
+  await openTab(page, 'More');
+  await pressButton(page, 'Issues');
+  await getButton(page, 'Report issue').first().click();
+
+  await pickByCamera(page);
+
+  await expect(getButton(page, `Remove ${asset.name}`)).toBeVisible();
+});
+
+test('Lend adds an asset picked by camera', async ({page, admin, asset}) => {
+  await createRecognisableAsset(page, admin, {name: 'Impact driver'});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+
+  await pickByCamera(page);
+
+  await expect(getButton(page, 'Remove Impact driver')).toBeVisible();
+  await expect(getButton(page, 'Remove Circular saw')).toBeVisible();
+});
+
+test('Lend refuses an out-of-service asset picked by camera', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const {id} = await createRecognisableAsset(page, admin, {
+    name: 'Impact driver',
+  });
+  await reportCriticalIssue(admin, id);
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+
+  await pickByCamera(page);
+
+  await expect(
+    getText(page, 'Impact driver is out of service. Do not use it.'),
+  ).toBeVisible();
 });

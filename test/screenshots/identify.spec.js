@@ -76,6 +76,6 @@ test('fallbacks and labels', async ({page}) => {
   await pressButton(page, 'Close');
   await setControls(page, {isAirplaneMode: false});
   await pressButton(page, 'Asset list options');
-  await pressButton(page, 'Print QR labels');
+  await page.getByRole('button', {name: 'Print QR labels'}).click();
   await captureScreen(page, 'identify-labels');
 });

@@ -7,6 +7,13 @@ HISTOGRAM_SIGMAS = (0.6, 0.6, 0.6)
 # A low exponent makes the presence of a colour count for more than its area, which the viewpoint changes.
 HISTOGRAM_EXPONENT = 0.2
 
+# Different items in one maker's colours reach this, so a higher similarity is no further evidence.
+MAX_COLOUR_SIMILARITY = 0.92
+# All colourless items have similar histograms.
+NEUTRAL_CHROMA_BINS = slice(9, 15)
+COLOURLESS_PENALTY = 0.1
+COLOURLESS_EXPONENT = 5
+
 WHITE_BALANCE_NORM_ORDER = 6
 # A full correction would also remove the colour of an item that fills the frame.
 WHITE_BALANCE_STRENGTH = 0.5
@@ -43,3 +50,9 @@ def build_colour_histogram(colours: Array, weights: Array) -> Array:
     bin_indices = find_bin_indices(colours, HISTOGRAM_SHAPE)
     histogram = build_smooth_histogram(bin_indices, weights, shape=HISTOGRAM_SHAPE, sigmas=HISTOGRAM_SIGMAS)
     return normalise_vectors(histogram**HISTOGRAM_EXPONENT)
+
+
+def compare_colour_histograms(query_histogram: Array, reference_histogram: Array) -> float:
+    neutral_bins = query_histogram.reshape(HISTOGRAM_SHAPE)[:, NEUTRAL_CHROMA_BINS, NEUTRAL_CHROMA_BINS]
+    penalty = COLOURLESS_PENALTY * np.square(neutral_bins).sum() ** COLOURLESS_EXPONENT
+    return float(np.minimum(query_histogram @ reference_histogram, MAX_COLOUR_SIMILARITY) - penalty)

@@ -36,6 +36,10 @@ class PhotoFeatures:
     # Each descriptor is a projected RootSIFT descriptor followed by the colours around the keypoint.
     keypoints: Keypoints
 
+    @property
+    def has_keypoints(self) -> bool:
+        return len(self.keypoints.positions) > 0
+
 
 def extract_features(image: Image.Image) -> PhotoFeatures:
     image = resize_image(image, KEYPOINT_EDGE_PX)

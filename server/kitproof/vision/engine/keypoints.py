@@ -1,9 +1,10 @@
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
 
-from kitproof.vision.engine.arrays import Array, normalise_vectors
+from kitproof.vision.engine.arrays import Array, compute_squared_distances, normalise_vectors
 
 MAX_KEYPOINT_COUNT = 700
 MIN_KEYPOINT_WEIGHT = 0.02
@@ -16,6 +17,10 @@ SIFT_EDGE_THRESHOLD = 15
 COLOUR_SAMPLE_OFFSETS = np.append(0, 2 * np.exp(2j * np.pi * np.arange(8) / 8))
 COLOUR_SAMPLE_SIGMA_PX = 2
 
+# Closer keypoints describe the same pixels.
+MIN_SELF_MATCH_DISTANCE_PX = 20
+UNMATCHED_DESCRIPTOR_DISTANCE = 2.0
+
 
 @dataclass(frozen=True)
 class Keypoints:
@@ -26,6 +31,13 @@ class Keypoints:
     axes: Array
     weights: Array
     descriptors: Array
+
+    @cached_property
+    def nearest_own_distances(self) -> Array:
+        """The squared distance from each descriptor to the nearest one elsewhere in the same photo."""
+        distances = compute_squared_distances(self.descriptors, self.descriptors)
+        is_elsewhere = np.abs(self.positions - self.positions[:, None]) >= MIN_SELF_MATCH_DISTANCE_PX
+        return np.asarray(distances.min(axis=0, where=is_elsewhere, initial=UNMATCHED_DESCRIPTOR_DISTANCE))
 
 
 def detect_keypoints(pixels: Array, pixel_weights: Array) -> Keypoints:

@@ -14,9 +14,9 @@ from kitproof.vision.engine.keypoints import Keypoints
 SHORTLIST_ASSET_COUNT = 20
 SHORTLIST_VECTOR_LENGTH = math.prod(HISTOGRAM_SHAPE) // 8 + CENTROID_COUNT * CENTROID_LENGTH
 
-# The lengths of the two parts. They are large enough to use most of the 8-bit range.
-COLOUR_NORM = 5.0
-VLAD_NORM = 5.0
+# The lengths of the two parts. They exceed 1 so that the components use more of the 8-bit range.
+COLOUR_NORM = 4.2
+VLAD_NORM = 3.0
 
 
 def build_shortlist_vector(features: PhotoFeatures) -> NDArray[np.int8]:

@@ -6,6 +6,7 @@ import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
 import {ROUTES} from '@constants/routeNames';
 import {useToast} from '@providers/ToastProvider';
+import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 
@@ -17,6 +18,7 @@ const AssetMenu = ({asset, onDeleted}) => {
   const removalSheet = useSheet();
   const [deleteAsset] = useDeleteAssetMutation();
   const [restoreAsset] = useRestoreAssetMutation();
+  const exportLabels = useLabelExport();
   const {id, name} = asset;
   const removal = asset.hasHistory ? 'archive' : 'delete';
 
@@ -41,6 +43,12 @@ const AssetMenu = ({asset, onDeleted}) => {
     icon: 'clipboard-account-outline',
     label: t('routes.AssignmentForm'),
     onPress: () => navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetId: id}),
+  };
+
+  const labelAction = asset.status !== 'archived' && {
+    icon: 'qrcode',
+    label: t('labels.printOne'),
+    onPress: () => exportLabels(asset.assetTag, {assetId: id}),
   };
 
   const lifecycleAction =
@@ -74,7 +82,7 @@ const AssetMenu = ({asset, onDeleted}) => {
       <MenuSheet
         {...menuSheet.props}
         title={name}
-        actions={[assignAction, lifecycleAction]}
+        actions={[assignAction, labelAction, lifecycleAction]}
       />
       <ConfirmSheet
         {...removalSheet.props}

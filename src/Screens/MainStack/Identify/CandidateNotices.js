@@ -10,6 +10,9 @@ const CandidateNotices = ({candidates, selected}) => {
     asset => asset.status === 'out_of_service',
   );
   const hasLabel = isLabelMatch(selected);
+  const ambiguity = t(
+    hasLabel ? 'identify.severalLabels' : 'identify.lookAlikes',
+  );
 
   return (
     <>
@@ -26,13 +29,13 @@ const CandidateNotices = ({candidates, selected}) => {
           tone={unsafeLookAlike ? 'danger' : 'warning'}
           icon="tag-outline"
           title={
-            unsafeLookAlike &&
-            t('identify.outOfService', {assetTag: unsafeLookAlike.assetTag})
+            unsafeLookAlike
+              ? t('identify.unsafeLookAlike', {
+                  assetTag: unsafeLookAlike.assetTag,
+                })
+              : ambiguity
           }
-          message={t(
-            hasLabel ? 'identify.severalLabels' : 'identify.lookAlikes',
-            {assetTag},
-          )}
+          message={t('identify.checkTag', {assetTag})}
         />
       )}
       {lookAlikes.length === 0 && hasLabel && (

@@ -7,6 +7,7 @@ import SwitchRow from '@components/Forms/SwitchRow';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {GAP} from '@constants/sizing';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import CandidateNotices from './CandidateNotices';
 import CandidateOption from './CandidateOption';
@@ -27,6 +28,7 @@ const CandidateStep = ({
   onConfirm,
 }) => {
   const {t} = useTranslation();
+  const isTablet = useIsTablet();
   const candidates = useLocalQuery(listCandidates, matches);
   const {canSaveTo, savePhotoTo} = useReferencePhoto(photoUri);
   const [selectedId, setSelectedId] = useState(null);
@@ -70,34 +72,40 @@ const CandidateStep = ({
           />
         </>
       }>
-      <ScrollContent>
-        <ComparisonCard photoUri={photoUri} asset={selected.asset} />
-        <CandidateNotices candidates={candidates} selected={selected} />
-        {!isManualChoice && (
-          <View
-            role="radiogroup"
-            aria-label={t('identify.candidates')}
-            style={styles.options}>
-            {candidates.map(candidate => (
-              <CandidateOption
-                key={candidate.asset.id}
-                candidate={candidate}
-                isSelected={candidate === selected}
-                onSelect={setSelectedId}
-              />
-            ))}
+      <ScrollContent isWide={isTablet}>
+        <View style={[styles.stack, isTablet && styles.columns]}>
+          <View style={isTablet && styles.photoColumn}>
+            <ComparisonCard photoUri={photoUri} asset={selected.asset} />
           </View>
-        )}
-        {canSaveTo(selected.asset) && (
-          <SectionCard>
-            <SwitchRow
-              label={t('identify.saveReference')}
-              hint={t('identify.saveReferenceHint')}
-              value={shouldSavePhoto}
-              onChange={setShouldSavePhoto}
-            />
-          </SectionCard>
-        )}
+          <View style={[styles.stack, isTablet && styles.optionColumn]}>
+            <CandidateNotices candidates={candidates} selected={selected} />
+            {!isManualChoice && (
+              <View
+                role="radiogroup"
+                aria-label={t('identify.candidates')}
+                style={styles.stack}>
+                {candidates.map(candidate => (
+                  <CandidateOption
+                    key={candidate.asset.id}
+                    candidate={candidate}
+                    isSelected={candidate === selected}
+                    onSelect={setSelectedId}
+                  />
+                ))}
+              </View>
+            )}
+            {canSaveTo(selected.asset) && (
+              <SectionCard>
+                <SwitchRow
+                  label={t('identify.saveReference')}
+                  hint={t('identify.saveReferenceHint')}
+                  value={shouldSavePhoto}
+                  onChange={setShouldSavePhoto}
+                />
+              </SectionCard>
+            )}
+          </View>
+        </View>
       </ScrollContent>
     </IdentifyLayout>
   );
@@ -105,4 +113,9 @@ const CandidateStep = ({
 
 export default CandidateStep;
 
-const styles = StyleSheet.create({options: {gap: GAP}});
+const styles = StyleSheet.create({
+  stack: {gap: GAP},
+  columns: {flexDirection: 'row'},
+  photoColumn: {flex: 4},
+  optionColumn: {flex: 3},
+});

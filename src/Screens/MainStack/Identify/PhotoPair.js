@@ -1,18 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
 import {useStyles} from '@providers/ThemeProvider';
-import {useIsTablet} from '@utils/Hooks/useIsTablet';
-
-const WINDOW_HEIGHT_FRACTIONS = {phone: 0.225, tablet: 0.28};
 
 const PhotoColumn = ({caption, children}) => {
   const styles = useStyles(buildStyles);
-  const fraction = WINDOW_HEIGHT_FRACTIONS[useIsTablet() ? 'tablet' : 'phone'];
-  const height = Math.round(useWindowDimensions().height * fraction);
   return (
     <View style={styles.column}>
-      <View style={[styles.frame, {height}]}>{children}</View>
+      <View style={styles.frame}>{children}</View>
       <AppText variant="secondary" align="center">
         {caption}
       </AppText>
@@ -46,7 +41,7 @@ const buildStyles = ({colors}) =>
     column: {flex: 1, gap: 6},
     frame: {
       justifyContent: 'center',
-      minHeight: 120,
+      aspectRatio: 0.9,
       overflow: 'hidden',
       borderRadius: 10,
       backgroundColor: colors.placeholder,

@@ -1,0 +1,36 @@
+import {
+  findLookAlikes,
+  selectListedMatches,
+} from '@screens/MainStack/Identify/candidates';
+
+const buildCandidate = (id, confidence, status = 'available') => ({
+  asset: {id, status},
+  confidence,
+});
+
+const findLookAlikeIds = (selected, other) =>
+  findLookAlikes([selected, other], selected).map(({id}) => id);
+
+test('a match is listed from confidence 0.6', () => {
+  const matches = [{confidence: 0.6}, {confidence: 0.599}];
+
+  expect(selectListedMatches(matches)).toEqual([{confidence: 0.6}]);
+});
+
+test('a candidate with a close confidence is a look-alike', () => {
+  const other = buildCandidate('b', 0.85);
+
+  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
+});
+
+test('a usable candidate with a much lower confidence is not a look-alike', () => {
+  const other = buildCandidate('b', 0.62);
+
+  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual([]);
+});
+
+test('an out-of-service candidate is a look-alike at any confidence', () => {
+  const other = buildCandidate('b', 0.62, 'out_of_service');
+
+  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
+});
