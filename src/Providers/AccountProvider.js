@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {HISTORY_TAG, serverApi} from '@api/serverApi';
+import {createThumbnailPrefetch} from '@sync/thumbnailPrefetch';
 import {AccountContext} from './AccountContext';
 import LookupProvider from './LookupProvider';
 import {useSessionManager} from './RuntimeContext';
@@ -32,6 +33,16 @@ const AccountProvider = ({user, children}) => {
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [account, dispatch]);
+
+  useEffect(() => {
+    const {syncEngine} = account;
+    const prefetchThumbnails = createThumbnailPrefetch(syncEngine);
+    return syncEngine.subscribeToPages(({hasMore}) => {
+      if (!hasMore) {
+        prefetchThumbnails();
+      }
+    });
+  }, [account]);
 
   return (
     <AccountContext value={contextValue}>

@@ -83,6 +83,21 @@ export const createOutbox = ({
       await sendUnsentWork();
     },
 
+    async retryUpload(key) {
+      await database.runStatement(
+        "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'refused'",
+        [key],
+      );
+      await uploadJob.runJob();
+    },
+
+    /** The file is held again, and is deleted with its record at the end of the replay window. */
+    discardUpload: key =>
+      database.runStatement(
+        "UPDATE uploads SET state = 'held' WHERE key = ? AND state = 'refused'",
+        [key],
+      ),
+
     startSending() {
       recordJob.startJob();
       uploadJob.startJob();

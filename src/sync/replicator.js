@@ -5,6 +5,8 @@ import {createEventSocket} from './eventSocket';
 import {createRetryingJob} from './retryingJob';
 
 const POLL_INTERVAL_MS = 30000;
+// On a weak signal a request hangs long before it fails, and the data may be stale meanwhile.
+const SLOW_PULL_MS = 4000;
 // One change reaches every device at once, so their pulls are spread over this window.
 const EVENT_PULL_WINDOW_MS = 1500;
 
@@ -39,12 +41,19 @@ export const createReplicator = ({
     return Promise.all(pageListeners.notifyListeners(page));
   };
 
-  const pullJob = createRetryingJob(() =>
-    pullAllPages({database, httpClient, onPage: handlePage}).catch(error => {
+  const slowPullTimer = createTimer(() => updateStatus({isPullSlow: true}));
+  const pullJob = createRetryingJob(async () => {
+    slowPullTimer.scheduleCall(SLOW_PULL_MS);
+    try {
+      await pullAllPages({database, httpClient, onPage: handlePage});
+    } catch (error) {
       updateStatus({pullErrorCode: error.code ?? 'unknown'});
       throw error;
-    }),
-  );
+    } finally {
+      slowPullTimer.cancelCall();
+      updateStatus({isPullSlow: false});
+    }
+  });
   const eventPullTimer = createTimer(pullJob.runJob);
   const pollTimer = createTimer(() => {
     pollTimer.scheduleCall(POLL_INTERVAL_MS);

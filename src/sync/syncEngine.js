@@ -21,6 +21,7 @@ export const openSyncEngine = async ({
   let status = {
     hasConnection: true,
     pullErrorCode: null,
+    isPullSlow: false,
     lastSyncedAt: (await getPullState(database)).lastSyncedAt ?? null,
     /** `{receivedCount, totalCount}` during a full pull */
     fullPull: null,

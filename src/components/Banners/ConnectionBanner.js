@@ -1,47 +1,39 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSyncStatus} from '@providers/AccountContext';
-import {getOutboxSummary} from '@sync/queries/outbox';
-import {isOffline} from '@sync/syncEngine';
-import {formatDay, formatTime} from '@utils/dates';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import ProgressBar from '@components/States/ProgressBar';
+import {useSyncState} from '@utils/Hooks/useSyncState';
 import Banner from './Banner';
 
-/** "1 check, 1 loan and 2 photos" */
-const describePendingWork = (t, countsByKind) => {
-  const phrases = Object.entries(countsByKind).map(([kind, count]) =>
-    t(`outboxKinds.${kind}`, {count}),
-  );
-  const lastPhrase = phrases.pop();
-  return phrases.length > 0
-    ? t('common.listWithAnd', {start: phrases.join(', '), end: lastPhrase})
-    : lastPhrase;
-};
-
+/** The strip under a screen's header that says when its data may not be current. */
 const ConnectionBanner = () => {
   const {t} = useTranslation();
-  const isDisconnected = useSyncStatus(isOffline);
-  const lastSyncedAt = useSyncStatus(status => status.lastSyncedAt);
-  const summary = useLocalQuery(getOutboxSummary);
-  if (!isDisconnected || !summary) {
+  const {name, icon, lastSync, fullPull, pendingWork} = useSyncState();
+
+  if (name === 'downloading' && fullPull) {
+    const message = t('connection.downloading');
+    return (
+      <>
+        <Banner icon={icon} message={message} style={styles.strip} />
+        <ProgressBar
+          label={message}
+          fraction={fullPull.receivedCount / fullPull.totalCount}
+        />
+      </>
+    );
+  }
+  if (name !== 'offline' && name !== 'stale') {
     return null;
   }
-  const pendingWork = describePendingWork(t, summary.pendingCountsByKind);
-  const lastSync = lastSyncedAt
-    ? t('connection.lastSynced', {
-        day: formatDay(lastSyncedAt),
-        time: formatTime(lastSyncedAt),
-      })
-    : '';
-  const detail = pendingWork
-    ? t('connection.willSendLater', {pendingWork})
-    : lastSync;
-
+  const sentences = [
+    t(`connection.${name}`),
+    pendingWork && t('connection.willSendLater', {pendingWork}),
+    lastSync,
+  ];
   return (
     <Banner
       tone="warning"
-      icon="cloud-off-outline"
-      message={t('connection.offline', {detail})}
+      icon={icon}
+      message={sentences.filter(Boolean).join(' ')}
       style={styles.strip}
     />
   );

@@ -1,13 +1,20 @@
+const UNSENT_UPLOAD_CONDITION = `state IN ('pending', 'refused') OR (
+  state = 'held' AND key IN (SELECT value FROM outbox, json_each(media_keys) WHERE outbox.state = 'pending')
+)`;
+
+export const listUnsentUploads = database =>
+  database.selectRows(
+    `SELECT key, kind, state, error_code AS errorCode, created_at_ms AS createdAtMs FROM uploads
+     WHERE ${UNSENT_UPLOAD_CONDITION} ORDER BY created_at_ms`,
+  );
+
 /** @returns {Promise<{pendingCountsByKind: Record<string, number>, refusedCount: number}>} */
 export const getOutboxSummary = async database => {
   const rows = await database.selectRows(
     `SELECT kind, state, count(*) AS count FROM outbox WHERE state IN ('pending', 'refused') GROUP BY kind, state
      UNION ALL
      SELECT 'photo', iif(state = 'refused', 'refused', 'pending'), count(*) FROM uploads
-     WHERE state IN ('pending', 'refused') OR (
-       state = 'held' AND key IN (SELECT value FROM outbox, json_each(media_keys) WHERE outbox.state = 'pending')
-     )
-     GROUP BY 2`,
+     WHERE ${UNSENT_UPLOAD_CONDITION} GROUP BY 2`,
   );
   const pendingRows = rows.filter(row => row.state === 'pending');
   const refusedRows = rows.filter(row => row.state === 'refused');

@@ -5,6 +5,7 @@ import FirstSyncGate from '@components/States/FirstSyncGate';
 import Skeleton from '@components/States/Skeleton';
 import {useSyncEngine} from '@providers/AccountContext';
 import BackupWarningBanner from '@screens/MainStack/Backups/BackupWarningBanner';
+import RefusedWorkBanner from '@screens/MainStack/Sync/RefusedWorkBanner';
 import {hasAssets} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import EmptyHome from './EmptyHome';
@@ -23,6 +24,7 @@ const Home = () => {
         hasFloatingButton
         isWide={hasAnyAsset}
         onRefresh={synchroniseNow}>
+        <RefusedWorkBanner />
         <BackupWarningBanner />
         <FirstSyncGate>
           {hasAnyAsset === undefined && <Skeleton />}

@@ -1,18 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@components/Buttons/IconButton';
-import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
-import {isOffline} from '@sync/syncEngine';
+import {ROUTES} from '@constants/routeNames';
+import {useSyncState} from '@utils/Hooks/useSyncState';
+
+const STATE_COLORS = {
+  synced: 'success',
+  refused: 'danger',
+  sending: 'link',
+  downloading: 'link',
+};
 
 const SyncStatusButton = () => {
   const {t} = useTranslation();
-  const {synchroniseNow} = useSyncEngine();
-  const isDisconnected = useSyncStatus(isOffline);
+  const navigation = useNavigation();
+  const {name, icon, refusedCount} = useSyncState();
   return (
     <IconButton
-      icon={isDisconnected ? 'cloud-off-outline' : 'cloud-sync-outline'}
-      color={isDisconnected ? 'secondaryText' : 'success'}
-      label={t('connection.syncNow')}
-      onPress={synchroniseNow}
+      icon={icon}
+      color={STATE_COLORS[name] ?? 'secondaryText'}
+      badgeCount={refusedCount}
+      label={`${t('routes.Sync')}: ${t(`sync.titles.${name}`)}`}
+      onPress={() => navigation.navigate(ROUTES.SYNC)}
     />
   );
 };

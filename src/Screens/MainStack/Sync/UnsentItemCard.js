@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import StatusBadge from '@components/Badges/StatusBadge';
+import Card from '@components/Cards/Card';
+import ListRow from '@components/Cards/ListRow';
+import TextRow from '@components/Cards/TextRow';
+import Thumbnail from '@components/Media/Thumbnail';
+import ProgressBar from '@components/States/ProgressBar';
+import {useSyncStatus} from '@providers/AccountContext';
+import {formatDateTime} from '@utils/dates';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails} from '@utils/text';
+import RefusalActions from './RefusalActions';
+
+const STATE_BADGES = {
+  waiting: {fill: 'due', icon: 'clock-outline'},
+  sending: {fill: 'primary', icon: 'cloud-upload-outline'},
+  refused: {fill: 'danger', icon: 'alert-circle-outline'},
+};
+
+const UnsentItemCard = ({item}) => {
+  const {t} = useTranslation();
+  const asset = useLocalRecord('asset', item.assetId);
+  const uploadFraction = useSyncStatus(({upload}) =>
+    upload?.key === item.id ? upload.fraction : null,
+  );
+  const isRefused = item.state === 'refused';
+  const activeState = uploadFraction === null ? 'waiting' : 'sending';
+  const state = isRefused ? 'refused' : activeState;
+  const title = t(`sync.kinds.${item.kind}`, {
+    context: item.isBlocking ? 'blocking' : undefined,
+  });
+
+  return (
+    <Card isDanger={isRefused} style={styles.card}>
+      <ListRow
+        leading={<Thumbnail mediaKey={item.mediaKey ?? asset?.photoKeys[0]} />}
+        title={title}
+        subtitle={joinDetails(asset?.name, formatDateTime(item.createdAtMs))}
+        trailing={
+          <StatusBadge
+            {...STATE_BADGES[state]}
+            label={t(`sync.states.${state}`)}
+          />
+        }
+      />
+      {state === 'sending' && (
+        <ProgressBar label={title} fraction={uploadFraction} />
+      )}
+      {item.hasRefusedDependency && (
+        <TextRow text={t('sync.dependencyRefused')} />
+      )}
+      {isRefused && (
+        <RefusalActions
+          item={item}
+          description={joinDetails(title, asset?.name)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default UnsentItemCard;
+
+const styles = StyleSheet.create({card: {gap: 0, paddingVertical: 4}});

@@ -1,0 +1,174 @@
+const {listRecords} = require('./support/api');
+const {
+  getButton,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  setControls,
+  signInUser,
+  submitCredentials,
+  waitForHome,
+} = require('./support/app');
+const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+const {refusePosts, waitUntilSynced} = require('./support/offline');
+
+const getAssetCard = page =>
+  page.getByRole('button', {name: /Circular saw PT-001 · Power tools/});
+
+const recordFailedCheck = async (page, asset, photo) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 2, {note: 'Guard sticks open', photo});
+  await submitCheck(page, 'Poor');
+  await pressButton(page, 'Done');
+};
+
+const relaunchApp = async page => {
+  await page.reload();
+  await waitForHome(page);
+};
+
+test.beforeEach(async ({page, staff, asset}) => {
+  await signInUser(page, staff);
+  await waitUntilSynced(page);
+  await openTab(page, 'Assets');
+  await page
+    .getByRole('button', {name: asset.assetTag})
+    .locator('img')
+    .waitFor({state: 'attached'});
+});
+
+test('acceptance 8: an offline check survives a restart and is stored once with its photo', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await setControls(page, {isAirplaneMode: true});
+  await recordFailedCheck(page, asset, photo);
+  await relaunchApp(page);
+  await expect(
+    getText(page, '1 check and 1 photo will send later.'),
+  ).toBeVisible();
+
+  await setControls(page, {isAirplaneMode: false});
+  await waitUntilSynced(page);
+
+  const inspections = await listRecords(admin, '/inspections');
+  expect(inspections).toMatchObject([{result: 'fail', recordedOffline: true}]);
+  const {url} = await admin.sendRequest(
+    `GET /media/${inspections[0].answers[1].photoKeys[0]}`,
+  );
+  expect((await fetch(url)).headers.get('Content-Type')).toBe('image/jpeg');
+});
+
+test('a cold start offline shows assets, their thumbnails and the last sync time', async ({
+  page,
+}) => {
+  await setControls(page, {isAirplaneMode: true});
+
+  await relaunchApp(page);
+  await openTab(page, 'Assets');
+
+  await expect(getAssetCard(page).locator('img')).toBeAttached();
+  await expect(getText(page, /^Offline\. Last synced/)).toBeVisible();
+});
+
+test('a failure on one device shows on another without a refresh', async ({
+  page,
+  otherPage,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(otherPage, admin);
+
+  await recordFailedCheck(otherPage, asset, photo);
+
+  await expect(getAssetCard(page)).toContainText('Out of service');
+});
+
+test('another user sees that a photo is still uploading', async ({
+  page,
+  otherPage,
+  admin,
+  asset,
+  photo,
+}) => {
+  await page.route('**/media', route => route.abort());
+  await recordFailedCheck(page, asset, photo);
+  await signInUser(otherPage, admin);
+
+  await openLink(otherPage, `kitproof://assets/${asset.id}`);
+  await pressButton(otherPage, 'Review');
+
+  await expect(getText(otherPage, 'Photo still uploading')).toBeVisible();
+});
+
+test('an unsent failure blocks the asset for the next user and is sent as its author', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await page.route('**/inspections', route => route.abort());
+  await recordFailedCheck(page, asset, photo);
+  await openTab(page, 'More');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await submitCredentials(page, admin);
+  await waitUntilSynced(page);
+  await openTab(page, 'Assets');
+
+  await expect(getAssetCard(page)).toContainText('Out of service');
+  await page.unrouteAll();
+  await setControls(page, {isAirplaneMode: false});
+  await expect
+    .poll(() => listRecords(admin, '/inspections'))
+    .toMatchObject([{userId: staff.id}]);
+});
+
+test('a refused failed check can be retried but not discarded', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await refusePosts(page, '/inspections');
+  await recordFailedCheck(page, asset, photo);
+  await openTab(page, 'Home');
+  await pressButton(page, 'Sync: Needs your attention');
+  await expect(getText(page, 'it cannot be discarded')).toBeVisible();
+  await expect(getButton(page, 'Discard')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+
+  await expect(getText(page, 'Nothing waiting')).toBeVisible();
+  expect(await listRecords(admin, '/inspections')).toHaveLength(1);
+});
+
+test('a full disk is reported and keeps the answers', async ({page, asset}) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', {name: 'Good'}).click();
+
+  await setControls(page, {isStorageFull: true});
+  await pressButton(page, 'Submit check');
+  await expect(getText(page, 'Free up some storage')).toBeVisible();
+  await setControls(page, {isStorageFull: false});
+  await pressButton(page, 'Submit check');
+
+  await expect(getText(page, '7 passed')).toBeVisible();
+});

@@ -1,0 +1,23 @@
+const {API_URL} = require('./api');
+const {getButton} = require('./app');
+
+const waitUntilSynced = page => getButton(page, 'Sync: Up to date').waitFor();
+
+/** Makes the server appear to refuse each POST to `path`, until `page.unrouteAll()`. */
+const refusePosts = (page, path) =>
+  page.route(
+    url => url.port === new URL(API_URL).port && url.pathname === path,
+    route =>
+      route.request().method() === 'POST'
+        ? route.fulfill({
+            status: 403,
+            json: {
+              code: 'permission_denied',
+              message: 'Refused.',
+              fieldErrors: {},
+            },
+          })
+        : route.fallback(),
+  );
+
+module.exports = {refusePosts, waitUntilSynced};
