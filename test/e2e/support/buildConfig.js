@@ -5,7 +5,12 @@ const {
   ROOT_DIRECTORY,
 } = require('../../../dev/scripts/environment');
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Undefined makes Playwright use its own browser. */
 const findChromium = () =>
