@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 
@@ -147,3 +149,9 @@ class LoanReturn(FieldRecord):
     signature_key = models.UUIDField()
     # True if the loan was already closed when this return was received.
     is_duplicate = models.BooleanField()
+
+    def get_audit_asset_id(self) -> UUID:
+        return self.loan.asset_id
+
+    def get_audit_site_id(self) -> UUID:
+        return self.loan.site_id

@@ -5,6 +5,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import PendingScreen from '@components/States/PendingScreen';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {useHasRole} from '@providers/AccountContext';
+import AssetAuditTab from '@screens/MainStack/Audit/AssetAuditTab';
 import AssetChecksTab from '@screens/MainStack/Inspections/AssetChecksTab';
 import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
 import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
@@ -20,6 +21,7 @@ const TAB_COMPONENTS = {
   checks: AssetChecksTab,
   loans: AssetLoansTab,
   issues: AssetIssuesTab,
+  audit: AssetAuditTab,
 };
 
 const AssetDetail = ({id, onClose}) => {

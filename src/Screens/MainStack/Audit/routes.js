@@ -1,1 +1,11 @@
-export default [];
+import AuditTrail from './AuditTrail';
+
+export default [
+  {
+    name: 'AuditTrail',
+    component: AuditTrail,
+    minimumRole: 'supervisor',
+    tile: {icon: 'history', fill: 'purple'},
+    linkPath: 'audit',
+  },
+];

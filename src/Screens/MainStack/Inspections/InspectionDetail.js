@@ -18,6 +18,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import AnswerRow from './AnswerRow';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import MarkReviewedButton from './MarkReviewedButton';
@@ -57,6 +58,9 @@ const InspectionDetail = ({id}) => {
         <ScreenHeader
           title={checklist.name}
           subtitle={t('inspectionDetail.version', {version: checklist.version})}
+          actions={
+            <ShareRecordButton entity="inspection" record={inspection} />
+          }
         />
       }
       footer={

@@ -10,6 +10,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
+import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {LOAN_ROUTES} from '../loanRouteNames';
 import LoanBanners from './LoanBanners';
@@ -56,7 +57,12 @@ const LoanRecord = ({id}) => {
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t('loanRecord.title')} />}
+      header={
+        <ScreenHeader
+          title={t('loanRecord.title')}
+          actions={<ShareRecordButton entity="loan" record={loan} />}
+        />
+      }
       footer={isOpen && actions}>
       <ScrollContent>
         {isOpen && <LoanBanners loan={loan} />}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import ResultBadge from '@components/Badges/ResultBadge';
+import SeverityBadge from '@components/Badges/SeverityBadge';
+import Card from '@components/Cards/Card';
+import IconCircle from '@components/Icons/IconCircle';
+import AppText from '@components/Text/AppText';
+import {formatDateTime} from '@utils/dates';
+import AuditChange from './AuditChange';
+import {getEntityIcon} from './auditKinds';
+
+const MAX_CHANGE_COUNT = 3;
+
+const AuditEntryListItem = ({entry, onPress}) => {
+  const {t} = useTranslation();
+  const {result, severity} = entry.after ?? {};
+  const replacements = entry.changes.filter(
+    ({before, after}) => before && after !== null,
+  );
+  return (
+    <Card style={styles.card} onPress={onPress}>
+      <IconCircle icon={getEntityIcon(entry.entity)} />
+      <View style={styles.texts}>
+        <AppText variant="label">{entry.sentence}</AppText>
+        {replacements.slice(0, MAX_CHANGE_COUNT).map(change => (
+          <AuditChange key={change.label} change={change} numberOfLines={2} />
+        ))}
+        {entry.isErased && (
+          <AppText variant="secondary">{t('audit.erased')}</AppText>
+        )}
+        <View style={styles.footer}>
+          {result && <ResultBadge result={result} />}
+          {severity && <SeverityBadge severity={severity} />}
+          <AppText variant="secondary">
+            {formatDateTime(entry.at, entry.timeZone)}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+};
+
+export default AuditEntryListItem;
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row'},
+  texts: {flex: 1, gap: 4},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+});

@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ActionButton from '@components/Buttons/ActionButton';
+import PeriodField from '@components/Forms/PeriodField';
+import SelectField from '@components/Forms/SelectField';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import {useLookup} from '@providers/LookupProvider';
+import {getPresetPeriod} from '@utils/periods';
+import {buildRecordOptions} from '@utils/text';
+import ReportStatusBanner from './ReportStatusBanner';
+import ReportTypeField from './ReportTypeField';
+import {useReportExport} from './useReportExport';
+
+const Reports = () => {
+  const {t} = useTranslation();
+  const sites = useLookup('site').list;
+  const [type, setType] = useState('inspections');
+  const [period, setPeriod] = useState(() => getPresetPeriod('last30Days'));
+  const [siteId, setSiteId] = useState(null);
+  const report = useReportExport(type, {...period, siteId});
+
+  const actions = (
+    <>
+      <ActionButton
+        variant="secondary"
+        label={t('reports.exportCsv')}
+        isLoading={report.exportingFormat === 'csv'}
+        onPress={() => report.exportReport('csv')}
+      />
+      <ActionButton
+        label={t('reports.exportPdf')}
+        isLoading={report.exportingFormat === 'pdf'}
+        disabledReason={report.pdfRefusal}
+        onPress={() => report.exportReport('pdf')}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('routes.Reports')} />}
+      footer={actions}>
+      <ScrollContent onRefresh={report.refetch}>
+        <ReportTypeField value={type} onChange={setType} />
+        <PeriodField value={period} onChange={setPeriod} />
+        <SelectField
+          label={t('reports.site')}
+          options={[
+            {value: null, label: t('reports.allSites')},
+            ...buildRecordOptions(sites),
+          ]}
+          value={siteId}
+          onChange={setSiteId}
+        />
+        <ReportStatusBanner type={type} period={period} report={report} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default Reports;
