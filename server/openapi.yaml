@@ -995,7 +995,8 @@ paths:
         name: isSecondary
         schema:
           type: boolean
-        description: Uploads, notifications, return signatures and template versions.
+        description: Only accompanies another entry, as an upload or a notification
+          does.
       - name: pageSize
         required: false
         in: query

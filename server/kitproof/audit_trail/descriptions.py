@@ -63,6 +63,8 @@ def describe_entry(
     actor_name = names_by_id.get(str(entry.actor_id), REMOVED_NAME) if entry.actor_id else SYSTEM_ACTOR_NAME
     # A deleted row is named by its payload.
     payload_name = values.get("name") or names_by_id.get(values.get("userId", ""), REMOVED_NAME)
+    # The actor did not choose to create a recurring assignment: it followed from their record.
+    is_recurrence = entry.action == "created" and values.get("isRecurring")
     return DescribedEntry(
         entry=entry,
         before=payload["before"],
@@ -72,7 +74,7 @@ def describe_entry(
         actor_name=actor_name,
         sentence=build_sentence(
             entity=entry.entity,
-            action=entry.action,
+            action="recurred" if is_recurrence else entry.action,
             actor_name=actor_name,
             name=names_by_id.get(str(entry.entity_id), payload_name),
             asset_name=names_by_id.get(str(entry.asset_id), "an asset"),

@@ -9,8 +9,12 @@ from kitproof.accounts.models import Site
 from kitproof.core.condition_filter import ConditionFilter
 from kitproof.core.times import DEFAULT_TIME_ZONE, get_start_of_day
 
-# Each of their entries accompanies the entry of another entity.
-SECONDARY_ENTITIES = ["loanReturn", "media", "notification", "templateVersion"]
+# Entries that only accompany another entry about the same event.
+IS_SECONDARY = (
+    Q(entity__in=["loanReturn", "media", "notification", "templateVersion"])
+    | Q(entity="asset", action="checked")
+    | Q(entity="assignment", action="completed")
+)
 
 
 def build_entry_boundary_filter(organisation_id: UUID, lookup: str, day: date) -> Q:
@@ -30,8 +34,8 @@ class AuditEntryFilterSet(SiteDateRangeFilterSet):
     entity = TextListFilter()
     entity_id = filters.UUIDFilter()
     is_secondary = ConditionFilter(
-        Q(entity__in=SECONDARY_ENTITIES),
-        help_text="Uploads, notifications, return signatures and template versions.",
+        IS_SECONDARY,
+        help_text="Only accompanies another entry, as an upload or a notification does.",
     )
 
     def _build_filter(self, operator: str, day: date) -> Q:

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from django.db.models import Func, IntegerField, Q, QuerySet, Sum
 from django.utils import timezone
-from reportlab.platypus import Flowable
+from reportlab.platypus import Flowable, KeepTogether
 
 from kitproof.accounts.date_range_filters import build_day_boundary_filter
 from kitproof.accounts.models import User
@@ -21,7 +21,7 @@ from kitproof.reports.evidence.sections import RecordSection
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
-from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_heading, build_paragraph
+from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
 from kitproof.reports.wording import describe_asset, describe_event, describe_state
@@ -108,7 +108,7 @@ def build_asset_facts(asset: Asset) -> list[Flowable]:
         ("Last check", describe_event(asset.last_check_at, asset.site) or "Never checked"),
         ("Next check due", describe_next_check(asset)),
     ]
-    return [*build_heading("The equipment today", SECTION_STYLE), build_fact_table(facts)]
+    return [build_paragraph("The equipment today", SECTION_STYLE), build_fact_table(facts)]
 
 
 def describe_next_check(asset: Asset) -> str:
@@ -126,7 +126,7 @@ def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
         "Unresolved issues": history.issues.filter(resolved_at=None).count(),
         "Loans": history.loans.count(),
     }
-    summary = [*build_heading("Summary of the period", SECTION_STYLE), build_summary_tiles(counts)]
+    summary = [build_paragraph("Summary of the period", SECTION_STYLE), build_summary_tiles(counts)]
     if images.omitted_keys:
         notice = f"{len(images.omitted_keys):,}, to limit the file size. A shorter period includes them."
         summary.append(build_fact_table([("Pictures left out", notice)]))
@@ -134,6 +134,8 @@ def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
 
 
 def build_chapter(title: str, sections: list[RecordSection], images: ImageSet) -> list[Flowable]:
-    flowables = [flowable for section in sections for flowable in section.build_flowables(images)]
-    empty_notice = build_paragraph(f"No {title.lower()} in this period.")
-    return [*build_heading(title, SECTION_STYLE), *(flowables or [empty_notice])]
+    """Each record that fits on a page stays on one, so that its photos are not mistaken for the next's."""
+    records = [section.build_flowables(images) for section in sections]
+    first_record, *other_records = records or [[build_paragraph(f"No {title.lower()} in this period.")]]
+    heading = build_paragraph(title, SECTION_STYLE)
+    return [KeepTogether(record) for record in [[heading, *first_record], *other_records]]

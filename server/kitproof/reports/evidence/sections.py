@@ -10,7 +10,7 @@ from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import Column, build_data_table, build_fact_table
-from kitproof.reports.pdf.text import RECORD_STYLE, build_heading
+from kitproof.reports.pdf.text import RECORD_STYLE, build_paragraph
 from kitproof.reports.wording import describe_event
 
 ANSWER_COLUMNS = [Column("Item", 6), Column("Question", 44), Column("Answer", 18), Column("Note", 32)]
@@ -29,7 +29,7 @@ class RecordSection:
 
     def build_flowables(self, images: ImageSet) -> list[Flowable]:
         return [
-            *build_heading(self.heading, RECORD_STYLE),
+            build_paragraph(self.heading, RECORD_STYLE),
             build_fact_table(self.facts),
             *([build_data_table(ANSWER_COLUMNS, self.answer_rows)] if self.answer_rows else []),
             *images.build_grid(self.figures),

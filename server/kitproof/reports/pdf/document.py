@@ -40,7 +40,7 @@ class PageCountCanvas(Canvas):
 
     def save(self) -> None:
         page_count = self.getPageNumber() - 1
-        self.beginForm(PAGE_COUNT_FORM, lowery=-FOOTER_FONT_SIZE)
+        self.beginForm(PAGE_COUNT_FORM, lowery=-round(FOOTER_FONT_SIZE))
         set_footer_font(self)
         self.drawString(0, 0, str(page_count))
         self.endForm()

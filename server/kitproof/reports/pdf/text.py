@@ -1,11 +1,12 @@
 import unicodedata
+from typing import cast
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.lib.units import mm
 from reportlab.pdfbase import pdfmetrics
-from reportlab.platypus import CondPageBreak, Flowable, Paragraph
+from reportlab.pdfbase.ttfonts import TTFont
+from reportlab.platypus import Paragraph
 
 from kitproof.core.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
 
@@ -27,9 +28,6 @@ SECTION_STYLE = ParagraphStyle(
 )
 RECORD_STYLE = ParagraphStyle("record", BOLD_STYLE, fontSize=11.5, leading=14, spaceBefore=14, spaceAfter=4)
 
-# A heading starts a new page unless this much of the current one is left.
-MIN_HEIGHTS_BY_STYLE = {SECTION_STYLE: 60 * mm, RECORD_STYLE: 40 * mm}
-
 
 class AlertText(str):
     """Text that is printed in bold red."""
@@ -38,7 +36,7 @@ class AlertText(str):
 def replace_missing_characters(text: str) -> str:
     """Write a character that the font lacks as its code point, so that nothing is silently dropped."""
     register_fonts()
-    glyphs = pdfmetrics.getFont(REGULAR_FONT).face.charToGlyph
+    glyphs = cast("TTFont", pdfmetrics.getFont(REGULAR_FONT)).face.charToGlyph
     return "".join(
         character if ord(character) in glyphs or character.isspace() else f"[U+{ord(character):04X}]"
         for character in unicodedata.normalize("NFC", text)
@@ -49,7 +47,3 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
     """Return `text` as wrapped lines. It is never interpreted as ReportLab markup."""
     markup = "<br/>".join(escape(replace_missing_characters(text)).splitlines())
     return Paragraph(markup, ALERT_STYLE if isinstance(text, AlertText) else style)
-
-
-def build_heading(text: str, style: ParagraphStyle) -> list[Flowable]:
-    return [CondPageBreak(MIN_HEIGHTS_BY_STYLE[style]), build_paragraph(text, style)]

@@ -6,7 +6,7 @@ from kitproof.core.errors import UnprocessableError
 from kitproof.core.times import DEFAULT_TIME_ZONE
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.tables import build_data_table, build_summary_tiles
-from kitproof.reports.pdf.text import SECTION_STYLE, build_heading, build_paragraph
+from kitproof.reports.pdf.text import SECTION_STYLE, build_paragraph
 from kitproof.reports.services import audit_export
 from kitproof.reports.tabular.audit import AuditReport
 from kitproof.reports.tabular.base import Report
@@ -34,9 +34,9 @@ def export_report_pdf(report: Report) -> bytes:
         raise UnprocessableError("report_too_large", message)
     rows = report.list_pdf_rows()
     content = [
-        *build_heading("Summary", SECTION_STYLE),
+        build_paragraph("Summary", SECTION_STYLE),
         build_summary_tiles(report.compute_summary()),
-        *build_heading("Records", SECTION_STYLE),
+        build_paragraph("Records", SECTION_STYLE),
         build_data_table(report.pdf_columns, rows) if rows else build_paragraph("No records in this period."),
     ]
     cover = Cover(
