@@ -1288,6 +1288,226 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /data-requests:
+    get:
+      operationId: data_requests_list
+      description: With `isOpen=true` the nearest deadline is first; otherwise the
+        newest request.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isOpen
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 69c4058e7e4a1e26
+          enum:
+          - access
+          - erasure
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - data-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDataRequestList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: data_requests_create
+      tags:
+      - data-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DataRequestInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /data-requests/{id}:
+    get:
+      operationId: data_requests_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - data-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /data-requests/{id}/complete:
+    post:
+      operationId: data_requests_complete_create
+      description: Record that the user of an `access` request has been sent their
+        export.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - data-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /data-requests/{id}/decline:
+    post:
+      operationId: data_requests_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - data-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DataRequestDeclineRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /data-requests/{id}/erase:
+    post:
+      operationId: data_requests_erase_create
+      description: Anonymise the user of an `erasure` request. This cannot be undone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - data-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /data-requests/{id}/withdraw:
+    post:
+      operationId: data_requests_withdraw_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - data-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -2360,6 +2580,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/export:
+    get:
+      operationId: me_export_retrieve
+      description: Stream everything held about the current user. The export is audited.
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/notification-settings:
     get:
       operationId: me_notification_settings_retrieve
@@ -2679,6 +2921,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /organisation/retention-preview:
+    get:
+      operationId: organisation_retention_preview_retrieve
+      description: Count what a purge with `retentionYears` would remove now. `PATCH
+        /organisation` sets it.
+      parameters:
+      - in: query
+        name: retentionYears
+        schema:
+          type: integer
+          maximum: 50
+          minimum: 1
+        required: true
+      tags:
+      - organisation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RetentionPreview'
           description: ''
         default:
           description: Error
@@ -3767,6 +4039,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/export:
+    get:
+      operationId: users_export_retrieve
+      description: Stream what `GET /me/export` gives that user. The export is audited.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
           description: ''
         default:
           description: Error
@@ -4986,6 +5287,111 @@ components:
       - pushTokens
       - role
       - teamIds
+    DataRequest:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - erasure
+          - access
+          type: string
+          x-spec-enum-id: 69c4058e7e4a1e26
+          readOnly: true
+        status:
+          enum:
+          - open
+          - completed
+          - declined
+          - withdrawn
+          type: string
+          x-spec-enum-id: 7d50eb8455939294
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        recordedById:
+          type: string
+          format: uuid
+          readOnly: true
+        requestedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedById:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        decisionReason:
+          type: string
+          readOnly: true
+      required:
+      - decidedAt
+      - decidedById
+      - decisionReason
+      - dueAt
+      - id
+      - kind
+      - note
+      - recordedById
+      - requestedAt
+      - status
+      - userId
+    DataRequestDeclineRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - reason
+    DataRequestInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        kind:
+          enum:
+          - erasure
+          - access
+          type: string
+          x-spec-enum-id: 69c4058e7e4a1e26
+          default: erasure
+        userId:
+          type: string
+          format: uuid
+          description: Admin only. Defaults to the current user.
+        requestedAt:
+          type: string
+          format: date-time
+          description: Admin only. The deadline runs from this time.
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
     Error:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6584,6 +6990,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedDataRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DataRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedInspectionList:
       type: object
       required:
@@ -6842,6 +7262,10 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        retentionYears:
+          type: integer
+          maximum: 50
+          minimum: 1
     PatchedProfileRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7246,6 +7670,40 @@ components:
       - meanHours
       - resolvedCount
       - severities
+    RetentionPreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        cutoffAt:
+          type: string
+          format: date-time
+        inspectionCount:
+          type: integer
+        issueCount:
+          type: integer
+        loanCount:
+          type: integer
+        loanRequestCount:
+          type: integer
+        assignmentCount:
+          type: integer
+        shiftCount:
+          type: integer
+        dataRequestCount:
+          type: integer
+        auditEntryCount:
+          type: integer
+      required:
+      - assignmentCount
+      - auditEntryCount
+      - cutoffAt
+      - dataRequestCount
+      - inspectionCount
+      - issueCount
+      - loanCount
+      - loanRequestCount
+      - shiftCount
     SessionTokens:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -23,6 +23,8 @@ from kitproof.core.times import DEFAULT_TIME_ZONE
 
 MAX_TEAM_COUNT_PER_USER = 100
 MAX_TEAM_MEMBER_COUNT = 5000
+MIN_RETENTION_YEARS = 1
+MAX_RETENTION_YEARS = 50
 USER_FIELDS = ["id", "name", "email", "role", "team_ids", "active"]
 
 get_time_zone_names = cache(available_timezones)
@@ -46,6 +48,11 @@ class PasswordField(serializers.CharField):
         super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, write_only=True, **kwargs)
 
 
+class RetentionYearsField(serializers.IntegerField):
+    def __init__(self) -> None:
+        super().__init__(min_value=MIN_RETENTION_YEARS, max_value=MAX_RETENTION_YEARS)
+
+
 class OrganisationSerializer(OutputSerializer):
     class Meta:
         model = Organisation
@@ -54,6 +61,7 @@ class OrganisationSerializer(OutputSerializer):
 
 class OrganisationInputSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    retention_years = RetentionYearsField()
 
 
 class SiteSerializer(OutputSerializer):

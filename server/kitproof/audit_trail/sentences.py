@@ -66,6 +66,7 @@ ENTITY_ACTION_PHRASES = {
     ("notificationSettings", "created"): "changed {record}",
     ("organisation", "backup_requested"): "asked for a backup",
     ("organisation", "created"): "created {record}",
+    ("organisation", "records_purged"): "removed records that no longer need to be kept",
     ("organisation", "report_exported"): "exported a report",
     ("user", "data_exported"): "exported the personal data of {name}",
     ("user", "invitation_accepted"): "accepted their invitation",

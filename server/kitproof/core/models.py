@@ -23,6 +23,8 @@ class WriteCounter(models.Model):
     audit_head_hash = models.CharField(max_length=64, default="")
     # A database restore replaces the epoch, which invalidates every sync cursor.
     epoch = models.UUIDField(default=uuid.uuid4)
+    # The highest version of a deleted `sync.Change`. A cursor below it needs a full pull.
+    pruned_version = models.BigIntegerField(default=0)
 
 
 class Entity(models.Model):

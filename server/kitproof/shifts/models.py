@@ -21,6 +21,7 @@ class ShiftSource(models.TextChoices):
 
 class Shift(TenantEntity):
     entity_name = "shift"
+    unaudited_fields = frozenset({"external_id"})  # It may hold a name or an email address.
 
     user = models.ForeignKey(User, models.PROTECT, related_name="shifts", db_index=False)
     site = models.ForeignKey(Site, models.PROTECT, related_name="shifts")

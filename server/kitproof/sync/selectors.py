@@ -39,7 +39,7 @@ def get_sync_page(user: "User", cursor: SyncCursor | None) -> SyncPage:
     # Read first: every change up to counter.version has committed, so none can be skipped.
     counter = WriteCounter.objects.get(pk=user.organisation_id)
     scope = compute_scope(user, counter.epoch)
-    if cursor is None or cursor.scope != scope or cursor.version > counter.version:
+    if cursor is None or cursor.scope != scope or not is_delta_available(counter, cursor.version):
         entities = get_replicated_entities()
         first_page = get_snapshot_page(
             user, SyncCursor(scope, counter.version, next(iter(entities))), counter
@@ -49,6 +49,10 @@ def get_sync_page(user: "User", cursor: SyncCursor | None) -> SyncPage:
     if cursor.snapshot_entity:
         return get_snapshot_page(user, cursor, counter)
     return get_delta_page(user, cursor, counter)
+
+
+def is_delta_available(counter: WriteCounter, after_version: int) -> bool:
+    return counter.pruned_version <= after_version <= counter.version
 
 
 def compute_scope(user: "User", epoch: UUID) -> str:

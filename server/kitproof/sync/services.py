@@ -2,10 +2,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import connection
+from django.db.models import Max
 
 from kitproof.core.json_codec import encode_json
 from kitproof.core.models import WriteCounter
 from kitproof.sync.events import Event, publish_events
+from kitproof.sync.models import Change
 from kitproof.sync.registry import get_replicated_entities
 
 # Above this count a transaction sends one event per audience, since any event triggers a pull.
@@ -40,6 +42,15 @@ def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[
         with connection.cursor() as cursor:
             cursor.execute(UPSERT_CHANGES_SQL, [counter.organisation_id, encode_json(changes).decode()])
     publish_events(counter.organisation_id, coalesce_events(events))
+
+
+def prune_changes(organisation_id: UUID, entity: str, row_ids: list[UUID]) -> None:
+    """Delete the tombstones of rows that have left every working set. The caller holds the write lock."""
+    changes = Change.unscoped.filter(entity=entity, entity_id__in=row_ids)
+    if last_version := changes.aggregate(last_version=Max("version"))["last_version"]:
+        counters = WriteCounter.objects.filter(pk=organisation_id, pruned_version__lt=last_version)
+        counters.update(pruned_version=last_version)
+        changes.delete()
 
 
 def coalesce_events(events: list[Event]) -> list[Event]:

@@ -1,0 +1,94 @@
+"""Deletes expired rows in short transactions. Its audit entries hold counts, never the deleted content."""
+
+from collections.abc import Callable
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from kitproof.accounts.models import Organisation
+from kitproof.assets.models import Asset
+from kitproof.audit.models import AuditCheckpoint
+from kitproof.audit.selectors import get_chain_checkpoint, get_entries_in_range
+from kitproof.inspections.models import Inspection
+from kitproof.media.models import Media, MediaLink
+from kitproof.media.services import delete_stored_files
+from kitproof.privacy.models import PendingFileDeletion
+from kitproof.privacy.retention import expiry
+from kitproof.privacy.retention.expiry import RetentionPolicy
+from kitproof.sync.services import prune_changes
+from kitproof.writes.transaction import Write, begin_system_write
+
+ROWS_PER_BATCH = 500
+
+
+def purge_organisation(organisation_id: UUID) -> None:
+    organisation = Organisation.unscoped.get(pk=organisation_id)
+    policy = RetentionPolicy(organisation_id, organisation.retention_years, timezone.now())
+    for get_expired_records in expiry.RECORD_SELECTORS.values():
+        purge_rows(policy, get_expired_records(policy), delete_records)
+    for get_expired_media in expiry.MEDIA_SELECTORS:
+        purge_rows(policy, get_expired_media(policy), delete_media)
+    purge_rows(policy, expiry.get_expired_audit_entries(policy).order_by("sequence"), delete_audit_prefix)
+    delete_pending_files()
+
+
+def purge_rows(
+    policy: RetentionPolicy, expired_rows: QuerySet[Any], delete_batch: Callable[[Write, list[Any]], None]
+) -> None:
+    """Search for each batch outside the write lock, then check by id under it that it is still expired."""
+    while row_ids := list(expired_rows.values_list("pk", flat=True)[:ROWS_PER_BATCH]):
+        with begin_system_write(policy.organisation_id) as write:
+            organisation = Organisation.unscoped.get(pk=policy.organisation_id)
+            if organisation.retention_years > policy.years:
+                return  # An Admin has lengthened the period since the purge started.
+            if batch := list(expired_rows.filter(pk__in=row_ids)):
+                delete_batch(write, batch)
+                summary = {"recordType": expired_rows.model._meta.verbose_name, "recordCount": len(batch)}
+                write.audit_action(organisation, "records_purged", after=summary)
+
+
+def delete_records(write: Write, records: list[Any]) -> None:
+    model = type(records[0])
+    record_ids = [record.id for record in records]
+    if model is Inspection:
+        clear_last_checks(write, records)
+    MediaLink.objects.filter(model_label=model._meta.label_lower, row_id__in=record_ids).delete()
+    prune_changes(write.organisation_id, model.entity_name, record_ids)
+    model.unscoped.filter(pk__in=record_ids).delete()
+
+
+def clear_last_checks(write: Write, inspections: list[Inspection]) -> None:
+    """An archived asset loses its latest inspection too, and must not keep the summary of it."""
+    assets = Asset.get_organisation_rows(write.organisation_id).filter(
+        pk__in={inspection.asset_id for inspection in inspections},
+        last_check__inspectionId__in=[str(inspection.id) for inspection in inspections],
+    )
+    write.update_rows((asset, {"last_check": None, "last_check_at": None}) for asset in assets)
+
+
+def delete_media(write: Write, media_rows: list[Media]) -> None:
+    PendingFileDeletion.objects.bulk_create(
+        PendingFileDeletion(storage_name=media.storage_name) for media in media_rows if media.storage_name
+    )
+    Media.unscoped.filter(pk__in=[media.id for media in media_rows]).delete()
+
+
+def delete_audit_prefix(write: Write, entries: list[Any]) -> None:
+    """`entries` directly follow the checkpoint, in order. A trigger refuses deletion above it."""
+    previous_checkpoint = get_chain_checkpoint(write.organisation_id)
+    last_entry = entries[-1]
+    AuditCheckpoint.unscoped.update_or_create(
+        organisation_id=write.organisation_id,
+        defaults={"sequence": last_entry.sequence, "hash": last_entry.hash},
+    )
+    get_entries_in_range(write.organisation_id, previous_checkpoint.sequence, last_entry.sequence).delete()
+
+
+def delete_pending_files() -> None:
+    """After a crash or a storage error the remaining rows stay, and the next purge deletes their files."""
+    while deletions := list(PendingFileDeletion.objects.all()[:ROWS_PER_BATCH]):
+        for deletion in deletions:
+            delete_stored_files(deletion.storage_name)
+        PendingFileDeletion.objects.filter(pk__in=[deletion.pk for deletion in deletions]).delete()

@@ -1,0 +1,55 @@
+from rest_framework import serializers
+
+from kitproof.accounts.models import User
+from kitproof.accounts.serializers import RetentionYearsField
+from kitproof.core.fields import InstantField, OptionalTextField, RelatedIdField
+from kitproof.core.limits import MAX_TEXT_LENGTH
+from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.privacy.models import DataRequest, DataRequestKind
+
+
+class DataRequestSerializer(OutputSerializer):
+    class Meta:
+        model = DataRequest
+        fields = [
+            "id",
+            "user_id",
+            "kind",
+            "status",
+            "note",
+            "recorded_by_id",
+            "requested_at",
+            "due_at",
+            "decided_by_id",
+            "decided_at",
+            "decision_reason",
+        ]
+
+
+class DataRequestInputSerializer(CamelCaseSerializer):
+    kind = serializers.ChoiceField(DataRequestKind.choices, default=DataRequestKind.ERASURE.value)
+    user_id = RelatedIdField(
+        User, source="user", required=False, help_text="Admin only. Defaults to the current user."
+    )
+    requested_at = InstantField(required=False, help_text="Admin only. The deadline runs from this time.")
+    note = OptionalTextField(max_length=MAX_TEXT_LENGTH)
+
+
+class DataRequestDeclineSerializer(CamelCaseSerializer):
+    reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+
+
+class RetentionQuerySerializer(CamelCaseSerializer):
+    retention_years = RetentionYearsField()
+
+
+class RetentionPreviewSerializer(CamelCaseSerializer):
+    cutoff_at = serializers.DateTimeField()
+    inspection_count = serializers.IntegerField()
+    issue_count = serializers.IntegerField()
+    loan_count = serializers.IntegerField()
+    loan_request_count = serializers.IntegerField()
+    assignment_count = serializers.IntegerField()
+    shift_count = serializers.IntegerField()
+    data_request_count = serializers.IntegerField()
+    audit_entry_count = serializers.IntegerField()

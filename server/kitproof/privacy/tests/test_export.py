@@ -1,0 +1,118 @@
+from base64 import b64decode
+from hashlib import sha256
+
+import orjson
+from django.db.models import Q
+
+from kitproof.audit.models import AuditEntry
+from kitproof.inspections.tests.factories import create_inspection
+from kitproof.loans.tests.factories import create_loan
+from kitproof.media.tests.factories import create_media
+from kitproof.notifications.tests.factories import send_message
+from kitproof.privacy.export_sections import SECTIONS
+from kitproof.privacy.tests.factories import create_renamed_user, create_user_with_history
+from kitproof.privacy.tests.references import list_user_foreign_keys
+from tests.tenant import create_client
+
+
+def download_export(client, path="/me/export"):
+    return orjson.loads(client.get(path).getvalue())
+
+
+def find_filtered_columns(condition):
+    for child in condition.children:
+        yield from find_filtered_columns(child) if isinstance(child, Q) else [child[0]]
+
+
+def test_every_foreign_key_to_a_user_selects_exported_rows(tenant):
+    exported_columns = {
+        (section.model, name)
+        for section in SECTIONS.values()
+        for name in find_filtered_columns(section.build_filter(tenant.staff))
+    }
+
+    assert {(field.model, field.name) for field in list_user_foreign_keys()} - exported_columns == set()
+
+
+def test_export_holds_each_kind_of_record(tenant):
+    export = download_export(create_client(create_user_with_history(tenant)))
+
+    empty_sections = [name for name, rows in export.items() if not rows]
+    assert empty_sections == ["teams", "inspectionReviews", "templateVersions", "handledDataRequests"]
+
+
+def test_export_holds_current_and_previous_email(tenant):
+    export = download_export(create_client(create_renamed_user(tenant)))
+
+    assert export["user"]["email"] == "wrexley@example.com"
+    assert export["accountHistory"][0]["changes"]["after"]["email"] == "quill@example.com"
+
+
+def test_export_holds_own_coordinates(tenant):
+    create_inspection(tenant, lat=53.123456, locationReason="In the yard")
+
+    assert [row["lat"] for row in download_export(tenant.staff_client)["inspections"]] == [53.123456]
+
+
+def test_export_holds_own_signature_made_on_another_device(tenant):
+    signature = create_media(tenant.supervisor, "signature")
+    create_loan(tenant, out_signature_key=signature.id)
+
+    [row] = download_export(tenant.staff_client)["signatures"]
+
+    assert sha256(b64decode(row["jpegBase64"])).hexdigest() == signature.sha256
+
+
+def test_lender_export_omits_borrower_signature(tenant):
+    signature = create_media(tenant.supervisor, "signature")
+    create_loan(tenant, out_signature_key=signature.id)
+
+    export = download_export(tenant.supervisor_client)
+
+    assert (len(export["loans"]), export["signatures"]) == (1, [])
+    assert str(signature.id) not in str([export["loans"], export["photos"]])
+
+
+def test_reviewer_export_omits_author_coordinates(tenant):
+    inspection = create_inspection(tenant, is_failed=True, lat=53.123456, locationReason="In the yard")
+    tenant.supervisor_client.post(f"/inspections/{inspection.id}/review")
+
+    export = download_export(tenant.supervisor_client)
+
+    assert len(export["inspectionReviews"]) == 1
+    assert "53.123456" not in str(export)
+
+
+def test_admin_export_omits_email_of_user_they_edited(tenant):
+    create_renamed_user(tenant)
+
+    export_text = str(download_export(tenant.admin_client))
+
+    assert "@" not in export_text.replace(tenant.admin.email, "")
+
+
+def test_export_omits_credentials(tenant):
+    user = create_user_with_history(tenant)
+
+    export_text = str(download_export(create_client(user)))
+
+    secrets = [user.password, user.password_links.get().id, user.sessions.first().id]
+    assert [secret for secret in secrets if str(secret) in export_text] == []
+
+
+def test_section_of_several_chunks_is_complete(tenant, monkeypatch):
+    monkeypatch.setattr("kitproof.privacy.export.ROWS_PER_CHUNK", 2)
+    for title in "ABCDE":
+        send_message(tenant, title=title)
+
+    assert [row["title"] for row in download_export(tenant.staff_client)["notifications"]] == list("ABCDE")
+
+
+def test_export_on_behalf_of_deactivated_user_is_audited(tenant):
+    leaver = tenant.create_user(is_active=False)
+
+    export = download_export(tenant.admin_client, f"/users/{leaver.id}/export")
+
+    entry = AuditEntry.unscoped.get(action="data_exported")
+    assert export["user"]["email"] == leaver.email
+    assert (entry.actor_id, entry.entity_id) == (tenant.admin.id, leaver.id)
