@@ -1,4 +1,4 @@
-const {mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const phoneConfig = require('../metro.config');
 
 /** The browser preview's only resolver rule is its renderer. */
@@ -10,6 +10,8 @@ const resolveRequest = (context, moduleName, platform) =>
   );
 
 module.exports = mergeConfig(phoneConfig, {
+  // The preview reads the API address from its page, so its cache is valid for any API_URL.
+  cacheVersion: getDefaultConfig(phoneConfig.projectRoot).cacheVersion,
   watchFolders: [phoneConfig.projectRoot],
   reporter: {update() {}},
   resolver: {
