@@ -10,8 +10,9 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {AppError} from '@utils/AppError';
+import {createTimer} from '@utils/createTimer';
 
-const DOWNLOAD_TIMEOUT_MS = 120000;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 120000;
 
 // Callers store relative paths, because iOS moves the app's container on update.
 const resolvePath = path => `${DocumentDirectoryPath}/${path}`;
@@ -32,6 +33,26 @@ const prepareDestination = async path => {
   await createDirectory(path.slice(0, path.lastIndexOf('/')));
   await deleteFile(path);
   return resolvePath(path);
+};
+
+const fetchToFile = async ({url, headers, absolutePath, onProgress}) => {
+  const request = ReactNativeBlobUtil.config({
+    path: absolutePath,
+    timeout: DOWNLOAD_IDLE_TIMEOUT_MS,
+  }).fetch('GET', url, headers);
+  // On Android, `timeout` limits only the connection, so a stalled download would never settle.
+  const idleTimer = createTimer(() => request.cancel());
+  idleTimer.scheduleCall(DOWNLOAD_IDLE_TIMEOUT_MS);
+  try {
+    return await request.progress(byteCount => {
+      idleTimer.scheduleCall(DOWNLOAD_IDLE_TIMEOUT_MS);
+      onProgress?.(byteCount);
+    });
+  } catch (error) {
+    throw new AppError('network_error', error.message);
+  } finally {
+    idleTimer.cancelCall();
+  }
 };
 
 /** Every `path` is relative to the app's private storage and includes a directory. */
@@ -60,15 +81,12 @@ export const files = {
   async downloadFile({url, path, headers = {}, onProgress}) {
     const partialPath = await prepareDestination(`${path}.partial`);
     try {
-      const response = await ReactNativeBlobUtil.config({
-        path: partialPath,
-        timeout: DOWNLOAD_TIMEOUT_MS,
-      })
-        .fetch('GET', url, headers)
-        .progress(byteCount => onProgress?.(Number(byteCount)))
-        .catch(error => {
-          throw new AppError('network_error', error.message);
-        });
+      const response = await fetchToFile({
+        url,
+        headers,
+        absolutePath: partialPath,
+        onProgress,
+      });
       const {status} = response.info();
       if (status !== 200) {
         return {status, errorText: await response.text()};

@@ -19,7 +19,13 @@ export const geolocation = {
           reject(
             new AppError(ERROR_CODES[code] ?? 'location_unavailable', message),
           ),
-        {enableHighAccuracy: true, timeout: timeoutMs, maximumAge: 10000},
+        {
+          enableHighAccuracy: true,
+          timeout: timeoutMs,
+          maximumAge: 10000,
+          // Uses GPS alone if an Android user declines Google's location accuracy service.
+          forceRequestLocation: true,
+        },
       );
     }),
 };

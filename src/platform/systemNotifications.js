@@ -11,6 +11,9 @@ import i18n from '@translations/i18n';
 
 /** @typedef {{id: string, title: string, body: string, data: Record<string, string>}} SystemNotification */
 
+// The library rejects a timestamp that has passed, and iOS truncates one to whole seconds.
+const MIN_TRIGGER_DELAY_MS = 2000;
+
 // On Android the library parses text as HTML.
 const encodeText = text =>
   Platform.OS === 'android'
@@ -79,7 +82,7 @@ export const createSystemNotifications = () => {
         await buildNativeNotification(notification),
         {
           type: TriggerType.TIMESTAMP,
-          timestamp: showAtMs,
+          timestamp: Math.max(showAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),
           // An exact alarm needs a permission that Android denies by default.
           alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
         },
