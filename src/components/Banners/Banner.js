@@ -4,6 +4,7 @@ import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
 import {CONTROL_RADIUS} from '@constants/sizing';
 import {useTheme} from '@providers/ThemeProvider';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
 const TONES = {
   info: {background: 'tint', foreground: 'text', icon: 'information-outline'},
@@ -28,6 +29,7 @@ const TONES = {
 const Banner = ({tone = 'info', icon, title, message, action, style}) => {
   const {colors} = useTheme();
   const {background, foreground, icon: toneIcon} = TONES[tone];
+  useAnnouncement(tone === 'danger' && (title || message));
 
   return (
     <View

@@ -4,6 +4,7 @@ import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import {CONTROL_RADIUS, GAP} from '@constants/sizing';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {describeCondition} from './conditionScores';
 
 // The height of a typical suggestion, so that the scores below do not move under a finger when it arrives.
@@ -33,6 +34,7 @@ const SuggestionCard = ({condition, isPending}) => {
           score: condition.score,
         }),
       };
+  useAnnouncement(!isPending && title);
 
   return (
     <View aria-live="polite" style={styles.card}>

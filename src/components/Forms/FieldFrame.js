@@ -1,6 +1,6 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
 /** The label above a control, and its error or hint below. */
 const FieldFrame = ({
@@ -11,13 +11,7 @@ const FieldFrame = ({
   style,
   children,
 }) => {
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(
-        [label, error].filter(Boolean).join(': '),
-      );
-    }
-  }, [label, error]);
+  useAnnouncement(error && [label, error].filter(Boolean).join(': '));
 
   return (
     <View style={[styles.frame, style]}>

@@ -23,6 +23,8 @@ export const useScrollProps = ({
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    // Android would detach a focused text field that the keyboard pushes out of view.
+    removeClippedSubviews: false,
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}

@@ -28,7 +28,12 @@ const PhotoViewer = ({mediaKeys, index, onIndexChange, onRemove, onClose}) => {
       <View
         style={[
           styles.backdrop,
-          {paddingTop: insets.top, paddingBottom: insets.bottom},
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          },
         ]}>
         <View style={styles.toolbar}>
           <IconButton

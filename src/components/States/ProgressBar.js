@@ -6,6 +6,7 @@ const ProgressBar = ({fraction, label}) => {
   const percentage = Math.round(100 * Math.min(1, fraction));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -9,6 +9,7 @@ const Skeleton = ({rowCount = 4}) => {
   const styles = useStyles(buildStyles);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.list}>

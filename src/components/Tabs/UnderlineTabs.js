@@ -11,6 +11,7 @@ const UnderlineTabs = ({tabs, value, onChange}) => {
     <ScrollView
       horizontal
       role="tablist"
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.tabs}>

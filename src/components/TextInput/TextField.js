@@ -43,6 +43,8 @@ const TextField = ({
           maxLength={MAX_TEXT_LENGTH}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondaryText}
+          // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
+          scrollEnabled={!inputProps.multiline}
           secureTextEntry={isPassword && !isRevealed}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={() => setIsFocused(true)}

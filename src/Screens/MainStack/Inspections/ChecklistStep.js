@@ -93,8 +93,6 @@ const ChecklistStep = ({
         data={answeredItems}
         keyExtractor={({item}) => item.id}
         initialNumToRender={12}
-        // Android would detach a focused text field that the keyboard pushes out of view.
-        removeClippedSubviews={false}
         onScrollToIndexFailed={({index, averageItemLength}) =>
           listRef.current.scrollToOffset({
             offset: index * (averageItemLength + GAP),

@@ -1,6 +1,4 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import ResultBadge from '@components/Badges/ResultBadge';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
@@ -12,6 +10,7 @@ import Thumbnail from '@components/Media/Thumbnail';
 import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {
   failsInspection,
   isInspectionBlocking,
@@ -66,9 +65,7 @@ const describeVerdict = (t, {inspection, asset, answeredItems}) => {
 const Verdict = ({details}) => {
   const {t} = useTranslation();
   const verdict = describeVerdict(t, details);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict.title);
-  }, [verdict.title]);
+  useAnnouncement(verdict.title);
   return <EmptyState {...verdict} />;
 };
 

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import RecordNotices from '@components/Banners/RecordNotices';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
 /** The end of a handover or a return. `verdict` holds the props of an `EmptyState`. */
 const ResultScreen = ({
@@ -19,9 +18,7 @@ const ResultScreen = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict.title);
-  }, [verdict.title]);
+  useAnnouncement(verdict.title);
 
   return (
     <ScreenLayout
