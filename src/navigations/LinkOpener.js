@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {matchLink} from './matchLink';
 import {useOpenRoute, useRouteTable} from './RouteTableContext';
 
@@ -7,13 +7,20 @@ const LinkOpener = ({url, onOpened}) => {
   const routes = useRouteTable();
   const openRoute = useOpenRoute();
 
+  // A navigation made while the navigator mounts is lost, so it waits for the second render.
+  const [hasMounted, setHasMounted] = useState(false);
+  useEffect(() => setHasMounted(true), []);
+
   useEffect(() => {
+    if (!hasMounted) {
+      return;
+    }
     const target = matchLink(routes, url);
     if (target) {
       openRoute(target.name, target.params);
     }
     onOpened();
-  }, [url, routes, openRoute, onOpened]);
+  }, [hasMounted, url, routes, openRoute, onOpened]);
 
   return null;
 };

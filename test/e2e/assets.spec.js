@@ -8,6 +8,7 @@ const {
   openTab,
   pressButton,
   signInUser,
+  submitCredentials,
   takePhoto,
 } = require('./support/app');
 const {expect, renderPhoto, test} = require('./support/fixtures');
@@ -89,6 +90,37 @@ test('an asset without history is deleted', async ({page, admin, asset}) => {
   );
 
   await expect(getButton(page, 'Add your first asset')).toBeVisible();
+});
+
+test('a link received before sign-in opens its asset afterwards', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await launchApp(page);
+  await getButton(page, 'Sign in').waitFor();
+  await openLink(page, `kitproof://assets/${asset.id}`);
+
+  await submitCredentials(page, admin);
+
+  await expect(getButton(page, 'Start check')).toBeVisible();
+});
+
+test('a tablet keeps the search and the selected asset on rotation', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await page.setViewportSize({width: 1180, height: 820});
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await fillField(page, 'Name, tag or serial number', 'saw');
+  await getAssetCard(page, asset.assetTag).click();
+
+  await page.setViewportSize({width: 820, height: 1180});
+
+  await expect(page.getByRole('searchbox')).toHaveValue('saw');
+  await expect(getButton(page, 'Start check')).toBeVisible();
 });
 
 test.describe('the asset list', () => {
