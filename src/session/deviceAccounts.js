@@ -1,4 +1,5 @@
 import {revokeSession} from '@api/sessionRequests';
+import {EXPORT_DIRECTORY} from '@constants/directories';
 import {copyForeignBlocks} from '@sync/foreignBlocks';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {coalesceCalls} from '@utils/coalesceCalls';
@@ -22,6 +23,8 @@ export const createDeviceAccounts = ({
   const isSignedOut = account => account.userId !== getActiveUserId();
 
   const releaseAccount = async account => {
+    // A record submitted just before sign-out may not have committed yet.
+    await account.syncEngine.database.waitForWrites();
     const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
       account.syncEngine.database,
     );
@@ -51,12 +54,13 @@ export const createDeviceAccounts = ({
     ),
   );
 
-  const shareUnsentFailures = account =>
+  const shareFailures = (account, options) =>
     copyForeignBlocks(
       account.syncEngine.database,
       [...accountsByUserId.values()]
         .filter(other => other !== account)
         .map(other => other.syncEngine.database),
+      options,
     );
 
   const watchAccount = account => {
@@ -69,7 +73,7 @@ export const createDeviceAccounts = ({
         // If the copy fails, the earlier blocks stay applied, which is the safe state.
         Promise.allSettled([
           releaseSignedOutAccounts(),
-          activeAccount && shareUnsentFailures(activeAccount),
+          activeAccount && shareFailures(activeAccount),
         ]);
       }
     });
@@ -109,7 +113,7 @@ export const createDeviceAccounts = ({
 
     async openActiveAccount() {
       const account = await getAccount(getActiveUserId());
-      await shareUnsentFailures(account);
+      await shareFailures(account);
       return account;
     },
 
@@ -117,6 +121,8 @@ export const createDeviceAccounts = ({
     async saveSignIn(tokens) {
       const userId = tokens.user.id;
       const account = await getAccount(userId);
+      // The connection that allows this sign-in may have just sent a failure, and drop before the pull.
+      await shareFailures(account, {includesSent: true});
       const previousTokens = account.credentials.getValue();
       const userIds = [...new Set([...deviceState.getValue().userIds, userId])];
       await Promise.all([
@@ -134,6 +140,7 @@ export const createDeviceAccounts = ({
       await deviceState.updateValue({activeUserId: null});
       // An account that was never unlocked opens now, to send its outbox.
       await getAccount(userId);
+      await platformServices.files.deleteFile(EXPORT_DIRECTORY);
     },
 
     stopAccounts: () =>

@@ -111,12 +111,17 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
 
   const startSession = (tokens, password) =>
     transitionMutex.runExclusive(async () => {
-      await accounts.saveSignIn(tokens);
-      lockStore = await loadLockStore(credentialStore, tokens.user.id);
+      const userLockStore = await loadLockStore(
+        credentialStore,
+        tokens.user.id,
+      );
       const sensor = await biometrics.getSensor();
-      if (!lockStore.getSetting() && sensor.status === 'available') {
-        await lockStore.saveSetting('offered');
+      if (!userLockStore.getSetting() && sensor.status === 'available') {
+        await userLockStore.saveSetting('offered');
       }
+      // Saved last, so that a sign-in that fails on a full disk is not restored at the next launch.
+      await accounts.saveSignIn(tokens);
+      lockStore = userLockStore;
       saveOfflinePassword(tokens.user.email, password);
       await activateSession();
     });

@@ -1,32 +1,54 @@
-import {listUnsentEntries} from './outboxStore';
+import {listAppliedFailures} from './outboxStore';
 import {isBlockOverlay} from './overlays';
 import {buildWorkingSetStatements} from './workingSet';
 
-const listUnsentBlocks = async database =>
-  (await listUnsentEntries(database))
-    .filter(entry => entry.isBlocking)
-    .map(entry => ({
-      id: entry.id,
-      overlays: entry.overlays.filter(isBlockOverlay),
-      sequence: 0,
-      isUnsent: true,
-    }));
+const listOwnBlocks = async database =>
+  (await listAppliedFailures(database)).map(entry => ({
+    id: entry.id,
+    overlays: entry.overlays.filter(isBlockOverlay),
+    sequence: 0,
+    isUnsent: entry.state !== 'acknowledged',
+  }));
+
+const listUnacknowledgedIds = async database =>
+  (
+    await database.selectRows(
+      'SELECT id FROM foreign_blocks WHERE NOT is_acknowledged',
+    )
+  ).map(row => row.id);
 
 /**
  * Applies the unsent failures in `otherDatabases` to `database`. A failure that has
  * since been sent stays applied until the next pull brings the server's own block.
+ * Nothing is written if nothing has changed, so the app still opens on a full disk.
+ *
+ * @param {boolean} [options.includesSent] also applies sent failures that their author has not pulled back
  */
-export const copyForeignBlocks = (database, otherDatabases) =>
+export const copyForeignBlocks = (
+  database,
+  otherDatabases,
+  {includesSent = false} = {},
+) =>
   database.runTransaction(async () => {
     const blocks = (
-      await Promise.all(otherDatabases.map(listUnsentBlocks))
+      await Promise.all(otherDatabases.map(listOwnBlocks))
     ).flat();
+    const storedIds = await listUnacknowledgedIds(database);
+    const sentIds = storedIds.filter(
+      id => !blocks.some(block => block.id === id && block.isUnsent),
+    );
+    const newBlocks = blocks.filter(
+      ({id, isUnsent}) => (isUnsent || includesSent) && !storedIds.includes(id),
+    );
     return [
-      ['UPDATE foreign_blocks SET is_acknowledged = 1'],
-      ...blocks.map(({id, overlays}) => [
-        'INSERT OR REPLACE INTO foreign_blocks (id, overlays) VALUES (?, ?)',
-        [id, JSON.stringify(overlays)],
+      ...sentIds.map(id => [
+        'UPDATE foreign_blocks SET is_acknowledged = 1 WHERE id = ?',
+        [id],
       ]),
-      ...(await buildWorkingSetStatements(database, {sources: blocks})),
+      ...newBlocks.map(({id, overlays, isUnsent}) => [
+        'INSERT OR REPLACE INTO foreign_blocks (id, overlays, is_acknowledged) VALUES (?, ?, ?)',
+        [id, JSON.stringify(overlays), Number(!isUnsent)],
+      ]),
+      ...(await buildWorkingSetStatements(database, {sources: newBlocks})),
     ];
   });

@@ -6,7 +6,11 @@ import {migrateSchema} from './schema';
 /** Opens the SQLite database of one user. A statement is `[sql, parameters?]`. */
 export const openLocalDatabase = async (databaseService, userId) => {
   const connection = await databaseService.openConnection(`user-${userId}`);
-  await migrateSchema(connection);
+  const executeBatch = statements =>
+    connection.executeBatch(statements).catch(error => {
+      throw new AppError('storage_failed', error.message);
+    });
+  await migrateSchema({...connection, executeBatch});
   const writeMutex = new Mutex();
   const changeListeners = createListenerSet();
 
@@ -27,11 +31,7 @@ export const openLocalDatabase = async (databaseService, userId) => {
       if (statements.length === 0) {
         return;
       }
-      try {
-        await connection.executeBatch(statements);
-      } catch (error) {
-        throw new AppError('storage_failed', error.message);
-      }
+      await executeBatch(statements);
       if (!isSilent) {
         changeListeners.notifyListeners();
       }
@@ -44,6 +44,8 @@ export const openLocalDatabase = async (databaseService, userId) => {
     runTransaction,
     runStatement: (sql, parameters, options) =>
       runTransaction(() => [[sql, parameters]], options),
+    /** Resolves when every transaction that has been requested so far has ended. */
+    waitForWrites: () => runTransaction(() => []),
     subscribeToChanges: changeListeners.addListener,
   };
 };

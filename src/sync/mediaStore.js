@@ -5,6 +5,9 @@ import {AppError} from '@utils/AppError';
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 const MAX_PARALLEL_DOWNLOADS = 4;
 const SILENT = {isSilent: true};
+// A counter orders the cache, because after the clock is set back a timestamp would evict each new download.
+const NEXT_USE_SEQUENCE =
+  '(SELECT coalesce(max(use_sequence), 0) + 1 FROM media_cache)';
 
 /** One user's photos on disk: those captured here, and a size-capped cache of downloads. */
 export const createMediaStore = ({
@@ -35,7 +38,7 @@ export const createMediaStore = ({
 
   const evictLeastRecentFiles = async () => {
     const rows = await database.selectRows(
-      `SELECT path FROM (SELECT path, sum(byte_count) OVER (ORDER BY used_at_ms DESC, rowid DESC) AS total FROM media_cache)
+      `SELECT path FROM (SELECT path, sum(byte_count) OVER (ORDER BY use_sequence DESC) AS total FROM media_cache)
        WHERE total > ?`,
       [maxCacheBytes],
     );
@@ -62,8 +65,8 @@ export const createMediaStore = ({
       );
     }
     await database.runStatement(
-      'INSERT OR REPLACE INTO media_cache VALUES (?, ?, ?)',
-      [path, byteCount, Date.now()],
+      `INSERT OR REPLACE INTO media_cache VALUES (?, ?, ${NEXT_USE_SEQUENCE})`,
+      [path, byteCount],
       SILENT,
     );
     await evictLeastRecentFiles();
@@ -105,8 +108,8 @@ export const createMediaStore = ({
         // On a full disk the photo is still shown, with an outdated eviction order.
         database
           .runStatement(
-            'UPDATE media_cache SET used_at_ms = ? WHERE path = ?',
-            [Date.now(), path],
+            `UPDATE media_cache SET use_sequence = ${NEXT_USE_SEQUENCE} WHERE path = ?`,
+            [path],
             SILENT,
           )
           .catch(() => {});

@@ -41,8 +41,8 @@ export const createMediaUploader = ({
       onProgress(null);
     }
     await database.runStatement(
-      "UPDATE uploads SET state = 'acknowledged', error_code = NULL, acknowledged_at_ms = ? WHERE key = ?",
-      [Date.now(), key],
+      "UPDATE uploads SET state = 'acknowledged', error_code = NULL, expires_at_ms = NULL WHERE key = ?",
+      [key],
     );
   };
 

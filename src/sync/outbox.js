@@ -5,6 +5,7 @@ import {
   insertEntries,
   requeueEntry,
 } from './outboxStore';
+import {createRecordDelivery} from './recordDelivery';
 import {createRecordSender} from './recordSender';
 import {createRetryingJob} from './retryingJob';
 
@@ -18,7 +19,7 @@ export const createOutbox = ({
   onResponse,
   onUploadProgress,
 }) => {
-  const awaitedEntries = new Map();
+  const delivery = createRecordDelivery(httpClient);
   const uploader = createMediaUploader({
     database,
     httpClient,
@@ -29,8 +30,7 @@ export const createOutbox = ({
   const recordJob = createRetryingJob(
     createRecordSender({
       database,
-      httpClient,
-      awaitedEntries,
+      delivery,
       onResponse() {
         uploadJob.runJob();
         onResponse();
@@ -43,6 +43,14 @@ export const createOutbox = ({
     await uploadJob.runJob();
   };
 
+  const getResponse = async ({id}) => {
+    const entry = await getOutboxEntry(database, id);
+    const refusal = delivery.getFinalRefusal(id);
+    return refusal
+      ? {...entry, state: 'refused', errorCode: refusal.errorCode}
+      : entry;
+  };
+
   const waitForResponses = async entries => {
     let timeoutId;
     await Promise.race([
@@ -52,10 +60,10 @@ export const createOutbox = ({
       }),
     ]);
     clearTimeout(timeoutId);
-    entries.forEach(({id}) => awaitedEntries.delete(id));
+    entries.forEach(({id}) => delivery.stopWaiting(id));
     // Waits for the commit of a response that arrived just before the timeout.
-    await database.runTransaction(() => []);
-    return Promise.all(entries.map(({id}) => getOutboxEntry(database, id)));
+    await database.waitForWrites();
+    return Promise.all(entries.map(getResponse));
   };
 
   return {
@@ -73,7 +81,7 @@ export const createOutbox = ({
      *   then never retried; without it, a refused entry is sent again with `recordedOffline`
      */
     async submitEntries(entries, {draftKey, isRefusalFinal = false} = {}) {
-      entries.forEach(({id}) => awaitedEntries.set(id, {isRefusalFinal}));
+      entries.forEach(({id}) => delivery.startWaiting(id, {isRefusalFinal}));
       await insertEntries(database, entries, draftKey);
       return {responses: waitForResponses(entries)};
     },

@@ -45,6 +45,10 @@ export const getOutboxEntry = async (database, id) =>
 export const listUnsentEntries = database =>
   selectEntries(database, "state IN ('pending', 'refused')");
 
+/** Returns the failures that are unsent, or sent but not yet pulled back. */
+export const listAppliedFailures = database =>
+  selectEntries(database, 'is_applied AND is_blocking');
+
 const buildInsertion = ({
   id,
   kind,
@@ -108,10 +112,7 @@ const changeEntry = (
 export const acknowledgeEntry = (database, entry) =>
   changeEntry(database, entry, {
     statements: [
-      [
-        "UPDATE outbox SET state = 'acknowledged', acknowledged_at_ms = ? WHERE id = ?",
-        [Date.now(), entry.id],
-      ],
+      ["UPDATE outbox SET state = 'acknowledged' WHERE id = ?", [entry.id]],
       ...entry.mediaKeys.map(key => [
         "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'held'",
         [key],
@@ -149,13 +150,16 @@ export const requeueEntry = async (database, id) => {
   });
 };
 
-export const discardEntry = async (database, id) => {
-  const entry = await getOutboxEntry(database, id);
-  if (entry?.state !== 'refused' || entry.isBlocking) {
-    throw new Error(`Outbox entry ${id} is blocking or has not been refused.`);
-  }
-  await database.runStatement('DELETE FROM outbox WHERE id = ?', [id]);
-};
+export const discardEntry = (database, id) =>
+  database.runTransaction(async () => {
+    const entry = await getOutboxEntry(database, id);
+    if (entry?.state !== 'refused' || entry.isBlocking) {
+      throw new Error(
+        `Outbox entry ${id} is blocking or has not been refused.`,
+      );
+    }
+    return [['DELETE FROM outbox WHERE id = ?', [id]]];
+  });
 
 /** Returns the ids of the overlay sources whose effect the server already has. */
 export const getAcknowledgedSourceIds = async database => {
@@ -179,10 +183,10 @@ export const buildSettlement = sourceIds => ({
 export const buildReplay = async database => ({
   statements: [
     [
-      "UPDATE outbox SET state = 'pending', is_applied = 1, acknowledged_at_ms = NULL WHERE state = 'acknowledged'",
+      "UPDATE outbox SET state = 'pending', is_applied = 1, expires_at_ms = NULL WHERE state = 'acknowledged'",
     ],
     [
-      "UPDATE uploads SET state = 'pending', acknowledged_at_ms = NULL WHERE state = 'acknowledged'",
+      "UPDATE uploads SET state = 'pending', expires_at_ms = NULL WHERE state = 'acknowledged'",
     ],
   ],
   sources: (await selectEntries(database, "state = 'acknowledged'")).map(

@@ -1,5 +1,4 @@
-import {AppError} from '@utils/AppError';
-import {affectsAllRequests, isRefusal} from './failures';
+import {affectsAllRequests} from './failures';
 import {
   acknowledgeEntry,
   listUnsentEntries,
@@ -7,56 +6,38 @@ import {
   requeueEntry,
 } from './outboxStore';
 
-/**
- * Sends outbox entries. `awaitedEntries` holds the entries whose user is still waiting
- * for the response; every other entry is sent with `recordedOffline`.
- */
-export const createRecordSender = ({
-  database,
-  httpClient,
-  awaitedEntries,
-  onResponse,
-}) => {
-  const postEntry = async (entry, recordedOffline) => {
-    const record = await httpClient.sendRequest({
-      method: 'POST',
-      url: entry.url,
-      data: {...entry.body, clientId: entry.id, recordedOffline},
-    });
-    if (!record?.id) {
-      throw new AppError(
-        'network_error',
-        `The response to ${entry.url} has no id.`,
-      );
-    }
+/** Returns a function that sends each pending entry once, in order per asset, and rejects if any must be repeated. */
+export const createRecordSender = ({database, delivery, onResponse}) => {
+  /** Moves the assets with a failure or a waiting user ahead of a backlog. Each asset keeps its order. */
+  const sortByUrgency = entries => {
+    const urgentAssetIds = new Set(
+      entries
+        .filter(entry => entry.isBlocking || delivery.isAwaited(entry.id))
+        .map(entry => entry.assetId),
+    );
+    return [
+      ...entries.filter(entry => urgentAssetIds.has(entry.assetId)),
+      ...entries.filter(entry => !urgentAssetIds.has(entry.assetId)),
+    ];
   };
 
-  /** Resolves to the entry's new state, or rejects if the request must be repeated. */
+  /** Resolves to the entry's new state. */
   const sendEntry = async entry => {
-    const isAwaited = awaitedEntries.has(entry.id);
-    try {
-      await postEntry(entry, !isAwaited);
-    } catch (error) {
-      if (!isRefusal(error)) {
-        throw error;
-      }
-      // A refusal can stop a handover only while the user is there to see it.
-      const isFinal = awaitedEntries.get(entry.id)?.isRefusalFinal ?? false;
-      awaitedEntries.delete(entry.id);
-      if (isAwaited && !isFinal) {
-        return sendEntry(entry);
-      }
-      await refuseEntry(database, entry, {errorCode: error.code, isFinal});
-      return 'refused';
+    const refusal = await delivery.deliverEntry(entry);
+    if (!refusal) {
+      await acknowledgeEntry(database, entry);
+      return 'acknowledged';
     }
-    await acknowledgeEntry(database, entry);
-    return 'acknowledged';
+    if (entry.isBlocking) {
+      await delivery.reportFallbackIssue(entry);
+    }
+    await refuseEntry(database, entry, refusal);
+    return 'refused';
   };
 
-  /** Sends each pending entry once, in order per asset. Rejects if any must be repeated. */
   return async () => {
-    const entries = await listUnsentEntries(database);
-    const unsentIds = new Set(entries.map(entry => entry.id));
+    const entries = sortByUrgency(await listUnsentEntries(database));
+    const statesById = new Map(entries.map(({id, state}) => [id, state]));
     const errorsByAssetId = new Map();
     const acknowledgedAssetIds = new Set();
     for (const entry of entries) {
@@ -67,28 +48,30 @@ export const createRecordSender = ({
         acknowledgedAssetIds.has(entry.assetId)
       ) {
         await requeueEntry(database, entry.id);
-        entry.state = 'pending';
+        statesById.set(entry.id, 'pending');
       }
-      // A failure is never delayed by an earlier record: other users must learn of it.
+      // A failure is never delayed by an earlier record's error: other users must learn of it.
       const isDelayed = errorsByAssetId.has(entry.assetId) && !entry.isBlocking;
-      if (
-        entry.state !== 'pending' ||
-        isDelayed ||
-        unsentIds.has(entry.dependencyId)
-      ) {
+      if (statesById.get(entry.id) !== 'pending' || isDelayed) {
         continue;
       }
+      const dependencyState =
+        statesById.get(entry.dependencyId) ?? 'acknowledged';
       try {
-        if ((await sendEntry(entry)) === 'acknowledged') {
-          unsentIds.delete(entry.id);
-          acknowledgedAssetIds.add(entry.assetId);
+        if (dependencyState === 'acknowledged') {
+          statesById.set(entry.id, await sendEntry(entry));
+          onResponse();
+        } else if (dependencyState === 'refused' && entry.isBlocking) {
+          await delivery.reportFallbackIssue(entry);
         }
-        onResponse();
       } catch (error) {
         if (affectsAllRequests(error)) {
           throw error;
         }
         errorsByAssetId.set(entry.assetId, error);
+      }
+      if (statesById.get(entry.id) === 'acknowledged') {
+        acknowledgedAssetIds.add(entry.assetId);
       }
     }
     const [firstError] = errorsByAssetId.values();

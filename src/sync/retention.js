@@ -1,30 +1,65 @@
 import {deleteExpiredShifts} from './queries/shifts';
 
 /** Sent records and photos are kept this long, so that they can be replayed after a server restore. */
-export const REPLAY_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const REPLAY_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const RUN_INTERVAL_MS = 60 * 60 * 1000;
+const SILENT = {isSilent: true};
 
-/** Deletes what the server confirmed before the replay window, old shifts, and photos that no record or draft names. */
-export const deleteExpiredData = async ({database, files}) => {
-  const cutoffMs = Date.now() - REPLAY_WINDOW_MS;
-  await database.runStatement(
-    'DELETE FROM outbox WHERE acknowledged_at_ms < ? AND NOT is_applied',
-    [cutoffMs],
-    {isSilent: true},
+const setExpiryTimes = (database, expiresAtMs) =>
+  database.runTransaction(
+    () => [
+      [
+        "UPDATE outbox SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state = 'acknowledged'",
+        [expiresAtMs],
+      ],
+      [
+        "UPDATE uploads SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state IN ('held', 'acknowledged')",
+        [expiresAtMs],
+      ],
+    ],
+    SILENT,
   );
-  await deleteExpiredShifts(database);
+
+const deleteExpiredEntries = (database, serverTimeMs) =>
+  database.runStatement(
+    'DELETE FROM outbox WHERE expires_at_ms < ? AND NOT is_applied',
+    [serverTimeMs],
+    SILENT,
+  );
+
+const deleteExpiredCaptures = async ({database, files}, serverTimeMs) => {
   const uploads = await database.selectRows(
     `SELECT key, path FROM uploads
-     WHERE acknowledged_at_ms < ?1 OR (
-       state = 'held' AND created_at_ms < ?1
-       AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(media_keys, uploads.key))
-       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(data, uploads.key))
-     )`,
-    [cutoffMs],
+     WHERE expires_at_ms < ? AND state IN ('held', 'acknowledged')
+       AND key NOT IN (SELECT value FROM outbox, json_each(media_keys))
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(data, uploads.key))`,
+    [serverTimeMs],
   );
   for (const {key, path} of uploads) {
     await files.deleteFile(path);
-    await database.runStatement('DELETE FROM uploads WHERE key = ?', [key], {
-      isSilent: true,
-    });
+    await database.runStatement(
+      'DELETE FROM uploads WHERE key = ?',
+      [key],
+      SILENT,
+    );
   }
+};
+
+/**
+ * Returns a listener for pulled pages that deletes expired data, at most once an hour.
+ * It uses the server's clock, so that a wrong device clock expires no record or photo early.
+ */
+export const createRetention = ({database, files}) => {
+  let nextRunAtMs = 0;
+
+  return async ({serverTime}) => {
+    const serverTimeMs = Date.parse(serverTime);
+    if (serverTimeMs >= nextRunAtMs) {
+      nextRunAtMs = serverTimeMs + RUN_INTERVAL_MS;
+      await deleteExpiredEntries(database, serverTimeMs);
+      await deleteExpiredCaptures({database, files}, serverTimeMs);
+      await deleteExpiredShifts(database, serverTimeMs);
+      await setExpiryTimes(database, serverTimeMs + REPLAY_WINDOW_MS);
+    }
+  };
 };

@@ -43,7 +43,7 @@ export const MIGRATIONS = [
       error_code TEXT,
       is_refusal_final INTEGER NOT NULL DEFAULT 0,
       created_at_ms INTEGER NOT NULL,
-      acknowledged_at_ms INTEGER
+      expires_at_ms INTEGER
     )`,
     'CREATE INDEX outbox_by_state ON outbox (state)',
     'CREATE INDEX outbox_applied ON outbox (sequence) WHERE is_applied',
@@ -55,7 +55,7 @@ export const MIGRATIONS = [
       state TEXT NOT NULL DEFAULT 'held',
       error_code TEXT,
       created_at_ms INTEGER NOT NULL,
-      acknowledged_at_ms INTEGER
+      expires_at_ms INTEGER
     )`,
     // Failures that another user of this device recorded and this user has not pulled yet.
     `CREATE TABLE foreign_blocks (
@@ -63,7 +63,8 @@ export const MIGRATIONS = [
       overlays TEXT NOT NULL,
       is_acknowledged INTEGER NOT NULL DEFAULT 0
     )`,
-    'CREATE TABLE media_cache (path TEXT PRIMARY KEY, byte_count INTEGER NOT NULL, used_at_ms INTEGER NOT NULL)',
+    'CREATE TABLE media_cache (path TEXT PRIMARY KEY, byte_count INTEGER NOT NULL, use_sequence INTEGER NOT NULL)',
+    'CREATE INDEX media_cache_by_use ON media_cache (use_sequence)',
     'CREATE TABLE drafts (key TEXT PRIMARY KEY, data TEXT NOT NULL, updated_at_ms INTEGER NOT NULL)',
     'CREATE TABLE metadata (key TEXT PRIMARY KEY, data TEXT NOT NULL)',
   ],

@@ -4,7 +4,7 @@ import {openLocalDatabase} from './localDatabase';
 import {createMediaStore} from './mediaStore';
 import {createOutbox} from './outbox';
 import {createReplicator} from './replicator';
-import {deleteExpiredData} from './retention';
+import {createRetention} from './retention';
 
 /**
  * One user's local data and its exchange with the server. The outbox starts at once;
@@ -49,10 +49,7 @@ export const openSyncEngine = async ({
   });
 
   // Runs after a pull, which requeues whatever a restored server lacks before it could expire.
-  const stopAwaitingFirstPull = replicator.subscribeToPages(() => {
-    stopAwaitingFirstPull();
-    return deleteExpiredData({database, files});
-  });
+  replicator.subscribeToPages(createRetention({database, files}));
 
   // After a server restore, the first page of the full pull requeues the retained records.
   replicator.subscribeToPages(({fullPullRowCount}) => {

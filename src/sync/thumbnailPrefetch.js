@@ -1,5 +1,5 @@
 import {coalesceCalls} from '@utils/coalesceCalls';
-import {affectsAllRequests} from './failures';
+import {isRefusal} from './failures';
 
 // About 10 MB. Any other thumbnail is cached when it is first shown.
 const MAX_PREFETCHED_ASSET_COUNT = 500;
@@ -23,8 +23,11 @@ export const createThumbnailPrefetch = ({database, media}) => {
       try {
         await media.getMediaUri(key, 'thumbnail');
       } catch (error) {
-        if (affectsAllRequests(error)) {
+        if (!isRefusal(error)) {
           return;
+        }
+        if (error.code === 'media_pending') {
+          continue;
         }
       }
       requestedKeys.add(key);

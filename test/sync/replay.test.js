@@ -1,5 +1,6 @@
 import {openLocalDatabase} from '@sync/localDatabase';
 import {buildReplay, getOutboxEntry, insertEntries} from '@sync/outboxStore';
+import {createRecordDelivery} from '@sync/recordDelivery';
 import {createRecordSender} from '@sync/recordSender';
 import {createFakePlatformServices} from '../fakes/platformServices';
 
@@ -27,8 +28,7 @@ test('a return that a restored server refused is sent again after its loan is re
   );
   const sendRecords = createRecordSender({
     database,
-    httpClient: {sendRequest},
-    awaitedEntries: new Map(),
+    delivery: createRecordDelivery({sendRequest}),
     onResponse: jest.fn(),
   });
   await insertEntries(database, [LOAN]);

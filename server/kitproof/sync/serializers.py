@@ -1,6 +1,8 @@
+from datetime import datetime
 from functools import cached_property
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from kitproof.core.fields import OptionalTextField
@@ -40,6 +42,10 @@ class SyncPageSerializer(CamelCaseSerializer):
         allow_null=True,
         help_text="Set on the first page of a full pull. Rows that it does not resend are obsolete.",
     )
+    server_time = serializers.SerializerMethodField(help_text="Devices expire sent records by this clock.")
 
     def get_cursor(self, page: SyncPage) -> str:
         return encode_cursor(page.cursor)
+
+    def get_server_time(self, page: SyncPage) -> datetime:
+        return timezone.now()

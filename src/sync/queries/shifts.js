@@ -13,12 +13,12 @@ const START_SECONDS = "unixepoch(data ->> 'start')";
 const getEarliestStart = endsAfter =>
   moment(endsAfter).subtract(MAX_SHIFT_HOURS, 'hours');
 
-const getReplicationStart = () =>
-  moment.utc().subtract(REPLICATED_HISTORY_DAYS, 'days');
+const getReplicationStart = nowMs =>
+  moment.utc(nowMs).subtract(REPLICATED_HISTORY_DAYS, 'days');
 
 /** Returns true if the working set holds every shift that ends after `endsAfter`. */
 export const isPeriodReplicated = endsAfter =>
-  getEarliestStart(endsAfter).isAfter(getReplicationStart());
+  getEarliestStart(endsAfter).isAfter(getReplicationStart(Date.now()));
 
 /** Returns the shifts that overlap the period between two instants, earliest first. */
 export const listShifts = (database, {endsAfter, startsBefore, userId}) => {
@@ -45,9 +45,9 @@ export const listShiftsAt = async (database, instant) =>
     : [];
 
 /** No tombstone arrives for a shift that leaves the working set through age. */
-export const deleteExpiredShifts = database =>
+export const deleteExpiredShifts = (database, serverTimeMs) =>
   database.runStatement(
     `DELETE FROM records WHERE entity = 'shift' AND ${START_SECONDS} < ?`,
-    [getReplicationStart().unix()],
+    [getReplicationStart(serverTimeMs).unix()],
     {isSilent: true},
   );

@@ -1,12 +1,11 @@
 import axios from 'axios';
 import {useState} from 'react';
+import {EXPORT_DIRECTORY} from '@constants/directories';
 import {useHttpClient} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {AppError} from '@utils/AppError';
 import {useAsyncAction} from './useAsyncAction';
 
-// Android's share sheet may read only this directory; see share_download_paths.xml.
-const EXPORT_DIRECTORY = 'exports';
 const MEDIA_TYPES = {
   csv: 'text/csv',
   json: 'application/json',

@@ -1,0 +1,108 @@
+import {getRecord} from '@sync/queries/records';
+import {createEnvironment} from '../session/support';
+import {buildFailure, throwNetworkError} from './support';
+
+jest.mock('@session/passwordHash');
+
+const FAILURE = buildFailure('failure', {url: '/issues'});
+
+let environment;
+let app;
+let canPull;
+
+const getSyncEngine = () => app.sessionManager.getActiveAccount().syncEngine;
+
+const getAssetStatus = async () =>
+  (await getRecord(getSyncEngine().database, 'asset', 'saw')).status;
+
+const switchUser = async userId => {
+  await app.sessionManager.endSession();
+  await app.signInUser(userId);
+  await getSyncEngine().pullChanges();
+};
+
+const submitFailure = async () =>
+  (await getSyncEngine().outbox.submitEntries([FAILURE])).responses;
+
+beforeEach(async () => {
+  environment = createEnvironment();
+  const {server} = environment;
+  const {httpAdapter} = server;
+  canPull = true;
+  server.httpAdapter = async config =>
+    config.url === '/sync' && !canPull
+      ? throwNetworkError()
+      : httpAdapter(config);
+  server.acceptsRecords = false;
+  app = await environment.launchApp();
+  await switchUser('priya');
+  await switchUser('sam');
+});
+
+afterEach(() => environment.stopApp());
+
+test('a failure sent just before the next sign-in blocks the asset although the pull fails', async () => {
+  await submitFailure();
+  const {outbox} = getSyncEngine();
+  await app.sessionManager.endSession();
+  environment.server.acceptsRecords = true;
+  await outbox.sendUnsentWork();
+  canPull = false;
+
+  await app.signInUser('priya');
+
+  expect(await getAssetStatus()).toBe('out_of_service');
+});
+
+test("the app opens on a full disk, with another user's unsent failure applied", async () => {
+  await submitFailure();
+  await switchUser('priya');
+  environment.device.isStorageFull = true;
+
+  app = await environment.launchApp();
+
+  expect(await getAssetStatus()).toBe('out_of_service');
+});
+
+test('a sign-in that cannot store an unsent failure is refused and is not restored', async () => {
+  await submitFailure();
+  environment.device.isStorageFull = true;
+
+  await expect(switchUser('priya')).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+  environment.device.isStorageFull = false;
+  app = await environment.launchApp();
+
+  expect(app.getSession().user).toBeNull();
+});
+
+test('a first sign-in on a full disk reports storage_failed', async () => {
+  environment.device.isStorageFull = true;
+
+  await expect(switchUser('megan')).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+});
+
+test('an outbox whose token is gone resumes when its author signs in again', async () => {
+  await submitFailure();
+  environment.device.keychain.delete('session.sam');
+  app = await environment.launchApp();
+  environment.server.acceptsRecords = true;
+  await switchUser('priya');
+
+  await switchUser('sam');
+
+  expect(
+    environment.server.requests.filter(({url}) => url === '/issues'),
+  ).toEqual([{url: '/issues', token: 'access-sam'}]);
+});
+
+test('sign-out deletes exported files', async () => {
+  const deleteFile = jest.spyOn(app.platformServices.files, 'deleteFile');
+
+  await app.sessionManager.endSession();
+
+  expect(deleteFile).toHaveBeenCalledWith('exports');
+});
