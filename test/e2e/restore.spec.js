@@ -12,7 +12,7 @@ const {createPrivateServer} = require('./support/privateServer');
 const test = baseTest.extend({
   /** Points the app in `page` at a private server. */
   server: async ({page}, provideFixture) => {
-    const server = await createPrivateServer();
+    const server = await createPrivateServer({databaseSuffix: '_restore'});
     await page.addInitScript(apiUrl => {
       new window.MutationObserver(() =>
         document.getElementById('root')?.setAttribute('data-api-url', apiUrl),

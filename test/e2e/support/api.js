@@ -34,6 +34,7 @@ const buildTestUser = (tokens, apiUrl) => ({
   ...tokens.user,
   password: PASSWORD,
   tokens,
+  apiUrl,
   sendRequest: createApiClient(tokens.access, apiUrl),
 });
 
@@ -61,15 +62,19 @@ const createMember = async (
     teamIds,
     temporaryPassword: TEMPORARY_PASSWORD,
   });
-  const {access} = await createApiClient()('POST /auth/login', {
-    email,
-    password: TEMPORARY_PASSWORD,
-  });
+  const {access} = await createApiClient(null, admin.apiUrl)(
+    'POST /auth/login',
+    {
+      email,
+      password: TEMPORARY_PASSWORD,
+    },
+  );
   return buildTestUser(
-    await createApiClient(access)('POST /auth/password', {
+    await createApiClient(access, admin.apiUrl)('POST /auth/password', {
       currentPassword: TEMPORARY_PASSWORD,
       newPassword: PASSWORD,
     }),
+    admin.apiUrl,
   );
 };
 

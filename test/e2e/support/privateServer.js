@@ -3,14 +3,15 @@ const {once} = require('node:events');
 const fs = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
+const timers = require('node:timers/promises');
 const {promisify} = require('node:util');
-const {expect} = require('@playwright/test');
 const {
   ROOT_DIRECTORY,
   buildServerEnvironment,
 } = require('../../../dev/scripts/environment');
 
 const POETRY_RUN = ['-C', 'server', 'run'];
+const STARTUP_POLL_INTERVAL_MS = 200;
 
 const findFreePort = async () => {
   const listener = net.createServer().listen(0, '127.0.0.1');
@@ -20,10 +21,13 @@ const findFreePort = async () => {
   return port;
 };
 
-/** An API process with its own database, media and backups, for a test that destroys them. */
-const createPrivateServer = async () => {
+/**
+ * An API process with its own database, media and backups, for a test that destroys them.
+ * `apiEnvironment` overrides variables for the API process only.
+ */
+const createPrivateServer = async ({databaseSuffix, apiEnvironment}) => {
   const apiPort = await findFreePort();
-  const env = buildServerEnvironment({apiPort, databaseSuffix: '_restore'});
+  const env = buildServerEnvironment({apiPort, databaseSuffix});
   const options = {cwd: ROOT_DIRECTORY, env: {...env, S3_BUCKET: ''}};
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   let apiProcess = null;
@@ -37,15 +41,28 @@ const createPrivateServer = async () => {
   const startApi = async () => {
     apiProcess = spawn(
       'poetry',
-      [...POETRY_RUN, 'uvicorn', 'config.asgi:application', '--port', apiPort],
-      {...options, stdio: 'inherit'},
+      [
+        ...POETRY_RUN,
+        'uvicorn',
+        'config.asgi:application',
+        '--port',
+        apiPort,
+        '--log-level',
+        'warning',
+      ],
+      {...options, env: {...options.env, ...apiEnvironment}, stdio: 'inherit'},
     );
     apiExit = once(apiProcess, 'exit');
-    await expect(() => fetch(`${apiUrl}/health`)).toPass({timeout: 120000});
+    while (!(await fetch(`${apiUrl}/health`).catch(() => null))) {
+      if (apiProcess.exitCode !== null) {
+        throw new Error(`The API exited with code ${apiProcess.exitCode}.`);
+      }
+      await timers.setTimeout(STARTUP_POLL_INTERVAL_MS);
+    }
   };
 
-  const stopApi = async () => {
-    apiProcess.kill();
+  const stopApi = async (signal = 'SIGTERM') => {
+    apiProcess.kill(signal);
     await apiExit;
   };
 
@@ -58,6 +75,7 @@ const createPrivateServer = async () => {
 
   return {
     apiUrl,
+    startApi,
     stopApi,
     createBackup: () => runCommand('create_backup'),
     /** Deletes the database's tables and the media, then restores the newest backup. */

@@ -1,5 +1,6 @@
 import pytest
 from channels.db import database_sync_to_async
+from rest_framework_simplejwt.tokens import AccessToken
 
 from kitproof.accounts.sessions import create_session, end_session
 from kitproof.core import audiences
@@ -50,3 +51,17 @@ async def test_logout_closes_socket(tokens):
         await database_sync_to_async(end_session)(refresh=tokens.refresh)
 
         assert await socket.receive_output(RECEIVE_TIMEOUT_SECONDS) == UNAUTHORISED_CLOSE
+
+
+async def test_token_expiry_closes_socket(tokens, time_machine):
+    time_machine.move_to(AccessToken(tokens.access)["exp"] - 60, tick=False)
+    async with open_socket(tokens.access) as (socket, reply):
+        assert reply["text"] == '{"type":"ready","version":0}'
+
+        # The heartbeat makes the consumer read the shifted clock, at which the token is still valid.
+        time_machine.shift(59)
+        await socket.send_json_to({"type": "ping"})
+        outputs = [await socket.receive_output(RECEIVE_TIMEOUT_SECONDS) for _ in range(2)]
+
+    assert {"type": "websocket.send", "text": '{"type":"pong","version":0}'} in outputs
+    assert UNAUTHORISED_CLOSE in outputs
