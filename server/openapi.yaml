@@ -8051,12 +8051,18 @@ components:
           nullable: true
           description: Set on the first page of a full pull. Rows that it does not
             resend are obsolete.
+        serverTime:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Devices expire sent records by this clock.
       required:
       - changes
       - cursor
       - epoch
       - fullPullRowCount
       - hasMore
+      - serverTime
     Team:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
