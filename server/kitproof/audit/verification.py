@@ -12,7 +12,7 @@ from kitproof.audit.models import AuditEntry
 from kitproof.audit.selectors import ChainLink, get_chain_checkpoint, get_chain_head, get_entries_in_range
 from kitproof.audit.services import PAYLOADS_ERASED_ACTION
 
-ENTRIES_PER_QUERY = 2000
+ENTRIES_PER_QUERY = 1000
 HEADER_COLUMNS = [Cast(name, TextField()) if name.endswith("id") else name for name in EntryHeader._fields]
 
 

@@ -90,5 +90,5 @@ export default PeriodField;
 const styles = StyleSheet.create({
   field: {gap: GAP},
   dates: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
-  date: {flexGrow: 1, flexBasis: 180},
+  date: {flexGrow: 1, flexBasis: 170},
 });

@@ -1,5 +1,5 @@
 // Small enough that a slow server answers well within the request timeout.
-const STEP_SIZE = 100000;
+const STEP_SIZE = 50000;
 
 /**
  * Calls `verifyStep(params)` until the head or an invalid entry is reached.

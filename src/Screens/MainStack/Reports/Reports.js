@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import PeriodField from '@components/Forms/PeriodField';
 import SelectField from '@components/Forms/SelectField';
@@ -21,8 +22,11 @@ const Reports = () => {
   const [siteId, setSiteId] = useState(null);
   const report = useReportExport(type, {...period, siteId});
 
-  const actions = (
+  const footer = (
     <>
+      <View style={styles.status}>
+        <ReportStatusBanner type={type} period={period} report={report} />
+      </View>
       <ActionButton
         variant="secondary"
         label={t('reports.exportCsv')}
@@ -41,7 +45,7 @@ const Reports = () => {
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('routes.Reports')} />}
-      footer={actions}>
+      footer={footer}>
       <ScrollContent onRefresh={report.refetch}>
         <ReportTypeField value={type} onChange={setType} />
         <PeriodField value={period} onChange={setPeriod} />
@@ -54,10 +58,11 @@ const Reports = () => {
           value={siteId}
           onChange={setSiteId}
         />
-        <ReportStatusBanner type={type} period={period} report={report} />
       </ScrollContent>
     </ScreenLayout>
   );
 };
 
 export default Reports;
+
+const styles = StyleSheet.create({status: {width: '100%'}});

@@ -1,0 +1,85 @@
+const {
+  getButton,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+} = require('../e2e/support/app');
+const {
+  chooseCustomDates,
+  comparePrintedHead,
+  pickDate,
+} = require('../e2e/support/reports');
+const {
+  captureScreen,
+  openDemoAsset,
+  signInDemoUser,
+  test,
+} = require('./support');
+
+test('reports', async ({page}) => {
+  await signInDemoUser(page, 'supervisor');
+  await openLink(page, 'kitproof://reports');
+  await getText(page, /\d checks to export/).waitFor();
+  await captureScreen(page, 'reports');
+
+  await chooseCustomDates(page);
+  await pickDate(page, 'To', '2020-01-31');
+  await getText(page, 'No checks to export').waitFor();
+  await captureScreen(page, 'reports-empty');
+
+  await page.route('**/reports/loans/count*', route =>
+    route.fulfill({json: {rowCount: 12480, maxPdfRowCount: 5000}}),
+  );
+  await page.getByRole('radio', {name: 'Loans'}).click();
+  await getText(page, 'A PDF holds up to').waitFor();
+  await captureScreen(page, 'reports-over-pdf-limit');
+
+  // The request is never answered, so the screen stays in its progress state.
+  await page.route('**/reports/loans.csv*', () => {});
+  await pressButton(page, 'Export CSV');
+  await captureScreen(page, 'reports-exporting');
+});
+
+test('audit trail', async ({page}) => {
+  await signInDemoUser(page, 'supervisor');
+  await openLink(page, 'kitproof://audit');
+  const checkEntry = getButton(page, /submitted a check/).first();
+  await getButton(page, /\d\d:\d\d$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'audit');
+
+  await pressButton(page, 'Filters');
+  await page.getByRole('checkbox', {name: /^Checks/}).click();
+  await captureScreen(page, 'audit-filters');
+  await pressButton(page, 'Show results');
+  await pressButton(page, 'Verify');
+  await getText(page, 'The audit trail is intact').waitFor();
+  await captureScreen(page, 'audit-verified');
+
+  await comparePrintedHead(page, 12, 'abc');
+  await captureScreen(page, 'audit-printed-head');
+  await pressButton(page, 'Cancel');
+  await comparePrintedHead(page, 12, '0'.repeat(16));
+  await getText(page, 'does not match').waitFor();
+  await captureScreen(page, 'audit-printed-head-differs');
+
+  await checkEntry.click();
+  await captureScreen(page, 'audit-entry');
+});
+
+test('asset evidence', async ({page}) => {
+  await signInDemoUser(page, 'supervisor');
+  await openDemoAsset(page, 'PT-008');
+  await openTab(page, 'Audit trail');
+  await pressButton(page, 'Evidence pack for other dates');
+  await chooseCustomDates(page);
+  await captureScreen(page, 'evidence-pack-period');
+  await pressButton(page, 'Cancel');
+
+  await getButton(page, /\(PT-008\)/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'audit-asset-tab');
+});
