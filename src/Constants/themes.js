@@ -12,6 +12,7 @@ const FILLS = {
 
 const SHARED_COLORS = {
   primary: '#006EC2',
+  chartBar: '#3B82F6',
   scrim: '#00000088',
   photoBackdrop: '#000000',
   onPhoto: '#FFFFFF',

@@ -5,6 +5,7 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole, useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentChecksCard from '@screens/MainStack/Inspections/RecentChecksCard';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import AssetBanner from './AssetBanner';
@@ -36,6 +37,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         />
       )}
       <AssetSummaryCard asset={asset} site={site} />
+      <LifecycleCharts asset={asset} timeZone={site?.timeZone} />
       {openIssues.length > 0 && (
         <OpenIssuesCard
           assetId={asset.id}

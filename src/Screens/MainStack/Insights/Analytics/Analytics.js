@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useGetAnalyticsQuery} from '@api/insightsApi';
+import PeriodField from '@components/Forms/PeriodField';
+import SelectField from '@components/Forms/SelectField';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
+import ErrorState from '@components/States/ErrorState';
+import Skeleton from '@components/States/Skeleton';
+import {GAP} from '@constants/sizing';
+import {useLookup} from '@providers/LookupProvider';
+import {getPresetPeriod} from '@utils/periods';
+import {buildRecordOptions} from '@utils/text';
+import {useScopeText} from '../useScopeText';
+import AnalyticsCards from './AnalyticsCards';
+
+const ALL_SITES = 'all';
+
+const Analytics = () => {
+  const {t} = useTranslation();
+  const sites = useLookup('site');
+  const [period, setPeriod] = useState(() => getPresetPeriod('last90Days'));
+  const [siteOption, setSiteOption] = useState(ALL_SITES);
+  const site = sites.byId[siteOption];
+  const scope = {...period, siteId: site?.id};
+  const scopeText = useScopeText(scope);
+  const {currentData, error, isFetching, refetch} = useGetAnalyticsQuery(scope);
+
+  const renderContent = () => {
+    if (currentData) {
+      return <AnalyticsCards analytics={currentData} scope={scope} />;
+    }
+    return error && !isFetching ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton />
+    );
+  };
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title={t('routes.Analytics')} subtitle={scopeText} />
+      }>
+      <ScrollContent isWide onRefresh={refetch}>
+        <View style={styles.filters}>
+          <PeriodField
+            value={period}
+            timeZone={site?.timeZone}
+            style={styles.filter}
+            onChange={setPeriod}
+          />
+          <View style={styles.filter}>
+            <SelectField
+              label={t('figures.site')}
+              options={[
+                {value: ALL_SITES, label: t('figures.allSites')},
+                ...buildRecordOptions(sites.list),
+              ]}
+              value={siteOption}
+              onChange={setSiteOption}
+            />
+          </View>
+        </View>
+        {renderContent()}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default Analytics;
+
+const styles = StyleSheet.create({
+  filters: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  filter: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+});

@@ -1,0 +1,46 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetPerformanceQuery} from '@api/insightsApi';
+import {useLookup} from '@providers/LookupProvider';
+
+/**
+ * A user, a team or the total, with its figures.
+ * @typedef {{id: string, name: string, userId?: string, teamId?: string, figures: object}} Subject
+ */
+
+/** A row is left out until the device has its user or team. */
+const buildSubjects = (rows, recordsById, idName) =>
+  rows
+    .filter(({id}) => id in recordsById)
+    .map(({id, ...figures}) => ({
+      id,
+      [idName]: id,
+      name: recordsById[id].name,
+      figures,
+    }));
+
+/** @returns {{subjects?: {total: Subject, users: Subject[], teams: Subject[]}, error?: object, refetch: Function}} */
+export const usePerformance = scope => {
+  const {t} = useTranslation();
+  const usersById = useLookup('user').byId;
+  const teamsById = useLookup('team').byId;
+  const {currentData, error, isFetching, refetch} =
+    useGetPerformanceQuery(scope);
+  const {teamId} = scope;
+
+  const subjects = useMemo(
+    () =>
+      currentData && {
+        total: {
+          id: 'total',
+          teamId,
+          name: teamsById[teamId]?.name ?? t('performance.everyone'),
+          figures: currentData.total,
+        },
+        users: buildSubjects(currentData.users, usersById, 'userId'),
+        teams: buildSubjects(currentData.teams, teamsById, 'teamId'),
+      },
+    [currentData, teamId, usersById, teamsById, t],
+  );
+  return {subjects, error: isFetching ? undefined : error, refetch};
+};

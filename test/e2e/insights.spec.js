@@ -1,0 +1,116 @@
+const {createAsset} = require('./support/api');
+const {
+  getButton,
+  getText,
+  openLink,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('./support/app');
+const {assignCheck} = require('./support/assignments');
+const {expect, test} = require('./support/fixtures');
+const {
+  failItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+const {createLoan} = require('./support/loans');
+
+const getCard = (page, name) => page.getByRole('group', {name, exact: true});
+
+test.describe('acceptance 12: Staff privacy', () => {
+  test.beforeEach(({page, staff}) => signInUser(page, staff));
+
+  test('Team performance is denied', async ({page, staff}) => {
+    await openLink(page, 'kitproof://team-performance');
+
+    await expect(getText(page, 'Access denied')).toBeVisible();
+    await expect(
+      staff.sendRequest(
+        'GET /performance?startDate=2027-01-01&endDate=2027-01-31',
+      ),
+    ).rejects.toThrow('returned 403');
+  });
+
+  test('another user’s shifts are denied', async ({page, staff, admin}) => {
+    await openLink(page, `kitproof://user-shifts/${admin.id}`);
+
+    await expect(getText(page, 'Access denied')).toBeVisible();
+    await expect(
+      staff.sendRequest(`GET /shifts?userId=${admin.id}`),
+    ).rejects.toThrow('returned 403');
+  });
+});
+
+test('a count in Team performance opens exactly its records', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Hammer drill'});
+  const {dueAt} = await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await assignCheck(admin, drill, {assigneeUserId: admin.id});
+  // The default period ends on the device's date, which must therefore have reached `dueAt`.
+  await page.clock.setSystemTime(dueAt);
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://team-performance');
+  await page.getByRole('button', {name: /^Sam Reed Completion 0%/}).click();
+
+  await pressButton(page, 'Not done: 1');
+
+  await expect(page.getByRole('button', {name: /Power tool check/})).toHaveText(
+    [/Circular saw/],
+  );
+});
+
+test('Analytics opens the failed checks that it counts', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 1, {note: 'Guard sticks open', photo});
+  await submitCheck(page);
+  await openLink(page, 'kitproof://analytics');
+
+  await pressButton(page, 'See failed checks');
+
+  await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
+    /Failed/,
+  ]);
+});
+
+test.describe('Asset detail', () => {
+  test.beforeEach(async ({page, admin, staff, asset, photo}) => {
+    await createLoan(admin, {asset, borrower: staff, photo});
+    await signInUser(page, admin);
+    await getText(page, asset.name).waitFor();
+  });
+
+  test('the charts have text alternatives', async ({page, asset}) => {
+    await openLink(page, `kitproof://assets/${asset.id}`);
+
+    await expect(
+      getCard(page, 'Condition').getByRole('img'),
+    ).toHaveAccessibleName(/4 of 5, Good$/);
+    await expect(getCard(page, 'Usage').getByRole('img')).toHaveAccessibleName(
+      /^Week of .* hours\.$/,
+    );
+  });
+
+  test('the latest condition is shown offline', async ({page, asset}) => {
+    await setControls(page, {isAirplaneMode: true});
+
+    await openLink(page, `kitproof://assets/${asset.id}`);
+
+    await expect(getCard(page, 'Condition')).toContainText(
+      /4 of 5, Good.*when you are back online/,
+    );
+  });
+});
