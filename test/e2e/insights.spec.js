@@ -1,6 +1,5 @@
 const {createAsset} = require('./support/api');
 const {
-  getButton,
   getText,
   openLink,
   pressButton,

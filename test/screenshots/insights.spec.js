@@ -21,7 +21,7 @@ const scrollToCard = (page, name) =>
 
 test('asset charts', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
-  await openDemoAsset(page, 'PT-008');
+  await openDemoAsset(page, 'PT-031');
   await page.getByRole('img', {name: /of 5/}).first().waitFor();
   await scrollToCard(page, 'Condition');
   await captureScreen(page, 'insights-asset');

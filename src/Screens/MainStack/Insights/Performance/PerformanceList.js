@@ -18,9 +18,16 @@ import {usePerformance} from './usePerformance';
 
 const TABS = ['users', 'teams'];
 
+const hasRecords = ({figures}) =>
+  figures.assignedCount + figures.inspectionCount > 0;
+
 const listSubjects = (subjects, tab, search) => {
   const matches = searchRecords(subjects[tab], search, ['name']);
-  return tab === 'users' && !search ? [subjects.total, ...matches] : matches;
+  return [
+    ...(tab === 'users' && !search ? [subjects.total] : []),
+    ...matches.filter(hasRecords),
+    ...matches.filter(subject => !hasRecords(subject)),
+  ];
 };
 
 const PerformanceList = ({scope, onScopeChange, selectedId, onSelect}) => {
