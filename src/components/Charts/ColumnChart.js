@@ -9,6 +9,11 @@ const MAX_BAR_WIDTH = 36;
 const sumSegments = ({segments}) =>
   segments.reduce((sum, {value}) => sum + value, 0);
 
+// The library does not round a column that has an empty segment above its first.
+const buildStack = ({segments}) => ({
+  stacks: segments.filter(({value}, index) => index === 0 || value > 0),
+});
+
 /** @param {{label: string, segments: {value: number, color: string}[]}[]} props.columns segments stack upwards */
 const ColumnChart = ({columns, description}) => {
   const {colors} = useTheme();
@@ -16,14 +21,20 @@ const ColumnChart = ({columns, description}) => {
   const renderPlot = plotWidth => {
     const slotWidth = plotWidth / columns.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_FRACTION);
+    const spacing = slotWidth - barWidth;
+    // Centres each bar over its label. `initialSpacing` cannot: the library sets it on two nested views.
+    const leadingGap = {
+      stacks: [{value: 0, barWidth: spacing / 2}],
+      spacing: 0,
+    };
     return (
       <BarChart
         {...buildAxisProps(colors, plotWidth)}
-        stackData={columns.map(({segments}) => ({stacks: segments}))}
+        stackData={[leadingGap, ...columns.map(buildStack)]}
         maxValue={computeAxisMaximum(Math.max(...columns.map(sumSegments)))}
         barWidth={barWidth}
-        spacing={slotWidth - barWidth}
-        initialSpacing={(slotWidth - barWidth) / 2}
+        spacing={spacing}
+        initialSpacing={0}
         stackBorderRadius={5}
         disablePress
       />

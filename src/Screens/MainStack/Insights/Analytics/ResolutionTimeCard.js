@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {SEVERITY_STYLES} from '@components/Badges/SeverityBadge';
 import BarList from '@components/Charts/BarList';
 import ChartCard from '@components/Charts/ChartCard';
 import {joinDetails} from '@utils/text';
@@ -7,6 +8,21 @@ import {formatAmount, formatDuration} from '../formatFigures';
 const ResolutionTimeCard = ({resolution}) => {
   const {t} = useTranslation();
   const {resolvedCount, meanHours, severities} = resolution;
+  const buildBar = severity => {
+    const group = severities.find(candidate => candidate.severity === severity);
+    const name = t(`severity.${severity}`);
+    return group
+      ? {
+          label: joinDetails(
+            name,
+            formatAmount('figures.issues', group.resolvedCount),
+          ),
+          value: group.meanHours,
+          valueText: formatDuration(group.meanHours),
+        }
+      : {label: name, value: 0, valueText: t('figures.noData')};
+  };
+
   return (
     <ChartCard
       title={t('analytics.resolution.title')}
@@ -22,16 +38,7 @@ const ResolutionTimeCard = ({resolution}) => {
           message: t('analytics.resolution.empty'),
         }
       }>
-      <BarList
-        bars={severities.map(group => ({
-          label: joinDetails(
-            t(`severity.${group.severity}`),
-            formatAmount('figures.issues', group.resolvedCount),
-          ),
-          value: group.meanHours,
-          valueText: formatDuration(group.meanHours),
-        }))}
-      />
+      <BarList bars={Object.keys(SEVERITY_STYLES).reverse().map(buildBar)} />
     </ChartCard>
   );
 };
