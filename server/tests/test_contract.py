@@ -120,7 +120,12 @@ def test_generated_request_keeps_the_contract(tenant, case, valid_call):
     )
     @given(get_operation(case).as_strategy())
     def send_example(example):
-        call = replace(valid_call, query=example.query)
+        # Schemathesis gives a comma-separated list as a subclass of str that `deepcopy` cannot copy.
+        query = {
+            name: str(value) if isinstance(value, str) else value
+            for name, value in (example.query or {}).items()
+        }
+        call = replace(valid_call, query=query)
         if call.body_format == "json" and isinstance(example.body, dict):
             call = replace(call, body=example.body | known_ids)
         assert_contract(case, call, tenant.admin)

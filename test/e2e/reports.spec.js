@@ -74,7 +74,6 @@ test('one tap on an asset shares its evidence pack', async ({
 }) => {
   await signInUser(page, admin);
   await openLink(page, `kitproof://assets/${asset.id}`);
-  await openTab(page, 'Audit trail');
 
   const download = await shareFile(page, /^Share evidence pack/);
 

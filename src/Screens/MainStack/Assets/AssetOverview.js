@@ -8,6 +8,7 @@ import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentChecksCard from '@screens/MainStack/Inspections/RecentChecksCard';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
+import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import AssetBanner from './AssetBanner';
 import AssetSummaryCard from './AssetSummaryCard';
 
@@ -37,6 +38,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         />
       )}
       <AssetSummaryCard asset={asset} site={site} />
+      {isSupervisor && <EvidencePackCard asset={asset} />}
       <LifecycleCharts asset={asset} timeZone={site?.timeZone} />
       {openIssues.length > 0 && (
         <OpenIssuesCard
