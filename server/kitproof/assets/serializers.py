@@ -7,7 +7,12 @@ from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_INTERVAL_DAYS, MAX_
 from kitproof.checklists.models import Template
 from kitproof.core.fields import MediaKeysField, OptionalTextField, RelatedIdField
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer, DocumentSerializer, OutputSerializer
+from kitproof.core.serializers import (
+    CamelCaseSerializer,
+    DocumentSerializer,
+    IdempotentInputSerializer,
+    OutputSerializer,
+)
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
 
@@ -38,6 +43,7 @@ class AssetSerializer(OutputSerializer):
         model = Asset
         fields = [
             "id",
+            "org_id",
             "site_id",
             "name",
             "category",
@@ -70,3 +76,7 @@ class AssetInputSerializer(CamelCaseSerializer):
     interval_days = serializers.IntegerField(min_value=1, max_value=MAX_INTERVAL_DAYS)
     template_id = RelatedIdField(Template, source="template")
     responsible_team_id = RelatedIdField(Team, source="responsible_team", allow_null=True, required=False)
+
+
+class NewAssetSerializer(AssetInputSerializer, IdempotentInputSerializer):
+    pass

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from kitproof.assets import services
 from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
-from kitproof.assets.serializers import AssetInputSerializer, AssetSerializer
+from kitproof.assets.serializers import AssetInputSerializer, AssetSerializer, NewAssetSerializer
 from kitproof.core.roles import Role
 from kitproof.core.views import TenantViewSet
 
@@ -30,10 +30,9 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "restore_asset": Role.SUPERVISOR,
     }
 
-    @extend_schema(request=AssetInputSerializer)
+    @extend_schema(request=NewAssetSerializer, responses={200: AssetSerializer, 201: AssetSerializer})
     def create(self, request: Request) -> Response:
-        asset = services.create_asset(actor=self.user, **self.validate_body(AssetInputSerializer))
-        return self.build_response(asset, status.HTTP_201_CREATED)
+        return self.create_record_once(NewAssetSerializer, services.create_asset)
 
     @extend_schema(request=AssetInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

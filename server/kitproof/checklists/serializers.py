@@ -5,7 +5,12 @@ from rest_framework import serializers
 from kitproof.checklists.models import MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
 from kitproof.core.fields import FiniteFloatField, OptionalTextField
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer, DocumentSerializer, OutputSerializer
+from kitproof.core.serializers import (
+    CamelCaseSerializer,
+    DocumentSerializer,
+    IdempotentInputSerializer,
+    OutputSerializer,
+)
 
 
 class TemplateItemSerializer(DocumentSerializer):
@@ -41,7 +46,7 @@ def build_items_field(*, required: bool) -> serializers.ListSerializer[Any]:
     )
 
 
-class TemplateInputSerializer(CamelCaseSerializer):
+class TemplateInputSerializer(IdempotentInputSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     items = build_items_field(required=True)
 
@@ -62,7 +67,7 @@ class TemplateSerializer(OutputSerializer):
 
     class Meta:
         model = Template
-        fields = ["id", "name", "version", "items", "needs_review", "archived_at"]
+        fields = ["id", "org_id", "name", "version", "items", "needs_review", "archived_at"]
 
 
 class TemplateVersionSerializer(OutputSerializer):

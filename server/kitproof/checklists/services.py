@@ -6,7 +6,6 @@ from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
 from kitproof.checklists.models import Template, TemplateVersion
-from kitproof.checklists.signals import template_version_created
 from kitproof.core.errors import ConflictError
 from kitproof.writes.transaction import Write, begin_write
 
@@ -14,9 +13,9 @@ STARTER_TEMPLATES_PATH = Path(__file__).with_name("starter_templates.json")
 ITEM_DEFAULTS = {"min": None, "max": None, "unit": ""}
 
 
-def create_template(*, actor: User, name: str, items: list[dict[str, Any]]) -> Template:
+def create_template(*, actor: User, **fields: Any) -> Template:
     with begin_write(actor) as write:
-        template = write.create_row(Template(organisation_id=actor.organisation_id, name=name, items=items))
+        template = write.create_row(Template(organisation_id=actor.organisation_id, **fields))
         write.create_row(build_template_version(template, author=actor))
     return template
 
@@ -42,7 +41,6 @@ def update_template(
             raise ConflictError("template_version_stale", message)
         write.update_row(template, name=name, items=items, version=template.version + 1, needs_review=False)
         write.create_row(build_template_version(template, author=actor))
-        template_version_created.send(Template, write=write, template=template)
     return template
 
 

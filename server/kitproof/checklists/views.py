@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -24,10 +23,11 @@ class TemplateViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
-    @extend_schema(request=TemplateInputSerializer)
+    @extend_schema(
+        request=TemplateInputSerializer, responses={200: TemplateSerializer, 201: TemplateSerializer}
+    )
     def create(self, request: Request) -> Response:
-        template = services.create_template(actor=self.user, **self.validate_body(TemplateInputSerializer))
-        return self.build_response(template, status.HTTP_201_CREATED)
+        return self.create_record_once(TemplateInputSerializer, services.create_template)
 
     @extend_schema(request=TemplateEditSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -30,6 +30,25 @@ class RelatedIdField(serializers.UUIDField):
         )
 
 
+class OptionalLinkField(RelatedIdField):
+    """A link without which a field record is still valid. With `recordedOffline`, an unknown id is null.
+
+    A device replays its records after a database restore, which may have removed the linked row.
+    """
+
+    def __init__(self, model: type[TenantEntity], **kwargs: Any) -> None:
+        super().__init__(model, allow_null=True, default=None, **kwargs)
+
+    def to_internal_value(self, data: Any) -> Any:
+        try:
+            return super().to_internal_value(data)
+        except serializers.ValidationError as error:
+            is_recorded_offline = self.context["request"].data.get("recordedOffline") is True
+            if is_recorded_offline and error.get_codes() == ["does_not_exist"]:
+                return None
+            raise
+
+
 class InstantField(serializers.DateTimeField):
     """A date and time within a range where date arithmetic cannot overflow."""
 

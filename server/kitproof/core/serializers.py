@@ -22,11 +22,20 @@ class CamelCaseSerializer(serializers.Serializer):
             renamed_fields[json_name] = field
         return renamed_fields
 
+    def to_internal_value(self, data: Any) -> Any:
+        """Null in an optional field means that it is absent, unless the field has `allow_null`."""
+        if isinstance(data, dict) and None in data.values():
+            names = {name for name, field in self.fields.items() if not (field.required or field.allow_null)}
+            data = {name: value for name, value in data.items() if not (value is None and name in names)}
+        return super().to_internal_value(data)
+
 
 class OutputSerializer(CamelCaseSerializer, serializers.ModelSerializer):
     """A read-only model representation. List a foreign key in `Meta.fields` as `<name>_id`."""
 
     def build_field(self, field_name: str, info: Any, model_class: Any, nested_depth: int) -> Any:
+        if field_name == "org_id":
+            return serializers.UUIDField, {"read_only": True, "source": "organisation_id"}
         relation = info.forward_relations.get(field_name.removesuffix("_id"))
         if relation and field_name.endswith("_id"):
             return serializers.UUIDField, {"read_only": True, "allow_null": relation.model_field.null}
@@ -48,6 +57,12 @@ class DocumentSerializer(CamelCaseSerializer):
 class FieldRecordInputSerializer(CamelCaseSerializer):
     client_id = serializers.UUIDField()
     recorded_offline = serializers.BooleanField(default=False)
+
+
+class IdempotentInputSerializer(CamelCaseSerializer):
+    client_id = serializers.UUIDField(
+        source="id", required=False, help_text="Becomes `id`. A repeat returns the stored row with 200."
+    )
 
 
 class ErrorSerializer(CamelCaseSerializer):

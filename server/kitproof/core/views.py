@@ -76,12 +76,8 @@ class TenantViewSet(BaseView, GenericViewSet):
     def build_response(self, instance: Any, status_code: int = status.HTTP_200_OK) -> Response:
         return Response(self.get_serializer(instance).data, status_code)
 
-
-class FieldRecordViewSet(TenantViewSet):
-    model: type[FieldRecord]
-
     def create_record_once(
-        self, serializer_class: type[Serializer], service: Callable[..., FieldRecord]
+        self, serializer_class: type[Serializer], service: Callable[..., TenantEntity]
     ) -> Response:
         """Store the record with 201, or return the record that already has its `clientId` with 200."""
         if stored_record := self._find_stored_record():
@@ -95,12 +91,23 @@ class FieldRecordViewSet(TenantViewSet):
             raise
         return self.build_response(record, status.HTTP_201_CREATED)
 
-    def _find_stored_record(self) -> FieldRecord | None:
+    def is_own_record(self, record: Any) -> bool:
+        """Return whether a repeat of the request that created `record` may receive it."""
+        return self.get_queryset().filter(pk=record.pk).exists()
+
+    def _find_stored_record(self) -> TenantEntity | None:
         try:
             client_id = UUID(str(cast("dict[str, Any]", self.request.data).get("clientId")))
         except ValueError:
             return None
         record = self.model.unscoped.filter(pk=client_id).first()
-        if record and record.author_id != self.user.id:
+        if record and not self.is_own_record(record):
             raise ConflictError("client_id_conflict", f"clientId {client_id} belongs to another author.")
         return record
+
+
+class FieldRecordViewSet(TenantViewSet):
+    model: type[FieldRecord]
+
+    def is_own_record(self, record: FieldRecord) -> bool:
+        return record.author_id == self.user.id

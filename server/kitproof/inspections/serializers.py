@@ -13,6 +13,7 @@ from kitproof.core.fields import (
     FiniteFloatField,
     InstantField,
     MediaKeysField,
+    OptionalLinkField,
     OptionalTextField,
     RelatedIdField,
 )
@@ -46,7 +47,7 @@ class InspectionInputSerializer(FieldRecordInputSerializer):
     asset_id = RelatedIdField(Asset, source="asset")
     template_id = RelatedIdField(Template, source="template")
     template_version = serializers.IntegerField(min_value=1, max_value=1_000_000)
-    assignment_id = RelatedIdField(Assignment, source="assignment", allow_null=True, default=None)
+    assignment_id = OptionalLinkField(Assignment, source="assignment")
     answers = serializers.ListSerializer[Any](child=AnswerSerializer(), max_length=MAX_ITEM_COUNT)
     photo_keys = MediaKeysField(required=False)
     lat = FiniteFloatField(min_value=-90, max_value=90, allow_null=True, default=None)

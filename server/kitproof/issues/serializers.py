@@ -8,6 +8,7 @@ from kitproof.issues.models import Issue, Severity
 
 
 class IssueSerializer(OutputSerializer):
+    client_id = serializers.UUIDField(source="id", read_only=True)
     reported_by = serializers.UUIDField(source="author_id", read_only=True)
     acknowledged_by = serializers.UUIDField(source="acknowledged_by_id", read_only=True, allow_null=True)
     resolved_by = serializers.UUIDField(source="resolved_by_id", read_only=True, allow_null=True)
@@ -16,6 +17,7 @@ class IssueSerializer(OutputSerializer):
         model = Issue
         fields = [
             "id",
+            "client_id",
             "asset_id",
             "site_id",
             "inspection_id",

@@ -7,7 +7,13 @@ from rest_framework import serializers
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import ConditionSerializer
-from kitproof.core.fields import InstantField, MediaKeysField, OptionalTextField, RelatedIdField
+from kitproof.core.fields import (
+    InstantField,
+    MediaKeysField,
+    OptionalLinkField,
+    OptionalTextField,
+    RelatedIdField,
+)
 from kitproof.core.limits import MAX_TEXT_LENGTH
 from kitproof.core.serializers import (
     CamelCaseSerializer,
@@ -115,7 +121,7 @@ class SignedInputSerializer(FieldRecordInputSerializer):
 class LoanInputSerializer(SignedInputSerializer):
     asset_id = RelatedIdField(Asset, source="asset")
     borrower_user_id = RelatedIdField(User, source="borrower_user")
-    loan_request_id = RelatedIdField(LoanRequest, source="loan_request", allow_null=True, default=None)
+    loan_request_id = OptionalLinkField(LoanRequest, source="loan_request")
     out_at = InstantField()
     due_at = InstantField()
     out_condition = LoanConditionSerializer()

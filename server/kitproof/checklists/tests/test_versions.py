@@ -1,8 +1,5 @@
-from unittest.mock import Mock
-
 import pytest
 
-from kitproof.checklists.signals import template_version_created
 from kitproof.checklists.tests.factories import build_item, create_starter_template, create_template
 
 
@@ -71,16 +68,6 @@ def test_edit_accepts_200_items(tenant):
     items = [build_item() for _ in range(200)]
 
     assert len(patch_template(tenant, create_template(tenant), items=items).json()["items"]) == 200
-
-
-def test_new_version_sends_signal(tenant, request):
-    receiver = Mock()
-    template_version_created.connect(receiver)
-    request.addfinalizer(lambda: template_version_created.disconnect(receiver))
-
-    patch_template(tenant, create_template(tenant), name="Drill check")
-
-    assert [call.kwargs["template"].version for call in receiver.call_args_list] == [2]
 
 
 def test_edit_clears_needs_review(tenant):

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -146,6 +147,10 @@ def test_offline_or_failed_inspection_of_archived_asset_is_stored(tenant, asset,
     archive_asset(actor=tenant.admin, asset=asset)
 
     assert create_inspection(tenant, asset, **overrides).flags == ["asset_archived"]
+
+
+def test_offline_inspection_is_stored_without_its_unknown_assignment(tenant):
+    assert create_inspection(tenant, assignmentId=uuid4(), recordedOffline=True).assignment is None
 
 
 def test_late_record_restores_deleted_asset_as_archived(tenant, asset):

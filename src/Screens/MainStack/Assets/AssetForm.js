@@ -14,6 +14,7 @@ import {useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
 import i18n from '@translations/i18n';
+import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import {
@@ -53,6 +54,7 @@ const AssetForm = ({route, navigation}) => {
   const {showSuccess} = useToast();
   const {outbox} = useSyncEngine();
   const [saveAsset] = useSaveAssetMutation();
+  const getClientId = useClientId();
   const id = route.params?.id;
   const asset = useLocalRecord('asset', id);
   const sites = useLookup('site').list;
@@ -78,7 +80,8 @@ const AssetForm = ({route, navigation}) => {
 
   const submitAsset = async values => {
     await outbox.uploadMedia(values.photoKeys);
-    return saveAsset({id, ...values}).unwrap();
+    const identity = id ? {id} : {clientId: getClientId(values)};
+    return saveAsset({...identity, ...values}).unwrap();
   };
 
   const showSavedAsset = savedAsset => {

@@ -6,6 +6,7 @@ import {getRecord} from '@sync/queries/records';
 import {getTemplateVersion} from '@sync/queries/templates';
 import {getFieldErrors} from '@utils/getFieldErrors';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useClientId} from '@utils/Hooks/useClientId';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {TEMPLATE_SCHEMA} from './templateDraft';
 import {mergeVersions} from './templateVersions';
@@ -15,6 +16,7 @@ export const useTemplateSave = ({draft, updateDraft, onSaved}) => {
   const {showNotice} = useToast();
   const {database, pullChanges} = useSyncEngine();
   const [saveTemplate] = useSaveTemplateMutation();
+  const getClientId = useClientId();
   const conflictSheet = useSheet();
   const [newerVersion, setNewerVersion] = useState(null);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -39,15 +41,11 @@ export const useTemplateSave = ({draft, updateDraft, onSaved}) => {
         showNotice(validationMessage);
         return;
       }
+      const identity = id
+        ? {id, version: base.version}
+        : {clientId: getClientId({name, items})};
       try {
-        await onSaved(
-          await saveTemplate({
-            id,
-            name,
-            items,
-            version: id && base.version,
-          }).unwrap(),
-        );
+        await onSaved(await saveTemplate({...identity, name, items}).unwrap());
       } catch (error) {
         if (error.code !== 'template_version_stale') {
           throw error;
