@@ -9,7 +9,7 @@ from kitproof.core.models import RecordFlag
 from kitproof.core.times import is_device_clock_ahead
 from kitproof.loans import messages
 from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
-from kitproof.loans.loan_requests import find_open_request
+from kitproof.loans.loan_requests import close_requests, find_open_request
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
@@ -61,22 +61,23 @@ def lend_asset(
         loan.flags = compute_flags(loan, device_time=out_at)
         store_loan(write, loan)
         if open_request:
-            write.update_row(open_request, action="fulfilled", status=LoanRequestStatus.FULFILLED)
+            close_requests(write, [open_request], LoanRequestStatus.FULFILLED)
     return loan
 
 
 def get_approver(loan: Loan) -> User:
     """Return the Supervisor who approved a loan that Staff recorded. One approval covers one loan.
 
-    A request that was cancelled after its approval passes, because an offline device cannot know
-    of the cancellation. It is a conflict instead.
+    A request that was cancelled or expired after its approval passes, because the handover may have
+    been recorded offline before that. `is_approval_closed` decides whether it is a conflict.
     """
     request = loan.loan_request
     if (
         request is None
         or request.decided_by is None
-        or request.status not in (LoanRequestStatus.APPROVED, LoanRequestStatus.CANCELLED)
+        or request.status in (LoanRequestStatus.DECLINED, LoanRequestStatus.FULFILLED)
         or loan.borrower_user_id != loan.author_id
+        or request.loans.exists()
     ):
         raise ForbiddenError("loan_not_approved", "Staff need an approved loan request of their own.")
     if loan.due_at > request.due_at:
@@ -90,10 +91,16 @@ def find_conflict_reason(loan: Loan) -> str:
         return CONFLICT_REASONS_BY_ASSET_STATUS[loan.asset.status]
     if not loan.borrower_user.is_active:
         return ConflictReason.BORROWER_INACTIVE
-    is_request_cancelled = loan.loan_request and loan.loan_request.status == LoanRequestStatus.CANCELLED
-    if is_request_cancelled and not loan.author.is_supervisor:
+    if not loan.author.is_supervisor and is_approval_closed(loan):
         return ConflictReason.LOAN_REQUEST_CLOSED
     return ""
+
+
+def is_approval_closed(loan: Loan) -> bool:
+    request = loan.loan_request
+    if request and request.status == LoanRequestStatus.EXPIRED:
+        return not (loan.recorded_offline and loan.out_at <= request.due_at)
+    return request is not None and request.status == LoanRequestStatus.CANCELLED
 
 
 def compute_flags(loan: Loan, *, device_time: datetime) -> list[str]:

@@ -20,7 +20,7 @@ CONFLICT_BODIES: dict[str, str] = {
     ConflictReason.ASSET_OUT_OF_SERVICE: "{asset} was lent with no signal and is out of service.",
     ConflictReason.ASSET_ARCHIVED: "{asset} was lent with no signal and is archived.",
     ConflictReason.BORROWER_INACTIVE: "{asset} was lent to someone whose account is deactivated.",
-    ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is now cancelled.",
+    ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is no longer open.",
 }
 
 

@@ -18,6 +18,7 @@ class LoanRequestStatus(models.TextChoices):
     DECLINED = "declined"
     CANCELLED = "cancelled"
     FULFILLED = "fulfilled"
+    EXPIRED = "expired"
 
 
 OPEN_REQUEST_STATUSES = [LoanRequestStatus.REQUESTED, LoanRequestStatus.APPROVED]
@@ -81,6 +82,11 @@ class LoanRequest(BorrowerEntity):
         indexes = [
             models.Index(fields=["organisation", "requested_at", "id"], name="loan_request_time_index"),
             models.Index(fields=["borrower_user", "requested_at", "id"], name="loan_request_borrower_index"),
+            models.Index(
+                fields=["due_at"],
+                condition=Q(status__in=OPEN_REQUEST_STATUSES),
+                name="loan_request_due_index",
+            ),
         ]
 
 

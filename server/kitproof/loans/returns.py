@@ -9,6 +9,7 @@ from kitproof.core.times import is_device_clock_ahead
 from kitproof.issues.services import UNSERVICEABLE_SCORE
 from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -74,6 +75,7 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
             return_signer=loan_return.signer,
             flags=sorted({*loan.flags, *loan_return.flags}),
         )
+        dismiss_notifications(write, [loan.id])
     evidence = Evidence(
         field_prefix="return",
         author=loan_return.author,

@@ -12,7 +12,8 @@ from kitproof.issues.models import Issue
 from kitproof.loans import messages
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.notifications.services import send_notifications
-from kitproof.writes.transaction import Write, begin_system_write, begin_write
+from kitproof.writes.batches import process_in_batches
+from kitproof.writes.transaction import Write, begin_write
 
 
 def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") -> Loan:
@@ -73,13 +74,13 @@ def reload_open_loan(write: Write, loan: Loan) -> Loan:
 
 def mark_overdue_loans() -> None:
     due_loans = Loan.unscoped.filter(status=LoanStatus.ACTIVE, due_at__lt=timezone.now())
-    for organisation_id in due_loans.values_list("organisation_id", flat=True).distinct():
-        with begin_system_write(organisation_id) as write:
-            loans = list(due_loans.filter(organisation_id=organisation_id).select_related("asset", "site"))
-            updates = [(loan, {"status": LoanStatus.OVERDUE}) for loan in loans]
-            write.update_rows(updates, action="marked_overdue")
-            # One call, so that each recipient's notifications can be pushed as one summary.
-            send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])
+    process_in_batches(due_loans.select_related("asset", "site"), mark_overdue)
+
+
+def mark_overdue(write: Write, loans: list[Loan]) -> None:
+    write.update_rows(((loan, {"status": LoanStatus.OVERDUE}) for loan in loans), action="marked_overdue")
+    # One call, so that each recipient's notifications can be pushed as one summary.
+    send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])
 
 
 def warn_borrowers(*, write: Write, issue: Issue, **kwargs: Any) -> None:

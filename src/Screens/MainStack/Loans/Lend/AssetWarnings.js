@@ -3,9 +3,24 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
 import {formatDay, isPast} from '@utils/dates';
+import {needsRecheck} from '@utils/describeAssetState';
 import {describeUnavailability} from '../loanRules';
 
-/** A banner for each item that cannot be lent or whose check is overdue. */
+const describeDueCheck = (t, asset, timeZone) => {
+  const {name, nextDueAt} = asset;
+  if (isPast(nextDueAt)) {
+    const when = formatDay(nextDueAt, timeZone);
+    return {
+      title: t('assetState.checkOverdue'),
+      message: t('lend.checkOverdue', {name, when}),
+    };
+  }
+  return needsRecheck(asset)
+    ? {title: t('assetBanner.recheck'), message: t('lend.recheckDue', {name})}
+    : null;
+};
+
+/** A banner for each item that cannot be lent or that needs a check first. */
 const AssetWarnings = ({items, timeZone, onRemove}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -27,17 +42,14 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
         />
       );
     }
+    const dueCheck = describeDueCheck(t, asset, timeZone);
     return (
-      isPast(asset.nextDueAt) && (
+      dueCheck && (
         <Banner
           key={asset.id}
           tone="warning"
           icon="clock-alert-outline"
-          title={t('assetState.checkOverdue')}
-          message={t('lend.checkOverdue', {
-            name: asset.name,
-            when: formatDay(asset.nextDueAt, timeZone),
-          })}
+          {...dueCheck}
           action={{
             label: t('lend.checkNow'),
             onPress: () =>
