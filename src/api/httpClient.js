@@ -139,12 +139,16 @@ export const createUserClient = ({
       runWithAccessToken(accessToken =>
         anonymousClient.sendRequest({...config, accessToken}),
       ),
-    /** Sends a request whose response is the user's new `SessionTokens`, and stores them. */
-    replaceTokens: config =>
+    /** Stores the `SessionTokens` that `requestTokens({anonymousClient, accessToken, user})` resolves to. */
+    replaceTokens: requestTokens =>
       runWithAccessToken(accessToken =>
         replacementMutex.runExclusive(async () =>
           credentials.updateValue(
-            await anonymousClient.sendRequest({...config, accessToken}),
+            await requestTokens({
+              anonymousClient,
+              accessToken,
+              user: getTokens().user,
+            }),
           ),
         ),
       ),

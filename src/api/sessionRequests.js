@@ -22,6 +22,27 @@ export const revokeSession = (anonymousClient, refresh) =>
     data: {refresh},
   });
 
-/** @param {Schemas['PasswordChangeRequest']} data */
+/**
+ * If the response is lost, the server may already have invalidated the stored tokens.
+ * A sign-in with the new password then replaces them.
+ * @param {Schemas['PasswordChangeRequest']} data
+ */
 export const replacePassword = (userClient, data) =>
-  userClient.replaceTokens({method: 'POST', url: '/auth/password', data});
+  userClient.replaceTokens(async ({anonymousClient, accessToken, user}) => {
+    try {
+      return await anonymousClient.sendRequest({
+        method: 'POST',
+        url: '/auth/password',
+        data,
+        accessToken,
+      });
+    } catch (changeError) {
+      if (changeError.status) {
+        throw changeError;
+      }
+      const credentials = {email: user.email, password: data.newPassword};
+      return createSession(anonymousClient, credentials).catch(() => {
+        throw changeError;
+      });
+    }
+  });

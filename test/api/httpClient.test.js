@@ -1,9 +1,18 @@
 import {createUserClient} from '@api/httpClient';
+import {replacePassword} from '@api/sessionRequests';
 import {loadStoredValue} from '@session/storedValue';
 import {AppError} from '@utils/AppError';
 import {createFakePlatformServices} from '../fakes/platformServices';
 
 const EXPIRED_TOKENS = {access: 'expired', refresh: 'refresh-1'};
+const VALID_TOKENS = {
+  access: 'access-1',
+  refresh: 'refresh-1',
+  user: {email: 'sam@example.com'},
+};
+
+const rejectWithNetworkError = () =>
+  Promise.reject(new AppError('network_error', 'Timed out.'));
 
 const rejectAsUnauthorised = () =>
   Promise.reject(new AppError('session_ended', 'Refused.', {status: 401}));
@@ -78,12 +87,9 @@ test('a refresh refused during a password change keeps the session', async () =>
       '/auth/refresh': rejectAsUnauthorised,
       '/auth/password': () => changeResponse,
     },
-    {access: 'access-1', refresh: 'refresh-1'},
+    VALID_TOKENS,
   );
-  const requests = [
-    client.replaceTokens({url: '/auth/password'}),
-    client.refreshAccessToken(),
-  ];
+  const requests = [replacePassword(client, {}), client.refreshAccessToken()];
   await new Promise(resolve => setTimeout(resolve));
 
   resolveChange({access: 'access-2', refresh: 'refresh-2'});
@@ -91,4 +97,32 @@ test('a refresh refused during a password change keeps the session', async () =>
 
   expect(client.getAccessToken()).toBe('access-2');
   expect(onSessionEnded).not.toHaveBeenCalled();
+});
+
+test('a password change whose response is lost gets new tokens from a sign-in', async () => {
+  const {client} = await createClient(
+    {
+      '/auth/password': rejectWithNetworkError,
+      '/auth/login': () => ({access: 'access-2', refresh: 'refresh-2'}),
+    },
+    VALID_TOKENS,
+  );
+
+  await replacePassword(client, {});
+
+  expect(client.getAccessToken()).toBe('access-2');
+});
+
+test('a password change that never reached the server reports the network error', async () => {
+  const {client} = await createClient(
+    {
+      '/auth/password': rejectWithNetworkError,
+      '/auth/login': rejectAsUnauthorised,
+    },
+    VALID_TOKENS,
+  );
+
+  await expect(replacePassword(client, {})).rejects.toMatchObject({
+    code: 'network_error',
+  });
 });
