@@ -6,6 +6,7 @@ const {
   pressButton,
   setControls,
   signInUser,
+  startTapCounter,
   takePhoto,
   waitForHome,
 } = require('./support/app');
@@ -143,10 +144,7 @@ test('a clean ten-item check takes 14 taps from Asset detail', async ({
   const forklift = await createAsset(admin, photo, {
     templateName: 'Lift truck check',
   });
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => window.tapCount++, true);
-  });
+  const getTapCount = await startTapCounter(page);
 
   await startCheck(page, forklift);
   await passAllItems(page);
@@ -155,7 +153,7 @@ test('a clean ten-item check takes 14 taps from Asset detail', async ({
   await submitCheck(page);
 
   await expect(page.getByRole('heading', {name: 'Check passed'})).toBeVisible();
-  expect(await page.evaluate(() => window.tapCount)).toBe(14);
+  expect(await getTapCount()).toBe(14);
 });
 
 test('a submitted check can be annotated', async ({page, admin, asset}) => {

@@ -7,6 +7,7 @@ const {
   pressButton,
   setControls,
   signInUser,
+  startTapCounter,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {passAllItems, submitCheck} = require('./support/inspection');
@@ -94,6 +95,21 @@ test('acceptance 7: a blank or short signature blocks the loan with a message', 
 
   await expect(getText(page, 'too short for a signature')).toBeVisible();
   expect(await listRecords(admin, '/loans')).toEqual([]);
+});
+
+test('lending one asset takes 9 taps and the signature stroke', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  const getTapCount = await startTapCounter(page);
+
+  await lendAsset(page, {asset, borrower: staff, photo});
+
+  expect(await getTapCount()).toBe(10);
 });
 
 test('two assets are lent under one signature', async ({

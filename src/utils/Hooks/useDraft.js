@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {deleteDraft, getDraft, saveDraft} from '@sync/drafts';
@@ -13,13 +13,13 @@ export const useDraft = (draftKey, createDraft) => {
   const {showError} = useToast();
   const throwInRender = useThrowInRender();
   const [state, setState] = useState({});
-  const createDraftRef = useRef(createDraft);
+  const createInitialDraft = useEffectEvent(createDraft);
   // Null once the draft is submitted or discarded, so that a late update cannot store it again.
   const openDraftRef = useRef(null);
 
   useEffect(() => {
     getDraft(database, draftKey).then(storedDraft => {
-      const draft = storedDraft ?? createDraftRef.current();
+      const draft = storedDraft ?? createInitialDraft();
       openDraftRef.current = {draft, isStored: Boolean(storedDraft)};
       setState({draft, isResumed: Boolean(storedDraft)});
     }, throwInRender);
@@ -56,7 +56,9 @@ export const useDraft = (draftKey, createDraft) => {
   return {
     ...state,
     updateDraft,
-    discardDraft: () => closeDraft(() => deleteDraft(database, draftKey)),
+    /** A draft that is still loading is kept, since the user has not seen its content. */
+    discardDraft: async () =>
+      state.draft && closeDraft(() => deleteDraft(database, draftKey)),
     /** Replaces the draft with outbox entries in one transaction. See `outbox.submitEntries`. */
     submitDraft: (entries, options) =>
       closeDraft(() => outbox.submitEntries(entries, {...options, draftKey})),

@@ -72,6 +72,15 @@ const takePhoto = async (scope, photo) => {
   await scope.getByRole('button', {name: /^Photo 1 of/}).waitFor();
 };
 
+/** Returns `getTapCount()`, which resolves to the number of pointer presses since this call. */
+const startTapCounter = async page => {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    window.addEventListener('pointerdown', () => window.tapCount++, true);
+  });
+  return () => page.evaluate(() => window.tapCount);
+};
+
 module.exports = {
   fillField,
   getButton,
@@ -82,6 +91,7 @@ module.exports = {
   pressButton,
   setControls,
   signInUser,
+  startTapCounter,
   submitCredentials,
   supplyFile,
   takePhoto,

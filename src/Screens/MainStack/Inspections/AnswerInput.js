@@ -10,6 +10,7 @@ import TextField from '@components/TextInput/TextField';
 import {isItemFailed, NOT_APPLICABLE} from '@utils/inspectionRules';
 import {isAmbiguousDecimal, parseDecimal} from '@utils/numbers';
 import {describeRange} from './describeItem';
+import {parseTextAnswer} from './inspectionDraft';
 
 const PassFailInput = ({item, answer, isMissing, onChange}) => {
   const {t} = useTranslation();
@@ -67,7 +68,7 @@ const FreeTextInput = ({item, answer, isMissing, onChange}) => {
       multiline
       error={isMissing && t('checklistItem.answerRequired')}
       value={answer.text}
-      onChangeText={text => onChange({text, value: text.trim() || null})}
+      onChangeText={text => onChange({text, value: parseTextAnswer(text)})}
     />
   );
 };
@@ -97,8 +98,7 @@ const AnswerInput = props => {
     return <PassFailInput {...props} />;
   }
   const Input = INPUTS_BY_TYPE[item.type];
-  // Text that is being typed, as on the way to "nail", keeps its field.
-  const isNotApplicable = answer.value === NOT_APPLICABLE && answer.text === '';
+  const isNotApplicable = answer.value === NOT_APPLICABLE;
   return (
     <View style={styles.row}>
       <View style={styles.input}>

@@ -1,9 +1,5 @@
-import {
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {StackActions} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
@@ -11,9 +7,8 @@ import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
 import {formatDay, formatTime} from '@utils/dates';
-import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useDraft} from '@utils/Hooks/useDraft';
-import {useSheet} from '@utils/Hooks/useSheet';
+import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {computeResult} from '@utils/inspectionRules';
 import ChecklistStep from './ChecklistStep';
 import ConditionStep from './ConditionStep';
@@ -36,11 +31,8 @@ const InspectionFlow = ({
   requestedAssignmentId,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {database} = useSyncEngine();
-  const leaveSheet = useSheet();
   const [isConditionStep, setIsConditionStep] = useState(false);
-  const [exitAction, setExitAction] = useState(null);
   const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(
     getInspectionDraftKey(asset.id, checklist.templateId),
     () =>
@@ -54,17 +46,14 @@ const InspectionFlow = ({
   const hasAnswers = Object.keys(draft?.answersByItemId ?? {}).length > 0;
   useAssignmentStart({assignment, requestedAssignmentId, draft, hasAnswers});
 
-  usePreventRemove(hasAnswers && !exitAction, () =>
-    isConditionStep ? setIsConditionStep(false) : leaveSheet.openSheet(),
-  );
-  useEffect(() => {
-    if (exitAction) {
-      navigation.dispatch(exitAction);
-    }
-  }, [exitAction, navigation]);
-
-  const leaveFlow = () => setExitAction(StackActions.pop());
-  const [discardCheck] = useAsyncAction(() => discardDraft().then(leaveFlow));
+  const {exitScreen, sheetProps} = useDraftExit({
+    hasChanges: hasAnswers || Boolean(draft?.locationReason),
+    discardDraft,
+    interceptExit() {
+      setIsConditionStep(false);
+      return isConditionStep;
+    },
+  });
 
   if (!draft) {
     return <PendingScreen title={asset.name} />;
@@ -83,9 +72,7 @@ const InspectionFlow = ({
       {asset, templateName: draft.checklist.name},
     );
     await submitDraft([entry]);
-    setExitAction(
-      StackActions.replace(ROUTES.INSPECTION_RESULT, {id: draft.id}),
-    );
+    exitScreen(StackActions.replace(ROUTES.INSPECTION_RESULT, {id: draft.id}));
   };
 
   return (
@@ -117,23 +104,7 @@ const InspectionFlow = ({
           onContinue={() => setIsConditionStep(true)}
         />
       )}
-      <MenuSheet
-        {...leaveSheet.props}
-        title={t('runInspection.leaveTitle')}
-        actions={[
-          {
-            icon: 'content-save-outline',
-            label: t('runInspection.keepDraft'),
-            hint: t('runInspection.keepDraftHint'),
-            onPress: leaveFlow,
-          },
-          {
-            icon: 'trash-can-outline',
-            label: t('runInspection.discardDraft'),
-            isDestructive: true,
-            onPress: discardCheck,
-          },
-        ]}>
+      <MenuSheet {...sheetProps} title={t('runInspection.leaveTitle')}>
         {hasFailed && (
           <Banner
             tone="danger"

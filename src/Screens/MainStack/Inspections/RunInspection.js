@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
-import {useCurrentUser} from '@providers/AccountContext';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {getCheckSetup} from './checkSetup';
 import InspectionFlow from './InspectionFlow';
+import {useCheckSetup} from './useCheckSetup';
 
 /** Takes `{assetId}`, and `{templateId, assignmentId}` when it is opened from an assignment. */
 const RunInspection = ({route: {params}}) => {
   const {t} = useTranslation();
-  const user = useCurrentUser();
-  const setup = useLocalQuery(getCheckSetup, {...params, user});
+  const setup = useCheckSetup(params);
   if (!setup) {
     return (
       <PendingScreen
@@ -19,7 +16,11 @@ const RunInspection = ({route: {params}}) => {
     );
   }
   return (
-    <InspectionFlow {...setup} requestedAssignmentId={params.assignmentId} />
+    <InspectionFlow
+      key={setup.checklist.templateId}
+      {...setup}
+      requestedAssignmentId={params.assignmentId}
+    />
   );
 };
 

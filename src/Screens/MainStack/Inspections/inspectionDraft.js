@@ -15,6 +15,12 @@ import {
 /** `text` is what was typed in a number or text item; `value` is what it means. */
 export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
 
+/** The API reserves the value `na` for N/A, so that text is sent in upper case. */
+export const parseTextAnswer = text => {
+  const value = text.trim();
+  return value === NOT_APPLICABLE ? value.toUpperCase() : value || null;
+};
+
 export const getInspectionDraftKey = (assetId, templateId) =>
   `inspection:${assetId}:${templateId}`;
 

@@ -1,0 +1,23 @@
+import {useState} from 'react';
+import {useCurrentUser} from '@providers/AccountContext';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {getCheckSetup} from './checkSetup';
+
+/**
+ * Returns the current result of `getCheckSetup`. An open check keeps its template if the asset is
+ * given another, and can still be submitted if the asset is deleted.
+ */
+export const useCheckSetup = ({assetId, templateId, assignmentId}) => {
+  const user = useCurrentUser();
+  const [initialSetup, setInitialSetup] = useState(null);
+  const setup = useLocalQuery(getCheckSetup, {
+    assetId,
+    templateId: templateId ?? initialSetup?.checklist.templateId,
+    assignmentId,
+    user,
+  });
+  if (setup && !initialSetup) {
+    setInitialSetup(setup);
+  }
+  return setup === null ? initialSetup : setup;
+};
