@@ -290,11 +290,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/AssetInputRequest'
+              $ref: '#/components/schemas/NewAssetRequest'
         required: true
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
         '201':
           content:
             application/json:
@@ -2109,11 +2115,12 @@ paths:
         name: status
         schema:
           type: string
-          x-spec-enum-id: 2f7d297d220c41e3
+          x-spec-enum-id: 0d72a392dce7b509
           enum:
           - approved
           - cancelled
           - declined
+          - expired
           - fulfilled
           - requested
       tags:
@@ -3756,6 +3763,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
         '201':
           content:
             application/json:
@@ -4343,6 +4356,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
         siteId:
           type: string
           format: uuid
@@ -4439,6 +4456,7 @@ components:
       - loanDueAt
       - name
       - nextDueAt
+      - orgId
       - photoKeys
       - responsibleTeamId
       - returnedToServiceAt
@@ -4585,58 +4603,6 @@ components:
       - sheetNames
       - unchangedCount
       - updatedCount
-    AssetInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 120
-        category:
-          type: string
-          nullable: true
-          default: ''
-          maxLength: 120
-        serial:
-          type: string
-          nullable: true
-          default: ''
-          maxLength: 120
-        assetTag:
-          type: string
-          nullable: true
-          default: ''
-          description: Generated when blank.
-          maxLength: 40
-        siteId:
-          type: string
-          format: uuid
-        photoKeys:
-          type: array
-          items:
-            type: string
-            format: uuid
-          maxItems: 5
-          minItems: 1
-        intervalDays:
-          type: integer
-          maximum: 3650
-          minimum: 1
-        templateId:
-          type: string
-          format: uuid
-        responsibleTeamId:
-          type: string
-          format: uuid
-          nullable: true
-      required:
-      - intervalDays
-      - name
-      - photoKeys
-      - siteId
-      - templateId
     AssetLifecycle:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5235,6 +5201,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -5260,10 +5230,6 @@ components:
           readOnly: true
         active:
           type: boolean
-          readOnly: true
-        orgId:
-          type: string
-          format: uuid
           readOnly: true
         biometricEnabled:
           type: boolean
@@ -6028,6 +5994,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
         assetId:
           type: string
           format: uuid
@@ -6134,6 +6104,7 @@ components:
       - acknowledgedAt
       - acknowledgedBy
       - assetId
+      - clientId
       - description
       - flags
       - id
@@ -6584,8 +6555,9 @@ components:
           - declined
           - cancelled
           - fulfilled
+          - expired
           type: string
-          x-spec-enum-id: 2f7d297d220c41e3
+          x-spec-enum-id: 0d72a392dce7b509
           readOnly: true
         requestedAt:
           type: string
@@ -6763,6 +6735,62 @@ components:
       required:
       - expiresAt
       - url
+    NewAssetRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        category:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        serial:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        assetTag:
+          type: string
+          nullable: true
+          default: ''
+          description: Generated when blank.
+          maxLength: 40
+        siteId:
+          type: string
+          format: uuid
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        intervalDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        templateId:
+          type: string
+          format: uuid
+        responsibleTeamId:
+          type: string
+          format: uuid
+          nullable: true
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - intervalDays
+      - name
+      - photoKeys
+      - siteId
+      - templateId
     NewUserRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7962,6 +7990,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -7988,6 +8020,7 @@ components:
       - lat
       - lng
       - name
+      - orgId
       - radiusM
       - timeZone
     SiteInputRequest:
@@ -8072,12 +8105,17 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
       required:
       - id
       - name
+      - orgId
     TeamInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8102,6 +8140,10 @@ components:
         as `<name>_id`.
       properties:
         id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
           type: string
           format: uuid
           readOnly: true
@@ -8130,12 +8172,17 @@ components:
       - items
       - name
       - needsReview
+      - orgId
       - version
     TemplateInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
         name:
           type: string
           minLength: 1
@@ -8261,6 +8308,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -8306,12 +8357,27 @@ components:
           nullable: true
           readOnly: true
           description: Null unless an Admin reads it.
+        biometricEnabled:
+          type: boolean
+          nullable: true
+          readOnly: true
+          description: Null unless an Admin or the user reads it.
+        pushTokens:
+          type: array
+          items:
+            type: string
+          nullable: true
+          readOnly: true
+          description: Null unless the user reads it.
       required:
       - active
+      - biometricEnabled
       - email
       - id
       - invitationExpiresAt
       - name
+      - orgId
+      - pushTokens
       - role
       - status
       - teamIds

@@ -85,6 +85,18 @@ def test_client_id_of_another_organisation_is_a_conflict(tenant, other_tenant, p
     assert post_resource(tenant, path, clientId=client_id).json()["code"] == "client_id_conflict"
 
 
-@pytest.mark.parametrize("path", ["/assets", "/templates"])
+@pytest.mark.parametrize("path", ["/assets", "/sites", "/teams", "/templates", "/users"])
 def test_row_names_its_organisation(tenant, path):
     assert post_resource(tenant, path).json()["orgId"] == str(tenant.organisation.id)
+
+
+@pytest.mark.parametrize(
+    ("reader", "expected_values"),
+    [("staff", (False, ["token"])), ("supervisor", (None, None)), ("admin", (False, None))],
+)
+def test_device_fields_of_a_user_depend_on_the_reader(tenant, reader, expected_values):
+    tenant.staff_client.put("/me/push-token", {"token": "token"})
+
+    body = getattr(tenant, f"{reader}_client").get(f"/users/{tenant.staff.id}").json()
+
+    assert (body["biometricEnabled"], body["pushTokens"]) == expected_values

@@ -25,7 +25,7 @@ MAX_TEAM_COUNT_PER_USER = 100
 MAX_TEAM_MEMBER_COUNT = 5000
 MIN_RETENTION_YEARS = 1
 MAX_RETENTION_YEARS = 50
-USER_FIELDS = ["id", "name", "email", "role", "team_ids", "active"]
+USER_FIELDS = ["id", "org_id", "name", "email", "role", "team_ids", "active"]
 
 get_time_zone_names = cache(available_timezones)
 
@@ -33,6 +33,10 @@ get_time_zone_names = cache(available_timezones)
 def validate_time_zone(name: str) -> None:
     if name not in get_time_zone_names():
         raise serializers.ValidationError(f"{name!r} is not an IANA time zone name.")
+
+
+def list_push_tokens(user: User) -> list[str]:
+    return list(user.sessions.exclude(push_token=None).values_list("push_token__token", flat=True))
 
 
 class LowerCaseEmailField(serializers.EmailField):
@@ -67,7 +71,7 @@ class OrganisationInputSerializer(CamelCaseSerializer):
 class SiteSerializer(OutputSerializer):
     class Meta:
         model = Site
-        fields = ["id", "name", "address", "lat", "lng", "radius_m", "time_zone"]
+        fields = ["id", "org_id", "name", "address", "lat", "lng", "radius_m", "time_zone"]
 
 
 class SiteInputSerializer(CamelCaseSerializer):
@@ -84,7 +88,7 @@ class SiteInputSerializer(CamelCaseSerializer):
 class TeamSerializer(OutputSerializer):
     class Meta:
         model = Team
-        fields = ["id", "name"]
+        fields = ["id", "org_id", "name"]
 
 
 class TeamInputSerializer(CamelCaseSerializer):
@@ -102,10 +106,14 @@ class UserSerializer(OutputSerializer):
     active = serializers.BooleanField(source="is_active", read_only=True)
     status = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
     invitation_expires_at = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
+    biometric_enabled = serializers.SerializerMethodField(
+        help_text="Null unless an Admin or the user reads it."
+    )
+    push_tokens = serializers.SerializerMethodField(help_text="Null unless the user reads it.")
 
     class Meta:
         model = User
-        fields = [*USER_FIELDS, "status", "invitation_expires_at"]
+        fields = [*USER_FIELDS, "status", "invitation_expires_at", "biometric_enabled", "push_tokens"]
 
     def get_email(self, user: User) -> str | None:
         reader = self.context["request"].user
@@ -118,9 +126,15 @@ class UserSerializer(OutputSerializer):
     def get_invitation_expires_at(self, user: User) -> datetime | None:
         return user.invitation_expires_at if self.context["request"].user.is_admin else None
 
+    def get_biometric_enabled(self, user: User) -> bool | None:
+        reader = self.context["request"].user
+        return user.biometric_enabled if reader.id == user.id or reader.is_admin else None
+
+    def get_push_tokens(self, user: User) -> list[str] | None:
+        return list_push_tokens(user) if self.context["request"].user.id == user.id else None
+
 
 class CurrentUserSerializer(OutputSerializer):
-    org_id = serializers.UUIDField(source="organisation_id", read_only=True)
     active = serializers.BooleanField(source="is_active", read_only=True)
     push_tokens = serializers.SerializerMethodField()
 
@@ -129,7 +143,7 @@ class CurrentUserSerializer(OutputSerializer):
         fields = [*USER_FIELDS, "org_id", "biometric_enabled", "must_change_password", "push_tokens"]
 
     def get_push_tokens(self, user: User) -> list[str]:
-        return list(user.sessions.exclude(push_token=None).values_list("push_token__token", flat=True))
+        return list_push_tokens(user)
 
 
 class ProfileSerializer(CamelCaseSerializer):
