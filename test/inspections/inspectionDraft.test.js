@@ -1,4 +1,7 @@
 import {parseTextAnswer} from '@screens/MainStack/Inspections/inspectionDraft';
+import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
+import {saveDraft} from '@sync/drafts';
+import {ASSET, createDatabase} from '../assignments/support';
 
 test.each([
   [' nail ', 'nail'],
@@ -6,4 +9,13 @@ test.each([
   [' ', null],
 ])('the text %j is the answer %j', (text, expectedValue) => {
   expect(parseTextAnswer(text)).toBe(expectedValue);
+});
+
+test('the draft of a deleted asset is not offered', async () => {
+  const database = await createDatabase([]);
+  for (const assetId of [ASSET.id, 'deleted']) {
+    await saveDraft(database, `inspection:${assetId}:tools`, {assetId});
+  }
+
+  expect(await listResumableDrafts(database)).toEqual([{assetId: 'saw'}]);
 });

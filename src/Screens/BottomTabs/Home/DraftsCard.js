@@ -9,7 +9,7 @@ import {
   listAnsweredItems,
   listMissingFields,
 } from '@screens/MainStack/Inspections/inspectionDraft';
-import {listInspectionDrafts} from '@sync/queries/inspections';
+import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {computeResult} from '@utils/inspectionRules';
 import {joinDetails} from '@utils/text';
@@ -55,7 +55,7 @@ const DraftRow = ({draft}) => {
 const DraftsCard = () => {
   const {t} = useTranslation();
   // Answers are saved without notifying queries, so the focus argument reloads them on return.
-  const drafts = useLocalQuery(listInspectionDrafts, useIsFocused());
+  const drafts = useLocalQuery(listResumableDrafts, useIsFocused());
   return drafts?.length > 0 ? (
     <SectionCard title={t('home.unfinished')}>
       {drafts.map(draft => (
