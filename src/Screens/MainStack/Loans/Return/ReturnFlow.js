@@ -10,7 +10,11 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import ConditionsStep from '../Signing/ConditionsStep';
 import StepFlow from '../Signing/StepFlow';
 import OtherLoansCard from './OtherLoansCard';
-import {buildReturnEntry, createReturnDraft} from './returnDraft';
+import {
+  buildReturnEntry,
+  buildReturnIssueEntries,
+  createReturnDraft,
+} from './returnDraft';
 import ReturnSignatureStep from './ReturnSignatureStep';
 
 const STEPS = ['condition', 'signature'];
@@ -48,7 +52,8 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
         return buildReturnEntry(item, {signature, signerId, assetLoans});
       }),
     );
-    await submitDraft(entries);
+    const issueEntries = buildReturnIssueEntries(items, database.userId);
+    await submitDraft([...issueEntries, ...entries]);
     onFinished(items.map(item => ({...item, returnCondition: item.condition})));
   };
 

@@ -13,7 +13,7 @@ import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 
-// The server opens the issue for an unserviceable item.
+// An unserviceable item already has its issue.
 const needsIssueOffer = loan =>
   hasConditionFallen(loan) &&
   loan.returnCondition.score !== UNSERVICEABLE_SCORE;
