@@ -36,6 +36,7 @@ ACTION_PHRASES = {
     "marked_missing": "marked {record} as missing",
     "marked_overdue": "marked {record} as overdue",
     "payloads_erased": "erased personal details from the audit trail",
+    "withdrawn": "withdrew {record}",
 }
 
 ENTITY_ACTION_PHRASES = {

@@ -13,6 +13,7 @@ import {useLookup} from '@providers/LookupProvider';
 import SignOutSheet from '@screens/auth/SignOutSheet';
 import NotificationSettingsCard from '@screens/MainStack/Notifications/NotificationSettingsCard';
 import {ORGANISATION_ROUTES} from '@screens/MainStack/Organisation/routeNames';
+import PersonalDataCard from '@screens/MainStack/Privacy/PersonalDataCard';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
 import {version} from '../../../../package.json';
@@ -51,6 +52,7 @@ const Settings = ({navigation}) => {
         <SecurityCard />
         <NotificationSettingsCard />
         <AppearanceCard />
+        <PersonalDataCard />
         <SectionCard>
           <ListRow
             leading={<Icon name="logout" color="danger" />}

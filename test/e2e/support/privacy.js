@@ -1,0 +1,24 @@
+const {readFile} = require('node:fs/promises');
+
+/** Presses a row or card, whose accessible name starts with `title` and continues with its subtitle. */
+const pressRow = (page, title) =>
+  page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+
+const downloadExport = async (page, rowTitle) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressRow(page, rowTitle),
+  ]);
+  return JSON.parse(await readFile(await download.path(), 'utf8'));
+};
+
+const chooseRetentionPeriod = async (page, period) => {
+  await pressRow(page, 'Keep records for');
+  await page.getByRole('radio', {name: period, exact: true}).click();
+};
+
+module.exports = {
+  chooseRetentionPeriod,
+  downloadExport,
+  pressRow,
+};
