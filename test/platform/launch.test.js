@@ -1,0 +1,102 @@
+import {
+  launchPhoneApp,
+  openRoute,
+  pressControl,
+  registeredName,
+  waitUntilSettled,
+} from './support/phoneApp';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Modal, Platform} from 'react-native';
+import {ROUTES} from '@constants/routeNames';
+import * as answerInputModule from '@screens/MainStack/Inspections/AnswerInput';
+import {SAMPLE_ID} from '../fakes/sampleApi';
+
+const ITEMS = ['Guard', 'Cable', 'Switch'].map(label => ({
+  id: label,
+  label,
+  type: 'pass_fail',
+  critical: false,
+}));
+
+const startCheck = async () => {
+  await launchPhoneApp({
+    role: 'staff',
+    isSparse: true,
+    overrides: {items: ITEMS},
+  });
+  await openRoute({name: ROUTES.RUN_INSPECTION}, {assetId: SAMPLE_ID});
+};
+
+const passItem = index =>
+  pressControl(screen.getAllByRole('radio', {name: 'Pass'})[index]);
+
+/** Android has a back button, and only iOS reports that a modal has left the screen. */
+const {pressBack, dismissModals} = Platform.select({
+  android: {
+    pressBack: () =>
+      act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
+    dismissModals() {},
+  },
+  ios: {
+    pressBack: () => pressControl(screen.getByRole('button', {name: 'Close'})),
+    dismissModals: () =>
+      act(async () =>
+        screen
+          .UNSAFE_getAllByType(Modal)
+          .forEach(({props}) => props.onDismiss?.()),
+      ),
+  },
+});
+
+test('index.js registers the component that both native projects start', () => {
+  expect(registeredName).toBe('Kitproof');
+});
+
+test('a sign-in on a new device reaches Home with pulled records', async () => {
+  await launchPhoneApp();
+  fireEvent.changeText(
+    screen.getByLabelText('Email address'),
+    'sam@example.com',
+  );
+  fireEvent.changeText(
+    screen.getByLabelText('Password'),
+    'correct-horse-battery',
+  );
+  await waitUntilSettled();
+
+  await pressControl(screen.getByRole('button', {name: 'Sign in'}));
+
+  expect(screen.getByText('Your checks')).toBeOnTheScreen();
+});
+
+test('going back from an answered check asks before leaving', async () => {
+  await startCheck();
+  await passItem(0);
+
+  await pressBack();
+
+  expect(screen.getByText('Leave this check?')).toBeOnTheScreen();
+});
+
+test('the action of a menu runs when its sheet has left the screen', async () => {
+  await startCheck();
+  await passItem(0);
+  await pressBack();
+
+  await pressControl(screen.getByText('Finish it later'));
+  await dismissModals();
+
+  expect(screen.queryByText('1. Guard')).toBeNull();
+});
+
+test('an answer re-renders only its own item', async () => {
+  const renderAnswerInput = jest.spyOn(answerInputModule, 'default');
+  await startCheck();
+  renderAnswerInput.mockClear();
+
+  await passItem(1);
+
+  expect(renderAnswerInput.mock.calls.map(([{item}]) => item.label)).toEqual([
+    'Cable',
+  ]);
+});

@@ -1,0 +1,35 @@
+import './support/browserGlobals';
+import './support/nativeModules';
+import {NativeModules} from 'react-native';
+import {updateControls} from '../../dev/preview/controls';
+import {permissions as standIn} from '../../dev/standIns/permissions';
+import {permissions as adapter} from '../../src/platform/permissions';
+
+const mockNativeStatus = status => {
+  const {RNPermissions} = NativeModules;
+  RNPermissions.request.mockResolvedValue(status);
+  RNPermissions.requestMultiple.mockImplementation(async ([name]) => ({
+    [name]: status,
+  }));
+  RNPermissions.requestNotifications.mockResolvedValue({status});
+};
+
+describe.each([
+  ['adapter', adapter],
+  ['stand-in', standIn],
+])('the %s', (_name, permissions) => {
+  const NAMES = ['camera', 'location', 'notifications'];
+
+  test.each(NAMES)('resolves to true when %s is granted', async name => {
+    mockNativeStatus('granted');
+
+    expect(await permissions.requestPermission(name)).toBe(true);
+  });
+
+  test.each(NAMES)('resolves to false when %s is blocked', async name => {
+    updateControls({[`${name}Permission`]: false});
+    mockNativeStatus('blocked');
+
+    expect(await permissions.requestPermission(name)).toBe(false);
+  });
+});

@@ -1,0 +1,54 @@
+import {launchPhoneApp, openRoute} from './support/phoneApp';
+import {screen} from '@testing-library/react-native';
+import {FEATURE_ROUTES} from '@navigations/routes';
+import {hasRole} from '@utils/roles';
+import {SAMPLE_ID} from '../fakes/sampleApi';
+
+const DEFAULT_PARAMS = {id: SAMPLE_ID, assetId: SAMPLE_ID};
+const PERIOD = {startDate: '2030-06-01', endDate: '2030-06-14'};
+const PARAMS_BY_ROUTE = {
+  FigureRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
+  ImportFile: {kind: 'assets'},
+  PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
+  ShiftForm: {shift: {day: '2030-06-14'}},
+};
+
+/** A browser draws such text, where the native renderer reports an error. */
+const listTextOutsideText = node =>
+  node.type === 'Text'
+    ? []
+    : (node.children ?? []).flatMap(child =>
+        typeof child === 'string' ? [child] : listTextOutsideText(child),
+      );
+
+test.each([
+  ['an Admin on a phone, with every field set', {role: 'admin'}],
+  [
+    'an Admin on a tablet, with nulls and zeros',
+    {role: 'admin', width: 1180, isSparse: true},
+  ],
+  ['Staff on a phone, with nulls and zeros', {role: 'staff', isSparse: true}],
+])('every route renders for %s', async (_description, options) => {
+  const logError = jest.spyOn(console, 'error').mockClear();
+  await launchPhoneApp(options);
+
+  for (const route of FEATURE_ROUTES.filter(({minimumRole}) =>
+    hasRole(options, minimumRole),
+  )) {
+    await openRoute(route, PARAMS_BY_ROUTE[route.name] ?? DEFAULT_PARAMS);
+
+    expect({
+      name: route.name,
+      isMounted: screen.UNSAFE_queryAllByType(route.component).length > 0,
+      isLoading: screen.queryAllByLabelText('Loading…').length > 0,
+      textOutsideText: listTextOutsideText(screen.toJSON()),
+      consoleErrors: logError.mock.calls,
+    }).toEqual({
+      name: route.name,
+      isMounted: true,
+      isLoading: false,
+      textOutsideText: [],
+      consoleErrors: [],
+    });
+  }
+});

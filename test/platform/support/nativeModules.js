@@ -1,0 +1,62 @@
+/**
+ * Installs a fake of each library's native module, so that the libraries' own JavaScript runs.
+ * Import it first. The results follow the libraries' native sources.
+ */
+import {randomBytes} from 'node:crypto';
+import {NativeModules} from 'react-native';
+import {createNotificationModule} from './nativeNotifications';
+import {
+  createFileSystemModule,
+  createKeychainModule,
+  createSqliteModule,
+} from './nativeStorage';
+
+const EVENT_EMITTER = {addListener() {}, removeListeners() {}};
+
+Object.assign(NativeModules, {
+  ImagePicker: {launchCamera: jest.fn(), launchImageLibrary: jest.fn()},
+  NotifeeApiModule: {...EVENT_EMITTER, ...createNotificationModule()},
+  OPSQLite: createSqliteModule(),
+  ReactNativeBiometrics: {
+    isSensorAvailable: jest.fn(async () => ({available: false})),
+    simplePrompt: jest.fn(),
+  },
+  ReactNativeBlobUtil: {
+    ...EVENT_EMITTER,
+    getConstants: () => ({}),
+    fetchBlob: jest.fn((...parameters) => parameters.at(-1)('No connection.')),
+    fetchBlobForm() {},
+    enableProgressReport() {},
+    cancelRequest() {},
+  },
+  ReactNativeFs: createFileSystemModule(),
+  RNCNetInfo: {
+    ...EVENT_EMITTER,
+    configure() {},
+    getCurrentState: async () => ({
+      type: 'wifi',
+      isConnected: true,
+      isInternetReachable: true,
+    }),
+  },
+  RNCWebViewModule: {},
+  RNDatePicker: {...EVENT_EMITTER, openPicker: jest.fn()},
+  RNDocumentPicker: {pick: jest.fn(), keepLocalCopy: jest.fn()},
+  RNFusedLocation: {...EVENT_EMITTER, getCurrentPosition: jest.fn()},
+  RNGetRandomValues: {
+    getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
+  },
+  RNKeychainManager: createKeychainModule(),
+  RNPermissions: {
+    request: jest.fn(async () => 'granted'),
+    requestMultiple: jest.fn(async names =>
+      Object.fromEntries(names.map(name => [name, 'granted'])),
+    ),
+    requestNotifications: jest.fn(async () => ({status: 'granted'})),
+  },
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async () => false,
+    open: jest.fn(),
+  },
+});
