@@ -1,8 +1,10 @@
 """A4 sheets of 21 labels of 63.5 by 38.1 mm, the layout of Avery L7160 and its equivalents."""
 
+import zlib
 from collections.abc import Sequence
 from io import BytesIO
 
+from PIL import Image
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
 from reportlab.lib.utils import simpleSplit
@@ -21,6 +23,8 @@ LEFT_MARGIN = (A4[0] - (COLUMN_COUNT - 1) * COLUMN_PITCH - LABEL_WIDTH) / 2
 TOP_MARGIN = (A4[1] - ROW_COUNT * LABEL_HEIGHT) / 2
 
 CODE_SIZE = 34 * mm
+# PDF viewers smooth an image when they enlarge it, which would blur one-pixel modules.
+MODULE_SIZE_PX = 8
 TEXT_WIDTH = LABEL_WIDTH - CODE_SIZE - 2.5 * mm
 TAG_FONT_SIZE, NAME_FONT_SIZE, HINT_FONT_SIZE = 16, 9, 7
 MAX_NAME_LINE_COUNT = 4
@@ -47,13 +51,20 @@ def render_label_sheets(assets: Sequence[Asset]) -> bytes:
 
 
 def draw_label(canvas: Canvas, asset: Asset) -> None:
-    canvas.drawInlineImage(
-        render_label_code(asset.id), 0, (LABEL_HEIGHT - CODE_SIZE) / 2, CODE_SIZE, CODE_SIZE
-    )
+    draw_code(canvas, render_label_code(asset.id, module_size_px=MODULE_SIZE_PX))
     draw_fitted_text(canvas, asset.asset_tag, BOLD_FONT, TAG_FONT_SIZE, baseline=28.8 * mm)
     for index, line in enumerate(wrap_name(asset.name)):
         draw_fitted_text(canvas, line, REGULAR_FONT, NAME_FONT_SIZE, baseline=(23.5 - 3.8 * index) * mm)
     draw_fitted_text(canvas, "Scan before use · Kitproof", REGULAR_FONT, HINT_FONT_SIZE, baseline=5.2 * mm)
+
+
+def draw_code(canvas: Canvas, code: Image.Image) -> None:
+    """Write a 1-bit inline image. `drawInlineImage` raises when ASCII85 is off, as it is for reports."""
+    pixels = zlib.compress(code.tobytes()).hex()
+    canvas.saveState()
+    canvas.transform(CODE_SIZE, 0, 0, CODE_SIZE, 0, (LABEL_HEIGHT - CODE_SIZE) / 2)
+    canvas.addLiteral(f"BI /W {code.width} /H {code.height} /BPC 1 /CS /G /F [/AHx /Fl] ID {pixels}> EI")
+    canvas.restoreState()
 
 
 def wrap_name(name: str) -> list[str]:

@@ -5,7 +5,7 @@ import re
 from uuid import UUID
 
 import zxingcpp
-from PIL import Image
+from PIL import Image, ImageOps
 
 ASSET_LINK_PREFIX = "kitproof://assets/"
 ASSET_LINK_PATTERN = re.compile(ASSET_LINK_PREFIX + r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
@@ -14,12 +14,13 @@ ASSET_LINK_PATTERN = re.compile(ASSET_LINK_PREFIX + r"([0-9a-f]{8}(?:-[0-9a-f]{4
 ERROR_CORRECTION_LEVEL = "Q"
 
 
-def render_label_code(asset_id: UUID) -> Image.Image:
-    """Return the code with its quiet zone, at one pixel per module."""
+def render_label_code(asset_id: UUID, *, module_size_px: int) -> Image.Image:
+    """Return the code and its quiet zone as a 1-bit image."""
     barcode = zxingcpp.create_barcode(
         f"{ASSET_LINK_PREFIX}{asset_id}", zxingcpp.BarcodeFormat.QRCode, ec_level=ERROR_CORRECTION_LEVEL
     )
-    return Image.fromarray(zxingcpp.write_barcode_to_image(barcode)).convert("1")
+    code = Image.fromarray(zxingcpp.write_barcode_to_image(barcode)).convert("1")
+    return ImageOps.scale(code, module_size_px, Image.Resampling.NEAREST)
 
 
 def read_labelled_asset_ids(image: Image.Image) -> list[UUID]:

@@ -9,10 +9,8 @@ from kitproof.vision.engine.evidence import Evidence, collect_evidence
 from kitproof.vision.engine.features import PhotoFeatures
 
 # Printed by `python -m benchmarks.recognition.calibration`.
-COEFFICIENTS = Evidence(
-    colour_similarity=20.0, keypoint_similarity=3.8, log_consistent_match_count=0.96, log_reference_count=-1.0
-)
-INTERCEPT = -13.6
+COEFFICIENTS = Evidence(colour_similarity=40.67, keypoint_similarity=5.04, log_consistent_match_count=2.07)
+INTERCEPT = -33.69
 
 # The app lists a candidate from this confidence.
 LISTED_CONFIDENCE = 0.6

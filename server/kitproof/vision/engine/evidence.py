@@ -16,15 +16,12 @@ from kitproof.vision.engine.keypoints import Keypoints
 DESCRIPTOR_DISTANCE_SCALE = 0.4
 # A plain or repetitive photo is close to most references, and it is also close to itself.
 SELF_SIMILARITY_WEIGHT = 0.6
-MAX_COUNTED_REFERENCE_COUNT = 3
 
 
 class Evidence(NamedTuple):
     colour_similarity: float
     keypoint_similarity: float
     log_consistent_match_count: float
-    # Each further reference raises the other measurements by chance too.
-    log_reference_count: float
 
 
 def collect_evidence(query: PhotoFeatures, references: Sequence[PhotoFeatures]) -> Evidence | None:
@@ -46,7 +43,6 @@ def collect_evidence(query: PhotoFeatures, references: Sequence[PhotoFeatures]) 
         colour_similarity=max(colour_similarities),
         keypoint_similarity=keypoint_similarity - SELF_SIMILARITY_WEIGHT * self_similarity,
         log_consistent_match_count=math.log1p(max(match_counts)),
-        log_reference_count=math.log(min(len(references), MAX_COUNTED_REFERENCE_COUNT)),
     )
 
 

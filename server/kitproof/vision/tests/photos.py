@@ -50,8 +50,7 @@ def place_item(item, background):
 
 
 def attach_label(photo, asset, position=(250, 170)):
-    code = render_label_code(asset.id)
-    photo.paste(code.resize((3 * code.width, 3 * code.height)), position)
+    photo.paste(render_label_code(asset.id, module_size_px=3), position)
     return photo
 
 

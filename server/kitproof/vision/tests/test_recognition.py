@@ -4,13 +4,15 @@ from PIL import Image
 
 from kitproof.assets.services import archive_asset, restore_asset, update_asset
 from kitproof.media.models import Media
+from kitproof.vision.engine.confidence import compute_confidence
+from kitproof.vision.engine.features import extract_features
 from kitproof.vision.tests.factories import (
     create_embedded_asset,
     get_listed_ids,
     post_photo,
     upload_reference,
 )
-from kitproof.vision.tests.photos import render_other_view
+from kitproof.vision.tests.photos import render_other_view, render_reference_view
 
 
 @pytest.fixture
@@ -126,3 +128,12 @@ def test_file_that_is_not_an_image_is_refused(tenant):
     response = tenant.staff_client.post("/recognise", body, format="multipart")
 
     assert (response.status_code, response.json()["code"]) == (400, "image_invalid")
+
+
+def test_different_colourless_items_are_not_listed_for_each_other():
+    query, reference = (
+        extract_features(photo.convert("L").convert("RGB"))
+        for photo in (render_other_view(1), render_reference_view(2))
+    )
+
+    assert compute_confidence(query, [reference]) < 0.6
