@@ -5,7 +5,10 @@ import {useSyncEngine} from './AccountContext';
 
 const LOOKUP_ENTITIES = ['organisation', 'site', 'team', 'template', 'user'];
 
-const LookupContext = createContext(null);
+// With one context for each entity, a changed user does not re-render a row that reads only sites.
+const CONTEXTS_BY_ENTITY = Object.fromEntries(
+  LOOKUP_ENTITIES.map(entity => [entity, createContext(null)]),
+);
 
 const loadLookup = async (database, entity) => {
   const list = await listRecords(database, entity);
@@ -18,28 +21,41 @@ const loadLookup = async (database, entity) => {
 /** Keeps the entities with few rows in memory, so any component can resolve their ids synchronously. */
 const LookupProvider = ({children}) => {
   const {database, subscribeToPages} = useSyncEngine();
-  const [lookups, setLookups] = useState(null);
+  const [lookups, setLookups] = useState({});
   const throwInRender = useThrowInRender();
 
   useEffect(() => {
-    const loadLookups = () =>
-      Promise.all(
-        LOOKUP_ENTITIES.map(entity => loadLookup(database, entity)),
-      ).then(entries => setLookups(Object.fromEntries(entries)), throwInRender);
+    const storeLookups = entries =>
+      setLookups(previous => ({...previous, ...Object.fromEntries(entries)}));
+    const loadLookups = entities =>
+      Promise.all(entities.map(entity => loadLookup(database, entity))).then(
+        storeLookups,
+        throwInRender,
+      );
     let isFullPull = false;
-    loadLookups();
+    loadLookups(LOOKUP_ENTITIES);
     return subscribeToPages(({changes, fullPullRowCount, hasMore}) => {
       isFullPull ||= fullPullRowCount !== null;
       // The last page of a full pull also removes obsolete rows.
-      const hasChanged =
-        (isFullPull && !hasMore) ||
-        changes.some(({entity}) => LOOKUP_ENTITIES.includes(entity));
+      const changedEntities = LOOKUP_ENTITIES.filter(
+        entity =>
+          (isFullPull && !hasMore) ||
+          changes.some(change => change.entity === entity),
+      );
       isFullPull &&= hasMore;
-      return hasChanged && loadLookups();
+      return changedEntities.length > 0 && loadLookups(changedEntities);
     });
   }, [database, subscribeToPages, throwInRender]);
 
-  return lookups && <LookupContext value={lookups}>{children}</LookupContext>;
+  if (!LOOKUP_ENTITIES.every(entity => lookups[entity])) {
+    return null;
+  }
+  return Object.entries(CONTEXTS_BY_ENTITY).reduce(
+    (content, [entity, EntityContext]) => (
+      <EntityContext value={lookups[entity]}>{content}</EntityContext>
+    ),
+    children,
+  );
 };
 
 export default LookupProvider;
@@ -48,4 +64,4 @@ export default LookupProvider;
  * @param {'organisation' | 'site' | 'team' | 'template' | 'user'} entity
  * @returns {{list: object[], byId: Record<string, object>}} `list` is sorted by name
  */
-export const useLookup = entity => useContext(LookupContext)[entity];
+export const useLookup = entity => useContext(CONTEXTS_BY_ENTITY[entity]);

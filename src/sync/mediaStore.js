@@ -20,6 +20,9 @@ export const createMediaStore = ({
   const downloadSemaphore = new Semaphore(MAX_PARALLEL_DOWNLOADS);
   const downloadsByPath = new Map();
 
+  const getCachePath = (key, size) =>
+    `${userDirectory}/cache/${key}.${size}.jpg`;
+
   const storeCapture = async ({kind, extension, writeFile}) => {
     const key = generateUuid();
     const path = `${userDirectory}/captures/${key}.${extension}`;
@@ -89,6 +92,15 @@ export const createMediaStore = ({
         writeFile: path => files.writeBase64(path, pngBase64),
       }),
 
+    async listUncachedKeys(keys, size) {
+      const rows = await database.selectRows(
+        'SELECT path FROM media_cache WHERE path IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(keys.map(key => getCachePath(key, size)))],
+      );
+      const cachedPaths = new Set(rows.map(row => row.path));
+      return keys.filter(key => !cachedPaths.has(getCachePath(key, size)));
+    },
+
     /**
      * Resolves to a local URI, downloading the file if this device does not have it.
      * @param {'thumbnail' | 'full'} size
@@ -102,7 +114,7 @@ export const createMediaStore = ({
       if (captureUri) {
         return captureUri;
       }
-      const path = `${userDirectory}/cache/${key}.${size}.jpg`;
+      const path = getCachePath(key, size);
       const cachedUri = await files.getUri(path);
       if (cachedUri) {
         // On a full disk the photo is still shown, with an outdated eviction order.

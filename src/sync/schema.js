@@ -15,6 +15,7 @@ export const MIGRATIONS = [
       category TEXT COLLATE NOCASE AS (data ->> 'category') STORED,
       site_id TEXT AS (data ->> 'siteId') STORED,
       asset_id TEXT AS (data ->> 'assetId') STORED,
+      template_id TEXT AS (data ->> 'templateId') STORED,
       assignee_id TEXT AS (coalesce(data ->> 'assigneeUserId', data ->> 'teamId')) STORED,
       due_at_ms INTEGER AS (round(1000 * unixepoch(coalesce(data ->> 'dueAt', data ->> 'nextDueAt'), 'subsec'))) STORED,
       data TEXT NOT NULL,
@@ -22,9 +23,12 @@ export const MIGRATIONS = [
       PRIMARY KEY (entity, id)
     )`,
     'CREATE INDEX records_by_name ON records (entity, name, id, status, site_id, category, search_text)',
-    'CREATE INDEX records_by_asset ON records (entity, asset_id) WHERE asset_id IS NOT NULL',
+    'CREATE INDEX records_by_asset ON records (entity, asset_id, due_at_ms, id) WHERE asset_id IS NOT NULL',
     'CREATE INDEX records_by_due_time ON records (entity, due_at_ms, status) WHERE due_at_ms IS NOT NULL',
     "CREATE INDEX records_assignments ON records (entity, due_at_ms, id, status, site_id, assignee_id, asset_id) WHERE entity = 'assignment'",
+    "CREATE INDEX records_assignments_by_assignee ON records (entity, assignee_id, due_at_ms, id, status, site_id) WHERE entity = 'assignment'",
+    "CREATE INDEX records_assets_by_category ON records (entity, category) WHERE entity = 'asset' AND category != ''",
+    "CREATE INDEX records_assets_by_template ON records (entity, template_id, status) WHERE entity = 'asset' AND template_id IS NOT NULL",
     "CREATE INDEX records_shifts_by_start ON records (entity, unixepoch(data ->> 'start')) WHERE entity = 'shift'",
     // `state` is pending, refused or acknowledged. `is_applied` is 1 while `overlays` affect `records`.
     `CREATE TABLE outbox (

@@ -18,7 +18,10 @@ export const createThumbnailPrefetch = ({database, media}) => {
   const requestedKeys = new Set();
 
   return coalesceCalls(async () => {
-    const keys = await listPhotoKeys(database);
+    const keys = await media.listUncachedKeys(
+      await listPhotoKeys(database),
+      'thumbnail',
+    );
     for (const key of keys.filter(candidate => !requestedKeys.has(candidate))) {
       try {
         await media.getMediaUri(key, 'thumbnail');

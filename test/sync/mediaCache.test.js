@@ -95,13 +95,25 @@ test('the prefetch covers the 500 assets due soonest, in that order', async () =
     (_value, index) => `photo-${index}`,
   );
   await pullAssets(photoKeys);
-  const getMediaUri = jest.fn();
+  const getMediaUri = jest
+    .spyOn(engine.media, 'getMediaUri')
+    .mockResolvedValue();
 
-  await createThumbnailPrefetch({...engine, media: {getMediaUri}})();
+  await createThumbnailPrefetch(engine)();
 
   expect(getMediaUri.mock.calls.map(([key]) => key)).toEqual(
     photoKeys.slice(0, 500),
   );
+});
+
+test('the prefetch after a restart skips cached thumbnails', async () => {
+  await pullAssets(['saw', 'drill']);
+  await engine.media.getMediaUri('saw', 'thumbnail');
+  const getMediaUri = jest.spyOn(engine.media, 'getMediaUri');
+
+  await createThumbnailPrefetch(engine)();
+
+  expect(getMediaUri.mock.calls).toEqual([['drill', 'thumbnail']]);
 });
 
 test('the prefetch stops at a network error', async () => {

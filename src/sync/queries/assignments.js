@@ -25,11 +25,17 @@ const buildPeriodExpression = async (database, nowMs = Date.now()) => {
       getLocalMoment(nowMs, timeZone).endOf('day').valueOf(),
     ]),
   );
+  // The second branch spares most rows the lookup of their site.
   return {
     sql: `CASE WHEN status = 'overdue' OR due_at_ms < ? THEN 'overdue'
+               WHEN due_at_ms > ? THEN 'upcoming'
                WHEN due_at_ms <= json_extract(?, '$."' || site_id || '"') THEN 'today'
                ELSE 'upcoming' END`,
-    parameters: [nowMs, JSON.stringify(dayEndsBySiteId)],
+    parameters: [
+      nowMs,
+      Math.max(nowMs, ...Object.values(dayEndsBySiteId)),
+      JSON.stringify(dayEndsBySiteId),
+    ],
   };
 };
 
@@ -60,7 +66,7 @@ const buildConditions = ({
   search && buildAssetSearchCondition(search),
   siteId && ['site_id = ?', siteId],
   assetId && ['asset_id = ?', assetId],
-  templateId && ["data ->> 'templateId' = ?", templateId],
+  templateId && ['template_id = ?', templateId],
 ];
 
 /** Returns the `assignee` filter that matches the checks of `user` and of their teams. */
@@ -98,16 +104,11 @@ export const listAssignments = async (database, filters, limit = -1) => {
 export const countAssignments = async (database, filters) => {
   const period = await buildPeriodExpression(database, filters.nowMs);
   const {sql, parameters} = joinConditions(buildConditions(filters));
-  const rows = await database.selectRows(
-    `SELECT ${period.sql} AS period, count(*) AS row_count, count(assignee_id) AS assigned_count
-     FROM records WHERE ${sql} GROUP BY period`,
+  const [counts] = await database.selectRows(
+    `SELECT count(*) FILTER (WHERE period = 'overdue') AS overdue, count(*) FILTER (WHERE period = 'today') AS today,
+            count(*) AS total, count(*) - count(assignee_id) AS unassigned
+     FROM (SELECT ${period.sql} AS period, assignee_id FROM records WHERE ${sql})`,
     [...period.parameters, ...parameters],
   );
-  const counts = {overdue: 0, today: 0, upcoming: 0, total: 0, unassigned: 0};
-  for (const row of rows) {
-    counts[row.period] = row.row_count;
-    counts.total += row.row_count;
-    counts.unassigned += row.row_count - row.assigned_count;
-  }
-  return counts;
+  return {...counts, upcoming: counts.total - counts.overdue - counts.today};
 };

@@ -2,7 +2,7 @@ import {buildSearchConditions, joinConditions} from './records';
 
 export const getTemplateVersion = async (database, templateId, version) => {
   const [templateVersion = null] = await database.selectData(
-    "SELECT data FROM records WHERE entity = 'templateVersion' AND data ->> 'templateId' = ? AND data ->> 'version' = ?",
+    "SELECT data FROM records WHERE entity = 'templateVersion' AND template_id = ? AND data ->> 'version' = ?",
     [templateId, version],
   );
   return templateVersion;
@@ -11,15 +11,13 @@ export const getTemplateVersion = async (database, templateId, version) => {
 /** Newest first. Each version has `previous`, the version before it, or null. */
 export const listTemplateVersions = async (database, {templateId}, limit) => {
   const versions = await database.selectData(
-    "SELECT data FROM records WHERE entity = 'templateVersion' AND data ->> 'templateId' = ? ORDER BY data ->> 'version' DESC LIMIT ?",
+    "SELECT data FROM records WHERE entity = 'templateVersion' AND template_id = ? ORDER BY data ->> 'version' DESC LIMIT ?",
     [templateId, limit + 1],
   );
-  return versions
-    .slice(0, limit)
-    .map((version, index) => ({
-      ...version,
-      previous: versions[index + 1] ?? null,
-    }));
+  return versions.slice(0, limit).map((version, index) => ({
+    ...version,
+    previous: versions[index + 1] ?? null,
+  }));
 };
 
 export const listTemplates = (database, {isArchived, search}, limit) => {
@@ -37,7 +35,7 @@ export const listTemplates = (database, {isArchived, search}, limit) => {
 /** Archived assets are not counted. */
 export const countAssetsByTemplateId = async database => {
   const rows = await database.selectRows(
-    "SELECT data ->> 'templateId' AS id, count(*) AS count FROM records WHERE entity = 'asset' AND status != 'archived' GROUP BY 1",
+    "SELECT template_id AS id, count(*) AS count FROM records WHERE entity = 'asset' AND template_id IS NOT NULL AND status != 'archived' GROUP BY template_id",
   );
   return Object.fromEntries(rows.map(({id, count}) => [id, count]));
 };

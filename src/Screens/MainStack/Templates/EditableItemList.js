@@ -84,7 +84,6 @@ const EditableItemList = ({items, header, updateDraft}) => {
         })}
         // Rows mount in batches and stay mounted, because unmounting the dragged row would end its gesture.
         windowSize={MAX_ITEM_COUNT}
-        removeClippedSubviews={false}
         ListHeaderComponent={
           <View
             style={styles.header}

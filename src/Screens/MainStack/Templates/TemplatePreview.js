@@ -22,7 +22,6 @@ const TemplatePreview = ({template: {items}}) => {
     <FlatList
       {...scrollProps}
       data={items}
-      removeClippedSubviews={false}
       ListHeaderComponent={
         <Banner icon="eye-outline" message={t('templateDetail.previewHint')} />
       }
