@@ -5,6 +5,7 @@ const DEFAULT_CONTROLS = {
   screenSize: '390x844',
   isAirplaneMode: false,
   isStorageFull: false,
+  isDatabasePersistent: true,
   position: 'leeds',
   cameraSample: '',
   biometrics: 'succeeded',

@@ -1,5 +1,6 @@
 import {get, set} from 'idb-keyval';
 import initSqlJs from 'sql.js';
+import {getControls} from '../preview/controls';
 import {assertWritable} from './files';
 import {createSqlJsDatabase} from './sqlJsDatabase';
 
@@ -8,4 +9,5 @@ export const database = createSqlJsDatabase({
   readBytes: name => get(`databases/${name}`),
   writeBytes: (name, bytes) => set(`databases/${name}`, bytes),
   assertWritable,
+  isPersistent: () => getControls().isDatabasePersistent,
 });

@@ -7,6 +7,7 @@ export const createSqlJsDatabase = ({
   readBytes,
   writeBytes,
   assertWritable,
+  isPersistent = () => true,
 }) => ({
   async openConnection(name) {
     const {Database} = await sqlJsPromise;
@@ -30,7 +31,9 @@ export const createSqlJsDatabase = ({
         connection.run('ROLLBACK');
         throw error;
       }
-      await writeBytes(name, connection.export());
+      if (isPersistent()) {
+        await writeBytes(name, connection.export());
+      }
     };
 
     return {selectRows, executeBatch};
