@@ -10,6 +10,7 @@ import {DeviceEventEmitter, Modal, Platform} from 'react-native';
 import {ROUTES} from '@constants/routeNames';
 import * as answerInputModule from '@screens/MainStack/Inspections/AnswerInput';
 import {SAMPLE_ID} from '../fakes/sampleApi';
+import {suspendPullAfterFirstPage} from './support/firstPull';
 
 const ITEMS = ['Guard', 'Cable', 'Switch'].map(label => ({
   id: label,
@@ -67,6 +68,18 @@ test('a sign-in on a new device reaches Home with pulled records', async () => {
   await pressControl(screen.getByRole('button', {name: 'Sign in'}));
 
   expect(screen.getByText('Your checks')).toBeOnTheScreen();
+});
+
+test('assets open after the first page of the first pull, below its progress', async () => {
+  await launchPhoneApp({
+    role: 'staff',
+    transformResponse: suspendPullAfterFirstPage,
+  });
+
+  await pressControl(screen.getByRole('button', {name: 'Find equipment'}));
+
+  expect(screen.getByText('Circular saw')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 50});
 });
 
 test('going back from an answered check asks before leaving', async () => {

@@ -13,6 +13,9 @@ from kitproof.core.discovery import import_app_modules
 if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
+# A device can show and check an asset once it has these, so a full pull sends them first.
+FIRST_ENTITY_NAMES = ("organisation", "site", "team", "templateVersion", "template", "asset")
+
 
 @dataclass(frozen=True)
 class ReplicatedEntity:
@@ -30,8 +33,9 @@ class ReplicatedEntity:
 @cache
 def get_replicated_entities() -> dict[str, ReplicatedEntity]:
     """Return the entities by name, in the order in which a full pull sends them."""
-    return {
+    entities = {
         entity.model.entity_name: entity
         for module in import_app_modules("replication")
         for entity in module.REPLICATED_ENTITIES
     }
+    return {name: entities[name] for name in FIRST_ENTITY_NAMES} | entities

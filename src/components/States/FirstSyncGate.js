@@ -3,7 +3,7 @@ import ErrorState from './ErrorState';
 import Skeleton from './Skeleton';
 
 /** Hides an empty state until the first pull has finished, since "none" is not known before that. */
-const FirstSyncGate = ({children}) => {
+const FirstSyncGate = ({placeholder, children}) => {
   const {synchroniseNow} = useSyncEngine();
   const hasSynced = useSyncStatus(status => status.lastSyncedAt !== null);
   const errorCode = useSyncStatus(status => status.pullErrorCode);
@@ -13,7 +13,7 @@ const FirstSyncGate = ({children}) => {
   return errorCode ? (
     <ErrorState error={{code: errorCode}} onRetry={synchroniseNow} />
   ) : (
-    <Skeleton />
+    placeholder || <Skeleton />
   );
 };
 

@@ -42,6 +42,7 @@ export const launchPhoneApp = async ({
   width = 390,
   isSparse = false,
   overrides,
+  transformResponse = response => response,
 } = {}) => {
   Dimensions.set({window: {width, height: 844, scale: 2, fontScale: 1}});
   const options = {
@@ -54,7 +55,7 @@ export const launchPhoneApp = async ({
     },
   };
   handleNativeRequest.mockImplementation(request =>
-    buildSampleResponse(request, options),
+    transformResponse(buildSampleResponse(request, options), request),
   );
   const tokens = handleNativeRequest({
     method: 'POST',

@@ -25,6 +25,15 @@ def test_full_pull_pages_through_working_set(tenant):
     assert pull_records(tenant.staff_client, "asset").keys() == expected_ids
 
 
+def test_full_pull_sends_assets_before_users(tenant):
+    create_asset(tenant)
+
+    changes, _ = pull_changes(tenant.staff_client)
+
+    entity_names = list(dict.fromkeys(change["entity"] for change in changes))
+    assert entity_names == ["organisation", "site", "templateVersion", "template", "asset", "user"]
+
+
 def test_delta_pull_pages_through_new_rows_only(tenant):
     create_asset(tenant)
     cursor = get_current_cursor(tenant.staff_client)

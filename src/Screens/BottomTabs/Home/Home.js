@@ -9,6 +9,7 @@ import RefusedWorkBanner from '@screens/MainStack/Sync/RefusedWorkBanner';
 import {hasAssets} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import EmptyHome from './EmptyHome';
+import FirstSyncCard from './FirstSyncCard';
 import HomeCards from './HomeCards';
 import HomeHeader from './HomeHeader';
 
@@ -26,7 +27,7 @@ const Home = () => {
         onRefresh={synchroniseNow}>
         <RefusedWorkBanner />
         <BackupWarningBanner />
-        <FirstSyncGate>
+        <FirstSyncGate placeholder={hasAnyAsset && <FirstSyncCard />}>
           {hasAnyAsset === undefined && <Skeleton />}
           {hasAnyAsset === false && <EmptyHome />}
           {hasAnyAsset && <HomeCards />}
