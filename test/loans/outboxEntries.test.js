@@ -1,8 +1,5 @@
 import {buildLendEntries} from '@screens/MainStack/Loans/Lend/lendDraft';
-import {
-  buildReturnEntry,
-  buildReturnIssueEntries,
-} from '@screens/MainStack/Loans/Return/returnDraft';
+import {buildReturnEntry} from '@screens/MainStack/Loans/Return/returnDraft';
 import {applyOverlays} from '@sync/overlays';
 
 const DUE_AT = '2027-01-11T15:30:00.000Z';
@@ -68,18 +65,4 @@ test('an unsent return keeps the asset on loan if a conflicting loan is open', (
 
 test('a return depends on the outbox entry of its loan', () => {
   expect(buildReturn().dependencyId).toBe('loan');
-});
-
-test('only an item returned with score 1 gets a separate critical issue', () => {
-  const items = [
-    {asset: {id: 'saw'}, condition: buildCondition(1)},
-    {asset: {id: 'drill'}, condition: buildCondition(2)},
-  ];
-
-  expect(buildReturnIssueEntries(items, 'sam')).toMatchObject([
-    {
-      url: '/issues',
-      body: {assetId: 'saw', severity: 'critical', photoKeys: ['photo']},
-    },
-  ]);
 });

@@ -56,7 +56,7 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
     )
     register_history(write, loan.asset)
     record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
-    if evidence.condition["score"] == UNSERVICEABLE_SCORE and not is_damage_reported(loan, photo_keys):
+    if evidence.condition["score"] == UNSERVICEABLE_SCORE:
         open_issue(
             write,
             asset=loan.asset,
@@ -68,8 +68,3 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
             recorded_offline=evidence.recorded_offline,
         )
     refresh_asset_status(write, loan.asset)
-
-
-def is_damage_reported(loan: Loan, photo_keys: list[UUID]) -> bool:
-    """The app sends its own blocking issue with the same `photo_keys` before an Unserviceable return."""
-    return loan.asset.issues.filter(is_blocking=True, resolved_at=None, photo_keys=photo_keys).exists()

@@ -2,7 +2,6 @@ import {v4 as generateUuid} from 'uuid';
 import {object} from 'yup';
 import {MAX_PHOTO_COUNT, MAX_TEXT_LENGTH} from '@constants/limits';
 import {buildBlockOverlay, buildCreateOverlay} from '@sync/overlays';
-import i18n from '@translations/i18n';
 import {defineRequiredChoice, defineRequiredText} from '@utils/validation';
 
 export const ISSUE_SCHEMA = object({
@@ -73,15 +72,3 @@ export const buildIssueEntry = (draft, {siteId, reportedBy}) => {
     overlays,
   };
 };
-
-/** Returns the entry of the blocking issue for an `asset` whose `condition` is scored Unserviceable. */
-export const buildUnserviceableEntry = ({asset, condition}, reportedBy) =>
-  buildIssueEntry(
-    {
-      ...createIssueDraft(asset.id),
-      severity: 'critical',
-      description: i18n.t('condition.unserviceableReason'),
-      photoKeys: condition.photoKeys,
-    },
-    {siteId: asset.siteId, reportedBy},
-  );

@@ -1,13 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useCurrentUser, useSyncEngine} from '@providers/AccountContext';
-import {buildUnserviceableEntry} from '@screens/MainStack/Issues/issueDraft';
+import {
+  buildIssueEntry,
+  createIssueDraft,
+} from '@screens/MainStack/Issues/issueDraft';
 
 /** Reports a blocking issue for each of `items`, which were scored Unserviceable at the handover. */
 const WithdrawSheet = ({items, ...sheetProps}) => {
   const {t} = useTranslation();
   const {outbox} = useSyncEngine();
   const user = useCurrentUser();
+
+  const buildEntry = ({asset, condition}) =>
+    buildIssueEntry(
+      {
+        ...createIssueDraft(asset.id),
+        severity: 'critical',
+        description: t('condition.unserviceableReason'),
+        photoKeys: condition.photoKeys,
+      },
+      {siteId: asset.siteId, reportedBy: user.id},
+    );
 
   return (
     <ConfirmSheet
@@ -18,11 +32,7 @@ const WithdrawSheet = ({items, ...sheetProps}) => {
         names: items.map(item => item.asset.name).join(', '),
       })}
       confirmLabel={t('lend.withdraw')}
-      onConfirm={() =>
-        outbox.submitEntries(
-          items.map(item => buildUnserviceableEntry(item, user.id)),
-        )
-      }
+      onConfirm={() => outbox.submitEntries(items.map(buildEntry))}
     />
   );
 };

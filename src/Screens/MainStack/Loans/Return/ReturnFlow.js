@@ -10,11 +10,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import ConditionsStep from '../Signing/ConditionsStep';
 import StepFlow from '../Signing/StepFlow';
 import OtherLoansCard from './OtherLoansCard';
-import {
-  buildReturnEntry,
-  buildReturnIssueEntries,
-  createReturnDraft,
-} from './returnDraft';
+import {buildReturnEntry, createReturnDraft} from './returnDraft';
 import ReturnSignatureStep from './ReturnSignatureStep';
 
 const STEPS = ['condition', 'signature'];
@@ -52,8 +48,7 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
         return buildReturnEntry(item, {signature, signerId, assetLoans});
       }),
     );
-    const issueEntries = buildReturnIssueEntries(items, database.userId);
-    await submitDraft([...issueEntries, ...entries]);
+    await submitDraft(entries);
     onFinished(items.map(item => ({...item, returnCondition: item.condition})));
   };
 

@@ -13,7 +13,7 @@ import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 
-// An unserviceable item already has its issue.
+// The server opens the issue for an unserviceable item.
 const needsIssueOffer = loan =>
   hasConditionFallen(loan) &&
   loan.returnCondition.score !== UNSERVICEABLE_SCORE;

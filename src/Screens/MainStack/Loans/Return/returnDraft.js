@@ -1,5 +1,4 @@
 import {v4 as generateUuid} from 'uuid';
-import {buildUnserviceableEntry} from '@screens/MainStack/Issues/issueDraft';
 import {buildBlockOverlay, buildPatchOverlay} from '@sync/overlays';
 import i18n from '@translations/i18n';
 import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
@@ -57,12 +56,3 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
     overlays,
   };
 };
-
-/**
- * Returns a separate issue for each Unserviceable item, so that the server blocks the asset even if
- * it refuses the return or the loan. Queue them first, or the return opens a second issue.
- */
-export const buildReturnIssueEntries = (items, reportedBy) =>
-  items
-    .filter(({condition}) => condition.score === UNSERVICEABLE_SCORE)
-    .map(item => buildUnserviceableEntry(item, reportedBy));
