@@ -25,7 +25,11 @@ const findFreePort = async () => {
  * An API process with its own database, media and backups, for a test that destroys them.
  * `apiEnvironment` overrides variables for the API process only.
  */
-const createPrivateServer = async ({databaseSuffix, apiEnvironment}) => {
+const createPrivateServer = async ({
+  databaseSuffix,
+  apiEnvironment,
+  stdio = 'inherit',
+}) => {
   const apiPort = await findFreePort();
   const env = buildServerEnvironment({apiPort, databaseSuffix});
   const options = {cwd: ROOT_DIRECTORY, env: {...env, S3_BUCKET: ''}};
@@ -50,7 +54,7 @@ const createPrivateServer = async ({databaseSuffix, apiEnvironment}) => {
         '--log-level',
         'warning',
       ],
-      {...options, env: {...options.env, ...apiEnvironment}, stdio: 'inherit'},
+      {...options, env: {...options.env, ...apiEnvironment}, stdio},
     );
     apiExit = once(apiProcess, 'exit');
     while (!(await fetch(`${apiUrl}/health`).catch(() => null))) {
