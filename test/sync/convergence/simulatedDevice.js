@@ -58,15 +58,23 @@ const createAppProcess = (storage, {sendRequest, onResponse}) => {
 export const createSimulatedDevice = faultyNetwork => {
   const storage = createFakeDevice();
   const acknowledgedIds = new Set();
-  let isOffline = false;
+  let outage = null;
   let faultNames = [];
   let appProcess = null;
 
+  const takeFaultName = ({method, url}) => {
+    if (outage === 'network') {
+      return 'droppedRequest';
+    }
+    // Pulls and sign-ins then succeed while records stay unsent.
+    if (outage === 'writes' && method === 'post' && !url.startsWith('/auth/')) {
+      return 'serverError';
+    }
+    return faultNames.shift() ?? 'none';
+  };
+
   const sendRequest = config =>
-    faultyNetwork.sendRequest(
-      config,
-      isOffline ? 'droppedRequest' : (faultNames.shift() ?? 'none'),
-    );
+    faultyNetwork.sendRequest(config, takeFaultName(config));
 
   const onResponse = ({config, data}) => {
     if (typeof config.data === 'string' && String(data).startsWith('{')) {
@@ -97,7 +105,7 @@ export const createSimulatedDevice = faultyNetwork => {
 
     /** `faults` apply to the next requests in order. Without arguments, the device is healthy. */
     setConditions(conditions = {}) {
-      isOffline = conditions.isOffline ?? false;
+      outage = conditions.outage ?? null;
       faultNames = [...(conditions.faults ?? [])];
       appProcess.remainingOperationCount =
         conditions.operationsBeforeKill ?? Infinity;

@@ -103,6 +103,10 @@ export const createSimulation = async apiUrl => {
         performAction(device, step).then(network.waitUntilIdle),
         network.waitUntilIdle(),
       ]);
+      if (step.hasPull && device.getUser()) {
+        device.getSyncEngine().pullChanges();
+        await network.waitUntilIdle();
+      }
       if (step.operationsBeforeKill !== null) {
         device.killApp();
         await device.launchApp();
