@@ -1,12 +1,12 @@
 import csv
 
 from django.http import HttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.core.downloads import CSV_CONTENT_TYPE, CSV_RESPONSES
 from kitproof.core.roles import Role
 from kitproof.core.spreadsheets import escape_formula
 from kitproof.core.views import BaseView, FileViewMixin
@@ -15,8 +15,6 @@ from kitproof.imports.asset_importer import ASSET_IMPORTER
 from kitproof.imports.samples import build_asset_sample, build_shift_sample
 from kitproof.imports.services import import_file
 from kitproof.imports.shift_importer import SHIFT_IMPORTER
-
-CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.BINARY}
 
 
 class ShiftImportView(BaseView):
@@ -62,6 +60,6 @@ class AssetSampleView(FileViewMixin, BaseView):
 
 def build_csv_response(rows: list[list[str]]) -> HttpResponse:
     # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-    response = HttpResponse("\ufeff", content_type="text/csv; charset=utf-8")
+    response = HttpResponse("\ufeff", content_type=CSV_CONTENT_TYPE)
     csv.writer(response).writerows([escape_formula(cell) for cell in row] for row in rows)
     return response

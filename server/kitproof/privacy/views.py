@@ -14,6 +14,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.accounts.models import User
+from kitproof.core.downloads import UnbufferedResponse, build_file_headers
 from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.roles import Role
 from kitproof.core.views import BaseView, FileViewMixin, TenantViewSet
@@ -21,8 +22,6 @@ from kitproof.privacy import data_requests, serializers
 from kitproof.privacy.export import export_personal_data
 from kitproof.privacy.models import DataRequest, DataRequestKind
 from kitproof.privacy.retention.expiry import RetentionPolicy, count_expired_rows
-from kitproof.reports.streaming import UnbufferedResponse
-from kitproof.reports.views import build_file_headers
 
 
 def build_export_response(actor: User, user: User) -> UnbufferedResponse:

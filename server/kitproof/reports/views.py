@@ -2,12 +2,19 @@ from uuid import UUID
 
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.assets.models import Asset
+from kitproof.core.downloads import (
+    CSV_CONTENT_TYPE,
+    CSV_RESPONSES,
+    PDF_RESPONSES,
+    UnbufferedResponse,
+    build_file_headers,
+    build_pdf_response,
+)
 from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
 from kitproof.core.views import BaseView, FileViewMixin
@@ -16,25 +23,10 @@ from kitproof.loans.models import Loan
 from kitproof.reports.evidence.pack import export_evidence_pack
 from kitproof.reports.evidence.records import export_inspection_pdf, export_loan_pdf
 from kitproof.reports.serializers import PeriodQuerySerializer, ReportQuerySerializer, ReportSizeSerializer
-from kitproof.reports.streaming import UnbufferedResponse
 from kitproof.reports.tabular import exports
 from kitproof.reports.tabular.base import Report
 
 TYPE_PARAMETER = OpenApiParameter("type", str, OpenApiParameter.PATH, enum=list(exports.REPORT_CLASSES))
-PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
-
-
-def build_file_headers(file_name: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="kitproof-{file_name}"',
-        "Cache-Control": "no-store",
-    }
-
-
-def build_pdf_response(content: bytes, file_stem: str) -> HttpResponse:
-    return HttpResponse(
-        content, content_type="application/pdf", headers=build_file_headers(f"{file_stem}.pdf")
-    )
 
 
 class ReportView(BaseView):
@@ -59,14 +51,14 @@ class ReportCsvView(FileViewMixin, ReportView):
     @extend_schema(
         operation_id="reports_csv_retrieve",
         parameters=[TYPE_PARAMETER, ReportQuerySerializer],
-        responses={(200, "text/csv"): OpenApiTypes.BINARY},
+        responses=CSV_RESPONSES,
     )
     def get(self, request: Request, **path: str) -> UnbufferedResponse:
         """Stream every matching row, oldest first. The export is audited."""
         report = self.build_report(path["type"])
         return UnbufferedResponse(
             exports.export_report_csv(report),
-            content_type="text/csv; charset=utf-8",
+            content_type=CSV_CONTENT_TYPE,
             headers=build_file_headers(f"{report.report_type}.csv"),
         )
 

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
@@ -10,6 +9,7 @@ from rest_framework.response import Response
 
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import AssetSerializer
+from kitproof.core.downloads import PDF_RESPONSES, build_pdf_response
 from kitproof.core.roles import Role
 from kitproof.core.views import BaseView, FileViewMixin
 from kitproof.vision import serializers
@@ -49,15 +49,8 @@ class ReferencePhotoView(BaseView):
 class LabelSheetView(FileViewMixin, BaseView):
     minimum_roles = {"get": Role.SUPERVISOR}
 
-    @extend_schema(
-        parameters=[serializers.LabelQuerySerializer],
-        responses={(200, "application/pdf"): OpenApiTypes.BINARY},
-    )
+    @extend_schema(parameters=[serializers.LabelQuerySerializer], responses=PDF_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         """Return A4 sheets of QR labels for the assets in service: all of them, one site's, or one."""
         assets = list_assets_to_label(user=self.user, **self.validate_query(serializers.LabelQuerySerializer))
-        return HttpResponse(
-            render_label_sheets(assets),
-            content_type="application/pdf",
-            headers={"Content-Disposition": 'attachment; filename="kitproof-labels.pdf"'},
-        )
+        return build_pdf_response(render_label_sheets(assets), "labels")
