@@ -2,6 +2,7 @@
 
 from datetime import datetime, time, timedelta
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
@@ -12,13 +13,13 @@ from kitproof.assets.services import get_schedule_changes, insert_assets
 from kitproof.assets.signals import assets_changed
 from kitproof.assets.status import derive_asset_status
 from kitproof.checklists.models import Template
-from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.imports import asset_matching, asset_rows
-from kitproof.imports.asset_rows import INTERVAL, LAST_CHECK, SITE, STATUS, TEMPLATE, AssetRow
+from kitproof.imports.asset_rows import INTERVAL, LAST_CHECK, SITE, TEMPLATE, AssetRow
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
 from kitproof.imports.plans import Action, Importer, ImportOptions, PlannedRow, plan_update
 from kitproof.imports.rows import Row
 from kitproof.issues.models import Issue, Severity
+from kitproof.issues.signals import issue_opened
 from kitproof.writes.transaction import Write
 
 MIDDAY = time(12)
@@ -30,10 +31,14 @@ def build_asset_plan(rows: list[Row], options: ImportOptions) -> list[PlannedRow
     items = [asset_rows.read_asset_row(row, sites, templates, options.date_order) for row in rows]
     assets = list(Asset.get_visible_rows(options.actor).prefetch_related("site"))
     identified, described = asset_matching.match_assets(items, assets, options.site)
+    known_faults = load_known_faults(identified)
     plan = []
     for item in items:
         if item in identified:
-            plan.append(plan_update(item.row, identified[item], build_updated_values(item, identified[item])))
+            stored_asset = identified[item]
+            values = build_updated_values(item, stored_asset)
+            values |= build_blocking_values(item, stored_asset, known_faults)
+            plan.append(plan_update(item.row, stored_asset, values))
         elif item in described:
             # The row could describe any of several identical assets, so it updates none of them.
             plan.append(PlannedRow(item.row, Action.KEEP, described[item]))
@@ -51,7 +56,7 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
             item.row.require_text(field)
     if not (site and template and interval_days):
         return None
-    is_unusable = asset_rows.is_marked_unusable(item.row)
+    is_unusable = bool(asset_rows.describe_fault(item.row))
     return Asset(
         organisation_id=site.organisation_id,
         name=item.name,
@@ -98,16 +103,41 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
     return values | get_schedule_changes(asset, values)
 
 
+def load_known_faults(matches: asset_matching.Matches) -> set[tuple[UUID, str]]:
+    asset_ids = [asset.id for item, asset in matches.items() if asset_rows.describe_fault(item.row)]
+    return set(Issue.unscoped.filter(asset_id__in=asset_ids).values_list("asset_id", "description"))
+
+
+def build_blocking_values(
+    item: AssetRow, asset: Asset, known_faults: set[tuple[UUID, str]]
+) -> dict[str, Any]:
+    """A fault blocks an asset once, so repeating an import after the repair changes nothing."""
+    fault = asset_rows.describe_fault(item.row)
+    is_usable = asset.status in (AssetStatus.AVAILABLE, AssetStatus.ON_LOAN)
+    if not (fault and is_usable) or (asset.id, fault) in known_faults:
+        return {}
+    return {"status": AssetStatus.OUT_OF_SERVICE, "status_changed_at": timezone.now(), "has_history": True}
+
+
 def apply_asset_plan(write: Write, plan: list[PlannedRow], actor: User) -> None:
     creations = [item for item in plan if item.action == Action.CREATE]
     if creations:
         insert_assets(write, [item.record for item in creations])
-    unusable_items = [item for item in creations if item.record.status == AssetStatus.OUT_OF_SERVICE]
-    write.create_rows([build_blocking_issue(item, actor, write.now) for item in unusable_items])
+    issues = [build_blocking_issue(item, actor, write.now) for item in plan if needs_blocking_issue(item)]
+    write.create_rows(issues)
     updates = [item for item in plan if item.action == Action.UPDATE]
     if updates:
         write.update_rows([(item.record, item.changes) for item in updates])
         assets_changed.send(Asset, write=write, assets=[item.record for item in updates])
+    for issue in issues:
+        # The signal sends notifications, which an import does only to warn a current borrower.
+        if issue.asset.loan_due_at:
+            issue_opened.send(Issue, write=write, issue=issue)
+
+
+def needs_blocking_issue(item: PlannedRow) -> bool:
+    status = item.record.status if item.action == Action.CREATE else item.changes.get("status")
+    return bool(status == AssetStatus.OUT_OF_SERVICE)
 
 
 def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
@@ -118,7 +148,7 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
         author=actor,
         severity=Severity.CRITICAL,
         is_blocking=True,
-        description=f"Marked “{item.row.get_text(STATUS)[:MAX_NAME_LENGTH]}” in the imported register",
+        description=asset_rows.describe_fault(item.row),
         reported_at=now,
         received_at=now,
     )

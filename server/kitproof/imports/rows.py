@@ -21,6 +21,10 @@ class Row:
     def has_column(self, field: Field) -> bool:
         return field.name in self.table.column_mapping
 
+    def get_header(self, field: Field) -> str:
+        index = self.table.column_mapping.get(field.name)
+        return field.headers[0] if index is None else self.table.header.cells[index]
+
     def get_text(self, field: Field) -> str:
         index = self.table.column_mapping.get(field.name, len(self.cells))
         cell = self.cells[index] if index < len(self.cells) else ""
@@ -48,12 +52,10 @@ class Row:
 
     def add_problem(self, field: Field, code: str) -> None:
         """A missing column is reported on the header row, so the copies from every row are equal."""
-        header = self.table.header
-        index = self.table.column_mapping.get(field.name)
         self.problems.append(
             Problem(
-                row=header.row_number if index is None else self.number,
-                column=field.headers[0] if index is None else header.cells[index],
+                row=self.number if self.has_column(field) else self.table.header.row_number,
+                column=self.get_header(field),
                 field=field.name,
                 code=code,
                 value=self.get_text(field)[:MAX_QUOTED_VALUE_LENGTH],

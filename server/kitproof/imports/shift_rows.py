@@ -1,7 +1,8 @@
 """The columns of a rota, and how its dates and times combine into a period."""
 
+import re
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from functools import partial
 
 from kitproof.imports.columns import Field
@@ -28,6 +29,9 @@ END = Field(
 
 DATE_FIELDS = [START_DATE, START, END_DATE, END]
 FIELDS = [EMAIL, PERSON, SITE, GROUP, *DATE_FIELDS]
+
+# "(UTC+00:00) London" is the Windows name of a local time zone.
+UTC_HEADER_PATTERN = re.compile(r"(?<![a-z])utc(?![a-z+-])", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -77,4 +81,6 @@ def read_date_and_time(row: Row, date_field: Field, time_field: Field, date_orde
         return DateAndTime(day, None)
     if value.time is None:
         row.add_problem(time_field, "time_missing")
+    elif value.time.zone is None and UTC_HEADER_PATTERN.search(row.get_header(time_field)):
+        return DateAndTime(value.day or day, ClockTime(value.time.since_midnight, UTC))
     return DateAndTime(value.day or day, value.time)

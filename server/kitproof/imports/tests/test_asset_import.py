@@ -10,10 +10,14 @@ from kitproof.assets.tests.factories import create_asset
 from kitproof.audit.models import AuditEntry
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import build_upload, get_counts, get_errors, list_values, send_file
+from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
+from kitproof.loans.tests.factories import create_loan
 from kitproof.notifications.models import Notification
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client
+
+BROKEN_SAW_REGISTER = "Name,Tag,Status\nSaw,A1,Broken"
 
 
 def format_day(day_offset):
@@ -103,6 +107,7 @@ def test_serial_of_another_kind_of_asset_does_not_match(tenant, import_assets):
         (f"Name,Tag\nDrill,{'A' * 41}", (2, "Tag", "value_too_long")),
         ("Name,Serial\nDrill,1.23457E+14", (2, "Serial", "number_rounded")),
         ("Name,Interval\nDrill,0", (2, "Interval", "interval_invalid")),
+        ("Name,Interval (hours)\nDrill,500", (2, "Interval (hours)", "interval_invalid")),
         ("Name,Template\nDrill,Crane check", (2, "Template", "template_unknown")),
         ("Name,Last Check\nDrill,2199-01-01", (2, "Last Check", "date_in_future")),
     ],
@@ -138,6 +143,55 @@ def test_asset_marked_broken_arrives_out_of_service_with_a_blocking_issue(tenant
 
     assert list_values(tenant, "assets", "status") == [("out_of_service",)]
     assert list_values(tenant, "issues", "isBlocking") == [(True,)]
+
+
+@pytest.mark.parametrize("cells", ["In use,Damaged", "Lost/Stolen,Good"])
+def test_status_or_condition_blocks_a_new_asset(tenant, import_assets, cells):
+    import_assets(f"Name,Status,Condition\nSaw,{cells}")
+
+    assert list_values(tenant, "assets", "status") == [("out_of_service",)]
+
+
+def test_stored_asset_marked_broken_is_taken_out_of_service(tenant, import_assets):
+    import_assets("Name,Tag\nSaw,A1")
+
+    import_assets(BROKEN_SAW_REGISTER)
+
+    assert list_values(tenant, "assets", "status") == [("out_of_service",)]
+    assert list_values(tenant, "issues", "description") == [("Marked “Broken” in the imported register",)]
+    assert list_values(tenant, "assignments", "status") == [("cancelled",)]
+
+
+def test_borrower_of_an_asset_marked_broken_is_warned(tenant, import_assets):
+    loan = create_loan(tenant, create_asset(tenant, asset_tag="A1"))
+
+    import_assets(BROKEN_SAW_REGISTER)
+
+    assert loan.borrower_user.notifications.filter(is_urgent=True).count() == 1
+
+
+def test_repeated_import_does_not_block_a_repaired_asset(tenant, import_assets):
+    asset = create_asset(tenant, asset_tag="A1")
+    import_assets(BROKEN_SAW_REGISTER)
+    resolve_issue(actor=tenant.supervisor, issue=asset.issues.get(), note="Guard replaced")
+
+    assert get_counts(import_assets(BROKEN_SAW_REGISTER)) == (0, 0, 1)
+
+
+@pytest.mark.parametrize(
+    ("header", "cell", "expected_day_count"),
+    [
+        ("Interval (months)", "6", 180),
+        ("Interval (months)", "10 days", 10),
+        ("Frequency", "Every 2 weeks", 14),
+        ("Inspection Frequency", "6-monthly", 180),
+        ("Frequency", "Annually", 365),
+    ],
+)
+def test_interval_unit_comes_from_the_cell_or_header(tenant, import_assets, header, cell, expected_day_count):
+    import_assets(f"Name,{header}\nHoist,{cell}")
+
+    assert list_values(tenant, "assets", "intervalDays") == [(expected_day_count,)]
 
 
 def test_each_imported_asset_is_audited_in_a_valid_chain(tenant, import_assets):

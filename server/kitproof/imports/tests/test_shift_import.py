@@ -31,6 +31,12 @@ def test_period_is_converted_to_instants(tenant, import_shifts, start, end, expe
     assert list_values(tenant, "shifts", "start", "end") == [expected_period]
 
 
+def test_header_that_names_utc_overrides_the_sites_time_zone(tenant, import_shifts):
+    import_shifts("Email,Start (UTC),End (UTC)\nsian@example.com,2027-07-01 07:00,2027-07-01 15:00")
+
+    assert list_values(tenant, "shifts", "start", "end") == [("2027-07-01T07:00:00Z", "2027-07-01T15:00:00Z")]
+
+
 def test_times_are_in_the_sites_time_zone(tenant, import_shifts):
     SiteFactory(organisation=tenant.organisation, name="Calais", time_zone="Europe/Paris")
 
