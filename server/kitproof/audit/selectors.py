@@ -29,6 +29,8 @@ SUPERVISOR_VISIBLE_ENTITIES = [
     "templateVersion",
     "user",
 ]
+# Verification covers these entries, but no role sees them.
+PRIVATE_ENTITIES = ["notification", "notificationSettings"]
 ADMIN_ONLY_ACTIONS = ["backup_requested", "data_exported", PAYLOADS_ERASED_ACTION]
 POSITION_KEYS = ["lat", "lng", "accuracyM", "distanceM"]
 
@@ -66,7 +68,7 @@ def get_visible_audit_entries(user: "User") -> QuerySet[AuditEntry]:
     if not user.is_admin:
         entities = SUPERVISOR_VISIBLE_ENTITIES if user.is_supervisor else STAFF_VISIBLE_ENTITIES
         entries = entries.filter(entity__in=entities).exclude(action__in=ADMIN_ONLY_ACTIONS)
-    return entries.annotate(payload_content=F("payload__content"))
+    return entries.exclude(entity__in=PRIVATE_ENTITIES).annotate(payload_content=F("payload__content"))
 
 
 def parse_visible_payload(payload_content: str | None, user: "User") -> dict[str, Any]:

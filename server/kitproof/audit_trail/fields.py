@@ -25,7 +25,6 @@ LABELS_BY_VALUE_TYPE = {
     ValueType.PLAIN: {
         "assetTag": "Tag",
         "biometricEnabled": "Biometric unlock",
-        "body": "Message",
         "decisionReason": "Reason",
         "failedItemLabels": "Failed items",
         "hasConflict": "In conflict",
@@ -37,7 +36,6 @@ LABELS_BY_VALUE_TYPE = {
         "isHourly": "Syncs every hour",
         "isMissing": "Missing",
         "isRecurring": "Repeats",
-        "isUrgent": "Urgent",
         "lat": "Latitude",
         "lng": "Longitude",
         "locationReason": "Why the location was not verified",
@@ -54,7 +52,6 @@ LABELS_BY_VALUE_TYPE = {
         "fileFormat": "Format",
         "flags": "Review flags",
         "kind": "Kind",
-        "mutedKinds": "Muted notifications",
         "recordType": "Kind of record",
         "reportType": "Report",
         "result": "Result",
@@ -115,7 +112,7 @@ FIELDS = {
     for value_type, labels in LABELS_BY_VALUE_TYPE.items()
     for key, label in labels.items()
 }
-HIDDEN_KEYS = {"assessedItemCount", "checkedAt", "createdAt", "refCount", "refEntity", "sentAt", "sha256"}
+HIDDEN_KEYS = {"assessedItemCount", "checkedAt", "createdAt", "sha256"}
 HIDDEN_KEY_SUFFIXES = ("Id", "Ids", "Key", "Keys")
 
 

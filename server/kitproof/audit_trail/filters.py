@@ -11,7 +11,7 @@ from kitproof.core.times import DEFAULT_TIME_ZONE, get_start_of_day
 
 # Entries that only accompany another entry about the same event.
 IS_SECONDARY = (
-    Q(entity__in=["loanReturn", "media", "notification", "templateVersion"])
+    Q(entity__in=["loanReturn", "media", "templateVersion"])
     | Q(entity="asset", action="checked")
     | Q(entity="assignment", action="completed")
 )
@@ -34,8 +34,7 @@ class AuditEntryFilterSet(SiteDateRangeFilterSet):
     entity = TextListFilter()
     entity_id = filters.UUIDFilter()
     is_secondary = ConditionFilter(
-        IS_SECONDARY,
-        help_text="Only accompanies another entry, as an upload or a notification does.",
+        IS_SECONDARY, help_text="Only accompanies another entry, as an upload does."
     )
 
     def _build_filter(self, operator: str, day: date) -> Q:

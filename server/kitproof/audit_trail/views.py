@@ -16,8 +16,12 @@ class AuditEntryViewSet(BaseView, GenericViewSet):
     serializer_class = AuditEntrySerializer
     filterset_class = AuditEntryFilterSet
     queryset = AuditEntry.unscoped.none()
-    ordering = ("-sequence",)
     minimum_roles = {"list": Role.STAFF}
+
+    @property
+    def ordering(self) -> tuple[str, ...]:
+        """With `endDate`, an index scan by `sequence` would first read every later entry."""
+        return ("-at", "-sequence") if "endDate" in self.request.query_params else ("-sequence",)
 
     def get_queryset(self) -> QuerySet[AuditEntry]:
         return get_visible_audit_entries(self.user)

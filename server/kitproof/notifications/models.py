@@ -20,6 +20,7 @@ class NotificationKind(models.TextChoices):
 
 class Notification(TenantEntity):
     entity_name = "notification"
+    unaudited_fields = frozenset({"title", "body", "deduplication_key"})
 
     user = models.ForeignKey(User, models.PROTECT, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=16, choices=NotificationKind)

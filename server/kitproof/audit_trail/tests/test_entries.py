@@ -1,3 +1,4 @@
+import json
 import re
 
 import pytest
@@ -14,6 +15,7 @@ from kitproof.loans.tests.factories import (
     create_conflicting_loan,
     create_returned_loan,
 )
+from kitproof.privacy.tests.factories import create_data_request
 from kitproof.writes.transaction import begin_system_write
 from tests.tenant import create_client
 
@@ -103,15 +105,38 @@ def test_staff_do_not_receive_coordinates(tenant):
     [
         ("staff", {"issue"}),
         ("supervisor", {"issue", "assignment"}),
-        ("admin", {"issue", "assignment", "notification"}),
+        ("admin", {"issue", "assignment", "dataRequest"}),
     ],
 )
 def test_role_decides_the_visible_entities(tenant, role, expected_entities):
     create_inspection(tenant, is_failed=True)
+    create_data_request(tenant)
 
-    entries = list_entries(getattr(tenant, f"{role}_client"), entity="issue,assignment,notification")
+    entries = list_entries(
+        getattr(tenant, f"{role}_client"), entity="issue,assignment,dataRequest,notification"
+    )
 
     assert {entry["entity"] for entry in entries} == expected_entities
+
+
+def test_notification_is_audited_without_its_text(tenant):
+    create_inspection(tenant, is_failed=True)
+
+    payload = AuditPayload.unscoped.filter(entry__entity="notification").first()
+
+    assert json.loads(payload.content)["after"].keys() & {"kind", "title", "body"} == {"kind"}
+
+
+def test_period_pages_through_entries_with_equal_times(tenant, time_machine):
+    time_machine.move_to("2030-07-01T12:00Z", tick=False)
+    with begin_system_write(tenant.organisation.id) as write:
+        for _ in range(3):
+            write.audit_action(tenant.site, "updated")
+    first_page = tenant.admin_client.get("/audit-entries", {"endDate": "2030-07-01", "pageSize": 2}).json()
+
+    second_page = tenant.admin_client.get(first_page["next"]).json()
+
+    assert [entry["sequence"] for entry in first_page["results"] + second_page["results"]] == [3, 2, 1]
 
 
 def test_period_uses_the_zone_of_the_site_or_the_default_zone(tenant, time_machine):

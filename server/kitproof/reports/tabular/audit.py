@@ -37,6 +37,10 @@ class AuditReport(Report):
     title = "Audit trail report"
     ordering = ("at", "sequence")
     pdf_columns = [Column("Entry", 6), Column("When", 11), Column("What happened", 33), Column("Details", 50)]
+    pdf_note = (
+        "Entry numbers skip the entries that are outside this report, such as private notifications. "
+        "The fingerprint covers those too."
+    )
     summary_filters = {
         "Entries": Q(),
         "About checks": Q(entity__in=["assignment", "inspection"]),

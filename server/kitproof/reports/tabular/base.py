@@ -31,6 +31,9 @@ class Report(ABC):
     # The rows that each figure of the PDF's summary counts, by label.
     summary_filters: ClassVar[Mapping[str, Q]]
 
+    # Printed above the records of the PDF.
+    pdf_note: ClassVar[str] = ""
+
     build_boundary_filter = staticmethod(build_day_boundary_filter)
 
     @abstractmethod
@@ -51,6 +54,12 @@ class Report(ABC):
             )
             .order_by(*self.ordering)
         )
+
+    def restrict_rows(self, max_row_count: int) -> int:
+        """Limit `rows` to those that exist now, so that later queries agree. Return their count."""
+        row_ids = list(self.rows.values_list("id", flat=True)[:max_row_count])
+        self.rows = self.rows.filter(pk__in=row_ids)
+        return len(row_ids)
 
     def compute_summary(self) -> dict[str, int]:
         conditions = enumerate(self.summary_filters.values())

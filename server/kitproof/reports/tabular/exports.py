@@ -29,7 +29,7 @@ def export_report_csv(report: Report) -> Iterator[bytes]:
 
 
 def export_report_pdf(report: Report) -> bytes:
-    if report.rows[MAX_PDF_ROW_COUNT:].exists():
+    if report.restrict_rows(MAX_PDF_ROW_COUNT + 1) > MAX_PDF_ROW_COUNT:
         message = f"A PDF holds at most {MAX_PDF_ROW_COUNT} rows. Request the CSV or a shorter period."
         raise UnprocessableError("report_too_large", message)
     rows = report.list_pdf_rows()
@@ -37,6 +37,7 @@ def export_report_pdf(report: Report) -> bytes:
         build_paragraph("Summary", SECTION_STYLE),
         build_summary_tiles(report.compute_summary()),
         build_paragraph("Records", SECTION_STYLE),
+        build_paragraph(report.pdf_note),
         build_data_table(report.pdf_columns, rows) if rows else build_paragraph("No records in this period."),
     ]
     cover = Cover(

@@ -6,6 +6,7 @@ from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import create_returned_loan
 from kitproof.reports.tabular.exports import REPORT_CLASSES
+from kitproof.reports.tabular.issues import IssueReport
 from kitproof.reports.tests.downloads import ALL_DATES, download_pdf, download_pdf_text, extract_page_texts
 
 
@@ -31,6 +32,19 @@ def test_report_describes_its_records(tenant, report_type, expected_text):
     create_returned_loan(tenant)
 
     assert expected_text in download_pdf_text(tenant.admin_client, f"/reports/{report_type}.pdf")
+
+
+def test_summary_omits_a_record_that_arrives_after_the_rows_are_read(tenant, monkeypatch):
+    create_issue(tenant)
+    compute_summary = IssueReport.compute_summary
+
+    def compute_summary_after_new_issue(report):
+        create_issue(tenant)
+        return compute_summary(report)
+
+    monkeypatch.setattr(IssueReport, "compute_summary", compute_summary_after_new_issue)
+
+    assert "Summary 1 Issues" in download_pdf_text(tenant.admin_client, "/reports/issues.pdf")
 
 
 def test_cover_names_organisation_site_period_and_author(tenant, time_machine):

@@ -6,7 +6,6 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import FilterBar from '@components/Lists/FilterBar';
 import {GAP} from '@constants/sizing';
-import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
 import {buildRecordOptions} from '@utils/text';
@@ -16,13 +15,13 @@ import VerificationCard from './VerificationCard';
 
 const AuditTrail = () => {
   const {t} = useTranslation();
-  const isAdmin = useHasRole('admin');
   const users = useLookup('user').list;
   const [period, setPeriod] = useState(() => getPresetPeriod('last30Days'));
   const [filters, setFilters] = useState({});
-  const kindOptions = Object.keys(AUDIT_KINDS)
-    .filter(kind => isAdmin || !AUDIT_KINDS[kind].isAdminOnly)
-    .map(kind => ({value: kind, label: t(`audit.kinds.${kind}`)}));
+  const kindOptions = Object.keys(AUDIT_KINDS).map(kind => ({
+    value: kind,
+    label: t(`audit.kinds.${kind}`),
+  }));
   const groups = [
     {key: 'kind', label: t('audit.kind'), options: kindOptions},
     {

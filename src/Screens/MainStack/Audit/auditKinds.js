@@ -17,11 +17,6 @@ export const AUDIT_KINDS = {
   shifts: {entities: ['shift', 'hrConnection'], icon: 'calendar-clock'},
   organisation: {entities: ['organisation', 'site'], icon: 'domain'},
   media: {entities: ['media'], icon: 'image-outline'},
-  notifications: {
-    entities: ['notification', 'notificationSettings'],
-    icon: 'bell-outline',
-    isAdminOnly: true,
-  },
 };
 
 export const getEntityIcon = entity =>
