@@ -1001,8 +1001,7 @@ paths:
         name: isSecondary
         schema:
           type: boolean
-        description: Only accompanies another entry, as an upload or a notification
-          does.
+        description: Only accompanies another entry, as an upload does.
       - name: pageSize
         required: false
         in: query

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from django.db.models import Exists, F, Func, OuterRef, Q, QuerySet, UUIDField
+from django.db.models import Exists, Func, OuterRef, Q, QuerySet, UUIDField
 
 from kitproof.annotations.models import Annotation
 from kitproof.assets.models import Asset
@@ -62,8 +62,11 @@ def get_expired_issues(policy: RetentionPolicy) -> QuerySet[Issue]:
 
 def get_expired_inspections(policy: RetentionPolicy) -> QuerySet[Inspection]:
     """`received_at` is server time, so a device with a wrong clock cannot make a record expire early."""
+    later_inspections = Inspection.unscoped.filter(
+        asset=OuterRef("asset"), checked_at__gt=OuterRef("checked_at")
+    )
     return Inspection.get_organisation_rows(policy.organisation_id).filter(
-        Q(checked_at__lt=F("asset__last_check_at")) | Q(asset__archived_at__isnull=False),
+        Exists(later_inspections) | Q(asset__archived_at__isnull=False),
         ~has_recent_annotation(policy, "inspection"),
         ~has_retained_referrer(get_issues_closed_before_cutoff(policy), "inspection"),
         checked_at__lt=policy.cutoff,

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from kitproof.accounts.organisations import update_organisation
+from kitproof.assets.models import Asset
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit.models import AuditEntry, AuditPayload
@@ -118,6 +119,16 @@ def test_open_record_is_kept(tenant, advance_years, create_record):
     purge_organisation(tenant.organisation.id)
 
     assert is_stored(record)
+
+
+def test_only_inspection_is_kept_when_an_imported_last_check_is_later(tenant, advance_years):
+    inspection = create_inspection(tenant)
+    Asset.unscoped.update(last_check_at=inspection.checked_at + timedelta(hours=1))
+    advance_years(7)
+
+    purge_organisation(tenant.organisation.id)
+
+    assert is_stored(inspection)
 
 
 def test_period_of_a_loan_runs_from_its_return(tenant, advance_years):
