@@ -42,6 +42,13 @@ class EventConsumer(AsyncWebsocketConsumer):
     token = ""
     close_task: asyncio.Task[None] | None = None
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class first waits for the database thread, which would queue every socket behind it.
+        if message["type"] == "forward.events":
+            await self.forward_events(message)
+        else:
+            await super().dispatch(message)
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS)

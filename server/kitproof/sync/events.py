@@ -2,10 +2,11 @@
 
 import asyncio
 from dataclasses import dataclass
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.conf import settings
 from django.db import transaction
@@ -42,4 +43,14 @@ def send_after_commit(organisation_id: UUID, group_message: dict[str, Any]) -> N
         async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
             await channel_layer.group_send(get_group_name(organisation_id), group_message)
 
-    transaction.on_commit(lambda: async_to_sync(send_message)(), robust=True)
+    transaction.on_commit(
+        lambda: asyncio.run_coroutine_threadsafe(send_message(), get_publisher_loop()).result(), robust=True
+    )
+
+
+@cache
+def get_publisher_loop() -> asyncio.AbstractEventLoop:
+    """The channel layer connects to Redis once per event loop, and `async_to_sync` makes one per call."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="event-publisher", daemon=True).start()
+    return loop
