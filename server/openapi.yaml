@@ -4868,6 +4868,9 @@ components:
         id:
           type: string
           format: uuid
+        orgId:
+          type: string
+          format: uuid
         sequence:
           type: integer
         actorId:
@@ -4921,6 +4924,7 @@ components:
       - hash
       - id
       - isErased
+      - orgId
       - sentence
       - sequence
       - timeZone

@@ -1,5 +1,9 @@
 """Usage: gunicorn --config python:config.gunicorn"""
 
+import gc
+import sys
+from importlib import import_module
+
 from config.logs import LOGGING
 
 wsgi_app = "config.wsgi"
@@ -8,3 +12,11 @@ worker_class = "gthread"
 threads = 8
 logconfig_dict = LOGGING
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    # Imports every view before the first request, and excludes those objects from garbage collection.
+    import_module("config.urls")
+    gc.freeze()
+    # After each query a thread waits this long for one that is computing, such as a PDF. The default is 5 ms.
+    sys.setswitchinterval(0.0005)

@@ -1,4 +1,5 @@
 from collections import Counter, defaultdict
+from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
@@ -31,30 +32,31 @@ def compute_performance(scope: Scope) -> dict[str, Any]:
     counts_by_team: dict[UUID, Counter[str]] = defaultdict(Counter)
     for counts in [*count_assignments(scope), *count_inspections(scope)]:
         user_id, assigned_team_id = counts.pop("user_id"), counts.pop("team_id", None)
-        total_counts.update(counts)
-        counts_by_user[user_id].update(counts)
-        for team_id in {assigned_team_id, *team_ids_by_user.get(user_id, [])} - {None}:
-            counts_by_team[team_id].update(counts)
+        team_ids = {assigned_team_id, *team_ids_by_user.get(user_id, [])} - {None}
+        for sums in (total_counts, counts_by_user[user_id], *(counts_by_team[key] for key in team_ids)):
+            for name, count in counts.items():
+                sums[name] += count
 
     teams = [scope.team] if scope.team else Team.get_organisation_rows(scope.organisation_id).order_by("name")
     return {
         "total": build_figures(counts_by_team[scope.team.id] if scope.team else total_counts),
-        "teams": [{"id": team.id, **build_figures(counts_by_team[team.id])} for team in teams],
+        "teams": [build_figures(counts_by_team[team.id], team.id) for team in teams],
         "users": [
-            {"id": user_id, **build_figures(counts_by_user[user_id])}
+            build_figures(counts_by_user[user_id], user_id)
             for user_id, _, is_active in users
             if is_active or user_id in counts_by_user
         ],
     }
 
 
-def build_figures(counts: Counter[str]) -> dict[str, float | None]:
-    return {
+def build_figures(counts: Counter[str], row_id: UUID | None = None) -> SimpleNamespace:
+    return SimpleNamespace(
+        id=row_id,
         **{name: counts[name] for name in COUNT_NAMES},
-        "completion_rate": compute_ratio(counts["done_count"], counts["assigned_count"]),
-        "on_time_rate": compute_ratio(counts["on_time_count"], counts["done_count"]),
-        "failed_item_rate": compute_ratio(counts["failed_item_count"], counts["assessed_item_count"]),
-    }
+        completion_rate=compute_ratio(counts["done_count"], counts["assigned_count"]),
+        on_time_rate=compute_ratio(counts["on_time_count"], counts["done_count"]),
+        failed_item_rate=compute_ratio(counts["failed_item_count"], counts["assessed_item_count"]),
+    )
 
 
 def count_assignments(scope: Scope) -> list[Any]:

@@ -6,6 +6,7 @@ from kitproof.accounts.date_range_filters import DATE_VALIDATORS
 from kitproof.accounts.models import Site, Team
 from kitproof.core.errors import RequestError
 from kitproof.core.fields import RelatedIdField
+from kitproof.core.representation import AttributeSerializer
 from kitproof.core.serializers import CamelCaseSerializer
 from kitproof.issues.models import Severity
 
@@ -33,7 +34,7 @@ class RateField(serializers.FloatField):
         super().__init__(allow_null=True, help_text="From 0 to 1. Null if the denominator is zero.")
 
 
-class PerformanceFiguresSerializer(CamelCaseSerializer):
+class PerformanceFiguresSerializer(CamelCaseSerializer, AttributeSerializer):
     assigned_count = serializers.IntegerField(help_text="Due in the period and not cancelled.")
     done_count = serializers.IntegerField()
     on_time_count = serializers.IntegerField()

@@ -6,6 +6,10 @@ from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.limits import MAX_NAME_LENGTH
 
 
+def build_search_filter(word: str) -> Q:
+    return Q(*((f"{field_name}__icontains", word) for field_name in SEARCH_FIELDS), _connector=Q.OR)
+
+
 class AssetFilterSet(CamelCaseFilterSet):
     site_id = filters.UUIDFilter()
     template_id = filters.UUIDFilter()
@@ -18,9 +22,4 @@ class AssetFilterSet(CamelCaseFilterSet):
     )
 
     def filter_by_words(self, assets: QuerySet[Asset], name: str, text: str) -> QuerySet[Asset]:
-        for word in text.split():
-            word_filter = Q()
-            for field_name in SEARCH_FIELDS:
-                word_filter |= Q(**{f"{field_name}__icontains": word})
-            assets = assets.filter(word_filter)
-        return assets
+        return assets.filter(*map(build_search_filter, text.split()))

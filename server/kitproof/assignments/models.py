@@ -74,7 +74,7 @@ class Assignment(TenantEntity):
             models.Index(fields=["team", "due_at", "id"], name="assignment_team_index"),
             models.Index(fields=["asset", "created_at"], name="assignment_asset_index"),
             models.Index(
-                fields=["organisation", "id"],
+                fields=["organisation", "id", "status"],
                 condition=Q(status__in=OPEN_STATUSES),
                 name="assignment_open_index",
             ),

@@ -28,6 +28,8 @@ def get_open_assignments(organisation_id: UUID) -> QuerySet[Assignment]:
 
 def get_previous_assignees(organisation_id: UUID, asset_ids: Sequence[UUID]) -> dict[UUID, Assignee]:
     """Return, by asset id, who last held the asset's own check. A deactivated user is left out."""
+    if not asset_ids:
+        return {}
     assignments = Assignment.get_organisation_rows(organisation_id)
     previous_assignments = (
         assignments.filter(asset=OuterRef("pk"))

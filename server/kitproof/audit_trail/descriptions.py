@@ -39,10 +39,9 @@ def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntr
 
 
 def collect_ids(entries: Sequence[AuditEntry], payloads: list[dict[str, Any]]) -> dict[str, set[Any]]:
-    referenced_ids = {row_id for payload in payloads for row_id in find_referenced_ids(payload)}
     ids_by_entity: dict[str, set[Any]] = defaultdict(set)
-    for entity in REFERENCED_ENTITIES:
-        ids_by_entity[entity].update(referenced_ids)
+    for key, value in find_references(payloads):
+        ids_by_entity[REFERENCED_ENTITIES.get(key, "user")].update(convert_to_list(value))
     for entry in entries:
         ids_by_entity[entry.entity].add(entry.entity_id)
         ids_by_entity["asset"].add(entry.asset_id)
@@ -50,10 +49,10 @@ def collect_ids(entries: Sequence[AuditEntry], payloads: list[dict[str, Any]]) -
     return ids_by_entity
 
 
-def find_referenced_ids(payload: dict[str, Any]) -> Iterator[str | None]:
-    for values in filter(None, payload.values()):
-        for key in values.keys() & REFERENCE_KEYS:
-            yield from convert_to_list(values[key])
+def find_references(payloads: list[dict[str, Any]]) -> Iterator[tuple[str, Any]]:
+    for payload in payloads:
+        for values in filter(None, payload.values()):
+            yield from ((key, values[key]) for key in values.keys() & REFERENCE_KEYS if values[key])
 
 
 def describe_entry(

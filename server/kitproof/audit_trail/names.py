@@ -10,19 +10,24 @@ from kitproof.assets.models import Asset
 from kitproof.checklists.models import Template
 from kitproof.core.models import TenantEntity
 from kitproof.loans.models import Loan, LoanRequest
-from kitproof.notifications.models import Notification
 from kitproof.shifts.models import Shift
 
 REMOVED_NAME = "(no longer on record)"
 
-# The entities whose ids are payload values.
-REFERENCED_ENTITIES = ["site", "team", "template", "user"]
+# The entity whose ids a payload key holds. Every other reference is to a user.
+REFERENCED_ENTITIES = {
+    "defaultSiteId": "site",
+    "responsibleTeamId": "team",
+    "siteId": "site",
+    "teamId": "team",
+    "teamIds": "team",
+    "templateId": "template",
+}
 # A record without a name of its own takes that of the person it concerns.
 NAME_EXPRESSIONS: dict[type[TenantEntity], Any] = {
     Asset: Concat("name", Value(" ("), "asset_tag", Value(")")),
     Loan: "borrower_user__name",
     LoanRequest: "borrower_user__name",
-    Notification: "user__name",
     Shift: "user__name",
     Site: "name",
     Team: "name",

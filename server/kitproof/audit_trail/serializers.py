@@ -1,18 +1,20 @@
 from rest_framework import serializers
 
+from kitproof.core.representation import AttributeSerializer
 from kitproof.core.serializers import CamelCaseSerializer
 
 
-class AuditChangeSerializer(CamelCaseSerializer):
+class AuditChangeSerializer(CamelCaseSerializer, AttributeSerializer):
     label = serializers.CharField()  # type: ignore[assignment]
     before = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a created record.")
     after = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a deleted record.")
 
 
-class AuditEntrySerializer(CamelCaseSerializer):
+class AuditEntrySerializer(CamelCaseSerializer, AttributeSerializer):
     """`before` and `after` hold the stored values. `sentence` and `changes` are in users' words."""
 
     id = serializers.UUIDField(source="entry.id")
+    org_id = serializers.UUIDField(source="entry.organisation_id")
     sequence = serializers.IntegerField(source="entry.sequence")
     actor_id = serializers.UUIDField(source="entry.actor_id", allow_null=True)
     entity = serializers.CharField(source="entry.entity")

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from typing import Any
 
 from django.db import DEFAULT_DB_ALIAS, connections
-from django.db.models import Field, Model
+from django.db.models import Field, JSONField, Model
 
 # Below this count the ORM's single statement is as quick.
 MIN_BULK_ROW_COUNT = 100
@@ -46,6 +46,11 @@ def save_fields(rows: Sequence[Model], attribute_names: Sequence[str]) -> None:
 
 
 def generate_database_values(rows: Sequence[Model], fields: Sequence[Field]) -> Iterator[list[Any]]:
+    """psycopg adapts every value except JSON itself, which is quicker than each field's conversion."""
     connection = connections[DEFAULT_DB_ALIAS]
+    json_indexes = [index for index, field in enumerate(fields) if isinstance(field, JSONField)]
     for row in rows:
-        yield [field.get_db_prep_save(getattr(row, field.attname), connection) for field in fields]
+        values = [getattr(row, field.attname) for field in fields]
+        for index in json_indexes:
+            values[index] = fields[index].get_db_prep_save(values[index], connection)
+        yield values

@@ -1,16 +1,39 @@
+from collections.abc import Iterable
 from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID
 
 from django.core.exceptions import ValidationError
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from django_filters.fields import IsoDateTimeField
 
 from kitproof.core.limits import MAX_INSTANT, MIN_INSTANT
 from kitproof.core.naming import convert_to_camel_case
 
+MAX_LITERAL_ID_COUNT = 200
+
+
+def select_ids(rows: QuerySet[Any]) -> Iterable[UUID]:
+    """Return a list if there are few ids, so that an OR can use indexes; otherwise a subquery."""
+    row_ids = rows.values_list("id", flat=True)
+    first_ids = list(row_ids[: MAX_LITERAL_ID_COUNT + 1])
+    return first_ids if len(first_ids) <= MAX_LITERAL_ID_COUNT else row_ids
+
 
 class CamelCaseFilterSet(filters.FilterSet):
     """Exposes a filter declared as `asset_id` as the query parameter `assetId`."""
+
+    base_filters: dict[str, Any]
+
+    def __init__(self, data: Any = None, *arguments: Any, **options: Any) -> None:
+        # FilterSet copies each filter and builds its form field, so those that `data` lacks are left out.
+        self.base_filters = {
+            name: declared
+            for name, declared in type(self).base_filters.items()
+            if name in (data or {}) or declared.extra["required"]
+        }
+        super().__init__(data, *arguments, **options)
 
     @classmethod
     def get_filters(cls) -> dict[str, Any]:

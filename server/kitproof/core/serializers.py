@@ -6,6 +6,7 @@ from rest_framework import serializers
 from rest_framework.fields import empty
 
 from kitproof.core.naming import convert_to_camel_case
+from kitproof.core.representation import AttributeSerializer, CachedFieldsSerializer
 
 
 class CamelCaseSerializer(serializers.Serializer):
@@ -30,7 +31,7 @@ class CamelCaseSerializer(serializers.Serializer):
         return super().to_internal_value(data)
 
 
-class OutputSerializer(CamelCaseSerializer, serializers.ModelSerializer):
+class OutputSerializer(CamelCaseSerializer, AttributeSerializer, CachedFieldsSerializer):
     """A read-only model representation. List a foreign key in `Meta.fields` as `<name>_id`."""
 
     def build_field(self, field_name: str, info: Any, model_class: Any, nested_depth: int) -> Any:

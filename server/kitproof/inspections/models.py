@@ -72,6 +72,11 @@ class Inspection(SharedEntity, FieldRecord):
             models.Index(fields=["site", "checked_at", "id"], name="inspection_site_index"),
             models.Index(fields=["author", "checked_at", "id"], name="inspection_author_index"),
             models.Index(
+                fields=["reviewed_by"],
+                condition=Q(reviewed_by__isnull=False),
+                name="inspection_reviewer_index",
+            ),
+            models.Index(
                 fields=["organisation", "checked_at", "id"],
                 condition=NEEDS_REVIEW,
                 name="inspection_review_index",

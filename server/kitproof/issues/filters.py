@@ -1,9 +1,9 @@
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
-from kitproof.assets.filters import AssetFilterSet
+from kitproof.assets.filters import build_search_filter
 from kitproof.assets.models import Asset
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.core.filters import CamelCaseFilterSet, select_ids
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.issues.models import Issue, IssueStatus, Severity
 
@@ -13,17 +13,20 @@ class IssueFilterSet(CamelCaseFilterSet):
     site_id = filters.UUIDFilter()
     inspection_id = filters.UUIDFilter()
     severity = filters.ChoiceFilter(choices=Severity.choices)
-    status = filters.ChoiceFilter(choices=IssueStatus.choices)
+    status = filters.ChoiceFilter(choices=IssueStatus.choices, method="filter_by_status")
     search = filters.CharFilter(
         method="filter_by_words",
         max_length=MAX_NAME_LENGTH,
         help_text="Every word must occur in the description, or in the asset's name, tag or serial number.",
     )
 
+    def filter_by_status(self, issues: QuerySet[Issue], name: str, status: str) -> QuerySet[Issue]:
+        # The redundant condition lets PostgreSQL use `issue_unresolved_index`.
+        return issues.filter(status=status, resolved_at__isnull=status != IssueStatus.RESOLVED)
+
     def filter_by_words(self, issues: QuerySet[Issue], name: str, text: str) -> QuerySet[Issue]:
         assets = Asset.get_visible_rows(self.request.user)
         for word in text.split():
-            # With a list of ids, unlike a subquery, PostgreSQL uses an index for each side of the OR.
-            asset_ids = list(AssetFilterSet({"search": word}, assets).qs.values_list("id", flat=True))
+            asset_ids = select_ids(assets.filter(build_search_filter(word)))
             issues = issues.filter(Q(description__icontains=word) | Q(asset_id__in=asset_ids))
         return issues

@@ -1,24 +1,14 @@
-from collections.abc import Iterable
 from typing import Any
-from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.models import User
-from kitproof.assets.models import SEARCH_FIELDS, Asset
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.assets.filters import build_search_filter
+from kitproof.assets.models import Asset
+from kitproof.core.filters import CamelCaseFilterSet, select_ids
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.loans.models import LoanRequestStatus, LoanStatus
-
-MAX_LITERAL_ID_COUNT = 200
-
-
-def select_ids(rows: QuerySet[Any]) -> Iterable[UUID]:
-    """Return a list if there are few ids, so that an OR can use indexes; otherwise a subquery."""
-    row_ids = rows.values_list("id", flat=True)
-    first_ids = list(row_ids[: MAX_LITERAL_ID_COUNT + 1])
-    return first_ids if len(first_ids) <= MAX_LITERAL_ID_COUNT else row_ids
 
 
 class BorrowerFilterSet(CamelCaseFilterSet):
@@ -35,8 +25,7 @@ class BorrowerFilterSet(CamelCaseFilterSet):
         assets = Asset.get_organisation_rows(self.request.user.organisation_id)
         users = User.get_organisation_rows(self.request.user.organisation_id)
         for word in set(text.split()):
-            asset_filter = Q(*((f"{field}__icontains", word) for field in SEARCH_FIELDS), _connector=Q.OR)
-            asset_ids = select_ids(assets.filter(asset_filter))
+            asset_ids = select_ids(assets.filter(build_search_filter(word)))
             user_ids = select_ids(users.filter(name__icontains=word))
             rows = rows.filter(Q(asset_id__in=asset_ids) | Q(borrower_user_id__in=user_ids))
         return rows

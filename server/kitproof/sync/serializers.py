@@ -6,6 +6,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from kitproof.core.fields import OptionalTextField
+from kitproof.core.representation import AttributeSerializer
 from kitproof.core.serializers import CamelCaseSerializer
 from kitproof.sync.cursors import encode_cursor
 from kitproof.sync.registry import get_replicated_entities
@@ -16,7 +17,7 @@ class SyncQuerySerializer(CamelCaseSerializer):
     cursor = OptionalTextField()
 
 
-class ChangeSerializer(CamelCaseSerializer):
+class ChangeSerializer(CamelCaseSerializer, AttributeSerializer):
     entity = serializers.CharField()
     id = serializers.UUIDField()
     version = serializers.IntegerField()
