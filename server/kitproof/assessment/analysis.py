@@ -18,7 +18,7 @@ from kitproof.vision.engine.features import PhotoFeatures, extract_features
 ANALYSIS_PIXEL_COUNT = 352 * 352
 DEFAULT_SCORE = 4
 # Far below the confidence at which Identify lists an asset, because damage lowers it.
-MIN_RECOGNITION_CONFIDENCE = 0.02
+MIN_RECOGNITION_CONFIDENCE = 0.34
 
 
 class UnusablePhotoError(Exception):

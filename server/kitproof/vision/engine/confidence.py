@@ -16,10 +16,15 @@ INTERCEPT = -33.69
 LISTED_CONFIDENCE = 0.6
 # 1 is reserved for a QR label.
 MAX_CONFIDENCE = 0.99
+LISTED_LOGIT = math.log(LISTED_CONFIDENCE / (MAX_CONFIDENCE - LISTED_CONFIDENCE))
+# Flattens the curve around LISTED_LOGIT, so that a weak and a strong match do not both show as 99%.
+# It changes neither the order of candidates nor which are listed.
+TEMPERATURE = 4
 
 
 def compute_confidence(query: PhotoFeatures, references: Sequence[PhotoFeatures]) -> float:
     evidence = collect_evidence(query, references)
     if evidence is None:
         return 0.0
-    return MAX_CONFIDENCE / (1 + math.exp(-INTERCEPT - np.dot(COEFFICIENTS, evidence)))
+    logit = INTERCEPT + np.dot(COEFFICIENTS, evidence)
+    return MAX_CONFIDENCE / (1 + math.exp(-LISTED_LOGIT - (logit - LISTED_LOGIT) / TEMPERATURE))
