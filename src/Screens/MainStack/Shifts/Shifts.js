@@ -8,11 +8,12 @@ import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {getCalendarDate} from '@utils/periods';
 import DayList from './DayList';
 import RotaActions from './RotaActions';
 import RotaToolbar from './RotaToolbar';
 import {useWeekShifts} from './useWeekShifts';
-import {getLocalDay, listWeekDays} from './weeks';
+import {listWeekDays} from './weeks';
 import WeekView from './WeekView';
 
 const VIEWS = ['week', 'day'];
@@ -25,7 +26,7 @@ const Shifts = ({initialFilters = {}}) => {
   const sites = useLookup('site');
   const [filters, setFilters] = useState(initialFilters);
   const timeZone = (sites.byId[filters.siteId] ?? sites.list[0])?.timeZone;
-  const today = getLocalDay(useCurrentMinute(), timeZone);
+  const today = getCalendarDate(useCurrentMinute(), timeZone);
   const [selectedDay, setSelectedDay] = useState(today);
   const [view, setView] = useState('week');
   const days = listWeekDays(selectedDay);

@@ -5,7 +5,8 @@ import {useLookup} from '@providers/LookupProvider';
 import {isPeriodReplicated, listShifts} from '@sync/queries/shifts';
 import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {getLocalDay, getWeekPeriod} from './weeks';
+import {getCalendarDate} from '@utils/periods';
+import {getWeekPeriod} from './weeks';
 
 const MAX_PAGE_SIZE = 200;
 
@@ -62,7 +63,11 @@ export const useWeekShifts = (days, {siteId, teamId, userId}) => {
         )
         .map(shift => {
           const timeZone = sitesById[shift.siteId]?.timeZone;
-          return {...shift, timeZone, day: getLocalDay(shift.start, timeZone)};
+          return {
+            ...shift,
+            timeZone,
+            day: getCalendarDate(shift.start, timeZone),
+          };
         }),
     [list.items, siteId, teamId, sitesById, usersById],
   );

@@ -1,11 +1,7 @@
 /** In this feature a day is "YYYY-MM-DD", and a shift belongs to the day on which it starts at its site. */
 import moment from 'moment-timezone';
-import {getLocalMoment} from '@utils/dates';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
-
-export const getLocalDay = (instant, timeZone) =>
-  getLocalMoment(instant, timeZone).format(DAY_FORMAT);
 
 export const addDays = (day, dayCount) =>
   moment.utc(day).add(dayCount, 'days').format(DAY_FORMAT);
