@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 from functools import partial
 
+from openpyxl.cell.cell import ERROR_CODES
+
 from kitproof.accounts.models import Site
 from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
@@ -94,6 +96,8 @@ def describe_fault(row: Row) -> str:
 
 
 def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
+    if text in ERROR_CODES:
+        raise CellError("formula_error")
     if len(text) > max_length:
         raise CellError("value_too_long")
     return text

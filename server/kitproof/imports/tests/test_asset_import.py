@@ -106,6 +106,7 @@ def test_serial_of_another_kind_of_asset_does_not_match(tenant, import_assets):
         ("Name,Tag\nDrill,A1\nSaw,a1", (3, "Tag", "tag_repeated")),
         (f"Name,Tag\nDrill,{'A' * 41}", (2, "Tag", "value_too_long")),
         ("Name,Serial\nDrill,1.23457E+14", (2, "Serial", "number_rounded")),
+        ("Name,Tag\nDrill,#REF!", (2, "Tag", "formula_error")),
         ("Name,Interval\nDrill,0", (2, "Interval", "interval_invalid")),
         ("Name,Interval (hours)\nDrill,500", (2, "Interval (hours)", "interval_invalid")),
         ("Name,Template\nDrill,Crane check", (2, "Template", "template_unknown")),
