@@ -5661,6 +5661,7 @@ components:
           - value_missing
           - value_too_long
           - extra_cells
+          - formula_error
           - number_rounded
           - interval_invalid
           - date_invalid
@@ -5679,7 +5680,7 @@ components:
           - shift_period_invalid
           - shift_managed_by_hr
           type: string
-          x-spec-enum-id: a0ed2c00d5813f84
+          x-spec-enum-id: e51412b1afbfe074
         value:
           type: string
         message:

@@ -1,21 +1,22 @@
 """Durations of loans and issues. Time that several intervals of one asset cover is counted once."""
 
 from datetime import timedelta
+from typing import Any
 
 from django.db.models import DurationField, Expression, F, Max, QuerySet, RowRange, Sum, Value, Window
 from django.db.models.functions import Greatest, Least
 
-from kitproof.analytics.scope import Row, Scope
+from kitproof.analytics.scope import Scope
 from kitproof.core.intervals import build_interval_end
 
 
-def filter_intervals(rows: QuerySet[Row], scope: Scope, start_field: str, end_field: str) -> QuerySet[Row]:
+def filter_intervals(rows: QuerySet[Any], scope: Scope, start_field: str, end_field: str) -> QuerySet[Any]:
     """Return the rows that overlap the period, with the aliases `interval_start` and `interval_end`."""
     intervals = rows.alias(interval_start=F(start_field), interval_end=build_interval_end(end_field))
     return intervals.filter(scope.build_start_filter("interval_end"), scope.build_end_filter(start_field))
 
 
-def remove_overlaps(intervals: QuerySet[Row]) -> QuerySet[Row]:
+def remove_overlaps(intervals: QuerySet[Any]) -> QuerySet[Any]:
     """Annotate `disjoint_start`: the instant from which no earlier interval of the asset covers the row."""
     previous_end = Window(
         Max("interval_end"), partition_by="asset_id", order_by="interval_start", frame=RowRange(end=-1)
