@@ -12,7 +12,9 @@ from kitproof.core.intervals import build_interval_end
 
 def filter_intervals(rows: QuerySet[Any], scope: Scope, start_field: str, end_field: str) -> QuerySet[Any]:
     """Return the rows that overlap the period, with the aliases `interval_start` and `interval_end`."""
-    intervals = rows.alias(interval_start=F(start_field), interval_end=build_interval_end(end_field))
+    intervals: QuerySet[Any] = rows.alias(
+        interval_start=F(start_field), interval_end=build_interval_end(end_field)
+    )
     return intervals.filter(scope.build_start_filter("interval_end"), scope.build_end_filter(start_field))
 
 
@@ -22,9 +24,10 @@ def remove_overlaps(intervals: QuerySet[Any]) -> QuerySet[Any]:
         Max("interval_end"), partition_by="asset_id", order_by="interval_start", frame=RowRange(end=-1)
     )
     # GREATEST ignores the null `previous_end` of an asset's first interval.
-    return intervals.annotate(
+    disjoint_intervals: QuerySet[Any] = intervals.annotate(
         disjoint_start=Greatest("interval_start", previous_end), disjoint_end=F("interval_end")
     )
+    return disjoint_intervals
 
 
 def build_duration_sum(
