@@ -1,13 +1,17 @@
 from rest_framework import serializers
 
+from kitproof.audit_trail.changes import Change
 from kitproof.core.representation import AttributeSerializer
 from kitproof.core.serializers import CamelCaseSerializer
 
 
-class AuditChangeSerializer(CamelCaseSerializer, AttributeSerializer):
+class AuditChangeSerializer(CamelCaseSerializer):
     label = serializers.CharField()  # type: ignore[assignment]
     before = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a created record.")
     after = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a deleted record.")
+
+    def to_representation(self, instance: Change) -> dict[str, str | None]:
+        return instance._asdict()
 
 
 class AuditEntrySerializer(CamelCaseSerializer, AttributeSerializer):

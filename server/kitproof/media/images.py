@@ -42,7 +42,8 @@ def decode_image(image_file: IO[bytes], *, max_edge_px: int, field_name: str) ->
         scale = max_edge_px / max(image.size)
         image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
         image.thumbnail((max_edge_px, max_edge_px))
-        return flatten_image(ImageOps.exif_transpose(image))
+        ImageOps.exif_transpose(image, in_place=True)
+        return flatten_image(image)
     except (OSError, SyntaxError, ValueError) as error:
         message = f"{field_name} is not a complete JPEG, PNG or WebP image."
         raise RequestError("image_invalid", message, field_name=field_name) from error
