@@ -31,7 +31,9 @@ def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntr
     """Describe `entries`, which come from `get_visible_audit_entries(reader)`."""
     payloads = [parse_visible_payload(entry.payload_content, reader) for entry in entries]
     names_by_id = load_names(reader.organisation_id, collect_ids(entries, payloads))
-    time_zones = dict(Site.get_organisation_rows(reader.organisation_id).values_list("id", "time_zone"))
+    sites = Site.get_organisation_rows(reader.organisation_id).values_list("id", "name", "time_zone")
+    names_by_id |= {str(site_id): name for site_id, name, _ in sites}
+    time_zones = {site_id: time_zone for site_id, _, time_zone in sites}
     return [
         describe_entry(entry, payload, names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE))
         for entry, payload in zip(entries, payloads, strict=True)

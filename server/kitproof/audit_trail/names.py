@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import Value
 from django.db.models.functions import Concat
 
-from kitproof.accounts.models import Site, Team, User
+from kitproof.accounts.models import Team, User
 from kitproof.assets.models import Asset
 from kitproof.checklists.models import Template
 from kitproof.core.models import TenantEntity
@@ -29,7 +29,6 @@ NAME_EXPRESSIONS: dict[type[TenantEntity], Any] = {
     Loan: "borrower_user__name",
     LoanRequest: "borrower_user__name",
     Shift: "user__name",
-    Site: "name",
     Team: "name",
     Template: "name",
     User: "name",
