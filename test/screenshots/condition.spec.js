@@ -25,7 +25,7 @@ test('a retake and its suggestions', async ({page}) => {
   );
   await getText(page, '3 of 5, Fair').waitFor();
   await captureScreen(page, 'condition-suggested');
-  await takePhoto(page, await renderCasePhoto(page, {rustRadius: 160}));
+  await takePhoto(page, await renderCasePhoto(page, {rustRadius: 146}));
   await getText(page, '1 of 5, Unserviceable').waitFor();
   await captureScreen(page, 'condition-unserviceable');
   await page.getByRole('radio', {name: 'Poor'}).click();

@@ -28,10 +28,31 @@ const listSeriousViolations = async page => {
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 };
 
+/** Doubles all text, as a phone's largest text size does. The app's lower caps for badges and tabs are not simulated. */
+const doubleTextSize = page =>
+  page.evaluate(() => {
+    const elements = [
+      ...document.querySelectorAll(
+        ':is([dir=auto], input, textarea):not([data-doubled])',
+      ),
+    ];
+    for (const element of elements.filter(
+      candidate => !candidate.closest('[aria-hidden=true]'),
+    )) {
+      const {fontSize, lineHeight} = window.getComputedStyle(element);
+      element.dataset.doubled = '';
+      element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+      element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+    }
+  });
+
 /** Saves the screen in both themes under .cache/screenshots/<viewport>, and runs axe on the phone viewport. */
 const captureScreen = async (page, screenName) => {
   const viewportName = test.info().project.name;
   await page.waitForTimeout(IMAGE_DECODE_DELAY_MS);
+  if (viewportName === 'large-text') {
+    await doubleTextSize(page);
+  }
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({colorScheme});
     await page.evaluate(

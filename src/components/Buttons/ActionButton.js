@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
-  stretched: {flexGrow: 1, maxWidth: '100%'},
+  stretched: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8},
   label: {flexShrink: 1},
 });

@@ -47,7 +47,7 @@ const buildStyles = ({colors}) =>
       alignItems: 'center',
       justifyContent: 'center',
       minHeight: TOUCH_TARGET,
-      paddingHorizontal: 9,
+      paddingHorizontal: 7,
       borderBottomWidth: 2,
       borderColor: colors.border,
     },

@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 const which = require('which');
 const {
@@ -24,7 +25,7 @@ const buildConfig = ({name, stackOptions = ''}) => ({
   outputDir: path.join(ROOT_DIRECTORY, 'test-results', name),
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  workers: os.availableParallelism() > 2 ? 3 : 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180000,
   expect: {timeout: 20000},

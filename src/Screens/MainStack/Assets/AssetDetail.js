@@ -11,6 +11,7 @@ import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
 import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
 import {listOpenIssues} from '@sync/queries/issues';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails} from '@utils/text';
 import AssetActions from './AssetActions';
 import AssetMenu from './AssetMenu';
 import AssetOverview from './AssetOverview';
@@ -52,6 +53,10 @@ const AssetDetail = ({id, onClose}) => {
       header={
         <ScreenHeader
           title={asset.name}
+          subtitle={joinDetails(
+            asset.assetTag,
+            t(`assetStatus.${asset.status}`),
+          )}
           actions={
             isSupervisor && <AssetMenu asset={asset} onDeleted={onClose} />
           }>
