@@ -101,5 +101,6 @@ def test_email_and_status_depend_on_reader(tenant, role, expected_values):
 def test_list_has_constant_query_count(tenant, django_assert_num_queries):
     client = tenant.admin_client
 
-    with django_assert_num_queries(2):
+    # The session, the page, and the reader's own push tokens.
+    with django_assert_num_queries(3):
         client.get("/users")
