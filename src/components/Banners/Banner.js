@@ -61,11 +61,12 @@ export default Banner;
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: 12,
     borderRadius: CONTROL_RADIUS,
   },
-  texts: {flex: 1, paddingVertical: 10},
-  action: {maxWidth: '35%'},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 10},
+  action: {marginLeft: 'auto'},
 });

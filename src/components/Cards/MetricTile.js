@@ -9,7 +9,9 @@ const MetricTile = ({icon, fill, value, label, onPress}) => (
       <IconCircle icon={icon} fill={fill} />
       <AppText variant="display">{value}</AppText>
     </View>
-    <AppText variant="secondary">{label}</AppText>
+    <AppText variant="secondary" maxFontSizeMultiplier={1.5}>
+      {label}
+    </AppText>
   </Card>
 );
 

@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

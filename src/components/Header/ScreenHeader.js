@@ -49,7 +49,11 @@ const ScreenHeader = ({
           {Boolean(overline) && (
             <AppText variant="secondary">{overline}</AppText>
           )}
-          <AppText variant="title" role="heading" numberOfLines={2}>
+          <AppText
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={2}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

@@ -59,7 +59,7 @@ const buildStyles = ({colors}) =>
   StyleSheet.create({
     row: {flex: 1, flexDirection: 'row', backgroundColor: colors.page},
     listPane: {
-      width: '35%',
+      width: '37%',
       minWidth: 310,
       borderRightWidth: 1,
       borderColor: colors.border,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Card from '@components/Cards/Card';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import IconCircle from '@components/Icons/IconCircle';
@@ -13,10 +13,14 @@ import {useLookup} from '@providers/LookupProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {hasRole} from '@utils/roles';
 
+const LARGE_FONT_SCALE = 1.3;
+
 const More = ({navigation}) => {
   const {t} = useTranslation();
   const user = useCurrentUser();
-  const isTablet = useIsTablet();
+  const {fontScale} = useWindowDimensions();
+  const columnCount =
+    (useIsTablet() ? 4 : 2) / (fontScale > LARGE_FONT_SCALE ? 2 : 1);
   const [organisation] = useLookup('organisation').list;
   const tileRoutes = useRouteTable().filter(
     route => route.tile && hasRole(user, route.minimumRole),
@@ -36,7 +40,7 @@ const More = ({navigation}) => {
           {tileRoutes.map(({name, tile}) => (
             <View
               key={name}
-              style={[styles.cell, isTablet && styles.tabletCell]}>
+              style={[styles.cell, {width: `${100 / columnCount}%`}]}>
               <Card
                 style={styles.tile}
                 onPress={() => navigation.navigate(name)}>
@@ -55,7 +59,6 @@ export default More;
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
-  cell: {width: '50%', padding: GAP / 2},
-  tabletCell: {width: '25%'},
+  cell: {padding: GAP / 2},
   tile: {flexGrow: 1},
 });

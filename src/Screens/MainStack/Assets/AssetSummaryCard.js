@@ -11,11 +11,13 @@ import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
 const Fact = ({name, children}) => {
   const {t} = useTranslation();
+  const isTablet = useIsTablet();
   return (
-    <View style={styles.fact}>
+    <View style={[styles.fact, isTablet && styles.tabletFact]}>
       <AppText variant="secondary">{t(`assetFields.${name}`)}</AppText>
       {children}
     </View>
@@ -96,13 +98,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     rowGap: GAP,
   },
-  fact: {
-    alignItems: 'flex-start',
-    width: '33.3%',
-    minWidth: 130,
-    flexGrow: 1,
-    maxWidth: '50%',
-    paddingRight: 8,
-  },
+  fact: {alignItems: 'flex-start', width: '50%', paddingRight: 8},
+  tabletFact: {width: '33.3%', minWidth: 130},
   value: {maxWidth: '100%'},
 });
