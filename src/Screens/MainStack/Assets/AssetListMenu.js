@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
-import IconButton from '@components/Buttons/IconButton';
+import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
 import LabelsSheet from '@screens/MainStack/Identify/LabelsSheet';
 import {useSheet} from '@utils/Hooks/useSheet';
@@ -14,9 +14,7 @@ const AssetListMenu = () => {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        size={24}
+      <MoreActionsButton
         label={t('assets.listMenu')}
         onPress={menuSheet.openSheet}
       />

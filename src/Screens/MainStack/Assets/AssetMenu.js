@@ -4,6 +4,7 @@ import {useDeleteAssetMutation, useRestoreAssetMutation} from '@api/assetsApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
+import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
 import {useToast} from '@providers/ToastProvider';
 import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
@@ -73,12 +74,7 @@ const AssetMenu = ({asset, onDeleted}) => {
         label={t('assetForm.editTitle')}
         onPress={() => navigation.navigate(ROUTES.ASSET_FORM, {id})}
       />
-      <IconButton
-        icon="dots-vertical"
-        size={24}
-        label={t('common.moreActions')}
-        onPress={menuSheet.openSheet}
-      />
+      <MoreActionsButton onPress={menuSheet.openSheet} />
       <MenuSheet
         {...menuSheet.props}
         title={name}

@@ -5,7 +5,7 @@ import {
 } from '@api/hrApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
-import IconButton from '@components/Buttons/IconButton';
+import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
@@ -33,12 +33,7 @@ const HrMenu = ({connection, onReplace}) => {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        size={24}
-        label={t('common.moreActions')}
-        onPress={menuSheet.openSheet}
-      />
+      <MoreActionsButton onPress={menuSheet.openSheet} />
       <MenuSheet
         {...menuSheet.props}
         title={connection.host}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
+import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {SHIFT_ROUTES} from './routeNames';
@@ -21,12 +22,7 @@ const RotaActions = ({rota}) => {
         label={t('shiftForm.addTitle')}
         onPress={addShift}
       />
-      <IconButton
-        icon="dots-vertical"
-        size={24}
-        label={t('common.moreActions')}
-        onPress={menuSheet.openSheet}
-      />
+      <MoreActionsButton onPress={menuSheet.openSheet} />
       <MenuSheet
         {...menuSheet.props}
         title={t('routes.Shifts')}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useArchiveTemplateMutation} from '@api/templatesApi';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
-import IconButton from '@components/Buttons/IconButton';
+import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {useToast} from '@providers/ToastProvider';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {TEMPLATE_ROUTES} from './routeNames';
@@ -36,12 +36,7 @@ const TemplateMenu = ({template, assetCount}) => {
   ];
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        size={24}
-        label={t('common.moreActions')}
-        onPress={menuSheet.openSheet}
-      />
+      <MoreActionsButton onPress={menuSheet.openSheet} />
       <MenuSheet {...menuSheet.props} title={template.name} actions={actions} />
       <TemplateConfirmSheet
         {...archiveSheet.props}
