@@ -5,7 +5,7 @@ const {CACHE_DIRECTORY} = require('../../dev/scripts/environment');
 const {fillField, openTab, signInUser} = require('../e2e/support/app');
 const {expect, test} = require('../e2e/support/fixtures');
 
-const IMAGE_DECODE_DELAY_MS = 500;
+const IMAGE_DECODE_DELAY_MS = 1500;
 
 /** @param {'admin' | 'supervisor' | 'staff'} role */
 const signInDemoUser = (page, role) =>
