@@ -5,6 +5,8 @@ const getItem = (page, number) =>
 
 const startCheck = async (page, asset) => {
   await openLink(page, `kitproof://assets/${asset.id}`);
+  // The screen that is being left may have a Start check button too.
+  await page.getByRole('tab', {name: 'Overview'}).waitFor();
   await pressButton(page, 'Start check');
 };
 
