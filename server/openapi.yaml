@@ -771,6 +771,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
         '201':
           content:
             application/json:
@@ -918,6 +924,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentCount'
+          description: ''
         '201':
           content:
             application/json:
@@ -4817,6 +4829,10 @@ components:
         dueAt:
           type: string
           format: date-time
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
         templateId:
           type: string
           format: uuid
@@ -5000,6 +5016,11 @@ components:
         dueAt:
           type: string
           format: date-time
+        clientId:
+          type: string
+          format: uuid
+          description: Identifies the request. A repeat creates nothing and gives
+            200.
         templateId:
           type: string
           format: uuid

@@ -7,7 +7,7 @@ from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee
 from kitproof.checklists.models import Template
 from kitproof.core.fields import InstantField, RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.core.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 
 MAX_BULK_ASSET_COUNT = 1000
 
@@ -60,12 +60,15 @@ class AssignmentChangeSerializer(AssigneeInputSerializer):
     due_at = InstantField()
 
 
-class AssignmentInputSerializer(AssignmentChangeSerializer):
+class AssignmentInputSerializer(AssignmentChangeSerializer, IdempotentInputSerializer):
     template_id = RelatedIdField(Template, source="template")
     asset_id = serializers.UUIDField()
 
 
 class BulkAssignmentInputSerializer(AssignmentChangeSerializer):
+    client_id = serializers.UUIDField(
+        required=False, help_text="Identifies the request. A repeat creates nothing and gives 200."
+    )
     template_id = RelatedIdField(Template, source="template")
     asset_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSET_COUNT

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4, uuid5
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
@@ -14,32 +15,69 @@ from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.writes.transaction import Write, begin_write
 
 
-def create_assignments(
-    *, actor: User, template: Template, asset_ids: Sequence[UUID], assignee: Assignee, due_at: datetime
-) -> list[Assignment]:
-    """Create one assignment for each asset, or none if any is refused."""
+def create_assignment(*, actor: User, asset_id: UUID, **fields: Any) -> Assignment:
+    assignment_id = fields.pop("id", None) or uuid4()
     with begin_write(actor) as write:
-        template = write.reload_row(template)
-        validate_templates_not_archived([template.id])
-        validate_assignee(write, assignee)
-        assignments = [
-            Assignment(
-                organisation_id=write.organisation_id,
-                asset=asset,
-                site_id=asset.site_id,
-                template=template,
-                template_version=template.version,
-                assignee_user_id=assignee.user_id,
-                team_id=assignee.team_id,
-                is_manually_assigned=True,
-                due_at=due_at,
-                remind_at=lifecycle.compute_remind_at(due_at, write.now),
-                created_at=write.now,
-            )
-            for asset in load_assignable_assets(actor, asset_ids)
-        ]
-        write.create_rows(assignments)
-        messages.notify_assignees(write, assignments, messages.ASSIGNED)
+        [assignment] = insert_assignments(write, {assignment_id: asset_id}, **fields)
+    return assignment
+
+
+def create_assignments(
+    *,
+    actor: User,
+    template: Template,
+    asset_ids: Sequence[UUID],
+    assignee: Assignee,
+    due_at: datetime,
+    client_id: UUID | None = None,
+) -> list[Assignment]:
+    """Create one assignment for each asset, or none if any is refused, and return the new ones.
+
+    Each id derives from `client_id` and the asset's id, so a repeated request creates nothing.
+    """
+    namespace = client_id or uuid4()
+    asset_ids_by_id = {uuid5(namespace, str(asset_id)): asset_id for asset_id in asset_ids}
+    with begin_write(actor) as write:
+        assignments = Assignment.get_organisation_rows(write.organisation_id)
+        for stored_id in assignments.filter(pk__in=list(asset_ids_by_id)).values_list("id", flat=True):
+            del asset_ids_by_id[stored_id]
+        if not asset_ids_by_id:
+            return []
+        return insert_assignments(write, asset_ids_by_id, template=template, assignee=assignee, due_at=due_at)
+
+
+def insert_assignments(
+    write: Write,
+    asset_ids_by_id: dict[UUID, UUID],
+    *,
+    template: Template,
+    assignee: Assignee,
+    due_at: datetime,
+) -> list[Assignment]:
+    """`asset_ids_by_id` maps the id of each new assignment to the id of its asset."""
+    template = write.reload_row(template)
+    validate_templates_not_archived([template.id])
+    validate_assignee(write, assignee)
+    assets_by_id = load_assignable_assets(write, list(asset_ids_by_id.values()))
+    assignments = [
+        Assignment(
+            id=assignment_id,
+            organisation_id=write.organisation_id,
+            asset=assets_by_id[asset_id],
+            site_id=assets_by_id[asset_id].site_id,
+            template=template,
+            template_version=template.version,
+            assignee_user_id=assignee.user_id,
+            team_id=assignee.team_id,
+            is_manually_assigned=True,
+            due_at=due_at,
+            remind_at=lifecycle.compute_remind_at(due_at, write.now),
+            created_at=write.now,
+        )
+        for assignment_id, asset_id in asset_ids_by_id.items()
+    ]
+    write.create_rows(assignments)
+    messages.notify_assignees(write, assignments, messages.ASSIGNED)
     return assignments
 
 
@@ -106,14 +144,16 @@ def assign_manually(write: Write, assignments: Sequence[Assignment], assignee: A
     return reassigned
 
 
-def load_assignable_assets(actor: User, asset_ids: Sequence[UUID]) -> list[Asset]:
-    assets_by_id = Asset.get_visible_rows(actor).in_bulk(asset_ids)
+def load_assignable_assets(write: Write, asset_ids: Sequence[UUID]) -> dict[UUID, Asset]:
+    assets_by_id = (
+        Asset.get_organisation_rows(write.organisation_id).filter(deleted_at=None).in_bulk(asset_ids)
+    )
     for asset_id in asset_ids:
         if asset_id not in assets_by_id:
             raise NotFoundError("not_found", f"No asset has the id {asset_id}.")
         if assets_by_id[asset_id].archived_at:
             raise ConflictError("asset_archived", f"Asset {asset_id} is archived.")
-    return [assets_by_id[asset_id] for asset_id in dict.fromkeys(asset_ids)]
+    return assets_by_id
 
 
 def validate_assignee(write: Write, assignee: Assignee) -> None:

@@ -30,24 +30,24 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "cancel_assignment": Role.SUPERVISOR,
     }
 
-    @extend_schema(request=serializers.AssignmentInputSerializer)
+    @extend_schema(
+        request=serializers.AssignmentInputSerializer,
+        responses={200: serializers.AssignmentSerializer, 201: serializers.AssignmentSerializer},
+    )
     def create(self, request: Request) -> Response:
-        fields = self.validate_body(serializers.AssignmentInputSerializer)
-        [assignment] = services.create_assignments(
-            actor=self.user, asset_ids=[fields.pop("asset_id")], **fields
-        )
-        return self.build_response(assignment, status.HTTP_201_CREATED)
+        return self.create_record_once(serializers.AssignmentInputSerializer, services.create_assignment)
 
     @extend_schema(
         request=serializers.BulkAssignmentInputSerializer,
-        responses={201: serializers.AssignmentCountSerializer},
+        responses={200: serializers.AssignmentCountSerializer, 201: serializers.AssignmentCountSerializer},
     )
     @action(detail=False, methods=["post"], url_path="bulk")
     def create_in_bulk(self, request: Request) -> Response:
         """Create one assignment for each asset, or none if any is refused."""
         fields = self.validate_body(serializers.BulkAssignmentInputSerializer)
-        assignments = services.create_assignments(actor=self.user, **fields)
-        return Response({"assignmentCount": len(assignments)}, status.HTTP_201_CREATED)
+        new_assignments = services.create_assignments(actor=self.user, **fields)
+        status_code = status.HTTP_201_CREATED if new_assignments else status.HTTP_200_OK
+        return Response({"assignmentCount": len(set(fields["asset_ids"]))}, status_code)
 
     @extend_schema(request=serializers.AssignmentChangeSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -34,10 +34,10 @@ def build_assignment_body(tenant, asset, **overrides):
     } | overrides
 
 
-def build_bulk_body(tenant, assets):
+def build_bulk_body(tenant, assets, **overrides):
     body = build_assignment_body(tenant, assets[0], assetIds=[str(asset.id) for asset in assets])
     del body["assetId"]
-    return body
+    return body | overrides
 
 
 def find_recurring_assignment(asset):
