@@ -9,8 +9,9 @@ from uuid import uuid4
 from django.utils import timezone
 
 from demo.catalogue import EQUIPMENT, EQUIPMENT_BY_TAG, Equipment
+from demo.conditions import POOR_SCORE, build_condition, compute_worn_score
 from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
-from demo.pictures.scenes import render_close_up
+from demo.pictures.scenes import render_close_up, render_condition_photo
 from kitproof.assets.models import AssetStatus
 from kitproof.inspections.geofence import Position
 from kitproof.inspections.services import submit_inspection
@@ -72,7 +73,7 @@ def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str
     answers = [build_passing_answer(item, upload_photo) for item in asset.template.items]
     for index, note in failure_notes.items():
         answers[index] |= {"value": "fail", "note": note, "photoKeys": [str(upload_photo())]}
-    worn_score = max(3, (asset.condition_score or 5) - (demo.random.random() < 0.12))
+    score = POOR_SCORE if failure_notes else compute_worn_score(demo, asset)
     is_off_site = demo.random.random() < 0.05
     submit_inspection(
         actor=inspector,
@@ -83,11 +84,8 @@ def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str
         answers=answers,
         position=Position(asset.site.lat + (0.03 if is_off_site else 0.0002), asset.site.lng, 9),
         location_reason="Checked at the customer's site" if is_off_site else "",
-        ai_condition={
-            "score": 2 if failure_notes else worn_score,
-            "aiScore": None,
-            "notes": "AI unavailable",
-        },
+        photo_keys=[upload_picture(inspector, render_condition_photo(equipment), "evidence")],
+        ai_condition=build_condition(asset, score),
         started_at=timezone.now() - timedelta(minutes=3),
         submitted_at=timezone.now(),
     )

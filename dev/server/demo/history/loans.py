@@ -10,8 +10,9 @@ from uuid import uuid4
 from django.utils import timezone
 
 from demo.catalogue import EQUIPMENT_BY_TAG
+from demo.conditions import build_condition, compute_worn_score
 from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
-from demo.pictures.scenes import render_close_up
+from demo.pictures.scenes import render_condition_photo
 from demo.pictures.signatures import render_signature
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset, AssetStatus
@@ -23,6 +24,9 @@ from kitproof.loans.services import extend_loan, mark_overdue_loans
 
 SUPERVISORS_BY_TOWN = {"Leeds": "Priya", "York": "Dan"}
 PORTABLE_TAGS = ["PT-031", "PT-009", "LD-014", "PT-032", "PT-045", "HN-101", "PT-044", "LF-006", "LD-015"]
+# The circular saw goes out every week: the days ago when it was lent, and the length of that loan in days.
+SAW_TAG = "PT-008"
+SAW_LOANS = [(66, 1), (59, 1), (52, 0), (45, 2), (38, 1), (31, 2), (24, 1), (17, 0), (10, 1), (3, 1)]
 # Tag, borrower, and the days ago when it was lent and is due. A negative number is in the future.
 OPEN_LOANS = [
     ("PT-031", "Sam", 2, 0),
@@ -40,12 +44,11 @@ REQUESTS = [
 
 def build_events(demo: Demo) -> Iterator[Event]:
     for days_ago, tag in zip(range(HISTORY_DAY_COUNT - 2, 9, -2), cycle(PORTABLE_TAGS)):
-        borrower = demo.random.choice(demo.get_site_staff(EQUIPMENT_BY_TAG[tag].town))
-        due_days_ago = days_ago - demo.random.choice([0, 1, 2])
-        is_late = demo.random.random() < 0.15
-        yield build_lend_event(demo, tag, borrower, days_ago, demo.get_time(due_days_ago, 17))
-        returned_at = demo.get_time(due_days_ago - is_late, demo.random.uniform(13, 16.8))
-        yield Event(returned_at, partial(return_equipment, demo, tag))
+        day_count = demo.random.choice([0, 1, 2])
+        late_day_count = 1 if demo.random.random() < 0.15 else 0
+        yield from build_returned_loan_events(demo, tag, days_ago, day_count, late_day_count)
+    for days_ago, day_count in SAW_LOANS:
+        yield from build_returned_loan_events(demo, SAW_TAG, days_ago, day_count, late_day_count=0)
     for tag, first_name, days_ago, due_days_ago in OPEN_LOANS:
         due_at = demo.get_time(due_days_ago, 23.99 if due_days_ago == 0 else 17)
         yield build_lend_event(demo, tag, demo.users[first_name], days_ago, due_at)
@@ -65,14 +68,25 @@ def build_lend_event(demo: Demo, tag: str, borrower: User, days_ago: int, due_at
     return Event(out_at, partial(lend_equipment, demo, tag, borrower, due_at))
 
 
+def build_returned_loan_events(
+    demo: Demo, tag: str, days_ago: int, day_count: int, late_day_count: int
+) -> list[Event]:
+    borrower = demo.random.choice(demo.get_site_staff(EQUIPMENT_BY_TAG[tag].town))
+    due_days_ago = days_ago - day_count
+    returned_at = demo.get_time(due_days_ago - late_day_count, demo.random.uniform(13, 16.8))
+    return [
+        build_lend_event(demo, tag, borrower, days_ago, demo.get_time(due_days_ago, 17)),
+        Event(returned_at, partial(return_equipment, demo, tag)),
+    ]
+
+
 def get_site_supervisor(demo: Demo, tag: str) -> User:
     return demo.users[SUPERVISORS_BY_TOWN[EQUIPMENT_BY_TAG[tag].town]]
 
 
-def build_condition(author: User, asset: Asset, *, score_drop: int = 0) -> dict[str, Any]:
-    photo_key = upload_picture(author, render_close_up(EQUIPMENT_BY_TAG[asset.asset_tag]), "evidence")
-    score = max(3, (asset.condition_score or 5) - score_drop)
-    return {"score": score, "aiScore": None, "notes": "AI unavailable", "photoKeys": [str(photo_key)]}
+def record_condition(demo: Demo, author: User, asset: Asset) -> dict[str, Any]:
+    photo_key = upload_picture(author, render_condition_photo(EQUIPMENT_BY_TAG[asset.asset_tag]), "evidence")
+    return build_condition(asset, compute_worn_score(demo, asset)) | {"photoKeys": [str(photo_key)]}
 
 
 def lend_equipment(demo: Demo, tag: str, borrower: User, due_at: datetime) -> None:
@@ -85,7 +99,7 @@ def lend_equipment(demo: Demo, tag: str, borrower: User, due_at: datetime) -> No
             borrower_user=borrower,
             out_at=timezone.now(),
             due_at=due_at,
-            out_condition=build_condition(supervisor, asset),
+            out_condition=record_condition(demo, supervisor, asset),
             out_signature_key=upload_picture(supervisor, render_signature(borrower.name), "signature"),
             signature_point_count=180,
         )
@@ -100,7 +114,7 @@ def return_equipment(demo: Demo, tag: str) -> None:
             client_id=uuid4(),
             loan=loan,
             returned_at=timezone.now(),
-            return_condition=build_condition(supervisor, asset, score_drop=demo.random.random() < 0.12),
+            return_condition=record_condition(demo, supervisor, asset),
             return_signature_key=upload_picture(supervisor, signature, "signature"),
             signature_point_count=180,
             is_signed_by_borrower=True,

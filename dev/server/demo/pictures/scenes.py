@@ -46,5 +46,10 @@ def render_picture(equipment: Equipment, view_index: int) -> Image.Image:
 
 
 @cache
+def render_condition_photo(equipment: Equipment) -> Image.Image:
+    return render_picture(equipment, 3).reduce(2)
+
+
+@cache
 def render_close_up(equipment: Equipment) -> Image.Image:
     return render_picture(equipment, 2).crop((200, 150, 760, 570))
