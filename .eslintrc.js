@@ -25,6 +25,11 @@ const NATIVE_IMPORTS = {
   message: 'Use usePlatformServices(); only index.js imports src/platform.',
 };
 
+const TIME_ZONE_DATA_IMPORT = {
+  name: 'moment-timezone',
+  message: 'It loads the data of every zone. Use moment or @utils/timeZones.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -53,7 +58,10 @@ module.exports = {
         ],
         'no-restricted-imports': [
           'error',
-          {patterns: [DEVELOPMENT_IMPORTS, NATIVE_IMPORTS]},
+          {
+            paths: [TIME_ZONE_DATA_IMPORT],
+            patterns: [DEVELOPMENT_IMPORTS, NATIVE_IMPORTS],
+          },
         ],
         'no-restricted-syntax': [
           'error',

@@ -1,11 +1,12 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import i18n from '@translations/i18n';
+import {createZonedMoment} from './timeZones';
 
 const NEARBY_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 
 /** In this module `timeZone` is a site's IANA zone. Without it, the device's zone applies. */
 export const getLocalMoment = (instant, timeZone) =>
-  timeZone ? moment(instant).tz(timeZone) : moment(instant);
+  timeZone ? createZonedMoment(moment(instant), timeZone) : moment(instant);
 
 /** Returns the number of calendar days from today to `instant`; yesterday is -1. */
 export const getDayOffset = (instant, timeZone) =>

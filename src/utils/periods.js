@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import i18n from '@translations/i18n';
 import {getLocalMoment} from './dates';
 

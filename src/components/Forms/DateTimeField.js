@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatformServices} from '@providers/RuntimeContext';
@@ -9,6 +9,7 @@ import {
   formatTime,
   getLocalMoment,
 } from '@utils/dates';
+import {createZonedMoment} from '@utils/timeZones';
 import PickerField from './PickerField';
 
 const FORMATTERS = {
@@ -22,7 +23,10 @@ const convertToPickerDate = (instant, timeZone) =>
   moment(getLocalMoment(instant, timeZone).toArray()).toDate();
 
 const convertToInstant = (date, timeZone) =>
-  (timeZone ? moment.tz(moment(date).toArray(), timeZone) : moment(date))
+  (timeZone
+    ? createZonedMoment(moment(date).toArray(), timeZone)
+    : moment(date)
+  )
     .startOf('minute')
     .toISOString();
 

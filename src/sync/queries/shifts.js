@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {joinConditions} from './records';
 
 /** The server enforces the same limit. */

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import {listTimeZones} from '@utils/timeZones';
 
 export const DEFAULT_TIME_ZONE = 'Europe/London';
 
@@ -10,9 +10,9 @@ export const getTimeZoneCity = timeZone =>
 
 /** Returns an option for each city's zone, beginning with `currentTimeZone` and the default. */
 export const buildTimeZoneOptions = currentTimeZone => {
-  const cityZones = moment.tz
-    .names()
-    .filter(name => CITY_ZONE_PATTERN.test(name));
+  const cityZones = listTimeZones().filter(name =>
+    CITY_ZONE_PATTERN.test(name),
+  );
   return [...new Set([currentTimeZone, DEFAULT_TIME_ZONE, ...cityZones])].map(
     timeZone => ({
       value: timeZone,

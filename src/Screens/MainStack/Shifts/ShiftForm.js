@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {useDeleteShiftMutation, useSaveShiftMutation} from '@api/shiftsApi';
@@ -13,6 +13,7 @@ import {useToast} from '@providers/ToastProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
 import {formatDate} from '@utils/dates';
+import {createZonedMoment} from '@utils/timeZones';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {buildRecordOptions} from '@utils/text';
 import {defineRequiredChoice} from '@utils/validation';
@@ -41,7 +42,7 @@ const SCHEMA = object({
 const buildInitialValues = (shift, sites) => {
   const {timeZone} = sites.byId[shift.siteId] ?? sites.list[0];
   const getInstant = time =>
-    moment.tz(`${shift.day} ${time}`, timeZone).toISOString();
+    createZonedMoment(`${shift.day} ${time}`, timeZone).toISOString();
   return {
     userId: shift.userId ?? '',
     siteId: shift.siteId ?? (sites.list.length === 1 ? sites.list[0].id : ''),

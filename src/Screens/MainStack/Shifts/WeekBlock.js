@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';

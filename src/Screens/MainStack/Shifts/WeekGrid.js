@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-big-calendar';
 import AppText from '@components/Text/AppText';

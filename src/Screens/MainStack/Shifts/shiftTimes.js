@@ -1,6 +1,7 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 import i18n from '@translations/i18n';
 import {formatTime, getLocalMoment} from '@utils/dates';
+import {createZonedMoment} from '@utils/timeZones';
 
 /** "07:00–15:30" */
 export const formatShiftTimes = (shift, timeZone) =>
@@ -64,6 +65,6 @@ export const moveShiftStart = (shift, start, timeZone) => {
   return {
     ...shift,
     start,
-    end: moment.tz(wallClockEnd.toArray(), timeZone).toISOString(),
+    end: createZonedMoment(wallClockEnd.toArray(), timeZone).toISOString(),
   };
 };

@@ -1,5 +1,5 @@
 /** Lays shifts out on a week grid by wall-clock hour at their site. Each shift has a `timeZone`. */
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {getWallClockMs} from './shiftTimes';
 
 const HOURS_PER_DAY = 24;

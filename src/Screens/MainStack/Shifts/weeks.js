@@ -1,5 +1,5 @@
 /** In this feature a day is "YYYY-MM-DD", and a shift belongs to the day on which it starts at its site. */
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
