@@ -3,6 +3,7 @@ export const CONTROLS_STORAGE_KEY = 'kitproof.controls';
 
 const DEFAULT_CONTROLS = {
   screenSize: '390x844',
+  fontScale: 1,
   isAirplaneMode: false,
   isStorageFull: false,
   isDatabasePersistent: true,

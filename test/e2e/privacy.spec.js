@@ -4,14 +4,11 @@ const {
   getText,
   openLink,
   pressButton,
+  pressRow,
   signInUser,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {
-  chooseRetentionPeriod,
-  downloadExport,
-  pressRow,
-} = require('./support/privacy');
+const {chooseRetentionPeriod, downloadExport} = require('./support/privacy');
 
 test('a user exports their data from Settings', async ({page, staff}) => {
   await signInUser(page, staff);

@@ -2,12 +2,11 @@ const {openTile} = require('../e2e/support/accounts');
 const {
   getText,
   pressButton,
+  pressRow,
   setControls,
   signInUser,
 } = require('../e2e/support/app');
 const {captureScreen, signInDemoUser, test} = require('./support');
-
-const pressRow = (page, name) => page.getByRole('button', {name}).click();
 
 const captureRow = async (page, rowName, screenName) => {
   await pressRow(page, rowName);
@@ -45,7 +44,7 @@ test('people', async ({page}) => {
     'Set a temporary password',
     'accounts-temporary-password',
   );
-  await captureRow(page, /^Deactivate/, 'accounts-deactivation');
+  await captureRow(page, 'Deactivate', 'accounts-deactivation');
 });
 
 test('sites and teams', async ({page}) => {

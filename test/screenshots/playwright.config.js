@@ -1,17 +1,20 @@
 const {buildConfig} = require('../e2e/support/buildConfig');
+const {buildLargeTextState} = require('./largeText');
 
-const VIEWPORTS = {
-  phone: {width: 390, height: 844},
-  'large-text': {width: 390, height: 844},
-  small: {width: 320, height: 640},
-  landscape: {width: 1180, height: 820},
-  portrait: {width: 820, height: 1180},
+const config = buildConfig({name: 'screenshots', stackOptions: '--demo'});
+
+const DEVICES = {
+  phone: {viewport: {width: 390, height: 844}},
+  'large-text': {
+    viewport: {width: 390, height: 844},
+    storageState: buildLargeTextState(config.use.baseURL),
+  },
+  small: {viewport: {width: 320, height: 640}},
+  landscape: {viewport: {width: 1180, height: 820}},
+  portrait: {viewport: {width: 820, height: 1180}},
 };
 
 module.exports = {
-  ...buildConfig({name: 'screenshots', stackOptions: '--demo'}),
-  projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
-    name,
-    use: {viewport},
-  })),
+  ...config,
+  projects: Object.entries(DEVICES).map(([name, use]) => ({name, use})),
 };

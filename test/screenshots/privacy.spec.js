@@ -4,10 +4,11 @@ const {
   getText,
   openLink,
   pressButton,
+  pressRow,
   signInUser,
 } = require('../e2e/support/app');
 const {createLoan} = require('../e2e/support/loans');
-const {chooseRetentionPeriod, pressRow} = require('../e2e/support/privacy');
+const {chooseRetentionPeriod} = require('../e2e/support/privacy');
 const {captureScreen, test} = require('./support');
 
 const DAY_MS = 24 * 60 * 60 * 1000;

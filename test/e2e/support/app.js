@@ -6,6 +6,10 @@ const getButton = (scope, name) =>
 
 const pressButton = (scope, name) => getButton(scope, name).click();
 
+/** Presses a row or card, whose accessible name starts with `title` and continues with its subtitle. */
+const pressRow = (scope, title) =>
+  scope.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+
 const fillField = (scope, label, text) =>
   scope.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
 
@@ -82,6 +86,7 @@ const startTapCounter = async page => {
 };
 
 module.exports = {
+  CONTROLS_STORAGE_KEY,
   fillField,
   getButton,
   getText,
@@ -89,6 +94,7 @@ module.exports = {
   openLink,
   openTab,
   pressButton,
+  pressRow,
   setControls,
   signInUser,
   startTapCounter,

@@ -1,8 +1,5 @@
 const {readFile} = require('node:fs/promises');
-
-/** Presses a row or card, whose accessible name starts with `title` and continues with its subtitle. */
-const pressRow = (page, title) =>
-  page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+const {pressRow} = require('./app');
 
 const downloadExport = async (page, rowTitle) => {
   const [download] = await Promise.all([
@@ -17,8 +14,4 @@ const chooseRetentionPeriod = async (page, period) => {
   await page.getByRole('radio', {name: period, exact: true}).click();
 };
 
-module.exports = {
-  chooseRetentionPeriod,
-  downloadExport,
-  pressRow,
-};
+module.exports = {chooseRetentionPeriod, downloadExport};
