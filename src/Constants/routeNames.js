@@ -1,6 +1,7 @@
 /** Routes that more than one feature opens. A detail route takes `{id}`. */
 export const ROUTES = {
   SIGN_IN: 'SignIn',
+  RESET_PASSWORD: 'ResetPassword',
   CREATE_ORGANISATION: 'CreateOrganisation',
   TABS: 'Tabs',
   HOME: 'Home',

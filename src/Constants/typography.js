@@ -8,6 +8,9 @@ export const FONT_FAMILIES = {
   bodyBold: 'Nunito-Bold',
 };
 
+/** The largest multiple of its size that text reaches with the device's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 const defineVariant = (fontFamily, size, color = 'text') => {
   const fontSize = scaleFontSize(size);
   return {

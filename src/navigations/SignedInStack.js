@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
@@ -8,6 +9,7 @@ import {hasRole} from '@utils/roles';
 import BottomTabs from './BottomTabs';
 import {FEATURE_ROUTES} from './routes';
 import {RouteTableContext} from './RouteTableContext';
+import {useStackOptions} from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
 const STACK_ROUTES = FEATURE_ROUTES.filter(route => !route.tab);
@@ -25,18 +27,23 @@ const AccessDenied = ({route}) => {
   );
 };
 
-/** `children` are mounted inside the navigator for as long as the user is signed in. */
+/** `children` are mounted inside the navigator once it accepts actions, so they may navigate on mount. */
 const SignedInStack = ({children}) => {
   const user = useCurrentUser();
+  const screenOptions = useStackOptions();
+  // The navigator stores its initial state in a mount effect, which overwrites a child's navigation.
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  useEffect(() => setIsNavigatorMounted(true), []);
+
   return (
     <RouteTableContext value={FEATURE_ROUTES}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name={ROUTES.TABS}>
           {() => (
             <>
               <BottomTabs />
-              <NotificationReceiver />
-              {children}
+              {isNavigatorMounted && <NotificationReceiver />}
+              {isNavigatorMounted && children}
             </>
           )}
         </Stack.Screen>

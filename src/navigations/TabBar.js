@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
+import {FONT_FAMILIES} from '@constants/typography';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
@@ -12,7 +13,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
   const styles = useStyles(buildStyles);
   const isRail = useIsTablet();
   const barStyle = isRail
-    ? [styles.rail, {paddingTop: insets.top + 8}]
+    ? [styles.rail, {paddingTop: insets.top + 8, paddingBottom: insets.bottom}]
     : [styles.bar, {paddingBottom: insets.bottom}];
 
   return (
@@ -28,7 +29,11 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
             style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
             onPress={() => navigation.navigate(name, params)}>
             <Icon name={descriptors[key].options.iconName} color={color} />
-            <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="badge"
+              color={color}
+              maxFontSizeMultiplier={1.3}
+              style={isSelected && styles.selectedLabel}>
               {t(`routes.${name}`)}
             </AppText>
           </Touchable>
@@ -56,5 +61,7 @@ const buildStyles = ({colors}) =>
     },
     tab: {alignItems: 'center', justifyContent: 'center', gap: 2},
     barTab: {flex: 1, minHeight: 58},
-    railTab: {minHeight: 72},
+    // On a phone in landscape the rail is shorter than five tabs of this height.
+    railTab: {flexBasis: 72, flexShrink: 1},
+    selectedLabel: {fontFamily: FONT_FAMILIES.heading},
   });

@@ -6,12 +6,11 @@ import ActionButton from '@components/Buttons/ActionButton';
 import FormField from '@components/Forms/FormField';
 import {useServerForm} from '@components/Forms/useServerForm';
 import {EMAIL_INPUT} from '@components/TextInput/keyboards';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {defineEmail} from '@utils/validation';
 import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
-
-export const RESET_PASSWORD_ROUTE = 'ResetPassword';
 
 const SCHEMA = object({email: defineEmail()});
 
@@ -23,6 +22,7 @@ const ResetPassword = ({route, navigation}) => {
     schema: SCHEMA,
     onSubmit: values => requestReset(values).unwrap(),
   });
+  useAnnouncement(form.status.isSaved && t('resetPassword.sentTitle'));
   const backAction = {
     label: t('resetPassword.back'),
     onPress: navigation.goBack,

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
@@ -17,7 +17,6 @@ import {defineEmail, definePassword} from '@utils/validation';
 import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
-import {RESET_PASSWORD_ROUTE} from './ResetPassword';
 
 const SCHEMA = object({email: defineEmail(), password: definePassword()});
 
@@ -32,6 +31,7 @@ const SignIn = ({navigation, linkedEmail}) => {
     onSubmit: signInUser,
   });
   const {setFieldValue} = form;
+  const passwordInputRef = useRef(null);
 
   useEffect(() => {
     if (linkedEmail) {
@@ -42,11 +42,23 @@ const SignIn = ({navigation, linkedEmail}) => {
   return (
     <AuthLayout title={t('common.appName')} message={t('signIn.tagline')}>
       {isExpired && (
-        <Banner tone="warning" message={t('errors.session_ended')} />
+        <Banner
+          isAnnounced
+          tone="warning"
+          message={t('errors.session_ended')}
+        />
       )}
       <AuthForm form={form} submitLabel={t('signIn.submit')}>
-        <FormField name="email" label={t('signIn.email')} {...EMAIL_INPUT} />
         <FormField
+          name="email"
+          label={t('signIn.email')}
+          {...EMAIL_INPUT}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInputRef.current.focus()}
+        />
+        <FormField
+          ref={passwordInputRef}
           name="password"
           label={t('signIn.password')}
           {...CURRENT_PASSWORD_INPUT}
@@ -57,7 +69,7 @@ const SignIn = ({navigation, linkedEmail}) => {
       <AuthLink
         label={t('signIn.forgotPassword')}
         onPress={() =>
-          navigation.navigate(RESET_PASSWORD_ROUTE, {email: form.values.email})
+          navigation.navigate(ROUTES.RESET_PASSWORD, {email: form.values.email})
         }
       />
       {registration?.isOpen !== false && (

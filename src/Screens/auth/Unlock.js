@@ -72,7 +72,11 @@ const Unlock = () => {
   return (
     <AuthLayout title={t('unlock.title')} message={t('unlock.message')}>
       {outcome !== 'cancelled' && (
-        <Banner tone="warning" message={t(`biometrics.problems.${outcome}`)} />
+        <Banner
+          isAnnounced
+          tone="warning"
+          message={t(`biometrics.problems.${outcome}`)}
+        />
       )}
       <AuthForm form={form} submitLabel={t('unlock.submit')}>
         <FormField

@@ -25,11 +25,22 @@ const TONES = {
   },
 };
 
-/** @param {{label: string, onPress(): void}} [props.action] */
-const Banner = ({tone = 'info', icon, title, message, action, style}) => {
+/**
+ * @param {{label: string, onPress(): void}} [props.action]
+ * @param [props.isAnnounced] makes the screen reader speak the banner when it appears
+ */
+const Banner = ({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  isAnnounced = tone === 'danger',
+  style,
+}) => {
   const {colors} = useTheme();
   const {background, foreground, icon: toneIcon} = TONES[tone];
-  useAnnouncement(tone === 'danger' && (title || message));
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
 
   return (
     <View

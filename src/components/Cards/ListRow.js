@@ -2,32 +2,50 @@ import {StyleSheet, View} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {GAP, TOUCH_TARGET} from '@constants/sizing';
 
-/** A row of a `SectionCard` or sheet. A pressable row without `trailing` ends with a chevron. */
+const MIN_TEXT_WIDTH = 140;
+
+/**
+ * A row of a `SectionCard` or sheet. A pressable row without `badge` or `trailing` ends with a chevron.
+ * @param [props.badge] sits beside the text, or under it where the text would be too narrow
+ * @param [props.trailing] a control that always stays at the end of the row
+ */
 const ListRow = ({
   leading,
   title,
   titleColor,
   subtitle,
+  badge,
   trailing,
   onPress,
   ...accessibilityProps
 }) => {
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const hasChevron = onPress && !badge && trailing === undefined;
+  // Such a row summarises a record, whose own screen shows the whole text.
+  const isSummary = onPress && badge;
+
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="label" color={titleColor}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={onPress ? 2 : undefined}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, badge && {flexBasis: minTextWidth}]}>
+          <AppText variant="label" color={titleColor}>
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText
+              variant="secondary"
+              numberOfLines={isSummary ? 2 : undefined}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {badge}
       </View>
-      {trailing === undefined && onPress ? (
+      {hasChevron ? (
         <Icon name="chevron-right" size={22} color="secondaryText" />
       ) : (
         trailing
@@ -53,5 +71,13 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingVertical: 10,
   },
-  texts: {flex: 1},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  texts: {flexGrow: 1, flexBasis: 0, maxWidth: '100%'},
 });

@@ -43,10 +43,12 @@ const buildStyles = ({colors}) =>
     card: {gap: 0, paddingVertical: 2},
     heading: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
-      gap: GAP,
+      columnGap: GAP,
       minHeight: 50,
     },
-    title: {flex: 1},
+    title: {flexGrow: 1, maxWidth: '100%', paddingVertical: 6},
     dividedRow: {borderTopWidth: 1, borderColor: colors.border},
   });

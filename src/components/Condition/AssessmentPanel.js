@@ -20,6 +20,7 @@ const AssessmentPanel = ({assessment, condition, onRetake}) => {
     case 'rejected':
       return (
         <Banner
+          isAnnounced
           tone="warning"
           icon="camera-retake-outline"
           title={t('condition.assessment.rejectedTitle', {
@@ -41,6 +42,7 @@ const AssessmentPanel = ({assessment, condition, onRetake}) => {
     case 'failed':
       return (
         <Banner
+          isAnnounced
           title={t('condition.aiUnavailable')}
           message={t('condition.assessment.failed')}
           action={{label: t('common.retry'), onPress: retryRequest}}

@@ -1,9 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import Banner from '@components/Banners/Banner';
-import FieldFrame from '@components/Forms/FieldFrame';
-import OptionRow from '@components/Forms/OptionRow';
+import RadioListField from '@components/Forms/RadioListField';
 import Avatar from '@components/Icons/Avatar';
 import PhotoField from '@components/Media/PhotoField';
 import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
@@ -61,22 +59,19 @@ const ConditionField = ({
           photoFieldRef.current.retakePhoto(assessment.rejectedIndex)
         }
       />
-      <FieldFrame label={t('condition.label')} isRequired error={errors.score}>
-        <View role="radiogroup" aria-label={t('condition.label')}>
-          {CONDITION_SCORES.map(score => (
-            <OptionRow
-              key={score}
-              leading={
-                <Avatar name={String(score)} fill={SCORE_FILLS[score]} />
-              }
-              title={t(`condition.names.${score}`)}
-              subtitle={t(`condition.hints.${score}`)}
-              isSelected={value.score === score}
-              onPress={() => onChange({score, isPreselected: false})}
-            />
-          ))}
-        </View>
-      </FieldFrame>
+      <RadioListField
+        label={t('condition.label')}
+        isRequired
+        options={CONDITION_SCORES.map(score => ({
+          value: score,
+          label: t(`condition.names.${score}`),
+          hint: t(`condition.hints.${score}`),
+          leading: <Avatar name={String(score)} fill={SCORE_FILLS[score]} />,
+        }))}
+        value={value.score}
+        error={errors.score}
+        onChange={score => onChange({score, isPreselected: false})}
+      />
       {value.score === UNSERVICEABLE_SCORE && (
         <Banner tone="danger" message={t('condition.unserviceableWarning')} />
       )}

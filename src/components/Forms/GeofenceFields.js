@@ -58,6 +58,7 @@ const GeofenceFields = ({namePrefix = ''}) => {
       />
       {error && (
         <Banner
+          isAnnounced
           tone="warning"
           message={describeError(error)}
           action={error.code === 'location_denied' && settingsAction}
@@ -65,6 +66,7 @@ const GeofenceFields = ({namePrefix = ''}) => {
       )}
       {accuracyM !== undefined && (
         <Banner
+          isAnnounced
           tone="success"
           icon="map-marker-check-outline"
           message={t('geofence.located', {accuracyM})}

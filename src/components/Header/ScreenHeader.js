@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '@components/Buttons/IconButton';
-import {useIsDetailPane} from '@components/Layout/DetailPaneContext';
+import {DetailPaneContext} from '@components/Layout/DetailPaneContext';
 import ProgressBar from '@components/States/ProgressBar';
 import AppText from '@components/Text/AppText';
 import {GUTTER} from '@constants/sizing';
@@ -31,7 +32,8 @@ const ScreenHeader = ({
   const navigation = useNavigation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const leading = useIsDetailPane() ? 'none' : requestedLeading;
+  const {isBesideList, closePane} = useContext(DetailPaneContext);
+  const leading = isBesideList ? 'none' : requestedLeading;
 
   return (
     <View style={[styles.header, {paddingTop: insets.top}]}>
@@ -42,7 +44,7 @@ const ScreenHeader = ({
             icon={LEADING_ICONS[leading]}
             size={28}
             label={t(`common.${leading}`)}
-            onPress={onLeadingPress ?? navigation.goBack}
+            onPress={onLeadingPress ?? closePane ?? navigation.goBack}
           />
         )}
         <View style={styles.titles}>

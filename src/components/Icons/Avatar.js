@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
+import Circle from './Circle';
 
 const getInitials = name => {
   const letters = name
@@ -13,29 +13,15 @@ const getInitials = name => {
 const Avatar = ({name, size = 38, fill = 'primary'}) => {
   const {background, foreground} = useTheme().fills[fill];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: background,
-        },
-      ]}>
+    <Circle size={size} color={background}>
       <AppText
         variant={size > 48 ? 'title' : 'link'}
         color={foreground}
         allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
-    </View>
+    </Circle>
   );
 };
 
 export default Avatar;
-
-const styles = StyleSheet.create({
-  circle: {alignItems: 'center', justifyContent: 'center'},
-});

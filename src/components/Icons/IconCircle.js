@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {useTheme} from '@providers/ThemeProvider';
+import Circle from './Circle';
 import Icon from './Icon';
 
 /** `fill` is a key of `theme.fills`. Without it the circle is tinted. */
@@ -11,23 +11,10 @@ const IconCircle = ({icon, fill, size = 36}) => {
   };
 
   return (
-    <View
-      style={[
-        styles.circle,
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: background,
-        },
-      ]}>
+    <Circle size={size} color={background}>
       <Icon name={icon} size={Math.round(size * 0.54)} color={foreground} />
-    </View>
+    </Circle>
   );
 };
 
 export default IconCircle;
-
-const styles = StyleSheet.create({
-  circle: {alignItems: 'center', justifyContent: 'center'},
-});

@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 
-export const DetailPaneContext = createContext(false);
+/** Holds `{isBesideList, closePane}` inside the detail pane of a `SplitView`. */
+export const DetailPaneContext = createContext({isBesideList: false});
 
-/** True inside the detail pane of a `SplitView`, where a screen has no back button. */
-export const useIsDetailPane = () => useContext(DetailPaneContext);
+/** True where a screen sits beside its list, and so has no back button. */
+export const useIsDetailPane = () => useContext(DetailPaneContext).isBesideList;

@@ -1,13 +1,32 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import EmptyState from '@components/States/EmptyState';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {DetailPaneContext} from './DetailPaneContext';
 
+/** Calls `onBack` in place of navigating when Android's back button is pressed, if `isEnabled`. */
+const useBackButton = (isEnabled, onBack) =>
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isEnabled, onBack]),
+  );
+
 /**
  * A list beside its detail on a tablet. On a phone, selecting opens `detailRoute` instead.
+ * If rotation narrows the window while a record is selected, its detail stays mounted and covers the list.
  * `ListPane` receives `{selectedId, onSelect}` and `DetailPane` receives `{id, onClose}`.
  */
 const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
@@ -15,33 +34,42 @@ const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   // A list with tabs can change `detailRoute`, and an id is valid only for the route that selected it.
-  const [idsByRoute, setIdsByRoute] = useState({});
-  const selectedId = idsByRoute[detailRoute] ?? null;
-  const setSelectedId = useCallback(
-    id => setIdsByRoute({[detailRoute]: id}),
-    [detailRoute],
+  const [selection, setSelection] = useState(null);
+  const selectedId =
+    selection?.detailRoute === detailRoute ? selection.id : null;
+  const isListCovered = !isTablet && selectedId !== null;
+
+  const selectRecord = useCallback(
+    id =>
+      isTablet
+        ? setSelection({detailRoute, id})
+        : navigation.navigate(detailRoute, {id}),
+    [detailRoute, isTablet, navigation],
   );
-  const openDetail = useCallback(
-    id => navigation.navigate(detailRoute, {id}),
-    [navigation, detailRoute],
+  const closePane = useCallback(() => setSelection(null), []);
+  const paneContext = useMemo(
+    () => ({isBesideList: isTablet, closePane}),
+    [closePane, isTablet],
   );
+  useBackButton(isListCovered, closePane);
 
   return (
     <View style={styles.row}>
-      <View style={isTablet ? styles.listPane : styles.fullPane}>
-        <ListPane
-          selectedId={isTablet ? selectedId : null}
-          onSelect={isTablet ? setSelectedId : openDetail}
-        />
+      <View
+        style={[
+          isTablet ? styles.listPane : styles.fullPane,
+          isListCovered && styles.hiddenPane,
+        ]}>
+        <ListPane selectedId={selectedId} onSelect={selectRecord} />
       </View>
-      {isTablet && (
+      {(isTablet || isListCovered) && (
         <View style={styles.fullPane}>
-          <DetailPaneContext value={true}>
+          <DetailPaneContext value={paneContext}>
             {selectedId ? (
               <DetailPane
                 key={selectedId}
                 id={selectedId}
-                onClose={() => setSelectedId(null)}
+                onClose={closePane}
               />
             ) : (
               <EmptyState {...placeholder} isPlain />
@@ -60,9 +88,10 @@ const buildStyles = ({colors}) =>
     row: {flex: 1, flexDirection: 'row', backgroundColor: colors.page},
     listPane: {
       width: '37%',
-      minWidth: 310,
+      minWidth: 324,
       borderRightWidth: 1,
       borderColor: colors.border,
     },
     fullPane: {flex: 1, justifyContent: 'center'},
+    hiddenPane: {display: 'none'},
   });

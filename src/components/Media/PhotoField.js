@@ -37,7 +37,7 @@ const PhotoField = ({
   const {t} = useTranslation();
   const {media} = useSyncEngine();
   const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera();
-  const hasRoom = value.length < maxCount;
+  const canAddPhoto = value.length < maxCount;
 
   const [addPhoto] = useAsyncAction(
     async (getPhotoUri, index = value.length) => {
@@ -60,7 +60,7 @@ const PhotoField = ({
         onRemove={removedKey =>
           onChange(value.filter(key => key !== removedKey))
         }>
-        {hasRoom && (
+        {canAddPhoto && (
           <AddTile
             icon="camera-plus-outline"
             label={t('photos.take')}
@@ -68,7 +68,7 @@ const PhotoField = ({
           />
         )}
         {/* Without the camera, the library is the only way to record a failure. */}
-        {hasRoom && (kind === 'reference' || isDenied) && (
+        {canAddPhoto && (kind === 'reference' || isDenied) && (
           <AddTile
             icon="image-plus-outline"
             label={t('photos.choose')}
@@ -78,6 +78,7 @@ const PhotoField = ({
       </PhotoGrid>
       {isDenied && (
         <Banner
+          isAnnounced
           tone="warning"
           icon="camera-off-outline"
           message={t('errors.camera_denied')}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {describeError} from '@utils/describeError';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import EmptyState from './EmptyState';
 
 const STATES_BY_CODE = {
@@ -22,6 +23,9 @@ const ErrorState = ({error, onRetry}) => {
   const {t} = useTranslation();
   const {icon, titleKey, isRetryable} =
     STATES_BY_CODE[error.code] ?? DEFAULT_STATE;
+  const message = describeError(error);
+  useAnnouncement(`${t(titleKey)}. ${message}`);
+
   const retryAction = {
     label: t('common.retry'),
     icon: 'refresh',
@@ -32,7 +36,7 @@ const ErrorState = ({error, onRetry}) => {
     <EmptyState
       icon={icon}
       title={t(titleKey)}
-      message={describeError(error)}
+      message={message}
       action={isRetryable && onRetry ? retryAction : undefined}
     />
   );

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import EmptyState from './EmptyState';
 
 const NoResults = ({onClear}) => {
   const {t} = useTranslation();
+  useAnnouncement(t('states.noResults'));
   return (
     <EmptyState
       icon="magnify"

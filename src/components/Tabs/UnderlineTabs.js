@@ -1,38 +1,73 @@
-import {ScrollView, StyleSheet} from 'react-native';
-import Touchable from '@components/Buttons/Touchable';
-import AppText from '@components/Text/AppText';
-import {TOUCH_TARGET} from '@constants/sizing';
+import {useEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Icon from '@components/Icons/Icon';
 import {useStyles} from '@providers/ThemeProvider';
+import UnderlineTab from './UnderlineTab';
 
-/** @param {{value: string, label: string, count?: number}[]} props.tabs */
+const MIN_REGULAR_TAB_WIDTH = 90;
+// A tab's own padding can be out of view without hiding any text.
+const OVERFLOW_TOLERANCE = 4;
+
+/**
+ * Tabs that do not fit scroll, with a chevron on the side that has more.
+ * @param {{value: string, label: string, count?: number}[]} props.tabs
+ */
 const UnderlineTabs = ({tabs, value, onChange}) => {
   const styles = useStyles(buildStyles);
+  const scrollViewRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const maxScrollOffset = Math.max(0, contentWidth - viewportWidth);
+  const selectedIndex = tabs.findIndex(tab => tab.value === value);
+  const lastIndex = tabs.length - 1;
+
+  // Keeps the selected tab in view: the first scrolls to the start and the last to the end.
+  useEffect(() => {
+    if (maxScrollOffset > 0) {
+      scrollViewRef.current.scrollTo({
+        x: (maxScrollOffset * selectedIndex) / lastIndex,
+        animated: false,
+      });
+    }
+  }, [lastIndex, maxScrollOffset, selectedIndex]);
+
+  const renderChevron = side => (
+    <View style={[styles.chevron, styles[side]]}>
+      <Icon name={`chevron-${side}`} size={18} color="secondaryText" />
+    </View>
+  );
+
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.tabs}>
-      {tabs.map(tab => {
-        const isSelected = tab.value === value;
-        return (
-          <Touchable
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.tabs}
+        onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={width => setContentWidth(width)}
+        onScroll={({nativeEvent}) =>
+          setScrollOffset(nativeEvent.contentOffset.x)
+        }>
+        {tabs.map(tab => (
+          <UnderlineTab
             key={tab.value}
-            role="tab"
-            aria-selected={isSelected}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-            onPress={() => onChange(tab.value)}>
-            <AppText
-              variant={isSelected ? 'link' : 'label'}
-              color={isSelected ? 'link' : 'secondaryText'}>
-              {tab.count ? `${tab.label} (${tab.count})` : tab.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+            label={tab.label}
+            count={tab.count}
+            isSelected={tab.value === value}
+            isCompact={viewportWidth < tabs.length * MIN_REGULAR_TAB_WIDTH}
+            onPress={() => onChange(tab.value)}
+          />
+        ))}
+      </ScrollView>
+      {scrollOffset > OVERFLOW_TOLERANCE && renderChevron('left')}
+      {maxScrollOffset - scrollOffset > OVERFLOW_TOLERANCE &&
+        renderChevron('right')}
+    </View>
   );
 };
 
@@ -40,16 +75,15 @@ export default UnderlineTabs;
 
 const buildStyles = ({colors}) =>
   StyleSheet.create({
-    strip: {flexGrow: 0},
     tabs: {flexGrow: 1},
-    tab: {
-      flexGrow: 1,
-      alignItems: 'center',
+    chevron: {
+      position: 'absolute',
+      top: 0,
+      bottom: 2,
       justifyContent: 'center',
-      minHeight: TOUCH_TARGET,
-      paddingHorizontal: 7,
-      borderBottomWidth: 2,
-      borderColor: colors.border,
+      backgroundColor: colors.card,
+      pointerEvents: 'none',
     },
-    selectedTab: {borderColor: colors.link},
+    left: {left: 0},
+    right: {right: 0},
   });

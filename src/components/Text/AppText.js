@@ -1,5 +1,5 @@
 import {Text} from 'react-native';
-import {TEXT_VARIANTS} from '@constants/typography';
+import {MAX_FONT_SCALE, TEXT_VARIANTS} from '@constants/typography';
 import {useTheme} from '@providers/ThemeProvider';
 
 /** `color` is a key of `theme.colors` or a literal colour. */
@@ -10,7 +10,7 @@ const AppText = ({variant = 'body', color, align, style, ...textProps}) => {
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         variantStyle,
         {color: colors[colorName] ?? colorName, textAlign: align},

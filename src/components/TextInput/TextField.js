@@ -5,6 +5,7 @@ import IconButton from '@components/Buttons/IconButton';
 import FieldFrame from '@components/Forms/FieldFrame';
 import AppText from '@components/Text/AppText';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
+import {MAX_FONT_SCALE} from '@constants/typography';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {buildFieldStyles} from './fieldStyles';
 
@@ -41,7 +42,7 @@ const TextField = ({
         <TextInput
           aria-label={label}
           maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
           scrollEnabled={!inputProps.multiline}

@@ -32,14 +32,14 @@ const DraftRow = ({draft}) => {
       leading={<Thumbnail mediaKey={asset?.photoKeys[0]} />}
       title={asset?.name ?? checklist.name}
       subtitle={joinDetails(asset?.assetTag, progress)}
-      trailing={
-        computeResult(answeredItems) === 'fail' ? (
+      badge={
+        computeResult(answeredItems) === 'fail' && (
           <StatusBadge
             fill="danger"
             icon="alert-outline"
             label={t('home.faultFound')}
           />
-        ) : undefined
+        )
       }
       onPress={() =>
         navigation.navigate(ROUTES.RUN_INSPECTION, {

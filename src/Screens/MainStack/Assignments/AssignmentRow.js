@@ -20,7 +20,7 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
         asset?.assetTag,
         startedByText ?? (showsAssignee ? assigneeName : ownDetail),
       )}
-      trailing={<AssignmentBadge assignment={assignment} timeZone={timeZone} />}
+      badge={<AssignmentBadge assignment={assignment} timeZone={timeZone} />}
       onPress={onPress}
     />
   );

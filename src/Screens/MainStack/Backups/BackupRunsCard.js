@@ -19,7 +19,7 @@ const BackupRunsCard = ({runs}) => {
         <ListRow
           key={id}
           title={formatDateTime(startedAt)}
-          trailing={
+          badge={
             <StatusBadge
               {...BADGES_BY_STATUS[status]}
               label={t(`backups.runStatuses.${status}`)}

@@ -33,7 +33,7 @@ const PreviewRow = ({kind, item: {action, record}}) => {
           formatShiftLength(record),
           site?.name,
         )}
-        trailing={badge}
+        badge={badge}
       />
     );
   }
@@ -57,7 +57,7 @@ const PreviewRow = ({kind, item: {action, record}}) => {
       )}
       titleColor={isOutOfService ? 'danger' : undefined}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={badge}
+      badge={badge}
     />
   );
 };

@@ -132,7 +132,7 @@ const InspectionResult = ({route, navigation}) => {
               leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
               title={item.label}
               subtitle={answer.note}
-              trailing={<ResultBadge result="fail" />}
+              badge={<ResultBadge result="fail" />}
             />
           ))}
         />

@@ -25,7 +25,7 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
         <ListRow
           key={inspection.id}
           {...getRowProps(inspection)}
-          trailing={
+          badge={
             <View style={styles.badges}>
               <ResultBadge result={inspection.result} />
               {inspection.isUnsent && <UnsentBadge />}
@@ -40,4 +40,6 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
 
 export default RecentChecksCard;
 
-const styles = StyleSheet.create({badges: {alignItems: 'flex-end', gap: 4}});
+const styles = StyleSheet.create({
+  badges: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 4},
+});

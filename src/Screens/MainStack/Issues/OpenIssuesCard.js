@@ -28,7 +28,7 @@ const IssueRow = ({issue, showsAsset}) => {
           ? issue.description
           : formatDateTime(issue.reportedAt, site?.timeZone)
       }
-      trailing={<SeverityBadge severity={issue.severity} />}
+      badge={<SeverityBadge severity={issue.severity} />}
       onPress={() =>
         navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id}, {pop: true})
       }

@@ -25,7 +25,7 @@ const OpenLoanRow = ({loan, onPress}) => {
       leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, holderText, dueText)}
-      trailing={<LoanBadge state={state} />}
+      badge={<LoanBadge state={state} />}
       onPress={onPress}
     />
   );

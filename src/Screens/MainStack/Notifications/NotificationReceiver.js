@@ -1,4 +1,4 @@
-import {useContext, useEffect, useEffectEvent, useState} from 'react';
+import {useContext, useEffect, useEffectEvent} from 'react';
 import {useStore} from 'react-redux';
 import {AccountContext} from '@providers/AccountContext';
 import {
@@ -38,18 +38,13 @@ const NotificationReceiver = () => {
       openNotification({...data, refCount: Number(data.refCount)});
     }
   });
-  // The press passes through state, because a navigation made while the navigator mounts is lost.
-  const [pressedData, setPressedData] = useState(null);
   useEffect(
     () =>
-      platformServices.systemNotifications.subscribeToPresses(setPressedData),
+      platformServices.systemNotifications.subscribeToPresses(data =>
+        handlePress(data),
+      ),
     [platformServices],
   );
-  useEffect(() => {
-    if (pressedData) {
-      handlePress(pressedData);
-    }
-  }, [pressedData]);
 
   return null;
 };

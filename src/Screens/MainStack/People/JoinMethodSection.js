@@ -2,7 +2,7 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import FormField from '@components/Forms/FormField';
 import FormSection from '@components/Forms/FormSection';
-import RadioListField from './RadioListField';
+import RadioListField from '@components/Forms/RadioListField';
 import TemporaryPasswordField from './TemporaryPasswordField';
 
 const JOIN_METHODS = ['invitation', 'password'];

@@ -5,6 +5,7 @@ import {useSaveUserMutation} from '@api/organisationApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
+import RadioListField from '@components/Forms/RadioListField';
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {EMAIL_INPUT} from '@components/TextInput/keyboards';
@@ -18,7 +19,6 @@ import {
   defineRequiredText,
 } from '@utils/validation';
 import JoinMethodSection from './JoinMethodSection';
-import RadioListField from './RadioListField';
 import {generateTemporaryPassword} from './TemporaryPasswordField';
 
 const SCHEMA = object({

@@ -37,7 +37,7 @@ const UnsentItemCard = ({item}) => {
         leading={<Thumbnail mediaKey={item.mediaKey ?? asset?.photoKeys[0]} />}
         title={title}
         subtitle={joinDetails(asset?.name, formatDateTime(item.createdAtMs))}
-        trailing={
+        badge={
           <StatusBadge
             {...STATE_BADGES[state]}
             label={t(`sync.states.${state}`)}

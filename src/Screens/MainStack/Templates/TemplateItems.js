@@ -40,7 +40,7 @@ const TemplateItems = ({template: {items, needsReview, archivedAt}}) => {
             leading={<IconCircle icon={ITEM_TYPE_ICONS[item.type]} />}
             title={`${index + 1}. ${item.label}`}
             subtitle={describeAnswerType(item)}
-            trailing={item.critical && <CriticalBadge />}
+            badge={item.critical && <CriticalBadge />}
           />
         </SectionCard>
       )}

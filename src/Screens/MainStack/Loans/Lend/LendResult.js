@@ -21,7 +21,7 @@ const OutcomeRow = ({asset, entry}) => {
   return isLent(entry) ? (
     <AssetRow
       asset={asset}
-      trailing={<AssetStatusBadge status={asset.status} />}
+      badge={<AssetStatusBadge status={asset.status} />}
     />
   ) : (
     <AssetRow
@@ -34,7 +34,7 @@ const OutcomeRow = ({asset, entry}) => {
             )
           : t(`assetStatus.${asset.status}`)
       }
-      trailing={
+      badge={
         <StatusBadge fill="danger" icon="cancel" label={t('lend.notLent')} />
       }
     />

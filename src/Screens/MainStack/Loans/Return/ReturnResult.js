@@ -81,7 +81,7 @@ const ReturnResult = ({loans}) => {
           <AssetRow
             key={asset.id}
             asset={asset}
-            trailing={<AssetStatusBadge status={asset.status} />}
+            badge={<AssetStatusBadge status={asset.status} />}
           />
         ))}
       </SectionCard>

@@ -4,7 +4,7 @@ import Thumbnail from '@components/Media/Thumbnail';
 import {joinDetails} from '@utils/text';
 
 /** With `condition`, the row shows its photo and score. */
-const AssetRow = ({asset, condition, note, trailing}) => {
+const AssetRow = ({asset, condition, note, badge}) => {
   const {t} = useTranslation();
   const conditionNote =
     condition &&
@@ -17,7 +17,7 @@ const AssetRow = ({asset, condition, note, trailing}) => {
       leading={<Thumbnail mediaKey={(condition ?? asset).photoKeys[0]} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, conditionNote, note)}
-      trailing={trailing}
+      badge={badge}
     />
   );
 };

@@ -1,8 +1,12 @@
 import {View} from 'react-native';
-import FieldFrame from '@components/Forms/FieldFrame';
-import OptionRow from '@components/Forms/OptionRow';
+import FieldFrame from './FieldFrame';
+import OptionRow from './OptionRow';
 
-/** Radio buttons that each need a line of explanation. `options` are `{value, label, hint}`. */
+/**
+ * Radio buttons that each need a line of explanation.
+ * @param {{value: unknown, label: string, hint?: string, leading?: JSX.Element}[]} props.options
+ * @param [props.groupLabel] names the group for screen readers when there is no visible `label`
+ */
 const RadioListField = ({
   groupLabel,
   options,
@@ -11,10 +15,11 @@ const RadioListField = ({
   ...frameProps
 }) => (
   <FieldFrame {...frameProps}>
-    <View role="radiogroup" aria-label={groupLabel}>
+    <View role="radiogroup" aria-label={groupLabel ?? frameProps.label}>
       {options.map(option => (
         <OptionRow
           key={option.value}
+          leading={option.leading}
           title={option.label}
           subtitle={option.hint}
           isSelected={option.value === value}
