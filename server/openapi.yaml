@@ -26,6 +26,7 @@ paths:
         schema:
           type: string
           format: date
+        description: In each site's time zone.
         required: true
       - in: query
         name: teamId
@@ -83,6 +84,7 @@ paths:
         schema:
           type: string
           format: date
+        description: In each site's time zone.
         required: true
       - in: query
         name: teamId
@@ -2998,6 +3000,7 @@ paths:
         schema:
           type: string
           format: date
+        description: In each site's time zone.
         required: true
       - in: query
         name: teamId

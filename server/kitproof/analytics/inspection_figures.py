@@ -1,4 +1,5 @@
 from datetime import date
+from functools import partial
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
@@ -36,7 +37,7 @@ def count_by_week(inspections: QuerySet[Inspection], scope: Scope) -> list[dict[
         {"start_date": start_date, "passed_count": 0, "failed_count": 0, "verified_count": 0}
         for start_date in start_dates
     ]
-    week_number = scope.build_local_expression(lambda time_zone: build_week_number(start_dates, time_zone))
+    week_number = scope.calendar.build_local_expression(partial(build_week_number, start_dates))
     groups = inspections.values(week_number=week_number).annotate(
         passed_count=Count("result", filter=Q(result=InspectionResult.PASS)),
         failed_count=Count("result", filter=Q(result=InspectionResult.FAIL)),

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from kitproof.accounts.date_range_filters import DATE_VALIDATORS
+from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site, Team
 from kitproof.core.errors import RequestError
 from kitproof.core.fields import RelatedIdField
@@ -13,20 +13,16 @@ from kitproof.issues.models import Severity
 MAX_PERIOD_DAYS = 731
 
 
-class ScopeSerializer(CamelCaseSerializer):
-    start_date = serializers.DateField(validators=DATE_VALIDATORS)
-    end_date = serializers.DateField(validators=DATE_VALIDATORS, help_text="Inclusive.")
+class ScopeSerializer(DateRangeSerializer):
     site_id = RelatedIdField(Site, source="site", required=False)
     team_id = RelatedIdField(Team, source="team", required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
-        if day_count < 1:
-            raise serializers.ValidationError({"endDate": "endDate must not precede startDate."})
         if day_count > MAX_PERIOD_DAYS:
             message = f"startDate to endDate spans {day_count} days; the limit is {MAX_PERIOD_DAYS}."
             raise RequestError("period_too_long", message, field_name="endDate")
-        return attrs
+        return super().validate(attrs)
 
 
 class RateField(serializers.FloatField):

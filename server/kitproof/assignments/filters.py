@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db.models import F, Q, QuerySet
 from django_filters import rest_framework as filters
 
-from kitproof.accounts.date_range_filters import SiteDateRangeFilterSet
+from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
 from kitproof.accounts.models import User
 from kitproof.assignments.models import OPEN_STATUSES, Assignment, AssignmentStatus
 from kitproof.core.condition_filter import ConditionFilter

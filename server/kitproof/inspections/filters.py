@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
-from kitproof.accounts.date_range_filters import SiteDateRangeFilterSet
+from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
 from kitproof.core.condition_filter import ConditionFilter
 from kitproof.inspections.models import HAS_FAILED_ITEMS, NEEDS_REVIEW, Inspection, InspectionResult
 

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
 from kitproof.core.wording import format_date
 
@@ -10,10 +10,6 @@ class Period:
 
     start_date: date
     end_date: date
-
-    @property
-    def day_after_end(self) -> date:
-        return self.end_date + timedelta(days=1)
 
     @property
     def audit_values(self) -> dict[str, date]:

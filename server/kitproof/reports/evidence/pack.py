@@ -6,8 +6,8 @@ from django.db.models import Func, IntegerField, Q, QuerySet, Sum
 from django.utils import timezone
 from reportlab.platypus import Flowable, KeepTogether
 
-from kitproof.accounts.date_range_filters import build_day_boundary_filter
 from kitproof.accounts.models import User
+from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.core.errors import UnprocessableError
 from kitproof.core.wording import describe_count, describe_score
@@ -70,12 +70,12 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
 
 def select_history(reader: User, asset: Asset, period: Period) -> AssetHistory:
     """Select the inspections made in `period`, and the issues and loans that were open during it."""
+    calendar = SiteCalendar(reader.organisation_id)
 
     def build_overlap_filter(start_field: str, end_field: str) -> Q:
-        organisation_id = reader.organisation_id
-        has_started = build_day_boundary_filter(organisation_id, f"{start_field}__lt", period.day_after_end)
-        has_ended = build_day_boundary_filter(organisation_id, f"{end_field}__lt", period.start_date)
-        return Q(asset=asset) & has_started & ~has_ended
+        starts_by_end = calendar.build_end_filter(start_field, period.end_date)
+        ends_after_start = calendar.build_start_filter(end_field, period.start_date) | Q((end_field, None))
+        return Q(asset=asset) & starts_by_end & ends_after_start
 
     return AssetHistory(
         Inspection.get_visible_rows(reader).filter(build_overlap_filter("checked_at", "checked_at")),

@@ -9,7 +9,6 @@ from django.db.models import Max, Min, Q, QuerySet
 from kitproof.audit.models import AuditEntry
 from kitproof.audit.selectors import get_visible_audit_entries
 from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
-from kitproof.audit_trail.filters import build_entry_boundary_filter
 from kitproof.core.spreadsheets import escape_formula
 from kitproof.core.wording import format_instant
 from kitproof.reports.pdf.tables import Column
@@ -48,8 +47,6 @@ class AuditReport(Report):
         "About loans": Q(entity__in=["loan", "loanRequest", "loanReturn"]),
         "About assets": Q(entity="asset"),
     }
-
-    build_boundary_filter = staticmethod(build_entry_boundary_filter)
 
     def get_visible_rows(self) -> QuerySet[AuditEntry]:
         return get_visible_audit_entries(self.reader)

@@ -6,8 +6,8 @@ from typing import Any, ClassVar
 
 from django.db.models import Count, Q, QuerySet
 
-from kitproof.accounts.date_range_filters import build_day_boundary_filter
 from kitproof.accounts.models import Site, User
+from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.periods import Period
 from kitproof.reports.streaming import copy_as_csv
@@ -34,8 +34,6 @@ class Report(ABC):
     # Printed above the records of the PDF.
     pdf_note: ClassVar[str] = ""
 
-    build_boundary_filter = staticmethod(build_day_boundary_filter)
-
     @abstractmethod
     def get_visible_rows(self) -> QuerySet[Any]: ...
 
@@ -44,16 +42,12 @@ class Report(ABC):
 
     @cached_property
     def rows(self) -> QuerySet[Any]:
-        organisation_id, time_field = self.reader.organisation_id, self.ordering[0]
-        return (
-            self.get_visible_rows()
-            .filter(
-                self.build_boundary_filter(organisation_id, f"{time_field}__gte", self.period.start_date),
-                self.build_boundary_filter(organisation_id, f"{time_field}__lt", self.period.day_after_end),
-                Q(site_id=self.site.id) if self.site else Q(),
-            )
-            .order_by(*self.ordering)
+        calendar = SiteCalendar(self.reader.organisation_id)
+        period_filter = calendar.build_period_filter(
+            self.ordering[0], self.period.start_date, self.period.end_date
         )
+        site_filter = Q(site_id=self.site.id) if self.site else Q()
+        return self.get_visible_rows().filter(period_filter, site_filter).order_by(*self.ordering)
 
     def restrict_rows(self, max_row_count: int) -> int:
         """Limit `rows` to those that exist now, so that later queries agree. Return their count."""
