@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import Logo from '@components/Icons/Logo';
 import {LockContext} from '@providers/LockContext';
 import {useStyles} from '@providers/ThemeProvider';
+import ToastProvider from '@providers/ToastProvider';
 import Unlock from '@screens/auth/Unlock';
 import {useBackgroundLock} from '@session/useBackgroundLock';
 
@@ -22,7 +23,9 @@ const LockGate = ({children}) => {
       </View>
       {isLocked && (
         <View style={styles.overlay}>
-          <Unlock />
+          <ToastProvider>
+            <Unlock />
+          </ToastProvider>
         </View>
       )}
       {/* Without this, the content would show on return until the unlock screen has rendered. */}
@@ -42,7 +45,7 @@ const buildStyles = ({colors}) =>
     content: {flex: 1},
     // `display: 'none'` would destroy the native views, and with them scroll positions and a signature.
     hiddenContent: {opacity: 0, pointerEvents: 'none'},
-    // zIndex also covers a toast, which is a later sibling.
+    // zIndex also covers the app's toast, which is a later sibling, so the unlock screen has its own.
     overlay: {
       position: 'absolute',
       inset: 0,

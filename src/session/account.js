@@ -16,10 +16,7 @@ export const openAccount = async ({
   const httpClient = createUserClient({
     anonymousClient,
     credentials,
-    async onSessionEnded() {
-      await credentials.removeValue();
-      await onSessionEnded();
-    },
+    onSessionEnded: () => credentials.removeValue().finally(onSessionEnded),
   });
   const syncEngine = await openSyncEngine({
     userId,

@@ -1,7 +1,8 @@
 import {revokeSession} from '@api/sessionRequests';
-import {EXPORT_DIRECTORY} from '@constants/directories';
+import {escalateFailures} from '@sync/fallbackIssues';
 import {copyForeignBlocks} from '@sync/foreignBlocks';
 import {getOutboxSummary} from '@sync/queries/outbox';
+import {AppError} from '@utils/AppError';
 import {coalesceCalls} from '@utils/coalesceCalls';
 import {openAccount} from './account';
 import {loadStoredValue} from './storedValue';
@@ -20,7 +21,10 @@ export const createDeviceAccounts = ({
   let deviceState = null;
 
   const getActiveUserId = () => deviceState.getValue().activeUserId;
+  const getActiveAccount = () => accountsByUserId.get(getActiveUserId());
   const isSignedOut = account => account.userId !== getActiveUserId();
+  const listSignedOutAccounts = () =>
+    [...accountsByUserId.values()].filter(isSignedOut);
 
   const releaseAccount = async account => {
     // A record submitted just before sign-out may not have committed yet.
@@ -49,9 +53,7 @@ export const createDeviceAccounts = ({
 
   // A revocation that fails is repeated when the connection or the account's data next changes.
   const releaseSignedOutAccounts = coalesceCalls(() =>
-    Promise.allSettled(
-      [...accountsByUserId.values()].filter(isSignedOut).map(releaseAccount),
-    ),
+    Promise.allSettled(listSignedOutAccounts().map(releaseAccount)),
   );
 
   const shareFailures = (account, options) =>
@@ -63,13 +65,29 @@ export const createDeviceAccounts = ({
       options,
     );
 
+  // An account without tokens cannot send its failures. An escalation that fails is repeated after the next pull.
+  const escalateUnsendableFailures = coalesceCalls(async () => {
+    const reporter = getActiveAccount();
+    if (!reporter) {
+      return;
+    }
+    await Promise.allSettled(
+      listSignedOutAccounts()
+        .filter(author => !author.credentials.getValue())
+        .map(author =>
+          escalateFailures(author.syncEngine.database, reporter.syncEngine),
+        ),
+    );
+  });
+
   const watchAccount = account => {
+    account.syncEngine.subscribeToPages(escalateUnsendableFailures);
     account.syncEngine.subscribeToStatus(
       () => isSignedOut(account) && releaseSignedOutAccounts(),
     );
     account.syncEngine.database.subscribeToChanges(() => {
       if (isSignedOut(account)) {
-        const activeAccount = accountsByUserId.get(getActiveUserId());
+        const activeAccount = getActiveAccount();
         // If the copy fails, the earlier blocks stay applied, which is the safe state.
         Promise.allSettled([
           releaseSignedOutAccounts(),
@@ -85,7 +103,10 @@ export const createDeviceAccounts = ({
         userId,
         anonymousClient,
         platformServices,
-        onSessionEnded: () => userId === getActiveUserId() && onSessionEnded(),
+        onSessionEnded: () =>
+          userId === getActiveUserId()
+            ? onSessionEnded()
+            : escalateUnsendableFailures(),
       });
       accountsByUserId.set(userId, account);
       watchAccount(account);
@@ -135,12 +156,15 @@ export const createDeviceAccounts = ({
       }
     },
 
+    /** If it rejects, the user is still signed in, now and at the next launch. */
     async saveSignOut() {
-      const userId = getActiveUserId();
-      await deviceState.updateValue({activeUserId: null});
-      // An account that was never unlocked opens now, to send its outbox.
-      await getAccount(userId);
-      await platformServices.files.deleteFile(EXPORT_DIRECTORY);
+      try {
+        // An account that was never unlocked opens now, to send its outbox.
+        await getAccount(getActiveUserId());
+        await deviceState.commitValue({activeUserId: null});
+      } catch (error) {
+        throw new AppError('sign_out_failed', error.message);
+      }
     },
 
     stopAccounts: () =>

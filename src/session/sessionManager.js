@@ -5,6 +5,7 @@ import {
   createSession,
   replacePassword,
 } from '@api/sessionRequests';
+import {EXPORT_DIRECTORY} from '@constants/directories';
 import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createDeviceAccounts} from './deviceAccounts';
@@ -17,7 +18,7 @@ import {createUnlockMethods} from './unlockMethods';
  * After a launch with the lock on, `user` is null until the session is unlocked.
  */
 export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
-  const {biometrics, credentialStore, network} = platformServices;
+  const {biometrics, credentialStore, files, network} = platformServices;
   const anonymousClient = createAnonymousClient({
     apiUrl,
     httpAdapter: network.httpAdapter,
@@ -25,14 +26,20 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
   const accounts = createDeviceAccounts({
     anonymousClient,
     platformServices,
-    // Without an active account, `activateSession` is running and finds that the tokens are gone.
-    onSessionEnded: () => activeAccount && closeSession({isExpired: true}),
+    onSessionEnded: () =>
+      transitionMutex.runExclusive(async () => {
+        // The previous transition may have closed the session or replaced its tokens.
+        if (activeAccount && !activeAccount.credentials.getValue()) {
+          await expireSession();
+        }
+      }),
   });
   const signOutListeners = createListenerSet();
-  // A sign-in, an unlock and a sign-out never overlap.
+  // A sign-in, an unlock, a sign-out and an expiry never overlap.
   const transitionMutex = new Mutex();
   let activeAccount = null;
   let unsubscribeFromPages = null;
+  /** Null while no user is signed in. `activeAccount` is also null before the first unlock. */
   let lockStore = null;
   let isLocked = false;
 
@@ -79,17 +86,21 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     lockStore = null;
     isLocked = false;
     reportSession({isExpired});
-    if (previousLockStore) {
-      await accounts.saveSignOut();
-      await previousLockStore.removePassword();
-    }
+    await Promise.all([
+      previousLockStore.removePassword(),
+      files.deleteFile(EXPORT_DIRECTORY),
+    ]);
   };
+
+  // The server has refused the tokens, so the session closes even if the sign-out cannot be stored.
+  const expireSession = () =>
+    closeSession({isExpired: true}).finally(accounts.saveSignOut);
 
   const activateSession = async () => {
     const account = await accounts.openActiveAccount();
     const {credentials, syncEngine} = account;
     if (!credentials.getValue()) {
-      await closeSession({isExpired: true});
+      await expireSession();
       return;
     }
     deactivateAccount();
@@ -187,11 +198,15 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       reportSession();
     },
 
+    /** Rejects with `sign_out_failed`, and keeps the session, if the next launch would restore it. */
     async endSession() {
-      signOutListeners.notifyListeners();
-      await transitionMutex.runExclusive(() =>
-        closeSession({isExpired: false}),
-      );
+      await transitionMutex.runExclusive(async () => {
+        if (lockStore) {
+          await accounts.saveSignOut();
+          signOutListeners.notifyListeners();
+          await closeSession({isExpired: false});
+        }
+      });
       await accounts.releaseSignedOutAccounts();
     },
   };

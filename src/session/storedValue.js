@@ -11,13 +11,20 @@ export const loadStoredValue = async (
 
   return {
     getValue: () => value,
+
+    /** `changes` take effect at once, also if the write then fails. */
     updateValue(changes) {
-      const newValue = {...value, ...changes};
-      value = newValue;
-      return writeMutex.runExclusive(() =>
-        credentialStore.setItem(key, newValue),
-      );
+      value = {...value, ...changes};
+      return writeMutex.runExclusive(() => credentialStore.setItem(key, value));
     },
+
+    /** `changes` take effect only after the write has succeeded. */
+    commitValue: changes =>
+      writeMutex.runExclusive(async () => {
+        await credentialStore.setItem(key, {...value, ...changes});
+        value = {...value, ...changes};
+      }),
+
     removeValue() {
       value = null;
       return writeMutex.runExclusive(() => credentialStore.removeItem(key));

@@ -45,9 +45,14 @@ export const getOutboxEntry = async (database, id) =>
 export const listUnsentEntries = database =>
   selectEntries(database, "state IN ('pending', 'refused')");
 
-/** Returns the failures that are unsent, or sent but not yet pulled back. */
+/** Returns the failures that are unsent, or sent but not yet pulled back, and that no other user has reported. */
 export const listAppliedFailures = database =>
-  selectEntries(database, 'is_applied AND is_blocking');
+  selectEntries(database, 'is_applied AND is_blocking AND NOT is_escalated');
+
+export const markEntryEscalated = (database, id) =>
+  database.runStatement('UPDATE outbox SET is_escalated = 1 WHERE id = ?', [
+    id,
+  ]);
 
 const buildInsertion = ({
   id,
@@ -112,7 +117,10 @@ const changeEntry = (
 export const acknowledgeEntry = (database, entry) =>
   changeEntry(database, entry, {
     statements: [
-      ["UPDATE outbox SET state = 'acknowledged' WHERE id = ?", [entry.id]],
+      [
+        "UPDATE outbox SET state = 'acknowledged', is_escalated = 0 WHERE id = ?",
+        [entry.id],
+      ],
       ...entry.mediaKeys.map(key => [
         "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'held'",
         [key],

@@ -1,22 +1,6 @@
-import {v5 as deriveUuid} from 'uuid';
 import {AppError} from '@utils/AppError';
 import {isRefusal} from './failures';
-import {isBlockOverlay} from './overlays';
-
-/** The id is derived from `entry.id`, so the server stores the issue once however often it is sent. */
-const buildFallbackIssue = ({id, assetId, overlays}) => {
-  const {reason, blockedAt} = overlays.find(isBlockOverlay).patch.localBlock;
-  return {
-    id: deriveUuid(id, deriveUuid.URL),
-    url: '/issues',
-    body: {
-      assetId,
-      severity: 'critical',
-      description: reason,
-      reportedAt: blockedAt,
-    },
-  };
-};
+import {buildFallbackIssue} from './fallbackIssues';
 
 /** Posts outbox entries. An entry is sent with `recordedOffline` unless its user is waiting for the response. */
 export const createRecordDelivery = httpClient => {
@@ -70,7 +54,7 @@ export const createRecordDelivery = httpClient => {
     isAwaited: id => awaitedEntries.has(id),
     getFinalRefusal: id => finalRefusalsById.get(id),
 
-    /** Reports a critical issue for a failure that the server will not store, so that every device blocks the asset. */
+    /** Rejects if it must be repeated. */
     async reportFallbackIssue(entry) {
       try {
         await postEntry(buildFallbackIssue(entry), true);

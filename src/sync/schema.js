@@ -72,6 +72,10 @@ export const MIGRATIONS = [
     'CREATE TABLE drafts (key TEXT PRIMARY KEY, data TEXT NOT NULL, updated_at_ms INTEGER NOT NULL)',
     'CREATE TABLE metadata (key TEXT PRIMARY KEY, data TEXT NOT NULL)',
   ],
+  [
+    // `is_escalated` is 1 for an unsent failure that another user of this device has reported as an issue.
+    'ALTER TABLE outbox ADD is_escalated INTEGER NOT NULL DEFAULT 0',
+  ],
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {

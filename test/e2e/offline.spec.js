@@ -138,6 +138,25 @@ test('an unsent failure blocks the asset for the next user and is sent as its au
     .toMatchObject([{userId: staff.id}]);
 });
 
+test("the next user reports a deactivated user's unsent failure", async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await setControls(page, {isAirplaneMode: true});
+  await recordFailedCheck(page, asset, photo);
+  await admin.sendRequest(`PATCH /users/${staff.id}`, {active: false});
+  await setControls(page, {isAirplaneMode: false});
+
+  await submitCredentials(page, admin);
+
+  await expect
+    .poll(() => admin.sendRequest(`GET /assets/${asset.id}`))
+    .toMatchObject({status: 'out_of_service'});
+});
+
 test('a refused failed check can be retried but not discarded', async ({
   page,
   admin,

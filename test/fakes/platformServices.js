@@ -12,6 +12,7 @@ export const createFakeDevice = () => ({
   keychain: new Map(),
   disk: new Map(),
   isStorageFull: false,
+  isKeychainReadOnly: false,
 });
 
 const createFakeFiles = (disk, assertWritable) => {
@@ -33,6 +34,25 @@ const createFakeFiles = (disk, assertWritable) => {
   };
 };
 
+const createFakeCredentialStore = device => {
+  const assertWritable = () => {
+    if (device.isKeychainReadOnly) {
+      throw new AppError('storage_failed', 'The keychain is read-only.');
+    }
+  };
+  return {
+    getItem: async key => JSON.parse(device.keychain.get(key) ?? 'null'),
+    async setItem(key, value) {
+      assertWritable();
+      device.keychain.set(key, JSON.stringify(value));
+    },
+    async removeItem(key) {
+      assertWritable();
+      device.keychain.delete(key);
+    },
+  };
+};
+
 /** Offline by default: a test replaces `httpAdapter` to answer requests. */
 const createFakeNetwork = () => {
   const connectivityListeners = createListenerSet();
@@ -48,7 +68,7 @@ const createFakeNetwork = () => {
 };
 
 export const createFakePlatformServices = (device = createFakeDevice()) => {
-  const {keychain, disk} = device;
+  const {disk} = device;
   const urlListeners = createListenerSet();
   const assertWritable = () => {
     if (device.isStorageFull) {
@@ -64,15 +84,7 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
       takePhoto: jest.fn(async () => 'file:///camera.jpg'),
       choosePhoto: jest.fn(async () => null),
     },
-    credentialStore: {
-      getItem: async key => JSON.parse(keychain.get(key) ?? 'null'),
-      setItem: async (key, value) => {
-        keychain.set(key, JSON.stringify(value));
-      },
-      removeItem: async key => {
-        keychain.delete(key);
-      },
-    },
+    credentialStore: createFakeCredentialStore(device),
     database: createSqlJsDatabase({
       sqlJsPromise,
       assertWritable,

@@ -58,7 +58,7 @@ test('the store holds no token or password', () => {
 test('sign-out revokes the refresh token', async () => {
   await app.sessionManager.endSession();
 
-  expect(listWriteRequests()).toEqual([
+  expect(listWriteRequests()).toMatchObject([
     {url: '/auth/logout', token: 'refresh-sam'},
   ]);
 });
@@ -71,6 +71,42 @@ test('sign-out erases the tokens, address and password hash', async () => {
   );
 });
 
+test('a sign-out survives a relaunch', async () => {
+  await app.sessionManager.endSession();
+
+  app = await environment.launchApp();
+
+  expect(app.getSession().user).toBeNull();
+});
+
+test('a sign-out that the keychain cannot store is refused, and the user stays signed in', async () => {
+  environment.device.isKeychainReadOnly = true;
+
+  await expect(app.sessionManager.endSession()).rejects.toMatchObject({
+    code: 'sign_out_failed',
+  });
+
+  expect(app.getSession().user.id).toBe('sam');
+});
+
+test('a refused sign-out does not revoke the refresh token', async () => {
+  environment.device.isKeychainReadOnly = true;
+  await expect(app.sessionManager.endSession()).rejects.toThrow();
+
+  await getSyncEngine().pullChanges();
+
+  expect(listWriteRequests()).toEqual([]);
+});
+
+test('a session that the server has ended closes although the keychain is read-only', async () => {
+  environment.device.isKeychainReadOnly = true;
+  environment.server.revokedTokens = ['access-sam', 'refresh-sam'];
+
+  await getSyncEngine().pullChanges();
+
+  expect(app.getSession()).toMatchObject({user: null, isExpired: true});
+});
+
 test('unsent work is sent as its author after sign-out, before the token is revoked', async () => {
   await storeUnsentFailure();
   await app.sessionManager.endSession();
@@ -81,7 +117,7 @@ test('unsent work is sent as its author after sign-out, before the token is revo
 
   await waitFor(
     () =>
-      expect(listWriteRequests()).toEqual([
+      expect(listWriteRequests()).toMatchObject([
         {url: '/issues', token: 'access-sam'},
         {url: '/auth/logout', token: 'refresh-sam'},
       ]),

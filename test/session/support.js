@@ -13,13 +13,13 @@ export const ASSET = {
   status: 'available',
 };
 
-const SYNC_PAGE = {
-  changes: [{entity: 'asset', id: ASSET.id, version: 1, record: ASSET}],
+const buildSyncPage = assets => ({
+  changes: assets.map(record => ({entity: 'asset', id: record.id, record})),
   cursor: 'cursor-1',
   epoch: 'epoch-1',
   hasMore: false,
   fullPullRowCount: null,
-};
+});
 
 const throwHttpError = (status, code) => {
   throw Object.assign(new Error(code), {
@@ -33,6 +33,8 @@ const createFakeServer = () => {
     isOnline: true,
     acceptsRecords: true,
     password: PASSWORD,
+    assets: [ASSET],
+    revokedTokens: [],
     requests: [],
   };
 
@@ -52,7 +54,7 @@ const createFakeServer = () => {
       server.acceptsRecords
         ? {id: clientId}
         : throwHttpError(503, 'service_unavailable'),
-    '/sync': () => SYNC_PAGE,
+    '/sync': () => buildSyncPage(server.assets),
   };
 
   server.httpAdapter = async config => {
@@ -60,11 +62,12 @@ const createFakeServer = () => {
       throw new Error('Network Error');
     }
     const body = JSON.parse(config.data ?? '{}');
+    const token = config.accessToken ?? body.refresh;
+    if (server.revokedTokens.includes(token)) {
+      throwHttpError(401, 'session_ended');
+    }
     const data = handlersByUrl[config.url](body);
-    server.requests.push({
-      url: config.url,
-      token: config.accessToken ?? body.refresh,
-    });
+    server.requests.push({url: config.url, token, body});
     return {status: 200, data, config};
   };
   return server;

@@ -1,3 +1,5 @@
+import {openLocalDatabase} from '@sync/localDatabase';
+import {listAppliedFailures} from '@sync/outboxStore';
 import {migrateSchema, MIGRATIONS} from '@sync/schema';
 import {createFakePlatformServices} from '../fakes/platformServices';
 
@@ -41,4 +43,22 @@ test('a database from a newer app is refused', async () => {
   await expect(
     migrateSchema(await openMigratedConnection(), []),
   ).rejects.toThrow('this app supports up to 0');
+});
+
+test('an unsent failure in a database of version 1 is still listed', async () => {
+  const databaseService = createFakePlatformServices().database;
+  const connection = await databaseService.openConnection('user-sam');
+  await migrateSchema(connection, MIGRATIONS.slice(0, 1));
+  await connection.executeBatch([
+    [
+      `INSERT INTO outbox (id, kind, url, body, media_keys, overlays, is_blocking, created_at_ms)
+       VALUES ('failure', 'inspection', '/inspections', '{}', '[]', '[]', 1, 0)`,
+    ],
+  ]);
+
+  const database = await openLocalDatabase(databaseService, 'sam');
+
+  expect(await listAppliedFailures(database)).toMatchObject([
+    {id: 'failure', state: 'pending'},
+  ]);
 });

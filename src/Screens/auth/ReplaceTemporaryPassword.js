@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useServerForm} from '@components/Forms/useServerForm';
 import {useSessionManager} from '@providers/RuntimeContext';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
@@ -10,10 +11,11 @@ import PasswordChangeFields, {
 
 const ReplaceTemporaryPassword = () => {
   const {t} = useTranslation();
-  const {changePassword, endSession} = useSessionManager();
+  const sessionManager = useSessionManager();
+  const [endSession] = useAsyncAction(sessionManager.endSession);
   const form = useServerForm({
     ...PASSWORD_CHANGE_FORM,
-    onSubmit: changePassword,
+    onSubmit: sessionManager.changePassword,
   });
 
   return (

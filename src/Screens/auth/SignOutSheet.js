@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useSessionManager} from '@providers/RuntimeContext';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
 const SignOutSheet = sheetProps => {
   const {t} = useTranslation();
-  const {endSession} = useSessionManager();
+  const [endSession] = useAsyncAction(useSessionManager().endSession);
   return (
     <ConfirmSheet
       {...sheetProps}

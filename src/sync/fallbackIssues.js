@@ -1,0 +1,63 @@
+/** A fallback issue is a critical issue that makes every device block the asset of a failure that the server lacks. */
+import {v5 as deriveUuid} from 'uuid';
+import {MAX_TEXT_LENGTH} from '@constants/limits';
+import i18n from '@translations/i18n';
+import {
+  getOutboxEntry,
+  insertEntries,
+  listAppliedFailures,
+  markEntryEscalated,
+} from './outboxStore';
+import {isBlockOverlay} from './overlays';
+import {getRecord} from './queries/records';
+
+const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {
+  const blockOverlay = overlays.find(isBlockOverlay);
+  const {reason, blockedAt} = blockOverlay.patch.localBlock;
+  const description = footnote ? `${reason}\n${footnote}` : reason;
+  return {
+    // A derived id makes the server store the issue once, however often it is built and sent.
+    id: deriveUuid(uuidName, deriveUuid.URL),
+    kind: 'issue',
+    assetId,
+    url: '/issues',
+    body: {
+      assetId,
+      severity: 'critical',
+      description: description.slice(0, MAX_TEXT_LENGTH),
+      reportedAt: blockedAt,
+    },
+    overlays: [blockOverlay],
+  };
+};
+
+/** Returns the issue that the author of `failure` reports when the server refuses it. */
+export const buildFallbackIssue = failure =>
+  buildIssueEntry(failure, {uuidName: failure.id});
+
+const queueEscalatedIssue = async (failure, {database, outbox}) => {
+  const issue = buildIssueEntry(failure, {
+    // The server refuses a `clientId` that another user has sent.
+    uuidName: `${failure.id} ${database.userId}`,
+    footnote: i18n.t('issues.escalatedFootnote'),
+  });
+  if (!(await getOutboxEntry(database, issue.id))) {
+    await insertEntries(database, [issue]);
+    outbox.sendUnsentWork();
+  }
+};
+
+/**
+ * Queues a fallback issue in the outbox of `reporterEngine` for each pending failure in `authorDatabase`.
+ * The failure itself stays in its author's outbox.
+ */
+export const escalateFailures = async (authorDatabase, reporterEngine) => {
+  const failures = await listAppliedFailures(authorDatabase);
+  for (const failure of failures.filter(({state}) => state === 'pending')) {
+    // A reporter from another organisation does not have the asset, and must not receive the reason.
+    if (await getRecord(reporterEngine.database, 'asset', failure.assetId)) {
+      await queueEscalatedIssue(failure, reporterEngine);
+      await markEntryEscalated(authorDatabase, failure.id);
+    }
+  }
+};
