@@ -617,7 +617,7 @@ paths:
   /assets/labels.pdf:
     get:
       operationId: assets_labels.pdf_retrieve
-      description: 'Return A4 sheets of QR labels for the assets in service: all of
+      description: 'Return A4 sheets of QR labels for the unarchived assets: all of
         them, one site''s, or one.'
       parameters:
       - in: query

@@ -8,7 +8,7 @@ from django.utils import timezone
 from demo.context import Demo
 from kitproof.assessment.analysis import Assessment
 from kitproof.assessment.findings import DamageKind, Extent, Finding
-from kitproof.assessment.notes import write_notes
+from kitproof.assessment.notes import build_notes
 from kitproof.assets.models import Asset
 
 NEW_SCORE, GOOD_SCORE, FAIR_SCORE, POOR_SCORE = 5, 4, 3, 2
@@ -38,4 +38,4 @@ def build_condition(asset: Asset, score: int) -> dict[str, Any]:
         has_references=True,
         unaligned_photo_indexes=[],
     )
-    return {"score": score, "aiScore": assessment.score, "notes": write_notes(assessment)}
+    return {"score": score, "aiScore": assessment.score, "notes": build_notes(assessment)}

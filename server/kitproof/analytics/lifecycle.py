@@ -13,6 +13,7 @@ from kitproof.analytics.scope import Scope
 from kitproof.analytics.weeks import WEEK, list_week_start_dates
 from kitproof.assets.models import Asset
 from kitproof.core.times import get_start_of_day
+from kitproof.loans.models import LoanReturn
 
 MAX_CONDITION_COUNT = 20
 USAGE_WEEK_COUNT = 10
@@ -20,12 +21,11 @@ USAGE_WEEK_COUNT = 10
 
 def list_conditions(asset: Asset) -> list[dict[str, Any]]:
     """Return the latest final scores of inspections, handovers and returns, oldest first."""
-    inspections = asset.inspections.order_by("-checked_at")
-    loans = asset.loans.order_by("-out_at")
+    loan_returns = LoanReturn.get_organisation_rows(asset.organisation_id).filter(loan__asset=asset)
     sources = [
-        inspections.values_list("checked_at", "ai_condition__score"),
-        loans.values_list("out_at", "out_condition__score"),
-        loans.filter(return_condition__isnull=False).values_list("returned_at", "return_condition__score"),
+        asset.inspections.order_by("-checked_at").values_list("checked_at", "ai_condition__score"),
+        asset.loans.order_by("-out_at").values_list("out_at", "out_condition__score"),
+        loan_returns.order_by("-returned_at").values_list("returned_at", "condition__score"),
     ]
     conditions = [
         {"assessed_at": assessed_at, "score": score}

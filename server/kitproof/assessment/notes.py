@@ -28,7 +28,7 @@ REGION_PHRASES = [
 ]
 
 
-def write_notes(assessment: Assessment) -> str:
+def build_notes(assessment: Assessment) -> str:
     observations = [describe_finding(finding, assessment.photo_count) for finding in assessment.findings]
     sentences = [
         *(observations or [describe_no_findings(assessment)]),

@@ -15,6 +15,7 @@ from kitproof.core.models import SharedEntity
 MAX_ASSET_TAG_LENGTH = 40
 MAX_REFERENCE_PHOTO_COUNT = 5
 MAX_INTERVAL_DAYS = 3650
+UNSERVICEABLE_SCORE = 1
 SEARCH_FIELDS = ["name", "asset_tag", "serial"]
 
 

@@ -2,10 +2,12 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID
 
 from kitproof.accounts.models import Site, User
 from kitproof.audit.models import AuditEntry
 from kitproof.audit.selectors import parse_visible_payload
+from kitproof.audit_trail.actors import get_visible_actor_id
 from kitproof.audit_trail.changes import Change, ChangeFormatter, convert_to_list
 from kitproof.audit_trail.fields import LABELS_BY_VALUE_TYPE, ValueType
 from kitproof.audit_trail.names import REFERENCED_ENTITIES, REMOVED_NAME, load_names
@@ -22,6 +24,7 @@ class DescribedEntry:
     after: dict[str, Any] | None
     is_erased: bool
     time_zone: str
+    actor_id: UUID | None
     actor_name: str
     sentence: str
     changes: list[Change]
@@ -35,7 +38,7 @@ def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntr
     names_by_id |= {str(site_id): name for site_id, name, _ in sites}
     time_zones = {site_id: time_zone for site_id, _, time_zone in sites}
     return [
-        describe_entry(entry, payload, names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE))
+        describe_entry(entry, reader, payload, names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE))
         for entry, payload in zip(entries, payloads, strict=True)
     ]
 
@@ -58,10 +61,11 @@ def find_references(payloads: list[dict[str, Any]]) -> Iterator[tuple[str, Any]]
 
 
 def describe_entry(
-    entry: Any, payload: dict[str, Any], names_by_id: dict[str, str], time_zone: str
+    entry: Any, reader: User, payload: dict[str, Any], names_by_id: dict[str, str], time_zone: str
 ) -> DescribedEntry:
     values = payload["after"] or payload["before"] or {}
-    actor_name = names_by_id.get(str(entry.actor_id), REMOVED_NAME) if entry.actor_id else SYSTEM_ACTOR_NAME
+    actor_id = get_visible_actor_id(entry, reader)
+    actor_name = names_by_id.get(str(actor_id), REMOVED_NAME) if actor_id else SYSTEM_ACTOR_NAME
     # A deleted row is named by its payload.
     payload_name = values.get("name") or names_by_id.get(values.get("userId", ""), REMOVED_NAME)
     # The actor did not choose to create a recurring assignment: it followed from their record.
@@ -72,6 +76,7 @@ def describe_entry(
         after=payload["after"],
         is_erased=entry.payload_content is None,
         time_zone=time_zone,
+        actor_id=actor_id,
         actor_name=actor_name,
         sentence=build_sentence(
             entity=entry.entity,

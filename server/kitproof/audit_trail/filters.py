@@ -1,7 +1,11 @@
-from django.db.models import Q
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
+from kitproof.audit.models import AuditEntry
+from kitproof.audit_trail.actors import filter_by_visible_actor
 from kitproof.core.condition_filter import ConditionFilter
 
 # Entries that only accompany another entry about the same event.
@@ -19,10 +23,13 @@ class TextListFilter(filters.BaseInFilter, filters.CharFilter):
 class AuditEntryFilterSet(SiteDateRangeFilterSet):
     date_field_name = "at"
 
-    actor_id = filters.UUIDFilter()
+    actor_id = filters.UUIDFilter(method="filter_actor")
     asset_id = filters.UUIDFilter()
     entity = TextListFilter()
     entity_id = filters.UUIDFilter()
     is_secondary = ConditionFilter(
         IS_SECONDARY, help_text="Only accompanies another entry, as an upload does."
     )
+
+    def filter_actor(self, entries: QuerySet[AuditEntry], name: str, actor_id: UUID) -> QuerySet[AuditEntry]:
+        return filter_by_visible_actor(entries, actor_id, self.request.user)

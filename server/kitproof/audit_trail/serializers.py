@@ -20,7 +20,7 @@ class AuditEntrySerializer(CamelCaseSerializer, AttributeSerializer):
     id = serializers.UUIDField(source="entry.id")
     org_id = serializers.UUIDField(source="entry.organisation_id")
     sequence = serializers.IntegerField(source="entry.sequence")
-    actor_id = serializers.UUIDField(source="entry.actor_id", allow_null=True)
+    actor_id = serializers.UUIDField(allow_null=True)
     entity = serializers.CharField(source="entry.entity")
     entity_id = serializers.UUIDField(source="entry.entity_id")
     action = serializers.CharField(source="entry.action")

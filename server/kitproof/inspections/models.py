@@ -3,7 +3,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from kitproof.accounts.models import Site, User
-from kitproof.assets.models import Asset
+from kitproof.assets.models import UNSERVICEABLE_SCORE, Asset
 from kitproof.assignments.models import Assignment
 from kitproof.checklists.models import Template
 from kitproof.core.models import FieldRecord, SharedEntity
@@ -82,6 +82,11 @@ class Inspection(SharedEntity, FieldRecord):
                 name="inspection_review_index",
             ),
         ]
+
+    @property
+    def is_blocking(self) -> bool:
+        """Whether the inspection opens a blocking issue. A pass does if its score is Unserviceable."""
+        return self.result == InspectionResult.FAIL or self.ai_condition["score"] == UNSERVICEABLE_SCORE
 
     @property
     def needs_review(self) -> bool:

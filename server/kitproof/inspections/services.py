@@ -1,28 +1,25 @@
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q
-
 from kitproof.accounts.models import User
+from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
 from kitproof.assets.status import record_condition, register_history
-from kitproof.assignments.lifecycle import complete_assignments
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.recurring import reconcile_assignments
-from kitproof.assignments.selectors import get_open_assignments
 from kitproof.checklists.models import Template
 from kitproof.checklists.selectors import get_template_version
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.models import RecordFlag
-from kitproof.core.times import DEVICE_CLOCK_TOLERANCE, is_device_clock_ahead
 from kitproof.inspections.answers import match_answers
 from kitproof.inspections.geofence import Position, compute_distance_m, is_location_verified
-from kitproof.inspections.models import Inspection, InspectionResult
+from kitproof.inspections.models import Inspection
 from kitproof.inspections.results import AnsweredItem, compute_result
+from kitproof.inspections.scheduling import update_schedule
 from kitproof.issues.models import Severity
-from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, UNSERVICEABLE_SCORE, open_issue
+from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
 from kitproof.writes.transaction import Write, begin_write
@@ -73,13 +70,11 @@ def submit_inspection(
             recorded_offline=recorded_offline,
         )
         if position:
-            inspection.lat, inspection.lng, inspection.accuracy_m = (
-                position.lat,
-                position.lng,
-                position.accuracy_m,
-            )
+            inspection.lat = position.lat
+            inspection.lng = position.lng
+            inspection.accuracy_m = position.accuracy_m
             inspection.distance_m = compute_distance_m(position, asset.site)
-        inspection.flags = compute_flags(inspection, answered_items)
+        inspection.flags = compute_inspection_flags(inspection, answered_items)
         store_inspection(write, inspection, answered_items, template_name=checklist.name)
     return inspection
 
@@ -87,7 +82,7 @@ def submit_inspection(
 def store_inspection(
     write: Write, inspection: Inspection, answered_items: list[AnsweredItem], *, template_name: str
 ) -> None:
-    if not (inspection.recorded_offline or is_blocking(inspection)):
+    if not (inspection.recorded_offline or inspection.is_blocking):
         validate_online_pass(inspection)
     write.create_row(inspection, action="submitted")
     keys = [*inspection.photo_keys, *(key for answer in inspection.answers for key in answer["photoKeys"])]
@@ -95,34 +90,14 @@ def store_inspection(
         write, inspection, keys, author=inspection.author, kind=MediaKind.EVIDENCE, field_name="photoKeys"
     )
     register_history(write, inspection.asset)
-    update_last_check(write, inspection, template_name)
+    update_schedule(write, inspection, template_name=template_name)
     record_condition(
         write, inspection.asset, score=inspection.ai_condition["score"], assessed_at=inspection.checked_at
     )
-    complete_assignments(
-        write,
-        find_satisfied_assignments(inspection),
-        inspection_id=inspection.id,
-        completed_by=inspection.author,
-        completed_at=inspection.checked_at,
-        template_version=inspection.template_version,
-    )
-    if is_blocking(inspection):
+    if inspection.is_blocking:
         open_blocking_issue(write, inspection, answered_items)
     else:
         reconcile_assignments(write, [inspection.asset], is_routine=True)
-
-
-def find_satisfied_assignments(inspection: Inspection) -> list[Assignment]:
-    """Return the open assignments of the asset and template that existed when the check was made."""
-    clock_tolerance = timedelta() if inspection.recorded_offline else DEVICE_CLOCK_TOLERANCE
-    return list(
-        get_open_assignments(inspection.organisation_id).filter(
-            Q(created_at__lte=inspection.checked_at + clock_tolerance) | Q(pk=inspection.assignment_id),
-            asset=inspection.asset,
-            template=inspection.template,
-        )
-    )
 
 
 def review_inspection(*, actor: User, inspection: Inspection) -> Inspection:
@@ -139,12 +114,6 @@ def review_inspection(*, actor: User, inspection: Inspection) -> Inspection:
     return inspection
 
 
-def is_blocking(inspection: Inspection) -> bool:
-    return (
-        inspection.result == InspectionResult.FAIL or inspection.ai_condition["score"] == UNSERVICEABLE_SCORE
-    )
-
-
 def validate_online_pass(inspection: Inspection) -> None:
     """These rules apply only while the user can correct the record. Otherwise it is stored and flagged."""
     if inspection.asset.archived_at:
@@ -154,7 +123,7 @@ def validate_online_pass(inspection: Inspection) -> None:
         raise RequestError("location_reason_required", message, field_name="locationReason")
 
 
-def compute_flags(inspection: Inspection, answered_items: list[AnsweredItem]) -> list[str]:
+def compute_inspection_flags(inspection: Inspection, answered_items: list[AnsweredItem]) -> list[str]:
     assignment = inspection.assignment
     expected_version = (
         assignment.template_version if assignment and assignment.started_at else inspection.template.version
@@ -164,40 +133,13 @@ def compute_flags(inspection: Inspection, answered_items: list[AnsweredItem]) ->
         RecordFlag.CRITICAL_ITEM_NOT_APPLICABLE: any(
             answered.item["critical"] and answered.is_not_applicable for answered in answered_items
         ),
-        RecordFlag.DEVICE_CLOCK_AHEAD: is_device_clock_ahead(inspection.submitted_at, inspection.received_at),
-        RecordFlag.ASSET_ARCHIVED: inspection.asset.archived_at is not None,
         RecordFlag.ASSIGNMENT_CLOSED: assignment is not None and not assignment.is_open,
         RecordFlag.TEMPLATE_OUTDATED: inspection.template_version < expected_version,
     }
-    return [flag for flag, applies in conditions.items() if applies]
-
-
-def update_last_check(write: Write, inspection: Inspection, template_name: str) -> None:
-    """A record that arrives late never moves `last_check_at` or `next_due_at` backwards."""
-    asset = inspection.asset
-    if asset.last_check_at and inspection.checked_at < asset.last_check_at:
-        return
-    precedes_repair = (
-        asset.returned_to_service_at is not None and inspection.checked_at < asset.returned_to_service_at
+    record_flags = compute_record_flags(
+        inspection.asset, device_time=inspection.submitted_at, received_at=inspection.received_at
     )
-    # A one-off check with another checklist does not stand in for the asset's recurring check.
-    uses_other_template = inspection.template_id != asset.template_id
-    keeps_due_date = is_blocking(inspection) or precedes_repair or uses_other_template
-    write.update_row(
-        asset,
-        action="checked",
-        last_check_at=inspection.checked_at,
-        next_due_at=asset.next_due_at
-        if keeps_due_date
-        else inspection.checked_at + timedelta(days=asset.interval_days),
-        last_check={
-            "inspectionId": str(inspection.id),
-            "userId": str(inspection.author_id),
-            "templateName": template_name,
-            "result": inspection.result,
-            "locationVerified": inspection.location_verified,
-        },
-    )
+    return [*(flag for flag, applies in conditions.items() if applies), *record_flags]
 
 
 def open_blocking_issue(write: Write, inspection: Inspection, answered_items: list[AnsweredItem]) -> None:

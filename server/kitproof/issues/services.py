@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
 from kitproof.assets.status import (
     has_unresolved_blocking_issue,
@@ -12,7 +13,6 @@ from kitproof.assets.status import (
     schedule_recheck,
 )
 from kitproof.core.errors import ConflictError
-from kitproof.core.models import RecordFlag
 from kitproof.issues.models import Issue, IssueStatus, Severity
 from kitproof.issues.signals import issue_opened
 from kitproof.media.models import MediaKind
@@ -20,7 +20,6 @@ from kitproof.media.services import link_media
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write, begin_write
 
-UNSERVICEABLE_SCORE = 1
 UNSERVICEABLE_DESCRIPTION = "Condition scored 1 of 5, Unserviceable"
 
 
@@ -44,12 +43,14 @@ def report_issue(
             severity=severity,
             description=description,
             photo_keys=list(photo_keys),
-            reported_at=min(reported_at or write.now, write.now),
+            reported_at=reported_at or write.now,
             recorded_offline=recorded_offline,
         )
 
 
-def open_issue(write: Write, *, asset: Asset, author: User, severity: str, **fields: Any) -> Issue:
+def open_issue(
+    write: Write, *, asset: Asset, author: User, severity: str, reported_at: datetime, **fields: Any
+) -> Issue:
     """Store an issue for `asset`, which was read under the lock. Critical severity blocks the asset."""
     issue = Issue(
         organisation_id=write.organisation_id,
@@ -58,8 +59,9 @@ def open_issue(write: Write, *, asset: Asset, author: User, severity: str, **fie
         author=author,
         severity=severity,
         is_blocking=severity == Severity.CRITICAL,
+        reported_at=min(reported_at, write.now),
         received_at=write.now,
-        flags=[RecordFlag.ASSET_ARCHIVED] if asset.archived_at else [],
+        flags=compute_record_flags(asset, device_time=reported_at, received_at=write.now),
         **fields,
     )
     write.create_row(issue)

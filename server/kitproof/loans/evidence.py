@@ -6,10 +6,11 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.assets.status import record_condition, refresh_asset_status, register_history
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
-from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, UNSERVICEABLE_SCORE, open_issue
+from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media

@@ -3,10 +3,9 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
-from kitproof.core.models import RecordFlag
-from kitproof.core.times import is_device_clock_ahead
 from kitproof.loans import messages
 from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
 from kitproof.loans.loan_requests import close_requests, find_open_request
@@ -58,7 +57,7 @@ def lend_asset(
         loan.issued_by = actor if actor.is_supervisor else get_approver(loan)
         loan.conflict_reason = find_conflict_reason(loan)
         loan.has_conflict = bool(loan.conflict_reason)
-        loan.flags = compute_flags(loan, device_time=out_at)
+        loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
         store_loan(write, loan)
         if open_request:
             close_requests(write, [open_request], LoanRequestStatus.FULFILLED)
@@ -101,14 +100,6 @@ def is_approval_closed(loan: Loan) -> bool:
     if request and request.status == LoanRequestStatus.EXPIRED:
         return not (loan.recorded_offline and loan.out_at <= request.due_at)
     return request is not None and request.status == LoanRequestStatus.CANCELLED
-
-
-def compute_flags(loan: Loan, *, device_time: datetime) -> list[str]:
-    conditions = {
-        RecordFlag.DEVICE_CLOCK_AHEAD: is_device_clock_ahead(device_time, loan.received_at),
-        RecordFlag.ASSET_ARCHIVED: loan.asset.archived_at is not None,
-    }
-    return [flag for flag, applies in conditions.items() if applies]
 
 
 def validate_online_loan(loan: Loan) -> None:

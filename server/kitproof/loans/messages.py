@@ -3,7 +3,8 @@
 from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
-from kitproof.assets.models import Asset
+from kitproof.assets.status import has_unresolved_blocking_issue
+from kitproof.assets.wording import describe_asset
 from kitproof.core.times import format_local_time
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.models import NotificationKind
@@ -22,10 +23,6 @@ CONFLICT_BODIES: dict[str, str] = {
     ConflictReason.BORROWER_INACTIVE: "{asset} was lent to someone whose account is deactivated.",
     ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is no longer open.",
 }
-
-
-def describe_asset(asset: Asset) -> str:
-    return f"{asset.name} ({asset.asset_tag})"
 
 
 def format_due_time(row: Loan | LoanRequest) -> str:
@@ -91,7 +88,8 @@ def build_unsafe_message(loan: Loan, cause_id: UUID) -> Message:
 
 
 def build_conflict_messages(loan: Loan) -> list[Message]:
-    is_unsafe = loan.conflict_reason == ConflictReason.ASSET_OUT_OF_SERVICE
+    # `conflict_reason` is not enough, because an archived asset can have a blocking issue too.
+    is_unsafe = has_unresolved_blocking_issue(loan.asset)
     supervisor_message = Message(
         recipient_ids=get_supervisor_ids(loan.organisation_id),
         kind=NotificationKind.LOAN_DUE,

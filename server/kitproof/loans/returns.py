@@ -3,10 +3,9 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.assets.flags import compute_record_flags
+from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.core.errors import ConflictError
-from kitproof.core.models import RecordFlag
-from kitproof.core.times import is_device_clock_ahead
-from kitproof.issues.services import UNSERVICEABLE_SCORE
 from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
 from kitproof.notifications.inbox import dismiss_notifications
@@ -43,7 +42,7 @@ def return_loan(
             is_duplicate=loan.returned_at is not None,
             received_at=write.now,
             recorded_offline=recorded_offline,
-            flags=[RecordFlag.DEVICE_CLOCK_AHEAD] if is_device_clock_ahead(returned_at, write.now) else [],
+            flags=compute_record_flags(loan.asset, device_time=returned_at, received_at=write.now),
         )
         store_return(write, loan_return)
     return loan

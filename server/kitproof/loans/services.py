@@ -11,6 +11,7 @@ from kitproof.core.errors import ConflictError, RequestError
 from kitproof.issues.models import Issue
 from kitproof.loans import messages
 from kitproof.loans.models import Loan, LoanStatus
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
 from kitproof.writes.transaction import Write, begin_write
@@ -59,6 +60,7 @@ def settle_conflict(*, actor: User, loan: Loan, kept_loan: Loan | None, note: st
         closed_loans = [other for other in loan.asset.loans.filter(returned_at=None) if other != kept_loan]
         # The closures come first, because `loan_open_unique` is checked per statement.
         write.update_rows([(closed_loan, closure) for closed_loan in closed_loans], action="settled")
+        dismiss_notifications(write, [closed_loan.id for closed_loan in closed_loans])
         if kept_loan:
             write.update_row(kept_loan, action="settled", **settlement)
         refresh_asset_status(write, loan.asset)
@@ -74,10 +76,10 @@ def reload_open_loan(write: Write, loan: Loan) -> Loan:
 
 def mark_overdue_loans() -> None:
     due_loans = Loan.unscoped.filter(status=LoanStatus.ACTIVE, due_at__lt=timezone.now())
-    process_in_batches(due_loans.select_related("asset", "site"), mark_overdue)
+    process_in_batches(due_loans.select_related("asset", "site"), mark_batch_overdue)
 
 
-def mark_overdue(write: Write, loans: list[Loan]) -> None:
+def mark_batch_overdue(write: Write, loans: list[Loan]) -> None:
     write.update_rows(((loan, {"status": LoanStatus.OVERDUE}) for loan in loans), action="marked_overdue")
     # One call, so that each recipient's notifications can be pushed as one summary.
     send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])

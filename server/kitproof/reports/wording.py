@@ -4,15 +4,10 @@ from datetime import datetime
 from typing import Any
 
 from kitproof.accounts.models import Site, User
-from kitproof.assets.models import Asset
 from kitproof.core.wording import describe_choice, describe_score, format_instant, join_lines
 from kitproof.reports.pdf.text import AlertText
 
 ALERT_CHOICES = {"critical", "fail", "open", "out_of_service", "overdue"}
-
-
-def describe_asset(asset: Asset) -> str:
-    return f"{asset.name} ({asset.asset_tag})"
 
 
 def describe_state(value: str) -> str:

@@ -7,7 +7,7 @@ from kitproof.assets.models import Asset
 from kitproof.core.errors import RequestError
 from kitproof.media.images import STORED_MAX_EDGE_PX, decode_image
 from kitproof.media.models import Media
-from kitproof.media.storage import get_media_storage
+from kitproof.media.storage import STORAGE_ERRORS, get_media_storage
 from kitproof.vision.engine.features import encode_features, extract_features
 from kitproof.vision.engine.shortlist import build_shortlist_vector
 from kitproof.vision.models import EMBEDDING_VERSION, ReferenceEmbedding
@@ -26,7 +26,7 @@ def store_missing_embeddings(asset_id: UUID) -> None:
     for media in photos.exclude(uploaded_at=None).exclude(pk__in=embedded_keys):
         try:
             store_embedding(asset, media)
-        except (OSError, RequestError):
+        except (*STORAGE_ERRORS, RequestError):
             logger.exception("The file of reference photo %s is missing or unreadable.", media.id)
 
 

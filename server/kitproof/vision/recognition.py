@@ -28,13 +28,13 @@ class Candidate:
 
 def recognise_photo(*, organisation_id: UUID, photo: UploadedFile) -> list[Candidate]:
     image = decode_upload(photo, max_edge_px=STORED_MAX_EDGE_PX, field_name="photo")
-    if labelled_assets := find_labelled_assets(organisation_id, image):
-        # An archived asset's label gives no candidate: appearance alone could offer a usable look-alike.
-        candidates = [
-            Candidate(asset.id, LABEL_CONFIDENCE) for asset in labelled_assets if not asset.archived_at
-        ]
-    else:
-        candidates = match_appearance(organisation_id, extract_features(image))
+    labelled_assets = find_labelled_assets(organisation_id, image)
+    if not labelled_assets:
+        return match_appearance(organisation_id, extract_features(image))[:MAX_CANDIDATE_COUNT]
+    # A usable look-alike or adjacent asset must not be offered in place of an archived one.
+    if labelled_assets[0].archived_at:
+        return []
+    candidates = [Candidate(asset.id, LABEL_CONFIDENCE) for asset in labelled_assets if not asset.archived_at]
     return candidates[:MAX_CANDIDATE_COUNT]
 
 

@@ -18,7 +18,7 @@ def get_current_embeddings(organisation_id: UUID) -> QuerySet[ReferenceEmbedding
 
 
 def get_assets_lacking_embeddings() -> QuerySet[Asset]:
-    """Return the assets in service, of any organisation, with a reference photo that is not embedded."""
+    """Return the unarchived assets, of any organisation, with a reference photo that is not embedded."""
     embeddings = ReferenceEmbedding.unscoped.filter(asset=OuterRef("pk"), version=EMBEDDING_VERSION)
     return Asset.unscoped.filter(archived_at=None).exclude(
         photo_keys__contained_by=ArraySubquery(embeddings.values("media_id"))
@@ -33,7 +33,7 @@ def list_assets_to_label(*, user: User, site: Site | None = None, asset: Asset |
         assets = assets.filter(pk=asset.pk)
     asset_count = assets.count()
     if asset_count == 0:
-        raise UnprocessableError("no_assets_to_label", "No asset in service matches siteId and assetId.")
+        raise UnprocessableError("no_assets_to_label", "No unarchived asset matches siteId and assetId.")
     if asset_count > MAX_LABEL_COUNT:
         raise TooLargeError("too_many_labels", f"{asset_count} assets match; the limit is {MAX_LABEL_COUNT}.")
     return list(assets.order_by("asset_tag"))

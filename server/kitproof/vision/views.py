@@ -51,6 +51,6 @@ class LabelSheetView(FileViewMixin, BaseView):
 
     @extend_schema(parameters=[serializers.LabelQuerySerializer], responses=PDF_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
-        """Return A4 sheets of QR labels for the assets in service: all of them, one site's, or one."""
+        """Return A4 sheets of QR labels for the unarchived assets: all of them, one site's, or one."""
         assets = list_assets_to_label(user=self.user, **self.validate_query(serializers.LabelQuerySerializer))
         return build_pdf_response(render_label_sheets(assets), "labels")

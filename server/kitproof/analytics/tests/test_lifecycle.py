@@ -1,5 +1,5 @@
 from kitproof.analytics.tests.history import record_inspection, record_loan
-from kitproof.loans.tests.factories import build_condition
+from kitproof.loans.tests.factories import build_condition, create_returned_loan
 from tests.tenant import create_client
 
 
@@ -19,6 +19,13 @@ def test_conditions_merge_inspections_handovers_and_returns(tenant, asset):
         {"assessedAt": "2026-10-03T09:00:00Z", "score": 3},
         {"assessedAt": "2026-10-04T09:00:00Z", "score": 2},
     ]
+
+
+def test_conditions_include_a_second_return_of_one_loan(tenant, asset):
+    record_loan(tenant, asset, "2026-10-02 09:00", "2026-10-04 09:00")
+    create_returned_loan(tenant, asset.loans.get(), return_condition=build_condition(1))
+
+    assert [condition["score"] for condition in fetch_lifecycle(tenant, asset)["conditions"]] == [4, 4, 1]
 
 
 def test_conditions_are_limited_to_the_latest_twenty(tenant, asset):

@@ -15,21 +15,21 @@ RUST_COLOUR = (150, 72, 30)
 
 def draw_item(paint=BLUE_PAINT, background="gainsboro", seed=1):
     photo = Image.new("RGB", PHOTO_SIZE, background)
-    pen = ImageDraw.Draw(photo)
-    pen.rounded_rectangle((110, 70, 530, 410), 24, paint)
+    drawing = ImageDraw.Draw(photo)
+    drawing.rounded_rectangle((110, 70, 530, 410), 24, paint)
     generator = np.random.default_rng(seed)
     for left in range(130, 500, 48):
         for top in range(84, 380, 54):
             position = tuple(generator.integers(0, 14, 2) + np.array([left, top]))
             symbol = generator.choice(list("ABEFGKMPRSWXYZ234578&%"))
-            pen.text(position, symbol, generator.choice(["white", "navy"]), font_size=30, stroke_width=1)
+            drawing.text(position, symbol, generator.choice(["white", "navy"]), font_size=30, stroke_width=1)
     return photo
 
 
 def change_view(photo):
-    """Turn the photo and dim its light."""
-    turned = photo.rotate(6, Image.Resampling.BICUBIC, fillcolor=photo.getpixel((0, 0)))
-    return ImageEnhance.Brightness(turned).enhance(0.85)
+    """Rotate the photo and reduce its brightness."""
+    rotated = photo.rotate(6, Image.Resampling.BICUBIC, fillcolor=photo.getpixel((0, 0)))
+    return ImageEnhance.Brightness(rotated).enhance(0.85)
 
 
 def add_rust(photo, box=(270, 200, 370, 280)):

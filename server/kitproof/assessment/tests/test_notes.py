@@ -2,7 +2,7 @@ import pytest
 
 from kitproof.assessment.analysis import Assessment
 from kitproof.assessment.findings import DamageKind, Extent, Finding
-from kitproof.assessment.notes import write_notes
+from kitproof.assessment.notes import build_notes
 from kitproof.assessment.serializers import MAX_ASSESSED_PHOTO_COUNT
 from kitproof.core.limits import MAX_TEXT_LENGTH
 
@@ -18,4 +18,4 @@ def test_longest_notes_fit_in_record(extent):
         unaligned_photo_indexes=photo_indexes,
     )
 
-    assert len(write_notes(assessment)) <= MAX_TEXT_LENGTH
+    assert len(build_notes(assessment)) <= MAX_TEXT_LENGTH

@@ -13,6 +13,8 @@ from kitproof.assessment.tests.factories import (
 )
 from kitproof.assets.tests.factories import create_asset
 from kitproof.inspections.tests.factories import create_inspection
+from kitproof.media.models import Media
+from kitproof.media.services import delete_stored_files
 
 WHOLE_FRAME_BOX = (-200, -200, 840, 680)
 
@@ -117,6 +119,12 @@ def test_obvious_rust_is_found_without_asset(post_photos):
 
 def test_reference_that_is_still_uploading_is_skipped(post_photos, tenant):
     asset = create_asset(tenant, photo_keys=[uuid4()])
+
+    assert "no photos on record" in post_photos(draw_item(), asset=asset).json()["notes"]
+
+
+def test_reference_that_is_missing_from_storage_is_skipped(post_photos, asset):
+    delete_stored_files(Media.unscoped.get(pk=asset.photo_keys[0]).storage_name)
 
     assert "no photos on record" in post_photos(draw_item(), asset=asset).json()["notes"]
 

@@ -34,6 +34,11 @@ def patch_recurring_assignment(tenant, asset, **body):
     tenant.supervisor_client.patch(f"/assignments/{find_recurring_assignment(asset).id}", body)
 
 
+def inspect_with_other_template(tenant, asset):
+    template = create_template(tenant, items=asset.template.items, name="Spot check")
+    create_inspection(tenant, asset, templateId=str(template.id))
+
+
 def count_import_queries(tenant, asset_count, team):
     with CaptureQueriesContext(connection) as queries:
         import_assets(tenant, asset_count, responsible_team=team)
@@ -75,11 +80,18 @@ def test_failed_inspection_completes_every_matching_assignment_and_schedules_non
 
 
 def test_check_with_another_template_does_not_postpone_the_recurring_check(tenant, asset):
-    other_template = create_template(tenant, items=asset.template.items, name="Spot check")
-
-    create_inspection(tenant, asset, templateId=str(other_template.id))
+    inspect_with_other_template(tenant, asset)
 
     assert find_recurring_assignment(asset).due_at == asset.next_due_at
+
+
+def test_pass_that_arrives_after_a_check_with_another_template_schedules_the_next_check(tenant, asset):
+    checked_at = timezone.now()
+    inspect_with_other_template(tenant, asset)
+
+    create_inspection(tenant, asset, submittedAt=checked_at, recordedOffline=True)
+
+    assert find_recurring_assignment(asset).due_at == checked_at + timedelta(days=7)
 
 
 @pytest.mark.parametrize(("severity", "expected_status"), [("critical", "cancelled"), ("high", "pending")])
@@ -127,10 +139,10 @@ def test_next_check_goes_to_the_responsible_team_before_the_previous_assignee(te
 
 
 def test_next_check_is_unassigned_if_the_previous_assignee_is_deactivated(tenant, asset):
-    leaver = tenant.create_user()
-    patch_recurring_assignment(tenant, asset, assigneeUserId=leaver.id)
-    leaver.is_active = False
-    leaver.save()
+    assignee = tenant.create_user()
+    patch_recurring_assignment(tenant, asset, assigneeUserId=assignee.id)
+    assignee.is_active = False
+    assignee.save()
 
     create_inspection(tenant, asset)
 

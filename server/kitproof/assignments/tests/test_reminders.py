@@ -21,7 +21,7 @@ def create_assignment_before(tenant, due_at, lead_time=3 * DAY):
         return create_assignment(tenant, due_at=due_at)
 
 
-def scan_at(*instants):
+def run_scans_at(*instants):
     for instant in instants:
         with time_machine.travel(instant, tick=False):
             scan_due_assignments()
@@ -37,7 +37,7 @@ def list_kinds(user):
 def test_assignment_is_overdue_only_after_its_due_time(tenant, scan_time, expected_status):
     assignment = create_assignment_before(tenant, DUE_AT)
 
-    scan_at(scan_time)
+    run_scans_at(scan_time)
 
     assignment.refresh_from_db()
     assert assignment.status == expected_status
@@ -46,7 +46,7 @@ def test_assignment_is_overdue_only_after_its_due_time(tenant, scan_time, expect
 def test_scans_repeated_by_a_restarted_beat_send_each_reminder_once(tenant):
     create_assignment_before(tenant, DUE_AT)
 
-    scan_at(DUE_AT - DAY, DUE_AT - DAY, DUE_AT + SECOND, DUE_AT + SECOND, DUE_AT + DAY)
+    run_scans_at(DUE_AT - DAY, DUE_AT - DAY, DUE_AT + SECOND, DUE_AT + SECOND, DUE_AT + DAY)
 
     assert list_kinds(tenant.staff) == ["assignment", "due_soon", "overdue"]
 
@@ -54,7 +54,7 @@ def test_scans_repeated_by_a_restarted_beat_send_each_reminder_once(tenant):
 def test_reminders_that_fell_in_an_hours_outage_are_sent_afterwards(tenant):
     create_assignment_before(tenant, DUE_AT)
 
-    scan_at(DUE_AT - DAY + HOUR, DUE_AT + HOUR)
+    run_scans_at(DUE_AT - DAY + HOUR, DUE_AT + HOUR)
 
     assert list_kinds(tenant.staff) == ["assignment", "due_soon", "overdue"]
 
@@ -62,7 +62,7 @@ def test_reminders_that_fell_in_an_hours_outage_are_sent_afterwards(tenant):
 def test_due_soon_reminder_is_skipped_once_the_check_is_overdue(tenant):
     create_assignment_before(tenant, DUE_AT)
 
-    scan_at(DUE_AT + HOUR)
+    run_scans_at(DUE_AT + HOUR)
 
     assert list_kinds(tenant.staff) == ["assignment", "overdue"]
 
@@ -80,7 +80,7 @@ def test_concurrent_workers_send_a_reminder_once(tenant, time_until_due, expecte
 def test_assignment_created_within_a_day_of_its_due_time_gets_no_due_soon_reminder(tenant):
     create_assignment_before(tenant, DUE_AT, lead_time=23 * HOUR)
 
-    scan_at(DUE_AT - HOUR)
+    run_scans_at(DUE_AT - HOUR)
 
     assert list_kinds(tenant.staff) == ["assignment"]
 
@@ -88,24 +88,24 @@ def test_assignment_created_within_a_day_of_its_due_time_gets_no_due_soon_remind
 def test_cancelled_assignment_gets_no_reminder(tenant):
     cancel_assignment(actor=tenant.supervisor, assignment=create_assignment_before(tenant, DUE_AT))
 
-    scan_at(DUE_AT - HOUR, DUE_AT + HOUR)
+    run_scans_at(DUE_AT - HOUR, DUE_AT + HOUR)
 
     assert list_kinds(tenant.staff) == ["assignment"]
 
 
 def test_rescheduled_assignment_gets_reminders_for_its_new_due_time(tenant):
     assignment = create_assignment_before(tenant, DUE_AT)
-    scan_at(DUE_AT + SECOND)
+    run_scans_at(DUE_AT + SECOND)
     with time_machine.travel(DUE_AT + HOUR):
         update_assignment(actor=tenant.supervisor, assignment=assignment, due_at=DUE_AT + 2 * DAY)
 
-    scan_at(DUE_AT + DAY, DUE_AT + 3 * DAY)
+    run_scans_at(DUE_AT + DAY, DUE_AT + 3 * DAY)
 
     assert list_kinds(tenant.staff) == ["assignment", "overdue", "assignment", "due_soon", "overdue"]
 
 
 def test_supervisors_are_told_of_an_overdue_unassigned_check(tenant):
-    scan_at(create_asset(tenant).next_due_at + SECOND)
+    run_scans_at(create_asset(tenant).next_due_at + SECOND)
 
     assert (list_kinds(tenant.supervisor), list_kinds(tenant.staff)) == (["overdue"], [])
 
@@ -113,7 +113,7 @@ def test_supervisors_are_told_of_an_overdue_unassigned_check(tenant):
 def test_one_scan_processes_every_batch(tenant, monkeypatch):
     monkeypatch.setattr("kitproof.writes.batches.ROWS_PER_WRITE", 2)
 
-    scan_at(import_assets(tenant, 5)[0].next_due_at + SECOND)
+    run_scans_at(import_assets(tenant, 5)[0].next_due_at + SECOND)
 
     assert list_kinds(tenant.supervisor) == ["overdue"] * 5
 
@@ -121,7 +121,7 @@ def test_one_scan_processes_every_batch(tenant, monkeypatch):
 def test_reminder_key_has_the_format_that_the_app_builds(tenant):
     assignment = create_assignment_before(tenant, DUE_AT)
 
-    scan_at(DUE_AT + SECOND)
+    run_scans_at(DUE_AT + SECOND)
 
     assert (
         tenant.staff.notifications.get(kind="overdue").deduplication_key
@@ -146,7 +146,7 @@ def test_reminder_is_sent_24_elapsed_hours_before_across_a_clock_change(
 ):
     create_assignment_before(tenant, due_at)
 
-    scan_at(expected_sent_at - SECOND, expected_sent_at, expected_sent_at + HOUR)
+    run_scans_at(expected_sent_at - SECOND, expected_sent_at, expected_sent_at + HOUR)
 
     reminder = tenant.staff.notifications.get(kind="due_soon")
     assert reminder.sent_at == expected_sent_at
@@ -157,7 +157,7 @@ def test_due_time_in_the_repeated_hour_sends_one_overdue_reminder(tenant):
     due_at = datetime(2030, 10, 27, 1, 30, tzinfo=LONDON, fold=1).astimezone(UTC)
     create_assignment_before(tenant, due_at)
 
-    scan_at(due_at - HOUR + SECOND, due_at + SECOND)
+    run_scans_at(due_at - HOUR + SECOND, due_at + SECOND)
 
     assert tenant.staff.notifications.get(kind="overdue").sent_at == datetime(
         2030, 10, 27, 1, 30, 1, tzinfo=UTC

@@ -11,6 +11,7 @@ from kitproof.audit.models import AuditPayload
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import (
+    build_condition,
     create_approved_request,
     create_conflicting_loan,
     create_returned_loan,
@@ -98,6 +99,28 @@ def test_staff_do_not_receive_coordinates(tenant):
 
     assert entry["after"].keys() & {"result", "lat", "lng", "accuracyM", "distanceM"} == {"result"}
     assert {change["label"] for change in entry["changes"]} & {"Result", "Latitude"} == {"Result"}
+
+
+def test_asset_entries_do_not_name_the_borrower_to_staff(tenant):
+    create_returned_loan(tenant, return_condition=build_condition(3))
+
+    response = create_client(tenant.create_user()).get("/audit-entries")
+
+    assert [text for text in (tenant.staff.name, str(tenant.staff.id)) if text in response.text] == []
+
+
+def test_staff_cannot_find_the_loans_of_a_colleague_by_actor(tenant):
+    create_returned_loan(tenant)
+
+    assert list_entries(create_client(tenant.create_user()), actorId=tenant.staff.id) == []
+
+
+def test_supervisor_sees_who_changed_the_status_of_an_asset(tenant):
+    create_returned_loan(tenant)
+
+    [entry] = list_entries(tenant.supervisor_client, entity="asset", actorId=tenant.staff.id)
+
+    assert entry["sentence"] == f"{tenant.staff.name} changed the status of Circular saw (PT-001)"
 
 
 @pytest.mark.parametrize(

@@ -32,8 +32,16 @@ def test_stale_version_is_a_conflict(tenant):
 
     response = patch_template(tenant, template, name="Second edit", version=1)
 
-    template.refresh_from_db()
     assert (response.status_code, response.json()["code"]) == (409, "template_version_stale")
+
+
+def test_edit_of_stale_version_is_not_saved(tenant):
+    template = create_template(tenant)
+    patch_template(tenant, template, name="First edit", version=1)
+
+    patch_template(tenant, template, name="Second edit", version=1)
+
+    template.refresh_from_db()
     assert template.name == "First edit"
 
 

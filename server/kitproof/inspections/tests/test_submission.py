@@ -24,10 +24,15 @@ def get_asset_status(tenant, asset):
     return tenant.staff_client.get(f"/assets/{asset.id}").json()["status"]
 
 
-def test_failed_critical_item_takes_asset_out_of_service(tenant, asset):
+def test_failed_critical_item_fails_inspection(tenant, asset):
     response = tenant.staff_client.post("/inspections", build_inspection_body(asset, is_failed=True))
 
     assert response.json()["result"] == "fail"
+
+
+def test_failed_inspection_takes_asset_out_of_service(tenant, asset):
+    create_inspection(tenant, asset, is_failed=True)
+
     assert get_asset_status(tenant, asset) == "out_of_service"
 
 

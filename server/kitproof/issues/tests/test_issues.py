@@ -1,8 +1,10 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
+from django.utils import timezone
 
+from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.issues.tests.factories import build_issue_body, create_issue
 
@@ -23,6 +25,20 @@ def test_only_critical_severity_blocks_asset(tenant, severity, expected_status):
 
     asset.refresh_from_db()
     assert asset.status == expected_status
+
+
+def test_future_device_time_is_flagged_and_replaced(tenant):
+    body = build_issue_body(create_asset(tenant), reportedAt=timezone.now() + timedelta(hours=2))
+
+    issue = tenant.staff_client.post("/issues", body).json()
+
+    assert (issue["flags"], issue["reportedAt"]) == (["device_clock_ahead"], issue["receivedAt"])
+
+
+def test_issue_of_archived_asset_is_stored_and_flagged(tenant):
+    asset = archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+
+    assert tenant.staff_client.post("/issues", build_issue_body(asset)).json()["flags"] == ["asset_archived"]
 
 
 def test_acknowledged_issue_still_blocks_asset(tenant):
@@ -47,13 +63,20 @@ def test_asset_stays_out_of_service_while_another_blocking_issue_is_open(tenant)
     assert issue.asset.status == "out_of_service"
 
 
+def test_resolving_last_blocking_issue_makes_asset_available(tenant):
+    issue = create_issue(tenant)
+
+    post_resolution(tenant, issue)
+
+    assert issue.asset.status == "available"
+
+
 def test_resolving_last_blocking_issue_makes_recheck_due_by_end_of_next_day(tenant):
     issue = create_issue(tenant)
 
     with time_machine.travel(datetime(2030, 7, 1, 9, tzinfo=UTC)):
         post_resolution(tenant, issue)
 
-    assert issue.asset.status == "available"
     assert issue.asset.next_due_at == datetime(2030, 7, 2, 22, 59, 59, tzinfo=UTC)
 
 

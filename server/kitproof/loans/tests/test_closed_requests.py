@@ -15,7 +15,7 @@ from kitproof.loans.tests.factories import (
     create_loan_request,
     create_returned_loan,
 )
-from kitproof.loans.tests.reading import list_notification_titles
+from kitproof.loans.tests.queries import list_notification_titles
 
 
 def get_request_status(tenant, loan_request):
@@ -97,6 +97,11 @@ def test_archiving_an_asset_cancels_its_open_requests(tenant):
     tenant.supervisor_client.post(f"/assets/{loan_request.asset_id}/archive")
 
     assert get_request_status(tenant, loan_request) == "cancelled"
+
+
+def test_archiving_an_asset_notifies_its_requesters(tenant):
+    tenant.supervisor_client.post(f"/assets/{create_approved_request(tenant).asset_id}/archive")
+
     assert list_notification_titles(tenant.staff, read_at=None) == ["Loan request cancelled"]
 
 

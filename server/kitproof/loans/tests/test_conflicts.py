@@ -1,5 +1,6 @@
+from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import create_conflicting_loan, create_loan
-from kitproof.loans.tests.reading import get_asset, list_notification_titles
+from kitproof.loans.tests.queries import get_asset, list_notification_titles
 
 
 def post_settlement(tenant, loan, kept_loan_id):
@@ -45,6 +46,20 @@ def test_keeping_no_loan_makes_asset_available(tenant):
     post_settlement(tenant, loan, None)
 
     assert get_asset(tenant, loan.asset_id)["status"] == "available"
+
+
+def test_settlement_dismisses_the_notifications_of_a_closed_loan(tenant):
+    post_settlement(tenant, create_conflicting_loan(tenant), None)
+
+    assert list_notification_titles(tenant.admin, read_at=None) == []
+
+
+def test_settlement_keeps_the_unsafe_warning_of_the_kept_loan(tenant):
+    loan = create_loan(tenant, create_issue(tenant).asset, recorded_offline=True)
+
+    post_settlement(tenant, loan, loan.id)
+
+    assert list_notification_titles(tenant.staff, read_at=None) == ["Do not use Circular saw"]
 
 
 def test_settlement_cannot_close_a_loan_without_conflict(tenant):

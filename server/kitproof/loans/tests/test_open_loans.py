@@ -8,7 +8,7 @@ from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tasks import scan_overdue_loans
 from kitproof.loans.tests.factories import create_loan, create_returned_loan
-from kitproof.loans.tests.reading import get_asset, list_notification_titles
+from kitproof.loans.tests.queries import get_asset, list_notification_titles
 
 EXTENDED_DUE_AT = "2190-01-02T12:00:00Z"
 

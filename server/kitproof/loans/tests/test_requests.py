@@ -14,7 +14,7 @@ from kitproof.loans.tests.factories import (
     create_loan_request,
     create_returned_loan,
 )
-from kitproof.loans.tests.reading import list_notification_titles
+from kitproof.loans.tests.queries import list_notification_titles
 
 
 def post_request(tenant, asset):

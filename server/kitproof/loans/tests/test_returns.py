@@ -6,19 +6,22 @@ from kitproof.loans.tests.factories import (
     create_loan,
     create_returned_loan,
 )
-from kitproof.loans.tests.reading import get_asset
+from kitproof.loans.tests.queries import get_asset
 
 
 def post_return(client, loan, **overrides):
     return client.post(f"/loans/{loan.id}/return", build_return_body(**overrides))
 
 
-def test_return_closes_loan_and_makes_asset_available(tenant):
+def test_return_closes_loan(tenant):
+    assert post_return(tenant.staff_client, create_loan(tenant)).json()["status"] == "returned"
+
+
+def test_return_makes_asset_available(tenant):
     loan = create_loan(tenant)
 
-    response = post_return(tenant.staff_client, loan)
+    post_return(tenant.staff_client, loan)
 
-    assert response.json()["status"] == "returned"
     assert get_asset(tenant, loan.asset_id)["status"] == "available"
 
 

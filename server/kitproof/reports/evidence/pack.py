@@ -9,6 +9,7 @@ from reportlab.platypus import Flowable, KeepTogether
 from kitproof.accounts.models import User
 from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.wording import describe_asset
 from kitproof.core.errors import UnprocessableError
 from kitproof.core.wording import describe_count, describe_score
 from kitproof.inspections.models import Inspection, InspectionResult
@@ -24,7 +25,7 @@ from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
-from kitproof.reports.wording import describe_asset, describe_event, describe_state
+from kitproof.reports.wording import describe_event, describe_state
 
 MAX_RECORD_COUNT = 1500
 MAX_ANSWER_COUNT = 20_000

@@ -1,6 +1,7 @@
 """The PDF of one inspection or one loan."""
 
 from kitproof.accounts.models import User
+from kitproof.assets.wording import describe_asset
 from kitproof.core.errors import ForbiddenError
 from kitproof.inspections.models import Inspection
 from kitproof.loans.models import Loan
@@ -11,7 +12,6 @@ from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import ImageSet
 from kitproof.reports.pdf.tables import build_fact_table
 from kitproof.reports.services import audit_export
-from kitproof.reports.wording import describe_asset
 
 
 def export_inspection_pdf(*, actor: User, inspection: Inspection) -> bytes:

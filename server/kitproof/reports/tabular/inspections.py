@@ -1,13 +1,14 @@
 from django.db.models import Q, QuerySet
 from django.db.models.fields.json import KT
 
+from kitproof.assets.wording import describe_asset
 from kitproof.core.models import RecordFlag
 from kitproof.core.wording import describe_choices, describe_score, join_lines
 from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import describe_asset, describe_event, describe_state
+from kitproof.reports.wording import describe_event, describe_state
 
 
 class InspectionReport(Report):

@@ -53,9 +53,9 @@ def detect_keypoints(pixels: Array, pixel_weights: Array) -> Keypoints:
     axes = (sizes * np.exp(1j * np.radians([point.angle for point in points]))).astype(np.complex64)
     weights = sample_pixels(pixel_weights, positions)
     prominences = weights * np.sqrt(sizes * [point.response for point in points])
-    kept = np.argsort(-prominences, kind="stable")[:MAX_KEYPOINT_COUNT]
+    indices = np.argsort(-prominences, kind="stable")[:MAX_KEYPOINT_COUNT]
     return Keypoints(
-        positions[kept], axes[kept], weights[kept], normalise_vectors(np.sqrt(descriptors[kept]))
+        positions[indices], axes[indices], weights[indices], normalise_vectors(np.sqrt(descriptors[indices]))
     )
 
 

@@ -21,7 +21,7 @@ def draw_item(item_number):
         for shift in (0, 0.1)
     )
     item = Image.new("RGBA", (ITEM_EDGE_PX, ITEM_EDGE_PX), body)
-    pen = ImageDraw.Draw(item)
+    drawing = ImageDraw.Draw(item)
     for _ in range(70):
         circle = (
             generator.randrange(ITEM_EDGE_PX),
@@ -29,21 +29,21 @@ def draw_item(item_number):
             generator.randint(8, 28),
         )
         fill = generator.choice([accent, "#202020", "#F0F0F0"])
-        pen.regular_polygon(circle, generator.randint(3, 6), generator.randrange(360), fill)
+        drawing.regular_polygon(circle, generator.randint(3, 6), generator.randrange(360), fill)
     return item
 
 
 def render_reference_view(item_number):
-    return place_item(draw_item(item_number), background="#C9CED3")
+    return compose_photo(draw_item(item_number), background="#C9CED3")
 
 
 def render_other_view(item_number):
     """Differs from the reference view in angle, foreshortening, light and background."""
     item = draw_item(item_number).resize((270, 320)).rotate(20, Image.Resampling.BICUBIC, expand=True)
-    return ImageEnhance.Brightness(place_item(item, background="#8A7B66")).enhance(0.7)
+    return ImageEnhance.Brightness(compose_photo(item, background="#8A7B66")).enhance(0.7)
 
 
-def place_item(item, background):
+def compose_photo(item, background):
     photo = Image.new("RGB", PHOTO_SIZE, background)
     photo.paste(item, ((photo.width - item.width) // 2, (photo.height - item.height) // 2), item)
     return photo

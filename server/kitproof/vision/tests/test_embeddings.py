@@ -52,9 +52,9 @@ def test_sweep_recomputes_an_outdated_embedding(tenant):
 
 
 def test_missing_file_does_not_block_other_photos(tenant):
-    lost_photo = upload_reference(tenant, 2)
-    delete_stored_files(lost_photo.storage_name)
-    asset = create_asset(tenant, photo_keys=[lost_photo.id, upload_reference(tenant, 1).id])
+    missing_photo = upload_reference(tenant, 2)
+    delete_stored_files(missing_photo.storage_name)
+    asset = create_asset(tenant, photo_keys=[missing_photo.id, upload_reference(tenant, 1).id])
 
     embed_missed_assets()
 

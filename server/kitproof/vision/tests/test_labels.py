@@ -44,6 +44,13 @@ def test_archived_assets_label_lists_no_look_alike(tenant):
     assert post_photo(tenant, attach_label(render_other_view(1), archived_asset)).json() == []
 
 
+def test_archived_assets_label_lists_no_adjacent_asset(tenant):
+    archived_asset = archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+    photo = attach_label(attach_label(render_other_view(1), create_asset(tenant), (5, 5)), archived_asset)
+
+    assert post_photo(tenant, photo).json() == []
+
+
 def test_other_organisations_label_is_ignored(tenant, other_tenant):
     photo = attach_label(render_other_view(1), create_asset(other_tenant))
 
@@ -84,7 +91,7 @@ def test_site_filter_excludes_other_sites(tenant):
     assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
 
 
-def test_export_without_assets_in_service_is_refused(tenant):
+def test_export_without_unarchived_assets_is_refused(tenant):
     archive_asset(actor=tenant.admin, asset=create_asset(tenant))
 
     response = tenant.supervisor_client.get("/assets/labels.pdf")
