@@ -1,8 +1,9 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from random import Random
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
@@ -41,10 +42,13 @@ class Demo:
     def supervisor(self) -> User:
         return self.users["Priya"]
 
+    @property
+    def today(self) -> date:
+        return self.now.astimezone(ZoneInfo(DEFAULT_TIME_ZONE)).date()
+
     def get_time(self, days_ago: int, hour: float) -> datetime:
-        return get_start_of_day(self.now.date() - timedelta(days=days_ago), DEFAULT_TIME_ZONE) + timedelta(
-            hours=hour
-        )
+        day = self.today - timedelta(days=days_ago)
+        return get_start_of_day(day, DEFAULT_TIME_ZONE) + timedelta(hours=hour)
 
     def get_asset(self, asset_tag: str) -> Asset:
         return Asset.get_visible_rows(self.admin).get(asset_tag=asset_tag)

@@ -34,7 +34,7 @@ def build_events(demo: Demo) -> Iterator[Event]:
     for days_ago in (2, 1, 0):
         yield Event(demo.get_time(days_ago, 6), send_due_reminders)
     yield Event(demo.get_time(7, 17), partial(review_inspections, demo))
-    yield Event(demo.now, partial(settle_notifications, demo))
+    yield Event(demo.now, partial(mark_old_notifications_read, demo))
 
 
 def assign_check(
@@ -58,7 +58,7 @@ def review_inspections(demo: Demo) -> None:
         review_inspection(actor=demo.supervisor, inspection=inspection)
 
 
-def settle_notifications(demo: Demo) -> None:
+def mark_old_notifications_read(demo: Demo) -> None:
     """Leave only the latest notifications unread, and none to e-mail."""
     send_due_reminders()
     delete_expired_notifications()

@@ -3,12 +3,10 @@
 from collections.abc import Iterator
 from datetime import timedelta
 from functools import partial
-from zoneinfo import ZoneInfo
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from demo.context import Demo, Event
-from kitproof.core.times import DEFAULT_TIME_ZONE
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.services import import_file
 from kitproof.imports.shift_importer import SHIFT_IMPORTER
@@ -31,11 +29,10 @@ def build_events(demo: Demo) -> Iterator[Event]:
 
 
 def generate_lines(demo: Demo) -> Iterator[str]:
-    today = demo.now.astimezone(ZoneInfo(DEFAULT_TIME_ZONE)).date()
     yield "Email,Site,Date,Start,End"
-    for day in (today + timedelta(days=offset) for offset in DAY_OFFSETS):
+    for day in (demo.today + timedelta(days=offset) for offset in DAY_OFFSETS):
         for name, town, weekdays, start, end in PATTERNS:
-            if day.weekday() in weekdays or (name, day) == ("Sam", today):
+            if day.weekday() in weekdays or (name, day) == ("Sam", demo.today):
                 yield f"{demo.users[name].email},{demo.sites[town].name},{day},{start},{end}"
 
 
