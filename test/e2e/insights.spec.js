@@ -18,6 +18,13 @@ const {createLoan} = require('./support/loans');
 
 const getCard = (page, name) => page.getByRole('group', {name, exact: true});
 
+const submitFailedCheck = async (page, asset, photo) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 1, {note: 'Guard sticks open', photo});
+  await submitCheck(page);
+};
+
 test.describe('acceptance 12: Staff privacy', () => {
   test.beforeEach(({page, staff}) => signInUser(page, staff));
 
@@ -72,16 +79,31 @@ test('Analytics opens the failed checks that it counts', async ({
   photo,
 }) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 1, {note: 'Guard sticks open', photo});
-  await submitCheck(page);
+  await submitFailedCheck(page, asset, photo);
   await openLink(page, 'kitproof://analytics');
 
   await pressButton(page, 'See failed checks');
 
   await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
     /Failed/,
+  ]);
+});
+
+test('an idle asset with an unsent failure is listed as out of service', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await page.route('**/inspections', route => route.abort());
+  await submitFailedCheck(page, asset, photo);
+  await openLink(page, 'kitproof://analytics');
+
+  await pressButton(page, 'See all idle assets');
+
+  await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
+    /Out of service/,
   ]);
 });
 

@@ -1,6 +1,7 @@
 const {listRecords} = require('./support/api');
 const {
   fillField,
+  getButton,
   getText,
   openLink,
   openTab,
@@ -10,8 +11,10 @@ const {
 const {expect, test} = require('./support/fixtures');
 const {
   createLoan,
+  createLoanRequest,
   pressAssetAction,
   recordCondition,
+  reportCriticalIssue,
   signAndConfirm,
 } = require('./support/loans');
 
@@ -49,10 +52,7 @@ test('a Supervisor declines a request with a reason', async ({
   staff,
   asset,
 }) => {
-  const {id} = await staff.sendRequest('POST /loan-requests', {
-    assetId: asset.id,
-    dueAt: asset.nextDueAt,
-  });
+  const {id} = await createLoanRequest(staff, asset);
   await signInUser(page, supervisor);
   await openLink(page, `kitproof://loan-requests/${id}`);
 
@@ -64,6 +64,42 @@ test('a Supervisor declines a request with a reason', async ({
   expect(await listRecords(staff, '/loan-requests')).toMatchObject([
     {status: 'declined', decisionReason: 'Booked all week'},
   ]);
+});
+
+test('an approved request is listed as Do not use once its asset is out of service', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const {id} = await createLoanRequest(staff, asset);
+  await admin.sendRequest(`POST /loan-requests/${id}/approve`);
+  await signInUser(page, staff);
+  await openTab(page, 'Loans');
+  await openTab(page, 'Requests');
+
+  await reportCriticalIssue(admin, asset);
+
+  await expect(
+    page.getByRole('button', {name: /Sam Reed.*Do not use/}),
+  ).toBeVisible();
+});
+
+test('opening a request marks its notification as read', async ({
+  page,
+  supervisor,
+  staff,
+  asset,
+}) => {
+  const {id} = await createLoanRequest(staff, asset);
+  await signInUser(page, supervisor);
+  await getButton(page, 'Notifications, 1 unread').waitFor();
+
+  await openLink(page, `kitproof://loan-requests/${id}`);
+
+  await expect
+    .poll(() => listRecords(supervisor, '/notifications'))
+    .toMatchObject([{refId: id, readAt: expect.any(String)}]);
 });
 
 test('an extension is listed on the loan beside the signed date', async ({

@@ -59,6 +59,28 @@ test('a lower score at the return offers a pre-filled issue', async ({
   );
 });
 
+test('an item scored Unserviceable and then unticked leaves a warning', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
+  await createLoan(admin, {asset, borrower: admin, photo});
+  await createLoan(admin, {asset: drill, borrower: admin, photo});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Return');
+  const drillCheckbox = page.getByRole('checkbox', {name: drill.name});
+  await drillCheckbox.click();
+  await recordCondition(page, drill, photo, 'Unserviceable');
+
+  await drillCheckbox.click();
+
+  await expect(
+    getText(page, 'You scored Combi drill Unserviceable'),
+  ).toBeVisible();
+});
+
 test('a Supervisor signs once for two items of an absent borrower', async ({
   page,
   admin,

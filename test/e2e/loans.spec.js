@@ -1,4 +1,3 @@
-const {randomUUID} = require('node:crypto');
 const {createAsset, listRecords} = require('./support/api');
 const {
   fillField,
@@ -20,6 +19,7 @@ const {
   prepareHandover,
   pressAssetAction,
   recordCondition,
+  reportCriticalIssue,
   returnAsset,
   signAndConfirm,
 } = require('./support/loans');
@@ -162,12 +162,7 @@ test('an asset that goes out of service at the signature step cannot be lent', a
   await pressButton(page, 'Continue');
   await drawSignature(page);
 
-  await admin.sendRequest('POST /issues', {
-    clientId: randomUUID(),
-    assetId: asset.id,
-    severity: 'critical',
-    description: 'Guard is cracked',
-  });
+  await reportCriticalIssue(admin, asset);
   await getText(page, 'Do not hand it over').waitFor();
   await pressButton(page, 'Confirm loan');
 
@@ -193,6 +188,28 @@ test('an asset scored Unserviceable at the handover goes out of service and is n
   await pressButton(page, 'Take out of service');
 
   await expect(getText(page, 'No loan was recorded.')).toBeVisible();
+  await expect.poll(() => getAssetStatus(admin, asset)).toBe('out_of_service');
+});
+
+test('an asset scored Unserviceable and then removed from the handover can still be reported', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await prepareHandover(page, {
+    asset,
+    borrower: admin,
+    photo,
+    conditionName: 'Unserviceable',
+  });
+  await pressButton(page, 'Back');
+  await pressButton(page, `Remove ${asset.name}`);
+
+  await pressButton(page, 'Report');
+  await pressButton(page, 'Take out of service');
+
   await expect.poll(() => getAssetStatus(admin, asset)).toBe('out_of_service');
 });
 

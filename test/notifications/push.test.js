@@ -56,12 +56,17 @@ describe('delivery', () => {
     ]);
   });
 
-  test('sign-out unregisters the token on the device and on the server', async () => {
+  test('sign-out unregisters the token on the device', async () => {
     await delivery.endDelivery();
 
     expect(platformServices.pushService.registrations).toEqual([
       {token: 'push-token-1', isActive: false},
     ]);
+  });
+
+  test('sign-out deletes the token on the server', async () => {
+    await delivery.endDelivery();
+
     expect(sendRequest).toHaveBeenCalledWith({
       method: 'DELETE',
       url: '/me/push-token',

@@ -21,6 +21,21 @@ const createLoan = async (issuer, {asset, borrower, photo, ...fields}) =>
     ...fields,
   });
 
+const reportCriticalIssue = (user, asset) =>
+  user.sendRequest('POST /issues', {
+    clientId: randomUUID(),
+    assetId: asset.id,
+    severity: 'critical',
+    description: 'Guard is cracked',
+  });
+
+/** Requests `asset` for one day through the API. */
+const createLoanRequest = (borrower, asset) =>
+  borrower.sendRequest('POST /loan-requests', {
+    assetId: asset.id,
+    dueAt: new Date(Date.now() + DAY_MS).toISOString(),
+  });
+
 const drawSignature = async (page, pointCount = 40) => {
   const pad = page.getByRole('group', {name: 'Signature pad'});
   await pad.scrollIntoViewIfNeeded();
@@ -98,11 +113,13 @@ module.exports = {
   addEquipment,
   chooseBorrower,
   createLoan,
+  createLoanRequest,
   drawSignature,
   lendAsset,
   prepareHandover,
   pressAssetAction,
   recordCondition,
+  reportCriticalIssue,
   returnAsset,
   signAndConfirm,
 };

@@ -9,10 +9,22 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
+import Skeleton from '@components/States/Skeleton';
 import {ROUTES} from '@constants/routeNames';
 import AssignmentListItem from '@screens/MainStack/Assignments/AssignmentListItem';
 import InspectionListItem from '@screens/MainStack/Inspections/InspectionListItem';
 import {useServerList} from '@utils/Hooks/useLists';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+
+/** Prefers the device's copy of `asset`, because the server's lacks any unsent failure. */
+const LocalAssetListItem = ({asset, onSelect}) => {
+  const localAsset = useLocalRecord('asset', asset.id);
+  return localAsset === undefined ? (
+    <Skeleton rowCount={1} />
+  ) : (
+    <AssetListItem asset={localAsset ?? asset} onSelect={onSelect} />
+  );
+};
 
 const SOURCES_BY_ENTITY = {
   assignment: {
@@ -27,7 +39,7 @@ const SOURCES_BY_ENTITY = {
   },
   asset: {
     useRecords: useListIdleAssetsInfiniteQuery,
-    ListItem: AssetListItem,
+    ListItem: LocalAssetListItem,
     detailRoute: ROUTES.ASSET_DETAIL,
   },
 };

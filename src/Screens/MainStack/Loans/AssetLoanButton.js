@@ -5,8 +5,8 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests, listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {LOAN_ROUTES} from './loanRouteNames';
 import {describeUnavailability, getRequestState} from './loanRules';
+import {LOAN_ROUTES} from './routeNames';
 
 /** Staff replicate only their own loans and requests. */
 const chooseAction = ({asset, loan, loanRequest, isSupervisor}) => {

@@ -15,8 +15,8 @@ import {countOpenLoanRequests, countOpenLoans} from '@sync/queries/loans';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import LoanListItem from './LoanListItem';
-import {LOAN_ROUTES} from './loanRouteNames';
 import LoanRequestListItem from './Requests/LoanRequestListItem';
+import {LOAN_ROUTES} from './routeNames';
 import {useLoanList} from './useLoanList';
 
 const ICONS_BY_TAB = {

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import SplitView from '@components/Layout/SplitView';
 import {ROUTES} from '@constants/routeNames';
 import LoanList, {LoanFilterContext} from './LoanList';
-import {LOAN_ROUTES} from './loanRouteNames';
 import LoanRecord from './Record/LoanRecord';
 import LoanRequestRecord from './Requests/LoanRequestRecord';
+import {LOAN_ROUTES} from './routeNames';
 
 const DETAIL_PROPS_BY_ENTITY = {
   loan: {DetailPane: LoanRecord, detailRoute: ROUTES.LOAN_RECORD},
@@ -15,9 +15,11 @@ const DETAIL_PROPS_BY_ENTITY = {
   },
 };
 
-const Loans = () => {
+/** Takes the optional parameter `tab`: `out`, `overdue`, `requests` or `returned`. */
+const Loans = ({route, navigation}) => {
   const {t} = useTranslation();
-  const [tab, setTab] = useState('out');
+  const tab = route.params?.tab ?? 'out';
+  const setTab = newTab => navigation.setParams({tab: newTab});
   const [search, setSearch] = useState('');
   const entity = tab === 'requests' ? 'loanRequest' : 'loan';
   return (

@@ -18,7 +18,7 @@ const LoansDueBackCard = () => {
       title={t('loans.dueBackTitle')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => navigation.navigate(ROUTES.LOANS),
+        onPress: () => navigation.navigate(ROUTES.LOANS, {tab: 'out'}),
       }}>
       {loans.map(loan => (
         <OpenLoanRow

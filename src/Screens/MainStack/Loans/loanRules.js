@@ -1,11 +1,19 @@
 import i18n from '@translations/i18n';
 import {getDayOffset, isPast} from '@utils/dates';
+import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
 
 /** The server enforces the same minimum. */
 export const MIN_SIGNATURE_POINT_COUNT = 10;
 
 export const isConditionComplete = ({score, photoKeys}) =>
   score !== null && photoKeys.length > 0;
+
+export const isUnserviceable = condition =>
+  condition?.score === UNSERVICEABLE_SCORE;
+
+/** True while nothing but a draft says that the asset is unsafe. */
+export const needsBlockingIssue = ({asset, condition}) =>
+  isUnserviceable(condition) && asset.status !== 'out_of_service';
 
 export const hasConditionFallen = ({outCondition, returnCondition}) =>
   Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;

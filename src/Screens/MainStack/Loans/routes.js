@@ -1,6 +1,5 @@
 import {ROUTES} from '@constants/routeNames';
 import LendEquipment from './Lend/LendEquipment';
-import {LOAN_ROUTES} from './loanRouteNames';
 import Loans from './Loans';
 import ExtendLoan from './Record/ExtendLoan';
 import LoanRecord from './Record/LoanRecord';
@@ -8,6 +7,7 @@ import SettleLoans from './Record/SettleLoans';
 import LoanRequestRecord from './Requests/LoanRequestRecord';
 import RequestEquipment from './Requests/RequestEquipment';
 import ReturnEquipment from './Return/ReturnEquipment';
+import {LOAN_ROUTES} from './routeNames';
 
 const LoanRecordRoute = ({route}) => <LoanRecord id={route.params.id} />;
 

@@ -3,23 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import PeriodField from '@components/Forms/PeriodField';
-import SelectField from '@components/Forms/SelectField';
+import SiteFilterField from '@components/Forms/SiteFilterField';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
-import {buildRecordOptions} from '@utils/text';
 import ReportStatusBanner from './ReportStatusBanner';
 import ReportTypeField from './ReportTypeField';
 import {useReportExport} from './useReportExport';
 
 const Reports = () => {
   const {t} = useTranslation();
-  const sites = useLookup('site').list;
   const [type, setType] = useState('inspections');
   const [period, setPeriod] = useState(() => getPresetPeriod('last30Days'));
   const [siteId, setSiteId] = useState(null);
+  const site = useLookup('site').byId[siteId];
   const report = useReportExport(type, {...period, siteId});
 
   const footer = (
@@ -48,16 +47,12 @@ const Reports = () => {
       footer={footer}>
       <ScrollContent onRefresh={report.refetch}>
         <ReportTypeField value={type} onChange={setType} />
-        <PeriodField value={period} onChange={setPeriod} />
-        <SelectField
-          label={t('reports.site')}
-          options={[
-            {value: null, label: t('reports.allSites')},
-            ...buildRecordOptions(sites),
-          ]}
-          value={siteId}
-          onChange={setSiteId}
+        <PeriodField
+          value={period}
+          timeZone={site?.timeZone}
+          onChange={setPeriod}
         />
+        <SiteFilterField value={siteId} onChange={setSiteId} />
       </ScrollContent>
     </ScreenLayout>
   );

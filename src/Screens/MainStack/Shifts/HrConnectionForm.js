@@ -5,8 +5,8 @@ import {
   useTestHrConnectionMutation,
 } from '@api/hrApi';
 import FormScreen from '@components/Forms/FormScreen';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
-import {useToast} from '@providers/ToastProvider';
 import {AppError} from '@utils/AppError';
 import HrConnectionFields from './HrConnectionFields';
 import {HR_CONNECTION_SCHEMA} from './hrConnectionSchema';
@@ -25,9 +25,9 @@ const buildInitialValues = (connection, sites) => ({
   isHourly: connection?.isHourly ?? true,
 });
 
-const HrConnectionForm = ({route, navigation}) => {
+const HrConnectionForm = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
   const sites = useLookup('site').list;
   const [testConnection] = useTestHrConnectionMutation();
   const [saveConnection] = useSaveHrConnectionMutation();
@@ -43,11 +43,6 @@ const HrConnectionForm = ({route, navigation}) => {
     await syncConnection().unwrap();
   };
 
-  const closeForm = () => {
-    showSuccess(t('hr.connected'));
-    navigation.goBack();
-  };
-
   return (
     <FormScreen
       title={t('hr.connect')}
@@ -55,7 +50,7 @@ const HrConnectionForm = ({route, navigation}) => {
       initialValues={buildInitialValues(route.params.connection, sites)}
       schema={HR_CONNECTION_SCHEMA}
       onSubmit={connectSystem}
-      onSaved={closeForm}>
+      onSaved={() => closeForm(t('hr.connected'))}>
       <HrConnectionFields />
       <HrConnectionTest />
     </FormScreen>

@@ -2,10 +2,10 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DateTimeField from '@components/Forms/DateTimeField';
-import {useLookup} from '@providers/LookupProvider';
 import {listShifts} from '@sync/queries/shifts';
 import {formatDate} from '@utils/dates';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {
   formatShiftLength,
   formatShiftTimes,
@@ -16,8 +16,7 @@ import {
 const ShiftPeriodFields = ({shiftId}) => {
   const {t} = useTranslation();
   const {values, errors, setValues, setFieldValue} = useFormikContext();
-  const sites = useLookup('site');
-  const {timeZone} = sites.byId[values.siteId] ?? sites.list[0];
+  const timeZone = useSiteTimeZone(values.siteId);
   const overlappingShift = useLocalQuery(listShifts, {
     endsAfter: values.start,
     startsBefore: values.end,

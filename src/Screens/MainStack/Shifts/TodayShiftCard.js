@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import Card from '@components/Cards/Card';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
-import {ROUTES} from '@constants/routeNames';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {SHIFT_ROUTES} from './routeNames';
 import {formatShiftTimes} from './shiftTimes';
 import {useTodayShift} from './useTodayShift';
 
@@ -23,7 +23,9 @@ const TodayShiftCard = () => {
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate(ROUTES.SHIFTS)}>
+      onPress={() =>
+        navigation.navigate(SHIFT_ROUTES.USER_SHIFTS, {id: shift.userId})
+      }>
       <View style={styles.iconCircle}>
         <Icon name="calendar-clock" size={20} color={foreground} />
       </View>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useGetAnalyticsQuery} from '@api/insightsApi';
 import PeriodField from '@components/Forms/PeriodField';
-import SelectField from '@components/Forms/SelectField';
+import SiteFilterField from '@components/Forms/SiteFilterField';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
@@ -12,19 +12,15 @@ import Skeleton from '@components/States/Skeleton';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
-import {buildRecordOptions} from '@utils/text';
 import {useScopeText} from '../useScopeText';
 import AnalyticsCards from './AnalyticsCards';
 
-const ALL_SITES = 'all';
-
 const Analytics = () => {
   const {t} = useTranslation();
-  const sites = useLookup('site');
   const [period, setPeriod] = useState(() => getPresetPeriod('last90Days'));
-  const [siteOption, setSiteOption] = useState(ALL_SITES);
-  const site = sites.byId[siteOption];
-  const scope = {...period, siteId: site?.id};
+  const [siteId, setSiteId] = useState(null);
+  const site = useLookup('site').byId[siteId];
+  const scope = {...period, siteId};
   const scopeText = useScopeText(scope);
   const {currentData, error, isFetching, refetch} = useGetAnalyticsQuery(scope);
 
@@ -53,15 +49,7 @@ const Analytics = () => {
             onChange={setPeriod}
           />
           <View style={styles.filter}>
-            <SelectField
-              label={t('figures.site')}
-              options={[
-                {value: ALL_SITES, label: t('figures.allSites')},
-                ...buildRecordOptions(sites.list),
-              ]}
-              value={siteOption}
-              onChange={setSiteOption}
-            />
+            <SiteFilterField value={siteId} onChange={setSiteId} />
           </View>
         </View>
         {renderContent()}

@@ -2,15 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
-import {describeUnavailability} from '../loanRules';
+import {describeUnavailability, isUnserviceable} from '../loanRules';
 import ConditionsStep from '../Signing/ConditionsStep';
 import SignatureStep from '../Signing/SignatureStep';
 import StepFlow from '../Signing/StepFlow';
+import WithdrawSheet from '../Signing/WithdrawSheet';
 import AssetWarnings from './AssetWarnings';
 import TermsCard from './TermsCard';
 import TermsStep from './TermsStep';
-import WithdrawSheet from './WithdrawSheet';
 
 const STEPS = ['terms', 'condition', 'signature'];
 
@@ -24,8 +23,8 @@ const LendFlow = ({handover, onFinished}) => {
     setStep('terms');
   }
 
-  const unserviceableItems = items.filter(
-    item => item.condition.score === UNSERVICEABLE_SCORE,
+  const unserviceableItems = items.filter(item =>
+    isUnserviceable(item.condition),
   );
   const disabledReason = items
     .map(item => describeUnavailability(item.asset))
@@ -57,7 +56,8 @@ const LendFlow = ({handover, onFinished}) => {
       step={step}
       onStepChange={setStep}
       hasEdits={handover.hasEdits}
-      conditions={items.map(item => item.condition)}
+      items={items}
+      removedItems={handover.removedItems}
       discardDraft={handover.discardDraft}>
       {step === 'terms' && (
         <TermsStep

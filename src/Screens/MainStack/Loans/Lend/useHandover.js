@@ -1,9 +1,9 @@
 import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
-import {useLookup} from '@providers/LookupProvider';
 import {listHandoverAssets} from '@sync/queries/loans';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {getPresetDueAt} from '../dueDates';
 import {buildLendEntries, createLendDraft} from './lendDraft';
 
@@ -14,22 +14,27 @@ import {buildLendEntries, createLendDraft} from './lendDraft';
 export const useHandover = ({assetId, loanRequest}) => {
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
-  const sites = useLookup('site');
   const {draft, submitDraft, ...draftState} = useDraft(
     `loan:${loanRequest?.id ?? assetId ?? 'new'}`,
     () => createLendDraft(assetId),
   );
   const assets = useLocalQuery(listHandoverAssets, draft?.assetIds ?? []);
+  const scoredAssets =
+    useLocalQuery(
+      listHandoverAssets,
+      Object.keys(draft?.conditionsById ?? {}),
+    ) ?? [];
+  const timeZone = useSiteTimeZone(assets?.[0]?.siteId);
   if (!draft || !assets) {
     return undefined;
   }
 
-  const {timeZone} = sites.byId[assets[0]?.siteId] ?? sites.list[0] ?? {};
-  const items = assets.map(asset => ({
+  const buildItem = asset => ({
     id: asset.id,
     asset,
     condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
-  }));
+  });
+  const items = assets.map(buildItem);
   const terms = {
     assetIds: assets.map(asset => asset.id),
     borrowerUserId: loanRequest?.borrowerUserId ?? draft.borrowerUserId,
@@ -42,6 +47,9 @@ export const useHandover = ({assetId, loanRequest}) => {
   return {
     ...draftState,
     items,
+    removedItems: scoredAssets
+      .filter(asset => !terms.assetIds.includes(asset.id))
+      .map(buildItem),
     terms,
     timeZone,
     hasEdits:

@@ -6,9 +6,9 @@ import DateTimeField from '@components/Forms/DateTimeField';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
-import {useToast} from '@providers/ToastProvider';
 import {formatDateTime, getLocalMoment, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {defineOptionalText} from '@utils/validation';
@@ -62,18 +62,16 @@ const ExtensionForm = ({loan, onSaved}) => {
   );
 };
 
-const ExtendLoan = ({route, navigation}) => {
+const ExtendLoan = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
   const loan = useLocalRecord('loan', route.params.id);
 
-  const finishExtension = () => {
-    showSuccess(t('extendLoan.saved'));
-    navigation.goBack();
-  };
-
   return loan ? (
-    <ExtensionForm loan={loan} onSaved={finishExtension} />
+    <ExtensionForm
+      loan={loan}
+      onSaved={() => closeForm(t('extendLoan.saved'))}
+    />
   ) : (
     <PendingScreen
       title={t('routes.ExtendLoan')}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {useHasRole} from '@providers/AccountContext';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {LOAN_ROUTES} from '../loanRouteNames';
+import {LOAN_ROUTES} from '../routeNames';
 
 /** What needs action on an open loan. */
 const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {

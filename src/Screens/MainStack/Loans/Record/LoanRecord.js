@@ -10,9 +10,10 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
+import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
-import {LOAN_ROUTES} from '../loanRouteNames';
+import {LOAN_ROUTES} from '../routeNames';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
 import LoanEvidenceCard from './LoanEvidenceCard';
@@ -27,6 +28,7 @@ const LoanRecord = ({id}) => {
     error,
     refetch,
   } = useClosableRecord('loan', id, useGetLoanQuery);
+  useReadOnView(id);
   if (!loan) {
     return (
       <PendingScreen

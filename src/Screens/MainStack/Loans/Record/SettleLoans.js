@@ -5,10 +5,10 @@ import {useSettleLoanMutation} from '@api/loansApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
-import {useToast} from '@providers/ToastProvider';
 import {listOpenLoans} from '@sync/queries/loans';
 import {formatDateTime} from '@utils/dates';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -34,9 +34,9 @@ const useConflictingLoans = assetId => {
   return {loans, isLoaded: Boolean(openLoans)};
 };
 
-const SettleLoans = ({route, navigation}) => {
+const SettleLoans = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
   const sitesById = useLookup('site').byId;
   const [settleLoan] = useSettleLoanMutation();
   const {loans, isLoaded} = useConflictingLoans(route.params.assetId);
@@ -58,11 +58,6 @@ const SettleLoans = ({route, navigation}) => {
       note,
     }).unwrap();
 
-  const finishSettlement = () => {
-    showSuccess(t('settleLoans.saved'));
-    navigation.goBack();
-  };
-
   return (
     <FormScreen
       title={t('routes.SettleLoans')}
@@ -71,7 +66,7 @@ const SettleLoans = ({route, navigation}) => {
       initialValues={INITIAL_VALUES}
       schema={SCHEMA}
       onSubmit={submitSettlement}
-      onSaved={finishSettlement}>
+      onSaved={() => closeForm(t('settleLoans.saved'))}>
       <FormSection title={t('settleLoans.records')}>
         <ConditionComparison>
           {loans.map(loan => (

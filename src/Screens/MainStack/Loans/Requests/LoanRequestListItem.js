@@ -1,16 +1,28 @@
 import {useTranslation} from 'react-i18next';
 import {formatDay} from '@utils/dates';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import BorrowedAssetCard from '../BorrowedAssetCard';
+import LoanBadge from '../LoanBadge';
+import {isRequestOpen} from '../loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 
 const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
   const {t} = useTranslation();
   const {timeZone} = useLoanLookups(loanRequest);
+  const asset = useLocalRecord('asset', loanRequest.assetId);
+  const isUnsafe =
+    isRequestOpen(loanRequest) && asset?.status === 'out_of_service';
   return (
     <BorrowedAssetCard
       record={loanRequest}
-      badges={<LoanRequestBadge loanRequest={loanRequest} />}
+      badges={
+        isUnsafe ? (
+          <LoanBadge state="unsafe" />
+        ) : (
+          <LoanRequestBadge loanRequest={loanRequest} />
+        )
+      }
       note={t('loanRequest.until', {
         when: formatDay(loanRequest.dueAt, timeZone),
       })}

@@ -11,6 +11,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useToast} from '@providers/ToastProvider';
+import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
@@ -33,6 +34,7 @@ const LoanRequestRecord = ({id}) => {
   } = useClosableRecord('loanRequest', id, useGetLoanRequestQuery);
   const asset = useLocalRecord('asset', loanRequest?.assetId);
   const {borrowerName} = useLoanLookups(loanRequest ?? {});
+  useReadOnView(id);
   if (!loanRequest) {
     return (
       <PendingScreen
@@ -58,7 +60,7 @@ const LoanRequestRecord = ({id}) => {
         )
       }>
       <ScrollContent>
-        <LoanRequestSummary loanRequest={loanRequest} />
+        <LoanRequestSummary loanRequest={loanRequest} asset={asset} />
       </ScrollContent>
       <NoteSheet
         {...declineSheet.props}

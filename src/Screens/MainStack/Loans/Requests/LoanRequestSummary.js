@@ -6,11 +6,29 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
-import {getRequestState, isRequestOpen} from '../loanRules';
+import {
+  describeUnavailability,
+  getRequestState,
+  isRequestOpen,
+} from '../loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 
-const LoanRequestSummary = ({loanRequest}) => {
+const NextStepBanner = ({loanRequest, asset}) => {
+  const {t} = useTranslation();
+  return asset?.status === 'out_of_service' ? (
+    <Banner
+      tone="danger"
+      icon="cancel"
+      title={t('assetBanner.doNotUse')}
+      message={describeUnavailability(asset)}
+    />
+  ) : (
+    <Banner message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)} />
+  );
+};
+
+const LoanRequestSummary = ({loanRequest, asset}) => {
   const {t} = useTranslation();
   const {assetId, requestedAt, dueAt, note, decidedBy, decisionReason} =
     loanRequest;
@@ -19,9 +37,7 @@ const LoanRequestSummary = ({loanRequest}) => {
   return (
     <>
       {isRequestOpen(loanRequest) && (
-        <Banner
-          message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)}
-        />
+        <NextStepBanner loanRequest={loanRequest} asset={asset} />
       )}
       <LinkedAssetCard assetId={assetId} />
       <SectionCard>

@@ -6,11 +6,11 @@ import {useRequestLoanMutation} from '@api/loansApi';
 import Card from '@components/Cards/Card';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
-import {useLookup} from '@providers/LookupProvider';
-import {useToast} from '@providers/ToastProvider';
 import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 import DueBackField from '../DueBackField';
 import {defineDueAt, getPresetDueAt} from '../dueDates';
@@ -21,11 +21,10 @@ const SCHEMA = object({
   note: defineOptionalText(MAX_TEXT_LENGTH),
 });
 
-const RequestFields = ({defaultTimeZone}) => {
+const RequestFields = () => {
   const {t} = useTranslation();
   const asset = useLocalRecord('asset', useFormikContext().values.assetId);
-  const timeZone =
-    useLookup('site').byId[asset?.siteId]?.timeZone ?? defaultTimeZone;
+  const timeZone = useSiteTimeZone(asset?.siteId);
   return (
     <>
       <Card>
@@ -45,21 +44,16 @@ const RequestFields = ({defaultTimeZone}) => {
   );
 };
 
-const RequestEquipment = ({route, navigation}) => {
+const RequestEquipment = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
   const [requestLoan] = useRequestLoanMutation();
-  const defaultTimeZone = useLookup('site').list[0]?.timeZone;
+  const defaultTimeZone = useSiteTimeZone();
   const [initialValues] = useState({
     assetId: route.params?.assetId ?? '',
     dueAt: getPresetDueAt('today', defaultTimeZone),
     note: '',
   });
-
-  const finishRequest = () => {
-    showSuccess(t('loanRequest.sent'));
-    navigation.goBack();
-  };
 
   return (
     <FormScreen
@@ -68,8 +62,8 @@ const RequestEquipment = ({route, navigation}) => {
       initialValues={initialValues}
       schema={SCHEMA}
       onSubmit={values => requestLoan(values).unwrap()}
-      onSaved={finishRequest}>
-      <RequestFields defaultTimeZone={defaultTimeZone} />
+      onSaved={() => closeForm(t('loanRequest.sent'))}>
+      <RequestFields />
     </FormScreen>
   );
 };

@@ -17,7 +17,8 @@ const ReturnEquipment = ({route}) => {
   if (loan === undefined) {
     return <PendingScreen title={t('loanReturn.title')} />;
   }
-  return loan ? (
+  // A loan with an unsent return is still in the working set.
+  return loan && !loan.returnedAt ? (
     <ReturnFlow loan={loan} onFinished={setReturnedLoans} />
   ) : (
     <ResultScreen

@@ -31,13 +31,12 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   }
 
   const otherLoans = borrowerLoans.filter(loan => loan !== firstLoan);
-  const additionalLoans = otherLoans.filter(loan =>
-    draft.additionalLoanIds.includes(loan.id),
-  );
-  const items = [firstLoan, ...additionalLoans].map(loan => ({
+  const isSelected = loan => draft.additionalLoanIds.includes(loan.id);
+  const buildItem = loan => ({
     ...loan,
     condition: draft.conditionsById[loan.id] ?? EMPTY_CONDITION,
-  }));
+  });
+  const items = [firstLoan, ...otherLoans.filter(isSelected)].map(buildItem);
 
   const submitReturns = async (signature, signerId) => {
     const entries = await Promise.all(
@@ -59,7 +58,8 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
       step={step}
       onStepChange={setStep}
       hasEdits={Object.keys(draft.conditionsById).length > 0}
-      conditions={items.map(item => item.condition)}
+      items={items}
+      removedItems={otherLoans.filter(loan => !isSelected(loan)).map(buildItem)}
       discardDraft={discardDraft}>
       {step === 'condition' ? (
         <ConditionsStep

@@ -1,7 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 import {buildBlockOverlay, buildPatchOverlay} from '@sync/overlays';
 import i18n from '@translations/i18n';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {isUnserviceable} from '../loanRules';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanReturnInputRequest']} LoanReturnInput */
 
@@ -37,7 +37,7 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
       loanDueAt: remainingLoan?.dueAt ?? null,
     }),
   ];
-  if (score === UNSERVICEABLE_SCORE) {
+  if (isUnserviceable(item.condition)) {
     overlays.push(
       buildBlockOverlay(assetId, {
         reason: i18n.t('condition.unserviceableReason'),

@@ -4,16 +4,17 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {isUnserviceable, needsBlockingIssue} from '../loanRules';
 
 const StepContext = createContext(null);
 
-/** @returns {{title: string, steps: string[], step: string}} */
+/** @returns {{title: string, steps: string[], step: string, unreportedItems: object[]}} */
 export const useCurrentStep = () => useContext(StepContext);
 
 /**
  * The back navigation of a handover or a return: to the previous step, then out through a prompt.
- * @param {object[]} props.conditions the conditions in the draft
+ * @param {{asset: object, condition: object}[]} props.items what will be signed for
+ * @param {{asset: object, condition: object}[]} props.removedItems what was scored and then removed
  */
 const StepFlow = ({
   title,
@@ -21,7 +22,8 @@ const StepFlow = ({
   step,
   onStepChange,
   hasEdits,
-  conditions,
+  items,
+  removedItems,
   discardDraft,
   children,
 }) => {
@@ -30,6 +32,10 @@ const StepFlow = ({
   const route = useRoute();
   const isFocused = useIsFocused();
   const previousStep = steps[steps.indexOf(step) - 1];
+  const unreportedItems = removedItems.filter(needsBlockingIssue);
+  const hasUnserviceableItem =
+    unreportedItems.length > 0 ||
+    items.some(item => isUnserviceable(item.condition));
 
   const {exitScreen, sheetProps} = useDraftExit({
     hasChanges: hasEdits || Boolean(previousStep) || !isFocused,
@@ -51,10 +57,10 @@ const StepFlow = ({
   });
 
   return (
-    <StepContext value={{title, steps, step}}>
+    <StepContext value={{title, steps, step, unreportedItems}}>
       {children}
       <MenuSheet {...sheetProps} title={t('loanFlow.leaveTitle')}>
-        {conditions.some(({score}) => score === UNSERVICEABLE_SCORE) && (
+        {hasUnserviceableItem && (
           <Banner tone="danger" message={t('loanFlow.unsavedBlock')} />
         )}
       </MenuSheet>

@@ -5,6 +5,7 @@ import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import RemovedItemsWarning from './RemovedItemsWarning';
 import {useCurrentStep} from './StepFlow';
 
 /**
@@ -12,9 +13,9 @@ import {useCurrentStep} from './StepFlow';
  * @param props.action the props of its `ActionButton`
  * @param [props.errorMessage] shown above the button, where it is visible at any scroll offset
  */
-const StepScreen = ({action, errorMessage, ...scrollProps}) => {
+const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
   const {t} = useTranslation();
-  const {title, steps, step} = useCurrentStep();
+  const {title, steps, step, unreportedItems} = useCurrentStep();
   const number = steps.indexOf(step) + 1;
   return (
     <ScreenLayout
@@ -42,7 +43,10 @@ const StepScreen = ({action, errorMessage, ...scrollProps}) => {
           <ActionButton label={t('common.continue')} {...action} />
         </>
       }>
-      <ScrollContent {...scrollProps} />
+      <ScrollContent {...scrollProps}>
+        <RemovedItemsWarning items={unreportedItems} />
+        {children}
+      </ScrollContent>
     </ScreenLayout>
   );
 };

@@ -6,7 +6,7 @@ import {
   createIssueDraft,
 } from '@screens/MainStack/Issues/issueDraft';
 
-/** Reports a blocking issue for each of `items`, which were scored Unserviceable at the handover. */
+/** Reports a blocking issue for each of `items`, which were scored Unserviceable but are not signed for. */
 const WithdrawSheet = ({items, ...sheetProps}) => {
   const {t} = useTranslation();
   const {outbox} = useSyncEngine();
