@@ -24,6 +24,9 @@ const getObsoleteChanges = async (database, isSinglePage) => {
   return rows.map(row => ({...row, record: null}));
 };
 
+const isServerRestored = (page, state) =>
+  Boolean(state.epoch) && page.epoch !== state.epoch;
+
 /** @param {SyncPage} page */
 const buildPageStatements = async (
   database,
@@ -58,9 +61,6 @@ const buildPageStatements = async (
     }),
   ];
 };
-
-const isServerRestored = (page, state) =>
-  Boolean(state.epoch) && page.epoch !== state.epoch;
 
 /** Pulls until the working set is current. Each page commits together with its cursor. */
 export const pullAllPages = async ({database, httpClient, onPage}) => {

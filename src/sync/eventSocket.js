@@ -1,4 +1,5 @@
-import {computeBackoffMs, createTimer} from '@utils/createTimer';
+import {createTimer} from '@utils/createTimer';
+import {computeBackoffMs} from './backoff';
 
 const HEARTBEAT_INTERVAL_MS = 25000;
 const RESPONSE_TIMEOUT_MS = 10000;

@@ -3,7 +3,35 @@ import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
 import {migrateSchema} from './schema';
 
-/** Opens the SQLite database of one user. A statement is `[sql, parameters?]`. */
+/**
+ * What a transaction writes: single rows of `records` in `idsByEntity`, and anything else as its table.
+ * @typedef {{tables: Set<string>, idsByEntity: Map<string, Set<string>>}} WriteSet
+ */
+
+/** The transaction options for a write that no live query needs to see. */
+export const SILENT = {isSilent: true};
+
+const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE|FROM)\s+([a-z_]+)/;
+
+/** @returns {WriteSet} */
+const buildWriteSet = statements => {
+  const tables = new Set();
+  const idsByEntity = new Map();
+  for (const [sql, , recordKey] of statements) {
+    if (recordKey) {
+      const ids = idsByEntity.get(recordKey.entity) ?? new Set();
+      idsByEntity.set(recordKey.entity, ids.add(recordKey.id));
+    } else {
+      tables.add(sql.match(WRITTEN_TABLE_PATTERN)[1]);
+    }
+  }
+  return {tables, idsByEntity};
+};
+
+/**
+ * Opens the SQLite database of one user. A statement is `[sql, parameters?, recordKey?]`,
+ * where `recordKey` is the `{entity, id}` of the only row of `records` that it writes.
+ */
 export const openLocalDatabase = async (databaseService, userId) => {
   const connection = await databaseService.openConnection(`user-${userId}`);
   const executeBatch = statements =>
@@ -23,7 +51,7 @@ export const openLocalDatabase = async (databaseService, userId) => {
 
   /**
    * Commits the statements that `buildStatements` returns. No other write runs
-   * between its reads and the commit. `isSilent` skips the re-run of queries.
+   * between its reads and the commit. `isSilent` notifies no listener.
    */
   const runTransaction = (buildStatements, {isSilent = false} = {}) =>
     writeMutex.runExclusive(async () => {
@@ -31,9 +59,10 @@ export const openLocalDatabase = async (databaseService, userId) => {
       if (statements.length === 0) {
         return;
       }
+      const writeSet = buildWriteSet(statements);
       await executeBatch(statements);
       if (!isSilent) {
-        changeListeners.notifyListeners();
+        changeListeners.notifyListeners(writeSet);
       }
     });
 
@@ -46,6 +75,7 @@ export const openLocalDatabase = async (databaseService, userId) => {
       runTransaction(() => [[sql, parameters]], options),
     /** Resolves when every transaction that has been requested so far has ended. */
     waitForWrites: () => runTransaction(() => []),
+    /** Calls `listener(writeSet)` after each commit. */
     subscribeToChanges: changeListeners.addListener,
   };
 };

@@ -1,10 +1,10 @@
 import {Semaphore} from 'async-mutex';
 import {v4 as generateUuid} from 'uuid';
 import {AppError} from '@utils/AppError';
+import {SILENT} from './localDatabase';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 const MAX_PARALLEL_DOWNLOADS = 4;
-const SILENT = {isSilent: true};
 // A counter orders the cache, because after the clock is set back a timestamp would evict each new download.
 const NEXT_USE_SEQUENCE =
   '(SELECT coalesce(max(use_sequence), 0) + 1 FROM media_cache)';

@@ -1,5 +1,5 @@
 import {AppError} from '@utils/AppError';
-import {affectsAllRequests, isRefusal} from './failures';
+import {affectsAllRequests, isRefusal} from './requestErrors';
 
 const UPLOAD_TIMEOUT_MS = 300000;
 

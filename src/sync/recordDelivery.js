@@ -1,6 +1,6 @@
 import {AppError} from '@utils/AppError';
-import {isRefusal} from './failures';
 import {buildFallbackIssue} from './fallbackIssues';
+import {isRefusal} from './requestErrors';
 
 /** Posts outbox entries. An entry is sent with `recordedOffline` unless its user is waiting for the response. */
 export const createRecordDelivery = httpClient => {

@@ -1,10 +1,10 @@
-import {affectsAllRequests} from './failures';
 import {
   acknowledgeEntry,
   listUnsentEntries,
   refuseEntry,
   requeueEntry,
 } from './outboxStore';
+import {affectsAllRequests} from './requestErrors';
 
 /** Returns a function that sends each pending entry once, in order per asset, and rejects if any must be repeated. */
 export const createRecordSender = ({database, delivery, onResponse}) => {

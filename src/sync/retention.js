@@ -1,9 +1,9 @@
+import {SILENT} from './localDatabase';
 import {deleteExpiredShifts} from './queries/shifts';
 
 /** Sent records and photos are kept this long, so that they can be replayed after a server restore. */
 const REPLAY_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 const RUN_INTERVAL_MS = 60 * 60 * 1000;
-const SILENT = {isSilent: true};
 
 const setExpiryTimes = (database, expiresAtMs) =>
   database.runTransaction(

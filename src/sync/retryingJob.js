@@ -1,5 +1,6 @@
 import {coalesceCalls} from '@utils/coalesceCalls';
-import {computeBackoffMs, createTimer} from '@utils/createTimer';
+import {createTimer} from '@utils/createTimer';
+import {computeBackoffMs} from './backoff';
 
 /**
  * Repeats `operation` with backoff until it succeeds. After a 401 it pauses until

@@ -1,5 +1,5 @@
 import {coalesceCalls} from '@utils/coalesceCalls';
-import {isRefusal} from './failures';
+import {isRefusal} from './requestErrors';
 
 // About 10 MB. Any other thumbnail is cached when it is first shown.
 const MAX_PREFETCHED_ASSET_COUNT = 500;

@@ -26,7 +26,11 @@ const buildRecordStatement = (
 ) => {
   const record = applyOverlays(serverRecord, overlays);
   if (!record) {
-    return ['DELETE FROM records WHERE entity = ? AND id = ?', [entity, id]];
+    return [
+      'DELETE FROM records WHERE entity = ? AND id = ?',
+      [entity, id],
+      {entity, id},
+    ];
   }
   const serverData = serverRecord && JSON.stringify(serverRecord);
   return [
@@ -42,6 +46,7 @@ const buildRecordStatement = (
       serverData,
       Number(isStored),
     ],
+    {entity, id},
   ];
 };
 

@@ -1,4 +1,4 @@
-import {computeBackoffMs} from '@utils/createTimer';
+import {computeBackoffMs} from '@sync/backoff';
 import {
   advanceTime,
   buildEntry,

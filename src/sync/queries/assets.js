@@ -1,4 +1,4 @@
-import {buildSearchConditions, joinConditions} from './records';
+import {buildSearchConditions, countRows, joinConditions} from './records';
 
 /** Archived assets match only the status filter `archived`. */
 const buildAssetCondition = ({search, siteId, category, status} = {}) =>
@@ -18,13 +18,9 @@ export const listAssets = (database, filters, limit) => {
   );
 };
 
-export const countAssets = async (database, filters) => {
+export const countAssets = (database, filters) => {
   const {sql, parameters} = buildAssetCondition(filters);
-  const [{count}] = await database.selectRows(
-    `SELECT count(*) AS count FROM records WHERE ${sql}`,
-    parameters,
-  );
-  return count;
+  return countRows(database, `records WHERE ${sql}`, parameters);
 };
 
 export const hasAssets = async database =>

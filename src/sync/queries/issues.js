@@ -1,5 +1,5 @@
 /** The working set holds only unresolved issues. */
-import {buildSearchConditions, joinConditions} from './records';
+import {buildSearchConditions, countRows, joinConditions} from './records';
 
 const ISSUE_AND_ASSET_TEXT = `search_text || ' ' || coalesce(
   (SELECT asset.search_text FROM records AS asset WHERE asset.entity = 'asset' AND asset.id = records.asset_id), ''
@@ -30,11 +30,7 @@ export const listOpenIssues = (database, filters, limit) => {
   );
 };
 
-export const countOpenIssues = async (database, filters) => {
+export const countOpenIssues = (database, filters) => {
   const {sql, parameters} = buildIssueCondition(filters);
-  const [{count}] = await database.selectRows(
-    `SELECT count(*) AS count FROM records WHERE ${sql}`,
-    parameters,
-  );
-  return count;
+  return countRows(database, `records WHERE ${sql}`, parameters);
 };

@@ -1,4 +1,4 @@
-import {buildSearchConditions, joinConditions} from './records';
+import {buildSearchConditions, countRows, joinConditions} from './records';
 
 // An unsent return or handover closes a record that is still in the working set.
 const OPEN_CONDITION = "record.status NOT IN ('returned', 'fulfilled')";
@@ -59,13 +59,9 @@ export const listOpenLoanRequests = (database, filters) => {
   );
 };
 
-const countOpenRecords = async (database, entity, filters) => {
+const countOpenRecords = (database, entity, filters) => {
   const {sql, parameters} = buildRecordSource(entity, filters);
-  const [{count}] = await database.selectRows(
-    `SELECT count(*) AS count FROM ${sql}`,
-    parameters,
-  );
-  return count;
+  return countRows(database, sql, parameters);
 };
 
 export const countOpenLoans = (database, filters) =>

@@ -1,4 +1,4 @@
-import {getRecord, joinConditions} from './records';
+import {countRows, getRecord, joinConditions} from './records';
 
 const buildCondition = ({isUnread, refId}) =>
   joinConditions([
@@ -16,13 +16,9 @@ export const listNotifications = (database, filters, limit) => {
 };
 
 /** `refId` limits the count to the notifications about one record. */
-export const countUnreadNotifications = async (database, refId) => {
+export const countUnreadNotifications = (database, refId) => {
   const {sql, parameters} = buildCondition({isUnread: true, refId});
-  const [{count}] = await database.selectRows(
-    `SELECT count(*) AS count FROM records WHERE ${sql}`,
-    parameters,
-  );
-  return count;
+  return countRows(database, `records WHERE ${sql}`, parameters);
 };
 
 export const listMutedKinds = async database =>

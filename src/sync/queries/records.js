@@ -1,12 +1,20 @@
 import {splitSearchWords} from '@utils/searchText';
 
+export const RECORD_BY_ID_SQL =
+  'SELECT data FROM records WHERE entity = ? AND id = ?';
+
 export const getRecord = async (database, entity, id) =>
-  (
-    await database.selectData(
-      'SELECT data FROM records WHERE entity = ? AND id = ?',
-      [entity, id ?? null],
-    )
-  )[0] ?? null;
+  (await database.selectData(RECORD_BY_ID_SQL, [entity, id ?? null]))[0] ??
+  null;
+
+/** `source` is the SQL that follows FROM. */
+export const countRows = async (database, source, parameters) => {
+  const [{count}] = await database.selectRows(
+    `SELECT count(*) AS count FROM ${source}`,
+    parameters,
+  );
+  return count;
+};
 
 /** For entities with few rows, such as sites, teams and templates. */
 export const listRecords = (database, entity) =>

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {SILENT} from '../localDatabase';
 import {joinConditions} from './records';
 
 /** The server enforces the same limit. */
@@ -49,5 +50,5 @@ export const deleteExpiredShifts = (database, serverTimeMs) =>
   database.runStatement(
     `DELETE FROM records WHERE entity = 'shift' AND ${START_SECONDS} < ?`,
     [getReplicationStart(serverTimeMs).unix()],
-    {isSilent: true},
+    SILENT,
   );

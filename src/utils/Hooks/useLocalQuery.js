@@ -1,8 +1,8 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useEffect, useState} from 'react';
 import {useSyncEngine} from '@providers/AccountContext';
+import {subscribeToQuery} from '@sync/liveQuery';
 import {getRecord} from '@sync/queries/records';
-import {coalesceCalls} from '@utils/coalesceCalls';
 import {useThrowInRender} from './useThrowInRender';
 
 /**
@@ -16,28 +16,22 @@ export const useLocalQuery = (runQuery, ...queryArguments) => {
   const [result, setResult] = useState();
   const serializedArguments = JSON.stringify(queryArguments);
 
-  useEffect(() => {
-    let isSubscribed = true;
-    const storeResult = newResult => {
-      if (isSubscribed) {
-        setResult(previousResult =>
-          copyWithStructuralSharing(previousResult, newResult),
-        );
-      }
-    };
-    const refreshResult = coalesceCalls(() =>
-      runQuery(database, ...JSON.parse(serializedArguments)).then(
-        storeResult,
-        throwInRender,
+  // A covered screen stays subscribed, because the back gesture shows it before it has focus.
+  useEffect(
+    () =>
+      subscribeToQuery(
+        database,
+        reader => runQuery(reader, ...JSON.parse(serializedArguments)),
+        {
+          onResult: newResult =>
+            setResult(previousResult =>
+              copyWithStructuralSharing(previousResult, newResult),
+            ),
+          onError: throwInRender,
+        },
       ),
-    );
-    const unsubscribe = database.subscribeToChanges(refreshResult);
-    refreshResult();
-    return () => {
-      isSubscribed = false;
-      unsubscribe();
-    };
-  }, [database, runQuery, serializedArguments, throwInRender]);
+    [database, runQuery, serializedArguments, throwInRender],
+  );
 
   return result;
 };
