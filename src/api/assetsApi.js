@@ -1,4 +1,9 @@
-import {defineWriteEndpoint, serverApi} from './serverApi';
+import {
+  defineDeleteEndpoint,
+  defineSaveEndpoint,
+  defineWriteEndpoint,
+  serverApi,
+} from './serverApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -8,19 +13,10 @@ export const {
   useRestoreAssetMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
-    saveAsset: defineWriteEndpoint(
-      builder,
-      /** @param {{id?: string} & Schemas['PatchedAssetInputRequest']} asset */
-      ({id, ...data}) =>
-        id
-          ? {method: 'PATCH', url: `/assets/${id}`, data}
-          : {url: '/assets', data},
-    ),
+    /** @param {{id?: string} & Schemas['PatchedAssetInputRequest']} asset */
+    saveAsset: defineSaveEndpoint(builder, '/assets'),
     /** Resolves to the archived asset if it has history, otherwise to null. */
-    deleteAsset: defineWriteEndpoint(builder, id => ({
-      method: 'DELETE',
-      url: `/assets/${id}`,
-    })),
+    deleteAsset: defineDeleteEndpoint(builder, '/assets'),
     restoreAsset: defineWriteEndpoint(builder, id => ({
       url: `/assets/${id}/restore`,
     })),

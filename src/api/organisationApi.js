@@ -1,7 +1,9 @@
-import {defineWriteEndpoint, serverApi} from './serverApi';
-
-const buildSaveRequest = (url, {id, ...data}) =>
-  id ? {method: 'PATCH', url: `${url}/${id}`, data} : {url, data};
+import {
+  defineDeleteEndpoint,
+  defineSaveEndpoint,
+  defineWriteEndpoint,
+  serverApi,
+} from './serverApi';
 
 export const {
   useUpdateOrganisationMutation,
@@ -19,23 +21,11 @@ export const {
       url: '/organisation',
       data,
     })),
-    saveSite: defineWriteEndpoint(builder, site =>
-      buildSaveRequest('/sites', site),
-    ),
-    deleteSite: defineWriteEndpoint(builder, id => ({
-      method: 'DELETE',
-      url: `/sites/${id}`,
-    })),
-    saveTeam: defineWriteEndpoint(builder, team =>
-      buildSaveRequest('/teams', team),
-    ),
-    deleteTeam: defineWriteEndpoint(builder, id => ({
-      method: 'DELETE',
-      url: `/teams/${id}`,
-    })),
-    saveUser: defineWriteEndpoint(builder, user =>
-      buildSaveRequest('/users', user),
-    ),
+    saveSite: defineSaveEndpoint(builder, '/sites'),
+    deleteSite: defineDeleteEndpoint(builder, '/sites'),
+    saveTeam: defineSaveEndpoint(builder, '/teams'),
+    deleteTeam: defineDeleteEndpoint(builder, '/teams'),
+    saveUser: defineSaveEndpoint(builder, '/users'),
     resendInvitation: defineWriteEndpoint(builder, id => ({
       url: `/users/${id}/invitation`,
     })),

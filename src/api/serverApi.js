@@ -70,3 +70,13 @@ export const defineWriteEndpoint = (builder, buildRequest) =>
     query: argument => ({method: 'POST', ...buildRequest(argument)}),
     invalidatesTags: [HISTORY_TAG],
   });
+
+/** Defines the write that creates a record, or updates it if its argument has an `id`. */
+export const defineSaveEndpoint = (builder, url) =>
+  defineWriteEndpoint(builder, ({id, ...data}) =>
+    id ? {method: 'PATCH', url: `${url}/${id}`, data} : {url, data},
+  );
+
+/** Its argument is the id. */
+export const defineDeleteEndpoint = (builder, url) =>
+  defineWriteEndpoint(builder, id => ({method: 'DELETE', url: `${url}/${id}`}));

@@ -1,4 +1,9 @@
-import {defineListEndpoint, defineWriteEndpoint, serverApi} from './serverApi';
+import {
+  defineDeleteEndpoint,
+  defineListEndpoint,
+  defineSaveEndpoint,
+  serverApi,
+} from './serverApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -9,17 +14,8 @@ export const {
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     listShifts: defineListEndpoint(builder, '/shifts'),
-    saveShift: defineWriteEndpoint(
-      builder,
-      /** @param {{id?: string} & Schemas['ShiftInputRequest']} shift */
-      ({id, ...data}) =>
-        id
-          ? {method: 'PATCH', url: `/shifts/${id}`, data}
-          : {url: '/shifts', data},
-    ),
-    deleteShift: defineWriteEndpoint(builder, id => ({
-      method: 'DELETE',
-      url: `/shifts/${id}`,
-    })),
+    /** @param {{id?: string} & Schemas['ShiftInputRequest']} shift */
+    saveShift: defineSaveEndpoint(builder, '/shifts'),
+    deleteShift: defineDeleteEndpoint(builder, '/shifts'),
   }),
 });

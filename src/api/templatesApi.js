@@ -1,4 +1,4 @@
-import {defineWriteEndpoint, serverApi} from './serverApi';
+import {defineSaveEndpoint, defineWriteEndpoint, serverApi} from './serverApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -9,14 +9,8 @@ export const {
   useRestoreTemplateMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
-    saveTemplate: defineWriteEndpoint(
-      builder,
-      /** @param {{id?: string} & Schemas['PatchedTemplateEditRequest']} template */
-      ({id, ...data}) =>
-        id
-          ? {method: 'PATCH', url: `/templates/${id}`, data}
-          : {url: '/templates', data},
-    ),
+    /** @param {{id?: string} & Schemas['PatchedTemplateEditRequest']} template */
+    saveTemplate: defineSaveEndpoint(builder, '/templates'),
     reviewTemplate: defineWriteEndpoint(builder, id => ({
       url: `/templates/${id}/review`,
     })),
