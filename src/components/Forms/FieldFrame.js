@@ -1,6 +1,8 @@
+import {useContext, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
+import {FormScrollContext} from './FormScrollContext';
 
 /** The label above a control, and its error or hint below. */
 const FieldFrame = ({
@@ -11,10 +13,20 @@ const FieldFrame = ({
   style,
   children,
 }) => {
+  const viewRef = useRef(null);
+  const formScroll = useContext(FormScrollContext);
+
   useAnnouncement(error && [label, error].filter(Boolean).join(': '));
+  useEffect(() => {
+    if (error && formScroll) {
+      const view = viewRef.current;
+      formScroll.invalidFieldViews.add(view);
+      return () => formScroll.invalidFieldViews.delete(view);
+    }
+  }, [error, formScroll]);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={viewRef} style={[styles.frame, style]}>
       {Boolean(label) && (
         <AppText variant="label">
           {label}

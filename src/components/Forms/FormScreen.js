@@ -8,9 +8,9 @@ import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
 import {describeError} from '@utils/describeError';
 import {useSheet} from '@utils/Hooks/useSheet';
+import FormScrollContent from './FormScrollContent';
 import {useServerForm} from './useServerForm';
 
 /**
@@ -78,7 +78,11 @@ const FormScreen = ({
             />
           </>
         }>
-        <ScrollContent>{children}</ScrollContent>
+        <FormScrollContent
+          submitCount={form.submitCount}
+          isSubmitting={form.isSubmitting}>
+          {children}
+        </FormScrollContent>
       </ScreenLayout>
       <ConfirmSheet
         {...discardSheet.props}

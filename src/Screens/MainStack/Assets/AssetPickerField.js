@@ -58,7 +58,15 @@ const AssetOptions = ({status, selectedIds, isMultiple, onToggle}) => {
         data={items}
         keyboardShouldPersistTaps="handled"
         onEndReached={loadMore}
-        ListEmptyComponent={items && <TextRow text={t('states.noResults')} />}
+        ListEmptyComponent={
+          items && (
+            <TextRow
+              text={t(search ? 'states.noResults' : 'assetPicker.empty', {
+                context: status,
+              })}
+            />
+          )
+        }
         renderItem={({item}) => (
           <OptionRow
             {...buildRowProps(item)}

@@ -27,12 +27,14 @@ const Fact = ({name, children}) => {
 const AssetSummaryCard = ({asset, site}) => {
   const {t} = useTranslation();
   const template = useLookup('template').byId[asset.templateId];
+  const team = useLookup('team').byId[asset.responsibleTeamId];
   const [photoIndex, setPhotoIndex] = useState(null);
   const isInService =
     asset.status === 'available' || asset.status === 'on_loan';
   const facts = {
     tag: asset.assetTag,
     serial: asset.serial,
+    category: asset.category,
     site: site?.name,
     lastCheck: asset.lastCheckAt
       ? formatDateTime(asset.lastCheckAt, site?.timeZone)
@@ -40,6 +42,7 @@ const AssetSummaryCard = ({asset, site}) => {
     nextCheck: isInService && formatDateTime(asset.nextDueAt, site?.timeZone),
     interval: t('assetDetail.dayCount', {count: asset.intervalDays}),
     template: template?.name,
+    team: team?.name,
     condition: asset.conditionScore && describeCondition(asset.conditionScore),
   };
 

@@ -6,9 +6,9 @@ import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
+import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
 import PhotoField from '@components/Media/PhotoField';
 import TextField from '@components/TextInput/TextField';
 import {ROUTES} from '@constants/routeNames';
@@ -34,16 +34,16 @@ const IssueForm = ({
   const {showSuccess} = useToast();
   const user = useCurrentUser();
   const asset = useLocalRecord('asset', draft.assetId);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const {exitScreen, sheetProps} = useDraftExit({
     hasChanges: hasIssueContent(draft),
     discardDraft,
   });
-  const errors = showsErrors ? getFieldErrors(ISSUE_SCHEMA, draft) : {};
+  const errors = submitCount > 0 ? getFieldErrors(ISSUE_SCHEMA, draft) : {};
   const changeFields = changes => updateDraft(() => changes);
 
   const [submitIssue, isSubmitting] = useAsyncAction(async () => {
-    setShowsErrors(true);
+    setSubmitCount(count => count + 1);
     if (!ISSUE_SCHEMA.isValidSync(draft)) {
       return;
     }
@@ -73,7 +73,7 @@ const IssueForm = ({
           />
         </>
       }>
-      <ScrollContent>
+      <FormScrollContent submitCount={submitCount} isSubmitting={isSubmitting}>
         {isResumed && (
           <Banner icon="history" message={t('reportIssue.resumed')} />
         )}
@@ -112,7 +112,7 @@ const IssueForm = ({
             onChange={photoKeys => changeFields({photoKeys})}
           />
         </Card>
-      </ScrollContent>
+      </FormScrollContent>
       <MenuSheet {...sheetProps} title={t('reportIssue.leaveTitle')}>
         {draft.severity === 'critical' && (
           <Banner tone="danger" message={t('reportIssue.leaveWarning')} />

@@ -1,6 +1,9 @@
 import {useFormikContext} from 'formik';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import FormField from '@components/Forms/FormField';
+import {FormScrollContext} from '@components/Forms/FormScrollContext';
 import FormSection from '@components/Forms/FormSection';
 import RadioListField from '@components/Forms/RadioListField';
 import TemporaryPasswordField from './TemporaryPasswordField';
@@ -10,6 +13,7 @@ const JOIN_METHODS = ['invitation', 'password'];
 const JoinMethodSection = () => {
   const {t} = useTranslation();
   const {joinMethod} = useFormikContext().values;
+  const {scrollToEnd} = useContext(FormScrollContext);
   return (
     <FormSection title={t('personForm.joinMethod')}>
       <FormField
@@ -22,7 +26,12 @@ const JoinMethodSection = () => {
           hint: t(`personForm.joinMethodHints.${value}`),
         }))}
       />
-      {joinMethod === 'password' && <TemporaryPasswordField />}
+      {joinMethod === 'password' && (
+        // The field mounts below the viewport, and its value is never shown again.
+        <View onLayout={scrollToEnd}>
+          <TemporaryPasswordField />
+        </View>
+      )}
     </FormSection>
   );
 };
