@@ -42,6 +42,8 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
   /** Null while no user is signed in. `activeAccount` is also null before the first unlock. */
   let lockStore = null;
   let isLocked = false;
+  /** Held in memory from the sign-in until it is replaced, so that the user types it once. */
+  let temporaryPassword = null;
 
   const getUser = () => activeAccount?.credentials.getValue()?.user ?? null;
 
@@ -85,6 +87,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     deactivateAccount();
     lockStore = null;
     isLocked = false;
+    temporaryPassword = null;
     reportSession({isExpired});
     await Promise.all([
       previousLockStore.removePassword(),
@@ -133,6 +136,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       // Saved last, so that a sign-in that fails on a full disk is not restored at the next launch.
       await accounts.saveSignIn(tokens);
       lockStore = userLockStore;
+      temporaryPassword = tokens.user.mustChangePassword ? password : null;
       saveOfflinePassword(tokens.user.email, password);
       await activateSession();
     });
@@ -140,6 +144,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
   return {
     anonymousClient,
     getActiveAccount,
+    getTemporaryPassword: () => temporaryPassword,
     stopAccounts: accounts.stopAccounts,
 
     /** `listener()` runs at sign-out while the user's account is still active. It is not awaited. */
@@ -182,6 +187,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       const {httpClient} = getActiveAccount();
       const {email, mustChangePassword} = getUser();
       await replacePassword(httpClient, {currentPassword, newPassword});
+      temporaryPassword = null;
       saveOfflinePassword(email, newPassword);
       if (mustChangePassword) {
         await activateSession();

@@ -63,10 +63,31 @@ test('a temporary password is replaced before Home opens', async ({
 
   await launchApp(otherPage);
   await submitCredentials(otherPage, {email, password});
-  await fillField(otherPage, 'Temporary password', password);
   await submitNewPassword(otherPage);
 
   await expect(getText(otherPage, 'No checks assigned')).toBeVisible();
+});
+
+test('a relaunch asks for the temporary password again', async ({
+  page,
+  admin,
+}) => {
+  const credentials = {email: generateEmail(), password: 'first-day-in-yard'};
+  await admin.sendRequest('POST /users', {
+    name: 'Amara Bello',
+    role: 'staff',
+    email: credentials.email,
+    temporaryPassword: credentials.password,
+  });
+  await launchApp(page);
+  await submitCredentials(page, credentials);
+  await getText(page, 'Choose your password').waitFor();
+
+  await page.reload();
+  await fillField(page, 'Temporary password', credentials.password);
+  await submitNewPassword(page);
+
+  await expect(getText(page, 'No checks assigned')).toBeVisible();
 });
 
 test('a forgotten password is reset by email', async ({page, admin}) => {

@@ -20,16 +20,19 @@ export const PASSWORD_CHANGE_FORM = {
   }),
 };
 
+/** A null `currentPasswordLabel` omits the field of the current password. */
 const PasswordChangeFields = ({currentPasswordLabel}) => {
   const {t} = useTranslation();
   return (
     <>
-      <FormField
-        name="currentPassword"
-        isRequired
-        label={currentPasswordLabel}
-        {...CURRENT_PASSWORD_INPUT}
-      />
+      {currentPasswordLabel !== null && (
+        <FormField
+          name="currentPassword"
+          isRequired
+          label={currentPasswordLabel}
+          {...CURRENT_PASSWORD_INPUT}
+        />
+      )}
       <FormField
         name="newPassword"
         isRequired

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServerForm} from '@components/Forms/useServerForm';
 import {useSessionManager} from '@providers/RuntimeContext';
@@ -13,8 +14,14 @@ const ReplaceTemporaryPassword = () => {
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
   const [endSession] = useAsyncAction(sessionManager.endSession);
+  // Null after a relaunch.
+  const [temporaryPassword] = useState(sessionManager.getTemporaryPassword);
   const form = useServerForm({
-    ...PASSWORD_CHANGE_FORM,
+    schema: PASSWORD_CHANGE_FORM.schema,
+    initialValues: {
+      ...PASSWORD_CHANGE_FORM.initialValues,
+      currentPassword: temporaryPassword ?? '',
+    },
     onSubmit: sessionManager.changePassword,
   });
 
@@ -24,7 +31,9 @@ const ReplaceTemporaryPassword = () => {
       message={t('changePassword.temporaryMessage')}>
       <AuthForm form={form} submitLabel={t('changePassword.submit')}>
         <PasswordChangeFields
-          currentPasswordLabel={t('changePassword.temporary')}
+          currentPasswordLabel={
+            temporaryPassword ? null : t('changePassword.temporary')
+          }
         />
       </AuthForm>
       <AuthLink
