@@ -18,5 +18,7 @@ def post_worker_init(worker: object) -> None:
     # Imports every view before the first request, and excludes those objects from garbage collection.
     import_module("config.urls")
     gc.freeze()
+    # At the default of 700, collection takes a quarter of a large import's time.
+    gc.set_threshold(10_000)
     # After each query a thread waits this long for one that is computing, such as a PDF. The default is 5 ms.
     sys.setswitchinterval(0.0005)

@@ -6,8 +6,17 @@ from typing import Any
 from django.db import DEFAULT_DB_ALIAS, connections
 from django.db.models import Field, JSONField, Model
 
+from kitproof.core.json_codec import encode_json
+
 # Below this count the ORM's single statement is as quick.
 MIN_BULK_ROW_COUNT = 100
+
+# The planner cannot count the JSON records, so the id list lets it choose the primary key index.
+UPDATE_ROWS_SQL = """
+    UPDATE {table} AS target SET {assignments}
+    FROM json_populate_recordset(NULL::{table}, %s) AS source
+    WHERE target.id = source.id AND target.id = ANY(%s)
+"""
 
 
 def insert_rows(rows: Sequence[Model]) -> None:
@@ -31,18 +40,14 @@ def insert_rows(rows: Sequence[Model]) -> None:
 
 def save_fields(rows: Sequence[Model], attribute_names: Sequence[str]) -> None:
     """Update `attribute_names` of `rows`. `bulk_update` is slower, as it builds a CASE branch per value."""
-    first_values = {name: getattr(rows[0], name) for name in attribute_names}
-    if all(getattr(row, name) == value for row in rows for name, value in first_values.items()):
-        type(rows[0])._default_manager.filter(pk__in=[row.pk for row in rows]).update(**first_values)
-        return
     connection = connections[DEFAULT_DB_ALIAS]
     quote_name = connection.ops.quote_name
-    options = rows[0]._meta
-    fields = [field for field in options.concrete_fields if field.attname in attribute_names]
-    assignments = ", ".join(f"{quote_name(str(field.column))} = %s" for field in fields)
-    statement = f"UPDATE {quote_name(options.db_table)} SET {assignments} WHERE id = %s"  # noqa: S608
+    table = quote_name(rows[0]._meta.db_table)
+    assignments = ", ".join(f"{column} = source.{column}" for column in map(quote_name, attribute_names))
+    statement = UPDATE_ROWS_SQL.format(table=table, assignments=assignments)
+    records = [{name: getattr(row, name) for name in ("id", *attribute_names)} for row in rows]
     with connection.cursor() as cursor:
-        cursor.executemany(statement, list(generate_database_values(rows, [*fields, options.pk])))
+        cursor.execute(statement, [encode_json(records).decode(), [row.pk for row in rows]])
 
 
 def generate_database_values(rows: Sequence[Model], fields: Sequence[Field]) -> Iterator[list[Any]]:
