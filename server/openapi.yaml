@@ -1689,6 +1689,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /imports/progress:
+    get:
+      operationId: imports_progress_retrieve
+      description: Return the progress of the caller's own import that was sent with
+        `progressId`.
+      parameters:
+      - in: query
+        name: progressId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportProgress'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /inspections:
     get:
       operationId: inspections_list
@@ -4540,6 +4569,10 @@ components:
         siteId:
           type: string
           format: uuid
+        progressId:
+          type: string
+          format: uuid
+          description: A new UUID, for `GET /imports/progress`.
         templateId:
           type: string
           format: uuid
@@ -5700,11 +5733,12 @@ components:
           - template_unknown
           - template_ambiguous
           - tag_repeated
+          - faulty_asset_unidentified
           - shift_repeated
           - shift_period_invalid
           - shift_managed_by_hr
           type: string
-          x-spec-enum-id: e51412b1afbfe074
+          x-spec-enum-id: b81856efe05ec725
         value:
           type: string
         message:
@@ -5715,6 +5749,28 @@ components:
       - message
       - row
       - value
+    ImportProgress:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        stage:
+          enum:
+          - reading
+          - checking
+          - saving
+          type: string
+          x-spec-enum-id: 834161bc5924f9fa
+        rowCount:
+          type: integer
+          nullable: true
+          description: Null while the file is being read.
+        completedRowCount:
+          type: integer
+      required:
+      - completedRowCount
+      - rowCount
+      - stage
     Inspection:
       type: object
       description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff
@@ -7872,6 +7928,10 @@ components:
         siteId:
           type: string
           format: uuid
+        progressId:
+          type: string
+          format: uuid
+          description: A new UUID, for `GET /imports/progress`.
       required:
       - file
     ShiftImportResult:

@@ -1,3 +1,5 @@
+import {serverApi} from './serverApi';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const IMPORT_TIMEOUT_MS = 300000;
@@ -29,3 +31,16 @@ export const sendImportFile = (
     onUploadProgress: ({progress = 0}) => onUploadProgress(progress),
   });
 };
+
+export const {useGetImportProgressQuery} = serverApi.injectEndpoints({
+  endpoints: builder => ({
+    getImportProgress: builder.query({
+      query: progressId => ({url: '/imports/progress', params: {progressId}}),
+      /** @param {Schemas['ImportProgress']} progress */
+      transformResponse: ({stage, rowCount, completedRowCount}) =>
+        rowCount
+          ? {stage, rowCount, fraction: completedRowCount / rowCount}
+          : {stage: 'reading'},
+    }),
+  }),
+});

@@ -129,3 +129,20 @@ test('an Admin deletes a shift', async ({page, admin, staff}) => {
 
   await expect(getText(page, 'No shifts on this day')).toBeVisible();
 });
+
+test('a large import shows the server’s progress', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Import from a spreadsheet');
+  await chooseCsvFile(page, [
+    'Name,Template',
+    ...Array(10000).fill('Stepladder,Ladder check'),
+  ]);
+  await pressButton(page, 'Continue');
+
+  await pressButton(page, 'Import 10,000 assets');
+
+  await expect(
+    page.getByRole('progressbar', {name: 'Saving 10,000 rows'}),
+  ).toHaveAttribute('aria-valuenow', /^[1-9]/);
+});

@@ -1,8 +1,6 @@
 import secrets
-from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
-from uuid import UUID
+from typing import Any, NamedTuple
 
 from kitproof.audit.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit.models import AuditEntry, AuditPayload
@@ -14,41 +12,28 @@ from kitproof.core.models import WriteCounter
 PAYLOADS_ERASED_ACTION = "payloads_erased"
 
 
-@dataclass(frozen=True, kw_only=True)
-class AuditEvent:
-    entity: str
-    entity_id: UUID
-    action: str
-    before: dict[str, Any] | None = None
-    after: dict[str, Any] | None = None
-    asset_id: UUID | None = None
-    site_id: UUID | None = None
+class UnchainedEntry(NamedTuple):
+    """An entry without its sequence, time and hash, which need the organisation's lock."""
+
+    entry: AuditEntry
+    payload: AuditPayload
 
 
-def append_audit_entries(
-    *, counter: WriteCounter, events: list[AuditEvent], actor_id: UUID | None, at: datetime
-) -> None:
-    """Insert one entry per event and advance the head on `counter`, which the caller locks and saves."""
-    entries = []
-    payloads = []
-    for event in events:
-        salt = secrets.token_hex(16)
-        content = encode_json({"before": event.before, "after": event.after}).decode()
+def build_unchained_entry(
+    *, before: dict[str, Any] | None, after: dict[str, Any] | None, **entry_fields: Any
+) -> UnchainedEntry:
+    salt = secrets.token_hex(16)
+    content = encode_json({"before": before, "after": after}).decode()
+    entry = AuditEntry(payload_digest=compute_payload_digest(salt, content), **entry_fields)
+    return UnchainedEntry(entry, AuditPayload(entry_id=entry.id, salt=salt, content=content))
+
+
+def append_audit_entries(*, counter: WriteCounter, entries: list[UnchainedEntry], at: datetime) -> None:
+    """Insert `entries` and advance the head on `counter`, which the caller locks and saves."""
+    for entry, _ in entries:
         counter.audit_sequence += 1
-        entry = AuditEntry(
-            organisation_id=counter.organisation_id,
-            sequence=counter.audit_sequence,
-            actor_id=actor_id,
-            entity=event.entity,
-            entity_id=event.entity_id,
-            action=event.action,
-            asset_id=event.asset_id,
-            site_id=event.site_id,
-            at=at,
-            payload_digest=compute_payload_digest(salt, content),
-        )
+        entry.sequence = counter.audit_sequence
+        entry.at = at
         entry.hash = counter.audit_head_hash = compute_entry_hash(counter.audit_head_hash, entry)
-        entries.append(entry)
-        payloads.append(AuditPayload(entry_id=entry.id, salt=salt, content=content))
-    insert_rows(entries)
-    insert_rows(payloads)
+    insert_rows([entry for entry, _ in entries])
+    insert_rows([payload for _, payload in entries])

@@ -42,19 +42,11 @@ def find_user(users: NameLookup[User], person: Person) -> User | None:
 
 
 def build_shift(source_shift: SourceShift, user: User, site: Site) -> Shift:
-    instants = source_shift.period.get_instants(site.time_zone)
-    if instants is None or len(source_shift.external_id) > MAX_EXTERNAL_ID_LENGTH:
+    shift = source_shift.period.build_shift(user, site, ShiftSource.HR)
+    if shift is None or len(source_shift.external_id) > MAX_EXTERNAL_ID_LENGTH:
         raise HrReadError(FailureCode.RESPONSE_INVALID, "A shift has an invalid period or externalId.")
-    start, end = instants
-    return Shift(
-        organisation_id=site.organisation_id,
-        user_id=user.id,
-        site_id=site.id,
-        start=start,
-        end=end,
-        source=ShiftSource.HR,
-        external_id=source_shift.external_id or f"{user.id}/{start:%Y-%m-%dT%H:%M:%SZ}",
-    )
+    shift.external_id = source_shift.external_id or f"{user.id}/{shift.start:%Y-%m-%dT%H:%M:%SZ}"
+    return shift
 
 
 def get_shift_values(shift: Shift) -> dict[str, object]:

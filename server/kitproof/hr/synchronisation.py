@@ -1,7 +1,7 @@
 import logging
-from contextlib import AbstractContextManager
 from dataclasses import asdict
 from datetime import datetime
+from functools import partial
 
 from django.utils import timezone
 
@@ -16,8 +16,8 @@ from kitproof.hr.models import HrConnection, HrSource
 from kitproof.hr.plans import build_sync_plan
 from kitproof.hr.results import SyncResult, describe_plan
 from kitproof.hr.source_shifts import SourceShift, build_window
-from kitproof.imports.plans import get_write_version, has_changes_since
 from kitproof.shifts.models import Shift
+from kitproof.writes.staging import StagedWrite, run_staged_write
 from kitproof.writes.transaction import Write, begin_system_write, begin_write
 
 logger = logging.getLogger(__name__)
@@ -36,21 +36,22 @@ def synchronise_shifts(*, actor: User | None, connection: HrConnection) -> HrCon
     """Make the stored HR shifts equal the source's. A failed read changes no shift."""
     now = timezone.now()
     try:
-        source_shifts = read_source_shifts(connection, now)
-        version = get_write_version(connection.organisation_id)
-        plan = build_sync_plan(connection, source_shifts, now)
-        with begin_sync_write(actor, connection) as write:
-            connection = reload_connection(write, connection, now)
-            if has_changes_since(write, version, [Shift, User, Site]):
-                plan = build_sync_plan(connection, source_shifts, now)
-            write.delete_rows(plan.removals)
-            write.update_rows(plan.updates)
-            write.create_rows(plan.creations, action="imported")
-            return store_result(write, actor, connection, describe_plan(plan), now)
+        store_rows = partial(store_shifts, connection, read_source_shifts(connection, now), now)
+        return run_staged_write(connection.organisation_id, actor.id if actor else None, store_rows)
     except HrReadError as error:
-        with begin_sync_write(actor, connection) as write:
-            connection = reload_connection(write, connection, now)
-            return store_result(write, actor, connection, describe_failure(connection, error), now)
+        with begin_write(actor) if actor else begin_system_write(connection.organisation_id) as write:
+            return store_result(write, connection, describe_failure(connection, error), now)
+
+
+def store_shifts(
+    connection: HrConnection, source_shifts: list[SourceShift], read_at: datetime, write: StagedWrite
+) -> HrConnection:
+    plan = build_sync_plan(reload_connection(write, connection, read_at), source_shifts, read_at)
+    write.create_rows(plan.creations, action="imported")
+    write.end_staging(unchanged_models=[Shift, User, Site])
+    write.delete_rows(plan.removals)
+    write.update_rows(plan.updates)
+    return store_result(write, connection, describe_plan(plan), read_at)
 
 
 def read_source_shifts(connection: HrConnection, now: datetime) -> list[SourceShift]:
@@ -67,10 +68,6 @@ def describe_failure(connection: HrConnection, error: HrReadError) -> SyncResult
     return SyncResult(failure_code=error.code, failure_row=error.row_number)
 
 
-def begin_sync_write(actor: User | None, connection: HrConnection) -> AbstractContextManager[Write]:
-    return begin_write(actor) if actor else begin_system_write(connection.organisation_id)
-
-
 def reload_connection(write: Write, connection: HrConnection, read_at: datetime) -> HrConnection:
     """Refuse a read that new credentials or a later read have made obsolete."""
     current = write.reload_row(connection)
@@ -81,9 +78,10 @@ def reload_connection(write: Write, connection: HrConnection, read_at: datetime)
 
 
 def store_result(
-    write: Write, actor: User | None, connection: HrConnection, result: SyncResult, read_at: datetime
+    write: Write, connection: HrConnection, result: SyncResult, read_at: datetime
 ) -> HrConnection:
-    if actor:
+    connection = reload_connection(write, connection, read_at)
+    if write.actor_id:
         write.audit_action(connection, "sync_failed" if result.failure_code else "synced")
     return write.update_row(
         connection,

@@ -1,8 +1,10 @@
 """An import never lifts an asset's status or moves the due date of an overdue check."""
 
+from collections.abc import Iterable
+from dataclasses import replace
 from datetime import datetime, time, timedelta
+from functools import partial
 from typing import Any
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
@@ -12,39 +14,60 @@ from kitproof.assets.models import Asset, AssetStatus
 from kitproof.assets.services import get_schedule_changes, insert_assets
 from kitproof.assets.signals import assets_changed
 from kitproof.assets.status import derive_asset_status
+from kitproof.assets.tags import fill_blank_tags
 from kitproof.checklists.models import Template
 from kitproof.imports import asset_matching, asset_rows
+from kitproof.imports.asset_faults import KnownFaults, is_new_fault, load_known_faults
 from kitproof.imports.asset_rows import INTERVAL, LAST_CHECK, SITE, TEMPLATE, AssetRow
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
-from kitproof.imports.plans import Action, Importer, ImportOptions, PlannedRow, plan_update
+from kitproof.imports.plans import (
+    Action,
+    Importer,
+    ImportOptions,
+    PlannedRow,
+    get_rows_with_action,
+    plan_update,
+    track_new_records,
+)
 from kitproof.imports.rows import Row
 from kitproof.issues.models import Issue, Severity
 from kitproof.issues.signals import issue_opened
-from kitproof.writes.transaction import Write
+from kitproof.writes.staging import StagedWrite
 
 MIDDAY = time(12)
 
 
-def build_asset_plan(rows: list[Row], options: ImportOptions) -> list[PlannedRow]:
+def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[PlannedRow]:
     sites = build_site_lookup(options.actor.organisation_id)
     templates = build_template_lookup(options.actor.organisation_id)
     items = [asset_rows.read_asset_row(row, sites, templates, options.date_order) for row in rows]
     assets = list(Asset.get_visible_rows(options.actor).prefetch_related("site"))
-    identified, described = asset_matching.match_assets(items, assets, options.site)
-    known_faults = load_known_faults(identified)
+    known_faults = load_known_faults(
+        options.actor.organisation_id, {item.fault for item in items if item.fault}
+    )
+    identified, described = asset_matching.match_assets(items, assets, options.site, known_faults)
     plan = []
     for item in items:
         if item in identified:
-            stored_asset = identified[item]
-            values = build_updated_values(item, stored_asset)
-            values |= build_blocking_values(item, stored_asset, known_faults)
-            plan.append(plan_update(item.row, stored_asset, values))
+            plan.append(plan_stored_asset(item, known_faults, identified[item]))
         elif item in described:
             # The row could describe any of several identical assets, so it updates none of them.
             plan.append(PlannedRow(item.row, Action.KEEP, described[item]))
         elif asset := build_new_asset(item, options):
             plan.append(PlannedRow(item.row, Action.CREATE, asset))
     return plan
+
+
+def plan_stored_asset(item: AssetRow, known_faults: KnownFaults, asset: Asset) -> PlannedRow:
+    values = build_updated_values(item, asset)
+    if is_new_fault(item.fault, asset, known_faults):
+        values |= {
+            "status": AssetStatus.OUT_OF_SERVICE,
+            "status_changed_at": timezone.now(),
+            "has_history": True,
+        }
+    planned_row = plan_update(item.row, asset, values)
+    return replace(planned_row, rebuild_plan=partial(plan_stored_asset, item, known_faults))
 
 
 def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
@@ -56,7 +79,7 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
             item.row.require_text(field)
     if not (site and template and interval_days):
         return None
-    is_unusable = bool(asset_rows.describe_fault(item.row))
+    is_unusable = bool(item.fault)
     return Asset(
         organisation_id=site.organisation_id,
         name=item.name,
@@ -103,36 +126,38 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
     return values | get_schedule_changes(asset, values)
 
 
-def load_known_faults(matches: asset_matching.Matches) -> set[tuple[UUID, str]]:
-    asset_ids = [asset.id for item, asset in matches.items() if asset_rows.describe_fault(item.row)]
-    return set(Issue.unscoped.filter(asset_id__in=asset_ids).values_list("asset_id", "description"))
-
-
-def build_blocking_values(
-    item: AssetRow, asset: Asset, known_faults: set[tuple[UUID, str]]
-) -> dict[str, Any]:
-    """A fault blocks an asset once, so repeating an import after the repair changes nothing."""
-    fault = asset_rows.describe_fault(item.row)
-    is_usable = asset.status in (AssetStatus.AVAILABLE, AssetStatus.ON_LOAN)
-    if not (fault and is_usable) or (asset.id, fault) in known_faults:
-        return {}
-    return {"status": AssetStatus.OUT_OF_SERVICE, "status_changed_at": timezone.now(), "has_history": True}
-
-
-def apply_asset_plan(write: Write, plan: list[PlannedRow], actor: User) -> None:
-    creations = [item for item in plan if item.action == Action.CREATE]
-    if creations:
-        insert_assets(write, [item.record for item in creations])
-    issues = [build_blocking_issue(item, actor, write.now) for item in plan if needs_blocking_issue(item)]
+def apply_asset_plan(write: StagedWrite, plan: list[PlannedRow], options: ImportOptions) -> list[PlannedRow]:
+    # A generated tag must also differ from the tags in later batches.
+    fill_blank_tags([item.record for item in get_rows_with_action(plan, Action.CREATE)])
+    for assets in track_new_records(plan, options.progress):
+        insert_assets(write, assets)
+    write.end_staging(unchanged_models=[Site, Template])
+    plan = rebuild_stale_rows(write, plan)
+    issues = [
+        build_blocking_issue(item, options.actor, write.now) for item in plan if needs_blocking_issue(item)
+    ]
     write.create_rows(issues)
-    updates = [item for item in plan if item.action == Action.UPDATE]
-    if updates:
+    if updates := get_rows_with_action(plan, Action.UPDATE):
         write.update_rows([(item.record, item.changes) for item in updates])
         assets_changed.send(Asset, write=write, assets=[item.record for item in updates])
     for issue in issues:
         # The signal sends notifications, which an import does only to warn a current borrower.
         if issue.asset.loan_due_at:
             issue_opened.send(Issue, write=write, issue=issue)
+    return plan
+
+
+def rebuild_stale_rows(write: StagedWrite, plan: list[PlannedRow]) -> list[PlannedRow]:
+    """Inspections, issues and loans go on changing stored assets while an import is staged."""
+    changed_ids = write.get_concurrent_changes(Asset).values("entity_id")
+    assets = Asset.get_organisation_rows(write.organisation_id).filter(pk__in=changed_ids)
+    changed_assets = assets.select_related("site").in_bulk()
+    return [
+        item.rebuild_plan(changed_assets[item.record.id])
+        if item.rebuild_plan and item.record.id in changed_assets
+        else item
+        for item in plan
+    ]
 
 
 def needs_blocking_issue(item: PlannedRow) -> bool:
@@ -148,7 +173,7 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
         author=actor,
         severity=Severity.CRITICAL,
         is_blocking=True,
-        description=asset_rows.describe_fault(item.row),
+        description=asset_rows.read_fault(item.row),
         reported_at=now,
         received_at=now,
     )
@@ -157,7 +182,6 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
 ASSET_IMPORTER = Importer(
     fields=asset_rows.FIELDS,
     date_fields=[LAST_CHECK],
-    source_models=[Asset, Site, Template],
     build_plan=build_asset_plan,
     apply_plan=apply_asset_plan,
 )

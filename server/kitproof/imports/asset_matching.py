@@ -7,7 +7,8 @@ from typing import TypeVar
 
 from kitproof.accounts.models import Site
 from kitproof.assets.models import Asset
-from kitproof.imports.asset_rows import TAG, AssetRow
+from kitproof.imports.asset_faults import KnownFaults, is_new_fault
+from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
 from kitproof.imports.lookups import build_name_key
 
 Item = TypeVar("Item")
@@ -15,7 +16,7 @@ Matches = dict[AssetRow, Asset]
 
 
 def match_assets(
-    rows: list[AssetRow], assets: list[Asset], default_site: Site | None
+    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, known_faults: KnownFaults
 ) -> tuple[Matches, Matches]:
     """Return the matches by tag or serial number, and those by description alone."""
     identified = match_by_tag(rows, assets)
@@ -23,7 +24,7 @@ def match_assets(
     identified |= match_by_serial(untagged_rows, get_unmatched_assets(assets, identified))
     other_rows = [row for row in untagged_rows if row not in identified]
     return identified, match_by_description(
-        other_rows, get_unmatched_assets(assets, identified), default_site
+        other_rows, get_unmatched_assets(assets, identified), default_site, known_faults
     )
 
 
@@ -70,14 +71,30 @@ def is_same_kind(row: AssetRow, asset: Asset) -> bool:
     )
 
 
-def match_by_description(rows: list[AssetRow], assets: list[Asset], default_site: Site | None) -> Matches:
-    """Pair identical rows with identical assets one for one, so twenty drills stay twenty."""
-    assets_by_key = group_items(assets, lambda asset: (build_description_key(asset), asset.site_id))
-    matches = {}
+def match_by_description(
+    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, known_faults: KnownFaults
+) -> Matches:
+    assets_by_key = group_items(assets, lambda asset: (build_description_key(asset), asset.site))
+    rows_by_key = group_items(rows, lambda row: (build_description_key(row), row.site or default_site))
+    matches: Matches = {}
+    for key, identical_rows in rows_by_key.items():
+        matches |= pair_identical_assets(identical_rows, assets_by_key[key], known_faults)
+    return matches
+
+
+def pair_identical_assets(rows: list[AssetRow], assets: list[Asset], known_faults: KnownFaults) -> Matches:
+    """Pair one for one, so twenty drills stay twenty. A row with a fault never pairs with a sound asset."""
+    faults = {row.fault for row in rows if row.fault}
+    assets_by_fault = group_items(
+        assets, lambda asset: any(not is_new_fault(fault, asset, known_faults) for fault in faults)
+    )
+    faulty_assets, sound_assets = assets_by_fault[True], assets_by_fault[False]
+    matches = {row: faulty_assets.pop() for row in rows if row.fault and faulty_assets}
+    remaining_assets = faulty_assets + sound_assets
+    matches |= {row: remaining_assets.pop() for row in rows if not row.fault and remaining_assets}
     for row in rows:
-        site = row.site or default_site
-        if site and (candidates := assets_by_key[build_description_key(row), site.id]):
-            matches[row] = candidates.pop()
+        if row not in matches and remaining_assets:
+            row.row.add_problem(row.row.choose_field(NAME, MODEL), "faulty_asset_unidentified")
     return matches
 
 

@@ -11,6 +11,7 @@ from kitproof.accounts.models import Site
 from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.imports.asset_faults import describe_fault
 from kitproof.imports.check_intervals import parse_interval_days
 from kitproof.imports.columns import Field
 from kitproof.imports.dates import parse_date
@@ -47,13 +48,6 @@ CONDITION = Field("condition", ("Condition",))
 FIELDS = [NAME, MODEL, TAG, CATEGORY, SERIAL, SITE, INTERVAL, TEMPLATE, LAST_CHECK, STATUS, CONDITION]
 
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
-UNUSABLE_STATUS_PATTERN = re.compile(
-    r"out.of.(service|order|use)|do.not.use|not.(deployable|working|safe|usable)|\brepair\b|quarantine"
-    r"|\b(broken|faulty|damaged|defective|fail(ed)?|condemned|scrapped|disposed|retired|archived)\b"
-    r"|\b(lost|stolen|withdrawn|decommissioned|written.off|diagnostics)\b"
-    r"|\bun(safe|serviceable|deployable|usable)\b",
-    re.IGNORECASE,
-)
 
 
 @dataclass(frozen=True, kw_only=True, eq=False)
@@ -69,6 +63,7 @@ class AssetRow:
     interval_days: int | None
     template: Template | None
     last_check_day: date | None
+    fault: str
 
 
 def read_asset_row(
@@ -86,13 +81,12 @@ def read_asset_row(
         ),
         template=row.parse_optional(TEMPLATE, templates.get_row),
         last_check_day=row.parse_optional(LAST_CHECK, partial(parse_date, date_order=date_order)),
+        fault=read_fault(row),
     )
 
 
-def describe_fault(row: Row) -> str:
-    """Return the description of a blocking issue, or "" unless the status or condition means unusable."""
-    text = next(filter(UNUSABLE_STATUS_PATTERN.search, map(row.get_text, (STATUS, CONDITION))), "")
-    return text and f"Marked “{text[:MAX_NAME_LENGTH]}” in the imported register"
+def read_fault(row: Row) -> str:
+    return describe_fault(row.get_text(STATUS), row.get_text(CONDITION))
 
 
 def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:

@@ -1,19 +1,18 @@
 """A plan holds the writes that an import would make. It is built outside the write lock."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from typing import Any
-from uuid import UUID
 
 from django.db import models
 
 from kitproof.accounts.models import Site, User
 from kitproof.checklists.models import Template
-from kitproof.core.models import Entity, WriteCounter
+from kitproof.core.models import Entity
 from kitproof.imports.columns import Field
+from kitproof.imports.progress import ImportStage, ProgressReporter
 from kitproof.imports.rows import Row
-from kitproof.sync.models import Change
-from kitproof.writes.transaction import Write
+from kitproof.writes.staging import StagedWrite
 
 
 class Action(models.TextChoices):
@@ -25,6 +24,7 @@ class Action(models.TextChoices):
 @dataclass(frozen=True, kw_only=True)
 class ImportOptions:
     actor: User
+    progress: ProgressReporter
     date_order: str
     # Defaults for a new record whose column is absent or blank.
     site: Site | None = None
@@ -38,17 +38,18 @@ class PlannedRow:
     action: Action
     record: Any
     changes: dict[str, Any] = field(default_factory=dict)
+    # Plans the row again for a newer state of `record`. None if the action does not depend on that state.
+    rebuild_plan: Callable[[Any], "PlannedRow"] | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
 class Importer:
     fields: Sequence[Field]
     date_fields: Sequence[Field]
-    # A write to one of these replicated models makes a plan stale.
-    source_models: Sequence[type[Entity]]
     # Records each fault on its row.
-    build_plan: Callable[[list[Row], ImportOptions], list[PlannedRow]]
-    apply_plan: Callable[[Write, list[PlannedRow], User], None]
+    build_plan: Callable[[Iterable[Row], ImportOptions], list[PlannedRow]]
+    # Returns the plan as it was stored.
+    apply_plan: Callable[[StagedWrite, list[PlannedRow], ImportOptions], list[PlannedRow]]
 
 
 def plan_update(row: Row, record: Entity, values: dict[str, Any]) -> PlannedRow:
@@ -60,13 +61,12 @@ def get_changed_values(record: Entity, values: dict[str, Any]) -> dict[str, Any]
     return {name: value for name, value in values.items() if getattr(record, name) != value}
 
 
-def get_write_version(organisation_id: UUID) -> int:
-    return WriteCounter.objects.get(pk=organisation_id).version
+def get_rows_with_action(plan: list[PlannedRow], action: Action) -> list[PlannedRow]:
+    return [item for item in plan if item.action == action]
 
 
-def has_changes_since(write: Write, version: int, source_models: Sequence[type[Entity]]) -> bool:
-    return Change.unscoped.filter(
-        organisation_id=write.organisation_id,
-        version__gt=version,
-        entity__in=[model.entity_name for model in source_models],
-    ).exists()
+def track_new_records(plan: list[PlannedRow], progress: ProgressReporter) -> Iterator[list[Any]]:
+    """Yield the records to create in batches. Updates count towards the total, and are stored last."""
+    records = [item.record for item in get_rows_with_action(plan, Action.CREATE)]
+    row_count = len(records) + len(get_rows_with_action(plan, Action.UPDATE))
+    return progress.track_batches(ImportStage.SAVING, records, row_count)

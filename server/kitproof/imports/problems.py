@@ -22,6 +22,7 @@ MESSAGES_BY_CODE = {
     "template_unknown": "No active template has the name {value!r}.",
     "template_ambiguous": "More than one active template has the name {value!r}.",
     "tag_repeated": "An earlier row has the tag {value!r}.",
+    "faulty_asset_unidentified": "The row marks {value!r} unusable, but has no tag to identify it.",
     "shift_repeated": "An earlier row has the same user and start {value!r} with another end or site.",
     "shift_period_invalid": "{field} {value!r} must be after the start by at most 48 hours.",
     "shift_managed_by_hr": "A shift with the source 'hr' has the same user and start {value!r}.",

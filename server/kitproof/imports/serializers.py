@@ -11,6 +11,7 @@ from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.plans import Action
 from kitproof.imports.problems import MESSAGES_BY_CODE
+from kitproof.imports.progress import ImportStage
 from kitproof.shifts.models import Shift
 
 DEFAULT_INTERVAL_DAYS = 7
@@ -40,6 +41,7 @@ class ShiftImportSerializer(CamelCaseSerializer):
         required=False, help_text="A JSON object from field name to column index (from 0), header or null."
     )
     site_id = RelatedIdField(Site, source="site", required=False)
+    progress_id = serializers.UUIDField(required=False, help_text="A new UUID, for `GET /imports/progress`.")
 
 
 class AssetImportSerializer(ShiftImportSerializer):
@@ -52,6 +54,16 @@ class AssetImportSerializer(ShiftImportSerializer):
         if "template" in attrs and attrs["template"].archived_at:
             raise serializers.ValidationError({"templateId": "The template is archived."})
         return attrs
+
+
+class ImportProgressQuerySerializer(CamelCaseSerializer):
+    progress_id = serializers.UUIDField()
+
+
+class ImportProgressSerializer(CamelCaseSerializer):
+    stage = serializers.ChoiceField(ImportStage.choices)
+    row_count = serializers.IntegerField(allow_null=True, help_text="Null while the file is being read.")
+    completed_row_count = serializers.IntegerField()
 
 
 class ImportProblemSerializer(CamelCaseSerializer):

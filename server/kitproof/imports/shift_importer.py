@@ -1,21 +1,30 @@
 """A shift is identified by its user and start, so a repeated import finds the same rows."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from kitproof.accounts.models import Site, User
 from kitproof.imports import shift_rows
 from kitproof.imports.lookups import NameLookup, build_site_lookup, build_user_lookup
-from kitproof.imports.plans import Action, Importer, ImportOptions, PlannedRow, plan_update
+from kitproof.imports.plans import (
+    Action,
+    Importer,
+    ImportOptions,
+    PlannedRow,
+    get_rows_with_action,
+    plan_update,
+    track_new_records,
+)
 from kitproof.imports.rows import Row
 from kitproof.imports.shift_rows import EMAIL, END, END_DATE, GROUP, PERSON, SITE, START, START_DATE
 from kitproof.shifts.models import Shift, ShiftSource
-from kitproof.writes.transaction import Write
+from kitproof.writes.staging import StagedWrite
 
 ShiftKey = tuple[UUID, datetime]
 
 
-def build_shift_plan(rows: list[Row], options: ImportOptions) -> list[PlannedRow]:
+def build_shift_plan(rows: Iterable[Row], options: ImportOptions) -> list[PlannedRow]:
     users = build_user_lookup(options.actor.organisation_id)
     sites = build_site_lookup(options.actor.organisation_id)
     shifts_by_row = {row: shift for row in rows if (shift := read_shift(row, users, sites, options))}
@@ -37,19 +46,10 @@ def read_shift(
     period = shift_rows.read_period(row, options.date_order)
     if row.problems or not (user and site and period):
         return None
-    instants = period.get_instants(site.time_zone)
-    if instants is None:
+    shift = period.build_shift(user, site, ShiftSource.CSV)
+    if shift is None:
         row.add_problem(row.choose_field(END, END_DATE), "shift_period_invalid")
-        return None
-    start, end = instants
-    return Shift(
-        organisation_id=site.organisation_id,
-        user_id=user.id,
-        site_id=site.id,
-        start=start,
-        end=end,
-        source=ShiftSource.CSV,
-    )
+    return shift
 
 
 def read_site(row: Row, sites: NameLookup[Site], default_site: Site | None) -> Site | None:
@@ -81,15 +81,17 @@ def plan_shift(row: Row, shift: Shift, earlier_shift: Shift | None, stored_shift
     return planned_row
 
 
-def apply_shift_plan(write: Write, plan: list[PlannedRow], actor: User) -> None:
-    write.create_rows([item.record for item in plan if item.action == Action.CREATE], action="imported")
-    write.update_rows([(item.record, item.changes) for item in plan if item.action == Action.UPDATE])
+def apply_shift_plan(write: StagedWrite, plan: list[PlannedRow], options: ImportOptions) -> list[PlannedRow]:
+    for shifts in track_new_records(plan, options.progress):
+        write.create_rows(shifts, action="imported")
+    write.end_staging(unchanged_models=[Shift, User, Site])
+    write.update_rows((item.record, item.changes) for item in get_rows_with_action(plan, Action.UPDATE))
+    return plan
 
 
 SHIFT_IMPORTER = Importer(
     fields=shift_rows.FIELDS,
     date_fields=shift_rows.DATE_FIELDS,
-    source_models=[Shift, User, Site],
     build_plan=build_shift_plan,
     apply_plan=apply_shift_plan,
 )

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
 from functools import partial
 
+from kitproof.accounts.models import Site, User
 from kitproof.imports.columns import Field
 from kitproof.imports.dates import ClockTime, DateAndTime, parse_date, parse_date_and_time
 from kitproof.imports.rows import Row
-from kitproof.shifts.models import MAX_SHIFT_DURATION
+from kitproof.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftSource
 
 EMAIL = Field(
     "email", ("Email", "Work Email", "Email Address", "Employee Email", "Staff Email", "User Email")
@@ -50,6 +51,21 @@ class LocalPeriod:
         if end < start and self.end_day == self.start_day:
             end = self.end_time.get_instant(self.end_day + timedelta(days=1), time_zone)
         return (start, end) if start < end <= start + MAX_SHIFT_DURATION else None
+
+    def build_shift(self, user: User, site: Site, source: ShiftSource) -> Shift | None:
+        """Return an unsaved shift, or None if the period is invalid in the time zone of `site`."""
+        instants = self.get_instants(site.time_zone)
+        if instants is None:
+            return None
+        start, end = instants
+        return Shift(
+            organisation_id=site.organisation_id,
+            user_id=user.id,
+            site_id=site.id,
+            start=start,
+            end=end,
+            source=source,
+        )
 
 
 def read_period(row: Row, date_order: str) -> LocalPeriod | None:

@@ -9,6 +9,7 @@ from itertools import islice
 from kitproof.core.errors import TooLargeError
 from kitproof.imports.columns import ColumnMapping, Field, build_column_mapping, match_columns
 from kitproof.imports.csv_files import UnbalancedQuotesError, read_csv_sheets
+from kitproof.imports.progress import ImportStage, ProgressReporter
 from kitproof.imports.sheets import MAX_FILE_BYTES, MAX_ROW_COUNT, Sheet, UnreadableFileError
 from kitproof.imports.workbooks import ZIP_SIGNATURE, read_workbook_sheets
 
@@ -37,6 +38,7 @@ def read_table(
     *,
     sheet_name: str | None = None,
     column_mapping: Mapping[str, int | str | None] | None = None,
+    progress: ProgressReporter | None = None,
 ) -> Table:
     if len(content) > MAX_FILE_BYTES:
         raise TooLargeError("import_file_too_large", f"file exceeds the limit of {MAX_FILE_BYTES} bytes.")
@@ -46,7 +48,7 @@ def read_table(
         header=header,
         sheet_names=[sheet.name for sheet in sheets if sheet.name],
         column_mapping=build_column_mapping(header.cells, fields, column_mapping or {}),
-        rows=read_data_rows(header),
+        rows=read_data_rows(header, progress or ProgressReporter()),
     )
 
 
@@ -74,13 +76,13 @@ def is_summary_row(cells: list[str], header: Header) -> bool:
     return cells == header.cells or TOTAL_ROW_PATTERN.fullmatch("".join(cells)) is not None
 
 
-def read_data_rows(header: Header) -> list[tuple[int, list[str]]]:
+def read_data_rows(header: Header, progress: ProgressReporter) -> list[tuple[int, list[str]]]:
     data_rows = (
         (row_number, cells)
         for row_number, cells in header.sheet.read_rows()
         if row_number > header.row_number and not is_summary_row(cells, header)
     )
-    rows = list(islice(data_rows, MAX_ROW_COUNT + 1))
+    rows = list(progress.track_rows(ImportStage.READING, islice(data_rows, MAX_ROW_COUNT + 1), None))
     if len(rows) > MAX_ROW_COUNT:
         raise TooLargeError("import_too_many_rows", f"file exceeds the limit of {MAX_ROW_COUNT} rows.")
     return rows

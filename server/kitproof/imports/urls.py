@@ -7,4 +7,5 @@ urlpatterns = [
     path("shifts/import/sample.csv", views.ShiftSampleView.as_view()),
     path("assets/import", views.AssetImportView.as_view()),
     path("assets/import/sample.csv", views.AssetSampleView.as_view()),
+    path("imports/progress", views.ImportProgressView.as_view()),
 ]

@@ -12,6 +12,7 @@ from kitproof.core.spreadsheets import escape_formula
 from kitproof.core.views import BaseView, FileViewMixin
 from kitproof.imports import serializers
 from kitproof.imports.asset_importer import ASSET_IMPORTER
+from kitproof.imports.progress import load_progress
 from kitproof.imports.samples import build_asset_sample, build_shift_sample
 from kitproof.imports.services import import_file
 from kitproof.imports.shift_importer import SHIFT_IMPORTER
@@ -42,6 +43,18 @@ class AssetImportView(BaseView):
         options = self.validate_body(serializers.AssetImportSerializer)
         result = import_file(actor=self.user, importer=ASSET_IMPORTER, **options)
         return Response(serializers.AssetImportResultSerializer(result).data)
+
+
+class ImportProgressView(BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(
+        parameters=[serializers.ImportProgressQuerySerializer], responses=serializers.ImportProgressSerializer
+    )
+    def get(self, request: Request) -> Response:
+        """Return the progress of the caller's own import that was sent with `progressId`."""
+        progress = load_progress(self.user, **self.validate_query(serializers.ImportProgressQuerySerializer))
+        return Response(serializers.ImportProgressSerializer(progress).data)
 
 
 class ShiftSampleView(FileViewMixin, BaseView):

@@ -1,15 +1,15 @@
 import time
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
 from threading import Lock
 
 import psycopg
 from django.conf import settings
 from django.db import connection, models
 from django.utils import timezone
-from redis import Redis, RedisError
+from redis import RedisError
 
+from kitproof.core.redis_client import get_redis_client
 from kitproof.media.storage import is_media_storage_available
 
 CACHE_SECONDS = 5
@@ -44,12 +44,6 @@ class Health:
         if ComponentStatus.UNAVAILABLE in (self.redis, self.storage, self.beat):
             return OverallStatus.DEGRADED
         return OverallStatus.OK
-
-
-@cache
-def get_redis_client(url: str) -> Redis:
-    timeout = settings.REDIS_TIMEOUT_SECONDS
-    return Redis.from_url(url, socket_timeout=timeout, socket_connect_timeout=timeout, decode_responses=True)
 
 
 def get_beat_key() -> str:

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import connection
@@ -22,8 +22,7 @@ UPSERT_CHANGES_SQL = """
 """
 
 
-@dataclass(frozen=True)
-class RowKey:
+class RowKey(NamedTuple):
     entity: str
     id: UUID
 

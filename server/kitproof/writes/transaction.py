@@ -9,7 +9,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from kitproof.audit.services import AuditEvent, append_audit_entries
+from kitproof.audit.services import UnchainedEntry, append_audit_entries, build_unchained_entry
 from kitproof.core.bulk import insert_rows, save_fields
 from kitproof.core.errors import NotFoundError
 from kitproof.core.models import Entity, WriteCounter
@@ -24,30 +24,21 @@ EntityType = TypeVar("EntityType", bound=Entity)
 
 def begin_write(actor: "User") -> AbstractContextManager["Write"]:
     """Lock the organisation of `actor` until the block exits. Do no network or image work inside it."""
-    return _lock_organisation(actor.organisation_id, actor.id)
+    return _open_locked_write(actor.organisation_id, actor.id)
 
 
 def begin_system_write(organisation_id: UUID) -> AbstractContextManager["Write"]:
     """Like `begin_write`, for a scheduled job: the audit entries have no actor."""
-    return _lock_organisation(organisation_id, None)
+    return _open_locked_write(organisation_id, None)
 
 
 @contextmanager
-def _lock_organisation(organisation_id: UUID, actor_id: UUID | None) -> Iterator["Write"]:
+def _open_locked_write(organisation_id: UUID, actor_id: UUID | None) -> Iterator["Write"]:
     with transaction.atomic():
-        counters = WriteCounter.objects.filter(pk=organisation_id)
-        counter = counters.select_for_update().get()
-        unchanged_counters = counters.filter(version=counter.version, audit_sequence=counter.audit_sequence)
-        write = Write(organisation_id)
+        write = Write(organisation_id, actor_id)
+        write.lock_organisation()
         yield write
-        append_audit_entries(counter=counter, events=write.audit_events, actor_id=actor_id, at=write.now)
-        record_changes(counter=counter, audiences_by_row=write.audiences_by_row)
-        if not unchanged_counters.update(
-            version=counter.version,
-            audit_sequence=counter.audit_sequence,
-            audit_head_hash=counter.audit_head_hash,
-        ):
-            raise RuntimeError("begin_write blocks must not be nested: pass the outer Write to the callee.")
+        write.flush_changes()
 
 
 def read_field_values(row: Entity) -> dict[str, Any]:
@@ -64,11 +55,34 @@ def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]
 class Write:
     """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
 
-    def __init__(self, organisation_id: UUID) -> None:
+    def __init__(self, organisation_id: UUID, actor_id: UUID | None) -> None:
         self.organisation_id = organisation_id
+        self.actor_id = actor_id
         self.now = timezone.now()
-        self.audit_events: list[AuditEvent] = []
+        self.locked_counter: WriteCounter | None = None
+        self.audit_entries: list[UnchainedEntry] = []
         self.audiences_by_row: dict[RowKey, set[str]] = defaultdict(set)
+
+    def lock_organisation(self) -> WriteCounter:
+        if self.locked_counter is None:
+            self.locked_counter = WriteCounter.objects.select_for_update().get(pk=self.organisation_id)
+            self.now = timezone.now()
+        return self.locked_counter
+
+    def flush_changes(self) -> None:
+        """Store the audit entries and sync changes. This is the last step of the transaction."""
+        counter = self.lock_organisation()
+        unchanged_counters = WriteCounter.objects.filter(
+            pk=counter.pk, version=counter.version, audit_sequence=counter.audit_sequence
+        )
+        append_audit_entries(counter=counter, entries=self.audit_entries, at=self.now)
+        record_changes(counter=counter, audiences_by_row=self.audiences_by_row)
+        if not unchanged_counters.update(
+            version=counter.version,
+            audit_sequence=counter.audit_sequence,
+            audit_head_hash=counter.audit_head_hash,
+        ):
+            raise RuntimeError("begin_write blocks must not be nested: pass the outer Write to the callee.")
 
     def reload_row(self, row: EntityType) -> EntityType:
         """Return the current state of `row`. A row read before the lock may be stale."""
@@ -122,8 +136,10 @@ class Write:
         after: dict[str, Any] | None = None,
     ) -> None:
         """Append an audit entry about `row`. `action` is a past-tense verb in snake_case."""
-        self.audit_events.append(
-            AuditEvent(
+        self.audit_entries.append(
+            build_unchained_entry(
+                organisation_id=self.organisation_id,
+                actor_id=self.actor_id,
                 entity=row.entity_name,
                 entity_id=row.pk,
                 action=action,

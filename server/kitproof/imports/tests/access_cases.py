@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import build_upload
 from tests.access import AccessCase, Call
@@ -20,4 +22,7 @@ ACCESS_CASES = [
     AccessCase("GET /shifts/import/sample.csv", "admin"),
     AccessCase("POST /assets/import", "supervisor", build_asset_call),
     AccessCase("GET /assets/import/sample.csv", "supervisor"),
+    AccessCase(
+        "GET /imports/progress", "supervisor", lambda tenant, actor: Call(query={"progressId": uuid4()})
+    ),
 ]

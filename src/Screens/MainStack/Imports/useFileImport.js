@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {sendImportFile} from '@api/importsApi';
 import {useHttpClient, useSyncEngine} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
@@ -10,7 +11,8 @@ const ENTITIES_BY_KIND = {assets: 'asset', shifts: 'shift'};
 
 /**
  * The state of an import. `step` is file, columns, review or done. While a request runs,
- * `progress` is `{stage, fraction?}`. The server keeps nothing between dry runs, so each sends the file.
+ * `progress` is `{stage, fraction?}`, with a `progressId` while the server works on the file.
+ * The server keeps nothing between dry runs, so each sends the file.
  */
 export const useFileImport = kind => {
   const httpClient = useHttpClient();
@@ -33,11 +35,11 @@ export const useFileImport = kind => {
   };
 
   const sendFile = async (file, options) => {
-    const serverStage = options.dryRun ? 'checking' : 'saving';
+    const progressId = generateUuid();
     setProgress({stage: 'uploading', fraction: 0});
     return sendImportFile(httpClient, {
       kind,
-      options,
+      options: {...options, progressId},
       filePart: await files.createUploadPart(file),
       onUploadProgress: fraction =>
         // axios throttles these events, so the last one can arrive after the response.
@@ -45,7 +47,7 @@ export const useFileImport = kind => {
           const next =
             fraction < 1
               ? {stage: 'uploading', fraction}
-              : {stage: serverStage};
+              : {stage: 'reading', progressId};
           return previous?.stage === 'uploading' ? next : previous;
         }),
     });

@@ -1,0 +1,141 @@
+"""Writes that commit after an import has inserted its new rows and before it locks the organisation."""
+
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, contextmanager
+from datetime import UTC, datetime
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+from django.db import connection
+
+from kitproof.assets.tests.factories import create_asset
+from kitproof.checklists.tests.factories import create_template
+from kitproof.imports.tests.files import build_upload, get_counts, get_errors, list_values
+from kitproof.issues.services import resolve_issue
+from kitproof.issues.tests.factories import create_issue
+from kitproof.shifts.services import create_shift
+from kitproof.writes.staging import StagedWrite
+from tests.concurrency import run_concurrently
+from tests.tenant import create_client
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+WRITE_TIMEOUT_SECONDS = 30
+ROTA = "Email,Start,End\nsian@example.com,2027-01-08 07:00,15:00"
+
+
+@contextmanager
+def commit_during_staging(write_rows):
+    """Run `write_rows` once on another connection. It times out if the import holds the lock."""
+    end_staging = StagedWrite.end_staging
+
+    def write_on_own_connection():
+        with closing(connection):
+            write_rows()
+
+    def end_staging_after_write(write, **arguments):
+        if patched_method.call_count == 1:
+            executor.submit(write_on_own_connection).result(WRITE_TIMEOUT_SECONDS)
+        end_staging(write, **arguments)
+
+    with (
+        ThreadPoolExecutor(1) as executor,
+        patch.object(
+            StagedWrite, "end_staging", autospec=True, side_effect=end_staging_after_write
+        ) as patched_method,
+    ):
+        yield
+
+
+def report_critical_issue(tenant, asset):
+    body = {"clientId": uuid4(), "assetId": asset.id, "severity": "critical", "description": "Cracked"}
+    assert tenant.staff_client.post("/issues", body).status_code == 201
+
+
+def send_register(tenant, template, content):
+    body = {"file": build_upload(content), "templateId": template.id}
+    return create_client(tenant.admin).post("/assets/import", body, format="multipart")
+
+
+def test_field_record_and_import_form_one_valid_audit_chain(tenant, import_assets):
+    asset = create_asset(tenant)
+
+    with commit_during_staging(lambda: report_critical_issue(tenant, asset)):
+        import_assets("Name\nDrill")
+
+    assert tenant.admin_client.get("/audit-entries/verify").json()["isChainValid"] is True
+
+
+def test_pull_during_an_import_does_not_skip_its_rows(tenant, import_assets):
+    asset = create_asset(tenant)
+    pages = []
+
+    def report_issue_and_pull():
+        report_critical_issue(tenant, asset)
+        pages.append(tenant.staff_client.get("/sync").json())
+
+    with commit_during_staging(report_issue_and_pull):
+        import_assets("Name\nDrill")
+
+    changes = tenant.staff_client.get("/sync", {"cursor": pages[0]["cursor"]}).json()["changes"]
+    assert [change["record"]["name"] for change in changes if change["entity"] == "asset"] == ["Drill"]
+
+
+def test_asset_blocked_during_an_import_gets_no_new_check(tenant, import_assets):
+    asset = create_asset(tenant, asset_tag="A1")
+
+    with commit_during_staging(lambda: report_critical_issue(tenant, asset)):
+        import_assets("Name,Tag\nMitre saw,A1")
+
+    assert list_values(tenant, "assets", "name", "status") == [("Mitre saw", "out_of_service")]
+    assert ("pending",) not in list_values(tenant, "assignments", "status")
+
+
+def test_broken_asset_whose_other_issue_is_resolved_during_an_import_is_blocked(tenant, import_assets):
+    issue = create_issue(tenant, asset=create_asset(tenant, asset_tag="A1"), severity="critical")
+
+    with commit_during_staging(lambda: resolve_issue(actor=tenant.supervisor, issue=issue, note="Repaired")):
+        import_assets("Name,Tag,Status\nSaw,A1,Broken")
+
+    assert list_values(tenant, "assets", "status") == [("out_of_service",)]
+
+
+def test_shift_created_during_an_import_is_not_duplicated(tenant, worker, import_shifts):
+    period = {"start": datetime(2027, 1, 8, 7, tzinfo=UTC), "end": datetime(2027, 1, 8, 15, tzinfo=UTC)}
+
+    with commit_during_staging(
+        lambda: create_shift(actor=tenant.admin, user=worker, site=tenant.site, **period)
+    ):
+        result = import_shifts(ROTA)
+
+    assert (get_counts(result), list_values(tenant, "shifts", "source")) == ((0, 0, 1), [("manual",)])
+
+
+def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_shifts):
+    client = create_client(tenant.admin)
+
+    with commit_during_staging(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
+        result = import_shifts(ROTA)
+
+    assert (get_errors(result), list_values(tenant, "shifts", "id")) == ([(2, "Email", "user_unknown")], [])
+
+
+def test_concurrent_imports_of_one_file_create_each_asset_once(tenant):
+    template = create_template(tenant)
+
+    responses = run_concurrently(lambda index: send_register(tenant, template, "Name\nDrill\nSaw"), 3)
+
+    assert sorted(response.json()["createdCount"] for response in responses) == [0, 0, 2]
+
+
+def test_asset_added_during_an_import_gets_an_unused_tag(tenant):
+    template = create_template(tenant)
+    body = {"name": "Saw", "siteId": tenant.site.id, "templateId": template.id, "intervalDays": 7}
+
+    def send_request(index):
+        if index == 0:
+            return send_register(tenant, template, "Name\n" + "Drill\n" * 200)
+        return create_client(tenant.admin).post("/assets", body | {"photoKeys": [uuid4()]})
+
+    assert [response.status_code for response in run_concurrently(send_request, 4)] == [200, 201, 201, 201]
