@@ -5,9 +5,11 @@ import {GAP} from '@constants/sizing';
 /** A label and its `value`, or `children` such as a badge, inside a `SectionCard`. */
 const DetailRow = ({label, value, valueColor, children}) => (
   <View style={styles.row}>
-    <AppText variant="secondary">{label}</AppText>
+    <AppText variant="secondary" style={styles.text}>
+      {label}
+    </AppText>
     {children ?? (
-      <AppText variant="label" color={valueColor} style={styles.value}>
+      <AppText variant="label" color={valueColor} style={styles.text}>
         {value}
       </AppText>
     )}
@@ -25,5 +27,5 @@ const styles = StyleSheet.create({
     columnGap: GAP,
     paddingVertical: 11,
   },
-  value: {flexShrink: 1},
+  text: {flexShrink: 1},
 });

@@ -30,7 +30,8 @@ const RecordCard = ({
           {Boolean(note) && (
             <AppText
               variant={isNoteUrgent ? 'emphasis' : 'secondary'}
-              color={isNoteUrgent ? 'danger' : undefined}>
+              color={isNoteUrgent ? 'danger' : undefined}
+              style={styles.note}>
               {note}
             </AppText>
           )}
@@ -46,6 +47,7 @@ export default RecordCard;
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', padding: 12},
   texts: {flex: 1},
+  note: {flexShrink: 1},
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useFontScale} from '@components/Text/useFontScale';
 import {GAP} from '@constants/sizing';
 import {
   formatPeriod,
@@ -13,10 +14,12 @@ import DateTimeField from './DateTimeField';
 import SelectField from './SelectField';
 
 const CUSTOM = 'custom';
+const MIN_DATE_WIDTH = 170;
 
 /** Moving one date past the other moves both, so the period is always valid. */
 const CustomDates = ({value: {startDate, endDate}, onChange}) => {
   const {t} = useTranslation();
+  const dateStyle = [styles.date, {flexBasis: MIN_DATE_WIDTH * useFontScale()}];
   const changeStartDate = date =>
     onChange({startDate: date, endDate: date > endDate ? date : endDate});
   const changeEndDate = date =>
@@ -26,14 +29,14 @@ const CustomDates = ({value: {startDate, endDate}, onChange}) => {
       <DateTimeField
         mode="date"
         label={t('periods.from')}
-        style={styles.date}
+        style={dateStyle}
         value={startDate}
         onChange={instant => changeStartDate(getCalendarDate(instant))}
       />
       <DateTimeField
         mode="date"
         label={t('periods.to')}
-        style={styles.date}
+        style={dateStyle}
         value={endDate}
         onChange={instant => changeEndDate(getCalendarDate(instant))}
       />
@@ -90,5 +93,5 @@ export default PeriodField;
 const styles = StyleSheet.create({
   field: {gap: GAP},
   dates: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
-  date: {flexGrow: 1, flexBasis: 170},
+  date: {flexGrow: 1, flexShrink: 1},
 });
