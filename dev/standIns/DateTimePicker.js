@@ -32,12 +32,13 @@ const DateTimePicker = ({
   onCancel,
 }) => {
   const {type, format, units} = INPUTS[mode];
+  const initialDate = minimumDate && value < minimumDate ? minimumDate : value;
 
   const confirmValue = event => {
     event.preventDefault();
     const pickedMoment = moment(event.target.elements.picked.value, format);
     onConfirm(
-      moment(value)
+      moment(initialDate)
         .set(
           Object.fromEntries(units.map(unit => [unit, pickedMoment.get(unit)])),
         )
@@ -58,7 +59,7 @@ const DateTimePicker = ({
           required
           type={type}
           min={minimumDate && moment(minimumDate).format(format)}
-          defaultValue={moment(value).format(format)}
+          defaultValue={moment(initialDate).format(format)}
           style={CONTROL_STYLE}
         />
         <button style={CONTROL_STYLE}>Confirm</button>

@@ -19,7 +19,7 @@ const writeNotifications = notifications =>
 const removeNotification = id =>
   writeNotifications(readNotifications().filter(stored => stored.id !== id));
 
-const reportPress = data => {
+export const reportPress = data => {
   localStorage.setItem(PRESS_KEY, JSON.stringify(data));
   window.dispatchEvent(new Event(PRESS_EVENT));
 };

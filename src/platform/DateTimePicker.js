@@ -13,7 +13,8 @@ const DateTimePicker = ({
   <DatePicker
     modal
     open
-    date={value}
+    // Android confirms an untouched `date` even if it is before `minimumDate`.
+    date={minimumDate && value < minimumDate ? minimumDate : value}
     mode={mode}
     minimumDate={minimumDate}
     title={title}

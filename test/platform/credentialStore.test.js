@@ -1,7 +1,18 @@
 import './support/browserGlobals';
 import './support/nativeModules';
+import {NativeModules} from 'react-native';
+import {updateControls} from '../../dev/preview/controls';
 import {credentialStore as standIn} from '../../dev/standIns/credentialStore';
 import {credentialStore as adapter} from '../../src/platform/credentialStore';
+
+const {failingServices} = NativeModules.RNKeychainManager;
+
+const mockWriteFailure = key => {
+  failingServices.add(`uk.kitproof.${key}`);
+  updateControls({isStorageFull: true});
+};
+
+beforeEach(() => failingServices.clear());
 
 describe.each([
   ['adapter', adapter],
@@ -22,5 +33,34 @@ describe.each([
     await credentialStore.removeItem('device');
 
     expect(await credentialStore.getItem('device')).toBeNull();
+  });
+
+  test('rejects a failed write with storage_failed', async () => {
+    mockWriteFailure('device');
+
+    await expect(credentialStore.setItem('device', {})).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+  });
+
+  describe('after two failed writes', () => {
+    beforeEach(async () => {
+      await credentialStore.setItem('device', {userIds: ['sam']});
+      mockWriteFailure('device');
+      await credentialStore.setItem('device', {}).catch(() => {});
+      await credentialStore.setItem('device', {}).catch(() => {});
+    });
+
+    test('returns the previous value', async () => {
+      expect(await credentialStore.getItem('device')).toEqual({
+        userIds: ['sam'],
+      });
+    });
+
+    test('removes the previous value', async () => {
+      await credentialStore.removeItem('device');
+
+      expect(await credentialStore.getItem('device')).toBeNull();
+    });
   });
 });

@@ -10,12 +10,14 @@ import {documentPicker as documentPickerAdapter} from '../../src/platform/docume
 jest.mock('../../dev/standIns/chooseFile');
 
 const {ImagePicker, RNDocumentPicker} = NativeModules;
+const CAMERA_METHOD_NAMES = ['takePhoto', 'choosePhoto'];
 const SPREADSHEET = {name: 'rota.csv', type: 'text/csv', size: 4};
 
-const mockCameraResult = result =>
-  ImagePicker.launchCamera.mockImplementation((_options, onResult) =>
-    onResult(result),
-  );
+const mockCameraResult = result => {
+  const launchPicker = (_options, onResult) => onResult(result);
+  ImagePicker.launchCamera.mockImplementation(launchPicker);
+  ImagePicker.launchImageLibrary.mockImplementation(launchPicker);
+};
 
 const mockPickedSpreadsheet = copyResult => {
   RNDocumentPicker.pick.mockResolvedValue([
@@ -28,19 +30,25 @@ describe.each([
   ['adapter', cameraAdapter, documentPickerAdapter],
   ['stand-in', cameraStandIn, documentPickerStandIn],
 ])('the %s', (_name, camera, documentPicker) => {
-  test('resolves to the local URI of a new photo', async () => {
-    chooseFile.mockResolvedValue(new File(['JPEG'], 'photo.jpg'));
-    mockCameraResult({assets: [{uri: 'file:///cache/photo.jpg'}]});
+  test.each(CAMERA_METHOD_NAMES)(
+    '%s resolves to a local URI',
+    async methodName => {
+      chooseFile.mockResolvedValue(new File(['JPEG'], 'photo.jpg'));
+      mockCameraResult({assets: [{uri: 'file:///cache/photo.jpg'}]});
 
-    expect(await camera.takePhoto()).toMatch(/^(file|blob):/);
-  });
+      expect(await camera[methodName]()).toMatch(/^(file|blob):/);
+    },
+  );
 
-  test('resolves to null when the camera is cancelled', async () => {
-    chooseFile.mockResolvedValue(null);
-    mockCameraResult({didCancel: true});
+  test.each(CAMERA_METHOD_NAMES)(
+    '%s resolves to null when cancelled',
+    async methodName => {
+      chooseFile.mockResolvedValue(null);
+      mockCameraResult({didCancel: true});
 
-    expect(await camera.takePhoto()).toBeNull();
-  });
+      expect(await camera[methodName]()).toBeNull();
+    },
+  );
 
   test('resolves to a local copy of a spreadsheet', async () => {
     chooseFile.mockResolvedValue(

@@ -1,6 +1,11 @@
 import './support/browserGlobals';
 import './support/nativeModules';
-import {createSystemNotifications as createStandIn} from '../../dev/standIns/systemNotifications';
+import {DeviceEventEmitter} from 'react-native';
+import {EventType} from 'react-native-notify-kit';
+import {
+  createSystemNotifications as createStandIn,
+  reportPress as pressBanner,
+} from '../../dev/standIns/systemNotifications';
 import {createSystemNotifications as createAdapter} from '../../src/platform/systemNotifications';
 
 const buildNotification = id => ({
@@ -10,13 +15,19 @@ const buildNotification = id => ({
   data: {userId: 'sam'},
 });
 
+const pressNativeNotification = data =>
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type: EventType.PRESS,
+    detail: {notification: {data}},
+  });
+
 jest.useFakeTimers({now: new Date('2030-06-14T08:00:00Z')});
 global.parent = global.window;
 
 describe.each([
-  ['adapter', createAdapter()],
-  ['stand-in', createStandIn()],
-])('the %s', (_name, notifications) => {
+  ['adapter', createAdapter(), pressNativeNotification],
+  ['stand-in', createStandIn(), pressBanner],
+])('the %s', (_name, notifications, pressNotification) => {
   beforeEach(() => notifications.cancelAllNotifications());
 
   test('lists scheduled and displayed notifications with their user', async () => {
@@ -41,6 +52,27 @@ describe.each([
     expect(await notifications.listNotifications()).toEqual([
       {id: 'late', userId: 'sam'},
     ]);
+  });
+
+  test('reports a press to its subscriber', () => {
+    const listener = jest.fn();
+    const unsubscribe = notifications.subscribeToPresses(listener);
+
+    pressNotification({userId: 'sam'});
+    unsubscribe();
+
+    expect(listener.mock.calls).toEqual([[{userId: 'sam'}]]);
+  });
+
+  test('reports an earlier press only to the first subscriber', () => {
+    const listener = jest.fn();
+    pressNotification({userId: 'sam'});
+
+    const unsubscribe = notifications.subscribeToPresses(listener);
+    unsubscribe();
+    notifications.subscribeToPresses(listener);
+
+    expect(listener.mock.calls).toEqual([[{userId: 'sam'}]]);
   });
 
   test('cancels a notification by its id', async () => {
