@@ -1,5 +1,6 @@
 """A4 sheets of 21 labels of 63.5 by 38.1 mm, the layout of Avery L7160 and its equivalents."""
 
+import re
 import zlib
 from collections.abc import Sequence
 from io import BytesIO
@@ -7,7 +8,6 @@ from io import BytesIO
 from PIL import Image
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
-from reportlab.lib.utils import simpleSplit
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 
@@ -26,8 +26,14 @@ CODE_SIZE = 34 * mm
 # PDF viewers smooth an image when they enlarge it, which would blur one-pixel modules.
 MODULE_SIZE_PX = 8
 TEXT_WIDTH = LABEL_WIDTH - CODE_SIZE - 2.5 * mm
-TAG_FONT_SIZE, NAME_FONT_SIZE, HINT_FONT_SIZE = 16, 9, 7
-MAX_NAME_LINE_COUNT = 4
+MIN_TAG_FONT_SIZE, MAX_TAG_FONT_SIZE = 8, 16
+NAME_FONT_SIZE, HINT_FONT_SIZE = 9, 7
+TAG_BASELINE, HINT_BASELINE = 28.8 * mm, 5.2 * mm
+LINE_HEIGHT = 3.8 * mm
+TAG_BOTTOM_MARGIN = 1.5 * mm
+# Of the tag and the name together. The tag is never truncated.
+MAX_LINE_COUNT = 5
+LINE_BREAK_PATTERN = re.compile(r"(?<=[ /-])")
 
 
 def render_label_sheets(assets: Sequence[Asset]) -> bytes:
@@ -52,10 +58,14 @@ def render_label_sheets(assets: Sequence[Asset]) -> bytes:
 
 def draw_label(canvas: Canvas, asset: Asset) -> None:
     draw_code(canvas, render_label_code(asset.id, module_size_px=MODULE_SIZE_PX))
-    draw_fitted_text(canvas, asset.asset_tag, BOLD_FONT, TAG_FONT_SIZE, baseline=28.8 * mm)
-    for index, line in enumerate(wrap_name(asset.name)):
-        draw_fitted_text(canvas, line, REGULAR_FONT, NAME_FONT_SIZE, baseline=(23.5 - 3.8 * index) * mm)
-    draw_fitted_text(canvas, "Scan before use · Kitproof", REGULAR_FONT, HINT_FONT_SIZE, baseline=5.2 * mm)
+    tag_font_size = compute_tag_font_size(asset.asset_tag)
+    tag_lines = wrap_text(asset.asset_tag, BOLD_FONT, tag_font_size)
+    name_lines = wrap_text(asset.name, REGULAR_FONT, NAME_FONT_SIZE)
+    name_lines = truncate_lines(name_lines, max(1, MAX_LINE_COUNT - len(tag_lines)))
+    name_baseline = TAG_BASELINE - len(tag_lines) * LINE_HEIGHT - TAG_BOTTOM_MARGIN
+    draw_lines(canvas, tag_lines, BOLD_FONT, tag_font_size, baseline=TAG_BASELINE)
+    draw_lines(canvas, name_lines, REGULAR_FONT, NAME_FONT_SIZE, baseline=name_baseline)
+    draw_lines(canvas, ["Scan before use · Kitproof"], REGULAR_FONT, HINT_FONT_SIZE, baseline=HINT_BASELINE)
 
 
 def draw_code(canvas: Canvas, code: Image.Image) -> None:
@@ -67,16 +77,36 @@ def draw_code(canvas: Canvas, code: Image.Image) -> None:
     canvas.restoreState()
 
 
-def wrap_name(name: str) -> list[str]:
-    lines: list[str] = simpleSplit(name, REGULAR_FONT, NAME_FONT_SIZE, TEXT_WIDTH)
-    if len(lines) > MAX_NAME_LINE_COUNT:
-        lines[MAX_NAME_LINE_COUNT - 1] += "…"
-    return lines[:MAX_NAME_LINE_COUNT]
+def compute_tag_font_size(asset_tag: str) -> int:
+    single_line_size = int(TEXT_WIDTH / max(1, stringWidth(asset_tag, BOLD_FONT, 1)))
+    return min(max(single_line_size, MIN_TAG_FONT_SIZE), MAX_TAG_FONT_SIZE)
 
 
-def draw_fitted_text(
-    canvas: Canvas, text: str, font_name: str, max_font_size: float, *, baseline: float
+def wrap_text(text: str, font_name: str, font_size: float) -> list[str]:
+    """Break after a space, slash or hyphen, and within a word that is wider than TEXT_WIDTH."""
+
+    def fits_line(line: str) -> bool:
+        return stringWidth(line.rstrip(), font_name, font_size) <= TEXT_WIDTH
+
+    lines = [""]
+    for word in LINE_BREAK_PATTERN.split(" ".join(text.split())):
+        parts = [word] if fits_line(word) else list(word)
+        for part in parts:
+            if not fits_line(lines[-1] + part):
+                lines.append("")
+            lines[-1] += part
+    return [line.rstrip() for line in lines]
+
+
+def truncate_lines(lines: list[str], max_line_count: int) -> list[str]:
+    if len(lines) <= max_line_count:
+        return lines
+    return [*lines[: max_line_count - 1], f"{lines[max_line_count - 1][:-1]}…"]
+
+
+def draw_lines(
+    canvas: Canvas, lines: list[str], font_name: str, font_size: float, *, baseline: float
 ) -> None:
-    width = stringWidth(text, font_name, max_font_size)
-    canvas.setFont(font_name, max_font_size * TEXT_WIDTH / max(width, TEXT_WIDTH))
-    canvas.drawString(CODE_SIZE, baseline, text)
+    canvas.setFont(font_name, font_size)
+    for index, line in enumerate(lines):
+        canvas.drawString(CODE_SIZE, baseline - index * LINE_HEIGHT, line)

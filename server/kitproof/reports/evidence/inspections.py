@@ -5,13 +5,19 @@ from django.db.models import QuerySet
 
 from kitproof.checklists.models import ItemType, TemplateVersion
 from kitproof.checklists.wording import describe_item
-from kitproof.core.wording import describe_choice, format_number, join_lines
+from kitproof.core.wording import describe_choice, format_number
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.results import AnsweredItem
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.wording import describe_condition, describe_event, describe_state
+from kitproof.reports.wording import (
+    describe_condition,
+    describe_event,
+    describe_inspection_result,
+    describe_state,
+)
 
 
 def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:
@@ -39,15 +45,19 @@ def build_section(inspection: Inspection, checklist: TemplateVersion) -> RecordS
         figures += item_figures
         if answered_item.is_failed:
             fault_figures += item_figures
-    site = inspection.site
+    site, result = inspection.site, describe_inspection_result(inspection)
+    review = describe_event(inspection.reviewed_at, site, inspection.reviewed_by)
     return RecordSection(
         heading=f"Check on {describe_event(inspection.checked_at, site, inspection.author)}",
+        timeline_events=[TimelineEvent(inspection.checked_at, site, inspection.author, "Check", result)],
         facts=[
-            ("Result", describe_state(inspection.result)),
+            ("Result", result),
             ("Checklist", f"{checklist.name}, version {checklist.version}"),
             ("Location", describe_location(inspection)),
+            ("Position", describe_position(inspection)),
+            ("Reason given", inspection.location_reason),
             ("Condition", describe_condition(inspection.ai_condition)),
-            ("Reviewed", describe_event(inspection.reviewed_at, site, inspection.reviewed_by)),
+            ("Reviewed", "Awaiting review" if inspection.needs_review else review),
             *list_closing_facts(inspection),
         ],
         answer_rows=answer_rows,
@@ -73,13 +83,20 @@ def describe_answer(answered_item: AnsweredItem) -> str:
 
 
 def describe_location(inspection: Inspection) -> str:
-    status = "Verified" if inspection.location_verified else "Not verified"
+    site_name = inspection.site.name
+    return (
+        f"Verified at {site_name}"
+        if inspection.location_verified
+        else AlertText(f"Not verified at {site_name}")
+    )
+
+
+def describe_position(inspection: Inspection) -> str:
     details = []
     if inspection.lat is not None and inspection.lng is not None:
-        details.append(f"position {inspection.lat:.5f}, {inspection.lng:.5f}")
+        details.append(f"{inspection.lat:.5f}, {inspection.lng:.5f}")
     if inspection.distance_m is not None:
         details.append(f"{inspection.distance_m:,.0f} m from the site's centre")
     if inspection.accuracy_m is not None:
         details.append(f"accurate to {format_number(round(inspection.accuracy_m), 'm')}")
-    reason = inspection.location_reason and f"Reason given: {inspection.location_reason}"
-    return join_lines(" · ".join([f"{status} at {inspection.site.name}", *details]), reason)
+    return " · ".join(details)

@@ -2,7 +2,9 @@ from django.db.models import QuerySet
 
 from kitproof.issues.models import Issue
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.pdf.images import Figure
+from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.wording import describe_event, describe_state
 
 
@@ -20,6 +22,7 @@ def build_section(issue: Issue) -> RecordSection:
     ]
     return RecordSection(
         heading=f"Issue reported on {describe_event(issue.reported_at, site, issue.author)}",
+        timeline_events=list_timeline_events(issue),
         facts=[
             ("Status", describe_state(issue.status)),
             ("Severity", describe_state(issue.severity)),
@@ -37,3 +40,16 @@ def build_section(issue: Issue) -> RecordSection:
         figures=figures,
         priority_figures=figures,
     )
+
+
+def list_timeline_events(issue: Issue) -> list[TimelineEvent]:
+    severity = f"{issue.get_severity_display()} severity"
+    outcome = AlertText(severity) if issue.is_blocking else severity
+    events = [TimelineEvent(issue.reported_at, issue.site, issue.author, "Issue reported", outcome)]
+    if issue.resolved_at and issue.resolved_by:
+        events.append(
+            TimelineEvent(
+                issue.resolved_at, issue.site, issue.resolved_by, "Issue resolved", issue.resolution_note
+            )
+        )
+    return events

@@ -4,11 +4,18 @@ from typing import Any
 from django.db.models import Prefetch, QuerySet
 
 from kitproof.accounts.models import User
-from kitproof.core.wording import describe_choice, join_lines
+from kitproof.core.wording import join_lines
 from kitproof.loans.models import Loan, LoanReturn
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
+from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.pdf.images import Figure
-from kitproof.reports.wording import describe_condition, describe_event, describe_state
+from kitproof.reports.wording import (
+    describe_condition,
+    describe_event,
+    describe_final_score,
+    describe_loan_conflict,
+    describe_loan_status,
+)
 
 
 def list_loan_sections(loans: QuerySet[Loan]) -> list[RecordSection]:
@@ -23,7 +30,7 @@ def list_loan_sections(loans: QuerySet[Loan]) -> list[RecordSection]:
 def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
     site = loan.site
     facts = [
-        ("Status", describe_state(loan.status)),
+        ("Status", describe_loan_status(loan)),
         ("Issued by", f"{loan.issued_by.name} at {site.name}"),
         ("Due back, as signed", describe_event(loan.signed_due_at, site)),
         *(("Extended", describe_extension(loan, extension, users_by_id)) for extension in loan.extensions),
@@ -39,13 +46,31 @@ def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
         signatures.append(signature)
         figures += [*(Figure(key, "On return") for key in loan_return.condition["photoKeys"]), signature]
     settlement = join_lines(describe_event(loan.settled_at, site, loan.settled_by), loan.settlement_note)
-    facts += [("Conflict", describe_choice(loan.conflict_reason)), ("Conflict settled", settlement)]
+    facts += [("Conflict", describe_loan_conflict(loan)), ("Conflict settled", settlement)]
     return RecordSection(
         heading=f"Loan to {loan.borrower_user.name} on {describe_event(loan.out_at, site)}",
+        timeline_events=list_timeline_events(loan),
         facts=[*facts, *list_closing_facts(loan)],
         figures=figures,
         priority_figures=signatures,
     )
+
+
+def list_timeline_events(loan: Loan) -> list[TimelineEvent]:
+    outcome = describe_loan_conflict(loan) or describe_final_score(loan.out_condition["score"])
+    events = [TimelineEvent(loan.out_at, loan.site, loan.borrower_user, "Borrowed", outcome)]
+    for loan_return in loan.returns.all():
+        score = describe_final_score(loan_return.condition["score"])
+        events.append(
+            TimelineEvent(loan_return.returned_at, loan.site, loan_return.signer, "Returned", score)
+        )
+    if loan.settled_at and loan.settled_by:
+        events.append(
+            TimelineEvent(
+                loan.settled_at, loan.site, loan.settled_by, "Conflict settled", loan.settlement_note
+            )
+        )
+    return events
 
 
 def describe_extension(loan: Loan, extension: dict[str, Any], users_by_id: dict[str, User]) -> str:

@@ -11,7 +11,7 @@ from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.assets.wording import describe_asset
 from kitproof.core.errors import UnprocessableError
-from kitproof.core.wording import describe_count, describe_score
+from kitproof.core.wording import describe_count
 from kitproof.inspections.models import Inspection, InspectionResult
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
@@ -19,16 +19,18 @@ from kitproof.reports.evidence.inspections import list_inspection_sections
 from kitproof.reports.evidence.issues import list_issue_sections
 from kitproof.reports.evidence.loans import list_loan_sections
 from kitproof.reports.evidence.sections import RecordSection
+from kitproof.reports.evidence.timeline import build_timeline
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
-from kitproof.reports.wording import describe_event, describe_state
+from kitproof.reports.wording import describe_event, describe_final_score, describe_state
 
 MAX_RECORD_COUNT = 1500
 MAX_ANSWER_COUNT = 20_000
+IMAGE_COLUMN_COUNT = 4
 
 
 class AssetHistory(NamedTuple):
@@ -40,24 +42,27 @@ class AssetHistory(NamedTuple):
 def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
     history = select_history(actor, asset, period)
     validate_size(history)
-    chapters = {
-        "Issues": list_issue_sections(history.issues),
-        "Checks": list_inspection_sections(history.inspections),
-        "Loans": list_loan_sections(history.loans),
-    }
-    sections = [section for chapter in chapters.values() for section in chapter]
-    reference_figures = [Figure(key, "Reference photo") for key in asset.photo_keys[:1]]
+    inspection_sections = list_inspection_sections(history.inspections)
+    loan_sections = list_loan_sections(history.loans)
+    issue_sections = list_issue_sections(history.issues)
+    # Issues are last, so that each follows the check or return that opened it in the timeline.
+    sections = [*inspection_sections, *loan_sections, *issue_sections]
+    reference_figures = [Figure(key, "Reference photo") for key in asset.photo_keys[:IMAGE_COLUMN_COUNT]]
     priority_figures = [figure for section in sections for figure in section.priority_figures]
     all_figures = [figure for section in sections for figure in section.figures]
-    images = ImageSet(actor, [*reference_figures, *priority_figures, *all_figures])
+    images = ImageSet(
+        actor, [*reference_figures, *priority_figures, *all_figures], column_count=IMAGE_COLUMN_COUNT
+    )
 
     content = [
         *build_asset_facts(asset),
         *images.build_grid(reference_figures),
         *build_summary(history, images),
+        *build_timeline(event for section in sections for event in section.timeline_events),
+        *build_chapter("Issues", issue_sections, images),
+        *build_chapter("Checks", inspection_sections, images),
+        *build_chapter("Loans", loan_sections, images),
     ]
-    for title, chapter in chapters.items():
-        content += build_chapter(title, chapter, images)
     cover = Cover(
         title=f"Evidence pack: {describe_asset(asset)}",
         author=actor,
@@ -99,13 +104,14 @@ def validate_size(history: AssetHistory) -> None:
 
 
 def build_asset_facts(asset: Asset) -> list[Flowable]:
+    interval = "day" if asset.interval_days == 1 else describe_count(asset.interval_days, "day")
     facts = [
         ("Asset", describe_asset(asset)),
         ("Serial number", asset.serial),
         ("Category", asset.category),
         ("Status", describe_state(asset.status)),
-        ("Condition", describe_score(asset.condition_score) if asset.condition_score else ""),
-        ("Checklist", f"{asset.template.name}, every {describe_count(asset.interval_days, 'day')}"),
+        ("Condition", describe_final_score(asset.condition_score) if asset.condition_score else ""),
+        ("Checklist", f"{asset.template.name}, every {interval}"),
         ("Last check", describe_event(asset.last_check_at, asset.site) or "Never checked"),
         ("Next check due", describe_next_check(asset)),
     ]
@@ -122,9 +128,9 @@ def describe_next_check(asset: Asset) -> str:
 def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
     counts = {
         "Checks": history.inspections.count(),
-        "Failed checks": history.inspections.filter(result=InspectionResult.FAIL).count(),
+        AlertText("Failed checks"): history.inspections.filter(result=InspectionResult.FAIL).count(),
         "Issues": history.issues.count(),
-        "Unresolved issues": history.issues.filter(resolved_at=None).count(),
+        AlertText("Unresolved issues"): history.issues.filter(resolved_at=None).count(),
         "Loans": history.loans.count(),
     }
     summary = [build_paragraph("Summary of the period", SECTION_STYLE), build_summary_tiles(counts)]

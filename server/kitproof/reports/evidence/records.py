@@ -10,8 +10,9 @@ from kitproof.reports.evidence.loans import list_loan_sections
 from kitproof.reports.evidence.sections import RecordSection
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import ImageSet
-from kitproof.reports.pdf.tables import build_fact_table
+from kitproof.reports.pdf.tables import build_fact_row
 from kitproof.reports.services import audit_export
+from kitproof.reports.wording import describe_state
 
 
 def export_inspection_pdf(*, actor: User, inspection: Inspection) -> bytes:
@@ -30,10 +31,13 @@ def export_loan_pdf(*, actor: User, loan: Loan) -> bytes:
 
 def export_record_pdf(actor: User, record: Inspection | Loan, title: str, section: RecordSection) -> bytes:
     asset, site = record.asset, record.site
-    content = [
-        build_fact_table([("Asset", describe_asset(asset)), ("Serial number", asset.serial)]),
-        *section.build_flowables(ImageSet(actor, [*section.priority_figures, *section.figures])),
+    facts = [
+        ("Serial number", asset.serial or "None"),
+        ("Status of the asset today", describe_state(asset.status)),
+        ("Record ID", str(record.id)),
     ]
+    images = ImageSet(actor, [*section.priority_figures, *section.figures], column_count=2)
+    content = [build_fact_row(facts), *section.build_flowables(images)]
     cover = Cover(
         title=f"{title}: {describe_asset(asset)}", author=actor, site_name=site.name, time_zone=site.time_zone
     )

@@ -8,6 +8,7 @@ from kitproof.core.wording import describe_choices, join_lines
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
+from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import Column, build_data_table, build_fact_table
 from kitproof.reports.pdf.text import RECORD_STYLE, build_paragraph
@@ -21,6 +22,7 @@ class RecordSection:
     """What a PDF prints about one inspection, issue or loan."""
 
     heading: str
+    timeline_events: list[TimelineEvent]
     facts: list[tuple[str, str]]
     answer_rows: list[list[str]] = field(default_factory=list)
     figures: list[Figure]

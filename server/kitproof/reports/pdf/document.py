@@ -14,7 +14,7 @@ from kitproof.audit.selectors import ChainLink, get_chain_head
 from kitproof.core.pdf_fonts import BOLD_FONT, REGULAR_FONT
 from kitproof.core.wording import format_instant
 from kitproof.reports.pdf import text
-from kitproof.reports.pdf.tables import build_fact_table
+from kitproof.reports.pdf.tables import build_fact_row
 from kitproof.reports.periods import Period
 
 SIDE_MARGIN = 15 * mm
@@ -84,9 +84,9 @@ def build_cover(cover: Cover) -> list[Flowable]:
         ("Organisation", cover.author.organisation.name),
         ("Site", cover.site_name),
         ("Period", str(cover.period or "")),
-        ("Produced", f"{format_instant(timezone.now(), cover.time_zone)} by {cover.author.name}"),
+        ("Produced", f"{format_instant(timezone.now(), cover.time_zone)}\nby {cover.author.name}"),
     ]
-    return [text.build_paragraph(cover.title, text.TITLE_STYLE), build_fact_table(facts)]
+    return [text.build_paragraph(cover.title, text.TITLE_STYLE), build_fact_row(facts)]
 
 
 def draw_header(caption: str, canvas: Canvas, document: BaseDocTemplate) -> None:

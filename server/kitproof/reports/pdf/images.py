@@ -7,7 +7,6 @@ from typing import NamedTuple
 from uuid import UUID
 
 from reportlab import rl_config
-from reportlab.lib.units import mm
 from reportlab.lib.utils import ImageReader
 from reportlab.platypus import Flowable, Spacer, Table
 
@@ -21,8 +20,7 @@ MAX_IMAGE_COUNT = 600
 # A PDF with more images embeds their thumbnails, so that it stays small enough to e-mail.
 MAX_FULL_SIZE_IMAGE_COUNT = 16
 READER_THREAD_COUNT = 8
-IMAGES_PER_ROW = 4
-IMAGE_WIDTH, IMAGE_HEIGHT = 42 * mm, 31.5 * mm
+FRAME_ASPECT_RATIO = 4 / 3
 
 # ASCII85, which is ReportLab's default, is encoded in Python and makes each image a quarter larger.
 rl_config.useA85 = 0
@@ -41,7 +39,10 @@ class FramedImage(Flowable):
     def __init__(self, content: bytes) -> None:
         super().__init__()
         self.content = content
-        self.width, self.height = IMAGE_WIDTH, IMAGE_HEIGHT
+
+    def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
+        self.width, self.height = available_width, available_width / FRAME_ASPECT_RATIO
+        return self.width, self.height
 
     def draw(self) -> None:
         image = ImageReader(BytesIO(self.content))
@@ -63,7 +64,8 @@ def read_image(storage_name: str) -> bytes | None:
 class ImageSet:
     """The images of one PDF: the first MAX_IMAGE_COUNT of `figures` that are uploaded."""
 
-    def __init__(self, reader: User, figures: Iterable[Figure]) -> None:
+    def __init__(self, reader: User, figures: Iterable[Figure], *, column_count: int) -> None:
+        self.column_count = column_count
         keys = dict.fromkeys(str(figure.media_key) for figure in figures)
         uploaded_media = Media.get_visible_rows(reader).filter(pk__in=keys).exclude(uploaded_at=None)
         media_by_key = {str(media.id): media for media in uploaded_media.only("storage_name")}
@@ -88,8 +90,8 @@ class ImageSet:
             else:
                 captions_by_reason[self._describe_absence(str(media_key))].append(caption)
         grid: list[Flowable] = [
-            build_image_row(cells[index : index + IMAGES_PER_ROW])
-            for index in range(0, len(cells), IMAGES_PER_ROW)
+            build_image_row(cells[index : index + self.column_count], self.column_count)
+            for index in range(0, len(cells), self.column_count)
         ]
         for reason, captions in captions_by_reason.items():
             grid += [Spacer(0, 4), build_paragraph(f"{reason}: {'; '.join(captions)}", LABEL_STYLE)]
@@ -101,6 +103,6 @@ class ImageSet:
         return "Pictures that could not be read" if key in self.contents else "Pictures not yet uploaded"
 
 
-def build_image_row(cells: list[list[Flowable]]) -> Table:
-    widths = [f"{100 / IMAGES_PER_ROW}%"] * len(cells)
+def build_image_row(cells: list[list[Flowable]], column_count: int) -> Table:
+    widths = [f"{100 / column_count}%"] * len(cells)
     return Table([cells], colWidths=widths, style=CELL_COMMANDS, hAlign="LEFT", spaceBefore=4)

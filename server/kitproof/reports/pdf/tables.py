@@ -2,7 +2,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any, NamedTuple
 
 from reportlab.lib.colors import white
-from reportlab.platypus import LongTable, Table
+from reportlab.platypus import Flowable, LongTable, PageBreak, Table
 
 from kitproof.reports.pdf import text
 
@@ -13,6 +13,8 @@ CELL_COMMANDS: list[Any] = [
     ("VALIGN", (0, 0), (-1, -1), "TOP"),
     ("LEFTPADDING", (0, 0), (-1, -1), 4),
     ("RIGHTPADDING", (0, 0), (-1, -1), 4),
+    ("TOPPADDING", (0, 0), (-1, -1), 2),
+    ("BOTTOMPADDING", (0, 0), (-1, -1), 2.5),
 ]
 ROW_COMMANDS = [*CELL_COMMANDS, ("LINEBELOW", (0, 0), (-1, -1), 0.4, text.RULE_COLOUR)]
 
@@ -22,11 +24,19 @@ class Column(NamedTuple):
     relative_width: float
 
 
+class PagedTable(LongTable):
+    """Continues on a new page. ReportLab would repeat the headings mid-page and split the next row."""
+
+    def split(self, available_width: float, available_height: float) -> list[Flowable]:
+        parts = super().split(available_width, available_height)
+        return [parts[0], PageBreak(), parts[1]] if len(parts) == 2 else parts
+
+
 def build_data_table(columns: Sequence[Column], rows: Sequence[Sequence[str]]) -> Table:
     """Return a full-width table whose headings repeat on each page."""
     total_width = sum(column.relative_width for column in columns)
     headings = [text.build_paragraph(column.heading, text.BOLD_STYLE) for column in columns]
-    return LongTable(
+    return PagedTable(
         [headings, *([text.build_paragraph(cell) for cell in row] for row in rows)],
         colWidths=[f"{100 * column.relative_width / total_width}%" for column in columns],
         style=[*ROW_COMMANDS, ("BACKGROUND", (0, 0), (-1, 0), text.TINT_COLOUR)],
@@ -46,11 +56,25 @@ def build_fact_table(facts: Sequence[tuple[str, str]]) -> Table:
     return Table(rows, colWidths=["20%", "80%"], style=ROW_COMMANDS, splitInRow=MIN_ROW_PART_HEIGHT)
 
 
-def build_summary_tiles(counts_by_label: Mapping[str, int]) -> Table:
-    tiles = [
-        [text.build_paragraph(f"{count:,}", text.FIGURE_STYLE), text.build_paragraph(label)]
-        for label, count in counts_by_label.items()
+def build_fact_row(facts: Sequence[tuple[str, str]]) -> Table:
+    """Return `(label, value)` cells side by side, without those whose value is empty."""
+    cells = [
+        [text.build_paragraph(label, text.LABEL_STYLE), text.build_paragraph(value, text.BOLD_STYLE)]
+        for label, value in facts
+        if value
     ]
+    return Table([cells], colWidths=[f"{100 / len(cells)}%"] * len(cells), style=CELL_COMMANDS)
+
+
+def build_summary_tile(label: str, count: int) -> list[Flowable]:
+    """`count` is highlighted if it is not zero and `label` is an `AlertText`."""
+    is_alert = count > 0 and isinstance(label, text.AlertText)
+    count_style = text.ALERT_COUNT_STYLE if is_alert else text.COUNT_STYLE
+    return [text.build_paragraph(f"{count:,}", count_style), text.build_paragraph(str(label))]
+
+
+def build_summary_tiles(counts_by_label: Mapping[str, int]) -> Table:
+    tiles = [build_summary_tile(label, count) for label, count in counts_by_label.items()]
     commands: list[Any] = [
         *CELL_COMMANDS,
         ("BACKGROUND", (0, 0), (-1, -1), text.TINT_COLOUR),

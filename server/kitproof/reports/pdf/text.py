@@ -21,7 +21,8 @@ BODY_STYLE = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9, leading=1
 LABEL_STYLE = ParagraphStyle("label", BODY_STYLE, textColor=SECONDARY_COLOUR)
 BOLD_STYLE = ParagraphStyle("bold", BODY_STYLE, fontName=BOLD_FONT)
 ALERT_STYLE = ParagraphStyle("alert", BOLD_STYLE, textColor=DANGER_COLOUR)
-FIGURE_STYLE = ParagraphStyle("figure", BOLD_STYLE, fontSize=18, leading=22)
+COUNT_STYLE = ParagraphStyle("count", BOLD_STYLE, fontSize=18, leading=22)
+ALERT_COUNT_STYLE = ParagraphStyle("alertCount", COUNT_STYLE, textColor=DANGER_COLOUR)
 TITLE_STYLE = ParagraphStyle("title", BOLD_STYLE, fontSize=21, leading=25, spaceAfter=8)
 SECTION_STYLE = ParagraphStyle(
     "section", BOLD_STYLE, fontSize=14, leading=17, spaceBefore=16, spaceAfter=6, textColor=PRIMARY_COLOUR

@@ -3,12 +3,13 @@ from django.db.models.fields.json import KT
 
 from kitproof.assets.wording import describe_asset
 from kitproof.core.models import RecordFlag
-from kitproof.core.wording import describe_choices, describe_score, join_lines
+from kitproof.core.wording import describe_choices, join_lines
 from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
 from kitproof.reports.pdf.tables import Column
+from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import describe_event, describe_state
+from kitproof.reports.wording import describe_event, describe_final_score, describe_inspection_result
 
 
 class InspectionReport(Report):
@@ -35,40 +36,47 @@ class InspectionReport(Report):
         Column("Asset", 17),
         Column("Site", 10),
         Column("Checked by", 11),
-        Column("Result", 6),
-        Column("Location", 11),
-        Column("Condition", 10),
-        Column("Failed items and flags", 22),
+        Column("Result", 9),
+        Column("Location", 8),
+        Column("Condition", 9),
+        Column("Failed items and notes", 25),
     ]
     summary_filters = {
         "Checks": Q(),
         "Passed": Q(result=InspectionResult.PASS),
-        "Failed": Q(result=InspectionResult.FAIL),
+        AlertText("Failed"): Q(result=InspectionResult.FAIL),
         "Location verified": Q(location_verified=True),
-        "Awaiting review": NEEDS_REVIEW,
+        AlertText("Awaiting review"): NEEDS_REVIEW,
     }
 
     def get_visible_rows(self) -> QuerySet[Inspection]:
         return Inspection.get_visible_rows(self.reader)
 
     def list_pdf_rows(self) -> list[list[str]]:
-        inspections = self.rows.select_related("asset", "site", "author").defer("answers")
+        inspections = self.rows.select_related("asset", "site", "author", "reviewed_by").defer("answers")
         return [build_pdf_row(inspection) for inspection in inspections]
 
 
 def build_pdf_row(inspection: Inspection) -> list[str]:
-    other_flags = [flag for flag in inspection.flags if flag != RecordFlag.LOCATION_UNVERIFIED]
     return [
         describe_event(inspection.checked_at, inspection.site),
         describe_asset(inspection.asset),
         inspection.site.name,
         inspection.author.name,
-        describe_state(inspection.result),
-        "Verified"
-        if inspection.location_verified
-        else join_lines("Not verified", inspection.location_reason),
-        describe_score(inspection.ai_condition["score"]),
-        join_lines(
-            *(f"Failed: {label}" for label in inspection.failed_item_labels), describe_choices(other_flags)
-        ),
+        describe_inspection_result(inspection),
+        "Verified" if inspection.location_verified else AlertText("Not verified"),
+        describe_final_score(inspection.ai_condition["score"]),
+        build_notes(inspection),
     ]
+
+
+def build_notes(inspection: Inspection) -> str:
+    other_flags = [flag for flag in inspection.flags if flag != RecordFlag.LOCATION_UNVERIFIED]
+    review = describe_event(inspection.reviewed_at, inspection.site, inspection.reviewed_by)
+    return join_lines(
+        *(f"Failed: {label}" for label in inspection.failed_item_labels),
+        inspection.location_reason and f"Location: {inspection.location_reason}",
+        describe_choices(other_flags),
+        review and f"Reviewed {review}",
+        "Awaiting review" if inspection.needs_review else "",
+    )

@@ -2,8 +2,9 @@ from django.db.models import Q, QuerySet
 
 from kitproof.assets.wording import describe_asset
 from kitproof.core.wording import join_lines
-from kitproof.issues.models import Issue, IssueStatus, Severity
+from kitproof.issues.models import Issue, IssueStatus
 from kitproof.reports.pdf.tables import Column
+from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
 from kitproof.reports.wording import describe_event, describe_state
@@ -40,10 +41,10 @@ class IssueReport(Report):
     ]
     summary_filters = {
         "Issues": Q(),
-        "Critical": Q(severity=Severity.CRITICAL),
+        "Found in a check": Q(inspection__isnull=False),
         "Took equipment out of service": Q(is_blocking=True),
         "Resolved": Q(status=IssueStatus.RESOLVED),
-        "Not yet resolved": ~Q(status=IssueStatus.RESOLVED),
+        AlertText("Not yet resolved"): ~Q(status=IssueStatus.RESOLVED),
     }
 
     def get_visible_rows(self) -> QuerySet[Issue]:

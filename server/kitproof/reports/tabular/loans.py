@@ -2,13 +2,21 @@ from django.db.models import F, Q, QuerySet
 from django.db.models.fields.json import KT
 
 from kitproof.assets.wording import describe_asset
-from kitproof.core.wording import describe_score
+from kitproof.core.wording import describe_choices, join_lines
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import describe_event, describe_state
+from kitproof.reports.wording import (
+    describe_event,
+    describe_final_score,
+    describe_loan_conflict,
+    describe_loan_status,
+)
+
+# A settlement sets `returned_at` without a return.
+HAS_SIGNED_RETURN = Q(return_signature_key__isnull=False)
 
 
 class LoanReport(Report):
@@ -37,42 +45,54 @@ class LoanReport(Report):
     }
     pdf_columns = [
         Column("Lent", 11.5),
-        Column("Asset", 16),
-        Column("Site", 10),
+        Column("Asset and site", 17),
         Column("Borrower", 11),
-        Column("Issued by", 11),
         Column("Due back", 11.5),
         Column("Returned", 11.5),
-        Column("Status", 7),
+        Column("Status", 9),
         Column("Condition out", 9),
         Column("Condition in", 9),
+        Column("Notes", 18),
     ]
     summary_filters = {
         "Loans": Q(),
-        "Returned on time": Q(returned_at__lte=F("due_at")),
-        "Returned late": Q(returned_at__gt=F("due_at")),
+        "Returned on time": HAS_SIGNED_RETURN & Q(returned_at__lte=F("due_at")),
+        "Returned late": HAS_SIGNED_RETURN & Q(returned_at__gt=F("due_at")),
+        "Closed without a return": ~HAS_SIGNED_RETURN & Q(status=LoanStatus.RETURNED),
         "On loan, not yet due": Q(status=LoanStatus.ACTIVE),
-        "Overdue": Q(status=LoanStatus.OVERDUE),
+        AlertText("Overdue"): Q(status=LoanStatus.OVERDUE),
     }
 
     def get_visible_rows(self) -> QuerySet[Loan]:
         return Loan.get_visible_rows(self.reader)
 
     def list_pdf_rows(self) -> list[list[str]]:
-        loans = self.rows.select_related("asset", "site", "borrower_user", "issued_by")
+        loans = self.rows.select_related(
+            "asset", "site", "borrower_user", "issued_by", "return_signer", "settled_by"
+        )
         return [build_pdf_row(loan) for loan in loans]
 
 
 def build_pdf_row(loan: Loan) -> list[str]:
+    site, signer = loan.site, loan.return_signer
     return [
-        describe_event(loan.out_at, loan.site),
-        describe_asset(loan.asset),
-        loan.site.name,
+        join_lines(describe_event(loan.out_at, site), f"by {loan.issued_by.name}"),
+        join_lines(describe_asset(loan.asset), site.name),
         loan.borrower_user.name,
-        loan.issued_by.name,
-        describe_event(loan.due_at, loan.site),
-        describe_event(loan.returned_at, loan.site),
-        AlertText("In conflict") if loan.has_conflict else describe_state(loan.status),
-        describe_score(loan.out_condition["score"]),
-        describe_score(loan.return_condition["score"]) if loan.return_condition else "",
+        describe_event(loan.due_at, site),
+        join_lines(describe_event(loan.returned_at, site), f"by {signer.name}") if signer else "",
+        describe_loan_status(loan),
+        describe_final_score(loan.out_condition["score"]),
+        describe_final_score(loan.return_condition["score"]) if loan.return_condition else "",
+        build_notes(loan),
     ]
+
+
+def build_notes(loan: Loan) -> str:
+    notes = join_lines(
+        describe_loan_conflict(loan),
+        f"Settled by {loan.settled_by.name}: {loan.settlement_note}" if loan.settled_by else "",
+        f"Extended from {describe_event(loan.signed_due_at, loan.site)}" if loan.extensions else "",
+        describe_choices(loan.flags),
+    )
+    return AlertText(notes) if loan.has_conflict else notes

@@ -17,6 +17,10 @@ def download_pack_text(tenant, asset, **query):
     return download_pdf_text(tenant.supervisor_client, f"/assets/{asset.id}/evidence.pdf", **query)
 
 
+def download_inspection_text(tenant, inspection):
+    return download_pdf_text(tenant.staff_client, f"/inspections/{inspection.id}/evidence.pdf")
+
+
 def test_pack_without_history_says_so(tenant):
     create_inspection(tenant)
 
@@ -47,13 +51,48 @@ def test_number_outside_its_range_is_marked(tenant):
     assert "Pressure (6 to 8 bar) 5.5 bar, out of range Sticks open" in download_pack_text(tenant, asset)
 
 
-def test_check_shows_its_position_and_both_scores(tenant):
+def test_check_shows_its_position(tenant):
+    assert "Position 53.80000, -1.55000" in download_inspection_text(tenant, create_inspection(tenant))
+
+
+def test_check_shows_both_scores(tenant):
     inspection = create_inspection(tenant, aiCondition={"score": 3, "aiScore": 5, "notes": ""})
 
-    text = download_pdf_text(tenant.staff_client, f"/inspections/{inspection.id}/evidence.pdf")
+    assert "3 of 5, Fair (AI suggested 5 of 5, As new)" in download_inspection_text(tenant, inspection)
 
-    assert "position 53.80000, -1.55000" in text
-    assert "3 of 5, Fair (AI suggested 5 of 5, As new)" in text
+
+def test_pass_with_unserviceable_score_says_that_it_blocked_the_asset(tenant):
+    inspection = create_inspection(tenant, aiCondition={"score": 1})
+
+    assert "Result Passed, but taken out of service" in download_inspection_text(tenant, inspection)
+
+
+def test_pass_with_a_failed_non_critical_item_says_so(tenant):
+    asset = create_asset(tenant, create_template(tenant, [build_item(critical=False)]))
+    inspection = create_inspection(tenant, asset, is_failed=True)
+
+    assert "Result Passed, with 1 failed item" in download_inspection_text(tenant, inspection)
+
+
+def test_earlier_pass_shows_that_the_asset_is_now_out_of_service(tenant):
+    inspection = create_inspection(tenant)
+    create_issue(tenant, inspection.asset)
+
+    assert "Status of the asset today Out of service" in download_inspection_text(tenant, inspection)
+
+
+def test_timeline_orders_records_of_every_kind_by_time(tenant):
+    author = tenant.create_user(name="Sam Reed")
+    asset = create_asset(tenant)
+    create_inspection(tenant, asset, author, submittedAt="2024-01-03T09:00Z")
+    create_issue(tenant, asset, actor=author, severity="low", reported_at=datetime(2024, 1, 2, 9, tzinfo=UTC))
+    create_loan(tenant, asset, borrower_user=author, out_at=datetime(2024, 1, 1, 9, tzinfo=UTC))
+
+    assert (
+        "1 Jan 2024, 09:00 Borrowed Sam Reed 4 of 5, Good "
+        "2 Jan 2024, 09:00 Issue reported Sam Reed Low severity "
+        "3 Jan 2024, 09:00 Check Sam Reed Passed"
+    ) in download_pack_text(tenant, asset)
 
 
 def test_largest_check_is_printed_in_full(tenant):

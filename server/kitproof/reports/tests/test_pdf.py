@@ -4,7 +4,8 @@ import pytest
 
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.tests.factories import create_returned_loan
+from kitproof.loans.services import settle_conflict
+from kitproof.loans.tests.factories import create_conflicting_loan, create_loan, create_returned_loan
 from kitproof.reports.tabular.exports import REPORT_CLASSES
 from kitproof.reports.tabular.issues import IssueReport
 from kitproof.reports.tests.downloads import ALL_DATES, download_pdf, download_pdf_text, extract_page_texts
@@ -34,6 +35,21 @@ def test_report_describes_its_records(tenant, report_type, expected_text):
     assert expected_text in download_pdf_text(tenant.admin_client, f"/reports/{report_type}.pdf")
 
 
+def test_loan_closed_by_a_settlement_is_not_counted_as_returned(tenant):
+    loan = create_conflicting_loan(tenant)
+    settle_conflict(actor=tenant.supervisor, loan=loan, kept_loan=loan, note="Wrong tag")
+
+    text = download_pdf_text(tenant.admin_client, "/reports/loans.pdf")
+
+    assert "0 Returned on time 0 Returned late 1 Closed without a return" in text
+
+
+def test_offline_loan_of_out_of_service_asset_says_so(tenant):
+    create_loan(tenant, create_issue(tenant).asset, recorded_offline=True)
+
+    assert "the asset was out of service" in download_pdf_text(tenant.admin_client, "/reports/loans.pdf")
+
+
 def test_summary_omits_a_record_that_arrives_after_the_rows_are_read(tenant, monkeypatch):
     create_issue(tenant)
     compute_summary = IssueReport.compute_summary
@@ -56,6 +72,15 @@ def test_cover_names_organisation_site_period_and_author(tenant, time_machine):
         f"Organisation {tenant.organisation.name} Site {tenant.site.name} Period 1 Jan 2000 to 1 Jan 2199 "
         f"Produced 1 Jul 2030, 09:30 by {tenant.admin.name}"
     ) in text
+
+
+def test_headings_are_printed_once_on_each_page(tenant):
+    create_issue(tenant)
+    create_issue(tenant, description="Worn\n" * 30)
+
+    pages = extract_page_texts(download_pdf(tenant.admin_client, "/reports/issues.pdf"))
+
+    assert [page.count("Severity Description") for page in pages] == [1, 1]
 
 
 def test_row_taller_than_a_page_continues_under_repeated_headings(tenant):

@@ -74,6 +74,22 @@ def test_label_prints_tag_and_name_as_text(tenant):
     assert page.extract_text().splitlines()[:2] == ["LD-014", "Llŷr <b> ladder"]
 
 
+def test_long_tag_is_wrapped_in_full(tenant):
+    create_asset(tenant, asset_tag="HIRE-2026-NORTHERN-0000123456-DEPOT-B")
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[:3] == ["HIRE-2026-", "NORTHERN-", "0000123456-DEPOT-B"]
+
+
+def test_long_name_is_truncated(tenant):
+    create_asset(tenant, name="W" * 120)
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[4] == "WWWWWWWWW…"
+
+
 def test_page_holds_21_labels(tenant):
     template = create_template(tenant)
     for _ in range(22):
