@@ -22,14 +22,14 @@ const AccountProvider = ({user, children}) => {
         dispatch(serverApi.util.invalidateTags([HISTORY_TAG]));
       }
     };
-    const forgetCursorWhenOffline = ({hasConnection, pullErrorCode}) => {
+    const resetCursorWhenOffline = ({hasConnection, pullErrorCode}) => {
       if (!hasConnection || pullErrorCode) {
         lastCursor = null;
       }
     };
     const subscriptions = [
       subscribeToPages(refetchHistory),
-      subscribeToStatus(forgetCursorWhenOffline),
+      subscribeToStatus(resetCursorWhenOffline),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [account, dispatch]);

@@ -16,6 +16,7 @@ import insights from './en/insights.json';
 import inspections from './en/inspections.json';
 import issues from './en/issues.json';
 import loans from './en/loans.json';
+import more from './en/more.json';
 import notifications from './en/notifications.json';
 import organisation from './en/organisation.json';
 import people from './en/people.json';
@@ -42,6 +43,7 @@ const BUNDLES = [
   inspections,
   issues,
   loans,
+  more,
   notifications,
   organisation,
   people,

@@ -27,7 +27,7 @@ import {ROUTES} from '@constants/routeNames';
  * @property {Function} component
  * @property {'supervisor' | 'admin'} [minimumRole] a lower role sees the access denied state
  * @property {{icon: string}} [tab] makes the route a bottom tab
- * @property {{icon: string, fill: string}} [tile] lists the route in More
+ * @property {{icon: string, fill: string}} [tile] lists the route in More, with the text `tileHints.<name>`
  * @property {string} [linkPath] opens the route from `kitproof://<linkPath>`; it may end with `/:id`
  * @property {string} [entity] the entity whose record the route shows, given `{id}`
  */

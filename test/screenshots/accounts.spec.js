@@ -1,5 +1,6 @@
 const {openTile} = require('../e2e/support/accounts');
 const {
+  fillField,
   getText,
   pressButton,
   pressRow,
@@ -27,6 +28,9 @@ test('people', async ({page}) => {
   await openTile(page, 'People');
   await getText(page, 'Amara Bello').waitFor();
   await captureScreen(page, 'accounts-people');
+  await fillField(page, 'Name or email address', 'Zebedee');
+  await captureScreen(page, 'accounts-people-no-results');
+  await pressButton(page, 'Clear search');
   await pressButton(page, 'Add person');
   await captureScreen(page, 'accounts-person-form');
   await page.getByRole('radio', {name: 'Give them a password'}).click();
@@ -80,4 +84,25 @@ test('settings', async ({page}) => {
   await captureRow(page, 'Change password', 'accounts-change-password');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'accounts-sign-out');
+});
+
+test('saving a form', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openTile(page, 'Teams');
+  await pressButton(page, 'Add team');
+  await fillField(page, 'Team name', 'Night crew');
+  await setControls(page, {isAirplaneMode: true});
+  await pressButton(page, 'Save team');
+  await captureScreen(page, 'accounts-form-offline');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'accounts-form-discard');
+  await pressButton(page, 'Keep editing');
+  await setControls(page, {isAirplaneMode: false});
+  await page.route('**/teams', async route => {
+    await captureScreen(page, 'accounts-form-saving');
+    await route.continue();
+  });
+  await pressButton(page, 'Save team');
+  await getText(page, 'Night crew saved').waitFor();
+  await captureScreen(page, 'accounts-form-saved', {hasPhotos: false});
 });

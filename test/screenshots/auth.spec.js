@@ -26,6 +26,12 @@ const createStaff = (admin, fields) =>
 test('sign-in, password reset and registration', async ({page}) => {
   await launchApp(page);
   await captureScreen(page, 'auth-sign-in');
+  await submitCredentials(page, {
+    email: generateEmail(),
+    password: 'incorrect',
+  });
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'auth-sign-in-refused');
   await pressButton(page, 'Forgot your password?');
   await captureScreen(page, 'auth-reset');
   await fillField(page, 'Email address', generateEmail());
@@ -35,6 +41,12 @@ test('sign-in, password reset and registration', async ({page}) => {
   await pressButton(page, 'Back to sign in');
   await pressButton(page, 'Create organisation');
   await captureScreen(page, 'auth-create-organisation');
+  await pressButton(page, 'Create organisation');
+  await captureScreen(page, 'auth-create-organisation-errors');
+  await setControls(page, {locationPermission: false});
+  await pressButton(page, 'Use my location');
+  await getButton(page, 'Open settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'auth-location-denied');
 });
 
 test('first sign-in and unlock', async ({page, admin}) => {

@@ -57,10 +57,10 @@ test('data requests', async ({
   await captureScreen(page, 'privacy-request-form');
   await pressButton(page, 'Back');
 
-  const leaver = await createMember(admin, {name: 'Colin Firbank'});
+  const formerEmployee = await createMember(admin, {name: 'Colin Firbank'});
   await createLoan(supervisor, {asset, borrower: staff, photo});
   await recordRequest(admin, supervisor, 34, {kind: 'access'});
-  await recordRequest(admin, leaver, 25, {note: 'Asked by email.'});
+  await recordRequest(admin, formerEmployee, 25, {note: 'Asked by email.'});
   const blockedRequest = await recordRequest(admin, staff, 2);
   await getText(page, 'Sam Reed').waitFor();
   await captureScreen(page, 'privacy-requests');

@@ -1,46 +1,52 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconCircle from '@components/Icons/IconCircle';
 import Logo from '@components/Icons/Logo';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import AppText from '@components/Text/AppText';
-import {GAP} from '@constants/sizing';
+import {GAP, WIDE_MIN_WIDTH} from '@constants/sizing';
+import BrandPanel from './BrandPanel';
 
 /** A centred column under `icon` or the logo, for screens that have no header. */
 const AuthLayout = ({icon, title, message, children}) => {
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   return (
-    <ScreenLayout header={<View style={{height: insets.top}} />}>
-      <ScrollContent>
-        <View style={styles.column}>
-          <View style={styles.brand}>
-            {icon ? (
-              <IconCircle icon={icon} fill="primary" size={84} />
-            ) : (
-              <Logo />
-            )}
-            <AppText
-              variant="display"
-              role="heading"
-              align="center"
-              style={styles.title}>
-              {title}
-            </AppText>
-            <AppText color="secondaryText" align="center">
-              {message}
-            </AppText>
+    <View style={styles.panes}>
+      {width >= WIDE_MIN_WIDTH && <BrandPanel />}
+      <ScreenLayout header={<View style={{height: insets.top}} />}>
+        <ScrollContent>
+          <View style={styles.column}>
+            <View style={styles.brand}>
+              {icon ? (
+                <IconCircle icon={icon} fill="primary" size={84} />
+              ) : (
+                <Logo />
+              )}
+              <AppText
+                variant="display"
+                role="heading"
+                align="center"
+                style={styles.title}>
+                {title}
+              </AppText>
+              <AppText color="secondaryText" align="center">
+                {message}
+              </AppText>
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </ScrollContent>
-    </ScreenLayout>
+        </ScrollContent>
+      </ScreenLayout>
+    </View>
   );
 };
 
 export default AuthLayout;
 
 const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
   column: {
     flexGrow: 1,
     alignSelf: 'center',
@@ -49,6 +55,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
   },
-  brand: {alignItems: 'center', paddingBottom: GAP},
+  brand: {alignItems: 'center', gap: 4, paddingBottom: GAP},
   title: {marginTop: GAP},
 });

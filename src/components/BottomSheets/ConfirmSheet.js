@@ -39,6 +39,12 @@ const ConfirmSheet = ({
     }
   };
 
+  const closeUnlessRunning = () => {
+    if (!isRunning) {
+      onClose();
+    }
+  };
+
   const handleDismiss = () => {
     setRequest({});
     if (isConfirmedRef.current) {
@@ -50,7 +56,7 @@ const ConfirmSheet = ({
   return (
     <Sheet
       {...sheetProps}
-      onClose={() => !isRunning && onClose()}
+      onClose={closeUnlessRunning}
       onDismiss={handleDismiss}
       footer={
         <>
@@ -63,7 +69,7 @@ const ConfirmSheet = ({
           <ActionButton
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
-            onPress={() => !isRunning && onClose()}
+            onPress={closeUnlessRunning}
           />
         </>
       }>

@@ -34,9 +34,16 @@ const ScreenHeader = ({
   const insets = useSafeAreaInsets();
   const {isBesideList, closePane} = useContext(DetailPaneContext);
   const leading = isBesideList ? 'none' : requestedLeading;
+  // Tabs and the progress bar draw their own line.
+  const hasDivider = !children && progress === undefined;
 
   return (
-    <View style={[styles.header, {paddingTop: insets.top}]}>
+    <View
+      style={[
+        styles.header,
+        hasDivider && styles.divider,
+        {paddingTop: insets.top},
+      ]}>
       <View
         style={[styles.row, leading === 'none' && styles.rowWithoutLeading]}>
         {leading !== 'none' && (
@@ -79,6 +86,7 @@ export default ScreenHeader;
 const buildStyles = ({colors}) =>
   StyleSheet.create({
     header: {backgroundColor: colors.card},
+    divider: {borderBottomWidth: 1, borderColor: colors.border},
     row: {
       flexDirection: 'row',
       alignItems: 'center',

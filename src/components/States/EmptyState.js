@@ -1,10 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
+import Circle from '@components/Icons/Circle';
 import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
+import {useTheme} from '@providers/ThemeProvider';
+
+const PICTURE_SIZE = 108;
+const RING_ALPHA_HEX = '24';
 
 /**
+ * @param [props.fill] a key of `theme.fills`, for a result such as "Do not use"
  * @param [props.action] the props of an `ActionButton`
  * @param [props.isPlain] omits the card
  */
@@ -17,10 +23,19 @@ const EmptyState = ({
   isPlain = false,
   children,
 }) => {
+  const {fills} = useTheme();
   const Container = isPlain ? View : Card;
   return (
     <Container style={styles.container}>
-      <IconCircle icon={icon} fill={fill} size={fill ? 84 : 108} />
+      {fill ? (
+        <Circle
+          size={PICTURE_SIZE}
+          color={fills[fill].background + RING_ALPHA_HEX}>
+          <IconCircle icon={icon} fill={fill} size={84} />
+        </Circle>
+      ) : (
+        <IconCircle icon={icon} size={PICTURE_SIZE} />
+      )}
       <View style={styles.texts}>
         <AppText
           variant={fill ? 'display' : 'title'}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {describeError} from '@utils/describeError';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import EmptyState from './EmptyState';
 
 const STATES_BY_CODE = {
@@ -23,6 +24,7 @@ const ErrorState = ({error, onRetry}) => {
   const {t} = useTranslation();
   const {icon, titleKey, isRetryable} =
     STATES_BY_CODE[error.code] ?? DEFAULT_STATE;
+  const [retryRequest, isRetrying] = useAsyncAction(onRetry);
   const message = describeError(error);
   useAnnouncement(`${t(titleKey)}. ${message}`);
 
@@ -30,7 +32,8 @@ const ErrorState = ({error, onRetry}) => {
     label: t('common.retry'),
     icon: 'refresh',
     variant: 'secondary',
-    onPress: onRetry,
+    isLoading: isRetrying,
+    onPress: retryRequest,
   };
   return (
     <EmptyState

@@ -27,7 +27,7 @@ const createApiClient =
     return text ? JSON.parse(text) : null;
   };
 
-const generateEmail = () => `${randomUUID()}@example.com`;
+const generateEmail = () => `user-${randomUUID().slice(0, 8)}@example.com`;
 
 /** A test user: the API's user with `password`, `tokens` and an authenticated `sendRequest`. */
 const buildTestUser = (tokens, apiUrl) => ({

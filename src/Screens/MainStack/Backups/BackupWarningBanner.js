@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useGetBackupStatusQuery} from '@api/backupsApi';
 import Banner from '@components/Banners/Banner';
 import {useHasRole} from '@providers/AccountContext';
-import {BACKUPS_ROUTE} from './routes';
+import {BACKUPS_ROUTE} from './routeNames';
 
 const POLLING_INTERVAL_MS = 15 * 60 * 1000;
 const WARNING_STATES = ['not_configured', 'late', 'incomplete'];

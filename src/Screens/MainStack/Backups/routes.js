@@ -1,6 +1,5 @@
 import Backups from './Backups';
-
-export const BACKUPS_ROUTE = 'Backups';
+import {BACKUPS_ROUTE} from './routeNames';
 
 export default [
   {

@@ -56,7 +56,7 @@ const PeopleList = ({selectedId, onSelect}) => {
         onPress: () => navigation.navigate(PEOPLE_ROUTES.PERSON_FORM),
       }}
       searchLabel={t('people.search')}
-      filterGroups={filterGroups.filter(group => group.options.length > 0)}
+      filterGroups={filterGroups}
       selectRecords={filters => filterUsers(users, filters)}
       formatCount={count => t('people.count', {count})}
       renderItem={user => (

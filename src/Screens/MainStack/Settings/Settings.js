@@ -3,10 +3,10 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import Avatar from '@components/Icons/Avatar';
-import Icon from '@components/Icons/Icon';
 import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import TwoColumns from '@components/Layout/TwoColumns';
 import AppText from '@components/Text/AppText';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
@@ -30,38 +30,50 @@ const Settings = ({navigation}) => {
 
   return (
     <ScreenLayout header={<ScreenHeader title={t('routes.Settings')} />}>
-      <ScrollContent>
-        <SectionCard>
-          <ListRow
-            leading={<Avatar name={name} size={36} />}
-            title={name}
-            subtitle={joinDetails(t(`roles.${role}`), email)}
-            onPress={() => navigation.navigate(SETTINGS_ROUTES.PROFILE_FORM)}
-          />
-          {isAdmin && organisation && (
-            <ListRow
-              leading={<IconCircle icon="domain" />}
-              title={organisation.name}
-              subtitle={t('organisation.title')}
-              onPress={() =>
-                navigation.navigate(ORGANISATION_ROUTES.ORGANISATION_FORM)
-              }
-            />
-          )}
-        </SectionCard>
-        <SecurityCard />
-        <NotificationSettingsCard />
-        <AppearanceCard />
-        <PersonalDataCard />
-        <SectionCard>
-          <ListRow
-            leading={<Icon name="logout" color="danger" />}
-            title={t('settings.signOut')}
-            titleColor="danger"
-            trailing={null}
-            onPress={signOutSheet.openSheet}
-          />
-        </SectionCard>
+      <ScrollContent isWide>
+        <TwoColumns
+          start={
+            <>
+              <SectionCard>
+                <ListRow
+                  leading={<Avatar name={name} size={36} />}
+                  title={name}
+                  subtitle={joinDetails(t(`roles.${role}`), email)}
+                  onPress={() =>
+                    navigation.navigate(SETTINGS_ROUTES.PROFILE_FORM)
+                  }
+                />
+                {isAdmin && organisation && (
+                  <ListRow
+                    leading={<IconCircle icon="domain" />}
+                    title={organisation.name}
+                    subtitle={t('organisation.title')}
+                    onPress={() =>
+                      navigation.navigate(ORGANISATION_ROUTES.ORGANISATION_FORM)
+                    }
+                  />
+                )}
+              </SectionCard>
+              <SecurityCard />
+              <NotificationSettingsCard />
+            </>
+          }
+          end={
+            <>
+              <AppearanceCard />
+              <PersonalDataCard />
+              <SectionCard>
+                <ListRow
+                  leading={<IconCircle icon="logout" fill="danger" />}
+                  title={t('settings.signOut')}
+                  titleColor="danger"
+                  trailing={null}
+                  onPress={signOutSheet.openSheet}
+                />
+              </SectionCard>
+            </>
+          }
+        />
         <AppText variant="secondary" align="center">
           {t('settings.version', {version})}
         </AppText>
