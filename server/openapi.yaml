@@ -911,6 +911,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assignments/assign:
+    post:
+      operationId: assignments_assign_create
+      description: Assign each of `assignmentIds` that is still open and unassigned
+        to a user or a team.
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnassignedSelectionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assignments/bulk:
     post:
       operationId: assignments_bulk_create
@@ -8373,6 +8401,27 @@ components:
           maxLength: 256
       required:
       - temporaryPassword
+    UnassignedSelectionRequest:
+      type: object
+      description: Takes exactly one of `assigneeUserId` and `teamId`.
+      properties:
+        assigneeUserId:
+          type: string
+          format: uuid
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+        assignmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+      required:
+      - assignmentIds
     UsageWeek:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -14,6 +14,7 @@ export const {
   useUpdateAssignmentMutation,
   useCancelAssignmentMutation,
   useReassignUserAssignmentsMutation,
+  useAssignUnassignedMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     listAssignments: defineListEndpoint(builder, '/assignments'),
@@ -31,6 +32,11 @@ export const {
     cancelAssignment: defineWriteEndpoint(builder, id => ({
       url: `/assignments/${id}/cancel`,
     })),
+    assignUnassigned: defineWriteEndpoint(
+      builder,
+      /** @param {Schemas['UnassignedSelectionRequest']} data */
+      data => ({url: '/assignments/assign', data}),
+    ),
     reassignUserAssignments: defineWriteEndpoint(
       builder,
       /** @param {Schemas['ReassignmentRequest']} data */

@@ -9,7 +9,7 @@ from kitproof.checklists.models import Template
 from kitproof.core.fields import InstantField, RelatedIdField
 from kitproof.core.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 
-MAX_BULK_ASSET_COUNT = 1000
+MAX_BULK_ASSIGNMENT_COUNT = 1000
 
 
 class AssignmentSerializer(OutputSerializer):
@@ -71,12 +71,18 @@ class BulkAssignmentInputSerializer(AssignmentChangeSerializer):
     )
     template_id = RelatedIdField(Template, source="template")
     asset_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSET_COUNT
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSIGNMENT_COUNT
     )
 
 
 class ReassignmentSerializer(AssigneeInputSerializer):
     from_user_id = RelatedIdField(User, source="from_user")
+
+
+class UnassignedSelectionSerializer(AssigneeInputSerializer):
+    assignment_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSIGNMENT_COUNT
+    )
 
 
 class AssignmentCountSerializer(CamelCaseSerializer):

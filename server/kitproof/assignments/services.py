@@ -102,6 +102,21 @@ def reassign_user_assignments(*, actor: User, from_user: User, assignee: Assigne
         return assign_manually(write, list(assignments), assignee)
 
 
+def assign_unassigned_assignments(
+    *, actor: User, assignment_ids: Sequence[UUID], assignee: Assignee
+) -> list[Assignment]:
+    with begin_write(actor) as write:
+        assignments = Assignment.get_organisation_rows(write.organisation_id).in_bulk(assignment_ids)
+        if unknown_ids := set(assignment_ids) - assignments.keys():
+            raise NotFoundError("not_found", f"No assignment has the id {min(unknown_ids)}.")
+        unassigned_assignments = [
+            assignment
+            for assignment in assignments.values()
+            if assignment.is_open and not assignment.assignee_user_id and not assignment.team_id
+        ]
+        return assign_manually(write, unassigned_assignments, assignee)
+
+
 def cancel_assignment(*, actor: User, assignment: Assignment) -> Assignment:
     with begin_write(actor) as write:
         assignment = reload_open_assignment(write, assignment)

@@ -27,6 +27,7 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "create_in_bulk": Role.SUPERVISOR,
         "partial_update": Role.SUPERVISOR,
         "reassign_user_assignments": Role.SUPERVISOR,
+        "assign_unassigned_assignments": Role.SUPERVISOR,
         "cancel_assignment": Role.SUPERVISOR,
     }
 
@@ -66,6 +67,16 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         """Move every open assignment of `fromUserId` to another user or to a team."""
         fields = self.validate_body(serializers.ReassignmentSerializer)
         assignments = services.reassign_user_assignments(actor=self.user, **fields)
+        return Response({"assignmentCount": len(assignments)})
+
+    @extend_schema(
+        request=serializers.UnassignedSelectionSerializer, responses=serializers.AssignmentCountSerializer
+    )
+    @action(detail=False, methods=["post"], url_path="assign")
+    def assign_unassigned_assignments(self, request: Request) -> Response:
+        """Assign each of `assignmentIds` that is still open and unassigned to a user or a team."""
+        fields = self.validate_body(serializers.UnassignedSelectionSerializer)
+        assignments = services.assign_unassigned_assignments(actor=self.user, **fields)
         return Response({"assignmentCount": len(assignments)})
 
     @extend_schema(request=serializers.AssignmentStartSerializer)

@@ -1,6 +1,11 @@
 from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.tests.factories import create_asset
-from kitproof.assignments.tests.factories import build_assignment_body, build_bulk_body, create_assignment
+from kitproof.assignments.tests.factories import (
+    build_assignment_body,
+    build_bulk_body,
+    create_assignment,
+    find_recurring_assignment,
+)
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
 
 
@@ -22,12 +27,18 @@ def build_reassign_call(tenant, actor):
     return Call(body={"fromUserId": str(tenant.staff.id), "assigneeUserId": str(tenant.supervisor.id)})
 
 
+def build_assign_call(tenant, actor):
+    assignment = find_recurring_assignment(create_asset(tenant))
+    return Call(body={"assignmentIds": [str(assignment.id)], "assigneeUserId": str(tenant.staff.id)})
+
+
 ACCESS_CASES = [
     AccessCase("GET /assignments", "staff", build_list_call(create_assignment)),
     AccessCase("GET /assignments/{id}", "staff", build_detail_call(create_assignment)),
     AccessCase("POST /assignments", "supervisor", build_create_call),
     AccessCase("POST /assignments/bulk", "supervisor", build_bulk_call),
     AccessCase("POST /assignments/reassign", "supervisor", build_reassign_call),
+    AccessCase("POST /assignments/assign", "supervisor", build_assign_call),
     AccessCase("PATCH /assignments/{id}", "supervisor", build_update_call),
     AccessCase("POST /assignments/{id}/start", "staff", build_detail_call(create_assignment, {})),
     AccessCase("POST /assignments/{id}/cancel", "supervisor", build_detail_call(create_assignment)),

@@ -7,6 +7,7 @@ import NoResults from '@components/States/NoResults';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {buildRecordOptions} from '@utils/text';
+import AssignAllButton from './AssignAllButton';
 import AssignmentListItem from './AssignmentListItem';
 import {useAssignmentList} from './useAssignments';
 
@@ -23,7 +24,8 @@ const OpenCheckList = ({
   const {t} = useTranslation();
   const sites = useLookup('site').list;
   const templates = useLookup('template').list;
-  const list = useAssignmentList({...filters, ...scopeFilters, period});
+  const listFilters = {...filters, ...scopeFilters, period};
+  const list = useAssignmentList(listFilters);
 
   return (
     <PagedList
@@ -48,6 +50,9 @@ const OpenCheckList = ({
               },
             ]}
           />
+          {scopeFilters.isUnassigned && (
+            <AssignAllButton filters={listFilters} />
+          )}
         </View>
       }
       emptyState={
