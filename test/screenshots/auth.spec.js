@@ -55,7 +55,7 @@ test('first sign-in and unlock', async ({page, admin}) => {
   });
   await launchApp(page, {biometrics: 'succeeded'});
   await submitCredentials(page, {email, password: TEMPORARY_PASSWORD});
-  await fillField(page, 'Temporary password', TEMPORARY_PASSWORD);
+  await getButton(page, 'Save password').waitFor();
   await captureScreen(page, 'auth-temporary-password');
   await submitNewPassword(page);
   await getButton(page, 'Use Face ID').waitFor();

@@ -55,6 +55,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
   },
-  brand: {alignItems: 'center', gap: 4, paddingBottom: GAP},
+  brand: {
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingBottom: GAP,
+  },
   title: {marginTop: GAP},
 });

@@ -4,10 +4,12 @@ import {Keyboard, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '@components/Buttons/IconButton';
+import {ActionBarContext} from '@components/Layout/ActionBar';
 import AppText from '@components/Text/AppText';
-import {GAP, GUTTER} from '@constants/sizing';
+import {GAP, GUTTER, READABLE_WIDTH} from '@constants/sizing';
 import {useIsLocked} from '@providers/LockContext';
 import {useStyles} from '@providers/ThemeProvider';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
 /**
  * A bottom sheet as tall as its content.
@@ -28,6 +30,7 @@ const Sheet = ({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isLocked = useIsLocked();
+  const isTablet = useIsTablet();
   const wasOpenRef = useRef(false);
 
   useEffect(() => {
@@ -83,7 +86,11 @@ const Sheet = ({
       ) : (
         <View style={[styles.content, styles.listContent]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isTablet && styles.footerRow]}>
+          <ActionBarContext value={isTablet}>{footer}</ActionBarContext>
+        </View>
+      )}
     </RBSheet>
   );
 };
@@ -98,7 +105,7 @@ const buildStyles = ({colors}) =>
       alignSelf: 'center',
       height: 'auto',
       maxHeight: '88%',
-      maxWidth: 560,
+      maxWidth: READABLE_WIDTH,
       borderTopLeftRadius: 20,
       borderTopRightRadius: 20,
       backgroundColor: colors.card,
@@ -114,4 +121,9 @@ const buildStyles = ({colors}) =>
     content: {gap: GAP, paddingHorizontal: GUTTER},
     listContent: {flexShrink: 1},
     footer: {gap: 10, paddingHorizontal: GUTTER, paddingTop: 16},
+    footerRow: {
+      flexDirection: 'row-reverse',
+      flexWrap: 'wrap',
+      columnGap: GUTTER,
+    },
   });

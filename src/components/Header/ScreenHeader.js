@@ -10,6 +10,8 @@ import AppText from '@components/Text/AppText';
 import {GUTTER} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
 
+// The header does not scroll, so larger text would leave too little room for the content.
+const MAX_HEADER_FONT_SCALE = 1.5;
 const LEADING_ICONS = {back: 'chevron-left', close: 'close'};
 
 /**
@@ -56,17 +58,24 @@ const ScreenHeader = ({
         )}
         <View style={styles.titles}>
           {Boolean(overline) && (
-            <AppText variant="secondary">{overline}</AppText>
+            <AppText
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {overline}
+            </AppText>
           )}
           <AppText
             variant="title"
             role="heading"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             numberOfLines={2}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              numberOfLines={2}>
               {subtitle}
             </AppText>
           )}

@@ -13,7 +13,7 @@ const PendingScreen = ({title, error, isMissing = false, onRetry}) => {
         {shownError ? (
           <ErrorState error={shownError} onRetry={onRetry} />
         ) : (
-          <Skeleton />
+          <Skeleton rowCount={1} detailRowCount={5} />
         )}
       </ScrollContent>
     </ScreenLayout>

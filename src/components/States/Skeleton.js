@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Card from '@components/Cards/Card';
+import SectionCard from '@components/Cards/SectionCard';
 import {GAP} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
 
-const Skeleton = ({rowCount = 4}) => {
+/** Placeholders for `rowCount` list items, then for a card of `detailRowCount` labels and values. */
+const Skeleton = ({rowCount = 4, detailRowCount = 0}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
   return (
@@ -22,6 +24,16 @@ const Skeleton = ({rowCount = 4}) => {
           </View>
         </Card>
       ))}
+      {detailRowCount > 0 && (
+        <SectionCard>
+          {Array.from({length: detailRowCount}, (_, index) => (
+            <View key={index} style={styles.detailRow}>
+              <View style={[styles.line, styles.shortLine]} />
+              <View style={styles.line} />
+            </View>
+          ))}
+        </SectionCard>
+      )}
     </View>
   );
 };
@@ -45,5 +57,11 @@ const buildStyles = ({colors}) =>
       borderRadius: 6,
       backgroundColor: colors.placeholder,
     },
+    detailRow: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      paddingVertical: 16,
+    },
+    shortLine: {width: '25%'},
     longLine: {width: '75%'},
   });

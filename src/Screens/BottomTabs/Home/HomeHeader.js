@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import Avatar from '@components/Icons/Avatar';
@@ -12,7 +12,16 @@ import SyncStatusButton from '@screens/MainStack/Sync/SyncStatusButton';
 import {getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 
-const getGreetingKey = hour => {
+// In a narrower window, "Good evening, Sam" wraps beside the three buttons.
+const MIN_FULL_GREETING_WIDTH = 375;
+
+const getGreetingKey = ({hour, isNarrow, isNewOrganisation}) => {
+  if (isNarrow) {
+    return 'home.shortGreeting';
+  }
+  if (isNewOrganisation) {
+    return 'home.welcome';
+  }
   if (hour < 12) {
     return 'home.morning';
   }
@@ -25,15 +34,18 @@ const HomeHeader = ({isNewOrganisation}) => {
   const {name} = useCurrentUser();
   const now = getLocalMoment(useCurrentMinute());
   const [firstName] = name.split(' ');
+  const {width, fontScale} = useWindowDimensions();
+  const greetingKey = getGreetingKey({
+    hour: now.hour(),
+    isNarrow: width < MIN_FULL_GREETING_WIDTH * fontScale,
+    isNewOrganisation,
+  });
 
   return (
     <ScreenHeader
       leading="none"
       overline={now.format('dddd D MMMM')}
-      title={t(
-        isNewOrganisation ? 'home.welcome' : getGreetingKey(now.hour()),
-        {firstName},
-      )}
+      title={t(greetingKey, {firstName})}
       actions={
         <>
           <SyncStatusButton />

@@ -4,26 +4,17 @@ import {
   useRequestBackupMutation,
 } from '@api/backupsApi';
 import ActionButton from '@components/Buttons/ActionButton';
-import DetailRow from '@components/Cards/DetailRow';
-import SectionCard from '@components/Cards/SectionCard';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import EmptyState from '@components/States/EmptyState';
+import TwoColumns from '@components/Layout/TwoColumns';
 import PendingScreen from '@components/States/PendingScreen';
 import {useToast} from '@providers/ToastProvider';
-import {formatDateTime} from '@utils/dates';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import BackupRunsCard from './BackupRunsCard';
+import BackupSummary from './BackupSummary';
 
 const POLLING_INTERVAL_MS = 5000;
-const ICONS_BY_STATE = {
-  not_configured: {icon: 'cloud-off-outline', fill: 'danger'},
-  awaiting_first: {icon: 'cloud-clock-outline', fill: 'primary'},
-  current: {icon: 'cloud-check-outline', fill: 'success'},
-  incomplete: {icon: 'image-off-outline', fill: 'overdue'},
-  late: {icon: 'cloud-alert-outline', fill: 'overdue'},
-};
 
 const isUnfinished = run => ['queued', 'running'].includes(run.status);
 
@@ -46,8 +37,10 @@ const Backups = () => {
   if (!status) {
     return <PendingScreen title={title} error={error} onRetry={refetch} />;
   }
-  const {state, lastSuccessAt, nextBackupAt, recentRuns} = status;
+  const {state, recentRuns} = status;
   const isConfigured = state !== 'not_configured';
+  const hasRuns = recentRuns.length > 0;
+  const summary = <BackupSummary status={status} />;
 
   return (
     <ScreenLayout
@@ -65,30 +58,15 @@ const Backups = () => {
           />
         )
       }>
-      <ScrollContent onRefresh={refetch}>
-        <EmptyState
-          {...ICONS_BY_STATE[state]}
-          title={t(`backups.states.${state}.title`)}
-          message={t(`backups.states.${state}.message`)}
-        />
-        {isConfigured && (
-          <SectionCard>
-            <DetailRow
-              label={t('backups.lastSuccess')}
-              value={
-                lastSuccessAt
-                  ? formatDateTime(lastSuccessAt)
-                  : t('backups.noSuccess')
-              }
-              valueColor={state === 'late' ? 'danger' : undefined}
-            />
-            <DetailRow
-              label={t('backups.next')}
-              value={formatDateTime(nextBackupAt)}
-            />
-          </SectionCard>
+      <ScrollContent isWide={hasRuns} onRefresh={refetch}>
+        {hasRuns ? (
+          <TwoColumns
+            start={summary}
+            end={<BackupRunsCard runs={recentRuns} />}
+          />
+        ) : (
+          summary
         )}
-        {recentRuns.length > 0 && <BackupRunsCard runs={recentRuns} />}
       </ScrollContent>
     </ScreenLayout>
   );

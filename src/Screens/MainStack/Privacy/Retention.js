@@ -71,7 +71,7 @@ const RetentionEditor = ({storedYears}) => {
         </Card>
         {preview && <RetentionPreviewCard preview={preview} />}
         {!preview && error && <ErrorState error={error} onRetry={refetch} />}
-        {!preview && !error && <Skeleton rowCount={1} />}
+        {!preview && !error && <Skeleton rowCount={0} detailRowCount={3} />}
         <ExplanationCard
           translationKey="retention.exemptions"
           icons={EXEMPTION_ICONS}
