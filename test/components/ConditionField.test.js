@@ -260,7 +260,7 @@ describe('when the first of two photos is too dark', () => {
   });
 
   test('names the photo and the reason', () => {
-    expect(screen.getByText('The AI can’t use photo 1')).toBeVisible();
+    expect(screen.getByText('The AI cannot use photo 1')).toBeVisible();
     expect(screen.getByText(/too dark/)).toBeVisible();
   });
 

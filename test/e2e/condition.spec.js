@@ -44,7 +44,7 @@ test('assesses the retake of a dark photo', async ({page}) => {
     page,
     await renderCasePhoto(page, {filter: 'brightness(0.1)'}),
   );
-  await expect(getText(page, 'It’s too dark')).toBeVisible();
+  await expect(getText(page, 'It is too dark')).toBeVisible();
 
   await supplyFile(
     getButton(page, 'Retake'),

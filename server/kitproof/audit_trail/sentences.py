@@ -47,7 +47,7 @@ ENTITY_ACTION_PHRASES = {
     ("asset", "undeleted"): "sent a record that brought back the deleted asset {asset}",
     ("assignment", "completed"): "completed the scheduled check of {asset}",
     ("assignment", "created"): "scheduled {record}",
-    ("assignment", "recurred"): "triggered the next routine check of {asset}",
+    ("assignment", "recurred"): "triggered the next regular check of {asset}",
     ("assignment", "updated"): "changed the scheduled check of {asset}",
     ("hrConnection", "credentials_changed"): "changed the sign-in details of {record}",
     ("hrConnection", "sync_failed"): "could not sync shifts from the HR system",
