@@ -8,7 +8,7 @@ const SEARCH_TEXT =
 /** CROSS JOIN fixes the join order in SQLite, so the cost does not grow with the number of assets. */
 const buildRecordSource = (
   entity,
-  {search, assetId, borrowerUserId, dueBeforeMs, isOpen = true},
+  {search, assetId, borrowerUserId, dueBeforeMs, hasConflict, isOpen = true},
 ) => {
   const {sql, parameters} = joinConditions([
     ['record.entity = ?', entity],
@@ -16,6 +16,7 @@ const buildRecordSource = (
     assetId && ['record.asset_id = ?', assetId],
     borrowerUserId && ["record.data ->> 'borrowerUserId' = ?", borrowerUserId],
     dueBeforeMs && ['record.due_at_ms < ?', dueBeforeMs],
+    hasConflict && ["record.data ->> 'hasConflict'"],
     ...buildSearchConditions(search, SEARCH_TEXT),
   ]);
   return {

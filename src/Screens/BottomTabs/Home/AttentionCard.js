@@ -8,7 +8,10 @@ import {useCurrentUser} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {useReviewList} from '@screens/MainStack/Inspections/useReviewList';
+import {getRequestState} from '@screens/MainStack/Loans/loanRules';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
+import {countOpenLoans, listOpenLoanRequests} from '@sync/queries/loans';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 const REVIEW_PAGE_SIZE = 10;
 
@@ -20,8 +23,24 @@ const AttentionCard = ({unassignedCount}) => {
     assignee: buildAssigneeFilter(useCurrentUser()),
   });
   const reviewList = useReviewList(REVIEW_PAGE_SIZE);
+  const loanRequests = useLocalQuery(listOpenLoanRequests, {}) ?? [];
+  const conflictCount = useLocalQuery(countOpenLoans, {hasConflict: true});
 
   const rows = [
+    {
+      name: 'loanConflicts',
+      icon: 'call-split',
+      count: conflictCount,
+      onPress: () => openRoute(ROUTES.LOANS, {tab: 'out'}),
+    },
+    {
+      name: 'loanRequests',
+      icon: 'swap-horizontal',
+      count: loanRequests.filter(
+        loanRequest => getRequestState(loanRequest) === 'requested',
+      ).length,
+      onPress: () => openRoute(ROUTES.LOANS, {tab: 'requests'}),
+    },
     {
       name: reviewList.hasMore ? 'reviewMany' : 'review',
       icon: 'flag-outline',

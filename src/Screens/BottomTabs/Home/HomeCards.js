@@ -6,6 +6,7 @@ import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
+import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
@@ -48,6 +49,7 @@ const HomeCards = () => {
         }
         end={
           <>
+            <ApprovedRequestsCard />
             <LoansDueBackCard />
             <OpenIssuesCard onSeeAll={() => openRoute(ROUTES.ISSUES)} />
           </>

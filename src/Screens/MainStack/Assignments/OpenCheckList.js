@@ -26,6 +26,7 @@ const OpenCheckList = ({
   const templates = useLookup('template').list;
   const listFilters = {...filters, ...scopeFilters, period};
   const list = useAssignmentList(listFilters);
+  const emptyStateName = scopeFilters.isUnassigned ? 'unassigned' : period;
 
   return (
     <PagedList
@@ -61,8 +62,8 @@ const OpenCheckList = ({
         ) : (
           <EmptyState
             icon="clipboard-check-outline"
-            title={t(`checks.empty.${period}.title`)}
-            message={t(`checks.empty.${period}.message`)}
+            title={t(`checks.empty.${emptyStateName}.title`)}
+            message={t(`checks.empty.${emptyStateName}.message`)}
           />
         )
       }

@@ -56,6 +56,13 @@ const LoanList = ({selectedId, onSelect}) => {
     );
   };
 
+  const startHandover = () => navigation.navigate(ROUTES.LEND_EQUIPMENT);
+  const startRequest = () => {
+    // The form returns to the tab that lists the new request.
+    setTab('requests');
+    navigation.navigate(LOAN_ROUTES.REQUEST_EQUIPMENT);
+  };
+
   return (
     <ScreenLayout
       header={
@@ -67,13 +74,7 @@ const LoanList = ({selectedId, onSelect}) => {
         <FloatingButton
           icon="plus"
           label={t(isSupervisor ? 'loans.lend' : 'loans.request')}
-          onPress={() =>
-            navigation.navigate(
-              isSupervisor
-                ? ROUTES.LEND_EQUIPMENT
-                : LOAN_ROUTES.REQUEST_EQUIPMENT,
-            )
-          }
+          onPress={isSupervisor ? startHandover : startRequest}
         />
       }>
       <PagedList
