@@ -26,13 +26,25 @@ test('asset import', async ({page, admin}) => {
   await pressButton(page, 'Continue');
   await getText(page, 'Preview').waitFor();
   await captureScreen(page, 'imports-review');
-  await page.route('**/assets/import', async route => {
-    await captureScreen(page, 'imports-progress');
-    await route.continue();
-  });
   await pressButton(page, 'Import 3 assets');
   await getText(page, 'Assets imported').waitFor();
   await captureScreen(page, 'imports-done');
+});
+
+test('large import', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Import from a spreadsheet');
+  await chooseCsvFile(page, [
+    'Name,Template',
+    ...Array(12000).fill('Stepladder,Ladder check'),
+  ]);
+  await pressButton(page, 'Continue');
+  await getText(page, 'Preview').waitFor();
+  await captureScreen(page, 'imports-review-large');
+  await page.route('**/assets/import', () => {});
+  await pressButton(page, 'Import 12,000 assets');
+  await captureScreen(page, 'imports-progress');
 });
 
 test('rota with problems', async ({page, admin}) => {

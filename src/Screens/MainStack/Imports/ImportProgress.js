@@ -1,46 +1,46 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useGetImportProgressQuery} from '@api/importsApi';
-import Card from '@components/Cards/Card';
 import ListRow from '@components/Cards/ListRow';
-import ProgressBar from '@components/States/ProgressBar';
-import AppText from '@components/Text/AppText';
-import {useTheme} from '@providers/ThemeProvider';
-import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
+import SectionCard from '@components/Cards/SectionCard';
+import Icon from '@components/Icons/Icon';
+import CurrentStageRow from './CurrentStageRow';
 import StepLayout from './StepLayout';
 
 const POLLING_INTERVAL_MS = 500;
+const DRY_RUN_STAGES = ['uploading', 'reading', 'checking'];
+const IMPORT_STAGES = [...DRY_RUN_STAGES, 'saving', 'syncing'];
 
 const ImportProgress = ({flow}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {currentData: serverProgress} = useGetImportProgressQuery(
     flow.progress.progressId ?? skipToken,
     {pollingInterval: POLLING_INTERVAL_MS},
   );
-  const {stage, rowCount, fraction} = serverProgress ?? flow.progress;
-  const isMeasured = fraction !== undefined;
-  const label = t(`imports.stages.${stage}`, {count: rowCount});
-  useAnnouncement(label);
+  const progress = serverProgress ?? flow.progress;
+  const stages = flow.progress.isDryRun ? DRY_RUN_STAGES : IMPORT_STAGES;
+  const currentIndex = stages.indexOf(progress.stage);
 
   return (
     <StepLayout flow={{...flow, error: null}}>
-      <Card>
-        <ListRow
-          leading={
-            <ActivityIndicator aria-hidden size="large" color={colors.link} />
-          }
-          title={label}
-          subtitle={t(`imports.stageHints.${stage}`)}
-          trailing={
-            isMeasured && (
-              <AppText variant="section">{`${Math.round(100 * fraction)}%`}</AppText>
-            )
-          }
-        />
-        {isMeasured && <ProgressBar fraction={fraction} label={label} />}
-      </Card>
+      <SectionCard>
+        {stages.slice(0, currentIndex).map(stage => (
+          <ListRow
+            key={stage}
+            leading={<Icon name="check-circle" color="success" />}
+            title={t(`imports.stages.${stage}`)}
+          />
+        ))}
+        <CurrentStageRow progress={progress} />
+        {stages.slice(currentIndex + 1).map(stage => (
+          <ListRow
+            key={stage}
+            leading={<Icon name="circle-outline" color="secondaryText" />}
+            title={t(`imports.stages.${stage}`)}
+            titleColor="secondaryText"
+          />
+        ))}
+      </SectionCard>
     </StepLayout>
   );
 };

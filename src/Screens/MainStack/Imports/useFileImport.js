@@ -11,7 +11,7 @@ const ENTITIES_BY_KIND = {assets: 'asset', shifts: 'shift'};
 
 /**
  * The state of an import. `step` is file, columns, review or done. While a request runs,
- * `progress` is `{stage, fraction?}`, with a `progressId` while the server works on the file.
+ * `progress` is `{isDryRun, stage, fraction?}`, with a `progressId` while the server works on the file.
  * The server keeps nothing between dry runs, so each sends the file.
  */
 export const useFileImport = kind => {
@@ -36,7 +36,8 @@ export const useFileImport = kind => {
 
   const sendFile = async (file, options) => {
     const progressId = generateUuid();
-    setProgress({stage: 'uploading', fraction: 0});
+    const isDryRun = options.dryRun;
+    setProgress({isDryRun, stage: 'uploading', fraction: 0});
     return sendImportFile(httpClient, {
       kind,
       options: {...options, progressId},
@@ -46,8 +47,8 @@ export const useFileImport = kind => {
         setProgress(previous => {
           const next =
             fraction < 1
-              ? {stage: 'uploading', fraction}
-              : {stage: 'reading', progressId};
+              ? {isDryRun, stage: 'uploading', fraction}
+              : {isDryRun, stage: 'reading', progressId};
           return previous?.stage === 'uploading' ? next : previous;
         }),
     });
