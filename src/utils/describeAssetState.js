@@ -42,6 +42,9 @@ export const describeAssetState = (asset, timeZone) => {
   };
 };
 
+export const isInService = ({status}) =>
+  status === 'available' || status === 'on_loan';
+
 /** True if the asset has not been checked since it returned to service. */
 export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
   Boolean(returnedToServiceAt) &&

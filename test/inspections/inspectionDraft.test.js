@@ -1,4 +1,7 @@
-import {parseTextAnswer} from '@screens/MainStack/Inspections/inspectionDraft';
+import {
+  isDraftBlocking,
+  parseTextAnswer,
+} from '@screens/MainStack/Inspections/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {saveDraft} from '@sync/drafts';
 import {ASSET, createDatabase} from '../assignments/support';
@@ -10,6 +13,23 @@ test.each([
 ])('the text %j is the answer %j', (text, expectedValue) => {
   expect(parseTextAnswer(text)).toBe(expectedValue);
 });
+
+test.each([
+  ['pass', null, false],
+  ['fail', null, true],
+  ['pass', 1, true],
+])(
+  'a draft with the critical answer %s and condition score %s is blocking: %s',
+  (value, score, expected) => {
+    const draft = {
+      checklist: {items: [{id: 'guard', type: 'pass_fail', critical: true}]},
+      answersByItemId: {guard: {value}},
+      condition: {score},
+    };
+
+    expect(isDraftBlocking(draft)).toBe(expected);
+  },
+);
 
 test('the draft of a deleted asset is not offered', async () => {
   const database = await createDatabase([]);

@@ -6,12 +6,11 @@ import SectionCard from '@components/Cards/SectionCard';
 import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {
-  listAnsweredItems,
-  listMissingFields,
+  getDraftProgress,
+  isDraftBlocking,
 } from '@screens/MainStack/Inspections/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {computeResult} from '@utils/inspectionRules';
 import {joinDetails} from '@utils/text';
 
 const DraftRow = ({draft}) => {
@@ -19,13 +18,7 @@ const DraftRow = ({draft}) => {
   const navigation = useNavigation();
   const {assetId, checklist} = draft;
   const asset = useLocalRecord('asset', assetId);
-  const answeredItems = listAnsweredItems(draft);
-  const progress = t('runInspection.progress', {
-    answeredCount: answeredItems.filter(
-      ({item, answer}) => listMissingFields(item, answer).length === 0,
-    ).length,
-    itemCount: answeredItems.length,
-  });
+  const progress = t('runInspection.progress', getDraftProgress(draft));
 
   return (
     <ListRow
@@ -33,7 +26,7 @@ const DraftRow = ({draft}) => {
       title={asset?.name ?? checklist.name}
       subtitle={joinDetails(asset?.assetTag, progress)}
       badge={
-        computeResult(answeredItems) === 'fail' && (
+        isDraftBlocking(draft) && (
           <StatusBadge
             fill="danger"
             icon="alert-outline"

@@ -42,7 +42,7 @@ const AssetList = ({selectedId, onSelect}) => {
       }
       floatingButton={!isTablet && <IdentifyButton />}>
       <AssetSearchList
-        selectedIds={[selectedId]}
+        selectedId={selectedId}
         onSelect={onSelect}
         hasFloatingButton={!isTablet}
       />

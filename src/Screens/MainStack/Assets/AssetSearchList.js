@@ -39,7 +39,7 @@ const useFilterGroups = () => {
 };
 
 /** The searchable, filterable list of assets. `onSelect` receives an asset's id. */
-const AssetSearchList = ({selectedIds = [], onSelect, hasFloatingButton}) => {
+const AssetSearchList = ({selectedId, onSelect, hasFloatingButton}) => {
   const {t} = useTranslation();
   const [filters, setFilters] = useState({});
   const groups = useFilterGroups();
@@ -69,7 +69,7 @@ const AssetSearchList = ({selectedIds = [], onSelect, hasFloatingButton}) => {
       renderItem={asset => (
         <AssetListItem
           asset={asset}
-          isSelected={selectedIds.includes(asset.id)}
+          isSelected={asset.id === selectedId}
           onSelect={onSelect}
         />
       )}

@@ -9,36 +9,12 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
-import {getInspectionDraftKey} from '@screens/MainStack/Inspections/inspectionDraft';
+import StartCheckButton from '@screens/MainStack/Inspections/StartCheckButton';
 import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
-import {hasDraft} from '@sync/drafts';
-import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import AssignmentActionsCard from './AssignmentActionsCard';
 import {isAssignmentOpen} from './assignmentState';
 import AssignmentSummaryCard from './AssignmentSummaryCard';
-
-const StartButton = ({assignment: {id, assetId, templateId}}) => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const hasAnswers = useLocalQuery(
-    hasDraft,
-    getInspectionDraftKey(assetId, templateId),
-  );
-  return (
-    <ActionButton
-      label={t(
-        hasAnswers ? 'assetDetail.resumeCheck' : 'assetDetail.startCheck',
-      )}
-      onPress={() =>
-        navigation.navigate(ROUTES.RUN_INSPECTION, {
-          assetId,
-          templateId,
-          assignmentId: id,
-        })
-      }
-    />
-  );
-};
 
 const AssignmentDetail = ({id}) => {
   const {t} = useTranslation();
@@ -62,6 +38,13 @@ const AssignmentDetail = ({id}) => {
   }
 
   const isOpen = isAssignmentOpen(assignment);
+  const startButton = (
+    <StartCheckButton
+      assetId={assignment.assetId}
+      templateId={assignment.templateId}
+      assignmentId={id}
+    />
+  );
   const resultButton = assignment.inspectionId && (
     <ActionButton
       variant="secondary"
@@ -85,7 +68,7 @@ const AssignmentDetail = ({id}) => {
           )}
         />
       }
-      footer={isOpen ? <StartButton assignment={assignment} /> : resultButton}>
+      footer={isOpen ? startButton : resultButton}>
       <ScrollContent>
         <LinkedAssetCard assetId={assignment.assetId} />
         <AssignmentSummaryCard assignment={assignment} />

@@ -1,3 +1,4 @@
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -20,7 +21,13 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
         asset?.assetTag,
         startedByText ?? (showsAssignee ? assigneeName : ownDetail),
       )}
-      badge={<AssignmentBadge assignment={assignment} timeZone={timeZone} />}
+      badge={
+        asset?.status === 'out_of_service' ? (
+          <AssetStatusBadge status={asset.status} />
+        ) : (
+          <AssignmentBadge assignment={assignment} timeZone={timeZone} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -15,9 +15,14 @@ const ReassignSheet = ({
   const [assigneeId, setAssigneeId] = useState('');
   const [hasAttempted, setHasAttempted] = useState(false);
 
-  const submitAssignee = () => {
-    setHasAttempted(true);
-    return assigneeId !== '' && onSubmit(buildAssigneeBody(assigneeId));
+  const submitAssignee = async () => {
+    setHasAttempted(!assigneeId);
+    if (!assigneeId) {
+      return false;
+    }
+    await onSubmit(buildAssigneeBody(assigneeId));
+    setAssigneeId('');
+    return true;
   };
 
   return (

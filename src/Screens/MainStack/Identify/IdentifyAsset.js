@@ -32,6 +32,10 @@ const IdentifyAsset = ({route, navigation}) => {
       : undefined;
 
   const confirmAsset = asset => {
+    // The user may have closed the screen while a reference photo was uploading.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (pickRequestId) {
       completePickRequest(pickRequestId, asset.id);
       navigation.goBack();

@@ -1,7 +1,7 @@
+import {StyleSheet} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import {StyleSheet} from 'react-native';
 
 /** @param {{label: string, onPress(): void}} [props.headerAction] */
 const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (

@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import ResultBadge from '@components/Badges/ResultBadge';
 import UnsentBadge from '@components/Badges/UnsentBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
+import OutcomeBadge from './OutcomeBadge';
 import {useAssetChecks} from './useAssetChecks';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
 const AssetChecksTab = ({asset}) => {
   const {t} = useTranslation();
-  const getRowProps = useInspectionRowProps();
+  const getRowProps = useInspectionRowProps(asset);
   const list = useAssetChecks(asset);
   return (
     <PagedList
@@ -27,7 +27,7 @@ const AssetChecksTab = ({asset}) => {
           {...getRowProps(inspection)}
           badges={
             <>
-              <ResultBadge result={inspection.result} />
+              <OutcomeBadge inspection={inspection} />
               {inspection.isUnsent && <UnsentBadge />}
             </>
           }

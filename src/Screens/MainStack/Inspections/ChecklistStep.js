@@ -1,6 +1,6 @@
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
@@ -9,9 +9,10 @@ import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
 import ChecklistItemCard from './ChecklistItemCard';
 import {
-  EMPTY_ANSWER,
+  applyAnswerChanges,
+  getDraftProgress,
+  isAnswerComplete,
   listAnsweredItems,
-  listMissingFields,
 } from './inspectionDraft';
 import SiteCheckCard from './SiteCheckCard';
 
@@ -30,30 +31,29 @@ const ChecklistStep = ({
   const [highlightedItemId, setHighlightedItemId] = useState(null);
   const [showsLocationError, setShowsLocationError] = useState(false);
   const answeredItems = listAnsweredItems(draft);
-  const incompleteItems = answeredItems.filter(
-    ({item, answer}) => listMissingFields(item, answer).length > 0,
-  );
-  const answeredCount = answeredItems.length - incompleteItems.length;
-  const [nextIncomplete] = incompleteItems;
+  const {answeredCount, itemCount} = getDraftProgress(draft);
+  const isComplete = answeredCount === itemCount;
 
   const saveAnswer = useCallback(
     (itemId, changes) =>
       updateDraft(({answersByItemId}) => ({
-        answersByItemId: {
-          ...answersByItemId,
-          [itemId]: {...EMPTY_ANSWER, ...answersByItemId[itemId], ...changes},
-        },
+        answersByItemId: applyAnswerChanges(answersByItemId, itemId, changes),
       })),
     [updateDraft],
   );
 
+  const showFirstIncompleteItem = () => {
+    const index = answeredItems.findIndex(
+      answeredItem => !isAnswerComplete(answeredItem),
+    );
+    setHighlightedItemId(answeredItems[index].item.id);
+    listRef.current.scrollToIndex({index, viewOffset: GAP});
+  };
+
   const advanceStep = () => {
-    if (nextIncomplete) {
-      setHighlightedItemId(nextIncomplete.item.id);
-      listRef.current.scrollToIndex({
-        index: answeredItems.indexOf(nextIncomplete),
-        viewOffset: GAP,
-      });
+    Keyboard.dismiss();
+    if (!isComplete) {
+      showFirstIncompleteItem();
     } else if (siteCheck.isComplete) {
       onContinue();
     } else {
@@ -70,20 +70,15 @@ const ChecklistStep = ({
           title={asset.name}
           subtitle={joinDetails(
             draft.checklist.name,
-            t('runInspection.progress', {
-              answeredCount,
-              itemCount: answeredItems.length,
-            }),
+            t('runInspection.progress', {answeredCount, itemCount}),
           )}
-          progress={answeredCount / answeredItems.length}
+          progress={answeredCount / itemCount}
         />
       }
       footer={
         <ActionButton
-          label={t(
-            nextIncomplete ? 'runInspection.nextItem' : 'common.continue',
-          )}
-          isLoading={!nextIncomplete && siteCheck.outcome === 'locating'}
+          label={t(isComplete ? 'common.continue' : 'runInspection.nextItem')}
+          isLoading={isComplete && siteCheck.outcome === 'locating'}
           onPress={advanceStep}
         />
       }>
@@ -98,7 +93,7 @@ const ChecklistStep = ({
             offset: index * (averageItemLength + GAP),
           })
         }
-        ListHeaderComponentStyle={{gap: GAP}}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
             {notice}
@@ -127,3 +122,5 @@ const ChecklistStep = ({
 };
 
 export default ChecklistStep;
+
+const styles = StyleSheet.create({header: {gap: GAP}});

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AnnotationsCard from '@components/Annotations/AnnotationsCard';
-import ResultBadge from '@components/Badges/ResultBadge';
 import Banner from '@components/Banners/Banner';
 import RecordNotices from '@components/Banners/RecordNotices';
 import DetailRow from '@components/Cards/DetailRow';
@@ -22,6 +21,7 @@ import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import AnswerRow from './AnswerRow';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import MarkReviewedButton from './MarkReviewedButton';
+import OutcomeBadge from './OutcomeBadge';
 import {useInspection} from './useInspection';
 
 const InspectionDetail = ({id}) => {
@@ -82,7 +82,7 @@ const InspectionDetail = ({id}) => {
           details={details}
           leadingRows={
             <DetailRow label={t('inspectionDetail.result')}>
-              <ResultBadge result={inspection.result} />
+              <OutcomeBadge inspection={inspection} />
             </DetailRow>
           }>
           <DetailRow

@@ -16,6 +16,7 @@ import {
   buildInspectionEntry,
   createInspectionDraft,
   getInspectionDraftKey,
+  isDraftBlocking,
   listAnsweredItems,
 } from './inspectionDraft';
 import {addScheduleOverlays} from './scheduleOverlays';
@@ -105,7 +106,7 @@ const InspectionFlow = ({
         />
       )}
       <MenuSheet {...sheetProps} title={t('runInspection.leaveTitle')}>
-        {hasFailed && (
+        {isDraftBlocking(draft) && (
           <Banner
             tone="danger"
             message={t('runInspection.leaveFailedWarning', {name: asset.name})}

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import ResultBadge from '@components/Badges/ResultBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 import UnsentBadge from '@components/Badges/UnsentBadge';
 import RecordCard from '@components/Cards/RecordCard';
@@ -9,6 +8,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
+import OutcomeBadge from './OutcomeBadge';
 
 /** An inspection in a list of several assets' checks. `onSelect` receives its id. */
 const InspectionListItem = ({inspection, onSelect, ...cardProps}) => {
@@ -17,7 +17,6 @@ const InspectionListItem = ({inspection, onSelect, ...cardProps}) => {
     id,
     assetId,
     userId,
-    result,
     locationVerified,
     submittedAt,
     isUnsent,
@@ -34,7 +33,7 @@ const InspectionListItem = ({inspection, onSelect, ...cardProps}) => {
       subtitle={joinDetails(asset?.assetTag, inspector?.name)}
       badges={
         <>
-          <ResultBadge result={result} />
+          <OutcomeBadge inspection={inspection} />
           {!locationVerified && (
             <StatusBadge
               fill="due"

@@ -11,62 +11,15 @@ import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
-import {
-  failsInspection,
-  isInspectionBlocking,
-  isItemFailed,
-} from '@utils/inspectionRules';
+import {isInspectionBlocking, isItemFailed} from '@utils/inspectionRules';
+import {describeOutcome} from './describeOutcome';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import {useInspection} from './useInspection';
 
-const getBlockCause = answeredItems => {
-  const failure = answeredItems.find(({item, answer}) =>
-    failsInspection(item, answer.value),
-  );
-  return failure?.item.type ?? 'condition';
-};
-
-/** A pass never says "ready" while the asset is blocked for another reason. */
-const describeVerdict = (t, {inspection, asset, answeredItems}) => {
-  const {name} = asset;
-  const unusable = {
-    icon: 'hand-back-right-outline',
-    fill: 'danger',
-    title: t('inspectionResult.doNotUse'),
-  };
-  if (isInspectionBlocking(inspection)) {
-    const cause = t(`inspectionResult.causes.${getBlockCause(answeredItems)}`, {
-      name,
-    });
-    return {
-      ...unusable,
-      message: t(
-        inspection.isUnsent
-          ? 'inspectionResult.blockedUnsent'
-          : 'inspectionResult.blockedSent',
-        {cause},
-      ),
-    };
-  }
-  if (asset.status === 'out_of_service' || asset.status === 'archived') {
-    return {
-      ...unusable,
-      message: t(`inspectionResult.stillBlocked.${asset.status}`, {name}),
-    };
-  }
-  return {
-    icon: 'check-bold',
-    fill: 'success',
-    title: t('inspectionResult.passed'),
-    message: t('inspectionResult.passedHint', {name}),
-  };
-};
-
-const Verdict = ({details}) => {
-  const {t} = useTranslation();
-  const verdict = describeVerdict(t, details);
-  useAnnouncement(verdict.title);
-  return <EmptyState {...verdict} />;
+const OutcomeCard = ({details}) => {
+  const outcome = describeOutcome(details);
+  useAnnouncement(outcome.title);
+  return <EmptyState {...outcome} />;
 };
 
 const InspectionResult = ({route, navigation}) => {
@@ -83,7 +36,7 @@ const InspectionResult = ({route, navigation}) => {
 
   const reportFailures = () =>
     navigation.navigate(ROUTES.REPORT_ISSUE, {
-      assetId: asset.id,
+      assetId: inspection.assetId,
       description: failures
         .map(({item, answer}) => `${answer.note} (${item.label})`)
         .join('\n'),
@@ -97,13 +50,15 @@ const InspectionResult = ({route, navigation}) => {
       }
       footer={
         <>
-          <ActionButton
-            variant="secondary"
-            label={t('inspectionResult.viewAsset')}
-            onPress={() =>
-              navigation.popTo(ROUTES.ASSET_DETAIL, {id: asset.id})
-            }
-          />
+          {asset && (
+            <ActionButton
+              variant="secondary"
+              label={t('inspectionResult.viewAsset')}
+              onPress={() =>
+                navigation.popTo(ROUTES.ASSET_DETAIL, {id: asset.id})
+              }
+            />
+          )}
           <ActionButton
             label={t('common.done')}
             onPress={navigation.popToTop}
@@ -111,7 +66,7 @@ const InspectionResult = ({route, navigation}) => {
         </>
       }>
       <ScrollContent>
-        <Verdict details={details} />
+        <OutcomeCard details={details} />
         {failures.length > 0 && !isInspectionBlocking(inspection) && (
           <Banner
             tone="warning"

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import ResultBadge from '@components/Badges/ResultBadge';
 import UnsentBadge from '@components/Badges/UnsentBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
+import OutcomeBadge from './OutcomeBadge';
 import {useAssetChecks} from './useAssetChecks';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
@@ -12,7 +12,7 @@ const MAX_ROW_COUNT = 3;
 
 const RecentChecksCard = ({asset, onSeeAll}) => {
   const {t} = useTranslation();
-  const getRowProps = useInspectionRowProps();
+  const getRowProps = useInspectionRowProps(asset);
   const {items = []} = useAssetChecks(asset, MAX_ROW_COUNT);
 
   return (
@@ -27,7 +27,7 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
           {...getRowProps(inspection)}
           badge={
             <View style={styles.badges}>
-              <ResultBadge result={inspection.result} />
+              <OutcomeBadge inspection={inspection} />
               {inspection.isUnsent && <UnsentBadge />}
             </View>
           }

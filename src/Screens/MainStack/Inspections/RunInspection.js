@@ -3,7 +3,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import InspectionFlow from './InspectionFlow';
 import {useCheckSetup} from './useCheckSetup';
 
-/** Takes `{assetId}`, and `{templateId, assignmentId}` when it is opened from an assignment. */
+/** Route parameters: `assetId`, and optionally `templateId` and `assignmentId`. */
 const RunInspection = ({route: {params}}) => {
   const {t} = useTranslation();
   const setup = useCheckSetup(params);

@@ -46,10 +46,26 @@ export const listAnsweredItems = draft =>
     answer: draft.answersByItemId[item.id] ?? EMPTY_ANSWER,
   }));
 
+export const applyAnswerChanges = (answersByItemId, itemId, changes) => ({
+  ...answersByItemId,
+  [itemId]: {...EMPTY_ANSWER, ...answersByItemId[itemId], ...changes},
+});
+
+/** Returns the first answered item that fails the whole inspection, if there is one. */
+export const findBlockingItem = answeredItems =>
+  answeredItems.find(({item, answer}) => failsInspection(item, answer.value));
+
+/** True if submitting `draft` would take its asset out of service. */
+export const isDraftBlocking = draft =>
+  isInspectionBlocking({
+    result: computeResult(listAnsweredItems(draft)),
+    aiCondition: draft.condition,
+  });
+
 export const isNoteRequired = (item, {value}) =>
   isItemFailed(item, value) || (item.critical && value === NOT_APPLICABLE);
 
-export const isPhotoRequired = (item, {value}) =>
+const isPhotoRequired = (item, {value}) =>
   isItemFailed(item, value) ||
   (item.type === 'photo' && value !== NOT_APPLICABLE);
 
@@ -63,6 +79,14 @@ export const listMissingFields = (item, answer) =>
       'photoKeys',
   ].filter(Boolean);
 
+export const isAnswerComplete = ({item, answer}) =>
+  listMissingFields(item, answer).length === 0;
+
+export const getDraftProgress = draft => ({
+  answeredCount: listAnsweredItems(draft).filter(isAnswerComplete).length,
+  itemCount: draft.checklist.items.length,
+});
+
 /** A note or photo left from an earlier choice is hidden on screen, so it is not submitted. */
 const buildAnswerBody = ({item, answer}) => ({
   itemId: item.id,
@@ -71,12 +95,9 @@ const buildAnswerBody = ({item, answer}) => ({
   photoKeys: isPhotoRequired(item, answer) ? answer.photoKeys : [],
 });
 
-const describeBlock = answeredItems => {
-  const failure = answeredItems.find(({item, answer}) =>
-    failsInspection(item, answer.value),
-  );
-  return failure?.answer.note.trim() ?? i18n.t('condition.unserviceableReason');
-};
+const describeBlock = answeredItems =>
+  findBlockingItem(answeredItems)?.answer.note.trim() ??
+  i18n.t('condition.unserviceableReason');
 
 /**
  * @param {{position: object | null, isVerified: boolean, reason: string}} siteCheck

@@ -2,12 +2,24 @@ import {useGetInspectionQuery} from '@api/inspectionsApi';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {listSubmittedRecords} from '@sync/queries/outbox';
+import {getRecord} from '@sync/queries/records';
 import {getTemplateVersion} from '@sync/queries/templates';
-import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+
+const getRelatedRecords = async (
+  database,
+  assetId,
+  templateId,
+  templateVersion,
+) => ({
+  asset: await getRecord(database, 'asset', assetId),
+  checklist: await getTemplateVersion(database, templateId, templateVersion),
+});
 
 /**
  * Loads an inspection from the server, or from this device's outbox while that is not possible.
  * `details` is undefined until the inspection and the items that were asked are both known.
+ * `details.asset` is null if the asset has been deleted.
  */
 export const useInspection = id => {
   const user = useCurrentUser();
@@ -26,14 +38,15 @@ export const useInspection = id => {
   const inspection =
     serverRecord ??
     (localRecord && {...localRecord, userId: user.id, flags: []});
-  const asset = useLocalRecord('asset', inspection?.assetId);
+  const {asset, checklist} =
+    useLocalQuery(
+      getRelatedRecords,
+      inspection?.assetId,
+      inspection?.templateId,
+      inspection?.templateVersion,
+    ) ?? {};
   const site = useLookup('site').byId[inspection?.siteId ?? asset?.siteId];
-  const checklist = useLocalQuery(
-    getTemplateVersion,
-    inspection?.templateId,
-    inspection?.templateVersion,
-  );
-  if (!inspection || !asset || !checklist) {
+  if (!inspection || !checklist) {
     return {error, refetch};
   }
 

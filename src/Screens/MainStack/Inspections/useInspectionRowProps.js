@@ -6,13 +6,14 @@ import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
 
-/** Returns a function that gives the `title`, `subtitle` and `onPress` of an inspection in a list. */
-export const useInspectionRowProps = () => {
+/** Returns a function that gives the `title`, `subtitle` and `onPress` of an inspection of `asset`. */
+export const useInspectionRowProps = asset => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
   const usersById = useLookup('user').byId;
   const templatesById = useLookup('template').byId;
+  const site = useLookup('site').byId[asset.siteId];
 
   return ({
     id,
@@ -24,7 +25,7 @@ export const useInspectionRowProps = () => {
   }) => ({
     title: templateName ?? templatesById[templateId]?.name,
     subtitle: joinDetails(
-      formatDateTime(submittedAt),
+      formatDateTime(submittedAt, site?.timeZone),
       usersById[userId]?.name,
       t(
         locationVerified

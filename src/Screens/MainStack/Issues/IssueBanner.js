@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import {needsRecheck} from '@utils/describeAssetState';
+import {isInService, needsRecheck} from '@utils/describeAssetState';
 
 /** True if resolving `issue` returned `asset` to service and nobody has checked it since. */
 export const isRecheckOffered = (issue, asset) =>
   issue.isBlocking &&
   issue.status === 'resolved' &&
-  ['available', 'on_loan'].includes(asset?.status) &&
+  Boolean(asset) &&
+  isInService(asset) &&
   needsRecheck(asset);
 
 /** States what a blocking issue now means for its asset. */

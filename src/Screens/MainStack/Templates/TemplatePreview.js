@@ -4,7 +4,10 @@ import {FlatList} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import ChecklistItemCard from '@screens/MainStack/Inspections/ChecklistItemCard';
-import {EMPTY_ANSWER} from '@screens/MainStack/Inspections/inspectionDraft';
+import {
+  applyAnswerChanges,
+  EMPTY_ANSWER,
+} from '@screens/MainStack/Inspections/inspectionDraft';
 
 const TemplatePreview = ({template: {items}}) => {
   const {t} = useTranslation();
@@ -12,10 +15,9 @@ const TemplatePreview = ({template: {items}}) => {
   const [answersByItemId, setAnswersByItemId] = useState({});
   const changeAnswer = useCallback(
     (itemId, changes) =>
-      setAnswersByItemId(answers => ({
-        ...answers,
-        [itemId]: {...EMPTY_ANSWER, ...answers[itemId], ...changes},
-      })),
+      setAnswersByItemId(answers =>
+        applyAnswerChanges(answers, itemId, changes),
+      ),
     [],
   );
   return (
