@@ -17,6 +17,7 @@ const {
   startCheck,
   submitCheck,
 } = require('./support/inspection');
+const {createIssue} = require('./support/issues');
 const {pressNotification, signInForPush} = require('./support/notifications');
 
 const pressMatchingButton = (page, pattern) =>
@@ -27,12 +28,32 @@ const chooseAssignee = async (page, name) => {
   await page.getByRole('radio', {name}).click();
 };
 
+const openAssignmentForm = async (page, asset) => {
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await pressButton(page, 'More actions');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Assign a check'})
+    .click();
+};
+
+/** The server handles the next request to `urlPattern`, but its response does not reach the app. */
+const dropNextResponse = (page, urlPattern) =>
+  page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+
 const expectAssignment = (user, {id}, expectedFields) =>
   expect
     .poll(() => user.sendRequest(`GET /assignments/${id}`))
     .toMatchObject(expectedFields);
 
-test('the daily round: assign, fail, resolve, re-check, pass, and the next check is scheduled', async ({
+test('the next check is scheduled after an assignment, a failure, its resolution and a passed re-check', async ({
   page: staffPage,
   otherPage: supervisorPage,
   supervisor,
@@ -44,12 +65,7 @@ test('the daily round: assign, fail, resolve, re-check, pass, and the next check
   await signInForPush(supervisorPage, supervisor);
 
   await test.step('the Supervisor assigns the check', async () => {
-    await openLink(supervisorPage, `kitproof://assets/${asset.id}`);
-    await pressButton(supervisorPage, 'More actions');
-    await supervisorPage
-      .getByRole('dialog')
-      .getByRole('button', {name: 'Assign a check'})
-      .click();
+    await openAssignmentForm(supervisorPage, asset);
     await chooseAssignee(supervisorPage, 'Sam Reed');
     await pressButton(supervisorPage, 'Assign');
   });
@@ -155,6 +171,25 @@ test('a Supervisor assigns several assets to a team', async ({
   ).toHaveLength(2);
 });
 
+test('a retry after a lost response creates one assignment', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openAssignmentForm(page, asset);
+  await chooseAssignee(page, staff.name);
+  await dropNextResponse(page, '**/assignments/bulk');
+  await pressButton(page, 'Assign');
+  await page.getByRole('alert').waitFor();
+
+  await pressButton(page, 'Assign');
+
+  await getText(page, 'Check assigned').waitFor();
+  expect(await listRecords(staff, '/assignments')).toHaveLength(1);
+});
+
 test('a Supervisor assigns an unassigned check from Home', async ({
   page,
   supervisor,
@@ -217,7 +252,7 @@ test('a team’s check shows who has started it', async ({
   asset,
 }) => {
   const team = await admin.sendRequest('POST /teams', {name: 'Yard crew'});
-  const starter = await createMember(admin, {
+  const teamMember = await createMember(admin, {
     name: 'Megan Hart',
     teamIds: [team.id],
   });
@@ -228,35 +263,59 @@ test('a team’s check shows who has started it', async ({
   );
   await openTab(page, 'Checks');
 
-  await starter.sendRequest(`POST /assignments/${assignment.id}/start`, {});
+  await teamMember.sendRequest(`POST /assignments/${assignment.id}/start`, {});
 
   await expect(getText(page, /^Started by Megan Hart$/)).toBeVisible();
 });
 
-test('a check done offline leaves the open lists and moves the asset’s dates', async ({
+test('Home marks a due check whose asset is out of service', async ({
   page,
   admin,
   staff,
   asset,
 }) => {
+  await createIssue(admin, asset);
   await assignCheck(admin, asset, {assigneeUserId: staff.id});
+
   await signInUser(page, staff);
-  await pressMatchingButton(page, /Circular saw/);
-  await setControls(page, {isAirplaneMode: true});
-  await pressButton(page, 'Start check');
-  await passAllItems(page);
 
-  await submitCheck(page);
-
-  await pressButton(page, 'Done');
-  await expect(getText(page, 'No checks assigned')).toBeVisible();
-  await openTab(page, 'Assets');
-  await expect(getText(page, 'Checked today')).toBeVisible();
-  await openTab(page, 'Checks');
-  await openTab(page, 'Done');
   await expect(
-    page.getByRole('button', {name: /Circular saw.*Passed.*Not yet sent/}),
+    page.getByRole('button', {
+      name: /Circular saw.*Power tool check.*Out of service/,
+    }),
   ).toBeVisible();
+});
+
+test.describe('an assigned check done offline', () => {
+  test.beforeEach(async ({page, admin, staff, asset}) => {
+    await assignCheck(admin, asset, {assigneeUserId: staff.id});
+    await signInUser(page, staff);
+    await pressMatchingButton(page, /Circular saw/);
+    await setControls(page, {isAirplaneMode: true});
+    await pressButton(page, 'Start check');
+    await passAllItems(page);
+    await submitCheck(page);
+    await pressButton(page, 'Done');
+  });
+
+  test('is removed from Home', async ({page}) => {
+    await expect(getText(page, 'No checks assigned')).toBeVisible();
+  });
+
+  test('becomes the last check of its asset', async ({page}) => {
+    await openTab(page, 'Assets');
+
+    await expect(getText(page, 'Checked today')).toBeVisible();
+  });
+
+  test('is listed in Done as not yet sent', async ({page}) => {
+    await openTab(page, 'Checks');
+    await openTab(page, 'Done');
+
+    await expect(
+      page.getByRole('button', {name: /Circular saw.*Passed.*Not yet sent/}),
+    ).toBeVisible();
+  });
 });
 
 test('Home resumes an unfinished check', async ({page, staff, asset}) => {

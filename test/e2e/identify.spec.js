@@ -1,4 +1,3 @@
-const {randomUUID} = require('node:crypto');
 const {
   getButton,
   getText,
@@ -9,6 +8,7 @@ const {
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {createRecognisableAsset, photographItem} = require('./support/identify');
+const {createIssue, openIssueList} = require('./support/issues');
 const {pressAssetAction} = require('./support/loans');
 
 const openIdentify = async (page, user) => {
@@ -17,14 +17,6 @@ const openIdentify = async (page, user) => {
   await getText(page, 'Circular saw').waitFor();
   await pressButton(page, 'Identify');
 };
-
-const reportCriticalIssue = (user, assetId) =>
-  user.sendRequest('POST /issues', {
-    clientId: randomUUID(),
-    assetId,
-    severity: 'critical',
-    description: 'Guard sticks open',
-  });
 
 const pickByCamera = async page => {
   await pressButton(page, 'Identify by camera');
@@ -57,8 +49,10 @@ test('an out-of-service look-alike is named beside the usable asset', async ({
   admin,
 }) => {
   await createRecognisableAsset(page, admin, {assetTag: 'SAW-1'});
-  const {id} = await createRecognisableAsset(page, admin, {assetTag: 'SAW-2'});
-  await reportCriticalIssue(admin, id);
+  const lookAlike = await createRecognisableAsset(page, admin, {
+    assetTag: 'SAW-2',
+  });
+  await createIssue(admin, lookAlike);
   await openIdentify(page, admin);
   await photographItem(page);
 
@@ -172,8 +166,7 @@ test('a Supervisor exports QR labels as a PDF', async ({
 test('Report issue picks its asset by camera', async ({page, admin}) => {
   const asset = await createRecognisableAsset(page, admin);
   await signInUser(page, admin);
-  await openTab(page, 'More');
-  await pressButton(page, 'Issues');
+  await openIssueList(page);
   await getButton(page, 'Report issue').first().click();
 
   await pickByCamera(page);
@@ -197,10 +190,10 @@ test('Lend refuses an out-of-service asset picked by camera', async ({
   admin,
   asset,
 }) => {
-  const {id} = await createRecognisableAsset(page, admin, {
+  const blockedAsset = await createRecognisableAsset(page, admin, {
     name: 'Impact driver',
   });
-  await reportCriticalIssue(admin, id);
+  await createIssue(admin, blockedAsset);
   await signInUser(page, admin);
   await pressAssetAction(page, asset, 'Lend');
 

@@ -136,6 +136,25 @@ test('a draft survives the app being killed', async ({page, asset, photo}) => {
   await expect(getText(page, '1 of 7 answered')).toBeVisible();
 });
 
+test('a failed check says "Do not use" if its asset was deleted during the check', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 2, {note: 'Guard sticks open', photo});
+  await admin.sendRequest(`DELETE /assets/${asset.id}`);
+  // Asset detail, below the check, shows this once the tombstone is stored.
+  await page.getByText('Not found').waitFor({state: 'attached'});
+  await setControls(page, {isAirplaneMode: true});
+
+  await submitCheck(page);
+
+  await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
+});
+
 test('a clean ten-item check takes 14 taps from Asset detail', async ({
   page,
   admin,

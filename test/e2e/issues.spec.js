@@ -1,4 +1,3 @@
-const {randomUUID} = require('node:crypto');
 const {listRecords} = require('./support/api');
 const {
   fillField,
@@ -19,15 +18,7 @@ const {
   startCheck,
   submitCheck,
 } = require('./support/inspection');
-
-const createIssue = (admin, asset, fields) =>
-  admin.sendRequest('POST /issues', {
-    clientId: randomUUID(),
-    assetId: asset.id,
-    severity: 'critical',
-    description: 'Guard is cracked',
-    ...fields,
-  });
+const {createIssue, openIssueList} = require('./support/issues');
 
 const openReportForm = async (page, asset) => {
   await openLink(page, `kitproof://assets/${asset.id}`);
@@ -45,52 +36,47 @@ const fillResolution = async (page, issue) => {
   await fillField(page, 'What was done?', 'Guard replaced');
 };
 
-test('a critical issue reported offline blocks the asset and is listed as not yet sent', async ({
-  page,
-  admin,
-  asset,
-}) => {
-  await signInUser(page, admin);
-  await openReportForm(page, asset);
-  await setControls(page, {isAirplaneMode: true});
-  await fillCriticalReport(page);
+test.describe('a critical issue reported offline', () => {
+  test.beforeEach(async ({page, admin, asset, photo}) => {
+    await signInUser(page, admin);
+    await openReportForm(page, asset);
+    await setControls(page, {isAirplaneMode: true});
+    await fillCriticalReport(page);
+    await takePhoto(page, photo);
+    await pressButton(page, 'Submit report');
+    await getText(page, '1 issue and 1 photo will send later').waitFor();
+  });
 
-  await pressButton(page, 'Submit report');
+  test('blocks the asset', async ({page}) => {
+    await expect(getText(page, /^Out of service$/)).toBeVisible();
+  });
 
-  await expect(getText(page, /^Out of service$/)).toBeVisible();
-  await pressButton(page, 'Back');
-  await openTab(page, 'Issues');
-  await expect(
-    page.getByRole('button', {name: /Guard is cracked.*Not yet sent/}),
-  ).toBeVisible();
-});
+  test('is listed as not yet sent', async ({page}) => {
+    await pressButton(page, 'Back');
+    await openTab(page, 'Issues');
 
-test('an issue reported offline is stored once, with its photo, after reconnecting', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, admin);
-  await openReportForm(page, asset);
-  await setControls(page, {isAirplaneMode: true});
-  await fillCriticalReport(page);
-  await takePhoto(page, photo);
-  await pressButton(page, 'Submit report');
-  await getText(page, '1 issue and 1 photo will send later').waitFor();
+    await expect(
+      page.getByRole('button', {name: /Guard is cracked.*Not yet sent/}),
+    ).toBeVisible();
+  });
 
-  await setControls(page, {isAirplaneMode: false});
+  test('is stored once, with its photo, after reconnecting', async ({
+    page,
+    admin,
+  }) => {
+    await setControls(page, {isAirplaneMode: false});
 
-  await expect(async () => {
-    const issues = await listRecords(admin, '/issues');
-    expect(issues).toMatchObject([
-      {description: 'Guard is cracked', isBlocking: true},
-    ]);
-    const {url} = await admin.sendRequest(
-      `GET /media/${issues[0].photoKeys[0]}`,
-    );
-    expect((await fetch(url)).status).toBe(200);
-  }).toPass();
+    await expect(async () => {
+      const issues = await listRecords(admin, '/issues');
+      expect(issues).toMatchObject([
+        {description: 'Guard is cracked', isBlocking: true},
+      ]);
+      const {url} = await admin.sendRequest(
+        `GET /media/${issues[0].photoKeys[0]}`,
+      );
+      expect((await fetch(url)).status).toBe(200);
+    }).toPass();
+  });
 });
 
 test('an unfinished report survives a restart', async ({
@@ -178,8 +164,7 @@ test('open issues are found by words of the asset and the description', async ({
   await createIssue(admin, asset);
   await createIssue(admin, asset, {description: 'Cable is split'});
   await signInUser(page, admin);
-  await openTab(page, 'More');
-  await pressButton(page, 'Issues');
+  await openIssueList(page);
 
   await fillField(page, 'Asset, tag or description', 'saw cable');
 

@@ -2,7 +2,7 @@ const {createAsset} = require('./api');
 const {pressButton, signInUser} = require('./app');
 const {passAllItems, startCheck} = require('./inspection');
 
-/** Returns a JPEG of a painted case, turned by `angle` radians and drawn through a CSS `filter`. */
+/** Returns a JPEG of a painted case, rotated by `angle` radians and drawn through a CSS `filter`. */
 const renderCasePhoto = async (page, options = {}) => {
   const dataUrl = await page.evaluate(
     ({angle = 0, rustRadius = 0, filter = 'none'}) => {

@@ -5,19 +5,19 @@ const {getButton, supplyFile} = require('./app');
 const REFERENCE_VIEW = {
   matrix: [1, 0, 0, 1],
   background: '#C9CED3',
-  shade: '#00000000',
+  overlayColor: '#00000000',
 };
-/** Turned and foreshortened, on another surface, in dimmer and warmer light. */
+/** Rotated and skewed, on another surface, in dimmer and warmer light. */
 const OTHER_VIEW = {
   matrix: [0.76, 0.26, -0.2, 0.9],
   background: '#8A7B66',
-  shade: '#2A180045',
+  overlayColor: '#2A180045',
 };
 
 /** Returns a JPEG of a panel whose colours and markings follow from `itemNumber`. */
 const renderItemPhoto = async (page, itemNumber, view) => {
   const dataUrl = await page.evaluate(
-    ({seed, matrix, background, shade}) => {
+    ({seed, matrix, background, overlayColor}) => {
       const canvas = document.createElement('canvas');
       Object.assign(canvas, {width: 800, height: 600});
       const context = canvas.getContext('2d');
@@ -26,10 +26,14 @@ const renderItemPhoto = async (page, itemNumber, view) => {
       context.setTransform(...matrix, 400, 300);
       context.fillStyle = `hsl(${seed * 105} 70% 48%)`;
       context.fillRect(-220, -210, 440, 420);
-      const inks = ['#202020', '#F0F0F0', `hsl(${seed * 105 + 40} 80% 60%)`];
+      const markingColors = [
+        '#202020',
+        '#F0F0F0',
+        `hsl(${seed * 105 + 40} 80% 60%)`,
+      ];
       for (let index = 0; index < 45; index++) {
         const value = (index + 7) ** 2 * (seed + 2);
-        context.fillStyle = inks[index % inks.length];
+        context.fillStyle = markingColors[index % markingColors.length];
         context.fillRect(
           (value % 367) - 210,
           (value % 347) - 200,
@@ -38,7 +42,7 @@ const renderItemPhoto = async (page, itemNumber, view) => {
         );
       }
       context.resetTransform();
-      context.fillStyle = shade;
+      context.fillStyle = overlayColor;
       context.fillRect(0, 0, 800, 600);
       return canvas.toDataURL('image/jpeg');
     },
@@ -46,9 +50,6 @@ const renderItemPhoto = async (page, itemNumber, view) => {
   );
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 };
-
-const renderOtherView = (page, itemNumber) =>
-  renderItemPhoto(page, itemNumber, OTHER_VIEW);
 
 /** Resolves once the worker has embedded the photos that make `photo` match every one of `assetIds`. */
 const waitForEmbeddings = (user, photo, assetIds) => {
@@ -75,7 +76,7 @@ const createRecognisableAsset = async (page, admin, fields) => {
 const photographItem = async (page, itemNumber = 1) =>
   supplyFile(
     getButton(page, 'Take photo'),
-    await renderOtherView(page, itemNumber),
+    await renderItemPhoto(page, itemNumber, OTHER_VIEW),
   );
 
 module.exports = {createRecognisableAsset, photographItem, waitForEmbeddings};

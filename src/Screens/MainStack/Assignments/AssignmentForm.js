@@ -7,17 +7,25 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {useLookup} from '@providers/LookupProvider';
-import {useToast} from '@providers/ToastProvider';
 import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
 import {getLocalMoment} from '@utils/dates';
+import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import AssigneeField, {useAssigneeBodyBuilder} from './AssigneeField';
 import {ASSIGNMENT_SCHEMA} from './assignmentSchema';
 
 const DEFAULT_DUE_HOUR = 12;
+
+const getDefaultDueAt = timeZone =>
+  getLocalMoment(Date.now(), timeZone)
+    .add(1, 'day')
+    .hour(DEFAULT_DUE_HOUR)
+    .startOf('hour')
+    .toISOString();
 
 const AssignmentFields = () => {
   const {t} = useTranslation();
@@ -66,9 +74,10 @@ const AssignmentFields = () => {
 };
 
 /** Takes an optional `assetId` parameter. */
-const AssignmentForm = ({route, navigation}) => {
+const AssignmentForm = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
+  const getClientId = useClientId();
   const [createAssignments] = useCreateAssignmentsMutation();
   const buildAssigneeBody = useAssigneeBodyBuilder();
   const asset = useLocalRecord('asset', route.params?.assetId);
@@ -76,6 +85,11 @@ const AssignmentForm = ({route, navigation}) => {
   if (asset === undefined) {
     return <PendingScreen title={t('routes.AssignmentForm')} />;
   }
+
+  const submitAssignments = ({assigneeId, ...fields}) => {
+    const body = {...fields, ...buildAssigneeBody(assigneeId)};
+    return createAssignments({...body, clientId: getClientId(body)}).unwrap();
+  };
 
   return (
     <FormScreen
@@ -86,22 +100,12 @@ const AssignmentForm = ({route, navigation}) => {
         assetIds: asset ? [asset.id] : [],
         templateId: asset?.templateId ?? '',
         assigneeId: '',
-        dueAt: getLocalMoment(Date.now(), site?.timeZone)
-          .add(1, 'day')
-          .hour(DEFAULT_DUE_HOUR)
-          .startOf('hour')
-          .toISOString(),
+        dueAt: getDefaultDueAt(site?.timeZone),
       }}
-      onSubmit={({assigneeId, ...fields}) =>
-        createAssignments({
-          ...fields,
-          ...buildAssigneeBody(assigneeId),
-        }).unwrap()
-      }
-      onSaved={({assignmentCount}) => {
-        showSuccess(t('assignmentForm.saved', {count: assignmentCount}));
-        navigation.goBack();
-      }}>
+      onSubmit={submitAssignments}
+      onSaved={({assignmentCount}) =>
+        closeForm(t('assignmentForm.saved', {count: assignmentCount}))
+      }>
       <AssignmentFields />
     </FormScreen>
   );
