@@ -26,9 +26,13 @@ FAILURES = [
     ("HN-102", 17, 3, "Leg buckle slips under load", "Buckle replaced by the manufacturer"),
     ("PT-008", 1, 1, "Guard sticks open after a cut", None),
 ]
+# Tag, days ago, severity, description, and the days ago and note of the repair if there is one.
 MINOR_ISSUES = [
-    ("FL-002", 4, "medium", "Left work light flickers"),
-    ("PL-002", 9, "low", "Handle grip is torn"),
+    ("PL-001", 63, "low", "Load rating label is peeling", (55, "New label fitted")),
+    ("AP-002", 49, "medium", "Battery holds its charge for half a shift", (45, "Battery replaced")),
+    ("FL-007", 23, "high", "Reversing alarm is very faint", (20, "Sounder replaced")),
+    ("FL-002", 4, "medium", "Left work light flickers", None),
+    ("PL-002", 9, "low", "Handle grip is torn", None),
 ]
 OVERDUE_TAGS = ["FL-002", "LD-021"]
 READINGS_BY_UNIT = {"h": 2140, "%": 85, "mm": 1010}
@@ -47,10 +51,13 @@ def build_events(demo: Demo) -> Iterator[Event]:
         )
         if repair:
             yield Event(demo.get_time(days_ago - 2, 14), partial(repair_asset, demo, tag, repair))
-    for tag, days_ago, severity, description in MINOR_ISSUES:
+    for tag, days_ago, severity, description, minor_repair in MINOR_ISSUES:
         yield Event(
             demo.get_time(days_ago, 11), partial(report_minor_issue, demo, tag, severity, description)
         )
+        if minor_repair:
+            repair_days_ago, note = minor_repair
+            yield Event(demo.get_time(repair_days_ago, 14), partial(repair_asset, demo, tag, note))
 
 
 def inspect_if_due(demo: Demo, equipment: Equipment) -> None:
@@ -92,7 +99,7 @@ def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str
 
 
 def repair_asset(demo: Demo, asset_tag: str, note: str) -> None:
-    issue = demo.get_asset(asset_tag).issues.get(is_blocking=True, resolved_at=None)
+    issue = demo.get_asset(asset_tag).issues.get(resolved_at=None)
     resolve_issue(actor=demo.supervisor, issue=issue, note=note)
 
 
