@@ -1,4 +1,5 @@
 const {pressButton, signInUser} = require('../e2e/support/app');
+const {SAW_PHOTO_FIXTURE} = require('./samples');
 const {captureScreen, test} = require('./support');
 
 /** The first page claims to be a third of the pull, and the next one never arrives. */
@@ -13,6 +14,8 @@ const suspendFirstPull = async page => {
     });
   });
 };
+
+test.use(SAW_PHOTO_FIXTURE);
 
 test('first sync', async ({page, staff, asset}) => {
   await suspendFirstPull(page);

@@ -4,6 +4,7 @@ const {
   openLink,
   openTab,
   pressButton,
+  pressRow,
   setControls,
   signInUser,
 } = require('../e2e/support/app');
@@ -21,7 +22,7 @@ const scrollToCard = (page, name) =>
 
 test('asset charts', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
-  await openDemoAsset(page, 'PT-031');
+  await openDemoAsset(page, 'PT-008');
   await page.getByRole('img', {name: /of 5/}).first().waitFor();
   await scrollToCard(page, 'Condition');
   await captureScreen(page, 'insights-asset');
@@ -35,6 +36,8 @@ test('team performance', async ({page}) => {
   await openTab(page, 'Teams');
   await captureScreen(page, 'insights-teams');
   await openTab(page, 'People');
+  await fillField(page, 'Search by name', 'Zoe');
+  await captureScreen(page, 'insights-people-no-results');
   await fillField(page, 'Search by name', 'Sam');
   await page.getByRole('button', {name: /^Sam Reed Completion/}).click();
   await captureScreen(page, 'insights-person');
@@ -70,6 +73,13 @@ test('new organisation', async ({page, admin}) => {
   await openLink(page, 'kitproof://team-performance');
   await getText(page, 'No data').waitFor();
   await captureScreen(page, 'insights-people-empty');
+  await openTab(page, 'Teams');
+  await captureScreen(page, 'insights-teams-empty');
+  await openTab(page, 'People');
+  await pressRow(page, 'Everyone');
+  await captureScreen(page, 'insights-person-empty');
+  await pressButton(page, 'Assigned: 0');
+  await captureScreen(page, 'insights-records-empty');
   await openLink(page, 'kitproof://analytics');
   await getText(page, 'In-date checks').waitFor();
   await captureScreen(page, 'insights-analytics-empty');

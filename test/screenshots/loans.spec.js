@@ -1,12 +1,11 @@
-const fs = require('node:fs');
-const path = require('node:path');
-const {CACHE_DIRECTORY} = require('../../dev/scripts/environment');
+const {uploadPhoto} = require('../e2e/support/api');
 const {
   fillField,
   getText,
   openLink,
   openTab,
   pressButton,
+  pressRow,
   setControls,
   signInUser,
 } = require('../e2e/support/app');
@@ -14,10 +13,16 @@ const {
   addEquipment,
   chooseBorrower,
   createLoan,
+  createLoanRequest,
   drawSignature,
   prepareHandover,
+  pressAssetAction,
   recordCondition,
+  reportCriticalIssue,
+  returnAsset,
+  signAndConfirm,
 } = require('../e2e/support/loans');
+const {readCameraSample, SAW_PHOTO_FIXTURE} = require('./samples');
 const {
   captureScreen,
   openDemoAsset,
@@ -29,19 +34,41 @@ const recordDemoCondition = (page, name, assetTag, conditionName) =>
   recordCondition(
     page,
     {name},
-    fs.readFileSync(
-      path.join(CACHE_DIRECTORY, 'samples', `${name} ${assetTag}.jpg`),
-    ),
+    readCameraSample(name, assetTag),
     conditionName,
   );
 
 const openItem = (page, name) =>
   page.getByRole('button', {name}).first().click();
 
+/** Uploads the name of `signer` in italics as a signature, and resolves to its key. */
+const uploadSignature = async (page, author, signer) => {
+  const dataUrl = await page.evaluate(name => {
+    const canvas = document.createElement('canvas');
+    const context = canvas.getContext('2d');
+    context.font = 'italic 44px serif';
+    context.textAlign = 'center';
+    context.fillText(name, canvas.width / 2, 90);
+    return canvas.toDataURL();
+  }, signer.name);
+  return uploadPhoto(
+    author,
+    Buffer.from(dataUrl.split(',')[1], 'base64'),
+    'signature',
+  );
+};
+
+test.use(SAW_PHOTO_FIXTURE);
+
 test('the loan lists and records', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
   await openTab(page, 'Loans');
   await captureScreen(page, 'loans-out');
+  await openTab(page, 'Overdue');
+  await captureScreen(page, 'loans-overdue');
+  await fillField(page, 'Person, equipment or tag', 'Crane');
+  await captureScreen(page, 'loans-no-results');
+  await fillField(page, 'Person, equipment or tag', '');
   await openTab(page, 'Returned');
   await captureScreen(page, 'loans-returned');
   await openItem(page, 'LD-014');
@@ -79,13 +106,21 @@ test('a handover made offline', async ({page}) => {
   await recordDemoCondition(page, 'Angle grinder 115 mm', 'PT-044', 'Good');
   await captureScreen(page, 'loans-lend-condition');
   await pressButton(page, 'Continue');
+  await drawSignature(page);
+  await captureScreen(page, 'loans-lend-signature');
+  await pressButton(page, 'Clear');
   await pressButton(page, 'Confirm loan');
   await captureScreen(page, 'loans-lend-unsigned');
   await drawSignature(page);
-  await captureScreen(page, 'loans-lend-signature');
   await setControls(page, {isAirplaneMode: true});
   await pressButton(page, 'Confirm loan');
   await captureScreen(page, 'loans-lend-result');
+  await openLink(page, 'kitproof://checks');
+  await page.getByRole('tab', {name: 'Upcoming'}).waitFor();
+  await openTab(page, 'Loans');
+  await captureScreen(page, 'loans-out-unsent');
+  await openItem(page, /PT-044.*Not yet sent/);
+  await captureScreen(page, 'loans-record-unsent');
 });
 
 test('a return in worse condition made offline', async ({page}) => {
@@ -125,15 +160,97 @@ test('Staff request equipment', async ({page}) => {
   await captureScreen(page, 'loans-request-form');
 });
 
+test('Staff follow a request', async ({page, admin, staff, asset}) => {
+  const {id} = await createLoanRequest(staff, asset);
+  await admin.sendRequest(`POST /loan-requests/${id}/approve`);
+  await signInUser(page, staff);
+  await openLink(page, `kitproof://loan-requests/${id}`);
+  await captureScreen(page, 'loans-request-approved');
+  await pressButton(page, 'Collect');
+  await captureScreen(page, 'loans-collect');
+  await reportCriticalIssue(admin, asset);
+  await getText(page, 'Do not hand it over').waitFor();
+  await captureScreen(page, 'loans-collect-unsafe');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'loans-request-unsafe');
+  await pressButton(page, 'Cancel request');
+  await captureScreen(page, 'loans-request-cancel');
+  await pressButton(page.getByRole('dialog'), 'Cancel request');
+  await getText(page, 'Request cancelled').waitFor();
+  await captureScreen(page, 'loans-request-cancelled', {hasPhotos: false});
+});
+
+test('an incomplete handover', async ({page, admin, asset}) => {
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'loans-lend-terms-invalid');
+  await chooseBorrower(page, admin.name);
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'loans-lend-leave');
+  await pressRow(page, 'Finish it later');
+  await pressButton(page, 'Lend');
+  await captureScreen(page, 'loans-lend-resumed');
+  await pressButton(page, 'Continue');
+  await setControls(page, {cameraPermission: false});
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'loans-lend-camera-denied');
+});
+
+test('a handover that waits for the server', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await prepareHandover(page, {asset, borrower: admin, photo});
+  await page.route('**/loans', () => {});
+  await signAndConfirm(page, 'Confirm loan');
+  await getText(page, 'One moment').waitFor();
+  await captureScreen(page, 'loans-lend-waiting', {hasPhotos: false});
+});
+
+test('an asset that becomes unsafe on loan', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  const {id} = await createLoan(admin, {
+    asset,
+    borrower: staff,
+    photo,
+    outSignatureKey: await uploadSignature(page, admin, staff),
+  });
+  await reportCriticalIssue(admin, asset);
+  await signInUser(page, staff);
+  await pressRow(page, 'Notifications, ');
+  await captureScreen(page, 'notifications-urgent');
+  await openLink(page, `kitproof://loans/${id}`);
+  await captureScreen(page, 'loans-record-unsafe');
+  await setControls(page, {isAirplaneMode: true});
+  await returnAsset(page, {asset, photo, conditionName: 'Unserviceable'});
+  await captureScreen(page, 'loans-return-unsafe');
+});
+
 test('a conflict', async ({page, admin, staff, asset, photo}) => {
   await signInUser(page, admin);
   await openTab(page, 'Loans');
   await captureScreen(page, 'loans-empty');
-  await createLoan(admin, {asset, borrower: admin, photo});
+  await createLoan(admin, {
+    asset,
+    borrower: admin,
+    photo,
+    outSignatureKey: await uploadSignature(page, admin, admin),
+  });
   const loan = await createLoan(admin, {
     asset,
     borrower: staff,
     photo,
+    outSignatureKey: await uploadSignature(page, admin, staff),
     recordedOffline: true,
   });
   await openLink(page, `kitproof://loans/${loan.id}`);
@@ -155,6 +272,12 @@ test('an unserviceable asset at the handover', async ({
     photo,
     conditionName: 'Unserviceable',
   });
+  await pressButton(page, 'Back');
+  await pressButton(page, `Remove ${asset.name}`);
+  await captureScreen(page, 'loans-lend-removed');
+  await addEquipment(page, asset.name);
+  await pressButton(page, 'Continue');
+  await getText(page, 'Step 2 of 3').waitFor();
   await pressButton(page, 'Continue');
   await captureScreen(page, 'loans-lend-withdraw');
   await pressButton(page, 'Take out of service');

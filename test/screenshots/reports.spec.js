@@ -4,6 +4,7 @@ const {
   openLink,
   openTab,
   pressButton,
+  signInUser,
 } = require('../e2e/support/app');
 const {
   chooseCustomDates,
@@ -67,6 +68,42 @@ test('audit trail', async ({page}) => {
 
   await checkEntry.click();
   await captureScreen(page, 'audit-entry');
+});
+
+test('an altered audit trail', async ({page, admin}) => {
+  const firstStep = {
+    entryCount: 125000,
+    headSequence: 125000,
+    nextAfterSequence: 50000,
+  };
+  const lastStepRoute = new Promise(resolve =>
+    page.route('**/verify?afterSequence=50000*', resolve),
+  );
+  await page.route('**/verify?afterSequence=0*', route =>
+    route.fulfill({json: firstStep}),
+  );
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://audit');
+  await pressButton(page, /^Period:/);
+  await page.getByRole('radio', {name: 'Last month'}).click();
+  await captureScreen(page, 'audit-empty');
+
+  await pressButton(page, 'Verify');
+  await getText(page, '40%').waitFor();
+  await captureScreen(page, 'audit-verifying', {hasPhotos: false});
+
+  await (
+    await lastStepRoute
+  ).fulfill({
+    json: {
+      ...firstStep,
+      nextAfterSequence: null,
+      isChainValid: false,
+      firstInvalidSequence: 61204,
+    },
+  });
+  await getText(page, 'has been altered').waitFor();
+  await captureScreen(page, 'audit-altered');
 });
 
 test('asset evidence', async ({page}) => {

@@ -1,4 +1,9 @@
-const {pressButton, setControls, signInUser} = require('../e2e/support/app');
+const {
+  getText,
+  pressButton,
+  setControls,
+  signInUser,
+} = require('../e2e/support/app');
 const {
   failItem,
   passAllItems,
@@ -6,7 +11,35 @@ const {
   submitCheck,
 } = require('../e2e/support/inspection');
 const {refusePosts} = require('../e2e/support/offline');
+const {SAW_PHOTO_FIXTURE} = require('./samples');
 const {captureScreen, test} = require('./support');
+
+const recordFailedCheck = async (page, asset, photo) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 2, {note: 'Guard sticks open', photo});
+  await submitCheck(page, 'Poor');
+  await pressButton(page, 'Done');
+};
+
+test.use(SAW_PHOTO_FIXTURE);
+
+test('a photo that is uploading', async ({page, staff, asset, photo}) => {
+  await signInUser(page, staff);
+  await page.route('**/media', () => {});
+  await recordFailedCheck(page, asset, photo);
+  await pressButton(page, 'Sync: Sending your work');
+  await captureScreen(page, 'sync-sending');
+});
+
+test('a refused failed check', async ({page, staff, asset, photo}) => {
+  await signInUser(page, staff);
+  await refusePosts(page, '/inspections');
+  await recordFailedCheck(page, asset, photo);
+  await pressButton(page, 'Sync: Needs your attention');
+  await getText(page, 'it cannot be discarded').waitFor();
+  await captureScreen(page, 'sync-refused-failure');
+});
 
 test('sync screen', async ({page, staff, asset, photo}) => {
   await signInUser(page, staff);
@@ -19,11 +52,7 @@ test('sync screen', async ({page, staff, asset, photo}) => {
   await pressButton(page, 'Done');
   await captureScreen(page, 'sync-home-refused');
   await setControls(page, {isAirplaneMode: true});
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(page, 'Poor');
-  await pressButton(page, 'Done');
+  await recordFailedCheck(page, asset, photo);
   await pressButton(page, 'Sync: Waiting for a connection');
   await captureScreen(page, 'sync-unsent');
   await pressButton(page, 'Discard');

@@ -62,6 +62,7 @@ const pressAssetAction = async (page, asset, label) => {
 const chooseBorrower = async (page, name) => {
   await page.getByRole('button', {name: /^Borrower:/}).click();
   await page.getByRole('radio', {name}).click();
+  await page.getByRole('radio', {name}).waitFor({state: 'hidden'});
 };
 
 const addEquipment = async (page, name) => {

@@ -6,7 +6,7 @@ import Card from '@components/Cards/Card';
 import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import {formatDateTime} from '@utils/dates';
-import AuditChange from './AuditChange';
+import {describeLatestValue, isReplacement} from './auditChanges';
 import {getEntityIcon} from './auditKinds';
 
 const MAX_CHANGE_COUNT = 3;
@@ -14,16 +14,20 @@ const MAX_CHANGE_COUNT = 3;
 const AuditEntryListItem = ({entry, onPress}) => {
   const {t} = useTranslation();
   const {result, severity} = entry.after ?? {};
-  const replacements = entry.changes.filter(
-    ({before, after}) => before && after !== null,
-  );
+  const replacements = entry.changes.filter(isReplacement);
   return (
     <Card style={styles.card} onPress={onPress}>
       <IconCircle icon={getEntityIcon(entry.entity)} />
       <View style={styles.texts}>
         <AppText variant="label">{entry.sentence}</AppText>
         {replacements.slice(0, MAX_CHANGE_COUNT).map(change => (
-          <AuditChange key={change.label} change={change} numberOfLines={2} />
+          <AppText key={change.label} variant="secondary" numberOfLines={2}>
+            {t('audit.changedFrom', {
+              label: change.label,
+              before: change.before,
+            })}
+            <AppText variant="emphasis">{describeLatestValue(change)}</AppText>
+          </AppText>
         ))}
         {entry.isErased && (
           <AppText variant="secondary">{t('audit.erased')}</AppText>

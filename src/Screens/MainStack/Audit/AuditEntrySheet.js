@@ -1,27 +1,34 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Banner from '@components/Banners/Banner';
-import MenuSheet from '@components/BottomSheets/MenuSheet';
+import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import Sheet from '@components/BottomSheets/Sheet';
+import DetailRow from '@components/Cards/DetailRow';
+import SectionCard from '@components/Cards/SectionCard';
 import AppText from '@components/Text/AppText';
 import {useRecordOpener} from '@navigations/RouteTableContext';
 import {formatDateTime} from '@utils/dates';
-import AuditChange from './AuditChange';
+import {describeLatestValue, isReplacement} from './auditChanges';
 
-/** @param [props.openRecordId] the record that is already on screen, which needs no link */
-const AuditEntrySheet = ({entry, openRecordId, ...sheetProps}) => {
+const ChangeRow = ({change}) => {
   const {t} = useTranslation();
-  const openRecord = useRecordOpener()(entry.entity, entry.entityId);
-  const openAction = openRecord &&
-    entry.entityId !== openRecordId && {
-      icon: 'open-in-new',
-      label: t('audit.openRecord'),
-      onPress: openRecord,
-    };
+  const value = describeLatestValue(change);
   return (
-    <MenuSheet
-      {...sheetProps}
-      title={t('audit.entry', {sequence: entry.sequence})}
-      actions={[openAction]}>
+    <DetailRow
+      label={change.label}
+      value={
+        isReplacement(change)
+          ? t('audit.replacement', {before: change.before, after: value})
+          : value
+      }
+    />
+  );
+};
+
+const EntryDetails = ({entry}) => {
+  const {t} = useTranslation();
+  return (
+    <>
       <View>
         <AppText variant="label">{entry.sentence}</AppText>
         <AppText variant="secondary">
@@ -29,15 +36,37 @@ const AuditEntrySheet = ({entry, openRecordId, ...sheetProps}) => {
         </AppText>
       </View>
       {entry.isErased && <Banner icon="eraser" message={t('audit.erased')} />}
-      <View style={styles.changes}>
-        {entry.changes.map(change => (
-          <AuditChange key={change.label} change={change} />
-        ))}
-      </View>
-    </MenuSheet>
+      {entry.changes.length > 0 && (
+        <SectionCard>
+          {entry.changes.map(change => (
+            <ChangeRow key={change.label} change={change} />
+          ))}
+        </SectionCard>
+      )}
+    </>
+  );
+};
+
+/** @param [props.openRecordId] the record that is already on screen, which needs no link */
+const AuditEntrySheet = ({entry, openRecordId, ...sheetProps}) => {
+  const {t} = useTranslation();
+  const getRecordOpener = useRecordOpener();
+  const openRecord = getRecordOpener(entry.entity, entry.entityId);
+  const title = t('audit.entry', {sequence: entry.sequence});
+  return openRecord && entry.entityId !== openRecordId ? (
+    <ConfirmSheet
+      {...sheetProps}
+      title={title}
+      confirmLabel={t('audit.openRecord')}
+      cancelLabel={t('common.done')}
+      onConfirmed={openRecord}>
+      <EntryDetails entry={entry} />
+    </ConfirmSheet>
+  ) : (
+    <Sheet {...sheetProps} title={title}>
+      <EntryDetails entry={entry} />
+    </Sheet>
   );
 };
 
 export default AuditEntrySheet;
-
-const styles = StyleSheet.create({changes: {gap: 6}});

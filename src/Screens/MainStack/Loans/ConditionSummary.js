@@ -6,27 +6,22 @@ import {describeCondition} from '@components/Condition/conditionScores';
 import PhotoViewer from '@components/Media/PhotoViewer';
 import StoredImage from '@components/Media/StoredImage';
 import AppText from '@components/Text/AppText';
-import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
+import {EvidenceColumn} from './EvidenceColumns';
 
-/** Lays out `ConditionSummary` children side by side. */
-export const ConditionComparison = ({children}) => (
-  <View style={styles.row}>{children}</View>
-);
-
-/** The photo and score of one handover or return. `placeholder` replaces a null score. */
+/** The photo and score of one handover or return. */
 const ConditionSummary = ({
   label,
-  condition: {photoKeys, score},
+  condition: {photoKeys, score, aiScore},
   isWorse = false,
-  placeholder,
+  showsAiScore = false,
   children,
 }) => {
   const {t} = useTranslation();
   const [openIndex, setOpenIndex] = useState(null);
   const photoCount = photoKeys.length;
   return (
-    <View style={styles.column}>
+    <EvidenceColumn>
       <Touchable
         aria-label={`${t('photos.label')}: ${label}`}
         disabled={photoCount === 0}
@@ -45,10 +40,15 @@ const ConditionSummary = ({
           )}
         </AppText>
         <AppText variant="label" color={isWorse ? 'danger' : undefined}>
-          {score
-            ? describeCondition(score)
-            : (placeholder ?? t('loanReturn.notScored'))}
+          {score ? describeCondition(score) : t('loanReturn.notScored')}
         </AppText>
+        {showsAiScore && (
+          <AppText variant="secondary">
+            {aiScore
+              ? t('loanRecord.aiScore', {score: aiScore})
+              : t('condition.aiUnavailable')}
+          </AppText>
+        )}
       </View>
       {children}
       {openIndex !== null && (
@@ -59,14 +59,12 @@ const ConditionSummary = ({
           onClose={() => setOpenIndex(null)}
         />
       )}
-    </View>
+    </EvidenceColumn>
   );
 };
 
 export default ConditionSummary;
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
-  column: {flexBasis: '40%', flexGrow: 1, gap: 6, maxWidth: 420},
   photo: {width: '100%', aspectRatio: 4 / 3},
 });

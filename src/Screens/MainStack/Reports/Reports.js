@@ -7,11 +7,15 @@ import SiteFilterField from '@components/Forms/SiteFilterField';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import {useFontScale} from '@components/Text/useFontScale';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
 import ReportStatusBanner from './ReportStatusBanner';
 import ReportTypeField from './ReportTypeField';
 import {useReportExport} from './useReportExport';
+
+// With larger text, a status fixed above the buttons would cover most of the form.
+const MAX_FIXED_STATUS_FONT_SCALE = 1.4;
 
 const Reports = () => {
   const {t} = useTranslation();
@@ -20,12 +24,14 @@ const Reports = () => {
   const [siteId, setSiteId] = useState(null);
   const site = useLookup('site').byId[siteId];
   const report = useReportExport(type, {...period, siteId});
+  const isStatusFixed = useFontScale() <= MAX_FIXED_STATUS_FONT_SCALE;
 
+  const status = (
+    <ReportStatusBanner type={type} period={period} report={report} />
+  );
   const footer = (
     <>
-      <View style={styles.status}>
-        <ReportStatusBanner type={type} period={period} report={report} />
-      </View>
+      {isStatusFixed && <View style={styles.status}>{status}</View>}
       <ActionButton
         variant="secondary"
         label={t('reports.exportCsv')}
@@ -53,6 +59,7 @@ const Reports = () => {
           onChange={setPeriod}
         />
         <SiteFilterField value={siteId} onChange={setSiteId} />
+        {!isStatusFixed && status}
       </ScrollContent>
     </ScreenLayout>
   );

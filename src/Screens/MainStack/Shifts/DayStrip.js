@@ -14,7 +14,10 @@ const DayStrip = ({rota, onSelectDay, style}) => {
   const {foreground} = useTheme().fills.primary;
 
   return (
-    <View style={[styles.strip, style]}>
+    <View
+      role="radiogroup"
+      aria-label={t('shifts.views.day')}
+      style={[styles.strip, style]}>
       {rota.days.map(day => {
         const count =
           rota.list.items?.filter(shift => shift.day === day).length ?? 0;
@@ -23,7 +26,9 @@ const DayStrip = ({rota, onSelectDay, style}) => {
         return (
           <Touchable
             key={day}
+            role="radio"
             aria-label={`${moment(day).format('dddd D MMMM')}, ${t('shifts.count', {count})}`}
+            aria-checked={isSelected}
             style={styles.day}
             onPress={() => onSelectDay(day)}>
             <AppText

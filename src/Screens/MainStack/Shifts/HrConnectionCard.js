@@ -9,7 +9,7 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {buildRecordOptions} from '@utils/text';
 
-const HrConnectionCard = ({connection}) => {
+const HrConnectionCard = ({connection, onReplace}) => {
   const {t} = useTranslation();
   const sites = useLookup('site');
   const siteSheet = useSheet();
@@ -24,6 +24,8 @@ const HrConnectionCard = ({connection}) => {
         <ListRow
           title={t(`hr.sources.${connection.source}.label`)}
           subtitle={connection.host}
+          accessibilityHint={t('hr.replace')}
+          onPress={onReplace}
         />
         <ListRow
           title={t('hr.defaultSite')}

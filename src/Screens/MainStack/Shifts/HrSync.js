@@ -60,7 +60,7 @@ const HrSync = ({navigation}) => {
         {connection ? (
           <>
             <HrLastSync connection={connection} />
-            <HrConnectionCard connection={connection} />
+            <HrConnectionCard connection={connection} onReplace={openForm} />
           </>
         ) : (
           <EmptyState

@@ -23,7 +23,11 @@ const RotaToolbar = ({rota, onSelectDay, onChangeFilters}) => {
   return (
     <View>
       <View style={styles.weekRow}>
-        <AppText variant="section" role="heading" style={styles.week}>
+        <AppText
+          variant="section"
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.week}>
           {formatWeek(days)}
         </AppText>
         {!days.includes(today) && (

@@ -8,14 +8,15 @@ import Card from '@components/Cards/Card';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import SelectField from '@components/Forms/SelectField';
+import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
-import {useToast} from '@providers/ToastProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
 import {formatDate} from '@utils/dates';
-import {createZonedMoment} from '@utils/timeZones';
 import {useSheet} from '@utils/Hooks/useSheet';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {buildRecordOptions} from '@utils/text';
+import {createZonedMoment} from '@utils/timeZones';
 import {defineRequiredChoice} from '@utils/validation';
 import ShiftPeriodFields from './ShiftPeriodFields';
 
@@ -39,35 +40,30 @@ const SCHEMA = object({
     ),
 });
 
-const buildInitialValues = (shift, sites) => {
-  const {timeZone} = sites.byId[shift.siteId] ?? sites.list[0];
+const buildInitialValues = (shift, sites, timeZone) => {
   const getInstant = time =>
     createZonedMoment(`${shift.day} ${time}`, timeZone).toISOString();
   return {
     userId: shift.userId ?? '',
-    siteId: shift.siteId ?? (sites.list.length === 1 ? sites.list[0].id : ''),
+    siteId: shift.siteId ?? (sites.length === 1 ? sites[0].id : ''),
     start: shift.start ?? getInstant('08:00'),
     end: shift.end ?? getInstant('16:00'),
   };
 };
 
 /** `route.params.shift` is a stored shift, or the `{day, siteId?, userId?}` of a new one. */
-const ShiftForm = ({route, navigation}) => {
+const ShiftForm = ({route}) => {
   const {t} = useTranslation();
-  const {showSuccess} = useToast();
+  const closeForm = useCloseForm();
   const [saveShift] = useSaveShiftMutation();
   const [deleteShift] = useDeleteShiftMutation();
   const deletionSheet = useSheet();
   const {shift} = route.params;
-  const sites = useLookup('site');
+  const sites = useLookup('site').list;
+  const timeZone = useSiteTimeZone(shift.siteId);
   const users = useLookup('user').list.filter(
     user => user.active || user.id === shift.userId,
   );
-
-  const closeForm = message => {
-    showSuccess(message);
-    navigation.goBack();
-  };
 
   return (
     <FormScreen
@@ -84,7 +80,7 @@ const ShiftForm = ({route, navigation}) => {
         )
       }
       submitLabel={t('shiftForm.save')}
-      initialValues={buildInitialValues(shift, sites)}
+      initialValues={buildInitialValues(shift, sites, timeZone)}
       schema={SCHEMA}
       onSubmit={values => saveShift({id: shift.id, ...values}).unwrap()}
       onSaved={() => closeForm(t('shiftForm.saved'))}>
@@ -101,7 +97,7 @@ const ShiftForm = ({route, navigation}) => {
           as={SelectField}
           isRequired
           label={t('shiftFields.siteId')}
-          options={buildRecordOptions(sites.list)}
+          options={buildRecordOptions(sites)}
         />
         <ShiftPeriodFields shiftId={shift.id} />
       </Card>

@@ -1,7 +1,6 @@
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import Touchable from '@components/Buttons/Touchable';
+import {StyleSheet, View} from 'react-native';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
@@ -9,11 +8,11 @@ import {formatTime} from '@utils/dates';
 import {formatShiftTimes} from './shiftTimes';
 
 /** A block of weekBlocks.js: part of one shift, or a head count. */
-const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
+const WeekBlock = ({block, hourHeight, isTinted}) => {
   const {t} = useTranslation();
   const {colors, fills} = useTheme();
   const {day, startHour, endHour, shift, personCount} = block;
-  const {background, foreground} = isQuiet
+  const {background, foreground} = isTinted
     ? {background: colors.tint, foreground: colors.text}
     : fills.primary;
   const description = shift
@@ -21,7 +20,9 @@ const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
     : t('shifts.coverage', {count: personCount, startHour, endHour});
 
   return (
-    <Touchable
+    <View
+      accessible
+      role="img"
       aria-label={`${moment(day).format('dddd')}, ${description}`}
       style={[
         styles.block,
@@ -30,8 +31,7 @@ const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
           height: (endHour - startHour) * hourHeight - 2,
           backgroundColor: background,
         },
-      ]}
-      onPress={onPress}>
+      ]}>
       {shift ? (
         [shift.start, shift.end].map(instant => (
           <AppText
@@ -51,7 +51,7 @@ const WeekBlock = ({block, hourHeight, isQuiet, onPress}) => {
           </AppText>
         </>
       )}
-    </Touchable>
+    </View>
   );
 };
 
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: 6,
+    // A press goes to the calendar's cell, so the whole column of a day is one target.
+    pointerEvents: 'none',
   },
   time: {fontSize: 11, lineHeight: 16},
 });

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-big-calendar';
 import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
+import {getCalendarDate} from '@utils/periods';
 import WeekBlock from './WeekBlock';
 
 /** The calendar fixes this width. */
@@ -58,12 +59,12 @@ const WeekGrid = ({days, blocks, onSelectDay}) => {
         calendarCellAccessibilityProps={UNFOCUSABLE}
         hourComponent={HourLabel}
         renderHeader={EmptyHeader}
+        onPressCell={date => onSelectDay(getCalendarDate(date))}
         renderEvent={({block}) => (
           <WeekBlock
             block={block}
             hourHeight={HOUR_HEIGHT}
-            isQuiet={block.personCount <= maxPersonCount / 2}
-            onPress={() => onSelectDay(block.day)}
+            isTinted={block.personCount <= maxPersonCount / 2}
           />
         )}
       />

@@ -6,7 +6,9 @@ import ErrorState from '@components/States/ErrorState';
 import FirstSyncGate from '@components/States/FirstSyncGate';
 import Skeleton from '@components/States/Skeleton';
 import AppText from '@components/Text/AppText';
+import {GUTTER} from '@constants/sizing';
 import {useHasRole} from '@providers/AccountContext';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import DayStrip from './DayStrip';
 import NoShifts from './NoShifts';
 import {
@@ -19,6 +21,7 @@ import WeekGrid, {HOUR_COLUMN_WIDTH} from './WeekGrid';
 /** One person's shifts are drawn one by one. A whole rota is drawn as head counts, which fit at any size. */
 const WeekView = ({rota, toolbar, onSelectDay}) => {
   const {t} = useTranslation();
+  const isTablet = useIsTablet();
   const {list, days, filters} = rota;
   const showsCoverage = useHasRole('supervisor') && !filters.userId;
 
@@ -40,7 +43,7 @@ const WeekView = ({rota, toolbar, onSelectDay}) => {
     }
     return (
       <>
-        <Card style={styles.card}>
+        <Card style={[styles.card, !isTablet && styles.fullWidthCard]}>
           <DayStrip
             rota={rota}
             style={styles.strip}
@@ -69,5 +72,12 @@ export default WeekView;
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
+  // Seven days of 48 dp need the whole width of a phone.
+  fullWidthCard: {
+    marginHorizontal: -GUTTER,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   strip: {marginLeft: HOUR_COLUMN_WIDTH},
 });

@@ -60,6 +60,6 @@ export default RefusalActions;
 
 const styles = StyleSheet.create({
   section: {gap: 10, paddingBottom: 10},
-  buttons: {flexDirection: 'row', gap: 10},
-  button: {flex: 1},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  button: {flexGrow: 1},
 });

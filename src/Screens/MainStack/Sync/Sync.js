@@ -12,11 +12,12 @@ import {useSyncState} from '@utils/Hooks/useSyncState';
 import UnsentItemCard from './UnsentItemCard';
 import {useUnsentItems} from './useUnsentItems';
 
+// The offline and stale states have no card, because `ConnectionBanner` describes them.
 const STATE_FILLS = {
   synced: 'success',
   refused: 'danger',
-  offline: 'neutral',
-  stale: 'overdue',
+  sending: 'primary',
+  downloading: 'primary',
 };
 
 const Sync = () => {
@@ -45,17 +46,15 @@ const Sync = () => {
       <PagedList
         list={{items, refreshItems: synchroniseNow}}
         header={
-          <RecordCard
-            leading={
-              <IconCircle
-                icon={icon}
-                fill={STATE_FILLS[name] ?? 'primary'}
-                size={48}
-              />
-            }
-            title={t(`sync.titles.${name}`)}
-            subtitle={lastSync}
-          />
+          name in STATE_FILLS ? (
+            <RecordCard
+              leading={
+                <IconCircle icon={icon} fill={STATE_FILLS[name]} size={48} />
+              }
+              title={t(`sync.titles.${name}`)}
+              subtitle={lastSync}
+            />
+          ) : null
         }
         emptyState={
           <EmptyState

@@ -9,7 +9,7 @@ import ProgressBar from '@components/States/ProgressBar';
 import {useSyncStatus} from '@providers/AccountContext';
 import {formatDateTime} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {joinDetails} from '@utils/text';
+import {joinDetails, joinLines} from '@utils/text';
 import RefusalActions from './RefusalActions';
 
 const STATE_BADGES = {
@@ -36,7 +36,10 @@ const UnsentItemCard = ({item}) => {
       <ListRow
         leading={<Thumbnail mediaKey={item.mediaKey ?? asset?.photoKeys[0]} />}
         title={title}
-        subtitle={joinDetails(asset?.name, formatDateTime(item.createdAtMs))}
+        subtitle={joinLines(
+          joinDetails(asset?.name, asset?.assetTag),
+          formatDateTime(item.createdAtMs),
+        )}
         badge={
           <StatusBadge
             {...STATE_BADGES[state]}

@@ -9,11 +9,14 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import ErrorState from '@components/States/ErrorState';
 import Skeleton from '@components/States/Skeleton';
+import {useFontScale} from '@components/Text/useFontScale';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
 import {useScopeText} from '../useScopeText';
 import AnalyticsCards from './AnalyticsCards';
+
+const MIN_FILTER_WIDTH = 160;
 
 const Analytics = () => {
   const {t} = useTranslation();
@@ -23,6 +26,10 @@ const Analytics = () => {
   const scope = {...period, siteId};
   const scopeText = useScopeText(scope);
   const {currentData, error, isFetching, refetch} = useGetAnalyticsQuery(scope);
+  const filterStyle = [
+    styles.filter,
+    {flexBasis: MIN_FILTER_WIDTH * useFontScale()},
+  ];
 
   const renderContent = () => {
     if (currentData) {
@@ -45,10 +52,10 @@ const Analytics = () => {
           <PeriodField
             value={period}
             timeZone={site?.timeZone}
-            style={styles.filter}
+            style={filterStyle}
             onChange={setPeriod}
           />
-          <View style={styles.filter}>
+          <View style={filterStyle}>
             <SiteFilterField value={siteId} onChange={setSiteId} />
           </View>
         </View>
@@ -62,5 +69,5 @@ export default Analytics;
 
 const styles = StyleSheet.create({
   filters: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
-  filter: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  filter: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import AppText from '@components/Text/AppText';
@@ -15,6 +16,11 @@ const AssetRow = ({assetId, note}) => {
       leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={44} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, note)}
+      badge={
+        asset?.status === 'out_of_service' && (
+          <AssetStatusBadge status={asset.status} />
+        )
+      }
       onPress={() => navigation.navigate(ROUTES.ASSET_DETAIL, {id: assetId})}
     />
   );

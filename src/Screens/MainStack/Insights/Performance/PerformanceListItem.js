@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: 4,
+    columnGap: 4,
+    rowGap: GAP,
   },
   rate: {minWidth: '29%'},
 });

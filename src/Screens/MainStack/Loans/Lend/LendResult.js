@@ -107,10 +107,7 @@ const LendResult = ({responses, terms, timeZone}) => {
     }),
   });
   return (
-    <ResultScreen
-      title={t('lend.title')}
-      verdict={verdict}
-      isUnsent={assets.some(asset => asset.isUnsent)}>
+    <ResultScreen title={t('lend.title')} verdict={verdict} assets={assets}>
       <SectionCard>
         {assets.map(asset => (
           <OutcomeRow

@@ -2,10 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useExtendLoanMutation} from '@api/loansApi';
+import Card from '@components/Cards/Card';
+import DetailRow from '@components/Cards/DetailRow';
+import SectionCard from '@components/Cards/SectionCard';
 import DateTimeField from '@components/Forms/DateTimeField';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
-import FormSection from '@components/Forms/FormSection';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
@@ -13,6 +15,7 @@ import {formatDateTime, getLocalMoment, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {defineOptionalText} from '@utils/validation';
 import {defineDueAt, getPresetDueAt} from '../dueDates';
+import AssetRow from '../Signing/AssetRow';
 import {useLoanLookups} from '../useLoanLookups';
 
 const SCHEMA = object({
@@ -37,27 +40,31 @@ const ExtensionForm = ({loan, onSaved}) => {
   return (
     <FormScreen
       title={t('routes.ExtendLoan')}
-      subtitle={borrowerName}
       submitLabel={t('routes.ExtendLoan')}
       initialValues={initialValues}
       schema={SCHEMA}
       onSubmit={values => extendLoan({id: loan.id, ...values}).unwrap()}
       onSaved={onSaved}>
-      <FormSection
-        title={asset?.name}
-        hint={t('extendLoan.hint', {
-          when: formatDateTime(loan.dueAt, timeZone),
-        })}>
+      <SectionCard>
+        {asset && <AssetRow asset={asset} />}
+        <DetailRow label={t('loans.borrower')} value={borrowerName} />
+        <DetailRow
+          label={t('loans.dueBack')}
+          value={formatDateTime(loan.dueAt, timeZone)}
+        />
+      </SectionCard>
+      <Card>
         <FormField
           name="dueAt"
           as={DateTimeField}
           label={t('extendLoan.dueAt')}
+          hint={t('extendLoan.hint')}
           isRequired
           minimum={loan.dueAt}
           timeZone={timeZone}
         />
         <FormField name="reason" label={t('extendLoan.reason')} multiline />
-      </FormSection>
+      </Card>
     </FormScreen>
   );
 };

@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import FieldFrame from '@components/Forms/FieldFrame';
-import OptionRow from '@components/Forms/OptionRow';
+import RadioListField from '@components/Forms/RadioListField';
 import Avatar from '@components/Icons/Avatar';
 import IconCircle from '@components/Icons/IconCircle';
 import {useLookup} from '@providers/LookupProvider';
@@ -9,32 +7,28 @@ import {useLookup} from '@providers/LookupProvider';
 export const NO_HOLDER = 'nobody';
 
 /** `value` is the id of one of `loans`, or `NO_HOLDER`. */
-const HolderField = ({loans, value, onChange, error}) => {
+const HolderField = ({loans, ...fieldProps}) => {
   const {t} = useTranslation();
   const usersById = useLookup('user').byId;
   const getName = userId => usersById[userId]?.name ?? '';
+  const borrowerOptions = loans.map(({id, borrowerUserId, issuedBy}) => ({
+    value: id,
+    label: getName(borrowerUserId),
+    hint: t('settleLoans.issuedBy', {name: getName(issuedBy)}),
+    leading: <Avatar name={getName(borrowerUserId)} />,
+  }));
+  const noHolderOption = {
+    value: NO_HOLDER,
+    label: t('settleLoans.nobody'),
+    hint: t('settleLoans.nobodyHint'),
+    leading: <IconCircle icon="warehouse" size={38} />,
+  };
   return (
-    <FieldFrame error={error}>
-      <View role="radiogroup" aria-label={t('settleLoans.question')}>
-        {loans.map(({id, borrowerUserId, issuedBy}) => (
-          <OptionRow
-            key={id}
-            leading={<Avatar name={getName(borrowerUserId)} />}
-            title={getName(borrowerUserId)}
-            subtitle={t('settleLoans.issuedBy', {name: getName(issuedBy)})}
-            isSelected={value === id}
-            onPress={() => onChange(id)}
-          />
-        ))}
-        <OptionRow
-          leading={<IconCircle icon="warehouse" size={38} />}
-          title={t('settleLoans.nobody')}
-          subtitle={t('settleLoans.nobodyHint')}
-          isSelected={value === NO_HOLDER}
-          onPress={() => onChange(NO_HOLDER)}
-        />
-      </View>
-    </FieldFrame>
+    <RadioListField
+      groupLabel={t('settleLoans.question')}
+      options={[...borrowerOptions, noHolderOption]}
+      {...fieldProps}
+    />
   );
 };
 

@@ -4,7 +4,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime, formatDay, formatTime} from '@utils/dates';
-import {joinDetails} from '@utils/text';
+import {joinDetails, joinLines} from '@utils/text';
 import {useLoanLookups} from '../useLoanLookups';
 
 /** What happened to a loan after it was signed, oldest first. Renders nothing if there is no change. */
@@ -46,10 +46,9 @@ const LoanChangesCard = ({loan}) => {
           key={at}
           leading={<IconCircle icon={icon} />}
           title={title}
-          subtitle={joinDetails(
+          subtitle={joinLines(
             note,
-            usersById[userId]?.name,
-            formatDateTime(at, timeZone),
+            joinDetails(usersById[userId]?.name, formatDateTime(at, timeZone)),
           )}
         />
       ))}

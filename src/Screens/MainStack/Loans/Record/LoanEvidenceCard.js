@@ -1,43 +1,68 @@
 import {useTranslation} from 'react-i18next';
-import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
 import FormSection from '@components/Forms/FormSection';
 import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
-import ConditionSummary, {ConditionComparison} from '../ConditionSummary';
+import ConditionSummary from '../ConditionSummary';
+import EvidenceColumns, {EvidenceColumn} from '../EvidenceColumns';
 import {hasConditionFallen} from '../loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import SignedCondition from './SignedCondition';
+import StoredSignature from './StoredSignature';
+
+const HandoverEvidence = ({loan}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <ConditionSummary
+        showsAiScore
+        label={t('loanReturn.atHandover')}
+        condition={loan.outCondition}
+      />
+      <EvidenceColumn>
+        <StoredSignature
+          signatureKey={loan.outSignatureKey}
+          signerId={loan.borrowerUserId}
+          aspectRatio={4 / 3}
+        />
+      </EvidenceColumn>
+    </>
+  );
+};
+
+const HandoverAndReturnEvidence = ({loan}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <SignedCondition
+        label={t('loanReturn.atHandover')}
+        condition={loan.outCondition}
+        signatureKey={loan.outSignatureKey}
+        signerId={loan.borrowerUserId}
+      />
+      <SignedCondition
+        label={t('loanReturn.atReturn')}
+        condition={loan.returnCondition}
+        isWorse={hasConditionFallen(loan)}
+        signatureKey={loan.returnSignatureKey}
+        signerId={loan.returnSignerId}
+      />
+    </>
+  );
+};
 
 const LoanEvidenceCard = ({loan}) => {
   const {t} = useTranslation();
   const {timeZone} = useLoanLookups(loan);
+  const isClosedUnsigned = Boolean(loan.returnedAt) && !loan.returnCondition;
   return (
-    <FormSection title={t('loanRecord.evidence')}>
-      <ConditionComparison>
-        <SignedCondition
-          label={t('loanReturn.atHandover')}
-          condition={loan.outCondition}
-          signatureKey={loan.outSignatureKey}
-          signerId={loan.borrowerUserId}
-        />
+    <FormSection
+      title={t('loanRecord.evidence')}
+      hint={isClosedUnsigned && t('loanRecord.notSigned')}>
+      <EvidenceColumns>
         {loan.returnCondition ? (
-          <SignedCondition
-            label={t('loanReturn.atReturn')}
-            condition={loan.returnCondition}
-            isWorse={hasConditionFallen(loan)}
-            signatureKey={loan.returnSignatureKey}
-            signerId={loan.returnSignerId}
-          />
+          <HandoverAndReturnEvidence loan={loan} />
         ) : (
-          <ConditionSummary
-            label={t('loanReturn.atReturn')}
-            condition={EMPTY_CONDITION}
-            placeholder={t(
-              loan.returnedAt
-                ? 'loanRecord.notSigned'
-                : 'loanRecord.notReturned',
-            )}
-          />
+          <HandoverEvidence loan={loan} />
         )}
         {loan.duplicateReturns.map(
           ({id, returnedAt, condition, signatureKey, signerId}) => (
@@ -53,7 +78,7 @@ const LoanEvidenceCard = ({loan}) => {
             />
           ),
         )}
-      </ConditionComparison>
+      </EvidenceColumns>
     </FormSection>
   );
 };

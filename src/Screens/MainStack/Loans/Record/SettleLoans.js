@@ -14,7 +14,7 @@ import {formatDateTime} from '@utils/dates';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
 import {defineRequiredChoice, defineRequiredText} from '@utils/validation';
-import {ConditionComparison} from '../ConditionSummary';
+import EvidenceColumns from '../EvidenceColumns';
 import HolderField, {NO_HOLDER} from './HolderField';
 import SignedCondition from './SignedCondition';
 
@@ -68,7 +68,7 @@ const SettleLoans = ({route}) => {
       onSubmit={submitSettlement}
       onSaved={() => closeForm(t('settleLoans.saved'))}>
       <FormSection title={t('settleLoans.records')}>
-        <ConditionComparison>
+        <EvidenceColumns>
           {loans.map(loan => (
             <SignedCondition
               key={loan.id}
@@ -81,7 +81,7 @@ const SettleLoans = ({route}) => {
               signerId={loan.borrowerUserId}
             />
           ))}
-        </ConditionComparison>
+        </EvidenceColumns>
       </FormSection>
       <FormSection
         title={t('settleLoans.question')}

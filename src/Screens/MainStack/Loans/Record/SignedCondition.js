@@ -1,64 +1,10 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Icon from '@components/Icons/Icon';
-import StoredImage from '@components/Media/StoredImage';
-import AppText from '@components/Text/AppText';
-import {useLookup} from '@providers/LookupProvider';
-import {useStyles} from '@providers/ThemeProvider';
-import {useMediaUri} from '@utils/Hooks/useMediaUri';
 import ConditionSummary from '../ConditionSummary';
+import StoredSignature from './StoredSignature';
 
-/** A `ConditionSummary` with its signature. `signatureKey` is null if the user may not see it. */
-const SignedCondition = ({signatureKey, signerId, ...summaryProps}) => {
-  const {t} = useTranslation();
-  const styles = useStyles(buildStyles);
-  const signer = useLookup('user').byId[signerId];
-  const isLoaded = Boolean(useMediaUri(signatureKey, 'thumbnail').uri);
-  const {aiScore} = summaryProps.condition;
-  return (
-    <ConditionSummary {...summaryProps}>
-      <AppText variant="secondary">
-        {aiScore
-          ? t('loanRecord.aiScore', {score: aiScore})
-          : t('condition.aiUnavailable')}
-      </AppText>
-      {signatureKey ? (
-        <StoredImage
-          mediaKey={signatureKey}
-          resolution="full"
-          resizeMode="contain"
-          style={[styles.frame, isLoaded && styles.signature]}
-        />
-      ) : (
-        <View style={[styles.frame, styles.hiddenSignature]}>
-          <Icon name="lock-outline" size={20} color="secondaryText" />
-          <AppText
-            variant="badge"
-            color="secondaryText"
-            align="center"
-            maxFontSizeMultiplier={1.2}>
-            {t('signature.private')}
-          </AppText>
-        </View>
-      )}
-      <AppText variant="secondary">
-        {t('signature.signedBy', {name: signer?.name})}
-      </AppText>
-    </ConditionSummary>
-  );
-};
+const SignedCondition = ({signatureKey, signerId, ...summaryProps}) => (
+  <ConditionSummary showsAiScore {...summaryProps}>
+    <StoredSignature signatureKey={signatureKey} signerId={signerId} />
+  </ConditionSummary>
+);
 
 export default SignedCondition;
-
-const buildStyles = ({colors}) =>
-  StyleSheet.create({
-    frame: {
-      width: '100%',
-      aspectRatio: 2,
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: 10,
-    },
-    signature: {backgroundColor: colors.signatureBackground},
-    hiddenSignature: {alignItems: 'center', justifyContent: 'center'},
-  });

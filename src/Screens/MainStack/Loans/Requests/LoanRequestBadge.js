@@ -5,7 +5,7 @@ import {getRequestState} from '../loanRules';
 const STATE_STYLES = {
   requested: {fill: 'due', icon: 'timer-sand'},
   approved: {fill: 'success', icon: 'check-circle-outline'},
-  declined: {fill: 'danger', icon: 'close-circle-outline'},
+  declined: {fill: 'neutral', icon: 'close-circle-outline'},
   cancelled: {fill: 'neutral', icon: 'minus-circle-outline'},
   expired: {fill: 'neutral', icon: 'clock-remove-outline'},
   fulfilled: {fill: 'primary', icon: 'swap-horizontal'},

@@ -65,17 +65,19 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
         <ConditionsStep
           items={items}
           updateDraft={updateDraft}
+          footer={
+            <OtherLoansCard
+              loans={otherLoans}
+              selectedIds={draft.additionalLoanIds}
+              onChange={additionalLoanIds =>
+                updateDraft(() => ({additionalLoanIds}))
+              }
+            />
+          }
           onContinue={() => setStep('signature')}>
           {isResumed && (
             <Banner icon="history" message={t('loanFlow.resumed')} />
           )}
-          <OtherLoansCard
-            loans={otherLoans}
-            selectedIds={draft.additionalLoanIds}
-            onChange={additionalLoanIds =>
-              updateDraft(() => ({additionalLoanIds}))
-            }
-          />
         </ConditionsStep>
       ) : (
         <ReturnSignatureStep items={items} onSubmit={submitReturns} />

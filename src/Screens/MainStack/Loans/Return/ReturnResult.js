@@ -4,19 +4,18 @@ import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import Banner from '@components/Banners/Banner';
 import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
+import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {listHandoverAssets} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
-import {hasConditionFallen} from '../loanRules';
+import {hasConditionFallen, isUnserviceable} from '../loanRules';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 
 // The server opens the issue for an unserviceable item.
 const needsIssueOffer = loan =>
-  hasConditionFallen(loan) &&
-  loan.returnCondition.score !== UNSERVICEABLE_SCORE;
+  hasConditionFallen(loan) && !isUnserviceable(loan.returnCondition);
 
 const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   const {t} = useTranslation();
@@ -43,17 +42,21 @@ const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   );
 };
 
-const ReturnResult = ({loans}) => {
-  const {t} = useTranslation();
-  const {borrowerName} = useLoanLookups(loans[0]);
-  const assetIds = [...new Set(loans.map(loan => loan.assetId))];
-  const assets = useLocalQuery(listHandoverAssets, assetIds) ?? [];
-
-  return (
-    <ResultScreen
-      title={t('loanReturn.title')}
-      isUnsent={assets.some(asset => asset.isUnsent)}
-      verdict={{
+const describeVerdict = (t, {loans, assets, borrowerName}) => {
+  const unsafeNames = assets
+    .filter(asset => asset.status === 'out_of_service')
+    .map(asset => asset.name);
+  return unsafeNames.length > 0
+    ? {
+        icon: 'hand-back-right-outline',
+        fill: 'danger',
+        title: t('loanReturn.returnedUnsafe'),
+        message: t('loanReturn.staysOut', {
+          count: unsafeNames.length,
+          names: unsafeNames.join(', '),
+        }),
+      }
+    : {
         icon: 'check-bold',
         fill: 'success',
         title: t('loanReturn.returned'),
@@ -61,18 +64,23 @@ const ReturnResult = ({loans}) => {
           count: loans.length,
           name: borrowerName,
         }),
-      }}>
-      {assets
-        .filter(asset => asset.status === 'out_of_service')
-        .map(({id, name}) => (
-          <Banner
-            key={id}
-            tone="danger"
-            icon="cancel"
-            title={t('assetBanner.doNotUse')}
-            message={t('loanReturn.staysOut', {name})}
-          />
-        ))}
+      };
+};
+
+const ReturnResult = ({loans}) => {
+  const {t} = useTranslation();
+  const {borrowerName} = useLoanLookups(loans[0]);
+  const assetIds = [...new Set(loans.map(loan => loan.assetId))];
+  const assets = useLocalQuery(listHandoverAssets, assetIds);
+  if (!assets) {
+    return <PendingScreen title={t('loanReturn.title')} />;
+  }
+
+  return (
+    <ResultScreen
+      title={t('loanReturn.title')}
+      assets={assets}
+      verdict={describeVerdict(t, {loans, assets, borrowerName})}>
       {loans.filter(needsIssueOffer).map(loan => (
         <IssueOffer key={loan.id} loan={loan} />
       ))}

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
-import ConditionSummary, {ConditionComparison} from '../ConditionSummary';
+import ConditionSummary from '../ConditionSummary';
+import EvidenceColumns from '../EvidenceColumns';
 import {hasConditionFallen, isConditionComplete} from '../loanRules';
 import AssetRow from './AssetRow';
 import StepScreen from './StepScreen';
@@ -12,8 +14,9 @@ import StepScreen from './StepScreen';
  * @param {{id: string, asset: object, condition: object, outCondition?: object}[]} props.items
  * @param props.updateDraft updates a draft that has `conditionsById`, keyed by item id
  * @param props.children content above the items
+ * @param [props.footer] content below the items
  */
-const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
+const ConditionsStep = ({items, updateDraft, onContinue, footer, children}) => {
   const {t} = useTranslation();
   const [hasAttempted, setHasAttempted] = useState(false);
   const isComplete = items.every(item => isConditionComplete(item.condition));
@@ -39,9 +42,11 @@ const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
       {children}
       {items.map(item => (
         <Card key={item.id} role="group" aria-label={item.asset.name}>
-          <AssetRow asset={item.asset} />
+          <View style={styles.heading}>
+            <AssetRow asset={item.asset} />
+          </View>
           {item.outCondition && (
-            <ConditionComparison>
+            <EvidenceColumns>
               <ConditionSummary
                 label={t('loanReturn.atHandover')}
                 condition={item.outCondition}
@@ -54,7 +59,7 @@ const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
                   returnCondition: item.condition,
                 })}
               />
-            </ConditionComparison>
+            </EvidenceColumns>
           )}
           <ConditionField
             assetId={item.asset.id}
@@ -65,8 +70,12 @@ const ConditionsStep = ({items, updateDraft, onContinue, children}) => {
           />
         </Card>
       ))}
+      {footer}
     </StepScreen>
   );
 };
 
 export default ConditionsStep;
+
+// Cancels the row's own padding, which would add to the card's.
+const styles = StyleSheet.create({heading: {marginVertical: -8}});

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import RecordNotices from '@components/Banners/RecordNotices';
+import UnsentBadge from '@components/Badges/UnsentBadge';
+import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
@@ -8,16 +9,17 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
-/** The end of a handover or a return. `verdict` holds the props of an `EmptyState`. */
+/** The end of a handover or a return of `assets`. `verdict` holds the props of an `EmptyState`. */
 const ResultScreen = ({
   title,
   verdict,
-  isUnsent,
+  assets = [],
   isLoading = false,
   children,
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const unsentAssets = assets.filter(asset => asset.isUnsent);
   useAnnouncement(verdict.title);
 
   return (
@@ -31,8 +33,16 @@ const ResultScreen = ({
         />
       }>
       <ScrollContent>
-        <EmptyState {...verdict} />
-        <RecordNotices record={{isUnsent}} />
+        <EmptyState {...verdict}>
+          {unsentAssets.length > 0 && <UnsentBadge />}
+        </EmptyState>
+        {unsentAssets.some(asset => asset.localBlock) && (
+          <Banner
+            tone="danger"
+            icon="tag-outline"
+            message={t('loanFlow.unsentBlock')}
+          />
+        )}
         {children}
       </ScrollContent>
     </ScreenLayout>
