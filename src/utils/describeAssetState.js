@@ -7,17 +7,37 @@ import {
   isPast,
 } from './dates';
 
+export const isInService = ({status}) =>
+  status === 'available' || status === 'on_loan';
+
+/** True if the asset has not been checked since it returned to service. */
+export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
+  Boolean(returnedToServiceAt) &&
+  (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));
+
+/** Returns why an asset that is in service must be checked before use, or null. */
+export const describeCheckWarning = asset => {
+  if (!isInService(asset)) {
+    return null;
+  }
+  if (isPast(asset.nextDueAt)) {
+    return i18n.t('assetState.checkOverdue');
+  }
+  return needsRecheck(asset) ? i18n.t('assetBanner.recheck') : null;
+};
+
 /** Returns the note beside an asset's status badge, such as "Back today" or "Check overdue". */
 export const describeAssetState = (asset, timeZone) => {
-  if (asset.status === 'out_of_service' || asset.status === 'archived') {
+  if (!isInService(asset)) {
     return {
       text: i18n.t('assetState.since', {
         when: formatTimeOrDay(asset.statusChangedAt, timeZone),
       }),
     };
   }
-  if (isPast(asset.nextDueAt)) {
-    return {text: i18n.t('assetState.checkOverdue'), isUrgent: true};
+  const checkWarning = describeCheckWarning(asset);
+  if (checkWarning) {
+    return {text: checkWarning, isUrgent: true};
   }
   if (asset.status === 'on_loan') {
     return isPast(asset.loanDueAt)
@@ -41,11 +61,3 @@ export const describeAssetState = (asset, timeZone) => {
     }),
   };
 };
-
-export const isInService = ({status}) =>
-  status === 'available' || status === 'on_loan';
-
-/** True if the asset has not been checked since it returned to service. */
-export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
-  Boolean(returnedToServiceAt) &&
-  (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));

@@ -268,6 +268,23 @@ test('a team’s check shows who has started it', async ({
   await expect(getText(page, /^Started by Megan Hart$/)).toBeVisible();
 });
 
+test('a search does not hide the overdue count on the Done tab', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await assignCheck(admin, asset, {assigneeUserId: staff.id}, 1000);
+  await signInUser(page, staff);
+  await openTab(page, 'Checks');
+  await fillField(page, 'Search by asset', 'crane');
+  await getText(page, 'No matches').waitFor();
+
+  await openTab(page, 'Done');
+
+  await expect(page.getByRole('tab', {name: /^Overdue.*1/})).toBeVisible();
+});
+
 test('Home marks a due check whose asset is out of service', async ({
   page,
   admin,

@@ -62,6 +62,25 @@ test('an out-of-service look-alike is named beside the usable asset', async ({
   await expect(getText(page, 'Check that the tag says SAW-1.')).toBeVisible();
 });
 
+test('a matched asset that awaits its re-check says so', async ({
+  page,
+  admin,
+}) => {
+  const issue = await createIssue(
+    admin,
+    await createRecognisableAsset(page, admin),
+  );
+  await admin.sendRequest(`POST /issues/${issue.id}/resolve`, {
+    note: 'Guard replaced',
+  });
+  await openIdentify(page, admin);
+
+  await photographItem(page);
+
+  await getButton(page, 'Confirm').waitFor();
+  await expect(getText(page, 'Re-check due')).toBeVisible();
+});
+
 test('"None of these" leads to the manual search', async ({
   page,
   admin,

@@ -18,6 +18,7 @@ const {
   startCheck,
   submitCheck,
 } = require('./support/inspection');
+const {createIssue} = require('./support/issues');
 
 const expectStoredInspection = (admin, expectedFields) =>
   expect
@@ -153,6 +154,20 @@ test('a failed check says "Do not use" if its asset was deleted during the check
   await submitCheck(page);
 
   await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
+});
+
+test('an open check says when its asset is taken out of service', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await startCheck(page, asset);
+
+  await createIssue(admin, asset);
+
+  await expect(
+    getText(page, `${asset.assetTag} is out of service`),
+  ).toBeVisible();
 });
 
 test('a clean ten-item check takes 14 taps from Asset detail', async ({

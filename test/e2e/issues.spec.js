@@ -173,30 +173,35 @@ test('open issues are found by words of the asset and the description', async ({
   ]);
 });
 
-test('a failed non-critical item pre-fills the report', async ({
-  page,
-  staff,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, staff);
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 6, {note: 'Full of sawdust', photo});
-  await submitCheck(page);
-  await pressButton(page, 'Report issue');
-  await page.getByRole('radio', {name: /^Low/}).click();
+test.describe('the report of a failed non-critical item', () => {
+  test.beforeEach(async ({page, staff, asset, photo}) => {
+    await signInUser(page, staff);
+    await startCheck(page, asset);
+    await passAllItems(page);
+    await failItem(page, 6, {note: 'Full of sawdust', photo});
+    await submitCheck(page);
+    await pressButton(page, 'Report issue');
+    await page.getByRole('radio', {name: /^Low/}).click();
+    await pressButton(page, 'Submit report');
+  });
 
-  await pressButton(page, 'Submit report');
+  test('is pre-filled with its note and photo', async ({staff}) => {
+    await expect
+      .poll(() => listRecords(staff, '/issues'))
+      .toMatchObject([
+        {
+          description: 'Full of sawdust (Air vents clear)',
+          photoKeys: [expect.any(String)],
+        },
+      ]);
+  });
 
-  await expect
-    .poll(() => listRecords(staff, '/issues'))
-    .toMatchObject([
-      {
-        description: 'Full of sawdust (Air vents clear)',
-        photoKeys: [expect.any(String)],
-      },
-    ]);
+  test('is not offered a second time', async ({page}) => {
+    await pressButton(page, 'Back');
+
+    await getText(page, 'You have reported this').waitFor();
+    await expect(getButton(page, 'Report issue')).toBeHidden();
+  });
 });
 
 test('Staff are not offered Resolve', async ({page, admin, staff, asset}) => {

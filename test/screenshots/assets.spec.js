@@ -1,10 +1,36 @@
 const {
   fillField,
+  getText,
+  openLink,
   openTab,
   pressButton,
+  pressRow,
+  setControls,
   signInUser,
 } = require('../e2e/support/app');
-const {captureScreen, signInDemoUser, test} = require('./support');
+const {createIssue} = require('../e2e/support/issues');
+const {
+  captureScreen,
+  openDemoAsset,
+  signInDemoUser,
+  test,
+} = require('./support');
+
+/** Only an import can create an asset without photos. */
+const importAsset = (admin, {siteId, templateId}) => {
+  const form = new FormData();
+  form.append(
+    'file',
+    new Blob([
+      'Name,Tag\nPodium steps with a guard rail and locking castors,LD-030',
+    ]),
+    'assets.csv',
+  );
+  form.append('siteId', siteId);
+  form.append('templateId', templateId);
+  form.append('intervalDays', '1');
+  return admin.sendRequest('POST /assets/import', form);
+};
 
 test('asset list and detail', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
@@ -19,8 +45,23 @@ test('asset list and detail', async ({page}) => {
   await pressButton(page, 'Clear search');
   await page.getByRole('button', {name: 'PT-008'}).click();
   await captureScreen(page, 'assets-detail');
+  await getText(page, 'Checked every').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assets-detail-end');
+  await pressButton(page, 'View photos');
+  await captureScreen(page, 'assets-photos');
+  await pressButton(page, 'Close');
+  await page.getByRole('tab', {name: 'Checks'}).last().click();
+  await captureScreen(page, 'assets-checks-tab');
   await pressButton(page, 'Edit asset');
   await captureScreen(page, 'assets-edit');
+  await pressRow(page, 'Checklist');
+  await captureScreen(page, 'assets-edit-checklist', {hasPhotos: false});
+});
+
+test('an overdue asset, for Staff', async ({page}) => {
+  await signInDemoUser(page, 'staff');
+  await openDemoAsset(page, 'FL-002');
+  await captureScreen(page, 'assets-overdue');
 });
 
 test('first asset', async ({page, admin}) => {
@@ -30,4 +71,39 @@ test('first asset', async ({page, admin}) => {
   await pressButton(page, 'Add your first asset');
   await pressButton(page, 'Save asset');
   await captureScreen(page, 'assets-form-errors');
+});
+
+test('an imported asset', async ({page, admin, asset}) => {
+  await importAsset(admin, asset);
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await page.getByRole('button', {name: 'LD-030'}).click();
+  await captureScreen(page, 'assets-no-photos');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'assets-menu', {hasPhotos: false});
+  await pressButton(page, 'Delete asset');
+  await captureScreen(page, 'assets-delete');
+  await pressButton(page, 'Cancel');
+  await page.getByRole('tab', {name: 'Checks'}).last().click();
+  await captureScreen(page, 'assets-checks-empty');
+  await pressButton(page, 'Edit asset');
+  await setControls(page, {cameraPermission: false});
+  await pressButton(page, 'Take photo');
+  await captureScreen(page, 'assets-form-camera-denied', {hasPhotos: false});
+});
+
+test('an archived asset', async ({page, admin, asset}) => {
+  await createIssue(admin, asset, {severity: 'low'});
+  await admin.sendRequest(`DELETE /assets/${asset.id}`);
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await captureScreen(page, 'assets-archived');
+  await pressButton(page, 'Edit asset');
+  await setControls(page, {isAirplaneMode: true});
+  await pressButton(page, 'Save asset');
+  await captureScreen(page, 'assets-form-offline');
+  await setControls(page, {isAirplaneMode: false});
+  await page.route(`**/assets/${asset.id}`, () => {});
+  await pressButton(page, 'Save asset');
+  await captureScreen(page, 'assets-form-saving');
 });

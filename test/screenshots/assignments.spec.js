@@ -1,11 +1,18 @@
 const {
   fillField,
+  getText,
+  openLink,
   openTab,
   pressButton,
   setControls,
   signInUser,
 } = require('../e2e/support/app');
-const {getItem} = require('../e2e/support/inspection');
+const {assignCheck} = require('../e2e/support/assignments');
+const {
+  getItem,
+  passAllItems,
+  submitCheck,
+} = require('../e2e/support/inspection');
 const {
   captureScreen,
   openDemoAsset,
@@ -81,6 +88,37 @@ test('changing an assignment', async ({page}) => {
   await captureScreen(page, 'assignment-reassign');
 });
 
+test('choosing the assets of an assignment', async ({page}) => {
+  await signInDemoUser(page, 'supervisor');
+  await openTab(page, 'Checks');
+  await pressButton(page, 'Assign a check');
+  await pressButton(page, 'Choose equipment');
+  await page.getByRole('checkbox', {name: 'PT-008'}).click();
+  await page.getByRole('checkbox', {name: 'PT-044'}).click();
+  await captureScreen(page, 'assignment-assets');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'assignment-form-filled');
+});
+
+test('one-off checks, cancelled and done', async ({page, admin, asset}) => {
+  const assignee = {assigneeUserId: admin.id};
+  const cancelledCheck = await assignCheck(admin, asset, assignee);
+  const completedCheck = await assignCheck(admin, asset, assignee);
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assignments/${cancelledCheck.id}`);
+  await pressButton(page, 'Cancel check');
+  await captureScreen(page, 'assignment-cancel');
+  await pressButton(page.getByRole('dialog'), 'Cancel check');
+  await getText(page, /^Cancelled$/).waitFor();
+  await captureScreen(page, 'assignment-cancelled', {hasPhotos: false});
+  await openLink(page, `kitproof://assignments/${completedCheck.id}`);
+  await pressButton(page, 'Start check');
+  await passAllItems(page);
+  await submitCheck(page);
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'assignment-done');
+});
+
 test('a new organisation', async ({page, admin}) => {
   await signInUser(page, admin);
   await page.getByRole('heading', {name: 'Getting set up'}).waitFor();
@@ -90,6 +128,9 @@ test('a new organisation', async ({page, admin}) => {
   await pressButton(page, 'Back');
   await openTab(page, 'Checks');
   await captureScreen(page, 'checks-empty');
+  await pressButton(page, 'To review');
+  await captureScreen(page, 'checks-review-empty');
+  await pressButton(page, 'Back');
   await openTab(page, 'Home');
   await setControls(page, {notificationsPermission: false});
   await pressButton(page, 'Settings');

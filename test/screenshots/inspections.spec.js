@@ -1,5 +1,15 @@
-const {fillField, pressButton, setControls} = require('../e2e/support/app');
-const {getItem, passAllItems} = require('../e2e/support/inspection');
+const {
+  fillField,
+  getText,
+  pressButton,
+  pressRow,
+  setControls,
+} = require('../e2e/support/app');
+const {
+  getItem,
+  passAllItems,
+  submitCheck,
+} = require('../e2e/support/inspection');
 const {
   captureScreen,
   openDemoAsset,
@@ -30,6 +40,8 @@ test('a failed check made offline', async ({page}) => {
     .getByRole('button', {name: /Power tool check.*Not yet sent/})
     .click();
   await captureScreen(page, 'check-detail');
+  await getText(page, 'Add note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'check-detail-end', {hasPhotos: false});
 });
 
 test('a check away from the site', async ({page}) => {
@@ -39,8 +51,42 @@ test('a check away from the site', async ({page}) => {
   await pressButton(page, 'Start check');
   await captureScreen(page, 'check-unverified');
   await getItem(page, 6).getByRole('textbox').fill('900');
+  await getItem(page, 7).getByRole('checkbox', {name: 'N/A'}).click();
   await getItem(page, 8).scrollIntoViewIfNeeded();
   await captureScreen(page, 'check-item-types');
   await pressButton(page, 'Close');
   await captureScreen(page, 'check-leave');
+  await pressRow(page, 'Finish it later');
+  await setControls(page, {locationPermission: false});
+  await pressButton(page, 'Resume check');
+  await captureScreen(page, 'check-resumed-location-denied');
+  await pressButton(page, 'Next unanswered item');
+  await captureScreen(page, 'check-unanswered');
+});
+
+test('a pass with a failed non-critical item', async ({page}) => {
+  await signInDemoUser(page, 'staff');
+  await openDemoAsset(page, 'PT-044');
+  await setControls(page, {
+    isAirplaneMode: true,
+    cameraSample: 'Angle grinder 115 mm PT-044.jpg',
+  });
+  await pressButton(page, 'Start check');
+  await passAllItems(page);
+  await getItem(page, 6).getByRole('radio', {name: 'Fail'}).click();
+  await fillField(page, 'What is wrong?', 'Full of dust');
+  await pressButton(page, 'Take photo');
+  await submitCheck(page);
+  await captureScreen(page, 'check-result-passed');
+});
+
+test('a pass on an asset that is out of service', async ({page}) => {
+  await signInDemoUser(page, 'staff');
+  await openDemoAsset(page, 'PT-008');
+  await setControls(page, {isAirplaneMode: true});
+  await pressButton(page, 'Start check');
+  await captureScreen(page, 'check-out-of-service');
+  await passAllItems(page);
+  await submitCheck(page);
+  await captureScreen(page, 'check-result-still-blocked', {hasPhotos: false});
 });

@@ -9,18 +9,16 @@ const {
   signInUser,
   takePhoto,
 } = require('../e2e/support/app');
+const {openIssueList} = require('../e2e/support/issues');
 const {captureScreen, signInDemoUser, test} = require('./support');
-
-const openIssues = async page => {
-  await openTab(page, 'More');
-  await pressButton(page, 'Issues');
-};
 
 test('issue list and detail', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
-  await openIssues(page);
+  await openIssueList(page);
   await openTab(page, 'Resolved');
   await captureScreen(page, 'issues-resolved-list');
+  await page.getByRole('searchbox').fill('crane');
+  await captureScreen(page, 'issues-no-results');
   await openTab(page, 'Open');
   await captureScreen(page, 'issues-list');
   await getText(page, 'Guard sticks open').click();
@@ -31,7 +29,7 @@ test('issue list and detail', async ({page}) => {
 
 test('no issues', async ({page, admin}) => {
   await signInUser(page, admin);
-  await openIssues(page);
+  await openIssueList(page);
   await captureScreen(page, 'issues-empty');
   await getButton(page, 'Report issue').first().click();
   await pressButton(page, 'Submit report');
@@ -51,6 +49,9 @@ test('critical issue from report to re-check', async ({
   await fillField(page, 'What is wrong?', 'Guard is cracked by the hinge');
   await takePhoto(page, photo);
   await captureScreen(page, 'issues-report');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'issues-report-leave', {hasPhotos: false});
+  await pressButton(page.getByRole('dialog'), 'Close');
   await setControls(page, {isAirplaneMode: true});
   await pressButton(page, 'Submit report');
   await captureScreen(page, 'issues-unsent');

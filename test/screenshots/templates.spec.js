@@ -3,12 +3,15 @@ const {
   getText,
   openTab,
   pressButton,
+  pressRow,
   signInUser,
 } = require('../e2e/support/app');
 const {
   appendItem,
   createTemplate,
+  dragRow,
   openEditor,
+  openTemplate,
 } = require('../e2e/support/templates');
 const {captureScreen, signInDemoUser, test} = require('./support');
 
@@ -29,6 +32,9 @@ test('template list, detail and editor', async ({page}) => {
   await pressButton(page, 'Edit template');
   await pressButton(page, 'Move item 1 down');
   await captureScreen(page, 'templates-editor');
+  await dragRow(page, 0, 70);
+  await captureScreen(page, 'templates-dragging', {hasPhotos: false});
+  await page.mouse.up();
   await pressButton(page, 'Close');
   await captureScreen(page, 'templates-leave');
 });
@@ -47,6 +53,8 @@ test('new template', async ({page}) => {
   await captureScreen(page, 'templates-archived-empty');
   await pressButton(page, 'New template');
   await captureScreen(page, 'templates-new');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'templates-new-errors', {hasPhotos: false});
   await pressButton(page, 'Add item');
   await fillField(page, 'What should be checked?', 'Tyre pressure');
   await page.getByRole('radio', {name: 'Number'}).click();
@@ -54,6 +62,14 @@ test('new template', async ({page}) => {
   await fillField(page, 'Maximum', '4');
   await pressButton(page, 'Done');
   await captureScreen(page, 'templates-item');
+  await fillField(page, 'Maximum', '8');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
+  await pressRow(page, 'Finish it later');
+  await openTab(page, 'Active');
+  await captureScreen(page, 'templates-unsaved', {hasPhotos: false});
+  await page.getByRole('searchbox').fill('crane');
+  await captureScreen(page, 'templates-no-results', {hasPhotos: false});
 });
 
 test('template conflict', async ({page, admin}) => {
@@ -65,4 +81,15 @@ test('template conflict', async ({page, admin}) => {
   await pressButton(page, 'Save');
   await getText(page, 'There is a newer version').waitFor();
   await captureScreen(page, 'templates-conflict');
+});
+
+test('archiving a template', async ({page, admin}) => {
+  const template = await createTemplate(admin);
+  await signInUser(page, admin);
+  await openTemplate(page, template);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Archive');
+  await captureScreen(page, 'templates-archive');
+  await pressButton(page, 'Archive template');
+  await captureScreen(page, 'templates-archived');
 });

@@ -25,15 +25,19 @@ import {
 } from '@utils/validation';
 import CategoryField from './CategoryField';
 
+const MAX_TAG_LENGTH = 40;
+const MAX_INTERVAL_DAYS = 3650;
+const DEFAULT_INTERVAL_DAYS = 7;
+
 const SCHEMA = object({
   photoKeys: array().min(1, i18n.t('validation.photoRequired')),
   name: defineRequiredText(),
   category: defineOptionalText(),
   serial: defineOptionalText(),
-  assetTag: defineOptionalText(40),
+  assetTag: defineOptionalText(MAX_TAG_LENGTH),
   siteId: defineRequiredChoice(),
   templateId: defineRequiredChoice(),
-  intervalDays: defineInteger(1, 3650),
+  intervalDays: defineInteger(1, MAX_INTERVAL_DAYS),
   responsibleTeamId: string().nullable(),
 });
 
@@ -45,7 +49,7 @@ const buildInitialValues = (asset, sites) => ({
   assetTag: asset?.assetTag ?? '',
   siteId: asset?.siteId ?? (sites.length === 1 ? sites[0].id : ''),
   templateId: asset?.templateId ?? '',
-  intervalDays: String(asset?.intervalDays ?? 7),
+  intervalDays: String(asset?.intervalDays ?? DEFAULT_INTERVAL_DAYS),
   responsibleTeamId: asset?.responsibleTeamId ?? null,
 });
 
@@ -73,7 +77,7 @@ const AssetForm = ({route, navigation}) => {
     hint: t(
       template.needsReview
         ? 'assetForm.starterTemplate'
-        : 'assetForm.itemCount',
+        : 'templates.itemCount',
       {count: template.items.length},
     ),
   }));

@@ -10,6 +10,7 @@ import RecentChecksCard from '@screens/MainStack/Inspections/RecentChecksCard';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import AssetBanner from './AssetBanner';
+import AssetDetailsCard from './AssetDetailsCard';
 import AssetSummaryCard from './AssetSummaryCard';
 
 const AssetOverview = ({asset, openIssues, onSelectTab}) => {
@@ -38,7 +39,6 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         />
       )}
       <AssetSummaryCard asset={asset} site={site} />
-      {isSupervisor && <EvidencePackCard asset={asset} />}
       <LifecycleCharts asset={asset} timeZone={site?.timeZone} />
       {openIssues.length > 0 && (
         <OpenIssuesCard
@@ -47,6 +47,8 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         />
       )}
       <RecentChecksCard asset={asset} onSeeAll={() => onSelectTab('checks')} />
+      <AssetDetailsCard asset={asset} />
+      {isSupervisor && <EvidencePackCard asset={asset} />}
     </ScrollContent>
   );
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import Sheet from '@components/BottomSheets/Sheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import IconButton from '@components/Buttons/IconButton';
@@ -12,7 +13,6 @@ import Thumbnail from '@components/Media/Thumbnail';
 import SearchField from '@components/TextInput/SearchField';
 import {usePickByCamera} from '@screens/MainStack/Identify/pickRequests';
 import {listAssets} from '@sync/queries/assets';
-import i18n from '@translations/i18n';
 import {useLocalList} from '@utils/Hooks/useLists';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
@@ -21,7 +21,10 @@ import {joinDetails} from '@utils/text';
 const buildRowProps = asset => ({
   leading: <Thumbnail mediaKey={asset.photoKeys[0]} />,
   title: asset.name,
-  subtitle: joinDetails(asset.assetTag, i18n.t(`assetStatus.${asset.status}`)),
+  subtitle: joinDetails(asset.assetTag, asset.category),
+  badge: asset.status !== 'available' && (
+    <AssetStatusBadge status={asset.status} />
+  ),
 });
 
 const SelectedAsset = ({assetId, onRemove}) => {

@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {ASSET_STATUS_STYLES} from '@components/Badges/AssetStatusBadge';
 import AssetListItem from '@components/Cards/AssetListItem';
 import FilterBar from '@components/Lists/FilterBar';
 import PagedList from '@components/Lists/PagedList';
 import NoResults from '@components/States/NoResults';
+import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {countAssets, listAssets, listCategories} from '@sync/queries/assets';
 import {useLocalList} from '@utils/Hooks/useLists';
@@ -38,8 +40,8 @@ const useFilterGroups = () => {
   ];
 };
 
-/** The searchable, filterable list of assets. `onSelect` receives an asset's id. */
-const AssetSearchList = ({selectedId, onSelect, hasFloatingButton}) => {
+/** The searchable, filterable list of assets, below an optional `notice`. `onSelect` receives an asset's id. */
+const AssetSearchList = ({notice, selectedId, onSelect, hasFloatingButton}) => {
   const {t} = useTranslation();
   const [filters, setFilters] = useState({});
   const groups = useFilterGroups();
@@ -51,13 +53,16 @@ const AssetSearchList = ({selectedId, onSelect, hasFloatingButton}) => {
       list={list}
       hasFloatingButton={hasFloatingButton}
       header={
-        <FilterBar
-          filters={filters}
-          onChange={setFilters}
-          groups={groups}
-          searchLabel={t('assets.search')}
-          countLabel={count ? t('assets.count', {count}) : ''}
-        />
+        <View style={styles.header}>
+          {notice}
+          <FilterBar
+            filters={filters}
+            onChange={setFilters}
+            groups={groups}
+            searchLabel={t('assets.search')}
+            countLabel={count ? t('assets.count', {count}) : ''}
+          />
+        </View>
       }
       emptyState={
         Object.values(filters).some(Boolean) ? (
@@ -78,3 +83,5 @@ const AssetSearchList = ({selectedId, onSelect, hasFloatingButton}) => {
 };
 
 export default AssetSearchList;
+
+const styles = StyleSheet.create({header: {gap: GAP}});

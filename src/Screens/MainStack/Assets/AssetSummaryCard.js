@@ -1,87 +1,64 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
-import Touchable from '@components/Buttons/Touchable';
 import Card from '@components/Cards/Card';
-import {describeCondition} from '@components/Condition/conditionScores';
-import PhotoViewer from '@components/Media/PhotoViewer';
-import StoredImage from '@components/Media/StoredImage';
 import AppText from '@components/Text/AppText';
-import {GAP} from '@constants/sizing';
-import {useLookup} from '@providers/LookupProvider';
+import {useFontScale} from '@components/Text/useFontScale';
 import {formatDateTime} from '@utils/dates';
-import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {isInService} from '@utils/describeAssetState';
+import ReferencePhoto from './ReferencePhoto';
 
-const Fact = ({name, children}) => {
-  const {t} = useTranslation();
-  const isTablet = useIsTablet();
-  return (
-    <View style={[styles.fact, isTablet && styles.tabletFact]}>
-      <AppText variant="secondary">{t(`assetFields.${name}`)}</AppText>
-      {children}
-    </View>
-  );
-};
+const MIN_CELL_WIDTH = 124;
+// The photo sits beside the grid only where this leaves room for three columns.
+const THREE_COLUMN_WIDTH = 420;
 
+/** A label above its `value`, or above `children` such as a badge. */
+const GridCell = ({label, value, children}) => (
+  <View style={[styles.cell, {minWidth: MIN_CELL_WIDTH * useFontScale()}]}>
+    <AppText variant="secondary">{label}</AppText>
+    {children ?? (
+      <AppText variant="label" style={styles.value}>
+        {value}
+      </AppText>
+    )}
+  </View>
+);
+
+/** The grid always has six cells, so that its rows are full with one, two or three columns. */
 const AssetSummaryCard = ({asset, site}) => {
   const {t} = useTranslation();
-  const template = useLookup('template').byId[asset.templateId];
-  const team = useLookup('team').byId[asset.responsibleTeamId];
-  const [photoIndex, setPhotoIndex] = useState(null);
-  const isInService =
-    asset.status === 'available' || asset.status === 'on_loan';
-  const facts = {
-    tag: asset.assetTag,
-    serial: asset.serial,
-    category: asset.category,
-    site: site?.name,
-    lastCheck: asset.lastCheckAt
-      ? formatDateTime(asset.lastCheckAt, site?.timeZone)
-      : t('assetDetail.neverChecked'),
-    nextCheck: isInService && formatDateTime(asset.nextDueAt, site?.timeZone),
-    interval: t('assetDetail.dayCount', {count: asset.intervalDays}),
-    template: template?.name,
-    team: team?.name,
-    condition: asset.conditionScore && describeCondition(asset.conditionScore),
-  };
+  const fontScale = useFontScale();
+  const lastCheck = asset.lastCheckAt
+    ? formatDateTime(asset.lastCheckAt, site?.timeZone)
+    : t('assetDetail.neverChecked');
+  const nextCheck = isInService(asset)
+    ? formatDateTime(asset.nextDueAt, site?.timeZone)
+    : t('assetDetail.notScheduled');
 
   return (
     <Card style={styles.card}>
       {asset.photoKeys.length > 0 && (
-        <Touchable
-          aria-label={t('assetDetail.viewPhotos')}
-          style={styles.photoColumn}
-          onPress={() => setPhotoIndex(0)}>
-          <StoredImage
-            mediaKey={asset.photoKeys[0]}
-            resolution="full"
+        <View style={styles.photoColumn}>
+          <ReferencePhoto
+            photoKeys={asset.photoKeys}
+            label={t('assetDetail.viewPhotos')}
             style={styles.photo}
           />
-        </Touchable>
+        </View>
       )}
-      <View style={styles.facts}>
-        <Fact name="status">
+      <View style={[styles.grid, {flexBasis: THREE_COLUMN_WIDTH * fontScale}]}>
+        <GridCell label={t('assetFields.status')}>
           <AssetStatusBadge status={asset.status} />
-        </Fact>
-        {Object.entries(facts)
-          .filter(([, value]) => value)
-          .map(([name, value]) => (
-            <Fact key={name} name={name}>
-              <AppText variant="label" style={styles.value}>
-                {value}
-              </AppText>
-            </Fact>
-          ))}
-      </View>
-      {photoIndex !== null && (
-        <PhotoViewer
-          mediaKeys={asset.photoKeys}
-          index={photoIndex}
-          onIndexChange={setPhotoIndex}
-          onClose={() => setPhotoIndex(null)}
+        </GridCell>
+        <GridCell label={t('assetFields.tag')} value={asset.assetTag} />
+        <GridCell
+          label={t('assetFields.serial')}
+          value={asset.serial || t('assetDetail.noSerial')}
         />
-      )}
+        <GridCell label={t('assetFields.site')} value={site?.name} />
+        <GridCell label={t('assetFields.lastCheck')} value={lastCheck} />
+        <GridCell label={t('assetFields.nextCheck')} value={nextCheck} />
+      </View>
     </Card>
   );
 };
@@ -89,19 +66,22 @@ const AssetSummaryCard = ({asset, site}) => {
 export default AssetSummaryCard;
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20},
-  photoColumn: {flexGrow: 1, flexBasis: 200},
-  photo: {flexGrow: 1, minHeight: 200},
-  facts: {
-    flexGrow: 10,
-    flexShrink: 1,
-    flexBasis: 280,
+  card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
-    rowGap: GAP,
+    alignItems: 'center',
+    columnGap: 20,
   },
-  fact: {alignItems: 'flex-start', width: '50%', paddingRight: 8},
-  tabletFact: {width: '33.3%', minWidth: 130},
+  photoColumn: {flexGrow: 1, flexBasis: 176},
+  photo: {width: '100%', aspectRatio: 1.5},
+  grid: {
+    flexGrow: 4,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    rowGap: 16,
+  },
+  cell: {flexGrow: 1, flexBasis: '30%', alignItems: 'flex-start'},
   value: {maxWidth: '100%'},
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import StatusBadge from '@components/Badges/StatusBadge';
 import {useTheme} from '@providers/ThemeProvider';
-import {formatTime, getLocalMoment} from '@utils/dates';
+import {formatTime, getDayOffset, getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {getAssignmentState} from './assignmentState';
 
@@ -14,16 +14,19 @@ const STATE_STYLES = {
   cancelled: {fill: 'neutral', icon: 'close'},
 };
 
-const AssignmentBadge = ({assignment, timeZone}) => {
+/** With `showsDelay`, an overdue badge also says how late the check is. */
+const AssignmentBadge = ({assignment, timeZone, showsDelay = false}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   useCurrentMinute();
   const state = getAssignmentState(assignment, timeZone);
+  const labelKey = showsDelay && state === 'overdue' ? 'overdueBy' : state;
   return (
     <StatusBadge
       fill={{background: colors.tint, foreground: colors.link}}
       {...STATE_STYLES[state]}
-      label={t(`assignment.states.${state}`, {
+      label={t(`assignment.states.${labelKey}`, {
+        count: Math.abs(getDayOffset(assignment.dueAt, timeZone)),
         time: formatTime(assignment.dueAt, timeZone),
         date: getLocalMoment(assignment.dueAt, timeZone).format('D MMM'),
       })}

@@ -15,14 +15,14 @@ const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
     <RecordCard
       leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
       title={asset?.name}
-      subtitle={joinDetails(
-        asset?.assetTag,
-        labels.templateName,
-        labels.overdueText,
-      )}
+      subtitle={joinDetails(asset?.assetTag, labels.templateName)}
       badges={
         <>
-          <AssignmentBadge assignment={assignment} timeZone={labels.timeZone} />
+          <AssignmentBadge
+            assignment={assignment}
+            timeZone={labels.timeZone}
+            showsDelay
+          />
           {asset?.status === 'out_of_service' && (
             <AssetStatusBadge status={asset.status} />
           )}

@@ -50,7 +50,9 @@ const ChecksPane = ({selectedId, onSelect}) => {
     assignee: scope === 'mine' ? buildAssigneeFilter(user) : undefined,
     isUnassigned: scope === 'unassigned',
   };
-  const counts = useAssignmentCounts({...filters, ...scopeFilters});
+  // Done has no search field, so a search left in another tab must not hide the overdue count there.
+  const visibleFilters = params.tab === 'done' ? {} : filters;
+  const counts = useAssignmentCounts({...visibleFilters, ...scopeFilters});
   // Until the user chooses a tab, the most urgent one that has checks is shown.
   const tab =
     params.tab ?? PERIODS.find(period => counts?.[period] > 0) ?? 'today';
@@ -94,6 +96,7 @@ const ChecksPane = ({selectedId, onSelect}) => {
       ) : (
         <OpenCheckList
           period={tab}
+          count={counts?.[tab]}
           scopeFilters={scopeFilters}
           filters={filters}
           onChangeFilters={setFilters}

@@ -14,6 +14,7 @@ import {useAssignmentList} from './useAssignments';
 /** `filters` are those of the search field and the filter sheet; `scopeFilters` say whose checks to list. */
 const OpenCheckList = ({
   period,
+  count,
   scopeFilters,
   scopeChips,
   filters,
@@ -38,6 +39,7 @@ const OpenCheckList = ({
             filters={filters}
             onChange={onChangeFilters}
             searchLabel={t('checks.search')}
+            countLabel={count ? t('checks.count', {count}) : ''}
             groups={[
               {
                 key: 'siteId',

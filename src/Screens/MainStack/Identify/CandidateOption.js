@@ -18,13 +18,17 @@ const CandidateOption = ({candidate, isSelected, onSelect}) => {
       aria-checked={isSelected}
       isSelected={isSelected}
       isDanger={asset.status === 'out_of_service'}
-      leading={<Thumbnail mediaKey={asset.photoKeys[0]} size={56} />}
+      leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, site?.name)}
-      badges={<AssetStatusBadge status={asset.status} />}
+      badges={
+        asset.status !== 'available' && (
+          <AssetStatusBadge status={asset.status} />
+        )
+      }
       trailing={
         <>
-          <AppText variant="cardTitle">
+          <AppText variant="cardTitle" maxFontSizeMultiplier={1.25}>
             {t('identify.confidence', {
               percentage: Math.round(confidence * 100),
             })}

@@ -4,15 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import SectionCard from '@components/Cards/SectionCard';
 import SwitchRow from '@components/Forms/SwitchRow';
-import ScrollContent from '@components/Layout/ScrollContent';
 import {GAP} from '@constants/sizing';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import CandidateNotices from './CandidateNotices';
 import CandidateOption from './CandidateOption';
 import {listCandidates} from './candidates';
 import ComparisonCard from './ComparisonCard';
+import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
 import MatchingStep from './MatchingStep';
 import {useReferencePhoto} from './useReferencePhoto';
@@ -28,7 +27,6 @@ const CandidateStep = ({
   onConfirm,
 }) => {
   const {t} = useTranslation();
-  const isTablet = useIsTablet();
   const candidates = useLocalQuery(listCandidates, matches);
   const {canSaveTo, savePhotoTo} = useReferencePhoto(photoUri);
   const [selectedId, setSelectedId] = useState(null);
@@ -72,50 +70,41 @@ const CandidateStep = ({
           />
         </>
       }>
-      <ScrollContent isWide={isTablet}>
-        <View style={[styles.stack, isTablet && styles.columns]}>
-          <View style={isTablet && styles.photoColumn}>
-            <ComparisonCard photoUri={photoUri} asset={selected.asset} />
+      <ComparisonContent
+        photoCard={
+          <ComparisonCard photoUri={photoUri} asset={selected.asset} />
+        }>
+        <CandidateNotices candidates={candidates} selected={selected} />
+        {!isManualChoice && (
+          <View
+            role="radiogroup"
+            aria-label={t('identify.candidates')}
+            style={styles.options}>
+            {candidates.map(candidate => (
+              <CandidateOption
+                key={candidate.asset.id}
+                candidate={candidate}
+                isSelected={candidate === selected}
+                onSelect={setSelectedId}
+              />
+            ))}
           </View>
-          <View style={[styles.stack, isTablet && styles.optionColumn]}>
-            <CandidateNotices candidates={candidates} selected={selected} />
-            {!isManualChoice && (
-              <View
-                role="radiogroup"
-                aria-label={t('identify.candidates')}
-                style={styles.stack}>
-                {candidates.map(candidate => (
-                  <CandidateOption
-                    key={candidate.asset.id}
-                    candidate={candidate}
-                    isSelected={candidate === selected}
-                    onSelect={setSelectedId}
-                  />
-                ))}
-              </View>
-            )}
-            {canSaveTo(selected.asset) && (
-              <SectionCard>
-                <SwitchRow
-                  label={t('identify.saveReference')}
-                  hint={t('identify.saveReferenceHint')}
-                  value={shouldSavePhoto}
-                  onChange={setShouldSavePhoto}
-                />
-              </SectionCard>
-            )}
-          </View>
-        </View>
-      </ScrollContent>
+        )}
+        {canSaveTo(selected.asset) && (
+          <SectionCard>
+            <SwitchRow
+              label={t('identify.saveReference')}
+              hint={t('identify.saveReferenceHint')}
+              value={shouldSavePhoto}
+              onChange={setShouldSavePhoto}
+            />
+          </SectionCard>
+        )}
+      </ComparisonContent>
     </IdentifyLayout>
   );
 };
 
 export default CandidateStep;
 
-const styles = StyleSheet.create({
-  stack: {gap: GAP},
-  columns: {flexDirection: 'row'},
-  photoColumn: {flex: 4},
-  optionColumn: {flex: 3},
-});
+const styles = StyleSheet.create({options: {gap: GAP}});

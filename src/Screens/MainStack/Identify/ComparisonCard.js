@@ -1,42 +1,34 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
-import Touchable from '@components/Buttons/Touchable';
 import Card from '@components/Cards/Card';
-import PhotoViewer from '@components/Media/PhotoViewer';
-import StoredImage from '@components/Media/StoredImage';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
+import ReferencePhoto from '@screens/MainStack/Assets/ReferencePhoto';
+import {describeCheckWarning} from '@utils/describeAssetState';
 import {joinDetails} from '@utils/text';
 import PhotoPair from './PhotoPair';
 
-/** The captured photo beside the asset's first reference photo, which opens all of them. */
+/** The captured photo beside the asset's first reference photo, above the asset's status. */
 const ComparisonCard = ({photoUri, asset}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
-  const [viewedIndex, setViewedIndex] = useState(null);
   const {name, assetTag, serial, status, photoKeys} = asset;
-  const hasPhotos = photoKeys.length > 0;
+  const checkWarning = describeCheckWarning(asset);
 
   return (
     <Card isDanger={status === 'out_of_service'}>
       <PhotoPair
         photoUri={photoUri}
-        caption={t(hasPhotos ? 'identify.onRecord' : 'identify.noPhoto')}>
-        <Touchable
-          aria-label={t('identify.viewReferences')}
-          disabled={!hasPhotos}
+        caption={t(
+          photoKeys.length > 0 ? 'identify.onRecord' : 'identify.noPhoto',
+        )}>
+        <ReferencePhoto
+          photoKeys={photoKeys}
+          label={t('identify.viewReferences')}
           style={styles.reference}
-          onPress={() => setViewedIndex(0)}>
-          <StoredImage
-            key={photoKeys[0]}
-            mediaKey={photoKeys[0]}
-            resolution="full"
-            style={styles.reference}
-          />
-        </Touchable>
+        />
       </PhotoPair>
       <View style={styles.summary}>
         <View style={styles.texts}>
@@ -45,16 +37,15 @@ const ComparisonCard = ({photoUri, asset}) => {
             {joinDetails(assetTag, serial && t('identify.serial', {serial}))}
           </AppText>
         </View>
-        <AssetStatusBadge status={status} />
+        <View style={styles.status}>
+          <AssetStatusBadge status={status} />
+          {checkWarning && (
+            <AppText variant="emphasis" color="danger">
+              {checkWarning}
+            </AppText>
+          )}
+        </View>
       </View>
-      {viewedIndex !== null && (
-        <PhotoViewer
-          mediaKeys={photoKeys}
-          index={viewedIndex}
-          onIndexChange={setViewedIndex}
-          onClose={() => setViewedIndex(null)}
-        />
-      )}
     </Card>
   );
 };
@@ -73,5 +64,6 @@ const buildStyles = ({colors}) =>
       borderTopWidth: 1,
       borderColor: colors.border,
     },
-    texts: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+    texts: {flexGrow: 1, flexShrink: 1},
+    status: {alignItems: 'flex-start', gap: 2},
   });

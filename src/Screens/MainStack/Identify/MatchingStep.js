@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
-import ScrollContent from '@components/Layout/ScrollContent';
 import Skeleton from '@components/States/Skeleton';
 import {useTheme} from '@providers/ThemeProvider';
+import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
 import PhotoPair from './PhotoPair';
 
@@ -21,14 +21,16 @@ const MatchingStep = ({photoUri, onSearch}) => {
           onPress={onSearch}
         />
       }>
-      <ScrollContent>
-        <Card>
-          <PhotoPair photoUri={photoUri} caption={t('identify.comparing')}>
-            <ActivityIndicator aria-hidden size="large" color={colors.link} />
-          </PhotoPair>
-        </Card>
+      <ComparisonContent
+        photoCard={
+          <Card>
+            <PhotoPair photoUri={photoUri} caption={t('identify.comparing')}>
+              <ActivityIndicator aria-hidden size="large" color={colors.link} />
+            </PhotoPair>
+          </Card>
+        }>
         <Skeleton rowCount={3} />
-      </ScrollContent>
+      </ComparisonContent>
     </IdentifyLayout>
   );
 };

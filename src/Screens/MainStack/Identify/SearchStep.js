@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import Banner from '@components/Banners/Banner';
-import {GUTTER, READABLE_WIDTH} from '@constants/sizing';
 import AssetSearchList from '@screens/MainStack/Assets/AssetSearchList';
 import IdentifyLayout from './IdentifyLayout';
 
@@ -14,30 +12,18 @@ const FALLBACK_ICONS = {
 
 const SearchStep = ({fallbackReason, headerAction, onSelect}) => {
   const {t} = useTranslation();
+  const notice = fallbackReason && (
+    <Banner
+      icon={FALLBACK_ICONS[fallbackReason]}
+      title={t(`identify.fallback.${fallbackReason}`)}
+      message={t('identify.fallbackHint')}
+    />
+  );
   return (
     <IdentifyLayout title={t('identify.search')} headerAction={headerAction}>
-      {fallbackReason && (
-        <View style={styles.notice}>
-          <Banner
-            icon={FALLBACK_ICONS[fallbackReason]}
-            title={t(`identify.fallback.${fallbackReason}`)}
-            message={t('identify.fallbackHint')}
-          />
-        </View>
-      )}
-      <AssetSearchList onSelect={onSelect} />
+      <AssetSearchList notice={notice} onSelect={onSelect} />
     </IdentifyLayout>
   );
 };
 
 export default SearchStep;
-
-const styles = StyleSheet.create({
-  notice: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    paddingHorizontal: GUTTER,
-    paddingTop: GUTTER,
-  },
-});

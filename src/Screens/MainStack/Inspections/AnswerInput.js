@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RESULT_STYLES} from '@components/Badges/ResultBadge';
 import ChoiceButtons from '@components/Forms/ChoiceButtons';
-import Chip from '@components/Lists/Chip';
 import PhotoField from '@components/Media/PhotoField';
 import AppText from '@components/Text/AppText';
 import {SIGNED_DECIMAL_INPUT} from '@components/TextInput/keyboards';
@@ -11,6 +10,7 @@ import {isItemFailed, NOT_APPLICABLE} from '@utils/inspectionRules';
 import {isAmbiguousDecimal, parseDecimal} from '@utils/numbers';
 import {describeRange} from './describeItem';
 import {parseTextAnswer} from './inspectionDraft';
+import NotApplicableToggle from './NotApplicableToggle';
 
 const PassFailInput = ({item, answer, isMissing, onChange}) => {
   const {t} = useTranslation();
@@ -33,22 +33,25 @@ const PassFailInput = ({item, answer, isMissing, onChange}) => {
 const NumberInput = ({item, answer, isMissing, onChange}) => {
   const {t} = useTranslation();
   const range = describeRange(item);
-  const [error] = [
-    isAmbiguousDecimal(answer.text) &&
-      t('checklistItem.ambiguousNumber', {
+  const getError = () => {
+    if (isAmbiguousDecimal(answer.text)) {
+      return t('checklistItem.ambiguousNumber', {
         whole: answer.text.replace(',', ''),
         decimal: answer.text.replace(',', '.'),
-      }),
-    isMissing && t('checklistItem.numberRequired'),
-    isItemFailed(item, answer.value) && t('checklistItem.outOfRange', {range}),
-  ].filter(Boolean);
+      });
+    }
+    if (isItemFailed(item, answer.value)) {
+      return t('checklistItem.outOfRange', {range});
+    }
+    return isMissing && t('checklistItem.numberRequired');
+  };
   return (
     <TextField
       {...SIGNED_DECIMAL_INPUT}
       aria-label={item.label}
       suffix={item.unit}
       hint={range}
-      error={error}
+      error={getError()}
       value={answer.text}
       onChangeText={text =>
         onChange({
@@ -110,11 +113,8 @@ const AnswerInput = props => {
           <Input {...props} />
         )}
       </View>
-      <Chip
-        role="checkbox"
-        aria-checked={isNotApplicable}
-        isSelected={isNotApplicable}
-        label={t('checklistItem.na')}
+      <NotApplicableToggle
+        isChecked={isNotApplicable}
         onPress={() =>
           onChange({text: '', value: isNotApplicable ? null : NOT_APPLICABLE})
         }

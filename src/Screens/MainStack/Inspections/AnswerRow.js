@@ -11,6 +11,7 @@ import {
 } from '@utils/inspectionRules';
 import {joinDetails} from '@utils/text';
 import {describeRange, formatMeasurement} from './describeItem';
+import ItemHeading from './ItemHeading';
 
 const getItemResult = (item, value) => {
   if (isItemAssessed(item, value)) {
@@ -32,15 +33,10 @@ const AnswerRow = ({item, number, answer: {value, note, photoKeys}}) => {
 
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
-        <View style={styles.texts}>
-          <AppText variant="label">{`${number}. ${item.label}`}</AppText>
-          {itemRules !== '' && (
-            <AppText variant="secondary">{itemRules}</AppText>
-          )}
-        </View>
-        {result && <ResultBadge result={result} />}
-      </View>
+      <ItemHeading badge={result && <ResultBadge result={result} />}>
+        <AppText variant="label">{`${number}. ${item.label}`}</AppText>
+        {itemRules !== '' && <AppText variant="secondary">{itemRules}</AppText>}
+      </ItemHeading>
       {hasTypedValue && (
         <AppText>{formatMeasurement(value, item.unit)}</AppText>
       )}
@@ -52,8 +48,4 @@ const AnswerRow = ({item, number, answer: {value, note, photoKeys}}) => {
 
 export default AnswerRow;
 
-const styles = StyleSheet.create({
-  row: {gap: 6, paddingVertical: GAP},
-  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: GAP},
-  texts: {flex: 1},
-});
+const styles = StyleSheet.create({row: {gap: 6, paddingVertical: GAP}});

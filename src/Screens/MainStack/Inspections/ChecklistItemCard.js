@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import CriticalBadge from '@components/Badges/CriticalBadge';
 import Card from '@components/Cards/Card';
 import PhotoField from '@components/Media/PhotoField';
@@ -9,6 +8,7 @@ import TextField from '@components/TextInput/TextField';
 import {isItemFailed} from '@utils/inspectionRules';
 import AnswerInput from './AnswerInput';
 import {isNoteRequired, listMissingFields} from './inspectionDraft';
+import ItemHeading from './ItemHeading';
 
 /** `onAnswer(itemId, changes)` must be stable, so that an answer re-renders only its own card. */
 const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
@@ -22,12 +22,9 @@ const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
       role="group"
       aria-label={t('checklistItem.number', {number})}
       isDanger={isFailed}>
-      <View style={styles.heading}>
-        <AppText
-          variant="cardTitle"
-          style={styles.label}>{`${number}. ${item.label}`}</AppText>
-        {item.critical && <CriticalBadge />}
-      </View>
+      <ItemHeading badge={item.critical && <CriticalBadge />}>
+        <AppText variant="cardTitle">{`${number}. ${item.label}`}</AppText>
+      </ItemHeading>
       <AnswerInput
         item={item}
         answer={answer}
@@ -68,8 +65,3 @@ const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
 };
 
 export default memo(ChecklistItemCard);
-
-const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
-  label: {flex: 1},
-});

@@ -8,6 +8,7 @@ import {useScrollProps} from '@components/Layout/useScrollProps';
 import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
 import ChecklistItemCard from './ChecklistItemCard';
+import ChecklistNotices from './ChecklistNotices';
 import {
   applyAnswerChanges,
   getDraftProgress,
@@ -22,7 +23,7 @@ const ChecklistStep = ({
   draft,
   updateDraft,
   siteCheck,
-  notice,
+  isResumed,
   onContinue,
 }) => {
   const {t} = useTranslation();
@@ -69,6 +70,7 @@ const ChecklistStep = ({
           leading="close"
           title={asset.name}
           subtitle={joinDetails(
+            asset.assetTag,
             draft.checklist.name,
             t('runInspection.progress', {answeredCount, itemCount}),
           )}
@@ -96,7 +98,12 @@ const ChecklistStep = ({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            {notice}
+            <ChecklistNotices
+              asset={asset}
+              isResumed={isResumed}
+              startedAt={draft.startedAt}
+              timeZone={site.timeZone}
+            />
             <SiteCheckCard
               site={site}
               siteCheck={siteCheck}

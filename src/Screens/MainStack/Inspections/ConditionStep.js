@@ -4,10 +4,11 @@ import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
+import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {joinDetails} from '@utils/text';
 
 const ConditionStep = ({
   asset,
@@ -18,7 +19,7 @@ const ConditionStep = ({
   onSubmit,
 }) => {
   const {t} = useTranslation();
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const [submitCheck, isSubmitting] = useAsyncAction(onSubmit);
   const isScored = condition.score !== null;
 
@@ -27,7 +28,10 @@ const ConditionStep = ({
       header={
         <ScreenHeader
           title={asset.name}
-          subtitle={t('runInspection.conditionStep')}
+          subtitle={joinDetails(
+            asset.assetTag,
+            t('runInspection.conditionStep'),
+          )}
           progress={1}
           onLeadingPress={onBack}
         />
@@ -36,23 +40,26 @@ const ConditionStep = ({
         <ActionButton
           label={t('runInspection.submit')}
           isLoading={isSubmitting}
-          onPress={isScored ? submitCheck : () => setHasAttempted(true)}
+          onPress={
+            isScored ? submitCheck : () => setSubmitCount(submitCount + 1)
+          }
         />
       }>
-      <ScrollContent>
+      <FormScrollContent submitCount={submitCount}>
         {hasFailed && (
           <Banner
             tone="danger"
             message={t('runInspection.willFail', {name: asset.name})}
           />
         )}
-        {hasAttempted && !isScored && (
-          <Banner tone="danger" message={t('condition.scoreRequired')} />
-        )}
         <Card>
           <ConditionField
             assetId={asset.id}
             value={condition}
+            errors={{
+              score:
+                submitCount > 0 && !isScored && t('condition.scoreRequired'),
+            }}
             onChange={changes =>
               updateDraft(draft => ({
                 condition: {...draft.condition, ...changes},
@@ -60,7 +67,7 @@ const ConditionStep = ({
             }
           />
         </Card>
-      </ScrollContent>
+      </FormScrollContent>
     </ScreenLayout>
   );
 };

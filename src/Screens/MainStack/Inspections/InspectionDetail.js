@@ -1,32 +1,26 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AnnotationsCard from '@components/Annotations/AnnotationsCard';
-import Banner from '@components/Banners/Banner';
 import RecordNotices from '@components/Banners/RecordNotices';
 import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import SectionCard from '@components/Cards/SectionCard';
-import TextRow from '@components/Cards/TextRow';
-import {describeCondition} from '@components/Condition/conditionScores';
-import FormSection from '@components/Forms/FormSection';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import PhotoGrid from '@components/Media/PhotoGrid';
 import PendingScreen from '@components/States/PendingScreen';
-import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import AnswerRow from './AnswerRow';
+import ConditionRecordCard from './ConditionRecordCard';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import MarkReviewedButton from './MarkReviewedButton';
+import OpenedIssueBanner from './OpenedIssueBanner';
 import OutcomeBadge from './OutcomeBadge';
 import {useInspection} from './useInspection';
 
 const InspectionDetail = ({id}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
   const usersById = useLookup('user').byId;
   const {details, error, refetch} = useInspection(id);
@@ -41,17 +35,6 @@ const InspectionDetail = ({id}) => {
   }
 
   const {inspection, checklist, answeredItems} = details;
-  const {aiScore, notes} = inspection.aiCondition;
-  const issueAction = {
-    label: t('inspectionDetail.viewIssue'),
-    onPress: () =>
-      navigation.navigate(
-        ROUTES.ISSUE_DETAIL,
-        {id: inspection.issueId},
-        {pop: true},
-      ),
-  };
-
   return (
     <ScreenLayout
       header={
@@ -70,12 +53,7 @@ const InspectionDetail = ({id}) => {
       <ScrollContent>
         <RecordNotices record={inspection} />
         {inspection.issueId && (
-          <Banner
-            tone="danger"
-            icon="cancel"
-            message={t('inspectionDetail.openedIssue')}
-            action={issueAction}
-          />
+          <OpenedIssueBanner issueId={inspection.issueId} />
         )}
         <LinkedAssetCard assetId={inspection.assetId} />
         <InspectionSummaryCard
@@ -95,15 +73,6 @@ const InspectionDetail = ({id}) => {
               value={usersById[inspection.reviewedBy]?.name}
             />
           )}
-          <DetailRow
-            label={t('condition.aiSuggestion')}
-            value={
-              aiScore
-                ? describeCondition(aiScore)
-                : t('condition.aiUnavailable')
-            }
-          />
-          {Boolean(aiScore && notes) && <TextRow text={notes} />}
         </InspectionSummaryCard>
         <SectionCard title={t('inspectionDetail.answers')}>
           {answeredItems.map(({item, answer}, index) => (
@@ -115,11 +84,7 @@ const InspectionDetail = ({id}) => {
             />
           ))}
         </SectionCard>
-        {inspection.photoKeys.length > 0 && (
-          <FormSection title={t('inspectionDetail.conditionPhotos')}>
-            <PhotoGrid mediaKeys={inspection.photoKeys} />
-          </FormSection>
-        )}
+        <ConditionRecordCard inspection={inspection} />
         <AnnotationsCard
           subjectField="inspectionId"
           subjectId={id}

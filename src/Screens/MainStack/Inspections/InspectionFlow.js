@@ -6,7 +6,6 @@ import MenuSheet from '@components/BottomSheets/MenuSheet';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
-import {formatDay, formatTime} from '@utils/dates';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {computeResult} from '@utils/inspectionRules';
@@ -61,10 +60,6 @@ const InspectionFlow = ({
   }
 
   const hasFailed = computeResult(listAnsweredItems(draft)) === 'fail';
-  const startTime = {
-    day: formatDay(draft.startedAt, site.timeZone),
-    time: formatTime(draft.startedAt, site.timeZone),
-  };
 
   const submitCheck = async () => {
     const entry = await addScheduleOverlays(
@@ -94,14 +89,7 @@ const InspectionFlow = ({
           draft={draft}
           updateDraft={updateDraft}
           siteCheck={siteCheck}
-          notice={
-            isResumed && (
-              <Banner
-                icon="history"
-                message={t('runInspection.resumed', startTime)}
-              />
-            )
-          }
+          isResumed={isResumed}
           onContinue={() => setIsConditionStep(true)}
         />
       )}

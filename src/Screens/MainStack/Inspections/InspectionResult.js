@@ -1,19 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import ResultBadge from '@components/Badges/ResultBadge';
-import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
-import ListRow from '@components/Cards/ListRow';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import Thumbnail from '@components/Media/Thumbnail';
 import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
-import {isInspectionBlocking, isItemFailed} from '@utils/inspectionRules';
+import {isInspectionBlocking} from '@utils/inspectionRules';
 import {describeOutcome} from './describeOutcome';
+import {listFailedItems} from './inspectionDraft';
 import InspectionSummaryCard from './InspectionSummaryCard';
+import MinorFailuresBanner from './MinorFailuresBanner';
 import {useInspection} from './useInspection';
 
 const OutcomeCard = ({details}) => {
@@ -30,18 +28,7 @@ const InspectionResult = ({route, navigation}) => {
   }
 
   const {inspection, asset, answeredItems} = details;
-  const failures = answeredItems.filter(({item, answer}) =>
-    isItemFailed(item, answer.value),
-  );
-
-  const reportFailures = () =>
-    navigation.navigate(ROUTES.REPORT_ISSUE, {
-      assetId: inspection.assetId,
-      description: failures
-        .map(({item, answer}) => `${answer.note} (${item.label})`)
-        .join('\n'),
-      photoKeys: failures.flatMap(({answer}) => answer.photoKeys),
-    });
+  const failedItems = listFailedItems(answeredItems);
 
   return (
     <ScreenLayout
@@ -67,30 +54,13 @@ const InspectionResult = ({route, navigation}) => {
       }>
       <ScrollContent>
         <OutcomeCard details={details} />
-        {failures.length > 0 && !isInspectionBlocking(inspection) && (
-          <Banner
-            tone="warning"
-            message={t('inspectionResult.minorFailures', {
-              count: failures.length,
-            })}
-            action={{
-              label: t('assetDetail.reportIssue'),
-              onPress: reportFailures,
-            }}
+        {failedItems.length > 0 && !isInspectionBlocking(inspection) && (
+          <MinorFailuresBanner
+            inspection={inspection}
+            failedItems={failedItems}
           />
         )}
-        <InspectionSummaryCard
-          details={details}
-          leadingRows={failures.map(({item, answer}) => (
-            <ListRow
-              key={item.id}
-              leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
-              title={item.label}
-              subtitle={answer.note}
-              badge={<ResultBadge result="fail" />}
-            />
-          ))}
-        />
+        <InspectionSummaryCard details={details} />
       </ScrollContent>
     </ScreenLayout>
   );

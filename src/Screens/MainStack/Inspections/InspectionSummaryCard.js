@@ -1,13 +1,17 @@
 import {useTranslation} from 'react-i18next';
+import ResultBadge from '@components/Badges/ResultBadge';
 import DetailRow from '@components/Cards/DetailRow';
+import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
+import Thumbnail from '@components/Media/Thumbnail';
 import {formatDateTime} from '@utils/dates';
 import {
   isItemAssessed,
   isItemFailed,
   NOT_APPLICABLE,
 } from '@utils/inspectionRules';
+import {listFailedItems} from './inspectionDraft';
 
 const countOutcomes = answeredItems => {
   const countItems = predicate =>
@@ -36,6 +40,15 @@ const InspectionSummaryCard = ({
   return (
     <SectionCard>
       {leadingRows}
+      {listFailedItems(answeredItems).map(({item, answer}) => (
+        <ListRow
+          key={item.id}
+          leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
+          title={item.label}
+          subtitle={answer.note}
+          badge={<ResultBadge result="fail" />}
+        />
+      ))}
       {itemSummary !== '' && (
         <DetailRow label={t('inspectionSummary.items')} value={itemSummary} />
       )}

@@ -51,6 +51,9 @@ export const applyAnswerChanges = (answersByItemId, itemId, changes) => ({
   [itemId]: {...EMPTY_ANSWER, ...answersByItemId[itemId], ...changes},
 });
 
+export const listFailedItems = answeredItems =>
+  answeredItems.filter(({item, answer}) => isItemFailed(item, answer.value));
+
 /** Returns the first answered item that fails the whole inspection, if there is one. */
 export const findBlockingItem = answeredItems =>
   answeredItems.find(({item, answer}) => failsInspection(item, answer.value));

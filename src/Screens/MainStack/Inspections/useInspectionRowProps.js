@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
 
-/** Returns a function that gives the `title`, `subtitle` and `onPress` of an inspection of `asset`. */
+/** Returns a function that gives the `leading`, `title`, `subtitle` and `onPress` of an inspection of `asset`. */
 export const useInspectionRowProps = asset => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -22,7 +23,18 @@ export const useInspectionRowProps = asset => {
     userId = currentUser.id,
     submittedAt,
     locationVerified,
+    answers = [],
+    photoKeys = [],
   }) => ({
+    leading: (
+      <Thumbnail
+        mediaKey={
+          answers.flatMap(answer => answer.photoKeys)[0] ??
+          photoKeys[0] ??
+          asset.photoKeys[0]
+        }
+      />
+    ),
     title: templateName ?? templatesById[templateId]?.name,
     subtitle: joinDetails(
       formatDateTime(submittedAt, site?.timeZone),

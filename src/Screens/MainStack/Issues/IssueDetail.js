@@ -13,6 +13,7 @@ import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
 import {useSheet} from '@utils/Hooks/useSheet';
+import {joinDetails} from '@utils/text';
 import IssueActions from './IssueActions';
 import IssueBanner, {isRecheckOffered} from './IssueBanner';
 import IssueEvidenceCard from './IssueEvidenceCard';
@@ -61,7 +62,10 @@ const IssueDetail = ({id}) => {
   return (
     <ScreenLayout
       header={
-        <ScreenHeader title={t('issueDetail.title')} subtitle={site?.name} />
+        <ScreenHeader
+          title={t('issueDetail.title')}
+          subtitle={joinDetails(asset?.name, site?.name)}
+        />
       }
       footer={renderFooter()}>
       <ScrollContent>

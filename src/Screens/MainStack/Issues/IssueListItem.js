@@ -2,7 +2,7 @@ import {memo} from 'react';
 import RecordCard from '@components/Cards/RecordCard';
 import Thumbnail from '@components/Media/Thumbnail';
 import {useLookup} from '@providers/LookupProvider';
-import {formatTimeOrDay} from '@utils/dates';
+import {formatDateTime} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
 import IssueBadges from './IssueBadges';
@@ -20,12 +20,14 @@ const IssueListItem = ({issue, showsAsset = true, isSelected, onSelect}) => {
           size={72}
         />
       }
-      title={issue.description}
+      title={showsAsset ? asset?.name : issue.description}
       subtitle={
-        showsAsset ? joinDetails(asset?.assetTag, asset?.name) : reporter?.name
+        showsAsset
+          ? joinDetails(asset?.assetTag, issue.description)
+          : reporter?.name
       }
       badges={<IssueBadges issue={issue} />}
-      note={formatTimeOrDay(issue.reportedAt, site?.timeZone)}
+      note={formatDateTime(issue.reportedAt, site?.timeZone)}
       isSelected={isSelected}
       onPress={() => onSelect(issue.id)}
     />

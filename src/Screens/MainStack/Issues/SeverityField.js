@@ -1,27 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {SEVERITY_STYLES} from '@components/Badges/SeverityBadge';
 import Banner from '@components/Banners/Banner';
-import FieldFrame from '@components/Forms/FieldFrame';
-import OptionRow from '@components/Forms/OptionRow';
+import RadioListField from '@components/Forms/RadioListField';
 import IconCircle from '@components/Icons/IconCircle';
 
-const SeverityField = ({value, onChange, ...frameProps}) => {
+const SeverityField = ({value, ...fieldProps}) => {
   const {t} = useTranslation();
+  const options = Object.entries(SEVERITY_STYLES).map(
+    ([severity, iconProps]) => ({
+      value: severity,
+      label: t(`severity.${severity}`),
+      hint: t(`reportIssue.severityHints.${severity}`),
+      leading: <IconCircle {...iconProps} />,
+    }),
+  );
   return (
-    <FieldFrame {...frameProps}>
-      <View role="radiogroup" aria-label={frameProps.label}>
-        {Object.entries(SEVERITY_STYLES).map(([severity, iconProps]) => (
-          <OptionRow
-            key={severity}
-            leading={<IconCircle {...iconProps} />}
-            title={t(`severity.${severity}`)}
-            subtitle={t(`reportIssue.severityHints.${severity}`)}
-            isSelected={severity === value}
-            onPress={() => onChange(severity)}
-          />
-        ))}
-      </View>
+    <>
+      <RadioListField {...fieldProps} options={options} value={value} />
       {value === 'critical' && (
         <Banner
           tone="danger"
@@ -29,7 +24,7 @@ const SeverityField = ({value, onChange, ...frameProps}) => {
           message={t('reportIssue.criticalWarning')}
         />
       )}
-    </FieldFrame>
+    </>
   );
 };
 

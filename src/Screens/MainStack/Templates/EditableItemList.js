@@ -5,22 +5,20 @@ import {
   Animated,
   FlatList,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import {useScrollProps} from '@components/Layout/useScrollProps';
-import EmptyState from '@components/States/EmptyState';
+import {useFontScale} from '@components/Text/useFontScale';
 import {GAP, GUTTER, READABLE_WIDTH, TOUCH_TARGET} from '@constants/sizing';
-import {clampNumber} from '@utils/numbers';
 import {getShownIndex} from './dragGeometry';
 import EditableItemRow, {ROW_GAP} from './EditableItemRow';
+import NoTemplateItems from './NoTemplateItems';
 import {MAX_ITEM_COUNT, moveItem} from './templateDraft';
 import {buildItemForm} from './templateItem';
 import {useDragReorder} from './useDragReorder';
 
 // Two move buttons and the card's border.
 const CARD_HEIGHT = 2 * TOUCH_TARGET + 2;
-const MAX_FONT_SCALE = 2;
 
 /** Scrolls to the end of the list when `rowCount` grows. */
 const useScrollToAddedRow = (listRef, rowCount) => {
@@ -35,14 +33,12 @@ const useScrollToAddedRow = (listRef, rowCount) => {
 
 const EditableItemList = ({items, header, updateDraft}) => {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const {contentContainerStyle, ...scrollProps} = useScrollProps({});
   const listRef = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const firstRowTop = GUTTER + headerHeight;
-  const rowHeight =
-    Math.round(CARD_HEIGHT * clampNumber(fontScale, 1, MAX_FONT_SCALE)) +
-    ROW_GAP;
+  const rowHeight = Math.round(CARD_HEIGHT * fontScale) + ROW_GAP;
 
   const editItem = useCallback(
     item => updateDraft(() => ({itemForm: buildItemForm(item)})),
@@ -93,13 +89,7 @@ const EditableItemList = ({items, header, updateDraft}) => {
             {header}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="playlist-plus"
-            title={t('templateEditor.noItems')}
-            message={t('templateEditor.noItemsHint')}
-          />
-        }
+        ListEmptyComponent={<NoTemplateItems />}
         renderItem={({item, index}) => (
           <EditableItemRow
             {...rowProps}

@@ -3,17 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import ChoiceButtons from '@components/Forms/ChoiceButtons';
 import FieldFrame from '@components/Forms/FieldFrame';
 import SwitchRow from '@components/Forms/SwitchRow';
+import {useFontScale} from '@components/Text/useFontScale';
 import {SIGNED_DECIMAL_INPUT} from '@components/TextInput/keyboards';
 import TextField from '@components/TextInput/TextField';
-import {GAP} from '@constants/sizing';
 import {
   ITEM_TYPE_ICONS,
   MAX_LABEL_LENGTH,
   MAX_UNIT_LENGTH,
 } from './templateItem';
 
+const MIN_RANGE_FIELD_WIDTH = 80;
+
 const ItemFields = ({form, errors, onChange}) => {
   const {t} = useTranslation();
+  const rangeFieldStyle = [
+    styles.rangeField,
+    {flexBasis: MIN_RANGE_FIELD_WIDTH * useFontScale()},
+  ];
   const getTextProps = name => ({
     label: t(`templateItem.${name}`),
     value: form[name],
@@ -42,6 +48,30 @@ const ItemFields = ({form, errors, onChange}) => {
         value={form.type}
         onChange={type => onChange({type})}
       />
+      {form.type === 'number' && (
+        <FieldFrame hint={t('templateItem.rangeHint')}>
+          <View style={styles.range}>
+            <TextField
+              {...getTextProps('min')}
+              {...SIGNED_DECIMAL_INPUT}
+              style={rangeFieldStyle}
+            />
+            <TextField
+              {...getTextProps('max')}
+              {...SIGNED_DECIMAL_INPUT}
+              style={rangeFieldStyle}
+            />
+            <TextField
+              {...getTextProps('unit')}
+              autoCapitalize="none"
+              autoCorrect={false}
+              maxLength={MAX_UNIT_LENGTH}
+              placeholder={t('templateItem.unitExample')}
+              style={rangeFieldStyle}
+            />
+          </View>
+        </FieldFrame>
+      )}
       <SwitchRow
         label={t('severity.critical')}
         hint={t(
@@ -52,31 +82,6 @@ const ItemFields = ({form, errors, onChange}) => {
         value={form.critical}
         onChange={critical => onChange({critical})}
       />
-      {form.type === 'number' && (
-        <>
-          <FieldFrame hint={t('templateItem.rangeHint')}>
-            <View style={styles.limits}>
-              <TextField
-                {...getTextProps('min')}
-                {...SIGNED_DECIMAL_INPUT}
-                style={styles.limit}
-              />
-              <TextField
-                {...getTextProps('max')}
-                {...SIGNED_DECIMAL_INPUT}
-                style={styles.limit}
-              />
-            </View>
-          </FieldFrame>
-          <TextField
-            {...getTextProps('unit')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={MAX_UNIT_LENGTH}
-            hint={t('templateItem.unitHint')}
-          />
-        </>
-      )}
     </>
   );
 };
@@ -84,6 +89,6 @@ const ItemFields = ({form, errors, onChange}) => {
 export default ItemFields;
 
 const styles = StyleSheet.create({
-  limits: {flexDirection: 'row', gap: GAP},
-  limit: {flex: 1},
+  range: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  rangeField: {flexGrow: 1},
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import SectionCard from '@components/Cards/SectionCard';
-import TextRow from '@components/Cards/TextRow';
+import FormSection from '@components/Forms/FormSection';
 import PagedList from '@components/Lists/PagedList';
+import AppText from '@components/Text/AppText';
 import {useLookup} from '@providers/LookupProvider';
 import {listTemplateVersions} from '@sync/queries/templates';
 import {formatDateTime} from '@utils/dates';
@@ -14,24 +14,23 @@ const VersionCard = ({templateVersion, isCurrent}) => {
   const {version, authorId, createdAt, items, previous} = templateVersion;
   const author = useLookup('user').byId[authorId];
   return (
-    <SectionCard
-      title={t('templates.version', {version})}
-      caption={isCurrent && t('templateChanges.current')}>
-      <TextRow
-        text={joinDetails(
-          authorId ? author?.name : t('templateChanges.starter'),
-          formatDateTime(createdAt),
-        )}
-      />
+    <FormSection
+      title={joinDetails(
+        t('templates.version', {version}),
+        isCurrent && t('templateChanges.current'),
+      )}
+      hint={joinDetails(
+        authorId ? author?.name : t('templateChanges.starter'),
+        formatDateTime(createdAt),
+      )}>
       {previous ? (
         <ChangeList previous={previous} current={templateVersion} />
       ) : (
-        <TextRow
-          variant="label"
-          text={t('templateChanges.created', {count: items.length})}
-        />
+        <AppText variant="label">
+          {t('templateChanges.created', {count: items.length})}
+        </AppText>
       )}
-    </SectionCard>
+    </FormSection>
   );
 };
 

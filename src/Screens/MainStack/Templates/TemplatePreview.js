@@ -8,6 +8,7 @@ import {
   applyAnswerChanges,
   EMPTY_ANSWER,
 } from '@screens/MainStack/Inspections/inspectionDraft';
+import NoTemplateItems from './NoTemplateItems';
 
 const TemplatePreview = ({template: {items}}) => {
   const {t} = useTranslation();
@@ -27,6 +28,7 @@ const TemplatePreview = ({template: {items}}) => {
       ListHeaderComponent={
         <Banner icon="eye-outline" message={t('templateDetail.previewHint')} />
       }
+      ListEmptyComponent={<NoTemplateItems />}
       renderItem={({item, index}) => (
         <ChecklistItemCard
           item={item}

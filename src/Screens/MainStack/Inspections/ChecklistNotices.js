@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {formatDay, formatTime} from '@utils/dates';
+
+/** Says that the asset is out of service, and when a resumed check was started. */
+const ChecklistNotices = ({asset, isResumed, startedAt, timeZone}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      {asset.status === 'out_of_service' && (
+        <Banner
+          tone="danger"
+          icon="cancel"
+          title={t('assetBanner.doNotUse')}
+          message={t('runInspection.outOfService', {assetTag: asset.assetTag})}
+        />
+      )}
+      {isResumed && (
+        <Banner
+          icon="history"
+          message={t('runInspection.resumed', {
+            day: formatDay(startedAt, timeZone),
+            time: formatTime(startedAt, timeZone),
+          })}
+        />
+      )}
+    </>
+  );
+};
+
+export default ChecklistNotices;

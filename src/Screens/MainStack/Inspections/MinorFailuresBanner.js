@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {ROUTES} from '@constants/routeNames';
+import {listSubmittedRecords} from '@sync/queries/outbox';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+
+/** Offers a pre-filled report of `failedItems`, until this user has reported an issue after `inspection`. */
+const MinorFailuresBanner = ({
+  inspection: {assetId, submittedAt},
+  failedItems,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const ownIssues =
+    useLocalQuery(listSubmittedRecords, 'issue', 'assetId', assetId) ?? [];
+  const isReported = ownIssues.some(
+    ({reportedAt}) => Date.parse(reportedAt) >= Date.parse(submittedAt),
+  );
+
+  const openReportForm = () =>
+    navigation.navigate(ROUTES.REPORT_ISSUE, {
+      assetId,
+      description: failedItems
+        .map(({item, answer}) => `${answer.note} (${item.label})`)
+        .join('\n'),
+      photoKeys: failedItems.flatMap(({answer}) => answer.photoKeys),
+    });
+
+  return isReported ? (
+    <Banner tone="success" message={t('inspectionResult.reported')} />
+  ) : (
+    <Banner
+      tone="warning"
+      message={t('inspectionResult.minorFailures', {count: failedItems.length})}
+      action={{label: t('assetDetail.reportIssue'), onPress: openReportForm}}
+    />
+  );
+};
+
+export default MinorFailuresBanner;
