@@ -106,7 +106,7 @@ test('a Supervisor saves an unmatched photo as a reference', async ({
   await photographItem(page, 2);
   await getText(page, 'No match for your photo').waitFor();
   await chooseSearchResult(page);
-  await page.getByRole('switch', {name: 'Save as a reference photo'}).click();
+  await page.getByRole('switch', {name: 'Add to its photos on record'}).click();
 
   await pressButton(page, 'Confirm');
 

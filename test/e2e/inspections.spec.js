@@ -74,8 +74,8 @@ test('acceptance 4: a check 2 km from the site needs a reason and is unverified'
 
 for (const [controls, expectedReason] of [
   [{locationPermission: false}, 'Location permission denied'],
-  [{position: 'timeout'}, 'No position found in time'],
-  [{position: 'mocked'}, 'Device reported a simulated position'],
+  [{position: 'timeout'}, 'No location found in time'],
+  [{position: 'mocked'}, 'Device reported a simulated location'],
 ]) {
   test(`an unverified location is pre-filled with "${expectedReason}"`, async ({
     page,

@@ -27,7 +27,7 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
 
   const getStatus = () => {
     if (photoKeys.length === 0) {
-      return 'noPhoto';
+      return isDisconnected ? 'offline' : 'noPhoto';
     }
     if (aiScore !== null) {
       return 'suggested';

@@ -12,6 +12,7 @@ import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import AssetBanner from './AssetBanner';
 import AssetDetailsCard from './AssetDetailsCard';
 import AssetSummaryCard from './AssetSummaryCard';
+import UnsubmittedFaultBanner from './UnsubmittedFaultBanner';
 
 const AssetOverview = ({asset, openIssues, onSelectTab}) => {
   const {t} = useTranslation();
@@ -26,6 +27,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
 
   return (
     <ScrollContent isWide onRefresh={synchroniseNow}>
+      <UnsubmittedFaultBanner asset={asset} />
       <AssetBanner
         asset={asset}
         openIssues={openIssues}

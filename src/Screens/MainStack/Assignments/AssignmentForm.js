@@ -94,6 +94,7 @@ const AssignmentForm = ({route}) => {
   return (
     <FormScreen
       title={t('routes.AssignmentForm')}
+      subtitle={t('assignmentForm.subtitle')}
       submitLabel={t('assignmentForm.submit')}
       schema={ASSIGNMENT_SCHEMA}
       initialValues={{

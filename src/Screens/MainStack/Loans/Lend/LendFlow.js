@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {describeUnavailability, isUnserviceable} from '../loanRules';
@@ -46,7 +47,16 @@ const LendFlow = ({handover, onFinished}) => {
   };
 
   const warnings = (
-    <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />
+    <>
+      {items.map(({asset}) => (
+        <UnsubmittedFaultBanner key={asset.id} asset={asset} />
+      ))}
+      <AssetWarnings
+        items={items}
+        timeZone={timeZone}
+        onRemove={removeAssets}
+      />
+    </>
   );
 
   return (
