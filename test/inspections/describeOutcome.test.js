@@ -35,7 +35,7 @@ test('an unsent failure on a deleted asset states its cause', () => {
   });
 
   expect(message).toBe(
-    'This equipment has a reading out of range. Tag it and tell your supervisor: others cannot see this until it has been sent.',
+    'This equipment has a reading out of range. Put a warning sign on it and tell your supervisor: others cannot see this until it has been sent.',
   );
 });
 
