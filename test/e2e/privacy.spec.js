@@ -42,6 +42,26 @@ test('an Admin erases a user who requested deletion', async ({
   await expect(otherPage.getByLabel('Password', {exact: true})).toBeVisible();
 });
 
+test('a refusal is in view in a sheet that scrolls', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  const {id} = await staff.sendRequest('POST /data-requests', {});
+  await admin.sendRequest('POST /data-requests', {
+    userId: staff.id,
+    kind: 'access',
+  });
+  await page.setViewportSize({width: 320, height: 568});
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://data-requests/${id}`);
+  await pressButton(page, 'Erase');
+
+  await pressButton(page, 'Erase for good');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+});
+
 test('a user reads why their request was declined', async ({
   page,
   otherPage,

@@ -41,7 +41,7 @@ const scaleText = page =>
     };
 
     for (const element of document.querySelectorAll(
-      ':is([dir=auto], input, textarea):not([data-scaled])',
+      ':is([dir=auto], [dir=auto] > span, input, textarea):not([data-scaled])',
     )) {
       const {fontSize, lineHeight} = window.getComputedStyle(element);
       const textScale = getTextScale(element);

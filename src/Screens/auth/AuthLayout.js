@@ -31,7 +31,10 @@ const AuthLayout = ({icon, title, message, children}) => {
                 style={styles.title}>
                 {title}
               </AppText>
-              <AppText color="secondaryText" align="center">
+              <AppText
+                color="secondaryText"
+                align="center"
+                style={styles.message}>
                 {message}
               </AppText>
             </View>
@@ -62,4 +65,5 @@ const styles = StyleSheet.create({
     paddingBottom: GAP,
   },
   title: {marginTop: GAP},
+  message: {alignSelf: 'stretch'},
 });

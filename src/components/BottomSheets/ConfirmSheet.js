@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import AppText from '@components/Text/AppText';
@@ -7,7 +8,7 @@ import {describeError} from '@utils/describeError';
 import Sheet from './Sheet';
 
 /**
- * Stays open and shows the error if `onConfirm` rejects.
+ * Stays open and shows the error above its buttons if `onConfirm` rejects.
  * @param [props.onConfirm] may be async; resolving to false keeps the sheet open
  * @param [props.onConfirmed] runs after the sheet has closed, for example to navigate
  */
@@ -60,6 +61,13 @@ const ConfirmSheet = ({
       onDismiss={handleDismiss}
       footer={
         <>
+          {error && (
+            <Banner
+              tone="danger"
+              message={describeError(error)}
+              style={styles.banner}
+            />
+          )}
           <ActionButton
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -75,9 +83,10 @@ const ConfirmSheet = ({
       }>
       {Boolean(message) && <AppText color="secondaryText">{message}</AppText>}
       {children}
-      {error && <Banner tone="danger" message={describeError(error)} />}
     </Sheet>
   );
 };
 
 export default ConfirmSheet;
+
+const styles = StyleSheet.create({banner: {width: '100%'}});

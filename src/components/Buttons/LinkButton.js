@@ -5,7 +5,7 @@ import Touchable from './Touchable';
 
 const LinkButton = ({label, color, style, ...touchableProps}) => (
   <Touchable style={[styles.button, style]} {...touchableProps}>
-    <AppText variant="link" color={color}>
+    <AppText variant="link" color={color} align="center">
       {label}
     </AppText>
   </Touchable>

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import Card from './Card';
 
 /** An item of a list screen: a picture, two lines of text, then badges with a short note. */
@@ -12,35 +13,38 @@ const RecordCard = ({
   isNoteUrgent = false,
   trailing,
   ...cardProps
-}) => (
-  <Card style={styles.card} {...cardProps}>
-    {leading}
-    <View style={styles.texts}>
-      <AppText variant="cardTitle" numberOfLines={2}>
-        {title}
-      </AppText>
-      {Boolean(subtitle) && (
-        <AppText variant="secondary" numberOfLines={2}>
-          {subtitle}
+}) => {
+  const maxLineCount = Math.round(2 * useFontScale());
+  return (
+    <Card style={styles.card} {...cardProps}>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="cardTitle" numberOfLines={maxLineCount}>
+          {title}
         </AppText>
-      )}
-      {Boolean(badges || note) && (
-        <View style={styles.badges}>
-          {badges}
-          {Boolean(note) && (
-            <AppText
-              variant={isNoteUrgent ? 'emphasis' : 'secondary'}
-              color={isNoteUrgent ? 'danger' : undefined}
-              style={styles.note}>
-              {note}
-            </AppText>
-          )}
-        </View>
-      )}
-    </View>
-    {trailing}
-  </Card>
-);
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </AppText>
+        )}
+        {Boolean(badges || note) && (
+          <View style={styles.badges}>
+            {badges}
+            {Boolean(note) && (
+              <AppText
+                variant={isNoteUrgent ? 'emphasis' : 'secondary'}
+                color={isNoteUrgent ? 'danger' : undefined}
+                style={styles.note}>
+                {note}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+      {trailing}
+    </Card>
+  );
+};
 
 export default RecordCard;
 

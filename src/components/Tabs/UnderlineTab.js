@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {TOUCH_TARGET} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
 import {formatCount} from '@utils/numbers';
 
+const TAB_PADDING = 4;
 const MAX_TAB_FONT_SCALE = 1.5;
 
 const UnderlineTab = ({
@@ -15,13 +17,18 @@ const UnderlineTab = ({
   ...touchableProps
 }) => {
   const styles = useStyles(buildStyles);
+  const paddingHorizontal = TAB_PADDING * useFontScale();
   const color = isSelected ? 'link' : 'secondaryText';
   return (
     <Touchable
       role="tab"
       aria-label={count ? `${label} (${count})` : label}
       aria-selected={isSelected}
-      style={[styles.tab, isSelected && styles.selectedTab]}
+      style={[
+        styles.tab,
+        {paddingHorizontal},
+        isSelected && styles.selectedTab,
+      ]}
       {...touchableProps}>
       <AppText
         variant={isSelected ? 'link' : 'label'}
@@ -58,7 +65,6 @@ const buildStyles = ({colors}) =>
       gap: 3,
       minWidth: TOUCH_TARGET,
       minHeight: TOUCH_TARGET,
-      paddingHorizontal: 4,
       borderBottomWidth: 2,
       borderColor: colors.border,
     },

@@ -32,6 +32,13 @@ const UnderlineTabs = ({tabs, value, onChange}) => {
     }
   }, [lastIndex, maxScrollOffset, selectedIndex]);
 
+  const storeViewportWidth = ({nativeEvent: {layout}}) => {
+    // A covered pane has no width.
+    if (layout.width > 0) {
+      setViewportWidth(layout.width);
+    }
+  };
+
   const renderChevron = side => (
     <View style={[styles.chevron, styles[side]]}>
       <Icon name={`chevron-${side}`} size={18} color="secondaryText" />
@@ -48,7 +55,7 @@ const UnderlineTabs = ({tabs, value, onChange}) => {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         contentContainerStyle={styles.tabs}
-        onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
+        onLayout={storeViewportWidth}
         onContentSizeChange={width => setContentWidth(width)}
         onScroll={({nativeEvent}) =>
           setScrollOffset(nativeEvent.contentOffset.x)
