@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from kitproof.accounts.models import User
@@ -53,13 +53,18 @@ def update_asset(*, actor: User, asset: Asset, **changes: Any) -> Asset:
 
 def get_schedule_changes(asset: Asset, changes: dict[str, Any]) -> dict[str, Any]:
     """A new interval moves a due date that the old interval set. A first check or re-check keeps its date."""
-    if asset.last_check_at is None or asset.next_due_at != asset.last_check_at + timedelta(
-        days=asset.interval_days
-    ):
+    interval_days = changes.get("interval_days", asset.interval_days)
+    interval_start = asset.next_due_at - timedelta(days=asset.interval_days)
+    if interval_days == asset.interval_days or not was_checked_at(asset, interval_start):
         return {}
-    return {
-        "next_due_at": asset.last_check_at + timedelta(days=changes.get("interval_days", asset.interval_days))
-    }
+    return {"next_due_at": interval_start + timedelta(days=interval_days)}
+
+
+def was_checked_at(asset: Asset, instant: datetime) -> bool:
+    if asset.last_check_at is None:
+        return False
+    # A check with another template moves `last_check_at` but starts no interval.
+    return instant == asset.last_check_at or asset.inspections.filter(checked_at=instant).exists()
 
 
 def archive_asset(*, actor: User, asset: Asset) -> Asset:

@@ -174,6 +174,15 @@ def test_new_interval_moves_the_open_check(tenant, asset):
     assert find_recurring_assignment(asset).due_at == inspection.submitted_at + timedelta(days=30)
 
 
+def test_new_interval_moves_the_open_check_after_a_check_with_another_template(tenant, asset):
+    inspection = create_inspection(tenant, asset)
+    inspect_with_other_template(tenant, asset)
+
+    update_asset(actor=tenant.admin, asset=asset, interval_days=1)
+
+    assert find_recurring_assignment(asset).due_at == inspection.submitted_at + timedelta(days=1)
+
+
 def test_new_template_replaces_the_open_check(tenant, asset):
     template = create_template(tenant, name="Mitre saw check")
 
