@@ -114,6 +114,23 @@ export const createDeviceAccounts = ({
     return accountsByUserId.get(userId);
   };
 
+  // Both values change together, because the tokens of a signed-out account would be revoked.
+  const storeActiveAccount = async ({userId, credentials}, tokens) => {
+    const {activeUserId: previousUserId, userIds} = deviceState.getValue();
+    try {
+      await Promise.all([
+        deviceState.updateValue({
+          activeUserId: userId,
+          userIds: [...new Set([...userIds, userId])],
+        }),
+        credentials.updateValue(tokens),
+      ]);
+    } catch (error) {
+      await deviceState.updateValue({activeUserId: previousUserId});
+      throw error;
+    }
+  };
+
   return {
     getActiveUserId,
     releaseSignedOutAccounts,
@@ -140,16 +157,11 @@ export const createDeviceAccounts = ({
 
     /** @param {import('@api/schema').components['schemas']['SessionTokens']} tokens */
     async saveSignIn(tokens) {
-      const userId = tokens.user.id;
-      const account = await getAccount(userId);
+      const account = await getAccount(tokens.user.id);
       // The connection that allows this sign-in may have just sent a failure, and drop before the pull.
       await shareFailures(account, {includesSent: true});
       const previousTokens = account.credentials.getValue();
-      const userIds = [...new Set([...deviceState.getValue().userIds, userId])];
-      await Promise.all([
-        deviceState.updateValue({activeUserId: userId, userIds}),
-        account.credentials.updateValue(tokens),
-      ]);
+      await storeActiveAccount(account, tokens);
       if (previousTokens) {
         // If this fails, the token is already erased from the device and expires by itself.
         revokeSession(anonymousClient, previousTokens.refresh).catch(() => {});

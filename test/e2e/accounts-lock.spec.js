@@ -118,3 +118,17 @@ test('the lock can be turned off in Settings', async ({page, admin}) => {
   await page.reload();
   await expect(getHomeTab(page)).toBeVisible();
 });
+
+test('a sign-out that cannot be stored is reported on the lock screen', async ({
+  page,
+  admin,
+}) => {
+  await signInWithLock(page, admin);
+  await setControls(page, {biometrics: 'cancelled', isStorageFull: true});
+  await page.reload();
+
+  await getText(page, 'Not you, or forgot your password?').click();
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await expect(getText(page, 'You are still signed in')).toBeVisible();
+});

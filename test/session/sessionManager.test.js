@@ -98,6 +98,22 @@ test('a refused sign-out does not revoke the refresh token', async () => {
   expect(listWriteRequests()).toEqual([]);
 });
 
+test('a sign-in whose tokens cannot be stored is not restored with the tokens kept for unsent work', async () => {
+  await storeUnsentFailure();
+  await app.sessionManager.endSession();
+  const {credentialStore} = app.platformServices;
+  const {setItem} = credentialStore;
+  credentialStore.setItem = (key, value) =>
+    key === 'session.sam'
+      ? Promise.reject(new Error('I/O error.'))
+      : setItem(key, value);
+  await expect(app.signInUser('sam')).rejects.toThrow('I/O error.');
+
+  app = await environment.launchApp();
+
+  expect(app.getSession().user).toBeNull();
+});
+
 test('a session that the server has ended closes although the keychain is read-only', async () => {
   environment.device.isKeychainReadOnly = true;
   environment.server.revokedTokens = ['access-sam', 'refresh-sam'];
