@@ -8,7 +8,7 @@ import {
   buildCoverageBlocks,
   buildShiftBlocks,
 } from '@screens/MainStack/Shifts/weekBlocks';
-import {listWeekDays} from '@screens/MainStack/Shifts/weeks';
+import {formatWeek, listWeekDays} from '@screens/MainStack/Shifts/weeks';
 
 const timeZone = 'Europe/London';
 const SITES_BY_ID = {leeds: {timeZone}};
@@ -69,6 +69,13 @@ test('fifty people on the same hours make one block', () => {
   expect(buildCoverageBlocks(shifts, listWeekDays('2027-01-08'))).toEqual([
     {day: '2027-01-08', startHour: 8, endHour: 16, personCount: 50},
   ]);
+});
+
+test.each([
+  ['2027-01-08', '4 – 10 Jan 2027'],
+  ['2027-01-01', '28 Dec – 3 Jan 2027'],
+])('the week of %s is formatted as %s', (day, expected) => {
+  expect(formatWeek(listWeekDays(day))).toBe(expected);
 });
 
 describe('findTodayShift', () => {

@@ -28,8 +28,15 @@ const useBackButton = (isEnabled, onBack) =>
  * A list beside its detail on a tablet. On a phone, selecting opens `detailRoute` instead.
  * If rotation narrows the window while a record is selected, its detail stays mounted and covers the list.
  * `ListPane` receives `{selectedId, onSelect}` and `DetailPane` receives `{id, onClose}`.
+ * Until a record is selected, a tablet shows `defaultId`, or else the `EmptyState` with the props `placeholder`.
  */
-const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
+const SplitView = ({
+  ListPane,
+  DetailPane,
+  detailRoute,
+  defaultId = null,
+  placeholder,
+}) => {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
   const isTablet = useIsTablet();
@@ -38,6 +45,7 @@ const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
   const selectedId =
     selection?.detailRoute === detailRoute ? selection.id : null;
   const isListCovered = !isTablet && selectedId !== null;
+  const detailId = selectedId ?? (isTablet ? defaultId : null);
 
   const selectRecord = useCallback(
     id =>
@@ -60,17 +68,13 @@ const SplitView = ({ListPane, DetailPane, detailRoute, placeholder}) => {
           isTablet ? styles.listPane : styles.fullPane,
           isListCovered && styles.hiddenPane,
         ]}>
-        <ListPane selectedId={selectedId} onSelect={selectRecord} />
+        <ListPane selectedId={detailId} onSelect={selectRecord} />
       </View>
       {(isTablet || isListCovered) && (
         <View style={styles.fullPane}>
           <DetailPaneContext value={paneContext}>
-            {selectedId ? (
-              <DetailPane
-                key={selectedId}
-                id={selectedId}
-                onClose={closePane}
-              />
+            {detailId ? (
+              <DetailPane key={detailId} id={detailId} onClose={closePane} />
             ) : (
               <EmptyState {...placeholder} isPlain />
             )}

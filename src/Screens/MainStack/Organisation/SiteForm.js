@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useDeleteSiteMutation, useSaveSiteMutation} from '@api/organisationApi';
+import DeleteRecordButton from '@components/Forms/DeleteRecordButton';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
@@ -17,7 +18,6 @@ import {
   defineRequiredChoice,
   defineRequiredText,
 } from '@utils/validation';
-import DeleteRecordButton from './DeleteRecordButton';
 import {buildTimeZoneOptions, DEFAULT_TIME_ZONE} from './timeZones';
 
 const MAX_ADDRESS_LENGTH = 300;
@@ -58,7 +58,8 @@ const SiteForm = ({route}) => {
       headerActions={
         site && (
           <DeleteRecordButton
-            name={site.name}
+            title={t('organisation.deleteTitle', {name: site.name})}
+            successMessage={t('organisation.deleted', {name: site.name})}
             label={t('sites.delete')}
             message={t('sites.deleteMessage')}
             onDelete={() => deleteSite(site.id).unwrap()}

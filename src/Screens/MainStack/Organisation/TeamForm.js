@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useDeleteTeamMutation, useSaveTeamMutation} from '@api/organisationApi';
 import Card from '@components/Cards/Card';
+import DeleteRecordButton from '@components/Forms/DeleteRecordButton';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
 import {defineRequiredText} from '@utils/validation';
-import DeleteRecordButton from './DeleteRecordButton';
 import TeamMembersField from './TeamMembersField';
 
 const SCHEMA = object({name: defineRequiredText()});
@@ -36,7 +36,10 @@ const TeamForm = ({route}) => {
       headerActions={
         id && (
           <DeleteRecordButton
-            name={initialValues.name}
+            title={t('organisation.deleteTitle', {name: initialValues.name})}
+            successMessage={t('organisation.deleted', {
+              name: initialValues.name,
+            })}
             label={t('teams.delete')}
             message={t('teams.deleteMessage')}
             onDelete={() => deleteTeam(id).unwrap()}

@@ -43,7 +43,10 @@ const DayList = ({rota, toolbar, onSelectDay}) => {
               <DayStrip rota={rota} onSelectDay={onSelectDay} />
             </Card>
           )}
-          <AppText variant="cardTitle" role="heading">
+          <AppText
+            variant="cardTitle"
+            role="heading"
+            style={!toolbar && styles.paneHeading}>
             {joinDetails(
               moment(selectedDay).format('dddd D MMMM'),
               items?.length && t('shifts.count', {count: items.length}),
@@ -61,4 +64,9 @@ const DayList = ({rota, toolbar, onSelectDay}) => {
 
 export default DayList;
 
-const styles = StyleSheet.create({header: {gap: GAP}, strip: {padding: 0}});
+const styles = StyleSheet.create({
+  header: {gap: GAP},
+  strip: {padding: 0},
+  // Aligns it with the week's heading in the pane beside it.
+  paneHeading: {paddingTop: GAP},
+});

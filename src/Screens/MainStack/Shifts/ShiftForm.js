@@ -2,9 +2,8 @@ import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {useDeleteShiftMutation, useSaveShiftMutation} from '@api/shiftsApi';
-import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
-import IconButton from '@components/Buttons/IconButton';
 import Card from '@components/Cards/Card';
+import DeleteRecordButton from '@components/Forms/DeleteRecordButton';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import SelectField from '@components/Forms/SelectField';
@@ -13,7 +12,6 @@ import {useLookup} from '@providers/LookupProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
 import {formatDate} from '@utils/dates';
-import {useSheet} from '@utils/Hooks/useSheet';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {buildRecordOptions} from '@utils/text';
 import {createZonedMoment} from '@utils/timeZones';
@@ -57,7 +55,6 @@ const ShiftForm = ({route}) => {
   const closeForm = useCloseForm();
   const [saveShift] = useSaveShiftMutation();
   const [deleteShift] = useDeleteShiftMutation();
-  const deletionSheet = useSheet();
   const {shift} = route.params;
   const sites = useLookup('site').list;
   const timeZone = useSiteTimeZone(shift.siteId);
@@ -70,12 +67,15 @@ const ShiftForm = ({route}) => {
       title={t(shift.id ? 'shiftForm.editTitle' : 'shiftForm.addTitle')}
       headerActions={
         shift.id && (
-          <IconButton
-            icon="trash-can-outline"
-            size={24}
-            color="danger"
+          <DeleteRecordButton
             label={t('shiftForm.delete')}
-            onPress={deletionSheet.openSheet}
+            title={t('shiftForm.deleteTitle')}
+            message={t('shiftForm.deleteMessage', {
+              name: shift.userName,
+              date: formatDate(shift.start, timeZone),
+            })}
+            successMessage={t('shiftForm.deleted')}
+            onDelete={() => deleteShift(shift.id).unwrap()}
           />
         )
       }
@@ -101,20 +101,6 @@ const ShiftForm = ({route}) => {
         />
         <ShiftPeriodFields shiftId={shift.id} />
       </Card>
-      {shift.id && (
-        <ConfirmSheet
-          {...deletionSheet.props}
-          isDestructive
-          title={t('shiftForm.deleteTitle')}
-          message={t('shiftForm.deleteMessage', {
-            name: shift.userName,
-            date: formatDate(shift.start, shift.timeZone),
-          })}
-          confirmLabel={t('shiftForm.delete')}
-          onConfirm={() => deleteShift(shift.id).unwrap()}
-          onConfirmed={() => closeForm(t('shiftForm.deleted'))}
-        />
-      )}
     </FormScreen>
   );
 };

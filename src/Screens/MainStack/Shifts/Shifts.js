@@ -13,6 +13,7 @@ import DayList from './DayList';
 import RotaActions from './RotaActions';
 import RotaToolbar from './RotaToolbar';
 import {useWeekShifts} from './useWeekShifts';
+import {buildShiftBlocks} from './weekBlocks';
 import {listWeekDays} from './weeks';
 import WeekView from './WeekView';
 
@@ -31,6 +32,10 @@ const Shifts = ({initialFilters = {}}) => {
   const days = listWeekDays(selectedDay);
   const list = useWeekShifts(days, filters);
   const rota = {list, days, today, selectedDay, filters};
+  const isWeekEmpty =
+    list.items && buildShiftBlocks(list.items, days).length === 0;
+  // Beside the week, the day would only repeat its error or empty state.
+  const showsDay = isTablet ? !list.error && !isWeekEmpty : view === 'day';
 
   const showDay = day => {
     setSelectedDay(day);
@@ -68,7 +73,7 @@ const Shifts = ({initialFilters = {}}) => {
             <WeekView rota={rota} toolbar={toolbar} onSelectDay={showDay} />
           </View>
         )}
-        {(isTablet || view === 'day') && (
+        {showsDay && (
           <View style={styles.dayPane}>
             <DayList
               rota={rota}

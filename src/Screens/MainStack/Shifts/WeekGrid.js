@@ -1,15 +1,17 @@
 import moment from 'moment';
-import {StyleSheet, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Calendar} from 'react-native-big-calendar';
 import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
 import {getCalendarDate} from '@utils/periods';
 import WeekBlock from './WeekBlock';
+import {HOURS_PER_DAY} from './weekBlocks';
 
 /** The calendar fixes this width. */
 export const HOUR_COLUMN_WIDTH = 50;
-const HOUR_HEIGHT = 22;
-const GRID_HEIGHT = 24 * HOUR_HEIGHT;
+const MIN_HOUR_HEIGHT = 22;
+// The screen's header, the toolbar, the day strip and the hint.
+const SURROUNDING_HEIGHT = 360;
 const MONDAY = 1;
 const UNFOCUSABLE = {accessible: false, focusable: false};
 
@@ -36,21 +38,27 @@ const buildEvent = block => {
 
 const WeekGrid = ({days, blocks, onSelectDay}) => {
   const {colors} = useTheme();
+  const availableHeight = useWindowDimensions().height - SURROUNDING_HEIGHT;
+  const hourHeight = Math.max(
+    MIN_HOUR_HEIGHT,
+    Math.floor(availableHeight / HOURS_PER_DAY),
+  );
+  const height = HOURS_PER_DAY * hourHeight;
   const maxPersonCount = Math.max(
     ...blocks.map(block => block.personCount ?? 1),
   );
 
   return (
-    <View style={styles.grid}>
+    <View style={{height}}>
       <Calendar
         key={days[0]}
         mode="week"
         date={moment(days[0]).hour(12).toDate()}
         weekStartsOn={MONDAY}
         events={blocks.map(buildEvent)}
-        height={GRID_HEIGHT}
-        hourRowHeight={HOUR_HEIGHT}
-        bodyContainerStyle={styles.grid}
+        height={height}
+        hourRowHeight={hourHeight}
+        bodyContainerStyle={{height}}
         theme={{palette: {gray: {200: colors.border}}}}
         hideNowIndicator
         swipeEnabled={false}
@@ -63,7 +71,7 @@ const WeekGrid = ({days, blocks, onSelectDay}) => {
         renderEvent={({block}) => (
           <WeekBlock
             block={block}
-            hourHeight={HOUR_HEIGHT}
+            hourHeight={hourHeight}
             isTinted={block.personCount <= maxPersonCount / 2}
           />
         )}
@@ -73,5 +81,3 @@ const WeekGrid = ({days, blocks, onSelectDay}) => {
 };
 
 export default WeekGrid;
-
-const styles = StyleSheet.create({grid: {height: GRID_HEIGHT}});

@@ -2,7 +2,7 @@
 import moment from 'moment';
 import {getWallClockMs} from './shiftTimes';
 
-const HOURS_PER_DAY = 24;
+export const HOURS_PER_DAY = 24;
 const HOUR_MS = 3600000;
 export const COVERAGE_SLOT_HOURS = 2;
 

@@ -21,6 +21,9 @@ export const getWeekPeriod = days => ({
   startsBefore: moment.utc(addDays(days.at(-1), 2)).toISOString(),
 });
 
-/** "4 Jan – 10 Jan 2027" */
-export const formatWeek = days =>
-  `${moment(days[0]).format('D MMM')} – ${moment(days.at(-1)).format('D MMM YYYY')}`;
+/** "4 – 10 Jan 2027" or "28 Dec – 3 Jan 2027" */
+export const formatWeek = days => {
+  const [monday, sunday] = [moment(days[0]), moment(days.at(-1))];
+  const startFormat = monday.isSame(sunday, 'month') ? 'D' : 'D MMM';
+  return `${monday.format(startFormat)} – ${sunday.format('D MMM YYYY')}`;
+};

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import SplitView from '@components/Layout/SplitView';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {getPresetPeriod} from '@utils/periods';
 import {INSIGHT_ROUTES} from '../routeNames';
 import PerformanceDetail from './PerformanceDetail';
 import PerformanceList from './PerformanceList';
+import {TOTAL_ID} from './usePerformance';
 
 /** Holds `[scope, setScope]`, which both panes share. */
 const ScopeContext = createContext(null);
@@ -34,7 +34,6 @@ const DetailPane = ({id}) => {
 };
 
 const TeamPerformance = () => {
-  const {t} = useTranslation();
   const scopeState = useState(() => getPresetPeriod('last30Days'));
   return (
     <ScopeContext value={scopeState}>
@@ -42,11 +41,7 @@ const TeamPerformance = () => {
         ListPane={ListPane}
         DetailPane={DetailPane}
         detailRoute={INSIGHT_ROUTES.PERFORMANCE_DETAIL}
-        placeholder={{
-          icon: 'account-check-outline',
-          title: t('performance.select'),
-          message: t('performance.selectHint'),
-        }}
+        defaultId={TOTAL_ID}
       />
     </ScopeContext>
   );

@@ -8,6 +8,8 @@ import {useLookup} from '@providers/LookupProvider';
  * @typedef {{id: string, name: string, userId?: string, teamId?: string, figures: object}} Subject
  */
 
+export const TOTAL_ID = 'total';
+
 /** A row is left out until the device has its user or team. */
 const buildSubjects = (rows, recordsById, idName) =>
   rows
@@ -32,7 +34,7 @@ export const usePerformance = scope => {
     () =>
       currentData && {
         total: {
-          id: 'total',
+          id: TOTAL_ID,
           teamId,
           name: teamsById[teamId]?.name ?? t('performance.everyone'),
           figures: currentData.total,

@@ -1,13 +1,17 @@
 import {useFormikContext} from 'formik';
-import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import IconButton from '@components/Buttons/IconButton';
-import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useSheet} from '@utils/Hooks/useSheet';
+import {useCloseForm} from './useCloseForm';
 
 /** A header action of a `FormScreen` that deletes the edited record and closes the form. */
-const DeleteRecordButton = ({name, label, message, onDelete}) => {
-  const {t} = useTranslation();
+const DeleteRecordButton = ({
+  label,
+  title,
+  message,
+  successMessage,
+  onDelete,
+}) => {
   const {resetForm} = useFormikContext();
   const sheet = useSheet();
   const closeForm = useCloseForm();
@@ -30,11 +34,11 @@ const DeleteRecordButton = ({name, label, message, onDelete}) => {
       <ConfirmSheet
         {...sheet.props}
         isDestructive
-        title={t('organisation.deleteTitle', {name})}
+        title={title}
         message={message}
         confirmLabel={label}
         onConfirm={deleteRecord}
-        onConfirmed={() => closeForm(t('organisation.deleted', {name}))}
+        onConfirmed={() => closeForm(successMessage)}
       />
     </>
   );
