@@ -81,6 +81,43 @@ test('an item scored Unserviceable and then unticked leaves a warning', async ({
   ).toBeVisible();
 });
 
+test('an item scored Unserviceable can be reported when the return is left unsigned', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Return');
+  await recordCondition(page, asset, photo, 'Unserviceable');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Report it and leave');
+  await pressButton(page, 'Take out of service');
+
+  await expect(getText(page, 'Do not use')).toBeVisible();
+  await expect
+    .poll(() => admin.sendRequest(`GET /assets/${asset.id}`))
+    .toMatchObject({status: 'out_of_service'});
+});
+
+test('an unsent return of an unserviceable item says to tag it', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await page.route('**/return', route => route.abort());
+
+  await returnAsset(page, {asset, photo, conditionName: 'Unserviceable'});
+
+  await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
+  await expect(getText(page, 'Tag it and tell your supervisor')).toBeVisible();
+});
+
 test('a Supervisor signs once for two items of an absent borrower', async ({
   page,
   admin,

@@ -1,6 +1,7 @@
 const {createAsset, listRecords} = require('./support/api');
 const {
   fillField,
+  getButton,
   getText,
   openTab,
   pressButton,
@@ -95,6 +96,26 @@ test('acceptance 7: a blank or short signature blocks the loan with a message', 
 
   await expect(getText(page, 'too short for a signature')).toBeVisible();
   expect(await listRecords(admin, '/loans')).toEqual([]);
+});
+
+test('a refused step scrolls to its invalid field', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+  await addEquipment(page, drill.name);
+  await chooseBorrower(page, admin.name);
+  await pressButton(page, 'Continue');
+  await recordCondition(page, asset, photo);
+
+  await pressButton(page, 'Continue');
+
+  const drillCard = page.getByRole('group', {name: drill.name});
+  await expect(getButton(drillCard, 'Take photo')).toBeInViewport();
 });
 
 test('lending one asset takes 9 taps and the signature stroke', async ({

@@ -275,6 +275,9 @@ test('an unserviceable asset at the handover', async ({
   await pressButton(page, 'Back');
   await pressButton(page, `Remove ${asset.name}`);
   await captureScreen(page, 'loans-lend-removed');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'loans-lend-leave-unsafe');
+  await pressButton(page.getByRole('dialog'), 'Close');
   await addEquipment(page, asset.name);
   await pressButton(page, 'Continue');
   await getText(page, 'Step 2 of 3').waitFor();

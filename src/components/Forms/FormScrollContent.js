@@ -16,7 +16,7 @@ const scrollToTopmostView = async (scrollView, views) => {
 };
 
 /** The scrolling body of a form. A failed submission scrolls to the first invalid field. */
-const FormScrollContent = ({submitCount, isSubmitting, children}) => {
+const FormScrollContent = ({submitCount, isSubmitting, ...scrollProps}) => {
   const scrollViewRef = useRef(null);
   const [formScroll] = useState(() => ({
     invalidFieldViews: new Set(),
@@ -32,7 +32,7 @@ const FormScrollContent = ({submitCount, isSubmitting, children}) => {
 
   return (
     <FormScrollContext value={formScroll}>
-      <ScrollContent ref={scrollViewRef}>{children}</ScrollContent>
+      <ScrollContent ref={scrollViewRef} {...scrollProps} />
     </FormScrollContext>
   );
 };

@@ -71,11 +71,12 @@ export const countOpenLoans = (database, filters) =>
 export const countOpenLoanRequests = (database, filters) =>
   countOpenRecords(database, 'loanRequest', filters);
 
-/** Returns the assets in the order of `assetIds`, without those that have been deleted. */
-export const listHandoverAssets = (database, assetIds) =>
+/** Returns the open loans that `userId` borrowed or issued and that are due after `dueAfterMs`, earliest first. */
+export const listUpcomingLoans = (database, {userId, dueAfterMs}, limit) =>
   database.selectData(
-    `SELECT records.data FROM json_each(?) AS selection
-     CROSS JOIN records ON records.entity = 'asset' AND records.id = selection.value
-     ORDER BY selection.key`,
-    [JSON.stringify(assetIds)],
+    `SELECT data FROM records
+     WHERE entity = 'loan' AND status != 'returned' AND due_at_ms > ?
+       AND ? IN (data ->> 'borrowerUserId', data ->> 'issuedBy')
+     ORDER BY due_at_ms LIMIT ?`,
+    [dueAfterMs, userId, limit],
   );

@@ -16,6 +16,15 @@ export const countRows = async (database, source, parameters) => {
   return count;
 };
 
+/** Returns the records in the order of `ids`, without those that the working set lacks. */
+export const listRecordsByIds = (database, entity, ids) =>
+  database.selectData(
+    `SELECT records.data FROM json_each(?) AS selection
+     CROSS JOIN records ON records.entity = ? AND records.id = selection.value
+     ORDER BY selection.key`,
+    [JSON.stringify(ids), entity],
+  );
+
 /** For entities with few rows, such as sites, teams and templates. */
 export const listRecords = (database, entity) =>
   database.selectData(

@@ -8,7 +8,8 @@ import {
 } from '@screens/MainStack/Issues/issueDraft';
 import {buildLendEntries} from '@screens/MainStack/Loans/Lend/lendDraft';
 import {buildReturnEntry} from '@screens/MainStack/Loans/Return/returnDraft';
-import {listHandoverAssets, listOpenLoans} from '@sync/queries/loans';
+import {listOpenLoans} from '@sync/queries/loans';
+import {listRecordsByIds} from '@sync/queries/records';
 
 const LOAN_DURATION_MS = 8 * 60 * 60 * 1000;
 const SITE_CHECK = {position: null, isVerified: false, reason: 'No GPS signal'};
@@ -59,8 +60,9 @@ const reportIssue = async ({syncEngine, user, assets, isFailure}) => {
 /** Lends, under one signature, each of `assets` that this device shows as available. */
 const lendAssets = async ({syncEngine, user, assets, borrower}) => {
   const availableAssets = (
-    await listHandoverAssets(
+    await listRecordsByIds(
       syncEngine.database,
+      'asset',
       assets.map(asset => asset.id),
     )
   ).filter(asset => asset.status === 'available');

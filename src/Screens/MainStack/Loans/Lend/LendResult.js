@@ -5,7 +5,7 @@ import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 import SectionCard from '@components/Cards/SectionCard';
 import {useToast} from '@providers/ToastProvider';
-import {listHandoverAssets} from '@sync/queries/loans';
+import {listRecordsByIds} from '@sync/queries/records';
 import {formatDay, formatTime} from '@utils/dates';
 import {describeError} from '@utils/describeError';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -77,7 +77,7 @@ const LendResult = ({responses, terms, timeZone}) => {
   const {showNotice} = useToast();
   const throwInRender = useThrowInRender();
   const {borrowerName} = useLoanLookups(terms);
-  const assets = useLocalQuery(listHandoverAssets, terms.assetIds);
+  const assets = useLocalQuery(listRecordsByIds, 'asset', terms.assetIds);
   const [entries, setEntries] = useState(null);
 
   useEffect(() => {

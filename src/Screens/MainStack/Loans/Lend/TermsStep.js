@@ -15,7 +15,8 @@ import TermsCard from './TermsCard';
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();
   const activeUsers = useLookup('user').list.filter(user => user.active);
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const hasAttempted = attemptCount > 0;
   const {terms, timeZone, isResumed, updateDraft} = handover;
   const errors = getFieldErrors(TERMS_SCHEMA, terms);
   const isValid = Object.keys(errors).length === 0;
@@ -28,10 +29,11 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
 
   return (
     <StepScreen
+      attemptCount={attemptCount}
       errorMessage={hasAttempted && !isValid && t('forms.invalid')}
       action={{
         disabledReason,
-        onPress: isValid ? onContinue : () => setHasAttempted(true),
+        onPress: isValid ? onContinue : () => setAttemptCount(attemptCount + 1),
       }}>
       {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
       {children}

@@ -1,6 +1,6 @@
 import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
-import {listHandoverAssets} from '@sync/queries/loans';
+import {listRecordsByIds} from '@sync/queries/records';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
@@ -18,10 +18,15 @@ export const useHandover = ({assetId, loanRequest}) => {
     `loan:${loanRequest?.id ?? assetId ?? 'new'}`,
     () => createLendDraft(assetId),
   );
-  const assets = useLocalQuery(listHandoverAssets, draft?.assetIds ?? []);
+  const assets = useLocalQuery(
+    listRecordsByIds,
+    'asset',
+    draft?.assetIds ?? [],
+  );
   const scoredAssets =
     useLocalQuery(
-      listHandoverAssets,
+      listRecordsByIds,
+      'asset',
       Object.keys(draft?.conditionsById ?? {}),
     ) ?? [];
   const timeZone = useSiteTimeZone(assets?.[0]?.siteId);

@@ -6,7 +6,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
-import {listHandoverAssets} from '@sync/queries/loans';
+import {listRecordsByIds} from '@sync/queries/records';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {hasConditionFallen, isUnserviceable} from '../loanRules';
 import AssetRow from '../Signing/AssetRow';
@@ -71,7 +71,7 @@ const ReturnResult = ({loans}) => {
   const {t} = useTranslation();
   const {borrowerName} = useLoanLookups(loans[0]);
   const assetIds = [...new Set(loans.map(loan => loan.assetId))];
-  const assets = useLocalQuery(listHandoverAssets, assetIds);
+  const assets = useLocalQuery(listRecordsByIds, 'asset', assetIds);
   if (!assets) {
     return <PendingScreen title={t('loanReturn.title')} />;
   }

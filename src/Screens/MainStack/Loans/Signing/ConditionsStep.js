@@ -18,7 +18,8 @@ import StepScreen from './StepScreen';
  */
 const ConditionsStep = ({items, updateDraft, onContinue, footer, children}) => {
   const {t} = useTranslation();
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const hasAttempted = attemptCount > 0;
   const isComplete = items.every(item => isConditionComplete(item.condition));
 
   const updateCondition = (item, changes) =>
@@ -37,8 +38,13 @@ const ConditionsStep = ({items, updateDraft, onContinue, footer, children}) => {
 
   return (
     <StepScreen
+      attemptCount={attemptCount}
       errorMessage={hasAttempted && !isComplete && t('loanFlow.incomplete')}
-      action={{onPress: isComplete ? onContinue : () => setHasAttempted(true)}}>
+      action={{
+        onPress: isComplete
+          ? onContinue
+          : () => setAttemptCount(attemptCount + 1),
+      }}>
       {children}
       {items.map(item => (
         <Card key={item.id} role="group" aria-label={item.asset.name}>

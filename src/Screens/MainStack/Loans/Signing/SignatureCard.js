@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import Card from '@components/Cards/Card';
+import {FormScrollContext} from '@components/Forms/FormScrollContext';
 import AppText from '@components/Text/AppText';
 import {
   CARD_PADDING,
@@ -15,16 +16,30 @@ import {useStyles, useTheme} from '@providers/ThemeProvider';
 
 const PAD_HEIGHT = 180;
 
-const SignatureCard = ({title, statement, onChange, onDrawingChange}) => {
+/** The last card of its step. Each increase of `attemptCount` scrolls to it. */
+const SignatureCard = ({
+  title,
+  statement,
+  attemptCount,
+  onChange,
+  onDrawingChange,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(buildStyles);
   const {SignaturePad} = usePlatformServices();
   const {width, height} = useWindowDimensions();
+  const {scrollToEnd} = useContext(FormScrollContext);
   const [clearCount, setClearCount] = useState(0);
   // The width is the same in both orientations, so a rotation cannot crop the strokes.
   const maxWidth =
     Math.min(width, height, READABLE_WIDTH) - 2 * (GUTTER + CARD_PADDING);
+
+  useEffect(() => {
+    if (attemptCount > 0) {
+      scrollToEnd();
+    }
+  }, [attemptCount, scrollToEnd]);
 
   const clearPad = () => {
     setClearCount(clearCount + 1);

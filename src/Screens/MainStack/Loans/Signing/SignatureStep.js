@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
@@ -23,10 +23,9 @@ const SignatureStep = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {media} = useSyncEngine();
-  const scrollViewRef = useRef(null);
   const [signature, setSignature] = useState(null);
   const [isDrawing, setIsDrawing] = useState(false);
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
   const isSigned = signature?.pointCount >= MIN_SIGNATURE_POINT_COUNT;
 
   // On iOS a stroke to the right would otherwise start the back gesture.
@@ -40,17 +39,11 @@ const SignatureStep = ({
     await onSubmit({key, pointCount: signature.pointCount});
   });
 
-  const showSignatureError = () => {
-    setHasAttempted(true);
-    scrollViewRef.current.scrollToEnd();
-  };
-
   return (
     <StepScreen
-      ref={scrollViewRef}
       scrollEnabled={!isDrawing}
       errorMessage={
-        hasAttempted &&
+        attemptCount > 0 &&
         !isSigned &&
         t(signature ? 'errors.signature_too_short' : 'signature.required')
       }
@@ -58,12 +51,15 @@ const SignatureStep = ({
         label: submitLabel,
         isLoading: isSubmitting,
         disabledReason: !isSubmitting && disabledReason,
-        onPress: isSigned ? submitSignature : showSignatureError,
+        onPress: isSigned
+          ? submitSignature
+          : () => setAttemptCount(attemptCount + 1),
       }}>
       {children}
       <SignatureCard
         title={title}
         statement={statement}
+        attemptCount={attemptCount}
         onChange={setSignature}
         onDrawingChange={setIsDrawing}
       />

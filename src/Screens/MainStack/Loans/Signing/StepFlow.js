@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
-import {isUnserviceable, needsBlockingIssue} from '../loanRules';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {needsBlockingIssue} from '../loanRules';
+import WithdrawSheet from './WithdrawSheet';
 
 const StepContext = createContext(null);
 
-/** @returns {{title: string, steps: string[], step: string, unreportedItems: object[]}} */
+/** @returns {{title: string, steps: string[], step: string, removedItems: object[]}} */
 export const useCurrentStep = () => useContext(StepContext);
 
 /**
@@ -31,11 +33,11 @@ const StepFlow = ({
   const navigation = useNavigation();
   const route = useRoute();
   const isFocused = useIsFocused();
+  const withdrawSheet = useSheet();
   const previousStep = steps[steps.indexOf(step) - 1];
-  const unreportedItems = removedItems.filter(needsBlockingIssue);
-  const hasUnserviceableItem =
-    unreportedItems.length > 0 ||
-    items.some(item => isUnserviceable(item.condition));
+  const unreportedItems = [...items, ...removedItems].filter(
+    needsBlockingIssue,
+  );
 
   const {exitScreen, sheetProps} = useDraftExit({
     hasChanges: hasEdits || Boolean(previousStep) || !isFocused,
@@ -55,15 +57,29 @@ const StepFlow = ({
       return true;
     },
   });
+  const withdrawAction = unreportedItems.length > 0 && {
+    icon: 'cancel',
+    label: t('loanFlow.reportAndLeave'),
+    isDestructive: true,
+    onPress: withdrawSheet.openSheet,
+  };
 
   return (
-    <StepContext value={{title, steps, step, unreportedItems}}>
+    <StepContext value={{title, steps, step, removedItems}}>
       {children}
-      <MenuSheet {...sheetProps} title={t('loanFlow.leaveTitle')}>
-        {hasUnserviceableItem && (
+      <MenuSheet
+        {...sheetProps}
+        title={t('loanFlow.leaveTitle')}
+        actions={[withdrawAction, ...sheetProps.actions]}>
+        {unreportedItems.length > 0 && (
           <Banner tone="danger" message={t('loanFlow.unsavedBlock')} />
         )}
       </MenuSheet>
+      <WithdrawSheet
+        {...withdrawSheet.props}
+        items={unreportedItems}
+        onConfirmed={exitScreen}
+      />
     </StepContext>
   );
 };

@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
+import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
+import {needsBlockingIssue} from '../loanRules';
 import RemovedItemsWarning from './RemovedItemsWarning';
 import {useCurrentStep} from './StepFlow';
 
@@ -12,10 +13,17 @@ import {useCurrentStep} from './StepFlow';
  * One step of a `StepFlow`.
  * @param props.action the props of its `ActionButton`
  * @param [props.errorMessage] shown above the button, where it is visible at any scroll offset
+ * @param [props.attemptCount] each increase scrolls to the first invalid field
  */
-const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
+const StepScreen = ({
+  action,
+  errorMessage,
+  attemptCount,
+  children,
+  ...scrollProps
+}) => {
   const {t} = useTranslation();
-  const {title, steps, step, unreportedItems} = useCurrentStep();
+  const {title, steps, step, removedItems} = useCurrentStep();
   const number = steps.indexOf(step) + 1;
   return (
     <ScreenLayout
@@ -43,10 +51,10 @@ const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
           <ActionButton label={t('common.continue')} {...action} />
         </>
       }>
-      <ScrollContent {...scrollProps}>
-        <RemovedItemsWarning items={unreportedItems} />
+      <FormScrollContent submitCount={attemptCount} {...scrollProps}>
+        <RemovedItemsWarning items={removedItems.filter(needsBlockingIssue)} />
         {children}
-      </ScrollContent>
+      </FormScrollContent>
     </ScreenLayout>
   );
 };

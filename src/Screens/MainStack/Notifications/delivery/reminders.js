@@ -1,27 +1,16 @@
 /** A reminder's `deduplicationKey` equals that of the server's notification for the same event. */
 import {buildAssigneeFilter, listAssignments} from '@sync/queries/assignments';
+import {listUpcomingLoans} from '@sync/queries/loans';
+import {listRecordsByIds} from '@sync/queries/records';
 import i18n from '@translations/i18n';
 import {formatDate, formatTime} from '@utils/dates';
 
 const MAX_PLANNED_RECORD_COUNT = 500;
 
 const loadRecordsById = async (database, entity, ids) => {
-  const records = await database.selectData(
-    'SELECT data FROM records WHERE entity = ? AND id IN (SELECT value FROM json_each(?))',
-    [entity, JSON.stringify(ids)],
-  );
+  const records = await listRecordsByIds(database, entity, [...new Set(ids)]);
   return new Map(records.map(record => [record.id, record]));
 };
-
-/** Returns the open loans that `user` borrowed or issued, earliest due first. */
-const listUpcomingLoans = (database, user, nowMs) =>
-  database.selectData(
-    `SELECT data FROM records
-     WHERE entity = 'loan' AND status != 'returned' AND due_at_ms > ?
-       AND ? IN (data ->> 'borrowerUserId', data ->> 'issuedBy')
-     ORDER BY due_at_ms LIMIT ?`,
-    [nowMs, user.id, MAX_PLANNED_RECORD_COUNT],
-  );
 
 const buildCheckReminders = ({id, dueAt, remindAt}, textValues) =>
   Object.entries({due_soon: remindAt, overdue: dueAt})
@@ -77,7 +66,11 @@ export const listReminders = async (database, user, nowMs) => {
     {assignee: buildAssigneeFilter(user), dueAfterMs: nowMs},
     MAX_PLANNED_RECORD_COUNT,
   );
-  const loans = await listUpcomingLoans(database, user, nowMs);
+  const loans = await listUpcomingLoans(
+    database,
+    {userId: user.id, dueAfterMs: nowMs},
+    MAX_PLANNED_RECORD_COUNT,
+  );
   return [
     ...(await buildRecordReminders(database, assignments, buildCheckReminders)),
     ...(await buildRecordReminders(database, loans, buildLoanReminders)),
