@@ -4,16 +4,14 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from django.db.models import TextField
-from django.db.models.functions import Cast
 
-from kitproof.audit.hashing import EntryHeader, compute_entry_hash, compute_payload_digest
+from kitproof.audit.hashing import HEADER_EXPRESSION, compute_link_hash, compute_payload_digest
 from kitproof.audit.models import AuditEntry
 from kitproof.audit.selectors import ChainLink, get_chain_checkpoint, get_chain_head, get_entries_in_range
 from kitproof.audit.services import PAYLOADS_ERASED_ACTION
 
 ENTRIES_PER_QUERY = 1000
-HEADER_COLUMNS = [Cast(name, TextField()) if name.endswith("id") else name for name in EntryHeader._fields]
+VERIFIED_COLUMNS = ["sequence", "hash", "payload_digest", "payload__salt", "payload__content"]
 
 
 @dataclass(frozen=True)
@@ -44,8 +42,7 @@ def verify_audit_chain(
 
     erased_sequences = list_erased_sequences(organisation_id, start, head)
     invalid_sequence = find_first_invalid_sequence(organisation_id, start, end, erased_sequences)
-    if invalid_sequence is not None and get_chain_checkpoint(organisation_id) != checkpoint:
-        # Retention removed entries while they were being read.
+    if invalid_sequence is not None and has_later_removal(organisation_id, checkpoint, head):
         return verify_audit_chain(organisation_id, after_sequence=after_sequence, step_size=step_size)
     return ChainVerification(
         entry_count=head.sequence - checkpoint.sequence,
@@ -54,6 +51,13 @@ def verify_audit_chain(
         first_invalid_sequence=invalid_sequence,
         next_after_sequence=end.sequence if invalid_sequence is None and end != head else None,
     )
+
+
+def has_later_removal(organisation_id: UUID, checkpoint: ChainLink, head: ChainLink) -> bool:
+    """Return whether retention or an erasure has removed rows since `checkpoint` and `head` were read."""
+    later_entries = AuditEntry.unscoped.filter(organisation_id=organisation_id, sequence__gt=head.sequence)
+    has_later_erasure = later_entries.filter(action=PAYLOADS_ERASED_ACTION).exists()
+    return has_later_erasure or get_chain_checkpoint(organisation_id) != checkpoint
 
 
 def read_link(organisation_id: UUID, sequence: int) -> ChainLink:
@@ -80,16 +84,16 @@ def find_first_invalid_sequence(
     organisation_id: UUID, start: ChainLink, end: ChainLink, erased_sequences: set[int]
 ) -> int | None:
     sequence, chain_hash = start
-    for stored_hash, salt, content, *header_values in read_entry_rows(organisation_id, start, end):
-        header = EntryHeader(*header_values)
+    for row in read_entry_rows(organisation_id, start, end):
+        header, stored_sequence, stored_hash, digest, salt, content = row
         sequence += 1
-        chain_hash = compute_entry_hash(chain_hash, header)
+        chain_hash = compute_link_hash(chain_hash, header)
         is_payload_valid = (
             sequence in erased_sequences
             if content is None
-            else compute_payload_digest(salt, content) == header.payload_digest
+            else compute_payload_digest(salt, content) == digest
         )
-        if header.sequence != sequence or stored_hash != chain_hash or not is_payload_valid:
+        if stored_sequence != sequence or stored_hash != chain_hash or not is_payload_valid:
             return sequence
     return None if (sequence, chain_hash) == end else min(sequence + 1, end.sequence)
 
@@ -98,4 +102,4 @@ def read_entry_rows(organisation_id: UUID, start: ChainLink, end: ChainLink) -> 
     for after_sequence in range(start.sequence, end.sequence, ENTRIES_PER_QUERY):
         last_sequence = min(after_sequence + ENTRIES_PER_QUERY, end.sequence)
         entries = get_entries_in_range(organisation_id, after_sequence, last_sequence).order_by("sequence")
-        yield from entries.values_list("hash", "payload__salt", "payload__content", *HEADER_COLUMNS)
+        yield from entries.values_list(HEADER_EXPRESSION, *VERIFIED_COLUMNS)

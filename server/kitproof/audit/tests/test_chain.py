@@ -2,11 +2,12 @@ import pytest
 from django.core.management import CommandError, call_command
 from django.db import IntegrityError, connection
 
+from kitproof.audit import verification
 from kitproof.audit.models import AuditCheckpoint, AuditEntry, AuditPayload
 from kitproof.audit.printed_heads import format_printed_hash
 from kitproof.audit.services import PAYLOADS_ERASED_ACTION
 from kitproof.inspections.tests.factories import create_inspection
-from kitproof.writes.transaction import begin_write
+from kitproof.writes.transaction import begin_system_write, begin_write
 
 SECOND_ENTRY_ID = "(SELECT id FROM audit_auditentry WHERE sequence = 2)"
 TAMPERING_STATEMENTS = {
@@ -77,6 +78,12 @@ def remove_entries_up_to(tenant, sequence):
     AuditEntry.unscoped.filter(sequence__lte=sequence).delete()
 
 
+def erase_payload(tenant, sequence):
+    with begin_write(tenant.admin) as write:
+        AuditPayload.unscoped.filter(entry__sequence=sequence).delete()
+        write.audit_action(tenant.staff, PAYLOADS_ERASED_ACTION, after={"sequences": [sequence]})
+
+
 def test_step_names_the_start_of_the_next_step(tenant):
     body = tenant.admin_client.get("/audit-entries/verify", {"afterSequence": 1, "stepSize": 2}).json()
 
@@ -98,11 +105,29 @@ def test_steps_start_at_the_retention_checkpoint(tenant):
 
 
 def test_erasure_declared_in_a_later_step_keeps_the_chain_valid(tenant):
-    with begin_write(tenant.admin) as write:
-        AuditPayload.unscoped.filter(entry__sequence=2).delete()
-        write.audit_action(tenant.staff, PAYLOADS_ERASED_ACTION, after={"sequences": [2]})
+    erase_payload(tenant, 2)
 
     assert verify_in_steps(tenant.admin_client, 2)["isChainValid"] is True
+
+
+@pytest.mark.parametrize("remove_rows", [erase_payload, remove_entries_up_to])
+def test_removal_during_verification_is_not_reported_as_tampering(tenant, monkeypatch, remove_rows):
+    def read_rows_after_removal(*arguments):
+        monkeypatch.undo()
+        remove_rows(tenant, 2)
+        return verification.read_entry_rows(*arguments)
+
+    monkeypatch.setattr(verification, "read_entry_rows", read_rows_after_removal)
+
+    assert tenant.admin_client.get("/audit-entries/verify").json()["isChainValid"] is True
+
+
+def test_entry_without_an_actor_at_a_whole_second_verifies(tenant, time_machine):
+    time_machine.move_to("2027-07-01T12:00:00Z", tick=False)
+    with begin_system_write(tenant.organisation.id) as write:
+        write.audit_action(tenant.organisation, "updated")
+
+    assert tenant.admin_client.get("/audit-entries/verify").json()["isChainValid"] is True
 
 
 @pytest.mark.parametrize(
