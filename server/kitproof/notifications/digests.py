@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Sequence
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from django.core.mail import send_mail
 from django.db import transaction
@@ -11,17 +11,19 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from kitproof.accounts.models import User
+from kitproof.core.bulk import insert_rows
 from kitproof.notifications.models import Notification, PendingEmail
 from kitproof.notifications.selectors import exclude_muted
 
 EMAIL_DELAY = timedelta(minutes=15)
+MIN_PERMANENT_SMTP_CODE = 500
 
 logger = logging.getLogger(__name__)
 
 
 def queue_emails(notifications: Sequence[Notification]) -> None:
-    PendingEmail.objects.bulk_create(
-        PendingEmail(notification=row, due_at=row.sent_at + EMAIL_DELAY) for row in notifications
+    insert_rows(
+        [PendingEmail(notification_id=row.id, due_at=row.sent_at + EMAIL_DELAY) for row in notifications]
     )
 
 
@@ -34,7 +36,13 @@ def send_due_digests() -> None:
             locked_emails = due_emails.filter(notification__user=user).select_for_update(of=["self"])
             notification_ids = [email.pk for email in locked_emails.order_by("pk")]
             unread_rows = Notification.get_visible_rows(user).filter(pk__in=notification_ids, read_at=None)
-            send_digest(user, list(unread_rows.order_by("-is_urgent", "sent_at", "title")))
+            try:
+                send_digest(user, list(unread_rows.order_by("-is_urgent", "sent_at", "title")))
+            except (SMTPDataError, SMTPRecipientsRefused) as error:
+                reply_code = get_reply_code(error)
+                logger.warning("The mail server replied %s to the digest of user %s.", reply_code, user.id)
+                if reply_code < MIN_PERMANENT_SMTP_CODE:
+                    continue
             PendingEmail.objects.filter(pk__in=notification_ids).delete()
 
 
@@ -47,7 +55,11 @@ def send_digest(user: User, unread_notifications: Sequence[Notification]) -> Non
     if len(notifications) > 1:
         subject += f", and {len(notifications) - 1} more"
     body = render_to_string("notifications/digest.txt", {"user": user, "notifications": notifications})
-    try:
-        send_mail(subject, body, None, [user.email])
-    except SMTPRecipientsRefused:
-        logger.warning("The mail server refused the address of user %s; the digest is dropped.", user.id)
+    send_mail(subject, body, None, [user.email])
+
+
+def get_reply_code(error: SMTPDataError | SMTPRecipientsRefused) -> int:
+    if isinstance(error, SMTPDataError):
+        return error.smtp_code
+    [(reply_code, _)] = error.recipients.values()
+    return reply_code

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
@@ -15,6 +15,14 @@ from kitproof.notifications.tests.factories import send_message
 from tests.concurrency import run_concurrently
 
 SEND_MAIL_PATH = "kitproof.notifications.digests.send_mail"
+
+
+def build_recipient_refusal(reply_code):
+    return SMTPRecipientsRefused({"sam@example.com": (reply_code, b"Refused")})
+
+
+def build_message_refusal(reply_code):
+    return SMTPDataError(reply_code, b"Refused")
 
 
 def scan_after(minute_count):
@@ -111,10 +119,26 @@ def test_digest_is_sent_once_the_mail_server_recovers(tenant, mailoutbox):
     assert len(mailoutbox) == 1
 
 
-def test_refused_address_does_not_block_other_users(tenant):
+@pytest.mark.parametrize("build_refusal", [build_recipient_refusal, build_message_refusal])
+@pytest.mark.parametrize(("reply_code", "expected_email_count"), [(450, 1), (550, 0)])
+def test_only_a_temporary_refusal_is_retried(
+    tenant, mailoutbox, build_refusal, reply_code, expected_email_count
+):
+    send_message(tenant)
+    with patch(SEND_MAIL_PATH, side_effect=build_refusal(reply_code)):
+        scan_after(15)
+
+    scan_after(16)
+
+    assert len(mailoutbox) == expected_email_count
+
+
+@pytest.mark.parametrize("build_refusal", [build_recipient_refusal, build_message_refusal])
+@pytest.mark.parametrize("reply_code", [450, 550])
+def test_refusal_does_not_block_other_users(tenant, build_refusal, reply_code):
     send_message(tenant, recipient_ids=[tenant.staff.id, tenant.admin.id])
 
-    with patch(SEND_MAIL_PATH, side_effect=[SMTPRecipientsRefused({}), 1]) as send_mail:
+    with patch(SEND_MAIL_PATH, side_effect=[build_refusal(reply_code), 1]) as send_mail:
         scan_after(15)
 
     assert send_mail.call_count == 2
