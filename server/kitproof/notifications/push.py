@@ -22,22 +22,22 @@ def unregister_push_token(*, session: Session) -> None:
 
 def push_notifications(organisation_id: UUID, notifications: Sequence[Notification]) -> None:
     """Send each user's notifications as one message, so that the device can show one summary."""
-    audible_notifications = exclude_muted(organisation_id, notifications)
-    records = NotificationSerializer(audible_notifications, many=True).data
-    records_by_user = defaultdict(list)
-    for notification, record in zip(audible_notifications, records, strict=True):
-        records_by_user[notification.user_id].append(record)
-
-    push_tokens = PushToken.objects.filter(session__user_id__in=records_by_user)
+    push_tokens = PushToken.objects.filter(session__user_id__in={row.user_id for row in notifications})
     tokens_by_user = defaultdict(list)
     for user_id, token in push_tokens.values_list("session__user_id", "token"):
         tokens_by_user[user_id].append(token)
 
+    deliverable_notifications = [row for row in notifications if row.user_id in tokens_by_user]
+    serializer = NotificationSerializer()
+    records_by_user = defaultdict(list)
+    for notification in exclude_muted(organisation_id, deliverable_notifications):
+        records_by_user[notification.user_id].append(serializer.to_representation(notification))
+
     events = [
         Event(
             [get_user_audience(user_id)],
-            {"type": "push", "tokens": tokens, "notifications": records_by_user[user_id]},
+            {"type": "push", "tokens": tokens_by_user[user_id], "notifications": records},
         )
-        for user_id, tokens in tokens_by_user.items()
+        for user_id, records in records_by_user.items()
     ]
     publish_events(organisation_id, events)

@@ -1,8 +1,10 @@
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.core.bulk import insert_rows
 from kitproof.core.models import Entity
 from kitproof.notifications.digests import queue_emails
 from kitproof.notifications.models import Notification, NotificationKind
@@ -39,23 +41,6 @@ class Message:
 
 def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notification]:
     """Store and push a notification for each active recipient who has not yet received the message."""
-    unsent_messages = {
-        (message.deduplication_key, user_id): message
-        for message in messages
-        for user_id in message.recipient_ids
-    }
-    if not unsent_messages:
-        return []
-    sent_notifications = Notification.get_organisation_rows(write.organisation_id).filter(
-        deduplication_key__in={key for key, _ in unsent_messages}
-    )
-    for sent_key in sent_notifications.values_list("deduplication_key", "user_id"):
-        unsent_messages.pop(sent_key, None)
-    active_user_ids = set(
-        User.get_organisation_rows(write.organisation_id)
-        .filter(is_active=True, pk__in={user_id for _, user_id in unsent_messages})
-        .values_list("id", flat=True)
-    )
     notifications = [
         Notification(
             organisation_id=write.organisation_id,
@@ -70,11 +55,59 @@ def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notifi
             deduplication_key=key,
             sent_at=write.now,
         )
-        for (key, user_id), message in unsent_messages.items()
-        if user_id in active_user_ids
+        for (key, user_id), message in select_unsent_messages(write.organisation_id, messages).items()
     ]
-    write.create_rows(notifications)
+    if not notifications:
+        return []
+    store_notifications(write, notifications)
     push_notifications(write.organisation_id, notifications)
     emailed_keys = {message.deduplication_key for message in messages if message.is_emailed_if_unread}
     queue_emails([row for row in notifications if row.deduplication_key in emailed_keys])
     return notifications
+
+
+def select_unsent_messages(
+    organisation_id: UUID, messages: Sequence[Message]
+) -> dict[tuple[str, UUID], Message]:
+    """Return the messages that active users have yet to receive, by deduplication key and user id."""
+    messages_by_key = {
+        (message.deduplication_key, user_id): message
+        for message in messages
+        for user_id in message.recipient_ids
+    }
+    sent_keys = set(
+        Notification.get_organisation_rows(organisation_id)
+        .filter(deduplication_key__in={key for key, _ in messages_by_key})
+        .values_list("deduplication_key", "user_id")
+    )
+    active_user_ids = set(
+        User.get_organisation_rows(organisation_id)
+        .filter(is_active=True, pk__in={user_id for _, user_id in messages_by_key})
+        .values_list("id", flat=True)
+    )
+    return {
+        (key, user_id): message
+        for (key, user_id), message in messages_by_key.items()
+        if user_id in active_user_ids and (key, user_id) not in sent_keys
+    }
+
+
+def store_notifications(write: Write, notifications: Sequence[Notification]) -> None:
+    """The rows of one message share an audit entry, since an entry for each recipient prolongs the lock."""
+    insert_rows(notifications)
+    rows_by_key = defaultdict(list)
+    for notification in notifications:
+        write.announce_change(notification)
+        rows_by_key[notification.deduplication_key].append(notification)
+    for rows in rows_by_key.values():
+        first_row = rows[0]
+        audit_values = {
+            "ids": [row.id for row in rows],
+            "userIds": [row.user_id for row in rows],
+            "kind": first_row.kind,
+            "refEntity": first_row.ref_entity,
+            "refId": first_row.ref_id,
+            "refCount": first_row.ref_count,
+            "isUrgent": first_row.is_urgent,
+        }
+        write.audit_action(first_row, "created", after=audit_values)

@@ -1,11 +1,25 @@
 from datetime import timedelta
 
+import orjson
 import time_machine
 from django.utils import timezone
 
+from kitproof.audit.models import AuditPayload
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.tasks import scan_expired_notifications
 from kitproof.notifications.tests.factories import get_notification_titles, send_message
-from kitproof.sync.tests.pulling import pull_records
+from kitproof.sync.tests.pulling import get_current_cursor, pull_records
+from kitproof.writes.transaction import begin_write
+
+
+def list_audited_values(action):
+    payloads = AuditPayload.unscoped.filter(entry__entity="notification", entry__action=action)
+    return [orjson.loads(payload.content)["after"] for payload in payloads]
+
+
+def dismiss_site_notifications(tenant):
+    with begin_write(tenant.admin) as write:
+        dismiss_notifications(write, [tenant.site.id])
 
 
 def test_repeated_topic_is_stored_once(tenant):
@@ -14,6 +28,32 @@ def test_repeated_topic_is_stored_once(tenant):
     send_message(tenant, topic="overdue", title="Second")
 
     assert get_notification_titles(tenant.staff_client) == ["First"]
+
+
+def test_one_audit_entry_lists_every_recipient_of_a_message(tenant):
+    send_message(tenant, recipient_ids=[tenant.staff.id, tenant.admin.id])
+
+    [values] = list_audited_values("created")
+    assert values["userIds"] == [str(tenant.staff.id), str(tenant.admin.id)]
+
+
+def test_one_audit_entry_lists_every_dismissed_notification(tenant):
+    notifications = send_message(tenant, recipient_ids=[tenant.staff.id, tenant.admin.id])
+
+    dismiss_site_notifications(tenant)
+
+    [values] = list_audited_values("read")
+    assert set(values["ids"]) == {str(notification.id) for notification in notifications}
+
+
+def test_dismissal_reaches_the_device_of_the_recipient(tenant):
+    _, notification = send_message(tenant, recipient_ids=[tenant.admin.id, tenant.staff.id])
+    cursor = get_current_cursor(tenant.staff_client)
+
+    dismiss_site_notifications(tenant)
+
+    records = pull_records(tenant.staff_client, "notification", cursor)
+    assert records[str(notification.id)]["readAt"] is not None
 
 
 def test_deactivated_user_is_not_notified(tenant):
