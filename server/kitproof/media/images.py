@@ -1,3 +1,5 @@
+import struct
+from contextlib import suppress
 from io import BytesIO
 from typing import IO
 
@@ -42,11 +44,18 @@ def decode_image(image_file: IO[bytes], *, max_edge_px: int, field_name: str) ->
         scale = max_edge_px / max(image.size)
         image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
         image.thumbnail((max_edge_px, max_edge_px))
-        ImageOps.exif_transpose(image, in_place=True)
+        image.load()
+        apply_orientation(image)
         return flatten_image(image)
     except (OSError, SyntaxError, ValueError) as error:
         message = f"{field_name} is not a complete JPEG, PNG or WebP image."
         raise RequestError("image_invalid", message, field_name=field_name) from error
+
+
+def apply_orientation(image: Image.Image) -> None:
+    """Malformed EXIF data must not refuse intact pixels. Pillow rotates them before it rewrites that data."""
+    with suppress(IndexError, TypeError, ValueError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)
 
 
 def flatten_image(image: Image.Image) -> Image.Image:

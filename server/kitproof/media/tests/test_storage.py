@@ -1,10 +1,12 @@
+import struct
 from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
 
+import pytest
 import time_machine
 from django.utils import timezone
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from kitproof.media.storage import get_media_storage
 from kitproof.media.tests.factories import build_image_file, create_media
@@ -26,8 +28,25 @@ def create_rotated_media(tenant):
     return create_media(tenant.staff, size=(4000, 3000), exif=exif, comment="Private")
 
 
+def build_exif(*entries):
+    """Each entry is a tag, a type, a value count and a value of at most four bytes."""
+    packed_entries = b"".join(struct.pack("<HHII", *entry) for entry in entries)
+    return b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries)) + packed_entries + bytes(4)
+
+
 def test_exif_orientation_is_applied(tenant, download_url):
     assert download_image(download_url, tenant, create_rotated_media(tenant).id).size == (1500, 2000)
+
+
+@pytest.mark.parametrize("numeric_tag", [ExifTags.Base.YResolution, ExifTags.Base.YCbCrPositioning])
+def test_orientation_is_applied_when_a_numeric_tag_holds_text(tenant, download_url, numeric_tag):
+    exif = build_exif(
+        (ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6), (numeric_tag, TiffTags.ASCII, 2, ord("x"))
+    )
+
+    media = create_media(tenant.staff, size=(64, 48), exif=exif)
+
+    assert download_image(download_url, tenant, media.id).size == (48, 64)
 
 
 def test_metadata_is_stripped(tenant, download_url):
@@ -37,10 +56,9 @@ def test_metadata_is_stripped(tenant, download_url):
 
 
 def test_thumbnail_is_400_pixels(tenant, download_url):
-    assert download_image(download_url, tenant, create_rotated_media(tenant).id, "thumbnail").size == (
-        300,
-        400,
-    )
+    thumbnail = download_image(download_url, tenant, create_rotated_media(tenant).id, "thumbnail")
+
+    assert thumbnail.size == (300, 400)
 
 
 def test_transparent_pixels_become_white(tenant, download_url):
