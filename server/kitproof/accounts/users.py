@@ -107,12 +107,16 @@ def revoke_access(write: Write, user: User) -> None:
     end_all_sessions(user)
 
 
-def check_not_last_admin(user: User) -> None:
-    """Raise if only `user` can administer the organisation. An unaccepted invitation does not count."""
+def is_last_admin(user: User) -> bool:
+    """Return whether only `user` can administer the organisation. An unaccepted invitation does not count."""
     if not (user.is_admin and user.is_active):
-        return
+        return False
     admins = User.get_organisation_rows(user.organisation_id).filter(role=Role.ADMIN, is_active=True)
-    if not admins.filter(invitation_expires_at=None).exclude(pk=user.pk).exists():
+    return not admins.filter(invitation_expires_at=None).exclude(pk=user.pk).exists()
+
+
+def check_not_last_admin(user: User) -> None:
+    if is_last_admin(user):
         raise ConflictError("last_admin", f"User {user.id} is the last active Admin.")
 
 

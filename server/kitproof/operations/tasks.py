@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from kitproof.core.background import schedule_task
 from kitproof.operations.backups.creation import create_backup
+from kitproof.operations.backups.erasure_ledger import update_erasure_ledger
 from kitproof.operations.backups.errors import BackupInProgressError
 from kitproof.operations.backups.schedule import is_backup_due
 from kitproof.operations.health import store_beat_time
@@ -18,3 +19,8 @@ def run_due_backup() -> None:
     if is_backup_due():
         with suppress(BackupInProgressError):
             create_backup()
+
+
+@schedule_task(timedelta(minutes=1))
+def record_erasures() -> None:
+    update_erasure_ledger()

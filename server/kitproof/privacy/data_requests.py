@@ -5,9 +5,10 @@ from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 
 from kitproof.accounts.models import User
-from kitproof.accounts.users import reload_editable_user
+from kitproof.accounts.users import check_not_last_admin, reload_editable_user
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.times import DEFAULT_TIME_ZONE, get_start_of_day
+from kitproof.loans.models import Loan
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.privacy import messages
@@ -58,11 +59,18 @@ def complete_erasure_request(*, actor: User, data_request: DataRequest) -> DataR
     check_kind(data_request, DataRequestKind.ERASURE)
     with begin_write(actor) as write:
         data_request = close_request(write, data_request, actor=actor, status=DataRequestStatus.COMPLETED)
-        if has_open_request(data_request.user, DataRequestKind.ACCESS):
-            message = f"User {data_request.user_id} has an open access request."
-            raise ConflictError("access_request_open", message)
+        check_erasable(data_request.user)
         erase_user(write, data_request.user)
         return write.reload_row(data_request)
+
+
+def repeat_erasure(user: User) -> None:
+    """Erase `user` again after a restore. A loan that they had returned may be open again, and stays open."""
+    open_requests = user.data_requests.filter(kind=DataRequestKind.ERASURE, status=DataRequestStatus.OPEN)
+    with begin_system_write(user.organisation_id) as write:
+        if data_request := open_requests.first():
+            close_request(write, data_request, actor=None, status=DataRequestStatus.COMPLETED)
+        erase_user(write, user)
 
 
 def complete_access_request(*, actor: User, data_request: DataRequest) -> DataRequest:
@@ -98,6 +106,14 @@ def has_open_request(user: User, kind: str) -> bool:
     return user.data_requests.filter(kind=kind, status=DataRequestStatus.OPEN).exists()
 
 
+def check_erasable(user: User) -> None:
+    if has_open_request(user, DataRequestKind.ACCESS):
+        raise ConflictError("access_request_open", f"User {user.id} has an open access request.")
+    check_not_last_admin(user)
+    if Loan.get_organisation_rows(user.organisation_id).filter(borrower_user=user, returned_at=None).exists():
+        raise ConflictError("user_has_open_loans", f"User {user.id} is the borrower of an open loan.")
+
+
 def check_kind(data_request: DataRequest, expected_kind: DataRequestKind) -> None:
     if data_request.kind != expected_kind:
         message = f"Request {data_request.id} has the kind {data_request.kind}; expected {expected_kind}."
@@ -105,7 +121,12 @@ def check_kind(data_request: DataRequest, expected_kind: DataRequestKind) -> Non
 
 
 def close_request(
-    write: Write, data_request: DataRequest, *, actor: User, status: DataRequestStatus, reason: str = ""
+    write: Write,
+    data_request: DataRequest,
+    *,
+    actor: User | None,
+    status: DataRequestStatus,
+    reason: str = "",
 ) -> DataRequest:
     data_request = write.reload_row(data_request)
     if data_request.status != DataRequestStatus.OPEN:

@@ -13,9 +13,8 @@ from kitproof.assignments.lifecycle import change_assignees
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.audit.models import AuditPayload
 from kitproof.audit.services import PAYLOADS_ERASED_ACTION
-from kitproof.core.errors import ConflictError
 from kitproof.hr.models import HrConnection
-from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest, LoanRequestStatus
+from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.models import NotificationSettings
 from kitproof.writes.transaction import Write
@@ -25,7 +24,6 @@ PERSONAL_PAYLOAD_KEYS = ["name", "email", "note", "decisionReason"]
 
 def erase_user(write: Write, user: User) -> None:
     revoke_access(write, user)
-    check_no_open_loans(user)
     anonymise_account(write, user)
     release_open_assignments(write, user)
     cancel_open_loan_requests(write, user)
@@ -34,11 +32,6 @@ def erase_user(write: Write, user: User) -> None:
     clear_unmatched_hr_people(write)
     request_ids = clear_request_texts(user)
     erase_audit_payloads(write, user, [user.id, *request_ids])
-
-
-def check_no_open_loans(user: User) -> None:
-    if Loan.get_organisation_rows(user.organisation_id).filter(borrower_user=user, returned_at=None).exists():
-        raise ConflictError("user_has_open_loans", f"User {user.id} is the borrower of an open loan.")
 
 
 def anonymise_account(write: Write, user: User) -> None:

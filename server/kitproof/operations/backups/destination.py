@@ -1,8 +1,9 @@
-"""The storage that holds backups. Every file in it is encrypted with age.
+"""The storage that holds backups. All content in it is encrypted with age.
 
 database/<backup name>.age    a pg_dump archive
 manifests/<backup name>.age   the media files of that backup; written last, so it marks completion
 media/<xx>/<file name>.age    one copy of each media file, shared by all backups
+erasures/<user id>            an empty file for each erased user; never pruned
 """
 
 import os
@@ -20,6 +21,7 @@ from kitproof.core.limits import MEGABYTE
 from kitproof.operations.backups.errors import BackupError
 
 DATABASE_DIRECTORY = "database"
+ERASURE_DIRECTORY = "erasures"
 MANIFEST_DIRECTORY = "manifests"
 MEDIA_DIRECTORY = "media"
 BACKUP_NAME_FORMAT = "%Y%m%dT%H%M%S.%fZ"

@@ -18,6 +18,7 @@ from kitproof.core.models import WriteCounter
 from kitproof.media.storage import get_media_storage
 from kitproof.operations.backups.destination import get_dump_path, get_manifest_path, parse_backup_name
 from kitproof.operations.backups.encryption import BackupReader, create_output_file
+from kitproof.operations.backups.erasure_ledger import read_erasure_ledger, replay_erasures
 from kitproof.operations.backups.errors import BackupError
 from kitproof.operations.backups.manifest import MediaFile, read_manifest
 from kitproof.operations.backups.media_copies import TRANSFER_THREAD_COUNT
@@ -28,6 +29,7 @@ from kitproof.operations.models import BackupRun, BackupRunStatus
 @dataclass(frozen=True)
 class RestoreResult:
     skipped_storage_names: list[str]
+    unerased_admin_ids: list[UUID]
     invalid_chain_organisation_ids: list[UUID]
 
 
@@ -35,6 +37,7 @@ def restore_backup(reader: BackupReader, backup_name: str, *, skip_damaged_media
     """Restore into an empty database. Every file is decrypted once before anything is written."""
     if connection.introspection.table_names():
         raise BackupError(f"Database {connection.settings_dict['NAME']} has tables; it must be empty.")
+    erased_user_ids = read_erasure_ledger(reader.storage)
     with create_output_file() as manifest:
         reader.decrypt_file(get_manifest_path(backup_name), manifest)
         verify_file(reader, get_dump_path(backup_name))
@@ -46,8 +49,10 @@ def restore_backup(reader: BackupReader, backup_name: str, *, skip_damaged_media
             )
         process_files(manifest, lambda file: None if file in damaged_files else restore_file(reader, file))
     restore_database(reader, backup_name)
+    unerased_admin_ids = replay_erasures(erased_user_ids)
     return RestoreResult(
         skipped_storage_names=sorted(file.storage_name for file in damaged_files),
+        unerased_admin_ids=unerased_admin_ids,
         invalid_chain_organisation_ids=[
             organisation_id
             for organisation_id in WriteCounter.objects.values_list("organisation_id", flat=True)

@@ -1,5 +1,6 @@
 """Runs `manage.py restore_backup` with the production settings against a database of its own."""
 
+import re
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -9,10 +10,13 @@ import pyrage
 import pytest
 from django.db import connection
 
+from kitproof.accounts.sessions import create_session
 from kitproof.media.services import delete_stored_files
 from kitproof.media.storage import get_media_storage
 from kitproof.media.tests.factories import create_media
 from kitproof.operations.backups.creation import create_backup
+from kitproof.operations.tasks import record_erasures
+from kitproof.privacy.tests.factories import IDENTITY_PATTERN, create_user_with_history, post_erasure
 from tests.access import load_access_cases, send_call
 from tests.commands import run_production_command
 
@@ -103,15 +107,49 @@ def test_restore_returns_the_same_rows_and_photos(backup_storage, tenant, target
     assert read_stored_files(media) == expected_files
 
 
-def test_restore_ends_every_session_and_replaces_the_sync_epoch(tenant, target_database, run_restore):
-    previous_epoch = tenant.staff_client.get("/sync").json()["epoch"]
+def test_restore_ends_every_session(tenant, target_database, run_restore):
+    create_session(tenant.staff)
     create_backup()
 
     run_restore()
 
     assert target_database.execute("SELECT id FROM accounts_session").fetchall() == []
+
+
+def test_restore_replaces_the_sync_epoch(tenant, target_database, run_restore):
+    previous_epoch = tenant.staff_client.get("/sync").json()["epoch"]
+    create_backup()
+
+    run_restore()
+
     epoch_query = "SELECT epoch = %s FROM core_writecounter"
     assert target_database.execute(epoch_query, [previous_epoch]).fetchall() == [(False,)]
+
+
+def test_restore_repeats_an_erasure_made_after_the_backup(
+    backup_storage, tenant, target_database, run_restore
+):
+    user = create_user_with_history(tenant)
+    create_backup()
+    post_erasure(tenant, user)
+    record_erasures()
+
+    process = run_restore()
+
+    assert "Every audit chain is valid." in process.stdout, process.stderr
+    assert re.findall(IDENTITY_PATTERN, str(read_rows(target_database))) == []
+
+
+def test_erasure_of_the_last_admin_in_the_backup_is_reported(tenant, run_restore):
+    create_backup()
+    tenant.create_user(role="admin")
+    post_erasure(tenant, tenant.admin)
+    record_erasures()
+
+    process = run_restore()
+
+    assert process.returncode == 0
+    assert f"User {tenant.admin.id} was erased after this backup, but is its last Admin." in process.stderr
 
 
 def test_backup_after_a_key_change_needs_only_the_new_key(tenant, settings, key_file, run_restore):

@@ -38,6 +38,11 @@ class Command(BaseCommand):
             raise CommandError(error) from error
         for storage_name in result.skipped_storage_names:
             self.stderr.write(f"Skipped {storage_name}.")
+        for user_id in result.unerased_admin_ids:
+            self.stderr.write(
+                f"User {user_id} was erased after this backup, but is its last Admin. "
+                "Appoint another Admin and repeat the erasure."
+            )
         if result.invalid_chain_organisation_ids:
             organisation_ids = ", ".join(map(str, result.invalid_chain_organisation_ids))
             raise CommandError(
