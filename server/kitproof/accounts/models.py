@@ -13,6 +13,7 @@ from kitproof.core.roles import ROLE_RANKS, Role
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
 DEFAULT_SITE_RADIUS_M = 150
+MAX_ADDRESS_LENGTH = 300
 MAX_PASSWORD_LENGTH = 256
 
 
@@ -35,7 +36,7 @@ class Site(SharedEntity):
     entity_name = "site"
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
-    address = models.CharField(max_length=300, default="")
+    address = models.CharField(max_length=MAX_ADDRESS_LENGTH, default="")
     lat = models.FloatField()
     lng = models.FloatField()
     radius_m = models.PositiveIntegerField(default=DEFAULT_SITE_RADIUS_M)

@@ -8,6 +8,7 @@ from rest_framework import serializers
 
 from kitproof.accounts.models import (
     DEFAULT_SITE_RADIUS_M,
+    MAX_ADDRESS_LENGTH,
     MAX_PASSWORD_LENGTH,
     Organisation,
     Site,
@@ -76,7 +77,7 @@ class SiteSerializer(OutputSerializer):
 
 class SiteInputSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-    address = OptionalTextField(max_length=300)
+    address = OptionalTextField(max_length=MAX_ADDRESS_LENGTH)
     lat = FiniteFloatField(min_value=-90, max_value=90)
     lng = FiniteFloatField(min_value=-180, max_value=180)
     radius_m = serializers.IntegerField(min_value=10, max_value=50_000, default=DEFAULT_SITE_RADIUS_M)
@@ -140,7 +141,7 @@ class CurrentUserSerializer(OutputSerializer):
 
     class Meta:
         model = User
-        fields = [*USER_FIELDS, "org_id", "biometric_enabled", "must_change_password", "push_tokens"]
+        fields = [*USER_FIELDS, "biometric_enabled", "must_change_password", "push_tokens"]
 
     def get_push_tokens(self, user: User) -> list[str]:
         return list_push_tokens(user)

@@ -32,7 +32,7 @@ class DataRequestInputSerializer(CamelCaseSerializer):
         User, source="user", required=False, help_text="Admin only. Defaults to the current user."
     )
     requested_at = InstantField(required=False, help_text="Admin only. The deadline runs from this time.")
-    note = OptionalTextField(max_length=MAX_TEXT_LENGTH)
+    note = OptionalTextField()
 
 
 class DataRequestDeclineSerializer(CamelCaseSerializer):

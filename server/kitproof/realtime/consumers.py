@@ -1,7 +1,7 @@
 """The `/ws` endpoint.
 
-The client sends `{"token": <access token>}` first and receives `{"type": "ready"}`. It then sends
-`{"type": "ping"}` as a heartbeat and receives `{"type": "pong", "version": <n>}`. The version lets
+The client sends `{"token": <access token>}` first and receives `{"type": "ready", "version": <n>}`. It then
+sends `{"type": "ping"}` as a heartbeat and receives `{"type": "pong", "version": <n>}`. The version lets
 the client detect events that were dropped, for example while Redis was down.
 """
 
@@ -66,14 +66,12 @@ class EventConsumer(AsyncWebsocketConsumer):
         if is_first_message:
             self.token = parse_token(text_data)
         user = await self.load_user()
-        if user and is_first_message:
+        if user is None:
+            return
+        if is_first_message:
             await self.channel_layer.group_add(get_group_name(user.organisation_id), self.channel_name)
-        if user:
-            reply = {
-                "type": "ready" if is_first_message else "pong",
-                "version": await get_current_version(user),
-            }
-            await self.send(encode_json(reply).decode())
+        reply = {"type": "ready" if is_first_message else "pong", "version": await get_current_version(user)}
+        await self.send(encode_json(reply).decode())
 
     async def forward_events(self, group_message: dict[str, Any]) -> None:
         for audiences, encoded_message in group_message["events"]:

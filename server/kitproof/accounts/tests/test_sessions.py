@@ -5,24 +5,19 @@ import time_machine
 from django.utils import timezone
 
 from kitproof.accounts.sessions import create_session
-from kitproof.accounts.tests.factories import PASSWORD
-from kitproof.accounts.tests.requests import get_current_user, post_refresh
+from kitproof.accounts.tests.requests import get_current_user, post_login, post_refresh
 from tests.tenant import create_client
 
 
 def test_email_matches_in_any_letter_case(tenant):
-    response = create_client().post(
-        "/auth/login", {"email": tenant.staff.email.upper(), "password": PASSWORD}
-    )
+    response = post_login(tenant.staff.email.upper())
 
     assert get_current_user(response.json()["access"]).json()["id"] == str(tenant.staff.id)
 
 
 @pytest.mark.parametrize("overrides", [{"password": "incorrect"}, {"email": "unknown@example.com"}])
 def test_invalid_credentials_are_refused(tenant, overrides):
-    response = create_client().post(
-        "/auth/login", {"email": tenant.staff.email, "password": PASSWORD} | overrides
-    )
+    response = post_login(**{"email": tenant.staff.email} | overrides)
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
 

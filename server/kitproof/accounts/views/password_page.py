@@ -22,7 +22,7 @@ from kitproof.core.errors import NotFoundError
 @sensitive_post_parameters()
 @require_http_methods(["GET", "HEAD", "POST"])
 def handle_password_page(request: HttpRequest) -> HttpResponse:
-    """Only a valid POST uses the link up, so a mail scanner that opens it does no harm."""
+    """Only a valid POST consumes the link, so a GET by a mail scanner leaves it valid."""
     link = find_valid_link(request.GET.get("token", ""))
     if link is None or link.user is None:
         return render_invalid_link(request)

@@ -42,12 +42,14 @@ def test_new_request_notifies_only_admins(tenant):
 
 
 def test_admin_records_request_for_deactivated_user(tenant):
-    leaver = tenant.create_user(is_active=False)
+    deactivated_user = tenant.create_user(is_active=False)
 
-    response = tenant.admin_client.post("/data-requests", {"userId": str(leaver.id), "kind": "access"})
+    response = tenant.admin_client.post(
+        "/data-requests", {"userId": str(deactivated_user.id), "kind": "access"}
+    )
 
     assert (response.json()["userId"], response.json()["recordedById"]) == (
-        str(leaver.id),
+        str(deactivated_user.id),
         str(tenant.admin.id),
     )
 
@@ -89,12 +91,19 @@ def test_decline_needs_reason(tenant):
     assert list(tenant.admin_client.post(path, {"reason": " "}).json()["fieldErrors"]) == ["reason"]
 
 
-def test_declined_user_is_notified_and_sees_reason(tenant):
+def test_decline_notifies_user(tenant):
     path = f"/data-requests/{create_data_request(tenant).id}"
 
     tenant.admin_client.post(f"{path}/decline", {"reason": "Needed for a claim"})
 
     assert get_notification_titles(tenant.staff_client) == ["Data request declined"]
+
+
+def test_user_sees_decline_reason(tenant):
+    path = f"/data-requests/{create_data_request(tenant).id}"
+
+    tenant.admin_client.post(f"{path}/decline", {"reason": "Needed for a claim"})
+
     assert tenant.staff_client.get(path).json()["decisionReason"] == "Needed for a claim"
 
 

@@ -109,10 +109,10 @@ def test_section_of_several_chunks_is_complete(tenant, monkeypatch):
 
 
 def test_export_on_behalf_of_deactivated_user_is_audited(tenant):
-    leaver = tenant.create_user(is_active=False)
+    deactivated_user = tenant.create_user(is_active=False)
 
-    export = download_export(tenant.admin_client, f"/users/{leaver.id}/export")
+    export = download_export(tenant.admin_client, f"/users/{deactivated_user.id}/export")
 
     entry = AuditEntry.unscoped.get(action="data_exported")
-    assert export["user"]["email"] == leaver.email
-    assert (entry.actor_id, entry.entity_id) == (tenant.admin.id, leaver.id)
+    assert export["user"]["email"] == deactivated_user.email
+    assert (entry.actor_id, entry.entity_id) == (tenant.admin.id, deactivated_user.id)
