@@ -8,8 +8,8 @@ from django.db.models import Field, JSONField, Model
 
 from kitproof.core.json_codec import encode_json
 
-# Below this count the ORM's single statement is as quick.
-MIN_BULK_ROW_COUNT = 100
+# Below this count COPY saves at most about a millisecond.
+MIN_BULK_ROW_COUNT = 20
 
 # The planner cannot count the JSON records, so the id list lets it choose the primary key index.
 UPDATE_ROWS_SQL = """
