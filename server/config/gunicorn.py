@@ -8,8 +8,8 @@ from config.logs import LOGGING
 
 wsgi_app = "config.wsgi"
 worker_class = "gthread"
-# At most DATABASE_POOL_SIZE, so that no request waits for a connection.
-threads = 8
+# The most requests that one process holds. They run on the few threads of `kitproof.core.request_queues`.
+threads = 500
 logconfig_dict = LOGGING
 control_socket_disable = True
 
