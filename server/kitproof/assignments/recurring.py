@@ -84,7 +84,7 @@ def create_recurring_assignments(write: Write, assets: Sequence[Asset]) -> list[
         templates.filter(pk__in={asset.template_id for asset in assets}).values_list("id", "version")
     )
     previous_assignees = get_previous_assignees(
-        write.organisation_id, [asset.id for asset in assets if asset.responsible_team_id is None]
+        [asset for asset in assets if asset.responsible_team_id is None]
     )
     assignments = []
     for asset in assets:

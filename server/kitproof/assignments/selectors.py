@@ -26,21 +26,20 @@ def get_open_assignments(organisation_id: UUID) -> QuerySet[Assignment]:
     return Assignment.get_organisation_rows(organisation_id).filter(status__in=OPEN_STATUSES)
 
 
-def get_previous_assignees(organisation_id: UUID, asset_ids: Sequence[UUID]) -> dict[UUID, Assignee]:
+def get_previous_assignees(assets: Sequence[Asset]) -> dict[UUID, Assignee]:
     """Return, by asset id, who last held the asset's own check. A deactivated user is left out."""
-    if not asset_ids:
-        return {}
-    assignments = Assignment.get_organisation_rows(organisation_id)
+    # No organisation filter: for an organisation without statistics, the planner would choose that index
+    # and scan all of its assignments for each asset.
     previous_assignments = (
-        assignments.filter(asset=OuterRef("pk"))
+        Assignment.unscoped.filter(asset=OuterRef("pk"))
         .filter(Q(is_recurring=True) | Q(status=AssignmentStatus.DONE, template=OuterRef("template")))
         .exclude(assignee_user=None, team=None)
         .order_by("-created_at")
     )
-    latest_ids = (
-        Asset.get_organisation_rows(organisation_id)
-        .filter(pk__in=asset_ids)
-        .values(assignment_id=Subquery(previous_assignments.values("id")[:1]))
+    latest_ids = Asset.unscoped.filter(pk__in=[asset.id for asset in assets]).values_list(
+        Subquery(previous_assignments.values("id")[:1]), flat=True
     )
-    latest_assignments = assignments.filter(pk__in=latest_ids).exclude(assignee_user__is_active=False)
+    latest_assignments = Assignment.unscoped.filter(pk__in=list(latest_ids)).exclude(
+        assignee_user__is_active=False
+    )
     return {assignment.asset_id: get_assignee(assignment) for assignment in latest_assignments}

@@ -41,11 +41,10 @@ REQUEST_QUEUES = [
             r"\w+ /.+/(import|export)",
             r"POST /hr-connection/(test|sync)",
             r"GET /audit-entries/verify",
-            # These wait for a running import; see `begin_write_after_imports`.
-            r"POST /assets",
-            r"(PATCH|DELETE) /assets/.+",
         ),
     ),
+    # These wait for a running import; see `begin_write_after_imports`.
+    RequestQueue(name="assets", thread_count=1, patterns=(r"POST /assets", r"(PATCH|DELETE) /assets/.+")),
     RequestQueue(name="pulls", thread_count=2, patterns=(r"GET /sync",)),
     # Neither POST takes the write lock, and a device reads nothing until it has a token.
     RequestQueue(name="reads", thread_count=4, patterns=(r"(GET|HEAD) .*", r"POST /auth/(login|refresh)")),

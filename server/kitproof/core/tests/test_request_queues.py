@@ -53,6 +53,7 @@ def teardown_event(server_threads):
         ("POST /inspections", "POST /auth/refresh"),
         ("GET /sync", "GET /inspections"),
         ("GET /reports/audit.pdf", "GET /inspections"),
+        ("GET /reports/audit.pdf", "POST /assets"),
         ("POST /media", "POST /inspections"),
         ("POST /media", "POST /recognise"),
         ("POST /recognise", "POST /inspections"),
