@@ -8,22 +8,10 @@ const {
 } = require('./support/app');
 const {assignCheck} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
-const {
-  failItem,
-  passAllItems,
-  startCheck,
-  submitCheck,
-} = require('./support/inspection');
+const {recordFailedCheck} = require('./support/inspection');
 const {createLoan} = require('./support/loans');
 
 const getCard = (page, name) => page.getByRole('group', {name, exact: true});
-
-const submitFailedCheck = async (page, asset, photo) => {
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 1, {note: 'Guard sticks open', photo});
-  await submitCheck(page);
-};
 
 test.describe('acceptance 12: Staff privacy', () => {
   test.beforeEach(({page, staff}) => signInUser(page, staff));
@@ -79,7 +67,7 @@ test('Analytics opens the failed checks that it counts', async ({
   photo,
 }) => {
   await signInUser(page, admin);
-  await submitFailedCheck(page, asset, photo);
+  await recordFailedCheck(page, asset, photo);
   await openLink(page, 'kitproof://analytics');
 
   await pressButton(page, 'See failed checks');
@@ -97,7 +85,7 @@ test('an idle asset with an unsent failure is listed as out of service', async (
 }) => {
   await signInUser(page, admin);
   await page.route('**/inspections', route => route.abort());
-  await submitFailedCheck(page, asset, photo);
+  await recordFailedCheck(page, asset, photo);
   await openLink(page, 'kitproof://analytics');
 
   await pressButton(page, 'See all idle assets');

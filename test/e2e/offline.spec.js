@@ -12,23 +12,14 @@ const {
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {
-  failItem,
   passAllItems,
+  recordFailedCheck,
   startCheck,
-  submitCheck,
 } = require('./support/inspection');
 const {refusePosts, waitUntilSynced} = require('./support/offline');
 
 const getAssetCard = page =>
   page.getByRole('button', {name: /Circular saw PT-001 · Power tools/});
-
-const recordFailedCheck = async (page, asset, photo) => {
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(page, 'Poor');
-  await pressButton(page, 'Done');
-};
 
 const relaunchApp = async page => {
   await page.reload();

@@ -5,22 +5,14 @@ const {
   signInUser,
 } = require('../e2e/support/app');
 const {
-  failItem,
   passAllItems,
+  recordFailedCheck,
   startCheck,
   submitCheck,
 } = require('../e2e/support/inspection');
 const {refusePosts} = require('../e2e/support/offline');
 const {SAW_PHOTO_FIXTURE} = require('./samples');
 const {captureScreen, test} = require('./support');
-
-const recordFailedCheck = async (page, asset, photo) => {
-  await startCheck(page, asset);
-  await passAllItems(page);
-  await failItem(page, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(page, 'Poor');
-  await pressButton(page, 'Done');
-};
 
 test.use(SAW_PHOTO_FIXTURE);
 

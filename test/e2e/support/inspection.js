@@ -31,4 +31,19 @@ const submitCheck = async (page, conditionName = 'Good') => {
   await page.getByRole('heading', {name: 'Check saved'}).waitFor();
 };
 
-module.exports = {failItem, getItem, passAllItems, startCheck, submitCheck};
+const recordFailedCheck = async (page, asset, photo) => {
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await failItem(page, 2, {note: 'Guard sticks open', photo});
+  await submitCheck(page, 'Poor');
+  await pressButton(page, 'Done');
+};
+
+module.exports = {
+  failItem,
+  getItem,
+  passAllItems,
+  recordFailedCheck,
+  startCheck,
+  submitCheck,
+};
