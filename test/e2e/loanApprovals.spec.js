@@ -102,6 +102,24 @@ test('opening a request marks its notification as read', async ({
     .toMatchObject([{refId: id, readAt: expect.any(String)}]);
 });
 
+test('Extend refuses a loan whose asset is out of service', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  const loan = await createLoan(admin, {asset, borrower: staff, photo});
+  await reportCriticalIssue(admin, asset);
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://loans/${loan.id}`);
+  await getText(page, 'Stop using it and return it.').waitFor();
+
+  await pressButton(page, 'Extend');
+
+  await expect(getText(page, 'so the loan cannot be extended')).toBeVisible();
+});
+
 test('an extension is listed on the loan beside the signed date', async ({
   page,
   admin,

@@ -59,6 +59,26 @@ test('a lower score at the return offers a pre-filled issue', async ({
   );
 });
 
+test('the issue offer ends once the issue is reported', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await returnAsset(page, {asset, photo, conditionName: 'Poor'});
+  await pressButton(page, 'Report issue');
+  await page.getByRole('radio', {name: 'Medium'}).click();
+
+  await pressButton(page, 'Submit report');
+  await pressButton(page, 'Back');
+
+  await expect(
+    getText(page, 'You have reported this as an issue.'),
+  ).toBeVisible();
+});
+
 test('an item scored Unserviceable and then unticked leaves a warning', async ({
   page,
   admin,
@@ -102,7 +122,7 @@ test('an item scored Unserviceable can be reported when the return is left unsig
     .toMatchObject({status: 'out_of_service'});
 });
 
-test('an unsent return of an unserviceable item says to tag it', async ({
+test('an unsent return of an unserviceable item asks for a warning sign', async ({
   page,
   admin,
   asset,
@@ -115,7 +135,9 @@ test('an unsent return of an unserviceable item says to tag it', async ({
   await returnAsset(page, {asset, photo, conditionName: 'Unserviceable'});
 
   await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
-  await expect(getText(page, 'Tag it and tell your supervisor')).toBeVisible();
+  await expect(
+    getText(page, 'Put a warning sign on it and tell your supervisor'),
+  ).toBeVisible();
 });
 
 test('a Supervisor signs once for two items of an absent borrower', async ({

@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
-import {listSubmittedRecords} from '@sync/queries/outbox';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useHasReportedIssue} from '@screens/MainStack/Issues/useHasReportedIssue';
 
 /** Offers a pre-filled report of `failedItems`, until this user has reported an issue after `inspection`. */
 const MinorFailuresBanner = ({
@@ -12,11 +11,7 @@ const MinorFailuresBanner = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const ownIssues =
-    useLocalQuery(listSubmittedRecords, 'issue', 'assetId', assetId) ?? [];
-  const isReported = ownIssues.some(
-    ({reportedAt}) => Date.parse(reportedAt) >= Date.parse(submittedAt),
-  );
+  const isReported = useHasReportedIssue(assetId, submittedAt);
 
   const openReportForm = () =>
     navigation.navigate(ROUTES.REPORT_ISSUE, {

@@ -8,14 +8,15 @@ import ResultScreen from '../Signing/ResultScreen';
 import LendFlow from './LendFlow';
 import LendResult from './LendResult';
 import {useHandover} from './useHandover';
+import {useHandoverTitle} from './useHandoverTitle';
 
 const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
-  const {t} = useTranslation();
+  const title = useHandoverTitle();
   const handover = useHandover({assetId, loanRequest});
   return handover ? (
     <LendFlow handover={handover} onFinished={onFinished} />
   ) : (
-    <PendingScreen title={t('lend.title')} />
+    <PendingScreen title={title} />
   );
 };
 
@@ -23,6 +24,7 @@ const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
 const LendEquipment = ({route}) => {
   const {t} = useTranslation();
   const {assetId, loanRequestId} = route.params ?? {};
+  const title = useHandoverTitle();
   const isSupervisor = useHasRole('supervisor');
   const loanRequest = useLocalRecord('loanRequest', loanRequestId);
   const [result, setResult] = useState(null);
@@ -31,7 +33,7 @@ const LendEquipment = ({route}) => {
     return <LendResult {...result} />;
   }
   if (loanRequest === undefined) {
-    return <PendingScreen title={t('lend.title')} />;
+    return <PendingScreen title={title} />;
   }
   const isApproved = loanRequestId
     ? loanRequest && getRequestState(loanRequest) === 'approved'
@@ -44,7 +46,7 @@ const LendEquipment = ({route}) => {
     />
   ) : (
     <ResultScreen
-      title={t('lend.title')}
+      title={title}
       verdict={{
         icon: 'lock-outline',
         title: t('lend.notApproved'),

@@ -11,12 +11,14 @@ import WithdrawSheet from '../Signing/WithdrawSheet';
 import AssetWarnings from './AssetWarnings';
 import TermsCard from './TermsCard';
 import TermsStep from './TermsStep';
+import {useHandoverTitle} from './useHandoverTitle';
 
 const STEPS = ['terms', 'condition', 'signature'];
 
 /** `handover` is the result of `useHandover`. `onFinished` receives the props of `LendResult`. */
 const LendFlow = ({handover, onFinished}) => {
   const {t} = useTranslation();
+  const title = useHandoverTitle();
   const [step, setStep] = useState(STEPS[0]);
   const withdrawSheet = useSheet();
   const {items, terms, timeZone, updateDraft} = handover;
@@ -61,7 +63,7 @@ const LendFlow = ({handover, onFinished}) => {
 
   return (
     <StepFlow
-      title={t('lend.title')}
+      title={title}
       steps={STEPS}
       step={step}
       onStepChange={setStep}

@@ -13,6 +13,7 @@ import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
+import {useHandoverTitle} from './useHandoverTitle';
 
 const isLent = entry => Boolean(entry) && entry.state !== 'refused';
 
@@ -74,6 +75,7 @@ const describeVerdict = (t, {lentCount, assetCount, lentHint, unsafeAsset}) => {
 /** `responses` resolves to the outbox entries of the handover. An asset without an entry was not lent. */
 const LendResult = ({responses, terms, timeZone}) => {
   const {t} = useTranslation();
+  const title = useHandoverTitle();
   const {showNotice} = useToast();
   const throwInRender = useThrowInRender();
   const {borrowerName} = useLoanLookups(terms);
@@ -93,7 +95,7 @@ const LendResult = ({responses, terms, timeZone}) => {
       title: t('lend.waiting'),
       message: t('lend.waitingHint'),
     };
-    return <ResultScreen title={t('lend.title')} verdict={verdict} isLoading />;
+    return <ResultScreen title={title} verdict={verdict} isLoading />;
   }
 
   const verdict = describeVerdict(t, {
@@ -107,7 +109,7 @@ const LendResult = ({responses, terms, timeZone}) => {
     }),
   });
   return (
-    <ResultScreen title={t('lend.title')} verdict={verdict} assets={assets}>
+    <ResultScreen title={title} verdict={verdict} assets={assets}>
       <SectionCard>
         {assets.map(asset => (
           <OutcomeRow

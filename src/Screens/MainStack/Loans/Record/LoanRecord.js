@@ -13,6 +13,7 @@ import {useHasRole} from '@providers/AccountContext';
 import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {LOAN_ROUTES} from '../routeNames';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
@@ -28,6 +29,7 @@ const LoanRecord = ({id}) => {
     error,
     refetch,
   } = useClosableRecord('loan', id, useGetLoanQuery);
+  const asset = useLocalRecord('asset', loan?.assetId);
   useReadOnView(id);
   if (!loan) {
     return (
@@ -40,13 +42,17 @@ const LoanRecord = ({id}) => {
   }
 
   const isOpen = !loan.returnedAt;
+  const extendDisabledReason =
+    asset?.status === 'out_of_service'
+      ? t('extendLoan.outOfService')
+      : loan.isUnsent && t('extendLoan.unsent');
   const actions = (
     <>
       {isSupervisor && (
         <ActionButton
           variant="secondary"
           label={t('extendLoan.action')}
-          disabledReason={loan.isUnsent && t('extendLoan.unsent')}
+          disabledReason={extendDisabledReason}
           onPress={() => navigation.navigate(LOAN_ROUTES.EXTEND_LOAN, {id})}
         />
       )}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import Banner from '@components/Banners/Banner';
@@ -6,6 +7,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import {useHasReportedIssue} from '@screens/MainStack/Issues/useHasReportedIssue';
 import {listRecordsByIds} from '@sync/queries/records';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {hasConditionFallen, isUnserviceable} from '../loanRules';
@@ -20,6 +22,8 @@ const needsIssueOffer = loan =>
 const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const [offeredAt] = useState(() => new Date().toISOString());
+  const isReported = useHasReportedIssue(asset.id, offeredAt);
   const title = t('loanReturn.worse', {name: asset.name});
   const message = t('loanReturn.worseHint', {
     before: describeCondition(outCondition.score),
@@ -31,7 +35,13 @@ const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
       description: `${title}. ${message}`,
       photoKeys: returnCondition.photoKeys,
     });
-  return (
+  return isReported ? (
+    <Banner
+      tone="success"
+      title={title}
+      message={t('inspectionResult.reported')}
+    />
+  ) : (
     <Banner
       tone="warning"
       icon="trending-down"
