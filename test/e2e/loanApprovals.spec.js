@@ -36,7 +36,6 @@ test('Staff request an asset and collect it once it is approved', async ({
   await otherPage.getByRole('button', {name: 'Waiting'}).click();
   await pressButton(otherPage, 'Approve');
   await pressButton(page, 'Collect');
-  await pressButton(page, 'Continue');
   await recordCondition(page, asset, photo);
   await signAndConfirm(page, 'Confirm loan');
 

@@ -13,7 +13,9 @@ import {useHandoverTitle} from './useHandoverTitle';
 const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
   const title = useHandoverTitle();
   const handover = useHandover({assetId, loanRequest});
-  return handover ? (
+  // During the first pull, a request can arrive before its asset.
+  const isLoaded = handover && (!loanRequest || handover.items.length > 0);
+  return isLoaded ? (
     <LendFlow handover={handover} onFinished={onFinished} />
   ) : (
     <PendingScreen title={title} />

@@ -14,16 +14,19 @@ import TermsStep from './TermsStep';
 import {useHandoverTitle} from './useHandoverTitle';
 
 const STEPS = ['terms', 'condition', 'signature'];
+// An approved request has already fixed the terms.
+const REQUESTED_LOAN_STEPS = ['condition', 'signature'];
 
 /** `handover` is the result of `useHandover`. `onFinished` receives the props of `LendResult`. */
 const LendFlow = ({handover, onFinished}) => {
   const {t} = useTranslation();
   const title = useHandoverTitle();
-  const [step, setStep] = useState(STEPS[0]);
-  const withdrawSheet = useSheet();
   const {items, terms, timeZone, updateDraft} = handover;
-  if (items.length === 0 && step !== 'terms') {
-    setStep('terms');
+  const steps = terms.loanRequestId ? REQUESTED_LOAN_STEPS : STEPS;
+  const [step, setStep] = useState(steps[0]);
+  const withdrawSheet = useSheet();
+  if (items.length === 0 && step !== steps[0]) {
+    setStep(steps[0]);
   }
 
   const unserviceableItems = items.filter(item =>
@@ -64,9 +67,10 @@ const LendFlow = ({handover, onFinished}) => {
   return (
     <StepFlow
       title={title}
-      steps={STEPS}
+      steps={steps}
       step={step}
       onStepChange={setStep}
+      isResumed={handover.isResumed}
       hasEdits={handover.hasEdits}
       items={items}
       removedItems={handover.removedItems}
@@ -83,6 +87,7 @@ const LendFlow = ({handover, onFinished}) => {
         <ConditionsStep
           items={items}
           updateDraft={updateDraft}
+          disabledReason={disabledReason}
           onContinue={
             unserviceableItems.length > 0
               ? withdrawSheet.openSheet

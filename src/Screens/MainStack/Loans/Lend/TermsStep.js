@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
 import Card from '@components/Cards/Card';
 import SelectField from '@components/Forms/SelectField';
 import {useLookup} from '@providers/LookupProvider';
@@ -10,14 +9,13 @@ import {buildRecordOptions} from '@utils/text';
 import DueBackField from '../DueBackField';
 import StepScreen from '../Signing/StepScreen';
 import {TERMS_SCHEMA} from './lendDraft';
-import TermsCard from './TermsCard';
 
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();
   const activeUsers = useLookup('user').list.filter(user => user.active);
   const [attemptCount, setAttemptCount] = useState(0);
   const hasAttempted = attemptCount > 0;
-  const {terms, timeZone, isResumed, updateDraft} = handover;
+  const {terms, timeZone, updateDraft} = handover;
   const errors = getFieldErrors(TERMS_SCHEMA, terms);
   const isValid = Object.keys(errors).length === 0;
 
@@ -35,31 +33,24 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
         disabledReason,
         onPress: isValid ? onContinue : () => setAttemptCount(attemptCount + 1),
       }}>
-      {isResumed && <Banner icon="history" message={t('loanFlow.resumed')} />}
       {children}
-      {terms.loanRequestId ? (
-        <TermsCard handover={handover} />
-      ) : (
-        <>
-          <Card>
-            <AssetPickerField
-              label={t('loans.equipment')}
-              isRequired
-              status="available"
-              {...getFieldProps('assetIds')}
-            />
-          </Card>
-          <Card>
-            <SelectField
-              label={t('loans.borrower')}
-              isRequired
-              options={buildRecordOptions(activeUsers)}
-              {...getFieldProps('borrowerUserId')}
-            />
-            <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />
-          </Card>
-        </>
-      )}
+      <Card>
+        <AssetPickerField
+          label={t('loans.equipment')}
+          isRequired
+          status="available"
+          {...getFieldProps('assetIds')}
+        />
+      </Card>
+      <Card>
+        <SelectField
+          label={t('loans.borrower')}
+          isRequired
+          options={buildRecordOptions(activeUsers)}
+          {...getFieldProps('borrowerUserId')}
+        />
+        <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />
+      </Card>
     </StepScreen>
   );
 };

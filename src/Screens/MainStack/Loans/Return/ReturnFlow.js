@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
 import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {useSyncEngine} from '@providers/AccountContext';
@@ -57,6 +56,7 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
       steps={STEPS}
       step={step}
       onStepChange={setStep}
+      isResumed={isResumed}
       hasEdits={Object.keys(draft.conditionsById).length > 0}
       items={items}
       removedItems={otherLoans.filter(loan => !isSelected(loan)).map(buildItem)}
@@ -74,11 +74,8 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
               }
             />
           }
-          onContinue={() => setStep('signature')}>
-          {isResumed && (
-            <Banner icon="history" message={t('loanFlow.resumed')} />
-          )}
-        </ConditionsStep>
+          onContinue={() => setStep('signature')}
+        />
       ) : (
         <ReturnSignatureStep items={items} onSubmit={submitReturns} />
       )}

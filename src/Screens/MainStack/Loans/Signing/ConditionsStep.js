@@ -16,7 +16,14 @@ import StepScreen from './StepScreen';
  * @param props.children content above the items
  * @param [props.footer] content below the items
  */
-const ConditionsStep = ({items, updateDraft, onContinue, footer, children}) => {
+const ConditionsStep = ({
+  items,
+  updateDraft,
+  disabledReason,
+  onContinue,
+  footer,
+  children,
+}) => {
   const {t} = useTranslation();
   const [attemptCount, setAttemptCount] = useState(0);
   const hasAttempted = attemptCount > 0;
@@ -41,6 +48,7 @@ const ConditionsStep = ({items, updateDraft, onContinue, footer, children}) => {
       attemptCount={attemptCount}
       errorMessage={hasAttempted && !isComplete && t('loanFlow.incomplete')}
       action={{
+        disabledReason,
         onPress: isComplete
           ? onContinue
           : () => setAttemptCount(attemptCount + 1),

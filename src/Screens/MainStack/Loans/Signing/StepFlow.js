@@ -10,7 +10,7 @@ import WithdrawSheet from './WithdrawSheet';
 
 const StepContext = createContext(null);
 
-/** @returns {{title: string, steps: string[], step: string, removedItems: object[]}} */
+/** @returns {{title: string, steps: string[], step: string, isResumed: boolean, removedItems: object[]}} */
 export const useCurrentStep = () => useContext(StepContext);
 
 /**
@@ -23,6 +23,7 @@ const StepFlow = ({
   steps,
   step,
   onStepChange,
+  isResumed,
   hasEdits,
   items,
   removedItems,
@@ -65,7 +66,7 @@ const StepFlow = ({
   };
 
   return (
-    <StepContext value={{title, steps, step, removedItems}}>
+    <StepContext value={{title, steps, step, isResumed, removedItems}}>
       {children}
       <MenuSheet
         {...sheetProps}

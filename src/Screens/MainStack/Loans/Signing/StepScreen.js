@@ -23,7 +23,7 @@ const StepScreen = ({
   ...scrollProps
 }) => {
   const {t} = useTranslation();
-  const {title, steps, step, removedItems} = useCurrentStep();
+  const {title, steps, step, isResumed, removedItems} = useCurrentStep();
   const number = steps.indexOf(step) + 1;
   return (
     <ScreenLayout
@@ -52,6 +52,9 @@ const StepScreen = ({
         </>
       }>
       <FormScrollContent submitCount={attemptCount} {...scrollProps}>
+        {isResumed && number === 1 && (
+          <Banner icon="history" message={t('loanFlow.resumed')} />
+        )}
         <RemovedItemsWarning items={removedItems.filter(needsBlockingIssue)} />
         {children}
       </FormScrollContent>
