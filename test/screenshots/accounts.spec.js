@@ -17,7 +17,7 @@ const captureRow = async (page, rowName, screenName) => {
 
 /** On a phone the detail covers the list; on a tablet it does not. */
 const openPerson = async (page, name) => {
-  if (await page.getByLabel('Name or email address').isHidden()) {
+  if (await page.getByLabel('Name or email').isHidden()) {
     await pressButton(page, 'Back');
   }
   await pressRow(page, name);
@@ -28,7 +28,7 @@ test('people', async ({page}) => {
   await openTile(page, 'People');
   await getText(page, 'Amara Bello').waitFor();
   await captureScreen(page, 'accounts-people');
-  await fillField(page, 'Name or email address', 'Zebedee');
+  await fillField(page, 'Name or email', 'Zebedee');
   await captureScreen(page, 'accounts-people-no-results');
   await pressButton(page, 'Clear search');
   await pressButton(page, 'Add person');

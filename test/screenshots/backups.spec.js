@@ -1,4 +1,9 @@
-const {getText, openLink, signInUser} = require('../e2e/support/app');
+const {
+  getText,
+  openLink,
+  pressButton,
+  signInUser,
+} = require('../e2e/support/app');
 const {captureScreen, test} = require('./support');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -38,4 +43,6 @@ test('backup states', async ({page, admin}) => {
     await getText(page, title).waitFor();
     await captureScreen(page, `backups-${state.replace('_', '-')}`);
   }
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'home-backup-warning');
 });

@@ -73,6 +73,14 @@ const FAULT_INJECTORS_BY_STATE = {
   offline: page => setControls(page, {isAirplaneMode: true}),
 };
 
+const waitForState = (page, state) => {
+  const indicator =
+    state === 'loading'
+      ? page.getByLabel('Loading…').or(page.getByText('Counting the records…'))
+      : getButton(page, 'Retry');
+  return indicator.filter({visible: true}).first().waitFor();
+};
+
 const openScreen = async (page, {link, controls = []}) => {
   // The link to a tab closes the previous screen.
   await openLink(page, 'kitproof://checks');
@@ -102,12 +110,22 @@ for (const [state, injectFault] of Object.entries(FAULT_INJECTORS_BY_STATE)) {
 
     for (const screen of listServerScreens(asset)) {
       await openScreen(page, screen);
+      await waitForState(page, state);
       await captureScreen(page, `state-${state}-${screen.name}`, {
         hasPhotos: false,
       });
     }
   });
 }
+
+test('Home before the first pull', async ({page, staff}) => {
+  const pendingPull = new Promise(resolve => page.route('**/sync*', resolve));
+  await signInUser(page, staff);
+  await captureScreen(page, 'state-loading-home', {hasPhotos: false});
+  await (await pendingPull).abort();
+  await waitForState(page, 'offline');
+  await captureScreen(page, 'state-offline-home', {hasPhotos: false});
+});
 
 test('access denied and not found states', async ({page, staff}) => {
   await signInUser(page, staff);

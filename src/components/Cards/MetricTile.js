@@ -18,7 +18,7 @@ const MetricTile = ({icon, fill, value, label, onPress}) => (
 export default MetricTile;
 
 const styles = StyleSheet.create({
-  tile: {flex: 1, gap: 6, padding: 12, paddingRight: 2},
+  tile: {flex: 1, gap: 6, padding: 12},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
