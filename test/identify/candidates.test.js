@@ -1,5 +1,6 @@
 import {
   findLookAlikes,
+  findUnsafeAsset,
   selectListedMatches,
 } from '@screens/MainStack/Identify/candidates';
 
@@ -23,14 +24,22 @@ test('a candidate with a close confidence is a look-alike', () => {
   expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
 });
 
-test('a usable candidate with a much lower confidence is not a look-alike', () => {
+test('a candidate with a much lower confidence is not a look-alike', () => {
   const other = buildCandidate('b', 0.62);
 
   expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual([]);
 });
 
-test('an out-of-service candidate is a look-alike at any confidence', () => {
+test('an out-of-service candidate is reported at any confidence', () => {
+  const selected = buildCandidate('a', 0.92);
   const other = buildCandidate('b', 0.62, 'out_of_service');
 
-  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
+  expect(findUnsafeAsset([selected, other], selected).id).toBe('b');
+});
+
+test('of two out-of-service candidates, the selected one is reported', () => {
+  const other = buildCandidate('a', 0.92, 'out_of_service');
+  const selected = buildCandidate('b', 0.62, 'out_of_service');
+
+  expect(findUnsafeAsset([other, selected], selected).id).toBe('b');
 });

@@ -42,9 +42,12 @@ test('candidates', async ({page}) => {
   await pressButton(page, 'Take photo');
   await getButton(page, 'Confirm').waitFor();
   await captureScreen(page, 'identify-out-of-service');
+  await page.getByRole('radio').last().click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'identify-unsafe-look-alike');
   await selectCameraSample(page, 'FL-003');
   await pressButton(page, 'Retake');
-  await page.getByRole('radio', {name: 'FL-002'}).waitFor();
+  await page.getByRole('radio', {name: 'FL-002'}).click();
   await captureScreen(page, 'identify-look-alikes');
   await pressButton(page, 'None of these');
   await page.getByRole('button', {name: 'PT-044'}).click();

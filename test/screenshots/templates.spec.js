@@ -32,7 +32,7 @@ test('template list, detail and editor', async ({page}) => {
   await pressButton(page, 'Edit template');
   await pressButton(page, 'Move item 1 down');
   await captureScreen(page, 'templates-editor');
-  await dragRow(page, 0, 70);
+  await dragRow(page, 0, 40);
   await captureScreen(page, 'templates-dragging', {hasPhotos: false});
   await page.mouse.up();
   await pressButton(page, 'Close');

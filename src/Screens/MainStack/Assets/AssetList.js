@@ -6,7 +6,9 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
+import {hasAssets} from '@sync/queries/assets';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import AssetListMenu from './AssetListMenu';
 import AssetSearchList from './AssetSearchList';
 
@@ -15,10 +17,11 @@ const AssetList = ({selectedId, onSelect}) => {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const isSupervisor = useHasRole('supervisor');
+  const canIdentify = useLocalQuery(hasAssets);
 
   const actions = (
     <>
-      {isTablet && <IdentifyButton isInHeader />}
+      {canIdentify && isTablet && <IdentifyButton isInHeader />}
       {isSupervisor && (
         <IconButton
           icon="plus"
@@ -40,7 +43,7 @@ const AssetList = ({selectedId, onSelect}) => {
           actions={actions}
         />
       }
-      floatingButton={!isTablet && <IdentifyButton />}>
+      floatingButton={canIdentify && !isTablet && <IdentifyButton />}>
       <AssetSearchList
         selectedId={selectedId}
         onSelect={onSelect}

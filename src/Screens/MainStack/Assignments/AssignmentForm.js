@@ -53,6 +53,9 @@ const AssignmentFields = () => {
           as={SelectField}
           name="templateId"
           label={t('assignment.checklist')}
+          hint={
+            values.assetIds.length > 1 && t('assignmentForm.sharedChecklist')
+          }
           isRequired
           options={buildRecordOptions(
             templates.filter(template => !template.archivedAt),

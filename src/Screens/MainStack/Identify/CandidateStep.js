@@ -7,13 +7,14 @@ import SwitchRow from '@components/Forms/SwitchRow';
 import {GAP} from '@constants/sizing';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import CandidateNotices from './CandidateNotices';
 import CandidateOption from './CandidateOption';
-import {listCandidates} from './candidates';
+import {findUnsafeAsset, listCandidates} from './candidates';
 import ComparisonCard from './ComparisonCard';
 import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
+import MatchBanner from './MatchBanner';
 import MatchingStep from './MatchingStep';
+import UnsafeCandidateBanner from './UnsafeCandidateBanner';
 import {useReferencePhoto} from './useReferencePhoto';
 
 /** The side-by-side view. `emptyState` replaces it if the device has none of the matched assets. */
@@ -48,6 +49,7 @@ const CandidateStep = ({
   const selected =
     candidates.find(({asset}) => asset.id === selectedId) ?? candidates[0];
   const isManualChoice = selected.confidence === undefined;
+  const unsafeAsset = findUnsafeAsset(candidates, selected);
 
   return (
     <IdentifyLayout
@@ -71,10 +73,20 @@ const CandidateStep = ({
         </>
       }>
       <ComparisonContent
+        warning={
+          unsafeAsset && (
+            <UnsafeCandidateBanner
+              unsafeAsset={unsafeAsset}
+              selectedAsset={selected.asset}
+            />
+          )
+        }
         photoCard={
           <ComparisonCard photoUri={photoUri} asset={selected.asset} />
         }>
-        <CandidateNotices candidates={candidates} selected={selected} />
+        {!unsafeAsset && (
+          <MatchBanner candidates={candidates} selected={selected} />
+        )}
         {!isManualChoice && (
           <View
             role="radiogroup"

@@ -23,16 +23,17 @@ export const listCandidates = async (database, matches) => {
   return candidates.filter(({asset}) => asset);
 };
 
-/**
- * Returns the assets that `selected` could be mistaken for: those with a close or higher
- * confidence, and any that is out of service.
- */
+/** Returns the other assets whose confidence is close to that of `selected`, or higher. */
 export const findLookAlikes = (candidates, selected) =>
   candidates
     .filter(
       ({asset, confidence}) =>
         asset.id !== selected.asset.id &&
-        (asset.status === 'out_of_service' ||
-          selected.confidence - confidence <= MAX_LOOK_ALIKE_CONFIDENCE_GAP),
+        selected.confidence - confidence <= MAX_LOOK_ALIKE_CONFIDENCE_GAP,
     )
     .map(({asset}) => asset);
+
+/** Returns an out-of-service asset of any confidence, preferring that of `selected`. */
+export const findUnsafeAsset = (candidates, selected) =>
+  [selected, ...candidates].find(({asset}) => asset.status === 'out_of_service')
+    ?.asset;

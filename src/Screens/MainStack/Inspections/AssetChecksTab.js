@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import UnsentBadge from '@components/Badges/UnsentBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
-import OutcomeBadge from './OutcomeBadge';
+import InspectionBadges from './InspectionBadges';
 import {useAssetChecks} from './useAssetChecks';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
@@ -19,18 +18,13 @@ const AssetChecksTab = ({asset}) => {
         <EmptyState
           icon="clipboard-check-outline"
           title={t('inspectionList.empty')}
-          message={t('inspectionList.emptyHint')}
+          message={t('inspectionList.emptyHint', {context: asset.status})}
         />
       }
       renderItem={inspection => (
         <RecordCard
           {...getRowProps(inspection)}
-          badges={
-            <>
-              <OutcomeBadge inspection={inspection} />
-              {inspection.isUnsent && <UnsentBadge />}
-            </>
-          }
+          badges={<InspectionBadges inspection={inspection} />}
           note={
             inspection.aiCondition &&
             describeCondition(inspection.aiCondition.score)

@@ -1,12 +1,12 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
-import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
+import ScrollContent from '@components/Layout/ScrollContent';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {joinDetails} from '@utils/text';
 
@@ -19,9 +19,17 @@ const ConditionStep = ({
   onSubmit,
 }) => {
   const {t} = useTranslation();
+  const scrollViewRef = useRef(null);
   const [submitCount, setSubmitCount] = useState(0);
   const [submitCheck, isSubmitting] = useAsyncAction(onSubmit);
   const isScored = condition.score !== null;
+
+  // The error is under the last score, which may be off screen.
+  useEffect(() => {
+    if (submitCount > 0) {
+      scrollViewRef.current.scrollToEnd();
+    }
+  }, [submitCount]);
 
   return (
     <ScreenLayout
@@ -45,7 +53,7 @@ const ConditionStep = ({
           }
         />
       }>
-      <FormScrollContent submitCount={submitCount}>
+      <ScrollContent ref={scrollViewRef}>
         {hasFailed && (
           <Banner
             tone="danger"
@@ -67,7 +75,7 @@ const ConditionStep = ({
             }
           />
         </Card>
-      </FormScrollContent>
+      </ScrollContent>
     </ScreenLayout>
   );
 };

@@ -33,7 +33,11 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
           }
         />
       ))}
-      {items.length === 0 && <TextRow text={t('inspectionList.emptyHint')} />}
+      {items.length === 0 && (
+        <TextRow
+          text={t('inspectionList.emptyHint', {context: asset.status})}
+        />
+      )}
     </SectionCard>
   );
 };

@@ -1,12 +1,12 @@
 import {array, object} from 'yup';
 import i18n from '@translations/i18n';
-import {defineRequiredText} from '@utils/validation';
+import {defineOptionalText} from '@utils/validation';
 
 /** The server enforces the same limit. */
 export const MAX_ITEM_COUNT = 200;
 
 export const TEMPLATE_SCHEMA = object({
-  name: defineRequiredText(),
+  name: defineOptionalText().required(i18n.t('templateEditor.nameRequired')),
   items: array()
     .min(1, i18n.t('templateEditor.itemRequired'))
     .max(

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+
+/** Warns that `unsafeAsset` is out of service. It is `selectedAsset` or one of its look-alikes. */
+const UnsafeCandidateBanner = ({unsafeAsset, selectedAsset}) => {
+  const {t} = useTranslation();
+  const {assetTag} = selectedAsset;
+  return unsafeAsset.id === selectedAsset.id ? (
+    <Banner
+      tone="danger"
+      icon="cancel"
+      title={t('assetBanner.doNotUse')}
+      message={t('identify.outOfService', {assetTag})}
+    />
+  ) : (
+    <Banner
+      tone="danger"
+      icon="tag-outline"
+      title={t('identify.unsafeLookAlike', {assetTag: unsafeAsset.assetTag})}
+      message={t('identify.checkTag', {assetTag})}
+    />
+  );
+};
+
+export default UnsafeCandidateBanner;

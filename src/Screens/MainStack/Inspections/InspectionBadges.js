@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import StatusBadge from '@components/Badges/StatusBadge';
+import UnsentBadge from '@components/Badges/UnsentBadge';
+import OutcomeBadge from './OutcomeBadge';
+
+/** The outcome, then each reason to look at the inspection more closely. */
+const InspectionBadges = ({inspection}) => {
+  const {t} = useTranslation();
+  const {locationVerified, isUnsent, flags = []} = inspection;
+  return (
+    <>
+      <OutcomeBadge inspection={inspection} />
+      {!locationVerified && (
+        <StatusBadge
+          fill="due"
+          icon="map-marker-alert-outline"
+          label={t('inspectionReview.unverified')}
+        />
+      )}
+      {flags.some(flag => flag !== 'location_unverified') && (
+        <StatusBadge
+          fill="due"
+          icon="flag-outline"
+          label={t('inspectionReview.flagged')}
+        />
+      )}
+      {isUnsent && <UnsentBadge />}
+    </>
+  );
+};
+
+export default InspectionBadges;
