@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import UnsentBadge from '@components/Badges/UnsentBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
-import OutcomeBadge from './OutcomeBadge';
+import InspectionBadges from './InspectionBadges';
 import {useAssetChecks} from './useAssetChecks';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
@@ -27,8 +26,7 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
           {...getRowProps(inspection)}
           badge={
             <View style={styles.badges}>
-              <OutcomeBadge inspection={inspection} />
-              {inspection.isUnsent && <UnsentBadge />}
+              <InspectionBadges inspection={inspection} />
             </View>
           }
         />

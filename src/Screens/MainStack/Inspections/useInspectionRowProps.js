@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
@@ -9,7 +8,6 @@ import {joinDetails} from '@utils/text';
 
 /** Returns a function that gives the `leading`, `title`, `subtitle` and `onPress` of an inspection of `asset`. */
 export const useInspectionRowProps = asset => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
   const usersById = useLookup('user').byId;
@@ -22,7 +20,6 @@ export const useInspectionRowProps = asset => {
     templateName,
     userId = currentUser.id,
     submittedAt,
-    locationVerified,
     answers = [],
     photoKeys = [],
   }) => ({
@@ -39,11 +36,6 @@ export const useInspectionRowProps = asset => {
     subtitle: joinDetails(
       formatDateTime(submittedAt, site?.timeZone),
       usersById[userId]?.name,
-      t(
-        locationVerified
-          ? 'inspectionList.verified'
-          : 'inspectionList.unverified',
-      ),
     ),
     onPress: () => navigation.navigate(ROUTES.INSPECTION_DETAIL, {id}),
   });
