@@ -22,6 +22,10 @@ CORRELATION_SIGMA_PX = 1.2
 # Added to each variance, so that two plain surfaces do not correlate.
 VARIANCE_FLOOR = 20
 MIN_CORRELATION = 0.8
+# A median filter of this width removes scratches, which would otherwise lower the correlation.
+SCRATCH_FILTER_WIDTH_PX = 5
+# Damage removes inliers, so a correlated area of this size counts without one.
+MIN_AREA_WITHOUT_INLIERS_PX = 400
 # A window on the item's outline correlates although its centre is background.
 OUTLINE_KERNEL = np.ones((11, 11), np.uint8)
 
@@ -106,19 +110,25 @@ def draw_inlier_hull(shape: tuple[int, ...], inliers: np.ndarray) -> np.ndarray:
 
 
 def draw_correlated_hull(grey: np.ndarray, other_grey: np.ndarray, inliers: np.ndarray) -> np.ndarray:
-    """Fill the convex hull of the central areas that touch `inliers` and look the same in both images."""
+    """Fill the convex hull of the central areas that look the same in both images."""
     is_correlated = correlate_windows(grey, other_grey) > MIN_CORRELATION
-    _, labels = cv2.connectedComponents(is_correlated * draw_centre_mask(grey.shape))
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(is_correlated * draw_centre_mask(grey.shape))
     columns, rows = inliers.T
-    areas = (np.isin(labels, labels[rows, columns]) & (labels > 0)).astype(np.uint8)
+    has_inlier = np.isin(labels, labels[rows, columns])
+    is_large = statistics[labels, cv2.CC_STAT_AREA] >= MIN_AREA_WITHOUT_INLIERS_PX
+    areas = ((has_inlier | is_large) & (labels > 0)).astype(np.uint8)
     if areas.any():
         cv2.fillConvexPoly(areas, cv2.convexHull(cv2.findNonZero(areas)), 1)
     return cv2.erode(areas, OUTLINE_KERNEL) > 0
 
 
+def remove_fine_detail(grey: np.ndarray) -> np.ndarray:
+    filtered = cv2.medianBlur(grey, SCRATCH_FILTER_WIDTH_PX)
+    return cv2.GaussianBlur(filtered.astype(np.float32), (0, 0), CORRELATION_SIGMA_PX)
+
+
 def correlate_windows(grey: np.ndarray, other_grey: np.ndarray) -> np.ndarray:
-    first = cv2.GaussianBlur(grey.astype(np.float32), (0, 0), CORRELATION_SIGMA_PX)
-    second = cv2.GaussianBlur(other_grey.astype(np.float32), (0, 0), CORRELATION_SIGMA_PX)
+    first, second = remove_fine_detail(grey), remove_fine_detail(other_grey)
     first_variance = measure_covariance(first, first) + VARIANCE_FLOOR
     second_variance = measure_covariance(second, second) + VARIANCE_FLOOR
     return np.asarray(measure_covariance(first, second) / np.sqrt(first_variance * second_variance))

@@ -18,9 +18,9 @@ MIN_CORNER_RADIUS = 1
 MAX_CENTRE_COVERAGE_WITH_BACKGROUND = 0.7
 
 MIN_CELL_EVIDENCE = 0.02
-# Limits on the centre-weighted sum of the cells' evidence.
+# Limits on the centre-weighted sum of the cells' evidence. Fewer references rule out fewer textures.
 MIN_TOTAL_EVIDENCE = 3.2
-MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES = 20
+MIN_TOTAL_EVIDENCE_BY_REFERENCE_COUNT = {0: 20, 1: 6, 2: 4}
 
 
 class CellTextures(NamedTuple):
@@ -138,7 +138,8 @@ def find_corrosion(pixels: np.ndarray, known_textures_per_reference: list[np.nda
 
     # The item is not segmented: the edges of the frame are assumed to be background.
     centre_weights = np.interp(compute_cell_radii(textures), [0.15, 0.75], [1, 0])
-    min_total = MIN_TOTAL_EVIDENCE if known_textures_per_reference else MIN_TOTAL_EVIDENCE_WITHOUT_REFERENCES
+    reference_count = len(known_textures_per_reference)
+    min_total = MIN_TOTAL_EVIDENCE_BY_REFERENCE_COUNT.get(reference_count, MIN_TOTAL_EVIDENCE)
     if (evidence * centre_weights).sum() < min_total:
         return np.zeros(evidence.shape, bool)
     return np.asarray((evidence > MIN_CELL_EVIDENCE) & (centre_weights > 0))

@@ -13,11 +13,14 @@ STAIN_TOLERANCE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (3, 3))
 SCRATCH_TOLERANCE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
 SURROUNDINGS_KERNEL = np.ones((13, 13), np.uint8)
 
-NOISE_LEVEL = 8.0
+NOISE_LEVEL = 14.0
 MAX_UNCHANGED_DIFFERENCE = 20
 MIN_UNCHANGED_SHARE = 0.6
 MAX_STAIN_BRIGHTNESS_RATIO = 0.68
 MIN_STAIN_AREA_PX = 180
+MIN_LARGE_STAIN_AREA_PX = 500
+# A hand or another background makes both darker and lighter patches, whereas a stain only darkens.
+LIGHTER_AREA_PENALTY = 2
 MIN_SCRATCH_CONTRAST = 45
 MIN_SCRATCH_CHANGE = 32
 MIN_SCRATCH_LENGTH_PX = 12
@@ -27,14 +30,25 @@ MIN_SCRATCH_AREA_PX = 60
 def find_staining(pixels: np.ndarray, references: list[AlignedReference]) -> np.ndarray:
     """Return a mask of the patches that are much darker than in every reference."""
     grey = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
-    darkest = cv2.erode(np.min([reference.grey for reference in references], axis=0), STAIN_TOLERANCE_KERNEL)
-    is_darker = grey + NOISE_LEVEL < darkest * MAX_STAIN_BRIGHTNESS_RATIO
+    reference_greys = [reference.grey for reference in references]
+    darkest = cv2.erode(np.min(reference_greys, axis=0), STAIN_TOLERANCE_KERNEL)
+    lightest = cv2.dilate(np.max(reference_greys, axis=0), STAIN_TOLERANCE_KERNEL)
+    overlap = merge_overlaps(references)
     # A hand that holds the item, and rust, are darker too.
     _, hue, saturation = split_colour_planes(pixels)
     is_skin_coloured = (hue > 20) & (hue < 66) & (saturation > 0.2)
-    candidates = is_darker & ~is_skin_coloured & merge_overlaps(references)
-    stains = cv2.morphologyEx(candidates.astype(np.uint8), cv2.MORPH_OPEN, MARK_KERNEL) > 0
+    stains = find_darker_patches(grey, darkest, overlap & ~is_skin_coloured)
+    lighter_patches = find_darker_patches(lightest, grey, overlap)
+    # A large stain often reaches the edge of the overlap, where its surroundings cannot match.
+    if stains.sum() - LIGHTER_AREA_PENALTY * lighter_patches.sum() >= MIN_LARGE_STAIN_AREA_PX:
+        return stains
     return clear_if_smaller(keep_isolated_marks(stains, grey, references), MIN_STAIN_AREA_PX)
+
+
+def find_darker_patches(grey: np.ndarray, other_grey: np.ndarray, mask: np.ndarray) -> np.ndarray:
+    """Return the patches of `mask` where `grey` is much darker than `other_grey`."""
+    is_darker = grey + NOISE_LEVEL < other_grey * MAX_STAIN_BRIGHTNESS_RATIO
+    return cv2.morphologyEx((is_darker & mask).astype(np.uint8), cv2.MORPH_OPEN, MARK_KERNEL) > 0
 
 
 def find_scratches(pixels: np.ndarray, references: list[AlignedReference]) -> np.ndarray:
@@ -65,9 +79,8 @@ def keep_isolated_marks(
     ]
     kept_labels = []
     for label in range(1, label_count):
-        surroundings = (cv2.dilate((labels == label).astype(np.uint8), SURROUNDINGS_KERNEL) > 0) & (
-            labels == 0
-        )
+        dilated_mark = cv2.dilate((labels == label).astype(np.uint8), SURROUNDINGS_KERNEL)
+        surroundings = (dilated_mark > 0) & (labels == 0)
         unchanged_count = max(is_unchanged[surroundings].sum() for is_unchanged in unchanged_masks)
         if unchanged_count >= MIN_UNCHANGED_SHARE * surroundings.sum():
             kept_labels.append(label)

@@ -57,6 +57,10 @@ def build_upload(photo):
     return SimpleUploadedFile("photo.jpg", encode_jpeg(photo))
 
 
-def create_photographed_asset(tenant, photo):
+def upload_reference(tenant, photo):
     media, _ = upload_media(actor=tenant.supervisor, file=build_upload(photo), kind="reference")
-    return create_asset(tenant, photo_keys=[media.id])
+    return media
+
+
+def create_photographed_asset(tenant, *photos):
+    return create_asset(tenant, photo_keys=[upload_reference(tenant, photo).id for photo in photos])

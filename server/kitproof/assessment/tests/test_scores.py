@@ -54,6 +54,14 @@ def test_more_rust_scores_lower(post_photos, asset, radius_px, expected_score):
     assert post_photos(add_rust(draw_item(), box), asset=asset).json()["score"] == expected_score
 
 
+@pytest.mark.parametrize(("reference_count", "expected_score"), [(1, 4), (3, 3)])
+def test_small_rust_spot_needs_several_references(post_photos, tenant, reference_count, expected_score):
+    asset = create_photographed_asset(tenant, *[draw_item()] * reference_count)
+    photo = add_rust(draw_item(), (307, 227, 333, 253))
+
+    assert post_photos(photo, asset=asset).json()["score"] == expected_score
+
+
 def test_rust_that_was_already_scored_does_not_lower_score_again(post_photos, tenant, asset):
     create_inspection(tenant, asset, aiCondition={"score": 3})
 
@@ -85,6 +93,11 @@ def test_new_stain_is_located(post_photos, asset):
     response = post_photos(change_view(add_stain(draw_item(), (380, 210, 460, 280))), asset=asset)
 
     assert response.json()["notes"].startswith("Staining or dark marks on the right of the photo. There")
+
+
+@pytest.mark.parametrize(("box", "expected_score"), [((380, 210, 460, 280), 3), ((300, 100, 560, 380), 2)])
+def test_larger_stain_scores_lower(post_photos, asset, box, expected_score):
+    assert post_photos(add_stain(draw_item(), box), asset=asset).json()["score"] == expected_score
 
 
 def test_new_scratches_are_located(post_photos, asset):
