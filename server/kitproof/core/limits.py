@@ -14,3 +14,8 @@ MAX_PHOTO_COUNT = 10
 
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+
+
+def get_max_body_bytes(content_type: str) -> int:
+    is_multipart = content_type.lower().startswith("multipart/form-data")
+    return MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_JSON_BODY_BYTES

@@ -8,7 +8,7 @@ from uuid import uuid4
 from django.http import HttpRequest, HttpResponseBase, JsonResponse
 
 from kitproof.core.error_responses import build_error_body
-from kitproof.core.limits import MAX_JSON_BODY_BYTES, MAX_MULTIPART_BODY_BYTES
+from kitproof.core.limits import get_max_body_bytes
 from kitproof.core.logs import current_request_id
 
 RequestHandler = Callable[[HttpRequest], HttpResponseBase]
@@ -51,8 +51,7 @@ def build_body_refusal(headers: Mapping[str, str]) -> JsonResponse | None:
     if "transfer-encoding" in headers:
         message = "A request body needs a Content-Length header and no Transfer-Encoding header."
         return JsonResponse(build_error_body("length_required", message), status=411)
-    is_multipart = headers.get("content-type", "").lower().startswith("multipart/form-data")
-    max_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_JSON_BODY_BYTES
+    max_bytes = get_max_body_bytes(headers.get("content-type", ""))
     content_length = str(headers.get("content-length", ""))
     if content_length.isdecimal() and int(content_length) > max_bytes:
         message = f"Content-Length {content_length} exceeds the limit of {max_bytes} bytes."

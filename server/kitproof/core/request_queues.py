@@ -15,7 +15,7 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from django.core.handlers.wsgi import WSGIHandler
 
-from kitproof.core.limits import MAX_MULTIPART_BODY_BYTES
+from kitproof.core.limits import get_max_body_bytes
 
 MAX_IN_MEMORY_BODY_BYTES = 64 * 1024
 
@@ -66,9 +66,10 @@ def queue_requests(application: WSGIHandler) -> WSGIApplication:
 
     def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         executor = executors[select_queue(environ["REQUEST_METHOD"], environ["PATH_INFO"])]
+        max_body_bytes = get_max_body_bytes(environ.get("CONTENT_TYPE", ""))
         with SpooledTemporaryFile(MAX_IN_MEMORY_BODY_BYTES) as body:
             # A slow client must not occupy a queue's thread. `limit_body_size` refuses a larger body unread.
-            if 0 < int(environ.get("CONTENT_LENGTH") or 0) <= MAX_MULTIPART_BODY_BYTES:
+            if 0 < int(environ.get("CONTENT_LENGTH") or 0) <= max_body_bytes:
                 shutil.copyfileobj(environ["wsgi.input"], body)
                 body.seek(0)
             executor.submit(

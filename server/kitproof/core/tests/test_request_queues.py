@@ -1,4 +1,6 @@
 import re
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from threading import Barrier, Event, Semaphore, get_ident
@@ -106,6 +108,18 @@ def test_stalled_bodies_do_not_delay_a_complete_request(server_threads, teardown
     assert response.result(TIMEOUT_SECONDS) == b"{}"
 
 
+def test_production_application_loads_before_django_is_set_up():
+    process = subprocess.run(
+        [sys.executable, "-m", "config.wsgi"],
+        cwd=settings.BASE_DIR,
+        capture_output=True,
+        text=True,
+        check=False,
+    )
+
+    assert process.returncode == 0, process.stderr
+
+
 def test_production_application_passes_the_body_to_django(rf, transactional_db):
     request = rf.post("/auth/refresh", {"refresh": "invalid"}, "application/json")
     environ = request.environ | {"wsgi.input": BytesIO(request.body)}
@@ -115,12 +129,14 @@ def test_production_application_passes_the_body_to_django(rf, transactional_db):
     assert orjson.loads(body)["code"] == "token_invalid"
 
 
-def test_oversized_body_is_not_received():
+@pytest.mark.parametrize(
+    ("content_type", "content_length"), [("application/json", "2097153"), ("multipart/form-data", "27262977")]
+)
+def test_oversized_body_is_not_received(content_type, content_length):
     body = BytesIO(b"content")
+    variables = {"CONTENT_TYPE": content_type, "CONTENT_LENGTH": content_length, "wsgi.input": body}
 
-    call_application(
-        queue_requests(echo_body), "POST /media", **{"CONTENT_LENGTH": "27262977", "wsgi.input": body}
-    )
+    call_application(queue_requests(echo_body), "POST /media", **variables)
 
     assert body.tell() == 0
 
