@@ -83,14 +83,14 @@ def match_by_description(
 
 
 def pair_identical_assets(rows: list[AssetRow], assets: list[Asset], known_faults: KnownFaults) -> Matches:
-    """Pair one for one, so twenty drills stay twenty. A row with a fault never pairs with a sound asset."""
+    """Pair one to one. A row with a fault pairs only with an asset that is unusable or has a known fault."""
     faults = {row.fault for row in rows if row.fault}
     assets_by_fault = group_items(
         assets, lambda asset: any(not is_new_fault(fault, asset, known_faults) for fault in faults)
     )
-    faulty_assets, sound_assets = assets_by_fault[True], assets_by_fault[False]
+    faulty_assets, usable_assets = assets_by_fault[True], assets_by_fault[False]
     matches = {row: faulty_assets.pop() for row in rows if row.fault and faulty_assets}
-    remaining_assets = faulty_assets + sound_assets
+    remaining_assets = faulty_assets + usable_assets
     matches |= {row: remaining_assets.pop() for row in rows if not row.fault and remaining_assets}
     for row in rows:
         if row not in matches and remaining_assets:
