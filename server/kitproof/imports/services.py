@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from dataclasses import replace
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -66,6 +67,9 @@ def validate_table(
 def store_table(
     table: Table, importer: Importer, options: ImportOptions, write: StagedWrite
 ) -> tuple[list[PlannedRow], list[Problem]]:
+    if options.site:
+        # The default site was read before `write` began, and may have been changed or deleted since.
+        options = replace(options, site=write.reload_row(options.site))
     plan, problems = validate_table(table, importer, options)
     if problems:
         return plan, problems

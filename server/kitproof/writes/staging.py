@@ -9,8 +9,9 @@ from contextlib import contextmanager
 from typing import TYPE_CHECKING, TypeVar
 from uuid import UUID
 
-from django.db import IntegrityError, connection, transaction
+from django.db import IntegrityError, OperationalError, connection, transaction
 from django.db.models import QuerySet
+from psycopg.errors import DeadlockDetected
 
 from kitproof.core.models import Entity, WriteCounter
 from kitproof.sync.models import Change
@@ -22,8 +23,8 @@ if TYPE_CHECKING:
 Result = TypeVar("Result")
 
 
-class StaleReadError(Exception):
-    """Another write changed rows that a staged write read before it took the lock."""
+class StagingConflictError(Exception):
+    """Another write changed rows that a staged write had read, or deadlocked with it."""
 
 
 class StagedWrite(Write):
@@ -37,9 +38,15 @@ class StagedWrite(Write):
         """Lock the organisation. The write restarts if a row of `unchanged_models` changed meanwhile."""
         # The foreign keys are deferred, so they would otherwise be checked at commit, under the lock.
         connection.check_constraints()
-        self.lock_organisation()
+        try:
+            self.lock_organisation()
+        except OperationalError as error:
+            # The lock's holder may be waiting for a unique key or a foreign key of the staged rows.
+            if isinstance(error.__cause__, DeadlockDetected):
+                raise StagingConflictError from error
+            raise
         if self.get_concurrent_changes(*unchanged_models).exists():
-            raise StaleReadError
+            raise StagingConflictError
 
     def get_concurrent_changes(self, *replicated_models: type[Entity]) -> QuerySet[Change]:
         return Change.unscoped.filter(
@@ -64,7 +71,7 @@ def run_staged_write(
         try:
             with transaction.atomic():
                 return run_attempt()
-        except (StaleReadError, IntegrityError):
+        except (StagingConflictError, IntegrityError):
             WriteCounter.objects.select_for_update().get(pk=organisation_id)
             return run_attempt()
 

@@ -1,6 +1,6 @@
-"""Writes that commit after an import has inserted its new rows and before it locks the organisation."""
+"""Writes that run after an import has inserted its new rows and before it locks the organisation."""
 
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import closing, contextmanager
 from datetime import UTC, datetime
 from unittest.mock import patch
@@ -9,6 +9,9 @@ from uuid import uuid4
 import pytest
 from django.db import connection
 
+from kitproof.accounts.organisations import delete_site
+from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.assets.services import delete_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import build_upload, get_counts, get_errors, list_values
@@ -23,11 +26,29 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 WRITE_TIMEOUT_SECONDS = 30
 ROTA = "Email,Start,End\nsian@example.com,2027-01-08 07:00,15:00"
+POLL_SECONDS = 0.1
+# PostgreSQL checks each wait for a deadlock only once, after `deadlock_timeout`.
+LONG_BLOCKED_WRITE_SQL = """
+    SELECT 1 FROM pg_locks
+    WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))
+    AND waitstart < clock_timestamp() - 1.5 * current_setting('deadlock_timeout')::interval
+"""
+
+
+def wait_for_commit(future):
+    future.result(WRITE_TIMEOUT_SECONDS)
+
+
+def wait_until_blocked(future):
+    """Wait until the write has waited for the import so long that a deadlock would abort the import."""
+    with connection.cursor() as cursor:
+        while not cursor.execute(LONG_BLOCKED_WRITE_SQL).fetchone():
+            assert wait([future], POLL_SECONDS).not_done
 
 
 @contextmanager
-def commit_during_staging(write_rows):
-    """Run `write_rows` once on another connection. It times out if the import holds the lock."""
+def write_during_staging(write_rows, wait_for_write=wait_for_commit):
+    """Run `write_rows` once on another connection. The import continues when `wait_for_write` returns."""
     end_staging = StagedWrite.end_staging
 
     def write_on_own_connection():
@@ -36,7 +57,7 @@ def commit_during_staging(write_rows):
 
     def end_staging_after_write(write, **arguments):
         if patched_method.call_count == 1:
-            executor.submit(write_on_own_connection).result(WRITE_TIMEOUT_SECONDS)
+            wait_for_write(executor.submit(write_on_own_connection))
         end_staging(write, **arguments)
 
     with (
@@ -61,7 +82,7 @@ def send_register(tenant, template, content):
 def test_field_record_and_import_form_one_valid_audit_chain(tenant, import_assets):
     asset = create_asset(tenant)
 
-    with commit_during_staging(lambda: report_critical_issue(tenant, asset)):
+    with write_during_staging(lambda: report_critical_issue(tenant, asset)):
         import_assets("Name\nDrill")
 
     assert tenant.admin_client.get("/audit-entries/verify").json()["isChainValid"] is True
@@ -75,7 +96,7 @@ def test_pull_during_an_import_does_not_skip_its_rows(tenant, import_assets):
         report_critical_issue(tenant, asset)
         pages.append(tenant.staff_client.get("/sync").json())
 
-    with commit_during_staging(report_issue_and_pull):
+    with write_during_staging(report_issue_and_pull):
         import_assets("Name\nDrill")
 
     changes = tenant.staff_client.get("/sync", {"cursor": pages[0]["cursor"]}).json()["changes"]
@@ -85,7 +106,7 @@ def test_pull_during_an_import_does_not_skip_its_rows(tenant, import_assets):
 def test_asset_blocked_during_an_import_gets_no_new_check(tenant, import_assets):
     asset = create_asset(tenant, asset_tag="A1")
 
-    with commit_during_staging(lambda: report_critical_issue(tenant, asset)):
+    with write_during_staging(lambda: report_critical_issue(tenant, asset)):
         import_assets("Name,Tag\nMitre saw,A1")
 
     assert list_values(tenant, "assets", "name", "status") == [("Mitre saw", "out_of_service")]
@@ -95,16 +116,29 @@ def test_asset_blocked_during_an_import_gets_no_new_check(tenant, import_assets)
 def test_broken_asset_whose_other_issue_is_resolved_during_an_import_is_blocked(tenant, import_assets):
     issue = create_issue(tenant, asset=create_asset(tenant, asset_tag="A1"), severity="critical")
 
-    with commit_during_staging(lambda: resolve_issue(actor=tenant.supervisor, issue=issue, note="Repaired")):
+    with write_during_staging(lambda: resolve_issue(actor=tenant.supervisor, issue=issue, note="Repaired")):
         import_assets("Name,Tag,Status\nSaw,A1,Broken")
 
     assert list_values(tenant, "assets", "status") == [("out_of_service",)]
 
 
+def test_import_completes_after_a_deadlock_with_a_field_record(tenant, import_assets):
+    # The record restores the asset, and so waits under the lock for the import's new row with its tag.
+    asset = delete_asset(actor=tenant.admin, asset=create_asset(tenant, asset_tag="A1"))
+
+    with write_during_staging(lambda: report_critical_issue(tenant, asset), wait_until_blocked):
+        import_assets("Name,Tag\nSaw,A1\nDrill,A2")
+
+    assert sorted(list_values(tenant, "assets", "assetTag", "status")) == [
+        ("A1", "archived"),
+        ("A2", "available"),
+    ]
+
+
 def test_shift_created_during_an_import_is_not_duplicated(tenant, worker, import_shifts):
     period = {"start": datetime(2027, 1, 8, 7, tzinfo=UTC), "end": datetime(2027, 1, 8, 15, tzinfo=UTC)}
 
-    with commit_during_staging(
+    with write_during_staging(
         lambda: create_shift(actor=tenant.admin, user=worker, site=tenant.site, **period)
     ):
         result = import_shifts(ROTA)
@@ -115,10 +149,19 @@ def test_shift_created_during_an_import_is_not_duplicated(tenant, worker, import
 def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_shifts):
     client = create_client(tenant.admin)
 
-    with commit_during_staging(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
+    with write_during_staging(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
         result = import_shifts(ROTA)
 
     assert (get_errors(result), list_values(tenant, "shifts", "id")) == ([(2, "Email", "user_unknown")], [])
+
+
+def test_default_site_deleted_during_an_import_is_not_found(tenant, import_assets):
+    site = SiteFactory(organisation=tenant.organisation)
+
+    with write_during_staging(lambda: delete_site(actor=tenant.admin, site=site)):
+        result = import_assets("Name\nDrill", siteId=site.id)
+
+    assert result["code"] == "not_found"
 
 
 def test_concurrent_imports_of_one_file_create_each_asset_once(tenant):
