@@ -15,6 +15,7 @@ const {
   passAllItems,
   recordFailedCheck,
   startCheck,
+  submitCheck,
 } = require('./support/inspection');
 const {refusePosts, waitUntilSynced} = require('./support/offline');
 
@@ -146,6 +147,26 @@ test("the next user reports a deactivated user's unsent failure", async ({
   await expect
     .poll(() => admin.sendRequest(`GET /assets/${asset.id}`))
     .toMatchObject({status: 'out_of_service'});
+});
+
+test("offline, a colleague's pass with the condition Unserviceable does not show as passed", async ({
+  page,
+  otherPage,
+  admin,
+  asset,
+}) => {
+  await signInUser(otherPage, admin);
+  await startCheck(otherPage, asset);
+  await passAllItems(otherPage);
+  await submitCheck(otherPage, 'Unserviceable');
+  await getAssetCard(page).getByText('Out of service').waitFor();
+  await setControls(page, {isAirplaneMode: true});
+
+  await getAssetCard(page).click();
+
+  await expect(
+    page.getByRole('button', {name: /^Power tool check/}),
+  ).toContainText('Unserviceable');
 });
 
 test('a refused failed check can be retried but not discarded', async ({

@@ -34,6 +34,9 @@ class LastCheckSerializer(DocumentSerializer):
     template_name = serializers.CharField()
     result = serializers.ChoiceField(["pass", "fail"])
     location_verified = serializers.BooleanField()
+    condition_score = serializers.IntegerField(
+        min_value=1, max_value=5, required=False, help_text="Absent if version 1.0.0 stored the check."
+    )
 
 
 class AssetSerializer(OutputSerializer):

@@ -24,6 +24,7 @@ def update_schedule(write: Write, inspection: Inspection, *, template_name: str)
             "templateName": template_name,
             "result": inspection.result,
             "locationVerified": inspection.location_verified,
+            "conditionScore": inspection.ai_condition["score"],
         }
     write.update_row(inspection.asset, action="checked", **changes)
     complete_assignments(

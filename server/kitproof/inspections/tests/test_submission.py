@@ -70,6 +70,12 @@ def test_condition_score_of_one_takes_asset_out_of_service(tenant, asset):
     assert get_asset_status(tenant, asset) == "out_of_service"
 
 
+def test_last_check_of_asset_has_condition_score(tenant, asset):
+    create_inspection(tenant, asset, aiCondition={"score": 1})
+
+    assert tenant.staff_client.get(f"/assets/{asset.id}").json()["lastCheck"]["conditionScore"] == 1
+
+
 def test_later_pass_leaves_asset_out_of_service(tenant, asset):
     create_inspection(tenant, asset, is_failed=True)
 

@@ -4,6 +4,17 @@ import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {mergeRecords} from '@utils/mergeRecords';
 
+/** A `lastCheck` that version 1.0.0 stored has no `conditionScore`. */
+const buildInspectionSummary = (
+  {inspectionId, conditionScore, ...fields},
+  submittedAt,
+) => ({
+  ...fields,
+  id: inspectionId,
+  aiCondition: conditionScore ? {score: conditionScore} : null,
+  submittedAt,
+});
+
 /**
  * The checks of an asset. Offline it still lists the last check and those made on this device.
  * @returns {import('@utils/Hooks/useLists').ListState}
@@ -18,7 +29,7 @@ export const useAssetChecks = (
   const ownChecks =
     useLocalQuery(listSubmittedRecords, 'inspection', 'assetId', assetId) ?? [];
   const replicatedChecks = lastCheck
-    ? [{...lastCheck, id: lastCheck.inspectionId, submittedAt: lastCheckAt}]
+    ? [buildInspectionSummary(lastCheck, lastCheckAt)]
     : [];
   const items = mergeRecords(
     serverList.items,
