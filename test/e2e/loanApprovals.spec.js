@@ -9,12 +9,12 @@ const {
   signInUser,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
+const {createIssue} = require('./support/issues');
 const {
   createLoan,
   createLoanRequest,
   pressAssetAction,
   recordCondition,
-  reportCriticalIssue,
   signAndConfirm,
 } = require('./support/loans');
 
@@ -77,7 +77,7 @@ test('an approved request is listed as Do not use once its asset is out of servi
   await openTab(page, 'Loans');
   await openTab(page, 'Requests');
 
-  await reportCriticalIssue(admin, asset);
+  await createIssue(admin, asset);
 
   await expect(
     page.getByRole('button', {name: /Sam Reed.*Do not use/}),
@@ -109,7 +109,7 @@ test('Extend refuses a loan whose asset is out of service', async ({
   photo,
 }) => {
   const loan = await createLoan(admin, {asset, borrower: staff, photo});
-  await reportCriticalIssue(admin, asset);
+  await createIssue(admin, asset);
   await signInUser(page, admin);
   await openLink(page, `kitproof://loans/${loan.id}`);
   await getText(page, 'Stop using it and return it.').waitFor();

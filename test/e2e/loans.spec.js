@@ -11,6 +11,7 @@ const {
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {passAllItems, submitCheck} = require('./support/inspection');
+const {createIssue} = require('./support/issues');
 const {
   addEquipment,
   chooseBorrower,
@@ -20,7 +21,6 @@ const {
   prepareHandover,
   pressAssetAction,
   recordCondition,
-  reportCriticalIssue,
   returnAsset,
   signAndConfirm,
 } = require('./support/loans');
@@ -183,7 +183,7 @@ test('an asset that goes out of service at the signature step cannot be lent', a
   await pressButton(page, 'Continue');
   await drawSignature(page);
 
-  await reportCriticalIssue(admin, asset);
+  await createIssue(admin, asset);
   await getText(page, 'Do not hand it over').waitFor();
   await pressButton(page, 'Confirm loan');
 

@@ -9,6 +9,7 @@ const {
   setControls,
   signInUser,
 } = require('../e2e/support/app');
+const {createIssue} = require('../e2e/support/issues');
 const {
   addEquipment,
   chooseBorrower,
@@ -18,7 +19,6 @@ const {
   prepareHandover,
   pressAssetAction,
   recordCondition,
-  reportCriticalIssue,
   returnAsset,
   signAndConfirm,
 } = require('../e2e/support/loans');
@@ -168,7 +168,7 @@ test('Staff follow a request', async ({page, admin, staff, asset}) => {
   await captureScreen(page, 'loans-request-approved');
   await pressButton(page, 'Collect');
   await captureScreen(page, 'loans-collect');
-  await reportCriticalIssue(admin, asset);
+  await createIssue(admin, asset);
   await getText(page, 'Do not hand it over').waitFor();
   await captureScreen(page, 'loans-collect-unsafe');
   await pressButton(page, 'Close');
@@ -225,7 +225,7 @@ test('an asset that becomes unsafe on loan', async ({
     photo,
     outSignatureKey: await uploadSignature(page, admin, staff),
   });
-  await reportCriticalIssue(admin, asset);
+  await createIssue(admin, asset);
   await signInUser(page, staff);
   await pressRow(page, 'Notifications, ');
   await captureScreen(page, 'notifications-urgent');

@@ -21,14 +21,6 @@ const createLoan = async (issuer, {asset, borrower, photo, ...fields}) =>
     ...fields,
   });
 
-const reportCriticalIssue = (user, asset) =>
-  user.sendRequest('POST /issues', {
-    clientId: randomUUID(),
-    assetId: asset.id,
-    severity: 'critical',
-    description: 'Guard is cracked',
-  });
-
 /** Requests `asset` for one day through the API. */
 const createLoanRequest = (borrower, asset) =>
   borrower.sendRequest('POST /loan-requests', {
@@ -120,7 +112,6 @@ module.exports = {
   prepareHandover,
   pressAssetAction,
   recordCondition,
-  reportCriticalIssue,
   returnAsset,
   signAndConfirm,
 };
