@@ -7,7 +7,7 @@ import {
   formatShiftTimes,
 } from '@screens/MainStack/Shifts/shiftTimes';
 import {formatDate} from '@utils/dates';
-import {joinDetails} from '@utils/text';
+import {joinDetails, joinLines} from '@utils/text';
 import {IMPORT_ACTIONS} from './importActions';
 
 const PreviewRow = ({kind, item: {action, record}}) => {
@@ -56,7 +56,7 @@ const PreviewRow = ({kind, item: {action, record}}) => {
         isOutOfService && t('assetStatus.out_of_service'),
       )}
       titleColor={isOutOfService ? 'danger' : undefined}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={joinLines(...lines)}
       badge={badge}
     />
   );

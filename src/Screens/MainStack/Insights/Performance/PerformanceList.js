@@ -41,7 +41,7 @@ const PerformanceList = ({scope, onScopeChange, selectedId, onSelect}) => {
   const groups = [
     {
       key: 'siteId',
-      label: t('figures.site'),
+      label: t('siteFilter.label'),
       options: buildRecordOptions(sites.list),
     },
     {

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {SILENT} from '@sync/localDatabase';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
 import {getRecord} from '@sync/queries/records';
 import {buildAlerts} from './alerts';
@@ -46,7 +47,7 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     if (JSON.stringify(entries) !== JSON.stringify(storedEntries)) {
       await database.runStatement(
         ...buildMetadataStatement(LOG_METADATA_KEY, entries),
-        {isSilent: true},
+        SILENT,
       );
     }
   };
