@@ -6296,6 +6296,11 @@ components:
           x-spec-enum-id: 50e0cdd623e74afe
         locationVerified:
           type: boolean
+        conditionScore:
+          type: integer
+          maximum: 5
+          minimum: 1
+          description: Absent if version 1.0.0 stored the check.
       required:
       - inspectionId
       - locationVerified

@@ -170,6 +170,20 @@ test('an open check says when its asset is taken out of service', async ({
   ).toBeVisible();
 });
 
+test('a check without a condition scrolls to the error', async ({
+  page,
+  asset,
+}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await pressButton(page, 'Continue');
+
+  await pressButton(page, 'Submit check');
+
+  await expect(getText(page, 'Choose a condition.')).toBeInViewport();
+});
+
 test('a clean ten-item check takes 14 taps from Asset detail', async ({
   page,
   admin,

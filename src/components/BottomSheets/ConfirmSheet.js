@@ -1,8 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
+import FooterError from '@components/Forms/FooterError';
 import AppText from '@components/Text/AppText';
 import {describeError} from '@utils/describeError';
 import Sheet from './Sheet';
@@ -61,13 +60,7 @@ const ConfirmSheet = ({
       onDismiss={handleDismiss}
       footer={
         <>
-          {error && (
-            <Banner
-              tone="danger"
-              message={describeError(error)}
-              style={styles.banner}
-            />
-          )}
+          <FooterError message={error && describeError(error)} />
           <ActionButton
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -88,5 +81,3 @@ const ConfirmSheet = ({
 };
 
 export default ConfirmSheet;
-
-const styles = StyleSheet.create({banner: {width: '100%'}});

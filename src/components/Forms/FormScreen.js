@@ -2,14 +2,13 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import Banner from '@components/Banners/Banner';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import {describeError} from '@utils/describeError';
 import {useSheet} from '@utils/Hooks/useSheet';
+import FooterError from './FooterError';
 import FormScrollContent from './FormScrollContent';
 import {useServerForm} from './useServerForm';
 
@@ -64,13 +63,7 @@ const FormScreen = ({
         }
         footer={
           <>
-            {errorMessage && (
-              <Banner
-                tone="danger"
-                message={errorMessage}
-                style={styles.banner}
-              />
-            )}
+            <FooterError message={errorMessage} />
             <ActionButton
               label={submitLabel}
               isLoading={form.isSubmitting}
@@ -98,5 +91,3 @@ const FormScreen = ({
 };
 
 export default FormScreen;
-
-const styles = StyleSheet.create({banner: {width: '100%'}});

@@ -1,12 +1,13 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
+import FooterError from '@components/Forms/FooterError';
+import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {joinDetails} from '@utils/text';
 
@@ -19,17 +20,10 @@ const ConditionStep = ({
   onSubmit,
 }) => {
   const {t} = useTranslation();
-  const scrollViewRef = useRef(null);
   const [submitCount, setSubmitCount] = useState(0);
   const [submitCheck, isSubmitting] = useAsyncAction(onSubmit);
   const isScored = condition.score !== null;
-
-  // The error is under the last score, which may be off screen.
-  useEffect(() => {
-    if (submitCount > 0) {
-      scrollViewRef.current.scrollToEnd();
-    }
-  }, [submitCount]);
+  const showsError = submitCount > 0 && !isScored;
 
   return (
     <ScreenLayout
@@ -45,15 +39,18 @@ const ConditionStep = ({
         />
       }
       footer={
-        <ActionButton
-          label={t('runInspection.submit')}
-          isLoading={isSubmitting}
-          onPress={
-            isScored ? submitCheck : () => setSubmitCount(submitCount + 1)
-          }
-        />
+        <>
+          <FooterError message={showsError && t('forms.invalid')} />
+          <ActionButton
+            label={t('runInspection.submit')}
+            isLoading={isSubmitting}
+            onPress={
+              isScored ? submitCheck : () => setSubmitCount(submitCount + 1)
+            }
+          />
+        </>
       }>
-      <ScrollContent ref={scrollViewRef}>
+      <FormScrollContent submitCount={submitCount}>
         {hasFailed && (
           <Banner
             tone="danger"
@@ -64,10 +61,7 @@ const ConditionStep = ({
           <ConditionField
             assetId={asset.id}
             value={condition}
-            errors={{
-              score:
-                submitCount > 0 && !isScored && t('condition.scoreRequired'),
-            }}
+            errors={{score: showsError && t('condition.scoreRequired')}}
             onChange={changes =>
               updateDraft(draft => ({
                 condition: {...draft.condition, ...changes},
@@ -75,7 +69,7 @@ const ConditionStep = ({
             }
           />
         </Card>
-      </ScrollContent>
+      </FormScrollContent>
     </ScreenLayout>
   );
 };

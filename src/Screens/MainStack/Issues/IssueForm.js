@@ -1,11 +1,11 @@
 import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
+import FooterError from '@components/Forms/FooterError';
 import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
@@ -59,13 +59,9 @@ const IssueForm = ({
       header={<ScreenHeader leading="close" title={t('reportIssue.title')} />}
       footer={
         <>
-          {Object.keys(errors).length > 0 && (
-            <Banner
-              tone="danger"
-              message={t('forms.invalid')}
-              style={styles.banner}
-            />
-          )}
+          <FooterError
+            message={Object.keys(errors).length > 0 && t('forms.invalid')}
+          />
           <ActionButton
             label={t('reportIssue.submit')}
             isLoading={isSubmitting}
@@ -123,5 +119,3 @@ const IssueForm = ({
 };
 
 export default IssueForm;
-
-const styles = StyleSheet.create({banner: {width: '100%'}});

@@ -13,8 +13,8 @@ import {TERMS_SCHEMA} from './lendDraft';
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();
   const activeUsers = useLookup('user').list.filter(user => user.active);
-  const [attemptCount, setAttemptCount] = useState(0);
-  const hasAttempted = attemptCount > 0;
+  const [submitCount, setSubmitCount] = useState(0);
+  const hasAttempted = submitCount > 0;
   const {terms, timeZone, updateDraft} = handover;
   const errors = getFieldErrors(TERMS_SCHEMA, terms);
   const isValid = Object.keys(errors).length === 0;
@@ -27,11 +27,11 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
 
   return (
     <StepScreen
-      attemptCount={attemptCount}
+      submitCount={submitCount}
       errorMessage={hasAttempted && !isValid && t('forms.invalid')}
       action={{
         disabledReason,
-        onPress: isValid ? onContinue : () => setAttemptCount(attemptCount + 1),
+        onPress: isValid ? onContinue : () => setSubmitCount(submitCount + 1),
       }}>
       {children}
       <Card>

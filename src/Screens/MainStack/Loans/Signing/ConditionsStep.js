@@ -25,8 +25,8 @@ const ConditionsStep = ({
   children,
 }) => {
   const {t} = useTranslation();
-  const [attemptCount, setAttemptCount] = useState(0);
-  const hasAttempted = attemptCount > 0;
+  const [submitCount, setSubmitCount] = useState(0);
+  const hasAttempted = submitCount > 0;
   const isComplete = items.every(item => isConditionComplete(item.condition));
 
   const updateCondition = (item, changes) =>
@@ -45,13 +45,13 @@ const ConditionsStep = ({
 
   return (
     <StepScreen
-      attemptCount={attemptCount}
+      submitCount={submitCount}
       errorMessage={hasAttempted && !isComplete && t('loanFlow.incomplete')}
       action={{
         disabledReason,
         onPress: isComplete
           ? onContinue
-          : () => setAttemptCount(attemptCount + 1),
+          : () => setSubmitCount(submitCount + 1),
       }}>
       {children}
       {items.map(item => (

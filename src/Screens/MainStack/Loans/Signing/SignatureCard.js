@@ -16,11 +16,11 @@ import {useStyles, useTheme} from '@providers/ThemeProvider';
 
 const PAD_HEIGHT = 180;
 
-/** The last card of its step. Each increase of `attemptCount` scrolls to it. */
+/** The last card of its step. Each increase of `submitCount` scrolls to it. */
 const SignatureCard = ({
   title,
   statement,
-  attemptCount,
+  submitCount,
   onChange,
   onDrawingChange,
 }) => {
@@ -36,10 +36,10 @@ const SignatureCard = ({
     Math.min(width, height, READABLE_WIDTH) - 2 * (GUTTER + CARD_PADDING);
 
   useEffect(() => {
-    if (attemptCount > 0) {
+    if (submitCount > 0) {
       scrollToEnd();
     }
-  }, [attemptCount, scrollToEnd]);
+  }, [submitCount, scrollToEnd]);
 
   const clearPad = () => {
     setClearCount(clearCount + 1);

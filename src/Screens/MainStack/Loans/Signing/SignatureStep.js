@@ -25,7 +25,7 @@ const SignatureStep = ({
   const {media} = useSyncEngine();
   const [signature, setSignature] = useState(null);
   const [isDrawing, setIsDrawing] = useState(false);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [submitCount, setSubmitCount] = useState(0);
   const isSigned = signature?.pointCount >= MIN_SIGNATURE_POINT_COUNT;
 
   // On iOS a stroke to the right would otherwise start the back gesture.
@@ -43,7 +43,7 @@ const SignatureStep = ({
     <StepScreen
       scrollEnabled={!isDrawing}
       errorMessage={
-        attemptCount > 0 &&
+        submitCount > 0 &&
         !isSigned &&
         t(signature ? 'errors.signature_too_short' : 'signature.required')
       }
@@ -53,13 +53,13 @@ const SignatureStep = ({
         disabledReason: !isSubmitting && disabledReason,
         onPress: isSigned
           ? submitSignature
-          : () => setAttemptCount(attemptCount + 1),
+          : () => setSubmitCount(submitCount + 1),
       }}>
       {children}
       <SignatureCard
         title={title}
         statement={statement}
-        attemptCount={attemptCount}
+        submitCount={submitCount}
         onChange={setSignature}
         onDrawingChange={setIsDrawing}
       />

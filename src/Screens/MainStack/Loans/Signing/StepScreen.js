@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
+import FooterError from '@components/Forms/FooterError';
 import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
@@ -10,18 +10,11 @@ import RemovedItemsWarning from './RemovedItemsWarning';
 import {useCurrentStep} from './StepFlow';
 
 /**
- * One step of a `StepFlow`.
+ * One step of a `StepFlow`. Other props go to `FormScrollContent`.
  * @param props.action the props of its `ActionButton`
  * @param [props.errorMessage] shown above the button, where it is visible at any scroll offset
- * @param [props.attemptCount] each increase scrolls to the first invalid field
  */
-const StepScreen = ({
-  action,
-  errorMessage,
-  attemptCount,
-  children,
-  ...scrollProps
-}) => {
+const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
   const {t} = useTranslation();
   const {title, steps, step, isResumed, removedItems} = useCurrentStep();
   const number = steps.indexOf(step) + 1;
@@ -41,17 +34,11 @@ const StepScreen = ({
       }
       footer={
         <>
-          {Boolean(errorMessage) && (
-            <Banner
-              tone="danger"
-              message={errorMessage}
-              style={styles.banner}
-            />
-          )}
+          <FooterError message={errorMessage} />
           <ActionButton label={t('common.continue')} {...action} />
         </>
       }>
-      <FormScrollContent submitCount={attemptCount} {...scrollProps}>
+      <FormScrollContent {...scrollProps}>
         {isResumed && number === 1 && (
           <Banner icon="history" message={t('loanFlow.resumed')} />
         )}
@@ -63,5 +50,3 @@ const StepScreen = ({
 };
 
 export default StepScreen;
-
-const styles = StyleSheet.create({banner: {width: '100%'}});
