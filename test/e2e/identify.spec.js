@@ -142,9 +142,7 @@ test('offline, Identify opens the manual search', async ({
 
   await pressButton(page, 'Identify');
 
-  await expect(
-    getText(page, 'Matching a photo needs a connection'),
-  ).toBeVisible();
+  await expect(getText(page, 'Matching a photo needs a signal')).toBeVisible();
 });
 
 test('a response slower than 10 s falls back to the manual search', async ({

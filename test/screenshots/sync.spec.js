@@ -45,7 +45,7 @@ test('sync screen', async ({page, staff, asset, photo}) => {
   await captureScreen(page, 'sync-home-refused');
   await setControls(page, {isAirplaneMode: true});
   await recordFailedCheck(page, asset, photo);
-  await pressButton(page, 'Sync: Waiting for a connection');
+  await pressButton(page, 'Sync: Waiting for a signal');
   await captureScreen(page, 'sync-unsent');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'sync-discard');
