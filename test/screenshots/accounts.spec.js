@@ -1,6 +1,7 @@
 const {openTile} = require('../e2e/support/accounts');
 const {
   fillField,
+  getButton,
   getText,
   pressButton,
   pressRow,
@@ -21,6 +22,15 @@ const openPerson = async (page, name) => {
     await pressButton(page, 'Back');
   }
   await pressRow(page, name);
+};
+
+/** On a phone a row opens its form; on a tablet it selects the record, whose pane has `editLabel`. */
+const openForm = async (page, name, editLabel) => {
+  const hasDetailPane = await getButton(page, editLabel).isVisible();
+  await pressRow(page, name);
+  if (hasDetailPane) {
+    await pressButton(page, editLabel);
+  }
 };
 
 test('people', async ({page}) => {
@@ -54,12 +64,14 @@ test('people', async ({page}) => {
 test('sites and teams', async ({page}) => {
   await signInDemoUser(page, 'admin');
   await openTile(page, 'Teams');
-  await captureRow(page, 'Leeds crew', 'accounts-team-form');
   await captureScreen(page, 'accounts-teams');
+  await openForm(page, 'Leeds crew', 'Edit team');
+  await captureScreen(page, 'accounts-team-form');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Sites');
   await captureScreen(page, 'accounts-sites');
-  await pressRow(page, 'Leeds Depot');
+  await openForm(page, 'Leeds Depot', 'Edit site');
   await captureScreen(page, 'accounts-site-form');
   await pressButton(page, 'Delete site');
   await pressButton(page.getByRole('dialog'), 'Delete site');
