@@ -104,3 +104,9 @@ test('HR sync', async ({page, admin}) => {
   await pressButton(page, 'Disconnect');
   await captureScreen(page, 'shifts-hr-disconnect');
 });
+
+test("one person's shifts, opened by a link", async ({page, admin, staff}) => {
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://user-shifts/${staff.id}`);
+  await captureScreen(page, 'shifts-of-person');
+});
