@@ -51,9 +51,13 @@ export const openLocalDatabase = async (databaseService, userId) => {
 
   /**
    * Commits the statements that `buildStatements` returns. No other write runs
-   * between its reads and the commit. `isSilent` notifies no listener.
+   * between its reads and the commit. `isSilent` notifies no listener, and
+   * `isSilentUnlessRecordsChange` notifies them only if a row of `records` is written.
    */
-  const runTransaction = (buildStatements, {isSilent = false} = {}) =>
+  const runTransaction = (
+    buildStatements,
+    {isSilent = false, isSilentUnlessRecordsChange = false} = {},
+  ) =>
     writeMutex.runExclusive(async () => {
       const statements = await buildStatements();
       if (statements.length === 0) {
@@ -61,7 +65,10 @@ export const openLocalDatabase = async (databaseService, userId) => {
       }
       const writeSet = buildWriteSet(statements);
       await executeBatch(statements);
-      if (!isSilent) {
+      const skipsListeners =
+        isSilent ||
+        (isSilentUnlessRecordsChange && writeSet.idsByEntity.size === 0);
+      if (!skipsListeners) {
         changeListeners.notifyListeners(writeSet);
       }
     });

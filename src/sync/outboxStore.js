@@ -1,3 +1,4 @@
+import {buildDraftSource} from './draftOverlays';
 import {buildDraftDeletion} from './drafts';
 import {isBlockOverlay} from './overlays';
 import {buildWorkingSetStatements} from './workingSet';
@@ -87,12 +88,15 @@ export const insertEntries = (database, entries, draftKey) =>
     ...entries.map(buildInsertion),
     ...(draftKey ? [buildDraftDeletion(draftKey)] : []),
     ...(await buildWorkingSetStatements(database, {
-      sources: entries.map(({id, overlays = []}) => ({
-        id,
-        overlays,
-        sequence: Number.MAX_SAFE_INTEGER,
-        isUnsent: true,
-      })),
+      sources: [
+        ...entries.map(({id, overlays = []}) => ({
+          id,
+          overlays,
+          sequence: Number.MAX_SAFE_INTEGER,
+          isUnsent: true,
+        })),
+        ...(draftKey ? [buildDraftSource(draftKey, null)] : []),
+      ],
     })),
   ]);
 

@@ -19,9 +19,12 @@ export const buildBlockOverlay = (assetId, {reason, blockedAt}) =>
 
 export const isBlockOverlay = overlay => Boolean(overlay.patch?.localBlock);
 
+const isBlocked = ({status}) =>
+  status === 'archived' || status === 'out_of_service';
+
 /** An overlay can block an asset or change its loan, but never clears the server's block. */
 const deriveAssetStatus = asset => {
-  if (asset.status === 'archived' || asset.status === 'out_of_service') {
+  if (isBlocked(asset)) {
     return asset;
   }
   if (asset.localBlock) {
@@ -49,9 +52,15 @@ const applyOverlay = (record, overlay) => {
     : patchedRecord;
 };
 
+/** `isBlockUnsubmitted` marks an asset that only a draft keeps out of service. */
+const applyDraftBlock = record =>
+  record?.blockingDraftKey && !isBlocked(record)
+    ? {...record, status: 'out_of_service', isBlockUnsubmitted: true}
+    : record;
+
 /** Returns the record that screens show, or null if there is none. */
 export const applyOverlays = (serverRecord, overlays) =>
-  overlays.reduce(applyOverlay, serverRecord);
+  applyDraftBlock(overlays.reduce(applyOverlay, serverRecord));
 
 /** Returns every applied overlay in order, each with the id of its `sourceId` entry. */
 export const getAppliedOverlays = async database => {

@@ -1,4 +1,5 @@
 import {normalizeSearchText} from '@utils/searchText';
+import {listDraftOverlays} from './draftOverlays';
 import {applyOverlays, getAppliedOverlays} from './overlays';
 
 const SEARCH_FIELDS = [
@@ -70,7 +71,10 @@ export const buildWorkingSetStatements = async (
   {changes = [], sources = []},
 ) => {
   const sourceIds = new Set(sources.map(source => source.id));
-  const storedOverlays = await getAppliedOverlays(database);
+  const storedOverlays = [
+    ...(await getAppliedOverlays(database)),
+    ...(await listDraftOverlays(database)),
+  ];
   const removedOverlays = storedOverlays.filter(overlay =>
     sourceIds.has(overlay.sourceId),
   );

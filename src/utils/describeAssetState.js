@@ -28,6 +28,9 @@ export const describeCheckWarning = asset => {
 
 /** Returns the note beside an asset's status badge, such as "Back today" or "Check overdue". */
 export const describeAssetState = (asset, timeZone) => {
+  if (asset.isBlockUnsubmitted) {
+    return {text: i18n.t('assetState.unsubmittedFault'), isUrgent: true};
+  }
   if (!isInService(asset)) {
     return {
       text: i18n.t('assetState.since', {

@@ -46,3 +46,15 @@ export const computeResult = answeredItems =>
 /** True if the inspection takes its asset out of service. */
 export const isInspectionBlocking = ({result, aiCondition}) =>
   result === 'fail' || aiCondition.score === UNSERVICEABLE_SCORE;
+
+/** True if submitting the inspection `draft` would take its asset out of service. */
+export const isDraftBlocking = ({checklist, answersByItemId, condition}) =>
+  isInspectionBlocking({
+    result: computeResult(
+      checklist.items.map(item => ({
+        item,
+        answer: answersByItemId[item.id] ?? {},
+      })),
+    ),
+    aiCondition: condition,
+  });

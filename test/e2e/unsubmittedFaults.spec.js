@@ -1,9 +1,17 @@
-const {getText, pressButton, signInUser} = require('./support/app');
+const {
+  getButton,
+  getText,
+  openLink,
+  openTab,
+  pressButton,
+  signInUser,
+} = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {failItem, startCheck} = require('./support/inspection');
-const {pressAssetAction} = require('./support/loans');
+const {createLoanRequest, pressAssetAction} = require('./support/loans');
 
 const WARNING = 'You found a fault on Circular saw but have not submitted it';
+const REFUSAL = 'your unfinished check or report says it is unsafe';
 
 const leaveDraft = async page => {
   await pressButton(page, 'Close');
@@ -45,7 +53,23 @@ test('the warning resumes an unfinished critical report', async ({
   await expect(page.getByRole('radio', {name: 'Critical'})).toBeChecked();
 });
 
-test('a handover warns of an unfinished critical report', async ({
+test('the asset list does not show the asset as available', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await leaveCriticalReport(page, asset);
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Assets');
+
+  await expect(page.getByRole('button', {name: asset.name})).toContainText(
+    /Out of service.*Fault not submitted/,
+  );
+});
+
+test('an unfinished critical report prevents lending', async ({
   page,
   admin,
   asset,
@@ -54,7 +78,61 @@ test('a handover warns of an unfinished critical report', async ({
   await leaveCriticalReport(page, asset);
 
   await pressButton(page, 'Lend');
-  await page.getByRole('heading', {name: 'Lend equipment'}).waitFor();
 
-  await expect(getText(page, WARNING)).toBeVisible();
+  await expect(getText(page, REFUSAL)).toBeVisible();
+});
+
+test('an unfinished critical report prevents a collection', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const {id} = await createLoanRequest(staff, asset);
+  await admin.sendRequest(`POST /loan-requests/${id}/approve`);
+  await signInUser(page, staff);
+  await leaveCriticalReport(page, asset);
+  await openLink(page, `kitproof://loan-requests/${id}`);
+  await getButton(page, 'Cancel request').waitFor();
+
+  await pressButton(page, 'Collect');
+
+  await expect(getText(page, REFUSAL)).toBeVisible();
+});
+
+test('discarding the report allows lending again', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await leaveCriticalReport(page, asset);
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Close');
+
+  await page.getByRole('button', {name: 'Discard'}).click();
+  await getText(page, 'Available').waitFor();
+  await pressButton(page, 'Lend');
+
+  await expect(getText(page, 'Step 1 of 3')).toBeVisible();
+});
+
+test('an unfinished failed check stops an open handover', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await page.clock.setSystemTime(Date.parse(asset.nextDueAt) + 60000);
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+  await pressButton(page, 'Check now');
+  await failItem(page, 1, {note: 'Casing is split', photo});
+  await pressButton(page, 'Close');
+  await page.getByRole('button', {name: 'Finish it later'}).click();
+  await getButton(page, 'Finish').waitFor();
+
+  await pressButton(page, 'Continue');
+
+  await expect(getText(page, REFUSAL)).toBeVisible();
 });

@@ -35,9 +35,9 @@ export const useDraft = (draftKey, createDraft) => {
       const draft = {...previousDraft, ...getChanges(previousDraft)};
       openDraftRef.current = {draft, isStored: true};
       setState(previousState => ({...previousState, draft}));
-      saveDraft(database, draftKey, draft, {isSilent: isStored}).catch(
-        showError,
-      );
+      saveDraft(database, draftKey, draft, {
+        isSilentUnlessRecordsChange: isStored,
+      }).catch(showError);
     },
     [database, draftKey, showError],
   );

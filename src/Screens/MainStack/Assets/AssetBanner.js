@@ -22,7 +22,7 @@ const AssetBanner = ({asset, openIssues, timeZone}) => {
       />
     );
   }
-  if (asset.status === 'out_of_service') {
+  if (asset.status === 'out_of_service' && !asset.isBlockUnsubmitted) {
     const issue = openIssues.find(({isBlocking}) => isBlocking);
     const reason = getFirstLine(issue?.description ?? asset.localBlock?.reason);
     return (

@@ -1,44 +1,30 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
-import {isDraftBlocking} from '@screens/MainStack/Inspections/inspectionDraft';
 import {getIssueDraftKey} from '@screens/MainStack/Issues/issueDraft';
-import {getDraft} from '@sync/drafts';
-import {listInspectionDrafts} from '@sync/queries/inspections';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
-/** Returns `{name, params}` of the route that resumes a draft which would block `assetId`, or null. */
-const findBlockingDraftRoute = async (database, assetId) => {
-  const inspectionDraft = (await listInspectionDrafts(database)).find(
-    draft => draft.assetId === assetId && isDraftBlocking(draft),
-  );
-  if (inspectionDraft) {
-    const {templateId} = inspectionDraft.checklist;
+/** Returns `{name, params}` of the route that resumes the draft with `draftKey`. */
+const getDraftRoute = draftKey => {
+  const [kind, assetId, templateId] = draftKey.split(':');
+  if (kind === 'inspection') {
     return {name: ROUTES.RUN_INSPECTION, params: {assetId, templateId}};
   }
   // A report that was started from the Issues list has no `assetId` parameter.
-  for (const params of [{assetId}, {}]) {
-    const draft = await getDraft(database, getIssueDraftKey(params.assetId));
-    if (draft?.assetId === assetId && draft.severity === 'critical') {
-      return {name: ROUTES.REPORT_ISSUE, params};
-    }
-  }
-  return null;
+  const params = draftKey === getIssueDraftKey() ? {} : {assetId};
+  return {name: ROUTES.REPORT_ISSUE, params};
 };
 
-/** Warns that a draft check or issue finds `asset` unsafe, which its status does not show yet. */
+/** Says that a draft check or issue finds `asset` unsafe, and opens that draft. */
 const UnsubmittedFaultBanner = ({asset}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  // Draft edits do not notify queries, so the focus argument reloads the result on return.
-  const draftRoute = useLocalQuery(
-    findBlockingDraftRoute,
-    asset.id,
-    useIsFocused(),
-  );
+  if (!asset.blockingDraftKey) {
+    return null;
+  }
 
-  return draftRoute ? (
+  const {name, params} = getDraftRoute(asset.blockingDraftKey);
+  return (
     <Banner
       tone="danger"
       icon="cancel"
@@ -46,10 +32,10 @@ const UnsubmittedFaultBanner = ({asset}) => {
       message={t('assetBanner.unsubmittedFault', {name: asset.name})}
       action={{
         label: t('assetBanner.finish'),
-        onPress: () => navigation.navigate(draftRoute.name, draftRoute.params),
+        onPress: () => navigation.navigate(name, params),
       }}
     />
-  ) : null;
+  );
 };
 
 export default UnsubmittedFaultBanner;

@@ -4,13 +4,17 @@ import Banner from '@components/Banners/Banner';
 /** Warns that `unsafeAsset` is out of service. It is `selectedAsset` or one of its look-alikes. */
 const UnsafeCandidateBanner = ({unsafeAsset, selectedAsset}) => {
   const {t} = useTranslation();
-  const {assetTag} = selectedAsset;
+  const {assetTag, name, isBlockUnsubmitted} = selectedAsset;
   return unsafeAsset.id === selectedAsset.id ? (
     <Banner
       tone="danger"
       icon="cancel"
       title={t('assetBanner.doNotUse')}
-      message={t('identify.outOfService', {assetTag})}
+      message={
+        isBlockUnsubmitted
+          ? t('assetBanner.unsubmittedFault', {name})
+          : t('identify.outOfService', {assetTag})
+      }
     />
   ) : (
     <Banner

@@ -7,7 +7,7 @@ const ChecklistNotices = ({asset, isResumed, startedAt, timeZone}) => {
   const {t} = useTranslation();
   return (
     <>
-      {asset.status === 'out_of_service' && (
+      {asset.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
         <Banner
           tone="danger"
           icon="cancel"

@@ -8,14 +8,13 @@ import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
-import {computeResult} from '@utils/inspectionRules';
+import {computeResult, isDraftBlocking} from '@utils/inspectionRules';
 import ChecklistStep from './ChecklistStep';
 import ConditionStep from './ConditionStep';
 import {
   buildInspectionEntry,
   createInspectionDraft,
   getInspectionDraftKey,
-  isDraftBlocking,
   listAnsweredItems,
 } from './inspectionDraft';
 import {addScheduleOverlays} from './scheduleOverlays';

@@ -40,6 +40,9 @@ export const describeOutcome = details => {
   if (isInspectionBlocking(inspection)) {
     return buildUnusableOutcome(describeBlock(details, name));
   }
+  if (asset?.isBlockUnsubmitted) {
+    return buildUnusableOutcome(i18n.t('assetBanner.unsubmittedFault', {name}));
+  }
   if (!isInService({status})) {
     return buildUnusableOutcome(
       i18n.t(`inspectionResult.stillBlocked.${status}`, {name}),

@@ -58,13 +58,6 @@ export const listFailedItems = answeredItems =>
 export const findBlockingItem = answeredItems =>
   answeredItems.find(({item, answer}) => failsInspection(item, answer.value));
 
-/** True if submitting `draft` would take its asset out of service. */
-export const isDraftBlocking = draft =>
-  isInspectionBlocking({
-    result: computeResult(listAnsweredItems(draft)),
-    aiCondition: draft.condition,
-  });
-
 export const isNoteRequired = (item, {value}) =>
   isItemFailed(item, value) || (item.critical && value === NOT_APPLICABLE);
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {isInService, needsRecheck} from '@utils/describeAssetState';
 
 /** True if resolving `issue` returned `asset` to service and nobody has checked it since. */
@@ -26,6 +27,9 @@ const IssueBanner = ({issue, asset}) => {
         )}
       />
     );
+  }
+  if (asset?.isBlockUnsubmitted) {
+    return <UnsubmittedFaultBanner asset={asset} />;
   }
   if (asset?.status === 'out_of_service') {
     return (

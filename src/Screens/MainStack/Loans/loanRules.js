@@ -13,16 +13,20 @@ export const isUnserviceable = condition =>
 
 /** True while nothing but a draft says that the asset is unsafe. */
 export const needsBlockingIssue = ({asset, condition}) =>
-  isUnserviceable(condition) && asset.status !== 'out_of_service';
+  isUnserviceable(condition) &&
+  (asset.status !== 'out_of_service' || Boolean(asset.isBlockUnsubmitted));
 
 export const hasConditionFallen = ({outCondition, returnCondition}) =>
   Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;
 
 /** Returns why `asset` cannot be handed over, or undefined if it can. */
-export const describeUnavailability = ({status, name}) =>
-  status === 'available'
-    ? undefined
-    : i18n.t(`loans.unavailable.${status}`, {name});
+export const describeUnavailability = ({status, name, isBlockUnsubmitted}) => {
+  if (status === 'available') {
+    return undefined;
+  }
+  const reason = isBlockUnsubmitted ? 'unsubmitted_fault' : status;
+  return i18n.t(`loans.unavailable.${reason}`, {name});
+};
 
 /** Returns the most important state of `loan`: a key of `loans.badges`. */
 export const getLoanState = (loan, asset, timeZone) => {

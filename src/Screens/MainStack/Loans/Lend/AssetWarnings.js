@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {formatDay, isPast} from '@utils/dates';
 import {needsRecheck} from '@utils/describeAssetState';
 import {describeUnavailability} from '../loanRules';
@@ -26,6 +27,9 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
   const navigation = useNavigation();
 
   return items.map(({asset}) => {
+    if (asset.isBlockUnsubmitted) {
+      return <UnsubmittedFaultBanner key={asset.id} asset={asset} />;
+    }
     const unavailability = describeUnavailability(asset);
     if (unavailability) {
       return (

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {describeUnavailability, isUnserviceable} from '../loanRules';
@@ -52,16 +51,7 @@ const LendFlow = ({handover, onFinished}) => {
   };
 
   const warnings = (
-    <>
-      {items.map(({asset}) => (
-        <UnsubmittedFaultBanner key={asset.id} asset={asset} />
-      ))}
-      <AssetWarnings
-        items={items}
-        timeZone={timeZone}
-        onRemove={removeAssets}
-      />
-    </>
+    <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />
   );
 
   return (

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {useHasRole} from '@providers/AccountContext';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {LOAN_ROUTES} from '../routeNames';
 
@@ -17,7 +18,8 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
   };
   return (
     <>
-      {asset?.status === 'out_of_service' && (
+      {asset?.isBlockUnsubmitted && <UnsubmittedFaultBanner asset={asset} />}
+      {asset?.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
         <Banner
           tone="danger"
           icon="cancel"

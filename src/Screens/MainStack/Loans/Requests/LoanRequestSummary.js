@@ -5,6 +5,7 @@ import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {formatDateTime} from '@utils/dates';
 import {
   describeUnavailability,
@@ -16,6 +17,9 @@ import LoanRequestBadge from './LoanRequestBadge';
 
 const NextStepBanner = ({loanRequest, asset}) => {
   const {t} = useTranslation();
+  if (asset?.isBlockUnsubmitted) {
+    return <UnsubmittedFaultBanner asset={asset} />;
+  }
   return asset?.status === 'out_of_service' ? (
     <Banner
       tone="danger"

@@ -7,6 +7,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {useHasReportedIssue} from '@screens/MainStack/Issues/useHasReportedIssue';
 import {listRecordsByIds} from '@sync/queries/records';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -91,6 +92,9 @@ const ReturnResult = ({loans}) => {
       title={t('loanReturn.title')}
       assets={assets}
       verdict={describeVerdict(t, {loans, assets, borrowerName})}>
+      {assets.map(asset => (
+        <UnsubmittedFaultBanner key={asset.id} asset={asset} />
+      ))}
       {loans.filter(needsIssueOffer).map(loan => (
         <IssueOffer key={loan.id} loan={loan} />
       ))}
