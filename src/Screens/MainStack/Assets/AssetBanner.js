@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {ROUTES} from '@constants/routeNames';
 import {formatDay, isPast} from '@utils/dates';
 import {needsRecheck} from '@utils/describeAssetState';
@@ -26,10 +27,7 @@ const AssetBanner = ({asset, openIssues, timeZone}) => {
     const issue = openIssues.find(({isBlocking}) => isBlocking);
     const reason = getFirstLine(issue?.description ?? asset.localBlock?.reason);
     return (
-      <Banner
-        tone="danger"
-        icon="cancel"
-        title={t('assetBanner.doNotUse')}
+      <DoNotUseBanner
         message={[reason, t('assetBanner.needsResolution')]
           .filter(Boolean)
           .join('. ')}

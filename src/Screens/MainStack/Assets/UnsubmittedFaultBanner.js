@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {ROUTES} from '@constants/routeNames';
 import {getIssueDraftKey} from '@screens/MainStack/Issues/issueDraft';
 
@@ -25,10 +25,7 @@ const UnsubmittedFaultBanner = ({asset}) => {
 
   const {name, params} = getDraftRoute(asset.blockingDraftKey);
   return (
-    <Banner
-      tone="danger"
-      icon="cancel"
-      title={t('assetBanner.doNotUse')}
+    <DoNotUseBanner
       message={t('assetBanner.unsubmittedFault', {name: asset.name})}
       action={{
         label: t('assetBanner.finish'),

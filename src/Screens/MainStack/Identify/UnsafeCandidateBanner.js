@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 
 /** Warns that `unsafeAsset` is out of service. It is `selectedAsset` or one of its look-alikes. */
 const UnsafeCandidateBanner = ({unsafeAsset, selectedAsset}) => {
   const {t} = useTranslation();
   const {assetTag, name, isBlockUnsubmitted} = selectedAsset;
   return unsafeAsset.id === selectedAsset.id ? (
-    <Banner
-      tone="danger"
-      icon="cancel"
-      title={t('assetBanner.doNotUse')}
+    <DoNotUseBanner
       message={
         isBlockUnsubmitted
           ? t('assetBanner.unsubmittedFault', {name})

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {formatDay, formatTime} from '@utils/dates';
 
 /** Says that the asset is out of service, and when a resumed check was started. */
@@ -8,10 +9,7 @@ const ChecklistNotices = ({asset, isResumed, startedAt, timeZone}) => {
   return (
     <>
       {asset.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
-        <Banner
-          tone="danger"
-          icon="cancel"
-          title={t('assetBanner.doNotUse')}
+        <DoNotUseBanner
           message={t('runInspection.outOfService', {assetTag: asset.assetTag})}
         />
       )}

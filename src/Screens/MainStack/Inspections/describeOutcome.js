@@ -7,7 +7,7 @@ import {findBlockingItem} from './inspectionDraft';
 const buildUnusableOutcome = message => ({
   icon: 'hand-back-right-outline',
   fill: 'danger',
-  title: i18n.t('inspectionResult.doNotUse'),
+  title: i18n.t('assetBanner.doNotUse'),
   message,
 });
 

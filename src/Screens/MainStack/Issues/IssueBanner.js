@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {isInService, needsRecheck} from '@utils/describeAssetState';
 
@@ -16,10 +17,7 @@ const IssueBanner = ({issue, asset}) => {
   const {t} = useTranslation();
   if (issue.status !== 'resolved') {
     return (
-      <Banner
-        tone="danger"
-        icon="cancel"
-        title={t('assetBanner.doNotUse')}
+      <DoNotUseBanner
         message={t(
           issue.isUnsent
             ? 'issueDetail.blockingUnsent'

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {useHasRole} from '@providers/AccountContext';
 import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -20,12 +21,7 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
     <>
       {asset?.isBlockUnsubmitted && <UnsubmittedFaultBanner asset={asset} />}
       {asset?.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
-        <Banner
-          tone="danger"
-          icon="cancel"
-          title={t('assetBanner.doNotUse')}
-          message={t('loanRecord.unsafeHint')}
-        />
+        <DoNotUseBanner message={t('loanRecord.unsafeHint')} />
       )}
       {hasConflict && (
         <Banner

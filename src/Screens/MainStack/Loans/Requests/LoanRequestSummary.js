@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import ListRow from '@components/Cards/ListRow';
@@ -21,12 +22,7 @@ const NextStepBanner = ({loanRequest, asset}) => {
     return <UnsubmittedFaultBanner asset={asset} />;
   }
   return asset?.status === 'out_of_service' ? (
-    <Banner
-      tone="danger"
-      icon="cancel"
-      title={t('assetBanner.doNotUse')}
-      message={describeUnavailability(asset)}
-    />
+    <DoNotUseBanner message={describeUnavailability(asset)} />
   ) : (
     <Banner message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)} />
   );
