@@ -169,7 +169,7 @@ test('Staff follow a request', async ({page, admin, staff, asset}) => {
   await pressButton(page, 'Collect');
   await captureScreen(page, 'loans-collect');
   await createIssue(admin, asset);
-  await getText(page, 'Do not hand it over').waitFor();
+  await getText(page, 'Do not take it').waitFor();
   await captureScreen(page, 'loans-collect-unsafe');
   await pressButton(page, 'Close');
   await captureScreen(page, 'loans-request-unsafe');

@@ -21,12 +21,17 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
 import {useNotificationOpener} from './useNotificationOpener';
 
+const URGENT_ICON_PROPS = {icon: 'cancel', fill: 'danger'};
+
 const NotificationListItem = ({notification, onPress}) => {
   const {t} = useTranslation();
   const {kind, title, body, isUrgent, sentAt, readAt} = notification;
+  const iconProps = isUrgent
+    ? URGENT_ICON_PROPS
+    : NOTIFICATION_KIND_STYLES[kind];
   return (
     <RecordCard
-      leading={<IconCircle {...NOTIFICATION_KIND_STYLES[kind]} size={44} />}
+      leading={<IconCircle {...iconProps} size={44} />}
       title={title}
       subtitle={body}
       badges={

@@ -6,6 +6,7 @@ import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBa
 import {formatDay, isPast} from '@utils/dates';
 import {needsRecheck} from '@utils/describeAssetState';
 import {describeUnavailability} from '../loanRules';
+import {useRefusalTitle} from './useRefusalTitle';
 
 const describeDueCheck = (t, asset, timeZone) => {
   const {name, nextDueAt} = asset;
@@ -25,6 +26,7 @@ const describeDueCheck = (t, asset, timeZone) => {
 const AssetWarnings = ({items, timeZone, onRemove}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const refusalTitle = useRefusalTitle();
 
   return items.map(({asset}) => {
     if (asset.isBlockUnsubmitted) {
@@ -37,7 +39,7 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
           key={asset.id}
           tone="danger"
           icon="cancel"
-          title={t('lend.doNotHandOver')}
+          title={refusalTitle}
           message={unavailability}
           action={{
             label: t('lend.remove'),

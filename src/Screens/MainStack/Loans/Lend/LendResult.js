@@ -14,6 +14,7 @@ import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 import {useHandoverTitle} from './useHandoverTitle';
+import {useRefusalTitle} from './useRefusalTitle';
 
 const isLent = entry => Boolean(entry) && entry.state !== 'refused';
 
@@ -42,7 +43,10 @@ const OutcomeRow = ({asset, entry}) => {
   );
 };
 
-const describeVerdict = (t, {lentCount, assetCount, lentHint, unsafeAsset}) => {
+const describeVerdict = (
+  t,
+  {lentCount, assetCount, lentHint, refusalTitle, unsafeAsset},
+) => {
   const refusal = {icon: 'hand-back-right-outline', fill: 'danger'};
   if (lentCount === assetCount && unsafeAsset) {
     return {
@@ -62,7 +66,7 @@ const describeVerdict = (t, {lentCount, assetCount, lentHint, unsafeAsset}) => {
   return lentCount === 0
     ? {
         ...refusal,
-        title: t('lend.doNotHandOver'),
+        title: refusalTitle,
         message: t('lend.refusedHint'),
       }
     : {
@@ -76,6 +80,7 @@ const describeVerdict = (t, {lentCount, assetCount, lentHint, unsafeAsset}) => {
 const LendResult = ({responses, terms, timeZone}) => {
   const {t} = useTranslation();
   const title = useHandoverTitle();
+  const refusalTitle = useRefusalTitle();
   const {showNotice} = useToast();
   const throwInRender = useThrowInRender();
   const {borrowerName} = useLoanLookups(terms);
@@ -102,6 +107,7 @@ const LendResult = ({responses, terms, timeZone}) => {
     lentCount: entries.filter(isLent).length,
     assetCount: terms.assetIds.length,
     unsafeAsset: assets.find(asset => asset.status === 'out_of_service'),
+    refusalTitle,
     lentHint: t('lend.lentHint', {
       name: borrowerName,
       day: formatDay(terms.dueAt, timeZone),
