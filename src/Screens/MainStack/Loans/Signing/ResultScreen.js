@@ -40,7 +40,7 @@ const ResultScreen = ({
           <Banner
             tone="danger"
             icon="tag-outline"
-            message={t('loanFlow.unsentBlock')}
+            message={t('issueDetail.blockingUnsent')}
           />
         )}
         {children}
