@@ -31,9 +31,10 @@ const AssetSummaryCard = ({asset, site}) => {
   const lastCheck = asset.lastCheckAt
     ? formatDateTime(asset.lastCheckAt, site?.timeZone)
     : t('assetDetail.neverChecked');
-  const nextCheck = isInService(asset)
-    ? formatDateTime(asset.nextDueAt, site?.timeZone)
-    : t('assetDetail.notScheduled');
+  const nextCheck =
+    isInService(asset) || asset.isBlockUnsubmitted
+      ? formatDateTime(asset.nextDueAt, site?.timeZone)
+      : t('assetDetail.notScheduled');
 
   return (
     <Card style={styles.card}>
