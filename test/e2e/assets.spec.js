@@ -114,7 +114,7 @@ test('a tablet keeps the search and the selected asset on rotation', async ({
   await page.setViewportSize({width: 1180, height: 820});
   await signInUser(page, admin);
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial number', 'saw');
+  await fillField(page, 'Name, tag or serial', 'saw');
   await getAssetCard(page, asset.assetTag).click();
 
   await page.setViewportSize({width: 820, height: 1180});
@@ -137,7 +137,7 @@ test.describe('the asset list', () => {
   });
 
   test('is searched by serial number', async ({page}) => {
-    await fillField(page, 'Name, tag or serial number', 'lx-004');
+    await fillField(page, 'Name, tag or serial', 'lx-004');
 
     await expect(
       getAssetCard(page, /Circular saw|Extension ladder/),

@@ -166,7 +166,7 @@ test('open issues are found by words of the asset and the description', async ({
   await signInUser(page, admin);
   await openIssueList(page);
 
-  await fillField(page, 'Asset, tag or description', 'saw cable');
+  await fillField(page, 'Asset, tag or fault', 'saw cable');
 
   await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
     /Cable is split/,

@@ -18,7 +18,7 @@ test.use({viewport: LANDSCAPE});
 
 const selectAsset = async (page, asset) => {
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial number', 'saw');
+  await fillField(page, 'Name, tag or serial', 'saw');
   await pressRow(page, asset.name);
 };
 

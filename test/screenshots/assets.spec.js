@@ -40,7 +40,7 @@ test('asset list and detail', async ({page}) => {
   await captureScreen(page, 'assets-filters');
   await pressButton(page, 'Show results');
   await captureScreen(page, 'assets-list');
-  await fillField(page, 'Name, tag or serial number', 'crane');
+  await fillField(page, 'Name, tag or serial', 'crane');
   await captureScreen(page, 'assets-no-results');
   await pressButton(page, 'Clear search');
   await page.getByRole('button', {name: 'PT-008'}).click();

@@ -15,7 +15,7 @@ const signInDemoUser = (page, role) =>
 
 const openDemoAsset = async (page, assetTag) => {
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial number', assetTag);
+  await fillField(page, 'Name, tag or serial', assetTag);
   await page.getByRole('button', {name: assetTag}).click();
 };
 
