@@ -9,7 +9,9 @@ from config.logs import LOGGING
 wsgi_app = "config.wsgi"
 worker_class = "gthread"
 # The most requests that one process holds. They run on the few threads of `kitproof.core.request_queues`.
-threads = 500
+threads = 400
+# With a temporary file for each thread, this stays under the usual limit of 1,024 open files.
+worker_connections = 500
 logconfig_dict = LOGGING
 control_socket_disable = True
 
