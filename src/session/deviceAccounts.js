@@ -52,9 +52,11 @@ export const createDeviceAccounts = ({
   };
 
   // A revocation that fails is repeated when the connection or the account's data next changes.
-  const releaseSignedOutAccounts = coalesceCalls(() =>
-    Promise.allSettled(listSignedOutAccounts().map(releaseAccount)),
-  );
+  const releaseSignedOutAccounts = coalesceCalls(async () => {
+    // An escalation that began before the sign-out may still add to that user's outbox.
+    await escalateUnsendableFailures();
+    await Promise.allSettled(listSignedOutAccounts().map(releaseAccount));
+  });
 
   const shareFailures = (account, options) =>
     copyForeignBlocks(
