@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Kitproof API
-  version: 1.0.0
+  version: 1.1.0
 paths:
   /analytics:
     get:
