@@ -55,7 +55,7 @@ test('Home with an unfinished check, offline', async ({page}) => {
 
 test('Home, assigning and review for a Supervisor', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
-  await page.getByRole('button', {name: /to review$/}).waitFor();
+  await page.getByRole('button', {name: /checks? to review$/}).waitFor();
   await captureScreen(page, 'home-supervisor');
   await openTab(page, 'Checks');
   await captureScreen(page, 'checks-everyone');

@@ -1,0 +1,83 @@
+const {
+  getText,
+  openTab,
+  pressButton,
+  pressRow,
+  setControls,
+  signInUser,
+} = require('./support/app');
+const {assignCheck} = require('./support/assignments');
+const {expect, test} = require('./support/fixtures');
+const {
+  getItem,
+  passAllItems,
+  startCheck,
+  submitCheck,
+} = require('./support/inspection');
+const {createIssue} = require('./support/issues');
+
+test('Home marks a due check whose asset is out of service', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await createIssue(admin, asset);
+  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+
+  await signInUser(page, staff);
+
+  await expect(
+    page.getByRole('button', {
+      name: /Circular saw.*Power tool check.*Out of service/,
+    }),
+  ).toBeVisible();
+});
+
+test.describe('an assigned check done offline', () => {
+  test.beforeEach(async ({page, admin, staff, asset}) => {
+    await assignCheck(admin, asset, {assigneeUserId: staff.id});
+    await signInUser(page, staff);
+    await pressRow(page, 'Circular saw');
+    await setControls(page, {isAirplaneMode: true});
+    await pressButton(page, 'Start check');
+    await passAllItems(page);
+    await submitCheck(page);
+    await pressButton(page, 'Done');
+  });
+
+  test('is removed from Home', async ({page}) => {
+    await expect(getText(page, 'No checks assigned')).toBeVisible();
+  });
+
+  test('becomes the last check of its asset', async ({page}) => {
+    await openTab(page, 'Assets');
+
+    await expect(getText(page, 'Checked today')).toBeVisible();
+  });
+
+  test('is listed in Done as not yet sent', async ({page}) => {
+    await openTab(page, 'Checks');
+    await openTab(page, 'Done');
+
+    await expect(
+      page.getByRole('button', {name: /Circular saw.*Passed.*Not yet sent/}),
+    ).toBeVisible();
+  });
+});
+
+test('Home resumes an unfinished check', async ({page, staff, asset}) => {
+  await signInUser(page, staff);
+  await startCheck(page, asset);
+  await getItem(page, 1).getByRole('radio', {name: 'Pass'}).click();
+  await getItem(page, 2).getByRole('radio', {name: 'Pass'}).click();
+  await pressButton(page, 'Close');
+  await pressRow(page, 'Finish it later');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Circular saw.*2 of \d+ answered/);
+
+  await expect(
+    getItem(page, 2).getByRole('radio', {name: 'Pass'}),
+  ).toBeChecked();
+});
