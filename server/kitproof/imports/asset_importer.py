@@ -41,7 +41,7 @@ def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
     sites = build_site_lookup(options.actor.organisation_id)
     templates = build_template_lookup(options.actor.organisation_id)
     items = [asset_rows.read_asset_row(row, sites, templates, options.date_order) for row in rows]
-    assets = list(Asset.get_visible_rows(options.actor).prefetch_related("site"))
+    assets = asset_matching.load_candidate_assets(items, options.actor)
     known_faults = load_known_faults(
         options.actor.organisation_id, {item.fault for item in items if item.fault}
     )

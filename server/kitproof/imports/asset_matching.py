@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Callable, Hashable, Iterable
 from typing import TypeVar
 
-from kitproof.accounts.models import Site
+from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.imports.asset_faults import KnownFaults, is_new_fault
 from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
@@ -13,6 +13,20 @@ from kitproof.imports.lookups import build_name_key
 
 Item = TypeVar("Item")
 Matches = dict[AssetRow, Asset]
+
+
+def load_candidate_assets(rows: list[AssetRow], actor: User) -> list[Asset]:
+    """Return the assets that share a tag, serial number or name with a row. No other can match."""
+    tags = {row.asset_tag.upper() for row in rows}
+    serials = {row.serial.upper() for row in rows if row.serial}
+    name_keys = {build_name_key(row.name) for row in rows}
+    assets = Asset.get_visible_rows(actor)
+    candidate_tags = [
+        tag
+        for tag, serial, name in assets.values_list("asset_tag", "serial", "name")
+        if tag.upper() in tags or serial.upper() in serials or build_name_key(name) in name_keys
+    ]
+    return list(assets.filter(asset_tag__in=candidate_tags).prefetch_related("site"))
 
 
 def match_assets(
