@@ -58,7 +58,9 @@ test('an out-of-service look-alike is named beside the usable asset', async ({
 
   await page.getByRole('radio', {name: 'SAW-1'}).click();
 
-  await expect(getText(page, 'SAW-2 is out of service')).toBeVisible();
+  await expect(
+    getText(page, 'SAW-2 also matches, and is out of service'),
+  ).toBeVisible();
   await expect(getText(page, 'Check that the tag says SAW-1.')).toBeVisible();
 });
 

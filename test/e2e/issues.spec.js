@@ -140,6 +140,23 @@ test('resolving the last blocking issue offers the re-check', async ({
   ]);
 });
 
+test('a due re-check stays visible when leaving the Overview tab', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const issue = await createIssue(admin, asset);
+  await admin.sendRequest(`POST /issues/${issue.id}/resolve`, {
+    note: 'Guard replaced',
+  });
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+
+  await openTab(page, 'Issues');
+
+  await expect(getText(page, `${asset.assetTag} · Re-check due`)).toBeVisible();
+});
+
 test('no re-check is offered while another issue blocks the asset', async ({
   page,
   admin,
@@ -190,7 +207,7 @@ test.describe('the report of a failed non-critical item', () => {
       .poll(() => listRecords(staff, '/issues'))
       .toMatchObject([
         {
-          description: 'Full of sawdust (Air vents clear)',
+          description: 'Full of sawdust (failed: Air vents clear)',
           photoKeys: [expect.any(String)],
         },
       ]);

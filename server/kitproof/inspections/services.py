@@ -144,7 +144,9 @@ def compute_inspection_flags(inspection: Inspection, answered_items: list[Answer
 
 def open_blocking_issue(write: Write, inspection: Inspection, answered_items: list[AnsweredItem]) -> None:
     failed_items = [answered for answered in answered_items if answered.fails_inspection]
-    description = "\n".join(f"{failed.answer['note']} ({failed.item['label']})" for failed in failed_items)
+    description = "\n".join(
+        f"{failed.answer['note']} (failed: {failed.item['label']})" for failed in failed_items
+    )
     photo_keys = [UUID(key) for failed in failed_items for key in failed.answer["photoKeys"]]
     open_issue(
         write,

@@ -10,6 +10,8 @@ import AssetChecksTab from '@screens/MainStack/Inspections/AssetChecksTab';
 import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
 import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
 import {listOpenIssues} from '@sync/queries/issues';
+import {describeCheckWarning} from '@utils/describeAssetState';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
 import AssetActions from './AssetActions';
@@ -26,6 +28,7 @@ const TAB_COMPONENTS = {
 };
 
 const AssetDetail = ({id, onClose}) => {
+  useCurrentMinute();
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
   const [selectedTab, setSelectedTab] = useState('overview');
@@ -55,7 +58,7 @@ const AssetDetail = ({id, onClose}) => {
           title={asset.name}
           subtitle={joinDetails(
             asset.assetTag,
-            t(`assetStatus.${asset.status}`),
+            describeCheckWarning(asset) ?? t(`assetStatus.${asset.status}`),
           )}
           actions={
             isSupervisor && <AssetMenu asset={asset} onDeleted={onClose} />

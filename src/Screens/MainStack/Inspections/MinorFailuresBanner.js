@@ -17,7 +17,12 @@ const MinorFailuresBanner = ({
     navigation.navigate(ROUTES.REPORT_ISSUE, {
       assetId,
       description: failedItems
-        .map(({item, answer}) => `${answer.note} (${item.label})`)
+        .map(({item, answer}) =>
+          t('inspectionResult.failedItem', {
+            note: answer.note,
+            label: item.label,
+          }),
+        )
         .join('\n'),
       photoKeys: failedItems.flatMap(({answer}) => answer.photoKeys),
     });
