@@ -1,11 +1,12 @@
 import {v4 as generateUuid} from 'uuid';
-import {object} from 'yup';
+import {object, string} from 'yup';
 import {MAX_PHOTO_COUNT, MAX_TEXT_LENGTH} from '@constants/limits';
 import {buildBlockOverlay, buildCreateOverlay} from '@sync/overlays';
+import i18n from '@translations/i18n';
 import {defineRequiredChoice, defineRequiredText} from '@utils/validation';
 
 export const ISSUE_SCHEMA = object({
-  assetId: defineRequiredChoice(),
+  assetId: string().required(i18n.t('reportIssue.assetRequired')),
   severity: defineRequiredChoice(),
   description: defineRequiredText(MAX_TEXT_LENGTH),
 });

@@ -62,6 +62,7 @@ const HrLastSync = ({connection}) => {
         <Banner
           tone="warning"
           message={t('hr.unmatchedSites', {
+            count: result.unmatchedSites.length,
             names: result.unmatchedSites.join(', '),
           })}
         />
