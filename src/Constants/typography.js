@@ -10,6 +10,8 @@ export const FONT_FAMILIES = {
 
 /** The largest multiple of its size that text reaches with the device's text size setting. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for the header and the bars under it, where larger text would leave too little room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 const defineVariant = (fontFamily, size, color = 'text') => {
   const fontSize = scaleFontSize(size);

@@ -2,10 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {CONTROL_RADIUS} from '@constants/sizing';
 import {useTheme} from '@providers/ThemeProvider';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
+const MAX_INLINE_ACTION_FONT_SCALE = 1.4;
 const TONES = {
   info: {background: 'tint', foreground: 'text', icon: 'information-outline'},
   success: {
@@ -36,9 +38,11 @@ const Banner = ({
   message,
   action,
   isAnnounced = tone === 'danger',
+  maxMessageFontScale,
   style,
 }) => {
   const {colors} = useTheme();
+  const isActionBelow = useFontScale() > MAX_INLINE_ACTION_FONT_SCALE;
   const {background, foreground, icon: toneIcon} = TONES[tone];
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
 
@@ -48,14 +52,17 @@ const Banner = ({
       aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon ?? toneIcon} size={20} color={foreground} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, isActionBelow && styles.wideTexts]}>
         {Boolean(title) && (
           <AppText variant="link" color={foreground}>
             {title}
           </AppText>
         )}
         {Boolean(message) && (
-          <AppText variant="secondary" color={foreground}>
+          <AppText
+            variant="secondary"
+            color={foreground}
+            maxFontSizeMultiplier={maxMessageFontScale}>
             {message}
           </AppText>
         )}
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
   },
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 10},
+  wideTexts: {flexBasis: '80%'},
   action: {marginLeft: 'auto'},
 });

@@ -1,8 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ProgressBar from '@components/States/ProgressBar';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useSyncState} from '@utils/Hooks/useSyncState';
 import Banner from './Banner';
+
+const Strip = props => (
+  <Banner
+    {...props}
+    maxMessageFontScale={MAX_HEADER_FONT_SCALE}
+    style={styles.strip}
+  />
+);
 
 /** The strip under a screen's header that says when its data may not be current. */
 const ConnectionBanner = () => {
@@ -13,7 +22,7 @@ const ConnectionBanner = () => {
     const message = t('connection.downloading');
     return (
       <>
-        <Banner icon={icon} message={message} style={styles.strip} />
+        <Strip icon={icon} message={message} />
         <ProgressBar
           label={message}
           fraction={fullPull.receivedCount / fullPull.totalCount}
@@ -30,11 +39,10 @@ const ConnectionBanner = () => {
     lastSync,
   ];
   return (
-    <Banner
+    <Strip
       tone="warning"
       icon={icon}
       message={sentences.filter(Boolean).join(' ')}
-      style={styles.strip}
     />
   );
 };

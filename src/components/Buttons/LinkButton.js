@@ -3,9 +3,19 @@ import AppText from '@components/Text/AppText';
 import {TOUCH_TARGET} from '@constants/sizing';
 import Touchable from './Touchable';
 
-const LinkButton = ({label, color, style, ...touchableProps}) => (
+const LinkButton = ({
+  label,
+  color,
+  maxFontSizeMultiplier,
+  style,
+  ...touchableProps
+}) => (
   <Touchable style={[styles.button, style]} {...touchableProps}>
-    <AppText variant="link" color={color} align="center">
+    <AppText
+      variant="link"
+      color={color}
+      align="center"
+      maxFontSizeMultiplier={maxFontSizeMultiplier}>
       {label}
     </AppText>
   </Touchable>

@@ -19,7 +19,11 @@ const SectionCard = ({title, caption, action, style, children}) => {
           <AppText variant="section" role="heading" style={styles.title}>
             {title}
           </AppText>
-          {Boolean(caption) && <AppText variant="secondary">{caption}</AppText>}
+          {Boolean(caption) && (
+            <AppText variant="secondary" style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
           {action && (
             <LinkButton aria-label={`${action.label}: ${title}`} {...action} />
           )}
@@ -50,5 +54,6 @@ const buildStyles = ({colors}) =>
       minHeight: 50,
     },
     title: {flexGrow: 1, maxWidth: '100%', paddingVertical: 6},
+    caption: {paddingVertical: 6},
     dividedRow: {borderTopWidth: 1, borderColor: colors.border},
   });

@@ -8,10 +8,9 @@ import {DetailPaneContext} from '@components/Layout/DetailPaneContext';
 import ProgressBar from '@components/States/ProgressBar';
 import AppText from '@components/Text/AppText';
 import {GUTTER} from '@constants/sizing';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles} from '@providers/ThemeProvider';
 
-// The header does not scroll, so larger text would leave too little room for the content.
-const MAX_HEADER_FONT_SCALE = 1.5;
 const LEADING_ICONS = {back: 'chevron-left', close: 'close'};
 
 /**

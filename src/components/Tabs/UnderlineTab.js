@@ -3,11 +3,11 @@ import Touchable from '@components/Buttons/Touchable';
 import AppText from '@components/Text/AppText';
 import {useFontScale} from '@components/Text/useFontScale';
 import {TOUCH_TARGET} from '@constants/sizing';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles} from '@providers/ThemeProvider';
 import {formatCount} from '@utils/numbers';
 
 const TAB_PADDING = 4;
-const MAX_TAB_FONT_SCALE = 1.5;
 
 const UnderlineTab = ({
   label,
@@ -33,7 +33,7 @@ const UnderlineTab = ({
       <AppText
         variant={isSelected ? 'link' : 'label'}
         color={color}
-        maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={isCompact && styles.compactLabel}>
         {label}
       </AppText>
@@ -43,7 +43,7 @@ const UnderlineTab = ({
             variant="badge"
             color={color}
             align="center"
-            maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.countText}>
             {formatCount(count)}
           </AppText>

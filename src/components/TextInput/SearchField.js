@@ -3,7 +3,7 @@ import {TextInput, View} from 'react-native';
 import IconButton from '@components/Buttons/IconButton';
 import Icon from '@components/Icons/Icon';
 import {MAX_NAME_LENGTH} from '@constants/limits';
-import {MAX_FONT_SCALE} from '@constants/typography';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {buildFieldStyles} from './fieldStyles';
 
@@ -23,7 +23,7 @@ const SearchField = ({label, value, onChangeText, trailing}) => {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.input}
         value={value}
         onChangeText={onChangeText}

@@ -7,6 +7,7 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {ROUTES} from '@constants/routeNames';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
@@ -25,6 +26,7 @@ const SupervisorActions = () => {
     <>
       <LinkButton
         label={t('checks.toReview')}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         onPress={() => navigation.navigate(INSPECTION_REVIEW_ROUTE)}
       />
       <IconButton

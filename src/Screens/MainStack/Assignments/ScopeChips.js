@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
+    columnGap: 6,
     marginVertical: -5,
   },
 });

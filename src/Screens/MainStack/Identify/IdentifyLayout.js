@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 
 /** @param {{label: string, onPress(): void}} [props.headerAction] */
 const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
@@ -11,7 +12,13 @@ const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
         leading="close"
         title={title}
         actions={
-          headerAction && <LinkButton {...headerAction} style={styles.action} />
+          headerAction && (
+            <LinkButton
+              {...headerAction}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.action}
+            />
+          )
         }
       />
     }

@@ -103,10 +103,10 @@ const AnswerInput = props => {
   const Input = INPUTS_BY_TYPE[item.type];
   const isNotApplicable = answer.value === NOT_APPLICABLE;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNotApplicable && styles.centeredRow]}>
       <View style={styles.input}>
         {isNotApplicable ? (
-          <AppText color="secondaryText" style={styles.notApplicable}>
+          <AppText color="secondaryText">
             {t('checklistItem.notApplicable')}
           </AppText>
         ) : (
@@ -128,5 +128,5 @@ export default AnswerInput;
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
   input: {flex: 1},
-  notApplicable: {paddingVertical: 12},
+  centeredRow: {alignItems: 'center'},
 });
