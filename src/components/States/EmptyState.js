@@ -6,6 +6,7 @@ import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
 
+const CONTENT_WIDTH = 360;
 const PICTURE_SIZE = 108;
 const RING_ALPHA_HEX = '24';
 
@@ -59,6 +60,6 @@ export default EmptyState;
 
 const styles = StyleSheet.create({
   container: {alignItems: 'center', gap: 16, padding: 20, paddingTop: 28},
-  texts: {gap: 6, width: '100%', maxWidth: 420},
-  action: {width: '100%', maxWidth: 420},
+  texts: {gap: 6, width: '100%', maxWidth: CONTENT_WIDTH},
+  action: {width: '100%', maxWidth: CONTENT_WIDTH},
 });

@@ -7,7 +7,8 @@ const STATE_STYLES = {
   overdue: {fill: 'overdue', icon: 'clock-alert-outline'},
   dueToday: {fill: 'due', icon: 'clock-outline'},
   out: {fill: 'primary', icon: 'swap-horizontal'},
-  returned: {fill: 'success', icon: 'check-circle-outline'},
+  // Not `success`, which reads as Available although the asset may be out of service.
+  returned: {fill: 'neutral', icon: 'keyboard-return'},
   worse: {fill: 'overdue', icon: 'trending-down'},
   closed: {fill: 'neutral', icon: 'close-circle-outline'},
 };

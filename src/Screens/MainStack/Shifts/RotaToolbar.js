@@ -69,5 +69,5 @@ export default RotaToolbar;
 
 const styles = StyleSheet.create({
   weekRow: {flexDirection: 'row', alignItems: 'center'},
-  week: {flex: 1},
+  week: {flex: 1, marginRight: 8},
 });

@@ -84,7 +84,7 @@ const buildStyles = ({colors}) =>
   StyleSheet.create({
     card: {paddingTop: 2},
     heading: {flexDirection: 'row', alignItems: 'center'},
-    title: {flex: 1},
+    title: {flex: 1, paddingVertical: 8},
     pad: {
       alignSelf: 'center',
       width: '100%',
