@@ -1,5 +1,5 @@
 const {createAsset, listRecords} = require('./support/api');
-const {getText, pressButton, signInUser} = require('./support/app');
+const {getText, pressButton, pressRow, signInUser} = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {
   failItem,
@@ -13,6 +13,7 @@ const {
   pressAssetAction,
   recordCondition,
   returnAsset,
+  returnLoan,
 } = require('./support/loans');
 
 test('an asset that fails a check on loan warns its borrower, is returned and stays out of service', async ({
@@ -164,4 +165,68 @@ test('a Supervisor signs once for two items of an absent borrower', async ({
   await expect
     .poll(() => listRecords(admin, '/loans'))
     .toMatchObject([{returnSignerId: admin.id}, {returnSignerId: admin.id}]);
+});
+
+test.describe('an unsigned Unserviceable score of a loan that another device returns', () => {
+  let loan;
+
+  test.beforeEach(async ({page, admin, staff, asset, photo}) => {
+    loan = await createLoan(admin, {asset, borrower: staff, photo});
+    await signInUser(page, staff);
+    await pressAssetAction(page, asset, 'Return');
+    await recordCondition(page, asset, photo, 'Unserviceable');
+  });
+
+  test('is reported from the open return', async ({
+    page,
+    admin,
+    asset,
+    photo,
+  }) => {
+    await returnLoan(admin, {loan, photo});
+
+    await pressButton(page, 'Report');
+    await pressButton(page, 'Submit report');
+
+    await expect
+      .poll(() => admin.sendRequest(`GET /assets/${asset.id}`))
+      .toMatchObject({status: 'out_of_service'});
+  });
+
+  test('is shown on Home if the return was left', async ({
+    page,
+    admin,
+    photo,
+  }) => {
+    await pressButton(page, 'Close');
+    await pressRow(page, 'Finish it later');
+    await pressButton(page, 'Back');
+
+    await returnLoan(admin, {loan, photo});
+
+    await expect(
+      getText(page, 'You scored Circular saw Unserviceable'),
+    ).toBeVisible();
+  });
+});
+
+test('an additional item scored Unserviceable that another device returns leaves a warning', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
+  await createLoan(admin, {asset, borrower: admin, photo});
+  const loan = await createLoan(admin, {asset: drill, borrower: admin, photo});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Return');
+  await page.getByRole('checkbox', {name: drill.name}).click();
+  await recordCondition(page, drill, photo, 'Unserviceable');
+
+  await returnLoan(admin, {loan, photo});
+
+  await expect(
+    getText(page, 'You scored Combi drill Unserviceable'),
+  ).toBeVisible();
 });

@@ -20,6 +20,7 @@ const {
   pressAssetAction,
   recordCondition,
   returnAsset,
+  returnLoan,
   signAndConfirm,
 } = require('../e2e/support/loans');
 const {readCameraSample, SAW_PHOTO_FIXTURE} = require('./samples');
@@ -137,6 +138,25 @@ test('a return in worse condition made offline', async ({page}) => {
   await setControls(page, {isAirplaneMode: true});
   await pressButton(page, 'Confirm return');
   await captureScreen(page, 'loans-return-result');
+});
+
+test('a return that another device signs first', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  const loan = await createLoan(admin, {asset, borrower: staff, photo});
+  await signInUser(page, staff);
+  await pressAssetAction(page, asset, 'Return');
+  await recordCondition(page, asset, photo, 'Unserviceable');
+  await returnLoan(admin, {loan, photo});
+  await getText(page, 'Already back').waitFor();
+  await captureScreen(page, 'loans-return-closed', {hasPhotos: false});
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'home-unreported-score', {hasPhotos: false});
 });
 
 test('a Supervisor reviews requests', async ({page}) => {

@@ -80,3 +80,22 @@ export const listUpcomingLoans = (database, {userId, dueAfterMs}, limit) =>
      ORDER BY due_at_ms LIMIT ?`,
     [dueAfterMs, userId, limit],
   );
+
+/**
+ * Returns each scored item of a return draft whose own loan, or the loan that opens the draft, is closed.
+ * @returns {Promise<{draftKey: string, savedAtMs: number, loanId: string, asset: object, condition: object}[]>}
+ */
+export const listOrphanedReturnItems = database =>
+  database.selectData(
+    `WITH open_loans AS (SELECT id FROM records WHERE entity = 'loan' AND status != 'returned')
+     SELECT json_object(
+       'draftKey', drafts.key, 'savedAtMs', drafts.updated_at_ms, 'loanId', item.key,
+       'asset', json(asset.data), 'condition', json(item.value)
+     ) AS data
+     FROM drafts
+     CROSS JOIN json_each(drafts.data, '$.conditionsById') AS item
+     CROSS JOIN records AS asset ON asset.entity = 'asset' AND asset.id = item.value ->> 'assetId'
+     WHERE drafts.key GLOB 'loanReturn:*'
+       AND (item.key NOT IN (SELECT id FROM open_loans)
+         OR drafts.key NOT IN (SELECT 'loanReturn:' || id FROM open_loans))`,
+  );

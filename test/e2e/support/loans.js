@@ -21,6 +21,19 @@ const createLoan = async (issuer, {asset, borrower, photo, ...fields}) =>
     ...fields,
   });
 
+/** Returns `loan` in good condition through the API. */
+const returnLoan = async (signer, {loan, photo}) =>
+  signer.sendRequest(`POST /loans/${loan.id}/return`, {
+    clientId: randomUUID(),
+    returnedAt: new Date().toISOString(),
+    returnCondition: {
+      score: 4,
+      photoKeys: [await uploadPhoto(signer, photo, 'evidence')],
+    },
+    returnSignatureKey: await uploadPhoto(signer, photo, 'signature'),
+    signaturePointCount: 40,
+  });
+
 /** Requests `asset` for one day through the API. */
 const createLoanRequest = (borrower, asset) =>
   borrower.sendRequest('POST /loan-requests', {
@@ -113,5 +126,6 @@ module.exports = {
   pressAssetAction,
   recordCondition,
   returnAsset,
+  returnLoan,
   signAndConfirm,
 };

@@ -7,6 +7,7 @@ import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
+import OrphanedScoreWarnings from '@screens/MainStack/Loans/Return/OrphanedScoreWarnings';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
@@ -29,6 +30,7 @@ const HomeCards = () => {
 
   return (
     <>
+      <OrphanedScoreWarnings />
       <TodayShiftCard />
       <HomeMetrics checkCounts={counts} />
       <TwoColumns

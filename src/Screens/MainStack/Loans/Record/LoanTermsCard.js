@@ -17,7 +17,7 @@ const LoanTermsCard = ({loan}) => {
   const state = getLoanState(loan, null, timeZone);
   return (
     <SectionCard>
-      <DetailRow label={t('loanRequest.status')}>
+      <DetailRow label={t('loanRecord.status')}>
         <LoanBadge state={state} />
       </DetailRow>
       <DetailRow label={t('loans.borrower')} value={borrowerName} />

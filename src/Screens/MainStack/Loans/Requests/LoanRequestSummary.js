@@ -3,7 +3,6 @@ import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
-import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
 import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
@@ -34,6 +33,7 @@ const LoanRequestSummary = ({loanRequest, asset}) => {
     loanRequest;
   const {borrowerName, timeZone} = useLoanLookups(loanRequest);
   const supervisor = useLookup('user').byId[decidedBy];
+  const isDeclined = loanRequest.status === 'declined';
   return (
     <>
       {isRequestOpen(loanRequest) && (
@@ -54,16 +54,18 @@ const LoanRequestSummary = ({loanRequest, asset}) => {
           value={formatDateTime(dueAt, timeZone)}
         />
         {Boolean(note) && (
-          <ListRow title={t('loanRequest.note')} subtitle={note} />
+          <DetailRow label={t('loanRequest.note')} value={note} />
         )}
         {supervisor && (
           <DetailRow
-            label={t('loanRequest.decidedBy')}
+            label={t(
+              isDeclined ? 'loanRequest.declinedBy' : 'loanRequest.approvedBy',
+            )}
             value={supervisor.name}
           />
         )}
         {Boolean(decisionReason) && (
-          <ListRow title={t('loanRequest.reason')} subtitle={decisionReason} />
+          <DetailRow label={t('loanRequest.reason')} value={decisionReason} />
         )}
       </SectionCard>
     </>

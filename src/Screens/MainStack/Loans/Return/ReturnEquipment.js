@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import ResultScreen from '../Signing/ResultScreen';
+import OrphanedScoreWarnings from './OrphanedScoreWarnings';
 import ReturnFlow from './ReturnFlow';
 import ReturnResult from './ReturnResult';
 
@@ -24,11 +25,12 @@ const ReturnEquipment = ({route}) => {
     <ResultScreen
       title={t('loanReturn.title')}
       verdict={{
-        icon: 'check-circle-outline',
+        icon: 'keyboard-return',
         title: t('loanReturn.alreadyBack'),
         message: t('errors.loan_already_returned'),
-      }}
-    />
+      }}>
+      <OrphanedScoreWarnings />
+    </ResultScreen>
   );
 };
 

@@ -8,6 +8,7 @@ import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import ConditionsStep from '../Signing/ConditionsStep';
 import StepFlow from '../Signing/StepFlow';
+import {listUnreportedItems} from './orphanedScores';
 import OtherLoansCard from './OtherLoansCard';
 import {buildReturnEntry, createReturnDraft} from './returnDraft';
 import ReturnSignatureStep from './ReturnSignatureStep';
@@ -19,11 +20,13 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   const {t} = useTranslation();
   const {database} = useSyncEngine();
   const [step, setStep] = useState(STEPS[0]);
+  const draftKey = `loanReturn:${loanId}`;
   const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(
-    `loanReturn:${loanId}`,
+    draftKey,
     createReturnDraft,
   );
   const borrowerLoans = useLocalQuery(listOpenLoans, {borrowerUserId});
+  const orphanedItems = useLocalQuery(listUnreportedItems) ?? [];
   const firstLoan = borrowerLoans?.find(loan => loan.id === loanId);
   if (!draft || !firstLoan) {
     return <PendingScreen title={t('loanReturn.title')} />;
@@ -33,9 +36,18 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   const isSelected = loan => draft.additionalLoanIds.includes(loan.id);
   const buildItem = loan => ({
     ...loan,
-    condition: draft.conditionsById[loan.id] ?? EMPTY_CONDITION,
+    // The draft stores `assetId` because a closed loan leaves the working set.
+    condition: {
+      ...EMPTY_CONDITION,
+      ...draft.conditionsById[loan.id],
+      assetId: loan.assetId,
+    },
   });
   const items = [firstLoan, ...otherLoans.filter(isSelected)].map(buildItem);
+  const removedItems = [
+    ...otherLoans.filter(loan => !isSelected(loan)).map(buildItem),
+    ...orphanedItems.filter(item => item.draftKey === draftKey),
+  ];
 
   const submitReturns = async (signature, signerId) => {
     const entries = await Promise.all(
@@ -59,7 +71,7 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
       isResumed={isResumed}
       hasEdits={Object.keys(draft.conditionsById).length > 0}
       items={items}
-      removedItems={otherLoans.filter(loan => !isSelected(loan)).map(buildItem)}
+      removedItems={removedItems}
       discardDraft={discardDraft}>
       {step === 'condition' ? (
         <ConditionsStep
