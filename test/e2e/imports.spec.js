@@ -1,5 +1,5 @@
 const {listRecords} = require('./support/api');
-const {openTab, pressButton, signInUser} = require('./support/app');
+const {getText, openTab, pressButton, signInUser} = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 const {chooseCsvFile} = require('./support/imports');
 
@@ -26,6 +26,23 @@ test('an Admin imports an asset register after correcting a column', async ({
   expect(await listRecords(admin, '/assets')).toMatchObject([
     {name: 'Extension ladder', lastCheckAt: '2025-03-04T12:00:00Z'},
   ]);
+});
+
+test('the preview marks a broken asset as out of service', async ({
+  page,
+  admin,
+}) => {
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Import from a spreadsheet');
+  await chooseCsvFile(page, [
+    'Name,Template,Status',
+    'Stepladder,Ladder check,Broken',
+  ]);
+
+  await pressButton(page, 'Continue');
+
+  await expect(getText(page, /^Out of service$/)).toBeVisible();
 });
 
 test('a large import shows the server’s progress', async ({page, admin}) => {

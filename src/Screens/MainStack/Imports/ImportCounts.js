@@ -1,28 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import MetricTile from '@components/Cards/MetricTile';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
+import IconCircle from '@components/Icons/IconCircle';
+import AppText from '@components/Text/AppText';
 import {formatCount} from '@utils/numbers';
 import {IMPORT_ACTIONS} from './importActions';
 
 const ImportCounts = ({result}) => {
   const {t} = useTranslation();
   return (
-    <View style={styles.row}>
+    <SectionCard>
       {Object.entries(IMPORT_ACTIONS).map(
         ([action, {icon, fill, countKey}]) => (
-          <MetricTile
+          <ListRow
             key={action}
-            icon={icon}
-            fill={fill}
-            value={formatCount(result[countKey])}
-            label={t(`imports.actions.${action}`)}
+            leading={<IconCircle icon={icon} fill={fill} size={28} />}
+            title={t(`imports.actions.${action}`)}
+            trailing={
+              <AppText variant="section">
+                {formatCount(result[countKey])}
+              </AppText>
+            }
           />
         ),
       )}
-    </View>
+    </SectionCard>
   );
 };
 
 export default ImportCounts;
-
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: 8}});

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import {useLookup} from '@providers/LookupProvider';
@@ -16,12 +17,9 @@ const PreviewRow = ({kind, item: {action, record}}) => {
   const user = useLookup('user').byId[record.userId];
   const template = useLookup('template').byId[record.templateId];
   const {icon, fill} = IMPORT_ACTIONS[action];
-  const badge = (
-    <StatusBadge
-      icon={icon}
-      fill={fill}
-      label={t(`imports.actions.${action}`)}
-    />
+  const actionLabel = t(`imports.actions.${action}`);
+  const actionBadge = (
+    <StatusBadge icon={icon} fill={fill} label={actionLabel} />
   );
 
   if (kind === 'shifts') {
@@ -33,7 +31,7 @@ const PreviewRow = ({kind, item: {action, record}}) => {
           formatShiftLength(record),
           site?.name,
         )}
-        badge={badge}
+        badge={actionBadge}
       />
     );
   }
@@ -51,13 +49,15 @@ const PreviewRow = ({kind, item: {action, record}}) => {
   ];
   return (
     <ListRow
-      title={joinDetails(
-        record.name,
-        isOutOfService && t('assetStatus.out_of_service'),
-      )}
-      titleColor={isOutOfService ? 'danger' : undefined}
+      title={joinDetails(record.name, isOutOfService && actionLabel)}
       subtitle={joinLines(...lines)}
-      badge={badge}
+      badge={
+        isOutOfService ? (
+          <AssetStatusBadge status={record.status} />
+        ) : (
+          actionBadge
+        )
+      }
     />
   );
 };
