@@ -8,6 +8,7 @@ const RecordCard = ({
   leading,
   title,
   subtitle,
+  canTruncateSubtitle = true,
   badges,
   note,
   isNoteUrgent = false,
@@ -23,7 +24,9 @@ const RecordCard = ({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={maxLineCount}>
+          <AppText
+            variant="secondary"
+            numberOfLines={canTruncateSubtitle ? maxLineCount : undefined}>
             {subtitle}
           </AppText>
         )}

@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import ResultBadge from '@components/Badges/ResultBadge';
-import SeverityBadge from '@components/Badges/SeverityBadge';
 import Card from '@components/Cards/Card';
 import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
-import {formatDateTime} from '@utils/dates';
 import {describeLatestValue, isReplacement} from './auditChanges';
+import AuditEntryFooter from './AuditEntryFooter';
 import {getEntityIcon} from './auditKinds';
 
 const MAX_CHANGE_COUNT = 3;
 
 const AuditEntryListItem = ({entry, onPress}) => {
   const {t} = useTranslation();
-  const {result, severity} = entry.after ?? {};
   const replacements = entry.changes.filter(isReplacement);
   return (
     <Card style={styles.card} onPress={onPress}>
@@ -32,13 +29,7 @@ const AuditEntryListItem = ({entry, onPress}) => {
         {entry.isErased && (
           <AppText variant="secondary">{t('audit.erased')}</AppText>
         )}
-        <View style={styles.footer}>
-          {result && <ResultBadge result={result} />}
-          {severity && <SeverityBadge severity={severity} />}
-          <AppText variant="secondary">
-            {formatDateTime(entry.at, entry.timeZone)}
-          </AppText>
-        </View>
+        <AuditEntryFooter entry={entry} />
       </View>
     </Card>
   );
@@ -49,10 +40,4 @@ export default AuditEntryListItem;
 const styles = StyleSheet.create({
   card: {flexDirection: 'row'},
   texts: {flex: 1, gap: 4},
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 8,
-  },
 });

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import Sheet from '@components/BottomSheets/Sheet';
@@ -7,8 +7,8 @@ import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import AppText from '@components/Text/AppText';
 import {useRecordOpener} from '@navigations/RouteTableContext';
-import {formatDateTime} from '@utils/dates';
 import {describeLatestValue, isReplacement} from './auditChanges';
+import AuditEntryFooter from './AuditEntryFooter';
 
 const ChangeRow = ({change}) => {
   const {t} = useTranslation();
@@ -29,11 +29,9 @@ const EntryDetails = ({entry}) => {
   const {t} = useTranslation();
   return (
     <>
-      <View>
+      <View style={styles.summary}>
         <AppText variant="label">{entry.sentence}</AppText>
-        <AppText variant="secondary">
-          {formatDateTime(entry.at, entry.timeZone)}
-        </AppText>
+        <AuditEntryFooter entry={entry} />
       </View>
       {entry.isErased && <Banner icon="eraser" message={t('audit.erased')} />}
       {entry.changes.length > 0 && (
@@ -70,3 +68,5 @@ const AuditEntrySheet = ({entry, openRecordId, ...sheetProps}) => {
 };
 
 export default AuditEntrySheet;
+
+const styles = StyleSheet.create({summary: {gap: 4}});

@@ -34,6 +34,7 @@ const NotificationListItem = ({notification, onPress}) => {
       leading={<IconCircle {...iconProps} size={44} />}
       title={title}
       subtitle={body}
+      canTruncateSubtitle={!isUrgent}
       badges={
         !readAt && (
           <StatusBadge

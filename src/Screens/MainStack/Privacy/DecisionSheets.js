@@ -30,12 +30,12 @@ const DecisionSheets = ({requestId, name, activeAction, onClose}) => {
         {...buildSheetProps('erase')}
         isDestructive
         onConfirm={submitAction}>
+        <Banner tone="warning" message={t('dataRequest.erase.warning')} />
         <Banner
           icon="archive-outline"
           title={t('erasure.kept.title', {period})}
           message={t('dataRequest.erase.kept')}
         />
-        <Banner tone="warning" message={t('dataRequest.erase.warning')} />
       </ConfirmSheet>
       <ConfirmSheet {...buildSheetProps('complete')} onConfirm={submitAction} />
       <ConfirmSheet {...buildSheetProps('withdraw')} onConfirm={submitAction} />
