@@ -41,11 +41,14 @@ export const isPresetPeriod = (period, preset, timeZone) => {
   return period.startDate === startDate && period.endDate === endDate;
 };
 
+/** "8 Jan 2027" */
+export const formatPeriodDate = date => moment(date).format('D MMM YYYY');
+
 /** "8 Jan 2027", "2 Jan to 8 Jan 2027" or "10 Dec 2026 to 8 Jan 2027" */
 export const formatPeriod = ({startDate, endDate}) => {
-  const end = moment(endDate).format('D MMM YYYY');
-  const start = moment(startDate).format(
-    moment(startDate).isSame(endDate, 'year') ? 'D MMM' : 'D MMM YYYY',
-  );
+  const end = formatPeriodDate(endDate);
+  const start = moment(startDate).isSame(endDate, 'year')
+    ? moment(startDate).format('D MMM')
+    : formatPeriodDate(startDate);
   return startDate === endDate ? end : i18n.t('periods.range', {start, end});
 };

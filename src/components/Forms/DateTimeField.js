@@ -37,6 +37,7 @@ const DateTimeField = ({
   mode = 'datetime',
   minimum,
   timeZone,
+  formatValue = FORMATTERS[mode],
   ...fieldProps
 }) => {
   const {t} = useTranslation();
@@ -54,7 +55,7 @@ const DateTimeField = ({
       <PickerField
         {...fieldProps}
         icon={mode === 'time' ? 'clock-outline' : 'calendar-outline'}
-        text={value && FORMATTERS[mode](value, timeZone)}
+        text={value && formatValue(value, timeZone)}
         placeholder={t('common.choose')}
         onPress={() => setIsOpen(true)}
       />

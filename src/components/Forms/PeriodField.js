@@ -5,6 +5,7 @@ import {useFontScale} from '@components/Text/useFontScale';
 import {GAP} from '@constants/sizing';
 import {
   formatPeriod,
+  formatPeriodDate,
   getCalendarDate,
   getPresetPeriod,
   isPresetPeriod,
@@ -30,6 +31,7 @@ const CustomDates = ({value: {startDate, endDate}, onChange}) => {
         mode="date"
         label={t('periods.from')}
         style={dateStyle}
+        formatValue={formatPeriodDate}
         value={startDate}
         onChange={instant => changeStartDate(getCalendarDate(instant))}
       />
@@ -37,6 +39,7 @@ const CustomDates = ({value: {startDate, endDate}, onChange}) => {
         mode="date"
         label={t('periods.to')}
         style={dateStyle}
+        formatValue={formatPeriodDate}
         value={endDate}
         onChange={instant => changeEndDate(getCalendarDate(instant))}
       />
