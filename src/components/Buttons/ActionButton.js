@@ -3,10 +3,14 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import Icon from '@components/Icons/Icon';
 import {ActionBarContext} from '@components/Layout/ActionBar';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {BUTTON_HEIGHT, CONTROL_RADIUS} from '@constants/sizing';
 import {useTheme} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
 import Touchable from './Touchable';
+
+/** Above this scale the icon is omitted, so that the label has the whole width. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 const getVariantColors = ({colors, fills}, variant) =>
   ({
@@ -37,6 +41,9 @@ const ActionButton = ({
 }) => {
   const isInActionBar = useContext(ActionBarContext);
   const {showNotice} = useToast();
+  const fontScale = useFontScale();
+  const hasIcon =
+    Boolean(icon) && !isLoading && fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const {
     background,
     foreground,
@@ -57,7 +64,7 @@ const ActionButton = ({
         style,
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={foreground} />}
+      {hasIcon && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant={variant === 'secondary' ? 'cardTitle' : 'button'}
         color={foreground}

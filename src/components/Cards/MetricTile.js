@@ -3,13 +3,17 @@ import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import Card from './Card';
 
+const MAX_TILE_FONT_SCALE = 1.5;
+
 const MetricTile = ({icon, fill, value, label, onPress}) => (
   <Card style={styles.tile} onPress={onPress}>
     <View style={styles.row}>
       <IconCircle icon={icon} fill={fill} />
-      <AppText variant="display">{value}</AppText>
+      <AppText variant="display" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+        {value}
+      </AppText>
     </View>
-    <AppText variant="secondary" maxFontSizeMultiplier={1.5}>
+    <AppText variant="secondary" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
       {label}
     </AppText>
   </Card>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
+import {useFontScale} from '@components/Text/useFontScale';
 import {
   INTEGER_INPUT,
   SIGNED_DECIMAL_INPUT,
@@ -14,6 +15,8 @@ import {describeError} from '@utils/describeError';
 import {readPosition} from '@utils/readPosition';
 import {defineDecimal, defineInteger} from '@utils/validation';
 import FormField from './FormField';
+
+const MIN_COORDINATE_WIDTH = 120;
 
 export const EMPTY_GEOFENCE = {lat: '', lng: '', radiusM: '150'};
 
@@ -29,6 +32,10 @@ const GeofenceFields = ({namePrefix = ''}) => {
   const platformServices = usePlatformServices();
   const {setFieldValue} = useFormikContext();
   const [{isLocating, accuracyM, error}, setReading] = useState({});
+  const coordinateStyle = [
+    styles.coordinate,
+    {flexBasis: MIN_COORDINATE_WIDTH * useFontScale()},
+  ];
 
   const fillFromPosition = async () => {
     setReading({isLocating: true});
@@ -77,14 +84,14 @@ const GeofenceFields = ({namePrefix = ''}) => {
           name={`${namePrefix}lat`}
           isRequired
           label={t('geofence.latitude')}
-          style={styles.column}
+          style={coordinateStyle}
           {...SIGNED_DECIMAL_INPUT}
         />
         <FormField
           name={`${namePrefix}lng`}
           isRequired
           label={t('geofence.longitude')}
-          style={styles.column}
+          style={coordinateStyle}
           {...SIGNED_DECIMAL_INPUT}
         />
       </View>
@@ -103,6 +110,6 @@ const GeofenceFields = ({namePrefix = ''}) => {
 export default GeofenceFields;
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: GAP},
-  column: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  coordinate: {flexGrow: 1},
 });

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MetricTile from '@components/Cards/MetricTile';
 import {ROUTES} from '@constants/routeNames';
+import {GAP} from '@constants/sizing';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {countOpenIssues} from '@sync/queries/issues';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
@@ -20,7 +21,7 @@ const HomeMetrics = ({checkCounts}) => {
   });
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
       <MetricTile
         icon="clock-alert-outline"
         fill="overdue"
@@ -51,4 +52,7 @@ const HomeMetrics = ({checkCounts}) => {
 
 export default HomeMetrics;
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: 8}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 8},
+  tabletRow: {gap: GAP},
+});
