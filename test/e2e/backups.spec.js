@@ -11,5 +11,5 @@ test('an Admin sees the backup that the server took by itself', async ({
   await pressButton(page, 'Backups');
 
   await expect(getText(page, /^Backed up$/)).toBeVisible({timeout: 90000});
-  await expect(getText(page, /^Complete$/)).toBeVisible();
+  await expect(getText(page, /^Finished$/)).toBeVisible();
 });

@@ -19,6 +19,12 @@ test.each([
   );
 });
 
+test('the error of a maximum below the minimum names the minimum', () => {
+  expect(getItemFormErrors({...FORM, min: '5', max: '1'})).toEqual({
+    max: 'Enter 5 or more.',
+  });
+});
+
 test('zero is a limit and blank text is no limit', () => {
   expect(parseItemForm({...FORM, min: '0'})).toMatchObject({min: 0, max: null});
 });

@@ -34,8 +34,11 @@ const NUMBER_ITEM_SCHEMA = ITEM_SCHEMA.shape({
   min: defineLimit(),
   max: defineLimit().test(
     'is-ascending',
-    i18n.t('templateItem.maxBelowMin'),
-    (_text, {parent}) => isRangeAscending(parent),
+    (_text, {parent, createError}) =>
+      isRangeAscending(parent) ||
+      createError({
+        message: i18n.t('templateItem.maxBelowMin', {min: parent.min}),
+      }),
   ),
 });
 
