@@ -7,7 +7,7 @@ import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
 import PhotoField from '@components/Media/PhotoField';
 import PendingScreen from '@components/States/PendingScreen';
-import {CODE_INPUT, INTEGER_INPUT} from '@components/TextInput/keyboards';
+import {CODE_INPUT} from '@components/TextInput/keyboards';
 import {MAX_REFERENCE_PHOTO_COUNT} from '@constants/limits';
 import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
@@ -24,6 +24,7 @@ import {
   defineRequiredText,
 } from '@utils/validation';
 import CategoryField from './CategoryField';
+import IntervalField from './IntervalField';
 
 const MAX_TAG_LENGTH = 40;
 const MAX_INTERVAL_DAYS = 3650;
@@ -148,13 +149,7 @@ const AssetForm = ({route, navigation}) => {
           label={t('assetFields.template')}
           options={templateOptions}
         />
-        <FormField
-          name="intervalDays"
-          isRequired
-          label={t('assetFields.interval')}
-          suffix={t('assetForm.days')}
-          {...INTEGER_INPUT}
-        />
+        <FormField name="intervalDays" as={IntervalField} isRequired />
         {teams.length > 0 && (
           <FormField
             name="responsibleTeamId"

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
-import {INTEGER_INPUT} from '@components/TextInput/keyboards';
-import TextField from '@components/TextInput/TextField';
 import {useLookup} from '@providers/LookupProvider';
+import IntervalField from '@screens/MainStack/Assets/IntervalField';
 import i18n from '@translations/i18n';
 import {buildRecordOptions} from '@utils/text';
 import {defineInteger} from '@utils/validation';
@@ -58,13 +57,10 @@ const DefaultsSection = ({flow: {kind, options, updateOptions}, mapping}) => {
             value={options.templateId}
             onChange={templateId => updateOptions({templateId})}
           />
-          <TextField
-            label={t('assetFields.interval')}
-            suffix={t('assetForm.days')}
+          <IntervalField
             value={options.intervalDays ?? DEFAULT_INTERVAL_DAYS}
             error={findIntervalError(options.intervalDays)}
-            onChangeText={intervalDays => updateOptions({intervalDays})}
-            {...INTEGER_INPUT}
+            onChange={intervalDays => updateOptions({intervalDays})}
           />
         </>
       )}
