@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ASSET_STATUS_STYLES} from '@components/Badges/AssetStatusBadge';
+import CountRow from '@components/Cards/CountRow';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
-import AppText from '@components/Text/AppText';
 import {useLookup} from '@providers/LookupProvider';
 import {countAssets} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -19,14 +19,10 @@ const AssetCountRow = ({siteId, status}) => {
   const {t} = useTranslation();
   const assetCount = useLocalQuery(countAssets, {siteId, status});
   return (
-    <ListRow
-      leading={<IconCircle {...ASSET_STATUS_STYLES[status]} />}
+    <CountRow
+      {...ASSET_STATUS_STYLES[status]}
       title={t(`assetStatus.${status}`)}
-      trailing={
-        <AppText variant="section">
-          {assetCount?.toLocaleString('en-GB')}
-        </AppText>
-      }
+      count={assetCount}
     />
   );
 };

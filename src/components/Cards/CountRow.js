@@ -1,0 +1,19 @@
+import IconCircle from '@components/Icons/IconCircle';
+import AppText from '@components/Text/AppText';
+import {formatCount} from '@utils/numbers';
+import ListRow from './ListRow';
+
+/** `count` is undefined while it loads. Other props go to `IconCircle`. */
+const CountRow = ({title, count, ...iconProps}) => (
+  <ListRow
+    leading={<IconCircle {...iconProps} />}
+    title={title}
+    trailing={
+      count !== undefined && (
+        <AppText variant="section">{formatCount(count)}</AppText>
+      )
+    }
+  />
+);
+
+export default CountRow;
