@@ -18,17 +18,17 @@ import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import {
-  defineInteger,
   defineOptionalText,
   defineRequiredChoice,
   defineRequiredText,
 } from '@utils/validation';
 import CategoryField from './CategoryField';
-import IntervalField from './IntervalField';
+import IntervalField, {
+  DEFAULT_INTERVAL_DAYS,
+  INTERVAL_SCHEMA,
+} from './IntervalField';
 
 const MAX_TAG_LENGTH = 40;
-const MAX_INTERVAL_DAYS = 3650;
-const DEFAULT_INTERVAL_DAYS = 7;
 
 const SCHEMA = object({
   photoKeys: array().min(1, i18n.t('validation.photoRequired')),
@@ -38,7 +38,7 @@ const SCHEMA = object({
   assetTag: defineOptionalText(MAX_TAG_LENGTH),
   siteId: defineRequiredChoice(),
   templateId: defineRequiredChoice(),
-  intervalDays: defineInteger(1, MAX_INTERVAL_DAYS),
+  intervalDays: INTERVAL_SCHEMA,
   responsibleTeamId: string().nullable(),
 });
 

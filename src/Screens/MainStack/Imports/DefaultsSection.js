@@ -2,15 +2,13 @@ import {useTranslation} from 'react-i18next';
 import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
 import {useLookup} from '@providers/LookupProvider';
-import IntervalField from '@screens/MainStack/Assets/IntervalField';
+import IntervalField, {
+  DEFAULT_INTERVAL_DAYS,
+  INTERVAL_RANGE,
+  INTERVAL_SCHEMA,
+} from '@screens/MainStack/Assets/IntervalField';
 import i18n from '@translations/i18n';
 import {buildRecordOptions} from '@utils/text';
-import {defineInteger} from '@utils/validation';
-
-/** The server applies the same default and range. */
-const DEFAULT_INTERVAL_DAYS = '7';
-const INTERVAL_RANGE = {min: 1, max: 3650};
-const INTERVAL_SCHEMA = defineInteger(INTERVAL_RANGE.min, INTERVAL_RANGE.max);
 
 const hasSiteColumn = mapping =>
   Number.isInteger(mapping.site ?? mapping.group);
