@@ -10,6 +10,10 @@ import {
 export const isInService = ({status}) =>
   status === 'available' || status === 'on_loan';
 
+/** True if the asset is out of service for a reason other than this user's draft. */
+export const hasSubmittedBlock = ({status, isBlockUnsubmitted}) =>
+  status === 'out_of_service' && !isBlockUnsubmitted;
+
 /** True if the asset has not been checked since it returned to service. */
 export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
   Boolean(returnedToServiceAt) &&

@@ -4,7 +4,7 @@ import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {ROUTES} from '@constants/routeNames';
 import {formatDay, isPast} from '@utils/dates';
-import {needsRecheck} from '@utils/describeAssetState';
+import {hasSubmittedBlock, needsRecheck} from '@utils/describeAssetState';
 
 const getFirstLine = (text = '') => text.split('\n')[0].replace(/[.\s]+$/, '');
 
@@ -23,7 +23,7 @@ const AssetBanner = ({asset, openIssues, timeZone}) => {
       />
     );
   }
-  if (asset.status === 'out_of_service' && !asset.isBlockUnsubmitted) {
+  if (hasSubmittedBlock(asset)) {
     const issue = openIssues.find(({isBlocking}) => isBlocking);
     const reason = getFirstLine(issue?.description ?? asset.localBlock?.reason);
     return (

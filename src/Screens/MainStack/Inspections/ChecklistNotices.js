@@ -2,13 +2,14 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {formatDay, formatTime} from '@utils/dates';
+import {hasSubmittedBlock} from '@utils/describeAssetState';
 
 /** Says that the asset is out of service, and when a resumed check was started. */
 const ChecklistNotices = ({asset, isResumed, startedAt, timeZone}) => {
   const {t} = useTranslation();
   return (
     <>
-      {asset.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
+      {hasSubmittedBlock(asset) && (
         <DoNotUseBanner
           message={t('runInspection.outOfService', {assetTag: asset.assetTag})}
         />

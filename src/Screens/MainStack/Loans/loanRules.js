@@ -1,5 +1,6 @@
 import i18n from '@translations/i18n';
 import {getDayOffset, isPast} from '@utils/dates';
+import {hasSubmittedBlock} from '@utils/describeAssetState';
 import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
 
 /** The server enforces the same minimum. */
@@ -13,8 +14,7 @@ export const isUnserviceable = condition =>
 
 /** True while nothing but a draft says that the asset is unsafe. */
 export const needsBlockingIssue = ({asset, condition}) =>
-  isUnserviceable(condition) &&
-  (asset.status !== 'out_of_service' || Boolean(asset.isBlockUnsubmitted));
+  isUnserviceable(condition) && !hasSubmittedBlock(asset);
 
 export const hasConditionFallen = ({outCondition, returnCondition}) =>
   Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;

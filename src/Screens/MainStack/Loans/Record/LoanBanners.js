@@ -4,6 +4,7 @@ import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {useHasRole} from '@providers/AccountContext';
 import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
+import {hasSubmittedBlock} from '@utils/describeAssetState';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {LOAN_ROUTES} from '../routeNames';
 
@@ -20,7 +21,7 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
   return (
     <>
       {asset?.isBlockUnsubmitted && <UnsubmittedFaultBanner asset={asset} />}
-      {asset?.status === 'out_of_service' && !asset.isBlockUnsubmitted && (
+      {asset && hasSubmittedBlock(asset) && (
         <DoNotUseBanner message={t('loanRecord.unsafeHint')} />
       )}
       {hasConflict && (
