@@ -47,14 +47,18 @@ export const computeResult = answeredItems =>
 export const isInspectionBlocking = ({result, aiCondition}) =>
   result === 'fail' || aiCondition.score === UNSERVICEABLE_SCORE;
 
+/** `text` is what was typed in a number or text item; `value` is what it means. */
+export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
+
+export const listAnsweredItems = draft =>
+  draft.checklist.items.map(item => ({
+    item,
+    answer: draft.answersByItemId[item.id] ?? EMPTY_ANSWER,
+  }));
+
 /** True if submitting the inspection `draft` would take its asset out of service. */
-export const isDraftBlocking = ({checklist, answersByItemId, condition}) =>
+export const isDraftBlocking = draft =>
   isInspectionBlocking({
-    result: computeResult(
-      checklist.items.map(item => ({
-        item,
-        answer: answersByItemId[item.id] ?? {},
-      })),
-    ),
-    aiCondition: condition,
+    result: computeResult(listAnsweredItems(draft)),
+    aiCondition: draft.condition,
   });

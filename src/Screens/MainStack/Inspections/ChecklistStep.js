@@ -7,13 +7,13 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
+import {listAnsweredItems} from '@utils/inspectionRules';
 import ChecklistItemCard from './ChecklistItemCard';
 import ChecklistNotices from './ChecklistNotices';
 import {
   applyAnswerChanges,
   getDraftProgress,
   isAnswerComplete,
-  listAnsweredItems,
 } from './inspectionDraft';
 import SiteCheckCard from './SiteCheckCard';
 

@@ -8,14 +8,17 @@ import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
-import {computeResult, isDraftBlocking} from '@utils/inspectionRules';
+import {
+  computeResult,
+  isDraftBlocking,
+  listAnsweredItems,
+} from '@utils/inspectionRules';
 import ChecklistStep from './ChecklistStep';
 import ConditionStep from './ConditionStep';
 import {
   buildInspectionEntry,
   createInspectionDraft,
   getInspectionDraftKey,
-  listAnsweredItems,
 } from './inspectionDraft';
 import {addScheduleOverlays} from './scheduleOverlays';
 import {useAssignmentStart} from './useAssignmentStart';

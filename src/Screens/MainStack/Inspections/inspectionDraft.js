@@ -4,16 +4,15 @@ import {buildBlockOverlay} from '@sync/overlays';
 import i18n from '@translations/i18n';
 import {
   computeResult,
+  EMPTY_ANSWER,
   failsInspection,
   isInspectionBlocking,
   isItemFailed,
+  listAnsweredItems,
   NOT_APPLICABLE,
 } from '@utils/inspectionRules';
 
 /** @typedef {import('@api/schema').components['schemas']['InspectionInputRequest']} InspectionInput */
-
-/** `text` is what was typed in a number or text item; `value` is what it means. */
-export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
 
 /** The API reserves the value `na` for N/A, so that text is sent in upper case. */
 export const parseTextAnswer = text => {
@@ -39,12 +38,6 @@ export const createInspectionDraft = ({
   locationReason: null,
   condition: EMPTY_CONDITION,
 });
-
-export const listAnsweredItems = draft =>
-  draft.checklist.items.map(item => ({
-    item,
-    answer: draft.answersByItemId[item.id] ?? EMPTY_ANSWER,
-  }));
 
 export const applyAnswerChanges = (answersByItemId, itemId, changes) => ({
   ...answersByItemId,

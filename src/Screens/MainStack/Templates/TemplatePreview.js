@@ -4,10 +4,8 @@ import {FlatList} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import ChecklistItemCard from '@screens/MainStack/Inspections/ChecklistItemCard';
-import {
-  applyAnswerChanges,
-  EMPTY_ANSWER,
-} from '@screens/MainStack/Inspections/inspectionDraft';
+import {applyAnswerChanges} from '@screens/MainStack/Inspections/inspectionDraft';
+import {EMPTY_ANSWER} from '@utils/inspectionRules';
 import NoTemplateItems from './NoTemplateItems';
 
 const TemplatePreview = ({template: {items}}) => {
