@@ -9,7 +9,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # The app registry must be loaded before the consumer imports models.
 http_application = get_asgi_application()
 
-from kitproof.core.middleware import limit_asgi_body_size  # noqa: E402
+from kitproof.api.middleware import limit_asgi_body_size  # noqa: E402
 from kitproof.realtime.consumers import EventConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(

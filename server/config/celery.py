@@ -3,7 +3,7 @@ from typing import Any
 
 from celery import Celery, signals
 
-from kitproof.core.logs import current_request_id
+from kitproof.infrastructure.logs import current_request_id
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 

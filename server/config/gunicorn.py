@@ -8,7 +8,7 @@ from config.logs import LOGGING
 
 wsgi_app = "config.wsgi"
 worker_class = "gthread"
-# The most requests that one process holds. They run on the few threads of `kitproof.core.request_queues`.
+# The most requests that one process holds. They run on the few threads of `kitproof.api.request_queues`.
 threads = 400
 # With a temporary file for each thread, this stays under the usual limit of 1,024 open files.
 worker_connections = 500

@@ -6,7 +6,7 @@ from typing import Any
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"json": {"()": "kitproof.core.logs.JsonLogFormatter"}},
+    "formatters": {"json": {"()": "kitproof.infrastructure.logs.JsonLogFormatter"}},
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
     # Below WARNING, libraries log URLs, headers and task arguments.
     "root": {"handlers": ["stderr"], "level": "WARNING"},

@@ -2,7 +2,7 @@ import os
 
 from django.core.wsgi import get_wsgi_application
 
-from kitproof.core.request_queues import queue_requests
+from kitproof.api.request_queues import queue_requests
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 

@@ -8,7 +8,7 @@ import yaml
 from django.apps import apps
 from django.conf import settings
 
-from kitproof.audit.models import AuditEntry, AuditPayload
+from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.core.models import TenantEntity
 from tests.access import ANONYMOUS, load_access_cases, send_call
 

@@ -7,7 +7,7 @@ import pytest
 from django.db import transaction
 
 from kitproof.accounts.models import Site
-from kitproof.core.logs import JsonLogFormatter
+from kitproof.infrastructure.logs import JsonLogFormatter
 from kitproof.media.tests.factories import create_media
 from tests.tenant import create_client
 

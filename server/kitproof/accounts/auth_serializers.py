@@ -6,8 +6,8 @@ from kitproof.accounts.serializers import (
     PasswordField,
     SiteInputSerializer,
 )
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer
 
 
 class RegistrationSerializer(CamelCaseSerializer):

@@ -10,9 +10,9 @@ from django_filters import rest_framework as filters
 from rest_framework import serializers
 
 from kitproof.accounts.site_calendar import SiteCalendar
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.api.filters import CamelCaseFilterSet
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.limits import MAX_INSTANT, MIN_INSTANT
-from kitproof.core.serializers import CamelCaseSerializer
 
 DATE_VALIDATORS = [MinValueValidator(MIN_INSTANT.date()), MaxValueValidator(MAX_INSTANT.date())]
 

@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.models import User
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.core.roles import Role
 
 

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import LinkPurpose, PasswordLink, User
 from kitproof.accounts.tasks import send_password_link
-from kitproof.core.background import enqueue_task
+from kitproof.infrastructure.celery_tasks import enqueue_task
 
 LINK_LIFETIMES = {LinkPurpose.INVITATION: timedelta(days=7), LinkPurpose.RESET: timedelta(hours=1)}
 

@@ -16,10 +16,10 @@ from kitproof.accounts.models import (
     User,
     UserStatus,
 )
-from kitproof.core.fields import FiniteFloatField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import FiniteFloatField, OptionalTextField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.roles import Role
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
 MAX_TEAM_COUNT_PER_USER = 100

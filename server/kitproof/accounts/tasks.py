@@ -6,7 +6,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from kitproof.accounts.emails import send_link_email
 from kitproof.accounts.models import PasswordLink, Session
-from kitproof.core.background import enqueue_task, schedule_task
+from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 

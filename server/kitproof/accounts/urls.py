@@ -2,7 +2,7 @@ from django.urls import path
 
 from kitproof.accounts.views import auth, organisations, users
 from kitproof.accounts.views.password_page import handle_password_page
-from kitproof.core.routing import build_resource_urls
+from kitproof.api.routing import build_resource_urls
 
 urlpatterns = [
     path("auth/register", auth.RegistrationView.as_view()),

@@ -1,4 +1,4 @@
-"""The figures of one asset. Every role reads them, so they identify no loan and no user."""
+"""The metrics of one asset. Every role reads them, so they identify no loan and no user."""
 
 from operator import itemgetter
 from typing import Any

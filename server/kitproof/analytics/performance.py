@@ -39,17 +39,17 @@ def compute_performance(scope: Scope) -> dict[str, Any]:
 
     teams = [scope.team] if scope.team else Team.get_organisation_rows(scope.organisation_id).order_by("name")
     return {
-        "total": build_figures(counts_by_team[scope.team.id] if scope.team else total_counts),
-        "teams": [build_figures(counts_by_team[team.id], team.id) for team in teams],
+        "total": build_metrics(counts_by_team[scope.team.id] if scope.team else total_counts),
+        "teams": [build_metrics(counts_by_team[team.id], team.id) for team in teams],
         "users": [
-            build_figures(counts_by_user[user_id], user_id)
+            build_metrics(counts_by_user[user_id], user_id)
             for user_id, _, is_active in users
             if is_active or user_id in counts_by_user
         ],
     }
 
 
-def build_figures(counts: Counter[str], row_id: UUID | None = None) -> SimpleNamespace:
+def build_metrics(counts: Counter[str], row_id: UUID | None = None) -> SimpleNamespace:
     return SimpleNamespace(
         id=row_id,
         **{name: counts[name] for name in COUNT_NAMES},

@@ -4,10 +4,10 @@ from rest_framework import serializers
 
 from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site, Team
+from kitproof.api.fields import RelatedIdField
+from kitproof.api.representation import AttributeSerializer
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.errors import RequestError
-from kitproof.core.fields import RelatedIdField
-from kitproof.core.representation import AttributeSerializer
-from kitproof.core.serializers import CamelCaseSerializer
 from kitproof.issues.models import Severity
 
 MAX_PERIOD_DAYS = 731
@@ -30,7 +30,7 @@ class RateField(serializers.FloatField):
         super().__init__(allow_null=True, help_text="From 0 to 1. Null if the denominator is zero.")
 
 
-class PerformanceFiguresSerializer(CamelCaseSerializer, AttributeSerializer):
+class PerformanceMetricsSerializer(CamelCaseSerializer, AttributeSerializer):
     assigned_count = serializers.IntegerField(help_text="Due in the period and not cancelled.")
     done_count = serializers.IntegerField()
     on_time_count = serializers.IntegerField()
@@ -44,12 +44,12 @@ class PerformanceFiguresSerializer(CamelCaseSerializer, AttributeSerializer):
     failed_item_rate = RateField()
 
 
-class PerformanceRowSerializer(PerformanceFiguresSerializer):
+class PerformanceRowSerializer(PerformanceMetricsSerializer):
     id = serializers.UUIDField(help_text="The id of the user or team.")
 
 
 class PerformanceSerializer(CamelCaseSerializer):
-    total = PerformanceFiguresSerializer()
+    total = PerformanceMetricsSerializer()
     teams = PerformanceRowSerializer(many=True)
     users = PerformanceRowSerializer(many=True)
 
@@ -74,7 +74,7 @@ class FailedItemSerializer(CamelCaseSerializer):
     count = serializers.IntegerField()
 
 
-class InspectionFiguresSerializer(CamelCaseSerializer):
+class InspectionMetricsSerializer(CamelCaseSerializer):
     total_count = serializers.IntegerField()
     failed_count = serializers.IntegerField()
     verified_count = serializers.IntegerField()
@@ -113,7 +113,7 @@ class ResolutionTimesSerializer(CamelCaseSerializer):
 
 class AnalyticsSerializer(CamelCaseSerializer):
     compliance = ComplianceSerializer()
-    inspections = InspectionFiguresSerializer()
+    inspections = InspectionMetricsSerializer()
     downtime = AssetDurationSerializer()
     resolution = ResolutionTimesSerializer()
     utilisation = UtilisationSerializer()

@@ -1,7 +1,7 @@
 from django.urls import path
 
 from kitproof.analytics import views
-from kitproof.core.routing import build_resource_urls
+from kitproof.api.routing import build_resource_urls
 
 urlpatterns = [
     path("performance", views.PerformanceView.as_view()),

@@ -5,16 +5,16 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.analytics import asset_figures, serializers
-from kitproof.analytics.inspection_figures import compute_inspection_figures
-from kitproof.analytics.issue_figures import compute_resolution_times
+from kitproof.analytics import asset_metrics, serializers
+from kitproof.analytics.inspection_metrics import compute_inspection_metrics
+from kitproof.analytics.issue_metrics import compute_resolution_times
 from kitproof.analytics.lifecycle import list_conditions, list_usage_weeks
 from kitproof.analytics.performance import compute_performance
 from kitproof.analytics.scope import Scope
+from kitproof.api.views import BaseView, TenantViewSet
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import AssetSerializer
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, TenantViewSet
 
 
 class ScopedView(BaseView):
@@ -38,14 +38,14 @@ class AnalyticsView(ScopedView):
     def get(self, request: Request) -> Response:
         """`teamId` selects the inspections of the team's members and the assets it is responsible for."""
         scope = self.validate_scope()
-        figures = {
-            "compliance": asset_figures.compute_compliance(scope),
-            "inspections": compute_inspection_figures(scope),
-            "downtime": asset_figures.compute_downtime(scope),
+        metrics = {
+            "compliance": asset_metrics.compute_compliance(scope),
+            "inspections": compute_inspection_metrics(scope),
+            "downtime": asset_metrics.compute_downtime(scope),
             "resolution": compute_resolution_times(scope),
-            "utilisation": asset_figures.compute_utilisation(scope),
+            "utilisation": asset_metrics.compute_utilisation(scope),
         }
-        return Response(serializers.AnalyticsSerializer(figures).data)
+        return Response(serializers.AnalyticsSerializer(metrics).data)
 
 
 class IdleAssetViewSet(ScopedView, TenantViewSet):
@@ -57,7 +57,7 @@ class IdleAssetViewSet(ScopedView, TenantViewSet):
     @extend_schema(parameters=[serializers.ScopeSerializer])
     def list(self, request: Request) -> Response:
         """List the assets that were not on loan at any time in the period."""
-        page = self.paginate_queryset(asset_figures.get_idle_assets(self.validate_scope()))
+        page = self.paginate_queryset(asset_metrics.get_idle_assets(self.validate_scope()))
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
 

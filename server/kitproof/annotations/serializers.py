@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from kitproof.annotations.models import Annotation
-from kitproof.core.fields import InstantField, RelatedIdField
+from kitproof.api.fields import InstantField, RelatedIdField
+from kitproof.api.serializers import FieldRecordInputSerializer, OutputSerializer
 from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.core.serializers import FieldRecordInputSerializer, OutputSerializer
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan

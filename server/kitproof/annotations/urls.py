@@ -1,4 +1,4 @@
 from kitproof.annotations.views import AnnotationViewSet
-from kitproof.core.routing import build_resource_urls
+from kitproof.api.routing import build_resource_urls
 
 urlpatterns = build_resource_urls("annotations", AnnotationViewSet)

@@ -7,9 +7,9 @@ from rest_framework.response import Response
 from kitproof.annotations.models import Annotation
 from kitproof.annotations.serializers import AnnotationInputSerializer, AnnotationSerializer
 from kitproof.annotations.services import create_annotation
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.api.filters import CamelCaseFilterSet
+from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import FieldRecordViewSet
 
 
 class AnnotationFilterSet(CamelCaseFilterSet):

@@ -11,8 +11,8 @@ from kitproof.assessment.corrosion import collect_known_textures, find_corrosion
 from kitproof.assessment.findings import DamageKind, Finding, build_finding
 from kitproof.assessment.quality import is_blurred, is_dark
 from kitproof.assessment.surface import find_scratches, find_staining
-from kitproof.vision.engine.confidence import compute_confidence
-from kitproof.vision.engine.features import PhotoFeatures, extract_features
+from kitproof.recognition.engine.confidence import compute_confidence
+from kitproof.recognition.engine.features import PhotoFeatures, extract_features
 
 # Every threshold in pixels assumes an image of this area.
 ANALYSIS_PIXEL_COUNT = 352 * 352

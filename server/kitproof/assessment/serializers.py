@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
+from kitproof.api.fields import RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.assets.models import Asset
-from kitproof.core.fields import RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer
 
 # Keeps the longest possible `notes` within the length that a record accepts.
 MAX_ASSESSED_PHOTO_COUNT = 5

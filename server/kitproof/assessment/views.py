@@ -3,11 +3,11 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.serializers import ErrorSerializer
+from kitproof.api.views import BaseView
 from kitproof.assessment.serializers import AssessmentInputSerializer, AssessmentSerializer
 from kitproof.assessment.services import suggest_condition
 from kitproof.core.roles import Role
-from kitproof.core.serializers import ErrorSerializer
-from kitproof.core.views import BaseView
 
 
 class AssessmentView(BaseView):

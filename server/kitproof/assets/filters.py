@@ -1,8 +1,8 @@
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.assets.models import SEARCH_FIELDS, Asset, AssetStatus
-from kitproof.core.filters import CamelCaseFilterSet
 from kitproof.core.limits import MAX_NAME_LENGTH
 
 

@@ -3,16 +3,16 @@ from typing import Any
 from rest_framework import serializers
 
 from kitproof.accounts.models import Site, Team
-from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_INTERVAL_DAYS, MAX_REFERENCE_PHOTO_COUNT, Asset
-from kitproof.checklists.models import Template
-from kitproof.core.fields import MediaKeysField, OptionalTextField, RelatedIdField
-from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.serializers import (
+from kitproof.api.fields import MediaKeysField, OptionalTextField, RelatedIdField
+from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
 )
+from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_INTERVAL_DAYS, MAX_REFERENCE_PHOTO_COUNT, Asset
+from kitproof.checklists.models import Template
+from kitproof.core.limits import MAX_NAME_LENGTH
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
 

@@ -70,7 +70,7 @@ def was_checked_at(asset: Asset, instant: datetime) -> bool:
 def archive_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
-        withdraw_asset(write, asset, action="archived")
+        mark_asset_archived(write, asset, action="archived")
     return asset
 
 
@@ -79,13 +79,13 @@ def delete_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write_after_imports(actor) as write:
         asset = write.reload_row(asset)
         if asset.has_history:
-            withdraw_asset(write, asset, action="archived")
+            mark_asset_archived(write, asset, action="archived")
         else:
-            withdraw_asset(write, asset, action="deleted", deleted_at=write.now)
+            mark_asset_archived(write, asset, action="deleted", deleted_at=write.now)
     return asset
 
 
-def withdraw_asset(write: Write, asset: Asset, *, action: str, **changes: Any) -> None:
+def mark_asset_archived(write: Write, asset: Asset, *, action: str, **changes: Any) -> None:
     if asset.loan_due_at:
         raise ConflictError("asset_on_loan", f"Asset {asset.id} has an open loan.")
     write.update_row(asset, action=action, archived_at=asset.archived_at or write.now, **changes)

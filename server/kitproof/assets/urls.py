@@ -1,4 +1,4 @@
+from kitproof.api.routing import build_resource_urls
 from kitproof.assets.views import AssetViewSet
-from kitproof.core.routing import build_resource_urls
 
 urlpatterns = build_resource_urls("assets", AssetViewSet)

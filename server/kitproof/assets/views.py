@@ -7,12 +7,12 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import TenantViewSet
 from kitproof.assets import services
 from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import AssetInputSerializer, AssetSerializer, NewAssetSerializer
 from kitproof.core.roles import Role
-from kitproof.core.views import TenantViewSet
 
 
 class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):

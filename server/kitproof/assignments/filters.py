@@ -5,8 +5,8 @@ from django_filters import rest_framework as filters
 
 from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
 from kitproof.accounts.models import User
+from kitproof.api.condition_filter import ConditionFilter
 from kitproof.assignments.models import OPEN_STATUSES, Assignment, AssignmentStatus
-from kitproof.core.condition_filter import ConditionFilter
 
 
 def build_user_filter(user_ids: list[UUID]) -> Q:

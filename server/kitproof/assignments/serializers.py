@@ -3,11 +3,11 @@ from typing import Any
 from rest_framework import serializers
 
 from kitproof.accounts.models import Team, User
+from kitproof.api.fields import InstantField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee
 from kitproof.checklists.models import Template
-from kitproof.core.fields import InstantField, RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 
 MAX_BULK_ASSIGNMENT_COUNT = 1000
 

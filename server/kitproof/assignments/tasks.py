@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from kitproof.assignments.reminders import send_due_reminders
-from kitproof.core.background import schedule_task
+from kitproof.infrastructure.celery_tasks import schedule_task
 
 
 @schedule_task(timedelta(seconds=15))

@@ -7,11 +7,11 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import TenantViewSet
 from kitproof.assignments import serializers, services
 from kitproof.assignments.filters import AssignmentFilterSet
 from kitproof.assignments.models import Assignment
 from kitproof.core.roles import Role
-from kitproof.core.views import TenantViewSet
 
 
 class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from kitproof.accounts.models import User
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 
 ACTIONS_WITH_PRIVATE_ACTOR = ["condition_changed", "status_changed"]
 

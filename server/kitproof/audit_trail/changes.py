@@ -7,8 +7,8 @@ from typing import Any, NamedTuple
 
 from kitproof.audit_trail.fields import ValueType, get_field
 from kitproof.audit_trail.names import REMOVED_NAME
-from kitproof.checklists.wording import describe_item
-from kitproof.core import wording
+from kitproof.checklists.formatting import describe_item
+from kitproof.documents import formatting
 
 
 class Change(NamedTuple):
@@ -29,7 +29,7 @@ def describe_plain_value(value: Any) -> str:
         case bool():
             return "Yes" if value else "No"
         case int() | float():
-            return wording.format_number(round(value, 6))
+            return formatting.format_number(round(value, 6))
         case list():
             return ", ".join(filter(None, map(describe_plain_value, value)))
         case dict():
@@ -78,19 +78,19 @@ class ChangeFormatter:
         if value_type is ValueType.REFERENCE:
             return ", ".join(self.names_by_id.get(row_id, REMOVED_NAME) for row_id in convert_to_list(value))
         if value_type is ValueType.INSTANT:
-            return wording.format_instant(datetime.fromisoformat(value), self.time_zone)
+            return formatting.format_instant(datetime.fromisoformat(value), self.time_zone)
         return FORMATTERS[value_type](value)
 
 
 FORMATTERS: dict[ValueType, Callable[[Any], str]] = {
     ValueType.PLAIN: describe_plain_value,
-    ValueType.CHOICE: lambda value: wording.describe_choices(convert_to_list(value)),
-    ValueType.DATE: lambda text: wording.format_date(date.fromisoformat(text)),
-    ValueType.METRES: lambda metres: wording.format_number(round(metres), "m"),
-    ValueType.SCORE: wording.describe_score,
-    ValueType.CONDITION: lambda condition: wording.describe_score(condition["score"]),
-    ValueType.PHOTOS: lambda keys: wording.describe_count(len(keys), "photo"),
+    ValueType.CHOICE: lambda value: formatting.describe_choices(convert_to_list(value)),
+    ValueType.DATE: lambda text: formatting.format_date(date.fromisoformat(text)),
+    ValueType.METRES: lambda metres: formatting.format_number(round(metres), "m"),
+    ValueType.SCORE: formatting.describe_score,
+    ValueType.CONDITION: lambda condition: formatting.describe_score(condition["score"]),
+    ValueType.PHOTOS: lambda keys: formatting.describe_count(len(keys), "photo"),
     ValueType.ITEMS: lambda items: "; ".join(map(describe_item, items)),
     ValueType.EXTENSIONS: lambda extensions: extensions[-1]["reason"],
-    ValueType.LENGTH: lambda values: wording.format_number(len(values)),
+    ValueType.LENGTH: lambda values: formatting.format_number(len(values)),
 }

@@ -5,8 +5,8 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import Site, User
-from kitproof.audit.models import AuditEntry
-from kitproof.audit.selectors import parse_visible_payload
+from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.selectors import parse_visible_payload
 from kitproof.audit_trail.actors import get_visible_actor_id
 from kitproof.audit_trail.changes import Change, ChangeFormatter, convert_to_list
 from kitproof.audit_trail.fields import LABELS_BY_VALUE_TYPE, ValueType

@@ -4,9 +4,9 @@ from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
-from kitproof.audit.models import AuditEntry
+from kitproof.api.condition_filter import ConditionFilter
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.audit_trail.actors import filter_by_visible_actor
-from kitproof.core.condition_filter import ConditionFilter
 
 # Entries that only accompany another entry about the same event.
 IS_SECONDARY = (

@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
+from kitproof.api.representation import AttributeSerializer
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.audit_trail.changes import Change
-from kitproof.core.representation import AttributeSerializer
-from kitproof.core.serializers import CamelCaseSerializer
 
 
 class AuditChangeSerializer(CamelCaseSerializer):

@@ -3,13 +3,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import GenericViewSet
 
-from kitproof.audit.models import AuditEntry
-from kitproof.audit.selectors import get_visible_audit_entries
+from kitproof.api.views import BaseView
+from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.selectors import get_visible_audit_entries
 from kitproof.audit_trail.descriptions import describe_entries
 from kitproof.audit_trail.filters import AuditEntryFilterSet
 from kitproof.audit_trail.serializers import AuditEntrySerializer
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView
 
 
 class AuditEntryViewSet(BaseView, GenericViewSet):

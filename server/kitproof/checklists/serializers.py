@@ -2,15 +2,15 @@ from typing import Any
 
 from rest_framework import serializers
 
-from kitproof.checklists.models import MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
-from kitproof.core.fields import FiniteFloatField, OptionalTextField
-from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.serializers import (
+from kitproof.api.fields import FiniteFloatField, OptionalTextField
+from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
 )
+from kitproof.checklists.models import MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
+from kitproof.core.limits import MAX_NAME_LENGTH
 
 
 class TemplateItemSerializer(DocumentSerializer):

@@ -1,4 +1,4 @@
+from kitproof.api.routing import build_resource_urls
 from kitproof.checklists.views import TemplateViewSet
-from kitproof.core.routing import build_resource_urls
 
 urlpatterns = build_resource_urls("templates", TemplateViewSet)

@@ -6,6 +6,7 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import TenantViewSet
 from kitproof.checklists import services
 from kitproof.checklists.models import Template
 from kitproof.checklists.serializers import (
@@ -14,7 +15,6 @@ from kitproof.checklists.serializers import (
     TemplateSerializer,
 )
 from kitproof.core.roles import Role
-from kitproof.core.views import TenantViewSet
 
 
 class TemplateViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):

@@ -1,0 +1,1 @@
+"""Base models, roles, errors, limits and time arithmetic that every other package may use."""

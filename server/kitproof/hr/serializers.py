@@ -5,10 +5,10 @@ from django.core.validators import RegexValidator
 from rest_framework import serializers
 
 from kitproof.accounts.models import Site
+from kitproof.api.fields import OptionalTextField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.errors import RequestError
-from kitproof.core.fields import OptionalTextField, RelatedIdField
 from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.hr.errors import FailureCode
 from kitproof.hr.models import MAX_HOST_LENGTH, HrConnection, HrSource
 from kitproof.imports.dates import DateOrder

@@ -3,10 +3,10 @@ from contextlib import suppress
 from celery import shared_task
 from celery.schedules import crontab
 
-from kitproof.core.background import enqueue_task, schedule_task
 from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.hr.models import HrConnection
 from kitproof.hr.synchronisation import synchronise_shifts
+from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
 
 
 @shared_task

@@ -4,7 +4,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.core.views import BaseView
+from kitproof.api.views import BaseView
 from kitproof.hr import services
 from kitproof.hr.models import HrConnection
 from kitproof.hr.serializers import (

@@ -17,8 +17,8 @@ from kitproof.assets.status import derive_asset_status
 from kitproof.assets.tags import fill_blank_tags
 from kitproof.checklists.models import Template
 from kitproof.imports import asset_matching, asset_rows
-from kitproof.imports.asset_faults import KnownFaults, is_new_fault, load_known_faults
 from kitproof.imports.asset_rows import INTERVAL, LAST_CHECK, SITE, TEMPLATE, AssetRow
+from kitproof.imports.blocking_issues import KnownFaults, is_new_fault, load_known_faults
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
 from kitproof.imports.plans import (
     Action,

@@ -7,8 +7,8 @@ from typing import TypeVar
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
-from kitproof.imports.asset_faults import KnownFaults, is_new_fault
 from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
+from kitproof.imports.blocking_issues import KnownFaults, is_new_fault
 from kitproof.imports.lookups import build_name_key
 
 Item = TypeVar("Item")

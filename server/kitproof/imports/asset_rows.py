@@ -11,7 +11,7 @@ from kitproof.accounts.models import Site
 from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.imports.asset_faults import describe_fault
+from kitproof.imports.blocking_issues import describe_fault
 from kitproof.imports.check_intervals import parse_interval_days
 from kitproof.imports.columns import Field
 from kitproof.imports.dates import parse_date

@@ -14,7 +14,7 @@ from django.db import models
 from redis import RedisError
 
 from kitproof.accounts.models import User
-from kitproof.core.redis_client import get_redis_client
+from kitproof.infrastructure.redis_client import get_redis_client
 
 ROWS_PER_BATCH = 1000
 PROGRESS_LIFETIME = timedelta(minutes=10)

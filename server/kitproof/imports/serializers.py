@@ -4,10 +4,10 @@ import orjson
 from rest_framework import serializers
 
 from kitproof.accounts.models import Site
+from kitproof.api.fields import RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.assets.models import MAX_INTERVAL_DAYS, Asset
 from kitproof.checklists.models import Template
-from kitproof.core.fields import RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.plans import Action
 from kitproof.imports.problems import MESSAGES_BY_CODE

@@ -6,10 +6,10 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.core.downloads import CSV_CONTENT_TYPE, CSV_RESPONSES
+from kitproof.api.downloads import CSV_CONTENT_TYPE, CSV_RESPONSES
+from kitproof.api.views import BaseView, FileViewMixin
 from kitproof.core.roles import Role
-from kitproof.core.spreadsheets import escape_formula
-from kitproof.core.views import BaseView, FileViewMixin
+from kitproof.documents.spreadsheets import escape_formula
 from kitproof.imports import serializers
 from kitproof.imports.asset_importer import ASSET_IMPORTER
 from kitproof.imports.progress import load_progress

@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
-from kitproof.core.condition_filter import ConditionFilter
+from kitproof.api.condition_filter import ConditionFilter
 from kitproof.inspections.models import HAS_FAILED_ITEMS, NEEDS_REVIEW, Inspection, InspectionResult
 
 

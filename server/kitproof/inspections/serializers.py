@@ -4,12 +4,7 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from kitproof.assets.models import Asset
-from kitproof.assets.serializers import ConditionSerializer
-from kitproof.assignments.models import Assignment
-from kitproof.audit.selectors import POSITION_KEYS
-from kitproof.checklists.models import MAX_ITEM_COUNT, Template
-from kitproof.core.fields import (
+from kitproof.api.fields import (
     FiniteFloatField,
     InstantField,
     MediaKeysField,
@@ -17,7 +12,12 @@ from kitproof.core.fields import (
     OptionalTextField,
     RelatedIdField,
 )
-from kitproof.core.serializers import DocumentSerializer, FieldRecordInputSerializer, OutputSerializer
+from kitproof.api.serializers import DocumentSerializer, FieldRecordInputSerializer, OutputSerializer
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import ConditionSerializer
+from kitproof.assignments.models import Assignment
+from kitproof.audit_chain.selectors import POSITION_KEYS
+from kitproof.checklists.models import MAX_ITEM_COUNT, Template
 from kitproof.inspections.geofence import Position
 from kitproof.inspections.models import Inspection
 

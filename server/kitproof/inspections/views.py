@@ -7,8 +7,8 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import FieldRecordViewSet
 from kitproof.inspections.filters import InspectionFilterSet
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.serializers import InspectionInputSerializer, InspectionSerializer

@@ -1,9 +1,9 @@
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from kitproof.api.filters import CamelCaseFilterSet, select_ids
 from kitproof.assets.filters import build_search_filter
 from kitproof.assets.models import Asset
-from kitproof.core.filters import CamelCaseFilterSet, select_ids
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.issues.models import Issue, IssueStatus, Severity
 

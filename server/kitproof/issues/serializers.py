@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
+from kitproof.api.fields import InstantField, MediaKeysField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, FieldRecordInputSerializer, OutputSerializer
 from kitproof.assets.models import Asset
-from kitproof.core.fields import InstantField, MediaKeysField, RelatedIdField
 from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer, FieldRecordInputSerializer, OutputSerializer
 from kitproof.issues.models import Issue, Severity
 
 

@@ -1,4 +1,4 @@
-from kitproof.core.routing import build_resource_urls
+from kitproof.api.routing import build_resource_urls
 from kitproof.issues.views import IssueViewSet
 
 urlpatterns = build_resource_urls("issues", IssueViewSet)

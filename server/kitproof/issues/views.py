@@ -6,8 +6,8 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import FieldRecordViewSet
 from kitproof.issues import services
 from kitproof.issues.filters import IssueFilterSet
 from kitproof.issues.models import Issue

@@ -3,8 +3,8 @@
 from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
+from kitproof.assets.formatting import describe_asset
 from kitproof.assets.status import has_unresolved_blocking_issue
-from kitproof.assets.wording import describe_asset
 from kitproof.core.times import format_local_time
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.models import NotificationKind

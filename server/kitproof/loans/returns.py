@@ -62,7 +62,7 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
         raise ConflictError("loan_already_returned", f"Loan {loan.id} is already returned.")
     write.create_row(loan_return, action="signed")
     if loan_return.is_duplicate:
-        write.announce_change(loan)
+        write.queue_sync_change(loan)
     else:
         write.update_row(
             loan,

@@ -5,22 +5,22 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from kitproof.accounts.models import User
-from kitproof.assets.models import Asset
-from kitproof.assets.serializers import ConditionSerializer
-from kitproof.core.fields import (
+from kitproof.api.fields import (
     InstantField,
     MediaKeysField,
     OptionalLinkField,
     OptionalTextField,
     RelatedIdField,
 )
-from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.core.serializers import (
+from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     FieldRecordInputSerializer,
     OutputSerializer,
 )
+from kitproof.assets.models import Asset
+from kitproof.assets.serializers import ConditionSerializer
+from kitproof.core.limits import MAX_TEXT_LENGTH
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, ConflictReason, Loan, LoanRequest, LoanReturn
 
 

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from kitproof.core.background import schedule_task
+from kitproof.infrastructure.celery_tasks import schedule_task
 from kitproof.loans.loan_requests import expire_requests
 from kitproof.loans.services import mark_overdue_loans
 

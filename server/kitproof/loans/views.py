@@ -8,9 +8,9 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.serializers import FieldRecordInputSerializer
+from kitproof.api.views import FieldRecordViewSet, TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.serializers import FieldRecordInputSerializer
-from kitproof.core.views import FieldRecordViewSet, TenantViewSet
 from kitproof.loans import handovers, loan_requests, returns, serializers, services
 from kitproof.loans.filters import LoanFilterSet, LoanRequestFilterSet
 from kitproof.loans.models import Loan, LoanRequest, LoanStatus

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from kitproof.core.serializers import CamelCaseSerializer
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.media.models import MediaKind
 
 

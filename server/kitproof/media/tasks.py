@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from kitproof.core.background import schedule_task
+from kitproof.infrastructure.celery_tasks import schedule_task
 from kitproof.media.missing import mark_missing_media
 
 

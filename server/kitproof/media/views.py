@@ -9,9 +9,9 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import BaseView, FileViewMixin, PublicView
 from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, FileViewMixin, PublicView
 from kitproof.media import serializers
 from kitproof.media.models import Media
 from kitproof.media.services import upload_media

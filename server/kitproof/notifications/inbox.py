@@ -42,7 +42,7 @@ def mark_read(write: Write, notifications: QuerySet[Notification]) -> None:
     unread_notifications.update(read_at=write.now)
     write.audit_action(rows[0], "read", after={"ids": [row.id for row in rows]})
     for row in rows:
-        write.announce_change(row)
+        write.queue_sync_change(row)
 
 
 def delete_expired_notifications() -> None:

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.notifications.models import (
     MAX_PUSH_TOKEN_LENGTH,
     Notification,

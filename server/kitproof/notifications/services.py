@@ -97,7 +97,7 @@ def store_notifications(write: Write, notifications: Sequence[Notification]) -> 
     insert_rows(notifications)
     rows_by_key = defaultdict(list)
     for notification in notifications:
-        write.announce_change(notification)
+        write.queue_sync_change(notification)
         rows_by_key[notification.deduplication_key].append(notification)
     for rows in rows_by_key.values():
         first_row = rows[0]

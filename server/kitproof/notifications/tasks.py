@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from kitproof.core.background import schedule_task
+from kitproof.infrastructure.celery_tasks import schedule_task
 from kitproof.notifications.digests import send_due_digests
 from kitproof.notifications.inbox import delete_expired_notifications
 

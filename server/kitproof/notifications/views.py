@@ -10,9 +10,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.accounts.models import Session
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.api.filters import CamelCaseFilterSet
+from kitproof.api.views import BaseView, TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, TenantViewSet
 from kitproof.notifications import inbox, push
 from kitproof.notifications.models import Notification, NotificationKind
 from kitproof.notifications.selectors import get_notification_settings

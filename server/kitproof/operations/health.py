@@ -9,7 +9,7 @@ from django.db import connection, models
 from django.utils import timezone
 from redis import RedisError
 
-from kitproof.core.redis_client import get_redis_client
+from kitproof.infrastructure.redis_client import get_redis_client
 from kitproof.media.storage import is_media_storage_available
 
 CACHE_SECONDS = 5

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.operations.backups.schedule import BackupState
 from kitproof.operations.health import ComponentStatus, OverallStatus
 from kitproof.operations.models import BackupRun

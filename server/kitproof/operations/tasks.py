@@ -1,7 +1,7 @@
 from contextlib import suppress
 from datetime import timedelta
 
-from kitproof.core.background import schedule_task
+from kitproof.infrastructure.celery_tasks import schedule_task
 from kitproof.operations.backups.creation import create_backup
 from kitproof.operations.backups.erasure_ledger import update_erasure_ledger
 from kitproof.operations.backups.errors import BackupInProgressError

@@ -3,7 +3,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.core.views import BaseView, PublicView
+from kitproof.api.views import BaseView, PublicView
 from kitproof.operations.backups.schedule import get_backup_status, request_backup
 from kitproof.operations.health import OverallStatus, health_cache
 from kitproof.operations.serializers import BackupRunSerializer, BackupStatusSerializer, HealthSerializer

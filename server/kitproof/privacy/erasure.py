@@ -11,8 +11,8 @@ from kitproof.accounts.users import revoke_access
 from kitproof.assignments import messages as assignment_messages
 from kitproof.assignments.lifecycle import change_assignees
 from kitproof.assignments.selectors import Assignee, get_open_assignments
-from kitproof.audit.models import AuditPayload
-from kitproof.audit.services import PAYLOADS_ERASED_ACTION
+from kitproof.audit_chain.models import AuditPayload
+from kitproof.audit_chain.services import PAYLOADS_ERASED_ACTION
 from kitproof.hr.models import HrConnection
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
 from kitproof.notifications.inbox import dismiss_notifications

@@ -11,7 +11,7 @@ from django.db.models import Model, Q
 from kitproof.accounts.models import PasswordLink, Session, Team, User
 from kitproof.annotations.models import Annotation
 from kitproof.assignments.models import Assignment
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.checklists.models import TemplateVersion
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue

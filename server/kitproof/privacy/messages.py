@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from kitproof.accounts.models import User
 from kitproof.core.roles import Role
 from kitproof.core.times import DEFAULT_TIME_ZONE
-from kitproof.core.wording import format_date
+from kitproof.documents.formatting import format_date
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message
 from kitproof.privacy.models import DataRequest, DataRequestKind

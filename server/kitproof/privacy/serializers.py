@@ -2,9 +2,9 @@ from rest_framework import serializers
 
 from kitproof.accounts.models import User
 from kitproof.accounts.serializers import RetentionYearsField
-from kitproof.core.fields import InstantField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.privacy.models import DataRequest, DataRequestKind
 
 

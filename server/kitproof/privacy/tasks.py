@@ -4,7 +4,7 @@ from celery import shared_task
 from celery.schedules import crontab
 
 from kitproof.accounts.models import Organisation
-from kitproof.core.background import enqueue_task, schedule_task
+from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
 from kitproof.privacy.data_requests import send_deadline_reminders
 from kitproof.privacy.retention.purge import purge_organisation
 

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from kitproof.core.routing import build_resource_urls
+from kitproof.api.routing import build_resource_urls
 from kitproof.privacy import views
 
 urlpatterns = [

@@ -14,10 +14,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.accounts.models import User
-from kitproof.core.downloads import UnbufferedResponse, build_file_headers
-from kitproof.core.filters import CamelCaseFilterSet
+from kitproof.api.downloads import UnbufferedResponse, build_file_headers
+from kitproof.api.filters import CamelCaseFilterSet
+from kitproof.api.views import BaseView, FileViewMixin, TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, FileViewMixin, TenantViewSet
 from kitproof.privacy import data_requests, serializers
 from kitproof.privacy.export import export_personal_data
 from kitproof.privacy.models import DataRequest, DataRequestKind

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from kitproof.core.wording import format_date
+from kitproof.documents.formatting import format_date
 
 
 @dataclass(frozen=True)

@@ -4,8 +4,8 @@ from rest_framework import serializers
 
 from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site
-from kitproof.core.fields import RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer
+from kitproof.api.fields import RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.reports.periods import Period
 
 

@@ -6,8 +6,7 @@ from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.assets.models import Asset
-from kitproof.core.downloads import (
+from kitproof.api.downloads import (
     CSV_CONTENT_TYPE,
     CSV_RESPONSES,
     PDF_RESPONSES,
@@ -15,9 +14,10 @@ from kitproof.core.downloads import (
     build_file_headers,
     build_pdf_response,
 )
+from kitproof.api.views import BaseView, FileViewMixin
+from kitproof.assets.models import Asset
 from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, FileViewMixin
 from kitproof.inspections.models import Inspection
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.pack import export_evidence_pack

@@ -4,8 +4,8 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
+from kitproof.api.filters import CamelCaseFilterSet, InstantFilter
 from kitproof.core.errors import ForbiddenError
-from kitproof.core.filters import CamelCaseFilterSet, InstantFilter
 from kitproof.shifts.models import MAX_SHIFT_DURATION, Shift
 
 

@@ -1,6 +1,6 @@
 from kitproof.accounts.models import Site, User
-from kitproof.core.fields import InstantField, RelatedIdField
-from kitproof.core.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.fields import InstantField, RelatedIdField
+from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.shifts.models import Shift
 
 

@@ -6,8 +6,8 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import TenantViewSet
 from kitproof.shifts import services
 from kitproof.shifts.filters import ShiftFilterSet
 from kitproof.shifts.models import Shift

@@ -5,9 +5,9 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from kitproof.core.fields import OptionalTextField
-from kitproof.core.representation import AttributeSerializer
-from kitproof.core.serializers import CamelCaseSerializer
+from kitproof.api.fields import OptionalTextField
+from kitproof.api.representation import AttributeSerializer
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.sync.cursors import encode_cursor
 from kitproof.sync.registry import get_replicated_entities
 from kitproof.sync.selectors import RowChange, SyncPage

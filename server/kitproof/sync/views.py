@@ -2,8 +2,8 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from kitproof.api.views import BaseView
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView
 from kitproof.sync.cursors import decode_cursor
 from kitproof.sync.selectors import get_sync_page
 from kitproof.sync.serializers import SyncPageSerializer, SyncQuerySerializer

@@ -9,7 +9,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from kitproof.audit.services import UnchainedEntry, append_audit_entries, build_unchained_entry
+from kitproof.audit_chain.services import UnchainedEntry, append_audit_entries, build_unchained_entry
 from kitproof.core.bulk import insert_rows, save_fields
 from kitproof.core.errors import NotFoundError
 from kitproof.core.models import Entity, WriteCounter
@@ -100,7 +100,7 @@ class Write:
         insert_rows(rows)
         for row in rows:
             self.audit_action(row, action, after=build_audit_values(row, read_field_values(row)))
-            self.announce_change(row)
+            self.queue_sync_change(row)
 
     def update_row(self, row: EntityType, *, action: str = "updated", **changes: Any) -> EntityType:
         """Apply `changes` to `row`. Values that are already current are neither saved nor audited."""
@@ -123,7 +123,7 @@ class Write:
         """Delete `rows`, all of one model."""
         for row in rows:
             self.audit_action(row, action, before=build_audit_values(row, read_field_values(row)))
-            self.announce_change(row)
+            self.queue_sync_change(row)
         if rows:
             type(rows[0]).unscoped.filter(pk__in=[row.pk for row in rows]).delete()
 
@@ -150,7 +150,7 @@ class Write:
             )
         )
 
-    def announce_change(self, row: Entity) -> None:
+    def queue_sync_change(self, row: Entity) -> None:
         """Make the current audiences of `row` pull it again."""
         self.audiences_by_row[RowKey(row.entity_name, row.pk)].update(row.get_audiences())
 
@@ -167,7 +167,7 @@ class Write:
             before = build_audit_values(row, {name: previous_values[name] for name in new_values})
             self.audit_action(row, action, before=before, after=after)
         if new_values:
-            self.announce_change(row)
+            self.queue_sync_change(row)
             # An audience that the row has left receives a tombstone.
             self.audiences_by_row[RowKey(row.entity_name, row.pk)].update(previous_audiences)
         return tuple(new_values)

@@ -4,7 +4,7 @@ from kitproof.accounts.models import User
 from kitproof.accounts.sessions import create_session
 from kitproof.accounts.tests.factories import NEW_PASSWORD, PASSWORD, build_user_body
 from kitproof.accounts.tests.requests import get_current_user, post_login, post_refresh
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from tests.tenant import create_client
 
 

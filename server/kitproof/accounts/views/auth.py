@@ -13,8 +13,8 @@ from kitproof.accounts.passwords import change_password
 from kitproof.accounts.rate_limits import clear_attempts, count_attempt
 from kitproof.accounts.registration import is_registration_open, register_organisation
 from kitproof.accounts.sessions import create_session, end_session, refresh_access_token, sign_in_user
+from kitproof.api.views import BaseView, PublicView
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, PublicView
 
 
 def get_client_address(request: Request) -> str:

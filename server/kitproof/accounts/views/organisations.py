@@ -8,8 +8,8 @@ from rest_framework.response import Response
 
 from kitproof.accounts import organisations, serializers, teams
 from kitproof.accounts.models import Site, Team
+from kitproof.api.views import BaseView, TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, TenantViewSet
 
 
 class OrganisationView(BaseView):

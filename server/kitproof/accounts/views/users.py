@@ -10,8 +10,8 @@ from rest_framework.response import Response
 from kitproof.accounts import serializers, users
 from kitproof.accounts.filters import UserFilterSet
 from kitproof.accounts.models import User
+from kitproof.api.views import BaseView, TenantViewSet
 from kitproof.core.roles import Role
-from kitproof.core.views import BaseView, TenantViewSet
 
 
 class CurrentUserView(BaseView):

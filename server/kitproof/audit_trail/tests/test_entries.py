@@ -7,7 +7,7 @@ from django.test.utils import CaptureQueriesContext
 
 from kitproof.accounts.tests.factories import SiteFactory, TeamFactory
 from kitproof.assets.tests.factories import create_asset
-from kitproof.audit.models import AuditPayload
+from kitproof.audit_chain.models import AuditPayload
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import (

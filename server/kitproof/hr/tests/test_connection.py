@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from kitproof.audit.models import AuditPayload
+from kitproof.audit_chain.models import AuditPayload
 from kitproof.hr.models import HrConnection
 from kitproof.hr.tests.factories import build_connection_body, list_shift_values, run_sync, save_connection
 from kitproof.shifts.tests.factories import create_shift

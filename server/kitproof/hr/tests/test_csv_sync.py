@@ -3,7 +3,7 @@ from threading import Event
 
 import pytest
 
-from kitproof.audit.models import AuditEntry, AuditPayload
+from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.hr import tasks
 from kitproof.hr.tests.factories import list_shift_values, run_sync, save_connection
 from kitproof.hr.tests.https_server import Reply

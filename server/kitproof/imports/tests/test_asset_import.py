@@ -7,7 +7,7 @@ from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from kitproof.assets.tests.factories import create_asset
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import get_counts, get_errors, list_values, send_file
 from kitproof.issues.services import resolve_issue

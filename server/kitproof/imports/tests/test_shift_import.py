@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from kitproof.accounts.tests.factories import SiteFactory
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.imports.tests.files import get_counts, get_errors, list_values
 from kitproof.shifts.tests.factories import create_shift
 

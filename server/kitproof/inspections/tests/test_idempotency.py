@@ -1,7 +1,7 @@
 import pytest
 
 from kitproof.assets.tests.factories import create_asset
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.inspections.tests.factories import build_inspection_body, create_inspection
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client

@@ -4,7 +4,7 @@ import orjson
 import time_machine
 from django.utils import timezone
 
-from kitproof.audit.models import AuditPayload
+from kitproof.audit_chain.models import AuditPayload
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.tasks import scan_expired_notifications
 from kitproof.notifications.tests.factories import get_notification_titles, send_message

@@ -13,7 +13,7 @@ from django.core.management import call_command
 from django.db import connection
 
 from kitproof.accounts.models import Session
-from kitproof.audit.verification import verify_audit_chain
+from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.core.models import WriteCounter
 from kitproof.media.storage import get_media_storage
 from kitproof.operations.backups.destination import get_dump_path, get_manifest_path, parse_backup_name

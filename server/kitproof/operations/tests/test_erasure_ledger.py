@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from kitproof.audit.selectors import get_chain_head
+from kitproof.audit_chain.selectors import get_chain_head
 from kitproof.loans.tests.factories import create_loan
 from kitproof.operations.backups.destination import get_backup_storage
 from kitproof.operations.backups.erasure_ledger import read_erasure_ledger, replay_erasures

@@ -12,8 +12,8 @@ from django.db.models import Exists, Func, OuterRef, Q, QuerySet, UUIDField
 from kitproof.annotations.models import Annotation
 from kitproof.assets.models import Asset
 from kitproof.assignments.models import Assignment, AssignmentStatus
-from kitproof.audit.models import AuditEntry
-from kitproof.audit.selectors import get_chain_checkpoint, get_chain_head, get_entries_in_range
+from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head, get_entries_in_range
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest, LoanReturn

@@ -9,8 +9,8 @@ from django.utils import timezone
 
 from kitproof.accounts.models import Organisation
 from kitproof.assets.models import Asset
-from kitproof.audit.models import AuditCheckpoint
-from kitproof.audit.selectors import get_chain_checkpoint, get_entries_in_range
+from kitproof.audit_chain.models import AuditCheckpoint
+from kitproof.audit_chain.selectors import get_chain_checkpoint, get_entries_in_range
 from kitproof.inspections.models import Inspection
 from kitproof.media.models import Media, MediaLink
 from kitproof.media.services import delete_stored_files

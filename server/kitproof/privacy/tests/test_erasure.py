@@ -6,7 +6,7 @@ from django.db import connection
 from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import create_assignment
-from kitproof.audit.verification import verify_audit_chain
+from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.loans.tests.factories import create_loan, create_loan_request
 from kitproof.privacy.tests.factories import (
     IDENTITY_PATTERN,

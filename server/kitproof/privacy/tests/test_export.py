@@ -4,7 +4,7 @@ from hashlib import sha256
 import orjson
 from django.db.models import Q
 
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import create_loan
 from kitproof.media.tests.factories import create_media

@@ -7,9 +7,9 @@ from kitproof.accounts.organisations import update_organisation
 from kitproof.assets.models import Asset
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.tests.factories import create_assignment
-from kitproof.audit.models import AuditEntry, AuditPayload
-from kitproof.audit.selectors import get_chain_checkpoint, get_chain_head
-from kitproof.audit.verification import verify_audit_chain
+from kitproof.audit_chain.models import AuditEntry, AuditPayload
+from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head
+from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.models import Issue

@@ -3,21 +3,21 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from kitproof.checklists.formatting import describe_item
 from kitproof.checklists.models import ItemType, TemplateVersion
-from kitproof.checklists.wording import describe_item
-from kitproof.core.wording import describe_choice, format_number
+from kitproof.documents.formatting import describe_choice, format_number
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.results import AnsweredItem
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
-from kitproof.reports.pdf.images import Figure
-from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.wording import (
+from kitproof.reports.formatting import (
     describe_condition,
     describe_event,
     describe_inspection_result,
     describe_state,
 )
+from kitproof.reports.pdf.images import Figure
+from kitproof.reports.pdf.text import AlertText
 
 
 def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:

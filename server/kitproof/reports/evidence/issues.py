@@ -3,9 +3,9 @@ from django.db.models import QuerySet
 from kitproof.issues.models import Issue
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
+from kitproof.reports.formatting import describe_event, describe_state
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.wording import describe_event, describe_state
 
 
 def list_issue_sections(issues: QuerySet[Issue]) -> list[RecordSection]:

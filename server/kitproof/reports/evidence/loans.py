@@ -4,18 +4,18 @@ from typing import Any
 from django.db.models import Prefetch, QuerySet
 
 from kitproof.accounts.models import User
-from kitproof.core.wording import join_lines
+from kitproof.documents.formatting import join_lines
 from kitproof.loans.models import Loan, LoanReturn
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
-from kitproof.reports.pdf.images import Figure
-from kitproof.reports.wording import (
+from kitproof.reports.formatting import (
     describe_condition,
     describe_event,
     describe_final_score,
     describe_loan_conflict,
     describe_loan_status,
 )
+from kitproof.reports.pdf.images import Figure
 
 
 def list_loan_sections(loans: QuerySet[Loan]) -> list[RecordSection]:

@@ -8,10 +8,10 @@ from reportlab.platypus import Flowable, KeepTogether
 
 from kitproof.accounts.models import User
 from kitproof.accounts.site_calendar import SiteCalendar
+from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset, AssetStatus
-from kitproof.assets.wording import describe_asset
 from kitproof.core.errors import UnprocessableError
-from kitproof.core.wording import describe_count
+from kitproof.documents.formatting import describe_count
 from kitproof.inspections.models import Inspection, InspectionResult
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
@@ -20,13 +20,13 @@ from kitproof.reports.evidence.issues import list_issue_sections
 from kitproof.reports.evidence.loans import list_loan_sections
 from kitproof.reports.evidence.sections import RecordSection
 from kitproof.reports.evidence.timeline import build_timeline
+from kitproof.reports.formatting import describe_event, describe_final_score, describe_state
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
-from kitproof.reports.wording import describe_event, describe_final_score, describe_state
 
 MAX_RECORD_COUNT = 1500
 MAX_ANSWER_COUNT = 20_000

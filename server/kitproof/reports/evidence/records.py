@@ -1,18 +1,18 @@
 """The PDF of one inspection or one loan."""
 
 from kitproof.accounts.models import User
-from kitproof.assets.wording import describe_asset
+from kitproof.assets.formatting import describe_asset
 from kitproof.core.errors import ForbiddenError
 from kitproof.inspections.models import Inspection
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.inspections import list_inspection_sections
 from kitproof.reports.evidence.loans import list_loan_sections
 from kitproof.reports.evidence.sections import RecordSection
+from kitproof.reports.formatting import describe_state
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import ImageSet
 from kitproof.reports.pdf.tables import build_fact_row
 from kitproof.reports.services import audit_export
-from kitproof.reports.wording import describe_state
 
 
 def export_inspection_pdf(*, actor: User, inspection: Inspection) -> bytes:

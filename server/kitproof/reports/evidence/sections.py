@@ -4,15 +4,15 @@ from django.db.models import Prefetch
 from reportlab.platypus import Flowable
 
 from kitproof.annotations.models import Annotation
-from kitproof.core.wording import describe_choices, join_lines
+from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.timeline import TimelineEvent
+from kitproof.reports.formatting import describe_event
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import Column, build_data_table, build_fact_table
 from kitproof.reports.pdf.text import RECORD_STYLE, build_paragraph
-from kitproof.reports.wording import describe_event
 
 ANSWER_COLUMNS = [Column("Item", 6), Column("Question", 44), Column("Answer", 18), Column("Note", 32)]
 

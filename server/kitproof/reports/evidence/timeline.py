@@ -5,9 +5,9 @@ from typing import NamedTuple
 from reportlab.platypus import Flowable
 
 from kitproof.accounts.models import Site, User
+from kitproof.reports.formatting import describe_event
 from kitproof.reports.pdf.tables import Column, build_data_table
 from kitproof.reports.pdf.text import SECTION_STYLE, build_paragraph
-from kitproof.reports.wording import describe_event
 
 TIMELINE_COLUMNS = [Column("When", 20), Column("What", 18), Column("Who", 24), Column("Outcome", 38)]
 

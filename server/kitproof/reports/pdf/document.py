@@ -9,10 +9,10 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
 from kitproof.accounts.models import User
-from kitproof.audit.printed_heads import format_printed_hash
-from kitproof.audit.selectors import ChainLink, get_chain_head
-from kitproof.core.pdf_fonts import BOLD_FONT, REGULAR_FONT
-from kitproof.core.wording import format_instant
+from kitproof.audit_chain.printed_heads import format_printed_hash
+from kitproof.audit_chain.selectors import ChainLink, get_chain_head
+from kitproof.documents.formatting import format_instant
+from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT
 from kitproof.reports.pdf import text
 from kitproof.reports.pdf.tables import build_fact_row
 from kitproof.reports.periods import Period

@@ -8,7 +8,7 @@ from reportlab.pdfbase import pdfmetrics
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
-from kitproof.core.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
+from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
 
 TEXT_COLOUR = HexColor("#2E2929")
 SECONDARY_COLOUR = HexColor("#5E5E5E")

@@ -6,11 +6,11 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import Max, Min, Q, QuerySet
 
-from kitproof.audit.models import AuditEntry
-from kitproof.audit.selectors import get_visible_audit_entries
+from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.selectors import get_visible_audit_entries
 from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
-from kitproof.core.spreadsheets import escape_formula
-from kitproof.core.wording import format_instant
+from kitproof.documents.formatting import format_instant
+from kitproof.documents.spreadsheets import escape_formula
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular.base import Report, encode_header
 

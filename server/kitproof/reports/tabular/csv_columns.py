@@ -6,7 +6,7 @@ from django.db.models import Case, DateTimeField, Expression, F, Func, TextField
 from django.db.models.functions import Cast, Concat, Left
 from django.db.models.lookups import In
 
-from kitproof.core.spreadsheets import FORMULA_PREFIXES
+from kitproof.documents.spreadsheets import FORMULA_PREFIXES
 
 
 def build_text_column(source: Any) -> Expression:

@@ -1,15 +1,15 @@
 from django.db.models import Q, QuerySet
 from django.db.models.fields.json import KT
 
-from kitproof.assets.wording import describe_asset
+from kitproof.assets.formatting import describe_asset
 from kitproof.core.models import RecordFlag
-from kitproof.core.wording import describe_choices, join_lines
+from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
+from kitproof.reports.formatting import describe_event, describe_final_score, describe_inspection_result
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import describe_event, describe_final_score, describe_inspection_result
 
 
 class InspectionReport(Report):

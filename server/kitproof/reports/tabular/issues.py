@@ -1,13 +1,13 @@
 from django.db.models import Q, QuerySet
 
-from kitproof.assets.wording import describe_asset
-from kitproof.core.wording import join_lines
+from kitproof.assets.formatting import describe_asset
+from kitproof.documents.formatting import join_lines
 from kitproof.issues.models import Issue, IssueStatus
+from kitproof.reports.formatting import describe_event, describe_state
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import describe_event, describe_state
 
 
 class IssueReport(Report):

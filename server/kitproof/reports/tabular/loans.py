@@ -1,19 +1,19 @@
 from django.db.models import F, Q, QuerySet
 from django.db.models.fields.json import KT
 
-from kitproof.assets.wording import describe_asset
-from kitproof.core.wording import describe_choices, join_lines
+from kitproof.assets.formatting import describe_asset
+from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.loans.models import Loan, LoanStatus
-from kitproof.reports.pdf.tables import Column
-from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
-from kitproof.reports.wording import (
+from kitproof.reports.formatting import (
     describe_event,
     describe_final_score,
     describe_loan_conflict,
     describe_loan_status,
 )
+from kitproof.reports.pdf.tables import Column
+from kitproof.reports.pdf.text import AlertText
+from kitproof.reports.tabular import csv_columns as columns
+from kitproof.reports.tabular.base import Report
 
 # A settlement sets `returned_at` without a return.
 HAS_SIGNED_RETURN = Q(return_signature_key__isnull=False)

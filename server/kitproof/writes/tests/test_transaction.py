@@ -1,7 +1,7 @@
 import pytest
 
 from kitproof.accounts.models import Team
-from kitproof.audit.models import AuditEntry
+from kitproof.audit_chain.models import AuditEntry
 from kitproof.writes.transaction import begin_write
 
 

@@ -1,0 +1,1 @@
+"""Storage and verification of the hash chain of audit entries."""

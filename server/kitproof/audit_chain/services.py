@@ -1,0 +1,39 @@
+import secrets
+from datetime import datetime
+from typing import Any, NamedTuple
+
+from kitproof.audit_chain.hashing import compute_entry_hash, compute_payload_digest
+from kitproof.audit_chain.models import AuditEntry, AuditPayload
+from kitproof.core.bulk import insert_rows
+from kitproof.core.json_codec import encode_json
+from kitproof.core.models import WriteCounter
+
+# An entry with this action lists, in `after.sequences`, the entries whose payloads were erased.
+PAYLOADS_ERASED_ACTION = "payloads_erased"
+
+
+class UnchainedEntry(NamedTuple):
+    """An entry without its sequence, time and hash, which need the organisation's lock."""
+
+    entry: AuditEntry
+    payload: AuditPayload
+
+
+def build_unchained_entry(
+    *, before: dict[str, Any] | None, after: dict[str, Any] | None, **entry_fields: Any
+) -> UnchainedEntry:
+    salt = secrets.token_hex(16)
+    content = encode_json({"before": before, "after": after}).decode()
+    entry = AuditEntry(payload_digest=compute_payload_digest(salt, content), **entry_fields)
+    return UnchainedEntry(entry, AuditPayload(entry_id=entry.id, salt=salt, content=content))
+
+
+def append_audit_entries(*, counter: WriteCounter, entries: list[UnchainedEntry], at: datetime) -> None:
+    """Insert `entries` and advance the head on `counter`, which the caller locks and saves."""
+    for entry, _ in entries:
+        counter.audit_sequence += 1
+        entry.sequence = counter.audit_sequence
+        entry.at = at
+        entry.hash = counter.audit_head_hash = compute_entry_hash(counter.audit_head_hash, entry)
+    insert_rows([entry for entry, _ in entries])
+    insert_rows([payload for _, payload in entries])

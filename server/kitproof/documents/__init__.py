@@ -1,0 +1,1 @@
+"""Text formatting, fonts and cell escaping for the documents and messages that users read."""

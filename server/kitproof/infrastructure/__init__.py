@@ -1,0 +1,1 @@
+"""Access to Celery, Redis and the log."""

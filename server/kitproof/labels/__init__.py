@@ -1,0 +1,1 @@
+"""The QR codes that identify assets, and the printable sheets of them."""

@@ -1,0 +1,19 @@
+from kitproof.accounts.models import Site, User
+from kitproof.assets.models import Asset
+from kitproof.core.errors import TooLargeError, UnprocessableError
+
+MAX_LABEL_COUNT = 20_000
+
+
+def list_assets_to_label(*, user: User, site: Site | None = None, asset: Asset | None = None) -> list[Asset]:
+    assets = Asset.get_visible_rows(user).filter(archived_at=None).only("name", "asset_tag")
+    if site:
+        assets = assets.filter(site=site)
+    if asset:
+        assets = assets.filter(pk=asset.pk)
+    asset_count = assets.count()
+    if asset_count == 0:
+        raise UnprocessableError("no_assets_to_label", "No unarchived asset matches siteId and assetId.")
+    if asset_count > MAX_LABEL_COUNT:
+        raise TooLargeError("too_many_labels", f"{asset_count} assets match; the limit is {MAX_LABEL_COUNT}.")
+    return list(assets.order_by("asset_tag"))

@@ -1,0 +1,77 @@
+from io import BytesIO
+
+import zxingcpp
+from pypdf import PdfReader
+
+from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.assets.services import archive_asset
+from kitproof.assets.tests.factories import create_asset
+from kitproof.checklists.tests.factories import create_template
+
+
+def get_label_pages(tenant, **query):
+    response = tenant.supervisor_client.get("/assets/labels.pdf", query)
+    return PdfReader(BytesIO(response.content)).pages
+
+
+def read_page_links(page):
+    codes = [image.image.convert("L") for image in page.images]
+    return [zxingcpp.read_barcode(code, is_pure=True).text for code in codes]
+
+
+def test_printed_code_is_the_assets_link(tenant):
+    create_asset(tenant)
+    asset = create_asset(tenant)
+
+    [page] = get_label_pages(tenant, assetId=asset.id)
+
+    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+
+
+def test_label_prints_tag_and_name_as_text(tenant):
+    create_asset(tenant, asset_tag="LD-014", name="Llŷr <b> ladder")
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[:2] == ["LD-014", "Llŷr <b> ladder"]
+
+
+def test_long_tag_is_wrapped_in_full(tenant):
+    create_asset(tenant, asset_tag="HIRE-2026-NORTHERN-0000123456-DEPOT-B")
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[:3] == ["HIRE-2026-", "NORTHERN-", "0000123456-DEPOT-B"]
+
+
+def test_long_name_is_truncated(tenant):
+    create_asset(tenant, name="W" * 120)
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[4] == "WWWWWWWWW…"
+
+
+def test_page_holds_21_labels(tenant):
+    template = create_template(tenant)
+    for _ in range(22):
+        create_asset(tenant, template)
+
+    assert [len(page.images) for page in get_label_pages(tenant)] == [21, 1]
+
+
+def test_site_filter_excludes_other_sites(tenant):
+    create_asset(tenant)
+    asset = create_asset(tenant, site=SiteFactory(organisation=tenant.organisation))
+
+    [page] = get_label_pages(tenant, siteId=asset.site_id)
+
+    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+
+
+def test_export_without_unarchived_assets_is_refused(tenant):
+    archive_asset(actor=tenant.admin, asset=create_asset(tenant))
+
+    response = tenant.supervisor_client.get("/assets/labels.pdf")
+
+    assert (response.status_code, response.json()["code"]) == (422, "no_assets_to_label")

@@ -1,0 +1,72 @@
+from uuid import uuid4
+
+import pytest
+
+from kitproof.assets.services import archive_asset, update_asset
+from kitproof.assets.tests.factories import build_asset_body, create_asset
+from kitproof.media.services import delete_stored_files
+from kitproof.recognition.models import EMBEDDING_VERSION, ReferenceEmbedding
+from kitproof.recognition.tasks import delete_obsolete_embeddings, embed_missed_assets
+from kitproof.recognition.tests.factories import create_embedded_asset, get_listed_ids, upload_reference
+from kitproof.recognition.tests.photos import render_other_view
+
+
+@pytest.fixture
+def synchronous_tasks(monkeypatch):
+    monkeypatch.setattr("kitproof.recognition.tasks.enqueue_task", lambda task, *arguments: task(*arguments))
+
+
+@pytest.mark.usefixtures("synchronous_tasks")
+def test_saved_asset_is_embedded(tenant):
+    body = build_asset_body(tenant, photoKeys=[upload_reference(tenant, 1).id])
+
+    response = tenant.supervisor_client.post("/assets", body)
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [response.json()["id"]]
+
+
+@pytest.mark.usefixtures("synchronous_tasks")
+def test_photo_that_arrives_after_its_asset_is_embedded(tenant):
+    asset = create_asset(tenant, photo_keys=[uuid4()])
+
+    upload_reference(tenant, 1, key=asset.photo_keys[0])
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [str(asset.id)]
+
+
+def test_sweep_embeds_an_asset_whose_task_was_lost(tenant):
+    asset = create_asset(tenant, photo_keys=[upload_reference(tenant, 1).id])
+
+    embed_missed_assets()
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [str(asset.id)]
+
+
+def test_sweep_recomputes_an_outdated_embedding(tenant):
+    asset = create_embedded_asset(tenant, 1)
+    ReferenceEmbedding.unscoped.update(version=EMBEDDING_VERSION - 1, shortlist_vector=b"", features=b"")
+
+    embed_missed_assets()
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [str(asset.id)]
+
+
+def test_missing_file_does_not_block_other_photos(tenant):
+    missing_photo = upload_reference(tenant, 2)
+    delete_stored_files(missing_photo.storage_name)
+    asset = create_asset(tenant, photo_keys=[missing_photo.id, upload_reference(tenant, 1).id])
+
+    embed_missed_assets()
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [str(asset.id)]
+
+
+def test_only_obsolete_embeddings_are_deleted(tenant):
+    current, archived, edited, outdated = (create_embedded_asset(tenant, 1) for _ in range(4))
+    archive_asset(actor=tenant.admin, asset=archived)
+    update_asset(actor=tenant.admin, asset=edited, photo_keys=[uuid4()])
+    ReferenceEmbedding.unscoped.filter(asset=outdated).update(version=EMBEDDING_VERSION - 1)
+
+    delete_obsolete_embeddings()
+
+    assert list(ReferenceEmbedding.unscoped.values_list("asset_id", flat=True)) == [current.id]

@@ -1,0 +1,8 @@
+from django.urls import path
+
+from kitproof.recognition.views import RecognitionView, ReferencePhotoView
+
+urlpatterns = [
+    path("recognise", RecognitionView.as_view()),
+    path("assets/<uuid:pk>/reference-photos", ReferencePhotoView.as_view()),
+]

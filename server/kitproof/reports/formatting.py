@@ -1,0 +1,76 @@
+"""Text that both the tabular reports and the evidence PDFs print."""
+
+from datetime import datetime
+from typing import Any
+
+from kitproof.accounts.models import Site, User
+from kitproof.assets.models import UNSERVICEABLE_SCORE
+from kitproof.documents.formatting import (
+    describe_choice,
+    describe_count,
+    describe_score,
+    format_instant,
+    join_lines,
+)
+from kitproof.inspections.models import Inspection, InspectionResult
+from kitproof.loans.models import ConflictReason, Loan
+from kitproof.reports.pdf.text import AlertText
+
+ALERT_CHOICES = {"critical", "fail", "open", "out_of_service", "overdue"}
+CONFLICT_CLAUSES: dict[str, str] = {
+    ConflictReason.ASSET_ON_LOAN: "the asset had another open loan",
+    ConflictReason.ASSET_OUT_OF_SERVICE: "the asset was out of service",
+    ConflictReason.ASSET_ARCHIVED: "the asset was archived",
+    ConflictReason.BORROWER_INACTIVE: "the borrower was deactivated",
+    ConflictReason.LOAN_REQUEST_CLOSED: "the request was closed",
+}
+
+
+def describe_state(value: str) -> str:
+    """Describe a result, severity or status, highlighted if it needs attention."""
+    label = "On loan" if value == "active" else describe_choice(value)
+    return AlertText(label) if value in ALERT_CHOICES else label
+
+
+def describe_event(instant: datetime | None, site: Site, user: User | None = None) -> str:
+    """Return text such as "8 Jan 2027, 15:30 by Sam Reed", or "" if `instant` is None."""
+    if instant is None:
+        return ""
+    local_time = format_instant(instant, site.time_zone)
+    return f"{local_time} by {user.name}" if user else local_time
+
+
+def describe_final_score(score: int) -> str:
+    label = describe_score(score)
+    return AlertText(label) if score == UNSERVICEABLE_SCORE else label
+
+
+def describe_condition(condition: dict[str, Any]) -> str:
+    ai_score = condition["aiScore"]
+    suggestion = f" (AI suggested {describe_score(ai_score)})" if ai_score else ""
+    description = join_lines(describe_score(condition["score"]) + suggestion, condition["notes"])
+    return AlertText(description) if condition["score"] == UNSERVICEABLE_SCORE else description
+
+
+def describe_inspection_result(inspection: Inspection) -> str:
+    if inspection.result == InspectionResult.FAIL:
+        return AlertText("Failed, taken out of service")
+    if inspection.is_blocking:
+        return AlertText("Passed, but taken out of service")
+    if inspection.failed_item_labels:
+        return f"Passed, with {describe_count(len(inspection.failed_item_labels), 'failed item')}"
+    return "Passed"
+
+
+def describe_loan_status(loan: Loan) -> str:
+    if loan.returned_at is None:
+        return describe_state(loan.status)
+    if loan.return_signature_key is None:
+        return "Closed without a return"
+    return "Returned late" if loan.returned_at > loan.due_at else "Returned"
+
+
+def describe_loan_conflict(loan: Loan) -> str:
+    if not loan.conflict_reason:
+        return ""
+    return AlertText(f"Lent offline. When the record arrived, {CONFLICT_CLAUSES[loan.conflict_reason]}.")
