@@ -12,6 +12,7 @@ module.exports = {
               '@api': './src/api',
               '@components': './src/components',
               '@constants': './src/Constants',
+              '@domain': './src/domain',
               '@navigations': './src/navigations',
               '@providers': './src/Providers',
               '@redux': './src/redux',

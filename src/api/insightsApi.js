@@ -3,7 +3,7 @@ import {defineListEndpoint, HISTORY_TAG, serverApi} from './serverApi';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** Its argument is `{startDate, endDate, siteId?, teamId?}`. */
-const defineFiguresEndpoint = (builder, url) =>
+const defineMetricsEndpoint = (builder, url) =>
   builder.query({
     query: params => ({url, params}),
     providesTags: [HISTORY_TAG],
@@ -16,8 +16,8 @@ export const {
   useGetAssetLifecycleQuery,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
-    getPerformance: defineFiguresEndpoint(builder, '/performance'),
-    getAnalytics: defineFiguresEndpoint(builder, '/analytics'),
+    getPerformance: defineMetricsEndpoint(builder, '/performance'),
+    getAnalytics: defineMetricsEndpoint(builder, '/analytics'),
     listIdleAssets: defineListEndpoint(builder, '/analytics/idle-assets'),
     getAssetLifecycle: builder.query({
       query: id => `/assets/${id}/lifecycle`,

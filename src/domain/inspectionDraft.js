@@ -10,7 +10,7 @@ import {
   isItemFailed,
   listAnsweredItems,
   NOT_APPLICABLE,
-} from '@utils/inspectionRules';
+} from './inspectionRules';
 
 /** @typedef {import('@api/schema').components['schemas']['InspectionInputRequest']} InspectionInput */
 

@@ -3,7 +3,7 @@ import {array, object} from 'yup';
 import {buildCreateOverlay, buildPatchOverlay} from '@sync/overlays';
 import i18n from '@translations/i18n';
 import {defineRequiredChoice} from '@utils/validation';
-import {defineDueAt} from '../dueDates';
+import {defineDueAt} from './loanDueDates';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanInputRequest']} LoanInput */
 

@@ -1,7 +1,7 @@
 import i18n from '@translations/i18n';
 import {getDayOffset, isPast} from '@utils/dates';
 import {hasSubmittedBlock} from '@utils/describeAssetState';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {UNSERVICEABLE_SCORE} from './inspectionRules';
 
 /** The server enforces the same minimum. */
 export const MIN_SIGNATURE_POINT_COUNT = 10;

@@ -1,7 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 import {buildBlockOverlay, buildPatchOverlay} from '@sync/overlays';
 import i18n from '@translations/i18n';
-import {isUnserviceable} from '../loanRules';
+import {isUnserviceable} from './loanRules';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanReturnInputRequest']} LoanReturnInput */
 

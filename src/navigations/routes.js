@@ -12,7 +12,7 @@ import issuesRoutes from '@screens/MainStack/Issues/routes';
 import loansRoutes from '@screens/MainStack/Loans/routes';
 import notificationsRoutes from '@screens/MainStack/Notifications/routes';
 import organisationRoutes from '@screens/MainStack/Organisation/routes';
-import peopleRoutes from '@screens/MainStack/People/routes';
+import userRoutes from '@screens/MainStack/Users/routes';
 import privacyRoutes from '@screens/MainStack/Privacy/routes';
 import reportsRoutes from '@screens/MainStack/Reports/routes';
 import settingsRoutes from '@screens/MainStack/Settings/routes';
@@ -48,7 +48,7 @@ export const FEATURE_ROUTES = [
   ...insightsRoutes,
   ...reportsRoutes,
   ...templatesRoutes,
-  ...peopleRoutes,
+  ...userRoutes,
   ...organisationRoutes,
   ...auditRoutes,
   ...privacyRoutes,

@@ -26,7 +26,7 @@ export const createDeviceAccounts = ({
   const listSignedOutAccounts = () =>
     [...accountsByUserId.values()].filter(isSignedOut);
 
-  const releaseAccount = async account => {
+  const revokeTokensIfOutboxEmpty = async account => {
     // A record submitted just before sign-out may not have committed yet.
     await account.syncEngine.database.waitForWrites();
     const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
@@ -55,10 +55,12 @@ export const createDeviceAccounts = ({
   const releaseSignedOutAccounts = coalesceCalls(async () => {
     // An escalation that began before the sign-out may still add to that user's outbox.
     await escalateUnsendableFailures();
-    await Promise.allSettled(listSignedOutAccounts().map(releaseAccount));
+    await Promise.allSettled(
+      listSignedOutAccounts().map(revokeTokensIfOutboxEmpty),
+    );
   });
 
-  const shareFailures = (account, options) =>
+  const copyBlockOverlays = (account, options) =>
     copyForeignBlocks(
       account.syncEngine.database,
       [...accountsByUserId.values()]
@@ -93,7 +95,7 @@ export const createDeviceAccounts = ({
         // If the copy fails, the earlier blocks stay applied, which is the safe state.
         Promise.allSettled([
           releaseSignedOutAccounts(),
-          activeAccount && shareFailures(activeAccount),
+          activeAccount && copyBlockOverlays(activeAccount),
         ]);
       }
     });
@@ -153,7 +155,7 @@ export const createDeviceAccounts = ({
 
     async openActiveAccount() {
       const account = await getAccount(getActiveUserId());
-      await shareFailures(account);
+      await copyBlockOverlays(account);
       return account;
     },
 
@@ -161,7 +163,7 @@ export const createDeviceAccounts = ({
     async saveSignIn(tokens) {
       const account = await getAccount(tokens.user.id);
       // The connection that allows this sign-in may have just sent a failure, and drop before the pull.
-      await shareFailures(account, {includesSent: true});
+      await copyBlockOverlays(account, {includesSent: true});
       const previousTokens = account.credentials.getValue();
       await storeActiveAccount(account, tokens);
       if (previousTokens) {

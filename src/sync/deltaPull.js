@@ -1,7 +1,7 @@
 import {buildMetadataStatement, getMetadata} from './metadata';
 import {
   buildReplay,
-  buildSettlement,
+  buildOverlayRemoval,
   getAcknowledgedSourceIds,
 } from './outboxStore';
 import {buildWorkingSetStatements} from './workingSet';
@@ -39,7 +39,9 @@ const buildPageStatements = async (
   const replay = isServerRestored(page, state)
     ? await buildReplay(database)
     : NO_UPDATE;
-  const settlement = isLastPage ? buildSettlement(acknowledgedIds) : NO_UPDATE;
+  const settlement = isLastPage
+    ? buildOverlayRemoval(acknowledgedIds)
+    : NO_UPDATE;
   const obsoleteChanges =
     isFullPull && isLastPage
       ? await getObsoleteChanges(database, isFirstPage)

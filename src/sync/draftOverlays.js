@@ -1,5 +1,5 @@
 /** A draft that finds its asset unsafe blocks that asset for its author while it is stored. */
-import {isDraftBlocking} from '@utils/inspectionRules';
+import {isDraftBlocking} from '@domain/inspectionRules';
 import {buildPatchOverlay} from './overlays';
 
 const findsAssetUnsafe = (key, draft) =>

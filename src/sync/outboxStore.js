@@ -183,7 +183,7 @@ export const getAcknowledgedSourceIds = async database => {
 };
 
 /** Removes the overlays of `sourceIds`, which pulled records have superseded. */
-export const buildSettlement = sourceIds => ({
+export const buildOverlayRemoval = sourceIds => ({
   statements: sourceIds.flatMap(id => [
     ['UPDATE outbox SET is_applied = 0 WHERE id = ?', [id]],
     ['DELETE FROM foreign_blocks WHERE id = ?', [id]],

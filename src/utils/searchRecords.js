@@ -1,4 +1,4 @@
-import {filterOptions} from '@utils/searchText';
+import {filterOptions} from './searchText';
 
 /** Returns the records that contain every word of `search` in one of `fieldNames`. */
 export const searchRecords = (records, search, fieldNames) =>

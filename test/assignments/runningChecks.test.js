@@ -1,4 +1,4 @@
-import {getCheckSetup} from '@screens/MainStack/Inspections/checkSetup';
+import {getInspectionSetup} from '@screens/MainStack/Inspections/inspectionSetup';
 import {addScheduleOverlays} from '@screens/MainStack/Inspections/scheduleOverlays';
 import {insertEntries} from '@sync/outboxStore';
 import {listAssignments} from '@sync/queries/assignments';
@@ -42,7 +42,7 @@ test.each([
     {id: 'tools-1', templateId: 'tools', version: 1},
   ]);
 
-  const {checklist} = await getCheckSetup(database, {
+  const {checklist} = await getInspectionSetup(database, {
     assetId: ASSET.id,
     user: USER,
   });

@@ -18,7 +18,7 @@ const {
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
 
-const fillNewPerson = async (page, admin) => {
+const fillUserForm = async (page, admin) => {
   const email = generateEmail();
   await signInUser(page, admin);
   await openTile(page, 'People');
@@ -33,7 +33,7 @@ test('an invited user goes from the email to Home', async ({
   otherPage,
   admin,
 }) => {
-  const email = await fillNewPerson(page, admin);
+  const email = await fillUserForm(page, admin);
   await pressButton(page, 'Add person');
 
   await otherPage.goto(await waitForEmailedLink(email));
@@ -55,7 +55,7 @@ test('a temporary password is replaced before Home opens', async ({
   otherPage,
   admin,
 }) => {
-  const email = await fillNewPerson(page, admin);
+  const email = await fillUserForm(page, admin);
   await page.getByRole('radio', {name: 'Give them a password'}).click();
   const password = await page.getByLabel('Temporary password').inputValue();
   await pressButton(page, 'Add person');

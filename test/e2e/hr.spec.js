@@ -1,14 +1,14 @@
 const {API_URL} = require('./support/api');
 const {fillField, getText, pressButton, signInUser} = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {openRotaMenuItem} = require('./support/imports');
+const {openShiftMenuItem} = require('./support/imports');
 
 // The server refuses this address before it opens a connection.
 const LOOPBACK_URL = API_URL.replace('http:', 'https:');
 
 const submitConnectionForm = async (page, admin) => {
   await signInUser(page, admin);
-  await openRotaMenuItem(page, 'HR sync');
+  await openShiftMenuItem(page, 'HR sync');
   await pressButton(page, 'Connect HR system');
   await fillField(page, 'Web address', LOOPBACK_URL);
   await fillField(page, 'API key', 'test-key');

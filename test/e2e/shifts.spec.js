@@ -10,7 +10,7 @@ const {
   signInUser,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {chooseCsvFile, openRotaMenuItem} = require('./support/imports');
+const {chooseCsvFile, openShiftMenuItem} = require('./support/imports');
 
 const getInstant = hourOffset =>
   moment().add(hourOffset, 'hours').toISOString();
@@ -33,7 +33,7 @@ test('an imported rota shows Staff only their own shift', async ({
   supervisor,
 }) => {
   await signInUser(page, admin);
-  await openRotaMenuItem(page, 'Import rota');
+  await openShiftMenuItem(page, 'Import rota');
   await chooseCsvFile(page, [
     'Email;Site;Start;End',
     ...[staff, supervisor].map(

@@ -1,6 +1,6 @@
 import {
   findLookAlikes,
-  findUnsafeAsset,
+  findBlockedAsset,
   selectListedMatches,
 } from '@screens/MainStack/Identify/candidates';
 
@@ -34,12 +34,12 @@ test('an out-of-service candidate is reported at any confidence', () => {
   const selected = buildCandidate('a', 0.92);
   const other = buildCandidate('b', 0.62, 'out_of_service');
 
-  expect(findUnsafeAsset([selected, other], selected).id).toBe('b');
+  expect(findBlockedAsset([selected, other], selected).id).toBe('b');
 });
 
 test('of two out-of-service candidates, the selected one is reported', () => {
   const other = buildCandidate('a', 0.92, 'out_of_service');
   const selected = buildCandidate('b', 0.62, 'out_of_service');
 
-  expect(findUnsafeAsset([other, selected], selected).id).toBe('b');
+  expect(findBlockedAsset([other, selected], selected).id).toBe('b');
 });

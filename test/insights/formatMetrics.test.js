@@ -1,7 +1,7 @@
 import {
   formatDuration,
   formatRate,
-} from '@screens/MainStack/Insights/formatFigures';
+} from '@screens/MainStack/Insights/formatMetrics';
 
 test.each([
   [null, 'No data'],

@@ -1,10 +1,7 @@
-import {
-  createInspectionDraft,
-  parseTextAnswer,
-} from '@screens/MainStack/Inspections/inspectionDraft';
+import {createInspectionDraft, parseTextAnswer} from '@domain/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {saveDraft} from '@sync/drafts';
-import {isDraftBlocking} from '@utils/inspectionRules';
+import {isDraftBlocking} from '@domain/inspectionRules';
 import {ASSET, createDatabase} from '../assignments/support';
 
 test.each([

@@ -1,6 +1,6 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {AccountContext} from '@providers/AccountContext';
-import {useCheckSetup} from '@screens/MainStack/Inspections/useCheckSetup';
+import {useInspectionSetup} from '@screens/MainStack/Inspections/useInspectionSetup';
 import {
   ASSET,
   createDatabase,
@@ -16,11 +16,14 @@ const openCheck = async () => {
     {id: 'saws', version: 1},
   ]);
   const context = {user: USER, account: {syncEngine: {database}}};
-  const {result} = await renderHook(() => useCheckSetup({assetId: ASSET.id}), {
-    wrapper: ({children}) => (
-      <AccountContext value={context}>{children}</AccountContext>
-    ),
-  });
+  const {result} = await renderHook(
+    () => useInspectionSetup({assetId: ASSET.id}),
+    {
+      wrapper: ({children}) => (
+        <AccountContext value={context}>{children}</AccountContext>
+      ),
+    },
+  );
   const waitForAssetName = name =>
     waitFor(() => expect(result.current.asset.name).toBe(name), {
       timeout: 30000,

@@ -1,7 +1,4 @@
-import {
-  applyPrefill,
-  buildIssueEntry,
-} from '@screens/MainStack/Issues/issueDraft';
+import {applyPrefill, buildIssueEntry} from '@domain/issueDraft';
 import {isBlockOverlay} from '@sync/overlays';
 
 const DRAFT = {

@@ -1,4 +1,4 @@
-import {getPresetDueAt} from '@screens/MainStack/Loans/dueDates';
+import {getPresetDueAt} from '@domain/loanDueDates';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,5 +1,5 @@
-import {buildLendEntries} from '@screens/MainStack/Loans/Lend/lendDraft';
-import {buildReturnEntry} from '@screens/MainStack/Loans/Return/returnDraft';
+import {buildLendEntries} from '@domain/lendDraft';
+import {buildReturnEntry} from '@domain/returnDraft';
 import {applyOverlays} from '@sync/overlays';
 
 const DUE_AT = '2027-01-11T15:30:00.000Z';

@@ -26,7 +26,7 @@ test('the link that launched the app opens its screen', async () => {
 test('the access denied state is announced', async () => {
   await launchPhoneApp({role: 'staff'});
 
-  await openRoute({name: ROUTES.PEOPLE});
+  await openRoute({name: ROUTES.USER_DIRECTORY});
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringMatching(/^Access denied\. /),
@@ -45,7 +45,7 @@ test('screens fade when the device reduces motion', async () => {
 
 test('going back closes a detail that covers its list after rotation', async () => {
   await launchPhoneApp({role: 'admin', width: 844});
-  await openRoute({name: ROUTES.PEOPLE});
+  await openRoute({name: ROUTES.USER_DIRECTORY});
   await pressControl(screen.getByRole('button', {name: /Admin/}));
   act(() =>
     Dimensions.set({window: {...Dimensions.get('window'), width: 390}}),

@@ -7,7 +7,7 @@ import {SAMPLE_ID} from '../fakes/sampleApi';
 const DEFAULT_PARAMS = {id: SAMPLE_ID, assetId: SAMPLE_ID};
 const PERIOD = {startDate: '2030-06-01', endDate: '2030-06-14'};
 const PARAMS_BY_ROUTE = {
-  FigureRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
+  MetricRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
   ImportFile: {kind: 'assets'},
   PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
   ShiftForm: {shift: {day: '2030-06-14'}},

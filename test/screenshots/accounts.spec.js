@@ -17,7 +17,7 @@ const captureRow = async (page, rowName, screenName) => {
 };
 
 /** On a phone the detail covers the list; on a tablet it does not. */
-const openPerson = async (page, name) => {
+const openUser = async (page, name) => {
   if (await page.getByLabel('Name or email').isHidden()) {
     await pressButton(page, 'Back');
   }
@@ -50,9 +50,9 @@ test('people', async ({page}) => {
   await pressButton(page, 'Discard changes');
   await pressRow(page, 'Amara Bello');
   await captureScreen(page, 'accounts-person-invited');
-  await openPerson(page, 'Colin Firbank');
+  await openUser(page, 'Colin Firbank');
   await captureScreen(page, 'accounts-person-deactivated');
-  await openPerson(page, 'Sam Reed');
+  await openUser(page, 'Sam Reed');
   await captureRow(
     page,
     'Set a temporary password',

@@ -4,7 +4,7 @@ const {
   pressButton,
   signInUser,
 } = require('../e2e/support/app');
-const {chooseCsvFile, openRotaMenuItem} = require('../e2e/support/imports');
+const {chooseCsvFile, openShiftMenuItem} = require('../e2e/support/imports');
 const {captureScreen, test} = require('./support');
 
 const REGISTER = [
@@ -49,7 +49,7 @@ test('large import', async ({page, admin}) => {
 
 test('rota with problems', async ({page, admin}) => {
   await signInUser(page, admin);
-  await openRotaMenuItem(page, 'Import rota');
+  await openShiftMenuItem(page, 'Import rota');
   await chooseCsvFile(
     page,
     [

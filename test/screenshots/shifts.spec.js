@@ -7,7 +7,7 @@ const {
   pressRow,
   signInUser,
 } = require('../e2e/support/app');
-const {openRotaMenuItem} = require('../e2e/support/imports');
+const {openShiftMenuItem} = require('../e2e/support/imports');
 const {captureScreen, signInDemoUser, test} = require('./support');
 
 test('rota', async ({page}) => {
@@ -63,7 +63,7 @@ test('HR sync', async ({page, admin}) => {
     );
     await page.reload();
     await page.getByRole('tab', {name: 'Home'}).waitFor();
-    await openRotaMenuItem(page, 'HR sync');
+    await openShiftMenuItem(page, 'HR sync');
     await getText(page, 'Sync every hour').waitFor();
   };
 

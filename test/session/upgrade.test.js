@@ -1,6 +1,6 @@
 /** The values below are as version 1.0.0 stored them. They never change. */
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import {buildInspectionEntry} from '@screens/MainStack/Inspections/inspectionDraft';
+import {buildInspectionEntry} from '@domain/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {getRecord} from '@sync/queries/records';
 import {migrateSchema, MIGRATIONS} from '@sync/schema';

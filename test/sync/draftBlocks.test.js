@@ -1,4 +1,4 @@
-import {needsBlockingIssue} from '@screens/MainStack/Loans/loanRules';
+import {needsBlockingIssue} from '@domain/loanRules';
 import {applyMissingDraftBlocks, deleteDraft, saveDraft} from '@sync/drafts';
 import {getRecord} from '@sync/queries/records';
 import {

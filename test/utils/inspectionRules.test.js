@@ -3,7 +3,7 @@ import {
   computeResult,
   isItemFailed,
   isLocationVerified,
-} from '@utils/inspectionRules';
+} from '@domain/inspectionRules';
 import ruleCases from '../rule-cases.json';
 
 test.each(ruleCases.geofence)(

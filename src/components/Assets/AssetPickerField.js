@@ -11,7 +11,7 @@ import FieldFrame from '@components/Forms/FieldFrame';
 import OptionRow from '@components/Forms/OptionRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import SearchField from '@components/TextInput/SearchField';
-import {usePickByCamera} from '@screens/MainStack/Identify/pickRequests';
+import {usePickByCamera} from './pickRequests';
 import {listAssets} from '@sync/queries/assets';
 import {useLocalList} from '@utils/Hooks/useLists';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
-import ImportLink from '@screens/MainStack/Imports/ImportLink';
+import ImportLink from '@components/Buttons/ImportLink';
 
 const NoAssets = () => {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import DoNotUseBanner from './DoNotUseBanner';
 import {ROUTES} from '@constants/routeNames';
-import {getIssueDraftKey} from '@screens/MainStack/Issues/issueDraft';
+import {getIssueDraftKey} from '@domain/issueDraft';
 
 /** Returns `{name, params}` of the route that resumes the draft with `draftKey`. */
 const getDraftRoute = draftKey => {
@@ -16,7 +16,7 @@ const getDraftRoute = draftKey => {
 };
 
 /** Says that a draft check or issue finds `asset` unsafe, and opens that draft. */
-const UnsubmittedFaultBanner = ({asset}) => {
+const BlockingDraftBanner = ({asset}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   if (!asset.blockingDraftKey) {
@@ -35,4 +35,4 @@ const UnsubmittedFaultBanner = ({asset}) => {
   );
 };
 
-export default UnsubmittedFaultBanner;
+export default BlockingDraftBanner;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import LinkButton from '@components/Buttons/LinkButton';
+import LinkButton from './LinkButton';
 import {ROUTES} from '@constants/routeNames';
 
 /** @param {'assets' | 'shifts'} props.kind */

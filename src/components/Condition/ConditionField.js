@@ -4,7 +4,7 @@ import Banner from '@components/Banners/Banner';
 import RadioListField from '@components/Forms/RadioListField';
 import Avatar from '@components/Icons/Avatar';
 import PhotoField from '@components/Media/PhotoField';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {UNSERVICEABLE_SCORE} from '@domain/inspectionRules';
 import AssessmentPanel from './AssessmentPanel';
 import {
   buildSuggestionChanges,

@@ -1,5 +1,5 @@
 import i18n from '@translations/i18n';
-import {UNSERVICEABLE_SCORE} from '@utils/inspectionRules';
+import {UNSERVICEABLE_SCORE} from '@domain/inspectionRules';
 
 export const CONDITION_SCORES = [5, 4, 3, 2, 1];
 

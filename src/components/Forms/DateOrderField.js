@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import ChoiceButtons from '@components/Forms/ChoiceButtons';
+import ChoiceButtons from './ChoiceButtons';
 
 const FORMATS_BY_ORDER = {day_first: 'D/M', month_first: 'M/D'};
 

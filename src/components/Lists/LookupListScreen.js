@@ -2,8 +2,8 @@ import {useState} from 'react';
 import IconButton from '@components/Buttons/IconButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import FilterBar from '@components/Lists/FilterBar';
-import PagedList from '@components/Lists/PagedList';
+import FilterBar from './FilterBar';
+import PagedList from './PagedList';
 import NoResults from '@components/States/NoResults';
 import {useSyncEngine} from '@providers/AccountContext';
 

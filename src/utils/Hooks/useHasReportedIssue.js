@@ -1,5 +1,5 @@
 import {listSubmittedRecords} from '@sync/queries/outbox';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useLocalQuery} from './useLocalQuery';
 
 /** True if this user has reported an issue with `assetId` on this device at or after the ISO instant `startAt`. */
 export const useHasReportedIssue = (assetId, startAt) => {

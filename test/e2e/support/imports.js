@@ -10,10 +10,10 @@ const chooseCsvFile = (
     mimeType: 'text/csv',
   });
 
-const openRotaMenuItem = async (page, name) => {
+const openShiftMenuItem = async (page, name) => {
   await openLink(page, 'kitproof://shifts');
   await pressButton(page, 'More actions');
   await page.getByRole('button', {name}).click();
 };
 
-module.exports = {chooseCsvFile, openRotaMenuItem};
+module.exports = {chooseCsvFile, openShiftMenuItem};

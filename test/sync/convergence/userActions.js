@@ -1,13 +1,10 @@
 import {
   buildInspectionEntry,
   createInspectionDraft,
-} from '@screens/MainStack/Inspections/inspectionDraft';
-import {
-  buildIssueEntry,
-  createIssueDraft,
-} from '@screens/MainStack/Issues/issueDraft';
-import {buildLendEntries} from '@screens/MainStack/Loans/Lend/lendDraft';
-import {buildReturnEntry} from '@screens/MainStack/Loans/Return/returnDraft';
+} from '@domain/inspectionDraft';
+import {buildIssueEntry, createIssueDraft} from '@domain/issueDraft';
+import {buildLendEntries} from '@domain/lendDraft';
+import {buildReturnEntry} from '@domain/returnDraft';
 import {listOpenLoans} from '@sync/queries/loans';
 import {listRecordsByIds} from '@sync/queries/records';
 

@@ -8,7 +8,7 @@ import {useCurrentUser} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {useReviewList} from '@screens/MainStack/Inspections/useReviewList';
-import {getRequestState} from '@screens/MainStack/Loans/loanRules';
+import {getRequestState} from '@domain/loanRules';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import {countOpenLoans, listOpenLoanRequests} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -51,13 +51,13 @@ const AttentionCard = ({unassignedCount}) => {
       name: 'unassigned',
       icon: 'account-question-outline',
       count: unassignedCount,
-      onPress: () => openRoute(ROUTES.CHECKS, {scope: 'unassigned'}),
+      onPress: () => openRoute(ROUTES.ASSIGNMENTS, {scope: 'unassigned'}),
     },
     {
       name: 'own',
       icon: 'clipboard-account-outline',
       count: ownCounts && ownCounts.overdue + ownCounts.today,
-      onPress: () => openRoute(ROUTES.CHECKS, {scope: 'mine'}),
+      onPress: () => openRoute(ROUTES.ASSIGNMENTS, {scope: 'mine'}),
     },
   ].filter(({count}) => count > 0);
 

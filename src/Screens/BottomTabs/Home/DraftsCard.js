@@ -5,10 +5,10 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
-import {getDraftProgress} from '@screens/MainStack/Inspections/inspectionDraft';
+import {getDraftProgress} from '@domain/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {isDraftBlocking} from '@utils/inspectionRules';
+import {isDraftBlocking} from '@domain/inspectionRules';
 import {joinDetails} from '@utils/text';
 
 const DraftRow = ({draft}) => {

@@ -7,20 +7,20 @@ import AssignmentRow from '@screens/MainStack/Assignments/AssignmentRow';
 import {listAssignments} from '@sync/queries/assignments';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import NoChecks from './NoChecks';
+import NoAssignments from './NoAssignments';
 
 const PHONE_ROW_COUNT = 3;
 const TABLET_ROW_COUNT = 6;
 
 /** The most urgent open checks: the user's own if `filters` has an `assignee`, otherwise everyone's. */
-const DueChecksCard = ({filters}) => {
+const DueAssignmentsCard = ({filters}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const rowCount = useIsTablet() ? TABLET_ROW_COUNT : PHONE_ROW_COUNT;
   const assignments = useLocalQuery(listAssignments, filters, rowCount);
   const isOwnList = Boolean(filters.assignee);
   if (isOwnList && assignments?.length === 0) {
-    return <NoChecks />;
+    return <NoAssignments />;
   }
 
   return (
@@ -28,7 +28,7 @@ const DueChecksCard = ({filters}) => {
       title={t(isOwnList ? 'home.yourChecks' : 'home.checksDue')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => openRoute(ROUTES.CHECKS, {}),
+        onPress: () => openRoute(ROUTES.ASSIGNMENTS, {}),
       }}>
       {assignments?.map(assignment => (
         <AssignmentRow
@@ -45,4 +45,4 @@ const DueChecksCard = ({filters}) => {
   );
 };
 
-export default DueChecksCard;
+export default DueAssignmentsCard;

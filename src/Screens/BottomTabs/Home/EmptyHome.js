@@ -1,7 +1,7 @@
 import {useHasRole} from '@providers/AccountContext';
-import NoAssets from '@screens/MainStack/Assets/NoAssets';
+import NoAssets from '@components/Assets/NoAssets';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
-import NoChecks from './NoChecks';
+import NoAssignments from './NoAssignments';
 import SetupCard from './SetupCard';
 
 /** Home while the organisation has no assets. */
@@ -11,7 +11,7 @@ const EmptyHome = () => {
   return (
     <>
       <TodayShiftCard />
-      {isSupervisor ? <NoAssets /> : <NoChecks />}
+      {isSupervisor ? <NoAssets /> : <NoAssignments />}
       {isAdmin && <SetupCard hasAssets={false} hasAssignedCheck={false} />}
     </>
   );

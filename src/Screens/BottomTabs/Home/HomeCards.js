@@ -12,7 +12,7 @@ import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
 import DraftsCard from './DraftsCard';
-import DueChecksCard from './DueChecksCard';
+import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
 import SetupCard from './SetupCard';
 
@@ -46,7 +46,7 @@ const HomeCards = () => {
             {isSupervisor && (
               <AttentionCard unassignedCount={counts.unassigned} />
             )}
-            <DueChecksCard filters={filters} />
+            <DueAssignmentsCard filters={filters} />
           </>
         }
         end={

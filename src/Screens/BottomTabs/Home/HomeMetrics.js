@@ -17,7 +17,7 @@ const HomeMetrics = ({checkCounts}) => {
   const buildPeriodProps = period => ({
     value: checkCounts[period],
     label: t(`home.metrics.${period}`),
-    onPress: () => openRoute(ROUTES.CHECKS, {tab: period}),
+    onPress: () => openRoute(ROUTES.ASSIGNMENTS, {tab: period}),
   });
 
   return (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@components/States/EmptyState';
 
-const NoChecks = () => {
+const NoAssignments = () => {
   const {t} = useTranslation();
   return (
     <EmptyState
@@ -12,4 +12,4 @@ const NoChecks = () => {
   );
 };
 
-export default NoChecks;
+export default NoAssignments;

@@ -30,7 +30,7 @@ const SetupCard = ({hasAssets, hasAssignedCheck}) => {
     {name: 'assets', routeName: ROUTES.ASSETS, isDone: hasAssets},
     {
       name: 'team',
-      routeName: ROUTES.PEOPLE,
+      routeName: ROUTES.USER_DIRECTORY,
       isDone: useLookup('user').list.length > 1,
     },
     {

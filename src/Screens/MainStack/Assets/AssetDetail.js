@@ -6,7 +6,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {useHasRole} from '@providers/AccountContext';
 import AssetAuditTab from '@screens/MainStack/Audit/AssetAuditTab';
-import AssetChecksTab from '@screens/MainStack/Inspections/AssetChecksTab';
+import AssetInspectionsTab from '@screens/MainStack/Inspections/AssetInspectionsTab';
 import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
 import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
 import {listOpenIssues} from '@sync/queries/issues';
@@ -21,7 +21,7 @@ import AssetOverview from './AssetOverview';
 const MAX_OPEN_ISSUE_COUNT = 99;
 const TAB_COMPONENTS = {
   overview: AssetOverview,
-  checks: AssetChecksTab,
+  checks: AssetInspectionsTab,
   loans: AssetLoansTab,
   issues: AssetIssuesTab,
   audit: AssetAuditTab,

@@ -26,7 +26,7 @@ import CategoryField from './CategoryField';
 import IntervalField, {
   DEFAULT_INTERVAL_DAYS,
   INTERVAL_SCHEMA,
-} from './IntervalField';
+} from '@components/Forms/IntervalField';
 
 const MAX_TAG_LENGTH = 40;
 

@@ -10,7 +10,7 @@ import {hasAssets} from '@sync/queries/assets';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import AssetListMenu from './AssetListMenu';
-import AssetSearchList from './AssetSearchList';
+import AssetSearchList from '@components/Assets/AssetSearchList';
 
 const AssetList = ({selectedId, onSelect}) => {
   const {t} = useTranslation();

@@ -6,13 +6,13 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole, useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
-import RecentChecksCard from '@screens/MainStack/Inspections/RecentChecksCard';
+import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import AssetBanner from './AssetBanner';
 import AssetDetailsCard from './AssetDetailsCard';
 import AssetSummaryCard from './AssetSummaryCard';
-import UnsubmittedFaultBanner from './UnsubmittedFaultBanner';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 
 const AssetOverview = ({asset, openIssues, onSelectTab}) => {
   const {t} = useTranslation();
@@ -27,7 +27,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
 
   return (
     <ScrollContent isWide onRefresh={synchroniseNow}>
-      <UnsubmittedFaultBanner asset={asset} />
+      <BlockingDraftBanner asset={asset} />
       <AssetBanner
         asset={asset}
         openIssues={openIssues}
@@ -48,7 +48,10 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
           onSeeAll={() => onSelectTab('issues')}
         />
       )}
-      <RecentChecksCard asset={asset} onSeeAll={() => onSelectTab('checks')} />
+      <RecentInspectionsCard
+        asset={asset}
+        onSeeAll={() => onSelectTab('checks')}
+      />
       <AssetDetailsCard asset={asset} />
       {isSupervisor && <EvidencePackCard asset={asset} />}
     </ScrollContent>

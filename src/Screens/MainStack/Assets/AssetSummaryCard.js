@@ -6,7 +6,7 @@ import AppText from '@components/Text/AppText';
 import {useFontScale} from '@components/Text/useFontScale';
 import {formatDateTime} from '@utils/dates';
 import {isInService} from '@utils/describeAssetState';
-import ReferencePhoto from './ReferencePhoto';
+import ReferencePhoto from '@components/Assets/ReferencePhoto';
 
 const MIN_CELL_WIDTH = 124;
 // The photo sits beside the grid only where this leaves room for three columns.

@@ -3,7 +3,7 @@ import StatusBadge from '@components/Badges/StatusBadge';
 import {useTheme} from '@providers/ThemeProvider';
 import {formatTime, getDayOffset, getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
-import {getAssignmentState} from './assignmentState';
+import {getAssignmentState} from '@domain/assignmentState';
 
 const STATE_STYLES = {
   overdue: {fill: 'overdue', icon: 'clock-alert-outline'},

@@ -9,11 +9,11 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
-import StartCheckButton from '@screens/MainStack/Inspections/StartCheckButton';
-import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
+import StartInspectionButton from '@screens/MainStack/Inspections/StartInspectionButton';
+import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import AssignmentActionsCard from './AssignmentActionsCard';
-import {isAssignmentOpen} from './assignmentState';
+import {isAssignmentOpen} from '@domain/assignmentState';
 import AssignmentSummaryCard from './AssignmentSummaryCard';
 
 const AssignmentDetail = ({id}) => {
@@ -39,7 +39,7 @@ const AssignmentDetail = ({id}) => {
 
   const isOpen = isAssignmentOpen(assignment);
   const startButton = (
-    <StartCheckButton
+    <StartInspectionButton
       assetId={assignment.assetId}
       templateId={assignment.templateId}
       assignmentId={id}

@@ -10,7 +10,7 @@ import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {useLookup} from '@providers/LookupProvider';
-import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import AssetPickerField from '@components/Assets/AssetPickerField';
 import {getLocalMoment} from '@utils/dates';
 import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';

@@ -3,18 +3,18 @@ import SplitView from '@components/Layout/SplitView';
 import {ROUTES} from '@constants/routeNames';
 import InspectionDetail from '@screens/MainStack/Inspections/InspectionDetail';
 import AssignmentDetail from './AssignmentDetail';
-import ChecksPane from './ChecksPane';
+import AssignmentsPane from './AssignmentsPane';
 
 /**
  * Takes the optional parameters `tab` (`overdue`, `today`, `upcoming` or `done`) and, for a
  * Supervisor, `scope` (`mine`, `everyone` or `unassigned`).
  */
-const Checks = ({route}) => {
+const Assignments = ({route}) => {
   const {t} = useTranslation();
   const isDoneTab = route.params?.tab === 'done';
   return (
     <SplitView
-      ListPane={ChecksPane}
+      ListPane={AssignmentsPane}
       DetailPane={isDoneTab ? InspectionDetail : AssignmentDetail}
       detailRoute={
         isDoneTab ? ROUTES.INSPECTION_DETAIL : ROUTES.ASSIGNMENT_DETAIL
@@ -28,4 +28,4 @@ const Checks = ({route}) => {
   );
 };
 
-export default Checks;
+export default Assignments;

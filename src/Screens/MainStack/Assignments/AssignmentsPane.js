@@ -11,8 +11,8 @@ import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
-import DoneCheckList from './DoneCheckList';
-import OpenCheckList from './OpenCheckList';
+import InspectionList from './InspectionList';
+import OpenAssignmentList from './OpenAssignmentList';
 import ScopeChips from './ScopeChips';
 import {useAssignmentCounts} from './useAssignments';
 
@@ -39,7 +39,7 @@ const SupervisorActions = () => {
   );
 };
 
-const ChecksPane = ({selectedId, onSelect}) => {
+const AssignmentsPane = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
   const {setParams} = useNavigation();
   const {params = {}} = useRoute();
@@ -65,7 +65,7 @@ const ChecksPane = ({selectedId, onSelect}) => {
       header={
         <ScreenHeader
           leading="none"
-          title={t('routes.Checks')}
+          title={t('routes.Assignments')}
           actions={isSupervisor && <SupervisorActions />}>
           <UnderlineTabs
             value={tab}
@@ -81,7 +81,7 @@ const ChecksPane = ({selectedId, onSelect}) => {
         </ScreenHeader>
       }>
       {tab === 'done' ? (
-        <DoneCheckList
+        <InspectionList
           userId={scope === 'mine' ? user.id : undefined}
           scopeChips={
             isSupervisor && (
@@ -96,7 +96,7 @@ const ChecksPane = ({selectedId, onSelect}) => {
           onSelect={onSelect}
         />
       ) : (
-        <OpenCheckList
+        <OpenAssignmentList
           period={tab}
           count={counts?.[tab]}
           scopeFilters={scopeFilters}
@@ -119,4 +119,4 @@ const ChecksPane = ({selectedId, onSelect}) => {
   );
 };
 
-export default ChecksPane;
+export default AssignmentsPane;

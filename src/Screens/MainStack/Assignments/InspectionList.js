@@ -9,7 +9,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {mergeRecords} from '@utils/mergeRecords';
 
 /** The checks submitted by `userId`, or by everyone. Offline it lists those made on this device. */
-const DoneCheckList = ({userId, scopeChips, selectedId, onSelect}) => {
+const InspectionList = ({userId, scopeChips, selectedId, onSelect}) => {
   const {t} = useTranslation();
   const serverList = useServerList(useListInspectionsInfiniteQuery({userId}));
   const items = mergeRecords(
@@ -40,4 +40,4 @@ const DoneCheckList = ({userId, scopeChips, selectedId, onSelect}) => {
   );
 };
 
-export default DoneCheckList;
+export default InspectionList;

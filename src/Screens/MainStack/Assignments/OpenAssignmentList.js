@@ -12,7 +12,7 @@ import AssignmentListItem from './AssignmentListItem';
 import {useAssignmentList} from './useAssignments';
 
 /** `filters` are those of the search field and the filter sheet; `scopeFilters` say whose checks to list. */
-const OpenCheckList = ({
+const OpenAssignmentList = ({
   period,
   count,
   scopeFilters,
@@ -80,6 +80,6 @@ const OpenCheckList = ({
   );
 };
 
-export default OpenCheckList;
+export default OpenAssignmentList;
 
 const styles = StyleSheet.create({header: {gap: GAP}});

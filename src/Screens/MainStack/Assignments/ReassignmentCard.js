@@ -13,7 +13,7 @@ import {useAssignmentCounts} from './useAssignments';
 const MAX_ROW_COUNT = 3;
 
 /** The open checks that are assigned to `userId` in person, with an action that hands them all over. */
-const ReassignChecksCard = ({userId}) => {
+const ReassignmentCard = ({userId}) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
   const sheet = useSheet();
@@ -61,4 +61,4 @@ const ReassignChecksCard = ({userId}) => {
   );
 };
 
-export default ReassignChecksCard;
+export default ReassignmentCard;

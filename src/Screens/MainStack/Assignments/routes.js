@@ -1,7 +1,7 @@
 import {ROUTES} from '@constants/routeNames';
 import AssignmentDetail from './AssignmentDetail';
 import AssignmentForm from './AssignmentForm';
-import Checks from './Checks';
+import Assignments from './Assignments';
 
 const AssignmentDetailRoute = ({route}) => (
   <AssignmentDetail id={route.params.id} />
@@ -9,8 +9,8 @@ const AssignmentDetailRoute = ({route}) => (
 
 export default [
   {
-    name: ROUTES.CHECKS,
-    component: Checks,
+    name: ROUTES.ASSIGNMENTS,
+    component: Assignments,
     tab: {icon: 'clipboard-check-outline'},
     linkPath: 'checks',
   },

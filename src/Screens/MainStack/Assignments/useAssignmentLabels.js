@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDaysAgo, formatTime, getDayOffset} from '@utils/dates';
-import {getAssignmentState} from './assignmentState';
+import {getAssignmentState} from '@domain/assignmentState';
 
 /** Resolves the ids in `assignment` to the text that screens show. */
 export const useAssignmentLabels = assignment => {

@@ -3,7 +3,7 @@ import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 
 /** Warns that `unsafeAsset` is out of service. It is `selectedAsset` or one of its look-alikes. */
-const UnsafeCandidateBanner = ({unsafeAsset, selectedAsset}) => {
+const BlockedCandidateBanner = ({unsafeAsset, selectedAsset}) => {
   const {t} = useTranslation();
   const {assetTag, name, isBlockUnsubmitted} = selectedAsset;
   return unsafeAsset.id === selectedAsset.id ? (
@@ -24,4 +24,4 @@ const UnsafeCandidateBanner = ({unsafeAsset, selectedAsset}) => {
   );
 };
 
-export default UnsafeCandidateBanner;
+export default BlockedCandidateBanner;

@@ -8,13 +8,13 @@ import {GAP} from '@constants/sizing';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import CandidateOption from './CandidateOption';
-import {findUnsafeAsset, listCandidates} from './candidates';
+import {findBlockedAsset, listCandidates} from './candidates';
 import ComparisonCard from './ComparisonCard';
 import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
 import MatchBanner from './MatchBanner';
 import MatchingStep from './MatchingStep';
-import UnsafeCandidateBanner from './UnsafeCandidateBanner';
+import BlockedCandidateBanner from './BlockedCandidateBanner';
 import {useReferencePhoto} from './useReferencePhoto';
 
 /** The side-by-side view. `emptyState` replaces it if the device has none of the matched assets. */
@@ -49,7 +49,7 @@ const CandidateStep = ({
   const selected =
     candidates.find(({asset}) => asset.id === selectedId) ?? candidates[0];
   const isManualChoice = selected.confidence === undefined;
-  const unsafeAsset = findUnsafeAsset(candidates, selected);
+  const unsafeAsset = findBlockedAsset(candidates, selected);
 
   return (
     <IdentifyLayout
@@ -75,7 +75,7 @@ const CandidateStep = ({
       <ComparisonContent
         warning={
           unsafeAsset && (
-            <UnsafeCandidateBanner
+            <BlockedCandidateBanner
               unsafeAsset={unsafeAsset}
               selectedAsset={selected.asset}
             />

@@ -5,7 +5,7 @@ import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
-import ReferencePhoto from '@screens/MainStack/Assets/ReferencePhoto';
+import ReferencePhoto from '@components/Assets/ReferencePhoto';
 import {describeCheckWarning} from '@utils/describeAssetState';
 import {joinDetails} from '@utils/text';
 import PhotoPair from './PhotoPair';

@@ -9,7 +9,7 @@ import {useCamera} from '@utils/Hooks/useCamera';
 import CandidateStep from './CandidateStep';
 import CaptureStep from './CaptureStep';
 import MatchingStep from './MatchingStep';
-import {completePickRequest} from './pickRequests';
+import {completePickRequest} from '@components/Assets/pickRequests';
 import SearchStep from './SearchStep';
 import {useIdentification} from './useIdentification';
 import {useReferencePhoto} from './useReferencePhoto';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import AssetSearchList from '@screens/MainStack/Assets/AssetSearchList';
+import AssetSearchList from '@components/Assets/AssetSearchList';
 import IdentifyLayout from './IdentifyLayout';
 
 const FALLBACK_ICONS = {

@@ -34,6 +34,6 @@ export const findLookAlikes = (candidates, selected) =>
     .map(({asset}) => asset);
 
 /** Returns an out-of-service asset of any confidence, preferring that of `selected`. */
-export const findUnsafeAsset = (candidates, selected) =>
+export const findBlockedAsset = (candidates, selected) =>
   [selected, ...candidates].find(({asset}) => asset.status === 'out_of_service')
     ?.asset;

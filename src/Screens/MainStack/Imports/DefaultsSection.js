@@ -6,7 +6,7 @@ import IntervalField, {
   DEFAULT_INTERVAL_DAYS,
   INTERVAL_RANGE,
   INTERVAL_SCHEMA,
-} from '@screens/MainStack/Assets/IntervalField';
+} from '@components/Forms/IntervalField';
 import i18n from '@translations/i18n';
 import {buildRecordOptions} from '@utils/text';
 

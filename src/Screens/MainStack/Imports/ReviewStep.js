@@ -3,7 +3,7 @@ import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import SectionCard from '@components/Cards/SectionCard';
-import DateOrderField from './DateOrderField';
+import DateOrderField from '@components/Forms/DateOrderField';
 import FileCard from './FileCard';
 import ImportCounts from './ImportCounts';
 import PreviewRow from './PreviewRow';

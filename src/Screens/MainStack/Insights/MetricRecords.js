@@ -45,7 +45,7 @@ const SOURCES_BY_ENTITY = {
 };
 
 /** The records that a figure counts. `entity` selects a hook, so it must not change while mounted. */
-const FigureRecords = ({entity, query, title, subtitle}) => {
+const MetricRecords = ({entity, query, title, subtitle}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {useRecords, ListItem, detailRoute} = SOURCES_BY_ENTITY[entity];
@@ -62,8 +62,8 @@ const FigureRecords = ({entity, query, title, subtitle}) => {
         emptyState={
           <EmptyState
             icon="clipboard-text-outline"
-            title={t('figures.noRecords')}
-            message={t('figures.noRecordsHint')}
+            title={t('metrics.noRecords')}
+            message={t('metrics.noRecordsHint')}
           />
         }
         renderItem={record => (
@@ -74,4 +74,4 @@ const FigureRecords = ({entity, query, title, subtitle}) => {
   );
 };
 
-export default FigureRecords;
+export default MetricRecords;

@@ -2,5 +2,5 @@ export const INSIGHT_ROUTES = {
   TEAM_PERFORMANCE: 'TeamPerformance',
   PERFORMANCE_DETAIL: 'PerformanceDetail',
   ANALYTICS: 'Analytics',
-  FIGURE_RECORDS: 'FigureRecords',
+  METRIC_RECORDS: 'MetricRecords',
 };

@@ -1,5 +1,5 @@
 import Analytics from './Analytics/Analytics';
-import FigureRecords from './FigureRecords';
+import MetricRecords from './MetricRecords';
 import PerformanceDetail from './Performance/PerformanceDetail';
 import TeamPerformance from './Performance/TeamPerformance';
 import {INSIGHT_ROUTES} from './routeNames';
@@ -8,8 +8,8 @@ const PerformanceDetailRoute = ({route}) => (
   <PerformanceDetail {...route.params} />
 );
 
-const FigureRecordsRoute = ({route}) => (
-  <FigureRecords key={route.params.entity} {...route.params} />
+const MetricRecordsRoute = ({route}) => (
+  <MetricRecords key={route.params.entity} {...route.params} />
 );
 
 export default [
@@ -33,8 +33,8 @@ export default [
     minimumRole: 'supervisor',
   },
   {
-    name: INSIGHT_ROUTES.FIGURE_RECORDS,
-    component: FigureRecordsRoute,
+    name: INSIGHT_ROUTES.METRIC_RECORDS,
+    component: MetricRecordsRoute,
     minimumRole: 'supervisor',
   },
 ];

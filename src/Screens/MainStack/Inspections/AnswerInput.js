@@ -6,10 +6,10 @@ import PhotoField from '@components/Media/PhotoField';
 import AppText from '@components/Text/AppText';
 import {SIGNED_DECIMAL_INPUT} from '@components/TextInput/keyboards';
 import TextField from '@components/TextInput/TextField';
-import {isItemFailed, NOT_APPLICABLE} from '@utils/inspectionRules';
+import {isItemFailed, NOT_APPLICABLE} from '@domain/inspectionRules';
 import {isAmbiguousDecimal, parseDecimal} from '@utils/numbers';
 import {describeRange} from './describeItem';
-import {parseTextAnswer} from './inspectionDraft';
+import {parseTextAnswer} from '@domain/inspectionDraft';
 import NotApplicableToggle from './NotApplicableToggle';
 
 const PassFailInput = ({item, answer, isMissing, onChange}) => {

@@ -8,7 +8,7 @@ import {
   isItemAssessed,
   isItemFailed,
   NOT_APPLICABLE,
-} from '@utils/inspectionRules';
+} from '@domain/inspectionRules';
 import {joinDetails} from '@utils/text';
 import {describeRange, formatMeasurement} from './describeItem';
 import ItemHeading from './ItemHeading';

@@ -4,13 +4,13 @@ import {describeCondition} from '@components/Condition/conditionScores';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
 import InspectionBadges from './InspectionBadges';
-import {useAssetChecks} from './useAssetChecks';
+import {useAssetInspections} from './useAssetInspections';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
-const AssetChecksTab = ({asset}) => {
+const AssetInspectionsTab = ({asset}) => {
   const {t} = useTranslation();
   const getRowProps = useInspectionRowProps(asset);
-  const list = useAssetChecks(asset);
+  const list = useAssetInspections(asset);
   return (
     <PagedList
       list={list}
@@ -35,4 +35,4 @@ const AssetChecksTab = ({asset}) => {
   );
 };
 
-export default AssetChecksTab;
+export default AssetInspectionsTab;

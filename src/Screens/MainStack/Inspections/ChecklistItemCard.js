@@ -5,9 +5,9 @@ import Card from '@components/Cards/Card';
 import PhotoField from '@components/Media/PhotoField';
 import AppText from '@components/Text/AppText';
 import TextField from '@components/TextInput/TextField';
-import {isItemFailed} from '@utils/inspectionRules';
+import {isItemFailed} from '@domain/inspectionRules';
 import AnswerInput from './AnswerInput';
-import {isNoteRequired, listMissingFields} from './inspectionDraft';
+import {isNoteRequired, listMissingFields} from '@domain/inspectionDraft';
 import ItemHeading from './ItemHeading';
 
 /** `onAnswer(itemId, changes)` must be stable, so that an answer re-renders only its own card. */

@@ -7,15 +7,15 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
-import {listAnsweredItems} from '@utils/inspectionRules';
+import {listAnsweredItems} from '@domain/inspectionRules';
 import ChecklistItemCard from './ChecklistItemCard';
 import ChecklistNotices from './ChecklistNotices';
 import {
   applyAnswerChanges,
   getDraftProgress,
   isAnswerComplete,
-} from './inspectionDraft';
-import SiteCheckCard from './SiteCheckCard';
+} from '@domain/inspectionDraft';
+import GeofenceCard from './GeofenceCard';
 
 const ChecklistStep = ({
   asset,
@@ -104,7 +104,7 @@ const ChecklistStep = ({
               startedAt={draft.startedAt}
               timeZone={site.timeZone}
             />
-            <SiteCheckCard
+            <GeofenceCard
               site={site}
               siteCheck={siteCheck}
               showsErrors={showsLocationError}

@@ -4,10 +4,10 @@ import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import TextField from '@components/TextInput/TextField';
 import {usePlatformServices} from '@providers/RuntimeContext';
-import {computeDistanceM} from '@utils/inspectionRules';
+import {computeDistanceM} from '@domain/inspectionRules';
 import {formatDistance} from '@utils/numbers';
 
-const SiteCheckCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
+const GeofenceCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
   const {t} = useTranslation();
   const {permissions} = usePlatformServices();
   const {outcome, position, reason, isComplete, locateDevice} = siteCheck;
@@ -63,4 +63,4 @@ const SiteCheckCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
   );
 };
 
-export default SiteCheckCard;
+export default GeofenceCard;

@@ -12,17 +12,17 @@ import {
   computeResult,
   isDraftBlocking,
   listAnsweredItems,
-} from '@utils/inspectionRules';
+} from '@domain/inspectionRules';
 import ChecklistStep from './ChecklistStep';
 import ConditionStep from './ConditionStep';
 import {
   buildInspectionEntry,
   createInspectionDraft,
   getInspectionDraftKey,
-} from './inspectionDraft';
+} from '@domain/inspectionDraft';
 import {addScheduleOverlays} from './scheduleOverlays';
 import {useAssignmentStart} from './useAssignmentStart';
-import {useSiteCheck} from './useSiteCheck';
+import {useGeofence} from './useGeofence';
 
 /** @param {{templateId: string, version: number, name: string, items: object[]}} props.checklist */
 const InspectionFlow = ({
@@ -44,7 +44,7 @@ const InspectionFlow = ({
         checklist,
       }),
   );
-  const siteCheck = useSiteCheck(site, draft?.locationReason);
+  const siteCheck = useGeofence(site, draft?.locationReason);
   const hasAnswers = Object.keys(draft?.answersByItemId ?? {}).length > 0;
   useAssignmentStart({assignment, requestedAssignmentId, draft, hasAnswers});
 

@@ -10,8 +10,8 @@ import {
   isItemAssessed,
   isItemFailed,
   NOT_APPLICABLE,
-} from '@utils/inspectionRules';
-import {listFailedItems} from './inspectionDraft';
+} from '@domain/inspectionRules';
+import {listFailedItems} from '@domain/inspectionDraft';
 
 const countOutcomes = answeredItems => {
   const countItems = predicate =>

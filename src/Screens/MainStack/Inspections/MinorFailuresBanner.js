@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
-import {useHasReportedIssue} from '@screens/MainStack/Issues/useHasReportedIssue';
+import {useHasReportedIssue} from '@utils/Hooks/useHasReportedIssue';
 
 /** Offers a pre-filled report of `failedItems`, until this user has reported an issue after `inspection`. */
 const MinorFailuresBanner = ({

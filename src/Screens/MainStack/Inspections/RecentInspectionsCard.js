@@ -4,15 +4,15 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
 import InspectionBadges from './InspectionBadges';
-import {useAssetChecks} from './useAssetChecks';
+import {useAssetInspections} from './useAssetInspections';
 import {useInspectionRowProps} from './useInspectionRowProps';
 
 const MAX_ROW_COUNT = 3;
 
-const RecentChecksCard = ({asset, onSeeAll}) => {
+const RecentInspectionsCard = ({asset, onSeeAll}) => {
   const {t} = useTranslation();
   const getRowProps = useInspectionRowProps(asset);
-  const {items = []} = useAssetChecks(asset, MAX_ROW_COUNT);
+  const {items = []} = useAssetInspections(asset, MAX_ROW_COUNT);
 
   return (
     <SectionCard
@@ -40,7 +40,7 @@ const RecentChecksCard = ({asset, onSeeAll}) => {
   );
 };
 
-export default RecentChecksCard;
+export default RecentInspectionsCard;
 
 const styles = StyleSheet.create({
   badges: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 4},

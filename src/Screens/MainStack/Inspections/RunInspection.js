@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
 import InspectionFlow from './InspectionFlow';
-import {useCheckSetup} from './useCheckSetup';
+import {useInspectionSetup} from './useInspectionSetup';
 
 /** Route parameters: `assetId`, and optionally `templateId` and `assignmentId`. */
 const RunInspection = ({route: {params}}) => {
   const {t} = useTranslation();
-  const setup = useCheckSetup(params);
+  const setup = useInspectionSetup(params);
   if (!setup) {
     return (
       <PendingScreen

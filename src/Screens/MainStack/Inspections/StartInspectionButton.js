@@ -4,10 +4,10 @@ import ActionButton from '@components/Buttons/ActionButton';
 import {ROUTES} from '@constants/routeNames';
 import {hasDraft} from '@sync/drafts';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {getInspectionDraftKey} from './inspectionDraft';
+import {getInspectionDraftKey} from '@domain/inspectionDraft';
 
 /** Starts a check, or resumes its draft. `assignmentId` is optional. */
-const StartCheckButton = ({assetId, templateId, assignmentId}) => {
+const StartInspectionButton = ({assetId, templateId, assignmentId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isStarted = useLocalQuery(
@@ -30,4 +30,4 @@ const StartCheckButton = ({assetId, templateId, assignmentId}) => {
   );
 };
 
-export default StartCheckButton;
+export default StartInspectionButton;

@@ -1,8 +1,8 @@
 import i18n from '@translations/i18n';
 import {formatDay, isPast} from '@utils/dates';
 import {isInService} from '@utils/describeAssetState';
-import {isInspectionBlocking} from '@utils/inspectionRules';
-import {findBlockingItem} from './inspectionDraft';
+import {isInspectionBlocking} from '@domain/inspectionRules';
+import {findBlockingItem} from '@domain/inspectionDraft';
 
 const buildUnusableOutcome = message => ({
   icon: 'hand-back-right-outline',

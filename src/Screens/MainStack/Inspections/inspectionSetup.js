@@ -1,4 +1,4 @@
-import {isAssignedTo} from '@screens/MainStack/Assignments/assignmentState';
+import {isAssignedTo} from '@domain/assignmentState';
 import {listAssignments} from '@sync/queries/assignments';
 import {getRecord} from '@sync/queries/records';
 import {getTemplateVersion} from '@sync/queries/templates';
@@ -15,7 +15,7 @@ const chooseAssignment = (assignments, {assignmentId, user}) =>
  * Returns the `{asset, site, checklist, assignment}` of a check, or null if this device lacks one
  * of the first three. `templateId` defaults to the asset's own.
  */
-export const getCheckSetup = async (
+export const getInspectionSetup = async (
   database,
   {assetId, templateId, assignmentId, user},
 ) => {

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {buildPatchOverlay} from '@sync/overlays';
 import {listAssignments} from '@sync/queries/assignments';
-import {isInspectionBlocking} from '@utils/inspectionRules';
+import {isInspectionBlocking} from '@domain/inspectionRules';
 
 /**
  * Returns the inspection's outbox `entry` with the effects that the server will give it: the

@@ -19,7 +19,7 @@ const buildInspectionSummary = (
  * The checks of an asset. Offline it still lists the last check and those made on this device.
  * @returns {import('@utils/Hooks/useLists').ListState}
  */
-export const useAssetChecks = (
+export const useAssetInspections = (
   {id: assetId, lastCheck, lastCheckAt},
   pageSize,
 ) => {

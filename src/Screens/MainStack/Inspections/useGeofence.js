@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatformServices} from '@providers/RuntimeContext';
-import {computeDistanceM, isLocationVerified} from '@utils/inspectionRules';
+import {computeDistanceM, isLocationVerified} from '@domain/inspectionRules';
 import {readPosition} from '@utils/readPosition';
 
 const OUTCOMES_BY_ERROR_CODE = {
@@ -33,7 +33,7 @@ const classifyReading = (reading, site) => {
  * the draft, so a resumed check is verified where it is finished.
  * `reason` is `typedReason`, or else a pre-filled one where the device explains the outcome.
  */
-export const useSiteCheck = (site, typedReason) => {
+export const useGeofence = (site, typedReason) => {
   const {t} = useTranslation();
   const platformServices = usePlatformServices();
   const [reading, setReading] = useState(null);

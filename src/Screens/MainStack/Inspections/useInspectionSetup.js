@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {getCheckSetup} from './checkSetup';
+import {getInspectionSetup} from './inspectionSetup';
 
 /**
- * Returns the current result of `getCheckSetup`. An open check keeps its template if the asset is
+ * Returns the current result of `getInspectionSetup`. An open check keeps its template if the asset is
  * given another, and can still be submitted if the asset is deleted.
  */
-export const useCheckSetup = ({assetId, templateId, assignmentId}) => {
+export const useInspectionSetup = ({assetId, templateId, assignmentId}) => {
   const user = useCurrentUser();
   const [initialSetup, setInitialSetup] = useState(null);
-  const setup = useLocalQuery(getCheckSetup, {
+  const setup = useLocalQuery(getInspectionSetup, {
     assetId,
     templateId: templateId ?? initialSetup?.checklist.templateId,
     assignmentId,

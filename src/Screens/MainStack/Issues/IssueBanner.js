@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {isInService, needsRecheck} from '@utils/describeAssetState';
 
 /** True if resolving `issue` returned `asset` to service and nobody has checked it since. */
@@ -27,7 +27,7 @@ const IssueBanner = ({issue, asset}) => {
     );
   }
   if (asset?.isBlockUnsubmitted) {
-    return <UnsubmittedFaultBanner asset={asset} />;
+    return <BlockingDraftBanner asset={asset} />;
   }
   if (asset?.status === 'out_of_service') {
     return (

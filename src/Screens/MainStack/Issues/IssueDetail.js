@@ -11,7 +11,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
-import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
+import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
 import IssueActions from './IssueActions';

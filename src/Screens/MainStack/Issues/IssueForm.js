@@ -14,12 +14,16 @@ import TextField from '@components/TextInput/TextField';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
-import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import AssetPickerField from '@components/Assets/AssetPickerField';
 import {getFieldErrors} from '@utils/getFieldErrors';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {buildIssueEntry, hasIssueContent, ISSUE_SCHEMA} from './issueDraft';
+import {
+  buildIssueEntry,
+  hasIssueContent,
+  ISSUE_SCHEMA,
+} from '@domain/issueDraft';
 import SeverityField from './SeverityField';
 
 /** The props are the result of `useDraft`, once its draft has loaded. */

@@ -7,7 +7,7 @@ import {
   createIssueDraft,
   getIssueDraftKey,
   hasIssueContent,
-} from './issueDraft';
+} from '@domain/issueDraft';
 import IssueForm from './IssueForm';
 
 /** Route parameters, all optional: `assetId`, `severity`, `description` and `photoKeys`. */

@@ -5,7 +5,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests, listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {describeUnavailability, getRequestState} from './loanRules';
+import {describeUnavailability, getRequestState} from '@domain/loanRules';
 import {LOAN_ROUTES} from './routeNames';
 
 /** Staff replicate only their own loans and requests. */

@@ -4,7 +4,7 @@ import ChoiceButtons from '@components/Forms/ChoiceButtons';
 import DateTimeField from '@components/Forms/DateTimeField';
 import {useFontScale} from '@components/Text/useFontScale';
 import {formatDateTime} from '@utils/dates';
-import {DUE_PRESETS, getPresetDueAt} from './dueDates';
+import {DUE_PRESETS, getPresetDueAt} from '@domain/loanDueDates';
 
 const CUSTOM_CHOICE = 'custom';
 const MAX_TWO_COLUMN_FONT_SCALE = 1.4;

@@ -4,7 +4,7 @@ import {formatDate, formatDaysAgo, formatTime} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import BorrowedAssetCard from './BorrowedAssetCard';
 import LoanBadge from './LoanBadge';
-import {getLoanState, hasConditionFallen} from './loanRules';
+import {getLoanState, hasConditionFallen} from '@domain/loanRules';
 import {useLoanLookups} from './useLoanLookups';
 import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 

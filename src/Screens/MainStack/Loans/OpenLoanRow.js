@@ -5,7 +5,7 @@ import {formatDay} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {joinDetails} from '@utils/text';
 import LoanBadge from './LoanBadge';
-import {getLoanState} from './loanRules';
+import {getLoanState} from '@domain/loanRules';
 import {useLoanLookups} from './useLoanLookups';
 import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 

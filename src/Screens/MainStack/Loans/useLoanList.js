@@ -9,7 +9,7 @@ import {
 } from '@sync/queries/loans';
 import {useLocalList, useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {isRequestOpen} from './loanRules';
+import {isRequestOpen} from '@domain/loanRules';
 import {prependLocalItems} from './prependLocalItems';
 
 /**

@@ -14,7 +14,7 @@ export const useNotificationOpener = () => {
     }
     const openRecord = refId && getRecordOpener(refEntity, refId);
     if (refEntity === 'assignment' && refCount > 1) {
-      openRoute(ROUTES.CHECKS, {
+      openRoute(ROUTES.ASSIGNMENTS, {
         tab: kind === 'overdue' ? 'overdue' : undefined,
       });
     } else if (openRecord) {

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@components/States/EmptyState';
 import {useLookup} from '@providers/LookupProvider';
-import LookupListScreen from './LookupListScreen';
+import LookupListScreen from '@components/Lists/LookupListScreen';
 import {ORGANISATION_ROUTES} from './routeNames';
-import {searchRecords} from './searchRecords';
+import {searchRecords} from '@utils/searchRecords';
 import TeamCard from './TeamCard';
 
 const TeamList = ({selectedId, onSelect}) => {

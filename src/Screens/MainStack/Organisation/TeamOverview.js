@@ -5,7 +5,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
 import Avatar from '@components/Icons/Avatar';
 import {useLookup} from '@providers/LookupProvider';
-import {PEOPLE_ROUTES} from '@screens/MainStack/People/routeNames';
+import {ROUTES} from '@constants/routeNames';
 import {joinDetails} from '@utils/text';
 import LookupDetailPane from './LookupDetailPane';
 import {ORGANISATION_ROUTES} from './routeNames';
@@ -36,7 +36,7 @@ const TeamOverview = ({id, onClose}) => {
             title={member.name}
             subtitle={joinDetails(t(`roles.${member.role}`), member.email)}
             onPress={() =>
-              navigation.navigate(PEOPLE_ROUTES.PERSON_DETAIL, {id: member.id})
+              navigation.navigate(ROUTES.USER_DETAIL, {id: member.id})
             }
           />
         ))}

@@ -7,7 +7,7 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useCurrentUser} from '@providers/AccountContext';
-import PersonFactsCard from '@screens/MainStack/People/PersonFactsCard';
+import UserFactsCard from '@screens/MainStack/Users/UserFactsCard';
 import {defineRequiredText} from '@utils/validation';
 
 const SCHEMA = object({name: defineRequiredText()});
@@ -36,7 +36,7 @@ const ProfileForm = () => {
           autoComplete="name"
         />
       </Card>
-      <PersonFactsCard user={user} />
+      <UserFactsCard user={user} />
       <Banner message={t('profile.managedHint')} />
     </FormScreen>
   );

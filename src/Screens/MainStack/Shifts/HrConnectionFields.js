@@ -5,7 +5,7 @@ import ChoiceButtons from '@components/Forms/ChoiceButtons';
 import FormField from '@components/Forms/FormField';
 import SelectField from '@components/Forms/SelectField';
 import {useLookup} from '@providers/LookupProvider';
-import DateOrderField from '@screens/MainStack/Imports/DateOrderField';
+import DateOrderField from '@components/Forms/DateOrderField';
 import {buildRecordOptions} from '@utils/text';
 
 const SOURCES = ['frappe', 'csv_url'];

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@components/States/EmptyState';
 import {useHasRole} from '@providers/AccountContext';
-import ImportLink from '@screens/MainStack/Imports/ImportLink';
+import ImportLink from '@components/Buttons/ImportLink';
 import {useShiftCreation} from './useShiftCreation';
 
 const NoShifts = ({rota, title}) => {

@@ -8,7 +8,7 @@ import {useSheet} from '@utils/Hooks/useSheet';
 import {SHIFT_ROUTES} from './routeNames';
 import {useShiftCreation} from './useShiftCreation';
 
-const RotaActions = ({rota}) => {
+const ShiftActions = ({rota}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menuSheet = useSheet();
@@ -46,4 +46,4 @@ const RotaActions = ({rota}) => {
   );
 };
 
-export default RotaActions;
+export default ShiftActions;

@@ -9,7 +9,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {buildRecordOptions} from '@utils/text';
 import {addDays, formatWeek} from './weeks';
 
-const RotaToolbar = ({rota, onSelectDay, onChangeFilters}) => {
+const ShiftToolbar = ({rota, onSelectDay, onChangeFilters}) => {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
   const {list, days, today, selectedDay, filters} = rota;
@@ -65,7 +65,7 @@ const RotaToolbar = ({rota, onSelectDay, onChangeFilters}) => {
   );
 };
 
-export default RotaToolbar;
+export default ShiftToolbar;
 
 const styles = StyleSheet.create({
   weekRow: {flexDirection: 'row', alignItems: 'center'},

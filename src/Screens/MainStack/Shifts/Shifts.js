@@ -10,8 +10,8 @@ import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {getCalendarDate} from '@utils/periods';
 import DayList from './DayList';
-import RotaActions from './RotaActions';
-import RotaToolbar from './RotaToolbar';
+import ShiftActions from './ShiftActions';
+import ShiftToolbar from './ShiftToolbar';
 import {useWeekShifts} from './useWeekShifts';
 import {buildShiftBlocks} from './weekBlocks';
 import {listWeekDays} from './weeks';
@@ -42,7 +42,7 @@ const Shifts = ({initialFilters = {}}) => {
     setView('day');
   };
   const toolbar = (
-    <RotaToolbar
+    <ShiftToolbar
       rota={rota}
       onSelectDay={setSelectedDay}
       onChangeFilters={setFilters}
@@ -54,7 +54,7 @@ const Shifts = ({initialFilters = {}}) => {
       header={
         <ScreenHeader
           title={t(isSupervisor ? 'routes.Shifts' : 'shifts.ownTitle')}
-          actions={isAdmin && <RotaActions rota={rota} />}>
+          actions={isAdmin && <ShiftActions rota={rota} />}>
           {!isTablet && (
             <UnderlineTabs
               tabs={VIEWS.map(value => ({

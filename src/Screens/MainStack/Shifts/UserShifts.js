@@ -5,10 +5,10 @@ import Shifts from './Shifts';
 
 const UserShifts = ({route}) => {
   const {t} = useTranslation();
-  const isOwnRota = useCurrentUser().id === route.params.id;
+  const isOwnShiftList = useCurrentUser().id === route.params.id;
   const isSupervisor = useHasRole('supervisor');
 
-  return isOwnRota || isSupervisor ? (
+  return isOwnShiftList || isSupervisor ? (
     <Shifts initialFilters={{userId: route.params.id}} />
   ) : (
     <PendingScreen

@@ -4,8 +4,8 @@ import {FlatList} from 'react-native';
 import Banner from '@components/Banners/Banner';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import ChecklistItemCard from '@screens/MainStack/Inspections/ChecklistItemCard';
-import {applyAnswerChanges} from '@screens/MainStack/Inspections/inspectionDraft';
-import {EMPTY_ANSWER} from '@utils/inspectionRules';
+import {applyAnswerChanges} from '@domain/inspectionDraft';
+import {EMPTY_ANSWER} from '@domain/inspectionRules';
 import NoTemplateItems from './NoTemplateItems';
 
 const TemplatePreview = ({template: {items}}) => {

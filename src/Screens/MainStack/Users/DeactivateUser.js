@@ -9,7 +9,7 @@ import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {useLookup} from '@providers/LookupProvider';
-import ReassignChecksCard from '@screens/MainStack/Assignments/ReassignChecksCard';
+import ReassignmentCard from '@screens/MainStack/Assignments/ReassignmentCard';
 import HeldItemsCard from '@screens/MainStack/Loans/HeldItemsCard';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
@@ -19,7 +19,7 @@ const CONSEQUENCE_ICONS = {
   unsent: 'cloud-upload-outline',
 };
 
-const DeactivatePerson = ({route}) => {
+const DeactivateUser = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const name = useLookup('user').byId[id]?.name;
@@ -43,7 +43,7 @@ const DeactivatePerson = ({route}) => {
         />
       }>
       <ScrollContent>
-        <ReassignChecksCard userId={id} />
+        <ReassignmentCard userId={id} />
         <HeldItemsCard userId={id} />
         <SectionCard title={t('deactivation.heading')}>
           {Object.entries(CONSEQUENCE_ICONS).map(([key, icon]) => (
@@ -60,4 +60,4 @@ const DeactivatePerson = ({route}) => {
   );
 };
 
-export default DeactivatePerson;
+export default DeactivateUser;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
-import {PEOPLE_ROUTES} from './routeNames';
+import {USER_ROUTES} from './routeNames';
 
-const PersonAccessCard = ({userId}) => {
+const UserAccessCard = ({userId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openRoute = name => navigation.navigate(name, {id: userId});
@@ -16,17 +16,17 @@ const PersonAccessCard = ({userId}) => {
         leading={<IconCircle icon="key-outline" />}
         title={t('temporaryPassword.action')}
         subtitle={t('temporaryPassword.actionHint')}
-        onPress={() => openRoute(PEOPLE_ROUTES.TEMPORARY_PASSWORD_FORM)}
+        onPress={() => openRoute(USER_ROUTES.TEMPORARY_PASSWORD_FORM)}
       />
       <ListRow
         leading={<IconCircle icon="account-off-outline" fill="danger" />}
         title={t('deactivation.action')}
         titleColor="danger"
         subtitle={t('deactivation.actionHint')}
-        onPress={() => openRoute(PEOPLE_ROUTES.DEACTIVATE_PERSON)}
+        onPress={() => openRoute(USER_ROUTES.DEACTIVATE_USER)}
       />
     </SectionCard>
   );
 };
 
-export default PersonAccessCard;
+export default UserAccessCard;

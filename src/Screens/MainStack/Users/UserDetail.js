@@ -17,12 +17,12 @@ import {useToast} from '@providers/ToastProvider';
 import {formatDate} from '@utils/dates';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {getDisplayStatus} from './getDisplayStatus';
-import PersonAccessCard from './PersonAccessCard';
-import PersonCard from './PersonCard';
-import PersonFactsCard from './PersonFactsCard';
-import {PEOPLE_ROUTES} from './routeNames';
+import UserAccessCard from './UserAccessCard';
+import UserListItem from './UserListItem';
+import UserFactsCard from './UserFactsCard';
+import {USER_ROUTES} from './routeNames';
 
-const PersonDetail = ({id}) => {
+const UserDetail = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showSuccess} = useToast();
@@ -63,7 +63,7 @@ const PersonDetail = ({id}) => {
       icon="pencil-outline"
       size={24}
       label={t('personForm.editTitle')}
-      onPress={() => navigation.navigate(PEOPLE_ROUTES.PERSON_FORM, {id})}
+      onPress={() => navigation.navigate(USER_ROUTES.USER_FORM, {id})}
     />
   );
 
@@ -72,7 +72,7 @@ const PersonDetail = ({id}) => {
       header={<ScreenHeader title={t('person.title')} actions={editButton} />}
       footer={footerAction && <ActionButton {...footerAction} />}>
       <ScrollContent>
-        <PersonCard user={user} />
+        <UserListItem user={user} />
         {status !== 'active' && (
           <Banner
             tone={user.active ? 'warning' : 'info'}
@@ -83,11 +83,11 @@ const PersonDetail = ({id}) => {
             })}
           />
         )}
-        <PersonFactsCard user={user} />
-        {user.active && !isCurrentUser && <PersonAccessCard userId={id} />}
+        <UserFactsCard user={user} />
+        {user.active && !isCurrentUser && <UserAccessCard userId={id} />}
       </ScrollContent>
     </ScreenLayout>
   );
 };
 
-export default PersonDetail;
+export default UserDetail;

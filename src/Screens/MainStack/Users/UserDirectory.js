@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import SplitView from '@components/Layout/SplitView';
-import PeopleList from './PeopleList';
-import PersonDetail from './PersonDetail';
-import {PEOPLE_ROUTES} from './routeNames';
+import UserList from './UserList';
+import UserDetail from './UserDetail';
+import {ROUTES} from '@constants/routeNames';
 
-const People = () => {
+const UserDirectory = () => {
   const {t} = useTranslation();
   return (
     <SplitView
-      ListPane={PeopleList}
-      DetailPane={PersonDetail}
-      detailRoute={PEOPLE_ROUTES.PERSON_DETAIL}
+      ListPane={UserList}
+      DetailPane={UserDetail}
+      detailRoute={ROUTES.USER_DETAIL}
       placeholder={{
         icon: 'account-multiple-outline',
         title: t('people.select'),
@@ -20,4 +20,4 @@ const People = () => {
   );
 };
 
-export default People;
+export default UserDirectory;

@@ -4,7 +4,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import {useTeamNames} from './useTeamNames';
 
-const PersonFactsCard = ({user}) => {
+const UserFactsCard = ({user}) => {
   const {t} = useTranslation();
   const teamNames = useTeamNames(user);
   return (
@@ -30,4 +30,4 @@ const PersonFactsCard = ({user}) => {
   );
 };
 
-export default PersonFactsCard;
+export default UserFactsCard;

@@ -46,7 +46,7 @@ const buildInitialValues = user => {
   };
 };
 
-const PersonForm = ({route}) => {
+const UserForm = ({route}) => {
   const {t} = useTranslation();
   const user = useLookup('user').byId[route.params?.id];
   const isCurrentUser = useCurrentUser().id === user?.id;
@@ -117,4 +117,4 @@ const PersonForm = ({route}) => {
   );
 };
 
-export default PersonForm;
+export default UserForm;

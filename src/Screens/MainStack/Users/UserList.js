@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useLookup} from '@providers/LookupProvider';
-import LookupListScreen from '@screens/MainStack/Organisation/LookupListScreen';
-import {searchRecords} from '@screens/MainStack/Organisation/searchRecords';
+import LookupListScreen from '@components/Lists/LookupListScreen';
+import {searchRecords} from '@utils/searchRecords';
 import {ROLES} from '@utils/roles';
 import {buildRecordOptions} from '@utils/text';
-import PersonCard from './PersonCard';
-import {PEOPLE_ROUTES} from './routeNames';
+import UserListItem from './UserListItem';
+import {USER_ROUTES} from './routeNames';
 
 const STATUSES = ['active', 'invited', 'temporary_password', 'deactivated'];
 
@@ -22,7 +22,7 @@ const filterUsers = (users, {search, role, teamId, status}) => {
   ];
 };
 
-const PeopleList = ({selectedId, onSelect}) => {
+const UserList = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const users = useLookup('user').list;
@@ -50,17 +50,17 @@ const PeopleList = ({selectedId, onSelect}) => {
 
   return (
     <LookupListScreen
-      title={t('routes.People')}
+      title={t('routes.UserDirectory')}
       addAction={{
         label: t('personForm.addTitle'),
-        onPress: () => navigation.navigate(PEOPLE_ROUTES.PERSON_FORM),
+        onPress: () => navigation.navigate(USER_ROUTES.USER_FORM),
       }}
       searchLabel={t('people.search')}
       filterGroups={filterGroups}
       selectRecords={filters => filterUsers(users, filters)}
       formatCount={count => t('people.count', {count})}
       renderItem={user => (
-        <PersonCard
+        <UserListItem
           user={user}
           isSelected={user.id === selectedId}
           onPress={() => onSelect(user.id)}
@@ -70,4 +70,4 @@ const PeopleList = ({selectedId, onSelect}) => {
   );
 };
 
-export default PeopleList;
+export default UserList;

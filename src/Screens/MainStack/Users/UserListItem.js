@@ -16,7 +16,7 @@ const STATUS_BADGES = {
   erased: {fill: 'neutral', icon: 'eraser'},
 };
 
-const PersonCard = ({user, ...cardProps}) => {
+const UserListItem = ({user, ...cardProps}) => {
   const {t} = useTranslation();
   const teamNames = useTeamNames(user);
   const status = getDisplayStatus(user);
@@ -43,4 +43,4 @@ const PersonCard = ({user, ...cardProps}) => {
   );
 };
 
-export default PersonCard;
+export default UserListItem;

@@ -1,6 +1,5 @@
-export const PEOPLE_ROUTES = {
-  PERSON_DETAIL: 'PersonDetail',
-  PERSON_FORM: 'PersonForm',
+export const USER_ROUTES = {
+  USER_FORM: 'UserForm',
   TEMPORARY_PASSWORD_FORM: 'TemporaryPasswordForm',
-  DEACTIVATE_PERSON: 'DeactivatePerson',
+  DEACTIVATE_USER: 'DeactivateUser',
 };

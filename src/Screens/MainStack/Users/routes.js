@@ -1,24 +1,24 @@
 import {ROUTES} from '@constants/routeNames';
-import DeactivatePerson from './DeactivatePerson';
-import People from './People';
-import PersonDetail from './PersonDetail';
-import PersonForm from './PersonForm';
-import {PEOPLE_ROUTES} from './routeNames';
+import DeactivateUser from './DeactivateUser';
+import UserDirectory from './UserDirectory';
+import UserDetail from './UserDetail';
+import UserForm from './UserForm';
+import {USER_ROUTES} from './routeNames';
 import TemporaryPasswordForm from './TemporaryPasswordForm';
 
-const PersonDetailRoute = ({route}) => <PersonDetail id={route.params.id} />;
+const UserDetailRoute = ({route}) => <UserDetail id={route.params.id} />;
 
 export default [
   {
-    name: ROUTES.PEOPLE,
-    component: People,
+    name: ROUTES.USER_DIRECTORY,
+    component: UserDirectory,
     tile: {icon: 'account-multiple-outline', fill: 'primary'},
   },
-  {name: PEOPLE_ROUTES.PERSON_DETAIL, component: PersonDetailRoute},
-  {name: PEOPLE_ROUTES.PERSON_FORM, component: PersonForm},
+  {name: ROUTES.USER_DETAIL, component: UserDetailRoute},
+  {name: USER_ROUTES.USER_FORM, component: UserForm},
   {
-    name: PEOPLE_ROUTES.TEMPORARY_PASSWORD_FORM,
+    name: USER_ROUTES.TEMPORARY_PASSWORD_FORM,
     component: TemporaryPasswordForm,
   },
-  {name: PEOPLE_ROUTES.DEACTIVATE_PERSON, component: DeactivatePerson},
+  {name: USER_ROUTES.DEACTIVATE_USER, component: DeactivateUser},
 ].map(route => ({...route, minimumRole: 'admin'}));

@@ -9,7 +9,7 @@ import IdleAssetsCard from './IdleAssetsCard';
 import ResolutionTimeCard from './ResolutionTimeCard';
 import UtilisationCard from './UtilisationCard';
 import VerifiedShareCard from './VerifiedShareCard';
-import WeeklyChecksCard from './WeeklyChecksCard';
+import WeeklyInspectionsCard from './WeeklyInspectionsCard';
 
 /** @param {import('@api/insightsApi').Schemas['Analytics']} props.analytics */
 const AnalyticsCards = ({analytics, scope}) => {
@@ -18,7 +18,7 @@ const AnalyticsCards = ({analytics, scope}) => {
   const {compliance, inspections, downtime, resolution, utilisation} =
     analytics;
   const openRecords = ({entity, title, query}) =>
-    navigation.navigate(INSIGHT_ROUTES.FIGURE_RECORDS, {
+    navigation.navigate(INSIGHT_ROUTES.METRIC_RECORDS, {
       entity,
       title,
       subtitle,
@@ -35,7 +35,7 @@ const AnalyticsCards = ({analytics, scope}) => {
         />
       </ChartRow>
       <ChartRow>
-        <WeeklyChecksCard
+        <WeeklyInspectionsCard
           inspections={inspections}
           onOpenRecords={openRecords}
         />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ChartCard from '@components/Charts/ChartCard';
-import {formatAmount, formatDuration} from '../formatFigures';
+import {formatAmount, formatDuration} from '../formatMetrics';
 import AssetRows from './AssetRows';
 
 const DowntimeCard = ({downtime}) => {
@@ -25,7 +25,7 @@ const DowntimeCard = ({downtime}) => {
         caption={t('analytics.downtime.mostFrequent')}
         rows={mostFrequentAssets.map(({assetId, count}) => ({
           assetId,
-          note: formatAmount('figures.issues', count),
+          note: formatAmount('metrics.issues', count),
         }))}
       />
     </ChartCard>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import BarList from '@components/Charts/BarList';
 import ChartCard from '@components/Charts/ChartCard';
 import {formatCount} from '@utils/numbers';
-import {formatAmount} from '../formatFigures';
+import {formatAmount} from '../formatMetrics';
 
 const FailedItemsCard = ({items}) => {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useListIdleAssetsInfiniteQuery} from '@api/insightsApi';
 import ChartCard from '@components/Charts/ChartCard';
 import {useServerList} from '@utils/Hooks/useLists';
-import {formatAmount} from '../formatFigures';
+import {formatAmount} from '../formatMetrics';
 import AssetRows from './AssetRows';
 
 const PREVIEW_COUNT = 3;

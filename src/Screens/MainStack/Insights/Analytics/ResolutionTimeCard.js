@@ -3,7 +3,7 @@ import {SEVERITY_STYLES} from '@components/Badges/SeverityBadge';
 import BarList from '@components/Charts/BarList';
 import ChartCard from '@components/Charts/ChartCard';
 import {joinDetails} from '@utils/text';
-import {formatAmount, formatDuration} from '../formatFigures';
+import {formatAmount, formatDuration} from '../formatMetrics';
 
 const ResolutionTimeCard = ({resolution}) => {
   const {t} = useTranslation();
@@ -15,12 +15,12 @@ const ResolutionTimeCard = ({resolution}) => {
       ? {
           label: joinDetails(
             name,
-            formatAmount('figures.issues', group.resolvedCount),
+            formatAmount('metrics.issues', group.resolvedCount),
           ),
           value: group.meanHours,
           valueText: formatDuration(group.meanHours),
         }
-      : {label: name, value: 0, valueText: t('figures.noData')};
+      : {label: name, value: 0, valueText: t('metrics.noData')};
   };
 
   return (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import ChartCard from '@components/Charts/ChartCard';
 import FractionBar from '@components/Charts/FractionBar';
-import {formatAmount, formatDuration, formatRate} from '../formatFigures';
+import {formatAmount, formatDuration, formatRate} from '../formatMetrics';
 import AssetRows from './AssetRows';
 
 const UtilisationCard = ({utilisation}) => {
@@ -31,7 +31,7 @@ const UtilisationCard = ({utilisation}) => {
         caption={t('analytics.utilisation.mostFrequent')}
         rows={mostFrequentAssets.map(({assetId, count}) => ({
           assetId,
-          note: formatAmount('figures.loans', count),
+          note: formatAmount('metrics.loans', count),
         }))}
       />
     </ChartCard>

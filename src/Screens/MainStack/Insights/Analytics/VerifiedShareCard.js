@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ChartCard from '@components/Charts/ChartCard';
 import RingChart from '@components/Charts/RingChart';
 import {useTheme} from '@providers/ThemeProvider';
-import {formatRate, formatShare} from '../formatFigures';
+import {formatRate, formatShare} from '../formatMetrics';
 
 const VerifiedShareCard = ({inspections, onOpenRecords}) => {
   const {t} = useTranslation();

@@ -4,9 +4,9 @@ import ChartCard from '@components/Charts/ChartCard';
 import ColumnChart from '@components/Charts/ColumnChart';
 import LegendItem from '@components/Charts/LegendItem';
 import {useTheme} from '@providers/ThemeProvider';
-import {formatAmount, formatAxisDate, formatRate} from '../formatFigures';
+import {formatAmount, formatAxisDate, formatRate} from '../formatMetrics';
 
-const WeeklyChecksCard = ({inspections, onOpenRecords}) => {
+const WeeklyInspectionsCard = ({inspections, onOpenRecords}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {totalCount, failedCount, weeks} = inspections;
@@ -67,7 +67,7 @@ const WeeklyChecksCard = ({inspections, onOpenRecords}) => {
   );
 };
 
-export default WeeklyChecksCard;
+export default WeeklyInspectionsCard;
 
 const styles = StyleSheet.create({
   legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24},

@@ -6,7 +6,7 @@ import {
   describeCondition,
 } from '@components/Condition/conditionScores';
 import {formatDate, getLocalMoment} from '@utils/dates';
-import {formatAxisDate} from '../formatFigures';
+import {formatAxisDate} from '../formatMetrics';
 import {describeConditionTrend} from './describeConditionTrend';
 
 const POOR_SCORE = 2;

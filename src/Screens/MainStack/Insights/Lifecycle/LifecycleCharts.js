@@ -7,7 +7,7 @@ import {describeCondition} from '@components/Condition/conditionScores';
 import ConditionChartCard from './ConditionChartCard';
 import UsageChartCard from './UsageChartCard';
 
-/** Without the server's figures it shows the latest score, which the device holds. */
+/** Without the server's metrics it shows the latest score, which the device holds. */
 const LifecycleCharts = ({asset, timeZone}) => {
   const {t} = useTranslation();
   const {currentData: lifecycle, error} = useGetAssetLifecycleQuery(asset.id);

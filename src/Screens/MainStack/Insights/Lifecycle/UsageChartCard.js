@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ChartCard from '@components/Charts/ChartCard';
 import ColumnChart from '@components/Charts/ColumnChart';
 import {useTheme} from '@providers/ThemeProvider';
-import {formatAxisDate, formatHours} from '../formatFigures';
+import {formatAxisDate, formatHours} from '../formatMetrics';
 
 const UsageChartCard = ({usageWeeks}) => {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import i18n from '@translations/i18n';
 import {getLocalMoment} from '@utils/dates';
-import {formatAxisDate} from '../formatFigures';
+import {formatAxisDate} from '../formatMetrics';
 
 // From this age, the month's name alone could be read as that of the current year.
 const AMBIGUOUS_AGE_MONTHS = 11;

@@ -36,7 +36,7 @@ const PerformanceDetail = ({id, scope}) => {
     ) ?? subjects.total;
   const {startDate, endDate, siteId} = scope;
   const openRecords = (entity, count) =>
-    navigation.navigate(INSIGHT_ROUTES.FIGURE_RECORDS, {
+    navigation.navigate(INSIGHT_ROUTES.METRIC_RECORDS, {
       entity,
       title: t(`performance.counts.${count.name}`),
       subtitle: joinDetails(subject.name, scopeText),
@@ -59,7 +59,7 @@ const PerformanceDetail = ({id, scope}) => {
             <RateCard
               key={rate.name}
               rate={rate}
-              figures={subject.figures}
+              metrics={subject.metrics}
               onSelectCount={count => openRecords(rate.entity, count)}
             />
           ))}

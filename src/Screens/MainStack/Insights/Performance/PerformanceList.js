@@ -11,15 +11,15 @@ import NoResults from '@components/States/NoResults';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
-import {searchRecords} from '@screens/MainStack/Organisation/searchRecords';
+import {searchRecords} from '@utils/searchRecords';
 import {buildRecordOptions} from '@utils/text';
 import PerformanceListItem from './PerformanceListItem';
 import {usePerformance} from './usePerformance';
 
 const TABS = ['users', 'teams'];
 
-const hasRecords = ({figures}) =>
-  figures.assignedCount + figures.inspectionCount > 0;
+const hasRecords = ({metrics}) =>
+  metrics.assignedCount + metrics.inspectionCount > 0;
 
 const listSubjects = (subjects, tab, search) => {
   const matches = searchRecords(subjects[tab], search, ['name']);
@@ -46,7 +46,7 @@ const PerformanceList = ({scope, onScopeChange, selectedId, onSelect}) => {
     },
     {
       key: 'teamId',
-      label: t('figures.team'),
+      label: t('metrics.team'),
       options: buildRecordOptions(teams.list),
     },
   ];

@@ -7,12 +7,12 @@ import Icon from '@components/Icons/Icon';
 import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
-import {formatRate} from '../formatFigures';
+import {formatRate} from '../formatMetrics';
 import {listRateDetails, RATES} from './rates';
 
 const PerformanceListItem = ({subject, onSelect, isSelected}) => {
   const {t} = useTranslation();
-  const {id, name, userId, figures} = subject;
+  const {id, name, userId, metrics} = subject;
   return (
     <Card
       isSelected={isSelected}
@@ -36,11 +36,11 @@ const PerformanceListItem = ({subject, onSelect, isSelected}) => {
               {t(`performance.rates.${rate.name}.title`)}
             </AppText>
             <AppText
-              variant={figures[rate.name] === null ? 'label' : 'section'}
-              color={figures[rate.name] === null ? 'secondaryText' : 'text'}>
-              {formatRate(figures[rate.name])}
+              variant={metrics[rate.name] === null ? 'label' : 'section'}
+              color={metrics[rate.name] === null ? 'secondaryText' : 'text'}>
+              {formatRate(metrics[rate.name])}
             </AppText>
-            {listRateDetails(rate, figures).map(text => (
+            {listRateDetails(rate, metrics).map(text => (
               <AppText key={text} variant="secondary">
                 {text}
               </AppText>

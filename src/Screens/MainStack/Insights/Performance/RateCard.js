@@ -8,17 +8,17 @@ import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {formatCount} from '@utils/numbers';
 import {joinDetails} from '@utils/text';
-import {formatRate} from '../formatFigures';
+import {formatRate} from '../formatMetrics';
 import {listRateDetails} from './rates';
 
 /** `rate` is an entry of `RATES`, and `onSelectCount` receives one of its `counts`. */
-const RateCard = ({rate, figures, onSelectCount}) => {
+const RateCard = ({rate, metrics, onSelectCount}) => {
   const {t} = useTranslation();
-  const value = figures[rate.name];
+  const value = metrics[rate.name];
 
   const renderCount = count => {
     const title = t(`performance.counts.${count.name}`);
-    const countText = formatCount(count.getValue(figures));
+    const countText = formatCount(count.getValue(metrics));
     return (
       <ListRow
         key={count.name}
@@ -48,7 +48,7 @@ const RateCard = ({rate, figures, onSelectCount}) => {
             {formatRate(value)}
           </AppText>
           <AppText variant="secondary">
-            {joinDetails(...listRateDetails(rate, figures))}
+            {joinDetails(...listRateDetails(rate, metrics))}
           </AppText>
         </View>
         <FractionBar fraction={value ?? 0} />

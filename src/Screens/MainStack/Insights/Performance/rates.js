@@ -1,4 +1,4 @@
-import {formatAmount, formatShare} from '../formatFigures';
+import {formatAmount, formatShare} from '../formatMetrics';
 
 /**
  * The three rates of `Schemas['PerformanceFigures']`, each with the counts behind it.
@@ -17,17 +17,17 @@ export const RATES = [
       {
         name: 'assigned',
         query: {isCancelled: false},
-        getValue: figures => figures.assignedCount,
+        getValue: metrics => metrics.assignedCount,
       },
       {
         name: 'done',
         query: {status: 'done'},
-        getValue: figures => figures.doneCount,
+        getValue: metrics => metrics.doneCount,
       },
       {
         name: 'notDone',
         query: {isOpen: true},
-        getValue: figures => figures.assignedCount - figures.doneCount,
+        getValue: metrics => metrics.assignedCount - metrics.doneCount,
       },
     ],
   },
@@ -40,12 +40,12 @@ export const RATES = [
       {
         name: 'onTime',
         query: {status: 'done', isCompletedLate: false},
-        getValue: figures => figures.onTimeCount,
+        getValue: metrics => metrics.onTimeCount,
       },
       {
         name: 'late',
         query: {isCompletedLate: true},
-        getValue: figures => figures.doneCount - figures.onTimeCount,
+        getValue: metrics => metrics.doneCount - metrics.onTimeCount,
       },
     ],
   },
@@ -58,22 +58,22 @@ export const RATES = [
       {
         name: 'inspections',
         query: {},
-        getValue: figures => figures.inspectionCount,
+        getValue: metrics => metrics.inspectionCount,
       },
       {
         name: 'withFailedItems',
         query: {hasFailedItems: true},
-        getValue: figures => figures.inspectionWithFailedItemCount,
+        getValue: metrics => metrics.inspectionWithFailedItemCount,
       },
     ],
   },
 ];
 
 /** Returns texts such as "18 of 20" and "2 not yet due", or none if the denominator is zero. */
-export const listRateDetails = (rate, figures) =>
-  figures[rate.name] === null
+export const listRateDetails = (rate, metrics) =>
+  metrics[rate.name] === null
     ? []
     : [
-        formatShare(figures[rate.numerator], figures[rate.denominator]),
-        rate.describeCaveat?.(figures),
+        formatShare(metrics[rate.numerator], metrics[rate.denominator]),
+        rate.describeCaveat?.(metrics),
       ].filter(Boolean);

@@ -4,8 +4,8 @@ import {useGetPerformanceQuery} from '@api/insightsApi';
 import {useLookup} from '@providers/LookupProvider';
 
 /**
- * A user, a team or the total, with its figures.
- * @typedef {{id: string, name: string, userId?: string, teamId?: string, figures: object}} Subject
+ * A user, a team or the total, with its metrics.
+ * @typedef {{id: string, name: string, userId?: string, teamId?: string, metrics: object}} Subject
  */
 
 export const TOTAL_ID = 'total';
@@ -14,11 +14,11 @@ export const TOTAL_ID = 'total';
 const buildSubjects = (rows, recordsById, idName) =>
   rows
     .filter(({id}) => id in recordsById)
-    .map(({id, ...figures}) => ({
+    .map(({id, ...metrics}) => ({
       id,
       [idName]: id,
       name: recordsById[id].name,
-      figures,
+      metrics,
     }));
 
 /** @returns {{subjects?: {total: Subject, users: Subject[], teams: Subject[]}, error?: object, refetch: Function}} */
@@ -37,7 +37,7 @@ export const usePerformance = scope => {
           id: TOTAL_ID,
           teamId,
           name: teamsById[teamId]?.name ?? t('performance.everyone'),
-          figures: currentData.total,
+          metrics: currentData.total,
         },
         users: buildSubjects(currentData.users, usersById, 'userId'),
         teams: buildSubjects(currentData.teams, teamsById, 'teamId'),

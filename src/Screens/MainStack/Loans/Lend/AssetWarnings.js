@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {formatDay, isPast} from '@utils/dates';
 import {needsRecheck} from '@utils/describeAssetState';
-import {describeUnavailability} from '../loanRules';
+import {describeUnavailability} from '@domain/loanRules';
 import {useRefusalTitle} from './useRefusalTitle';
 
 const describeDueCheck = (t, asset, timeZone) => {
@@ -30,7 +30,7 @@ const AssetWarnings = ({items, timeZone, onRemove}) => {
 
   return items.map(({asset}) => {
     if (asset.isBlockUnsubmitted) {
-      return <UnsubmittedFaultBanner key={asset.id} asset={asset} />;
+      return <BlockingDraftBanner key={asset.id} asset={asset} />;
     }
     const unavailability = describeUnavailability(asset);
     if (unavailability) {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {getRequestState} from '../loanRules';
+import {getRequestState} from '@domain/loanRules';
 import ResultScreen from '../Signing/ResultScreen';
 import LendFlow from './LendFlow';
 import LendResult from './LendResult';
@@ -49,7 +49,7 @@ const LendEquipment = ({route}) => {
   ) : (
     <ResultScreen
       title={title}
-      verdict={{
+      outcome={{
         icon: 'lock-outline',
         title: t('lend.notApproved'),
         message: t('errors.loan_not_approved'),

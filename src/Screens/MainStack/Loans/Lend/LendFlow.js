@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
-import {describeUnavailability, isUnserviceable} from '../loanRules';
+import {describeUnavailability, isUnserviceable} from '@domain/loanRules';
 import ConditionsStep from '../Signing/ConditionsStep';
 import SignatureStep from '../Signing/SignatureStep';
 import StepFlow from '../Signing/StepFlow';

@@ -43,7 +43,7 @@ const OutcomeRow = ({asset, entry}) => {
   );
 };
 
-const describeVerdict = (
+const describeOutcome = (
   t,
   {lentCount, assetCount, lentHint, refusalTitle, unsafeAsset},
 ) => {
@@ -94,16 +94,16 @@ const LendResult = ({responses, terms, timeZone}) => {
   usePreventRemove(!entries, () => showNotice(t('lend.waitingHint')));
 
   if (!entries || !assets) {
-    const verdict = {
+    const outcome = {
       icon: 'timer-sand',
       fill: 'primary',
       title: t('lend.waiting'),
       message: t('lend.waitingHint'),
     };
-    return <ResultScreen title={title} verdict={verdict} isLoading />;
+    return <ResultScreen title={title} outcome={outcome} isLoading />;
   }
 
-  const verdict = describeVerdict(t, {
+  const outcome = describeOutcome(t, {
     lentCount: entries.filter(isLent).length,
     assetCount: terms.assetIds.length,
     unsafeAsset: assets.find(asset => asset.status === 'out_of_service'),
@@ -115,7 +115,7 @@ const LendResult = ({responses, terms, timeZone}) => {
     }),
   });
   return (
-    <ResultScreen title={title} verdict={verdict} assets={assets}>
+    <ResultScreen title={title} outcome={outcome} assets={assets}>
       <SectionCard>
         {assets.map(asset => (
           <OutcomeRow

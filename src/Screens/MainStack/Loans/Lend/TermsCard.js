@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {formatDate, formatTime} from '@utils/dates';
-import {isConditionComplete} from '../loanRules';
+import {isConditionComplete} from '@domain/loanRules';
 import AssetRow from '../Signing/AssetRow';
 import {useLoanLookups} from '../useLoanLookups';
 

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import Card from '@components/Cards/Card';
 import SelectField from '@components/Forms/SelectField';
 import {useLookup} from '@providers/LookupProvider';
-import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import AssetPickerField from '@components/Assets/AssetPickerField';
 import {getFieldErrors} from '@utils/getFieldErrors';
 import {buildRecordOptions} from '@utils/text';
 import DueBackField from '../DueBackField';
 import StepScreen from '../Signing/StepScreen';
-import {TERMS_SCHEMA} from './lendDraft';
+import {TERMS_SCHEMA} from '@domain/lendDraft';
 
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();

@@ -4,8 +4,8 @@ import {listRecordsByIds} from '@sync/queries/records';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
-import {getPresetDueAt} from '../dueDates';
-import {buildLendEntries, createLendDraft} from './lendDraft';
+import {getPresetDueAt} from '@domain/loanDueDates';
+import {buildLendEntries, createLendDraft} from '@domain/lendDraft';
 
 /**
  * The draft of a handover, joined with the current state of its assets. Undefined while loading.

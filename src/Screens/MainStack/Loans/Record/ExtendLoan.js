@@ -14,7 +14,7 @@ import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {formatDateTime, getLocalMoment, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {defineOptionalText} from '@utils/validation';
-import {defineDueAt, getPresetDueAt} from '../dueDates';
+import {defineDueAt, getPresetDueAt} from '@domain/loanDueDates';
 import AssetRow from '../Signing/AssetRow';
 import {useLoanLookups} from '../useLoanLookups';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {useHasRole} from '@providers/AccountContext';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {hasSubmittedBlock} from '@utils/describeAssetState';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {LOAN_ROUTES} from '../routeNames';
@@ -20,7 +20,7 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
   };
   return (
     <>
-      {asset?.isBlockUnsubmitted && <UnsubmittedFaultBanner asset={asset} />}
+      {asset?.isBlockUnsubmitted && <BlockingDraftBanner asset={asset} />}
       {asset && hasSubmittedBlock(asset) && (
         <DoNotUseBanner message={t('loanRecord.unsafeHint')} />
       )}

@@ -4,7 +4,7 @@ import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
 import ConditionSummary from '../ConditionSummary';
 import EvidenceColumns, {EvidenceColumn} from '../EvidenceColumns';
-import {hasConditionFallen} from '../loanRules';
+import {hasConditionFallen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import SignedCondition from './SignedCondition';
 import StoredSignature from './StoredSignature';

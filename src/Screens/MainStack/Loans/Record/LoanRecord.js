@@ -10,7 +10,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
-import {useReadOnView} from '@screens/MainStack/Notifications/useReadOnView';
+import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';

@@ -5,7 +5,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import LoanBadge from '../LoanBadge';
-import {getLoanState} from '../loanRules';
+import {getLoanState} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 
 const LoanTermsCard = ({loan}) => {

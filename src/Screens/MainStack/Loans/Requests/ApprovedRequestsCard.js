@@ -7,7 +7,7 @@ import Thumbnail from '@components/Media/Thumbnail';
 import {useCurrentUser} from '@providers/AccountContext';
 import {listOpenLoanRequests} from '@sync/queries/loans';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {getRequestState} from '../loanRules';
+import {getRequestState} from '@domain/loanRules';
 import {LOAN_ROUTES} from '../routeNames';
 
 const ApprovedRequestRow = ({loanRequest: {id, assetId}}) => {

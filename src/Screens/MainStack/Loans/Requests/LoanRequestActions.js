@@ -6,7 +6,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {describeUnavailability, getRequestState} from '../loanRules';
+import {describeUnavailability, getRequestState} from '@domain/loanRules';
 
 const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   const {t} = useTranslation();

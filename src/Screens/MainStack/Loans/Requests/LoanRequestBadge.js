@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import StatusBadge from '@components/Badges/StatusBadge';
-import {getRequestState} from '../loanRules';
+import {getRequestState} from '@domain/loanRules';
 
 const STATE_STYLES = {
   requested: {fill: 'due', icon: 'timer-sand'},

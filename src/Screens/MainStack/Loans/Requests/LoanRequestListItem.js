@@ -3,7 +3,7 @@ import {formatDay} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import BorrowedAssetCard from '../BorrowedAssetCard';
 import LoanBadge from '../LoanBadge';
-import {isRequestOpen} from '../loanRules';
+import {isRequestOpen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 

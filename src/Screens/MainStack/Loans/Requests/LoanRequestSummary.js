@@ -5,20 +5,20 @@ import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {formatDateTime} from '@utils/dates';
 import {
   describeUnavailability,
   getRequestState,
   isRequestOpen,
-} from '../loanRules';
+} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 
 const NextStepBanner = ({loanRequest, asset}) => {
   const {t} = useTranslation();
   if (asset?.isBlockUnsubmitted) {
-    return <UnsubmittedFaultBanner asset={asset} />;
+    return <BlockingDraftBanner asset={asset} />;
   }
   return asset?.status === 'out_of_service' ? (
     <DoNotUseBanner message={describeUnavailability(asset)} />

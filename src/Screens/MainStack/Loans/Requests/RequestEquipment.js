@@ -8,12 +8,12 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
-import AssetPickerField from '@screens/MainStack/Assets/AssetPickerField';
+import AssetPickerField from '@components/Assets/AssetPickerField';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 import DueBackField from '../DueBackField';
-import {defineDueAt, getPresetDueAt} from '../dueDates';
+import {defineDueAt, getPresetDueAt} from '@domain/loanDueDates';
 
 const SCHEMA = object({
   assetId: defineRequiredChoice(),

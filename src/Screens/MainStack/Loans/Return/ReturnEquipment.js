@@ -24,7 +24,7 @@ const ReturnEquipment = ({route}) => {
   ) : (
     <ResultScreen
       title={t('loanReturn.title')}
-      verdict={{
+      outcome={{
         icon: 'keyboard-return',
         title: t('loanReturn.alreadyBack'),
         message: t('errors.loan_already_returned'),

@@ -10,7 +10,7 @@ import ConditionsStep from '../Signing/ConditionsStep';
 import StepFlow from '../Signing/StepFlow';
 import {listUnreportedItems} from './orphanedScores';
 import OtherLoansCard from './OtherLoansCard';
-import {buildReturnEntry, createReturnDraft} from './returnDraft';
+import {buildReturnEntry, createReturnDraft} from '@domain/returnDraft';
 import ReturnSignatureStep from './ReturnSignatureStep';
 
 const STEPS = ['condition', 'signature'];

@@ -7,11 +7,11 @@ import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
-import UnsubmittedFaultBanner from '@screens/MainStack/Assets/UnsubmittedFaultBanner';
-import {useHasReportedIssue} from '@screens/MainStack/Issues/useHasReportedIssue';
+import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
+import {useHasReportedIssue} from '@utils/Hooks/useHasReportedIssue';
 import {listRecordsByIds} from '@sync/queries/records';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {hasConditionFallen, isUnserviceable} from '../loanRules';
+import {hasConditionFallen, isUnserviceable} from '@domain/loanRules';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
@@ -53,7 +53,7 @@ const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   );
 };
 
-const describeVerdict = (t, {loans, assets, borrowerName}) => {
+const describeOutcome = (t, {loans, assets, borrowerName}) => {
   const unsafeNames = assets
     .filter(asset => asset.status === 'out_of_service')
     .map(asset => asset.name);
@@ -91,9 +91,9 @@ const ReturnResult = ({loans}) => {
     <ResultScreen
       title={t('loanReturn.title')}
       assets={assets}
-      verdict={describeVerdict(t, {loans, assets, borrowerName})}>
+      outcome={describeOutcome(t, {loans, assets, borrowerName})}>
       {assets.map(asset => (
-        <UnsubmittedFaultBanner key={asset.id} asset={asset} />
+        <BlockingDraftBanner key={asset.id} asset={asset} />
       ))}
       {loans.filter(needsIssueOffer).map(loan => (
         <IssueOffer key={loan.id} loan={loan} />

@@ -3,11 +3,11 @@ import {
   applyPrefill,
   createIssueDraft,
   getIssueDraftKey,
-} from '@screens/MainStack/Issues/issueDraft';
+} from '@domain/issueDraft';
 import {getDraft, saveDraft} from '@sync/drafts';
 import {listOrphanedReturnItems} from '@sync/queries/loans';
 import i18n from '@translations/i18n';
-import {needsBlockingIssue} from '../loanRules';
+import {needsBlockingIssue} from '@domain/loanRules';
 
 const hasSinceReturnedToService = ({asset, savedAtMs}) =>
   Date.parse(asset.returnedToServiceAt) > savedAtMs;

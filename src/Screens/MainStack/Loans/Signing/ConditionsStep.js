@@ -5,7 +5,7 @@ import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
 import ConditionSummary from '../ConditionSummary';
 import EvidenceColumns from '../EvidenceColumns';
-import {hasConditionFallen, isConditionComplete} from '../loanRules';
+import {hasConditionFallen, isConditionComplete} from '@domain/loanRules';
 import AssetRow from './AssetRow';
 import StepScreen from './StepScreen';
 

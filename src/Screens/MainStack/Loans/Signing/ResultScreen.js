@@ -9,10 +9,10 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 
-/** The end of a handover or a return of `assets`. `verdict` holds the props of an `EmptyState`. */
+/** The end of a handover or a return of `assets`. `outcome` holds the props of an `EmptyState`. */
 const ResultScreen = ({
   title,
-  verdict,
+  outcome,
   assets = [],
   isLoading = false,
   children,
@@ -20,7 +20,7 @@ const ResultScreen = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const unsentAssets = assets.filter(asset => asset.isUnsent);
-  useAnnouncement(verdict.title);
+  useAnnouncement(outcome.title);
 
   return (
     <ScreenLayout
@@ -33,7 +33,7 @@ const ResultScreen = ({
         />
       }>
       <ScrollContent>
-        <EmptyState {...verdict}>
+        <EmptyState {...outcome}>
           {unsentAssets.length > 0 && <UnsentBadge />}
         </EmptyState>
         {unsentAssets.some(asset => asset.localBlock) && (

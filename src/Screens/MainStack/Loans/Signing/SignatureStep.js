@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {MIN_SIGNATURE_POINT_COUNT} from '../loanRules';
+import {MIN_SIGNATURE_POINT_COUNT} from '@domain/loanRules';
 import SignatureCard from './SignatureCard';
 import StepScreen from './StepScreen';
 

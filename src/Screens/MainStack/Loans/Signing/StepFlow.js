@@ -5,7 +5,7 @@ import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {useSheet} from '@utils/Hooks/useSheet';
-import {needsBlockingIssue} from '../loanRules';
+import {needsBlockingIssue} from '@domain/loanRules';
 import WithdrawSheet from './WithdrawSheet';
 
 const StepContext = createContext(null);

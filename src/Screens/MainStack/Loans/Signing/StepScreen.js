@@ -5,7 +5,7 @@ import FooterError from '@components/Forms/FooterError';
 import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import {needsBlockingIssue} from '../loanRules';
+import {needsBlockingIssue} from '@domain/loanRules';
 import RemovedItemsWarning from './RemovedItemsWarning';
 import {useCurrentStep} from './StepFlow';
 

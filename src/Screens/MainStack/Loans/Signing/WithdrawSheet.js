@@ -1,10 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useCurrentUser, useSyncEngine} from '@providers/AccountContext';
-import {
-  buildIssueEntry,
-  createIssueDraft,
-} from '@screens/MainStack/Issues/issueDraft';
+import {buildIssueEntry, createIssueDraft} from '@domain/issueDraft';
 
 /** Reports a blocking issue for each of `items`, which were scored Unserviceable but are not signed for. */
 const WithdrawSheet = ({items, ...sheetProps}) => {

@@ -12,7 +12,7 @@ const loadRecordsById = async (database, entity, ids) => {
   return new Map(records.map(record => [record.id, record]));
 };
 
-const buildCheckReminders = ({id, dueAt, remindAt}, textValues) =>
+const buildAssignmentReminders = ({id, dueAt, remindAt}, textValues) =>
   Object.entries({due_soon: remindAt, overdue: dueAt})
     .filter(([, showAt]) => showAt !== null)
     .map(([kind, showAt]) => ({
@@ -72,7 +72,11 @@ export const listReminders = async (database, user, nowMs) => {
     MAX_PLANNED_RECORD_COUNT,
   );
   return [
-    ...(await buildRecordReminders(database, assignments, buildCheckReminders)),
+    ...(await buildRecordReminders(
+      database,
+      assignments,
+      buildAssignmentReminders,
+    )),
     ...(await buildRecordReminders(database, loans, buildLoanReminders)),
   ];
 };
