@@ -7,8 +7,9 @@ from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
 from kitproof.loans import messages
+from kitproof.loans.effects import close_requests
 from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
-from kitproof.loans.loan_requests import close_requests, find_open_request
+from kitproof.loans.loan_requests import find_open_request
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write

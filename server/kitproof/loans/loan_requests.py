@@ -1,6 +1,4 @@
-from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
 
 from django.utils import timezone
 
@@ -8,6 +6,7 @@ from kitproof.accounts.models import User
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.loans import messages
+from kitproof.loans.effects import close_requests
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
@@ -65,28 +64,11 @@ def cancel_request(*, actor: User, loan_request: LoanRequest) -> LoanRequest:
     return loan_request
 
 
-def cancel_archived_asset_requests(*, write: Write, assets: Sequence[Asset], **kwargs: Any) -> None:
-    """Receives `assets_changed`."""
-    archived_assets = [asset for asset in assets if asset.archived_at]
-    loan_requests = list(
-        LoanRequest.get_organisation_rows(write.organisation_id).filter(
-            asset__in=archived_assets, status__in=OPEN_REQUEST_STATUSES
-        )
-    )
-    close_requests(write, loan_requests, LoanRequestStatus.CANCELLED)
-    send_notifications(write, [messages.build_decision_message(row) for row in loan_requests])
-
-
 def expire_requests() -> None:
     due_requests = LoanRequest.unscoped.filter(status__in=OPEN_REQUEST_STATUSES, due_at__lt=timezone.now())
     process_in_batches(
         due_requests, lambda write, batch: close_requests(write, batch, LoanRequestStatus.EXPIRED)
     )
-
-
-def close_requests(write: Write, loan_requests: Sequence[LoanRequest], status: LoanRequestStatus) -> None:
-    write.update_rows(((row, {"status": status}) for row in loan_requests), action=status.value)
-    dismiss_notifications(write, [row.id for row in loan_requests])
 
 
 def find_open_request(asset: Asset, borrower_user: User) -> LoanRequest | None:

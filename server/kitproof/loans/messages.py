@@ -74,15 +74,18 @@ def build_extension_message(loan: Loan) -> Message:
     )
 
 
-def build_unsafe_message(loan: Loan, cause_id: UUID) -> Message:
+def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
     """The borrower is warned once for each `cause_id`."""
+    instruction = (
+        "Stop using it and return it." if isinstance(row, Loan) else "You cannot collect it for now."
+    )
     return Message(
-        recipient_ids=[loan.borrower_user_id],
+        recipient_ids=[row.borrower_user_id],
         kind=NotificationKind.LOAN_DUE,
-        subject=loan,
+        subject=row,
         topic=f"unsafe:{cause_id}",
-        title=f"Do not use {loan.asset.name}",
-        body=f"{describe_asset(loan.asset)} is out of service. Stop using it and return it.",
+        title=f"Do not use {row.asset.name}",
+        body=f"{describe_asset(row.asset)} is out of service. {instruction}",
         is_urgent=True,
     )
 
@@ -99,4 +102,4 @@ def build_conflict_messages(loan: Loan) -> list[Message]:
         body=CONFLICT_BODIES[loan.conflict_reason].format(asset=describe_asset(loan.asset)),
         is_urgent=is_unsafe,
     )
-    return [supervisor_message, build_unsafe_message(loan, loan.id)] if is_unsafe else [supervisor_message]
+    return [supervisor_message, build_blocked_message(loan, loan.id)] if is_unsafe else [supervisor_message]

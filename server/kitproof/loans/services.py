@@ -1,14 +1,12 @@
 """Changes to an open loan other than its return."""
 
 from datetime import datetime
-from typing import Any
 
 from django.utils import timezone
 
 from kitproof.accounts.models import User
 from kitproof.assets.status import refresh_asset_status
 from kitproof.core.errors import ConflictError, RequestError
-from kitproof.issues.models import Issue
 from kitproof.loans import messages
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.notifications.inbox import dismiss_notifications
@@ -83,10 +81,3 @@ def mark_batch_overdue(write: Write, loans: list[Loan]) -> None:
     write.update_rows(((loan, {"status": LoanStatus.OVERDUE}) for loan in loans), action="marked_overdue")
     # One call, so that each recipient's notifications can be pushed as one summary.
     send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])
-
-
-def warn_borrowers(*, write: Write, issue: Issue, **kwargs: Any) -> None:
-    """Receives `issue_opened`."""
-    if issue.is_blocking and issue.asset.loan_due_at:
-        open_loans = issue.asset.loans.filter(returned_at=None)
-        send_notifications(write, [messages.build_unsafe_message(loan, issue.id) for loan in open_loans])
