@@ -12,6 +12,33 @@ export const isConditionComplete = ({score, photoKeys}) =>
 export const isUnserviceable = condition =>
   condition?.score === UNSERVICEABLE_SCORE;
 
+// A lend draft keys its conditions by asset id. A return draft keys them by loan id, and stores `assetId`.
+const getConditionAssetId = (id, condition) => condition.assetId ?? id;
+
+/**
+ * Returns each asset that a lend or return `draft` scores Unserviceable, including removed items.
+ * @returns {{assetId: string, reason: string, photoKeys: string[]}[]}
+ */
+export const listUnserviceableFindings = draft =>
+  Object.entries(draft.conditionsById)
+    .filter(([, condition]) => isUnserviceable(condition))
+    .map(([id, condition]) => ({
+      assetId: getConditionAssetId(id, condition),
+      reason: i18n.t('condition.unserviceableReason'),
+      photoKeys: condition.photoKeys,
+    }));
+
+/** Returns a lend or return `draft` without the conditions of `assetIds`. */
+export const removeFindings = (draft, assetIds) => ({
+  ...draft,
+  conditionsById: Object.fromEntries(
+    Object.entries(draft.conditionsById).filter(
+      ([id, condition]) =>
+        !assetIds.includes(getConditionAssetId(id, condition)),
+    ),
+  ),
+});
+
 /** True while nothing but a draft says that the asset is unsafe. */
 export const needsBlockingIssue = ({asset, condition}) =>
   isUnserviceable(condition) && !hasSubmittedBlock(asset);
