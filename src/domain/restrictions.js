@@ -1,0 +1,164 @@
+/**
+ * The app's only decision on whether an asset may be used. The server's `list_restrictions`
+ * is the same rule, and both are tested on test/rule-cases.json.
+ *
+ * @typedef {object} Restriction
+ * @property {string} code
+ * @property {'blocking' | 'check_required' | 'advisory'} level
+ * @property {string} [refId] the id of the issue, schedule or assignment that causes it
+ * @property {boolean} [isDraft] set when the cause is an unsubmitted draft on this device
+ */
+
+export const ASSET_STATUSES = [
+  'available',
+  'on_loan',
+  'out_of_service',
+  'archived',
+];
+export const READINESS_VALUES = ['blocked', 'check_required', 'ready'];
+
+const LEVEL_BY_CODE = {
+  archived: 'blocking',
+  blocking_issue: 'blocking',
+  unknown: 'blocking',
+  never_inspected: 'check_required',
+  inspection_overdue: 'check_required',
+  reinspection_due: 'check_required',
+  open_issue: 'advisory',
+};
+const CODES = Object.keys(LEVEL_BY_CODE);
+const LEVELS = ['blocking', 'check_required', 'advisory'];
+const INTERVAL_UNITS = ['day'];
+const DUE_REASONS = [
+  'first_check',
+  'interval',
+  'rescheduled',
+  'lapsed',
+  'reinspection',
+];
+
+const buildRestriction = (code, details) => ({
+  code,
+  level: LEVEL_BY_CODE[code],
+  ...details,
+});
+
+const buildRestrictionsFor = (code, records) =>
+  records.map(({id}) => buildRestriction(code, {refId: id}));
+
+/** False for a record from a server that is older or newer than this version of the app. */
+const isSupportedAsset = ({status, schedules = []}) =>
+  ASSET_STATUSES.includes(status) &&
+  schedules.length > 0 &&
+  schedules.every(
+    ({intervalUnit, dueReason}) =>
+      INTERVAL_UNITS.includes(intervalUnit) && DUE_REASONS.includes(dueReason),
+  );
+
+export const isArchived = asset => asset.status === 'archived';
+
+const listSubmittedBlocks = ({openIssues = [], localBlock}) => {
+  const blockingIssues = openIssues.filter(issue => issue.isBlocking);
+  // An unsent record may set `localBlock` as well as add its issue, which is one cause.
+  return localBlock && blockingIssues.length === 0
+    ? [buildRestriction('blocking_issue')]
+    : buildRestrictionsFor('blocking_issue', blockingIssues);
+};
+
+const listBlockingRestrictions = asset => {
+  const submittedBlocks = listSubmittedBlocks(asset);
+  const hasUnknownCause =
+    asset.status === 'out_of_service' &&
+    submittedBlocks.length === 0 &&
+    !asset.isBlockUnsubmitted;
+  const hasDraftBlock = asset.blockingDraftKey || asset.isBlockUnsubmitted;
+  return [
+    isArchived(asset) && buildRestriction('archived'),
+    ...submittedBlocks,
+    hasDraftBlock && buildRestriction('blocking_issue', {isDraft: true}),
+    (hasUnknownCause || !isSupportedAsset(asset)) &&
+      buildRestriction('unknown'),
+  ].filter(Boolean);
+};
+
+const listCheckRestrictions = (
+  {schedules = [], oneOffAssignments = []},
+  at,
+) => [
+  ...buildRestrictionsFor(
+    'never_inspected',
+    schedules.filter(({lastPassedAt}) => !lastPassedAt),
+  ),
+  ...buildRestrictionsFor(
+    'inspection_overdue',
+    schedules.filter(
+      ({nextDueAt, dueReason}) =>
+        dueReason === 'lapsed' || at > Date.parse(nextDueAt),
+    ),
+  ),
+  ...buildRestrictionsFor(
+    'inspection_overdue',
+    oneOffAssignments.filter(({dueAt}) => at > Date.parse(dueAt)),
+  ),
+  ...buildRestrictionsFor(
+    'reinspection_due',
+    schedules.slice(0, 1).filter(({dueReason}) => dueReason === 'reinspection'),
+  ),
+];
+
+const listAdvisoryRestrictions = ({openIssues = []}) =>
+  buildRestrictionsFor(
+    'open_issue',
+    openIssues.filter(issue => !issue.isBlocking),
+  );
+
+/**
+ * Returns every restriction of `asset`, most severe first.
+ * @param {number} options.at the instant to evaluate, in milliseconds
+ * @returns {Restriction[]}
+ */
+export const listRestrictions = (asset, {at}) => [
+  ...listBlockingRestrictions(asset),
+  ...listCheckRestrictions(asset, at),
+  ...listAdvisoryRestrictions(asset),
+];
+
+/** A restriction with a code or level that this version does not support counts as blocking. */
+export const getRestrictionLevel = ({code, level}) =>
+  CODES.includes(code) && LEVELS.includes(level) ? level : 'blocking';
+
+/** @returns {'blocked' | 'check_required' | 'ready'} */
+export const getReadiness = restrictions => {
+  const levels = restrictions.map(getRestrictionLevel);
+  if (levels.includes('blocking')) {
+    return 'blocked';
+  }
+  return levels.includes('check_required') ? 'check_required' : 'ready';
+};
+
+export const getAssetReadiness = (asset, {at}) =>
+  getReadiness(listRestrictions(asset, {at}));
+
+export const isBlocked = (asset, {at}) =>
+  getAssetReadiness(asset, {at}) === 'blocked';
+
+/** True if `restrictions` block the asset for a reason other than a draft on this device. */
+export const hasSubmittedBlock = restrictions =>
+  getReadiness(restrictions.filter(({isDraft}) => !isDraft)) === 'blocked';
+
+/**
+ * Returns the last instant at which `asset` is `ready`, in milliseconds: 0 if it requires
+ * an inspection at every instant, and null if it is blocked. Lists filter on this value.
+ */
+export const getReadyUntilMs = asset => {
+  // No due date has passed at instant 0, which leaves the restrictions that ignore the clock.
+  const readiness = getAssetReadiness(asset, {at: 0});
+  if (readiness !== 'ready') {
+    return readiness === 'blocked' ? null : 0;
+  }
+  const {schedules, oneOffAssignments = []} = asset;
+  return Math.min(
+    ...schedules.map(({nextDueAt}) => Date.parse(nextDueAt)),
+    ...oneOffAssignments.map(({dueAt}) => Date.parse(dueAt)),
+  );
+};
