@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
-import {buildBlockOverlay} from '@sync/overlays';
+import {buildBlockOverlay} from './overlays';
 import i18n from '@translations/i18n';
 import {
   computeResult,

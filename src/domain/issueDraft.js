@@ -1,7 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 import {object, string} from 'yup';
 import {MAX_PHOTO_COUNT, MAX_TEXT_LENGTH} from '@constants/limits';
-import {buildBlockOverlay, buildCreateOverlay} from '@sync/overlays';
+import {buildBlockOverlay, buildCreateOverlay} from './overlays';
 import i18n from '@translations/i18n';
 import {defineRequiredChoice, defineRequiredText} from '@utils/validation';
 

@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 import {array, object} from 'yup';
-import {buildCreateOverlay, buildPatchOverlay} from '@sync/overlays';
+import {buildCreateOverlay, buildPatchOverlay} from './overlays';
 import i18n from '@translations/i18n';
 import {defineRequiredChoice} from '@utils/validation';
 import {defineDueAt} from './loanDueDates';

@@ -1,5 +1,5 @@
 import {v4 as generateUuid} from 'uuid';
-import {buildBlockOverlay, buildPatchOverlay} from '@sync/overlays';
+import {buildBlockOverlay, buildPatchOverlay} from './overlays';
 import i18n from '@translations/i18n';
 import {isUnserviceable} from './loanRules';
 

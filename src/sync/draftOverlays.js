@@ -1,6 +1,6 @@
 /** A draft that finds its asset unsafe blocks that asset for its author while it is stored. */
 import {isDraftBlocking} from '@domain/inspectionRules';
-import {buildPatchOverlay} from './overlays';
+import {buildPatchOverlay} from '@domain/overlays';
 
 const findsAssetUnsafe = (key, draft) =>
   (key.startsWith('inspection:') && isDraftBlocking(draft)) ||

@@ -8,7 +8,7 @@ import {
   listAppliedFailures,
   markEntryEscalated,
 } from './outboxStore';
-import {isBlockOverlay} from './overlays';
+import {isBlockOverlay} from '@domain/overlays';
 import {getRecord} from './queries/records';
 
 const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {

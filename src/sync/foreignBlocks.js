@@ -1,5 +1,5 @@
 import {listAppliedFailures} from './outboxStore';
-import {isBlockOverlay} from './overlays';
+import {isBlockOverlay} from '@domain/overlays';
 import {buildWorkingSetStatements} from './workingSet';
 
 const listOwnBlocks = async database =>

@@ -1,6 +1,6 @@
 import {buildDraftSource} from './draftOverlays';
 import {buildDraftDeletion} from './drafts';
-import {isBlockOverlay} from './overlays';
+import {isBlockOverlay} from '@domain/overlays';
 import {buildWorkingSetStatements} from './workingSet';
 
 /**

@@ -1,6 +1,7 @@
 import {normalizeSearchText} from '@utils/searchText';
 import {listDraftOverlays} from './draftOverlays';
-import {applyOverlays, getAppliedOverlays} from './overlays';
+import {applyOverlays} from '@domain/overlays';
+import {getAppliedOverlays} from './appliedOverlays';
 
 const SEARCH_FIELDS = [
   'name',

@@ -1,5 +1,5 @@
 import {applyPrefill, buildIssueEntry} from '@domain/issueDraft';
-import {isBlockOverlay} from '@sync/overlays';
+import {isBlockOverlay} from '@domain/overlays';
 
 const DRAFT = {
   id: 'issue-1',

@@ -1,6 +1,6 @@
 import {buildLendEntries} from '@domain/lendDraft';
 import {buildReturnEntry} from '@domain/returnDraft';
-import {applyOverlays} from '@sync/overlays';
+import {applyOverlays} from '@domain/overlays';
 
 const DUE_AT = '2027-01-11T15:30:00.000Z';
 const SIGNATURE = {key: 'signature', pointCount: 40};

@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {buildBlockOverlay} from '@sync/overlays';
+import {buildBlockOverlay} from '@domain/overlays';
 import {getRecord} from '@sync/queries/records';
 import {ASSET, createEnvironment} from './support';
 

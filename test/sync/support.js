@@ -1,6 +1,6 @@
 import {createAnonymousClient} from '@api/httpClient';
 import {getOutboxEntry} from '@sync/outboxStore';
-import {buildBlockOverlay} from '@sync/overlays';
+import {buildBlockOverlay} from '@domain/overlays';
 import {getRecord} from '@sync/queries/records';
 import {openSyncEngine} from '@sync/syncEngine';
 import {

@@ -1,5 +1,5 @@
 import {getOutboxEntry} from '@sync/outboxStore';
-import {isBlockOverlay} from '@sync/overlays';
+import {isBlockOverlay} from '@domain/overlays';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {getRecord} from '@sync/queries/records';
 import {listRecords} from '../../e2e/support/api';

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {buildPatchOverlay} from '@sync/overlays';
+import {buildPatchOverlay} from '@domain/overlays';
 import {listAssignments} from '@sync/queries/assignments';
 import {isInspectionBlocking} from '@domain/inspectionRules';
 

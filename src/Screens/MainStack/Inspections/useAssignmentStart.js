@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {useCurrentUser, useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
-import {buildPatchOverlay} from '@sync/overlays';
+import {buildPatchOverlay} from '@domain/overlays';
 
 const buildStartEntry = (assignment, {templateVersion, userId}) => {
   const body = {templateVersion, startedAt: new Date().toISOString()};
