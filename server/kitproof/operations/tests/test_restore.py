@@ -1,6 +1,7 @@
 """Runs `manage.py restore_backup` with the production settings against a database of its own."""
 
 import re
+from pathlib import Path
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -17,6 +18,7 @@ from kitproof.media.tests.factories import create_media
 from kitproof.operations.backups.creation import create_backup
 from kitproof.operations.tasks import record_erasures
 from kitproof.privacy.tests.factories import IDENTITY_PATTERN, create_user_with_history, post_erasure
+from tests import releases
 from tests.access import load_access_cases, send_call
 from tests.commands import run_production_command
 
@@ -212,3 +214,17 @@ def test_invalid_audit_chain_is_reported(tenant, run_restore):
     process = run_restore()
 
     assert f"an audit chain is invalid: organisation {tenant.organisation.id}" in process.stderr
+
+
+def test_backup_of_version_1_1_0_restores_with_its_later_erasure(
+    settings, backup_directory, key_file, target_database, run_restore
+):
+    key_file.write_text(releases.extract_backup("1.1.0", backup_directory).read_text())
+
+    process = run_restore()
+
+    assert process.returncode == 0, process.stderr
+    rows = read_rows(target_database)
+    assert (len(rows["assets_asset"]), len(rows["inspections_inspection"])) == (40, 41)
+    assert len(list(Path(settings.MEDIA_ROOT).rglob("*.jpg"))) == 162
+    assert re.findall("(?i)departing", str(rows["accounts_user"])) == []
