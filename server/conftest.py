@@ -1,6 +1,7 @@
 import pyrage
 import pytest
 
+from tests import releases
 from tests.tenant import Tenant
 
 
@@ -23,3 +24,10 @@ def tenant(db):
 @pytest.fixture
 def other_tenant(db):
     return Tenant()
+
+
+@pytest.fixture(scope="class")
+def release(request, django_db_setup, django_db_blocker):
+    """Upgrade the dump of the version `request.param` once per class. Each test has its own savepoint."""
+    with django_db_blocker.unblock(), releases.open_upgraded_database(request.param) as release:
+        yield release

@@ -25,13 +25,6 @@ def move_to_dump_time(time_machine):
     time_machine.move_to(releases.DUMPED_AT)
 
 
-@pytest.fixture(scope="class")
-def release(request, django_db_setup, django_db_blocker):
-    """Upgrade the dump once for a whole class. Each test runs in a savepoint of its own."""
-    with django_db_blocker.unblock(), releases.open_upgraded_database(request.param) as release:
-        yield release
-
-
 @pytest.fixture
 def admin_client(release):
     return create_client_for_email(release.admin_email)
