@@ -4240,7 +4240,7 @@ components:
         compliance:
           $ref: '#/components/schemas/Compliance'
         inspections:
-          $ref: '#/components/schemas/InspectionFigures'
+          $ref: '#/components/schemas/InspectionMetrics'
         downtime:
           $ref: '#/components/schemas/AssetDuration'
         resolution:
@@ -5972,37 +5972,6 @@ components:
       - templateId
       - templateVersion
       - userId
-    InspectionFigures:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        totalCount:
-          type: integer
-        failedCount:
-          type: integer
-        verifiedCount:
-          type: integer
-        verifiedRate:
-          type: number
-          format: double
-          nullable: true
-          description: From 0 to 1. Null if the denominator is zero.
-        weeks:
-          type: array
-          items:
-            $ref: '#/components/schemas/InspectionWeek'
-        mostFailedItems:
-          type: array
-          items:
-            $ref: '#/components/schemas/FailedItem'
-      required:
-      - failedCount
-      - mostFailedItems
-      - totalCount
-      - verifiedCount
-      - verifiedRate
-      - weeks
     InspectionInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6080,6 +6049,37 @@ components:
       - submittedAt
       - templateId
       - templateVersion
+    InspectionMetrics:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        totalCount:
+          type: integer
+        failedCount:
+          type: integer
+        verifiedCount:
+          type: integer
+        verifiedRate:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null if the denominator is zero.
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionWeek'
+        mostFailedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/FailedItem'
+      required:
+      - failedCount
+      - mostFailedItems
+      - totalCount
+      - verifiedCount
+      - verifiedRate
+      - weeks
     InspectionWeek:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7543,7 +7543,7 @@ components:
         of `validate_<field>` methods.'
       properties:
         total:
-          $ref: '#/components/schemas/PerformanceFigures'
+          $ref: '#/components/schemas/PerformanceMetrics'
         teams:
           type: array
           items:
@@ -7556,7 +7556,7 @@ components:
       - teams
       - total
       - users
-    PerformanceFigures:
+    PerformanceMetrics:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
@@ -7823,19 +7823,19 @@ components:
         cutoffAt:
           type: string
           format: date-time
-        inspectionCount:
+        shiftCount:
+          type: integer
+        dataRequestCount:
           type: integer
         issueCount:
           type: integer
         loanCount:
           type: integer
+        inspectionCount:
+          type: integer
         loanRequestCount:
           type: integer
         assignmentCount:
-          type: integer
-        shiftCount:
-          type: integer
-        dataRequestCount:
           type: integer
         auditEntryCount:
           type: integer

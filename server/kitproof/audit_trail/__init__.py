@@ -1,1 +1,1 @@
-"""The audit chain in users' words. It names every entity, so it cannot be part of `kitproof.audit_chain`."""
+"""Lists audit entries in users' words, as the entity declarations specify."""

@@ -6,15 +6,14 @@ from uuid import UUID
 
 from kitproof.accounts.models import Site, User
 from kitproof.audit_chain.models import AuditEntry
-from kitproof.audit_chain.selectors import parse_visible_payload
-from kitproof.audit_trail.actors import get_visible_actor_id
-from kitproof.audit_trail.changes import Change, ChangeFormatter, convert_to_list
-from kitproof.audit_trail.fields import LABELS_BY_VALUE_TYPE, ValueType
-from kitproof.audit_trail.names import REFERENCED_ENTITIES, REMOVED_NAME, load_names
+from kitproof.audit_trail.changes import Change, list_changes
+from kitproof.audit_trail.names import load_names
 from kitproof.audit_trail.sentences import SYSTEM_ACTOR_NAME, build_sentence
+from kitproof.audit_trail.values import get_audit_value
+from kitproof.audit_trail.visibility import get_visible_actor_id, parse_visible_payload
 from kitproof.core.times import DEFAULT_TIME_ZONE
-
-REFERENCE_KEYS = LABELS_BY_VALUE_TYPE[ValueType.REFERENCE].keys()
+from kitproof.entities.audit_values import REMOVED_NAME, ReferenceValue, ValueContext, convert_to_list
+from kitproof.entities.declarations import get_audit_rules
 
 
 @dataclass(frozen=True)
@@ -32,11 +31,9 @@ class DescribedEntry:
 
 def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntry]:
     """Describe `entries`, which come from `get_visible_audit_entries(reader)`."""
-    payloads = [parse_visible_payload(entry.payload_content, reader) for entry in entries]
+    payloads = [parse_visible_payload(entry.entity, entry.payload_content, reader) for entry in entries]
     names_by_id = load_names(reader.organisation_id, collect_ids(entries, payloads))
-    sites = Site.get_organisation_rows(reader.organisation_id).values_list("id", "name", "time_zone")
-    names_by_id |= {str(site_id): name for site_id, name, _ in sites}
-    time_zones = {site_id: time_zone for site_id, _, time_zone in sites}
+    time_zones = dict(Site.get_organisation_rows(reader.organisation_id).values_list("id", "time_zone"))
     return [
         describe_entry(entry, reader, payload, names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE))
         for entry, payload in zip(entries, payloads, strict=True)
@@ -45,19 +42,22 @@ def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntr
 
 def collect_ids(entries: Sequence[AuditEntry], payloads: list[dict[str, Any]]) -> dict[str, set[Any]]:
     ids_by_entity: dict[str, set[Any]] = defaultdict(set)
-    for key, value in find_references(payloads):
-        ids_by_entity[REFERENCED_ENTITIES.get(key, "user")].update(convert_to_list(value))
-    for entry in entries:
+    for entry, payload in zip(entries, payloads, strict=True):
+        for entity, row_ids in find_references(entry.entity, payload):
+            ids_by_entity[entity].update(row_ids)
         ids_by_entity[entry.entity].add(entry.entity_id)
         ids_by_entity["asset"].add(entry.asset_id)
         ids_by_entity["user"].add(entry.actor_id)
     return ids_by_entity
 
 
-def find_references(payloads: list[dict[str, Any]]) -> Iterator[tuple[str, Any]]:
-    for payload in payloads:
-        for values in filter(None, payload.values()):
-            yield from ((key, values[key]) for key in values.keys() & REFERENCE_KEYS if values[key])
+def find_references(entity: str, payload: dict[str, Any]) -> Iterator[tuple[str, list[str]]]:
+    """Yield the name of each entity that `payload` refers to, with the ids."""
+    for values in filter(None, payload.values()):
+        for key, value in values.items():
+            audit_value = get_audit_value(entity, key)
+            if value and isinstance(audit_value, ReferenceValue):
+                yield audit_value.entity_name, convert_to_list(value)
 
 
 def describe_entry(
@@ -68,8 +68,6 @@ def describe_entry(
     actor_name = names_by_id.get(str(actor_id), REMOVED_NAME) if actor_id else SYSTEM_ACTOR_NAME
     # A deleted row is named by its payload.
     payload_name = values.get("name") or names_by_id.get(values.get("userId", ""), REMOVED_NAME)
-    # The actor did not choose to create a recurring assignment: it followed from their record.
-    is_recurrence = entry.action == "created" and values.get("isRecurring")
     return DescribedEntry(
         entry=entry,
         before=payload["before"],
@@ -80,10 +78,10 @@ def describe_entry(
         actor_name=actor_name,
         sentence=build_sentence(
             entity=entry.entity,
-            action="recurred" if is_recurrence else entry.action,
+            phrase_key=get_audit_rules()[entry.entity].get_phrase_key(entry.action, values),
             actor_name=actor_name,
             name=names_by_id.get(str(entry.entity_id), payload_name),
             asset_name=names_by_id.get(str(entry.asset_id), "an asset"),
         ),
-        changes=ChangeFormatter(names_by_id, time_zone).list_changes(**payload),
+        changes=list_changes(entity=entry.entity, context=ValueContext(names_by_id, time_zone), **payload),
     )

@@ -6,14 +6,18 @@ from django_filters import rest_framework as filters
 from kitproof.accounts.date_ranges import SiteDateRangeFilterSet
 from kitproof.api.condition_filter import ConditionFilter
 from kitproof.audit_chain.models import AuditEntry
-from kitproof.audit_trail.actors import filter_by_visible_actor
+from kitproof.audit_trail.visibility import filter_by_visible_actor
+from kitproof.entities.declarations import get_audit_rules
 
-# Entries that only accompany another entry about the same event.
-IS_SECONDARY = (
-    Q(entity__in=["loanReturn", "media", "templateVersion"])
-    | Q(entity="asset", action="checked")
-    | Q(entity="assignment", action="completed")
-)
+
+def build_secondary_filter() -> Q:
+    is_secondary = Q()
+    for entity, rules in get_audit_rules().items():
+        if rules.is_secondary:
+            is_secondary |= Q(entity=entity)
+        elif rules.secondary_actions:
+            is_secondary |= Q(entity=entity, action__in=rules.secondary_actions)
+    return is_secondary
 
 
 class TextListFilter(filters.BaseInFilter, filters.CharFilter):
@@ -28,7 +32,7 @@ class AuditEntryFilterSet(SiteDateRangeFilterSet):
     entity = TextListFilter()
     entity_id = filters.UUIDFilter()
     is_secondary = ConditionFilter(
-        IS_SECONDARY, help_text="Only accompanies another entry, as an upload does."
+        build_secondary_filter(), help_text="Only accompanies another entry, as an upload does."
     )
 
     def filter_actor(self, entries: QuerySet[AuditEntry], name: str, actor_id: UUID) -> QuerySet[AuditEntry]:

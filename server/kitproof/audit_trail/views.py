@@ -5,10 +5,10 @@ from rest_framework.viewsets import GenericViewSet
 
 from kitproof.api.views import BaseView
 from kitproof.audit_chain.models import AuditEntry
-from kitproof.audit_chain.selectors import get_visible_audit_entries
 from kitproof.audit_trail.descriptions import describe_entries
 from kitproof.audit_trail.filters import AuditEntryFilterSet
 from kitproof.audit_trail.serializers import AuditEntrySerializer
+from kitproof.audit_trail.visibility import get_visible_audit_entries
 from kitproof.core.roles import Role
 
 

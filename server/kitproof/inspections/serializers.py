@@ -16,10 +16,11 @@ from kitproof.api.serializers import DocumentSerializer, FieldRecordInputSeriali
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import ConditionSerializer
 from kitproof.assignments.models import Assignment
-from kitproof.audit_chain.selectors import POSITION_KEYS
 from kitproof.checklists.models import MAX_ITEM_COUNT, Template
 from kitproof.inspections.geofence import Position
 from kitproof.inspections.models import Inspection
+
+POSITION_KEYS = ["lat", "lng", "accuracyM", "distanceM"]
 
 
 @extend_schema_field({"oneOf": [{"type": "string"}, {"type": "number"}]})

@@ -10,11 +10,12 @@ from django.utils import timezone
 from kitproof.accounts.models import User
 from kitproof.core.json_codec import encode_json
 from kitproof.core.naming import convert_to_camel_case
-from kitproof.privacy.export_sections import SECTIONS, Section, match_any_column
+from kitproof.entities.declarations import get_entity_declarations
+from kitproof.entities.personal_data import ExportSection, match_any_column
 from kitproof.writes.transaction import begin_write
 
 ROWS_PER_CHUNK = 500
-ACCOUNT_SECTION = Section(
+ACCOUNT_SECTION = ExportSection(
     model=User,
     build_filter=match_any_column("id"),
     ordering="id",
@@ -29,10 +30,15 @@ def export_personal_data(*, actor: User, user: User) -> Iterator[bytes]:
     return encode_export(user)
 
 
+def list_export_sections() -> list[tuple[str, ExportSection]]:
+    declarations = get_entity_declarations().values()
+    return [item for declaration in declarations for item in declaration.export_sections.items()]
+
+
 def encode_export(user: User) -> Iterator[bytes]:
     [account] = read_rows(ACCOUNT_SECTION, user)
     yield b'{"exportedAt":%b,\n"user":%b' % (encode_json(timezone.now()), encode_json(account))
-    for name, section in SECTIONS.items():
+    for name, section in list_export_sections():
         yield b",\n%b:[" % encode_json(name)
         rows = read_rows(section, user)
         separator = b"\n"
@@ -43,7 +49,7 @@ def encode_export(user: User) -> Iterator[bytes]:
     yield b"}\n"
 
 
-def read_rows(section: Section, user: User) -> Iterator[dict[str, Any]]:
+def read_rows(section: ExportSection, user: User) -> Iterator[dict[str, Any]]:
     rows = section.model._default_manager.filter(section.build_filter(user)).order_by(section.ordering)
     extra_columns = {name: F(lookup) for name, lookup in section.extra_columns.items()}
     for row in rows.values(*list_columns(section), **extra_columns).iterator(ROWS_PER_CHUNK):
@@ -52,6 +58,6 @@ def read_rows(section: Section, user: User) -> Iterator[dict[str, Any]]:
         yield {convert_to_camel_case(name): value for name, value in row.items()}
 
 
-def list_columns(section: Section) -> list[str]:
+def list_columns(section: ExportSection) -> list[str]:
     names = section.columns or [field.attname for field in section.model._meta.concrete_fields]
     return [name for name in names if name not in ("organisation_id", *section.excluded_columns)]

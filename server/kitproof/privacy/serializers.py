@@ -6,6 +6,7 @@ from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.core.limits import MAX_TEXT_LENGTH
 from kitproof.privacy.models import DataRequest, DataRequestKind
+from kitproof.privacy.retention.expiry import list_purged_models
 
 
 class DataRequestSerializer(OutputSerializer):
@@ -45,11 +46,10 @@ class RetentionQuerySerializer(CamelCaseSerializer):
 
 class RetentionPreviewSerializer(CamelCaseSerializer):
     cutoff_at = serializers.DateTimeField()
-    inspection_count = serializers.IntegerField()
-    issue_count = serializers.IntegerField()
-    loan_count = serializers.IntegerField()
-    loan_request_count = serializers.IntegerField()
-    assignment_count = serializers.IntegerField()
-    shift_count = serializers.IntegerField()
-    data_request_count = serializers.IntegerField()
-    audit_entry_count = serializers.IntegerField()
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        entity_names = [*(model.entity_name for model in list_purged_models()), "auditEntry"]
+        count_fields = {
+            f"{name}Count": serializers.IntegerField(source=f"counts.{name}") for name in entity_names
+        }
+        return super().get_fields() | count_fields

@@ -18,10 +18,11 @@ from kitproof.api.downloads import UnbufferedResponse, build_file_headers
 from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.api.views import BaseView, FileViewMixin, TenantViewSet
 from kitproof.core.roles import Role
+from kitproof.entities.retention import RetentionPolicy
 from kitproof.privacy import data_requests, serializers
 from kitproof.privacy.export import export_personal_data
 from kitproof.privacy.models import DataRequest, DataRequestKind
-from kitproof.privacy.retention.expiry import RetentionPolicy, count_expired_rows
+from kitproof.privacy.retention.expiry import count_expired_rows
 
 
 def build_export_response(actor: User, user: User) -> UnbufferedResponse:
@@ -56,7 +57,7 @@ class RetentionPreviewView(BaseView):
         """Count what a purge with `retentionYears` would remove now. `PATCH /organisation` sets it."""
         years = self.validate_query(serializers.RetentionQuerySerializer)["retention_years"]
         policy = RetentionPolicy(self.user.organisation_id, years, timezone.now())
-        preview = {"cutoff_at": policy.cutoff, **count_expired_rows(policy)}
+        preview = {"cutoff_at": policy.cutoff, "counts": count_expired_rows(policy)}
         return Response(serializers.RetentionPreviewSerializer(preview).data)
 
 

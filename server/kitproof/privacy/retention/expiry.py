@@ -1,46 +1,40 @@
 """Defines which rows have expired. The preview counts these querysets and the purge deletes them."""
 
-from collections.abc import Callable
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
+from graphlib import TopologicalSorter
 from typing import Any
-from uuid import UUID
 
-from dateutil.relativedelta import relativedelta
 from django.db.models import Exists, Func, OuterRef, Q, QuerySet, UUIDField
 
-from kitproof.annotations.models import Annotation
 from kitproof.assets.models import Asset
-from kitproof.assignments.models import Assignment, AssignmentStatus
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head, get_entries_in_range
-from kitproof.inspections.models import Inspection
-from kitproof.issues.models import Issue
-from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest, LoanReturn
+from kitproof.core.models import TenantEntity
+from kitproof.entities.declarations import get_retention_rules
+from kitproof.entities.retention import RetentionPolicy
 from kitproof.media.models import Media, MediaKind, MediaLink
-from kitproof.privacy.models import DataRequest
-from kitproof.shifts.models import Shift
 
 UNLINKED_MEDIA_LIFETIME = timedelta(days=30)
 
 
-@dataclass(frozen=True)
-class RetentionPolicy:
-    organisation_id: UUID
-    years: int
-    now: datetime
-
-    @property
-    def cutoff(self) -> datetime:
-        return self.now - relativedelta(years=self.years)
-
-
-ExpirySelector = Callable[[RetentionPolicy], QuerySet[Any]]
+def list_referrers(model: type[TenantEntity]) -> list[tuple[type[TenantEntity], str]]:
+    """Return each model with retention rules that has a foreign key to `model`, and the key's name."""
+    return [
+        (referrer, field.name)
+        for referrer in get_retention_rules()
+        for field in referrer._meta.concrete_fields
+        if field.related_model is model
+    ]
 
 
-def has_recent_annotation(policy: RetentionPolicy, subject_field: str) -> Exists:
-    annotations = Annotation.unscoped.filter(received_at__gte=policy.cutoff)
-    return Exists(annotations.filter(**{subject_field: OuterRef("pk")}))
+def list_purged_models() -> list[type[TenantEntity]]:
+    """Return the models in deletion order: each comes before the models that it refers to."""
+    rules_by_model = get_retention_rules()
+    referrers_by_model = {
+        model: [referrer for referrer, _ in list_referrers(model)] for model in rules_by_model
+    }
+    ordered_models = TopologicalSorter(referrers_by_model).static_order()
+    return [model for model in ordered_models if not rules_by_model[model].is_deleted_by_cascade]
 
 
 def has_retained_referrer(expired_referrers: QuerySet[Any], foreign_key: str) -> Exists:
@@ -49,65 +43,20 @@ def has_retained_referrer(expired_referrers: QuerySet[Any], foreign_key: str) ->
     return Exists(referrers.filter(~Exists(expired_referrers.filter(pk=OuterRef("pk")))))
 
 
-def get_issues_closed_before_cutoff(policy: RetentionPolicy) -> QuerySet[Issue]:
-    issues = Issue.get_organisation_rows(policy.organisation_id)
-    return issues.filter(~has_recent_annotation(policy, "issue"), resolved_at__lt=policy.cutoff)
+def get_unreferenced_old_rows(model: Any, policy: RetentionPolicy) -> QuerySet[Any]:
+    """Return the rows that match the model's expiry filter, and that no retained row refers to."""
+    rows: QuerySet[Any] = model.get_organisation_rows(policy.organisation_id)
+    for referrer, foreign_key in list_referrers(model):
+        rows = rows.filter(~has_retained_referrer(get_unreferenced_old_rows(referrer, policy), foreign_key))
+    return rows.filter(get_retention_rules()[model].build_expiry_filter(policy))
 
 
-def get_expired_issues(policy: RetentionPolicy) -> QuerySet[Issue]:
-    """A failed inspection and its issue expire together."""
-    has_expired_inspection = Exists(get_expired_inspections(policy).filter(pk=OuterRef("inspection_id")))
-    return get_issues_closed_before_cutoff(policy).filter(Q(inspection=None) | has_expired_inspection)
-
-
-def get_expired_inspections(policy: RetentionPolicy) -> QuerySet[Inspection]:
-    """`received_at` is server time, so a device with a wrong clock cannot make a record expire early."""
-    later_inspections = Inspection.unscoped.filter(
-        asset=OuterRef("asset"), checked_at__gt=OuterRef("checked_at")
-    )
-    return Inspection.get_organisation_rows(policy.organisation_id).filter(
-        Exists(later_inspections) | Q(asset__archived_at__isnull=False),
-        ~has_recent_annotation(policy, "inspection"),
-        ~has_retained_referrer(get_issues_closed_before_cutoff(policy), "inspection"),
-        checked_at__lt=policy.cutoff,
-        received_at__lt=policy.cutoff,
-    )
-
-
-def get_expired_assignments(policy: RetentionPolicy) -> QuerySet[Assignment]:
-    return Assignment.get_organisation_rows(policy.organisation_id).filter(
-        Q(status=AssignmentStatus.DONE, completed_at__lt=policy.cutoff)
-        | Q(status=AssignmentStatus.CANCELLED, due_at__lt=policy.cutoff),
-        ~has_retained_referrer(get_expired_inspections(policy), "assignment"),
-        created_at__lt=policy.cutoff,
-    )
-
-
-def get_expired_loans(policy: RetentionPolicy) -> QuerySet[Loan]:
-    recent_returns = LoanReturn.unscoped.filter(loan=OuterRef("pk"), received_at__gte=policy.cutoff)
-    return Loan.get_organisation_rows(policy.organisation_id).filter(
-        ~Exists(recent_returns),
-        ~has_recent_annotation(policy, "loan"),
-        ~Q(settled_at__gte=policy.cutoff),
-        returned_at__lt=policy.cutoff,
-    )
-
-
-def get_expired_loan_requests(policy: RetentionPolicy) -> QuerySet[LoanRequest]:
-    return LoanRequest.get_organisation_rows(policy.organisation_id).filter(
-        ~Q(status__in=OPEN_REQUEST_STATUSES),
-        ~has_retained_referrer(get_expired_loans(policy), "loan_request"),
-        requested_at__lt=policy.cutoff,
-    )
-
-
-def get_expired_shifts(policy: RetentionPolicy) -> QuerySet[Shift]:
-    shifts = Shift.get_organisation_rows(policy.organisation_id)
-    return shifts.filter(start__lt=policy.cutoff, end__lt=policy.cutoff)
-
-
-def get_expired_data_requests(policy: RetentionPolicy) -> QuerySet[DataRequest]:
-    return DataRequest.get_organisation_rows(policy.organisation_id).filter(decided_at__lt=policy.cutoff)
+def get_expired_records(model: type[TenantEntity], policy: RetentionPolicy) -> QuerySet[Any]:
+    rows = get_unreferenced_old_rows(model, policy)
+    for field_name in get_retention_rules()[model].retaining_field_names:
+        old_targets = get_unreferenced_old_rows(model._meta.get_field(field_name).related_model, policy)
+        rows = rows.filter(Q(**{field_name: None}) | Exists(old_targets.filter(pk=OuterRef(field_name))))
+    return rows
 
 
 def get_replaced_reference_photos(policy: RetentionPolicy) -> QuerySet[Media]:
@@ -133,19 +82,7 @@ def get_expired_audit_entries(policy: RetentionPolicy) -> QuerySet[AuditEntry]:
     return chain.filter(sequence__lt=first_retained_entry.sequence) if first_retained_entry else chain
 
 
-# In deletion order: a row comes before the rows that it refers to.
-RECORD_SELECTORS: dict[str, ExpirySelector] = {
-    "issue_count": get_expired_issues,
-    "inspection_count": get_expired_inspections,
-    "assignment_count": get_expired_assignments,
-    "loan_count": get_expired_loans,
-    "loan_request_count": get_expired_loan_requests,
-    "shift_count": get_expired_shifts,
-    "data_request_count": get_expired_data_requests,
-}
-MEDIA_SELECTORS: list[ExpirySelector] = [get_replaced_reference_photos, get_unlinked_media]
-
-
 def count_expired_rows(policy: RetentionPolicy) -> dict[str, int]:
-    selectors = RECORD_SELECTORS | {"audit_entry_count": get_expired_audit_entries}
-    return {name: get_expired_rows(policy).count() for name, get_expired_rows in selectors.items()}
+    """Return the counts by entity name."""
+    counts = {model.entity_name: get_expired_records(model, policy).count() for model in list_purged_models()}
+    return counts | {"auditEntry": get_expired_audit_entries(policy).count()}

@@ -8,15 +8,14 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from kitproof.accounts.models import Organisation
-from kitproof.assets.models import Asset
 from kitproof.audit_chain.models import AuditCheckpoint
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_entries_in_range
-from kitproof.inspections.models import Inspection
+from kitproof.entities.declarations import get_retention_rules
+from kitproof.entities.retention import RetentionPolicy
 from kitproof.media.models import Media, MediaLink
 from kitproof.media.services import delete_stored_files
 from kitproof.privacy.models import PendingFileDeletion
 from kitproof.privacy.retention import expiry
-from kitproof.privacy.retention.expiry import RetentionPolicy
 from kitproof.sync.services import prune_changes
 from kitproof.writes.transaction import Write, begin_system_write
 
@@ -26,10 +25,10 @@ ROWS_PER_BATCH = 500
 def purge_organisation(organisation_id: UUID) -> None:
     organisation = Organisation.unscoped.get(pk=organisation_id)
     policy = RetentionPolicy(organisation_id, organisation.retention_years, timezone.now())
-    for get_expired_records in expiry.RECORD_SELECTORS.values():
-        purge_rows(policy, get_expired_records(policy), delete_records)
-    for get_expired_media in expiry.MEDIA_SELECTORS:
-        purge_rows(policy, get_expired_media(policy), delete_media)
+    for model in expiry.list_purged_models():
+        purge_rows(policy, expiry.get_expired_records(model, policy), delete_records)
+    purge_rows(policy, expiry.get_replaced_reference_photos(policy), delete_media)
+    purge_rows(policy, expiry.get_unlinked_media(policy), delete_media)
     purge_rows(policy, expiry.get_expired_audit_entries(policy).order_by("sequence"), delete_audit_prefix)
     delete_pending_files()
 
@@ -52,20 +51,11 @@ def purge_rows(
 def delete_records(write: Write, records: list[Any]) -> None:
     model = type(records[0])
     record_ids = [record.id for record in records]
-    if model is Inspection:
-        clear_last_checks(write, records)
+    if prepare_deletion := get_retention_rules()[model].prepare_deletion:
+        prepare_deletion(write, records)
     MediaLink.objects.filter(model_label=model._meta.label_lower, row_id__in=record_ids).delete()
     prune_changes(write.organisation_id, model.entity_name, record_ids)
     model.unscoped.filter(pk__in=record_ids).delete()
-
-
-def clear_last_checks(write: Write, inspections: list[Inspection]) -> None:
-    """An archived asset loses its latest inspection too, and must not keep the summary of it."""
-    assets = Asset.get_organisation_rows(write.organisation_id).filter(
-        pk__in={inspection.asset_id for inspection in inspections},
-        last_check__inspectionId__in=[str(inspection.id) for inspection in inspections],
-    )
-    write.update_rows((asset, {"last_check": None, "last_check_at": None}) for asset in assets)
 
 
 def delete_media(write: Write, media_rows: list[Media]) -> None:

@@ -7,8 +7,8 @@ from zoneinfo import ZoneInfo
 from django.db.models import Max, Min, Q, QuerySet
 
 from kitproof.audit_chain.models import AuditEntry
-from kitproof.audit_chain.selectors import get_visible_audit_entries
 from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
+from kitproof.audit_trail.visibility import get_visible_audit_entries
 from kitproof.documents.formatting import format_instant
 from kitproof.documents.spreadsheets import escape_formula
 from kitproof.reports.pdf.tables import Column

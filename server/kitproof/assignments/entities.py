@@ -1,0 +1,75 @@
+from collections.abc import Mapping
+from typing import Any
+
+from django.db.models import Q
+
+from kitproof.accounts.models import User
+from kitproof.assignments import messages
+from kitproof.assignments.lifecycle import change_assignees
+from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.selectors import Assignee, get_open_assignments
+from kitproof.core.roles import Role
+from kitproof.entities.audit import AuditRules
+from kitproof.entities.audit_values import AuditValue, ReferenceValue
+from kitproof.entities.declarations import EntityDeclaration
+from kitproof.entities.personal_data import ASSET_COLUMNS, ErasureRules, ExportSection, match_any_column
+from kitproof.entities.retention import RetentionPolicy, RetentionRules
+from kitproof.writes.transaction import Write
+
+
+def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
+    """The actor did not choose to create a recurring assignment: it followed from their record."""
+    return "recurred" if action == "created" and values.get("isRecurring") else action
+
+
+def unassign_open_assignments(write: Write, user: User) -> None:
+    """Pass each open assignment to its asset's responsible team, or leave it unassigned."""
+    assignments = get_open_assignments(user.organisation_id).filter(assignee_user=user)
+    assignees = {
+        assignment: Assignee(team_id=assignment.asset.responsible_team_id)
+        for assignment in assignments.select_related("asset")
+    }
+    reassigned = change_assignees(write, assignees)
+    write.update_rows((assignment, {"is_manually_assigned": False}) for assignment in reassigned)
+    messages.notify_assignees(write, reassigned, messages.ASSIGNED)
+
+
+def build_expiry_filter(policy: RetentionPolicy) -> Q:
+    was_completed = Q(status=AssignmentStatus.DONE, completed_at__lt=policy.cutoff)
+    was_cancelled = Q(status=AssignmentStatus.CANCELLED, due_at__lt=policy.cutoff)
+    return (was_completed | was_cancelled) & Q(created_at__lt=policy.cutoff)
+
+
+ASSIGNMENT = EntityDeclaration(
+    model=Assignment,
+    audit=AuditRules(
+        minimum_role=Role.SUPERVISOR,
+        secondary_actions=["completed"],
+        record_phrase="a check of {asset}",
+        action_phrases={
+            "completed": "completed the scheduled check of {asset}",
+            "created": "scheduled {record}",
+            "recurred": "triggered the next regular check of {asset}",
+            "updated": "changed the scheduled check of {asset}",
+        },
+        get_phrase_key=get_phrase_key,
+        values={
+            "assigneeUserId": ReferenceValue("Assigned to", "user"),
+            "completedById": ReferenceValue("Completed by", "user"),
+            "isRecurring": AuditValue("Repeats"),
+            "startedById": ReferenceValue("Started by", "user"),
+        },
+    ),
+    export_sections={
+        "assignments": ExportSection(
+            model=Assignment,
+            build_filter=match_any_column("assignee_user", "started_by", "completed_by"),
+            ordering="due_at",
+            extra_columns=ASSET_COLUMNS,
+        )
+    },
+    erasure=ErasureRules(apply_erasure=unassign_open_assignments),
+    retention=RetentionRules(build_expiry_filter=build_expiry_filter),
+)
+
+ENTITIES = [ASSIGNMENT]

@@ -1,0 +1,34 @@
+"""Who sees an entity's audit entries, and how they are worded."""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import Any
+
+from django.db.models import Expression
+
+from kitproof.core.roles import Role
+from kitproof.entities.audit_values import AuditValue
+
+
+@dataclass(frozen=True, kw_only=True)
+class AuditRules:
+    # None hides the entries from every role. Verification still covers them.
+    minimum_role: Role | None
+    admin_only_actions: Sequence[str] = ()
+    # Staff see neither these payload keys nor the actors of these actions.
+    supervisor_only_keys: Sequence[str] = ()
+    private_actor_actions: Sequence[str] = ()
+
+    # A secondary entry only accompanies another entry about the same event.
+    is_secondary: bool = False
+    secondary_actions: Sequence[str] = ()
+
+    # Phrases may contain `{asset}` and `{name}`, which is the value of `name_expression`.
+    record_phrase: str
+    name_expression: str | Expression | None = None
+    # These may also contain `{record}`. An action without a phrase is its own verb.
+    action_phrases: Mapping[str, str] = field(default_factory=dict)
+    # Returns the key in `action_phrases` for an action and the values of its payload.
+    get_phrase_key: Callable[[str, Mapping[str, Any]], str] = lambda action, values: action
+    # By payload key. None hides the value.
+    values: Mapping[str, AuditValue | None] = field(default_factory=dict)
