@@ -1,6 +1,30 @@
-from kitproof.core.discovery import import_app_modules
+from django.urls import include, path
 
-urlpatterns = [pattern for module in import_app_modules("urls") for pattern in module.urlpatterns]
+urlpatterns = [
+    path("", include("kitproof.audit_chain.urls")),
+    path("", include("kitproof.sync.urls")),
+    path("", include("kitproof.accounts.urls")),
+    path("", include("kitproof.media.urls")),
+    path("", include("kitproof.notifications.urls")),
+    path("", include("kitproof.checklists.urls")),
+    path("", include("kitproof.assets.urls")),
+    path("", include("kitproof.assignments.urls")),
+    path("", include("kitproof.issues.urls")),
+    path("", include("kitproof.inspections.urls")),
+    path("", include("kitproof.loans.urls")),
+    path("", include("kitproof.annotations.urls")),
+    path("", include("kitproof.shifts.urls")),
+    path("", include("kitproof.imports.urls")),
+    path("", include("kitproof.hr.urls")),
+    path("", include("kitproof.labels.urls")),
+    path("", include("kitproof.recognition.urls")),
+    path("", include("kitproof.assessment.urls")),
+    path("", include("kitproof.analytics.urls")),
+    path("", include("kitproof.audit_trail.urls")),
+    path("", include("kitproof.reports.urls")),
+    path("", include("kitproof.privacy.urls")),
+    path("", include("kitproof.operations.urls")),
+]
 
 handler400 = "kitproof.api.error_responses.handle_bad_request"
 handler404 = "kitproof.api.error_responses.handle_unknown_path"

@@ -12,13 +12,12 @@ from kitproof.core.errors import ConflictError
 from kitproof.core.times import get_end_of_next_day
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
-from kitproof.writes.staging import begin_write_after_imports
 from kitproof.writes.transaction import Write, begin_write
 
 
 def create_asset(*, actor: User, **fields: Any) -> Asset:
     asset = Asset(organisation_id=actor.organisation_id, **fields)
-    with begin_write_after_imports(actor) as write:
+    with begin_write(actor) as write:
         validate_tag(asset, asset.asset_tag)
         link_reference_photos(write, asset, actor)
         insert_assets(write, [asset])
@@ -39,7 +38,7 @@ def insert_assets(write: Write, assets: Sequence[Asset]) -> None:
 
 
 def update_asset(*, actor: User, asset: Asset, **changes: Any) -> Asset:
-    with begin_write_after_imports(actor) as write:
+    with begin_write(actor) as write:
         asset = write.reload_row(asset)
         changes["asset_tag"] = changes.get("asset_tag") or asset.asset_tag
         validate_tag(asset, changes["asset_tag"])
@@ -76,7 +75,7 @@ def archive_asset(*, actor: User, asset: Asset) -> Asset:
 
 def delete_asset(*, actor: User, asset: Asset) -> Asset:
     """Soft-delete an asset without history; archive one that has history."""
-    with begin_write_after_imports(actor) as write:
+    with begin_write(actor) as write:
         asset = write.reload_row(asset)
         if asset.has_history:
             mark_asset_archived(write, asset, action="archived")

@@ -4,9 +4,8 @@ from typing import Any, NamedTuple
 
 from kitproof.audit_chain.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
-from kitproof.core.bulk import insert_rows
 from kitproof.core.json_codec import encode_json
-from kitproof.core.models import WriteCounter
+from kitproof.core.models import BULK_BATCH_SIZE, WriteCounter
 
 # An entry with this action lists, in `after.sequences`, the entries whose payloads were erased.
 PAYLOADS_ERASED_ACTION = "payloads_erased"
@@ -35,5 +34,5 @@ def append_audit_entries(*, counter: WriteCounter, entries: list[UnchainedEntry]
         entry.sequence = counter.audit_sequence
         entry.at = at
         entry.hash = counter.audit_head_hash = compute_entry_hash(counter.audit_head_hash, entry)
-    insert_rows([entry for entry, _ in entries])
-    insert_rows([payload for _, payload in entries])
+    AuditEntry.unscoped.bulk_create([entry for entry, _ in entries], batch_size=BULK_BATCH_SIZE)
+    AuditPayload.unscoped.bulk_create([payload for _, payload in entries], batch_size=BULK_BATCH_SIZE)

@@ -12,6 +12,8 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 NO_ROWS = Q(pk__in=[])
+# The `batch_size` of `bulk_create` and `bulk_update`, which bounds the size of one statement.
+BULK_BATCH_SIZE = 1000
 
 
 class WriteCounter(models.Model):

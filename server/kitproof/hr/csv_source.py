@@ -1,18 +1,18 @@
-"""A URL that serves a rota in any form that the shift importer reads."""
+"""A URL that serves a shift file in any format that the shift importer reads."""
 
 from kitproof.core.errors import RequestError, TooLargeError
 from kitproof.hr.client import HrClient
 from kitproof.hr.errors import FailureCode, HrReadError
-from kitproof.hr.source_shifts import Person, SourceShift
+from kitproof.hr.source_shifts import SourceShift, SourceUser
 from kitproof.imports import shift_rows
 from kitproof.imports.columns import Field
 from kitproof.imports.dates import choose_date_order
 from kitproof.imports.rows import Row, build_rows, get_column_texts
-from kitproof.imports.shift_rows import EMAIL, END, END_DATE, GROUP, PERSON, SITE, START, START_DATE
+from kitproof.imports.shift_rows import EMAIL, END, END_DATE, GROUP, SITE, START, START_DATE, USER_NAME
 from kitproof.imports.tables import Table, read_table
 
 EXTERNAL_ID = Field("externalId", ("External ID", "Shift ID"))
-REQUIRED_ALTERNATIVES = [(EMAIL, PERSON), (START, START_DATE), (END, END_DATE)]
+REQUIRED_ALTERNATIVES = [(EMAIL, USER_NAME), (START, START_DATE), (END, END_DATE)]
 
 
 def read_csv_shifts(client: HrClient, preferred_date_order: str) -> list[SourceShift]:
@@ -30,7 +30,7 @@ def parse_table(content: bytes) -> Table:
         raise HrReadError(FailureCode.RESPONSE_TOO_LARGE, str(error)) from error
     except RequestError as error:
         raise HrReadError(FailureCode.RESPONSE_INVALID, str(error)) from error
-    # Otherwise a one-line error page would count as a rota with no shifts.
+    # Otherwise a one-line error page would count as a file with no shifts.
     for fields in REQUIRED_ALTERNATIVES:
         if not any(field.name in table.column_mapping for field in fields):
             raise HrReadError(FailureCode.RESPONSE_INVALID, f"The response has no {fields[0].name} column.")
@@ -44,7 +44,7 @@ def read_source_shift(row: Row, date_order: str) -> SourceShift:
     email = row.get_text(EMAIL)
     return SourceShift(
         external_id=row.get_text(EXTERNAL_ID),
-        person=Person(row.get_text(PERSON), (email,) if email else ()),
+        user=SourceUser(row.get_text(USER_NAME), (email,) if email else ()),
         site_name=row.get_text(row.choose_field(SITE, GROUP)),
         period=period,
     )

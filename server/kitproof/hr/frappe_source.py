@@ -8,7 +8,7 @@ from itertools import islice
 from kitproof.hr.client import HrClient
 from kitproof.hr.errors import FailureCode, HrReadError
 from kitproof.hr.frappe_api import Document, fetch_resource, list_documents
-from kitproof.hr.source_shifts import Person, SourceShift, Window
+from kitproof.hr.source_shifts import SourceShift, SourceUser, Window
 from kitproof.imports.dates import parse_time
 from kitproof.imports.problems import CellError
 from kitproof.imports.shift_rows import LocalPeriod
@@ -27,7 +27,7 @@ def read_frappe_shifts(client: HrClient, window: Window) -> list[SourceShift]:
         message = f"A Frappe document is missing or malformed: {type(error).__name__}."
         raise HrReadError(FailureCode.RESPONSE_INVALID, message) from error
     if len(shifts) > MAX_SHIFT_COUNT:
-        raise HrReadError(FailureCode.RESPONSE_TOO_LARGE, f"The rota exceeds {MAX_SHIFT_COUNT} shifts.")
+        raise HrReadError(FailureCode.RESPONSE_TOO_LARGE, f"The response exceeds {MAX_SHIFT_COUNT} shifts.")
     return shifts
 
 
@@ -42,11 +42,11 @@ def generate_shifts(client: HrClient, window: Window) -> Iterator[SourceShift]:
             continue
         shift_type = shift_types[assignment["shift_type"]]
         start_time, end_time = parse_time(shift_type["start_time"]), parse_time(shift_type["end_time"])
-        person = build_person(employee)
+        source_user = build_source_user(employee)
         for day in list_working_days(assignment, window, load_holidays(load_document, shift_type, employee)):
             yield SourceShift(
                 external_id=f"{assignment['name']}/{day}",
-                person=person,
+                user=source_user,
                 site_name=str(employee["branch"] or ""),
                 period=LocalPeriod(day, start_time, day, end_time),
             )
@@ -63,9 +63,9 @@ def list_assignments(client: HrClient, window: Window) -> dict[str, Document]:
     )
 
 
-def build_person(employee: Document) -> Person:
+def build_source_user(employee: Document) -> SourceUser:
     emails = tuple(str(employee[field]) for field in EMAIL_FIELDS if employee[field])
-    return Person(str(employee["employee_name"] or ""), emails)
+    return SourceUser(str(employee["employee_name"] or ""), emails)
 
 
 def load_holidays(load_document: DocumentLoader, shift_type: Document, employee: Document) -> set[str]:

@@ -5,40 +5,40 @@ from dataclasses import dataclass, field
 from kitproof.accounts.models import Site, User
 from kitproof.hr.errors import FailureCode, HrReadError
 from kitproof.hr.models import HrConnection
-from kitproof.hr.source_shifts import Person, SourceShift
+from kitproof.hr.source_shifts import SourceShift, SourceUser
 from kitproof.imports.lookups import NameLookup, build_site_lookup, build_user_lookup
 from kitproof.shifts.models import MAX_EXTERNAL_ID_LENGTH, Shift, ShiftSource
 
 
 @dataclass
-class Rota:
+class MatchResult:
     shifts_by_external_id: dict[str | None, Shift] = field(default_factory=dict)
-    unmatched_people: set[Person] = field(default_factory=set)
+    unmatched_users: set[SourceUser] = field(default_factory=set)
     unmatched_site_names: set[str] = field(default_factory=set)
 
 
-def build_rota(connection: HrConnection, source_shifts: list[SourceShift]) -> Rota:
+def match_shifts(connection: HrConnection, source_shifts: list[SourceShift]) -> MatchResult:
     users = build_user_lookup(connection.organisation_id)
     sites = build_site_lookup(connection.organisation_id)
-    users_by_person = {
-        person: find_user(users, person) for person in {shift.person for shift in source_shifts}
+    users_by_source_user = {
+        source_user: find_user(users, source_user) for source_user in {shift.user for shift in source_shifts}
     }
-    rota = Rota()
+    matches = MatchResult()
     for source_shift in source_shifts:
-        person = source_shift.person
-        if user := users_by_person[person]:
+        source_user = source_shift.user
+        if user := users_by_source_user[source_user]:
             site = sites.find_row(source_shift.site_name)
             if site is None and source_shift.site_name:
-                rota.unmatched_site_names.add(source_shift.site_name)
-            add_shift(rota, build_shift(source_shift, user, site or connection.default_site))
-        elif person.name or person.emails:  # An open shift names nobody.
-            rota.unmatched_people.add(person)
-    return rota
+                matches.unmatched_site_names.add(source_shift.site_name)
+            add_shift(matches, build_shift(source_shift, user, site or connection.default_site))
+        elif source_user.name or source_user.emails:  # An open shift names nobody.
+            matches.unmatched_users.add(source_user)
+    return matches
 
 
-def find_user(users: NameLookup[User], person: Person) -> User | None:
+def find_user(users: NameLookup[User], source_user: SourceUser) -> User | None:
     """A name counts only without an e-mail address, since a different address may be a namesake's."""
-    return next(filter(None, map(users.find_row, person.emails or [person.name])), None)
+    return next(filter(None, map(users.find_row, source_user.emails or [source_user.name])), None)
 
 
 def build_shift(source_shift: SourceShift, user: User, site: Site) -> Shift:
@@ -53,7 +53,7 @@ def get_shift_values(shift: Shift) -> dict[str, object]:
     return {"user_id": shift.user_id, "site_id": shift.site_id, "start": shift.start, "end": shift.end}
 
 
-def add_shift(rota: Rota, shift: Shift) -> None:
-    first_shift = rota.shifts_by_external_id.setdefault(shift.external_id, shift)
+def add_shift(matches: MatchResult, shift: Shift) -> None:
+    first_shift = matches.shifts_by_external_id.setdefault(shift.external_id, shift)
     if get_shift_values(first_shift) != get_shift_values(shift):
         raise HrReadError(FailureCode.RESPONSE_INVALID, "Two different shifts have the same externalId.")

@@ -7,7 +7,7 @@ from typing import Any
 from django.db.models import Q
 
 from kitproof.core.times import get_start_of_day
-from kitproof.hr.matching import Rota, build_rota, get_shift_values
+from kitproof.hr.matching import MatchResult, get_shift_values, match_shifts
 from kitproof.hr.models import HrConnection
 from kitproof.hr.source_shifts import SourceShift, build_window
 from kitproof.imports.plans import get_changed_values
@@ -16,7 +16,7 @@ from kitproof.shifts.models import Shift, ShiftSource
 
 @dataclass(frozen=True)
 class SyncPlan:
-    rota: Rota
+    matches: MatchResult
     creations: list[Shift]
     updates: list[tuple[Shift, dict[str, Any]]]
     removals: list[Shift]
@@ -24,15 +24,15 @@ class SyncPlan:
 
 def build_sync_plan(connection: HrConnection, source_shifts: list[SourceShift], now: datetime) -> SyncPlan:
     """Shifts that have ended, or began before today, are history: a source need not list them any more."""
-    rota = build_rota(connection, source_shifts)
+    matches = match_shifts(connection, source_shifts)
     time_zone = connection.default_site.time_zone
     is_removable = Q(
         start__gte=get_start_of_day(build_window(now, time_zone).first_day, time_zone), end__gt=now
     )
     stored_shifts = Shift.get_organisation_rows(connection.organisation_id).filter(
-        is_removable | Q(external_id__in=list(rota.shifts_by_external_id)), source=ShiftSource.HR
+        is_removable | Q(external_id__in=list(matches.shifts_by_external_id)), source=ShiftSource.HR
     )
-    new_shifts = dict(rota.shifts_by_external_id)
+    new_shifts = dict(matches.shifts_by_external_id)
     updates = []
     removals = []
     for stored_shift in stored_shifts:
@@ -41,4 +41,4 @@ def build_sync_plan(connection: HrConnection, source_shifts: list[SourceShift], 
             removals.append(stored_shift)
         elif changes := get_changed_values(stored_shift, get_shift_values(shift)):
             updates.append((stored_shift, changes))
-    return SyncPlan(rota, list(new_shifts.values()), updates, removals)
+    return SyncPlan(matches, list(new_shifts.values()), updates, removals)

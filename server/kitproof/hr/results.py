@@ -24,15 +24,17 @@ class SyncResult:
 
 
 def describe_plan(plan: SyncPlan) -> SyncResult:
-    rota = plan.rota
+    matches = plan.matches
     return SyncResult(
-        shift_count=len(rota.shifts_by_external_id),
+        shift_count=len(matches.shifts_by_external_id),
         created_count=len(plan.creations),
         updated_count=len(plan.updates),
         removed_count=len(plan.removals),
-        unmatched_person_count=len(rota.unmatched_people),
-        unmatched_people=truncate_names(person.name or person.emails[0] for person in rota.unmatched_people),
-        unmatched_sites=truncate_names(rota.unmatched_site_names),
+        unmatched_person_count=len(matches.unmatched_users),
+        unmatched_people=truncate_names(
+            source_user.name or source_user.emails[0] for source_user in matches.unmatched_users
+        ),
+        unmatched_sites=truncate_names(matches.unmatched_site_names),
     )
 
 

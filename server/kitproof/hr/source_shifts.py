@@ -1,4 +1,4 @@
-"""What each HR source returns, before it is matched to Kitproof's people and sites."""
+"""What each HR source returns, before it is matched to Kitproof's users and sites."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -10,7 +10,7 @@ WINDOW_LENGTH = timedelta(weeks=8)
 
 
 @dataclass(frozen=True)
-class Person:
+class SourceUser:
     name: str
     emails: tuple[str, ...]
 
@@ -19,7 +19,7 @@ class Person:
 class SourceShift:
     # "" if the source has no ids.
     external_id: str
-    person: Person
+    user: SourceUser
     site_name: str
     period: LocalPeriod
 

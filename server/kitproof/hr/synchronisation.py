@@ -1,11 +1,11 @@
 import logging
+from contextlib import AbstractContextManager
 from dataclasses import asdict
 from datetime import datetime
-from functools import partial
 
 from django.utils import timezone
 
-from kitproof.accounts.models import Site, User
+from kitproof.accounts.models import User
 from kitproof.core.errors import ConflictError
 from kitproof.hr.client import HrClient
 from kitproof.hr.credentials import decrypt_credentials
@@ -16,8 +16,6 @@ from kitproof.hr.models import HrConnection, HrSource
 from kitproof.hr.plans import build_sync_plan
 from kitproof.hr.results import SyncResult, describe_plan
 from kitproof.hr.source_shifts import SourceShift, build_window
-from kitproof.shifts.models import Shift
-from kitproof.writes.staging import StagedWrite, run_staged_write
 from kitproof.writes.transaction import Write, begin_system_write, begin_write
 
 logger = logging.getLogger(__name__)
@@ -36,19 +34,24 @@ def synchronise_shifts(*, actor: User | None, connection: HrConnection) -> HrCon
     """Make the stored HR shifts equal the source's. A failed read changes no shift."""
     now = timezone.now()
     try:
-        store_rows = partial(store_shifts, connection, read_source_shifts(connection, now), now)
-        return run_staged_write(connection.organisation_id, actor.id if actor else None, store_rows)
+        source_shifts = read_source_shifts(connection, now)
+        with begin_sync_write(actor, connection) as write:
+            return store_shifts(write, connection, source_shifts, now)
     except HrReadError as error:
-        with begin_write(actor) if actor else begin_system_write(connection.organisation_id) as write:
+        with begin_sync_write(actor, connection) as write:
             return store_result(write, connection, describe_failure(connection, error), now)
 
 
+def begin_sync_write(actor: User | None, connection: HrConnection) -> AbstractContextManager[Write]:
+    """`actor` is None for the scheduled sync."""
+    return begin_write(actor) if actor else begin_system_write(connection.organisation_id)
+
+
 def store_shifts(
-    connection: HrConnection, source_shifts: list[SourceShift], read_at: datetime, write: StagedWrite
+    write: Write, connection: HrConnection, source_shifts: list[SourceShift], read_at: datetime
 ) -> HrConnection:
     plan = build_sync_plan(reload_connection(write, connection, read_at), source_shifts, read_at)
     write.create_rows(plan.creations, action="imported")
-    write.end_staging(unchanged_models=[Shift, User, Site])
     write.delete_rows(plan.removals)
     write.update_rows(plan.updates)
     return store_result(write, connection, describe_plan(plan), read_at)

@@ -1,9 +1,7 @@
-"""An import never lifts an asset's status or moves the due date of an overdue check."""
+"""An import never lifts an asset's status or moves the due date of an overdue inspection."""
 
 from collections.abc import Iterable
-from dataclasses import replace
 from datetime import datetime, time, timedelta
-from functools import partial
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -15,10 +13,9 @@ from kitproof.assets.services import get_schedule_changes, insert_assets
 from kitproof.assets.signals import assets_changed
 from kitproof.assets.status import derive_asset_status
 from kitproof.assets.tags import fill_blank_tags
-from kitproof.checklists.models import Template
 from kitproof.imports import asset_matching, asset_rows
-from kitproof.imports.asset_rows import INTERVAL, LAST_CHECK, SITE, TEMPLATE, AssetRow
-from kitproof.imports.blocking_issues import KnownFaults, is_new_fault, load_known_faults
+from kitproof.imports.asset_rows import INTERVAL, LAST_INSPECTION, SITE, TEMPLATE, AssetRow
+from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block, load_imported_blocks
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
 from kitproof.imports.plans import (
     Action,
@@ -32,7 +29,7 @@ from kitproof.imports.plans import (
 from kitproof.imports.rows import Row
 from kitproof.issues.models import Issue, Severity
 from kitproof.issues.signals import issue_opened
-from kitproof.writes.staging import StagedWrite
+from kitproof.writes.transaction import Write
 
 MIDDAY = time(12)
 
@@ -42,14 +39,14 @@ def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
     templates = build_template_lookup(options.actor.organisation_id)
     items = [asset_rows.read_asset_row(row, sites, templates, options.date_order) for row in rows]
     assets = asset_matching.load_candidate_assets(items, options.actor)
-    known_faults = load_known_faults(
-        options.actor.organisation_id, {item.fault for item in items if item.fault}
+    imported_blocks = load_imported_blocks(
+        options.actor.organisation_id, {item.block_reason for item in items if item.block_reason}
     )
-    identified, described = asset_matching.match_assets(items, assets, options.site, known_faults)
+    identified, described = asset_matching.match_assets(items, assets, options.site, imported_blocks)
     plan = []
     for item in items:
         if item in identified:
-            plan.append(plan_stored_asset(item, known_faults, identified[item]))
+            plan.append(plan_stored_asset(item, imported_blocks, identified[item]))
         elif item in described:
             # The row could describe any of several identical assets, so it updates none of them.
             plan.append(PlannedRow(item.row, Action.KEEP, described[item]))
@@ -58,16 +55,15 @@ def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
     return plan
 
 
-def plan_stored_asset(item: AssetRow, known_faults: KnownFaults, asset: Asset) -> PlannedRow:
+def plan_stored_asset(item: AssetRow, imported_blocks: ImportedBlocks, asset: Asset) -> PlannedRow:
     values = build_updated_values(item, asset)
-    if is_new_fault(item.fault, asset, known_faults):
+    if is_new_block(item.block_reason, asset, imported_blocks):
         values |= {
             "status": AssetStatus.OUT_OF_SERVICE,
             "status_changed_at": timezone.now(),
             "has_history": True,
         }
-    planned_row = plan_update(item.row, asset, values)
-    return replace(planned_row, rebuild_plan=partial(plan_stored_asset, item, known_faults))
+    return plan_update(item.row, asset, values)
 
 
 def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
@@ -79,7 +75,7 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
             item.row.require_text(field)
     if not (site and template and interval_days):
         return None
-    is_unusable = bool(item.fault)
+    is_unusable = bool(item.block_reason)
     return Asset(
         organisation_id=site.organisation_id,
         name=item.name,
@@ -89,21 +85,21 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
         site=site,
         template=template,
         interval_days=interval_days,
-        last_check_at=get_last_check_time(item, site),
+        last_check_at=get_last_inspection_time(item, site),
         status=derive_asset_status(is_archived=False, has_blocking_issue=is_unusable, has_open_loan=False),
         has_history=is_unusable,
     )
 
 
-def get_last_check_time(item: AssetRow, site: Site) -> datetime | None:
+def get_last_inspection_time(item: AssetRow, site: Site) -> datetime | None:
     """Return midday on the row's date, or the current time if that is earlier."""
-    if item.last_check_day is None:
+    if item.last_inspection_date is None:
         return None
     now = timezone.now()
     zone = ZoneInfo(site.time_zone)
-    if item.last_check_day > now.astimezone(zone).date():
-        item.row.add_problem(LAST_CHECK, "date_in_future")
-    return min(datetime.combine(item.last_check_day, MIDDAY, zone).astimezone(now.tzinfo), now)
+    if item.last_inspection_date > now.astimezone(zone).date():
+        item.row.add_problem(LAST_INSPECTION, "date_in_future")
+    return min(datetime.combine(item.last_inspection_date, MIDDAY, zone).astimezone(now.tzinfo), now)
 
 
 def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
@@ -117,7 +113,7 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
         "interval_days": item.interval_days,
     }
     values = {name: value for name, value in cell_values.items() if value}
-    last_check_at = get_last_check_time(item, asset.site)
+    last_check_at = get_last_inspection_time(item, asset.site)
     if asset.next_due_at < timezone.now():
         return values
     if last_check_at and asset.last_check_at is None and not asset.has_history:
@@ -126,13 +122,11 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
     return values | get_schedule_changes(asset, values)
 
 
-def apply_asset_plan(write: StagedWrite, plan: list[PlannedRow], options: ImportOptions) -> list[PlannedRow]:
+def apply_asset_plan(write: Write, plan: list[PlannedRow], options: ImportOptions) -> None:
     # A generated tag must also differ from the tags in later batches.
     fill_blank_tags([item.record for item in get_rows_with_action(plan, Action.CREATE)])
     for assets in track_new_records(plan, options.progress):
         insert_assets(write, assets)
-    write.end_staging(unchanged_models=[Site, Template])
-    plan = rebuild_stale_rows(write, plan)
     issues = [
         build_blocking_issue(item, options.actor, write.now) for item in plan if needs_blocking_issue(item)
     ]
@@ -144,20 +138,6 @@ def apply_asset_plan(write: StagedWrite, plan: list[PlannedRow], options: Import
         # The signal sends notifications, which an import does only to warn a current borrower.
         if issue.asset.loan_due_at:
             issue_opened.send(Issue, write=write, issue=issue)
-    return plan
-
-
-def rebuild_stale_rows(write: StagedWrite, plan: list[PlannedRow]) -> list[PlannedRow]:
-    """Inspections, issues and loans go on changing stored assets while an import is staged."""
-    changed_ids = write.get_concurrent_changes(Asset).values("entity_id")
-    assets = Asset.get_organisation_rows(write.organisation_id).filter(pk__in=changed_ids)
-    changed_assets = assets.select_related("site").in_bulk()
-    return [
-        item.rebuild_plan(changed_assets[item.record.id])
-        if item.rebuild_plan and item.record.id in changed_assets
-        else item
-        for item in plan
-    ]
 
 
 def needs_blocking_issue(item: PlannedRow) -> bool:
@@ -173,7 +153,7 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
         author=actor,
         severity=Severity.CRITICAL,
         is_blocking=True,
-        description=asset_rows.read_fault(item.row),
+        description=asset_rows.read_block_reason(item.row),
         reported_at=now,
         received_at=now,
     )
@@ -181,7 +161,7 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
 
 ASSET_IMPORTER = Importer(
     fields=asset_rows.FIELDS,
-    date_fields=[LAST_CHECK],
+    date_fields=[LAST_INSPECTION],
     build_plan=build_asset_plan,
     apply_plan=apply_asset_plan,
 )

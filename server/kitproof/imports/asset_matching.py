@@ -8,7 +8,7 @@ from typing import TypeVar
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
-from kitproof.imports.blocking_issues import KnownFaults, is_new_fault
+from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block
 from kitproof.imports.lookups import build_name_key
 
 Item = TypeVar("Item")
@@ -30,7 +30,7 @@ def load_candidate_assets(rows: list[AssetRow], actor: User) -> list[Asset]:
 
 
 def match_assets(
-    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, known_faults: KnownFaults
+    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, imported_blocks: ImportedBlocks
 ) -> tuple[Matches, Matches]:
     """Return the matches by tag or serial number, and those by description alone."""
     identified = match_by_tag(rows, assets)
@@ -38,7 +38,7 @@ def match_assets(
     identified |= match_by_serial(untagged_rows, get_unmatched_assets(assets, identified))
     other_rows = [row for row in untagged_rows if row not in identified]
     return identified, match_by_description(
-        other_rows, get_unmatched_assets(assets, identified), default_site, known_faults
+        other_rows, get_unmatched_assets(assets, identified), default_site, imported_blocks
     )
 
 
@@ -86,26 +86,34 @@ def is_same_kind(row: AssetRow, asset: Asset) -> bool:
 
 
 def match_by_description(
-    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, known_faults: KnownFaults
+    rows: list[AssetRow], assets: list[Asset], default_site: Site | None, imported_blocks: ImportedBlocks
 ) -> Matches:
     assets_by_key = group_items(assets, lambda asset: (build_description_key(asset), asset.site))
     rows_by_key = group_items(rows, lambda row: (build_description_key(row), row.site or default_site))
     matches: Matches = {}
     for key, identical_rows in rows_by_key.items():
-        matches |= pair_identical_assets(identical_rows, assets_by_key[key], known_faults)
+        matches |= pair_identical_assets(identical_rows, assets_by_key[key], imported_blocks)
     return matches
 
 
-def pair_identical_assets(rows: list[AssetRow], assets: list[Asset], known_faults: KnownFaults) -> Matches:
-    """Pair one to one. A row with a fault pairs only with an asset that is unusable or has a known fault."""
-    faults = {row.fault for row in rows if row.fault}
-    assets_by_fault = group_items(
-        assets, lambda asset: any(not is_new_fault(fault, asset, known_faults) for fault in faults)
+def pair_identical_assets(
+    rows: list[AssetRow], assets: list[Asset], imported_blocks: ImportedBlocks
+) -> Matches:
+    """Pair `rows` with `assets` one to one.
+
+    A row with a `block_reason` pairs only with an asset that is unusable or was once blocked for that reason.
+    """
+    block_reasons = {row.block_reason for row in rows if row.block_reason}
+    assets_by_block_state = group_items(
+        assets,
+        lambda asset: any(
+            not is_new_block(block_reason, asset, imported_blocks) for block_reason in block_reasons
+        ),
     )
-    faulty_assets, usable_assets = assets_by_fault[True], assets_by_fault[False]
-    matches = {row: faulty_assets.pop() for row in rows if row.fault and faulty_assets}
-    remaining_assets = faulty_assets + usable_assets
-    matches |= {row: remaining_assets.pop() for row in rows if not row.fault and remaining_assets}
+    blocked_assets, usable_assets = assets_by_block_state[True], assets_by_block_state[False]
+    matches = {row: blocked_assets.pop() for row in rows if row.block_reason and blocked_assets}
+    remaining_assets = blocked_assets + usable_assets
+    matches |= {row: remaining_assets.pop() for row in rows if not row.block_reason and remaining_assets}
     for row in rows:
         if row not in matches and remaining_assets:
             row.row.add_problem(row.row.choose_field(NAME, MODEL), "faulty_asset_unidentified")

@@ -11,10 +11,10 @@ from kitproof.accounts.models import Site
 from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.imports.blocking_issues import describe_fault
-from kitproof.imports.check_intervals import parse_interval_days
+from kitproof.imports.blocking_issues import build_block_reason
 from kitproof.imports.columns import Field
 from kitproof.imports.dates import parse_date
+from kitproof.imports.intervals import parse_interval_days
 from kitproof.imports.lookups import NameLookup
 from kitproof.imports.problems import CellError
 from kitproof.imports.rows import Row
@@ -39,13 +39,13 @@ INTERVAL = Field(
     ),
 )
 TEMPLATE = Field("template", ("Template", "Checklist"))
-LAST_CHECK = Field(
+LAST_INSPECTION = Field(
     "lastCheck", ("Last Check", "Last Checked", "Last Check Date", "Last Inspection", "Last Inspected")
 )
 STATUS = Field("status", ("Status",))
 CONDITION = Field("condition", ("Condition",))
 
-FIELDS = [NAME, MODEL, TAG, CATEGORY, SERIAL, SITE, INTERVAL, TEMPLATE, LAST_CHECK, STATUS, CONDITION]
+FIELDS = [NAME, MODEL, TAG, CATEGORY, SERIAL, SITE, INTERVAL, TEMPLATE, LAST_INSPECTION, STATUS, CONDITION]
 
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
 
@@ -62,8 +62,8 @@ class AssetRow:
     site: Site | None
     interval_days: int | None
     template: Template | None
-    last_check_day: date | None
-    fault: str
+    last_inspection_date: date | None
+    block_reason: str
 
 
 def read_asset_row(
@@ -80,13 +80,13 @@ def read_asset_row(
             INTERVAL, partial(parse_interval_days, header=row.get_header(INTERVAL))
         ),
         template=row.parse_optional(TEMPLATE, templates.get_row),
-        last_check_day=row.parse_optional(LAST_CHECK, partial(parse_date, date_order=date_order)),
-        fault=read_fault(row),
+        last_inspection_date=row.parse_optional(LAST_INSPECTION, partial(parse_date, date_order=date_order)),
+        block_reason=read_block_reason(row),
     )
 
 
-def read_fault(row: Row) -> str:
-    return describe_fault(row.get_text(STATUS), row.get_text(CONDITION))
+def read_block_reason(row: Row) -> str:
+    return build_block_reason(row.get_text(STATUS), row.get_text(CONDITION))
 
 
 def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:

@@ -1,4 +1,4 @@
-"""A fault is a status or condition in a register that means that the asset must not be used."""
+"""A row whose status or condition marks the asset as unusable opens a blocking issue."""
 
 import re
 from uuid import UUID
@@ -8,7 +8,7 @@ from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.issues.models import Issue
 
 # The asset id and description of each issue that an import opened.
-KnownFaults = set[tuple[UUID, str]]
+ImportedBlocks = set[tuple[UUID, str]]
 
 UNUSABLE_STATUS_PATTERN = re.compile(
     r"out.of.(service|order|use)|do.not.use|not.(deployable|working|safe|usable)|\brepair\b|quarantine"
@@ -19,18 +19,18 @@ UNUSABLE_STATUS_PATTERN = re.compile(
 )
 
 
-def describe_fault(*texts: str) -> str:
-    """Return the description of a blocking issue, or "" if none of `texts` is a fault."""
+def build_block_reason(*texts: str) -> str:
+    """Return the description of a blocking issue, or "" if none of `texts` marks the asset as unusable."""
     text = next(filter(UNUSABLE_STATUS_PATTERN.search, texts), "")
     return text and f"Marked “{text[:MAX_NAME_LENGTH]}” in the imported register"
 
 
-def load_known_faults(organisation_id: UUID, faults: set[str]) -> KnownFaults:
-    issues = Issue.get_organisation_rows(organisation_id).filter(description__in=faults)
+def load_imported_blocks(organisation_id: UUID, block_reasons: set[str]) -> ImportedBlocks:
+    issues = Issue.get_organisation_rows(organisation_id).filter(description__in=block_reasons)
     return set(issues.values_list("asset_id", "description"))
 
 
-def is_new_fault(fault: str, asset: Asset, known_faults: KnownFaults) -> bool:
-    """A fault blocks an asset once, so repeating an import after the repair changes nothing."""
+def is_new_block(block_reason: str, asset: Asset, imported_blocks: ImportedBlocks) -> bool:
+    """Each `block_reason` blocks an asset once, so repeating an import after the repair changes nothing."""
     is_usable = asset.status in (AssetStatus.AVAILABLE, AssetStatus.ON_LOAN)
-    return bool(fault) and is_usable and (asset.id, fault) not in known_faults
+    return bool(block_reason) and is_usable and (asset.id, block_reason) not in imported_blocks

@@ -1,4 +1,4 @@
-"""Dates and times as people type them.
+"""Parses dates and times in free text.
 
 `dateutil.parser.parse` is not used: it swaps day and month value by value, and fills in missing parts.
 """

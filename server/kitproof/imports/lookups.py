@@ -1,4 +1,4 @@
-"""Finds an organisation's people, sites and templates by the names that a file uses."""
+"""Finds an organisation's users, sites and templates by the names that a file uses."""
 
 import re
 import unicodedata
@@ -19,7 +19,7 @@ def build_name_key(name: str) -> str:
     return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("\u2019", "'").split())
 
 
-def build_person_key(name: str) -> str:
+def build_user_key(name: str) -> str:
     """Also make "Reed, Sam" equal to "Sam Reed"."""
     return build_name_key(re.sub(r"^([^,]+),([^,]+)$", r"\2 \1", name))
 
@@ -52,8 +52,8 @@ class NameLookup(Generic[NamedEntity]):
 def build_user_lookup(organisation_id: UUID) -> NameLookup[User]:
     """The lookup accepts an e-mail address as well as a name."""
     users = User.get_organisation_rows(organisation_id).filter(is_active=True)
-    lookup = NameLookup(User, users, build_person_key)
-    lookup.rows_by_key.update({build_person_key(user.email): [user] for user in users if user.email})
+    lookup = NameLookup(User, users, build_user_key)
+    lookup.rows_by_key.update({build_user_key(user.email): [user] for user in users if user.email})
     return lookup
 
 

@@ -1,4 +1,4 @@
-"""A plan holds the writes that an import would make. It is built outside the write lock."""
+"""A plan holds the writes that an import would make. A dry run builds one and stores nothing."""
 
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
@@ -12,7 +12,7 @@ from kitproof.core.models import Entity
 from kitproof.imports.columns import Field
 from kitproof.imports.progress import ImportStage, ProgressReporter
 from kitproof.imports.rows import Row
-from kitproof.writes.staging import StagedWrite
+from kitproof.writes.transaction import Write
 
 
 class Action(models.TextChoices):
@@ -38,18 +38,15 @@ class PlannedRow:
     action: Action
     record: Any
     changes: dict[str, Any] = field(default_factory=dict)
-    # Plans the row again for a newer state of `record`. None if the action does not depend on that state.
-    rebuild_plan: Callable[[Any], "PlannedRow"] | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
 class Importer:
     fields: Sequence[Field]
     date_fields: Sequence[Field]
-    # Records each fault on its row.
+    # Also adds each problem that it finds to the row's `problems`.
     build_plan: Callable[[Iterable[Row], ImportOptions], list[PlannedRow]]
-    # Returns the plan as it was stored.
-    apply_plan: Callable[[StagedWrite, list[PlannedRow], ImportOptions], list[PlannedRow]]
+    apply_plan: Callable[[Write, list[PlannedRow], ImportOptions], None]
 
 
 def plan_update(row: Row, record: Entity, values: dict[str, Any]) -> PlannedRow:

@@ -1,4 +1,4 @@
-"""Faults in a row. The app translates `code` and shows `value`."""
+"""Validation errors in a row. The app translates `code` and shows `value`."""
 
 from dataclasses import dataclass
 

@@ -1,12 +1,12 @@
 from collections.abc import Mapping
 from dataclasses import replace
-from functools import partial
 from typing import Any
 from uuid import UUID
 
 from django.core.files.uploadedfile import UploadedFile
 
 from kitproof.accounts.models import Site, User
+from kitproof.checklists.models import Template
 from kitproof.imports.dates import choose_date_order
 from kitproof.imports.plans import Importer, ImportOptions, PlannedRow
 from kitproof.imports.problems import Problem
@@ -15,7 +15,7 @@ from kitproof.imports.results import build_import_result
 from kitproof.imports.rows import build_rows, collect_problems, get_column_texts
 from kitproof.imports.sheets import MAX_FILE_BYTES
 from kitproof.imports.tables import Table, read_table
-from kitproof.writes.staging import StagedWrite, run_staged_write
+from kitproof.writes.transaction import Write, begin_write
 
 
 def import_file(
@@ -29,9 +29,13 @@ def import_file(
     column_mapping: Mapping[str, int | str | None] | None = None,
     progress_id: UUID | None = None,
     site: Site | None = None,
-    **defaults: Any,
+    template: Template | None = None,
+    interval_days: int | None = None,
 ) -> dict[str, Any]:
-    """Store every row of `file`, or none if `dry_run` is set or any row has a problem."""
+    """Store every row of `file`, or none if `dry_run` is set or any row has a problem.
+
+    The file is parsed before the lock is taken. Its rows are matched to stored rows under the lock.
+    """
     progress = ProgressReporter(build_progress_key(actor, progress_id) if progress_id else None)
     table = read_table(
         file.read(MAX_FILE_BYTES + 1),
@@ -46,13 +50,14 @@ def import_file(
         progress=progress,
         date_order=date_choice.order,
         site=site or find_only_site(actor),
-        **defaults,
+        template=template,
+        interval_days=interval_days,
     )
     if dry_run:
         plan, problems = validate_table(table, importer, options)
     else:
-        store_rows = partial(store_table, table, importer, options)
-        plan, problems = run_staged_write(actor.organisation_id, actor.id, store_rows)
+        with begin_write(actor) as write:
+            plan, problems = store_table(write, table, importer, options)
     return build_import_result(table, importer, date_choice, plan, problems, dry_run=dry_run)
 
 
@@ -65,15 +70,15 @@ def validate_table(
 
 
 def store_table(
-    table: Table, importer: Importer, options: ImportOptions, write: StagedWrite
+    write: Write, table: Table, importer: Importer, options: ImportOptions
 ) -> tuple[list[PlannedRow], list[Problem]]:
     if options.site:
         # The default site was read before `write` began, and may have been changed or deleted since.
         options = replace(options, site=write.reload_row(options.site))
     plan, problems = validate_table(table, importer, options)
-    if problems:
-        return plan, problems
-    return importer.apply_plan(write, plan, options), []
+    if not problems:
+        importer.apply_plan(write, plan, options)
+    return plan, problems
 
 
 def find_only_site(actor: User) -> Site | None:

@@ -17,9 +17,9 @@ from kitproof.imports.plans import (
     track_new_records,
 )
 from kitproof.imports.rows import Row
-from kitproof.imports.shift_rows import EMAIL, END, END_DATE, GROUP, PERSON, SITE, START, START_DATE
+from kitproof.imports.shift_rows import EMAIL, END, END_DATE, GROUP, SITE, START, START_DATE, USER_NAME
 from kitproof.shifts.models import Shift, ShiftSource
-from kitproof.writes.staging import StagedWrite
+from kitproof.writes.transaction import Write
 
 ShiftKey = tuple[UUID, datetime]
 
@@ -41,7 +41,7 @@ def build_shift_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
 def read_shift(
     row: Row, users: NameLookup[User], sites: NameLookup[Site], options: ImportOptions
 ) -> Shift | None:
-    user = row.parse_required(row.choose_field(EMAIL, PERSON), users.get_row)
+    user = row.parse_required(row.choose_field(EMAIL, USER_NAME), users.get_row)
     site = read_site(row, sites, options.site)
     period = shift_rows.read_period(row, options.date_order)
     if row.problems or not (user and site and period):
@@ -81,12 +81,10 @@ def plan_shift(row: Row, shift: Shift, earlier_shift: Shift | None, stored_shift
     return planned_row
 
 
-def apply_shift_plan(write: StagedWrite, plan: list[PlannedRow], options: ImportOptions) -> list[PlannedRow]:
+def apply_shift_plan(write: Write, plan: list[PlannedRow], options: ImportOptions) -> None:
     for shifts in track_new_records(plan, options.progress):
         write.create_rows(shifts, action="imported")
-    write.end_staging(unchanged_models=[Shift, User, Site])
     write.update_rows((item.record, item.changes) for item in get_rows_with_action(plan, Action.UPDATE))
-    return plan
 
 
 SHIFT_IMPORTER = Importer(

@@ -1,4 +1,4 @@
-"""The columns of a rota, and how its dates and times combine into a period."""
+"""The columns of a shift file, and how its dates and times combine into a period."""
 
 import re
 from dataclasses import dataclass
@@ -14,7 +14,7 @@ from kitproof.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftSource
 EMAIL = Field(
     "email", ("Email", "Work Email", "Email Address", "Employee Email", "Staff Email", "User Email")
 )
-PERSON = Field(
+USER_NAME = Field(
     "name",
     ("Name", "Member", "Employee Name", "Full Name", "Staff Name", "Employee", "Staff", "Person", "User"),
 )
@@ -29,7 +29,7 @@ END = Field(
 )
 
 DATE_FIELDS = [START_DATE, START, END_DATE, END]
-FIELDS = [EMAIL, PERSON, SITE, GROUP, *DATE_FIELDS]
+FIELDS = [EMAIL, USER_NAME, SITE, GROUP, *DATE_FIELDS]
 
 # "(UTC+00:00) London" is the Windows name of a local time zone.
 UTC_HEADER_PATTERN = re.compile(r"(?<![a-z])utc(?![a-z+-])", re.IGNORECASE)

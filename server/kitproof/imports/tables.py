@@ -55,7 +55,7 @@ def read_table(
 def find_header(sheets: Sequence[Sheet], fields: Sequence[Field]) -> Header:
     candidates = []
     for sheet in sheets:
-        # Quotes look unbalanced with the wrong delimiter. A real fault recurs when the data rows are read.
+        # Quotes look unbalanced with the wrong delimiter. If they really are, `read_data_rows` raises.
         with suppress(UnbalancedQuotesError):
             for row_number, cells in islice(sheet.read_rows(), HEADER_SEARCH_ROW_COUNT):
                 candidates.append(Header(sheet, row_number, cells))

@@ -92,10 +92,12 @@ def link_media(
     for media in known_media.values():
         validate_link(media, author=author, kind=kind, field_name=field_name, signer=signer)
         write.update_row(media, action="signed", signer=signer)
-    Media.unscoped.bulk_create(
+    reserved_media = [
         Media(id=key, organisation_id=write.organisation_id, author=author, kind=kind, signer=signer)
         for key in unique_keys - known_media.keys()
-    )
+    ]
+    # The audit entry of `row` lists the keys, and each upload gets its own entry.
+    write.create_unaudited_rows(reserved_media)
     links = [MediaLink(media_id=key, model_label=row._meta.label_lower, row_id=row.pk) for key in unique_keys]
     MediaLink.objects.bulk_create(links, ignore_conflicts=True)
 

@@ -11,7 +11,6 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from kitproof.accounts.models import User
-from kitproof.core.bulk import insert_rows
 from kitproof.notifications.models import Notification, PendingEmail
 from kitproof.notifications.selectors import exclude_muted
 
@@ -22,7 +21,7 @@ logger = logging.getLogger(__name__)
 
 
 def queue_emails(notifications: Sequence[Notification]) -> None:
-    insert_rows(
+    PendingEmail.objects.bulk_create(
         [PendingEmail(notification_id=row.id, due_at=row.sent_at + EMAIL_DELAY) for row in notifications]
     )
 

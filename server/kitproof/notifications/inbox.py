@@ -35,14 +35,9 @@ def dismiss_notifications(write: Write, subject_ids: Sequence[UUID]) -> None:
 
 def mark_read(write: Write, notifications: QuerySet[Notification]) -> None:
     """Mark the unread rows of `notifications` as read, with one audit entry for all of them."""
-    unread_notifications = notifications.filter(read_at=None)
-    rows = list(unread_notifications.only("user_id"))
-    if not rows:
-        return
-    unread_notifications.update(read_at=write.now)
-    write.audit_action(rows[0], "read", after={"ids": [row.id for row in rows]})
-    for row in rows:
-        write.queue_sync_change(row)
+    if rows := list(notifications.filter(read_at=None).only("user_id")):
+        write.update_unaudited_rows(rows, read_at=write.now)
+        write.audit_action(rows[0], "read", after={"ids": [row.id for row in rows]})
 
 
 def delete_expired_notifications() -> None:

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from kitproof.accounts.models import User
-from kitproof.core.bulk import insert_rows
 from kitproof.core.models import Entity
 from kitproof.notifications.digests import queue_emails
 from kitproof.notifications.models import Notification, NotificationKind
@@ -94,10 +93,9 @@ def select_unsent_messages(
 
 def store_notifications(write: Write, notifications: Sequence[Notification]) -> None:
     """The rows of one message share an audit entry, since an entry for each recipient prolongs the lock."""
-    insert_rows(notifications)
+    write.create_unaudited_rows(notifications)
     rows_by_key = defaultdict(list)
     for notification in notifications:
-        write.queue_sync_change(notification)
         rows_by_key[notification.deduplication_key].append(notification)
     for rows in rows_by_key.values():
         first_row = rows[0]

@@ -1,25 +1,15 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import Max
 
-from kitproof.core.json_codec import encode_json
-from kitproof.core.models import WriteCounter
+from kitproof.core.models import BULK_BATCH_SIZE, WriteCounter
 from kitproof.sync.events import Event, publish_events
 from kitproof.sync.models import Change
 from kitproof.sync.registry import get_replicated_entities
 
 # Above this count a transaction sends one event per audience, since any event triggers a pull.
 MAX_EVENTS_PER_WRITE = 20
-
-# One JSON parameter, because building a `Change` instance for each row of an import prolongs the lock.
-UPSERT_CHANGES_SQL = """
-    INSERT INTO sync_change (organisation_id, entity, entity_id, audience, version)
-    SELECT %s, entity, id, audience, version
-    FROM json_to_recordset(%s) AS change (entity text, id uuid, audience text, version bigint)
-    ON CONFLICT (entity_id, entity, audience) DO UPDATE SET version = excluded.version
-"""
 
 
 class RowKey(NamedTuple):
@@ -36,10 +26,23 @@ def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[
         message = {"type": "change", "entity": row.entity, "id": row.id, "version": counter.version}
         events.append(Event(list(audiences), message))
         if row.entity in get_replicated_entities():
-            changes += [message | {"audience": audience} for audience in audiences]
-    if changes:
-        with connection.cursor() as cursor:
-            cursor.execute(UPSERT_CHANGES_SQL, [counter.organisation_id, encode_json(changes).decode()])
+            changes += [
+                Change(
+                    organisation_id=counter.organisation_id,
+                    entity=row.entity,
+                    entity_id=row.id,
+                    audience=audience,
+                    version=counter.version,
+                )
+                for audience in audiences
+            ]
+    Change.unscoped.bulk_create(
+        changes,
+        batch_size=BULK_BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["entity_id", "entity", "audience"],
+        update_fields=["version"],
+    )
     publish_events(counter.organisation_id, coalesce_events(events))
 
 

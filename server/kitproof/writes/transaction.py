@@ -10,9 +10,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from kitproof.audit_chain.services import UnchainedEntry, append_audit_entries, build_unchained_entry
-from kitproof.core.bulk import insert_rows, save_fields
 from kitproof.core.errors import NotFoundError
-from kitproof.core.models import Entity, WriteCounter
+from kitproof.core.models import BULK_BATCH_SIZE, Entity, WriteCounter
 from kitproof.core.naming import convert_to_camel_case
 from kitproof.sync.services import RowKey, record_changes
 
@@ -35,8 +34,8 @@ def begin_system_write(organisation_id: UUID) -> AbstractContextManager["Write"]
 @contextmanager
 def _open_locked_write(organisation_id: UUID, actor_id: UUID | None) -> Iterator["Write"]:
     with transaction.atomic():
-        write = Write(organisation_id, actor_id)
-        write.lock_organisation()
+        locked_counter = WriteCounter.objects.select_for_update().get(pk=organisation_id)
+        write = Write(locked_counter, actor_id)
         yield write
         write.flush_changes()
 
@@ -55,23 +54,17 @@ def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]
 class Write:
     """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
 
-    def __init__(self, organisation_id: UUID, actor_id: UUID | None) -> None:
-        self.organisation_id = organisation_id
+    def __init__(self, locked_counter: WriteCounter, actor_id: UUID | None) -> None:
+        self.locked_counter = locked_counter
+        self.organisation_id = locked_counter.organisation_id
         self.actor_id = actor_id
         self.now = timezone.now()
-        self.locked_counter: WriteCounter | None = None
         self.audit_entries: list[UnchainedEntry] = []
         self.audiences_by_row: dict[RowKey, set[str]] = defaultdict(set)
 
-    def lock_organisation(self) -> WriteCounter:
-        if self.locked_counter is None:
-            self.locked_counter = WriteCounter.objects.select_for_update().get(pk=self.organisation_id)
-            self.now = timezone.now()
-        return self.locked_counter
-
     def flush_changes(self) -> None:
         """Store the audit entries and sync changes. This is the last step of the transaction."""
-        counter = self.lock_organisation()
+        counter = self.locked_counter
         unchanged_counters = WriteCounter.objects.filter(
             pk=counter.pk, version=counter.version, audit_sequence=counter.audit_sequence
         )
@@ -97,9 +90,15 @@ class Write:
 
     def create_rows(self, rows: Sequence[Entity], *, action: str = "created") -> None:
         """Insert `rows`, all of one model."""
-        insert_rows(rows)
+        self.create_unaudited_rows(rows)
         for row in rows:
             self.audit_action(row, action, after=build_audit_values(row, read_field_values(row)))
+
+    def create_unaudited_rows(self, rows: Sequence[Entity]) -> None:
+        """Like `create_rows`, for `rows` that another audit entry of this write covers."""
+        if rows:
+            type(rows[0]).unscoped.bulk_create(rows, batch_size=BULK_BATCH_SIZE)
+        for row in rows:
             self.queue_sync_change(row)
 
     def update_row(self, row: EntityType, *, action: str = "updated", **changes: Any) -> EntityType:
@@ -117,7 +116,19 @@ class Write:
             if changed_names := self._apply_changes(row, action, changes):
                 rows_by_changed_names[changed_names].append(row)
         for changed_names, rows in rows_by_changed_names.items():
-            save_fields(rows, changed_names)
+            type(rows[0]).unscoped.bulk_update(rows, changed_names, batch_size=BULK_BATCH_SIZE)
+
+    def update_unaudited_rows(self, rows: Sequence[Entity], **changes: Any) -> None:
+        """Apply `changes` to `rows`, all of one model, which another audit entry of this write covers.
+
+        The previous values enter no audit payload. `changes` must not alter a row's audiences.
+        """
+        if rows:
+            type(rows[0]).unscoped.filter(pk__in=[row.pk for row in rows]).update(**changes)
+        for row in rows:
+            for name, value in changes.items():
+                setattr(row, name, value)
+            self.queue_sync_change(row)
 
     def delete_rows(self, rows: Sequence[Entity], *, action: str = "deleted") -> None:
         """Delete `rows`, all of one model."""

@@ -22,7 +22,7 @@ def test_token_cannot_add_a_header(tenant):
 
 
 def test_secrets_are_not_stored_in_plain_text_returned_or_audited(tenant):
-    response = save_connection(tenant, "https://hr.invalid/rota?key=link-secret", token="bearer-secret")
+    response = save_connection(tenant, "https://hr.invalid/shifts?key=link-secret", token="bearer-secret")
 
     texts = [
         response.text,

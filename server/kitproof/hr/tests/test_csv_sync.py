@@ -16,7 +16,7 @@ ROW = "S1,Sam Reed,sam@example.com,2027-01-11 07:00,15:00\n"
 @pytest.fixture(autouse=True)
 def connect_source(tenant, hr_server):
     tenant.create_user(name="Sam Reed", email="sam@example.com")
-    save_connection(tenant, f"{hr_server.url}/rota.csv?team=yard")
+    save_connection(tenant, f"{hr_server.url}/shifts.csv?team=yard")
     hr_server.set_reply(HEADER + ROW)
 
 
@@ -29,7 +29,10 @@ def test_request_has_the_url_and_bearer_token(tenant, hr_server):
     run_sync(tenant)
 
     request = hr_server.requests[0]
-    assert (request.path, request.headers["Authorization"]) == ("/rota.csv?team=yard", "Bearer bearer-secret")
+    assert (request.path, request.headers["Authorization"]) == (
+        "/shifts.csv?team=yard",
+        "Bearer bearer-secret",
+    )
 
 
 def test_moved_shift_is_updated_in_place(tenant, hr_server):
@@ -60,7 +63,7 @@ def test_hourly_sync_can_be_turned_off(tenant, hr_server, monkeypatch):
     assert hr_server.requests == []
 
 
-def test_empty_rota_removes_only_unfinished_hr_shifts(tenant, hr_server):
+def test_empty_source_removes_only_unfinished_hr_shifts(tenant, hr_server):
     run_sync(tenant)
     create_shift(tenant, start=datetime(2027, 1, 7, 22, tzinfo=UTC), source="hr", external_id="overnight")
     create_shift(tenant, start=datetime(2027, 1, 9, 7, tzinfo=UTC), source="manual")
@@ -86,7 +89,7 @@ def test_namesake_with_another_address_is_unmatched(tenant, hr_server):
     assert (result["shiftCount"], result["unmatchedPeople"]) == (0, ["Sam Reed"])
 
 
-def test_unmatched_person_is_not_audited(tenant, hr_server):
+def test_unmatched_user_is_not_audited(tenant, hr_server):
     hr_server.set_reply(f"{HEADER}S2,Joanna Bloggs,,2027-01-11 07:00,15:00")
 
     run_sync(tenant)

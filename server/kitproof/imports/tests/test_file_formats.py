@@ -15,23 +15,23 @@ from kitproof.imports.tests.files import (
     send_file,
 )
 
-ROTA = "Name,Site,Start,End\nSiân O'Neil,Leeds,2027-01-08 07:00,2027-01-08 15:30\n"
-ROTA_ROWS = [line.split(",") for line in ROTA.splitlines()]
+SHIFT_CSV = "Name,Site,Start,End\nSiân O'Neil,Leeds,2027-01-08 07:00,2027-01-08 15:30\n"
+SHIFT_ROWS = [line.split(",") for line in SHIFT_CSV.splitlines()]
 EXPECTED_PERIODS = [("2027-01-08T07:00:00Z", "2027-01-08T15:30:00Z")]
 
-ROTA_VARIANTS = {
-    "semicolon": ROTA.replace(",", ";"),
-    "tab": ROTA.replace(",", "\t"),
-    "crlf": ROTA.replace("\n", "\r\n"),
-    "cr": ROTA.replace("\n", "\r"),
-    "utf-8-bom": ROTA.encode("utf-8-sig"),
-    "utf-16": ROTA.encode("utf-16"),
-    "windows-1252": ROTA.replace("'", "\u2019").encode("cp1252"),
-    "upper-case": ROTA.upper(),
-    "title-rows": f"sep=,\nRota, week 1; draft\n\n{ROTA}",
-    "empty-rows": ROTA.replace("\n", "\n,,,\n\n"),
-    "repeated-header": ROTA + ROTA.splitlines()[0],
-    "total-row": f"{ROTA}Total,,,8.5",
+SHIFT_CSV_VARIANTS = {
+    "semicolon": SHIFT_CSV.replace(",", ";"),
+    "tab": SHIFT_CSV.replace(",", "\t"),
+    "crlf": SHIFT_CSV.replace("\n", "\r\n"),
+    "cr": SHIFT_CSV.replace("\n", "\r"),
+    "utf-8-bom": SHIFT_CSV.encode("utf-8-sig"),
+    "utf-16": SHIFT_CSV.encode("utf-16"),
+    "windows-1252": SHIFT_CSV.replace("'", "\u2019").encode("cp1252"),
+    "upper-case": SHIFT_CSV.upper(),
+    "title-rows": f"sep=,\nRota, week 1; draft\n\n{SHIFT_CSV}",
+    "empty-rows": SHIFT_CSV.replace("\n", "\n,,,\n\n"),
+    "repeated-header": SHIFT_CSV + SHIFT_CSV.splitlines()[0],
+    "total-row": f"{SHIFT_CSV}Total,,,8.5",
     "serial-dates": "Email,Start,End\nsian@example.com,46395.29166666666,46395.645833333336",
     "column-order": 'end;start;name\n15:30;2027-01-08 07:00;"O\'Neil, Siân"',
     "separate-date": "Email,Date,Start,End\nSian@Example.com,8 Jan 27,7am,3.30 pm",
@@ -40,16 +40,16 @@ ROTA_VARIANTS = {
 
 def replace_workbook_part(path, replace_content):
     output = io.BytesIO()
-    source = ZipFile(io.BytesIO(encode_workbook(build_workbook(ROTA_ROWS))))
+    source = ZipFile(io.BytesIO(encode_workbook(build_workbook(SHIFT_ROWS))))
     with source, ZipFile(output, "w", ZIP_DEFLATED) as archive:
         for name in source.namelist():
             archive.writestr(name, replace_content(source.read(name)) if name == path else source.read(name))
     return output.getvalue()
 
 
-@pytest.mark.parametrize("variant", ROTA_VARIANTS)
+@pytest.mark.parametrize("variant", SHIFT_CSV_VARIANTS)
 def test_csv_variant_gives_the_same_shift(tenant, import_shifts, variant):
-    import_shifts(ROTA_VARIANTS[variant])
+    import_shifts(SHIFT_CSV_VARIANTS[variant])
 
     assert list_values(tenant, "shifts", "start", "end") == EXPECTED_PERIODS
 
@@ -68,7 +68,7 @@ def test_workbook_date_and_time_cells_are_read(tenant, import_shifts):
 
 
 def test_sheet_with_known_headers_is_chosen(import_shifts):
-    workbook = build_workbook(ROTA_ROWS)
+    workbook = build_workbook(SHIFT_ROWS)
     workbook.create_sheet("Instructions", 0).append(["Fill in the next sheet", "then", "import it"])
 
     assert import_shifts(encode_workbook(workbook))["sheetName"] == "Sheet"

@@ -4,7 +4,6 @@ from django.utils import timezone
 
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.checklists.tests.factories import create_template
-from kitproof.core.bulk import MIN_BULK_ROW_COUNT
 from kitproof.writes.transaction import begin_write, read_field_values
 
 TEXT_WITH_ESCAPES = 'tab\t newline\n backslash\\N quote" percent%s Ł'
@@ -22,7 +21,7 @@ def create_assets(tenant):
         "interval_days": 7,
         "next_due_at": timezone.now(),
     }
-    assets = [Asset(asset_tag=f"{index:04}", **values) for index in range(MIN_BULK_ROW_COUNT)]
+    assets = [Asset(asset_tag=f"{index:04}", **values) for index in range(3)]
     with begin_write(tenant.admin) as write:
         write.create_rows(assets)
     return assets
@@ -32,7 +31,7 @@ def load_stored_values():
     return list(Asset.unscoped.order_by("asset_tag").values())
 
 
-def test_large_insert_stores_every_value(tenant):
+def test_insert_stores_every_value(tenant):
     assets = create_assets(tenant)
 
     assert load_stored_values() == [read_field_values(asset) for asset in assets]

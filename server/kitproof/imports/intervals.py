@@ -1,4 +1,4 @@
-"""Check intervals as people type them: `30`, `6 months`, `weekly`."""
+"""Parses inspection intervals in free text: `30`, `6 months`, `weekly`."""
 
 import re
 
