@@ -26,6 +26,22 @@ class AssetStatus(models.TextChoices):
     ARCHIVED = "archived"
 
 
+class IntervalUnit(models.TextChoices):
+    DAY = "day"
+
+
+class DueReason(models.TextChoices):
+    """What set a schedule's `next_due_at`."""
+
+    FIRST_CHECK = "first_check"
+    INTERVAL = "interval"
+    # A Supervisor moved the date before it had passed.
+    RESCHEDULED = "rescheduled"
+    # A Supervisor moved the date after it had passed, so the schedule stays overdue until a pass.
+    LAPSED = "lapsed"
+    REINSPECTION = "reinspection"
+
+
 class Asset(SharedEntity):
     entity_name = "asset"
     unaudited_fields = frozenset(

@@ -11,10 +11,22 @@ def get_start_of_day(day: date, time_zone: str) -> datetime:
     return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
+def get_local_date(instant: datetime, time_zone: str) -> date:
+    return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_end_of_day(day: date, time_zone: str) -> datetime:
+    """Return 23:59:59 on `day` in `time_zone`."""
+    return get_start_of_day(day + timedelta(days=1), time_zone) - timedelta(seconds=1)
+
+
 def get_end_of_next_day(instant: datetime, time_zone: str) -> datetime:
-    """Return 23:59:59 in `time_zone` on the day after `instant`."""
-    local_day = instant.astimezone(ZoneInfo(time_zone)).date()
-    return get_start_of_day(local_day + timedelta(days=2), time_zone) - timedelta(seconds=1)
+    return get_end_of_day(get_local_date(instant, time_zone) + timedelta(days=1), time_zone)
+
+
+def add_calendar_days(start: datetime, day_count: int, time_zone: str) -> datetime:
+    """Keep the local time of `start`. A skipped time moves forward; a repeated time is its first one."""
+    return (start.astimezone(ZoneInfo(time_zone)) + timedelta(days=day_count)).astimezone(UTC)
 
 
 def is_device_clock_ahead(device_time: datetime, received_at: datetime) -> bool:

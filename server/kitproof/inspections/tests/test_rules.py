@@ -1,16 +1,10 @@
-import json
-
-import pytest
-from django.conf import settings
-
 from kitproof.accounts.models import Site
 from kitproof.inspections.geofence import Position, compute_distance_m, is_location_verified
 from kitproof.inspections.results import AnsweredItem, compute_result
+from tests.rule_cases import parametrize_rule_cases
 
-RULE_CASES = json.loads((settings.BASE_DIR.parent / "test" / "rule-cases.json").read_bytes())
 
-
-@pytest.mark.parametrize("case", RULE_CASES["geofence"], ids=lambda case: case["name"])
+@parametrize_rule_cases("geofence")
 def test_geofence_rule(case):
     site = Site(lat=case["site"]["lat"], lng=case["site"]["lng"], radius_m=case["site"]["radiusM"])
     position = Position(*(case["position"][key] for key in ("lat", "lng", "accuracyM", "isMocked")))
@@ -19,7 +13,7 @@ def test_geofence_rule(case):
     assert is_location_verified(position, site) == case["expectedVerified"]
 
 
-@pytest.mark.parametrize("case", RULE_CASES["result"], ids=lambda case: case["name"])
+@parametrize_rule_cases("result")
 def test_result_rule(case):
     answered_item = AnsweredItem(case["item"], {"value": case["value"]})
 

@@ -1,0 +1,120 @@
+"""Whether an asset may be used. The app has the same rule; both are tested against test/rule-cases.json."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import TypedDict
+
+from django.db import models
+
+from kitproof.assets.models import AssetStatus, DueReason
+
+
+class Readiness(models.TextChoices):
+    BLOCKED = "blocked"
+    CHECK_REQUIRED = "check_required"
+    READY = "ready"
+
+
+class RestrictionLevel(models.TextChoices):
+    BLOCKING = "blocking"
+    CHECK_REQUIRED = "check_required"
+    ADVISORY = "advisory"
+
+
+class RestrictionCode(models.TextChoices):
+    ARCHIVED = "archived"
+    BLOCKING_ISSUE = "blocking_issue"
+    NEVER_INSPECTED = "never_inspected"
+    INSPECTION_OVERDUE = "inspection_overdue"
+    REINSPECTION_DUE = "reinspection_due"
+    OPEN_ISSUE = "open_issue"
+
+
+LEVELS_BY_CODE = {
+    RestrictionCode.ARCHIVED: RestrictionLevel.BLOCKING,
+    RestrictionCode.BLOCKING_ISSUE: RestrictionLevel.BLOCKING,
+    RestrictionCode.NEVER_INSPECTED: RestrictionLevel.CHECK_REQUIRED,
+    RestrictionCode.INSPECTION_OVERDUE: RestrictionLevel.CHECK_REQUIRED,
+    RestrictionCode.REINSPECTION_DUE: RestrictionLevel.CHECK_REQUIRED,
+    RestrictionCode.OPEN_ISSUE: RestrictionLevel.ADVISORY,
+}
+
+
+class ScheduleSummary(TypedDict):
+    id: str
+    templateId: str
+    intervalCount: int
+    intervalUnit: str
+    lastPassedAt: str | None
+    nextDueAt: str
+    dueReason: str
+
+
+class IssueSummary(TypedDict):
+    id: str
+    isBlocking: bool
+
+
+class AssignmentSummary(TypedDict):
+    id: str
+    templateId: str
+    dueAt: str
+
+
+@dataclass(frozen=True)
+class AssetState:
+    """The inputs of `list_restrictions`, as the API returns them. The primary schedule is first."""
+
+    status: str
+    schedules: Sequence[ScheduleSummary]
+    open_issues: Sequence[IssueSummary]
+    one_off_assignments: Sequence[AssignmentSummary]
+
+
+@dataclass(frozen=True)
+class Restriction:
+    code: RestrictionCode
+    # The id of the issue, schedule or assignment that causes it.
+    ref_id: str | None = None
+
+    @property
+    def level(self) -> RestrictionLevel:
+        return LEVELS_BY_CODE[self.code]
+
+
+def list_restrictions(state: AssetState, *, at: datetime) -> list[Restriction]:
+    """Return every restriction that applies at `at`, the most severe level first."""
+    causes_by_code: dict[RestrictionCode, Sequence[ScheduleSummary | IssueSummary | AssignmentSummary]] = {
+        RestrictionCode.BLOCKING_ISSUE: [issue for issue in state.open_issues if issue["isBlocking"]],
+        RestrictionCode.NEVER_INSPECTED: [
+            schedule for schedule in state.schedules if schedule["lastPassedAt"] is None
+        ],
+        RestrictionCode.INSPECTION_OVERDUE: [
+            *(schedule for schedule in state.schedules if is_schedule_overdue(schedule, at)),
+            *(assignment for assignment in state.one_off_assignments if is_past(assignment["dueAt"], at)),
+        ],
+        RestrictionCode.REINSPECTION_DUE: [
+            schedule for schedule in state.schedules[:1] if schedule["dueReason"] == DueReason.REINSPECTION
+        ],
+        RestrictionCode.OPEN_ISSUE: [issue for issue in state.open_issues if not issue["isBlocking"]],
+    }
+    restrictions = [Restriction(RestrictionCode.ARCHIVED)] if state.status == AssetStatus.ARCHIVED else []
+    for code, causes in causes_by_code.items():
+        restrictions += [Restriction(code, cause["id"]) for cause in causes]
+    return restrictions
+
+
+def is_schedule_overdue(schedule: ScheduleSummary, at: datetime) -> bool:
+    return schedule["dueReason"] == DueReason.LAPSED or is_past(schedule["nextDueAt"], at)
+
+
+def is_past(iso_instant: str, at: datetime) -> bool:
+    return at > datetime.fromisoformat(iso_instant)
+
+
+def get_readiness(restrictions: Iterable[Restriction]) -> Readiness:
+    levels = {restriction.level for restriction in restrictions}
+    if RestrictionLevel.BLOCKING in levels:
+        return Readiness.BLOCKED
+    return Readiness.CHECK_REQUIRED if RestrictionLevel.CHECK_REQUIRED in levels else Readiness.READY

@@ -1,0 +1,33 @@
+from datetime import datetime
+
+from kitproof.assets.restrictions import AssetState, get_readiness, list_restrictions
+from kitproof.core.times import add_calendar_days
+from tests.rule_cases import parametrize_rule_cases
+
+
+def list_case_restrictions(case):
+    asset = case["asset"]
+    state = AssetState(asset["status"], asset["schedules"], asset["openIssues"], asset["oneOffAssignments"])
+    return list_restrictions(state, at=datetime.fromisoformat(case["at"]))
+
+
+@parametrize_rule_cases("restrictions")
+def test_restriction_rule(case):
+    restrictions = list_case_restrictions(case)
+
+    assert [(restriction.code, restriction.level, restriction.ref_id) for restriction in restrictions] == [
+        (expected["code"], expected["level"], expected.get("refId"))
+        for expected in case["expectedRestrictions"]
+    ]
+
+
+@parametrize_rule_cases("restrictions")
+def test_readiness_rule(case):
+    assert get_readiness(list_case_restrictions(case)) == case["expectedReadiness"]
+
+
+@parametrize_rule_cases("intervals")
+def test_interval_rule(case):
+    end = add_calendar_days(datetime.fromisoformat(case["start"]), case["intervalCount"], case["timeZone"])
+
+    assert end == datetime.fromisoformat(case["expectedEnd"])
