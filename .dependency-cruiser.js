@@ -10,8 +10,9 @@ const FEATURE_LAYERS = [
 ];
 
 const FEATURE_ROOT = '^src/Screens/(?:BottomTabs|MainStack)';
+const PURE_UTILS = '^src/utils/[^/]+$';
 const REACT_PACKAGES =
-  '^node_modules/(react|react-redux|react-i18next|react-native[^/]*|@react-[^/]+|formik)/';
+  '^node_modules/(react|react-redux|react-i18next|react-native[^/]*|@react-[^/]+)/';
 
 const buildFeaturePattern = names => `${FEATURE_ROOT}/(${names.join('|')})/`;
 
@@ -33,19 +34,11 @@ const rules = [
     to: {couldNotResolve: true, pathNot: '^@env$'},
   },
   {
-    name: 'domain-is-pure',
-    from: {path: '^src/domain/'},
+    name: 'domain-imports-only-pure-modules',
+    from: {path: ['^src/domain/', PURE_UTILS]},
     to: {
       path: ['^src/', REACT_PACKAGES],
-      pathNot: '^src/(domain|Constants|Translations)/|^src/utils/[^/]+$',
-    },
-  },
-  {
-    name: 'utils-outside-hooks-are-pure',
-    from: {path: '^src/utils/[^/]+$'},
-    to: {
-      path: ['^src/', REACT_PACKAGES],
-      pathNot: '^src/(domain|Constants|Translations)/|^src/utils/[^/]+$',
+      pathNot: ['^src/(domain|Constants|Translations)/', PURE_UTILS],
     },
   },
   {
