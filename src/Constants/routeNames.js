@@ -21,6 +21,7 @@ export const ROUTES = {
   ISSUE_DETAIL: 'IssueDetail',
   REPORT_ISSUE: 'ReportIssue',
   LEND_EQUIPMENT: 'LendEquipment',
+  RETURN_EQUIPMENT: 'ReturnEquipment',
   LOAN_RECORD: 'LoanRecord',
   NOTIFICATION_LIST: 'NotificationList',
   SHIFTS: 'Shifts',

@@ -1,6 +1,7 @@
 import {revokeSession} from '@api/sessionRequests';
-import {escalateFailures} from '@sync/fallbackIssues';
+import {escalateDraft, escalateFailures} from '@sync/fallbackIssues';
 import {copyForeignBlocks} from '@sync/foreignBlocks';
+import {listOwnFindings} from '@sync/queries/drafts';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {AppError} from '@utils/AppError';
 import {coalesceCalls} from '@utils/coalesceCalls';
@@ -17,7 +18,7 @@ export const createDeviceAccounts = ({
   onSessionEnded,
 }) => {
   const accountsByUserId = new Map();
-  /** Holds `{activeUserId, userIds}`, where `userIds` have a token or unsent work. */
+  /** Holds `{activeUserId, userIds}`, where `userIds` have a token, unsent work or a draft with a finding. */
   let deviceState = null;
 
   const getActiveUserId = () => deviceState.getValue().activeUserId;
@@ -32,6 +33,8 @@ export const createDeviceAccounts = ({
     const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
       account.syncEngine.database,
     );
+    const findings = await listOwnFindings(account.syncEngine.database);
+    const staysOpen = refusedCount > 0 || findings.length > 0;
     const tokens = account.credentials.getValue();
     if (Object.keys(pendingCountsByKind).length > 0 || !isSignedOut(account)) {
       return;
@@ -43,7 +46,7 @@ export const createDeviceAccounts = ({
     if (isSignedOut(account) && account.credentials.getValue() === tokens) {
       const userIds = deviceState
         .getValue()
-        .userIds.filter(id => id !== account.userId || refusedCount > 0);
+        .userIds.filter(id => id !== account.userId || staysOpen);
       await Promise.all([
         account.credentials.removeValue(),
         deviceState.updateValue({userIds}),
@@ -52,7 +55,7 @@ export const createDeviceAccounts = ({
   };
 
   // A revocation that fails is repeated when the connection or the account's data next changes.
-  const releaseSignedOutAccounts = coalesceCalls(async () => {
+  const revokeSignedOutTokens = coalesceCalls(async () => {
     // An escalation that began before the sign-out may still add to that user's outbox.
     await escalateUnsendableFailures();
     await Promise.allSettled(
@@ -87,14 +90,14 @@ export const createDeviceAccounts = ({
   const watchAccount = account => {
     account.syncEngine.subscribeToPages(escalateUnsendableFailures);
     account.syncEngine.subscribeToStatus(
-      () => isSignedOut(account) && releaseSignedOutAccounts(),
+      () => isSignedOut(account) && revokeSignedOutTokens(),
     );
     account.syncEngine.database.subscribeToChanges(() => {
       if (isSignedOut(account)) {
         const activeAccount = getActiveAccount();
         // If the copy fails, the earlier blocks stay applied, which is the safe state.
         Promise.allSettled([
-          releaseSignedOutAccounts(),
+          revokeSignedOutTokens(),
           activeAccount && copyBlockOverlays(activeAccount),
         ]);
       }
@@ -137,7 +140,7 @@ export const createDeviceAccounts = ({
 
   return {
     getActiveUserId,
-    releaseSignedOutAccounts,
+    revokeSignedOutTokens,
 
     /** Reads neither the tokens nor the database of the signed-in user. */
     async openSignedOutAccounts() {
@@ -150,7 +153,7 @@ export const createDeviceAccounts = ({
       await Promise.all(
         userIds.filter(userId => userId !== activeUserId).map(getAccount),
       );
-      releaseSignedOutAccounts();
+      revokeSignedOutTokens();
     },
 
     async openActiveAccount() {
@@ -181,6 +184,16 @@ export const createDeviceAccounts = ({
       } catch (error) {
         throw new AppError('sign_out_failed', error.message);
       }
+    },
+
+    /** Reports, as the signed-in user, the findings in a draft that the user with `authorId` left on this device. */
+    async reportForeignDraft({authorId, draftKey}) {
+      const author = await getAccount(authorId);
+      await escalateDraft(
+        author.syncEngine.database,
+        draftKey,
+        getActiveAccount().syncEngine,
+      );
     },
 
     stopAccounts: () =>

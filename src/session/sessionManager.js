@@ -146,6 +146,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     getActiveAccount,
     getTemporaryPassword: () => temporaryPassword,
     stopAccounts: accounts.stopAccounts,
+    reportForeignDraft: accounts.reportForeignDraft,
 
     /** `listener()` runs at sign-out while the user's account is still active. It is not awaited. */
     subscribeToSignOut: signOutListeners.addListener,
@@ -213,7 +214,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
           await closeSession({isExpired: false});
         }
       });
-      await accounts.releaseSignedOutAccounts();
+      await accounts.revokeSignedOutTokens();
     },
   };
 };

@@ -1,3 +1,4 @@
+import {NO_ENTITIES} from './localDatabase';
 import {buildMetadataStatement, getMetadata} from './metadata';
 import {
   buildReplay,
@@ -39,7 +40,7 @@ const buildPageStatements = async (
   const replay = isServerRestored(page, state)
     ? await buildReplay(database)
     : NO_UPDATE;
-  const settlement = isLastPage
+  const overlayRemoval = isLastPage
     ? buildOverlayRemoval(acknowledgedIds)
     : NO_UPDATE;
   const obsoleteChanges =
@@ -48,19 +49,25 @@ const buildPageStatements = async (
       : [];
 
   return [
-    ...(isFirstPage ? [['UPDATE records SET is_obsolete = 1']] : []),
+    ...(isFirstPage
+      ? [['UPDATE records SET is_obsolete = 1', [], NO_ENTITIES]]
+      : []),
     ...replay.statements,
-    ...settlement.statements,
+    ...overlayRemoval.statements,
     ...(await buildWorkingSetStatements(database, {
       changes: [...obsoleteChanges, ...page.changes],
-      sources: [...replay.sources, ...settlement.sources],
+      sources: [...replay.sources, ...overlayRemoval.sources],
     })),
-    buildMetadataStatement(PULL_STATE_KEY, {
-      cursor: page.cursor,
-      epoch: page.epoch,
-      isFullPull: isFullPull && !isLastPage,
-      lastSyncedAt: isLastPage ? Date.now() : state.lastSyncedAt,
-    }),
+    buildMetadataStatement(
+      PULL_STATE_KEY,
+      {
+        cursor: page.cursor,
+        epoch: page.epoch,
+        isFullPull: isFullPull && !isLastPage,
+        lastSyncedAt: isLastPage ? Date.now() : state.lastSyncedAt,
+      },
+      NO_ENTITIES,
+    ),
   ];
 };
 
@@ -79,14 +86,8 @@ export const pullAllPages = async ({database, httpClient, onPage}) => {
     if (isServerRestored(page, state)) {
       acknowledgedIds = [];
     }
-    const context = {page, state, acknowledgedIds};
-    const isSilent =
-      page.changes.length === 0 &&
-      acknowledgedIds.length === 0 &&
-      !state.isFullPull;
-    await database.runTransaction(
-      () => buildPageStatements(database, context),
-      {isSilent},
+    await database.runTransaction(() =>
+      buildPageStatements(database, {page, state, acknowledgedIds}),
     );
     await onPage(page);
     hasMore = page.hasMore;

@@ -1,62 +1,71 @@
-/** Unsubmitted forms. A key is `<kind>:<id>`, such as `inspection:<assetId>`. */
-import {buildDraftSource, listDraftSources} from './draftOverlays';
-import {getRecord} from './queries/records';
+/** Unsubmitted forms. A key is `<kind>:<id>`, such as `loanReturn:<loanId>`. */
+import {getCurrentTime} from '@utils/clock';
+import {buildDraftSource} from './draftOverlays';
+import {NO_ENTITIES} from './localDatabase';
 import {buildWorkingSetStatements} from './workingSet';
 
-export const getDraft = async (database, key) =>
-  (
-    await database.selectData('SELECT data FROM drafts WHERE key = ?', [key])
-  )[0] ?? null;
+const getDraftRow = async (database, key) => {
+  const [row = null] = await database.selectRows(
+    'SELECT data, is_escalated FROM drafts WHERE key = ?',
+    [key],
+    ['draft'],
+  );
+  return row;
+};
+
+export const getDraft = async (database, key) => {
+  const row = await getDraftRow(database, key);
+  return row && JSON.parse(row.data);
+};
 
 export const hasDraft = async (database, key) =>
-  (await getDraft(database, key)) !== null;
+  (await getDraftRow(database, key)) !== null;
 
-const getBlockedAssetId = source => source.overlays[0]?.id;
-
-/** Stores `draft`. An asset's row is written only when the draft starts or stops blocking it. */
-export const saveDraft = (database, key, draft, options) =>
-  database.runTransaction(async () => {
-    const source = buildDraftSource(key, draft);
-    const storedSource = buildDraftSource(key, await getDraft(database, key));
-    const hasBlockChanged =
-      getBlockedAssetId(source) !== getBlockedAssetId(storedSource);
-    return [
-      [
+/** Returns the statement that stores `draft`, or deletes it if it is null. */
+export const buildDraftStatement = (key, draft, entities = ['draft']) =>
+  draft
+    ? [
         'INSERT OR REPLACE INTO drafts (key, data, updated_at_ms) VALUES (?, ?, ?)',
-        [key, JSON.stringify(draft), Date.now()],
-      ],
-      ...(hasBlockChanged
-        ? await buildWorkingSetStatements(database, {sources: [source]})
-        : []),
-    ];
-  }, options);
+        [key, JSON.stringify(draft), getCurrentTime()],
+        entities,
+      ]
+    : ['DELETE FROM drafts WHERE key = ?', [key], entities];
 
-export const buildDraftDeletion = key => [
-  'DELETE FROM drafts WHERE key = ?',
-  [key],
-];
+const buildBlockStatements = (database, key, draft) =>
+  buildWorkingSetStatements(database, {
+    sources: [buildDraftSource(key, draft)],
+  });
+
+const blockSameAssets = (key, firstDraft, secondDraft) =>
+  JSON.stringify(buildDraftSource(key, firstDraft)) ===
+  JSON.stringify(buildDraftSource(key, secondDraft));
+
+/** Stores `draft`. It runs on each keystroke, so an edit that blocks the same assets re-runs no live query. */
+export const saveDraft = (database, key, draft) =>
+  database.runTransaction(async () => {
+    const row = await getDraftRow(database, key);
+    if (
+      row &&
+      !row.is_escalated &&
+      blockSameAssets(key, JSON.parse(row.data), draft)
+    ) {
+      return [buildDraftStatement(key, draft, NO_ENTITIES)];
+    }
+    return [
+      buildDraftStatement(key, draft),
+      ...(await buildBlockStatements(database, key, draft)),
+    ];
+  });
 
 export const deleteDraft = (database, key) =>
   database.runTransaction(async () => [
-    buildDraftDeletion(key),
-    ...(await buildWorkingSetStatements(database, {
-      sources: [buildDraftSource(key, null)],
-    })),
+    buildDraftStatement(key, null),
+    ...(await buildBlockStatements(database, key, null)),
   ]);
 
-/** Version 1.0.0 stored drafts without applying their blocks. Writes nothing if none is missing. */
-export const applyMissingDraftBlocks = database =>
-  database.runTransaction(async () => {
-    const sources = [];
-    for (const source of await listDraftSources(database)) {
-      const asset = await getRecord(
-        database,
-        'asset',
-        getBlockedAssetId(source),
-      );
-      if (asset && !asset.blockingDraftKey) {
-        sources.push(source);
-      }
-    }
-    return buildWorkingSetStatements(database, {sources});
-  });
+/** Keeps the draft for its author but lifts its blocks, because another user has reported its findings. */
+export const markDraftEscalated = (database, key) =>
+  database.runTransaction(async () => [
+    ['UPDATE drafts SET is_escalated = 1 WHERE key = ?', [key], ['draft']],
+    ...(await buildBlockStatements(database, key, null)),
+  ]);

@@ -1,14 +1,16 @@
 /** A fallback issue is a critical issue that makes every device block the asset of a failure that the server lacks. */
 import {v5 as deriveUuid} from 'uuid';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
+import {buildBlockOverlay, isBlockOverlay} from '@domain/overlays';
 import i18n from '@translations/i18n';
+import {markDraftEscalated} from './drafts';
 import {
   getOutboxEntry,
   insertEntries,
   listAppliedFailures,
   markEntryEscalated,
 } from './outboxStore';
-import {isBlockOverlay} from '@domain/overlays';
+import {listOwnFindings} from './queries/drafts';
 import {getRecord} from './queries/records';
 
 const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {
@@ -35,11 +37,11 @@ const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {
 export const buildFallbackIssue = failure =>
   buildIssueEntry(failure, {uuidName: failure.id});
 
-const queueEscalatedIssue = async (failure, {database, outbox}) => {
+const queueEscalatedIssue = async (failure, {database, outbox}, footnote) => {
   const issue = buildIssueEntry(failure, {
     // The server refuses a `clientId` that another user has sent.
     uuidName: `${failure.id} ${database.userId}`,
-    footnote: i18n.t('issues.escalatedFootnote'),
+    footnote,
   });
   if (!(await getOutboxEntry(database, issue.id))) {
     await insertEntries(database, [issue]);
@@ -56,8 +58,40 @@ export const escalateFailures = async (authorDatabase, reporterEngine) => {
   for (const failure of failures.filter(({state}) => state === 'pending')) {
     // A reporter from another organisation does not have the asset, and must not receive the reason.
     if (await getRecord(reporterEngine.database, 'asset', failure.assetId)) {
-      await queueEscalatedIssue(failure, reporterEngine);
+      await queueEscalatedIssue(
+        failure,
+        reporterEngine,
+        i18n.t('issues.escalatedFootnote'),
+      );
       await markEntryEscalated(authorDatabase, failure.id);
     }
   }
+};
+
+/**
+ * Queues a fallback issue in the outbox of `reporterEngine` for each finding of the draft
+ * with `draftKey` in `authorDatabase`. The draft and its photos stay with their author.
+ */
+export const escalateDraft = async (
+  authorDatabase,
+  draftKey,
+  reporterEngine,
+) => {
+  const findings = (await listOwnFindings(authorDatabase)).filter(
+    finding => finding.draftKey === draftKey,
+  );
+  for (const {assetId, reason, savedAtMs} of findings) {
+    const blockedAt = new Date(savedAtMs).toISOString();
+    const failure = {
+      id: [draftKey, savedAtMs, assetId].join(' '),
+      assetId,
+      overlays: [buildBlockOverlay(assetId, {reason, blockedAt})],
+    };
+    await queueEscalatedIssue(
+      failure,
+      reporterEngine,
+      i18n.t('findings.escalatedFootnote'),
+    );
+  }
+  await markDraftEscalated(authorDatabase, draftKey);
 };

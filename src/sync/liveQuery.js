@@ -1,64 +1,52 @@
 /**
- * Re-runs a query after each transaction that can have changed its result. What it depends on is
- * read from the SQL that it ran, so no query declares it. In case of doubt the query is re-run.
+ * Each read of a live query lists the entities that it depends on, as in
+ * `selectData(sql, parameters, ['loan', 'asset'])`, and each write lists those that it changes.
+ * A name is a replicated entity (`asset`), one record (`asset:<id>`), or one of
+ * `outboxEntry`, `upload`, `draft`, `foreignBlock` and `metadata`.
  */
 import {coalesceCalls} from '@utils/coalesceCalls';
-import {RECORD_BY_ID_SQL} from './queries/records';
 
-const countMatches = (sql, pattern) => sql.match(pattern)?.length ?? 0;
+/** Stands for the `entities` of a read that lists none, so that its result cannot go stale. */
+const ANY_ENTITY = '*';
 
-const readsEveryEntity = sql =>
-  countMatches(sql, /\brecords\b(?!\.)/g) >
-  countMatches(sql, /\bentity = ['?]/g);
-
-const readsRecords = ({sql, parameters}, entity, ids) => {
-  if (sql === RECORD_BY_ID_SQL) {
-    const [readEntity, readId] = parameters;
-    return readEntity === entity && ids.has(readId);
-  }
-  return (
-    sql.includes(`'${entity}'`) ||
-    parameters.includes(entity) ||
-    readsEveryEntity(sql)
-  );
-};
-
-/** @param {import('./localDatabase').WriteSet} writeSet */
-const isReadAffected = (read, {tables, idsByEntity}) =>
-  [...tables].some(table => read.sql.includes(table)) ||
-  [...idsByEntity].some(([entity, ids]) => readsRecords(read, entity, ids));
-
-/** Calls `onResult` with the result of `runQuery(database)`, now and after each re-run. Returns a function that stops it. */
+/**
+ * Calls `onResult` with the result of `runQuery(database)`, now and after each commit that
+ * changes one of its entities. Returns a function that ends the subscription.
+ */
 export const subscribeToQuery = (database, runQuery, {onResult, onError}) => {
   let isSubscribed = true;
-  let reads = [];
+  let queriedEntities = [];
 
-  // A read is listed before it runs, so a transaction that commits during a run causes another.
-  const trackReads =
+  // Entities are recorded before the read runs, so a commit during a run causes another run.
+  const trackEntities =
     select =>
-    (sql, parameters = []) => {
-      reads.push({sql, parameters});
+    (sql, parameters, entities = [ANY_ENTITY]) => {
+      queriedEntities.push(...entities);
       return select(sql, parameters);
     };
   const trackedDatabase = {
     userId: database.userId,
-    selectRows: trackReads(database.selectRows),
-    selectData: trackReads(database.selectData),
+    selectRows: trackEntities(database.selectRows),
+    selectData: trackEntities(database.selectData),
   };
 
   const refreshResult = coalesceCalls(() => {
-    reads = [];
+    queriedEntities = [];
     return runQuery(trackedDatabase).then(
       result => isSubscribed && onResult(result),
       onError,
     );
   });
 
-  const unsubscribeFromChanges = database.subscribeToChanges(writeSet => {
-    if (reads.some(read => isReadAffected(read, writeSet))) {
-      refreshResult();
-    }
-  });
+  const unsubscribeFromChanges = database.subscribeToChanges(
+    changedEntities => {
+      const isChanged = entity =>
+        entity === ANY_ENTITY || changedEntities.has(entity);
+      if (queriedEntities.some(isChanged)) {
+        refreshResult();
+      }
+    },
+  );
   refreshResult();
 
   return () => {

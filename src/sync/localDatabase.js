@@ -3,34 +3,19 @@ import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
 import {migrateSchema} from './schema';
 
-/**
- * What a transaction writes: single rows of `records` in `idsByEntity`, and anything else as its table.
- * @typedef {{tables: Set<string>, idsByEntity: Map<string, Set<string>>}} WriteSet
- */
+/** The `entities` of a write that changes the result of no live query. */
+export const NO_ENTITIES = [];
 
-/** The transaction options for a write that no live query needs to see. */
-export const SILENT = {isSilent: true};
-
-const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE|FROM)\s+([a-z_]+)/;
-
-/** @returns {WriteSet} */
-const buildWriteSet = statements => {
-  const tables = new Set();
-  const idsByEntity = new Map();
-  for (const [sql, , recordKey] of statements) {
-    if (recordKey) {
-      const ids = idsByEntity.get(recordKey.entity) ?? new Set();
-      idsByEntity.set(recordKey.entity, ids.add(recordKey.id));
-    } else {
-      tables.add(sql.match(WRITTEN_TABLE_PATTERN)[1]);
-    }
+const getChangedEntities = ([sql, , entities]) => {
+  if (!entities) {
+    throw new Error(`The statement does not list its entities: ${sql}`);
   }
-  return {tables, idsByEntity};
+  return entities;
 };
 
 /**
- * Opens the SQLite database of one user. A statement is `[sql, parameters?, recordKey?]`,
- * where `recordKey` is the `{entity, id}` of the only row of `records` that it writes.
+ * Opens the SQLite database of one user. A statement is `[sql, parameters, entities]`,
+ * where `entities` lists what it changes. See liveQuery.js for the names.
  */
 export const openLocalDatabase = async (databaseService, userId) => {
   const connection = await databaseService.openConnection(`user-${userId}`);
@@ -49,27 +34,17 @@ export const openLocalDatabase = async (databaseService, userId) => {
   const selectData = async (sql, parameters) =>
     (await selectRows(sql, parameters)).map(row => JSON.parse(row.data));
 
-  /**
-   * Commits the statements that `buildStatements` returns. No other write runs
-   * between its reads and the commit. `isSilent` notifies no listener, and
-   * `isSilentUnlessRecordsChange` notifies them only if a row of `records` is written.
-   */
-  const runTransaction = (
-    buildStatements,
-    {isSilent = false, isSilentUnlessRecordsChange = false} = {},
-  ) =>
+  /** Commits the statements that `buildStatements` returns. No other write runs between its reads and the commit. */
+  const runTransaction = buildStatements =>
     writeMutex.runExclusive(async () => {
       const statements = await buildStatements();
       if (statements.length === 0) {
         return;
       }
-      const writeSet = buildWriteSet(statements);
+      const changedEntities = new Set(statements.flatMap(getChangedEntities));
       await executeBatch(statements);
-      const skipsListeners =
-        isSilent ||
-        (isSilentUnlessRecordsChange && writeSet.idsByEntity.size === 0);
-      if (!skipsListeners) {
-        changeListeners.notifyListeners(writeSet);
+      if (changedEntities.size > 0) {
+        changeListeners.notifyListeners(changedEntities);
       }
     });
 
@@ -78,11 +53,11 @@ export const openLocalDatabase = async (databaseService, userId) => {
     selectRows,
     selectData,
     runTransaction,
-    runStatement: (sql, parameters, options) =>
-      runTransaction(() => [[sql, parameters]], options),
+    runStatement: (sql, parameters, entities) =>
+      runTransaction(() => [[sql, parameters, entities]]),
     /** Resolves when every transaction that has been requested so far has ended. */
     waitForWrites: () => runTransaction(() => []),
-    /** Calls `listener(writeSet)` after each commit. */
+    /** Calls `listener(changedEntities)` with a Set after each commit that changes an entity. */
     subscribeToChanges: changeListeners.addListener,
   };
 };

@@ -1,7 +1,7 @@
 import {Semaphore} from 'async-mutex';
 import {v4 as generateUuid} from 'uuid';
 import {AppError} from '@utils/AppError';
-import {SILENT} from './localDatabase';
+import {NO_ENTITIES} from './localDatabase';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 const MAX_PARALLEL_DOWNLOADS = 4;
@@ -29,7 +29,7 @@ export const createMediaStore = ({
     await database.runStatement(
       'INSERT INTO uploads (key, kind, path, created_at_ms) VALUES (?, ?, ?, ?)',
       [key, kind, path, Date.now()],
-      SILENT,
+      NO_ENTITIES,
     );
     try {
       await writeFile(path);
@@ -50,7 +50,7 @@ export const createMediaStore = ({
       await database.runStatement(
         'DELETE FROM media_cache WHERE path = ?',
         [path],
-        SILENT,
+        NO_ENTITIES,
       );
     }
   };
@@ -70,7 +70,7 @@ export const createMediaStore = ({
     await database.runStatement(
       `INSERT OR REPLACE INTO media_cache VALUES (?, ?, ${NEXT_USE_SEQUENCE})`,
       [path, byteCount],
-      SILENT,
+      NO_ENTITIES,
     );
     await evictLeastRecentFiles();
     return files.getUri(path);
@@ -122,7 +122,7 @@ export const createMediaStore = ({
           .runStatement(
             `UPDATE media_cache SET use_sequence = ${NEXT_USE_SEQUENCE} WHERE path = ?`,
             [path],
-            SILENT,
+            NO_ENTITIES,
           )
           .catch(() => {});
         return cachedUri;

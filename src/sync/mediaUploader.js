@@ -43,6 +43,7 @@ export const createMediaUploader = ({
     await database.runStatement(
       "UPDATE uploads SET state = 'acknowledged', error_code = NULL, expires_at_ms = NULL WHERE key = ?",
       [key],
+      ['upload'],
     );
   };
 
@@ -72,6 +73,7 @@ export const createMediaUploader = ({
             await database.runStatement(
               "UPDATE uploads SET state = 'refused', error_code = ? WHERE key = ?",
               [error.code, upload.key],
+              ['upload'],
             );
           } else {
             retryableError = error;

@@ -77,12 +77,25 @@ export const createOutbox = ({
      *
      * @param {import('./outboxStore').NewOutboxEntry[]} entries
      * @param {string} [options.draftKey] the draft to delete in the same transaction
+     * @param {object} [options.remainingDraft] stored under `draftKey` in place of that deletion
+     * @param {object[]} [options.unawaitedEntries] stored in the same transaction, and absent from `responses`
      * @param {boolean} [options.isRefusalFinal] the caller shows a refusal in `responses`, which is
      *   then never retried; without it, a refused entry is sent again with `recordedOffline`
      */
-    async submitEntries(entries, {draftKey, isRefusalFinal = false} = {}) {
+    async submitEntries(
+      entries,
+      {
+        draftKey,
+        remainingDraft,
+        unawaitedEntries = [],
+        isRefusalFinal = false,
+      } = {},
+    ) {
       entries.forEach(({id}) => delivery.startWaiting(id, {isRefusalFinal}));
-      await insertEntries(database, entries, draftKey);
+      await insertEntries(database, [...entries, ...unawaitedEntries], {
+        draftKey,
+        remainingDraft,
+      });
       return {responses: waitForResponses(entries)};
     },
 
@@ -95,6 +108,7 @@ export const createOutbox = ({
       await database.runStatement(
         "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'refused'",
         [key],
+        ['upload'],
       );
       await uploadJob.runJob();
     },
@@ -104,6 +118,7 @@ export const createOutbox = ({
       database.runStatement(
         "UPDATE uploads SET state = 'held' WHERE key = ? AND state = 'refused'",
         [key],
+        ['upload'],
       ),
 
     startSending() {

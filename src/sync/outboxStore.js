@@ -1,17 +1,19 @@
-import {buildDraftSource} from './draftOverlays';
-import {buildDraftDeletion} from './drafts';
 import {isBlockOverlay} from '@domain/overlays';
+import {getCurrentTime} from '@utils/clock';
+import {buildDraftSource} from './draftOverlays';
+import {buildDraftStatement} from './drafts';
 import {buildWorkingSetStatements} from './workingSet';
 
 /**
  * @typedef {object} NewOutboxEntry
  * @property {string} id the record's `clientId`
  * @property {string} kind such as `inspection`; `outboxKinds.<kind>` translates it
- * @property {string} assetId entries of one asset are sent in order
+ * @property {string} [assetId] the asset that the record is about
+ * @property {string} [orderingKey] entries with the same key are sent in order; defaults to `assetId`, then `id`
  * @property {string} url
  * @property {object} body the sender adds `clientId` and `recordedOffline`
  * @property {string[]} [mediaKeys] uploaded after the record is acknowledged
- * @property {object[]} [overlays] see overlays.js
+ * @property {object[]} [overlays] see domain/overlays.js
  * @property {string} [dependencyId] an entry that must be acknowledged first, if it is in the outbox
  */
 
@@ -20,6 +22,7 @@ const parseEntry = row => ({
   id: row.id,
   kind: row.kind,
   assetId: row.asset_id,
+  orderingKey: row.ordering_key,
   url: row.url,
   body: JSON.parse(row.body),
   mediaKeys: JSON.parse(row.media_keys),
@@ -37,6 +40,7 @@ const selectEntries = async (database, condition, parameters) =>
     await database.selectRows(
       `SELECT * FROM outbox WHERE ${condition} ORDER BY sequence`,
       parameters,
+      ['outboxEntry'],
     )
   ).map(parseEntry);
 
@@ -51,42 +55,52 @@ export const listAppliedFailures = database =>
   selectEntries(database, 'is_applied AND is_blocking AND NOT is_escalated');
 
 export const markEntryEscalated = (database, id) =>
-  database.runStatement('UPDATE outbox SET is_escalated = 1 WHERE id = ?', [
-    id,
-  ]);
+  database.runStatement(
+    'UPDATE outbox SET is_escalated = 1 WHERE id = ?',
+    [id],
+    ['outboxEntry'],
+  );
 
 const buildInsertion = ({
   id,
   kind,
-  assetId,
+  assetId = null,
+  orderingKey = assetId ?? id,
   url,
   body,
   mediaKeys = [],
   overlays = [],
   dependencyId = null,
 }) => [
-  `INSERT INTO outbox (id, kind, asset_id, url, body, media_keys, overlays, dependency_id, is_blocking, created_at_ms)
-   VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+  `INSERT INTO outbox (id, kind, asset_id, ordering_key, url, body, media_keys, overlays, dependency_id, is_blocking, created_at_ms)
+   VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
   [
     id,
     kind,
     assetId,
+    orderingKey,
     url,
     ...[body, mediaKeys, overlays].map(value => JSON.stringify(value)),
     dependencyId,
     Number(overlays.some(isBlockOverlay)),
-    Date.now(),
+    getCurrentTime(),
   ],
+  ['outboxEntry'],
 ];
 
 /**
- * Stores the entries, applies their overlays and deletes their draft, all in one transaction.
+ * Stores the entries, applies their overlays and replaces the draft with `draftKey` by `remainingDraft`,
+ * all in one transaction.
  * @param {NewOutboxEntry[]} entries
  */
-export const insertEntries = (database, entries, draftKey) =>
+export const insertEntries = (
+  database,
+  entries,
+  {draftKey, remainingDraft = null} = {},
+) =>
   database.runTransaction(async () => [
     ...entries.map(buildInsertion),
-    ...(draftKey ? [buildDraftDeletion(draftKey)] : []),
+    ...(draftKey ? [buildDraftStatement(draftKey, remainingDraft)] : []),
     ...(await buildWorkingSetStatements(database, {
       sources: [
         ...entries.map(({id, overlays = []}) => ({
@@ -95,7 +109,7 @@ export const insertEntries = (database, entries, draftKey) =>
           sequence: Number.MAX_SAFE_INTEGER,
           isUnsent: true,
         })),
-        ...(draftKey ? [buildDraftSource(draftKey, null)] : []),
+        ...(draftKey ? [buildDraftSource(draftKey, remainingDraft)] : []),
       ],
     })),
   ]);
@@ -110,6 +124,7 @@ const changeEntry = (
     [
       'UPDATE outbox SET is_applied = ? WHERE id = ?',
       [Number(isApplied), entry.id],
+      ['outboxEntry'],
     ],
     ...(await buildWorkingSetStatements(database, {
       sources: [
@@ -124,10 +139,12 @@ export const acknowledgeEntry = (database, entry) =>
       [
         "UPDATE outbox SET state = 'acknowledged', is_escalated = 0 WHERE id = ?",
         [entry.id],
+        ['outboxEntry'],
       ],
       ...entry.mediaKeys.map(key => [
         "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'held'",
         [key],
+        ['upload'],
       ]),
     ],
     isApplied: true,
@@ -141,6 +158,7 @@ export const refuseEntry = (database, entry, {errorCode, isFinal}) =>
       [
         "UPDATE outbox SET state = 'refused', error_code = ?, is_refusal_final = ? WHERE id = ?",
         [errorCode, Number(isFinal), entry.id],
+        ['outboxEntry'],
       ],
     ],
     isApplied: entry.isBlocking,
@@ -156,6 +174,7 @@ export const requeueEntry = async (database, id) => {
       [
         "UPDATE outbox SET state = 'pending', error_code = NULL WHERE id = ?",
         [id],
+        ['outboxEntry'],
       ],
     ],
     isApplied: true,
@@ -170,7 +189,7 @@ export const discardEntry = (database, id) =>
         `Outbox entry ${id} is blocking or has not been refused.`,
       );
     }
-    return [['DELETE FROM outbox WHERE id = ?', [id]]];
+    return [['DELETE FROM outbox WHERE id = ?', [id], ['outboxEntry']]];
   });
 
 /** Returns the ids of the overlay sources whose effect the server already has. */
@@ -185,8 +204,8 @@ export const getAcknowledgedSourceIds = async database => {
 /** Removes the overlays of `sourceIds`, which pulled records have superseded. */
 export const buildOverlayRemoval = sourceIds => ({
   statements: sourceIds.flatMap(id => [
-    ['UPDATE outbox SET is_applied = 0 WHERE id = ?', [id]],
-    ['DELETE FROM foreign_blocks WHERE id = ?', [id]],
+    ['UPDATE outbox SET is_applied = 0 WHERE id = ?', [id], ['outboxEntry']],
+    ['DELETE FROM foreign_blocks WHERE id = ?', [id], ['foreignBlock']],
   ]),
   sources: sourceIds.map(id => ({id, overlays: []})),
 });
@@ -196,9 +215,13 @@ export const buildReplay = async database => ({
   statements: [
     [
       "UPDATE outbox SET state = 'pending', is_applied = 1, expires_at_ms = NULL WHERE state = 'acknowledged'",
+      [],
+      ['outboxEntry'],
     ],
     [
       "UPDATE uploads SET state = 'pending', expires_at_ms = NULL WHERE state = 'acknowledged'",
+      [],
+      ['upload'],
     ],
   ],
   sources: (await selectEntries(database, "state = 'acknowledged'")).map(

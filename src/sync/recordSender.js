@@ -6,18 +6,18 @@ import {
 } from './outboxStore';
 import {affectsAllRequests} from './requestErrors';
 
-/** Returns a function that sends each pending entry once, in order per asset, and rejects if any must be repeated. */
+/** Returns a function that sends each pending entry once, in order for each `orderingKey`, and rejects if any must be repeated. */
 export const createRecordSender = ({database, delivery, onResponse}) => {
-  /** Moves the assets with a failure or a waiting user ahead of a backlog. Each asset keeps its order. */
+  /** Moves each `orderingKey` with a failure or an awaited entry ahead of a backlog, and keeps its order. */
   const sortByUrgency = entries => {
-    const urgentAssetIds = new Set(
+    const urgentKeys = new Set(
       entries
         .filter(entry => entry.isBlocking || delivery.isAwaited(entry.id))
-        .map(entry => entry.assetId),
+        .map(entry => entry.orderingKey),
     );
     return [
-      ...entries.filter(entry => urgentAssetIds.has(entry.assetId)),
-      ...entries.filter(entry => !urgentAssetIds.has(entry.assetId)),
+      ...entries.filter(entry => urgentKeys.has(entry.orderingKey)),
+      ...entries.filter(entry => !urgentKeys.has(entry.orderingKey)),
     ];
   };
 
@@ -38,20 +38,20 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
   return async () => {
     const entries = sortByUrgency(await listUnsentEntries(database));
     const statesById = new Map(entries.map(({id, state}) => [id, state]));
-    const errorsByAssetId = new Map();
-    const acknowledgedAssetIds = new Set();
+    const errorsByKey = new Map();
+    const acknowledgedKeys = new Set();
     for (const entry of entries) {
       // A restored server refuses a return, for example, until its loan has been replayed.
       if (
         entry.errorCode === 'not_found' &&
         !entry.isRefusalFinal &&
-        acknowledgedAssetIds.has(entry.assetId)
+        acknowledgedKeys.has(entry.orderingKey)
       ) {
         await requeueEntry(database, entry.id);
         statesById.set(entry.id, 'pending');
       }
       // A failure is never delayed by an earlier record's error: other users must learn of it.
-      const isDelayed = errorsByAssetId.has(entry.assetId) && !entry.isBlocking;
+      const isDelayed = errorsByKey.has(entry.orderingKey) && !entry.isBlocking;
       if (statesById.get(entry.id) !== 'pending' || isDelayed) {
         continue;
       }
@@ -68,13 +68,13 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
         if (affectsAllRequests(error)) {
           throw error;
         }
-        errorsByAssetId.set(entry.assetId, error);
+        errorsByKey.set(entry.orderingKey, error);
       }
       if (statesById.get(entry.id) === 'acknowledged') {
-        acknowledgedAssetIds.add(entry.assetId);
+        acknowledgedKeys.add(entry.orderingKey);
       }
     }
-    const [firstError] = errorsByAssetId.values();
+    const [firstError] = errorsByKey.values();
     if (firstError) {
       throw firstError;
     }

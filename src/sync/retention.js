@@ -1,4 +1,4 @@
-import {SILENT} from './localDatabase';
+import {NO_ENTITIES} from './localDatabase';
 import {deleteExpiredShifts} from './queries/shifts';
 
 /** Sent records and photos are kept this long, so that they can be replayed after a server restore. */
@@ -6,25 +6,24 @@ const REPLAY_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 const RUN_INTERVAL_MS = 60 * 60 * 1000;
 
 const setExpiryTimes = (database, expiresAtMs) =>
-  database.runTransaction(
-    () => [
-      [
-        "UPDATE outbox SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state = 'acknowledged'",
-        [expiresAtMs],
-      ],
-      [
-        "UPDATE uploads SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state IN ('held', 'acknowledged')",
-        [expiresAtMs],
-      ],
+  database.runTransaction(() => [
+    [
+      "UPDATE outbox SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state = 'acknowledged'",
+      [expiresAtMs],
+      NO_ENTITIES,
     ],
-    SILENT,
-  );
+    [
+      "UPDATE uploads SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state IN ('held', 'acknowledged')",
+      [expiresAtMs],
+      NO_ENTITIES,
+    ],
+  ]);
 
 const deleteExpiredEntries = (database, serverTimeMs) =>
   database.runStatement(
     'DELETE FROM outbox WHERE expires_at_ms < ? AND NOT is_applied',
     [serverTimeMs],
-    SILENT,
+    NO_ENTITIES,
   );
 
 const deleteExpiredCaptures = async ({database, files}, serverTimeMs) => {
@@ -40,7 +39,7 @@ const deleteExpiredCaptures = async ({database, files}, serverTimeMs) => {
     await database.runStatement(
       'DELETE FROM uploads WHERE key = ?',
       [key],
-      SILENT,
+      NO_ENTITIES,
     );
   }
 };

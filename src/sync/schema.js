@@ -76,6 +76,19 @@ export const MIGRATIONS = [
     // `is_escalated` is 1 for an unsent failure that another user of this device has reported as an issue.
     'ALTER TABLE outbox ADD is_escalated INTEGER NOT NULL DEFAULT 0',
   ],
+  [
+    // `ready_until_ms` is `getReadyUntilMs` of an asset's `data`.
+    'ALTER TABLE records ADD ready_until_ms INTEGER',
+    'DROP INDEX records_by_name',
+    'CREATE INDEX records_by_name ON records (entity, name, id, status, ready_until_ms, site_id, category, search_text)',
+    "ALTER TABLE outbox ADD ordering_key TEXT NOT NULL DEFAULT ''",
+    'UPDATE outbox SET ordering_key = coalesce(asset_id, id)',
+    // `is_escalated` is 1 for a draft whose findings another user of this device has reported.
+    'ALTER TABLE drafts ADD is_escalated INTEGER NOT NULL DEFAULT 0',
+    // `finding` is set where the block comes from another user's draft.
+    'ALTER TABLE foreign_blocks ADD finding TEXT',
+    "INSERT OR REPLACE INTO metadata SELECT 'needsAssetRebuild', 'true' FROM records LIMIT 1",
+  ],
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {

@@ -1,6 +1,6 @@
 import {createListenerSet} from '@utils/createListenerSet';
+import {rebuildMigratedAssets} from './assetRebuild';
 import {getPullState} from './deltaPull';
-import {applyMissingDraftBlocks} from './drafts';
 import {openLocalDatabase} from './localDatabase';
 import {createMediaStore} from './mediaStore';
 import {createOutbox} from './outbox';
@@ -18,7 +18,7 @@ export const openSyncEngine = async ({
 }) => {
   const {files, network} = platformServices;
   const database = await openLocalDatabase(platformServices.database, userId);
-  await applyMissingDraftBlocks(database);
+  await rebuildMigratedAssets(database);
   const statusListeners = createListenerSet();
   let status = {
     hasConnection: true,

@@ -1,7 +1,9 @@
-import {normalizeSearchText} from '@utils/searchText';
-import {listDraftOverlays} from './draftOverlays';
 import {applyOverlays} from '@domain/overlays';
+import {getReadyUntilMs} from '@domain/restrictions';
+import {normalizeSearchText} from '@utils/searchText';
 import {getAppliedOverlays} from './appliedOverlays';
+import {listDraftOverlays} from './draftOverlays';
+import {getRecordKey} from './queries/records';
 
 const SEARCH_FIELDS = [
   'name',
@@ -11,8 +13,6 @@ const SEARCH_FIELDS = [
   'description',
   'email',
 ];
-
-const getRecordKey = ({entity, id}) => `${entity}:${id}`;
 
 const buildSearchText = record =>
   normalizeSearchText(
@@ -27,28 +27,30 @@ const buildRecordStatement = (
   overlays,
 ) => {
   const record = applyOverlays(serverRecord, overlays);
+  const changedEntities = [entity, getRecordKey({entity, id})];
   if (!record) {
     return [
       'DELETE FROM records WHERE entity = ? AND id = ?',
       [entity, id],
-      {entity, id},
+      changedEntities,
     ];
   }
   const serverData = serverRecord && JSON.stringify(serverRecord);
   return [
-    `INSERT INTO records (entity, id, search_text, data, server_data) VALUES (?, ?, ?, ?, ?)
+    `INSERT INTO records (entity, id, search_text, ready_until_ms, data, server_data) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET
-       search_text = excluded.search_text, data = excluded.data, server_data = excluded.server_data,
-       is_obsolete = is_obsolete AND ?`,
+       search_text = excluded.search_text, ready_until_ms = excluded.ready_until_ms,
+       data = excluded.data, server_data = excluded.server_data, is_obsolete = is_obsolete AND ?`,
     [
       entity,
       id,
       buildSearchText(record),
+      entity === 'asset' ? getReadyUntilMs(record) : null,
       record === serverRecord ? serverData : JSON.stringify(record),
       serverData,
       Number(isStored),
     ],
-    {entity, id},
+    changedEntities,
   ];
 };
 

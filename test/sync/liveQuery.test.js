@@ -40,14 +40,7 @@ test.each([
   ['that asset', getSaw],
   ['the asset list', database => listAssets(database, {}, 30)],
   ['loans joined with assets', database => listOpenLoans(database, {})],
-  ['every entity', database => database.selectRows('SELECT id FROM records')],
-  [
-    'loans joined with any entity',
-    database =>
-      database.selectRows(
-        "SELECT 1 FROM records AS loan JOIN records AS other ON other.id = loan.asset_id WHERE loan.entity = 'loan'",
-      ),
-  ],
+  ['no listed entity', database => database.selectRows('SELECT 1')],
 ])('a pulled asset re-runs a query of %s', async (_name, runQuery) => {
   const results = await collectResults(runQuery);
 
@@ -107,4 +100,10 @@ test('a change during a run causes another run', async () => {
   await advanceTime(200);
 
   expect(results).toEqual(['available', 'out_of_service']);
+});
+
+test('a write that lists no entities is refused', async () => {
+  await expect(
+    engine.database.runStatement('DELETE FROM drafts', []),
+  ).rejects.toThrow('does not list its entities');
 });

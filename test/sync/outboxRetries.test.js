@@ -104,6 +104,28 @@ test('a server error delays only the later records of the same asset', async () 
   expect(engine.listPostedUrls()).toEqual(['/first', '/other']);
 });
 
+test('a server error delays a later record of another asset with the same orderingKey', async () => {
+  server.handlersByUrl['/first'] = () => buildErrorResponse(500);
+
+  await engine.submitEntries([
+    buildEntry('first', {orderingKey: 'site'}),
+    buildEntry('second', {assetId: 'drill', orderingKey: 'site'}),
+  ]);
+
+  expect(engine.listPostedUrls()).toEqual(['/first']);
+});
+
+test('records without an asset or an orderingKey do not delay each other', async () => {
+  server.handlersByUrl['/first'] = () => buildErrorResponse(500);
+
+  await engine.submitEntries([
+    buildEntry('first', {assetId: null}),
+    buildEntry('second', {assetId: null}),
+  ]);
+
+  expect(engine.listPostedUrls()).toEqual(['/first', '/second']);
+});
+
 test('a failure overtakes an earlier record that has a server error', async () => {
   server.handlersByUrl['/check'] = () => buildErrorResponse(500);
 

@@ -29,6 +29,7 @@ const TONES = {
 
 /**
  * @param {{label: string, onPress(): void}} [props.action]
+ * @param {{label: string, onPress(): void}} [props.secondaryAction] shown before `action`
  * @param [props.isAnnounced] makes the screen reader speak the banner when it appears
  */
 const Banner = ({
@@ -37,6 +38,7 @@ const Banner = ({
   title,
   message,
   action,
+  secondaryAction,
   isAnnounced = tone === 'danger',
   maxMessageFontScale,
   style,
@@ -68,7 +70,12 @@ const Banner = ({
         )}
       </View>
       {action && (
-        <LinkButton {...action} color={foreground} style={styles.action} />
+        <View style={styles.actions}>
+          {secondaryAction && (
+            <LinkButton {...secondaryAction} color={foreground} />
+          )}
+          <LinkButton {...action} color={foreground} />
+        </View>
       )}
     </View>
   );
@@ -87,5 +94,12 @@ const styles = StyleSheet.create({
   },
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 10},
   wideTexts: {flexBasis: '80%'},
-  action: {marginLeft: 'auto'},
+  actions: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 20,
+    marginLeft: 'auto',
+  },
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Banner from './Banner';
 
-const DoNotUseBanner = ({message, action}) => {
+const DoNotUseBanner = ({message, action, secondaryAction}) => {
   const {t} = useTranslation();
   return (
     <Banner
@@ -10,6 +10,7 @@ const DoNotUseBanner = ({message, action}) => {
       title={t('assetBanner.doNotUse')}
       message={message}
       action={action}
+      secondaryAction={secondaryAction}
     />
   );
 };

@@ -1,10 +1,11 @@
+import {getCurrentTime} from '@utils/clock';
 import {getLocalMoment} from '@utils/dates';
 import {buildSearchConditions, joinConditions, listRecords} from './records';
 
 /**
  * @typedef {object} AssignmentFilters
  * @property {number} [nowMs] the time that divides the periods; defaults to the current time
- * @property {'overdue' | 'today' | 'upcoming'} [period] "today" ends at midnight at each check's site
+ * @property {'overdue' | 'today' | 'upcoming'} [period] "today" ends at midnight at each assignment's site
  * @property {{userId: string, teamIds: string[]}} [assignee] assigned to the user or to one of the teams
  * @property {number} [dueAfterMs]
  * @property {boolean} [isUnassigned]
@@ -14,10 +15,10 @@ import {buildSearchConditions, joinConditions, listRecords} from './records';
  * @property {string} [templateId]
  */
 
-// A check that was done on this device stays in the table, as `done`, until the server has it.
+// An assignment that was completed on this device stays in the table, as `done`, until the server has it.
 const OPEN_SQL = "entity = 'assignment' AND status != 'done'";
 
-const buildPeriodExpression = async (database, nowMs = Date.now()) => {
+const buildPeriodExpression = async (database, nowMs = getCurrentTime()) => {
   const sites = await listRecords(database, 'site');
   const dayEndsBySiteId = Object.fromEntries(
     sites.map(({id, timeZone}) => [
@@ -69,7 +70,10 @@ const buildConditions = ({
   templateId && ['template_id = ?', templateId],
 ];
 
-/** Returns the `assignee` filter that matches the checks of `user` and of their teams. */
+const listQueriedEntities = ({search}) =>
+  search ? ['assignment', 'asset'] : ['assignment'];
+
+/** Returns the `assignee` filter that matches the assignments of `user` and of their teams. */
 export const buildAssigneeFilter = user => ({
   userId: user.id,
   teamIds: user.teamIds,
@@ -94,6 +98,7 @@ export const listAssignments = async (database, filters, limit = -1) => {
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY due_at_ms, id LIMIT ?`,
     [...parameters, limit],
+    listQueriedEntities(filters),
   );
 };
 
@@ -109,6 +114,7 @@ export const countAssignments = async (database, filters) => {
             count(*) AS total, count(*) - count(assignee_id) AS unassigned
      FROM (SELECT ${period.sql} AS period, assignee_id FROM records WHERE ${sql})`,
     [...period.parameters, ...parameters],
+    listQueriedEntities(filters),
   );
   return {...counts, upcoming: counts.total - counts.overdue - counts.today};
 };

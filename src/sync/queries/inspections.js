@@ -2,6 +2,8 @@
 export const listOwnInspections = async database => {
   const rows = await database.selectRows(
     "SELECT id, body, state FROM outbox WHERE kind = 'inspection'",
+    [],
+    ['outboxEntry'],
   );
   return rows.map(({id, body, state}) => ({
     ...JSON.parse(body),
@@ -11,8 +13,10 @@ export const listOwnInspections = async database => {
   }));
 };
 
-/** Returns the unfinished checks, the most recently changed first. */
+/** Returns the inspection drafts, the most recently changed first. */
 export const listInspectionDrafts = database =>
   database.selectData(
     "SELECT data FROM drafts WHERE key GLOB 'inspection:*' ORDER BY updated_at_ms DESC",
+    [],
+    ['draft'],
   );

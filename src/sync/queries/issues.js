@@ -21,16 +21,25 @@ const buildIssueCondition = ({
     ...buildSearchConditions(search, ISSUE_AND_ASSET_TEXT),
   ]);
 
+const listQueriedEntities = ({search} = {}) =>
+  search ? ['issue', 'asset'] : ['issue'];
+
 /** Blocking issues come first, then the newest. */
 export const listOpenIssues = (database, filters, limit) => {
   const {sql, parameters} = buildIssueCondition(filters);
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY data ->> 'isBlocking' DESC, data ->> 'reportedAt' DESC LIMIT ?`,
     [...parameters, limit],
+    listQueriedEntities(filters),
   );
 };
 
 export const countOpenIssues = (database, filters) => {
   const {sql, parameters} = buildIssueCondition(filters);
-  return countRows(database, `records WHERE ${sql}`, parameters);
+  return countRows(
+    database,
+    `records WHERE ${sql}`,
+    parameters,
+    listQueriedEntities(filters),
+  );
 };

@@ -12,13 +12,16 @@ export const listNotifications = (database, filters, limit) => {
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY data ->> 'sentAt' DESC, id LIMIT ?`,
     [...parameters, limit],
+    ['notification'],
   );
 };
 
 /** `refId` limits the count to the notifications about one record. */
 export const countUnreadNotifications = (database, refId) => {
   const {sql, parameters} = buildCondition({isUnread: true, refId});
-  return countRows(database, `records WHERE ${sql}`, parameters);
+  return countRows(database, `records WHERE ${sql}`, parameters, [
+    'notification',
+  ]);
 };
 
 export const listMutedKinds = async database =>

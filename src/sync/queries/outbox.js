@@ -6,6 +6,8 @@ export const listUnsentUploads = database =>
   database.selectRows(
     `SELECT key, kind, state, error_code AS errorCode, created_at_ms AS createdAtMs FROM uploads
      WHERE ${UNSENT_UPLOAD_CONDITION} ORDER BY created_at_ms`,
+    [],
+    ['upload', 'outboxEntry'],
   );
 
 /** @returns {Promise<{pendingCountsByKind: Record<string, number>, refusedCount: number}>} */
@@ -15,6 +17,8 @@ export const getOutboxSummary = async database => {
      UNION ALL
      SELECT 'photo', iif(state = 'refused', 'refused', 'pending'), count(*) FROM uploads
      WHERE ${UNSENT_UPLOAD_CONDITION} GROUP BY 2`,
+    [],
+    ['outboxEntry', 'upload'],
   );
   const pendingRows = rows.filter(row => row.state === 'pending');
   const refusedRows = rows.filter(row => row.state === 'refused');
@@ -34,6 +38,7 @@ export const listSubmittedRecords = async (database, kind, field, value) => {
   const rows = await database.selectRows(
     `SELECT id, body, state FROM outbox WHERE kind = ? AND json_set(body, '$.id', id) ->> ? = ? ORDER BY sequence DESC`,
     [kind, field, value],
+    ['outboxEntry'],
   );
   return rows.map(row => ({
     ...JSON.parse(row.body),

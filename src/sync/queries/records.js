@@ -1,17 +1,22 @@
 import {splitSearchWords} from '@utils/searchText';
 
-export const RECORD_BY_ID_SQL =
-  'SELECT data FROM records WHERE entity = ? AND id = ?';
+export const getRecordKey = ({entity, id}) => `${entity}:${id}`;
 
-export const getRecord = async (database, entity, id) =>
-  (await database.selectData(RECORD_BY_ID_SQL, [entity, id ?? null]))[0] ??
-  null;
+export const getRecord = async (database, entity, id) => {
+  const [record = null] = await database.selectData(
+    'SELECT data FROM records WHERE entity = ? AND id = ?',
+    [entity, id ?? null],
+    [getRecordKey({entity, id})],
+  );
+  return record;
+};
 
 /** `source` is the SQL that follows FROM. */
-export const countRows = async (database, source, parameters) => {
+export const countRows = async (database, source, parameters, entities) => {
   const [{count}] = await database.selectRows(
     `SELECT count(*) AS count FROM ${source}`,
     parameters,
+    entities,
   );
   return count;
 };
@@ -23,12 +28,14 @@ export const listRecordsByIds = (database, entity, ids) =>
      CROSS JOIN records ON records.entity = ? AND records.id = selection.value
      ORDER BY selection.key`,
     [JSON.stringify(ids), entity],
+    ids.map(id => getRecordKey({entity, id})),
   );
 
 /** For entities with few rows, such as sites, teams and templates. */
 export const listRecords = (database, entity) =>
   database.selectData(
     'SELECT data FROM records WHERE entity = ? ORDER BY name',
+    [entity],
     [entity],
   );
 

@@ -1,5 +1,6 @@
 import moment from 'moment';
-import {SILENT} from '../localDatabase';
+import {getCurrentTime} from '@utils/clock';
+import {NO_ENTITIES} from '../localDatabase';
 import {joinConditions} from './records';
 
 /** The server enforces the same limit. */
@@ -19,7 +20,7 @@ const getReplicationStart = nowMs =>
 
 /** Returns true if the working set holds every shift that ends after `endsAfter`. */
 export const isPeriodReplicated = endsAfter =>
-  getEarliestStart(endsAfter).isAfter(getReplicationStart(Date.now()));
+  getEarliestStart(endsAfter).isAfter(getReplicationStart(getCurrentTime()));
 
 /** Returns the shifts that overlap the period between two instants, earliest first. */
 export const listShifts = (database, {endsAfter, startsBefore, userId}) => {
@@ -33,6 +34,7 @@ export const listShifts = (database, {endsAfter, startsBefore, userId}) => {
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY ${START_SECONDS}`,
     parameters,
+    ['shift'],
   );
 };
 
@@ -50,5 +52,5 @@ export const deleteExpiredShifts = (database, serverTimeMs) =>
   database.runStatement(
     `DELETE FROM records WHERE entity = 'shift' AND ${START_SECONDS} < ?`,
     [getReplicationStart(serverTimeMs).unix()],
-    SILENT,
+    NO_ENTITIES,
   );

@@ -4,6 +4,7 @@ export const getTemplateVersion = async (database, templateId, version) => {
   const [templateVersion = null] = await database.selectData(
     "SELECT data FROM records WHERE entity = 'templateVersion' AND template_id = ? AND data ->> 'version' = ?",
     [templateId, version],
+    ['templateVersion'],
   );
   return templateVersion;
 };
@@ -13,6 +14,7 @@ export const listTemplateVersions = async (database, {templateId}, limit) => {
   const versions = await database.selectData(
     "SELECT data FROM records WHERE entity = 'templateVersion' AND template_id = ? ORDER BY data ->> 'version' DESC LIMIT ?",
     [templateId, limit + 1],
+    ['templateVersion'],
   );
   return versions.slice(0, limit).map((version, index) => ({
     ...version,
@@ -29,6 +31,7 @@ export const listTemplates = (database, {isArchived, search}, limit) => {
   return database.selectData(
     `SELECT data FROM records WHERE ${sql} ORDER BY name, id LIMIT ?`,
     [...parameters, limit],
+    ['template'],
   );
 };
 
@@ -36,6 +39,8 @@ export const listTemplates = (database, {isArchived, search}, limit) => {
 export const countAssetsByTemplateId = async database => {
   const rows = await database.selectRows(
     "SELECT template_id AS id, count(*) AS count FROM records WHERE entity = 'asset' AND template_id IS NOT NULL AND status != 'archived' GROUP BY template_id",
+    [],
+    ['asset'],
   );
   return Object.fromEntries(rows.map(({id, count}) => [id, count]));
 };
@@ -43,4 +48,6 @@ export const countAssetsByTemplateId = async database => {
 export const listTemplateDrafts = database =>
   database.selectData(
     "SELECT data FROM drafts WHERE key GLOB 'template:*' ORDER BY updated_at_ms DESC",
+    [],
+    ['draft'],
   );

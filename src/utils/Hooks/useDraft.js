@@ -1,7 +1,9 @@
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {listDraftFindings} from '@domain/draftFindings';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {deleteDraft, getDraft, saveDraft} from '@sync/drafts';
+import {reportDraftFindings, submitDraftEntries} from '@sync/draftSubmission';
 import {useThrowInRender} from './useThrowInRender';
 
 /**
@@ -9,7 +11,8 @@ import {useThrowInRender} from './useThrowInRender';
  * `draft` is undefined while loading. `createDraft` is called only if none is stored.
  */
 export const useDraft = (draftKey, createDraft) => {
-  const {database, outbox} = useSyncEngine();
+  const syncEngine = useSyncEngine();
+  const {database} = syncEngine;
   const {showError} = useToast();
   const throwInRender = useThrowInRender();
   const [state, setState] = useState({});
@@ -20,7 +23,7 @@ export const useDraft = (draftKey, createDraft) => {
   useEffect(() => {
     getDraft(database, draftKey).then(storedDraft => {
       const draft = storedDraft ?? createInitialDraft();
-      openDraftRef.current = {draft, isStored: Boolean(storedDraft)};
+      openDraftRef.current = draft;
       setState({draft, isResumed: Boolean(storedDraft)});
     }, throwInRender);
   }, [database, draftKey, throwInRender]);
@@ -31,13 +34,11 @@ export const useDraft = (draftKey, createDraft) => {
       if (!openDraftRef.current) {
         return;
       }
-      const {draft: previousDraft, isStored} = openDraftRef.current;
+      const previousDraft = openDraftRef.current;
       const draft = {...previousDraft, ...getChanges(previousDraft)};
-      openDraftRef.current = {draft, isStored: true};
+      openDraftRef.current = draft;
       setState(previousState => ({...previousState, draft}));
-      saveDraft(database, draftKey, draft, {
-        isSilentUnlessRecordsChange: isStored,
-      }).catch(showError);
+      saveDraft(database, draftKey, draft).catch(showError);
     },
     [database, draftKey, showError],
   );
@@ -46,21 +47,36 @@ export const useDraft = (draftKey, createDraft) => {
     const openDraft = openDraftRef.current;
     openDraftRef.current = null;
     try {
-      return await commitDeletion();
+      return await commitDeletion(openDraft);
     } catch (error) {
       openDraftRef.current = openDraft;
       throw error;
     }
   };
 
+  /** Reports each finding as a critical issue. A loan or return draft stays open with its other assets. */
+  const reportFindings = async () => {
+    const remainingDraft = await closeDraft(draft =>
+      reportDraftFindings(syncEngine, {draftKey, draft}),
+    );
+    if (remainingDraft) {
+      openDraftRef.current = remainingDraft;
+      setState(previousState => ({...previousState, draft: remainingDraft}));
+    }
+  };
+
   return {
     ...state,
+    findings: listDraftFindings(draftKey, state.draft),
+    reportFindings,
     updateDraft,
     /** A draft that is still loading is kept, since the user has not seen its content. */
     discardDraft: async () =>
       state.draft && closeDraft(() => deleteDraft(database, draftKey)),
-    /** Replaces the draft with outbox entries in one transaction. See `outbox.submitEntries`. */
+    /** Replaces the draft with outbox entries in one transaction. See `submitDraftEntries`. */
     submitDraft: (entries, options) =>
-      closeDraft(() => outbox.submitEntries(entries, {...options, draftKey})),
+      closeDraft(draft =>
+        submitDraftEntries(syncEngine, {...options, draftKey, draft, entries}),
+      ),
   };
 };

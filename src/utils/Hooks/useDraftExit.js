@@ -10,14 +10,20 @@ import {useAsyncAction} from './useAsyncAction';
 import {useSheet} from './useSheet';
 
 /**
- * Asks whether to keep or discard a changed draft when the user leaves its screen.
- * `sheetProps` are for a `MenuSheet`; `exitScreen(action)` navigates without asking.
+ * Asks whether to keep or discard a changed draft, or to report its `findings`, when the user leaves its screen.
+ * `sheetProps` are for a `DraftExitSheet`; `exitScreen(action)` navigates without asking.
  * `interceptExit(action)` returns true if it has handled the navigation in place of the prompt.
  */
-export const useDraftExit = ({hasChanges, discardDraft, interceptExit}) => {
+export const useDraftExit = ({
+  hasChanges,
+  discardDraft,
+  interceptExit,
+  findings = [],
+  reportFindings,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {showError} = useToast();
+  const {showError, showSuccess} = useToast();
   const sheet = useSheet();
   const [exitAction, setExitAction] = useState(null);
 
@@ -48,7 +54,18 @@ export const useDraftExit = ({hasChanges, discardDraft, interceptExit}) => {
     await discardDraft();
     exitScreen();
   });
+  const [reportAndExit] = useAsyncAction(async () => {
+    await reportFindings();
+    showSuccess(t('findings.reported'));
+    exitScreen();
+  });
   const actions = [
+    findings.length > 0 && {
+      icon: 'alert-outline',
+      label: t('findings.report'),
+      hint: t('findings.reportHint'),
+      onPress: reportAndExit,
+    },
     {
       icon: 'content-save-outline',
       label: t('drafts.keep'),
@@ -62,5 +79,5 @@ export const useDraftExit = ({hasChanges, discardDraft, interceptExit}) => {
       onPress: discardAndExit,
     },
   ];
-  return {exitScreen, sheetProps: {...sheet.props, actions}};
+  return {exitScreen, sheetProps: {...sheet.props, actions, findings}};
 };

@@ -1,3 +1,4 @@
+import FindingBanners from '@components/Drafts/FindingBanners';
 import TwoColumns from '@components/Layout/TwoColumns';
 import Skeleton from '@components/States/Skeleton';
 import {ROUTES} from '@constants/routeNames';
@@ -7,7 +8,6 @@ import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
-import OrphanedScoreWarnings from '@screens/MainStack/Loans/Return/OrphanedScoreWarnings';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
@@ -30,7 +30,7 @@ const HomeCards = () => {
 
   return (
     <>
-      <OrphanedScoreWarnings />
+      <FindingBanners />
       <TodayShiftCard />
       <HomeMetrics checkCounts={counts} />
       <TwoColumns

@@ -1,5 +1,5 @@
 import {Mutex} from 'async-mutex';
-import {SILENT} from '@sync/localDatabase';
+import {NO_ENTITIES} from '@sync/localDatabase';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
 import {getRecord} from '@sync/queries/records';
 import {buildAlerts} from './alerts';
@@ -46,8 +46,7 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     const storedEntries = (await getMetadata(database, LOG_METADATA_KEY)) ?? [];
     if (JSON.stringify(entries) !== JSON.stringify(storedEntries)) {
       await database.runStatement(
-        ...buildMetadataStatement(LOG_METADATA_KEY, entries),
-        SILENT,
+        ...buildMetadataStatement(LOG_METADATA_KEY, entries, NO_ENTITIES),
       );
     }
   };
