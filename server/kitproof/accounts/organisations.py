@@ -1,30 +1,55 @@
 """Administration of an organisation and its sites."""
 
-from typing import Any
-
 from django.db.models import ForeignObjectRel
 
 from kitproof.accounts.models import Organisation, Site, Team, User
 from kitproof.core.errors import ConflictError
+from kitproof.core.partial_updates import drop_omitted_values
 from kitproof.writes.transaction import Write, begin_write
 
 
-def update_organisation(*, actor: User, **changes: Any) -> Organisation:
+def update_organisation(
+    *, actor: User, name: str | None = None, retention_years: int | None = None
+) -> Organisation:
+    changes = drop_omitted_values(name=name, retention_years=retention_years)
     with begin_write(actor) as write:
         return write.update_row(Organisation.get_visible_rows(actor).get(), **changes)
 
 
-def create_site(*, actor: User, **fields: Any) -> Site:
-    site = Site(organisation_id=actor.organisation_id, **fields)
+def create_site(
+    *, actor: User, name: str, address: str, lat: float, lng: float, radius_m: int, time_zone: str
+) -> Site:
+    site = Site(
+        organisation_id=actor.organisation_id,
+        name=name,
+        address=address,
+        lat=lat,
+        lng=lng,
+        radius_m=radius_m,
+        time_zone=time_zone,
+    )
     with begin_write(actor) as write:
-        check_name_is_unique(site, site.name)
+        check_name_is_unique(site, name)
         return write.create_row(site)
 
 
-def update_site(*, actor: User, site: Site, **changes: Any) -> Site:
+def update_site(
+    *,
+    actor: User,
+    site: Site,
+    name: str | None = None,
+    address: str | None = None,
+    lat: float | None = None,
+    lng: float | None = None,
+    radius_m: int | None = None,
+    time_zone: str | None = None,
+) -> Site:
+    changes = drop_omitted_values(
+        name=name, address=address, lat=lat, lng=lng, radius_m=radius_m, time_zone=time_zone
+    )
     with begin_write(actor) as write:
-        if "name" in changes:
-            check_name_is_unique(site, changes["name"])
+        if name is not None:
+            check_name_is_unique(site, name)
         return write.update_row(write.reload_row(site), **changes)
 
 

@@ -20,5 +20,5 @@ def create_password_link(user: User | None, purpose: LinkPurpose) -> PasswordLin
 
 
 def request_password_reset(*, email: str) -> None:
-    """An unknown `email` causes the same work, so the response time reveals no address."""
+    """Store a link even if no user has `email`, so that the response time does not reveal whether one has."""
     create_password_link(User.unscoped.filter(email=email, is_active=True).first(), LinkPurpose.RESET)

@@ -51,7 +51,8 @@ def sign_in_user(*, email: str, password: str) -> SessionTokens:
     matching_users = User.unscoped.filter(email=email, is_active=True)
     user = matching_users.first()
     if user is None:
-        make_password(password)  # Takes as long as a password check, so timing reveals no address.
+        # Hashing takes as long as a password check, so the response time does not reveal an unknown email.
+        make_password(password)
     elif user.check_password(password):
         with transaction.atomic():
             # A password reset or deactivation may have committed during the slow check.

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from typing import Any
 from uuid import UUID
 
 from django.db import IntegrityError
@@ -13,6 +12,7 @@ from kitproof.accounts.passwords import hash_new_password, store_password
 from kitproof.accounts.rate_limits import count_attempt
 from kitproof.accounts.sessions import end_all_sessions
 from kitproof.core.errors import ConflictError, ForbiddenError
+from kitproof.core.partial_updates import drop_omitted_values
 from kitproof.core.roles import Role
 from kitproof.sync.events import revalidate_sockets
 from kitproof.writes.transaction import Write, begin_write
@@ -47,14 +47,17 @@ def update_user(
     *,
     actor: User,
     user: User,
+    name: str | None = None,
+    email: str | None = None,
+    role: str | None = None,
     teams: Sequence[Team] | None = None,
     is_active: bool | None = None,
-    **changes: Any,
 ) -> User:
+    changes = drop_omitted_values(name=name, email=email, role=role)
     with begin_write(actor) as write:
         user = reload_editable_user(write, user)
         previous_email = user.email
-        if changes.get("role", user.role) != Role.ADMIN:
+        if (role or user.role) != Role.ADMIN:
             check_not_last_admin(user)
         if teams is not None:
             changes["team_ids"] = get_existing_team_ids(teams)
@@ -71,9 +74,10 @@ def update_user(
     return user
 
 
-def update_profile(*, actor: User, **changes: Any) -> User:
+def update_profile(*, actor: User, name: str | None = None, biometric_enabled: bool | None = None) -> User:
     if actor.must_change_password:
         raise ForbiddenError("password_change_required", "The temporary password must be changed first.")
+    changes = drop_omitted_values(name=name, biometric_enabled=biometric_enabled)
     with begin_write(actor) as write:
         return write.update_row(reload_editable_user(write, actor), **changes)
 
@@ -140,13 +144,17 @@ def reload_editable_user(write: Write, user: User) -> User:
 
 
 def get_existing_team_ids(teams: Sequence[Team]) -> list[UUID]:
-    """`User.team_ids` has no foreign key, and a team may have been deleted since validation."""
+    """Omit any of `teams` that was deleted after validation, since `User.team_ids` has no foreign key."""
     return sorted(Team.unscoped.filter(pk__in=[team.id for team in teams]).values_list("id", flat=True))
 
 
 @contextmanager
 def translate_email_conflict() -> Iterator[None]:
-    """Addresses are unique across organisations, so only the constraint can decide, not the write lock."""
+    """Raise `email_in_use` for a violation of the unique constraint on `User.email`.
+
+    A query before the write would not be enough: the write lock covers one organisation, and an
+    address must be unique across all of them.
+    """
     try:
         yield
     except IntegrityError as error:

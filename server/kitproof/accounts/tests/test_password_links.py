@@ -146,14 +146,27 @@ def test_reset_sends_nothing_without_active_user(tenant, mailbox, email):
     assert mailbox.collect_messages() == []
 
 
-def test_organisation_name_stays_text(tenant, invited_user, mailbox, client):
+@pytest.fixture
+def invitation_with_markup(tenant, invited_user, mailbox):
+    """The invitation email of an organisation whose name holds HTML and a line break."""
     tenant.admin_client.patch("/organisation", {"name": "<b>A&B</b>\nBcc: x"})
-
     [message] = mailbox.collect_messages()
+    return message
 
-    assert message["Subject"] == "Join <b>A&B</b> Bcc: x on Kitproof"
-    assert "<b>A&B</b>" in message.get_body("plain").get_content()
-    assert "&lt;b&gt;A&amp;B" in message.get_body("html").get_content()
+
+def test_organisation_name_cannot_add_an_email_header(invitation_with_markup):
+    assert invitation_with_markup["Subject"] == "Join <b>A&B</b> Bcc: x on Kitproof"
+
+
+def test_organisation_name_is_unescaped_in_the_plain_body(invitation_with_markup):
+    assert "<b>A&B</b>" in invitation_with_markup.get_body("plain").get_content()
+
+
+def test_organisation_name_is_escaped_in_the_html_body(invitation_with_markup):
+    assert "&lt;b&gt;A&amp;B" in invitation_with_markup.get_body("html").get_content()
+
+
+def test_organisation_name_is_escaped_in_the_password_page(invitation_with_markup, mailbox, client):
     assert "&lt;b&gt;A&amp;B" in client.get(get_last_link(mailbox)).text
 
 

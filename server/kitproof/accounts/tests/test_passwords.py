@@ -19,22 +19,30 @@ def post_temporary_password(tenant, user):
     )
 
 
-def test_change_replaces_password(tenant):
+def test_new_password_signs_in(tenant):
     post_password_change(tenant.staff)
 
-    responses = [post_login(tenant.staff.email, password) for password in (PASSWORD, NEW_PASSWORD)]
-    assert [response.status_code for response in responses] == [401, 200]
+    assert post_login(tenant.staff.email, NEW_PASSWORD).status_code == 200
 
 
-def test_change_ends_every_session_but_the_returned_one(tenant):
-    previous_tokens = create_session(tenant.staff)
+def test_previous_password_is_refused(tenant):
+    post_password_change(tenant.staff)
 
+    assert post_login(tenant.staff.email, PASSWORD).status_code == 401
+
+
+def test_change_ends_other_sessions(tenant):
+    other_tokens = create_session(tenant.staff)
+
+    post_password_change(tenant.staff)
+
+    assert post_refresh(other_tokens).status_code == 401
+
+
+def test_change_returns_valid_tokens(tenant):
     access_token = post_password_change(tenant.staff).json()["access"]
 
-    assert (post_refresh(previous_tokens).status_code, get_current_user(access_token).status_code) == (
-        401,
-        200,
-    )
+    assert get_current_user(access_token).status_code == 200
 
 
 @pytest.mark.parametrize("must_change_password", [False, True])

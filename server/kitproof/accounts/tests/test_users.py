@@ -61,13 +61,21 @@ def test_deactivated_user_cannot_sign_in(tenant):
     assert post_login(tenant.staff.email).json()["code"] == "invalid_credentials"
 
 
-def test_reactivation_restores_password_but_not_sessions(tenant):
+def test_reactivated_user_keeps_their_password(tenant):
+    patch_user(tenant, tenant.staff.id, active=False)
+
+    patch_user(tenant, tenant.staff.id, active=True)
+
+    assert post_login(tenant.staff.email).status_code == 200
+
+
+def test_reactivation_does_not_restore_sessions(tenant):
     tokens = create_session(tenant.staff)
     patch_user(tenant, tenant.staff.id, active=False)
 
     patch_user(tenant, tenant.staff.id, active=True)
 
-    assert (post_login(tenant.staff.email).status_code, post_refresh(tokens).status_code) == (200, 401)
+    assert post_refresh(tokens).status_code == 401
 
 
 def test_erased_user_cannot_be_reactivated(tenant):
@@ -76,10 +84,15 @@ def test_erased_user_cannot_be_reactivated(tenant):
     assert patch_user(tenant, user.id, active=True).json()["code"] == "user_erased"
 
 
-def test_profile_update_cannot_change_role(tenant):
-    body = tenant.staff_client.patch("/me", {"biometricEnabled": True, "role": "admin"}).json()
+@pytest.mark.parametrize("is_enabled", [False, True])
+def test_profile_update_stores_the_biometric_setting(tenant, is_enabled):
+    client = create_client(tenant.create_user(biometric_enabled=not is_enabled))
 
-    assert (body["biometricEnabled"], body["role"]) == (True, "staff")
+    assert client.patch("/me", {"biometricEnabled": is_enabled}).json()["biometricEnabled"] is is_enabled
+
+
+def test_profile_update_cannot_change_role(tenant):
+    assert tenant.staff_client.patch("/me", {"role": "admin"}).json()["role"] == "staff"
 
 
 @pytest.mark.parametrize(

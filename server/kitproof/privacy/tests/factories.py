@@ -4,6 +4,8 @@ from uuid import uuid4
 from django.utils import timezone
 
 from kitproof.accounts.models import LinkPurpose, PasswordLink
+from kitproof.accounts.passwords import redeem_password_link
+from kitproof.accounts.tests.factories import PASSWORD
 from kitproof.accounts.users import create_user, update_user
 from kitproof.annotations.services import create_annotation
 from kitproof.assignments.tests.factories import create_assignment
@@ -30,13 +32,8 @@ def post_erasure(tenant, user, **request_fields):
 
 def create_renamed_user(tenant):
     user = create_user(actor=tenant.admin, name="Zofia Quill", email="quill@example.com", role="staff")
-    return update_user(
-        actor=tenant.admin,
-        user=user,
-        name="Zofia Wrexley",
-        email="wrexley@example.com",
-        invitation_expires_at=None,
-    )
+    redeem_password_link(link=user.password_links.get(), user=user, password=PASSWORD)
+    return update_user(actor=tenant.admin, user=user, name="Zofia Wrexley", email="wrexley@example.com")
 
 
 def create_user_with_history(tenant):
