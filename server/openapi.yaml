@@ -7752,6 +7752,12 @@ components:
           maxLength: 256
         site:
           $ref: '#/components/schemas/SiteInputRequest'
+        setupCode:
+          type: string
+          nullable: true
+          default: ''
+          description: Needed while `isSetupCodeRequired` is true.
+          maxLength: 120
       required:
       - email
       - name
@@ -7765,8 +7771,12 @@ components:
       properties:
         isOpen:
           type: boolean
+        isSetupCodeRequired:
+          type: boolean
+          description: True until the first organisation exists.
       required:
       - isOpen
+      - isSetupCodeRequired
     ReportSize:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

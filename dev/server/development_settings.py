@@ -7,6 +7,7 @@ from pyrage import x25519
 from config import settings as production_settings
 from config.settings import *  # noqa: F403
 
+REQUIRE_SETUP_CODE = False
 SECURE_SSL_REDIRECT = False
 # A phone or emulator reaches this machine under its own address.
 ALLOWED_HOSTS = ["*"]

@@ -1,5 +1,6 @@
 """Production settings. Every variable is documented in docs/deployment.md."""
 
+import ssl
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -22,6 +23,7 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[env.url("PUBLIC_URL").hostname])
 ALLOW_ORGANISATION_SIGNUP: bool = env.bool("ALLOW_ORGANISATION_SIGNUP", default=False)
+REQUIRE_SETUP_CODE = True
 HR_ALLOWED_HOSTS: list[str] = env.list("HR_ALLOWED_HOSTS", default=[])
 
 # An app imports only from the apps above it; tests/test_import_order.py enforces that.
@@ -113,6 +115,8 @@ CHANNEL_LAYERS = {
 }
 
 CELERY_BROKER_URL = REDIS_URL
+# Unlike the other Redis clients, Celery accepts any certificate by default.
+CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED} if REDIS_URL.startswith("rediss://") else False
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
@@ -163,16 +167,16 @@ MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 S3_BUCKET: str = env.str("S3_BUCKET", default="")
 S3_SERVER_SIDE_ENCRYPTION: str = env.str("S3_SERVER_SIDE_ENCRYPTION", default="AES256")
 S3_OPTIONS: dict[str, Any] = {
-    "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+    "endpoint_url": env.str("S3_ENDPOINT_URL", default=env.str("AWS_ENDPOINT_URL", default=None)),
     "region_name": env.str("S3_REGION", default=None),
     "access_key": env.str("S3_ACCESS_KEY_ID", default=None),
     "secret_key": env.str("S3_SECRET_ACCESS_KEY", default=None),
-    "signature_version": "s3v4",
 }
 S3_PUBLIC_ENDPOINT_URL: str | None = env.str("S3_PUBLIC_ENDPOINT_URL", default=S3_OPTIONS["endpoint_url"])
 
 BACKUP_PUBLIC_KEYS: list[str] = env.list("BACKUP_PUBLIC_KEYS", default=[])
 BACKUP_RETENTION_DAYS: int = env.int("BACKUP_RETENTION_DAYS", default=30)
+BACKUP_VERIFIED_FILE_COUNT: int = env.int("BACKUP_VERIFIED_FILE_COUNT", default=20_000)
 BACKUP_DIRECTORY: str = env.str("BACKUP_DIRECTORY", default="")
 BACKUP_S3_BUCKET: str = env.str("BACKUP_S3_BUCKET", default="")
 BACKUP_S3_OPTIONS: dict[str, Any] = S3_OPTIONS | {
@@ -182,10 +186,8 @@ BACKUP_S3_OPTIONS: dict[str, Any] = S3_OPTIONS | {
     "access_key": env.str("BACKUP_S3_ACCESS_KEY_ID", default=S3_OPTIONS["access_key"]),
     "secret_key": env.str("BACKUP_S3_SECRET_ACCESS_KEY", default=S3_OPTIONS["secret_key"]),
 }
-if bool(BACKUP_PUBLIC_KEYS) != bool(BACKUP_S3_BUCKET or BACKUP_DIRECTORY):
-    raise ImproperlyConfigured(
-        "BACKUP_PUBLIC_KEYS must be set together with BACKUP_S3_BUCKET or BACKUP_DIRECTORY."
-    )
+if BACKUP_PUBLIC_KEYS and not (BACKUP_S3_BUCKET or BACKUP_DIRECTORY):
+    raise ImproperlyConfigured("BACKUP_PUBLIC_KEYS needs BACKUP_S3_BUCKET or BACKUP_DIRECTORY.")
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["kitproof.accounts.authentication.SessionTokenAuthentication"],

@@ -49,6 +49,17 @@ test('sign-in, password reset and registration', async ({page}) => {
   await captureScreen(page, 'auth-location-denied');
 });
 
+// The development server needs no set-up code, so its responses are supplied.
+test('set-up code', async ({page}) => {
+  await page.route('**/auth/register', route =>
+    route.fulfill({json: {isOpen: true, isSetupCodeRequired: true}}),
+  );
+  await launchApp(page);
+  await pressButton(page, 'Create organisation');
+  await fillField(page, 'Set-up code', '7F3A-09C2-B41E-D865');
+  await captureScreen(page, 'auth-setup-code');
+});
+
 test('first sign-in and unlock', async ({page, admin}) => {
   const {email} = await createStaff(admin, {
     temporaryPassword: TEMPORARY_PASSWORD,

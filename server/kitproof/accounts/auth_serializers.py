@@ -6,6 +6,7 @@ from kitproof.accounts.serializers import (
     PasswordField,
     SiteInputSerializer,
 )
+from kitproof.api.fields import OptionalTextField
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 
@@ -16,10 +17,14 @@ class RegistrationSerializer(CamelCaseSerializer):
     email = LowerCaseEmailField()
     password = PasswordField()
     site = SiteInputSerializer()
+    setup_code = OptionalTextField(
+        max_length=MAX_NAME_LENGTH, help_text="Needed while `isSetupCodeRequired` is true."
+    )
 
 
 class RegistrationStatusSerializer(CamelCaseSerializer):
     is_open = serializers.BooleanField()
+    is_setup_code_required = serializers.BooleanField(help_text="True until the first organisation exists.")
 
 
 class CredentialsSerializer(CamelCaseSerializer):

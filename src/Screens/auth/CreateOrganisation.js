@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
+import {useGetRegistrationStatusQuery} from '@api/authApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
@@ -7,7 +8,12 @@ import GeofenceFields, {
   EMPTY_GEOFENCE,
   GEOFENCE_RULES,
 } from '@components/Forms/GeofenceFields';
-import {EMAIL_INPUT, NEW_PASSWORD_INPUT} from '@components/TextInput/keyboards';
+import PendingScreen from '@components/States/PendingScreen';
+import {
+  CODE_INPUT,
+  EMAIL_INPUT,
+  NEW_PASSWORD_INPUT,
+} from '@components/TextInput/keyboards';
 import {useSessionManager} from '@providers/RuntimeContext';
 import {
   defineEmail,
@@ -16,6 +22,7 @@ import {
 } from '@utils/validation';
 
 const INITIAL_VALUES = {
+  setupCode: '',
   organisationName: '',
   name: '',
   email: '',
@@ -31,17 +38,37 @@ const SCHEMA = object({
   site: object({name: defineRequiredText(), ...GEOFENCE_RULES}),
 });
 
+const SCHEMA_WITH_SETUP_CODE = SCHEMA.shape({setupCode: defineRequiredText()});
+
 const CreateOrganisation = () => {
   const {t} = useTranslation();
   const {registerOrganisation} = useSessionManager();
+  const {data: registration, error, refetch} = useGetRegistrationStatusQuery();
+  const title = t('createOrganisation.title');
+  if (!registration) {
+    return <PendingScreen title={title} error={error} onRetry={refetch} />;
+  }
+  const {isSetupCodeRequired} = registration;
 
   return (
     <FormScreen
-      title={t('createOrganisation.title')}
-      submitLabel={t('createOrganisation.title')}
+      title={title}
+      submitLabel={title}
       initialValues={INITIAL_VALUES}
-      schema={SCHEMA}
+      schema={isSetupCodeRequired ? SCHEMA_WITH_SETUP_CODE : SCHEMA}
       onSubmit={registerOrganisation}>
+      {isSetupCodeRequired && (
+        <FormSection
+          title={t('createOrganisation.setupCodeSection')}
+          hint={t('createOrganisation.setupCodeHint')}>
+          <FormField
+            name="setupCode"
+            isRequired
+            label={t('createOrganisation.setupCode')}
+            {...CODE_INPUT}
+          />
+        </FormSection>
+      )}
       <FormSection
         title={t('createOrganisation.account')}
         hint={t('createOrganisation.accountHint')}>

@@ -2,6 +2,7 @@ import factory
 from django.utils import timezone
 
 from kitproof.accounts.models import Organisation, Site, Team, User
+from kitproof.accounts.setup_code import compute_setup_code
 from kitproof.core.models import WriteCounter
 
 PASSWORD = "correct-horse-battery"
@@ -63,5 +64,6 @@ def build_registration_body(**overrides):
         "name": "First Admin",
         "email": "first.admin@example.com",
         "password": PASSWORD,
+        "setupCode": compute_setup_code(),
         "site": {"name": "Depot", "lat": 53.8, "lng": -1.55},
     } | overrides

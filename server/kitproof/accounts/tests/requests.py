@@ -1,5 +1,9 @@
-from kitproof.accounts.tests.factories import PASSWORD
+from kitproof.accounts.tests.factories import PASSWORD, build_registration_body
 from tests.tenant import create_client
+
+
+def post_registration(**overrides):
+    return create_client().post("/auth/register", build_registration_body(**overrides))
 
 
 def post_login(email, password=PASSWORD, **extra):

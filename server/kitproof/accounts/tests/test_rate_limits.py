@@ -3,10 +3,9 @@ from uuid import uuid4
 import pytest
 
 from config import settings as production_settings
-from kitproof.accounts.tests.factories import NEW_PASSWORD, build_registration_body
-from kitproof.accounts.tests.requests import post_login, post_reset
+from kitproof.accounts.tests.factories import NEW_PASSWORD
+from kitproof.accounts.tests.requests import post_login, post_registration, post_reset
 from tests.concurrency import run_concurrently
-from tests.tenant import create_client
 
 pytestmark = pytest.mark.django_db
 
@@ -35,11 +34,13 @@ def test_correct_password_is_throttled_after_ten_failures(tenant):
 
     response = post_login(tenant.staff.email)
 
-    assert (response.status_code, response.json()["code"], "Retry-After" in response) == (
-        429,
-        "throttled",
-        True,
-    )
+    assert (response.status_code, response.json()["code"]) == (429, "throttled")
+
+
+def test_throttled_response_has_retry_after_header(tenant):
+    fail_sign_ins(tenant.staff.email, 10)
+
+    assert "Retry-After" in post_login(tenant.staff.email)
 
 
 def test_unknown_address_is_throttled_like_a_known_one():
@@ -94,7 +95,7 @@ def test_reset_is_throttled(rate_limits, limit_name):
 def test_registration_is_throttled(rate_limits, limit_name):
     rate_limits[limit_name] = "1/hour"
 
-    responses = [create_client().post("/auth/register", build_registration_body()) for _ in range(2)]
+    responses = [post_registration() for _ in range(2)]
 
     assert [response.status_code for response in responses] == [201, 429]
 

@@ -1,14 +1,10 @@
 import pytest
 
-from kitproof.accounts.tests.factories import build_registration_body
+from kitproof.accounts.tests.requests import post_registration
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client
 
 pytestmark = pytest.mark.django_db
-
-
-def post_registration(**overrides):
-    return create_client().post("/auth/register", build_registration_body(**overrides))
 
 
 def test_first_user_becomes_admin():

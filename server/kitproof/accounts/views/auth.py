@@ -13,6 +13,7 @@ from kitproof.accounts.passwords import change_password
 from kitproof.accounts.rate_limits import clear_attempts, count_attempt
 from kitproof.accounts.registration import is_registration_open, register_organisation
 from kitproof.accounts.sessions import create_session, end_session, refresh_access_token, sign_in_user
+from kitproof.accounts.setup_code import check_setup_code, is_setup_code_required
 from kitproof.api.views import BaseView, PublicView
 from kitproof.core.roles import Role
 
@@ -26,7 +27,8 @@ class RegistrationView(PublicView):
     @extend_schema(responses=serializers.RegistrationStatusSerializer)
     def get(self, request: Request) -> Response:
         """Report whether this server accepts a new organisation."""
-        return Response(serializers.RegistrationStatusSerializer({"is_open": is_registration_open()}).data)
+        values = {"is_open": is_registration_open(), "is_setup_code_required": is_setup_code_required()}
+        return Response(serializers.RegistrationStatusSerializer(values).data)
 
     @extend_schema(
         request=serializers.RegistrationSerializer, responses={201: serializers.SessionTokensSerializer}
@@ -36,6 +38,7 @@ class RegistrationView(PublicView):
         registration = self.validate_body(serializers.RegistrationSerializer)
         count_attempt("registration_per_address", get_client_address(request))
         count_attempt("registration_per_account", registration["email"])
+        check_setup_code(registration.pop("setup_code"))
         tokens = create_session(register_organisation(**registration))
         return Response(serializers.SessionTokensSerializer(tokens).data, status.HTTP_201_CREATED)
 
