@@ -12,9 +12,9 @@ from django.conf import settings
 from django.core import signing
 from django.core.files.storage import FileSystemStorage, Storage
 from django.urls import reverse
-from storages.backends.s3 import S3Storage
 
 from kitproof.core.errors import ForbiddenError
+from kitproof.infrastructure.s3 import create_s3_storage
 
 URL_LIFETIME = timedelta(minutes=10)
 SIGNING_SALT = "kitproof.media.url"
@@ -27,7 +27,7 @@ def get_s3_storage(bucket_name: str, endpoint_url: str | None) -> Storage:
     options = settings.S3_OPTIONS | {"bucket_name": bucket_name, "endpoint_url": endpoint_url}
     if settings.S3_SERVER_SIDE_ENCRYPTION:
         options["object_parameters"] = {"ServerSideEncryption": settings.S3_SERVER_SIDE_ENCRYPTION}
-    storage: Storage = S3Storage(**options, querystring_expire=int(URL_LIFETIME.total_seconds()))
+    storage: Storage = create_s3_storage(options | {"querystring_expire": int(URL_LIFETIME.total_seconds())})
     return storage
 
 
@@ -39,8 +39,8 @@ def get_media_storage() -> Storage:
 
 @cache
 def get_s3_probe_client(endpoint_url: str | None) -> Any:
-    options = settings.S3_OPTIONS | {"endpoint_url": endpoint_url, "client_config": PROBE_CONFIG}
-    return S3Storage(**options).connection.meta.client
+    options = settings.S3_OPTIONS | {"endpoint_url": endpoint_url}
+    return create_s3_storage(options, PROBE_CONFIG).connection.meta.client
 
 
 def is_media_storage_available() -> bool:

@@ -4,12 +4,8 @@ from tempfile import TemporaryFile
 from django.core.files.storage import Storage
 from django.utils import timezone
 
-from kitproof.operations.backups.destination import (
-    format_backup_name,
-    get_backup_storage,
-    get_dump_path,
-    get_manifest_path,
-)
+from kitproof.infrastructure.backup_storage import get_backup_storage
+from kitproof.operations.backups.destination import format_backup_name, get_dump_path, get_manifest_path
 from kitproof.operations.backups.encryption import save_encrypted
 from kitproof.operations.backups.manifest import append_to_manifest, list_media_files
 from kitproof.operations.backups.media_copies import copy_media

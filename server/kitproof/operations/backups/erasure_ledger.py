@@ -8,11 +8,8 @@ from django.core.files.storage import Storage
 
 from kitproof.accounts.models import User
 from kitproof.accounts.users import is_last_admin
-from kitproof.operations.backups.destination import (
-    ERASURE_DIRECTORY,
-    get_backup_storage,
-    is_backup_configured,
-)
+from kitproof.infrastructure.backup_storage import get_backup_storage, is_backup_configured
+from kitproof.operations.backups.destination import ERASURE_DIRECTORY
 from kitproof.privacy.data_requests import repeat_erasure
 
 USER_ID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import Organisation, User
 from kitproof.core.errors import ConflictError
-from kitproof.operations.backups.destination import is_backup_configured
+from kitproof.infrastructure.backup_storage import is_backup_configured
 from kitproof.operations.models import BackupRun, BackupRunStatus
 from kitproof.writes.transaction import begin_write
 

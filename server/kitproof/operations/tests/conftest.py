@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from django.core.management import call_command
 
-from kitproof.operations.backups.destination import get_backup_storage
+from kitproof.infrastructure.backup_storage import get_backup_storage
 from tests.s3 import configure_s3
 
 

@@ -8,10 +8,11 @@ import pytest
 from django.db import connection
 from django.utils import timezone
 
+from kitproof.infrastructure.backup_storage import get_backup_storage
 from kitproof.media.services import delete_stored_files
 from kitproof.media.tests.factories import create_media
 from kitproof.operations.backups.creation import create_backup
-from kitproof.operations.backups.destination import format_backup_name, get_backup_storage, list_backup_names
+from kitproof.operations.backups.destination import format_backup_name, list_backup_names
 from kitproof.operations.backups.encryption import save_encrypted
 from kitproof.operations.backups.errors import BackupError, BackupInProgressError
 from kitproof.operations.backups.postgres import BACKUP_LOCK_ID

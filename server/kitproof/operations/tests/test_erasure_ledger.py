@@ -1,8 +1,8 @@
 from pathlib import Path
 
 from kitproof.audit_chain.selectors import get_chain_head
+from kitproof.infrastructure.backup_storage import get_backup_storage
 from kitproof.loans.tests.factories import create_loan
-from kitproof.operations.backups.destination import get_backup_storage
 from kitproof.operations.backups.erasure_ledger import read_erasure_ledger, replay_erasures
 from kitproof.operations.tasks import record_erasures
 from kitproof.privacy.tests.factories import create_data_request, post_erasure

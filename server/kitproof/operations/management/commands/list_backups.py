@@ -2,8 +2,9 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandError
 
+from kitproof.infrastructure.backup_storage import get_backup_storage
 from kitproof.media.storage import STORAGE_ERRORS
-from kitproof.operations.backups.destination import get_backup_storage, list_backup_names
+from kitproof.operations.backups.destination import list_backup_names
 
 
 class Command(BaseCommand):

@@ -4,8 +4,9 @@ from typing import Any
 from django.core.files.storage import Storage
 from django.core.management import BaseCommand, CommandError, CommandParser
 
+from kitproof.infrastructure.backup_storage import get_backup_storage
 from kitproof.media.storage import STORAGE_ERRORS
-from kitproof.operations.backups.destination import get_backup_storage, list_backup_names
+from kitproof.operations.backups.destination import list_backup_names
 from kitproof.operations.backups.encryption import BackupReader, read_private_keys
 from kitproof.operations.backups.restoration import restore_backup
 
