@@ -1,7 +1,7 @@
 import {number, string} from 'yup';
 import {MAX_NAME_LENGTH} from '@constants/limits';
 import i18n from '@translations/i18n';
-import {parseDecimal} from './numbers';
+import {parseDecimal, parseInteger} from './numbers';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -29,19 +29,29 @@ export const defineNewPassword = () =>
     i18n.t('errors.password_too_short'),
   );
 
-/** For a text field: the schema casts its text to a number. */
-export const defineDecimal = (
-  min,
-  max,
-  message = i18n.t('validation.numberRange', {min, max}),
-) =>
-  number()
-    .transform((_value, text) => parseDecimal(text) ?? undefined)
+/** For a text field: the schema casts its text with `parseText`, which returns a number or null. */
+const defineNumber = ({parseText, min, max, messageKey}) => {
+  const message = i18n.t(messageKey, {min, max});
+  return number()
+    .transform((_value, text) => parseText(text) ?? undefined)
     .required(message)
     .min(min, message)
     .max(max, message);
-
-export const defineInteger = (min, max) => {
-  const message = i18n.t('validation.integerRange', {min, max});
-  return defineDecimal(min, max, message).integer(message);
 };
+
+export const defineInteger = (min, max) =>
+  defineNumber({
+    parseText: parseInteger,
+    min,
+    max,
+    messageKey: 'validation.integerRange',
+  });
+
+/** A coordinate is below 1,000 degrees, so its comma is always a decimal separator. */
+export const defineCoordinate = maxDegrees =>
+  defineNumber({
+    parseText: text => parseDecimal(String(text).replace(',', '.')),
+    min: -maxDegrees,
+    max: maxDegrees,
+    messageKey: 'validation.numberRange',
+  });

@@ -67,6 +67,23 @@ test('a duplicate tag is reported under its field', async ({
   ).toBeVisible();
 });
 
+test('an interval typed as "1,000" is saved as 1000 days', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await pressButton(page, 'Edit asset');
+  await fillField(page, 'Checked every', '1,000');
+
+  await pressButton(page, 'Save asset');
+
+  await getText(page, 'Circular saw saved').waitFor();
+  const {intervalDays} = await admin.sendRequest(`GET /assets/${asset.id}`);
+  expect(intervalDays).toBe(1000);
+});
+
 test('leaving an edited form asks before discarding', async ({page, admin}) => {
   await signInUser(page, admin);
   await pressButton(page, 'Add your first asset');

@@ -13,7 +13,7 @@ import {GAP} from '@constants/sizing';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {describeError} from '@utils/describeError';
 import {readPosition} from '@utils/readPosition';
-import {defineDecimal, defineInteger} from '@utils/validation';
+import {defineCoordinate, defineInteger} from '@utils/validation';
 import FormField from './FormField';
 
 const MIN_COORDINATE_WIDTH = 120;
@@ -21,8 +21,8 @@ const MIN_COORDINATE_WIDTH = 120;
 export const EMPTY_GEOFENCE = {lat: '', lng: '', radiusM: '150'};
 
 export const GEOFENCE_RULES = {
-  lat: defineDecimal(-90, 90),
-  lng: defineDecimal(-180, 180),
+  lat: defineCoordinate(90),
+  lng: defineCoordinate(180),
   radiusM: defineInteger(10, 50000),
 };
 

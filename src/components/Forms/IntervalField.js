@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {INTEGER_INPUT} from '@components/TextInput/keyboards';
 import TextField from '@components/TextInput/TextField';
+import {parseInteger} from '@utils/numbers';
 import {defineInteger} from '@utils/validation';
 
 /** The server applies the same default and range. */
@@ -17,7 +18,7 @@ const IntervalField = ({value, onChange, ...fieldProps}) => {
   return (
     <TextField
       label={t('assetFields.interval')}
-      suffix={t('assetForm.days', {count: Number(value)})}
+      suffix={t('assetForm.days', {count: parseInteger(value) ?? 0})}
       value={value}
       onChangeText={onChange}
       {...INTEGER_INPUT}

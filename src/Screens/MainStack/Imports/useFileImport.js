@@ -4,6 +4,7 @@ import {sendImportFile} from '@api/importsApi';
 import {useHttpClient, useSyncEngine} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {AppError} from '@utils/AppError';
+import {parseInteger} from '@utils/numbers';
 
 /** The server enforces the same limit. */
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
@@ -12,7 +13,7 @@ const ENTITIES_BY_KIND = {assets: 'asset', shifts: 'shift'};
 /**
  * The state of an import. `step` is file, columns, review or done. While a request runs,
  * `progress` is `{isDryRun, stage, fraction?}`, with a `progressId` while the server works on the file.
- * The server keeps nothing between dry runs, so each sends the file.
+ * The server stores nothing between dry runs, so every request uploads the file again.
  */
 export const useFileImport = kind => {
   const httpClient = useHttpClient();
@@ -40,7 +41,11 @@ export const useFileImport = kind => {
     setProgress({isDryRun, stage: 'uploading', fraction: 0});
     return sendImportFile(httpClient, {
       kind,
-      options: {...options, progressId},
+      options: {
+        ...options,
+        intervalDays: parseInteger(options.intervalDays),
+        progressId,
+      },
       filePart: await files.createUploadPart(file),
       onUploadProgress: fraction =>
         // axios throttles these events, so the last one can arrive after the response.
