@@ -18,7 +18,7 @@ Row = TypeVar("Row", bound=TenantEntity)
 
 @dataclass(frozen=True)
 class Scope:
-    """The rows that a figure covers. The dates are inclusive and in the time zone of each row's site."""
+    """The rows that a metric covers. The dates are inclusive and in the time zone of each row's site."""
 
     organisation_id: UUID
     start_date: date

@@ -9,7 +9,7 @@ const MAX_BAR_WIDTH = 36;
 const sumSegments = ({segments}) =>
   segments.reduce((sum, {value}) => sum + value, 0);
 
-// The library does not round a column that has an empty segment above its first.
+// react-native-gifted-charts draws square corners if a segment other than the first has the value 0.
 const buildStack = ({segments}) => ({
   stacks: segments.filter(({value}, index) => index === 0 || value > 0),
 });
@@ -22,7 +22,8 @@ const ColumnChart = ({columns, description}) => {
     const slotWidth = plotWidth / columns.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_FRACTION);
     const spacing = slotWidth - barWidth;
-    // Centres each bar over its label. `initialSpacing` cannot: the library sets it on two nested views.
+    // Centres each bar over its label. `initialSpacing` is unsuitable, because the library
+    // applies it to two nested views.
     const leadingGap = {
       stacks: [{value: 0, barWidth: spacing / 2}],
       spacing: 0,

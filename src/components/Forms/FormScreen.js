@@ -39,7 +39,7 @@ const FormScreen = ({
     discardSheet.openSheet();
   });
 
-  // Runs after the render that lifts the removal guard.
+  // `onSaved` may navigate, so it must run after the render that disables the discard prompt.
   const reportSaved = useEffectEvent(() => onSaved?.(result));
   useEffect(() => {
     if (isSaved) {

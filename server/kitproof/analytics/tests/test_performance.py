@@ -95,13 +95,16 @@ def test_total_counts_a_member_of_two_teams_once(tenant, team):
     assert fetch_json(tenant, "/performance")["total"]["assignedCount"] == 4
 
 
-def test_team_filter_keeps_only_its_members(tenant, team):
-    record_assignment(tenant, DUE_AT, user=tenant.supervisor)
-
+def test_team_filter_lists_only_its_members(tenant, team):
     body = fetch_json(tenant, "/performance", teamId=team.id)
 
     assert [row["id"] for row in body["users"]] == [str(tenant.staff.id)]
-    assert body["total"]["assignedCount"] == 4
+
+
+def test_team_filter_totals_only_its_assignments(tenant, team):
+    record_assignment(tenant, DUE_AT, user=tenant.supervisor)
+
+    assert fetch_json(tenant, "/performance", teamId=team.id)["total"]["assignedCount"] == 4
 
 
 def test_site_filter_keeps_only_its_assignments(tenant, team):
@@ -117,13 +120,21 @@ def test_users_are_ordered_by_name(tenant, team):
     assert fetch_json(tenant, "/performance")["users"][0]["id"] == str(first_user.id)
 
 
-def test_deactivated_user_is_listed_only_for_a_period_with_their_records(tenant):
+@pytest.fixture
+def deactivated_user(tenant):
+    """Completed one assignment in October."""
     record_assignment(tenant, DUE_AT, DUE_AT)
     tenant.staff.is_active = False
     tenant.staff.save()
+    return tenant.staff
 
-    assert fetch_row(tenant, tenant.staff)["doneCount"] == 1
-    assert fetch_row(tenant, tenant.staff, **NOVEMBER) is None
+
+def test_deactivated_user_is_listed_for_a_period_with_their_records(tenant, deactivated_user):
+    assert fetch_row(tenant, deactivated_user)["doneCount"] == 1
+
+
+def test_deactivated_user_is_omitted_for_a_period_without_their_records(tenant, deactivated_user):
+    assert fetch_row(tenant, deactivated_user, **NOVEMBER) is None
 
 
 @pytest.mark.parametrize(

@@ -12,7 +12,7 @@ import NoAssignments from './NoAssignments';
 const PHONE_ROW_COUNT = 3;
 const TABLET_ROW_COUNT = 6;
 
-/** The most urgent open checks: the user's own if `filters` has an `assignee`, otherwise everyone's. */
+/** The most urgent open assignments: the user's own if `filters` has an `assignee`, otherwise everyone's. */
 const DueAssignmentsCard = ({filters}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();

@@ -44,7 +44,7 @@ export const useIdentification = ({isDisconnected}) => {
           ? {...nextStep, photoUri: step.photoUri}
           : currentStep,
       );
-    // The request's own timeout starts again after a token refresh; this one does not.
+    // The HTTP client restarts its timeout after a token refresh, so this timer limits the total wait.
     const timeoutId = setTimeout(
       () => finishMatching(buildFallbackStep('timeout')),
       RECOGNITION_TIMEOUT_MS,

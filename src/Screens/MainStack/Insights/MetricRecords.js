@@ -44,7 +44,7 @@ const SOURCES_BY_ENTITY = {
   },
 };
 
-/** The records that a figure counts. `entity` selects a hook, so it must not change while mounted. */
+/** The records that a metric counts. `entity` selects a hook, so it must not change while mounted. */
 const MetricRecords = ({entity, query, title, subtitle}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -4,11 +4,11 @@ import {clampNumber, formatCount} from '@utils/numbers';
 
 const HOURS_PER_DAY = 24;
 
-/** Keeps one decimal below 10. */
+/** Rounds to one decimal place below 10, and to an integer from 10. */
 const roundMetric = value =>
   value < 10 ? Math.round(value * 10) / 10 : Math.round(value);
 
-/** Only an exact 0 or 1 is shown as 0% or 100%, so rounding never hides a missed check. */
+/** Only an exact 0 or 1 is shown as 0% or 100%, so rounding never hides a missed assignment. */
 export const formatRate = rate => {
   if (rate === null) {
     return i18n.t('metrics.noData');

@@ -45,7 +45,7 @@ const buildInitialValues = ({lat, lng, radiusM, ...site}) => ({
 
 const SiteForm = ({route}) => {
   const {t} = useTranslation();
-  // A snapshot, which stays available between the site's deletion and the form closing.
+  // Copied into state, because a deleted site leaves the lookup before this form closes.
   const [site] = useState(useLookup('site').byId[route.params?.id]);
   const [saveSite] = useSaveSiteMutation();
   const [deleteSite] = useDeleteSiteMutation();

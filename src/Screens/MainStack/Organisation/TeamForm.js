@@ -18,7 +18,7 @@ const TeamForm = ({route}) => {
   const id = route.params?.id;
   const teams = useLookup('team');
   const users = useLookup('user').list;
-  // A snapshot, which stays available between the team's deletion and the form closing.
+  // Copied into state, because a deleted team leaves the lookup before this form closes.
   const [initialValues] = useState(() => ({
     id,
     name: teams.byId[id]?.name ?? '',

@@ -10,7 +10,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {buildRecordOptions} from '@utils/text';
 
-/** `value` is the members' ids. Deactivated members are not shown, and stay in it. */
+/** `value` is the members' ids. The ids of deactivated members are not shown, but remain in `value`. */
 const TeamMembersField = ({value, onChange, error}) => {
   const {t} = useTranslation();
   const sheet = useSheet();

@@ -1,7 +1,7 @@
 import {formatAmount, formatShare} from '../formatMetrics';
 
 /**
- * The three rates of `Schemas['PerformanceFigures']`, each with the counts behind it.
+ * The three rates of `Schemas['PerformanceMetrics']`, each with the counts behind it.
  * A count's `query` makes the list endpoint of `entity` return exactly the counted rows.
  */
 export const RATES = [
