@@ -81,7 +81,7 @@ const listBlockingRestrictions = asset => {
   ].filter(Boolean);
 };
 
-const listCheckRestrictions = (
+const listInspectionRestrictions = (
   {schedules = [], oneOffAssignments = []},
   at,
 ) => [
@@ -119,7 +119,7 @@ const listAdvisoryRestrictions = ({openIssues = []}) =>
  */
 export const listRestrictions = (asset, {at}) => [
   ...listBlockingRestrictions(asset),
-  ...listCheckRestrictions(asset, at),
+  ...listInspectionRestrictions(asset, at),
   ...listAdvisoryRestrictions(asset),
 ];
 
@@ -134,6 +134,17 @@ export const getReadiness = restrictions => {
     return 'blocked';
   }
   return levels.includes('check_required') ? 'check_required' : 'ready';
+};
+
+/** Returns the restriction that best explains the readiness, or undefined if there is none. */
+export const findMainRestriction = restrictions => {
+  const [mostSevere] = restrictions;
+  // A reinspection is due at once, so it is also overdue, which is the less specific reason.
+  const reinspection = restrictions.find(
+    ({code, level}) =>
+      code === 'reinspection_due' && level === mostSevere.level,
+  );
+  return reinspection ?? mostSevere;
 };
 
 export const getAssetReadiness = (asset, {at}) =>

@@ -1,7 +1,13 @@
+import {
+  findMainRestriction,
+  getReadiness,
+  getReadyUntilMs,
+} from '@domain/restrictions';
 import i18n from '@translations/i18n';
 import {
   formatDay,
   formatDaysAgo,
+  formatTime,
   formatTimeOrDay,
   getDayOffset,
   isPast,
@@ -19,52 +25,57 @@ export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
   Boolean(returnedToServiceAt) &&
   (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));
 
-/** Returns why an asset that is in service must be checked before use, or null. */
-export const describeCheckWarning = asset => {
-  if (!isInService(asset)) {
-    return null;
+/** "today at 15:30", "tomorrow" or "Fri 8 Jan", for use inside a sentence. */
+export const formatDeadline = (instant, timeZone) =>
+  getDayOffset(instant, timeZone) === 0
+    ? i18n.t('assetState.todayAt', {time: formatTime(instant, timeZone)})
+    : formatDay(instant, timeZone);
+
+export const describeAssetStatus = status =>
+  i18n.t([`assetStatus.${status}`, 'assetState.unknown']);
+
+const describeBlockedAsset = (asset, {code, isDraft}, timeZone) => {
+  if (isDraft) {
+    return i18n.t('assetState.draftBlock');
   }
-  if (isPast(asset.nextDueAt)) {
-    return i18n.t('assetState.checkOverdue');
-  }
-  return needsRecheck(asset) ? i18n.t('assetBanner.recheck') : null;
+  return code === 'unknown'
+    ? i18n.t('assetState.unknown')
+    : i18n.t('assetState.since', {
+        when: formatTimeOrDay(asset.statusChangedAt, timeZone),
+      });
 };
 
-/** Returns the note beside an asset's status badge, such as "Back today" or "Check overdue". */
-export const describeAssetState = (asset, timeZone) => {
-  if (asset.isBlockUnsubmitted) {
-    return {text: i18n.t('assetState.unsubmittedFault'), isUrgent: true};
+const describeReadyAsset = (asset, timeZone) => {
+  if (asset.loanDueAt) {
+    return i18n.t('assetState.back', {
+      when: formatDay(asset.loanDueAt, timeZone),
+    });
   }
-  if (!isInService(asset)) {
-    return {
-      text: i18n.t('assetState.since', {
-        when: formatTimeOrDay(asset.statusChangedAt, timeZone),
-      }),
-    };
-  }
-  const checkWarning = describeCheckWarning(asset);
-  if (checkWarning) {
-    return {text: checkWarning, isUrgent: true};
-  }
-  if (asset.status === 'on_loan') {
-    return isPast(asset.loanDueAt)
-      ? {text: i18n.t('assetState.returnOverdue'), isUrgent: true}
-      : {
-          text: i18n.t('assetState.back', {
-            when: formatDay(asset.loanDueAt, timeZone),
-          }),
-        };
-  }
-  if (asset.lastCheckAt && getDayOffset(asset.nextDueAt, timeZone) > 1) {
-    return {
-      text: i18n.t('assetState.checked', {
+  const readyUntilMs = getReadyUntilMs(asset);
+  return asset.lastCheckAt && getDayOffset(readyUntilMs, timeZone) > 1
+    ? i18n.t('assetState.checked', {
         when: formatDaysAgo(asset.lastCheckAt, timeZone),
-      }),
+      })
+    : i18n.t('assetState.checkDue', {when: formatDay(readyUntilMs, timeZone)});
+};
+
+/** Returns the note beside an asset's readiness badge, such as "Back today" or "Check overdue". */
+export const describeAssetState = (asset, {restrictions, timeZone}) => {
+  const readiness = getReadiness(restrictions);
+  const restriction = findMainRestriction(restrictions);
+  if (readiness === 'blocked') {
+    return {
+      text: describeBlockedAsset(asset, restriction, timeZone),
+      isUrgent: restriction.isDraft,
     };
+  }
+  if (asset.loanDueAt && isPast(asset.loanDueAt)) {
+    return {text: i18n.t('assetState.returnOverdue'), isUrgent: true};
   }
   return {
-    text: i18n.t('assetState.checkDue', {
-      when: formatDay(asset.nextDueAt, timeZone),
-    }),
+    text:
+      readiness === 'ready'
+        ? describeReadyAsset(asset, timeZone)
+        : i18n.t(`assetState.${restriction.code}`),
   };
 };

@@ -1,11 +1,22 @@
+import {
+  findMainRestriction,
+  getReadiness,
+  getReadyUntilMs,
+} from '@domain/restrictions';
 import i18n from '@translations/i18n';
-import {formatDay} from './dates';
+import {formatDeadline} from './describeAssetState';
+
+const MAX_SUMMARY_LENGTH = 120;
 
 const findById = (records, id) => records?.find(record => record.id === id);
 
-/** Returns the first line of an issue's description, without its full stop. */
-export const summariseDescription = (description = '') =>
-  description.split('\n')[0].replace(/[.\s]+$/, '');
+/** Returns the start of an issue's description: its first line, without the full stop. */
+export const summariseDescription = (description = '') => {
+  const characters = [...description.split('\n')[0].replace(/[.\s]+$/, '')];
+  return characters.length > MAX_SUMMARY_LENGTH
+    ? `${characters.slice(0, MAX_SUMMARY_LENGTH).join('')}…`
+    : characters.join('');
+};
 
 const describeIssue = (code, description) => {
   const summary = summariseDescription(description);
@@ -19,14 +30,14 @@ const describeOverdueInspection = (refId, asset, timeZone) => {
   const assignment = findById(asset.oneOffAssignments, refId);
   if (assignment) {
     return i18n.t('restrictions.oneOffOverdue', {
-      when: formatDay(assignment.dueAt, timeZone),
+      when: formatDeadline(assignment.dueAt, timeZone),
     });
   }
   const schedule = findById(asset.schedules, refId);
   // The `nextDueAt` of a lapsed schedule is the date that it was moved to.
   return schedule && schedule.dueReason !== 'lapsed'
     ? i18n.t('restrictions.scheduleOverdue', {
-        when: formatDay(schedule.nextDueAt, timeZone),
+        when: formatDeadline(schedule.nextDueAt, timeZone),
       })
     : i18n.t('restrictions.inspection_overdue');
 };
@@ -55,4 +66,20 @@ export const describeRestriction = (
     default:
       return i18n.t([`restrictions.${code}`, 'restrictions.unknown']);
   }
+};
+
+/**
+ * Returns the reason for the readiness that `restrictions` give.
+ * @param context as for `describeRestriction`
+ */
+export const describeReadiness = (restrictions, context) => {
+  const restriction = findMainRestriction(restrictions);
+  const reason = restriction && describeRestriction(restriction, context);
+  if (getReadiness(restrictions) !== 'ready') {
+    return reason;
+  }
+  const validity = i18n.t('restrictions.none', {
+    when: formatDeadline(getReadyUntilMs(context.asset), context.timeZone),
+  });
+  return reason ? `${validity} ${reason}` : validity;
 };

@@ -44,27 +44,27 @@ test('acceptance 2: another view of an asset is matched, and confirming opens it
   await expect(getButton(page, 'Start check')).toBeVisible();
 });
 
-test('an out-of-service look-alike is named beside the usable asset', async ({
+test('a blocked candidate is named beside the selected one', async ({
   page,
   admin,
 }) => {
   await createRecognisableAsset(page, admin, {assetTag: 'SAW-1'});
-  const lookAlike = await createRecognisableAsset(page, admin, {
+  const similarAsset = await createRecognisableAsset(page, admin, {
     assetTag: 'SAW-2',
   });
-  await createIssue(admin, lookAlike);
+  await createIssue(admin, similarAsset);
   await openIdentify(page, admin);
   await photographItem(page);
 
   await page.getByRole('radio', {name: 'SAW-1'}).click();
 
   await expect(
-    getText(page, 'SAW-2 also matches, and is out of service'),
+    getText(page, 'SAW-2 also matches, and must not be used'),
   ).toBeVisible();
   await expect(getText(page, 'Check that the tag says SAW-1.')).toBeVisible();
 });
 
-test('a matched asset that awaits its re-check says so', async ({
+test('a matched asset that requires a reinspection says so', async ({
   page,
   admin,
 }) => {
@@ -80,7 +80,7 @@ test('a matched asset that awaits its re-check says so', async ({
   await photographItem(page);
 
   await getButton(page, 'Confirm').waitFor();
-  await expect(getText(page, 'Re-check due')).toBeVisible();
+  await expect(getText(page, 'has not been re-checked yet')).toBeVisible();
 });
 
 test('"None of these" leads to the manual search', async ({

@@ -28,7 +28,7 @@ test('an Admin imports an asset register after correcting a column', async ({
   ]);
 });
 
-test('the preview marks a broken asset as out of service', async ({
+test('the preview marks a broken asset as Do not use', async ({
   page,
   admin,
 }) => {
@@ -42,7 +42,7 @@ test('the preview marks a broken asset as out of service', async ({
 
   await pressButton(page, 'Continue');
 
-  await expect(getText(page, /^Out of service$/)).toBeVisible();
+  await expect(getText(page, /^Do not use$/)).toBeVisible();
 });
 
 test('a large import shows the server’s progress', async ({page, admin}) => {

@@ -60,7 +60,7 @@ test('a count in Team performance opens exactly its records', async ({
   );
 });
 
-test('Analytics opens the failed checks that it counts', async ({
+test('Analytics opens the failed inspections that it counts', async ({
   page,
   admin,
   asset,
@@ -77,7 +77,7 @@ test('Analytics opens the failed checks that it counts', async ({
   ]);
 });
 
-test('an idle asset with an unsent failure is listed as out of service', async ({
+test('an idle asset with an unsent failure is listed as Do not use', async ({
   page,
   admin,
   asset,
@@ -91,7 +91,7 @@ test('an idle asset with an unsent failure is listed as out of service', async (
   await pressButton(page, 'See all idle assets');
 
   await expect(page.getByRole('button', {name: /Circular saw/})).toHaveText([
-    /Out of service/,
+    /Do not use/,
   ]);
 });
 

@@ -1,16 +1,19 @@
 import {
-  findLookAlikes,
+  findSimilarAssets,
   findBlockedAsset,
   selectListedMatches,
 } from '@screens/MainStack/Identify/candidates';
+import {buildAsset} from '../fakes/assets';
+
+const NOW = {at: Date.parse('2030-06-13T08:00:00Z')};
 
 const buildCandidate = (id, confidence, status = 'available') => ({
-  asset: {id, status},
+  asset: buildAsset({id, status}),
   confidence,
 });
 
-const findLookAlikeIds = (selected, other) =>
-  findLookAlikes([selected, other], selected).map(({id}) => id);
+const findSimilarAssetIds = (selected, other) =>
+  findSimilarAssets([selected, other], selected).map(({id}) => id);
 
 test('a match is listed from confidence 0.6', () => {
   const matches = [{confidence: 0.6}, {confidence: 0.599}];
@@ -18,28 +21,28 @@ test('a match is listed from confidence 0.6', () => {
   expect(selectListedMatches(matches)).toEqual([{confidence: 0.6}]);
 });
 
-test('a candidate with a close confidence is a look-alike', () => {
+test('a candidate with a close confidence is similar', () => {
   const other = buildCandidate('b', 0.85);
 
-  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
+  expect(findSimilarAssetIds(buildCandidate('a', 0.92), other)).toEqual(['b']);
 });
 
-test('a candidate with a much lower confidence is not a look-alike', () => {
+test('a candidate with a much lower confidence is not similar', () => {
   const other = buildCandidate('b', 0.62);
 
-  expect(findLookAlikeIds(buildCandidate('a', 0.92), other)).toEqual([]);
+  expect(findSimilarAssetIds(buildCandidate('a', 0.92), other)).toEqual([]);
 });
 
 test('an out-of-service candidate is reported at any confidence', () => {
   const selected = buildCandidate('a', 0.92);
   const other = buildCandidate('b', 0.62, 'out_of_service');
 
-  expect(findBlockedAsset([selected, other], selected).id).toBe('b');
+  expect(findBlockedAsset([selected, other], selected, NOW).id).toBe('b');
 });
 
 test('of two out-of-service candidates, the selected one is reported', () => {
   const other = buildCandidate('a', 0.92, 'out_of_service');
   const selected = buildCandidate('b', 0.62, 'out_of_service');
 
-  expect(findBlockedAsset([other, selected], selected).id).toBe('b');
+  expect(findBlockedAsset([other, selected], selected, NOW).id).toBe('b');
 });

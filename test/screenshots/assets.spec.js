@@ -8,7 +8,9 @@ const {
   setControls,
   signInUser,
 } = require('../e2e/support/app');
+const {assignCheck} = require('../e2e/support/assignments');
 const {createIssue} = require('../e2e/support/issues');
+const {createInspection} = require('../e2e/support/reports');
 const {
   captureScreen,
   openDemoAsset,
@@ -62,6 +64,26 @@ test('an overdue asset, for Staff', async ({page}) => {
   await signInDemoUser(page, 'staff');
   await openDemoAsset(page, 'FL-002');
   await captureScreen(page, 'assets-overdue');
+});
+
+test('an asset in date, then repaired', async ({page, admin, asset}) => {
+  await createInspection(admin, asset);
+  await createIssue(admin, asset, {
+    severity: 'medium',
+    description: 'Cable sheath split',
+  });
+  await assignCheck(admin, asset, {assigneeUserId: admin.id});
+  await signInUser(page, admin);
+  await getText(page, 'Equipment right now').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assets-home-counts');
+  await openLink(page, `kitproof://assets/${asset.id}`);
+  await captureScreen(page, 'assets-in-date');
+  const issue = await createIssue(admin, asset);
+  await admin.sendRequest(`POST /issues/${issue.id}/resolve`, {
+    note: 'Guard replaced',
+  });
+  await getText(page, 'has not been re-checked').waitFor();
+  await captureScreen(page, 'assets-repaired');
 });
 
 test('first asset', async ({page, admin}) => {

@@ -1,26 +1,34 @@
+import {listRestrictions} from '@domain/restrictions';
 import {describeAssetState} from '@utils/describeAssetState';
+import {buildAsset, buildSchedule} from '../fakes/assets';
 
-const ASSET = {
-  status: 'available',
-  lastCheckAt: '2030-06-10T08:00:00Z',
-  nextDueAt: '2030-06-14T08:00:00Z',
-  returnedToServiceAt: null,
-};
+const NOW_MS = Date.parse('2030-06-13T08:00:00Z');
+const YESTERDAY = '2030-06-12T08:00:00Z';
+const TOMORROW = '2030-06-14T08:00:00Z';
 
-beforeEach(() => jest.useFakeTimers({now: new Date('2030-06-13T08:00:00Z')}));
+beforeEach(() => jest.useFakeTimers({now: NOW_MS}));
 
 test.each([
-  ['is checked and in date', {}, {text: 'Check due tomorrow'}],
+  ['Checked yesterday', {lastCheckAt: YESTERDAY}],
+  ['Check due tomorrow', {schedules: [buildSchedule({nextDueAt: TOMORROW})]}],
+  ['Check overdue', {schedules: [buildSchedule({nextDueAt: YESTERDAY})]}],
+  ['No check passed yet', {schedules: [buildSchedule({lastPassedAt: null})]}],
   [
-    'is past its due date',
-    {nextDueAt: '2030-06-12T08:00:00Z'},
-    {text: 'Check overdue', isUrgent: true},
+    'Re-check due',
+    {
+      schedules: [
+        buildSchedule({dueReason: 'reinspection', nextDueAt: YESTERDAY}),
+      ],
+    },
   ],
-  [
-    'returned to service after its last check',
-    {returnedToServiceAt: '2030-06-12T08:00:00Z'},
-    {text: 'Re-check due', isUrgent: true},
-  ],
-])('describes an asset that %s', (_name, overrides, expectedState) => {
-  expect(describeAssetState({...ASSET, ...overrides})).toEqual(expectedState);
+  ['Back tomorrow', {status: 'on_loan', loanDueAt: TOMORROW}],
+  ['Return overdue', {status: 'on_loan', loanDueAt: YESTERDAY}],
+  ['Since yesterday', {status: 'archived', statusChangedAt: YESTERDAY}],
+  ['Fault not submitted', {blockingDraftKey: 'issue:asset-1'}],
+  ['Not confirmed', {schedules: undefined}],
+])('the note of an asset can be "%s"', (expectedText, overrides) => {
+  const asset = buildAsset(overrides);
+  const restrictions = listRestrictions(asset, {at: NOW_MS});
+
+  expect(describeAssetState(asset, {restrictions}).text).toBe(expectedText);
 });

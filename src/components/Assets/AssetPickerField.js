@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Sheet from '@components/BottomSheets/Sheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import IconButton from '@components/Buttons/IconButton';
@@ -22,9 +22,7 @@ const buildRowProps = asset => ({
   leading: <Thumbnail mediaKey={asset.photoKeys[0]} />,
   title: asset.name,
   subtitle: joinDetails(asset.assetTag, asset.category),
-  badge: asset.status !== 'available' && (
-    <AssetStatusBadge status={asset.status} />
-  ),
+  badge: <ReadinessBadge asset={asset} />,
 });
 
 const SelectedAsset = ({assetId, onRemove}) => {

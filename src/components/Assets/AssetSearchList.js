@@ -1,18 +1,17 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ASSET_STATUS_STYLES} from '@components/Badges/AssetStatusBadge';
 import AssetListItem from '@components/Cards/AssetListItem';
 import FilterBar from '@components/Lists/FilterBar';
 import PagedList from '@components/Lists/PagedList';
 import NoResults from '@components/States/NoResults';
 import {GAP} from '@constants/sizing';
+import {ASSET_STATUSES, READINESS_VALUES} from '@domain/restrictions';
 import {useLookup} from '@providers/LookupProvider';
-import {countAssets, listAssets, listCategories} from '@sync/queries/assets';
-import {useLocalList} from '@utils/Hooks/useLists';
+import {listCategories} from '@sync/queries/assets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import NoAssets from './NoAssets';
+import {useAssetCount, useAssetList} from './useAssets';
 
 const useFilterGroups = () => {
   const {t} = useTranslation();
@@ -20,9 +19,17 @@ const useFilterGroups = () => {
   const categories = useLocalQuery(listCategories) ?? [];
   return [
     {
+      key: 'readiness',
+      label: t('assetFields.readiness'),
+      options: READINESS_VALUES.map(value => ({
+        value,
+        label: t(`readiness.${value}`),
+      })),
+    },
+    {
       key: 'status',
       label: t('assetFields.status'),
-      options: Object.keys(ASSET_STATUS_STYLES).map(value => ({
+      options: ASSET_STATUSES.map(value => ({
         value,
         label: t(`assetStatus.${value}`),
       })),
@@ -41,12 +48,18 @@ const useFilterGroups = () => {
 };
 
 /** The searchable, filterable list of assets, below an optional `notice`. `onSelect` receives an asset's id. */
-const AssetSearchList = ({notice, selectedId, onSelect, hasFloatingButton}) => {
+const AssetSearchList = ({
+  filters,
+  onFiltersChange,
+  notice,
+  selectedId,
+  onSelect,
+  hasFloatingButton,
+}) => {
   const {t} = useTranslation();
-  const [filters, setFilters] = useState({});
   const groups = useFilterGroups();
-  const list = useLocalList(listAssets, filters);
-  const count = useLocalQuery(countAssets, filters);
+  const list = useAssetList(filters);
+  const count = useAssetCount(filters);
 
   return (
     <PagedList
@@ -57,7 +70,7 @@ const AssetSearchList = ({notice, selectedId, onSelect, hasFloatingButton}) => {
           {notice}
           <FilterBar
             filters={filters}
-            onChange={setFilters}
+            onChange={onFiltersChange}
             groups={groups}
             searchLabel={t('assets.search')}
             countLabel={count ? t('assets.count', {count}) : ''}
@@ -66,7 +79,7 @@ const AssetSearchList = ({notice, selectedId, onSelect, hasFloatingButton}) => {
       }
       emptyState={
         Object.values(filters).some(Boolean) ? (
-          <NoResults onClear={() => setFilters({})} />
+          <NoResults onClear={() => onFiltersChange({})} />
         ) : (
           <NoAssets />
         )

@@ -1,23 +1,33 @@
 import {memo} from 'react';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Thumbnail from '@components/Media/Thumbnail';
 import {useLookup} from '@providers/LookupProvider';
-import {describeAssetState} from '@utils/describeAssetState';
-import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {
+  describeAssetState,
+  describeAssetStatus,
+} from '@utils/describeAssetState';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 import RecordCard from './RecordCard';
 
 const AssetListItem = ({asset, onSelect, ...cardProps}) => {
-  useCurrentMinute();
+  const {restrictions} = useRestrictions(asset);
   const site = useLookup('site').byId[asset.siteId];
-  const {text, isUrgent} = describeAssetState(asset, site?.timeZone);
+  const {text, isUrgent} = describeAssetState(asset, {
+    restrictions,
+    timeZone: site?.timeZone,
+  });
 
   return (
     <RecordCard
       leading={<Thumbnail mediaKey={asset.photoKeys[0]} size={72} />}
       title={asset.name}
-      subtitle={joinDetails(asset.assetTag, asset.category)}
-      badges={<AssetStatusBadge status={asset.status} />}
+      subtitle={joinDetails(
+        asset.assetTag,
+        describeAssetStatus(asset.status),
+        asset.category,
+      )}
+      badges={<ReadinessBadge asset={asset} />}
       note={text}
       isNoteUrgent={isUrgent}
       onPress={() => onSelect(asset.id)}

@@ -3,7 +3,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import AssetListItem from './AssetListItem';
 
-/** The asset that a record is about, with its current status. */
+/** The asset that a record is about, with its current readiness. */
 const LinkedAssetCard = ({assetId}) => {
   const navigation = useNavigation();
   const asset = useLocalRecord('asset', assetId);

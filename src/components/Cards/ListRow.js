@@ -17,6 +17,7 @@ const ListRow = ({
   title,
   titleColor,
   subtitle,
+  subtitleColor,
   badge,
   trailing,
   onPress,
@@ -24,7 +25,7 @@ const ListRow = ({
 }) => {
   const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   const hasChevron = onPress && !badge && trailing === undefined;
-  // Such a row summarises a record, whose own screen shows the whole text.
+  // A pressable row with a badge may truncate `subtitle`, because it opens the full record.
   const isSummary = onPress && badge;
 
   const content = (
@@ -38,6 +39,7 @@ const ListRow = ({
           {Boolean(subtitle) && (
             <AppText
               variant="secondary"
+              color={subtitleColor}
               numberOfLines={isSummary ? 2 : undefined}>
               {subtitle}
             </AppText>

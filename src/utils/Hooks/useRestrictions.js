@@ -1,5 +1,5 @@
 import {getReadiness, listRestrictions} from '@domain/restrictions';
-
+import {getCurrentTime} from '@utils/clock';
 import {useCurrentMinute} from './useCurrentMinute';
 
 /**
@@ -11,6 +11,6 @@ export const useRestrictions = asset => {
   if (!asset) {
     return {restrictions: [], readiness: undefined};
   }
-  const restrictions = listRestrictions(asset, {at: Date.now()});
+  const restrictions = listRestrictions(asset, {at: getCurrentTime()});
   return {restrictions, readiness: getReadiness(restrictions)};
 };

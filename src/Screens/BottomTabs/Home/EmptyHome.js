@@ -12,7 +12,7 @@ const EmptyHome = () => {
     <>
       <TodayShiftCard />
       {isSupervisor ? <NoAssets /> : <NoAssignments />}
-      {isAdmin && <SetupCard hasAssets={false} hasAssignedCheck={false} />}
+      {isAdmin && <SetupCard hasAssets={false} hasAnyAssignee={false} />}
     </>
   );
 };

@@ -1,3 +1,5 @@
+import {useTranslation} from 'react-i18next';
+import ReadinessCountsCard from '@components/Assets/ReadinessCountsCard';
 import FindingBanners from '@components/Drafts/FindingBanners';
 import TwoColumns from '@components/Layout/TwoColumns';
 import Skeleton from '@components/States/Skeleton';
@@ -16,8 +18,9 @@ import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
 import SetupCard from './SetupCard';
 
-/** Staff see their own checks and a Supervisor everyone's. */
+/** Staff see their own assignments. A Supervisor sees those of every user. */
 const HomeCards = () => {
+  const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
@@ -32,7 +35,7 @@ const HomeCards = () => {
     <>
       <FindingBanners />
       <TodayShiftCard />
-      <HomeMetrics checkCounts={counts} />
+      <HomeMetrics assignmentCounts={counts} />
       <TwoColumns
         start={
           <>
@@ -40,7 +43,7 @@ const HomeCards = () => {
             {isAdmin && (
               <SetupCard
                 hasAssets
-                hasAssignedCheck={counts.total > counts.unassigned}
+                hasAnyAssignee={counts.total > counts.unassigned}
               />
             )}
             {isSupervisor && (
@@ -52,6 +55,9 @@ const HomeCards = () => {
         end={
           <>
             <ApprovedRequestsCard />
+            {isSupervisor && (
+              <ReadinessCountsCard title={t('assets.readinessNow')} />
+            )}
             <LoansDueBackCard />
             <OpenIssuesCard onSeeAll={() => openRoute(ROUTES.ISSUES)} />
           </>

@@ -8,14 +8,14 @@ import {countOpenIssues} from '@sync/queries/issues';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
-const HomeMetrics = ({checkCounts}) => {
+const HomeMetrics = ({assignmentCounts}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const isTablet = useIsTablet();
   const issueCount = useLocalQuery(countOpenIssues);
 
   const buildPeriodProps = period => ({
-    value: checkCounts[period],
+    value: assignmentCounts[period],
     label: t(`home.metrics.${period}`),
     onPress: () => openRoute(ROUTES.ASSIGNMENTS, {tab: period}),
   });

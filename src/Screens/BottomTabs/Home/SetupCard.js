@@ -15,7 +15,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 const HIDDEN_METADATA_KEY = 'isSetupHidden';
 
 /** A new Admin's first steps. Once they are all done, or the card is hidden, it does not return. */
-const SetupCard = ({hasAssets, hasAssignedCheck}) => {
+const SetupCard = ({hasAssets, hasAnyAssignee}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const {database} = useSyncEngine();
@@ -36,7 +36,7 @@ const SetupCard = ({hasAssets, hasAssignedCheck}) => {
     {
       name: 'check',
       routeName: ROUTES.ASSIGNMENT_FORM,
-      isDone: hasAssignedCheck,
+      isDone: hasAnyAssignee,
     },
   ];
   const doneCount = steps.filter(step => step.isDone).length;

@@ -4,15 +4,16 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import PendingScreen from '@components/States/PendingScreen';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {isArchived} from '@domain/restrictions';
 import {useHasRole} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
 import AssetAuditTab from '@screens/MainStack/Audit/AssetAuditTab';
 import AssetInspectionsTab from '@screens/MainStack/Inspections/AssetInspectionsTab';
 import AssetIssuesTab from '@screens/MainStack/Issues/AssetIssuesTab';
 import AssetLoansTab from '@screens/MainStack/Loans/AssetLoansTab';
 import {listOpenIssues} from '@sync/queries/issues';
-import {describeCheckWarning} from '@utils/describeAssetState';
-import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 import AssetActions from './AssetActions';
 import AssetMenu from './AssetMenu';
@@ -28,11 +29,12 @@ const TAB_COMPONENTS = {
 };
 
 const AssetDetail = ({id, onClose}) => {
-  useCurrentMinute();
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
   const [selectedTab, setSelectedTab] = useState('overview');
   const asset = useLocalRecord('asset', id);
+  const {readiness} = useRestrictions(asset);
+  const site = useLookup('site').byId[asset?.siteId];
   const openIssues =
     useLocalQuery(listOpenIssues, {assetId: id}, MAX_OPEN_ISSUE_COUNT) ?? [];
   if (!asset) {
@@ -50,16 +52,16 @@ const AssetDetail = ({id, onClose}) => {
     label: t(`assetDetail.tabs.${value}`),
     count: value === 'issues' ? openIssues.length : 0,
   }));
+  // Only the overview has the readiness banner, so the header states it on the other tabs.
+  const headerDetail =
+    selectedTab === 'overview' ? site?.name : t(`readiness.${readiness}`);
 
   return (
     <ScreenLayout
       header={
         <ScreenHeader
           title={asset.name}
-          subtitle={joinDetails(
-            asset.assetTag,
-            describeCheckWarning(asset) ?? t(`assetStatus.${asset.status}`),
-          )}
+          subtitle={joinDetails(asset.assetTag, headerDetail)}
           actions={
             isSupervisor && <AssetMenu asset={asset} onDeleted={onClose} />
           }>
@@ -70,7 +72,7 @@ const AssetDetail = ({id, onClose}) => {
           />
         </ScreenHeader>
       }
-      footer={asset.status !== 'archived' && <AssetActions asset={asset} />}>
+      footer={!isArchived(asset) && <AssetActions asset={asset} />}>
       <TabContent
         asset={asset}
         openIssues={openIssues}

@@ -6,10 +6,12 @@ import {useLookup} from '@providers/LookupProvider';
 /** The fields of the asset form that the summary leaves out. */
 const AssetDetailsCard = ({asset}) => {
   const {t} = useTranslation();
+  const site = useLookup('site').byId[asset.siteId];
   const template = useLookup('template').byId[asset.templateId];
   const team = useLookup('team').byId[asset.responsibleTeamId];
   return (
     <SectionCard title={t('assetDetail.details')}>
+      <DetailRow label={t('assetFields.site')} value={site?.name} />
       {asset.category !== '' && (
         <DetailRow label={t('assetFields.category')} value={asset.category} />
       )}

@@ -1,5 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import AssetSearchList from '@components/Assets/AssetSearchList';
 import IconButton from '@components/Buttons/IconButton';
 import IdentifyButton from '@components/Buttons/IdentifyButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -10,14 +12,22 @@ import {hasAssets} from '@sync/queries/assets';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import AssetListMenu from './AssetListMenu';
-import AssetSearchList from '@components/Assets/AssetSearchList';
 
+/** The route's optional parameter `filters` replaces the current filters whenever it changes. */
 const AssetList = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const isSupervisor = useHasRole('supervisor');
   const canIdentify = useLocalQuery(hasAssets);
+  const requestedFilters = useRoute().params?.filters;
+  const [filters, setFilters] = useState(requestedFilters ?? {});
+
+  useEffect(() => {
+    if (requestedFilters) {
+      setFilters(requestedFilters);
+    }
+  }, [requestedFilters]);
 
   const actions = (
     <>
@@ -45,6 +55,8 @@ const AssetList = ({selectedId, onSelect}) => {
       }
       floatingButton={canIdentify && !isTablet && <IdentifyButton />}>
       <AssetSearchList
+        filters={filters}
+        onFiltersChange={setFilters}
         selectedId={selectedId}
         onSelect={onSelect}
         hasFloatingButton={!isTablet}

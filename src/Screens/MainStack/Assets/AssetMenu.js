@@ -6,6 +6,7 @@ import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
 import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
+import {isArchived} from '@domain/restrictions';
 import {useToast} from '@providers/ToastProvider';
 import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
@@ -40,31 +41,30 @@ const AssetMenu = ({asset, onDeleted}) => {
     showSuccess(t('assetMenu.restored', {name}));
   });
 
-  const assignAction = asset.status !== 'archived' && {
+  const assignAction = !isArchived(asset) && {
     icon: 'clipboard-account-outline',
     label: t('routes.AssignmentForm'),
     onPress: () => navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetId: id}),
   };
 
-  const labelAction = asset.status !== 'archived' && {
+  const labelAction = !isArchived(asset) && {
     icon: 'qrcode',
     label: t('labels.printOne'),
     onPress: () => exportLabels(asset.assetTag, {assetId: id}),
   };
 
-  const lifecycleAction =
-    asset.status === 'archived'
-      ? {
-          icon: 'archive-arrow-up-outline',
-          label: t('assetMenu.restore'),
-          onPress: unarchiveAsset,
-        }
-      : {
-          icon: asset.hasHistory ? 'archive-outline' : 'trash-can-outline',
-          label: t(`assetMenu.${removal}.action`),
-          isDestructive: true,
-          onPress: removalSheet.openSheet,
-        };
+  const lifecycleAction = isArchived(asset)
+    ? {
+        icon: 'archive-arrow-up-outline',
+        label: t('assetMenu.restore'),
+        onPress: unarchiveAsset,
+      }
+    : {
+        icon: asset.hasHistory ? 'archive-outline' : 'trash-can-outline',
+        label: t(`assetMenu.${removal}.action`),
+        isDestructive: true,
+        onPress: removalSheet.openSheet,
+      };
 
   return (
     <>

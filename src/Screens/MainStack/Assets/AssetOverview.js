@@ -4,22 +4,24 @@ import Banner from '@components/Banners/Banner';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole, useSyncEngine} from '@providers/AccountContext';
-import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
-import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
-import AssetBanner from './AssetBanner';
+import {describeReadiness} from '@utils/describeRestriction';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import AssetDetailsCard from './AssetDetailsCard';
 import AssetSummaryCard from './AssetSummaryCard';
-import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
+import ReadinessBanner from './ReadinessBanner';
+import RequirementsCard from './Requirements/RequirementsCard';
 
 const AssetOverview = ({asset, openIssues, onSelectTab}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {synchroniseNow} = useSyncEngine();
   const isSupervisor = useHasRole('supervisor');
-  const site = useLookup('site').byId[asset.siteId];
+  const timeZone = useSiteTimeZone(asset.siteId);
+  const {restrictions, readiness} = useRestrictions(asset);
   const addPhotosAction = {
     label: t('assetDetail.addPhotos'),
     onPress: () => navigation.navigate(ROUTES.ASSET_FORM, {id: asset.id}),
@@ -27,11 +29,19 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
 
   return (
     <ScrollContent isWide onRefresh={synchroniseNow}>
-      <BlockingDraftBanner asset={asset} />
-      <AssetBanner
+      <ReadinessBanner
+        readiness={readiness}
+        reason={describeReadiness(restrictions, {
+          asset,
+          issues: openIssues,
+          timeZone,
+        })}
+      />
+      <RequirementsCard
         asset={asset}
-        openIssues={openIssues}
-        timeZone={site?.timeZone}
+        restrictions={restrictions}
+        timeZone={timeZone}
+        onOpenInspections={() => onSelectTab('checks')}
       />
       {asset.photoKeys.length === 0 && (
         <Banner
@@ -40,14 +50,8 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
           action={isSupervisor && addPhotosAction}
         />
       )}
-      <AssetSummaryCard asset={asset} site={site} />
-      <LifecycleCharts asset={asset} timeZone={site?.timeZone} />
-      {openIssues.length > 0 && (
-        <OpenIssuesCard
-          assetId={asset.id}
-          onSeeAll={() => onSelectTab('issues')}
-        />
-      )}
+      <AssetSummaryCard asset={asset} timeZone={timeZone} />
+      <LifecycleCharts asset={asset} timeZone={timeZone} />
       <RecentInspectionsCard
         asset={asset}
         onSeeAll={() => onSelectTab('checks')}

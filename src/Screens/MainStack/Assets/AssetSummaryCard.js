@@ -1,64 +1,55 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReferencePhoto from '@components/Assets/ReferencePhoto';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
 import {useFontScale} from '@components/Text/useFontScale';
 import {formatDateTime} from '@utils/dates';
-import {isInService} from '@utils/describeAssetState';
-import ReferencePhoto from '@components/Assets/ReferencePhoto';
+import {describeAssetStatus} from '@utils/describeAssetState';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
-const MIN_CELL_WIDTH = 124;
-// The photo sits beside the grid only where this leaves room for three columns.
-const THREE_COLUMN_WIDTH = 420;
+const MIN_CELL_WIDTH = 100;
+const CELL_GAP = 8;
 
-/** A label above its `value`, or above `children` such as a badge. */
-const GridCell = ({label, value, children}) => (
+const GridCell = ({label, value}) => (
   <View style={[styles.cell, {minWidth: MIN_CELL_WIDTH * useFontScale()}]}>
     <AppText variant="secondary">{label}</AppText>
-    {children ?? (
-      <AppText variant="label" style={styles.value}>
-        {value}
-      </AppText>
-    )}
+    <AppText variant="label">{value}</AppText>
   </View>
 );
 
-/** The grid always has six cells, so that its rows are full with one, two or three columns. */
-const AssetSummaryCard = ({asset, site}) => {
+/** The grid moves below the photo where two columns do not fit beside it. */
+const AssetSummaryCard = ({asset, timeZone}) => {
   const {t} = useTranslation();
-  const fontScale = useFontScale();
-  const lastCheck = asset.lastCheckAt
-    ? formatDateTime(asset.lastCheckAt, site?.timeZone)
+  const isTablet = useIsTablet();
+  const minGridWidth = 2 * MIN_CELL_WIDTH * useFontScale() + CELL_GAP;
+  const lastInspectionTime = asset.lastCheckAt
+    ? formatDateTime(asset.lastCheckAt, timeZone)
     : t('assetDetail.neverChecked');
-  const nextCheck =
-    isInService(asset) || asset.isBlockUnsubmitted
-      ? formatDateTime(asset.nextDueAt, site?.timeZone)
-      : t('assetDetail.notScheduled');
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isTablet && styles.tabletCard]}>
       {asset.photoKeys.length > 0 && (
-        <View style={styles.photoColumn}>
-          <ReferencePhoto
-            photoKeys={asset.photoKeys}
-            label={t('assetDetail.viewPhotos')}
-            style={styles.photo}
-          />
-        </View>
+        <ReferencePhoto
+          photoKeys={asset.photoKeys}
+          label={t('assetDetail.viewPhotos')}
+          style={isTablet ? styles.tabletPhoto : styles.photo}
+        />
       )}
-      <View style={[styles.grid, {flexBasis: THREE_COLUMN_WIDTH * fontScale}]}>
-        <GridCell label={t('assetFields.status')}>
-          <AssetStatusBadge status={asset.status} />
-        </GridCell>
+      <View style={[styles.grid, {flexBasis: minGridWidth}]}>
+        <GridCell
+          label={t('assetFields.status')}
+          value={describeAssetStatus(asset.status)}
+        />
+        <GridCell
+          label={t('assetFields.lastCheck')}
+          value={lastInspectionTime}
+        />
         <GridCell label={t('assetFields.tag')} value={asset.assetTag} />
         <GridCell
           label={t('assetFields.serial')}
           value={asset.serial || t('assetDetail.noSerial')}
         />
-        <GridCell label={t('assetFields.site')} value={site?.name} />
-        <GridCell label={t('assetFields.lastCheck')} value={lastCheck} />
-        <GridCell label={t('assetFields.nextCheck')} value={nextCheck} />
       </View>
     </Card>
   );
@@ -67,22 +58,16 @@ const AssetSummaryCard = ({asset, site}) => {
 export default AssetSummaryCard;
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 20,
-  },
-  photoColumn: {flexGrow: 1, flexBasis: 176},
-  photo: {width: '100%', aspectRatio: 1.5},
+  card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  tabletCard: {columnGap: 20},
+  photo: {width: 104, height: 104},
+  tabletPhoto: {width: 176, height: 132},
   grid: {
-    flexGrow: 4,
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
-    rowGap: 16,
+    gap: CELL_GAP,
   },
-  cell: {flexGrow: 1, flexBasis: '30%', alignItems: 'flex-start'},
-  value: {maxWidth: '100%'},
+  cell: {flexGrow: 1, flexBasis: '40%'},
 });

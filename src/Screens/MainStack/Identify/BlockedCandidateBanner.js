@@ -1,25 +1,28 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import {describeRestriction} from '@utils/describeRestriction';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 
-/** Warns that `unsafeAsset` is out of service. It is `selectedAsset` or one of its look-alikes. */
-const BlockedCandidateBanner = ({unsafeAsset, selectedAsset}) => {
+/** Warns that `blockedAsset` must not be used. It is `selectedAsset` or another candidate. */
+const BlockedCandidateBanner = ({blockedAsset, selectedAsset}) => {
   const {t} = useTranslation();
-  const {assetTag, name, isBlockUnsubmitted} = selectedAsset;
-  return unsafeAsset.id === selectedAsset.id ? (
+  const [restriction] = useRestrictions(blockedAsset).restrictions;
+  const issue = useLocalRecord('issue', restriction.refId);
+  return blockedAsset.id === selectedAsset.id ? (
     <DoNotUseBanner
-      message={
-        isBlockUnsubmitted
-          ? t('assetBanner.unsubmittedFault', {name})
-          : t('identify.outOfService', {assetTag})
-      }
+      message={describeRestriction(restriction, {
+        asset: blockedAsset,
+        issues: issue ? [issue] : [],
+      })}
     />
   ) : (
     <Banner
       tone="danger"
       icon="tag-outline"
-      title={t('identify.unsafeLookAlike', {assetTag: unsafeAsset.assetTag})}
-      message={t('identify.checkTag', {assetTag})}
+      title={t('identify.blockedCandidate', {assetTag: blockedAsset.assetTag})}
+      message={t('identify.checkTag', {assetTag: selectedAsset.assetTag})}
     />
   );
 };

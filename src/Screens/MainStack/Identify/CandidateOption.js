@@ -1,15 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import Icon from '@components/Icons/Icon';
 import Thumbnail from '@components/Media/Thumbnail';
 import AppText from '@components/Text/AppText';
 import {useLookup} from '@providers/LookupProvider';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 
 const CandidateOption = ({candidate, isSelected, onSelect}) => {
   const {asset, confidence} = candidate;
   const {t} = useTranslation();
+  const {readiness} = useRestrictions(asset);
   const site = useLookup('site').byId[asset.siteId];
 
   return (
@@ -17,15 +19,11 @@ const CandidateOption = ({candidate, isSelected, onSelect}) => {
       role="radio"
       aria-checked={isSelected}
       isSelected={isSelected}
-      isDanger={asset.status === 'out_of_service'}
+      isDanger={readiness === 'blocked'}
       leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, site?.name)}
-      badges={
-        asset.status !== 'available' && (
-          <AssetStatusBadge status={asset.status} />
-        )
-      }
+      badges={<ReadinessBadge asset={asset} />}
       trailing={
         <>
           <AppText variant="cardTitle" maxFontSizeMultiplier={1.25}>

@@ -5,8 +5,10 @@ import ActionButton from '@components/Buttons/ActionButton';
 import SectionCard from '@components/Cards/SectionCard';
 import SwitchRow from '@components/Forms/SwitchRow';
 import {GAP} from '@constants/sizing';
+import {getCurrentTime} from '@utils/clock';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import BlockedCandidateBanner from './BlockedCandidateBanner';
 import CandidateOption from './CandidateOption';
 import {findBlockedAsset, listCandidates} from './candidates';
 import ComparisonCard from './ComparisonCard';
@@ -14,7 +16,6 @@ import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
 import MatchBanner from './MatchBanner';
 import MatchingStep from './MatchingStep';
-import BlockedCandidateBanner from './BlockedCandidateBanner';
 import {useReferencePhoto} from './useReferencePhoto';
 
 /** The side-by-side view. `emptyState` replaces it if the device has none of the matched assets. */
@@ -49,7 +50,9 @@ const CandidateStep = ({
   const selected =
     candidates.find(({asset}) => asset.id === selectedId) ?? candidates[0];
   const isManualChoice = selected.confidence === undefined;
-  const unsafeAsset = findBlockedAsset(candidates, selected);
+  const blockedAsset = findBlockedAsset(candidates, selected, {
+    at: getCurrentTime(),
+  });
 
   return (
     <IdentifyLayout
@@ -74,9 +77,9 @@ const CandidateStep = ({
       }>
       <ComparisonContent
         warning={
-          unsafeAsset && (
+          blockedAsset && (
             <BlockedCandidateBanner
-              unsafeAsset={unsafeAsset}
+              blockedAsset={blockedAsset}
               selectedAsset={selected.asset}
             />
           )
@@ -84,7 +87,7 @@ const CandidateStep = ({
         photoCard={
           <ComparisonCard photoUri={photoUri} asset={selected.asset} />
         }>
-        {!unsafeAsset && (
+        {!blockedAsset && (
           <MatchBanner candidates={candidates} selected={selected} />
         )}
         {!isManualChoice && (

@@ -1,24 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReferencePhoto from '@components/Assets/ReferencePhoto';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
-import ReferencePhoto from '@components/Assets/ReferencePhoto';
-import {describeCheckWarning} from '@utils/describeAssetState';
+import {describeRestriction} from '@utils/describeRestriction';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {joinDetails} from '@utils/text';
 import PhotoPair from './PhotoPair';
 
-/** The captured photo beside the asset's first reference photo, above the asset's status. */
+/** The captured photo beside the asset's first reference photo, above the asset's readiness. */
 const ComparisonCard = ({photoUri, asset}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
-  const {name, assetTag, serial, status, photoKeys} = asset;
-  const checkWarning = describeCheckWarning(asset);
+  const {name, assetTag, serial, photoKeys} = asset;
+  const {restrictions, readiness} = useRestrictions(asset);
+  const timeZone = useSiteTimeZone(asset.siteId);
 
   return (
-    <Card isDanger={status === 'out_of_service'}>
+    <Card isDanger={readiness === 'blocked'}>
       <PhotoPair
         photoUri={photoUri}
         caption={t(
@@ -37,14 +40,12 @@ const ComparisonCard = ({photoUri, asset}) => {
             {joinDetails(assetTag, serial && t('identify.serial', {serial}))}
           </AppText>
         </View>
-        <View style={styles.status}>
-          <AssetStatusBadge status={status} />
-          {checkWarning && (
-            <AppText variant="emphasis" color="danger">
-              {checkWarning}
-            </AppText>
-          )}
-        </View>
+        <ReadinessBadge asset={asset} />
+        {readiness === 'check_required' && (
+          <AppText variant="emphasis" style={styles.reason}>
+            {describeRestriction(restrictions[0], {asset, timeZone})}
+          </AppText>
+        )}
       </View>
     </Card>
   );
@@ -65,5 +66,5 @@ const buildStyles = ({colors}) =>
       borderColor: colors.border,
     },
     texts: {flexGrow: 1, flexShrink: 1},
-    status: {alignItems: 'flex-start', gap: 2},
+    reason: {width: '100%'},
   });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import {findLookAlikes, isLabelMatch} from './candidates';
+import {findSimilarAssets, isLabelMatch} from './candidates';
 
 /** Says that `selected` could be mistaken for another candidate, or that its label was read. */
 const MatchBanner = ({candidates, selected}) => {
@@ -8,12 +8,14 @@ const MatchBanner = ({candidates, selected}) => {
   const {assetTag} = selected.asset;
   const hasLabel = isLabelMatch(selected);
 
-  if (findLookAlikes(candidates, selected).length > 0) {
+  if (findSimilarAssets(candidates, selected).length > 0) {
     return (
       <Banner
         tone="warning"
         icon="tag-outline"
-        title={t(hasLabel ? 'identify.severalLabels' : 'identify.lookAlikes')}
+        title={t(
+          hasLabel ? 'identify.severalLabels' : 'identify.similarAssets',
+        )}
         message={t('identify.checkTag', {assetTag})}
       />
     );

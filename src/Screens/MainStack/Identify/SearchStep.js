@@ -1,6 +1,7 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
 import AssetSearchList from '@components/Assets/AssetSearchList';
+import Banner from '@components/Banners/Banner';
 import IdentifyLayout from './IdentifyLayout';
 
 const FALLBACK_ICONS = {
@@ -12,6 +13,7 @@ const FALLBACK_ICONS = {
 
 const SearchStep = ({fallbackReason, headerAction, onSelect}) => {
   const {t} = useTranslation();
+  const [filters, setFilters] = useState({});
   const notice = fallbackReason && (
     <Banner
       icon={FALLBACK_ICONS[fallbackReason]}
@@ -21,7 +23,12 @@ const SearchStep = ({fallbackReason, headerAction, onSelect}) => {
   );
   return (
     <IdentifyLayout title={t('identify.search')} headerAction={headerAction}>
-      <AssetSearchList notice={notice} onSelect={onSelect} />
+      <AssetSearchList
+        filters={filters}
+        onFiltersChange={setFilters}
+        notice={notice}
+        onSelect={onSelect}
+      />
     </IdentifyLayout>
   );
 };

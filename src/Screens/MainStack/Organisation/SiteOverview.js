@@ -1,31 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ASSET_STATUS_STYLES} from '@components/Badges/AssetStatusBadge';
-import CountRow from '@components/Cards/CountRow';
+import ReadinessCountsCard from '@components/Assets/ReadinessCountsCard';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import {useLookup} from '@providers/LookupProvider';
-import {countAssets} from '@sync/queries/assets';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import LookupDetailPane from './LookupDetailPane';
 import {ORGANISATION_ROUTES} from './routeNames';
 import SiteCard from './SiteCard';
 import {getTimeZoneCity} from './timeZones';
-
-const COUNTED_STATUSES = ['available', 'on_loan', 'out_of_service'];
-
-const AssetCountRow = ({siteId, status}) => {
-  const {t} = useTranslation();
-  const assetCount = useLocalQuery(countAssets, {siteId, status});
-  return (
-    <CountRow
-      {...ASSET_STATUS_STYLES[status]}
-      title={t(`assetStatus.${status}`)}
-      count={assetCount}
-    />
-  );
-};
 
 const LocationCard = ({site: {lat, lng, radiusM, timeZone}}) => {
   const {t} = useTranslation();
@@ -64,11 +47,7 @@ const SiteOverview = ({id, onClose}) => {
       }}
       onClose={onClose}>
       <SiteCard site={site} />
-      <SectionCard title={t('sites.equipment')}>
-        {COUNTED_STATUSES.map(status => (
-          <AssetCountRow key={status} siteId={id} status={status} />
-        ))}
-      </SectionCard>
+      <ReadinessCountsCard title={t('sites.equipment')} siteId={id} />
       <LocationCard site={site} />
     </LookupDetailPane>
   );

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import AppText from '@components/Text/AppText';
@@ -16,11 +16,7 @@ const AssetRow = ({assetId, note}) => {
       leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={44} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, note)}
-      badge={
-        asset?.status === 'out_of_service' && (
-          <AssetStatusBadge status={asset.status} />
-        )
-      }
+      badge={asset && <ReadinessBadge asset={asset} />}
       onPress={() => navigation.navigate(ROUTES.ASSET_DETAIL, {id: assetId})}
     />
   );

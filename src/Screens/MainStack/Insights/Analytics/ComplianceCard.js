@@ -8,12 +8,19 @@ const ComplianceCard = ({compliance}) => {
   const {t} = useTranslation();
   const {colors, fills} = useTheme();
   const {assetCount, inDateCount, inDateRate} = compliance;
-  const colorsByCountName = {
-    inDateCount: colors.success,
-    awaitingCheckCount: colors.chartBar,
-    overdueCount: fills.due.background,
-    outOfServiceCount: colors.danger,
-  };
+  const segments = [
+    {label: t('readiness.ready'), value: inDateCount, color: colors.success},
+    {
+      label: t('readiness.check_required'),
+      value: compliance.awaitingCheckCount + compliance.overdueCount,
+      color: fills.due.background,
+    },
+    {
+      label: t('readiness.blocked'),
+      value: compliance.outOfServiceCount,
+      color: colors.danger,
+    },
+  ];
 
   return (
     <ChartCard
@@ -31,14 +38,7 @@ const ComplianceCard = ({compliance}) => {
           message: t('analytics.compliance.empty'),
         }
       }>
-      <RingChart
-        centreText={formatRate(inDateRate)}
-        segments={Object.entries(colorsByCountName).map(([name, color]) => ({
-          label: t(`analytics.compliance.${name}`),
-          value: compliance[name],
-          color,
-        }))}
-      />
+      <RingChart centreText={formatRate(inDateRate)} segments={segments} />
     </ChartCard>
   );
 };

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import SectionCard from '@components/Cards/SectionCard';
+import {listRequirements} from '@domain/requirements';
+import {hasSubmittedBlock} from '@domain/restrictions';
+import DraftRows from './DraftRows';
+import IssueRow from './IssueRow';
+import OneOffAssignmentRow from './OneOffAssignmentRow';
+import ScheduleRow from './ScheduleRow';
+
+const ROWS_BY_KIND = {
+  draft: DraftRows,
+  issue: IssueRow,
+  schedule: ScheduleRow,
+  oneOffAssignment: OneOffAssignmentRow,
+};
+
+/** Each requirement of `asset` with its state and next action. */
+const RequirementsCard = ({
+  asset,
+  restrictions,
+  timeZone,
+  onOpenInspections,
+}) => {
+  const {t} = useTranslation();
+  const requirements = listRequirements(asset, restrictions);
+  return requirements.length === 0 ? null : (
+    <SectionCard title={t('requirements.title')}>
+      {requirements.map(requirement => {
+        const Row = ROWS_BY_KIND[requirement.kind];
+        return (
+          <Row
+            key={requirement.key}
+            requirement={requirement}
+            asset={asset}
+            isAwaitingRepair={hasSubmittedBlock(restrictions)}
+            timeZone={timeZone}
+            onOpenInspections={onOpenInspections}
+          />
+        );
+      })}
+    </SectionCard>
+  );
+};
+
+export default RequirementsCard;

@@ -1,0 +1,70 @@
+/**
+ * A requirement is one thing that an asset needs, whether or not it is met.
+ *
+ * @typedef {object} Requirement
+ * @property {string} key
+ * @property {'draft' | 'issue' | 'schedule' | 'oneOffAssignment'} kind
+ * @property {object} [record] the asset's entry for the issue, schedule or assignment
+ * @property {string[]} codes the codes of the restrictions that it causes
+ * @property {'blocking' | 'check_required' | 'advisory' | 'met'} level
+ */
+import {getRestrictionLevel} from './restrictions';
+
+/** With one of these restrictions the asset's schedules are not running, or cannot be read. */
+const CODES_WITHOUT_REQUIREMENTS = ['archived', 'unknown'];
+const LEVEL_ORDER = ['blocking', 'check_required', 'advisory', 'met'];
+
+const getMostSevereLevel = restrictions => {
+  const levels = restrictions.map(getRestrictionLevel);
+  return LEVEL_ORDER.find(level => levels.includes(level)) ?? 'met';
+};
+
+const listRecordRequirements = (kind, records, restrictions) =>
+  records.map(record => {
+    const ownRestrictions = restrictions.filter(
+      ({refId}) => refId === record.id,
+    );
+    return {
+      key: record.id,
+      kind,
+      record,
+      codes: ownRestrictions.map(({code}) => code),
+      level: getMostSevereLevel(ownRestrictions),
+    };
+  });
+
+/** A block that only this device has stored has no issue on the asset yet. */
+const listLocalRequirements = restrictions =>
+  restrictions
+    .filter(({code, refId}) => code === 'blocking_issue' && !refId)
+    .map(({code, level, isDraft}) => {
+      const kind = isDraft ? 'draft' : 'issue';
+      return {key: kind, kind, codes: [code], level};
+    });
+
+/**
+ * Returns the requirements of `asset`, most severe first.
+ * @param restrictions the result of `listRestrictions` for `asset`
+ * @returns {Requirement[]}
+ */
+export const listRequirements = (asset, restrictions) => {
+  if (
+    restrictions.some(({code}) => CODES_WITHOUT_REQUIREMENTS.includes(code))
+  ) {
+    return [];
+  }
+  const {openIssues = [], schedules, oneOffAssignments = []} = asset;
+  return [
+    ...listLocalRequirements(restrictions),
+    ...listRecordRequirements('issue', openIssues, restrictions),
+    ...listRecordRequirements('schedule', schedules, restrictions),
+    ...listRecordRequirements(
+      'oneOffAssignment',
+      oneOffAssignments,
+      restrictions,
+    ),
+  ].sort(
+    (first, second) =>
+      LEVEL_ORDER.indexOf(first.level) - LEVEL_ORDER.indexOf(second.level),
+  );
+};
