@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from kitproof.core import audiences
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.models import Entity, SharedEntity
+from kitproof.core.models import Entity, SharedEntity, VerificationLevel
 from kitproof.core.roles import ROLE_RANKS, Role
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
@@ -19,6 +19,7 @@ MAX_PASSWORD_LENGTH = 256
 
 class Organisation(Entity):
     entity_name = "organisation"
+    verification_level = VerificationLevel.AUDITED_VALUES
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     retention_years = models.PositiveSmallIntegerField(default=6)
@@ -34,6 +35,7 @@ class Organisation(Entity):
 
 class Site(SharedEntity):
     entity_name = "site"
+    verification_level = VerificationLevel.AUDITED_VALUES
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH, default="")
@@ -48,6 +50,7 @@ class Site(SharedEntity):
 
 class Team(SharedEntity):
     entity_name = "team"
+    verification_level = VerificationLevel.AUDITED_VALUES
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
 
@@ -62,6 +65,7 @@ class UserStatus(models.TextChoices):
 
 class User(SharedEntity, AbstractBaseUser):
     entity_name = "user"
+    verification_level = VerificationLevel.AUDITED_VALUES
     unaudited_fields = frozenset({"password"})
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)

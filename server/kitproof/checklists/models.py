@@ -32,7 +32,6 @@ class TemplateVersion(SharedEntity):
     """An immutable copy of a template, to which inspections refer."""
 
     entity_name = "templateVersion"
-    unaudited_fields = frozenset({"items"})  # The template's own entry holds them.
 
     template = models.ForeignKey(Template, models.PROTECT, related_name="versions", db_index=False)
     version = models.PositiveIntegerField()

@@ -1,4 +1,5 @@
 import uuid
+from enum import Enum, auto
 from typing import TYPE_CHECKING, ClassVar, Self
 
 from django.contrib.postgres.fields import ArrayField
@@ -29,6 +30,16 @@ class WriteCounter(models.Model):
     pruned_version = models.BigIntegerField(default=0)
 
 
+class VerificationLevel(Enum):
+    """What verification compares between the rows of an entity and their audit entries."""
+
+    # Every row needs an entry, and a field that no entry records must hold its default.
+    EVIDENCE = auto()
+    # Only the values that entries record, and `Entity.evidence_fields`.
+    AUDITED_VALUES = auto()
+    NONE = auto()
+
+
 class Entity(models.Model):
     """A row that is written through `kitproof.writes` and therefore audited."""
 
@@ -36,6 +47,9 @@ class Entity(models.Model):
     entity_name: ClassVar[str]
     # Secrets and derived values, by attribute name. They never enter an audit payload.
     unaudited_fields: ClassVar[frozenset[str]] = frozenset()
+    verification_level: ClassVar[VerificationLevel] = VerificationLevel.EVIDENCE
+    # Below the EVIDENCE level: the attributes that must hold their default unless an entry changed them.
+    evidence_fields: ClassVar[frozenset[str]] = frozenset()
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
 

@@ -3,7 +3,7 @@ from django.db.models import Q
 
 from kitproof.accounts.models import Site, User
 from kitproof.core import audiences
-from kitproof.core.models import NO_ROWS, TenantEntity
+from kitproof.core.models import NO_ROWS, TenantEntity, VerificationLevel
 from kitproof.imports.dates import DateOrder
 
 MAX_HOST_LENGTH = 253
@@ -16,6 +16,7 @@ class HrSource(models.TextChoices):
 
 class HrConnection(TenantEntity):
     entity_name = "hrConnection"
+    verification_level = VerificationLevel.AUDITED_VALUES
     unaudited_fields = frozenset({"encrypted_credentials", "last_sync_at", "last_success_at", "last_result"})
 
     source = models.CharField(max_length=16, choices=HrSource)

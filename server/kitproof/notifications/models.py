@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import Session, User
 from kitproof.core.audiences import get_user_audience
-from kitproof.core.models import TenantEntity
+from kitproof.core.models import TenantEntity, VerificationLevel
 
 MAX_PUSH_TOKEN_LENGTH = 255
 
@@ -20,6 +20,8 @@ class NotificationKind(models.TextChoices):
 
 class Notification(TenantEntity):
     entity_name = "notification"
+    # One audit entry covers several rows, and expired rows are deleted without one.
+    verification_level = VerificationLevel.NONE
     unaudited_fields = frozenset({"title", "body", "deduplication_key"})
 
     user = models.ForeignKey(User, models.PROTECT, related_name="notifications", db_index=False)

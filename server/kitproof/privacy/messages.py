@@ -1,10 +1,8 @@
 """The notifications about data requests. They name nobody, so erasure has nothing to redact in them."""
 
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from kitproof.accounts.models import User
-from kitproof.core.roles import Role
+from kitproof.accounts.selectors import get_admin_ids
 from kitproof.core.times import DEFAULT_TIME_ZONE
 from kitproof.documents.formatting import format_date
 from kitproof.notifications.models import NotificationKind
@@ -15,11 +13,6 @@ DEADLINE_BODIES: dict[str, str] = {
     DataRequestKind.ERASURE: "Someone has asked for their account to be deleted. Answer by {date}.",
     DataRequestKind.ACCESS: "Someone has asked for a copy of their data. Answer by {date}.",
 }
-
-
-def get_admin_ids(organisation_id: UUID) -> set[UUID]:
-    admins = User.get_organisation_rows(organisation_id).filter(role=Role.ADMIN)
-    return set(admins.values_list("id", flat=True))
 
 
 def describe_deadline(data_request: DataRequest) -> str:
