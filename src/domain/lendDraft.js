@@ -2,8 +2,16 @@ import {v4 as generateUuid} from 'uuid';
 import {array, object} from 'yup';
 import {buildCreateOverlay, buildPatchOverlay} from './overlays';
 import i18n from '@translations/i18n';
+import {getCurrentTimestamp} from '@utils/clock';
 import {defineRequiredChoice} from '@utils/validation';
 import {defineDueAt} from './loanDueDates';
+import {listShownRestrictions} from './loanRestrictions';
+import {
+  describeUnavailability,
+  isBlockedOnlyByDraft,
+  isUnserviceable,
+} from './loanRules';
+import {listRestrictions} from './restrictions';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanInputRequest']} LoanInput */
 
@@ -13,6 +21,11 @@ export const TERMS_SCHEMA = object({
   dueAt: defineDueAt(),
 });
 
+/** `id` is a loan request's id for its collection, and otherwise has no meaning. */
+export const getLendDraftKey = (id = 'new') => `loan:${id}`;
+
+export const getLendDraftId = draftKey => draftKey.split(':')[1];
+
 /** A null `dueAt` means the end of the day on which the loan is signed. */
 export const createLendDraft = assetId => ({
   assetIds: assetId ? [assetId] : [],
@@ -21,9 +34,26 @@ export const createLendDraft = assetId => ({
   conditionsById: {},
 });
 
+/** Joins `asset` with its `condition` and its restrictions at the instant `at`. */
+export const buildLendItem = (asset, {condition, issues, at}) => {
+  const restrictions = listRestrictions(asset, {at});
+  return {
+    id: asset.id,
+    asset,
+    condition,
+    restrictions,
+    shownRestrictions: listShownRestrictions(restrictions, issues),
+  };
+};
+
+/** An item that only its own score blocks is not unavailable, because the user can still correct or report the score. */
+export const isItemUnavailable = ({asset, condition, restrictions}) =>
+  Boolean(describeUnavailability(asset, restrictions)) &&
+  !(isUnserviceable(condition) && isBlockedOnlyByDraft(restrictions));
+
 /**
  * Returns one entry for each item, all with the same signature.
- * @param {{asset: object, condition: object}[]} items
+ * @param {{asset: object, condition: object, shownRestrictions?: object[]}[]} items
  * @param {{borrowerUserId: string, dueAt: string, issuedBy: string, loanRequestId: string | null}} terms
  * @returns {import('@sync/outboxStore').NewOutboxEntry[]}
  */
@@ -32,8 +62,9 @@ export const buildLendEntries = (
   {borrowerUserId, dueAt, issuedBy, loanRequestId},
   signature,
 ) => {
-  const outAt = new Date().toISOString();
-  return items.map(({asset, condition: {score, aiScore, notes, photoKeys}}) => {
+  const outAt = getCurrentTimestamp();
+  return items.map(({asset, condition, shownRestrictions = []}) => {
+    const {score, aiScore, notes, photoKeys} = condition;
     const id = generateUuid();
     /** @type {LoanInput} */
     const body = {
@@ -45,6 +76,7 @@ export const buildLendEntries = (
       outCondition: {score, aiScore, notes, photoKeys},
       outSignatureKey: signature.key,
       signaturePointCount: signature.pointCount,
+      shownRestrictions,
     };
     const overlays = [
       buildCreateOverlay('loan', {
@@ -54,6 +86,10 @@ export const buildLendEntries = (
         siteId: asset.siteId,
         status: 'active',
         signedDueAt: dueAt,
+        restrictions: shownRestrictions.map(restriction => ({
+          ...restriction,
+          wasShown: true,
+        })),
         hasConflict: false,
         extensions: [],
         duplicateReturns: [],

@@ -1,5 +1,6 @@
 import {string} from 'yup';
 import i18n from '@translations/i18n';
+import {getCurrentTime} from '@utils/clock';
 import {getLocalMoment, isPast} from '@utils/dates';
 
 const DAY_COUNTS_BY_PRESET = {today: 0, tomorrow: 1, week: 7};
@@ -8,7 +9,7 @@ export const DUE_PRESETS = Object.keys(DAY_COUNTS_BY_PRESET);
 
 /** Returns 23:59:59 in `timeZone` on the day of `preset`. */
 export const getPresetDueAt = (preset, timeZone) =>
-  getLocalMoment(Date.now(), timeZone)
+  getLocalMoment(getCurrentTime(), timeZone)
     .add(DAY_COUNTS_BY_PRESET[preset], 'days')
     .endOf('day')
     .startOf('second')

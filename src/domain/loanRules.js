@@ -1,7 +1,7 @@
 import i18n from '@translations/i18n';
 import {getDayOffset, isPast} from '@utils/dates';
-import {hasSubmittedBlock} from '@utils/describeAssetState';
 import {UNSERVICEABLE_SCORE} from './inspectionRules';
+import {getRestrictionLevel, hasSubmittedBlock} from './restrictions';
 
 /** The server enforces the same minimum. */
 export const MIN_SIGNATURE_POINT_COUNT = 10;
@@ -39,29 +39,39 @@ export const removeFindings = (draft, assetIds) => ({
   ),
 });
 
-/** True while nothing but a draft says that the asset is unsafe. */
-export const needsBlockingIssue = ({asset, condition}) =>
-  isUnserviceable(condition) && !hasSubmittedBlock(asset);
-
-export const hasConditionFallen = ({outCondition, returnCondition}) =>
+export const hasScoreDecreased = ({outCondition, returnCondition}) =>
   Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;
 
-/** Returns why `asset` cannot be handed over, or undefined if it can. */
-export const describeUnavailability = ({status, name, isBlockUnsubmitted}) => {
-  if (status === 'available') {
+export const isBlockedOnlyByDraft = restrictions =>
+  restrictions.some(({isDraft}) => isDraft) && !hasSubmittedBlock(restrictions);
+
+/** Returns why `restrictions` refuse a loan or request of `asset`, or undefined if they do not. */
+export const describeBlock = ({name}, restrictions) => {
+  const block = restrictions.find(
+    restriction => getRestrictionLevel(restriction) === 'blocking',
+  );
+  if (!block) {
     return undefined;
   }
-  const reason = isBlockUnsubmitted ? 'unsubmitted_fault' : status;
-  return i18n.t(`loans.unavailable.${reason}`, {name});
+  const reason = block.isDraft ? 'draft' : block.code;
+  return i18n.t([`loans.blocked.${reason}`, 'loans.blocked.unknown'], {name});
 };
 
-/** Returns the most important state of `loan`: a key of `loans.badges`. */
-export const getLoanState = (loan, asset, timeZone) => {
+/** Returns why `asset` cannot be handed over now, or undefined if it can. */
+export const describeUnavailability = (asset, restrictions) =>
+  describeBlock(asset, restrictions) ??
+  (asset.loanDueAt ? i18n.t('loans.onLoan', {name: asset.name}) : undefined);
+
+/**
+ * Returns the most important state of `loan`: a key of `loans.badges`.
+ * @param {string} [context.readiness] the readiness of its asset
+ */
+export const getLoanState = (loan, {readiness, timeZone}) => {
   if (loan.returnedAt) {
     return loan.returnCondition ? 'returned' : 'closed';
   }
-  if (asset?.status === 'out_of_service') {
-    return 'unsafe';
+  if (readiness === 'blocked') {
+    return 'blocked';
   }
   if (loan.hasConflict) {
     return 'conflict';

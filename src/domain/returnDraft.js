@@ -1,17 +1,26 @@
 import {v4 as generateUuid} from 'uuid';
 import {buildBlockOverlay, buildPatchOverlay} from './overlays';
 import i18n from '@translations/i18n';
+import {getCurrentTimestamp} from '@utils/clock';
 import {isUnserviceable} from './loanRules';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanReturnInputRequest']} LoanReturnInput */
+
+export const getReturnDraftKey = loanId => `loanReturn:${loanId}`;
 
 export const createReturnDraft = () => ({
   additionalLoanIds: [],
   conditionsById: {},
 });
 
+/** The draft stores `condition.assetId`, because a loan that is closed elsewhere leaves the working set. */
+export const buildReturnItem = (loan, condition) => ({
+  ...loan,
+  condition: {...condition, assetId: loan.assetId},
+});
+
 /**
- * @param {object} item an open loan with its new `condition`
+ * @param {object} item a result of `buildReturnItem`
  * @param {object[]} details.assetLoans every open loan of the asset; a conflicting one keeps it on loan
  * @returns {import('@sync/outboxStore').NewOutboxEntry}
  */
@@ -20,7 +29,7 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
   const {score, aiScore, notes, photoKeys} = item.condition;
   /** @type {LoanReturnInput} */
   const body = {
-    returnedAt: new Date().toISOString(),
+    returnedAt: getCurrentTimestamp(),
     returnCondition: {score, aiScore, notes, photoKeys},
     returnSignatureKey: signature.key,
     signaturePointCount: signature.pointCount,

@@ -5,6 +5,7 @@ const {
   getText,
   openTab,
   pressButton,
+  pressRow,
   setControls,
   signInUser,
   startTapCounter,
@@ -228,18 +229,40 @@ test('an asset scored Unserviceable and then removed from the handover can still
   await pressButton(page, 'Back');
   await pressButton(page, `Remove ${asset.name}`);
 
-  await pressButton(page, 'Report');
+  await pressButton(page, 'Report it now');
   await pressButton(page, 'Take out of service');
 
   await expect.poll(() => getAssetStatus(admin, asset)).toBe('out_of_service');
 });
 
-test('an overdue check can be run from the handover, which then resumes', async ({
+test('an Unserviceable score in an unfinished handover blocks lending after a relaunch', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, admin);
+  await prepareHandover(page, {
+    asset,
+    borrower: admin,
+    photo,
+    conditionName: 'Unserviceable',
+  });
+  await pressButton(page, 'Back');
+  await getText(page, 'Do not use').waitFor();
+
+  await page.reload();
+  await getButton(page, 'Report it now').waitFor();
+  await pressAssetAction(page, asset, 'Lend');
+
+  await expect(getText(page, 'Circular saw cannot be lent')).toBeVisible();
+});
+
+test('a required inspection can be run from the first step, which then resumes', async ({
   page,
   admin,
   asset,
 }) => {
-  await page.clock.setSystemTime(Date.parse(asset.nextDueAt) + 60000);
   await signInUser(page, admin);
   await pressAssetAction(page, asset, 'Lend');
 
@@ -320,4 +343,24 @@ test('a handover that is left unsigned keeps its borrower and photo', async ({
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('button', {name: 'Photo 1 of 1'})).toBeVisible();
+});
+
+test('a handover whose asset was replaced does not resume under the first asset', async ({
+  page,
+  admin,
+  asset,
+  photo,
+}) => {
+  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+  await addEquipment(page, drill.name);
+  await pressButton(page, `Remove ${asset.name}`);
+  await pressButton(page, 'Close');
+  await pressRow(page, 'Finish it later');
+
+  await pressButton(page, 'Lend');
+
+  await expect(getButton(page, `Remove ${asset.name}`)).toBeVisible();
+  await expect(getButton(page, `Remove ${drill.name}`)).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-const {uploadPhoto} = require('../e2e/support/api');
+const {listRecords, uploadPhoto} = require('../e2e/support/api');
 const {
   fillField,
   getText,
@@ -122,6 +122,42 @@ test('a handover made offline', async ({page}) => {
   await captureScreen(page, 'loans-out-unsent');
   await openItem(page, /PT-044.*Not yet sent/);
   await captureScreen(page, 'loans-record-unsent');
+});
+
+test('a handover with restrictions', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await createIssue(admin, asset, {
+    severity: 'medium',
+    description: 'Side handle is missing',
+  });
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Lend');
+  await chooseBorrower(page, staff.name);
+  await captureScreen(page, 'loans-lend-terms-restricted');
+  await pressButton(page, 'Continue');
+  await recordCondition(page, asset, photo);
+  await pressButton(page, 'Continue');
+  await drawSignature(page);
+  await captureScreen(page, 'loans-lend-signature-restricted');
+  await createIssue(admin, asset, {
+    severity: 'low',
+    description: 'Case catch is broken',
+  });
+  await getText(page, 'Read them, then sign again.').waitFor();
+  await captureScreen(page, 'loans-lend-signature-invalidated');
+  await drawSignature(page);
+  await pressButton(page, 'Confirm loan');
+  await getText(page, 'Loan recorded').waitFor();
+  await captureScreen(page, 'loans-lend-result-restricted');
+  const [loan] = await listRecords(admin, '/loans');
+  await openLink(page, `kitproof://loans/${loan.id}`);
+  await getText(page, 'Case catch is broken').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'loans-record-restricted');
 });
 
 test('a return in worse condition made offline', async ({page}) => {

@@ -2,13 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import AppText from '@components/Text/AppText';
-import {listRecordsByIds} from '@sync/queries/records';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-
-const useAssetNames = assetIds => {
-  const assets = useLocalQuery(listRecordsByIds, 'asset', assetIds) ?? [];
-  return assets.map(({name, assetTag}) => `${name} (${assetTag})`).join(', ');
-};
+import {useAssetNames} from '@utils/Hooks/useAssetNames';
 
 /** The prompt of `useDraftExit`. It names `assetIds`, because a link can open it over another asset's screen. */
 const DraftExitSheet = ({assetIds, findings, ...sheetProps}) => {

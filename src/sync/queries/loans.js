@@ -25,44 +25,48 @@ const buildRecordSource = (
       LEFT JOIN records AS borrower ON borrower.entity = 'user' AND borrower.id = record.data ->> 'borrowerUserId'
       WHERE ${sql}`,
     parameters,
+    entities: [entity, 'asset', 'user'],
   };
 };
 
-/** Each loan has its `asset`. Unsafe assets come first, then conflicts, then the earliest due. */
+/** Each loan has its `asset`. Blocked assets, which have no `ready_until_ms`, come first, then conflicts, then the earliest due. */
 export const listOpenLoans = (database, filters, limit = -1) => {
-  const {sql, parameters} = buildRecordSource('loan', filters);
+  const {sql, parameters, entities} = buildRecordSource('loan', filters);
   return database.selectData(
     `SELECT json_set(record.data, '$.asset', json(asset.data)) AS data FROM ${sql}
-     ORDER BY asset.status = 'out_of_service' DESC, record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
+     ORDER BY asset.ready_until_ms IS NULL DESC, record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
      LIMIT ?`,
     [...parameters, limit],
+    entities,
   );
 };
 
 /** Returns the loans whose return was signed on this device and has not been pulled back yet. */
 export const listLocallyReturnedLoans = (database, filters) => {
-  const {sql, parameters} = buildRecordSource('loan', {
+  const {sql, parameters, entities} = buildRecordSource('loan', {
     ...filters,
     isOpen: false,
   });
   return database.selectData(
     `SELECT record.data FROM ${sql} ORDER BY record.data ->> 'returnedAt' DESC`,
     parameters,
+    entities,
   );
 };
 
 /** Undecided requests come first, oldest first. */
 export const listOpenLoanRequests = (database, filters) => {
-  const {sql, parameters} = buildRecordSource('loanRequest', filters);
+  const {sql, parameters, entities} = buildRecordSource('loanRequest', filters);
   return database.selectData(
     `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'requestedAt'`,
     parameters,
+    entities,
   );
 };
 
 const countOpenRecords = (database, entity, filters) => {
-  const {sql, parameters} = buildRecordSource(entity, filters);
-  return countRows(database, sql, parameters);
+  const {sql, parameters, entities} = buildRecordSource(entity, filters);
+  return countRows(database, sql, parameters, entities);
 };
 
 export const countOpenLoans = (database, filters) =>
@@ -79,23 +83,5 @@ export const listUpcomingLoans = (database, {userId, dueAfterMs}, limit) =>
        AND ? IN (data ->> 'borrowerUserId', data ->> 'issuedBy')
      ORDER BY due_at_ms LIMIT ?`,
     [dueAfterMs, userId, limit],
-  );
-
-/**
- * Returns each scored item of a return draft whose own loan, or the loan that opens the draft, is closed.
- * @returns {Promise<{draftKey: string, savedAtMs: number, loanId: string, asset: object, condition: object}[]>}
- */
-export const listOrphanedReturnItems = database =>
-  database.selectData(
-    `WITH open_loans AS (SELECT id FROM records WHERE entity = 'loan' AND status != 'returned')
-     SELECT json_object(
-       'draftKey', drafts.key, 'savedAtMs', drafts.updated_at_ms, 'loanId', item.key,
-       'asset', json(asset.data), 'condition', json(item.value)
-     ) AS data
-     FROM drafts
-     CROSS JOIN json_each(drafts.data, '$.conditionsById') AS item
-     CROSS JOIN records AS asset ON asset.entity = 'asset' AND asset.id = item.value ->> 'assetId'
-     WHERE drafts.key GLOB 'loanReturn:*'
-       AND (item.key NOT IN (SELECT id FROM open_loans)
-         OR drafts.key NOT IN (SELECT 'loanReturn:' || id FROM open_loans))`,
+    ['loan'],
   );

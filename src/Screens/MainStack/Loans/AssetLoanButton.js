@@ -5,21 +5,28 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests, listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {describeUnavailability, getRequestState} from '@domain/loanRules';
 import {LOAN_ROUTES} from './routeNames';
 
 /** Staff replicate only their own loans and requests. */
-const chooseAction = ({asset, loan, loanRequest, isSupervisor}) => {
+const chooseAction = ({
+  asset,
+  restrictions,
+  loan,
+  loanRequest,
+  isSupervisor,
+}) => {
   const availability = {
     params: {assetId: asset.id},
-    disabledReason: describeUnavailability(asset),
+    disabledReason: describeUnavailability(asset, restrictions),
   };
   if (loan) {
     // In a conflict the borrower is uncertain, so the record opens first.
     const route =
       loan.hasConflict && isSupervisor
         ? ROUTES.LOAN_RECORD
-        : LOAN_ROUTES.RETURN_EQUIPMENT;
+        : ROUTES.RETURN_EQUIPMENT;
     return {labelKey: 'loans.return', route, params: {id: loan.id}};
   }
   if (isSupervisor) {
@@ -55,11 +62,13 @@ const AssetLoanButton = ({asset}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
+  const {restrictions} = useRestrictions(asset);
   const [loan] = useLocalQuery(listOpenLoans, {assetId: asset.id}, 1) ?? [];
   const [loanRequest] =
     useLocalQuery(listOpenLoanRequests, {assetId: asset.id}) ?? [];
   const {labelKey, route, params, disabledReason} = chooseAction({
     asset,
+    restrictions,
     loan,
     loanRequest,
     isSupervisor,

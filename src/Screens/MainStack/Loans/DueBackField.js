@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import ChoiceButtons from '@components/Forms/ChoiceButtons';
 import DateTimeField from '@components/Forms/DateTimeField';
 import {useFontScale} from '@components/Text/useFontScale';
+import {getCurrentTimestamp} from '@utils/clock';
 import {formatDateTime} from '@utils/dates';
 import {DUE_PRESETS, getPresetDueAt} from '@domain/loanDueDates';
 
@@ -43,7 +44,7 @@ const DueBackField = ({value, onChange, timeZone, error}) => {
       {choice === CUSTOM_CHOICE && (
         <DateTimeField
           label={t('dueBack.date')}
-          minimum={new Date().toISOString()}
+          minimum={getCurrentTimestamp()}
           timeZone={timeZone}
           error={error}
           value={value}

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import {READINESS_STYLES} from '@components/Badges/ReadinessBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 
 const STATE_STYLES = {
-  unsafe: {fill: 'danger', icon: 'cancel'},
+  blocked: READINESS_STYLES.blocked,
   conflict: {fill: 'purple', icon: 'call-split'},
   overdue: {fill: 'overdue', icon: 'clock-alert-outline'},
   dueToday: {fill: 'due', icon: 'clock-outline'},
   out: {fill: 'primary', icon: 'swap-horizontal'},
-  // Not `success`, which reads as Available although the asset may be out of service.
+  // Green is reserved for an asset that is ready, and a returned asset may be blocked.
   returned: {fill: 'neutral', icon: 'keyboard-return'},
   worse: {fill: 'overdue', icon: 'trending-down'},
   closed: {fill: 'neutral', icon: 'close-circle-outline'},

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import UnsentBadge from '@components/Badges/UnsentBadge';
 import {formatDate, formatDaysAgo, formatTime} from '@utils/dates';
-import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import BorrowedAssetCard from './BorrowedAssetCard';
 import LoanBadge from './LoanBadge';
-import {getLoanState, hasConditionFallen} from '@domain/loanRules';
+import {getLoanState, hasScoreDecreased} from '@domain/loanRules';
 import {useLoanLookups} from './useLoanLookups';
 import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 
@@ -19,16 +19,16 @@ const describeLoanTime = (t, loan, state, timeZone) => {
 
 const LoanListItem = ({loan, ...cardProps}) => {
   const {t} = useTranslation();
-  useCurrentMinute();
+  const {readiness} = useRestrictions(loan.asset);
   usePrefetchHandoverPhoto(loan);
   const {timeZone} = useLoanLookups(loan);
-  const state = getLoanState(loan, loan.asset, timeZone);
+  const state = getLoanState(loan, {readiness, timeZone});
   return (
     <BorrowedAssetCard
       record={loan}
       badges={
         <>
-          <LoanBadge state={hasConditionFallen(loan) ? 'worse' : state} />
+          <LoanBadge state={hasScoreDecreased(loan) ? 'worse' : state} />
           {loan.isUnsent && <UnsentBadge />}
         </>
       }

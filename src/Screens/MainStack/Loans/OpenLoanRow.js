@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import {formatDay} from '@utils/dates';
-import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 import LoanBadge from './LoanBadge';
 import {getLoanState} from '@domain/loanRules';
@@ -12,11 +12,11 @@ import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 /** `loan` is a result of `listOpenLoans`. */
 const OpenLoanRow = ({loan, onPress}) => {
   const {t} = useTranslation();
-  useCurrentMinute();
   usePrefetchHandoverPhoto(loan);
   const {asset} = loan;
+  const {readiness} = useRestrictions(asset);
   const {holderText, timeZone} = useLoanLookups(loan);
-  const state = getLoanState(loan, asset, timeZone);
+  const state = getLoanState(loan, {readiness, timeZone});
   const dueText =
     state === 'out' &&
     t('loans.dueNote', {when: formatDay(loan.dueAt, timeZone)});

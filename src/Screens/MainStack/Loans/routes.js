@@ -30,7 +30,7 @@ export default [
     linkPath: 'loan-requests/:id',
   },
   {name: ROUTES.LEND_EQUIPMENT, component: LendEquipment},
-  {name: LOAN_ROUTES.RETURN_EQUIPMENT, component: ReturnEquipment},
+  {name: ROUTES.RETURN_EQUIPMENT, component: ReturnEquipment},
   {name: LOAN_ROUTES.REQUEST_EQUIPMENT, component: RequestEquipment},
   {
     name: LOAN_ROUTES.EXTEND_LOAN,

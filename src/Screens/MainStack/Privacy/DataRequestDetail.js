@@ -10,7 +10,7 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
-import HeldItemsCard from '@screens/MainStack/Loans/HeldItemsCard';
+import BorrowerLoansCard from '@screens/MainStack/Loans/BorrowerLoansCard';
 import {listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import DataRequestCard from './DataRequestCard';
@@ -59,7 +59,7 @@ const LoadedDetail = ({request, user}) => {
       <ScrollContent>
         <DataRequestCard request={request} />
         {loanWarning && <Banner tone="warning" message={loanWarning} />}
-        {loanWarning && !isOwnRequest && <HeldItemsCard userId={user.id} />}
+        {loanWarning && !isOwnRequest && <BorrowerLoansCard userId={user.id} />}
         <DataRequestFacts request={request} />
         {isOwnRequest && request.status === 'declined' && (
           <Banner message={t('dataRequest.complaint')} />

@@ -10,7 +10,7 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {useLookup} from '@providers/LookupProvider';
 import ReassignmentCard from '@screens/MainStack/Assignments/ReassignmentCard';
-import HeldItemsCard from '@screens/MainStack/Loans/HeldItemsCard';
+import BorrowerLoansCard from '@screens/MainStack/Loans/BorrowerLoansCard';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
 const CONSEQUENCE_ICONS = {
@@ -44,7 +44,7 @@ const DeactivateUser = ({route}) => {
       }>
       <ScrollContent>
         <ReassignmentCard userId={id} />
-        <HeldItemsCard userId={id} />
+        <BorrowerLoansCard userId={id} />
         <SectionCard title={t('deactivation.heading')}>
           {Object.entries(CONSEQUENCE_ICONS).map(([key, icon]) => (
             <ListRow

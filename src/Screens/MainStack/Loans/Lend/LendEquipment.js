@@ -1,18 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import UnfinishableDraftBanner from '@components/Drafts/UnfinishableDraftBanner';
 import PendingScreen from '@components/States/PendingScreen';
 import {useHasRole} from '@providers/AccountContext';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {getLendDraftId} from '@domain/lendDraft';
 import {getRequestState} from '@domain/loanRules';
 import ResultScreen from '../Signing/ResultScreen';
 import LendFlow from './LendFlow';
 import LendResult from './LendResult';
 import {useHandover} from './useHandover';
 import {useHandoverTitle} from './useHandoverTitle';
+import {useLendDraftKey} from './useLendDraftKey';
 
-const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
+const HandoverLoader = ({draftKey, assetId, loanRequest, onFinished}) => {
   const title = useHandoverTitle();
-  const handover = useHandover({assetId, loanRequest});
+  const handover = useHandover({draftKey, assetId, loanRequest});
   // During the first pull, a request can arrive before its asset.
   const isLoaded = handover && (!loanRequest || handover.items.length > 0);
   return isLoaded ? (
@@ -22,26 +25,35 @@ const HandoverLoader = ({assetId, loanRequest, onFinished}) => {
   );
 };
 
-/** Route parameters: `assetId`, and `loanRequestId` of its approved request. Staff need both. */
+/**
+ * Route parameters: `assetId`, and `loanRequestId` of its approved request. Staff need both.
+ * `draftKey` alone resumes a stored draft.
+ */
 const LendEquipment = ({route}) => {
   const {t} = useTranslation();
   const {assetId, loanRequestId} = route.params ?? {};
   const title = useHandoverTitle();
   const isSupervisor = useHasRole('supervisor');
-  const loanRequest = useLocalRecord('loanRequest', loanRequestId);
+  const draftKey = useLendDraftKey(route.params ?? {});
+  const loanRequest = useLocalRecord(
+    'loanRequest',
+    loanRequestId ?? (draftKey && getLendDraftId(draftKey)),
+  );
   const [result, setResult] = useState(null);
 
   if (result) {
     return <LendResult {...result} />;
   }
-  if (loanRequest === undefined) {
+  if (!draftKey || loanRequest === undefined) {
     return <PendingScreen title={title} />;
   }
-  const isApproved = loanRequestId
-    ? loanRequest && getRequestState(loanRequest) === 'approved'
-    : isSupervisor;
+  const isApproved = loanRequest
+    ? getRequestState(loanRequest) === 'approved'
+    : isSupervisor && !loanRequestId;
   return isApproved ? (
     <HandoverLoader
+      key={`${draftKey}:${loanRequest?.id}`}
+      draftKey={draftKey}
       assetId={assetId}
       loanRequest={loanRequest}
       onFinished={setResult}
@@ -53,8 +65,9 @@ const LendEquipment = ({route}) => {
         icon: 'lock-outline',
         title: t('lend.notApproved'),
         message: t('errors.loan_not_approved'),
-      }}
-    />
+      }}>
+      <UnfinishableDraftBanner draftKey={draftKey} />
+    </ResultScreen>
   );
 };
 

@@ -2,14 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
+import {isItemUnavailable} from '@domain/lendDraft';
 import {describeUnavailability, isUnserviceable} from '@domain/loanRules';
 import ConditionsStep from '../Signing/ConditionsStep';
-import SignatureStep from '../Signing/SignatureStep';
+import ReportFindingsSheet from '../Signing/ReportFindingsSheet';
 import StepFlow from '../Signing/StepFlow';
-import WithdrawSheet from '../Signing/WithdrawSheet';
-import AssetWarnings from './AssetWarnings';
-import TermsCard from './TermsCard';
+import LendSignatureStep from './LendSignatureStep';
+import RestrictionNotes from './RestrictionNotes';
 import TermsStep from './TermsStep';
+import UnavailableItemBanners from './UnavailableItemBanners';
 import {useHandoverTitle} from './useHandoverTitle';
 
 const STEPS = ['terms', 'condition', 'signature'];
@@ -20,27 +21,28 @@ const REQUESTED_LOAN_STEPS = ['condition', 'signature'];
 const LendFlow = ({handover, onFinished}) => {
   const {t} = useTranslation();
   const title = useHandoverTitle();
-  const {items, terms, timeZone, updateDraft} = handover;
+  const {items, terms, timeZone, draftState} = handover;
   const steps = terms.loanRequestId ? REQUESTED_LOAN_STEPS : STEPS;
   const [step, setStep] = useState(steps[0]);
-  const withdrawSheet = useSheet();
+  const reportSheet = useSheet();
   if (items.length === 0 && step !== steps[0]) {
     setStep(steps[0]);
   }
 
-  const unserviceableItems = items.filter(item =>
+  const hasUnserviceableItem = items.some(item =>
     isUnserviceable(item.condition),
   );
-  const disabledReason = items
-    .map(item => describeUnavailability(item.asset))
-    .find(Boolean);
+  const unavailableItems = items.filter(isItemUnavailable);
+  const [disabledReason] = unavailableItems.map(({asset, restrictions}) =>
+    describeUnavailability(asset, restrictions),
+  );
 
   const [removeAssets] = useAsyncAction(async removedIds => {
     const assetIds = terms.assetIds.filter(id => !removedIds.includes(id));
     if (assetIds.length > 0) {
-      updateDraft(() => ({assetIds}));
+      draftState.updateDraft(() => ({assetIds}));
     } else {
-      await handover.discardDraft();
+      await handover.cancelHandover();
       onFinished({responses: Promise.resolve([]), terms, timeZone});
     }
   });
@@ -51,7 +53,18 @@ const LendFlow = ({handover, onFinished}) => {
   };
 
   const warnings = (
-    <AssetWarnings items={items} timeZone={timeZone} onRemove={removeAssets} />
+    <>
+      <UnavailableItemBanners
+        items={unavailableItems}
+        onRemove={removeAssets}
+      />
+      {step === steps[0] && unavailableItems.length === 0 && (
+        <RestrictionNotes
+          title={t('loanRestrictions.handoverTitle')}
+          items={items}
+        />
+      )}
+    </>
   );
 
   return (
@@ -60,11 +73,9 @@ const LendFlow = ({handover, onFinished}) => {
       steps={steps}
       step={step}
       onStepChange={setStep}
-      isResumed={handover.isResumed}
-      hasEdits={handover.hasEdits}
-      items={items}
-      removedItems={handover.removedItems}
-      discardDraft={handover.discardDraft}>
+      assetIds={terms.assetIds}
+      draftState={draftState}
+      hasEdits={handover.hasEdits}>
       {step === 'terms' && (
         <TermsStep
           handover={handover}
@@ -76,35 +87,25 @@ const LendFlow = ({handover, onFinished}) => {
       {step === 'condition' && (
         <ConditionsStep
           items={items}
-          updateDraft={updateDraft}
+          updateDraft={draftState.updateDraft}
           disabledReason={disabledReason}
           onContinue={
-            unserviceableItems.length > 0
-              ? withdrawSheet.openSheet
+            hasUnserviceableItem
+              ? reportSheet.openSheet
               : () => setStep('signature')
           }>
           {warnings}
         </ConditionsStep>
       )}
       {step === 'signature' && (
-        <SignatureStep
-          key={JSON.stringify(terms)}
-          title={t('signature.borrower')}
-          statement={t('lend.statement', {count: items.length})}
-          submitLabel={t('lend.confirm')}
+        <LendSignatureStep
+          handover={handover}
           disabledReason={disabledReason}
           onSubmit={submitLoans}>
           {warnings}
-          <TermsCard handover={handover} />
-        </SignatureStep>
+        </LendSignatureStep>
       )}
-      <WithdrawSheet
-        {...withdrawSheet.props}
-        items={unserviceableItems}
-        onConfirmed={() =>
-          removeAssets(unserviceableItems.map(item => item.id))
-        }
-      />
+      <ReportFindingsSheet {...reportSheet.props} onReported={removeAssets} />
     </StepFlow>
   );
 };

@@ -1,7 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 import SectionCard from '@components/Cards/SectionCard';
 import {useToast} from '@providers/ToastProvider';
@@ -10,9 +10,12 @@ import {formatDay, formatTime} from '@utils/dates';
 import {describeError} from '@utils/describeError';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
+import {isBlocked} from '@domain/restrictions';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
+import LoanFollowUps from './LoanFollowUps';
 import {useHandoverTitle} from './useHandoverTitle';
 import {useRefusalTitle} from './useRefusalTitle';
 
@@ -21,10 +24,7 @@ const isLent = entry => Boolean(entry) && entry.state !== 'refused';
 const OutcomeRow = ({asset, entry}) => {
   const {t} = useTranslation();
   return isLent(entry) ? (
-    <AssetRow
-      asset={asset}
-      badge={<AssetStatusBadge status={asset.status} />}
-    />
+    <AssetRow asset={asset} badge={<ReadinessBadge asset={asset} />} />
   ) : (
     <AssetRow
       asset={asset}
@@ -45,14 +45,14 @@ const OutcomeRow = ({asset, entry}) => {
 
 const describeOutcome = (
   t,
-  {lentCount, assetCount, lentHint, refusalTitle, unsafeAsset},
+  {lentCount, assetCount, lentHint, refusalTitle, blockedAsset},
 ) => {
   const refusal = {icon: 'hand-back-right-outline', fill: 'danger'};
-  if (lentCount === assetCount && unsafeAsset) {
+  if (lentCount === assetCount && blockedAsset) {
     return {
       ...refusal,
       title: t('assetBanner.doNotUse'),
-      message: t('lend.blockedHint', {name: unsafeAsset.name}),
+      message: t('lend.blockedHint', {name: blockedAsset.name}),
     };
   }
   if (lentCount === assetCount) {
@@ -85,6 +85,7 @@ const LendResult = ({responses, terms, timeZone}) => {
   const throwInRender = useThrowInRender();
   const {borrowerName} = useLoanLookups(terms);
   const assets = useLocalQuery(listRecordsByIds, 'asset', terms.assetIds);
+  const at = useCurrentMinute();
   const [entries, setEntries] = useState(null);
 
   useEffect(() => {
@@ -106,7 +107,7 @@ const LendResult = ({responses, terms, timeZone}) => {
   const outcome = describeOutcome(t, {
     lentCount: entries.filter(isLent).length,
     assetCount: terms.assetIds.length,
-    unsafeAsset: assets.find(asset => asset.status === 'out_of_service'),
+    blockedAsset: assets.find(asset => isBlocked(asset, {at})),
     refusalTitle,
     lentHint: t('lend.lentHint', {
       name: borrowerName,
@@ -116,6 +117,9 @@ const LendResult = ({responses, terms, timeZone}) => {
   });
   return (
     <ResultScreen title={title} outcome={outcome} assets={assets}>
+      {entries.filter(isLent).map(entry => (
+        <LoanFollowUps key={entry.id} loanId={entry.id} />
+      ))}
       <SectionCard>
         {assets.map(asset => (
           <OutcomeRow

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import DetailRow from '@components/Cards/DetailRow';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import SectionCard from '@components/Cards/SectionCard';
 import {formatDate, formatTime} from '@utils/dates';
-import {isConditionComplete} from '@domain/loanRules';
 import AssetRow from '../Signing/AssetRow';
+import BorrowerRow from '../Signing/BorrowerRow';
 import {useLoanLookups} from '../useLoanLookups';
 
 const TermsCard = ({handover: {items, terms, timeZone}}) => {
@@ -15,13 +15,16 @@ const TermsCard = ({handover: {items, terms, timeZone}}) => {
         <AssetRow
           key={id}
           asset={asset}
-          condition={isConditionComplete(condition) ? condition : undefined}
+          condition={condition}
+          badge={<ReadinessBadge asset={asset} />}
         />
       ))}
-      <DetailRow label={t('loans.borrower')} value={borrowerName} />
-      <DetailRow
-        label={t('loans.dueBack')}
-        value={`${formatDate(terms.dueAt, timeZone)}, ${formatTime(terms.dueAt, timeZone)}`}
+      <BorrowerRow
+        name={borrowerName}
+        note={t('lend.dueBack', {
+          day: formatDate(terms.dueAt, timeZone),
+          time: formatTime(terms.dueAt, timeZone),
+        })}
       />
     </SectionCard>
   );

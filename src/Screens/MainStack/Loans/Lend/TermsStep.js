@@ -15,14 +15,14 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const activeUsers = useLookup('user').list.filter(user => user.active);
   const [submitCount, setSubmitCount] = useState(0);
   const hasAttempted = submitCount > 0;
-  const {terms, timeZone, updateDraft} = handover;
+  const {terms, timeZone, draftState} = handover;
   const errors = getFieldErrors(TERMS_SCHEMA, terms);
   const isValid = Object.keys(errors).length === 0;
 
   const getFieldProps = name => ({
     value: terms[name],
     error: hasAttempted && errors[name],
-    onChange: value => updateDraft(() => ({[name]: value})),
+    onChange: value => draftState.updateDraft(() => ({[name]: value})),
   });
 
   return (

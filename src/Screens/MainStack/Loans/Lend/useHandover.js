@@ -1,45 +1,52 @@
 import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {
+  buildLendEntries,
+  buildLendItem,
+  createLendDraft,
+} from '@domain/lendDraft';
+import {getPresetDueAt} from '@domain/loanDueDates';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {listRecordsByIds} from '@sync/queries/records';
+import {getCurrentTime} from '@utils/clock';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
-import {getPresetDueAt} from '@domain/loanDueDates';
-import {buildLendEntries, createLendDraft} from '@domain/lendDraft';
+
+/** One query reads both, so that an issue is never shown before its description has loaded. */
+const getAssetsAndIssues = async (database, assetIds) => {
+  const assets = await listRecordsByIds(database, 'asset', assetIds);
+  const issueIds = assets
+    .flatMap(asset => asset.openIssues ?? [])
+    .map(issue => issue.id);
+  return {assets, issues: await listRecordsByIds(database, 'issue', issueIds)};
+};
 
 /**
  * The draft of a handover, joined with the current state of its assets. Undefined while loading.
- * An approved `loanRequest` fixes the borrower and the due date.
+ * A new draft starts with `assetId`. An approved `loanRequest` fixes the borrower and the due date.
  */
-export const useHandover = ({assetId, loanRequest}) => {
+export const useHandover = ({draftKey, assetId, loanRequest}) => {
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
-  const {draft, submitDraft, ...draftState} = useDraft(
-    `loan:${loanRequest?.id ?? assetId ?? 'new'}`,
-    () => createLendDraft(assetId),
-  );
-  const assets = useLocalQuery(
-    listRecordsByIds,
-    'asset',
-    draft?.assetIds ?? [],
-  );
-  const scoredAssets =
-    useLocalQuery(
-      listRecordsByIds,
-      'asset',
-      Object.keys(draft?.conditionsById ?? {}),
-    ) ?? [];
+  const draftState = useDraft(draftKey, () => createLendDraft(assetId));
+  const {draft, submitDraft} = draftState;
+  const {assets, issues} =
+    useLocalQuery(getAssetsAndIssues, draft?.assetIds ?? []) ?? {};
   const timeZone = useSiteTimeZone(assets?.[0]?.siteId);
+  useCurrentMinute();
   if (!draft || !assets) {
     return undefined;
   }
 
-  const buildItem = asset => ({
-    id: asset.id,
-    asset,
-    condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
-  });
-  const items = assets.map(buildItem);
+  const at = getCurrentTime();
+  const items = assets.map(asset =>
+    buildLendItem(asset, {
+      condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
+      issues,
+      at,
+    }),
+  );
   const terms = {
     assetIds: assets.map(asset => asset.id),
     borrowerUserId: loanRequest?.borrowerUserId ?? draft.borrowerUserId,
@@ -50,11 +57,8 @@ export const useHandover = ({assetId, loanRequest}) => {
   };
 
   return {
-    ...draftState,
+    draftState,
     items,
-    removedItems: scoredAssets
-      .filter(asset => !terms.assetIds.includes(asset.id))
-      .map(buildItem),
     terms,
     timeZone,
     hasEdits:
@@ -63,5 +67,7 @@ export const useHandover = ({assetId, loanRequest}) => {
       submitDraft(buildLendEntries(items, terms, signature), {
         isRefusalFinal: true,
       }),
+    /** Ends the draft without a loan. Unlike discarding it, this reports its findings. */
+    cancelHandover: () => submitDraft([]),
   };
 };

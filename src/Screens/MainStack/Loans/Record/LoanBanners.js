@@ -4,25 +4,26 @@ import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import {useHasRole} from '@providers/AccountContext';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
-import {hasSubmittedBlock} from '@utils/describeAssetState';
-import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {hasSubmittedBlock} from '@domain/restrictions';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {LOAN_ROUTES} from '../routeNames';
 
 /** What needs action on an open loan. */
-const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}}) => {
+const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}, asset}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const asset = useLocalRecord('asset', assetId);
+  const {restrictions} = useRestrictions(asset);
   const settleAction = {
     label: t('loanRecord.settle'),
     onPress: () => navigation.navigate(LOAN_ROUTES.SETTLE_LOANS, {assetId}),
   };
   return (
     <>
-      {asset?.isBlockUnsubmitted && <BlockingDraftBanner asset={asset} />}
-      {asset && hasSubmittedBlock(asset) && (
-        <DoNotUseBanner message={t('loanRecord.unsafeHint')} />
+      {hasSubmittedBlock(restrictions) ? (
+        <DoNotUseBanner message={t('loanRecord.blockedHint')} />
+      ) : (
+        asset && <BlockingDraftBanner asset={asset} />
       )}
       {hasConflict && (
         <Banner

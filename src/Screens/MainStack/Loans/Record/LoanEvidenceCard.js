@@ -4,7 +4,7 @@ import {formatDateTime} from '@utils/dates';
 import {joinDetails} from '@utils/text';
 import ConditionSummary from '../ConditionSummary';
 import EvidenceColumns, {EvidenceColumn} from '../EvidenceColumns';
-import {hasConditionFallen} from '@domain/loanRules';
+import {hasScoreDecreased} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import SignedCondition from './SignedCondition';
 import StoredSignature from './StoredSignature';
@@ -42,7 +42,7 @@ const HandoverAndReturnEvidence = ({loan}) => {
       <SignedCondition
         label={t('loanReturn.atReturn')}
         condition={loan.returnCondition}
-        isWorse={hasConditionFallen(loan)}
+        isWorse={hasScoreDecreased(loan)}
         signatureKey={loan.returnSignatureKey}
         signerId={loan.returnSignerId}
       />

@@ -9,15 +9,18 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
+import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {LOAN_ROUTES} from '../routeNames';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
 import LoanEvidenceCard from './LoanEvidenceCard';
+import LoanRestrictionsCard from './LoanRestrictionsCard';
 import LoanTermsCard from './LoanTermsCard';
 
 const LoanRecord = ({id}) => {
@@ -30,6 +33,7 @@ const LoanRecord = ({id}) => {
     refetch,
   } = useClosableRecord('loan', id, useGetLoanQuery);
   const asset = useLocalRecord('asset', loan?.assetId);
+  const {readiness} = useRestrictions(asset);
   useReadOnView(id);
   if (!loan) {
     return (
@@ -43,8 +47,8 @@ const LoanRecord = ({id}) => {
 
   const isOpen = !loan.returnedAt;
   const extendDisabledReason =
-    asset?.status === 'out_of_service'
-      ? t('extendLoan.outOfService')
+    readiness === 'blocked'
+      ? t('extendLoan.blocked')
       : loan.isUnsent && t('extendLoan.unsent');
   const actions = (
     <>
@@ -58,7 +62,7 @@ const LoanRecord = ({id}) => {
       )}
       <ActionButton
         label={t('loans.return')}
-        onPress={() => navigation.navigate(LOAN_ROUTES.RETURN_EQUIPMENT, {id})}
+        onPress={() => navigation.navigate(ROUTES.RETURN_EQUIPMENT, {id})}
       />
     </>
   );
@@ -73,10 +77,11 @@ const LoanRecord = ({id}) => {
       }
       footer={isOpen && actions}>
       <ScrollContent>
-        {isOpen && <LoanBanners loan={loan} />}
+        {isOpen && <LoanBanners loan={loan} asset={asset} />}
         <RecordNotices record={loan} />
         <LinkedAssetCard assetId={loan.assetId} />
         <LoanTermsCard loan={loan} />
+        {asset && <LoanRestrictionsCard loan={loan} asset={asset} />}
         <LoanEvidenceCard loan={loan} />
         <LoanChangesCard loan={loan} />
         <AnnotationsCard

@@ -13,8 +13,8 @@ const LoanTermsCard = ({loan}) => {
   useCurrentMinute();
   const issuer = useLookup('user').byId[loan.issuedBy];
   const {borrowerName, timeZone} = useLoanLookups(loan);
-  // The state of the asset has its own banner on this screen.
-  const state = getLoanState(loan, null, timeZone);
+  // `readiness` is omitted, because a blocked asset has its own banner on this screen.
+  const state = getLoanState(loan, {timeZone});
   return (
     <SectionCard>
       <DetailRow label={t('loanRecord.status')}>

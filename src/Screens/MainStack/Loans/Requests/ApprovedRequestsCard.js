@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import Thumbnail from '@components/Media/Thumbnail';
@@ -18,7 +18,7 @@ const ApprovedRequestRow = ({loanRequest: {id, assetId}}) => {
       leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
       title={asset.name}
       subtitle={asset.assetTag}
-      badge={<AssetStatusBadge status={asset.status} />}
+      badge={<ReadinessBadge asset={asset} />}
       onPress={() => navigation.navigate(LOAN_ROUTES.LOAN_REQUEST_RECORD, {id})}
     />
   ) : null;

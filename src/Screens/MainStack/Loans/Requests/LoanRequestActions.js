@@ -6,7 +6,12 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {describeUnavailability, getRequestState} from '@domain/loanRules';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {
+  describeBlock,
+  describeUnavailability,
+  getRequestState,
+} from '@domain/loanRules';
 
 const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   const {t} = useTranslation();
@@ -14,6 +19,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   const {showSuccess} = useToast();
   const isSupervisor = useHasRole('supervisor');
   const [approveLoanRequest] = useApproveLoanRequestMutation();
+  const {restrictions} = useRestrictions(asset);
   const state = getRequestState(loanRequest);
 
   const [approveRequest, isApproving] = useAsyncAction(async () => {
@@ -31,9 +37,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
         />
         <ActionButton
           label={t('loanRequest.approve')}
-          disabledReason={
-            asset.status !== 'on_loan' && describeUnavailability(asset)
-          }
+          disabledReason={describeBlock(asset, restrictions)}
           isLoading={isApproving}
           onPress={approveRequest}
         />
@@ -50,7 +54,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
       {state === 'approved' && (
         <ActionButton
           label={t(isSupervisor ? 'loanRequest.handOver' : 'loans.collect')}
-          disabledReason={describeUnavailability(asset)}
+          disabledReason={describeUnavailability(asset, restrictions)}
           onPress={() =>
             navigation.navigate(ROUTES.LEND_EQUIPMENT, {
               assetId: asset.id,

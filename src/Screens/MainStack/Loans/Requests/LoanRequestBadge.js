@@ -4,11 +4,12 @@ import {getRequestState} from '@domain/loanRules';
 
 const STATE_STYLES = {
   requested: {fill: 'due', icon: 'timer-sand'},
-  approved: {fill: 'success', icon: 'check-circle-outline'},
+  // Green is reserved for an asset that is ready, and an approved one may need an inspection.
+  approved: {fill: 'primary', icon: 'check-circle-outline'},
   declined: {fill: 'neutral', icon: 'close-circle-outline'},
   cancelled: {fill: 'neutral', icon: 'minus-circle-outline'},
   expired: {fill: 'neutral', icon: 'clock-remove-outline'},
-  fulfilled: {fill: 'primary', icon: 'swap-horizontal'},
+  fulfilled: {fill: 'neutral', icon: 'swap-horizontal'},
 };
 
 const LoanRequestBadge = ({loanRequest}) => {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatDay} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import BorrowedAssetCard from '../BorrowedAssetCard';
 import LoanBadge from '../LoanBadge';
 import {isRequestOpen} from '@domain/loanRules';
@@ -11,14 +12,14 @@ const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
   const {t} = useTranslation();
   const {timeZone} = useLoanLookups(loanRequest);
   const asset = useLocalRecord('asset', loanRequest.assetId);
-  const isUnsafe =
-    isRequestOpen(loanRequest) && asset?.status === 'out_of_service';
+  const {readiness} = useRestrictions(asset);
+  const isBlocked = isRequestOpen(loanRequest) && readiness === 'blocked';
   return (
     <BorrowedAssetCard
       record={loanRequest}
       badges={
-        isUnsafe ? (
-          <LoanBadge state="unsafe" />
+        isBlocked ? (
+          <LoanBadge state="blocked" />
         ) : (
           <LoanRequestBadge loanRequest={loanRequest} />
         )

@@ -7,23 +7,23 @@ import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {formatDateTime} from '@utils/dates';
-import {
-  describeUnavailability,
-  getRequestState,
-  isRequestOpen,
-} from '@domain/loanRules';
+import {describeBlock, getRequestState, isRequestOpen} from '@domain/loanRules';
+import {hasSubmittedBlock} from '@domain/restrictions';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 
 const NextStepBanner = ({loanRequest, asset}) => {
   const {t} = useTranslation();
-  if (asset?.isBlockUnsubmitted) {
-    return <BlockingDraftBanner asset={asset} />;
+  const {restrictions, readiness} = useRestrictions(asset);
+  if (readiness !== 'blocked') {
+    const state = getRequestState(loanRequest);
+    return <Banner message={t(`loanRequest.hints.${state}`)} />;
   }
-  return asset?.status === 'out_of_service' ? (
-    <DoNotUseBanner message={describeUnavailability(asset)} />
+  return hasSubmittedBlock(restrictions) ? (
+    <DoNotUseBanner message={describeBlock(asset, restrictions)} />
   ) : (
-    <Banner message={t(`loanRequest.hints.${getRequestState(loanRequest)}`)} />
+    <BlockingDraftBanner asset={asset} />
   );
 };
 

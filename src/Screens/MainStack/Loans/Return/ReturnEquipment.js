@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import UnfinishableDraftBanner from '@components/Drafts/UnfinishableDraftBanner';
 import PendingScreen from '@components/States/PendingScreen';
+import {getReturnDraftKey} from '@domain/returnDraft';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import ResultScreen from '../Signing/ResultScreen';
-import OrphanedScoreWarnings from './OrphanedScoreWarnings';
 import ReturnFlow from './ReturnFlow';
 import ReturnResult from './ReturnResult';
 
@@ -20,7 +21,7 @@ const ReturnEquipment = ({route}) => {
   }
   // A loan with an unsent return is still in the working set.
   return loan && !loan.returnedAt ? (
-    <ReturnFlow loan={loan} onFinished={setReturnedLoans} />
+    <ReturnFlow key={loan.id} loan={loan} onFinished={setReturnedLoans} />
   ) : (
     <ResultScreen
       title={t('loanReturn.title')}
@@ -29,7 +30,7 @@ const ReturnEquipment = ({route}) => {
         title: t('loanReturn.alreadyBack'),
         message: t('errors.loan_already_returned'),
       }}>
-      <OrphanedScoreWarnings />
+      <UnfinishableDraftBanner draftKey={getReturnDraftKey(route.params.id)} />
     </ResultScreen>
   );
 };

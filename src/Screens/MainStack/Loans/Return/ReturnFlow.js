@@ -8,9 +8,13 @@ import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import ConditionsStep from '../Signing/ConditionsStep';
 import StepFlow from '../Signing/StepFlow';
-import {listUnreportedItems} from './orphanedScores';
 import OtherLoansCard from './OtherLoansCard';
-import {buildReturnEntry, createReturnDraft} from '@domain/returnDraft';
+import {
+  buildReturnEntry,
+  buildReturnItem,
+  createReturnDraft,
+  getReturnDraftKey,
+} from '@domain/returnDraft';
 import ReturnSignatureStep from './ReturnSignatureStep';
 
 const STEPS = ['condition', 'signature'];
@@ -20,13 +24,9 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   const {t} = useTranslation();
   const {database} = useSyncEngine();
   const [step, setStep] = useState(STEPS[0]);
-  const draftKey = `loanReturn:${loanId}`;
-  const {draft, isResumed, updateDraft, discardDraft, submitDraft} = useDraft(
-    draftKey,
-    createReturnDraft,
-  );
+  const draftState = useDraft(getReturnDraftKey(loanId), createReturnDraft);
+  const {draft, updateDraft, submitDraft} = draftState;
   const borrowerLoans = useLocalQuery(listOpenLoans, {borrowerUserId});
-  const orphanedItems = useLocalQuery(listUnreportedItems) ?? [];
   const firstLoan = borrowerLoans?.find(loan => loan.id === loanId);
   if (!draft || !firstLoan) {
     return <PendingScreen title={t('loanReturn.title')} />;
@@ -34,20 +34,9 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
 
   const otherLoans = borrowerLoans.filter(loan => loan !== firstLoan);
   const isSelected = loan => draft.additionalLoanIds.includes(loan.id);
-  const buildItem = loan => ({
-    ...loan,
-    // The draft stores `assetId` because a closed loan leaves the working set.
-    condition: {
-      ...EMPTY_CONDITION,
-      ...draft.conditionsById[loan.id],
-      assetId: loan.assetId,
-    },
-  });
-  const items = [firstLoan, ...otherLoans.filter(isSelected)].map(buildItem);
-  const removedItems = [
-    ...otherLoans.filter(loan => !isSelected(loan)).map(buildItem),
-    ...orphanedItems.filter(item => item.draftKey === draftKey),
-  ];
+  const items = [firstLoan, ...otherLoans.filter(isSelected)].map(loan =>
+    buildReturnItem(loan, draft.conditionsById[loan.id] ?? EMPTY_CONDITION),
+  );
 
   const submitReturns = async (signature, signerId) => {
     const entries = await Promise.all(
@@ -68,11 +57,9 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
       steps={STEPS}
       step={step}
       onStepChange={setStep}
-      isResumed={isResumed}
-      hasEdits={Object.keys(draft.conditionsById).length > 0}
-      items={items}
-      removedItems={removedItems}
-      discardDraft={discardDraft}>
+      assetIds={items.map(item => item.assetId)}
+      draftState={draftState}
+      hasEdits={Object.keys(draft.conditionsById).length > 0}>
       {step === 'condition' ? (
         <ConditionsStep
           items={items}

@@ -1,29 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Banner from '@components/Banners/Banner';
 import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
+import {getCurrentTimestamp} from '@utils/clock';
 import {useHasReportedIssue} from '@utils/Hooks/useHasReportedIssue';
 import {listRecordsByIds} from '@sync/queries/records';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {hasConditionFallen, isUnserviceable} from '@domain/loanRules';
+import {hasScoreDecreased, isUnserviceable} from '@domain/loanRules';
+import {isBlocked} from '@domain/restrictions';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
 
 // The server opens the issue for an unserviceable item.
 const needsIssueOffer = loan =>
-  hasConditionFallen(loan) && !isUnserviceable(loan.returnCondition);
+  hasScoreDecreased(loan) && !isUnserviceable(loan.returnCondition);
 
 const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [offeredAt] = useState(() => new Date().toISOString());
+  const [offeredAt] = useState(getCurrentTimestamp);
   const isReported = useHasReportedIssue(asset.id, offeredAt);
   const title = t('loanReturn.worse', {name: asset.name});
   const message = t('loanReturn.worseHint', {
@@ -53,18 +56,18 @@ const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
   );
 };
 
-const describeOutcome = (t, {loans, assets, borrowerName}) => {
-  const unsafeNames = assets
-    .filter(asset => asset.status === 'out_of_service')
+const describeOutcome = (t, {loans, assets, borrowerName, at}) => {
+  const blockedNames = assets
+    .filter(asset => isBlocked(asset, {at}))
     .map(asset => asset.name);
-  return unsafeNames.length > 0
+  return blockedNames.length > 0
     ? {
         icon: 'hand-back-right-outline',
         fill: 'danger',
-        title: t('loanReturn.returnedUnsafe'),
-        message: t('loanReturn.staysOut', {
-          count: unsafeNames.length,
-          names: unsafeNames.join(', '),
+        title: t('loanReturn.returnedBlocked'),
+        message: t('loanReturn.blockedHint', {
+          count: blockedNames.length,
+          names: blockedNames.join(', '),
         }),
       }
     : {
@@ -81,6 +84,7 @@ const describeOutcome = (t, {loans, assets, borrowerName}) => {
 const ReturnResult = ({loans}) => {
   const {t} = useTranslation();
   const {borrowerName} = useLoanLookups(loans[0]);
+  const at = useCurrentMinute();
   const assetIds = [...new Set(loans.map(loan => loan.assetId))];
   const assets = useLocalQuery(listRecordsByIds, 'asset', assetIds);
   if (!assets) {
@@ -91,7 +95,7 @@ const ReturnResult = ({loans}) => {
     <ResultScreen
       title={t('loanReturn.title')}
       assets={assets}
-      outcome={describeOutcome(t, {loans, assets, borrowerName})}>
+      outcome={describeOutcome(t, {loans, assets, borrowerName, at})}>
       {assets.map(asset => (
         <BlockingDraftBanner key={asset.id} asset={asset} />
       ))}
@@ -103,7 +107,7 @@ const ReturnResult = ({loans}) => {
           <AssetRow
             key={asset.id}
             asset={asset}
-            badge={<AssetStatusBadge status={asset.status} />}
+            badge={<ReadinessBadge asset={asset} />}
           />
         ))}
       </SectionCard>

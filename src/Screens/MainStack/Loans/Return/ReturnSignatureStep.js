@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import SwitchRow from '@components/Forms/SwitchRow';
 import {useCurrentUser} from '@providers/AccountContext';
 import AssetRow from '../Signing/AssetRow';
+import BorrowerRow from '../Signing/BorrowerRow';
 import SignatureStep from '../Signing/SignatureStep';
 import {useLoanLookups} from '../useLoanLookups';
 
@@ -18,7 +18,7 @@ const ReturnSignatureStep = ({items, onSubmit}) => {
 
   return (
     <SignatureStep
-      key={signerId}
+      signedContent={{signerId, loanIds: items.map(item => item.id)}}
       title={t(signerId === user.id ? 'signature.own' : 'signature.borrower')}
       statement={t(
         isBorrowerAbsent
@@ -32,7 +32,7 @@ const ReturnSignatureStep = ({items, onSubmit}) => {
         {items.map(({id, asset, condition}) => (
           <AssetRow key={id} asset={asset} condition={condition} />
         ))}
-        <DetailRow label={t('loans.borrower')} value={borrowerName} />
+        <BorrowerRow name={borrowerName} note={t('loans.borrower')} />
         {!isOwn && (
           <SwitchRow
             label={t('loanReturn.absent')}

@@ -6,17 +6,12 @@ import {joinDetails} from '@utils/text';
 /** With `condition`, the row shows its photo and score. */
 const AssetRow = ({asset, condition, note, badge}) => {
   const {t} = useTranslation();
-  const conditionNote =
-    condition &&
-    t('loans.conditionNote', {
-      score: condition.score,
-      name: t(`condition.names.${condition.score}`),
-    });
+  const conditionName = condition && t(`condition.names.${condition.score}`);
   return (
     <ListRow
       leading={<Thumbnail mediaKey={(condition ?? asset).photoKeys[0]} />}
       title={asset.name}
-      subtitle={joinDetails(asset.assetTag, conditionNote, note)}
+      subtitle={joinDetails(asset.assetTag, conditionName, note)}
       badge={badge}
     />
   );

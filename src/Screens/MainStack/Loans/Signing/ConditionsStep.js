@@ -5,7 +5,7 @@ import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
 import ConditionSummary from '../ConditionSummary';
 import EvidenceColumns from '../EvidenceColumns';
-import {hasConditionFallen, isConditionComplete} from '@domain/loanRules';
+import {hasScoreDecreased, isConditionComplete} from '@domain/loanRules';
 import AssetRow from './AssetRow';
 import StepScreen from './StepScreen';
 
@@ -68,7 +68,7 @@ const ConditionsStep = ({
               <ConditionSummary
                 label={t('loanReturn.atReturn')}
                 condition={item.condition}
-                isWorse={hasConditionFallen({
+                isWorse={hasScoreDecreased({
                   outCondition: item.outCondition,
                   returnCondition: item.condition,
                 })}

@@ -1,19 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import {useAssetNames} from '@utils/Hooks/useAssetNames';
 import {useSheet} from '@utils/Hooks/useSheet';
-import UnreportedScoreBanner from './UnreportedScoreBanner';
-import WithdrawSheet from './WithdrawSheet';
+import ReportFindingsSheet from './ReportFindingsSheet';
+import {useCurrentStep} from './StepFlow';
 
-/** `items` were scored Unserviceable and then removed from the draft, so signing will not block them. */
-const RemovedItemsWarning = ({items}) => {
-  const withdrawSheet = useSheet();
+/** Offers to report the assets that were scored Unserviceable and are no longer items of the flow. */
+const RemovedItemsWarning = () => {
+  const {t} = useTranslation();
+  const {assetIds, draftState} = useCurrentStep();
+  const reportSheet = useSheet();
+  const names = useAssetNames(
+    draftState.findings
+      .map(finding => finding.assetId)
+      .filter(assetId => !assetIds.includes(assetId)),
+  );
   return (
     <>
-      {items.length > 0 && (
-        <UnreportedScoreBanner
-          items={items}
-          onReport={withdrawSheet.openSheet}
+      {Boolean(names) && (
+        <DoNotUseBanner
+          message={t('loanFlow.removedFindings', {names})}
+          action={{label: t('findings.report'), onPress: reportSheet.openSheet}}
         />
       )}
-      <WithdrawSheet {...withdrawSheet.props} items={items} />
+      <ReportFindingsSheet {...reportSheet.props} />
     </>
   );
 };

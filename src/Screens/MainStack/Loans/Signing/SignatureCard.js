@@ -16,8 +16,9 @@ import {useStyles, useTheme} from '@providers/ThemeProvider';
 
 const PAD_HEIGHT = 180;
 
-/** The last card of its step. Each increase of `submitCount` scrolls to it. */
+/** The last card of its step. Each increase of `submitCount` scrolls to it, and a new `contentKey` clears it. */
 const SignatureCard = ({
+  contentKey,
   title,
   statement,
   submitCount,
@@ -67,7 +68,7 @@ const SignatureCard = ({
         onTouchEnd={() => onDrawingChange(false)}
         onTouchCancel={() => onDrawingChange(false)}>
         <SignaturePad
-          key={clearCount}
+          key={`${clearCount}:${contentKey}`}
           inkColor={colors.signatureInk}
           backgroundColor={colors.signatureBackground}
           onChange={onChange}

@@ -6,13 +6,15 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {MIN_SIGNATURE_POINT_COUNT} from '@domain/loanRules';
 import SignatureCard from './SignatureCard';
 import StepScreen from './StepScreen';
+import {useSignature} from './useSignature';
 
 /**
- * `children` shows what is signed. The signature is never part of a draft: change the `key` when
- * the terms change, and it must be given again.
+ * `children` shows what is signed. The signature is never part of a draft.
+ * @param {object} props.signedContent the data that `children` shows; a change to it clears the signature
  * @param {(signature: {key: string, pointCount: number}) => Promise<void>} props.onSubmit
  */
 const SignatureStep = ({
+  signedContent,
   title,
   statement,
   submitLabel,
@@ -23,7 +25,8 @@ const SignatureStep = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {media} = useSyncEngine();
-  const [signature, setSignature] = useState(null);
+  const {signature, setSignature, contentKey, isInvalidated} =
+    useSignature(signedContent);
   const [isDrawing, setIsDrawing] = useState(false);
   const [submitCount, setSubmitCount] = useState(0);
   const isSigned = signature?.pointCount >= MIN_SIGNATURE_POINT_COUNT;
@@ -39,14 +42,20 @@ const SignatureStep = ({
     await onSubmit({key, pointCount: signature.pointCount});
   });
 
+  const getErrorMessage = () => {
+    if (isInvalidated && !isSubmitting) {
+      return t('signature.invalidated');
+    }
+    if (submitCount === 0 || isSigned) {
+      return undefined;
+    }
+    return t(signature ? 'errors.signature_too_short' : 'signature.required');
+  };
+
   return (
     <StepScreen
       scrollEnabled={!isDrawing}
-      errorMessage={
-        submitCount > 0 &&
-        !isSigned &&
-        t(signature ? 'errors.signature_too_short' : 'signature.required')
-      }
+      errorMessage={getErrorMessage()}
       action={{
         label: submitLabel,
         isLoading: isSubmitting,
@@ -57,6 +66,7 @@ const SignatureStep = ({
       }}>
       {children}
       <SignatureCard
+        contentKey={contentKey}
         title={title}
         statement={statement}
         submitCount={submitCount}

@@ -1,85 +1,55 @@
-import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
-import MenuSheet from '@components/BottomSheets/MenuSheet';
+import DraftExitSheet from '@components/Drafts/DraftExitSheet';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
-import {useSheet} from '@utils/Hooks/useSheet';
-import {needsBlockingIssue} from '@domain/loanRules';
-import WithdrawSheet from './WithdrawSheet';
 
 const StepContext = createContext(null);
 
-/** @returns {{title: string, steps: string[], step: string, isResumed: boolean, removedItems: object[]}} */
+/** @returns {{title: string, steps: string[], step: string, assetIds: string[], draftState: object}} */
 export const useCurrentStep = () => useContext(StepContext);
 
 /**
  * The back navigation of a handover or a return: to the previous step, then out through a prompt.
- * @param {{asset: object, condition: object}[]} props.items what will be signed for
- * @param {{asset: object, condition: object}[]} props.removedItems what was scored and then removed
+ * @param {string[]} props.assetIds the assets that will be signed for
+ * @param {object} props.draftState the result of `useDraft`
  */
 const StepFlow = ({
   title,
   steps,
   step,
   onStepChange,
-  isResumed,
+  assetIds,
+  draftState,
   hasEdits,
-  items,
-  removedItems,
-  discardDraft,
   children,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const route = useRoute();
   const isFocused = useIsFocused();
-  const withdrawSheet = useSheet();
   const previousStep = steps[steps.indexOf(step) - 1];
-  const unreportedItems = [...items, ...removedItems].filter(
-    needsBlockingIssue,
-  );
+  const {discardDraft, findings, reportFindings} = draftState;
 
-  const {exitScreen, sheetProps} = useDraftExit({
+  const {sheetProps} = useDraftExit({
+    // An inspection that covers this screen returns to it only if its removal is guarded.
     hasChanges: hasEdits || Boolean(previousStep) || !isFocused,
     discardDraft,
-    interceptExit(action) {
-      if (isFocused && !previousStep) {
-        return false;
-      }
-      if (isFocused) {
+    findings,
+    reportFindings,
+    interceptExit() {
+      if (previousStep) {
         onStepChange(previousStep);
-      } else if (action.type === 'POP_TO_TOP') {
-        // A check that was started from this flow has finished.
-        navigation.popTo(route.name, route.params);
-      } else {
-        exitScreen(action);
       }
-      return true;
+      return Boolean(previousStep);
     },
   });
-  const withdrawAction = unreportedItems.length > 0 && {
-    icon: 'cancel',
-    label: t('loanFlow.reportAndLeave'),
-    isDestructive: true,
-    onPress: withdrawSheet.openSheet,
-  };
 
   return (
-    <StepContext value={{title, steps, step, isResumed, removedItems}}>
+    <StepContext value={{title, steps, step, assetIds, draftState}}>
       {children}
-      <MenuSheet
+      <DraftExitSheet
         {...sheetProps}
         title={t('loanFlow.leaveTitle')}
-        actions={[withdrawAction, ...sheetProps.actions]}>
-        {unreportedItems.length > 0 && (
-          <Banner tone="danger" message={t('loanFlow.unsavedBlock')} />
-        )}
-      </MenuSheet>
-      <WithdrawSheet
-        {...withdrawSheet.props}
-        items={unreportedItems}
-        onConfirmed={exitScreen}
+        assetIds={assetIds}
       />
     </StepContext>
   );

@@ -5,7 +5,6 @@ import FooterError from '@components/Forms/FooterError';
 import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import {needsBlockingIssue} from '@domain/loanRules';
 import RemovedItemsWarning from './RemovedItemsWarning';
 import {useCurrentStep} from './StepFlow';
 
@@ -16,7 +15,7 @@ import {useCurrentStep} from './StepFlow';
  */
 const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
   const {t} = useTranslation();
-  const {title, steps, step, isResumed, removedItems} = useCurrentStep();
+  const {title, steps, step, draftState} = useCurrentStep();
   const number = steps.indexOf(step) + 1;
   return (
     <ScreenLayout
@@ -39,10 +38,10 @@ const StepScreen = ({action, errorMessage, children, ...scrollProps}) => {
         </>
       }>
       <FormScrollContent {...scrollProps}>
-        {isResumed && number === 1 && (
+        {draftState.isResumed && number === 1 && (
           <Banner icon="history" message={t('loanFlow.resumed')} />
         )}
-        <RemovedItemsWarning items={removedItems.filter(needsBlockingIssue)} />
+        <RemovedItemsWarning />
         {children}
       </FormScrollContent>
     </ScreenLayout>

@@ -6,7 +6,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import OpenLoanRow from './OpenLoanRow';
 
 /** What `userId` has on loan, or nothing. The rows do not navigate, so it can be inside a sheet. */
-const HeldItemsCard = ({userId}) => {
+const BorrowerLoansCard = ({userId}) => {
   const {t} = useTranslation();
   const loans = useLocalQuery(listOpenLoans, {borrowerUserId: userId}) ?? [];
   return loans.length === 0 ? null : (
@@ -19,4 +19,4 @@ const HeldItemsCard = ({userId}) => {
   );
 };
 
-export default HeldItemsCard;
+export default BorrowerLoansCard;
