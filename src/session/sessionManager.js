@@ -8,6 +8,7 @@ import {
 import {EXPORT_DIRECTORY} from '@constants/directories';
 import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
+import {loadClockStore} from './clockStore';
 import {createDeviceAccounts} from './deviceAccounts';
 import {loadLockStore} from './lockStore';
 import {createUnlockMethods} from './unlockMethods';
@@ -42,6 +43,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
   /** Null while no user is signed in. `activeAccount` is also null before the first unlock. */
   let lockStore = null;
   let isLocked = false;
+  let clockStore = null;
   /** Held in memory from the sign-in until it is replaced, so that the user types it once. */
   let temporaryPassword = null;
 
@@ -145,7 +147,6 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     anonymousClient,
     getActiveAccount,
     getTemporaryPassword: () => temporaryPassword,
-    stopAccounts: accounts.stopAccounts,
     reportForeignDraft: accounts.reportForeignDraft,
 
     /** `listener()` runs at sign-out while the user's account is still active. It is not awaited. */
@@ -160,7 +161,13 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       onSignedIn: startSession,
     }),
 
+    stopAccounts() {
+      accounts.stopAccounts();
+      clockStore?.stopSaving();
+    },
+
     async restoreSession() {
+      clockStore ??= await loadClockStore(credentialStore);
       await accounts.openSignedOutAccounts();
       const userId = accounts.getActiveUserId();
       lockStore = userId && (await loadLockStore(credentialStore, userId));

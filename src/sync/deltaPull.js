@@ -1,3 +1,4 @@
+import {getCurrentTime, requestWithClockSync} from '@utils/clock';
 import {NO_ENTITIES} from './localDatabase';
 import {buildMetadataStatement, getMetadata} from './metadata';
 import {
@@ -64,7 +65,7 @@ const buildPageStatements = async (
         cursor: page.cursor,
         epoch: page.epoch,
         isFullPull: isFullPull && !isLastPage,
-        lastSyncedAt: isLastPage ? Date.now() : state.lastSyncedAt,
+        lastSyncedAt: isLastPage ? getCurrentTime() : state.lastSyncedAt,
       },
       NO_ENTITIES,
     ),
@@ -79,10 +80,9 @@ export const pullAllPages = async ({database, httpClient, onPage}) => {
   while (hasMore) {
     const state = await getPullState(database);
     /** @type {SyncPage} */
-    const page = await httpClient.sendRequest({
-      url: '/sync',
-      params: {cursor: state.cursor},
-    });
+    const page = await requestWithClockSync(() =>
+      httpClient.sendRequest({url: '/sync', params: {cursor: state.cursor}}),
+    );
     if (isServerRestored(page, state)) {
       acknowledgedIds = [];
     }

@@ -1,6 +1,7 @@
 import {Semaphore} from 'async-mutex';
 import {v4 as generateUuid} from 'uuid';
 import {AppError} from '@utils/AppError';
+import {getCurrentTime} from '@utils/clock';
 import {NO_ENTITIES} from './localDatabase';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
@@ -28,7 +29,7 @@ export const createMediaStore = ({
     const path = `${userDirectory}/captures/${key}.${extension}`;
     await database.runStatement(
       'INSERT INTO uploads (key, kind, path, created_at_ms) VALUES (?, ?, ?, ?)',
-      [key, kind, path, Date.now()],
+      [key, kind, path, getCurrentTime()],
       NO_ENTITIES,
     );
     try {

@@ -1,3 +1,4 @@
+import {getCurrentTime} from '@utils/clock';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createTimer} from '@utils/createTimer';
 import {pullAllPages} from './deltaPull';
@@ -36,7 +37,7 @@ export const createReplicator = ({
     updateStatus({
       fullPull,
       pullErrorCode: null,
-      ...(!page.hasMore && {lastSyncedAt: Date.now()}),
+      ...(!page.hasMore && {lastSyncedAt: getCurrentTime()}),
     });
     return Promise.all(pageListeners.notifyListeners(page));
   };

@@ -1,12 +1,78 @@
-let offsetMs = 0;
+/** The app's only source of the current time: the device's clock, corrected by the server's last known offset. */
+import {
+  computeOffsetAfterReading,
+  computeOffsetAfterResponse,
+} from './clockRules';
+import {createListenerSet} from './createListenerSet';
 
-/** Returns the time in ms since the epoch: the device's clock plus the server's last known offset from it. */
-export const getCurrentTime = () => Date.now() + offsetMs;
+const offsetListeners = createListenerSet();
+/** @type {import('./clockRules').ClockState | null} null until the server has reported its time */
+let state = null;
+let lastMonotonicMs = 0;
+
+/** Setting the device's clock does not move this one. It restarts with the app and may pause during sleep. */
+const getMonotonicTime = () => Math.round(globalThis.performance.now());
+
+const updateState = changes => {
+  const hasOffsetChanged = changes.offsetMs !== state?.offsetMs;
+  state = {...state, ...changes};
+  lastMonotonicMs = getMonotonicTime();
+  if (hasOffsetChanged) {
+    // Deferred, because the clock is read during renders, where a listener must not update a component.
+    Promise.resolve().then(offsetListeners.notifyListeners);
+  }
+};
+
+/** Returns the time in ms since the epoch. */
+export const getCurrentTime = () => {
+  const deviceTimeMs = Date.now();
+  if (!state) {
+    return deviceTimeMs;
+  }
+  const elapsedMs = getMonotonicTime() - lastMonotonicMs;
+  const offsetMs = computeOffsetAfterReading(state, {deviceTimeMs, elapsedMs});
+  updateState({offsetMs, deviceTimeMs});
+  return deviceTimeMs + offsetMs;
+};
 
 /** Returns `getCurrentTime()` as the ISO 8601 string that records carry. */
 export const getCurrentTimestamp = () =>
   new Date(getCurrentTime()).toISOString();
 
-export const setClockOffset = newOffsetMs => {
-  offsetMs = newOffsetMs;
+/** Returns the server's time minus the device's, in ms. */
+export const getClockOffset = () => state?.offsetMs ?? 0;
+
+/**
+ * Resolves to the response of `sendRequest()`, and corrects the clock by its `serverTime`.
+ * The HTTP Date header is not used, because a captive portal sends one too.
+ */
+export const requestWithClockSync = async sendRequest => {
+  const start = {deviceTimeMs: Date.now(), monotonicMs: getMonotonicTime()};
+  const response = await sendRequest();
+  const serverTimeMs = Date.parse(response?.serverTime);
+  if (!Number.isNaN(serverTimeMs)) {
+    const deviceTimeMs = Date.now();
+    // The monotonic clock omits sleep, and the device's clock may have been set back.
+    const roundTripMs = Math.max(
+      getMonotonicTime() - start.monotonicMs,
+      deviceTimeMs - start.deviceTimeMs,
+    );
+    const offsetMs = computeOffsetAfterResponse(getClockOffset(), {
+      serverTimeMs,
+      deviceTimeMs,
+      roundTripMs,
+    });
+    updateState({offsetMs, deviceTimeMs, serverTimeMs});
+  }
+  return response;
+};
+
+export const subscribeToClockOffset = offsetListeners.addListener;
+
+/** Returns the state to pass to `restoreClockState` at the next launch. */
+export const getClockState = () => state;
+
+export const restoreClockState = storedState => {
+  state = storedState;
+  lastMonotonicMs = getMonotonicTime();
 };

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import i18n from '@translations/i18n';
+import {getCurrentTime} from './clock';
 import {createZonedMoment} from './timeZones';
 
 const NEARBY_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
@@ -13,7 +14,11 @@ export const getDayOffset = (instant, timeZone) =>
   Math.round(
     getLocalMoment(instant, timeZone)
       .startOf('day')
-      .diff(getLocalMoment(Date.now(), timeZone).startOf('day'), 'days', true),
+      .diff(
+        getLocalMoment(getCurrentTime(), timeZone).startOf('day'),
+        'days',
+        true,
+      ),
   );
 
 /** "15:30" */
@@ -24,7 +29,9 @@ export const formatTime = (instant, timeZone) =>
 export const formatDate = (instant, timeZone) => {
   const localMoment = getLocalMoment(instant, timeZone);
   return localMoment.format(
-    localMoment.isSame(Date.now(), 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY',
+    localMoment.isSame(getCurrentTime(), 'year')
+      ? 'ddd D MMM'
+      : 'ddd D MMM YYYY',
   );
 };
 
@@ -56,4 +63,4 @@ export const formatTimeOrDay = (instant, timeZone) =>
     ? formatTime(instant, timeZone)
     : formatDay(instant, timeZone);
 
-export const isPast = instant => moment(instant).isBefore(Date.now());
+export const isPast = instant => moment(instant).isBefore(getCurrentTime());

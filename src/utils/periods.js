@@ -1,5 +1,6 @@
 import moment from 'moment';
 import i18n from '@translations/i18n';
+import {getCurrentTime} from './clock';
 import {getLocalMoment} from './dates';
 
 /** @typedef {{startDate: string, endDate: string}} Period inclusive calendar dates, as YYYY-MM-DD */
@@ -31,7 +32,7 @@ export const getCalendarDate = (instant, timeZone) =>
 /** @returns {Period} */
 export const getPresetPeriod = (preset, timeZone) => {
   const [startDate, endDate] = RANGE_BUILDERS[preset](
-    getLocalMoment(Date.now(), timeZone),
+    getLocalMoment(getCurrentTime(), timeZone),
   ).map(day => day.format(DATE_FORMAT));
   return {startDate, endDate};
 };

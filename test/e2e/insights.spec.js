@@ -45,10 +45,10 @@ test('a count in Team performance opens exactly its records', async ({
   photo,
 }) => {
   const drill = await createAsset(admin, photo, {name: 'Hammer drill'});
-  const {dueAt} = await assignCheck(admin, asset, {assigneeUserId: staff.id});
-  await assignCheck(admin, drill, {assigneeUserId: admin.id});
-  // The default period ends on the device's date, which must therefore have reached `dueAt`.
-  await page.clock.setSystemTime(dueAt);
+  // The default period ends today.
+  const dueInMs = 10000;
+  await assignCheck(admin, asset, {assigneeUserId: staff.id}, dueInMs);
+  await assignCheck(admin, drill, {assigneeUserId: admin.id}, dueInMs);
   await signInUser(page, admin);
   await openLink(page, 'kitproof://team-performance');
   await page.getByRole('button', {name: /^Sam Reed Completion 0%/}).click();

@@ -1,4 +1,5 @@
 import {createAlertScheduler} from '@screens/MainStack/Notifications/delivery/alertScheduler';
+import {restoreClockState} from '@utils/clock';
 import {
   createDatabase,
   HOUR_MS,
@@ -41,7 +42,10 @@ beforeEach(() => {
   setClock(DUE_AT_MS - 48 * HOUR_MS);
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  restoreClockState(null);
+});
 
 test('a check has a reminder a day before it is due and another when it is due', async () => {
   await startScheduler([{remindAt: '2030-06-13T08:00:00Z'}]);
@@ -49,6 +53,21 @@ test('a check has a reminder a day before it is due and another when it is due',
   expect(system.listScheduled()).toMatchObject([
     {title: 'Check due soon: Circular saw', showAtMs: DUE_AT_MS - 24 * HOUR_MS},
     {title: OVERDUE_PUSH.title, body: OVERDUE_PUSH.body, showAtMs: DUE_AT_MS},
+  ]);
+});
+
+test('a reminder moves when the device clock is found to be an hour slow', async () => {
+  const {refreshReminders} = await startScheduler([{}]);
+  restoreClockState({
+    offsetMs: HOUR_MS,
+    deviceTimeMs: Date.now(),
+    serverTimeMs: Date.now() + HOUR_MS,
+  });
+
+  await refreshReminders();
+
+  expect(system.listScheduled()).toMatchObject([
+    {showAtMs: DUE_AT_MS - HOUR_MS},
   ]);
 });
 

@@ -63,6 +63,7 @@ test('a locked launch reads no token and opens no database', async () => {
     .platformServices;
 
   expect(credentialStore.getItem.mock.calls).toEqual([
+    ['clock'],
     ['device'],
     ['lock.sam'],
   ]);

@@ -13,12 +13,13 @@ export const ASSET = {
   status: 'available',
 };
 
-const buildSyncPage = assets => ({
+const buildSyncPage = ({assets, timeMs = Date.now()}) => ({
   changes: assets.map(record => ({entity: 'asset', id: record.id, record})),
   cursor: 'cursor-1',
   epoch: 'epoch-1',
   hasMore: false,
   fullPullRowCount: null,
+  serverTime: new Date(timeMs).toISOString(),
 });
 
 const throwHttpError = (status, code) => {
@@ -36,6 +37,7 @@ const createFakeServer = () => {
     assets: [ASSET],
     revokedTokens: [],
     requests: [],
+    alterResponse: response => response,
   };
 
   const issueTokens = id => ({
@@ -43,6 +45,10 @@ const createFakeServer = () => {
     refresh: `refresh-${id}`,
     user: {id, email: `${id}@example.com`, role: 'staff'},
   });
+  const storeRecord = ({clientId}) =>
+    server.acceptsRecords
+      ? {id: clientId}
+      : throwHttpError(503, 'service_unavailable');
   const handlersByUrl = {
     '/auth/login': ({email, password}) =>
       password === server.password
@@ -50,11 +56,7 @@ const createFakeServer = () => {
         : throwHttpError(401, 'invalid_credentials'),
     '/auth/password': () => issueTokens('sam'),
     '/auth/logout': () => ({}),
-    '/issues': ({clientId}) =>
-      server.acceptsRecords
-        ? {id: clientId}
-        : throwHttpError(503, 'service_unavailable'),
-    '/sync': () => buildSyncPage(server.assets),
+    '/sync': () => buildSyncPage(server),
   };
 
   server.httpAdapter = async config => {
@@ -66,9 +68,9 @@ const createFakeServer = () => {
     if (server.revokedTokens.includes(token)) {
       throwHttpError(401, 'session_ended');
     }
-    const data = handlersByUrl[config.url](body);
+    const data = (handlersByUrl[config.url] ?? storeRecord)(body);
     server.requests.push({url: config.url, token, body});
-    return {status: 200, data, config};
+    return server.alterResponse({status: 200, data, config});
   };
   return server;
 };

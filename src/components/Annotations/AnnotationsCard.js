@@ -12,6 +12,7 @@ import {GAP} from '@constants/sizing';
 import {useCurrentUser, useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {listSubmittedRecords} from '@sync/queries/outbox';
+import {getCurrentTimestamp} from '@utils/clock';
 import {formatDateTime} from '@utils/dates';
 import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -48,7 +49,7 @@ const AnnotationsCard = ({subjectField, subjectId, assetId}) => {
     const body = {
       [subjectField]: subjectId,
       text,
-      writtenAt: new Date().toISOString(),
+      writtenAt: getCurrentTimestamp(),
     };
     return outbox.submitEntries([
       {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useTheme} from '@providers/ThemeProvider';
+import {getCurrentTime} from '@utils/clock';
 import {
   formatDate,
   formatDateTime,
@@ -64,7 +65,7 @@ const DateTimeField = ({
           title={fieldProps.label}
           mode={mode}
           isDark={isDark}
-          value={convertToPickerDate(value || Date.now(), timeZone)}
+          value={convertToPickerDate(value || getCurrentTime(), timeZone)}
           minimumDate={
             minimum ? convertToPickerDate(minimum, timeZone) : undefined
           }

@@ -14,6 +14,7 @@ import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import i18n from '@translations/i18n';
+import {getCurrentTimestamp} from '@utils/clock';
 import {getDayOffset} from '@utils/dates';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 
@@ -31,7 +32,7 @@ const SCHEMA = object({
 const buildInitialValues = () => ({
   userId: '',
   kind: '',
-  requestedAt: new Date().toISOString(),
+  requestedAt: getCurrentTimestamp(),
   note: '',
 });
 

@@ -5,6 +5,7 @@ import {
   CONDITION_SCORES,
   describeCondition,
 } from '@components/Condition/conditionScores';
+import {getCurrentTime} from '@utils/clock';
 import {formatDate, getLocalMoment} from '@utils/dates';
 import {formatAxisDate} from '../formatMetrics';
 import {describeConditionTrend} from './describeConditionTrend';
@@ -24,7 +25,8 @@ const ConditionChartCard = ({conditions, timeZone}) => {
   }
 
   const needsYear =
-    getLocalMoment(Date.now()).diff(conditions[0].assessedAt, 'years') > 0;
+    getLocalMoment(getCurrentTime()).diff(conditions[0].assessedAt, 'years') >
+    0;
   const points = conditions.map(({assessedAt, score}) => {
     const time = getLocalMoment(assessedAt, timeZone);
     return {

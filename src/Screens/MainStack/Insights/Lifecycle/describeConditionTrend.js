@@ -1,4 +1,5 @@
 import i18n from '@translations/i18n';
+import {getCurrentTime} from '@utils/clock';
 import {getLocalMoment} from '@utils/dates';
 import {formatAxisDate} from '../formatMetrics';
 
@@ -7,7 +8,7 @@ const AMBIGUOUS_AGE_MONTHS = 11;
 
 const describeTime = (instant, timeZone) => {
   const time = getLocalMoment(instant, timeZone);
-  const now = getLocalMoment(Date.now(), timeZone);
+  const now = getLocalMoment(getCurrentTime(), timeZone);
   if (time.isSame(now, 'month')) {
     return i18n.t('lifecycle.onDate', {date: formatAxisDate(time)});
   }

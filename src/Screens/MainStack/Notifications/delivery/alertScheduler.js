@@ -2,10 +2,14 @@ import {Mutex} from 'async-mutex';
 import {NO_ENTITIES} from '@sync/localDatabase';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
 import {getRecord} from '@sync/queries/records';
+import {getClockOffset, getCurrentTime} from '@utils/clock';
 import {buildAlerts} from './alerts';
 import {planReminderAlerts} from './reminderPlan';
 
 const LOG_METADATA_KEY = 'alertLog';
+// The system's alarms follow the device's clock. This key holds the clock offset at which they were set.
+const OFFSET_METADATA_KEY = 'alarmOffsetMs';
+const MAX_ALARM_ERROR_MS = 30000;
 // Long enough for a server that was down to send its own copy of a reminder.
 const LOG_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -77,7 +81,7 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
   };
 
   const refreshReminders = async () => {
-    const nowMs = Date.now();
+    const nowMs = getCurrentTime();
     const {shownEntries, shownKeys} = await readLog(nowMs);
     const user = await getRecord(database, 'user', userId);
     const plannedAlerts = user
@@ -86,18 +90,31 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     const obsoleteFlags = await Promise.all(
       shownEntries.map(({data}) => isObsolete(data)),
     );
+    const offsetMs = getClockOffset();
+    const alarmOffsetMs =
+      (await getMetadata(database, OFFSET_METADATA_KEY)) ?? 0;
+    const areAlarmsAccurate =
+      Math.abs(offsetMs - alarmOffsetMs) < MAX_ALARM_ERROR_MS;
     const retainedIds = await retainNotifications([
       ...shownEntries.filter((_entry, index) => !obsoleteFlags[index]),
-      ...plannedAlerts,
+      ...(areAlarmsAccurate ? plannedAlerts : []),
     ]);
     for (const alert of plannedAlerts.filter(({id}) => !retainedIds.has(id))) {
-      await systemNotifications.scheduleNotification(alert, alert.showAtMs);
+      await systemNotifications.scheduleNotification(
+        alert,
+        alert.showAtMs - offsetMs,
+      );
     }
     await writeLog([...shownEntries, ...plannedAlerts]);
+    if (!areAlarmsAccurate) {
+      await database.runStatement(
+        ...buildMetadataStatement(OFFSET_METADATA_KEY, offsetMs, NO_ENTITIES),
+      );
+    }
   };
 
   const showPush = async notifications => {
-    const nowMs = Date.now();
+    const nowMs = getCurrentTime();
     const {shownEntries, shownKeys, scheduledEntries} = await readLog(nowMs);
     const alerts = buildAlerts(
       notifications.filter(
@@ -105,7 +122,7 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
       ),
       {userId, showAtMs: nowMs},
     );
-    // If the device's clock is behind the server's, the local copy of a reminder is still scheduled.
+    // A push can arrive just before the local copy of its reminder is due.
     const pushedKeys = alerts.flatMap(({keys}) => keys);
     const isSuperseded = ({keys}) => keys.some(key => pushedKeys.includes(key));
     for (const {id} of scheduledEntries.filter(isSuperseded)) {

@@ -1,4 +1,5 @@
 import {createRetryingJob} from '@sync/retryingJob';
+import {subscribeToClockOffset} from '@utils/clock';
 import {createTimer} from '@utils/createTimer';
 import {createAlertScheduler} from './alertScheduler';
 
@@ -34,6 +35,7 @@ export const startDelivery = ({
         !replanTimer.isPending() && replanTimer.scheduleCall(REPLAN_DELAY_MS),
     ),
     network.subscribeToForeground(reminderJob.runJob),
+    subscribeToClockOffset(reminderJob.runJob),
     // A restored server may have lost the token, and a failed registration need not wait for its backoff.
     syncEngine.subscribeToMessages(
       ({type}) => type === 'ready' && tokenJob.runJob(),
