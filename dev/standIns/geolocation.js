@@ -13,6 +13,12 @@ const POSITIONS = {
 
 export const geolocation = {
   async getPosition({timeoutMs}) {
+    if (!getControls().locationPermission) {
+      throw new AppError(
+        'location_denied',
+        'The location permission is not granted.',
+      );
+    }
     const position = POSITIONS[getControls().position];
     if (!position) {
       throw new AppError(

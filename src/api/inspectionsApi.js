@@ -15,8 +15,9 @@ export const {
   endpoints: builder => ({
     listInspections: defineListEndpoint(builder, '/inspections'),
     getInspection: defineDetailEndpoint(builder, '/inspections'),
-    reviewInspection: defineWriteEndpoint(builder, id => ({
+    reviewInspection: defineWriteEndpoint(builder, ({id, isRejected}) => ({
       url: `/inspections/${id}/review`,
+      data: {isRejected},
     })),
   }),
 });

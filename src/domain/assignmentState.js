@@ -1,10 +1,21 @@
-import {getDayOffset, isPast} from '@utils/dates';
+import {getDayOffset, getLocalMoment, isPast} from '@utils/dates';
 
 export const isAssignmentOpen = ({status}) =>
   status !== 'done' && status !== 'cancelled';
 
 export const isAssignedTo = ({assigneeUserId, teamId}, user) =>
   assigneeUserId === user.id || user.teamIds.includes(teamId);
+
+/**
+ * True if an inspection made at `timestamp` with the template of `assignment` completes it without
+ * naming it. A one-off assignment qualifies only from the start of its due day in `timeZone`.
+ */
+export const isCompletedImplicitly = (
+  {isRecurring, dueAt},
+  {timestamp, timeZone},
+) =>
+  isRecurring ||
+  getLocalMoment(dueAt, timeZone).startOf('day').isSameOrBefore(timestamp);
 
 /** @returns {'done' | 'doneLate' | 'cancelled' | 'overdue' | 'today' | 'upcoming'} */
 export const getAssignmentState = ({status, dueAt, completedAt}, timeZone) => {

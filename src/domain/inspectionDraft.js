@@ -1,18 +1,17 @@
 import {v4 as generateUuid} from 'uuid';
-import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
-import {buildBlockOverlay} from './overlays';
-import i18n from '@translations/i18n';
+import {getCurrentTime, getCurrentTimestamp} from '@utils/clock';
 import {
-  computeResult,
   EMPTY_ANSWER,
-  failsInspection,
-  isInspectionBlocking,
+  EMPTY_CONDITION,
   isItemFailed,
   listAnsweredItems,
+  listFailedItems,
   NOT_APPLICABLE,
+  UNSERVICEABLE_SCORE,
 } from './inspectionRules';
-
-/** @typedef {import('@api/schema').components['schemas']['InspectionInputRequest']} InspectionInput */
+import {hasSubmittedBlock, listRestrictions} from './restrictions';
+import {areAnswersExpired} from './schedules';
+import {clampTimestamp, isEarlier} from './timestamps';
 
 /** The API reserves the value `na` for N/A, so that text is sent in upper case. */
 export const parseTextAnswer = text => {
@@ -23,38 +22,83 @@ export const parseTextAnswer = text => {
 export const getInspectionDraftKey = (assetId, templateId) =>
   `inspection:${assetId}:${templateId}`;
 
-/** The draft holds its own copy of the items, so a template edit cannot change a check in progress. */
+const getBlockedAt = asset =>
+  hasSubmittedBlock(listRestrictions(asset, {at: getCurrentTime()}))
+    ? asset.statusChangedAt
+    : null;
+
+/** A slow clock must not date an inspection before a block or repair that the device already knows of. */
+const getStartTimestamp = asset =>
+  clampTimestamp(
+    clampTimestamp(getCurrentTimestamp(), getBlockedAt(asset)),
+    asset.returnedToServiceAt,
+  );
+
+/**
+ * The draft holds its own copy of the items, so a template edit cannot change an inspection in
+ * progress. `reading` is where its answers were given; see geofence.js.
+ */
 export const createInspectionDraft = ({
-  assetId,
+  asset,
   assignmentId = null,
   checklist,
 }) => ({
   id: generateUuid(),
-  assetId,
+  assetId: asset.id,
   assignmentId,
   checklist,
-  startedAt: new Date().toISOString(),
+  startedAt: getStartTimestamp(asset),
+  restartReason: null,
   answersByItemId: {},
+  reading: null,
   locationReason: null,
   condition: EMPTY_CONDITION,
 });
+
+export const hasAnswers = ({answersByItemId, condition}) =>
+  Object.keys(answersByItemId).length > 0 || condition.score !== null;
+
+/** @returns {'blocked' | 'repaired' | 'expired' | null} why the passed answers of `draft` no longer describe `asset` */
+export const getStaleReason = ({startedAt}, asset) => {
+  if (isEarlier(startedAt, getBlockedAt(asset))) {
+    return 'blocked';
+  }
+  if (isEarlier(startedAt, asset.returnedToServiceAt)) {
+    return 'repaired';
+  }
+  return areAnswersExpired(startedAt, getCurrentTimestamp()) ? 'expired' : null;
+};
+
+/**
+ * Returns a stale `draft` started again, with only its failed answers and an Unserviceable score.
+ * If it has neither, it also drops its position and takes `checklist`, as a new draft would.
+ */
+export const restartDraft = (draft, {asset, checklist}) => {
+  const failedItems = listFailedItems(listAnsweredItems(draft));
+  const isUnserviceable = draft.condition.score === UNSERVICEABLE_SCORE;
+  const restartedDraft = {
+    ...draft,
+    startedAt: getStartTimestamp(asset),
+    restartReason: hasAnswers(draft) ? getStaleReason(draft, asset) : null,
+    answersByItemId: Object.fromEntries(
+      failedItems.map(({item, answer}) => [item.id, answer]),
+    ),
+    condition: isUnserviceable ? draft.condition : EMPTY_CONDITION,
+  };
+  return hasAnswers(restartedDraft)
+    ? restartedDraft
+    : {...restartedDraft, checklist, reading: null, locationReason: null};
+};
 
 export const applyAnswerChanges = (answersByItemId, itemId, changes) => ({
   ...answersByItemId,
   [itemId]: {...EMPTY_ANSWER, ...answersByItemId[itemId], ...changes},
 });
 
-export const listFailedItems = answeredItems =>
-  answeredItems.filter(({item, answer}) => isItemFailed(item, answer.value));
-
-/** Returns the first answered item that fails the whole inspection, if there is one. */
-export const findBlockingItem = answeredItems =>
-  answeredItems.find(({item, answer}) => failsInspection(item, answer.value));
-
 export const isNoteRequired = (item, {value}) =>
   isItemFailed(item, value) || (item.critical && value === NOT_APPLICABLE);
 
-const isPhotoRequired = (item, {value}) =>
+export const isPhotoRequired = (item, {value}) =>
   isItemFailed(item, value) ||
   (item.type === 'photo' && value !== NOT_APPLICABLE);
 
@@ -71,66 +115,15 @@ export const listMissingFields = (item, answer) =>
 export const isAnswerComplete = ({item, answer}) =>
   listMissingFields(item, answer).length === 0;
 
+/** Returns the distinct notes of `draft`, one a line. */
+export const joinNotes = draft => {
+  const notes = listAnsweredItems(draft)
+    .filter(({item, answer}) => isNoteRequired(item, answer))
+    .map(({answer}) => answer.note.trim());
+  return [...new Set(notes)].join('\n');
+};
+
 export const getDraftProgress = draft => ({
   answeredCount: listAnsweredItems(draft).filter(isAnswerComplete).length,
   itemCount: draft.checklist.items.length,
 });
-
-/** A note or photo left from an earlier choice is hidden on screen, so it is not submitted. */
-const buildAnswerBody = ({item, answer}) => ({
-  itemId: item.id,
-  value: answer.value,
-  note: isNoteRequired(item, answer) ? answer.note.trim() : '',
-  photoKeys: isPhotoRequired(item, answer) ? answer.photoKeys : [],
-});
-
-const describeBlock = answeredItems =>
-  findBlockingItem(answeredItems)?.answer.note.trim() ??
-  i18n.t('condition.unserviceableReason');
-
-/**
- * @param {{position: object | null, isVerified: boolean, reason: string}} siteCheck
- * @returns {import('@sync/outboxStore').NewOutboxEntry}
- */
-export const buildInspectionEntry = (draft, {position, isVerified, reason}) => {
-  const answeredItems = listAnsweredItems(draft);
-  const {photoKeys, score, aiScore, notes} = draft.condition;
-  /** @type {InspectionInput} */
-  const body = {
-    assetId: draft.assetId,
-    assignmentId: draft.assignmentId,
-    templateId: draft.checklist.templateId,
-    templateVersion: draft.checklist.version,
-    answers: answeredItems.map(buildAnswerBody),
-    photoKeys,
-    lat: position?.lat ?? null,
-    lng: position?.lng ?? null,
-    accuracyM: position?.accuracyM ?? null,
-    isPositionMocked: position?.isMocked ?? false,
-    locationReason: isVerified ? '' : reason.trim(),
-    aiCondition: {score, aiScore, notes},
-    startedAt: draft.startedAt,
-    submittedAt: new Date().toISOString(),
-    // For display on this device until the record is sent. The server computes its own.
-    result: computeResult(answeredItems),
-    locationVerified: isVerified,
-  };
-  const block = {
-    reason: describeBlock(answeredItems),
-    blockedAt: body.submittedAt,
-  };
-  return {
-    id: draft.id,
-    kind: 'inspection',
-    assetId: draft.assetId,
-    url: '/inspections',
-    body,
-    mediaKeys: [
-      ...body.answers.flatMap(answer => answer.photoKeys),
-      ...photoKeys,
-    ],
-    overlays: isInspectionBlocking(body)
-      ? [buildBlockOverlay(draft.assetId, block)]
-      : [],
-  };
-};

@@ -1,31 +1,12 @@
-/** The geofence and result rules. The server has the same; both are tested against test/rule-cases.json. */
-
-const EARTH_RADIUS_M = 6371000;
+/** The result of an inspection. The server has the same rules; both are tested on test/rule-cases.json. */
 
 export const NOT_APPLICABLE = 'na';
 export const UNSERVICEABLE_SCORE = 1;
 
-const convertToRadians = degrees => (degrees * Math.PI) / 180;
-
-/** Returns the haversine distance. */
-export const computeDistanceM = (position, site) => {
-  const haversine =
-    Math.sin(convertToRadians(site.lat - position.lat) / 2) ** 2 +
-    Math.cos(convertToRadians(position.lat)) *
-      Math.cos(convertToRadians(site.lat)) *
-      Math.sin(convertToRadians(site.lng - position.lng) / 2) ** 2;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
-};
-
-export const isLocationVerified = (position, site) => {
-  if (!position || position.accuracyM === null || position.isMocked) {
-    return false;
-  }
-  return computeDistanceM(position, site) + position.accuracyM <= site.radiusM;
-};
+const isItemAssessable = item => ['pass_fail', 'number'].includes(item.type);
 
 export const isItemAssessed = (item, value) =>
-  ['pass_fail', 'number'].includes(item.type) && value !== NOT_APPLICABLE;
+  isItemAssessable(item) && value !== NOT_APPLICABLE;
 
 export const isItemFailed = (item, value) => {
   if (item.type === 'number' && typeof value === 'number') {
@@ -43,12 +24,43 @@ export const computeResult = answeredItems =>
     ? 'fail'
     : 'pass';
 
+export const listFailedItems = answeredItems =>
+  answeredItems.filter(({item, answer}) => isItemFailed(item, answer.value));
+
+/** Returns the first answered item that fails the whole inspection, if there is one. */
+export const findBlockingItem = answeredItems =>
+  answeredItems.find(({item, answer}) => failsInspection(item, answer.value));
+
+const areAllNotApplicable = answeredItems =>
+  answeredItems.length > 0 &&
+  answeredItems.every(({answer}) => answer.value === NOT_APPLICABLE);
+
+/** True if there are pass/fail or number items, and every one is N/A. */
+export const isNothingInspected = answeredItems =>
+  areAllNotApplicable(answeredItems.filter(({item}) => isItemAssessable(item)));
+
+/** True if there are critical items, and every one is N/A. */
+export const areCriticalItemsSkipped = answeredItems =>
+  areAllNotApplicable(answeredItems.filter(({item}) => item.critical));
+
 /** True if the inspection takes its asset out of service. */
 export const isInspectionBlocking = ({result, aiCondition}) =>
   result === 'fail' || aiCondition.score === UNSERVICEABLE_SCORE;
 
 /** `text` is what was typed in a number or text item; `value` is what it means. */
 export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
+
+/**
+ * `score` is the user's final value; `aiScore` and `notes` are the assessment's.
+ * `isPreselected` is true while `score` comes from the assessment and not from the user.
+ */
+export const EMPTY_CONDITION = {
+  score: null,
+  isPreselected: false,
+  aiScore: null,
+  notes: '',
+  photoKeys: [],
+};
 
 export const listAnsweredItems = draft =>
   draft.checklist.items.map(item => ({

@@ -2,6 +2,7 @@
  * An overlay is the local effect of an outbox entry on one record. It stays applied
  * until a pull that began after the server's acknowledgement has finished.
  */
+import {applyAssetOperation} from './assetOperations';
 
 /** Shows `record` until the server's copy arrives. */
 export const buildCreateOverlay = (entity, record) => ({
@@ -12,6 +13,13 @@ export const buildCreateOverlay = (entity, record) => ({
 
 /** Overrides fields of an existing record. */
 export const buildPatchOverlay = (entity, id, patch) => ({entity, id, patch});
+
+/** Applies one of the operations in assetOperations.js, given as `{type, ...parameters}`. */
+export const buildOperationOverlay = (assetId, operation) => ({
+  entity: 'asset',
+  id: assetId,
+  operation,
+});
 
 /** Takes an asset out of service for every user of this device. Its entry cannot be discarded. */
 export const buildBlockOverlay = (assetId, {reason, blockedAt}) =>
@@ -43,7 +51,9 @@ const applyOverlay = (record, overlay) => {
     return null;
   }
   const patchedRecord = {
-    ...baseRecord,
+    ...(overlay.operation
+      ? applyAssetOperation(baseRecord, overlay.operation)
+      : baseRecord),
     ...overlay.patch,
     isUnsent: Boolean(baseRecord.isUnsent || overlay.isUnsent),
   };

@@ -47,14 +47,16 @@ const SignedInStack = ({children}) => {
             </>
           )}
         </Stack.Screen>
-        {STACK_ROUTES.map(({name, component, minimumRole}) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            getId={getRouteId}
-            component={hasRole(user, minimumRole) ? component : AccessDenied}
-          />
-        ))}
+        {STACK_ROUTES.map(
+          ({name, component, minimumRole, isSingleInstance}) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getId={isSingleInstance ? () => name : getRouteId}
+              component={hasRole(user, minimumRole) ? component : AccessDenied}
+            />
+          ),
+        )}
       </Stack.Navigator>
     </RouteTableContext>
   );

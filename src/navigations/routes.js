@@ -29,6 +29,8 @@ import {ROUTES} from '@constants/routeNames';
  * @property {{icon: string}} [tab] makes the route a bottom tab
  * @property {{icon: string, fill: string}} [tile] lists the route in More, with the text `tileHints.<name>`
  * @property {string} [linkPath] opens the route from `kitproof://<linkPath>`; it may end with `/:id`
+ * @property {boolean} [isSingleInstance] opening the route again moves its screen to the top with the new
+ *   parameters, so that two screens never edit one draft
  * @property {string} [entity] the entity whose record the route shows, given `{id}`
  */
 

@@ -5,7 +5,7 @@ const ERROR_CODES = {1: 'location_denied', 3: 'location_timeout'};
 
 export const geolocation = {
   /** @returns {Promise<{lat: number, lng: number, accuracyM: number, isMocked: boolean}>} */
-  getPosition: ({timeoutMs}) =>
+  getPosition: ({timeoutMs, canPrompt}) =>
     new Promise((resolve, reject) => {
       Geolocation.getCurrentPosition(
         ({coords, mocked}) =>
@@ -23,6 +23,7 @@ export const geolocation = {
           enableHighAccuracy: true,
           timeout: timeoutMs,
           maximumAge: 10000,
+          showLocationDialog: canPrompt,
           // Uses GPS alone if an Android user declines Google's location accuracy service.
           forceRequestLocation: true,
         },

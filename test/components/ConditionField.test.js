@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {Provider} from 'react-redux';
 import {serverApi} from '@api/serverApi';
 import ConditionField from '@components/Condition/ConditionField';
-import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {EMPTY_CONDITION} from '@domain/inspectionRules';
 import {AccountContext} from '@providers/AccountContext';
 import {RuntimeContext} from '@providers/RuntimeContext';
 import ToastProvider from '@providers/ToastProvider';

@@ -2,15 +2,21 @@ import '@translations/i18n';
 import {render, screen} from '@testing-library/react-native';
 import OutcomeBadge from '@screens/MainStack/Inspections/OutcomeBadge';
 
-test.each([
-  ['pass', 4, 'Passed'],
-  ['pass', 1, 'Unserviceable'],
-  ['fail', 1, 'Failed'],
-])(
-  'the result %s with condition score %d reads "%s"',
-  (result, score, expectedLabel) => {
-    render(<OutcomeBadge inspection={{result, aiCondition: {score}}} />);
+const PASS = {result: 'pass', aiCondition: {score: 4}};
+const INCOMPLETE = {flags: ['critical_items_skipped']};
+const REVIEWED = {reviewedAt: '2030-06-13T09:00:00Z'};
 
-    expect(screen.getByText(expectedLabel)).toBeVisible();
-  },
-);
+test.each([
+  ['Passed', {}],
+  ['Passed, 2 faults', {failedItemLabels: ['Horn', 'Lights']}],
+  ['Unserviceable', {aiCondition: {score: 1}}],
+  ['Failed', {result: 'fail', aiCondition: {score: 1}}],
+  ['Not checked', {flags: ['nothing_inspected'], ...REVIEWED}],
+  ['Incomplete', INCOMPLETE],
+  ['Accepted', {...INCOMPLETE, ...REVIEWED}],
+  ['Rejected', {...INCOMPLETE, ...REVIEWED, isRejected: true}],
+])('the badge reads "%s" for %j', (expectedLabel, overrides) => {
+  render(<OutcomeBadge inspection={{...PASS, ...overrides}} />);
+
+  expect(screen.getByText(expectedLabel)).toBeVisible();
+});

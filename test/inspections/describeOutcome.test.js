@@ -1,20 +1,33 @@
+import {listRestrictions} from '@domain/restrictions';
 import {describeOutcome} from '@screens/MainStack/Inspections/describeOutcome';
-import {ASSET} from '../assignments/support';
+import {ASSET, SCHEDULE} from '../assignments/support';
+import {NOW} from './support';
 
-const PASS = {templateId: 'tools', result: 'pass', aiCondition: {score: 4}};
-const ONE_OFF_PASS = {...PASS, templateId: 'spot-check'};
+const PASS = {result: 'pass', aiCondition: {score: 4}};
 
-const getOutcome = ({inspection = PASS, asset = ASSET, answeredItems = []}) =>
-  describeOutcome({inspection, asset, answeredItems});
+const getOutcome = ({inspection, asset = ASSET, answeredItems = []}) =>
+  describeOutcome(
+    {inspection: {...PASS, ...inspection}, asset, answeredItems},
+    asset ? listRestrictions(asset, {at: Date.parse(NOW)}) : [],
+  );
 
-beforeEach(() => jest.useFakeTimers({now: new Date('2030-06-13T08:00:00Z')}));
+test('a pass of an asset without restrictions is green', () => {
+  expect(getOutcome({})).toMatchObject({
+    fill: 'success',
+    title: 'Check passed',
+    message: 'Everything is in date.',
+  });
+});
 
-test('a pass of the template of the asset says that it is ready', () => {
-  expect(getOutcome({}).message).toBe('Circular saw is ready to use.');
+test('a pass mentions an open issue', () => {
+  const asset = {...ASSET, openIssues: [{id: 'grip', isBlocking: false}]};
+
+  expect(getOutcome({asset}).message).toContain('It has an open issue');
 });
 
 test.each([
   ['out of service', {...ASSET, status: 'out_of_service'}],
+  ['blocked by a draft', {...ASSET, blockingDraftKey: 'issue:new'}],
   ['archived', {...ASSET, status: 'archived'}],
   ['deleted', null],
 ])('a pass on an asset that is %s says "Do not use"', (_name, asset) => {
@@ -22,14 +35,14 @@ test.each([
 });
 
 test('a pass with condition score 1 says "Do not use"', () => {
-  const inspection = {...PASS, aiCondition: {score: 1}};
-
-  expect(getOutcome({inspection}).title).toBe('Do not use');
+  expect(getOutcome({inspection: {aiCondition: {score: 1}}}).title).toBe(
+    'Do not use',
+  );
 });
 
 test('an unsent failure on a deleted asset states its cause', () => {
   const {message} = getOutcome({
-    inspection: {...PASS, result: 'fail', isUnsent: true},
+    inspection: {result: 'fail', isUnsent: true},
     asset: null,
     answeredItems: [{item: {type: 'number', max: 4}, answer: {value: 5}}],
   });
@@ -39,16 +52,23 @@ test('an unsent failure on a deleted asset states its cause', () => {
   );
 });
 
-test('a pass of another template states when the recurring check is due', () => {
-  expect(getOutcome({inspection: ONE_OFF_PASS}).message).toBe(
-    'This does not replace the regular check of Circular saw, which is due tomorrow.',
-  );
+test('a pass that leaves a reinspection due is amber and says why', () => {
+  const asset = {
+    ...ASSET,
+    schedules: [{...SCHEDULE, dueReason: 'reinspection'}],
+  };
+
+  expect(getOutcome({asset})).toMatchObject({
+    fill: 'due',
+    message:
+      'This check passed, but Circular saw is not in date yet. It is back in service and has not been re-checked yet.',
+  });
 });
 
-test('a pass of another template warns of an overdue recurring check', () => {
-  const asset = {...ASSET, nextDueAt: '2030-06-12T08:00:00Z'};
-
-  expect(getOutcome({inspection: ONE_OFF_PASS, asset}).title).toBe(
-    'Regular check overdue',
-  );
+test.each([
+  ['Passed with a fault', {failedItemLabels: ['Vents clear']}],
+  ['Waiting for a supervisor', {flags: ['critical_items_skipped']}],
+  ['Nothing was checked', {flags: ['nothing_inspected']}],
+])('"%s" is amber although the asset is in date', (title, inspection) => {
+  expect(getOutcome({inspection})).toMatchObject({fill: 'due', title});
 });

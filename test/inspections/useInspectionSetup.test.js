@@ -9,7 +9,7 @@ import {
   USER,
 } from '../assignments/support';
 
-const openCheck = async () => {
+const openInspection = async () => {
   const database = await createDatabase([]);
   await storeRecords(database, 'template', [
     {id: 'tools', version: 1},
@@ -40,16 +40,17 @@ const openCheck = async () => {
   return {database, result, editAsset, waitForAssetName};
 };
 
-test('an open check keeps its template when the asset is given another', async () => {
-  const {result, editAsset} = await openCheck();
+test('an open inspection keeps its template when the asset is given another', async () => {
+  const {result, editAsset} = await openInspection();
 
   await editAsset({templateId: 'saws'});
 
   expect(result.current.checklist.templateId).toBe('tools');
 });
 
-test('an open check falls back to its initial asset when the asset is deleted', async () => {
-  const {database, result, editAsset, waitForAssetName} = await openCheck();
+test('an open inspection falls back to its initial asset when the asset is deleted', async () => {
+  const {database, result, editAsset, waitForAssetName} =
+    await openInspection();
   await editAsset();
 
   await act(() => storeTombstone(database, 'asset', ASSET.id));

@@ -1,5 +1,9 @@
-import {applyPrefill, buildIssueEntry} from '@domain/issueDraft';
-import {isBlockOverlay} from '@domain/overlays';
+import {
+  applyPrefill,
+  buildIssueEntry,
+  chooseIssueDraftKey,
+} from '@domain/issueDraft';
+import {applyOverlays, isBlockOverlay} from '@domain/overlays';
 
 const DRAFT = {
   id: 'issue-1',
@@ -17,6 +21,32 @@ test.each([
   const {overlays} = buildIssueEntry({...DRAFT, severity}, {});
 
   expect(overlays.some(isBlockOverlay)).toBe(expected);
+});
+
+test('an unsent issue is one of the open issues of its asset', () => {
+  const overlays = buildIssueEntry(DRAFT, {}).overlays.filter(
+    ({entity}) => entity === 'asset',
+  );
+
+  expect(applyOverlays({openIssues: []}, overlays).openIssues).toEqual([
+    {id: 'issue-1', isBlocking: false},
+  ]);
+});
+
+describe('a report whose asset was changed from asset-1 to asset-2', () => {
+  const storedDrafts = [
+    {key: 'issue:asset-1', draft: {...DRAFT, assetId: 'asset-2'}},
+  ];
+
+  test('is resumed from asset-2', () => {
+    expect(chooseIssueDraftKey(storedDrafts, 'asset-2')).toBe('issue:asset-1');
+  });
+
+  test('is not opened from asset-1', () => {
+    expect(chooseIssueDraftKey(storedDrafts, 'asset-1')).not.toBe(
+      'issue:asset-1',
+    );
+  });
 });
 
 test('a prefill is added to an unfinished report', () => {

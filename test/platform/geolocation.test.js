@@ -12,6 +12,8 @@ const mockNativeError = code =>
     onError({code, message: 'No position.'}),
   );
 
+beforeEach(() => updateControls({locationPermission: true}));
+
 describe.each([
   ['adapter', adapter],
   ['stand-in', standIn],
@@ -33,6 +35,15 @@ describe.each([
     });
   });
 
+  test('rejects with location_denied without the permission', async () => {
+    updateControls({locationPermission: false});
+    mockNativeError(1);
+
+    await expect(
+      geolocation.getPosition({timeoutMs: 1000}),
+    ).rejects.toMatchObject({code: 'location_denied'});
+  });
+
   test('rejects with location_timeout when there is no fix', async () => {
     updateControls({position: 'timeout'});
     mockNativeError(3);
@@ -44,7 +55,6 @@ describe.each([
 });
 
 test.each([
-  [1, 'location_denied'],
   [2, 'location_unavailable'],
   [5, 'location_unavailable'],
 ])('the native error code %i means %s', async (nativeCode, code) => {
@@ -53,4 +63,14 @@ test.each([
   await expect(adapter.getPosition({timeoutMs: 1000})).rejects.toMatchObject({
     code,
   });
+});
+
+test('a reading that must not prompt suppresses the system location dialog', async () => {
+  getCurrentPosition.mockImplementation((_options, onSuccess) =>
+    onSuccess({coords: {}}),
+  );
+
+  await adapter.getPosition({timeoutMs: 1000, canPrompt: false});
+
+  expect(getCurrentPosition.mock.lastCall[0].showLocationDialog).toBe(false);
 });

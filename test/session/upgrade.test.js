@@ -1,6 +1,6 @@
 /** The values below are as version 1.0.0 stored them. They never change. */
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import {buildInspectionEntry} from '@domain/inspectionDraft';
+import {buildInspectionEntry} from '@domain/inspectionEntry';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
 import {getRecord} from '@sync/queries/records';
 import {migrateSchema, MIGRATIONS} from '@sync/schema';
@@ -47,7 +47,7 @@ const BLOCK_OVERLAY = {
 };
 
 const INSPECTION_DRAFT = {
-  id: 'inspection',
+  id: '6f1c1c1e-5a55-4b6f-9d53-0c6f3f1b7a10',
   assetId: 'saw',
   assignmentId: null,
   checklist: {
@@ -149,7 +149,12 @@ test("a signed-out user's unsent failure is sent with their token", async () => 
 test('a draft inspection can be submitted with its answers', async () => {
   const [draft] = await listResumableDrafts(getDatabase());
 
-  const {body} = buildInspectionEntry(draft, {isVerified: true});
+  const {body} = buildInspectionEntry(draft, {
+    asset: {id: draft.assetId},
+    site: {},
+    assignments: [],
+    openIssues: [],
+  });
 
   expect(body.answers).toEqual([
     {itemId: 'vents', value: 'fail', note: 'Blocked', photoKeys: ['photo']},

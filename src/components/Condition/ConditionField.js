@@ -24,7 +24,7 @@ const SCORE_FILLS = {
 
 /**
  * The photos, AI suggestion and score of an inspection, a handover or a return.
- * @param {typeof import('./conditionScores').EMPTY_CONDITION} props.value
+ * @param {typeof import('@domain/inspectionRules').EMPTY_CONDITION} props.value
  * @param props.onChange receives only the fields that changed
  * @param {{score?: string, photoKeys?: string}} [props.errors]
  */

@@ -3,18 +3,6 @@ import {UNSERVICEABLE_SCORE} from '@domain/inspectionRules';
 
 export const CONDITION_SCORES = [5, 4, 3, 2, 1];
 
-/**
- * `score` is the user's final value; `aiScore` and `notes` are the assessment's.
- * `isPreselected` is true while `score` comes from the assessment and not from the user.
- */
-export const EMPTY_CONDITION = {
-  score: null,
-  isPreselected: false,
-  aiScore: null,
-  notes: '',
-  photoKeys: [],
-};
-
 export const NO_SUGGESTION = {score: null, notes: ''};
 
 /**

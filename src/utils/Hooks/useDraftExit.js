@@ -2,6 +2,7 @@ import {
   StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,12 +24,18 @@ export const useDraftExit = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const {showError, showSuccess} = useToast();
   const sheet = useSheet();
+  const [preventedAction, setPreventedAction] = useState(null);
   const [exitAction, setExitAction] = useState(null);
 
   usePreventRemove(hasChanges && !exitAction, ({data}) => {
-    if (!interceptExit?.(data.action)) {
+    if (!navigation.isFocused()) {
+      // The user cannot see a covered screen, so it closes without a prompt and its draft is kept.
+      navigation.dispatch(data.action);
+    } else if (!interceptExit?.(data.action)) {
+      setPreventedAction(data.action);
       sheet.openSheet();
     }
   });
@@ -49,15 +56,21 @@ export const useDraftExit = ({
     [navigation],
   );
 
-  const exitScreen = (action = StackActions.pop()) => setExitAction(action);
+  // `source` and `target` apply the action to this screen, even if a link has since covered it.
+  const exitScreen = (action = StackActions.pop()) =>
+    setExitAction({
+      ...action,
+      source: route.key,
+      target: navigation.getState().key,
+    });
   const [discardAndExit] = useAsyncAction(async () => {
     await discardDraft();
-    exitScreen();
+    exitScreen(preventedAction);
   });
   const [reportAndExit] = useAsyncAction(async () => {
     await reportFindings();
     showSuccess(t('findings.reported'));
-    exitScreen();
+    exitScreen(preventedAction);
   });
   const actions = [
     findings.length > 0 && {
@@ -70,7 +83,7 @@ export const useDraftExit = ({
       icon: 'content-save-outline',
       label: t('drafts.keep'),
       hint: t('drafts.keepHint'),
-      onPress: exitScreen,
+      onPress: () => exitScreen(preventedAction),
     },
     {
       icon: 'trash-can-outline',

@@ -11,7 +11,7 @@ import ReassignSheet from './ReassignSheet';
 // The server's limit for one request.
 const MAX_ASSIGNMENT_COUNT = 1000;
 
-/** Assigns the unassigned checks that match `filters` to one user or team. */
+/** Assigns every assignment that matches `filters` and has no assignee to one user or team. */
 const AssignAllButton = ({filters}) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();

@@ -34,7 +34,7 @@ const AssignmentActionsCard = ({assignment}) => {
     showSuccess(t(`assignmentActions.${action}.done`));
   };
 
-  const [cancelCheck] = useAsyncAction(async () => {
+  const [submitCancellation] = useAsyncAction(async () => {
     await cancelAssignment(id).unwrap();
     showSuccess(t('assignmentActions.cancel.done'));
   });
@@ -87,7 +87,7 @@ const AssignmentActionsCard = ({assignment}) => {
         })}
         confirmLabel={t('assignmentActions.cancel.action')}
         cancelLabel={t('assignmentActions.cancel.keep')}
-        onConfirmed={cancelCheck}
+        onConfirmed={submitCancellation}
       />
     </>
   );

@@ -14,7 +14,7 @@ const STATE_STYLES = {
   cancelled: {fill: 'neutral', icon: 'close'},
 };
 
-/** With `showsDelay`, an overdue badge also says how late the check is. */
+/** With `showsDelay`, an overdue badge also says how late the assignment is. */
 const AssignmentBadge = ({assignment, timeZone, showsDelay = false}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();

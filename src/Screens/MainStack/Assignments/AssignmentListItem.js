@@ -1,8 +1,9 @@
 import {memo} from 'react';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import Thumbnail from '@components/Media/Thumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 import AssignmentBadge from './AssignmentBadge';
 import {useAssignmentLabels} from './useAssignmentLabels';
@@ -10,6 +11,7 @@ import {useAssignmentLabels} from './useAssignmentLabels';
 /** `onSelect` receives the assignment's id. */
 const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
   const asset = useLocalRecord('asset', assignment.assetId);
+  const {readiness} = useRestrictions(asset);
   const labels = useAssignmentLabels(assignment);
   return (
     <RecordCard
@@ -23,9 +25,7 @@ const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
             timeZone={labels.timeZone}
             showsDelay
           />
-          {asset?.status === 'out_of_service' && (
-            <AssetStatusBadge status={asset.status} />
-          )}
+          {readiness === 'blocked' && <ReadinessBadge asset={asset} />}
         </>
       }
       note={labels.doneByText ?? labels.startedByText ?? labels.assigneeName}

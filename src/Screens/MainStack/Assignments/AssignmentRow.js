@@ -1,7 +1,8 @@
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
 import AssignmentBadge from './AssignmentBadge';
 import {useAssignmentLabels} from './useAssignmentLabels';
@@ -9,6 +10,7 @@ import {useAssignmentLabels} from './useAssignmentLabels';
 /** An open assignment inside a `SectionCard`. */
 const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
   const asset = useLocalRecord('asset', assignment.assetId);
+  const {readiness} = useRestrictions(asset);
   const {timeZone, assigneeName, startedByText, overdueText, templateName} =
     useAssignmentLabels(assignment);
   const ownDetail = overdueText ?? templateName;
@@ -22,8 +24,8 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
         startedByText ?? (showsAssignee ? assigneeName : ownDetail),
       )}
       badge={
-        asset?.status === 'out_of_service' ? (
-          <AssetStatusBadge status={asset.status} />
+        readiness === 'blocked' ? (
+          <ReadinessBadge asset={asset} />
         ) : (
           <AssignmentBadge assignment={assignment} timeZone={timeZone} />
         )

@@ -21,8 +21,8 @@ const Assignments = ({route}) => {
       }
       placeholder={{
         icon: 'clipboard-check-outline',
-        title: t('checks.select'),
-        message: t('checks.selectHint'),
+        title: t('assignmentList.select'),
+        message: t('assignmentList.selectHint'),
       }}
     />
   );

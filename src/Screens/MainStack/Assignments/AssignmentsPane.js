@@ -25,7 +25,7 @@ const SupervisorActions = () => {
   return (
     <>
       <LinkButton
-        label={t('checks.toReview')}
+        label={t('assignmentList.toReview')}
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         onPress={() => navigation.navigate(INSPECTION_REVIEW_ROUTE)}
       />
@@ -55,7 +55,7 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
   // Done has no search field, so a search left in another tab must not hide the overdue count there.
   const visibleFilters = params.tab === 'done' ? {} : filters;
   const counts = useAssignmentCounts({...visibleFilters, ...scopeFilters});
-  // Until the user chooses a tab, the most urgent one that has checks is shown.
+  // Until the user chooses a tab, the most urgent one that has assignments is shown.
   const tab =
     params.tab ?? PERIODS.find(period => counts?.[period] > 0) ?? 'today';
   const setScope = newScope => setParams({scope: newScope});
@@ -72,7 +72,7 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
             onChange={newTab => setParams({tab: newTab})}
             tabs={[...PERIODS, 'done'].map(value => ({
               value,
-              label: t(`checks.tabs.${value}`),
+              label: t(`assignmentList.tabs.${value}`),
               count: COUNTED_PERIODS.includes(value)
                 ? counts?.[value]
                 : undefined,

@@ -8,7 +8,7 @@ import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {mergeRecords} from '@utils/mergeRecords';
 
-/** The checks submitted by `userId`, or by everyone. Offline it lists those made on this device. */
+/** The inspections submitted by `userId`, or by everyone. Offline it lists those made on this device. */
 const InspectionList = ({userId, scopeChips, selectedId, onSelect}) => {
   const {t} = useTranslation();
   const serverList = useServerList(useListInspectionsInfiniteQuery({userId}));
@@ -25,8 +25,8 @@ const InspectionList = ({userId, scopeChips, selectedId, onSelect}) => {
       emptyState={
         <EmptyState
           icon="clipboard-check-outline"
-          title={t('checks.empty.done.title')}
-          message={t('checks.empty.done.message')}
+          title={t('assignmentList.empty.done.title')}
+          message={t('assignmentList.empty.done.message')}
         />
       }
       renderItem={inspection => (

@@ -11,7 +11,7 @@ import AssignAllButton from './AssignAllButton';
 import AssignmentListItem from './AssignmentListItem';
 import {useAssignmentList} from './useAssignments';
 
-/** `filters` are those of the search field and the filter sheet; `scopeFilters` say whose checks to list. */
+/** `filters` are those of the search field and the filter sheet; `scopeFilters` say whose assignments to list. */
 const OpenAssignmentList = ({
   period,
   count,
@@ -38,8 +38,8 @@ const OpenAssignmentList = ({
           <FilterBar
             filters={filters}
             onChange={onChangeFilters}
-            searchLabel={t('checks.search')}
-            countLabel={count ? t('checks.count', {count}) : ''}
+            searchLabel={t('assignmentList.search')}
+            countLabel={count ? t('assignmentList.count', {count}) : ''}
             groups={[
               {
                 key: 'siteId',
@@ -64,8 +64,8 @@ const OpenAssignmentList = ({
         ) : (
           <EmptyState
             icon="clipboard-check-outline"
-            title={t(`checks.empty.${emptyStateName}.title`)}
-            message={t(`checks.empty.${emptyStateName}.message`)}
+            title={t(`assignmentList.empty.${emptyStateName}.title`)}
+            message={t(`assignmentList.empty.${emptyStateName}.message`)}
           />
         )
       }

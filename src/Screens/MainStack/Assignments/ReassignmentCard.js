@@ -12,7 +12,7 @@ import {useAssignmentCounts} from './useAssignments';
 
 const MAX_ROW_COUNT = 3;
 
-/** The open checks that are assigned to `userId` in person, with an action that hands them all over. */
+/** The open assignments of `userId`, excluding those of their teams, with an action that reassigns them all. */
 const ReassignmentCard = ({userId}) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
@@ -22,19 +22,19 @@ const ReassignmentCard = ({userId}) => {
   const assignments = useLocalQuery(listAssignments, filters, MAX_ROW_COUNT);
   const count = useAssignmentCounts(filters)?.total ?? 0;
 
-  const reassignChecks = async assigneeBody => {
+  const reassignment = async assigneeBody => {
     const {assignmentCount} = await reassignUserAssignments({
       fromUserId: userId,
       ...assigneeBody,
     }).unwrap();
-    showSuccess(t('reassignChecks.done', {count: assignmentCount}));
+    showSuccess(t('reassignment.done', {count: assignmentCount}));
   };
 
   return (
     <>
       {count > 0 && (
         <SectionCard
-          title={t('reassignChecks.title', {count})}
+          title={t('reassignment.title', {count})}
           action={{
             label: t('assignmentActions.reassign.action'),
             onPress: sheet.openSheet,
@@ -44,18 +44,18 @@ const ReassignmentCard = ({userId}) => {
           ))}
           {count > MAX_ROW_COUNT && (
             <TextRow
-              text={t('reassignChecks.more', {count: count - MAX_ROW_COUNT})}
+              text={t('reassignment.more', {count: count - MAX_ROW_COUNT})}
             />
           )}
         </SectionCard>
       )}
       <ReassignSheet
         {...sheet.props}
-        title={t('reassignChecks.sheetTitle')}
-        message={t('reassignChecks.hint')}
-        confirmLabel={t('reassignChecks.confirm')}
+        title={t('reassignment.sheetTitle')}
+        message={t('reassignment.hint')}
+        confirmLabel={t('reassignment.confirm')}
         excludedUserId={userId}
-        onSubmit={reassignChecks}
+        onSubmit={reassignment}
       />
     </>
   );

@@ -5,14 +5,17 @@ import Chip from '@components/Lists/Chip';
 const ScopeChips = ({scopes, value, onChange}) => {
   const {t} = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('checks.scope')} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={t('assignmentList.scope')}
+      style={styles.row}>
       {scopes.map(scope => (
         <Chip
           key={scope}
           role="radio"
           aria-checked={scope === value}
           isSelected={scope === value}
-          label={t(`checks.scopes.${scope}`)}
+          label={t(`assignmentList.scopes.${scope}`)}
           onPress={() => onChange(scope)}
         />
       ))}

@@ -4,7 +4,7 @@ import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
-/** Both hooks run again each minute, so a check moves to Overdue without a connection. */
+/** Both hooks run again each minute, so an assignment moves to Overdue without a connection. */
 
 export const useAssignmentCounts = filters =>
   useLocalQuery(countAssignments, {...filters, nowMs: useCurrentMinute()});

@@ -3,6 +3,7 @@ import RecordCard from '@components/Cards/RecordCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
+import {isArchived} from '@domain/restrictions';
 import InspectionBadges from './InspectionBadges';
 import {useAssetInspections} from './useAssetInspections';
 import {useInspectionRowProps} from './useInspectionRowProps';
@@ -18,17 +19,16 @@ const AssetInspectionsTab = ({asset}) => {
         <EmptyState
           icon="clipboard-check-outline"
           title={t('inspectionList.empty')}
-          message={t('inspectionList.emptyHint', {context: asset.status})}
+          message={t('inspectionList.emptyHint', {
+            context: isArchived(asset) ? 'archived' : undefined,
+          })}
         />
       }
       renderItem={inspection => (
         <RecordCard
           {...getRowProps(inspection)}
           badges={<InspectionBadges inspection={inspection} />}
-          note={
-            inspection.aiCondition &&
-            describeCondition(inspection.aiCondition.score)
-          }
+          note={describeCondition(inspection.aiCondition.score)}
         />
       )}
     />

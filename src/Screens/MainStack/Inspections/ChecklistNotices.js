@@ -1,20 +1,31 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import {hasSubmittedBlock} from '@domain/restrictions';
 import {formatDay, formatTime} from '@utils/dates';
-import {hasSubmittedBlock} from '@utils/describeAssetState';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 
-/** Says that the asset is out of service, and when a resumed check was started. */
-const ChecklistNotices = ({asset, isResumed, startedAt, timeZone}) => {
+/** Says that the asset is blocked, and why a draft was restarted or when a resumed one was started. */
+const ChecklistNotices = ({asset, draft, isResumed, timeZone}) => {
   const {t} = useTranslation();
+  const {restrictions} = useRestrictions(asset);
+  const {assetTag} = asset;
+  const {restartReason, startedAt} = draft;
   return (
     <>
-      {hasSubmittedBlock(asset) && (
-        <DoNotUseBanner
-          message={t('runInspection.outOfService', {assetTag: asset.assetTag})}
+      {hasSubmittedBlock(restrictions) && (
+        <DoNotUseBanner message={t('runInspection.outOfService', {assetTag})} />
+      )}
+      {restartReason && (
+        <Banner
+          tone="warning"
+          icon="history"
+          isAnnounced
+          title={t('runInspection.restarted.title')}
+          message={t(`runInspection.restarted.${restartReason}`, {assetTag})}
         />
       )}
-      {isResumed && (
+      {isResumed && !restartReason && (
         <Banner
           icon="history"
           message={t('runInspection.resumed', {

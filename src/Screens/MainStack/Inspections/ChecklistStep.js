@@ -21,8 +21,7 @@ const ChecklistStep = ({
   asset,
   site,
   draft,
-  updateDraft,
-  siteCheck,
+  geofence,
   isResumed,
   onContinue,
 }) => {
@@ -35,12 +34,13 @@ const ChecklistStep = ({
   const {answeredCount, itemCount} = getDraftProgress(draft);
   const isComplete = answeredCount === itemCount;
 
+  const {updateAnswers} = geofence;
   const saveAnswer = useCallback(
     (itemId, changes) =>
-      updateDraft(({answersByItemId}) => ({
+      updateAnswers(({answersByItemId}) => ({
         answersByItemId: applyAnswerChanges(answersByItemId, itemId, changes),
       })),
-    [updateDraft],
+    [updateAnswers],
   );
 
   const showFirstIncompleteItem = () => {
@@ -55,7 +55,7 @@ const ChecklistStep = ({
     Keyboard.dismiss();
     if (!isComplete) {
       showFirstIncompleteItem();
-    } else if (siteCheck.isComplete) {
+    } else if (geofence.isComplete || geofence.outcome === 'locating') {
       onContinue();
     } else {
       setShowsLocationError(true);
@@ -80,7 +80,6 @@ const ChecklistStep = ({
       footer={
         <ActionButton
           label={t(isComplete ? 'common.continue' : 'runInspection.nextItem')}
-          isLoading={isComplete && siteCheck.outcome === 'locating'}
           onPress={advanceStep}
         />
       }>
@@ -101,16 +100,13 @@ const ChecklistStep = ({
             <ChecklistNotices
               asset={asset}
               isResumed={isResumed}
-              startedAt={draft.startedAt}
+              draft={draft}
               timeZone={site.timeZone}
             />
             <GeofenceCard
               site={site}
-              siteCheck={siteCheck}
+              geofence={geofence}
               showsErrors={showsLocationError}
-              onReasonChange={locationReason =>
-                updateDraft(() => ({locationReason}))
-              }
             />
           </>
         }

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import ConditionField from '@components/Condition/ConditionField';
@@ -10,20 +9,21 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {joinDetails} from '@utils/text';
+import GeofenceCard from './GeofenceCard';
+import SubmissionNotice from './SubmissionNotice';
 
-const ConditionStep = ({
-  asset,
-  condition,
-  hasFailed,
-  updateDraft,
-  onBack,
-  onSubmit,
-}) => {
+const ConditionStep = ({asset, site, draft, geofence, onBack, onSubmit}) => {
   const {t} = useTranslation();
   const [submitCount, setSubmitCount] = useState(0);
-  const [submitCheck, isSubmitting] = useAsyncAction(onSubmit);
-  const isScored = condition.score !== null;
-  const showsError = submitCount > 0 && !isScored;
+  const [submitInspection, isSubmitting] = useAsyncAction(onSubmit);
+  // A reading can arrive during this step. Once shown, the card stays while the reason is typed.
+  const [showsGeofence, setShowsGeofence] = useState(false);
+  if (!showsGeofence && (!geofence.isComplete || geofence.isNextAnswerFinal)) {
+    setShowsGeofence(true);
+  }
+  const isScored = draft.condition.score !== null;
+  const isValid = isScored && geofence.isComplete;
+  const showsErrors = submitCount > 0;
 
   return (
     <ScreenLayout
@@ -40,31 +40,37 @@ const ConditionStep = ({
       }
       footer={
         <>
-          <FooterError message={showsError && t('forms.invalid')} />
+          <FooterError
+            message={showsErrors && !isValid && t('forms.invalid')}
+          />
           <ActionButton
             label={t('runInspection.submit')}
             isLoading={isSubmitting}
             onPress={
-              isScored ? submitCheck : () => setSubmitCount(submitCount + 1)
+              isValid ? submitInspection : () => setSubmitCount(submitCount + 1)
             }
           />
         </>
       }>
       <FormScrollContent submitCount={submitCount}>
-        {hasFailed && (
-          <Banner
-            tone="danger"
-            message={t('runInspection.willFail', {name: asset.name})}
+        <SubmissionNotice asset={asset} draft={draft} />
+        {showsGeofence && (
+          <GeofenceCard
+            site={site}
+            geofence={geofence}
+            showsErrors={showsErrors}
           />
         )}
         <Card>
           <ConditionField
             assetId={asset.id}
-            value={condition}
-            errors={{score: showsError && t('condition.scoreRequired')}}
+            value={draft.condition}
+            errors={{
+              score: showsErrors && !isScored && t('condition.scoreRequired'),
+            }}
             onChange={changes =>
-              updateDraft(draft => ({
-                condition: {...draft.condition, ...changes},
+              geofence.updateAnswers(({condition}) => ({
+                condition: {...condition, ...changes},
               }))
             }
           />

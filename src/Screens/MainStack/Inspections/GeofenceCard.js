@@ -2,26 +2,34 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
-import TextField from '@components/TextInput/TextField';
+import {computeDistanceM} from '@domain/geofence';
 import {usePlatformServices} from '@providers/RuntimeContext';
-import {computeDistanceM} from '@domain/inspectionRules';
 import {formatDistance} from '@utils/numbers';
+import LocationReasonField from './LocationReasonField';
 
-const GeofenceCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
+/** @param props.geofence the result of `useGeofence` */
+const GeofenceCard = ({site, geofence, showsErrors}) => {
   const {t} = useTranslation();
   const {permissions} = usePlatformServices();
-  const {outcome, position, reason, isComplete, locateDevice} = siteCheck;
-  const message = t(`siteCheck.outcomes.${outcome}`, {
+  const {outcome, position, reason, isComplete, isFinal} = geofence;
+  const message = t(`geofence.outcomes.${outcome}`, {
+    context: isFinal ? 'final' : undefined,
     site: site.name,
     distance: position && formatDistance(computeDistanceM(position, site)),
     accuracy: position && formatDistance(position.accuracyM),
   });
 
-  if (outcome === 'locating') {
-    return <Banner icon="crosshairs-gps" message={message} />;
+  if (outcome === 'locating' && !showsErrors) {
+    return <Banner icon="crosshairs-gps" message={t('geofence.locating')} />;
   }
   if (outcome === 'verified') {
-    return (
+    return geofence.isNextAnswerFinal ? (
+      <Banner
+        tone="warning"
+        icon="map-marker-alert-outline"
+        message={t('geofence.leftSite', {site: site.name})}
+      />
+    ) : (
       <Banner
         tone="success"
         icon="map-marker-check-outline"
@@ -34,7 +42,7 @@ const GeofenceCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
       <Banner
         tone="warning"
         icon="map-marker-alert-outline"
-        title={t('siteCheck.unverified')}
+        title={t('geofence.unverified')}
         message={message}
         action={
           outcome === 'denied' && {
@@ -43,22 +51,23 @@ const GeofenceCard = ({site, siteCheck, showsErrors, onReasonChange}) => {
           }
         }
       />
-      <TextField
-        label={t('siteCheck.reason')}
-        isRequired
-        hint={t('siteCheck.reasonHint')}
+      <LocationReasonField
+        outcome={outcome}
         value={reason}
         error={
           showsErrors && !isComplete && t('errors.location_reason_required')
         }
-        onChangeText={onReasonChange}
+        onChange={geofence.changeReason}
       />
-      <ActionButton
-        variant="secondary"
-        icon="crosshairs-gps"
-        label={t('siteCheck.retry')}
-        onPress={locateDevice}
-      />
+      {!isFinal && (
+        <ActionButton
+          variant="secondary"
+          icon="crosshairs-gps"
+          label={t('geofence.retry')}
+          isLoading={geofence.isLocating}
+          onPress={geofence.requestReading}
+        />
+      )}
     </Card>
   );
 };

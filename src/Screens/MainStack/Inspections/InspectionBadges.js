@@ -3,6 +3,13 @@ import StatusBadge from '@components/Badges/StatusBadge';
 import UnsentBadge from '@components/Badges/UnsentBadge';
 import OutcomeBadge from './OutcomeBadge';
 
+// The outcome badge and the location badge already show these.
+const SHOWN_FLAGS = [
+  'location_unverified',
+  'nothing_inspected',
+  'critical_items_skipped',
+];
+
 /** The outcome, then each reason to look at the inspection more closely. */
 const InspectionBadges = ({inspection}) => {
   const {t} = useTranslation();
@@ -17,7 +24,7 @@ const InspectionBadges = ({inspection}) => {
           label={t('inspectionReview.unverified')}
         />
       )}
-      {flags.some(flag => flag !== 'location_unverified') && (
+      {flags.some(flag => !SHOWN_FLAGS.includes(flag)) && (
         <StatusBadge
           fill="due"
           icon="flag-outline"

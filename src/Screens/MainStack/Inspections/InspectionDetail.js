@@ -14,9 +14,9 @@ import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import AnswerRow from './AnswerRow';
 import ConditionRecordCard from './ConditionRecordCard';
 import InspectionSummaryCard from './InspectionSummaryCard';
-import MarkReviewedButton from './MarkReviewedButton';
 import OpenedIssueBanner from './OpenedIssueBanner';
 import OutcomeBadge from './OutcomeBadge';
+import ReviewActions from './ReviewActions';
 import {useInspection} from './useInspection';
 
 const InspectionDetail = ({id}) => {
@@ -34,7 +34,7 @@ const InspectionDetail = ({id}) => {
     );
   }
 
-  const {inspection, checklist, answeredItems} = details;
+  const {inspection, asset, checklist, answeredItems} = details;
   return (
     <ScreenLayout
       header={
@@ -48,7 +48,9 @@ const InspectionDetail = ({id}) => {
       }
       footer={
         isSupervisor &&
-        inspection.needsReview && <MarkReviewedButton inspectionId={id} />
+        inspection.needsReview && (
+          <ReviewActions inspection={inspection} asset={asset} />
+        )
       }>
       <ScrollContent>
         <RecordNotices record={inspection} />

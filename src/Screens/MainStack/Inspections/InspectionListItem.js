@@ -7,7 +7,7 @@ import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
 import InspectionBadges from './InspectionBadges';
 
-/** An inspection in a list of several assets' checks. `onSelect` receives its id. */
+/** An inspection in a list that covers several assets. `onSelect` receives its id. */
 const InspectionListItem = ({inspection, onSelect, ...cardProps}) => {
   const {id, assetId, userId, submittedAt} = inspection;
   const asset = useLocalRecord('asset', assetId);

@@ -7,33 +7,37 @@ import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
-import {isInspectionBlocking} from '@domain/inspectionRules';
+import {useFinishFlow} from '@utils/Hooks/useFinishFlow';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {joinDetails} from '@utils/text';
 import {describeOutcome} from './describeOutcome';
-import {listFailedItems} from '@domain/inspectionDraft';
 import InspectionSummaryCard from './InspectionSummaryCard';
-import MinorFailuresBanner from './MinorFailuresBanner';
 import {useInspection} from './useInspection';
 
 const OutcomeCard = ({details}) => {
-  const outcome = describeOutcome(details);
+  const {restrictions} = useRestrictions(details.asset);
+  const outcome = describeOutcome(details, restrictions);
   useAnnouncement(outcome.title);
   return <EmptyState {...outcome} />;
 };
 
 const InspectionResult = ({route, navigation}) => {
   const {t} = useTranslation();
+  const finishFlow = useFinishFlow();
   const {details} = useInspection(route.params.id);
   if (!details) {
     return <PendingScreen title={t('inspectionResult.title')} />;
   }
 
-  const {inspection, asset, answeredItems} = details;
-  const failedItems = listFailedItems(answeredItems);
-
+  const {asset} = details;
   return (
     <ScreenLayout
       header={
-        <ScreenHeader leading="close" title={t('inspectionResult.title')} />
+        <ScreenHeader
+          leading="close"
+          title={t('inspectionResult.title')}
+          subtitle={joinDetails(asset?.assetTag, asset?.name)}
+        />
       }
       footer={
         <>
@@ -46,20 +50,11 @@ const InspectionResult = ({route, navigation}) => {
               }
             />
           )}
-          <ActionButton
-            label={t('common.done')}
-            onPress={navigation.popToTop}
-          />
+          <ActionButton label={t('common.done')} onPress={finishFlow} />
         </>
       }>
       <ScrollContent>
         <OutcomeCard details={details} />
-        {failedItems.length > 0 && !isInspectionBlocking(inspection) && (
-          <MinorFailuresBanner
-            inspection={inspection}
-            failedItems={failedItems}
-          />
-        )}
         <InspectionSummaryCard details={details} />
       </ScrollContent>
     </ScreenLayout>

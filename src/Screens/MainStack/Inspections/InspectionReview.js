@@ -50,8 +50,8 @@ const InspectionReview = () => {
       detailRoute={ROUTES.INSPECTION_DETAIL}
       placeholder={{
         icon: 'flag-outline',
-        title: t('checks.select'),
-        message: t('checks.selectHint'),
+        title: t('assignmentList.select'),
+        message: t('assignmentList.selectHint'),
       }}
     />
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ResultBadge from '@components/Badges/ResultBadge';
 import DetailRow from '@components/Cards/DetailRow';
@@ -5,13 +6,14 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import Thumbnail from '@components/Media/Thumbnail';
+import {ROUTES} from '@constants/routeNames';
 import {formatDateTime} from '@utils/dates';
 import {
   isItemAssessed,
   isItemFailed,
+  listFailedItems,
   NOT_APPLICABLE,
 } from '@domain/inspectionRules';
-import {listFailedItems} from '@domain/inspectionDraft';
 
 const countOutcomes = answeredItems => {
   const countItems = predicate =>
@@ -23,6 +25,23 @@ const countOutcomes = answeredItems => {
     failed,
     notApplicable: countItems((_item, value) => value === NOT_APPLICABLE),
   };
+};
+
+/** Opens the issue of a non-critical item, once the server has said which that is. */
+const FailedItemRow = ({item, answer, itemIssues = []}) => {
+  const navigation = useNavigation();
+  const issueId = itemIssues.find(({itemId}) => itemId === item.id)?.issueId;
+  const openIssue = () =>
+    navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issueId}, {pop: true});
+  return (
+    <ListRow
+      leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
+      title={item.label}
+      subtitle={answer.note}
+      badge={<ResultBadge result="fail" />}
+      onPress={issueId && openIssue}
+    />
+  );
 };
 
 /** `leadingRows` and `children` are further rows before and after the summary. */
@@ -41,12 +60,11 @@ const InspectionSummaryCard = ({
     <SectionCard>
       {leadingRows}
       {listFailedItems(answeredItems).map(({item, answer}) => (
-        <ListRow
+        <FailedItemRow
           key={item.id}
-          leading={<Thumbnail mediaKey={answer.photoKeys[0]} />}
-          title={item.label}
-          subtitle={answer.note}
-          badge={<ResultBadge result="fail" />}
+          item={item}
+          answer={answer}
+          itemIssues={inspection.itemIssues}
         />
       ))}
       {itemSummary !== '' && (
@@ -72,6 +90,10 @@ const InspectionSummaryCard = ({
           value={inspection.locationReason}
         />
       )}
+      <DetailRow
+        label={t('inspectionSummary.started')}
+        value={formatDateTime(inspection.startedAt, site?.timeZone)}
+      />
       <DetailRow
         label={t('inspectionSummary.submitted')}
         value={formatDateTime(inspection.submittedAt, site?.timeZone)}

@@ -1,19 +1,29 @@
 import {useTranslation} from 'react-i18next';
-import ResultBadge from '@components/Badges/ResultBadge';
+import {RESULT_STYLES} from '@components/Badges/ResultBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
-import {UNSERVICEABLE_SCORE} from '@domain/inspectionRules';
+import {getInspectionOutcome} from '@domain/inspectionOutcome';
 
-/** The result of an inspection. A pass whose condition score blocked the asset does not show as passed. */
-const OutcomeBadge = ({inspection: {result, aiCondition}}) => {
+const OUTCOME_STYLES = {
+  passed: RESULT_STYLES.pass,
+  accepted: RESULT_STYLES.pass,
+  passedWithFailures: {fill: 'due', icon: 'alert-outline'},
+  incomplete: {fill: 'due', icon: 'account-clock-outline'},
+  notInspected: RESULT_STYLES.na,
+  rejected: {fill: 'neutral', icon: 'close'},
+  failed: RESULT_STYLES.fail,
+  unserviceable: {fill: 'danger', icon: 'cancel'},
+};
+
+const OutcomeBadge = ({inspection}) => {
   const {t} = useTranslation();
-  return result === 'pass' && aiCondition?.score === UNSERVICEABLE_SCORE ? (
+  const outcome = getInspectionOutcome(inspection);
+  return (
     <StatusBadge
-      fill="danger"
-      icon="cancel"
-      label={t(`condition.names.${UNSERVICEABLE_SCORE}`)}
+      {...OUTCOME_STYLES[outcome]}
+      label={t(`inspectionOutcome.${outcome}`, {
+        count: inspection.failedItemLabels?.length,
+      })}
     />
-  ) : (
-    <ResultBadge result={result} />
   );
 };
 

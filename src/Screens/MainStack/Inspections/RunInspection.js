@@ -1,7 +1,34 @@
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
+import {
+  createInspectionDraft,
+  getInspectionDraftKey,
+} from '@domain/inspectionDraft';
+import {useDraft} from '@utils/Hooks/useDraft';
 import InspectionFlow from './InspectionFlow';
 import {useInspectionSetup} from './useInspectionSetup';
+
+const InspectionDraftLoader = ({setup, requestedAssignmentId}) => {
+  const {asset, checklist, assignment} = setup;
+  const draftState = useDraft(
+    getInspectionDraftKey(asset.id, checklist.templateId),
+    () =>
+      createInspectionDraft({
+        asset,
+        assignmentId: requestedAssignmentId ?? assignment?.id,
+        checklist,
+      }),
+  );
+  return draftState.draft ? (
+    <InspectionFlow
+      setup={setup}
+      requestedAssignmentId={requestedAssignmentId}
+      draftState={draftState}
+    />
+  ) : (
+    <PendingScreen title={asset.name} />
+  );
+};
 
 /** Route parameters: `assetId`, and optionally `templateId` and `assignmentId`. */
 const RunInspection = ({route: {params}}) => {
@@ -16,9 +43,9 @@ const RunInspection = ({route: {params}}) => {
     );
   }
   return (
-    <InspectionFlow
+    <InspectionDraftLoader
       key={setup.checklist.templateId}
-      {...setup}
+      setup={setup}
       requestedAssignmentId={params.assignmentId}
     />
   );

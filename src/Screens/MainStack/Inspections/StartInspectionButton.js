@@ -6,7 +6,7 @@ import {hasDraft} from '@sync/drafts';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {getInspectionDraftKey} from '@domain/inspectionDraft';
 
-/** Starts a check, or resumes its draft. `assignmentId` is optional. */
+/** Starts an inspection, or resumes its draft. `assignmentId` is optional. */
 const StartInspectionButton = ({assetId, templateId, assignmentId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -1,24 +1,25 @@
+import {READINESS_STYLES} from '@components/Badges/ReadinessBadge';
+import {countsAsPass, getInspectionOutcome} from '@domain/inspectionOutcome';
+import {findBlockingItem, isInspectionBlocking} from '@domain/inspectionRules';
+import {getReadiness} from '@domain/restrictions';
 import i18n from '@translations/i18n';
-import {formatDay, isPast} from '@utils/dates';
-import {isInService} from '@utils/describeAssetState';
-import {isInspectionBlocking} from '@domain/inspectionRules';
-import {findBlockingItem} from '@domain/inspectionDraft';
+import {describeRestriction} from '@utils/describeRestriction';
 
-const buildUnusableOutcome = message => ({
+const buildBlockedOutcome = message => ({
   icon: 'hand-back-right-outline',
   fill: 'danger',
-  title: i18n.t('assetBanner.doNotUse'),
+  title: i18n.t('readiness.blocked'),
   message,
 });
 
-const buildPassedOutcome = message => ({
-  icon: 'check-bold',
-  fill: 'success',
-  title: i18n.t('inspectionResult.passed'),
+const buildCautionOutcome = (title, message) => ({
+  ...READINESS_STYLES.check_required,
+  title,
   message,
 });
 
-const describeBlock = ({inspection, answeredItems}, name) => {
+const describeBlock = ({inspection, asset, answeredItems}) => {
+  const name = asset?.name ?? i18n.t('inspectionResult.unknownAsset');
   const causeKey = findBlockingItem(answeredItems)?.item.type ?? 'condition';
   return i18n.t(
     inspection.isUnsent
@@ -28,39 +29,67 @@ const describeBlock = ({inspection, answeredItems}, name) => {
   );
 };
 
-/**
- * Returns the `{icon, fill, title, message}` that states whether the asset may be used. Only a pass
- * of the asset's own template, on an asset that is in service, says that it is ready.
- * @param details the `details` of `useInspection`
- */
-export const describeOutcome = details => {
-  const {inspection, asset, site} = details;
-  const name = asset?.name ?? i18n.t('inspectionResult.unknownAsset');
-  const status = asset?.status ?? 'deleted';
-  if (isInspectionBlocking(inspection)) {
-    return buildUnusableOutcome(describeBlock(details, name));
-  }
-  if (asset?.isBlockUnsubmitted) {
-    return buildUnusableOutcome(i18n.t('assetBanner.unsubmittedFault', {name}));
-  }
-  if (!isInService({status})) {
-    return buildUnusableOutcome(
-      i18n.t(`inspectionResult.stillBlocked.${status}`, {name}),
+/** Describes a pass of an asset that is in date. `advisoryCount` is its number of open issues. */
+const describePass = ({failedItemLabels = [], isUnsent}, advisoryCount) => {
+  const count = failedItemLabels.length;
+  if (count > 0) {
+    return buildCautionOutcome(
+      i18n.t('inspectionResult.passedWithFailures', {count}),
+      i18n.t(
+        isUnsent
+          ? 'inspectionResult.failuresUnsent'
+          : 'inspectionResult.failuresSent',
+        {count},
+      ),
     );
   }
-  if (inspection.templateId === asset.templateId) {
-    return buildPassedOutcome(i18n.t('inspectionResult.passedHint', {name}));
+  return {
+    icon: 'check-bold',
+    fill: 'success',
+    title: i18n.t('inspectionResult.passed'),
+    message: i18n.t('inspectionResult.inDate', {count: advisoryCount}),
+  };
+};
+
+/**
+ * Returns the `{icon, fill, title, message}` of the result screen. It is green only if the
+ * inspection passed in full and the asset is now in date.
+ * @param details the `details` of `useInspection`
+ * @param restrictions the current restrictions of `details.asset`, most severe first
+ */
+export const describeOutcome = (details, restrictions) => {
+  const {inspection, asset, site} = details;
+  if (isInspectionBlocking(inspection)) {
+    return buildBlockedOutcome(describeBlock(details));
   }
-  if (isPast(asset.nextDueAt)) {
-    return {
-      icon: 'clock-alert-outline',
-      fill: 'overdue',
-      title: i18n.t('inspectionResult.regularOverdue'),
-      message: i18n.t('inspectionResult.regularOverdueHint', {name}),
-    };
+  if (!asset) {
+    return buildBlockedOutcome(i18n.t('inspectionResult.assetDeleted'));
   }
-  const when = formatDay(asset.nextDueAt, site?.timeZone);
-  return buildPassedOutcome(
-    i18n.t('inspectionResult.regularDueHint', {name, when}),
-  );
+
+  const readiness = getReadiness(restrictions);
+  const describeCause = key =>
+    i18n.t(key, {
+      name: asset.name,
+      reason: describeRestriction(restrictions[0], {
+        asset,
+        timeZone: site?.timeZone,
+      }),
+    });
+  if (readiness === 'blocked') {
+    return buildBlockedOutcome(describeCause('inspectionResult.stillBlocked'));
+  }
+  if (!countsAsPass(inspection)) {
+    const key = `inspectionResult.${getInspectionOutcome(inspection)}`;
+    return buildCautionOutcome(
+      i18n.t(`${key}.title`),
+      i18n.t(`${key}.message`),
+    );
+  }
+  if (readiness === 'check_required') {
+    return buildCautionOutcome(
+      i18n.t('inspectionResult.inspectionRequired.title'),
+      describeCause('inspectionResult.inspectionRequired.message'),
+    );
+  }
+  return describePass(inspection, restrictions.length);
 };

@@ -1,19 +1,34 @@
-import {isAssignedTo} from '@domain/assignmentState';
+import {isAssignedTo, isCompletedImplicitly} from '@domain/assignmentState';
 import {listAssignments} from '@sync/queries/assignments';
+import {listOpenIssues} from '@sync/queries/issues';
 import {getRecord} from '@sync/queries/records';
 import {getTemplateVersion} from '@sync/queries/templates';
+import {getCurrentTimestamp} from '@utils/clock';
 
-/** A check that was not opened from an assignment continues a started one before it takes another. */
-const chooseAssignment = (assignments, {assignmentId, user}) =>
-  assignments.find(({id}) => id === assignmentId) ??
-  assignments.find(({startedBy}) => startedBy === user.id) ??
-  assignments.find(({startedAt}) => startedAt) ??
-  assignments.find(assignment => isAssignedTo(assignment, user)) ??
-  null;
+// SQLite reads a negative LIMIT as no limit.
+const NO_LIMIT = -1;
 
 /**
- * Returns the `{asset, site, checklist, assignment}` of a check, or null if this device lacks one
- * of the first three. `templateId` defaults to the asset's own.
+ * Returns the assignment that the inspection will name, which completes it. Without `assignmentId`
+ * that is one that `user` has started, or else one of theirs that would be completed anyway.
+ */
+const chooseAssignment = (assignments, {assignmentId, user, timeZone}) => {
+  const timestamp = getCurrentTimestamp();
+  return (
+    assignments.find(({id}) => id === assignmentId) ??
+    assignments.find(({startedBy}) => startedBy === user.id) ??
+    assignments.find(
+      assignment =>
+        isAssignedTo(assignment, user) &&
+        isCompletedImplicitly(assignment, {timestamp, timeZone}),
+    ) ??
+    null
+  );
+};
+
+/**
+ * Returns the `{asset, site, checklist, assignment}` of an inspection, or null if this device lacks
+ * one of the first three. `templateId` defaults to the asset's own.
  */
 export const getInspectionSetup = async (
   database,
@@ -29,18 +44,18 @@ export const getInspectionSetup = async (
   if (!site || !template) {
     return null;
   }
-  const assignments = await listAssignments(database, {
-    assetId,
-    templateId: template.id,
-  });
-  const assignment = chooseAssignment(assignments, {assignmentId, user});
-  const pinnedVersion = assignment?.startedAt
-    ? await getTemplateVersion(
-        database,
-        template.id,
-        assignment.templateVersion,
-      )
-    : null;
+  const assignment = chooseAssignment(
+    await listAssignments(database, {assetId, templateId: template.id}),
+    {assignmentId, user, timeZone: site.timeZone},
+  );
+  const pinnedVersion =
+    assignment?.startedBy === user.id
+      ? await getTemplateVersion(
+          database,
+          template.id,
+          assignment.templateVersion,
+        )
+      : null;
   const {version, name, items} = pinnedVersion ?? template;
   return {
     asset,
@@ -49,3 +64,12 @@ export const getInspectionSetup = async (
     checklist: {templateId: template.id, version, name, items},
   };
 };
+
+/** @returns {Promise<import('@domain/inspectionEntry').InspectionContext>} */
+export const getInspectionContext = async (database, {asset, site}) => ({
+  asset,
+  site,
+  userId: database.userId,
+  assignments: await listAssignments(database, {assetId: asset.id}),
+  openIssues: await listOpenIssues(database, {assetId: asset.id}, NO_LIMIT),
+});

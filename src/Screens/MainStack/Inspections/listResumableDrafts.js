@@ -1,7 +1,7 @@
 import {listInspectionDrafts} from '@sync/queries/inspections';
 import {getRecord} from '@sync/queries/records';
 
-/** Returns the unfinished checks, without those of a deleted asset, which cannot be opened. */
+/** Returns the inspection drafts, without those of a deleted asset, which cannot be opened. */
 export const listResumableDrafts = async database => {
   const drafts = await listInspectionDrafts(database);
   const assets = await Promise.all(

@@ -4,19 +4,18 @@ import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {mergeRecords} from '@utils/mergeRecords';
 
-/** A `lastCheck` that version 1.0.0 stored has no `conditionScore`. */
 const buildInspectionSummary = (
   {inspectionId, conditionScore, ...fields},
   submittedAt,
 ) => ({
   ...fields,
   id: inspectionId,
-  aiCondition: conditionScore ? {score: conditionScore} : null,
+  aiCondition: {score: conditionScore},
   submittedAt,
 });
 
 /**
- * The checks of an asset. Offline it still lists the last check and those made on this device.
+ * The inspections of an asset. Offline it still lists the last one and those made on this device.
  * @returns {import('@utils/Hooks/useLists').ListState}
  */
 export const useAssetInspections = (
@@ -26,14 +25,14 @@ export const useAssetInspections = (
   const serverList = useServerList(
     useListInspectionsInfiniteQuery({assetId, pageSize}),
   );
-  const ownChecks =
+  const ownInspections =
     useLocalQuery(listSubmittedRecords, 'inspection', 'assetId', assetId) ?? [];
-  const replicatedChecks = lastCheck
+  const replicatedInspections = lastCheck
     ? [buildInspectionSummary(lastCheck, lastCheckAt)]
     : [];
   const items = mergeRecords(
     serverList.items,
-    [...replicatedChecks, ...ownChecks],
+    [...replicatedInspections, ...ownInspections],
     'submittedAt',
   );
   return {

@@ -1,61 +1,80 @@
-import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {usePlatformServices} from '@providers/RuntimeContext';
-import {computeDistanceM, isLocationVerified} from '@domain/inspectionRules';
-import {readPosition} from '@utils/readPosition';
-
-const OUTCOMES_BY_ERROR_CODE = {
-  location_denied: 'denied',
-  location_timeout: 'timeout',
-};
-
-const classifyReading = (reading, site) => {
-  if (!reading) {
-    return 'locating';
-  }
-  const {position, error} = reading;
-  if (error) {
-    return OUTCOMES_BY_ERROR_CODE[error.code] ?? 'unavailable';
-  }
-  if (position.isMocked) {
-    return 'mocked';
-  }
-  if (isLocationVerified(position, site)) {
-    return 'verified';
-  }
-  return computeDistanceM(position, site) > site.radiusM
-    ? 'outside'
-    : 'inaccurate';
-};
+import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
+import {
+  chooseDraftReading,
+  classifyReading,
+  improvesDraftReading,
+  isReadingFinal,
+} from '@domain/geofence';
+import {hasAnswers} from '@domain/inspectionDraft';
+import {useDeviceReading} from './useDeviceReading';
 
 /**
- * Reads the position once and compares it with the site's geofence. It is not kept in
- * the draft, so a resumed check is verified where it is finished.
- * `reason` is `typedReason`, or else a pre-filled one where the device explains the outcome.
+ * Keeps in `draft.reading` the position at which the answers were given. An answer takes the
+ * device's current reading and then its next one, in case the user has moved since the last.
+ *
+ * `updateAnswers` is `updateDraft` for any change that is an answer. `isFinal` is true once the
+ * inspection can no longer be verified. `isNextAnswerFinal` is true if another answer would do that.
  */
-export const useGeofence = (site, typedReason) => {
-  const {t} = useTranslation();
-  const platformServices = usePlatformServices();
-  const [reading, setReading] = useState(null);
+export const useGeofence = ({site, draft, updateDraft}) => {
+  const {
+    reading: deviceReading,
+    requestReading,
+    refreshReading,
+  } = useDeviceReading(site);
+  // A ref keeps `updateAnswers` stable, so that a new reading does not re-render every item.
+  const deviceReadingRef = useRef(null);
+  const isAnswerAwaitingReadingRef = useRef(false);
 
-  const locateDevice = useCallback(() => {
-    setReading(null);
-    readPosition(platformServices).then(
-      position => setReading({position}),
-      error => setReading({error}),
-    );
-  }, [platformServices]);
-  useEffect(locateDevice, [locateDevice]);
+  const updateAnswers = useCallback(
+    getChanges => {
+      updateDraft(currentDraft => ({
+        ...getChanges(currentDraft),
+        reading: chooseDraftReading(
+          currentDraft.reading,
+          deviceReadingRef.current,
+          site,
+        ),
+      }));
+      isAnswerAwaitingReadingRef.current = true;
+      refreshReading();
+    },
+    [refreshReading, site, updateDraft],
+  );
 
+  const storeDeviceReading = useEffectEvent(() => {
+    const appliesToAnswers =
+      isAnswerAwaitingReadingRef.current ||
+      (hasAnswers(draft) &&
+        improvesDraftReading(draft.reading, deviceReading, site));
+    isAnswerAwaitingReadingRef.current = false;
+    if (appliesToAnswers) {
+      updateDraft(currentDraft => ({
+        reading: chooseDraftReading(currentDraft.reading, deviceReading, site),
+      }));
+    }
+  });
+  useEffect(() => {
+    deviceReadingRef.current = deviceReading;
+    if (deviceReading) {
+      storeDeviceReading();
+    }
+  }, [deviceReading]);
+
+  const reading = draft.reading ?? deviceReading;
   const outcome = classifyReading(reading, site);
-  const isVerified = outcome === 'verified';
-  const reason = typedReason ?? t(`siteCheck.reasons.${outcome}`, '');
+  const reason = draft.locationReason ?? '';
+  const isFinal = isReadingFinal(draft.reading, site);
   return {
     outcome,
-    position: reading?.position ?? null,
-    isVerified,
+    position: reading?.position,
     reason,
-    isComplete: isVerified || (outcome !== 'locating' && reason.trim() !== ''),
-    locateDevice,
+    isComplete: outcome === 'verified' || reason.trim() !== '',
+    isLocating: !deviceReading,
+    isFinal,
+    isNextAnswerFinal: !isFinal && isReadingFinal(deviceReading, site),
+    changeReason: locationReason => updateDraft(() => ({locationReason})),
+    updateAnswers,
+    requestReading,
+    refreshReading,
   };
 };

@@ -36,8 +36,7 @@ export const useInspection = id => {
     refetch,
   } = useGetInspectionQuery(id, {skip: !localRecords || localRecord?.isUnsent});
   const inspection =
-    serverRecord ??
-    (localRecord && {...localRecord, userId: user.id, flags: []});
+    serverRecord ?? (localRecord && {...localRecord, userId: user.id});
   const {asset, checklist} =
     useLocalQuery(
       getRelatedRecords,

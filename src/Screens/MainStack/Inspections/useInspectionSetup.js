@@ -4,8 +4,8 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {getInspectionSetup} from './inspectionSetup';
 
 /**
- * Returns the current result of `getInspectionSetup`. An open check keeps its template if the asset is
- * given another, and can still be submitted if the asset is deleted.
+ * Returns the current result of `getInspectionSetup`. An open inspection keeps its template if the
+ * asset is given another, and can still be submitted if the asset is deleted.
  */
 export const useInspectionSetup = ({assetId, templateId, assignmentId}) => {
   const user = useCurrentUser();

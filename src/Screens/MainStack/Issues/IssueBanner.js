@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
-import {isInService, needsRecheck} from '@utils/describeAssetState';
+import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import {getReadiness, hasSubmittedBlock} from '@domain/restrictions';
+import {describeRestriction} from '@utils/describeRestriction';
 
-/** True if resolving `issue` returned `asset` to service and nobody has checked it since. */
-export const isRecheckOffered = (issue, asset) =>
+/** True if `issue` is a resolved block, and the `restrictions` of its asset leave only inspections to do. */
+export const isReinspectionOffered = (issue, restrictions) =>
   issue.isBlocking &&
   issue.status === 'resolved' &&
-  Boolean(asset) &&
-  isInService(asset) &&
-  needsRecheck(asset);
+  getReadiness(restrictions) !== 'blocked' &&
+  restrictions.some(({code}) => code === 'reinspection_due');
 
-/** States what a blocking issue now means for its asset. */
-const IssueBanner = ({issue, asset}) => {
+/** States what a blocking issue now means for its asset, which has `restrictions`. */
+const IssueBanner = ({issue, asset, restrictions}) => {
   const {t} = useTranslation();
   if (issue.status !== 'resolved') {
     return (
@@ -26,25 +26,27 @@ const IssueBanner = ({issue, asset}) => {
       />
     );
   }
-  if (asset?.isBlockUnsubmitted) {
-    return <BlockingDraftBanner asset={asset} />;
-  }
-  if (asset?.status === 'out_of_service') {
+  if (hasSubmittedBlock(restrictions)) {
     return (
       <Banner
         tone="danger"
         icon="cancel"
         title={t('issueDetail.stillBlocked')}
-        message={t('issueDetail.stillBlockedHint')}
+        message={t('issueDetail.stillBlockedHint', {
+          reason: describeRestriction(restrictions[0], {asset}),
+        })}
       />
     );
   }
-  return isRecheckOffered(issue, asset) ? (
+  if (getReadiness(restrictions) === 'blocked') {
+    return <BlockingDraftBanner asset={asset} />;
+  }
+  return isReinspectionOffered(issue, restrictions) ? (
     <Banner
       tone="warning"
       icon="wrench-outline"
-      title={t('issueDetail.recheckDue')}
-      message={t('issueDetail.recheckDueHint')}
+      title={t('issueDetail.reinspectionDue')}
+      message={t('issueDetail.reinspectionDueHint')}
     />
   ) : null;
 };

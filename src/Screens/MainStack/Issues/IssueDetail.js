@@ -12,10 +12,11 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useReadOnView} from '@utils/Hooks/useReadOnView';
+import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
 import IssueActions from './IssueActions';
-import IssueBanner, {isRecheckOffered} from './IssueBanner';
+import IssueBanner, {isReinspectionOffered} from './IssueBanner';
 import IssueEvidenceCard from './IssueEvidenceCard';
 import IssueTimeline from './IssueTimeline';
 import ResolveIssueSheet from './ResolveIssueSheet';
@@ -27,6 +28,7 @@ const IssueDetail = ({id}) => {
   const isSupervisor = useHasRole('supervisor');
   const resolutionSheet = useSheet();
   const {issue, asset, error, refetch} = useIssue(id);
+  const {restrictions} = useRestrictions(asset);
   const site = useLookup('site').byId[issue?.siteId];
   useReadOnView(id);
   if (!issue) {
@@ -40,10 +42,10 @@ const IssueDetail = ({id}) => {
   }
 
   const renderFooter = () => {
-    if (isRecheckOffered(issue, asset)) {
+    if (isReinspectionOffered(issue, restrictions)) {
       return (
         <ActionButton
-          label={t('issueDetail.runRecheck')}
+          label={t('issueDetail.runReinspection')}
           onPress={() =>
             navigation.navigate(ROUTES.RUN_INSPECTION, {assetId: asset.id})
           }
@@ -69,7 +71,13 @@ const IssueDetail = ({id}) => {
       }
       footer={renderFooter()}>
       <ScrollContent>
-        {issue.isBlocking && <IssueBanner issue={issue} asset={asset} />}
+        {issue.isBlocking && (
+          <IssueBanner
+            issue={issue}
+            asset={asset}
+            restrictions={restrictions}
+          />
+        )}
         <RecordNotices record={issue} />
         <IssueEvidenceCard issue={issue} />
         <LinkedAssetCard assetId={issue.assetId} />

@@ -27,7 +27,7 @@ const IssueEvidenceCard = ({issue}) => {
       {issue.inspectionId && (
         <ListRow
           leading={<Icon name="clipboard-alert-outline" color="link" />}
-          title={t('issueDetail.viewCheck')}
+          title={t('issueDetail.viewInspection')}
           onPress={() =>
             navigation.navigate(
               ROUTES.INSPECTION_DETAIL,

@@ -2,9 +2,9 @@ import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import MenuSheet from '@components/BottomSheets/MenuSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
+import DraftExitSheet from '@components/Drafts/DraftExitSheet';
 import FooterError from '@components/Forms/FooterError';
 import FormScrollContent from '@components/Forms/FormScrollContent';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -30,9 +30,11 @@ import SeverityField from './SeverityField';
 const IssueForm = ({
   draft,
   isResumed,
+  findings,
   updateDraft,
   discardDraft,
   submitDraft,
+  reportFindings,
 }) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
@@ -42,6 +44,8 @@ const IssueForm = ({
   const {exitScreen, sheetProps} = useDraftExit({
     hasChanges: hasIssueContent(draft),
     discardDraft,
+    findings,
+    reportFindings,
   });
   const errors = submitCount > 0 ? getFieldErrors(ISSUE_SCHEMA, draft) : {};
   const changeFields = changes => updateDraft(() => changes);
@@ -113,11 +117,11 @@ const IssueForm = ({
           />
         </Card>
       </FormScrollContent>
-      <MenuSheet {...sheetProps} title={t('reportIssue.leaveTitle')}>
-        {draft.severity === 'critical' && (
-          <Banner tone="danger" message={t('reportIssue.leaveWarning')} />
-        )}
-      </MenuSheet>
+      <DraftExitSheet
+        {...sheetProps}
+        title={t('reportIssue.leaveTitle')}
+        assetIds={draft.assetId ? [draft.assetId] : []}
+      />
     </ScreenLayout>
   );
 };

@@ -6,28 +6,22 @@ import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import {ROUTES} from '@constants/routeNames';
-import {useLookup} from '@providers/LookupProvider';
 import {listOpenIssues} from '@sync/queries/issues';
-import {formatDateTime} from '@utils/dates';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails} from '@utils/text';
 
 const MAX_ROW_COUNT = 3;
 
-const IssueRow = ({issue, showsAsset}) => {
+const IssueRow = ({issue}) => {
   const navigation = useNavigation();
   const asset = useLocalRecord('asset', issue.assetId);
-  const site = useLookup('site').byId[issue.siteId];
   return (
     <ListRow
       leading={
         <Thumbnail mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]} />
       }
-      title={showsAsset ? asset?.name : issue.description.split('\n')[0]}
-      subtitle={
-        showsAsset
-          ? issue.description
-          : formatDateTime(issue.reportedAt, site?.timeZone)
-      }
+      title={asset?.name}
+      subtitle={joinDetails(asset?.assetTag, issue.description)}
       badge={<SeverityBadge severity={issue.severity} />}
       onPress={() =>
         navigation.navigate(ROUTES.ISSUE_DETAIL, {id: issue.id}, {pop: true})
@@ -36,16 +30,16 @@ const IssueRow = ({issue, showsAsset}) => {
   );
 };
 
-/** The most urgent open issues of the organisation, or of `assetId`. */
-const OpenIssuesCard = ({assetId, onSeeAll}) => {
+/** The most urgent open issues of the organisation. */
+const OpenIssuesCard = ({onSeeAll}) => {
   const {t} = useTranslation();
-  const issues = useLocalQuery(listOpenIssues, {assetId}, MAX_ROW_COUNT);
+  const issues = useLocalQuery(listOpenIssues, {}, MAX_ROW_COUNT);
   return (
     <SectionCard
       title={t('issues.open')}
       action={onSeeAll && {label: t('common.seeAll'), onPress: onSeeAll}}>
       {issues?.map(issue => (
-        <IssueRow key={issue.id} issue={issue} showsAsset={!assetId} />
+        <IssueRow key={issue.id} issue={issue} />
       ))}
       {issues?.length === 0 && <TextRow text={t('issues.noneOpen')} />}
     </SectionCard>

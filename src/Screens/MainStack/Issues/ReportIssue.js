@@ -1,34 +1,66 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
-import {useDraft} from '@utils/Hooks/useDraft';
 import {
   applyPrefill,
+  chooseIssueDraftKey,
   createIssueDraft,
-  getIssueDraftKey,
   hasIssueContent,
 } from '@domain/issueDraft';
+import {useSyncEngine} from '@providers/AccountContext';
+import {listDrafts} from '@sync/queries/drafts';
+import {useDraft} from '@utils/Hooks/useDraft';
+import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import IssueForm from './IssueForm';
 
-/** Route parameters, all optional: `assetId`, `severity`, `description` and `photoKeys`. */
-const ReportIssue = ({route: {params}}) => {
+const NO_PARAMS = {};
+
+/** Returns the key of the draft that the route's `params` open, or undefined while it is looked up. */
+const useIssueDraftKey = params => {
+  const {database} = useSyncEngine();
+  const throwInRender = useThrowInRender();
+  const [lookup, setLookup] = useState(null);
+
+  useEffect(() => {
+    listDrafts(database, 'issue').then(storedDrafts => {
+      const draftKey =
+        params.draftKey ?? chooseIssueDraftKey(storedDrafts, params.assetId);
+      setLookup({params, draftKey});
+    }, throwInRender);
+  }, [database, params, throwInRender]);
+
+  return lookup?.params === params ? lookup.draftKey : undefined;
+};
+
+const PendingReport = () => {
   const {t} = useTranslation();
-  const draftState = useDraft(getIssueDraftKey(params?.assetId), () =>
-    createIssueDraft(params?.assetId),
-  );
+  return <PendingScreen title={t('reportIssue.title')} />;
+};
+
+const IssueDraftLoader = ({draftKey, params}) => {
+  const draftState = useDraft(draftKey, () => createIssueDraft(params.assetId));
   const {updateDraft} = draftState;
   const isLoaded = Boolean(draftState.draft);
 
   useEffect(() => {
-    if (isLoaded && params && hasIssueContent(params)) {
+    if (isLoaded && hasIssueContent(params)) {
       updateDraft(draft => applyPrefill(draft, params));
     }
   }, [isLoaded, params, updateDraft]);
 
-  return isLoaded ? (
-    <IssueForm {...draftState} />
+  return isLoaded ? <IssueForm {...draftState} /> : <PendingReport />;
+};
+
+/**
+ * Route parameters, all optional: the `draftKey` of a report to resume, or else `assetId` and the
+ * `severity`, `description` and `photoKeys` to pre-fill.
+ */
+const ReportIssue = ({route: {params = NO_PARAMS}}) => {
+  const draftKey = useIssueDraftKey(params);
+  return draftKey ? (
+    <IssueDraftLoader draftKey={draftKey} params={params} />
   ) : (
-    <PendingScreen title={t('reportIssue.title')} />
+    <PendingReport />
   );
 };
 

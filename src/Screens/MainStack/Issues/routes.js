@@ -17,5 +17,5 @@ export default [
     entity: 'issue',
     linkPath: 'issues/:id',
   },
-  {name: ROUTES.REPORT_ISSUE, component: ReportIssue},
+  {name: ROUTES.REPORT_ISSUE, component: ReportIssue, isSingleInstance: true},
 ];

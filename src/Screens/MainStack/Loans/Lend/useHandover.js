@@ -1,4 +1,4 @@
-import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {EMPTY_CONDITION} from '@domain/inspectionRules';
 import {
   buildLendEntries,
   buildLendItem,

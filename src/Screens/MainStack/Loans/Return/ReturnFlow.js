@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EMPTY_CONDITION} from '@components/Condition/conditionScores';
+import {EMPTY_CONDITION} from '@domain/inspectionRules';
 import PendingScreen from '@components/States/PendingScreen';
 import {useSyncEngine} from '@providers/AccountContext';
 import {listOpenLoans} from '@sync/queries/loans';
