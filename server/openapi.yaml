@@ -243,6 +243,14 @@ paths:
         schema:
           type: integer
       - in: query
+        name: readiness
+        schema:
+          type: string
+          enum:
+          - blocked
+          - check_required
+          - ready
+      - in: query
         name: search
         schema:
           type: string
@@ -565,6 +573,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/{id}/restrictions:
+    get:
+      operationId: assets_restrictions_retrieve
+      description: Return every reason not to use the asset, or to take care, as its
+        records stand now.
+      parameters:
+      - in: query
+        name: at
+        schema:
+          type: string
+          format: date-time
+        description: Due times are compared with it. Defaults to now.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: until
+        schema:
+          type: string
+          format: date-time
+        description: The end of the intended period of use.
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: Staff may name only themselves.
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssetRestrictions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/import:
     post:
       operationId: assets_import_create
@@ -853,6 +908,35 @@ paths:
   /assignments/{id}/cancel:
     post:
       operationId: assignments_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assignments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments/{id}/release:
+    post:
+      operationId: assignments_release_create
+      description: Undo the caller's start. An assignment that is closed or not started
+        by them is unchanged.
       parameters:
       - in: path
         name: id
@@ -1783,7 +1867,7 @@ paths:
         name: needsReview
         schema:
           type: boolean
-        description: Failed, unverified or flagged, and not reviewed.
+        description: Failed, scored 1 or flagged, and not reviewed.
       - name: pageSize
         required: false
         in: query
@@ -1928,7 +2012,8 @@ paths:
     post:
       operationId: inspections_review_create
       description: Remove the inspection from the review list. Its result and its
-        issue are unaffected.
+        issues are unaffected. One flagged `critical_items_skipped` now renews its
+        schedule, unless `isRejected` is true.
       parameters:
       - in: path
         name: id
@@ -1938,6 +2023,11 @@ paths:
         required: true
       tags:
       - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionReviewRequest'
       security:
       - accessToken: []
       responses:
@@ -4479,6 +4569,33 @@ components:
           type: string
           format: date-time
           readOnly: true
+        readiness:
+          enum:
+          - blocked
+          - check_required
+          - ready
+          type: string
+          x-spec-enum-id: 7697a26f97693051
+          readOnly: true
+          description: At the time of the response.
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSummary'
+          readOnly: true
+          description: The primary schedule is first.
+        openIssues:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenIssue'
+          readOnly: true
+          description: Unresolved, oldest first.
+        oneOffAssignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/OneOffAssignment'
+          readOnly: true
+          description: Open, earliest due first.
         loanDueAt:
           type: string
           format: date-time
@@ -4527,10 +4644,14 @@ components:
       - loanDueAt
       - name
       - nextDueAt
+      - oneOffAssignments
+      - openIssues
       - orgId
       - photoKeys
+      - readiness
       - responsibleTeamId
       - returnedToServiceAt
+      - schedules
       - serial
       - siteId
       - status
@@ -4766,6 +4887,25 @@ components:
       - action
       - record
       - row
+    AssetRestrictions:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        readiness:
+          enum:
+          - blocked
+          - check_required
+          - ready
+          type: string
+          x-spec-enum-id: 7697a26f97693051
+        restrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Restriction'
+      required:
+      - readiness
+      - restrictions
     Assignment:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -5915,8 +6055,13 @@ components:
             - assignment_closed
             - template_outdated
             - media_missing
+            - nothing_inspected
+            - critical_items_skipped
+            - started_before_repair
+            - answers_stale
+            - signature_blank
             type: string
-            x-spec-enum-id: c3d64f0a2cb35093
+            x-spec-enum-id: 68effa33c3cf24a4
           readOnly: true
         failedItemLabels:
           type: array
@@ -5927,8 +6072,15 @@ components:
         issueId:
           type: string
           format: uuid
-          nullable: true
           readOnly: true
+          nullable: true
+          description: The blocking issue.
+        itemIssues:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemIssue'
+          readOnly: true
+          description: The issue of each failed item that does not block the asset.
         needsReview:
           type: boolean
           readOnly: true
@@ -5942,6 +6094,9 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        isRejected:
+          type: boolean
+          readOnly: true
       required:
       - accuracyM
       - aiCondition
@@ -5954,7 +6109,9 @@ components:
       - failedItemLabels
       - flags
       - id
+      - isRejected
       - issueId
+      - itemIssues
       - lat
       - lng
       - locationReason
@@ -6080,6 +6237,15 @@ components:
       - verifiedCount
       - verifiedRate
       - weeks
+    InspectionReviewRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isRejected:
+          type: boolean
+          default: false
+          description: Only for an unreviewed inspection flagged `critical_items_skipped`.
     InspectionWeek:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6119,6 +6285,11 @@ components:
           format: uuid
           readOnly: true
         inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        itemId:
           type: string
           format: uuid
           readOnly: true
@@ -6179,8 +6350,13 @@ components:
             - assignment_closed
             - template_outdated
             - media_missing
+            - nothing_inspected
+            - critical_items_skipped
+            - started_before_repair
+            - answers_stale
+            - signature_blank
             type: string
-            x-spec-enum-id: c3d64f0a2cb35093
+            x-spec-enum-id: 68effa33c3cf24a4
           readOnly: true
         acknowledgedBy:
           type: string
@@ -6222,6 +6398,7 @@ components:
       - id
       - inspectionId
       - isBlocking
+      - itemId
       - photoKeys
       - receivedAt
       - recordedOffline
@@ -6275,6 +6452,20 @@ components:
       - clientId
       - description
       - severity
+    ItemIssue:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        issueId:
+          type: string
+          format: uuid
+      required:
+      - issueId
+      - itemId
     LastCheck:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -6300,8 +6491,33 @@ components:
           type: integer
           maximum: 5
           minimum: 1
-          description: Absent if version 1.0.0 stored the check.
+        failedItemLabels:
+          type: array
+          items:
+            type: string
+        flags:
+          type: array
+          items:
+            enum:
+            - location_unverified
+            - critical_item_not_applicable
+            - device_clock_ahead
+            - asset_archived
+            - assignment_closed
+            - template_outdated
+            - media_missing
+            - nothing_inspected
+            - critical_items_skipped
+            - started_before_repair
+            - answers_stale
+            - signature_blank
+            type: string
+            x-spec-enum-id: 68effa33c3cf24a4
+          description: As they were when it was stored.
       required:
+      - conditionScore
+      - failedItemLabels
+      - flags
       - inspectionId
       - locationVerified
       - result
@@ -6445,8 +6661,13 @@ components:
             - assignment_closed
             - template_outdated
             - media_missing
+            - nothing_inspected
+            - critical_items_skipped
+            - started_before_repair
+            - answers_stale
+            - signature_blank
             type: string
-            x-spec-enum-id: c3d64f0a2cb35093
+            x-spec-enum-id: 68effa33c3cf24a4
           readOnly: true
       required:
       - assetId
@@ -7055,6 +7276,37 @@ components:
           maxItems: 5
       required:
       - mutedKinds
+    OneOffAssignment:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        dueAt:
+          type: string
+          format: date-time
+      required:
+      - dueAt
+      - id
+      - templateId
+    OpenIssue:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        isBlocking:
+          type: boolean
+      required:
+      - id
+      - isBlocking
     Organisation:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -7825,6 +8077,35 @@ components:
       - meanHours
       - resolvedCount
       - severities
+    Restriction:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        code:
+          enum:
+          - archived
+          - blocking_issue
+          - never_inspected
+          - inspection_overdue
+          - reinspection_due
+          - open_issue
+          type: string
+          x-spec-enum-id: e4fc632797dca227
+        level:
+          enum:
+          - blocking
+          - check_required
+          - advisory
+          type: string
+          x-spec-enum-id: 691ce2164f445c7c
+        refId:
+          type: string
+          format: uuid
+          description: The issue, schedule or assignment that causes it.
+      required:
+      - code
+      - level
     RetentionPreview:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7859,6 +8140,48 @@ components:
       - loanCount
       - loanRequestCount
       - shiftCount
+    ScheduleSummary:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+        intervalUnit:
+          enum:
+          - day
+          type: string
+          x-spec-enum-id: e93490795447cef1
+        lastPassedAt:
+          type: string
+          format: date-time
+          nullable: true
+        nextDueAt:
+          type: string
+          format: date-time
+        dueReason:
+          enum:
+          - first_check
+          - interval
+          - rescheduled
+          - lapsed
+          - reinspection
+          type: string
+          x-spec-enum-id: 567cfd1d1783edc8
+      required:
+      - dueReason
+      - id
+      - intervalCount
+      - intervalUnit
+      - lastPassedAt
+      - nextDueAt
+      - templateId
     SessionTokens:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

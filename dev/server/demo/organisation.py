@@ -8,9 +8,9 @@ from demo.catalogue import CATEGORIES, EQUIPMENT
 from demo.context import Demo, upload_picture
 from demo.pictures.scenes import render_picture
 from kitproof.accounts.models import Site, Team, User
-from kitproof.accounts.registration import register_organisation
-from kitproof.assets.services import create_asset
 from kitproof.checklists.models import Template
+from kitproof.workflows.assets import create_asset
+from kitproof.workflows.registration import register_organisation
 from kitproof.writes.transaction import begin_write
 
 LOGINS = json.loads((Path(__file__).parents[2] / "logins.json").read_bytes())

@@ -5,7 +5,6 @@ from kitproof.accounts.views.password_page import handle_password_page
 from kitproof.api.routing import build_resource_urls
 
 urlpatterns = [
-    path("auth/register", auth.RegistrationView.as_view()),
     path("auth/login", auth.LoginView.as_view()),
     path("auth/refresh", auth.RefreshView.as_view()),
     path("auth/logout", auth.LogoutView.as_view()),

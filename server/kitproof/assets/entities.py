@@ -1,11 +1,16 @@
 from django.db.models import Value
 from django.db.models.functions import Concat
 
-from kitproof.assets.models import Asset
+from kitproof.assets.models import Asset, DueReason, Schedule
 from kitproof.core.roles import Role
 from kitproof.documents.formatting import describe_score
 from kitproof.entities.audit import AuditRules
-from kitproof.entities.audit_values import AuditValue, FormattedValue, InstantValue, ReferenceValue
+from kitproof.entities.audit_values import (
+    AuditValue,
+    FormattedValue,
+    InstantValue,
+    ReferenceValue,
+)
 from kitproof.entities.declarations import EntityDeclaration
 
 ASSET = EntityDeclaration(
@@ -40,4 +45,38 @@ ASSET = EntityDeclaration(
     retention=None,
 )
 
-ENTITIES = [ASSET]
+DUE_REASON_LABELS: dict[str, str] = {
+    DueReason.FIRST_CHECK: "First check",
+    DueReason.INTERVAL: "Regular check",
+    DueReason.RESCHEDULED: "Moved by a supervisor",
+    DueReason.LAPSED: "Moved when already overdue",
+    DueReason.REINSPECTION: "Re-check after repair",
+}
+
+SCHEDULE = EntityDeclaration(
+    model=Schedule,
+    audit=AuditRules(
+        minimum_role=Role.STAFF,
+        secondary_actions=["created", "reinspection_required", "renewed"],
+        record_phrase="the regular check of {asset}",
+        action_phrases={
+            "created": "set up {record}",
+            "reinspection_required": "made a re-check of {asset} due",
+            "rescheduled": "moved the next check of {asset}",
+            "updated": "changed {record}",
+        },
+        values={
+            "dueReason": FormattedValue("Why it is due", lambda due_reason: DUE_REASON_LABELS[due_reason]),
+            "intervalCount": AuditValue("Days between checks"),
+            "intervalUnit": None,
+            "isPrimary": None,
+            "lastPassedAt": InstantValue("Last passed"),
+            "nextDueAt": InstantValue("Next check due"),
+        },
+    ),
+    export_sections={},
+    erasure=None,
+    retention=None,
+)
+
+ENTITIES = [ASSET, SCHEDULE]

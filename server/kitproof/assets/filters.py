@@ -1,8 +1,10 @@
 from django.db.models import Q, QuerySet
+from django.utils import timezone
 from django_filters import rest_framework as filters
 
 from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.assets.models import SEARCH_FIELDS, Asset, AssetStatus
+from kitproof.assets.restrictions import Readiness, build_readiness_filter
 from kitproof.core.limits import MAX_NAME_LENGTH
 
 
@@ -15,11 +17,15 @@ class AssetFilterSet(CamelCaseFilterSet):
     template_id = filters.UUIDFilter()
     category = filters.CharFilter(lookup_expr="iexact")
     status = filters.ChoiceFilter(choices=AssetStatus.choices)
+    readiness = filters.ChoiceFilter(choices=Readiness.choices, method="filter_by_readiness")
     search = filters.CharFilter(
         method="filter_by_words",
         max_length=MAX_NAME_LENGTH,
         help_text="Every word must occur in the name, tag or serial number.",
     )
+
+    def filter_by_readiness(self, assets: QuerySet[Asset], name: str, readiness: str) -> QuerySet[Asset]:
+        return assets.filter(build_readiness_filter(readiness, at=timezone.now()))
 
     def filter_by_words(self, assets: QuerySet[Asset], name: str, text: str) -> QuerySet[Asset]:
         return assets.filter(*map(build_search_filter, text.split()))

@@ -45,7 +45,21 @@ class DueReason(models.TextChoices):
 class Asset(SharedEntity):
     entity_name = "asset"
     unaudited_fields = frozenset(
-        {"status_changed_at", "loan_due_at", "last_check", "condition_assessed_at", "has_history"}
+        {
+            "template_id",
+            "interval_days",
+            "next_due_at",
+            "status_changed_at",
+            "schedule_summaries",
+            "open_issue_summaries",
+            "one_off_summaries",
+            "loan_due_at",
+            "in_date_until",
+            "last_check",
+            "imported_check_at",
+            "condition_assessed_at",
+            "has_history",
+        }
     )
 
     site = models.ForeignKey(Site, models.PROTECT, related_name="assets")
@@ -54,18 +68,26 @@ class Asset(SharedEntity):
     serial = models.CharField(max_length=MAX_NAME_LENGTH, default="")
     asset_tag = models.CharField(max_length=MAX_ASSET_TAG_LENGTH)
     photo_keys = ArrayField(models.UUIDField(), default=list)
-    interval_days = models.PositiveIntegerField()
-    template = models.ForeignKey(Template, models.PROTECT, related_name="assets")
-    responsible_team = models.ForeignKey(Team, models.PROTECT, related_name="assets", null=True)
+    responsible_team = models.ForeignKey(Team, models.PROTECT, related_name="+", null=True)
 
-    # Written only by `status.refresh_asset_status`.
+    # Derived by `status.derive_asset_values`, so that a page of assets and its filters need no other table.
     status = models.CharField(max_length=16, choices=AssetStatus, default=AssetStatus.AVAILABLE)
     status_changed_at = models.DateTimeField(default=timezone.now)
+    schedule_summaries = models.JSONField(default=list)
+    open_issue_summaries = models.JSONField(default=list)
+    one_off_summaries = models.JSONField(default=list)
     loan_due_at = models.DateTimeField(null=True)
+    # The last instant at which no inspection is required. Null if one is required whatever the time.
+    in_date_until = models.DateTimeField(null=True)
+    # Those of the primary schedule, and the earliest due time of any schedule.
+    template = models.ForeignKey(Template, models.PROTECT, related_name="+")
+    interval_days = models.PositiveIntegerField()
+    next_due_at = models.DateTimeField()
 
     last_check_at = models.DateTimeField(null=True)
     last_check = models.JSONField(null=True)
-    next_due_at = models.DateTimeField()
+    # The `last_check_at` that an import set. It counts as a pass of any template.
+    imported_check_at = models.DateTimeField(null=True)
     returned_to_service_at = models.DateTimeField(null=True)
     condition_score = models.PositiveSmallIntegerField(null=True)
     condition_assessed_at = models.DateTimeField(null=True)
@@ -97,3 +119,29 @@ class Asset(SharedEntity):
 
     def get_audit_asset_id(self) -> uuid.UUID:
         return self.id
+
+
+class Schedule(SharedEntity):
+    """A recurring inspection of one asset with one template. Only `schedules.py` changes it."""
+
+    entity_name = "schedule"
+
+    asset = models.ForeignKey(Asset, models.PROTECT, related_name="schedules")
+    # The schedule whose template and interval are the asset's own, and which a repair makes due again.
+    is_primary = models.BooleanField()
+    template = models.ForeignKey(Template, models.PROTECT, related_name="+")
+    interval_count = models.PositiveIntegerField()
+    interval_unit = models.CharField(max_length=16, choices=IntervalUnit, default=IntervalUnit.DAY)
+    last_passed_at = models.DateTimeField(null=True)
+    next_due_at = models.DateTimeField()
+    due_reason = models.CharField(max_length=16, choices=DueReason)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["asset"], condition=Q(is_primary=True), name="schedule_primary_unique"
+            )
+        ]
+
+    def get_audit_site_id(self) -> uuid.UUID:
+        return self.asset.site_id

@@ -6,8 +6,9 @@ from datetime import datetime
 from typing import TypedDict
 
 from django.db import models
+from django.db.models import Q
 
-from kitproof.assets.models import AssetStatus, DueReason
+from kitproof.assets.models import Asset, AssetStatus, DueReason
 
 
 class Readiness(models.TextChoices):
@@ -118,3 +119,37 @@ def get_readiness(restrictions: Iterable[Restriction]) -> Readiness:
     if RestrictionLevel.BLOCKING in levels:
         return Readiness.BLOCKED
     return Readiness.CHECK_REQUIRED if RestrictionLevel.CHECK_REQUIRED in levels else Readiness.READY
+
+
+def list_asset_restrictions(asset: Asset, *, at: datetime) -> list[Restriction]:
+    state = AssetState(
+        asset.status, asset.schedule_summaries, asset.open_issue_summaries, asset.one_off_summaries
+    )
+    return list_restrictions(state, at=at)
+
+
+def is_asset_blocked(asset: Asset, *, at: datetime) -> bool:
+    return get_readiness(list_asset_restrictions(asset, at=at)) == Readiness.BLOCKED
+
+
+def get_in_date_until(
+    schedules: Sequence[ScheduleSummary], one_off_assignments: Sequence[AssignmentSummary]
+) -> datetime | None:
+    """Return the last instant without a CHECK_REQUIRED restriction, or None if there is no such instant."""
+    due_times = [schedule["nextDueAt"] for schedule in schedules]
+    due_times += [assignment["dueAt"] for assignment in one_off_assignments]
+    earliest_due_at = min(map(datetime.fromisoformat, due_times))
+    state = AssetState(AssetStatus.AVAILABLE, schedules, [], one_off_assignments)
+    return None if list_restrictions(state, at=earliest_due_at) else earliest_due_at
+
+
+def build_readiness_filter(readiness: str, *, at: datetime) -> Q:
+    """Match, on stored columns, the assets for which `get_readiness` gives `readiness` at `at`."""
+    is_blocked = Q(status__in=[AssetStatus.OUT_OF_SERVICE, AssetStatus.ARCHIVED])
+    is_in_date = Q(in_date_until__gte=at)
+    conditions: dict[str, Q] = {
+        Readiness.BLOCKED: is_blocked,
+        Readiness.CHECK_REQUIRED: ~is_blocked & ~is_in_date,
+        Readiness.READY: ~is_blocked & is_in_date,
+    }
+    return conditions[readiness]

@@ -1,18 +1,36 @@
 from typing import Any
 
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from kitproof.accounts.models import Site, Team
-from kitproof.api.fields import MediaKeysField, OptionalTextField, RelatedIdField
+from kitproof.accounts.models import Site, Team, User
+from kitproof.api.fields import InstantField, MediaKeysField, OptionalTextField, RelatedIdField
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
 )
-from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_INTERVAL_DAYS, MAX_REFERENCE_PHOTO_COUNT, Asset
+from kitproof.assets.models import (
+    MAX_ASSET_TAG_LENGTH,
+    MAX_INTERVAL_DAYS,
+    MAX_REFERENCE_PHOTO_COUNT,
+    Asset,
+    DueReason,
+    IntervalUnit,
+)
+from kitproof.assets.restrictions import (
+    Readiness,
+    Restriction,
+    RestrictionCode,
+    RestrictionLevel,
+    get_readiness,
+    list_asset_restrictions,
+)
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.models import RecordFlag
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
 
@@ -34,12 +52,45 @@ class LastCheckSerializer(DocumentSerializer):
     template_name = serializers.CharField()
     result = serializers.ChoiceField(["pass", "fail"])
     location_verified = serializers.BooleanField()
-    condition_score = serializers.IntegerField(
-        min_value=1, max_value=5, required=False, help_text="Absent if version 1.0.0 stored the check."
+    condition_score = serializers.IntegerField(min_value=1, max_value=5)
+    failed_item_labels = serializers.ListField(child=serializers.CharField())
+    flags = serializers.ListField(
+        child=serializers.ChoiceField(RecordFlag.choices), help_text="As they were when it was stored."
     )
 
 
+class ScheduleSummarySerializer(DocumentSerializer):
+    id = serializers.UUIDField()
+    template_id = serializers.UUIDField()
+    interval_count = serializers.IntegerField()
+    interval_unit = serializers.ChoiceField(IntervalUnit.choices)
+    last_passed_at = serializers.DateTimeField(allow_null=True)
+    next_due_at = serializers.DateTimeField()
+    due_reason = serializers.ChoiceField(DueReason.choices)
+
+
+class OpenIssueSerializer(DocumentSerializer):
+    id = serializers.UUIDField()
+    is_blocking = serializers.BooleanField()
+
+
+class OneOffAssignmentSerializer(DocumentSerializer):
+    id = serializers.UUIDField()
+    template_id = serializers.UUIDField()
+    due_at = serializers.DateTimeField()
+
+
 class AssetSerializer(OutputSerializer):
+    readiness = serializers.SerializerMethodField(help_text="At the time of the response.")
+    schedules = ScheduleSummarySerializer(
+        source="schedule_summaries", many=True, read_only=True, help_text="The primary schedule is first."
+    )
+    open_issues = OpenIssueSerializer(
+        source="open_issue_summaries", many=True, read_only=True, help_text="Unresolved, oldest first."
+    )
+    one_off_assignments = OneOffAssignmentSerializer(
+        source="one_off_summaries", many=True, read_only=True, help_text="Open, earliest due first."
+    )
     last_check = LastCheckSerializer(read_only=True, allow_null=True)
 
     class Meta:
@@ -58,6 +109,10 @@ class AssetSerializer(OutputSerializer):
             "responsible_team_id",
             "status",
             "status_changed_at",
+            "readiness",
+            "schedules",
+            "open_issues",
+            "one_off_assignments",
             "loan_due_at",
             "last_check_at",
             "last_check",
@@ -67,6 +122,37 @@ class AssetSerializer(OutputSerializer):
             "has_history",
             "created_at",
         ]
+
+    @extend_schema_field(serializers.ChoiceField(Readiness.choices))
+    def get_readiness(self, asset: Asset) -> Readiness:
+        return get_readiness(list_asset_restrictions(asset, at=timezone.now()))
+
+
+class RestrictionQuerySerializer(CamelCaseSerializer):
+    user_id = RelatedIdField(User, source="user", required=False, help_text="Staff may name only themselves.")
+    at = InstantField(default=timezone.now, help_text="Due times are compared with it. Defaults to now.")
+    until = InstantField(required=False, help_text="The end of the intended period of use.")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "until" in attrs and attrs["until"] < attrs["at"]:
+            raise serializers.ValidationError({"until": "until must not be earlier than at."})
+        return attrs
+
+
+class RestrictionSerializer(CamelCaseSerializer):
+    code = serializers.ChoiceField(RestrictionCode.choices)
+    level = serializers.ChoiceField(RestrictionLevel.choices)
+    ref_id = serializers.UUIDField(
+        required=False, help_text="The issue, schedule or assignment that causes it."
+    )
+
+    def to_representation(self, instance: Restriction) -> dict[str, Any]:
+        return {key: value for key, value in super().to_representation(instance).items() if value is not None}
+
+
+class AssetRestrictionsSerializer(CamelCaseSerializer):
+    readiness = serializers.ChoiceField(Readiness.choices)
+    restrictions = RestrictionSerializer(many=True)
 
 
 class AssetInputSerializer(CamelCaseSerializer):

@@ -1,14 +1,57 @@
-"""How inspections, issues and loans change an asset. Each function takes an asset read under the lock."""
+"""Maintains the columns of `Asset` that summarise its schedules, issues, assignments and loans.
 
+Each function takes assets that were read under the lock. Within one write, use one instance of each asset.
+"""
+
+from collections.abc import Mapping
 from datetime import datetime
-
-from django.db.models import Min
+from typing import Any, TypedDict
+from uuid import UUID
 
 from kitproof.assets.models import Asset, AssetStatus
-from kitproof.assets.signals import assets_changed
+from kitproof.assets.restrictions import AssignmentSummary, IssueSummary, ScheduleSummary, get_in_date_until
 from kitproof.assets.tags import generate_tag, is_tag_used_by_other_asset
-from kitproof.core.times import get_end_of_next_day
 from kitproof.writes.transaction import Write
+
+
+class AssetFacts(TypedDict, total=False):
+    """What the apps that own the rows report about an asset. An absent key keeps its stored value."""
+
+    schedule_summaries: list[ScheduleSummary]
+    open_issue_summaries: list[IssueSummary]
+    one_off_summaries: list[AssignmentSummary]
+    loan_due_at: datetime | None
+
+
+def store_asset_facts(write: Write, facts_by_asset: Mapping[Asset, AssetFacts]) -> None:
+    write.update_rows(
+        (
+            (asset, derive_asset_values(asset, facts, now=write.now))
+            for asset, facts in facts_by_asset.items()
+        ),
+        action="status_changed",
+    )
+
+
+def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> dict[str, Any]:
+    """Return `facts` and every column of `asset` that follows from them."""
+    schedules = facts.get("schedule_summaries", asset.schedule_summaries)
+    open_issues = facts.get("open_issue_summaries", asset.open_issue_summaries)
+    one_off_assignments = facts.get("one_off_summaries", asset.one_off_summaries)
+    status = derive_asset_status(
+        is_archived=asset.archived_at is not None,
+        has_blocking_issue=any(issue["isBlocking"] for issue in open_issues),
+        has_open_loan=facts.get("loan_due_at", asset.loan_due_at) is not None,
+    )
+    return {
+        **facts,
+        "status": status,
+        "status_changed_at": asset.status_changed_at if status == asset.status else now,
+        "in_date_until": get_in_date_until(schedules, one_off_assignments),
+        "template_id": UUID(schedules[0]["templateId"]),
+        "interval_days": schedules[0]["intervalCount"],
+        "next_due_at": min(datetime.fromisoformat(schedule["nextDueAt"]) for schedule in schedules),
+    }
 
 
 def derive_asset_status(*, is_archived: bool, has_blocking_issue: bool, has_open_loan: bool) -> AssetStatus:
@@ -17,23 +60,6 @@ def derive_asset_status(*, is_archived: bool, has_blocking_issue: bool, has_open
     if has_blocking_issue:
         return AssetStatus.OUT_OF_SERVICE
     return AssetStatus.ON_LOAN if has_open_loan else AssetStatus.AVAILABLE
-
-
-def has_unresolved_blocking_issue(asset: Asset) -> bool:
-    return asset.issues.filter(is_blocking=True, resolved_at=None).exists()
-
-
-def refresh_asset_status(write: Write, asset: Asset) -> None:
-    loan_due_at = asset.loans.filter(returned_at=None).aggregate(earliest=Min("due_at"))["earliest"]
-    status = derive_asset_status(
-        is_archived=asset.archived_at is not None,
-        has_blocking_issue=has_unresolved_blocking_issue(asset),
-        has_open_loan=loan_due_at is not None,
-    )
-    changed_at = asset.status_changed_at if status == asset.status else write.now
-    write.update_row(
-        asset, action="status_changed", status=status, status_changed_at=changed_at, loan_due_at=loan_due_at
-    )
 
 
 def register_history(write: Write, asset: Asset) -> None:
@@ -52,11 +78,3 @@ def record_condition(write: Write, asset: Asset, *, score: int, assessed_at: dat
         write.update_row(
             asset, action="condition_changed", condition_score=score, condition_assessed_at=assessed_at
         )
-
-
-def schedule_recheck(write: Write, asset: Asset) -> None:
-    next_due_at = get_end_of_next_day(write.now, asset.site.time_zone)
-    write.update_row(
-        asset, action="returned_to_service", returned_to_service_at=write.now, next_due_at=next_due_at
-    )
-    assets_changed.send(Asset, write=write, assets=[asset])

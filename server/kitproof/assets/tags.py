@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 from itertools import count
 
 from kitproof.assets.models import Asset
+from kitproof.core.errors import ConflictError
 
 DEFAULT_PREFIX = "AS"
 
@@ -45,3 +46,10 @@ def is_tag_used_by_other_asset(asset: Asset, asset_tag: str) -> bool:
         Asset.get_organisation_rows(asset.organisation_id).filter(deleted_at=None).exclude(pk=asset.pk)
     )
     return other_assets.filter(asset_tag__iexact=asset_tag).exists()
+
+
+def validate_tag(asset: Asset, asset_tag: str) -> None:
+    if asset_tag and is_tag_used_by_other_asset(asset, asset_tag):
+        raise ConflictError(
+            "asset_tag_in_use", f"Another asset has the tag {asset_tag!r}.", field_name="assetTag"
+        )

@@ -50,6 +50,7 @@ ASSIGNMENT = EntityDeclaration(
             "completed": "completed the scheduled check of {asset}",
             "created": "scheduled {record}",
             "recurred": "triggered the next regular check of {asset}",
+            "released": "left {record} unfinished",
             "updated": "changed the scheduled check of {asset}",
         },
         get_phrase_key=get_phrase_key,

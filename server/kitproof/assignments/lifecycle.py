@@ -8,6 +8,7 @@ from uuid import UUID
 from kitproof.accounts.models import User
 from kitproof.assignments.models import Assignment, AssignmentStatus
 from kitproof.assignments.selectors import Assignee, get_assignee
+from kitproof.assignments.summaries import refresh_one_off_summaries
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write
 
@@ -30,7 +31,9 @@ def change_due_times(write: Write, due_times: dict[Assignment, datetime]) -> lis
         if due_at > write.now:
             status = AssignmentStatus.IN_PROGRESS if assignment.started_at else AssignmentStatus.PENDING
             updates[assignment]["status"] = status
-    return apply_transition(write, updates, action="rescheduled")
+    rescheduled = apply_transition(write, updates, action="rescheduled")
+    refresh_one_off_summaries(write, rescheduled)
+    return rescheduled
 
 
 def change_assignees(write: Write, assignees: dict[Assignment, Assignee]) -> list[Assignment]:
@@ -39,11 +42,7 @@ def change_assignees(write: Write, assignees: dict[Assignment, Assignee]) -> lis
         assignment: {
             "assignee_user_id": assignee.user_id,
             "team_id": assignee.team_id,
-            "started_at": None,
-            "started_by_id": None,
-            "status": AssignmentStatus.OVERDUE
-            if assignment.status == AssignmentStatus.OVERDUE
-            else AssignmentStatus.PENDING,
+            **build_unstarted_values(assignment),
         }
         for assignment, assignee in assignees.items()
         if assignee != get_assignee(assignment)
@@ -51,9 +50,19 @@ def change_assignees(write: Write, assignees: dict[Assignment, Assignee]) -> lis
     return apply_transition(write, updates, action="reassigned")
 
 
+def build_unstarted_values(assignment: Assignment) -> dict[str, Any]:
+    is_overdue = assignment.status == AssignmentStatus.OVERDUE
+    return {
+        "started_at": None,
+        "started_by_id": None,
+        "status": AssignmentStatus.OVERDUE if is_overdue else AssignmentStatus.PENDING,
+    }
+
+
 def cancel_assignments(write: Write, assignments: Sequence[Assignment]) -> None:
     changes = {"status": AssignmentStatus.CANCELLED, "remind_at": None}
     apply_transition(write, dict.fromkeys(assignments, changes), action="cancelled")
+    refresh_one_off_summaries(write, assignments)
 
 
 def complete_assignments(
@@ -74,6 +83,7 @@ def complete_assignments(
         "remind_at": None,
     }
     apply_transition(write, dict.fromkeys(assignments, changes), action="completed")
+    refresh_one_off_summaries(write, assignments)
 
 
 def apply_transition(

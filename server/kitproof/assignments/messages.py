@@ -31,7 +31,7 @@ class MessageType:
 
 ASSIGNED = MessageType(NotificationKind.ASSIGNMENT, "New check", "new checks")
 RESCHEDULED = MessageType(NotificationKind.ASSIGNMENT, "Check rescheduled", "checks rescheduled")
-NEXT_CHECK = MessageType(NotificationKind.ASSIGNMENT, "Next check", "checks scheduled", is_routine=True)
+RECURRED = MessageType(NotificationKind.ASSIGNMENT, "Next check", "checks scheduled", is_routine=True)
 DUE_SOON = MessageType(NotificationKind.DUE_SOON, "Check due soon", "checks due soon")
 OVERDUE = MessageType(NotificationKind.OVERDUE, "Check overdue", "checks overdue")
 
@@ -41,7 +41,7 @@ def notify_assignees(write: Write, assignments: Sequence[Assignment], message_ty
     for assignment in sorted(assignments, key=lambda row: (row.due_at, row.id)):
         assignments_by_assignee[get_assignee(assignment)].append(assignment)
     member_ids = get_active_member_ids(write.organisation_id, assignments_by_assignee)
-    # Supervisors are told of an overdue check that has nobody else to tell.
+    # An overdue assignment that has no active assignee is reported to the Supervisors.
     fallback_ids = get_supervisor_ids(write.organisation_id) if message_type is OVERDUE else []
 
     groups: list[list[Assignment]] = []

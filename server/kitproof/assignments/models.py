@@ -22,7 +22,7 @@ OPEN_STATUSES = [*NOT_YET_OVERDUE_STATUSES, AssignmentStatus.OVERDUE]
 
 
 class Assignment(TenantEntity):
-    """A check that is due. It never changes once it is done or cancelled."""
+    """An inspection that is due. It never changes once it is done or cancelled."""
 
     entity_name = "assignment"
     unaudited_fields = frozenset({"remind_at", "is_manually_assigned"})

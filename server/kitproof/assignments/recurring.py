@@ -1,9 +1,10 @@
-"""Keeps one open recurring assignment, due at `next_due_at`, for each asset in service."""
+"""Keeps one open recurring assignment, due at `next_due_at`, for each asset that is not blocked."""
 
 from collections.abc import Sequence
-from typing import Any
+from datetime import datetime
 
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.assignments import messages
 from kitproof.assignments.lifecycle import (
     cancel_assignments,
@@ -12,28 +13,21 @@ from kitproof.assignments.lifecycle import (
     compute_remind_at,
 )
 from kitproof.assignments.models import Assignment
-from kitproof.assignments.selectors import UNASSIGNED, Assignee, get_open_assignments, get_previous_assignees
+from kitproof.assignments.selectors import UNASSIGNED, Assignee, get_previous_assignees, load_open_assignments
 from kitproof.checklists.models import Template
 from kitproof.writes.transaction import Write
-
-IN_SERVICE_STATUSES = [AssetStatus.AVAILABLE, AssetStatus.ON_LOAN]
-
-
-def handle_assets_changed(*, write: Write, assets: Sequence[Asset], **kwargs: Any) -> None:
-    reconcile_assignments(write, assets)
 
 
 def reconcile_assignments(write: Write, assets: Sequence[Asset], *, is_routine: bool = False) -> None:
     """Make the open assignments agree with `assets`, with no query per asset.
 
-    `is_routine` is true after a passed check: the next one is then announced only if it gets no reminder.
+    Set `is_routine` after a passed inspection. Its assignee expects the next assignment, and is notified
+    of it only if it is due too soon to get a reminder.
     """
-    assets_by_id = {asset.id: asset for asset in assets}
-    assignments = list(get_open_assignments(write.organisation_id).filter(asset_id__in=assets_by_id))
-    for assignment in assignments:
-        assignment.asset = assets_by_id[assignment.asset_id]
-
-    cancel_assignments(write, [assignment for assignment in assignments if is_obsolete(assignment)])
+    assignments = load_open_assignments(assets)
+    cancel_assignments(
+        write, [assignment for assignment in assignments if is_obsolete(assignment, write.now)]
+    )
     open_assignments = [assignment for assignment in assignments if assignment.is_open]
     write.update_rows((assignment, {"site_id": assignment.asset.site_id}) for assignment in open_assignments)
 
@@ -45,23 +39,23 @@ def reconcile_assignments(write: Write, assets: Sequence[Asset], *, is_routine: 
         write,
         [
             asset
-            for asset in assets_by_id.values()
-            if asset.status in IN_SERVICE_STATUSES and asset.id not in scheduled_asset_ids
+            for asset in assets
+            if asset.id not in scheduled_asset_ids and not is_asset_blocked(asset, at=write.now)
         ],
     )
 
     if is_routine:
-        messages.notify_assignees(write, exclude_reminded([*created, *rescheduled]), messages.NEXT_CHECK)
+        messages.notify_assignees(write, exclude_reminded([*created, *rescheduled]), messages.RECURRED)
     else:
         messages.notify_assignees(write, [*created, *reassigned], messages.ASSIGNED)
         messages.notify_assignees(write, exclude_reminded(rescheduled), messages.RESCHEDULED)
 
 
-def is_obsolete(assignment: Assignment) -> bool:
+def is_obsolete(assignment: Assignment, now: datetime) -> bool:
     asset = assignment.asset
     if assignment.is_recurring:
-        return asset.status not in IN_SERVICE_STATUSES or assignment.template_id != asset.template_id
-    return asset.status == AssetStatus.ARCHIVED
+        return is_asset_blocked(asset, at=now) or assignment.template_id != asset.template_id
+    return asset.archived_at is not None
 
 
 def exclude_reminded(assignments: Sequence[Assignment]) -> list[Assignment]:

@@ -11,7 +11,7 @@ from kitproof.writes.transaction import Write
 def send_due_reminders() -> None:
     now = timezone.now()
     assignments = Assignment.unscoped.order_by("due_at", "id")
-    # Overdue first: after a long outage, a check that is already overdue is not also "due soon".
+    # Overdue first: after a long outage, an assignment that is already overdue is not also "due soon".
     process_in_batches(
         assignments.filter(status__in=NOT_YET_OVERDUE_STATUSES, due_at__lt=now), mark_batch_overdue
     )

@@ -1,24 +1,33 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID, uuid4, uuid5
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
+from kitproof.assets.schedules import move_due_time
 from kitproof.assignments import lifecycle, messages
-from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee, get_open_assignments
+from kitproof.assignments.summaries import refresh_one_off_summaries
 from kitproof.checklists.models import Template
-from kitproof.checklists.selectors import get_template_version
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.writes.transaction import Write, begin_write
 
 
-def create_assignment(*, actor: User, asset_id: UUID, **fields: Any) -> Assignment:
-    assignment_id = fields.pop("id", None) or uuid4()
+def create_assignment(
+    *,
+    actor: User,
+    template: Template,
+    asset_id: UUID,
+    assignee: Assignee,
+    due_at: datetime,
+    id: UUID | None = None,  # noqa: A002
+) -> Assignment:
     with begin_write(actor) as write:
-        [assignment] = insert_assignments(write, {assignment_id: asset_id}, **fields)
+        [assignment] = assign_assets(
+            write, {id or uuid4(): asset_id}, template=template, assignee=assignee, due_at=due_at
+        )
     return assignment
 
 
@@ -43,10 +52,10 @@ def create_assignments(
             del asset_ids_by_id[stored_id]
         if not asset_ids_by_id:
             return []
-        return insert_assignments(write, asset_ids_by_id, template=template, assignee=assignee, due_at=due_at)
+        return assign_assets(write, asset_ids_by_id, template=template, assignee=assignee, due_at=due_at)
 
 
-def insert_assignments(
+def assign_assets(
     write: Write,
     asset_ids_by_id: dict[UUID, UUID],
     *,
@@ -59,12 +68,29 @@ def insert_assignments(
     validate_templates_not_archived([template.id])
     validate_assignee(write, assignee)
     assets_by_id = load_assignable_assets(write, list(asset_ids_by_id.values()))
+    assets_by_assignment_id = {
+        assignment_id: assets_by_id[asset_id] for assignment_id, asset_id in asset_ids_by_id.items()
+    }
+    return insert_assignments(
+        write, assets_by_assignment_id, template=template, assignee=assignee, due_at=due_at
+    )
+
+
+def insert_assignments(
+    write: Write,
+    assets_by_assignment_id: dict[UUID, Asset],
+    *,
+    template: Template,
+    assignee: Assignee,
+    due_at: datetime,
+) -> list[Assignment]:
+    """Store and announce one-off assignments of assets that were read under the lock. Nothing is refused."""
     assignments = [
         Assignment(
             id=assignment_id,
             organisation_id=write.organisation_id,
-            asset=assets_by_id[asset_id],
-            site_id=assets_by_id[asset_id].site_id,
+            asset=asset,
+            site_id=asset.site_id,
             template=template,
             template_version=template.version,
             assignee_user_id=assignee.user_id,
@@ -74,9 +100,10 @@ def insert_assignments(
             remind_at=lifecycle.compute_remind_at(due_at, write.now),
             created_at=write.now,
         )
-        for assignment_id, asset_id in asset_ids_by_id.items()
+        for assignment_id, asset in assets_by_assignment_id.items()
     ]
     write.create_rows(assignments)
+    refresh_one_off_summaries(write, assignments)
     messages.notify_assignees(write, assignments, messages.ASSIGNED)
     return assignments
 
@@ -84,12 +111,12 @@ def insert_assignments(
 def update_assignment(
     *, actor: User, assignment: Assignment, assignee: Assignee | None = None, due_at: datetime | None = None
 ) -> Assignment:
-    """Reassign or reschedule. Rescheduling a recurring assignment moves its asset's `next_due_at` too."""
+    """Reassign or reschedule. Rescheduling a recurring assignment moves its schedule's due time too."""
     with begin_write(actor) as write:
         assignment = reload_open_assignment(write, assignment)
         rescheduled = lifecycle.change_due_times(write, {assignment: due_at or assignment.due_at})
         if rescheduled and assignment.is_recurring:
-            write.update_row(assignment.asset, action="rescheduled", next_due_at=assignment.due_at)
+            move_due_time(write, assignment.asset, assignment.due_at)
         reassigned = assign_manually(write, [assignment], assignee) if assignee else []
         if not reassigned:
             messages.notify_assignees(write, rescheduled, messages.RESCHEDULED)
@@ -125,30 +152,6 @@ def cancel_assignment(*, actor: User, assignment: Assignment) -> Assignment:
             raise ConflictError("assignment_recurring", message)
         lifecycle.cancel_assignments(write, [assignment])
     return assignment
-
-
-def start_assignment(
-    *,
-    actor: User,
-    assignment: Assignment,
-    template_version: int | None = None,
-    started_at: datetime | None = None,
-) -> Assignment:
-    """Pin the template version. A device can send this late, so a started or closed one is left as it is."""
-    with begin_write(actor) as write:
-        assignment = write.reload_row(assignment)
-        if assignment.started_at or not assignment.is_open:
-            return assignment
-        checklist = get_template_version(assignment.template, template_version or assignment.template.version)
-        is_overdue = assignment.status == AssignmentStatus.OVERDUE
-        return write.update_row(
-            assignment,
-            action="started",
-            status=AssignmentStatus.OVERDUE if is_overdue else AssignmentStatus.IN_PROGRESS,
-            template_version=checklist.version,
-            started_at=min(started_at or write.now, write.now),
-            started_by=actor,
-        )
 
 
 def assign_manually(write: Write, assignments: Sequence[Assignment], assignee: Assignee) -> list[Assignment]:

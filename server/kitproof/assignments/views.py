@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.views import TenantViewSet
-from kitproof.assignments import serializers, services
+from kitproof.assignments import pinning, serializers, services
 from kitproof.assignments.filters import AssignmentFilterSet
 from kitproof.assignments.models import Assignment
 from kitproof.core.roles import Role
@@ -23,6 +23,7 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "list": Role.STAFF,
         "retrieve": Role.STAFF,
         "start_assignment": Role.STAFF,
+        "release_assignment": Role.STAFF,
         "create": Role.SUPERVISOR,
         "create_in_bulk": Role.SUPERVISOR,
         "partial_update": Role.SUPERVISOR,
@@ -85,9 +86,13 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         """Pin the template version. An assignment that is already started or closed is returned unchanged."""
         assignment = self.get_object()
         fields = self.validate_body(serializers.AssignmentStartSerializer)
-        return self.build_response(
-            services.start_assignment(actor=self.user, assignment=assignment, **fields)
-        )
+        return self.build_response(pinning.start_assignment(actor=self.user, assignment=assignment, **fields))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="release")
+    def release_assignment(self, request: Request, pk: UUID) -> Response:
+        """Undo the caller's start. An assignment that is closed or not started by them is unchanged."""
+        return self.build_response(pinning.release_assignment(actor=self.user, assignment=self.get_object()))
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="cancel")

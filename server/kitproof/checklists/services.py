@@ -13,9 +13,16 @@ STARTER_TEMPLATES_PATH = Path(__file__).with_name("starter_templates.json")
 ITEM_DEFAULTS = {"min": None, "max": None, "unit": ""}
 
 
-def create_template(*, actor: User, **fields: Any) -> Template:
+def create_template(
+    *,
+    actor: User,
+    name: str,
+    items: list[dict[str, Any]],
+    id: UUID | None = None,  # noqa: A002
+) -> Template:
+    template = Template(id=id or uuid4(), organisation_id=actor.organisation_id, name=name, items=items)
     with begin_write(actor) as write:
-        template = write.create_row(Template(organisation_id=actor.organisation_id, **fields))
+        write.create_row(template)
         write.create_row(build_template_version(template, author=actor))
     return template
 
@@ -49,15 +56,6 @@ def mark_template_reviewed(*, actor: User, template: Template) -> Template:
         return write.update_row(write.reload_row(template), action="reviewed", needs_review=False)
 
 
-def archive_template(*, actor: User, template: Template) -> Template:
-    with begin_write(actor) as write:
-        template = write.reload_row(template)
-        if asset_count := template.assets.filter(archived_at=None).count():
-            message = f"Template {template.id} is used by {asset_count} assets that are not archived."
-            raise ConflictError("template_in_use", message)
-        return write.update_row(template, action="archived", archived_at=template.archived_at or write.now)
-
-
 def restore_template(*, actor: User, template: Template) -> Template:
     with begin_write(actor) as write:
         return write.update_row(write.reload_row(template), action="restored", archived_at=None)
@@ -71,7 +69,7 @@ def validate_templates_not_archived(template_ids: Iterable[UUID]) -> None:
         raise ConflictError("template_archived", message, field_name="templateId")
 
 
-def create_starter_templates(*, write: Write, **signal_arguments: Any) -> None:
+def create_starter_templates(write: Write) -> None:
     templates = [
         Template(
             organisation_id=write.organisation_id,

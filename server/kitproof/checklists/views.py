@@ -44,12 +44,6 @@ class TemplateViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         return self.build_response(template)
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"], url_path="archive")
-    def archive_template(self, request: Request, pk: UUID) -> Response:
-        """Gives 409 while an asset that is not archived uses the template."""
-        return self.build_response(services.archive_template(actor=self.user, template=self.get_object()))
-
-    @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="restore")
     def restore_template(self, request: Request, pk: UUID) -> Response:
         return self.build_response(services.restore_template(actor=self.user, template=self.get_object()))

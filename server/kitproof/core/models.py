@@ -117,6 +117,11 @@ class RecordFlag(models.TextChoices):
     ASSIGNMENT_CLOSED = "assignment_closed"
     TEMPLATE_OUTDATED = "template_outdated"
     MEDIA_MISSING = "media_missing"
+    NOTHING_INSPECTED = "nothing_inspected"
+    CRITICAL_ITEMS_SKIPPED = "critical_items_skipped"
+    STARTED_BEFORE_REPAIR = "started_before_repair"
+    ANSWERS_STALE = "answers_stale"
+    SIGNATURE_BLANK = "signature_blank"
 
 
 class FieldRecord(TenantEntity):

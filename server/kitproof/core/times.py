@@ -33,6 +33,11 @@ def is_device_clock_ahead(device_time: datetime, received_at: datetime) -> bool:
     return device_time > received_at + DEVICE_CLOCK_TOLERANCE
 
 
+def format_iso_instant(instant: datetime) -> str:
+    """Return the text that the API uses for `instant`."""
+    return instant.astimezone(UTC).isoformat().replace("+00:00", "Z")
+
+
 def format_local_time(instant: datetime, time_zone: str) -> str:
     """Return text such as "Fri 8 Jan, 15:30"."""
     return dateformat.format(instant.astimezone(ZoneInfo(time_zone)), "D j M, H:i")

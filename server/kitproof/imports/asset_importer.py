@@ -1,18 +1,19 @@
 """An import never lifts an asset's status or moves the due date of an overdue inspection."""
 
 from collections.abc import Iterable
-from datetime import datetime, time, timedelta
+from datetime import datetime, time
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from django.db.models import prefetch_related_objects
 from django.utils import timezone
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset, AssetStatus
-from kitproof.assets.services import get_schedule_changes, insert_assets
-from kitproof.assets.signals import assets_changed
+from kitproof.assets.schedules import load_primary_schedules, renew_schedules
 from kitproof.assets.status import derive_asset_status
 from kitproof.assets.tags import fill_blank_tags
+from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.imports import asset_matching, asset_rows
 from kitproof.imports.asset_rows import INTERVAL, LAST_INSPECTION, SITE, TEMPLATE, AssetRow
 from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block, load_imported_blocks
@@ -27,11 +28,16 @@ from kitproof.imports.plans import (
     track_new_records,
 )
 from kitproof.imports.rows import Row
+from kitproof.issues.messages import notify_supervisors
 from kitproof.issues.models import Issue, Severity
-from kitproof.issues.signals import issue_opened
+from kitproof.issues.summaries import refresh_issue_summaries, summarise_issue
+from kitproof.loans.effects import warn_borrowers
+from kitproof.workflows.assets import ScheduleSettings, change_primary_schedules, insert_assets
 from kitproof.writes.transaction import Write
 
 MIDDAY = time(12)
+# A plan holds these for its preview. They are stored by changing the asset's schedule or issues.
+DERIVED_FIELDS = {"status", "template_id", "interval_days"}
 
 
 def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[PlannedRow]:
@@ -60,7 +66,6 @@ def plan_stored_asset(item: AssetRow, imported_blocks: ImportedBlocks, asset: As
     if is_new_block(item.block_reason, asset, imported_blocks):
         values |= {
             "status": AssetStatus.OUT_OF_SERVICE,
-            "status_changed_at": timezone.now(),
             "has_history": True,
         }
     return plan_update(item.row, asset, values)
@@ -76,6 +81,7 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
     if not (site and template and interval_days):
         return None
     is_unusable = bool(item.block_reason)
+    last_check_at = get_last_inspection_time(item, site)
     return Asset(
         organisation_id=site.organisation_id,
         name=item.name,
@@ -85,7 +91,8 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
         site=site,
         template=template,
         interval_days=interval_days,
-        last_check_at=get_last_inspection_time(item, site),
+        last_check_at=last_check_at,
+        imported_check_at=last_check_at,
         status=derive_asset_status(is_archived=False, has_blocking_issue=is_unusable, has_open_loan=False),
         has_history=is_unusable,
     )
@@ -112,32 +119,67 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
         "template_id": item.template and item.template.id,
         "interval_days": item.interval_days,
     }
-    values = {name: value for name, value in cell_values.items() if value}
+    values: dict[str, Any] = {name: value for name, value in cell_values.items() if value}
     last_check_at = get_last_inspection_time(item, asset.site)
-    if asset.next_due_at < timezone.now():
-        return values
-    if last_check_at and asset.last_check_at is None and not asset.has_history:
-        next_due_at = last_check_at + timedelta(days=item.interval_days or asset.interval_days)
-        return values | {"last_check_at": last_check_at, "next_due_at": next_due_at}
-    return values | get_schedule_changes(asset, values)
+    awaits_first_inspection = asset.last_check_at is None and not asset.has_history
+    if last_check_at and awaits_first_inspection and asset.next_due_at >= timezone.now():
+        values |= {"last_check_at": last_check_at, "imported_check_at": last_check_at}
+    return values
 
 
 def apply_asset_plan(write: Write, plan: list[PlannedRow], options: ImportOptions) -> None:
+    issues_by_asset = {
+        item.record: build_blocking_issue(item, options.actor, write.now)
+        for item in plan
+        if needs_blocking_issue(item)
+    }
+    new_assets = [item.record for item in get_rows_with_action(plan, Action.CREATE)]
     # A generated tag must also differ from the tags in later batches.
-    fill_blank_tags([item.record for item in get_rows_with_action(plan, Action.CREATE)])
+    fill_blank_tags(new_assets)
+    for asset in issues_by_asset.keys() & new_assets:
+        # The asset is inserted as blocked, so it never gets an assignment.
+        asset.open_issue_summaries = [summarise_issue(issues_by_asset[asset])]
     for assets in track_new_records(plan, options.progress):
         insert_assets(write, assets)
-    issues = [
-        build_blocking_issue(item, options.actor, write.now) for item in plan if needs_blocking_issue(item)
-    ]
-    write.create_rows(issues)
-    if updates := get_rows_with_action(plan, Action.UPDATE):
-        write.update_rows([(item.record, item.changes) for item in updates])
-        assets_changed.send(Asset, write=write, assets=[item.record for item in updates])
-    for issue in issues:
-        # The signal sends notifications, which an import does only to warn a current borrower.
-        if issue.asset.loan_due_at:
-            issue_opened.send(Issue, write=write, issue=issue)
+    write.create_rows(list(issues_by_asset.values()))
+
+    updates = get_rows_with_action(plan, Action.UPDATE)
+    update_stored_assets(write, updates)
+    notify_of_blocks(write, [issues_by_asset[item.record] for item in updates if needs_blocking_issue(item)])
+
+
+def update_stored_assets(write: Write, updates: list[PlannedRow]) -> None:
+    write.update_rows(
+        (item.record, {name: value for name, value in item.changes.items() if name not in DERIVED_FIELDS})
+        for item in updates
+    )
+    assets = [item.record for item in updates]
+    # A change of `site_id` clears the cached site.
+    prefetch_related_objects(assets, "site")
+    settings_by_asset = {
+        item.record: ScheduleSettings(
+            item.changes.get("template_id", item.record.template_id),
+            item.changes.get("interval_days", item.record.interval_days),
+        )
+        for item in updates
+    }
+    change_primary_schedules(write, settings_by_asset, can_postpone_overdue=False)
+    inspection_times = {
+        item.record: item.changes["imported_check_at"]
+        for item in updates
+        if "imported_check_at" in item.changes
+    }
+    schedules = load_primary_schedules(list(inspection_times))
+    renew_schedules(write, {schedule: inspection_times[schedule.asset] for schedule in schedules})
+    refresh_issue_summaries(write, [item.record for item in updates if needs_blocking_issue(item)])
+    reconcile_assignments(write, assets)
+
+
+def notify_of_blocks(write: Write, issues: list[Issue]) -> None:
+    """A file can block many assets, so the Supervisors are notified only of those that are on loan."""
+    if issues:
+        warn_borrowers(write, [issue.asset for issue in issues], cause_id=issues[0].id)
+        notify_supervisors(write, [issue for issue in issues if issue.asset.loan_due_at])
 
 
 def needs_blocking_issue(item: PlannedRow) -> bool:

@@ -3,7 +3,10 @@
 import re
 from uuid import UUID
 
-from kitproof.assets.models import Asset, AssetStatus
+from django.utils import timezone
+
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.issues.models import Issue
 
@@ -32,5 +35,5 @@ def load_imported_blocks(organisation_id: UUID, block_reasons: set[str]) -> Impo
 
 def is_new_block(block_reason: str, asset: Asset, imported_blocks: ImportedBlocks) -> bool:
     """Each `block_reason` blocks an asset once, so repeating an import after the repair changes nothing."""
-    is_usable = asset.status in (AssetStatus.AVAILABLE, AssetStatus.ON_LOAN)
+    is_usable = not is_asset_blocked(asset, at=timezone.now())
     return bool(block_reason) and is_usable and (asset.id, block_reason) not in imported_blocks

@@ -1,6 +1,6 @@
 from django.db.models import Exists, OuterRef, Q
 
-from kitproof.assets.models import Asset
+from kitproof.assets.models import Asset, Schedule
 from kitproof.core.roles import Role
 from kitproof.entities.audit import AuditRules
 from kitproof.entities.audit_values import (
@@ -24,8 +24,16 @@ def build_expiry_filter(policy: RetentionPolicy) -> Q:
     later_inspections = Inspection.unscoped.filter(
         asset=OuterRef("asset"), checked_at__gt=OuterRef("checked_at")
     )
-    is_superseded = Q(Exists(later_inspections)) | Q(asset__archived_at__isnull=False)
-    return is_superseded & Q(checked_at__lt=policy.cutoff, received_at__lt=policy.cutoff)
+    # An interval can be longer than the retention period, and its pass is the evidence that it is in date.
+    schedules_in_date = Schedule.unscoped.filter(
+        asset=OuterRef("asset"),
+        template=OuterRef("template"),
+        last_passed_at__lte=OuterRef("checked_at"),
+        next_due_at__gte=policy.now,
+    )
+    is_superseded = Q(Exists(later_inspections), ~Exists(schedules_in_date))
+    is_obsolete = is_superseded | Q(asset__archived_at__isnull=False)
+    return is_obsolete & Q(checked_at__lt=policy.cutoff, received_at__lt=policy.cutoff)
 
 
 def clear_inspection_summaries(write: Write, inspections: list[Inspection]) -> None:
@@ -51,6 +59,8 @@ INSPECTION = EntityDeclaration(
             "checkedAt": None,
             "distanceM": MetresValue("Distance from site"),
             "failedItemLabels": AuditValue("Failed items"),
+            "isRejected": AuditValue("Rejected"),
+            "itemIssues": None,
             "lat": AuditValue("Latitude"),
             "lng": AuditValue("Longitude"),
             "locationReason": AuditValue("Why the location was not verified"),

@@ -19,7 +19,7 @@ class InspectionFilterSet(SiteDateRangeFilterSet):
     result = filters.ChoiceFilter(choices=InspectionResult.choices)
     location_verified = filters.BooleanFilter()
     has_failed_items = ConditionFilter(HAS_FAILED_ITEMS)
-    needs_review = ConditionFilter(NEEDS_REVIEW, help_text="Failed, unverified or flagged, and not reviewed.")
+    needs_review = ConditionFilter(NEEDS_REVIEW, help_text="Failed, scored 1 or flagged, and not reviewed.")
 
     def filter_team(self, rows: QuerySet[Inspection], name: str, team_id: UUID) -> QuerySet[Inspection]:
         return rows.filter(author__team_ids__contains=[team_id])

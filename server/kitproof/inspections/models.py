@@ -1,3 +1,6 @@
+from datetime import datetime, timedelta
+from typing import TypedDict
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
@@ -14,15 +17,23 @@ class InspectionResult(models.TextChoices):
     FAIL = "fail"
 
 
+class ItemIssue(TypedDict):
+    itemId: str
+    issueId: str
+
+
+IS_BLOCKING = Q(result=InspectionResult.FAIL) | Q(ai_condition__score=UNSERVICEABLE_SCORE)
 # A flag that is raised after a review, such as missing media, needs another review.
-NEEDS_REVIEW = Q(result=InspectionResult.FAIL, reviewed_at=None) | ~Q(flags__contained_by=F("reviewed_flags"))
+NEEDS_REVIEW = (IS_BLOCKING & Q(reviewed_at=None)) | ~Q(flags__contained_by=F("reviewed_flags"))
 HAS_FAILED_ITEMS = ~Q(failed_item_labels=[])
 
 
 class Inspection(SharedEntity, FieldRecord):
-    """A submitted check. Only `flags` and the review fields change afterwards."""
+    """A submitted inspection. Only `flags` and the review fields change afterwards."""
 
     entity_name = "inspection"
+    # The audit entry of the issue names the inspection.
+    unaudited_fields = frozenset({"blocking_issue_id"})
 
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="inspections", db_index=False)
     # The asset's site when the inspection was received.
@@ -45,15 +56,22 @@ class Inspection(SharedEntity, FieldRecord):
     # Pass/fail and number items that were not answered N/A, and the labels of those that failed.
     assessed_item_count = models.PositiveSmallIntegerField()
     failed_item_labels = ArrayField(models.TextField(), default=list)
+    # Not foreign keys, since an issue refers to its inspection.
+    blocking_issue_id = models.UUIDField(null=True)
+    # An `ItemIssue` for each failed item that does not block the asset.
+    item_issues = models.JSONField(default=list)
 
+    # Both on the device's clock.
     started_at = models.DateTimeField()
     submitted_at = models.DateTimeField()
-    # The earlier of `submitted_at` (device time) and `received_at`. Scheduling and ordering use it.
+    # Orders inspections. It is `received_at`, or for an offline record `submitted_at` if that is earlier.
     checked_at = models.DateTimeField()
 
     reviewed_at = models.DateTimeField(null=True)
     reviewed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True, db_index=False)
     reviewed_flags = ArrayField(models.CharField(max_length=40), default=list)
+    # True if the reviewer did not accept an inspection flagged CRITICAL_ITEMS_SKIPPED.
+    is_rejected = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
@@ -91,5 +109,14 @@ class Inspection(SharedEntity, FieldRecord):
     @property
     def needs_review(self) -> bool:
         """The value of `NEEDS_REVIEW` for this row."""
-        is_unreviewed_failure = self.result == InspectionResult.FAIL and self.reviewed_at is None
+        is_unreviewed_failure = self.is_blocking and self.reviewed_at is None
         return is_unreviewed_failure or not set(self.flags) <= set(self.reviewed_flags)
+
+    @property
+    def duration(self) -> timedelta:
+        return max(self.submitted_at - self.started_at, timedelta())
+
+    @property
+    def corrected_started_at(self) -> datetime:
+        """The start on the clock of `checked_at`, which for an online record is the server's."""
+        return self.checked_at - self.duration

@@ -19,8 +19,12 @@ class AnsweredItem:
         return bool(self.answer["value"] == NOT_APPLICABLE)
 
     @property
+    def is_assessable(self) -> bool:
+        return self.item["type"] in (ItemType.PASS_FAIL, ItemType.NUMBER)
+
+    @property
     def is_assessed(self) -> bool:
-        return self.item["type"] in (ItemType.PASS_FAIL, ItemType.NUMBER) and not self.is_not_applicable
+        return self.is_assessable and not self.is_not_applicable
 
     @property
     def is_failed(self) -> bool:
@@ -39,3 +43,16 @@ class AnsweredItem:
 def compute_result(answered_items: list[AnsweredItem]) -> InspectionResult:
     is_failed = any(answered_item.fails_inspection for answered_item in answered_items)
     return InspectionResult.FAIL if is_failed else InspectionResult.PASS
+
+
+def is_nothing_inspected(answered_items: list[AnsweredItem]) -> bool:
+    return are_all_not_applicable([answered for answered in answered_items if answered.is_assessable])
+
+
+def are_critical_items_skipped(answered_items: list[AnsweredItem]) -> bool:
+    return are_all_not_applicable([answered for answered in answered_items if answered.item["critical"]])
+
+
+def are_all_not_applicable(answered_items: list[AnsweredItem]) -> bool:
+    """Return False for an empty list."""
+    return bool(answered_items) and all(answered.is_not_applicable for answered in answered_items)

@@ -1,35 +1,52 @@
-"""The effects of a stored inspection on its asset's check dates and assignments."""
+"""The effects of a stored inspection on its asset, schedules and assignments."""
 
-from datetime import datetime, timedelta
-from typing import Any
-
-from django.db.models import Q
-
+from kitproof.assets.models import Schedule
+from kitproof.assets.schedules import renew_schedules
+from kitproof.assets.status import record_condition
 from kitproof.assignments.lifecycle import complete_assignments
 from kitproof.assignments.models import Assignment
-from kitproof.assignments.selectors import get_open_assignments
-from kitproof.core.times import DEVICE_CLOCK_TOLERANCE
+from kitproof.assignments.selectors import load_open_assignments
+from kitproof.core.models import RecordFlag
+from kitproof.core.times import get_local_date
 from kitproof.inspections.models import Inspection
+from kitproof.inspections.passes import counts_as_pass, counts_as_performed, get_pass_time
 from kitproof.writes.transaction import Write
 
 
-def update_schedule(write: Write, inspection: Inspection, *, template_name: str) -> None:
-    assignments = find_satisfied_assignments(inspection)
-    changes: dict[str, Any] = {"next_due_at": compute_next_due_at(inspection, assignments)}
-    if is_latest_check(inspection):
-        changes["last_check_at"] = inspection.checked_at
-        changes["last_check"] = {
+def update_inspection_summary(write: Write, inspection: Inspection, *, template_name: str) -> None:
+    """Copy `inspection` to its asset, unless it inspected nothing or a later one is already there."""
+    if RecordFlag.NOTHING_INSPECTED in inspection.flags:
+        return
+    asset, score = inspection.asset, inspection.ai_condition["score"]
+    if asset.last_check_at is None or inspection.checked_at >= asset.last_check_at:
+        summary = {
             "inspectionId": str(inspection.id),
             "userId": str(inspection.author_id),
             "templateName": template_name,
             "result": inspection.result,
             "locationVerified": inspection.location_verified,
-            "conditionScore": inspection.ai_condition["score"],
+            "conditionScore": score,
+            "failedItemLabels": inspection.failed_item_labels,
+            "flags": inspection.flags,
         }
-    write.update_row(inspection.asset, action="checked", **changes)
+        write.update_row(asset, action="checked", last_check_at=inspection.checked_at, last_check=summary)
+    record_condition(write, asset, score=score, assessed_at=inspection.checked_at)
+
+
+def credit_inspection(write: Write, inspection: Inspection) -> None:
+    """Renew the schedules and complete the assignments that `inspection` satisfies."""
+    if not counts_as_performed(inspection):
+        return
+    renewed_schedules = find_renewed_schedules(inspection)
+    renew_schedules(write, dict.fromkeys(renewed_schedules, get_pass_time(inspection)))
+    satisfied_assignments = [
+        assignment
+        for assignment in load_open_assignments([inspection.asset])
+        if satisfies_assignment(inspection, assignment, has_renewed_schedule=bool(renewed_schedules))
+    ]
     complete_assignments(
         write,
-        assignments,
+        satisfied_assignments,
         inspection_id=inspection.id,
         completed_by=inspection.author,
         completed_at=inspection.checked_at,
@@ -37,33 +54,23 @@ def update_schedule(write: Write, inspection: Inspection, *, template_name: str)
     )
 
 
-def find_satisfied_assignments(inspection: Inspection) -> list[Assignment]:
-    """Return the open assignments of the asset and template that existed when the check was made."""
-    clock_tolerance = timedelta() if inspection.recorded_offline else DEVICE_CLOCK_TOLERANCE
-    return list(
-        get_open_assignments(inspection.organisation_id).filter(
-            Q(created_at__lte=inspection.checked_at + clock_tolerance) | Q(pk=inspection.assignment_id),
-            asset=inspection.asset,
-            template=inspection.template,
-        )
-    )
+def find_renewed_schedules(inspection: Inspection) -> list[Schedule]:
+    """A record that arrives after a later pass renews nothing."""
+    if not counts_as_pass(inspection):
+        return []
+    schedules = inspection.asset.schedules.filter(template_id=inspection.template_id)
+    return list(schedules.exclude(last_passed_at__gt=inspection.checked_at))
 
 
-def is_latest_check(inspection: Inspection) -> bool:
-    last_check_at = inspection.asset.last_check_at
-    return last_check_at is None or inspection.checked_at >= last_check_at
-
-
-def compute_next_due_at(inspection: Inspection, satisfied_assignments: list[Assignment]) -> datetime:
-    asset = inspection.asset
-    precedes_repair = asset.returned_to_service_at and inspection.checked_at < asset.returned_to_service_at
-    # A one-off check with another template does not replace the asset's recurring check.
-    uses_other_template = inspection.template_id != asset.template_id
-    if inspection.is_blocking or precedes_repair or uses_other_template:
-        return asset.next_due_at
-    interval_end = inspection.checked_at + timedelta(days=asset.interval_days)
-    if is_latest_check(inspection):
-        return interval_end
-    # A late record counts if the recurring check is still open, but never moves the date backwards.
-    completes_recurring_check = any(assignment.is_recurring for assignment in satisfied_assignments)
-    return max(asset.next_due_at, interval_end) if completes_recurring_check else asset.next_due_at
+def satisfies_assignment(
+    inspection: Inspection, assignment: Assignment, *, has_renewed_schedule: bool
+) -> bool:
+    is_named = assignment.id == inspection.assignment_id
+    had_been_created = is_named or assignment.created_at <= inspection.checked_at
+    if assignment.template_id != inspection.template_id or not had_been_created:
+        return False
+    if assignment.is_recurring:
+        return has_renewed_schedule or inspection.is_blocking
+    time_zone = inspection.asset.site.time_zone
+    due_date = get_local_date(assignment.due_at, time_zone)
+    return is_named or get_local_date(get_pass_time(inspection), time_zone) >= due_date

@@ -1,5 +1,4 @@
 from typing import Any
-from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -12,7 +11,12 @@ from kitproof.api.fields import (
     OptionalTextField,
     RelatedIdField,
 )
-from kitproof.api.serializers import DocumentSerializer, FieldRecordInputSerializer, OutputSerializer
+from kitproof.api.serializers import (
+    CamelCaseSerializer,
+    DocumentSerializer,
+    FieldRecordInputSerializer,
+    OutputSerializer,
+)
 from kitproof.assets.models import Asset
 from kitproof.assets.serializers import ConditionSerializer
 from kitproof.assignments.models import Assignment
@@ -71,6 +75,17 @@ class InspectionInputSerializer(FieldRecordInputSerializer):
         return attrs
 
 
+class InspectionReviewSerializer(CamelCaseSerializer):
+    is_rejected = serializers.BooleanField(
+        default=False, help_text="Only for an unreviewed inspection flagged `critical_items_skipped`."
+    )
+
+
+class ItemIssueSerializer(DocumentSerializer):
+    item_id = serializers.UUIDField()
+    issue_id = serializers.UUIDField()
+
+
 class InspectionSerializer(OutputSerializer):
     """`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff read a colleague's inspection."""
 
@@ -80,7 +95,12 @@ class InspectionSerializer(OutputSerializer):
     ai_condition = ConditionSerializer(read_only=True)
     reviewed_by = serializers.UUIDField(source="reviewed_by_id", read_only=True, allow_null=True)
     needs_review = serializers.BooleanField(read_only=True)
-    issue_id = serializers.SerializerMethodField()
+    issue_id = serializers.UUIDField(
+        source="blocking_issue_id", read_only=True, allow_null=True, help_text="The blocking issue."
+    )
+    item_issues = ItemIssueSerializer(
+        many=True, read_only=True, help_text="The issue of each failed item that does not block the asset."
+    )
 
     class Meta:
         model = Inspection
@@ -111,14 +131,12 @@ class InspectionSerializer(OutputSerializer):
             "flags",
             "failed_item_labels",
             "issue_id",
+            "item_issues",
             "needs_review",
             "reviewed_at",
             "reviewed_by",
+            "is_rejected",
         ]
-
-    def get_issue_id(self, inspection: Inspection) -> UUID | None:
-        issue = getattr(inspection, "issue", None)
-        return issue.id if issue else None
 
     def to_representation(self, instance: Inspection) -> dict[str, Any]:
         representation = super().to_representation(instance)

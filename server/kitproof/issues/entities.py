@@ -17,6 +17,7 @@ ISSUE = EntityDeclaration(
         values={
             "acknowledgedById": ReferenceValue("Acknowledged by", "user"),
             "isBlocking": AuditValue("Takes it out of service"),
+            "itemId": None,
             "resolutionNote": AuditValue("Resolution"),
             "resolutionPhotoKeys": PhotosValue("Resolution photos"),
             "resolvedById": ReferenceValue("Resolved by", "user"),

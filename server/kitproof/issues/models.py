@@ -8,6 +8,7 @@ from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core.intervals import build_interval_end
 from kitproof.core.models import FieldRecord, SharedEntity
+from kitproof.inspections.models import Inspection
 
 
 class Severity(models.TextChoices):
@@ -29,9 +30,9 @@ class Issue(SharedEntity, FieldRecord):
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="issues", db_index=False)
     # The asset's site when the issue was reported.
     site = models.ForeignKey(Site, models.PROTECT, related_name="+")
-    inspection = models.OneToOneField(
-        "inspections.Inspection", models.PROTECT, related_name="issue", null=True
-    )
+    inspection = models.ForeignKey(Inspection, models.PROTECT, related_name="issues", null=True)
+    # The template item whose failure opened the issue, if that failure does not block the asset.
+    item_id = models.UUIDField(null=True)
     severity = models.CharField(max_length=16, choices=Severity)
     # While a blocking issue is unresolved, the asset is out of service.
     is_blocking = models.BooleanField()

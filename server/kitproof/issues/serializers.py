@@ -21,6 +21,7 @@ class IssueSerializer(OutputSerializer):
             "asset_id",
             "site_id",
             "inspection_id",
+            "item_id",
             "severity",
             "is_blocking",
             "description",

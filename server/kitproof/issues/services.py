@@ -1,20 +1,18 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
 from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
-from kitproof.assets.status import (
-    has_unresolved_blocking_issue,
-    refresh_asset_status,
-    register_history,
-    schedule_recheck,
-)
+from kitproof.assets.schedules import require_reinspection
+from kitproof.assets.status import register_history
+from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.core.errors import ConflictError
+from kitproof.inspections.models import Inspection
+from kitproof.issues.messages import notify_supervisors
 from kitproof.issues.models import Issue, IssueStatus, Severity
-from kitproof.issues.signals import issue_opened
+from kitproof.issues.summaries import refresh_issue_summaries
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
 from kitproof.notifications.inbox import dismiss_notifications
@@ -23,52 +21,49 @@ from kitproof.writes.transaction import Write, begin_write
 UNSERVICEABLE_DESCRIPTION = "Condition scored 1 of 5, Unserviceable"
 
 
-def report_issue(
+def open_issue(
+    write: Write,
     *,
-    actor: User,
-    client_id: UUID,
     asset: Asset,
+    author: User,
     severity: str,
     description: str,
-    photo_keys: Sequence[UUID] = (),
-    reported_at: datetime | None = None,
-    recorded_offline: bool = False,
+    photo_keys: Sequence[UUID],
+    reported_at: datetime,
+    recorded_offline: bool,
+    issue_id: UUID | None = None,
+    inspection: Inspection | None = None,
+    item_id: UUID | None = None,
+    failed_item_labels: Sequence[str] = (),
 ) -> Issue:
-    with begin_write(actor) as write:
-        return open_issue(
-            write,
-            id=client_id,
-            asset=write.reload_row(asset),
-            author=actor,
-            severity=severity,
-            description=description,
-            photo_keys=list(photo_keys),
-            reported_at=reported_at or write.now,
-            recorded_offline=recorded_offline,
-        )
+    """Store an issue for `asset`, which was read under the lock, and notify the Supervisors.
 
-
-def open_issue(
-    write: Write, *, asset: Asset, author: User, severity: str, reported_at: datetime, **fields: Any
-) -> Issue:
-    """Store an issue for `asset`, which was read under the lock. Critical severity blocks the asset."""
+    Critical severity blocks the asset. The caller must then also call `loans.effects.warn_borrowers`.
+    """
     issue = Issue(
+        id=issue_id or uuid4(),
         organisation_id=write.organisation_id,
         asset=asset,
         site_id=asset.site_id,
         author=author,
+        inspection=inspection,
+        item_id=item_id,
         severity=severity,
         is_blocking=severity == Severity.CRITICAL,
+        description=description,
+        photo_keys=list(photo_keys),
         reported_at=min(reported_at, write.now),
         received_at=write.now,
+        recorded_offline=recorded_offline,
         flags=compute_record_flags(asset, device_time=reported_at, received_at=write.now),
-        **fields,
     )
     write.create_row(issue)
     link_media(write, issue, issue.photo_keys, author=author, kind=MediaKind.EVIDENCE, field_name="photoKeys")
     register_history(write, asset)
-    refresh_asset_status(write, asset)
-    issue_opened.send(Issue, write=write, issue=issue)
+    refresh_issue_summaries(write, [asset])
+    if issue.is_blocking:
+        reconcile_assignments(write, [asset])
+    notify_supervisors(write, [issue], failed_item_labels=failed_item_labels)
     return issue
 
 
@@ -99,10 +94,12 @@ def resolve_issue(*, actor: User, issue: Issue, note: str, photo_keys: Sequence[
             resolution_photo_keys=list(photo_keys),
         )
         link_media(write, issue, photo_keys, author=actor, kind=MediaKind.EVIDENCE, field_name="photoKeys")
-        refresh_asset_status(write, issue.asset)
         dismiss_notifications(write, [issue.id])
-        if issue.is_blocking and not has_unresolved_blocking_issue(issue.asset):
-            schedule_recheck(write, issue.asset)
+        asset = issue.asset
+        refresh_issue_summaries(write, [asset])
+        if issue.is_blocking and not any(summary["isBlocking"] for summary in asset.open_issue_summaries):
+            require_reinspection(write, asset)
+            reconcile_assignments(write, [asset])
     return issue
 
 

@@ -7,10 +7,12 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import UNSERVICEABLE_SCORE
-from kitproof.assets.status import record_condition, refresh_asset_status, register_history
+from kitproof.assets.status import record_condition, register_history
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
 from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
+from kitproof.loans.asset_state import refresh_loan_due_at
+from kitproof.loans.effects import warn_borrowers
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
@@ -58,7 +60,7 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
     register_history(write, loan.asset)
     record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
     if evidence.condition["score"] == UNSERVICEABLE_SCORE:
-        open_issue(
+        issue = open_issue(
             write,
             asset=loan.asset,
             author=evidence.author,
@@ -68,4 +70,5 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
             reported_at=evidence.signed_at,
             recorded_offline=evidence.recorded_offline,
         )
-    refresh_asset_status(write, loan.asset)
+        warn_borrowers(write, [loan.asset], cause_id=issue.id)
+    refresh_loan_due_at(write, loan.asset)

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
-from kitproof.assets.status import has_unresolved_blocking_issue
 from kitproof.core.times import format_local_time
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.models import NotificationKind
@@ -92,7 +91,7 @@ def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
 
 def build_conflict_messages(loan: Loan) -> list[Message]:
     # `conflict_reason` is not enough, because an archived asset can have a blocking issue too.
-    is_unsafe = has_unresolved_blocking_issue(loan.asset)
+    is_unsafe = any(issue["isBlocking"] for issue in loan.asset.open_issue_summaries)
     supervisor_message = Message(
         recipient_ids=get_supervisor_ids(loan.organisation_id),
         kind=NotificationKind.LOAN_DUE,

@@ -5,9 +5,9 @@ from datetime import datetime
 from django.utils import timezone
 
 from kitproof.accounts.models import User
-from kitproof.assets.status import refresh_asset_status
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.loans import messages
+from kitproof.loans.asset_state import refresh_loan_due_at
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
@@ -34,7 +34,7 @@ def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") 
             due_at=due_at,
             extensions=[*loan.extensions, extension],
         )
-        refresh_asset_status(write, loan.asset)
+        refresh_loan_due_at(write, loan.asset)
         send_notifications(write, [messages.build_extension_message(loan)])
     return loan
 
@@ -61,7 +61,7 @@ def settle_conflict(*, actor: User, loan: Loan, kept_loan: Loan | None, note: st
         dismiss_notifications(write, [closed_loan.id for closed_loan in closed_loans])
         if kept_loan:
             write.update_row(kept_loan, action="settled", **settlement)
-        refresh_asset_status(write, loan.asset)
+        refresh_loan_due_at(write, loan.asset)
         return write.reload_row(loan)
 
 

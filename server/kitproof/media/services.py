@@ -12,7 +12,6 @@ from kitproof.core.models import Entity
 from kitproof.media.images import STORED_MAX_EDGE_PX, create_thumbnail, decode_upload, encode_jpeg
 from kitproof.media.missing import update_missing_flags
 from kitproof.media.models import Media, MediaKind, MediaLink, get_thumbnail_name
-from kitproof.media.signals import media_uploaded
 from kitproof.media.storage import get_media_storage
 from kitproof.writes.transaction import Write, begin_write
 
@@ -59,7 +58,6 @@ def complete_reservation(write: Write, media: Media, stored_values: dict[str, st
     write.update_row(media, action="uploaded", uploaded_at=write.now, is_missing=False, **stored_values)
     if was_missing:
         update_missing_flags(write, media)
-    media_uploaded.send(Media, write=write, media=media)
 
 
 def delete_stored_files(storage_name: str) -> None:

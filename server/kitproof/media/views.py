@@ -4,8 +4,6 @@ from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -14,25 +12,7 @@ from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
 from kitproof.media import serializers
 from kitproof.media.models import Media
-from kitproof.media.services import upload_media
 from kitproof.media.storage import URL_LIFETIME, get_media_storage, sign_media_url, verify_url_token
-
-
-class MediaUploadView(BaseView):
-    parser_classes = [MultiPartParser]
-    minimum_roles = {"post": Role.STAFF}
-
-    @extend_schema(
-        request=serializers.MediaUploadSerializer,
-        responses={200: serializers.MediaKeySerializer, 201: serializers.MediaKeySerializer},
-    )
-    def post(self, request: Request) -> Response:
-        """Store a JPEG, PNG or WebP image of at most 25 MB and 100 megapixels."""
-        media, is_created = upload_media(
-            actor=self.user, **self.validate_body(serializers.MediaUploadSerializer)
-        )
-        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
-        return Response(serializers.MediaKeySerializer(media).data, status_code)
 
 
 class MediaUrlView(BaseView):

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import MAX_REFERENCE_PHOTO_COUNT, Asset
-from kitproof.assets.services import link_reference_photos
-from kitproof.assets.signals import assets_changed
+from kitproof.assets.photos import link_reference_photos
 from kitproof.core.errors import ConflictError
+from kitproof.recognition.tasks import enqueue_missing_embeddings
 from kitproof.writes.transaction import begin_write
 
 
@@ -19,5 +19,5 @@ def add_reference_photo(*, actor: User, asset: Asset, photo_key: UUID) -> Asset:
             raise ConflictError("reference_photos_full", message)
         write.update_row(asset, photo_keys=[*asset.photo_keys, photo_key])
         link_reference_photos(write, asset, actor)
-        assets_changed.send(Asset, write=write, assets=[asset])
+        enqueue_missing_embeddings(asset)
     return asset

@@ -1,7 +1,5 @@
 import time
-from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from celery import shared_task
@@ -9,7 +7,7 @@ from django.db.models import Q, QuerySet
 
 from kitproof.assets.models import Asset
 from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
-from kitproof.media.models import Media, MediaKind
+from kitproof.media.models import Media
 from kitproof.recognition.models import EMBEDDING_VERSION, ReferenceEmbedding
 from kitproof.recognition.selectors import IS_MATCHABLE, get_assets_lacking_embeddings
 
@@ -41,14 +39,13 @@ def delete_obsolete_embeddings() -> None:
     ReferenceEmbedding.unscoped.filter(~IS_MATCHABLE | Q(version__lt=EMBEDDING_VERSION)).delete()
 
 
-def enqueue_changed_assets(*, assets: Sequence[Asset], **_: Any) -> None:
-    asset_ids = [asset.id for asset in assets if asset.photo_keys]
-    enqueue_assets(get_assets_lacking_embeddings().filter(pk__in=asset_ids))
+def enqueue_missing_embeddings(asset: Asset) -> None:
+    if asset.photo_keys:
+        enqueue_assets(get_assets_lacking_embeddings().filter(pk=asset.pk))
 
 
-def enqueue_uploaded_reference(*, media: Media, **_: Any) -> None:
-    if media.kind == MediaKind.REFERENCE:
-        enqueue_assets(get_assets_lacking_embeddings().filter(pk__in=media.links.values("row_id")))
+def enqueue_photo_embeddings(photo: Media) -> None:
+    enqueue_assets(get_assets_lacking_embeddings().filter(pk__in=photo.links.values("row_id")))
 
 
 def enqueue_assets(assets: QuerySet[Asset]) -> None:

@@ -5,17 +5,18 @@ from datetime import datetime, timedelta
 from functools import partial
 
 from demo.context import Demo, Event
+from kitproof.assignments.pinning import start_assignment
 from kitproof.assignments.reminders import send_due_reminders
 from kitproof.assignments.selectors import Assignee
-from kitproof.assignments.services import create_assignments, start_assignment
+from kitproof.assignments.services import create_assignments
 from kitproof.inspections.models import NEEDS_REVIEW, Inspection
-from kitproof.inspections.services import review_inspection
 from kitproof.notifications.inbox import delete_expired_notifications, mark_read
 from kitproof.notifications.models import Notification, PendingEmail
+from kitproof.workflows.inspections import review_inspection
 from kitproof.writes.transaction import begin_system_write
 
 # Tag, assignee (a first name or a town), due day from today, due hour, and who has started it.
-ONE_OFF_CHECKS = [
+ONE_OFF_ASSIGNMENTS = [
     ("LD-014", "Sam", 0, 14, None),
     ("AP-001", "Leeds", 0, 22, "Łukasz"),
     ("LF-005", "Sam", 0, 23, None),
@@ -26,10 +27,10 @@ UNREAD_PERIOD = timedelta(hours=12)
 
 
 def build_events(demo: Demo) -> Iterator[Event]:
-    for tag, assignee_name, days_ahead, hour, starter_name in ONE_OFF_CHECKS:
+    for tag, assignee_name, days_ahead, hour, starter_name in ONE_OFF_ASSIGNMENTS:
         due_at = demo.get_time(-days_ahead, hour)
         yield Event(
-            demo.get_time(1, 16), partial(assign_check, demo, tag, assignee_name, due_at, starter_name)
+            demo.get_time(1, 16), partial(assign_inspection, demo, tag, assignee_name, due_at, starter_name)
         )
     for days_ago in (2, 1, 0):
         yield Event(demo.get_time(days_ago, 6), send_due_reminders)
@@ -37,7 +38,7 @@ def build_events(demo: Demo) -> Iterator[Event]:
     yield Event(demo.now, partial(mark_old_notifications_read, demo))
 
 
-def assign_check(
+def assign_inspection(
     demo: Demo, asset_tag: str, assignee_name: str, due_at: datetime, starter_name: str | None
 ) -> None:
     asset = demo.get_asset(asset_tag)

@@ -1,4 +1,4 @@
-"""Checks when they fall due, a few of them late, and some failures with their repairs."""
+"""Inspections when they fall due, a few of them late, and some failures with their repairs."""
 
 from collections.abc import Iterator
 from datetime import timedelta
@@ -12,10 +12,11 @@ from demo.catalogue import EQUIPMENT, EQUIPMENT_BY_TAG, Equipment
 from demo.conditions import POOR_SCORE, build_condition, compute_worn_score
 from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
 from demo.pictures.scenes import render_close_up, render_condition_photo
-from kitproof.assets.models import AssetStatus
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.inspections.geofence import Position
-from kitproof.inspections.services import submit_inspection
-from kitproof.issues.services import report_issue, resolve_issue
+from kitproof.issues.services import resolve_issue
+from kitproof.workflows.inspections import submit_inspection
+from kitproof.workflows.issues import report_issue
 
 # Tag, days ago, index of the failed item, note, and the repair two days later if there is one.
 FAILURES = [
@@ -24,6 +25,10 @@ FAILURES = [
     ("LD-015", 44, 2, "Rear foot worn through", "Both rear feet replaced"),
     ("PT-035", 30, 2, "Battery casing cracked", "Battery replaced"),
     ("HN-102", 17, 3, "Leg buckle slips under load", "Buckle replaced by the manufacturer"),
+    # Repaired after the last round of inspections, so its reinspection is still due.
+    ("TW-003", 3, 1, "One castor brake does not hold", "Castor replaced"),
+    # This item is not critical, so the asset stays in service with an open issue.
+    ("LD-015", 2, 5, "Rating label is scratched off", None),
     ("PT-008", 1, 1, "Guard sticks open after a cut", None),
 ]
 # Tag, days ago, severity, description, and the days ago and note of the repair if there is one.
@@ -63,7 +68,7 @@ def build_events(demo: Demo) -> Iterator[Event]:
 def inspect_if_due(demo: Demo, equipment: Equipment) -> None:
     asset = demo.get_asset(equipment.asset_tag)
     is_due = asset.next_due_at < timezone.now() + timedelta(hours=26)
-    if is_due and asset.status != AssetStatus.OUT_OF_SERVICE and demo.random.random() < 0.7:
+    if is_due and not is_asset_blocked(asset, at=timezone.now()) and demo.random.random() < 0.7:
         inspect_asset(demo, equipment, {})
 
 

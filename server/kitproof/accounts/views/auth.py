@@ -11,9 +11,7 @@ from kitproof.accounts.models import Session
 from kitproof.accounts.password_links import request_password_reset
 from kitproof.accounts.passwords import change_password
 from kitproof.accounts.rate_limits import clear_attempts, count_attempt
-from kitproof.accounts.registration import is_registration_open, register_organisation
-from kitproof.accounts.sessions import create_session, end_session, refresh_access_token, sign_in_user
-from kitproof.accounts.setup_code import check_setup_code, is_setup_code_required
+from kitproof.accounts.sessions import end_session, refresh_access_token, sign_in_user
 from kitproof.api.views import BaseView, PublicView
 from kitproof.core.roles import Role
 
@@ -21,26 +19,6 @@ from kitproof.core.roles import Role
 def get_client_address(request: Request) -> str:
     """Return the IP address, trusting only the X-Forwarded-For entries that PROXY_COUNT proxies added."""
     return str(BaseThrottle().get_ident(request))
-
-
-class RegistrationView(PublicView):
-    @extend_schema(responses=serializers.RegistrationStatusSerializer)
-    def get(self, request: Request) -> Response:
-        """Report whether this server accepts a new organisation."""
-        values = {"is_open": is_registration_open(), "is_setup_code_required": is_setup_code_required()}
-        return Response(serializers.RegistrationStatusSerializer(values).data)
-
-    @extend_schema(
-        request=serializers.RegistrationSerializer, responses={201: serializers.SessionTokensSerializer}
-    )
-    def post(self, request: Request) -> Response:
-        """Create an organisation with its first site, first Admin and starter templates."""
-        registration = self.validate_body(serializers.RegistrationSerializer)
-        count_attempt("registration_per_address", get_client_address(request))
-        count_attempt("registration_per_account", registration["email"])
-        check_setup_code(registration.pop("setup_code"))
-        tokens = create_session(register_organisation(**registration))
-        return Response(serializers.SessionTokensSerializer(tokens).data, status.HTTP_201_CREATED)
 
 
 class LoginView(PublicView):

@@ -10,9 +10,9 @@ from kitproof.analytics.tests.history import (
     register_asset,
     travel_to,
 )
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import create_staff_team
+from kitproof.workflows.assets import archive_asset
 
 parametrize_interval_kinds = pytest.mark.parametrize(
     ("record_interval", "section"), [(record_issue, "downtime"), (record_loan, "utilisation")]

@@ -1,6 +1,6 @@
 from kitproof.accounts.tests.factories import TeamFactory
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import build_asset_body, create_asset
+from kitproof.workflows.assets import archive_asset
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
 
 
@@ -16,6 +16,7 @@ def create_archived_asset(tenant):
 ACCESS_CASES = [
     AccessCase("GET /assets", "staff", build_list_call(create_asset)),
     AccessCase("GET /assets/{id}", "staff", build_detail_call(create_asset)),
+    AccessCase("GET /assets/{id}/restrictions", "staff", build_detail_call(create_asset)),
     AccessCase("POST /assets", "supervisor", build_save_call),
     AccessCase("PATCH /assets/{id}", "supervisor", build_save_call),
     AccessCase("DELETE /assets/{id}", "supervisor", build_detail_call(create_asset)),

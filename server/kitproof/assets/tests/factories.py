@@ -1,6 +1,6 @@
-from kitproof.assets import services
 from kitproof.checklists.tests.factories import create_template
 from kitproof.media.tests.factories import create_media
+from kitproof.workflows import assets
 
 
 def create_asset(tenant, template=None, **overrides):
@@ -10,7 +10,7 @@ def create_asset(tenant, template=None, **overrides):
         "site": tenant.site,
         "interval_days": 7,
     } | overrides
-    return services.create_asset(
+    return assets.create_asset(
         actor=tenant.supervisor, template=template or create_template(tenant), **fields
     )
 

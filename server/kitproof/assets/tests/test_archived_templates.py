@@ -1,7 +1,7 @@
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import build_asset_body, create_asset
-from kitproof.checklists.services import archive_template
 from kitproof.checklists.tests.factories import create_archived_template
+from kitproof.workflows.assets import archive_asset
+from kitproof.workflows.templates import archive_template
 
 
 def test_template_of_asset_in_service_cannot_be_archived(tenant):

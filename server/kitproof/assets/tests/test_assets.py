@@ -52,7 +52,7 @@ def test_asset_requires_reference_photo(tenant):
 
 
 @time_machine.travel(datetime(2027, 1, 8, 9, tzinfo=UTC))
-def test_first_check_is_due_by_end_of_next_day(tenant):
+def test_first_inspection_is_due_by_end_of_next_day(tenant):
     assert create_asset(tenant).next_due_at == datetime(2027, 1, 9, 23, 59, 59, tzinfo=UTC)
 
 

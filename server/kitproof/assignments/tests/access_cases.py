@@ -41,5 +41,6 @@ ACCESS_CASES = [
     AccessCase("POST /assignments/assign", "supervisor", build_assign_call),
     AccessCase("PATCH /assignments/{id}", "supervisor", build_update_call),
     AccessCase("POST /assignments/{id}/start", "staff", build_detail_call(create_assignment, {})),
+    AccessCase("POST /assignments/{id}/release", "staff", build_detail_call(create_assignment)),
     AccessCase("POST /assignments/{id}/cancel", "supervisor", build_detail_call(create_assignment)),
 ]

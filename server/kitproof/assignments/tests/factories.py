@@ -4,11 +4,11 @@ from django.utils import timezone
 
 from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.models import Asset
-from kitproof.assets.services import insert_assets
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.assignments.services import create_assignments
 from kitproof.checklists.tests.factories import create_template
+from kitproof.workflows.assets import insert_assets
 from kitproof.writes.transaction import begin_write
 
 

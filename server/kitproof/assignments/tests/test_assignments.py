@@ -4,7 +4,6 @@ import pytest
 from django.utils import timezone
 
 from kitproof.accounts.tests.factories import SiteFactory
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.reminders import send_due_reminders
 from kitproof.assignments.tests.factories import (
@@ -18,6 +17,7 @@ from kitproof.checklists.services import update_template
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.notifications.tests.factories import get_notification_titles
 from kitproof.sync.tests.pulling import get_current_cursor, pull_records
+from kitproof.workflows.assets import archive_asset
 
 
 def list_ids(client, **query):
@@ -153,7 +153,7 @@ def test_done_assignment_cannot_be_rescheduled(tenant):
 
 def test_reassigning_a_user_moves_only_their_open_assignments(tenant):
     open_assignment = create_assignment(tenant)
-    create_inspection(tenant, create_assignment(tenant).asset, is_failed=True)
+    create_inspection(tenant, create_overdue_assignment(tenant).asset, is_failed=True)
 
     tenant.supervisor_client.post(
         "/assignments/reassign", {"fromUserId": tenant.staff.id, "assigneeUserId": tenant.admin.id}
@@ -170,9 +170,9 @@ def test_date_range_is_in_the_time_zone_of_the_site(tenant, day, expected_count)
     assert len(list_ids(tenant.staff_client, startDate=day, endDate=day)) == expected_count
 
 
-def test_late_completion_filter_excludes_checks_done_on_time(tenant):
+def test_late_completion_filter_excludes_inspections_done_on_time(tenant):
     late_assignment = create_overdue_assignment(tenant)
     for assignment in (late_assignment, create_assignment(tenant)):
-        create_inspection(tenant, assignment.asset)
+        create_inspection(tenant, assignment.asset, assignmentId=assignment.id)
 
     assert list_ids(tenant.staff_client, isCompletedLate=True) == {str(late_assignment.id)}

@@ -6,7 +6,6 @@ from django.db import IntegrityError, connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from kitproof.assets.services import archive_asset, restore_asset, update_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import (
     create_assignment,
@@ -19,6 +18,7 @@ from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.notifications.tests.factories import get_notification_titles
+from kitproof.workflows.assets import archive_asset, restore_asset, update_asset
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ def count_import_queries(tenant, asset_count, team):
     return len(queries)
 
 
-def test_new_asset_has_an_unassigned_check_at_its_next_due_time(asset):
+def test_new_asset_has_an_unassigned_assignment_at_its_next_due_time(asset):
     assignment = find_recurring_assignment(asset)
 
     assert (assignment.due_at, assignment.assignee_user, assignment.team) == (asset.next_due_at, None, None)
@@ -59,7 +59,7 @@ def test_database_refuses_a_second_open_recurring_assignment(asset):
         duplicate.save(force_insert=True)
 
 
-def test_pass_schedules_the_next_check_one_interval_later(tenant, asset):
+def test_pass_schedules_the_next_assignment_one_interval_later(tenant, asset):
     inspection = create_inspection(tenant, asset)
 
     assert find_recurring_assignment(asset).due_at == inspection.submitted_at + timedelta(days=7)
@@ -71,21 +71,29 @@ def test_done_assignment_keeps_its_due_time(tenant, asset):
     assert asset.assignments.get(status="done").due_at == asset.next_due_at
 
 
-def test_failed_inspection_completes_every_matching_assignment_and_schedules_none(tenant, asset):
-    create_assignment(tenant, asset, user=tenant.admin)
+def test_failed_inspection_schedules_no_assignment(tenant, asset):
+    create_inspection(tenant, asset, is_failed=True)
+
+    assert find_recurring_assignment(asset) is None
+
+
+def test_failed_inspection_completes_every_due_assignment(tenant, asset):
+    create_assignment(tenant, asset, user=tenant.admin, due_at=timezone.now())
 
     create_inspection(tenant, asset, is_failed=True)
 
     assert list_statuses(asset) == ["done", "done"]
 
 
-def test_check_with_another_template_does_not_postpone_the_recurring_check(tenant, asset):
+def test_inspection_with_another_template_does_not_postpone_the_recurring_assignment(tenant, asset):
     inspect_with_other_template(tenant, asset)
 
     assert find_recurring_assignment(asset).due_at == asset.next_due_at
 
 
-def test_pass_that_arrives_after_a_check_with_another_template_schedules_the_next_check(tenant, asset):
+def test_pass_that_arrives_after_a_inspection_with_another_template_schedules_the_next_assignment(
+    tenant, asset
+):
     checked_at = timezone.now()
     inspect_with_other_template(tenant, asset)
 
@@ -95,22 +103,22 @@ def test_pass_that_arrives_after_a_check_with_another_template_schedules_the_nex
 
 
 @pytest.mark.parametrize(("severity", "expected_status"), [("critical", "cancelled"), ("high", "pending")])
-def test_only_a_blocking_issue_cancels_the_recurring_check(tenant, asset, severity, expected_status):
+def test_only_a_blocking_issue_cancels_the_recurring_assignment(tenant, asset, severity, expected_status):
     create_issue(tenant, asset, severity=severity)
 
     assert list_statuses(asset) == [expected_status]
 
 
-def test_recheck_goes_to_the_previous_assignee(tenant, asset):
-    create_assignment(tenant, asset)
-    issue = create_inspection(tenant, asset, is_failed=True).issue
+def test_reinspection_goes_to_the_previous_assignee(tenant, asset):
+    patch_recurring_assignment(tenant, asset, assigneeUserId=tenant.staff.id)
+    issue = create_inspection(tenant, asset, is_failed=True).issues.get()
 
     resolve_issue(actor=tenant.supervisor, issue=issue, note="Guard replaced")
 
     assert find_recurring_assignment(asset).assignee_user == tenant.staff
 
 
-def test_offline_check_made_before_the_repair_does_not_complete_the_recheck(tenant, asset):
+def test_offline_inspection_made_before_the_repair_does_not_complete_the_reinspection(tenant, asset):
     checked_at = timezone.now().isoformat()
     resolve_issue(actor=tenant.supervisor, issue=create_issue(tenant, asset), note="Guard replaced")
 
@@ -129,7 +137,7 @@ def test_named_assignment_is_completed_although_the_device_clock_is_behind(tenan
     assert assignment.status == "done"
 
 
-def test_next_check_goes_to_the_responsible_team_before_the_previous_assignee(tenant):
+def test_next_assignment_goes_to_the_responsible_team_before_the_previous_assignee(tenant):
     asset = create_asset(tenant, responsible_team=create_staff_team(tenant))
     patch_recurring_assignment(tenant, asset, assigneeUserId=tenant.admin.id)
 
@@ -138,7 +146,7 @@ def test_next_check_goes_to_the_responsible_team_before_the_previous_assignee(te
     assert find_recurring_assignment(asset).team == asset.responsible_team
 
 
-def test_next_check_is_unassigned_if_the_previous_assignee_is_deactivated(tenant, asset):
+def test_next_assignment_is_unassigned_if_the_previous_assignee_is_deactivated(tenant, asset):
     assignee = tenant.create_user()
     patch_recurring_assignment(tenant, asset, assigneeUserId=assignee.id)
     assignee.is_active = False
@@ -149,7 +157,7 @@ def test_next_check_is_unassigned_if_the_previous_assignee_is_deactivated(tenant
     assert find_recurring_assignment(asset).assignee_user is None
 
 
-def test_new_responsible_team_takes_the_open_check(tenant, asset):
+def test_new_responsible_team_takes_the_open_assignment(tenant, asset):
     team = create_staff_team(tenant)
 
     update_asset(actor=tenant.admin, asset=asset, responsible_team=team)
@@ -166,7 +174,7 @@ def test_asset_edit_keeps_the_assignee_that_a_supervisor_chose(tenant):
     assert find_recurring_assignment(asset).assignee_user == tenant.admin
 
 
-def test_new_interval_moves_the_open_check(tenant, asset):
+def test_new_interval_moves_the_open_assignment(tenant, asset):
     inspection = create_inspection(tenant, asset)
 
     update_asset(actor=tenant.admin, asset=asset, interval_days=30)
@@ -174,7 +182,7 @@ def test_new_interval_moves_the_open_check(tenant, asset):
     assert find_recurring_assignment(asset).due_at == inspection.submitted_at + timedelta(days=30)
 
 
-def test_new_interval_moves_the_open_check_after_a_check_with_another_template(tenant, asset):
+def test_new_interval_moves_the_open_assignment_after_a_inspection_with_another_template(tenant, asset):
     inspection = create_inspection(tenant, asset)
     inspect_with_other_template(tenant, asset)
 
@@ -183,7 +191,7 @@ def test_new_interval_moves_the_open_check_after_a_check_with_another_template(t
     assert find_recurring_assignment(asset).due_at == inspection.submitted_at + timedelta(days=1)
 
 
-def test_new_template_replaces_the_open_check(tenant, asset):
+def test_new_template_replaces_the_open_assignment(tenant, asset):
     template = create_template(tenant, name="Mitre saw check")
 
     update_asset(actor=tenant.admin, asset=asset, template=template)
@@ -199,7 +207,7 @@ def test_archiving_cancels_every_open_assignment(tenant, asset):
     assert list_statuses(asset) == ["cancelled", "cancelled"]
 
 
-def test_restoring_an_asset_schedules_its_check_again(tenant, asset):
+def test_restoring_an_asset_schedules_its_assignment_again(tenant, asset):
     archive_asset(actor=tenant.admin, asset=asset)
 
     restore_asset(actor=tenant.admin, asset=asset)

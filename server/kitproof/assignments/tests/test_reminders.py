@@ -59,7 +59,7 @@ def test_reminders_that_fell_in_an_hours_outage_are_sent_afterwards(tenant):
     assert list_kinds(tenant.staff) == ["assignment", "due_soon", "overdue"]
 
 
-def test_due_soon_reminder_is_skipped_once_the_check_is_overdue(tenant):
+def test_due_soon_reminder_is_skipped_once_the_inspection_is_overdue(tenant):
     create_assignment_before(tenant, DUE_AT)
 
     run_scans_at(DUE_AT + HOUR)
@@ -104,7 +104,7 @@ def test_rescheduled_assignment_gets_reminders_for_its_new_due_time(tenant):
     assert list_kinds(tenant.staff) == ["assignment", "overdue", "assignment", "due_soon", "overdue"]
 
 
-def test_supervisors_are_told_of_an_overdue_unassigned_check(tenant):
+def test_supervisors_are_told_of_an_overdue_unassigned_assignment(tenant):
     run_scans_at(create_asset(tenant).next_due_at + SECOND)
 
     assert (list_kinds(tenant.supervisor), list_kinds(tenant.staff)) == (["overdue"], [])
@@ -172,7 +172,7 @@ def test_due_time_in_the_repeated_hour_sends_one_overdue_reminder(tenant):
     ],
     ids=["clocks go forward", "clocks go back"],
 )
-def test_first_check_is_due_at_local_midnight_across_a_clock_change(tenant, created_at, expected_due_at):
+def test_first_inspection_is_due_at_local_midnight_across_a_clock_change(tenant, created_at, expected_due_at):
     with time_machine.travel(created_at):
         asset = create_asset(tenant)
 

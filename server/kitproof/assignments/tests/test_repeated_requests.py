@@ -2,9 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import build_assignment_body, build_bulk_body, import_assets
+from kitproof.workflows.assets import archive_asset
 from tests.concurrency import run_concurrently
 
 

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from kitproof.checklists import services
+from kitproof.workflows.templates import archive_template
 
 
 def build_item(**overrides):
@@ -14,7 +15,7 @@ def create_template(tenant, items=None, name="Saw check"):
 
 
 def create_archived_template(tenant):
-    return services.archive_template(actor=tenant.admin, template=create_template(tenant))
+    return archive_template(actor=tenant.admin, template=create_template(tenant))
 
 
 def create_starter_template(tenant):

@@ -1,5 +1,8 @@
+import json
+
 import pytest
 
+from kitproof.checklists.services import STARTER_TEMPLATES_PATH
 from kitproof.checklists.tests.factories import build_item, create_archived_template
 
 ITEM = build_item()
@@ -30,3 +33,12 @@ def test_archived_template_can_be_restored(tenant):
     response = tenant.admin_client.post(f"/templates/{create_archived_template(tenant).id}/restore")
 
     assert response.json()["archivedAt"] is None
+
+
+@pytest.mark.parametrize("keyword", ["alarm", "brake", "capacity plate", "emergency", "guard", "horn"])
+def test_starter_item_about_a_safety_device_is_critical(keyword):
+    items = [
+        item for template in json.loads(STARTER_TEMPLATES_PATH.read_bytes()) for item in template["items"]
+    ]
+
+    assert {item["critical"] for item in items if keyword in item["label"].lower()} == {True}

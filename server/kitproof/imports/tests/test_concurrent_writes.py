@@ -11,7 +11,6 @@ from django.db import connection
 
 from kitproof.accounts.organisations import delete_site
 from kitproof.accounts.tests.factories import SiteFactory
-from kitproof.assets.services import delete_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports import services
@@ -19,6 +18,7 @@ from kitproof.imports.tests.files import build_upload, get_counts, get_errors, l
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.shifts.services import create_shift
+from kitproof.workflows.assets import delete_asset
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client
 

@@ -12,7 +12,7 @@ def build_failed_answer(item, value="fail"):
 
 
 def build_inspection_body(asset, is_failed=False, **overrides):
-    """Return a check made now at the asset's site, in which every item passes or every item fails."""
+    """Return an inspection made now at the asset's site, in which every item passes or every item fails."""
     now = timezone.now().isoformat()
     return {
         "clientId": str(uuid4()),
@@ -37,3 +37,11 @@ def create_inspection(tenant, asset=None, author=None, **overrides):
     response = create_client(author or tenant.staff).post("/inspections", body)
     assert response.status_code == 201, response.content
     return Inspection.unscoped.get(pk=body["clientId"])
+
+
+def create_past_inspection(tenant, asset, *, age, **overrides):
+    """Store an inspection that was recorded offline `age` ago."""
+    device_time = timezone.now() - age
+    return create_inspection(
+        tenant, asset, startedAt=device_time, submittedAt=device_time, recordedOffline=True, **overrides
+    )

@@ -10,12 +10,18 @@ def list_ids(tenant, **query):
     return [row["id"] for row in tenant.supervisor_client.get("/inspections", query).json()["results"]]
 
 
-@pytest.mark.parametrize("fields", [{"is_failed": True}, {"lat": None, "locationReason": "Indoors"}])
-def test_failed_or_flagged_inspection_needs_review(tenant, fields):
+@pytest.mark.parametrize(
+    "fields", [{"is_failed": True}, {"aiCondition": {"score": 1}}, {"lat": None, "locationReason": "Indoors"}]
+)
+def test_blocking_or_flagged_inspection_needs_review(tenant, fields):
     create_inspection(tenant)
     inspection = create_inspection(tenant, **fields)
 
     assert list_ids(tenant, needsReview=True) == [str(inspection.id)]
+
+
+def test_pass_with_a_score_of_one_says_that_it_needs_review(tenant):
+    assert create_inspection(tenant, aiCondition={"score": 1}).needs_review is True
 
 
 def test_reviewed_inspection_leaves_the_review_list(tenant):
@@ -44,7 +50,7 @@ def test_failed_items_filter_includes_a_pass_with_a_minor_failure(tenant):
     assert list_ids(tenant, hasFailedItems=True, result="pass") == [str(inspection.id)]
 
 
-def test_team_filter_keeps_the_checks_of_its_members(tenant):
+def test_team_filter_keeps_the_inspections_of_its_members(tenant):
     create_inspection(tenant, author=tenant.admin)
     inspection = create_inspection(tenant)
 

@@ -4,9 +4,9 @@ import pytest
 import time_machine
 from django.utils import timezone
 
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.issues.tests.factories import build_issue_body, create_issue
+from kitproof.workflows.assets import archive_asset
 
 
 def post_resolution(tenant, issue, note="Guard replaced"):
@@ -71,7 +71,7 @@ def test_resolving_last_blocking_issue_makes_asset_available(tenant):
     assert issue.asset.status == "available"
 
 
-def test_resolving_last_blocking_issue_makes_recheck_due_by_end_of_next_day(tenant):
+def test_resolving_last_blocking_issue_makes_reinspection_due_by_end_of_next_day(tenant):
     issue = create_issue(tenant)
 
     with time_machine.travel(datetime(2030, 7, 1, 9, tzinfo=UTC)):

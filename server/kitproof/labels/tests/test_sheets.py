@@ -4,9 +4,9 @@ import zxingcpp
 from pypdf import PdfReader
 
 from kitproof.accounts.tests.factories import SiteFactory
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import create_template
+from kitproof.workflows.assets import archive_asset
 
 
 def get_label_pages(tenant, **query):

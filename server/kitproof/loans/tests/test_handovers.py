@@ -4,7 +4,6 @@ import pytest
 from django.db import IntegrityError
 from django.utils import timezone
 
-from kitproof.assets.services import archive_asset, delete_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.models import Loan
@@ -15,6 +14,7 @@ from kitproof.loans.tests.factories import (
     create_loan,
 )
 from kitproof.loans.tests.queries import get_asset, list_notification_titles
+from kitproof.workflows.assets import archive_asset, delete_asset
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client
 

@@ -50,7 +50,7 @@ def test_unread_notifications_share_one_email_with_the_urgent_one_first(tenant, 
 
 
 @pytest.mark.parametrize("fields", [{"kind": "issue"}, {"kind": "overdue"}, {"is_routine": True}])
-def test_minor_issues_reminders_and_routine_checks_are_not_emailed(tenant, mailoutbox, fields):
+def test_minor_issues_reminders_and_routine_inspections_are_not_emailed(tenant, mailoutbox, fields):
     send_message(tenant, **fields)
 
     scan_after(15)

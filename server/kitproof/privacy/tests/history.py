@@ -32,7 +32,7 @@ def create_closed_records(tenant):
     inspection = create_superseded_inspection(
         tenant, assignment.asset, is_failed=True, assignmentId=str(assignment.id)
     )
-    issue = resolve_issue(actor=tenant.supervisor, issue=inspection.issue, note="Guard replaced")
+    issue = resolve_issue(actor=tenant.supervisor, issue=inspection.issues.get(), note="Guard replaced")
     loan_request = create_approved_request(tenant)
     loan = create_returned_loan(tenant, create_loan(tenant, loan_request.asset, loan_request=loan_request))
     data_request = withdraw_data_request(actor=tenant.staff, data_request=create_data_request(tenant))

@@ -145,7 +145,7 @@ def test_period_of_a_loan_runs_from_its_return(tenant, advance_years):
 def test_latest_inspection_is_kept_with_its_assignment_and_issue(tenant, advance_years):
     assignment = create_assignment(tenant)
     inspection = create_inspection(tenant, assignment.asset, is_failed=True, assignmentId=str(assignment.id))
-    issue = resolve_issue(actor=tenant.supervisor, issue=inspection.issue, note="Repaired")
+    issue = resolve_issue(actor=tenant.supervisor, issue=inspection.issues.get(), note="Repaired")
     advance_years(7)
 
     purge_organisation(tenant.organisation.id)

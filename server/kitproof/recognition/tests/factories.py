@@ -1,12 +1,12 @@
 from kitproof.assets.tests.factories import create_asset
-from kitproof.media.services import upload_media
 from kitproof.recognition.tasks import embed_asset
 from kitproof.recognition.tests.photos import build_upload, render_reference_view
+from kitproof.workflows.uploads import receive_upload
 
 
 def upload_reference(tenant, item_number, key=None):
     file = build_upload(render_reference_view(item_number))
-    media, _ = upload_media(actor=tenant.supervisor, file=file, kind="reference", client_id=key)
+    media, _ = receive_upload(actor=tenant.supervisor, file=file, kind="reference", client_id=key)
     return media
 
 

@@ -2,13 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from kitproof.assets.services import archive_asset, update_asset
 from kitproof.assets.tests.factories import build_asset_body, create_asset
 from kitproof.media.services import delete_stored_files
 from kitproof.recognition.models import EMBEDDING_VERSION, ReferenceEmbedding
 from kitproof.recognition.tasks import delete_obsolete_embeddings, embed_missed_assets
 from kitproof.recognition.tests.factories import create_embedded_asset, get_listed_ids, upload_reference
 from kitproof.recognition.tests.photos import render_other_view
+from kitproof.workflows.assets import archive_asset, update_asset
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
-from kitproof.assets.services import archive_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.recognition.tests.factories import create_embedded_asset, get_listed_ids, post_photo
 from kitproof.recognition.tests.photos import attach_label, render_other_view
+from kitproof.workflows.assets import archive_asset
 
 
 def test_label_selects_one_of_two_identical_assets_with_confidence_1(tenant):

@@ -2,7 +2,6 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
-from kitproof.assets.services import archive_asset, restore_asset, update_asset
 from kitproof.media.models import Media
 from kitproof.recognition.engine.confidence import compute_confidence
 from kitproof.recognition.engine.features import extract_features
@@ -13,6 +12,7 @@ from kitproof.recognition.tests.factories import (
     upload_reference,
 )
 from kitproof.recognition.tests.photos import render_other_view, render_reference_view
+from kitproof.workflows.assets import archive_asset, restore_asset, update_asset
 
 
 @pytest.fixture

@@ -2,12 +2,12 @@ from uuid import uuid4
 
 import pytest
 
-from kitproof.assets.services import delete_asset, update_asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.core.models import WriteCounter
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.sync.tests.pulling import get_current_cursor, pull_changes, pull_records
+from kitproof.workflows.assets import delete_asset, update_asset
 
 
 @pytest.fixture(autouse=True)

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -11,8 +10,12 @@ from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
 from kitproof.inspections.filters import InspectionFilterSet
 from kitproof.inspections.models import Inspection
-from kitproof.inspections.serializers import InspectionInputSerializer, InspectionSerializer
-from kitproof.inspections.services import review_inspection, submit_inspection
+from kitproof.inspections.serializers import (
+    InspectionInputSerializer,
+    InspectionReviewSerializer,
+    InspectionSerializer,
+)
+from kitproof.workflows.inspections import review_inspection, submit_inspection
 
 
 class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
@@ -27,9 +30,6 @@ class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         "mark_reviewed": Role.SUPERVISOR,
     }
 
-    def get_queryset(self) -> QuerySet[Inspection]:
-        return super().get_queryset().select_related("issue")
-
     @extend_schema(
         request=InspectionInputSerializer, responses={200: InspectionSerializer, 201: InspectionSerializer}
     )
@@ -37,8 +37,13 @@ class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         """Store an inspection. The server computes `result` and `locationVerified`."""
         return self.create_record_once(InspectionInputSerializer, submit_inspection)
 
-    @extend_schema(request=None)
+    @extend_schema(request=InspectionReviewSerializer)
     @action(detail=True, methods=["post"], url_path="review")
     def mark_reviewed(self, request: Request, pk: UUID) -> Response:
-        """Remove the inspection from the review list. Its result and its issue are unaffected."""
-        return self.build_response(review_inspection(actor=self.user, inspection=self.get_object()))
+        """Remove the inspection from the review list. Its result and its issues are unaffected.
+
+        One flagged `critical_items_skipped` now renews its schedule, unless `isRejected` is true.
+        """
+        inspection = self.get_object()
+        fields = self.validate_body(InspectionReviewSerializer)
+        return self.build_response(review_inspection(actor=self.user, inspection=inspection, **fields))

@@ -1,12 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
-from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
-from kitproof.assets.status import record_condition, register_history
+from kitproof.assets.status import register_history
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.checklists.models import Template
@@ -14,14 +13,15 @@ from kitproof.checklists.selectors import get_template_version
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.models import RecordFlag
 from kitproof.inspections.answers import match_answers
+from kitproof.inspections.flags import compute_inspection_flags
 from kitproof.inspections.geofence import Position, compute_distance_m, is_location_verified
 from kitproof.inspections.models import Inspection
+from kitproof.inspections.passes import is_awaiting_acceptance
 from kitproof.inspections.results import AnsweredItem, compute_result
-from kitproof.inspections.scheduling import update_schedule
-from kitproof.issues.models import Severity
-from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
+from kitproof.inspections.scheduling import credit_inspection, update_inspection_summary
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
+from kitproof.workflows.inspection_issues import open_blocking_issue, plan_item_issues, record_item_issues
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -42,8 +42,8 @@ def submit_inspection(
     location_reason: str = "",
     recorded_offline: bool = False,
 ) -> Inspection:
-    checklist = get_template_version(template, template_version)
-    answered_items = match_answers(checklist.items, answers)
+    answered_version = get_template_version(template, template_version)
+    answered_items = match_answers(answered_version.items, answers)
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         inspection = Inspection(
@@ -66,7 +66,7 @@ def submit_inspection(
             started_at=started_at,
             submitted_at=submitted_at,
             received_at=write.now,
-            checked_at=min(submitted_at, write.now),
+            checked_at=min(submitted_at, write.now) if recorded_offline else write.now,
             recorded_offline=recorded_offline,
         )
         if position:
@@ -75,7 +75,9 @@ def submit_inspection(
             inspection.accuracy_m = position.accuracy_m
             inspection.distance_m = compute_distance_m(position, asset.site)
         inspection.flags = compute_inspection_flags(inspection, answered_items)
-        store_inspection(write, inspection, answered_items, template_name=checklist.name)
+        inspection.blocking_issue_id = uuid4() if inspection.is_blocking else None
+        inspection.item_issues = plan_item_issues(inspection, answered_items)
+        store_inspection(write, inspection, answered_items, template_name=answered_version.name)
     return inspection
 
 
@@ -90,19 +92,23 @@ def store_inspection(
         write, inspection, keys, author=inspection.author, kind=MediaKind.EVIDENCE, field_name="photoKeys"
     )
     register_history(write, inspection.asset)
-    update_schedule(write, inspection, template_name=template_name)
-    record_condition(
-        write, inspection.asset, score=inspection.ai_condition["score"], assessed_at=inspection.checked_at
-    )
-    if inspection.is_blocking:
-        open_blocking_issue(write, inspection, answered_items)
+    update_inspection_summary(write, inspection, template_name=template_name)
+    credit_inspection(write, inspection)
+    if inspection.blocking_issue_id:
+        open_blocking_issue(write, inspection, answered_items, inspection.blocking_issue_id)
     else:
         reconcile_assignments(write, [inspection.asset], is_routine=True)
+    record_item_issues(write, inspection, answered_items)
 
 
-def review_inspection(*, actor: User, inspection: Inspection) -> Inspection:
+def review_inspection(*, actor: User, inspection: Inspection, is_rejected: bool = False) -> Inspection:
+    """The first review decides whether an inspection that awaits acceptance counts."""
     with begin_write(actor) as write:
         inspection = write.reload_row(inspection)
+        was_awaiting_acceptance = is_awaiting_acceptance(inspection)
+        if is_rejected and not (was_awaiting_acceptance or inspection.is_rejected):
+            message = f"Inspection {inspection.id} is not awaiting acceptance, so it cannot be rejected."
+            raise ConflictError("inspection_not_rejectable", message)
         if inspection.needs_review:
             write.update_row(
                 inspection,
@@ -110,7 +116,11 @@ def review_inspection(*, actor: User, inspection: Inspection) -> Inspection:
                 reviewed_at=write.now,
                 reviewed_by=actor,
                 reviewed_flags=inspection.flags,
+                is_rejected=inspection.is_rejected or is_rejected,
             )
+        if was_awaiting_acceptance and not is_rejected:
+            credit_inspection(write, inspection)
+            reconcile_assignments(write, [inspection.asset], is_routine=True)
     return inspection
 
 
@@ -118,44 +128,9 @@ def validate_online_pass(inspection: Inspection) -> None:
     """These rules apply only while the user can correct the record. Otherwise it is stored and flagged."""
     if inspection.asset.archived_at:
         raise ConflictError("asset_archived", f"Asset {inspection.asset_id} is archived.")
+    if RecordFlag.NOTHING_INSPECTED in inspection.flags:
+        message = "answers has the value na for every pass_fail and number item."
+        raise RequestError("nothing_inspected", message, field_name="answers")
     if not (inspection.location_verified or inspection.location_reason):
         message = "locationReason is required when the location is not verified."
         raise RequestError("location_reason_required", message, field_name="locationReason")
-
-
-def compute_inspection_flags(inspection: Inspection, answered_items: list[AnsweredItem]) -> list[str]:
-    assignment = inspection.assignment
-    expected_version = (
-        assignment.template_version if assignment and assignment.started_at else inspection.template.version
-    )
-    conditions = {
-        RecordFlag.LOCATION_UNVERIFIED: not inspection.location_verified,
-        RecordFlag.CRITICAL_ITEM_NOT_APPLICABLE: any(
-            answered.item["critical"] and answered.is_not_applicable for answered in answered_items
-        ),
-        RecordFlag.ASSIGNMENT_CLOSED: assignment is not None and not assignment.is_open,
-        RecordFlag.TEMPLATE_OUTDATED: inspection.template_version < expected_version,
-    }
-    record_flags = compute_record_flags(
-        inspection.asset, device_time=inspection.submitted_at, received_at=inspection.received_at
-    )
-    return [*(flag for flag, applies in conditions.items() if applies), *record_flags]
-
-
-def open_blocking_issue(write: Write, inspection: Inspection, answered_items: list[AnsweredItem]) -> None:
-    failed_items = [answered for answered in answered_items if answered.fails_inspection]
-    description = "\n".join(
-        f"{failed.answer['note']} (failed: {failed.item['label']})" for failed in failed_items
-    )
-    photo_keys = [UUID(key) for failed in failed_items for key in failed.answer["photoKeys"]]
-    open_issue(
-        write,
-        asset=inspection.asset,
-        author=inspection.author,
-        inspection=inspection,
-        severity=Severity.CRITICAL,
-        description=description or UNSERVICEABLE_DESCRIPTION,
-        photo_keys=list(dict.fromkeys(photo_keys or inspection.photo_keys)),
-        reported_at=inspection.checked_at,
-        recorded_offline=inspection.recorded_offline,
-    )

@@ -8,11 +8,19 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.views import TenantViewSet
-from kitproof.assets import services
 from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
-from kitproof.assets.serializers import AssetInputSerializer, AssetSerializer, NewAssetSerializer
+from kitproof.assets.restrictions import get_readiness, list_asset_restrictions
+from kitproof.assets.serializers import (
+    AssetInputSerializer,
+    AssetRestrictionsSerializer,
+    AssetSerializer,
+    NewAssetSerializer,
+    RestrictionQuerySerializer,
+)
+from kitproof.core.errors import ForbiddenError
 from kitproof.core.roles import Role
+from kitproof.workflows import assets as services
 
 
 class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
@@ -23,6 +31,7 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     minimum_roles = {
         "list": Role.STAFF,
         "retrieve": Role.STAFF,
+        "list_restrictions": Role.STAFF,
         "create": Role.SUPERVISOR,
         "partial_update": Role.SUPERVISOR,
         "destroy": Role.SUPERVISOR,
@@ -55,3 +64,15 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     @action(detail=True, methods=["post"], url_path="restore")
     def restore_asset(self, request: Request, pk: UUID) -> Response:
         return self.build_response(services.restore_asset(actor=self.user, asset=self.get_object()))
+
+    @extend_schema(parameters=[RestrictionQuerySerializer], responses=AssetRestrictionsSerializer)
+    @action(detail=True, url_path="restrictions", filterset_class=None)
+    def list_restrictions(self, request: Request, pk: UUID) -> Response:
+        """Return every reason not to use the asset, or to take care, as its records stand now."""
+        asset = self.get_object()
+        query = self.validate_query(RestrictionQuerySerializer)
+        if not self.user.is_supervisor and query.get("user", self.user) != self.user:
+            raise ForbiddenError("permission_denied", "Staff may pass only their own id as userId.")
+        restrictions = list_asset_restrictions(asset, at=query["at"])
+        result = {"readiness": get_readiness(restrictions), "restrictions": restrictions}
+        return Response(AssetRestrictionsSerializer(result).data)

@@ -12,6 +12,7 @@ from kitproof.issues import services
 from kitproof.issues.filters import IssueFilterSet
 from kitproof.issues.models import Issue
 from kitproof.issues.serializers import IssueInputSerializer, IssueSerializer, ResolutionSerializer
+from kitproof.workflows.issues import report_issue
 
 
 class IssueViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
@@ -29,7 +30,7 @@ class IssueViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
 
     @extend_schema(request=IssueInputSerializer, responses={200: IssueSerializer, 201: IssueSerializer})
     def create(self, request: Request) -> Response:
-        return self.create_record_once(IssueInputSerializer, services.report_issue)
+        return self.create_record_once(IssueInputSerializer, report_issue)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="acknowledge")

@@ -1,0 +1,176 @@
+from collections.abc import Mapping, Sequence
+from typing import NamedTuple, TypedDict, Unpack
+from uuid import UUID, uuid4
+
+from kitproof.accounts.models import Site, Team, User
+from kitproof.assets import schedules
+from kitproof.assets.models import Asset
+from kitproof.assets.photos import link_reference_photos
+from kitproof.assets.status import AssetFacts, derive_asset_values, store_asset_facts
+from kitproof.assets.tags import fill_blank_tags, validate_tag
+from kitproof.assignments.recurring import reconcile_assignments
+from kitproof.checklists.models import Template
+from kitproof.checklists.services import validate_templates_not_archived
+from kitproof.core.errors import ConflictError
+from kitproof.inspections.passes import find_last_pass_times
+from kitproof.loans.effects import cancel_archived_asset_requests
+from kitproof.recognition.tasks import enqueue_missing_embeddings
+from kitproof.writes.transaction import Write, begin_write
+
+
+class AssetDetails(TypedDict, total=False):
+    """The fields of an asset that an edit stores as given."""
+
+    name: str
+    category: str
+    serial: str
+    site: Site
+    photo_keys: list[UUID]
+    responsible_team: Team | None
+
+
+class ScheduleSettings(NamedTuple):
+    template_id: UUID
+    interval_days: int
+
+
+def create_asset(
+    *,
+    actor: User,
+    name: str,
+    site: Site,
+    template: Template,
+    interval_days: int,
+    category: str = "",
+    serial: str = "",
+    asset_tag: str = "",
+    photo_keys: Sequence[UUID] = (),
+    responsible_team: Team | None = None,
+    id: UUID | None = None,  # noqa: A002
+) -> Asset:
+    asset = Asset(
+        id=id or uuid4(),
+        organisation_id=actor.organisation_id,
+        name=name,
+        site=site,
+        template=template,
+        interval_days=interval_days,
+        category=category,
+        serial=serial,
+        asset_tag=asset_tag,
+        photo_keys=list(photo_keys),
+        responsible_team=responsible_team,
+    )
+    with begin_write(actor) as write:
+        validate_tag(asset, asset_tag)
+        link_reference_photos(write, asset, actor)
+        insert_assets(write, [asset])
+        enqueue_missing_embeddings(asset)
+    return asset
+
+
+def insert_assets(write: Write, assets: Sequence[Asset]) -> None:
+    """Store new assets with their primary schedules and assignments. A blank tag is generated."""
+    validate_templates_not_archived(asset.template_id for asset in assets)
+    fill_blank_tags(assets)
+    primary_schedules = [schedules.build_primary_schedule(asset, now=write.now) for asset in assets]
+    for schedule in primary_schedules:
+        facts = AssetFacts(schedule_summaries=[schedules.summarise_schedule(schedule)])
+        for name, value in derive_asset_values(schedule.asset, facts, now=write.now).items():
+            setattr(schedule.asset, name, value)
+    write.create_rows(assets)
+    write.create_rows(primary_schedules)
+    reconcile_assignments(write, assets)
+
+
+def update_asset(
+    *,
+    actor: User,
+    asset: Asset,
+    asset_tag: str = "",
+    template: Template | None = None,
+    interval_days: int | None = None,
+    **details: Unpack[AssetDetails],
+) -> Asset:
+    """An omitted parameter keeps the stored value."""
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        validate_tag(asset, asset_tag)
+        write.update_row(asset, asset_tag=asset_tag or asset.asset_tag, **details)
+        link_reference_photos(write, asset, actor)
+        settings = ScheduleSettings(
+            template.id if template else asset.template_id, interval_days or asset.interval_days
+        )
+        change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
+        reconcile_assignments(write, [asset])
+        enqueue_missing_embeddings(asset)
+    return asset
+
+
+def change_primary_schedules(
+    write: Write, settings_by_asset: Mapping[Asset, ScheduleSettings], *, can_postpone_overdue: bool
+) -> None:
+    """For a new template, only a pass with that template or an imported inspection date counts."""
+    changed_assets = [
+        asset
+        for asset, settings in settings_by_asset.items()
+        if settings != (asset.template_id, asset.interval_days)
+    ]
+    new_template_ids = {
+        asset: settings.template_id
+        for asset, settings in settings_by_asset.items()
+        if settings.template_id != asset.template_id
+    }
+    validate_templates_not_archived(new_template_ids.values())
+    last_pass_times = find_last_pass_times(new_template_ids)
+    edits = [
+        schedules.ScheduleEdit(
+            schedule=schedule,
+            template_id=settings_by_asset[schedule.asset].template_id,
+            interval_count=settings_by_asset[schedule.asset].interval_days,
+            last_passed_at=last_pass_times.get(schedule.asset, schedule.last_passed_at),
+        )
+        for schedule in schedules.load_primary_schedules(changed_assets)
+    ]
+    schedules.edit_schedules(write, edits, can_postpone_overdue=can_postpone_overdue)
+
+
+def archive_asset(*, actor: User, asset: Asset) -> Asset:
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        mark_asset_archived(write, asset, is_deleted=False)
+    return asset
+
+
+def delete_asset(*, actor: User, asset: Asset) -> Asset:
+    """Soft-delete an asset without history; archive one that has history."""
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        mark_asset_archived(write, asset, is_deleted=not asset.has_history)
+    return asset
+
+
+def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool) -> None:
+    if asset.loan_due_at:
+        raise ConflictError("asset_on_loan", f"Asset {asset.id} has an open loan.")
+    write.update_row(
+        asset,
+        action="deleted" if is_deleted else "archived",
+        archived_at=asset.archived_at or write.now,
+        deleted_at=write.now if is_deleted else asset.deleted_at,
+    )
+    store_asset_facts(write, {asset: AssetFacts()})
+    reconcile_assignments(write, [asset])
+    cancel_archived_asset_requests(write, [asset])
+
+
+def restore_asset(*, actor: User, asset: Asset) -> Asset:
+    with begin_write(actor) as write:
+        asset = write.reload_row(asset)
+        if asset.deleted_at is None:
+            validate_templates_not_archived([asset.template_id])
+            write.update_row(asset, action="restored", archived_at=None)
+            store_asset_facts(write, {asset: AssetFacts()})
+            reconcile_assignments(write, [asset])
+            enqueue_missing_embeddings(asset)
+    return asset

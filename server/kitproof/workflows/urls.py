@@ -1,0 +1,18 @@
+from django.urls import path
+
+from kitproof.api.routing import build_resource_urls
+from kitproof.workflows.views.assets import AssetViewSet
+from kitproof.workflows.views.inspections import InspectionViewSet
+from kitproof.workflows.views.issues import IssueViewSet
+from kitproof.workflows.views.registration import RegistrationView
+from kitproof.workflows.views.templates import TemplateArchiveView
+from kitproof.workflows.views.uploads import MediaUploadView
+
+urlpatterns = [
+    path("auth/register", RegistrationView.as_view()),
+    path("media", MediaUploadView.as_view()),
+    path("templates/<uuid:pk>/archive", TemplateArchiveView.as_view()),
+    *build_resource_urls("assets", AssetViewSet),
+    *build_resource_urls("inspections", InspectionViewSet),
+    *build_resource_urls("issues", IssueViewSet),
+]
