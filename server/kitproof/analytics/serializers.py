@@ -5,7 +5,6 @@ from rest_framework import serializers
 from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site, Team
 from kitproof.api.fields import RelatedIdField
-from kitproof.api.representation import AttributeSerializer
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
@@ -30,7 +29,7 @@ class RateField(serializers.FloatField):
         super().__init__(allow_null=True, help_text="From 0 to 1. Null if the denominator is zero.")
 
 
-class PerformanceMetricsSerializer(CamelCaseSerializer, AttributeSerializer):
+class PerformanceMetricsSerializer(CamelCaseSerializer):
     assigned_count = serializers.IntegerField(help_text="Due in the period and not cancelled.")
     done_count = serializers.IntegerField()
     on_time_count = serializers.IntegerField()

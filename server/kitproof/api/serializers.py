@@ -1,11 +1,11 @@
 """Base serializers. Fields are declared in snake_case and exposed in camelCase."""
 
+from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import empty
 
-from kitproof.api.representation import AttributeSerializer, CachedFieldsSerializer
 from kitproof.core.naming import convert_to_camel_case
 
 
@@ -31,7 +31,7 @@ class CamelCaseSerializer(serializers.Serializer):
         return super().to_internal_value(data)
 
 
-class OutputSerializer(CamelCaseSerializer, AttributeSerializer, CachedFieldsSerializer):
+class OutputSerializer(CamelCaseSerializer, serializers.ModelSerializer):
     """A read-only model representation. List a foreign key in `Meta.fields` as `<name>_id`."""
 
     def build_field(self, field_name: str, info: Any, model_class: Any, nested_depth: int) -> Any:
@@ -41,6 +41,9 @@ class OutputSerializer(CamelCaseSerializer, AttributeSerializer, CachedFieldsSer
         if relation and field_name.endswith("_id"):
             return serializers.UUIDField, {"read_only": True, "allow_null": relation.model_field.null}
         field_class, field_kwargs = super().build_field(field_name, info, model_class, nested_depth)
+        if field_class is serializers.DateTimeField:
+            # Without it, DRF looks up the active time zone for every value.
+            field_kwargs["default_timezone"] = UTC
         return field_class, self.include_extra_kwargs(field_kwargs, {"read_only": True})
 
 

@@ -1,6 +1,5 @@
 from rest_framework import serializers
 
-from kitproof.api.representation import AttributeSerializer
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.audit_trail.changes import Change
 
@@ -14,7 +13,7 @@ class AuditChangeSerializer(CamelCaseSerializer):
         return instance._asdict()
 
 
-class AuditEntrySerializer(CamelCaseSerializer, AttributeSerializer):
+class AuditEntrySerializer(CamelCaseSerializer):
     """`before` and `after` hold the stored values. `sentence` and `changes` are in users' words."""
 
     id = serializers.UUIDField(source="entry.id")

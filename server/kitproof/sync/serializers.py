@@ -6,7 +6,6 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from kitproof.api.fields import OptionalTextField
-from kitproof.api.representation import AttributeSerializer
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.sync.cursors import encode_cursor
 from kitproof.sync.registry import get_replicated_entities
@@ -17,7 +16,7 @@ class SyncQuerySerializer(CamelCaseSerializer):
     cursor = OptionalTextField()
 
 
-class ChangeSerializer(CamelCaseSerializer, AttributeSerializer):
+class ChangeSerializer(CamelCaseSerializer):
     entity = serializers.CharField()
     id = serializers.UUIDField()
     version = serializers.IntegerField()
