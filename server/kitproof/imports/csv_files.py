@@ -3,6 +3,7 @@ import io
 import re
 from collections.abc import Iterator
 from functools import partial
+from itertools import islice
 
 from charset_normalizer import from_bytes
 
@@ -34,14 +35,14 @@ def decode_text(content: bytes) -> str:
     return str(match)
 
 
-def read_csv_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def read_csv_rows(text: str, delimiter: str, last_row_number: int | None) -> Iterator[tuple[int, list[str]]]:
     # Without `strict`, an unclosed quote would silently merge every later row into one cell.
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
     row_number = 0
     try:
-        for row_number, cells in enumerate(reader, start=1):
+        for row_number, cells in enumerate(islice(reader, last_row_number), start=1):
             if cells and "".join(cells).strip():
                 yield row_number, [remove_text_marker(cell.strip()) for cell in cells[:MAX_COLUMN_COUNT]]
     except csv.Error as error:

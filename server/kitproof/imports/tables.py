@@ -10,10 +10,18 @@ from kitproof.core.errors import TooLargeError
 from kitproof.imports.columns import ColumnMapping, Field, build_column_mapping, match_columns
 from kitproof.imports.csv_files import UnbalancedQuotesError, read_csv_sheets
 from kitproof.imports.progress import ImportStage, ProgressReporter
-from kitproof.imports.sheets import MAX_FILE_BYTES, MAX_ROW_COUNT, Sheet, UnreadableFileError
+from kitproof.imports.sheets import (
+    MAX_FILE_BYTES,
+    MAX_ROW_COUNT,
+    FileTooLargeError,
+    Sheet,
+    UnreadableFileError,
+)
 from kitproof.imports.workbooks import ZIP_SIGNATURE, read_workbook_sheets
 
+# The header is among a sheet's first non-empty rows, and no lower than LAST_HEADER_ROW_NUMBER.
 HEADER_SEARCH_ROW_COUNT = 30
+LAST_HEADER_ROW_NUMBER = 10_000
 TOTAL_ROW_PATTERN = re.compile(r"(grand |sub)?totals?:?[\d\s.,:£]*", re.IGNORECASE)
 
 
@@ -41,7 +49,7 @@ def read_table(
     progress: ProgressReporter | None = None,
 ) -> Table:
     if len(content) > MAX_FILE_BYTES:
-        raise TooLargeError("import_file_too_large", f"file exceeds the limit of {MAX_FILE_BYTES} bytes.")
+        raise FileTooLargeError(f"file exceeds the limit of {MAX_FILE_BYTES} bytes.")
     sheets = read_workbook_sheets(content) if content.startswith(ZIP_SIGNATURE) else read_csv_sheets(content)
     header = find_header([sheet for sheet in sheets if sheet_name in (None, sheet.name)], fields)
     return Table(
@@ -57,7 +65,7 @@ def find_header(sheets: Sequence[Sheet], fields: Sequence[Field]) -> Header:
     for sheet in sheets:
         # Quotes look unbalanced with the wrong delimiter. If they really are, `read_data_rows` raises.
         with suppress(UnbalancedQuotesError):
-            for row_number, cells in islice(sheet.read_rows(), HEADER_SEARCH_ROW_COUNT):
+            for row_number, cells in islice(sheet.read_rows(LAST_HEADER_ROW_NUMBER), HEADER_SEARCH_ROW_COUNT):
                 candidates.append(Header(sheet, row_number, cells))
     if not candidates:
         raise UnreadableFileError("file has no readable rows.", "import_file_empty")
@@ -79,7 +87,7 @@ def is_summary_row(cells: list[str], header: Header) -> bool:
 def read_data_rows(header: Header, progress: ProgressReporter) -> list[tuple[int, list[str]]]:
     data_rows = (
         (row_number, cells)
-        for row_number, cells in header.sheet.read_rows()
+        for row_number, cells in header.sheet.read_rows(None)
         if row_number > header.row_number and not is_summary_row(cells, header)
     )
     rows = list(progress.track_rows(ImportStage.READING, islice(data_rows, MAX_ROW_COUNT + 1), None))
