@@ -1,16 +1,28 @@
-from typing import Any
+from typing import Any, TypedDict, Unpack
 
 import httpx
 
-from kitproof.accounts.models import User
+from kitproof.accounts.models import Site, User
 from kitproof.hr.credentials import Credentials, encrypt_credentials
 from kitproof.hr.models import HrConnection, HrSource
 from kitproof.shifts.models import Shift, ShiftSource
 from kitproof.writes.transaction import begin_write
 
 
+class SyncOptions(TypedDict, total=False):
+    default_site: Site
+    date_order: str
+    is_hourly: bool
+
+
 def build_connection_values(
-    *, source: str, url: str, api_key: str = "", api_secret: str = "", token: str = "", **options: Any
+    *,
+    source: str,
+    url: str,
+    api_key: str = "",
+    api_secret: str = "",
+    token: str = "",
+    **options: Unpack[SyncOptions],
 ) -> dict[str, Any]:
     """Return the field values of a connection, with its secrets encrypted."""
     bearer_authorization = f"Bearer {token}" if token else ""
@@ -23,9 +35,20 @@ def build_connection_values(
     }
 
 
-def save_connection(*, actor: User, **fields: Any) -> HrConnection:
+def save_connection(
+    *,
+    actor: User,
+    source: str,
+    url: str,
+    api_key: str = "",
+    api_secret: str = "",
+    token: str = "",
+    **options: Unpack[SyncOptions],
+) -> HrConnection:
     """Create or replace the connection. Stored secrets are never reused, so a new URL cannot receive them."""
-    values = build_connection_values(**fields)
+    values = build_connection_values(
+        source=source, url=url, api_key=api_key, api_secret=api_secret, token=token, **options
+    )
     with begin_write(actor) as write:
         connection = HrConnection.get_visible_rows(actor).first()
         if connection is None:
@@ -34,7 +57,9 @@ def save_connection(*, actor: User, **fields: Any) -> HrConnection:
         return write.update_row(connection, last_result=None, **values)
 
 
-def update_connection(*, actor: User, connection: HrConnection, **changes: Any) -> HrConnection:
+def update_connection(
+    *, actor: User, connection: HrConnection, **changes: Unpack[SyncOptions]
+) -> HrConnection:
     with begin_write(actor) as write:
         return write.update_row(write.reload_row(connection), **changes)
 

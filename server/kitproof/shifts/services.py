@@ -1,28 +1,37 @@
 from datetime import datetime
-from typing import Any
 
-from kitproof.accounts.models import User
+from kitproof.accounts.models import Site, User
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.shifts.models import MAX_SHIFT_DURATION, MAX_SHIFT_HOURS, Shift, ShiftSource
 from kitproof.writes.transaction import begin_write
 
 
-def create_shift(*, actor: User, **fields: Any) -> Shift:
-    shift = Shift(organisation_id=actor.organisation_id, **fields)
-    validate_period(shift.start, shift.end)
+def create_shift(*, actor: User, user: User, site: Site, start: datetime, end: datetime) -> Shift:
+    validate_period(start, end)
+    shift = Shift(organisation_id=actor.organisation_id, user=user, site=site, start=start, end=end)
     with begin_write(actor) as write:
-        validate_user_is_active(write.reload_row(shift.user))
+        validate_user_is_active(write.reload_row(user))
         return write.create_row(shift)
 
 
-def update_shift(*, actor: User, shift: Shift, **changes: Any) -> Shift:
+def update_shift(
+    *,
+    actor: User,
+    shift: Shift,
+    user: User | None = None,
+    site: Site | None = None,
+    start: datetime | None = None,
+    end: datetime | None = None,
+) -> Shift:
+    """A parameter that is None keeps its stored value."""
     with begin_write(actor) as write:
         shift = write.reload_row(shift)
         validate_is_editable(shift)
-        validate_period(changes.get("start", shift.start), changes.get("end", shift.end))
-        if "user" in changes and changes["user"].id != shift.user_id:
-            validate_user_is_active(write.reload_row(changes["user"]))
-        return write.update_row(shift, **changes)
+        start, end = start or shift.start, end or shift.end
+        validate_period(start, end)
+        if user and user.id != shift.user_id:
+            validate_user_is_active(write.reload_row(user))
+        return write.update_row(shift, user=user or shift.user, site=site or shift.site, start=start, end=end)
 
 
 def delete_shift(*, actor: User, shift: Shift) -> None:

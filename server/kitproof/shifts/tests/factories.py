@@ -2,13 +2,15 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from kitproof.shifts import services
+from kitproof.shifts.models import Shift
+from kitproof.writes.transaction import begin_write
 
 
 def create_shift(tenant, **overrides):
     start = overrides.get("start", timezone.now())
     fields = {"user": tenant.staff, "site": tenant.site, "start": start, "end": start + timedelta(hours=8)}
-    return services.create_shift(actor=tenant.admin, **fields | overrides)
+    with begin_write(tenant.admin) as write:
+        return write.create_row(Shift(organisation=tenant.organisation, **fields | overrides))
 
 
 def build_shift_body(tenant, **overrides):
