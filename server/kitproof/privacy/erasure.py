@@ -17,18 +17,21 @@ def erase_user(write: Write, user: User) -> None:
     for declaration in get_entity_declarations().values():
         rules = declaration.erasure
         if rules and rules.personal_fields:
-            erased_sequences += erase_personal_fields(user, declaration.model, rules.personal_fields)
+            erased_sequences += erase_personal_fields(write, user, declaration.model, rules.personal_fields)
         if rules and rules.apply_erasure:
             rules.apply_erasure(write, user)
     # Verification accepts a missing payload only if this entry lists it.
     write.audit_action(user, PAYLOADS_ERASED_ACTION, after={"sequences": sorted(erased_sequences)})
 
 
-def erase_personal_fields(user: User, model: type[Entity], personal_fields: PersonalFields) -> list[int]:
+def erase_personal_fields(
+    write: Write, user: User, model: type[Entity], personal_fields: PersonalFields
+) -> list[int]:
     """Reset the fields, unaudited, and return the sequences of the entries whose payloads were deleted."""
     rows = model.unscoped.filter(**{personal_fields.user_field_name: user.id})
     default_row = model()
-    rows.update(**{name: getattr(default_row, name) for name in personal_fields.field_names})
+    default_values = {name: getattr(default_row, name) for name in personal_fields.field_names}
+    write.update_unaudited_rows(list(rows), **default_values)
 
     payloads = AuditPayload.unscoped.filter(
         entry__organisation_id=user.organisation_id, entry__entity_id__in=rows.values("id")
