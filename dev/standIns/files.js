@@ -51,7 +51,11 @@ export const files = {
       throw new AppError('network_error', 'The download failed.');
     }
     if (response.status !== 200) {
-      return {status: response.status, errorText: await response.text()};
+      return {
+        status: response.status,
+        errorText: await response.text(),
+        retryAfter: response.headers.get('Retry-After') ?? undefined,
+      };
     }
     const blob = await response.blob();
     onProgress?.(blob.size);

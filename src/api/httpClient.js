@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import axios from 'axios';
 import {AppError} from '@utils/AppError';
+import {retryWhileBusy} from './retryWhileBusy';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -30,6 +31,7 @@ const throwAppError = error => {
     throw new AppError(body.code, body.message, {
       status: error.response.status,
       fieldErrors: body.fieldErrors,
+      retryAfter: error.response.headers['retry-after'],
     });
   }
   throw new AppError(
@@ -135,9 +137,14 @@ export const createUserClient = ({
     getAccessToken: () => credentials.getValue()?.access,
     refreshAccessToken,
     runWithAccessToken,
-    sendRequest: config =>
-      runWithAccessToken(accessToken =>
-        anonymousClient.sendRequest({...config, accessToken}),
+    /** `onWaitStart` is called if the request has to wait for the organisation's other work. */
+    sendRequest: ({onWaitStart, ...config}) =>
+      retryWhileBusy(
+        () =>
+          runWithAccessToken(accessToken =>
+            anonymousClient.sendRequest({...config, accessToken}),
+          ),
+        {onWaitStart},
       ),
     /** Stores the `SessionTokens` that `requestTokens({anonymousClient, accessToken, user})` resolves to. */
     replaceTokens: requestTokens =>

@@ -8,6 +8,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {AxiosHeaders} from 'axios';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {AppError} from '@utils/AppError';
 import {createTimer} from '@utils/createTimer';
@@ -76,7 +77,7 @@ export const files = {
 
   /**
    * The file exists afterwards only if `status` is 200.
-   * @returns {Promise<{status: number, byteCount?: number, errorText?: string}>}
+   * @returns {Promise<{status: number, byteCount?: number, errorText?: string, retryAfter?: string}>}
    */
   async downloadFile({url, path, headers = {}, onProgress}) {
     const partialPath = await prepareDestination(`${path}.partial`);
@@ -87,9 +88,14 @@ export const files = {
         absolutePath: partialPath,
         onProgress,
       });
-      const {status} = response.info();
+      const {status, headers: responseHeaders} = response.info();
       if (status !== 200) {
-        return {status, errorText: await response.text()};
+        return {
+          status,
+          errorText: await response.text(),
+          // The letter case of header names depends on the platform and HTTP version.
+          retryAfter: AxiosHeaders.from(responseHeaders).get('Retry-After'),
+        };
       }
       await moveFile(partialPath, await prepareDestination(path));
       return {status, byteCount: (await stat(resolvePath(path))).size};

@@ -8,19 +8,19 @@ import {files as adapter} from '../../src/platform/files';
 const {ReactNativeBlobUtil, ReactNativeFs} = NativeModules;
 const DOWNLOAD = {url: 'https://kitproof.example/a.csv', path: 'user/a.csv'};
 
-const mockNativeDownload = ({status, text}) =>
+const mockNativeDownload = ({status, text, headers}) =>
   ReactNativeBlobUtil.fetchBlob.mockImplementationOnce(
     async ({path}, ...parameters) => {
       await ReactNativeFs.writeFile(path, btoa(text));
       ReactNativeBlobUtil.readFile = async () => btoa(text);
-      parameters.at(-1)(null, 'path', path, {status});
+      parameters.at(-1)(null, 'path', path, {status, headers});
     },
   );
 
-const mockBrowserDownload = ({status, text}) =>
+const mockBrowserDownload = ({status, text, headers}) =>
   jest
     .spyOn(global, 'fetch')
-    .mockResolvedValueOnce(new Response(text, {status}));
+    .mockResolvedValueOnce(new Response(text, {status, headers}));
 
 afterEach(() => jest.useRealTimers());
 
@@ -57,6 +57,12 @@ describe.each([
       status: 200,
       byteCount: 8,
     });
+  });
+
+  test('returns the Retry-After header of a refused download', async () => {
+    mockDownload({status: 429, text: 'Busy', headers: {'retry-after': '2'}});
+
+    expect(await files.downloadFile(DOWNLOAD)).toMatchObject({retryAfter: '2'});
   });
 
   test('returns the body of a refused download and stores no file', async () => {

@@ -1,8 +1,11 @@
 import axios from 'axios';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {retryWhileBusy} from '@api/retryWhileBusy';
 import {EXPORT_DIRECTORY} from '@constants/directories';
 import {useHttpClient} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
+import {useToast} from '@providers/ToastProvider';
 import {AppError} from '@utils/AppError';
 import {useAsyncAction} from './useAsyncAction';
 
@@ -13,10 +16,10 @@ const MEDIA_TYPES = {
 };
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
 
-const parseDownloadError = ({status, errorText}) => {
+const parseDownloadError = ({status, errorText, retryAfter}) => {
   try {
     const {code, message} = JSON.parse(errorText);
-    return new AppError(code, message, {status});
+    return new AppError(code, message, {status, retryAfter});
   } catch {
     return new AppError(
       'service_unavailable',
@@ -30,6 +33,8 @@ const parseDownloadError = ({status, errorText}) => {
  * `exportFile({url, params, fileName})` takes the media type from the file name's extension.
  */
 export const useFileExport = () => {
+  const {t} = useTranslation();
+  const {showNotice} = useToast();
   const httpClient = useHttpClient();
   const {files, shareSheet} = usePlatformServices();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
@@ -54,7 +59,9 @@ export const useFileExport = () => {
       setReceivedByteCount(0);
       // The receiving app may read a file after the sheet has closed, so it is kept until the next export.
       await files.deleteFile(EXPORT_DIRECTORY);
-      await downloadFile({url, params, path});
+      await retryWhileBusy(() => downloadFile({url, params, path}), {
+        onWaitStart: () => showNotice(t('common.waitingForServer')),
+      });
       await shareSheet.shareFile({
         uri: await files.getUri(path),
         name,
