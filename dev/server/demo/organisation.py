@@ -1,4 +1,4 @@
-"""The demo organisation's sites, teams, people and assets. All of them are fictional."""
+"""The demo organisation's sites, teams, users and assets. All of them are fictional."""
 
 import json
 from pathlib import Path
@@ -21,7 +21,7 @@ SITES: dict[str, dict[str, Any]] = {
     "York": {"name": "York Yard", "address": "Poppleton, York", "lat": 53.9765, "lng": -1.1203},
 }
 
-PEOPLE = [
+USERS = [
     ("Priya Nair", "supervisor", "Leeds", LOGINS["emails"]["supervisor"]),
     ("Sam Reed", "staff", "Leeds", LOGINS["emails"]["staff"]),
     ("Łukasz Wójcik", "staff", "Leeds", "lukasz@kitproof.test"),
@@ -46,7 +46,7 @@ def create_organisation(demo: Demo) -> None:
         demo.sites["York"] = write.create_row(Site(organisation=organisation, **SITES["York"]))
         for town in SITES:
             demo.teams[town] = write.create_row(Team(organisation=organisation, name=f"{town} crew"))
-        for name, role, town, email in PEOPLE:
+        for name, role, town, email in USERS:
             user = User(organisation=organisation, name=name, email=email, role=role, password=admin.password)
             user.team_ids = [demo.teams[town].id]
             demo.users[name.split()[0]] = write.create_row(user)

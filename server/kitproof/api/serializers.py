@@ -65,7 +65,7 @@ class FieldRecordInputSerializer(CamelCaseSerializer):
 
 class IdempotentInputSerializer(CamelCaseSerializer):
     client_id = serializers.UUIDField(
-        source="id", required=False, help_text="Becomes `id`. A repeat returns the stored row with 200."
+        required=False, help_text="Becomes `id`. A repeat returns the stored row with 200."
     )
 
 

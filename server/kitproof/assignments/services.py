@@ -22,11 +22,11 @@ def create_assignment(
     asset_id: UUID,
     assignee: Assignee,
     due_at: datetime,
-    id: UUID | None = None,  # noqa: A002
+    client_id: UUID | None = None,
 ) -> Assignment:
     with begin_write(actor) as write:
         [assignment] = assign_assets(
-            write, {id or uuid4(): asset_id}, template=template, assignee=assignee, due_at=due_at
+            write, {client_id or uuid4(): asset_id}, template=template, assignee=assignee, due_at=due_at
         )
     return assignment
 

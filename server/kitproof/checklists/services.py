@@ -18,9 +18,11 @@ def create_template(
     actor: User,
     name: str,
     items: list[dict[str, Any]],
-    id: UUID | None = None,  # noqa: A002
+    client_id: UUID | None = None,
 ) -> Template:
-    template = Template(id=id or uuid4(), organisation_id=actor.organisation_id, name=name, items=items)
+    template = Template(
+        id=client_id or uuid4(), organisation_id=actor.organisation_id, name=name, items=items
+    )
     with begin_write(actor) as write:
         write.create_row(template)
         write.create_row(build_template_version(template, author=actor))

@@ -30,7 +30,7 @@ class Notification(TenantEntity):
     ref_id = models.UUIDField()
     # Above 1 for a summary of several rows, of which `ref_id` is the first.
     ref_count = models.PositiveIntegerField(default=1)
-    # The text names assets but never people, so erasing a user leaves nothing to redact here.
+    # The text names assets but never users, so erasing a user leaves nothing to redact here.
     title = models.CharField(max_length=200)
     body = models.TextField()
     is_urgent = models.BooleanField(default=False)
@@ -51,7 +51,7 @@ class Notification(TenantEntity):
 
     @property
     def is_mandatory(self) -> bool:
-        """Muting loan reminders must not mute a warning that borrowed equipment is unsafe."""
+        """Muting loan reminders must not mute a warning that a borrowed asset is blocked."""
         return self.is_urgent and self.kind == NotificationKind.LOAN_DUE
 
     @classmethod
@@ -86,7 +86,11 @@ class PushToken(models.Model):
 
 
 class PendingEmail(models.Model):
-    """Queues a notification for the e-mail digest. A table of its own, so sending locks no notification."""
+    """Queues a notification for the e-mail digest.
+
+    A worker locks these rows while it talks to the mail server. They are in their own table, so that a user
+    can mark the notification as read in the meantime.
+    """
 
     notification = models.OneToOneField(Notification, models.CASCADE, primary_key=True, related_name="+")
     due_at = models.DateTimeField(db_index=True)

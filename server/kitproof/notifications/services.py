@@ -92,7 +92,10 @@ def select_unsent_messages(
 
 
 def store_notifications(write: Write, notifications: Sequence[Notification]) -> None:
-    """The rows of one message share an audit entry, since an entry for each recipient prolongs the lock."""
+    """Insert `notifications` with one audit entry for each message.
+
+    An entry for each recipient would hold the organisation's write lock for longer.
+    """
     write.create_unaudited_rows(notifications)
     rows_by_key = defaultdict(list)
     for notification in notifications:

@@ -46,10 +46,10 @@ def create_asset(
     asset_tag: str = "",
     photo_keys: Sequence[UUID] = (),
     responsible_team: Team | None = None,
-    id: UUID | None = None,  # noqa: A002
+    client_id: UUID | None = None,
 ) -> Asset:
     asset = Asset(
-        id=id or uuid4(),
+        id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
         name=name,
         site=site,

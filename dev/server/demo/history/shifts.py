@@ -25,7 +25,7 @@ PATTERNS = [
 
 
 def build_events(demo: Demo) -> Iterator[Event]:
-    yield Event(demo.get_time(30, 10), partial(import_rota, demo))
+    yield Event(demo.get_time(30, 10), partial(import_shifts, demo))
 
 
 def generate_lines(demo: Demo) -> Iterator[str]:
@@ -36,7 +36,7 @@ def generate_lines(demo: Demo) -> Iterator[str]:
                 yield f"{demo.users[name].email},{demo.sites[town].name},{day},{start},{end}"
 
 
-def import_rota(demo: Demo) -> None:
+def import_shifts(demo: Demo) -> None:
     file = SimpleUploadedFile("rota.csv", "\n".join(generate_lines(demo)).encode())
     result = import_file(
         actor=demo.admin, importer=SHIFT_IMPORTER, file=file, dry_run=False, date_order=DateOrder.DAY_FIRST

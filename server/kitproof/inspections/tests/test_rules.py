@@ -4,18 +4,33 @@ from kitproof.inspections.results import AnsweredItem, compute_result
 from tests.rule_cases import parametrize_rule_cases
 
 
+def build_site(case):
+    return Site(lat=case["site"]["lat"], lng=case["site"]["lng"], radius_m=case["site"]["radiusM"])
+
+
+def build_position(case):
+    return Position(*(case["position"][key] for key in ("lat", "lng", "accuracyM", "isMocked")))
+
+
+def build_answered_item(case):
+    return AnsweredItem(case["item"], {"value": case["value"]})
+
+
+@parametrize_rule_cases("geofence")
+def test_distance_rule(case):
+    assert round(compute_distance_m(build_position(case), build_site(case))) == case["expectedDistanceM"]
+
+
 @parametrize_rule_cases("geofence")
 def test_geofence_rule(case):
-    site = Site(lat=case["site"]["lat"], lng=case["site"]["lng"], radius_m=case["site"]["radiusM"])
-    position = Position(*(case["position"][key] for key in ("lat", "lng", "accuracyM", "isMocked")))
+    assert is_location_verified(build_position(case), build_site(case)) == case["expectedVerified"]
 
-    assert round(compute_distance_m(position, site)) == case["expectedDistanceM"]
-    assert is_location_verified(position, site) == case["expectedVerified"]
+
+@parametrize_rule_cases("result")
+def test_item_failure_rule(case):
+    assert build_answered_item(case).is_failed == case["expectedItemFailed"]
 
 
 @parametrize_rule_cases("result")
 def test_result_rule(case):
-    answered_item = AnsweredItem(case["item"], {"value": case["value"]})
-
-    assert answered_item.is_failed == case["expectedItemFailed"]
-    assert compute_result([answered_item]) == case["expectedResult"]
+    assert compute_result([build_answered_item(case)]) == case["expectedResult"]

@@ -76,7 +76,7 @@ def test_muted_kind_is_not_emailed(tenant, mailoutbox):
     assert mailoutbox == []
 
 
-def test_unsafe_loan_warning_is_emailed_although_loans_are_muted(tenant, mailoutbox):
+def test_blocked_loan_warning_is_emailed_although_loans_are_muted(tenant, mailoutbox):
     tenant.staff_client.put("/me/notification-settings", {"mutedKinds": ["loan_due"]})
     send_message(tenant, kind="loan_due", is_urgent=True, title="Do not use Hoist")
 
