@@ -86,7 +86,8 @@ def test_blocked_loan_warning_is_emailed_although_loans_are_muted(tenant, mailou
 
 
 def test_completed_assignment_is_not_emailed(tenant, mailoutbox):
-    create_inspection(tenant, create_assignment(tenant).asset)
+    assignment = create_assignment(tenant)
+    create_inspection(tenant, assignment.asset, assignmentId=assignment.id)
 
     scan_after(15)
 

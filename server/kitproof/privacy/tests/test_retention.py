@@ -5,11 +5,13 @@ from django.utils import timezone
 
 from kitproof.accounts.organisations import update_organisation
 from kitproof.assets.models import Asset
+from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head
 from kitproof.audit_chain.verification import verify_audit_chain
+from kitproof.checklists.tests.factories import create_template
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.models import Issue
@@ -151,6 +153,17 @@ def test_latest_inspection_is_kept_with_its_assignment_and_issue(tenant, advance
     purge_organisation(tenant.organisation.id)
 
     assert [is_stored(row) for row in (inspection, assignment, issue)] == [True, True, True]
+
+
+def test_pass_that_keeps_its_asset_in_date_is_kept(tenant, advance_years):
+    asset = create_asset(tenant, interval_days=3650)
+    inspection = create_inspection(tenant, asset)
+    create_inspection(tenant, asset, templateId=create_template(tenant, items=asset.template.items).id)
+    advance_years(7)
+
+    purge_organisation(tenant.organisation.id)
+
+    assert is_stored(inspection)
 
 
 def test_archived_asset_loses_its_latest_inspection_and_summary(tenant, advance_years):
