@@ -6590,6 +6590,11 @@ components:
           type: string
           format: uuid
           readOnly: true
+        restrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LoanRestriction'
+          readOnly: true
         returnedAt:
           type: string
           format: date-time
@@ -6687,6 +6692,7 @@ components:
       - outSignatureKey
       - receivedAt
       - recordedOffline
+      - restrictions
       - returnCondition
       - returnSignatureKey
       - returnSignerId
@@ -6849,6 +6855,12 @@ components:
         outSignatureKey:
           type: string
           format: uuid
+        shownRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShownRestrictionRequest'
+          description: The restrictions that the borrower saw above the signature.
+          maxItems: 1000
       required:
       - assetId
       - borrowerUserId
@@ -6945,6 +6957,41 @@ components:
       required:
       - assetId
       - dueAt
+    LoanRestriction:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        code:
+          enum:
+          - archived
+          - blocking_issue
+          - never_inspected
+          - inspection_overdue
+          - reinspection_due
+          - open_issue
+          type: string
+          x-spec-enum-id: e4fc632797dca227
+        level:
+          enum:
+          - blocking
+          - check_required
+          - advisory
+          type: string
+          x-spec-enum-id: 691ce2164f445c7c
+        refId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          description: That of the issue that `refId` names.
+        wasShown:
+          type: boolean
+          description: The loan was sent with it in `shownRestrictions`.
+      required:
+      - code
+      - level
+      - wasShown
     LoanReturn:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -8435,6 +8482,38 @@ components:
       - action
       - record
       - row
+    ShownRestrictionRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        code:
+          enum:
+          - archived
+          - blocking_issue
+          - never_inspected
+          - inspection_overdue
+          - reinspection_due
+          - open_issue
+          type: string
+          x-spec-enum-id: e4fc632797dca227
+        level:
+          enum:
+          - blocking
+          - check_required
+          - advisory
+          type: string
+          x-spec-enum-id: 691ce2164f445c7c
+        refId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          description: That of the issue that `refId` names.
+      required:
+      - code
+      - level
     Site:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

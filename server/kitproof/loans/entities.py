@@ -20,7 +20,8 @@ from kitproof.entities.personal_data import (
     match_any_column,
 )
 from kitproof.entities.retention import RetentionPolicy, RetentionRules
-from kitproof.loans.loan_requests import close_requests
+from kitproof.loans.effects import close_requests
+from kitproof.loans.formatting import describe_loan_restrictions
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest, LoanRequestStatus, LoanReturn
 from kitproof.writes.transaction import Write
 
@@ -96,6 +97,7 @@ LOAN = EntityDeclaration(
             "issuedById": ReferenceValue("Issued by", "user"),
             "outAt": InstantValue("Lent"),
             "outCondition": ConditionValue("Condition when lent"),
+            "restrictions": FormattedValue("Notes at the handover", describe_loan_restrictions),
             "returnCondition": ConditionValue("Condition on return"),
             "returnSignerId": ReferenceValue("Return signed by", "user"),
             "settledById": ReferenceValue("Settled by", "user"),

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import TypedDict
 from uuid import UUID
 
 from kitproof.accounts.models import User
@@ -19,6 +19,13 @@ from kitproof.media.services import link_media
 from kitproof.writes.transaction import Write
 
 
+class LoanCondition(TypedDict):
+    score: int
+    aiScore: int | None
+    notes: str
+    photoKeys: list[str]
+
+
 @dataclass(frozen=True, kw_only=True)
 class Evidence:
     # `out` or `return`: the prefix of the request fields that an error names.
@@ -26,7 +33,7 @@ class Evidence:
     author: User
     signer: User
     signature_key: UUID
-    condition: dict[str, Any]
+    condition: LoanCondition
     signed_at: datetime
     recorded_offline: bool
 

@@ -1,24 +1,20 @@
+from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.flags import compute_record_flags
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
 from kitproof.loans import messages
+from kitproof.loans.borrower_assignments import assign_skipped_inspections
 from kitproof.loans.effects import close_requests
-from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
+from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.loan_requests import find_open_request
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.loans.restrictions import ShownRestriction, build_loan_restrictions, find_block_reason
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
-
-CONFLICT_REASONS_BY_ASSET_STATUS: dict[str, ConflictReason] = {
-    AssetStatus.ON_LOAN: ConflictReason.ASSET_ON_LOAN,
-    AssetStatus.OUT_OF_SERVICE: ConflictReason.ASSET_OUT_OF_SERVICE,
-    AssetStatus.ARCHIVED: ConflictReason.ASSET_ARCHIVED,
-}
 
 
 def lend_asset(
@@ -29,9 +25,10 @@ def lend_asset(
     borrower_user: User,
     out_at: datetime,
     due_at: datetime,
-    out_condition: dict[str, Any],
+    out_condition: LoanCondition,
     out_signature_key: UUID,
     signature_point_count: int,
+    shown_restrictions: Sequence[ShownRestriction] = (),
     loan_request: LoanRequest | None = None,
     recorded_offline: bool = False,
 ) -> Loan:
@@ -56,6 +53,7 @@ def lend_asset(
             recorded_offline=recorded_offline,
         )
         loan.issued_by = actor if actor.is_supervisor else get_approver(loan)
+        loan.restrictions = build_loan_restrictions(loan, shown_restrictions)
         loan.conflict_reason = find_conflict_reason(loan)
         loan.has_conflict = bool(loan.conflict_reason)
         loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
@@ -87,8 +85,10 @@ def get_approver(loan: Loan) -> User:
 
 
 def find_conflict_reason(loan: Loan) -> str:
-    if loan.asset.status != AssetStatus.AVAILABLE:
-        return CONFLICT_REASONS_BY_ASSET_STATUS[loan.asset.status]
+    if block_reason := find_block_reason(loan.asset, at=loan.received_at):
+        return block_reason
+    if loan.asset.loan_due_at:
+        return ConflictReason.ASSET_ON_LOAN
     if not loan.borrower_user.is_active:
         return ConflictReason.BORROWER_INACTIVE
     if not loan.author.is_supervisor and is_approval_closed(loan):
@@ -104,7 +104,7 @@ def is_approval_closed(loan: Loan) -> bool:
 
 
 def validate_online_loan(loan: Loan) -> None:
-    """These rules apply only while the handover can still be stopped."""
+    """An offline handover has already happened, so only an online one is refused."""
     if loan.has_conflict:
         code = str(loan.conflict_reason)
         raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")
@@ -126,5 +126,6 @@ def store_loan(write: Write, loan: Loan) -> None:
         recorded_offline=loan.recorded_offline,
     )
     apply_evidence(write, loan, evidence)
+    assign_skipped_inspections(write, loan)
     if loan.has_conflict:
         send_notifications(write, messages.build_conflict_messages(loan))

@@ -3,11 +3,12 @@ from datetime import datetime
 from django.utils import timezone
 
 from kitproof.accounts.models import User
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.loans import messages
 from kitproof.loans.effects import close_requests
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
+from kitproof.loans.restrictions import validate_asset_not_blocked
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
@@ -15,9 +16,10 @@ from kitproof.writes.transaction import Write, begin_write
 
 
 def request_loan(*, actor: User, asset: Asset, due_at: datetime, note: str = "") -> LoanRequest:
+    """An asset that is on loan can be requested, because its availability is checked at the handover."""
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
-        validate_asset_in_service(asset)
+        validate_asset_not_blocked(asset, at=write.now)
         if due_at <= write.now:
             raise RequestError("loan_due_in_past", "dueAt must be in the future.", field_name="dueAt")
         if find_open_request(asset, actor):
@@ -39,7 +41,7 @@ def request_loan(*, actor: User, asset: Asset, due_at: datetime, note: str = "")
 def approve_request(*, actor: User, loan_request: LoanRequest, reason: str = "") -> LoanRequest:
     with begin_write(actor) as write:
         loan_request = reload_undecided_request(write, loan_request)
-        validate_asset_in_service(loan_request.asset)
+        validate_asset_not_blocked(loan_request.asset, at=write.now)
         if loan_request.due_at <= write.now:
             raise ConflictError("loan_request_expired", f"The dueAt of request {loan_request.id} has passed.")
         record_decision(write, loan_request, actor=actor, status=LoanRequestStatus.APPROVED, reason=reason)
@@ -73,14 +75,6 @@ def expire_requests() -> None:
 
 def find_open_request(asset: Asset, borrower_user: User) -> LoanRequest | None:
     return asset.loan_requests.filter(borrower_user=borrower_user, status__in=OPEN_REQUEST_STATUSES).first()
-
-
-def validate_asset_in_service(asset: Asset) -> None:
-    """An asset that is on loan passes: its availability is checked at the handover."""
-    if asset.status == AssetStatus.ARCHIVED:
-        raise ConflictError("asset_archived", f"Asset {asset.id} is archived.")
-    if asset.status == AssetStatus.OUT_OF_SERVICE:
-        raise ConflictError("asset_out_of_service", f"Asset {asset.id} is out of service.")
 
 
 def reload_undecided_request(write: Write, loan_request: LoanRequest) -> LoanRequest:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.times import format_local_time
 from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.notifications.models import NotificationKind
@@ -90,8 +91,7 @@ def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
 
 
 def build_conflict_messages(loan: Loan) -> list[Message]:
-    # `conflict_reason` is not enough, because an archived asset can have a blocking issue too.
-    is_unsafe = any(issue["isBlocking"] for issue in loan.asset.open_issue_summaries)
+    is_blocked = is_asset_blocked(loan.asset, at=loan.received_at)
     supervisor_message = Message(
         recipient_ids=get_supervisor_ids(loan.organisation_id),
         kind=NotificationKind.LOAN_DUE,
@@ -99,6 +99,6 @@ def build_conflict_messages(loan: Loan) -> list[Message]:
         topic="conflict",
         title="Loan to settle",
         body=CONFLICT_BODIES[loan.conflict_reason].format(asset=describe_asset(loan.asset)),
-        is_urgent=is_unsafe,
+        is_urgent=is_blocked,
     )
-    return [supervisor_message, build_blocked_message(loan, loan.id)] if is_unsafe else [supervisor_message]
+    return [supervisor_message, build_blocked_message(loan, loan.id)] if is_blocked else [supervisor_message]

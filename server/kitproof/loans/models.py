@@ -91,7 +91,7 @@ class LoanRequest(BorrowerEntity):
 
 
 class Loan(BorrowerEntity, FieldRecord):
-    """A signed handover. `signed_due_at` and the `out_*` fields never change."""
+    """A signed handover. `signed_due_at`, `restrictions` and the `out_*` fields never change."""
 
     entity_name = "loan"
 
@@ -102,6 +102,8 @@ class Loan(BorrowerEntity, FieldRecord):
     signed_due_at = models.DateTimeField()
     out_condition = models.JSONField()
     out_signature_key = models.UUIDField()
+    # A list of `restrictions.LoanRestriction`.
+    restrictions = models.JSONField(default=list)
 
     status = models.CharField(max_length=16, choices=LoanStatus, default=LoanStatus.ACTIVE)
     # `signed_due_at`, or the date of the last of `extensions`.

@@ -1,12 +1,12 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.core.errors import ConflictError
-from kitproof.loans.evidence import Evidence, apply_evidence, validate_signature
+from kitproof.loans.borrower_assignments import cancel_borrower_assignments
+from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write, begin_write
@@ -18,13 +18,13 @@ def return_loan(
     client_id: UUID,
     loan: Loan,
     returned_at: datetime,
-    return_condition: dict[str, Any],
+    return_condition: LoanCondition,
     return_signature_key: UUID,
     signature_point_count: int,
     is_signed_by_borrower: bool = False,
     recorded_offline: bool = False,
 ) -> Loan:
-    """Store a return once per `client_id`. The state of the asset never refuses it."""
+    """Store a return once per `client_id`. No restriction of the asset refuses a return."""
     validate_signature(signature_point_count)
     with begin_write(actor) as write:
         loan = write.reload_row(loan)
@@ -75,6 +75,7 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
             flags=sorted({*loan.flags, *loan_return.flags}),
         )
         dismiss_notifications(write, [loan.id])
+        cancel_borrower_assignments(write, loan)
     evidence = Evidence(
         field_prefix="return",
         author=loan_return.author,

@@ -19,9 +19,12 @@ from kitproof.api.serializers import (
     OutputSerializer,
 )
 from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import RestrictionCode, RestrictionLevel
 from kitproof.assets.serializers import ConditionSerializer
 from kitproof.core.limits import MAX_TEXT_LENGTH
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, ConflictReason, Loan, LoanRequest, LoanReturn
+
+MAX_SHOWN_RESTRICTION_COUNT = 1000
 
 
 def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
@@ -30,6 +33,18 @@ def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
 
 class LoanConditionSerializer(ConditionSerializer):
     photo_keys = MediaKeysField(min_length=1)
+
+
+class ShownRestrictionSerializer(DocumentSerializer):
+    code = serializers.ChoiceField(RestrictionCode.choices)
+    level = serializers.ChoiceField(RestrictionLevel.choices)
+    ref_id = serializers.UUIDField(required=False)
+    # No `max_length`, because the description of an issue that an inspection opened has none.
+    description = serializers.CharField(required=False, help_text="That of the issue that `refId` names.")
+
+
+class LoanRestrictionSerializer(ShownRestrictionSerializer):
+    was_shown = serializers.BooleanField(help_text="The loan was sent with it in `shownRestrictions`.")
 
 
 class LoanExtensionSerializer(DocumentSerializer):
@@ -59,6 +74,7 @@ class LoanSerializer(OutputSerializer):
     issued_by = serializers.UUIDField(source="issued_by_id", read_only=True)
     settled_by = serializers.UUIDField(source="settled_by_id", read_only=True, allow_null=True)
     out_condition = LoanConditionSerializer(read_only=True)
+    restrictions = LoanRestrictionSerializer(many=True, read_only=True)
     extensions = LoanExtensionSerializer(many=True, read_only=True)
     return_condition = LoanConditionSerializer(read_only=True, allow_null=True)
     return_signature_key = serializers.SerializerMethodField()
@@ -82,6 +98,7 @@ class LoanSerializer(OutputSerializer):
             "extensions",
             "out_condition",
             "out_signature_key",
+            "restrictions",
             "returned_at",
             "return_condition",
             "return_signature_key",
@@ -126,6 +143,12 @@ class LoanInputSerializer(SignedInputSerializer):
     due_at = InstantField()
     out_condition = LoanConditionSerializer()
     out_signature_key = serializers.UUIDField()
+    shown_restrictions = serializers.ListField(
+        child=ShownRestrictionSerializer(),
+        max_length=MAX_SHOWN_RESTRICTION_COUNT,
+        required=False,
+        help_text="The restrictions that the borrower saw above the signature.",
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         request = attrs["loan_request"]

@@ -8,7 +8,9 @@ from kitproof.accounts.models import User
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.loans import messages
 from kitproof.loans.asset_state import refresh_loan_due_at
+from kitproof.loans.borrower_assignments import cancel_borrower_assignments
 from kitproof.loans.models import Loan, LoanStatus
+from kitproof.loans.restrictions import validate_asset_not_blocked
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
@@ -18,6 +20,7 @@ from kitproof.writes.transaction import Write, begin_write
 def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") -> Loan:
     with begin_write(actor) as write:
         loan = reload_open_loan(write, loan)
+        validate_asset_not_blocked(loan.asset, at=write.now)
         if due_at <= max(loan.due_at, write.now):
             message = "dueAt must be in the future and later than the current due date."
             raise RequestError("loan_extension_too_early", message, field_name="dueAt")
@@ -59,6 +62,8 @@ def settle_conflict(*, actor: User, loan: Loan, kept_loan: Loan | None, note: st
         # The closures come first, because `loan_open_unique` is checked per statement.
         write.update_rows([(closed_loan, closure) for closed_loan in closed_loans], action="settled")
         dismiss_notifications(write, [closed_loan.id for closed_loan in closed_loans])
+        for closed_loan in closed_loans:
+            cancel_borrower_assignments(write, closed_loan)
         if kept_loan:
             write.update_row(kept_loan, action="settled", **settlement)
         refresh_loan_due_at(write, loan.asset)

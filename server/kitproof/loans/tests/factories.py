@@ -4,9 +4,15 @@ from uuid import uuid4
 from django.utils import timezone
 
 from kitproof.assets.tests.factories import create_asset
+from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.handovers import lend_asset
 from kitproof.loans.loan_requests import approve_request, request_loan
 from kitproof.loans.returns import return_loan
+
+
+def create_inspected_asset(tenant):
+    """Return an asset without restrictions."""
+    return create_inspection(tenant, author=tenant.admin).asset
 
 
 def build_condition(score=4):

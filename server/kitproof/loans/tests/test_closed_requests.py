@@ -114,14 +114,14 @@ def test_editing_an_asset_keeps_its_open_requests(tenant):
 
 
 def test_decision_dismisses_the_notification_of_other_supervisors(tenant):
-    colleague = tenant.create_user(role="supervisor")
+    other_supervisor = tenant.create_user(role="supervisor")
 
     create_approved_request(tenant)
 
-    assert list_notification_titles(colleague, read_at__isnull=False) == ["Loan request to review"]
+    assert list_notification_titles(other_supervisor, read_at__isnull=False) == ["Loan request to review"]
 
 
-def test_return_dismisses_the_unsafe_warning(tenant):
+def test_return_dismisses_the_block_warning(tenant):
     loan = create_loan(tenant)
     create_issue(tenant, loan.asset)
 

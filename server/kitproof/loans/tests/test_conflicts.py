@@ -54,7 +54,7 @@ def test_settlement_dismisses_the_notifications_of_a_closed_loan(tenant):
     assert list_notification_titles(tenant.admin, read_at=None) == []
 
 
-def test_settlement_keeps_the_unsafe_warning_of_the_kept_loan(tenant):
+def test_settlement_keeps_the_block_warning_of_the_kept_loan(tenant):
     loan = create_loan(tenant, create_issue(tenant).asset, recorded_offline=True)
 
     post_settlement(tenant, loan, loan.id)

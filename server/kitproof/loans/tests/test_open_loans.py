@@ -4,38 +4,33 @@ from unittest.mock import patch
 import time_machine
 from django.utils import timezone
 
-from kitproof.inspections.tests.factories import create_inspection
-from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tasks import scan_overdue_loans
 from kitproof.loans.tests.factories import create_loan, create_returned_loan
 from kitproof.loans.tests.queries import get_asset, list_notification_titles
+from kitproof.loans.tests.requests import post_extension
 
 EXTENDED_DUE_AT = "2190-01-02T12:00:00Z"
 
 
-def create_late_loan(tenant):
+def create_past_due_loan(tenant):
     return create_loan(
         tenant, out_at=timezone.now() - timedelta(days=2), due_at=timezone.now() - timedelta(days=1)
     )
 
 
-def post_extension(tenant, loan, due_at=EXTENDED_DUE_AT):
-    return tenant.supervisor_client.post(f"/loans/{loan.id}/extend", {"dueAt": due_at, "reason": "Rain"})
-
-
-def test_scan_marks_only_open_late_loans_overdue(tenant):
-    late_loan = create_late_loan(tenant)
+def test_scan_marks_only_open_past_due_loans_overdue(tenant):
+    past_due_loan = create_past_due_loan(tenant)
     create_loan(tenant)
-    create_returned_loan(tenant, create_late_loan(tenant))
+    create_returned_loan(tenant, create_past_due_loan(tenant))
 
     scan_overdue_loans()
 
     response = tenant.staff_client.get("/loans", {"status": "overdue"})
-    assert [loan["id"] for loan in response.json()["results"]] == [str(late_loan.id)]
+    assert [loan["id"] for loan in response.json()["results"]] == [str(past_due_loan.id)]
 
 
 def test_overdue_loan_notifies_borrower_and_issuer_once(tenant):
-    create_late_loan(tenant)
+    create_past_due_loan(tenant)
 
     scan_overdue_loans()
     scan_overdue_loans()
@@ -48,7 +43,7 @@ def test_overdue_loan_notifies_borrower_and_issuer_once(tenant):
 def test_sixty_overdue_loans_make_one_push(tenant):
     tenant.staff_client.put("/me/push-token", {"token": "phone"})
     for _ in range(60):
-        create_late_loan(tenant)
+        create_past_due_loan(tenant)
 
     with patch("kitproof.notifications.push.publish_events") as publish_events:
         scan_overdue_loans()
@@ -60,7 +55,7 @@ def test_sixty_overdue_loans_make_one_push(tenant):
 def test_extension_keeps_the_signed_due_date(tenant):
     loan = create_loan(tenant, due_at=datetime(2190, 1, 1, 12, tzinfo=UTC))
 
-    body = post_extension(tenant, loan).json()
+    body = post_extension(tenant, loan, EXTENDED_DUE_AT).json()
 
     assert (body["signedDueAt"], body["dueAt"]) == ("2190-01-01T12:00:00Z", EXTENDED_DUE_AT)
 
@@ -68,7 +63,7 @@ def test_extension_keeps_the_signed_due_date(tenant):
 def test_extension_moves_the_due_date_of_the_asset(tenant):
     loan = create_loan(tenant)
 
-    post_extension(tenant, loan)
+    post_extension(tenant, loan, EXTENDED_DUE_AT)
 
     assert get_asset(tenant, loan.asset_id)["loanDueAt"] == EXTENDED_DUE_AT
 
@@ -82,11 +77,13 @@ def test_extension_cannot_shorten_a_loan(tenant):
 
 
 def test_returned_loan_cannot_be_extended(tenant):
-    assert post_extension(tenant, create_returned_loan(tenant)).json()["code"] == "loan_already_returned"
+    response = post_extension(tenant, create_returned_loan(tenant), EXTENDED_DUE_AT)
+
+    assert response.json()["code"] == "loan_already_returned"
 
 
 def test_extended_loan_becomes_overdue_again(tenant):
-    loan = create_late_loan(tenant)
+    loan = create_past_due_loan(tenant)
     scan_overdue_loans()
     post_extension(tenant, loan, timezone.now() + timedelta(days=1))
 
@@ -94,15 +91,3 @@ def test_extended_loan_becomes_overdue_again(tenant):
         scan_overdue_loans()
 
     assert list_notification_titles(tenant.staff) == ["Loan overdue", "Loan extended", "Loan overdue"]
-
-
-def test_failed_check_warns_borrower(tenant):
-    create_inspection(tenant, create_loan(tenant).asset, author=tenant.supervisor, is_failed=True)
-
-    assert list_notification_titles(tenant.staff) == ["Do not use Circular saw"]
-
-
-def test_minor_issue_does_not_warn_borrower(tenant):
-    create_issue(tenant, create_loan(tenant).asset, severity="low")
-
-    assert list_notification_titles(tenant.staff) == []

@@ -25,13 +25,19 @@ def test_return_makes_asset_available(tenant):
     assert get_asset(tenant, loan.asset_id)["status"] == "available"
 
 
-def test_out_of_service_asset_is_returned_and_stays_out_of_service(tenant):
+def test_blocked_asset_can_be_returned(tenant):
     loan = create_loan(tenant)
     create_issue(tenant, loan.asset)
 
-    response = post_return(tenant.staff_client, loan)
+    assert post_return(tenant.staff_client, loan).json()["status"] == "returned"
 
-    assert response.json()["status"] == "returned"
+
+def test_return_keeps_a_blocked_asset_out_of_service(tenant):
+    loan = create_loan(tenant)
+    create_issue(tenant, loan.asset)
+
+    post_return(tenant.staff_client, loan)
+
     assert get_asset(tenant, loan.asset_id)["status"] == "out_of_service"
 
 
@@ -49,7 +55,7 @@ def test_return_with_short_signature_is_refused(tenant):
     assert response.json()["code"] == "signature_too_short"
 
 
-def test_staff_cannot_return_a_colleagues_loan(tenant):
+def test_staff_cannot_return_another_users_loan(tenant):
     response = post_return(tenant.staff_client, create_loan(tenant, borrower_user=tenant.create_user()))
 
     assert response.status_code == 404

@@ -7,9 +7,9 @@ from kitproof.loans.tests.factories import create_loan, create_loan_request, cre
 
 
 @pytest.mark.parametrize("path", ["/loans", "/loan-requests", "/sync", "/audit-entries"])
-def test_staff_receive_no_loan_or_request_of_a_colleague(tenant, path):
-    colleague = tenant.create_user()
-    rows = [create_loan(tenant, borrower_user=colleague), create_loan_request(tenant, actor=colleague)]
+def test_staff_receive_no_loan_or_request_of_another_user(tenant, path):
+    other_user = tenant.create_user()
+    rows = [create_loan(tenant, borrower_user=other_user), create_loan_request(tenant, actor=other_user)]
 
     response = tenant.staff_client.get(path)
 
@@ -36,7 +36,7 @@ def test_staff_receive_own_return_signature_key(tenant):
     assert response.json()["returnSignatureKey"] == str(loan.return_signature_key)
 
 
-def test_staff_cannot_annotate_a_colleagues_loan(tenant):
+def test_staff_cannot_annotate_another_users_loan(tenant):
     loan = create_loan(tenant, borrower_user=tenant.create_user())
 
     response = tenant.staff_client.post(

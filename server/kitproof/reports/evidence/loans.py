@@ -5,6 +5,7 @@ from django.db.models import Prefetch, QuerySet
 
 from kitproof.accounts.models import User
 from kitproof.documents.formatting import join_lines
+from kitproof.loans.formatting import describe_loan_restrictions
 from kitproof.loans.models import Loan, LoanReturn
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
@@ -35,6 +36,7 @@ def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
         ("Due back, as signed", describe_event(loan.signed_due_at, site)),
         *(("Extended", describe_extension(loan, extension, users_by_id)) for extension in loan.extensions),
         ("Condition when lent", describe_condition(loan.out_condition)),
+        ("Notes at the handover", describe_loan_restrictions(loan.restrictions)),
     ]
     signatures = [Figure(loan.out_signature_key, f"Loan signed by {loan.borrower_user.name}")]
     figures = [*(Figure(key, "When lent") for key in loan.out_condition["photoKeys"]), *signatures]

@@ -3,6 +3,7 @@ from django.db.models.fields.json import KT
 
 from kitproof.assets.formatting import describe_asset
 from kitproof.documents.formatting import describe_choices, join_lines
+from kitproof.loans.formatting import describe_loan_restrictions
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.reports.formatting import (
     describe_event,
@@ -91,6 +92,7 @@ def build_pdf_row(loan: Loan) -> list[str]:
 def build_notes(loan: Loan) -> str:
     notes = join_lines(
         describe_loan_conflict(loan),
+        describe_loan_restrictions(loan.restrictions),
         f"Settled by {loan.settled_by.name}: {loan.settlement_note}" if loan.settled_by else "",
         f"Extended from {describe_event(loan.signed_due_at, loan.site)}" if loan.extensions else "",
         describe_choices(loan.flags),

@@ -1,0 +1,88 @@
+"""How an asset's restrictions refuse a loan, and which of them a loan stores."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import NotRequired, TypedDict
+
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import (
+    Readiness,
+    Restriction,
+    RestrictionCode,
+    get_readiness,
+    list_asset_restrictions,
+)
+from kitproof.core.errors import ConflictError
+from kitproof.issues.models import Issue
+from kitproof.loans.models import ConflictReason, Loan
+
+
+class ShownRestriction(TypedDict):
+    code: str
+    level: str
+    refId: NotRequired[str]
+    # The description of the issue that `refId` names.
+    description: NotRequired[str]
+
+
+class LoanRestriction(ShownRestriction):
+    wasShown: bool
+
+
+def find_block_reason(asset: Asset, *, at: datetime) -> ConflictReason | None:
+    restrictions = list_asset_restrictions(asset, at=at)
+    if get_readiness(restrictions) != Readiness.BLOCKED:
+        return None
+    is_archived = Restriction(RestrictionCode.ARCHIVED) in restrictions
+    return ConflictReason.ASSET_ARCHIVED if is_archived else ConflictReason.ASSET_OUT_OF_SERVICE
+
+
+def validate_asset_not_blocked(asset: Asset, *, at: datetime) -> None:
+    if reason := find_block_reason(asset, at=at):
+        raise ConflictError(reason.value, f"Asset {asset.id} has a blocking restriction: {reason.value}.")
+
+
+def get_handover_time(loan: Loan) -> datetime:
+    """The device's clock is used only where the server did not observe the handover."""
+    return loan.out_at if loan.recorded_offline else loan.received_at
+
+
+def build_loan_restrictions(
+    loan: Loan, shown_restrictions: Sequence[ShownRestriction]
+) -> list[LoanRestriction]:
+    """Return what the device showed above the signature, then what else applied at the handover."""
+    shown_keys = {(restriction["code"], restriction.get("refId")) for restriction in shown_restrictions}
+    stored: list[LoanRestriction] = [{**restriction, "wasShown": True} for restriction in shown_restrictions]
+    for restriction, issue in list_handover_restrictions(loan):
+        if (restriction.code, restriction.ref_id) not in shown_keys:
+            stored.append(build_unshown_restriction(restriction, issue))
+    return stored
+
+
+def list_handover_restrictions(loan: Loan) -> list[tuple[Restriction, Issue | None]]:
+    """Return the asset's restrictions, each with its issue, without those that began after the handover."""
+    handover_time = get_handover_time(loan)
+    issues_by_id = {str(issue.id): issue for issue in loan.asset.issues.filter(resolved_at=None)}
+    pairs = []
+    for restriction in list_asset_restrictions(loan.asset, at=handover_time):
+        issue = issues_by_id.get(restriction.ref_id or "")
+        start_time = issue.reported_at if issue else find_start_time(restriction, loan.asset)
+        if start_time is None or start_time <= handover_time:
+            pairs.append((restriction, issue))
+    return pairs
+
+
+def find_start_time(restriction: Restriction, asset: Asset) -> datetime | None:
+    return {
+        RestrictionCode.ARCHIVED: asset.archived_at,
+        RestrictionCode.REINSPECTION_DUE: asset.returned_to_service_at,
+    }.get(restriction.code)
+
+
+def build_unshown_restriction(restriction: Restriction, issue: Issue | None) -> LoanRestriction:
+    stored = LoanRestriction(code=restriction.code.value, level=restriction.level.value, wasShown=False)
+    if restriction.ref_id:
+        stored["refId"] = restriction.ref_id
+    if issue:
+        stored["description"] = issue.description
+    return stored

@@ -1,0 +1,19 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from kitproof.loans.tests.factories import build_loan_body
+
+
+def post_loan(tenant, asset, **overrides):
+    return tenant.supervisor_client.post("/loans", build_loan_body(asset, tenant.staff, **overrides))
+
+
+def post_request(tenant, asset):
+    return tenant.staff_client.post(
+        "/loan-requests", {"assetId": asset.id, "dueAt": timezone.now() + timedelta(days=1)}
+    )
+
+
+def post_extension(tenant, loan, due_at):
+    return tenant.supervisor_client.post(f"/loans/{loan.id}/extend", {"dueAt": due_at, "reason": "Rain"})
