@@ -1,26 +1,23 @@
-"""Usage: gunicorn --config python:config.gunicorn"""
+"""Usage: gunicorn --config python:config.gunicorn
 
-import gc
-import sys
+These defaults suit one pool that serves every route. Each file in deploy/pools overrides them.
+"""
+
 from importlib import import_module
 
 from config.logs import LOGGING
 
 wsgi_app = "config.wsgi"
 worker_class = "gthread"
-# The most requests that one process holds. They run on the few threads of `kitproof.api.request_queues`.
-threads = 400
-# With a temporary file for each thread, this stays under the usual limit of 1,024 open files.
-worker_connections = 500
+threads = 8
+# The thread count bounds the database connections, so each thread keeps its own. If PostgreSQL is down,
+# a request then fails at once, where a connection pool would hold its thread until the pool's timeout.
+raw_env = ["DATABASE_POOL_SIZE=0"]
+preload_app = True
 logconfig_dict = LOGGING
 control_socket_disable = True
 
 
-def post_worker_init(worker: object) -> None:
-    # Imports every view before the first request, and excludes those objects from garbage collection.
+def on_starting(arbiter: object) -> None:
+    """Import the views before the workers are forked, so that no first request waits for them."""
     import_module("config.urls")
-    gc.freeze()
-    # At the default of 700, collection takes a quarter of a large import's time.
-    gc.set_threshold(10_000)
-    # After each query a thread waits this long for one that is computing, such as a PDF. The default is 5 ms.
-    sys.setswitchinterval(0.0005)

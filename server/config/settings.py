@@ -92,12 +92,12 @@ SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-# Persistent connections (CONN_MAX_AGE) leak under ASGI; the pool bounds them per process.
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 20,
-}
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
+if pool_size := env.int("DATABASE_POOL_SIZE", default=10):
+    DATABASES["default"]["OPTIONS"]["pool"] = {"min_size": 1, "max_size": pool_size, "timeout": 20}
+else:
+    # Only config/gunicorn.py selects this. Under ASGI, persistent connections leak.
+    DATABASES["default"]["CONN_MAX_AGE"] = 600
 # On large tables the planner's estimates trigger JIT compilation, which takes longer than the query.
 DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
@@ -154,6 +154,12 @@ RATE_LIMITS: dict[str, str] = {
         "invitation_per_account": "5/hour",
     }.items()
 }
+
+# Set for individual gunicorn pools in deploy/pools. None means no limit.
+ORGANISATION_CONCURRENCY: int | None = env.int("ORGANISATION_CONCURRENCY", default=None)
+ORGANISATION_CONCURRENCY_DURING_IMPORT: int | None = env.int(
+    "ORGANISATION_CONCURRENCY_DURING_IMPORT", default=None
+)
 
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(seconds=env.int("ACCESS_TOKEN_SECONDS", default=15 * 60)),

@@ -61,7 +61,17 @@ def build_body_refusal(headers: Mapping[str, str]) -> JsonResponse | None:
 
 def limit_body_size(get_response: RequestHandler) -> RequestHandler:
     """Refuse an oversized request from its headers, before the body is parsed."""
-    return lambda request: build_body_refusal(request.headers) or get_response(request)
+
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
+        if refusal := build_body_refusal(request.headers):
+            return refusal
+        response = get_response(request)
+        # A 401 or 429 leaves the body unread. If gunicorn then closed the connection, the proxy could fail
+        # to send the rest and answer 502 instead.
+        request.read()
+        return response
+
+    return handle_request
 
 
 def limit_asgi_body_size(application: AsgiApplication) -> AsgiApplication:

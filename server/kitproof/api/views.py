@@ -13,6 +13,7 @@ from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 from rest_framework.viewsets import GenericViewSet
 
+from kitproof.api.organisation_limits import OrganisationLimitMixin
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.models import FieldRecord, TenantEntity
 from kitproof.core.roles import Role
@@ -21,7 +22,7 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 
-class BaseView(APIView):
+class BaseView(OrganisationLimitMixin):
     minimum_roles: dict[str, Role] = {}
     allows_temporary_password = False
 

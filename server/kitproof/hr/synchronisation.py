@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import User
 from kitproof.core.errors import ConflictError
+from kitproof.core.import_marker import mark_import_running
 from kitproof.hr.client import HrClient
 from kitproof.hr.credentials import decrypt_credentials
 from kitproof.hr.csv_source import read_csv_shifts
@@ -35,7 +36,7 @@ def synchronise_shifts(*, actor: User | None, connection: HrConnection) -> HrCon
     now = timezone.now()
     try:
         source_shifts = read_source_shifts(connection, now)
-        with begin_sync_write(actor, connection) as write:
+        with mark_import_running(connection.organisation_id), begin_sync_write(actor, connection) as write:
             return store_shifts(write, connection, source_shifts, now)
     except HrReadError as error:
         with begin_sync_write(actor, connection) as write:

@@ -7,6 +7,7 @@ from django.core.files.uploadedfile import UploadedFile
 
 from kitproof.accounts.models import Site, User
 from kitproof.checklists.models import Template
+from kitproof.core.import_marker import mark_import_running
 from kitproof.imports.dates import choose_date_order
 from kitproof.imports.plans import Importer, ImportOptions, PlannedRow
 from kitproof.imports.problems import Problem
@@ -56,7 +57,7 @@ def import_file(
     if dry_run:
         plan, problems = validate_table(table, importer, options)
     else:
-        with begin_write(actor) as write:
+        with mark_import_running(actor.organisation_id), begin_write(actor) as write:
             plan, problems = store_table(write, table, importer, options)
     return build_import_result(table, importer, date_choice, plan, problems, dry_run=dry_run)
 

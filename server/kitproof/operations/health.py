@@ -12,8 +12,9 @@ from redis import RedisError
 from kitproof.infrastructure.redis_client import get_redis_client
 from kitproof.media.storage import is_media_storage_available
 
-CACHE_SECONDS = 5
-DATABASE_TIMEOUT_SECONDS = 3
+# Their sum is the longest time for which a database failure goes unreported.
+CACHE_SECONDS = 0.5
+DATABASE_TIMEOUT_SECONDS = 2
 MAX_BEAT_AGE = timedelta(minutes=2)
 
 
@@ -55,12 +56,11 @@ def store_beat_time() -> None:
 
 
 def is_database_available() -> bool:
+    """Open a new connection, because a query on an open one has no timeout if the server stops responding."""
+    parameters = connection.get_connection_params()
+    parameters["connect_timeout"] = DATABASE_TIMEOUT_SECONDS
     try:
-        # Django's own checkout waits for the pool's much longer default timeout.
-        pool = connection.pool  # type: ignore[attr-defined]
-        pool.open()
-        with pool.connection(timeout=DATABASE_TIMEOUT_SECONDS) as pooled_connection:
-            pooled_connection.execute("SELECT 1")
+        psycopg.connect(**parameters).close()
     except psycopg.OperationalError:
         return False
     return True

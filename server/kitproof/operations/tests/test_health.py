@@ -1,10 +1,8 @@
 import socket
 from datetime import UTC, datetime, timedelta
-from unittest.mock import Mock
 
 import pytest
 from django.db import connection
-from psycopg_pool import PoolTimeout
 
 from kitproof.operations.health import HealthCache
 from kitproof.operations.tasks import record_beat
@@ -38,8 +36,22 @@ def test_health_reports_each_component(client, time_machine):
     }
 
 
-def test_unreachable_database_gives_503(client, monkeypatch):
-    monkeypatch.setattr(connection.pool, "connection", Mock(side_effect=PoolTimeout))
+@pytest.fixture
+def database_socket(monkeypatch):
+    """Point new database connections at a socket that is bound but not listening."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        monkeypatch.setitem(connection.settings_dict, "HOST", "127.0.0.1")
+        monkeypatch.setitem(connection.settings_dict, "PORT", bound_socket.getsockname()[1])
+        yield bound_socket
+
+
+def test_database_that_refuses_connections_gives_503(client, database_socket):
+    assert get_health(client, "database") == (503, "unavailable", "unavailable")
+
+
+def test_database_that_never_responds_gives_503(client, database_socket):
+    database_socket.listen()
 
     assert get_health(client, "database") == (503, "unavailable", "unavailable")
 
