@@ -11,7 +11,7 @@ const IMPORT_TIMEOUT_MS = 300000;
  */
 export const sendImportFile = (
   httpClient,
-  {kind, filePart, options, onUploadProgress},
+  {kind, filePart, options, onUploadProgress, onWaitStart},
 ) => {
   const data = new FormData();
   data.append('file', filePart);
@@ -29,6 +29,7 @@ export const sendImportFile = (
     data,
     timeout: IMPORT_TIMEOUT_MS,
     onUploadProgress: ({progress = 0}) => onUploadProgress(progress),
+    onWaitStart,
   });
 };
 

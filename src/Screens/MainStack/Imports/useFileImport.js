@@ -1,8 +1,10 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 import {sendImportFile} from '@api/importsApi';
 import {useHttpClient, useSyncEngine} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
+import {useToast} from '@providers/ToastProvider';
 import {AppError} from '@utils/AppError';
 import {parseInteger} from '@utils/numbers';
 
@@ -16,6 +18,8 @@ const ENTITIES_BY_KIND = {assets: 'asset', shifts: 'shift'};
  * The server stores nothing between dry runs, so every request uploads the file again.
  */
 export const useFileImport = kind => {
+  const {t} = useTranslation();
+  const {showNotice} = useToast();
   const httpClient = useHttpClient();
   const {pullChanges, subscribeToPages} = useSyncEngine();
   const {documentPicker, files} = usePlatformServices();
@@ -47,6 +51,7 @@ export const useFileImport = kind => {
         progressId,
       },
       filePart: await files.createUploadPart(file),
+      onWaitStart: () => showNotice(t('common.waitingForServer')),
       onUploadProgress: fraction =>
         // axios throttles these events, so the last one can arrive after the response.
         setProgress(previous => {
