@@ -15,7 +15,10 @@ MAX_LITERAL_ID_COUNT = 200
 
 
 def select_ids(rows: QuerySet[Any]) -> Iterable[UUID]:
-    """Return a list if there are few ids, so that an OR can use indexes; otherwise a subquery."""
+    """Return the ids of `rows` as a list, or as a subquery if there are more than MAX_LITERAL_ID_COUNT.
+
+    PostgreSQL can use indexes for `... OR id IN (<list>)`, but not for `... OR id IN (<subquery>)`.
+    """
     row_ids = rows.values_list("id", flat=True)
     first_ids = list(row_ids[: MAX_LITERAL_ID_COUNT + 1])
     return first_ids if len(first_ids) <= MAX_LITERAL_ID_COUNT else row_ids
@@ -27,7 +30,8 @@ class CamelCaseFilterSet(filters.FilterSet):
     base_filters: dict[str, Any]
 
     def __init__(self, data: Any = None, *arguments: Any, **options: Any) -> None:
-        # FilterSet copies each filter and builds its form field, so those that `data` lacks are left out.
+        # For every request, FilterSet deep-copies each filter in `base_filters` and builds a form field
+        # for it. Leaving out the optional filters that `data` does not name saves that work.
         self.base_filters = {
             name: declared
             for name, declared in type(self).base_filters.items()

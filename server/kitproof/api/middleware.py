@@ -21,7 +21,7 @@ logger = logging.getLogger("kitproof.requests")
 
 
 def log_requests(get_response: RequestHandler) -> RequestHandler:
-    """Assign a request id and log the route pattern. The path and query can hold a token."""
+    """Assign a request id and log the route pattern, never the path or query, which can hold a token."""
 
     def handle_request(request: HttpRequest) -> HttpResponseBase:
         proxy_request_id = request.headers.get(REQUEST_ID_HEADER, "")

@@ -14,7 +14,8 @@ class ForwardCursorPagination(CursorPagination):
     page_size = 50
     page_size_query_param = "pageSize"
     max_page_size = 200
-    # DRF pages through rows with equal sort keys by offset, and its default cap of 1,000 repeats pages.
+    # Among rows with equal sort keys, DRF's cursor holds an offset. DRF caps it at 1,000 by default,
+    # after which every `next` link would return the same page.
     offset_cutoff = 1_000_000
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any] | None:

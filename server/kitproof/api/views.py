@@ -51,7 +51,7 @@ class PublicView(BaseView):
     permission_classes = [AllowAny]
 
     def get_authenticate_header(self, request: Any) -> str:
-        """Without this header DRF turns 401 into 403."""
+        """Return the WWW-Authenticate header, without which DRF turns 401 into 403."""
         return "Bearer"
 
 

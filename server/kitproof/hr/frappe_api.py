@@ -23,7 +23,10 @@ def fetch_resource(client: HrClient, *path_segments: str, params: dict[str, Any]
 def list_documents(
     client: HrClient, doctype: str, fields: list[str], **conditions: list[list[Any]]
 ) -> dict[str, Document]:
-    """Return every matching document by name. A response has no total, so only an empty page ends it."""
+    """Return every matching document, keyed by its `name`.
+
+    Frappe reports no total count, so pages are requested until one is empty.
+    """
     json_params = {"fields": ["name", *fields], **conditions}
     params = {name: orjson.dumps(value).decode() for name, value in json_params.items()}
     documents: dict[str, Document] = {}

@@ -37,7 +37,10 @@ def match_shifts(connection: HrConnection, source_shifts: list[SourceShift]) -> 
 
 
 def find_user(users: NameLookup[User], source_user: SourceUser) -> User | None:
-    """A name counts only without an e-mail address, since a different address may be a namesake's."""
+    """Match by e-mail address, and by name only if `source_user` has no address.
+
+    A matching name with a different address may belong to another user with the same name.
+    """
     return next(filter(None, map(users.find_row, source_user.emails or [source_user.name])), None)
 
 

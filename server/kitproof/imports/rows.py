@@ -51,7 +51,11 @@ class Row:
             self.add_problem(field, "value_missing" if self.has_column(field) else "column_missing")
 
     def add_problem(self, field: Field, code: str) -> None:
-        """A missing column is reported on the header row, so the copies from every row are equal."""
+        """Record the problem `code` for this row's cell of `field`.
+
+        If the file has no such column, the problem gets the header's row number. Every row then records
+        an equal problem, which `collect_problems` reports once.
+        """
         self.problems.append(
             Problem(
                 row=self.number if self.has_column(field) else self.table.header.row_number,

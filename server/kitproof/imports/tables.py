@@ -73,7 +73,10 @@ def find_header(sheets: Sequence[Sheet], fields: Sequence[Field]) -> Header:
 
 
 def score_header(cells: list[str], fields: Sequence[Field]) -> tuple[int, int, int]:
-    """Rank by known headers, then by width. One known word is weak evidence, since titles have them too."""
+    """Return a sort key that ranks a row by its count of known headers, then by its filled cells.
+
+    A single known header only breaks a tie, because a title row can contain one too.
+    """
     match_count = len(match_columns(cells, fields))
     filled_count = sum(1 for cell in cells if cell)
     return (match_count if match_count > 1 else 0, min(filled_count, 3), match_count)

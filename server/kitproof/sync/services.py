@@ -8,7 +8,8 @@ from kitproof.sync.events import Event, publish_events
 from kitproof.sync.models import Change
 from kitproof.sync.registry import get_replicated_entities
 
-# Above this count a transaction sends one event per audience, since any event triggers a pull.
+# A write that changes more rows than this sends only its last event to each audience. That is enough,
+# because a device responds to any event by pulling every change.
 MAX_EVENTS_PER_WRITE = 20
 
 

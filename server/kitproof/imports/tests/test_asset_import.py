@@ -151,14 +151,20 @@ def test_status_or_condition_blocks_a_new_asset(tenant, import_assets, cells):
     assert list_values(tenant, "assets", "status") == [("out_of_service",)]
 
 
-def test_stored_asset_marked_broken_is_taken_out_of_service(tenant, import_assets):
-    import_assets("Name,Tag\nSaw,A1")
+class TestStoredAssetMarkedBroken:
+    @pytest.fixture(autouse=True)
+    def import_broken_asset(self, import_assets):
+        import_assets("Name,Tag\nSaw,A1")
+        import_assets(BROKEN_SAW_REGISTER)
 
-    import_assets(BROKEN_SAW_REGISTER)
+    def test_asset_is_out_of_service(self, tenant):
+        assert list_values(tenant, "assets", "status") == [("out_of_service",)]
 
-    assert list_values(tenant, "assets", "status") == [("out_of_service",)]
-    assert list_values(tenant, "issues", "description") == [("Marked “Broken” in the imported register",)]
-    assert list_values(tenant, "assignments", "status") == [("cancelled",)]
+    def test_issue_quotes_the_status(self, tenant):
+        assert list_values(tenant, "issues", "description") == [("Marked “Broken” in the imported register",)]
+
+    def test_open_assignment_is_cancelled(self, tenant):
+        assert list_values(tenant, "assignments", "status") == [("cancelled",)]
 
 
 def test_broken_row_that_identifies_no_stored_asset_is_refused(import_assets):

@@ -13,7 +13,7 @@ def get_progress(client):
     return progress["stage"], progress["completedRowCount"], progress["rowCount"]
 
 
-def test_dry_run_reports_the_checked_rows(tenant, import_assets):
+def test_dry_run_reports_the_validated_rows(tenant, import_assets):
     import_assets(REGISTER, dryRun=True, progressId=PROGRESS_ID)
 
     assert get_progress(tenant.admin_client) == ("checking", 3, 3)
