@@ -1,11 +1,12 @@
 from typing import Any
 
-from django.db.models import Count, Exists, F, OuterRef, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet
 
 from kitproof.analytics.arithmetic import compute_ratio, convert_to_hours
 from kitproof.analytics.intervals import build_duration_sum, filter_intervals, remove_overlaps
 from kitproof.analytics.scope import Scope
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import Readiness, build_readiness_filter
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 
@@ -13,25 +14,18 @@ MAX_LISTED_ASSET_COUNT = 3
 
 
 def compute_compliance(scope: Scope) -> dict[str, Any]:
-    """Classify the assets as they are at `scope.now`. The period does not apply."""
-    is_out_of_service = Q(status=AssetStatus.OUT_OF_SERVICE)
+    """Count the unarchived assets by their readiness at `scope.now`. The period does not apply."""
+    requires_inspection = build_readiness_filter(Readiness.CHECK_REQUIRED, at=scope.now)
     is_overdue = Q(next_due_at__lt=scope.now)
-    is_awaiting_check = Q(last_check_at=None) | Q(last_check_at__lt=F("returned_to_service_at"))
     assets = scope.get_assets().filter(archived_at=None)
     counts = assets.aggregate(
         asset_count=Count("*"),
-        out_of_service_count=Count("id", filter=is_out_of_service),
-        overdue_count=Count("id", filter=~is_out_of_service & is_overdue),
-        awaiting_check_count=Count("id", filter=~is_out_of_service & ~is_overdue & is_awaiting_check),
+        in_date_count=Count("id", filter=build_readiness_filter(Readiness.READY, at=scope.now)),
+        overdue_count=Count("id", filter=requires_inspection & is_overdue),
+        awaiting_check_count=Count("id", filter=requires_inspection & ~is_overdue),
+        out_of_service_count=Count("id", filter=build_readiness_filter(Readiness.BLOCKED, at=scope.now)),
     )
-    asset_count = counts.pop("asset_count")
-    in_date_count = asset_count - sum(counts.values())
-    return {
-        **counts,
-        "asset_count": asset_count,
-        "in_date_count": in_date_count,
-        "in_date_rate": compute_ratio(in_date_count, asset_count),
-    }
+    return counts | {"in_date_rate": compute_ratio(counts["in_date_count"], counts["asset_count"])}
 
 
 def compute_downtime(scope: Scope) -> dict[str, Any]:

@@ -59,7 +59,7 @@ def record_assignment(tenant, due_at, done_at=None, *, asset=None, author=None, 
     with travel_to(REGISTERED_AT):
         assignment = create_assignment(tenant, asset, due_at=parse_time(due_at), **assignee)
     if done_at:
-        record_inspection(tenant, asset, done_at, author=author)
+        record_inspection(tenant, asset, done_at, author=author, assignmentId=str(assignment.id))
     return assignment
 
 

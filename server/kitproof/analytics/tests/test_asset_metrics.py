@@ -4,6 +4,7 @@ from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.analytics.tests.history import (
     NOVEMBER,
     fetch_json,
+    record_assignment,
     record_inspection,
     record_issue,
     record_loan,
@@ -12,6 +13,7 @@ from kitproof.analytics.tests.history import (
 )
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import create_staff_team
+from kitproof.checklists.tests.factories import create_template
 from kitproof.workflows.assets import archive_asset
 
 parametrize_interval_kinds = pytest.mark.parametrize(
@@ -40,13 +42,28 @@ def test_each_unarchived_asset_has_one_compliance_class(tenant):
     }
 
 
-def test_repaired_asset_is_not_in_date_before_its_recheck(tenant, asset):
+def test_repaired_asset_is_not_in_date_before_its_reinspection(tenant, asset):
     record_inspection(tenant, asset, "2026-11-03 09:00")
     record_issue(tenant, asset, "2026-11-04 09:00", "2026-11-04 10:00")
 
     compliance = fetch_section(tenant, "compliance")
 
     assert (compliance["inDateCount"], compliance["awaitingCheckCount"]) == (0, 1)
+
+
+def test_pass_of_another_template_does_not_count_as_in_date(tenant, asset):
+    template = create_template(tenant, name="Other check")
+    answers = [{"itemId": template.items[0]["id"], "value": "pass"}]
+    record_inspection(tenant, asset, "2026-11-03 09:00", templateId=str(template.id), answers=answers)
+
+    assert fetch_section(tenant, "compliance")["inDateCount"] == 0
+
+
+def test_asset_with_an_overdue_one_off_assignment_is_not_in_date(tenant, asset):
+    record_inspection(tenant, asset, "2026-11-02 09:00")
+    record_assignment(tenant, "2026-11-03 09:00", asset=asset)
+
+    assert fetch_section(tenant, "compliance")["inDateCount"] == 0
 
 
 @parametrize_interval_kinds
