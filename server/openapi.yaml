@@ -4883,8 +4883,21 @@ components:
           x-spec-enum-id: 6facdd47a2ffb5e5
         record:
           $ref: '#/components/schemas/AssetPreview'
+        readiness:
+          enum:
+          - blocked
+          - check_required
+          - ready
+          - null
+          type: string
+          x-spec-enum-id: 7697a26f97693051
+          nullable: true
+          readOnly: true
+          description: After the import. Null if the row changes the schedule of an
+            asset that is not blocked.
       required:
       - action
+      - readiness
       - record
       - row
     AssetRestrictions:

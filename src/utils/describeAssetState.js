@@ -13,18 +13,6 @@ import {
   isPast,
 } from './dates';
 
-export const isInService = ({status}) =>
-  status === 'available' || status === 'on_loan';
-
-/** True if the asset is out of service for a reason other than this user's draft. */
-export const hasSubmittedBlock = ({status, isBlockUnsubmitted}) =>
-  status === 'out_of_service' && !isBlockUnsubmitted;
-
-/** True if the asset has not been checked since it returned to service. */
-export const needsRecheck = ({returnedToServiceAt, lastCheckAt}) =>
-  Boolean(returnedToServiceAt) &&
-  (!lastCheckAt || Date.parse(lastCheckAt) < Date.parse(returnedToServiceAt));
-
 /** "today at 15:30", "tomorrow" or "Fri 8 Jan", for use inside a sentence. */
 export const formatDeadline = (instant, timeZone) =>
   getDayOffset(instant, timeZone) === 0

@@ -219,6 +219,6 @@ test('Lend refuses an out-of-service asset picked by camera', async ({
   await pickByCamera(page);
 
   await expect(
-    getText(page, 'Impact driver is out of service. Do not use it.'),
+    getText(page, 'Impact driver is out of service, so it cannot be lent.'),
   ).toBeVisible();
 });

@@ -54,7 +54,10 @@ def build_preview(plan: list[PlannedRow]) -> list[dict[str, Any]]:
     """Updates come first, because they overwrite stored values."""
     action_order = [Action.UPDATE, Action.CREATE, Action.KEEP]
     items = sorted(plan, key=lambda item: action_order.index(item.action))[:PREVIEW_ROW_COUNT]
-    return [{"row": item.row.number, "action": item.action, "record": build_record(item)} for item in items]
+    return [
+        {"row": item.row.number, "action": item.action, "record": build_record(item), "planned_row": item}
+        for item in items
+    ]
 
 
 def build_record(item: PlannedRow) -> Any:

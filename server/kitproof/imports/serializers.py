@@ -1,13 +1,17 @@
 from typing import Any
 
 import orjson
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from kitproof.accounts.models import Site
 from kitproof.api.fields import RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.assets.models import MAX_INTERVAL_DAYS, Asset
+from kitproof.assets.restrictions import Readiness
 from kitproof.checklists.models import Template
+from kitproof.imports.asset_readiness import predict_readiness
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.plans import Action
 from kitproof.imports.problems import MESSAGES_BY_CODE
@@ -134,6 +138,13 @@ class AssetPreviewSerializer(OutputSerializer):
 
 class AssetPreviewRowSerializer(PreviewRowSerializer):
     record = AssetPreviewSerializer()
+    readiness = serializers.SerializerMethodField(
+        help_text="After the import. Null if the row changes the schedule of an asset that is not blocked."
+    )
+
+    @extend_schema_field(serializers.ChoiceField(Readiness.choices, allow_null=True))
+    def get_readiness(self, preview_row: dict[str, Any]) -> Readiness | None:
+        return predict_readiness(preview_row["planned_row"], at=timezone.now())
 
 
 class AssetImportResultSerializer(ImportResultSerializer):

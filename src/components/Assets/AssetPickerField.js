@@ -11,12 +11,12 @@ import FieldFrame from '@components/Forms/FieldFrame';
 import OptionRow from '@components/Forms/OptionRow';
 import Thumbnail from '@components/Media/Thumbnail';
 import SearchField from '@components/TextInput/SearchField';
-import {usePickByCamera} from './pickRequests';
 import {listAssets} from '@sync/queries/assets';
 import {useLocalList} from '@utils/Hooks/useLists';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
+import {usePickByCamera} from './pickRequests';
 
 const buildRowProps = asset => ({
   leading: <Thumbnail mediaKey={asset.photoKeys[0]} />,
@@ -44,10 +44,13 @@ const SelectedAsset = ({assetId, onRemove}) => {
   ) : null;
 };
 
-const AssetOptions = ({status, selectedIds, isMultiple, onToggle}) => {
+const AssetOptions = ({isForLoan, selectedIds, isMultiple, onToggle}) => {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const {items, loadMore} = useLocalList(listAssets, {search, status});
+  const {items, loadMore} = useLocalList(listAssets, {
+    search,
+    isLendable: isForLoan,
+  });
   return (
     <>
       <SearchField
@@ -63,7 +66,7 @@ const AssetOptions = ({status, selectedIds, isMultiple, onToggle}) => {
           items && (
             <TextRow
               text={t(search ? 'states.noResults' : 'assetPicker.empty', {
-                context: status,
+                context: isForLoan ? 'forLoan' : undefined,
               })}
             />
           )
@@ -83,9 +86,9 @@ const AssetOptions = ({status, selectedIds, isMultiple, onToggle}) => {
 
 /**
  * @param {string | string[]} props.value one asset id, or an array to select several
- * @param {string} [props.status] offers only assets with this status
+ * @param {boolean} [props.isForLoan] offers only assets that are neither blocked nor on loan
  */
-const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
+const AssetPickerField = ({value, onChange, isForLoan, ...frameProps}) => {
   const {t} = useTranslation();
   const sheet = useSheet();
   const isMultiple = Array.isArray(value);
@@ -106,7 +109,7 @@ const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
   };
 
   const pickByCamera = usePickByCamera({
-    requiredStatus: status,
+    isForLoan,
     onPicked: assetId =>
       onChange(isMultiple ? [...new Set([...value, assetId])] : assetId),
   });
@@ -148,7 +151,7 @@ const AssetPickerField = ({value, onChange, status, ...frameProps}) => {
           )
         }>
         <AssetOptions
-          status={status}
+          isForLoan={isForLoan}
           selectedIds={selectedIds}
           isMultiple={isMultiple}
           onToggle={toggleAsset}

@@ -10,9 +10,9 @@ export const completePickRequest = (pickRequestId, assetId) =>
 
 /**
  * Returns a function that opens Identify as a picker. `onPicked` receives the confirmed asset's id.
- * @param {string} [options.requiredStatus] an asset with another status cannot be confirmed
+ * @param {boolean} [options.isForLoan] an asset that is blocked or on loan cannot be confirmed
  */
-export const usePickByCamera = ({requiredStatus, onPicked}) => {
+export const usePickByCamera = ({isForLoan, onPicked}) => {
   const navigation = useNavigation();
   const pickRequestId = useId();
 
@@ -24,5 +24,5 @@ export const usePickByCamera = ({requiredStatus, onPicked}) => {
   }, [pickRequestId, onPicked]);
 
   return () =>
-    navigation.navigate(ROUTES.IDENTIFY_ASSET, {pickRequestId, requiredStatus});
+    navigation.navigate(ROUTES.IDENTIFY_ASSET, {pickRequestId, isForLoan});
 };

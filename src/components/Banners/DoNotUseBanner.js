@@ -7,7 +7,7 @@ const DoNotUseBanner = ({message, action, secondaryAction}) => {
     <Banner
       tone="danger"
       icon="cancel"
-      title={t('assetBanner.doNotUse')}
+      title={t('readiness.blocked')}
       message={message}
       action={action}
       secondaryAction={secondaryAction}

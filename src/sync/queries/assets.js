@@ -15,12 +15,14 @@ const buildAssetCondition = ({
   category,
   status,
   readiness,
+  isLendable,
   nowMs = getCurrentTime(),
 } = {}) =>
   joinConditions([
     ["entity = 'asset'"],
     status ? ['status = ?', status] : ["status != 'archived'"],
     readiness && buildReadinessCondition(readiness, nowMs),
+    isLendable && ["ready_until_ms IS NOT NULL AND status != 'on_loan'"],
     siteId && ['site_id = ?', siteId],
     category && ['category = ?', category],
     ...buildSearchConditions(search),

@@ -5,6 +5,7 @@ import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
+import {findMainRestriction} from '@domain/restrictions';
 import {useStyles} from '@providers/ThemeProvider';
 import {describeRestriction} from '@utils/describeRestriction';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
@@ -43,7 +44,10 @@ const ComparisonCard = ({photoUri, asset}) => {
         <ReadinessBadge asset={asset} />
         {readiness === 'check_required' && (
           <AppText variant="emphasis" style={styles.reason}>
-            {describeRestriction(restrictions[0], {asset, timeZone})}
+            {describeRestriction(findMainRestriction(restrictions), {
+              asset,
+              timeZone,
+            })}
           </AppText>
         )}
       </View>

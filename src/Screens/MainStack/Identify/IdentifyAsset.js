@@ -1,22 +1,25 @@
 import {useTranslation} from 'react-i18next';
+import {completePickRequest} from '@components/Assets/pickRequests';
 import {ROUTES} from '@constants/routeNames';
+import {describeUnavailability} from '@domain/loanRules';
+import {listRestrictions} from '@domain/restrictions';
 import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {getRecord} from '@sync/queries/records';
 import {isOffline} from '@sync/syncEngine';
+import {getCurrentTime} from '@utils/clock';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useCamera} from '@utils/Hooks/useCamera';
 import CandidateStep from './CandidateStep';
 import CaptureStep from './CaptureStep';
 import MatchingStep from './MatchingStep';
-import {completePickRequest} from '@components/Assets/pickRequests';
 import SearchStep from './SearchStep';
 import {useIdentification} from './useIdentification';
 import {useReferencePhoto} from './useReferencePhoto';
 
 /** Opens the confirmed asset, or returns it to the form that called `usePickByCamera`. */
 const IdentifyAsset = ({route, navigation}) => {
-  const {pickRequestId, requiredStatus} = route.params ?? {};
+  const {pickRequestId, isForLoan} = route.params ?? {};
   const {t} = useTranslation();
   const {showNotice} = useToast();
   const {database} = useSyncEngine();
@@ -26,9 +29,12 @@ const IdentifyAsset = ({route, navigation}) => {
     useIdentification({isDisconnected});
   const {canSaveTo} = useReferencePhoto(step.photoUri);
 
-  const getRefusalReason = ({name, status}) =>
-    requiredStatus && status !== requiredStatus
-      ? t(`identify.cannotChoose.${status}`, {name})
+  const getRefusalReason = asset =>
+    isForLoan
+      ? describeUnavailability(
+          asset,
+          listRestrictions(asset, {at: getCurrentTime()}),
+        )
       : undefined;
 
   const confirmAsset = asset => {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import AssetStatusBadge from '@components/Badges/AssetStatusBadge';
+import {READINESS_STYLES} from '@components/Badges/ReadinessBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import {useLookup} from '@providers/LookupProvider';
@@ -11,16 +11,13 @@ import {formatDate} from '@utils/dates';
 import {joinDetails, joinLines} from '@utils/text';
 import {IMPORT_ACTIONS} from './importActions';
 
-const PreviewRow = ({kind, item: {action, record}}) => {
+const PreviewRow = ({kind, item: {action, record, readiness}}) => {
   const {t} = useTranslation();
   const site = useLookup('site').byId[record.siteId];
   const user = useLookup('user').byId[record.userId];
   const template = useLookup('template').byId[record.templateId];
   const {icon, fill} = IMPORT_ACTIONS[action];
   const actionLabel = t(`imports.actions.${action}`);
-  const actionBadge = (
-    <StatusBadge icon={icon} fill={fill} label={actionLabel} />
-  );
 
   if (kind === 'shifts') {
     return (
@@ -31,13 +28,12 @@ const PreviewRow = ({kind, item: {action, record}}) => {
           formatShiftLength(record),
           site?.name,
         )}
-        badge={actionBadge}
+        badge={<StatusBadge icon={icon} fill={fill} label={actionLabel} />}
       />
     );
   }
-  const isOutOfService = record.status === 'out_of_service';
   const lines = [
-    joinDetails(record.assetTag, record.serial, site?.name),
+    joinDetails(actionLabel, record.assetTag, record.serial, site?.name),
     t('imports.assets.schedule', {
       name: template?.name,
       count: record.intervalDays,
@@ -49,13 +45,14 @@ const PreviewRow = ({kind, item: {action, record}}) => {
   ];
   return (
     <ListRow
-      title={joinDetails(record.name, isOutOfService && actionLabel)}
+      title={record.name}
       subtitle={joinLines(...lines)}
       badge={
-        isOutOfService ? (
-          <AssetStatusBadge status={record.status} />
-        ) : (
-          actionBadge
+        readiness && (
+          <StatusBadge
+            {...READINESS_STYLES[readiness]}
+            label={t(`readiness.${readiness}`)}
+          />
         )
       }
     />

@@ -51,7 +51,7 @@ const describeOutcome = (
   if (lentCount === assetCount && blockedAsset) {
     return {
       ...refusal,
-      title: t('assetBanner.doNotUse'),
+      title: t('readiness.blocked'),
       message: t('lend.blockedHint', {name: blockedAsset.name}),
     };
   }

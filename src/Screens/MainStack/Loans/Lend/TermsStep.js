@@ -38,7 +38,7 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
         <AssetPickerField
           label={t('loans.equipment')}
           isRequired
-          status="available"
+          isForLoan
           {...getFieldProps('assetIds')}
         />
       </Card>

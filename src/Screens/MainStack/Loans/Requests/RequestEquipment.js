@@ -33,7 +33,7 @@ const RequestFields = () => {
           as={AssetPickerField}
           label={t('loans.equipment')}
           isRequired
-          status="available"
+          isForLoan
         />
       </Card>
       <Card>
