@@ -1,0 +1,56 @@
+/**
+ * Runs the app's rules for server/tests/readiness. It reads a JSON array of
+ * `{asset, at, inspection}` from standard input and prints the array of results.
+ */
+const {json: readJson} = require('node:stream/consumers');
+
+require('@babel/register');
+const {buildInspectionEntry} = require('../../src/domain/inspectionEntry');
+const {applyOverlays} = require('../../src/domain/overlays');
+const {
+  getAssetReadiness,
+  getReadyUntilMs,
+  listRestrictions,
+} = require('../../src/domain/restrictions');
+
+/** Returns the asset as a device shows it while the inspection with this `body` is unsent. */
+const applyUnsentInspection = ({body, items, previousAsset, timeZone}) => {
+  const draft = {
+    id: body.clientId,
+    assetId: body.assetId,
+    assignmentId: body.assignmentId,
+    checklist: {templateId: body.templateId, items},
+    startedAt: body.startedAt,
+    answersByItemId: Object.fromEntries(
+      body.answers.map(answer => [answer.itemId, answer]),
+    ),
+    condition: {...body.aiCondition, photoKeys: []},
+  };
+  // `buildInspectionEntry` takes `submittedAt` from the clock.
+  Date.now = () => Date.parse(body.submittedAt);
+  const {overlays} = buildInspectionEntry(draft, {
+    asset: previousAsset,
+    site: {timeZone},
+    assignments: [],
+    openIssues: [],
+  });
+  return applyOverlays(
+    previousAsset,
+    overlays.filter(({entity}) => entity === 'asset'),
+  );
+};
+
+const evaluateInput = ({asset, at: timestamp, inspection}) => {
+  const at = Date.parse(timestamp);
+  return {
+    restrictions: listRestrictions(asset, {at}),
+    readiness: getAssetReadiness(asset, {at}),
+    isListedAsReady: getReadyUntilMs(asset) >= at,
+    readinessWhileUnsent:
+      inspection && getAssetReadiness(applyUnsentInspection(inspection), {at}),
+  };
+};
+
+readJson(process.stdin).then(inputs =>
+  process.stdout.write(JSON.stringify(inputs.map(evaluateInput))),
+);
