@@ -3,6 +3,9 @@ from dataclasses import asdict, dataclass
 from django.core import signing
 
 SIGNING_SALT = "kitproof.sync.cursor"
+# Part of every scope. A delta pull omits unchanged rows, so increment this when the fields of a
+# replicated entity change or a data migration rewrites its rows: every device then pulls in full.
+PAYLOAD_VERSION = 2
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from kitproof.core.models import WriteCounter
-from kitproof.sync.cursors import SyncCursor
+from kitproof.sync.cursors import PAYLOAD_VERSION, SyncCursor
 from kitproof.sync.models import Change
 from kitproof.sync.registry import get_replicated_entities
 
@@ -56,7 +56,7 @@ def is_delta_available(counter: WriteCounter, after_version: int) -> bool:
 
 
 def compute_scope(user: "User", epoch: UUID) -> str:
-    parts = [str(epoch), *sorted(user.get_memberships()), *get_replicated_entities()]
+    parts = [str(PAYLOAD_VERSION), str(epoch), *sorted(user.get_memberships()), *get_replicated_entities()]
     return sha256("|".join(parts).encode()).hexdigest()[:16]
 
 
