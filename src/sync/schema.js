@@ -1,6 +1,13 @@
+import {addRestrictionFacts} from './migrations/addRestrictionFacts';
+
+// See assetRebuild.js.
+const REQUEST_ASSET_REBUILD =
+  "INSERT OR REPLACE INTO metadata SELECT 'needsAssetRebuild', 'true' FROM records LIMIT 1";
+
 /**
- * Migration n takes `PRAGMA user_version` from n to n + 1. A released migration
- * never changes: append a new one.
+ * Migration n takes `PRAGMA user_version` from n to n + 1 in one transaction. Each step is SQL, or a function
+ * that reads the database as it was before the migration and resolves to `[sql, parameters]` statements.
+ * A released migration never changes: append a new one.
  */
 export const MIGRATIONS = [
   [
@@ -87,8 +94,9 @@ export const MIGRATIONS = [
     'ALTER TABLE drafts ADD is_escalated INTEGER NOT NULL DEFAULT 0',
     // `finding` is set where the block comes from another user's draft.
     'ALTER TABLE foreign_blocks ADD finding TEXT',
-    "INSERT OR REPLACE INTO metadata SELECT 'needsAssetRebuild', 'true' FROM records LIMIT 1",
+    REQUEST_ASSET_REBUILD,
   ],
+  [addRestrictionFacts, REQUEST_ASSET_REBUILD],
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {
@@ -102,10 +110,15 @@ export const migrateSchema = async (connection, migrations = MIGRATIONS) => {
     );
   }
   for (let version = storedVersion; version < migrations.length; version++) {
-    const statements = [
+    const steps = [
       ...migrations[version],
       `PRAGMA user_version = ${version + 1}`,
     ];
-    await connection.executeBatch(statements.map(sql => [sql]));
+    const statementsByStep = await Promise.all(
+      steps.map(step =>
+        typeof step === 'string' ? [[step]] : step(connection),
+      ),
+    );
+    await connection.executeBatch(statementsByStep.flat());
   }
 };

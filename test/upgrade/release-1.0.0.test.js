@@ -5,7 +5,7 @@ import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableD
 import {getRecord} from '@sync/queries/records';
 import {migrateSchema, MIGRATIONS} from '@sync/schema';
 import {createFakePlatformServices} from '../fakes/platformServices';
-import {ASSET, createEnvironment, PASSWORD} from './support';
+import {ASSET, createEnvironment, PASSWORD} from '../session/support';
 
 const buildTokens = id => ({
   access: `access-${id}`,
