@@ -1,10 +1,14 @@
+const {signOutUser} = require('../e2e/support/accounts');
 const {
   getButton,
   openLink,
   openTab,
   pressButton,
+  pressRow,
   signInUser,
+  submitCredentials,
 } = require('../e2e/support/app');
+const {failItem, startCheck} = require('../e2e/support/inspection');
 const {createLoanRequest, pressAssetAction} = require('../e2e/support/loans');
 const {captureScreen, test} = require('./support');
 
@@ -23,4 +27,26 @@ test('an unfinished critical report', async ({page, admin, staff, asset}) => {
   await captureScreen(page, 'unsubmitted-fault-list');
   await openLink(page, `kitproof://loan-requests/${id}`);
   await captureScreen(page, 'unsubmitted-fault-request');
+});
+
+test('a failed check that is left on a shared device', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, staff);
+  await startCheck(page, asset);
+  await failItem(page, 1, {note: 'Casing is split', photo});
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'unsubmitted-fault-exit');
+  await pressRow(page, 'Finish it later');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'unsubmitted-fault-home');
+  await signOutUser(page);
+  await submitCredentials(page, admin);
+  await getButton(page, 'Report it now').waitFor();
+  await captureScreen(page, 'unsubmitted-fault-next-user');
 });
