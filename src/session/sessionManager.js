@@ -115,7 +115,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     if (!getUser().mustChangePassword) {
       unsubscribeFromPages = syncEngine.subscribeToPages(applyOwnUserChange);
       syncEngine.startReplication();
-      syncEngine.outbox.sendUnsentWork();
+      syncEngine.outbox.sendPendingItems();
     }
     reportSession();
   };

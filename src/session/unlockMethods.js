@@ -1,7 +1,7 @@
 import {createSession} from '@api/sessionRequests';
 
 // On a weak signal, a mistyped password must not cost the full request timeout.
-const SERVER_CHECK_TIMEOUT_MS = 5000;
+const VERIFICATION_TIMEOUT_MS = 5000;
 
 /**
  * `onVerified()` runs when the device has recognised the user.
@@ -36,7 +36,7 @@ export const createUnlockMethods = ({
     const tokens = await createSession(
       anonymousClient,
       {email: lockStore.getEmail(), password},
-      {timeout: SERVER_CHECK_TIMEOUT_MS},
+      {timeout: VERIFICATION_TIMEOUT_MS},
     ).catch(serverError => {
       const isLocalErrorAccurate =
         !serverError.status || localError.code === 'incorrect_password';

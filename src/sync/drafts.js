@@ -36,7 +36,7 @@ const buildBlockStatements = (database, key, draft) =>
     sources: [buildDraftSource(key, draft)],
   });
 
-const blockSameAssets = (key, firstDraft, secondDraft) =>
+const hasSameBlocks = (key, firstDraft, secondDraft) =>
   JSON.stringify(buildDraftSource(key, firstDraft)) ===
   JSON.stringify(buildDraftSource(key, secondDraft));
 
@@ -47,7 +47,7 @@ export const saveDraft = (database, key, draft) =>
     if (
       row &&
       !row.is_escalated &&
-      blockSameAssets(key, JSON.parse(row.data), draft)
+      hasSameBlocks(key, JSON.parse(row.data), draft)
     ) {
       return [buildDraftStatement(key, draft, NO_ENTITIES)];
     }

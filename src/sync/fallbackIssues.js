@@ -45,7 +45,7 @@ const queueEscalatedIssue = async (failure, {database, outbox}, footnote) => {
   });
   if (!(await getOutboxEntry(database, issue.id))) {
     await insertEntries(database, [issue]);
-    outbox.sendUnsentWork();
+    outbox.sendPendingItems();
   }
 };
 

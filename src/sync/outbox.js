@@ -9,7 +9,7 @@ import {createRecordDelivery} from './recordDelivery';
 import {createRecordSender} from './recordSender';
 import {createRetryingJob} from './retryingJob';
 
-const RESPONSE_WAIT_MS = 5000;
+const RESPONSE_TIMEOUT_MS = 5000;
 
 /** The only path for field writes. Records and photos have separate jobs, so an upload never delays a failure. */
 export const createOutbox = ({
@@ -38,7 +38,7 @@ export const createOutbox = ({
     }),
   );
 
-  const sendUnsentWork = async () => {
+  const sendPendingItems = async () => {
     await recordJob.runJob();
     await uploadJob.runJob();
   };
@@ -56,7 +56,7 @@ export const createOutbox = ({
     await Promise.race([
       recordJob.runJob(),
       new Promise(resolve => {
-        timeoutId = setTimeout(resolve, RESPONSE_WAIT_MS);
+        timeoutId = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
       }),
     ]);
     clearTimeout(timeoutId);
@@ -67,7 +67,7 @@ export const createOutbox = ({
   };
 
   return {
-    sendUnsentWork,
+    sendPendingItems,
     uploadMedia: uploader.uploadKeys,
     discardEntry: id => discardEntry(database, id),
 
@@ -101,7 +101,7 @@ export const createOutbox = ({
 
     async retryEntry(id) {
       await requeueEntry(database, id);
-      await sendUnsentWork();
+      await sendPendingItems();
     },
 
     async retryUpload(key) {

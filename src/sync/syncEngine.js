@@ -56,13 +56,13 @@ export const openSyncEngine = async ({
   // After a server restore, the first page of the full pull requeues the retained records.
   replicator.subscribeToPages(({fullPullRowCount}) => {
     if (fullPullRowCount !== null) {
-      outbox.sendUnsentWork();
+      outbox.sendPendingItems();
     }
   });
 
   /** Sends and pulls at once, without waiting for a backoff. Resolves to the pull's error, or null. */
   const synchroniseNow = () => {
-    outbox.sendUnsentWork();
+    outbox.sendPendingItems();
     replicator.openSocket();
     return replicator.pullChanges();
   };

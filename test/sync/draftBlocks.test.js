@@ -95,10 +95,10 @@ test('discarding a draft keeps the block of a submitted failure', async () => {
 });
 
 test('submitting the draft removes its overlay', async () => {
-  engine.server.handlersByUrl['/check'] = throwNetworkError;
+  engine.server.handlersByUrl['/inspection'] = throwNetworkError;
   await saveDraft(database, ISSUE_KEY, CRITICAL_ISSUE);
 
-  await engine.submitEntries([buildEntry('check')], {draftKey: ISSUE_KEY});
+  await engine.submitEntries([buildEntry('inspection')], {draftKey: ISSUE_KEY});
 
   expect(await getRecord(database, 'asset', 'saw')).not.toHaveProperty(
     'blockingDraftKey',

@@ -55,7 +55,7 @@ test('a submission on a full disk fails and keeps the draft', async () => {
   await saveDraft(engine.database, 'draft', {note: 'Sticks open'});
   engine.device.isStorageFull = true;
 
-  const submission = engine.submitEntries([buildEntry('check')], {
+  const submission = engine.submitEntries([buildEntry('inspection')], {
     draftKey: 'draft',
   });
 
@@ -66,15 +66,19 @@ test('a submission on a full disk fails and keeps the draft', async () => {
 });
 
 test('a record whose acknowledgement met a full disk is sent again, and its photo follows', async () => {
-  server.handlersByUrl['/check'] = jest.fn().mockImplementationOnce(() => {
+  server.handlersByUrl['/inspection'] = jest.fn().mockImplementationOnce(() => {
     engine.device.isStorageFull = true;
   });
   await engine.submitEntries([
-    buildEntry('check', {mediaKeys: [await engine.storePhoto()]}),
+    buildEntry('inspection', {mediaKeys: [await engine.storePhoto()]}),
   ]);
   engine.device.isStorageFull = false;
 
   await advanceTime(1000);
 
-  expect(engine.listPostedUrls()).toEqual(['/check', '/check', '/media']);
+  expect(engine.listPostedUrls()).toEqual([
+    '/inspection',
+    '/inspection',
+    '/media',
+  ]);
 });

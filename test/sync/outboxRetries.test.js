@@ -30,12 +30,14 @@ test.each([
   ],
   ['JSON without an id', () => ({status: 200, data: {captive: true}})],
 ])('a record is sent again after %s', async (_name, handler) => {
-  server.handlersByUrl['/check'] = jest.fn().mockImplementationOnce(handler);
-  await engine.submitEntries([buildEntry('check')]);
+  server.handlersByUrl['/inspection'] = jest
+    .fn()
+    .mockImplementationOnce(handler);
+  await engine.submitEntries([buildEntry('inspection')]);
 
   await advanceTime(1000);
 
-  expect(engine.listPostedUrls()).toEqual(['/check', '/check']);
+  expect(engine.listPostedUrls()).toEqual(['/inspection', '/inspection']);
 });
 
 test.each([
@@ -57,25 +59,31 @@ test.each([
   ['reconnection', network => network.emitConnectivity(true)],
   ['foreground', network => network.emitForeground()],
 ])('a record is sent at once on %s', async (_name, emitEvent) => {
-  server.handlersByUrl['/check'] = jest
+  server.handlersByUrl['/inspection'] = jest
     .fn()
     .mockImplementationOnce(throwNetworkError);
-  await engine.submitEntries([buildEntry('check')]);
+  await engine.submitEntries([buildEntry('inspection')]);
 
   emitEvent(engine.network);
   await advanceTime();
 
-  expect(await engine.getEntryState('check')).toBe('acknowledged');
+  expect(await engine.getEntryState('inspection')).toBe('acknowledged');
 });
 
-test('a 401 pauses the outbox and keeps the record', async () => {
-  server.handlersByUrl['/check'] = () => buildErrorResponse(401);
-  await engine.submitEntries([buildEntry('check')]);
+describe('after a 401', () => {
+  beforeEach(async () => {
+    server.handlersByUrl['/inspection'] = () => buildErrorResponse(401);
+    await engine.submitEntries([buildEntry('inspection')]);
+    await advanceTime(120000);
+  });
 
-  await advanceTime(120000);
+  test('the request is not repeated', () => {
+    expect(engine.listPostedUrls()).toEqual(['/inspection']);
+  });
 
-  expect(engine.listPostedUrls()).toEqual(['/check']);
-  expect(await engine.getEntryState('check')).toBe('pending');
+  test('the record stays pending', async () => {
+    expect(await engine.getEntryState('inspection')).toBe('pending');
+  });
 });
 
 test('a record whose response was lost is repeated with its clientId and recordedOffline', async () => {
@@ -84,7 +92,7 @@ test('a record whose response was lost is repeated with its clientId and recorde
     .mockImplementationOnce(throwNetworkError);
   await engine.submitEntries([buildEntry('loan')], {isRefusalFinal: true});
 
-  await engine.outbox.sendUnsentWork();
+  await engine.outbox.sendPendingItems();
 
   expect(engine.listRequests('/loan').map(({body}) => body)).toEqual([
     {clientId: 'loan', recordedOffline: false},
@@ -127,9 +135,12 @@ test('records without an asset or an orderingKey do not delay each other', async
 });
 
 test('a failure overtakes an earlier record that has a server error', async () => {
-  server.handlersByUrl['/check'] = () => buildErrorResponse(500);
+  server.handlersByUrl['/inspection'] = () => buildErrorResponse(500);
 
-  await engine.submitEntries([buildEntry('check'), buildFailure('failure')]);
+  await engine.submitEntries([
+    buildEntry('inspection'),
+    buildFailure('failure'),
+  ]);
 
   expect(await engine.getEntryState('failure')).toBe('acknowledged');
 });
@@ -145,7 +156,7 @@ test('an asset with a failure is sent before the backlog, in its own order', asy
   ]);
   server.requests.length = 0;
 
-  await engine.outbox.sendUnsentWork();
+  await engine.outbox.sendPendingItems();
 
   expect(engine.listPostedUrls()).toEqual(['/loan', '/failure', '/backlog']);
 });
@@ -160,25 +171,33 @@ test('a record whose user is waiting is sent before the backlog', async () => {
 });
 
 test('a photo is uploaded only after its record is acknowledged', async () => {
-  server.handlersByUrl['/check'] = jest
+  server.handlersByUrl['/inspection'] = jest
     .fn()
     .mockReturnValueOnce(buildErrorResponse(500));
   await engine.submitEntries([
-    buildEntry('check', {mediaKeys: [await engine.storePhoto()]}),
+    buildEntry('inspection', {mediaKeys: [await engine.storePhoto()]}),
   ]);
 
-  await engine.outbox.sendUnsentWork();
+  await engine.outbox.sendPendingItems();
 
-  expect(engine.listPostedUrls()).toEqual(['/check', '/check', '/media']);
+  expect(engine.listPostedUrls()).toEqual([
+    '/inspection',
+    '/inspection',
+    '/media',
+  ]);
 });
 
 test('a stalled upload does not delay a record', async () => {
   server.handlersByUrl['/media'] = () => new Promise(() => {});
   await engine.submitEntries([
-    buildEntry('check', {mediaKeys: [await engine.storePhoto()]}),
+    buildEntry('inspection', {mediaKeys: [await engine.storePhoto()]}),
   ]);
 
   await engine.submitEntries([buildFailure('failure')]);
 
-  expect(engine.listPostedUrls()).toEqual(['/check', '/media', '/failure']);
+  expect(engine.listPostedUrls()).toEqual([
+    '/inspection',
+    '/media',
+    '/failure',
+  ]);
 });

@@ -22,12 +22,15 @@ const connectSocket = async () => {
   engine.server.requests.length = 0;
 };
 
-test('the token is the first message and is not in the URL', () => {
-  getSocket().onopen();
-
+test('the URL has no token', () => {
   expect(engine.network.createWebSocket.mock.calls).toEqual([
     ['wss://server.test/ws'],
   ]);
+});
+
+test('the token is the first message', () => {
+  getSocket().onopen();
+
   expect(getSocket().send.mock.calls).toEqual([['{"token":"access-token"}']]);
 });
 
@@ -109,12 +112,18 @@ test('the app does not poll while the socket is connected', async () => {
   expect(countPulls()).toBe(0);
 });
 
-test('stopped replication neither polls nor reconnects', async () => {
-  engine.stopReplication();
+describe('stopped replication', () => {
+  beforeEach(async () => {
+    engine.stopReplication();
+    engine.network.emitForeground();
+    await advanceTime(90000);
+  });
 
-  engine.network.emitForeground();
-  await advanceTime(90000);
+  test('does not poll', () => {
+    expect(countPulls()).toBe(0);
+  });
 
-  expect(countPulls()).toBe(0);
-  expect(countSockets()).toBe(1);
+  test('does not reconnect', () => {
+    expect(countSockets()).toBe(1);
+  });
 });

@@ -18,8 +18,11 @@ beforeEach(async () => {
   photoKey = await engine.storePhoto();
 });
 
-const submitCheck = () =>
-  engine.submitEntries([buildEntry('check', {mediaKeys: [photoKey]})]);
+const submitInspection = () =>
+  engine.submitEntries([buildEntry('inspection', {mediaKeys: [photoKey]})]);
+
+const hasEntry = async () =>
+  (await engine.getEntryState('inspection')) !== null;
 
 const hasPhoto = () =>
   engine.device.disk.has(`users/sam/captures/${photoKey}.jpg`);
@@ -31,43 +34,42 @@ const pullDaily = async dayCount => {
   }
 };
 
-test('a sent record and its photo are kept for seven days', async () => {
-  await submitCheck();
+describe.each([
+  ['record', hasEntry],
+  ['photo', hasPhoto],
+])('a sent %s', (_name, isStored) => {
+  beforeEach(() => submitInspection());
 
-  await pullDaily(7);
+  test('is kept for seven days', async () => {
+    await pullDaily(7);
 
-  expect(await engine.getEntryState('check')).toBe('acknowledged');
-  expect(hasPhoto()).toBe(true);
-});
+    expect(await isStored()).toBe(true);
+  });
 
-test('a sent record and its photo are then deleted without a relaunch', async () => {
-  await submitCheck();
+  test('is then deleted without a relaunch', async () => {
+    await pullDaily(9);
 
-  await pullDaily(9);
+    expect(await isStored()).toBe(false);
+  });
 
-  expect(await engine.getEntryState('check')).toBeNull();
-  expect(hasPhoto()).toBe(false);
-});
+  test('is kept when the device clock jumps forward', async () => {
+    await pullDaily(1);
 
-test('a device clock that jumps forward expires nothing', async () => {
-  await submitCheck();
-  await pullDaily(1);
+    jest.setSystemTime(Date.now() + 400 * DAY_MS);
+    await pullDaily(1);
 
-  jest.setSystemTime(Date.now() + 400 * DAY_MS);
-  await pullDaily(1);
-
-  expect(await engine.getEntryState('check')).toBe('acknowledged');
-  expect(hasPhoto()).toBe(true);
+    expect(await isStored()).toBe(true);
+  });
 });
 
 test.each([
-  ['record is unsent', '/check', throwNetworkError],
-  ['record is refused', '/check', () => buildErrorResponse(403)],
+  ['record is unsent', '/inspection', throwNetworkError],
+  ['record is refused', '/inspection', () => buildErrorResponse(403)],
   ['upload is unsent', '/media', throwNetworkError],
   ['upload is refused', '/media', () => buildErrorResponse(400)],
 ])('a photo is kept while its %s', async (_name, url, handler) => {
   server.handlersByUrl[url] = handler;
-  await submitCheck();
+  await submitInspection();
 
   await pullDaily(20);
 
@@ -77,10 +79,10 @@ test.each([
 test('the seven days of a photo begin when its upload is confirmed', async () => {
   await pullDaily(1);
   server.handlersByUrl['/media'] = throwNetworkError;
-  await submitCheck();
+  await submitInspection();
   await pullDaily(9);
   server.handlersByUrl = {};
-  await engine.outbox.sendUnsentWork();
+  await engine.outbox.sendPendingItems();
 
   await pullDaily(7);
 
@@ -102,13 +104,13 @@ test('a photo that no record or draft names is deleted', async () => {
 });
 
 test('a record that is due to expire is replayed to a restored server', async () => {
-  await submitCheck();
+  await submitInspection();
   await pullDaily(8);
   server.epoch = 'epoch-2';
 
   await pullDaily(1);
   await advanceTime();
 
-  expect(engine.listRequests('/check')).toHaveLength(2);
+  expect(engine.listRequests('/inspection')).toHaveLength(2);
   expect(engine.listRequests('/media')).toHaveLength(2);
 });

@@ -46,7 +46,7 @@ test('a failure sent just before the next sign-in blocks the asset although the 
   const {outbox} = getSyncEngine();
   await app.sessionManager.endSession();
   environment.server.acceptsRecords = true;
-  await outbox.sendUnsentWork();
+  await outbox.sendPendingItems();
   canPull = false;
 
   await app.signInUser('priya');

@@ -184,7 +184,7 @@ describe('work from before the upgrade', () => {
     const rows = await selectReleasedRows('SELECT id, url, body FROM outbox');
     environment.server.isOnline = true;
 
-    await syncEngine.outbox.sendUnsentWork();
+    await syncEngine.outbox.sendPendingItems();
 
     expect(environment.server.requests).toEqual(
       expect.arrayContaining(

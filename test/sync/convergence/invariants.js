@@ -28,7 +28,7 @@ const listAssetRecords = async ({admin, assets}, path) =>
   ).flat();
 
 /** True if the user was told not to hand the asset over: at once, or in Sync after a restart. */
-const isStoppedHandover = async ({entry, device, userId, shownState}) => {
+const isFinallyRefusedLoan = async ({entry, device, userId, shownState}) => {
   if (entry.kind !== 'loan') {
     return false;
   }
@@ -80,11 +80,11 @@ export const expectFailuresToBlock = async ({submissions}) => {
 };
 
 export const expectRecordsStoredOnce = async state => {
-  const stoppedFlags = await Promise.all(
-    state.submissions.map(isStoppedHandover),
+  const refusalFlags = await Promise.all(
+    state.submissions.map(isFinallyRefusedLoan),
   );
   const expectedSubmissions = state.submissions.filter(
-    (_submission, index) => !stoppedFlags[index],
+    (_submission, index) => !refusalFlags[index],
   );
   const inspections = await listAssetRecords(state, '/inspections');
   const loans = await listAssetRecords(state, '/loans');

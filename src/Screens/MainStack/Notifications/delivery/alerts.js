@@ -22,18 +22,18 @@ const buildSingleAlert = (
 const buildSummaryAlert = (notifications, {userId, showAtMs}) => {
   const [{deduplicationKey, title, kind, refEntity}] = notifications;
   const count = notifications.reduce((sum, {refCount}) => sum + refCount, 0);
-  const isOneKindOfCheck = notifications.every(
+  const isSingleAssignmentKind = notifications.every(
     other => other.refEntity === 'assignment' && other.kind === kind,
   );
   return {
     id: `${deduplicationKey}:${count}`,
     keys: notifications.map(notification => notification.deduplicationKey),
     title: i18n.t(
-      `notifications.summaries.${isOneKindOfCheck ? kind : 'mixed'}`,
+      `notifications.summaries.${isSingleAssignmentKind ? kind : 'mixed'}`,
       {count},
     ),
     body: i18n.t('notifications.summaryBody', {title}),
-    data: isOneKindOfCheck
+    data: isSingleAssignmentKind
       ? {userId, kind, refEntity, refCount: String(count)}
       : {userId},
     showAtMs,

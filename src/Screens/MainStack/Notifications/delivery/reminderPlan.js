@@ -6,7 +6,7 @@ import {listReminders} from './reminders';
 const MAX_SCHEDULED_ALERT_COUNT = 64;
 
 /**
- * Returns the nearest future reminders for the open checks and loans of `user`.
+ * Returns the nearest future reminders for the open assignments and loans of `user`.
  * @param {Set<string>} options.shownKeys reminders that this device has already shown
  * @returns {Promise<import('./alerts').Alert[]>}
  */

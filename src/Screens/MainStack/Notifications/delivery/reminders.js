@@ -59,7 +59,7 @@ const buildRecordReminders = async (database, records, buildReminders) => {
     });
 };
 
-/** Returns the reminders for the checks and loans of `user` that are due after `nowMs`. */
+/** Returns the reminders for the assignments and loans of `user` that are due after `nowMs`. */
 export const listReminders = async (database, user, nowMs) => {
   const assignments = await listAssignments(
     database,
