@@ -30,6 +30,8 @@ const TIME_ZONE_DATA_IMPORT = {
   message: 'It loads the data of every zone. Use moment or @utils/timeZones.',
 };
 
+const CLOCK_MESSAGE = "The device's clock may be wrong. Use @utils/clock.";
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -69,6 +71,11 @@ module.exports = {
             selector: "Literal[value='web'], Property[key.name='web']",
             message: 'The phone app must not branch on the web platform.',
           },
+          {
+            selector:
+              ":matches(NewExpression[callee.name='Date'], CallExpression[callee.name='moment'])[arguments.length=0]",
+            message: CLOCK_MESSAGE,
+          },
         ],
         'react-native/no-raw-text': ['error', {skip: ['AppText']}],
       },
@@ -77,6 +84,22 @@ module.exports = {
       files: ['./index.js', 'src/platform/**'],
       rules: {
         'no-restricted-imports': ['error', {patterns: [DEVELOPMENT_IMPORTS]}],
+      },
+    },
+    {
+      files: ['src/**'],
+      // These correct the clock, measure durations, or set the system's alarms.
+      excludedFiles: [
+        'src/utils/clock.js',
+        'src/platform/**',
+        '**/useBackgroundLock.js',
+        '**/useDragReorder.js',
+      ],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          {object: 'Date', property: 'now', message: CLOCK_MESSAGE},
+        ],
       },
     },
     {
