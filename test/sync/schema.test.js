@@ -1,7 +1,10 @@
+import {rebuildMigratedAssets} from '@sync/assetRebuild';
 import {openLocalDatabase} from '@sync/localDatabase';
 import {listAppliedFailures} from '@sync/outboxStore';
+import {getRecord} from '@sync/queries/records';
 import {migrateSchema, MIGRATIONS} from '@sync/schema';
 import {createFakePlatformServices} from '../fakes/platformServices';
+import {buildIssueDraft, ISSUE_KEY} from './draftExamples';
 
 const openMigratedConnection = async () => {
   const connection =
@@ -45,20 +48,49 @@ test('a database from a newer app is refused', async () => {
   ).rejects.toThrow('this app supports up to 0');
 });
 
-test('an unsent failure in a database of version 1 is still listed', async () => {
-  const databaseService = createFakePlatformServices().database;
-  const connection = await databaseService.openConnection('user-sam');
-  await migrateSchema(connection, MIGRATIONS.slice(0, 1));
-  await connection.executeBatch([
-    [
-      `INSERT INTO outbox (id, kind, url, body, media_keys, overlays, is_blocking, created_at_ms)
-       VALUES ('failure', 'inspection', '/inspections', '{}', '[]', '[]', 1, 0)`,
-    ],
-  ]);
+describe('a database of schema version 1', () => {
+  const ASSET = {
+    id: 'saw',
+    status: 'available',
+    lastCheck: {result: 'pass', templateName: 'Power tool check'},
+  };
+  let database;
 
-  const database = await openLocalDatabase(databaseService, 'sam');
+  beforeAll(async () => {
+    const databaseService = createFakePlatformServices().database;
+    const connection = await databaseService.openConnection('user-sam');
+    await migrateSchema(connection, MIGRATIONS.slice(0, 1));
+    await connection.executeBatch([
+      [
+        "INSERT INTO records (entity, id, search_text, data, server_data) VALUES ('asset', 'saw', '', ?1, ?1)",
+        [JSON.stringify(ASSET)],
+      ],
+      [
+        `INSERT INTO outbox (id, kind, url, body, media_keys, overlays, is_blocking, created_at_ms)
+         VALUES ('failure', 'inspection', '/inspections', '{}', '[]', '[]', 1, 0)`,
+      ],
+      [
+        'INSERT INTO drafts VALUES (?, ?, 0)',
+        [ISSUE_KEY, JSON.stringify(buildIssueDraft('critical'))],
+      ],
+    ]);
+    database = await openLocalDatabase(databaseService, 'sam');
+    await rebuildMigratedAssets(database);
+  });
 
-  expect(await listAppliedFailures(database)).toMatchObject([
-    {id: 'failure', state: 'pending'},
-  ]);
+  test('still lists its unsent failure', async () => {
+    expect(await listAppliedFailures(database)).toMatchObject([
+      {id: 'failure', state: 'pending'},
+    ]);
+  });
+
+  test('gains the block of its draft', async () => {
+    expect((await getRecord(database, 'asset', 'saw')).status).toBe(
+      'out_of_service',
+    );
+  });
+
+  test('keeps no lastCheck that lacks conditionScore', async () => {
+    expect((await getRecord(database, 'asset', 'saw')).lastCheck).toBeNull();
+  });
 });

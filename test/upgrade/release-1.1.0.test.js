@@ -2,14 +2,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
+import {buildInspectionEntry} from '@domain/inspectionEntry';
 import {getAssetReadiness, listRestrictions} from '@domain/restrictions';
+import {getInspectionContext} from '@screens/MainStack/Inspections/inspectionSetup';
 import {getTemplateDraftKey} from '@screens/MainStack/Templates/templateDraft';
 import {getDraft} from '@sync/drafts';
 import {reportDraftFindings} from '@sync/draftSubmission';
 import {listUnsentEntries} from '@sync/outboxStore';
 import {listAssets} from '@sync/queries/assets';
 import {listDrafts} from '@sync/queries/drafts';
-import {listRecords} from '@sync/queries/records';
+import {getRecord, listRecords} from '@sync/queries/records';
 import {
   createFakeDevice,
   createFakePlatformServices,
@@ -211,6 +213,19 @@ describe('work from before the upgrade', () => {
       });
     },
   );
+
+  test('the inspection draft can be submitted as a failure', async () => {
+    const [{draft}] = await listDrafts(database, 'inspection');
+    const asset = await getRecord(database, 'asset', draft.assetId);
+    const site = await getRecord(database, 'site', asset.siteId);
+
+    const {body} = buildInspectionEntry(
+      draft,
+      await getInspectionContext(database, {asset, site}),
+    );
+
+    expect(body).toMatchObject({result: 'fail', startedAt: draft.startedAt});
+  });
 
   test('the template draft is found under its current key', async () => {
     expect(await getDraft(database, getTemplateDraftKey({}))).toMatchObject({

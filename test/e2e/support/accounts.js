@@ -46,10 +46,17 @@ const signInWithLock = async (page, user) => {
   await waitForHome(page);
 };
 
+const signOutUser = async page => {
+  await openTile(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+};
+
 module.exports = {
   NEW_PASSWORD,
   openTile,
   signInWithLock,
+  signOutUser,
   submitNewPassword,
   waitForEmailedLink,
 };

@@ -6,6 +6,7 @@ import {buildReturnEntry} from '@domain/returnDraft';
 import {getInspectionContext} from '@screens/MainStack/Inspections/inspectionSetup';
 import {listOpenLoans} from '@sync/queries/loans';
 import {getRecord, listRecordsByIds} from '@sync/queries/records';
+import {getCurrentTime} from '@utils/clock';
 
 const LOAN_DURATION_MS = 8 * 60 * 60 * 1000;
 
@@ -80,7 +81,7 @@ const lendAssets = async ({syncEngine, user, assets, borrower}) => {
   );
   const terms = {
     borrowerUserId: borrower.id,
-    dueAt: new Date(Date.now() + LOAN_DURATION_MS).toISOString(),
+    dueAt: new Date(getCurrentTime() + LOAN_DURATION_MS).toISOString(),
     issuedBy: user.id,
     loanRequestId: null,
   };
