@@ -79,9 +79,9 @@ def move_due_time(write: Write, asset: Asset, due_at: datetime) -> None:
     save_schedules(write, {schedule: {"next_due_at": due_at, "due_reason": due_reason}}, action="rescheduled")
 
 
-def require_reinspection(write: Write, asset: Asset) -> None:
+def require_reinspection(write: Write, asset: Asset, *, returned_at: datetime) -> None:
     """Call when the last blocking issue of `asset` is resolved."""
-    write.update_row(asset, action="returned_to_service", returned_to_service_at=write.now)
+    write.update_row(asset, action="returned_to_service", returned_to_service_at=returned_at)
     [schedule] = load_primary_schedules([asset])
     changes = {
         "next_due_at": get_end_of_next_day(write.now, asset.site.time_zone),

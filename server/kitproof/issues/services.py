@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from kitproof.accounts.models import User
 from kitproof.assets.flags import compute_record_flags
@@ -19,6 +19,16 @@ from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.writes.transaction import Write, begin_write
 
 UNSERVICEABLE_DESCRIPTION = "Condition scored 1 of 5, Unserviceable"
+
+
+def derive_blocking_issue_id(record_id: UUID) -> UUID:
+    """Return the id of the blocking issue that the inspection, loan or return `record_id` opens."""
+    return uuid5(record_id, "blocking_issue")
+
+
+def find_replayed_issue(asset: Asset, issue_id: UUID) -> Issue | None:
+    """After a restore from a backup, a blocking issue exists before a device resends its record."""
+    return Issue.unscoped.filter(pk=issue_id, asset=asset, is_blocking=True).first()
 
 
 def open_issue(
@@ -98,7 +108,7 @@ def resolve_issue(*, actor: User, issue: Issue, note: str, photo_keys: Sequence[
         asset = issue.asset
         refresh_issue_summaries(write, [asset])
         if issue.is_blocking and not any(summary["isBlocking"] for summary in asset.open_issue_summaries):
-            require_reinspection(write, asset)
+            require_reinspection(write, asset, returned_at=write.now)
             reconcile_assignments(write, [asset])
     return issue
 

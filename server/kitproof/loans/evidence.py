@@ -10,7 +10,12 @@ from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.assets.status import record_condition, register_history
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
-from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
+from kitproof.issues.services import (
+    UNSERVICEABLE_DESCRIPTION,
+    derive_blocking_issue_id,
+    find_replayed_issue,
+    open_issue,
+)
 from kitproof.loans.asset_state import refresh_loan_due_at
 from kitproof.loans.effects import warn_borrowers
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan
@@ -30,6 +35,8 @@ class LoanCondition(TypedDict):
 class Evidence:
     # `out` or `return`: the prefix of the request fields that an error names.
     field_prefix: str
+    # The id of the loan or of the return.
+    record_id: UUID
     author: User
     signer: User
     signature_key: UUID
@@ -66,9 +73,11 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
     )
     register_history(write, loan.asset)
     record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
-    if evidence.condition["score"] == UNSERVICEABLE_SCORE:
+    issue_id = derive_blocking_issue_id(evidence.record_id)
+    if evidence.condition["score"] == UNSERVICEABLE_SCORE and not find_replayed_issue(loan.asset, issue_id):
         issue = open_issue(
             write,
+            issue_id=issue_id,
             asset=loan.asset,
             author=evidence.author,
             severity=Severity.CRITICAL,

@@ -118,6 +118,7 @@ def store_loan(write: Write, loan: Loan) -> None:
     write.create_row(loan, action="lent")
     evidence = Evidence(
         field_prefix="out",
+        record_id=loan.id,
         author=loan.author,
         signer=loan.borrower_user,
         signature_key=loan.out_signature_key,

@@ -78,6 +78,7 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
         cancel_borrower_assignments(write, loan)
     evidence = Evidence(
         field_prefix="return",
+        record_id=loan_return.id,
         author=loan_return.author,
         signer=loan_return.signer,
         signature_key=loan_return.signature_key,

@@ -138,6 +138,7 @@ def change_primary_schedules(
 def archive_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
+        validate_not_on_loan(asset)
         mark_asset_archived(write, asset, is_deleted=False)
     return asset
 
@@ -146,13 +147,17 @@ def delete_asset(*, actor: User, asset: Asset) -> Asset:
     """Soft-delete an asset without history; archive one that has history."""
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
+        validate_not_on_loan(asset)
         mark_asset_archived(write, asset, is_deleted=not asset.has_history)
     return asset
 
 
-def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool) -> None:
+def validate_not_on_loan(asset: Asset) -> None:
     if asset.loan_due_at:
         raise ConflictError("asset_on_loan", f"Asset {asset.id} has an open loan.")
+
+
+def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool) -> None:
     write.update_row(
         asset,
         action="deleted" if is_deleted else "archived",

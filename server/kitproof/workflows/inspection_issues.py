@@ -6,7 +6,7 @@ from kitproof.annotations.models import Annotation
 from kitproof.inspections.models import Inspection, ItemIssue
 from kitproof.inspections.results import AnsweredItem
 from kitproof.issues.models import Issue, Severity
-from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, open_issue
+from kitproof.issues.services import UNSERVICEABLE_DESCRIPTION, find_replayed_issue, open_issue
 from kitproof.loans.effects import warn_borrowers
 from kitproof.writes.transaction import Write
 
@@ -44,6 +44,9 @@ def record_item_issues(write: Write, inspection: Inspection, answered_items: lis
 def open_blocking_issue(
     write: Write, inspection: Inspection, answered_items: list[AnsweredItem], issue_id: UUID
 ) -> None:
+    if replayed_issue := find_replayed_issue(inspection.asset, issue_id):
+        write.update_row(replayed_issue, inspection=inspection)
+        return
     failed_items = [answered for answered in answered_items if answered.fails_inspection]
     open_inspection_issue(write, inspection, failed_items, issue_id, Severity.CRITICAL)
     warn_borrowers(write, [inspection.asset], cause_id=issue_id)

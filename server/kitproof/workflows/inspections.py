@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
@@ -19,6 +19,7 @@ from kitproof.inspections.models import Inspection
 from kitproof.inspections.passes import is_awaiting_acceptance
 from kitproof.inspections.results import AnsweredItem, compute_result
 from kitproof.inspections.scheduling import credit_inspection, update_inspection_summary
+from kitproof.issues.services import derive_blocking_issue_id
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
 from kitproof.workflows.inspection_issues import open_blocking_issue, plan_item_issues, record_item_issues
@@ -75,7 +76,9 @@ def submit_inspection(
             inspection.accuracy_m = position.accuracy_m
             inspection.distance_m = compute_distance_m(position, asset.site)
         inspection.flags = compute_inspection_flags(inspection, answered_items)
-        inspection.blocking_issue_id = uuid4() if inspection.is_blocking else None
+        inspection.blocking_issue_id = (
+            derive_blocking_issue_id(inspection.id) if inspection.is_blocking else None
+        )
         inspection.item_issues = plan_item_issues(inspection, answered_items)
         store_inspection(write, inspection, answered_items, template_name=answered_version.name)
     return inspection
