@@ -3357,6 +3357,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /restores/{id}/acknowledge:
+    post:
+      operationId: restores_acknowledge_create
+      description: Mark the notice of a restore as read by this Admin.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - restores
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestoreNotice'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /shifts:
     get:
       operationId: shifts_list
@@ -5197,10 +5225,12 @@ components:
           - not_configured
           - awaiting_first
           - current
+          - media_damaged
           - incomplete
+          - failed
           - late
           type: string
-          x-spec-enum-id: 2d97c5d7ee670121
+          x-spec-enum-id: 99b4e093464d4b55
         lastSuccessAt:
           type: string
           format: date-time
@@ -5213,10 +5243,16 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BackupRun'
+        restores:
+          type: array
+          items:
+            $ref: '#/components/schemas/RestoreNotice'
+          description: Newest first.
       required:
       - lastSuccessAt
       - nextBackupAt
       - recentRuns
+      - restores
       - state
     BulkAssignmentInputRequest:
       type: object
@@ -8137,6 +8173,39 @@ components:
       - meanHours
       - resolvedCount
       - severities
+    RestoreNotice:
+      type: object
+      description: What the server stored between `backupStartedAt` and `restoredAt`
+        was lost.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        backupStartedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        restoredAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lostBlockedAssetNames:
+          type: array
+          items:
+            type: string
+            title: Lost blocked asset names
+          readOnly: true
+        isAcknowledged:
+          type: boolean
+          readOnly: true
+          description: By the Admin who reads it.
+      required:
+      - backupStartedAt
+      - id
+      - isAcknowledged
+      - lostBlockedAssetNames
+      - restoredAt
     Restriction:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -7,7 +7,14 @@ from kitproof.audit_chain.models import AuditEntry
 from kitproof.audit_chain.services import PAYLOADS_ERASED_ACTION
 from kitproof.core.roles import Role
 from kitproof.entities.audit import AuditRules
-from kitproof.entities.audit_values import AuditValue, ChoiceValue, LengthValue, MetresValue, ReferenceValue
+from kitproof.entities.audit_values import (
+    AuditValue,
+    ChoiceValue,
+    InstantValue,
+    LengthValue,
+    MetresValue,
+    ReferenceValue,
+)
 from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ErasureRules, ExportSection, PersonalFields, match_any_column
 from kitproof.writes.transaction import Write
@@ -35,15 +42,18 @@ ORGANISATION = EntityDeclaration(
     model=Organisation,
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
-        admin_only_actions=["backup_requested"],
+        admin_only_actions=["backup_requested", "restore_acknowledged"],
         record_phrase="the organisation",
         action_phrases={
             "backup_requested": "asked for a backup",
+            "backup_restored": "restored the records from a backup",
             "created": "created {record}",
             "records_purged": "removed records that no longer need to be kept",
             "report_exported": "exported a report",
+            "restore_acknowledged": "read the notice about a restored backup",
         },
         values={
+            "backupStartedAt": InstantValue("Backup taken"),
             "fileFormat": ChoiceValue("Format"),
             "recordCount": AuditValue("Number removed"),
             "recordType": ChoiceValue("Kind of record"),
@@ -91,10 +101,12 @@ USER = EntityDeclaration(
         record_phrase="the account of {name}",
         name_expression="name",
         action_phrases={
+            "changes_replayed": "repeated the changes made to {record} after the restored backup",
             "data_exported": "exported the personal data of {name}",
             "invitation_accepted": "accepted their invitation",
             "invited": "invited {name}",
             "password_changed": "changed their password",
+            "password_replayed": "kept the password that was set for {name} after the restored backup",
             "password_reset": "reset their password",
             PAYLOADS_ERASED_ACTION: "erased personal details from the audit trail",
             "temporary_password_set": "set a temporary password for {name}",

@@ -1,12 +1,21 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.views import BaseView, PublicView
-from kitproof.operations.backups.schedule import get_backup_status, request_backup
+from kitproof.operations.backups.schedule import request_backup
+from kitproof.operations.backups.status import get_backup_status
 from kitproof.operations.health import OverallStatus, health_cache
-from kitproof.operations.serializers import BackupRunSerializer, BackupStatusSerializer, HealthSerializer
+from kitproof.operations.restore_notices import acknowledge_notice
+from kitproof.operations.serializers import (
+    BackupRunSerializer,
+    BackupStatusSerializer,
+    HealthSerializer,
+    RestoreNoticeSerializer,
+)
 
 
 class HealthView(PublicView):
@@ -22,7 +31,9 @@ class HealthView(PublicView):
 class BackupStatusView(BaseView):
     @extend_schema(responses=BackupStatusSerializer)
     def get(self, request: Request) -> Response:
-        return Response(BackupStatusSerializer(get_backup_status(self.user.organisation)).data)
+        return Response(
+            BackupStatusSerializer(get_backup_status(self.user), context={"request": request}).data
+        )
 
 
 class BackupRequestView(BaseView):
@@ -30,3 +41,11 @@ class BackupRequestView(BaseView):
     def post(self, request: Request) -> Response:
         """Queue a backup, or return the one that is already queued or running."""
         return Response(BackupRunSerializer(request_backup(actor=self.user)).data, status.HTTP_202_ACCEPTED)
+
+
+class RestoreAcknowledgementView(BaseView):
+    @extend_schema(request=None, responses=RestoreNoticeSerializer)
+    def post(self, request: Request, pk: UUID) -> Response:
+        """Mark the notice of a restore as read by this Admin."""
+        notice = acknowledge_notice(actor=self.user, notice_id=pk)
+        return Response(RestoreNoticeSerializer(notice, context={"request": request}).data)

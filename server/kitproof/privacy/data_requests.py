@@ -64,13 +64,12 @@ def complete_erasure_request(*, actor: User, data_request: DataRequest) -> DataR
         return write.reload_row(data_request)
 
 
-def repeat_erasure(user: User) -> None:
+def repeat_erasure(write: Write, user: User) -> None:
     """Erase `user` again after a restore. A loan that they had returned may be open again, and stays open."""
     open_requests = user.data_requests.filter(kind=DataRequestKind.ERASURE, status=DataRequestStatus.OPEN)
-    with begin_system_write(user.organisation_id) as write:
-        if data_request := open_requests.first():
-            close_request(write, data_request, actor=None, status=DataRequestStatus.COMPLETED)
-        erase_user(write, user)
+    if data_request := open_requests.first():
+        close_request(write, data_request, actor=None, status=DataRequestStatus.COMPLETED)
+    erase_user(write, user)
 
 
 def complete_access_request(*, actor: User, data_request: DataRequest) -> DataRequest:

@@ -1,14 +1,18 @@
 import logging
+from collections import Counter
 from tempfile import TemporaryFile
 
 from django.core.files.storage import Storage
 from django.utils import timezone
 
-from kitproof.infrastructure.backup_storage import get_backup_storage
+from kitproof.accounts.models import Organisation
+from kitproof.infrastructure.backup_storage import is_backup_configured
+from kitproof.operations.backups.databases import claim_database_storage
 from kitproof.operations.backups.destination import format_backup_name, get_dump_path, get_manifest_path
 from kitproof.operations.backups.encryption import save_encrypted
+from kitproof.operations.backups.errors import BackupError
 from kitproof.operations.backups.manifest import append_to_manifest, list_media_files
-from kitproof.operations.backups.media_copies import copy_media
+from kitproof.operations.backups.media_copies import FileState, copy_media
 from kitproof.operations.backups.postgres import export_snapshot, hold_backup_lock, start_dump
 from kitproof.operations.backups.pruning import prune_backups
 from kitproof.operations.models import BackupRun, BackupRunStatus
@@ -18,20 +22,24 @@ logger = logging.getLogger(__name__)
 
 def create_backup() -> BackupRun:
     """Back up the database and the media. Older backups are pruned only after a success."""
-    storage = get_backup_storage()
+    if not is_backup_configured():
+        raise BackupError("BACKUP_PUBLIC_KEYS is not set.")
+    if not Organisation.unscoped.exists():
+        raise BackupError("The database has no organisation, so there is nothing to back up.")
     with hold_backup_lock():
         run = start_run()
         try:
-            run.missing_file_count = write_backup(storage, run)
+            storage = claim_database_storage()
+            state_counts = write_backup(storage, run)
+            run.missing_file_count = state_counts[FileState.LOST]
+            run.damaged_file_count = state_counts[FileState.DAMAGED]
             run.status = BackupRunStatus.SUCCEEDED
         except BaseException:
             run.status = BackupRunStatus.FAILED
             raise
         finally:
             run.save()
-        fields = {"backup": format_backup_name(run.started_at), "missingFileCount": run.missing_file_count}
-        level = logging.ERROR if run.missing_file_count else logging.INFO
-        logger.log(level, "Backup stored.", extra={"fields": fields})
+        logger.info("Backup stored.", extra={"fields": {"backup": format_backup_name(run.started_at)}})
         prune_backups(storage)
     return run
 
@@ -46,17 +54,17 @@ def start_run() -> BackupRun:
     return run
 
 
-def write_backup(storage: Storage, run: BackupRun) -> int:
-    """Return the number of media files that could not be found."""
+def write_backup(storage: Storage, run: BackupRun) -> Counter[FileState]:
+    """Return the result of `copy_media`."""
     backup_name = format_backup_name(run.started_at)
     with TemporaryFile() as expected_manifest, TemporaryFile() as manifest:
         with export_snapshot() as snapshot_id, start_dump(snapshot_id) as dump_process:
             assert dump_process.stdout is not None
             save_encrypted(storage, get_dump_path(backup_name), dump_process.stdout)
             append_to_manifest(expected_manifest, list_media_files())
-        missing_file_count = copy_media(
+        state_counts = copy_media(
             storage, expected_manifest=expected_manifest, output_manifest=manifest, started_at=run.started_at
         )
         manifest.seek(0)
         save_encrypted(storage, get_manifest_path(backup_name), manifest)
-    return missing_file_count
+    return state_counts

@@ -1,9 +1,12 @@
-"""The storage that holds backups. All content in it is encrypted with age.
+"""The layout of the backup storage. Every file that is not empty is encrypted with age.
 
-database/<backup name>.age    a pg_dump archive
-manifests/<backup name>.age   the media files of that backup; written last, so it marks completion
-media/<xx>/<file name>.age    one copy of each media file, shared by all backups
-erasures/<user id>            an empty file for each erased user; never pruned
+database/<backup name>.age         a pg_dump archive
+manifests/<backup name>.age        the media files of that backup; written last, so it marks completion
+media/<xx>/<file name>.age         one copy of each media file, shared by all backups
+owner/<database id>                an empty file that names the database of those three directories
+other-databases/<database id>/     the same three directories for any other database
+ledger/<database id>/<organisation id>/<time>.age      see `kitproof.operations.ledger`
+erasures/<user id>                 an empty file for each user erased up to version 1.1.0
 """
 
 import re
@@ -13,8 +16,11 @@ from django.core.files.storage import Storage
 
 DATABASE_DIRECTORY = "database"
 ERASURE_DIRECTORY = "erasures"
+LEDGER_DIRECTORY = "ledger"
 MANIFEST_DIRECTORY = "manifests"
 MEDIA_DIRECTORY = "media"
+OTHER_DATABASES_DIRECTORY = "other-databases"
+OWNER_DIRECTORY = "owner"
 BACKUP_NAME_FORMAT = "%Y%m%dT%H%M%S.%fZ"
 BACKUP_NAME_PATTERN = re.compile(r"\d{8}T\d{6}\.\d{6}Z")
 
@@ -37,5 +43,10 @@ def get_manifest_path(backup_name: str) -> str:
 
 def list_backup_names(storage: Storage) -> list[str]:
     """Return the names of the complete backups, oldest first."""
-    _, file_names = storage.listdir(MANIFEST_DIRECTORY)
+    return list_timestamp_names(storage, MANIFEST_DIRECTORY)
+
+
+def list_timestamp_names(storage: Storage, directory: str) -> list[str]:
+    """Return the stem of each encrypted file in `directory` that has BACKUP_NAME_FORMAT, oldest first."""
+    _, file_names = storage.listdir(directory)
     return sorted(filter(BACKUP_NAME_PATTERN.fullmatch, (name.removesuffix(".age") for name in file_names)))

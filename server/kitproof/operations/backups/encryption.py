@@ -1,9 +1,11 @@
 """Streaming age encryption to and from the backup storage."""
 
 from dataclasses import dataclass
+from hashlib import file_digest
+from io import BufferedRandom, BytesIO
 from pathlib import Path
 from tempfile import TemporaryFile
-from typing import IO
+from typing import IO, cast
 
 import pyrage
 from django.conf import settings
@@ -28,19 +30,27 @@ def read_private_keys(key_path: Path) -> list[pyrage.x25519.Identity]:
         raise BackupError(f"{key_path} must hold age private keys (AGE-SECRET-KEY-1...).") from error
 
 
-def create_output_file() -> IO[bytes]:
-    """pyrage ignores an error in its final write. The buffer defers that write to `seek`, which raises."""
-    return TemporaryFile(buffering=MEGABYTE)
+def create_output_file() -> BufferedRandom:
+    """Return a temporary file for pyrage to write to.
+
+    pyrage ignores an error, such as a full disk, in its final write. With a large buffer, that write
+    reaches the disk only in the caller's next `seek`, which raises the error.
+    """
+    return cast("BufferedRandom", TemporaryFile(buffering=MEGABYTE))
 
 
-def save_encrypted(storage: Storage, path: str, plaintext: IO[bytes]) -> None:
+def save_encrypted(storage: Storage, path: str, plaintext: IO[bytes]) -> str:
+    """Store `plaintext` encrypted at `path`, and return the SHA-256 of the stored bytes."""
     with create_output_file() as ciphertext:
         try:
             pyrage.encrypt_io(plaintext, ciphertext, parse_public_keys())
         except pyrage.EncryptError as error:
             raise BackupError(f"Cannot encrypt {path}: {error}") from error
         ciphertext.seek(0)
+        ciphertext_hash = file_digest(ciphertext, "sha256").hexdigest()
+        ciphertext.seek(0)
         storage.save(path, ciphertext)
+    return ciphertext_hash
 
 
 @dataclass(frozen=True)
@@ -54,3 +64,8 @@ class BackupReader:
                 pyrage.decrypt_io(ciphertext, output, self.private_keys)
         except (pyrage.DecryptError, OSError) as error:
             raise BackupError(f"Cannot decrypt {path}: {error}") from error
+
+    def decrypt_content(self, path: str) -> bytes:
+        content = BytesIO()
+        self.decrypt_file(path, content)
+        return content.getvalue()

@@ -21,9 +21,20 @@ def hold_backup_lock() -> Iterator[None]:
         if not cursor.fetchone()[0]:
             raise BackupInProgressError("Another backup is in progress.")
         try:
+            # If the worker's machine disappears, PostgreSQL notices within a minute instead of two hours.
+            cursor.execute(
+                "SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3"
+            )
             yield
         finally:
             cursor.execute("SELECT pg_advisory_unlock(%s)", [BACKUP_LOCK_ID])
+
+
+def try_backup_lock_in_transaction() -> bool:
+    """Take the backup lock until the current transaction ends. Return False if a backup holds it."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(%s)", [BACKUP_LOCK_ID])
+        return bool(cursor.fetchone()[0])
 
 
 @contextmanager
@@ -66,7 +77,7 @@ def start_client(command: list[str]) -> Iterator[subprocess.Popen[bytes]]:
             with process:
                 yield process
         finally:
-            # Raised in place of the broken pipe that the block meets when the program exits early.
+            # If the program exits early, the caller's block raises BrokenPipeError. This error replaces it.
             if process.returncode > 0:
                 error_output.seek(0)
                 raise BackupError(f"{command[0]} failed: {error_output.read().strip()}")

@@ -12,6 +12,7 @@ from kitproof.operations.backups.destination import (
     list_backup_names,
     parse_backup_name,
 )
+from kitproof.operations.ledger.recording import prune_ledger
 from kitproof.operations.models import BackupRun, UnreferencedCopy
 
 # After an outage longer than the retention period, the first new backup must not evict all others.
@@ -19,7 +20,7 @@ MIN_RETAINED_BACKUP_COUNT = 3
 
 
 def prune_backups(storage: Storage) -> None:
-    """Delete expired backups, the dumps of failed runs, and media copies that no backup needs."""
+    """Delete expired backups, the dumps of failed runs, and the other files that no backup needs."""
     cutoff = timezone.now() - timedelta(days=settings.BACKUP_RETENTION_DAYS)
     for backup_name in list_backup_names(storage)[:-MIN_RETAINED_BACKUP_COUNT]:
         if parse_backup_name(backup_name) < cutoff:
@@ -31,10 +32,10 @@ def prune_backups(storage: Storage) -> None:
         if BACKUP_NAME_PATTERN.fullmatch(backup_name) and backup_name not in retained_names:
             storage.delete(f"{DATABASE_DIRECTORY}/{file_name}")
 
-    expired_copies = UnreferencedCopy.objects.filter(
-        unreferenced_at__lte=parse_backup_name(retained_names[0])
-    )
+    oldest_started_at = parse_backup_name(retained_names[0])
+    expired_copies = UnreferencedCopy.objects.filter(unreferenced_at__lte=oldest_started_at)
     for copy in expired_copies.iterator():
         storage.delete(copy.name)
     expired_copies.delete()
-    BackupRun.objects.filter(started_at__lt=min(cutoff, parse_backup_name(retained_names[0]))).delete()
+    prune_ledger(oldest_backup_started_at=oldest_started_at)
+    BackupRun.objects.filter(started_at__lt=min(cutoff, oldest_started_at)).delete()

@@ -1,70 +1,74 @@
 import os
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from io import BytesIO
+from datetime import datetime
 from pathlib import Path
-from typing import IO
 from uuid import UUID
 
 from django.contrib.postgres.functions import RandomUUID
-from django.core.files.base import ContentFile
 from django.core.management import call_command
 from django.db import connection
 
-from kitproof.accounts.models import Session
+from kitproof.accounts.models import Organisation, PasswordLink, Session
 from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.core.models import WriteCounter
-from kitproof.media.storage import get_media_storage
+from kitproof.operations.backups.databases import StoredBackup
 from kitproof.operations.backups.destination import get_dump_path, get_manifest_path, parse_backup_name
 from kitproof.operations.backups.encryption import BackupReader, create_output_file
-from kitproof.operations.backups.erasure_ledger import read_erasure_ledger, replay_erasures
 from kitproof.operations.backups.errors import BackupError
-from kitproof.operations.backups.manifest import MediaFile, read_manifest
-from kitproof.operations.backups.media_copies import TRANSFER_THREAD_COUNT
+from kitproof.operations.backups.media_restoration import (
+    find_damaged_copy_paths,
+    mark_copies_damaged,
+    restore_media,
+)
 from kitproof.operations.backups.postgres import start_restore
+from kitproof.operations.ledger.replay import Ledger, read_ledger, replay_ledger
 from kitproof.operations.models import BackupRun, BackupRunStatus
+from kitproof.operations.restore_notices import create_restore_notice
+from kitproof.writes.transaction import begin_system_write
 
 
 @dataclass(frozen=True)
 class RestoreResult:
-    skipped_storage_names: list[str]
-    unerased_admin_ids: list[UUID]
+    organisation_count: int
+    # What could not be restored, worded for the operator.
+    warnings: list[str]
     invalid_chain_organisation_ids: list[UUID]
 
 
-def restore_backup(reader: BackupReader, backup_name: str, *, skip_damaged_media: bool) -> RestoreResult:
+def restore_backup(
+    reader: BackupReader, backup: StoredBackup, *, skip_damaged_media: bool, skip_damaged_ledger: bool
+) -> RestoreResult:
     """Restore into an empty database. Every file is decrypted once before anything is written."""
     if connection.introspection.table_names():
         raise BackupError(f"Database {connection.settings_dict['NAME']} has tables; it must be empty.")
-    erased_user_ids = read_erasure_ledger(reader.storage)
     with create_output_file() as manifest:
-        reader.decrypt_file(get_manifest_path(backup_name), manifest)
-        verify_file(reader, get_dump_path(backup_name))
-        damaged_files = find_damaged_files(reader, manifest)
-        if damaged_files and not skip_damaged_media:
-            raise BackupError(
-                f"Cannot decrypt {len(damaged_files)} media files, such as {min(damaged_files).copy_path}. "
-                "--skip-damaged-media restores without them."
+        reader.decrypt_file(get_manifest_path(backup.name), manifest)
+        verify_file(reader, get_dump_path(backup.name))
+        ledger = read_ledger(backup, reader.private_keys)
+        if not skip_damaged_ledger:
+            check_no_damage(ledger.damaged_paths, skip_option="--skip-damaged-ledger")
+        damaged_copy_paths = find_damaged_copy_paths(reader, manifest)
+        if not skip_damaged_media:
+            check_no_damage(damaged_copy_paths, skip_option="--skip-damaged-media")
+
+        restore_database(reader, backup.name)
+        organisations = list(Organisation.unscoped.all())
+        warnings = [f"Skipped {path}." for path in ledger.damaged_paths]
+        for organisation in organisations:
+            warnings += complete_organisation(
+                organisation, ledger, backup_started_at=parse_backup_name(backup.name)
             )
-        process_files(manifest, lambda file: None if file in damaged_files else restore_file(reader, file))
-    restore_database(reader, backup_name)
-    unerased_admin_ids = replay_erasures(erased_user_ids)
+        mark_copies_damaged(damaged_copy_paths)
+        warnings += [f"Skipped {storage_name}." for storage_name in restore_media(reader, manifest)]
     return RestoreResult(
-        skipped_storage_names=sorted(file.storage_name for file in damaged_files),
-        unerased_admin_ids=unerased_admin_ids,
+        organisation_count=len(organisations),
+        warnings=warnings,
         invalid_chain_organisation_ids=[
-            organisation_id
-            for organisation_id in WriteCounter.objects.values_list("organisation_id", flat=True)
-            if not verify_audit_chain(organisation_id).is_chain_valid
+            organisation.id
+            for organisation in organisations
+            if not verify_audit_chain(organisation.id).is_chain_valid
         ],
     )
-
-
-def process_files(manifest: IO[bytes], process_file: Callable[[MediaFile], None]) -> None:
-    with ThreadPoolExecutor(TRANSFER_THREAD_COUNT) as executor:
-        for _, media_files in read_manifest(manifest):
-            list(executor.map(process_file, media_files))
 
 
 def verify_file(reader: BackupReader, path: str) -> None:
@@ -73,41 +77,45 @@ def verify_file(reader: BackupReader, path: str) -> None:
         reader.decrypt_file(path, null_output)
 
 
-def find_damaged_files(reader: BackupReader, manifest: IO[bytes]) -> set[MediaFile]:
-    damaged_files = set()
-
-    def check_file(media_file: MediaFile) -> None:
-        try:
-            verify_file(reader, media_file.copy_path)
-        except BackupError:
-            damaged_files.add(media_file)
-
-    process_files(manifest, check_file)
-    return damaged_files
-
-
-def restore_file(reader: BackupReader, media_file: MediaFile) -> None:
-    content = BytesIO()
-    reader.decrypt_file(media_file.copy_path, content)
-    storage = get_media_storage()
-    if storage.exists(media_file.storage_name):
-        if storage.size(media_file.storage_name) == content.tell():
-            return
-        storage.delete(media_file.storage_name)
-    storage.save(media_file.storage_name, ContentFile(content.getvalue()))
+def check_no_damage(damaged_paths: list[str], *, skip_option: str) -> None:
+    if damaged_paths:
+        raise BackupError(
+            f"Cannot decrypt {len(damaged_paths)} files, such as {damaged_paths[0]}. "
+            f"{skip_option} restores without them."
+        )
 
 
 def restore_database(reader: BackupReader, backup_name: str) -> None:
     with start_restore() as restore_process:
         assert restore_process.stdin is not None
         reader.decrypt_file(get_dump_path(backup_name), restore_process.stdin)
+    if not Organisation.unscoped.exists():
+        raise BackupError(
+            f"Backup {backup_name} holds no organisation. Restore an earlier one into a new database."
+        )
     # A new epoch makes every phone pull in full and replay the records that it has kept.
     WriteCounter.objects.update(epoch=RandomUUID())
+    with connection.cursor() as cursor:
+        cursor.execute("ANALYZE")
     call_command("migrate", verbosity=0)
-    # The dump holds sessions that were revoked after it was taken, and cannot tell which.
+    # Any session or emailed link in the dump may have been used or revoked since it was taken.
     Session.objects.all().delete()
+    PasswordLink.objects.all().delete()
     BackupRun.objects.filter(started_at=parse_backup_name(backup_name)).update(
         status=BackupRunStatus.SUCCEEDED
     )
-    with connection.cursor() as cursor:
-        cursor.execute("ANALYZE")
+
+
+def complete_organisation(
+    organisation: Organisation, ledger: Ledger, *, backup_started_at: datetime
+) -> list[str]:
+    """Audit the restore, replay `ledger` and notify the Admins. Return the warnings for the operator."""
+    with begin_system_write(organisation.id) as write:
+        write.audit_action(organisation, "backup_restored", after={"backupStartedAt": backup_started_at})
+    failures = replay_ledger(organisation.id, ledger)
+    lost_asset_names = {failure.lost_asset_name for failure in failures if failure.lost_asset_name}
+    with begin_system_write(organisation.id) as write:
+        create_restore_notice(
+            write, backup_started_at=backup_started_at, lost_asset_names=sorted(lost_asset_names)
+        )
+    return [failure.message for failure in failures]

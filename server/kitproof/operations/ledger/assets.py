@@ -1,0 +1,87 @@
+"""These kinds only ever restrict an asset. An Admin repeats a repair or an unarchiving that was lost."""
+
+from django.db.models import Q
+
+from kitproof.assets.formatting import describe_asset
+from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.schedules import require_reinspection
+from kitproof.assignments.recurring import reconcile_assignments
+from kitproof.issues.models import Issue, Severity
+from kitproof.issues.services import open_issue
+from kitproof.loans.effects import warn_borrowers
+from kitproof.operations.ledger.base import LedgerKind, ReplayFailure
+from kitproof.workflows.assets import mark_asset_archived
+from kitproof.writes.transaction import Write
+
+
+def replay_return_to_service(write: Write, recorded: Asset, restored: Asset | None) -> None:
+    """An asset that failed and was repaired after the backup must not rely on the pass before the fault."""
+    if restored is None or any(issue["isBlocking"] for issue in restored.open_issue_summaries):
+        return
+    returned_at, known_returned_at = recorded.returned_to_service_at, restored.returned_to_service_at
+    if returned_at and (known_returned_at is None or known_returned_at < returned_at):
+        require_reinspection(write, restored, returned_at=returned_at)
+        reconcile_assignments(write, [restored])
+
+
+def replay_blocking_issue(write: Write, recorded: Issue, restored: Issue | None) -> None:
+    """The issue keeps its id and photo keys, so a device that resends it adds the photos and no duplicate."""
+    if restored is None and (asset := Asset.unscoped.filter(pk=recorded.asset_id).first()):
+        open_issue(
+            write,
+            issue_id=recorded.id,
+            asset=asset,
+            author=recorded.author,
+            severity=Severity.CRITICAL,
+            description=recorded.description,
+            photo_keys=recorded.photo_keys,
+            reported_at=recorded.reported_at,
+            recorded_offline=recorded.recorded_offline,
+        )
+        warn_borrowers(write, [asset], cause_id=recorded.id)
+
+
+def replay_archiving(write: Write, recorded: Asset, restored: Asset | None) -> None:
+    if restored and restored.archived_at is None:
+        mark_asset_archived(write, restored, is_deleted=False)
+
+
+def report_lost_asset(write: Write, recorded: Asset, restored: Asset | None) -> ReplayFailure | None:
+    """An asset that is newer than the backup will be added again, so its block must be reported again."""
+    if restored:
+        return None
+    message = f"Asset {recorded.asset_tag} was blocked, but is newer than this backup."
+    return ReplayFailure(message, lost_asset_name=describe_asset(recorded))
+
+
+RETURN_TO_SERVICE = LedgerKind(
+    name="return_to_service",
+    model=Asset,
+    condition=Q(returned_to_service_at__isnull=False),
+    field_names=["returned_to_service_at"],
+    replay_row=replay_return_to_service,
+)
+
+BLOCKING_ISSUE = LedgerKind(
+    name="blocking_issue",
+    model=Issue,
+    condition=Q(is_blocking=True, resolved_at=None),
+    field_names=["asset_id", "author_id", "description", "photo_keys", "reported_at", "recorded_offline"],
+    replay_row=replay_blocking_issue,
+)
+
+ARCHIVED_ASSET = LedgerKind(
+    name="archived_asset",
+    model=Asset,
+    condition=Q(archived_at__isnull=False),
+    field_names=[],
+    replay_row=replay_archiving,
+)
+
+BLOCKED_ASSET = LedgerKind(
+    name="blocked_asset",
+    model=Asset,
+    condition=Q(status=AssetStatus.OUT_OF_SERVICE),
+    field_names=["name", "asset_tag"],
+    replay_row=report_lost_asset,
+)

@@ -1,0 +1,14 @@
+from typing import Any
+
+from kitproof.operations.ledger import accounts, assets
+from kitproof.operations.ledger.base import LedgerKind
+
+# In replay order: a kind may refer to the rows of the kinds before it.
+LEDGER_KINDS: list[LedgerKind[Any]] = [
+    accounts.ACCOUNT,
+    accounts.ERASURE,
+    assets.RETURN_TO_SERVICE,
+    assets.BLOCKING_ISSUE,
+    assets.ARCHIVED_ASSET,
+    assets.BLOCKED_ASSET,
+]

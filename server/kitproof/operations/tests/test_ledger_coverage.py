@@ -1,0 +1,61 @@
+"""A new entity or blocking restriction fails one of these tests until the ledger accounts for it."""
+
+import pytest
+from django.apps import apps
+
+from kitproof.assets.restrictions import LEVELS_BY_CODE, RestrictionLevel
+from kitproof.assets.tests.factories import create_asset
+from kitproof.core.models import Entity
+from kitproof.issues.tests.factories import create_issue
+from kitproof.operations.ledger.kinds import LEDGER_KINDS
+from kitproof.workflows.assets import archive_asset
+from tests.tenant import create_client
+
+# Losing a change to one of these neither gives anyone access nor unblocks an asset.
+UNRECORDED_ENTITY_NAMES = {
+    "annotation",
+    "assignment",
+    "dataRequest",
+    "hrConnection",
+    "inspection",
+    "loan",
+    "loanRequest",
+    "loanReturn",
+    "media",
+    "notification",
+    "notificationSettings",
+    "organisation",
+    "schedule",
+    "shift",
+    "site",
+    "team",
+    "template",
+    "templateVersion",
+}
+
+# Each function gives the asset that restriction, for the Staff user.
+CAUSES_BY_BLOCKING_CODE = {
+    "archived": lambda tenant, asset: archive_asset(actor=tenant.admin, asset=asset),
+    "blocking_issue": create_issue,
+}
+
+
+def test_every_entity_is_recorded_or_listed_as_unrecorded():
+    entity_names = {model.entity_name for model in apps.get_models() if issubclass(model, Entity)}
+
+    assert entity_names - {kind.model.entity_name for kind in LEDGER_KINDS} == UNRECORDED_ENTITY_NAMES
+
+
+@pytest.mark.parametrize(
+    "code", [code.value for code, level in LEVELS_BY_CODE.items() if level == RestrictionLevel.BLOCKING]
+)
+def test_every_blocking_restriction_survives_a_restore(tenant, lose_changes, code):
+    asset = create_asset(tenant)
+
+    with lose_changes():
+        CAUSES_BY_BLOCKING_CODE[code](tenant, asset)
+
+    response = create_client(tenant.admin).get(
+        f"/assets/{asset.id}/restrictions", {"userId": tenant.staff.id}
+    )
+    assert code in [restriction["code"] for restriction in response.json()["restrictions"]]
