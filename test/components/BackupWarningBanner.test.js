@@ -13,8 +13,15 @@ jest.mock('@providers/ThemeProvider', () => ({
   useTheme: () => require('@constants/themes').THEMES.light,
 }));
 
-const renderBanner = (role, state) => {
-  useGetBackupStatusQuery.mockReturnValue({data: {state}});
+const RESTORE = {
+  id: 'restore-1',
+  backupStartedAt: new Date(2020, 0, 7, 2).toISOString(),
+  restoredAt: new Date(2020, 0, 8, 9, 30).toISOString(),
+  isAcknowledged: false,
+};
+
+const renderBanner = (role, state, restores = []) => {
+  useGetBackupStatusQuery.mockReturnValue({data: {state, restores}});
   render(
     <AccountContext value={{user: {role}}}>
       <BackupWarningBanner />
@@ -24,6 +31,8 @@ const renderBanner = (role, state) => {
 
 test.each([
   ['late', 'Backups are late'],
+  ['failed', 'The last backup failed'],
+  ['media_damaged', 'Some photos are damaged'],
   ['incomplete', 'Backup is incomplete'],
   ['not_configured', 'Backups are not set up'],
 ])('an Admin is warned in the state %s', (state, expectedTitle) => {
@@ -37,6 +46,20 @@ test.each([
   ['supervisor', 'late'],
 ])('the role %s sees no warning in the state %s', (role, state) => {
   renderBanner(role, state);
+
+  expect(screen.toJSON()).toBeNull();
+});
+
+test('an Admin is told the period that a restore lost', () => {
+  renderBanner('admin', 'current', [RESTORE]);
+
+  expect(
+    screen.getByText(/between .*7 Jan 2020, 02:00 and .*8 Jan 2020, 09:30/),
+  ).toBeOnTheScreen();
+});
+
+test('a restore that the Admin has acknowledged is not shown', () => {
+  renderBanner('admin', 'current', [{...RESTORE, isAcknowledged: true}]);
 
   expect(screen.toJSON()).toBeNull();
 });

@@ -1,5 +1,11 @@
 const {createApiClient, createAsset, registerAdmin} = require('./support/api');
-const {getButton, signInUser, submitCredentials} = require('./support/app');
+const {
+  getButton,
+  getText,
+  pressButton,
+  signInUser,
+  submitCredentials,
+} = require('./support/app');
 const {expect, test: baseTest} = require('./support/fixtures');
 const {
   failItem,
@@ -69,4 +75,22 @@ test('a phone replays the failed check that it sent after the restored backup', 
   expect(await sendRequest(`GET /assets/${asset.id}`)).toMatchObject({
     status: 'out_of_service',
   });
+});
+
+test('Home tells an Admin about a restore until they mark it as read', async ({
+  page,
+  server,
+}) => {
+  const admin = await registerAdmin(server.apiUrl);
+  await server.createBackup();
+  await server.restoreBackup();
+  await signInUser(page, admin);
+  await getText(page, 'may be missing').waitFor();
+
+  await pressButton(page, 'Details');
+  await pressButton(page, 'Mark as read');
+  await pressButton(page, 'Back');
+
+  await getButton(page, 'Add your first asset').waitFor();
+  await expect(getText(page, 'may be missing')).toBeHidden();
 });

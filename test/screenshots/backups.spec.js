@@ -20,6 +20,7 @@ const buildStatus = (state, runStatuses) => {
   return {
     state,
     recentRuns,
+    restores: [],
     lastSuccessAt:
       recentRuns.find(run => run.status === 'succeeded')?.startedAt ?? null,
     nextBackupAt: getNightlyTime(1),
@@ -33,6 +34,8 @@ test('backup states', async ({page, admin}) => {
   for (const [state, title, runStatuses] of [
     ['late', 'Backups are late', ['running', 'failed', 'succeeded']],
     ['current', /^Backed up$/, Array(7).fill('succeeded')],
+    ['failed', 'The last backup failed', ['failed', 'succeeded']],
+    ['media_damaged', 'Some photos are damaged', ['succeeded']],
     ['incomplete', 'Backup is incomplete', ['succeeded']],
     ['awaiting_first', 'No backup yet', ['queued']],
     ['not_configured', 'Backups are not set up', []],
@@ -45,4 +48,25 @@ test('backup states', async ({page, admin}) => {
   }
   await pressButton(page, 'Back');
   await captureScreen(page, 'home-backup-warning');
+});
+
+test('restore notice', async ({page, admin}) => {
+  const restore = {
+    id: 'restore-1',
+    backupStartedAt: getNightlyTime(-1),
+    restoredAt: new Date(),
+    lostBlockedAssetNames: ['Chain hoist (LI-014)', 'Harness (FA-022)'],
+    isAcknowledged: false,
+  };
+  await page.route('**/backups/status', route =>
+    route.fulfill({
+      json: {...buildStatus('current', ['succeeded']), restores: [restore]},
+    }),
+  );
+  await signInUser(page, admin);
+  await getText(page, 'Restored from a backup').waitFor();
+  await captureScreen(page, 'home-restore-notice');
+  await pressButton(page, 'Details');
+  await getText(page, 'Enter again').waitFor();
+  await captureScreen(page, 'backups-restored');
 });

@@ -9,6 +9,8 @@ const ICONS_BY_STATE = {
   awaiting_first: {icon: 'cloud-clock-outline', fill: 'primary'},
   current: {icon: 'cloud-check-outline', fill: 'success'},
   incomplete: {icon: 'image-off-outline', fill: 'overdue'},
+  media_damaged: {icon: 'image-broken-variant', fill: 'overdue'},
+  failed: {icon: 'cloud-alert-outline', fill: 'danger'},
   late: {icon: 'cloud-alert-outline', fill: 'overdue'},
 };
 

@@ -13,10 +13,15 @@ import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import BackupRunsCard from './BackupRunsCard';
 import BackupSummary from './BackupSummary';
+import RestoreCard from './RestoreCard';
 
 const POLLING_INTERVAL_MS = 5000;
 
 const isUnfinished = run => ['queued', 'running'].includes(run.status);
+
+const renderRestore = restore => (
+  <RestoreCard key={restore.id} restore={restore} />
+);
 
 const Backups = () => {
   const {t} = useTranslation();
@@ -37,7 +42,7 @@ const Backups = () => {
   if (!status) {
     return <PendingScreen title={title} error={error} onRetry={refetch} />;
   }
-  const {state, recentRuns} = status;
+  const {state, recentRuns, restores} = status;
   const isConfigured = state !== 'not_configured';
   const hasRuns = recentRuns.length > 0;
   const summary = <BackupSummary status={status} />;
@@ -59,6 +64,7 @@ const Backups = () => {
         )
       }>
       <ScrollContent isWide={hasRuns} onRefresh={refetch}>
+        {restores.filter(restore => !restore.isAcknowledged).map(renderRestore)}
         {hasRuns ? (
           <TwoColumns
             start={summary}
@@ -67,6 +73,7 @@ const Backups = () => {
         ) : (
           summary
         )}
+        {restores.filter(restore => restore.isAcknowledged).map(renderRestore)}
       </ScrollContent>
     </ScreenLayout>
   );
