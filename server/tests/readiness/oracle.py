@@ -80,6 +80,11 @@ class Oracle:
             self.interval_days = interval_days
             self.reschedule = None
 
+    def set_archived(self, is_archived):
+        """Archiving cancels the open assignments, and restoring does not reopen them."""
+        self.is_archived = is_archived
+        self.one_off_assignments.clear()
+
     def list_unmet_conditions(self, at):
         """Return every reason why the asset must not be `ready` at `at`."""
         conditions = {

@@ -238,4 +238,4 @@ class Simulation:
     def toggle_archived(self):
         operation = "restore" if self.oracle.is_archived else "archive"
         if self.send_request(self.tenant.supervisor, "post", f"/assets/{self.asset.id}/{operation}"):
-            self.oracle.is_archived = not self.oracle.is_archived
+            self.oracle.set_archived(operation == "archive")
