@@ -1,5 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useSyncEngine} from '@providers/AccountContext';
+import {useCurrentMinute} from './useCurrentMinute';
 import {useLocalQuery} from './useLocalQuery';
 
 const PAGE_SIZE = 30;
@@ -27,6 +28,21 @@ export const useLocalList = (runQuery, filters) => {
       setPaging({filterKey, limit: limit + PAGE_SIZE}),
     refreshItems: synchroniseNow,
   };
+};
+
+/**
+ * As `useLocalList`, for a query whose filters also take `nowMs`. It runs again each minute.
+ * @returns {ListState}
+ */
+export const useTimeDependentList = (runQuery, filters) => {
+  const nowMs = useCurrentMinute();
+  // `nowMs` stays out of `filters`, because a change of those returns the list to its first page.
+  const runQueryNow = useCallback(
+    (database, pageFilters, limit) =>
+      runQuery(database, {...pageFilters, nowMs}, limit),
+    [runQuery, nowMs],
+  );
+  return useLocalList(runQueryNow, filters);
 };
 
 /**
