@@ -61,7 +61,7 @@ test('the warning resumes an unfinished critical report', async ({
   await expect(page.getByRole('radio', {name: 'Critical'})).toBeChecked();
 });
 
-test('the asset list does not show the asset as available', async ({
+test('the asset list shows the asset as Do not use', async ({
   page,
   admin,
   asset,
@@ -73,7 +73,7 @@ test('the asset list does not show the asset as available', async ({
   await openTab(page, 'Assets');
 
   await expect(page.getByRole('button', {name: asset.name})).toContainText(
-    /Out of service.*Fault not submitted/,
+    /Do not use.*Fault not submitted/,
   );
 });
 

@@ -74,7 +74,7 @@ test('an asset in date, then repaired', async ({page, admin, asset}) => {
   });
   await assignCheck(admin, asset, {assigneeUserId: admin.id});
   await signInUser(page, admin);
-  await getText(page, 'Equipment right now').scrollIntoViewIfNeeded();
+  await getText(page, /^In date$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'assets-home-counts');
   await openLink(page, `kitproof://assets/${asset.id}`);
   await captureScreen(page, 'assets-in-date');

@@ -60,7 +60,7 @@ export default AssetSummaryCard;
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   tabletCard: {columnGap: 20},
-  photo: {width: 104, height: 104},
+  photo: {width: 92, height: 92},
   tabletPhoto: {width: 176, height: 132},
   grid: {
     flexGrow: 1,
