@@ -2,7 +2,7 @@
 
 {% block header %}
   <h1>{% if is_invitation %}You are all set{% else %}Password changed{% endif %}</h1>
-  <p>Your new password is ready to use.</p>
+  <p>You can now sign in with your new password.</p>
 {% endblock %}
 
 {% block content %}
