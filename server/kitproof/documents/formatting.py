@@ -24,6 +24,10 @@ CHOICE_LABELS: dict[str, str] = {
     RecordFlag.ASSIGNMENT_CLOSED: "Check already done or cancelled",
     RecordFlag.TEMPLATE_OUTDATED: "Checklist had changed",
     RecordFlag.MEDIA_MISSING: "Photo or signature missing",
+    RecordFlag.CRITICAL_ITEMS_SKIPPED: "Every critical item marked N/A",
+    RecordFlag.STARTED_BEFORE_REPAIR: "Started before the repair",
+    RecordFlag.ANSWERS_STALE: "Started over 12 hours before it was submitted",
+    RecordFlag.SIGNATURE_BLANK: "Signature is blank",
 }
 
 

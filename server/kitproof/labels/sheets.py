@@ -12,6 +12,7 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 
 from kitproof.assets.models import Asset
+from kitproof.documents.font_runs import split_into_font_runs
 from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
 from kitproof.labels.codes import render_label_code
 
@@ -77,8 +78,14 @@ def draw_code(canvas: Canvas, code: Image.Image) -> None:
     canvas.restoreState()
 
 
+def measure_text(text: str, font_name: str, font_size: float) -> float:
+    return sum(
+        stringWidth(run.text, run.font_name, font_size) for run in split_into_font_runs(text, font_name)
+    )
+
+
 def compute_tag_font_size(asset_tag: str) -> int:
-    single_line_size = int(TEXT_WIDTH / max(1, stringWidth(asset_tag, BOLD_FONT, 1)))
+    single_line_size = int(TEXT_WIDTH / max(1, measure_text(asset_tag, BOLD_FONT, 1)))
     return min(max(single_line_size, MIN_TAG_FONT_SIZE), MAX_TAG_FONT_SIZE)
 
 
@@ -86,7 +93,7 @@ def wrap_text(text: str, font_name: str, font_size: float) -> list[str]:
     """Break after a space, slash or hyphen, and within a word that is wider than TEXT_WIDTH."""
 
     def fits_line(line: str) -> bool:
-        return stringWidth(line.rstrip(), font_name, font_size) <= TEXT_WIDTH
+        return measure_text(line.rstrip(), font_name, font_size) <= TEXT_WIDTH
 
     lines = [""]
     for word in LINE_BREAK_PATTERN.split(" ".join(text.split())):
@@ -107,6 +114,9 @@ def truncate_lines(lines: list[str], max_line_count: int) -> list[str]:
 def draw_lines(
     canvas: Canvas, lines: list[str], font_name: str, font_size: float, *, baseline: float
 ) -> None:
-    canvas.setFont(font_name, font_size)
     for index, line in enumerate(lines):
-        canvas.drawString(CODE_SIZE, baseline - index * LINE_HEIGHT, line)
+        text_object = canvas.beginText(CODE_SIZE, baseline - index * LINE_HEIGHT)
+        for run in split_into_font_runs(line, font_name):
+            text_object.setFont(run.font_name, font_size)
+            text_object.textOut(run.text)
+        canvas.drawText(text_object)

@@ -6,6 +6,7 @@ from pypdf import PdfReader
 from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import create_template
+from kitproof.documents.tests.fonts import require_font_for
 from kitproof.workflows.assets import archive_asset
 
 
@@ -34,6 +35,15 @@ def test_label_prints_tag_and_name_as_text(tenant):
     [page] = get_label_pages(tenant)
 
     assert page.extract_text().splitlines()[:2] == ["LD-014", "Llŷr <b> ladder"]
+
+
+@require_font_for("王")
+def test_label_prints_a_name_in_a_fallback_font(tenant):
+    create_asset(tenant, name="王伟 ladder")
+
+    [page] = get_label_pages(tenant)
+
+    assert page.extract_text().splitlines()[1] == "王伟 ladder"
 
 
 def test_long_tag_is_wrapped_in_full(tenant):

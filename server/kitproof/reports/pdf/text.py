@@ -1,20 +1,18 @@
-import unicodedata
-from typing import cast
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase import pdfmetrics
-from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
-from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT, register_fonts
+from kitproof.documents.font_runs import split_into_font_runs, wrap_rtl_phrases
+from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT
 
 TEXT_COLOUR = HexColor("#2E2929")
 SECONDARY_COLOUR = HexColor("#5E5E5E")
 PRIMARY_COLOUR = HexColor("#006EC2")
 DANGER_COLOUR = HexColor("#C40909")
 TINT_COLOUR = HexColor("#E6F1FA")
+DANGER_TINT_COLOUR = HexColor("#FDECEC")
 RULE_COLOUR = HexColor("#D0D0DA")
 
 BODY_STYLE = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9, leading=11.5, textColor=TEXT_COLOUR)
@@ -34,17 +32,12 @@ class AlertText(str):
     """Text that is printed in bold red."""
 
 
-def replace_missing_characters(text: str) -> str:
-    """Write a character that the font lacks as its code point, so that nothing is silently dropped."""
-    register_fonts()
-    glyphs = cast("TTFont", pdfmetrics.getFont(REGULAR_FONT)).face.charToGlyph
-    return "".join(
-        character if ord(character) in glyphs or character.isspace() else f"[U+{ord(character):04X}]"
-        for character in unicodedata.normalize("NFC", text)
-    )
-
-
 def build_paragraph(text: str, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
     """Return `text` as wrapped lines. It is never interpreted as ReportLab markup."""
-    markup = "<br/>".join(escape(replace_missing_characters(text)).splitlines())
-    return Paragraph(markup, ALERT_STYLE if isinstance(text, AlertText) else style)
+    if isinstance(text, AlertText):
+        style = ALERT_STYLE
+    markup = ""
+    for font_name, run_text in split_into_font_runs(wrap_rtl_phrases(text), style.fontName):
+        is_fallback = font_name != style.fontName
+        markup += f'<font name="{font_name}">{escape(run_text)}</font>' if is_fallback else escape(run_text)
+    return Paragraph("<br/>".join(markup.splitlines()), style)
