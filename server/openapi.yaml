@@ -1159,8 +1159,8 @@ paths:
   /audit-entries/verify:
     get:
       operationId: audit_entries_verify_retrieve
-      description: Recompute the organisation's hash chain, whole or in steps, and
-        compare a printed head with it.
+      description: Verify the hash chain and compare every record and file with it,
+        whole or in steps.
       parameters:
       - in: query
         name: afterSequence
@@ -1186,7 +1186,8 @@ paths:
         schema:
           type: integer
           minimum: 1
-        description: Verify at most this many entries. The default is all.
+        description: Verify at most this many entries, and their records. The default
+          is all.
       tags:
       - audit-entries
       security:
@@ -2854,7 +2855,8 @@ paths:
   /media:
     post:
       operationId: media_create
-      description: Store a JPEG, PNG or WebP image of at most 25 MB and 100 megapixels.
+      description: Store a JPEG, PNG or WebP image of at most 25 MB. Too many pixels
+        give 413 `image_too_large`.
       tags:
       - media
       requestBody:
@@ -5313,6 +5315,14 @@ components:
         isChainValid:
           type: boolean
           description: For a step, it covers only that step's entries.
+        areRecordsValid:
+          type: boolean
+          description: For a step, it covers only that step's records.
+        mismatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mismatch'
+          description: The first 1000.
         entryCount:
           type: integer
         headSequence:
@@ -5326,6 +5336,23 @@ components:
           type: integer
           nullable: true
           description: Null after the last step.
+        isCheckpointValid:
+          type: boolean
+          description: False if the oldest entries were removed by anything other
+            than retention.
+        storedHeadStatus:
+          enum:
+          - matches
+          - differs
+          - after_head
+          - none_stored
+          - unavailable
+          - null
+          type: string
+          x-spec-enum-id: d0ec72377003acdb
+          nullable: true
+          description: The comparison with the heads in the backup storage. Null before
+            the last step.
         printedHeadStatus:
           enum:
           - matches
@@ -5337,13 +5364,17 @@ components:
           x-spec-enum-id: eb54ee5a0f6d46b7
           nullable: true
       required:
+      - areRecordsValid
       - entryCount
       - firstInvalidSequence
       - headHash
       - headSequence
       - isChainValid
+      - isCheckpointValid
+      - mismatches
       - nextAfterSequence
       - printedHeadStatus
+      - storedHeadStatus
     Change:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7169,6 +7200,40 @@ components:
       required:
       - expiresAt
       - url
+    Mismatch:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        entity:
+          type: string
+        entityId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - changed
+          - deleted
+          - inserted
+          - file_changed
+          - file_missing
+          type: string
+          x-spec-enum-id: 1539c69af7db86fb
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time of the record's first entry.
+      required:
+      - assetId
+      - entity
+      - entityId
+      - reason
+      - recordedAt
     NewAssetRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

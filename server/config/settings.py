@@ -42,6 +42,7 @@ INSTALLED_APPS = [
     "kitproof.realtime",
     "kitproof.media",
     "kitproof.notifications",
+    "kitproof.verification",
     "kitproof.checklists",
     "kitproof.assets",
     "kitproof.assignments",

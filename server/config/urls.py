@@ -1,7 +1,7 @@
 from django.urls import include, path
 
 urlpatterns = [
-    path("", include("kitproof.audit_chain.urls")),
+    path("", include("kitproof.verification.urls")),
     path("", include("kitproof.sync.urls")),
     path("", include("kitproof.accounts.urls")),
     path("", include("kitproof.media.urls")),

@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 
+from kitproof.assets.restrictions import AssignmentSummary
 from kitproof.assets.status import AssetFacts, store_asset_facts
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import load_open_assignments
@@ -16,11 +17,13 @@ def refresh_one_off_summaries(write: Write, changed_assignments: Iterable[Assign
     }
     for assignment in load_open_assignments(list(facts_by_asset)):
         if not assignment.is_recurring:
-            facts_by_asset[assignment.asset]["one_off_summaries"].append(
-                {
-                    "id": str(assignment.id),
-                    "templateId": str(assignment.template_id),
-                    "dueAt": format_iso_instant(assignment.due_at),
-                }
-            )
+            facts_by_asset[assignment.asset]["one_off_summaries"].append(summarise_assignment(assignment))
     store_asset_facts(write, facts_by_asset)
+
+
+def summarise_assignment(assignment: Assignment) -> AssignmentSummary:
+    return {
+        "id": str(assignment.id),
+        "templateId": str(assignment.template_id),
+        "dueAt": format_iso_instant(assignment.due_at),
+    }

@@ -28,3 +28,9 @@ def get_entries_in_range(
     return AuditEntry.unscoped.filter(
         organisation_id=organisation_id, sequence__gt=after_sequence, sequence__lte=last_sequence
     )
+
+
+def get_chain_entries(organisation_id: UUID) -> QuerySet[AuditEntry]:
+    """A row before the checkpoint or after the head is not verified, and so is not part of the chain."""
+    checkpoint, head = get_chain_checkpoint(organisation_id), get_chain_head(organisation_id)
+    return get_entries_in_range(organisation_id, checkpoint.sequence, head.sequence)

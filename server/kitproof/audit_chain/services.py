@@ -1,11 +1,12 @@
 import secrets
 from datetime import datetime
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from kitproof.audit_chain.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.core.json_codec import encode_json
-from kitproof.core.models import BULK_BATCH_SIZE, WriteCounter
+from kitproof.core.models import BULK_BATCH_SIZE, Entity, WriteCounter
 
 # An entry with this action lists, in `after.sequences`, the entries whose payloads were erased.
 PAYLOADS_ERASED_ACTION = "payloads_erased"
@@ -19,11 +20,26 @@ class UnchainedEntry(NamedTuple):
 
 
 def build_unchained_entry(
-    *, before: dict[str, Any] | None, after: dict[str, Any] | None, **entry_fields: Any
+    *,
+    organisation_id: UUID,
+    actor_id: UUID | None,
+    row: Entity,
+    action: str,
+    before: dict[str, Any] | None,
+    after: dict[str, Any] | None,
 ) -> UnchainedEntry:
     salt = secrets.token_hex(16)
     content = encode_json({"before": before, "after": after}).decode()
-    entry = AuditEntry(payload_digest=compute_payload_digest(salt, content), **entry_fields)
+    entry = AuditEntry(
+        organisation_id=organisation_id,
+        actor_id=actor_id,
+        entity=row.entity_name,
+        entity_id=row.pk,
+        action=action,
+        asset_id=row.get_audit_asset_id(),
+        site_id=row.get_audit_site_id(),
+        payload_digest=compute_payload_digest(salt, content),
+    )
     return UnchainedEntry(entry, AuditPayload(entry_id=entry.id, salt=salt, content=content))
 
 

@@ -1,11 +1,10 @@
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 import orjson
 
-from kitproof.audit_chain.hashing import HEADER_EXPRESSION, compute_link_hash, compute_payload_digest
+from kitproof.audit_chain.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.audit_chain.selectors import (
     ChainLink,
@@ -16,7 +15,6 @@ from kitproof.audit_chain.selectors import (
 from kitproof.audit_chain.services import PAYLOADS_ERASED_ACTION
 
 ENTRIES_PER_QUERY = 1000
-VERIFIED_COLUMNS = ["sequence", "hash", "payload_digest", "payload__salt", "payload__content"]
 
 
 @dataclass(frozen=True)
@@ -24,6 +22,9 @@ class ChainVerification:
     entry_count: int
     head_sequence: int
     head_hash: str
+    # The step covers the entries after `after_sequence`, up to and including `last_sequence`.
+    after_sequence: int
+    last_sequence: int
     first_invalid_sequence: int | None
     # The `after_sequence` of the next step. None once the head or an invalid entry is reached.
     next_after_sequence: int | None
@@ -45,7 +46,7 @@ def verify_audit_chain(
     )
     end = head if end_sequence == head.sequence else read_link(organisation_id, end_sequence)
 
-    erased_sequences = list_erased_sequences(organisation_id, start, head)
+    erased_sequences = list_erased_sequences(organisation_id, start.sequence, head.sequence)
     invalid_sequence = find_first_invalid_sequence(organisation_id, start, end, erased_sequences)
     if invalid_sequence is not None and has_later_removal(organisation_id, checkpoint, head):
         return verify_audit_chain(organisation_id, after_sequence=after_sequence, step_size=step_size)
@@ -53,6 +54,8 @@ def verify_audit_chain(
         entry_count=head.sequence - checkpoint.sequence,
         head_sequence=head.sequence,
         head_hash=head.hash,
+        after_sequence=start_sequence,
+        last_sequence=end_sequence,
         first_invalid_sequence=invalid_sequence,
         next_after_sequence=end.sequence if invalid_sequence is None and end != head else None,
     )
@@ -71,9 +74,9 @@ def read_link(organisation_id: UUID, sequence: int) -> ChainLink:
     return ChainLink(sequence, entries.values_list("hash", flat=True).first() or "")
 
 
-def list_erased_sequences(organisation_id: UUID, start: ChainLink, head: ChainLink) -> set[int]:
-    """Return the sequences whose payloads an entry after `start` declares erased."""
-    erasures = get_entries_in_range(organisation_id, start.sequence, head.sequence).filter(
+def list_erased_sequences(organisation_id: UUID, after_sequence: int, head_sequence: int) -> set[int]:
+    """Return the sequences whose payloads an entry after `after_sequence` declares erased."""
+    erasures = get_entries_in_range(organisation_id, after_sequence, head_sequence).filter(
         action=PAYLOADS_ERASED_ACTION, payload__isnull=False
     )
     payloads = erasures.values_list("payload_digest", "payload__salt", "payload__content")
@@ -89,22 +92,47 @@ def find_first_invalid_sequence(
     organisation_id: UUID, start: ChainLink, end: ChainLink, erased_sequences: set[int]
 ) -> int | None:
     sequence, chain_hash = start
-    for row in read_entry_rows(organisation_id, start, end):
-        header, stored_sequence, stored_hash, digest, salt, content = row
+    for entry in read_entries(organisation_id, start, end):
         sequence += 1
-        chain_hash = compute_link_hash(chain_hash, header)
-        is_payload_valid = (
-            sequence in erased_sequences
-            if content is None
-            else compute_payload_digest(salt, content) == digest
-        )
-        if stored_sequence != sequence or stored_hash != chain_hash or not is_payload_valid:
+        if entry.sequence != sequence or not is_entry_valid(entry, chain_hash, erased_sequences):
             return sequence
+        chain_hash = entry.hash
     return None if (sequence, chain_hash) == end else min(sequence + 1, end.sequence)
 
 
-def read_entry_rows(organisation_id: UUID, start: ChainLink, end: ChainLink) -> Iterator[tuple[Any, ...]]:
+def read_entries(organisation_id: UUID, start: ChainLink, end: ChainLink) -> Iterator[AuditEntry]:
     for after_sequence in range(start.sequence, end.sequence, ENTRIES_PER_QUERY):
         last_sequence = min(after_sequence + ENTRIES_PER_QUERY, end.sequence)
         entries = get_entries_in_range(organisation_id, after_sequence, last_sequence).order_by("sequence")
-        yield from entries.values_list(HEADER_EXPRESSION, *VERIFIED_COLUMNS)
+        yield from entries.select_related("payload")
+
+
+def is_entry_valid(entry: AuditEntry, previous_hash: str, erased_sequences: set[int]) -> bool:
+    if entry.hash != compute_entry_hash(previous_hash, entry):
+        return False
+    if not hasattr(entry, "payload"):
+        return entry.sequence in erased_sequences
+    return compute_payload_digest(entry.payload.salt, entry.payload.content) == entry.payload_digest
+
+
+def find_invalid_sequences(organisation_id: UUID, sequences: Collection[int]) -> set[int]:
+    """Return those of `sequences` whose entry does not fit its payload or the entries on either side."""
+    adjacent_sequences = {sequence + offset for sequence in sequences for offset in (-1, 0, 1)}
+    rows = AuditEntry.unscoped.filter(organisation_id=organisation_id, sequence__in=adjacent_sequences)
+    entries = {entry.sequence: entry for entry in rows.select_related("payload")}
+    # These are read after the entries, so that they account for any concurrent removal.
+    checkpoint, head = get_chain_checkpoint(organisation_id), get_chain_head(organisation_id)
+    erased_sequences = list_erased_sequences(organisation_id, checkpoint.sequence, head.sequence)
+    hashes = {sequence: entry.hash for sequence, entry in entries.items()} | dict([checkpoint])
+
+    def is_linked(sequence: int) -> bool:
+        previous_hash = hashes.get(sequence - 1, "")
+        if sequence > head.sequence:
+            return previous_hash == head.hash
+        return sequence in entries and is_entry_valid(entries[sequence], previous_hash, erased_sequences)
+
+    return {
+        sequence
+        for sequence in sequences
+        if sequence > checkpoint.sequence and not (is_linked(sequence) and is_linked(sequence + 1))
+    }

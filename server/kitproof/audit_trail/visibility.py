@@ -8,18 +8,13 @@ from django.db.models import F, Q, QuerySet
 
 from kitproof.accounts.models import User
 from kitproof.audit_chain.models import AuditEntry
-from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head, get_entries_in_range
+from kitproof.audit_chain.selectors import get_chain_entries
 from kitproof.entities.declarations import get_audit_rules
 
 
 def get_visible_audit_entries(reader: User) -> QuerySet[AuditEntry]:
-    """Return the entries that `reader` may see, each annotated with `payload_content`.
-
-    A row outside the range that verification covers is not part of the chain, and is never listed.
-    """
-    organisation_id = reader.organisation_id
-    checkpoint, head = get_chain_checkpoint(organisation_id), get_chain_head(organisation_id)
-    entries = get_entries_in_range(organisation_id, checkpoint.sequence, head.sequence)
+    """Return the entries that `reader` may see, each annotated with `payload_content`."""
+    entries = get_chain_entries(reader.organisation_id)
     return entries.filter(build_visibility_filter(reader)).annotate(payload_content=F("payload__content"))
 
 

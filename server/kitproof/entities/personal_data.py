@@ -42,7 +42,7 @@ class PersonalFields:
 class ErasureRules:
     personal_fields: PersonalFields | None = None
     # Runs after `personal_fields` are reset.
-    apply_erasure: Callable[["Write", "User"], None] | None = None
+    apply_erasure: Callable[["Write", "User"], None] = lambda write, user: None
 
 
 def match_any_column(*column_names: str) -> Callable[["User"], Q]:

@@ -20,7 +20,7 @@ from kitproof.loans.asset_state import refresh_loan_due_at
 from kitproof.loans.effects import warn_borrowers
 from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, Loan
 from kitproof.media.models import MediaKind
-from kitproof.media.services import link_media
+from kitproof.media.services import link_media, validate_signature_has_ink
 from kitproof.writes.transaction import Write
 
 
@@ -53,6 +53,8 @@ def validate_signature(point_count: int) -> None:
 
 def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
     """Link the media of `evidence` to `loan`, then update the condition and status of its asset."""
+    if not evidence.recorded_offline:
+        validate_signature_has_ink(evidence.signature_key, field_name=f"{evidence.field_prefix}SignatureKey")
     photo_keys = [UUID(key) for key in evidence.condition["photoKeys"]]
     link_media(
         write,

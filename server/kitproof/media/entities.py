@@ -33,10 +33,12 @@ MEDIA = EntityDeclaration(
             "signed": "attached a signature to a loan",
         },
         values={
+            "isBlankSignature": AuditValue("Blank signature"),
             "isMissing": AuditValue("Missing"),
             "kind": ChoiceValue("Kind"),
             "sha256": None,
             "signerId": ReferenceValue("Signed by", "user"),
+            "thumbnailSha256": None,
         },
     ),
     export_sections={

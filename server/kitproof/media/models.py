@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import User
 from kitproof.core import audiences
-from kitproof.core.models import TenantEntity
+from kitproof.core.models import TenantEntity, VerificationLevel
 
 
 class MediaKind(models.TextChoices):
@@ -18,6 +18,9 @@ class Media(TenantEntity):
 
     entity_name = "media"
     unaudited_fields = frozenset({"storage_name"})
+    # A reserved key has no audit entry until its file is uploaded.
+    verification_level = VerificationLevel.AUDITED_VALUES
+    evidence_fields = frozenset({"sha256", "thumbnail_sha256", "is_blank_signature", "uploaded_at"})
 
     author = models.ForeignKey(User, models.PROTECT, related_name="+")
     kind = models.CharField(max_length=16, choices=MediaKind)
@@ -25,6 +28,9 @@ class Media(TenantEntity):
     signer = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     storage_name = models.CharField(max_length=120, default="")
     sha256 = models.CharField(max_length=64, default="")
+    # Empty for a file stored before version 1.2.0, whose thumbnail is verified against the image.
+    thumbnail_sha256 = models.CharField(max_length=64, default="")
+    is_blank_signature = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
     uploaded_at = models.DateTimeField(null=True)
     is_missing = models.BooleanField(default=False)

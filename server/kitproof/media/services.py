@@ -1,19 +1,29 @@
 import secrets
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from hashlib import sha256
+from typing import TypedDict
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
 from django.core.files.uploadedfile import UploadedFile
+from django.db import transaction
 
 from kitproof.accounts.models import User
 from kitproof.core.errors import ConflictError, NotFoundError, RequestError
-from kitproof.core.models import Entity
-from kitproof.media.images import STORED_MAX_EDGE_PX, create_thumbnail, decode_upload, encode_jpeg
-from kitproof.media.missing import update_missing_flags
+from kitproof.core.models import Entity, FieldRecord
+from kitproof.media.flags import update_flags_of_linked_records, update_media_flags
+from kitproof.media.images import STORED_MAX_EDGE_PX, create_thumbnail, decode_upload, encode_jpeg, has_ink
 from kitproof.media.models import Media, MediaKind, MediaLink, get_thumbnail_name
-from kitproof.media.storage import get_media_storage
+from kitproof.media.storage import convert_storage_errors, get_media_storage
 from kitproof.writes.transaction import Write, begin_write
+
+
+class StoredFileValues(TypedDict):
+    storage_name: str
+    sha256: str
+    thumbnail_sha256: str
+    is_blank_signature: bool
 
 
 def upload_media(
@@ -26,38 +36,57 @@ def upload_media(
         return media, False
 
     image = decode_upload(file, max_edge_px=STORED_MAX_EDGE_PX, field_name="file")
-    content = encode_jpeg(image)
+    content, thumbnail_content = encode_jpeg(image), encode_jpeg(create_thumbnail(image))
     # The random suffix keeps simultaneous uploads of one key from overwriting each other.
     storage_name = f"{actor.organisation_id}/{key.hex[:2]}/{key}-{secrets.token_hex(4)}.jpg"
-    storage = get_media_storage()
-    storage.save(storage_name, ContentFile(content))
-    storage.save(get_thumbnail_name(storage_name), ContentFile(encode_jpeg(create_thumbnail(image))))
-    stored_values = {"storage_name": storage_name, "sha256": sha256(content).hexdigest()}
-
-    with begin_write(actor) as write:
-        media = find_own_media(actor, key, kind)
-        if media is None:
-            media = Media(
-                id=key,
-                organisation_id=actor.organisation_id,
-                author=actor,
-                kind=kind,
-                uploaded_at=write.now,
-                **stored_values,
-            )
-            return write.create_row(media, action="uploaded"), True
-        if media.uploaded_at is None:
-            complete_reservation(write, media, stored_values)
-            return media, True
-    delete_stored_files(storage_name)
-    return media, False
+    stored_values = StoredFileValues(
+        storage_name=storage_name,
+        sha256=sha256(content).hexdigest(),
+        thumbnail_sha256=sha256(thumbnail_content).hexdigest(),
+        is_blank_signature=kind == MediaKind.SIGNATURE and not has_ink(image),
+    )
+    with convert_storage_errors(), delete_files_on_error(storage_name):
+        get_media_storage().save(storage_name, ContentFile(content))
+        get_media_storage().save(get_thumbnail_name(storage_name), ContentFile(thumbnail_content))
+    # An error during the commit keeps the files, because the commit may have succeeded.
+    with transaction.atomic(), delete_files_on_error(storage_name), begin_write(actor) as write:
+        media = record_upload(write, actor=actor, key=key, kind=kind, stored_values=stored_values)
+    is_stored = media.storage_name == storage_name
+    if not is_stored:
+        delete_stored_files(storage_name)
+    return media, is_stored
 
 
-def complete_reservation(write: Write, media: Media, stored_values: dict[str, str]) -> None:
-    was_missing = media.is_missing
-    write.update_row(media, action="uploaded", uploaded_at=write.now, is_missing=False, **stored_values)
-    if was_missing:
-        update_missing_flags(write, media)
+def record_upload(
+    write: Write, *, actor: User, key: UUID, kind: str, stored_values: StoredFileValues
+) -> Media:
+    """Return the row unchanged if a simultaneous upload has completed it."""
+    media = find_own_media(actor, key, kind)
+    if media is None:
+        media = Media(
+            id=key,
+            organisation_id=actor.organisation_id,
+            author=actor,
+            kind=kind,
+            uploaded_at=write.now,
+            **stored_values,
+        )
+        return write.create_row(media, action="uploaded")
+    if media.uploaded_at is None:
+        was_missing = media.is_missing
+        write.update_row(media, action="uploaded", uploaded_at=write.now, is_missing=False, **stored_values)
+        if was_missing or media.is_blank_signature:
+            update_flags_of_linked_records(write, media)
+    return media
+
+
+@contextmanager
+def delete_files_on_error(storage_name: str) -> Iterator[None]:
+    try:
+        yield
+    except BaseException:
+        delete_stored_files(storage_name)
+        raise
 
 
 def delete_stored_files(storage_name: str) -> None:
@@ -98,6 +127,16 @@ def link_media(
     write.create_unaudited_rows(reserved_media)
     links = [MediaLink(media_id=key, model_label=row._meta.label_lower, row_id=row.pk) for key in unique_keys]
     MediaLink.objects.bulk_create(links, ignore_conflicts=True)
+    if isinstance(row, FieldRecord) and any(media.is_blank_signature for media in known_media.values()):
+        update_media_flags(write, row)
+
+
+def validate_signature_has_ink(key: UUID, *, field_name: str) -> None:
+    """A signature that is not uploaded yet passes. If it arrives blank, its record is flagged."""
+    if Media.unscoped.filter(pk=key, is_blank_signature=True).exists():
+        raise RequestError(
+            "signature_blank", f"The image of signature {key} is blank.", field_name=field_name
+        )
 
 
 def validate_link(

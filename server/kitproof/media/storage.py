@@ -1,5 +1,8 @@
 """Media is stored in S3 when S3_BUCKET is set, otherwise in MEDIA_ROOT. Both give expiring URLs."""
 
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from functools import cache
 from pathlib import Path
@@ -12,14 +15,30 @@ from django.conf import settings
 from django.core import signing
 from django.core.files.storage import FileSystemStorage, Storage
 from django.urls import reverse
+from rest_framework import status
 
-from kitproof.core.errors import ForbiddenError
+from kitproof.core.errors import ForbiddenError, RequestError
 from kitproof.infrastructure.s3 import create_s3_storage
 
 URL_LIFETIME = timedelta(minutes=10)
 SIGNING_SALT = "kitproof.media.url"
 STORAGE_ERRORS = (OSError, BotoCoreError, ClientError)
 PROBE_CONFIG = Config(connect_timeout=2, read_timeout=2, retries={"total_max_attempts": 1})
+
+logger = logging.getLogger(__name__)
+
+
+class StorageUnavailableError(RequestError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+
+
+@contextmanager
+def convert_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except STORAGE_ERRORS as error:
+        logger.exception("A storage operation failed.")
+        raise StorageUnavailableError("service_unavailable", "The file storage is unavailable.") from error
 
 
 @cache

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from kitproof.infrastructure.celery_tasks import schedule_task
-from kitproof.media.missing import mark_missing_media
+from kitproof.media.flags import mark_missing_media
 
 
 @schedule_task(timedelta(minutes=10))

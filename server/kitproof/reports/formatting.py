@@ -3,8 +3,11 @@
 from datetime import datetime
 from typing import Any
 
+from django.db.models import Q
+
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import UNSERVICEABLE_SCORE
+from kitproof.core.models import RecordFlag
 from kitproof.documents.formatting import (
     describe_choice,
     describe_count,
@@ -16,6 +19,8 @@ from kitproof.inspections.models import Inspection, InspectionResult
 from kitproof.loans.models import ConflictReason, Loan
 from kitproof.reports.pdf.text import AlertText
 
+# Decided from the answers, because inspections stored before version 1.2.0 lack the flag.
+HAS_INSPECTED_NOTHING = Q(assessed_item_count=0, answers__contains=[{"value": "na"}])
 ALERT_CHOICES = {"critical", "fail", "open", "out_of_service", "overdue"}
 CONFLICT_CLAUSES: dict[str, str] = {
     ConflictReason.ASSET_ON_LOAN: "the asset had another open loan",
@@ -57,9 +62,24 @@ def describe_inspection_result(inspection: Inspection) -> str:
         return AlertText("Failed, taken out of service")
     if inspection.is_blocking:
         return AlertText("Passed, but taken out of service")
-    if inspection.failed_item_labels:
-        return f"Passed, with {describe_count(len(inspection.failed_item_labels), 'failed item')}"
-    return "Passed"
+    if has_inspected_nothing(inspection):
+        return AlertText("Nothing inspected")
+    if inspection.is_rejected:
+        return AlertText("Not accepted, critical items not inspected")
+    failed_item_count = len(inspection.failed_item_labels)
+    limitations = [describe_count(failed_item_count, "failed item")] if failed_item_count else []
+    if RecordFlag.CRITICAL_ITEMS_SKIPPED in inspection.flags:
+        limitations.append("no critical item inspected")
+    elif RecordFlag.CRITICAL_ITEM_NOT_APPLICABLE in inspection.flags:
+        limitations.append("a critical item marked N/A")
+    return AlertText(f"Passed, with {' and '.join(limitations)}") if limitations else "Passed"
+
+
+def has_inspected_nothing(inspection: Inspection) -> bool:
+    """The value of HAS_INSPECTED_NOTHING for one row."""
+    return inspection.assessed_item_count == 0 and any(
+        answer["value"] == "na" for answer in inspection.answers
+    )
 
 
 def describe_loan_status(loan: Loan) -> str:

@@ -151,13 +151,10 @@ class Write:
             build_unchained_entry(
                 organisation_id=self.organisation_id,
                 actor_id=self.actor_id,
-                entity=row.entity_name,
-                entity_id=row.pk,
+                row=row,
                 action=action,
                 before=before,
                 after=after,
-                asset_id=row.get_audit_asset_id(),
-                site_id=row.get_audit_site_id(),
             )
         )
 

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 from django.core.files.uploadedfile import SimpleUploadedFile
-from PIL import Image
+from PIL import Image, ImageDraw
 
 from kitproof.media.services import upload_media
 
@@ -12,6 +12,15 @@ def build_image_file(size=(64, 48), colour="orange", image_format="JPEG", mode="
     return SimpleUploadedFile(f"photo.{image_format.lower()}", buffer.getvalue())
 
 
+def build_signature_file(size=(64, 48), colour="white", ink_colour="black"):
+    image = Image.new("RGBA", size, colour)
+    ImageDraw.Draw(image).line([(5, 25), (20, 5), (30, 25), (55, 10)], fill=ink_colour, width=2)
+    buffer = BytesIO()
+    image.save(buffer, "PNG")
+    return SimpleUploadedFile("signature.png", buffer.getvalue())
+
+
 def create_media(author, kind="evidence", **image_options):
-    media, _ = upload_media(actor=author, file=build_image_file(**image_options), kind=kind)
+    build_file = build_signature_file if kind == "signature" else build_image_file
+    media, _ = upload_media(actor=author, file=build_file(**image_options), kind=kind)
     return media

@@ -24,6 +24,7 @@ from kitproof.operations.backups.postgres import start_restore
 from kitproof.operations.ledger.replay import Ledger, read_ledger, replay_ledger
 from kitproof.operations.models import BackupRun, BackupRunStatus
 from kitproof.operations.restore_notices import create_restore_notice
+from kitproof.verification.attestations import attest_restore
 from kitproof.writes.transaction import begin_system_write
 
 
@@ -98,6 +99,7 @@ def restore_database(reader: BackupReader, backup_name: str) -> None:
     with connection.cursor() as cursor:
         cursor.execute("ANALYZE")
     call_command("migrate", verbosity=0)
+    attest_restore(backup_started_at=parse_backup_name(backup_name))
     # Any session or emailed link in the dump may have been used or revoked since it was taken.
     Session.objects.all().delete()
     PasswordLink.objects.all().delete()

@@ -40,6 +40,7 @@ TABLES_CHANGED_BY_RESTORE = {
     "operations_backuprun",
     "operations_mediacopy",
     "operations_restorenotice",
+    "verification_attestation",
 }
 
 

@@ -1,5 +1,6 @@
 """Deletes expired rows in short transactions. Its audit entries hold counts, never the deleted content."""
 
+import logging
 from collections.abc import Callable
 from typing import Any
 from uuid import UUID
@@ -9,7 +10,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import Organisation
 from kitproof.audit_chain.models import AuditCheckpoint
-from kitproof.audit_chain.selectors import get_chain_checkpoint, get_entries_in_range
+from kitproof.audit_chain.selectors import ChainLink, get_chain_checkpoint, get_entries_in_range
 from kitproof.entities.declarations import get_retention_rules
 from kitproof.entities.retention import RetentionPolicy
 from kitproof.media.models import Media, MediaLink
@@ -17,9 +18,15 @@ from kitproof.media.services import delete_stored_files
 from kitproof.privacy.models import PendingFileDeletion
 from kitproof.privacy.retention import expiry
 from kitproof.sync.services import prune_changes
+from kitproof.verification.attestations import store_attestation_digests
+from kitproof.verification.baselines import declare_purged_records, delete_obsolete_baselines, store_baselines
+from kitproof.verification.checkpoints import attest_checkpoint
+from kitproof.verification.services import is_chain_prefix_valid
 from kitproof.writes.transaction import Write, begin_system_write
 
 ROWS_PER_BATCH = 500
+
+logger = logging.getLogger(__name__)
 
 
 def purge_organisation(organisation_id: UUID) -> None:
@@ -29,8 +36,22 @@ def purge_organisation(organisation_id: UUID) -> None:
         purge_rows(policy, expiry.get_expired_records(model, policy), delete_records)
     purge_rows(policy, expiry.get_replaced_reference_photos(policy), delete_media)
     purge_rows(policy, expiry.get_unlinked_media(policy), delete_media)
-    purge_rows(policy, expiry.get_expired_audit_entries(policy).order_by("sequence"), delete_audit_prefix)
+    purge_audit_entries(policy)
+    delete_obsolete_baselines(organisation_id)
     delete_pending_files()
+    store_attestation_digests(organisation_id)
+
+
+def purge_audit_entries(policy: RetentionPolicy) -> None:
+    entries = expiry.get_expired_audit_entries(policy).order_by("sequence")
+    if not entries.exists():
+        return
+    if is_chain_prefix_valid(policy.organisation_id, entry_count=entries.count()):
+        purge_rows(policy, entries, delete_audit_prefix)
+    else:
+        logger.error(
+            "Organisation %s keeps its expired audit entries, which did not verify.", policy.organisation_id
+        )
 
 
 def purge_rows(
@@ -51,6 +72,7 @@ def purge_rows(
 def delete_records(write: Write, records: list[Any]) -> None:
     model = type(records[0])
     record_ids = [record.id for record in records]
+    declare_purged_records(write, model, record_ids)
     if prepare_deletion := get_retention_rules()[model].prepare_deletion:
         prepare_deletion(write, records)
     MediaLink.objects.filter(model_label=model._meta.label_lower, row_id__in=record_ids).delete()
@@ -59,21 +81,24 @@ def delete_records(write: Write, records: list[Any]) -> None:
 
 
 def delete_media(write: Write, media_rows: list[Media]) -> None:
+    media_ids = [media.id for media in media_rows]
+    declare_purged_records(write, Media, media_ids)
     PendingFileDeletion.objects.bulk_create(
         PendingFileDeletion(storage_name=media.storage_name) for media in media_rows if media.storage_name
     )
-    Media.unscoped.filter(pk__in=[media.id for media in media_rows]).delete()
+    Media.unscoped.filter(pk__in=media_ids).delete()
 
 
 def delete_audit_prefix(write: Write, entries: list[Any]) -> None:
     """`entries` directly follow the checkpoint, in order. A trigger refuses deletion above it."""
     previous_checkpoint = get_chain_checkpoint(write.organisation_id)
-    last_entry = entries[-1]
+    checkpoint = ChainLink(entries[-1].sequence, entries[-1].hash)
+    store_baselines(write, [(entry.entity, entry.entity_id) for entry in entries])
     AuditCheckpoint.unscoped.update_or_create(
-        organisation_id=write.organisation_id,
-        defaults={"sequence": last_entry.sequence, "hash": last_entry.hash},
+        organisation_id=write.organisation_id, defaults=checkpoint._asdict()
     )
-    get_entries_in_range(write.organisation_id, previous_checkpoint.sequence, last_entry.sequence).delete()
+    attest_checkpoint(write.organisation_id, checkpoint)
+    get_entries_in_range(write.organisation_id, previous_checkpoint.sequence, checkpoint.sequence).delete()
 
 
 def delete_pending_files() -> None:

@@ -19,40 +19,53 @@ from kitproof.reports.formatting import (
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
 
+MISSING_VALUE = AlertText("Missing")
+
 
 def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:
     @cache
-    def get_checklist(template_id: UUID, version: int) -> TemplateVersion:
-        return TemplateVersion.unscoped.get(template_id=template_id, version=version)
+    def find_template_version(template_id: UUID, version: int) -> TemplateVersion | None:
+        return TemplateVersion.unscoped.filter(template_id=template_id, version=version).first()
 
     rows = inspections.select_related("site", "author", "reviewed_by").prefetch_related(
         prefetch_annotations()
     )
     return [
-        build_section(inspection, get_checklist(inspection.template_id, inspection.template_version))
+        build_section(inspection, find_template_version(inspection.template_id, inspection.template_version))
         for inspection in rows.order_by("checked_at", "id")
     ]
 
 
-def build_section(inspection: Inspection, checklist: TemplateVersion) -> RecordSection:
+def build_section(inspection: Inspection, template_version: TemplateVersion | None) -> RecordSection:
+    """After tampering, the template version or an answer can be missing. The rest is still printed."""
     answers_by_item_id = {answer["itemId"]: answer for answer in inspection.answers}
-    answer_rows, figures, fault_figures = [], [], []
-    for number, item in enumerate(checklist.items, start=1):
-        answer = answers_by_item_id[item["id"]]
+    answer_rows, figures, failure_figures = [], [], []
+    for number, item in enumerate(template_version.items if template_version else [], start=1):
+        answer = answers_by_item_id.get(item["id"])
+        if answer is None:
+            answer_rows.append([str(number), describe_item(item), MISSING_VALUE, ""])
+            continue
         answered_item = AnsweredItem(item, answer)
         answer_rows.append([str(number), describe_item(item), describe_answer(answered_item), answer["note"]])
         item_figures = [Figure(key, f"Item {number}") for key in answer["photoKeys"]]
         figures += item_figures
         if answered_item.is_failed:
-            fault_figures += item_figures
+            failure_figures += item_figures
     site, result = inspection.site, describe_inspection_result(inspection)
     review = describe_event(inspection.reviewed_at, site, inspection.reviewed_by)
     return RecordSection(
+        rows=[inspection, *filter(None, [template_version]), *inspection.annotations.all()],
         heading=f"Check on {describe_event(inspection.checked_at, site, inspection.author)}",
         timeline_events=[TimelineEvent(inspection.checked_at, site, inspection.author, "Check", result)],
         facts=[
             ("Result", result),
-            ("Checklist", f"{checklist.name}, version {checklist.version}"),
+            ("Started", describe_event(inspection.corrected_started_at, site)),
+            (
+                "Checklist",
+                f"{template_version.name}, version {template_version.version}"
+                if template_version
+                else MISSING_VALUE,
+            ),
             ("Location", describe_location(inspection)),
             ("Position", describe_position(inspection)),
             ("Reason given", inspection.location_reason),
@@ -62,7 +75,7 @@ def build_section(inspection: Inspection, checklist: TemplateVersion) -> RecordS
         ],
         answer_rows=answer_rows,
         figures=[*figures, *(Figure(key, "Condition") for key in inspection.photo_keys)],
-        priority_figures=fault_figures,
+        priority_figures=failure_figures,
     )
 
 

@@ -21,6 +21,7 @@ def build_section(issue: Issue) -> RecordSection:
         *(Figure(key, "As resolved") for key in issue.resolution_photo_keys),
     ]
     return RecordSection(
+        rows=[issue, *issue.annotations.all()],
         heading=f"Issue reported on {describe_event(issue.reported_at, site, issue.author)}",
         timeline_events=list_timeline_events(issue),
         facts=[

@@ -50,6 +50,7 @@ def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
     settlement = join_lines(describe_event(loan.settled_at, site, loan.settled_by), loan.settlement_note)
     facts += [("Conflict", describe_loan_conflict(loan)), ("Conflict settled", settlement)]
     return RecordSection(
+        rows=[loan, *loan.returns.all(), *loan.annotations.all()],
         heading=f"Loan to {loan.borrower_user.name} on {describe_event(loan.out_at, site)}",
         timeline_events=list_timeline_events(loan),
         facts=[*facts, *list_closing_facts(loan)],

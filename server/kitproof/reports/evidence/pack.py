@@ -3,30 +3,32 @@
 from typing import NamedTuple
 
 from django.db.models import Func, IntegerField, Q, QuerySet, Sum
-from django.utils import timezone
 from reportlab.platypus import Flowable, KeepTogether
 
 from kitproof.accounts.models import User
 from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.assets.formatting import describe_asset
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
 from kitproof.core.errors import UnprocessableError
-from kitproof.documents.formatting import describe_count
-from kitproof.inspections.models import Inspection, InspectionResult
+from kitproof.inspections.models import IS_BLOCKING, Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
+from kitproof.reports.evidence.asset_state import PrintedAssetState, load_printed_asset_state
 from kitproof.reports.evidence.inspections import list_inspection_sections
 from kitproof.reports.evidence.issues import list_issue_sections
 from kitproof.reports.evidence.loans import list_loan_sections
-from kitproof.reports.evidence.sections import RecordSection
+from kitproof.reports.evidence.sections import RecordSection, verify_sections
 from kitproof.reports.evidence.timeline import build_timeline
 from kitproof.reports.formatting import describe_event, describe_final_score, describe_state
+from kitproof.reports.mismatches import describe_mismatches
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
-from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles
+from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles, build_warning_box
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
+from kitproof.verification.printed_records import verify_absent_records
+from kitproof.verification.records import Mismatch
 
 MAX_RECORD_COUNT = 1500
 MAX_ANSWER_COUNT = 20_000
@@ -42,9 +44,11 @@ class AssetHistory(NamedTuple):
 def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
     history = select_history(actor, asset, period)
     validate_size(history)
-    inspection_sections = list_inspection_sections(history.inspections)
-    loan_sections = list_loan_sections(history.loans)
-    issue_sections = list_issue_sections(history.issues)
+    inspection_sections = verify_sections(
+        actor.organisation_id, list_inspection_sections(history.inspections)
+    )
+    loan_sections = verify_sections(actor.organisation_id, list_loan_sections(history.loans))
+    issue_sections = verify_sections(actor.organisation_id, list_issue_sections(history.issues))
     # Issues are last, so that each follows the check or return that opened it in the timeline.
     sections = [*inspection_sections, *loan_sections, *issue_sections]
     reference_figures = [Figure(key, "Reference photo") for key in asset.photo_keys[:IMAGE_COLUMN_COUNT]]
@@ -54,8 +58,10 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
         actor, [*reference_figures, *priority_figures, *all_figures], column_count=IMAGE_COLUMN_COUNT
     )
 
+    asset_state = load_printed_asset_state(asset)
+
     content = [
-        *build_asset_facts(asset),
+        *build_asset_facts(asset, asset_state),
         *images.build_grid(reference_figures),
         *build_summary(history, images),
         *build_timeline(event for section in sections for event in section.timeline_events),
@@ -69,6 +75,12 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
         site_name=asset.site.name,
         time_zone=asset.site.time_zone,
         period=period,
+        mismatches=[
+            *asset_state.mismatches,
+            *(mismatch for section in sections for mismatch in section.mismatches),
+            *images.mismatches_by_key.values(),
+            *find_absent_records(asset, period, history),
+        ],
     )
     audit_export(actor=actor, row=asset, values=period.audit_values)
     return render_document(cover, content)
@@ -90,6 +102,16 @@ def select_history(reader: User, asset: Asset, period: Period) -> AssetHistory:
     )
 
 
+def find_absent_records(asset: Asset, period: Period, history: AssetHistory) -> list[Mismatch]:
+    period_filter = SiteCalendar(asset.organisation_id).build_period_filter(
+        "at", period.start_date, period.end_date
+    )
+    mismatches = []
+    for rows in history:
+        mismatches += verify_absent_records(asset.organisation_id, period_filter & Q(asset_id=asset.id), rows)
+    return mismatches
+
+
 def validate_size(history: AssetHistory) -> None:
     answer_counts = Func("answers", function="jsonb_array_length", output_field=IntegerField())
     if (
@@ -103,32 +125,30 @@ def validate_size(history: AssetHistory) -> None:
         raise UnprocessableError("evidence_pack_too_large", message)
 
 
-def build_asset_facts(asset: Asset) -> list[Flowable]:
-    interval = "day" if asset.interval_days == 1 else describe_count(asset.interval_days, "day")
+def build_asset_facts(asset: Asset, state: PrintedAssetState) -> list[Flowable]:
     facts = [
         ("Asset", describe_asset(asset)),
         ("Serial number", asset.serial),
         ("Category", asset.category),
+        ("Readiness", state.readiness),
+        ("Restrictions", state.restrictions),
         ("Status", describe_state(asset.status)),
         ("Condition", describe_final_score(asset.condition_score) if asset.condition_score else ""),
-        ("Checklist", f"{asset.template.name}, every {interval}"),
+        ("Checklist", state.schedules),
         ("Last check", describe_event(asset.last_check_at, asset.site) or "Never checked"),
-        ("Next check due", describe_next_check(asset)),
+        ("Next check due", state.next_due_time),
     ]
-    return [build_paragraph("The equipment today", SECTION_STYLE), build_fact_table(facts)]
-
-
-def describe_next_check(asset: Asset) -> str:
-    if asset.status in (AssetStatus.ARCHIVED, AssetStatus.OUT_OF_SERVICE):
-        return ""
-    due_time = describe_event(asset.next_due_at, asset.site)
-    return AlertText(f"{due_time}, overdue") if asset.next_due_at < timezone.now() else due_time
+    return [
+        build_paragraph("The equipment today", SECTION_STYLE),
+        *build_warning_box(describe_mismatches(state.mismatches)),
+        build_fact_table(facts),
+    ]
 
 
 def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
     counts = {
         "Checks": history.inspections.count(),
-        AlertText("Failed checks"): history.inspections.filter(result=InspectionResult.FAIL).count(),
+        AlertText("Failed checks"): history.inspections.filter(IS_BLOCKING).count(),
         "Issues": history.issues.count(),
         AlertText("Unresolved issues"): history.issues.filter(resolved_at=None).count(),
         "Loans": history.loans.count(),

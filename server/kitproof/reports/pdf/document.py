@@ -13,9 +13,11 @@ from kitproof.audit_chain.printed_heads import format_printed_hash
 from kitproof.audit_chain.selectors import ChainLink, get_chain_head
 from kitproof.documents.formatting import format_instant
 from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT
+from kitproof.reports.mismatches import describe_mismatches
 from kitproof.reports.pdf import text
-from kitproof.reports.pdf.tables import build_fact_row
+from kitproof.reports.pdf.tables import build_fact_row, build_warning_box
 from kitproof.reports.periods import Period
+from kitproof.verification.records import Mismatch
 
 SIDE_MARGIN = 15 * mm
 VERTICAL_MARGIN = 22 * mm
@@ -33,6 +35,8 @@ class Cover:
     site_name: str
     time_zone: str
     period: Period | None = None
+    # Those of everything that the document prints, or would print had it not been deleted.
+    mismatches: list[Mismatch]
 
 
 class PageCountCanvas(Canvas):
@@ -61,7 +65,7 @@ def render_document(cover: Cover, content: list[Flowable], page_size: tuple[floa
     )
     template = PageTemplate(
         frames=[frame],
-        onPage=partial(draw_header, f"{cover.author.organisation.name} · {cover.title}"),
+        onPage=partial(draw_header, cover),
         onPageEnd=partial(draw_footer, get_chain_head(cover.author.organisation_id)),
     )
     output = BytesIO()
@@ -86,12 +90,17 @@ def build_cover(cover: Cover) -> list[Flowable]:
         ("Period", str(cover.period or "")),
         ("Produced", f"{format_instant(timezone.now(), cover.time_zone)}\nby {cover.author.name}"),
     ]
-    return [text.build_paragraph(cover.title, text.TITLE_STYLE), build_fact_row(facts)]
+    return [
+        text.build_paragraph(cover.title, text.TITLE_STYLE),
+        build_fact_row(facts),
+        *build_warning_box(describe_mismatches(cover.mismatches)),
+    ]
 
 
-def draw_header(caption: str, canvas: Canvas, document: BaseDocTemplate) -> None:
+def draw_header(cover: Cover, canvas: Canvas, document: BaseDocTemplate) -> None:
     width, height = document.pagesize
     rule_y = height - RULE_OFFSET
+    caption = f"{cover.author.organisation.name} · {cover.title}"
     paragraph = text.build_paragraph(" ".join(caption.split()), text.LABEL_STYLE)
     paragraph.wrap(width - 2 * SIDE_MARGIN - BRAND_WIDTH, RULE_OFFSET)
     paragraph.drawOn(canvas, SIDE_MARGIN, rule_y + 1 * mm)
@@ -100,6 +109,12 @@ def draw_header(caption: str, canvas: Canvas, document: BaseDocTemplate) -> None
     canvas.drawRightString(width - SIDE_MARGIN, rule_y + 2 * mm, "Kitproof")
     canvas.setStrokeColor(text.PRIMARY_COLOUR)
     canvas.line(SIDE_MARGIN, rule_y, width - SIDE_MARGIN, rule_y)
+    if cover.mismatches:
+        canvas.setFont(BOLD_FONT, FOOTER_FONT_SIZE)
+        canvas.setFillColor(text.DANGER_COLOUR)
+        canvas.drawString(
+            SIDE_MARGIN, rule_y - 3.5 * mm, "Parts of this document do not match the audit trail."
+        )
 
 
 def draw_footer(head: ChainLink, canvas: Canvas, document: BaseDocTemplate) -> None:

@@ -12,14 +12,21 @@ from reportlab.platypus import Flowable, Spacer, Table
 
 from kitproof.accounts.models import User
 from kitproof.media.models import Media
-from kitproof.media.storage import STORAGE_ERRORS, get_media_storage
+from kitproof.media.storage import STORAGE_ERRORS
+from kitproof.media.verified_files import (
+    READER_THREAD_COUNT,
+    FileChangedError,
+    read_verified_image,
+    read_verified_thumbnail,
+)
 from kitproof.reports.pdf.tables import CELL_COMMANDS
-from kitproof.reports.pdf.text import LABEL_STYLE, RULE_COLOUR, build_paragraph
+from kitproof.reports.pdf.text import ALERT_STYLE, LABEL_STYLE, RULE_COLOUR, AlertText, build_paragraph
+from kitproof.verification.files import build_file_mismatch
+from kitproof.verification.records import MismatchReason, verify_records
 
 MAX_IMAGE_COUNT = 600
 # A PDF with more images embeds their thumbnails, so that it stays small enough to e-mail.
 MAX_FULL_SIZE_IMAGE_COUNT = 16
-READER_THREAD_COUNT = 8
 FRAME_ASPECT_RATIO = 4 / 3
 
 # ASCII85, which is ReportLab's default, is encoded in Python and makes each image a quarter larger.
@@ -52,55 +59,63 @@ class FramedImage(Flowable):
         self.canv.rect(0, 0, self.width, self.height)
 
 
-def read_image(storage_name: str) -> bytes | None:
-    try:
-        with get_media_storage().open(storage_name) as image_file:
-            return bytes(image_file.read())
-    except STORAGE_ERRORS:
-        logger.exception("Media file %s could not be read.", storage_name)
-        return None
-
-
 class ImageSet:
-    """The images of one PDF: the first MAX_IMAGE_COUNT of `figures` that are uploaded."""
+    """The images of one PDF: the first MAX_IMAGE_COUNT of `figures` that are uploaded and verified."""
 
     def __init__(self, reader: User, figures: Iterable[Figure], *, column_count: int) -> None:
         self.column_count = column_count
-        keys = dict.fromkeys(str(figure.media_key) for figure in figures)
-        uploaded_media = Media.get_visible_rows(reader).filter(pk__in=keys).exclude(uploaded_at=None)
-        media_by_key = {str(media.id): media for media in uploaded_media.only("storage_name")}
-        uploaded_keys = [key for key in keys if key in media_by_key]
-        included_keys = uploaded_keys[:MAX_IMAGE_COUNT]
-        is_full_size = len(included_keys) <= MAX_FULL_SIZE_IMAGE_COUNT
-        storage_names = [
-            media_by_key[key].storage_name if is_full_size else media_by_key[key].thumbnail_storage_name
-            for key in included_keys
-        ]
+        keys = dict.fromkeys(UUID(str(figure.media_key)) for figure in figures)
+        row_mismatches = verify_records(reader.organisation_id, Media, keys)
+        self.mismatches_by_key = {mismatch.entity_id: mismatch for mismatch in row_mismatches}
+        uploaded_media = Media.get_visible_rows(reader).exclude(uploaded_at=None)
+        media_by_key = uploaded_media.in_bulk(keys.keys() - self.mismatches_by_key.keys())
+        media_rows = [media_by_key[key] for key in keys if key in media_by_key]
+        self.omitted_keys = {media.id for media in media_rows[MAX_IMAGE_COUNT:]}
+        self.is_full_size = len(media_rows) <= MAX_FULL_SIZE_IMAGE_COUNT
+        self.contents: dict[UUID, bytes | None] = {}
         with ThreadPoolExecutor(READER_THREAD_COUNT) as executor:
-            self.contents = dict(zip(included_keys, executor.map(read_image, storage_names), strict=True))
-        self.omitted_keys = set(uploaded_keys[MAX_IMAGE_COUNT:])
+            list(executor.map(self._load_image, media_rows[:MAX_IMAGE_COUNT]))
+
+    def _load_image(self, media: Media) -> None:
+        read_file = read_verified_image if self.is_full_size else read_verified_thumbnail
+        self.contents[media.id] = None
+        try:
+            self.contents[media.id] = read_file(media)
+        except (FileChangedError, FileNotFoundError) as error:
+            self.mismatches_by_key[media.id] = build_file_mismatch(media, error)
+        except STORAGE_ERRORS:
+            logger.exception("Media file %s could not be read.", media.storage_name)
 
     def build_grid(self, figures: Sequence[Figure]) -> list[Flowable]:
         """Return rows of captioned images, then a line for each reason that others are absent."""
         cells = []
         captions_by_reason = defaultdict(list)
         for media_key, caption in figures:
-            if content := self.contents.get(str(media_key)):
+            key = UUID(str(media_key))
+            if content := self.contents.get(key):
                 cells.append([FramedImage(content), Spacer(0, 2), build_paragraph(caption, LABEL_STYLE)])
             else:
-                captions_by_reason[self._describe_absence(str(media_key))].append(caption)
+                captions_by_reason[self._describe_absence(key)].append(caption)
         grid: list[Flowable] = [
             build_image_row(cells[index : index + self.column_count], self.column_count)
             for index in range(0, len(cells), self.column_count)
         ]
         for reason, captions in captions_by_reason.items():
-            grid += [Spacer(0, 4), build_paragraph(f"{reason}: {'; '.join(captions)}", LABEL_STYLE)]
+            style = ALERT_STYLE if isinstance(reason, AlertText) else LABEL_STYLE
+            grid += [Spacer(0, 4), build_paragraph(f"{reason}: {'; '.join(captions)}", style)]
         return grid
 
-    def _describe_absence(self, key: str) -> str:
+    def _describe_absence(self, key: UUID) -> str:
         if key in self.omitted_keys:
             return "Pictures left out to limit the file size"
-        return "Pictures that could not be read" if key in self.contents else "Pictures not yet uploaded"
+        mismatch = self.mismatches_by_key.get(key)
+        if mismatch and mismatch.reason != MismatchReason.FILE_MISSING:
+            return AlertText("Pictures that do not match the audit trail")
+        return (
+            AlertText("Pictures that could not be read")
+            if key in self.contents
+            else "Pictures not yet uploaded"
+        )
 
 
 def build_image_row(cells: list[list[Flowable]], column_count: int) -> Table:

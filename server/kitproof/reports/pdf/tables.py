@@ -1,4 +1,6 @@
-from collections.abc import Mapping, Sequence
+import re
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from itertools import zip_longest
 from typing import Any, NamedTuple
 
 from reportlab.lib.colors import white
@@ -7,7 +9,10 @@ from reportlab.platypus import Flowable, LongTable, PageBreak, Table
 from kitproof.reports.pdf import text
 
 # A row that does not fit on a page is split, into parts of at least this height in points.
-MIN_ROW_PART_HEIGHT = 30
+# With a larger minimum, a row that is only slightly taller than a page raises LayoutError.
+MIN_ROW_PART_HEIGHT = 1
+# Up to 2,000 characters, ending at a line break if there is one, or else at a space.
+CELL_PART_PATTERN = re.compile(r".{1,2000}(?:\n|$)|.{1,2000} |.{1,2000}", re.DOTALL)
 CELL_COMMANDS: list[Any] = [
     ("FONTNAME", (0, 0), (-1, -1), text.BODY_STYLE.fontName),
     ("VALIGN", (0, 0), (-1, -1), "TOP"),
@@ -32,12 +37,19 @@ class PagedTable(LongTable):
         return [parts[0], PageBreak(), parts[1]] if len(parts) == 2 else parts
 
 
+def split_long_rows(rows: Iterable[Sequence[str]]) -> Iterator[Sequence[str]]:
+    """Continue a long cell in further rows, because ReportLab lays out a whole cell again on every page."""
+    for row in rows:
+        parts_by_cell = [map(type(cell), CELL_PART_PATTERN.findall(cell)) for cell in row]
+        yield from zip_longest(*parts_by_cell, fillvalue="")
+
+
 def build_data_table(columns: Sequence[Column], rows: Sequence[Sequence[str]]) -> Table:
     """Return a full-width table whose headings repeat on each page."""
     total_width = sum(column.relative_width for column in columns)
     headings = [text.build_paragraph(column.heading, text.BOLD_STYLE) for column in columns]
     return PagedTable(
-        [headings, *([text.build_paragraph(cell) for cell in row] for row in rows)],
+        [headings, *([text.build_paragraph(cell) for cell in row] for row in split_long_rows(rows))],
         colWidths=[f"{100 * column.relative_width / total_width}%" for column in columns],
         style=[*ROW_COMMANDS, ("BACKGROUND", (0, 0), (-1, 0), text.TINT_COLOUR)],
         repeatRows=1,
@@ -50,7 +62,7 @@ def build_fact_table(facts: Sequence[tuple[str, str]]) -> Table:
     """Return `(label, value)` rows, without those whose value is empty."""
     rows = [
         [text.build_paragraph(label, text.LABEL_STYLE), text.build_paragraph(value)]
-        for label, value in facts
+        for label, value in split_long_rows(facts)
         if value
     ]
     return Table(rows, colWidths=["20%", "80%"], style=ROW_COMMANDS, splitInRow=MIN_ROW_PART_HEIGHT)
@@ -84,3 +96,17 @@ def build_summary_tiles(counts_by_label: Mapping[str, int]) -> Table:
         ("BOTTOMPADDING", (0, 0), (-1, -1), 8),
     ]
     return Table([tiles], colWidths=[f"{100 / len(tiles)}%"] * len(tiles), style=commands)
+
+
+def build_warning_box(warning: str) -> list[Flowable]:
+    """Return nothing if `warning` is empty."""
+    commands: list[Any] = [
+        *CELL_COMMANDS,
+        ("BACKGROUND", (0, 0), (-1, -1), text.DANGER_TINT_COLOUR),
+        ("TOPPADDING", (0, 0), (-1, -1), 5),
+        ("BOTTOMPADDING", (0, 0), (-1, -1), 6),
+    ]
+    cell = text.build_paragraph(text.AlertText(warning))
+    return (
+        [Table([[cell]], colWidths=["100%"], style=commands, spaceBefore=4, spaceAfter=4)] if warning else []
+    )

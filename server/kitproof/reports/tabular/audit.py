@@ -1,5 +1,5 @@
 import csv
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator, Mapping
 from io import StringIO
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -7,12 +7,14 @@ from zoneinfo import ZoneInfo
 from django.db.models import Max, Min, Q, QuerySet
 
 from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.verification import find_invalid_sequences
 from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
 from kitproof.audit_trail.visibility import get_visible_audit_entries
 from kitproof.documents.formatting import format_instant
 from kitproof.documents.spreadsheets import escape_formula
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular.base import Report, encode_header
+from kitproof.verification.records import Mismatch, MismatchReason
 
 CSV_HEADER = [
     "entry",
@@ -51,8 +53,23 @@ class AuditReport(Report):
     def get_visible_rows(self) -> QuerySet[AuditEntry]:
         return get_visible_audit_entries(self.reader)
 
-    def list_pdf_rows(self) -> list[list[str]]:
-        return [build_pdf_row(described) for described in describe_entries(list(self.rows), self.reader)]
+    def list_pdf_rows(self) -> dict[AuditEntry, list[str]]:
+        described_entries = describe_entries(list(self.rows), self.reader)
+        return {described.entry: build_pdf_row(described) for described in described_entries}
+
+    def verify_rows(self, rows: Collection[AuditEntry]) -> Mapping[AuditEntry, list[Mismatch]]:
+        invalid_sequences = find_invalid_sequences(
+            self.reader.organisation_id, [row.sequence for row in rows]
+        )
+        return {
+            entry: [Mismatch("auditEntry", entry.id, MismatchReason.CHANGED)]
+            for entry in rows
+            if entry.sequence in invalid_sequences
+        }
+
+    def find_absent_records(self) -> list[Mismatch]:
+        """A removed entry invalidates the entries on either side of it."""
+        return []
 
     def generate_csv(self, rows: QuerySet[Any]) -> Iterator[bytes]:
         """Sentences are built in Python, so this report is read in batches instead of by COPY."""

@@ -1,5 +1,5 @@
 from abc import ABC, abstractmethod
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any, ClassVar
@@ -11,6 +11,8 @@ from kitproof.accounts.site_calendar import SiteCalendar
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.periods import Period
 from kitproof.reports.streaming import copy_as_csv
+from kitproof.verification.printed_records import verify_absent_records, verify_printed_rows
+from kitproof.verification.records import Mismatch
 
 
 @dataclass
@@ -28,7 +30,7 @@ class Report(ABC):
     # ORM expressions by column name.
     csv_columns: ClassVar[Mapping[str, Any]]
     pdf_columns: ClassVar[Sequence[Column]]
-    # The rows that each figure of the PDF's summary counts, by label.
+    # The rows that each tile of the PDF's summary counts, by label.
     summary_filters: ClassVar[Mapping[str, Q]]
 
     # Printed above the records of the PDF.
@@ -38,16 +40,28 @@ class Report(ABC):
     def get_visible_rows(self) -> QuerySet[Any]: ...
 
     @abstractmethod
-    def list_pdf_rows(self) -> list[list[str]]: ...
+    def list_pdf_rows(self) -> Mapping[Any, list[str]]:
+        """Return the cells by record, in order."""
+
+    def verify_rows(self, rows: Collection[Any]) -> Mapping[Any, list[Mismatch]]:
+        return verify_printed_rows(self.reader.organisation_id, rows)
+
+    def find_absent_records(self) -> list[Mismatch]:
+        entry_filter = self.build_scope_filter("at") & Q(entity=self.rows.model.entity_name)
+        return verify_absent_records(self.reader.organisation_id, entry_filter, self.rows)
 
     @cached_property
     def rows(self) -> QuerySet[Any]:
+        return (
+            self.get_visible_rows().filter(self.build_scope_filter(self.ordering[0])).order_by(*self.ordering)
+        )
+
+    def build_scope_filter(self, time_field_name: str) -> Q:
         calendar = SiteCalendar(self.reader.organisation_id)
         period_filter = calendar.build_period_filter(
-            self.ordering[0], self.period.start_date, self.period.end_date
+            time_field_name, self.period.start_date, self.period.end_date
         )
-        site_filter = Q(site_id=self.site.id) if self.site else Q()
-        return self.get_visible_rows().filter(period_filter, site_filter).order_by(*self.ordering)
+        return period_filter & Q(site_id=self.site.id) if self.site else period_filter
 
     def restrict_rows(self, max_row_count: int) -> int:
         """Limit `rows` to those that exist now, so that later queries agree. Return their count."""

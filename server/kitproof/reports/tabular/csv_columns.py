@@ -17,9 +17,9 @@ def build_text_column(source: Any) -> Expression:
     return Case(When(is_formula, then=escaped_text), default=text, output_field=TextField())
 
 
-def build_time_column(field_name: str) -> Expression:
+def build_time_column(source: str | Expression) -> Expression:
     """The local time at the row's site, in a format that Excel reads as a date in any locale."""
-    local_time = Func("site__time_zone", field_name, function="timezone", output_field=DateTimeField())
+    local_time = Func("site__time_zone", source, function="timezone", output_field=DateTimeField())
     return Func(local_time, Value("YYYY-MM-DD HH24:MI:SS"), function="to_char", output_field=TextField())
 
 

@@ -1,15 +1,32 @@
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.db.models.fields.json import KT
+from django.db.models.functions import Least
 
 from kitproof.assets.formatting import describe_asset
 from kitproof.core.models import RecordFlag
 from kitproof.documents.formatting import describe_choices, join_lines
-from kitproof.inspections.models import NEEDS_REVIEW, Inspection, InspectionResult
-from kitproof.reports.formatting import describe_event, describe_final_score, describe_inspection_result
+from kitproof.inspections.models import (
+    HAS_FAILED_ITEMS,
+    IS_BLOCKING,
+    NEEDS_REVIEW,
+    Inspection,
+)
+from kitproof.reports.formatting import (
+    HAS_INSPECTED_NOTHING,
+    describe_event,
+    describe_final_score,
+    describe_inspection_result,
+)
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
+
+CORRECTED_STARTED_AT = Least("checked_at", F("checked_at") - (F("submitted_at") - F("started_at")))
+IS_UNACCEPTED = Q(flags__contains=[RecordFlag.CRITICAL_ITEMS_SKIPPED]) & (
+    Q(reviewed_at=None) | Q(is_rejected=True)
+)
+IS_NOT_INSPECTED = HAS_INSPECTED_NOTHING | IS_UNACCEPTED
 
 
 class InspectionReport(Report):
@@ -30,9 +47,13 @@ class InspectionReport(Report):
         "template_version": "template_version",
         "reviewed_by": columns.build_text_column("reviewed_by__name"),
         **columns.RECORD_COLUMNS,
+        "started_at": columns.build_time_column(CORRECTED_STARTED_AT),
+        "inspected_item_count": "assessed_item_count",
+        "rejected": columns.build_boolean_column("is_rejected"),
     }
     pdf_columns = [
-        Column("Checked", 11),
+        Column("Started", 12),
+        Column("Submitted", 12),
         Column("Asset", 17),
         Column("Site", 10),
         Column("Checked by", 11),
@@ -43,22 +64,25 @@ class InspectionReport(Report):
     ]
     summary_filters = {
         "Checks": Q(),
-        "Passed": Q(result=InspectionResult.PASS),
-        AlertText("Failed"): Q(result=InspectionResult.FAIL),
+        "Passed": ~(IS_BLOCKING | HAS_FAILED_ITEMS | IS_NOT_INSPECTED),
+        AlertText("Failed"): IS_BLOCKING,
         "Location verified": Q(location_verified=True),
+        AlertText("Passed with failed items"): HAS_FAILED_ITEMS & ~(IS_BLOCKING | IS_NOT_INSPECTED),
+        AlertText("Not inspected"): IS_NOT_INSPECTED & ~IS_BLOCKING,
         AlertText("Awaiting review"): NEEDS_REVIEW,
     }
 
     def get_visible_rows(self) -> QuerySet[Inspection]:
         return Inspection.get_visible_rows(self.reader)
 
-    def list_pdf_rows(self) -> list[list[str]]:
-        inspections = self.rows.select_related("asset", "site", "author", "reviewed_by").defer("answers")
-        return [build_pdf_row(inspection) for inspection in inspections]
+    def list_pdf_rows(self) -> dict[Inspection, list[str]]:
+        inspections = self.rows.select_related("asset", "site", "author", "reviewed_by")
+        return {inspection: build_pdf_row(inspection) for inspection in inspections}
 
 
 def build_pdf_row(inspection: Inspection) -> list[str]:
     return [
+        describe_event(inspection.corrected_started_at, inspection.site),
         describe_event(inspection.checked_at, inspection.site),
         describe_asset(inspection.asset),
         inspection.site.name,

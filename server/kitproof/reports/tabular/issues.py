@@ -50,9 +50,9 @@ class IssueReport(Report):
     def get_visible_rows(self) -> QuerySet[Issue]:
         return Issue.get_visible_rows(self.reader)
 
-    def list_pdf_rows(self) -> list[list[str]]:
+    def list_pdf_rows(self) -> dict[Issue, list[str]]:
         issues = self.rows.select_related("asset", "site", "author", "resolved_by")
-        return [build_pdf_row(issue) for issue in issues]
+        return {issue: build_pdf_row(issue) for issue in issues}
 
 
 def build_pdf_row(issue: Issue) -> list[str]:

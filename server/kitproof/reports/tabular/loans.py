@@ -67,11 +67,11 @@ class LoanReport(Report):
     def get_visible_rows(self) -> QuerySet[Loan]:
         return Loan.get_visible_rows(self.reader)
 
-    def list_pdf_rows(self) -> list[list[str]]:
+    def list_pdf_rows(self) -> dict[Loan, list[str]]:
         loans = self.rows.select_related(
             "asset", "site", "borrower_user", "issued_by", "return_signer", "settled_by"
         )
-        return [build_pdf_row(loan) for loan in loans]
+        return {loan: build_pdf_row(loan) for loan in loans}
 
 
 def build_pdf_row(loan: Loan) -> list[str]:

@@ -12,7 +12,7 @@ from kitproof.reports.tests.downloads import ALL_DATES, download_csv_rows
 
 
 def create_inspection_at(tenant, instant, asset=None):
-    return create_inspection(tenant, asset, startedAt=instant, submittedAt=instant)
+    return create_inspection(tenant, asset, startedAt=instant, submittedAt=instant, recordedOffline=True)
 
 
 def test_inspections_have_one_row_each(tenant):

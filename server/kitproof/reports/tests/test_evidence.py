@@ -27,12 +27,75 @@ def test_pack_without_history_says_so(tenant):
     assert "No checks in this period." in download_pack_text(tenant, create_asset(tenant))
 
 
-def test_pack_says_that_the_next_check_is_overdue(tenant):
-    asset = create_asset(tenant)
-    asset.next_due_at = datetime(2024, 1, 1, 9, tzinfo=UTC)
-    asset.save()
+def test_pack_says_that_the_next_inspection_is_overdue(tenant):
+    inspection = create_inspection(
+        tenant, startedAt="2023-12-25T09:00Z", submittedAt="2023-12-25T09:00Z", recordedOffline=True
+    )
 
-    assert "Next check due 1 Jan 2024, 09:00, overdue" in download_pack_text(tenant, asset)
+    assert "Next check due 1 Jan 2024, 09:00, overdue" in download_pack_text(tenant, inspection.asset)
+
+
+def test_pack_of_an_uninspected_asset_prints_its_restriction(tenant):
+    assert "Readiness Check first Restrictions Has not passed a check yet" in download_pack_text(
+        tenant, create_asset(tenant)
+    )
+
+
+def test_pack_prints_an_advisory_issue_under_the_readiness(tenant):
+    issue = create_issue(tenant, create_inspection(tenant).asset, severity="low")
+
+    assert "Readiness In date Restrictions Open issue: Guard is cracked" in download_pack_text(
+        tenant, issue.asset
+    )
+
+
+def test_inspection_shows_when_it_was_started(tenant):
+    inspection = create_inspection(
+        tenant, startedAt="2024-01-01T09:00Z", submittedAt="2024-01-04T10:00Z", recordedOffline=True
+    )
+
+    assert "Started 1 Jan 2024, 09:00" in download_inspection_text(tenant, inspection)
+
+
+@pytest.fixture
+def empty_inspection(tenant):
+    asset = create_asset(tenant)
+    answers = [{"itemId": asset.template.items[0]["id"], "value": "na", "note": "Could not find it"}]
+    return create_inspection(tenant, asset, answers=answers, recordedOffline=True)
+
+
+def test_empty_inspection_is_not_printed_as_passed(tenant, empty_inspection):
+    assert "Result Nothing inspected" in download_inspection_text(tenant, empty_inspection)
+
+
+def test_report_counts_only_a_pass_without_findings_as_passed(tenant, empty_inspection):
+    create_inspection(
+        tenant, create_asset(tenant, create_template(tenant, [build_item(critical=False)])), is_failed=True
+    )
+    create_inspection(tenant, aiCondition={"score": 1})
+
+    text = download_pdf_text(tenant.admin_client, "/reports/inspections.pdf")
+
+    assert "3 Checks 0 Passed 1 Failed 3 Location verified 1 Passed with failed items 1 Not inspected" in text
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/assets/{record.asset_id}/evidence.pdf",
+        "/inspections/{record.id}/evidence.pdf",
+        "/reports/audit.pdf",
+        "/reports/inspections.pdf",
+        "/reports/issues.pdf",
+    ],
+)
+def test_inspection_with_200_long_failed_labels_is_printed(tenant, path):
+    items = [build_item(label=f"{'Guard closes fully ' * 15}#{index}") for index in range(200)]
+    inspection = create_inspection(
+        tenant, create_asset(tenant, create_template(tenant, items)), is_failed=True
+    )
+
+    assert "#199" in download_pdf_text(tenant.admin_client, path.format(record=inspection))
 
 
 def test_answers_follow_the_template_version_that_was_used(tenant):
@@ -51,11 +114,11 @@ def test_number_outside_its_range_is_marked(tenant):
     assert "Pressure (6 to 8 bar) 5.5 bar, out of range Sticks open" in download_pack_text(tenant, asset)
 
 
-def test_check_shows_its_position(tenant):
+def test_inspection_shows_its_position(tenant):
     assert "Position 53.80000, -1.55000" in download_inspection_text(tenant, create_inspection(tenant))
 
 
-def test_check_shows_both_scores(tenant):
+def test_inspection_shows_both_scores(tenant):
     inspection = create_inspection(tenant, aiCondition={"score": 3, "aiScore": 5, "notes": ""})
 
     assert "3 of 5, Fair (AI suggested 5 of 5, As new)" in download_inspection_text(tenant, inspection)
@@ -84,7 +147,7 @@ def test_earlier_pass_shows_that_the_asset_is_now_out_of_service(tenant):
 def test_timeline_orders_records_of_every_kind_by_time(tenant):
     author = tenant.create_user(name="Sam Reed")
     asset = create_asset(tenant)
-    create_inspection(tenant, asset, author, submittedAt="2024-01-03T09:00Z")
+    create_inspection(tenant, asset, author, submittedAt="2024-01-03T09:00Z", recordedOffline=True)
     create_issue(tenant, asset, actor=author, severity="low", reported_at=datetime(2024, 1, 2, 9, tzinfo=UTC))
     create_loan(tenant, asset, borrower_user=author, out_at=datetime(2024, 1, 1, 9, tzinfo=UTC))
 
@@ -95,7 +158,7 @@ def test_timeline_orders_records_of_every_kind_by_time(tenant):
     ) in download_pack_text(tenant, asset)
 
 
-def test_largest_check_is_printed_in_full(tenant):
+def test_largest_inspection_is_printed_in_full(tenant):
     items = [build_item(label=f"Bolt {index}") for index in range(200)]
     answers = [{"itemId": item["id"], "value": "pass"} for item in items]
     answers[0]["note"] = "§\n" * 1000

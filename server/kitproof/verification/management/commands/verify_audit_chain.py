@@ -5,8 +5,8 @@ from django.core.management import BaseCommand, CommandError, CommandParser
 
 from kitproof.audit_chain.printed_heads import PrintedHeadStatus, compare_printed_head, parse_printed_hash
 from kitproof.audit_chain.selectors import ChainLink
-from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.core.models import WriteCounter
+from kitproof.verification.services import verify_organisation
 
 PRINTED_HEAD_ERRORS = {
     PrintedHeadStatus.DIFFERS: "Entry {sequence} does not have the printed hash.",
@@ -16,7 +16,9 @@ PRINTED_HEAD_ERRORS = {
 
 
 class Command(BaseCommand):
-    help = "Recompute the audit hash chains. The exit status is 1 if a chain or a printed head is invalid."
+    help = (
+        "Verify the audit chains, records and files, and a printed head. The exit status is 1 on a mismatch."
+    )
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--organisation", type=UUID, help="The default is every organisation.")
@@ -34,21 +36,29 @@ class Command(BaseCommand):
         if options["hash"] and len(counters) != 1:
             raise CommandError("--sequence and --hash need --organisation.")
 
-        invalid_count = sum(not self.verify_chain(counter) for counter in counters)
+        invalid_count = sum(not self.report_verification(counter) for counter in counters)
         if invalid_count:
-            raise CommandError(f"{invalid_count} of {len(counters)} audit chains failed verification.")
+            raise CommandError(f"{invalid_count} of {len(counters)} organisations failed verification.")
         if options["hash"]:
             self.verify_printed_head(counters[0].pk, ChainLink(options["sequence"], options["hash"]))
 
-    def verify_chain(self, counter: WriteCounter) -> bool:
-        result = verify_audit_chain(counter.pk)
+    def report_verification(self, counter: WriteCounter) -> bool:
+        """Verify one organisation, print the result, and return whether it is valid."""
+        result = verify_organisation(counter.pk)
+        chain = result.chain
         outcome = (
-            f"valid, {result.entry_count} entries, head {result.head_sequence} {result.head_hash}"
+            f"valid, {chain.entry_count} entries, head {chain.head_sequence} {chain.head_hash}"
             if result.is_chain_valid
             else f"invalid at entry {result.first_invalid_sequence}"
         )
         self.stdout.write(f"{counter.organisation.name} ({counter.pk}): {outcome}")
-        return result.is_chain_valid
+        if not result.is_checkpoint_valid:
+            self.stdout.write("  checkpoint: not made by retention, or signed with another SECRET_KEY")
+        if result.stored_heads:
+            self.stdout.write(f"  stored heads: {result.stored_heads.status}")
+        for mismatch in result.mismatches:
+            self.stdout.write(f"  {mismatch.entity} {mismatch.entity_id}: {mismatch.reason}")
+        return result.is_chain_valid and result.are_records_valid
 
     def verify_printed_head(self, organisation_id: UUID, printed_head: ChainLink) -> None:
         status = compare_printed_head(organisation_id, printed_head)

@@ -1,0 +1,106 @@
+"""An asset's readiness as PDFs print it: from the audited rows, not from their summaries on the asset."""
+
+from datetime import datetime
+from typing import NamedTuple
+
+from django.db.models import Q
+from django.utils import timezone
+from django.utils.text import Truncator
+
+from kitproof.annotations.models import Annotation
+from kitproof.assets.models import Asset, Schedule
+from kitproof.assets.restrictions import (
+    AssetState,
+    Readiness,
+    Restriction,
+    RestrictionCode,
+    get_readiness,
+    list_restrictions,
+)
+from kitproof.assets.schedules import summarise_schedule
+from kitproof.assignments.selectors import load_open_assignments
+from kitproof.assignments.summaries import summarise_assignment
+from kitproof.documents.formatting import describe_choice, describe_count, join_lines
+from kitproof.issues.models import Issue
+from kitproof.issues.summaries import summarise_issue
+from kitproof.loans.models import LoanReturn
+from kitproof.reports.formatting import describe_event
+from kitproof.reports.pdf.text import AlertText
+from kitproof.verification.printed_records import verify_absent_records, verify_printed_rows
+from kitproof.verification.records import Mismatch
+
+READINESS_LABELS = {
+    Readiness.BLOCKED: AlertText("Do not use"),
+    Readiness.CHECK_REQUIRED: AlertText("Check first"),
+    Readiness.READY: "In date",
+}
+RESTRICTION_LABELS = {
+    RestrictionCode.ARCHIVED: "Archived",
+    RestrictionCode.BLOCKING_ISSUE: "Out of service",
+    RestrictionCode.NEVER_INSPECTED: "Has not passed a check yet",
+    RestrictionCode.INSPECTION_OVERDUE: "Check overdue",
+    RestrictionCode.REINSPECTION_DUE: "Re-check due after its return to service",
+    RestrictionCode.OPEN_ISSUE: "Open issue",
+}
+MAX_DESCRIPTION_LENGTH = 100
+
+
+class PrintedAssetState(NamedTuple):
+    readiness: str
+    restrictions: str
+    schedules: str
+    next_due_time: str
+    mismatches: list[Mismatch]
+
+
+def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
+    schedules = list(asset.schedules.select_related("template").order_by("-is_primary"))
+    issues = list(Issue.unscoped.filter(asset=asset, resolved_at=None).order_by("reported_at"))
+    assignments = [assignment for assignment in load_open_assignments([asset]) if not assignment.is_recurring]
+    state = AssetState(
+        status=asset.status,
+        schedules=[summarise_schedule(schedule) for schedule in schedules],
+        open_issues=[summarise_issue(issue) for issue in issues],
+        one_off_assignments=[summarise_assignment(assignment) for assignment in assignments],
+    )
+    restrictions = list_restrictions(state, at=timezone.now())
+    readiness = get_readiness(restrictions)
+    next_due_at = min((schedule.next_due_at for schedule in schedules), default=None)
+    mismatches_by_row = verify_printed_rows(
+        asset.organisation_id, [asset, asset.organisation, asset.site, *schedules, *issues, *assignments]
+    )
+    mismatches = [mismatch for row_mismatches in mismatches_by_row.values() for mismatch in row_mismatches]
+    return PrintedAssetState(
+        readiness=READINESS_LABELS[readiness],
+        restrictions=join_lines(*(describe_restriction(restriction, issues) for restriction in restrictions)),
+        schedules=join_lines(*map(describe_schedule, schedules)),
+        next_due_time="" if readiness == Readiness.BLOCKED else describe_due_time(asset, next_due_at),
+        mismatches=[*mismatches, *find_deleted_rows(asset)],
+    )
+
+
+def find_deleted_rows(asset: Asset) -> list[Mismatch]:
+    """Cover the rows whose deletion changes the readiness, or the text of another record."""
+    return [
+        mismatch
+        for model in (Annotation, Issue, LoanReturn, Schedule)
+        for mismatch in verify_absent_records(
+            asset.organisation_id, Q(asset_id=asset.id), model.unscoped.all()
+        )
+    ]
+
+
+def describe_restriction(restriction: Restriction, issues: list[Issue]) -> str:
+    label = RESTRICTION_LABELS.get(restriction.code) or describe_choice(restriction.code)
+    issue = next((issue for issue in issues if str(issue.id) == restriction.ref_id), None)
+    return f"{label}: {Truncator(issue.description).chars(MAX_DESCRIPTION_LENGTH)}" if issue else label
+
+
+def describe_schedule(schedule: Schedule) -> str:
+    count, unit = schedule.interval_count, schedule.interval_unit
+    return f"{schedule.template.name}, every {unit if count == 1 else describe_count(count, unit)}"
+
+
+def describe_due_time(asset: Asset, due_at: datetime | None) -> str:
+    due_time = describe_event(due_at, asset.site)
+    return AlertText(f"{due_time}, overdue") if due_at and due_at < timezone.now() else due_time
