@@ -1,11 +1,17 @@
 import {defineListEndpoint, serverApi} from './serverApi';
 
-export const {useListAuditEntriesInfiniteQuery, useLazyVerifyChainStepQuery} =
+const VERIFICATION_STEP_TIMEOUT_MS = 120000;
+
+export const {useListAuditEntriesInfiniteQuery, useLazyVerifyStepQuery} =
   serverApi.injectEndpoints({
     endpoints: builder => ({
       listAuditEntries: defineListEndpoint(builder, '/audit-entries'),
-      verifyChainStep: builder.query({
-        query: params => ({url: '/audit-entries/verify', params}),
+      verifyStep: builder.query({
+        query: params => ({
+          url: '/audit-entries/verify',
+          params,
+          timeout: VERIFICATION_STEP_TIMEOUT_MS,
+        }),
       }),
     }),
   });

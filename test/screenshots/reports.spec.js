@@ -1,3 +1,4 @@
+const {randomUUID} = require('node:crypto');
 const {
   getButton,
   getText,
@@ -75,6 +76,8 @@ test('an altered audit trail', async ({page, admin}) => {
     entryCount: 125000,
     headSequence: 125000,
     nextAfterSequence: 50000,
+    isCheckpointValid: true,
+    mismatches: [],
   };
   const lastStepRoute = new Promise(resolve =>
     page.route('**/verify?afterSequence=50000*', resolve),
@@ -104,6 +107,60 @@ test('an altered audit trail', async ({page, admin}) => {
   });
   await getText(page, 'has been altered').waitFor();
   await captureScreen(page, 'audit-altered');
+});
+
+test('records that do not match the audit trail', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const mismatches = [
+    ['inspection', 'changed'],
+    ['loan', 'deleted'],
+    ['media', 'file_changed'],
+    ['issue', 'inserted'],
+    ['media', 'file_missing'],
+    ['annotation', 'changed'],
+  ].map(([entity, reason]) => ({
+    entity,
+    reason,
+    entityId: randomUUID(),
+    assetId: asset.id,
+    recordedAt: reason === 'inserted' ? null : asset.createdAt,
+  }));
+  const validResult = await admin.sendRequest('GET /audit-entries/verify');
+  const stubResult = overrides =>
+    page.route('**/verify?*', route =>
+      route.fulfill({json: {...validResult, ...overrides}}),
+    );
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://audit');
+
+  await page.route('**/verify?*', route =>
+    route.fulfill({status: 503, json: {code: 'service_unavailable'}}),
+  );
+  await pressButton(page, 'Verify');
+  await getText(page, 'did not finish').waitFor();
+  await captureScreen(page, 'audit-interrupted');
+
+  await stubResult({mismatches});
+  await pressButton(page, 'Resume');
+  await getText(page, '6 records do not match').waitFor();
+  await captureScreen(page, 'audit-mismatches');
+
+  await stubResult({
+    isChainValid: false,
+    storedHeadStatus: 'after_head',
+    firstInvalidSequence: 31,
+  });
+  await pressButton(page, 'Verify');
+  await getText(page, 'cut short').waitFor();
+  await captureScreen(page, 'audit-shortened');
+
+  await stubResult({storedHeadStatus: 'unavailable'});
+  await pressButton(page, 'Verify');
+  await getText(page, 'except against your backups').waitFor();
+  await captureScreen(page, 'audit-heads-unavailable');
 });
 
 test('asset evidence', async ({page}) => {

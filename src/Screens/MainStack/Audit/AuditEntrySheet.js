@@ -51,7 +51,10 @@ const AuditEntrySheet = ({entry, openRecordId, ...sheetProps}) => {
   const getRecordOpener = useRecordOpener();
   const openRecord = getRecordOpener(entry.entity, entry.entityId);
   const title = t('audit.entry', {sequence: entry.sequence});
-  return openRecord && entry.entityId !== openRecordId ? (
+  // The organisation's own screen is the audit trail.
+  const isOnScreen =
+    entry.entityId === openRecordId || entry.entity === 'organisation';
+  return openRecord && !isOnScreen ? (
     <ConfirmSheet
       {...sheetProps}
       title={title}

@@ -1,30 +1,45 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
 import IconCircle from '@components/Icons/IconCircle';
 import ProgressBar from '@components/States/ProgressBar';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
+import {describeError} from '@utils/describeError';
 import {useSheet} from '@utils/Hooks/useSheet';
 import PrintedHeadSheet from './PrintedHeadSheet';
-import {useChainVerification} from './useChainVerification';
+import {useVerification} from './useVerification';
 import VerificationResult from './VerificationResult';
+import {getProgress, isComplete} from './verifyInSteps';
 
 const VerificationCard = () => {
   const {t} = useTranslation();
   const printedHeadSheet = useSheet();
-  const {startVerification, isVerifying, progress, result} =
-    useChainVerification();
+  const {startVerification, resumeVerification, isVerifying, result, error} =
+    useVerification();
+  const progress = getProgress(result);
   const progressLabel = t('verification.progress', {
     percentage: Math.floor(100 * progress),
   });
 
   return (
     <Card>
-      {result ? (
-        <VerificationResult result={result} />
-      ) : (
+      {isComplete(result) && <VerificationResult result={result} />}
+      {error && (
+        <Banner
+          isAnnounced
+          tone="warning"
+          title={t('verification.interrupted')}
+          message={describeError(error)}
+          action={{
+            label: t('verification.resume'),
+            onPress: resumeVerification,
+          }}
+        />
+      )}
+      {!isComplete(result) && !error && (
         <View style={styles.introduction}>
           <IconCircle icon="shield-search" fill="purple" />
           <AppText variant="secondary" style={styles.text}>

@@ -7,5 +7,7 @@ export default [
     minimumRole: 'supervisor',
     tile: {icon: 'history', fill: 'purple'},
     linkPath: 'audit',
+    // The nightly verification notifies Admins about the organisation.
+    entity: 'organisation',
   },
 ];
