@@ -3,6 +3,9 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 /** Queries with this tag are refetched when the server reports any change. */
 export const HISTORY_TAG = 'History';
 
+// A write waits on the server while an import of the same organisation is stored.
+const WRITE_TIMEOUT_MS = 120000;
+
 /** Redux state must be serialisable, so an `AppError` is stored as a plain object. */
 export const serializeError = ({code, message, status, fieldErrors}) => ({
   code,
@@ -67,7 +70,11 @@ export const defineDetailEndpoint = (builder, url) =>
 /** Defines a write. `buildRequest(argument)` returns an axios config; the default method is POST. */
 export const defineWriteEndpoint = (builder, buildRequest) =>
   builder.mutation({
-    query: argument => ({method: 'POST', ...buildRequest(argument)}),
+    query: argument => ({
+      method: 'POST',
+      timeout: WRITE_TIMEOUT_MS,
+      ...buildRequest(argument),
+    }),
     invalidatesTags: [HISTORY_TAG],
   });
 
