@@ -6,6 +6,6 @@ test('a screen that fails to render', async ({page, admin}) => {
   // The screen throws on a response that lacks every required field.
   await page.route(/\/analytics\b/, route => route.fulfill({json: {}}));
   await openLink(page, 'kitproof://analytics');
-  await getText(page, 'unsent work is safe').waitFor();
+  await getText(page, 'unsent work is saved').waitFor();
   await captureScreen(page, 'state-crashed', {hasPhotos: false});
 });
