@@ -18,7 +18,7 @@ const {createInspection} = require('./support/reports');
 const getAssetCards = page =>
   page.getByRole('button', {name: /(Circular saw|Chain hoist).*Available/});
 
-test('the check that a new asset needs makes it In date', async ({
+test('the inspection that a new asset needs makes it In date', async ({
   page,
   staff,
   asset,
@@ -32,6 +32,7 @@ test('the check that a new asset needs makes it In date', async ({
   await submitCheck(page);
   await pressButton(page, 'Done');
 
+  await openLink(page, `kitproof://assets/${asset.id}`);
   await expect(getText(page, /^Its next check is due/)).toBeVisible();
 });
 
