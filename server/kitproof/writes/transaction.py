@@ -116,7 +116,15 @@ class Write:
             if changed_names := self._apply_changes(row, action, changes):
                 rows_by_changed_names[changed_names].append(row)
         for changed_names, rows in rows_by_changed_names.items():
-            type(rows[0]).unscoped.bulk_update(rows, changed_names, batch_size=BULK_BATCH_SIZE)
+            # Every row exists, so this only updates. `bulk_update` builds a CASE branch for each value,
+            # which makes a large import hold the lock for much longer.
+            type(rows[0]).unscoped.bulk_create(
+                rows,
+                batch_size=BULK_BATCH_SIZE,
+                update_conflicts=True,
+                unique_fields=["pk"],
+                update_fields=changed_names,
+            )
 
     def update_unaudited_rows(self, rows: Sequence[Entity], **changes: Any) -> None:
         """Apply `changes` to `rows`, all of one model, which another audit entry of this write covers.
