@@ -26,7 +26,7 @@ ALLOW_ORGANISATION_SIGNUP: bool = env.bool("ALLOW_ORGANISATION_SIGNUP", default=
 REQUIRE_SETUP_CODE = True
 HR_ALLOWED_HOSTS: list[str] = env.list("HR_ALLOWED_HOSTS", default=[])
 
-# An app imports only from the apps above it; tests/test_import_order.py enforces that.
+# Lowest layer first. .importlinter lists the layers and enforces them.
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",

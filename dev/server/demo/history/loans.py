@@ -15,7 +15,8 @@ from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
 from demo.pictures.scenes import render_condition_photo
 from demo.pictures.signatures import render_signature
 from kitproof.accounts.models import User
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.loans.handovers import lend_asset
 from kitproof.loans.loan_requests import approve_request, decline_request, request_loan
 from kitproof.loans.models import LoanRequestStatus
@@ -91,7 +92,7 @@ def record_condition(demo: Demo, author: User, asset: Asset) -> dict[str, Any]:
 
 def lend_equipment(demo: Demo, tag: str, borrower: User, due_at: datetime) -> None:
     asset, supervisor = demo.get_asset(tag), get_site_supervisor(demo, tag)
-    if asset.status == AssetStatus.AVAILABLE:
+    if asset.loan_due_at is None and not is_asset_blocked(asset, at=timezone.now()):
         lend_asset(
             actor=supervisor,
             client_id=uuid4(),

@@ -1,5 +1,6 @@
 from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.tests.factories import create_asset
+from kitproof.assignments.pinning import start_assignment
 from kitproof.assignments.tests.factories import (
     build_assignment_body,
     build_bulk_body,
@@ -32,6 +33,10 @@ def build_assign_call(tenant, actor):
     return Call(body={"assignmentIds": [str(assignment.id)], "assigneeUserId": str(tenant.staff.id)})
 
 
+def build_release_call(tenant, actor):
+    return Call({"id": start_assignment(actor=actor, assignment=create_assignment(tenant)).id})
+
+
 ACCESS_CASES = [
     AccessCase("GET /assignments", "staff", build_list_call(create_assignment)),
     AccessCase("GET /assignments/{id}", "staff", build_detail_call(create_assignment)),
@@ -41,6 +46,6 @@ ACCESS_CASES = [
     AccessCase("POST /assignments/assign", "supervisor", build_assign_call),
     AccessCase("PATCH /assignments/{id}", "supervisor", build_update_call),
     AccessCase("POST /assignments/{id}/start", "staff", build_detail_call(create_assignment, {})),
-    AccessCase("POST /assignments/{id}/release", "staff", build_detail_call(create_assignment)),
+    AccessCase("POST /assignments/{id}/release", "staff", build_release_call),
     AccessCase("POST /assignments/{id}/cancel", "supervisor", build_detail_call(create_assignment)),
 ]
