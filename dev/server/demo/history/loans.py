@@ -4,7 +4,6 @@ from collections.abc import Iterator
 from datetime import datetime
 from functools import partial
 from itertools import cycle
-from typing import Any
 from uuid import uuid4
 
 from django.utils import timezone
@@ -17,6 +16,7 @@ from demo.pictures.signatures import render_signature
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import is_asset_blocked
+from kitproof.loans.evidence import LoanCondition
 from kitproof.loans.handovers import lend_asset
 from kitproof.loans.loan_requests import approve_request, decline_request, request_loan
 from kitproof.loans.models import LoanRequestStatus
@@ -85,9 +85,15 @@ def get_site_supervisor(demo: Demo, tag: str) -> User:
     return demo.users[SUPERVISORS_BY_TOWN[EQUIPMENT_BY_TAG[tag].town]]
 
 
-def record_condition(demo: Demo, author: User, asset: Asset) -> dict[str, Any]:
+def record_condition(demo: Demo, author: User, asset: Asset) -> LoanCondition:
     photo_key = upload_picture(author, render_condition_photo(EQUIPMENT_BY_TAG[asset.asset_tag]), "evidence")
-    return build_condition(asset, compute_worn_score(demo, asset)) | {"photoKeys": [str(photo_key)]}
+    condition = build_condition(asset, compute_worn_score(demo, asset))
+    return LoanCondition(
+        score=condition["score"],
+        aiScore=condition["aiScore"],
+        notes=condition["notes"],
+        photoKeys=[str(photo_key)],
+    )
 
 
 def lend_equipment(demo: Demo, tag: str, borrower: User, due_at: datetime) -> None:
