@@ -22,7 +22,12 @@ const removeOneOffAssignments = (asset, {assignmentIds}) => ({
 const setLastCheck = (asset, {lastCheck, checkedAt}) =>
   isEarlier(checkedAt, asset.lastCheckAt)
     ? asset
-    : {...asset, lastCheck, lastCheckAt: checkedAt};
+    : {
+        ...asset,
+        lastCheck,
+        lastCheckAt: checkedAt,
+        conditionScore: lastCheck.conditionScore,
+      };
 
 // The keys are stored in outbox entries, so renaming one needs a database migration.
 const OPERATIONS_BY_TYPE = {

@@ -15,6 +15,7 @@ import {
   buildOperationOverlay,
   buildPatchOverlay,
 } from './overlays';
+import {getPassTimestamp} from './schedules';
 
 const buildBlockOverlays = (inspection, {answeredItems}) => {
   if (!isInspectionBlocking(inspection)) {
@@ -81,7 +82,7 @@ const buildAssignmentOverlays = (
     assignment.templateId === inspection.templateId &&
     (assignment.id === inspection.assignmentId ||
       isCompletedImplicitly(assignment, {
-        timestamp: inspection.submittedAt,
+        timestamp: getPassTimestamp(inspection),
         timeZone: site.timeZone,
       }));
   // The asset also lists the one-off assignments of other users, which a Staff device does not hold.
@@ -133,10 +134,7 @@ const buildItemIssueOverlays = (
 
 /** @param context the `InspectionContext` of inspectionEntry.js, with `answeredItems` and `templateName` */
 export const buildInspectionOverlays = (inspection, context) => [
-  buildPatchOverlay('asset', inspection.assetId, {
-    hasHistory: true,
-    conditionScore: inspection.aiCondition.score,
-  }),
+  buildPatchOverlay('asset', inspection.assetId, {hasHistory: true}),
   ...buildBlockOverlays(inspection, context),
   ...buildLastCheckOverlays(inspection, context),
   ...buildScheduleOverlays(inspection, context),

@@ -2,7 +2,7 @@
 import moment from 'moment';
 import {getLocalMoment} from '@utils/dates';
 import {createZonedMoment} from '@utils/timeZones';
-import {isEarlier} from './timestamps';
+import {clampTimestamp, isEarlier} from './timestamps';
 
 const WALL_CLOCK_FORMAT = moment.HTML5_FMT.DATETIME_LOCAL_MS;
 const MAX_ANSWER_AGE_MS = 12 * 60 * 60 * 1000;
@@ -10,6 +10,10 @@ const MAX_ANSWER_AGE_MS = 12 * 60 * 60 * 1000;
 /** True if an inspection that began at `startedAt` is over 12 hours old at `timestamp`. */
 export const areAnswersExpired = (startedAt, timestamp) =>
   Date.parse(timestamp) - Date.parse(startedAt) > MAX_ANSWER_AGE_MS;
+
+/** Returns the time from which an inspection counts: its submission, or its start if its answers had expired. */
+export const getPassTimestamp = ({startedAt, submittedAt}) =>
+  areAnswersExpired(startedAt, submittedAt) ? startedAt : submittedAt;
 
 /**
  * Adds the interval to the wall-clock time of `start` in `timeZone`. An end in the hour that
@@ -31,22 +35,24 @@ export const renewSchedule = (
   if (!asset.schedules || isEarlier(startedAt, asset.returnedToServiceAt)) {
     return asset;
   }
-  const passedAt = areAnswersExpired(startedAt, submittedAt)
-    ? startedAt
-    : submittedAt;
-  const isRenewed = schedule =>
-    schedule.templateId === templateId &&
-    !isEarlier(passedAt, schedule.lastPassedAt);
-  const schedules = asset.schedules.map(schedule =>
-    isRenewed(schedule)
-      ? {
-          ...schedule,
-          lastPassedAt: passedAt,
-          nextDueAt: addInterval(passedAt, schedule, timeZone),
-          dueReason: 'interval',
-        }
-      : schedule,
-  );
+  const schedules = asset.schedules.map(schedule => {
+    if (
+      schedule.templateId !== templateId ||
+      isEarlier(submittedAt, schedule.lastPassedAt)
+    ) {
+      return schedule;
+    }
+    const lastPassedAt = clampTimestamp(
+      getPassTimestamp({startedAt, submittedAt}),
+      schedule.lastPassedAt,
+    );
+    return {
+      ...schedule,
+      lastPassedAt,
+      nextDueAt: addInterval(lastPassedAt, schedule, timeZone),
+      dueReason: 'interval',
+    };
+  });
   const [nextDueAt] = schedules
     .map(schedule => schedule.nextDueAt)
     .sort((first, second) => Date.parse(first) - Date.parse(second));

@@ -7,17 +7,21 @@ import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 
-/** Returns a function that sends the review. @param {'mark' | 'accept' | 'reject'} decision */
+/**
+ * Returns a function that sends the review.
+ * @param {'mark' | 'accept' | 'reject'} decision
+ */
 const useReviewSubmission = (inspectionId, decision) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
   const [reviewInspection] = useReviewInspectionMutation();
   return async () => {
-    await reviewInspection({
+    const {isRejected} = await reviewInspection({
       id: inspectionId,
       isRejected: decision === 'reject',
     }).unwrap();
-    showSuccess(t(`inspectionReview.${decision}.done`));
+    // The first review decides, so another Supervisor may already have rejected it.
+    showSuccess(t(`inspectionReview.${isRejected ? 'reject' : decision}.done`));
   };
 };
 
