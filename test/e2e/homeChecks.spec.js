@@ -29,7 +29,7 @@ test('Home marks a due check whose asset is out of service', async ({
 
   await expect(
     page.getByRole('button', {
-      name: /Circular saw.*Power tool check.*Out of service/,
+      name: /Circular saw.*Power tool check.*Do not use/,
     }),
   ).toBeVisible();
 });

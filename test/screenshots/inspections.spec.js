@@ -3,13 +3,19 @@ const {
   getText,
   pressButton,
   pressRow,
+  openTab,
   setControls,
+  signInUser,
 } = require('../e2e/support/app');
 const {
   getItem,
+  leaveDraft,
   passAllItems,
+  skipItems,
+  startCheck,
   submitCheck,
 } = require('../e2e/support/inspection');
+const {blockAndRepairAsset} = require('../e2e/support/issues');
 const {
   captureScreen,
   openDemoAsset,
@@ -57,9 +63,9 @@ test('a check away from the site', async ({page}) => {
   await pressButton(page, 'Close');
   await captureScreen(page, 'check-leave');
   await pressRow(page, 'Finish it later');
-  await setControls(page, {locationPermission: false});
+  await setControls(page, {position: 'leeds'});
   await pressButton(page, 'Resume check');
-  await captureScreen(page, 'check-resumed-location-denied');
+  await captureScreen(page, 'check-resumed-unverified');
   await pressButton(page, 'Next unanswered item');
   await captureScreen(page, 'check-unanswered');
 });
@@ -89,4 +95,41 @@ test('a pass on an asset that is out of service', async ({page}) => {
   await passAllItems(page);
   await submitCheck(page);
   await captureScreen(page, 'check-result-still-blocked', {hasPhotos: false});
+});
+
+test('skipped items, from the check to its review', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await startCheck(page, asset);
+  await skipItems(page, {note: 'Could not get to it'});
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'check-nothing-inspected', {hasPhotos: false});
+  await pressButton(page, 'Change my answers');
+  await getItem(page, 6).getByRole('radio', {name: 'Pass'}).click();
+  await submitCheck(page);
+  await captureScreen(page, 'check-result-incomplete', {hasPhotos: false});
+  await pressButton(page, 'Done');
+  await openTab(page, 'Checks');
+  await pressButton(page, 'To review');
+  await pressButton(page, /Circular saw.*Incomplete/);
+  await captureScreen(page, 'check-review-incomplete');
+  await pressButton(page, 'Reject');
+  await captureScreen(page, 'check-review-reject', {hasPhotos: false});
+});
+
+test('a check that is resumed after a repair', async ({page, admin, asset}) => {
+  await signInUser(page, admin);
+  await startCheck(page, asset);
+  await passAllItems(page);
+  await leaveDraft(page);
+  await blockAndRepairAsset(admin, asset);
+  await getText(page, 'has not been re-checked').waitFor();
+  await setControls(page, {locationPermission: false});
+  await pressButton(page, 'Resume check');
+  await captureScreen(page, 'check-restarted-location-denied', {
+    hasPhotos: false,
+  });
 });

@@ -1,4 +1,12 @@
-const {fillField, openLink, pressButton, takePhoto} = require('./app');
+const {expect} = require('@playwright/test');
+const {listRecords} = require('./api');
+const {
+  fillField,
+  openLink,
+  pressButton,
+  pressRow,
+  takePhoto,
+} = require('./app');
 
 const getItem = (page, number) =>
   page.getByRole('group', {name: `Item ${number}`, exact: true});
@@ -9,6 +17,9 @@ const startCheck = async (page, asset) => {
   await page.getByRole('tab', {name: 'Overview'}).waitFor();
   await pressButton(page, 'Start check');
 };
+
+const getAnswer = (page, number, name) =>
+  getItem(page, number).getByRole('radio', {name});
 
 const passAllItems = async page => {
   await getItem(page, 1).waitFor();
@@ -22,6 +33,29 @@ const failItem = async (page, number, {note, photo}) => {
   await item.getByRole('radio', {name: 'Fail'}).click();
   await fillField(item, 'What is wrong?', note);
   await takePhoto(item, photo);
+};
+
+/** Answers N/A to every item, or with `isCriticalOnly` to every critical one. */
+const skipItems = async (page, {note, isCriticalOnly = false}) => {
+  await getItem(page, 1).waitFor();
+  for (const item of await page.getByRole('group', {name: /^Item/}).all()) {
+    const isCritical = await item
+      .getByText('Critical', {exact: true})
+      .isVisible();
+    if (isCritical || !isCriticalOnly) {
+      await item.getByRole('radio', {name: 'N/A'}).click();
+    }
+    if (isCritical) {
+      await fillField(item, 'Why does it not apply?', note);
+    }
+  }
+};
+
+/** Closes a screen that has a draft, and chooses `action` in its prompt. */
+const leaveDraft = async (page, action = 'Finish it later') => {
+  await pressButton(page, 'Close');
+  await pressRow(page, action);
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
 };
 
 const submitCheck = async (page, conditionName = 'Good') => {
@@ -39,11 +73,20 @@ const recordFailedCheck = async (page, asset, photo) => {
   await pressButton(page, 'Done');
 };
 
+const expectStoredInspection = (user, expectedFields) =>
+  expect
+    .poll(() => listRecords(user, '/inspections'))
+    .toMatchObject([expectedFields]);
+
 module.exports = {
+  expectStoredInspection,
   failItem,
+  getAnswer,
   getItem,
+  leaveDraft,
   passAllItems,
   recordFailedCheck,
+  skipItems,
   startCheck,
   submitCheck,
 };

@@ -11,9 +11,16 @@ const createIssue = (user, asset, fields) =>
     ...fields,
   });
 
+const blockAndRepairAsset = async (admin, asset) => {
+  const {id} = await createIssue(admin, asset);
+  await admin.sendRequest(`POST /issues/${id}/resolve`, {
+    note: 'Guard replaced',
+  });
+};
+
 const openIssueList = async page => {
   await openTab(page, 'More');
   await pressButton(page, 'Issues');
 };
 
-module.exports = {createIssue, openIssueList};
+module.exports = {blockAndRepairAsset, createIssue, openIssueList};
