@@ -6,6 +6,7 @@ media/<xx>/<file name>.age         one copy of each media file, shared by all ba
 owner/<database id>                an empty file that names the database of those three directories
 other-databases/<database id>/     the same three directories for any other database
 ledger/<database id>/<organisation id>/<time>.age      see `kitproof.operations.ledger`
+audit-chain/                       see `kitproof.verification`
 erasures/<user id>                 an empty file for each user erased up to version 1.1.0
 """
 

@@ -12,8 +12,8 @@ def load_stored_hashes(copy_directory: str) -> dict[str, str]:
     id_range = (UUID(id_prefix.ljust(32, "0")), UUID(id_prefix.ljust(32, "f")))
     uploads = Media.unscoped.filter(id__range=id_range).exclude(storage_name="")
     hashes: dict[str, str] = {}
-    for storage_name, file_hash in uploads.values_list("storage_name", "sha256"):
-        hashes |= {storage_name: file_hash, get_thumbnail_name(storage_name): ""}
+    for name, file_hash, thumbnail_hash in uploads.values_list("storage_name", "sha256", "thumbnail_sha256"):
+        hashes |= {name: file_hash, get_thumbnail_name(name): thumbnail_hash}
     return hashes
 
 

@@ -142,3 +142,10 @@ def test_blocked_asset_that_is_newer_than_the_backup_is_named_to_admins(tenant, 
 
     [restore] = read_json(tenant, "/backups/status")["restores"]
     assert restore["lostBlockedAssetNames"] == ["Hoist (H-1)"]
+
+
+def test_replayed_records_pass_verification(tenant, asset, lose_changes):
+    with lose_changes():
+        create_inspection(tenant, asset, author=tenant.create_user(), is_failed=True)
+
+    assert read_json(tenant, "/audit-entries/verify")["mismatches"] == []

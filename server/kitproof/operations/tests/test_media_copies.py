@@ -64,8 +64,9 @@ def test_damaged_photo_is_reported(tenant, photo_path, damage_file):
     assert get_state(tenant) == "media_damaged"
 
 
-def test_emptied_thumbnail_is_reported(tenant, media, settings):
-    empty_file(Path(settings.MEDIA_ROOT, media.thumbnail_storage_name))
+@parametrize_damage
+def test_damaged_thumbnail_is_reported(tenant, media, settings, damage_file):
+    damage_file(Path(settings.MEDIA_ROOT, media.thumbnail_storage_name))
 
     create_backup()
 
