@@ -227,6 +227,11 @@ paths:
       operationId: assets_list
       parameters:
       - in: query
+        name: barcode
+        schema:
+          type: string
+        description: One of `barcodes`, exactly.
+      - in: query
         name: category
         schema:
           type: string
@@ -254,7 +259,8 @@ paths:
         name: search
         schema:
           type: string
-        description: Every word must occur in the name, tag or serial number.
+        description: Every word must occur in the name, tag, serial number, make,
+          model or location.
       - in: query
         name: siteId
         schema:
@@ -1413,6 +1419,186 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/BackupStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories:
+    get:
+      operationId: categories_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCategoryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: categories_create
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCategoryRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}:
+    get:
+      operationId: categories_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: categories_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCategoryInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: categories_destroy
+      description: Gives 409 while the category has an asset, even an archived one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}/merge:
+    post:
+      operationId: categories_merge_create
+      description: Move the assets and requirements of this category to the target,
+        and return the target.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryMergeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
           description: ''
         default:
           description: Error
@@ -4561,11 +4747,36 @@ components:
         category:
           type: string
           readOnly: true
+        categoryId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
         serial:
           type: string
           readOnly: true
         assetTag:
           type: string
+          readOnly: true
+        barcodes:
+          type: array
+          items:
+            type: string
+            maxLength: 500
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        customFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomField'
           readOnly: true
         photoKeys:
           type: array
@@ -4663,15 +4874,21 @@ components:
           readOnly: true
       required:
       - assetTag
+      - barcodes
       - category
+      - categoryId
       - conditionScore
       - createdAt
+      - customFields
       - hasHistory
       - id
       - intervalDays
       - lastCheck
       - lastCheckAt
       - loanDueAt
+      - location
+      - make
+      - model
       - name
       - nextDueAt
       - oneOffAssignments
@@ -5307,6 +5524,53 @@ components:
       required:
       - assetId
       - confidence
+    Category:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        formerNames:
+          type: array
+          items:
+            type: string
+            title: Former names
+            maxLength: 120
+          readOnly: true
+        icon:
+          type: string
+          readOnly: true
+        isStarter:
+          type: boolean
+          readOnly: true
+      required:
+      - formerNames
+      - icon
+      - id
+      - isStarter
+      - name
+      - orgId
+    CategoryMergeRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        targetCategoryId:
+          type: string
+          format: uuid
+          description: The category that remains.
+      required:
+      - targetCategoryId
     ChainVerification:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -5561,6 +5825,37 @@ components:
       - pushTokens
       - role
       - teamIds
+    CustomField:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        label:
+          type: string
+          maxLength: 120
+        value:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - label
+    CustomFieldRequest:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        value:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+      required:
+      - label
     DataRequest:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -7247,6 +7542,18 @@ components:
           type: string
           nullable: true
           default: ''
+          description: A current or former name, in any letter case. An unknown name
+            creates a category.
+          maxLength: 120
+        make:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        model:
+          type: string
+          nullable: true
+          default: ''
           maxLength: 120
         serial:
           type: string
@@ -7262,6 +7569,23 @@ components:
         siteId:
           type: string
           format: uuid
+        location:
+          type: string
+          nullable: true
+          default: ''
+          description: Within the site.
+          maxLength: 120
+        barcodes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 10
+        customFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomFieldRequest'
         photoKeys:
           type: array
           items:
@@ -7290,6 +7614,28 @@ components:
       - photoKeys
       - siteId
       - templateId
+    NewCategoryRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        icon:
+          type: string
+          nullable: true
+          default: ''
+          description: A Material Design icon name. The app shows a generic icon for
+            one that it does not offer.
+          maxLength: 120
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - name
     NewUserRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7548,6 +7894,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedCategoryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedDataRequestList:
       type: object
       required:
@@ -7745,6 +8105,18 @@ components:
           type: string
           nullable: true
           default: ''
+          description: A current or former name, in any letter case. An unknown name
+            creates a category.
+          maxLength: 120
+        make:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        model:
+          type: string
+          nullable: true
+          default: ''
           maxLength: 120
         serial:
           type: string
@@ -7760,13 +8132,30 @@ components:
         siteId:
           type: string
           format: uuid
+        location:
+          type: string
+          nullable: true
+          default: ''
+          description: Within the site.
+          maxLength: 120
+        barcodes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 10
+        customFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomFieldRequest'
         photoKeys:
           type: array
           items:
             type: string
             format: uuid
+          description: May be empty only if the asset has no photo.
           maxItems: 5
-          minItems: 1
         intervalDays:
           type: integer
           maximum: 3650
@@ -7793,6 +8182,22 @@ components:
         dueAt:
           type: string
           format: date-time
+    PatchedCategoryInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        icon:
+          type: string
+          nullable: true
+          default: ''
+          description: A Material Design icon name. The app shows a generic icon for
+            one that it does not offer.
+          maxLength: 120
     PatchedHrOptionsRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -21,6 +21,8 @@ pytestmark = pytest.mark.django_db
 
 # A migration derives these again from the inspections. test_upgrade_schedules.py has their expected values.
 DERIVED_COLUMNS = {("assets_asset", "last_check"), ("assets_asset", "next_due_at")}
+# Its values became categories. test_upgrade_categories.py has their expected names.
+MOVED_COLUMNS = {("assets_asset", "category")}
 
 
 @pytest.fixture(autouse=True)
@@ -71,7 +73,7 @@ def test_migrations_keep_every_stored_value(version):
     releases.apply_migrations()
 
     changed_columns = {(table, column) for table, _, column, _ in released_values - read_stored_values()}
-    assert changed_columns - DERIVED_COLUMNS == set()
+    assert changed_columns - DERIVED_COLUMNS - MOVED_COLUMNS == set()
 
 
 @pytest.mark.parametrize("release", releases.VERSIONS, indirect=True)

@@ -61,7 +61,7 @@ def create_assets(demo: Demo) -> None:
             actor=demo.supervisor,
             name=equipment.name,
             asset_tag=equipment.asset_tag,
-            category=category,
+            category_name=category,
             serial=f"{equipment.name[:2].upper()}-{demo.random.randint(100_000, 999_999)}",
             site=demo.sites[equipment.town],
             responsible_team=demo.teams[equipment.town],

@@ -58,6 +58,15 @@ class DocumentSerializer(CamelCaseSerializer):
         return instance
 
 
+class ReplacedListSerializer(serializers.ListSerializer):
+    """A list that a PATCH replaces whole, so each item still needs its required fields and defaults."""
+
+    def run_child_validation(self, data: Any) -> Any:
+        # `self.child` would inherit `partial` from the root serializer.
+        item_class: Any = type(self.child)
+        return item_class(context=self.context).run_validation(data)
+
+
 class FieldRecordInputSerializer(CamelCaseSerializer):
     client_id = serializers.UUIDField()
     recorded_offline = serializers.BooleanField(default=False)

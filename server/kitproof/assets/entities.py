@@ -1,7 +1,9 @@
+from typing import Any
+
 from django.db.models import Value
 from django.db.models.functions import Concat
 
-from kitproof.assets.models import Asset, DueReason, Schedule
+from kitproof.assets.models import Asset, Category, DueReason, Schedule
 from kitproof.core.roles import Role
 from kitproof.documents.formatting import describe_score
 from kitproof.entities.audit import AuditRules
@@ -9,9 +11,31 @@ from kitproof.entities.audit_values import (
     AuditValue,
     FormattedValue,
     InstantValue,
+    LengthValue,
     ReferenceValue,
+    ValueContext,
 )
 from kitproof.entities.declarations import EntityDeclaration
+
+
+class CustomFieldsValue(AuditValue):
+    def describe_value(self, value: Any, context: ValueContext) -> str:
+        return "; ".join(f"{field['label']}: {field['value']}" for field in value)
+
+
+CATEGORY = EntityDeclaration(
+    model=Category,
+    audit=AuditRules(
+        minimum_role=Role.SUPERVISOR,
+        record_phrase="the category {name}",
+        name_expression="name",
+        action_phrases={"deleted": "deleted a category", "merged": "merged another category into {name}"},
+        values={"isStarter": None, "schedules": LengthValue("Default checks")},
+    ),
+    export_sections={},
+    erasure=None,
+    retention=None,
+)
 
 ASSET = EntityDeclaration(
     model=Asset,
@@ -33,6 +57,8 @@ ASSET = EntityDeclaration(
         },
         values={
             "assetTag": AuditValue("Tag"),
+            "categoryId": ReferenceValue("Category", "category"),
+            "customFields": CustomFieldsValue("Other details"),
             "conditionScore": FormattedValue("Condition", describe_score),
             "intervalDays": AuditValue("Days between checks"),
             "serial": AuditValue("Serial number"),
@@ -79,4 +105,4 @@ SCHEDULE = EntityDeclaration(
     retention=None,
 )
 
-ENTITIES = [ASSET, SCHEDULE]
+ENTITIES = [CATEGORY, ASSET, SCHEDULE]

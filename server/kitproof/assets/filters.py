@@ -3,7 +3,7 @@ from django.utils import timezone
 from django_filters import rest_framework as filters
 
 from kitproof.api.filters import CamelCaseFilterSet
-from kitproof.assets.models import SEARCH_FIELDS, Asset, AssetStatus
+from kitproof.assets.models import MAX_BARCODE_LENGTH, SEARCH_FIELDS, Asset, AssetStatus
 from kitproof.assets.restrictions import Readiness, build_readiness_filter
 from kitproof.core.limits import MAX_NAME_LENGTH
 
@@ -15,14 +15,20 @@ def build_search_filter(word: str) -> Q:
 class AssetFilterSet(CamelCaseFilterSet):
     site_id = filters.UUIDFilter()
     template_id = filters.UUIDFilter()
-    category = filters.CharFilter(lookup_expr="iexact")
+    category = filters.CharFilter(field_name="category_name", lookup_expr="iexact")
+    barcode = filters.CharFilter(
+        method="filter_by_barcode", max_length=MAX_BARCODE_LENGTH, help_text="One of `barcodes`, exactly."
+    )
     status = filters.ChoiceFilter(choices=AssetStatus.choices)
     readiness = filters.ChoiceFilter(choices=Readiness.choices, method="filter_by_readiness")
     search = filters.CharFilter(
         method="filter_by_words",
         max_length=MAX_NAME_LENGTH,
-        help_text="Every word must occur in the name, tag or serial number.",
+        help_text="Every word must occur in the name, tag, serial number, make, model or location.",
     )
+
+    def filter_by_barcode(self, assets: QuerySet[Asset], name: str, barcode: str) -> QuerySet[Asset]:
+        return assets.filter(barcodes__contains=[barcode])
 
     def filter_by_readiness(self, assets: QuerySet[Asset], name: str, readiness: str) -> QuerySet[Asset]:
         return assets.filter(build_readiness_filter(readiness, at=timezone.now()))

@@ -16,7 +16,10 @@ MAX_ASSET_TAG_LENGTH = 40
 MAX_REFERENCE_PHOTO_COUNT = 5
 MAX_INTERVAL_DAYS = 3650
 UNSERVICEABLE_SCORE = 1
-SEARCH_FIELDS = ["name", "asset_tag", "serial"]
+MAX_BARCODE_COUNT = 10
+MAX_BARCODE_LENGTH = 500
+MAX_CUSTOM_FIELD_COUNT = 50
+SEARCH_FIELDS = ["name", "asset_tag", "serial", "make", "model", "location"]
 
 
 class AssetStatus(models.TextChoices):
@@ -42,10 +45,31 @@ class DueReason(models.TextChoices):
     REINSPECTION = "reinspection"
 
 
+class Category(SharedEntity):
+    """A kind of equipment. A new field needs a rule in `category_merging.MERGE_RULES`."""
+
+    entity_name = "category"
+
+    # Unique by `build_name_key`, which the services compare under the lock.
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    # Names that it had, or that were merged into it. A request or file that uses one means this category.
+    former_names = ArrayField(models.CharField(max_length=MAX_NAME_LENGTH), default=list)
+    # The name of a Material Design icon, or blank for the generic one.
+    icon = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    # The default schedules of its assets, as the API returns them. The primary schedule is first.
+    schedules = models.JSONField(default=list)
+    # True for a starter category until a Supervisor saves it.
+    is_starter = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["organisation", "name"], name="category_name_unique")]
+
+
 class Asset(SharedEntity):
     entity_name = "asset"
     unaudited_fields = frozenset(
         {
+            "category_name",
             "template_id",
             "interval_days",
             "next_due_at",
@@ -64,9 +88,18 @@ class Asset(SharedEntity):
 
     site = models.ForeignKey(Site, models.PROTECT, related_name="assets")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
-    category = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    category = models.ForeignKey(Category, models.PROTECT, related_name="assets", null=True)
+    # A copy of `category.name`, or blank.
+    category_name = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    make = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    model = models.CharField(max_length=MAX_NAME_LENGTH, default="")
     serial = models.CharField(max_length=MAX_NAME_LENGTH, default="")
     asset_tag = models.CharField(max_length=MAX_ASSET_TAG_LENGTH)
+    barcodes = ArrayField(models.CharField(max_length=MAX_BARCODE_LENGTH), default=list)
+    # Where it is kept within `site`.
+    location = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    # A list of `{label, value}`.
+    custom_fields = models.JSONField(default=list)
     photo_keys = ArrayField(models.UUIDField(), default=list)
     responsible_team = models.ForeignKey(Team, models.PROTECT, related_name="+", null=True)
 
@@ -111,6 +144,7 @@ class Asset(SharedEntity):
                 *(OpClass(Upper(name), name="gin_trgm_ops") for name in SEARCH_FIELDS),
                 name="asset_search_index",
             ),
+            GinIndex(fields=["barcodes"], name="asset_barcode_index"),
         ]
 
     @classmethod

@@ -1,5 +1,9 @@
-from kitproof.assets.models import Asset
+from kitproof.assets.category_serializers import CategorySerializer
+from kitproof.assets.models import Asset, Category
 from kitproof.assets.serializers import AssetSerializer
 from kitproof.sync.registry import ReplicatedEntity
 
-REPLICATED_ENTITIES = [ReplicatedEntity(Asset, AssetSerializer)]
+REPLICATED_ENTITIES = [
+    ReplicatedEntity(Category, CategorySerializer),
+    ReplicatedEntity(Asset, AssetSerializer),
+]

@@ -11,9 +11,13 @@ from kitproof.api.serializers import (
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
+    ReplacedListSerializer,
 )
 from kitproof.assets.models import (
     MAX_ASSET_TAG_LENGTH,
+    MAX_BARCODE_COUNT,
+    MAX_BARCODE_LENGTH,
+    MAX_CUSTOM_FIELD_COUNT,
     MAX_INTERVAL_DAYS,
     MAX_REFERENCE_PHOTO_COUNT,
     Asset,
@@ -31,6 +35,7 @@ from kitproof.assets.restrictions import (
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import RecordFlag
+from kitproof.core.naming import build_name_key
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
 
@@ -80,7 +85,26 @@ class OneOffAssignmentSerializer(DocumentSerializer):
     due_at = serializers.DateTimeField()
 
 
+class CustomFieldSerializer(DocumentSerializer):
+    label = serializers.CharField(max_length=MAX_NAME_LENGTH)  # type: ignore[assignment]
+    value = OptionalTextField()
+
+
+def validate_unique_labels(custom_fields: list[dict[str, str]]) -> None:
+    if len({build_name_key(field["label"]) for field in custom_fields}) != len(custom_fields):
+        raise serializers.ValidationError("Labels must be unique in any letter case.")
+
+
+class BarcodesField(serializers.ListField):
+    child = serializers.CharField(max_length=MAX_BARCODE_LENGTH)
+
+    def to_internal_value(self, data: Any) -> list[str]:
+        return list(dict.fromkeys(super().to_internal_value(data)))
+
+
 class AssetSerializer(OutputSerializer):
+    category = serializers.CharField(source="category_name", read_only=True)
+    custom_fields = CustomFieldSerializer(many=True, read_only=True)
     readiness = serializers.SerializerMethodField(help_text="At the time of the response.")
     schedules = ScheduleSummarySerializer(
         source="schedule_summaries", many=True, read_only=True, help_text="The primary schedule is first."
@@ -101,8 +125,14 @@ class AssetSerializer(OutputSerializer):
             "site_id",
             "name",
             "category",
+            "category_id",
+            "make",
+            "model",
             "serial",
             "asset_tag",
+            "barcodes",
+            "location",
+            "custom_fields",
             "photo_keys",
             "interval_days",
             "template_id",
@@ -157,15 +187,31 @@ class AssetRestrictionsSerializer(CamelCaseSerializer):
 
 class AssetInputSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-    category = OptionalTextField(max_length=MAX_NAME_LENGTH)
+    category = OptionalTextField(
+        source="category_name",
+        max_length=MAX_NAME_LENGTH,
+        help_text="A current or former name, in any letter case. An unknown name creates a category.",
+    )
+    make = OptionalTextField(max_length=MAX_NAME_LENGTH)
+    model = OptionalTextField(max_length=MAX_NAME_LENGTH)
     serial = OptionalTextField(max_length=MAX_NAME_LENGTH)
     asset_tag = OptionalTextField(max_length=MAX_ASSET_TAG_LENGTH, help_text="Generated when blank.")
     site_id = RelatedIdField(Site, source="site")
-    photo_keys = MediaKeysField(min_length=1, max_length=MAX_REFERENCE_PHOTO_COUNT)
+    location = OptionalTextField(max_length=MAX_NAME_LENGTH, help_text="Within the site.")
+    barcodes = BarcodesField(max_length=MAX_BARCODE_COUNT, required=False)
+    custom_fields = ReplacedListSerializer(
+        child=CustomFieldSerializer(),
+        max_length=MAX_CUSTOM_FIELD_COUNT,
+        required=False,
+        validators=[validate_unique_labels],
+    )
+    photo_keys = MediaKeysField(
+        max_length=MAX_REFERENCE_PHOTO_COUNT, help_text="May be empty only if the asset has no photo."
+    )
     interval_days = serializers.IntegerField(min_value=1, max_value=MAX_INTERVAL_DAYS)
     template_id = RelatedIdField(Template, source="template")
     responsible_team_id = RelatedIdField(Team, source="responsible_team", allow_null=True, required=False)
 
 
 class NewAssetSerializer(AssetInputSerializer, IdempotentInputSerializer):
-    pass
+    photo_keys = MediaKeysField(min_length=1, max_length=MAX_REFERENCE_PHOTO_COUNT)

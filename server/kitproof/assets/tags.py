@@ -28,14 +28,14 @@ def generate_unused_tags(prefix: str, assets: Sequence[Asset]) -> Iterator[str]:
 
 
 def generate_tag(asset: Asset) -> str:
-    return next(generate_unused_tags(get_tag_prefix(asset.category), [asset]))
+    return next(generate_unused_tags(get_tag_prefix(asset.category_name), [asset]))
 
 
 def fill_blank_tags(assets: Sequence[Asset]) -> None:
     generators: dict[str, Iterator[str]] = {}
     for asset in assets:
         if not asset.asset_tag:
-            prefix = get_tag_prefix(asset.category)
+            prefix = get_tag_prefix(asset.category_name)
             if prefix not in generators:
                 generators[prefix] = generate_unused_tags(prefix, assets)
             asset.asset_tag = next(generators[prefix])

@@ -1,3 +1,4 @@
+import unicodedata
 from functools import cache
 
 
@@ -5,3 +6,8 @@ from functools import cache
 def convert_to_camel_case(snake_case_name: str) -> str:
     first_word, *other_words = snake_case_name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)
+
+
+def build_name_key(name: str) -> str:
+    """Ignore letter case, spacing, Unicode composition and the style of apostrophe."""
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("\u2019", "'").split())

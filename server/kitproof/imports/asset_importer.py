@@ -1,6 +1,7 @@
 """An import never lifts an asset's status or moves the due date of an overdue inspection."""
 
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import datetime, time
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -9,6 +10,7 @@ from django.db.models import prefetch_related_objects
 from django.utils import timezone
 
 from kitproof.accounts.models import Site, User
+from kitproof.assets.categories import CategoryLookup
 from kitproof.assets.models import Asset, AssetStatus
 from kitproof.assets.schedules import load_primary_schedules, renew_schedules
 from kitproof.assets.status import derive_asset_status
@@ -32,18 +34,21 @@ from kitproof.issues.messages import notify_supervisors
 from kitproof.issues.models import Issue, Severity
 from kitproof.issues.summaries import refresh_issue_summaries, summarise_issue
 from kitproof.loans.effects import warn_borrowers
+from kitproof.workflows.asset_categories import change_categories_by_name
 from kitproof.workflows.assets import ScheduleSettings, change_primary_schedules, insert_assets
 from kitproof.writes.transaction import Write
 
 MIDDAY = time(12)
-# A plan holds these for its preview. They are stored by changing the asset's schedule or issues.
-DERIVED_FIELDS = {"status", "template_id", "interval_days"}
+# A plan holds these for its preview. They are stored by changing the asset's category, schedule or issues.
+DERIVED_FIELDS = {"status", "category_name", "template_id", "interval_days"}
 
 
 def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[PlannedRow]:
     sites = build_site_lookup(options.actor.organisation_id)
     templates = build_template_lookup(options.actor.organisation_id)
     items = [asset_rows.read_asset_row(row, sites, templates, options.date_order) for row in rows]
+    categories = CategoryLookup(options.actor.organisation_id)
+    items = [replace(item, category_name=categories.get_current_name(item.category_name)) for item in items]
     assets = asset_matching.load_candidate_assets(items, options.actor)
     imported_blocks = load_imported_blocks(
         options.actor.organisation_id, {item.block_reason for item in items if item.block_reason}
@@ -86,7 +91,7 @@ def build_new_asset(item: AssetRow, options: ImportOptions) -> Asset | None:
         organisation_id=site.organisation_id,
         name=item.name,
         asset_tag=item.asset_tag,
-        category=item.category,
+        category_name=item.category_name,
         serial=item.serial,
         site=site,
         template=template,
@@ -113,7 +118,7 @@ def build_updated_values(item: AssetRow, asset: Asset) -> dict[str, Any]:
     """A blank cell keeps the stored value."""
     cell_values = {
         "name": item.name,
-        "category": item.category,
+        "category_name": item.category_name,
         "serial": item.serial,
         "site_id": item.site and item.site.id,
         "template_id": item.template and item.template.id,
@@ -164,6 +169,10 @@ def update_stored_assets(write: Write, updates: list[PlannedRow]) -> None:
         for item in updates
     }
     change_primary_schedules(write, settings_by_asset, can_postpone_overdue=False)
+    category_names = {
+        item.record: item.changes["category_name"] for item in updates if "category_name" in item.changes
+    }
+    change_categories_by_name(write, category_names)
     inspection_times = {
         item.record: item.changes["imported_check_at"]
         for item in updates

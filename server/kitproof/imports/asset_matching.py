@@ -7,9 +7,9 @@ from typing import TypeVar
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
+from kitproof.core.naming import build_name_key
 from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
 from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block
-from kitproof.imports.lookups import build_name_key
 
 Item = TypeVar("Item")
 Matches = dict[AssetRow, Asset]
@@ -81,7 +81,7 @@ def match_by_serial(rows: list[AssetRow], assets: list[Asset]) -> Matches:
 def is_same_kind(row: AssetRow, asset: Asset) -> bool:
     """Different manufacturers reuse serial numbers."""
     return build_name_key(row.name) == build_name_key(asset.name) or (
-        bool(row.category) and build_name_key(row.category) == build_name_key(asset.category)
+        bool(row.category_name) and build_name_key(row.category_name) == build_name_key(asset.category_name)
     )
 
 
@@ -121,4 +121,4 @@ def pair_identical_assets(
 
 
 def build_description_key(item: Asset | AssetRow) -> tuple[str, str, str]:
-    return build_name_key(item.name), build_name_key(item.category), item.serial.upper()
+    return build_name_key(item.name), build_name_key(item.category_name), item.serial.upper()

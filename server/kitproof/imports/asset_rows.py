@@ -57,7 +57,7 @@ class AssetRow:
     row: Row
     name: str
     asset_tag: str
-    category: str
+    category_name: str
     serial: str
     site: Site | None
     interval_days: int | None
@@ -73,7 +73,7 @@ def read_asset_row(
         row=row,
         name=row.parse_required(row.choose_field(NAME, MODEL), parse_text) or "",
         asset_tag=row.parse_optional(TAG, partial(parse_code, max_length=MAX_ASSET_TAG_LENGTH)) or "",
-        category=row.parse_optional(CATEGORY, parse_text) or "",
+        category_name=row.parse_optional(CATEGORY, parse_text) or "",
         serial=row.parse_optional(SERIAL, parse_code) or "",
         site=row.parse_optional(SITE, sites.get_row),
         interval_days=row.parse_optional(

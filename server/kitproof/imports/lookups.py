@@ -1,7 +1,6 @@
 """Finds an organisation's users, sites and templates by the names that a file uses."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from typing import Generic, TypeVar
@@ -9,14 +8,10 @@ from uuid import UUID
 
 from kitproof.accounts.models import Site, User
 from kitproof.checklists.models import Template
+from kitproof.core.naming import build_name_key
 from kitproof.imports.problems import CellError
 
 NamedEntity = TypeVar("NamedEntity", User, Site, Template)
-
-
-def build_name_key(name: str) -> str:
-    """Ignore letter case, spacing, Unicode composition and the style of apostrophe."""
-    return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("\u2019", "'").split())
 
 
 def build_user_key(name: str) -> str:

@@ -121,6 +121,8 @@ class ShiftImportResultSerializer(ImportResultSerializer):
 
 
 class AssetPreviewSerializer(OutputSerializer):
+    category = serializers.CharField(source="category_name", read_only=True)
+
     class Meta:
         model = Asset
         fields = [

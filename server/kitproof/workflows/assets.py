@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from kitproof.accounts.models import Site, Team, User
 from kitproof.assets import schedules
+from kitproof.assets.categories import link_categories
 from kitproof.assets.models import Asset
 from kitproof.assets.photos import link_reference_photos
 from kitproof.assets.status import AssetFacts, derive_asset_values, store_asset_facts
@@ -11,20 +12,25 @@ from kitproof.assets.tags import fill_blank_tags, validate_tag
 from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
-from kitproof.core.errors import ConflictError
+from kitproof.core.errors import ConflictError, RequestError
 from kitproof.inspections.passes import find_last_pass_times
 from kitproof.loans.effects import cancel_archived_asset_requests
 from kitproof.recognition.tasks import enqueue_missing_embeddings
+from kitproof.workflows.asset_categories import change_categories_by_name
 from kitproof.writes.transaction import Write, begin_write
 
 
 class AssetDetails(TypedDict, total=False):
-    """The fields of an asset that an edit stores as given."""
+    """The fields of an asset that are stored as given."""
 
     name: str
-    category: str
+    make: str
+    model: str
     serial: str
+    barcodes: list[str]
     site: Site
+    location: str
+    custom_fields: list[dict[str, str]]
     photo_keys: list[UUID]
     responsible_team: Team | None
 
@@ -37,29 +43,21 @@ class ScheduleSettings(NamedTuple):
 def create_asset(
     *,
     actor: User,
-    name: str,
-    site: Site,
     template: Template,
     interval_days: int,
-    category: str = "",
-    serial: str = "",
+    category_name: str = "",
     asset_tag: str = "",
-    photo_keys: Sequence[UUID] = (),
-    responsible_team: Team | None = None,
     client_id: UUID | None = None,
+    **details: Unpack[AssetDetails],
 ) -> Asset:
     asset = Asset(
         id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
-        name=name,
-        site=site,
         template=template,
         interval_days=interval_days,
-        category=category,
-        serial=serial,
+        category_name=category_name,
         asset_tag=asset_tag,
-        photo_keys=list(photo_keys),
-        responsible_team=responsible_team,
+        **details,
     )
     with begin_write(actor) as write:
         validate_tag(asset, asset_tag)
@@ -70,8 +68,12 @@ def create_asset(
 
 
 def insert_assets(write: Write, assets: Sequence[Asset]) -> None:
-    """Store new assets with their primary schedules and assignments. A blank tag is generated."""
+    """Store new assets with their primary schedules and assignments.
+
+    `category_name` selects or creates the category, and a blank tag is generated.
+    """
     validate_templates_not_archived(asset.template_id for asset in assets)
+    link_categories(write, assets)
     fill_blank_tags(assets)
     primary_schedules = [schedules.build_primary_schedule(asset, now=write.now) for asset in assets]
     for schedule in primary_schedules:
@@ -88,6 +90,7 @@ def update_asset(
     actor: User,
     asset: Asset,
     asset_tag: str = "",
+    category_name: str | None = None,
     template: Template | None = None,
     interval_days: int | None = None,
     **details: Unpack[AssetDetails],
@@ -96,12 +99,17 @@ def update_asset(
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         validate_tag(asset, asset_tag)
+        if asset.photo_keys and details.get("photo_keys") == []:
+            message = "photoKeys must keep at least 1 photo."
+            raise RequestError("validation_error", message, field_name="photoKeys")
         write.update_row(asset, asset_tag=asset_tag or asset.asset_tag, **details)
         link_reference_photos(write, asset, actor)
         settings = ScheduleSettings(
             template.id if template else asset.template_id, interval_days or asset.interval_days
         )
         change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
+        if category_name is not None:
+            change_categories_by_name(write, {asset: category_name})
         reconcile_assignments(write, [asset])
         enqueue_missing_embeddings(asset)
     return asset

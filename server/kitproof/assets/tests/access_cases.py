@@ -1,5 +1,7 @@
+from uuid import uuid4
+
 from kitproof.accounts.tests.factories import TeamFactory
-from kitproof.assets.tests.factories import build_asset_body, create_asset
+from kitproof.assets.tests.factories import build_asset_body, create_asset, create_category
 from kitproof.workflows.assets import archive_asset
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
 
@@ -13,7 +15,21 @@ def create_archived_asset(tenant):
     return archive_asset(actor=tenant.admin, asset=create_asset(tenant))
 
 
+def build_category_call(tenant, actor):
+    return Call({"id": create_category(tenant).id}, {"name": f"Hoists {uuid4()}"})
+
+
+def build_merge_call(tenant, actor):
+    return Call({"id": create_category(tenant).id}, {"targetCategoryId": str(create_category(tenant).id)})
+
+
 ACCESS_CASES = [
+    AccessCase("GET /categories", "staff", build_list_call(create_category)),
+    AccessCase("GET /categories/{id}", "staff", build_detail_call(create_category)),
+    AccessCase("POST /categories", "supervisor", build_category_call),
+    AccessCase("PATCH /categories/{id}", "supervisor", build_category_call),
+    AccessCase("DELETE /categories/{id}", "supervisor", build_detail_call(create_category)),
+    AccessCase("POST /categories/{id}/merge", "supervisor", build_merge_call),
     AccessCase("GET /assets", "staff", build_list_call(create_asset)),
     AccessCase("GET /assets/{id}", "staff", build_detail_call(create_asset)),
     AccessCase("GET /assets/{id}/restrictions", "staff", build_detail_call(create_asset)),

@@ -1,18 +1,24 @@
+from uuid import uuid4
+
 from kitproof.checklists.tests.factories import create_template
 from kitproof.media.tests.factories import create_media
-from kitproof.workflows import assets
+from kitproof.workflows import assets, categories
 
 
 def create_asset(tenant, template=None, **overrides):
     fields = {
         "name": "Circular saw",
-        "category": "Power tools",
+        "category_name": "Power tools",
         "site": tenant.site,
         "interval_days": 7,
     } | overrides
     return assets.create_asset(
         actor=tenant.supervisor, template=template or create_template(tenant), **fields
     )
+
+
+def create_category(tenant, name=None, **fields):
+    return categories.create_category(actor=tenant.supervisor, name=name or f"Category {uuid4()}", **fields)
 
 
 def build_asset_body(tenant, **overrides):

@@ -104,7 +104,7 @@ def test_restored_asset_with_blocking_issue_is_out_of_service(tenant):
 )
 def test_list_is_filtered(tenant, query):
     create_asset(tenant, serial="909")
-    create_asset(tenant, name="Extension ladder", asset_tag="LD-014", serial="9%9", category="Access")
+    create_asset(tenant, name="Extension ladder", asset_tag="LD-014", serial="9%9", category_name="Access")
 
     assert list_asset_names(tenant, **query) == ["Extension ladder"]
 

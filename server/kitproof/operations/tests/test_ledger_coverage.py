@@ -15,6 +15,7 @@ from tests.tenant import create_client
 UNRECORDED_ENTITY_NAMES = {
     "annotation",
     "assignment",
+    "category",
     "dataRequest",
     "hrConnection",
     "inspection",

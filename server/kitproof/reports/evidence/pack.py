@@ -129,7 +129,7 @@ def build_asset_facts(asset: Asset, state: PrintedAssetState) -> list[Flowable]:
     facts = [
         ("Asset", describe_asset(asset)),
         ("Serial number", asset.serial),
-        ("Category", asset.category),
+        ("Category", asset.category_name),
         ("Readiness", state.readiness),
         ("Restrictions", state.restrictions),
         ("Status", describe_state(asset.status)),

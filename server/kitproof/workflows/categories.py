@@ -1,0 +1,69 @@
+from typing import TypedDict, Unpack
+from uuid import UUID, uuid4
+
+from kitproof.accounts.models import User
+from kitproof.assets.categories import exclude_name, reserve_name
+from kitproof.assets.category_merging import compute_merged_values
+from kitproof.assets.models import Asset, Category
+from kitproof.core.errors import ConflictError, RequestError
+from kitproof.workflows.asset_categories import change_categories
+from kitproof.writes.transaction import Write, begin_write
+
+
+class CategoryDetails(TypedDict, total=False):
+    """The fields of a category that are stored as given."""
+
+    icon: str
+
+
+def create_category(
+    *, actor: User, name: str, client_id: UUID | None = None, **details: Unpack[CategoryDetails]
+) -> Category:
+    category = Category(id=client_id or uuid4(), organisation_id=actor.organisation_id, name=name, **details)
+    with begin_write(actor) as write:
+        reserve_name(write, category, name)
+        return write.create_row(category)
+
+
+def update_category(
+    *, actor: User, category: Category, name: str | None = None, **details: Unpack[CategoryDetails]
+) -> Category:
+    """An omitted parameter keeps the stored value."""
+    with begin_write(actor) as write:
+        category = write.reload_row(category)
+        if name and name != category.name:
+            rename_category(write, category, name)
+        write.update_row(category, is_starter=False, **details)
+    return category
+
+
+def rename_category(write: Write, category: Category, name: str) -> None:
+    reserve_name(write, category, name)
+    former_names = exclude_name([*category.former_names, category.name], name)
+    write.update_row(category, action="renamed", name=name, former_names=former_names)
+    write.update_unaudited_rows(list(category.assets.only("id", "category")), category_name=name)
+
+
+def merge_categories(*, actor: User, source: Category, target: Category) -> Category:
+    """Move the assets of `source` to `target`, which takes the requirements of both, and delete `source`."""
+    if source == target:
+        message = "targetCategoryId must name another category."
+        raise RequestError("validation_error", message, field_name="targetCategoryId")
+    with begin_write(actor) as write:
+        source, target = write.reload_row(source), write.reload_row(target)
+        write.update_row(target, action="merged", **compute_merged_values(source, target))
+        # The assets of `target` are included, because it may have gained requirements.
+        assets = Asset.unscoped.filter(category__in=[source, target]).prefetch_related("site")
+        change_categories(write, dict.fromkeys(assets, target))
+        write.delete_rows([source])
+    return target
+
+
+def delete_category(*, actor: User, category: Category) -> None:
+    with begin_write(actor) as write:
+        category = write.reload_row(category)
+        if asset_count := category.assets.filter(deleted_at=None).count():
+            raise ConflictError("category_in_use", f"Category {category.id} has {asset_count} assets.")
+        deleted_assets = category.assets.prefetch_related("site")
+        change_categories(write, dict.fromkeys(deleted_assets, None))
+        write.delete_rows([category])
