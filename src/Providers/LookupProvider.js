@@ -3,7 +3,14 @@ import {listRecords} from '@sync/queries/records';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import {useSyncEngine} from './AccountContext';
 
-const LOOKUP_ENTITIES = ['organisation', 'site', 'team', 'template', 'user'];
+const LOOKUP_ENTITIES = [
+  'category',
+  'organisation',
+  'site',
+  'team',
+  'template',
+  'user',
+];
 
 // With one context for each entity, a changed user does not re-render a row that reads only sites.
 const CONTEXTS_BY_ENTITY = Object.fromEntries(
@@ -61,7 +68,7 @@ const LookupProvider = ({children}) => {
 export default LookupProvider;
 
 /**
- * @param {'organisation' | 'site' | 'team' | 'template' | 'user'} entity
+ * @param {'category' | 'organisation' | 'site' | 'team' | 'template' | 'user'} entity
  * @returns {{list: object[], byId: Record<string, object>}} `list` is sorted by name
  */
 export const useLookup = entity => useContext(CONTEXTS_BY_ENTITY[entity]);

@@ -10,6 +10,9 @@ const SEARCH_FIELDS = [
   'assetTag',
   'serial',
   'category',
+  'make',
+  'model',
+  'location',
   'description',
   'email',
 ];

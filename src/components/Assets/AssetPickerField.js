@@ -9,7 +9,7 @@ import ListRow from '@components/Cards/ListRow';
 import TextRow from '@components/Cards/TextRow';
 import FieldFrame from '@components/Forms/FieldFrame';
 import OptionRow from '@components/Forms/OptionRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import SearchField from '@components/TextInput/SearchField';
 import {listAssets} from '@sync/queries/assets';
 import {useLocalList} from '@utils/Hooks/useLists';
@@ -19,7 +19,7 @@ import {joinDetails} from '@utils/text';
 import {usePickByCamera} from './pickRequests';
 
 const buildRowProps = asset => ({
-  leading: <Thumbnail mediaKey={asset.photoKeys[0]} />,
+  leading: <AssetThumbnail asset={asset} />,
   title: asset.name,
   subtitle: joinDetails(asset.assetTag, asset.category),
   badge: <ReadinessBadge asset={asset} />,

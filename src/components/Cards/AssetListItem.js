@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLookup} from '@providers/LookupProvider';
 import {
   describeAssetState,
@@ -20,7 +20,7 @@ const AssetListItem = ({asset, onSelect, ...cardProps}) => {
 
   return (
     <RecordCard
-      leading={<Thumbnail mediaKey={asset.photoKeys[0]} size={72} />}
+      leading={<AssetThumbnail asset={asset} size={72} />}
       title={asset.name}
       subtitle={joinDetails(
         asset.assetTag,

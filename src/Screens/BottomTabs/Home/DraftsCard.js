@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import StatusBadge from '@components/Badges/StatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {getDraftProgress} from '@domain/inspectionDraft';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
@@ -20,7 +20,7 @@ const DraftRow = ({draft}) => {
 
   return (
     <ListRow
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} />}
+      leading={<AssetThumbnail asset={asset} />}
       title={asset?.name ?? checklist.name}
       subtitle={joinDetails(asset?.assetTag, progress)}
       badge={

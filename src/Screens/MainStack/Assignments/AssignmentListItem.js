@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import RecordCard from '@components/Cards/RecordCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
@@ -15,7 +15,7 @@ const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
   const labels = useAssignmentLabels(assignment);
   return (
     <RecordCard
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
+      leading={<AssetThumbnail asset={asset} size={72} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, labels.templateName)}
       badges={

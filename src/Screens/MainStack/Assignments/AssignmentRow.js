@@ -1,6 +1,6 @@
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
@@ -17,7 +17,7 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
 
   return (
     <ListRow
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} />}
+      leading={<AssetThumbnail asset={asset} />}
       title={asset?.name}
       subtitle={joinDetails(
         asset?.assetTag,

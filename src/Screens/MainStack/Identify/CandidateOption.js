@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import Icon from '@components/Icons/Icon';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import AppText from '@components/Text/AppText';
 import {useLookup} from '@providers/LookupProvider';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
@@ -20,7 +20,7 @@ const CandidateOption = ({candidate, isSelected, onSelect}) => {
       aria-checked={isSelected}
       isSelected={isSelected}
       isDanger={readiness === 'blocked'}
-      leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
+      leading={<AssetThumbnail asset={asset} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, site?.name)}
       badges={<ReadinessBadge asset={asset} />}

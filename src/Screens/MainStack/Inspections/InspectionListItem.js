@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import RecordCard from '@components/Cards/RecordCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -16,7 +16,7 @@ const InspectionListItem = ({inspection, onSelect, ...cardProps}) => {
 
   return (
     <RecordCard
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
+      leading={<AssetThumbnail asset={asset} size={72} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, inspector?.name)}
       badges={<InspectionBadges inspection={inspection} />}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
@@ -24,11 +24,10 @@ export const useInspectionRowProps = asset => {
     photoKeys = [],
   }) => ({
     leading: (
-      <Thumbnail
+      <AssetThumbnail
+        asset={asset}
         mediaKey={
-          answers.flatMap(answer => answer.photoKeys)[0] ??
-          photoKeys[0] ??
-          asset.photoKeys[0]
+          answers.flatMap(answer => answer.photoKeys)[0] ?? photoKeys[0]
         }
       />
     ),

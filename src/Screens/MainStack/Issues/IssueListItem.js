@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import RecordCard from '@components/Cards/RecordCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -15,10 +15,7 @@ const IssueListItem = ({issue, showsAsset = true, isSelected, onSelect}) => {
   return (
     <RecordCard
       leading={
-        <Thumbnail
-          mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]}
-          size={72}
-        />
+        <AssetThumbnail asset={asset} mediaKey={issue.photoKeys[0]} size={72} />
       }
       title={showsAsset ? asset?.name : issue.description}
       subtitle={

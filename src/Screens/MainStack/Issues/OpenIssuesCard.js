@@ -4,7 +4,7 @@ import SeverityBadge from '@components/Badges/SeverityBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {ROUTES} from '@constants/routeNames';
 import {listOpenIssues} from '@sync/queries/issues';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -17,9 +17,7 @@ const IssueRow = ({issue}) => {
   const asset = useLocalRecord('asset', issue.assetId);
   return (
     <ListRow
-      leading={
-        <Thumbnail mediaKey={issue.photoKeys[0] ?? asset?.photoKeys[0]} />
-      }
+      leading={<AssetThumbnail asset={asset} mediaKey={issue.photoKeys[0]} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, issue.description)}
       badge={<SeverityBadge severity={issue.severity} />}

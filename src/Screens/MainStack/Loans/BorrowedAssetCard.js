@@ -1,5 +1,5 @@
 import RecordCard from '@components/Cards/RecordCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
 import {useLoanLookups} from './useLoanLookups';
@@ -10,7 +10,7 @@ const BorrowedAssetCard = ({record, onSelect, ...cardProps}) => {
   const {borrowerName} = useLoanLookups(record);
   return (
     <RecordCard
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={72} />}
+      leading={<AssetThumbnail asset={asset} size={72} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, borrowerName)}
       onPress={() => onSelect(record.id)}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {formatDay} from '@utils/dates';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
@@ -22,7 +22,7 @@ const OpenLoanRow = ({loan, onPress}) => {
     t('loans.dueNote', {when: formatDay(loan.dueAt, timeZone)});
   return (
     <ListRow
-      leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
+      leading={<AssetThumbnail asset={asset} />}
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, holderText, dueText)}
       badge={<LoanBadge state={state} />}

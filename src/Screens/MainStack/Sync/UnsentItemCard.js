@@ -4,7 +4,7 @@ import StatusBadge from '@components/Badges/StatusBadge';
 import Card from '@components/Cards/Card';
 import ListRow from '@components/Cards/ListRow';
 import TextRow from '@components/Cards/TextRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import ProgressBar from '@components/States/ProgressBar';
 import {useSyncStatus} from '@providers/AccountContext';
 import {formatDateTime} from '@utils/dates';
@@ -34,7 +34,7 @@ const UnsentItemCard = ({item}) => {
   return (
     <Card isDanger={isRefused} style={styles.card}>
       <ListRow
-        leading={<Thumbnail mediaKey={item.mediaKey ?? asset?.photoKeys[0]} />}
+        leading={<AssetThumbnail asset={asset} mediaKey={item.mediaKey} />}
         title={title}
         subtitle={joinLines(
           joinDetails(asset?.name, asset?.assetTag),

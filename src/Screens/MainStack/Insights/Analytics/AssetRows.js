@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import AppText from '@components/Text/AppText';
 import {ROUTES} from '@constants/routeNames';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -13,7 +13,7 @@ const AssetRow = ({assetId, note}) => {
   const asset = useLocalRecord('asset', assetId);
   return (
     <ListRow
-      leading={<Thumbnail mediaKey={asset?.photoKeys[0]} size={44} />}
+      leading={<AssetThumbnail asset={asset} size={44} />}
       title={asset?.name}
       subtitle={joinDetails(asset?.assetTag, note)}
       badge={asset && <ReadinessBadge asset={asset} />}

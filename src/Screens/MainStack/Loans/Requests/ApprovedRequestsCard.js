@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {useCurrentUser} from '@providers/AccountContext';
 import {listOpenLoanRequests} from '@sync/queries/loans';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
@@ -15,7 +15,7 @@ const ApprovedRequestRow = ({loanRequest: {id, assetId}}) => {
   const asset = useLocalRecord('asset', assetId);
   return asset ? (
     <ListRow
-      leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
+      leading={<AssetThumbnail asset={asset} />}
       title={asset.name}
       subtitle={asset.assetTag}
       badge={<ReadinessBadge asset={asset} />}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import SectionCard from '@components/Cards/SectionCard';
 import OptionRow from '@components/Forms/OptionRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 
 /** Selects more of the borrower's `loans` to return under the same signature. */
 const OtherLoansCard = ({loans, selectedIds, onChange}) => {
@@ -19,7 +19,7 @@ const OtherLoansCard = ({loans, selectedIds, onChange}) => {
         <OptionRow
           key={id}
           isMultiple
-          leading={<Thumbnail mediaKey={asset.photoKeys[0]} />}
+          leading={<AssetThumbnail asset={asset} />}
           title={asset.name}
           subtitle={asset.assetTag}
           isSelected={selectedIds.includes(id)}

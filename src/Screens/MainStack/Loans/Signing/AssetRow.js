@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
-import Thumbnail from '@components/Media/Thumbnail';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import {joinDetails} from '@utils/text';
 
 /** With `condition`, the row shows its photo and score. */
@@ -9,7 +9,9 @@ const AssetRow = ({asset, condition, note, badge}) => {
   const conditionName = condition && t(`condition.names.${condition.score}`);
   return (
     <ListRow
-      leading={<Thumbnail mediaKey={(condition ?? asset).photoKeys[0]} />}
+      leading={
+        <AssetThumbnail asset={asset} mediaKey={condition?.photoKeys[0]} />
+      }
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, conditionName, note)}
       badge={badge}
