@@ -202,7 +202,9 @@ test.describe('an unsigned Unserviceable score of a loan that another device ret
 
     await returnLoan(admin, {loan, photo});
 
-    await expect(getText(page, /Circular saw.*Unserviceable/)).toBeVisible();
+    await expect(
+      getText(page, 'You found a fault on Circular saw'),
+    ).toBeVisible();
   });
 });
 
