@@ -58,7 +58,7 @@ const describeOutcome = (
   if (lentCount === assetCount) {
     return {
       icon: 'check-bold',
-      fill: 'success',
+      fill: 'primary',
       title: t('lend.lent'),
       message: lentHint,
     };

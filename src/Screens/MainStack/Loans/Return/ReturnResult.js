@@ -72,7 +72,7 @@ const describeOutcome = (t, {loans, assets, borrowerName, at}) => {
       }
     : {
         icon: 'check-bold',
-        fill: 'success',
+        fill: 'primary',
         title: t('loanReturn.returned'),
         message: t('loanReturn.returnedHint', {
           count: loans.length,
