@@ -7,9 +7,13 @@ const {
   pressButton,
   signInUser,
 } = require('./support/app');
-const {assignCheck} = require('./support/assignments');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
-const {failItem, passAllItems, submitCheck} = require('./support/inspection');
+const {
+  failItem,
+  passAllItems,
+  submitInspection,
+} = require('./support/inspection');
 const {pressNotification, signInForPush} = require('./support/notifications');
 
 const chooseAssignee = async (page, name) => {
@@ -69,7 +73,7 @@ test('the next check is scheduled after an assignment, a failure, its resolution
     await pressButton(staffPage, 'Start check');
     await passAllItems(staffPage);
     await failItem(staffPage, 2, {note: 'Guard sticks open', photo});
-    await submitCheck(staffPage, 'Poor');
+    await submitInspection(staffPage, 'Poor');
     await pressButton(staffPage, 'Done');
   });
 
@@ -84,7 +88,7 @@ test('the next check is scheduled after an assignment, a failure, its resolution
     await pressButton(staffPage, /Circular saw.*Power tool check.*Due/);
     await pressButton(staffPage, 'Start check');
     await passAllItems(staffPage);
-    await submitCheck(staffPage);
+    await submitInspection(staffPage);
     await expect(getText(staffPage, 'Everything is in date.')).toBeVisible();
   });
 
@@ -168,7 +172,7 @@ test('a Supervisor reschedules a check', async ({
   staff,
   asset,
 }) => {
-  const assignment = await assignCheck(admin, asset, {
+  const assignment = await createAssignment(admin, asset, {
     assigneeUserId: staff.id,
   });
   await signInUser(page, admin);
@@ -187,7 +191,7 @@ test('a Supervisor reschedules a check', async ({
 });
 
 test('a Supervisor cancels a check', async ({page, admin, staff, asset}) => {
-  const assignment = await assignCheck(admin, asset, {
+  const assignment = await createAssignment(admin, asset, {
     assigneeUserId: staff.id,
   });
   await signInUser(page, admin);
@@ -209,7 +213,7 @@ test('a team’s check shows who has started it', async ({
     name: 'Megan Hart',
     teamIds: [team.id],
   });
-  const assignment = await assignCheck(admin, asset, {teamId: team.id});
+  const assignment = await createAssignment(admin, asset, {teamId: team.id});
   await signInUser(
     page,
     await createMember(admin, {name: 'Sam Reed', teamIds: [team.id]}),
@@ -227,7 +231,7 @@ test('a search does not hide the overdue count on the Done tab', async ({
   staff,
   asset,
 }) => {
-  await assignCheck(admin, asset, {assigneeUserId: staff.id}, 1000);
+  await createAssignment(admin, asset, {assigneeUserId: staff.id}, 1000);
   await signInUser(page, staff);
   await openTab(page, 'Checks');
   await fillField(page, 'Search by asset', 'crane');
@@ -245,7 +249,7 @@ test('deactivating a person offers to reassign their checks', async ({
   supervisor,
   asset,
 }) => {
-  const assignment = await assignCheck(admin, asset, {
+  const assignment = await createAssignment(admin, asset, {
     assigneeUserId: staff.id,
   });
   await signInUser(page, admin);

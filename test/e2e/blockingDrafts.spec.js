@@ -11,7 +11,7 @@ const {
   submitCredentials,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {failItem, startCheck} = require('./support/inspection');
+const {failItem, startInspection} = require('./support/inspection');
 const {
   createLoanRequest,
   prepareHandover,
@@ -40,7 +40,7 @@ test('an asset warns of its unfinished failed check', async ({
   photo,
 }) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await failItem(page, 1, {note: 'Casing is split', photo});
 
   await leaveDraft(page);
@@ -177,7 +177,7 @@ test('leaving a failed check offers to report its fault', async ({
   photo,
 }) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await failItem(page, 1, {note: 'Casing is split', photo});
   await pressButton(page, 'Close');
 

@@ -6,9 +6,9 @@ const {
   setControls,
   signInUser,
 } = require('./support/app');
-const {assignCheck} = require('./support/assignments');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
-const {recordFailedCheck} = require('./support/inspection');
+const {recordFailedInspection} = require('./support/inspection');
 const {createLoan} = require('./support/loans');
 
 const getCard = (page, name) => page.getByRole('group', {name, exact: true});
@@ -47,8 +47,8 @@ test('a count in Team performance opens exactly its records', async ({
   const drill = await createAsset(admin, photo, {name: 'Hammer drill'});
   // The default period ends today.
   const dueInMs = 10000;
-  await assignCheck(admin, asset, {assigneeUserId: staff.id}, dueInMs);
-  await assignCheck(admin, drill, {assigneeUserId: admin.id}, dueInMs);
+  await createAssignment(admin, asset, {assigneeUserId: staff.id}, dueInMs);
+  await createAssignment(admin, drill, {assigneeUserId: admin.id}, dueInMs);
   await signInUser(page, admin);
   await openLink(page, 'kitproof://team-performance');
   await page.getByRole('button', {name: /^Sam Reed Completion 0%/}).click();
@@ -67,7 +67,7 @@ test('Analytics opens the failed inspections that it counts', async ({
   photo,
 }) => {
   await signInUser(page, admin);
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await openLink(page, 'kitproof://analytics');
 
   await pressButton(page, 'See failed checks');
@@ -85,7 +85,7 @@ test('an idle asset with an unsent failure is listed as Do not use', async ({
 }) => {
   await signInUser(page, admin);
   await page.route('**/inspections', route => route.abort());
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await openLink(page, 'kitproof://analytics');
 
   await pressButton(page, 'See all idle assets');

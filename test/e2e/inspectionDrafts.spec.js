@@ -14,14 +14,14 @@ const {
   getAnswer,
   leaveDraft,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {blockAndRepairAsset, createIssue} = require('./support/issues');
 
 test.beforeEach(async ({page, admin, asset}) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await getAnswer(page, 1, 'Pass').click();
 });
 
@@ -68,12 +68,12 @@ test('an open check asks again when its asset is taken out of service', async ({
 
 test.describe('a check that a link to another asset interrupted', () => {
   test.beforeEach(async ({page, admin, photo}) => {
-    await startCheck(
+    await startInspection(
       page,
       await createAsset(admin, photo, {name: 'Angle grinder'}),
     );
     await passAllItems(page);
-    await submitCheck(page);
+    await submitInspection(page);
   });
 
   test('is shown again by Done', async ({page}) => {

@@ -13,15 +13,15 @@ const {
   expectStoredInspection,
   leaveDraft,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 
 const REASON = 'At the customer’s site';
 
 const answerUnderControls = async (page, asset, controls) => {
   await setControls(page, controls);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
 };
 
@@ -39,7 +39,7 @@ test('acceptance 4: a check 2 km from the site needs a reason and is unverified'
   ).toBeInViewport();
 
   await fillField(page, 'Reason', REASON);
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expectStoredInspection(admin, {
     locationVerified: false,
@@ -61,7 +61,7 @@ test('a check answered 2 km away stays unverified after a relaunch on site', asy
   await openLink(page, `kitproof://assets/${asset.id}`);
   await pressButton(page, 'Resume check');
 
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expectStoredInspection(admin, {
     locationVerified: false,
@@ -74,7 +74,7 @@ test('a check opened on site and answered elsewhere cannot be located again', as
   page,
   asset,
 }) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await getText(page, 'Location verified').waitFor();
   await setControls(page, {position: 'york'});
 
@@ -107,7 +107,7 @@ test('a weak fix is improved after answering', async ({page, admin, asset}) => {
   await setControls(page, {position: 'leeds'});
 
   await pressButton(page, 'Check my location again');
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expectStoredInspection(admin, {locationVerified: true});
 });
@@ -120,7 +120,7 @@ test('the reason for a denied permission is picked with one tap', async ({
   await answerUnderControls(page, asset, {locationPermission: false});
 
   await pressButton(page, 'On site, location off');
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expectStoredInspection(admin, {
     locationVerified: false,

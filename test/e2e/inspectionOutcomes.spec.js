@@ -7,15 +7,15 @@ const {
   setControls,
   signInUser,
 } = require('./support/app');
-const {assignCheck, DAY_MS} = require('./support/assignments');
+const {createAssignment, DAY_MS} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
 const {
   expectStoredInspection,
   failItem,
   passAllItems,
   skipItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {blockAndRepairAsset} = require('./support/issues');
 const {createTemplate} = require('./support/templates');
@@ -33,7 +33,7 @@ test('a check with every item N/A is refused, and offers an issue report with it
   page,
   asset,
 }) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await skipItems(page, {note: 'Could not find it'});
 
   await pressButton(page, 'Continue');
@@ -46,10 +46,10 @@ test('a check with every item N/A is refused, and offers an issue report with it
 
 test.describe('a check with every critical item N/A', () => {
   test.beforeEach(async ({page, asset}) => {
-    await startCheck(page, asset);
+    await startInspection(page, asset);
     await passAllItems(page);
     await skipItems(page, {note: 'No power here', isCriticalOnly: true});
-    await submitCheck(page);
+    await submitInspection(page);
     await getHeading(page, 'Waiting for a supervisor').waitFor();
     await pressButton(page, 'Done');
     await openTab(page, 'Checks');
@@ -77,11 +77,11 @@ test.describe('a check with every critical item N/A', () => {
 
 test.describe('a non-critical item that is failed offline', () => {
   test.beforeEach(async ({page, asset, photo}) => {
-    await startCheck(page, asset);
+    await startInspection(page, asset);
     await passAllItems(page);
     await setControls(page, {isAirplaneMode: true});
     await failItem(page, 6, {note: 'Full of sawdust', photo});
-    await submitCheck(page);
+    await submitInspection(page);
     await pressButton(page, 'View asset');
   });
 
@@ -109,7 +109,7 @@ test('a pass with another checklist leaves the re-check due', async ({
 }) => {
   await blockAndRepairAsset(admin, asset);
   const {id: templateId} = await createTemplate(admin);
-  const {id} = await assignCheck(
+  const {id} = await createAssignment(
     admin,
     {...asset, templateId},
     {assigneeUserId: admin.id},
@@ -118,7 +118,7 @@ test('a pass with another checklist leaves the re-check due', async ({
   await pressButton(page, 'Start check');
   await passAllItems(page);
 
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expect(getHeading(page, 'Another check is needed')).toBeVisible();
 });
@@ -135,7 +135,7 @@ test('an offline phone that is five minutes slow clears the re-check', async ({
   await page.clock.setSystemTime(Date.now() - 5 * 60 * 1000);
   await pressButton(page, 'Start check');
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await getText(page, 'Everything is in date.').waitFor();
 
   await setControls(page, {isAirplaneMode: false});
@@ -148,7 +148,7 @@ test('a check started from the asset leaves open a one-off that is due in 20 day
   admin,
   asset,
 }) => {
-  const {id} = await assignCheck(
+  const {id} = await createAssignment(
     admin,
     asset,
     {assigneeUserId: admin.id},
@@ -156,10 +156,10 @@ test('a check started from the asset leaves open a one-off that is due in 20 day
   );
   await openLink(page, `kitproof://assignments/${id}`);
   await getText(page, 'No, one-off').waitFor();
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
 
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expectStoredInspection(admin, {assignmentId: null});
   expect(await listRecords(admin, '/assignments?isOpen=true')).toContainEqual(

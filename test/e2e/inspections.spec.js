@@ -16,8 +16,8 @@ const {
   failItem,
   getItem,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {createIssue} = require('./support/issues');
 
@@ -29,11 +29,11 @@ test('acceptance 3: a failed critical item opens an issue and takes the asset ou
   asset,
   photo,
 }) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await failItem(page, 2, {note: 'Guard sticks open', photo});
 
-  await submitCheck(page, 'Poor');
+  await submitInspection(page, 'Poor');
 
   await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
   await expectStoredInspection(admin, {result: 'fail'});
@@ -51,7 +51,7 @@ test('number, text and photo items are stored, with a decimal comma', async ({
   admin,
   photo,
 }) => {
-  await startCheck(
+  await startInspection(
     page,
     await createAsset(admin, photo, {templateName: 'Tower scaffold check'}),
   );
@@ -60,7 +60,7 @@ test('number, text and photo items are stored, with a decimal comma', async ({
   await getItem(page, 7).getByRole('textbox').fill('Bay 2');
   await takePhoto(getItem(page, 8), photo);
 
-  await submitCheck(page);
+  await submitInspection(page);
 
   const passes = Array(5).fill({value: 'pass'});
   await expectStoredInspection(admin, {
@@ -74,7 +74,7 @@ test('number, text and photo items are stored, with a decimal comma', async ({
 });
 
 test('a draft survives the app being killed', async ({page, asset, photo}) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await failItem(page, 1, {note: 'Casing cracked', photo});
   await getText(page, '1 of 7 answered').waitFor();
   await getItem(page, 1).locator('img').waitFor({state: 'attached'});
@@ -94,7 +94,7 @@ test('a failed check says "Do not use" if its asset was deleted during the check
   asset,
   photo,
 }) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await failItem(page, 2, {note: 'Guard sticks open', photo});
   await admin.sendRequest(`DELETE /assets/${asset.id}`);
@@ -102,7 +102,7 @@ test('a failed check says "Do not use" if its asset was deleted during the check
   await page.getByText('Not found').waitFor({state: 'attached'});
   await setControls(page, {isAirplaneMode: true});
 
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expect(page.getByRole('heading', {name: 'Do not use'})).toBeVisible();
 });
@@ -112,7 +112,7 @@ test('an open check says when its asset is taken out of service', async ({
   admin,
   asset,
 }) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
 
   await createIssue(admin, asset);
 
@@ -126,7 +126,7 @@ test('a check without a condition scrolls to the error', async ({
   asset,
 }) => {
   await page.setViewportSize({width: 320, height: 640});
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await pressButton(page, 'Continue');
 
@@ -145,20 +145,20 @@ test('a clean ten-item check takes 14 taps from Asset detail', async ({
   });
   const getTapCount = await startTapCounter(page);
 
-  await startCheck(page, forklift);
+  await startInspection(page, forklift);
   await passAllItems(page);
   await getItem(page, 10).getByRole('textbox').click();
   await page.keyboard.type('2140');
-  await submitCheck(page);
+  await submitInspection(page);
 
   await expect(page.getByRole('heading', {name: 'Check passed'})).toBeVisible();
   expect(await getTapCount()).toBe(14);
 });
 
 test('a submitted check can be annotated', async ({page, admin, asset}) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await pressButton(page, 'View asset');
   await page.getByRole('button', {name: 'Power tool check'}).click();
 

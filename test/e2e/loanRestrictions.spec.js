@@ -7,7 +7,7 @@ const {
   signInUser,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {passAllItems, submitCheck} = require('./support/inspection');
+const {passAllItems, submitInspection} = require('./support/inspection');
 const {createIssue} = require('./support/issues');
 const {createLoan, drawSignature, prepareHandover} = require('./support/loans');
 
@@ -80,7 +80,7 @@ test.describe('at the signature step of an asset that was never inspected', () =
 
     await pressButton(page, 'Check now');
     await passAllItems(page);
-    await submitCheck(page);
+    await submitInspection(page);
     await pressButton(page, 'Done');
 
     await expect(getText(page, 'Step 3 of 3')).toBeVisible();

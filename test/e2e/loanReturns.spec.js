@@ -4,8 +4,8 @@ const {expect, test} = require('./support/fixtures');
 const {
   failItem,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {
   createLoan,
@@ -28,10 +28,10 @@ test('an asset that fails a check on loan warns its borrower, is returned and st
   await signInUser(page, staff);
   await signInUser(otherPage, admin);
 
-  await startCheck(otherPage, asset);
+  await startInspection(otherPage, asset);
   await passAllItems(otherPage);
   await failItem(otherPage, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(otherPage);
+  await submitInspection(otherPage);
   await expect(
     page.getByRole('button', {name: /with you.*Do not use/}),
   ).toBeVisible();

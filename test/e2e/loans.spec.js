@@ -11,7 +11,7 @@ const {
   startTapCounter,
 } = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {passAllItems, submitCheck} = require('./support/inspection');
+const {passAllItems, submitInspection} = require('./support/inspection');
 const {createIssue} = require('./support/issues');
 const {
   addEquipment,
@@ -268,7 +268,7 @@ test('a required inspection can be run from the first step, which then resumes',
 
   await pressButton(page, 'Check now');
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await pressButton(page, 'Done');
 
   await expect(getText(page, 'Step 1 of 3')).toBeVisible();

@@ -5,7 +5,7 @@ const {
   setControls,
   signInUser,
 } = require('./support/app');
-const {assignCheck} = require('./support/assignments');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
 const {
   listDisplayedTitles,
@@ -21,7 +21,7 @@ const REMINDER_TIMEOUT_MS = 90000;
 
 /** Resolves to a new assignment of `staff` once the device has scheduled its two reminders. */
 const signInWithReminders = async ({page, admin, staff, asset}) => {
-  const assignment = await assignCheck(admin, asset, {
+  const assignment = await createAssignment(admin, asset, {
     assigneeUserId: staff.id,
   });
   await signInUser(page, staff);
@@ -37,7 +37,7 @@ test('acceptance 5: an undone assignment becomes overdue and its assignee gets o
 }) => {
   const pushedNotifications = await signInForPush(page, staff);
 
-  const {id} = await assignCheck(
+  const {id} = await createAssignment(
     admin,
     asset,
     {assigneeUserId: staff.id},
@@ -84,7 +84,7 @@ test('a notification that launches the app opens its record', async ({
   asset,
 }) => {
   await signInForPush(page, staff);
-  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await createAssignment(admin, asset, {assigneeUserId: staff.id});
 
   await pressNotification(page, 'New check: Circular saw', {isColdStart: true});
 
@@ -99,7 +99,7 @@ test('opening a listed notification clears the unread badge', async ({
   staff,
   asset,
 }) => {
-  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await createAssignment(admin, asset, {assigneeUserId: staff.id});
   await signInUser(page, staff);
   await pressButton(page, 'Notifications, 1 unread');
 

@@ -13,9 +13,9 @@ const {
 const {expect, test} = require('./support/fixtures');
 const {
   passAllItems,
-  recordFailedCheck,
-  startCheck,
-  submitCheck,
+  recordFailedInspection,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {refusePosts, waitUntilSynced} = require('./support/offline');
 
@@ -44,7 +44,7 @@ test('acceptance 8: an offline check survives a restart and is stored once with 
   photo,
 }) => {
   await setControls(page, {isAirplaneMode: true});
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await relaunchApp(page);
   await expect(
     getText(page, '1 check and 1 photo will send later.'),
@@ -82,7 +82,7 @@ test('a failure on one device shows on another without a refresh', async ({
 }) => {
   await signInUser(otherPage, admin);
 
-  await recordFailedCheck(otherPage, asset, photo);
+  await recordFailedInspection(otherPage, asset, photo);
 
   await expect(getAssetCard(page)).toContainText('Out of service');
 });
@@ -95,7 +95,7 @@ test('another user sees that a photo is still uploading', async ({
   photo,
 }) => {
   await page.route('**/media', route => route.abort());
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await signInUser(otherPage, admin);
 
   await openLink(otherPage, `kitproof://assets/${asset.id}`);
@@ -112,7 +112,7 @@ test('an unsent failure blocks the asset for the next user and is sent as its au
   photo,
 }) => {
   await page.route('**/inspections', route => route.abort());
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await openTab(page, 'More');
   await pressButton(page, 'Settings');
   await pressButton(page, 'Sign out');
@@ -138,7 +138,7 @@ test("the next user reports a deactivated user's unsent failure", async ({
   photo,
 }) => {
   await setControls(page, {isAirplaneMode: true});
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await admin.sendRequest(`PATCH /users/${staff.id}`, {active: false});
   await setControls(page, {isAirplaneMode: false});
 
@@ -156,9 +156,9 @@ test("offline, a colleague's pass with the condition Unserviceable does not show
   asset,
 }) => {
   await signInUser(otherPage, admin);
-  await startCheck(otherPage, asset);
+  await startInspection(otherPage, asset);
   await passAllItems(otherPage);
-  await submitCheck(otherPage, 'Unserviceable');
+  await submitInspection(otherPage, 'Unserviceable');
   await getAssetCard(page).getByText('Out of service').waitFor();
   await setControls(page, {isAirplaneMode: true});
 
@@ -176,7 +176,7 @@ test('a refused failed check can be retried but not discarded', async ({
   photo,
 }) => {
   await refusePosts(page, '/inspections');
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await openTab(page, 'Home');
   await pressButton(page, 'Sync: Needs your attention');
   await expect(getText(page, 'it cannot be discarded')).toBeVisible();
@@ -190,7 +190,7 @@ test('a refused failed check can be retried but not discarded', async ({
 });
 
 test('a full disk is reported and keeps the answers', async ({page, asset}) => {
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: 'Good'}).click();

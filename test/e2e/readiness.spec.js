@@ -11,7 +11,7 @@ const {
 } = require('./support/app');
 const {DAY_MS} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
-const {passAllItems, submitCheck} = require('./support/inspection');
+const {passAllItems, submitInspection} = require('./support/inspection');
 const {createIssue} = require('./support/issues');
 const {createInspection} = require('./support/reports');
 
@@ -29,7 +29,7 @@ test('the inspection that a new asset needs makes it In date', async ({
 
   await pressButton(page, 'Start');
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await pressButton(page, 'Done');
 
   await openLink(page, `kitproof://assets/${asset.id}`);

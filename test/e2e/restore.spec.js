@@ -10,8 +10,8 @@ const {expect, test: baseTest} = require('./support/fixtures');
 const {
   failItem,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {createPrivateServer} = require('./support/privateServer');
 
@@ -56,10 +56,10 @@ test('a phone replays the failed check that it sent after the restored backup', 
   const asset = await createAsset(admin, photo);
   await signInUser(page, admin);
   await server.createBackup();
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await failItem(page, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(page, 'Poor');
+  await submitInspection(page, 'Poor');
   const expectedEvidence = await waitForEvidence(admin.sendRequest);
 
   await server.restoreBackup();

@@ -5,7 +5,7 @@ const {
   setControls,
   signInUser,
 } = require('./support/app');
-const {assignCheck} = require('./support/assignments');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
 const {
   expectStoredInspection,
@@ -13,7 +13,7 @@ const {
   getItem,
   leaveDraft,
   passAllItems,
-  submitCheck,
+  submitInspection,
 } = require('./support/inspection');
 const {appendItem} = require('./support/templates');
 
@@ -39,7 +39,7 @@ const editTemplate = async (page, admin) => {
 };
 
 test.beforeEach(async ({page, admin, staff, asset}) => {
-  assignment = await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  assignment = await createAssignment(admin, asset, {assigneeUserId: staff.id});
   await signInUser(page, staff);
   await openLink(page, `kitproof://assignments/${assignment.id}`);
   await getText(page, 'No, one-off').waitFor();
@@ -59,7 +59,7 @@ test('acceptance 9: an assignment in progress keeps its items when the template 
   await pressButton(page, 'Resume check');
   await expect(getText(page, '1 of 7 answered')).toBeVisible();
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await expectStoredInspection(admin, {
     assignmentId: assignment.id,
     templateVersion: 1,

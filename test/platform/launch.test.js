@@ -19,7 +19,7 @@ const ITEMS = ['Guard', 'Cable', 'Switch'].map(label => ({
   critical: false,
 }));
 
-const startCheck = async () => {
+const startInspection = async () => {
   await launchPhoneApp({
     role: 'staff',
     isSparse: true,
@@ -83,7 +83,7 @@ test('assets open after the first page of the first pull, below its progress', a
 });
 
 test('going back from an answered check asks before leaving', async () => {
-  await startCheck();
+  await startInspection();
   await passItem(0);
 
   await pressBack();
@@ -92,7 +92,7 @@ test('going back from an answered check asks before leaving', async () => {
 });
 
 test('the action of a menu runs when its sheet has left the screen', async () => {
-  await startCheck();
+  await startInspection();
   await passItem(0);
   await pressBack();
 
@@ -104,7 +104,7 @@ test('the action of a menu runs when its sheet has left the screen', async () =>
 
 test('an answer re-renders only its own item', async () => {
   const renderAnswerInput = jest.spyOn(answerInputModule, 'default');
-  await startCheck();
+  await startInspection();
   renderAnswerInput.mockClear();
 
   await passItem(1);

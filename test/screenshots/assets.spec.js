@@ -8,7 +8,7 @@ const {
   setControls,
   signInUser,
 } = require('../e2e/support/app');
-const {assignCheck} = require('../e2e/support/assignments');
+const {createAssignment} = require('../e2e/support/assignments');
 const {createIssue} = require('../e2e/support/issues');
 const {createInspection} = require('../e2e/support/reports');
 const {
@@ -72,7 +72,7 @@ test('an asset in date, then repaired', async ({page, admin, asset}) => {
     severity: 'medium',
     description: 'Cable sheath split',
   });
-  await assignCheck(admin, asset, {assigneeUserId: admin.id});
+  await createAssignment(admin, asset, {assigneeUserId: admin.id});
   await signInUser(page, admin);
   await getText(page, /^In date$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'assets-home-counts');

@@ -7,11 +7,11 @@ const {
   setControls,
   signInUser,
 } = require('../e2e/support/app');
-const {assignCheck} = require('../e2e/support/assignments');
+const {createAssignment} = require('../e2e/support/assignments');
 const {
   getItem,
   passAllItems,
-  submitCheck,
+  submitInspection,
 } = require('../e2e/support/inspection');
 const {
   captureScreen,
@@ -102,19 +102,19 @@ test('choosing the assets of an assignment', async ({page}) => {
 
 test('one-off checks, cancelled and done', async ({page, admin, asset}) => {
   const assignee = {assigneeUserId: admin.id};
-  const cancelledCheck = await assignCheck(admin, asset, assignee);
-  const completedCheck = await assignCheck(admin, asset, assignee);
+  const cancelledAssignment = await createAssignment(admin, asset, assignee);
+  const completedAssignment = await createAssignment(admin, asset, assignee);
   await signInUser(page, admin);
-  await openLink(page, `kitproof://assignments/${cancelledCheck.id}`);
+  await openLink(page, `kitproof://assignments/${cancelledAssignment.id}`);
   await pressButton(page, 'Cancel check');
   await captureScreen(page, 'assignment-cancel');
   await pressButton(page.getByRole('dialog'), 'Cancel check');
   await getText(page, /^Cancelled$/).waitFor();
   await captureScreen(page, 'assignment-cancelled', {hasPhotos: false});
-  await openLink(page, `kitproof://assignments/${completedCheck.id}`);
+  await openLink(page, `kitproof://assignments/${completedAssignment.id}`);
   await pressButton(page, 'Start check');
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await pressButton(page, 'Close');
   await captureScreen(page, 'assignment-done');
 });

@@ -8,7 +8,7 @@ const {
   signInUser,
   submitCredentials,
 } = require('../e2e/support/app');
-const {failItem, startCheck} = require('../e2e/support/inspection');
+const {failItem, startInspection} = require('../e2e/support/inspection');
 const {createLoanRequest, pressAssetAction} = require('../e2e/support/loans');
 const {captureScreen, test} = require('./support');
 
@@ -37,7 +37,7 @@ test('a failed check that is left on a shared device', async ({
   photo,
 }) => {
   await signInUser(page, staff);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await failItem(page, 1, {note: 'Casing is split', photo});
   await pressButton(page, 'Close');
   await captureScreen(page, 'unsubmitted-fault-exit');

@@ -12,8 +12,8 @@ const {
   leaveDraft,
   passAllItems,
   skipItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('../e2e/support/inspection');
 const {blockAndRepairAsset} = require('../e2e/support/issues');
 const {
@@ -82,7 +82,7 @@ test('a pass with a failed non-critical item', async ({page}) => {
   await getItem(page, 6).getByRole('radio', {name: 'Fail'}).click();
   await fillField(page, 'What is wrong?', 'Full of dust');
   await pressButton(page, 'Take photo');
-  await submitCheck(page);
+  await submitInspection(page);
   await captureScreen(page, 'check-result-passed');
 });
 
@@ -93,7 +93,7 @@ test('a pass on an asset that is out of service', async ({page}) => {
   await pressButton(page, 'Start check');
   await captureScreen(page, 'check-out-of-service');
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await captureScreen(page, 'check-result-still-blocked', {hasPhotos: false});
 });
 
@@ -103,13 +103,13 @@ test('skipped items, from the check to its review', async ({
   asset,
 }) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await skipItems(page, {note: 'Could not get to it'});
   await pressButton(page, 'Continue');
   await captureScreen(page, 'check-nothing-inspected', {hasPhotos: false});
   await pressButton(page, 'Change my answers');
   await getItem(page, 6).getByRole('radio', {name: 'Pass'}).click();
-  await submitCheck(page);
+  await submitInspection(page);
   await captureScreen(page, 'check-result-incomplete', {hasPhotos: false});
   await pressButton(page, 'Done');
   await openTab(page, 'Checks');
@@ -122,7 +122,7 @@ test('skipped items, from the check to its review', async ({
 
 test('a check that is resumed after a repair', async ({page, admin, asset}) => {
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await leaveDraft(page);
   await blockAndRepairAsset(admin, asset);

@@ -6,9 +6,9 @@ const {
 } = require('../e2e/support/app');
 const {
   passAllItems,
-  recordFailedCheck,
-  startCheck,
-  submitCheck,
+  recordFailedInspection,
+  startInspection,
+  submitInspection,
 } = require('../e2e/support/inspection');
 const {refusePosts} = require('../e2e/support/offline');
 const {SAW_PHOTO_FIXTURE} = require('./samples');
@@ -19,7 +19,7 @@ test.use(SAW_PHOTO_FIXTURE);
 test('a photo that is uploading', async ({page, staff, asset, photo}) => {
   await signInUser(page, staff);
   await page.route('**/media', () => {});
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await pressButton(page, 'Sync: Sending your work');
   await captureScreen(page, 'sync-sending');
 });
@@ -27,7 +27,7 @@ test('a photo that is uploading', async ({page, staff, asset, photo}) => {
 test('a refused failed check', async ({page, staff, asset, photo}) => {
   await signInUser(page, staff);
   await refusePosts(page, '/inspections');
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await pressButton(page, 'Sync: Needs your attention');
   await getText(page, 'it cannot be discarded').waitFor();
   await captureScreen(page, 'sync-refused-failure');
@@ -38,13 +38,13 @@ test('sync screen', async ({page, staff, asset, photo}) => {
   await pressButton(page, 'Sync: Up to date');
   await captureScreen(page, 'sync-empty');
   await refusePosts(page, '/inspections');
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
-  await submitCheck(page);
+  await submitInspection(page);
   await pressButton(page, 'Done');
   await captureScreen(page, 'sync-home-refused');
   await setControls(page, {isAirplaneMode: true});
-  await recordFailedCheck(page, asset, photo);
+  await recordFailedInspection(page, asset, photo);
   await pressButton(page, 'Sync: Waiting for a signal');
   await captureScreen(page, 'sync-unsent');
   await pressButton(page, 'Discard');

@@ -1,7 +1,7 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Assigns the asset's own checklist to `assignee`: `{assigneeUserId}` or `{teamId}`. */
-const assignCheck = (supervisor, asset, assignee, dueInMs = 3 * DAY_MS) =>
+const createAssignment = (supervisor, asset, assignee, dueInMs = 3 * DAY_MS) =>
   supervisor.sendRequest('POST /assignments', {
     assetId: asset.id,
     templateId: asset.templateId,
@@ -9,4 +9,4 @@ const assignCheck = (supervisor, asset, assignee, dueInMs = 3 * DAY_MS) =>
     ...assignee,
   });
 
-module.exports = {DAY_MS, assignCheck};
+module.exports = {DAY_MS, createAssignment};

@@ -1,6 +1,6 @@
 const {createAsset} = require('./api');
 const {pressButton, signInUser} = require('./app');
-const {passAllItems, startCheck} = require('./inspection');
+const {passAllItems, startInspection} = require('./inspection');
 
 /** Returns a JPEG of a painted case, rotated by `angle` radians and drawn through a CSS `filter`. */
 const renderCasePhoto = async (page, options = {}) => {
@@ -44,7 +44,7 @@ const renderCasePhoto = async (page, options = {}) => {
 const openConditionStep = async (page, admin) => {
   const asset = await createAsset(admin, await renderCasePhoto(page));
   await signInUser(page, admin);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await passAllItems(page);
   await pressButton(page, 'Continue');
 };

@@ -11,7 +11,7 @@ const {
 const getItem = (page, number) =>
   page.getByRole('group', {name: `Item ${number}`, exact: true});
 
-const startCheck = async (page, asset) => {
+const startInspection = async (page, asset) => {
   await openLink(page, `kitproof://assets/${asset.id}`);
   // The screen that is being left may have a Start check button too.
   await page.getByRole('tab', {name: 'Overview'}).waitFor();
@@ -58,18 +58,18 @@ const leaveDraft = async (page, action = 'Finish it later') => {
   await page.getByRole('dialog').waitFor({state: 'hidden'});
 };
 
-const submitCheck = async (page, conditionName = 'Good') => {
+const submitInspection = async (page, conditionName = 'Good') => {
   await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: conditionName}).click();
   await pressButton(page, 'Submit check');
   await page.getByRole('heading', {name: 'Check saved'}).waitFor();
 };
 
-const recordFailedCheck = async (page, asset, photo) => {
-  await startCheck(page, asset);
+const recordFailedInspection = async (page, asset, photo) => {
+  await startInspection(page, asset);
   await passAllItems(page);
   await failItem(page, 2, {note: 'Guard sticks open', photo});
-  await submitCheck(page, 'Poor');
+  await submitInspection(page, 'Poor');
   await pressButton(page, 'Done');
 };
 
@@ -85,8 +85,8 @@ module.exports = {
   getItem,
   leaveDraft,
   passAllItems,
-  recordFailedCheck,
+  recordFailedInspection,
   skipItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 };

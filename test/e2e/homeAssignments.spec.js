@@ -6,13 +6,13 @@ const {
   setControls,
   signInUser,
 } = require('./support/app');
-const {assignCheck} = require('./support/assignments');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
 const {
   getItem,
   passAllItems,
-  startCheck,
-  submitCheck,
+  startInspection,
+  submitInspection,
 } = require('./support/inspection');
 const {createIssue} = require('./support/issues');
 
@@ -23,7 +23,7 @@ test('Home marks a due check whose asset is out of service', async ({
   asset,
 }) => {
   await createIssue(admin, asset);
-  await assignCheck(admin, asset, {assigneeUserId: staff.id});
+  await createAssignment(admin, asset, {assigneeUserId: staff.id});
 
   await signInUser(page, staff);
 
@@ -36,13 +36,13 @@ test('Home marks a due check whose asset is out of service', async ({
 
 test.describe('an assigned check done offline', () => {
   test.beforeEach(async ({page, admin, staff, asset}) => {
-    await assignCheck(admin, asset, {assigneeUserId: staff.id});
+    await createAssignment(admin, asset, {assigneeUserId: staff.id});
     await signInUser(page, staff);
     await pressRow(page, 'Circular saw');
     await setControls(page, {isAirplaneMode: true});
     await pressButton(page, 'Start check');
     await passAllItems(page);
-    await submitCheck(page);
+    await submitInspection(page);
     await pressButton(page, 'Done');
   });
 
@@ -68,7 +68,7 @@ test.describe('an assigned check done offline', () => {
 
 test('Home resumes an unfinished check', async ({page, staff, asset}) => {
   await signInUser(page, staff);
-  await startCheck(page, asset);
+  await startInspection(page, asset);
   await getItem(page, 1).getByRole('radio', {name: 'Pass'}).click();
   await getItem(page, 2).getByRole('radio', {name: 'Pass'}).click();
   await pressButton(page, 'Close');
