@@ -3042,7 +3042,8 @@ paths:
     post:
       operationId: media_create
       description: Store a JPEG, PNG or WebP image of at most 25 MB. Too many pixels
-        give 413 `image_too_large`.
+        give 413 `image_too_large`. A `document` may also be a PDF of at most 200
+        pages that needs no password.
       tags:
       - media
       requestBody:
@@ -7473,8 +7474,9 @@ components:
           - reference
           - evidence
           - signature
+          - document
           type: string
-          x-spec-enum-id: 94e0a6fc75d53d8a
+          x-spec-enum-id: a2d1de5371444fc2
         clientId:
           type: string
           format: uuid
@@ -7492,7 +7494,14 @@ components:
         expiresAt:
           type: string
           format: date-time
+        contentType:
+          enum:
+          - image/jpeg
+          - application/pdf
+          type: string
+          x-spec-enum-id: b5761500fe6b4971
       required:
+      - contentType
       - expiresAt
       - url
     Mismatch:

@@ -1,15 +1,18 @@
 import {chooseFile} from './chooseFile';
 
+const pickFile = async acceptedExtensions => {
+  const file = await chooseFile(acceptedExtensions);
+  return (
+    file && {
+      uri: URL.createObjectURL(file),
+      name: file.name,
+      type: file.type,
+      size: file.size,
+    }
+  );
+};
+
 export const documentPicker = {
-  async pickSpreadsheet() {
-    const file = await chooseFile('.csv,.tsv,.txt,.xlsx');
-    return (
-      file && {
-        uri: URL.createObjectURL(file),
-        name: file.name,
-        type: file.type,
-        size: file.size,
-      }
-    );
-  },
+  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx'),
+  pickDocument: () => pickFile('.pdf,.jpg,.jpeg,.png'),
 };

@@ -5,6 +5,7 @@ import {camera} from './camera';
 import {credentialStore} from './credentialStore';
 import DateTimePicker from './DateTimePicker';
 import {documentPicker} from './documentPicker';
+import {documentViewer} from './documentViewer';
 import {files} from './files';
 import {geolocation} from './geolocation';
 import {links} from './links';
@@ -21,6 +22,7 @@ export const createStandIns = () => ({
   credentialStore,
   database,
   documentPicker,
+  documentViewer,
   files,
   geolocation,
   links,

@@ -1,7 +1,10 @@
+const downloadFile = ({uri, name}) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: name,
+  }).click();
+
 export const shareSheet = {
-  shareFile: async ({uri, name}) =>
-    Object.assign(document.createElement('a'), {
-      href: uri,
-      download: name,
-    }).click(),
+  shareFile: async file => downloadFile(file),
+  shareFiles: async files => files.forEach(downloadFile),
 };

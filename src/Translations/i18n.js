@@ -8,6 +8,7 @@ import auth from './en/auth.json';
 import backups from './en/backups.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
+import documents from './en/documents.json';
 import errors from './en/errors.json';
 import home from './en/home.json';
 import identify from './en/identify.json';
@@ -35,6 +36,7 @@ const BUNDLES = [
   backups,
   common,
   condition,
+  documents,
   errors,
   home,
   identify,

@@ -13,8 +13,13 @@ const EXTRA_TYPES = Platform.select({
   ios: ['public.tab-separated-values-text'],
 });
 
+const IMAGE_TYPES = Platform.select({
+  android: ['image/jpeg', 'image/png'],
+  ios: ['public.jpeg', 'public.png'],
+});
+
 const copyToCache = async ({uri, name, type, size}) => {
-  const fileName = name ?? 'spreadsheet';
+  const fileName = name ?? 'file';
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName}],
     destination: 'cachesDirectory',
@@ -31,19 +36,21 @@ const copyToCache = async ({uri, name, type, size}) => {
   };
 };
 
-export const documentPicker = {
-  /** @returns {Promise<{uri: string, name: string, type: string, size: number | null} | null>} null if the user cancels */
-  async pickSpreadsheet() {
-    try {
-      const [file] = await pick({
-        type: [types.csv, types.xlsx, types.plainText, EXTRA_TYPES].flat(),
-      });
-      return await copyToCache(file);
-    } catch (error) {
-      if (error.code === errorCodes.OPERATION_CANCELED) {
-        return null;
-      }
-      throw error;
+/** @returns {Promise<{uri: string, name: string, type: string, size: number | null} | null>} null if the user cancels */
+const pickFile = async acceptedTypes => {
+  try {
+    const [file] = await pick({type: acceptedTypes.flat()});
+    return await copyToCache(file);
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
     }
-  },
+    throw error;
+  }
+};
+
+export const documentPicker = {
+  pickSpreadsheet: () =>
+    pickFile([types.csv, types.xlsx, types.plainText, EXTRA_TYPES]),
+  pickDocument: () => pickFile([types.pdf, IMAGE_TYPES]),
 };

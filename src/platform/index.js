@@ -4,6 +4,7 @@ import {credentialStore} from './credentialStore';
 import {database} from './database';
 import DateTimePicker from './DateTimePicker';
 import {documentPicker} from './documentPicker';
+import {documentViewer} from './documentViewer';
 import {files} from './files';
 import {geolocation} from './geolocation';
 import {links} from './links';
@@ -20,6 +21,7 @@ export const createPlatformServices = ({apiUrl}) => ({
   credentialStore,
   database,
   documentPicker,
+  documentViewer,
   files,
   geolocation,
   links,

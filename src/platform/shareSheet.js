@@ -5,4 +5,14 @@ export const shareSheet = {
   async shareFile({uri, name, type}) {
     await Share.open({url: uri, filename: name, type, failOnCancel: false});
   },
+
+  /** Like `shareFile`, for files that may have different media types. */
+  async shareFiles(files) {
+    await Share.open({
+      urls: files.map(file => file.uri),
+      filenames: files.map(file => file.name),
+      type: '*/*',
+      failOnCancel: false,
+    });
+  },
 };

@@ -1,7 +1,9 @@
 import {Semaphore} from 'async-mutex';
 import {v4 as generateUuid} from 'uuid';
+import {MEDIA_TYPES_BY_EXTENSION} from '@constants/mediaTypes';
 import {AppError} from '@utils/AppError';
 import {getCurrentTime} from '@utils/clock';
+import {getMediaType} from '@utils/fileNames';
 import {NO_ENTITIES} from './localDatabase';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
@@ -10,7 +12,14 @@ const MAX_PARALLEL_DOWNLOADS = 4;
 const NEXT_USE_SEQUENCE =
   '(SELECT coalesce(max(use_sequence), 0) + 1 FROM media_cache)';
 
-/** One user's photos on disk: those captured here, and a size-capped cache of downloads. */
+const {pdf: PDF_TYPE, jpg: JPEG_TYPE} = MEDIA_TYPES_BY_EXTENSION;
+
+const getDocumentExtension = type => (type === PDF_TYPE ? 'pdf' : 'jpg');
+
+/**
+ * One user's photos and documents on disk: those added here, and a cache of downloads.
+ * `maxCacheBytes` applies to each of the two, so that photos never evict a certificate.
+ */
 export const createMediaStore = ({
   database,
   httpClient,
@@ -19,10 +28,41 @@ export const createMediaStore = ({
 }) => {
   const userDirectory = `users/${database.userId}`;
   const downloadSemaphore = new Semaphore(MAX_PARALLEL_DOWNLOADS);
-  const downloadsByPath = new Map();
+  const downloadsById = new Map();
 
   const getCachePath = (key, size) =>
     `${userDirectory}/cache/${key}.${size}.jpg`;
+
+  const getDocumentPath = (key, type) =>
+    `${userDirectory}/documents/${key}.${getDocumentExtension(type)}`;
+
+  const findFile = async path => {
+    const uri = await files.getUri(path);
+    return uri ? {uri, path, type: getMediaType(path)} : null;
+  };
+
+  const findCapture = async key => {
+    const [capture] = await database.selectRows(
+      'SELECT path FROM uploads WHERE key = ?',
+      [key],
+    );
+    return capture ? findFile(capture.path) : null;
+  };
+
+  const findCachedFile = async path => {
+    const file = await findFile(path);
+    if (file) {
+      // On a full disk the file is still shown, with an outdated eviction order.
+      database
+        .runStatement(
+          `UPDATE media_cache SET use_sequence = ${NEXT_USE_SEQUENCE} WHERE path = ?`,
+          [path],
+          NO_ENTITIES,
+        )
+        .catch(() => {});
+    }
+    return file;
+  };
 
   const storeCapture = async ({kind, extension, writeFile}) => {
     const key = generateUuid();
@@ -42,8 +82,10 @@ export const createMediaStore = ({
 
   const evictLeastRecentFiles = async () => {
     const rows = await database.selectRows(
-      `SELECT path FROM (SELECT path, sum(byte_count) OVER (ORDER BY use_sequence DESC) AS total FROM media_cache)
-       WHERE total > ?`,
+      `SELECT path FROM (
+         SELECT path, sum(byte_count) OVER (PARTITION BY path LIKE '%/documents/%' ORDER BY use_sequence DESC) AS total
+         FROM media_cache
+       ) WHERE total > ?`,
       [maxCacheBytes],
     );
     for (const {path} of rows) {
@@ -56,11 +98,12 @@ export const createMediaStore = ({
     }
   };
 
-  const downloadToCache = async ({key, size, path}) => {
-    const {url} = await httpClient.sendRequest({
+  const downloadToCache = async ({key, size, getPath}) => {
+    const {url, contentType} = await httpClient.sendRequest({
       url: `/media/${key}`,
       params: {size},
     });
+    const path = getPath(contentType);
     const {status, byteCount} = await files.downloadFile({url, path});
     if (status !== 200) {
       throw new AppError(
@@ -74,7 +117,21 @@ export const createMediaStore = ({
       NO_ENTITIES,
     );
     await evictLeastRecentFiles();
-    return files.getUri(path);
+    return findFile(path);
+  };
+
+  const downloadOnce = request => {
+    const id = `${request.key}.${request.size}`;
+    if (!downloadsById.has(id)) {
+      const download = downloadSemaphore.runExclusive(() =>
+        downloadToCache(request),
+      );
+      downloadsById.set(
+        id,
+        download.finally(() => downloadsById.delete(id)),
+      );
+    }
+    return downloadsById.get(id);
   };
 
   return {
@@ -83,6 +140,13 @@ export const createMediaStore = ({
       storeCapture({
         kind,
         extension: 'jpg',
+        writeFile: path => files.copyFile(uri, path),
+      }),
+
+    storeDocument: ({uri, type}) =>
+      storeCapture({
+        kind: 'document',
+        extension: getDocumentExtension(type),
         writeFile: path => files.copyFile(uri, path),
       }),
 
@@ -107,37 +171,27 @@ export const createMediaStore = ({
      * @param {'thumbnail' | 'full'} size
      */
     async getMediaUri(key, size) {
-      const [capture] = await database.selectRows(
-        'SELECT path FROM uploads WHERE key = ?',
-        [key],
-      );
-      const captureUri = capture && (await files.getUri(capture.path));
-      if (captureUri) {
-        return captureUri;
+      const capture = await findCapture(key);
+      // The thumbnail of a PDF is rendered by the server.
+      if (capture?.type.startsWith('image/')) {
+        return capture.uri;
       }
       const path = getCachePath(key, size);
-      const cachedUri = await files.getUri(path);
-      if (cachedUri) {
-        // On a full disk the photo is still shown, with an outdated eviction order.
-        database
-          .runStatement(
-            `UPDATE media_cache SET use_sequence = ${NEXT_USE_SEQUENCE} WHERE path = ?`,
-            [path],
-            NO_ENTITIES,
-          )
-          .catch(() => {});
-        return cachedUri;
-      }
-      if (!downloadsByPath.has(path)) {
-        const download = downloadSemaphore.runExclusive(() =>
-          downloadToCache({key, size, path}),
-        );
-        downloadsByPath.set(
-          path,
-          download.finally(() => downloadsByPath.delete(path)),
-        );
-      }
-      return downloadsByPath.get(path);
+      const file =
+        (await findCachedFile(path)) ??
+        (await downloadOnce({key, size, getPath: () => path}));
+      return file?.uri;
     },
+
+    /** Resolves to `{uri, path, type}`, downloading the document if this device does not have it. */
+    getDocument: async key =>
+      (await findCachedFile(getDocumentPath(key, PDF_TYPE))) ??
+      (await findCachedFile(getDocumentPath(key, JPEG_TYPE))) ??
+      (await findCapture(key)) ??
+      downloadOnce({
+        key,
+        size: 'full',
+        getPath: contentType => getDocumentPath(key, contentType),
+      }),
   };
 };

@@ -1,4 +1,5 @@
 import {AppError} from '@utils/AppError';
+import {getMediaType} from '@utils/fileNames';
 import {affectsAllRequests, isRefusal} from './requestErrors';
 
 const UPLOAD_TIMEOUT_MS = 300000;
@@ -14,7 +15,7 @@ export const createMediaUploader = ({
     if (!uri) {
       throw new AppError('file_missing', `The file ${path} does not exist.`);
     }
-    const type = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    const type = getMediaType(path);
     const data = new FormData();
     data.append('clientId', key);
     data.append('kind', kind);

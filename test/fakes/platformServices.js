@@ -91,7 +91,11 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
       readBytes: name => disk.get(name),
       writeBytes: (name, bytes) => disk.set(name, bytes),
     }),
-    documentPicker: {pickSpreadsheet: jest.fn(async () => null)},
+    documentPicker: {
+      pickSpreadsheet: jest.fn(async () => null),
+      pickDocument: jest.fn(async () => null),
+    },
+    documentViewer: {viewDocument: jest.fn()},
     files: createFakeFiles(disk, assertWritable),
     geolocation: {
       getPosition: jest.fn(async () => ({
@@ -112,7 +116,7 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
     },
     pushService: createFakePushService(),
     systemNotifications: createFakeSystemNotifications(),
-    shareSheet: {shareFile: jest.fn()},
+    shareSheet: {shareFile: jest.fn(), shareFiles: jest.fn()},
     DateTimePicker: 'DateTimePicker',
     SignaturePad: 'SignaturePad',
   };

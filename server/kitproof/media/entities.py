@@ -27,7 +27,7 @@ MEDIA = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
         is_secondary=True,
-        record_phrase="a photo or signature",
+        record_phrase="a photo, signature or document",
         action_phrases={
             "marked_missing": "marked {record} as missing",
             "signed": "attached a signature to a loan",
@@ -36,6 +36,7 @@ MEDIA = EntityDeclaration(
             "isBlankSignature": AuditValue("Blank signature"),
             "isMissing": AuditValue("Missing"),
             "kind": ChoiceValue("Kind"),
+            "pageCount": None,
             "sha256": None,
             "signerId": ReferenceValue("Signed by", "user"),
             "thumbnailSha256": None,

@@ -1,5 +1,7 @@
+from posixpath import splitext
+
 from django.db import models
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from kitproof.accounts.models import User
@@ -11,10 +13,15 @@ class MediaKind(models.TextChoices):
     REFERENCE = "reference"
     EVIDENCE = "evidence"
     SIGNATURE = "signature"
+    DOCUMENT = "document"
+
+
+# Staff see these only if they are their own, or if a link shares them.
+PRIVATE_KINDS = [MediaKind.SIGNATURE, MediaKind.DOCUMENT]
 
 
 class Media(TenantEntity):
-    """A photo or signature; `id` is its key. Until `uploaded_at` is set, the key is only reserved."""
+    """A photo, signature or document; `id` is its key, which is only reserved until `uploaded_at` is set."""
 
     entity_name = "media"
     unaudited_fields = frozenset({"storage_name"})
@@ -31,6 +38,7 @@ class Media(TenantEntity):
     # Empty for a file stored before version 1.2.0, whose thumbnail is verified against the image.
     thumbnail_sha256 = models.CharField(max_length=64, default="")
     is_blank_signature = models.BooleanField(default=False)
+    page_count = models.PositiveSmallIntegerField(default=1, db_default=1)
     created_at = models.DateTimeField(default=timezone.now)
     uploaded_at = models.DateTimeField(null=True)
     is_missing = models.BooleanField(default=False)
@@ -48,14 +56,19 @@ class Media(TenantEntity):
     def thumbnail_storage_name(self) -> str:
         return get_thumbnail_name(self.storage_name)
 
+    @property
+    def content_type(self) -> str:
+        return get_content_type(self.storage_name)
+
     @classmethod
     def build_visibility_filter(cls, user: User) -> Q:
         if user.is_supervisor:
             return Q()
-        return ~Q(kind=MediaKind.SIGNATURE) | Q(signer=user) | Q(signer=None, author=user)
+        is_shared = Exists(MediaLink.objects.filter(media=OuterRef("pk"), is_shared=True))
+        return ~Q(kind__in=PRIVATE_KINDS) | Q(signer=user) | Q(signer=None, author=user) | Q(is_shared)
 
     def get_audiences(self) -> list[str]:
-        if self.kind == MediaKind.SIGNATURE:
+        if self.kind in PRIVATE_KINDS:
             return [audiences.SUPERVISORS, audiences.get_user_audience(self.signer_id or self.author_id)]
         return [audiences.MEMBERS]
 
@@ -67,6 +80,8 @@ class MediaLink(models.Model):
     # The row's `Model._meta.label_lower`, such as `inspections.inspection`.
     model_label = models.CharField(max_length=60)
     row_id = models.UUIDField()
+    # Lets every member of the organisation open a document.
+    is_shared = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         constraints = [
@@ -75,4 +90,8 @@ class MediaLink(models.Model):
 
 
 def get_thumbnail_name(storage_name: str) -> str:
-    return storage_name.replace(".jpg", ".thumbnail.jpg")
+    return f"{splitext(storage_name)[0]}.thumbnail.jpg"
+
+
+def get_content_type(storage_name: str) -> str:
+    return "application/pdf" if storage_name.endswith(".pdf") else "image/jpeg"

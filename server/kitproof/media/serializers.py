@@ -21,3 +21,4 @@ class MediaQuerySerializer(CamelCaseSerializer):
 class MediaUrlSerializer(CamelCaseSerializer):
     url = serializers.URLField()
     expires_at = serializers.DateTimeField()
+    content_type = serializers.ChoiceField(["image/jpeg", "application/pdf"])

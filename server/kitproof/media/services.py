@@ -13,8 +13,8 @@ from kitproof.accounts.models import User
 from kitproof.core.errors import ConflictError, NotFoundError, RequestError
 from kitproof.core.models import Entity, FieldRecord
 from kitproof.media.flags import update_flags_of_linked_records, update_media_flags
-from kitproof.media.images import STORED_MAX_EDGE_PX, create_thumbnail, decode_upload, encode_jpeg, has_ink
 from kitproof.media.models import Media, MediaKind, MediaLink, get_thumbnail_name
+from kitproof.media.preparation import prepare_upload
 from kitproof.media.storage import convert_storage_errors, get_media_storage
 from kitproof.writes.transaction import Write, begin_write
 
@@ -24,6 +24,7 @@ class StoredFileValues(TypedDict):
     sha256: str
     thumbnail_sha256: str
     is_blank_signature: bool
+    page_count: int
 
 
 def upload_media(
@@ -35,19 +36,19 @@ def upload_media(
     if media and media.uploaded_at:
         return media, False
 
-    image = decode_upload(file, max_edge_px=STORED_MAX_EDGE_PX, field_name="file")
-    content, thumbnail_content = encode_jpeg(image), encode_jpeg(create_thumbnail(image))
+    upload = prepare_upload(file, kind)
     # The random suffix keeps simultaneous uploads of one key from overwriting each other.
-    storage_name = f"{actor.organisation_id}/{key.hex[:2]}/{key}-{secrets.token_hex(4)}.jpg"
+    storage_name = f"{actor.organisation_id}/{key.hex[:2]}/{key}-{secrets.token_hex(4)}.{upload.extension}"
     stored_values = StoredFileValues(
         storage_name=storage_name,
-        sha256=sha256(content).hexdigest(),
-        thumbnail_sha256=sha256(thumbnail_content).hexdigest(),
-        is_blank_signature=kind == MediaKind.SIGNATURE and not has_ink(image),
+        sha256=sha256(upload.content).hexdigest(),
+        thumbnail_sha256=sha256(upload.thumbnail_content).hexdigest(),
+        is_blank_signature=upload.is_blank_signature,
+        page_count=upload.page_count,
     )
     with convert_storage_errors(), delete_files_on_error(storage_name):
-        get_media_storage().save(storage_name, ContentFile(content))
-        get_media_storage().save(get_thumbnail_name(storage_name), ContentFile(thumbnail_content))
+        get_media_storage().save(storage_name, ContentFile(upload.content))
+        get_media_storage().save(get_thumbnail_name(storage_name), ContentFile(upload.thumbnail_content))
     # An error during the commit keeps the files, because the commit may have succeeded.
     with transaction.atomic(), delete_files_on_error(storage_name), begin_write(actor) as write:
         media = record_upload(write, actor=actor, key=key, kind=kind, stored_values=stored_values)

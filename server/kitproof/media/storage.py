@@ -7,7 +7,7 @@ from datetime import timedelta
 from functools import cache
 from pathlib import Path
 from tempfile import TemporaryFile
-from typing import Any
+from typing import Any, NamedTuple
 
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
@@ -26,6 +26,12 @@ STORAGE_ERRORS = (OSError, BotoCoreError, ClientError)
 PROBE_CONFIG = Config(connect_timeout=2, read_timeout=2, retries={"total_max_attempts": 1})
 
 logger = logging.getLogger(__name__)
+
+
+class SignedFile(NamedTuple):
+    storage_name: str
+    # The Content-Disposition header, or blank for none.
+    disposition: str
 
 
 class StorageUnavailableError(RequestError):
@@ -75,17 +81,21 @@ def is_media_storage_available() -> bool:
     return True
 
 
-def sign_media_url(storage_name: str) -> str:
+def sign_media_url(storage_name: str, *, is_download: bool = False) -> str:
     """Return a URL that is valid for URL_LIFETIME. For local storage it is relative to this server."""
+    disposition = f'attachment; filename="kitproof-{Path(storage_name).name}"' if is_download else ""
     if settings.S3_BUCKET:
         # The signature covers the host, so it must be made for the endpoint that phones use.
-        return get_s3_storage(settings.S3_BUCKET, settings.S3_PUBLIC_ENDPOINT_URL).url(storage_name)
-    return reverse("media-file", args=[signing.dumps(storage_name, salt=SIGNING_SALT)])
+        storage: Any = get_s3_storage(settings.S3_BUCKET, settings.S3_PUBLIC_ENDPOINT_URL)
+        parameters = {"ResponseContentDisposition": disposition} if is_download else None
+        return str(storage.url(storage_name, parameters))
+    token = signing.dumps(SignedFile(storage_name, disposition), salt=SIGNING_SALT)
+    return reverse("media-file", args=[token])
 
 
-def verify_url_token(token: str) -> str:
-    """Return the storage name in the token of a local media URL."""
+def verify_url_token(token: str) -> SignedFile:
+    """Return the content of the token of a local media URL."""
     try:
-        return str(signing.loads(token, salt=SIGNING_SALT, max_age=URL_LIFETIME))
+        return SignedFile(*signing.loads(token, salt=SIGNING_SALT, max_age=URL_LIFETIME))
     except signing.BadSignature as error:
         raise ForbiddenError("media_url_invalid", "The URL's signature is invalid or has expired.") from error

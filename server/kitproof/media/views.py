@@ -11,7 +11,7 @@ from kitproof.api.views import BaseView, FileViewMixin, PublicView
 from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
 from kitproof.media import serializers
-from kitproof.media.models import Media
+from kitproof.media.models import Media, MediaKind, get_content_type
 from kitproof.media.storage import URL_LIFETIME, get_media_storage, sign_media_url, verify_url_token
 
 
@@ -26,19 +26,24 @@ class MediaUrlView(BaseView):
         if media.uploaded_at is None:
             raise NotFoundError("media_pending", f"Media {key} is reserved but not uploaded yet.")
         expires_at = timezone.now() + URL_LIFETIME
-        url = sign_media_url(media.thumbnail_storage_name if size == "thumbnail" else media.storage_name)
-        signed_url = {"url": request.build_absolute_uri(url), "expires_at": expires_at}
+        storage_name = media.thumbnail_storage_name if size == "thumbnail" else media.storage_name
+        url = sign_media_url(storage_name, is_download=media.kind == MediaKind.DOCUMENT)
+        signed_url = {
+            "url": request.build_absolute_uri(url),
+            "expires_at": expires_at,
+            "content_type": get_content_type(storage_name),
+        }
         return Response(serializers.MediaUrlSerializer(signed_url).data)
 
 
 class MediaFileView(FileViewMixin, PublicView):
     @extend_schema(exclude=True)
     def get(self, request: Request, token: str) -> HttpResponse:
+        storage_name, disposition = verify_url_token(token)
         try:
-            with get_media_storage().open(verify_url_token(token)) as stored_file:
+            with get_media_storage().open(storage_name) as stored_file:
                 content = stored_file.read()
         except FileNotFoundError as error:
             raise NotFoundError("not_found", "The media file has been removed.") from error
-        return HttpResponse(
-            content, content_type="image/jpeg", headers={"Cache-Control": "private, no-store"}
-        )
+        headers = {"Cache-Control": "private, no-store", "Content-Disposition": disposition or "inline"}
+        return HttpResponse(content, content_type=get_content_type(storage_name), headers=headers)

@@ -1,25 +1,13 @@
 import {useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import Banner from '@components/Banners/Banner';
-import Touchable from '@components/Buttons/Touchable';
 import FieldFrame from '@components/Forms/FieldFrame';
-import Icon from '@components/Icons/Icon';
 import {MAX_PHOTO_COUNT} from '@constants/limits';
 import {useSyncEngine} from '@providers/AccountContext';
-import {useStyles} from '@providers/ThemeProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useCamera} from '@utils/Hooks/useCamera';
-import PhotoGrid, {PHOTO_TILE_SIZE} from './PhotoGrid';
-
-const AddTile = ({icon, label, onPress}) => {
-  const styles = useStyles(buildStyles);
-  return (
-    <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
-      <Icon name={icon} size={26} color="link" />
-    </Touchable>
-  );
-};
+import AddTile from './AddTile';
+import CameraDeniedBanner from './CameraDeniedBanner';
+import PhotoGrid from './PhotoGrid';
 
 /**
  * `value` is a list of media keys. Evidence must come from the camera; a reference
@@ -76,32 +64,9 @@ const PhotoField = ({
           />
         )}
       </PhotoGrid>
-      {isDenied && (
-        <Banner
-          isAnnounced
-          tone="warning"
-          icon="camera-off-outline"
-          message={t('errors.camera_denied')}
-          action={{label: t('common.openSettings'), onPress: openSettings}}
-        />
-      )}
+      {isDenied && <CameraDeniedBanner onOpenSettings={openSettings} />}
     </FieldFrame>
   );
 };
 
 export default PhotoField;
-
-const buildStyles = ({colors}) =>
-  StyleSheet.create({
-    tile: {
-      width: PHOTO_TILE_SIZE,
-      height: PHOTO_TILE_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 1,
-      borderStyle: 'dashed',
-      borderRadius: 10,
-      borderColor: colors.link,
-      backgroundColor: colors.tint,
-    },
-  });

@@ -3,18 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {retryWhileBusy} from '@api/retryWhileBusy';
 import {EXPORT_DIRECTORY} from '@constants/directories';
-import {useHttpClient} from '@providers/AccountContext';
+import {useHttpClient, useSyncEngine} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {AppError} from '@utils/AppError';
+import {getExtension, getMediaType, sanitiseFileName} from '@utils/fileNames';
 import {useAsyncAction} from './useAsyncAction';
-
-const MEDIA_TYPES = {
-  csv: 'text/csv',
-  json: 'application/json',
-  pdf: 'application/pdf',
-};
-const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
 
 const parseDownloadError = ({status, errorText, retryAfter}) => {
   try {
@@ -31,11 +25,13 @@ const parseDownloadError = ({status, errorText, retryAfter}) => {
 /**
  * Downloads a file from the API and opens the share sheet. A failure shows a toast.
  * `exportFile({url, params, fileName})` takes the media type from the file name's extension.
+ * Its `documents`, a list of `{key, fileStem}`, are shared together with the file.
  */
 export const useFileExport = () => {
   const {t} = useTranslation();
   const {showNotice} = useToast();
   const httpClient = useHttpClient();
+  const {media} = useSyncEngine();
   const {files, shareSheet} = usePlatformServices();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
 
@@ -52,9 +48,22 @@ export const useFileExport = () => {
       }
     });
 
+  const describeExportedFile = async name => ({
+    uri: await files.getUri(`${EXPORT_DIRECTORY}/${name}`),
+    name,
+    type: getMediaType(name),
+  });
+
+  const exportDocument = async ({key, fileStem}) => {
+    const {uri, path} = await media.getDocument(key);
+    const name = sanitiseFileName(`${fileStem}.${getExtension(path)}`);
+    await files.copyFile(uri, `${EXPORT_DIRECTORY}/${name}`);
+    return describeExportedFile(name);
+  };
+
   const [exportFile, isExporting] = useAsyncAction(
-    async ({url, params, fileName}) => {
-      const name = fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
+    async ({url, params, fileName, documents = []}) => {
+      const name = sanitiseFileName(fileName);
       const path = `${EXPORT_DIRECTORY}/${name}`;
       setReceivedByteCount(0);
       // The receiving app may read a file after the sheet has closed, so it is kept until the next export.
@@ -62,11 +71,11 @@ export const useFileExport = () => {
       await retryWhileBusy(() => downloadFile({url, params, path}), {
         onWaitStart: () => showNotice(t('common.waitingForServer')),
       });
-      await shareSheet.shareFile({
-        uri: await files.getUri(path),
-        name,
-        type: MEDIA_TYPES[name.split('.').pop()],
-      });
+      const file = await describeExportedFile(name);
+      const documentFiles = await Promise.all(documents.map(exportDocument));
+      await (documentFiles.length > 0
+        ? shareSheet.shareFiles([file, ...documentFiles])
+        : shareSheet.shareFile(file));
     },
   );
 

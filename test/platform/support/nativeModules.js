@@ -28,6 +28,8 @@ Object.assign(NativeModules, {
     fetchBlobForm() {},
     enableProgressReport() {},
     cancelRequest() {},
+    actionViewIntent: jest.fn(),
+    presentPreview: jest.fn(),
   },
   ReactNativeFs: createFileSystemModule(),
   RNCNetInfo: {

@@ -2,6 +2,7 @@ from io import BytesIO
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image, ImageDraw
+from reportlab.pdfgen.canvas import Canvas
 
 from kitproof.media.services import upload_media
 
@@ -23,4 +24,18 @@ def build_signature_file(size=(64, 48), colour="white", ink_colour="black"):
 def create_media(author, kind="evidence", **image_options):
     build_file = build_signature_file if kind == "signature" else build_image_file
     media, _ = upload_media(actor=author, file=build_file(**image_options), kind=kind)
+    return media
+
+
+def build_pdf(page_count=1, password=None):
+    canvas = Canvas(None, encrypt=password)
+    for index in range(page_count):
+        canvas.drawString(72, 720, f"Report of thorough examination, page {index + 1}")
+        canvas.showPage()
+    return canvas.getpdfdata()
+
+
+def create_document(author, **pdf_options):
+    file = SimpleUploadedFile("report.pdf", build_pdf(**pdf_options))
+    media, _ = upload_media(actor=author, file=file, kind="document")
     return media

@@ -19,7 +19,10 @@ class MediaUploadView(BaseView):
         responses={200: serializers.MediaKeySerializer, 201: serializers.MediaKeySerializer},
     )
     def post(self, request: Request) -> Response:
-        """Store a JPEG, PNG or WebP image of at most 25 MB. Too many pixels give 413 `image_too_large`."""
+        """Store a JPEG, PNG or WebP image of at most 25 MB. Too many pixels give 413 `image_too_large`.
+
+        A `document` may also be a PDF of at most 200 pages that needs no password.
+        """
         media, is_created = receive_upload(
             actor=self.user, **self.validate_body(serializers.MediaUploadSerializer)
         )
