@@ -1,0 +1,39 @@
+"""Writes to the models in `core.documented_records`."""
+
+from typing import TYPE_CHECKING, TypedDict, TypeVar, Unpack
+from uuid import UUID, uuid4
+
+from kitproof.core.documented_records import DocumentedRecord, RecordType
+from kitproof.writes.transaction import Write, begin_write
+
+if TYPE_CHECKING:
+    from kitproof.accounts.models import User
+
+RecordTypeModel = TypeVar("RecordTypeModel", bound=RecordType)
+
+
+class RecordTypeDetails(TypedDict, total=False):
+    name: str
+    interval_months: int | None
+    basis: str
+    is_archived: bool
+
+
+def create_record_type(
+    model: type[RecordTypeModel],
+    *,
+    actor: "User",
+    client_id: UUID | None = None,
+    **details: Unpack[RecordTypeDetails],
+) -> RecordTypeModel:
+    record_type = model(id=client_id or uuid4(), organisation_id=actor.organisation_id, **details)
+    with begin_write(actor) as write:
+        return write.create_row(record_type)
+
+
+def void_record(write: Write, record: DocumentedRecord, *, reason: str) -> None:
+    """`record` was read under the lock. A repeat keeps the first reason."""
+    if record.voided_at is None:
+        write.update_row(
+            record, action="voided", voided_at=write.now, voided_by_id=write.actor_id, void_reason=reason
+        )
