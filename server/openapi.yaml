@@ -9323,6 +9323,17 @@ components:
           nullable: true
           default: ''
           maxLength: 20
+        isMeter:
+          type: boolean
+          default: false
+          description: The answer is the asset's meter reading. At most one number
+            item has it.
+        guidance:
+          type: string
+          nullable: true
+          default: ''
+          description: Shown while the item is answered.
+          maxLength: 2000
       required:
       - id
       - label
@@ -9363,6 +9374,17 @@ components:
           nullable: true
           default: ''
           maxLength: 20
+        isMeter:
+          type: boolean
+          default: false
+          description: The answer is the asset's meter reading. At most one number
+            item has it.
+        guidance:
+          type: string
+          nullable: true
+          default: ''
+          description: Shown while the item is answered.
+          maxLength: 2000
       required:
       - id
       - label

@@ -35,3 +35,9 @@ test('an item that is not a number drops its limits and unit', () => {
     unit: '',
   });
 });
+
+test('an item that is not a number stops being the meter', () => {
+  expect(parseItemForm({...FORM, type: 'text', isMeter: true}).isMeter).toBe(
+    false,
+  );
+});

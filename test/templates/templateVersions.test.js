@@ -36,6 +36,20 @@ describe('listChanges', () => {
     );
   });
 
+  test('an item from before guidance equals one with blank guidance', () => {
+    const item = {...GUARD, guidance: '', isMeter: false};
+
+    expect(listChanges(BASE, buildVersion(item, CABLE))).toEqual([]);
+  });
+
+  test('new guidance is a change', () => {
+    const item = {...GUARD, guidance: 'Unplug it first.'};
+
+    expect(listChanges(BASE, buildVersion(item, CABLE))).toMatchObject([
+      {kind: 'changed', groups: ['guidance']},
+    ]);
+  });
+
   test('names the changed field groups of an item', () => {
     const current = buildVersion(
       {...GUARD, critical: true, type: 'photo'},

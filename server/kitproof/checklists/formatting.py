@@ -14,5 +14,11 @@ def describe_limits(item: dict[str, Any]) -> str:
 
 def describe_item(item: dict[str, Any]) -> str:
     """Return text such as "Tyre pressure (critical, 6 to 8 bar)"."""
-    rules = ", ".join(filter(None, ["critical" if item["critical"] else "", describe_limits(item)]))
+    properties = ["critical" if item["critical"] else "", "meter" if item.get("isMeter") else ""]
+    rules = ", ".join(filter(None, [*properties, describe_limits(item)]))
     return f"{item['label']} ({rules})" if rules else str(item["label"])
+
+
+def describe_item_with_guidance(item: dict[str, Any]) -> str:
+    guidance = item.get("guidance")
+    return f"{describe_item(item)}, with the guidance “{guidance}”" if guidance else describe_item(item)

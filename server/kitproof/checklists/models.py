@@ -6,6 +6,8 @@ from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import SharedEntity
 
 MAX_ITEM_COUNT = 200
+# The optional keys of an item. One that was stored before a key existed does not have it.
+ITEM_DEFAULTS = {"min": None, "max": None, "unit": "", "isMeter": False, "guidance": ""}
 
 
 class ItemType(models.TextChoices):

@@ -9,7 +9,7 @@ from kitproof.api.serializers import (
     IdempotentInputSerializer,
     OutputSerializer,
 )
-from kitproof.checklists.models import MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
+from kitproof.checklists.models import ITEM_DEFAULTS, MAX_ITEM_COUNT, ItemType, Template, TemplateVersion
 from kitproof.core.limits import MAX_NAME_LENGTH
 
 
@@ -21,6 +21,13 @@ class TemplateItemSerializer(DocumentSerializer):
     min = FiniteFloatField(allow_null=True, default=None)
     max = FiniteFloatField(allow_null=True, default=None)
     unit = OptionalTextField(max_length=20)
+    is_meter = serializers.BooleanField(
+        default=False, help_text="The answer is the asset's meter reading. At most one number item has it."
+    )
+    guidance = OptionalTextField(help_text="Shown while the item is answered.")
+
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        return ITEM_DEFAULTS | instance
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         limits = [limit for limit in (attrs["min"], attrs["max"]) if limit is not None]
@@ -28,6 +35,8 @@ class TemplateItemSerializer(DocumentSerializer):
             raise serializers.ValidationError({"type": "min and max apply only to the type number."})
         if limits != sorted(limits):
             raise serializers.ValidationError({"max": "max must not be less than min."})
+        if attrs["is_meter"] and attrs["type"] != ItemType.NUMBER:
+            raise serializers.ValidationError({"isMeter": "isMeter applies only to the type number."})
         return attrs
 
 
@@ -36,13 +45,18 @@ def validate_unique_item_ids(items: list[dict[str, Any]]) -> None:
         raise serializers.ValidationError("Item ids must be unique.")
 
 
+def validate_single_meter(items: list[dict[str, Any]]) -> None:
+    if sum(item["isMeter"] for item in items) > 1:
+        raise serializers.ValidationError("At most one item may have isMeter.")
+
+
 def build_items_field(*, required: bool) -> serializers.ListSerializer[Any]:
     return serializers.ListSerializer(
         child=TemplateItemSerializer(),
         required=required,
         min_length=1,
         max_length=MAX_ITEM_COUNT,
-        validators=[validate_unique_item_ids],
+        validators=[validate_unique_item_ids, validate_single_meter],
     )
 
 

@@ -1,16 +1,11 @@
-import json
 from collections.abc import Iterable
-from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
-from kitproof.checklists.models import Template, TemplateVersion
+from kitproof.checklists.models import ITEM_DEFAULTS, Template, TemplateVersion
 from kitproof.core.errors import ConflictError
-from kitproof.writes.transaction import Write, begin_write
-
-STARTER_TEMPLATES_PATH = Path(__file__).with_name("starter_templates.json")
-ITEM_DEFAULTS = {"min": None, "max": None, "unit": ""}
+from kitproof.writes.transaction import begin_write
 
 
 def create_template(
@@ -41,9 +36,10 @@ def update_template(
     with begin_write(actor) as write:
         template = write.reload_row(template)
         validate_templates_not_archived([template.id])
-        name, items = name or template.name, items or template.items
+        current_items = [ITEM_DEFAULTS | item for item in template.items]
+        name, items = name or template.name, items or current_items
         # Compared before `base_version`, so that a retry after a lost response is not a conflict.
-        if (name, items) == (template.name, template.items):
+        if (name, items) == (template.name, current_items):
             return write.update_row(template, action="reviewed", needs_review=False)
         if base_version not in (None, template.version):
             message = f"version is {base_version}, but template {template.id} is at {template.version}."
@@ -69,20 +65,6 @@ def validate_templates_not_archived(template_ids: Iterable[UUID]) -> None:
     if template:
         message = f"Template {template.id} is archived."
         raise ConflictError("template_archived", message, field_name="templateId")
-
-
-def create_starter_templates(write: Write) -> None:
-    templates = [
-        Template(
-            organisation_id=write.organisation_id,
-            name=definition["name"],
-            items=[{"id": str(uuid4()), **ITEM_DEFAULTS, **item} for item in definition["items"]],
-            needs_review=True,
-        )
-        for definition in json.loads(STARTER_TEMPLATES_PATH.read_bytes())
-    ]
-    write.create_rows(templates)
-    write.create_rows([build_template_version(template, author=None) for template in templates])
 
 
 def build_template_version(template: Template, *, author: User | None) -> TemplateVersion:

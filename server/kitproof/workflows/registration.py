@@ -5,7 +5,7 @@ from django.db import connection, transaction
 
 from kitproof.accounts.models import Organisation, Site, User
 from kitproof.accounts.passwords import hash_new_password
-from kitproof.checklists.services import create_starter_templates
+from kitproof.checklists.starters import STARTER_TEMPLATES, add_starter_templates
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.models import WriteCounter
 from kitproof.core.roles import Role
@@ -40,5 +40,5 @@ def register_organisation(
             write.create_row(organisation)
             write.create_row(admin)
             write.create_row(Site(organisation=organisation, **site))
-            create_starter_templates(write)
+            add_starter_templates(write, [starter["name"] for starter in STARTER_TEMPLATES])
     return admin

@@ -6,8 +6,8 @@ from typing import Any
 from uuid import uuid4
 
 from demo.context import HISTORY_DAY_COUNT, Demo, Event
-from kitproof.checklists.models import Template
-from kitproof.checklists.services import ITEM_DEFAULTS, mark_template_reviewed, update_template
+from kitproof.checklists.models import ITEM_DEFAULTS, Template
+from kitproof.checklists.services import mark_template_reviewed, update_template
 
 UNREVIEWED_NAMES = ["Pallet truck check", "Tower scaffold check"]
 # Template name, days ago and label.

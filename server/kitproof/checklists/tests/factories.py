@@ -1,12 +1,13 @@
 from uuid import uuid4
 
 from kitproof.checklists import services
+from kitproof.checklists.models import ITEM_DEFAULTS
 from kitproof.workflows.templates import archive_template
 
 
 def build_item(**overrides):
     defaults = {"id": str(uuid4()), "label": "Guard closes", "type": "pass_fail", "critical": True}
-    return defaults | services.ITEM_DEFAULTS | overrides
+    return defaults | ITEM_DEFAULTS | overrides
 
 
 def create_template(tenant, items=None, name="Saw check"):

@@ -64,7 +64,8 @@ def test_edit_applies_item_defaults(tenant):
 
     body = patch_template(tenant, create_template(tenant), items=[item]).json()
 
-    assert body["items"] == [item | {"critical": False, "min": None, "max": None, "unit": ""}]
+    defaults = {"critical": False, "min": None, "max": None, "unit": "", "isMeter": False, "guidance": ""}
+    assert body["items"] == [item | defaults]
 
 
 @pytest.mark.parametrize("items", [[], [{"label": "Guard closes"}]], ids=["empty", "incomplete item"])

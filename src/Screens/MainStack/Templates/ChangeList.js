@@ -30,6 +30,9 @@ const describeItemEdit = (t, {item, previousItem, groups}) => {
       current: describeAnswerType(item),
       previous: describeAnswerType(previousItem),
     }),
+    guidance: item.guidance
+      ? t('templateChanges.guidance', {guidance: item.guidance})
+      : t('templateChanges.guidanceRemoved'),
   };
   return groups.map(group => textsByGroup[group]).join('\n');
 };

@@ -72,6 +72,14 @@ const ItemFields = ({form, errors, onChange}) => {
           </View>
         </FieldFrame>
       )}
+      {form.type === 'number' && (
+        <SwitchRow
+          label={t('templateItem.meter')}
+          hint={t('templateItem.meterHint')}
+          value={Boolean(form.isMeter)}
+          onChange={isMeter => onChange({isMeter})}
+        />
+      )}
       <SwitchRow
         label={t('severity.critical')}
         hint={t(
@@ -81,6 +89,11 @@ const ItemFields = ({form, errors, onChange}) => {
         )}
         value={form.critical}
         onChange={critical => onChange({critical})}
+      />
+      <TextField
+        {...getTextProps('guidance')}
+        multiline
+        hint={t('templateItem.guidanceHint')}
       />
     </>
   );

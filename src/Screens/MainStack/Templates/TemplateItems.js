@@ -6,6 +6,7 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import {useScrollProps} from '@components/Layout/useScrollProps';
+import {joinLines} from '@utils/text';
 import {describeAnswerType, ITEM_TYPE_ICONS} from './templateItem';
 
 const TemplateItems = ({template: {items, needsReview, archivedAt}}) => {
@@ -39,7 +40,7 @@ const TemplateItems = ({template: {items, needsReview, archivedAt}}) => {
           <ListRow
             leading={<IconCircle icon={ITEM_TYPE_ICONS[item.type]} />}
             title={`${index + 1}. ${item.label}`}
-            subtitle={describeAnswerType(item)}
+            subtitle={joinLines(describeAnswerType(item), item.guidance)}
             badge={item.critical && <CriticalBadge />}
           />
         </SectionCard>

@@ -12,6 +12,11 @@ export const TEMPLATE_SCHEMA = object({
     .max(
       MAX_ITEM_COUNT,
       i18n.t('templateEditor.tooManyItems', {count: MAX_ITEM_COUNT}),
+    )
+    .test(
+      'has-single-meter',
+      i18n.t('templateEditor.tooManyMeters'),
+      items => items.filter(item => item.isMeter).length <= 1,
     ),
 });
 

@@ -48,6 +48,9 @@ export const getItemFormErrors = form =>
     form,
   );
 
+// A draft that an earlier version of the app stored has neither key.
+export const ITEM_DEFAULTS = {isMeter: false, guidance: ''};
+
 export const createItem = () => ({
   id: generateUuid(),
   label: '',
@@ -56,6 +59,7 @@ export const createItem = () => ({
   min: null,
   max: null,
   unit: '',
+  ...ITEM_DEFAULTS,
 });
 
 /** An item's form holds `min` and `max` as typed text. */
@@ -65,7 +69,8 @@ export const buildItemForm = item => ({
   max: String(item.max ?? ''),
 });
 
-export const parseItemForm = form => {
+export const parseItemForm = storedForm => {
+  const form = {...ITEM_DEFAULTS, ...storedForm};
   const isNumber = form.type === 'number';
   return {
     ...form,
@@ -73,12 +78,14 @@ export const parseItemForm = form => {
     min: isNumber ? parseDecimal(form.min) : null,
     max: isNumber ? parseDecimal(form.max) : null,
     unit: isNumber ? form.unit.trim() : '',
+    isMeter: isNumber && form.isMeter,
+    guidance: form.guidance.trim(),
   };
 };
 
 /** "Pass or fail" or "Number · Allowed: 2.5 to 4 bar" */
 export const describeAnswerType = item =>
   joinDetails(
-    i18n.t(`itemTypes.${item.type}`),
+    i18n.t(`itemTypes.${item.isMeter ? 'meter' : item.type}`),
     describeRange(item) || item.unit,
   );

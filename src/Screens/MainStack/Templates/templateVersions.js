@@ -1,17 +1,24 @@
 /** Compares and merges the `{name, items}` of template versions. Items are matched by id. */
+import {ITEM_DEFAULTS} from './templateItem';
 
 // The fields of a group are valid only together, so they are compared and merged as one value.
 const FIELD_GROUPS = {
   label: ['label'],
   critical: ['critical'],
-  answer: ['type', 'min', 'max', 'unit'],
+  answer: ['type', 'min', 'max', 'unit', 'isMeter'],
+  guidance: ['guidance'],
 };
 
 const indexById = items => new Map(items.map(item => [item.id, item]));
 
+const getFieldValue = (item, field) => item[field] ?? ITEM_DEFAULTS[field];
+
 const listChangedGroups = (previousItem, item) =>
   Object.keys(FIELD_GROUPS).filter(group =>
-    FIELD_GROUPS[group].some(field => previousItem[field] !== item[field]),
+    FIELD_GROUPS[group].some(
+      field =>
+        getFieldValue(previousItem, field) !== getFieldValue(item, field),
+    ),
   );
 
 const listSharedIds = (items, otherItems) => {
