@@ -1426,6 +1426,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /borrowers:
+    post:
+      operationId: borrowers_create
+      description: Add a user who can borrow but not sign in. `GET /users?canSignIn=false`
+        lists them.
+      tags:
+      - borrowers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBorrowerRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /borrowers/{id}:
+    patch:
+      operationId: borrowers_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - borrowers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBorrowerInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /categories:
     get:
       operationId: categories_list
@@ -4309,6 +4375,10 @@ paths:
         name: active
         schema:
           type: boolean
+      - in: query
+        name: canSignIn
+        schema:
+          type: boolean
       - name: cursor
         required: false
         in: query
@@ -4408,6 +4478,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: users_partial_update
+      description: An `email` for a borrower without `canSignIn` gives them a sign-in,
+        and invites them.
       parameters:
       - in: path
         name: id
@@ -5804,6 +5876,15 @@ components:
         active:
           type: boolean
           readOnly: true
+        company:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        canSignIn:
+          type: boolean
+          readOnly: true
         biometricEnabled:
           type: boolean
           readOnly: true
@@ -5818,11 +5899,14 @@ components:
       required:
       - active
       - biometricEnabled
+      - canSignIn
+      - company
       - email
       - id
       - mustChangePassword
       - name
       - orgId
+      - phone
       - pushTokens
       - role
       - teamIds
@@ -7623,6 +7707,30 @@ components:
       - photoKeys
       - siteId
       - templateId
+    NewBorrowerRequest:
+      type: object
+      description: '`recordedOffline` may be sent, and changes nothing.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        company:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        phone:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - name
     NewCategoryRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7654,6 +7762,16 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        company:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        phone:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
         email:
           type: string
           format: email
@@ -8191,6 +8309,25 @@ components:
         dueAt:
           type: string
           format: date-time
+    PatchedBorrowerInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        company:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        phone:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
     PatchedCategoryInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8343,6 +8480,16 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        company:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        phone:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
         email:
           type: string
           format: email
@@ -8736,11 +8883,14 @@ components:
           type: integer
         assignmentCount:
           type: integer
+        borrowerCount:
+          type: integer
         auditEntryCount:
           type: integer
       required:
       - assignmentCount
       - auditEntryCount
+      - borrowerCount
       - cutoffAt
       - dataRequestCount
       - inspectionCount
@@ -9475,16 +9625,28 @@ components:
         active:
           type: boolean
           readOnly: true
+        company:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null when Staff read a colleague.
+        canSignIn:
+          type: boolean
+          readOnly: true
         status:
           enum:
           - invited
           - temporary_password
           - active
+          - no_sign_in
           - deactivated
           - erased
           - null
           type: string
-          x-spec-enum-id: b8579f96fce04182
+          x-spec-enum-id: d167ef1f082421a7
           nullable: true
           readOnly: true
           description: Null unless an Admin reads it.
@@ -9509,11 +9671,14 @@ components:
       required:
       - active
       - biometricEnabled
+      - canSignIn
+      - company
       - email
       - id
       - invitationExpiresAt
       - name
       - orgId
+      - phone
       - pushTokens
       - role
       - status

@@ -101,6 +101,7 @@ USER = EntityDeclaration(
         record_phrase="the account of {name}",
         name_expression="name",
         action_phrases={
+            "borrower_added": "added {name} as a borrower",
             "changes_replayed": "repeated the changes made to {record} after the restored backup",
             "data_exported": "exported the personal data of {name}",
             "invitation_accepted": "accepted their invitation",
@@ -113,6 +114,7 @@ USER = EntityDeclaration(
         },
         values={
             "biometricEnabled": AuditValue("Biometric unlock"),
+            "canSignIn": AuditValue("Can sign in"),
             "isActive": AuditValue("Active"),
             "mustChangePassword": AuditValue("Has a temporary password"),
             "role": ChoiceValue("Role"),
@@ -151,7 +153,9 @@ USER = EntityDeclaration(
         ),
     },
     erasure=ErasureRules(
-        personal_fields=PersonalFields(user_field_name="id", field_names=["name", "email"]),
+        personal_fields=PersonalFields(
+            user_field_name="id", field_names=["name", "email", "company", "phone"]
+        ),
         apply_erasure=anonymise_account,
     ),
     retention=None,

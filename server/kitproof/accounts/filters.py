@@ -11,6 +11,7 @@ from kitproof.core.roles import Role
 class UserFilterSet(CamelCaseFilterSet):
     role = filters.ChoiceFilter(choices=Role.choices)
     active = filters.BooleanFilter(field_name="is_active")
+    can_sign_in = filters.BooleanFilter()
     team_id = filters.UUIDFilter(method="filter_by_team")
 
     def filter_by_team(self, users: QuerySet[User], name: str, team_id: UUID) -> QuerySet[User]:

@@ -4,6 +4,7 @@ from typing import Self
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from kitproof.core import audiences
@@ -15,6 +16,7 @@ from kitproof.core.times import DEFAULT_TIME_ZONE
 DEFAULT_SITE_RADIUS_M = 150
 MAX_ADDRESS_LENGTH = 300
 MAX_PASSWORD_LENGTH = 256
+MAX_PHONE_LENGTH = 40
 
 
 class Organisation(Entity):
@@ -59,6 +61,7 @@ class UserStatus(models.TextChoices):
     INVITED = "invited"
     TEMPORARY_PASSWORD = "temporary_password"  # noqa: S105
     ACTIVE = "active"
+    NO_SIGN_IN = "no_sign_in"
     DEACTIVATED = "deactivated"
     ERASED = "erased"
 
@@ -69,7 +72,11 @@ class User(SharedEntity, AbstractBaseUser):
     unaudited_fields = frozenset({"password"})
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
-    # Stored in lower case. Null after erasure.
+    company = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    phone = models.CharField(max_length=MAX_PHONE_LENGTH, default="")
+    # False for a borrower without an account, who receives no assignment, shift or notification.
+    can_sign_in = models.BooleanField(default=True)
+    # Stored in lower case. Null after erasure, and without `can_sign_in`.
     email = models.EmailField(unique=True, null=True, blank=True)
     role = models.CharField(max_length=16, choices=Role)
     team_ids = ArrayField(models.UUIDField(), default=list)
@@ -84,12 +91,30 @@ class User(SharedEntity, AbstractBaseUser):
 
     USERNAME_FIELD = "email"
 
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(can_sign_in=True) | Q(email=None, role=Role.STAFF, team_ids=[]),
+                name="user_borrower_has_no_access",
+            )
+        ]
+
+    @classmethod
+    def build_visibility_filter(cls, user: "User") -> Q:
+        """Staff must not learn who borrows an asset, which a new borrower's row would reveal."""
+        return Q() if user.is_supervisor else Q(can_sign_in=True)
+
+    def get_audiences(self) -> list[str]:
+        return [audiences.MEMBERS if self.can_sign_in else audiences.SUPERVISORS]
+
     @property
     def status(self) -> UserStatus:
         if self.erased_at:
             return UserStatus.ERASED
         if not self.is_active:
             return UserStatus.DEACTIVATED
+        if not self.can_sign_in:
+            return UserStatus.NO_SIGN_IN
         if self.invitation_expires_at:
             return UserStatus.INVITED
         return UserStatus.TEMPORARY_PASSWORD if self.must_change_password else UserStatus.ACTIVE

@@ -10,6 +10,7 @@ from kitproof.accounts.models import (
     DEFAULT_SITE_RADIUS_M,
     MAX_ADDRESS_LENGTH,
     MAX_PASSWORD_LENGTH,
+    MAX_PHONE_LENGTH,
     Organisation,
     Site,
     Team,
@@ -17,7 +18,7 @@ from kitproof.accounts.models import (
     UserStatus,
 )
 from kitproof.api.fields import FiniteFloatField, OptionalTextField, RelatedIdField
-from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.roles import Role
 from kitproof.core.times import DEFAULT_TIME_ZONE
@@ -26,7 +27,18 @@ MAX_TEAM_COUNT_PER_USER = 100
 MAX_TEAM_MEMBER_COUNT = 5000
 MIN_RETENTION_YEARS = 1
 MAX_RETENTION_YEARS = 50
-USER_FIELDS = ["id", "org_id", "name", "email", "role", "team_ids", "active"]
+USER_FIELDS = [
+    "id",
+    "org_id",
+    "name",
+    "email",
+    "role",
+    "team_ids",
+    "active",
+    "company",
+    "phone",
+    "can_sign_in",
+]
 
 get_time_zone_names = cache(available_timezones)
 
@@ -38,6 +50,10 @@ def validate_time_zone(name: str) -> None:
 
 def list_push_tokens(user: User) -> list[str]:
     return list(user.sessions.exclude(push_token=None).values_list("push_token__token", flat=True))
+
+
+def can_read_contact_details(reader: User, user: User) -> bool:
+    return reader.id == user.id or reader.is_supervisor
 
 
 class LowerCaseEmailField(serializers.EmailField):
@@ -104,6 +120,7 @@ class TeamInputSerializer(CamelCaseSerializer):
 
 class UserSerializer(OutputSerializer):
     email = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
+    phone = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
     active = serializers.BooleanField(source="is_active", read_only=True)
     status = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
     invitation_expires_at = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
@@ -117,8 +134,10 @@ class UserSerializer(OutputSerializer):
         fields = [*USER_FIELDS, "status", "invitation_expires_at", "biometric_enabled", "push_tokens"]
 
     def get_email(self, user: User) -> str | None:
-        reader = self.context["request"].user
-        return user.email if reader.id == user.id or reader.is_supervisor else None
+        return user.email if can_read_contact_details(self.context["request"].user, user) else None
+
+    def get_phone(self, user: User) -> str | None:
+        return user.phone if can_read_contact_details(self.context["request"].user, user) else None
 
     @extend_schema_field(serializers.ChoiceField(UserStatus.choices, allow_null=True))
     def get_status(self, user: User) -> str | None:
@@ -152,8 +171,17 @@ class ProfileSerializer(CamelCaseSerializer):
     biometric_enabled = serializers.BooleanField()
 
 
-class UserDetailsSerializer(CamelCaseSerializer):
+class BorrowerInputSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    company = OptionalTextField(max_length=MAX_NAME_LENGTH)
+    phone = OptionalTextField(max_length=MAX_PHONE_LENGTH)
+
+
+class NewBorrowerSerializer(BorrowerInputSerializer, IdempotentInputSerializer):
+    """`recordedOffline` may be sent, and changes nothing."""
+
+
+class UserDetailsSerializer(BorrowerInputSerializer):
     email = LowerCaseEmailField()
     role = serializers.ChoiceField(Role.choices)
     team_ids = serializers.ListField(

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from kitproof.accounts.models import Team, User
 from kitproof.accounts.organisations import check_name_is_unique, delete_unreferenced_row
+from kitproof.accounts.users import check_can_sign_in
 from kitproof.core.errors import NotFoundError
 from kitproof.sync.events import revalidate_sockets
 from kitproof.writes.transaction import Write, begin_write
@@ -41,6 +42,8 @@ def replace_members(write: Write, team: Team, member_ids: Collection[UUID]) -> N
     new_members = set(users.filter(pk__in=member_ids))
     if len(new_members) < len(set(member_ids)):
         raise NotFoundError("not_found", "memberIds names an unknown user.", field_name="memberIds")
+    for user in new_members:
+        check_can_sign_in(user, field_name="memberIds")
     previous_members = set(users.filter(team_ids__contains=[team.id]))
     team_ids_by_user = {user: {*user.team_ids, team.id} for user in new_members - previous_members}
     team_ids_by_user |= {user: set(user.team_ids) - {team.id} for user in previous_members - new_members}

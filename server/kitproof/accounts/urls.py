@@ -1,6 +1,6 @@
 from django.urls import path
 
-from kitproof.accounts.views import auth, organisations, users
+from kitproof.accounts.views import auth, borrowers, organisations, users
 from kitproof.accounts.views.password_page import handle_password_page
 from kitproof.api.routing import build_resource_urls
 
@@ -16,4 +16,5 @@ urlpatterns = [
     *build_resource_urls("sites", organisations.SiteViewSet),
     *build_resource_urls("teams", organisations.TeamViewSet),
     *build_resource_urls("users", users.UserViewSet),
+    *build_resource_urls("borrowers", borrowers.BorrowerViewSet),
 ]

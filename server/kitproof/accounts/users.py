@@ -24,11 +24,15 @@ def create_user(
     name: str,
     email: str,
     role: str,
+    company: str = "",
+    phone: str = "",
     teams: Sequence[Team] = (),
     temporary_password: str | None = None,
 ) -> User:
     """Add a user. Without `temporary_password`, the user is invited by email."""
-    user = User(organisation_id=actor.organisation_id, name=name, email=email, role=role)
+    user = User(
+        organisation_id=actor.organisation_id, name=name, email=email, role=role, company=company, phone=phone
+    )
     if temporary_password:
         user.password = hash_new_password(temporary_password, user, field_name="temporaryPassword")
         user.must_change_password = True
@@ -50,20 +54,30 @@ def update_user(
     name: str | None = None,
     email: str | None = None,
     role: str | None = None,
+    company: str | None = None,
+    phone: str | None = None,
     teams: Sequence[Team] | None = None,
     is_active: bool | None = None,
 ) -> User:
-    changes = drop_omitted_values(name=name, email=email, role=role)
+    """An `email` for a user who cannot sign in lets them, and invites them."""
+    changes = drop_omitted_values(name=name, email=email, role=role, company=company, phone=phone)
     with begin_write(actor) as write:
         user = reload_editable_user(write, user)
         previous_email = user.email
+        is_gaining_sign_in = email is not None and not user.can_sign_in
+        if is_gaining_sign_in:
+            changes["can_sign_in"] = True
+        elif teams or role not in (None, Role.STAFF):
+            check_can_sign_in(user, field_name="email")
         if (role or user.role) != Role.ADMIN:
             check_not_last_admin(user)
         if teams is not None:
             changes["team_ids"] = get_existing_team_ids(teams)
         with translate_email_conflict():
             write.update_row(user, **changes)
-        if user.email != previous_email:
+        if is_gaining_sign_in:
+            invite_user(write, user)
+        elif user.email != previous_email:
             replace_links(write, user)
         if is_active is False:
             revoke_access(write, user)
@@ -98,6 +112,7 @@ def set_temporary_password(*, actor: User, user: User, temporary_password: str) 
     password_hash = hash_new_password(temporary_password, user, field_name="temporaryPassword")
     with begin_write(actor) as write:
         user = reload_editable_user(write, user)
+        check_can_sign_in(user)
         store_password(write, user, password_hash, action="temporary_password_set", is_temporary=True)
         end_all_sessions(user)
     return user
@@ -122,6 +137,12 @@ def is_last_admin(user: User) -> bool:
 def check_not_last_admin(user: User) -> None:
     if is_last_admin(user):
         raise ConflictError("last_admin", f"User {user.id} is the last active Admin.")
+
+
+def check_can_sign_in(user: User, *, field_name: str | None = None) -> None:
+    if not user.can_sign_in:
+        message = f"User {user.id} is a borrower who cannot sign in."
+        raise ConflictError("user_cannot_sign_in", message, field_name=field_name)
 
 
 def replace_links(write: Write, user: User) -> None:

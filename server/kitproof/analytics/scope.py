@@ -44,7 +44,7 @@ class Scope:
         return rows.filter(Q(asset__responsible_team=self.team)) if self.team else rows
 
     def get_users(self) -> QuerySet[User]:
-        users = User.get_organisation_rows(self.organisation_id)
+        users = User.get_organisation_rows(self.organisation_id).filter(can_sign_in=True)
         return users.filter(team_ids__contains=[self.team.id]) if self.team else users
 
     def build_period_filter(self, field_name: str) -> Q:

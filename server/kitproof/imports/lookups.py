@@ -46,7 +46,7 @@ class NameLookup(Generic[NamedEntity]):
 
 def build_user_lookup(organisation_id: UUID) -> NameLookup[User]:
     """The lookup accepts an e-mail address as well as a name."""
-    users = User.get_organisation_rows(organisation_id).filter(is_active=True)
+    users = User.get_organisation_rows(organisation_id).filter(is_active=True, can_sign_in=True)
     lookup = NameLookup(User, users, build_user_key)
     lookup.rows_by_key.update({build_user_key(user.email): [user] for user in users if user.email})
     return lookup

@@ -81,7 +81,7 @@ def select_unsent_messages(
     )
     active_user_ids = set(
         User.get_organisation_rows(organisation_id)
-        .filter(is_active=True, pk__in={user_id for _, user_id in messages_by_key})
+        .filter(is_active=True, can_sign_in=True, pk__in={user_id for _, user_id in messages_by_key})
         .values_list("id", flat=True)
     )
     return {

@@ -48,7 +48,7 @@ class RetentionPreviewSerializer(CamelCaseSerializer):
     cutoff_at = serializers.DateTimeField()
 
     def get_fields(self) -> dict[str, serializers.Field]:
-        entity_names = [*(model.entity_name for model in list_purged_models()), "auditEntry"]
+        entity_names = [*(model.entity_name for model in list_purged_models()), "borrower", "auditEntry"]
         count_fields = {
             f"{name}Count": serializers.IntegerField(source=f"counts.{name}") for name in entity_names
         }

@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from kitproof.accounts.models import Site, User
+from kitproof.accounts.users import check_can_sign_in
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.shifts.models import MAX_SHIFT_DURATION, MAX_SHIFT_HOURS, Shift, ShiftSource
 from kitproof.writes.transaction import begin_write
@@ -10,7 +11,7 @@ def create_shift(*, actor: User, user: User, site: Site, start: datetime, end: d
     validate_period(start, end)
     shift = Shift(organisation_id=actor.organisation_id, user=user, site=site, start=start, end=end)
     with begin_write(actor) as write:
-        validate_user_is_active(write.reload_row(user))
+        validate_shift_user(write.reload_row(user))
         return write.create_row(shift)
 
 
@@ -30,7 +31,7 @@ def update_shift(
         start, end = start or shift.start, end or shift.end
         validate_period(start, end)
         if user and user.id != shift.user_id:
-            validate_user_is_active(write.reload_row(user))
+            validate_shift_user(write.reload_row(user))
         return write.update_row(shift, user=user or shift.user, site=site or shift.site, start=start, end=end)
 
 
@@ -50,7 +51,8 @@ def validate_period(start: datetime, end: datetime) -> None:
         raise RequestError("shift_too_long", message, field_name="end")
 
 
-def validate_user_is_active(user: User) -> None:
+def validate_shift_user(user: User) -> None:
+    check_can_sign_in(user, field_name="userId")
     if not user.is_active:
         raise ConflictError("shift_user_inactive", f"User {user.id} is deactivated.", field_name="userId")
 

@@ -7,6 +7,7 @@ from kitproof.accounts.tests.factories import (
     TeamFactory,
     build_registration_body,
     build_user_body,
+    create_borrower,
 )
 from tests.access import ANONYMOUS, AccessCase, Call, build_detail_call, build_list_call
 
@@ -78,6 +79,8 @@ ACCESS_CASES = [
     AccessCase("GET /teams/{id}", "staff", build_detail_call(create_team)),
     AccessCase("PATCH /teams/{id}", "admin", build_team_call),
     AccessCase("DELETE /teams/{id}", "admin", build_detail_call(create_team)),
+    AccessCase("POST /borrowers", "supervisor", build_body_call(NAME_BODY)),
+    AccessCase("PATCH /borrowers/{id}", "supervisor", build_detail_call(create_borrower, NAME_BODY)),
     AccessCase("GET /users", "staff"),
     AccessCase("POST /users", "admin", build_user_call),
     AccessCase("GET /users/{id}", "staff", build_detail_call(create_invited_user)),

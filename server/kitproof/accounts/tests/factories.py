@@ -1,6 +1,7 @@
 import factory
 from django.utils import timezone
 
+from kitproof.accounts import borrowers
 from kitproof.accounts.models import Organisation, Site, Team, User
 from kitproof.accounts.setup_code import compute_setup_code
 from kitproof.core.models import WriteCounter
@@ -52,6 +53,12 @@ class UserFactory(factory.django.DjangoModelFactory):
 class InvitedUserFactory(UserFactory):
     password = factory.django.Password(None)
     invitation_expires_at = factory.LazyFunction(timezone.now)
+
+
+def create_borrower(tenant, **overrides):
+    """The Supervisor adds a borrower who cannot sign in."""
+    fields = {"name": "Kofi Mensah", "company": "Pennine Scaffolding", "phone": "07700 900123"} | overrides
+    return borrowers.create_borrower(actor=tenant.supervisor, **fields)
 
 
 def build_user_body(**overrides):

@@ -43,6 +43,7 @@ class UserViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
 
     @extend_schema(request=serializers.UserInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
+        """An `email` for a borrower without `canSignIn` gives them a sign-in, and invites them."""
         user = self.get_object()
         changes = self.validate_body(serializers.UserInputSerializer)
         return self.build_response(users.update_user(actor=self.user, user=user, **changes))

@@ -9,6 +9,9 @@ from kitproof.writes.transaction import Write, begin_system_write
 
 REPLAYED_FIELD_NAMES = [
     "name",
+    "company",
+    "phone",
+    "can_sign_in",
     "email",
     "role",
     "team_ids",

@@ -6,6 +6,7 @@ from typing import Any
 
 from django.db.models import Exists, Func, OuterRef, Q, QuerySet, UUIDField
 
+from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head, get_entries_in_range
@@ -43,12 +44,23 @@ def has_retained_referrer(expired_referrers: QuerySet[Any], foreign_key: str) ->
     return Exists(referrers.filter(~Exists(expired_referrers.filter(pk=OuterRef("pk")))))
 
 
-def get_unreferenced_old_rows(model: Any, policy: RetentionPolicy) -> QuerySet[Any]:
-    """Return the rows that match the model's expiry filter, and that no retained row refers to."""
+def get_unreferenced_rows(model: Any, policy: RetentionPolicy) -> QuerySet[Any]:
+    """Return the rows that no retained row refers to."""
     rows: QuerySet[Any] = model.get_organisation_rows(policy.organisation_id)
     for referrer, foreign_key in list_referrers(model):
         rows = rows.filter(~has_retained_referrer(get_unreferenced_old_rows(referrer, policy), foreign_key))
-    return rows.filter(get_retention_rules()[model].build_expiry_filter(policy))
+    return rows
+
+
+def get_unreferenced_old_rows(model: Any, policy: RetentionPolicy) -> QuerySet[Any]:
+    expiry_filter = get_retention_rules()[model].build_expiry_filter(policy)
+    return get_unreferenced_rows(model, policy).filter(expiry_filter)
+
+
+def get_expired_borrowers(policy: RetentionPolicy) -> QuerySet[User]:
+    """Return the users without a sign-in who have no retained record. The purge erases their details."""
+    users = get_unreferenced_rows(User, policy)
+    return users.filter(can_sign_in=False, erased_at=None, created_at__lt=policy.cutoff)
 
 
 def get_expired_records(model: type[TenantEntity], policy: RetentionPolicy) -> QuerySet[Any]:
@@ -85,4 +97,7 @@ def get_expired_audit_entries(policy: RetentionPolicy) -> QuerySet[AuditEntry]:
 def count_expired_rows(policy: RetentionPolicy) -> dict[str, int]:
     """Return the counts by entity name."""
     counts = {model.entity_name: get_expired_records(model, policy).count() for model in list_purged_models()}
-    return counts | {"auditEntry": get_expired_audit_entries(policy).count()}
+    return counts | {
+        "borrower": get_expired_borrowers(policy).count(),
+        "auditEntry": get_expired_audit_entries(policy).count(),
+    }

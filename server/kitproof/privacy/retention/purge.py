@@ -8,13 +8,14 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from kitproof.accounts.models import Organisation
+from kitproof.accounts.models import Organisation, User
 from kitproof.audit_chain.models import AuditCheckpoint
 from kitproof.audit_chain.selectors import ChainLink, get_chain_checkpoint, get_entries_in_range
 from kitproof.entities.declarations import get_retention_rules
 from kitproof.entities.retention import RetentionPolicy
 from kitproof.media.models import Media, MediaLink
 from kitproof.media.services import delete_stored_files
+from kitproof.privacy.erasure import erase_user
 from kitproof.privacy.models import PendingFileDeletion
 from kitproof.privacy.retention import expiry
 from kitproof.sync.services import prune_changes
@@ -34,6 +35,7 @@ def purge_organisation(organisation_id: UUID) -> None:
     policy = RetentionPolicy(organisation_id, organisation.retention_years, timezone.now())
     for model in expiry.list_purged_models():
         purge_rows(policy, expiry.get_expired_records(model, policy), delete_records)
+    purge_rows(policy, expiry.get_expired_borrowers(policy), erase_borrowers)
     purge_rows(policy, expiry.get_replaced_reference_photos(policy), delete_media)
     purge_rows(policy, expiry.get_unlinked_media(policy), delete_media)
     purge_audit_entries(policy)
@@ -78,6 +80,11 @@ def delete_records(write: Write, records: list[Any]) -> None:
     MediaLink.objects.filter(model_label=model._meta.label_lower, row_id__in=record_ids).delete()
     prune_changes(write.organisation_id, model.entity_name, record_ids)
     model.unscoped.filter(pk__in=record_ids).delete()
+
+
+def erase_borrowers(write: Write, borrowers: list[User]) -> None:
+    for borrower in borrowers:
+        erase_user(write, borrower)
 
 
 def delete_media(write: Write, media_rows: list[Media]) -> None:

@@ -55,7 +55,7 @@ MODELS_BY_PREVIEW_KEY = {
 
 def get_preview_counts(tenant, years):
     preview = tenant.admin_client.get("/organisation/retention-preview", {"retentionYears": years}).json()
-    return {key: count for key, count in preview.items() if key != "cutoffAt"}
+    return {key: count for key, count in preview.items() if key not in ("cutoffAt", "borrowerCount")}
 
 
 def create_shifts(tenant, shift_count):
