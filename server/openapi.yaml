@@ -2232,6 +2232,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /inspections/{id}/accept-reading:
+    post:
+      operationId: inspections_accept_reading_create
+      description: Make a flagged meter reading the asset's. Any other reason to review
+        the inspection remains.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadingAcceptanceRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /inspections/{id}/evidence.pdf:
     get:
       operationId: inspections_evidence.pdf_retrieve
@@ -3640,6 +3675,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /schedules:
+    get:
+      operationId: schedules_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - schedules
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScheduleList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: schedules_create
+      description: Add a schedule to an asset. The asset's last pass with the template
+        counts for it.
+      tags:
+      - schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewScheduleRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /schedules/{id}:
+    get:
+      operationId: schedules_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: schedules_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedScheduleSettingsRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: schedules_destroy
+      description: Remove a schedule and cancel its assignment. The primary schedule
+        gives 409 `schedule_primary`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /shifts:
     get:
       operationId: shifts_list
@@ -4938,6 +5131,19 @@ components:
           type: integer
           readOnly: true
           nullable: true
+        meterReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        meterReadAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        meterUnit:
+          type: string
+          readOnly: true
         hasHistory:
           type: boolean
           readOnly: true
@@ -4961,6 +5167,9 @@ components:
       - loanDueAt
       - location
       - make
+      - meterReadAt
+      - meterReading
+      - meterUnit
       - model
       - name
       - nextDueAt
@@ -5241,8 +5450,8 @@ components:
       - restrictions
     Assignment:
       type: object
-      description: A read-only model representation. List a foreign key in `Meta.fields`
-        as `<name>_id`.
+      description: While the assignment of a meter schedule waits for `dueReading`,
+        its `dueAt` is 2199-12-31.
       properties:
         id:
           type: string
@@ -5277,6 +5486,11 @@ components:
           type: string
           format: date-time
           readOnly: true
+        dueReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
         remindAt:
           type: string
           format: date-time
@@ -5292,9 +5506,15 @@ components:
           type: string
           x-spec-enum-id: 0f5c560cc772ab8b
           readOnly: true
+          default: pending
         isRecurring:
           type: boolean
           readOnly: true
+        scheduleId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -5331,10 +5551,12 @@ components:
       - completedBy
       - createdAt
       - dueAt
+      - dueReading
       - id
       - inspectionId
       - isRecurring
       - remindAt
+      - scheduleId
       - siteId
       - startedAt
       - startedBy
@@ -6519,9 +6741,11 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - meter_reading_lower
+            - meter_reading_high
             - signature_blank
             type: string
-            x-spec-enum-id: 68effa33c3cf24a4
+            x-spec-enum-id: cce36f2f99bccab7
           readOnly: true
         failedItemLabels:
           type: array
@@ -6529,6 +6753,28 @@ components:
             type: string
             title: Failed item labels
           readOnly: true
+        meterReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        previousMeterReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        meterUnit:
+          type: string
+          readOnly: true
+        readingAcceptance:
+          enum:
+          - correction
+          - replacement
+          - null
+          type: string
+          x-spec-enum-id: 702e27e5a89a7d1d
+          readOnly: true
+          nullable: true
         issueId:
           type: string
           format: uuid
@@ -6576,8 +6822,12 @@ components:
       - lng
       - locationReason
       - locationVerified
+      - meterReading
+      - meterUnit
       - needsReview
       - photoKeys
+      - previousMeterReading
+      - readingAcceptance
       - receivedAt
       - recordedOffline
       - result
@@ -6814,9 +7064,11 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - meter_reading_lower
+            - meter_reading_high
             - signature_blank
             type: string
-            x-spec-enum-id: 68effa33c3cf24a4
+            x-spec-enum-id: cce36f2f99bccab7
           readOnly: true
         acknowledgedBy:
           type: string
@@ -6970,9 +7222,11 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - meter_reading_lower
+            - meter_reading_high
             - signature_blank
             type: string
-            x-spec-enum-id: 68effa33c3cf24a4
+            x-spec-enum-id: cce36f2f99bccab7
           description: As they were when it was stored.
       required:
       - conditionScore
@@ -7130,9 +7384,11 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - meter_reading_lower
+            - meter_reading_high
             - signature_blank
             type: string
-            x-spec-enum-id: 68effa33c3cf24a4
+            x-spec-enum-id: cce36f2f99bccab7
           readOnly: true
       required:
       - assetId
@@ -7753,6 +8009,46 @@ components:
           description: Becomes `id`. A repeat returns the stored row with 200.
       required:
       - name
+    NewScheduleRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+          minimum: 1
+          description: 1 for the unit `shift`.
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+        isUseBased:
+          type: boolean
+          description: Required before use, but never assigned. Defaults to false.
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means the asset's responsible team.
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+        assetId:
+          type: string
+          format: uuid
+      required:
+      - assetId
+      - intervalCount
+      - intervalUnit
+      - templateId
     NewUserRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8119,6 +8415,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedScheduleList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Schedule'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedShiftList:
       type: object
       required:
@@ -8386,6 +8696,34 @@ components:
           maxLength: 120
         biometricEnabled:
           type: boolean
+    PatchedScheduleSettingsRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+          minimum: 1
+          description: 1 for the unit `shift`.
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+        isUseBased:
+          type: boolean
+          description: Required before use, but never assigned. Defaults to false.
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means the asset's responsible team.
     PatchedShiftInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8653,6 +8991,20 @@ components:
           type: string
           format: uuid
           description: Limits the request to one record's notifications.
+    ReadingAcceptanceRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        acceptance:
+          enum:
+          - correction
+          - replacement
+          type: string
+          x-spec-enum-id: 702e27e5a89a7d1d
+          description: With `replacement`, meter schedules keep their remaining units.
+      required:
+      - acceptance
     ReassignmentRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -8898,6 +9250,86 @@ components:
       - loanCount
       - loanRequestCount
       - shiftCount
+    Schedule:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        isPrimary:
+          type: boolean
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        intervalCount:
+          type: integer
+          readOnly: true
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+          readOnly: true
+        isUseBased:
+          type: boolean
+          readOnly: true
+        teamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        lastPassedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        nextDueAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        nextDueReading:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Only for a meter schedule that has a pass and a reading.
+        dueReason:
+          enum:
+          - first_check
+          - interval
+          - rescheduled
+          - lapsed
+          - reinspection
+          - meter_reached
+          type: string
+          x-spec-enum-id: 0a6b798b5227cc98
+          readOnly: true
+      required:
+      - assetId
+      - dueReason
+      - id
+      - intervalCount
+      - intervalUnit
+      - isPrimary
+      - isUseBased
+      - lastPassedAt
+      - nextDueAt
+      - nextDueReading
+      - teamId
+      - templateId
     ScheduleSummary:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -8913,9 +9345,18 @@ components:
           type: integer
         intervalUnit:
           enum:
+          - shift
           - day
+          - month
+          - meter
           type: string
-          x-spec-enum-id: e93490795447cef1
+          x-spec-enum-id: efe7c306b7a90c06
+        isUseBased:
+          type: boolean
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
         lastPassedAt:
           type: string
           format: date-time
@@ -8923,6 +9364,13 @@ components:
         nextDueAt:
           type: string
           format: date-time
+          nullable: true
+          description: Null while a meter schedule waits for `nextDueReading`.
+        nextDueReading:
+          type: number
+          format: double
+          nullable: true
+          description: Only for a meter schedule that has a pass and a reading.
         dueReason:
           enum:
           - first_check
@@ -8930,15 +9378,19 @@ components:
           - rescheduled
           - lapsed
           - reinspection
+          - meter_reached
           type: string
-          x-spec-enum-id: 567cfd1d1783edc8
+          x-spec-enum-id: 0a6b798b5227cc98
       required:
       - dueReason
       - id
       - intervalCount
       - intervalUnit
+      - isUseBased
       - lastPassedAt
       - nextDueAt
+      - nextDueReading
+      - teamId
       - templateId
     SessionTokens:
       type: object
@@ -9583,8 +10035,13 @@ components:
         loanHours:
           type: number
           format: double
+        meterUsage:
+          type: number
+          format: double
+          description: What that week's readings added, in the asset's unit.
       required:
       - loanHours
+      - meterUsage
       - startDate
     User:
       type: object
@@ -9704,10 +10161,20 @@ components:
           description: From 0 to 1. Null if the denominator is zero.
         idleAssetCount:
           type: integer
+          description: Neither lent nor run on a meter in the period.
+        meterHours:
+          type: number
+          format: double
+          description: Run on hour meters. `hours` is the time on loan.
+        meteredAssetCount:
+          type: integer
+          description: For these, `rate` counts only `meterHours`.
       required:
       - assetCount
       - hours
       - idleAssetCount
+      - meterHours
+      - meteredAssetCount
       - mostFrequentAssets
       - rate
   securitySchemes:

@@ -7,6 +7,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.schedules import summarise_schedule
 from kitproof.assets.status import AssetFacts, derive_asset_values
 from kitproof.assets.tests.queries import list_restriction_codes
+from kitproof.assignments.models import OPEN_STATUSES, Assignment
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from tests import releases
@@ -65,6 +66,13 @@ class TestEveryRelease:
             expected_values = derive_asset_values(asset, facts, now=timezone.now())
 
             assert {name: getattr(asset, name) for name in expected_values} == expected_values
+
+    def test_every_open_recurring_assignment_follows_its_schedule(self, release):
+        assignments = Assignment.unscoped.filter(is_recurring=True, status__in=OPEN_STATUSES)
+
+        assert set(assignments.values_list("schedule_id", "due_at")) == set(
+            assignments.values_list("asset__schedules__id", "asset__schedules__next_due_at")
+        )
 
     def test_every_inspection_summary_has_its_condition_score(self, release):
         summaries = Asset.unscoped.filter(last_check__isnull=False).values_list("last_check", flat=True)

@@ -1,12 +1,14 @@
 from typing import Any
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Sum
 
 from kitproof.analytics.arithmetic import compute_ratio, convert_to_hours
 from kitproof.analytics.intervals import build_duration_sum, filter_intervals, remove_overlaps
 from kitproof.analytics.scope import Scope
-from kitproof.assets.models import Asset
+from kitproof.assets.meters import HOUR_UNIT_PATTERN
+from kitproof.assets.models import Asset, Schedule
 from kitproof.assets.restrictions import Readiness, build_readiness_filter
+from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 
@@ -16,7 +18,10 @@ MAX_LISTED_ASSET_COUNT = 3
 def compute_compliance(scope: Scope) -> dict[str, Any]:
     """Count the unarchived assets by their readiness at `scope.now`. The period does not apply."""
     requires_inspection = build_readiness_filter(Readiness.CHECK_REQUIRED, at=scope.now)
-    is_overdue = Q(next_due_at__lt=scope.now)
+    missed_schedules = Schedule.get_organisation_rows(scope.organisation_id).filter(
+        is_use_based=False, next_due_at__lt=scope.now
+    )
+    is_overdue = Q(pk__in=missed_schedules.values("asset_id"))
     assets = scope.get_assets().filter(archived_at=None)
     counts = assets.aggregate(
         asset_count=Count("*"),
@@ -34,20 +39,40 @@ def compute_downtime(scope: Scope) -> dict[str, Any]:
 
 
 def compute_utilisation(scope: Scope) -> dict[str, Any]:
-    summary = summarise_intervals(get_loan_intervals(scope), scope)
+    """An asset counts by its hour meter if that was read in the period, and otherwise by its loans."""
+    loans = get_loan_intervals(scope)
+    summary = summarise_intervals(loans, scope)
+    readings = scope.get_asset_records(Inspection).filter(
+        scope.build_period_filter("checked_at"),
+        meter_usage__isnull=False,
+        meter_unit__iregex=HOUR_UNIT_PATTERN,
+    )
+    meter_totals = readings.aggregate(
+        meter_hours=Sum("meter_usage", default=0), metered_asset_count=Count("asset_id", distinct=True)
+    )
+    used_hours = summary["hours"]
+    if meter_totals["metered_asset_count"]:
+        unmetered_loans = loans.exclude(asset_id__in=readings.values("asset_id"))
+        used_hours = summarise_intervals(unmetered_loans, scope)["hours"] + meter_totals["meter_hours"]
     registered_duration = build_duration_sum(*scope.build_elapsed_range(), "created_at", "archived_at")
     registered_hours = convert_to_hours(scope.get_assets().aggregate(total=registered_duration)["total"])
     # A loan stays with its site when the asset moves, so a site's loans can exceed `registered_hours`.
-    rate = compute_ratio(min(summary["hours"], registered_hours), registered_hours)
-    return {**summary, "rate": rate, "idle_asset_count": get_idle_assets(scope).count()}
+    rate = compute_ratio(min(used_hours, registered_hours), registered_hours)
+    return {**summary, **meter_totals, "rate": rate, "idle_asset_count": get_idle_assets(scope).count()}
 
 
 def get_idle_assets(scope: Scope) -> QuerySet[Asset]:
     loans = filter_intervals(
         Loan.get_organisation_rows(scope.organisation_id), scope, "out_at", "returned_at"
     )
+    readings = Inspection.get_organisation_rows(scope.organisation_id).filter(
+        scope.build_period_filter("checked_at"), meter_usage__gt=0
+    )
     return scope.get_assets().filter(
-        ~Exists(loans.filter(asset=OuterRef("pk"))), scope.build_end_filter("created_at"), archived_at=None
+        ~Exists(loans.filter(asset=OuterRef("pk"))),
+        ~Exists(readings.filter(asset=OuterRef("pk"))),
+        scope.build_end_filter("created_at"),
+        archived_at=None,
     )
 
 

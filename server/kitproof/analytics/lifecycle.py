@@ -1,10 +1,12 @@
 """The metrics of one asset. Every role reads them, so they identify no loan and no user."""
 
+from datetime import date
 from operator import itemgetter
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db.models import Value
+from django.db.models import DateField, Sum, Value
+from django.db.models.functions import TruncWeek
 from django.utils import timezone
 
 from kitproof.analytics.arithmetic import convert_to_hours
@@ -49,7 +51,22 @@ def list_usage_weeks(asset: Asset) -> list[dict[str, Any]]:
         for index, start_date in enumerate(start_dates)
     }
     durations = remove_overlaps(loans).aggregate(**duration_sums)
+    meter_usages = sum_weekly_meter_usage(asset, start_dates[0])
     return [
-        {"start_date": start_date, "loan_hours": convert_to_hours(durations[alias])}
+        {
+            "start_date": start_date,
+            "loan_hours": convert_to_hours(durations[alias]),
+            "meter_usage": meter_usages.get(start_date, 0),
+        }
         for start_date, alias in zip(start_dates, duration_sums, strict=True)
     ]
+
+
+def sum_weekly_meter_usage(asset: Asset, start_date: date) -> dict[date, float]:
+    """Usage belongs to the week of the reading that shows it, so a later reading changes no past week."""
+    time_zone = asset.site.time_zone
+    readings = asset.inspections.filter(
+        checked_at__gte=get_start_of_day(start_date, time_zone), meter_usage__isnull=False
+    )
+    week = TruncWeek("checked_at", output_field=DateField(), tzinfo=ZoneInfo(time_zone))
+    return dict(readings.annotate(week=week).values_list("week").annotate(Sum("meter_usage")))

@@ -95,7 +95,9 @@ class AssetDurationSerializer(CamelCaseSerializer):
 
 class UtilisationSerializer(AssetDurationSerializer):
     rate = RateField()
-    idle_asset_count = serializers.IntegerField()
+    idle_asset_count = serializers.IntegerField(help_text="Neither lent nor run on a meter in the period.")
+    meter_hours = serializers.FloatField(help_text="Run on hour meters. `hours` is the time on loan.")
+    metered_asset_count = serializers.IntegerField(help_text="For these, `rate` counts only `meterHours`.")
 
 
 class SeverityResolutionSerializer(CamelCaseSerializer):
@@ -126,6 +128,7 @@ class ConditionPointSerializer(CamelCaseSerializer):
 class UsageWeekSerializer(CamelCaseSerializer):
     start_date = serializers.DateField()
     loan_hours = serializers.FloatField()
+    meter_usage = serializers.FloatField(help_text="What that week's readings added, in the asset's unit.")
 
 
 class AssetLifecycleSerializer(CamelCaseSerializer):

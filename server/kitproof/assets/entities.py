@@ -3,7 +3,7 @@ from typing import Any
 from django.db.models import Value
 from django.db.models.functions import Concat
 
-from kitproof.assets.models import Asset, Category, DueReason, Schedule
+from kitproof.assets.models import Asset, Category, DueReason, IntervalUnit, Schedule
 from kitproof.core.roles import Role
 from kitproof.documents.formatting import describe_score
 from kitproof.entities.audit import AuditRules
@@ -43,13 +43,14 @@ ASSET = EntityDeclaration(
         minimum_role=Role.STAFF,
         # A handover or return writes these entries, so their actor would reveal another user's loan.
         private_actor_actions=["condition_changed", "status_changed"],
-        secondary_actions=["checked"],
+        secondary_actions=["checked", "meter_read"],
         record_phrase="{asset}",
         name_expression=Concat("name", Value(" ("), "asset_tag", Value(")")),
         action_phrases={
             "checked": "updated the check dates of {asset}",
             "condition_changed": "recorded the condition of {asset}",
             "exported": "exported the evidence pack of {asset}",
+            "meter_read": "updated the meter reading of {asset}",
             "rescheduled": "moved the next check of {asset}",
             "returned_to_service": "returned {asset} to service",
             "status_changed": "changed the status of {asset}",
@@ -61,6 +62,7 @@ ASSET = EntityDeclaration(
             "customFields": CustomFieldsValue("Other details"),
             "conditionScore": FormattedValue("Condition", describe_score),
             "intervalDays": AuditValue("Days between checks"),
+            "meterReadAt": InstantValue("Meter read"),
             "serial": AuditValue("Serial number"),
             "nextDueAt": InstantValue("Next check due"),
             "responsibleTeamId": ReferenceValue("Responsible team", "team"),
@@ -77,26 +79,38 @@ DUE_REASON_LABELS: dict[str, str] = {
     DueReason.RESCHEDULED: "Moved by a supervisor",
     DueReason.LAPSED: "Moved when already overdue",
     DueReason.REINSPECTION: "Re-check after repair",
+    DueReason.METER_REACHED: "Meter reading reached",
+}
+INTERVAL_UNIT_LABELS: dict[str, str] = {
+    IntervalUnit.SHIFT: "Shifts",
+    IntervalUnit.DAY: "Days",
+    IntervalUnit.MONTH: "Months",
+    IntervalUnit.METER: "Meter units",
 }
 
 SCHEDULE = EntityDeclaration(
     model=Schedule,
     audit=AuditRules(
         minimum_role=Role.STAFF,
-        secondary_actions=["created", "reinspection_required", "renewed"],
+        secondary_actions=["created", "meter_read", "reinspection_required", "renewed"],
         record_phrase="the regular check of {asset}",
         action_phrases={
+            "added": "added a regular check to {asset}",
             "created": "set up {record}",
+            "deleted": "removed a regular check from {asset}",
+            "meter_read": "updated {record} from its meter",
             "reinspection_required": "made a re-check of {asset} due",
             "rescheduled": "moved the next check of {asset}",
             "updated": "changed {record}",
         },
         values={
             "dueReason": FormattedValue("Why it is due", lambda due_reason: DUE_REASON_LABELS[due_reason]),
-            "intervalCount": AuditValue("Days between checks"),
-            "intervalUnit": None,
+            "intervalCount": AuditValue("Interval"),
+            "intervalUnit": FormattedValue("Counted in", lambda unit: INTERVAL_UNIT_LABELS[unit]),
             "isPrimary": None,
+            "isUseBased": AuditValue("Only when in use"),
             "lastPassedAt": InstantValue("Last passed"),
+            "lastPassedReading": AuditValue("Counted from meter reading"),
             "nextDueAt": InstantValue("Next check due"),
         },
     ),

@@ -30,7 +30,10 @@ class AssetStatus(models.TextChoices):
 
 
 class IntervalUnit(models.TextChoices):
+    SHIFT = "shift"
     DAY = "day"
+    MONTH = "month"
+    METER = "meter"
 
 
 class DueReason(models.TextChoices):
@@ -43,6 +46,8 @@ class DueReason(models.TextChoices):
     # A Supervisor moved the date after it had passed, so the schedule stays overdue until a pass.
     LAPSED = "lapsed"
     REINSPECTION = "reinspection"
+    # The meter has reached the due reading, so the schedule is overdue. The date is that of its assignment.
+    METER_REACHED = "meter_reached"
 
 
 class Category(SharedEntity):
@@ -119,11 +124,15 @@ class Asset(SharedEntity):
 
     last_check_at = models.DateTimeField(null=True)
     last_check = models.JSONField(null=True)
-    # The `last_check_at` that an import set. It counts as a pass of any template.
+    # The `last_check_at` that an import set. It counts as a pass of the primary schedule.
     imported_check_at = models.DateTimeField(null=True)
     returned_to_service_at = models.DateTimeField(null=True)
     condition_score = models.PositiveSmallIntegerField(null=True)
     condition_assessed_at = models.DateTimeField(null=True)
+    # The latest reading that was plausible or that a Supervisor accepted.
+    meter_reading = models.FloatField(null=True)
+    meter_read_at = models.DateTimeField(null=True)
+    meter_unit = models.TextField(default="", db_default="")
 
     has_history = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
@@ -156,7 +165,7 @@ class Asset(SharedEntity):
 
 
 class Schedule(SharedEntity):
-    """A recurring inspection of one asset with one template. Only `schedules.py` changes it."""
+    """A recurring inspection of one asset with one template. `schedules.py` computes its state."""
 
     entity_name = "schedule"
 
@@ -166,8 +175,15 @@ class Schedule(SharedEntity):
     template = models.ForeignKey(Template, models.PROTECT, related_name="+")
     interval_count = models.PositiveIntegerField()
     interval_unit = models.CharField(max_length=16, choices=IntervalUnit, default=IntervalUnit.DAY)
+    # A use-based schedule restricts its asset like any other, but has no assignment.
+    is_use_based = models.BooleanField(default=False)
+    # Null means the asset's responsible team.
+    team = models.ForeignKey(Team, models.PROTECT, related_name="+", null=True)
     last_passed_at = models.DateTimeField(null=True)
-    next_due_at = models.DateTimeField()
+    # For the unit METER: the reading at the last pass, on the scale of the current meter.
+    last_passed_reading = models.FloatField(null=True)
+    # Null while a schedule with the unit METER waits for its due reading.
+    next_due_at = models.DateTimeField(null=True)
     due_reason = models.CharField(max_length=16, choices=DueReason)
 
     class Meta:
@@ -176,6 +192,10 @@ class Schedule(SharedEntity):
                 fields=["asset"], condition=Q(is_primary=True), name="schedule_primary_unique"
             )
         ]
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> Q:
+        return Q(asset__deleted_at=None)
 
     def get_audit_site_id(self) -> uuid.UUID:
         return self.asset.site_id

@@ -47,8 +47,11 @@ class ScheduleSummary(TypedDict):
     templateId: str
     intervalCount: int
     intervalUnit: str
+    isUseBased: bool
+    teamId: str | None
     lastPassedAt: str | None
-    nextDueAt: str
+    nextDueAt: str | None
+    nextDueReading: float | None
     dueReason: str
 
 
@@ -107,7 +110,8 @@ def list_restrictions(state: AssetState, *, at: datetime) -> list[Restriction]:
 
 
 def is_schedule_overdue(schedule: ScheduleSummary, at: datetime) -> bool:
-    return schedule["dueReason"] == DueReason.LAPSED or is_past(schedule["nextDueAt"], at)
+    has_lapsed = schedule["dueReason"] in (DueReason.LAPSED, DueReason.METER_REACHED)
+    return has_lapsed or (schedule["nextDueAt"] is not None and is_past(schedule["nextDueAt"], at))
 
 
 def is_past(iso_instant: str, at: datetime) -> bool:
@@ -136,7 +140,7 @@ def get_in_date_until(
     schedules: Sequence[ScheduleSummary], one_off_assignments: Sequence[AssignmentSummary]
 ) -> datetime | None:
     """Return the last instant without a CHECK_REQUIRED restriction, or None if there is no such instant."""
-    due_times = [schedule["nextDueAt"] for schedule in schedules]
+    due_times = [schedule["nextDueAt"] for schedule in schedules if schedule["nextDueAt"]]
     due_times += [assignment["dueAt"] for assignment in one_off_assignments]
     earliest_due_at = min(map(datetime.fromisoformat, due_times))
     state = AssetState(AssetStatus.AVAILABLE, schedules, [], one_off_assignments)

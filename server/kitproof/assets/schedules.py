@@ -1,133 +1,162 @@
 """State transitions of schedules. Each function takes assets that were read under the lock."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
-from kitproof.assets.models import Asset, DueReason, Schedule
+from kitproof.assets import deadlines
+from kitproof.assets.deadlines import Deadline, Pass
+from kitproof.assets.models import Asset, DueReason, IntervalUnit, Schedule
 from kitproof.assets.restrictions import ScheduleSummary
+from kitproof.assets.schedule_settings import ScheduleSettings
 from kitproof.assets.status import AssetFacts, store_asset_facts
-from kitproof.core.times import add_calendar_days, format_iso_instant, get_end_of_next_day
+from kitproof.core.times import format_iso_instant, get_end_of_next_day
 from kitproof.writes.transaction import Write
 
-
-class Deadline(NamedTuple):
-    next_due_at: datetime
-    due_reason: str
+# Sums of readings are rounded to this, so that 0.1 + 0.2 has reached 0.3.
+READING_DECIMAL_PLACES = 3
 
 
-@dataclass(frozen=True, kw_only=True)
-class ScheduleEdit:
-    schedule: Schedule
-    template_id: UUID
-    interval_count: int
-    # The last pass that counts for `template_id`.
-    last_passed_at: datetime | None
-
-
-def load_primary_schedules(assets: Sequence[Asset]) -> list[Schedule]:
-    """The `asset` of each schedule is the instance in `assets`, so a transition updates that instance."""
+def load_schedules(assets: Iterable[Asset]) -> dict[Asset, list[Schedule]]:
+    """Return them primary first. The `asset` of each is the given instance, which transitions update."""
     assets_by_id = {asset.id: asset for asset in assets}
-    schedules = list(Schedule.unscoped.filter(asset_id__in=assets_by_id, is_primary=True))
-    for schedule in schedules:
+    schedules_by_id = Schedule.unscoped.filter(asset_id__in=assets_by_id).in_bulk()
+    for schedule in schedules_by_id.values():
         schedule.asset = assets_by_id[schedule.asset_id]
-    return schedules
+    return {
+        asset: [schedules_by_id[UUID(summary["id"])] for summary in asset.schedule_summaries]
+        for asset in assets_by_id.values()
+    }
 
 
-def build_primary_schedule(asset: Asset, *, now: datetime) -> Schedule:
-    """Return the unsaved schedule of the new `asset`."""
-    time_zone = asset.site.time_zone
-    if asset.imported_check_at:
-        interval_end = add_calendar_days(asset.imported_check_at, asset.interval_days, time_zone)
-        deadline = Deadline(interval_end, DueReason.INTERVAL)
-    else:
-        deadline = Deadline(get_end_of_next_day(now, time_zone), DueReason.FIRST_CHECK)
+def load_primary_schedules(assets: Iterable[Asset]) -> list[Schedule]:
+    return [schedules[0] for schedules in load_schedules(assets).values()]
+
+
+def build_first_schedules(
+    asset: Asset, settings_list: Sequence[ScheduleSettings] = (), *, now: datetime
+) -> list[Schedule]:
+    """Return the unsaved schedules of the new `asset`. The default is its own template and interval."""
+    primary, *others = settings_list or [ScheduleSettings(asset.template_id, asset.interval_days)]
+    return [
+        build_schedule(asset, primary, get_imported_pass(asset), now=now, is_primary=True),
+        *(build_schedule(asset, settings, None, now=now) for settings in others),
+    ]
+
+
+def get_imported_pass(asset: Asset) -> Pass | None:
+    return Pass(asset.imported_check_at) if asset.imported_check_at else None
+
+
+def build_schedule(
+    asset: Asset,
+    settings: ScheduleSettings,
+    last_pass: Pass | None,
+    *,
+    now: datetime,
+    is_primary: bool = False,
+) -> Schedule:
+    deadline = deadlines.compute_first_deadline(asset, settings, last_pass, now=now)
+    deadline = deadlines.apply_imported_due_time(deadline, settings.imported_due_at)
     return Schedule(
         organisation_id=asset.organisation_id,
         asset=asset,
-        is_primary=True,
-        template_id=asset.template_id,
-        interval_count=asset.interval_days,
-        last_passed_at=asset.imported_check_at,
-        next_due_at=deadline.next_due_at,
-        due_reason=deadline.due_reason,
+        is_primary=is_primary,
+        **build_settings_values(settings),
+        **build_state_values(asset, settings, last_pass, deadline, now=now),
     )
 
 
-def renew_schedules(write: Write, pass_times: Mapping[Schedule, datetime]) -> None:
+def build_edited_values(
+    schedule: Schedule,
+    settings: ScheduleSettings,
+    last_pass: Pass | None,
+    *,
+    now: datetime,
+    can_postpone_overdue: bool,
+) -> dict[str, Any]:
+    """`can_postpone_overdue` lets a longer interval end an overdue state."""
+    deadline = deadlines.get_deadline(schedule)
+    if settings.template_id != schedule.template_id or deadlines.has_new_interval(schedule, settings):
+        deadline = deadlines.compute_edited_deadline(
+            schedule, settings, last_pass, now=now, can_postpone_overdue=can_postpone_overdue
+        )
+    if can_postpone_overdue or not deadlines.has_due_time_passed(schedule, now):
+        deadline = deadlines.apply_imported_due_time(deadline, settings.imported_due_at)
+    state_values = build_state_values(schedule.asset, settings, last_pass, deadline, now=now)
+    return build_settings_values(settings) | state_values
+
+
+def build_settings_values(settings: ScheduleSettings) -> dict[str, Any]:
+    return {
+        "template_id": settings.template_id,
+        "interval_count": settings.interval_count,
+        "interval_unit": settings.interval_unit,
+        "is_use_based": settings.is_use_based,
+        "team_id": settings.team_id,
+    }
+
+
+def build_state_values(
+    asset: Asset,
+    interval: Schedule | ScheduleSettings,
+    last_pass: Pass | None,
+    deadline: Deadline,
+    *,
+    now: datetime,
+) -> dict[str, Any]:
+    is_metered = interval.interval_unit == IntervalUnit.METER
+    passed_reading = last_pass.meter_reading if last_pass and is_metered else None
+    due_reading = compute_due_reading(interval, passed_reading)
+    return {
+        "last_passed_at": last_pass.passed_at if last_pass else None,
+        "last_passed_reading": passed_reading,
+        **deadlines.apply_meter_reading(deadline, asset, due_reading=due_reading, now=now)._asdict(),
+    }
+
+
+def compute_due_reading(interval: Schedule | ScheduleSettings, passed_reading: float | None) -> float | None:
+    if passed_reading is None:
+        return None
+    return round(passed_reading + interval.interval_count, READING_DECIMAL_PLACES)
+
+
+def get_due_reading(schedule: Schedule) -> float | None:
+    return compute_due_reading(schedule, schedule.last_passed_reading)
+
+
+def renew_schedules(write: Write, passes: Mapping[Schedule, Pass]) -> None:
     """Start a new interval of each schedule. `last_passed_at` never moves backwards."""
     updates = {}
-    for schedule, passed_at in pass_times.items():
-        last_passed_at = max(passed_at, schedule.last_passed_at or passed_at)
-        time_zone = schedule.asset.site.time_zone
-        updates[schedule] = {
-            "last_passed_at": last_passed_at,
-            "next_due_at": add_calendar_days(last_passed_at, schedule.interval_count, time_zone),
-            "due_reason": DueReason.INTERVAL,
-        }
+    for schedule, (passed_at, shift_end_at, reading) in passes.items():
+        last_pass = Pass(
+            max(passed_at, schedule.last_passed_at or passed_at),
+            shift_end_at,
+            schedule.last_passed_reading if reading is None else reading,
+        )
+        interval_end = deadlines.compute_interval_end(schedule, last_pass, schedule.asset.site.time_zone)
+        deadline = Deadline(interval_end, DueReason.INTERVAL)
+        updates[schedule] = build_state_values(schedule.asset, schedule, last_pass, deadline, now=write.now)
     save_schedules(write, updates, action="renewed")
 
 
-def move_due_time(write: Write, asset: Asset, due_at: datetime) -> None:
-    """Move the due time of the primary schedule. An inspection that is already required stays required."""
-    [schedule] = load_primary_schedules([asset])
-    due_reason = schedule.due_reason
-    if due_reason in (DueReason.INTERVAL, DueReason.RESCHEDULED):
-        due_reason = DueReason.LAPSED if write.now > schedule.next_due_at else DueReason.RESCHEDULED
-    save_schedules(write, {schedule: {"next_due_at": due_at, "due_reason": due_reason}}, action="rescheduled")
+def move_due_time(write: Write, schedule: Schedule, due_at: datetime) -> None:
+    deadline = deadlines.compute_moved_deadline(schedule, due_at, now=write.now)
+    save_schedules(write, {schedule: deadline._asdict()}, action="rescheduled")
 
 
 def require_reinspection(write: Write, asset: Asset, *, returned_at: datetime) -> None:
     """Call when the last blocking issue of `asset` is resolved."""
     write.update_row(asset, action="returned_to_service", returned_to_service_at=returned_at)
-    [schedule] = load_primary_schedules([asset])
-    changes = {
-        "next_due_at": get_end_of_next_day(write.now, asset.site.time_zone),
-        "due_reason": DueReason.REINSPECTION,
-    }
-    save_schedules(write, {schedule: changes}, action="reinspection_required")
-
-
-def edit_schedules(write: Write, edits: Sequence[ScheduleEdit], *, can_postpone_overdue: bool) -> None:
-    """Change templates and intervals. `can_postpone_overdue` lets a longer interval end an overdue state."""
-    updates = {}
-    for edit in edits:
-        schedule = edit.schedule
-        is_overdue = schedule.due_reason == DueReason.LAPSED or write.now > schedule.next_due_at
-        deadline = compute_edited_deadline(edit, can_postpone=can_postpone_overdue or not is_overdue)
-        updates[schedule] = {
-            "template_id": edit.template_id,
-            "interval_count": edit.interval_count,
-            "last_passed_at": edit.last_passed_at,
-            "next_due_at": deadline.next_due_at,
-            "due_reason": deadline.due_reason,
-        }
-    save_schedules(write, updates, action="updated")
-
-
-def compute_edited_deadline(edit: ScheduleEdit, *, can_postpone: bool) -> Deadline:
-    schedule = edit.schedule
-    if schedule.due_reason == DueReason.REINSPECTION:
-        return Deadline(schedule.next_due_at, DueReason.REINSPECTION)
-    if edit.last_passed_at is None:
-        return Deadline(schedule.next_due_at, DueReason.FIRST_CHECK)
-    repaired_at = schedule.asset.returned_to_service_at
-    if edit.template_id != schedule.template_id and repaired_at and edit.last_passed_at < repaired_at:
-        return Deadline(schedule.next_due_at, DueReason.REINSPECTION)
-
-    interval_end = add_calendar_days(edit.last_passed_at, edit.interval_count, schedule.asset.site.time_zone)
-    # Only a new interval moves the due time later, and never one that a Supervisor chose in advance.
-    is_recomputed = (
-        can_postpone
-        and edit.interval_count != schedule.interval_count
-        and schedule.due_reason != DueReason.RESCHEDULED
-    )
-    has_gained_pass = schedule.last_passed_at is None
-    if is_recomputed or has_gained_pass or interval_end < schedule.next_due_at:
-        return Deadline(interval_end, DueReason.INTERVAL)
-    return Deadline(schedule.next_due_at, schedule.due_reason)
+    primary, *others = load_schedules([asset])[asset]
+    due_at = get_end_of_next_day(write.now, asset.site.time_zone)
+    updates = {primary: Deadline(due_at, DueReason.REINSPECTION)._asdict()}
+    # A blocked asset has no assignments, so one that fell due meanwhile must not be created as missed.
+    for schedule in others:
+        if deadlines.has_due_time_passed(schedule, write.now) and not schedule.is_use_based:
+            updates[schedule] = deadlines.compute_moved_deadline(schedule, due_at, now=write.now)._asdict()
+    save_schedules(write, updates, action="reinspection_required")
 
 
 def save_schedules(write: Write, updates: Mapping[Schedule, Mapping[str, Any]], *, action: str) -> None:
@@ -151,7 +180,10 @@ def summarise_schedule(schedule: Schedule) -> ScheduleSummary:
         "templateId": str(schedule.template_id),
         "intervalCount": schedule.interval_count,
         "intervalUnit": schedule.interval_unit,
+        "isUseBased": schedule.is_use_based,
+        "teamId": str(schedule.team_id) if schedule.team_id else None,
         "lastPassedAt": format_iso_instant(schedule.last_passed_at) if schedule.last_passed_at else None,
-        "nextDueAt": format_iso_instant(schedule.next_due_at),
+        "nextDueAt": format_iso_instant(schedule.next_due_at) if schedule.next_due_at else None,
+        "nextDueReading": get_due_reading(schedule),
         "dueReason": schedule.due_reason,
     }

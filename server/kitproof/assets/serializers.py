@@ -21,8 +21,6 @@ from kitproof.assets.models import (
     MAX_INTERVAL_DAYS,
     MAX_REFERENCE_PHOTO_COUNT,
     Asset,
-    DueReason,
-    IntervalUnit,
 )
 from kitproof.assets.restrictions import (
     Readiness,
@@ -32,6 +30,7 @@ from kitproof.assets.restrictions import (
     get_readiness,
     list_asset_restrictions,
 )
+from kitproof.assets.schedule_serializers import ScheduleSummarySerializer
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import RecordFlag
@@ -62,16 +61,6 @@ class LastCheckSerializer(DocumentSerializer):
     flags = serializers.ListField(
         child=serializers.ChoiceField(RecordFlag.choices), help_text="As they were when it was stored."
     )
-
-
-class ScheduleSummarySerializer(DocumentSerializer):
-    id = serializers.UUIDField()
-    template_id = serializers.UUIDField()
-    interval_count = serializers.IntegerField()
-    interval_unit = serializers.ChoiceField(IntervalUnit.choices)
-    last_passed_at = serializers.DateTimeField(allow_null=True)
-    next_due_at = serializers.DateTimeField()
-    due_reason = serializers.ChoiceField(DueReason.choices)
 
 
 class OpenIssueSerializer(DocumentSerializer):
@@ -149,6 +138,9 @@ class AssetSerializer(OutputSerializer):
             "next_due_at",
             "returned_to_service_at",
             "condition_score",
+            "meter_reading",
+            "meter_read_at",
+            "meter_unit",
             "has_history",
             "created_at",
         ]

@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset, AssetStatus, IntervalUnit
 from kitproof.assets.restrictions import AssignmentSummary, IssueSummary, ScheduleSummary, get_in_date_until
 from kitproof.assets.tags import generate_tag, is_tag_used_by_other_asset
 from kitproof.writes.transaction import Write
@@ -49,9 +49,17 @@ def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> di
         "status_changed_at": asset.status_changed_at if status == asset.status else now,
         "in_date_until": get_in_date_until(schedules, one_off_assignments),
         "template_id": UUID(schedules[0]["templateId"]),
-        "interval_days": schedules[0]["intervalCount"],
-        "next_due_at": min(datetime.fromisoformat(schedule["nextDueAt"]) for schedule in schedules),
+        "interval_days": approximate_interval_days(schedules[0]),
+        "next_due_at": min(
+            datetime.fromisoformat(schedule["nextDueAt"]) for schedule in schedules if schedule["nextDueAt"]
+        ),
     }
+
+
+def approximate_interval_days(schedule: ScheduleSummary) -> int:
+    """A shift counts as one day, and a month as a twelfth of 365."""
+    count = schedule["intervalCount"]
+    return count * 365 // 12 if schedule["intervalUnit"] == IntervalUnit.MONTH else count
 
 
 def derive_asset_status(*, is_archived: bool, has_blocking_issue: bool, has_open_loan: bool) -> AssetStatus:

@@ -1,5 +1,6 @@
 from collections.abc import Mapping
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Q
 
@@ -23,15 +24,22 @@ def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
 
 
 def unassign_open_assignments(write: Write, user: User) -> None:
-    """Pass each open assignment to its asset's responsible team, or leave it unassigned."""
+    """Pass each open assignment to the team of its schedule or asset, or leave it unassigned."""
     assignments = get_open_assignments(user.organisation_id).filter(assignee_user=user)
     assignees = {
-        assignment: Assignee(team_id=assignment.asset.responsible_team_id)
+        assignment: Assignee(team_id=find_default_team_id(assignment))
         for assignment in assignments.select_related("asset")
     }
     reassigned = change_assignees(write, assignees)
     write.update_rows((assignment, {"is_manually_assigned": False}) for assignment in reassigned)
     messages.notify_assignees(write, reassigned, messages.ASSIGNED)
+
+
+def find_default_team_id(assignment: Assignment) -> UUID | None:
+    for schedule in assignment.asset.schedule_summaries:
+        if schedule["id"] == str(assignment.schedule_id) and schedule["teamId"]:
+            return UUID(schedule["teamId"])
+    return assignment.asset.responsible_team_id
 
 
 def build_expiry_filter(policy: RetentionPolicy) -> Q:
@@ -57,7 +65,9 @@ ASSIGNMENT = EntityDeclaration(
         values={
             "assigneeUserId": ReferenceValue("Assigned to", "user"),
             "completedById": ReferenceValue("Completed by", "user"),
+            "dueReading": AuditValue("Due at meter reading"),
             "isRecurring": AuditValue("Repeats"),
+            "scheduleId": None,
             "startedById": ReferenceValue("Started by", "user"),
         },
     ),

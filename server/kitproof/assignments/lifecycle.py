@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from kitproof.accounts.models import User
-from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.models import UNDATED_DUE_AT, Assignment, AssignmentStatus
 from kitproof.assignments.selectors import Assignee, get_assignee
 from kitproof.assignments.summaries import refresh_one_off_summaries
 from kitproof.notifications.inbox import dismiss_notifications
@@ -61,7 +61,8 @@ def build_unstarted_values(assignment: Assignment) -> dict[str, Any]:
 
 def cancel_assignments(write: Write, assignments: Sequence[Assignment]) -> None:
     changes = {"status": AssignmentStatus.CANCELLED, "remind_at": None}
-    apply_transition(write, dict.fromkeys(assignments, changes), action="cancelled")
+    updates = {row: {**changes, "due_at": get_final_due_at(row, write.now)} for row in assignments}
+    apply_transition(write, updates, action="cancelled")
     refresh_one_off_summaries(write, assignments)
 
 
@@ -82,8 +83,14 @@ def complete_assignments(
         "template_version": template_version,
         "remind_at": None,
     }
-    apply_transition(write, dict.fromkeys(assignments, changes), action="completed")
+    updates = {row: {**changes, "due_at": get_final_due_at(row, completed_at)} for row in assignments}
+    apply_transition(write, updates, action="completed")
     refresh_one_off_summaries(write, assignments)
+
+
+def get_final_due_at(assignment: Assignment, closed_at: datetime) -> datetime:
+    """Closing dates an undated assignment, so that it belongs to a period for performance and retention."""
+    return closed_at if assignment.due_at == UNDATED_DUE_AT else assignment.due_at
 
 
 def apply_transition(

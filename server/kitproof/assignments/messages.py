@@ -9,9 +9,10 @@ from django.db.models import Q, prefetch_related_objects
 
 from kitproof.accounts.models import User
 from kitproof.accounts.selectors import get_supervisor_ids
-from kitproof.assignments.models import Assignment
+from kitproof.assignments.models import UNDATED_DUE_AT, Assignment
 from kitproof.assignments.selectors import Assignee, get_assignee
 from kitproof.core.times import format_local_time
+from kitproof.documents.formatting import format_number
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message, send_notifications
 from kitproof.writes.transaction import Write
@@ -47,7 +48,7 @@ def notify_assignees(write: Write, assignments: Sequence[Assignment], message_ty
     groups: list[list[Assignment]] = []
     for rows in assignments_by_assignee.values():
         groups += [rows] if len(rows) > MAX_SEPARATE_MESSAGE_COUNT else [[row] for row in rows]
-    prefetch_related_objects([group[0] for group in groups], "asset", "site")
+    prefetch_related_objects([group[0] for group in groups], "asset", "site", "template")
     messages = [
         build_message(write, group, message_type, member_ids.get(get_assignee(group[0]), fallback_ids))
         for group in groups
@@ -77,10 +78,11 @@ def build_message(
     write: Write, group: Sequence[Assignment], message_type: MessageType, recipient_ids: list[UUID]
 ) -> Message:
     assignment = group[0]
-    due_text = format_local_time(assignment.due_at, assignment.site.time_zone)
+    due_text = describe_deadline(assignment)
     if len(group) == 1:
         title = f"{message_type.heading}: {assignment.asset.name}"
-        body = f"{assignment.asset.asset_tag} · Due {due_text}"
+        template_names = [assignment.template.name] if len(assignment.asset.schedule_summaries) > 1 else []
+        body = " · ".join([assignment.asset.asset_tag, *template_names, f"Due {due_text}"])
     else:
         title = f"{len(group):,} {message_type.summary}"
         body = f"Earliest due {due_text}"
@@ -94,6 +96,14 @@ def build_message(
         body=body,
         is_routine=message_type.is_routine,
     )
+
+
+def describe_deadline(assignment: Assignment) -> str:
+    if assignment.due_at != UNDATED_DUE_AT:
+        return format_local_time(assignment.due_at, assignment.site.time_zone)
+    if assignment.due_reading is None:
+        return "by the meter"
+    return f"at {format_number(assignment.due_reading, assignment.asset.meter_unit)}"
 
 
 def build_topic(write: Write, assignment: Assignment, kind: NotificationKind) -> str:

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -19,6 +21,8 @@ class AssignmentStatus(models.TextChoices):
 
 NOT_YET_OVERDUE_STATUSES = [AssignmentStatus.PENDING, AssignmentStatus.IN_PROGRESS]
 OPEN_STATUSES = [*NOT_YET_OVERDUE_STATUSES, AssignmentStatus.OVERDUE]
+# The `due_at` of an assignment that waits for a meter reading. It sorts last and never becomes overdue.
+UNDATED_DUE_AT = datetime(2199, 12, 31, tzinfo=UTC)
 
 
 class Assignment(TenantEntity):
@@ -36,13 +40,18 @@ class Assignment(TenantEntity):
         User, models.PROTECT, related_name="assignments", null=True, db_index=False
     )
     team = models.ForeignKey(Team, models.PROTECT, related_name="assignments", null=True, db_index=False)
-    # True when a Supervisor chose the assignee, which the asset's responsible team then does not replace.
+    # True when a Supervisor chose the assignee, which the schedule's team then does not replace.
     is_manually_assigned = models.BooleanField(default=False)
     due_at = models.DateTimeField()
+    # The reading that it waits for while `due_at` is UNDATED_DUE_AT, if the meter has been read.
+    due_reading = models.FloatField(null=True)
     # The time of the due-soon reminder. Null once it is sent, or if `due_at` was too near for one.
     remind_at = models.DateTimeField(null=True)
     status = models.CharField(max_length=16, choices=AssignmentStatus, default=AssignmentStatus.PENDING)
     is_recurring = models.BooleanField(default=False)
+    # Set on a recurring assignment, unless it was closed before version 1.2.0. Not a foreign key, since a
+    # closed assignment outlives its schedule.
+    schedule_id = models.UUIDField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
     started_at = models.DateTimeField(null=True)
     started_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
@@ -54,9 +63,9 @@ class Assignment(TenantEntity):
     class Meta:
         constraints = [
             models.UniqueConstraint(
-                fields=["asset"],
-                condition=Q(is_recurring=True, status__in=OPEN_STATUSES),
-                name="assignment_recurring_unique",
+                fields=["schedule_id"],
+                condition=Q(status__in=OPEN_STATUSES),
+                name="assignment_schedule_unique",
             ),
             models.CheckConstraint(
                 condition=Q(assignee_user=None) | Q(team=None), name="assignment_single_assignee"

@@ -2,9 +2,9 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 
-from kitproof.assets.models import Asset
+from kitproof.assets.models import Asset, Schedule
 from kitproof.assignments.models import OPEN_STATUSES, Assignment
 
 
@@ -35,19 +35,24 @@ def load_open_assignments(assets: Sequence[Asset]) -> list[Assignment]:
     return sorted(assignments, key=lambda assignment: (assignment.due_at, assignment.id))
 
 
-def get_previous_assignees(assets: Sequence[Asset]) -> dict[UUID, Assignee]:
-    """Return, by asset id, the last assignee of a recurring assignment, unless that user is deactivated."""
+def get_previous_assignees(schedule_ids: Sequence[UUID]) -> dict[UUID, Assignee]:
+    """Return the last assignee of each schedule's assignments, unless that user is deactivated."""
+    # An assignment that was closed before version 1.2.0 names no schedule.
+    is_for_schedule = Q(schedule_id=OuterRef("pk")) | Q(schedule_id=None, template=OuterRef("template"))
     # The query omits the organisation on purpose. PostgreSQL has no statistics for a new organisation, so
-    # it would choose the organisation's index and scan all of its assignments once for each asset.
+    # it would choose the organisation's index and scan all of its assignments once for each schedule.
     previous_assignments = (
-        Assignment.unscoped.filter(asset=OuterRef("pk"), is_recurring=True)
+        Assignment.unscoped.filter(is_for_schedule, asset=OuterRef("asset"), is_recurring=True)
         .exclude(assignee_user=None, team=None)
         .order_by("-created_at")
     )
-    latest_ids = Asset.unscoped.filter(pk__in=[asset.id for asset in assets]).values_list(
-        Subquery(previous_assignments.values("id")[:1]), flat=True
+    schedules = Schedule.unscoped.filter(pk__in=schedule_ids)
+    latest_ids = dict(schedules.values_list("id", Subquery(previous_assignments.values("id")[:1])))
+    assignments = Assignment.unscoped.exclude(assignee_user__is_active=False).in_bulk(
+        set(latest_ids.values())
     )
-    latest_assignments = Assignment.unscoped.filter(pk__in=list(latest_ids)).exclude(
-        assignee_user__is_active=False
-    )
-    return {assignment.asset_id: get_assignee(assignment) for assignment in latest_assignments}
+    return {
+        schedule_id: get_assignee(assignments[assignment_id])
+        for schedule_id, assignment_id in latest_ids.items()
+        if assignment_id in assignments
+    }

@@ -13,6 +13,8 @@ MAX_BULK_ASSIGNMENT_COUNT = 1000
 
 
 class AssignmentSerializer(OutputSerializer):
+    """While the assignment of a meter schedule waits for `dueReading`, its `dueAt` is 2199-12-31."""
+
     started_by = serializers.UUIDField(source="started_by_id", read_only=True, allow_null=True)
     completed_by = serializers.UUIDField(source="completed_by_id", read_only=True, allow_null=True)
 
@@ -27,9 +29,11 @@ class AssignmentSerializer(OutputSerializer):
             "assignee_user_id",
             "team_id",
             "due_at",
+            "due_reading",
             "remind_at",
             "status",
             "is_recurring",
+            "schedule_id",
             "created_at",
             "started_at",
             "started_by",

@@ -115,8 +115,8 @@ def update_assignment(
     with begin_write(actor) as write:
         assignment = reload_open_assignment(write, assignment)
         rescheduled = lifecycle.change_due_times(write, {assignment: due_at or assignment.due_at})
-        if rescheduled and assignment.is_recurring:
-            move_due_time(write, assignment.asset, assignment.due_at)
+        if rescheduled and assignment.schedule_id:
+            move_due_time(write, assignment.asset.schedules.get(pk=assignment.schedule_id), assignment.due_at)
         reassigned = assign_manually(write, [assignment], assignee) if assignee else []
         if not reassigned:
             messages.notify_assignees(write, rescheduled, messages.RESCHEDULED)
@@ -148,7 +148,7 @@ def cancel_assignment(*, actor: User, assignment: Assignment) -> Assignment:
     with begin_write(actor) as write:
         assignment = reload_open_assignment(write, assignment)
         if assignment.is_recurring:
-            message = f"Assignment {assignment.id} is recurring: reschedule it or archive its asset."
+            message = f"Assignment {assignment.id} is recurring: reschedule it or change its schedule."
             raise ConflictError("assignment_recurring", message)
         lifecycle.cancel_assignments(write, [assignment])
     return assignment

@@ -1,6 +1,7 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
 from django.utils import dateformat
 
 DEFAULT_TIME_ZONE = "Europe/London"
@@ -27,6 +28,11 @@ def get_end_of_next_day(instant: datetime, time_zone: str) -> datetime:
 def add_calendar_days(start: datetime, day_count: int, time_zone: str) -> datetime:
     """Keep the local time of `start`. A skipped time moves forward; a repeated time is its first one."""
     return (start.astimezone(ZoneInfo(time_zone)) + timedelta(days=day_count)).astimezone(UTC)
+
+
+def add_calendar_months(start: datetime, month_count: int, time_zone: str) -> datetime:
+    """Like `add_calendar_days`. A day that the last month lacks becomes that month's last day."""
+    return (start.astimezone(ZoneInfo(time_zone)) + relativedelta(months=month_count)).astimezone(UTC)
 
 
 def is_device_clock_ahead(device_time: datetime, received_at: datetime) -> bool:

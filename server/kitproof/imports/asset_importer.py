@@ -11,7 +11,9 @@ from django.utils import timezone
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.categories import CategoryLookup
+from kitproof.assets.deadlines import Pass
 from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.schedule_settings import derive_primary_settings
 from kitproof.assets.schedules import load_primary_schedules, renew_schedules
 from kitproof.assets.status import derive_asset_status
 from kitproof.assets.tags import fill_blank_tags
@@ -35,7 +37,8 @@ from kitproof.issues.models import Issue, Severity
 from kitproof.issues.summaries import refresh_issue_summaries, summarise_issue
 from kitproof.loans.effects import warn_borrowers
 from kitproof.workflows.asset_categories import change_categories_by_name
-from kitproof.workflows.assets import ScheduleSettings, change_primary_schedules, insert_assets
+from kitproof.workflows.assets import insert_assets
+from kitproof.workflows.schedules import change_primary_schedules
 from kitproof.writes.transaction import Write
 
 MIDDAY = time(12)
@@ -162,9 +165,10 @@ def update_stored_assets(write: Write, updates: list[PlannedRow]) -> None:
     # A change of `site_id` clears the cached site.
     prefetch_related_objects(assets, "site")
     settings_by_asset = {
-        item.record: ScheduleSettings(
-            item.changes.get("template_id", item.record.template_id),
-            item.changes.get("interval_days", item.record.interval_days),
+        item.record: derive_primary_settings(
+            item.record,
+            template_id=item.changes.get("template_id", item.record.template_id),
+            interval_days=item.changes.get("interval_days", item.record.interval_days),
         )
         for item in updates
     }
@@ -179,7 +183,7 @@ def update_stored_assets(write: Write, updates: list[PlannedRow]) -> None:
         if "imported_check_at" in item.changes
     }
     schedules = load_primary_schedules(list(inspection_times))
-    renew_schedules(write, {schedule: inspection_times[schedule.asset] for schedule in schedules})
+    renew_schedules(write, {schedule: Pass(inspection_times[schedule.asset]) for schedule in schedules})
     refresh_issue_summaries(write, [item.record for item in updates if needs_blocking_issue(item)])
     reconcile_assignments(write, assets)
 

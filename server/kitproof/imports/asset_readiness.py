@@ -7,7 +7,7 @@ from kitproof.assets.restrictions import (
     list_asset_restrictions,
     list_restrictions,
 )
-from kitproof.assets.schedules import build_primary_schedule, summarise_schedule
+from kitproof.assets.schedules import build_first_schedules, summarise_schedule
 from kitproof.imports.asset_importer import needs_blocking_issue
 from kitproof.imports.plans import Action, PlannedRow
 
@@ -20,8 +20,8 @@ def predict_readiness(item: PlannedRow, *, at: datetime) -> Readiness | None:
     if needs_blocking_issue(item):
         return Readiness.BLOCKED
     if item.action == Action.CREATE:
-        schedule = summarise_schedule(build_primary_schedule(asset, now=at))
-        state = AssetState(asset.status, schedules=[schedule], open_issues=[], one_off_assignments=[])
+        schedules = [summarise_schedule(schedule) for schedule in build_first_schedules(asset, now=at)]
+        state = AssetState(asset.status, schedules=schedules, open_issues=[], one_off_assignments=[])
         return get_readiness(list_restrictions(state, at=at))
     readiness = get_readiness(list_asset_restrictions(asset, at=at))
     # An import never clears a block, but a changed schedule can start or end a required inspection.

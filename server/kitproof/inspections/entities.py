@@ -29,8 +29,7 @@ def build_expiry_filter(policy: RetentionPolicy) -> Q:
         asset=OuterRef("asset"),
         template=OuterRef("template"),
         last_passed_at__lte=OuterRef("checked_at"),
-        next_due_at__gte=policy.now,
-    )
+    ).exclude(next_due_at__lt=policy.now)
     is_superseded = Q(Exists(later_inspections), ~Exists(schedules_in_date))
     is_obsolete = is_superseded | Q(asset__archived_at__isnull=False)
     return is_obsolete & Q(checked_at__lt=policy.cutoff, received_at__lt=policy.cutoff)
@@ -51,6 +50,7 @@ INSPECTION = EntityDeclaration(
         minimum_role=Role.STAFF,
         supervisor_only_keys=POSITION_KEYS,
         record_phrase="a check of {asset}",
+        action_phrases={"reading_accepted": "accepted a meter reading of {asset}"},
         values={
             "accuracyM": MetresValue("Accuracy"),
             "aiCondition": ConditionValue("Condition"),
@@ -64,6 +64,11 @@ INSPECTION = EntityDeclaration(
             "lat": AuditValue("Latitude"),
             "lng": AuditValue("Longitude"),
             "locationReason": AuditValue("Why the location was not verified"),
+            "meterReading": AuditValue("Meter reading"),
+            "meterUnit": None,
+            "meterUsage": None,
+            "previousMeterReading": None,
+            "readingAcceptance": ChoiceValue("Meter reading accepted as"),
             "result": ChoiceValue("Result"),
             "reviewedById": ReferenceValue("Reviewed by", "user"),
             "reviewedFlags": ChoiceValue("Flags reviewed"),

@@ -17,6 +17,13 @@ class InspectionResult(models.TextChoices):
     FAIL = "fail"
 
 
+class ReadingAcceptance(models.TextChoices):
+    """Why a Supervisor accepted a flagged meter reading."""
+
+    CORRECTION = "correction"
+    REPLACEMENT = "replacement"
+
+
 class ItemIssue(TypedDict):
     itemId: str
     issueId: str
@@ -29,11 +36,11 @@ HAS_FAILED_ITEMS = ~Q(failed_item_labels=[])
 
 
 class Inspection(SharedEntity, FieldRecord):
-    """A submitted inspection. Only `flags` and the review fields change afterwards."""
+    """A submitted inspection. Only its flags, its review and the acceptance of its reading change."""
 
     entity_name = "inspection"
-    # The audit entry of the issue names the inspection.
-    unaudited_fields = frozenset({"blocking_issue_id"})
+    # The audit entry of the issue names the inspection, and Staff must not read a colleague's shift.
+    unaudited_fields = frozenset({"blocking_issue_id", "shift_end_at"})
 
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="inspections", db_index=False)
     # The asset's site when the inspection was received.
@@ -66,6 +73,16 @@ class Inspection(SharedEntity, FieldRecord):
     submitted_at = models.DateTimeField()
     # Orders inspections. It is `received_at`, or for an offline record `submitted_at` if that is earlier.
     checked_at = models.DateTimeField()
+    # The end of the author's rostered shift, as the rota stood at receipt.
+    shift_end_at = models.DateTimeField(null=True)
+
+    # The answer to the meter item, and the reading that the asset had at `checked_at`.
+    meter_reading = models.FloatField(null=True)
+    previous_meter_reading = models.FloatField(null=True)
+    meter_unit = models.TextField(default="", db_default="")
+    # The units that the reading adds to the asset's usage. Null unless the reading is plausible or accepted.
+    meter_usage = models.FloatField(null=True)
+    reading_acceptance = models.CharField(max_length=16, choices=ReadingAcceptance, null=True)  # noqa: DJ001
 
     reviewed_at = models.DateTimeField(null=True)
     reviewed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True, db_index=False)
@@ -85,6 +102,12 @@ class Inspection(SharedEntity, FieldRecord):
                 fields=["organisation", "checked_at"],
                 condition=HAS_FAILED_ITEMS,
                 name="inspection_failed_item_index",
+            ),
+            models.Index(
+                fields=["organisation", "checked_at"],
+                include=["site", "asset", "meter_unit", "meter_usage"],
+                condition=Q(meter_usage__isnull=False),
+                name="inspection_meter_index",
             ),
             models.Index(fields=["asset", "checked_at", "id"], name="inspection_asset_index"),
             models.Index(fields=["site", "checked_at", "id"], name="inspection_site_index"),
@@ -111,6 +134,10 @@ class Inspection(SharedEntity, FieldRecord):
         """The value of `NEEDS_REVIEW` for this row."""
         is_unreviewed_failure = self.is_blocking and self.reviewed_at is None
         return is_unreviewed_failure or not set(self.flags) <= set(self.reviewed_flags)
+
+    @property
+    def is_reading_accepted(self) -> bool:
+        return self.meter_usage is not None
 
     @property
     def duration(self) -> timedelta:

@@ -1,11 +1,12 @@
 """Which inspections count as a pass of their template, and from which instant."""
 
-from collections.abc import Mapping
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Max, Q
 
+from kitproof.assets.deadlines import Pass
 from kitproof.assets.models import Asset
 from kitproof.core.models import RecordFlag
 from kitproof.inspections.models import IS_BLOCKING, Inspection
@@ -50,18 +51,30 @@ def get_pass_time(inspection: Inspection) -> datetime:
     return min(inspection.submitted_at, inspection.received_at)
 
 
-def find_last_pass_times(template_ids: Mapping[Asset, UUID]) -> dict[Asset, datetime | None]:
-    """Return, for each asset, the time of its last pass with that template, else its imported date."""
-    last_passes = (
-        Inspection.unscoped.filter(
-            COUNTS_AS_PASS, asset__in=list(template_ids), template_id__in=set(template_ids.values())
-        )
+def get_pass(inspection: Inspection) -> Pass:
+    """Without an accepted reading of its own, `inspection` counts from the asset's reading before it."""
+    reading = (
+        inspection.meter_reading if inspection.is_reading_accepted else inspection.previous_meter_reading
+    )
+    return Pass(get_pass_time(inspection), inspection.shift_end_at, reading)
+
+
+def find_last_passes(pairs: Collection[tuple[Asset, UUID]]) -> dict[tuple[UUID, UUID], Pass]:
+    """Return the last pass of each `(asset, template id)` that has one, by `(asset id, template id)`."""
+    inspections = Inspection.unscoped.filter(asset__in={asset for asset, _ in pairs})
+    last_inspections = (
+        inspections.filter(COUNTS_AS_PASS, template_id__in={template_id for _, template_id in pairs})
         .defer("answers")
         .order_by("asset_id", "template_id", "-checked_at")
         .distinct("asset_id", "template_id")
     )
-    pass_times = {(row.asset_id, row.template_id): get_pass_time(row) for row in last_passes}
-    return {
-        asset: pass_times.get((asset.id, template_id), asset.imported_check_at)
-        for asset, template_id in template_ids.items()
-    }
+    acceptances = inspections.filter(meter_usage__isnull=False, reading_acceptance__isnull=False)
+    acceptance_times = dict(acceptances.values_list("asset_id").annotate(Max("checked_at")))
+    passes = {}
+    for inspection in last_inspections:
+        last_pass = get_pass(inspection)
+        # A reading from before a correction or a replacement cannot be compared with today's.
+        if inspection.checked_at < acceptance_times.get(inspection.asset_id, inspection.checked_at):
+            last_pass = last_pass._replace(meter_reading=None)
+        passes[inspection.asset_id, inspection.template_id] = last_pass
+    return passes

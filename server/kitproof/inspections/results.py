@@ -27,6 +27,11 @@ class AnsweredItem:
         return self.is_assessable and not self.is_not_applicable
 
     @property
+    def is_meter_reading(self) -> bool:
+        # Items that were stored before version 1.2.0 lack the key.
+        return self.is_assessed and self.item.get("isMeter", False)
+
+    @property
     def is_failed(self) -> bool:
         if not self.is_assessed:
             return False

@@ -9,7 +9,7 @@ from kitproof.assignments.selectors import load_open_assignments
 from kitproof.core.models import RecordFlag
 from kitproof.core.times import get_local_date
 from kitproof.inspections.models import Inspection
-from kitproof.inspections.passes import counts_as_pass, counts_as_performed, get_pass_time
+from kitproof.inspections.passes import counts_as_pass, counts_as_performed, get_pass, get_pass_time
 from kitproof.writes.transaction import Write
 
 
@@ -38,11 +38,14 @@ def credit_inspection(write: Write, inspection: Inspection) -> None:
     if not counts_as_performed(inspection):
         return
     renewed_schedules = find_renewed_schedules(inspection)
-    renew_schedules(write, dict.fromkeys(renewed_schedules, get_pass_time(inspection)))
+    renew_schedules(write, dict.fromkeys(renewed_schedules, get_pass(inspection)))
+    renewed_ids = {schedule.id for schedule in renewed_schedules}
     satisfied_assignments = [
         assignment
         for assignment in load_open_assignments([inspection.asset])
-        if satisfies_assignment(inspection, assignment, has_renewed_schedule=bool(renewed_schedules))
+        if satisfies_assignment(
+            inspection, assignment, has_renewed_schedule=assignment.schedule_id in renewed_ids
+        )
     ]
     complete_assignments(
         write,

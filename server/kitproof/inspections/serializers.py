@@ -22,7 +22,7 @@ from kitproof.assets.serializers import ConditionSerializer
 from kitproof.assignments.models import Assignment
 from kitproof.checklists.models import MAX_ITEM_COUNT, Template
 from kitproof.inspections.geofence import Position
-from kitproof.inspections.models import Inspection
+from kitproof.inspections.models import Inspection, ReadingAcceptance
 
 POSITION_KEYS = ["lat", "lng", "accuracyM", "distanceM"]
 
@@ -81,6 +81,12 @@ class InspectionReviewSerializer(CamelCaseSerializer):
     )
 
 
+class ReadingAcceptanceSerializer(CamelCaseSerializer):
+    acceptance = serializers.ChoiceField(
+        ReadingAcceptance.choices, help_text="With `replacement`, meter schedules keep their remaining units."
+    )
+
+
 class ItemIssueSerializer(DocumentSerializer):
     item_id = serializers.UUIDField()
     issue_id = serializers.UUIDField()
@@ -130,6 +136,10 @@ class InspectionSerializer(OutputSerializer):
             "recorded_offline",
             "flags",
             "failed_item_labels",
+            "meter_reading",
+            "previous_meter_reading",
+            "meter_unit",
+            "reading_acceptance",
             "issue_id",
             "item_issues",
             "needs_review",

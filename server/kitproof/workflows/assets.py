@@ -1,5 +1,5 @@
 from collections.abc import Mapping, Sequence
-from typing import NamedTuple, TypedDict, Unpack
+from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from kitproof.accounts.models import Site, Team, User
@@ -7,16 +7,21 @@ from kitproof.assets import schedules
 from kitproof.assets.categories import link_categories
 from kitproof.assets.models import Asset
 from kitproof.assets.photos import link_reference_photos
+from kitproof.assets.schedule_settings import (
+    ScheduleSettings,
+    derive_primary_settings,
+    list_schedule_settings,
+)
 from kitproof.assets.status import AssetFacts, derive_asset_values, store_asset_facts
 from kitproof.assets.tags import fill_blank_tags, validate_tag
 from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, RequestError
-from kitproof.inspections.passes import find_last_pass_times
 from kitproof.loans.effects import cancel_archived_asset_requests
 from kitproof.recognition.tasks import enqueue_missing_embeddings
 from kitproof.workflows.asset_categories import change_categories_by_name
+from kitproof.workflows.schedules import change_primary_schedules
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -33,11 +38,6 @@ class AssetDetails(TypedDict, total=False):
     custom_fields: list[dict[str, str]]
     photo_keys: list[UUID]
     responsible_team: Team | None
-
-
-class ScheduleSettings(NamedTuple):
-    template_id: UUID
-    interval_days: int
 
 
 def create_asset(
@@ -67,21 +67,28 @@ def create_asset(
     return asset
 
 
-def insert_assets(write: Write, assets: Sequence[Asset]) -> None:
-    """Store new assets with their primary schedules and assignments.
+def insert_assets(
+    write: Write,
+    assets: Sequence[Asset],
+    settings_by_asset: Mapping[Asset, Sequence[ScheduleSettings]] | None = None,
+) -> None:
+    """Store new assets with their schedules and assignments.
 
+    An asset without an entry in `settings_by_asset` gets one schedule, of its `template` and `interval_days`.
     `category_name` selects or creates the category, and a blank tag is generated.
     """
-    validate_templates_not_archived(asset.template_id for asset in assets)
+    new_schedules = []
+    for asset in assets:
+        rows = schedules.build_first_schedules(asset, (settings_by_asset or {}).get(asset, ()), now=write.now)
+        facts = AssetFacts(schedule_summaries=[schedules.summarise_schedule(row) for row in rows])
+        for name, value in derive_asset_values(asset, facts, now=write.now).items():
+            setattr(asset, name, value)
+        new_schedules += rows
+    validate_templates_not_archived(schedule.template_id for schedule in new_schedules)
     link_categories(write, assets)
     fill_blank_tags(assets)
-    primary_schedules = [schedules.build_primary_schedule(asset, now=write.now) for asset in assets]
-    for schedule in primary_schedules:
-        facts = AssetFacts(schedule_summaries=[schedules.summarise_schedule(schedule)])
-        for name, value in derive_asset_values(schedule.asset, facts, now=write.now).items():
-            setattr(schedule.asset, name, value)
     write.create_rows(assets)
-    write.create_rows(primary_schedules)
+    write.create_rows(new_schedules)
     reconcile_assignments(write, assets)
 
 
@@ -104,8 +111,10 @@ def update_asset(
             raise RequestError("validation_error", message, field_name="photoKeys")
         write.update_row(asset, asset_tag=asset_tag or asset.asset_tag, **details)
         link_reference_photos(write, asset, actor)
-        settings = ScheduleSettings(
-            template.id if template else asset.template_id, interval_days or asset.interval_days
+        settings = derive_primary_settings(
+            asset,
+            template_id=template.id if template else asset.template_id,
+            interval_days=interval_days or asset.interval_days,
         )
         change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
         if category_name is not None:
@@ -113,34 +122,6 @@ def update_asset(
         reconcile_assignments(write, [asset])
         enqueue_missing_embeddings(asset)
     return asset
-
-
-def change_primary_schedules(
-    write: Write, settings_by_asset: Mapping[Asset, ScheduleSettings], *, can_postpone_overdue: bool
-) -> None:
-    """For a new template, only a pass with that template or an imported inspection date counts."""
-    changed_assets = [
-        asset
-        for asset, settings in settings_by_asset.items()
-        if settings != (asset.template_id, asset.interval_days)
-    ]
-    new_template_ids = {
-        asset: settings.template_id
-        for asset, settings in settings_by_asset.items()
-        if settings.template_id != asset.template_id
-    }
-    validate_templates_not_archived(new_template_ids.values())
-    last_pass_times = find_last_pass_times(new_template_ids)
-    edits = [
-        schedules.ScheduleEdit(
-            schedule=schedule,
-            template_id=settings_by_asset[schedule.asset].template_id,
-            interval_count=settings_by_asset[schedule.asset].interval_days,
-            last_passed_at=last_pass_times.get(schedule.asset, schedule.last_passed_at),
-        )
-        for schedule in schedules.load_primary_schedules(changed_assets)
-    ]
-    schedules.edit_schedules(write, edits, can_postpone_overdue=can_postpone_overdue)
 
 
 def archive_asset(*, actor: User, asset: Asset) -> Asset:
@@ -181,7 +162,7 @@ def restore_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         if asset.deleted_at is None:
-            validate_templates_not_archived([asset.template_id])
+            validate_templates_not_archived(item.template_id for item in list_schedule_settings(asset))
             write.update_row(asset, action="restored", archived_at=None)
             store_asset_facts(write, {asset: AssetFacts()})
             reconcile_assignments(write, [asset])

@@ -15,13 +15,15 @@ from kitproof.core.models import RecordFlag
 from kitproof.inspections.answers import match_answers
 from kitproof.inspections.flags import compute_inspection_flags
 from kitproof.inspections.geofence import Position, compute_distance_m, is_location_verified
+from kitproof.inspections.meter_readings import accept_reading, assess_reading, record_reading
 from kitproof.inspections.models import Inspection
-from kitproof.inspections.passes import is_awaiting_acceptance
+from kitproof.inspections.passes import get_pass_time, is_awaiting_acceptance
 from kitproof.inspections.results import AnsweredItem, compute_result
 from kitproof.inspections.scheduling import credit_inspection, update_inspection_summary
 from kitproof.issues.services import derive_blocking_issue_id
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
+from kitproof.shifts.selectors import find_shift_end
 from kitproof.workflows.inspection_issues import open_blocking_issue, plan_item_issues, record_item_issues
 from kitproof.writes.transaction import Write, begin_write
 
@@ -76,6 +78,8 @@ def submit_inspection(
             inspection.accuracy_m = position.accuracy_m
             inspection.distance_m = compute_distance_m(position, asset.site)
         inspection.flags = compute_inspection_flags(inspection, answered_items)
+        inspection.shift_end_at = find_shift_end(actor, get_pass_time(inspection))
+        assess_reading(inspection, answered_items)
         inspection.blocking_issue_id = (
             derive_blocking_issue_id(inspection.id) if inspection.is_blocking else None
         )
@@ -96,6 +100,7 @@ def store_inspection(
     )
     register_history(write, inspection.asset)
     update_inspection_summary(write, inspection, template_name=template_name)
+    record_reading(write, inspection)
     credit_inspection(write, inspection)
     if inspection.blocking_issue_id:
         open_blocking_issue(write, inspection, answered_items, inspection.blocking_issue_id)
@@ -124,6 +129,14 @@ def review_inspection(*, actor: User, inspection: Inspection, is_rejected: bool 
         if was_awaiting_acceptance and not is_rejected:
             credit_inspection(write, inspection)
             reconcile_assignments(write, [inspection.asset], is_routine=True)
+    return inspection
+
+
+def accept_inspection_reading(*, actor: User, inspection: Inspection, acceptance: str) -> Inspection:
+    with begin_write(actor) as write:
+        inspection = write.reload_row(inspection)
+        accept_reading(write, inspection, acceptance)
+        reconcile_assignments(write, [inspection.asset], is_routine=True)
     return inspection
 
 

@@ -6,6 +6,7 @@ from kitproof.workflows.views.categories import CategoryViewSet
 from kitproof.workflows.views.inspections import InspectionViewSet
 from kitproof.workflows.views.issues import IssueViewSet
 from kitproof.workflows.views.registration import RegistrationView
+from kitproof.workflows.views.schedules import ScheduleViewSet
 from kitproof.workflows.views.templates import TemplateArchiveView
 from kitproof.workflows.views.uploads import MediaUploadView
 
@@ -17,4 +18,5 @@ urlpatterns = [
     *build_resource_urls("categories", CategoryViewSet),
     *build_resource_urls("inspections", InspectionViewSet),
     *build_resource_urls("issues", IssueViewSet),
+    *build_resource_urls("schedules", ScheduleViewSet),
 ]

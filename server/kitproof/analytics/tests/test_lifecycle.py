@@ -41,10 +41,10 @@ def test_open_loan_is_split_over_local_weeks_until_now(tenant, asset):
     record_loan(tenant, asset, "2026-10-18 21:00")
 
     assert fetch_lifecycle(tenant, asset)["usageWeeks"][-4:] == [
-        {"startDate": "2026-10-12", "loanHours": 2},
-        {"startDate": "2026-10-19", "loanHours": 169},
-        {"startDate": "2026-10-26", "loanHours": 168},
-        {"startDate": "2026-11-02", "loanHours": 60},
+        {"startDate": "2026-10-12", "loanHours": 2, "meterUsage": 0},
+        {"startDate": "2026-10-19", "loanHours": 169, "meterUsage": 0},
+        {"startDate": "2026-10-26", "loanHours": 168, "meterUsage": 0},
+        {"startDate": "2026-11-02", "loanHours": 60, "meterUsage": 0},
     ]
 
 

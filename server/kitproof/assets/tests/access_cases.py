@@ -1,7 +1,13 @@
 from uuid import uuid4
 
 from kitproof.accounts.tests.factories import TeamFactory
-from kitproof.assets.tests.factories import build_asset_body, create_asset, create_category
+from kitproof.assets.tests.factories import (
+    build_asset_body,
+    build_schedule_body,
+    create_asset,
+    create_category,
+    create_schedule,
+)
 from kitproof.workflows.assets import archive_asset
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
 
@@ -23,7 +29,23 @@ def build_merge_call(tenant, actor):
     return Call({"id": create_category(tenant).id}, {"targetCategoryId": str(create_category(tenant).id)})
 
 
+def build_schedule_call(tenant, actor):
+    schedule, team = create_schedule(tenant), TeamFactory(organisation=tenant.organisation)
+    return Call({"id": schedule.id}, build_schedule_body(tenant, schedule.asset, teamId=str(team.id)))
+
+
+def build_schedule_edit_call(tenant, actor):
+    call = build_schedule_call(tenant, actor)
+    del call.body["assetId"]
+    return call
+
+
 ACCESS_CASES = [
+    AccessCase("GET /schedules", "staff", build_list_call(create_schedule)),
+    AccessCase("GET /schedules/{id}", "staff", build_detail_call(create_schedule)),
+    AccessCase("POST /schedules", "supervisor", build_schedule_call),
+    AccessCase("PATCH /schedules/{id}", "supervisor", build_schedule_edit_call),
+    AccessCase("DELETE /schedules/{id}", "supervisor", build_detail_call(create_schedule)),
     AccessCase("GET /categories", "staff", build_list_call(create_category)),
     AccessCase("GET /categories/{id}", "staff", build_detail_call(create_category)),
     AccessCase("POST /categories", "supervisor", build_category_call),

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from kitproof.checklists.tests.factories import create_template
 from kitproof.media.tests.factories import create_media
-from kitproof.workflows import assets, categories
+from kitproof.workflows import assets, categories, schedules
 
 
 def create_asset(tenant, template=None, **overrides):
@@ -30,4 +30,23 @@ def build_asset_body(tenant, **overrides):
         "photoKeys": [str(create_media(tenant.supervisor, "reference").id)],
         "intervalDays": 7,
         "templateId": str(create_template(tenant).id),
+    } | overrides
+
+
+def create_schedule(tenant, asset=None, template=None, **overrides):
+    """Add a schedule, by default every six months with a template of its own."""
+    return schedules.create_schedule(
+        actor=tenant.supervisor,
+        asset=asset or create_asset(tenant),
+        template_id=(template or create_template(tenant, name="Service")).id,
+        **{"interval_count": 6, "interval_unit": "month"} | overrides,
+    )
+
+
+def build_schedule_body(tenant, asset, **overrides):
+    return {
+        "assetId": str(asset.id),
+        "templateId": str(create_template(tenant, name="Service").id),
+        "intervalCount": 6,
+        "intervalUnit": "month",
     } | overrides

@@ -1,7 +1,9 @@
 from datetime import datetime
+from uuid import uuid4
 
+from kitproof.assets.deadlines import Pass, compute_interval_end
 from kitproof.assets.restrictions import AssetState, get_readiness, list_restrictions
-from kitproof.core.times import add_calendar_days
+from kitproof.assets.schedule_settings import ScheduleSettings
 from tests.rule_cases import parametrize_rule_cases
 
 
@@ -28,6 +30,8 @@ def test_readiness_rule(case):
 
 @parametrize_rule_cases("intervals")
 def test_interval_rule(case):
-    end = add_calendar_days(datetime.fromisoformat(case["start"]), case["intervalCount"], case["timeZone"])
+    settings = ScheduleSettings(uuid4(), case["intervalCount"], case["intervalUnit"])
+
+    end = compute_interval_end(settings, Pass(datetime.fromisoformat(case["start"])), case["timeZone"])
 
     assert end == datetime.fromisoformat(case["expectedEnd"])

@@ -55,7 +55,7 @@ def test_database_refuses_a_second_open_recurring_assignment(asset):
     duplicate = find_recurring_assignment(asset)
     duplicate.id = uuid4()
 
-    with pytest.raises(IntegrityError, match="assignment_recurring_unique"):
+    with pytest.raises(IntegrityError, match="assignment_schedule_unique"):
         duplicate.save(force_insert=True)
 
 

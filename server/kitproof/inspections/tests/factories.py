@@ -3,6 +3,7 @@ from uuid import uuid4
 from django.utils import timezone
 
 from kitproof.assets.tests.factories import create_asset
+from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.models import Inspection
 from tests.tenant import create_client
 
@@ -45,3 +46,29 @@ def create_past_inspection(tenant, asset, *, age, **overrides):
     return create_inspection(
         tenant, asset, startedAt=device_time, submittedAt=device_time, recordedOffline=True, **overrides
     )
+
+
+def create_meter_template(tenant, name="Pre-use check", unit="hours"):
+    """The template has a critical pass/fail item, and then the meter item."""
+    meter_item = build_item(label="Meter", type="number", critical=False, unit=unit, isMeter=True)
+    return create_template(tenant, [build_item(), meter_item], name=name)
+
+
+def build_pass_values(template, reading=None):
+    """Return the overrides of `build_inspection_body` for a pass with `template`."""
+    meter_value = "na" if reading is None else reading
+    return {
+        "templateId": str(template.id),
+        "templateVersion": template.version,
+        "answers": [
+            {"itemId": item["id"], "value": meter_value if item.get("isMeter") else "pass"}
+            for item in template.items
+        ],
+    }
+
+
+def create_flagged_reading(tenant):
+    """Return an inspection that read 431 after 4312."""
+    asset = create_asset(tenant, create_meter_template(tenant))
+    create_inspection(tenant, asset, **build_pass_values(asset.template, 4312))
+    return create_inspection(tenant, asset, **build_pass_values(asset.template, 431))

@@ -8,7 +8,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from kitproof.annotations.models import Annotation
-from kitproof.assets.models import Asset, Schedule
+from kitproof.assets.models import Asset, IntervalUnit, Schedule
 from kitproof.assets.restrictions import (
     AssetState,
     Readiness,
@@ -17,10 +17,10 @@ from kitproof.assets.restrictions import (
     get_readiness,
     list_restrictions,
 )
-from kitproof.assets.schedules import summarise_schedule
+from kitproof.assets.schedules import get_due_reading, summarise_schedule
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
-from kitproof.documents.formatting import describe_choice, describe_count, join_lines
+from kitproof.documents.formatting import describe_choice, describe_count, format_number, join_lines
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import summarise_issue
 from kitproof.loans.models import LoanReturn
@@ -54,7 +54,7 @@ class PrintedAssetState(NamedTuple):
 
 
 def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
-    schedules = list(asset.schedules.select_related("template").order_by("-is_primary"))
+    schedules = list(asset.schedules.select_related("template").order_by("-is_primary", "template__name"))
     issues = list(Issue.unscoped.filter(asset=asset, resolved_at=None).order_by("reported_at"))
     assignments = [assignment for assignment in load_open_assignments([asset]) if not assignment.is_recurring]
     state = AssetState(
@@ -65,14 +65,17 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
     )
     restrictions = list_restrictions(state, at=timezone.now())
     readiness = get_readiness(restrictions)
-    next_due_at = min((schedule.next_due_at for schedule in schedules), default=None)
+    due_times = [row.next_due_at for row in schedules if row.next_due_at and not row.is_use_based]
+    next_due_at = min(due_times, default=None)
     mismatches_by_row = verify_printed_rows(
         asset.organisation_id, [asset, asset.organisation, asset.site, *schedules, *issues, *assignments]
     )
     mismatches = [mismatch for row_mismatches in mismatches_by_row.values() for mismatch in row_mismatches]
     return PrintedAssetState(
         readiness=READINESS_LABELS[readiness],
-        restrictions=join_lines(*(describe_restriction(restriction, issues) for restriction in restrictions)),
+        restrictions=join_lines(
+            *(describe_restriction(restriction, issues, schedules) for restriction in restrictions)
+        ),
         schedules=join_lines(*map(describe_schedule, schedules)),
         next_due_time="" if readiness == Readiness.BLOCKED else describe_due_time(asset, next_due_at),
         mismatches=[*mismatches, *find_deleted_rows(asset)],
@@ -90,15 +93,30 @@ def find_deleted_rows(asset: Asset) -> list[Mismatch]:
     ]
 
 
-def describe_restriction(restriction: Restriction, issues: list[Issue]) -> str:
+def describe_restriction(restriction: Restriction, issues: list[Issue], schedules: list[Schedule]) -> str:
     label = RESTRICTION_LABELS.get(restriction.code) or describe_choice(restriction.code)
-    issue = next((issue for issue in issues if str(issue.id) == restriction.ref_id), None)
-    return f"{label}: {Truncator(issue.description).chars(MAX_DESCRIPTION_LENGTH)}" if issue else label
+    if issue := next((row for row in issues if str(row.id) == restriction.ref_id), None):
+        return f"{label}: {Truncator(issue.description).chars(MAX_DESCRIPTION_LENGTH)}"
+    schedule = next((row for row in schedules if str(row.id) == restriction.ref_id), None)
+    if schedule and schedule.is_use_based and restriction.code == RestrictionCode.INSPECTION_OVERDUE:
+        label = "Needs its check before use"
+    return f"{label}: {schedule.template.name}" if schedule and len(schedules) > 1 else label
 
 
 def describe_schedule(schedule: Schedule) -> str:
+    parts = [schedule.template.name, describe_interval(schedule)]
+    if schedule.is_use_based:
+        parts.append("when in use")
+    if (due_reading := get_due_reading(schedule)) is not None:
+        parts.append(f"due at {format_number(due_reading, schedule.asset.meter_unit)}")
+    return ", ".join(parts)
+
+
+def describe_interval(schedule: Schedule) -> str:
     count, unit = schedule.interval_count, schedule.interval_unit
-    return f"{schedule.template.name}, every {unit if count == 1 else describe_count(count, unit)}"
+    if unit == IntervalUnit.METER:
+        return f"every {format_number(count, schedule.asset.meter_unit or 'on the meter')}"
+    return f"every {unit if count == 1 else describe_count(count, unit)}"
 
 
 def describe_due_time(asset: Asset, due_at: datetime | None) -> str:

@@ -70,6 +70,7 @@ def build_section(inspection: Inspection, template_version: TemplateVersion | No
             ("Position", describe_position(inspection)),
             ("Reason given", inspection.location_reason),
             ("Condition", describe_condition(inspection.ai_condition)),
+            ("Meter reading", describe_flagged_reading(inspection)),
             ("Reviewed", "Awaiting review" if inspection.needs_review else review),
             *list_closing_facts(inspection),
         ],
@@ -93,6 +94,13 @@ def describe_answer(answered_item: AnsweredItem) -> str:
             return "Photo taken"
         case _:
             return str(value)
+
+
+def describe_flagged_reading(inspection: Inspection) -> str:
+    if inspection.reading_acceptance:
+        return f"Accepted as a {inspection.reading_acceptance}"
+    is_flagged = inspection.meter_reading is not None and not inspection.is_reading_accepted
+    return AlertText("Not accepted") if is_flagged else ""
 
 
 def describe_location(inspection: Inspection) -> str:

@@ -14,8 +14,9 @@ from kitproof.inspections.serializers import (
     InspectionInputSerializer,
     InspectionReviewSerializer,
     InspectionSerializer,
+    ReadingAcceptanceSerializer,
 )
-from kitproof.workflows.inspections import review_inspection, submit_inspection
+from kitproof.workflows.inspections import accept_inspection_reading, review_inspection, submit_inspection
 
 
 class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
@@ -28,6 +29,7 @@ class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         "retrieve": Role.STAFF,
         "create": Role.STAFF,
         "mark_reviewed": Role.SUPERVISOR,
+        "accept_reading": Role.SUPERVISOR,
     }
 
     @extend_schema(
@@ -47,3 +49,13 @@ class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         inspection = self.get_object()
         fields = self.validate_body(InspectionReviewSerializer)
         return self.build_response(review_inspection(actor=self.user, inspection=inspection, **fields))
+
+    @extend_schema(request=ReadingAcceptanceSerializer)
+    @action(detail=True, methods=["post"], url_path="accept-reading")
+    def accept_reading(self, request: Request, pk: UUID) -> Response:
+        """Make a flagged meter reading the asset's. Any other reason to review the inspection remains."""
+        inspection = self.get_object()
+        fields = self.validate_body(ReadingAcceptanceSerializer)
+        return self.build_response(
+            accept_inspection_reading(actor=self.user, inspection=inspection, **fields)
+        )
