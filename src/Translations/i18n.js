@@ -23,6 +23,7 @@ import organisation from './en/organisation.json';
 import people from './en/people.json';
 import privacy from './en/privacy.json';
 import reports from './en/reports.json';
+import schedules from './en/schedules.json';
 import settings from './en/settings.json';
 import shifts from './en/shifts.json';
 import sync from './en/sync.json';
@@ -51,6 +52,7 @@ const BUNDLES = [
   people,
   privacy,
   reports,
+  schedules,
   settings,
   shifts,
   sync,

@@ -11,6 +11,7 @@ export const {
   useListInspectionsInfiniteQuery,
   useGetInspectionQuery,
   useReviewInspectionMutation,
+  useAcceptReadingMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     listInspections: defineListEndpoint(builder, '/inspections'),
@@ -18,6 +19,10 @@ export const {
     reviewInspection: defineWriteEndpoint(builder, ({id, isRejected}) => ({
       url: `/inspections/${id}/review`,
       data: {isRejected},
+    })),
+    acceptReading: defineWriteEndpoint(builder, ({id, acceptance}) => ({
+      url: `/inspections/${id}/accept-reading`,
+      data: {acceptance},
     })),
   }),
 });

@@ -2,6 +2,7 @@
  * The effects of an unsent record on its asset. Each is applied to the server's current copy,
  * so a later pull that brings a fault, a repair or a new interval is not masked.
  */
+import {recordMeterReading} from './meters';
 import {renewSchedule} from './schedules';
 import {isEarlier} from './timestamps';
 
@@ -32,6 +33,7 @@ const setLastCheck = (asset, {lastCheck, checkedAt}) =>
 // The keys are stored in outbox entries, so renaming one needs a database migration.
 const OPERATIONS_BY_TYPE = {
   addOpenIssue,
+  recordMeterReading,
   removeOneOffAssignments,
   renewSchedule,
   setLastCheck,

@@ -3,6 +3,12 @@ import {getDayOffset, getLocalMoment, isPast} from '@utils/dates';
 export const isAssignmentOpen = ({status}) =>
   status !== 'done' && status !== 'cancelled';
 
+/** The server gives this `dueAt` to an assignment that waits for a meter reading. */
+const UNDATED_DUE_AT_MS = Date.UTC(2199, 11, 31);
+
+export const isAssignmentUndated = ({dueAt}) =>
+  Date.parse(dueAt) === UNDATED_DUE_AT_MS;
+
 export const isAssignedTo = ({assigneeUserId, teamId}, user) =>
   assigneeUserId === user.id || user.teamIds.includes(teamId);
 

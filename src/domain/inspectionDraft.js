@@ -9,6 +9,7 @@ import {
   NOT_APPLICABLE,
   UNSERVICEABLE_SCORE,
 } from './inspectionRules';
+import {findMeterAnswer, findReadingFlag, getCurrentReading} from './meters';
 import {hasSubmittedBlock, listRestrictions} from './restrictions';
 import {areAnswersExpired} from './schedules';
 import {clampTimestamp, isEarlier} from './timestamps';
@@ -95,8 +96,29 @@ export const applyAnswerChanges = (answersByItemId, itemId, changes) => ({
   [itemId]: {...EMPTY_ANSWER, ...answersByItemId[itemId], ...changes},
 });
 
-export const isNoteRequired = (item, {value}) =>
-  isItemFailed(item, value) || (item.critical && value === NOT_APPLICABLE);
+/** True if the user has confirmed this implausible meter reading, and has not changed it since. */
+export const isReadingConfirmed = ({value, confirmedReading}) =>
+  confirmedReading !== undefined && value === confirmedReading;
+
+/** Returns the `{itemId, value, unit, flag}` of an implausible meter reading that still needs confirming, or null. */
+export const findUnconfirmedReading = (draft, asset) => {
+  const meterAnswer = findMeterAnswer(listAnsweredItems(draft));
+  if (!meterAnswer || isReadingConfirmed(meterAnswer.answer)) {
+    return null;
+  }
+  const {id: itemId, unit} = meterAnswer.item;
+  const {value} = meterAnswer.answer;
+  const flag = findReadingFlag(
+    {value, unit, readAt: getCurrentTimestamp()},
+    getCurrentReading(asset),
+  );
+  return flag && {itemId, value, unit, flag};
+};
+
+export const isNoteRequired = (item, answer) =>
+  isItemFailed(item, answer.value) ||
+  (item.critical && answer.value === NOT_APPLICABLE) ||
+  isReadingConfirmed(answer);
 
 export const isPhotoRequired = (item, {value}) =>
   isItemFailed(item, value) ||

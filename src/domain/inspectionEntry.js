@@ -20,6 +20,7 @@ import {clampTimestamp} from './timestamps';
  * @property {string} userId
  * @property {object[]} assignments the open assignments of the asset
  * @property {object[]} openIssues the unresolved issues of the asset
+ * @property {object[]} [shifts] the user's shifts around the time of the inspection
  */
 
 /** A note or photo left from an earlier choice is hidden on screen, so it is not submitted. */

@@ -10,12 +10,13 @@ import {
   listFailedItems,
 } from './inspectionRules';
 import {buildIssueOverlays} from './issueDraft';
+import {findMeterAnswer, recordMeterReading} from './meters';
 import {
   buildBlockOverlay,
   buildOperationOverlay,
   buildPatchOverlay,
 } from './overlays';
-import {getPassTimestamp} from './schedules';
+import {findShiftEnd, getPassTimestamp} from './schedules';
 
 const buildBlockOverlays = (inspection, {answeredItems}) => {
   if (!isInspectionBlocking(inspection)) {
@@ -55,11 +56,37 @@ const buildLastCheckOverlays = (inspection, {userId, templateName}) => {
   ];
 };
 
-const buildScheduleOverlays = (inspection, {site}) => {
+const findReading = ({submittedAt}, {answeredItems}) => {
+  const meterAnswer = findMeterAnswer(answeredItems);
+  return (
+    meterAnswer && {
+      value: meterAnswer.answer.value,
+      unit: meterAnswer.item.unit,
+      readAt: submittedAt,
+    }
+  );
+};
+
+const buildMeterOverlays = (inspection, context) => {
+  const reading = findReading(inspection, context);
+  return reading
+    ? [
+        buildOperationOverlay(inspection.assetId, {
+          type: 'recordMeterReading',
+          ...reading,
+        }),
+      ]
+    : [];
+};
+
+const buildScheduleOverlays = (inspection, context) => {
   if (!countsAsPass(inspection)) {
     return [];
   }
   const {assetId, templateId, startedAt, submittedAt} = inspection;
+  const {asset, site, shifts = []} = context;
+  const reading = findReading(inspection, context);
+  const {meterReading} = reading ? recordMeterReading(asset, reading) : asset;
   return [
     buildOperationOverlay(assetId, {
       type: 'renewSchedule',
@@ -67,6 +94,8 @@ const buildScheduleOverlays = (inspection, {site}) => {
       startedAt,
       submittedAt,
       timeZone: site.timeZone,
+      shiftEndAt: findShiftEnd(shifts, getPassTimestamp(inspection)),
+      meterReading,
     }),
   ];
 };
@@ -137,6 +166,7 @@ export const buildInspectionOverlays = (inspection, context) => [
   buildPatchOverlay('asset', inspection.assetId, {hasHistory: true}),
   ...buildBlockOverlays(inspection, context),
   ...buildLastCheckOverlays(inspection, context),
+  ...buildMeterOverlays(inspection, context),
   ...buildScheduleOverlays(inspection, context),
   ...buildAssignmentOverlays(inspection, context),
   ...buildItemIssueOverlays(inspection, context),

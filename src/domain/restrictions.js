@@ -28,14 +28,17 @@ const LEVEL_BY_CODE = {
 };
 const CODES = Object.keys(LEVEL_BY_CODE);
 const LEVELS = ['blocking', 'check_required', 'advisory'];
-const INTERVAL_UNITS = ['day'];
+const INTERVAL_UNITS = ['shift', 'day', 'month', 'meter'];
 const DUE_REASONS = [
   'first_check',
   'interval',
   'rescheduled',
   'lapsed',
   'reinspection',
+  'meter_reached',
 ];
+/** With one of these a schedule is overdue, whatever its `nextDueAt`. */
+const OVERDUE_REASONS = ['lapsed', 'meter_reached'];
 
 const buildRestriction = (code, details) => ({
   code,
@@ -93,7 +96,8 @@ const listInspectionRestrictions = (
     'inspection_overdue',
     schedules.filter(
       ({nextDueAt, dueReason}) =>
-        dueReason === 'lapsed' || at > Date.parse(nextDueAt),
+        OVERDUE_REASONS.includes(dueReason) ||
+        (nextDueAt && at > Date.parse(nextDueAt)),
     ),
   ),
   ...buildRestrictionsFor(
@@ -169,7 +173,9 @@ export const getReadyUntilMs = asset => {
   }
   const {schedules, oneOffAssignments = []} = asset;
   return Math.min(
-    ...schedules.map(({nextDueAt}) => Date.parse(nextDueAt)),
+    ...schedules
+      .filter(({nextDueAt}) => nextDueAt)
+      .map(({nextDueAt}) => Date.parse(nextDueAt)),
     ...oneOffAssignments.map(({dueAt}) => Date.parse(dueAt)),
   );
 };

@@ -2,10 +2,15 @@
 import moment from 'moment';
 import {getLocalMoment} from '@utils/dates';
 import {createZonedMoment} from '@utils/timeZones';
-import {clampTimestamp, isEarlier} from './timestamps';
+import {applyMeterReading, computeDueReading} from './meters';
+import {clampTimestamp, findEarliest, isEarlier} from './timestamps';
 
 const WALL_CLOCK_FORMAT = moment.HTML5_FMT.DATETIME_LOCAL_MS;
-const MAX_ANSWER_AGE_MS = 12 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const MAX_ANSWER_AGE_MS = 12 * HOUR_MS;
+const UNROSTERED_SHIFT_MS = 12 * HOUR_MS;
+/** An inspection made this long before a shift starts belongs to it. */
+const EARLY_START_TOLERANCE_MS = HOUR_MS;
 
 /** True if an inspection that began at `startedAt` is over 12 hours old at `timestamp`. */
 export const areAnswersExpired = (startedAt, timestamp) =>
@@ -27,14 +32,65 @@ export const addInterval = (start, {intervalCount, intervalUnit}, timeZone) => {
   return createZonedMoment(wallClockEnd, timeZone).toISOString();
 };
 
-/** Returns `asset` after a pass with `templateId`. A pass that began before the last repair renews nothing. */
+/** Returns the end of the shift that is being worked at `timestamp`, or null. Of two, the earlier end counts. */
+export const findShiftEnd = (shifts, timestamp) =>
+  findEarliest(
+    shifts
+      .filter(
+        ({start, end}) =>
+          Date.parse(start) - EARLY_START_TOLERANCE_MS <=
+            Date.parse(timestamp) && isEarlier(timestamp, end),
+      )
+      .map(({end}) => end),
+  );
+
+const computeDeadline = (
+  schedule,
+  {passedAt, shiftEndAt, meterReading, timeZone},
+) => {
+  switch (schedule.intervalUnit) {
+    case 'shift':
+      return {
+        nextDueAt:
+          shiftEndAt ??
+          new Date(Date.parse(passedAt) + UNROSTERED_SHIFT_MS).toISOString(),
+      };
+    case 'meter':
+      return {
+        nextDueAt: null,
+        nextDueReading:
+          meterReading === null
+            ? schedule.nextDueReading
+            : computeDueReading(schedule, meterReading),
+      };
+    default:
+      return {nextDueAt: addInterval(passedAt, schedule, timeZone)};
+  }
+};
+
+/**
+ * Returns `asset` after a pass with `templateId`. A pass that began before the last repair renews nothing.
+ * @param [pass.shiftEndAt] the end of its author's rostered shift
+ * @param [pass.meterReading] the asset's reading on this device once the pass was submitted
+ */
 export const renewSchedule = (
   asset,
-  {templateId, startedAt, submittedAt, timeZone},
+  {
+    templateId,
+    startedAt,
+    submittedAt,
+    timeZone,
+    shiftEndAt,
+    meterReading = null,
+  },
 ) => {
   if (!asset.schedules || isEarlier(startedAt, asset.returnedToServiceAt)) {
     return asset;
   }
+  // A pull may since have brought an earlier reading, which the server will count from.
+  const passedReading = isEarlier(submittedAt, asset.meterReadAt)
+    ? meterReading
+    : (asset.meterReading ?? null);
   const schedules = asset.schedules.map(schedule => {
     if (
       schedule.templateId !== templateId ||
@@ -42,19 +98,25 @@ export const renewSchedule = (
     ) {
       return schedule;
     }
-    const lastPassedAt = clampTimestamp(
+    const passedAt = clampTimestamp(
       getPassTimestamp({startedAt, submittedAt}),
       schedule.lastPassedAt,
     );
-    return {
+    const renewedSchedule = {
       ...schedule,
-      lastPassedAt,
-      nextDueAt: addInterval(lastPassedAt, schedule, timeZone),
+      ...computeDeadline(schedule, {
+        passedAt,
+        shiftEndAt,
+        meterReading: passedReading,
+        timeZone,
+      }),
+      lastPassedAt: passedAt,
       dueReason: 'interval',
     };
+    return schedule.intervalUnit === 'meter'
+      ? applyMeterReading(renewedSchedule, asset.meterReading)
+      : renewedSchedule;
   });
-  const [nextDueAt] = schedules
-    .map(schedule => schedule.nextDueAt)
-    .sort((first, second) => Date.parse(first) - Date.parse(second));
+  const nextDueAt = findEarliest(schedules.map(schedule => schedule.nextDueAt));
   return {...asset, schedules, nextDueAt};
 };

@@ -8,3 +8,9 @@ export const isEarlier = (timestamp, otherTimestamp) =>
  */
 export const clampTimestamp = (timestamp, minimum) =>
   Date.parse(timestamp) <= Date.parse(minimum) ? minimum : timestamp;
+
+/** Returns the earliest of `timestamps` that is not null, or null if there is none. */
+export const findEarliest = timestamps =>
+  timestamps
+    .filter(Boolean)
+    .sort((first, second) => Date.parse(first) - Date.parse(second))[0] ?? null;

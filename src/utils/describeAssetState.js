@@ -47,6 +47,13 @@ const describeReadyAsset = (asset, timeZone) => {
     : i18n.t('assetState.checkDue', {when: formatDay(readyUntilMs, timeZone)});
 };
 
+/** A use-based schedule lapses whenever the asset stands idle, so it is never called overdue. */
+const describeRequiredInspection = (asset, {code, refId}) => {
+  const schedule = asset.schedules.find(({id}) => id === refId);
+  const isAwaitingUse = code === 'inspection_overdue' && schedule?.isUseBased;
+  return i18n.t(`assetState.${isAwaitingUse ? 'dueBeforeUse' : code}`);
+};
+
 /** Returns the note beside an asset's readiness badge, such as "Back today" or "Check overdue". */
 export const describeAssetState = (asset, {restrictions, timeZone}) => {
   const readiness = getReadiness(restrictions);
@@ -64,6 +71,6 @@ export const describeAssetState = (asset, {restrictions, timeZone}) => {
     text:
       readiness === 'ready'
         ? describeReadyAsset(asset, timeZone)
-        : i18n.t(`assetState.${restriction.code}`),
+        : describeRequiredInspection(asset, restriction),
   };
 };

@@ -5,6 +5,7 @@ import {
 } from '@domain/restrictions';
 import i18n from '@translations/i18n';
 import {formatDeadline} from './describeAssetState';
+import {describeScheduleState} from './describeSchedule';
 
 const MAX_SUMMARY_LENGTH = 120;
 
@@ -34,12 +35,34 @@ const describeOverdueInspection = (refId, asset, timeZone) => {
     });
   }
   const schedule = findById(asset.schedules, refId);
-  // The `nextDueAt` of a lapsed schedule is the date that it was moved to.
-  return schedule && schedule.dueReason !== 'lapsed'
+  if (schedule?.isUseBased) {
+    return i18n.t('restrictions.dueBeforeUse');
+  }
+  // With these reasons, `nextDueAt` is not the date on which the schedule lapsed.
+  return schedule && !['lapsed', 'meter_reached'].includes(schedule.dueReason)
     ? i18n.t('restrictions.scheduleOverdue', {
         when: formatDeadline(schedule.nextDueAt, timeZone),
       })
     : i18n.t('restrictions.inspection_overdue');
+};
+
+/** Says which schedule causes the restriction, if the asset has several and its template is known. */
+const describeNamedSchedule = (
+  {code, refId},
+  {asset, templatesById, timeZone},
+) => {
+  const schedule = findById(asset.schedules, refId);
+  const name = templatesById?.[schedule?.templateId]?.name;
+  return name && asset.schedules.length > 1
+    ? i18n.t('restrictions.named', {
+        name,
+        state: describeScheduleState(schedule, {
+          asset,
+          codes: [code],
+          timeZone,
+        }),
+      })
+    : null;
 };
 
 /**
@@ -70,11 +93,14 @@ export const describeRestriction = (
 
 /**
  * Returns the reason for the readiness that `restrictions` give.
- * @param context as for `describeRestriction`
+ * @param context as for `describeRestriction`, and optionally `templatesById`
  */
 export const describeReadiness = (restrictions, context) => {
   const restriction = findMainRestriction(restrictions);
-  const reason = restriction && describeRestriction(restriction, context);
+  const reason =
+    restriction &&
+    (describeNamedSchedule(restriction, context) ??
+      describeRestriction(restriction, context));
   if (getReadiness(restrictions) !== 'ready') {
     return reason;
   }

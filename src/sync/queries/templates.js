@@ -38,7 +38,9 @@ export const listTemplates = (database, {isArchived, search}, limit) => {
 /** Archived assets are not counted. */
 export const countAssetsByTemplateId = async database => {
   const rows = await database.selectRows(
-    "SELECT template_id AS id, count(*) AS count FROM records WHERE entity = 'asset' AND template_id IS NOT NULL AND status != 'archived' GROUP BY template_id",
+    `SELECT schedule.value ->> 'templateId' AS id, count(DISTINCT records.id) AS count
+     FROM records, json_each(records.data, '$.schedules') AS schedule
+     WHERE entity = 'asset' AND status != 'archived' GROUP BY 1`,
     [],
     ['asset'],
   );

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
 import {ROUTES} from '@constants/routeNames';
-import StartInspectionButton from '@screens/MainStack/Inspections/StartInspectionButton';
+import StartRequiredInspectionButton from '@screens/MainStack/Inspections/StartRequiredInspectionButton';
 import AssetLoanButton from '@screens/MainStack/Loans/AssetLoanButton';
 
 const AssetActions = ({asset}) => {
@@ -18,7 +18,7 @@ const AssetActions = ({asset}) => {
         }
       />
       <AssetLoanButton asset={asset} />
-      <StartInspectionButton assetId={asset.id} templateId={asset.templateId} />
+      <StartRequiredInspectionButton asset={asset} />
     </>
   );
 };

@@ -4,6 +4,7 @@ import Banner from '@components/Banners/Banner';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole, useSyncEngine} from '@providers/AccountContext';
+import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
@@ -21,6 +22,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
   const {synchroniseNow} = useSyncEngine();
   const isSupervisor = useHasRole('supervisor');
   const timeZone = useSiteTimeZone(asset.siteId);
+  const templatesById = useLookup('template').byId;
   const {restrictions, readiness} = useRestrictions(asset);
   const addPhotosAction = {
     label: t('assetDetail.addPhotos'),
@@ -34,6 +36,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         reason={describeReadiness(restrictions, {
           asset,
           issues: openIssues,
+          templatesById,
           timeZone,
         })}
       />

@@ -6,6 +6,7 @@ import AppText from '@components/Text/AppText';
 import {useFontScale} from '@components/Text/useFontScale';
 import {formatDateTime} from '@utils/dates';
 import {describeAssetStatus} from '@utils/describeAssetState';
+import {formatReading} from '@utils/describeSchedule';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
 const MIN_CELL_WIDTH = 100;
@@ -41,6 +42,12 @@ const AssetSummaryCard = ({asset, timeZone}) => {
           label={t('assetFields.status')}
           value={describeAssetStatus(asset.status)}
         />
+        {Boolean(asset.meterReadAt) && (
+          <GridCell
+            label={t('meter.label')}
+            value={formatReading(asset.meterReading, asset.meterUnit)}
+          />
+        )}
         <GridCell
           label={t('assetFields.lastCheck')}
           value={lastInspectionTime}

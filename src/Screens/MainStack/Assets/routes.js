@@ -2,6 +2,8 @@ import {ROUTES} from '@constants/routeNames';
 import AssetDetail from './AssetDetail';
 import AssetForm from './AssetForm';
 import Assets from './Assets';
+import AssetSchedules from './AssetSchedules';
+import {ASSET_SCHEDULES_ROUTE} from './routeNames';
 
 const AssetDetailRoute = ({route, navigation}) => (
   <AssetDetail id={route.params.id} onClose={navigation.goBack} />
@@ -16,4 +18,9 @@ export default [
     linkPath: 'assets/:id',
   },
   {name: ROUTES.ASSET_FORM, component: AssetForm, minimumRole: 'supervisor'},
+  {
+    name: ASSET_SCHEDULES_ROUTE,
+    component: AssetSchedules,
+    minimumRole: 'supervisor',
+  },
 ];

@@ -3,12 +3,17 @@ import StatusBadge from '@components/Badges/StatusBadge';
 import {useTheme} from '@providers/ThemeProvider';
 import {formatTime, getDayOffset, getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
-import {getAssignmentState} from '@domain/assignmentState';
+import {
+  getAssignmentState,
+  isAssignmentOpen,
+  isAssignmentUndated,
+} from '@domain/assignmentState';
 
 const STATE_STYLES = {
   overdue: {fill: 'overdue', icon: 'clock-alert-outline'},
   today: {fill: 'due', icon: 'clock-outline'},
   upcoming: {icon: 'calendar-outline'},
+  undated: {icon: 'gauge'},
   done: {fill: 'success', icon: 'check'},
   doneLate: {fill: 'overdue', icon: 'check'},
   cancelled: {fill: 'neutral', icon: 'close'},
@@ -19,7 +24,10 @@ const AssignmentBadge = ({assignment, timeZone, showsDelay = false}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   useCurrentMinute();
-  const state = getAssignmentState(assignment, timeZone);
+  const state =
+    isAssignmentUndated(assignment) && isAssignmentOpen(assignment)
+      ? 'undated'
+      : getAssignmentState(assignment, timeZone);
   const labelKey = showsDelay && state === 'overdue' ? 'overdueBy' : state;
   return (
     <StatusBadge

@@ -11,22 +11,11 @@ import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@components/Assets/AssetPickerField';
-import {getCurrentTime} from '@utils/clock';
-import {getLocalMoment} from '@utils/dates';
 import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import AssigneeField, {useAssigneeBodyBuilder} from './AssigneeField';
-import {ASSIGNMENT_SCHEMA} from './assignmentSchema';
-
-const DEFAULT_DUE_HOUR = 12;
-
-const getDefaultDueAt = timeZone =>
-  getLocalMoment(getCurrentTime(), timeZone)
-    .add(1, 'day')
-    .hour(DEFAULT_DUE_HOUR)
-    .startOf('hour')
-    .toISOString();
+import {ASSIGNMENT_SCHEMA, getDefaultDueAt} from './assignmentSchema';
 
 const AssignmentFields = () => {
   const {t} = useTranslation();

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
+import {isAssignmentUndated} from '@domain/assignmentState';
 import {formatDateTime} from '@utils/dates';
+import {describeInterval, formatReading} from '@utils/describeSchedule';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import AssignmentBadge from './AssignmentBadge';
 import {useAssignmentLabels} from './useAssignmentLabels';
@@ -19,6 +21,17 @@ const AssignmentSummaryCard = ({assignment}) => {
   } = useAssignmentLabels(assignment);
   const {dueAt, startedAt, completedAt, isRecurring, templateVersion} =
     assignment;
+  const schedule = asset?.schedules?.find(
+    ({id}) => id === assignment.scheduleId,
+  );
+  const intervalText = schedule
+    ? describeInterval(schedule, asset.meterUnit)
+    : t('schedules.unnamed');
+  const dueReadingText = assignment.dueReading
+    ? t('assignment.dueReading', {
+        reading: formatReading(assignment.dueReading, asset?.meterUnit),
+      })
+    : t('assignment.dueByMeter');
 
   return (
     <SectionCard>
@@ -27,7 +40,11 @@ const AssignmentSummaryCard = ({assignment}) => {
       </DetailRow>
       <DetailRow
         label={t('assignment.due')}
-        value={formatDateTime(dueAt, timeZone)}
+        value={
+          isAssignmentUndated(assignment)
+            ? dueReadingText
+            : formatDateTime(dueAt, timeZone)
+        }
       />
       <DetailRow label={t('assignment.assignee')} value={assigneeName} />
       {startedAt && (
@@ -54,11 +71,7 @@ const AssignmentSummaryCard = ({assignment}) => {
       {asset && (
         <DetailRow
           label={t('assignment.repeats')}
-          value={
-            isRecurring
-              ? t('assignment.interval', {count: asset.intervalDays})
-              : t('assignment.oneOff')
-          }
+          value={isRecurring ? intervalText : t('assignment.oneOff')}
         />
       )}
     </SectionCard>

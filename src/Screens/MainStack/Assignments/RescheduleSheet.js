@@ -2,14 +2,20 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import DateTimeField from '@components/Forms/DateTimeField';
+import {isAssignmentUndated} from '@domain/assignmentState';
 import {isPast} from '@utils/dates';
+import {getDefaultDueAt} from './assignmentSchema';
 
 /** `onSubmit` receives `{dueAt}`. */
 const RescheduleSheet = ({assignment, timeZone, onSubmit, ...sheetProps}) => {
   const {t} = useTranslation();
   const [pickedDueAt, setPickedDueAt] = useState(null);
   const [hasAttempted, setHasAttempted] = useState(false);
-  const dueAt = pickedDueAt ?? assignment.dueAt;
+  const dueAt =
+    pickedDueAt ??
+    (isAssignmentUndated(assignment)
+      ? getDefaultDueAt(timeZone)
+      : assignment.dueAt);
 
   const submitDueTime = () => {
     setHasAttempted(true);

@@ -8,7 +8,8 @@ import {SIGNED_DECIMAL_INPUT} from '@components/TextInput/keyboards';
 import TextField from '@components/TextInput/TextField';
 import {isItemFailed, NOT_APPLICABLE} from '@domain/inspectionRules';
 import {isAmbiguousDecimal, parseDecimal} from '@utils/numbers';
-import {describeRange} from './describeItem';
+import {joinDetails} from '@utils/text';
+import {describeLastReading, describeRange} from './describeItem';
 import {parseTextAnswer} from '@domain/inspectionDraft';
 import NotApplicableToggle from './NotApplicableToggle';
 
@@ -30,7 +31,7 @@ const PassFailInput = ({item, answer, isMissing, onChange}) => {
   );
 };
 
-const NumberInput = ({item, answer, isMissing, onChange}) => {
+const NumberInput = ({item, answer, lastReading, isMissing, onChange}) => {
   const {t} = useTranslation();
   const range = describeRange(item);
   const getError = () => {
@@ -50,7 +51,10 @@ const NumberInput = ({item, answer, isMissing, onChange}) => {
       {...SIGNED_DECIMAL_INPUT}
       aria-label={item.label}
       suffix={item.unit}
-      hint={range}
+      hint={joinDetails(
+        item.isMeter && describeLastReading(item, lastReading),
+        range,
+      )}
       error={getError()}
       value={answer.text}
       onChangeText={text =>

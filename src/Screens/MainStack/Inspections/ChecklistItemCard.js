@@ -7,11 +7,31 @@ import AppText from '@components/Text/AppText';
 import TextField from '@components/TextInput/TextField';
 import {isItemFailed} from '@domain/inspectionRules';
 import AnswerInput from './AnswerInput';
-import {isNoteRequired, listMissingFields} from '@domain/inspectionDraft';
+import {
+  isNoteRequired,
+  isReadingConfirmed,
+  listMissingFields,
+} from '@domain/inspectionDraft';
 import ItemHeading from './ItemHeading';
 
+const getNoteLabelKey = (item, answer) => {
+  if (isItemFailed(item, answer.value)) {
+    return 'checklistItem.failureNote';
+  }
+  return isReadingConfirmed(answer)
+    ? 'readingConfirmation.note'
+    : 'checklistItem.notApplicableNote';
+};
+
 /** `onAnswer(itemId, changes)` must be stable, so that an answer re-renders only its own card. */
-const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
+const ChecklistItemCard = ({
+  item,
+  number,
+  answer,
+  lastReading,
+  showsErrors,
+  onAnswer,
+}) => {
   const {t} = useTranslation();
   const isFailed = isItemFailed(item, answer.value);
   const missingFields = showsErrors ? listMissingFields(item, answer) : [];
@@ -25,9 +45,13 @@ const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
       <ItemHeading badge={item.critical && <CriticalBadge />}>
         <AppText variant="cardTitle">{`${number}. ${item.label}`}</AppText>
       </ItemHeading>
+      {Boolean(item.guidance) && (
+        <AppText variant="secondary">{item.guidance}</AppText>
+      )}
       <AnswerInput
         item={item}
         answer={answer}
+        lastReading={lastReading}
         isMissing={missingFields.includes(
           item.type === 'photo' ? 'photoKeys' : 'value',
         )}
@@ -35,11 +59,7 @@ const ChecklistItemCard = ({item, number, answer, showsErrors, onAnswer}) => {
       />
       {isNoteRequired(item, answer) && (
         <TextField
-          label={t(
-            isFailed
-              ? 'checklistItem.failureNote'
-              : 'checklistItem.notApplicableNote',
-          )}
+          label={t(getNoteLabelKey(item, answer))}
           isRequired
           multiline
           value={answer.note}

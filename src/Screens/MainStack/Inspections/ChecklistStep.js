@@ -115,6 +115,7 @@ const ChecklistStep = ({
             item={item}
             number={index + 1}
             answer={answer}
+            lastReading={asset.meterReading}
             showsErrors={item.id === highlightedItemId}
             onAnswer={saveAnswer}
           />

@@ -8,11 +8,13 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
+import {READING_FLAGS} from '@domain/meters';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import AnswerRow from './AnswerRow';
 import ConditionRecordCard from './ConditionRecordCard';
+import FlaggedReadingCard from './FlaggedReadingCard';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import OpenedIssueBanner from './OpenedIssueBanner';
 import OutcomeBadge from './OutcomeBadge';
@@ -56,6 +58,9 @@ const InspectionDetail = ({id}) => {
         <RecordNotices record={inspection} />
         {inspection.issueId && (
           <OpenedIssueBanner issueId={inspection.issueId} />
+        )}
+        {inspection.flags?.some(flag => READING_FLAGS.includes(flag)) && (
+          <FlaggedReadingCard inspection={inspection} asset={asset} />
         )}
         <LinkedAssetCard assetId={inspection.assetId} />
         <InspectionSummaryCard

@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import DraftExitSheet from '@components/Drafts/DraftExitSheet';
 import {ROUTES} from '@constants/routeNames';
-import {hasAnswers, joinNotes} from '@domain/inspectionDraft';
+import {
+  applyAnswerChanges,
+  findUnconfirmedReading,
+  hasAnswers,
+  joinNotes,
+} from '@domain/inspectionDraft';
 import {buildInspectionEntry} from '@domain/inspectionEntry';
 import {
   isDraftBlocking,
@@ -18,6 +23,7 @@ import {useSheet} from '@utils/Hooks/useSheet';
 import ChecklistStep from './ChecklistStep';
 import ConditionStep from './ConditionStep';
 import {getInspectionContext} from './inspectionSetup';
+import ReadingConfirmationSheet from './ReadingConfirmationSheet';
 import {useGeofence} from './useGeofence';
 
 /** The checklist, then the condition. The props after `asset` and `site` are the result of `useDraft`. */
@@ -36,6 +42,8 @@ const InspectionSteps = ({
   const {database} = useSyncEngine();
   const [isConditionStep, setIsConditionStep] = useState(false);
   const nothingInspectedSheet = useSheet();
+  const readingSheet = useSheet();
+  const [queriedReading, setQueriedReading] = useState(null);
   const geofence = useGeofence({site, draft, updateDraft});
   const {exitScreen, sheetProps} = useDraftExit({
     hasChanges: hasAnswers(draft) || Boolean(draft.locationReason),
@@ -48,17 +56,34 @@ const InspectionSteps = ({
     },
   });
 
+  const openConditionStep = () => {
+    geofence.refreshReading();
+    setIsConditionStep(true);
+  };
+
   const finishChecklist = () => {
-    if (
+    const unconfirmedReading = findUnconfirmedReading(draft, asset);
+    if (unconfirmedReading) {
+      setQueriedReading(unconfirmedReading);
+      readingSheet.openSheet();
+    } else if (
       isNothingInspected(listAnsweredItems(draft)) &&
       !isDraftBlocking(draft)
     ) {
       nothingInspectedSheet.openSheet();
     } else {
-      geofence.refreshReading();
-      setIsConditionStep(true);
+      openConditionStep();
     }
   };
+
+  const confirmReading = note =>
+    updateDraft(({answersByItemId}) => ({
+      answersByItemId: applyAnswerChanges(
+        answersByItemId,
+        queriedReading.itemId,
+        {note, confirmedReading: queriedReading.value},
+      ),
+    }));
 
   const [replaceWithIssueReport] = useAsyncAction(async () => {
     await discardDraft();
@@ -97,6 +122,16 @@ const InspectionSteps = ({
         title={t('runInspection.leaveTitle')}
         assetIds={[asset.id]}
       />
+      {queriedReading && (
+        <ReadingConfirmationSheet
+          {...readingSheet.props}
+          reading={queriedReading}
+          asset={asset}
+          timeZone={site.timeZone}
+          onSubmit={confirmReading}
+          onConfirmed={openConditionStep}
+        />
+      )}
       <ConfirmSheet
         {...nothingInspectedSheet.props}
         title={t('nothingInspected.title')}

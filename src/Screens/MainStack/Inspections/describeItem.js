@@ -1,4 +1,5 @@
 import i18n from '@translations/i18n';
+import {formatReading} from '@utils/describeSchedule';
 
 export const formatMeasurement = (value, unit) =>
   [value, unit].join(' ').trim();
@@ -18,3 +19,9 @@ export const describeRange = ({min, max, unit}) => {
     ? ''
     : i18n.t('checklistItem.atMost', {max: formatMeasurement(max, unit)});
 };
+
+/** `lastReading` is null or undefined if the asset's meter has never been read. */
+export const describeLastReading = ({unit}, lastReading) =>
+  typeof lastReading === 'number'
+    ? i18n.t('meter.lastReading', {reading: formatReading(lastReading, unit)})
+    : i18n.t('meter.firstReading');

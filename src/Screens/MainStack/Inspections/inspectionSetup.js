@@ -1,7 +1,9 @@
+import moment from 'moment';
 import {isAssignedTo, isCompletedImplicitly} from '@domain/assignmentState';
 import {listAssignments} from '@sync/queries/assignments';
 import {listOpenIssues} from '@sync/queries/issues';
 import {getRecord} from '@sync/queries/records';
+import {listShifts} from '@sync/queries/shifts';
 import {getTemplateVersion} from '@sync/queries/templates';
 import {getCurrentTimestamp} from '@utils/clock';
 
@@ -72,4 +74,9 @@ export const getInspectionContext = async (database, {asset, site}) => ({
   userId: database.userId,
   assignments: await listAssignments(database, {assetId: asset.id}),
   openIssues: await listOpenIssues(database, {assetId: asset.id}, NO_LIMIT),
+  shifts: await listShifts(database, {
+    userId: database.userId,
+    endsAfter: moment(getCurrentTimestamp()).subtract(1, 'day'),
+    startsBefore: moment(getCurrentTimestamp()).add(1, 'day'),
+  }),
 });

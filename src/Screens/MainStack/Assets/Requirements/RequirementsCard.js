@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import SectionCard from '@components/Cards/SectionCard';
 import {listRequirements} from '@domain/requirements';
 import {hasSubmittedBlock} from '@domain/restrictions';
+import {useHasRole} from '@providers/AccountContext';
+import {ASSET_SCHEDULES_ROUTE} from '../routeNames';
 import DraftRows from './DraftRows';
 import IssueRow from './IssueRow';
 import OneOffAssignmentRow from './OneOffAssignmentRow';
@@ -22,9 +25,17 @@ const RequirementsCard = ({
   onOpenInspections,
 }) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSupervisor = useHasRole('supervisor');
+  const editAction = {
+    label: t('schedules.edit'),
+    onPress: () => navigation.navigate(ASSET_SCHEDULES_ROUTE, {id: asset.id}),
+  };
   const requirements = listRequirements(asset, restrictions);
   return requirements.length === 0 ? null : (
-    <SectionCard title={t('requirements.title')}>
+    <SectionCard
+      title={t('requirements.title')}
+      action={isSupervisor && editAction}>
       {requirements.map(requirement => {
         const Row = ROWS_BY_KIND[requirement.kind];
         return (

@@ -1,22 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import MenuSheet from '@components/BottomSheets/MenuSheet';
 import {useLookup} from '@providers/LookupProvider';
-import {formatDeadline} from '@utils/describeAssetState';
+import {
+  describeInterval,
+  describeScheduleState,
+  findMeterUnit,
+} from '@utils/describeSchedule';
+import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
 import RequirementRow from './RequirementRow';
 import {useInspectionAction} from './useInspectionAction';
-
-const getStateKey = ({record: schedule, codes}) => {
-  if (codes.includes('reinspection_due')) {
-    return 'reinspection';
-  }
-  if (codes.includes('never_inspected')) {
-    return 'neverInspected';
-  }
-  if (codes.includes('inspection_overdue')) {
-    return schedule.dueReason === 'lapsed' ? 'lapsed' : 'overdue';
-  }
-  return 'met';
-};
 
 /** @param props.isAwaitingRepair whether a blocking issue of `asset` is unresolved */
 const ScheduleRow = ({
@@ -27,30 +20,52 @@ const ScheduleRow = ({
   onOpenInspections,
 }) => {
   const {t} = useTranslation();
-  const {record: schedule, level} = requirement;
+  const menuSheet = useSheet();
+  const {record: schedule, level, codes} = requirement;
   const {templateId} = schedule;
-  const template = useLookup('template').byId[templateId];
+  const templatesById = useLookup('template').byId;
+  const title = templatesById[templateId]?.name ?? t('schedules.unnamed');
   const action = useInspectionAction({assetId: asset.id, templateId});
   // A repair makes the primary schedule due at once, so its date does not apply until then.
   const isSuspended = isAwaitingRepair && schedule === asset.schedules[0];
   const state = isSuspended ? 'pending' : level;
-  const stateKey = isSuspended ? 'suspended' : getStateKey(requirement);
+  // "Start check" opens only a required or primary inspection, so the menu starts any other early.
+  const hasMenu = asset.schedules.length > 1;
 
   return (
-    <RequirementRow
-      state={state}
-      title={template?.name ?? t('requirements.schedule.title')}
-      subtitle={joinDetails(
-        t(`requirements.interval.${schedule.intervalUnit}`, {
-          count: schedule.intervalCount,
-        }),
-        t(`requirements.schedule.${stateKey}`, {
-          when: formatDeadline(schedule.nextDueAt, timeZone),
-        }),
-      )}
-      action={state === 'check_required' && action}
-      onOpen={onOpenInspections}
-    />
+    <>
+      <RequirementRow
+        state={state}
+        title={title}
+        subtitle={joinDetails(
+          describeInterval(
+            schedule,
+            asset.meterUnit || findMeterUnit(asset.schedules, templatesById),
+          ),
+          isSuspended
+            ? t('schedules.state.suspended')
+            : describeScheduleState(schedule, {asset, codes, timeZone}),
+        )}
+        action={state === 'check_required' && action}
+        onOpen={hasMenu ? menuSheet.openSheet : onOpenInspections}
+      />
+      <MenuSheet
+        {...menuSheet.props}
+        title={title}
+        actions={[
+          {
+            icon: 'clipboard-check-outline',
+            label: t('schedules.startEarly'),
+            onPress: action.onPress,
+          },
+          {
+            icon: 'history',
+            label: t('schedules.openHistory'),
+            onPress: onOpenInspections,
+          },
+        ]}
+      />
+    </>
   );
 };
 

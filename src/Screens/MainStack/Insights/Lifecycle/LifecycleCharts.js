@@ -18,7 +18,7 @@ const LifecycleCharts = ({asset, timeZone}) => {
           conditions={lifecycle.conditions}
           timeZone={timeZone}
         />
-        <UsageChartCard usageWeeks={lifecycle.usageWeeks} />
+        <UsageChartCard asset={asset} usageWeeks={lifecycle.usageWeeks} />
       </ChartRow>
     );
   }

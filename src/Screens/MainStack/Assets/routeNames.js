@@ -1,0 +1,1 @@
+export const ASSET_SCHEDULES_ROUTE = 'AssetSchedules';
