@@ -8,13 +8,21 @@ import {affectsAllRequests} from './requestErrors';
 
 /** Returns a function that sends each pending entry once, in order for each `orderingKey`, and rejects if any must be repeated. */
 export const createRecordSender = ({database, delivery, onResponse}) => {
-  /** Moves each `orderingKey` with a failure or an awaited entry ahead of a backlog, and keeps its order. */
+  /** Moves each `orderingKey` with a failure or an awaited entry, and those of its dependencies, ahead of a backlog. */
   const sortByUrgency = entries => {
     const urgentKeys = new Set(
       entries
         .filter(entry => entry.isBlocking || delivery.isAwaited(entry.id))
         .map(entry => entry.orderingKey),
     );
+    const dependencyIds = new Set(
+      entries
+        .filter(entry => urgentKeys.has(entry.orderingKey))
+        .map(entry => entry.dependencyId),
+    );
+    entries
+      .filter(entry => dependencyIds.has(entry.id))
+      .forEach(entry => urgentKeys.add(entry.orderingKey));
     return [
       ...entries.filter(entry => urgentKeys.has(entry.orderingKey)),
       ...entries.filter(entry => !urgentKeys.has(entry.orderingKey)),

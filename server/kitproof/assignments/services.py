@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID, uuid4, uuid5
 
 from kitproof.accounts.models import User
+from kitproof.accounts.users import check_can_sign_in
 from kitproof.assets.models import Asset
 from kitproof.assets.schedules import move_due_time
 from kitproof.assignments import lifecycle, messages
@@ -175,8 +176,11 @@ def load_assignable_assets(write: Write, asset_ids: Sequence[UUID]) -> dict[UUID
 
 
 def validate_assignee(write: Write, assignee: Assignee) -> None:
-    inactive_users = User.get_organisation_rows(write.organisation_id).filter(is_active=False)
-    if assignee.user_id and inactive_users.filter(pk=assignee.user_id).exists():
+    if assignee.user_id is None:
+        return
+    user = User.get_organisation_rows(write.organisation_id).get(pk=assignee.user_id)
+    check_can_sign_in(user, field_name="assigneeUserId")
+    if not user.is_active:
         message = f"User {assignee.user_id} is deactivated."
         raise ConflictError("assignee_inactive", message, field_name="assigneeUserId")
 

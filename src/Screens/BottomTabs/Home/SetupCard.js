@@ -8,6 +8,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import {useMembers} from '@utils/Hooks/useMembers';
 import {useToast} from '@providers/ToastProvider';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -31,7 +32,7 @@ const SetupCard = ({hasAssets, hasAnyAssignee}) => {
     {
       name: 'team',
       routeName: ROUTES.USER_DIRECTORY,
-      isDone: useLookup('user').list.length > 1,
+      isDone: useMembers().length > 1,
     },
     {
       name: 'check',

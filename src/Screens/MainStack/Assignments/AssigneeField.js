@@ -3,6 +3,7 @@ import SelectField from '@components/Forms/SelectField';
 import Avatar from '@components/Icons/Avatar';
 import IconCircle from '@components/Icons/IconCircle';
 import {useLookup} from '@providers/LookupProvider';
+import {useMembers} from '@utils/Hooks/useMembers';
 import {useUsersOnShift} from '@screens/MainStack/Shifts/useUsersOnShift';
 import {joinDetails} from '@utils/text';
 
@@ -17,7 +18,7 @@ export const useAssigneeBodyBuilder = () => {
 const AssigneeField = ({dueAt = null, excludedUserId, ...fieldProps}) => {
   const {t} = useTranslation();
   const teams = useLookup('team').list;
-  const users = useLookup('user').list.filter(
+  const users = useMembers().filter(
     user => user.active && user.id !== excludedUserId,
   );
   const onShiftIds = useUsersOnShift(dueAt);

@@ -6,7 +6,7 @@ import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
 import Avatar from '@components/Icons/Avatar';
-import {useLookup} from '@providers/LookupProvider';
+import {useMembers} from '@utils/Hooks/useMembers';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {buildRecordOptions} from '@utils/text';
 
@@ -14,7 +14,7 @@ import {buildRecordOptions} from '@utils/text';
 const TeamMembersField = ({value, onChange, error}) => {
   const {t} = useTranslation();
   const sheet = useSheet();
-  const activeUsers = useLookup('user').list.filter(user => user.active);
+  const activeUsers = useMembers().filter(user => user.active);
   const members = activeUsers.filter(user => value.includes(user.id));
 
   return (

@@ -6,6 +6,7 @@ import FilterBar from '@components/Lists/FilterBar';
 import AppText from '@components/Text/AppText';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import {useMembers} from '@utils/Hooks/useMembers';
 import {buildRecordOptions} from '@utils/text';
 import {addDays, formatWeek} from './weeks';
 
@@ -16,7 +17,7 @@ const ShiftToolbar = ({rota, onSelectDay, onChangeFilters}) => {
   const recordsByFilter = {
     siteId: useLookup('site').list,
     teamId: useLookup('team').list,
-    userId: useLookup('user').list,
+    userId: useMembers(),
   };
   const count = list.items?.filter(shift => days.includes(shift.day)).length;
 
