@@ -6,6 +6,8 @@ import {useSyncEngine} from './AccountContext';
 const LOOKUP_ENTITIES = [
   'category',
   'organisation',
+  'qualification',
+  'qualificationType',
   'site',
   'team',
   'template',
@@ -68,7 +70,7 @@ const LookupProvider = ({children}) => {
 export default LookupProvider;
 
 /**
- * @param {'category' | 'organisation' | 'site' | 'team' | 'template' | 'user'} entity
+ * @param {string} entity one of LOOKUP_ENTITIES
  * @returns {{list: object[], byId: Record<string, object>}} `list` is sorted by name
  */
 export const useLookup = entity => useContext(CONTEXTS_BY_ENTITY[entity]);

@@ -22,6 +22,7 @@ import notifications from './en/notifications.json';
 import organisation from './en/organisation.json';
 import people from './en/people.json';
 import privacy from './en/privacy.json';
+import qualifications from './en/qualifications.json';
 import reports from './en/reports.json';
 import schedules from './en/schedules.json';
 import settings from './en/settings.json';
@@ -51,6 +52,7 @@ const BUNDLES = [
   organisation,
   people,
   privacy,
+  qualifications,
   reports,
   schedules,
   settings,

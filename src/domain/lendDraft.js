@@ -34,21 +34,22 @@ export const createLendDraft = assetId => ({
   conditionsById: {},
 });
 
-/** Joins `asset` with its `condition` and its restrictions at the instant `at`. */
-export const buildLendItem = (asset, {condition, issues, at}) => {
-  const restrictions = listRestrictions(asset, {at});
+/** Joins `asset` with its `condition` and its restrictions, and those of the borrower `user`, at the instant `at`. */
+export const buildLendItem = (asset, {condition, issues, at, user}) => {
+  const restrictions = listRestrictions(asset, {at, user});
   return {
     id: asset.id,
     asset,
     condition,
+    user,
     restrictions,
-    shownRestrictions: listShownRestrictions(restrictions, issues),
+    shownRestrictions: listShownRestrictions(restrictions, issues, user),
   };
 };
 
 /** An item that only its own score blocks is not unavailable, because the user can still correct or report the score. */
-export const isItemUnavailable = ({asset, condition, restrictions}) =>
-  Boolean(describeUnavailability(asset, restrictions)) &&
+export const isItemUnavailable = ({asset, condition, restrictions, user}) =>
+  Boolean(describeUnavailability(asset, restrictions, user)) &&
   !(isUnserviceable(condition) && isBlockedOnlyByDraft(restrictions));
 
 /**

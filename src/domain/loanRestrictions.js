@@ -1,19 +1,23 @@
 /** The restrictions that a borrower reads before signing, which are then stored on the loan. */
 import i18n from '@translations/i18n';
+import {describeDueQualification} from '@utils/describeQualification';
 import {getRestrictionLevel} from './restrictions';
 
 /**
- * Returns the `restrictions` that do not refuse a loan. That of an issue has its `description`.
+ * Returns the `restrictions` that do not refuse a loan. That of an issue or qualification has its `description`.
  * @param {object[]} issues the open issue records on this device
  */
-export const listShownRestrictions = (restrictions, issues) =>
+export const listShownRestrictions = (restrictions, issues, user) =>
   restrictions
     .filter(restriction => getRestrictionLevel(restriction) !== 'blocking')
     .map(({code, level, refId}) => ({
       code,
       level,
       refId,
-      description: issues.find(issue => issue.id === refId)?.description,
+      description:
+        code === 'qualification_due'
+          ? describeDueQualification(user)
+          : issues.find(issue => issue.id === refId)?.description,
     }));
 
 /** Returns the id of the template whose inspection clears `restriction`, or undefined if none does. */

@@ -1,6 +1,8 @@
 import i18n from '@translations/i18n';
 import {getDayOffset, isPast} from '@utils/dates';
+import {describeUserRestriction} from '@utils/describeQualification';
 import {UNSERVICEABLE_SCORE} from './inspectionRules';
+import {findUserBlock} from './qualifications';
 import {getRestrictionLevel, hasSubmittedBlock} from './restrictions';
 
 /** The server enforces the same minimum. */
@@ -45,21 +47,30 @@ export const hasScoreDecreased = ({outCondition, returnCondition}) =>
 export const isBlockedOnlyByDraft = restrictions =>
   restrictions.some(({isDraft}) => isDraft) && !hasSubmittedBlock(restrictions);
 
-/** Returns why `restrictions` refuse a loan or request of `asset`, or undefined if they do not. */
-export const describeBlock = ({name}, restrictions) => {
+/**
+ * Returns why `restrictions` refuse a loan or request of `asset`, or undefined if they do not.
+ * @param [user] the result of `useUserStates` that `restrictions` were listed for
+ */
+export const describeBlock = ({name}, restrictions, user) => {
   const block = restrictions.find(
     restriction => getRestrictionLevel(restriction) === 'blocking',
   );
   if (!block) {
     return undefined;
   }
+  if (block === findUserBlock(restrictions)) {
+    return i18n.t('loans.blocked.unauthorised', {
+      name,
+      reason: describeUserRestriction(block, user),
+    });
+  }
   const reason = block.isDraft ? 'draft' : block.code;
   return i18n.t([`loans.blocked.${reason}`, 'loans.blocked.unknown'], {name});
 };
 
 /** Returns why `asset` cannot be handed over now, or undefined if it can. */
-export const describeUnavailability = (asset, restrictions) =>
-  describeBlock(asset, restrictions) ??
+export const describeUnavailability = (asset, restrictions, user) =>
+  describeBlock(asset, restrictions, user) ??
   (asset.loanDueAt ? i18n.t('loans.onLoan', {name: asset.name}) : undefined);
 
 /**

@@ -3,11 +3,12 @@
  *
  * @typedef {object} Requirement
  * @property {string} key
- * @property {'draft' | 'issue' | 'schedule' | 'oneOffAssignment'} kind
- * @property {object} [record] the asset's entry for the issue, schedule or assignment
+ * @property {'draft' | 'issue' | 'schedule' | 'oneOffAssignment' | 'qualification'} kind
+ * @property {object} [record] the asset's entry for the issue, schedule or assignment, or the `UserState`
  * @property {string[]} codes the codes of the restrictions that it causes
  * @property {'blocking' | 'check_required' | 'advisory' | 'met'} level
  */
+import {USER_CODES} from './qualifications';
 import {getRestrictionLevel} from './restrictions';
 
 /** With one of these restrictions the asset's schedules are not running, or cannot be read. */
@@ -42,12 +43,30 @@ const listLocalRequirements = restrictions =>
       return {key: kind, kind, codes: [code], level};
     });
 
+const listUserRequirements = (user, restrictions) => {
+  if (!user?.requiredTypeIds.length) {
+    return [];
+  }
+  const ownRestrictions = restrictions.filter(({code}) =>
+    USER_CODES.includes(code),
+  );
+  return [
+    {
+      key: 'qualification',
+      kind: 'qualification',
+      record: user,
+      codes: ownRestrictions.map(({code}) => code),
+      level: getMostSevereLevel(ownRestrictions),
+    },
+  ];
+};
+
 /**
  * Returns the requirements of `asset`, most severe first.
- * @param restrictions the result of `listRestrictions` for `asset`
+ * @param restrictions the result of `listRestrictions` for `asset` and the optional `user`
  * @returns {Requirement[]}
  */
-export const listRequirements = (asset, restrictions) => {
+export const listRequirements = (asset, restrictions, user) => {
   if (
     restrictions.some(({code}) => CODES_WITHOUT_REQUIREMENTS.includes(code))
   ) {
@@ -63,6 +82,7 @@ export const listRequirements = (asset, restrictions) => {
       oneOffAssignments,
       restrictions,
     ),
+    ...listUserRequirements(user, restrictions),
   ].sort(
     (first, second) =>
       LEVEL_ORDER.indexOf(first.level) - LEVEL_ORDER.indexOf(second.level),

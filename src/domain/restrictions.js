@@ -8,6 +8,7 @@
  * @property {string} [refId] the id of the issue, schedule or assignment that causes it
  * @property {boolean} [isDraft] set when the cause is an unsubmitted draft on this device
  */
+import {findUserRestrictionCause, USER_CODES} from './qualifications';
 
 export const ASSET_STATUSES = [
   'available',
@@ -17,14 +18,20 @@ export const ASSET_STATUSES = [
 ];
 export const READINESS_VALUES = ['blocked', 'check_required', 'ready'];
 
+/** Without `until`, an expiry within this period is advisory. */
+const ADVISORY_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+
 const LEVEL_BY_CODE = {
   archived: 'blocking',
   blocking_issue: 'blocking',
   unknown: 'blocking',
+  qualification_missing: 'blocking',
+  qualification_expired: 'blocking',
   never_inspected: 'check_required',
   inspection_overdue: 'check_required',
   reinspection_due: 'check_required',
   open_issue: 'advisory',
+  qualification_due: 'advisory',
 };
 const CODES = Object.keys(LEVEL_BY_CODE);
 const LEVELS = ['blocking', 'check_required', 'advisory'];
@@ -116,16 +123,33 @@ const listAdvisoryRestrictions = ({openIssues = []}) =>
     openIssues.filter(issue => !issue.isBlocking),
   );
 
+const listUserRestrictions = (user, period) => {
+  const cause = user && findUserRestrictionCause(user, period);
+  return cause ? [buildRestriction(cause.code, cause)] : [];
+};
+
 /**
  * Returns every restriction of `asset`, most severe first.
  * @param {number} options.at the instant to evaluate, in milliseconds
+ * @param {number} [options.until] the end of the intended period of use
+ * @param {import('./qualifications').UserState} [options.user] adds the restrictions of that user
  * @returns {Restriction[]}
  */
-export const listRestrictions = (asset, {at}) => [
-  ...listBlockingRestrictions(asset),
-  ...listInspectionRestrictions(asset, at),
-  ...listAdvisoryRestrictions(asset),
-];
+export const listRestrictions = (
+  asset,
+  {at, until = at + ADVISORY_PERIOD_MS, user},
+) =>
+  [
+    ...listBlockingRestrictions(asset),
+    ...listInspectionRestrictions(asset, at),
+    ...listAdvisoryRestrictions(asset),
+    ...listUserRestrictions(user, {at, until}),
+  ].sort(
+    (first, second) => CODES.indexOf(first.code) - CODES.indexOf(second.code),
+  );
+
+export const excludeUserRestrictions = restrictions =>
+  restrictions.filter(({code}) => !USER_CODES.includes(code));
 
 /** A restriction with a code or level that this version does not support counts as blocking. */
 export const getRestrictionLevel = ({code, level}) =>
@@ -133,7 +157,7 @@ export const getRestrictionLevel = ({code, level}) =>
 
 /** @returns {'blocked' | 'check_required' | 'ready'} */
 export const getReadiness = restrictions => {
-  const levels = restrictions.map(getRestrictionLevel);
+  const levels = excludeUserRestrictions(restrictions).map(getRestrictionLevel);
   if (levels.includes('blocking')) {
     return 'blocked';
   }

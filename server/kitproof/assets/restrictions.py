@@ -2,13 +2,17 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import TypedDict
 
 from django.db import models
 from django.db.models import Q
 
 from kitproof.assets.models import Asset, AssetStatus, DueReason
+from kitproof.assets.user_state import UserState, find_best_qualification, is_qualification_expired
+
+# Without `until`, an expiry within this period is advisory.
+ADVISORY_PERIOD = timedelta(days=30)
 
 
 class Readiness(models.TextChoices):
@@ -26,20 +30,29 @@ class RestrictionLevel(models.TextChoices):
 class RestrictionCode(models.TextChoices):
     ARCHIVED = "archived"
     BLOCKING_ISSUE = "blocking_issue"
+    QUALIFICATION_MISSING = "qualification_missing"
+    QUALIFICATION_EXPIRED = "qualification_expired"
     NEVER_INSPECTED = "never_inspected"
     INSPECTION_OVERDUE = "inspection_overdue"
     REINSPECTION_DUE = "reinspection_due"
     OPEN_ISSUE = "open_issue"
+    QUALIFICATION_DUE = "qualification_due"
 
 
 LEVELS_BY_CODE = {
     RestrictionCode.ARCHIVED: RestrictionLevel.BLOCKING,
     RestrictionCode.BLOCKING_ISSUE: RestrictionLevel.BLOCKING,
+    RestrictionCode.QUALIFICATION_MISSING: RestrictionLevel.BLOCKING,
+    RestrictionCode.QUALIFICATION_EXPIRED: RestrictionLevel.BLOCKING,
     RestrictionCode.NEVER_INSPECTED: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.INSPECTION_OVERDUE: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.REINSPECTION_DUE: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.OPEN_ISSUE: RestrictionLevel.ADVISORY,
+    RestrictionCode.QUALIFICATION_DUE: RestrictionLevel.ADVISORY,
 }
+CODE_ORDER = list(RestrictionCode)
+# These block the user and not the asset, so they change no readiness.
+USER_BLOCK_CODES = (RestrictionCode.QUALIFICATION_MISSING, RestrictionCode.QUALIFICATION_EXPIRED)
 
 
 class ScheduleSummary(TypedDict):
@@ -87,8 +100,11 @@ class Restriction:
         return LEVELS_BY_CODE[self.code]
 
 
-def list_restrictions(state: AssetState, *, at: datetime) -> list[Restriction]:
+def list_restrictions(
+    state: AssetState, *, at: datetime, until: datetime | None = None, user: UserState | None = None
+) -> list[Restriction]:
     """Return every restriction that applies at `at`, the most severe level first."""
+    until = until or at + ADVISORY_PERIOD
     causes_by_code: dict[RestrictionCode, Sequence[ScheduleSummary | IssueSummary | AssignmentSummary]] = {
         RestrictionCode.BLOCKING_ISSUE: [issue for issue in state.open_issues if issue["isBlocking"]],
         RestrictionCode.NEVER_INSPECTED: [
@@ -106,7 +122,27 @@ def list_restrictions(state: AssetState, *, at: datetime) -> list[Restriction]:
     restrictions = [Restriction(RestrictionCode.ARCHIVED)] if state.status == AssetStatus.ARCHIVED else []
     for code, causes in causes_by_code.items():
         restrictions += [Restriction(code, cause["id"]) for cause in causes]
-    return restrictions
+    if user:
+        restrictions += list_user_restrictions(user, at=at, until=until)
+    return sorted(restrictions, key=lambda restriction: CODE_ORDER.index(restriction.code))
+
+
+def list_user_restrictions(user: UserState, *, at: datetime, until: datetime) -> list[Restriction]:
+    if not user.required_type_ids:
+        return []
+    qualification = find_best_qualification(user)
+    if qualification is None:
+        return [Restriction(RestrictionCode.QUALIFICATION_MISSING)]
+    if is_qualification_expired(qualification, at=at, time_zone=user.time_zone):
+        return [Restriction(RestrictionCode.QUALIFICATION_EXPIRED, qualification["id"])]
+    if is_qualification_expired(qualification, at=until, time_zone=user.time_zone):
+        return [Restriction(RestrictionCode.QUALIFICATION_DUE, qualification["id"])]
+    return []
+
+
+def find_user_block(user: UserState, *, at: datetime) -> Restriction | None:
+    restrictions = list_user_restrictions(user, at=at, until=at)
+    return next((restriction for restriction in restrictions if restriction.code in USER_BLOCK_CODES), None)
 
 
 def is_schedule_overdue(schedule: ScheduleSummary, at: datetime) -> bool:
@@ -119,17 +155,19 @@ def is_past(iso_instant: str, at: datetime) -> bool:
 
 
 def get_readiness(restrictions: Iterable[Restriction]) -> Readiness:
-    levels = {restriction.level for restriction in restrictions}
+    levels = {restriction.level for restriction in restrictions if restriction.code not in USER_BLOCK_CODES}
     if RestrictionLevel.BLOCKING in levels:
         return Readiness.BLOCKED
     return Readiness.CHECK_REQUIRED if RestrictionLevel.CHECK_REQUIRED in levels else Readiness.READY
 
 
-def list_asset_restrictions(asset: Asset, *, at: datetime) -> list[Restriction]:
+def list_asset_restrictions(
+    asset: Asset, *, at: datetime, until: datetime | None = None, user: UserState | None = None
+) -> list[Restriction]:
     state = AssetState(
         asset.status, asset.schedule_summaries, asset.open_issue_summaries, asset.one_off_summaries
     )
-    return list_restrictions(state, at=at)
+    return list_restrictions(state, at=at, until=until, user=user)
 
 
 def is_asset_blocked(asset: Asset, *, at: datetime) -> bool:

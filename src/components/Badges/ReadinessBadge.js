@@ -6,6 +6,8 @@ export const READINESS_STYLES = {
   blocked: {fill: 'danger', icon: 'cancel'},
   check_required: {fill: 'due', icon: 'clipboard-alert-outline'},
   ready: {fill: 'success', icon: 'check-circle-outline'},
+  // Replaces `ready` in a banner, for a user who lacks a required qualification.
+  unauthorised: {fill: 'danger', icon: 'account-cancel-outline'},
 };
 
 /** The only coloured badge of an asset. */

@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {ROUTES} from '@constants/routeNames';
+import {excludeUserRestrictions} from '@domain/restrictions';
 import {useHasRole, useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import {describeReadiness} from '@utils/describeRestriction';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import AssetDetailsCard from './AssetDetailsCard';
 import AssetSummaryCard from './AssetSummaryCard';
@@ -23,7 +24,8 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
   const isSupervisor = useHasRole('supervisor');
   const timeZone = useSiteTimeZone(asset.siteId);
   const templatesById = useLookup('template').byId;
-  const {restrictions, readiness} = useRestrictions(asset);
+  const {restrictions, readiness, user, userBlockReason} =
+    useUserRestrictions(asset);
   const addPhotosAction = {
     label: t('assetDetail.addPhotos'),
     onPress: () => navigation.navigate(ROUTES.ASSET_FORM, {id: asset.id}),
@@ -31,18 +33,23 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
 
   return (
     <ScrollContent isWide onRefresh={synchroniseNow}>
-      <ReadinessBanner
-        readiness={readiness}
-        reason={describeReadiness(restrictions, {
-          asset,
-          issues: openIssues,
-          templatesById,
-          timeZone,
-        })}
-      />
+      {readiness === 'ready' && userBlockReason ? (
+        <ReadinessBanner readiness="unauthorised" reason={userBlockReason} />
+      ) : (
+        <ReadinessBanner
+          readiness={readiness}
+          reason={describeReadiness(excludeUserRestrictions(restrictions), {
+            asset,
+            issues: openIssues,
+            templatesById,
+            timeZone,
+          })}
+        />
+      )}
       <RequirementsCard
         asset={asset}
         restrictions={restrictions}
+        user={user}
         timeZone={timeZone}
         onOpenInspections={() => onSelectTab('checks')}
       />

@@ -13,7 +13,7 @@ const ReadinessBanner = ({readiness, reason}) => {
   const {fill, icon} = READINESS_STYLES[readiness];
   const {background, foreground} = useTheme().fills[fill];
   const title = t(`readiness.${readiness}`);
-  const isBlocked = readiness === 'blocked';
+  const isBlocked = fill === 'danger';
   useAnnouncement(isBlocked && `${title}. ${reason}`);
 
   return (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ReferencePhoto from '@components/Assets/ReferencePhoto';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
+import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
@@ -51,6 +52,7 @@ const ComparisonCard = ({photoUri, asset}) => {
           </AppText>
         )}
       </View>
+      <UnauthorisedBanner asset={asset} />
     </Card>
   );
 };

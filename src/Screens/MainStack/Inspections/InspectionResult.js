@@ -9,6 +9,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {useFinishFlow} from '@utils/Hooks/useFinishFlow';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {joinDetails} from '@utils/text';
 import {describeOutcome} from './describeOutcome';
 import InspectionSummaryCard from './InspectionSummaryCard';
@@ -16,7 +17,8 @@ import {useInspection} from './useInspection';
 
 const OutcomeCard = ({details}) => {
   const {restrictions} = useRestrictions(details.asset);
-  const outcome = describeOutcome(details, restrictions);
+  const {userBlockReason} = useUserRestrictions(details.asset);
+  const outcome = describeOutcome(details, restrictions, userBlockReason);
   useAnnouncement(outcome.title);
   return <EmptyState {...outcome} />;
 };

@@ -18,6 +18,12 @@ const buildCautionOutcome = (title, message) => ({
   message,
 });
 
+const buildUnauthorisedOutcome = reason => ({
+  ...READINESS_STYLES.unauthorised,
+  title: i18n.t('readiness.unauthorised'),
+  message: i18n.t('inspectionResult.unauthorised', {reason}),
+});
+
 const describeBlock = ({inspection, asset, answeredItems}) => {
   const name = asset?.name ?? i18n.t('inspectionResult.unknownAsset');
   const causeKey = findBlockingItem(answeredItems)?.item.type ?? 'condition';
@@ -56,8 +62,9 @@ const describePass = ({failedItemLabels = [], isUnsent}, advisoryCount) => {
  * inspection passed in full and the asset is now in date.
  * @param details the `details` of `useInspection`
  * @param restrictions the current restrictions of `details.asset`, most severe first
+ * @param {string} [userBlockReason] why the current user is not authorised to use the asset
  */
-export const describeOutcome = (details, restrictions) => {
+export const describeOutcome = (details, restrictions, userBlockReason) => {
   const {inspection, asset, site} = details;
   if (isInspectionBlocking(inspection)) {
     return buildBlockedOutcome(describeBlock(details));
@@ -91,5 +98,8 @@ export const describeOutcome = (details, restrictions) => {
       describeCause('inspectionResult.inspectionRequired.message'),
     );
   }
-  return describePass(inspection, restrictions.length);
+  const outcome = describePass(inspection, restrictions.length);
+  return userBlockReason && outcome.fill === 'success'
+    ? buildUnauthorisedOutcome(userBlockReason)
+    : outcome;
 };

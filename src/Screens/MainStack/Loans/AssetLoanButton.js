@@ -5,22 +5,20 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests, listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {describeUnavailability, getRequestState} from '@domain/loanRules';
+import {excludeUserRestrictions} from '@domain/restrictions';
 import {LOAN_ROUTES} from './routeNames';
 
 /** Staff replicate only their own loans and requests. */
 const chooseAction = ({
   asset,
-  restrictions,
+  disabledReason,
   loan,
   loanRequest,
   isSupervisor,
 }) => {
-  const availability = {
-    params: {assetId: asset.id},
-    disabledReason: describeUnavailability(asset, restrictions),
-  };
+  const availability = {params: {assetId: asset.id}, disabledReason};
   if (loan) {
     // In a conflict the borrower is uncertain, so the record opens first.
     const route =
@@ -62,13 +60,17 @@ const AssetLoanButton = ({asset}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const {restrictions} = useRestrictions(asset);
+  const {restrictions, user} = useUserRestrictions(asset);
+  // A Supervisor needs no qualification to lend to someone else.
+  const loanRestrictions = isSupervisor
+    ? excludeUserRestrictions(restrictions)
+    : restrictions;
   const [loan] = useLocalQuery(listOpenLoans, {assetId: asset.id}, 1) ?? [];
   const [loanRequest] =
     useLocalQuery(listOpenLoanRequests, {assetId: asset.id}) ?? [];
   const {labelKey, route, params, disabledReason} = chooseAction({
     asset,
-    restrictions,
+    disabledReason: describeUnavailability(asset, loanRestrictions, user),
     loan,
     loanRequest,
     isSupervisor,

@@ -18,6 +18,7 @@ const ICONS_BY_STATE = {
  */
 const RequirementRow = ({
   state,
+  icon = ICONS_BY_STATE[state].name,
   title,
   subtitle,
   action,
@@ -25,7 +26,7 @@ const RequirementRow = ({
   onOpen,
 }) => (
   <ListRow
-    leading={<Icon size={28} {...ICONS_BY_STATE[state]} />}
+    leading={<Icon size={28} name={icon} color={ICONS_BY_STATE[state].color} />}
     title={title}
     subtitle={subtitle}
     subtitleColor={state === 'blocking' ? 'danger' : undefined}

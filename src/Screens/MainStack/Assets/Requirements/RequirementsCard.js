@@ -8,6 +8,7 @@ import {ASSET_SCHEDULES_ROUTE} from '../routeNames';
 import DraftRows from './DraftRows';
 import IssueRow from './IssueRow';
 import OneOffAssignmentRow from './OneOffAssignmentRow';
+import QualificationRequirementRow from './QualificationRequirementRow';
 import ScheduleRow from './ScheduleRow';
 
 const ROWS_BY_KIND = {
@@ -15,12 +16,14 @@ const ROWS_BY_KIND = {
   issue: IssueRow,
   schedule: ScheduleRow,
   oneOffAssignment: OneOffAssignmentRow,
+  qualification: QualificationRequirementRow,
 };
 
 /** Each requirement of `asset` with its state and next action. */
 const RequirementsCard = ({
   asset,
   restrictions,
+  user,
   timeZone,
   onOpenInspections,
 }) => {
@@ -31,7 +34,7 @@ const RequirementsCard = ({
     label: t('schedules.edit'),
     onPress: () => navigation.navigate(ASSET_SCHEDULES_ROUTE, {id: asset.id}),
   };
-  const requirements = listRequirements(asset, restrictions);
+  const requirements = listRequirements(asset, restrictions, user);
   return requirements.length === 0 ? null : (
     <SectionCard
       title={t('requirements.title')}

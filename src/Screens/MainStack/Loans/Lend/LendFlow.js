@@ -33,8 +33,8 @@ const LendFlow = ({handover, onFinished}) => {
     isUnserviceable(item.condition),
   );
   const unavailableItems = items.filter(isItemUnavailable);
-  const [disabledReason] = unavailableItems.map(({asset, restrictions}) =>
-    describeUnavailability(asset, restrictions),
+  const [disabledReason] = unavailableItems.map(({asset, restrictions, user}) =>
+    describeUnavailability(asset, restrictions, user),
   );
 
   const [removeAssets] = useAsyncAction(async removedIds => {

@@ -2,17 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '@components/Cards/Card';
 import SelectField from '@components/Forms/SelectField';
-import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@components/Assets/AssetPickerField';
 import {getFieldErrors} from '@utils/getFieldErrors';
-import {buildRecordOptions} from '@utils/text';
 import DueBackField from '../DueBackField';
 import StepScreen from '../Signing/StepScreen';
 import {TERMS_SCHEMA} from '@domain/lendDraft';
+import {useBorrowerOptions} from './useBorrowerOptions';
 
 const TermsStep = ({handover, disabledReason, onContinue, children}) => {
   const {t} = useTranslation();
-  const activeUsers = useLookup('user').list.filter(user => user.active);
+  const borrowerOptions = useBorrowerOptions(
+    handover.items.map(item => item.asset),
+  );
   const [submitCount, setSubmitCount] = useState(0);
   const hasAttempted = submitCount > 0;
   const {terms, timeZone, draftState} = handover;
@@ -46,7 +47,7 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
         <SelectField
           label={t('loans.borrower')}
           isRequired
-          options={buildRecordOptions(activeUsers)}
+          options={borrowerOptions}
           {...getFieldProps('borrowerUserId')}
         />
         <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />

@@ -9,7 +9,7 @@ const UnavailableItemBanners = ({items, onRemove}) => {
   const {t} = useTranslation();
   const refusalTitle = useRefusalTitle();
 
-  return items.map(({id, asset, restrictions}) =>
+  return items.map(({id, asset, restrictions, user}) =>
     isBlockedOnlyByDraft(restrictions) ? (
       <BlockingDraftBanner key={id} asset={asset} />
     ) : (
@@ -18,7 +18,7 @@ const UnavailableItemBanners = ({items, onRemove}) => {
         tone="danger"
         icon="cancel"
         title={refusalTitle}
-        message={describeUnavailability(asset, restrictions)}
+        message={describeUnavailability(asset, restrictions, user)}
         action={{label: t('lend.remove'), onPress: () => onRemove([id])}}
       />
     ),

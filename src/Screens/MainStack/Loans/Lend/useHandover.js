@@ -12,6 +12,7 @@ import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
+import {useUserStates} from '@utils/Hooks/useUserRestrictions';
 
 /** One query reads both, so that an issue is never shown before its description has loaded. */
 const getAssetsAndIssues = async (database, assetIds) => {
@@ -34,22 +35,25 @@ export const useHandover = ({draftKey, assetId, loanRequest}) => {
   const {assets, issues} =
     useLocalQuery(getAssetsAndIssues, draft?.assetIds ?? []) ?? {};
   const timeZone = useSiteTimeZone(assets?.[0]?.siteId);
+  const getUserState = useUserStates();
   useCurrentMinute();
   if (!draft || !assets) {
     return undefined;
   }
 
   const at = getCurrentTime();
+  const borrowerUserId = loanRequest?.borrowerUserId ?? draft.borrowerUserId;
   const items = assets.map(asset =>
     buildLendItem(asset, {
       condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
       issues,
       at,
+      user: borrowerUserId ? getUserState(asset, borrowerUserId) : undefined,
     }),
   );
   const terms = {
     assetIds: assets.map(asset => asset.id),
-    borrowerUserId: loanRequest?.borrowerUserId ?? draft.borrowerUserId,
+    borrowerUserId,
     dueAt:
       loanRequest?.dueAt ?? draft.dueAt ?? getPresetDueAt('today', timeZone),
     issuedBy: isSupervisor ? user.id : loanRequest.decidedBy,

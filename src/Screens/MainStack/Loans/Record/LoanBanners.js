@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
 import {useHasRole} from '@providers/AccountContext';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {hasSubmittedBlock} from '@domain/restrictions';
@@ -9,7 +10,8 @@ import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {LOAN_ROUTES} from '../routeNames';
 
 /** What needs action on an open loan. */
-const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}, asset}) => {
+const LoanBanners = ({loan, asset}) => {
+  const {assetId, borrowerUserId, hasConflict, conflictReason} = loan;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
@@ -25,6 +27,7 @@ const LoanBanners = ({loan: {assetId, hasConflict, conflictReason}, asset}) => {
       ) : (
         asset && <BlockingDraftBanner asset={asset} />
       )}
+      <UnauthorisedBanner asset={asset} userId={borrowerUserId} />
       {hasConflict && (
         <Banner
           tone="warning"

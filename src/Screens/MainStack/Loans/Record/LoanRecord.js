@@ -15,7 +15,7 @@ import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {LOAN_ROUTES} from '../routeNames';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
@@ -33,7 +33,10 @@ const LoanRecord = ({id}) => {
     refetch,
   } = useClosableRecord('loan', id, useGetLoanQuery);
   const asset = useLocalRecord('asset', loan?.assetId);
-  const {readiness} = useRestrictions(asset);
+  const {readiness, userBlockReason} = useUserRestrictions(
+    asset,
+    loan?.borrowerUserId,
+  );
   useReadOnView(id);
   if (!loan) {
     return (
@@ -49,7 +52,7 @@ const LoanRecord = ({id}) => {
   const extendDisabledReason =
     readiness === 'blocked'
       ? t('extendLoan.blocked')
-      : loan.isUnsent && t('extendLoan.unsent');
+      : (userBlockReason ?? (loan.isUnsent && t('extendLoan.unsent')));
   const actions = (
     <>
       {isSupervisor && (

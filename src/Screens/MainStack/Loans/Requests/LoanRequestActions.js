@@ -6,7 +6,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {
   describeBlock,
   describeUnavailability,
@@ -19,7 +19,10 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
   const {showSuccess} = useToast();
   const isSupervisor = useHasRole('supervisor');
   const [approveLoanRequest] = useApproveLoanRequestMutation();
-  const {restrictions} = useRestrictions(asset);
+  const {restrictions, user} = useUserRestrictions(
+    asset,
+    loanRequest.borrowerUserId,
+  );
   const state = getRequestState(loanRequest);
 
   const [approveRequest, isApproving] = useAsyncAction(async () => {
@@ -37,7 +40,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
         />
         <ActionButton
           label={t('loanRequest.approve')}
-          disabledReason={describeBlock(asset, restrictions)}
+          disabledReason={describeBlock(asset, restrictions, user)}
           isLoading={isApproving}
           onPress={approveRequest}
         />
@@ -54,7 +57,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
       {state === 'approved' && (
         <ActionButton
           label={t(isSupervisor ? 'loanRequest.handOver' : 'loans.collect')}
-          disabledReason={describeUnavailability(asset, restrictions)}
+          disabledReason={describeUnavailability(asset, restrictions, user)}
           onPress={() =>
             navigation.navigate(ROUTES.LEND_EQUIPMENT, {
               assetId: asset.id,

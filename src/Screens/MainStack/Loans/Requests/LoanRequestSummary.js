@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
+import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
 import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import SectionCard from '@components/Cards/SectionCard';
@@ -9,16 +10,24 @@ import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {formatDateTime} from '@utils/dates';
 import {describeBlock, getRequestState, isRequestOpen} from '@domain/loanRules';
 import {hasSubmittedBlock} from '@domain/restrictions';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
+import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
 
 const NextStepBanner = ({loanRequest, asset}) => {
   const {t} = useTranslation();
-  const {restrictions, readiness} = useRestrictions(asset);
+  const {borrowerUserId} = loanRequest;
+  const {restrictions, readiness, userBlockReason} = useUserRestrictions(
+    asset,
+    borrowerUserId,
+  );
   if (readiness !== 'blocked') {
     const state = getRequestState(loanRequest);
-    return <Banner message={t(`loanRequest.hints.${state}`)} />;
+    return userBlockReason ? (
+      <UnauthorisedBanner asset={asset} userId={borrowerUserId} />
+    ) : (
+      <Banner message={t(`loanRequest.hints.${state}`)} />
+    );
   }
   return hasSubmittedBlock(restrictions) ? (
     <DoNotUseBanner message={describeBlock(asset, restrictions)} />

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useRequestLoanMutation} from '@api/loansApi';
+import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
 import Card from '@components/Cards/Card';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
@@ -27,6 +28,7 @@ const RequestFields = () => {
   const timeZone = useSiteTimeZone(asset?.siteId);
   return (
     <>
+      <UnauthorisedBanner asset={asset} />
       <Card>
         <FormField
           name="assetId"
