@@ -97,6 +97,13 @@ export const MIGRATIONS = [
     REQUEST_ASSET_REBUILD,
   ],
   [addRestrictionFacts, REQUEST_ASSET_REBUILD],
+  [
+    // `blocked_from_ms` is `getBlockedFromMs` of an asset's `data`.
+    'ALTER TABLE records ADD blocked_from_ms INTEGER',
+    'DROP INDEX records_by_name',
+    'CREATE INDEX records_by_name ON records (entity, name, id, status, ready_until_ms, blocked_from_ms, site_id, category, search_text)',
+    REQUEST_ASSET_REBUILD,
+  ],
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {

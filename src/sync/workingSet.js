@@ -1,5 +1,6 @@
 import {applyOverlays} from '@domain/overlays';
 import {getReadyUntilMs} from '@domain/restrictions';
+import {getBlockedFromMs} from '@domain/timedBlocks';
 import {normalizeSearchText} from '@utils/searchText';
 import {getAppliedOverlays} from './appliedOverlays';
 import {listDraftOverlays} from './draftOverlays';
@@ -40,15 +41,16 @@ const buildRecordStatement = (
   }
   const serverData = serverRecord && JSON.stringify(serverRecord);
   return [
-    `INSERT INTO records (entity, id, search_text, ready_until_ms, data, server_data) VALUES (?, ?, ?, ?, ?, ?)
+    `INSERT INTO records (entity, id, search_text, ready_until_ms, blocked_from_ms, data, server_data) VALUES (?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET
-       search_text = excluded.search_text, ready_until_ms = excluded.ready_until_ms,
+       search_text = excluded.search_text, ready_until_ms = excluded.ready_until_ms, blocked_from_ms = excluded.blocked_from_ms,
        data = excluded.data, server_data = excluded.server_data, is_obsolete = is_obsolete AND ?`,
     [
       entity,
       id,
       buildSearchText(record),
       entity === 'asset' ? getReadyUntilMs(record) : null,
+      entity === 'asset' ? getBlockedFromMs(record) : null,
       record === serverRecord ? serverData : JSON.stringify(record),
       serverData,
       Number(isStored),

@@ -1,11 +1,19 @@
 import {getCurrentTime} from '@utils/clock';
 import {buildSearchConditions, countRows, joinConditions} from './records';
 
+// Each takes the current time as its one parameter.
+const HAS_TIMED_BLOCK = 'coalesce(blocked_from_ms <= ?, 0)';
+const CURRENT_STATUS = `iif(status != 'archived' AND ${HAS_TIMED_BLOCK}, 'out_of_service', status)`;
+
 const buildReadinessCondition = (readiness, nowMs) =>
   ({
-    blocked: ['ready_until_ms IS NULL'],
-    check_required: ['ready_until_ms < ?', nowMs],
-    ready: ['ready_until_ms >= ?', nowMs],
+    blocked: [`ready_until_ms IS NULL OR ${HAS_TIMED_BLOCK}`, nowMs],
+    check_required: [
+      `ready_until_ms < ? AND NOT ${HAS_TIMED_BLOCK}`,
+      nowMs,
+      nowMs,
+    ],
+    ready: [`ready_until_ms >= ? AND NOT ${HAS_TIMED_BLOCK}`, nowMs, nowMs],
   })[readiness];
 
 /** Archived assets match only the status filter `archived`. `readiness` is evaluated at `nowMs`. */
@@ -20,9 +28,14 @@ const buildAssetCondition = ({
 } = {}) =>
   joinConditions([
     ["entity = 'asset'"],
-    status ? ['status = ?', status] : ["status != 'archived'"],
+    status
+      ? [`${CURRENT_STATUS} = ?`, nowMs, status]
+      : ["status != 'archived'"],
     readiness && buildReadinessCondition(readiness, nowMs),
-    isLendable && ["ready_until_ms IS NOT NULL AND status != 'on_loan'"],
+    isLendable && [
+      `ready_until_ms IS NOT NULL AND ${CURRENT_STATUS} = 'available'`,
+      nowMs,
+    ],
     siteId && ['site_id = ?', siteId],
     category && ['category = ?', category],
     ...buildSearchConditions(search),
