@@ -1,6 +1,6 @@
 /**
  * Runs the app's rules for server/tests/readiness. It reads a JSON array of
- * `{asset, at, inspection}` from standard input and prints the array of results.
+ * `{asset, at, shifts, unsentInspections}` from standard input and prints the array of results.
  */
 const {json: readJson} = require('node:stream/consumers');
 
@@ -13,8 +13,8 @@ const {
   listRestrictions,
 } = require('../../src/domain/restrictions');
 
-/** Returns the asset as a device shows it while the inspection with this `body` is unsent. */
-const applyUnsentInspection = ({body, items, previousAsset, timeZone}) => {
+/** Returns `asset` as a device shows it while the inspection with this `body` is unsent. */
+const applyUnsentInspection = (asset, {body, items, timeZone}, shifts) => {
   const draft = {
     id: body.clientId,
     assetId: body.assetId,
@@ -29,25 +29,37 @@ const applyUnsentInspection = ({body, items, previousAsset, timeZone}) => {
   // `buildInspectionEntry` takes `submittedAt` from the clock.
   Date.now = () => Date.parse(body.submittedAt);
   const {overlays} = buildInspectionEntry(draft, {
-    asset: previousAsset,
+    asset,
     site: {timeZone},
     assignments: [],
     openIssues: [],
+    shifts,
   });
   return applyOverlays(
-    previousAsset,
+    asset,
     overlays.filter(({entity}) => entity === 'asset'),
   );
 };
 
-const evaluateInput = ({asset, at: timestamp, inspection}) => {
+const evaluateInput = ({
+  asset: pulledAsset,
+  at: timestamp,
+  shifts,
+  unsentInspections,
+}) => {
   const at = Date.parse(timestamp);
+  const asset = unsentInspections.reduce(
+    (shownAsset, inspection) =>
+      applyUnsentInspection(shownAsset, inspection, shifts),
+    pulledAsset,
+  );
   return {
     restrictions: listRestrictions(asset, {at}),
     readiness: getAssetReadiness(asset, {at}),
     isListedAsReady: getReadyUntilMs(asset) >= at,
-    readinessWhileUnsent:
-      inspection && getAssetReadiness(applyUnsentInspection(inspection), {at}),
+    deadlines: asset.schedules.map(({nextDueAt, nextDueReading}) =>
+      nextDueAt ? new Date(nextDueAt) : nextDueReading,
+    ),
   };
 };
 

@@ -4,7 +4,15 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
+
 MAX_ANSWER_AGE = timedelta(hours=12)
+METER_START = datetime(2027, 1, 1, tzinfo=UTC)
+
+
+def compute_true_reading(at):
+    """The meter runs for one hour in every five."""
+    return (at - METER_START) // timedelta(hours=5)
 
 
 @dataclass(frozen=True)
@@ -16,11 +24,18 @@ class InspectionEvent:
     started_at: datetime
     submitted_at: datetime
     is_blocking: bool
+    # The author's `(start, end)` shifts when it was received.
+    shifts: tuple = ()
 
     @property
     def valid_from(self):
         is_stale = self.submitted_at - self.started_at > MAX_ANSWER_AGE
         return self.started_at if is_stale else self.submitted_at
+
+    @property
+    def shift_end(self):
+        ends = [end for start, end in self.shifts if start - timedelta(hours=1) <= self.valid_from < end]
+        return min(ends, default=self.valid_from + timedelta(hours=12))
 
 
 @dataclass
@@ -46,6 +61,10 @@ class Oracle:
         self.passes = []
         self.reschedule = None
         self.one_off_assignments = {}
+        # The request body of each schedule other than the primary, by id.
+        self.further_schedules = {}
+        self.shifts = ()
+        self.last_read_at = METER_START
 
     def add_inspection(self, event):
         """Add an inspection that inspected every critical item, or that a Supervisor accepted."""
@@ -91,6 +110,10 @@ class Oracle:
             "archived": self.is_archived,
             "unresolved blocking issue": self.blocking_issue_ids,
             "no pass in date since the last repair": not self.is_schedule_in_date(at),
+            "lapsed further schedule": not all(
+                any(self.is_covered(schedule, event, at) for event in self.passes)
+                for schedule in self.further_schedules.values()
+            ),
             "overdue one-off assignment": any(
                 at > assignment.due_at for assignment in self.one_off_assignments.values()
             ),
@@ -105,6 +128,17 @@ class Oracle:
         if not pass_times:
             return False
         return at <= (self.reschedule.due_at if self.reschedule else self.add_interval(max(pass_times)))
+
+    def is_covered(self, schedule, event, at):
+        """Return whether the pass `event` keeps a further `schedule` in date at `at`."""
+        count, unit = schedule["intervalCount"], schedule["intervalUnit"]
+        if event.template_id != schedule["templateId"]:
+            return False
+        if unit == "meter":
+            return compute_true_reading(self.last_read_at) - compute_true_reading(event.submitted_at) < count
+        if unit == "shift":
+            return at <= event.shift_end
+        return at <= event.valid_from.astimezone(self.time_zone) + relativedelta(**{f"{unit}s": count})
 
     def is_valid_pass(self, event):
         return event.template_id == self.template_id and event.started_at >= self.repaired_at

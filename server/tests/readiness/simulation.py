@@ -6,13 +6,15 @@ from random import Random
 from django.utils import timezone
 
 from kitproof.assets.tests.factories import create_asset
-from kitproof.assignments.tests.factories import build_assignment_body, find_recurring_assignment
+from kitproof.assignments.selectors import load_open_assignments
+from kitproof.assignments.tests.factories import build_assignment_body
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.tests.factories import build_failed_answer, build_inspection_body
 from kitproof.issues.models import Issue
 from kitproof.issues.tests.factories import build_issue_body
 from kitproof.loans.tests.factories import build_condition, build_loan_body, build_return_body
-from tests.readiness.oracle import InspectionEvent, OneOffAssignment, Oracle
+from kitproof.shifts.tests.factories import create_shift
+from tests.readiness.oracle import InspectionEvent, OneOffAssignment, Oracle, compute_true_reading
 from tests.tenant import create_client
 
 MINUTE, HOUR, DAY = timedelta(minutes=1), timedelta(hours=1), timedelta(days=1)
@@ -28,6 +30,7 @@ INSPECTION_OUTCOMES = {
     "all_skipped": ("na", "na", 4),
 }
 BLOCKING_OUTCOMES = {"critical_failure", "unserviceable"}
+INTERVALS = [(1, "shift"), (3, "day"), (1, "month"), (5, "meter"), (50, "meter")]
 
 
 class Simulation:
@@ -35,8 +38,9 @@ class Simulation:
         self.tenant = tenant
         self.time_machine = time_machine
         self.random = Random(seed)
+        meter_item = build_item(type="number", critical=False, unit="h", isMeter=True)
         self.templates = [
-            create_template(tenant, [build_item(), build_item(critical=False)], name=name)
+            create_template(tenant, [build_item(), build_item(critical=False), meter_item], name=name)
             for name in ("Weekly check", "Other check")
         ]
         self.asset = create_asset(tenant, self.templates[0], interval_days=7)
@@ -48,12 +52,14 @@ class Simulation:
         self.log_lines = []
         # The inspection that the latest step stored, if it stored one.
         self.inspection = None
+        # Nothing can flag a mistyped first reading, so this one is right, and older than any other.
+        self.submit_inspection(outcome="passed", template=self.templates[1], delay=20 * DAY)
 
     def run_step(self):
         weights_by_action = {
             self.advance_time: 4,
             self.advance_to_due_time: 2,
-            self.submit_online_pass: 5,
+            self.submit_online_pass: 8,
             self.submit_random_inspection: 8,
             self.review_inspection: 4 if self.unreviewed_events else 0,
             self.report_issue: 1,
@@ -65,6 +71,9 @@ class Simulation:
             self.reschedule_assignment: 3,
             self.change_interval: 2,
             self.change_template: 1,
+            self.save_further_schedule: 3,
+            self.remove_further_schedule: len(self.oracle.further_schedules),
+            self.roster_shift: 2,
             self.toggle_archived: 40 if self.oracle.is_archived else 0.5,
         }
         [action] = self.random.choices(list(weights_by_action), list(weights_by_action.values()))
@@ -73,11 +82,11 @@ class Simulation:
         action()
 
     def send_request(self, user, method, path, body=None, *, note=""):
-        """Return the response's body, or None if the server refuses the request."""
+        """Return the response's body, or None if it has none or the server refuses the request."""
         response = getattr(create_client(user), method)(path, body)
-        assert response.status_code in (200, 201, 400, 409), response.content
+        assert response.status_code in (200, 201, 204, 400, 409), response.content
         self.log_lines.append(f"{timezone.now()} {method} {path} {note or body} -> {response.status_code}")
-        return response.json() if response.status_code < 400 else None
+        return response.json() if response.status_code in (200, 201) else None
 
     def choose_delay(self):
         """Return how long a record waited on its device. No delay means that it is made online."""
@@ -88,8 +97,10 @@ class Simulation:
 
     def choose_assignment_id(self):
         assignment_ids = list(self.oracle.one_off_assignments)
-        if recurring_assignment := find_recurring_assignment(self.asset):
-            assignment_ids.append(str(recurring_assignment.id))
+        primary_id = self.asset.schedules.get(is_primary=True).id
+        assignment_ids += [
+            str(row.id) for row in load_open_assignments([self.asset]) if row.schedule_id == primary_id
+        ]
         return self.random.choice(assignment_ids) if assignment_ids else None
 
     def get_current_template(self):
@@ -105,7 +116,8 @@ class Simulation:
         self.time_machine.move_to(max(timezone.now(), datetime.fromisoformat(asset["nextDueAt"]) + offset))
 
     def submit_online_pass(self):
-        self.submit_inspection(outcome="passed", template=self.get_current_template())
+        templates = self.templates if self.oracle.further_schedules else [self.get_current_template()]
+        self.submit_inspection(outcome="passed", template=self.random.choice(templates))
 
     def submit_random_inspection(self):
         delay = self.choose_delay()
@@ -115,9 +127,13 @@ class Simulation:
             duration=self.random.choice([NO_TIME, 5 * MINUTE, 13 * HOUR, 3 * DAY]),
             delay=delay,
             clock_skew=NO_TIME if delay else self.random.choice([NO_TIME, -5 * MINUTE, 5 * MINUTE]),
+            reading_factor=self.random.choice([1, 1, 1, 0.1, 10]),
         )
 
-    def submit_inspection(self, *, outcome, template, duration=NO_TIME, delay=NO_TIME, clock_skew=NO_TIME):
+    def submit_inspection(
+        self, *, outcome, template, duration=NO_TIME, delay=NO_TIME, clock_skew=NO_TIME, reading_factor=1
+    ):
+        """A `reading_factor` other than 1 mistypes the meter reading."""
         assignment_ids = [
             assignment_id
             for assignment_id, assignment in self.oracle.one_off_assignments.items()
@@ -129,8 +145,11 @@ class Simulation:
             started_at=timezone.now() - delay - duration,
             submitted_at=timezone.now() - delay,
             is_blocking=outcome in BLOCKING_OUTCOMES,
+            shifts=self.oracle.shifts,
         )
         *values, score = INSPECTION_OUTCOMES[outcome]
+        is_meter_read = outcome != "all_skipped"
+        values.append(compute_true_reading(event.submitted_at) * reading_factor if is_meter_read else "na")
         body = build_inspection_body(
             self.asset,
             templateId=event.template_id,
@@ -141,12 +160,17 @@ class Simulation:
             submittedAt=(event.submitted_at + clock_skew).isoformat(),
             recordedOffline=bool(delay),
         )
-        note = f"{outcome}, {template.name}, duration {duration}, delay {delay}, clock skew {clock_skew}"
+        note = f"{values}, {template.name}, duration {duration}, delay {delay}, clock skew {clock_skew}"
         inspection = self.send_request(self.tenant.staff, "post", "/inspections", body, note=note)
         if inspection is None:
             return
-        # The app corrects its clock, so only an API client sends skewed times.
-        if not clock_skew:
+        has_later_reading = event.submitted_at < self.oracle.last_read_at
+        if is_meter_read and reading_factor == 1 and not has_later_reading:
+            self.oracle.last_read_at = event.submitted_at
+        # The app corrects its clock, so only an API client sends skewed times. Nor does a device hold a
+        # later reading when it makes a record, which would change what a meter schedule counts from.
+        units = {schedule["intervalUnit"] for schedule in self.oracle.further_schedules.values()}
+        if not (clock_skew or (has_later_reading and "meter" in units)):
             self.inspection = {"body": body, "items": template.items, "timeZone": self.tenant.site.time_zone}
         if event.is_blocking:
             self.oracle.blocking_issue_ids.add(inspection["issueId"])
@@ -231,6 +255,29 @@ class Simulation:
         template_id = str(self.random.choice(self.templates).id)
         if self.update_asset({"templateId": template_id}):
             self.oracle.template_id = template_id
+
+    def save_further_schedule(self):
+        count, unit = self.random.choice(INTERVALS)
+        settings = {
+            "templateId": str(self.random.choice(self.templates).id),
+            "intervalCount": count,
+            "intervalUnit": unit,
+            "isUseBased": self.random.choice([True, False]),
+        }
+        if schedule_id := self.random.choice([None, *self.oracle.further_schedules]):
+            request = ("patch", f"/schedules/{schedule_id}", settings)
+        else:
+            request = ("post", "/schedules", settings | {"assetId": str(self.asset.id)})
+        if schedule := self.send_request(self.tenant.supervisor, *request):
+            self.oracle.further_schedules[schedule["id"]] = settings
+
+    def remove_further_schedule(self):
+        schedule_id, _ = self.oracle.further_schedules.popitem()
+        self.send_request(self.tenant.supervisor, "delete", f"/schedules/{schedule_id}")
+
+    def roster_shift(self):
+        shift = create_shift(self.tenant, start=timezone.now() - 2 * HOUR)
+        self.oracle.shifts += ((shift.start, shift.end),)
 
     def update_asset(self, changes):
         return self.send_request(self.tenant.supervisor, "patch", f"/assets/{self.asset.id}", changes)
