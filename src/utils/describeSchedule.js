@@ -10,6 +10,7 @@ export const formatReading = (value, unit = '') =>
 export const describeInterval = ({intervalCount, intervalUnit}, meterUnit) =>
   i18n.t(`schedules.interval.${intervalUnit}`, {
     count: intervalCount,
+    amount: formatCount(intervalCount),
     unit: meterUnit || i18n.t('schedules.unknownMeterUnit'),
   });
 
