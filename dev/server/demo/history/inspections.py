@@ -13,6 +13,7 @@ from demo.conditions import POOR_SCORE, build_condition, compute_worn_score
 from demo.context import HISTORY_DAY_COUNT, Demo, Event, upload_picture
 from demo.pictures.scenes import render_close_up, render_condition_photo
 from kitproof.assets.restrictions import is_asset_blocked
+from kitproof.checklists.models import Template
 from kitproof.inspections.geofence import Position
 from kitproof.issues.services import resolve_issue
 from kitproof.workflows.inspections import submit_inspection
@@ -40,7 +41,9 @@ MINOR_ISSUES = [
     ("PL-002", 9, "low", "Handle grip is torn", None),
 ]
 OVERDUE_TAGS = ["FL-002", "LD-021"]
-READINGS_BY_UNIT = {"h": 2140, "%": 85, "mm": 1010}
+READINGS_BY_UNIT = {"%": 85, "mm": 1010}
+FINAL_METER_HOURS = 2140
+DAILY_METER_HOURS = 5
 
 
 def build_events(demo: Demo) -> Iterator[Event]:
@@ -72,17 +75,29 @@ def inspect_if_due(demo: Demo, equipment: Equipment) -> None:
         inspect_asset(demo, equipment, {})
 
 
-def build_passing_answer(item: dict[str, Any], upload_photo: partial[Any]) -> dict[str, Any]:
-    values = {"pass_fail": "pass", "number": READINGS_BY_UNIT.get(item["unit"]), "text": "Loading bay 2"}
+def build_passing_answer(item: dict[str, Any], upload_photo: partial[Any], reading: int) -> dict[str, Any]:
+    number = reading if item["isMeter"] else READINGS_BY_UNIT.get(item["unit"])
+    values = {"pass_fail": "pass", "number": number, "text": "Loading bay 2"}
     photo_keys = [str(upload_photo())] if item["type"] == "photo" else []
     return {"itemId": item["id"], "value": values.get(item["type"]), "note": "", "photoKeys": photo_keys}
 
 
-def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str]) -> None:
+def inspect_asset(
+    demo: Demo,
+    equipment: Equipment,
+    failure_notes: dict[int, str],
+    *,
+    template_name: str | None = None,
+    reading: int | None = None,
+) -> None:
     asset = demo.get_asset(equipment.asset_tag)
+    template = (
+        Template.get_visible_rows(demo.admin).get(name=template_name) if template_name else asset.template
+    )
+    reading = reading or FINAL_METER_HOURS - DAILY_METER_HOURS * (demo.now - timezone.now()).days
     inspector = demo.random.choice(demo.get_site_staff(equipment.town))
     upload_photo = partial(upload_picture, inspector, render_close_up(equipment), "evidence")
-    answers = [build_passing_answer(item, upload_photo) for item in asset.template.items]
+    answers = [build_passing_answer(item, upload_photo, reading) for item in template.items]
     for index, note in failure_notes.items():
         answers[index] |= {"value": "fail", "note": note, "photoKeys": [str(upload_photo())]}
     score = POOR_SCORE if failure_notes else compute_worn_score(demo, asset)
@@ -91,8 +106,8 @@ def inspect_asset(demo: Demo, equipment: Equipment, failure_notes: dict[int, str
         actor=inspector,
         client_id=uuid4(),
         asset=asset,
-        template=asset.template,
-        template_version=asset.template.version,
+        template=template,
+        template_version=template.version,
         answers=answers,
         position=Position(asset.site.lat + (0.03 if is_off_site else 0.0002), asset.site.lng, 9),
         location_reason="Checked at the customer's site" if is_off_site else "",
