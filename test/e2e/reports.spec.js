@@ -124,7 +124,7 @@ test('the audit trail of an asset shows values before and after', async ({
 
   await expect(
     getButton(page, /^Alex Morgan changed Circular saw/),
-  ).toContainText('Days between checks: 7 → 14');
+  ).toContainText('Interval: 7 → 14');
 });
 
 test('the audit trail is filtered by kind and person', async ({
