@@ -629,7 +629,7 @@ paths:
   /assets/import:
     post:
       operationId: assets_import_create
-      description: Import a CSV or .xlsx asset register. Nothing is stored unless
+      description: Import a CSV, .xlsx or .xls asset register. Nothing is stored unless
         `errors` is empty.
       tags:
       - assets
@@ -4000,15 +4000,15 @@ paths:
   /shifts/import:
     post:
       operationId: shifts_import_create
-      description: Import a CSV or .xlsx rota. Nothing is stored unless `errors` is
-        empty.
+      description: Import a CSV, .xlsx or .xls rota. Nothing is stored unless `errors`
+        is empty.
       tags:
       - shifts
       requestBody:
         content:
           multipart/form-data:
             schema:
-              $ref: '#/components/schemas/ShiftImportRequest'
+              $ref: '#/components/schemas/ImportRequest'
         required: true
       security:
       - accessToken: []
@@ -5239,11 +5239,36 @@ components:
         sheetName:
           type: string
           minLength: 1
+        encoding:
+          type: string
+          minLength: 1
+          default: windows-1252
+          description: 'For text that has no byte order mark and is not UTF-8: windows-1250,
+            windows-1251, windows-1252, windows-1253, windows-1254, windows-1255,
+            windows-1256, windows-1257, windows-1258, iso-8859-1, iso-8859-2, iso-8859-15,
+            macintosh, cp850, gb18030, shift_jis, utf-8, utf-16.'
+        hasHeader:
+          type: boolean
+          nullable: true
+          description: Detected by default.
         columnMapping:
           type: string
           minLength: 1
           description: A JSON object from field name to column index (from 0), header
-            or null.
+            or null. A repeatable field also takes a list.
+        statusMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to `usable` or `unusable`.
+        siteMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to a site id, or null for a location
+            within the default site.
+        skipInvalidRows:
+          type: boolean
+          default: false
+          description: Import the other rows, if `canSkipInvalidRows` is true.
         siteId:
           type: string
           format: uuid
@@ -5268,7 +5293,7 @@ components:
       properties:
         isImported:
           type: boolean
-          description: False for a dry run, or if any row has an error.
+          description: False for a dry run, or if errors refused the file.
         rowCount:
           type: integer
         createdCount:
@@ -5277,12 +5302,50 @@ components:
           type: integer
         unchangedCount:
           type: integer
+        unappliedCount:
+          type: integer
+          description: Cells whose value the import does not apply.
         errorCount:
           type: integer
         errors:
           type: array
           items:
             $ref: '#/components/schemas/ImportProblem'
+        invalidRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvalidRow'
+        canSkipInvalidRows:
+          type: boolean
+        skippedCount:
+          type: integer
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        statusValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusValue'
+        siteValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteValue'
+          description: Site and location cells that name no site.
+        hasHeader:
+          type: boolean
+        assumedEncoding:
+          type: string
+          nullable: true
+          description: Null unless `encoding` applied.
+        encodingExample:
+          type: string
+          nullable: true
+          description: A cell that depends on it.
+        importFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
         sheetName:
           type: string
           nullable: true
@@ -5315,17 +5378,28 @@ components:
             $ref: '#/components/schemas/AssetPreviewRow'
       required:
       - ambiguousDate
+      - assumedEncoding
+      - canSkipInvalidRows
       - columnMapping
       - columns
       - createdCount
       - dateOrder
+      - encodingExample
       - errorCount
       - errors
+      - hasHeader
+      - importFields
+      - invalidRows
       - isImported
       - preview
       - rowCount
       - sheetName
       - sheetNames
+      - siteValues
+      - skippedCount
+      - skippedRows
+      - statusValues
+      - unappliedCount
       - unchangedCount
       - updatedCount
     AssetLifecycle:
@@ -6550,9 +6624,34 @@ components:
           type: string
         example:
           type: string
+        field:
+          type: string
+          description: '`ignored` if the column is left out.'
+        isPersonal:
+          type: boolean
+          description: It appears to hold names or contact details.
       required:
       - example
+      - field
       - header
+      - isPersonal
+    ImportField:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        label:
+          type: string
+          description: For a field named `<kind>:<id>`, the name of the record with
+            that id.
+        isRepeatable:
+          type: boolean
+      required:
+      - isRepeatable
+      - label
+      - name
     ImportProblem:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6621,6 +6720,67 @@ components:
       - completedRowCount
       - rowCount
       - stage
+    ImportRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+          description: Applies if the file fits both orders.
+        sheetName:
+          type: string
+          minLength: 1
+        encoding:
+          type: string
+          minLength: 1
+          default: windows-1252
+          description: 'For text that has no byte order mark and is not UTF-8: windows-1250,
+            windows-1251, windows-1252, windows-1253, windows-1254, windows-1255,
+            windows-1256, windows-1257, windows-1258, iso-8859-1, iso-8859-2, iso-8859-15,
+            macintosh, cp850, gb18030, shift_jis, utf-8, utf-16.'
+        hasHeader:
+          type: boolean
+          nullable: true
+          description: Detected by default.
+        columnMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from field name to column index (from 0), header
+            or null. A repeatable field also takes a list.
+        statusMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to `usable` or `unusable`.
+        siteMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to a site id, or null for a location
+            within the default site.
+        skipInvalidRows:
+          type: boolean
+          default: false
+          description: Import the other rows, if `canSkipInvalidRows` is true.
+        siteId:
+          type: string
+          format: uuid
+        progressId:
+          type: string
+          format: uuid
+          description: A new UUID, for `GET /imports/progress`.
+      required:
+      - file
     Inspection:
       type: object
       description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff
@@ -6973,6 +7133,20 @@ components:
       - failedCount
       - passedCount
       - startDate
+    InvalidRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        cells:
+          type: array
+          items:
+            type: string
+      required:
+      - cells
+      - row
     Issue:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -7682,12 +7856,15 @@ components:
           enum:
           - archived
           - blocking_issue
+          - qualification_missing
+          - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - qualification_due
           type: string
-          x-spec-enum-id: e4fc632797dca227
+          x-spec-enum-id: ba97efc6b9650f7c
         level:
           enum:
           - blocking
@@ -9193,12 +9370,15 @@ components:
           enum:
           - archived
           - blocking_issue
+          - qualification_missing
+          - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - qualification_due
           type: string
-          x-spec-enum-id: e4fc632797dca227
+          x-spec-enum-id: ba97efc6b9650f7c
         level:
           enum:
           - blocking
@@ -9474,42 +9654,6 @@ components:
       - source
       - start
       - userId
-    ShiftImportRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        file:
-          type: string
-          format: binary
-        dryRun:
-          type: boolean
-          default: false
-        dateOrder:
-          enum:
-          - day_first
-          - month_first
-          type: string
-          x-spec-enum-id: 5924aed76ef7a43b
-          default: day_first
-          description: Applies if the file fits both orders.
-        sheetName:
-          type: string
-          minLength: 1
-        columnMapping:
-          type: string
-          minLength: 1
-          description: A JSON object from field name to column index (from 0), header
-            or null.
-        siteId:
-          type: string
-          format: uuid
-        progressId:
-          type: string
-          format: uuid
-          description: A new UUID, for `GET /imports/progress`.
-      required:
-      - file
     ShiftImportResult:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9517,7 +9661,7 @@ components:
       properties:
         isImported:
           type: boolean
-          description: False for a dry run, or if any row has an error.
+          description: False for a dry run, or if errors refused the file.
         rowCount:
           type: integer
         createdCount:
@@ -9526,12 +9670,50 @@ components:
           type: integer
         unchangedCount:
           type: integer
+        unappliedCount:
+          type: integer
+          description: Cells whose value the import does not apply.
         errorCount:
           type: integer
         errors:
           type: array
           items:
             $ref: '#/components/schemas/ImportProblem'
+        invalidRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvalidRow'
+        canSkipInvalidRows:
+          type: boolean
+        skippedCount:
+          type: integer
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        statusValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusValue'
+        siteValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteValue'
+          description: Site and location cells that name no site.
+        hasHeader:
+          type: boolean
+        assumedEncoding:
+          type: string
+          nullable: true
+          description: Null unless `encoding` applied.
+        encodingExample:
+          type: string
+          nullable: true
+          description: A cell that depends on it.
+        importFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
         sheetName:
           type: string
           nullable: true
@@ -9564,17 +9746,28 @@ components:
             $ref: '#/components/schemas/ShiftPreviewRow'
       required:
       - ambiguousDate
+      - assumedEncoding
+      - canSkipInvalidRows
       - columnMapping
       - columns
       - createdCount
       - dateOrder
+      - encodingExample
       - errorCount
       - errors
+      - hasHeader
+      - importFields
+      - invalidRows
       - isImported
       - preview
       - rowCount
       - sheetName
       - sheetNames
+      - siteValues
+      - skippedCount
+      - skippedRows
+      - statusValues
+      - unappliedCount
       - unchangedCount
       - updatedCount
     ShiftInputRequest:
@@ -9654,12 +9847,15 @@ components:
           enum:
           - archived
           - blocking_issue
+          - qualification_missing
+          - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - qualification_due
           type: string
-          x-spec-enum-id: e4fc632797dca227
+          x-spec-enum-id: ba97efc6b9650f7c
         level:
           enum:
           - blocking
@@ -9757,6 +9953,70 @@ components:
       - lat
       - lng
       - name
+    SiteValue:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        value:
+          type: string
+        rowCount:
+          type: integer
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The site that a user has mapped it to.
+      required:
+      - rowCount
+      - siteId
+      - value
+    SkippedRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        reason:
+          enum:
+          - repeated_header
+          - total
+          - heading
+          - repeated_row
+          - zero_quantity
+          - invalid
+          type: string
+          x-spec-enum-id: 409c657ee931ca98
+        text:
+          type: string
+      required:
+      - reason
+      - row
+      - text
+    StatusValue:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        value:
+          type: string
+        rowCount:
+          type: integer
+        meaning:
+          enum:
+          - usable
+          - unusable
+          type: string
+          x-spec-enum-id: b3322ba922b27cef
+        isRecognised:
+          type: boolean
+          description: It is a known usable value, or a user has mapped it.
+      required:
+      - isRecognised
+      - meaning
+      - rowCount
+      - value
     SyncPage:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -22,6 +22,7 @@ from kitproof.imports import asset_matching, asset_rows
 from kitproof.imports.asset_rows import INTERVAL, LAST_INSPECTION, SITE, TEMPLATE, AssetRow
 from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block, load_imported_blocks
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
+from kitproof.imports.models import ImportKind
 from kitproof.imports.plans import (
     Action,
     Importer,
@@ -215,8 +216,8 @@ def build_blocking_issue(item: PlannedRow, actor: User, now: datetime) -> Issue:
 
 
 ASSET_IMPORTER = Importer(
-    fields=asset_rows.FIELDS,
-    date_fields=[LAST_INSPECTION],
+    kind=ImportKind.ASSETS,
+    list_fields=lambda organisation_id: asset_rows.FIELDS,
     build_plan=build_asset_plan,
     apply_plan=apply_asset_plan,
 )

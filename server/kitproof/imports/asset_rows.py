@@ -12,8 +12,8 @@ from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.imports.blocking_issues import build_block_reason
-from kitproof.imports.columns import Field
 from kitproof.imports.dates import parse_date
+from kitproof.imports.fields import Field
 from kitproof.imports.intervals import parse_interval_days
 from kitproof.imports.lookups import NameLookup
 from kitproof.imports.problems import CellError
@@ -40,7 +40,9 @@ INTERVAL = Field(
 )
 TEMPLATE = Field("template", ("Template", "Checklist"))
 LAST_INSPECTION = Field(
-    "lastCheck", ("Last Check", "Last Checked", "Last Check Date", "Last Inspection", "Last Inspected")
+    "lastCheck",
+    ("Last Check", "Last Checked", "Last Check Date", "Last Inspection", "Last Inspected"),
+    is_date=True,
 )
 STATUS = Field("status", ("Status",))
 CONDITION = Field("condition", ("Condition",))

@@ -1,61 +1,55 @@
-"""Matches a file's headers to an importer's fields."""
+"""Applies a user's choice of columns over the matched ones."""
 
-import re
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from functools import cached_property
+from typing import Any, TypeVar
 
 from kitproof.core.errors import RequestError
+from kitproof.imports.fields import IGNORED, Field
 
-# The column index of each field that has a column, by field name.
-ColumnMapping = dict[str, int]
-
-HEADER_NOISE_PATTERN = re.compile(r"\([^()]*\)|[\W_]")
-
-
-@dataclass(frozen=True)
-class Field:
-    name: str
-    # In order of preference, for a file that has several of them.
-    headers: tuple[str, ...]
-
-    @cached_property
-    def header_keys(self) -> list[str]:
-        return [build_header_key(header) for header in self.headers]
+# The column indexes of each field that has any, by field name.
+ColumnMapping = dict[str, list[int]]
+# An index or a header digest.
+Column = TypeVar("Column", int, str)
 
 
-def build_header_key(header: str) -> str:
-    """Drop letter case, punctuation and a note in brackets: "Start_Date (UK)" becomes "startdate"."""
-    return HEADER_NOISE_PATTERN.sub("", header).casefold()
-
-
-def match_columns(headers: Sequence[str], fields: Sequence[Field]) -> ColumnMapping:
-    keys = [build_header_key(header) for header in headers]
-    mapping = {}
+def override_columns(
+    mapping: Mapping[str, list[Column]], overrides: Mapping[str, list[Column]], fields: Sequence[Field]
+) -> dict[str, list[Column]]:
+    """A column in `overrides` leaves its field. A repeatable field keeps its other columns."""
+    moved_columns = {column for columns in overrides.values() for column in columns}
+    result = {}
     for field in fields:
-        if key := next((key for key in field.header_keys if key in keys), None):
-            mapping[field.name] = keys.index(key)
-    return mapping
+        kept_columns = [column for column in mapping.get(field.name, []) if column not in moved_columns]
+        new_columns = overrides.get(field.name, [])
+        columns = (
+            sorted({*kept_columns, *new_columns}) if field.is_repeatable else new_columns or kept_columns
+        )
+        if columns:
+            result[field.name] = columns
+    return result
 
 
-def build_column_mapping(
-    headers: Sequence[str], fields: Sequence[Field], overrides: Mapping[str, int | str | None]
+def parse_overrides(
+    column_mapping: Mapping[str, Any], headers: Sequence[str], fields: Sequence[Field], matched: ColumnMapping
 ) -> ColumnMapping:
-    """`overrides` gives a field a column index, a header, or None for no column."""
-    if unknown_names := overrides.keys() - {field.name for field in fields}:
+    """Parse the `columnMapping` of a request. None leaves out the columns that the field has in `matched`."""
+    fields_by_name = {field.name: field for field in fields}
+    if unknown_names := column_mapping.keys() - fields_by_name.keys():
         raise build_mapping_error(f"columnMapping has unknown fields: {sorted(unknown_names)}.")
-    chosen_indexes = {
-        name: get_column_index(headers, column) for name, column in overrides.items() if column is not None
+    overrides = {}
+    for name, value in column_mapping.items():
+        if value is not None:
+            columns = value if isinstance(value, list) and fields_by_name[name].is_repeatable else [value]
+            overrides[name] = [get_column_index(headers, column) for column in columns]
+    released_indexes = {
+        index for name in column_mapping.keys() - overrides for index in matched.get(name, [])
     }
-    matched_indexes = {
-        name: index
-        for name, index in match_columns(headers, fields).items()
-        if name not in overrides and index not in chosen_indexes.values()
-    }
-    return matched_indexes | chosen_indexes
+    for index in released_indexes.difference(*overrides.values()):
+        overrides.setdefault(IGNORED.name, []).append(index)
+    return overrides
 
 
-def get_column_index(headers: Sequence[str], column: int | str) -> int:
+def get_column_index(headers: Sequence[str], column: Any) -> int:
     if isinstance(column, int) and 0 <= column < len(headers):
         return column
     if column in headers:

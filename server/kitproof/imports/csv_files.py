@@ -5,11 +5,16 @@ from collections.abc import Iterator
 from functools import partial
 from itertools import islice
 
-from charset_normalizer import from_bytes
+from bs4.dammit import UnicodeDammit
 
-from kitproof.imports.sheets import MAX_COLUMN_COUNT, Sheet, UnreadableFileError
+from kitproof.imports.sheets import MAX_COLUMN_COUNT, Sheet, Spreadsheet, UnreadableFileError
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DEFAULT_ENCODING = "windows-1252"
+ENCODINGS = [
+    *(f"windows-{code_page}" for code_page in range(1250, 1259)),
+    *(f"iso-8859-{part}" for part in (1, 2, 15)),
+    *("macintosh", "cp850", "gb18030", "shift_jis", "utf-8", "utf-16"),
+]
 DELIMITERS = ",;\t"
 # Exports write ="007" or '007 to keep leading zeros, and '=x to stop a formula.
 TEXT_MARKER_PATTERN = re.compile(r"""^="(.*)"$|^'([-=+@].*|\d+)$""", re.DOTALL)
@@ -20,19 +25,24 @@ class UnbalancedQuotesError(UnreadableFileError):
         super().__init__(message, "import_quotes_unbalanced")
 
 
-def read_csv_sheets(content: bytes) -> list[Sheet]:
-    """Return one candidate sheet for each delimiter. The header row decides between them."""
-    text = decode_text(content)
-    return [Sheet(None, partial(read_csv_rows, text, delimiter)) for delimiter in DELIMITERS]
+def read_csv_file(content: bytes, encoding: str) -> Spreadsheet:
+    """Return one candidate sheet for each delimiter. The header row decides between them.
 
-
-def decode_text(content: bytes) -> str:
-    # The default threshold rejects short files that are mostly codes and symbols.
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0)
-    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None or "\0" in str(match):
-        raise UnreadableFileError("file is neither an .xlsx workbook nor UTF-8, UTF-16 or Windows-1252 text.")
-    return str(match)
+    `encoding` applies to `content` that has no byte order mark and is not UTF-8.
+    """
+    decoded = UnicodeDammit(content, user_encodings=["utf-8", encoding])
+    text = decoded.unicode_markup or ""
+    if "\0" in text:
+        raise UnreadableFileError("file is neither a workbook nor text.")
+    is_unicode = decoded.original_encoding in ("utf-8", decoded.detector.sniffed_encoding)
+    is_guessed = not is_unicode and decoded.original_encoding != decoded.find_codec(encoding)
+    if is_guessed or decoded.contains_replacement_characters:
+        message = (
+            f"The encoding of file is neither UTF-8 nor {encoding}. Set encoding to the one that it has."
+        )
+        raise UnreadableFileError(message, "import_encoding_invalid")
+    sheets = [Sheet(None, partial(read_csv_rows, text, delimiter)) for delimiter in DELIMITERS]
+    return Spreadsheet(sheets, assumed_encoding=None if is_unicode else encoding)
 
 
 def read_csv_rows(text: str, delimiter: str, last_row_number: int | None) -> Iterator[tuple[int, list[str]]]:

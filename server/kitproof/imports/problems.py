@@ -1,6 +1,9 @@
-"""Validation errors in a row. The app translates `code` and shows `value`."""
+"""Why a row is invalid or skipped. The app translates the codes."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
+
+from django.db import models
 
 MESSAGES_BY_CODE = {
     "column_missing": "No column is mapped to {field}, and it has no default.",
@@ -28,6 +31,29 @@ MESSAGES_BY_CODE = {
     "shift_managed_by_hr": "A shift with the source 'hr' has the same user and start {value!r}.",
 }
 MAX_QUOTED_VALUE_LENGTH = 80
+# The length of each list in a result.
+MAX_LISTED_COUNT = 200
+
+
+class SkipReason(models.TextChoices):
+    REPEATED_HEADER = "repeated_header"
+    TOTAL = "total"
+    # A section heading, footer or note.
+    HEADING = "heading"
+    REPEATED_ROW = "repeated_row"
+    ZERO_QUANTITY = "zero_quantity"
+    # The row has a problem, and the request set `skipInvalidRows`.
+    INVALID = "invalid"
+
+
+class SkippedRow(NamedTuple):
+    row: int
+    reason: SkipReason
+    text: str
+
+
+def build_skipped_row(row_number: int, cells: list[str], reason: SkipReason) -> SkippedRow:
+    return SkippedRow(row_number, reason, ", ".join(filter(None, cells))[:MAX_QUOTED_VALUE_LENGTH])
 
 
 class CellError(Exception):

@@ -1,14 +1,29 @@
 """Reads cells by field and collects the problems that parsers raise."""
 
+import re
 import unicodedata
 from collections.abc import Callable, Iterator, Sequence
 from typing import TypeVar
 
-from kitproof.imports.columns import Field
-from kitproof.imports.problems import MAX_QUOTED_VALUE_LENGTH, CellError, Problem
-from kitproof.imports.tables import Table
+from kitproof.imports.fields import Field
+from kitproof.imports.problems import MAX_QUOTED_VALUE_LENGTH, CellError, Problem, SkipReason
+from kitproof.imports.tables import Table, list_column_texts
 
 Value = TypeVar("Value")
+
+PLACEHOLDER_PATTERN = re.compile(
+    r"[-\u2013\u2014_.?*/ ]+|n[/.]?[ak]\.?|tb[acd]|none|never|nil|null|nan|unknown|\(blank\)"
+    r"|not (applicable|known|recorded|set)|no (serial|tag)( number)?|0{2,4}[-/]00[-/]0{2,4}",
+    re.IGNORECASE,
+)
+
+
+def normalise_text(cell: str) -> str:
+    return unicodedata.normalize("NFC", " ".join(cell.split()))
+
+
+def remove_placeholder(text: str) -> str:
+    return "" if PLACEHOLDER_PATTERN.fullmatch(text) else text
 
 
 class Row:
@@ -17,18 +32,28 @@ class Row:
         self.number = number
         self.cells = cells
         self.problems = list(self._find_extra_cells())
+        self.skip_reason: SkipReason | None = None
 
     def has_column(self, field: Field) -> bool:
         return field.name in self.table.column_mapping
 
     def get_header(self, field: Field) -> str:
-        index = self.table.column_mapping.get(field.name)
-        return field.headers[0] if index is None else self.table.header.cells[index]
+        """Return the field's usual header if the file has none for it."""
+        indexes = self.table.column_mapping.get(field.name)
+        return (self.table.header.cells[indexes[0]] if indexes else "") or field.headers[0]
+
+    def list_cells(self, field: Field) -> list[str]:
+        """Return the text in each column of `field`, including placeholders."""
+        indexes = self.table.column_mapping.get(field.name, ())
+        return [normalise_text(self.cells[index]) if index < len(self.cells) else "" for index in indexes]
+
+    def get_cell(self, field: Field) -> str:
+        return self.list_cells(field)[0] if self.has_column(field) else ""
 
     def get_text(self, field: Field) -> str:
-        index = self.table.column_mapping.get(field.name, len(self.cells))
-        cell = self.cells[index] if index < len(self.cells) else ""
-        return unicodedata.normalize("NFC", " ".join(cell.split()))
+        """Like `get_cell`, but a placeholder such as "N/A" is blank."""
+        cell = self.get_cell(field)
+        return cell and remove_placeholder(cell)
 
     def choose_field(self, *fields: Field) -> Field:
         """Return the first of `fields` that has text, else the first that has a column, else the first."""
@@ -46,6 +71,18 @@ class Row:
         self.require_text(field)
         return self.parse_optional(field, parse_text)
 
+    def parse_repeated(self, field: Field, parse_text: Callable[[str], Value]) -> dict[int, Value]:
+        """Like `parse_optional`, for each column of a repeatable field. The keys are column indexes."""
+        values = {}
+        indexes = self.table.column_mapping.get(field.name, [])
+        for index, cell in zip(indexes, self.list_cells(field), strict=True):
+            try:
+                if text := remove_placeholder(cell):
+                    values[index] = parse_text(text)
+            except CellError as error:
+                self._add_problem(self.number, self.table.header.cells[index], field, error.code, cell)
+        return values
+
     def require_text(self, field: Field) -> None:
         if not self.get_text(field):
             self.add_problem(field, "value_missing" if self.has_column(field) else "column_missing")
@@ -56,23 +93,24 @@ class Row:
         If the file has no such column, the problem gets the header's row number. Every row then records
         an equal problem, which `collect_problems` reports once.
         """
-        self.problems.append(
-            Problem(
-                row=self.number if self.has_column(field) else self.table.header.row_number,
-                column=self.get_header(field),
-                field=field.name,
-                code=code,
-                value=self.get_text(field)[:MAX_QUOTED_VALUE_LENGTH],
-            )
-        )
+        row_number = self.number if self.has_column(field) else max(1, self.table.header.row_number)
+        self._add_problem(row_number, self.get_header(field), field, code, self.get_cell(field))
+
+    def mark_skipped(self, reason: SkipReason) -> None:
+        """The row is listed in `skippedRows`, and neither stored nor reported as invalid."""
+        self.skip_reason = reason
+        self.problems.clear()
+
+    def _add_problem(self, row_number: int, header: str, field: Field, code: str, cell: str) -> None:
+        column, value = header[:MAX_QUOTED_VALUE_LENGTH], cell[:MAX_QUOTED_VALUE_LENGTH]
+        self.problems.append(Problem(row=row_number, column=column, field=field.name, code=code, value=value))
 
     def _find_extra_cells(self) -> Iterator[Problem]:
         """In a CSV file, an extra cell means that an unquoted delimiter has moved the values along."""
-        header = self.table.header
-        extra_text = next(filter(None, self.cells[len(header.cells) :]), "")
-        if extra_text and header.sheet.name is None:
+        headers = self.table.header.cells
+        if extra_text := next(filter(None, self.cells[len(headers) :]), ""):
             value = extra_text[:MAX_QUOTED_VALUE_LENGTH]
-            yield Problem(row=self.number, column=header.cells[-1], field="", code="extra_cells", value=value)
+            yield Problem(row=self.number, column=headers[-1], field="", code="extra_cells", value=value)
 
 
 def build_rows(table: Table) -> list[Row]:
@@ -85,4 +123,5 @@ def collect_problems(rows: list[Row]) -> list[Problem]:
 
 
 def get_column_texts(table: Table, fields: Sequence[Field]) -> Iterator[str]:
-    return (row.get_text(field) for row in build_rows(table) for field in fields)
+    indexes = [index for field in fields for index in table.column_mapping.get(field.name, [])]
+    return (normalise_text(text) for index in indexes for text in list_column_texts(table, index))

@@ -7,6 +7,7 @@ from uuid import UUID
 from kitproof.accounts.models import Site, User
 from kitproof.imports import shift_rows
 from kitproof.imports.lookups import NameLookup, build_site_lookup, build_user_lookup
+from kitproof.imports.models import ImportKind
 from kitproof.imports.plans import (
     Action,
     Importer,
@@ -88,8 +89,8 @@ def apply_shift_plan(write: Write, plan: list[PlannedRow], options: ImportOption
 
 
 SHIFT_IMPORTER = Importer(
-    fields=shift_rows.FIELDS,
-    date_fields=shift_rows.DATE_FIELDS,
+    kind=ImportKind.SHIFTS,
+    list_fields=lambda organisation_id: shift_rows.FIELDS,
     build_plan=build_shift_plan,
     apply_plan=apply_shift_plan,
 )

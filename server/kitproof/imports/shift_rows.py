@@ -6,8 +6,8 @@ from datetime import UTC, date, datetime, timedelta
 from functools import partial
 
 from kitproof.accounts.models import Site, User
-from kitproof.imports.columns import Field
 from kitproof.imports.dates import ClockTime, DateAndTime, parse_date, parse_date_and_time
+from kitproof.imports.fields import Field
 from kitproof.imports.rows import Row
 from kitproof.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftSource
 
@@ -20,12 +20,17 @@ USER_NAME = Field(
 )
 SITE = Field("site", ("Site", "Site Name", "Location", "Depot", "Branch"))
 GROUP = Field("group", ("Group",))
-START_DATE = Field("startDate", ("Start Date", "Date", "Shift Date"))
-START = Field("start", ("Start", "Start Time", "Shift Start", "Starts", "Start Date Time", "From", "Time In"))
-END_DATE = Field("endDate", ("End Date", "Finish Date"))
+START_DATE = Field("startDate", ("Start Date", "Date", "Shift Date"), is_date=True)
+START = Field(
+    "start",
+    ("Start", "Start Time", "Shift Start", "Starts", "Start Date Time", "From", "Time In"),
+    is_date=True,
+)
+END_DATE = Field("endDate", ("End Date", "Finish Date"), is_date=True)
 END = Field(
     "end",
     ("End", "End Time", "Shift End", "Ends", "End Date Time", "Finish", "Finish Time", "To", "Time Out"),
+    is_date=True,
 )
 
 DATE_FIELDS = [START_DATE, START, END_DATE, END]

@@ -10,9 +10,11 @@ from kitproof.api.downloads import CSV_CONTENT_TYPE, CSV_RESPONSES
 from kitproof.api.views import BaseView, FileViewMixin
 from kitproof.core.roles import Role
 from kitproof.documents.spreadsheets import escape_formula
-from kitproof.imports import serializers
 from kitproof.imports.asset_importer import ASSET_IMPORTER
+from kitproof.imports.assets.serializers import AssetImportResultSerializer, AssetImportSerializer
 from kitproof.imports.progress import load_progress
+from kitproof.imports.request_serializers import ImportProgressQuerySerializer, ImportSerializer
+from kitproof.imports.result_serializers import ImportProgressSerializer, ShiftImportResultSerializer
 from kitproof.imports.samples import build_asset_sample, build_shift_sample
 from kitproof.imports.services import import_file
 from kitproof.imports.shift_importer import SHIFT_IMPORTER
@@ -21,40 +23,34 @@ from kitproof.imports.shift_importer import SHIFT_IMPORTER
 class ShiftImportView(BaseView):
     parser_classes = [MultiPartParser]
 
-    @extend_schema(
-        request=serializers.ShiftImportSerializer, responses=serializers.ShiftImportResultSerializer
-    )
+    @extend_schema(request=ImportSerializer, responses=ShiftImportResultSerializer)
     def post(self, request: Request) -> Response:
-        """Import a CSV or .xlsx rota. Nothing is stored unless `errors` is empty."""
-        options = self.validate_body(serializers.ShiftImportSerializer)
+        """Import a CSV, .xlsx or .xls rota. Nothing is stored unless `errors` is empty."""
+        options = self.validate_body(ImportSerializer)
         result = import_file(actor=self.user, importer=SHIFT_IMPORTER, **options)
-        return Response(serializers.ShiftImportResultSerializer(result).data)
+        return Response(ShiftImportResultSerializer(result).data)
 
 
 class AssetImportView(BaseView):
     parser_classes = [MultiPartParser]
     minimum_roles = {"post": Role.SUPERVISOR}
 
-    @extend_schema(
-        request=serializers.AssetImportSerializer, responses=serializers.AssetImportResultSerializer
-    )
+    @extend_schema(request=AssetImportSerializer, responses=AssetImportResultSerializer)
     def post(self, request: Request) -> Response:
-        """Import a CSV or .xlsx asset register. Nothing is stored unless `errors` is empty."""
-        options = self.validate_body(serializers.AssetImportSerializer)
+        """Import a CSV, .xlsx or .xls asset register. Nothing is stored unless `errors` is empty."""
+        options = self.validate_body(AssetImportSerializer)
         result = import_file(actor=self.user, importer=ASSET_IMPORTER, **options)
-        return Response(serializers.AssetImportResultSerializer(result).data)
+        return Response(AssetImportResultSerializer(result).data)
 
 
 class ImportProgressView(BaseView):
     minimum_roles = {"get": Role.SUPERVISOR}
 
-    @extend_schema(
-        parameters=[serializers.ImportProgressQuerySerializer], responses=serializers.ImportProgressSerializer
-    )
+    @extend_schema(parameters=[ImportProgressQuerySerializer], responses=ImportProgressSerializer)
     def get(self, request: Request) -> Response:
         """Return the progress of the caller's own import that was sent with `progressId`."""
-        progress = load_progress(self.user, **self.validate_query(serializers.ImportProgressQuerySerializer))
-        return Response(serializers.ImportProgressSerializer(progress).data)
+        progress = load_progress(self.user, **self.validate_query(ImportProgressQuerySerializer))
+        return Response(ImportProgressSerializer(progress).data)
 
 
 class ShiftSampleView(FileViewMixin, BaseView):

@@ -10,19 +10,30 @@ from openpyxl.reader.excel import ExcelReader
 from openpyxl.styles.stylesheet import apply_stylesheet
 
 from kitproof.core.limits import MEGABYTE
-from kitproof.imports.sheets import FileTooLargeError, UnreadableFileError
+from kitproof.imports.sheets import (
+    MAX_SHEET_COUNT,
+    FileTooLargeError,
+    UnreadableFileError,
+    UnsupportedFormatError,
+)
 
 MAX_PART_COUNT = 10_000
-MAX_SHEET_COUNT = 500
 MAX_EXPANDED_BYTES = 60 * MEGABYTE
 # Spreadsheet XML compresses about 10 to 1.
 MAX_COMPRESSION_RATIO = 100
-# Parsing time and memory follow the number of XML tags. 20,000 rows of 40 cells have 3.2 million.
-MAX_XML_TAG_COUNT = 4_000_000
+# Parsing time and memory follow the number of XML elements. 20,000 rows of 40 cells have 1.6 million.
+MAX_ELEMENT_COUNT = 2_000_000
+# A spreadsheet program writes about one element for each byte of the file.
+MAX_ELEMENTS_PER_BYTE = 4
 # Matches the start of any element that is not cell data, such as a style. Each costs openpyxl far more
 # time and memory than a cell.
 METADATA_ELEMENT_PATTERN = re.compile(rb"<(?!/|(?:\w+:)?(?:row|c|v|f|is|si|t)[\s/>])")
 MAX_METADATA_ELEMENT_COUNT = 200_000
+UNSUPPORTED_FORMATS_BY_PART = {
+    "content.xml": ".ods",
+    "Index/Document.iwa": ".numbers",
+    "Index.zip": ".numbers",
+}
 
 
 class LimitedArchive(ZipFile):
@@ -48,7 +59,9 @@ def count_metadata_elements(xml: bytes) -> int:
 
 def load_visible_worksheets(content: bytes) -> list[Any]:
     """Run only the steps of `load_workbook` that cells need, and validate the sheet list between them."""
-    validate_expanded_size(content)
+    with ZipFile(io.BytesIO(content)) as archive:
+        validate_format(archive)
+        validate_expanded_size(archive, len(content))
     reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     reader.archive = LimitedArchive(content)
     reader.read_manifest()
@@ -66,18 +79,24 @@ def load_visible_worksheets(content: bytes) -> list[Any]:
     return reader.wb.worksheets
 
 
-def validate_expanded_size(content: bytes) -> None:
-    max_bytes = min(MAX_EXPANDED_BYTES, MEGABYTE + MAX_COMPRESSION_RATIO * len(content))
-    with ZipFile(io.BytesIO(content)) as archive:
-        entries = archive.infolist()
-        if len(entries) > MAX_PART_COUNT:
-            raise FileTooLargeError(f"file has more than {MAX_PART_COUNT} parts.")
-        if sum(entry.file_size for entry in entries) > max_bytes:
-            raise FileTooLargeError(f"file expands to more than {max_bytes} bytes.")
-        # A bounded read decompresses no more than the declared size, and a false size fails its CRC.
-        tag_count = sum(archive.open(entry).read(entry.file_size + 1).count(b"<") for entry in entries)
-        if tag_count > MAX_XML_TAG_COUNT:
-            raise FileTooLargeError(f"file has more than {MAX_XML_TAG_COUNT} XML tags.")
+def validate_format(archive: ZipFile) -> None:
+    for name in archive.namelist():
+        if name in UNSUPPORTED_FORMATS_BY_PART:
+            raise UnsupportedFormatError(UNSUPPORTED_FORMATS_BY_PART[name])
+
+
+def validate_expanded_size(archive: ZipFile, file_size: int) -> None:
+    max_bytes = min(MAX_EXPANDED_BYTES, MEGABYTE + MAX_COMPRESSION_RATIO * file_size)
+    max_element_count = min(MAX_ELEMENT_COUNT, MAX_ELEMENTS_PER_BYTE * file_size)
+    entries = archive.infolist()
+    if len(entries) > MAX_PART_COUNT:
+        raise FileTooLargeError(f"file has more than {MAX_PART_COUNT} parts.")
+    if sum(entry.file_size for entry in entries) > max_bytes:
+        raise FileTooLargeError(f"file expands to more than {max_bytes} bytes.")
+    # A bounded read decompresses no more than the declared size, and a false size fails its CRC.
+    parts = (archive.open(entry).read(entry.file_size + 1) for entry in entries)
+    if sum(xml.count(b"<") - xml.count(b"</") for xml in parts) > max_element_count:
+        raise FileTooLargeError(f"file has more than {max_element_count} XML elements.")
 
 
 def validate_sheet_parts(part_names: list[str]) -> None:

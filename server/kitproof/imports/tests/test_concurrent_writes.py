@@ -1,4 +1,4 @@
-"""Writes that arrive while an import parses its file, or while it holds the organisation's lock."""
+"""Writes that arrive after an import has built its plan, or while it holds the organisation's lock."""
 
 from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import closing, contextmanager
@@ -35,15 +35,18 @@ def call_and_close_connection(function):
 
 
 @contextmanager
-def write_during_parsing(write_rows):
-    """Commit `write_rows` on another connection while the import parses its file."""
-    read_table = services.read_table
+def write_after_planning(write_rows):
+    """Commit `write_rows` on another connection after the import has built its plan, before it locks."""
+    mark_import_running = services.mark_import_running
 
-    def write_and_read_table(*args, **kwargs):
+    def write_and_mark_running(organisation_id):
         executor.submit(call_and_close_connection, write_rows).result(timeout=30)
-        return read_table(*args, **kwargs)
+        return mark_import_running(organisation_id)
 
-    with ThreadPoolExecutor(1) as executor, patch.object(services, "read_table", write_and_read_table):
+    with (
+        ThreadPoolExecutor(1) as executor,
+        patch.object(services, "mark_import_running", write_and_mark_running),
+    ):
         yield
 
 
@@ -106,7 +109,7 @@ def test_pull_during_an_import_does_not_skip_its_rows(tenant, import_assets):
 def test_asset_blocked_during_an_import_gets_no_new_assignment(tenant, import_assets):
     asset = create_asset(tenant, asset_tag="A1")
 
-    with write_during_parsing(lambda: report_critical_issue(tenant, asset)):
+    with write_after_planning(lambda: report_critical_issue(tenant, asset)):
         import_assets("Name,Tag\nMitre saw,A1")
 
     assert list_values(tenant, "assets", "name", "status") == [("Mitre saw", "out_of_service")]
@@ -116,7 +119,7 @@ def test_asset_blocked_during_an_import_gets_no_new_assignment(tenant, import_as
 def test_broken_asset_whose_other_issue_is_resolved_during_an_import_is_blocked(tenant, import_assets):
     issue = create_issue(tenant, asset=create_asset(tenant, asset_tag="A1"), severity="critical")
 
-    with write_during_parsing(lambda: resolve_issue(actor=tenant.supervisor, issue=issue, note="Repaired")):
+    with write_after_planning(lambda: resolve_issue(actor=tenant.supervisor, issue=issue, note="Repaired")):
         import_assets("Name,Tag,Status\nSaw,A1,Broken")
 
     assert list_values(tenant, "assets", "status") == [("out_of_service",)]
@@ -143,7 +146,7 @@ def test_issue_is_stored_for_a_deleted_asset_whose_tag_an_import_reuses(tenant, 
 def test_shift_created_during_an_import_is_not_duplicated(tenant, worker, import_shifts):
     period = {"start": datetime(2027, 1, 8, 7, tzinfo=UTC), "end": datetime(2027, 1, 8, 15, tzinfo=UTC)}
 
-    with write_during_parsing(
+    with write_after_planning(
         lambda: create_shift(actor=tenant.admin, user=worker, site=tenant.site, **period)
     ):
         result = import_shifts(SHIFT_CSV)
@@ -154,7 +157,7 @@ def test_shift_created_during_an_import_is_not_duplicated(tenant, worker, import
 def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_shifts):
     client = create_client(tenant.admin)
 
-    with write_during_parsing(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
+    with write_after_planning(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
         result = import_shifts(SHIFT_CSV)
 
     assert (get_errors(result), list_values(tenant, "shifts", "id")) == ([(2, "Email", "user_unknown")], [])
@@ -163,7 +166,7 @@ def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_
 def test_default_site_deleted_during_an_import_is_not_found(tenant, import_assets):
     site = SiteFactory(organisation=tenant.organisation)
 
-    with write_during_parsing(lambda: delete_site(actor=tenant.admin, site=site)):
+    with write_after_planning(lambda: delete_site(actor=tenant.admin, site=site)):
         result = import_assets("Name\nDrill", siteId=site.id)
 
     assert result["code"] == "not_found"

@@ -114,7 +114,7 @@ def test_unquoted_delimiter_is_reported(import_assets):
         (b"PK\x03\x04 truncated", "import_file_unreadable"),
         (b'Name,Tag\n"Drill,A1\nSaw,A2', "import_quotes_unbalanced"),
     ],
-    ids=["empty", "xls", "truncated-workbook", "unclosed-quote"],
+    ids=["empty", "truncated-xls", "truncated-workbook", "unclosed-quote"],
 )
 def test_unreadable_file_is_refused(import_assets, content, expected_code):
     assert import_assets(content)["code"] == expected_code

@@ -36,7 +36,7 @@ def parts():
 )
 def test_sheet_entries_that_share_a_part_are_refused(import_assets, parts, entry_count, expected_code):
     parts["xl/workbook.xml"] = re.sub(rb"<sheet .*?/>", rb"\g<0>" * entry_count, parts["xl/workbook.xml"])
-    parts[SHEET_PART] = re.sub(rb"<row.*</row>", b"<row/>" * 500_000, parts[SHEET_PART])
+    parts[SHEET_PART] = re.sub(rb"<row.*</row>", b"<row/>" * 300_000, parts[SHEET_PART])
 
     assert import_assets(encode_parts(parts))["code"] == expected_code
 
@@ -62,9 +62,28 @@ def test_long_shared_string_in_many_cells_is_refused(import_assets, parts):
     row = b"<row>" + b'<c t="s"><v>0</v></c>' * 200 + b"</row>"
     parts["[Content_Types].xml"] = parts["[Content_Types].xml"].replace(b"</Types>", override + b"</Types>")
     parts["xl/sharedStrings.xml"] = b'<sst xmlns="%s"><si><t>%s</t></si></sst>' % (namespace, b"a " * 500_000)
-    parts[SHEET_PART] = re.sub(rb"<row.*</row>", row * 1000, parts[SHEET_PART])
+    parts[SHEET_PART] = re.sub(rb"<row.*</row>", row * 500, parts[SHEET_PART])
 
     assert import_assets(encode_parts(parts))["message"] == "file has more than 30000000 characters in cells."
+
+
+@pytest.mark.parametrize("padding_size", [100_000, 5_000_000])
+@pytest.mark.parametrize(
+    ("part_name", "element"), [(SHEET_PART, b"<c/>"), ("xl/sharedStrings.xml", b"<si/>")]
+)
+def test_two_million_empty_elements_are_refused(import_assets, parts, padding_size, part_name, element):
+    parts |= {part_name: element * 2_000_000, "xl/media/image1.png": random.randbytes(padding_size)}
+
+    assert import_assets(encode_parts(parts))["message"].endswith("XML elements.")
+
+
+@pytest.mark.parametrize(
+    ("part_name", "extension"), [("content.xml", ".ods"), ("Index/Document.iwa", ".numbers")]
+)
+def test_other_spreadsheet_format_is_named(import_assets, part_name, extension):
+    result = import_assets(encode_parts({part_name: b""}))
+
+    assert result["message"] == f"file has the format {extension}. Save it as .xlsx or CSV."
 
 
 def test_excessive_part_count_is_refused(import_assets, parts):
