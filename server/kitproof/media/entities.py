@@ -6,7 +6,7 @@ from kitproof.core.roles import Role
 from kitproof.entities.audit import AuditRules
 from kitproof.entities.audit_values import AuditValue, ChoiceValue, ReferenceValue
 from kitproof.entities.declarations import EntityDeclaration
-from kitproof.entities.personal_data import ExportSection, match_any_column
+from kitproof.entities.personal_data import ExportSection
 from kitproof.media.models import Media, MediaKind
 from kitproof.media.storage import get_media_storage
 
@@ -29,6 +29,7 @@ MEDIA = EntityDeclaration(
         is_secondary=True,
         record_phrase="a photo, signature or document",
         action_phrases={
+            "attached": "attached a document to a qualification",
             "marked_missing": "marked {record} as missing",
             "signed": "attached a signature to a loan",
         },
@@ -51,7 +52,7 @@ MEDIA = EntityDeclaration(
         ),
         "signatures": ExportSection(
             model=Media,
-            build_filter=match_any_column("signer"),
+            build_filter=lambda user: Q(kind=MediaKind.SIGNATURE, signer=user.id),
             ordering="created_at",
             columns=["id", "sha256", "created_at", "uploaded_at"],
             extra_columns={"jpeg_base64": "storage_name"},

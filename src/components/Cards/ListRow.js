@@ -9,6 +9,7 @@ const MIN_TEXT_WIDTH = 140;
 
 /**
  * A row of a `SectionCard` or sheet. A pressable row without `badge` or `trailing` ends with a chevron.
+ * @param [props.note] a third line
  * @param [props.badge] sits beside the text, or under it where the text would be too narrow
  * @param [props.trailing] a control that always stays at the end of the row
  */
@@ -18,6 +19,8 @@ const ListRow = ({
   titleColor,
   subtitle,
   subtitleColor,
+  note,
+  noteColor,
   badge,
   trailing,
   onPress,
@@ -42,6 +45,11 @@ const ListRow = ({
               color={subtitleColor}
               numberOfLines={isSummary ? 2 : undefined}>
               {subtitle}
+            </AppText>
+          )}
+          {Boolean(note) && (
+            <AppText variant="secondary" color={noteColor}>
+              {note}
             </AppText>
           )}
         </View>
