@@ -1598,7 +1598,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedCategoryInputRequest'
+              $ref: '#/components/schemas/PatchedCategoryEditRequest'
       security:
       - accessToken: []
       responses:
@@ -4482,6 +4482,7 @@ paths:
     post:
       operationId: templates_archive_create
       description: Gives 409 while an asset that is not archived uses the template.
+        Categories drop it.
       parameters:
       - in: path
         name: id
@@ -5264,7 +5265,7 @@ components:
           type: string
           minLength: 1
           description: A JSON object from cell text to a site id, or null for a location
-            within the default site.
+            in the default site.
         skipInvalidRows:
           type: boolean
           default: false
@@ -5919,6 +5920,12 @@ components:
         icon:
           type: string
           readOnly: true
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/DefaultSchedule'
+          readOnly: true
+          description: The primary schedule is first.
         isStarter:
           type: boolean
           readOnly: true
@@ -5929,6 +5936,7 @@ components:
       - isStarter
       - name
       - orgId
+      - schedules
     CategoryMergeRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6342,6 +6350,36 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+    DefaultSchedule:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+        isUseBased:
+          type: boolean
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - intervalCount
+      - intervalUnit
+      - isUseBased
+      - teamId
+      - templateId
     Error:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6767,7 +6805,7 @@ components:
           type: string
           minLength: 1
           description: A JSON object from cell text to a site id, or null for a location
-            within the default site.
+            in the default site.
         skipInvalidRows:
           type: boolean
           default: false
@@ -8173,6 +8211,11 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: The defaults of its assets, primary first.
         icon:
           type: string
           nullable: true
@@ -8815,7 +8858,7 @@ components:
           nullable: true
           default: ''
           maxLength: 40
-    PatchedCategoryInputRequest:
+    PatchedCategoryEditRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
@@ -8824,6 +8867,11 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: The defaults of its assets, primary first.
         icon:
           type: string
           nullable: true
@@ -8831,6 +8879,9 @@ components:
           description: A Material Design icon name. The app shows a generic icon for
             one that it does not offer.
           maxLength: 120
+        resetsAssets:
+          type: boolean
+          description: Gives every asset exactly the default schedules.
     PatchedHrOptionsRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9509,6 +9560,38 @@ components:
       - nextDueAt
       - nextDueReading
       - teamId
+      - templateId
+    ScheduleSettingsRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+          minimum: 1
+          description: 1 for the unit `shift`.
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+        isUseBased:
+          type: boolean
+          description: Required before use, but never assigned. Defaults to false.
+        teamId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means the asset's responsible team.
+      required:
+      - intervalCount
+      - intervalUnit
       - templateId
     ScheduleSummary:
       type: object

@@ -5,6 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import empty
+from rest_framework.settings import api_settings
 
 from kitproof.core.naming import convert_to_camel_case
 
@@ -65,6 +66,15 @@ class ReplacedListSerializer(serializers.ListSerializer):
         # `self.child` would inherit `partial` from the root serializer.
         item_class: Any = type(self.child)
         return item_class(context=self.context).run_validation(data)
+
+    def run_validation(self, data: Any = empty) -> Any:
+        """Report an error of the whole list under the field's own name, as `ListField` does."""
+        try:
+            return super().run_validation(data)
+        except serializers.ValidationError as error:
+            if isinstance(error.detail, dict) and api_settings.NON_FIELD_ERRORS_KEY in error.detail:
+                raise serializers.ValidationError(error.detail[api_settings.NON_FIELD_ERRORS_KEY]) from error
+            raise
 
 
 class FieldRecordInputSerializer(CamelCaseSerializer):

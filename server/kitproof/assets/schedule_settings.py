@@ -1,8 +1,9 @@
 """What a Supervisor chooses for a schedule, as distinct from the state that passes give it."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from kitproof.assets.models import MAX_INTERVAL_DAYS, Asset, IntervalUnit
@@ -31,16 +32,18 @@ class ScheduleSettings:
 
 def list_schedule_settings(asset: Asset) -> list[ScheduleSettings]:
     """Return the settings of the stored schedules, primary first, without a query."""
-    return [
-        ScheduleSettings(
-            template_id=UUID(summary["templateId"]),
-            interval_count=summary["intervalCount"],
-            interval_unit=summary["intervalUnit"],
-            is_use_based=summary["isUseBased"],
-            team_id=UUID(summary["teamId"]) if summary["teamId"] else None,
-        )
-        for summary in asset.schedule_summaries
-    ]
+    return [parse_settings(summary) for summary in asset.schedule_summaries]
+
+
+def parse_settings(document: Mapping[str, Any]) -> ScheduleSettings:
+    """`document` is an asset's schedule summary or a category's default schedule."""
+    return ScheduleSettings(
+        template_id=UUID(document["templateId"]),
+        interval_count=document["intervalCount"],
+        interval_unit=document["intervalUnit"],
+        is_use_based=document["isUseBased"],
+        team_id=UUID(document["teamId"]) if document["teamId"] else None,
+    )
 
 
 def derive_primary_settings(asset: Asset, *, template_id: UUID, interval_days: int) -> ScheduleSettings:

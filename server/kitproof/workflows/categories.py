@@ -1,12 +1,18 @@
+from collections.abc import Sequence
 from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
 from kitproof.assets.categories import exclude_name, reserve_name
 from kitproof.assets.category_merging import compute_merged_values
+from kitproof.assets.category_schedules import list_default_settings, serialise_settings
 from kitproof.assets.models import Asset, Category
+from kitproof.assets.schedule_settings import ScheduleSettings
 from kitproof.core.errors import ConflictError, RequestError
+from kitproof.core.import_marker import mark_import_running
 from kitproof.workflows.asset_categories import change_categories
+from kitproof.workflows.category_schedules import change_defaults, plan_merge, validate_defaults
+from kitproof.workflows.schedules import replace_schedules
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -17,23 +23,45 @@ class CategoryDetails(TypedDict, total=False):
 
 
 def create_category(
-    *, actor: User, name: str, client_id: UUID | None = None, **details: Unpack[CategoryDetails]
+    *,
+    actor: User,
+    name: str,
+    schedules: Sequence[ScheduleSettings] = (),
+    client_id: UUID | None = None,
+    **details: Unpack[CategoryDetails],
 ) -> Category:
-    category = Category(id=client_id or uuid4(), organisation_id=actor.organisation_id, name=name, **details)
+    category = Category(
+        id=client_id or uuid4(),
+        organisation_id=actor.organisation_id,
+        name=name,
+        schedules=[serialise_settings(default) for default in schedules],
+        **details,
+    )
     with begin_write(actor) as write:
+        validate_defaults(schedules)
         reserve_name(write, category, name)
         return write.create_row(category)
 
 
 def update_category(
-    *, actor: User, category: Category, name: str | None = None, **details: Unpack[CategoryDetails]
+    *,
+    actor: User,
+    category: Category,
+    name: str | None = None,
+    schedules: Sequence[ScheduleSettings] | None = None,
+    resets_assets: bool = False,
+    **details: Unpack[CategoryDetails],
 ) -> Category:
     """An omitted parameter keeps the stored value."""
-    with begin_write(actor) as write:
+    # With thousands of assets, this holds the write lock as long as an import does.
+    with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         category = write.reload_row(category)
         if name and name != category.name:
             rename_category(write, category, name)
         write.update_row(category, is_starter=False, **details)
+        if schedules is not None or resets_assets:
+            defaults = list_default_settings(category) if schedules is None else schedules
+            change_defaults(write, category, defaults, resets_assets=resets_assets)
     return category
 
 
@@ -49,8 +77,9 @@ def merge_categories(*, actor: User, source: Category, target: Category) -> Cate
     if source == target:
         message = "targetCategoryId must name another category."
         raise RequestError("validation_error", message, field_name="targetCategoryId")
-    with begin_write(actor) as write:
+    with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         source, target = write.reload_row(source), write.reload_row(target)
+        replace_schedules(write, plan_merge(source, target))
         write.update_row(target, action="merged", **compute_merged_values(source, target))
         # The assets of `target` are included, because it may have gained requirements.
         assets = Asset.unscoped.filter(category__in=[source, target]).prefetch_related("site")

@@ -5,10 +5,10 @@ from django.db import connection, transaction
 
 from kitproof.accounts.models import Organisation, Site, User
 from kitproof.accounts.passwords import hash_new_password
-from kitproof.checklists.starters import STARTER_TEMPLATES, add_starter_templates
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.models import WriteCounter
 from kitproof.core.roles import Role
+from kitproof.workflows.starter_categories import STARTER_NAMES, store_starter_categories
 from kitproof.writes.transaction import begin_write
 
 REGISTRATION_ADVISORY_LOCK_ID = 1
@@ -40,5 +40,5 @@ def register_organisation(
             write.create_row(organisation)
             write.create_row(admin)
             write.create_row(Site(organisation=organisation, **site))
-            add_starter_templates(write, [starter["name"] for starter in STARTER_TEMPLATES])
+            store_starter_categories(write, STARTER_NAMES)
     return admin

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 
 from kitproof.api.views import TenantViewSet
 from kitproof.assets.category_serializers import (
-    CategoryInputSerializer,
+    CategoryEditSerializer,
     CategoryMergeSerializer,
     CategorySerializer,
     NewCategorySerializer,
@@ -38,10 +38,10 @@ class CategoryViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     def create(self, request: Request) -> Response:
         return self.create_record_once(NewCategorySerializer, services.create_category)
 
-    @extend_schema(request=CategoryInputSerializer)
+    @extend_schema(request=CategoryEditSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         category = self.get_object()
-        changes = self.validate_body(CategoryInputSerializer)
+        changes = self.validate_body(CategoryEditSerializer)
         return self.build_response(services.update_category(actor=self.user, category=category, **changes))
 
     def destroy(self, request: Request, pk: UUID) -> Response:

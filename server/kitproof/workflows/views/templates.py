@@ -14,6 +14,6 @@ from kitproof.workflows.templates import archive_template
 class TemplateArchiveView(BaseView):
     @extend_schema(request=None, responses=TemplateSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
-        """Gives 409 while an asset that is not archived uses the template."""
+        """Gives 409 while an asset that is not archived uses the template. Categories drop it."""
         template = get_object_or_404(Template.get_visible_rows(self.user), pk=pk)
         return Response(TemplateSerializer(archive_template(actor=self.user, template=template)).data)
