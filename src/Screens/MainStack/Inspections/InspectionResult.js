@@ -6,6 +6,7 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
+import {useLookup} from '@providers/LookupProvider';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {useFinishFlow} from '@utils/Hooks/useFinishFlow';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
@@ -18,7 +19,12 @@ import {useInspection} from './useInspection';
 const OutcomeCard = ({details}) => {
   const {restrictions} = useRestrictions(details.asset);
   const {userBlockReason} = useUserRestrictions(details.asset);
-  const outcome = describeOutcome(details, restrictions, userBlockReason);
+  const templatesById = useLookup('template').byId;
+  const outcome = describeOutcome(
+    {...details, templatesById},
+    restrictions,
+    userBlockReason,
+  );
   useAnnouncement(outcome.title);
   return <EmptyState {...outcome} />;
 };

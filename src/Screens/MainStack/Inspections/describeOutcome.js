@@ -3,7 +3,7 @@ import {countsAsPass, getInspectionOutcome} from '@domain/inspectionOutcome';
 import {findBlockingItem, isInspectionBlocking} from '@domain/inspectionRules';
 import {getReadiness} from '@domain/restrictions';
 import i18n from '@translations/i18n';
-import {describeRestriction} from '@utils/describeRestriction';
+import {describeReadiness} from '@utils/describeRestriction';
 
 const buildBlockedOutcome = message => ({
   icon: 'hand-back-right-outline',
@@ -60,12 +60,12 @@ const describePass = ({failedItemLabels = [], isUnsent}, advisoryCount) => {
 /**
  * Returns the `{icon, fill, title, message}` of the result screen. It is green only if the
  * inspection passed in full and the asset is now in date.
- * @param details the `details` of `useInspection`
+ * @param details the `details` of `useInspection`, and optionally `templatesById`
  * @param restrictions the current restrictions of `details.asset`, most severe first
  * @param {string} [userBlockReason] why the current user is not authorised to use the asset
  */
 export const describeOutcome = (details, restrictions, userBlockReason) => {
-  const {inspection, asset, site} = details;
+  const {inspection, asset, site, templatesById} = details;
   if (isInspectionBlocking(inspection)) {
     return buildBlockedOutcome(describeBlock(details));
   }
@@ -77,8 +77,9 @@ export const describeOutcome = (details, restrictions, userBlockReason) => {
   const describeCause = key =>
     i18n.t(key, {
       name: asset.name,
-      reason: describeRestriction(restrictions[0], {
+      reason: describeReadiness(restrictions, {
         asset,
+        templatesById,
         timeZone: site?.timeZone,
       }),
     });

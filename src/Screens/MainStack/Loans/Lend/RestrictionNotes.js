@@ -11,7 +11,9 @@ import {
   describeLoanRestriction,
   findRequiredTemplateId,
 } from '@domain/loanRestrictions';
+import {useLookup} from '@providers/LookupProvider';
 import {useStyles} from '@providers/ThemeProvider';
+import {joinLines} from '@utils/text';
 import {getRestrictionIcon} from '../restrictionIcons';
 
 const MIN_TEXT_WIDTH = 130;
@@ -21,6 +23,7 @@ const RestrictionRow = ({asset, restriction, templateId}) => {
   const navigation = useNavigation();
   const styles = useStyles(buildStyles);
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
+  const template = useLookup('template').byId[templateId];
   const startInspection = () =>
     navigation.navigate(ROUTES.RUN_INSPECTION, {assetId: asset.id, templateId});
 
@@ -32,7 +35,10 @@ const RestrictionRow = ({asset, restriction, templateId}) => {
           variant="secondary"
           color="text"
           style={[styles.text, {flexBasis}]}>
-          {describeLoanRestriction(restriction, asset.assetTag)}
+          {joinLines(
+            describeLoanRestriction(restriction, asset.assetTag),
+            asset.schedules?.length > 1 && template?.name,
+          )}
         </AppText>
         {templateId && (
           <LinkButton label={t('lend.checkNow')} onPress={startInspection} />

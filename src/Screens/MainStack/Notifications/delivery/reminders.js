@@ -1,4 +1,5 @@
 /** A reminder's `deduplicationKey` equals that of the server's notification for the same event. */
+import {isAssignmentUndated} from '@domain/assignmentState';
 import {buildAssigneeFilter, listAssignments} from '@sync/queries/assignments';
 import {listUpcomingLoans} from '@sync/queries/loans';
 import {listRecordsByIds} from '@sync/queries/records';
@@ -74,7 +75,7 @@ export const listReminders = async (database, user, nowMs) => {
   return [
     ...(await buildRecordReminders(
       database,
-      assignments,
+      assignments.filter(assignment => !isAssignmentUndated(assignment)),
       buildAssignmentReminders,
     )),
     ...(await buildRecordReminders(database, loans, buildLoanReminders)),
