@@ -37,10 +37,13 @@ def assign_skipped_inspections(write: Write, loan: Loan) -> None:
 
 
 def cancel_borrower_assignments(write: Write, loan: Loan) -> None:
-    """Cancel what `assign_skipped_inspections` created for a closed loan, unless it was reassigned."""
+    """Cancel what `assign_skipped_inspections` created for a closed loan, unless it was reassigned.
+
+    One that was due before the loan ended stays open, because performance figures omit cancelled ones.
+    """
     assignments = [
         assignment
-        for assignment in get_borrower_assignments(loan)
+        for assignment in get_borrower_assignments(loan).filter(due_at__gte=loan.returned_at)
         if assignment.id == derive_assignment_id(loan, assignment.template_id)
     ]
     cancel_assignments(write, assignments)

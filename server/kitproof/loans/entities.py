@@ -22,8 +22,22 @@ from kitproof.entities.personal_data import (
 from kitproof.entities.retention import RetentionPolicy, RetentionRules
 from kitproof.loans.effects import close_requests
 from kitproof.loans.formatting import describe_loan_restrictions
-from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest, LoanRequestStatus, LoanReturn
+from kitproof.loans.models import (
+    OPEN_REQUEST_STATUSES,
+    Loan,
+    LoanRequest,
+    LoanRequestStatus,
+    LoanReturn,
+    LoanStatus,
+)
 from kitproof.writes.transaction import Write
+
+# A write-off or a settlement also gives the status `returned`.
+LOAN_STATUS_LABELS: dict[str, str] = {
+    LoanStatus.ACTIVE: "On loan",
+    LoanStatus.OVERDUE: "Overdue",
+    LoanStatus.RETURNED: "Closed",
+}
 
 
 def cancel_open_requests(write: Write, user: User) -> None:
@@ -33,7 +47,9 @@ def cancel_open_requests(write: Write, user: User) -> None:
 
 
 def build_loan_export_filter(user: User) -> Q:
-    build_filter = match_any_column("borrower_user", "author", "issued_by", "return_signer", "settled_by")
+    build_filter = match_any_column(
+        "borrower_user", "author", "issued_by", "return_signer", "reviewed_by", "written_off_by"
+    )
     return build_filter(user) | Q(extensions__contains=[{"userId": str(user.id)}])
 
 
@@ -84,10 +100,14 @@ LOAN = EntityDeclaration(
         minimum_role=Role.SUPERVISOR,
         record_phrase="the loan of {asset} to {name}",
         name_expression="borrower_user__name",
+        secondary_actions=["conflict_changed", "flagged"],
         action_phrases={
+            "conflict_changed": "sent a record that changed the conflict over {record}",
             "lent": "recorded {record}",
             "returned": "recorded the return of {asset}, borrowed by {name}",
+            "reviewed": "reviewed the return of {asset}, borrowed by {name}",
             "settled": "settled a conflict over {record}",
+            "written_off": "wrote off {record}",
         },
         values={
             "borrowerUserId": ReferenceValue("Borrower", "user"),
@@ -99,9 +119,18 @@ LOAN = EntityDeclaration(
             "outCondition": ConditionValue("Condition when lent"),
             "restrictions": FormattedValue("Notes at the handover", describe_loan_restrictions),
             "returnCondition": ConditionValue("Condition on return"),
+            "returnedAt": InstantValue("Ended"),
             "returnSignerId": ReferenceValue("Return signed by", "user"),
+            "reviewedById": ReferenceValue("Reviewed by", "user"),
             "settledById": ReferenceValue("Settled by", "user"),
             "signedDueAt": InstantValue("Due back, as signed"),
+            "status": FormattedValue("Status", lambda status: LOAN_STATUS_LABELS[status]),
+            "writeOffId": None,
+            "writeOffNote": AuditValue("Note"),
+            "writeOffOutcome": ChoiceValue("Written off as"),
+            "writeOffReference": AuditValue("Reference"),
+            "writtenOffAt": InstantValue("Written off"),
+            "writtenOffById": ReferenceValue("Written off by", "user"),
         },
     ),
     export_sections={
@@ -110,9 +139,17 @@ LOAN = EntityDeclaration(
             model=Loan,
             build_filter=build_loan_export_filter,
             ordering="out_at",
-            excluded_columns=["out_signature_key", "return_signature_key"],
+            excluded_columns=["out_signature_key", "return_signature_key", "settlement_note"],
             extra_columns=ASSET_COLUMNS,
-        )
+        ),
+        # A settlement note can describe another borrower's loan, so only its author receives it.
+        "loanSettlements": ExportSection(
+            model=Loan,
+            build_filter=match_any_column("settled_by"),
+            ordering="settled_at",
+            columns=["id", "settled_at", "settlement_note"],
+            extra_columns=ASSET_COLUMNS,
+        ),
     },
     erasure=None,
     retention=RetentionRules(build_expiry_filter=build_loan_expiry_filter),

@@ -34,6 +34,7 @@ class BorrowerFilterSet(CamelCaseFilterSet):
 class LoanFilterSet(BorrowerFilterSet):
     status = filters.ChoiceFilter(choices=LoanStatus.choices, method="filter_by_status")
     has_conflict = filters.BooleanFilter()
+    needs_review = filters.BooleanFilter()
 
     def filter_by_status(self, loans: QuerySet[Any], name: str, status: str) -> QuerySet[Any]:
         # The redundant condition lets PostgreSQL use `loan_return_time_index`.

@@ -1,20 +1,30 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.accounts.role_history import was_demoted_since
 from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
-from kitproof.loans import messages
+from kitproof.loans import conflicts, messages
 from kitproof.loans.borrower_assignments import assign_skipped_inspections
 from kitproof.loans.effects import close_requests
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.loan_requests import find_open_request
-from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
-from kitproof.loans.restrictions import ShownRestriction, build_loan_restrictions, find_block_reason
+from kitproof.loans.models import OPEN_REQUEST_STATUSES, ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.loans.restrictions import (
+    ShownRestriction,
+    build_loan_restrictions,
+    find_block_reason,
+    get_handover_time,
+)
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
+
+# How long after a demotion a device without a connection may still allow a handover.
+MAX_STALE_ROLE_AGE = timedelta(days=30)
 
 
 def lend_asset(
@@ -31,11 +41,11 @@ def lend_asset(
     shown_restrictions: Sequence[ShownRestriction] = (),
     loan_request: LoanRequest | None = None,
     recorded_offline: bool = False,
+    is_return_queued: bool = False,
 ) -> Loan:
     validate_signature(signature_point_count)
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
-        open_request = find_open_request(asset, borrower_user)
         loan = Loan(
             id=client_id,
             organisation_id=actor.organisation_id,
@@ -43,7 +53,6 @@ def lend_asset(
             asset=asset,
             site_id=asset.site_id,
             borrower_user=write.reload_row(borrower_user),
-            loan_request=write.reload_row(loan_request) if loan_request else open_request,
             out_at=min(out_at, write.now),
             signed_due_at=due_at,
             due_at=due_at,
@@ -52,48 +61,80 @@ def lend_asset(
             received_at=write.now,
             recorded_offline=recorded_offline,
         )
-        loan.issued_by = actor if actor.is_supervisor else get_approver(loan)
+        loan.loan_request = write.reload_row(loan_request) if loan_request else find_handover_request(loan)
+        loan.issued_by = get_issuer(loan)
         loan.restrictions = build_loan_restrictions(loan, shown_restrictions)
         loan.conflict_reason = find_conflict_reason(loan)
-        loan.has_conflict = bool(loan.conflict_reason)
         loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
         store_loan(write, loan)
-        if open_request:
-            close_requests(write, [open_request], LoanRequestStatus.FULFILLED)
+        fulfil_request(write, loan)
+        if recorded_offline:
+            notify_offline_handover(write, loan, is_return_queued=is_return_queued)
     return loan
 
 
-def get_approver(loan: Loan) -> User:
-    """Return the Supervisor who approved a loan that Staff recorded. One approval covers one loan.
+def find_handover_request(loan: Loan) -> LoanRequest | None:
+    """An offline handover cannot have answered a request that was made after it."""
+    request = find_open_request(loan.asset, loan.borrower_user)
+    return request if request and request.requested_at <= get_handover_time(loan) else None
 
-    A request that was cancelled or expired after its approval passes, because the handover may have
-    been recorded offline before that. `is_approval_closed` decides whether it is a conflict.
+
+def fulfil_request(write: Write, loan: Loan) -> None:
+    request = loan.loan_request
+    if request is None:
+        return
+    expired_after_handover = request.status == LoanRequestStatus.EXPIRED and not is_approval_closed(loan)
+    if request.status in OPEN_REQUEST_STATUSES or expired_after_handover:
+        close_requests(write, [request], LoanRequestStatus.FULFILLED)
+
+
+def get_issuer(loan: Loan) -> User:
+    """Return the user whose authority the device had for the handover."""
+    if loan.author.is_supervisor:
+        return loan.author
+    if approver := find_approver(loan):
+        return approver
+    if loan.recorded_offline and was_demoted_since(loan.author, loan.out_at - MAX_STALE_ROLE_AGE):
+        return loan.author
+    raise ForbiddenError("loan_not_approved", "Staff need an approved loan request of their own.")
+
+
+def find_approver(loan: Loan) -> User | None:
+    """Return the Supervisor who approved a loan that its borrower recorded.
+
+    The request may have been closed after its approval, which a device that was offline cannot know.
     """
     request = loan.loan_request
     if (
         request is None
-        or request.decided_by is None
-        or request.status in (LoanRequestStatus.DECLINED, LoanRequestStatus.FULFILLED)
+        or request.status == LoanRequestStatus.DECLINED
         or loan.borrower_user_id != loan.author_id
-        or request.loans.exists()
+        or (not loan.recorded_offline and is_request_used(request))
     ):
-        raise ForbiddenError("loan_not_approved", "Staff need an approved loan request of their own.")
-    if loan.due_at > request.due_at:
+        return None
+    if request.decided_by and loan.due_at > request.due_at:
         message = f"dueAt is later than the approved {request.due_at.isoformat()}."
         raise ForbiddenError("loan_not_approved", message, field_name="dueAt")
     return request.decided_by
 
 
+def is_request_used(request: LoanRequest) -> bool:
+    return request.status == LoanRequestStatus.FULFILLED or request.loans.exists()
+
+
 def find_conflict_reason(loan: Loan) -> str:
+    """For an offline handover, `conflicts.py` derives the reasons that depend on other loans."""
     if block_reason := find_block_reason(loan.asset, at=loan.received_at):
         return block_reason
-    if loan.asset.loan_due_at:
+    if loan.asset.loan_due_at and not loan.recorded_offline:
         return ConflictReason.ASSET_ON_LOAN
     if not loan.borrower_user.is_active:
         return ConflictReason.BORROWER_INACTIVE
-    if not loan.author.is_supervisor and is_approval_closed(loan):
-        return ConflictReason.LOAN_REQUEST_CLOSED
-    return ""
+    if loan.author.is_supervisor:
+        return ""
+    if loan.issued_by == loan.author:
+        return ConflictReason.ISSUER_DEMOTED
+    return ConflictReason.LOAN_REQUEST_CLOSED if is_approval_closed(loan) else ""
 
 
 def is_approval_closed(loan: Loan) -> bool:
@@ -105,7 +146,7 @@ def is_approval_closed(loan: Loan) -> bool:
 
 def validate_online_loan(loan: Loan) -> None:
     """An offline handover has already happened, so only an online one is refused."""
-    if loan.has_conflict:
+    if loan.conflict_reason:
         code = str(loan.conflict_reason)
         raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")
     if loan.due_at <= loan.out_at:
@@ -113,9 +154,11 @@ def validate_online_loan(loan: Loan) -> None:
 
 
 def store_loan(write: Write, loan: Loan) -> None:
-    if not loan.recorded_offline:
+    if loan.recorded_offline:
+        insert_offline_loan(write, loan)
+    else:
         validate_online_loan(loan)
-    write.create_row(loan, action="lent")
+        write.create_row(loan, action="lent")
     evidence = Evidence(
         field_prefix="out",
         record_id=loan.id,
@@ -128,5 +171,20 @@ def store_loan(write: Write, loan: Loan) -> None:
     )
     apply_evidence(write, loan, evidence)
     assign_skipped_inspections(write, loan)
-    if loan.has_conflict:
-        send_notifications(write, messages.build_conflict_messages(loan))
+
+
+def insert_offline_loan(write: Write, loan: Loan) -> None:
+    # `loan_open_unique` needs `has_conflict` before the insert.
+    related_loans = conflicts.load_related_loans(loan.asset, [loan])
+    loan.has_conflict, loan.conflict_reason = conflicts.derive_conflict_state(loan, related_loans)
+    write.create_row(loan, action="lent")
+    if related_loans:
+        conflicts.reconcile_conflicts(write, loan.asset, since=loan.out_at)
+
+
+def notify_offline_handover(write: Write, loan: Loan, *, is_return_queued: bool) -> None:
+    """A queued return may end an overlap, so that one is reported when the return arrives."""
+    if not (is_return_queued and loan.conflict_reason == ConflictReason.ASSET_ON_LOAN):
+        conflicts.notify_open_conflicts(write, loan.asset)
+    if loan.has_conflict and not is_return_queued and is_asset_blocked(loan.asset, at=write.now):
+        send_notifications(write, [messages.build_blocked_message(loan, loan.id)])

@@ -1,12 +1,15 @@
 """The notifications about loans and loan requests."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.times import format_local_time
-from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.documents.formatting import describe_score
+from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus, LoanReturn
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message
 
@@ -16,12 +19,15 @@ DECISION_BODIES: dict[str, str] = {
     LoanRequestStatus.CANCELLED: "A supervisor cancelled your request for {asset}.",
 }
 
+CONFLICT_TOPIC = "conflict"
 CONFLICT_BODIES: dict[str, str] = {
     ConflictReason.ASSET_ON_LOAN: "{asset} was lent twice. Confirm who has it.",
     ConflictReason.ASSET_OUT_OF_SERVICE: "{asset} was lent with no signal and is out of service.",
     ConflictReason.ASSET_ARCHIVED: "{asset} was lent with no signal and is archived.",
     ConflictReason.BORROWER_INACTIVE: "{asset} was lent to someone whose account is deactivated.",
     ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is no longer open.",
+    ConflictReason.LOAN_REQUEST_USED: "{asset} was collected on a request that had already been used.",
+    ConflictReason.ISSUER_DEMOTED: "{asset} was lent by someone who is no longer a supervisor.",
 }
 
 
@@ -52,9 +58,11 @@ def build_decision_message(loan_request: LoanRequest) -> Message:
     )
 
 
-def build_overdue_message(loan: Loan) -> Message:
+def build_overdue_message(loan: Loan, supervisor_ids: Sequence[UUID]) -> Message:
+    """All of `supervisor_ids` replace an issuer who is no longer one of them."""
+    responsible_ids = [loan.issued_by_id] if loan.issued_by_id in supervisor_ids else supervisor_ids
     return Message(
-        recipient_ids=[loan.borrower_user_id, loan.issued_by_id],
+        recipient_ids=[loan.borrower_user_id, *responsible_ids],
         kind=NotificationKind.LOAN_DUE,
         subject=loan,
         topic=f"overdue:{len(loan.extensions)}",
@@ -90,15 +98,66 @@ def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
     )
 
 
-def build_conflict_messages(loan: Loan) -> list[Message]:
-    is_blocked = is_asset_blocked(loan.asset, at=loan.received_at)
-    supervisor_message = Message(
+def build_conflict_message(loan: Loan, *, at: datetime) -> Message:
+    return Message(
         recipient_ids=get_supervisor_ids(loan.organisation_id),
         kind=NotificationKind.LOAN_DUE,
         subject=loan,
-        topic="conflict",
+        topic=CONFLICT_TOPIC,
         title="Loan to settle",
         body=CONFLICT_BODIES[loan.conflict_reason].format(asset=describe_asset(loan.asset)),
-        is_urgent=is_blocked,
+        is_urgent=is_asset_blocked(loan.asset, at=at),
     )
-    return [supervisor_message, build_blocked_message(loan, loan.id)] if is_blocked else [supervisor_message]
+
+
+def build_settlement_message(loan: Loan) -> Message:
+    asset = describe_asset(loan.asset)
+    if loan.returned_at:
+        title, body = "Loan closed", f"A supervisor closed your loan of {asset}. Tell them if you have it."
+    else:
+        title, body = "Loan confirmed", f"{asset} stays on loan to you, due back {format_due_time(loan)}."
+    return Message(
+        recipient_ids=[loan.borrower_user_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"settled:{loan.settled_at}",
+        title=title,
+        body=body,
+    )
+
+
+def build_lower_score_message(loan_return: LoanReturn) -> Message:
+    loan = loan_return.loan
+    out_score = describe_score(loan.out_condition["score"])
+    return_score = describe_score(loan_return.condition["score"])
+    return Message(
+        recipient_ids=set(get_supervisor_ids(loan.organisation_id)) - {loan_return.author_id},
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"worse:{loan_return.id}",
+        title=f"Came back worse: {loan.asset.name}",
+        body=f"{describe_asset(loan.asset)} was lent as {out_score} and returned as {return_score}.",
+    )
+
+
+def build_write_off_message(loan: Loan) -> Message:
+    return Message(
+        recipient_ids=[loan.borrower_user_id],
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic="written_off",
+        title="Loan closed",
+        body=f"A supervisor recorded {describe_asset(loan.asset)} as {loan.write_off_outcome}.",
+    )
+
+
+def build_superseded_write_off_message(loan: Loan) -> Message:
+    asset, outcome = describe_asset(loan.asset), loan.write_off_outcome
+    return Message(
+        recipient_ids=get_supervisor_ids(loan.organisation_id),
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic="write_off_superseded",
+        title="Returned after a write-off",
+        body=f"{asset} was recorded as {outcome}, but a signed return has arrived. Check where it is.",
+    )

@@ -7,6 +7,7 @@ from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core import audiences
 from kitproof.core.intervals import build_interval_end
+from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import FieldRecord, TenantEntity
 
 MIN_SIGNATURE_POINT_COUNT = 10
@@ -38,6 +39,18 @@ class ConflictReason(models.TextChoices):
     ASSET_ARCHIVED = "asset_archived"
     BORROWER_INACTIVE = "borrower_inactive"
     LOAN_REQUEST_CLOSED = "loan_request_closed"
+    LOAN_REQUEST_USED = "loan_request_used"
+    ISSUER_DEMOTED = "issuer_demoted"
+
+
+class WriteOffOutcome(models.TextChoices):
+    LOST = "lost"
+    STOLEN = "stolen"
+    DESTROYED = "destroyed"
+
+
+# The condition of `Loan.is_written_off`.
+IS_WRITTEN_OFF = Q(written_off_at__isnull=False, return_signature_key=None)
 
 
 class BorrowerEntity(TenantEntity):
@@ -110,13 +123,26 @@ class Loan(BorrowerEntity, FieldRecord):
     due_at = models.DateTimeField()
     extensions = models.JSONField(default=list)
 
-    # Copied from the `LoanReturn` that closed the loan. A settlement sets only `returned_at`.
+    # Copied from the first `LoanReturn` to arrive. A settlement or a write-off sets only `returned_at`.
     returned_at = models.DateTimeField(null=True)
     return_condition = models.JSONField(null=True)
     return_signature_key = models.UUIDField(null=True)
     return_signer = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
 
-    # A settlement clears `has_conflict` and keeps `conflict_reason`.
+    # True from a return with a lower score than the handover until a Supervisor reviews it.
+    needs_review = models.BooleanField(default=False)
+    reviewed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    reviewed_at = models.DateTimeField(null=True)
+
+    # The `clientId` of the write-off request.
+    write_off_id = models.UUIDField(null=True)
+    write_off_outcome = models.CharField(max_length=16, choices=WriteOffOutcome, default="", blank=True)
+    write_off_note = models.TextField(default="")
+    write_off_reference = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    written_off_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    written_off_at = models.DateTimeField(null=True)
+
+    # Maintained by `conflicts.py`. Only an open loan has `has_conflict`; `conflict_reason` outlasts it.
     has_conflict = models.BooleanField(default=False)
     conflict_reason = models.CharField(max_length=24, choices=ConflictReason, default="", blank=True)
     settled_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
@@ -133,7 +159,18 @@ class Loan(BorrowerEntity, FieldRecord):
             models.Index(fields=["organisation", "out_at", "id"], name="loan_time_index"),
             models.Index(fields=["organisation", "returned_at", "id"], name="loan_return_time_index"),
             models.Index(fields=["asset", "out_at", "id"], name="loan_asset_index"),
+            models.Index(fields=["asset", "returned_at"], name="loan_asset_end_index"),
             models.Index(fields=["borrower_user", "out_at", "id"], name="loan_borrower_index"),
+            models.Index(
+                fields=["organisation", "out_at", "id"],
+                condition=Q(needs_review=True),
+                name="loan_review_index",
+            ),
+            models.Index(
+                fields=["organisation", "written_off_at"],
+                condition=IS_WRITTEN_OFF,
+                name="loan_write_off_index",
+            ),
             models.Index(fields=["asset"], condition=Q(returned_at=None), name="loan_open_index"),
             models.Index(fields=["due_at"], condition=Q(status="active"), name="loan_due_index"),
             models.Index(
@@ -143,6 +180,11 @@ class Loan(BorrowerEntity, FieldRecord):
                 name="loan_interval_index",
             ),
         ]
+
+    @property
+    def is_written_off(self) -> bool:
+        """A signed return that arrives after a write-off supersedes it."""
+        return self.written_off_at is not None and self.return_signature_key is None
 
 
 class LoanReturn(FieldRecord):
@@ -155,7 +197,7 @@ class LoanReturn(FieldRecord):
     returned_at = models.DateTimeField()
     condition = models.JSONField()
     signature_key = models.UUIDField()
-    # True if the loan was already closed when this return was received.
+    # True if the loan already had a signed return when this one was received.
     is_duplicate = models.BooleanField()
 
     def get_audit_asset_id(self) -> UUID:

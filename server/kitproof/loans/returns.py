@@ -2,13 +2,15 @@ from datetime import datetime
 from uuid import UUID
 
 from kitproof.accounts.models import User
+from kitproof.accounts.role_history import was_demoted_since
 from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.core.errors import ConflictError
-from kitproof.loans.borrower_assignments import cancel_borrower_assignments
+from kitproof.loans import messages
+from kitproof.loans.closures import apply_closure_effects, refresh_custody
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
-from kitproof.notifications.inbox import dismiss_notifications
+from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -39,13 +41,32 @@ def return_loan(
             returned_at=max(loan.out_at, min(returned_at, write.now)),
             condition=return_condition,
             signature_key=return_signature_key,
-            is_duplicate=loan.returned_at is not None,
+            is_duplicate=loan.return_signature_key is not None,
             received_at=write.now,
             recorded_offline=recorded_offline,
             flags=compute_record_flags(loan.asset, device_time=returned_at, received_at=write.now),
         )
         store_return(write, loan_return)
+        return write.reload_row(loan)
+
+
+def review_return(*, actor: User, loan: Loan) -> Loan:
+    """A loan that needs no review is returned unchanged."""
+    with begin_write(actor) as write:
+        loan = write.reload_row(loan)
+        if loan.needs_review:
+            write.update_row(
+                loan, action="reviewed", needs_review=False, reviewed_by=actor, reviewed_at=write.now
+            )
+            dismiss_notifications(write, [loan.id])
     return loan
+
+
+def can_return_loan(user: User, loan: Loan, *, recorded_offline: bool) -> bool:
+    """The device of a demoted Supervisor allows the return of each loan that it held, until it syncs."""
+    if user.is_supervisor or user.id == loan.borrower_user_id:
+        return True
+    return recorded_offline and (user.id == loan.author_id or was_demoted_since(user, loan.received_at))
 
 
 def is_return_stored(*, actor: User, client_id: UUID, loan: Loan) -> bool:
@@ -58,7 +79,8 @@ def is_return_stored(*, actor: User, client_id: UUID, loan: Loan) -> bool:
 def store_return(write: Write, loan_return: LoanReturn) -> None:
     loan = loan_return.loan
     is_blocking = loan_return.condition["score"] == UNSERVICEABLE_SCORE
-    if loan_return.is_duplicate and not (loan_return.recorded_offline or is_blocking):
+    was_open = loan.returned_at is None
+    if not (was_open or loan_return.recorded_offline or is_blocking):
         raise ConflictError("loan_already_returned", f"Loan {loan.id} is already returned.")
     write.create_row(loan_return, action="signed")
     if loan_return.is_duplicate:
@@ -74,8 +96,8 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
             return_signer=loan_return.signer,
             flags=sorted({*loan.flags, *loan_return.flags}),
         )
-        dismiss_notifications(write, [loan.id])
-        cancel_borrower_assignments(write, loan)
+    if was_open:
+        apply_closure_effects(write, loan)
     evidence = Evidence(
         field_prefix="return",
         record_id=loan_return.id,
@@ -87,3 +109,17 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
         recorded_offline=loan_return.recorded_offline,
     )
     apply_evidence(write, loan, evidence)
+    refresh_custody(write, loan.asset, [loan])
+    report_return(write, loan_return)
+
+
+def report_return(write: Write, loan_return: LoanReturn) -> None:
+    """Tell the Supervisors of a return with a lower score than the handover, or one after a write-off."""
+    loan, score = loan_return.loan, loan_return.condition["score"]
+    if score < loan.out_condition["score"]:
+        write.update_row(loan, action="flagged", needs_review=True)
+        # An unserviceable score has notified them through its issue.
+        if score != UNSERVICEABLE_SCORE:
+            send_notifications(write, [messages.build_lower_score_message(loan_return)])
+    if loan.written_off_at:
+        send_notifications(write, [messages.build_superseded_write_off_message(loan)])

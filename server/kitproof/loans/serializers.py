@@ -21,10 +21,18 @@ from kitproof.api.serializers import (
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import RestrictionCode, RestrictionLevel
 from kitproof.assets.serializers import ConditionSerializer
-from kitproof.core.limits import MAX_TEXT_LENGTH
-from kitproof.loans.models import MIN_SIGNATURE_POINT_COUNT, ConflictReason, Loan, LoanRequest, LoanReturn
+from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from kitproof.loans.models import (
+    MIN_SIGNATURE_POINT_COUNT,
+    ConflictReason,
+    Loan,
+    LoanRequest,
+    LoanReturn,
+    WriteOffOutcome,
+)
 
 MAX_SHOWN_RESTRICTION_COUNT = 1000
+MAX_SETTLED_LOAN_COUNT = 1000
 
 
 def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
@@ -67,6 +75,14 @@ class LoanReturnSerializer(OutputSerializer):
         return loan_return.signature_key if is_readable else None
 
 
+class LoanWriteOffSerializer(CamelCaseSerializer):
+    outcome = serializers.ChoiceField(WriteOffOutcome.choices, source="write_off_outcome")
+    note = serializers.CharField(source="write_off_note")
+    reference = serializers.CharField(source="write_off_reference")
+    user_id = serializers.UUIDField(source="written_off_by_id")
+    written_off_at = serializers.DateTimeField()
+
+
 class LoanSerializer(OutputSerializer):
     """A signature key is null when Staff read a return that someone else signed."""
 
@@ -79,7 +95,10 @@ class LoanSerializer(OutputSerializer):
     return_condition = LoanConditionSerializer(read_only=True, allow_null=True)
     return_signature_key = serializers.SerializerMethodField()
     duplicate_returns = serializers.SerializerMethodField()
+    reviewed_by = serializers.UUIDField(source="reviewed_by_id", read_only=True, allow_null=True)
+    write_off = serializers.SerializerMethodField()
     conflict_reason = serializers.SerializerMethodField()
+    settlement_note = serializers.SerializerMethodField(help_text="Blank for Staff.")
 
     class Meta:
         model = Loan
@@ -104,6 +123,10 @@ class LoanSerializer(OutputSerializer):
             "return_signature_key",
             "return_signer_id",
             "duplicate_returns",
+            "needs_review",
+            "reviewed_by",
+            "reviewed_at",
+            "write_off",
             "has_conflict",
             "conflict_reason",
             "settled_by",
@@ -122,6 +145,14 @@ class LoanSerializer(OutputSerializer):
     def get_conflict_reason(self, loan: Loan) -> str | None:
         return loan.conflict_reason or None
 
+    def get_settlement_note(self, loan: Loan) -> str:
+        # The note can describe another user's loan.
+        return loan.settlement_note if self.context["request"].user.is_supervisor else ""
+
+    @extend_schema_field(LoanWriteOffSerializer(allow_null=True))
+    def get_write_off(self, loan: Loan) -> dict[str, Any] | None:
+        return LoanWriteOffSerializer(loan).data if loan.written_off_at else None
+
     @extend_schema_field(LoanReturnSerializer(many=True))
     def get_duplicate_returns(self, loan: Loan) -> list[dict[str, Any]]:
         return [
@@ -129,6 +160,10 @@ class LoanSerializer(OutputSerializer):
             for loan_return in loan.returns.all()
             if loan_return.is_duplicate
         ]
+
+
+class LoanConflictSerializer(CamelCaseSerializer):
+    loans = LoanSerializer(many=True, help_text="Earliest first. Empty if the asset has no open conflict.")
 
 
 class SignedInputSerializer(FieldRecordInputSerializer):
@@ -148,6 +183,9 @@ class LoanInputSerializer(SignedInputSerializer):
         max_length=MAX_SHOWN_RESTRICTION_COUNT,
         required=False,
         help_text="The restrictions that the borrower saw above the signature.",
+    )
+    is_return_queued = serializers.BooleanField(
+        required=False, help_text="The device sends the return next, so no overlap is reported before that."
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -179,7 +217,20 @@ class LoanSettlementSerializer(CamelCaseSerializer):
         allow_null=True,
         help_text="The loan of the user who has the asset. Every other open loan of the asset is closed.",
     )
+    loan_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        max_length=MAX_SETTLED_LOAN_COUNT,
+        required=False,
+        help_text="Limits the settlement to these loans. Any other stays as it is.",
+    )
     note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+
+
+class LoanWriteOffInputSerializer(CamelCaseSerializer):
+    client_id = serializers.UUIDField()
+    outcome = serializers.ChoiceField(WriteOffOutcome.choices)
+    note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+    reference = OptionalTextField(max_length=MAX_NAME_LENGTH, help_text="Such as a crime reference.")
 
 
 class LoanRequestSerializer(OutputSerializer):

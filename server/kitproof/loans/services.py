@@ -1,20 +1,21 @@
-"""Changes to an open loan other than its return."""
+"""Changes to the due time and overdue state of an open loan."""
 
 from datetime import datetime
 
+from django.db.models import Q
 from django.utils import timezone
 
 from kitproof.accounts.models import User
+from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.core.errors import ConflictError, RequestError
+from kitproof.core.roles import Role
 from kitproof.loans import messages
 from kitproof.loans.asset_state import refresh_loan_due_at
-from kitproof.loans.borrower_assignments import cancel_borrower_assignments
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.loans.restrictions import validate_asset_not_blocked
-from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
-from kitproof.writes.transaction import Write, begin_write
+from kitproof.writes.transaction import Write, begin_system_write, begin_write
 
 
 def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") -> Loan:
@@ -42,34 +43,6 @@ def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") 
     return loan
 
 
-def settle_conflict(*, actor: User, loan: Loan, kept_loan: Loan | None, note: str) -> Loan:
-    """Close every open loan of the asset of `loan` except `kept_loan`. No record is deleted."""
-    if kept_loan and kept_loan.asset_id != loan.asset_id:
-        raise RequestError("validation_error", "The kept loan is for another asset.", field_name="keptLoanId")
-    with begin_write(actor) as write:
-        loan = write.reload_row(loan)
-        if loan.returned_at or not loan.has_conflict:
-            raise ConflictError("loan_already_settled", f"Loan {loan.id} has no open conflict.")
-        kept_loan = reload_open_loan(write, kept_loan) if kept_loan else None
-        settlement = {
-            "has_conflict": False,
-            "settled_by": actor,
-            "settled_at": write.now,
-            "settlement_note": note,
-        }
-        closure = settlement | {"status": LoanStatus.RETURNED, "returned_at": write.now}
-        closed_loans = [other for other in loan.asset.loans.filter(returned_at=None) if other != kept_loan]
-        # The closures come first, because `loan_open_unique` is checked per statement.
-        write.update_rows([(closed_loan, closure) for closed_loan in closed_loans], action="settled")
-        dismiss_notifications(write, [closed_loan.id for closed_loan in closed_loans])
-        for closed_loan in closed_loans:
-            cancel_borrower_assignments(write, closed_loan)
-        if kept_loan:
-            write.update_row(kept_loan, action="settled", **settlement)
-        refresh_loan_due_at(write, loan.asset)
-        return write.reload_row(loan)
-
-
 def reload_open_loan(write: Write, loan: Loan) -> Loan:
     loan = write.reload_row(loan)
     if loan.returned_at:
@@ -84,5 +57,23 @@ def mark_overdue_loans() -> None:
 
 def mark_batch_overdue(write: Write, loans: list[Loan]) -> None:
     write.update_rows(((loan, {"status": LoanStatus.OVERDUE}) for loan in loans), action="marked_overdue")
+    notify_overdue_loans(write, loans)
+
+
+def escalate_overdue_loans() -> None:
+    """Tell the Supervisors of each loan whose issuer was deactivated or demoted after it became overdue."""
+    loans = Loan.unscoped.filter(
+        Q(issued_by__is_active=False) | Q(issued_by__role=Role.STAFF),
+        returned_at=None,
+        status=LoanStatus.OVERDUE,
+    )
+    for organisation_id in loans.values_list("organisation_id", flat=True).distinct():
+        with begin_system_write(organisation_id) as write:
+            organisation_loans = loans.filter(organisation_id=organisation_id)
+            notify_overdue_loans(write, list(organisation_loans.select_related("asset", "site")))
+
+
+def notify_overdue_loans(write: Write, loans: list[Loan]) -> None:
+    supervisor_ids = get_supervisor_ids(write.organisation_id)
     # One call, so that each recipient's notifications can be pushed as one summary.
-    send_notifications(write, [messages.build_overdue_message(loan) for loan in loans])
+    send_notifications(write, [messages.build_overdue_message(loan, supervisor_ids) for loan in loans])

@@ -10,8 +10,9 @@ from rest_framework.response import Response
 
 from kitproof.api.serializers import FieldRecordInputSerializer
 from kitproof.api.views import FieldRecordViewSet, TenantViewSet
+from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
-from kitproof.loans import handovers, loan_requests, returns, serializers, services
+from kitproof.loans import conflicts, handovers, loan_requests, returns, serializers, services, settlements
 from kitproof.loans.filters import LoanFilterSet, LoanRequestFilterSet
 from kitproof.loans.models import Loan, LoanRequest, LoanStatus
 
@@ -27,6 +28,8 @@ class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         "create": Role.STAFF,
         "return_loan": Role.STAFF,
         "extend_loan": Role.SUPERVISOR,
+        "review_return": Role.SUPERVISOR,
+        "get_conflict": Role.SUPERVISOR,
         "settle_conflict": Role.SUPERVISOR,
     }
 
@@ -46,11 +49,16 @@ class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
     @extend_schema(request=serializers.LoanReturnInputSerializer)
     @action(detail=True, methods=["post"], url_path="return")
     def return_loan(self, request: Request, pk: UUID) -> Response:
-        """Store a return. A closed loan gives 409, or gains `duplicateReturns` with `recordedOffline`."""
-        loan = self.get_object()
-        client_id = self.validate_body(FieldRecordInputSerializer)["client_id"]
-        if returns.is_return_stored(actor=self.user, client_id=client_id, loan=loan):
-            return self.build_response(self.get_object())
+        """Store a return. A closed loan gives 409, unless the return has `recordedOffline`."""
+        record = self.validate_body(FieldRecordInputSerializer)
+        loans = Loan.get_organisation_rows(self.user.organisation_id).filter(pk=pk)
+        loan = loans.first()
+        if not (
+            loan and returns.can_return_loan(self.user, loan, recorded_offline=record["recorded_offline"])
+        ):
+            raise NotFoundError("not_found", f"No loan has the id {pk}.")
+        if returns.is_return_stored(actor=self.user, client_id=record["client_id"], loan=loan):
+            return self.build_response(loans.get())
         fields = self.validate_body(serializers.LoanReturnInputSerializer)
         return self.build_response(returns.return_loan(actor=self.user, loan=loan, **fields))
 
@@ -62,12 +70,24 @@ class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         fields = self.validate_body(serializers.LoanExtensionInputSerializer)
         return self.build_response(services.extend_loan(actor=self.user, loan=loan, **fields))
 
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="review")
+    def review_return(self, request: Request, pk: UUID) -> Response:
+        """Clear `needsReview`, which a return with a lower score than the handover sets."""
+        return self.build_response(returns.review_return(actor=self.user, loan=self.get_object()))
+
+    @extend_schema(responses=serializers.LoanConflictSerializer)
+    @action(detail=True, url_path="conflict", serializer_class=serializers.LoanConflictSerializer)
+    def get_conflict(self, request: Request, pk: UUID) -> Response:
+        """Return the loans that a settlement would cover, including closed ones."""
+        return self.build_response({"loans": conflicts.list_unsettled_loans(self.get_object().asset)})
+
     @extend_schema(request=serializers.LoanSettlementSerializer)
     @action(detail=True, methods=["post"], url_path="settle")
     def settle_conflict(self, request: Request, pk: UUID) -> Response:
         loan = self.get_object()
         fields = self.validate_body(serializers.LoanSettlementSerializer)
-        return self.build_response(services.settle_conflict(actor=self.user, loan=loan, **fields))
+        return self.build_response(settlements.settle_conflict(actor=self.user, loan=loan, **fields))
 
 
 class LoanRequestViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):

@@ -33,6 +33,13 @@ def dismiss_notifications(write: Write, subject_ids: Sequence[UUID]) -> None:
     mark_read(write, notifications.filter(ref_id__in=subject_ids, ref_count=1))
 
 
+def retract_notifications(write: Write, subject_ids: Sequence[UUID], *, topic: str) -> None:
+    """Delete the notifications with `topic` that are no longer true. The topic can then be sent again."""
+    keys = [f"{subject_id}:{topic}" for subject_id in subject_ids]
+    notifications = Notification.get_organisation_rows(write.organisation_id)
+    write.delete_rows(list(notifications.filter(deduplication_key__in=keys)))
+
+
 def mark_read(write: Write, notifications: QuerySet[Notification]) -> None:
     """Mark the unread rows of `notifications` as read, with one audit entry for all of them."""
     if rows := list(notifications.filter(read_at=None).only("user_id")):

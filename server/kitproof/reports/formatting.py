@@ -23,11 +23,12 @@ from kitproof.reports.pdf.text import AlertText
 HAS_INSPECTED_NOTHING = Q(assessed_item_count=0, answers__contains=[{"value": "na"}])
 ALERT_CHOICES = {"critical", "fail", "open", "out_of_service", "overdue"}
 CONFLICT_CLAUSES: dict[str, str] = {
-    ConflictReason.ASSET_ON_LOAN: "the asset had another open loan",
     ConflictReason.ASSET_OUT_OF_SERVICE: "the asset was out of service",
     ConflictReason.ASSET_ARCHIVED: "the asset was archived",
     ConflictReason.BORROWER_INACTIVE: "the borrower was deactivated",
     ConflictReason.LOAN_REQUEST_CLOSED: "the request was closed",
+    ConflictReason.LOAN_REQUEST_USED: "the request had covered an earlier loan",
+    ConflictReason.ISSUER_DEMOTED: "the issuer was no longer a supervisor",
 }
 
 
@@ -85,12 +86,28 @@ def has_inspected_nothing(inspection: Inspection) -> bool:
 def describe_loan_status(loan: Loan) -> str:
     if loan.returned_at is None:
         return describe_state(loan.status)
+    if loan.is_written_off:
+        return AlertText(f"Written off as {loan.write_off_outcome}")
     if loan.return_signature_key is None:
         return "Closed without a return"
     return "Returned late" if loan.returned_at > loan.due_at else "Returned"
 
 
+def describe_write_off(loan: Loan) -> str:
+    if loan.written_off_at is None:
+        return ""
+    event = describe_event(loan.written_off_at, loan.site, loan.written_off_by)
+    return join_lines(
+        f"Recorded as {loan.write_off_outcome} on {event}",
+        loan.write_off_note,
+        f"Reference: {loan.write_off_reference}" if loan.write_off_reference else "",
+        "" if loan.is_written_off else "A signed return arrived afterwards.",
+    )
+
+
 def describe_loan_conflict(loan: Loan) -> str:
     if not loan.conflict_reason:
         return ""
+    if loan.conflict_reason == ConflictReason.ASSET_ON_LOAN:
+        return AlertText("Overlaps another loan of the asset.")
     return AlertText(f"Lent offline. When the record arrived, {CONFLICT_CLAUSES[loan.conflict_reason]}.")

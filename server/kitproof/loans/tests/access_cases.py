@@ -55,6 +55,8 @@ ACCESS_CASES = [
     AccessCase(
         "POST /loans/{id}/extend", "supervisor", build_detail_call(create_loan, {"dueAt": FUTURE_INSTANT})
     ),
+    AccessCase("POST /loans/{id}/review", "supervisor", build_detail_call(create_loan)),
+    AccessCase("GET /loans/{id}/conflict", "supervisor", build_detail_call(create_conflicting_loan)),
     AccessCase("POST /loans/{id}/settle", "supervisor", build_settle_call),
     AccessCase("GET /loan-requests", "staff", build_list_call(create_loan_request)),
     AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_loan_request)),

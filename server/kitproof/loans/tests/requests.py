@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from kitproof.loans.tests.factories import build_loan_body
+from kitproof.loans.tests.factories import build_loan_body, build_return_body
 
 
 def post_loan(tenant, asset, **overrides):
@@ -17,3 +17,12 @@ def post_request(tenant, asset):
 
 def post_extension(tenant, loan, due_at):
     return tenant.supervisor_client.post(f"/loans/{loan.id}/extend", {"dueAt": due_at, "reason": "Rain"})
+
+
+def post_return(client, loan, **overrides):
+    return client.post(f"/loans/{loan.id}/return", build_return_body(**overrides))
+
+
+def post_settlement(tenant, loan, kept_loan_id, **overrides):
+    body = {"keptLoanId": kept_loan_id, "note": "Checked the vans"} | overrides
+    return tenant.supervisor_client.post(f"/loans/{loan.id}/settle", body)

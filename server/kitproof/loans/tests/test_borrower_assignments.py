@@ -11,7 +11,7 @@ from kitproof.assignments.tests.factories import create_assignment, find_recurri
 from kitproof.checklists.tests.factories import create_template
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.services import settle_conflict
+from kitproof.loans.settlements import settle_conflict
 from kitproof.loans.tests.factories import (
     create_conflicting_loan,
     create_inspected_asset,
@@ -146,6 +146,24 @@ def test_inspection_by_another_user_completes_the_assignment(tenant):
 
 def test_return_cancels_the_assignment(tenant):
     create_returned_loan(tenant)
+
+    assert list_open_assignments(tenant.staff) == []
+
+
+def test_return_keeps_an_assignment_that_was_already_missed(tenant):
+    with time_machine.travel(timezone.now() - timedelta(days=2)):
+        loan = create_loan(tenant)
+
+    create_returned_loan(tenant, loan)
+
+    assert [row.asset_id for row in list_open_assignments(tenant.staff)] == [loan.asset_id]
+
+
+def test_late_return_that_was_signed_before_the_due_time_cancels_the_assignment(tenant):
+    with time_machine.travel(timezone.now() - timedelta(days=2)):
+        loan = create_loan(tenant)
+
+    create_returned_loan(tenant, loan, returned_at=loan.out_at, recorded_offline=True)
 
     assert list_open_assignments(tenant.staff) == []
 

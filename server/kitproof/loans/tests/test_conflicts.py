@@ -1,17 +1,26 @@
-from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.tests.factories import create_conflicting_loan, create_loan
-from kitproof.loans.tests.queries import get_asset, list_notification_titles
+from datetime import timedelta
+
+from django.utils import timezone
+
+from kitproof.loans.tests.factories import create_conflicting_loan, create_loan, create_returned_loan
+from kitproof.loans.tests.queries import get_loan, list_notification_titles
+
+NO_CONFLICT = (False, None)
+OPEN_OVERLAP = (True, "asset_on_loan")
 
 
-def post_settlement(tenant, loan, kept_loan_id):
-    return tenant.supervisor_client.post(
-        f"/loans/{loan.id}/settle", {"keptLoanId": kept_loan_id, "note": "Checked the vans"}
-    )
+def get_past_time(hour_count):
+    return timezone.now() - timedelta(hours=hour_count)
 
 
-def get_loan_state(loan):
-    loan.refresh_from_db()
-    return loan.status, loan.has_conflict
+def get_conflict(tenant, loan):
+    body = get_loan(tenant, loan)
+    return body["hasConflict"], body["conflictReason"]
+
+
+def create_late_loan(tenant, asset, **overrides):
+    """The handover was recorded offline five hours ago."""
+    return create_loan(tenant, asset, out_at=get_past_time(5), recorded_offline=True, **overrides)
 
 
 def test_conflict_notifies_supervisors(tenant):
@@ -20,53 +29,67 @@ def test_conflict_notifies_supervisors(tenant):
     assert list_notification_titles(tenant.supervisor) == ["Loan to settle"]
 
 
-def test_keeping_the_conflicting_loan_closes_the_first(tenant):
+def test_conflict_moves_to_the_loan_that_stays_open(tenant):
+    open_loan = create_loan(tenant)
+
+    create_returned_loan(tenant, create_conflicting_loan(tenant, open_loan))
+
+    assert get_conflict(tenant, open_loan) == OPEN_OVERLAP
+    assert list_notification_titles(tenant.supervisor, ref_id=open_loan.id) == ["Loan to settle"]
+
+
+def test_conflict_ends_when_both_loans_are_returned(tenant):
     first_loan = create_loan(tenant)
-    second_loan = create_conflicting_loan(tenant, first_loan)
+    create_returned_loan(tenant, create_conflicting_loan(tenant, first_loan))
 
-    post_settlement(tenant, second_loan, second_loan.id)
+    create_returned_loan(tenant, first_loan)
 
-    assert get_loan_state(first_loan) == ("returned", False)
-    assert get_loan_state(second_loan) == ("active", False)
-
-
-def test_keeping_the_first_loan_closes_the_conflicting_one(tenant):
-    first_loan = create_loan(tenant)
-    second_loan = create_conflicting_loan(tenant, first_loan)
-
-    post_settlement(tenant, second_loan, first_loan.id)
-
-    assert get_loan_state(first_loan) == ("active", False)
-    assert get_loan_state(second_loan) == ("returned", False)
+    assert tenant.supervisor_client.get("/loans", {"hasConflict": True}).json()["results"] == []
 
 
-def test_keeping_no_loan_makes_asset_available(tenant):
-    loan = create_conflicting_loan(tenant)
+def test_late_loan_conflicts_with_a_returned_loan_that_it_overlaps(tenant):
+    late_loan = create_late_loan(tenant, create_returned_loan(tenant).asset)
 
-    post_settlement(tenant, loan, None)
-
-    assert get_asset(tenant, loan.asset_id)["status"] == "available"
+    assert get_conflict(tenant, late_loan) == OPEN_OVERLAP
 
 
-def test_settlement_dismisses_the_notifications_of_a_closed_loan(tenant):
-    post_settlement(tenant, create_conflicting_loan(tenant), None)
+def test_conflict_lists_the_returned_loan_too(tenant):
+    returned_loan = create_returned_loan(tenant)
+    late_loan = create_late_loan(tenant, returned_loan.asset)
 
-    assert list_notification_titles(tenant.admin, read_at=None) == []
+    loans = tenant.supervisor_client.get(f"/loans/{late_loan.id}/conflict").json()["loans"]
 
-
-def test_settlement_keeps_the_block_warning_of_the_kept_loan(tenant):
-    loan = create_loan(tenant, create_issue(tenant).asset, recorded_offline=True)
-
-    post_settlement(tenant, loan, loan.id)
-
-    assert list_notification_titles(tenant.staff, read_at=None) == ["Do not use Circular saw"]
+    assert [loan["id"] for loan in loans] == [str(late_loan.id), str(returned_loan.id)]
 
 
-def test_settlement_cannot_close_a_loan_without_conflict(tenant):
-    assert post_settlement(tenant, create_loan(tenant), None).json()["code"] == "loan_already_settled"
+def test_return_that_ends_an_apparent_overlap_leaves_no_trace_of_it(tenant):
+    current_loan = create_loan(tenant)
+    late_loan = create_late_loan(tenant, current_loan.asset)
+
+    create_returned_loan(tenant, late_loan, returned_at=get_past_time(3), recorded_offline=True)
+
+    assert [get_conflict(tenant, loan) for loan in (current_loan, late_loan)] == [NO_CONFLICT, NO_CONFLICT]
+    assert list_notification_titles(tenant.supervisor) == []
 
 
-def test_kept_loan_of_another_asset_is_refused(tenant):
-    response = post_settlement(tenant, create_conflicting_loan(tenant), create_loan(tenant).id)
+def test_overlap_is_not_reported_while_the_return_is_queued(tenant):
+    create_late_loan(tenant, create_loan(tenant).asset, is_return_queued=True)
 
-    assert list(response.json()["fieldErrors"]) == ["keptLoanId"]
+    assert list_notification_titles(tenant.supervisor) == []
+
+
+def test_overlap_that_outlasts_a_queued_return_is_reported(tenant):
+    late_loan = create_late_loan(tenant, create_loan(tenant).asset, is_return_queued=True)
+
+    create_returned_loan(tenant, late_loan, recorded_offline=True)
+
+    assert list_notification_titles(tenant.supervisor) == ["Loan to settle"]
+
+
+def test_slow_clock_at_an_online_handover_causes_no_conflict(tenant):
+    returned_loan = create_returned_loan(tenant, create_late_loan(tenant, None))
+    online_loan = create_loan(tenant, returned_loan.asset, out_at=get_past_time(1))
+
+    create_returned_loan(tenant, returned_loan, recorded_offline=True)
+
+    assert get_conflict(tenant, online_loan) == NO_CONFLICT

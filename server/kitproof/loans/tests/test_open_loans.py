@@ -1,10 +1,12 @@
 from datetime import UTC, datetime, timedelta
 from unittest.mock import patch
 
+import pytest
 import time_machine
 from django.utils import timezone
 
-from kitproof.loans.tasks import scan_overdue_loans
+from kitproof.accounts.models import User
+from kitproof.loans.tasks import scan_overdue_loans, scan_overdue_loans_without_issuer
 from kitproof.loans.tests.factories import create_loan, create_returned_loan
 from kitproof.loans.tests.queries import get_asset, list_notification_titles
 from kitproof.loans.tests.requests import post_extension
@@ -38,6 +40,28 @@ def test_overdue_loan_notifies_borrower_and_issuer_once(tenant):
     assert list_notification_titles(tenant.staff) == ["Loan overdue"]
     assert list_notification_titles(tenant.supervisor) == ["Loan overdue"]
     assert list_notification_titles(tenant.admin) == []
+
+
+@pytest.mark.parametrize("issuer_changes", [{"is_active": False}, {"role": "staff"}])
+def test_supervisors_replace_a_former_issuer_of_an_overdue_loan(tenant, issuer_changes):
+    create_past_due_loan(tenant)
+    User.unscoped.filter(pk=tenant.supervisor.pk).update(**issuer_changes)
+
+    scan_overdue_loans()
+
+    assert list_notification_titles(tenant.admin) == ["Loan overdue"]
+    assert list_notification_titles(tenant.supervisor) == []
+
+
+def test_supervisors_are_told_once_if_the_issuer_leaves_while_a_loan_is_overdue(tenant):
+    create_past_due_loan(tenant)
+    scan_overdue_loans()
+    User.unscoped.filter(pk=tenant.supervisor.pk).update(is_active=False)
+
+    scan_overdue_loans_without_issuer()
+    scan_overdue_loans_without_issuer()
+
+    assert list_notification_titles(tenant.admin) == ["Loan overdue"]
 
 
 def test_sixty_overdue_loans_make_one_push(tenant):

@@ -116,7 +116,6 @@ def test_staff_cannot_borrow_without_a_request(tenant, recorded_offline):
         create_loan_request,
         create_declined_request,
         create_cancelled_request,
-        create_fulfilled_request,
         create_other_user_request,
     ],
 )
@@ -124,6 +123,18 @@ def test_recorded_offline_does_not_waive_approval(tenant, create_request):
     response = post_collection(tenant, create_request(tenant), recordedOffline=True)
 
     assert (response.status_code, response.json()["code"]) == (403, "loan_not_approved")
+
+
+def test_used_approval_covers_no_online_loan(tenant):
+    response = post_collection(tenant, create_fulfilled_request(tenant))
+
+    assert (response.status_code, response.json()["code"]) == (403, "loan_not_approved")
+
+
+def test_offline_collection_on_a_used_approval_is_stored_with_conflict(tenant):
+    loan = post_collection(tenant, create_fulfilled_request(tenant), recordedOffline=True).json()
+
+    assert (loan["hasConflict"], loan["conflictReason"]) == (True, "loan_request_used")
 
 
 def test_staff_cannot_borrow_beyond_the_approved_date(tenant):

@@ -1,16 +1,12 @@
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import (
     build_condition,
-    build_return_body,
     create_conflicting_loan,
     create_loan,
     create_returned_loan,
 )
 from kitproof.loans.tests.queries import get_asset
-
-
-def post_return(client, loan, **overrides):
-    return client.post(f"/loans/{loan.id}/return", build_return_body(**overrides))
+from kitproof.loans.tests.requests import post_return
 
 
 def test_return_closes_loan(tenant):

@@ -15,20 +15,22 @@ from kitproof.reports.formatting import (
     describe_final_score,
     describe_loan_conflict,
     describe_loan_status,
+    describe_write_off,
 )
 from kitproof.reports.pdf.images import Figure
+from kitproof.reports.pdf.text import AlertText
 
 
-def list_loan_sections(loans: QuerySet[Loan]) -> list[RecordSection]:
+def list_loan_sections(loans: QuerySet[Loan], reader: User) -> list[RecordSection]:
     returns = Prefetch("returns", LoanReturn.unscoped.select_related("signer").order_by("received_at"))
     rows = loans.select_related("site", "borrower_user", "issued_by", "settled_by")
     rows = rows.prefetch_related(returns, prefetch_annotations()).order_by("out_at", "id")
     user_ids = {extension["userId"] for loan in rows for extension in loan.extensions}
     users_by_id = {str(user.id): user for user in User.unscoped.filter(pk__in=user_ids)}
-    return [build_section(loan, users_by_id) for loan in rows]
+    return [build_section(loan, users_by_id, reader) for loan in rows]
 
 
-def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
+def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> RecordSection:
     site = loan.site
     facts = [
         ("Status", describe_loan_status(loan)),
@@ -47,8 +49,16 @@ def build_section(loan: Loan, users_by_id: dict[str, User]) -> RecordSection:
         signature = Figure(loan_return.signature_key, f"Return signed by {loan_return.signer.name}")
         signatures.append(signature)
         figures += [*(Figure(key, "On return") for key in loan_return.condition["photoKeys"]), signature]
-    settlement = join_lines(describe_event(loan.settled_at, site, loan.settled_by), loan.settlement_note)
-    facts += [("Conflict", describe_loan_conflict(loan)), ("Conflict settled", settlement)]
+    settlement_note = loan.settlement_note if reader.is_supervisor else ""
+    facts += [
+        ("Written off", describe_write_off(loan)),
+        ("Conflict", describe_loan_conflict(loan)),
+        (
+            "Conflict settled",
+            join_lines(describe_event(loan.settled_at, site, loan.settled_by), settlement_note),
+        ),
+        ("Came back worse", describe_review(loan)),
+    ]
     return RecordSection(
         rows=[loan, *loan.returns.all(), *loan.annotations.all()],
         heading=f"Loan to {loan.borrower_user.name} on {describe_event(loan.out_at, site)}",
@@ -73,7 +83,22 @@ def list_timeline_events(loan: Loan) -> list[TimelineEvent]:
                 loan.settled_at, loan.site, loan.settled_by, "Conflict settled", loan.settlement_note
             )
         )
+    if loan.written_off_at and loan.written_off_by:
+        outcome = loan.get_write_off_outcome_display()
+        events.append(
+            TimelineEvent(loan.written_off_at, loan.site, loan.written_off_by, "Written off", outcome)
+        )
     return events
+
+
+def describe_review(loan: Loan) -> str:
+    if loan.needs_review:
+        return AlertText("Not reviewed yet")
+    return (
+        f"Reviewed {describe_event(loan.reviewed_at, loan.site, loan.reviewed_by)}"
+        if loan.reviewed_at
+        else ""
+    )
 
 
 def describe_extension(loan: Loan, extension: dict[str, Any], users_by_id: dict[str, User]) -> str:

@@ -47,7 +47,7 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
     inspection_sections = verify_sections(
         actor.organisation_id, list_inspection_sections(history.inspections)
     )
-    loan_sections = verify_sections(actor.organisation_id, list_loan_sections(history.loans))
+    loan_sections = verify_sections(actor.organisation_id, list_loan_sections(history.loans, actor))
     issue_sections = verify_sections(actor.organisation_id, list_issue_sections(history.issues))
     # Issues are last, so that each follows the check or return that opened it in the timeline.
     sections = [*inspection_sections, *loan_sections, *issue_sections]

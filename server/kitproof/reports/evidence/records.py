@@ -26,7 +26,7 @@ def export_inspection_pdf(*, actor: User, inspection: Inspection) -> bytes:
 def export_loan_pdf(*, actor: User, loan: Loan) -> bytes:
     if not actor.is_supervisor and loan.returns.exclude(signer=actor).exists():
         raise ForbiddenError("permission_denied", "The PDF would hold another user's signature.")
-    [section] = list_loan_sections(Loan.get_visible_rows(actor).filter(pk=loan.pk))
+    [section] = list_loan_sections(Loan.get_visible_rows(actor).filter(pk=loan.pk), actor)
     return export_record_pdf(actor, loan, "Loan record", section)
 
 

@@ -1,23 +1,38 @@
-from django.db.models import F, Q, QuerySet
+from django.db.models import Case, F, Func, Q, QuerySet, TextField, Value, When
 from django.db.models.fields.json import KT
 
 from kitproof.assets.formatting import describe_asset
 from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.loans.formatting import describe_loan_restrictions
-from kitproof.loans.models import Loan, LoanStatus
+from kitproof.loans.models import IS_WRITTEN_OFF, Loan, LoanStatus
 from kitproof.reports.formatting import (
     describe_event,
     describe_final_score,
     describe_loan_conflict,
     describe_loan_status,
+    describe_write_off,
 )
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
 
-# A settlement sets `returned_at` without a return.
+# A settlement or a write-off sets `returned_at` without a return.
 HAS_SIGNED_RETURN = Q(return_signature_key__isnull=False)
+
+
+class RestrictionsColumn(Func):
+    """Text such as `never_inspected; open_issue: Cable split (not shown)`. It starts with a code."""
+
+    output_field = TextField()
+    template = """array_to_string(ARRAY(
+        SELECT concat(
+            item ->> 'code',
+            ': ' || (item ->> 'description'),
+            CASE WHEN item ->> 'wasShown' = 'false' THEN ' (not shown)' END
+        )
+        FROM jsonb_array_elements(%(expressions)s) AS item
+    ), '; ')"""
 
 
 class LoanReport(Report):
@@ -29,10 +44,10 @@ class LoanReport(Report):
         **columns.ASSET_COLUMNS,
         "borrower": columns.build_text_column("borrower_user__name"),
         "issued_by": columns.build_text_column("issued_by__name"),
-        "status": "status",
+        "status": Case(When(IS_WRITTEN_OFF, then=Value("written_off")), default="status"),
         "signed_due_at": columns.build_time_column("signed_due_at"),
         "due_at": columns.build_time_column("due_at"),
-        "returned_at": columns.build_time_column("returned_at"),
+        "returned_at": columns.build_time_column(Case(When(~IS_WRITTEN_OFF, then="returned_at"))),
         "return_signed_by": columns.build_text_column("return_signer__name"),
         "out_score": KT("out_condition__score"),
         "out_ai_score": KT("out_condition__aiScore"),
@@ -43,6 +58,12 @@ class LoanReport(Report):
         "conflict_reason": "conflict_reason",
         "settlement_note": columns.build_text_column("settlement_note"),
         **columns.RECORD_COLUMNS,
+        "restrictions": RestrictionsColumn("restrictions"),
+        "written_off_at": columns.build_time_column("written_off_at"),
+        "written_off_by": columns.build_text_column("written_off_by__name"),
+        "write_off_outcome": "write_off_outcome",
+        "write_off_note": columns.build_text_column("write_off_note"),
+        "write_off_reference": columns.build_text_column("write_off_reference"),
     }
     pdf_columns = [
         Column("Lent", 11.5),
@@ -59,7 +80,8 @@ class LoanReport(Report):
         "Loans": Q(),
         "Returned on time": HAS_SIGNED_RETURN & Q(returned_at__lte=F("due_at")),
         "Returned late": HAS_SIGNED_RETURN & Q(returned_at__gt=F("due_at")),
-        "Closed without a return": ~HAS_SIGNED_RETURN & Q(status=LoanStatus.RETURNED),
+        AlertText("Written off"): IS_WRITTEN_OFF,
+        "Closed without a return": ~HAS_SIGNED_RETURN & Q(status=LoanStatus.RETURNED, written_off_at=None),
         "On loan, not yet due": Q(status=LoanStatus.ACTIVE),
         AlertText("Overdue"): Q(status=LoanStatus.OVERDUE),
     }
@@ -69,7 +91,7 @@ class LoanReport(Report):
 
     def list_pdf_rows(self) -> dict[Loan, list[str]]:
         loans = self.rows.select_related(
-            "asset", "site", "borrower_user", "issued_by", "return_signer", "settled_by"
+            "asset", "site", "borrower_user", "issued_by", "return_signer", "settled_by", "written_off_by"
         )
         return {loan: build_pdf_row(loan) for loan in loans}
 
@@ -91,6 +113,7 @@ def build_pdf_row(loan: Loan) -> list[str]:
 
 def build_notes(loan: Loan) -> str:
     notes = join_lines(
+        describe_write_off(loan),
         describe_loan_conflict(loan),
         describe_loan_restrictions(loan.restrictions),
         f"Settled by {loan.settled_by.name}: {loan.settlement_note}" if loan.settled_by else "",
