@@ -429,6 +429,11 @@ paths:
         required: true
       tags:
       - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssetArchiveRequest'
       security:
       - accessToken: []
       responses:
@@ -481,6 +486,34 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/{id}/found:
+    post:
+      operationId: assets_found_create
+      description: Clear `missingSince`, and make a reinspection due.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
           description: ''
         default:
           description: Error
@@ -2756,6 +2789,10 @@ paths:
         name: hasConflict
         schema:
           type: boolean
+      - in: query
+        name: needsReview
+        schema:
+          type: boolean
       - name: pageSize
         required: false
         in: query
@@ -2859,6 +2896,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /loans/{id}/conflict:
+    get:
+      operationId: loans_conflict_retrieve
+      description: Return the loans that a settlement would cover, including closed
+        ones.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanConflict'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /loans/{id}/evidence.pdf:
     get:
       operationId: loans_evidence.pdf_retrieve
@@ -2926,8 +2992,8 @@ paths:
   /loans/{id}/return:
     post:
       operationId: loans_return_create
-      description: Store a return. A closed loan gives 409, or gains `duplicateReturns`
-        with `recordedOffline`.
+      description: Store a return. A closed loan gives 409, unless the return has
+        `recordedOffline`.
       parameters:
       - in: path
         name: id
@@ -2943,6 +3009,35 @@ paths:
             schema:
               $ref: '#/components/schemas/LoanReturnInputRequest'
         required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loans/{id}/review:
+    post:
+      operationId: loans_review_create
+      description: Clear `needsReview`, which a return with a lower score than the
+        handover sets.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
       security:
       - accessToken: []
       responses:
@@ -5145,6 +5240,23 @@ components:
         meterUnit:
           type: string
           readOnly: true
+        missingSince:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        archiveReason:
+          enum:
+          - scrapped
+          - sold
+          - off_hired
+          - lost
+          - stolen
+          - null
+          type: string
+          x-spec-enum-id: 66a8edc5fd2aeaf0
+          nullable: true
+          readOnly: true
         hasHistory:
           type: boolean
           readOnly: true
@@ -5153,6 +5265,7 @@ components:
           format: date-time
           readOnly: true
       required:
+      - archiveReason
       - assetTag
       - barcodes
       - category
@@ -5171,6 +5284,7 @@ components:
       - meterReadAt
       - meterReading
       - meterUnit
+      - missingSince
       - model
       - name
       - nextDueAt
@@ -5187,6 +5301,20 @@ components:
       - status
       - statusChangedAt
       - templateId
+    AssetArchiveRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          enum:
+          - scrapped
+          - sold
+          - off_hired
+          - lost
+          - stolen
+          type: string
+          x-spec-enum-id: 66a8edc5fd2aeaf0
     AssetDuration:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7546,6 +7674,24 @@ components:
           items:
             $ref: '#/components/schemas/LoanReturn'
           readOnly: true
+        needsReview:
+          type: boolean
+          readOnly: true
+        reviewedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        reviewedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        writeOff:
+          allOf:
+          - $ref: '#/components/schemas/LoanWriteOff'
+          nullable: true
+          readOnly: true
         hasConflict:
           type: boolean
           readOnly: true
@@ -7555,10 +7701,14 @@ components:
           - asset_out_of_service
           - asset_archived
           - borrower_inactive
+          - qualification_missing
+          - qualification_expired
           - loan_request_closed
+          - loan_request_used
+          - issuer_demoted
           - null
           type: string
-          x-spec-enum-id: bfa8ad0f3201c265
+          x-spec-enum-id: 0783f9b0fcd25d77
           nullable: true
           readOnly: true
         settledBy:
@@ -7574,6 +7724,7 @@ components:
         settlementNote:
           type: string
           readOnly: true
+          description: Blank for Staff.
         receivedAt:
           type: string
           format: date-time
@@ -7615,6 +7766,7 @@ components:
       - id
       - issuedBy
       - loanRequestId
+      - needsReview
       - outAt
       - outCondition
       - outSignatureKey
@@ -7625,12 +7777,15 @@ components:
       - returnSignatureKey
       - returnSignerId
       - returnedAt
+      - reviewedAt
+      - reviewedBy
       - settledAt
       - settledBy
       - settlementNote
       - signedDueAt
       - siteId
       - status
+      - writeOff
     LoanApprovalRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7701,6 +7856,18 @@ components:
       required:
       - photoKeys
       - score
+    LoanConflict:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        loans:
+          type: array
+          items:
+            $ref: '#/components/schemas/Loan'
+          description: Earliest first. Empty if the asset has no open conflict.
+      required:
+      - loans
     LoanDeclineRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7789,6 +7956,10 @@ components:
             $ref: '#/components/schemas/ShownRestrictionRequest'
           description: The restrictions that the borrower saw above the signature.
           maxItems: 1000
+        isReturnQueued:
+          type: boolean
+          description: The device sends the return next, so no overlap is reported
+            before that.
       required:
       - assetId
       - borrowerUserId
@@ -7894,6 +8065,7 @@ components:
           enum:
           - archived
           - blocking_issue
+          - asset_missing
           - qualification_missing
           - qualification_expired
           - never_inspected
@@ -7902,7 +8074,7 @@ components:
           - open_issue
           - qualification_due
           type: string
-          x-spec-enum-id: ba97efc6b9650f7c
+          x-spec-enum-id: c41a6b5a388e02f8
         level:
           enum:
           - blocking
@@ -7999,6 +8171,14 @@ components:
           nullable: true
           description: The loan of the user who has the asset. Every other open loan
             of the asset is closed.
+        loanIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Limits the settlement to these loans. Any other stays as it
+            is.
+          maxItems: 1000
         note:
           type: string
           minLength: 1
@@ -8006,6 +8186,34 @@ components:
       required:
       - keptLoanId
       - note
+    LoanWriteOff:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        outcome:
+          enum:
+          - lost
+          - stolen
+          - destroyed
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+        note:
+          type: string
+        reference:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        writtenOffAt:
+          type: string
+          format: date-time
+      required:
+      - note
+      - outcome
+      - reference
+      - userId
+      - writtenOffAt
     MediaKey:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9421,6 +9629,7 @@ components:
           enum:
           - archived
           - blocking_issue
+          - asset_missing
           - qualification_missing
           - qualification_expired
           - never_inspected
@@ -9429,7 +9638,7 @@ components:
           - open_issue
           - qualification_due
           type: string
-          x-spec-enum-id: ba97efc6b9650f7c
+          x-spec-enum-id: c41a6b5a388e02f8
         level:
           enum:
           - blocking
@@ -9452,6 +9661,8 @@ components:
         cutoffAt:
           type: string
           format: date-time
+        missingReportCount:
+          type: integer
         shiftCount:
           type: integer
         dataRequestCount:
@@ -9480,6 +9691,7 @@ components:
       - issueCount
       - loanCount
       - loanRequestCount
+      - missingReportCount
       - shiftCount
     Schedule:
       type: object
@@ -9930,6 +10142,7 @@ components:
           enum:
           - archived
           - blocking_issue
+          - asset_missing
           - qualification_missing
           - qualification_expired
           - never_inspected
@@ -9938,7 +10151,7 @@ components:
           - open_issue
           - qualification_due
           type: string
-          x-spec-enum-id: ba97efc6b9650f7c
+          x-spec-enum-id: c41a6b5a388e02f8
         level:
           enum:
           - blocking

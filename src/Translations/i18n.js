@@ -8,6 +8,7 @@ import auth from './en/auth.json';
 import backups from './en/backups.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
+import custody from './en/custody.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
 import home from './en/home.json';
@@ -38,6 +39,7 @@ const BUNDLES = [
   backups,
   common,
   condition,
+  custody,
   documents,
   errors,
   home,

@@ -24,6 +24,7 @@ const ADVISORY_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 const LEVEL_BY_CODE = {
   archived: 'blocking',
   blocking_issue: 'blocking',
+  asset_missing: 'blocking',
   unknown: 'blocking',
   qualification_missing: 'blocking',
   qualification_expired: 'blocking',
@@ -80,10 +81,12 @@ const listBlockingRestrictions = asset => {
   const hasUnknownCause =
     asset.status === 'out_of_service' &&
     submittedBlocks.length === 0 &&
+    !asset.missingSince &&
     !asset.isBlockUnsubmitted;
   const hasDraftBlock = asset.blockingDraftKey || asset.isBlockUnsubmitted;
   return [
     isArchived(asset) && buildRestriction('archived'),
+    asset.missingSince && buildRestriction('asset_missing'),
     ...submittedBlocks,
     hasDraftBlock && buildRestriction('blocking_issue', {isDraft: true}),
     (hasUnknownCause || !isSupportedAsset(asset)) &&

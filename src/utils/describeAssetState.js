@@ -29,6 +29,7 @@ const describeBlockedAsset = (asset, {code, isDraft}, timeZone) => {
   return code === 'unknown'
     ? i18n.t('assetState.unknown')
     : i18n.t('assetState.since', {
+        context: code,
         when: formatTimeOrDay(asset.statusChangedAt, timeZone),
       });
 };

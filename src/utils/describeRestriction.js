@@ -77,6 +77,8 @@ export const describeRestriction = (
     return i18n.t('restrictions.draftBlock');
   }
   switch (code) {
+    case 'archived':
+      return i18n.t('restrictions.archived', {context: asset.archiveReason});
     case 'blocking_issue':
       return describeIssue(
         code,

@@ -1,9 +1,17 @@
 from typing import Any
 
-from django.db.models import Value
+from django.db.models import Q, Value
 from django.db.models.functions import Concat
 
-from kitproof.assets.models import Asset, Category, DueReason, IntervalUnit, Schedule
+from kitproof.assets.models import (
+    ArchiveReason,
+    Asset,
+    Category,
+    DueReason,
+    IntervalUnit,
+    MissingReport,
+    Schedule,
+)
 from kitproof.core.roles import Role
 from kitproof.documents.formatting import describe_score
 from kitproof.entities.audit import AuditRules
@@ -16,6 +24,8 @@ from kitproof.entities.audit_values import (
     ValueContext,
 )
 from kitproof.entities.declarations import EntityDeclaration
+from kitproof.entities.personal_data import ExportSection, match_any_column
+from kitproof.entities.retention import RetentionRules
 
 
 class CustomFieldsValue(AuditValue):
@@ -51,18 +61,22 @@ ASSET = EntityDeclaration(
             "condition_changed": "recorded the condition of {asset}",
             "exported": "exported the evidence pack of {asset}",
             "meter_read": "updated the meter reading of {asset}",
+            "marked_found": "marked {asset} as found",
+            "marked_missing": "marked {asset} as missing",
             "rescheduled": "moved the next check of {asset}",
             "returned_to_service": "returned {asset} to service",
             "status_changed": "changed the status of {asset}",
             "undeleted": "sent a record that brought back the deleted asset {asset}",
         },
         values={
+            "archiveReason": FormattedValue("Reason", lambda reason: ArchiveReason(reason).label),
             "assetTag": AuditValue("Tag"),
             "categoryId": ReferenceValue("Category", "category"),
             "customFields": CustomFieldsValue("Other details"),
             "conditionScore": FormattedValue("Condition", describe_score),
             "intervalDays": AuditValue("Days between checks"),
             "meterReadAt": InstantValue("Meter read"),
+            "missingSince": InstantValue("Missing since"),
             "serial": AuditValue("Serial number"),
             "nextDueAt": InstantValue("Next check due"),
             "responsibleTeamId": ReferenceValue("Responsible team", "team"),
@@ -119,4 +133,21 @@ SCHEDULE = EntityDeclaration(
     retention=None,
 )
 
-ENTITIES = [CATEGORY, ASSET, SCHEDULE]
+MISSING_REPORT = EntityDeclaration(
+    model=MissingReport,
+    audit=AuditRules(
+        minimum_role=Role.SUPERVISOR,
+        record_phrase="a report of missing equipment",
+        action_phrases={"created": "reported equipment that they could not find"},
+        values={"assetIds": LengthValue("Assets")},
+    ),
+    export_sections={
+        "missingReports": ExportSection(
+            model=MissingReport, build_filter=match_any_column("author"), ordering="reported_at"
+        )
+    },
+    erasure=None,
+    retention=RetentionRules(build_expiry_filter=lambda policy: Q(received_at__lt=policy.cutoff)),
+)
+
+ENTITIES = [CATEGORY, ASSET, SCHEDULE, MISSING_REPORT]

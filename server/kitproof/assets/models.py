@@ -10,7 +10,7 @@ from django.utils import timezone
 from kitproof.accounts.models import Site, Team, User
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.models import SharedEntity
+from kitproof.core.models import FieldRecord, SharedEntity
 
 MAX_ASSET_TAG_LENGTH = 40
 MAX_REFERENCE_PHOTO_COUNT = 5
@@ -27,6 +27,14 @@ class AssetStatus(models.TextChoices):
     ON_LOAN = "on_loan"
     OUT_OF_SERVICE = "out_of_service"
     ARCHIVED = "archived"
+
+
+class ArchiveReason(models.TextChoices):
+    SCRAPPED = "scrapped"
+    SOLD = "sold"
+    OFF_HIRED = "off_hired", "Off-hired"
+    LOST = "lost"
+    STOLEN = "stolen"
 
 
 class IntervalUnit(models.TextChoices):
@@ -136,7 +144,11 @@ class Asset(SharedEntity):
 
     has_history = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
+    missing_since = models.DateTimeField(null=True)
+    # When it was last marked found.
+    found_at = models.DateTimeField(null=True)
     archived_at = models.DateTimeField(null=True)
+    archive_reason = models.CharField(max_length=16, choices=ArchiveReason, default="", blank=True)
     # A deleted asset is also archived. It is kept because a record for it may still be on a device.
     deleted_at = models.DateTimeField(null=True)
 
@@ -162,6 +174,25 @@ class Asset(SharedEntity):
 
     def get_audit_asset_id(self) -> uuid.UUID:
         return self.id
+
+
+class MissingReport(FieldRecord):
+    """Its author could not find the assets. A stocktake reports many at once."""
+
+    entity_name = "missingReport"
+
+    asset_ids = ArrayField(models.UUIDField())
+    note = models.TextField(default="")
+    reported_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["organisation", "reported_at", "id"], name="missing_report_time_index"),
+            GinIndex(fields=["asset_ids"], name="missing_report_asset_index"),
+        ]
+
+    def get_audit_asset_id(self) -> uuid.UUID | None:
+        return self.asset_ids[0] if len(self.asset_ids) == 1 else None
 
 
 class Schedule(SharedEntity):

@@ -30,6 +30,7 @@ class RestrictionLevel(models.TextChoices):
 class RestrictionCode(models.TextChoices):
     ARCHIVED = "archived"
     BLOCKING_ISSUE = "blocking_issue"
+    ASSET_MISSING = "asset_missing"
     QUALIFICATION_MISSING = "qualification_missing"
     QUALIFICATION_EXPIRED = "qualification_expired"
     NEVER_INSPECTED = "never_inspected"
@@ -42,6 +43,7 @@ class RestrictionCode(models.TextChoices):
 LEVELS_BY_CODE = {
     RestrictionCode.ARCHIVED: RestrictionLevel.BLOCKING,
     RestrictionCode.BLOCKING_ISSUE: RestrictionLevel.BLOCKING,
+    RestrictionCode.ASSET_MISSING: RestrictionLevel.BLOCKING,
     RestrictionCode.QUALIFICATION_MISSING: RestrictionLevel.BLOCKING,
     RestrictionCode.QUALIFICATION_EXPIRED: RestrictionLevel.BLOCKING,
     RestrictionCode.NEVER_INSPECTED: RestrictionLevel.CHECK_REQUIRED,
@@ -87,6 +89,7 @@ class AssetState:
     schedules: Sequence[ScheduleSummary]
     open_issues: Sequence[IssueSummary]
     one_off_assignments: Sequence[AssignmentSummary]
+    is_missing: bool = False
 
 
 @dataclass(frozen=True)
@@ -120,6 +123,8 @@ def list_restrictions(
         RestrictionCode.OPEN_ISSUE: [issue for issue in state.open_issues if not issue["isBlocking"]],
     }
     restrictions = [Restriction(RestrictionCode.ARCHIVED)] if state.status == AssetStatus.ARCHIVED else []
+    if state.is_missing:
+        restrictions.append(Restriction(RestrictionCode.ASSET_MISSING))
     for code, causes in causes_by_code.items():
         restrictions += [Restriction(code, cause["id"]) for cause in causes]
     if user:
@@ -165,7 +170,11 @@ def list_asset_restrictions(
     asset: Asset, *, at: datetime, until: datetime | None = None, user: UserState | None = None
 ) -> list[Restriction]:
     state = AssetState(
-        asset.status, asset.schedule_summaries, asset.open_issue_summaries, asset.one_off_summaries
+        asset.status,
+        asset.schedule_summaries,
+        asset.open_issue_summaries,
+        asset.one_off_summaries,
+        is_missing=asset.missing_since is not None,
     )
     return list_restrictions(state, at=at, until=until, user=user)
 

@@ -20,6 +20,7 @@ from kitproof.assets.models import (
     MAX_CUSTOM_FIELD_COUNT,
     MAX_INTERVAL_DAYS,
     MAX_REFERENCE_PHOTO_COUNT,
+    ArchiveReason,
     Asset,
 )
 from kitproof.assets.restrictions import (
@@ -105,6 +106,7 @@ class AssetSerializer(OutputSerializer):
         source="one_off_summaries", many=True, read_only=True, help_text="Open, earliest due first."
     )
     last_check = LastCheckSerializer(read_only=True, allow_null=True)
+    archive_reason = serializers.SerializerMethodField()
 
     class Meta:
         model = Asset
@@ -141,6 +143,8 @@ class AssetSerializer(OutputSerializer):
             "meter_reading",
             "meter_read_at",
             "meter_unit",
+            "missing_since",
+            "archive_reason",
             "has_history",
             "created_at",
         ]
@@ -148,6 +152,14 @@ class AssetSerializer(OutputSerializer):
     @extend_schema_field(serializers.ChoiceField(Readiness.choices))
     def get_readiness(self, asset: Asset) -> Readiness:
         return get_readiness(list_asset_restrictions(asset, at=timezone.now()))
+
+    @extend_schema_field(serializers.ChoiceField(ArchiveReason.choices, allow_null=True))
+    def get_archive_reason(self, asset: Asset) -> str | None:
+        return asset.archive_reason or None
+
+
+class AssetArchiveSerializer(CamelCaseSerializer):
+    reason = serializers.ChoiceField(ArchiveReason.choices, required=False)
 
 
 class RestrictionQuerySerializer(CamelCaseSerializer):

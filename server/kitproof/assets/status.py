@@ -42,6 +42,7 @@ def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> di
         is_archived=asset.archived_at is not None,
         has_blocking_issue=any(issue["isBlocking"] for issue in open_issues),
         has_open_loan=facts.get("loan_due_at", asset.loan_due_at) is not None,
+        is_missing=asset.missing_since is not None,
     )
     return {
         **facts,
@@ -62,10 +63,12 @@ def approximate_interval_days(schedule: ScheduleSummary) -> int:
     return count * 365 // 12 if schedule["intervalUnit"] == IntervalUnit.MONTH else count
 
 
-def derive_asset_status(*, is_archived: bool, has_blocking_issue: bool, has_open_loan: bool) -> AssetStatus:
+def derive_asset_status(
+    *, is_archived: bool, has_blocking_issue: bool, has_open_loan: bool, is_missing: bool = False
+) -> AssetStatus:
     if is_archived:
         return AssetStatus.ARCHIVED
-    if has_blocking_issue:
+    if has_blocking_issue or is_missing:
         return AssetStatus.OUT_OF_SERVICE
     return AssetStatus.ON_LOAN if has_open_loan else AssetStatus.AVAILABLE
 

@@ -5,6 +5,7 @@ from kitproof.loans.restrictions import LoanRestriction
 
 RESTRICTION_LABELS: dict[str, str] = {
     RestrictionCode.ARCHIVED: "Archived",
+    RestrictionCode.ASSET_MISSING: "Marked as missing",
     RestrictionCode.BLOCKING_ISSUE: "Out of service",
     RestrictionCode.NEVER_INSPECTED: "Needs its first check before use",
     RestrictionCode.INSPECTION_OVERDUE: "Needs its overdue check before use",

@@ -17,7 +17,7 @@ from kitproof.loans.models import OPEN_REQUEST_STATUSES, ConflictReason, Loan, L
 from kitproof.loans.restrictions import (
     ShownRestriction,
     build_loan_restrictions,
-    find_block_reason,
+    find_handover_block_reason,
     get_handover_time,
 )
 from kitproof.notifications.services import send_notifications
@@ -124,7 +124,7 @@ def is_request_used(request: LoanRequest) -> bool:
 
 def find_conflict_reason(loan: Loan) -> str:
     """For an offline handover, `conflicts.py` derives the reasons that depend on other loans."""
-    if block_reason := find_block_reason(loan.asset, at=loan.received_at):
+    if block_reason := find_handover_block_reason(loan):
         return block_reason
     if loan.asset.loan_due_at and not loan.recorded_offline:
         return ConflictReason.ASSET_ON_LOAN

@@ -87,13 +87,14 @@ def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
     instruction = (
         "Stop using it and return it." if isinstance(row, Loan) else "You cannot collect it for now."
     )
+    state = "marked as missing" if row.asset.missing_since else "out of service"
     return Message(
         recipient_ids=[row.borrower_user_id],
         kind=NotificationKind.LOAN_DUE,
         subject=row,
         topic=f"unsafe:{cause_id}",
         title=f"Do not use {row.asset.name}",
-        body=f"{describe_asset(row.asset)} is out of service. {instruction}",
+        body=f"{describe_asset(row.asset)} is {state}. {instruction}",
         is_urgent=True,
     )
 
@@ -136,7 +137,7 @@ def build_lower_score_message(loan_return: LoanReturn) -> Message:
         subject=loan,
         topic=f"worse:{loan_return.id}",
         title=f"Came back worse: {loan.asset.name}",
-        body=f"{describe_asset(loan.asset)} was lent as {out_score} and returned as {return_score}.",
+        body=f"{describe_asset(loan.asset)} was lent as {out_score}, and returned as {return_score}.",
     )
 
 

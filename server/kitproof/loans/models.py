@@ -38,6 +38,8 @@ class ConflictReason(models.TextChoices):
     ASSET_OUT_OF_SERVICE = "asset_out_of_service"
     ASSET_ARCHIVED = "asset_archived"
     BORROWER_INACTIVE = "borrower_inactive"
+    QUALIFICATION_MISSING = "qualification_missing"
+    QUALIFICATION_EXPIRED = "qualification_expired"
     LOAN_REQUEST_CLOSED = "loan_request_closed"
     LOAN_REQUEST_USED = "loan_request_used"
     ISSUER_DEMOTED = "issuer_demoted"

@@ -16,6 +16,8 @@ from kitproof.core.errors import ConflictError
 from kitproof.issues.models import Issue
 from kitproof.loans.models import ConflictReason, Loan
 
+WRITE_OFF_CODES = (RestrictionCode.ARCHIVED, RestrictionCode.ASSET_MISSING)
+
 
 class ShownRestriction(TypedDict):
     code: str
@@ -30,7 +32,19 @@ class LoanRestriction(ShownRestriction):
 
 
 def find_block_reason(asset: Asset, *, at: datetime) -> ConflictReason | None:
-    restrictions = list_asset_restrictions(asset, at=at)
+    return get_block_reason(list_asset_restrictions(asset, at=at))
+
+
+def find_handover_block_reason(loan: Loan) -> ConflictReason | None:
+    """A later write-off is ignored, as it would be if the handover had arrived before it."""
+    restrictions = list_asset_restrictions(loan.asset, at=loan.received_at)
+    later_write_offs = loan.asset.loans.filter(written_off_at__gt=get_handover_time(loan))
+    if any(row.code in WRITE_OFF_CODES for row in restrictions) and later_write_offs.exists():
+        restrictions = [row for row in restrictions if row.code not in WRITE_OFF_CODES]
+    return get_block_reason(restrictions)
+
+
+def get_block_reason(restrictions: Sequence[Restriction]) -> ConflictReason | None:
     if get_readiness(restrictions) != Readiness.BLOCKED:
         return None
     is_archived = Restriction(RestrictionCode.ARCHIVED) in restrictions
@@ -75,6 +89,7 @@ def list_handover_restrictions(loan: Loan) -> list[tuple[Restriction, Issue | No
 def find_start_time(restriction: Restriction, asset: Asset) -> datetime | None:
     return {
         RestrictionCode.ARCHIVED: asset.archived_at,
+        RestrictionCode.ASSET_MISSING: asset.missing_since,
         RestrictionCode.REINSPECTION_DUE: asset.returned_to_service_at,
     }.get(restriction.code)
 

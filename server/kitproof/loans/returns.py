@@ -10,6 +10,7 @@ from kitproof.loans import messages
 from kitproof.loans.closures import apply_closure_effects, refresh_custody
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
 

@@ -124,11 +124,11 @@ def update_asset(
     return asset
 
 
-def archive_asset(*, actor: User, asset: Asset) -> Asset:
+def archive_asset(*, actor: User, asset: Asset, reason: str = "") -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         validate_not_on_loan(asset)
-        mark_asset_archived(write, asset, is_deleted=False)
+        mark_asset_archived(write, asset, is_deleted=False, reason=reason)
     return asset
 
 
@@ -146,11 +146,12 @@ def validate_not_on_loan(asset: Asset) -> None:
         raise ConflictError("asset_on_loan", f"Asset {asset.id} has an open loan.")
 
 
-def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool) -> None:
+def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool, reason: str = "") -> None:
     write.update_row(
         asset,
         action="deleted" if is_deleted else "archived",
         archived_at=asset.archived_at or write.now,
+        archive_reason=reason or asset.archive_reason,
         deleted_at=write.now if is_deleted else asset.deleted_at,
     )
     store_asset_facts(write, {asset: AssetFacts()})
@@ -161,10 +162,15 @@ def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool) -> None
 def restore_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
-        if asset.deleted_at is None:
+        if asset.archived_at and asset.deleted_at is None:
             validate_templates_not_archived(item.template_id for item in list_schedule_settings(asset))
-            write.update_row(asset, action="restored", archived_at=None)
-            store_asset_facts(write, {asset: AssetFacts()})
-            reconcile_assignments(write, [asset])
+            write.update_row(asset, action="restored", archived_at=None, archive_reason="")
+            return_to_service(write, asset)
             enqueue_missing_embeddings(asset)
     return asset
+
+
+def return_to_service(write: Write, asset: Asset) -> None:
+    """Call when `asset` is found or restored. Its condition is unknown, so no earlier pass counts."""
+    schedules.require_reinspection(write, asset, returned_at=write.now)
+    reconcile_assignments(write, [asset])

@@ -56,6 +56,7 @@ class Oracle:
         self.interval_days = interval_days
         self.time_zone = ZoneInfo(time_zone)
         self.is_archived = False
+        self.is_missing = False
         self.blocking_issue_ids = set()
         self.repaired_at = datetime.min.replace(tzinfo=UTC)
         self.passes = []
@@ -85,8 +86,11 @@ class Oracle:
     def resolve_issue(self, issue_id, *, at):
         if issue_id in self.blocking_issue_ids:
             self.blocking_issue_ids.remove(issue_id)
-            self.repaired_at = at
-            self.reschedule = None
+            self.return_to_service(at)
+
+    def return_to_service(self, at):
+        self.repaired_at = at
+        self.reschedule = None
 
     def reschedule_assignment(self, assignment_id, *, due_at, at):
         if assignment_id in self.one_off_assignments:
@@ -99,15 +103,23 @@ class Oracle:
             self.interval_days = interval_days
             self.reschedule = None
 
-    def set_archived(self, is_archived):
+    def set_archived(self, is_archived, *, at):
         """Archiving cancels the open assignments, and restoring does not reopen them."""
         self.is_archived = is_archived
         self.one_off_assignments.clear()
+        if not is_archived:
+            self.return_to_service(at)
+
+    def set_missing(self, is_missing, *, at):
+        self.is_missing = is_missing
+        if not is_missing:
+            self.return_to_service(at)
 
     def list_unmet_conditions(self, at):
         """Return every reason why the asset must not be `ready` at `at`."""
         conditions = {
             "archived": self.is_archived,
+            "missing": self.is_missing,
             "unresolved blocking issue": self.blocking_issue_ids,
             "no pass in date since the last repair": not self.is_schedule_in_date(at),
             "lapsed further schedule": not all(
@@ -121,7 +133,7 @@ class Oracle:
         return [reason for reason, applies in conditions.items() if applies]
 
     def is_blocked(self):
-        return self.is_archived or bool(self.blocking_issue_ids)
+        return self.is_archived or self.is_missing or bool(self.blocking_issue_ids)
 
     def is_schedule_in_date(self, at):
         pass_times = [event.valid_from for event in self.passes if self.is_valid_pass(event)]

@@ -5,7 +5,7 @@ from random import Random
 
 from django.utils import timezone
 
-from kitproof.assets.tests.factories import create_asset
+from kitproof.assets.tests.factories import create_asset, create_missing_report
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.tests.factories import build_assignment_body
 from kitproof.checklists.tests.factories import build_item, create_template
@@ -75,6 +75,7 @@ class Simulation:
             self.remove_further_schedule: len(self.oracle.further_schedules),
             self.roster_shift: 2,
             self.toggle_archived: 40 if self.oracle.is_archived else 0.5,
+            self.toggle_missing: 40 if self.oracle.is_missing else 0.5,
         }
         [action] = self.random.choices(list(weights_by_action), list(weights_by_action.values()))
         self.inspection = None
@@ -285,4 +286,12 @@ class Simulation:
     def toggle_archived(self):
         operation = "restore" if self.oracle.is_archived else "archive"
         if self.send_request(self.tenant.supervisor, "post", f"/assets/{self.asset.id}/{operation}"):
-            self.oracle.set_archived(operation == "archive")
+            self.oracle.set_archived(operation == "archive", at=timezone.now())
+
+    def toggle_missing(self):
+        if self.oracle.is_missing:
+            self.send_request(self.tenant.supervisor, "post", f"/assets/{self.asset.id}/found")
+        else:
+            create_missing_report(self.tenant, self.asset)
+            self.log_lines.append(f"{timezone.now()} reported missing")
+        self.oracle.set_missing(not self.oracle.is_missing, at=timezone.now())

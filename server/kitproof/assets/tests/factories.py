@@ -3,6 +3,7 @@ from uuid import uuid4
 from kitproof.checklists.tests.factories import create_template
 from kitproof.media.tests.factories import create_media
 from kitproof.workflows import assets, categories, schedules
+from kitproof.workflows.missing_assets import report_missing_assets
 
 
 def create_asset(tenant, template=None, **overrides):
@@ -50,3 +51,8 @@ def build_schedule_body(tenant, asset, **overrides):
         "intervalCount": 6,
         "intervalUnit": "month",
     } | overrides
+
+
+def create_missing_report(tenant, asset=None, **overrides):
+    fields = {"actor": tenant.staff, "asset_ids": [(asset or create_asset(tenant)).id]} | overrides
+    return report_missing_assets(client_id=uuid4(), **fields)

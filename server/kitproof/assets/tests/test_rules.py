@@ -9,7 +9,13 @@ from tests.rule_cases import parametrize_rule_cases
 
 def list_case_restrictions(case):
     asset = case["asset"]
-    state = AssetState(asset["status"], asset["schedules"], asset["openIssues"], asset["oneOffAssignments"])
+    state = AssetState(
+        asset["status"],
+        asset["schedules"],
+        asset["openIssues"],
+        asset["oneOffAssignments"],
+        is_missing="missingSince" in asset,
+    )
     return list_restrictions(state, at=datetime.fromisoformat(case["at"]))
 
 

@@ -42,6 +42,10 @@ def build_return_body(**overrides):
     } | overrides
 
 
+def build_write_off_body(**overrides):
+    return {"clientId": str(uuid4()), "outcome": "stolen", "note": "Taken from the van"} | overrides
+
+
 def create_loan(tenant, asset=None, **overrides):
     """The Supervisor lends `asset` to the Staff user for one day."""
     fields = {

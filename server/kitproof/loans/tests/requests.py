@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from kitproof.loans.tests.factories import build_loan_body, build_return_body
+from kitproof.loans.tests.factories import build_loan_body, build_return_body, build_write_off_body
 
 
 def post_loan(tenant, asset, **overrides):
@@ -26,3 +26,7 @@ def post_return(client, loan, **overrides):
 def post_settlement(tenant, loan, kept_loan_id, **overrides):
     body = {"keptLoanId": kept_loan_id, "note": "Checked the vans"} | overrides
     return tenant.supervisor_client.post(f"/loans/{loan.id}/settle", body)
+
+
+def post_write_off(tenant, loan, **overrides):
+    return tenant.supervisor_client.post(f"/loans/{loan.id}/write-off", build_write_off_body(**overrides))

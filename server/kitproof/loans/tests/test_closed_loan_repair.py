@@ -11,7 +11,7 @@ from kitproof.loans.tests.queries import get_loan
 from kitproof.verification.records import verify_records
 from kitproof.writes.transaction import begin_write
 
-migration = import_module("kitproof.loans.migrations.0005_repair_closed_loans")
+migration = import_module("kitproof.loans.migrations.0006_repair_closed_loans")
 
 
 @pytest.fixture

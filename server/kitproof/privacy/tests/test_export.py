@@ -3,6 +3,7 @@ from hashlib import sha256
 
 import orjson
 
+from kitproof.assets.tests.factories import create_missing_report
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import create_loan
@@ -17,10 +18,19 @@ def download_export(client, path="/me/export"):
 
 
 def test_export_holds_each_kind_of_record(tenant):
-    export = download_export(create_client(create_user_with_history(tenant)))
+    user = create_user_with_history(tenant)
+    create_missing_report(tenant, actor=user)
+
+    export = download_export(create_client(user))
 
     empty_sections = [name for name, rows in export.items() if not rows]
-    assert empty_sections == ["teams", "templateVersions", "inspectionReviews", "handledDataRequests"]
+    assert empty_sections == [
+        "teams",
+        "templateVersions",
+        "inspectionReviews",
+        "loanSettlements",
+        "handledDataRequests",
+    ]
 
 
 def test_export_holds_current_and_previous_email(tenant):

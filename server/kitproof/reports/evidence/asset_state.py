@@ -36,6 +36,7 @@ READINESS_LABELS = {
 }
 RESTRICTION_LABELS = {
     RestrictionCode.ARCHIVED: "Archived",
+    RestrictionCode.ASSET_MISSING: "Missing",
     RestrictionCode.BLOCKING_ISSUE: "Out of service",
     RestrictionCode.NEVER_INSPECTED: "Has not passed a check yet",
     RestrictionCode.INSPECTION_OVERDUE: "Check overdue",
@@ -62,6 +63,7 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
         schedules=[summarise_schedule(schedule) for schedule in schedules],
         open_issues=[summarise_issue(issue) for issue in issues],
         one_off_assignments=[summarise_assignment(assignment) for assignment in assignments],
+        is_missing=asset.missing_since is not None,
     )
     restrictions = list_restrictions(state, at=timezone.now())
     readiness = get_readiness(restrictions)
@@ -74,7 +76,7 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
     return PrintedAssetState(
         readiness=READINESS_LABELS[readiness],
         restrictions=join_lines(
-            *(describe_restriction(restriction, issues, schedules) for restriction in restrictions)
+            *(describe_restriction(restriction, asset, issues, schedules) for restriction in restrictions)
         ),
         schedules=join_lines(*map(describe_schedule, schedules)),
         next_due_time="" if readiness == Readiness.BLOCKED else describe_due_time(asset, next_due_at),
@@ -93,7 +95,11 @@ def find_deleted_rows(asset: Asset) -> list[Mismatch]:
     ]
 
 
-def describe_restriction(restriction: Restriction, issues: list[Issue], schedules: list[Schedule]) -> str:
+def describe_restriction(
+    restriction: Restriction, asset: Asset, issues: list[Issue], schedules: list[Schedule]
+) -> str:
+    if restriction.code == RestrictionCode.ARCHIVED and asset.archive_reason:
+        return f"Archived: {asset.get_archive_reason_display()}"
     label = RESTRICTION_LABELS.get(restriction.code) or describe_choice(restriction.code)
     if issue := next((row for row in issues if str(row.id) == restriction.ref_id), None):
         return f"{label}: {Truncator(issue.description).chars(MAX_DESCRIPTION_LENGTH)}"

@@ -8,7 +8,7 @@ from reportlab.platypus import SimpleDocTemplate
 from kitproof.documents.tests.fonts import require_font_for
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.services import settle_conflict
+from kitproof.loans.settlements import settle_conflict
 from kitproof.loans.tests.factories import create_conflicting_loan, create_loan, create_returned_loan
 from kitproof.reports.pdf.tables import build_fact_table
 from kitproof.reports.tabular.exports import REPORT_CLASSES
@@ -46,7 +46,7 @@ def test_loan_closed_by_a_settlement_is_not_counted_as_returned(tenant):
 
     text = download_pdf_text(tenant.admin_client, "/reports/loans.pdf")
 
-    assert "0 Returned on time 0 Returned late 1 Closed without a return" in text
+    assert "0 Returned on time 0 Returned late 0 Written off 1 Closed without a return" in text
 
 
 def test_offline_loan_of_out_of_service_asset_says_so(tenant):

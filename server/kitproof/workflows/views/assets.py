@@ -12,6 +12,7 @@ from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import get_readiness, list_asset_restrictions
 from kitproof.assets.serializers import (
+    AssetArchiveSerializer,
     AssetInputSerializer,
     AssetRestrictionsSerializer,
     AssetSerializer,
@@ -21,6 +22,7 @@ from kitproof.assets.serializers import (
 from kitproof.core.errors import ForbiddenError
 from kitproof.core.roles import Role
 from kitproof.workflows import assets as services
+from kitproof.workflows.missing_assets import mark_asset_found
 
 
 class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
@@ -37,6 +39,7 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "destroy": Role.SUPERVISOR,
         "archive_asset": Role.SUPERVISOR,
         "restore_asset": Role.SUPERVISOR,
+        "mark_found": Role.SUPERVISOR,
     }
 
     @extend_schema(request=NewAssetSerializer, responses={200: AssetSerializer, 201: AssetSerializer})
@@ -55,10 +58,18 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         asset = services.delete_asset(actor=self.user, asset=self.get_object())
         return Response(status=status.HTTP_204_NO_CONTENT) if asset.deleted_at else self.build_response(asset)
 
-    @extend_schema(request=None)
+    @extend_schema(request=AssetArchiveSerializer)
     @action(detail=True, methods=["post"], url_path="archive")
     def archive_asset(self, request: Request, pk: UUID) -> Response:
-        return self.build_response(services.archive_asset(actor=self.user, asset=self.get_object()))
+        asset = self.get_object()
+        fields = self.validate_body(AssetArchiveSerializer)
+        return self.build_response(services.archive_asset(actor=self.user, asset=asset, **fields))
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="found")
+    def mark_found(self, request: Request, pk: UUID) -> Response:
+        """Clear `missingSince`, and make a reinspection due."""
+        return self.build_response(mark_asset_found(actor=self.user, asset=self.get_object()))
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="restore")

@@ -44,7 +44,7 @@ def promote_late_returns(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) ->
 
 
 class Migration(migrations.Migration):
-    dependencies = [("loans", "0004_reviews_and_write_offs"), ("verification", "0004_attest_categories")]
+    dependencies = [("loans", "0005_reviews_and_write_offs"), ("verification", "0004_attest_categories")]
 
     operations = [
         migrations.RunPython(clear_closed_conflicts, migrations.RunPython.noop),
