@@ -32,6 +32,10 @@ class UnappliedReason(models.TextChoices):
     ASSET_UNIDENTIFIED = "asset_unidentified"
     # Only a recorded inspection can replace the asset's last inspection date.
     INSPECTION_REQUIRED = "inspection_required"
+    # The row has a usable status, but the asset has a blocking issue.
+    ISSUE_OPEN = "issue_open"
+    # An earlier import blocked the asset for the same status, and that issue is resolved.
+    ISSUE_RESOLVED = "issue_resolved"
     DUE_DATE_LATER = "due_date_later"
     CERTIFICATE_STORED = "certificate_stored"
 

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.models import StatusMeaning
-from kitproof.imports.plans import Action
+from kitproof.imports.plans import Action, UnappliedReason
 from kitproof.imports.problems import MESSAGES_BY_CODE, SkipReason
 from kitproof.imports.progress import ImportStage
 from kitproof.shifts.models import Shift
@@ -91,9 +91,17 @@ class ImportResultSerializer(CamelCaseSerializer):
     )
 
 
+class DifferenceSerializer(CamelCaseSerializer):
+    column = serializers.CharField()
+    old_value = serializers.CharField()
+    new_value = serializers.CharField()
+    unapplied_reason = serializers.ChoiceField(UnappliedReason.choices, allow_null=True)
+
+
 class PreviewRowSerializer(CamelCaseSerializer):
     row = serializers.IntegerField()
     action = serializers.ChoiceField(Action.choices)
+    differences = DifferenceSerializer(many=True)
 
 
 class ShiftPreviewSerializer(OutputSerializer):

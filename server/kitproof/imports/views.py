@@ -10,7 +10,7 @@ from kitproof.api.downloads import CSV_CONTENT_TYPE, CSV_RESPONSES
 from kitproof.api.views import BaseView, FileViewMixin
 from kitproof.core.roles import Role
 from kitproof.documents.spreadsheets import escape_formula
-from kitproof.imports.asset_importer import ASSET_IMPORTER
+from kitproof.imports.assets.importer import ASSET_IMPORTER
 from kitproof.imports.assets.serializers import AssetImportResultSerializer, AssetImportSerializer
 from kitproof.imports.progress import load_progress
 from kitproof.imports.request_serializers import ImportProgressQuerySerializer, ImportSerializer

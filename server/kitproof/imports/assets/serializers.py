@@ -9,7 +9,7 @@ from kitproof.api.serializers import OutputSerializer
 from kitproof.assets.models import MAX_INTERVAL_DAYS, Asset
 from kitproof.assets.restrictions import Readiness
 from kitproof.checklists.models import Template
-from kitproof.imports.asset_readiness import predict_readiness
+from kitproof.imports.assets.readiness import predict_readiness
 from kitproof.imports.request_serializers import ImportSerializer
 from kitproof.imports.result_serializers import ImportResultSerializer, PreviewRowSerializer
 

@@ -8,7 +8,7 @@ from kitproof.assets.restrictions import (
     list_restrictions,
 )
 from kitproof.assets.schedules import build_first_schedules, summarise_schedule
-from kitproof.imports.asset_importer import needs_blocking_issue
+from kitproof.imports.assets.importer import needs_blocking_issue
 from kitproof.imports.plans import Action, PlannedRow
 
 SCHEDULE_FIELDS = {"template_id", "interval_days", "imported_check_at"}

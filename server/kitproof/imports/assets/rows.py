@@ -11,10 +11,10 @@ from kitproof.accounts.models import Site
 from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.imports.blocking_issues import build_block_reason
+from kitproof.imports.assets.intervals import parse_interval_days
+from kitproof.imports.assets.statuses import build_block_reason
 from kitproof.imports.dates import parse_date
 from kitproof.imports.fields import Field
-from kitproof.imports.intervals import parse_interval_days
 from kitproof.imports.lookups import NameLookup
 from kitproof.imports.problems import CellError
 from kitproof.imports.rows import Row

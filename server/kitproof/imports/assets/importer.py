@@ -18,9 +18,10 @@ from kitproof.assets.schedules import load_primary_schedules, renew_schedules
 from kitproof.assets.status import derive_asset_status
 from kitproof.assets.tags import fill_blank_tags
 from kitproof.assignments.recurring import reconcile_assignments
-from kitproof.imports import asset_matching, asset_rows
-from kitproof.imports.asset_rows import INTERVAL, LAST_INSPECTION, SITE, TEMPLATE, AssetRow
-from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block, load_imported_blocks
+from kitproof.imports.assets import matching as asset_matching
+from kitproof.imports.assets import rows as asset_rows
+from kitproof.imports.assets.rows import INTERVAL, LAST_INSPECTION, SITE, TEMPLATE, AssetRow
+from kitproof.imports.assets.statuses import ImportedBlocks, is_new_block, load_imported_blocks
 from kitproof.imports.lookups import build_site_lookup, build_template_lookup
 from kitproof.imports.models import ImportKind
 from kitproof.imports.plans import (

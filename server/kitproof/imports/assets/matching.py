@@ -8,8 +8,8 @@ from typing import TypeVar
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core.naming import build_name_key
-from kitproof.imports.asset_rows import MODEL, NAME, TAG, AssetRow
-from kitproof.imports.blocking_issues import ImportedBlocks, is_new_block
+from kitproof.imports.assets.rows import MODEL, NAME, TAG, AssetRow
+from kitproof.imports.assets.statuses import ImportedBlocks, is_new_block
 
 Item = TypeVar("Item")
 Matches = dict[AssetRow, Asset]
