@@ -49,6 +49,7 @@ INSTALLED_APPS = [
     "kitproof.inspections",
     "kitproof.issues",
     "kitproof.loans",
+    "kitproof.certificates",
     "kitproof.annotations",
     "kitproof.shifts",
     "kitproof.labels",

@@ -9,6 +9,7 @@ urlpatterns = [
     path("", include("kitproof.checklists.urls")),
     path("", include("kitproof.assignments.urls")),
     path("", include("kitproof.loans.urls")),
+    path("", include("kitproof.certificates.urls")),
     path("", include("kitproof.annotations.urls")),
     path("", include("kitproof.shifts.urls")),
     path("", include("kitproof.imports.urls")),

@@ -5,10 +5,15 @@
  * @typedef {object} Restriction
  * @property {string} code
  * @property {'blocking' | 'check_required' | 'advisory'} level
- * @property {string} [refId] the id of the issue, schedule or assignment that causes it
+ * @property {string} [refId] the id of the record that causes it, or of the type of one that is missing
  * @property {boolean} [isDraft] set when the cause is an unsubmitted draft on this device
  */
 import {findUserRestrictionCause, USER_CODES} from './qualifications';
+import {
+  getCertificateBlockMs,
+  getCertificateRefId,
+  isIssueBlocking,
+} from './timedBlocks';
 
 export const ASSET_STATUSES = [
   'available',
@@ -25,6 +30,8 @@ const LEVEL_BY_CODE = {
   archived: 'blocking',
   blocking_issue: 'blocking',
   asset_missing: 'blocking',
+  certificate_missing: 'blocking',
+  certificate_expired: 'blocking',
   unknown: 'blocking',
   qualification_missing: 'blocking',
   qualification_expired: 'blocking',
@@ -32,6 +39,7 @@ const LEVEL_BY_CODE = {
   inspection_overdue: 'check_required',
   reinspection_due: 'check_required',
   open_issue: 'advisory',
+  certificate_due: 'advisory',
   qualification_due: 'advisory',
 };
 const CODES = Object.keys(LEVEL_BY_CODE);
@@ -57,6 +65,11 @@ const buildRestriction = (code, details) => ({
 const buildRestrictionsFor = (code, records) =>
   records.map(({id}) => buildRestriction(code, {refId: id}));
 
+const buildCertificateRestrictions = (code, summaries) =>
+  summaries.map(summary =>
+    buildRestriction(code, {refId: getCertificateRefId(summary)}),
+  );
+
 /** False for a record from a server that is older or newer than this version of the app. */
 const isSupportedAsset = ({status, schedules = []}) =>
   ASSET_STATUSES.includes(status) &&
@@ -68,16 +81,35 @@ const isSupportedAsset = ({status, schedules = []}) =>
 
 export const isArchived = asset => asset.status === 'archived';
 
-const listSubmittedBlocks = ({openIssues = [], localBlock}) => {
-  const blockingIssues = openIssues.filter(issue => issue.isBlocking);
+const listIssueBlocks = ({openIssues = [], localBlock}, at) => {
+  const blockingIssues = openIssues.filter(issue => isIssueBlocking(issue, at));
   // An unsent record may set `localBlock` as well as add its issue, which is one cause.
   return localBlock && blockingIssues.length === 0
     ? [buildRestriction('blocking_issue')]
     : buildRestrictionsFor('blocking_issue', blockingIssues);
 };
 
-const listBlockingRestrictions = asset => {
-  const submittedBlocks = listSubmittedBlocks(asset);
+const listCertificateBlocks = ({certificates = []}, at) => {
+  const blocking = certificates.filter(
+    summary => at >= getCertificateBlockMs(summary),
+  );
+  return [
+    ...buildCertificateRestrictions(
+      'certificate_missing',
+      blocking.filter(({certificateId}) => !certificateId),
+    ),
+    ...buildCertificateRestrictions(
+      'certificate_expired',
+      blocking.filter(({certificateId}) => certificateId),
+    ),
+  ];
+};
+
+const listBlockingRestrictions = (asset, at) => {
+  const submittedBlocks = [
+    ...listIssueBlocks(asset, at),
+    ...listCertificateBlocks(asset, at),
+  ];
   const hasUnknownCause =
     asset.status === 'out_of_service' &&
     submittedBlocks.length === 0 &&
@@ -120,11 +152,23 @@ const listInspectionRestrictions = (
   ),
 ];
 
-const listAdvisoryRestrictions = ({openIssues = []}) =>
-  buildRestrictionsFor(
+const listAdvisoryRestrictions = (
+  {openIssues = [], certificates = []},
+  at,
+  until,
+) => [
+  ...buildRestrictionsFor(
     'open_issue',
-    openIssues.filter(issue => !issue.isBlocking),
-  );
+    openIssues.filter(issue => !isIssueBlocking(issue, at)),
+  ),
+  ...buildCertificateRestrictions(
+    'certificate_due',
+    certificates.filter(summary => {
+      const blockMs = getCertificateBlockMs(summary);
+      return at < blockMs && blockMs <= until;
+    }),
+  ),
+];
 
 const listUserRestrictions = (user, period) => {
   const cause = user && findUserRestrictionCause(user, period);
@@ -143,9 +187,9 @@ export const listRestrictions = (
   {at, until = at + ADVISORY_PERIOD_MS, user},
 ) =>
   [
-    ...listBlockingRestrictions(asset),
+    ...listBlockingRestrictions(asset, at),
     ...listInspectionRestrictions(asset, at),
-    ...listAdvisoryRestrictions(asset),
+    ...listAdvisoryRestrictions(asset, at, until),
     ...listUserRestrictions(user, {at, until}),
   ].sort(
     (first, second) => CODES.indexOf(first.code) - CODES.indexOf(second.code),
@@ -190,7 +234,8 @@ export const hasSubmittedBlock = restrictions =>
 
 /**
  * Returns the last instant at which `asset` is `ready`, in milliseconds: 0 if it requires
- * an inspection at every instant, and null if it is blocked. Lists filter on this value.
+ * an inspection at every instant, and null if it is blocked. Lists filter on this value,
+ * and on `getBlockedFromMs`, which it ignores.
  */
 export const getReadyUntilMs = asset => {
   // No due date has passed at instant 0, which leaves the restrictions that ignore the clock.

@@ -4,11 +4,15 @@ from collections.abc import Callable
 from typing import Any
 
 from kitproof.assets.models import Category
+from kitproof.assets.timed_blocks import merge_requirements
 
 UNMERGED_FIELD_NAMES = {"id", "organisation", "name"}
 
 # Each rule takes the source and the target. A safety requirement of either must hold for the result.
 MERGE_RULES: dict[str, Callable[[Category, Category], Any]] = {
+    "certificate_requirements": lambda source, target: merge_requirements(
+        [*target.certificate_requirements, *source.certificate_requirements]
+    ),
     "former_names": lambda source, target: [*target.former_names, *source.former_names, source.name],
     "icon": lambda source, target: target.icon or source.icon,
     "is_starter": lambda source, target: False,

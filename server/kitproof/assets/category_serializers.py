@@ -1,15 +1,23 @@
+from datetime import date
+from typing import Any
+from uuid import UUID
+
 from rest_framework import serializers
 
+from kitproof.api.documented_records import CalendarDateField
 from kitproof.api.fields import OptionalTextField, RelatedIdField
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
+    ReplacedListSerializer,
 )
 from kitproof.assets.models import Category, IntervalUnit
 from kitproof.assets.schedule_list_field import ScheduleListField
 from kitproof.core.limits import MAX_NAME_LENGTH
+
+MAX_REQUIREMENT_COUNT = 10
 
 
 class DefaultScheduleSerializer(DocumentSerializer):
@@ -20,7 +28,28 @@ class DefaultScheduleSerializer(DocumentSerializer):
     team_id = serializers.UUIDField(allow_null=True)
 
 
+class CertificateRequirementSerializer(DocumentSerializer):
+    certificate_type_id = serializers.UUIDField()
+    required_from = serializers.DateField()
+
+
+class CertificateRequirementInputSerializer(CamelCaseSerializer):
+    certificate_type_id = serializers.UUIDField()
+    required_from = CalendarDateField(
+        default=None, allow_null=True, help_text="Defaults to the type's stored date, or else to today."
+    )
+
+
+class CertificateRequirementListSerializer(ReplacedListSerializer):
+    def validate(self, attrs: list[dict[str, Any]]) -> dict[UUID, date | None]:
+        start_dates = {item["certificate_type_id"]: item["required_from"] for item in attrs}
+        if len(start_dates) < len(attrs):
+            raise serializers.ValidationError("Each certificateTypeId must occur only once.")
+        return start_dates
+
+
 class CategorySerializer(OutputSerializer):
+    certificate_requirements = CertificateRequirementSerializer(many=True, read_only=True)
     schedules = DefaultScheduleSerializer(
         many=True, read_only=True, help_text="The primary schedule is first."
     )
@@ -34,6 +63,7 @@ class CategorySerializer(OutputSerializer):
             "former_names",
             "icon",
             "schedules",
+            "certificate_requirements",
             "is_starter",
         ]
 
@@ -44,6 +74,12 @@ class CategoryInputSerializer(CamelCaseSerializer):
     icon = OptionalTextField(
         max_length=MAX_NAME_LENGTH,
         help_text="A Material Design icon name. The app shows a generic icon for one that it does not offer.",
+    )
+    certificate_requirements = CertificateRequirementListSerializer(
+        child=CertificateRequirementInputSerializer(),
+        source="certificate_start_dates",
+        max_length=MAX_REQUIREMENT_COUNT,
+        required=False,
     )
 
 

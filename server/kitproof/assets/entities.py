@@ -39,8 +39,16 @@ CATEGORY = EntityDeclaration(
         minimum_role=Role.SUPERVISOR,
         record_phrase="the category {name}",
         name_expression="name",
-        action_phrases={"deleted": "deleted a category", "merged": "merged another category into {name}"},
-        values={"isStarter": None, "schedules": LengthValue("Default checks")},
+        action_phrases={
+            "deleted": "deleted a category",
+            "merged": "merged another category into {name}",
+            "requirements_changed": "changed the certificates that {name} must have",
+        },
+        values={
+            "certificateRequirements": LengthValue("Required certificates"),
+            "isStarter": None,
+            "schedules": LengthValue("Default checks"),
+        },
     ),
     export_sections={},
     erasure=None,

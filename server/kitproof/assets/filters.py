@@ -4,7 +4,7 @@ from django_filters import rest_framework as filters
 
 from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.assets.models import MAX_BARCODE_LENGTH, SEARCH_FIELDS, Asset, AssetStatus
-from kitproof.assets.restrictions import Readiness, build_readiness_filter
+from kitproof.assets.restrictions import Readiness, build_readiness_filter, build_status_filter
 from kitproof.core.limits import MAX_NAME_LENGTH
 
 
@@ -19,7 +19,7 @@ class AssetFilterSet(CamelCaseFilterSet):
     barcode = filters.CharFilter(
         method="filter_by_barcode", max_length=MAX_BARCODE_LENGTH, help_text="One of `barcodes`, exactly."
     )
-    status = filters.ChoiceFilter(choices=AssetStatus.choices)
+    status = filters.ChoiceFilter(choices=AssetStatus.choices, method="filter_by_status")
     readiness = filters.ChoiceFilter(choices=Readiness.choices, method="filter_by_readiness")
     search = filters.CharFilter(
         method="filter_by_words",
@@ -29,6 +29,9 @@ class AssetFilterSet(CamelCaseFilterSet):
 
     def filter_by_barcode(self, assets: QuerySet[Asset], name: str, barcode: str) -> QuerySet[Asset]:
         return assets.filter(barcodes__contains=[barcode])
+
+    def filter_by_status(self, assets: QuerySet[Asset], name: str, status: str) -> QuerySet[Asset]:
+        return assets.filter(build_status_filter(status, at=timezone.now()))
 
     def filter_by_readiness(self, assets: QuerySet[Asset], name: str, readiness: str) -> QuerySet[Asset]:
         return assets.filter(build_readiness_filter(readiness, at=timezone.now()))

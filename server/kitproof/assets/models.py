@@ -1,4 +1,6 @@
 import uuid
+from datetime import datetime
+from typing import NamedTuple
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
@@ -37,6 +39,11 @@ class ArchiveReason(models.TextChoices):
     STOLEN = "stolen"
 
 
+class StatusPeriod(NamedTuple):
+    status: str
+    started_at: datetime
+
+
 class IntervalUnit(models.TextChoices):
     SHIFT = "shift"
     DAY = "day"
@@ -71,6 +78,8 @@ class Category(SharedEntity):
     icon = models.CharField(max_length=MAX_NAME_LENGTH, default="")
     # The default schedules of its assets, as the API returns them. The primary schedule is first.
     schedules = models.JSONField(default=list)
+    # A list of `timed_blocks.CertificateRequirement`.
+    certificate_requirements = models.JSONField(default=list, db_default=[])
     # True for a starter category until a Supervisor saves it.
     is_starter = models.BooleanField(default=False)
 
@@ -92,6 +101,9 @@ class Asset(SharedEntity):
             "one_off_summaries",
             "loan_due_at",
             "in_date_until",
+            "certificate_summaries",
+            "blocked_from",
+            "next_block_at",
             "last_check",
             "imported_check_at",
             "condition_assessed_at",
@@ -125,6 +137,11 @@ class Asset(SharedEntity):
     loan_due_at = models.DateTimeField(null=True)
     # The last instant at which no inspection is required. Null if one is required whatever the time.
     in_date_until = models.DateTimeField(null=True)
+    certificate_summaries = models.JSONField(default=list, db_default=[])
+    # The start of the earliest timed block, past or future. `status` lags behind it until the next scan.
+    blocked_from = models.DateTimeField(null=True)
+    # The start of the earliest timed block whose effects `certificates.blocks` has yet to apply.
+    next_block_at = models.DateTimeField(null=True)
     # Those of the primary schedule, and the earliest due time of any schedule.
     template = models.ForeignKey(Template, models.PROTECT, related_name="+")
     interval_days = models.PositiveIntegerField()
@@ -166,6 +183,9 @@ class Asset(SharedEntity):
                 name="asset_search_index",
             ),
             GinIndex(fields=["barcodes"], name="asset_barcode_index"),
+            models.Index(
+                fields=["next_block_at"], condition=~Q(next_block_at=None), name="asset_next_block_index"
+            ),
         ]
 
     @classmethod
@@ -174,6 +194,17 @@ class Asset(SharedEntity):
 
     def get_audit_asset_id(self) -> uuid.UUID:
         return self.id
+
+    @property
+    def current_status(self) -> StatusPeriod:
+        return self.get_status(timezone.now())
+
+    def get_status(self, at: datetime) -> StatusPeriod:
+        """Return the stored status, unless a timed block has begun by `at`."""
+        is_in_service = self.status in (AssetStatus.AVAILABLE, AssetStatus.ON_LOAN)
+        if is_in_service and self.blocked_from and self.blocked_from <= at:
+            return StatusPeriod(AssetStatus.OUT_OF_SERVICE, self.blocked_from)
+        return StatusPeriod(self.status, self.status_changed_at)
 
 
 class MissingReport(FieldRecord):

@@ -9,6 +9,12 @@ from django.db import models
 from django.db.models import Q
 
 from kitproof.assets.models import Asset, AssetStatus, DueReason
+from kitproof.assets.timed_blocks import (
+    CertificateSummary,
+    IssueSummary,
+    is_certificate_blocking,
+    is_issue_blocking,
+)
 from kitproof.assets.user_state import UserState, find_best_qualification, is_qualification_expired
 
 # Without `until`, an expiry within this period is advisory.
@@ -31,12 +37,15 @@ class RestrictionCode(models.TextChoices):
     ARCHIVED = "archived"
     BLOCKING_ISSUE = "blocking_issue"
     ASSET_MISSING = "asset_missing"
+    CERTIFICATE_MISSING = "certificate_missing"
+    CERTIFICATE_EXPIRED = "certificate_expired"
     QUALIFICATION_MISSING = "qualification_missing"
     QUALIFICATION_EXPIRED = "qualification_expired"
     NEVER_INSPECTED = "never_inspected"
     INSPECTION_OVERDUE = "inspection_overdue"
     REINSPECTION_DUE = "reinspection_due"
     OPEN_ISSUE = "open_issue"
+    CERTIFICATE_DUE = "certificate_due"
     QUALIFICATION_DUE = "qualification_due"
 
 
@@ -44,12 +53,15 @@ LEVELS_BY_CODE = {
     RestrictionCode.ARCHIVED: RestrictionLevel.BLOCKING,
     RestrictionCode.BLOCKING_ISSUE: RestrictionLevel.BLOCKING,
     RestrictionCode.ASSET_MISSING: RestrictionLevel.BLOCKING,
+    RestrictionCode.CERTIFICATE_MISSING: RestrictionLevel.BLOCKING,
+    RestrictionCode.CERTIFICATE_EXPIRED: RestrictionLevel.BLOCKING,
     RestrictionCode.QUALIFICATION_MISSING: RestrictionLevel.BLOCKING,
     RestrictionCode.QUALIFICATION_EXPIRED: RestrictionLevel.BLOCKING,
     RestrictionCode.NEVER_INSPECTED: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.INSPECTION_OVERDUE: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.REINSPECTION_DUE: RestrictionLevel.CHECK_REQUIRED,
     RestrictionCode.OPEN_ISSUE: RestrictionLevel.ADVISORY,
+    RestrictionCode.CERTIFICATE_DUE: RestrictionLevel.ADVISORY,
     RestrictionCode.QUALIFICATION_DUE: RestrictionLevel.ADVISORY,
 }
 CODE_ORDER = list(RestrictionCode)
@@ -70,15 +82,14 @@ class ScheduleSummary(TypedDict):
     dueReason: str
 
 
-class IssueSummary(TypedDict):
-    id: str
-    isBlocking: bool
-
-
 class AssignmentSummary(TypedDict):
     id: str
     templateId: str
     dueAt: str
+
+
+class Cause(TypedDict):
+    id: str
 
 
 @dataclass(frozen=True)
@@ -90,12 +101,13 @@ class AssetState:
     open_issues: Sequence[IssueSummary]
     one_off_assignments: Sequence[AssignmentSummary]
     is_missing: bool = False
+    certificates: Sequence[CertificateSummary] = ()
 
 
 @dataclass(frozen=True)
 class Restriction:
     code: RestrictionCode
-    # The id of the issue, schedule or assignment that causes it.
+    # The id of the record that causes it.
     ref_id: str | None = None
 
     @property
@@ -108,8 +120,17 @@ def list_restrictions(
 ) -> list[Restriction]:
     """Return every restriction that applies at `at`, the most severe level first."""
     until = until or at + ADVISORY_PERIOD
-    causes_by_code: dict[RestrictionCode, Sequence[ScheduleSummary | IssueSummary | AssignmentSummary]] = {
-        RestrictionCode.BLOCKING_ISSUE: [issue for issue in state.open_issues if issue["isBlocking"]],
+    blocking_certificates = [row for row in state.certificates if is_certificate_blocking(row, at)]
+    causes_by_code: dict[RestrictionCode, Sequence[Cause]] = {
+        RestrictionCode.BLOCKING_ISSUE: [
+            issue for issue in state.open_issues if is_issue_blocking(issue, at)
+        ],
+        RestrictionCode.CERTIFICATE_MISSING: [
+            get_certificate_cause(row) for row in blocking_certificates if not row["certificateId"]
+        ],
+        RestrictionCode.CERTIFICATE_EXPIRED: [
+            get_certificate_cause(row) for row in blocking_certificates if row["certificateId"]
+        ],
         RestrictionCode.NEVER_INSPECTED: [
             schedule for schedule in state.schedules if schedule["lastPassedAt"] is None
         ],
@@ -120,7 +141,14 @@ def list_restrictions(
         RestrictionCode.REINSPECTION_DUE: [
             schedule for schedule in state.schedules[:1] if schedule["dueReason"] == DueReason.REINSPECTION
         ],
-        RestrictionCode.OPEN_ISSUE: [issue for issue in state.open_issues if not issue["isBlocking"]],
+        RestrictionCode.OPEN_ISSUE: [
+            issue for issue in state.open_issues if not is_issue_blocking(issue, at)
+        ],
+        RestrictionCode.CERTIFICATE_DUE: [
+            get_certificate_cause(row)
+            for row in state.certificates
+            if row not in blocking_certificates and is_certificate_blocking(row, until)
+        ],
     }
     restrictions = [Restriction(RestrictionCode.ARCHIVED)] if state.status == AssetStatus.ARCHIVED else []
     if state.is_missing:
@@ -150,6 +178,10 @@ def find_user_block(user: UserState, *, at: datetime) -> Restriction | None:
     return next((restriction for restriction in restrictions if restriction.code in USER_BLOCK_CODES), None)
 
 
+def get_certificate_cause(summary: CertificateSummary) -> Cause:
+    return Cause(id=summary["certificateId"] or summary["certificateTypeId"])
+
+
 def is_schedule_overdue(schedule: ScheduleSummary, at: datetime) -> bool:
     has_lapsed = schedule["dueReason"] in (DueReason.LAPSED, DueReason.METER_REACHED)
     return has_lapsed or (schedule["nextDueAt"] is not None and is_past(schedule["nextDueAt"], at))
@@ -175,6 +207,7 @@ def list_asset_restrictions(
         asset.open_issue_summaries,
         asset.one_off_summaries,
         is_missing=asset.missing_since is not None,
+        certificates=asset.certificate_summaries,
     )
     return list_restrictions(state, at=at, until=until, user=user)
 
@@ -196,7 +229,7 @@ def get_in_date_until(
 
 def build_readiness_filter(readiness: str, *, at: datetime) -> Q:
     """Match, on stored columns, the assets for which `get_readiness` gives `readiness` at `at`."""
-    is_blocked = Q(status__in=[AssetStatus.OUT_OF_SERVICE, AssetStatus.ARCHIVED])
+    is_blocked = Q(status__in=[AssetStatus.OUT_OF_SERVICE, AssetStatus.ARCHIVED]) | Q(blocked_from__lte=at)
     is_in_date = Q(in_date_until__gte=at)
     conditions: dict[str, Q] = {
         Readiness.BLOCKED: is_blocked,
@@ -204,3 +237,11 @@ def build_readiness_filter(readiness: str, *, at: datetime) -> Q:
         Readiness.READY: ~is_blocked & is_in_date,
     }
     return conditions[readiness]
+
+
+def build_status_filter(status: str, *, at: datetime) -> Q:
+    """Match, on stored columns, the assets for which `Asset.get_status` gives `status` at `at`."""
+    has_block_begun = Q(status__in=[AssetStatus.AVAILABLE, AssetStatus.ON_LOAN], blocked_from__lte=at)
+    if status == AssetStatus.OUT_OF_SERVICE:
+        return Q(status=status) | has_block_begun
+    return Q(status=status) & ~has_block_begun

@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from django.utils import timezone
@@ -22,6 +23,7 @@ from kitproof.assets.models import (
     MAX_REFERENCE_PHOTO_COUNT,
     ArchiveReason,
     Asset,
+    AssetStatus,
 )
 from kitproof.assets.restrictions import (
     Readiness,
@@ -67,6 +69,18 @@ class LastCheckSerializer(DocumentSerializer):
 class OpenIssueSerializer(DocumentSerializer):
     id = serializers.UUIDField()
     is_blocking = serializers.BooleanField()
+    blocks_at = serializers.DateTimeField(
+        required=False, help_text="A timed defect blocks from this instant."
+    )
+
+
+class CertificateSummarySerializer(DocumentSerializer):
+    certificate_type_id = serializers.UUIDField()
+    type_name = serializers.CharField()
+    required_at = serializers.DateTimeField(allow_null=True, help_text="Null if the type is not required.")
+    certificate_id = serializers.UUIDField(allow_null=True, help_text="The certificate that counts.")
+    expires_on = serializers.DateField(allow_null=True)
+    expires_at = serializers.DateTimeField(allow_null=True, help_text="The midnight that ends `expiresOn`.")
 
 
 class OneOffAssignmentSerializer(DocumentSerializer):
@@ -93,6 +107,13 @@ class BarcodesField(serializers.ListField):
 
 
 class AssetSerializer(OutputSerializer):
+    status = serializers.ChoiceField(AssetStatus.choices, source="current_status.status", read_only=True)
+    status_changed_at = serializers.DateTimeField(
+        source="current_status.started_at", read_only=True, default_timezone=UTC
+    )
+    certificates = CertificateSummarySerializer(
+        source="certificate_summaries", many=True, read_only=True, help_text="Each type that it needs or has."
+    )
     category = serializers.CharField(source="category_name", read_only=True)
     custom_fields = CustomFieldSerializer(many=True, read_only=True)
     readiness = serializers.SerializerMethodField(help_text="At the time of the response.")
@@ -134,6 +155,7 @@ class AssetSerializer(OutputSerializer):
             "schedules",
             "open_issues",
             "one_off_assignments",
+            "certificates",
             "loan_due_at",
             "last_check_at",
             "last_check",
@@ -177,7 +199,7 @@ class RestrictionSerializer(CamelCaseSerializer):
     code = serializers.ChoiceField(RestrictionCode.choices)
     level = serializers.ChoiceField(RestrictionLevel.choices)
     ref_id = serializers.UUIDField(
-        required=False, help_text="The issue, schedule or assignment that causes it."
+        required=False, help_text="The record that causes it, or the type of one that is missing."
     )
 
     def to_representation(self, instance: Restriction) -> dict[str, Any]:

@@ -9,8 +9,9 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from kitproof.assets.models import Asset, AssetStatus, IntervalUnit
-from kitproof.assets.restrictions import AssignmentSummary, IssueSummary, ScheduleSummary, get_in_date_until
+from kitproof.assets.restrictions import AssignmentSummary, ScheduleSummary, get_in_date_until
 from kitproof.assets.tags import generate_tag, is_tag_used_by_other_asset
+from kitproof.assets.timed_blocks import CertificateSummary, IssueSummary, list_block_times
 from kitproof.writes.transaction import Write
 
 
@@ -20,6 +21,7 @@ class AssetFacts(TypedDict, total=False):
     schedule_summaries: list[ScheduleSummary]
     open_issue_summaries: list[IssueSummary]
     one_off_summaries: list[AssignmentSummary]
+    certificate_summaries: list[CertificateSummary]
     loan_due_at: datetime | None
 
 
@@ -38,8 +40,12 @@ def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> di
     schedules = facts.get("schedule_summaries", asset.schedule_summaries)
     open_issues = facts.get("open_issue_summaries", asset.open_issue_summaries)
     one_off_assignments = facts.get("one_off_summaries", asset.one_off_summaries)
+    certificates = facts.get("certificate_summaries", asset.certificate_summaries)
+    blocked_from = min(list_block_times(certificates, open_issues), default=None)
+    previous = asset.get_status(now)
     status = derive_asset_status(
         is_archived=asset.archived_at is not None,
+        has_timed_block=blocked_from is not None and blocked_from <= now,
         has_blocking_issue=any(issue["isBlocking"] for issue in open_issues),
         has_open_loan=facts.get("loan_due_at", asset.loan_due_at) is not None,
         is_missing=asset.missing_since is not None,
@@ -47,7 +53,8 @@ def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> di
     return {
         **facts,
         "status": status,
-        "status_changed_at": asset.status_changed_at if status == asset.status else now,
+        "status_changed_at": previous.started_at if status == previous.status else now,
+        "blocked_from": blocked_from,
         "in_date_until": get_in_date_until(schedules, one_off_assignments),
         "template_id": UUID(schedules[0]["templateId"]),
         "interval_days": approximate_interval_days(schedules[0]),
@@ -64,11 +71,16 @@ def approximate_interval_days(schedule: ScheduleSummary) -> int:
 
 
 def derive_asset_status(
-    *, is_archived: bool, has_blocking_issue: bool, has_open_loan: bool, is_missing: bool = False
+    *,
+    is_archived: bool,
+    has_blocking_issue: bool,
+    has_open_loan: bool,
+    is_missing: bool = False,
+    has_timed_block: bool = False,
 ) -> AssetStatus:
     if is_archived:
         return AssetStatus.ARCHIVED
-    if has_blocking_issue or is_missing:
+    if has_blocking_issue or has_timed_block or is_missing:
         return AssetStatus.OUT_OF_SERVICE
     return AssetStatus.ON_LOAN if has_open_loan else AssetStatus.AVAILABLE
 

@@ -53,6 +53,10 @@ def format_number(number: float, unit: str = "") -> str:
     return f"{number:,.15g} {unit}".strip()
 
 
+def format_pence(pence: int) -> str:
+    return f"£{pence / 100:,.2f}"
+
+
 def format_date(day: date) -> str:
     """Return text such as "8 Jan 2027"."""
     return f"{day.day} {day:%b %Y}"

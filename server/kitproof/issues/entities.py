@@ -1,8 +1,17 @@
 from django.db.models import Q
 
 from kitproof.core.roles import Role
+from kitproof.documents.formatting import format_pence
 from kitproof.entities.audit import AuditRules
-from kitproof.entities.audit_values import AuditValue, ChoiceValue, PhotosValue, ReferenceValue
+from kitproof.entities.audit_values import (
+    AuditValue,
+    ChoiceValue,
+    DateValue,
+    FormattedValue,
+    LengthValue,
+    PhotosValue,
+    ReferenceValue,
+)
 from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ASSET_COLUMNS, ExportSection, match_any_column
 from kitproof.entities.retention import RetentionRules
@@ -12,12 +21,16 @@ ISSUE = EntityDeclaration(
     model=Issue,
     audit=AuditRules(
         minimum_role=Role.STAFF,
+        supervisor_only_keys=["jobSheetKeys", "repairCostPence"],
         record_phrase="an issue with {asset}",
         action_phrases={"created": "reported {record}"},
         values={
             "acknowledgedById": ReferenceValue("Acknowledged by", "user"),
+            "fixBy": DateValue("Repair by"),
             "isBlocking": AuditValue("Takes it out of service"),
             "itemId": None,
+            "jobSheetKeys": LengthValue("Job sheet documents"),
+            "repairCostPence": FormattedValue("Repair cost", format_pence),
             "resolutionNote": AuditValue("Resolution"),
             "resolutionPhotoKeys": PhotosValue("Resolution photos"),
             "resolvedById": ReferenceValue("Resolved by", "user"),
@@ -29,6 +42,7 @@ ISSUE = EntityDeclaration(
             model=Issue,
             build_filter=match_any_column("author", "acknowledged_by", "resolved_by"),
             ordering="reported_at",
+            excluded_columns=["job_sheet_keys", "repair_cost_pence"],
             extra_columns=ASSET_COLUMNS,
         )
     },

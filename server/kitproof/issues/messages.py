@@ -32,6 +32,23 @@ def notify_supervisors(
     send_notifications(write, messages)
 
 
+def notify_of_missed_repair_dates(write: Write, issues: Sequence[Issue]) -> None:
+    supervisor_ids = get_supervisor_ids(write.organisation_id)
+    messages = [
+        Message(
+            recipient_ids=supervisor_ids,
+            kind=NotificationKind.ISSUE,
+            subject=issue,
+            topic="repair_overdue",
+            title=f"Out of service: {issue.asset.name}",
+            body=f"{issue.asset.asset_tag} · A defect was not repaired by the examiner's date",
+            is_urgent=True,
+        )
+        for issue in issues
+    ]
+    send_notifications(write, messages)
+
+
 def describe_cause(issue: Issue, failed_item_labels: Sequence[str]) -> str:
     """`issue.description` is not used, because free text can name a user."""
     if failed_item_labels:

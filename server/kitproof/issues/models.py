@@ -7,6 +7,7 @@ from django.db.models.functions import Upper
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core.intervals import build_interval_end
+from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import FieldRecord, SharedEntity
 from kitproof.inspections.models import Inspection
 
@@ -33,6 +34,10 @@ class Issue(SharedEntity, FieldRecord):
     inspection = models.ForeignKey(Inspection, models.PROTECT, related_name="issues", null=True)
     # The template item whose failure opened the issue, if that failure does not block the asset.
     item_id = models.UUIDField(null=True)
+    # The certificate whose report lists the issue as a defect.
+    certificate_id = models.UUIDField(null=True)
+    # A timed defect blocks the asset after this day, although `is_blocking` stays False.
+    fix_by = models.DateField(null=True)
     severity = models.CharField(max_length=16, choices=Severity)
     # While a blocking issue is unresolved, the asset is out of service.
     is_blocking = models.BooleanField()
@@ -46,6 +51,10 @@ class Issue(SharedEntity, FieldRecord):
     resolved_at = models.DateTimeField(null=True)
     resolution_note = models.TextField(default="")
     resolution_photo_keys = ArrayField(models.UUIDField(), default=list)
+    # Free text, because the repairer is often a contractor.
+    repaired_by = models.CharField(max_length=MAX_NAME_LENGTH, default="", db_default="")
+    repair_cost_pence = models.PositiveIntegerField(null=True)
+    job_sheet_keys = ArrayField(models.UUIDField(), default=list, db_default=[])
 
     class Meta:
         indexes = [

@@ -7,12 +7,14 @@ from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
 from kitproof.assets.schedules import require_reinspection
 from kitproof.assets.status import register_history
+from kitproof.assets.timed_blocks import is_issue_blocking
 from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.core.errors import ConflictError
 from kitproof.inspections.models import Inspection
 from kitproof.issues.messages import notify_supervisors
 from kitproof.issues.models import Issue, IssueStatus, Severity
 from kitproof.issues.summaries import refresh_issue_summaries
+from kitproof.media.documents import link_documents
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
 from kitproof.notifications.inbox import dismiss_notifications
@@ -91,7 +93,16 @@ def acknowledge_issue(*, actor: User, issue: Issue) -> Issue:
     return issue
 
 
-def resolve_issue(*, actor: User, issue: Issue, note: str, photo_keys: Sequence[UUID] = ()) -> Issue:
+def resolve_issue(
+    *,
+    actor: User,
+    issue: Issue,
+    note: str,
+    photo_keys: Sequence[UUID] = (),
+    repaired_by: str = "",
+    repair_cost_pence: int | None = None,
+    job_sheet_keys: Sequence[UUID] = (),
+) -> Issue:
     with begin_write(actor) as write:
         issue = reload_unresolved_issue(write, issue)
         write.update_row(
@@ -102,15 +113,24 @@ def resolve_issue(*, actor: User, issue: Issue, note: str, photo_keys: Sequence[
             resolved_at=write.now,
             resolution_note=note,
             resolution_photo_keys=list(photo_keys),
+            repaired_by=repaired_by,
+            repair_cost_pence=repair_cost_pence,
+            job_sheet_keys=list(job_sheet_keys),
         )
+        link_documents(write, {issue: job_sheet_keys}, field_name="jobSheetKeys", is_shared=False)
         link_media(write, issue, photo_keys, author=actor, kind=MediaKind.EVIDENCE, field_name="photoKeys")
         dismiss_notifications(write, [issue.id])
         asset = issue.asset
+        had_blocking_issue = has_blocking_issue(asset, write.now)
         refresh_issue_summaries(write, [asset])
-        if issue.is_blocking and not any(summary["isBlocking"] for summary in asset.open_issue_summaries):
+        if had_blocking_issue and not has_blocking_issue(asset, write.now):
             require_reinspection(write, asset, returned_at=write.now)
             reconcile_assignments(write, [asset])
     return issue
+
+
+def has_blocking_issue(asset: Asset, at: datetime) -> bool:
+    return any(is_issue_blocking(summary, at) for summary in asset.open_issue_summaries)
 
 
 def reload_unresolved_issue(write: Write, issue: Issue) -> Issue:

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 
 from kitproof.assets.categories import resolve_categories
 from kitproof.assets.models import Asset, Category
+from kitproof.certificates.blocks import refresh_blocks
 from kitproof.writes.transaction import Write
 
 
@@ -18,3 +19,4 @@ def change_categories(write: Write, categories_by_asset: Mapping[Asset, Category
         (asset, {"category": category, "category_name": category.name if category else ""})
         for asset, category in categories_by_asset.items()
     )
+    refresh_blocks(write, list(categories_by_asset))

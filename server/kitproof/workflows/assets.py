@@ -15,6 +15,7 @@ from kitproof.assets.schedule_settings import (
 from kitproof.assets.status import AssetFacts, derive_asset_values, store_asset_facts
 from kitproof.assets.tags import fill_blank_tags, validate_tag
 from kitproof.assignments.recurring import reconcile_assignments
+from kitproof.certificates.blocks import refresh_blocks
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, RequestError
@@ -89,6 +90,9 @@ def insert_assets(
     fill_blank_tags(assets)
     write.create_rows(assets)
     write.create_rows(new_schedules)
+    refresh_blocks(
+        write, [asset for asset in assets if asset.category and asset.category.certificate_requirements]
+    )
     reconcile_assignments(write, assets)
 
 
@@ -119,6 +123,8 @@ def update_asset(
         change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
         if category_name is not None:
             change_categories_by_name(write, {asset: category_name})
+        if "site" in details:
+            refresh_blocks(write, [asset])
         reconcile_assignments(write, [asset])
         enqueue_missing_embeddings(asset)
     return asset
@@ -165,6 +171,8 @@ def restore_asset(*, actor: User, asset: Asset) -> Asset:
         if asset.archived_at and asset.deleted_at is None:
             validate_templates_not_archived(item.template_id for item in list_schedule_settings(asset))
             write.update_row(asset, action="restored", archived_at=None, archive_reason="")
+            # Retention may have deleted its certificates.
+            refresh_blocks(write, [asset])
             return_to_service(write, asset)
             enqueue_missing_embeddings(asset)
     return asset

@@ -1,4 +1,5 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from datetime import date
 from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
@@ -8,6 +9,7 @@ from kitproof.assets.category_merging import compute_merged_values
 from kitproof.assets.category_schedules import list_default_settings, serialise_settings
 from kitproof.assets.models import Asset, Category
 from kitproof.assets.schedule_settings import ScheduleSettings
+from kitproof.certificates.requirements import change_requirements
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.import_marker import mark_import_running
 from kitproof.workflows.asset_categories import change_categories
@@ -27,6 +29,7 @@ def create_category(
     actor: User,
     name: str,
     schedules: Sequence[ScheduleSettings] = (),
+    certificate_start_dates: Mapping[UUID, date | None] | None = None,
     client_id: UUID | None = None,
     **details: Unpack[CategoryDetails],
 ) -> Category:
@@ -40,7 +43,10 @@ def create_category(
     with begin_write(actor) as write:
         validate_defaults(schedules)
         reserve_name(write, category, name)
-        return write.create_row(category)
+        write.create_row(category)
+        if certificate_start_dates:
+            change_requirements(write, category, certificate_start_dates)
+    return category
 
 
 def update_category(
@@ -48,6 +54,7 @@ def update_category(
     actor: User,
     category: Category,
     name: str | None = None,
+    certificate_start_dates: Mapping[UUID, date | None] | None = None,
     schedules: Sequence[ScheduleSettings] | None = None,
     resets_assets: bool = False,
     **details: Unpack[CategoryDetails],
@@ -59,6 +66,8 @@ def update_category(
         if name and name != category.name:
             rename_category(write, category, name)
         write.update_row(category, is_starter=False, **details)
+        if certificate_start_dates is not None:
+            change_requirements(write, category, certificate_start_dates)
         if schedules is not None or resets_assets:
             defaults = list_default_settings(category) if schedules is None else schedules
             change_defaults(write, category, defaults, resets_assets=resets_assets)

@@ -5,6 +5,7 @@ from django.db import connection, transaction
 
 from kitproof.accounts.models import Organisation, Site, User
 from kitproof.accounts.passwords import hash_new_password
+from kitproof.certificates.certificate_types import create_starter_certificate_types
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.models import WriteCounter
 from kitproof.core.roles import Role
@@ -41,4 +42,5 @@ def register_organisation(
             write.create_row(admin)
             write.create_row(Site(organisation=organisation, **site))
             store_starter_categories(write, STARTER_NAMES)
+            create_starter_certificate_types(write)
     return admin

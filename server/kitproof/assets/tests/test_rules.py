@@ -15,6 +15,7 @@ def list_case_restrictions(case):
         asset["openIssues"],
         asset["oneOffAssignments"],
         is_missing="missingSince" in asset,
+        certificates=asset.get("certificates", []),
     )
     return list_restrictions(state, at=datetime.fromisoformat(case["at"]))
 

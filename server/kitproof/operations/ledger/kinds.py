@@ -1,6 +1,6 @@
 from typing import Any
 
-from kitproof.operations.ledger import accounts, assets
+from kitproof.operations.ledger import accounts, assets, certificates
 from kitproof.operations.ledger.base import LedgerKind
 
 # In replay order: a kind may refer to the rows of the kinds before it.
@@ -9,6 +9,12 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     accounts.ERASURE,
     assets.RETURN_TO_SERVICE,
     assets.BLOCKING_ISSUE,
+    certificates.TIMED_DEFECT,
+    certificates.CERTIFICATE_TYPE,
+    certificates.CERTIFICATE_REQUIREMENTS,
+    certificates.ASSET_CATEGORY,
+    certificates.SHORTER_CERTIFICATE,
+    certificates.VOIDED_CERTIFICATE,
     assets.ARCHIVED_ASSET,
     assets.BLOCKED_ASSET,
 ]

@@ -20,6 +20,8 @@ from kitproof.assets.restrictions import (
 from kitproof.assets.schedules import get_due_reading, summarise_schedule
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
+from kitproof.certificates.models import Certificate
+from kitproof.certificates.summaries import build_certificate_summaries, load_type_names
 from kitproof.documents.formatting import describe_choice, describe_count, format_number, join_lines
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import summarise_issue
@@ -38,6 +40,9 @@ RESTRICTION_LABELS = {
     RestrictionCode.ARCHIVED: "Archived",
     RestrictionCode.ASSET_MISSING: "Missing",
     RestrictionCode.BLOCKING_ISSUE: "Out of service",
+    RestrictionCode.CERTIFICATE_MISSING: "A required certificate is missing",
+    RestrictionCode.CERTIFICATE_EXPIRED: "A required certificate has expired",
+    RestrictionCode.CERTIFICATE_DUE: "Needs a new certificate within 30 days",
     RestrictionCode.NEVER_INSPECTED: "Has not passed a check yet",
     RestrictionCode.INSPECTION_OVERDUE: "Check overdue",
     RestrictionCode.REINSPECTION_DUE: "Re-check due after its return to service",
@@ -58,19 +63,36 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
     schedules = list(asset.schedules.select_related("template").order_by("-is_primary", "template__name"))
     issues = list(Issue.unscoped.filter(asset=asset, resolved_at=None).order_by("reported_at"))
     assignments = [assignment for assignment in load_open_assignments([asset]) if not assignment.is_recurring]
+    certificates = list(Certificate.unscoped.filter(asset=asset))
     state = AssetState(
         status=asset.status,
         schedules=[summarise_schedule(schedule) for schedule in schedules],
         open_issues=[summarise_issue(issue) for issue in issues],
         one_off_assignments=[summarise_assignment(assignment) for assignment in assignments],
         is_missing=asset.missing_since is not None,
+        certificates=build_certificate_summaries(
+            [certificate for certificate in certificates if certificate.voided_at is None],
+            asset.category.certificate_requirements if asset.category else [],
+            load_type_names(asset.organisation_id),
+            asset.site.time_zone,
+        ),
     )
     restrictions = list_restrictions(state, at=timezone.now())
     readiness = get_readiness(restrictions)
     due_times = [row.next_due_at for row in schedules if row.next_due_at and not row.is_use_based]
     next_due_at = min(due_times, default=None)
     mismatches_by_row = verify_printed_rows(
-        asset.organisation_id, [asset, asset.organisation, asset.site, *schedules, *issues, *assignments]
+        asset.organisation_id,
+        [
+            asset,
+            asset.organisation,
+            asset.site,
+            *schedules,
+            *issues,
+            *assignments,
+            *certificates,
+            *filter(None, [asset.category]),
+        ],
     )
     mismatches = [mismatch for row_mismatches in mismatches_by_row.values() for mismatch in row_mismatches]
     return PrintedAssetState(
@@ -88,7 +110,7 @@ def find_deleted_rows(asset: Asset) -> list[Mismatch]:
     """Cover the rows whose deletion changes the readiness, or the text of another record."""
     return [
         mismatch
-        for model in (Annotation, Issue, LoanReturn, Schedule)
+        for model in (Annotation, Certificate, Issue, LoanReturn, Schedule)
         for mismatch in verify_absent_records(
             asset.organisation_id, Q(asset_id=asset.id), model.unscoped.all()
         )

@@ -132,7 +132,7 @@ def build_asset_facts(asset: Asset, state: PrintedAssetState) -> list[Flowable]:
         ("Category", asset.category_name),
         ("Readiness", state.readiness),
         ("Restrictions", state.restrictions),
-        ("Status", describe_state(asset.status)),
+        ("Status", describe_state(asset.current_status.status)),
         ("Condition", describe_final_score(asset.condition_score) if asset.condition_score else ""),
         ("Checklist", state.schedules),
         ("Last check", describe_event(asset.last_check_at, asset.site) or "Never checked"),

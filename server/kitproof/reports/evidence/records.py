@@ -36,7 +36,7 @@ def export_record_pdf(actor: User, record: Inspection | Loan, title: str, sectio
     asset_state = load_printed_asset_state(asset)
     facts = [
         ("Serial number", asset.serial or "None"),
-        ("Status of the asset today", describe_state(asset.status)),
+        ("Status of the asset today", describe_state(asset.current_status.status)),
         ("Record ID", str(record.id)),
     ]
     images = ImageSet(actor, [*section.priority_figures, *section.figures], column_count=2)

@@ -84,6 +84,6 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         query = self.validate_query(RestrictionQuerySerializer)
         if not self.user.is_supervisor and query.get("user", self.user) != self.user:
             raise ForbiddenError("permission_denied", "Staff may pass only their own id as userId.")
-        restrictions = list_asset_restrictions(asset, at=query["at"])
+        restrictions = list_asset_restrictions(asset, at=query["at"], until=query.get("until"))
         result = {"readiness": get_readiness(restrictions), "restrictions": restrictions}
         return Response(AssetRestrictionsSerializer(result).data)

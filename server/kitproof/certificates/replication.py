@@ -1,0 +1,10 @@
+from django.db.models import Q
+
+from kitproof.certificates.models import Certificate, CertificateType
+from kitproof.certificates.serializers import CertificateSerializer, CertificateTypeSerializer
+from kitproof.sync.registry import ReplicatedEntity
+
+REPLICATED_ENTITIES = [
+    ReplicatedEntity(CertificateType, CertificateTypeSerializer),
+    ReplicatedEntity(Certificate, CertificateSerializer, lambda user: Q(is_current=True)),
+]
