@@ -22,6 +22,10 @@ def attest_schedules(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> Non
 
 
 class Migration(migrations.Migration):
-    dependencies = [("assets", "0003_derive_schedules"), ("verification", "0002_attest_earlier_data")]
+    dependencies = [
+        ("assets", "0003_derive_schedules"),
+        ("core", "0002_initial"),
+        ("verification", "0002_attest_earlier_data"),
+    ]
 
     operations = [migrations.RunPython(attest_schedules, migrations.RunPython.noop)]
