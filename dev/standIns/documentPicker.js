@@ -13,6 +13,6 @@ const pickFile = async acceptedExtensions => {
 };
 
 export const documentPicker = {
-  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx'),
+  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx,.xls,.ods,.numbers'),
   pickDocument: () => pickFile('.pdf,.jpg,.jpeg,.png'),
 };

@@ -25,6 +25,7 @@ export const files = {
     writeBlob(path, await readBlob(sourceUri)),
   writeBase64: async (path, base64) =>
     writeBlob(path, await readBlob(`data:image/png;base64,${base64}`)),
+  writeText: async (path, text) => writeBlob(path, new Blob([text])),
   createUploadPart: async ({uri, name, type}) =>
     new File([await readBlob(uri)], name, {type}),
 

@@ -16,7 +16,7 @@ export const sendImportFile = (
   const data = new FormData();
   data.append('file', filePart);
   Object.entries(options)
-    .filter(([, value]) => value)
+    .filter(([, value]) => value || value === false)
     .forEach(([name, value]) =>
       data.append(
         name,

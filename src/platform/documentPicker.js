@@ -7,10 +7,18 @@ import {
 import {Platform} from 'react-native';
 import {AppError} from '@utils/AppError';
 
-// A CSV attachment sent from Windows can have Excel's older media type.
+// An .ods or .numbers file can be picked, so that the user is told which format to save it as.
 const EXTRA_TYPES = Platform.select({
-  android: ['text/tab-separated-values', types.xls],
-  ios: ['public.tab-separated-values-text'],
+  android: [
+    'text/tab-separated-values',
+    'application/vnd.oasis.opendocument.spreadsheet',
+    'application/vnd.apple.numbers',
+  ],
+  ios: [
+    'public.tab-separated-values-text',
+    'org.oasis-open.opendocument.spreadsheet',
+    'com.apple.iwork.numbers.sffnumbers',
+  ],
 });
 
 const IMAGE_TYPES = Platform.select({
@@ -51,6 +59,6 @@ const pickFile = async acceptedTypes => {
 
 export const documentPicker = {
   pickSpreadsheet: () =>
-    pickFile([types.csv, types.xlsx, types.plainText, EXTRA_TYPES]),
+    pickFile([types.csv, types.xlsx, types.xls, types.plainText, EXTRA_TYPES]),
   pickDocument: () => pickFile([types.pdf, IMAGE_TYPES]),
 };

@@ -75,6 +75,10 @@ export const files = {
     await writeFile(await prepareDestination(path), base64, 'base64');
   },
 
+  async writeText(path, text) {
+    await writeFile(await prepareDestination(path), text, 'utf8');
+  },
+
   /**
    * The file exists afterwards only if `status` is 200.
    * @returns {Promise<{status: number, byteCount?: number, errorText?: string, retryAfter?: string}>}

@@ -24,6 +24,7 @@ const createFakeFiles = (disk, assertWritable) => {
     getUri: async path => (disk.has(path) ? `file:///${path}` : null),
     copyFile: (sourceUri, path) => writeFile(path, sourceUri),
     writeBase64: writeFile,
+    writeText: writeFile,
     deleteFile: async path => {
       disk.delete(path);
     },

@@ -30,6 +30,12 @@ describe.each([
 ])('the %s', (_name, files, mockDownload) => {
   beforeEach(() => files.deleteFile('user'));
 
+  test('writes a text file', async () => {
+    await files.writeText('user/rows.csv', 'Kärcher');
+
+    expect(await files.getUri('user/rows.csv')).toMatch(/^(file|blob):/);
+  });
+
   test('copies a file from its URI', async () => {
     await files.writeBase64('user/first.png', 'AAAA');
 

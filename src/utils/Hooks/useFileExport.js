@@ -26,6 +26,7 @@ const parseDownloadError = ({status, errorText, retryAfter}) => {
  * Downloads a file from the API and opens the share sheet. A failure shows a toast.
  * `exportFile({url, params, fileName})` takes the media type from the file name's extension.
  * Its `documents`, a list of `{key, fileStem}`, are shared together with the file.
+ * `exportText({text, fileName})` shares a file that the app has built.
  */
 export const useFileExport = () => {
   const {t} = useTranslation();
@@ -79,5 +80,12 @@ export const useFileExport = () => {
     },
   );
 
-  return {exportFile, isExporting, receivedByteCount};
+  const [exportText] = useAsyncAction(async ({text, fileName}) => {
+    const name = sanitiseFileName(fileName);
+    await files.deleteFile(EXPORT_DIRECTORY);
+    await files.writeText(`${EXPORT_DIRECTORY}/${name}`, text);
+    await shareSheet.shareFile(await describeExportedFile(name));
+  });
+
+  return {exportFile, exportText, isExporting, receivedByteCount};
 };

@@ -15,7 +15,10 @@ export const AUDIT_KINDS = {
   },
   people: {entities: ['user', 'team', 'dataRequest'], icon: 'account-outline'},
   shifts: {entities: ['shift', 'hrConnection'], icon: 'calendar-clock'},
-  organisation: {entities: ['organisation', 'site'], icon: 'domain'},
+  organisation: {
+    entities: ['organisation', 'site', 'importMapping'],
+    icon: 'domain',
+  },
   media: {entities: ['media'], icon: 'image-outline'},
 };
 

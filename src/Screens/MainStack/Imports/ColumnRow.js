@@ -3,42 +3,39 @@ import OptionSheet from '@components/BottomSheets/OptionSheet';
 import ListRow from '@components/Cards/ListRow';
 import Icon from '@components/Icons/Icon';
 import {useSheet} from '@utils/Hooks/useSheet';
-import {joinDetails} from '@utils/text';
+import {joinDetails, joinLines} from '@utils/text';
+import {CUSTOM_FIELD, IGNORED_FIELD} from './columnChoices';
 
-/** A field and the column of the file that fills it. `columnIndex` is null for none. */
-const ColumnRow = ({label, columns, columnIndex, onChange}) => {
+const MATCHED_ICON = {name: 'check-circle', color: 'success'};
+const ICONS_BY_FIELD = {
+  [CUSTOM_FIELD]: {name: 'text-box-plus-outline', color: 'link'},
+  [IGNORED_FIELD]: {name: 'minus-circle-outline', color: 'secondaryText'},
+};
+
+/** A column of the file, and the field that it fills. */
+const ColumnRow = ({label, column, field, fieldOptions, onChange}) => {
   const {t} = useTranslation();
   const sheet = useSheet();
-  const options = columns.map(({header, example}, index) => ({
-    value: index,
-    label: header || t('imports.unnamedColumn', {number: index + 1}),
-    hint: example,
-  }));
-  const selectedOption = options[columnIndex];
+  const fieldLabel = fieldOptions.find(({value}) => value === field)?.label;
 
   return (
     <>
       <ListRow
-        leading={
-          selectedOption ? (
-            <Icon name="check-circle" color="success" />
-          ) : (
-            <Icon name="minus-circle-outline" color="secondaryText" />
-          )
-        }
+        leading={<Icon {...(ICONS_BY_FIELD[field] ?? MATCHED_ICON)} />}
         title={label}
-        subtitle={
-          selectedOption
-            ? joinDetails(`“${selectedOption.label}”`, selectedOption.hint)
-            : t('imports.noColumn')
-        }
+        subtitle={joinLines(
+          joinDetails(fieldLabel, column.example && `“${column.example}”`),
+          column.isPersonal &&
+            field in ICONS_BY_FIELD &&
+            t(`imports.personalColumn.${field}`),
+        )}
         onPress={sheet.openSheet}
       />
       <OptionSheet
         {...sheet.props}
-        title={t('imports.columnFor', {label})}
-        options={[{value: null, label: t('imports.noColumn')}, ...options]}
-        value={columnIndex}
+        title={t('imports.fieldFor', {label})}
+        options={fieldOptions}
+        value={field}
         onChange={onChange}
       />
     </>

@@ -1,19 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
-import SectionCard from '@components/Cards/SectionCard';
 import SelectField from '@components/Forms/SelectField';
+import SwitchRow from '@components/Forms/SwitchRow';
 import {useLookup} from '@providers/LookupProvider';
-import ColumnRow from './ColumnRow';
+import {listColumnFields} from './columnChoices';
+import ColumnList from './ColumnList';
 import DefaultsSection, {findDefaultsError} from './DefaultsSection';
+import EncodingCard from './EncodingCard';
 import FileCard from './FileCard';
 import StepLayout from './StepLayout';
 
 const ColumnsStep = ({flow}) => {
   const {t} = useTranslation();
   const siteCount = useLookup('site').list.length;
-  const {kind, result, options} = flow;
-  const mapping = options.columnMapping ?? result.columnMapping;
+  const {result} = flow;
+  const columnFields = listColumnFields(result, flow.columnChoices);
 
   return (
     <StepLayout
@@ -21,11 +23,17 @@ const ColumnsStep = ({flow}) => {
       footer={
         <ActionButton
           label={t('common.continue')}
-          disabledReason={findDefaultsError({options, mapping, siteCount})}
-          onPress={() => flow.previewFile('review')}
+          disabledReason={findDefaultsError({flow, columnFields, siteCount})}
+          onPress={flow.showNextStep}
         />
       }>
-      <FileCard flow={flow} />
+      <FileCard flow={flow}>
+        <SwitchRow
+          label={t('imports.hasHeader')}
+          value={result.hasHeader}
+          onChange={hasHeader => flow.rereadFile({hasHeader})}
+        />
+      </FileCard>
       {result.sheetNames.length > 1 && (
         <Card>
           <SelectField
@@ -34,31 +42,14 @@ const ColumnsStep = ({flow}) => {
             options={result.sheetNames.map(value => ({value, label: value}))}
             value={result.sheetName}
             onChange={sheetName =>
-              flow.previewFile('columns', {sheetName, columnMapping: undefined})
+              flow.rereadFile({sheetName, hasHeader: undefined})
             }
           />
         </Card>
       )}
-      {(kind === 'assets' || siteCount > 1) && (
-        <DefaultsSection flow={flow} mapping={mapping} />
-      )}
-      <SectionCard
-        title={t('imports.columns')}
-        caption={t('imports.columnsCaption')}>
-        {Object.keys(mapping).map(field => (
-          <ColumnRow
-            key={field}
-            label={t(`imports.${kind}.fields.${field}`)}
-            columns={result.columns}
-            columnIndex={mapping[field]}
-            onChange={columnIndex =>
-              flow.updateOptions({
-                columnMapping: {...mapping, [field]: columnIndex},
-              })
-            }
-          />
-        ))}
-      </SectionCard>
+      {result.assumedEncoding && <EncodingCard flow={flow} />}
+      <DefaultsSection flow={flow} columnFields={columnFields} />
+      <ColumnList flow={flow} columnFields={columnFields} />
     </StepLayout>
   );
 };

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
+import SectionCard from '@components/Cards/SectionCard';
 import EmptyState from '@components/States/EmptyState';
 import ImportCounts from './ImportCounts';
+import ShareInvalidRows from './ShareInvalidRows';
 import StepLayout from './StepLayout';
 
 const DoneStep = ({flow}) => {
@@ -21,6 +23,11 @@ const DoneStep = ({flow}) => {
         message={t(`imports.${flow.kind}.doneHint`)}
       />
       <ImportCounts result={flow.result} />
+      {flow.result.invalidRows.length > 0 && (
+        <SectionCard>
+          <ShareInvalidRows result={flow.result} />
+        </SectionCard>
+      )}
     </StepLayout>
   );
 };

@@ -5,7 +5,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import {joinDetails} from '@utils/text';
 
-const FileCard = ({flow: {file, result, chooseFile}}) => {
+const FileCard = ({flow: {file, result, chooseFile}, children}) => {
   const {t} = useTranslation();
   return (
     <SectionCard>
@@ -20,6 +20,7 @@ const FileCard = ({flow: {file, result, chooseFile}}) => {
           <LinkButton label={t('imports.changeFile')} onPress={chooseFile} />
         }
       />
+      {children}
     </SectionCard>
   );
 };

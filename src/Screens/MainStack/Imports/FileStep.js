@@ -5,6 +5,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
 import EmptyState from '@components/States/EmptyState';
 import {useFileExport} from '@utils/Hooks/useFileExport';
+import EncodingCard from './EncodingCard';
 import StepLayout from './StepLayout';
 
 const FileStep = ({flow}) => {
@@ -22,6 +23,9 @@ const FileStep = ({flow}) => {
           onPress={flow.chooseFile}
         />
       }>
+      {flow.error?.code === 'import_encoding_invalid' && (
+        <EncodingCard flow={flow} />
+      )}
       <EmptyState
         icon="file-table-outline"
         title={t(`imports.${kind}.heading`)}

@@ -19,6 +19,15 @@ const ImportCounts = ({result}) => {
           />
         ),
       )}
+      {result.blockedCount > 0 && (
+        <CountRow
+          icon="cancel"
+          fill="danger"
+          size={28}
+          title={t('imports.blockedCount')}
+          count={result.blockedCount}
+        />
+      )}
     </SectionCard>
   );
 };

@@ -3,21 +3,23 @@ import ColumnsStep from './ColumnsStep';
 import DoneStep from './DoneStep';
 import FileStep from './FileStep';
 import ImportProgress from './ImportProgress';
+import {findPreviousStep} from './importSteps';
 import ReviewStep from './ReviewStep';
 import {useFileImport} from './useFileImport';
+import ValuesStep from './ValuesStep';
 
 const STEP_COMPONENTS = {
   file: FileStep,
   columns: ColumnsStep,
+  values: ValuesStep,
   review: ReviewStep,
   done: DoneStep,
 };
-const PREVIOUS_STEPS = {columns: 'file', review: 'columns'};
 
-/** @param {{kind: 'assets' | 'shifts'}} props.route.params */
+/** @param {string} props.route.params.kind a key of `IMPORT_KINDS` */
 const ImportFile = ({route}) => {
   const flow = useFileImport(route.params.kind);
-  const previousStep = PREVIOUS_STEPS[flow.step];
+  const previousStep = findPreviousStep(flow);
   const Step = flow.progress ? ImportProgress : STEP_COMPONENTS[flow.step];
 
   // The back button, in the header or on Android, goes back one step.

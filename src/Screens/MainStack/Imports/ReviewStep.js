@@ -1,69 +1,65 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import ActionButton from '@components/Buttons/ActionButton';
 import Card from '@components/Cards/Card';
-import SectionCard from '@components/Cards/SectionCard';
 import DateOrderField from '@components/Forms/DateOrderField';
+import DuplicateList from './DuplicateList';
+import EncodingCard from './EncodingCard';
 import FileCard from './FileCard';
 import ImportCounts from './ImportCounts';
-import PreviewRow from './PreviewRow';
+import {IMPORT_KINDS} from './importKinds';
+import OmissionList from './OmissionList';
+import PreviewList from './PreviewList';
 import ProblemList from './ProblemList';
+import ReviewAction from './ReviewAction';
 import StepLayout from './StepLayout';
+import {summariseReview} from './summariseReview';
 
 const ReviewStep = ({flow}) => {
   const {t} = useTranslation();
   const {kind, result} = flow;
-  const hasProblems = result.errorCount > 0;
-  const changeCount = result.createdCount + result.updatedCount;
-  const noChangeReason =
-    changeCount === 0 &&
-    t(result.rowCount ? 'imports.nothingNew' : 'imports.noRows');
-
-  const footer = hasProblems ? (
-    <ActionButton
-      icon="file-upload-outline"
-      label={t('imports.chooseCorrectedFile')}
-      onPress={flow.chooseFile}
-    />
-  ) : (
-    <ActionButton
-      label={t(`imports.${kind}.confirm`, {count: changeCount})}
-      disabledReason={noChangeReason}
-      onPress={flow.confirmImport}
-    />
-  );
+  const {OptionsSection} = IMPORT_KINDS[kind];
+  const review = summariseReview(flow);
 
   return (
-    <StepLayout flow={flow} footer={footer}>
+    <StepLayout
+      flow={flow}
+      footer={<ReviewAction flow={flow} review={review} />}>
       <FileCard flow={flow} />
+      {result.assumedEncoding && <EncodingCard flow={flow} />}
       {result.ambiguousDate && (
         <Card>
           <Banner tone="warning" message={t('imports.dateOrderHint')} />
           <DateOrderField
             exampleDate={result.ambiguousDate}
             value={result.dateOrder}
-            onChange={dateOrder => flow.previewFile('review', {dateOrder})}
+            onChange={dateOrder => flow.updatePreview({dateOrder})}
           />
         </Card>
       )}
-      {hasProblems && <ProblemList result={result} />}
-      {!hasProblems &&
-        (noChangeReason ? (
-          <Banner message={noChangeReason} />
-        ) : (
-          <ImportCounts result={result} />
-        ))}
-      {!hasProblems && result.rowCount > 0 && (
-        <SectionCard
-          title={t('imports.preview')}
-          caption={t('imports.shownCount', {
-            shown: result.preview.length,
-            total: result.rowCount,
-          })}>
-          {result.preview.map(item => (
-            <PreviewRow key={item.row} kind={kind} item={item} />
-          ))}
-        </SectionCard>
+      {OptionsSection && <OptionsSection flow={flow} />}
+      {review.problems.length > 0 && (
+        <ProblemList flow={flow} review={review} />
+      )}
+      {result.duplicates?.length > 0 && <DuplicateList flow={flow} />}
+      {review.isAccepted && (
+        <>
+          {review.noChangeReason ? (
+            <Banner message={review.noChangeReason} />
+          ) : (
+            <ImportCounts result={result} />
+          )}
+          {result.unappliedCount > 0 && (
+            <Banner
+              tone="warning"
+              title={t('imports.unappliedCount', {
+                count: result.unappliedCount,
+              })}
+              message={t('imports.unappliedHint')}
+            />
+          )}
+          <OmissionList result={result} />
+          {result.preview.length > 0 && <PreviewList flow={flow} />}
+        </>
       )}
     </StepLayout>
   );

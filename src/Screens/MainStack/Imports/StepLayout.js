@@ -4,14 +4,15 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import {describeError} from '@utils/describeError';
-
-const NUMBERED_STEPS = ['file', 'columns', 'review'];
+import {listSteps} from './importSteps';
 
 /** `flow` is the result of `useFileImport`. */
-const StepLayout = ({flow: {kind, step, error}, footer, children}) => {
+const StepLayout = ({flow, footer, children}) => {
   const {t} = useTranslation();
-  const number = NUMBERED_STEPS.indexOf(step) + 1;
-  const total = NUMBERED_STEPS.length;
+  const {kind, step, error} = flow;
+  const steps = listSteps(flow);
+  const number = steps.indexOf(step) + 1;
+  const total = steps.length;
   const headerProps = number
     ? {
         subtitle: t('imports.step', {

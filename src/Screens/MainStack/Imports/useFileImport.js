@@ -1,30 +1,28 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {v4 as generateUuid} from 'uuid';
-import {sendImportFile} from '@api/importsApi';
-import {useHttpClient, useSyncEngine} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
-import {useToast} from '@providers/ToastProvider';
 import {AppError} from '@utils/AppError';
-import {parseInteger} from '@utils/numbers';
+import {buildColumnMapping, chooseField} from './columnChoices';
+import {getNextStep} from './importSteps';
+import {useImportRequests} from './useImportRequests';
 
 /** The server enforces the same limit. */
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
-const ENTITIES_BY_KIND = {assets: 'asset', shifts: 'shift'};
+const INITIAL_STATE = {step: 'file', options: {}, columnChoices: {}};
+/** These options refer to particular rows, so they do not apply to another file or sheet. */
+const NO_ROW_OPTIONS = {
+  duplicateDecisions: undefined,
+  skipInvalidRows: undefined,
+};
 
 /**
- * The state of an import. `step` is file, columns, review or done. While a request runs,
- * `progress` is `{isDryRun, stage, fraction?}`, with a `progressId` while the server works on the file.
+ * The state of an import. `step` is file, columns, values, review or done, and `result` is the last response.
  * The server stores nothing between dry runs, so every request uploads the file again.
  */
 export const useFileImport = kind => {
-  const {t} = useTranslation();
-  const {showNotice} = useToast();
-  const httpClient = useHttpClient();
-  const {pullChanges, subscribeToPages} = useSyncEngine();
-  const {documentPicker, files} = usePlatformServices();
-  const [state, setState] = useState({step: 'file', options: {}});
-  const [progress, setProgress] = useState(null);
+  const {documentPicker} = usePlatformServices();
+  const {progress, sendFile, pullImportedRows, clearProgress} =
+    useImportRequests(kind);
+  const [state, setState] = useState(INITIAL_STATE);
   const updateState = changes =>
     setState(previous => ({...previous, error: null, ...changes}));
 
@@ -35,56 +33,29 @@ export const useFileImport = kind => {
     } catch (error) {
       updateState({error});
     } finally {
-      setProgress(null);
+      clearProgress();
     }
   };
 
-  const sendFile = async (file, options) => {
-    const progressId = generateUuid();
-    const isDryRun = options.dryRun;
-    setProgress({isDryRun, stage: 'uploading', fraction: 0});
-    return sendImportFile(httpClient, {
-      kind,
-      options: {
-        ...options,
-        intervalDays: parseInteger(options.intervalDays),
-        progressId,
-      },
-      filePart: await files.createUploadPart(file),
-      onWaitStart: () => showNotice(t('common.waitingForServer')),
-      onUploadProgress: fraction =>
-        // axios throttles these events, so the last one can arrive after the response.
-        setProgress(previous => {
-          const next =
-            fraction < 1
-              ? {isDryRun, stage: 'uploading', fraction}
-              : {isDryRun, stage: 'reading', progressId};
-          return previous?.stage === 'uploading' ? next : previous;
-        }),
-    });
-  };
-
-  const pullImportedRows = async expectedCount => {
-    let receivedCount = 0;
-    setProgress({stage: 'syncing', fraction: 0});
-    const unsubscribe = subscribeToPages(({changes}) => {
-      receivedCount += changes.filter(
-        ({entity}) => entity === ENTITIES_BY_KIND[kind],
-      ).length;
-      setProgress({
-        stage: 'syncing',
-        fraction: Math.min(1, receivedCount / Math.max(1, expectedCount)),
-      });
-    });
-    await pullChanges();
-    unsubscribe();
+  /** Reads the columns of `file`. One that cannot be decoded is kept, so that the user can choose an encoding. */
+  const readFile = async (file, optionChanges) => {
+    const options = {...state.options, ...NO_ROW_OPTIONS, ...optionChanges};
+    try {
+      const result = await sendFile(file, {...options, dryRun: true});
+      return {step: 'columns', file, options, result};
+    } catch (error) {
+      if (error.code === 'import_encoding_invalid') {
+        return {step: 'file', file, options, result: null, error};
+      }
+      throw error;
+    }
   };
 
   const chooseFile = () =>
     runOperation(async () => {
       const file = await documentPicker.pickSpreadsheet();
       if (!file) {
-        return {};
+        return {error: state.error};
       }
       if (file.size > MAX_FILE_BYTES) {
         throw new AppError(
@@ -92,30 +63,35 @@ export const useFileImport = kind => {
           `The file has ${file.size} bytes; the limit is ${MAX_FILE_BYTES}.`,
         );
       }
-      const result = await sendFile(file, {dryRun: true});
-      const {siteId, templateId, intervalDays} = state.options;
-      return {
-        step: 'columns',
-        file,
-        result,
-        options: {siteId, templateId, intervalDays},
-      };
+      const changes = await readFile(file, {sheetName: undefined});
+      const hasChosenSheet = changes.result?.sheetNames.includes(
+        state.options.sheetName,
+      );
+      return hasChosenSheet ? readFile(file) : changes;
     });
 
-  /** Runs a dry run with changed options, then shows `step`. */
-  const previewFile = (step, optionChanges) =>
+  const sendWithColumnChoices = options =>
+    sendFile(state.file, {
+      ...options,
+      hasHeader: state.result.hasHeader,
+      columnMapping: buildColumnMapping(state.result, state.columnChoices),
+    });
+
+  const runDryRun = async optionChanges => {
+    const options = {...state.options, ...optionChanges};
+    const result = await sendWithColumnChoices({...options, dryRun: true});
+    return {options, result, isResultStale: false};
+  };
+
+  const showNextStep = () =>
     runOperation(async () => {
-      const options = {...state.options, ...optionChanges};
-      return {
-        step,
-        options,
-        result: await sendFile(state.file, {...options, dryRun: true}),
-      };
+      const changes = await runDryRun();
+      return {...changes, step: getNextStep({...state, ...changes, kind})};
     });
 
   const confirmImport = () =>
     runOperation(async () => {
-      const result = await sendFile(state.file, state.options);
+      const result = await sendWithColumnChoices(state.options);
       if (result.isImported) {
         await pullImportedRows(result.createdCount + result.updatedCount);
       }
@@ -127,10 +103,26 @@ export const useFileImport = kind => {
     kind,
     progress,
     chooseFile,
-    previewFile,
+    showNextStep,
     confirmImport,
+    /** For options that change which columns and rows the file has. */
+    rereadFile: changes => runOperation(() => readFile(state.file, changes)),
+    updatePreview: changes => runOperation(() => runDryRun(changes)),
     showStep: step => updateState({step}),
     updateOptions: changes =>
-      updateState({options: {...state.options, ...changes}}),
+      updateState({
+        options: {...state.options, ...changes},
+        isResultStale: true,
+      }),
+    chooseColumnField: (columnIndex, fieldName) =>
+      updateState({
+        columnChoices: chooseField(
+          state.result,
+          state.columnChoices,
+          columnIndex,
+          fieldName,
+        ),
+        options: {...state.options, ...NO_ROW_OPTIONS},
+      }),
   };
 };

@@ -30,7 +30,6 @@ const SCHEMA = object({
 });
 
 const EMPTY_SITE = {
-  name: '',
   address: '',
   timeZone: DEFAULT_TIME_ZONE,
   ...EMPTY_GEOFENCE,
@@ -50,7 +49,9 @@ const SiteForm = ({route}) => {
   const [saveSite] = useSaveSiteMutation();
   const [deleteSite] = useDeleteSiteMutation();
   const closeForm = useCloseForm();
-  const initialValues = buildInitialValues(site ?? EMPTY_SITE);
+  const initialValues = buildInitialValues(
+    site ?? {...EMPTY_SITE, name: route.params?.name ?? ''},
+  );
 
   return (
     <FormScreen

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import ActionButton from '@components/Buttons/ActionButton';
+
+/** The review step's button. An import is confirmed only with the options that its preview shows. */
+const ReviewAction = ({flow, review}) => {
+  const {t} = useTranslation();
+
+  if (review.isAccepted && !flow.isResultStale) {
+    return (
+      <ActionButton
+        label={t(`imports.${flow.kind}.confirm`, {count: review.changeCount})}
+        disabledReason={review.noChangeReason}
+        onPress={flow.confirmImport}
+      />
+    );
+  }
+  if (review.problems.length > 0 && !flow.isResultStale) {
+    return (
+      <ActionButton
+        icon="file-upload-outline"
+        label={t('imports.chooseCorrectedFile')}
+        onPress={flow.chooseFile}
+      />
+    );
+  }
+  return (
+    <ActionButton
+      label={t('imports.updatePreview')}
+      disabledReason={!flow.isResultStale && t('imports.duplicates.undecided')}
+      onPress={() => flow.updatePreview()}
+    />
+  );
+};
+
+export default ReviewAction;
