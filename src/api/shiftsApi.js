@@ -14,7 +14,7 @@ export const {
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     listShifts: defineListEndpoint(builder, '/shifts'),
-    /** @param {{id?: string} & Schemas['ShiftInputRequest']} shift */
+    /** @param {{id?: string} & Schemas['NewShiftRequest']} shift */
     saveShift: defineSaveEndpoint(builder, '/shifts'),
     deleteShift: defineDeleteEndpoint(builder, '/shifts'),
   }),

@@ -8,12 +8,13 @@ from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import SITE_COLUMNS, ErasureRules, ExportSection, match_any_column
 from kitproof.entities.retention import RetentionRules
 from kitproof.shifts.models import Shift
+from kitproof.shifts.services import delete_future_shifts
 from kitproof.writes.transaction import Write
 
 
 def erase_shifts(write: Write, user: User) -> None:
+    delete_future_shifts(write, user)
     shifts = Shift.get_organisation_rows(user.organisation_id).filter(user=user)
-    write.delete_rows(list(shifts.filter(start__gt=write.now)))
     # An HR system may build its shift ids from a name or an email address.
     imported_shifts = shifts.exclude(external_id=None)
     write.update_rows((shift, {"external_id": str(shift.id)}) for shift in imported_shifts)

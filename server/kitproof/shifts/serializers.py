@@ -1,6 +1,6 @@
 from kitproof.accounts.models import Site, User
 from kitproof.api.fields import InstantField, RelatedIdField
-from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.shifts.models import Shift
 
 
@@ -15,3 +15,7 @@ class ShiftInputSerializer(CamelCaseSerializer):
     site_id = RelatedIdField(Site, source="site")
     start = InstantField()
     end = InstantField()
+
+
+class NewShiftSerializer(ShiftInputSerializer, IdempotentInputSerializer):
+    """A shift with the same user, site, start and end as a stored one returns that shift."""

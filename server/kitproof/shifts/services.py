@@ -1,18 +1,26 @@
 from datetime import datetime
+from uuid import UUID, uuid4
 
 from kitproof.accounts.models import Site, User
 from kitproof.accounts.users import check_can_sign_in
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.shifts.models import MAX_SHIFT_DURATION, MAX_SHIFT_HOURS, Shift, ShiftSource
-from kitproof.writes.transaction import begin_write
+from kitproof.writes.transaction import Write, begin_write
 
 
-def create_shift(*, actor: User, user: User, site: Site, start: datetime, end: datetime) -> Shift:
+def create_shift(
+    *, actor: User, user: User, site: Site, start: datetime, end: datetime, client_id: UUID | None = None
+) -> Shift:
+    """If an identical shift is stored already, return that one."""
     validate_period(start, end)
-    shift = Shift(organisation_id=actor.organisation_id, user=user, site=site, start=start, end=end)
+    values = {"user": user, "site": site, "start": start, "end": end}
     with begin_write(actor) as write:
         validate_shift_user(write.reload_row(user))
-        return write.create_row(shift)
+        if identical_shift := Shift.get_visible_rows(actor).filter(**values).first():
+            return identical_shift
+        return write.create_row(
+            Shift(id=client_id or uuid4(), organisation_id=actor.organisation_id, **values)
+        )
 
 
 def update_shift(
@@ -40,6 +48,12 @@ def delete_shift(*, actor: User, shift: Shift) -> None:
         shift = write.reload_row(shift)
         validate_is_editable(shift)
         write.delete_rows([shift])
+
+
+def delete_future_shifts(write: Write, user: User) -> None:
+    """A shift that has started is history, and stays."""
+    shifts = Shift.get_organisation_rows(write.organisation_id).filter(user=user, start__gt=write.now)
+    write.delete_rows(list(shifts))
 
 
 def validate_period(start: datetime, end: datetime) -> None:

@@ -11,7 +11,7 @@ from kitproof.core.roles import Role
 from kitproof.shifts import services
 from kitproof.shifts.filters import ShiftFilterSet
 from kitproof.shifts.models import Shift
-from kitproof.shifts.serializers import ShiftInputSerializer, ShiftSerializer
+from kitproof.shifts.serializers import NewShiftSerializer, ShiftInputSerializer, ShiftSerializer
 
 
 class ShiftViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
@@ -21,10 +21,9 @@ class ShiftViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     ordering = ("start", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
-    @extend_schema(request=ShiftInputSerializer)
+    @extend_schema(request=NewShiftSerializer, responses={200: ShiftSerializer, 201: ShiftSerializer})
     def create(self, request: Request) -> Response:
-        shift = services.create_shift(actor=self.user, **self.validate_body(ShiftInputSerializer))
-        return self.build_response(shift, status.HTTP_201_CREATED)
+        return self.create_record_once(NewShiftSerializer, services.create_shift)
 
     @extend_schema(request=ShiftInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -15,6 +16,23 @@ def list_shift_ids(client, **query):
 
 def test_created_shift_is_manual(tenant):
     assert tenant.admin_client.post("/shifts", build_shift_body(tenant)).json()["source"] == "manual"
+
+
+def test_repeated_client_id_returns_the_stored_shift(tenant):
+    body = build_shift_body(tenant, clientId=str(uuid4()))
+    tenant.admin_client.post("/shifts", body)
+
+    response = tenant.admin_client.post("/shifts", body)
+
+    assert (response.status_code, list_shift_ids(tenant.admin_client)) == (200, [body["clientId"]])
+
+
+def test_identical_shift_without_client_id_is_stored_once(tenant):
+    tenant.admin_client.post("/shifts", build_shift_body(tenant))
+
+    shift = tenant.admin_client.post("/shifts", build_shift_body(tenant)).json()
+
+    assert list_shift_ids(tenant.admin_client) == [shift["id"]]
 
 
 @pytest.mark.parametrize(

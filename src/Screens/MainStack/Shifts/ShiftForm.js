@@ -12,6 +12,8 @@ import {useLookup} from '@providers/LookupProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
 import {formatDate} from '@utils/dates';
+import {useClientId} from '@utils/Hooks/useClientId';
+import {useMembers} from '@utils/Hooks/useMembers';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {buildRecordOptions} from '@utils/text';
 import {createZonedMoment} from '@utils/timeZones';
@@ -53,14 +55,22 @@ const buildInitialValues = (shift, sites, timeZone) => {
 const ShiftForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
+  const getClientId = useClientId();
   const [saveShift] = useSaveShiftMutation();
   const [deleteShift] = useDeleteShiftMutation();
   const {shift} = route.params;
   const sites = useLookup('site').list;
   const timeZone = useSiteTimeZone(shift.siteId);
-  const users = useLookup('user').list.filter(
+  const users = useMembers().filter(
     user => user.active || user.id === shift.userId,
   );
+
+  const submitShift = values => {
+    const identity = shift.id
+      ? {id: shift.id}
+      : {clientId: getClientId(values)};
+    return saveShift({...identity, ...values}).unwrap();
+  };
 
   return (
     <FormScreen
@@ -82,7 +92,7 @@ const ShiftForm = ({route}) => {
       submitLabel={t('shiftForm.save')}
       initialValues={buildInitialValues(shift, sites, timeZone)}
       schema={SCHEMA}
-      onSubmit={values => saveShift({id: shift.id, ...values}).unwrap()}
+      onSubmit={submitShift}
       onSaved={() => closeForm(t('shiftForm.saved'))}>
       <Card>
         <FormField
