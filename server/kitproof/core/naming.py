@@ -1,3 +1,4 @@
+import re
 import unicodedata
 from functools import cache
 
@@ -11,3 +12,8 @@ def convert_to_camel_case(snake_case_name: str) -> str:
 def build_name_key(name: str) -> str:
     """Ignore letter case, spacing, Unicode composition and the style of apostrophe."""
     return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("\u2019", "'").split())
+
+
+def build_user_key(name: str) -> str:
+    """Also make "Reed, Sam" equal to "Sam Reed"."""
+    return build_name_key(re.sub(r"^([^,]+),([^,]+)$", r"\2 \1", name))

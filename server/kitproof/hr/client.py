@@ -85,7 +85,9 @@ async def read_content(response: httpx.Response) -> bytes:
     if response.status_code != HTTPStatus.OK:
         default_code = FailureCode.REDIRECTED if response.is_redirect else FailureCode.SERVER_ERROR
         code = FAILURE_CODES_BY_STATUS.get(response.status_code, default_code)
-        raise HrReadError(code, f"The response has status {response.status_code}.")
+        raise HrReadError(
+            code, f"The response has status {response.status_code}.", status_code=response.status_code
+        )
     content = bytearray()
     async for chunk in response.aiter_raw():
         content += chunk

@@ -20,7 +20,15 @@ class FailureCode(models.TextChoices):
 class HrReadError(Exception):
     """The read was incomplete. The message is logged, so it holds no URL, credential or personal data."""
 
-    def __init__(self, code: FailureCode, message: str, *, row_number: int | None = None) -> None:
+    def __init__(
+        self,
+        code: FailureCode,
+        message: str,
+        *,
+        row_number: int | None = None,
+        status_code: int | None = None,
+    ) -> None:
         super().__init__(message)
         self.code = code
         self.row_number = row_number
+        self.status_code = status_code

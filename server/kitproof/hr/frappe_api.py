@@ -14,20 +14,29 @@ PAGE_SIZE = 500
 MAX_DOCUMENT_COUNT = 100_000
 
 
+def fetch_json(client: HrClient, path: str, params: dict[str, Any] | None = None) -> Any:
+    url = client.base_url.copy_with(raw_path=path.encode()).copy_with(params=params)
+    return orjson.loads(client.fetch_content(url))
+
+
+def fetch_major_version(client: HrClient, app_name: str) -> int:
+    apps = fetch_json(client, "/api/method/frappe.utils.change_log.get_versions")["message"]
+    return int(apps[app_name]["version"].partition(".")[0])
+
+
 def fetch_resource(client: HrClient, *path_segments: str, params: dict[str, Any] | None = None) -> Any:
     path = "/".join(["/api/resource", *(quote(segment, safe="") for segment in path_segments)])
-    url = client.base_url.copy_with(raw_path=path.encode()).copy_with(params=params)
-    return orjson.loads(client.fetch_content(url))["data"]
+    return fetch_json(client, path, params)["data"]
 
 
 def list_documents(
     client: HrClient, doctype: str, fields: list[str], **conditions: list[list[Any]]
 ) -> dict[str, Document]:
-    """Return every matching document, keyed by its `name`.
+    """Return every matching document, keyed by its `name`, which `fields` must include.
 
     Frappe reports no total count, so pages are requested until one is empty.
     """
-    json_params = {"fields": ["name", *fields], **conditions}
+    json_params = {"fields": fields, **conditions}
     params = {name: orjson.dumps(value).decode() for name, value in json_params.items()}
     documents: dict[str, Document] = {}
     while len(documents) <= MAX_DOCUMENT_COUNT:

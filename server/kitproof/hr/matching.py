@@ -27,9 +27,9 @@ def match_shifts(connection: HrConnection, source_shifts: list[SourceShift]) -> 
     for source_shift in source_shifts:
         source_user = source_shift.user
         if user := users_by_source_user[source_user]:
-            site = sites.find_row(source_shift.site_name)
-            if site is None and source_shift.site_name:
-                matches.unmatched_site_names.add(source_shift.site_name)
+            site = next(filter(None, map(sites.find_row, source_shift.site_names)), None)
+            if site is None and source_shift.site_names:
+                matches.unmatched_site_names.add(source_shift.site_names[0])
             add_shift(matches, build_shift(source_shift, user, site or connection.default_site))
         elif source_user.name or source_user.emails:  # An open shift names nobody.
             matches.unmatched_users.add(source_user)

@@ -1,5 +1,6 @@
 """The difference between a complete read of the HR system and the stored HR shifts."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -20,6 +21,8 @@ class SyncPlan:
     creations: list[Shift]
     updates: list[tuple[Shift, dict[str, Any]]]
     removals: list[Shift]
+    # Imported shifts that an HR shift makes redundant.
+    duplicates: list[Shift]
 
 
 def build_sync_plan(connection: HrConnection, source_shifts: list[SourceShift], now: datetime) -> SyncPlan:
@@ -41,4 +44,14 @@ def build_sync_plan(connection: HrConnection, source_shifts: list[SourceShift], 
             removals.append(stored_shift)
         elif changes := get_changed_values(stored_shift, get_shift_values(shift)):
             updates.append((stored_shift, changes))
-    return SyncPlan(matches, list(new_shifts.values()), updates, removals)
+    duplicates = list_imported_duplicates(connection, matches.shifts_by_external_id.values())
+    return SyncPlan(matches, list(new_shifts.values()), updates, removals, duplicates)
+
+
+def list_imported_duplicates(connection: HrConnection, hr_shifts: Collection[Shift]) -> list[Shift]:
+    """The site is not compared: either source may have used a default."""
+    hr_keys = {(shift.user_id, shift.start, shift.end) for shift in hr_shifts}
+    imported_shifts = Shift.get_organisation_rows(connection.organisation_id).filter(
+        source=ShiftSource.CSV, start__in={shift.start for shift in hr_shifts}
+    )
+    return [shift for shift in imported_shifts if (shift.user_id, shift.start, shift.end) in hr_keys]

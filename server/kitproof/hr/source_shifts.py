@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from kitproof.imports.shift_rows import LocalPeriod
+from kitproof.imports.shifts.periods import LocalPeriod
 
 WINDOW_LENGTH = timedelta(weeks=8)
 
@@ -20,7 +20,8 @@ class SourceShift:
     # "" if the source has no ids.
     external_id: str
     user: SourceUser
-    site_name: str
+    # In order of preference.
+    site_names: tuple[str, ...]
     period: LocalPeriod
 
 

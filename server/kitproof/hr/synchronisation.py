@@ -53,7 +53,7 @@ def store_shifts(
 ) -> HrConnection:
     plan = build_sync_plan(reload_connection(write, connection, read_at), source_shifts, read_at)
     write.create_rows(plan.creations, action="imported")
-    write.delete_rows(plan.removals)
+    write.delete_rows([*plan.removals, *plan.duplicates])
     write.update_rows(plan.updates)
     return store_result(write, connection, describe_plan(plan), read_at)
 
@@ -63,7 +63,7 @@ def read_source_shifts(connection: HrConnection, now: datetime) -> list[SourceSh
     window = build_window(now, connection.default_site.time_zone)
     if connection.source == HrSource.FRAPPE:
         return read_frappe_shifts(client, window)
-    shifts = read_csv_shifts(client, connection.date_order)
+    shifts = read_csv_shifts(client, connection.date_order, window.first_day)
     return [shift for shift in shifts if window.first_day <= shift.period.start_day <= window.last_day]
 
 

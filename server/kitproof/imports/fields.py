@@ -1,3 +1,4 @@
+from collections.abc import Callable, Sequence
 from dataclasses import KW_ONLY, dataclass
 
 
@@ -18,6 +19,8 @@ class Field:
     is_repeatable: bool = False
     # For a field named `<kind>:<id>`, the name of the record with that id.
     label: str = ""
+    # For headers that cannot be listed, such as dates: takes every header and returns column indexes.
+    find_columns: Callable[[Sequence[str]], list[int]] | None = None
 
 
 # The app adds a column with this header to a file of invalid rows.

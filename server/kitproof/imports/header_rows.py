@@ -58,12 +58,12 @@ def list_candidates(sheets: Sequence[Sheet]) -> list[Header]:
 
 def count_known_headers(row: Header, matcher: HeaderMatcher, mapped_digests: Collection[str]) -> int:
     """Keywords do not count, because a value such as "Good condition" contains one."""
-    cells = filter(None, row.cells)
-    return sum(
-        1
-        for cell in cells
-        if matcher.match_usual_header(cell) or compute_header_digest(cell) in mapped_digests
-    )
+    known_indexes = {
+        index
+        for index, cell in enumerate(row.cells)
+        if cell and (matcher.match_usual_header(cell) or compute_header_digest(cell) in mapped_digests)
+    }
+    return len(known_indexes.union(matcher.find_unlisted_headers(row.cells)))
 
 
 def score_header(row: Header, known_count: int) -> tuple[int, int, int]:

@@ -64,6 +64,7 @@ def compute_header_digest(header: str) -> str:
 
 class HeaderMatcher:
     def __init__(self, fields: Sequence[Field]) -> None:
+        self.fields = fields
         self.matches_by_key: dict[str, HeaderMatch] = {}
         self.candidates_by_specific_words = defaultdict(list)
         self.keywords = [(set(split_words(text)), field) for field in fields for text in field.keywords]
@@ -92,11 +93,25 @@ class HeaderMatcher:
                 return HeaderMatch(field, (len(field.headers) + index, len(words - keywords)))
         return None
 
+    def find_unlisted_headers(self, headers: Sequence[str]) -> dict[int, HeaderMatch]:
+        """Return the matches of each `Field.find_columns`, by column index."""
+        return {
+            index: HeaderMatch(field, (len(field.headers), 0))
+            for field in self.fields
+            if field.find_columns
+            for index in field.find_columns(headers)
+        }
+
     def match_columns(self, headers: Sequence[str]) -> dict[str, list[int]]:
         """Return the column indexes of each field that has any, by field name."""
         ranked_indexes = defaultdict(list)
+        unlisted_matches = self.find_unlisted_headers(headers)
         for index, header in enumerate(headers):
-            if match := self.match_usual_header(header) or self.match_keywords(header):
+            if (
+                match := self.match_usual_header(header)
+                or unlisted_matches.get(index)
+                or self.match_keywords(header)
+            ):
                 ranked_indexes[match.field].append((match.rank, index))
         return {
             field.name: [index for _, index in (items if field.is_repeatable else [min(items)])]

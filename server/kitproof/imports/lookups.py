@@ -1,22 +1,18 @@
 """Finds an organisation's users, sites and templates by the names that a file uses."""
 
-import re
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from typing import Generic, TypeVar
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from kitproof.accounts.models import Site, User
 from kitproof.checklists.models import Template
-from kitproof.core.naming import build_name_key
+from kitproof.core.naming import build_name_key, build_user_key
 from kitproof.imports.problems import CellError
 
 NamedEntity = TypeVar("NamedEntity", User, Site, Template)
-
-
-def build_user_key(name: str) -> str:
-    """Also make "Reed, Sam" equal to "Sam Reed"."""
-    return build_name_key(re.sub(r"^([^,]+),([^,]+)$", r"\2 \1", name))
 
 
 class NameLookup(Generic[NamedEntity]):
@@ -45,8 +41,16 @@ class NameLookup(Generic[NamedEntity]):
 
 
 def build_user_lookup(organisation_id: UUID) -> NameLookup[User]:
+    """Of the users who can have a shift."""
+    return index_users(User.get_organisation_rows(organisation_id).filter(is_active=True, can_sign_in=True))
+
+
+def build_ineligible_user_lookup(organisation_id: UUID) -> NameLookup[User]:
+    return index_users(User.get_organisation_rows(organisation_id).exclude(is_active=True, can_sign_in=True))
+
+
+def index_users(users: QuerySet[User]) -> NameLookup[User]:
     """The lookup accepts an e-mail address as well as a name."""
-    users = User.get_organisation_rows(organisation_id).filter(is_active=True, can_sign_in=True)
     lookup = NameLookup(User, users, build_user_key)
     lookup.rows_by_key.update({build_user_key(user.email): [user] for user in users if user.email})
     return lookup

@@ -15,7 +15,7 @@ from kitproof.imports.mappings import Mappings
 from kitproof.imports.models import ImportKind
 from kitproof.imports.problems import MAX_LISTED_COUNT, Problem
 from kitproof.imports.progress import ImportStage, ProgressReporter
-from kitproof.imports.rows import Row
+from kitproof.imports.rows import Row, build_rows
 from kitproof.imports.tables import Table
 from kitproof.writes.transaction import Write
 
@@ -38,6 +38,14 @@ class UnappliedReason(models.TextChoices):
     ISSUE_RESOLVED = "issue_resolved"
     DUE_DATE_LATER = "due_date_later"
     CERTIFICATE_STORED = "certificate_stored"
+    ROLE_UNKNOWN = "role_unknown"
+    PROMOTION_NOT_ALLOWED = "promotion_not_allowed"
+    # An import demotes no Admin, so it cannot remove the last one.
+    ADMIN_KEPT = "admin_kept"
+    # A borrower who cannot sign in has no team and no role but Staff.
+    EMAIL_REQUIRED = "email_required"
+    LATER_EXPIRY_STORED = "later_expiry_stored"
+    QUALIFICATION_VOIDED = "qualification_voided"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -110,6 +118,8 @@ class Importer(Generic[PlanItem]):
     list_fields: Callable[[UUID], Sequence[Field]]
     # Runs once the columns are mapped. It may map the remaining columns, or skip or reshape rows.
     prepare_table: Callable[[Table, User], Table] = lambda table, actor: table
+    # Several rows may share a row number.
+    build_rows: Callable[[Table], list[Row]] = build_rows
     # Also adds each problem that it finds to the row's `problems`. It stores nothing, and may run twice.
     build_plan: Callable[[Iterable[Row], ImportOptions], list[PlanItem]]
     apply_plan: Callable[[Write, list[PlanItem], ImportOptions], None]

@@ -18,6 +18,13 @@ MESSAGES_BY_CODE = {
     "date_in_future": "{field} {value!r} is in the future.",
     "time_invalid": "{field} {value!r} is not a valid time.",
     "time_missing": "{field} {value!r} has no time.",
+    "time_ambiguous": "{field} {value!r} is ambiguous: it may be am or pm. Add either, or set clockFormat.",
+    "time_range_invalid": "{field} {value!r} is neither a time range nor a key of shiftCodeMapping.",
+    "week_start_missing": "The day headers are not full dates, and weekStart is absent or does not fit them.",
+    "email_invalid": "{field} {value!r} is not an e-mail address.",
+    "email_in_use": "A user of another organisation has the e-mail address {value!r}.",
+    "qualification_unnamed": "The header {value!r} names no qualification type.",
+    "user_repeated": "An earlier row describes the user {value!r} with other values.",
     "user_unknown": "No active user has the e-mail address or name {value!r}.",
     "user_ambiguous": "More than one active user has the name {value!r}.",
     "site_unknown": "No site has the name {value!r}.",
@@ -34,9 +41,9 @@ MESSAGES_BY_CODE = {
     "too_many_custom_fields": "The asset would have more than 50 custom fields.",
     "certificate_dates_invalid": "{field} {value!r} needs an expiry date after the examination date.",
     "faulty_asset_unidentified": "The row marks {value!r} unusable, but has no tag to identify it.",
-    "shift_repeated": "An earlier row has the same user and start {value!r} with another end or site.",
+    "shift_repeated": "The shift at {value!r} overlaps another row's shift for the same user.",
     "shift_period_invalid": "{field} {value!r} must be after the start by at most 48 hours.",
-    "shift_managed_by_hr": "A shift with the source 'hr' has the same user and start {value!r}.",
+    "shift_managed_by_hr": "The shift at {value!r} overlaps a different one with the source 'hr'.",
 }
 MAX_QUOTED_VALUE_LENGTH = 80
 # The length of each list in a result.
@@ -50,6 +57,16 @@ class SkipReason(models.TextChoices):
     HEADING = "heading"
     REPEATED_ROW = "repeated_row"
     ZERO_QUANTITY = "zero_quantity"
+    DAY_OFF = "day_off"
+    LEAVE = "leave"
+    BREAK = "break"
+    CANCELLED = "cancelled"
+    UNASSIGNED = "unassigned"
+    # A deactivated user or a borrower, who gets no shift.
+    USER_CANNOT_SIGN_IN = "user_cannot_sign_in"
+    USER_DEACTIVATED = "user_deactivated"
+    USER_ERASED = "user_erased"
+    FORMER_EMPLOYEE = "former_employee"
     # The row has a problem, and the request set `skipInvalidRows`.
     INVALID = "invalid"
 

@@ -1,12 +1,11 @@
 from rest_framework import serializers
 
-from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.models import StatusMeaning
 from kitproof.imports.plans import Action, UnappliedReason
 from kitproof.imports.problems import MESSAGES_BY_CODE, SkipReason
 from kitproof.imports.progress import ImportStage
-from kitproof.shifts.models import Shift
 
 
 class ImportProgressSerializer(CamelCaseSerializer):
@@ -102,17 +101,3 @@ class PreviewRowSerializer(CamelCaseSerializer):
     row = serializers.IntegerField()
     action = serializers.ChoiceField(Action.choices)
     differences = DifferenceSerializer(many=True)
-
-
-class ShiftPreviewSerializer(OutputSerializer):
-    class Meta:
-        model = Shift
-        fields = ["user_id", "site_id", "start", "end"]
-
-
-class ShiftPreviewRowSerializer(PreviewRowSerializer):
-    record = ShiftPreviewSerializer()
-
-
-class ShiftImportResultSerializer(ImportResultSerializer):
-    preview = ShiftPreviewRowSerializer(many=True)

@@ -87,14 +87,14 @@ class Row:
         if not self.get_text(field):
             self.add_problem(field, "value_missing" if self.has_column(field) else "column_missing")
 
-    def add_problem(self, field: Field, code: str) -> None:
-        """Record the problem `code` for this row's cell of `field`.
+    def add_problem(self, field: Field, code: str, value: str = "") -> None:
+        """Record the problem `code` for this row's cell of `field`, quoting `value` or else the cell.
 
         If the file has no such column, the problem gets the header's row number. Every row then records
         an equal problem, which `collect_problems` reports once.
         """
         row_number = self.number if self.has_column(field) else max(1, self.table.header.row_number)
-        self._add_problem(row_number, self.get_header(field), field, code, self.get_cell(field))
+        self._add_problem(row_number, self.get_header(field), field, code, value or self.get_cell(field))
 
     def mark_skipped(self, reason: SkipReason) -> None:
         """The row is listed in `skippedRows`, and neither stored nor reported as invalid."""
@@ -123,5 +123,7 @@ def collect_problems(rows: list[Row]) -> list[Problem]:
 
 
 def get_column_texts(table: Table, fields: Sequence[Field]) -> Iterator[str]:
-    indexes = [index for field in fields for index in table.column_mapping.get(field.name, [])]
-    return (normalise_text(text) for index in indexes for text in list_column_texts(table, index))
+    """Includes the headers, which are dates in a grid."""
+    for field in fields:
+        for index in table.column_mapping.get(field.name, []):
+            yield from map(normalise_text, [table.header.cells[index], *list_column_texts(table, index)])

@@ -25,7 +25,7 @@ from kitproof.imports.mappings import (
 from kitproof.imports.plans import Importer, ImportOptions, Plan
 from kitproof.imports.progress import ImportStage, ProgressReporter, build_progress_key
 from kitproof.imports.results import describe_outcome, describe_table
-from kitproof.imports.rows import build_rows, collect_problems, get_column_texts
+from kitproof.imports.rows import collect_problems, get_column_texts
 from kitproof.imports.sheets import MAX_FILE_BYTES
 from kitproof.imports.tables import Table, read_table
 from kitproof.writes.transaction import Write, begin_write
@@ -105,7 +105,7 @@ def import_file(
 
 def build_plan(table: Table, importer: Importer, options: ImportOptions) -> Plan:
     write_version = WriteCounter.objects.get(pk=options.actor.organisation_id).version
-    rows = build_rows(table)
+    rows = importer.build_rows(table)
     items = importer.build_plan(options.progress.track_rows(ImportStage.CHECKING, rows, len(rows)), options)
     return Plan(rows, items, collect_problems(rows), options.skip_invalid_rows, write_version)
 

@@ -13,21 +13,27 @@ from kitproof.documents.spreadsheets import escape_formula
 from kitproof.imports.assets.importer import ASSET_IMPORTER
 from kitproof.imports.assets.serializers import AssetImportResultSerializer, AssetImportSerializer
 from kitproof.imports.progress import load_progress
-from kitproof.imports.request_serializers import ImportProgressQuerySerializer, ImportSerializer
-from kitproof.imports.result_serializers import ImportProgressSerializer, ShiftImportResultSerializer
+from kitproof.imports.request_serializers import ImportProgressQuerySerializer
+from kitproof.imports.result_serializers import ImportProgressSerializer
 from kitproof.imports.samples import build_asset_sample, build_shift_sample
 from kitproof.imports.services import import_file
-from kitproof.imports.shift_importer import SHIFT_IMPORTER
+from kitproof.imports.shifts.importer import build_shift_importer
+from kitproof.imports.shifts.serializers import ShiftImportResultSerializer, ShiftImportSerializer
 
 
 class ShiftImportView(BaseView):
     parser_classes = [MultiPartParser]
 
-    @extend_schema(request=ImportSerializer, responses=ShiftImportResultSerializer)
+    @extend_schema(request=ShiftImportSerializer, responses=ShiftImportResultSerializer)
     def post(self, request: Request) -> Response:
         """Import a CSV, .xlsx or .xls rota. Nothing is stored unless `errors` is empty."""
-        options = self.validate_body(ImportSerializer)
-        result = import_file(actor=self.user, importer=SHIFT_IMPORTER, **options)
+        options = self.validate_body(ShiftImportSerializer)
+        importer = build_shift_importer(
+            week_start=options.pop("week_start", None),
+            clock_format=options.pop("clock_format", None),
+            shift_code_mapping=options.pop("shift_code_mapping", None),
+        )
+        result = import_file(actor=self.user, importer=importer, **options)
         return Response(ShiftImportResultSerializer(result).data)
 
 

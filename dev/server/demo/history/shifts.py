@@ -9,7 +9,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from demo.context import Demo, Event
 from kitproof.imports.dates import DateOrder
 from kitproof.imports.services import import_file
-from kitproof.imports.shift_importer import SHIFT_IMPORTER
+from kitproof.imports.shifts.importer import build_shift_importer
 
 DAY_OFFSETS = range(-28, 56)
 # Person, town, weekdays from Monday as 0, start and end.
@@ -39,6 +39,10 @@ def generate_lines(demo: Demo) -> Iterator[str]:
 def import_shifts(demo: Demo) -> None:
     file = SimpleUploadedFile("rota.csv", "\n".join(generate_lines(demo)).encode())
     result = import_file(
-        actor=demo.admin, importer=SHIFT_IMPORTER, file=file, dry_run=False, date_order=DateOrder.DAY_FIRST
+        actor=demo.admin,
+        importer=build_shift_importer(),
+        file=file,
+        dry_run=False,
+        date_order=DateOrder.DAY_FIRST,
     )
     assert result["is_imported"], result["errors"]

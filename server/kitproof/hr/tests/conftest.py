@@ -4,6 +4,8 @@ from unittest.mock import Mock
 import pytest
 import time_machine
 
+from kitproof.hr.tests.factories import save_connection
+from kitproof.hr.tests.fake_frappe import FakeFrappe
 from kitproof.hr.tests.https_server import HOST, HttpsServer, build_certificate_pem
 
 
@@ -35,3 +37,14 @@ def hr_server(tmp_path, monkeypatch, settings, set_resolved_addresses):
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
         server.shutdown()
+
+
+@pytest.fixture
+def frappe(tenant, hr_server, monkeypatch):
+    monkeypatch.setattr("kitproof.hr.frappe_api.PAGE_SIZE", 2)
+    fake = FakeFrappe(tenant.staff.email)
+    hr_server.build_reply = fake.build_reply
+    save_connection(
+        tenant, f"{hr_server.url}/app/hr?view=list", source="frappe", apiKey="key", apiSecret="secret"
+    )
+    return fake

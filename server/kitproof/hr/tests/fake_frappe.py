@@ -30,10 +30,18 @@ class FakeFrappe:
             "status": "Active",
         }
         self.company = {"name": "Aire Plant"}
+        self.version = "15.64.15"
+        # The status for a document type that does not exist, or that the API user may not read.
+        self.refusal_status = 404
         self.documents = {
             "Company": [self.company],
             "Employee": [self.employee],
-            "Holiday List": [{"name": "England 2027/28", "holidays": [{"holiday_date": "2027-01-09"}]}],
+            "Holiday List": [
+                {"name": "England 2027/28", "holidays": [{"holiday_date": "2027-01-09"}]},
+                {"name": "Mondays", "holidays": [{"holiday_date": "2027-01-11", "is_half_day": 0}]},
+                {"name": "Tuesdays", "holidays": [{"holiday_date": "2027-01-12", "is_half_day": 0}]},
+                {"name": "Half Mondays", "holidays": [{"holiday_date": "2027-01-11", "is_half_day": 1}]},
+            ],
             "Shift Assignment": [],
             "Shift Type": [
                 {"name": "Day", "start_time": "7:00:00", "end_time": "15:30:00"},
@@ -50,11 +58,31 @@ class FakeFrappe:
         )
         return assignments[-1]
 
+    def upgrade_to_version_16(self):
+        self.version = "16.62.1"
+        self.documents["Holiday List Assignment"] = []
+
+    def assign_holiday_list(self, owner, list_name, from_date, docstatus=1):
+        assignments = self.documents["Holiday List Assignment"]
+        assignments.append(
+            {
+                "name": f"HR-HLA-2027-{len(assignments) + 1:05}",
+                "assigned_to": owner["name"],
+                "holiday_list": list_name,
+                "from_date": from_date,
+                "docstatus": docstatus,
+            }
+        )
+
     def build_reply(self, request):
         if request.headers["Authorization"] != "token key:secret":
             return Reply(status=401)
         url = urlsplit(request.path)
+        if url.path == "/api/method/frappe.utils.change_log.get_versions":
+            return Reply(json.dumps({"message": {"hrms": {"version": self.version}}}))
         doctype, _, name = unquote(url.path).removeprefix("/api/resource/").partition("/")
+        if doctype not in self.documents:
+            return Reply(status=self.refusal_status)
         if name:
             data = next(document for document in self.documents[doctype] if document["name"] == name)
         else:

@@ -75,6 +75,23 @@ def test_empty_source_removes_only_unfinished_hr_shifts(tenant, hr_server):
     assert list_shift_values(tenant, "source") == ["hr", "manual", "csv"]
 
 
+def test_hr_shift_replaces_an_identical_imported_shift(tenant, hr_server):
+    create_shift(tenant, start=datetime(2027, 1, 11, 7, tzinfo=UTC), source="csv")
+    hr_server.set_reply(HEADER + ROW.replace("sam@example.com", tenant.staff.email))
+
+    run_sync(tenant)
+
+    assert list_shift_values(tenant, "source") == ["hr"]
+
+
+def test_grid_with_a_day_off_is_synchronised(tenant, hr_server):
+    hr_server.set_reply("Name,11/01/2027,12/01/2027,13/01/2027\nSam Reed,OFF,07:00-15:00,Holiday")
+
+    run_sync(tenant)
+
+    assert list_shift_values(tenant, "start") == ["2027-01-12T07:00:00Z"]
+
+
 def test_shift_beyond_eight_weeks_is_ignored(tenant, hr_server):
     hr_server.set_reply(HEADER + ROW.replace("01-11", "03-05"))
 

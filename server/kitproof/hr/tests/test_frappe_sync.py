@@ -1,20 +1,8 @@
 import pytest
 
 from kitproof.accounts.tests.factories import SiteFactory
-from kitproof.hr.tests.factories import list_shift_values, run_sync, save_connection
-from kitproof.hr.tests.fake_frappe import FakeFrappe
+from kitproof.hr.tests.factories import list_shift_values, run_sync
 from kitproof.hr.tests.https_server import Reply
-
-
-@pytest.fixture
-def frappe(tenant, hr_server, monkeypatch):
-    monkeypatch.setattr("kitproof.hr.frappe_api.PAGE_SIZE", 2)
-    fake = FakeFrappe(tenant.staff.email)
-    hr_server.build_reply = fake.build_reply
-    save_connection(
-        tenant, f"{hr_server.url}/app/hr?view=list", source="frappe", apiKey="key", apiSecret="secret"
-    )
-    return fake
 
 
 def add_one_day_assignments(frappe, count):
@@ -78,6 +66,30 @@ def test_branch_selects_the_site(tenant, frappe):
     run_sync(tenant)
 
     assert list_shift_values(tenant, "siteId") == [str(site.id)]
+
+
+@pytest.mark.parametrize(
+    ("shift_location", "expected_name"), [("Hull Dock", "Hull Dock"), ("Gate 3", "York Yard")]
+)
+def test_shift_location_that_names_a_site_precedes_the_branch(tenant, frappe, shift_location, expected_name):
+    sites = {
+        name: SiteFactory(organisation=tenant.organisation, name=name) for name in ["Hull Dock", "York Yard"]
+    }
+    frappe.employee["branch"] = "York Yard"
+    frappe.add_assignment("2027-01-11", "2027-01-11", shift_location=shift_location)
+
+    run_sync(tenant)
+
+    assert list_shift_values(tenant, "siteId") == [str(sites[expected_name].id)]
+
+
+def test_version_without_shift_location_is_read(tenant, frappe, hr_server):
+    add_one_day_assignments(frappe, 1)
+    hr_server.build_reply = lambda request: (
+        Reply(status=417) if "shift_location" in request.path else frappe.build_reply(request)
+    )
+
+    assert run_sync(tenant)["createdCount"] == 1
 
 
 def test_unknown_branch_is_reported(tenant, frappe):

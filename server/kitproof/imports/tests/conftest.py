@@ -17,6 +17,11 @@ def worker(tenant):
 
 
 @pytest.fixture
+def sam(tenant):
+    return tenant.create_user(name="Sam Reed", email="sam@example.com")
+
+
+@pytest.fixture
 def import_shifts(tenant, worker):
     return lambda content, **options: send_file(tenant, "shifts", content, **options).json()
 
