@@ -3995,11 +3995,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ShiftInputRequest'
+              $ref: '#/components/schemas/NewShiftRequest'
         required: true
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
         '201':
           content:
             application/json:
@@ -4103,7 +4109,7 @@ paths:
         content:
           multipart/form-data:
             schema:
-              $ref: '#/components/schemas/ImportRequest'
+              $ref: '#/components/schemas/ShiftImportRequest'
         required: true
       security:
       - accessToken: []
@@ -5613,6 +5619,10 @@ components:
           - keep
           type: string
           x-spec-enum-id: 6facdd47a2ffb5e5
+        differences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Difference'
         record:
           $ref: '#/components/schemas/AssetPreview'
         readiness:
@@ -5629,6 +5639,7 @@ components:
             asset that is not blocked.
       required:
       - action
+      - differences
       - readiness
       - record
       - row
@@ -6508,6 +6519,41 @@ components:
       - isUseBased
       - teamId
       - templateId
+    Difference:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        column:
+          type: string
+        oldValue:
+          type: string
+        newValue:
+          type: string
+        unappliedReason:
+          enum:
+          - asset_archived
+          - asset_unidentified
+          - inspection_required
+          - issue_open
+          - issue_resolved
+          - due_date_later
+          - certificate_stored
+          - role_unknown
+          - promotion_not_allowed
+          - admin_kept
+          - email_required
+          - later_expiry_stored
+          - qualification_voided
+          - null
+          type: string
+          x-spec-enum-id: fcf0c4013fce4004
+          nullable: true
+      required:
+      - column
+      - newValue
+      - oldValue
+      - unappliedReason
     Error:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6841,6 +6887,13 @@ components:
           - date_in_future
           - time_invalid
           - time_missing
+          - time_ambiguous
+          - time_range_invalid
+          - week_start_missing
+          - email_invalid
+          - email_in_use
+          - qualification_unnamed
+          - user_repeated
           - user_unknown
           - user_ambiguous
           - site_unknown
@@ -6848,12 +6901,20 @@ components:
           - template_unknown
           - template_ambiguous
           - tag_repeated
+          - tag_conflict
+          - tag_archived
+          - serial_repeated
+          - likely_duplicate
+          - quantity_invalid
+          - too_many_barcodes
+          - too_many_custom_fields
+          - certificate_dates_invalid
           - faulty_asset_unidentified
           - shift_repeated
           - shift_period_invalid
           - shift_managed_by_hr
           type: string
-          x-spec-enum-id: b81856efe05ec725
+          x-spec-enum-id: 2d012ce616c5e5b3
         value:
           type: string
         message:
@@ -6886,67 +6947,6 @@ components:
       - completedRowCount
       - rowCount
       - stage
-    ImportRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        file:
-          type: string
-          format: binary
-        dryRun:
-          type: boolean
-          default: false
-        dateOrder:
-          enum:
-          - day_first
-          - month_first
-          type: string
-          x-spec-enum-id: 5924aed76ef7a43b
-          default: day_first
-          description: Applies if the file fits both orders.
-        sheetName:
-          type: string
-          minLength: 1
-        encoding:
-          type: string
-          minLength: 1
-          default: windows-1252
-          description: 'For text that has no byte order mark and is not UTF-8: windows-1250,
-            windows-1251, windows-1252, windows-1253, windows-1254, windows-1255,
-            windows-1256, windows-1257, windows-1258, iso-8859-1, iso-8859-2, iso-8859-15,
-            macintosh, cp850, gb18030, shift_jis, utf-8, utf-16.'
-        hasHeader:
-          type: boolean
-          nullable: true
-          description: Detected by default.
-        columnMapping:
-          type: string
-          minLength: 1
-          description: A JSON object from field name to column index (from 0), header
-            or null. A repeatable field also takes a list.
-        statusMapping:
-          type: string
-          minLength: 1
-          description: A JSON object from cell text to `usable` or `unusable`.
-        siteMapping:
-          type: string
-          minLength: 1
-          description: A JSON object from cell text to a site id, or null for a location
-            in the default site.
-        skipInvalidRows:
-          type: boolean
-          default: false
-          description: Import the other rows, if `canSkipInvalidRows` is true.
-        siteId:
-          type: string
-          format: uuid
-        progressId:
-          type: string
-          format: uuid
-          description: A new UUID, for `GET /imports/progress`.
-      required:
-      - file
     Inspection:
       type: object
       description: '`lat`, `lng`, `accuracyM` and `distanceM` are null when Staff
@@ -8477,6 +8477,32 @@ components:
       - intervalCount
       - intervalUnit
       - templateId
+    NewShiftRequest:
+      type: object
+      description: A shift with the same user, site, start and end as a stored one
+        returns that shift.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - end
+      - siteId
+      - start
+      - userId
     NewUserRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9949,6 +9975,96 @@ components:
       - source
       - start
       - userId
+    ShiftCode:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        value:
+          type: string
+        rowCount:
+          type: integer
+      required:
+      - rowCount
+      - value
+    ShiftImportRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+          description: Applies if the file fits both orders.
+        sheetName:
+          type: string
+          minLength: 1
+        encoding:
+          type: string
+          minLength: 1
+          default: windows-1252
+          description: 'For text that has no byte order mark and is not UTF-8: windows-1250,
+            windows-1251, windows-1252, windows-1253, windows-1254, windows-1255,
+            windows-1256, windows-1257, windows-1258, iso-8859-1, iso-8859-2, iso-8859-15,
+            macintosh, cp850, gb18030, shift_jis, utf-8, utf-16.'
+        hasHeader:
+          type: boolean
+          nullable: true
+          description: Detected by default.
+        columnMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from field name to column index (from 0), header
+            or null. A repeatable field also takes a list.
+        statusMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to `usable` or `unusable`.
+        siteMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to a site id, or null for a location
+            in the default site.
+        skipInvalidRows:
+          type: boolean
+          default: false
+          description: Import the other rows, if `canSkipInvalidRows` is true.
+        siteId:
+          type: string
+          format: uuid
+        progressId:
+          type: string
+          format: uuid
+          description: A new UUID, for `GET /imports/progress`.
+        weekStart:
+          type: string
+          format: date
+          description: 'For a grid whose headers are not full dates: the first day
+            of its week.'
+        clockFormat:
+          enum:
+          - 12_hour
+          - 24_hour
+          type: string
+          x-spec-enum-id: a6eddfc63fbeb7b6
+          description: Without it, 9:00 to 5:00 gives `time_ambiguous`.
+        shiftCodeMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from each of `shiftCodes` to a time range or
+            `off`.
+      required:
+      - file
     ShiftImportResult:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -10039,6 +10155,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ShiftPreviewRow'
+        shiftCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftCode'
+          description: Cells such as Early, where times were expected.
       required:
       - ambiguousDate
       - assumedEncoding
@@ -10058,6 +10179,7 @@ components:
       - rowCount
       - sheetName
       - sheetNames
+      - shiftCodes
       - siteValues
       - skippedCount
       - skippedRows
@@ -10065,28 +10187,6 @@ components:
       - unappliedCount
       - unchangedCount
       - updatedCount
-    ShiftInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        userId:
-          type: string
-          format: uuid
-        siteId:
-          type: string
-          format: uuid
-        start:
-          type: string
-          format: date-time
-        end:
-          type: string
-          format: date-time
-      required:
-      - end
-      - siteId
-      - start
-      - userId
     ShiftPreview:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -10127,11 +10227,21 @@ components:
           - keep
           type: string
           x-spec-enum-id: 6facdd47a2ffb5e5
+        differences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Difference'
         record:
           $ref: '#/components/schemas/ShiftPreview'
+        replacedShifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftPreview'
       required:
       - action
+      - differences
       - record
+      - replacedShifts
       - row
     ShownRestrictionRequest:
       type: object
@@ -10281,9 +10391,18 @@ components:
           - heading
           - repeated_row
           - zero_quantity
+          - day_off
+          - leave
+          - break
+          - cancelled
+          - unassigned
+          - user_cannot_sign_in
+          - user_deactivated
+          - user_erased
+          - former_employee
           - invalid
           type: string
-          x-spec-enum-id: 409c657ee931ca98
+          x-spec-enum-id: 443ab7bc0c5df441
         text:
           type: string
       required:
