@@ -15,6 +15,7 @@ from kitproof.inspections.tests.factories import (
     create_past_inspection,
 )
 from kitproof.notifications.models import Notification
+from kitproof.privacy.retention.purge import purge_organisation
 from tests.rule_cases import parametrize_rule_cases
 from tests.tenant import create_client
 
@@ -207,6 +208,22 @@ def test_correction_below_the_due_reading_ends_the_lapse(tenant, forklift, servi
     accept_reading(tenant, submit_reading(tenant, forklift, 4327), "correction")
 
     assert (fetch_due_reading(tenant, service), list_restriction_codes(forklift)) == (4362, [])
+
+
+def test_accepted_reading_raises_no_verification_alarm(tenant, forklift, service):
+    accept_reading(tenant, submit_reading(tenant, forklift, 3.5), "replacement")
+
+    assert create_client(tenant.admin).get("/audit-entries/verify").json()["mismatches"] == []
+
+
+def test_retention_keeps_the_pass_of_a_meter_schedule_in_date(tenant, forklift, service, time_machine):
+    time_machine.shift(40 * 365 * DAY)
+    submit_reading(tenant, forklift, 4320)
+
+    purge_organisation(tenant.organisation.id)
+
+    old_inspections = forklift.inspections.filter(checked_at__lte=NOW)
+    assert [inspection.template_id for inspection in old_inspections] == [service.template_id]
 
 
 def test_usage_counts_readings_but_not_a_replacement(tenant, forklift):
