@@ -56,7 +56,7 @@ test('a lower reading is confirmed with a note, and counts once it is accepted',
   await getText(page, 'The meter now reads 3 hours').waitFor();
 
   await openLink(page, `kitproof://assets/${asset.id}`);
-  await expect(getText(page, 'next at 11 hours, 8 to go')).toBeVisible();
+  await expect(getText(page, 'At 11 hours · 8 to go')).toBeVisible();
 });
 
 test('a Supervisor adds one schedule and removes another', async ({

@@ -21,7 +21,7 @@ test.each([
     ['inspection_overdue'],
   ],
   ['due before use', {isUseBased: true}, ['inspection_overdue']],
-  ['next at 1,500 hours, 188 to go', SERVICE, []],
+  ['At 1,500 hours · 188 to go', SERVICE, []],
   [
     'was due at 1,500 hours',
     {...SERVICE, dueReason: 'meter_reached'},

@@ -29,6 +29,8 @@ const ScheduleRow = ({
   // A repair makes the primary schedule due at once, so its date does not apply until then.
   const isSuspended = isAwaitingRepair && schedule === asset.schedules[0];
   const state = isSuspended ? 'pending' : level;
+  const showsDueReading =
+    level === 'met' && !schedule.nextDueAt && schedule.nextDueReading !== null;
   // "Start check" opens only a required or primary inspection, so the menu starts any other early.
   const hasMenu = asset.schedules.length > 1;
 
@@ -38,10 +40,11 @@ const ScheduleRow = ({
         state={state}
         title={title}
         subtitle={joinDetails(
-          describeInterval(
-            schedule,
-            asset.meterUnit || findMeterUnit(asset.schedules, templatesById),
-          ),
+          !showsDueReading &&
+            describeInterval(
+              schedule,
+              asset.meterUnit || findMeterUnit(asset.schedules, templatesById),
+            ),
           isSuspended
             ? t('schedules.state.suspended')
             : describeScheduleState(schedule, {asset, codes, timeZone}),
