@@ -142,6 +142,12 @@ class User(SharedEntity, AbstractBaseUser):
         return memberships
 
 
+class ErasureMarker(models.Model):
+    """A keyed digest of an erased user's name or address. Nothing links it to their anonymised records."""
+
+    digest = models.CharField(max_length=64, primary_key=True)
+
+
 class Session(models.Model):
     """One sign-in on one device. Deleting the row invalidates its access and refresh tokens."""
 

@@ -15,6 +15,5 @@ urlpatterns = [
     path("organisation", organisations.OrganisationView.as_view()),
     *build_resource_urls("sites", organisations.SiteViewSet),
     *build_resource_urls("teams", organisations.TeamViewSet),
-    *build_resource_urls("users", users.UserViewSet),
     *build_resource_urls("borrowers", borrowers.BorrowerViewSet),
 ]

@@ -2,12 +2,13 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from typing import Any, TypedDict
 from uuid import UUID
 
 from django.db import IntegrityError
 
 from kitproof.accounts.models import LinkPurpose, Team, User, UserStatus
-from kitproof.accounts.password_links import create_password_link
+from kitproof.accounts.password_links import create_invitation_links, create_password_link
 from kitproof.accounts.passwords import hash_new_password, store_password
 from kitproof.accounts.rate_limits import count_attempt
 from kitproof.accounts.sessions import end_all_sessions
@@ -16,6 +17,16 @@ from kitproof.core.partial_updates import drop_omitted_values
 from kitproof.core.roles import Role
 from kitproof.sync.events import revalidate_sockets
 from kitproof.writes.transaction import Write, begin_write
+
+
+class UserChanges(TypedDict, total=False):
+    name: str
+    email: str
+    role: str
+    company: str
+    phone: str
+    teams: Sequence[Team]
+    is_active: bool
 
 
 def create_user(
@@ -47,44 +58,35 @@ def create_user(
     return user
 
 
-def update_user(
-    *,
-    actor: User,
-    user: User,
-    name: str | None = None,
-    email: str | None = None,
-    role: str | None = None,
-    company: str | None = None,
-    phone: str | None = None,
-    teams: Sequence[Team] | None = None,
-    is_active: bool | None = None,
-) -> User:
+def apply_user_changes(write: Write, user: User, changes: UserChanges) -> User:
     """An `email` for a user who cannot sign in lets them, and invites them."""
-    changes = drop_omitted_values(name=name, email=email, role=role, company=company, phone=phone)
-    with begin_write(actor) as write:
-        user = reload_editable_user(write, user)
-        previous_email = user.email
-        is_gaining_sign_in = email is not None and not user.can_sign_in
-        if is_gaining_sign_in:
-            changes["can_sign_in"] = True
-        elif teams or role not in (None, Role.STAFF):
-            check_can_sign_in(user, field_name="email")
-        if (role or user.role) != Role.ADMIN:
-            check_not_last_admin(user)
-        if teams is not None:
-            changes["team_ids"] = get_existing_team_ids(teams)
-        with translate_email_conflict():
-            write.update_row(user, **changes)
-        if is_gaining_sign_in:
-            invite_user(write, user)
-        elif user.email != previous_email:
-            replace_links(write, user)
-        if is_active is False:
-            revoke_access(write, user)
-        elif is_active and not user.is_active:
-            write.update_row(user, action="reactivated", is_active=True)
-            replace_links(write, user)
-        revalidate_sockets(user.organisation_id, user.id)
+    user = reload_editable_user(write, user)
+    role, teams, is_active = changes.get("role", user.role), changes.get("teams"), changes.get("is_active")
+    values: dict[str, Any] = {
+        name: value for name, value in changes.items() if name not in ("teams", "is_active")
+    }
+    previous_email = user.email
+    is_gaining_sign_in = "email" in changes and not user.can_sign_in
+    if is_gaining_sign_in:
+        values["can_sign_in"] = True
+    elif teams or role != Role.STAFF:
+        check_can_sign_in(user, field_name="email")
+    if role != Role.ADMIN:
+        check_not_last_admin(user)
+    if teams is not None:
+        values["team_ids"] = get_existing_team_ids(teams)
+    with translate_email_conflict():
+        write.update_row(user, **values)
+    if is_gaining_sign_in:
+        invite_user(write, user)
+    elif user.email != previous_email:
+        replace_links(write, user)
+    if is_active is False:
+        revoke_access(write, user)
+    elif is_active and not user.is_active:
+        write.update_row(user, action="reactivated", is_active=True)
+        replace_links(write, user)
+    revalidate_sockets(user.organisation_id, user.id)
     return user
 
 
@@ -155,6 +157,11 @@ def replace_links(write: Write, user: User) -> None:
 def invite_user(write: Write, user: User) -> None:
     link = create_password_link(user, LinkPurpose.INVITATION)
     write.update_row(user, action="invited", invitation_expires_at=link.expires_at)
+
+
+def invite_users(write: Write, users: Sequence[User]) -> None:
+    expires_at = create_invitation_links(users)
+    write.update_rows(((user, {"invitation_expires_at": expires_at}) for user in users), action="invited")
 
 
 def reload_editable_user(write: Write, user: User) -> User:

@@ -9,6 +9,7 @@ from kitproof.workflows.views.registration import RegistrationView
 from kitproof.workflows.views.schedules import ScheduleViewSet
 from kitproof.workflows.views.templates import TemplateArchiveView
 from kitproof.workflows.views.uploads import MediaUploadView
+from kitproof.workflows.views.users import UserViewSet
 
 urlpatterns = [
     path("auth/register", RegistrationView.as_view()),
@@ -19,4 +20,5 @@ urlpatterns = [
     *build_resource_urls("inspections", InspectionViewSet),
     *build_resource_urls("issues", IssueViewSet),
     *build_resource_urls("schedules", ScheduleViewSet),
+    *build_resource_urls("users", UserViewSet),
 ]

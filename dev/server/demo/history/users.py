@@ -3,7 +3,8 @@
 from demo.context import Demo, Event
 from demo.organisation import LOGINS
 from kitproof.accounts.models import User
-from kitproof.accounts.users import create_user, update_user
+from kitproof.accounts.users import create_user
+from kitproof.workflows.users import update_user
 
 
 def build_events(demo: Demo) -> list[Event]:

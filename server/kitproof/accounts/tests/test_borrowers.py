@@ -5,7 +5,8 @@ import pytest
 from django.utils import timezone
 
 from kitproof.accounts.tests.factories import NEW_PASSWORD, TeamFactory, create_borrower
-from kitproof.accounts.users import set_temporary_password, update_user
+from kitproof.accounts.users import set_temporary_password
+from kitproof.workflows.users import update_user
 from tests.tenant import create_client
 
 

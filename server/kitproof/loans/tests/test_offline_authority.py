@@ -6,11 +6,11 @@ import pytest
 import time_machine
 from django.utils import timezone
 
-from kitproof.accounts.users import update_user
 from kitproof.assets.tests.factories import create_asset
 from kitproof.loans.tests.factories import build_condition, create_approved_request, create_loan
 from kitproof.loans.tests.queries import list_notification_titles
 from kitproof.loans.tests.requests import post_loan, post_return
+from kitproof.workflows.users import update_user
 
 
 def demote_supervisor(tenant):

@@ -6,7 +6,7 @@ from django.utils import timezone
 from kitproof.accounts.models import LinkPurpose, PasswordLink
 from kitproof.accounts.passwords import redeem_password_link
 from kitproof.accounts.tests.factories import PASSWORD
-from kitproof.accounts.users import create_user, update_user
+from kitproof.accounts.users import create_user
 from kitproof.annotations.services import create_annotation
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.hr.models import HrConnection
@@ -16,6 +16,7 @@ from kitproof.notifications.inbox import update_notification_settings
 from kitproof.notifications.models import PushToken
 from kitproof.privacy import data_requests
 from kitproof.shifts.tests.factories import create_shift
+from kitproof.workflows.users import update_user
 
 # Matches each current and previous name and address of the user of `create_user_with_history`.
 IDENTITY_PATTERN = "(?i)zofia|quill|wrexley"

@@ -5,10 +5,10 @@ from kitproof.accounts.passwords import change_password
 from kitproof.accounts.sessions import create_session
 from kitproof.accounts.teams import update_team
 from kitproof.accounts.tests.factories import NEW_PASSWORD, PASSWORD, TeamFactory
-from kitproof.accounts.users import update_user
 from kitproof.core import audiences
 from kitproof.realtime.tests.sockets import RECEIVE_TIMEOUT_SECONDS, UNAUTHORISED_CLOSE, open_socket
 from kitproof.sync.events import Event, publish_events
+from kitproof.workflows.users import update_user
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -1,6 +1,5 @@
 import pytest
 
-from kitproof.accounts.users import update_user
 from kitproof.assets.tests.factories import create_asset
 from kitproof.audit_chain.hashing import compute_payload_digest
 from kitproof.audit_chain.models import AuditPayload
@@ -18,6 +17,7 @@ from kitproof.verification.tests.tampering import (
     overwrite_file,
     overwrite_row,
 )
+from kitproof.workflows.users import update_user
 
 PACK_PATH = "/assets/{record.asset_id}/evidence.pdf"
 INSPECTION_PATH = "/inspections/{record.id}/evidence.pdf"

@@ -1,0 +1,14 @@
+from typing import Unpack
+
+from kitproof.accounts.models import User
+from kitproof.accounts.users import UserChanges, apply_user_changes
+from kitproof.shifts.services import delete_future_shifts
+from kitproof.writes.transaction import begin_write
+
+
+def update_user(*, actor: User, user: User, **changes: Unpack[UserChanges]) -> User:
+    with begin_write(actor) as write:
+        user = apply_user_changes(write, user, changes)
+        if not user.is_active:
+            delete_future_shifts(write, user)
+    return user
