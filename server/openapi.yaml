@@ -1705,6 +1705,308 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /certificate-types:
+    get:
+      operationId: certificate_types_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - certificate-types
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCertificateTypeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: certificate_types_create
+      tags:
+      - certificate-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRecordTypeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateType'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificate-types/{id}:
+    get:
+      operationId: certificate_types_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificate-types
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: certificate_types_partial_update
+      description: Archiving a type that a category requires gives 409.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificate-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecordTypeInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificate-visits:
+    post:
+      operationId: certificate_visits_create
+      description: Record one certificate for each asset of an examiner's visit, or
+        none if any is invalid.
+      tags:
+      - certificate-visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificates:
+    get:
+      operationId: certificates_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: certificateTypeId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isCurrent
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: visitId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - certificates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCertificateList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: certificates_create
+      tags:
+      - certificates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CertificateInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificates/{id}:
+    get:
+      operationId: certificates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificates/{id}/void:
+    post:
+      operationId: certificates_void_create
+      description: The previous certificate counts again, and the issues of this one
+        stay open. Safe to repeat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoidRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /data-requests:
     get:
       operationId: data_requests_list
@@ -3086,6 +3388,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /loans/{id}/write-off:
+    post:
+      operationId: loans_write_off_create
+      description: Close an open loan without a return. Its `status` becomes `returned`,
+        and `writeOff` is set.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanWriteOffInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3301,6 +3638,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MediaUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /missing-reports:
+    get:
+      operationId: missing_reports_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - missing-reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMissingReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: missing_reports_create
+      description: Mark assets as missing, except one that was marked found after
+        the report was made.
+      tags:
+      - missing-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MissingReportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MissingReport'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MissingReport'
           description: ''
         default:
           description: Error
@@ -4921,12 +5329,18 @@ components:
           $ref: '#/components/schemas/ResolutionTimes'
         utilisation:
           $ref: '#/components/schemas/Utilisation'
+        writeOffs:
+          type: array
+          items:
+            $ref: '#/components/schemas/WriteOffCount'
+          description: Most frequent first. A count is never 0.
       required:
       - compliance
       - downtime
       - inspections
       - resolution
       - utilisation
+      - writeOffs
     Annotation:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -5205,6 +5619,12 @@ components:
             $ref: '#/components/schemas/OneOffAssignment'
           readOnly: true
           description: Open, earliest due first.
+        certificates:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateSummary'
+          readOnly: true
+          description: Each type that it needs or has.
         loanDueAt:
           type: string
           format: date-time
@@ -5276,6 +5696,7 @@ components:
       - barcodes
       - category
       - categoryId
+      - certificates
       - conditionScore
       - createdAt
       - customFields
@@ -6065,10 +6486,16 @@ components:
             $ref: '#/components/schemas/DefaultSchedule'
           readOnly: true
           description: The primary schedule is first.
+        certificateRequirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateRequirement'
+          readOnly: true
         isStarter:
           type: boolean
           readOnly: true
       required:
+      - certificateRequirements
       - formerNames
       - icon
       - id
@@ -6087,6 +6514,261 @@ components:
           description: The category that remains.
       required:
       - targetCategoryId
+    Certificate:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+        documentKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Document keys
+          readOnly: true
+        recordedBy:
+          type: string
+          format: uuid
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        voidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        voidedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        voidReason:
+          type: string
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        certificateTypeId:
+          type: string
+          format: uuid
+          readOnly: true
+        examinedOn:
+          type: string
+          format: date
+          readOnly: true
+        expiresOn:
+          type: string
+          format: date
+          readOnly: true
+        examinerName:
+          type: string
+          readOnly: true
+        examinerCompany:
+          type: string
+          readOnly: true
+        defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/Defect'
+          readOnly: true
+        visitId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        isCurrent:
+          type: boolean
+          readOnly: true
+      required:
+      - assetId
+      - certificateTypeId
+      - clientId
+      - defects
+      - documentKeys
+      - examinedOn
+      - examinerCompany
+      - examinerName
+      - expiresOn
+      - id
+      - isCurrent
+      - receivedAt
+      - recordedBy
+      - reference
+      - siteId
+      - visitId
+      - voidReason
+      - voidedAt
+      - voidedBy
+    CertificateInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeat stores nothing and gives 200.
+        reference:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        documentKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded media of the kind `document`.
+          maxItems: 10
+        certificateTypeId:
+          type: string
+          format: uuid
+        examinedOn:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+          description: It is valid to the end of this day at the asset's site.
+        examinerName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        examinerCompany:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        assetId:
+          type: string
+          format: uuid
+        defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/DefectInputRequest'
+          maxItems: 20
+      required:
+      - assetId
+      - certificateTypeId
+      - clientId
+      - examinedOn
+      - examinerName
+      - expiresOn
+    CertificateRequirement:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        certificateTypeId:
+          type: string
+          format: uuid
+        requiredFrom:
+          type: string
+          format: date
+      required:
+      - certificateTypeId
+      - requiredFrom
+    CertificateRequirementInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        certificateTypeId:
+          type: string
+          format: uuid
+        requiredFrom:
+          type: string
+          format: date
+          nullable: true
+          description: Defaults to the type's stored date, or else to today.
+      required:
+      - certificateTypeId
+    CertificateSummary:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        certificateTypeId:
+          type: string
+          format: uuid
+        typeName:
+          type: string
+        requiredAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null if the type is not required.
+        certificateId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The certificate that counts.
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The midnight that ends `expiresOn`.
+      required:
+      - certificateId
+      - certificateTypeId
+      - expiresAt
+      - expiresOn
+      - requiredAt
+      - typeName
+    CertificateType:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        intervalMonths:
+          type: integer
+          readOnly: true
+          nullable: true
+        basis:
+          type: string
+          readOnly: true
+        starterKey:
+          type: string
+          readOnly: true
+        isArchived:
+          type: boolean
+          readOnly: true
+      required:
+      - basis
+      - id
+      - intervalMonths
+      - isArchived
+      - name
+      - starterKey
     ChainVerification:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6519,6 +7201,55 @@ components:
       - isUseBased
       - teamId
       - templateId
+    Defect:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        description:
+          type: string
+        kind:
+          enum:
+          - dangerous
+          - timed
+          - observation
+          type: string
+          x-spec-enum-id: 64cc174b51cbf76d
+        fixBy:
+          type: string
+          format: date
+          nullable: true
+        issueId:
+          type: string
+          format: uuid
+      required:
+      - description
+      - fixBy
+      - issueId
+      - kind
+    DefectInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        kind:
+          enum:
+          - dangerous
+          - timed
+          - observation
+          type: string
+          x-spec-enum-id: 64cc174b51cbf76d
+        fixBy:
+          type: string
+          format: date
+          description: Required for the kind `timed`, and otherwise ignored.
+      required:
+      - description
+      - kind
     Difference:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7344,6 +8075,16 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        certificateId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        fixBy:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
         severity:
           enum:
           - low
@@ -7440,20 +8181,40 @@ components:
             format: uuid
             title: Resolution photo keys
           readOnly: true
+        repairedBy:
+          type: string
+          readOnly: true
+        repairCostPence:
+          type: integer
+          nullable: true
+          readOnly: true
+          description: Null for Staff.
+        jobSheetKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: Empty for Staff.
       required:
       - acknowledgedAt
       - acknowledgedBy
       - assetId
+      - certificateId
       - clientId
       - description
+      - fixBy
       - flags
       - id
       - inspectionId
       - isBlocking
       - itemId
+      - jobSheetKeys
       - photoKeys
       - receivedAt
       - recordedOffline
+      - repairCostPence
+      - repairedBy
       - reportedAt
       - reportedBy
       - resolutionNote
@@ -8066,15 +8827,18 @@ components:
           - archived
           - blocking_issue
           - asset_missing
+          - certificate_missing
+          - certificate_expired
           - qualification_missing
           - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - certificate_due
           - qualification_due
           type: string
-          x-spec-enum-id: c41a6b5a388e02f8
+          x-spec-enum-id: affafe4609674fa6
         level:
           enum:
           - blocking
@@ -8214,6 +8978,35 @@ components:
       - reference
       - userId
       - writtenOffAt
+    LoanWriteOffInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - lost
+          - stolen
+          - destroyed
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        reference:
+          type: string
+          nullable: true
+          default: ''
+          description: Such as a crime reference.
+          maxLength: 120
+      required:
+      - clientId
+      - note
+      - outcome
     MediaKey:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8301,6 +9094,75 @@ components:
       - entityId
       - reason
       - recordedAt
+    MissingReport:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Asset ids
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        reportedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assetIds
+      - authorId
+      - id
+      - note
+      - receivedAt
+      - reportedAt
+    MissingReportInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: With `recordedOffline`, an unknown id is omitted.
+          maxItems: 10000
+          minItems: 1
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        reportedAt:
+          type: string
+          format: date-time
+          description: Device time. Used only with `recordedOffline`.
+      required:
+      - assetIds
+      - clientId
     NewAssetRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -8431,6 +9293,37 @@ components:
           description: A Material Design icon name. The app shows a generic icon for
             one that it does not offer.
           maxLength: 120
+        certificateRequirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateRequirementInputRequest'
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - name
+    NewRecordTypeRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        intervalMonths:
+          type: integer
+          maximum: 240
+          minimum: 1
+          nullable: true
+        basis:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        isArchived:
+          type: boolean
         clientId:
           type: string
           format: uuid
@@ -8688,6 +9581,10 @@ components:
           format: uuid
         isBlocking:
           type: boolean
+        blocksAt:
+          type: string
+          format: date-time
+          description: A timed defect blocks from this instant.
       required:
       - id
       - isBlocking
@@ -8785,6 +9682,34 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedCertificateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Certificate'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedCertificateTypeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateType'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedDataRequestList:
       type: object
       required:
@@ -8851,6 +9776,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LoanRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedMissingReportList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingReport'
         next:
           type: string
           format: uri
@@ -9113,6 +10052,10 @@ components:
           description: A Material Design icon name. The app shows a generic icon for
             one that it does not offer.
           maxLength: 120
+        certificateRequirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateRequirementInputRequest'
         resetsAssets:
           type: boolean
           description: Gives every asset exactly the default schedules.
@@ -9157,6 +10100,27 @@ components:
           minLength: 1
           maxLength: 120
         biometricEnabled:
+          type: boolean
+    PatchedRecordTypeInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        intervalMonths:
+          type: integer
+          maximum: 240
+          minimum: 1
+          nullable: true
+        basis:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        isArchived:
           type: boolean
     PatchedScheduleSettingsRequest:
       type: object
@@ -9592,6 +10556,22 @@ components:
             type: string
             format: uuid
           maxItems: 10
+        repairedBy:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        repairCostPence:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        jobSheetKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded media of the kind `document`.
+          maxItems: 10
       required:
       - note
     ResolutionTimes:
@@ -9656,15 +10636,18 @@ components:
           - archived
           - blocking_issue
           - asset_missing
+          - certificate_missing
+          - certificate_expired
           - qualification_missing
           - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - certificate_due
           - qualification_due
           type: string
-          x-spec-enum-id: c41a6b5a388e02f8
+          x-spec-enum-id: affafe4609674fa6
         level:
           enum:
           - blocking
@@ -9675,7 +10658,7 @@ components:
         refId:
           type: string
           format: uuid
-          description: The issue, schedule or assignment that causes it.
+          description: The record that causes it, or the type of one that is missing.
       required:
       - code
       - level
@@ -9688,6 +10671,8 @@ components:
           type: string
           format: date-time
         missingReportCount:
+          type: integer
+        certificateCount:
           type: integer
         shiftCount:
           type: integer
@@ -9711,6 +10696,7 @@ components:
       - assignmentCount
       - auditEntryCount
       - borrowerCount
+      - certificateCount
       - cutoffAt
       - dataRequestCount
       - inspectionCount
@@ -10253,15 +11239,18 @@ components:
           - archived
           - blocking_issue
           - asset_missing
+          - certificate_missing
+          - certificate_expired
           - qualification_missing
           - qualification_expired
           - never_inspected
           - inspection_overdue
           - reinspection_due
           - open_issue
+          - certificate_due
           - qualification_due
           type: string
-          x-spec-enum-id: c41a6b5a388e02f8
+          x-spec-enum-id: affafe4609674fa6
         level:
           enum:
           - blocking
@@ -10852,6 +11841,122 @@ components:
       - meteredAssetCount
       - mostFrequentAssets
       - rate
+    Visit:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: '`GET /certificates?visitId=` lists its certificates.'
+        certificateCount:
+          type: integer
+      required:
+      - certificateCount
+      - id
+    VisitAssetRequest:
+      type: object
+      description: '`expiresOn` and `reference` replace those of the visit.'
+      properties:
+        assetId:
+          type: string
+          format: uuid
+        expiresOn:
+          type: string
+          format: date
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 120
+        defects:
+          type: array
+          items:
+            $ref: '#/components/schemas/DefectInputRequest'
+          maxItems: 20
+      required:
+      - assetId
+    VisitInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeat stores nothing and gives 200.
+        reference:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        documentKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded media of the kind `document`.
+          maxItems: 10
+        certificateTypeId:
+          type: string
+          format: uuid
+        examinedOn:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+          description: It is valid to the end of this day at the asset's site.
+        examinerName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        examinerCompany:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        assets:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitAssetRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - assets
+      - certificateTypeId
+      - clientId
+      - examinedOn
+      - examinerName
+      - expiresOn
+    VoidRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - reason
+    WriteOffCount:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        outcome:
+          enum:
+          - lost
+          - stolen
+          - destroyed
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+        count:
+          type: integer
+      required:
+      - count
+      - outcome
   securitySchemes:
     accessToken:
       type: http

@@ -9,6 +9,7 @@ import {
 
 export const {
   useSaveAssetMutation,
+  useArchiveAssetMutation,
   useDeleteAssetMutation,
   useRestoreAssetMutation,
 } = serverApi.injectEndpoints({
@@ -17,6 +18,10 @@ export const {
     saveAsset: defineSaveEndpoint(builder, '/assets'),
     /** Resolves to the archived asset if it has history, otherwise to null. */
     deleteAsset: defineDeleteEndpoint(builder, '/assets'),
+    archiveAsset: defineWriteEndpoint(builder, ({id, reason}) => ({
+      url: `/assets/${id}/archive`,
+      data: {reason},
+    })),
     restoreAsset: defineWriteEndpoint(builder, id => ({
       url: `/assets/${id}/restore`,
     })),

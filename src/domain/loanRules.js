@@ -79,7 +79,9 @@ export const describeUnavailability = (asset, restrictions, user) =>
  */
 export const getLoanState = (loan, {readiness, timeZone}) => {
   if (loan.returnedAt) {
-    return loan.returnCondition ? 'returned' : 'closed';
+    return loan.returnCondition
+      ? 'returned'
+      : (loan.writeOff?.outcome ?? 'closed');
   }
   if (readiness === 'blocked') {
     return 'blocked';

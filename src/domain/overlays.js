@@ -25,7 +25,8 @@ export const buildOperationOverlay = (assetId, operation) => ({
 export const buildBlockOverlay = (assetId, {reason, blockedAt}) =>
   buildPatchOverlay('asset', assetId, {localBlock: {reason, blockedAt}});
 
-export const isBlockOverlay = overlay => Boolean(overlay.patch?.localBlock);
+export const isBlockOverlay = ({patch}) =>
+  Boolean(patch?.localBlock || patch?.missingSince);
 
 const isBlocked = ({status}) =>
   status === 'archived' || status === 'out_of_service';
@@ -35,11 +36,11 @@ const deriveAssetStatus = asset => {
   if (isBlocked(asset)) {
     return asset;
   }
-  if (asset.localBlock) {
+  if (asset.localBlock || asset.missingSince) {
     return {
       ...asset,
       status: 'out_of_service',
-      statusChangedAt: asset.localBlock.blockedAt,
+      statusChangedAt: asset.localBlock?.blockedAt ?? asset.missingSince,
     };
   }
   return {...asset, status: asset.loanDueAt ? 'on_loan' : 'available'};

@@ -3,7 +3,7 @@
  *
  * @typedef {object} Requirement
  * @property {string} key
- * @property {'draft' | 'issue' | 'schedule' | 'oneOffAssignment' | 'qualification'} kind
+ * @property {'draft' | 'missing' | 'issue' | 'schedule' | 'oneOffAssignment' | 'qualification'} kind
  * @property {object} [record] the asset's entry for the issue, schedule or assignment, or the `UserState`
  * @property {string[]} codes the codes of the restrictions that it causes
  * @property {'blocking' | 'check_required' | 'advisory' | 'met'} level
@@ -61,6 +61,16 @@ const listUserRequirements = (user, restrictions) => {
   ];
 };
 
+const listMissingRequirements = restrictions =>
+  restrictions
+    .filter(({code}) => code === 'asset_missing')
+    .map(({code, level}) => ({
+      key: code,
+      kind: 'missing',
+      codes: [code],
+      level,
+    }));
+
 /**
  * Returns the requirements of `asset`, most severe first.
  * @param restrictions the result of `listRestrictions` for `asset` and the optional `user`
@@ -74,6 +84,7 @@ export const listRequirements = (asset, restrictions, user) => {
   }
   const {openIssues = [], schedules, oneOffAssignments = []} = asset;
   return [
+    ...listMissingRequirements(restrictions),
     ...listLocalRequirements(restrictions),
     ...listRecordRequirements('issue', openIssues, restrictions),
     ...listRecordRequirements('schedule', schedules, restrictions),

@@ -2,6 +2,7 @@ import {v4 as generateUuid} from 'uuid';
 import {buildBlockOverlay, buildPatchOverlay} from './overlays';
 import i18n from '@translations/i18n';
 import {getCurrentTimestamp} from '@utils/clock';
+import {createLendDraft} from './lendDraft';
 import {isUnserviceable} from './loanRules';
 
 /** @typedef {import('@api/schema').components['schemas']['LoanReturnInputRequest']} LoanReturnInput */
@@ -63,5 +64,33 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
     body,
     mediaKeys: [...photoKeys, signature.key],
     overlays,
+  };
+};
+
+/** Marks each loan of `entries` whose return is also among them, so the server reports no false overlap. */
+export const markQueuedReturns = entries => {
+  const returnedLoanIds = new Set(
+    entries
+      .filter(({kind, state}) => kind === 'loanReturn' && state === 'pending')
+      .map(({dependencyId}) => dependencyId),
+  );
+  return entries.map(entry =>
+    returnedLoanIds.has(entry.id)
+      ? {...entry, body: {...entry.body, isReturnQueued: true}}
+      : entry,
+  );
+};
+
+/** Returns the draft that lends the serviceable assets of `returnedLoans` in their returned condition. */
+export const buildNextLendDraft = returnedLoans => {
+  const conditionsById = Object.fromEntries(
+    returnedLoans
+      .filter(({returnCondition}) => !isUnserviceable(returnCondition))
+      .map(({assetId, returnCondition}) => [assetId, returnCondition]),
+  );
+  return {
+    ...createLendDraft(),
+    assetIds: Object.keys(conditionsById),
+    conditionsById,
   };
 };

@@ -1,6 +1,7 @@
 /** A fallback issue is a critical issue that makes every device block the asset of a failure that the server lacks. */
 import {v5 as deriveUuid} from 'uuid';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
+import {buildMissingReportEntry} from '@domain/missingReport';
 import {buildBlockOverlay, isBlockOverlay} from '@domain/overlays';
 import i18n from '@translations/i18n';
 import {markDraftEscalated} from './drafts';
@@ -33,12 +34,25 @@ const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {
   };
 };
 
+const copyMissingReport = ({body}, {uuidName}) =>
+  buildMissingReportEntry({
+    ...body,
+    id: deriveUuid(uuidName, deriveUuid.URL),
+    note: i18n.t('missing.copiedNote'),
+  });
+
+/** A missing asset has no fault to resolve, so its report is repeated in place of an issue. */
+const buildFallbackEntry = (failure, options) =>
+  failure.kind === 'missingReport'
+    ? copyMissingReport(failure, options)
+    : buildIssueEntry(failure, options);
+
 /** Returns the issue that the author of `failure` reports when the server refuses it. */
 export const buildFallbackIssue = failure =>
-  buildIssueEntry(failure, {uuidName: failure.id});
+  buildFallbackEntry(failure, {uuidName: failure.id});
 
 const queueEscalatedIssue = async (failure, {database, outbox}, footnote) => {
-  const issue = buildIssueEntry(failure, {
+  const issue = buildFallbackEntry(failure, {
     // The server refuses a `clientId` that another user has sent.
     uuidName: `${failure.id} ${database.userId}`,
     footnote,

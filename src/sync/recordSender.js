@@ -1,3 +1,4 @@
+import {markQueuedReturns} from '@domain/returnDraft';
 import {
   acknowledgeEntry,
   listUnsentEntries,
@@ -44,7 +45,9 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
   };
 
   return async () => {
-    const entries = sortByUrgency(await listUnsentEntries(database));
+    const entries = sortByUrgency(
+      markQueuedReturns(await listUnsentEntries(database)),
+    );
     const statesById = new Map(entries.map(({id, state}) => [id, state]));
     const errorsByKey = new Map();
     const acknowledgedKeys = new Set();

@@ -183,3 +183,50 @@ test('nothing is scheduled after the alerts are cleared', async () => {
 
   expect(system.listScheduled()).toEqual([]);
 });
+
+describe('a pulled notification', () => {
+  const WARNING = {
+    id: 'warning',
+    deduplicationKey: 'loan:unsafe:fault',
+    kind: 'loan_due',
+    title: 'Do not use Circular saw',
+    refEntity: 'loan',
+    refId: 'loan',
+    refCount: 1,
+    isUrgent: true,
+    readAt: null,
+  };
+
+  const pullNotification = async (scheduler, notification) => {
+    await storeRecords(scheduler.database, 'notification', [notification]);
+    await scheduler.showMissedWarnings();
+  };
+
+  test('is shown if it is a warning whose push was missed', async () => {
+    await pullNotification(await startScheduler([]), WARNING);
+
+    expect(system.listDisplayed()).toMatchObject([{title: WARNING.title}]);
+  });
+
+  test('is not shown again after its push', async () => {
+    const scheduler = await startScheduler([]);
+    await scheduler.showPush({notifications: [WARNING]});
+    await system.cancelAllNotifications();
+
+    await pullNotification(scheduler, WARNING);
+
+    expect(system.listDisplayed()).toEqual([]);
+  });
+
+  test.each([{isUrgent: false}, {readAt: '2030-06-12T07:00:00Z'}])(
+    'is not shown with %j',
+    async changes => {
+      await pullNotification(await startScheduler([]), {
+        ...WARNING,
+        ...changes,
+      });
+
+      expect(system.listDisplayed()).toEqual([]);
+    },
+  );
+});

@@ -8,6 +8,7 @@ from kitproof.api.fields import RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
+from kitproof.loans.models import WriteOffOutcome
 
 MAX_PERIOD_DAYS = 731
 
@@ -112,12 +113,18 @@ class ResolutionTimesSerializer(CamelCaseSerializer):
     severities = SeverityResolutionSerializer(many=True)
 
 
+class WriteOffCountSerializer(CamelCaseSerializer):
+    outcome = serializers.ChoiceField(WriteOffOutcome.choices)
+    count = serializers.IntegerField()
+
+
 class AnalyticsSerializer(CamelCaseSerializer):
     compliance = ComplianceSerializer()
     inspections = InspectionMetricsSerializer()
     downtime = AssetDurationSerializer()
     resolution = ResolutionTimesSerializer()
     utilisation = UtilisationSerializer()
+    write_offs = WriteOffCountSerializer(many=True, help_text="Most frequent first. A count is never 0.")
 
 
 class ConditionPointSerializer(CamelCaseSerializer):

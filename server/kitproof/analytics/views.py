@@ -9,6 +9,7 @@ from kitproof.analytics import asset_metrics, serializers
 from kitproof.analytics.inspection_metrics import compute_inspection_metrics
 from kitproof.analytics.issue_metrics import compute_resolution_times
 from kitproof.analytics.lifecycle import list_conditions, list_usage_weeks
+from kitproof.analytics.loan_metrics import count_write_offs
 from kitproof.analytics.performance import compute_performance
 from kitproof.analytics.scope import Scope
 from kitproof.api.views import BaseView, TenantViewSet
@@ -44,6 +45,7 @@ class AnalyticsView(ScopedView):
             "downtime": asset_metrics.compute_downtime(scope),
             "resolution": compute_resolution_times(scope),
             "utilisation": asset_metrics.compute_utilisation(scope),
+            "write_offs": count_write_offs(scope),
         }
         return Response(serializers.AnalyticsSerializer(metrics).data)
 

@@ -24,6 +24,17 @@ export const countUnreadNotifications = (database, refId) => {
   ]);
 };
 
+/** The warnings to a borrower come first, so that a summary of several shows one of them. */
+export const listUnreadUrgentNotifications = database => {
+  const {sql, parameters} = buildCondition({isUnread: true});
+  return database.selectData(
+    `SELECT data FROM records WHERE ${sql} AND data ->> 'isUrgent'
+     ORDER BY data ->> 'kind' = 'loan_due' DESC, data ->> 'sentAt' DESC`,
+    parameters,
+    ['notification'],
+  );
+};
+
 export const listMutedKinds = async database =>
   (await getRecord(database, 'notificationSettings', database.userId))
     ?.mutedKinds ?? [];

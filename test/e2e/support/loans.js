@@ -21,13 +21,13 @@ const createLoan = async (issuer, {asset, borrower, photo, ...fields}) =>
     ...fields,
   });
 
-/** Returns `loan` in good condition through the API. */
-const returnLoan = async (signer, {loan, photo}) =>
+/** Returns `loan` through the API. */
+const returnLoan = async (signer, {loan, photo, score = 4}) =>
   signer.sendRequest(`POST /loans/${loan.id}/return`, {
     clientId: randomUUID(),
     returnedAt: new Date().toISOString(),
     returnCondition: {
-      score: 4,
+      score,
       photoKeys: [await uploadPhoto(signer, photo, 'evidence')],
     },
     returnSignatureKey: await uploadPhoto(signer, photo, 'signature'),

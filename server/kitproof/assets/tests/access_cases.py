@@ -6,6 +6,7 @@ from kitproof.assets.tests.factories import (
     build_schedule_body,
     create_asset,
     create_category,
+    create_missing_report,
     create_schedule,
 )
 from kitproof.workflows.assets import archive_asset
@@ -40,6 +41,10 @@ def build_schedule_edit_call(tenant, actor):
     return call
 
 
+def build_missing_report_call(tenant, actor):
+    return Call(body={"clientId": str(uuid4()), "assetIds": [str(create_asset(tenant).id)]})
+
+
 ACCESS_CASES = [
     AccessCase("GET /schedules", "staff", build_list_call(create_schedule)),
     AccessCase("GET /schedules/{id}", "staff", build_detail_call(create_schedule)),
@@ -59,5 +64,8 @@ ACCESS_CASES = [
     AccessCase("PATCH /assets/{id}", "supervisor", build_save_call),
     AccessCase("DELETE /assets/{id}", "supervisor", build_detail_call(create_asset)),
     AccessCase("POST /assets/{id}/archive", "supervisor", build_detail_call(create_asset)),
+    AccessCase("POST /assets/{id}/found", "supervisor", build_detail_call(create_asset)),
+    AccessCase("GET /missing-reports", "supervisor", build_list_call(create_missing_report)),
+    AccessCase("POST /missing-reports", "staff", build_missing_report_call),
     AccessCase("POST /assets/{id}/restore", "supervisor", build_detail_call(create_archived_asset)),
 ]

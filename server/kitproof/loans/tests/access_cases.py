@@ -3,6 +3,7 @@ from kitproof.loans.tests.factories import (
     build_condition,
     build_loan_body,
     build_return_body,
+    build_write_off_body,
     create_approved_request,
     create_conflicting_loan,
     create_loan,
@@ -54,6 +55,9 @@ ACCESS_CASES = [
     AccessCase("POST /loans/{id}/return", "staff", build_return_call),
     AccessCase(
         "POST /loans/{id}/extend", "supervisor", build_detail_call(create_loan, {"dueAt": FUTURE_INSTANT})
+    ),
+    AccessCase(
+        "POST /loans/{id}/write-off", "supervisor", build_detail_call(create_loan, build_write_off_body())
     ),
     AccessCase("POST /loans/{id}/review", "supervisor", build_detail_call(create_loan)),
     AccessCase("GET /loans/{id}/conflict", "supervisor", build_detail_call(create_conflicting_loan)),

@@ -1,5 +1,7 @@
 """These kinds only ever restrict an asset. An Admin repeats a repair or an unarchiving that was lost."""
 
+from uuid import uuid4
+
 from django.db.models import Q
 
 from kitproof.assets.formatting import describe_asset
@@ -11,6 +13,7 @@ from kitproof.issues.services import open_issue
 from kitproof.loans.effects import warn_borrowers
 from kitproof.operations.ledger.base import LedgerKind, ReplayFailure
 from kitproof.workflows.assets import mark_asset_archived
+from kitproof.workflows.missing_assets import mark_assets_missing
 from kitproof.writes.transaction import Write
 
 
@@ -43,7 +46,12 @@ def replay_blocking_issue(write: Write, recorded: Issue, restored: Issue | None)
 
 def replay_archiving(write: Write, recorded: Asset, restored: Asset | None) -> None:
     if restored and restored.archived_at is None:
-        mark_asset_archived(write, restored, is_deleted=False)
+        mark_asset_archived(write, restored, is_deleted=False, reason=recorded.archive_reason)
+
+
+def replay_missing_asset(write: Write, recorded: Asset, restored: Asset | None) -> None:
+    if restored and recorded.missing_since:
+        mark_assets_missing(write, [restored], since=recorded.missing_since, cause_id=uuid4())
 
 
 def report_lost_asset(write: Write, recorded: Asset, restored: Asset | None) -> ReplayFailure | None:
@@ -74,8 +82,16 @@ ARCHIVED_ASSET = LedgerKind(
     name="archived_asset",
     model=Asset,
     condition=Q(archived_at__isnull=False),
-    field_names=[],
+    field_names=["archive_reason"],
     replay_row=replay_archiving,
+)
+
+MISSING_ASSET = LedgerKind(
+    name="missing_asset",
+    model=Asset,
+    condition=Q(missing_since__isnull=False),
+    field_names=["missing_since"],
+    replay_row=replay_missing_asset,
 )
 
 BLOCKED_ASSET = LedgerKind(

@@ -8,6 +8,8 @@ import {useCurrentUser} from '@providers/AccountContext';
 import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import {useReviewList} from '@screens/MainStack/Inspections/useReviewList';
+import {LOAN_ROUTES} from '@screens/MainStack/Loans/routeNames';
+import {useReturnReviewList} from '@screens/MainStack/Loans/useReturnReviewList';
 import {getRequestState} from '@domain/loanRules';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import {countOpenLoans, listOpenLoanRequests} from '@sync/queries/loans';
@@ -23,6 +25,7 @@ const AttentionCard = ({unassignedCount}) => {
     assignee: buildAssigneeFilter(useCurrentUser()),
   });
   const reviewList = useReviewList(REVIEW_PAGE_SIZE);
+  const returnList = useReturnReviewList(REVIEW_PAGE_SIZE);
   const loanRequests = useLocalQuery(listOpenLoanRequests, {}) ?? [];
   const conflictCount = useLocalQuery(countOpenLoans, {hasConflict: true});
 
@@ -40,6 +43,12 @@ const AttentionCard = ({unassignedCount}) => {
         loanRequest => getRequestState(loanRequest) === 'requested',
       ).length,
       onPress: () => openRoute(ROUTES.LOANS, {tab: 'requests'}),
+    },
+    {
+      name: returnList.hasMore ? 'returnsMany' : 'returns',
+      icon: 'trending-down',
+      count: returnList.items?.length,
+      onPress: () => openRoute(LOAN_ROUTES.RETURN_REVIEW),
     },
     {
       name: reviewList.hasMore ? 'reviewMany' : 'review',

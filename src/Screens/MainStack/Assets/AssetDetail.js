@@ -5,7 +5,6 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import PendingScreen from '@components/States/PendingScreen';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {isArchived} from '@domain/restrictions';
-import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import AssetAuditTab from '@screens/MainStack/Audit/AssetAuditTab';
 import AssetInspectionsTab from '@screens/MainStack/Inspections/AssetInspectionsTab';
@@ -30,7 +29,6 @@ const TAB_COMPONENTS = {
 
 const AssetDetail = ({id, onClose}) => {
   const {t} = useTranslation();
-  const isSupervisor = useHasRole('supervisor');
   const [selectedTab, setSelectedTab] = useState('overview');
   const asset = useLocalRecord('asset', id);
   const {readiness} = useRestrictions(asset);
@@ -62,9 +60,7 @@ const AssetDetail = ({id, onClose}) => {
         <ScreenHeader
           title={asset.name}
           subtitle={joinDetails(asset.assetTag, headerDetail)}
-          actions={
-            isSupervisor && <AssetMenu asset={asset} onDeleted={onClose} />
-          }>
+          actions={<AssetMenu asset={asset} onDeleted={onClose} />}>
           <UnderlineTabs
             tabs={tabs}
             value={selectedTab}

@@ -1,23 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDeleteAssetMutation, useRestoreAssetMutation} from '@api/assetsApi';
+import MissingReportSheet from '@components/Assets/MissingReportSheet';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import IconButton from '@components/Buttons/IconButton';
 import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
+import {canReportMissing} from '@domain/missingReport';
 import {isArchived} from '@domain/restrictions';
+import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
+import ArchiveSheet from './ArchiveSheet';
 
 const AssetMenu = ({asset, onDeleted}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showSuccess} = useToast();
+  const isSupervisor = useHasRole('supervisor');
   const menuSheet = useSheet();
-  const removalSheet = useSheet();
+  const missingSheet = useSheet();
+  const archiveSheet = useSheet();
+  const deletionSheet = useSheet();
   const [deleteAsset] = useDeleteAssetMutation();
   const [restoreAsset] = useRestoreAssetMutation();
   const exportLabels = useLabelExport();
@@ -63,29 +70,42 @@ const AssetMenu = ({asset, onDeleted}) => {
         icon: asset.hasHistory ? 'archive-outline' : 'trash-can-outline',
         label: t(`assetMenu.${removal}.action`),
         isDestructive: true,
-        onPress: removalSheet.openSheet,
+        onPress: (asset.hasHistory ? archiveSheet : deletionSheet).openSheet,
       };
+
+  const missingAction = canReportMissing(asset) && {
+    icon: 'map-marker-question-outline',
+    label: t('missing.action'),
+    hint: t('missing.actionHint'),
+    onPress: missingSheet.openSheet,
+  };
+
+  const actions = isSupervisor
+    ? [assignAction, labelAction, missingAction, lifecycleAction]
+    : [missingAction];
 
   return (
     <>
-      <IconButton
-        icon="pencil-outline"
-        size={24}
-        label={t('assetForm.editTitle')}
-        onPress={() => navigation.navigate(ROUTES.ASSET_FORM, {id})}
-      />
-      <MoreActionsButton onPress={menuSheet.openSheet} />
-      <MenuSheet
-        {...menuSheet.props}
-        title={name}
-        actions={[assignAction, labelAction, lifecycleAction]}
-      />
+      {isSupervisor && (
+        <IconButton
+          icon="pencil-outline"
+          size={24}
+          label={t('assetForm.editTitle')}
+          onPress={() => navigation.navigate(ROUTES.ASSET_FORM, {id})}
+        />
+      )}
+      {actions.some(Boolean) && (
+        <MoreActionsButton onPress={menuSheet.openSheet} />
+      )}
+      <MenuSheet {...menuSheet.props} title={name} actions={actions} />
+      <MissingReportSheet {...missingSheet.props} asset={asset} />
+      <ArchiveSheet {...archiveSheet.props} asset={asset} />
       <ConfirmSheet
-        {...removalSheet.props}
+        {...deletionSheet.props}
         isDestructive
-        title={t(`assetMenu.${removal}.title`, {name})}
-        message={t(`assetMenu.${removal}.message`)}
-        confirmLabel={t(`assetMenu.${removal}.action`)}
+        title={t('assetMenu.delete.title', {name})}
+        message={t('assetMenu.delete.message')}
+        confirmLabel={t('assetMenu.delete.action')}
         onConfirmed={removeAsset}
       />
     </>

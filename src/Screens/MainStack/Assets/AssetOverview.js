@@ -8,6 +8,7 @@ import {useHasRole, useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
+import AssetHoldersCard from '@screens/MainStack/Loans/AssetHoldersCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import {describeReadiness} from '@utils/describeRestriction';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
@@ -53,6 +54,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         timeZone={timeZone}
         onOpenInspections={() => onSelectTab('checks')}
       />
+      {isSupervisor && <AssetHoldersCard asset={asset} timeZone={timeZone} />}
       {asset.photoKeys.length === 0 && (
         <Banner
           icon="camera-outline"

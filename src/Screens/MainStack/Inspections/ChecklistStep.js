@@ -2,12 +2,14 @@ import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
+import LinkButton from '@components/Buttons/LinkButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import {useScrollProps} from '@components/Layout/useScrollProps';
 import {GAP} from '@constants/sizing';
 import {joinDetails} from '@utils/text';
 import {listAnsweredItems} from '@domain/inspectionRules';
+import {canReportMissing} from '@domain/missingReport';
 import ChecklistItemCard from './ChecklistItemCard';
 import ChecklistNotices from './ChecklistNotices';
 import {
@@ -24,6 +26,7 @@ const ChecklistStep = ({
   geofence,
   isResumed,
   onContinue,
+  onReportMissing,
 }) => {
   const {t} = useTranslation();
   const scrollProps = useScrollProps({});
@@ -108,6 +111,13 @@ const ChecklistStep = ({
               geofence={geofence}
               showsErrors={showsLocationError}
             />
+            {canReportMissing(asset) && (
+              <LinkButton
+                label={t('missing.action')}
+                style={styles.missingLink}
+                onPress={onReportMissing}
+              />
+            )}
           </>
         }
         renderItem={({item: {item, answer}, index}) => (
@@ -127,4 +137,8 @@ const ChecklistStep = ({
 
 export default ChecklistStep;
 
-const styles = StyleSheet.create({header: {gap: GAP}});
+const styles = StyleSheet.create({
+  header: {gap: GAP},
+  // Its touch target already provides the space around it.
+  missingLink: {marginVertical: -GAP},
+});

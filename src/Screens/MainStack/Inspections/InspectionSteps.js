@@ -1,6 +1,7 @@
 import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import MissingReportSheet from '@components/Assets/MissingReportSheet';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import DraftExitSheet from '@components/Drafts/DraftExitSheet';
 import {ROUTES} from '@constants/routeNames';
@@ -41,6 +42,7 @@ const InspectionSteps = ({
   const {t} = useTranslation();
   const {database} = useSyncEngine();
   const [isConditionStep, setIsConditionStep] = useState(false);
+  const missingSheet = useSheet();
   const nothingInspectedSheet = useSheet();
   const readingSheet = useSheet();
   const [queriedReading, setQueriedReading] = useState(null);
@@ -115,8 +117,14 @@ const InspectionSteps = ({
           {...stepProps}
           isResumed={isResumed}
           onContinue={finishChecklist}
+          onReportMissing={missingSheet.openSheet}
         />
       )}
+      <MissingReportSheet
+        {...missingSheet.props}
+        asset={asset}
+        onConfirmed={() => exitScreen()}
+      />
       <DraftExitSheet
         {...sheetProps}
         title={t('runInspection.leaveTitle')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {READINESS_STYLES} from '@components/Badges/ReadinessBadge';
 import StatusBadge from '@components/Badges/StatusBadge';
+import {WRITE_OFF_ICONS} from './writeOffIcons';
 
 const STATE_STYLES = {
   blocked: READINESS_STYLES.blocked,
@@ -12,6 +13,9 @@ const STATE_STYLES = {
   returned: {fill: 'neutral', icon: 'keyboard-return'},
   worse: {fill: 'overdue', icon: 'trending-down'},
   closed: {fill: 'neutral', icon: 'close-circle-outline'},
+  lost: {fill: 'overdue', icon: WRITE_OFF_ICONS.lost},
+  stolen: {fill: 'overdue', icon: WRITE_OFF_ICONS.stolen},
+  destroyed: {fill: 'overdue', icon: WRITE_OFF_ICONS.destroyed},
 };
 
 /** `state` is a key of `loans.badges`. */

@@ -7,6 +7,7 @@ import {useHasRole} from '@providers/AccountContext';
 import {ASSET_SCHEDULES_ROUTE} from '../routeNames';
 import DraftRows from './DraftRows';
 import IssueRow from './IssueRow';
+import MissingRow from './MissingRow';
 import OneOffAssignmentRow from './OneOffAssignmentRow';
 import QualificationRequirementRow from './QualificationRequirementRow';
 import ScheduleRow from './ScheduleRow';
@@ -14,6 +15,7 @@ import ScheduleRow from './ScheduleRow';
 const ROWS_BY_KIND = {
   draft: DraftRows,
   issue: IssueRow,
+  missing: MissingRow,
   schedule: ScheduleRow,
   oneOffAssignment: OneOffAssignmentRow,
   qualification: QualificationRequirementRow,

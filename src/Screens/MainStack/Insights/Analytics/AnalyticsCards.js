@@ -10,6 +10,7 @@ import ResolutionTimeCard from './ResolutionTimeCard';
 import UtilisationCard from './UtilisationCard';
 import VerifiedShareCard from './VerifiedShareCard';
 import WeeklyInspectionsCard from './WeeklyInspectionsCard';
+import WriteOffsCard from './WriteOffsCard';
 
 /** @param {import('@api/insightsApi').Schemas['Analytics']} props.analytics */
 const AnalyticsCards = ({analytics, scope}) => {
@@ -53,6 +54,11 @@ const AnalyticsCards = ({analytics, scope}) => {
           onOpenRecords={openRecords}
         />
       </ChartRow>
+      {analytics.writeOffs.length > 0 && (
+        <ChartRow>
+          <WriteOffsCard writeOffs={analytics.writeOffs} />
+        </ChartRow>
+      )}
     </>
   );
 };

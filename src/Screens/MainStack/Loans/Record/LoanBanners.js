@@ -11,14 +11,14 @@ import {LOAN_ROUTES} from '../routeNames';
 
 /** What needs action on an open loan. */
 const LoanBanners = ({loan, asset}) => {
-  const {assetId, borrowerUserId, hasConflict, conflictReason} = loan;
+  const {id, borrowerUserId, hasConflict, conflictReason} = loan;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
   const {restrictions} = useRestrictions(asset);
   const settleAction = {
     label: t('loanRecord.settle'),
-    onPress: () => navigation.navigate(LOAN_ROUTES.SETTLE_LOANS, {assetId}),
+    onPress: () => navigation.navigate(LOAN_ROUTES.SETTLE_LOANS, {id}),
   };
   return (
     <>

@@ -6,12 +6,14 @@ import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime, formatDay, formatTime} from '@utils/dates';
 import {joinDetails, joinLines} from '@utils/text';
 import {useLoanLookups} from '../useLoanLookups';
+import {WRITE_OFF_ICONS} from '../writeOffIcons';
 
 /** What happened to a loan after it was signed, oldest first. Renders nothing if there is no change. */
 const LoanChangesCard = ({loan}) => {
   const {t} = useTranslation();
   const usersById = useLookup('user').byId;
   const {timeZone} = useLoanLookups(loan);
+  const {writeOff} = loan;
   const changes = [
     loan.conflictReason && {
       icon: 'call-split',
@@ -24,6 +26,23 @@ const LoanChangesCard = ({loan}) => {
       note: loan.settlementNote,
       userId: loan.settledBy,
       at: loan.settledAt,
+    },
+    writeOff && {
+      icon: WRITE_OFF_ICONS[writeOff.outcome],
+      title: t(`writeOff.titles.${writeOff.outcome}`),
+      note: joinLines(
+        writeOff.note,
+        writeOff.reference &&
+          t('writeOff.referenceNote', {reference: writeOff.reference}),
+      ),
+      userId: writeOff.userId,
+      at: writeOff.writtenOffAt,
+    },
+    loan.reviewedAt && {
+      icon: 'check',
+      title: t('returnReview.done'),
+      userId: loan.reviewedBy,
+      at: loan.reviewedAt,
     },
     ...loan.extensions.map(({dueAt, reason, userId, extendedAt}) => ({
       icon: 'calendar-arrow-right',

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useGetLoanQuery} from '@api/loansApi';
 import AnnotationsCard from '@components/Annotations/AnnotationsCard';
+import Banner from '@components/Banners/Banner';
 import RecordNotices from '@components/Banners/RecordNotices';
 import ActionButton from '@components/Buttons/ActionButton';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
@@ -16,12 +17,15 @@ import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
+import {describeScoreDecrease} from '../describeScoreDecrease';
 import {LOAN_ROUTES} from '../routeNames';
+import LoanActionsCard from './LoanActionsCard';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
 import LoanEvidenceCard from './LoanEvidenceCard';
 import LoanRestrictionsCard from './LoanRestrictionsCard';
 import LoanTermsCard from './LoanTermsCard';
+import ReturnReviewActions from './ReturnReviewActions';
 
 const LoanRecord = ({id}) => {
   const {t} = useTranslation();
@@ -69,6 +73,14 @@ const LoanRecord = ({id}) => {
       />
     </>
   );
+  const scoreDecrease =
+    isSupervisor &&
+    loan.needsReview &&
+    asset &&
+    describeScoreDecrease(loan, asset);
+  const reviewActions = scoreDecrease && (
+    <ReturnReviewActions loanId={id} issueParams={scoreDecrease.issueParams} />
+  );
 
   return (
     <ScreenLayout
@@ -78,12 +90,26 @@ const LoanRecord = ({id}) => {
           actions={<ShareRecordButton entity="loan" record={loan} />}
         />
       }
-      footer={isOpen && actions}>
+      footer={isOpen ? actions : reviewActions}>
       <ScrollContent>
         {isOpen && <LoanBanners loan={loan} asset={asset} />}
+        {scoreDecrease && (
+          <Banner
+            tone="warning"
+            icon="trending-down"
+            title={scoreDecrease.title}
+            message={scoreDecrease.message}
+          />
+        )}
         <RecordNotices record={loan} />
         <LinkedAssetCard assetId={loan.assetId} />
         <LoanTermsCard loan={loan} />
+        {isOpen && isSupervisor && (
+          <LoanActionsCard
+            loan={loan}
+            isAssetBlocked={readiness === 'blocked'}
+          />
+        )}
         {asset && <LoanRestrictionsCard loan={loan} asset={asset} />}
         <LoanEvidenceCard loan={loan} />
         <LoanChangesCard loan={loan} />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
+import {useGetLoanConflictQuery} from '@api/custodyApi';
 import {useSettleLoanMutation} from '@api/loansApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
@@ -9,10 +10,9 @@ import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
-import {listOpenLoans} from '@sync/queries/loans';
 import {formatDateTime} from '@utils/dates';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {joinDetails} from '@utils/text';
+import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {joinDetails, joinLines} from '@utils/text';
 import {defineRequiredChoice, defineRequiredText} from '@utils/validation';
 import EvidenceColumns from '../EvidenceColumns';
 import HolderField, {NO_HOLDER} from './HolderField';
@@ -25,13 +25,13 @@ const SCHEMA = object({
 const INITIAL_VALUES = {keptLoanId: '', note: ''};
 
 /** Keeps the loans after their conflict ends, so the form stays mounted until its save finishes. */
-const useConflictingLoans = assetId => {
-  const openLoans = useLocalQuery(listOpenLoans, {assetId});
+const useConflictingLoans = loanId => {
+  const {data, error, refetch} = useGetLoanConflictQuery(loanId);
   const [loans, setLoans] = useState(null);
-  if (openLoans !== loans && openLoans?.some(loan => loan.hasConflict)) {
-    setLoans(openLoans);
+  if (data?.loans.length > 0 && data.loans !== loans) {
+    setLoans(data.loans);
   }
-  return {loans, isLoaded: Boolean(openLoans)};
+  return {loans, error: data ? {code: 'loan_already_settled'} : error, refetch};
 };
 
 const SettleLoans = ({route}) => {
@@ -39,21 +39,34 @@ const SettleLoans = ({route}) => {
   const closeForm = useCloseForm();
   const sitesById = useLookup('site').byId;
   const [settleLoan] = useSettleLoanMutation();
-  const {loans, isLoaded} = useConflictingLoans(route.params.assetId);
+  const {loans, error, refetch} = useConflictingLoans(route.params.id);
+  const asset = useLocalRecord('asset', loans?.[0].assetId);
   if (!loans) {
     return (
       <PendingScreen
         title={t('routes.SettleLoans')}
-        error={isLoaded && {code: 'loan_already_settled'}}
+        error={error}
+        onRetry={refetch}
       />
     );
   }
 
-  const {id, asset} = loans.find(loan => loan.hasConflict);
+  const openLoans = loans.filter(loan => !loan.returnedAt);
+
+  const describePeriod = ({outAt, returnedAt, siteId}) => {
+    const timeZone = sitesById[siteId]?.timeZone;
+    return joinLines(
+      formatDateTime(outAt, timeZone),
+      returnedAt
+        ? t('settleLoans.ended', {when: formatDateTime(returnedAt, timeZone)})
+        : t('settleLoans.open'),
+    );
+  };
 
   const submitSettlement = ({keptLoanId, note}) =>
     settleLoan({
-      id,
+      id: openLoans[0].id,
+      loanIds: loans.map(loan => loan.id),
       keptLoanId: keptLoanId === NO_HOLDER ? null : keptLoanId,
       note,
     }).unwrap();
@@ -61,7 +74,7 @@ const SettleLoans = ({route}) => {
   return (
     <FormScreen
       title={t('routes.SettleLoans')}
-      subtitle={joinDetails(asset.name, asset.assetTag)}
+      subtitle={joinDetails(asset?.name, asset?.assetTag)}
       submitLabel={t('routes.SettleLoans')}
       initialValues={INITIAL_VALUES}
       schema={SCHEMA}
@@ -72,10 +85,7 @@ const SettleLoans = ({route}) => {
           {loans.map(loan => (
             <SignedCondition
               key={loan.id}
-              label={formatDateTime(
-                loan.outAt,
-                sitesById[loan.siteId]?.timeZone,
-              )}
+              label={describePeriod(loan)}
               condition={loan.outCondition}
               signatureKey={loan.outSignatureKey}
               signerId={loan.borrowerUserId}
@@ -86,10 +96,11 @@ const SettleLoans = ({route}) => {
       <FormSection
         title={t('settleLoans.question')}
         hint={t('settleLoans.hint')}>
-        <FormField name="keptLoanId" as={HolderField} loans={loans} />
+        <FormField name="keptLoanId" as={HolderField} loans={openLoans} />
         <FormField
           name="note"
           label={t('settleLoans.note')}
+          hint={t('settleLoans.noteHint')}
           isRequired
           multiline
         />

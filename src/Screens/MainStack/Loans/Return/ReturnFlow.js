@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EMPTY_CONDITION} from '@domain/inspectionRules';
 import PendingScreen from '@components/States/PendingScreen';
 import {useSyncEngine} from '@providers/AccountContext';
@@ -20,8 +19,11 @@ import ReturnSignatureStep from './ReturnSignatureStep';
 const STEPS = ['condition', 'signature'];
 
 /** `onFinished` receives the returned loans. */
-const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
-  const {t} = useTranslation();
+const ReturnFlow = ({
+  title,
+  loan: {id: loanId, borrowerUserId},
+  onFinished,
+}) => {
   const {database} = useSyncEngine();
   const [step, setStep] = useState(STEPS[0]);
   const draftState = useDraft(getReturnDraftKey(loanId), createReturnDraft);
@@ -29,7 +31,7 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
   const borrowerLoans = useLocalQuery(listOpenLoans, {borrowerUserId});
   const firstLoan = borrowerLoans?.find(loan => loan.id === loanId);
   if (!draft || !firstLoan) {
-    return <PendingScreen title={t('loanReturn.title')} />;
+    return <PendingScreen title={title} />;
   }
 
   const otherLoans = borrowerLoans.filter(loan => loan !== firstLoan);
@@ -53,7 +55,7 @@ const ReturnFlow = ({loan: {id: loanId, borrowerUserId}, onFinished}) => {
 
   return (
     <StepFlow
-      title={t('loanReturn.title')}
+      title={title}
       steps={STEPS}
       step={step}
       onStepChange={setStep}

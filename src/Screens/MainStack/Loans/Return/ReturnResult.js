@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Banner from '@components/Banners/Banner';
 import SectionCard from '@components/Cards/SectionCard';
-import {describeCondition} from '@components/Condition/conditionScores';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
@@ -15,6 +14,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {hasScoreDecreased, isUnserviceable} from '@domain/loanRules';
 import {isBlocked} from '@domain/restrictions';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {describeScoreDecrease} from '../describeScoreDecrease';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
@@ -23,22 +23,14 @@ import {useLoanLookups} from '../useLoanLookups';
 const needsIssueOffer = loan =>
   hasScoreDecreased(loan) && !isUnserviceable(loan.returnCondition);
 
-const IssueOffer = ({loan: {asset, outCondition, returnCondition}}) => {
+const IssueOffer = ({loan}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [offeredAt] = useState(getCurrentTimestamp);
-  const isReported = useHasReportedIssue(asset.id, offeredAt);
-  const title = t('loanReturn.worse', {name: asset.name});
-  const message = t('loanReturn.worseHint', {
-    before: describeCondition(outCondition.score),
-    after: describeCondition(returnCondition.score),
-  });
+  const isReported = useHasReportedIssue(loan.assetId, offeredAt);
+  const {title, message, issueParams} = describeScoreDecrease(loan, loan.asset);
   const reportIssue = () =>
-    navigation.navigate(ROUTES.REPORT_ISSUE, {
-      assetId: asset.id,
-      description: `${title}. ${message}`,
-      photoKeys: returnCondition.photoKeys,
-    });
+    navigation.navigate(ROUTES.REPORT_ISSUE, issueParams);
   return isReported ? (
     <Banner
       tone="success"
@@ -81,7 +73,7 @@ const describeOutcome = (t, {loans, assets, borrowerName, at}) => {
       };
 };
 
-const ReturnResult = ({loans}) => {
+const ReturnResult = ({loans, children}) => {
   const {t} = useTranslation();
   const {borrowerName} = useLoanLookups(loans[0]);
   const at = useCurrentMinute();
@@ -111,6 +103,7 @@ const ReturnResult = ({loans}) => {
           />
         ))}
       </SectionCard>
+      {children}
     </ResultScreen>
   );
 };

@@ -1,6 +1,10 @@
 import {Mutex} from 'async-mutex';
 import {NO_ENTITIES} from '@sync/localDatabase';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
+import {
+  listMutedKinds,
+  listUnreadUrgentNotifications,
+} from '@sync/queries/notifications';
 import {getRecord} from '@sync/queries/records';
 import {getClockOffset, getCurrentTime} from '@utils/clock';
 import {buildAlerts} from './alerts';
@@ -10,8 +14,8 @@ const LOG_METADATA_KEY = 'alertLog';
 // The system's alarms follow the device's clock. This key holds the clock offset at which they were set.
 const OFFSET_METADATA_KEY = 'alarmOffsetMs';
 const MAX_ALARM_ERROR_MS = 30000;
-// Long enough for a server that was down to send its own copy of a reminder.
-const LOG_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+// Longer than the server keeps a notification, so that an unread one is not shown again.
+const LOG_RETENTION_MS = 31 * 24 * 60 * 60 * 1000;
 
 // The system's notifications are shared by all users of the device, and so is this lock.
 const mutex = new Mutex();
@@ -138,7 +142,20 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     ]);
   };
 
+  /** A push is lost while the device is offline, so urgent notifications are also shown once pulled. */
+  const showMissedWarnings = async () => {
+    const mutedKinds = await listMutedKinds(database);
+    const notifications = await listUnreadUrgentNotifications(database);
+    await showPush(
+      // As on the server, a warning about a borrowed asset cannot be muted.
+      notifications.filter(
+        ({kind}) => kind === 'loan_due' || !mutedKinds.includes(kind),
+      ),
+    );
+  };
+
   return {
+    showMissedWarnings: () => runExclusive(showMissedWarnings),
     refreshReminders: () => runExclusive(refreshReminders),
     showPush: ({notifications}) => runExclusive(() => showPush(notifications)),
 

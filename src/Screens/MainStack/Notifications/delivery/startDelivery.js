@@ -22,7 +22,9 @@ export const startDelivery = ({
       data: {token: await tokenPromise},
     }),
   );
-  const reminderJob = createRetryingJob(scheduler.refreshReminders);
+  const reminderJob = createRetryingJob(() =>
+    Promise.all([scheduler.showMissedWarnings(), scheduler.refreshReminders()]),
+  );
   const replanTimer = createTimer(reminderJob.runJob);
 
   const subscriptions = [
