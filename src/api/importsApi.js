@@ -5,9 +5,9 @@ import {serverApi} from './serverApi';
 const IMPORT_TIMEOUT_MS = 300000;
 
 /**
- * @param {'assets' | 'shifts'} request.kind
+ * @param {'assets' | 'shifts' | 'users'} request.kind
  * @param request.options the other multipart fields; an empty one is left out
- * @returns {Promise<Schemas['AssetImportResult'] | Schemas['ShiftImportResult']>}
+ * @returns {Promise<Schemas['AssetImportResult'] | Schemas['ShiftImportResult'] | Schemas['UserImportResult']>}
  */
 export const sendImportFile = (
   httpClient,

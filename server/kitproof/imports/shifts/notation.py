@@ -24,7 +24,7 @@ class TimeNotation:
     texts_by_code: Mapping[str, str] = field(default_factory=dict)
 
     def expand_code(self, text: str) -> str:
-        return self.texts_by_code.get(build_value_key(text), text)
+        return self.texts_by_code.get(build_value_key(text)) or text
 
     def choose_reading(self, period: LocalPeriod, start_text: str, end_text: str) -> LocalPeriod:
         if self.clock_format == ClockFormat.TWENTY_FOUR_HOUR:

@@ -21,7 +21,7 @@ class ShiftImportSerializer(ImportSerializer):
         ClockFormat.choices, required=False, help_text="Without it, 9:00 to 5:00 gives `time_ambiguous`."
     )
     shift_code_mapping = JsonObjectField(
-        serializers.CharField(max_length=MAX_TIME_RANGE_LENGTH),
+        serializers.CharField(max_length=MAX_TIME_RANGE_LENGTH, allow_blank=True),
         help_text="A JSON object from each of `shiftCodes` to a time range or `off`.",
     )
 

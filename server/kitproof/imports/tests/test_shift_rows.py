@@ -112,6 +112,12 @@ def test_shift_code_mapped_to_off_is_skipped(import_shifts):
     assert get_skipped_rows(result) == [(2, "day_off")]
 
 
+def test_shift_code_mapped_to_a_blank_stays_invalid(import_shifts):
+    result = import_shifts(build_range_file("R"), shiftCodeMapping=json.dumps({"R": ""}))
+
+    assert get_errors(result) == [(2, "Shift", "time_range_invalid")]
+
+
 def test_twelve_hour_sample_is_ambiguous(import_shifts):
     result = import_shifts(read_sample("twelve-hour-times"))
 

@@ -1,18 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
+import ConfirmImportButton from './ConfirmImportButton';
 
 /** The review step's button. An import is confirmed only with the options that its preview shows. */
 const ReviewAction = ({flow, review}) => {
   const {t} = useTranslation();
 
   if (review.isAccepted && !flow.isResultStale) {
-    return (
-      <ActionButton
-        label={t(`imports.${flow.kind}.confirm`, {count: review.changeCount})}
-        disabledReason={review.noChangeReason}
-        onPress={flow.confirmImport}
-      />
-    );
+    return <ConfirmImportButton flow={flow} review={review} />;
   }
   if (review.problems.length > 0 && !flow.isResultStale) {
     return (

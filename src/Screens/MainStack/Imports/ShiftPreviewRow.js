@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import StatusBadge from '@components/Badges/StatusBadge';
 import ListRow from '@components/Cards/ListRow';
 import {useLookup} from '@providers/LookupProvider';
 import {
@@ -7,30 +6,30 @@ import {
   formatShiftTimes,
 } from '@screens/MainStack/Shifts/shiftTimes';
 import {formatDate} from '@utils/dates';
-import {joinDetails} from '@utils/text';
-import {IMPORT_ACTIONS} from './importActions';
+import {joinDetails, joinLines} from '@utils/text';
+import ActionBadge from './ActionBadge';
 
-const ShiftPreviewRow = ({item: {action, record}}) => {
+const ShiftPreviewRow = ({item: {action, record, replacedShifts}}) => {
   const {t} = useTranslation();
-  const site = useLookup('site').byId[record.siteId];
+  const sitesById = useLookup('site').byId;
   const user = useLookup('user').byId[record.userId];
-  const {icon, fill} = IMPORT_ACTIONS[action];
+  const {name: siteName, timeZone} = sitesById[record.siteId] ?? {};
+
+  const describeReplacedShift = shift =>
+    joinDetails(
+      t('imports.shifts.replaces', {times: formatShiftTimes(shift, timeZone)}),
+      shift.siteId !== record.siteId && sitesById[shift.siteId]?.name,
+    );
 
   return (
     <ListRow
       title={user?.name}
-      subtitle={joinDetails(
-        `${formatDate(record.start, site?.timeZone)}, ${formatShiftTimes(record, site?.timeZone)}`,
-        formatShiftLength(record),
-        site?.name,
+      subtitle={joinLines(
+        `${formatDate(record.start, timeZone)}, ${formatShiftTimes(record, timeZone)}`,
+        joinDetails(formatShiftLength(record), siteName),
+        ...replacedShifts.map(describeReplacedShift),
       )}
-      badge={
-        <StatusBadge
-          icon={icon}
-          fill={fill}
-          label={t(`imports.actions.${action}`)}
-        />
-      }
+      badge={<ActionBadge action={action} />}
     />
   );
 };

@@ -1,5 +1,8 @@
 import AssetPreviewRow from './AssetPreviewRow';
+import ShiftOptionsSection from './ShiftOptionsSection';
 import ShiftPreviewRow from './ShiftPreviewRow';
+import UserOptionsSection from './UserOptionsSection';
+import UserPreviewRow from './UserPreviewRow';
 
 /**
  * What differs between the importers. `entity` is the sync entity that the import stores, and `defaults`
@@ -11,5 +14,16 @@ export const IMPORT_KINDS = {
     defaults: ['site', 'schedule'],
     PreviewRow: AssetPreviewRow,
   },
-  shifts: {entity: 'shift', defaults: ['site'], PreviewRow: ShiftPreviewRow},
+  shifts: {
+    entity: 'shift',
+    defaults: ['site'],
+    PreviewRow: ShiftPreviewRow,
+    OptionsSection: ShiftOptionsSection,
+  },
+  users: {
+    entity: 'user',
+    defaults: [],
+    PreviewRow: UserPreviewRow,
+    OptionsSection: UserOptionsSection,
+  },
 };

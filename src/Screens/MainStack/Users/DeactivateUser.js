@@ -16,6 +16,7 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 const CONSEQUENCE_ICONS = {
   access: 'logout',
   records: 'file-document-check-outline',
+  shifts: 'calendar-remove-outline',
   unsent: 'cloud-upload-outline',
 };
 
