@@ -1618,6 +1618,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: categories_partial_update
+      description: New `schedules` apply to its assets at once. What was changed on
+        an asset itself is kept.
       parameters:
       - in: path
         name: id
@@ -1698,6 +1700,128 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}/merge-preview:
+    get:
+      operationId: categories_merge_preview_retrieve
+      description: Count the unarchived assets that a merge would affect.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: targetCategoryId
+        schema:
+          type: string
+          format: uuid
+        description: The category that remains.
+        required: true
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MergePreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}/preview:
+    post:
+      operationId: categories_preview_create
+      description: Count the unarchived assets that new default schedules would affect.
+        Nothing is stored.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryPreviewInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CategoryPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/starters:
+    get:
+      operationId: categories_starters_list
+      description: Return the starters whose category is absent or has no default
+        schedules.
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StarterCategory'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: categories_starters_create
+      description: Add starter categories and the templates that they lack. No asset
+        or stored template changes.
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StarterSelectionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
           description: ''
         default:
           description: Error
@@ -6514,6 +6638,34 @@ components:
           description: The category that remains.
       required:
       - targetCategoryId
+    CategoryPreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        affectedAssetCount:
+          type: integer
+          description: Those whose schedules would change.
+        differingAssetCount:
+          type: integer
+          description: Those that would then differ from the defaults.
+        resetAssetCount:
+          type: integer
+          description: Those that would change with `resetsAssets`.
+      required:
+      - affectedAssetCount
+      - differingAssetCount
+      - resetAssetCount
+    CategoryPreviewInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: Defaults to the stored ones.
     Certificate:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -9060,6 +9212,19 @@ components:
       - contentType
       - expiresAt
       - url
+    MergePreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        movedAssetCount:
+          type: integer
+        affectedAssetCount:
+          type: integer
+          description: Those of either category that gain a schedule.
+      required:
+      - affectedAssetCount
+      - movedAssetCount
     Mismatch:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11398,6 +11563,51 @@ components:
       - reason
       - row
       - text
+    StarterCategory:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        icon:
+          type: string
+        templateNames:
+          type: array
+          items:
+            type: string
+      required:
+      - icon
+      - name
+      - templateNames
+    StarterSelectionRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        names:
+          type: array
+          items:
+            enum:
+            - Access platforms
+            - Excavators and dumpers
+            - Fire extinguishers
+            - Gas detectors
+            - Harnesses
+            - Ladders
+            - Lift trucks
+            - Lifting accessories
+            - Pallet trucks
+            - Power tools
+            - Telehandlers
+            - Tower scaffolds
+            - Vans
+            type: string
+            x-spec-enum-id: 881fbe7fd6d6c288
+          maxItems: 13
+          minItems: 1
+      required:
+      - names
     StatusValue:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

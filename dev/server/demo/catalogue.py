@@ -19,13 +19,30 @@ class Equipment:
 # The category, template name and check interval in days of each tag prefix.
 CATEGORIES = {
     "FL": ("Lift trucks", "Lift truck check", 3),
-    "LD": ("Access", "Ladder check", 7),
-    "AP": ("Access", "Access platform check", 7),
-    "TW": ("Access", "Tower scaffold check", 7),
-    "HN": ("Fall protection", "Harness check", 14),
+    "LD": ("Ladders", "Ladder check", 7),
+    "AP": ("Access platforms", "Access platform check", 7),
+    "TW": ("Tower scaffolds", "Tower scaffold check", 7),
+    "HN": ("Harnesses", "Harness check", 14),
     "PT": ("Power tools", "Power tool check", 7),
-    "LF": ("Lifting", "Sling and shackle check", 14),
-    "PL": ("Handling", "Pallet truck check", 14),
+    "LF": ("Lifting accessories", "Sling and shackle check", 14),
+    "PL": ("Pallet trucks", "Pallet truck check", 14),
+}
+
+# The make and location of each tag prefix. The makes are fictional.
+DETAILS = {
+    "FL": ("Ridgeway", "Loading bay"),
+    "LD": ("Upright & Sons", "Rack A"),
+    "AP": ("Skyreach", "Bay 2"),
+    "TW": ("Upright & Sons", "Bay 3"),
+    "HN": ("Holdfast", "PPE store"),
+    "PT": ("Torqline", "Tool cage"),
+    "LF": ("Holdfast", "Rigging store"),
+    "PL": ("Ridgeway", "Loading bay"),
+}
+CUSTOM_FIELDS_BY_TAG = {
+    "FL-002": {"Safe working load": "2,500 kg", "Cost": "£21,400"},
+    "AP-001": {"Safe working load": "230 kg"},
+    "LF-005": {"Safe working load": "1,000 kg"},
 }
 
 EQUIPMENT = [

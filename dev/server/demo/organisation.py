@@ -4,7 +4,7 @@ import json
 from pathlib import Path
 from typing import Any
 
-from demo.catalogue import CATEGORIES, EQUIPMENT
+from demo.catalogue import CATEGORIES, CUSTOM_FIELDS_BY_TAG, DETAILS, EQUIPMENT
 from demo.context import Demo, upload_picture
 from demo.pictures.scenes import render_picture
 from kitproof.accounts.models import Site, Team, User
@@ -56,12 +56,17 @@ def create_assets(demo: Demo) -> None:
     templates = {template.name: template for template in Template.get_visible_rows(demo.admin)}
     for equipment in EQUIPMENT:
         category, template_name, interval_days = CATEGORIES[equipment.asset_tag[:2]]
+        make, location = DETAILS[equipment.asset_tag[:2]]
+        custom_fields = CUSTOM_FIELDS_BY_TAG.get(equipment.asset_tag, {})
         pictures = [render_picture(equipment, view_index) for view_index in range(REFERENCE_VIEW_COUNT)]
         create_asset(
             actor=demo.supervisor,
             name=equipment.name,
             asset_tag=equipment.asset_tag,
             category_name=category,
+            make=make,
+            location=location,
+            custom_fields=[{"label": label, "value": value} for label, value in custom_fields.items()],
             serial=f"{equipment.name[:2].upper()}-{demo.random.randint(100_000, 999_999)}",
             site=demo.sites[equipment.town],
             responsible_team=demo.teams[equipment.town],

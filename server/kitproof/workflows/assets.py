@@ -3,15 +3,17 @@ from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from kitproof.accounts.models import Site, Team, User
-from kitproof.assets import schedules
-from kitproof.assets.categories import link_categories
+from kitproof.assets.categories import CategoryLookup, link_categories
+from kitproof.assets.category_schedules import choose_initial_schedules
 from kitproof.assets.models import Asset
 from kitproof.assets.photos import link_reference_photos
 from kitproof.assets.schedule_settings import (
     ScheduleSettings,
     derive_primary_settings,
     list_schedule_settings,
+    validate_schedule_list,
 )
+from kitproof.assets.schedules import build_first_schedules, require_reinspection, summarise_schedule
 from kitproof.assets.status import AssetFacts, derive_asset_values, store_asset_facts
 from kitproof.assets.tags import fill_blank_tags, validate_tag
 from kitproof.assignments.recurring import reconcile_assignments
@@ -22,7 +24,7 @@ from kitproof.core.errors import ConflictError, RequestError
 from kitproof.loans.effects import cancel_archived_asset_requests
 from kitproof.recognition.tasks import enqueue_missing_embeddings
 from kitproof.workflows.asset_categories import change_categories_by_name
-from kitproof.workflows.schedules import change_primary_schedules
+from kitproof.workflows.schedules import change_primary_schedules, replace_schedules
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -44,8 +46,9 @@ class AssetDetails(TypedDict, total=False):
 def create_asset(
     *,
     actor: User,
-    template: Template,
-    interval_days: int,
+    template: Template | None = None,
+    interval_days: int | None = None,
+    schedules: Sequence[ScheduleSettings] = (),
     category_name: str = "",
     asset_tag: str = "",
     client_id: UUID | None = None,
@@ -54,8 +57,6 @@ def create_asset(
     asset = Asset(
         id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
-        template=template,
-        interval_days=interval_days,
         category_name=category_name,
         asset_tag=asset_tag,
         **details,
@@ -63,7 +64,12 @@ def create_asset(
     with begin_write(actor) as write:
         validate_tag(asset, asset_tag)
         link_reference_photos(write, asset, actor)
-        insert_assets(write, [asset])
+        schedules = schedules or choose_initial_schedules(
+            CategoryLookup(write.organisation_id).find_category(category_name),
+            template_id=template.id if template else None,
+            interval_days=interval_days,
+        )
+        insert_assets(write, [asset], {asset: schedules})
         enqueue_missing_embeddings(asset)
     return asset
 
@@ -75,18 +81,23 @@ def insert_assets(
 ) -> None:
     """Store new assets with their schedules and assignments.
 
-    An asset without an entry in `settings_by_asset` gets one schedule, of its `template` and `interval_days`.
+    An asset without an entry in `settings_by_asset` gets its category's default schedules, with its own
+    `template` and `interval_days` as the primary one.
     `category_name` selects or creates the category, and a blank tag is generated.
     """
+    link_categories(write, assets)
     new_schedules = []
     for asset in assets:
-        rows = schedules.build_first_schedules(asset, (settings_by_asset or {}).get(asset, ()), now=write.now)
-        facts = AssetFacts(schedule_summaries=[schedules.summarise_schedule(row) for row in rows])
+        settings_list = (settings_by_asset or {}).get(asset) or choose_initial_schedules(
+            asset.category, template_id=asset.template_id, interval_days=asset.interval_days
+        )
+        validate_schedule_list(settings_list)
+        rows = build_first_schedules(asset, settings_list, now=write.now)
+        facts = AssetFacts(schedule_summaries=[summarise_schedule(row) for row in rows])
         for name, value in derive_asset_values(asset, facts, now=write.now).items():
             setattr(asset, name, value)
         new_schedules += rows
     validate_templates_not_archived(schedule.template_id for schedule in new_schedules)
-    link_categories(write, assets)
     fill_blank_tags(assets)
     write.create_rows(assets)
     write.create_rows(new_schedules)
@@ -104,6 +115,7 @@ def update_asset(
     category_name: str | None = None,
     template: Template | None = None,
     interval_days: int | None = None,
+    schedules: Sequence[ScheduleSettings] = (),
     **details: Unpack[AssetDetails],
 ) -> Asset:
     """An omitted parameter keeps the stored value."""
@@ -121,6 +133,8 @@ def update_asset(
             interval_days=interval_days or asset.interval_days,
         )
         change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
+        if schedules:
+            replace_schedules(write, {asset: schedules})
         if category_name is not None:
             change_categories_by_name(write, {asset: category_name})
         if "site" in details:
@@ -180,5 +194,5 @@ def restore_asset(*, actor: User, asset: Asset) -> Asset:
 
 def return_to_service(write: Write, asset: Asset) -> None:
     """Call when `asset` is found or restored. Its condition is unknown, so no earlier pass counts."""
-    schedules.require_reinspection(write, asset, returned_at=write.now)
+    require_reinspection(write, asset, returned_at=write.now)
     reconcile_assignments(write, [asset])

@@ -45,7 +45,15 @@ def build_missing_report_call(tenant, actor):
     return Call(body={"clientId": str(uuid4()), "assetIds": [str(create_asset(tenant).id)]})
 
 
+def build_merge_preview_call(tenant, actor):
+    return Call(
+        {"id": create_asset(tenant).category_id}, query={"targetCategoryId": create_category(tenant).id}
+    )
+
+
 ACCESS_CASES = [
+    AccessCase("GET /categories/starters", "admin"),
+    AccessCase("POST /categories/starters", "admin", lambda tenant, actor: Call(body={"names": ["Vans"]})),
     AccessCase("GET /schedules", "staff", build_list_call(create_schedule)),
     AccessCase("GET /schedules/{id}", "staff", build_detail_call(create_schedule)),
     AccessCase("POST /schedules", "supervisor", build_schedule_call),
@@ -56,6 +64,13 @@ ACCESS_CASES = [
     AccessCase("POST /categories", "supervisor", build_category_call),
     AccessCase("PATCH /categories/{id}", "supervisor", build_category_call),
     AccessCase("DELETE /categories/{id}", "supervisor", build_detail_call(create_category)),
+    AccessCase(
+        "POST /categories/{id}/preview",
+        "supervisor",
+        build_detail_call(create_category, {"schedules": []}),
+        unaudited_reason="It stores nothing.",
+    ),
+    AccessCase("GET /categories/{id}/merge-preview", "supervisor", build_merge_preview_call),
     AccessCase("POST /categories/{id}/merge", "supervisor", build_merge_call),
     AccessCase("GET /assets", "staff", build_list_call(create_asset)),
     AccessCase("GET /assets/{id}", "staff", build_detail_call(create_asset)),
