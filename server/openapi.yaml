@@ -1418,6 +1418,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /available-assets:
+    get:
+      operationId: available_assets_list
+      parameters:
+      - in: query
+        name: barcode
+        schema:
+          type: string
+        description: One of `barcodes`, exactly.
+      - in: query
+        name: category
+        schema:
+          type: string
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: dueAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: readiness
+        schema:
+          type: string
+          enum:
+          - blocked
+          - check_required
+          - ready
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Every word must occur in the name, tag, serial number, make,
+          model or location.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startAt
+        schema:
+          type: string
+          format: date-time
+        description: Defaults to now.
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 18acab1f9e9b52fa
+          enum:
+          - archived
+          - available
+          - on_loan
+          - out_of_service
+      - in: query
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - available-assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /backups:
     post:
       operationId: backups_create
@@ -1618,8 +1706,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: categories_partial_update
-      description: New `schedules` apply to its assets at once. What was changed on
-        an asset itself is kept.
       parameters:
       - in: path
         name: id
@@ -1700,128 +1786,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Category'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /categories/{id}/merge-preview:
-    get:
-      operationId: categories_merge_preview_retrieve
-      description: Count the unarchived assets that a merge would affect.
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      - in: query
-        name: targetCategoryId
-        schema:
-          type: string
-          format: uuid
-        description: The category that remains.
-        required: true
-      tags:
-      - categories
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/MergePreview'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /categories/{id}/preview:
-    post:
-      operationId: categories_preview_create
-      description: Count the unarchived assets that new default schedules would affect.
-        Nothing is stored.
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - categories
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/CategoryPreviewInputRequest'
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/CategoryPreview'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /categories/starters:
-    get:
-      operationId: categories_starters_list
-      description: Return the starters whose category is absent or has no default
-        schedules.
-      tags:
-      - categories
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/StarterCategory'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-    post:
-      operationId: categories_starters_create
-      description: Add starter categories and the templates that they lack. No asset
-        or stored template changes.
-      tags:
-      - categories
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/StarterSelectionRequest'
-        required: true
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/Category'
           description: ''
         default:
           description: Error
@@ -2991,6 +2955,11 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: borrowerUserId
         schema:
           type: string
@@ -3049,6 +3018,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: loan_requests_create
+      description: Request or book assets, all or none. The response is the request
+        for the first asset.
       tags:
       - loan-requests
       requestBody:
@@ -3060,6 +3031,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoanRequest'
+          description: ''
         '201':
           content:
             application/json:
@@ -3102,6 +3079,8 @@ paths:
   /loan-requests/{id}/approve:
     post:
       operationId: loan_requests_approve_create
+      description: Reserve the asset. An overlap with another approved request gives
+        409 `asset_reserved`.
       parameters:
       - in: path
         name: id
@@ -3143,6 +3122,11 @@ paths:
         required: true
       tags:
       - loan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanRequestActionRequest'
       security:
       - accessToken: []
       responses:
@@ -3512,41 +3496,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /loans/{id}/write-off:
-    post:
-      operationId: loans_write_off_create
-      description: Close an open loan without a return. Its `status` becomes `returned`,
-        and `writeOff` is set.
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - loans
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/LoanWriteOffInputRequest'
-        required: true
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Loan'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3762,77 +3711,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MediaUrl'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /missing-reports:
-    get:
-      operationId: missing_reports_list
-      parameters:
-      - in: query
-        name: assetId
-        schema:
-          type: string
-          format: uuid
-      - name: cursor
-        required: false
-        in: query
-        description: The pagination cursor value.
-        schema:
-          type: string
-      - name: pageSize
-        required: false
-        in: query
-        description: Number of results to return per page.
-        schema:
-          type: integer
-      tags:
-      - missing-reports
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/PaginatedMissingReportList'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-    post:
-      operationId: missing_reports_create
-      description: Mark assets as missing, except one that was marked found after
-        the report was made.
-      tags:
-      - missing-reports
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/MissingReportInputRequest'
-        required: true
-      security:
-      - accessToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/MissingReport'
-          description: ''
-        '201':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/MissingReport'
           description: ''
         default:
           description: Error
@@ -5453,18 +5331,12 @@ components:
           $ref: '#/components/schemas/ResolutionTimes'
         utilisation:
           $ref: '#/components/schemas/Utilisation'
-        writeOffs:
-          type: array
-          items:
-            $ref: '#/components/schemas/WriteOffCount'
-          description: Most frequent first. A count is never 0.
       required:
       - compliance
       - downtime
       - inspections
       - resolution
       - utilisation
-      - writeOffs
     Annotation:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -5749,6 +5621,12 @@ components:
             $ref: '#/components/schemas/CertificateSummary'
           readOnly: true
           description: Each type that it needs or has.
+        bookedPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookedPeriod'
+          readOnly: true
+          description: Those of its approved loan requests, earliest first.
         loanDueAt:
           type: string
           format: date-time
@@ -5818,6 +5696,7 @@ components:
       - archiveReason
       - assetTag
       - barcodes
+      - bookedPeriods
       - category
       - categoryId
       - certificates
@@ -6527,6 +6406,20 @@ components:
       - recentRuns
       - restores
       - state
+    BookedPeriod:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        dueAt:
+          type: string
+          format: date-time
+      required:
+      - dueAt
+      - startAt
     BulkAssignmentInputRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -6638,34 +6531,6 @@ components:
           description: The category that remains.
       required:
       - targetCategoryId
-    CategoryPreview:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        affectedAssetCount:
-          type: integer
-          description: Those whose schedules would change.
-        differingAssetCount:
-          type: integer
-          description: Those that would then differ from the defaults.
-        resetAssetCount:
-          type: integer
-          description: Those that would change with `resetsAssets`.
-      required:
-      - affectedAssetCount
-      - differingAssetCount
-      - resetAssetCount
-    CategoryPreviewInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        schedules:
-          type: array
-          items:
-            $ref: '#/components/schemas/ScheduleSettingsRequest'
-          description: Defaults to the stored ones.
     Certificate:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -8704,6 +8569,11 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        appliesToBooking:
+          type: boolean
+          default: false
+          description: Also applies to the other requests of the booking that have
+            the same status.
         reason:
           type: string
           nullable: true
@@ -8786,6 +8656,11 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        appliesToBooking:
+          type: boolean
+          default: false
+          description: Also applies to the other requests of the booking that have
+            the same status.
         reason:
           type: string
           minLength: 1
@@ -8826,6 +8701,11 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        overrideReservation:
+          type: boolean
+          default: false
+          description: A Supervisor accepts an overlap with another user's booking,
+            who is then told.
       required:
       - dueAt
     LoanInputRequest:
@@ -8863,6 +8743,11 @@ components:
         outSignatureKey:
           type: string
           format: uuid
+        overrideReservation:
+          type: boolean
+          default: false
+          description: A Supervisor accepts an overlap with another user's booking,
+            who is then told.
         shownRestrictions:
           type: array
           items:
@@ -8884,16 +8769,26 @@ components:
       - signaturePointCount
     LoanRequest:
       type: object
-      description: A read-only model representation. List a foreign key in `Meta.fields`
-        as `<name>_id`.
+      description: '`assetName` and `assetTag` identify an asset that has since been
+        deleted.'
       properties:
         id:
+          type: string
+          format: uuid
+          readOnly: true
+        bookingId:
           type: string
           format: uuid
           readOnly: true
         assetId:
           type: string
           format: uuid
+          readOnly: true
+        assetName:
+          type: string
+          readOnly: true
+        assetTag:
+          type: string
           readOnly: true
         siteId:
           type: string
@@ -8902,6 +8797,10 @@ components:
         borrowerUserId:
           type: string
           format: uuid
+          readOnly: true
+        startAt:
+          type: string
+          format: date-time
           readOnly: true
         dueAt:
           type: string
@@ -8938,9 +8837,24 @@ components:
         decisionReason:
           type: string
           readOnly: true
+        cancelledBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
       required:
       - assetId
+      - assetName
+      - assetTag
+      - bookingId
       - borrowerUserId
+      - cancelledAt
+      - cancelledBy
       - decidedAt
       - decidedBy
       - decisionReason
@@ -8949,15 +8863,43 @@ components:
       - note
       - requestedAt
       - siteId
+      - startAt
       - status
+    LoanRequestActionRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        appliesToBooking:
+          type: boolean
+          default: false
+          description: Also applies to the other requests of the booking that have
+            the same status.
     LoanRequestInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
         assetId:
           type: string
           format: uuid
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In place of `assetId`. Each asset gets a request, and all have
+            the same `bookingId`.
+          maxItems: 50
+          minItems: 1
+        startAt:
+          type: string
+          format: date-time
+          description: An absent or past value means now.
         dueAt:
           type: string
           format: date-time
@@ -8966,8 +8908,11 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        borrowerUserId:
+          type: string
+          format: uuid
+          description: Supervisors only. Approves the request.
       required:
-      - assetId
       - dueAt
     LoanRestriction:
       type: object
@@ -8989,8 +8934,9 @@ components:
           - open_issue
           - certificate_due
           - qualification_due
+          - reserved
           type: string
-          x-spec-enum-id: affafe4609674fa6
+          x-spec-enum-id: da7bf6fbd4732dbd
         level:
           enum:
           - blocking
@@ -9130,35 +9076,6 @@ components:
       - reference
       - userId
       - writtenOffAt
-    LoanWriteOffInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        clientId:
-          type: string
-          format: uuid
-        outcome:
-          enum:
-          - lost
-          - stolen
-          - destroyed
-          type: string
-          x-spec-enum-id: 25b88e7cc4ad27f7
-        note:
-          type: string
-          minLength: 1
-          maxLength: 2000
-        reference:
-          type: string
-          nullable: true
-          default: ''
-          description: Such as a crime reference.
-          maxLength: 120
-      required:
-      - clientId
-      - note
-      - outcome
     MediaKey:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9212,19 +9129,6 @@ components:
       - contentType
       - expiresAt
       - url
-    MergePreview:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        movedAssetCount:
-          type: integer
-        affectedAssetCount:
-          type: integer
-          description: Those of either category that gain a schedule.
-      required:
-      - affectedAssetCount
-      - movedAssetCount
     Mismatch:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9259,75 +9163,6 @@ components:
       - entityId
       - reason
       - recordedAt
-    MissingReport:
-      type: object
-      description: A read-only model representation. List a foreign key in `Meta.fields`
-        as `<name>_id`.
-      properties:
-        id:
-          type: string
-          format: uuid
-          readOnly: true
-        assetIds:
-          type: array
-          items:
-            type: string
-            format: uuid
-            title: Asset ids
-          readOnly: true
-        authorId:
-          type: string
-          format: uuid
-          readOnly: true
-        note:
-          type: string
-          readOnly: true
-        reportedAt:
-          type: string
-          format: date-time
-          readOnly: true
-        receivedAt:
-          type: string
-          format: date-time
-          readOnly: true
-      required:
-      - assetIds
-      - authorId
-      - id
-      - note
-      - receivedAt
-      - reportedAt
-    MissingReportInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        clientId:
-          type: string
-          format: uuid
-        recordedOffline:
-          type: boolean
-          default: false
-        assetIds:
-          type: array
-          items:
-            type: string
-            format: uuid
-          description: With `recordedOffline`, an unknown id is omitted.
-          maxItems: 10000
-          minItems: 1
-        note:
-          type: string
-          nullable: true
-          default: ''
-          maxLength: 2000
-        reportedAt:
-          type: string
-          format: date-time
-          description: Device time. Used only with `recordedOffline`.
-      required:
-      - assetIds
-      - clientId
     NewAssetRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9941,20 +9776,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LoanRequest'
-        next:
-          type: string
-          format: uri
-          nullable: true
-    PaginatedMissingReportList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/MissingReport'
         next:
           type: string
           format: uri
@@ -10811,8 +10632,9 @@ components:
           - open_issue
           - certificate_due
           - qualification_due
+          - reserved
           type: string
-          x-spec-enum-id: affafe4609674fa6
+          x-spec-enum-id: da7bf6fbd4732dbd
         level:
           enum:
           - blocking
@@ -11414,8 +11236,9 @@ components:
           - open_issue
           - certificate_due
           - qualification_due
+          - reserved
           type: string
-          x-spec-enum-id: affafe4609674fa6
+          x-spec-enum-id: da7bf6fbd4732dbd
         level:
           enum:
           - blocking
@@ -11563,51 +11386,6 @@ components:
       - reason
       - row
       - text
-    StarterCategory:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        name:
-          type: string
-        icon:
-          type: string
-        templateNames:
-          type: array
-          items:
-            type: string
-      required:
-      - icon
-      - name
-      - templateNames
-    StarterSelectionRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        names:
-          type: array
-          items:
-            enum:
-            - Access platforms
-            - Excavators and dumpers
-            - Fire extinguishers
-            - Gas detectors
-            - Harnesses
-            - Ladders
-            - Lift trucks
-            - Lifting accessories
-            - Pallet trucks
-            - Power tools
-            - Telehandlers
-            - Tower scaffolds
-            - Vans
-            type: string
-            x-spec-enum-id: 881fbe7fd6d6c288
-          maxItems: 13
-          minItems: 1
-      required:
-      - names
     StatusValue:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -12150,23 +11928,6 @@ components:
           maxLength: 2000
       required:
       - reason
-    WriteOffCount:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        outcome:
-          enum:
-          - lost
-          - stolen
-          - destroyed
-          type: string
-          x-spec-enum-id: 25b88e7cc4ad27f7
-        count:
-          type: integer
-      required:
-      - count
-      - outcome
   securitySchemes:
     accessToken:
       type: http

@@ -99,6 +99,7 @@ class Asset(SharedEntity):
             "schedule_summaries",
             "open_issue_summaries",
             "one_off_summaries",
+            "booked_periods",
             "loan_due_at",
             "in_date_until",
             "certificate_summaries",
@@ -134,6 +135,7 @@ class Asset(SharedEntity):
     schedule_summaries = models.JSONField(default=list)
     open_issue_summaries = models.JSONField(default=list)
     one_off_summaries = models.JSONField(default=list)
+    booked_periods = models.JSONField(default=list)
     loan_due_at = models.DateTimeField(null=True)
     # The last instant at which no inspection is required. Null if one is required whatever the time.
     in_date_until = models.DateTimeField(null=True)

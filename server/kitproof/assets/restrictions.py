@@ -8,6 +8,7 @@ from typing import TypedDict
 from django.db import models
 from django.db.models import Q
 
+from kitproof.assets.booked_periods import BookedPeriod, IntendedLoan, is_reserved
 from kitproof.assets.models import Asset, AssetStatus, DueReason
 from kitproof.assets.timed_blocks import (
     CertificateSummary,
@@ -47,6 +48,7 @@ class RestrictionCode(models.TextChoices):
     OPEN_ISSUE = "open_issue"
     CERTIFICATE_DUE = "certificate_due"
     QUALIFICATION_DUE = "qualification_due"
+    RESERVED = "reserved"
 
 
 LEVELS_BY_CODE = {
@@ -63,6 +65,7 @@ LEVELS_BY_CODE = {
     RestrictionCode.OPEN_ISSUE: RestrictionLevel.ADVISORY,
     RestrictionCode.CERTIFICATE_DUE: RestrictionLevel.ADVISORY,
     RestrictionCode.QUALIFICATION_DUE: RestrictionLevel.ADVISORY,
+    RestrictionCode.RESERVED: RestrictionLevel.ADVISORY,
 }
 CODE_ORDER = list(RestrictionCode)
 # These block the user and not the asset, so they change no readiness.
@@ -102,6 +105,7 @@ class AssetState:
     one_off_assignments: Sequence[AssignmentSummary]
     is_missing: bool = False
     certificates: Sequence[CertificateSummary] = ()
+    booked_periods: Sequence[BookedPeriod] = ()
 
 
 @dataclass(frozen=True)
@@ -116,7 +120,12 @@ class Restriction:
 
 
 def list_restrictions(
-    state: AssetState, *, at: datetime, until: datetime | None = None, user: UserState | None = None
+    state: AssetState,
+    *,
+    at: datetime,
+    until: datetime | None = None,
+    user: UserState | None = None,
+    intended_loan: IntendedLoan | None = None,
 ) -> list[Restriction]:
     """Return every restriction that applies at `at`, the most severe level first."""
     until = until or at + ADVISORY_PERIOD
@@ -157,6 +166,8 @@ def list_restrictions(
         restrictions += [Restriction(code, cause["id"]) for cause in causes]
     if user:
         restrictions += list_user_restrictions(user, at=at, until=until)
+    if intended_loan and is_reserved(state.booked_periods, intended_loan, at=at):
+        restrictions.append(Restriction(RestrictionCode.RESERVED))
     return sorted(restrictions, key=lambda restriction: CODE_ORDER.index(restriction.code))
 
 
@@ -199,7 +210,12 @@ def get_readiness(restrictions: Iterable[Restriction]) -> Readiness:
 
 
 def list_asset_restrictions(
-    asset: Asset, *, at: datetime, until: datetime | None = None, user: UserState | None = None
+    asset: Asset,
+    *,
+    at: datetime,
+    until: datetime | None = None,
+    user: UserState | None = None,
+    intended_loan: IntendedLoan | None = None,
 ) -> list[Restriction]:
     state = AssetState(
         asset.status,
@@ -208,8 +224,9 @@ def list_asset_restrictions(
         asset.one_off_summaries,
         is_missing=asset.missing_since is not None,
         certificates=asset.certificate_summaries,
+        booked_periods=asset.booked_periods,
     )
-    return list_restrictions(state, at=at, until=until, user=user)
+    return list_restrictions(state, at=at, until=until, user=user, intended_loan=intended_loan)
 
 
 def is_asset_blocked(asset: Asset, *, at: datetime) -> bool:

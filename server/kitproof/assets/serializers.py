@@ -89,6 +89,11 @@ class OneOffAssignmentSerializer(DocumentSerializer):
     due_at = serializers.DateTimeField()
 
 
+class BookedPeriodSerializer(DocumentSerializer):
+    start_at = serializers.DateTimeField()
+    due_at = serializers.DateTimeField()
+
+
 class CustomFieldSerializer(DocumentSerializer):
     label = serializers.CharField(max_length=MAX_NAME_LENGTH)  # type: ignore[assignment]
     value = OptionalTextField()
@@ -126,6 +131,9 @@ class AssetSerializer(OutputSerializer):
     one_off_assignments = OneOffAssignmentSerializer(
         source="one_off_summaries", many=True, read_only=True, help_text="Open, earliest due first."
     )
+    booked_periods = BookedPeriodSerializer(
+        many=True, read_only=True, help_text="Those of its approved loan requests, earliest first."
+    )
     last_check = LastCheckSerializer(read_only=True, allow_null=True)
     archive_reason = serializers.SerializerMethodField()
 
@@ -156,6 +164,7 @@ class AssetSerializer(OutputSerializer):
             "open_issues",
             "one_off_assignments",
             "certificates",
+            "booked_periods",
             "loan_due_at",
             "last_check_at",
             "last_check",

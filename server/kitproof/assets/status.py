@@ -8,6 +8,7 @@ from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
+from kitproof.assets.booked_periods import BookedPeriod
 from kitproof.assets.models import Asset, AssetStatus, IntervalUnit
 from kitproof.assets.restrictions import AssignmentSummary, ScheduleSummary, get_in_date_until
 from kitproof.assets.tags import generate_tag, is_tag_used_by_other_asset
@@ -22,6 +23,7 @@ class AssetFacts(TypedDict, total=False):
     open_issue_summaries: list[IssueSummary]
     one_off_summaries: list[AssignmentSummary]
     certificate_summaries: list[CertificateSummary]
+    booked_periods: list[BookedPeriod]
     loan_due_at: datetime | None
 
 

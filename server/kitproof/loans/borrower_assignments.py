@@ -1,9 +1,13 @@
-"""An inspection that was required at a handover and skipped is assigned to the borrower during the loan."""
+"""An inspection that was required at a handover and skipped is assigned to the borrower during the loan.
+
+The issuer takes the place of a borrower who cannot sign in.
+"""
 
 from uuid import UUID, uuid5
 
 from django.db.models import Q, QuerySet
 
+from kitproof.accounts.models import User
 from kitproof.assets.restrictions import Readiness, get_readiness, list_asset_restrictions
 from kitproof.assignments.lifecycle import cancel_assignments
 from kitproof.assignments.models import OPEN_STATUSES, Assignment
@@ -18,7 +22,7 @@ from kitproof.writes.transaction import Write
 
 def assign_skipped_inspections(write: Write, loan: Loan) -> None:
     template_ids = find_skipped_template_ids(loan)
-    if not template_ids or not loan.borrower_user.is_active:
+    if not template_ids or not get_responsible_user(loan).is_active:
         return
     # The due day is that of the handover even for a late loan, because only an inspection made on or after
     # it completes the assignment, and the borrower's may be next in the same outbox.
@@ -31,7 +35,7 @@ def assign_skipped_inspections(write: Write, loan: Loan) -> None:
             write,
             {derive_assignment_id(loan, template.id): loan.asset},
             template=template,
-            assignee=Assignee(user_id=loan.borrower_user_id),
+            assignee=Assignee(user_id=get_responsible_user(loan).id),
             due_at=due_at,
         )
 
@@ -61,9 +65,13 @@ def find_skipped_template_ids(loan: Loan) -> set[str]:
     return {summary["templateId"] for summary in summaries if summary["id"] in skipped_ids}
 
 
+def get_responsible_user(loan: Loan) -> User:
+    return loan.borrower_user if loan.borrower_user.can_sign_in else loan.issued_by
+
+
 def get_borrower_assignments(loan: Loan) -> QuerySet[Assignment]:
     # The related manager gives each row the `loan.asset` instance, which this write also updates.
-    return loan.asset.assignments.filter(assignee_user_id=loan.borrower_user_id, status__in=OPEN_STATUSES)
+    return loan.asset.assignments.filter(assignee_user=get_responsible_user(loan), status__in=OPEN_STATUSES)
 
 
 def derive_assignment_id(loan: Loan, template_id: UUID) -> UUID:

@@ -68,13 +68,16 @@ LOAN_REQUEST = EntityDeclaration(
         record_phrase="the request by {name} to borrow {asset}",
         name_expression="borrower_user__name",
         action_phrases={
+            "booked": "booked {asset} for {name}",
             "fulfilled": "completed the handover for {record}",
             "requested": "asked to borrow {asset}",
         },
         values={
             "borrowerUserId": ReferenceValue("Borrower", "user"),
+            "cancelledById": ReferenceValue("Cancelled by", "user"),
             "decidedById": ReferenceValue("Decided by", "user"),
             "decisionReason": AuditValue("Reason"),
+            "startAt": InstantValue("From"),
         },
     ),
     export_sections={

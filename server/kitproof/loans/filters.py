@@ -42,4 +42,5 @@ class LoanFilterSet(BorrowerFilterSet):
 
 
 class LoanRequestFilterSet(BorrowerFilterSet):
+    booking_id = filters.UUIDFilter()
     status = filters.ChoiceFilter(choices=LoanRequestStatus.choices)

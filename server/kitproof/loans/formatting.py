@@ -14,6 +14,7 @@ RESTRICTION_LABELS: dict[str, str] = {
     RestrictionCode.INSPECTION_OVERDUE: "Needs its overdue check before use",
     RestrictionCode.REINSPECTION_DUE: "Back in service and needs a re-check before use",
     RestrictionCode.OPEN_ISSUE: "Open issue",
+    RestrictionCode.RESERVED: "Booked by someone else during the loan",
 }
 
 

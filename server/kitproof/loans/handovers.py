@@ -8,12 +8,14 @@ from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
+from kitproof.core.times import get_end_of_day, get_local_date
 from kitproof.loans import conflicts, messages
 from kitproof.loans.borrower_assignments import assign_skipped_inspections
 from kitproof.loans.effects import close_requests
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
-from kitproof.loans.loan_requests import find_open_request
+from kitproof.loans.loan_requests import get_open_requests
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, ConflictReason, Loan, LoanRequest, LoanRequestStatus
+from kitproof.loans.reservations import override_reservations
 from kitproof.loans.restrictions import (
     ShownRestriction,
     build_loan_restrictions,
@@ -40,6 +42,7 @@ def lend_asset(
     signature_point_count: int,
     shown_restrictions: Sequence[ShownRestriction] = (),
     loan_request: LoanRequest | None = None,
+    override_reservation: bool = False,
     recorded_offline: bool = False,
     is_return_queued: bool = False,
 ) -> Loan:
@@ -61,22 +64,35 @@ def lend_asset(
             received_at=write.now,
             recorded_offline=recorded_offline,
         )
+        loan.due_at = resolve_due_time(loan)
         loan.loan_request = write.reload_row(loan_request) if loan_request else find_handover_request(loan)
         loan.issued_by = get_issuer(loan)
         loan.restrictions = build_loan_restrictions(loan, shown_restrictions)
         loan.conflict_reason = find_conflict_reason(loan)
         loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
         store_loan(write, loan)
+        can_override = recorded_offline or (override_reservation and actor.is_supervisor)
+        override_reservations(write, loan, start_at=get_handover_time(loan), is_allowed=can_override)
         fulfil_request(write, loan)
         if recorded_offline:
             notify_offline_handover(write, loan, is_return_queued=is_return_queued)
     return loan
 
 
+def resolve_due_time(loan: Loan) -> datetime:
+    """A due time that had passed at the handover becomes the end of that day at the site."""
+    if loan.signed_due_at > loan.out_at:
+        return loan.signed_due_at
+    time_zone = loan.site.time_zone
+    # In the last second of a day, its 23:59:59 has passed too.
+    return get_end_of_day(get_local_date(loan.out_at + timedelta(seconds=1), time_zone), time_zone)
+
+
 def find_handover_request(loan: Loan) -> LoanRequest | None:
     """An offline handover cannot have answered a request that was made after it."""
-    request = find_open_request(loan.asset, loan.borrower_user)
-    return request if request and request.requested_at <= get_handover_time(loan) else None
+    handover_time = get_handover_time(loan)
+    requests = get_open_requests(loan.asset, loan.borrower_user, start_at=handover_time, due_at=loan.due_at)
+    return requests.filter(requested_at__lte=handover_time).first()
 
 
 def fulfil_request(write: Write, loan: Loan) -> None:
@@ -112,7 +128,7 @@ def find_approver(loan: Loan) -> User | None:
         or (not loan.recorded_offline and is_request_used(request))
     ):
         return None
-    if request.decided_by and loan.due_at > request.due_at:
+    if request.decided_by and loan.signed_due_at > request.due_at:
         message = f"dueAt is later than the approved {request.due_at.isoformat()}."
         raise ForbiddenError("loan_not_approved", message, field_name="dueAt")
     return request.decided_by
@@ -149,8 +165,16 @@ def validate_online_loan(loan: Loan) -> None:
     if loan.conflict_reason:
         code = str(loan.conflict_reason)
         raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")
-    if loan.due_at <= loan.out_at:
+    if loan.signed_due_at <= loan.out_at:
         raise RequestError("loan_due_in_past", "dueAt must be later than outAt.", field_name="dueAt")
+    if loan.loan_request and not loan.author.is_supervisor:
+        validate_request_started(loan.loan_request, at=loan.received_at)
+
+
+def validate_request_started(request: LoanRequest, *, at: datetime) -> None:
+    start_date = get_local_date(request.start_at, request.site.time_zone)
+    if get_local_date(at, request.site.time_zone) < start_date:
+        raise ConflictError("loan_request_not_started", f"Staff can collect from {start_date}.")
 
 
 def store_loan(write: Write, loan: Loan) -> None:

@@ -1,12 +1,17 @@
-from datetime import datetime
+"""A booking is one or more requests, each for one asset, with the same `booking_id`, borrower and period."""
 
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
-from kitproof.core.errors import ConflictError, RequestError
-from kitproof.loans import messages
-from kitproof.loans.effects import close_requests
+from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
+from kitproof.loans import request_messages, reservations
+from kitproof.loans.effects import close_requests, notify_status_change
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
 from kitproof.loans.restrictions import validate_asset_not_blocked
 from kitproof.notifications.inbox import dismiss_notifications
@@ -15,66 +20,132 @@ from kitproof.writes.batches import process_in_batches
 from kitproof.writes.transaction import Write, begin_write
 
 
-def request_loan(*, actor: User, asset: Asset, due_at: datetime, note: str = "") -> LoanRequest:
-    """An asset that is on loan can be requested, because its availability is checked at the handover."""
+def request_loan(
+    *,
+    actor: User,
+    assets: Sequence[Asset],
+    due_at: datetime,
+    start_at: datetime | None = None,
+    borrower_user: User | None = None,
+    note: str = "",
+    client_id: UUID | None = None,
+) -> LoanRequest:
+    """Return the request for the first of `assets`. A Supervisor who passes `borrower_user` also approves.
+
+    An asset that is on loan can be requested, because its availability is checked at the handover.
+    """
+    if borrower_user not in (None, actor) and not actor.is_supervisor:
+        raise ForbiddenError("permission_denied", "Staff may pass only their own id as borrowerUserId.")
+    is_approved = borrower_user is not None and actor.is_supervisor
+    booking_id = client_id or uuid4()
     with begin_write(actor) as write:
-        asset = write.reload_row(asset)
-        validate_asset_not_blocked(asset, at=write.now)
-        if due_at <= write.now:
-            raise RequestError("loan_due_in_past", "dueAt must be in the future.", field_name="dueAt")
-        if find_open_request(asset, actor):
-            raise ConflictError("loan_request_exists", f"The user has an open request for asset {asset.id}.")
-        loan_request = LoanRequest(
-            organisation_id=actor.organisation_id,
-            asset=asset,
-            site_id=asset.site_id,
-            borrower_user=actor,
-            due_at=due_at,
-            note=note,
-            requested_at=write.now,
-        )
-        write.create_row(loan_request, action="requested")
-        send_notifications(write, [messages.build_request_message(loan_request)])
-    return loan_request
+        borrower = write.reload_row(borrower_user or actor)
+        booking = [
+            LoanRequest(
+                organisation_id=actor.organisation_id,
+                booking_id=booking_id,
+                asset=asset,
+                site_id=asset.site_id,
+                borrower_user=borrower,
+                start_at=max(start_at or write.now, write.now),
+                due_at=due_at,
+                note=note,
+                requested_at=write.now,
+            )
+            for asset in map(write.reload_row, assets)
+        ]
+        booking[0].id = booking_id
+        for loan_request in booking:
+            validate_new_request(loan_request, is_approved=is_approved)
+        write.create_rows(booking, action="booked" if is_approved else "requested")
+        if is_approved:
+            record_approval(write, booking)
+        else:
+            send_notifications(write, [request_messages.build_review_message(booking)])
+    return booking[0]
 
 
-def approve_request(*, actor: User, loan_request: LoanRequest, reason: str = "") -> LoanRequest:
+def approve_request(
+    *, actor: User, loan_request: LoanRequest, reason: str = "", applies_to_booking: bool = False
+) -> LoanRequest:
     with begin_write(actor) as write:
         loan_request = reload_undecided_request(write, loan_request)
-        validate_asset_not_blocked(loan_request.asset, at=write.now)
-        if loan_request.due_at <= write.now:
-            raise ConflictError("loan_request_expired", f"The dueAt of request {loan_request.id} has passed.")
-        record_decision(write, loan_request, actor=actor, status=LoanRequestStatus.APPROVED, reason=reason)
+        loan_requests = select_requests(loan_request, applies_to_booking=applies_to_booking)
+        for selected_request in loan_requests:
+            validate_approval(selected_request, now=write.now)
+        record_approval(write, loan_requests, reason)
     return loan_request
 
 
-def decline_request(*, actor: User, loan_request: LoanRequest, reason: str) -> LoanRequest:
+def decline_request(
+    *, actor: User, loan_request: LoanRequest, reason: str, applies_to_booking: bool = False
+) -> LoanRequest:
     with begin_write(actor) as write:
         loan_request = reload_undecided_request(write, loan_request)
-        record_decision(write, loan_request, actor=actor, status=LoanRequestStatus.DECLINED, reason=reason)
+        loan_requests = select_requests(loan_request, applies_to_booking=applies_to_booking)
+        record_decision(write, loan_requests, LoanRequestStatus.DECLINED, reason)
     return loan_request
 
 
-def cancel_request(*, actor: User, loan_request: LoanRequest) -> LoanRequest:
+def cancel_request(
+    *, actor: User, loan_request: LoanRequest, applies_to_booking: bool = False
+) -> LoanRequest:
     with begin_write(actor) as write:
         loan_request = write.reload_row(loan_request)
         if loan_request.status not in OPEN_REQUEST_STATUSES:
             raise ConflictError("loan_request_closed", f"Request {loan_request.id} is {loan_request.status}.")
-        close_requests(write, [loan_request], LoanRequestStatus.CANCELLED)
-        if actor.id != loan_request.borrower_user_id:
-            send_notifications(write, [messages.build_decision_message(loan_request)])
+        loan_requests = select_requests(loan_request, applies_to_booking=applies_to_booking)
+        close_requests(write, loan_requests, LoanRequestStatus.CANCELLED)
+        notify_status_change(write, loan_requests)
     return loan_request
 
 
 def expire_requests() -> None:
     due_requests = LoanRequest.unscoped.filter(status__in=OPEN_REQUEST_STATUSES, due_at__lt=timezone.now())
-    process_in_batches(
-        due_requests, lambda write, batch: close_requests(write, batch, LoanRequestStatus.EXPIRED)
+    process_in_batches(due_requests.select_related("asset", "site", "borrower_user"), expire_batch)
+
+
+def expire_batch(write: Write, loan_requests: list[LoanRequest]) -> None:
+    close_requests(write, loan_requests, LoanRequestStatus.EXPIRED)
+    notify_status_change(write, loan_requests)
+
+
+def get_open_requests(
+    asset: Asset, borrower_user: User, *, start_at: datetime, due_at: datetime
+) -> QuerySet[LoanRequest]:
+    """Return those that overlap the period, the earliest first."""
+    loan_requests = asset.loan_requests.filter(borrower_user=borrower_user, status__in=OPEN_REQUEST_STATUSES)
+    return loan_requests.filter(reservations.build_overlap_filter(start_at, due_at)).order_by("start_at")
+
+
+def validate_new_request(loan_request: LoanRequest, *, is_approved: bool) -> None:
+    asset, start_at, due_at = loan_request.asset, loan_request.start_at, loan_request.due_at
+    validate_can_borrow(loan_request, at=loan_request.requested_at)
+    if due_at <= loan_request.requested_at:
+        raise RequestError("loan_due_in_past", "dueAt must be in the future.", field_name="dueAt")
+    if due_at <= start_at:
+        raise RequestError("loan_due_before_start", "dueAt must be later than startAt.", field_name="dueAt")
+    if is_approved:
+        reservations.validate_not_reserved(loan_request, now=loan_request.requested_at)
+    if get_open_requests(asset, loan_request.borrower_user, start_at=start_at, due_at=due_at).exists():
+        message = f"The borrower has an open request for asset {asset.id} in this period."
+        raise ConflictError("loan_request_exists", message)
+
+
+def validate_can_borrow(loan_request: LoanRequest, *, at: datetime) -> None:
+    validate_asset_not_blocked(loan_request.asset, at=at)
+    if not loan_request.borrower_user.is_active:
+        raise ConflictError("borrower_inactive", f"User {loan_request.borrower_user_id} is deactivated.")
+
+
+def select_requests(loan_request: LoanRequest, *, applies_to_booking: bool) -> list[LoanRequest]:
+    """Return `loan_request`, and with `applies_to_booking` the others of its booking that have its status."""
+    if not applies_to_booking:
+        return [loan_request]
+    booking = LoanRequest.get_organisation_rows(loan_request.organisation_id).filter(
+        booking_id=loan_request.booking_id, status=loan_request.status
     )
-
-
-def find_open_request(asset: Asset, borrower_user: User) -> LoanRequest | None:
-    return asset.loan_requests.filter(borrower_user=borrower_user, status__in=OPEN_REQUEST_STATUSES).first()
+    return [loan_request, *booking.exclude(pk=loan_request.pk).select_related("asset", "borrower_user")]
 
 
 def reload_undecided_request(write: Write, loan_request: LoanRequest) -> LoanRequest:
@@ -84,16 +155,29 @@ def reload_undecided_request(write: Write, loan_request: LoanRequest) -> LoanReq
     return loan_request
 
 
+def validate_approval(loan_request: LoanRequest, *, now: datetime) -> None:
+    validate_can_borrow(loan_request, at=now)
+    if loan_request.due_at <= now:
+        raise ConflictError("loan_request_expired", f"The dueAt of request {loan_request.id} has passed.")
+    reservations.validate_not_reserved(loan_request, now=now)
+
+
+def record_approval(write: Write, loan_requests: Sequence[LoanRequest], reason: str = "") -> None:
+    record_decision(write, loan_requests, LoanRequestStatus.APPROVED, reason)
+    assets = [loan_request.asset for loan_request in loan_requests]
+    reservations.refresh_booked_periods(write, assets)
+    reservations.warn_of_overdue_loans(write, assets)
+
+
 def record_decision(
-    write: Write, loan_request: LoanRequest, *, actor: User, status: LoanRequestStatus, reason: str
+    write: Write, loan_requests: Sequence[LoanRequest], status: LoanRequestStatus, reason: str
 ) -> None:
-    write.update_row(
-        loan_request,
-        action=status.value,
-        status=status,
-        decided_by=actor,
-        decided_at=write.now,
-        decision_reason=reason,
-    )
-    dismiss_notifications(write, [loan_request.id])
-    send_notifications(write, [messages.build_decision_message(loan_request)])
+    changes = {
+        "status": status,
+        "decided_by_id": write.actor_id,
+        "decided_at": write.now,
+        "decision_reason": reason,
+    }
+    write.update_rows(((row, changes) for row in loan_requests), action=status.value)
+    dismiss_notifications(write, [row.id for row in loan_requests])
+    notify_status_change(write, loan_requests)

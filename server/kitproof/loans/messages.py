@@ -1,4 +1,4 @@
-"""The notifications about loans and loan requests."""
+"""The notifications about loans."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -9,15 +9,10 @@ from kitproof.assets.formatting import describe_asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.times import format_local_time
 from kitproof.documents.formatting import describe_score
-from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanRequestStatus, LoanReturn
+from kitproof.loans.contacts import get_borrower_contact_ids
+from kitproof.loans.models import ConflictReason, Loan, LoanRequest, LoanReturn
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message
-
-DECISION_BODIES: dict[str, str] = {
-    LoanRequestStatus.APPROVED: "Sign for {asset} when you collect it.",
-    LoanRequestStatus.DECLINED: "Open your request for {asset} to see why.",
-    LoanRequestStatus.CANCELLED: "A supervisor cancelled your request for {asset}.",
-}
 
 CONFLICT_TOPIC = "conflict"
 CONFLICT_BODIES: dict[str, str] = {
@@ -31,31 +26,8 @@ CONFLICT_BODIES: dict[str, str] = {
 }
 
 
-def format_due_time(row: Loan | LoanRequest) -> str:
-    return format_local_time(row.due_at, row.site.time_zone)
-
-
-def build_request_message(loan_request: LoanRequest) -> Message:
-    due_text = format_due_time(loan_request)
-    return Message(
-        recipient_ids=get_supervisor_ids(loan_request.organisation_id),
-        kind=NotificationKind.LOAN_DUE,
-        subject=loan_request,
-        topic="requested",
-        title="Loan request to review",
-        body=f"{describe_asset(loan_request.asset)} is requested until {due_text}.",
-    )
-
-
-def build_decision_message(loan_request: LoanRequest) -> Message:
-    return Message(
-        recipient_ids=[loan_request.borrower_user_id],
-        kind=NotificationKind.LOAN_DUE,
-        subject=loan_request,
-        topic=loan_request.status,
-        title=f"Loan request {loan_request.status}",
-        body=DECISION_BODIES[loan_request.status].format(asset=describe_asset(loan_request.asset)),
-    )
+def format_due_time(loan: Loan) -> str:
+    return format_local_time(loan.due_at, loan.site.time_zone)
 
 
 def build_overdue_message(loan: Loan, supervisor_ids: Sequence[UUID]) -> Message:
@@ -82,19 +54,22 @@ def build_extension_message(loan: Loan) -> Message:
     )
 
 
+def get_blocked_instruction(row: Loan | LoanRequest) -> str:
+    if not row.borrower_user.can_sign_in:
+        return "Tell its borrower, who does not get this warning."
+    return "Stop using it and return it." if isinstance(row, Loan) else "You cannot collect it for now."
+
+
 def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
     """The borrower is warned once for each `cause_id`."""
-    instruction = (
-        "Stop using it and return it." if isinstance(row, Loan) else "You cannot collect it for now."
-    )
     state = "marked as missing" if row.asset.missing_since else "out of service"
     return Message(
-        recipient_ids=[row.borrower_user_id],
+        recipient_ids=get_borrower_contact_ids(row),
         kind=NotificationKind.LOAN_DUE,
         subject=row,
         topic=f"unsafe:{cause_id}",
         title=f"Do not use {row.asset.name}",
-        body=f"{describe_asset(row.asset)} is {state}. {instruction}",
+        body=f"{describe_asset(row.asset)} is {state}. {get_blocked_instruction(row)}",
         is_urgent=True,
     )
 

@@ -77,6 +77,9 @@ class LoanRequest(BorrowerEntity):
     entity_name = "loanRequest"
 
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="loan_requests")
+    # The id of the first of the requests that were made together.
+    booking_id = models.UUIDField(db_index=True)
+    start_at = models.DateTimeField()
     due_at = models.DateTimeField()
     note = models.TextField(default="")
     status = models.CharField(max_length=16, choices=LoanRequestStatus, default=LoanRequestStatus.REQUESTED)
@@ -85,15 +88,10 @@ class LoanRequest(BorrowerEntity):
     decided_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     decided_at = models.DateTimeField(null=True)
     decision_reason = models.TextField(default="")
+    cancelled_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
+    cancelled_at = models.DateTimeField(null=True)
 
     class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["organisation", "asset", "borrower_user"],
-                condition=Q(status__in=OPEN_REQUEST_STATUSES),
-                name="loan_request_open_unique",
-            )
-        ]
         indexes = [
             models.Index(fields=["organisation", "requested_at", "id"], name="loan_request_time_index"),
             models.Index(fields=["borrower_user", "requested_at", "id"], name="loan_request_borrower_index"),
@@ -101,6 +99,11 @@ class LoanRequest(BorrowerEntity):
                 fields=["due_at"],
                 condition=Q(status__in=OPEN_REQUEST_STATUSES),
                 name="loan_request_due_index",
+            ),
+            models.Index(
+                fields=["asset", "start_at"],
+                condition=Q(status="approved"),
+                name="loan_request_approved_index",
             ),
         ]
 

@@ -1,10 +1,13 @@
 from django.db.models import Q
 
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, Loan, LoanRequest
-from kitproof.loans.serializers import LoanRequestSerializer, LoanSerializer
+from kitproof.loans.request_serializers import LoanRequestSerializer
+from kitproof.loans.serializers import LoanSerializer
 from kitproof.sync.registry import ReplicatedEntity
 
 REPLICATED_ENTITIES = [
     ReplicatedEntity(Loan, LoanSerializer, lambda user: Q(returned_at=None), ("returns",)),
-    ReplicatedEntity(LoanRequest, LoanRequestSerializer, lambda user: Q(status__in=OPEN_REQUEST_STATUSES)),
+    ReplicatedEntity(
+        LoanRequest, LoanRequestSerializer, lambda user: Q(status__in=OPEN_REQUEST_STATUSES), ("asset",)
+    ),
 ]

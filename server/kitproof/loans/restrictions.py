@@ -4,6 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import NotRequired, TypedDict
 
+from django.db.models import Q
+
+from kitproof.assets.booked_periods import IntendedLoan
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import (
     Readiness,
@@ -15,6 +18,7 @@ from kitproof.assets.restrictions import (
 from kitproof.core.errors import ConflictError
 from kitproof.issues.models import Issue
 from kitproof.loans.models import ConflictReason, Loan
+from kitproof.loans.reservations import build_booked_periods, get_reservations
 
 WRITE_OFF_CODES = (RestrictionCode.ARCHIVED, RestrictionCode.ASSET_MISSING)
 
@@ -77,8 +81,11 @@ def list_handover_restrictions(loan: Loan) -> list[tuple[Restriction, Issue | No
     """Return the asset's restrictions, each with its issue, without those that began after the handover."""
     handover_time = get_handover_time(loan)
     issues_by_id = {str(issue.id): issue for issue in loan.asset.issues.filter(resolved_at=None)}
+    is_exempt = Q(borrower_user_id=loan.borrower_user_id) | Q(decided_at__gt=handover_time)
+    exempt_periods = build_booked_periods(get_reservations([loan.asset]).filter(is_exempt))
+    intended_loan = IntendedLoan(loan.due_at, exempt_periods)
     pairs = []
-    for restriction in list_asset_restrictions(loan.asset, at=handover_time):
+    for restriction in list_asset_restrictions(loan.asset, at=handover_time, intended_loan=intended_loan):
         issue = issues_by_id.get(restriction.ref_id or "")
         start_time = issue.reported_at if issue else find_start_time(restriction, loan.asset)
         if start_time is None or start_time <= handover_time:

@@ -39,6 +39,12 @@ def can_read_signature(reader: User, signer_id: UUID | None) -> bool:
     return reader.is_supervisor or reader.id == signer_id
 
 
+class OverrideReservationField(serializers.BooleanField):
+    def __init__(self) -> None:
+        help_text = "A Supervisor accepts an overlap with another user's booking, who is then told."
+        super().__init__(default=False, help_text=help_text)
+
+
 class LoanConditionSerializer(ConditionSerializer):
     photo_keys = MediaKeysField(min_length=1)
 
@@ -178,6 +184,7 @@ class LoanInputSerializer(SignedInputSerializer):
     due_at = InstantField()
     out_condition = LoanConditionSerializer()
     out_signature_key = serializers.UUIDField()
+    override_reservation = OverrideReservationField()
     shown_restrictions = serializers.ListField(
         child=ShownRestrictionSerializer(),
         max_length=MAX_SHOWN_RESTRICTION_COUNT,
@@ -208,6 +215,7 @@ class LoanReturnInputSerializer(SignedInputSerializer):
 class LoanExtensionInputSerializer(CamelCaseSerializer):
     due_at = InstantField()
     reason = OptionalTextField()
+    override_reservation = OverrideReservationField()
 
 
 class LoanSettlementSerializer(CamelCaseSerializer):
@@ -231,37 +239,3 @@ class LoanWriteOffInputSerializer(CamelCaseSerializer):
     outcome = serializers.ChoiceField(WriteOffOutcome.choices)
     note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
     reference = OptionalTextField(max_length=MAX_NAME_LENGTH, help_text="Such as a crime reference.")
-
-
-class LoanRequestSerializer(OutputSerializer):
-    decided_by = serializers.UUIDField(source="decided_by_id", read_only=True, allow_null=True)
-
-    class Meta:
-        model = LoanRequest
-        fields = [
-            "id",
-            "asset_id",
-            "site_id",
-            "borrower_user_id",
-            "due_at",
-            "note",
-            "status",
-            "requested_at",
-            "decided_by",
-            "decided_at",
-            "decision_reason",
-        ]
-
-
-class LoanRequestInputSerializer(CamelCaseSerializer):
-    asset_id = RelatedIdField(Asset, source="asset")
-    due_at = InstantField()
-    note = OptionalTextField()
-
-
-class LoanApprovalSerializer(CamelCaseSerializer):
-    reason = OptionalTextField()
-
-
-class LoanDeclineSerializer(CamelCaseSerializer):
-    reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)

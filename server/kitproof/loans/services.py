@@ -12,17 +12,21 @@ from kitproof.core.roles import Role
 from kitproof.loans import messages
 from kitproof.loans.asset_state import refresh_loan_due_at
 from kitproof.loans.models import Loan, LoanStatus
+from kitproof.loans.reservations import override_reservations, warn_of_overdue_loans
 from kitproof.loans.restrictions import validate_asset_not_blocked
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
 from kitproof.writes.transaction import Write, begin_system_write, begin_write
 
 
-def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") -> Loan:
+def extend_loan(
+    *, actor: User, loan: Loan, due_at: datetime, reason: str = "", override_reservation: bool = False
+) -> Loan:
     with begin_write(actor) as write:
         loan = reload_open_loan(write, loan)
         validate_asset_not_blocked(loan.asset, at=write.now)
-        if due_at <= max(loan.due_at, write.now):
+        extension_start = max(loan.due_at, write.now)
+        if due_at <= extension_start:
             message = "dueAt must be in the future and later than the current due date."
             raise RequestError("loan_extension_too_early", message, field_name="dueAt")
         extension = {
@@ -38,6 +42,7 @@ def extend_loan(*, actor: User, loan: Loan, due_at: datetime, reason: str = "") 
             due_at=due_at,
             extensions=[*loan.extensions, extension],
         )
+        override_reservations(write, loan, start_at=extension_start, is_allowed=override_reservation)
         refresh_loan_due_at(write, loan.asset)
         send_notifications(write, [messages.build_extension_message(loan)])
     return loan
@@ -58,6 +63,7 @@ def mark_overdue_loans() -> None:
 def mark_batch_overdue(write: Write, loans: list[Loan]) -> None:
     write.update_rows(((loan, {"status": LoanStatus.OVERDUE}) for loan in loans), action="marked_overdue")
     notify_overdue_loans(write, loans)
+    warn_of_overdue_loans(write, [loan.asset for loan in loans])
 
 
 def escalate_overdue_loans() -> None:

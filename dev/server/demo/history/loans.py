@@ -129,7 +129,7 @@ def return_equipment(demo: Demo, tag: str) -> None:
 
 
 def request_equipment(demo: Demo, tag: str, first_name: str, due_at: datetime, note: str) -> None:
-    request_loan(actor=demo.users[first_name], asset=demo.get_asset(tag), due_at=due_at, note=note)
+    request_loan(actor=demo.users[first_name], assets=[demo.get_asset(tag)], due_at=due_at, note=note)
 
 
 def decline_platform_request(demo: Demo) -> None:

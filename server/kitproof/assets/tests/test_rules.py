@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import uuid4
 
+from kitproof.assets.booked_periods import IntendedLoan
 from kitproof.assets.deadlines import Pass, compute_interval_end
 from kitproof.assets.restrictions import AssetState, get_readiness, list_restrictions
 from kitproof.assets.schedule_settings import ScheduleSettings
@@ -33,6 +34,18 @@ def test_restriction_rule(case):
 @parametrize_rule_cases("restrictions")
 def test_readiness_rule(case):
     assert get_readiness(list_case_restrictions(case)) == case["expectedReadiness"]
+
+
+@parametrize_rule_cases("reservations")
+def test_reservation_rule(case):
+    state = AssetState("available", [], [], [], booked_periods=case["bookedPeriods"])
+    intended_loan = IntendedLoan(datetime.fromisoformat(case["until"]), case["ownPeriods"])
+
+    restrictions = list_restrictions(
+        state, at=datetime.fromisoformat(case["at"]), intended_loan=intended_loan
+    )
+
+    assert any(restriction.code == "reserved" for restriction in restrictions) == case["expectedIsReserved"]
 
 
 @parametrize_rule_cases("intervals")

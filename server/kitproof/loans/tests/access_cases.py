@@ -43,7 +43,13 @@ def build_settle_call(tenant, actor):
 
 
 def build_request_call(tenant, actor):
-    return Call(body={"assetId": str(create_asset(tenant).id), "dueAt": FUTURE_INSTANT})
+    references = {"assetIds": [str(create_asset(tenant).id)], "borrowerUserId": str(actor.id)}
+    return Call(body={**references, "dueAt": FUTURE_INSTANT})
+
+
+def build_availability_call(tenant, actor):
+    create_asset(tenant)
+    return Call(query={"dueAt": FUTURE_INSTANT})
 
 
 build_decision_call = build_detail_call(create_loan_request, {"reason": "Needed on site"})
@@ -62,8 +68,9 @@ ACCESS_CASES = [
     AccessCase("POST /loans/{id}/review", "supervisor", build_detail_call(create_loan)),
     AccessCase("GET /loans/{id}/conflict", "supervisor", build_detail_call(create_conflicting_loan)),
     AccessCase("POST /loans/{id}/settle", "supervisor", build_settle_call),
+    AccessCase("GET /available-assets", "staff", build_availability_call),
     AccessCase("GET /loan-requests", "staff", build_list_call(create_loan_request)),
-    AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_loan_request)),
+    AccessCase("GET /loan-requests/{id}", "staff", build_detail_call(create_approved_request)),
     AccessCase("POST /loan-requests", "staff", build_request_call),
     AccessCase("POST /loan-requests/{id}/approve", "supervisor", build_decision_call),
     AccessCase("POST /loan-requests/{id}/decline", "supervisor", build_decision_call),

@@ -83,7 +83,7 @@ def create_conflicting_loan(tenant, first_loan=None):
 
 def create_loan_request(tenant, asset=None, **overrides):
     fields = {"actor": tenant.staff, "due_at": timezone.now() + timedelta(days=2)} | overrides
-    return request_loan(asset=asset or create_asset(tenant), **fields)
+    return request_loan(assets=[asset or create_asset(tenant)], **fields)
 
 
 def create_approved_request(tenant, asset=None, **overrides):

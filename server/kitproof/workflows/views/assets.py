@@ -21,6 +21,7 @@ from kitproof.assets.serializers import (
 )
 from kitproof.core.errors import ForbiddenError
 from kitproof.core.roles import Role
+from kitproof.loans.reservations import build_intended_loan
 from kitproof.workflows import assets as services
 from kitproof.workflows.missing_assets import mark_asset_found
 
@@ -84,6 +85,8 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         query = self.validate_query(RestrictionQuerySerializer)
         if not self.user.is_supervisor and query.get("user", self.user) != self.user:
             raise ForbiddenError("permission_denied", "Staff may pass only their own id as userId.")
-        restrictions = list_asset_restrictions(asset, at=query["at"], until=query.get("until"))
+        at, until = query["at"], query.get("until")
+        intended_loan = build_intended_loan(asset, query.get("user", self.user), until=until or at)
+        restrictions = list_asset_restrictions(asset, at=at, until=until, intended_loan=intended_loan)
         result = {"readiness": get_readiness(restrictions), "restrictions": restrictions}
         return Response(AssetRestrictionsSerializer(result).data)

@@ -2,19 +2,18 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.serializers import FieldRecordInputSerializer
-from kitproof.api.views import FieldRecordViewSet, TenantViewSet
+from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.errors import NotFoundError
 from kitproof.core.roles import Role
-from kitproof.loans import conflicts, handovers, loan_requests, returns, serializers, services, settlements
-from kitproof.loans.filters import LoanFilterSet, LoanRequestFilterSet
-from kitproof.loans.models import Loan, LoanRequest, LoanStatus
+from kitproof.loans import conflicts, handovers, returns, serializers, services, settlements
+from kitproof.loans.filters import LoanFilterSet
+from kitproof.loans.models import Loan, LoanStatus
 
 
 class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
@@ -88,44 +87,3 @@ class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         loan = self.get_object()
         fields = self.validate_body(serializers.LoanSettlementSerializer)
         return self.build_response(settlements.settle_conflict(actor=self.user, loan=loan, **fields))
-
-
-class LoanRequestViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
-    model = LoanRequest
-    serializer_class = serializers.LoanRequestSerializer
-    filterset_class = LoanRequestFilterSet
-    ordering = ("-requested_at", "-id")
-    minimum_roles = {
-        "list": Role.STAFF,
-        "retrieve": Role.STAFF,
-        "create": Role.STAFF,
-        "cancel_request": Role.STAFF,
-        "approve_request": Role.SUPERVISOR,
-        "decline_request": Role.SUPERVISOR,
-    }
-
-    @extend_schema(
-        request=serializers.LoanRequestInputSerializer, responses={201: serializers.LoanRequestSerializer}
-    )
-    def create(self, request: Request) -> Response:
-        fields = self.validate_body(serializers.LoanRequestInputSerializer)
-        loan_request = loan_requests.request_loan(actor=self.user, **fields)
-        return self.build_response(loan_request, status.HTTP_201_CREATED)
-
-    @extend_schema(request=serializers.LoanApprovalSerializer)
-    @action(detail=True, methods=["post"], url_path="approve")
-    def approve_request(self, request: Request, pk: UUID) -> Response:
-        fields = {"loan_request": self.get_object()} | self.validate_body(serializers.LoanApprovalSerializer)
-        return self.build_response(loan_requests.approve_request(actor=self.user, **fields))
-
-    @extend_schema(request=serializers.LoanDeclineSerializer)
-    @action(detail=True, methods=["post"], url_path="decline")
-    def decline_request(self, request: Request, pk: UUID) -> Response:
-        fields = {"loan_request": self.get_object()} | self.validate_body(serializers.LoanDeclineSerializer)
-        return self.build_response(loan_requests.decline_request(actor=self.user, **fields))
-
-    @extend_schema(request=None)
-    @action(detail=True, methods=["post"], url_path="cancel")
-    def cancel_request(self, request: Request, pk: UUID) -> Response:
-        loan_request = loan_requests.cancel_request(actor=self.user, loan_request=self.get_object())
-        return self.build_response(loan_request)
