@@ -43,17 +43,30 @@ const LookupProvider = ({children}) => {
       );
     let isFullPull = false;
     loadLookups(LOOKUP_ENTITIES);
-    return subscribeToPages(({changes, fullPullRowCount, hasMore}) => {
-      isFullPull ||= fullPullRowCount !== null;
-      // The last page of a full pull also removes obsolete rows.
-      const changedEntities = LOOKUP_ENTITIES.filter(
-        entity =>
-          (isFullPull && !hasMore) ||
-          changes.some(change => change.entity === entity),
-      );
-      isFullPull &&= hasMore;
-      return changedEntities.length > 0 && loadLookups(changedEntities);
+    // An outbox entry can add a row, such as a new borrower, before any pull.
+    const unsubscribeFromOutbox = database.subscribeToChanges(changed => {
+      const entities = LOOKUP_ENTITIES.filter(entity => changed.has(entity));
+      if (changed.has('outboxEntry') && entities.length > 0) {
+        loadLookups(entities);
+      }
     });
+    const unsubscribeFromPages = subscribeToPages(
+      ({changes, fullPullRowCount, hasMore}) => {
+        isFullPull ||= fullPullRowCount !== null;
+        // The last page of a full pull also removes obsolete rows.
+        const changedEntities = LOOKUP_ENTITIES.filter(
+          entity =>
+            (isFullPull && !hasMore) ||
+            changes.some(change => change.entity === entity),
+        );
+        isFullPull &&= hasMore;
+        return changedEntities.length > 0 && loadLookups(changedEntities);
+      },
+    );
+    return () => {
+      unsubscribeFromOutbox();
+      unsubscribeFromPages();
+    };
   }, [database, subscribeToPages, throwInRender]);
 
   if (!LOOKUP_ENTITIES.every(entity => lookups[entity])) {

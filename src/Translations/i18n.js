@@ -6,6 +6,7 @@ import assignments from './en/assignments.json';
 import audit from './en/audit.json';
 import auth from './en/auth.json';
 import backups from './en/backups.json';
+import bookings from './en/bookings.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
 import custody from './en/custody.json';
@@ -37,6 +38,7 @@ const BUNDLES = [
   audit,
   auth,
   backups,
+  bookings,
   common,
   condition,
   custody,

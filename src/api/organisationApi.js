@@ -12,6 +12,7 @@ export const {
   useSaveTeamMutation,
   useDeleteTeamMutation,
   useSaveUserMutation,
+  useSaveBorrowerMutation,
   useResendInvitationMutation,
   useSetTemporaryPasswordMutation,
 } = serverApi.injectEndpoints({
@@ -26,6 +27,7 @@ export const {
     saveTeam: defineSaveEndpoint(builder, '/teams'),
     deleteTeam: defineDeleteEndpoint(builder, '/teams'),
     saveUser: defineSaveEndpoint(builder, '/users'),
+    saveBorrower: defineSaveEndpoint(builder, '/borrowers'),
     resendInvitation: defineWriteEndpoint(builder, id => ({
       url: `/users/${id}/invitation`,
     })),

@@ -2,6 +2,7 @@
  * The effects of an unsent record on its asset. Each is applied to the server's current copy,
  * so a later pull that brings a fault, a repair or a new interval is not masked.
  */
+import {removeBookedPeriod} from './bookedPeriods';
 import {recordMeterReading} from './meters';
 import {renewSchedule} from './schedules';
 import {isEarlier} from './timestamps';
@@ -34,6 +35,7 @@ const setLastCheck = (asset, {lastCheck, checkedAt}) =>
 const OPERATIONS_BY_TYPE = {
   addOpenIssue,
   recordMeterReading,
+  removeBookedPeriod,
   removeOneOffAssignments,
   renewSchedule,
   setLastCheck,

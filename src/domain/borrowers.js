@@ -10,7 +10,7 @@ const MAX_PHONE_LENGTH = 40;
 const SIGNIFICANT_PHONE_DIGIT_COUNT = 10;
 const MIN_MATCHED_NAME_LENGTH = 3;
 
-export const BORROWER_SCHEMA = object({
+export const USER_DETAILS_SCHEMA = object({
   name: defineRequiredText(),
   company: defineOptionalText(),
   phone: defineOptionalText(MAX_PHONE_LENGTH),

@@ -1,10 +1,15 @@
 import {v4 as generateUuid} from 'uuid';
 import {array, object} from 'yup';
-import {buildCreateOverlay, buildPatchOverlay} from './overlays';
+import {isSamePeriod, listOverlappingPeriods} from './bookedPeriods';
+import {
+  buildCreateOverlay,
+  buildOperationOverlay,
+  buildPatchOverlay,
+} from './overlays';
 import i18n from '@translations/i18n';
 import {getCurrentTimestamp} from '@utils/clock';
 import {defineRequiredChoice} from '@utils/validation';
-import {defineDueAt} from './loanDueDates';
+import {defineDueAt, resolveDueAt} from './loanDueDates';
 import {listShownRestrictions} from './loanRestrictions';
 import {
   describeUnavailability,
@@ -34,14 +39,36 @@ export const createLendDraft = assetId => ({
   conditionsById: {},
 });
 
-/** Joins `asset` with its `condition` and its restrictions, and those of the borrower `user`, at the instant `at`. */
-export const buildLendItem = (asset, {condition, issues, at, user}) => {
-  const restrictions = listRestrictions(asset, {at, user});
+/**
+ * Joins `asset` with its `condition` and its restrictions, and those of the borrower `user`, at the instant `at`.
+ * @param [options.intendedLoan] see `listRestrictions`
+ * @param [options.overriddenPeriods] the booked periods that a Supervisor has chosen to lend into
+ */
+export const buildLendItem = (
+  asset,
+  {
+    condition,
+    issues,
+    at,
+    user,
+    loanRequest,
+    intendedLoan,
+    overriddenPeriods = [],
+  },
+) => {
+  const restrictions = listRestrictions(asset, {at, user, intendedLoan});
+  const reservedPeriods = listOverlappingPeriods(asset, {at, ...intendedLoan});
+  const isPeriodOverridden = period =>
+    overriddenPeriods.some(overridden => isSamePeriod(overridden, period));
   return {
     id: asset.id,
     asset,
     condition,
     user,
+    loanRequest,
+    reservedPeriods,
+    isOverridden:
+      reservedPeriods.length > 0 && reservedPeriods.every(isPeriodOverridden),
     restrictions,
     shownRestrictions: listShownRestrictions(restrictions, issues, user),
   };
@@ -52,26 +79,32 @@ export const isItemUnavailable = ({asset, condition, restrictions, user}) =>
   Boolean(describeUnavailability(asset, restrictions, user)) &&
   !(isUnserviceable(condition) && isBlockedOnlyByDraft(restrictions));
 
+const buildFulfilmentOverlays = ({id, assetId, startAt, dueAt}) => [
+  buildPatchOverlay('loanRequest', id, {status: 'fulfilled'}),
+  buildOperationOverlay(assetId, {type: 'removeBookedPeriod', startAt, dueAt}),
+];
+
 /**
  * Returns one entry for each item, all with the same signature.
- * @param {{asset: object, condition: object, shownRestrictions?: object[]}[]} items
- * @param {{borrowerUserId: string, dueAt: string, issuedBy: string, loanRequestId: string | null}} terms
+ * A due time that passed while the borrower signed becomes the end of the day.
+ * @param {object[]} items results of `buildLendItem`
+ * @param {{borrowerUserId: string, dueAt: string, issuedBy: string, timeZone?: string}} terms
  * @returns {import('@sync/outboxStore').NewOutboxEntry[]}
  */
-export const buildLendEntries = (
-  items,
-  {borrowerUserId, dueAt, issuedBy, loanRequestId},
-  signature,
-) => {
+export const buildLendEntries = (items, terms, signature) => {
+  const {borrowerUserId, issuedBy, timeZone} = terms;
   const outAt = getCurrentTimestamp();
-  return items.map(({asset, condition, shownRestrictions = []}) => {
+  const dueAt = resolveDueAt(terms.dueAt, {at: Date.parse(outAt), timeZone});
+  return items.map(item => {
+    const {asset, condition, loanRequest, shownRestrictions = []} = item;
     const {score, aiScore, notes, photoKeys} = condition;
     const id = generateUuid();
     /** @type {LoanInput} */
     const body = {
       assetId: asset.id,
       borrowerUserId,
-      loanRequestId,
+      loanRequestId: loanRequest?.id ?? null,
+      overrideReservation: item.isOverridden,
       outAt,
       dueAt,
       outCondition: {score, aiScore, notes, photoKeys},
@@ -97,10 +130,8 @@ export const buildLendEntries = (
       }),
       buildPatchOverlay('asset', asset.id, {loanDueAt: dueAt}),
     ];
-    if (loanRequestId) {
-      overlays.push(
-        buildPatchOverlay('loanRequest', loanRequestId, {status: 'fulfilled'}),
-      );
+    if (loanRequest) {
+      overlays.push(...buildFulfilmentOverlays(loanRequest));
     }
     return {
       id,
@@ -110,6 +141,8 @@ export const buildLendEntries = (
       body,
       mediaKeys: [...photoKeys, signature.key],
       overlays,
+      // An outside borrower who was added on this device may still be in the outbox.
+      dependencyId: borrowerUserId,
     };
   });
 };

@@ -8,6 +8,7 @@
  * @property {string} [refId] the id of the record that causes it, or of the type of one that is missing
  * @property {boolean} [isDraft] set when the cause is an unsubmitted draft on this device
  */
+import {listOverlappingPeriods} from './bookedPeriods';
 import {findUserRestrictionCause, USER_CODES} from './qualifications';
 import {
   getCertificateBlockMs,
@@ -41,6 +42,7 @@ const LEVEL_BY_CODE = {
   open_issue: 'advisory',
   certificate_due: 'advisory',
   qualification_due: 'advisory',
+  reserved: 'advisory',
 };
 const CODES = Object.keys(LEVEL_BY_CODE);
 const LEVELS = ['blocking', 'check_required', 'advisory'];
@@ -175,22 +177,30 @@ const listUserRestrictions = (user, period) => {
   return cause ? [buildRestriction(cause.code, cause)] : [];
 };
 
+const listLoanRestrictions = (asset, at, intendedLoan) =>
+  intendedLoan &&
+  listOverlappingPeriods(asset, {at, ...intendedLoan}).length > 0
+    ? [buildRestriction('reserved')]
+    : [];
+
 /**
  * Returns every restriction of `asset`, most severe first.
  * @param {number} options.at the instant to evaluate, in milliseconds
  * @param {number} [options.until] the end of the intended period of use
  * @param {import('./qualifications').UserState} [options.user] adds the restrictions of that user
+ * @param {{until: number, ownPeriods: object[]}} [options.intendedLoan] adds `reserved` if it overlaps another user's booking
  * @returns {Restriction[]}
  */
 export const listRestrictions = (
   asset,
-  {at, until = at + ADVISORY_PERIOD_MS, user},
+  {at, until = at + ADVISORY_PERIOD_MS, user, intendedLoan},
 ) =>
   [
     ...listBlockingRestrictions(asset, at),
     ...listInspectionRestrictions(asset, at),
     ...listAdvisoryRestrictions(asset, at, until),
     ...listUserRestrictions(user, {at, until}),
+    ...listLoanRestrictions(asset, at, intendedLoan),
   ].sort(
     (first, second) => CODES.indexOf(first.code) - CODES.indexOf(second.code),
   );

@@ -8,7 +8,6 @@ const TERMS = {
   borrowerUserId: 'sam',
   dueAt: DUE_AT,
   issuedBy: 'priya',
-  loanRequestId: null,
 };
 const LOAN = {id: 'loan', assetId: 'saw', borrowerUserId: 'sam', dueAt: DUE_AT};
 

@@ -8,13 +8,22 @@ const SEARCH_TEXT =
 /** CROSS JOIN fixes the join order in SQLite, so the cost does not grow with the number of assets. */
 const buildRecordSource = (
   entity,
-  {search, assetId, borrowerUserId, dueBeforeMs, hasConflict, isOpen = true},
+  {
+    search,
+    assetId,
+    borrowerUserId,
+    loanRequestId,
+    dueBeforeMs,
+    hasConflict,
+    isOpen = true,
+  },
 ) => {
   const {sql, parameters} = joinConditions([
     ['record.entity = ?', entity],
     [isOpen ? OPEN_CONDITION : `NOT (${OPEN_CONDITION})`],
     assetId && ['record.asset_id = ?', assetId],
     borrowerUserId && ["record.data ->> 'borrowerUserId' = ?", borrowerUserId],
+    loanRequestId && ["record.data ->> 'loanRequestId' = ?", loanRequestId],
     dueBeforeMs && ['record.due_at_ms < ?', dueBeforeMs],
     hasConflict && ["record.data ->> 'hasConflict'"],
     ...buildSearchConditions(search, SEARCH_TEXT),
@@ -54,11 +63,11 @@ export const listLocallyReturnedLoans = (database, filters) => {
   );
 };
 
-/** Undecided requests come first, oldest first. */
+/** Undecided requests come first. Each group is in order of its start. */
 export const listOpenLoanRequests = (database, filters) => {
   const {sql, parameters, entities} = buildRecordSource('loanRequest', filters);
   return database.selectData(
-    `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'requestedAt'`,
+    `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'startAt', asset.name`,
     parameters,
     entities,
   );

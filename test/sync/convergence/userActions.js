@@ -83,7 +83,6 @@ const lendAssets = async ({syncEngine, user, assets, borrower}) => {
     borrowerUserId: borrower.id,
     dueAt: new Date(getCurrentTime() + LOAN_DURATION_MS).toISOString(),
     issuedBy: user.id,
-    loanRequestId: null,
   };
   return buildLendEntries(items, terms, await captureSignature(syncEngine));
 };

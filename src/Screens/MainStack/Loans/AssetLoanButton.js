@@ -5,17 +5,21 @@ import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests, listOpenLoans} from '@sync/queries/loans';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
-import {describeUnavailability, getRequestState} from '@domain/loanRules';
+import {isCollectable} from '@domain/bookings';
+import {describeBlock, describeUnavailability} from '@domain/loanRules';
 import {excludeUserRestrictions} from '@domain/restrictions';
 import {LOAN_ROUTES} from './routeNames';
 
 /** Staff replicate only their own loans and requests. */
 const chooseAction = ({
   asset,
+  blockReason,
   disabledReason,
   loan,
-  loanRequest,
+  loanRequests,
+  timeZone,
   isSupervisor,
 }) => {
   const availability = {params: {assetId: asset.id}, disabledReason};
@@ -34,24 +38,29 @@ const chooseAction = ({
       route: ROUTES.LEND_EQUIPMENT,
     };
   }
-  if (!loanRequest) {
+  const collectableRequest = loanRequests.find(request =>
+    isCollectable(request, timeZone),
+  );
+  if (loanRequests.length === 0) {
+    // An asset that is on loan can be requested for later.
     return {
-      ...availability,
+      params: {assetId: asset.id},
+      disabledReason: blockReason,
       labelKey: 'loans.request',
       route: LOAN_ROUTES.REQUEST_EQUIPMENT,
     };
   }
-  return getRequestState(loanRequest) === 'approved'
+  return collectableRequest
     ? {
         ...availability,
         labelKey: 'loans.collect',
         route: ROUTES.LEND_EQUIPMENT,
-        params: {assetId: asset.id, loanRequestId: loanRequest.id},
+        params: {assetId: asset.id, loanRequestId: collectableRequest.id},
       }
     : {
         labelKey: 'loans.viewRequest',
         route: LOAN_ROUTES.LOAN_REQUEST_RECORD,
-        params: {id: loanRequest.id},
+        params: {id: loanRequests[0].id},
       };
 };
 
@@ -66,13 +75,16 @@ const AssetLoanButton = ({asset}) => {
     ? excludeUserRestrictions(restrictions)
     : restrictions;
   const [loan] = useLocalQuery(listOpenLoans, {assetId: asset.id}, 1) ?? [];
-  const [loanRequest] =
+  const timeZone = useSiteTimeZone(asset.siteId);
+  const loanRequests =
     useLocalQuery(listOpenLoanRequests, {assetId: asset.id}) ?? [];
   const {labelKey, route, params, disabledReason} = chooseAction({
     asset,
+    blockReason: describeBlock(asset, loanRestrictions, user),
     disabledReason: describeUnavailability(asset, loanRestrictions, user),
     loan,
-    loanRequest,
+    loanRequests,
+    timeZone,
     isSupervisor,
   });
   return (

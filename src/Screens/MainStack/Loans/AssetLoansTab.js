@@ -1,17 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useListLoansInfiniteQuery} from '@api/loansApi';
 import PagedList from '@components/Lists/PagedList';
 import Thumbnail from '@components/Media/Thumbnail';
 import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
-import {listLocallyReturnedLoans, listOpenLoans} from '@sync/queries/loans';
 import {formatDay} from '@utils/dates';
-import {useServerList} from '@utils/Hooks/useLists';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import LoanListItem from './LoanListItem';
-import {prependLocalItems} from './prependLocalItems';
+import {useLoanHistory} from './useLoanHistory';
 import {useLoanLookups} from './useLoanLookups';
 
 const AssetLoanItem = ({loan}) => {
@@ -36,17 +32,10 @@ const AssetLoanItem = ({loan}) => {
 const AssetLoansTab = ({asset}) => {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
-  const filters = {assetId: asset.id};
-  const openLoans = useLocalQuery(listOpenLoans, filters) ?? [];
-  const locallyReturnedLoans =
-    useLocalQuery(listLocallyReturnedLoans, filters) ?? [];
-  const serverList = useServerList(useListLoansInfiniteQuery(filters));
+  const list = useLoanHistory({assetId: asset.id});
   return (
     <PagedList
-      list={prependLocalItems(
-        [...openLoans, ...locallyReturnedLoans],
-        serverList,
-      )}
+      list={list}
       emptyState={
         <EmptyState
           icon="swap-horizontal"

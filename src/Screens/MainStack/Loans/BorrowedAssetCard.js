@@ -11,8 +11,8 @@ const BorrowedAssetCard = ({record, onSelect, ...cardProps}) => {
   return (
     <RecordCard
       leading={<AssetThumbnail asset={asset} size={72} />}
-      title={asset?.name}
-      subtitle={joinDetails(asset?.assetTag, borrowerName)}
+      title={asset?.name ?? record.assetName}
+      subtitle={joinDetails(asset?.assetTag ?? record.assetTag, borrowerName)}
       onPress={() => onSelect(record.id)}
       {...cardProps}
     />

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import FloatingButton from '@components/Buttons/FloatingButton';
+import LinkButton from '@components/Buttons/LinkButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import PagedList from '@components/Lists/PagedList';
@@ -63,20 +65,30 @@ const LoanList = ({selectedId, onSelect}) => {
     navigation.navigate(LOAN_ROUTES.REQUEST_EQUIPMENT);
   };
 
+  const requestLabel = t(isSupervisor ? 'booking.action' : 'loans.request');
+  const mainAction =
+    isSupervisor && tab !== 'requests'
+      ? {label: t('loans.lend'), onPress: startHandover}
+      : {label: requestLabel, onPress: startRequest};
+  const timelineButton = (
+    <LinkButton
+      label={t('routes.LoanTimeline')}
+      style={styles.timelineButton}
+      onPress={() => navigation.navigate(LOAN_ROUTES.LOAN_TIMELINE)}
+    />
+  );
+
   return (
     <ScreenLayout
       header={
-        <ScreenHeader leading="none" title={t('routes.Loans')}>
+        <ScreenHeader
+          leading="none"
+          title={t('routes.Loans')}
+          actions={timelineButton}>
           <UnderlineTabs tabs={tabs} value={tab} onChange={setTab} />
         </ScreenHeader>
       }
-      floatingButton={
-        <FloatingButton
-          icon="plus"
-          label={t(isSupervisor ? 'loans.lend' : 'loans.request')}
-          onPress={isSupervisor ? startHandover : startRequest}
-        />
-      }>
+      floatingButton={<FloatingButton icon="plus" {...mainAction} />}>
       <PagedList
         key={tab}
         list={list}
@@ -106,3 +118,5 @@ const LoanList = ({selectedId, onSelect}) => {
 };
 
 export default LoanList;
+
+const styles = StyleSheet.create({timelineButton: {paddingHorizontal: 8}});

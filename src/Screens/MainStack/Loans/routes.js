@@ -8,6 +8,7 @@ import LoanRequestRecord from './Requests/LoanRequestRecord';
 import RequestEquipment from './Requests/RequestEquipment';
 import ReturnEquipment from './Return/ReturnEquipment';
 import {LOAN_ROUTES} from './routeNames';
+import LoanTimeline from './Timeline/LoanTimeline';
 
 const LoanRecordRoute = ({route}) => <LoanRecord id={route.params.id} />;
 
@@ -32,6 +33,7 @@ export default [
   {name: ROUTES.LEND_EQUIPMENT, component: LendEquipment},
   {name: ROUTES.RETURN_EQUIPMENT, component: ReturnEquipment},
   {name: LOAN_ROUTES.REQUEST_EQUIPMENT, component: RequestEquipment},
+  {name: LOAN_ROUTES.LOAN_TIMELINE, component: LoanTimeline},
   {
     name: LOAN_ROUTES.EXTEND_LOAN,
     component: ExtendLoan,

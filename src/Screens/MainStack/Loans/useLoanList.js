@@ -1,16 +1,9 @@
-import {
-  useListLoanRequestsInfiniteQuery,
-  useListLoansInfiniteQuery,
-} from '@api/loansApi';
-import {
-  listLocallyReturnedLoans,
-  listOpenLoanRequests,
-  listOpenLoans,
-} from '@sync/queries/loans';
+import {useListLoansInfiniteQuery} from '@api/loansApi';
+import {listLocallyReturnedLoans, listOpenLoans} from '@sync/queries/loans';
 import {useLocalList, useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {isRequestOpen} from '@domain/loanRules';
 import {prependLocalItems} from './prependLocalItems';
+import {useLoanRequestList} from './Requests/useLoanRequestList';
 
 /**
  * The list of one tab of Loans. Open records come from the working set, and closed ones from the server.
@@ -21,13 +14,10 @@ export const useLoanList = ({tab, search, nowMs}) => {
     search,
     dueBeforeMs: tab === 'overdue' ? nowMs : undefined,
   });
-  const openRequests = useLocalQuery(listOpenLoanRequests, {search});
   const locallyReturnedLoans = useLocalQuery(listLocallyReturnedLoans, {
     search,
   });
-  const requests = useServerList(
-    useListLoanRequestsInfiniteQuery({search}, {skip: tab !== 'requests'}),
-  );
+  const requests = useLoanRequestList({search}, {skip: tab !== 'requests'});
   const returnedLoans = useServerList(
     useListLoansInfiniteQuery(
       {search, status: 'returned'},
@@ -36,11 +26,7 @@ export const useLoanList = ({tab, search, nowMs}) => {
   );
 
   if (tab === 'requests') {
-    const closedRequests = requests.items?.filter(item => !isRequestOpen(item));
-    return prependLocalItems(openRequests, {
-      ...requests,
-      items: closedRequests,
-    });
+    return requests;
   }
   return tab === 'returned'
     ? prependLocalItems(locallyReturnedLoans, returnedLoans)

@@ -1,33 +1,41 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useResendInvitationMutation,
   useSaveUserMutation,
 } from '@api/organisationApi';
-import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
 import IconButton from '@components/Buttons/IconButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
-import {useCurrentUser} from '@providers/AccountContext';
+import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {isOutsideBorrower} from '@domain/borrowers';
+import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
-import {formatDate} from '@utils/dates';
+import BorrowerLoanList from '@screens/MainStack/Loans/BorrowerLoanList';
+import BorrowerRequestList from '@screens/MainStack/Loans/Requests/BorrowerRequestList';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {getDisplayStatus} from './getDisplayStatus';
-import UserAccessCard from './UserAccessCard';
-import UserListItem from './UserListItem';
-import UserFactsCard from './UserFactsCard';
 import {USER_ROUTES} from './routeNames';
+import UserInspectionList from './UserInspectionList';
+import UserOverview from './UserOverview';
+
+const TAB_COMPONENTS = {
+  overview: UserOverview,
+  loans: BorrowerLoanList,
+  bookings: BorrowerRequestList,
+  inspections: UserInspectionList,
+};
 
 const UserDetail = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showSuccess} = useToast();
   const user = useLookup('user').byId[id];
-  const isCurrentUser = useCurrentUser().id === id;
+  const isAdmin = useHasRole('admin');
+  const [selectedTab, setSelectedTab] = useState('overview');
   const [saveUser] = useSaveUserMutation();
   const [resendInvitation] = useResendInvitationMutation();
 
@@ -45,7 +53,11 @@ const UserDetail = ({id}) => {
     return <PendingScreen title={t('person.title')} isMissing />;
   }
 
-  const status = getDisplayStatus(user);
+  const TabContent = TAB_COMPONENTS[selectedTab];
+  const tabs = Object.keys(TAB_COMPONENTS)
+    .filter(value => value !== 'inspections' || !isOutsideBorrower(user))
+    .map(value => ({value, label: t(`person.tabs.${value}`)}));
+  // Only an Admin receives `status`.
   const footerAction = {
     invited: {
       label: t('person.resend'),
@@ -58,34 +70,36 @@ const UserDetail = ({id}) => {
       onPress: reactivateUser,
     },
   }[user.status];
-  const editButton = status !== 'erased' && (
+  const canEdit = isAdmin
+    ? user.status !== 'erased'
+    : isOutsideBorrower(user) && user.active;
+  const formRoute = isOutsideBorrower(user)
+    ? USER_ROUTES.BORROWER_FORM
+    : USER_ROUTES.USER_FORM;
+  const editButton = canEdit && (
     <IconButton
       icon="pencil-outline"
       size={24}
       label={t('personForm.editTitle')}
-      onPress={() => navigation.navigate(USER_ROUTES.USER_FORM, {id})}
+      onPress={() => navigation.navigate(formRoute, {id})}
     />
   );
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t('person.title')} actions={editButton} />}
-      footer={footerAction && <ActionButton {...footerAction} />}>
-      <ScrollContent>
-        <UserListItem user={user} />
-        {status !== 'active' && (
-          <Banner
-            tone={user.active ? 'warning' : 'info'}
-            message={t(`person.notices.${status}`, {
-              date:
-                user.invitationExpiresAt &&
-                formatDate(user.invitationExpiresAt),
-            })}
+      header={
+        <ScreenHeader
+          title={selectedTab === 'overview' ? t('person.title') : user.name}
+          actions={editButton}>
+          <UnderlineTabs
+            tabs={tabs}
+            value={selectedTab}
+            onChange={setSelectedTab}
           />
-        )}
-        <UserFactsCard user={user} />
-        {user.active && !isCurrentUser && <UserAccessCard userId={id} />}
-      </ScrollContent>
+        </ScreenHeader>
+      }
+      footer={footerAction && <ActionButton {...footerAction} />}>
+      <TabContent user={user} />
     </ScreenLayout>
   );
 };

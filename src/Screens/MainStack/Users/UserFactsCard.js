@@ -2,11 +2,13 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import IconCircle from '@components/Icons/IconCircle';
+import {isOutsideBorrower} from '@domain/borrowers';
 import {useTeamNames} from './useTeamNames';
 
 const UserFactsCard = ({user}) => {
   const {t} = useTranslation();
   const teamNames = useTeamNames(user);
+  const isBorrower = isOutsideBorrower(user);
   return (
     <SectionCard>
       {Boolean(user.email) && (
@@ -16,16 +18,27 @@ const UserFactsCard = ({user}) => {
           subtitle={user.email}
         />
       )}
+      {Boolean(user.phone) && (
+        <ListRow
+          leading={<IconCircle icon="phone-outline" />}
+          title={t('borrower.phone')}
+          subtitle={user.phone}
+        />
+      )}
       <ListRow
         leading={<IconCircle icon="shield-account-outline" />}
-        title={t(`roles.${user.role}`)}
-        subtitle={t(`people.roleHints.${user.role}`)}
+        title={t(isBorrower ? 'borrower.role' : `roles.${user.role}`)}
+        subtitle={t(
+          isBorrower ? 'borrower.roleHint' : `people.roleHints.${user.role}`,
+        )}
       />
-      <ListRow
-        leading={<IconCircle icon="account-group-outline" />}
-        title={t('people.teams')}
-        subtitle={teamNames || t('people.noTeam')}
-      />
+      {!isBorrower && (
+        <ListRow
+          leading={<IconCircle icon="account-group-outline" />}
+          title={t('people.teams')}
+          subtitle={teamNames || t('people.noTeam')}
+        />
+      )}
     </SectionCard>
   );
 };

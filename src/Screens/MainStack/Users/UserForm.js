@@ -1,28 +1,28 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {object, string} from 'yup';
+import {StyleSheet} from 'react-native';
+import {string} from 'yup';
 import {useSaveUserMutation} from '@api/organisationApi';
+import LinkButton from '@components/Buttons/LinkButton';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
 import RadioListField from '@components/Forms/RadioListField';
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
+import UserDetailsFields from '@components/Forms/UserDetailsFields';
 import {EMAIL_INPUT} from '@components/TextInput/keyboards';
+import {isOutsideBorrower, USER_DETAILS_SCHEMA} from '@domain/borrowers';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {ROLES} from '@utils/roles';
 import {buildRecordOptions} from '@utils/text';
-import {
-  defineEmail,
-  defineNewPassword,
-  defineRequiredText,
-} from '@utils/validation';
+import {defineEmail, defineNewPassword} from '@utils/validation';
 import JoinMethodSection from './JoinMethodSection';
+import {USER_ROUTES} from './routeNames';
 import {generateTemporaryPassword} from './TemporaryPasswordField';
 
-const SCHEMA = object({
-  name: defineRequiredText(),
+const SCHEMA = USER_DETAILS_SCHEMA.shape({
   email: defineEmail(),
   temporaryPassword: string().when('joinMethod', {
     is: 'password',
@@ -33,12 +33,14 @@ const SCHEMA = object({
 
 const buildInitialValues = user => {
   if (user) {
-    const {id, name, email, role, teamIds} = user;
-    return {id, name, email, role, teamIds};
+    const {id, name, email, company, phone, role, teamIds} = user;
+    return {id, name, email: email ?? '', company, phone, role, teamIds};
   }
   return {
     name: '',
     email: '',
+    company: '',
+    phone: '',
     role: 'staff',
     teamIds: [],
     joinMethod: 'invitation',
@@ -46,12 +48,22 @@ const buildInitialValues = user => {
   };
 };
 
-const UserForm = ({route}) => {
+const getTextKeys = user => {
+  if (isOutsideBorrower(user)) {
+    return {title: 'borrower.giveSignIn', submit: 'borrower.invite'};
+  }
+  return user
+    ? {title: 'personForm.editTitle', submit: 'common.save'}
+    : {title: 'personForm.addTitle', submit: 'personForm.addTitle'};
+};
+
+const UserForm = ({route, navigation}) => {
   const {t} = useTranslation();
   const user = useLookup('user').byId[route.params?.id];
   const isCurrentUser = useCurrentUser().id === user?.id;
   const teams = useLookup('team').list;
   const [initialValues] = useState(() => buildInitialValues(user));
+  const textKeys = getTextKeys(user);
   const [saveUser] = useSaveUserMutation();
   const closeForm = useCloseForm();
 
@@ -67,27 +79,29 @@ const UserForm = ({route}) => {
 
   return (
     <FormScreen
-      title={t(user ? 'personForm.editTitle' : 'personForm.addTitle')}
-      submitLabel={t(user ? 'common.save' : 'personForm.addTitle')}
+      title={t(textKeys.title)}
+      submitLabel={t(textKeys.submit)}
       initialValues={initialValues}
       schema={SCHEMA}
       onSubmit={({joinMethod, ...values}) => saveUser(values).unwrap()}
       onSaved={handleSaved}>
       <FormSection title={t('personForm.details')}>
-        <FormField
-          name="name"
-          isRequired
-          label={t('personForm.name')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormField
-          name="email"
-          isRequired
-          label={t('signIn.email')}
-          {...EMAIL_INPUT}
-          autoComplete="off"
-        />
+        <UserDetailsFields>
+          <FormField
+            name="email"
+            isRequired
+            label={t('signIn.email')}
+            {...EMAIL_INPUT}
+            autoComplete="off"
+          />
+          {!user && (
+            <LinkButton
+              label={t('borrower.addInstead')}
+              style={styles.borrowerButton}
+              onPress={() => navigation.replace(USER_ROUTES.BORROWER_FORM)}
+            />
+          )}
+        </UserDetailsFields>
         {teams.length > 0 && (
           <FormField
             name="teamIds"
@@ -118,3 +132,7 @@ const UserForm = ({route}) => {
 };
 
 export default UserForm;
+
+const styles = StyleSheet.create({
+  borrowerButton: {alignSelf: 'flex-start', marginVertical: -10},
+});

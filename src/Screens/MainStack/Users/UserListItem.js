@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import StatusBadge from '@components/Badges/StatusBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import Avatar from '@components/Icons/Avatar';
+import {describeUserRole} from '@utils/describeUserRole';
 import {joinDetails} from '@utils/text';
 import {getDisplayStatus} from './getDisplayStatus';
 import {useTeamNames} from './useTeamNames';
@@ -33,7 +34,7 @@ const UserListItem = ({user, ...cardProps}) => {
         />
       }
       title={user.name}
-      subtitle={joinDetails(t(`roles.${user.role}`), teamNames)}
+      subtitle={joinDetails(describeUserRole(user), teamNames)}
       badges={
         badge && (
           <StatusBadge {...badge} label={t(`people.statuses.${status}`)} />

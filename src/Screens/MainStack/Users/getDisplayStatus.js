@@ -5,6 +5,6 @@ export const getDisplayStatus = ({status, active, invitationExpiresAt}) => {
   if (status === 'invited' && isPast(invitationExpiresAt)) {
     return 'expired';
   }
-  // `status` is null until a newly promoted Admin's full pull has finished.
+  // Only an Admin receives `status`.
   return status ?? (active ? 'active' : 'deactivated');
 };

@@ -1,23 +1,26 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import UnfinishableDraftBanner from '@components/Drafts/UnfinishableDraftBanner';
 import PendingScreen from '@components/States/PendingScreen';
-import {useHasRole} from '@providers/AccountContext';
-import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {isCollectable} from '@domain/bookings';
 import {getLendDraftId} from '@domain/lendDraft';
 import {getRequestState} from '@domain/loanRules';
-import ResultScreen from '../Signing/ResultScreen';
+import {useHasRole} from '@providers/AccountContext';
+import {listBookingRequests} from '@sync/queries/bookings';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import LendFlow from './LendFlow';
 import LendResult from './LendResult';
+import UncollectableRequest from './UncollectableRequest';
 import {useHandover} from './useHandover';
 import {useHandoverTitle} from './useHandoverTitle';
 import {useLendDraftKey} from './useLendDraftKey';
 
-const HandoverLoader = ({draftKey, assetId, loanRequest, onFinished}) => {
+const HandoverLoader = ({onFinished, ...handoverOptions}) => {
   const title = useHandoverTitle();
-  const handover = useHandover({draftKey, assetId, loanRequest});
+  const handover = useHandover(handoverOptions);
   // During the first pull, a request can arrive before its asset.
-  const isLoaded = handover && (!loanRequest || handover.items.length > 0);
+  const isLoaded =
+    handover && (!handover.loanRequest || handover.items.length > 0);
   return isLoaded ? (
     <LendFlow handover={handover} onFinished={onFinished} />
   ) : (
@@ -25,49 +28,52 @@ const HandoverLoader = ({draftKey, assetId, loanRequest, onFinished}) => {
   );
 };
 
+const getInitialValues = ({assetId, borrowerUserId = ''}, bookingRequests) =>
+  bookingRequests.length > 0
+    ? {
+        assetIds: bookingRequests.map(request => request.assetId),
+        borrowerUserId: bookingRequests[0].borrowerUserId,
+      }
+    : {assetIds: assetId ? [assetId] : [], borrowerUserId};
+
 /**
- * Route parameters: `assetId`, and `loanRequestId` of its approved request. Staff need both.
+ * Route parameters: `assetId` and `borrowerUserId`, or the `loanRequestId` of an approved request, which Staff need.
  * `draftKey` alone resumes a stored draft.
  */
-const LendEquipment = ({route}) => {
-  const {t} = useTranslation();
-  const {assetId, loanRequestId} = route.params ?? {};
+const LendEquipment = ({route: {params = {}}}) => {
   const title = useHandoverTitle();
   const isSupervisor = useHasRole('supervisor');
-  const draftKey = useLendDraftKey(route.params ?? {});
-  const loanRequest = useLocalRecord(
-    'loanRequest',
-    loanRequestId ?? (draftKey && getLendDraftId(draftKey)),
-  );
+  const draftKey = useLendDraftKey(params);
+  const requestId =
+    params.loanRequestId ?? (draftKey && getLendDraftId(draftKey));
+  const requests = useLocalQuery(listBookingRequests, requestId);
+  const timeZone = useSiteTimeZone(requests?.[0]?.siteId);
   const [result, setResult] = useState(null);
+  useCurrentMinute();
 
   if (result) {
     return <LendResult {...result} />;
   }
-  if (!draftKey || loanRequest === undefined) {
+  if (!draftKey || !requests) {
     return <PendingScreen title={title} />;
   }
-  const isApproved = loanRequest
-    ? getRequestState(loanRequest) === 'approved'
-    : isSupervisor && !loanRequestId;
-  return isApproved ? (
+  const bookingRequests = requests.filter(request =>
+    isSupervisor
+      ? getRequestState(request) === 'approved'
+      : isCollectable(request, timeZone),
+  );
+  const isCollection = bookingRequests.length > 0;
+  const isDirectLoan = isSupervisor && !params.loanRequestId;
+  return isCollection || isDirectLoan ? (
     <HandoverLoader
-      key={`${draftKey}:${loanRequest?.id}`}
+      key={`${draftKey}:${isCollection}`}
       draftKey={draftKey}
-      assetId={assetId}
-      loanRequest={loanRequest}
+      initialValues={getInitialValues(params, bookingRequests)}
+      bookingRequests={bookingRequests}
       onFinished={setResult}
     />
   ) : (
-    <ResultScreen
-      title={title}
-      outcome={{
-        icon: 'lock-outline',
-        title: t('lend.notApproved'),
-        message: t('errors.loan_not_approved'),
-      }}>
-      <UnfinishableDraftBanner draftKey={draftKey} />
-    </ResultScreen>
+    <UncollectableRequest draftKey={draftKey} />
   );
 };
 

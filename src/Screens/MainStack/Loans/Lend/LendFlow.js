@@ -1,13 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import Banner from '@components/Banners/Banner';
+import {useHasRole} from '@providers/AccountContext';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {isItemUnavailable} from '@domain/lendDraft';
-import {describeUnavailability, isUnserviceable} from '@domain/loanRules';
+import {
+  describeUnavailability,
+  isConditionComplete,
+  isUnserviceable,
+} from '@domain/loanRules';
 import ConditionsStep from '../Signing/ConditionsStep';
 import ReportFindingsSheet from '../Signing/ReportFindingsSheet';
 import StepFlow from '../Signing/StepFlow';
+import BookingItemsCard from './BookingItemsCard';
 import LendSignatureStep from './LendSignatureStep';
+import ReservedItemNotice from './ReservedItemNotice';
 import RestrictionNotes from './RestrictionNotes';
 import TermsStep from './TermsStep';
 import UnavailableItemBanners from './UnavailableItemBanners';
@@ -21,21 +29,42 @@ const REQUESTED_LOAN_STEPS = ['condition', 'signature'];
 const LendFlow = ({handover, onFinished}) => {
   const {t} = useTranslation();
   const title = useHandoverTitle();
+  const isSupervisor = useHasRole('supervisor');
   const {items, terms, timeZone, draftState} = handover;
-  const steps = terms.loanRequestId ? REQUESTED_LOAN_STEPS : STEPS;
+  const steps = handover.loanRequest ? REQUESTED_LOAN_STEPS : STEPS;
   const [step, setStep] = useState(steps[0]);
   const reportSheet = useSheet();
   if (items.length === 0 && step !== steps[0]) {
     setStep(steps[0]);
+  }
+  // An item that replaces a booked one has no condition yet.
+  if (
+    step === 'signature' &&
+    !items.every(item => isConditionComplete(item.condition))
+  ) {
+    setStep('condition');
   }
 
   const hasUnserviceableItem = items.some(item =>
     isUnserviceable(item.condition),
   );
   const unavailableItems = items.filter(isItemUnavailable);
-  const [disabledReason] = unavailableItems.map(({asset, restrictions, user}) =>
-    describeUnavailability(asset, restrictions, user),
+  const reservedItems = items.filter(
+    item => item.reservedPeriods.length > 0 && !isItemUnavailable(item),
   );
+  const [disabledReason] = [
+    ...unavailableItems.map(({asset, restrictions, user}) =>
+      describeUnavailability(asset, restrictions, user),
+    ),
+    ...reservedItems
+      .filter(item => !item.isOverridden)
+      .map(({asset}) =>
+        t('override.required', {
+          context: isSupervisor ? undefined : 'staff',
+          tag: asset.assetTag,
+        }),
+      ),
+  ];
 
   const [removeAssets] = useAsyncAction(async removedIds => {
     const assetIds = terms.assetIds.filter(id => !removedIds.includes(id));
@@ -52,12 +81,27 @@ const LendFlow = ({handover, onFinished}) => {
     onFinished({responses, terms, timeZone});
   };
 
+  // After the first step, only a booking that has arrived since needs a decision.
+  const reservationNotices = reservedItems
+    .filter(item => step === steps[0] || !item.isOverridden)
+    .map(item => (
+      <ReservedItemNotice
+        key={item.id}
+        item={item}
+        handover={handover}
+        onRemove={removeAssets}
+      />
+    ));
+
   const warnings = (
     <>
       <UnavailableItemBanners
         items={unavailableItems}
         onRemove={removeAssets}
       />
+      {handover.hasDueTimePassed && (
+        <Banner icon="clock-outline" message={t('collection.dueMoved')} />
+      )}
       {step === steps[0] && unavailableItems.length === 0 && (
         <RestrictionNotes
           title={t('loanRestrictions.handoverTitle')}
@@ -80,6 +124,7 @@ const LendFlow = ({handover, onFinished}) => {
         <TermsStep
           handover={handover}
           disabledReason={disabledReason}
+          reservationNotices={reservationNotices}
           onContinue={() => setStep('condition')}>
           {warnings}
         </TermsStep>
@@ -95,6 +140,10 @@ const LendFlow = ({handover, onFinished}) => {
               : () => setStep('signature')
           }>
           {warnings}
+          {reservationNotices}
+          {handover.bookingRequests.length > 1 && (
+            <BookingItemsCard handover={handover} />
+          )}
         </ConditionsStep>
       )}
       {step === 'signature' && (
@@ -103,6 +152,7 @@ const LendFlow = ({handover, onFinished}) => {
           disabledReason={disabledReason}
           onSubmit={submitLoans}>
           {warnings}
+          {reservationNotices}
         </LendSignatureStep>
       )}
       <ReportFindingsSheet {...reportSheet.props} onReported={removeAssets} />

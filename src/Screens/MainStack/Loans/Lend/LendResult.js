@@ -21,6 +21,10 @@ import {useRefusalTitle} from './useRefusalTitle';
 
 const isLent = entry => Boolean(entry) && entry.state !== 'refused';
 
+/** The device sends a request's id only after its approval, so the server refuses it only if it is already used. */
+const isAlreadyHandedOver = entry =>
+  entry.errorCode === 'loan_not_approved' && Boolean(entry.body.loanRequestId);
+
 const OutcomeRow = ({asset, entry}) => {
   const {t} = useTranslation();
   return isLent(entry) ? (
@@ -102,6 +106,15 @@ const LendResult = ({responses, terms, timeZone}) => {
       message: t('lend.waitingHint'),
     };
     return <ResultScreen title={title} outcome={outcome} isLoading />;
+  }
+
+  if (entries.length > 0 && entries.every(isAlreadyHandedOver)) {
+    const outcome = {
+      icon: 'check-bold',
+      title: t('collection.titles.fulfilled'),
+      message: t('collection.hints.fulfilled'),
+    };
+    return <ResultScreen title={title} outcome={outcome} />;
   }
 
   const outcome = describeOutcome(t, {

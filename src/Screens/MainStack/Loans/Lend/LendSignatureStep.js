@@ -9,16 +9,19 @@ const LendSignatureStep = ({handover, children, ...stepProps}) => {
   const {t} = useTranslation();
   const {items, terms, timeZone} = handover;
   const restrictions = items.flatMap(item => item.shownRestrictions);
+  // The statement names only the day, so a due time that moves within it keeps the signature.
+  const day = formatDate(terms.dueAt, timeZone);
 
   return (
     <SignatureStep
       {...stepProps}
-      signedContent={{terms, restrictions}}
+      signerId={terms.borrowerUserId}
+      signedContent={{...terms, dueAt: day, restrictions}}
       title={t('signature.borrower')}
       statement={t('lend.statement', {
         context: restrictions.length > 0 ? 'restricted' : undefined,
         count: items.length,
-        day: formatDate(terms.dueAt, timeZone),
+        day,
       })}
       submitLabel={t('lend.confirm')}>
       {children}

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
+import {isOutsideBorrower} from '@domain/borrowers';
 import {describeLoanRestriction} from '@domain/loanRestrictions';
+import {useLookup} from '@providers/LookupProvider';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinLines} from '@utils/text';
@@ -13,6 +15,7 @@ const LoanFollowUps = ({loanId}) => {
   const asset = useLocalRecord('asset', loan?.assetId);
   const {readiness} = useRestrictions(asset);
   const {isOwn, borrowerName} = useLoanLookups(loan ?? {});
+  const borrower = useLookup('user').byId[loan?.borrowerUserId];
   if (!loan || !asset) {
     return null;
   }
@@ -20,6 +23,9 @@ const LoanFollowUps = ({loanId}) => {
   const unshownLines = loan.restrictions
     .filter(restriction => !restriction.wasShown)
     .map(restriction => describeLoanRestriction(restriction, asset.assetTag));
+  const skippedKey = isOutsideBorrower(borrower)
+    ? 'borrower.skipped'
+    : 'loanRestrictions.skipped';
   return (
     <>
       {unshownLines.length > 0 && (
@@ -34,7 +40,7 @@ const LoanFollowUps = ({loanId}) => {
         <Banner
           tone="warning"
           icon="clipboard-alert-outline"
-          message={t('loanRestrictions.skipped', {
+          message={t(skippedKey, {
             context: isOwn ? 'own' : undefined,
             name: borrowerName,
             tag: asset.assetTag,

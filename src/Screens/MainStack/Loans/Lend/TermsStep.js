@@ -1,19 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '@components/Cards/Card';
-import SelectField from '@components/Forms/SelectField';
 import AssetPickerField from '@components/Assets/AssetPickerField';
 import {getFieldErrors} from '@utils/getFieldErrors';
+import BorrowerField from '../Borrowers/BorrowerField';
 import DueBackField from '../DueBackField';
 import StepScreen from '../Signing/StepScreen';
 import {TERMS_SCHEMA} from '@domain/lendDraft';
-import {useBorrowerOptions} from './useBorrowerOptions';
 
-const TermsStep = ({handover, disabledReason, onContinue, children}) => {
+const TermsStep = ({
+  handover,
+  disabledReason,
+  reservationNotices,
+  onContinue,
+  children,
+}) => {
   const {t} = useTranslation();
-  const borrowerOptions = useBorrowerOptions(
-    handover.items.map(item => item.asset),
-  );
   const [submitCount, setSubmitCount] = useState(0);
   const hasAttempted = submitCount > 0;
   const {terms, timeZone, draftState} = handover;
@@ -44,14 +46,13 @@ const TermsStep = ({handover, disabledReason, onContinue, children}) => {
         />
       </Card>
       <Card>
-        <SelectField
-          label={t('loans.borrower')}
-          isRequired
-          options={borrowerOptions}
+        <BorrowerField
+          assets={handover.items.map(item => item.asset)}
           {...getFieldProps('borrowerUserId')}
         />
         <DueBackField timeZone={timeZone} {...getFieldProps('dueAt')} />
       </Card>
+      {reservationNotices}
     </StepScreen>
   );
 };

@@ -1,63 +1,104 @@
+import {listOwnPeriods} from '@domain/bookedPeriods';
 import {EMPTY_CONDITION} from '@domain/inspectionRules';
 import {
   buildLendEntries,
   buildLendItem,
   createLendDraft,
 } from '@domain/lendDraft';
-import {getPresetDueAt} from '@domain/loanDueDates';
+import {resolveDueAt} from '@domain/loanDueDates';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
+import {listOpenLoanRequests} from '@sync/queries/loans';
 import {listRecordsByIds} from '@sync/queries/records';
+import {AppError} from '@utils/AppError';
 import {getCurrentTime} from '@utils/clock';
+import {isPast} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {useUserStates} from '@utils/Hooks/useUserRestrictions';
 
-/** One query reads both, so that an issue is never shown before its description has loaded. */
-const getAssetsAndIssues = async (database, assetIds) => {
+/** One query reads all, so that an issue or booking is never shown before its record has loaded. */
+const getHandoverRecords = async (database, {assetIds, borrowerUserId}) => {
   const assets = await listRecordsByIds(database, 'asset', assetIds);
   const issueIds = assets
     .flatMap(asset => asset.openIssues ?? [])
     .map(issue => issue.id);
-  return {assets, issues: await listRecordsByIds(database, 'issue', issueIds)};
+  return {
+    assets,
+    issues: await listRecordsByIds(database, 'issue', issueIds),
+    borrowerRequests: borrowerUserId
+      ? await listOpenLoanRequests(database, {borrowerUserId})
+      : [],
+  };
+};
+
+/** Omits each asset whose request was closed after the draft was saved. */
+const selectAssetIds = ({assetIds}, bookingRequests) => {
+  if (bookingRequests.length === 0) {
+    return assetIds;
+  }
+  const bookedIds = bookingRequests.map(request => request.assetId);
+  const selectedIds = bookedIds.filter(id => assetIds.includes(id));
+  return selectedIds.length > 0 ? selectedIds : bookedIds;
 };
 
 /**
  * The draft of a handover, joined with the current state of its assets. Undefined while loading.
- * A new draft starts with `assetId`. An approved `loanRequest` fixes the borrower and the due date.
+ * @param {{assetIds: string[], borrowerUserId: string}} options.initialValues those of a new draft
+ * @param {object[]} options.bookingRequests the approved requests that fix the borrower and the due date, if any
  */
-export const useHandover = ({draftKey, assetId, loanRequest}) => {
+export const useHandover = ({draftKey, initialValues, bookingRequests}) => {
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
-  const draftState = useDraft(draftKey, () => createLendDraft(assetId));
+  const initialDraft = {...createLendDraft(), ...initialValues};
+  const draftState = useDraft(draftKey, () => initialDraft);
   const {draft, submitDraft} = draftState;
-  const {assets, issues} =
-    useLocalQuery(getAssetsAndIssues, draft?.assetIds ?? []) ?? {};
-  const timeZone = useSiteTimeZone(assets?.[0]?.siteId);
+  const [loanRequest] = bookingRequests;
+  const findRequest = assetId =>
+    bookingRequests.find(request => request.assetId === assetId);
+  const borrowerUserId = loanRequest?.borrowerUserId ?? draft?.borrowerUserId;
+  const records = useLocalQuery(getHandoverRecords, {
+    assetIds: draft ? selectAssetIds(draft, bookingRequests) : [],
+    borrowerUserId,
+  });
+  const timeZone = useSiteTimeZone(records?.assets[0]?.siteId);
   const getUserState = useUserStates();
   useCurrentMinute();
-  if (!draft || !assets) {
+  if (!draft || !records) {
     return undefined;
   }
 
   const at = getCurrentTime();
-  const borrowerUserId = loanRequest?.borrowerUserId ?? draft.borrowerUserId;
-  const items = assets.map(asset =>
+  const dueAt = loanRequest?.dueAt ?? resolveDueAt(draft.dueAt, {at, timeZone});
+  const items = records.assets.map(asset =>
     buildLendItem(asset, {
       condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
-      issues,
+      issues: records.issues,
       at,
       user: borrowerUserId ? getUserState(asset, borrowerUserId) : undefined,
+      loanRequest: findRequest(asset.id),
+      intendedLoan: {
+        until: Date.parse(dueAt),
+        ownPeriods: listOwnPeriods(records.borrowerRequests, asset.id),
+      },
+      overriddenPeriods: draft.overriddenPeriodsById?.[asset.id],
     }),
   );
   const terms = {
-    assetIds: assets.map(asset => asset.id),
+    assetIds: items.map(item => item.id),
     borrowerUserId,
-    dueAt:
-      loanRequest?.dueAt ?? draft.dueAt ?? getPresetDueAt('today', timeZone),
+    dueAt,
     issuedBy: isSupervisor ? user.id : loanRequest.decidedBy,
-    loanRequestId: loanRequest?.id ?? null,
+  };
+
+  const submitHandover = async signature => {
+    // Only a Supervisor can give a later due time than the approved one.
+    if (!isSupervisor && isPast(dueAt)) {
+      throw new AppError('loan_request_expired', `dueAt ${dueAt} has passed.`);
+    }
+    const entries = buildLendEntries(items, {...terms, timeZone}, signature);
+    return submitDraft(entries, {isRefusalFinal: true});
   };
 
   return {
@@ -65,12 +106,12 @@ export const useHandover = ({draftKey, assetId, loanRequest}) => {
     items,
     terms,
     timeZone,
-    hasEdits:
-      JSON.stringify(draft) !== JSON.stringify(createLendDraft(assetId)),
-    submitHandover: signature =>
-      submitDraft(buildLendEntries(items, terms, signature), {
-        isRefusalFinal: true,
-      }),
+    loanRequest,
+    bookingRequests,
+    hasDueTimePassed:
+      !loanRequest && Boolean(draft.dueAt) && draft.dueAt !== dueAt,
+    hasEdits: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    submitHandover,
     /** Ends the draft without a loan. Unlike discarding it, this reports its findings. */
     cancelHandover: () => submitDraft([]),
   };

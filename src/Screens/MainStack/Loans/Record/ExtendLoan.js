@@ -15,6 +15,7 @@ import {formatDateTime, getLocalMoment, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {defineOptionalText} from '@utils/validation';
 import {defineDueAt, getPresetDueAt} from '@domain/loanDueDates';
+import ExtensionOverrideCard from '../Bookings/ExtensionOverrideCard';
 import AssetRow from '../Signing/AssetRow';
 import {useLoanLookups} from '../useLoanLookups';
 
@@ -36,6 +37,7 @@ const ExtensionForm = ({loan, onSaved}) => {
   const [initialValues] = useState({
     dueAt: suggestDueAt(loan, timeZone),
     reason: '',
+    overrideReservation: false,
   });
   return (
     <FormScreen
@@ -65,6 +67,9 @@ const ExtensionForm = ({loan, onSaved}) => {
         />
         <FormField name="reason" label={t('extendLoan.reason')} multiline />
       </Card>
+      {asset && (
+        <ExtensionOverrideCard loan={loan} asset={asset} timeZone={timeZone} />
+      )}
     </FormScreen>
   );
 };

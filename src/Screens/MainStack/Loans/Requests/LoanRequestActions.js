@@ -5,15 +5,21 @@ import ActionButton from '@components/Buttons/ActionButton';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
+import {formatDate} from '@utils/dates';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
-import {
-  describeBlock,
-  describeUnavailability,
-  getRequestState,
-} from '@domain/loanRules';
+import {isCollectable} from '@domain/bookings';
+import {describeUnavailability, getRequestState} from '@domain/loanRules';
+import {useLoanLookups} from '../useLoanLookups';
+import {useApprovalRefusals} from './useApprovalRefusals';
 
-const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
+const LoanRequestActions = ({
+  loanRequest,
+  asset,
+  bookingRequests,
+  onDecline,
+  onCancel,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showSuccess} = useToast();
@@ -24,9 +30,14 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
     loanRequest.borrowerUserId,
   );
   const state = getRequestState(loanRequest);
+  const {timeZone} = useLoanLookups(loanRequest);
+  const refusalsByAssetId = useApprovalRefusals(loanRequest, bookingRequests);
+  const appliesToBooking =
+    bookingRequests.length > 1 &&
+    !Object.values(refusalsByAssetId).some(Boolean);
 
   const [approveRequest, isApproving] = useAsyncAction(async () => {
-    await approveLoanRequest({id: loanRequest.id}).unwrap();
+    await approveLoanRequest({id: loanRequest.id, appliesToBooking}).unwrap();
     showSuccess(t('loanRequest.approved'));
   });
 
@@ -39,14 +50,24 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
           onPress={onDecline}
         />
         <ActionButton
-          label={t('loanRequest.approve')}
-          disabledReason={describeBlock(asset, restrictions, user)}
+          label={
+            appliesToBooking
+              ? t('booking.approveAll', {count: bookingRequests.length})
+              : t('loanRequest.approve')
+          }
+          disabledReason={refusalsByAssetId[asset.id]}
           isLoading={isApproving}
           onPress={approveRequest}
         />
       </>
     );
   }
+  const handoverRefusal =
+    isSupervisor || isCollectable(loanRequest, timeZone)
+      ? describeUnavailability(asset, restrictions, user)
+      : t('booking.notStarted', {
+          day: formatDate(loanRequest.startAt, timeZone),
+        });
   return (
     <>
       <ActionButton
@@ -57,7 +78,7 @@ const LoanRequestActions = ({loanRequest, asset, onDecline, onCancel}) => {
       {state === 'approved' && (
         <ActionButton
           label={t(isSupervisor ? 'loanRequest.handOver' : 'loans.collect')}
-          disabledReason={describeUnavailability(asset, restrictions, user)}
+          disabledReason={handoverRefusal}
           onPress={() =>
             navigation.navigate(ROUTES.LEND_EQUIPMENT, {
               assetId: asset.id,

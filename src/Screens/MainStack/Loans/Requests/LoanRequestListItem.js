@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {formatDay} from '@utils/dates';
+import {formatDay, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import BorrowedAssetCard from '../BorrowedAssetCard';
 import LoanBadge from '../LoanBadge';
+import {getRequestPeriod} from '@domain/bookings';
 import {isRequestOpen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
@@ -14,6 +15,10 @@ const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
   const asset = useLocalRecord('asset', loanRequest.assetId);
   const {readiness} = useRestrictions(asset);
   const isBlocked = isRequestOpen(loanRequest) && readiness === 'blocked';
+  const {startAt, dueAt} = getRequestPeriod(loanRequest);
+  const note = isPast(startAt)
+    ? t('loanRequest.until', {when: formatDay(dueAt, timeZone)})
+    : t('booking.fromNote', {when: formatDay(startAt, timeZone)});
   return (
     <BorrowedAssetCard
       record={loanRequest}
@@ -24,9 +29,7 @@ const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
           <LoanRequestBadge loanRequest={loanRequest} />
         )
       }
-      note={t('loanRequest.until', {
-        when: formatDay(loanRequest.dueAt, timeZone),
-      })}
+      note={note}
       {...cardProps}
     />
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useCancelLoanRequestMutation,
@@ -6,14 +7,16 @@ import {
 } from '@api/loansApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import NoteSheet from '@components/BottomSheets/NoteSheet';
+import SwitchRow from '@components/Forms/SwitchRow';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import PendingScreen from '@components/States/PendingScreen';
 import {useToast} from '@providers/ToastProvider';
+import {listBookingRequests} from '@sync/queries/bookings';
 import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
-import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {isRequestOpen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
@@ -34,6 +37,8 @@ const LoanRequestRecord = ({id}) => {
   } = useClosableRecord('loanRequest', id, useGetLoanRequestQuery);
   const asset = useLocalRecord('asset', loanRequest?.assetId);
   const {borrowerName} = useLoanLookups(loanRequest ?? {});
+  const bookingRequests = useLocalQuery(listBookingRequests, id) ?? [];
+  const [includesOtherItems, setIncludesOtherItems] = useState(true);
   useReadOnView(id);
   if (!loanRequest) {
     return (
@@ -45,6 +50,17 @@ const LoanRequestRecord = ({id}) => {
     );
   }
 
+  const hasOtherItems = bookingRequests.length > 1;
+  const appliesToBooking = hasOtherItems && includesOtherItems;
+  const scopeSwitch = hasOtherItems && (
+    <SwitchRow
+      label={t('booking.allItems', {count: bookingRequests.length})}
+      hint={t('booking.allItemsHint', {tag: loanRequest.assetTag})}
+      value={includesOtherItems}
+      onChange={setIncludesOtherItems}
+    />
+  );
+
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('loanRequest.title')} />}
@@ -54,13 +70,18 @@ const LoanRequestRecord = ({id}) => {
           <LoanRequestActions
             loanRequest={loanRequest}
             asset={asset}
+            bookingRequests={bookingRequests}
             onDecline={declineSheet.openSheet}
             onCancel={cancelSheet.openSheet}
           />
         )
       }>
       <ScrollContent>
-        <LoanRequestSummary loanRequest={loanRequest} asset={asset} />
+        <LoanRequestSummary
+          loanRequest={loanRequest}
+          asset={asset}
+          bookingRequests={bookingRequests}
+        />
       </ScrollContent>
       <NoteSheet
         {...declineSheet.props}
@@ -69,9 +90,12 @@ const LoanRequestRecord = ({id}) => {
         message={t('loanRequest.declineMessage', {name: borrowerName})}
         label={t('loanRequest.reason')}
         confirmLabel={t('loanRequest.declineConfirm')}
-        onSubmit={reason => declineRequest({id, reason}).unwrap()}
-        onConfirmed={() => showSuccess(t('loanRequest.declined'))}
-      />
+        onSubmit={reason =>
+          declineRequest({id, reason, appliesToBooking}).unwrap()
+        }
+        onConfirmed={() => showSuccess(t('loanRequest.declined'))}>
+        {scopeSwitch}
+      </NoteSheet>
       <ConfirmSheet
         {...cancelSheet.props}
         isDestructive
@@ -79,9 +103,10 @@ const LoanRequestRecord = ({id}) => {
         message={t('loanRequest.cancelMessage', {name: asset?.name})}
         confirmLabel={t('loanRequest.cancel')}
         cancelLabel={t('loanRequest.keep')}
-        onConfirm={() => cancelRequest({id}).unwrap()}
-        onConfirmed={() => showSuccess(t('loanRequest.cancelled'))}
-      />
+        onConfirm={() => cancelRequest({id, appliesToBooking}).unwrap()}
+        onConfirmed={() => showSuccess(t('loanRequest.cancelled'))}>
+        {scopeSwitch}
+      </ConfirmSheet>
     </ScreenLayout>
   );
 };

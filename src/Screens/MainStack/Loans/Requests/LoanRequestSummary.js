@@ -7,12 +7,16 @@ import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
-import {formatDateTime} from '@utils/dates';
+import {formatDateTime, isPast} from '@utils/dates';
+import {joinDetails} from '@utils/text';
+import {getRequestPeriod} from '@domain/bookings';
 import {describeBlock, getRequestState, isRequestOpen} from '@domain/loanRules';
 import {hasSubmittedBlock} from '@domain/restrictions';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
+import LoanRequestRow from './LoanRequestRow';
+import RequestAvailability from './RequestAvailability';
 
 const NextStepBanner = ({loanRequest, asset}) => {
   const {t} = useTranslation();
@@ -36,12 +40,16 @@ const NextStepBanner = ({loanRequest, asset}) => {
   );
 };
 
-const LoanRequestSummary = ({loanRequest, asset}) => {
+const LoanRequestSummary = ({loanRequest, asset, bookingRequests}) => {
   const {t} = useTranslation();
   const {assetId, requestedAt, dueAt, note, decidedBy, decisionReason} =
     loanRequest;
   const {borrowerName, timeZone} = useLoanLookups(loanRequest);
-  const supervisor = useLookup('user').byId[decidedBy];
+  const usersById = useLookup('user').byId;
+  const supervisor = usersById[decidedBy];
+  const canceller = usersById[loanRequest.cancelledBy];
+  const otherRequests = bookingRequests.slice(1);
+  const {startAt} = getRequestPeriod(loanRequest);
   const isDeclined = loanRequest.status === 'declined';
   return (
     <>
@@ -49,7 +57,27 @@ const LoanRequestSummary = ({loanRequest, asset}) => {
         <NextStepBanner loanRequest={loanRequest} asset={asset} />
       )}
       <LinkedAssetCard assetId={assetId} />
+      {asset && isRequestOpen(loanRequest) && !isPast(dueAt) && (
+        <RequestAvailability
+          loanRequest={loanRequest}
+          asset={asset}
+          bookingRequests={bookingRequests}
+        />
+      )}
+      {otherRequests.length > 0 && (
+        <SectionCard title={t('booking.otherItems')}>
+          {otherRequests.map(request => (
+            <LoanRequestRow key={request.id} loanRequest={request} />
+          ))}
+        </SectionCard>
+      )}
       <SectionCard>
+        {asset === null && (
+          <DetailRow
+            label={t('booking.deletedAsset')}
+            value={joinDetails(loanRequest.assetName, loanRequest.assetTag)}
+          />
+        )}
         <DetailRow label={t('loanRequest.status')}>
           <LoanRequestBadge loanRequest={loanRequest} />
         </DetailRow>
@@ -58,6 +86,12 @@ const LoanRequestSummary = ({loanRequest, asset}) => {
           label={t('loanRequest.requestedAt')}
           value={formatDateTime(requestedAt, timeZone)}
         />
+        {startAt !== requestedAt && (
+          <DetailRow
+            label={t('booking.from')}
+            value={formatDateTime(startAt, timeZone)}
+          />
+        )}
         <DetailRow
           label={t('loans.dueBack')}
           value={formatDateTime(dueAt, timeZone)}
@@ -75,6 +109,15 @@ const LoanRequestSummary = ({loanRequest, asset}) => {
         )}
         {Boolean(decisionReason) && (
           <DetailRow label={t('loanRequest.reason')} value={decisionReason} />
+        )}
+        {canceller && (
+          <DetailRow
+            label={t('booking.cancelledBy')}
+            value={joinDetails(
+              canceller.name,
+              formatDateTime(loanRequest.cancelledAt, timeZone),
+            )}
+          />
         )}
       </SectionCard>
     </>

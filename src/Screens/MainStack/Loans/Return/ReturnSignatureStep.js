@@ -18,6 +18,7 @@ const ReturnSignatureStep = ({items, onSubmit}) => {
 
   return (
     <SignatureStep
+      signerId={signerId}
       signedContent={{signerId, loanIds: items.map(item => item.id)}}
       title={t(signerId === user.id ? 'signature.own' : 'signature.borrower')}
       statement={t(

@@ -13,12 +13,14 @@ import {
 } from '@constants/sizing';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
+import BorrowerPrivacyNotice from '../Borrowers/BorrowerPrivacyNotice';
 
 const PAD_HEIGHT = 180;
 
 /** The last card of its step. Each increase of `submitCount` scrolls to it, and a new `contentKey` clears it. */
 const SignatureCard = ({
   contentKey,
+  signerId,
   title,
   statement,
   submitCount,
@@ -75,6 +77,7 @@ const SignatureCard = ({
         />
         <View style={styles.baseline} />
       </View>
+      <BorrowerPrivacyNotice signerId={signerId} />
     </Card>
   );
 };

@@ -14,6 +14,7 @@ import {useSignature} from './useSignature';
  * @param {(signature: {key: string, pointCount: number}) => Promise<void>} props.onSubmit
  */
 const SignatureStep = ({
+  signerId,
   signedContent,
   title,
   statement,
@@ -67,6 +68,7 @@ const SignatureStep = ({
       {children}
       <SignatureCard
         contentKey={contentKey}
+        signerId={signerId}
         title={title}
         statement={statement}
         submitCount={submitCount}

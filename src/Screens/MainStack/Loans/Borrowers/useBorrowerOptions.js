@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {isOutsideBorrower} from '@domain/borrowers';
 import {findUserRestrictionCause} from '@domain/qualifications';
 import {useLookup} from '@providers/LookupProvider';
 import {getCurrentTime} from '@utils/clock';
 import {describeUserRestriction} from '@utils/describeQualification';
+import {describeUserRole} from '@utils/describeUserRole';
 import {useUserStates} from '@utils/Hooks/useUserRestrictions';
+import {joinLines} from '@utils/text';
 
 /** Returns an option for each active user. Those who may not use all of `assets` come last, with the reason. */
 export const useBorrowerOptions = assets => {
@@ -21,15 +24,22 @@ export const useBorrowerOptions = assets => {
       })
     );
   };
-  const options = activeUsers.map(({id, name}) => ({
-    value: id,
-    label: name,
-    hint: assets
-      .map(asset => describeRefusal(getUserState(asset, id)))
-      .find(Boolean),
-  }));
+  const options = activeUsers.map(user => {
+    const refusal = assets
+      .map(asset => describeRefusal(getUserState(asset, user.id)))
+      .find(Boolean);
+    const origin = isOutsideBorrower(user)
+      ? describeUserRole(user)
+      : user.company;
+    return {
+      value: user.id,
+      label: user.name,
+      hint: joinLines(origin, refusal),
+      refusal,
+    };
+  });
   return [
-    ...options.filter(({hint}) => !hint),
-    ...options.filter(({hint}) => hint),
+    ...options.filter(({refusal}) => !refusal),
+    ...options.filter(({refusal}) => refusal),
   ];
 };
