@@ -1706,6 +1706,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: categories_partial_update
+      description: New `schedules` apply to its assets at once. What was changed on
+        an asset itself is kept.
       parameters:
       - in: path
         name: id
@@ -1786,6 +1788,128 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}/merge-preview:
+    get:
+      operationId: categories_merge_preview_retrieve
+      description: Count the unarchived assets that a merge would affect.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: targetCategoryId
+        schema:
+          type: string
+          format: uuid
+        description: The category that remains.
+        required: true
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MergePreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/{id}/preview:
+    post:
+      operationId: categories_preview_create
+      description: Count the unarchived assets that new default schedules would affect.
+        Nothing is stored.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryPreviewInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CategoryPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /categories/starters:
+    get:
+      operationId: categories_starters_list
+      description: Return the starters whose category is absent or has no default
+        schedules.
+      tags:
+      - categories
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StarterCategory'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: categories_starters_create
+      description: Add starter categories and the templates that they lack. No asset
+        or stored template changes.
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StarterSelectionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
           description: ''
         default:
           description: Error
@@ -3496,6 +3620,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /loans/{id}/write-off:
+    post:
+      operationId: loans_write_off_create
+      description: Close an open loan without a return. Its `status` becomes `returned`,
+        and `writeOff` is set.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanWriteOffInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Loan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3711,6 +3870,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MediaUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /missing-reports:
+    get:
+      operationId: missing_reports_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - missing-reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMissingReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: missing_reports_create
+      description: Mark assets as missing, except one that was marked found after
+        the report was made.
+      tags:
+      - missing-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MissingReportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MissingReport'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MissingReport'
           description: ''
         default:
           description: Error
@@ -5331,12 +5561,18 @@ components:
           $ref: '#/components/schemas/ResolutionTimes'
         utilisation:
           $ref: '#/components/schemas/Utilisation'
+        writeOffs:
+          type: array
+          items:
+            $ref: '#/components/schemas/WriteOffCount'
+          description: Most frequent first. A count is never 0.
       required:
       - compliance
       - downtime
       - inspections
       - resolution
       - utilisation
+      - writeOffs
     Annotation:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -6531,6 +6767,34 @@ components:
           description: The category that remains.
       required:
       - targetCategoryId
+    CategoryPreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        affectedAssetCount:
+          type: integer
+          description: Those whose schedules would change.
+        differingAssetCount:
+          type: integer
+          description: Those that would then differ from the defaults.
+        resetAssetCount:
+          type: integer
+          description: Those that would change with `resetsAssets`.
+      required:
+      - affectedAssetCount
+      - differingAssetCount
+      - resetAssetCount
+    CategoryPreviewInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: Defaults to the stored ones.
     Certificate:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -9076,6 +9340,35 @@ components:
       - reference
       - userId
       - writtenOffAt
+    LoanWriteOffInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - lost
+          - stolen
+          - destroyed
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        reference:
+          type: string
+          nullable: true
+          default: ''
+          description: Such as a crime reference.
+          maxLength: 120
+      required:
+      - clientId
+      - note
+      - outcome
     MediaKey:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9129,6 +9422,19 @@ components:
       - contentType
       - expiresAt
       - url
+    MergePreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        movedAssetCount:
+          type: integer
+        affectedAssetCount:
+          type: integer
+          description: Those of either category that gain a schedule.
+      required:
+      - affectedAssetCount
+      - movedAssetCount
     Mismatch:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9163,6 +9469,75 @@ components:
       - entityId
       - reason
       - recordedAt
+    MissingReport:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Asset ids
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        reportedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assetIds
+      - authorId
+      - id
+      - note
+      - receivedAt
+      - reportedAt
+    MissingReportInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: With `recordedOffline`, an unknown id is omitted.
+          maxItems: 10000
+          minItems: 1
+        note:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 2000
+        reportedAt:
+          type: string
+          format: date-time
+          description: Device time. Used only with `recordedOffline`.
+      required:
+      - assetIds
+      - clientId
     NewAssetRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9776,6 +10151,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LoanRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedMissingReportList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingReport'
         next:
           type: string
           format: uri
@@ -11386,6 +11775,51 @@ components:
       - reason
       - row
       - text
+    StarterCategory:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        icon:
+          type: string
+        templateNames:
+          type: array
+          items:
+            type: string
+      required:
+      - icon
+      - name
+      - templateNames
+    StarterSelectionRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        names:
+          type: array
+          items:
+            enum:
+            - Access platforms
+            - Excavators and dumpers
+            - Fire extinguishers
+            - Gas detectors
+            - Harnesses
+            - Ladders
+            - Lift trucks
+            - Lifting accessories
+            - Pallet trucks
+            - Power tools
+            - Telehandlers
+            - Tower scaffolds
+            - Vans
+            type: string
+            x-spec-enum-id: 881fbe7fd6d6c288
+          maxItems: 13
+          minItems: 1
+      required:
+      - names
     StatusValue:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11928,6 +12362,23 @@ components:
           maxLength: 2000
       required:
       - reason
+    WriteOffCount:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        outcome:
+          enum:
+          - lost
+          - stolen
+          - destroyed
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+        count:
+          type: integer
+      required:
+      - count
+      - outcome
   securitySchemes:
     accessToken:
       type: http
