@@ -1,6 +1,7 @@
 const moment = require('moment-timezone');
 const {listRecords} = require('./support/api');
 const {
+  fillField,
   getButton,
   getText,
   openLink,
@@ -125,4 +126,28 @@ test('a press on the week grid opens that day', async ({
   await page.getByRole('img', {name: '1 person'}).first().click({force: true});
 
   await expect(page.getByRole('button', {name: staff.name})).toBeVisible();
+});
+
+test('a grid imports once its clock and shift code are explained', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  await signInUser(page, admin);
+  await openShiftMenuItem(page, 'Import rota');
+  await chooseCsvFile(page, [
+    'Email,Site,18/01/2027,19/01/2027,20/01/2027',
+    `${staff.email},Main yard,9-5,OFF,Early`,
+  ]);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Preview 1 row');
+  await fillField(page, '“Early”', '06:00-14:00');
+  await page.getByRole('radio', {name: /^12-hour clock/}).click();
+  await pressButton(page, 'Import 2 shifts');
+
+  await expect(getText(page, 'Rota imported')).toBeVisible();
+  expect(await listRecords(admin, '/shifts')).toMatchObject([
+    {start: '2027-01-18T09:00:00Z', end: '2027-01-18T17:00:00Z'},
+    {start: '2027-01-20T06:00:00Z', end: '2027-01-20T14:00:00Z'},
+  ]);
 });

@@ -38,6 +38,10 @@ def get_name_field(row: Row) -> Field:
     return row.choose_field(FULL_NAME, FIRST_NAME, LAST_NAME)
 
 
+def get_user_field(row: Row) -> Field:
+    return EMAIL if row.get_text(EMAIL) else get_name_field(row)
+
+
 def read_full_name(row: Row) -> str:
     """Beside a Surname column, a Name column may hold either the first name or the whole name."""
     name, first_name, last_name = (row.get_text(field) for field in (FULL_NAME, FIRST_NAME, LAST_NAME))

@@ -3,8 +3,9 @@ from kitproof.imports.rows import Row
 from kitproof.imports.shifts.day_headers import find_day_columns
 from kitproof.imports.user_columns import USER_FIELDS
 
-SITE = Field("site", ("Site", "Site Name", "Location", "Depot", "Branch"))
-GROUP = Field("group", ("Group",))
+SITE = Field("site", ("Site", "Site Name", "Depot", "Branch"))
+# It may name a site, but also a room or a job.
+GROUP = Field("group", ("Location", "Group"))
 START_DATE = Field("startDate", ("Start Date", "Date", "Shift Date", "Work Date"), is_date=True)
 START = Field(
     "start",

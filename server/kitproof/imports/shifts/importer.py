@@ -25,7 +25,7 @@ from kitproof.imports.shifts.matching import FileShift, PlannedShift, plan_shift
 from kitproof.imports.shifts.notation import TimeNotation
 from kitproof.imports.shifts.rows import find_shift_code, read_periods
 from kitproof.imports.sites import SiteLookup
-from kitproof.imports.user_columns import EMAIL, USER_FIELDS, read_full_name
+from kitproof.imports.user_columns import EMAIL, get_user_field, read_full_name
 from kitproof.shifts.models import ShiftSource
 from kitproof.writes.transaction import Write
 
@@ -63,7 +63,7 @@ def apply_shift_plan(write: Write, plan: list[PlannedShift], options: ImportOpti
 
 
 def describe_shift_plan(plan: Plan[PlannedShift], options: ImportOptions) -> dict[str, Any]:
-    site_names = (row.get_text(SITE) for row in plan.rows if not row.skip_reason)
+    site_names = (row.get_text(row.choose_field(SITE, GROUP)) for row in plan.rows if not row.skip_reason)
     codes = count_distinct_values(filter(None, map(find_shift_code, plan.rows)))
     return {
         "site_values": SiteLookup(options).describe_unknown_names(site_names),
@@ -93,7 +93,7 @@ class ShiftReader:
         return [FileShift(row, shift) for shift in shifts]
 
     def _read_user(self, row: Row) -> User | None:
-        field = row.choose_field(*USER_FIELDS)
+        field = get_user_field(row)
         text = row.get_text(EMAIL) or read_full_name(row)
         row.require_text(field)
         try:
@@ -106,7 +106,7 @@ class ShiftReader:
             return None
 
     def _read_site(self, row: Row) -> Site | None:
-        """A Microsoft Teams group may be a site or a job, so an unknown one gives the default site."""
+        """An unknown group gives the default site. So does an unknown site, once a user has mapped it so."""
         name = row.get_text(SITE)
         if self.options.site and (not name or compute_value_digest(name) in self.options.mappings.site_ids):
             return self.sites.find_row(name or row.get_text(GROUP)) or self.options.site

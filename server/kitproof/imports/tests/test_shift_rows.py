@@ -145,9 +145,15 @@ def test_clock_format_chooses_the_reading(tenant, import_shifts, text, clock_for
     assert list_periods(tenant) == [expected_period]
 
 
+def test_unknown_location_gives_the_default_site(tenant, import_shifts):
+    import_shifts("Name,Location,Date,Shift\nSam Reed,12 Dock Road,18/01/2027,7-15")
+
+    assert list_values(tenant, "shifts", "siteId") == [(str(tenant.site.id),)]
+
+
 def test_site_mapping_gives_a_site_or_the_default(tenant, import_shifts):
     york = SiteFactory(organisation=tenant.organisation, name="York Yard")
-    content = "Name,Location,Date,Shift\nSam Reed,York,18/01/2027,7-15\nSam Reed,Gate 3,19/01/2027,7-15"
+    content = "Name,Site,Date,Shift\nSam Reed,York,18/01/2027,7-15\nSam Reed,Gate 3,19/01/2027,7-15"
 
     import_shifts(
         content, siteId=tenant.site.id, siteMapping=json.dumps({"York": str(york.id), "Gate 3": None})

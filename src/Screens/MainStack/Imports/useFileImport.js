@@ -14,6 +14,14 @@ const NO_ROW_OPTIONS = {
   skipInvalidRows: undefined,
 };
 
+/** Going on from the values step also accepts the default site for each value that was left on it. */
+const buildSiteMapping = ({result, options}) => ({
+  ...Object.fromEntries(
+    result.siteValues.map(({value, siteId}) => [value, siteId]),
+  ),
+  ...options.siteMapping,
+});
+
 /**
  * The state of an import. `step` is file, columns, values, review or done, and `result` is the last response.
  * The server stores nothing between dry runs, so every request uploads the file again.
@@ -85,7 +93,9 @@ export const useFileImport = kind => {
 
   const showNextStep = () =>
     runOperation(async () => {
-      const changes = await runDryRun();
+      const changes = await runDryRun(
+        state.step === 'values' && {siteMapping: buildSiteMapping(state)},
+      );
       return {...changes, step: getNextStep({...state, ...changes, kind})};
     });
 
