@@ -9,6 +9,7 @@ import {useLookup} from '@providers/LookupProvider';
 import LifecycleCharts from '@screens/MainStack/Insights/Lifecycle/LifecycleCharts';
 import RecentInspectionsCard from '@screens/MainStack/Inspections/RecentInspectionsCard';
 import AssetHoldersCard from '@screens/MainStack/Loans/AssetHoldersCard';
+import BookedPeriodsCard from '@screens/MainStack/Loans/Bookings/BookedPeriodsCard';
 import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import {describeReadiness} from '@utils/describeRestriction';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
@@ -55,6 +56,7 @@ const AssetOverview = ({asset, openIssues, onSelectTab}) => {
         onOpenInspections={() => onSelectTab('checks')}
       />
       {isSupervisor && <AssetHoldersCard asset={asset} timeZone={timeZone} />}
+      <BookedPeriodsCard asset={asset} timeZone={timeZone} />
       {asset.photoKeys.length === 0 && (
         <Banner
           icon="camera-outline"

@@ -8,8 +8,10 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import {isOutsideBorrower} from '@domain/borrowers';
 import {useLookup} from '@providers/LookupProvider';
 import ReassignmentCard from '@screens/MainStack/Assignments/ReassignmentCard';
+import BorrowerBookingsCard from '@screens/MainStack/Loans/Bookings/BorrowerBookingsCard';
 import BorrowerLoansCard from '@screens/MainStack/Loans/BorrowerLoansCard';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
@@ -19,11 +21,19 @@ const CONSEQUENCE_ICONS = {
   shifts: 'calendar-remove-outline',
   unsent: 'cloud-upload-outline',
 };
+const BORROWER_CONSEQUENCE_ICONS = {
+  borrowing: 'cancel',
+  records: CONSEQUENCE_ICONS.records,
+};
 
 const DeactivateUser = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
-  const name = useLookup('user').byId[id]?.name;
+  const user = useLookup('user').byId[id];
+  const name = user?.name;
+  const consequenceIcons = isOutsideBorrower(user)
+    ? BORROWER_CONSEQUENCE_ICONS
+    : CONSEQUENCE_ICONS;
   const [saveUser] = useSaveUserMutation();
   const closeForm = useCloseForm();
 
@@ -46,8 +56,9 @@ const DeactivateUser = ({route}) => {
       <ScrollContent>
         <ReassignmentCard userId={id} />
         <BorrowerLoansCard userId={id} />
+        <BorrowerBookingsCard userId={id} />
         <SectionCard title={t('deactivation.heading')}>
-          {Object.entries(CONSEQUENCE_ICONS).map(([key, icon]) => (
+          {Object.entries(consequenceIcons).map(([key, icon]) => (
             <ListRow
               key={key}
               leading={<IconCircle icon={icon} />}
