@@ -9606,9 +9606,18 @@ components:
           type: integer
           maximum: 3650
           minimum: 1
+          description: Of the primary schedule. A new asset needs it unless its category
+            has default schedules.
         templateId:
           type: string
           format: uuid
+          description: Of the primary schedule. A new asset needs it unless its category
+            has default schedules.
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: All its schedules, in place of `templateId` and `intervalDays`.
         responsibleTeamId:
           type: string
           format: uuid
@@ -9618,11 +9627,9 @@ components:
           format: uuid
           description: Becomes `id`. A repeat returns the stored row with 200.
       required:
-      - intervalDays
       - name
       - photoKeys
       - siteId
-      - templateId
     NewBorrowerRequest:
       type: object
       description: '`recordedOffline` may be sent, and changes nothing.'
@@ -10365,9 +10372,18 @@ components:
           type: integer
           maximum: 3650
           minimum: 1
+          description: Of the primary schedule. A new asset needs it unless its category
+            has default schedules.
         templateId:
           type: string
           format: uuid
+          description: Of the primary schedule. A new asset needs it unless its category
+            has default schedules.
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleSettingsRequest'
+          description: All its schedules, in place of `templateId` and `intervalDays`.
         responsibleTeamId:
           type: string
           format: uuid

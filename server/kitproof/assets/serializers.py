@@ -33,6 +33,7 @@ from kitproof.assets.restrictions import (
     get_readiness,
     list_asset_restrictions,
 )
+from kitproof.assets.schedule_list_field import ScheduleListField
 from kitproof.assets.schedule_serializers import ScheduleSummarySerializer
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
@@ -40,6 +41,9 @@ from kitproof.core.models import RecordFlag
 from kitproof.core.naming import build_name_key
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
+PRIMARY_SCHEDULE_HELP = (
+    "Of the primary schedule. A new asset needs it unless its category has default schedules."
+)
 
 
 class ConditionSerializer(DocumentSerializer):
@@ -243,9 +247,21 @@ class AssetInputSerializer(CamelCaseSerializer):
     photo_keys = MediaKeysField(
         max_length=MAX_REFERENCE_PHOTO_COUNT, help_text="May be empty only if the asset has no photo."
     )
-    interval_days = serializers.IntegerField(min_value=1, max_value=MAX_INTERVAL_DAYS)
-    template_id = RelatedIdField(Template, source="template")
+    interval_days = serializers.IntegerField(
+        min_value=1, max_value=MAX_INTERVAL_DAYS, required=False, help_text=PRIMARY_SCHEDULE_HELP
+    )
+    template_id = RelatedIdField(Template, source="template", required=False, help_text=PRIMARY_SCHEDULE_HELP)
+    schedules = ScheduleListField(
+        allow_empty=False, help_text="All its schedules, in place of `templateId` and `intervalDays`."
+    )
     responsible_team_id = RelatedIdField(Team, source="responsible_team", allow_null=True, required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "schedules" in attrs and attrs.keys() & {"template", "interval_days"}:
+            raise serializers.ValidationError(
+                {"schedules": "Omit templateId and intervalDays to send schedules."}
+            )
+        return attrs
 
 
 class NewAssetSerializer(AssetInputSerializer, IdempotentInputSerializer):
