@@ -7,6 +7,7 @@ import audit from './en/audit.json';
 import auth from './en/auth.json';
 import backups from './en/backups.json';
 import bookings from './en/bookings.json';
+import categories from './en/categories.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
 import custody from './en/custody.json';
@@ -39,6 +40,7 @@ const BUNDLES = [
   auth,
   backups,
   bookings,
+  categories,
   common,
   condition,
   custody,

@@ -38,7 +38,7 @@ test('an asset is added with a 12-megapixel photo', async ({page, admin}) => {
   await pressButton(page, 'Add your first asset');
   await takePhoto(page, await renderPhoto(page, {width: 4032, height: 3024}));
   await fillField(page, 'Name', 'Circular saw');
-  await fillField(page, 'Category', 'Power tools');
+  await fillField(page, 'Category', 'Portable tools');
   await pressButton(page, 'Checklist: Choose');
   await page.getByRole('radio', {name: 'Power tool check'}).click();
 

@@ -9,6 +9,7 @@ const {
   signInUser,
 } = require('../e2e/support/app');
 const {createAssignment} = require('../e2e/support/assignments');
+const {importAssets} = require('../e2e/support/categories');
 const {createIssue} = require('../e2e/support/issues');
 const {createInspection} = require('../e2e/support/reports');
 const {
@@ -17,22 +18,6 @@ const {
   signInDemoUser,
   test,
 } = require('./support');
-
-/** Only an import can create an asset without photos. */
-const importAsset = (admin, {siteId, templateId}) => {
-  const form = new FormData();
-  form.append(
-    'file',
-    new Blob([
-      'Name,Tag\nPodium steps with a guard rail and locking castors,LD-030',
-    ]),
-    'assets.csv',
-  );
-  form.append('siteId', siteId);
-  form.append('templateId', templateId);
-  form.append('intervalDays', '1');
-  return admin.sendRequest('POST /assets/import', form);
-};
 
 test('asset list and detail', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
@@ -47,7 +32,7 @@ test('asset list and detail', async ({page}) => {
   await pressButton(page, 'Clear search');
   await page.getByRole('button', {name: 'PT-008'}).click();
   await captureScreen(page, 'assets-detail');
-  await getText(page, 'Checked every').scrollIntoViewIfNeeded();
+  await getText(page, 'Responsible team').scrollIntoViewIfNeeded();
   await captureScreen(page, 'assets-detail-end');
   await pressButton(page, 'View photos');
   await captureScreen(page, 'assets-photos');
@@ -96,7 +81,11 @@ test('first asset', async ({page, admin}) => {
 });
 
 test('an imported asset', async ({page, admin, asset}) => {
-  await importAsset(admin, asset);
+  await importAssets(
+    admin,
+    asset,
+    'Name,Tag\nPodium steps with a guard rail and locking castors,LD-030',
+  );
   await signInUser(page, admin);
   await openTab(page, 'Assets');
   await page.getByRole('button', {name: 'LD-030'}).click();

@@ -3,18 +3,9 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import Icon from '@components/Icons/Icon';
-import {useLookup} from '@providers/LookupProvider';
-import {describeInterval, findMeterUnit} from '@utils/describeSchedule';
-import {joinDetails} from '@utils/text';
 import {MAX_SCHEDULE_COUNT} from './scheduleSchema';
+import ScheduleSettingsRow from './ScheduleSettingsRow';
 import ScheduleSheet from './ScheduleSheet';
-
-const ICONS_BY_UNIT = {
-  shift: 'account-clock-outline',
-  day: 'calendar-week',
-  month: 'calendar-month-outline',
-  meter: 'gauge',
-};
 
 /**
  * Lists `schedules`, primary first, and edits one at a time in a sheet.
@@ -23,11 +14,8 @@ const ICONS_BY_UNIT = {
  */
 const ScheduleEditor = ({schedules, canRemove, onSave, onRemove, style}) => {
   const {t} = useTranslation();
-  const templatesById = useLookup('template').byId;
-  const teamsById = useLookup('team').byId;
   // The sheet's props are fixed when it opens, because a pull can reorder `schedules`.
   const [selection, setSelection] = useState(null);
-  const meterUnit = findMeterUnit(schedules, templatesById);
 
   const openSheet = schedule =>
     setSelection({
@@ -41,18 +29,10 @@ const ScheduleEditor = ({schedules, canRemove, onSave, onRemove, style}) => {
     <>
       <SectionCard style={style}>
         {schedules.map((schedule, index) => (
-          <ListRow
+          <ScheduleSettingsRow
             key={schedule.id ?? index}
-            leading={
-              <Icon name={ICONS_BY_UNIT[schedule.intervalUnit]} color="link" />
-            }
-            title={templatesById[schedule.templateId]?.name}
-            subtitle={joinDetails(
-              describeInterval(schedule, meterUnit),
-              schedule.isUseBased
-                ? t('schedules.useBased')
-                : teamsById[schedule.teamId]?.name,
-            )}
+            schedule={schedule}
+            schedules={schedules}
             onPress={() => openSheet(schedule)}
           />
         ))}

@@ -52,7 +52,9 @@ const AssetDetail = ({id, onClose}) => {
   }));
   // Only the overview has the readiness banner, so the header states it on the other tabs.
   const headerDetail =
-    selectedTab === 'overview' ? site?.name : t(`readiness.${readiness}`);
+    selectedTab === 'overview'
+      ? [site?.name, asset.location].filter(Boolean).join(', ')
+      : t(`readiness.${readiness}`);
 
   return (
     <ScreenLayout
