@@ -11,6 +11,7 @@ export const ROUTES = {
   MORE: 'More',
   ASSET_DETAIL: 'AssetDetail',
   ASSET_FORM: 'AssetForm',
+  CATEGORY_DETAIL: 'CategoryDetail',
   IDENTIFY_ASSET: 'IdentifyAsset',
   RUN_INSPECTION: 'RunInspection',
   INSPECTION_RESULT: 'InspectionResult',

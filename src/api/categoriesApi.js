@@ -44,11 +44,11 @@ export const {
     }),
     /** @returns {Schemas['StarterCategory'][]} those that can still be added */
     listStarterCategories: builder.query({
-      query: () => '/starter-categories',
+      query: () => '/categories/starters',
       providesTags: [HISTORY_TAG],
     }),
     addStarterCategories: defineWriteEndpoint(builder, names => ({
-      url: '/starter-categories',
+      url: '/categories/starters',
       data: {names},
     })),
   }),

@@ -1,6 +1,11 @@
 /** Must agree with the server's `build_name_key`. */
 export const buildNameKey = name =>
-  name.normalize('NFKC').toLowerCase().replaceAll('’', "'").trim().replace(/\s+/g, ' ');
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('’', "'")
+    .trim()
+    .replace(/\s+/g, ' ');
 
 /** A current name comes before a former one, as on the server. */
 export const findCategoryByName = (categories, name) => {
@@ -21,4 +26,5 @@ const buildSettingsKey = schedules =>
 
 /** False if `category` is absent or has no default schedules. */
 export const differsFromCategory = (asset, category) =>
-  category?.schedules.length > 0 && buildSettingsKey(asset.schedules) !== buildSettingsKey(category.schedules);
+  category?.schedules.length > 0 &&
+  buildSettingsKey(asset.schedules) !== buildSettingsKey(category.schedules);

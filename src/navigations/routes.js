@@ -4,6 +4,7 @@ import assetsRoutes from '@screens/MainStack/Assets/routes';
 import assignmentsRoutes from '@screens/MainStack/Assignments/routes';
 import auditRoutes from '@screens/MainStack/Audit/routes';
 import backupsRoutes from '@screens/MainStack/Backups/routes';
+import categoriesRoutes from '@screens/MainStack/Categories/routes';
 import identifyRoutes from '@screens/MainStack/Identify/routes';
 import importsRoutes from '@screens/MainStack/Imports/routes';
 import insightsRoutes from '@screens/MainStack/Insights/routes';
@@ -49,6 +50,7 @@ export const FEATURE_ROUTES = [
   ...shiftsRoutes,
   ...insightsRoutes,
   ...reportsRoutes,
+  ...categoriesRoutes,
   ...templatesRoutes,
   ...userRoutes,
   ...organisationRoutes,

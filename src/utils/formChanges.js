@@ -1,8 +1,13 @@
-const isEqual = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+const isEqual = (first, second) =>
+  JSON.stringify(first) === JSON.stringify(second);
 
 /** Returns the entries of `values` that differ from `initialValues`, so that a save undoes no other user's edit. */
 export const selectChangedValues = (initialValues, values) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => !isEqual(value, initialValues[name])));
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => !isEqual(value, initialValues[name]),
+    ),
+  );
 
 /** Applies the additions, edits and removals from `base` to `local` on top of `remote`. */
 export const mergeListChanges = ({base, local, remote}, getKey) => {
@@ -11,7 +16,9 @@ export const mergeListChanges = ({base, local, remote}, getKey) => {
   }
   const localKeys = new Set(local.map(getKey));
   const itemsByKey = new Map(remote.map(item => [getKey(item), item]));
-  base.filter(item => !localKeys.has(getKey(item))).forEach(item => itemsByKey.delete(getKey(item)));
+  base
+    .filter(item => !localKeys.has(getKey(item)))
+    .forEach(item => itemsByKey.delete(getKey(item)));
   local
     .filter(item => !base.some(baseItem => isEqual(item, baseItem)))
     .forEach(item => itemsByKey.set(getKey(item), item));

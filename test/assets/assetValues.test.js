@@ -37,7 +37,9 @@ const isValid = (schema, edits) => {
 
 describe('an edit', () => {
   test('sends only the changed field', () => {
-    expect(getChanges({location: 'Rack A'}, {...ASSET, siteId: 'york'})).toEqual({location: 'Rack A'});
+    expect(
+      getChanges({location: 'Rack A'}, {...ASSET, siteId: 'york'}),
+    ).toEqual({location: 'Rack A'});
   });
 
   test('ignores rows that were added and left blank', () => {
@@ -50,28 +52,39 @@ describe('an edit', () => {
     const newCost = {...COST, value: '£95'};
     const currentAsset = {...ASSET, customFields: [newCost, LOAD, SUPPLIER]};
 
-    expect(getChanges({customFields: [COST]}, currentAsset)).toEqual({customFields: [newCost, SUPPLIER]});
+    expect(getChanges({customFields: [COST]}, currentAsset)).toEqual({
+      customFields: [newCost, SUPPLIER],
+    });
   });
 
   test('that takes the defaults sends them in place of the template and interval', () => {
-    const values = applyDefaultSchedules(INITIAL_VALUES, [SHIFT, WEEKLY], INITIAL_VALUES);
+    const values = applyDefaultSchedules(
+      INITIAL_VALUES,
+      [SHIFT, WEEKLY],
+      INITIAL_VALUES,
+    );
 
     expect(getChanges(values)).toEqual({schedules: [SHIFT, WEEKLY]});
   });
 });
 
 describe('default schedules', () => {
-  const values = applyDefaultSchedules(INITIAL_VALUES, [WEEKLY, SHIFT], INITIAL_VALUES);
+  const values = applyDefaultSchedules(
+    INITIAL_VALUES,
+    [WEEKLY, SHIFT],
+    INITIAL_VALUES,
+  );
 
   test('take a typed interval in the first of them', () => {
-    expect(buildAssetBody(SCHEMA.cast({...values, intervalDays: '14'})).schedules).toEqual([
-      {...WEEKLY, intervalCount: 14},
-      SHIFT,
-    ]);
+    expect(
+      buildAssetBody(SCHEMA.cast({...values, intervalDays: '14'})).schedules,
+    ).toEqual([{...WEEKLY, intervalCount: 14}, SHIFT]);
   });
 
   test('can be undone', () => {
-    expect(applyDefaultSchedules(values, [], INITIAL_VALUES)).toEqual(INITIAL_VALUES);
+    expect(applyDefaultSchedules(values, [], INITIAL_VALUES)).toEqual(
+      INITIAL_VALUES,
+    );
   });
 });
 

@@ -18,6 +18,7 @@ const REPLICATED_SCHEMA_NAMES = [
   'Team',
   'User',
   'Template',
+  'Category',
   'Asset',
   'Assignment',
   'Issue',

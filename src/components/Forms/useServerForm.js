@@ -4,6 +4,7 @@ import {describeError} from '@utils/describeError';
 /**
  * Formik with a yup `schema`. `onSubmit` receives the cast values. If it rejects, the
  * error appears under the fields that the server named, or else in `status.error`.
+ * It resolves to false to leave the form unsaved, such as when the user cancels a confirmation.
  */
 export const useServerForm = ({initialValues, schema, onSubmit}) =>
   useFormik({
@@ -13,7 +14,8 @@ export const useServerForm = ({initialValues, schema, onSubmit}) =>
     async onSubmit(values, {setFieldError, setStatus}) {
       setStatus({});
       try {
-        setStatus({isSaved: true, result: await onSubmit(schema.cast(values))});
+        const result = await onSubmit(schema.cast(values));
+        setStatus({isSaved: result !== false, result});
       } catch (error) {
         const fieldNames = Object.keys(error.fieldErrors ?? {}).filter(
           name => getIn(values, name) !== undefined,

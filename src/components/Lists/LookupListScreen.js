@@ -1,20 +1,24 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import IconButton from '@components/Buttons/IconButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import FilterBar from './FilterBar';
 import PagedList from './PagedList';
 import NoResults from '@components/States/NoResults';
+import {GAP} from '@constants/sizing';
 import {useSyncEngine} from '@providers/AccountContext';
 
 /**
- * The list screen of people, teams or sites, which are all in memory.
+ * The list screen of people, teams, sites or categories, which are all in memory.
  * @param {(filters: object) => object[]} props.selectRecords
+ * @param [props.notice] shown above the search field
  * @param [props.emptyState] shown if there is no record at all
  */
 const LookupListScreen = ({
   title,
   addAction,
+  notice,
   searchLabel,
   filterGroups,
   selectRecords,
@@ -38,15 +42,18 @@ const LookupListScreen = ({
       <PagedList
         list={{items: records, refreshItems: synchroniseNow}}
         header={
-          isFiltered || records.length > 0 ? (
-            <FilterBar
-              filters={filters}
-              onChange={setFilters}
-              groups={filterGroups}
-              searchLabel={searchLabel}
-              countLabel={formatCount(records.length)}
-            />
-          ) : null
+          <View style={styles.header}>
+            {notice}
+            {(isFiltered || records.length > 0) && (
+              <FilterBar
+                filters={filters}
+                onChange={setFilters}
+                groups={filterGroups}
+                searchLabel={searchLabel}
+                countLabel={formatCount(records.length)}
+              />
+            )}
+          </View>
         }
         renderItem={renderItem}
         emptyState={
@@ -58,3 +65,5 @@ const LookupListScreen = ({
 };
 
 export default LookupListScreen;
+
+const styles = StyleSheet.create({header: {gap: GAP}});

@@ -19,7 +19,9 @@ const ScheduleSettingsRow = ({schedule, schedules, onPress}) => {
   const team = useLookup('team').byId[schedule.teamId];
   return (
     <ListRow
-      leading={<Icon name={ICONS_BY_UNIT[schedule.intervalUnit]} color="link" />}
+      leading={
+        <Icon name={ICONS_BY_UNIT[schedule.intervalUnit]} color="link" />
+      }
       title={templatesById[schedule.templateId]?.name}
       subtitle={joinDetails(
         describeInterval(schedule, findMeterUnit(schedules, templatesById)),

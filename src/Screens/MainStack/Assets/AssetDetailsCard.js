@@ -17,7 +17,10 @@ const AssetDetailsCard = ({asset}) => {
     {label: t('assetFields.site'), value: site?.name},
     {label: t('assetFields.location'), value: asset.location},
     {label: t('assetFields.team'), value: team?.name},
-    {label: t('assetFields.barcodes', {count: barcodes.length}), value: barcodes.join('\n')},
+    {
+      label: t('assetFields.barcodes', {count: barcodes.length}),
+      value: barcodes.join('\n'),
+    },
     ...customFields,
   ];
   return (

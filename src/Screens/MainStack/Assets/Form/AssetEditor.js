@@ -15,7 +15,13 @@ import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
 import {useClientId} from '@utils/Hooks/useClientId';
 import {buildRecordOptions} from '@utils/text';
-import {buildAssetBody, buildAssetChanges, buildAssetSchema, buildAssetValues, isPhotoRequired} from './assetValues';
+import {
+  buildAssetBody,
+  buildAssetChanges,
+  buildAssetSchema,
+  buildAssetValues,
+  isPhotoRequired,
+} from './assetValues';
 import CategoryDefaultsBanner from './CategoryDefaultsBanner';
 import CategoryField from './CategoryField';
 import OptionalSections from './OptionalSections';
@@ -36,7 +42,14 @@ const AssetEditor = ({title, asset}) => {
 
   const buildRequest = values =>
     asset
-      ? {id: asset.id, ...buildAssetChanges({initialValues: schema.cast(initialValues), values, currentAsset: asset})}
+      ? {
+          id: asset.id,
+          ...buildAssetChanges({
+            initialValues: schema.cast(initialValues),
+            values,
+            currentAsset: asset,
+          }),
+        }
       : {clientId: getClientId(values), ...buildAssetBody(values)};
 
   const submitAsset = async values => {
@@ -74,9 +87,24 @@ const AssetEditor = ({title, asset}) => {
         <FormField name="name" isRequired label={t('assetFields.name')} />
         <FormField name="category" as={CategoryField} isNewAsset={!asset} />
         {asset && <CategoryDefaultsBanner asset={asset} />}
-        <FormField name="serial" label={t('assetFields.serial')} {...CODE_INPUT} />
-        <FormField name="assetTag" label={t('assetFields.tag')} hint={!asset && t('assetForm.tagHint')} {...CODE_INPUT} />
-        <FormField name="siteId" as={SelectField} isRequired label={t('assetFields.site')} options={buildRecordOptions(sites)} />
+        <FormField
+          name="serial"
+          label={t('assetFields.serial')}
+          {...CODE_INPUT}
+        />
+        <FormField
+          name="assetTag"
+          label={t('assetFields.tag')}
+          hint={!asset && t('assetForm.tagHint')}
+          {...CODE_INPUT}
+        />
+        <FormField
+          name="siteId"
+          as={SelectField}
+          isRequired
+          label={t('assetFields.site')}
+          options={buildRecordOptions(sites)}
+        />
       </FormSection>
       <ScheduleSection asset={asset} />
       <OptionalSections isInitiallyExpanded={Boolean(asset)} />

@@ -13,7 +13,8 @@ const MAX_BARCODE_LENGTH = 500;
 const BarcodeList = () => {
   const {t} = useTranslation();
   const [{value: barcodes}, , {setValue}] = useField('barcodes');
-  const removeBarcode = removedIndex => setValue(barcodes.filter((_barcode, index) => index !== removedIndex));
+  const removeBarcode = removedIndex =>
+    setValue(barcodes.filter((_barcode, index) => index !== removedIndex));
 
   return (
     <>
@@ -31,7 +32,11 @@ const BarcodeList = () => {
         </RemovableRow>
       ))}
       {barcodes.length < MAX_BARCODE_COUNT && (
-        <LinkButton label={t('assetBarcodes.add')} style={styles.addButton} onPress={() => setValue([...barcodes, ''])} />
+        <LinkButton
+          label={t('assetBarcodes.add')}
+          style={styles.addButton}
+          onPress={() => setValue([...barcodes, ''])}
+        />
       )}
     </>
   );

@@ -9,7 +9,10 @@ import {applyDefaultSchedules} from './assetValues';
 const CategoryDefaultsBanner = ({asset}) => {
   const {t} = useTranslation();
   const {values, initialValues, setValues} = useFormikContext();
-  const category = findCategoryByName(useLookup('category').list, values.category);
+  const category = findCategoryByName(
+    useLookup('category').list,
+    values.category,
+  );
   if (!differsFromCategory(asset, category)) {
     return null;
   }
@@ -17,11 +20,20 @@ const CategoryDefaultsBanner = ({asset}) => {
   const isApplied = values.defaultSchedules.length > 0;
   const state = isApplied ? 'applied' : 'differs';
   const toggleDefaults = () =>
-    setValues(applyDefaultSchedules(values, isApplied ? [] : category.schedules, initialValues));
+    setValues(
+      applyDefaultSchedules(
+        values,
+        isApplied ? [] : category.schedules,
+        initialValues,
+      ),
+    );
   return (
     <Banner
       message={t(`assetCategory.${state}.message`, {name: category.name})}
-      action={{label: t(`assetCategory.${state}.action`), onPress: toggleDefaults}}
+      action={{
+        label: t(`assetCategory.${state}.action`),
+        onPress: toggleDefaults,
+      }}
     />
   );
 };

@@ -20,15 +20,26 @@ const CategoryField = ({value, error, isNewAsset}) => {
   const usedNames = useLocalQuery(listCategories) ?? [];
   const category = findCategoryByName(categories, value);
   const names = new Set([...usedNames, ...categories.map(({name}) => name)]);
-  const options = [...names].filter(name => name !== value).map(label => ({label}));
-  const suggestions = filterOptions(options, value).slice(0, MAX_SUGGESTION_COUNT);
-  const isNewCategory = value.trim() !== '' && !category && suggestions.length === 0;
+  const options = [...names]
+    .filter(name => name !== value)
+    .map(label => ({label}));
+  const suggestions = filterOptions(options, value).slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
+  const isNewCategory =
+    value.trim() !== '' && !category && suggestions.length === 0;
 
   const changeName = name => {
     const chosenCategory = findCategoryByName(categories, name);
     const newValues = {...values, category: name};
-    const schedules = isNewAsset && chosenCategory ? chosenCategory.schedules : [];
-    setValues(chosenCategory === category ? newValues : applyDefaultSchedules(newValues, schedules, initialValues));
+    const schedules =
+      isNewAsset && chosenCategory ? chosenCategory.schedules : [];
+    setValues(
+      chosenCategory === category
+        ? newValues
+        : applyDefaultSchedules(newValues, schedules, initialValues),
+    );
   };
 
   return (

@@ -17,15 +17,19 @@ const CustomFieldList = () => {
   const [{value: fields}, , {setValue}] = useField('customFields');
   const inputStyle = {flexBasis: MIN_INPUT_WIDTH * useFontScale()};
   const isFull = fields.length >= MAX_CUSTOM_FIELD_COUNT;
-  const suggestedLabels = SUGGESTION_KEYS.map(key => t(`customFields.suggestions.${key}`)).filter(
-    label => !fields.some(field => field.label === label),
-  );
+  const suggestedLabels = SUGGESTION_KEYS.map(key =>
+    t(`customFields.suggestions.${key}`),
+  ).filter(label => !fields.some(field => field.label === label));
   const addField = label => setValue([...fields, {label, value: ''}]);
 
   return (
     <FormSection
       title={t('customFields.title')}
-      hint={isFull ? t('customFields.full', {count: MAX_CUSTOM_FIELD_COUNT}) : t('customFields.hint')}>
+      hint={
+        isFull
+          ? t('customFields.full', {count: MAX_CUSTOM_FIELD_COUNT})
+          : t('customFields.hint')
+      }>
       {fields.map((field, index) => (
         <RemovableRow
           key={index}
@@ -57,7 +61,11 @@ const CustomFieldList = () => {
               onPress={() => addField(label)}
             />
           ))}
-          <Chip icon="plus" label={t('customFields.add')} onPress={() => addField('')} />
+          <Chip
+            icon="plus"
+            label={t('customFields.add')}
+            onPress={() => addField('')}
+          />
         </View>
       )}
     </FormSection>

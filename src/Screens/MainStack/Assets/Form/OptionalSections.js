@@ -10,15 +10,32 @@ const OptionalSections = ({isInitiallyExpanded}) => {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (!isExpanded) {
-    return <LinkButton label={t('assetForm.showOptional')} onPress={() => setIsExpanded(true)} />;
+    return (
+      <LinkButton
+        label={t('assetForm.showOptional')}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
   }
 
   return (
     <>
       <FormSection title={t('assetForm.identification')}>
-        <FormField name="make" label={t('assetFields.make')} autoCorrect={false} />
-        <FormField name="model" label={t('assetFields.model')} autoCorrect={false} />
-        <FormField name="location" label={t('assetFields.location')} hint={t('assetForm.locationHint')} />
+        <FormField
+          name="make"
+          label={t('assetFields.make')}
+          autoCorrect={false}
+        />
+        <FormField
+          name="model"
+          label={t('assetFields.model')}
+          autoCorrect={false}
+        />
+        <FormField
+          name="location"
+          label={t('assetFields.location')}
+          hint={t('assetForm.locationHint')}
+        />
         <BarcodeList />
       </FormSection>
       <CustomFieldList />

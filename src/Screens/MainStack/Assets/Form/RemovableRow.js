@@ -10,7 +10,13 @@ const RemovableRow = ({removeLabel, onRemove, children}) => (
   <View style={styles.row}>
     <View style={styles.fields}>{children}</View>
     <View style={{marginTop: LABEL_HEIGHT * useFontScale()}}>
-      <IconButton icon="close" size={22} color="secondaryText" label={removeLabel} onPress={onRemove} />
+      <IconButton
+        icon="close"
+        size={22}
+        color="secondaryText"
+        label={removeLabel}
+        onPress={onRemove}
+      />
     </View>
   </View>
 );

@@ -16,21 +16,31 @@ const ScheduleSection = ({asset}) => {
   const {defaultSchedules} = useFormikContext().values;
   const teams = useLookup('team').list;
   const templateOptions = useLookup('template')
-    .list.filter(template => !template.archivedAt || template.id === asset?.templateId)
+    .list.filter(
+      template => !template.archivedAt || template.id === asset?.templateId,
+    )
     .map(template => ({
       value: template.id,
       label: template.name,
-      hint: t(template.needsReview ? 'assetForm.starterTemplate' : 'templates.itemCount', {
-        count: template.items.length,
-      }),
+      hint: t(
+        template.needsReview
+          ? 'assetForm.starterTemplate'
+          : 'templates.itemCount',
+        {
+          count: template.items.length,
+        },
+      ),
     }));
   const hasDefaults = defaultSchedules.length > 0;
   const schedules = hasDefaults ? defaultSchedules : (asset?.schedules ?? []);
-  const canEditPrimary = schedules.length === 0 || schedules[0].intervalUnit === 'day';
+  const canEditPrimary =
+    schedules.length === 0 || schedules[0].intervalUnit === 'day';
   const listedSchedules = canEditPrimary ? schedules.slice(1) : schedules;
 
   return (
-    <FormSection title={t('assetForm.checks')} hint={hasDefaults && t('assetCategory.filledIn')}>
+    <FormSection
+      title={t('assetForm.checks')}
+      hint={hasDefaults && t('assetCategory.filledIn')}>
       {canEditPrimary && (
         <>
           <FormField
@@ -44,10 +54,16 @@ const ScheduleSection = ({asset}) => {
         </>
       )}
       {listedSchedules.length > 0 && (
-        <FieldFrame label={canEditPrimary && t('assetCategory.otherSchedules')} hint={t('assetCategory.otherSchedulesHint')}>
+        <FieldFrame
+          label={canEditPrimary && t('assetCategory.otherSchedules')}
+          hint={t('assetCategory.otherSchedulesHint')}>
           <View>
             {listedSchedules.map((schedule, index) => (
-              <ScheduleSettingsRow key={index} schedule={schedule} schedules={schedules} />
+              <ScheduleSettingsRow
+                key={index}
+                schedule={schedule}
+                schedules={schedules}
+              />
             ))}
           </View>
         </FieldFrame>
@@ -58,7 +74,10 @@ const ScheduleSection = ({asset}) => {
           as={SelectField}
           label={t('assetFields.team')}
           hint={t('assetForm.teamHint')}
-          options={[{value: null, label: t('assetForm.noTeam')}, ...buildRecordOptions(teams)]}
+          options={[
+            {value: null, label: t('assetForm.noTeam')},
+            ...buildRecordOptions(teams),
+          ]}
         />
       )}
     </FormSection>

@@ -3,22 +3,35 @@
  * schedules once they are taken; `templateId` and `intervalDays` then edit the first of them.
  */
 import {array, object, string} from 'yup';
-import {DEFAULT_INTERVAL_DAYS, INTERVAL_SCHEMA} from '@components/Forms/IntervalField';
+import {
+  DEFAULT_INTERVAL_DAYS,
+  INTERVAL_SCHEMA,
+} from '@components/Forms/IntervalField';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {buildNameKey} from '@domain/categories';
 import i18n from '@translations/i18n';
 import {mergeListChanges, selectChangedValues} from '@utils/formChanges';
-import {defineOptionalText, defineRequiredChoice, defineRequiredText} from '@utils/validation';
+import {
+  defineOptionalText,
+  defineRequiredChoice,
+  defineRequiredText,
+} from '@utils/validation';
 
 const MAX_TAG_LENGTH = 40;
 
 const isLabelUnique = (label, {options}) =>
   !label ||
-  options.context.customFields.filter(field => buildNameKey(field.label ?? '') === buildNameKey(label)).length === 1;
+  options.context.customFields.filter(
+    field => buildNameKey(field.label ?? '') === buildNameKey(label),
+  ).length === 1;
 
 const CUSTOM_FIELD_SCHEMA = object({
   label: defineOptionalText()
-    .test('is-named', i18n.t('validation.required'), (label, {parent}) => Boolean(label) || !parent.value)
+    .test(
+      'is-named',
+      i18n.t('validation.required'),
+      (label, {parent}) => Boolean(label) || !parent.value,
+    )
     .test('is-unique', i18n.t('customFields.duplicate'), isLabelUnique),
   value: defineOptionalText(MAX_TEXT_LENGTH),
 });
@@ -28,7 +41,10 @@ export const isPhotoRequired = asset => !asset || asset.photoKeys.length > 0;
 
 export const buildAssetSchema = asset =>
   object({
-    photoKeys: array().min(isPhotoRequired(asset) ? 1 : 0, i18n.t('validation.photoRequired')),
+    photoKeys: array().min(
+      isPhotoRequired(asset) ? 1 : 0,
+      i18n.t('validation.photoRequired'),
+    ),
     name: defineRequiredText(),
     category: defineOptionalText(),
     serial: defineOptionalText(),
@@ -63,7 +79,11 @@ export const buildAssetValues = (asset, sites) => ({
 });
 
 /** Returns `values` with `defaultSchedules`. An empty list undoes the defaults that were taken before. */
-export const applyDefaultSchedules = (values, defaultSchedules, initialValues) => {
+export const applyDefaultSchedules = (
+  values,
+  defaultSchedules,
+  initialValues,
+) => {
   const [primary] = defaultSchedules;
   if (!primary && values.defaultSchedules.length === 0) {
     return values;
@@ -72,7 +92,10 @@ export const applyDefaultSchedules = (values, defaultSchedules, initialValues) =
     ...values,
     defaultSchedules,
     templateId: primary?.templateId ?? initialValues.templateId,
-    intervalDays: primary?.intervalUnit === 'day' ? String(primary.intervalCount) : initialValues.intervalDays,
+    intervalDays:
+      primary?.intervalUnit === 'day'
+        ? String(primary.intervalCount)
+        : initialValues.intervalDays,
   };
 };
 
@@ -81,15 +104,23 @@ const buildScheduleFields = ({defaultSchedules, templateId, intervalDays}) => {
   if (!primary) {
     return {templateId, intervalDays};
   }
-  const intervalCount = primary.intervalUnit === 'day' ? intervalDays : primary.intervalCount;
+  const intervalCount =
+    primary.intervalUnit === 'day' ? intervalDays : primary.intervalCount;
   return {schedules: [{...primary, templateId, intervalCount}, ...others]};
 };
 
 const listNamedFields = customFields =>
-  customFields.filter(field => field.label).map(({label, value}) => ({label, value}));
+  customFields
+    .filter(field => field.label)
+    .map(({label, value}) => ({label, value}));
 
 /** Takes values that the schema has cast. */
-export const buildAssetBody = ({defaultSchedules, templateId, intervalDays, ...values}) => ({
+export const buildAssetBody = ({
+  defaultSchedules,
+  templateId,
+  intervalDays,
+  ...values
+}) => ({
   ...values,
   ...buildScheduleFields({defaultSchedules, templateId, intervalDays}),
   barcodes: values.barcodes.filter(Boolean),
@@ -108,7 +139,11 @@ export const buildAssetChanges = ({initialValues, values, currentAsset}) => {
   for (const [name, getKey] of Object.entries(KEY_GETTERS_BY_LIST)) {
     if (changes[name]) {
       changes[name] = mergeListChanges(
-        {base: initialBody[name], local: changes[name], remote: currentAsset[name] ?? []},
+        {
+          base: initialBody[name],
+          local: changes[name],
+          remote: currentAsset[name] ?? [],
+        },
         getKey,
       );
     }

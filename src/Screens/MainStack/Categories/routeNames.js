@@ -1,0 +1,6 @@
+export const CATEGORY_ROUTES = {
+  LIST: 'Categories',
+  FORM: 'CategoryForm',
+  MERGE: 'MergeCategory',
+  STARTERS: 'StarterCategories',
+};
