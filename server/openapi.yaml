@@ -6012,6 +6012,38 @@ components:
       required:
       - assetId
       - count
+    AssetIdentity:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        assetTag:
+          type: string
+        category:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        serial:
+          type: string
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        location:
+          type: string
+      required:
+      - assetTag
+      - category
+      - location
+      - make
+      - model
+      - name
+      - serial
+      - siteId
     AssetImportRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -6079,6 +6111,11 @@ components:
           maximum: 3650
           minimum: 1
           default: 7
+        duplicateDecisions:
+          type: string
+          minLength: 1
+          description: A JSON object from the `row` of one of `duplicates` to `same`
+            or `different`.
       required:
       - file
     AssetImportResult:
@@ -6171,14 +6208,31 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AssetPreviewRow'
+        duplicateCount:
+          type: integer
+        duplicates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Duplicate'
+          description: The undecided ones come first.
+        blockedCount:
+          type: integer
+          description: Assets that get a blocking issue.
+        unenforcedExpiryCount:
+          type: integer
+          description: Expired certificates that block nothing, because the category
+            does not require their type.
       required:
       - ambiguousDate
       - assumedEncoding
+      - blockedCount
       - canSkipInvalidRows
       - columnMapping
       - columns
       - createdCount
       - dateOrder
+      - duplicateCount
+      - duplicates
       - encodingExample
       - errorCount
       - errors
@@ -6196,6 +6250,7 @@ components:
       - statusValues
       - unappliedCount
       - unchangedCount
+      - unenforcedExpiryCount
       - updatedCount
     AssetLifecycle:
       type: object
@@ -6227,12 +6282,29 @@ components:
         category:
           type: string
           readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
         serial:
           type: string
+          readOnly: true
+        barcodes:
+          type: array
+          items:
+            type: string
+            maxLength: 500
           readOnly: true
         siteId:
           type: string
           format: uuid
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        customFields:
           readOnly: true
         templateId:
           type: string
@@ -6257,9 +6329,14 @@ components:
           readOnly: true
       required:
       - assetTag
+      - barcodes
       - category
+      - customFields
       - intervalDays
       - lastCheckAt
+      - location
+      - make
+      - model
       - name
       - serial
       - siteId
@@ -6285,6 +6362,11 @@ components:
             $ref: '#/components/schemas/Difference'
         record:
           $ref: '#/components/schemas/AssetPreview'
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchedulePreview'
+          description: Those that the import adds or changes.
         readiness:
           enum:
           - blocked
@@ -6295,14 +6377,15 @@ components:
           x-spec-enum-id: 7697a26f97693051
           nullable: true
           readOnly: true
-          description: After the import. Null if the row changes the schedule of an
-            asset that is not blocked.
+          description: After the import. Null if it depends on a changed schedule,
+            category or certificate.
       required:
       - action
       - differences
       - readiness
       - record
       - row
+      - schedules
     AssetRestrictions:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7549,6 +7632,7 @@ components:
           - inspection_required
           - issue_open
           - issue_resolved
+          - requirement_removed
           - due_date_later
           - certificate_stored
           - role_unknown
@@ -7559,13 +7643,46 @@ components:
           - qualification_voided
           - null
           type: string
-          x-spec-enum-id: fcf0c4013fce4004
+          x-spec-enum-id: 501ab5a1f0effd0d
           nullable: true
       required:
       - column
       - newValue
       - oldValue
       - unappliedReason
+    Duplicate:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        code:
+          type: string
+          description: The error that the row has until it is decided.
+        decision:
+          enum:
+          - same
+          - different
+          - null
+          type: string
+          x-spec-enum-id: 4750e8cf4041e547
+          nullable: true
+        record:
+          $ref: '#/components/schemas/AssetIdentity'
+        otherRecord:
+          $ref: '#/components/schemas/AssetIdentity'
+        otherRow:
+          type: integer
+          nullable: true
+          description: Null if `otherRecord` is a stored asset.
+      required:
+      - code
+      - decision
+      - otherRecord
+      - otherRow
+      - record
+      - row
     Error:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11176,6 +11293,28 @@ components:
       - nextDueAt
       - nextDueReading
       - teamId
+      - templateId
+    SchedulePreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        intervalCount:
+          type: integer
+        intervalUnit:
+          enum:
+          - shift
+          - day
+          - month
+          - meter
+          type: string
+          x-spec-enum-id: efe7c306b7a90c06
+      required:
+      - intervalCount
+      - intervalUnit
       - templateId
     ScheduleSettingsRequest:
       type: object

@@ -1,7 +1,15 @@
+const {readFile} = require('node:fs/promises');
 const {listRecords} = require('./support/api');
-const {getText, openTab, pressButton, signInUser} = require('./support/app');
+const {
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  signInUser,
+} = require('./support/app');
 const {expect, test} = require('./support/fixtures');
-const {chooseCsvFile} = require('./support/imports');
+const {chooseAnswer, chooseCsvFile} = require('./support/imports');
+const {shareFile} = require('./support/reports');
 
 test('an Admin imports an asset register after correcting a column', async ({
   page,
@@ -14,8 +22,8 @@ test('an Admin imports an asset register after correcting a column', async ({
     'Kit,Tag,Template,Last Check',
     'Extension ladder,0042,Ladder check,03/04/2025',
   ]);
-  await page.getByRole('button', {name: /^Name/}).click();
-  await page.getByRole('radio', {name: /^Kit/}).click();
+  await page.getByRole('button', {name: /^Kit\b/}).click();
+  await page.getByRole('radio', {name: 'Name', exact: true}).click();
   await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: '4 March'}).click();
   await expect(page.getByRole('radio', {name: '4 March'})).toBeChecked();
@@ -28,7 +36,41 @@ test('an Admin imports an asset register after correcting a column', async ({
   ]);
 });
 
-test('the preview marks a broken asset as Do not use', async ({
+test('a corrected file keeps the chosen columns and statuses', async ({
+  page,
+  admin,
+}) => {
+  const buildRegister = lastCheck => [
+    'Name,Template,Remark,Last Check',
+    `Pallet truck,Ladder check,Red tagged,${lastCheck}`,
+    'Stepladder,Ladder check,Spare,',
+  ];
+  await signInUser(page, admin);
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Import from a spreadsheet');
+  await chooseCsvFile(page, buildRegister('soon'));
+  await page.getByRole('button', {name: /^Remark/}).click();
+  await fillField(page.getByRole('dialog'), 'Search', 'Status');
+  await page.getByRole('radio', {name: 'Status'}).click();
+  await pressButton(page, 'Continue');
+  await chooseAnswer(page, 'Spare', 'Can be used');
+  await pressButton(page, 'Preview 2 rows');
+
+  await chooseCsvFile(page, buildRegister(''), {
+    buttonName: 'Choose corrected file',
+  });
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Preview 2 rows');
+  await pressButton(page, 'Import 2 assets');
+  await pressButton(page, 'Done');
+
+  expect(await listRecords(admin, '/assets')).toMatchObject([
+    {name: 'Pallet truck', status: 'out_of_service'},
+    {name: 'Stepladder', status: 'available'},
+  ]);
+});
+
+test('an invalid row is left out and shared, and a repeated row is merged', async ({
   page,
   admin,
 }) => {
@@ -36,13 +78,24 @@ test('the preview marks a broken asset as Do not use', async ({
   await openTab(page, 'Assets');
   await pressButton(page, 'Import from a spreadsheet');
   await chooseCsvFile(page, [
-    'Name,Template,Status',
-    'Stepladder,Ladder check,Broken',
+    'Name,Serial,Template,Last Check',
+    'Drill,SN1001,Ladder check,',
+    'Cordless drill,SN1001,Ladder check,',
+    'Saw,,Ladder check,soon',
   ]);
-
   await pressButton(page, 'Continue');
 
-  await expect(getText(page, /^Do not use$/)).toBeVisible();
+  await chooseAnswer(page, 'Row 3', 'Same asset');
+  await pressButton(page, 'Update preview');
+  await page.getByRole('switch', {name: 'Leave out 1 row'}).click();
+  await pressButton(page, 'Import 1 asset');
+  await getText(page, 'Assets imported').waitFor();
+  const file = await shareFile(page, /^Share the row to correct/);
+
+  expect(await readFile(await file.path(), 'utf8')).toContain(
+    '"Saw","","Ladder check","soon"',
+  );
+  expect(await listRecords(admin, '/assets')).toMatchObject([{name: 'Drill'}]);
 });
 
 test('a large import shows the server’s progress', async ({page, admin}) => {

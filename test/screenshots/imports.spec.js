@@ -4,31 +4,71 @@ const {
   pressButton,
   signInUser,
 } = require('../e2e/support/app');
-const {chooseCsvFile, openShiftMenuItem} = require('../e2e/support/imports');
+const {chooseAnswer, chooseCsvFile} = require('../e2e/support/imports');
 const {captureScreen, test} = require('./support');
 
+const HEADER =
+  'Plant No.,Description,Serial,Location,Status,Last Check,SWL,Issued to';
 const REGISTER = [
-  'Name,Asset Tag,Category,Serial,Location,Status,Last Check',
-  'Extension ladder,LD-014,Access,004417,Leeds Depot,Ready,08/01/2026',
-  'Stepladder,LD-015,Access,004502,Leeds Depot,Broken,',
-  'Roof ladder,,Access,,Leeds Depot,Ready,',
+  HEADER,
+  ',ACCESS EQUIPMENT,,,,,,',
+  'LD-014,Extension ladder,004417,Leeds Depot,In service,18/01/2026,150 kg,Dan',
+  'LD-015,Stepladder,004502,Store room 2,Red tagged,,,',
+  ',Roof ladder,,Store room 2,Spare,,,',
+  'PW-001,Kärcher washer,,Van 3,In service,soon,,',
+];
+const REVISED_REGISTER = [
+  HEADER,
+  'LD-014,Extension ladder,004417,Bay 2,In service,19/02/2026,120 kg,Dan',
+  ',Roof ladder,,Van 3,Spare,,,',
 ];
 
+const chooseRegister = async (page, lines, encoding) => {
+  await chooseCsvFile(page, lines, {name: 'Plant register.csv', encoding});
+  await pressButton(page, 'Checklist: Choose');
+  await page.getByRole('radio', {name: 'Ladder check'}).click();
+};
+
 test('asset import', async ({page, admin}) => {
+  const captureStep = name =>
+    captureScreen(page, `imports-${name}`, {hasPhotos: false});
   await signInUser(page, admin);
   await openTab(page, 'Assets');
   await pressButton(page, 'Import from a spreadsheet');
-  await captureScreen(page, 'imports-file');
-  await chooseCsvFile(page, REGISTER, {name: 'Plant register.csv'});
-  await pressButton(page, 'Checklist: Choose');
-  await page.getByRole('radio', {name: 'Ladder check'}).click();
-  await captureScreen(page, 'imports-columns');
+  await captureStep('file');
+  await chooseRegister(page, REGISTER, 'latin1');
+  await captureStep('defaults');
+  await getText(page, 'Issued to').scrollIntoViewIfNeeded();
+  await captureStep('columns');
   await pressButton(page, 'Continue');
-  await getText(page, 'Preview').waitFor();
-  await captureScreen(page, 'imports-review');
+  await getText(page, 'What does each status mean?').waitFor();
+  await captureStep('values');
+  await chooseAnswer(page, 'Spare', 'Can be used');
+  await pressButton(page, 'Preview 4 rows');
+  await getText(page, '1 problem to fix').waitFor();
+  await captureStep('invalid-rows');
+  await page.getByRole('switch', {name: 'Leave out 1 row'}).click();
+  await getText(page, /^Preview$/).scrollIntoViewIfNeeded();
+  await captureStep('review');
   await pressButton(page, 'Import 3 assets');
   await getText(page, 'Assets imported').waitFor();
-  await captureScreen(page, 'imports-done');
+  await captureStep('done');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Asset list options');
+  await page.getByRole('button', {name: 'Import assets'}).click();
+  await chooseRegister(page, REVISED_REGISTER);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Preview 2 rows');
+  await chooseAnswer(page, 'Row 3', 'Same asset');
+  await pressButton(page, 'Update preview');
+  await getText(page, /^Preview$/).waitFor();
+  await captureStep('duplicates');
+  await getText(
+    page,
+    /^Location: from “Store room 2”/,
+  ).scrollIntoViewIfNeeded();
+  await captureStep('differences');
 });
 
 test('large import', async ({page, admin}) => {
@@ -45,21 +85,4 @@ test('large import', async ({page, admin}) => {
   await page.route('**/assets/import', () => {});
   await pressButton(page, 'Import 12,000 assets');
   await captureScreen(page, 'imports-progress');
-});
-
-test('rota with problems', async ({page, admin}) => {
-  await signInUser(page, admin);
-  await openShiftMenuItem(page, 'Import rota');
-  await chooseCsvFile(
-    page,
-    [
-      'Name,Site,Date,Start,End',
-      'Tom Ellis,Leeds Depot,13/01/2027,7am,3pm',
-      'Alex Morgan,Hull,14/01/2027,early,3pm',
-    ],
-    {name: 'January rota.csv'},
-  );
-  await pressButton(page, 'Continue');
-  await getText(page, '3 problems to fix').waitFor();
-  await captureScreen(page, 'imports-problems');
 });

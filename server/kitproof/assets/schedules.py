@@ -141,6 +141,19 @@ def renew_schedules(write: Write, passes: Mapping[Schedule, Pass]) -> None:
     save_schedules(write, updates, action="renewed")
 
 
+def backdate_passes(write: Write, passes: Mapping[Schedule, Pass]) -> None:
+    """Replace the last pass of each schedule with an earlier one. No due time moves later."""
+    updates = {}
+    for schedule, last_pass in passes.items():
+        deadline = deadlines.get_deadline(schedule)
+        interval_end = deadlines.compute_interval_end(schedule, last_pass, schedule.asset.site.time_zone)
+        is_earlier = interval_end and deadline.next_due_at and interval_end < deadline.next_due_at
+        if is_earlier and deadline.due_reason in deadlines.IN_DATE_REASONS:
+            deadline = Deadline(interval_end, DueReason.INTERVAL)
+        updates[schedule] = build_state_values(schedule.asset, schedule, last_pass, deadline, now=write.now)
+    save_schedules(write, updates, action="updated")
+
+
 def move_due_time(write: Write, schedule: Schedule, due_at: datetime) -> None:
     deadline = deadlines.compute_moved_deadline(schedule, due_at, now=write.now)
     save_schedules(write, {schedule: deadline._asdict()}, action="rescheduled")

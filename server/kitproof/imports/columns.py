@@ -17,10 +17,12 @@ def override_columns(
 ) -> dict[str, list[Column]]:
     """A column in `overrides` leaves its field. A repeatable field keeps its other columns."""
     moved_columns = {column for columns in overrides.values() for column in columns}
-    result = {}
+    result: dict[str, list[Column]] = {}
     for field in fields:
-        kept_columns = [column for column in mapping.get(field.name, []) if column not in moved_columns]
-        new_columns = overrides.get(field.name, [])
+        kept_columns: list[Column] = [
+            column for column in mapping.get(field.name, []) if column not in moved_columns
+        ]
+        new_columns: list[Column] = overrides.get(field.name, [])
         columns = (
             sorted({*kept_columns, *new_columns}) if field.is_repeatable else new_columns or kept_columns
         )

@@ -69,8 +69,8 @@ def list_mapped_digests(stored_mappings: list[ImportMapping], column_mapping: Ma
 def recall_mappings(stored_mappings: list[ImportMapping], table: Table) -> Mappings:
     """Apply `stored_mappings` over the matched columns of `table`.
 
-    A choice made for a file with mostly other headers replaces no match, and gives no meaning to a value
-    that depends on its header.
+    A choice made for a file with mostly other headers replaces no match. The meaning of a value that
+    depends on its header applies only if `table` has no new header.
     """
     digests = list_header_digests(table)
     mappings = Mappings(table.column_mapping)
@@ -82,6 +82,7 @@ def recall_mappings(stored_mappings: list[ImportMapping], table: Table) -> Mappi
         meanings = stored.status_meanings
         if not has_similar_headers(stored, digests):
             columns = exclude_matched_columns(columns, table)
+        if not set(digests).issubset(stored.header_digests):
             meanings = {
                 key: meanings[key] for key in meanings if not HEADER_DEPENDENT_VALUE_PATTERN.fullmatch(key)
             }

@@ -36,6 +36,8 @@ class UnappliedReason(models.TextChoices):
     ISSUE_OPEN = "issue_open"
     # An earlier import blocked the asset for the same status, and that issue is resolved.
     ISSUE_RESOLVED = "issue_resolved"
+    # The new category lacks a certificate or qualification that the stored one requires.
+    REQUIREMENT_REMOVED = "requirement_removed"
     DUE_DATE_LATER = "due_date_later"
     CERTIFICATE_STORED = "certificate_stored"
     ROLE_UNKNOWN = "role_unknown"

@@ -5,6 +5,9 @@ import unicodedata
 from collections.abc import Callable, Iterator, Sequence
 from typing import TypeVar
 
+from openpyxl.cell.cell import ERROR_CODES
+
+from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.imports.fields import Field
 from kitproof.imports.problems import MAX_QUOTED_VALUE_LENGTH, CellError, Problem, SkipReason
 from kitproof.imports.tables import Table, list_column_texts
@@ -24,6 +27,14 @@ def normalise_text(cell: str) -> str:
 
 def remove_placeholder(text: str) -> str:
     return "" if PLACEHOLDER_PATTERN.fullmatch(text) else text
+
+
+def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
+    if text in ERROR_CODES:
+        raise CellError("formula_error")
+    if len(text) > max_length:
+        raise CellError("value_too_long")
+    return text
 
 
 class Row:
@@ -59,26 +70,26 @@ class Row:
         """Return the first of `fields` that has text, else the first that has a column, else the first."""
         return max(fields, key=lambda field: (bool(self.get_text(field)), self.has_column(field)))
 
-    def parse_optional(self, field: Field, parse_text: Callable[[str], Value]) -> Value | None:
+    def parse_optional(self, field: Field, parse_cell: Callable[[str], Value]) -> Value | None:
         """Return None for a blank cell, and for an invalid one after recording its problem."""
         try:
-            return parse_text(text) if (text := self.get_text(field)) else None
+            return parse_cell(text) if (text := self.get_text(field)) else None
         except CellError as error:
             self.add_problem(field, error.code)
             return None
 
-    def parse_required(self, field: Field, parse_text: Callable[[str], Value]) -> Value | None:
+    def parse_required(self, field: Field, parse_cell: Callable[[str], Value]) -> Value | None:
         self.require_text(field)
-        return self.parse_optional(field, parse_text)
+        return self.parse_optional(field, parse_cell)
 
-    def parse_repeated(self, field: Field, parse_text: Callable[[str], Value]) -> dict[int, Value]:
+    def parse_repeated(self, field: Field, parse_cell: Callable[[str], Value]) -> dict[int, Value]:
         """Like `parse_optional`, for each column of a repeatable field. The keys are column indexes."""
         values = {}
         indexes = self.table.column_mapping.get(field.name, [])
         for index, cell in zip(indexes, self.list_cells(field), strict=True):
             try:
                 if text := remove_placeholder(cell):
-                    values[index] = parse_text(text)
+                    values[index] = parse_cell(text)
             except CellError as error:
                 self._add_problem(self.number, self.table.header.cells[index], field, error.code, cell)
         return values

@@ -3,12 +3,22 @@ const {getButton, openLink, pressButton, supplyFile} = require('./app');
 const chooseCsvFile = (
   page,
   lines,
-  {buttonName = 'Choose file', name = 'import.csv'} = {},
+  {buttonName = 'Choose file', name = 'import.csv', encoding} = {},
 ) =>
-  supplyFile(getButton(page, buttonName), Buffer.from(lines.join('\r\n')), {
-    name,
-    mimeType: 'text/csv',
-  });
+  supplyFile(
+    getButton(page, buttonName),
+    Buffer.from(lines.join('\r\n'), encoding),
+    {
+      name,
+      mimeType: 'text/csv',
+    },
+  );
+
+const chooseAnswer = (page, question, answer) =>
+  page
+    .getByRole('radiogroup', {name: question})
+    .getByRole('radio', {name: answer})
+    .click();
 
 const openShiftMenuItem = async (page, name) => {
   await openLink(page, 'kitproof://shifts');
@@ -16,4 +26,4 @@ const openShiftMenuItem = async (page, name) => {
   await page.getByRole('button', {name}).click();
 };
 
-module.exports = {chooseCsvFile, openShiftMenuItem};
+module.exports = {chooseAnswer, chooseCsvFile, openShiftMenuItem};

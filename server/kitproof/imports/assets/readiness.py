@@ -8,22 +8,35 @@ from kitproof.assets.restrictions import (
     list_restrictions,
 )
 from kitproof.assets.schedules import build_first_schedules, summarise_schedule
-from kitproof.imports.assets.importer import needs_blocking_issue
-from kitproof.imports.plans import Action, PlannedRow
+from kitproof.certificates.summaries import build_certificate_summaries, load_type_names
+from kitproof.imports.assets.planned_assets import PlannedAsset
+from kitproof.imports.plans import Action
 
-SCHEDULE_FIELDS = {"template_id", "interval_days", "imported_check_at"}
 
-
-def predict_readiness(item: PlannedRow, *, at: datetime) -> Readiness | None:
-    """Return the readiness of the asset once `item` is applied, or None if only applying it can tell."""
-    asset = item.record
-    if needs_blocking_issue(item):
+def predict_readiness(planned: PlannedAsset, *, at: datetime) -> Readiness | None:
+    """Return the readiness of the asset once `planned` is applied, or None if only applying it can tell."""
+    if planned.opens_blocking_issue:
         return Readiness.BLOCKED
-    if item.action == Action.CREATE:
-        schedules = [summarise_schedule(schedule) for schedule in build_first_schedules(asset, now=at)]
-        state = AssetState(asset.status, schedules=schedules, open_issues=[], one_off_assignments=[])
-        return get_readiness(list_restrictions(state, at=at))
-    readiness = get_readiness(list_asset_restrictions(asset, at=at))
-    # An import never clears a block, but a changed schedule can start or end a required inspection.
-    is_unaffected = readiness == Readiness.BLOCKED or SCHEDULE_FIELDS.isdisjoint(item.changes)
-    return readiness if is_unaffected else None
+    if planned.action == Action.CREATE:
+        return get_readiness(list_restrictions(build_new_state(planned, at), at=at))
+    if planned.certificates or "category_name" in planned.changes:
+        return None
+    readiness = get_readiness(list_asset_restrictions(planned.record, at=at))
+    # A changed schedule clears no block, but can start or end a required inspection.
+    is_schedule_changed = planned.schedules or "imported_check_at" in planned.changes
+    return None if is_schedule_changed and readiness != Readiness.BLOCKED else readiness
+
+
+def build_new_state(planned: PlannedAsset, now: datetime) -> AssetState:
+    asset = planned.record
+    requirements = asset.category.certificate_requirements if asset.category else []
+    certificates = []
+    if requirements:
+        type_names = load_type_names(asset.organisation_id)
+        certificates = build_certificate_summaries(
+            planned.certificates, requirements, type_names, asset.site.time_zone
+        )
+    schedules = [summarise_schedule(row) for row in build_first_schedules(asset, planned.schedules, now=now)]
+    return AssetState(
+        asset.status, schedules, open_issues=[], one_off_assignments=[], certificates=certificates
+    )

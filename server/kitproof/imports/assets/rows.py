@@ -1,105 +1,157 @@
-"""The columns of an asset register, and their parsers."""
+"""Parses the cells of one row of an asset register."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from functools import partial
 
-from openpyxl.cell.cell import ERROR_CODES
-
 from kitproof.accounts.models import Site
-from kitproof.assets.models import MAX_ASSET_TAG_LENGTH
+from kitproof.assets.categories import CategoryLookup
+from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_BARCODE_LENGTH, Category
 from kitproof.checklists.models import Template
-from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.imports.assets.intervals import parse_interval_days
-from kitproof.imports.assets.statuses import build_block_reason
+from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from kitproof.imports.assets import fields
+from kitproof.imports.assets.certificate_columns import CertificateDates, CertificateReader
+from kitproof.imports.assets.intervals import Interval, parse_interval
+from kitproof.imports.assets.statuses import find_blocking_status
+from kitproof.imports.assets.unmatched_columns import build_custom_field_labels
 from kitproof.imports.dates import parse_date
 from kitproof.imports.fields import Field
-from kitproof.imports.lookups import NameLookup
-from kitproof.imports.problems import CellError
-from kitproof.imports.rows import Row
+from kitproof.imports.lookups import build_template_lookup
+from kitproof.imports.plans import ImportOptions
+from kitproof.imports.problems import CellError, SkipReason
+from kitproof.imports.rows import Row, parse_text
+from kitproof.imports.sites import SiteLookup
+from kitproof.imports.tables import Table
 
-NAME = Field(
-    "name", ("Name", "Asset Name", "Title", "Item Name", "Item", "Equipment", "Asset", "Description")
+MAX_QUANTITY = 1000
+QUANTITY_PATTERN = re.compile(
+    r"(?:x ?)?(\d{1,4})(?:[.,]00?)?(?: ?(?:x|no\.?|off|pcs|each|units?))?", re.IGNORECASE
 )
-MODEL = Field("model", ("Model", "Model Name"))
-TAG = Field("tag", ("Tag", "Asset Tag", "Asset Number", "Asset No", "Asset ID", "Plant Number", "Plant No"))
-CATEGORY = Field("category", ("Category", "Asset Type", "Type"))
-SERIAL = Field("serial", ("Serial", "Serial Number", "Serial No", "S/N"))
-SITE = Field("site", ("Site", "Site Name", "Location", "Default Location", "Depot", "Branch"))
-INTERVAL = Field(
-    "intervalDays",
-    (
-        "Interval Days",
-        "Check Interval",
-        "Inspection Interval",
-        "Interval",
-        "Inspection Frequency",
-        "Frequency",
-    ),
-)
-TEMPLATE = Field("template", ("Template", "Checklist"))
-LAST_INSPECTION = Field(
-    "lastCheck",
-    ("Last Check", "Last Checked", "Last Check Date", "Last Inspection", "Last Inspected"),
-    is_date=True,
-)
-STATUS = Field("status", ("Status",))
-CONDITION = Field("condition", ("Condition",))
-
-FIELDS = [NAME, MODEL, TAG, CATEGORY, SERIAL, SITE, INTERVAL, TEMPLATE, LAST_INSPECTION, STATUS, CONDITION]
-
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
 
 
-@dataclass(frozen=True, kw_only=True, eq=False)
+@dataclass(kw_only=True, eq=False)
 class AssetRow:
-    """A blank cell is "" or None."""
+    """One asset that a row describes. A blank cell is "" or None."""
 
     row: Row
     name: str
     asset_tag: str
     category_name: str
+    # None for a name that no category has yet.
+    category: Category | None
+    make: str
+    model: str
     serial: str
+    barcodes: list[str]
     site: Site | None
-    interval_days: int | None
+    location: str
+    custom_fields: list[dict[str, str]]
     template: Template | None
+    interval: Interval | None
     last_inspection_date: date | None
-    block_reason: str
+    next_due_date: date | None
+    certificates: list[CertificateDates]
+    blocking_status: str
 
 
-def read_asset_row(
-    row: Row, sites: NameLookup[Site], templates: NameLookup[Template], date_order: str
-) -> AssetRow:
-    return AssetRow(
-        row=row,
-        name=row.parse_required(row.choose_field(NAME, MODEL), parse_text) or "",
-        asset_tag=row.parse_optional(TAG, partial(parse_code, max_length=MAX_ASSET_TAG_LENGTH)) or "",
-        category_name=row.parse_optional(CATEGORY, parse_text) or "",
-        serial=row.parse_optional(SERIAL, parse_code) or "",
-        site=row.parse_optional(SITE, sites.get_row),
-        interval_days=row.parse_optional(
-            INTERVAL, partial(parse_interval_days, header=row.get_header(INTERVAL))
-        ),
-        template=row.parse_optional(TEMPLATE, templates.get_row),
-        last_inspection_date=row.parse_optional(LAST_INSPECTION, partial(parse_date, date_order=date_order)),
-        block_reason=read_block_reason(row),
-    )
+class AssetRowReader:
+    def __init__(self, table: Table, options: ImportOptions) -> None:
+        self.status_meanings = options.mappings.status_meanings
+        self.parse_date = partial(parse_date, date_order=options.date_order)
+        self.sites = SiteLookup(options)
+        self.templates = build_template_lookup(options.actor.organisation_id)
+        self.categories = CategoryLookup(options.actor.organisation_id)
+        self.certificate_reader = CertificateReader(table, self.parse_date)
+        self.custom_field_labels = build_custom_field_labels(table)
+
+    def read_assets(self, row: Row) -> list[AssetRow]:
+        """Return one item for each unit of the row's quantity. The tag T1 continues as T1-2, T1-3."""
+        quantity = row.parse_optional(fields.QUANTITY, parse_quantity)
+        if quantity == 0:
+            row.mark_skipped(SkipReason.ZERO_QUANTITY)
+            return []
+        item = self._read_asset(row)
+        tags = [item.asset_tag and f"{item.asset_tag}-{number}" for number in range(2, (quantity or 1) + 1)]
+        if tags and len(tags[-1]) > MAX_ASSET_TAG_LENGTH:
+            row.add_problem(fields.TAG, "value_too_long")
+        return [item, *(replace(item, asset_tag=tag) for tag in tags)]
+
+    def _read_asset(self, row: Row) -> AssetRow:
+        category_name = row.parse_optional(fields.CATEGORY, parse_text) or ""
+        category = self.categories.find_category(category_name)
+        site, location = self._read_site_and_location(row)
+        barcode_lists = row.parse_repeated(fields.BARCODE, parse_barcodes).values()
+        return AssetRow(
+            row=row,
+            name=row.parse_required(choose_name_field(row), parse_text) or "",
+            asset_tag=row.parse_optional(fields.TAG, partial(parse_code, max_length=MAX_ASSET_TAG_LENGTH))
+            or "",
+            category_name=category.name if category else category_name,
+            category=category,
+            make=row.parse_optional(fields.MAKE, parse_text) or "",
+            model=row.parse_optional(fields.MODEL, parse_text) or "",
+            serial=row.parse_optional(fields.SERIAL, parse_code) or "",
+            barcodes=list(dict.fromkeys(barcode for barcodes in barcode_lists for barcode in barcodes)),
+            site=site,
+            location=location,
+            custom_fields=[
+                {"label": self.custom_field_labels[index], "value": value}
+                for index, value in row.parse_repeated(fields.CUSTOM_FIELD, parse_custom_value).items()
+            ],
+            template=row.parse_optional(fields.TEMPLATE, self.templates.get_row),
+            interval=row.parse_optional(
+                fields.INTERVAL, partial(parse_interval, header=row.get_header(fields.INTERVAL))
+            ),
+            last_inspection_date=row.parse_optional(fields.LAST_INSPECTION, self.parse_date),
+            next_due_date=row.parse_optional(fields.NEXT_DUE, self.parse_date),
+            certificates=self.certificate_reader.read_certificates(row, category),
+            blocking_status=find_blocking_status(row, self.status_meanings),
+        )
+
+    def _read_site_and_location(self, row: Row) -> tuple[Site | None, str]:
+        """The first text names the site if it can. The rest is the location."""
+        texts = list_site_and_location(row)
+        site = self.sites.find_row(texts[0]) if texts else None
+        location = ", ".join(texts[1:] if site else texts)
+        if len(location) > MAX_NAME_LENGTH:
+            row.add_problem(row.choose_field(fields.LOCATION, fields.SITE), "value_too_long")
+        return site, location
 
 
-def read_block_reason(row: Row) -> str:
-    return build_block_reason(row.get_text(STATUS), row.get_text(CONDITION))
+def list_site_and_location(row: Row) -> list[str]:
+    return [text for field in (fields.SITE, fields.LOCATION) if (text := row.get_text(field))]
 
 
-def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
-    if text in ERROR_CODES:
-        raise CellError("formula_error")
-    if len(text) > max_length:
-        raise CellError("value_too_long")
-    return text
+def choose_name_field(row: Row) -> Field:
+    """The model stands in for a blank name, and so does the category in a file without names."""
+    if row.has_column(fields.NAME):
+        return row.choose_field(fields.NAME, fields.MODEL)
+    return row.choose_field(fields.NAME, fields.MODEL, fields.CATEGORY)
 
 
 def parse_code(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise CellError("number_rounded")
     return parse_text(text, max_length)
+
+
+def parse_barcodes(text: str) -> list[str]:
+    """A cell can list several. A URL is one, whatever it contains."""
+    texts = [text] if "://" in text else re.split(r" ?[,;] ?", text)
+    return [parse_code(barcode, MAX_BARCODE_LENGTH) for barcode in texts if barcode]
+
+
+def parse_custom_value(text: str) -> str:
+    """Nothing depends on the value, so a spreadsheet error is kept as text."""
+    if len(text) > MAX_TEXT_LENGTH:
+        raise CellError("value_too_long")
+    return text
+
+
+def parse_quantity(text: str) -> int:
+    match = QUANTITY_PATTERN.fullmatch(text)
+    if match is None or int(match[1]) > MAX_QUANTITY:
+        raise CellError("quantity_invalid")
+    return int(match[1])

@@ -1,6 +1,7 @@
-"""A row whose status or condition marks the asset as unusable opens a blocking issue."""
+"""A row with a status that is not known to mean usable opens a blocking issue."""
 
-import re
+from collections.abc import Iterable, Mapping
+from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
@@ -8,32 +9,93 @@ from django.utils import timezone
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.imports.assets.fields import STATUS_FIELDS
+from kitproof.imports.mappings import build_value_key, count_distinct_values
+from kitproof.imports.models import StatusMeaning
+from kitproof.imports.problems import MAX_QUOTED_VALUE_LENGTH
+from kitproof.imports.rows import Row
 from kitproof.issues.models import Issue
 
-# The asset id and description of each issue that an import opened.
-ImportedBlocks = set[tuple[UUID, str]]
-
-UNUSABLE_STATUS_PATTERN = re.compile(
-    r"out.of.(service|order|use)|do.not.use|not.(deployable|working|safe|usable)|\brepair\b|quarantine"
-    r"|\b(broken|faulty|damaged|defective|fail(ed)?|condemned|scrapped|disposed|retired|archived)\b"
-    r"|\b(lost|stolen|withdrawn|decommissioned|written.off|diagnostics)\b"
-    r"|\bun(safe|serviceable|deployable|usable)\b",
-    re.IGNORECASE,
+USABLE_VALUES = frozenset(
+    {"active", "available", "in service", "in stock", "in use", "operational", "serviceable", "working"}
+    | {"checked out", "deployable", "deployed", "in custody", "on loan", "ready", "ready to deploy"}
+    | {"excellent", "good", "new", "ok", "pass", "passed", "satisfactory", "very good"}
+    | {"check first", "in date"}
 )
+# Kitproof's own words for an asset that is blocked for any reason.
+BLOCKED_VALUES = frozenset({"out of service", "do not use", "archived"})
+BOOLEAN_VALUES = frozenset({"yes", "no", "y", "n", "true", "false", "x"})
 
 
-def build_block_reason(*texts: str) -> str:
-    """Return the description of a blocking issue, or "" if none of `texts` marks the asset as unusable."""
-    text = next(filter(UNUSABLE_STATUS_PATTERN.search, texts), "")
-    return text and f"Marked “{text[:MAX_NAME_LENGTH]}” in the imported register"
+def list_statuses(row: Row) -> list[str]:
+    """Return the distinct statuses. Only a dash is blank: "N/A" and "Unknown" are not known to be usable."""
+    indexes = [index for field in STATUS_FIELDS for index in row.table.column_mapping.get(field.name, [])]
+    cells = [cell for field in STATUS_FIELDS for cell in row.list_cells(field)]
+    statuses_by_key: dict[str, str] = {}
+    for index, cell in zip(indexes, cells, strict=True):
+        if cell.strip("-\u2013\u2014"):
+            # "In service: Yes" and "Faulty: Yes" need separate meanings.
+            needs_header = len(indexes) > 1 and cell.casefold() in BOOLEAN_VALUES
+            status = (
+                f"{row.table.header.cells[index][:MAX_QUOTED_VALUE_LENGTH]}: {cell}" if needs_header else cell
+            )
+            statuses_by_key.setdefault(build_value_key(status), status)
+    return list(statuses_by_key.values())
 
 
-def load_imported_blocks(organisation_id: UUID, block_reasons: set[str]) -> ImportedBlocks:
-    issues = Issue.get_organisation_rows(organisation_id).filter(description__in=block_reasons)
-    return set(issues.values_list("asset_id", "description"))
+def find_meaning(status: str, mapped_meanings: Mapping[str, str]) -> str | None:
+    key = build_value_key(status)
+    return mapped_meanings.get(key) or (
+        StatusMeaning.USABLE if key.replace("_", " ") in USABLE_VALUES else None
+    )
 
 
-def is_new_block(block_reason: str, asset: Asset, imported_blocks: ImportedBlocks) -> bool:
-    """Each `block_reason` blocks an asset once, so repeating an import after the repair changes nothing."""
-    is_usable = not is_asset_blocked(asset, at=timezone.now())
-    return bool(block_reason) and is_usable and (asset.id, block_reason) not in imported_blocks
+def find_blocking_status(row: Row, mapped_meanings: Mapping[str, str]) -> str:
+    """Return "" if every status of `row` means usable."""
+    statuses = list_statuses(row)
+    return next(
+        (text for text in statuses if find_meaning(text, mapped_meanings) != StatusMeaning.USABLE), ""
+    )
+
+
+def describe_statuses(rows: Iterable[Row], mapped_meanings: Mapping[str, str]) -> list[dict[str, Any]]:
+    statuses = (status for row in rows for status in list_statuses(row))
+    return [
+        {
+            "value": status,
+            "row_count": row_count,
+            "meaning": find_meaning(status, mapped_meanings) or StatusMeaning.UNUSABLE,
+            "is_recognised": find_meaning(status, mapped_meanings) is not None,
+        }
+        for status, row_count in count_distinct_values(statuses)
+    ]
+
+
+def build_issue_description(status: str) -> str:
+    return f"Marked “{status[:MAX_NAME_LENGTH]}” in the imported register"
+
+
+class ImportedBlocks:
+    """The issues that earlier imports opened for any of `statuses`, whether or not they are resolved."""
+
+    def __init__(self, organisation_id: UUID, statuses: Iterable[str]) -> None:
+        descriptions = {build_issue_description(status) for status in statuses if status}
+        issues = Issue.get_organisation_rows(organisation_id).filter(description__in=descriptions)
+        self.issue_keys = set(issues.values_list("asset_id", "description"))
+        self.asset_ids = {asset_id for asset_id, _ in self.issue_keys}
+
+    def is_or_was_blocked(self, asset: Asset) -> bool:
+        return asset.id in self.asset_ids or has_blocking_issue(asset) or asset.archived_at is not None
+
+    def is_new_block(self, asset: Asset, status: str) -> bool:
+        """Each `status` blocks an asset once, so repeating an import after the repair changes nothing."""
+        if not status or (asset.id, build_issue_description(status)) in self.issue_keys:
+            return False
+        if build_value_key(status).replace("_", " ") in BLOCKED_VALUES:
+            return not is_asset_blocked(asset, at=timezone.now())
+        # A block with another cause, such as an expired certificate, can end without a repair.
+        return not (has_blocking_issue(asset) or asset.archived_at)
+
+
+def has_blocking_issue(asset: Asset) -> bool:
+    return any(issue["isBlocking"] for issue in asset.open_issue_summaries)

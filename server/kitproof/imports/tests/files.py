@@ -53,6 +53,18 @@ def get_skipped_rows(result):
     return [(item["row"], item["reason"]) for item in result["skippedRows"]]
 
 
+def get_column_fields(result):
+    return [column["field"] for column in result["columns"]]
+
+
+def get_differences(result):
+    return [
+        (item["column"], item["oldValue"], item["newValue"], item["unappliedReason"])
+        for row in result["preview"]
+        for item in row["differences"]
+    ]
+
+
 def get_counts(result):
     return result["createdCount"], result["updatedCount"], result["unchangedCount"]
 

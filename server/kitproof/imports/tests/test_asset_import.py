@@ -105,6 +105,7 @@ def test_serial_of_another_kind_of_asset_does_not_match(tenant, import_assets):
         (f"Name,Tag\nDrill,{'A' * 41}", (2, "Tag", "value_too_long")),
         ("Name,Serial\nDrill,1.23457E+14", (2, "Serial", "number_rounded")),
         ("Name,Tag\nDrill,#REF!", (2, "Tag", "formula_error")),
+        ("Name,Qty\nDrill,2.5", (2, "Qty", "quantity_invalid")),
         ("Name,Interval\nDrill,0", (2, "Interval", "interval_invalid")),
         ("Name,Interval (hours)\nDrill,500", (2, "Interval (hours)", "interval_invalid")),
         ("Name,Template\nDrill,Crane check", (2, "Template", "template_unknown")),
@@ -203,22 +204,6 @@ def test_repeated_import_does_not_block_a_repaired_asset(tenant, import_assets):
     resolve_issue(actor=tenant.supervisor, issue=asset.issues.get(), note="Guard replaced")
 
     assert get_counts(import_assets(BROKEN_SAW_REGISTER)) == (0, 0, 1)
-
-
-@pytest.mark.parametrize(
-    ("header", "cell", "expected_day_count"),
-    [
-        ("Interval (months)", "6", 180),
-        ("Interval (months)", "10 days", 10),
-        ("Frequency", "Every 2 weeks", 14),
-        ("Inspection Frequency", "6-monthly", 180),
-        ("Frequency", "Annually", 365),
-    ],
-)
-def test_interval_unit_comes_from_the_cell_or_header(tenant, import_assets, header, cell, expected_day_count):
-    import_assets(f"Name,{header}\nHoist,{cell}")
-
-    assert list_values(tenant, "assets", "intervalDays") == [(expected_day_count,)]
 
 
 def test_each_imported_asset_is_audited_in_a_valid_chain(tenant, import_assets):

@@ -7,9 +7,7 @@ import {formatDate} from '@utils/dates';
 import {describeInterval} from '@utils/describeSchedule';
 import {joinDetails, joinLines} from '@utils/text';
 
-const AssetPreviewRow = ({
-  item: {action, record, readiness, schedules = []},
-}) => {
+const AssetPreviewRow = ({item: {action, record, readiness, schedules}}) => {
   const {t} = useTranslation();
   const site = useLookup('site').byId[record.siteId];
   const templatesById = useLookup('template').byId;

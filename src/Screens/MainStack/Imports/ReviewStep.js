@@ -57,6 +57,15 @@ const ReviewStep = ({flow}) => {
               message={t('imports.unappliedHint')}
             />
           )}
+          {result.unenforcedExpiryCount > 0 && (
+            <Banner
+              tone="warning"
+              title={t('imports.unenforcedExpiryCount', {
+                count: result.unenforcedExpiryCount,
+              })}
+              message={t('imports.unenforcedExpiryHint')}
+            />
+          )}
           <OmissionList result={result} />
           {result.preview.length > 0 && <PreviewList flow={flow} />}
         </>
