@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {HISTORY_TAG, serverApi} from '@api/serverApi';
+import {createCertificatePrefetch} from '@sync/certificatePrefetch';
 import {createThumbnailPrefetch} from '@sync/thumbnailPrefetch';
 import {AccountContext} from './AccountContext';
 import LookupProvider from './LookupProvider';
@@ -36,9 +37,11 @@ const AccountProvider = ({user, children}) => {
 
   useEffect(() => {
     const {syncEngine} = account;
+    const prefetchCertificates = createCertificatePrefetch(syncEngine);
     const prefetchThumbnails = createThumbnailPrefetch(syncEngine);
     return syncEngine.subscribeToPages(({hasMore}) => {
       if (!hasMore) {
+        prefetchCertificates();
         prefetchThumbnails();
       }
     });

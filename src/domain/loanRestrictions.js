@@ -2,12 +2,13 @@
 import i18n from '@translations/i18n';
 import {describeDueQualification} from '@utils/describeQualification';
 import {getRestrictionLevel} from './restrictions';
+import {findCertificateSummary} from './timedBlocks';
 
 /**
- * Returns the `restrictions` that do not refuse a loan. That of an issue or qualification has its `description`.
+ * Returns the `restrictions` that do not refuse a loan. That of an issue, certificate or qualification has its `description`.
  * @param {object[]} issues the open issue records on this device
  */
-export const listShownRestrictions = (restrictions, issues, user) =>
+export const listShownRestrictions = (restrictions, issues, user, asset = {}) =>
   restrictions
     .filter(restriction => getRestrictionLevel(restriction) !== 'blocking')
     .map(({code, level, refId}) => ({
@@ -17,7 +18,8 @@ export const listShownRestrictions = (restrictions, issues, user) =>
       description:
         code === 'qualification_due'
           ? describeDueQualification(user)
-          : issues.find(issue => issue.id === refId)?.description,
+          : (issues.find(issue => issue.id === refId)?.description ??
+            findCertificateSummary(asset, refId)?.typeName),
     }));
 
 /** Returns the id of the template whose inspection clears `restriction`, or undefined if none does. */

@@ -5,6 +5,7 @@ import assignmentsRoutes from '@screens/MainStack/Assignments/routes';
 import auditRoutes from '@screens/MainStack/Audit/routes';
 import backupsRoutes from '@screens/MainStack/Backups/routes';
 import categoriesRoutes from '@screens/MainStack/Categories/routes';
+import certificatesRoutes from '@screens/MainStack/Certificates/routes';
 import identifyRoutes from '@screens/MainStack/Identify/routes';
 import importsRoutes from '@screens/MainStack/Imports/routes';
 import insightsRoutes from '@screens/MainStack/Insights/routes';
@@ -47,6 +48,7 @@ export const FEATURE_ROUTES = [
   ...inspectionsRoutes,
   ...identifyRoutes,
   ...issuesRoutes,
+  ...certificatesRoutes,
   ...shiftsRoutes,
   ...insightsRoutes,
   ...reportsRoutes,

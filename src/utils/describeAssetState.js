@@ -3,7 +3,9 @@ import {
   getReadiness,
   getReadyUntilMs,
 } from '@domain/restrictions';
+import {getAssetStatus} from '@domain/timedBlocks';
 import i18n from '@translations/i18n';
+import {getCurrentTime} from './clock';
 import {
   formatDay,
   formatDaysAgo,
@@ -19,19 +21,22 @@ export const formatDeadline = (instant, timeZone) =>
     ? i18n.t('assetState.todayAt', {time: formatTime(instant, timeZone)})
     : formatDay(instant, timeZone);
 
-export const describeAssetStatus = status =>
-  i18n.t([`assetStatus.${status}`, 'assetState.unknown']);
+const getCurrentStatus = asset => getAssetStatus(asset, {at: getCurrentTime()});
+
+export const describeAssetStatus = asset =>
+  i18n.t([
+    `assetStatus.${getCurrentStatus(asset).status}`,
+    'assetState.unknown',
+  ]);
 
 const describeBlockedAsset = (asset, {code, isDraft}, timeZone) => {
   if (isDraft) {
     return i18n.t('assetState.draftBlock');
   }
-  return code === 'unknown'
-    ? i18n.t('assetState.unknown')
-    : i18n.t('assetState.since', {
-        context: code,
-        when: formatTimeOrDay(asset.statusChangedAt, timeZone),
-      });
+  return i18n.t([`assetState.${code}`, 'assetState.since'], {
+    context: code,
+    when: formatTimeOrDay(getCurrentStatus(asset).statusChangedAt, timeZone),
+  });
 };
 
 const describeReadyAsset = (asset, timeZone) => {

@@ -5,6 +5,7 @@ import {
 } from '@domain/restrictions';
 import i18n from '@translations/i18n';
 import {formatDeadline} from './describeAssetState';
+import {describeCertificateRestriction} from './describeCertificate';
 import {describeScheduleState} from './describeSchedule';
 
 const MAX_SUMMARY_LENGTH = 120;
@@ -86,6 +87,10 @@ export const describeRestriction = (
       );
     case 'open_issue':
       return describeIssue(code, findById(issues, refId)?.description);
+    case 'certificate_missing':
+    case 'certificate_expired':
+    case 'certificate_due':
+      return describeCertificateRestriction({code, refId}, {asset, timeZone});
     case 'inspection_overdue':
       return describeOverdueInspection(refId, asset, timeZone);
     default:

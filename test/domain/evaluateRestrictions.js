@@ -12,6 +12,7 @@ const {
   getReadyUntilMs,
   listRestrictions,
 } = require('../../src/domain/restrictions');
+const {getBlockedFromMs} = require('../../src/domain/timedBlocks');
 
 /** Returns `asset` as a device shows it while the inspection with this `body` is unsent. */
 const applyUnsentInspection = (asset, {body, items, timeZone}, shifts) => {
@@ -56,7 +57,9 @@ const evaluateInput = ({
   return {
     restrictions: listRestrictions(asset, {at}),
     readiness: getAssetReadiness(asset, {at}),
-    isListedAsReady: getReadyUntilMs(asset) >= at,
+    isListedAsReady:
+      getReadyUntilMs(asset) >= at &&
+      (getBlockedFromMs(asset) ?? Infinity) > at,
     deadlines: asset.schedules.map(({nextDueAt, nextDueReading}) =>
       nextDueAt ? new Date(nextDueAt) : nextDueReading,
     ),

@@ -144,3 +144,15 @@ test.each([
     expect(['saw', 'drill'].filter(isCached)).toEqual(expectedKeys);
   },
 );
+
+test('photos never evict a document', async () => {
+  const media = createMediaStore({
+    ...engine,
+    maxCacheBytes: DOWNLOAD_BYTE_COUNT,
+  });
+  const {path} = await media.getDocument('report');
+
+  await media.getMediaUri('saw', 'thumbnail');
+
+  expect(engine.device.disk.has(path)).toBe(true);
+});

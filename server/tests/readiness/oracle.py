@@ -6,6 +6,8 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
+from tests.readiness.certificates import CertificateOracle
+
 MAX_ANSWER_AGE = timedelta(hours=12)
 METER_START = datetime(2027, 1, 1, tzinfo=UTC)
 
@@ -55,6 +57,7 @@ class Oracle:
         self.template_id = template_id
         self.interval_days = interval_days
         self.time_zone = ZoneInfo(time_zone)
+        self.certificates = CertificateOracle(self.time_zone)
         self.is_archived = False
         self.is_missing = False
         self.blocking_issue_ids = set()
@@ -84,8 +87,10 @@ class Oracle:
                 self.reschedule.due_at = max(self.reschedule.due_at, self.add_interval(event.valid_from))
 
     def resolve_issue(self, issue_id, *, at):
-        if issue_id in self.blocking_issue_ids:
-            self.blocking_issue_ids.remove(issue_id)
+        is_overdue = issue_id in self.certificates.list_overdue_issue_ids(at)
+        self.certificates.repair_dates_by_issue_id.pop(issue_id, None)
+        if is_overdue or issue_id in self.blocking_issue_ids:
+            self.blocking_issue_ids.discard(issue_id)
             self.return_to_service(at)
 
     def return_to_service(self, at):
@@ -132,8 +137,13 @@ class Oracle:
         }
         return [reason for reason, applies in conditions.items() if applies]
 
-    def is_blocked(self):
-        return self.is_archived or self.is_missing or bool(self.blocking_issue_ids)
+    def is_blocked(self, at):
+        return (
+            self.certificates.is_blocked(at)
+            or self.is_archived
+            or self.is_missing
+            or bool(self.blocking_issue_ids)
+        )
 
     def is_schedule_in_date(self, at):
         pass_times = [event.valid_from for event in self.passes if self.is_valid_pass(event)]

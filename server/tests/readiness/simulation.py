@@ -14,6 +14,7 @@ from kitproof.issues.models import Issue
 from kitproof.issues.tests.factories import build_issue_body
 from kitproof.loans.tests.factories import build_condition, build_loan_body, build_return_body
 from kitproof.shifts.tests.factories import create_shift
+from tests.readiness.certificates import CertificateSteps
 from tests.readiness.oracle import InspectionEvent, OneOffAssignment, Oracle, compute_true_reading
 from tests.tenant import create_client
 
@@ -47,6 +48,7 @@ class Simulation:
         self.oracle = Oracle(
             template_id=str(self.templates[0].id), interval_days=7, time_zone=tenant.site.time_zone
         )
+        self.certificate_steps = CertificateSteps(self)
         self.unreviewed_events = {}
         self.open_loan_ids = []
         self.log_lines = []
@@ -56,14 +58,16 @@ class Simulation:
         self.submit_inspection(outcome="passed", template=self.templates[1], delay=20 * DAY)
 
     def run_step(self):
+        overdue_issue_ids = self.oracle.certificates.list_overdue_issue_ids(timezone.now())
         weights_by_action = {
+            **self.certificate_steps.get_weights_by_action(),
             self.advance_time: 4,
             self.advance_to_due_time: 2,
             self.submit_online_pass: 8,
             self.submit_random_inspection: 8,
             self.review_inspection: 4 if self.unreviewed_events else 0,
             self.report_issue: 1,
-            self.resolve_issue: 25 if self.oracle.blocking_issue_ids else 1,
+            self.resolve_issue: 25 if self.oracle.blocking_issue_ids or overdue_issue_ids else 1,
             self.lend_asset: 1,
             self.return_loan: 3 if self.open_loan_ids else 0,
             self.create_one_off_assignment: 2,

@@ -44,18 +44,19 @@ def take_snapshot(simulation, device):
         "unsentInspections": [],
     }
     unsent_values = {"asset": previous_asset, "unsentInspections": [simulation.inspection]}
+    status = client.get(f"/assets/{simulation.asset.id}").json()["status"]
     return Snapshot(
         at=now,
         server_result=client.get(f"/assets/{simulation.asset.id}/restrictions").json(),
         matching_filters=[
             value
             for value in ("blocked", "check_required", "ready")
-            if client.get("/assets", {"readiness": value, "status": device_asset["status"]}).json()["results"]
+            if client.get("/assets", {"readiness": value, "status": status}).json()["results"]
         ],
         pulled_input=pulled_input,
         unsent_input=pulled_input | unsent_values if simulation.inspection else pulled_input,
         oracle_unmet_conditions=simulation.oracle.list_unmet_conditions(now),
-        is_blocked_in_oracle=simulation.oracle.is_blocked(),
+        is_blocked_in_oracle=simulation.oracle.is_blocked(now),
         history="\n".join([*simulation.log_lines, f"{now} {device_asset}"]),
     )
 

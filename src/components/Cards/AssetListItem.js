@@ -24,7 +24,7 @@ const AssetListItem = ({asset, onSelect, ...cardProps}) => {
       title={asset.name}
       subtitle={joinDetails(
         asset.assetTag,
-        describeAssetStatus(asset.status),
+        describeAssetStatus(asset),
         asset.category,
       )}
       badges={<ReadinessBadge asset={asset} />}

@@ -50,6 +50,16 @@ export const listAssets = (database, filters, limit) => {
   );
 };
 
+export const listAssetIds = async (database, filters) => {
+  const {sql, parameters} = buildAssetCondition(filters);
+  const rows = await database.selectRows(
+    `SELECT id FROM records WHERE ${sql} ORDER BY name, id`,
+    parameters,
+    ['asset'],
+  );
+  return rows.map(row => row.id);
+};
+
 export const countAssets = (database, filters) => {
   const {sql, parameters} = buildAssetCondition(filters);
   return countRows(database, `records WHERE ${sql}`, parameters, ['asset']);

@@ -14,15 +14,25 @@ const notifyListeners = () => {
 };
 
 const startTimer = () => {
-  const intervalId = setInterval(notifyListeners, MINUTE_MS);
+  let timeoutId;
+  // Each update is at the start of a minute, so that a certificate expires on screen at midnight exactly.
+  const scheduleUpdate = () => {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(
+      updateTime,
+      MINUTE_MS - (getCurrentTime() % MINUTE_MS),
+    );
+  };
+  const updateTime = () => {
+    scheduleUpdate();
+    notifyListeners();
+  };
+  scheduleUpdate();
   // Timers do not run in the background.
-  const appStateSubscription = AppState.addEventListener(
-    'change',
-    notifyListeners,
-  );
-  const unsubscribeFromOffset = subscribeToClockOffset(notifyListeners);
+  const appStateSubscription = AppState.addEventListener('change', updateTime);
+  const unsubscribeFromOffset = subscribeToClockOffset(updateTime);
   return () => {
-    clearInterval(intervalId);
+    clearTimeout(timeoutId);
     appStateSubscription.remove();
     unsubscribeFromOffset();
   };

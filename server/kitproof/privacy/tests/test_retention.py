@@ -11,6 +11,7 @@ from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head
 from kitproof.audit_chain.verification import verify_audit_chain
+from kitproof.certificates.models import Certificate
 from kitproof.checklists.tests.factories import create_template
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.tests.factories import create_inspection
@@ -43,6 +44,7 @@ from tests.tenant import create_client
 
 MODELS_BY_PREVIEW_KEY = {
     "inspectionCount": Inspection,
+    "certificateCount": Certificate,
     "issueCount": Issue,
     "loanCount": Loan,
     "loanRequestCount": LoanRequest,

@@ -1,5 +1,6 @@
 from django.db.models import QuerySet
 
+from kitproof.documents.formatting import format_date
 from kitproof.issues.models import Issue
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
@@ -32,10 +33,12 @@ def build_section(issue: Issue) -> RecordSection:
                 "Found in the check on",
                 describe_event(issue.inspection.checked_at, site) if issue.inspection else "",
             ),
+            ("Out of service unless repaired by", format_date(issue.fix_by) if issue.fix_by else ""),
             ("Description", issue.description),
             ("Acknowledged", describe_event(issue.acknowledged_at, site, issue.acknowledged_by)),
             ("Resolved", describe_event(issue.resolved_at, site, issue.resolved_by)),
             ("Resolution", issue.resolution_note),
+            ("Repaired by", issue.repaired_by),
             *list_closing_facts(issue),
         ],
         figures=figures,

@@ -13,6 +13,7 @@ import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequ
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
+import CertificateSuggestionsCard from './CertificateSuggestionsCard';
 import DraftsCard from './DraftsCard';
 import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
@@ -58,6 +59,7 @@ const HomeCards = () => {
             {isSupervisor && (
               <ReadinessCountsCard title={t('assets.readinessNow')} />
             )}
+            {isSupervisor && <CertificateSuggestionsCard />}
             <LoansDueBackCard />
             <OpenIssuesCard onSeeAll={() => openRoute(ROUTES.ISSUES)} />
           </>

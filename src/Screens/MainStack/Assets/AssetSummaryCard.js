@@ -40,7 +40,7 @@ const AssetSummaryCard = ({asset, timeZone}) => {
       <View style={[styles.grid, {flexBasis: minGridWidth}]}>
         <GridCell
           label={t('assetFields.status')}
-          value={describeAssetStatus(asset.status)}
+          value={describeAssetStatus(asset)}
         />
         {Boolean(asset.meterReadAt) && (
           <GridCell

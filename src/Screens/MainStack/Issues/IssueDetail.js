@@ -19,7 +19,9 @@ import IssueActions from './IssueActions';
 import IssueBanner, {isReinspectionOffered} from './IssueBanner';
 import IssueEvidenceCard from './IssueEvidenceCard';
 import IssueTimeline from './IssueTimeline';
+import RepairCard from './RepairCard';
 import ResolveIssueSheet from './ResolveIssueSheet';
+import TimedDefectBanner from './TimedDefectBanner';
 import {useIssue} from './useIssue';
 
 const IssueDetail = ({id}) => {
@@ -41,6 +43,7 @@ const IssueDetail = ({id}) => {
     );
   }
 
+  const isOpenTimedDefect = Boolean(issue.fixBy) && !issue.resolvedAt;
   const renderFooter = () => {
     if (isReinspectionOffered(issue, restrictions)) {
       return (
@@ -71,7 +74,8 @@ const IssueDetail = ({id}) => {
       }
       footer={renderFooter()}>
       <ScrollContent>
-        {issue.isBlocking && (
+        {isOpenTimedDefect && <TimedDefectBanner issue={issue} />}
+        {issue.isBlocking && !isOpenTimedDefect && (
           <IssueBanner
             issue={issue}
             asset={asset}
@@ -82,6 +86,7 @@ const IssueDetail = ({id}) => {
         <IssueEvidenceCard issue={issue} />
         <LinkedAssetCard assetId={issue.assetId} />
         <IssueTimeline issue={issue} />
+        <RepairCard issue={issue} />
         <AnnotationsCard
           subjectField="issueId"
           subjectId={id}

@@ -37,6 +37,19 @@ const IssueEvidenceCard = ({issue}) => {
           }
         />
       )}
+      {issue.certificateId && (
+        <ListRow
+          leading={<Icon name="certificate-outline" color="link" />}
+          title={t('defects.viewCertificate')}
+          onPress={() =>
+            navigation.navigate(
+              ROUTES.CERTIFICATE_DETAIL,
+              {id: issue.certificateId},
+              {pop: true},
+            )
+          }
+        />
+      )}
     </SectionCard>
   );
 };

@@ -2,9 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useResolveIssueMutation} from '@api/issuesApi';
 import NoteSheet from '@components/BottomSheets/NoteSheet';
+import ActionButton from '@components/Buttons/ActionButton';
 import PhotoField from '@components/Media/PhotoField';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
+import RepairFields, {buildRepairBody, EMPTY_REPAIR} from './RepairFields';
 
 const ResolveIssueSheet = ({issue, ...sheetProps}) => {
   const {t} = useTranslation();
@@ -12,10 +14,12 @@ const ResolveIssueSheet = ({issue, ...sheetProps}) => {
   const {outbox} = useSyncEngine();
   const [resolveIssue] = useResolveIssueMutation();
   const [photoKeys, setPhotoKeys] = useState([]);
+  const [repair, setRepair] = useState(null);
 
   const submitResolution = async note => {
-    await outbox.uploadMedia(photoKeys);
-    await resolveIssue({id: issue.id, note, photoKeys}).unwrap();
+    const repairBody = buildRepairBody(repair ?? EMPTY_REPAIR);
+    await outbox.uploadMedia([...photoKeys, ...repairBody.jobSheetKeys]);
+    await resolveIssue({id: issue.id, note, photoKeys, ...repairBody}).unwrap();
   };
 
   return (
@@ -34,6 +38,19 @@ const ResolveIssueSheet = ({issue, ...sheetProps}) => {
         value={photoKeys}
         onChange={setPhotoKeys}
       />
+      {repair ? (
+        <RepairFields
+          value={repair}
+          onChange={changes => setRepair(current => ({...current, ...changes}))}
+        />
+      ) : (
+        <ActionButton
+          variant="secondary"
+          icon="wrench-outline"
+          label={t('repair.add')}
+          onPress={() => setRepair(EMPTY_REPAIR)}
+        />
+      )}
     </NoteSheet>
   );
 };

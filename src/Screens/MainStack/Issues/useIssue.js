@@ -1,7 +1,11 @@
 import {useGetIssueQuery} from '@api/issuesApi';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
+import {getCalendarDate} from '@utils/periods';
 
+/** The returned `issue` also has `isBlocking` if it is a timed defect that was open after its date. */
 export const useIssue = id => {
   const {
     record: issue,
@@ -9,5 +13,15 @@ export const useIssue = id => {
     refetch,
   } = useClosableRecord('issue', id, useGetIssueQuery);
   const asset = useLocalRecord('asset', issue?.assetId);
-  return {issue, asset, error, refetch};
+  const timeZone = useSiteTimeZone(asset?.siteId);
+  const nowMs = useCurrentMinute();
+  const isLate =
+    Boolean(issue?.fixBy) &&
+    issue.fixBy < getCalendarDate(issue.resolvedAt ?? nowMs, timeZone);
+  return {
+    issue: isLate ? {...issue, isBlocking: true} : issue,
+    asset,
+    error,
+    refetch,
+  };
 };

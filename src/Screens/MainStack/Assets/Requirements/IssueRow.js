@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
-import {formatDaysAgo} from '@utils/dates';
+import {formatDate, formatDaysAgo} from '@utils/dates';
 import {summariseDescription} from '@utils/describeRestriction';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import RequirementRow from './RequirementRow';
@@ -27,10 +27,12 @@ const IssueRow = ({requirement: {record, level}, asset, timeZone}) => {
         t('requirements.issue.title')
       }
       subtitle={
-        reportedAt &&
-        t(`requirements.issue.${level}`, {
-          when: formatDaysAgo(reportedAt, timeZone),
-        })
+        issue?.fixBy
+          ? t(`requirements.defect.${level}`, {date: formatDate(issue.fixBy)})
+          : reportedAt &&
+            t(`requirements.issue.${level}`, {
+              when: formatDaysAgo(reportedAt, timeZone),
+            })
       }
       action={
         canResolve && {label: t('requirements.review'), onPress: openIssue}
