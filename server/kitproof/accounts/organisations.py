@@ -33,26 +33,6 @@ def create_site(
         return write.create_row(site)
 
 
-def update_site(
-    *,
-    actor: User,
-    site: Site,
-    name: str | None = None,
-    address: str | None = None,
-    lat: float | None = None,
-    lng: float | None = None,
-    radius_m: int | None = None,
-    time_zone: str | None = None,
-) -> Site:
-    changes = drop_omitted_values(
-        name=name, address=address, lat=lat, lng=lng, radius_m=radius_m, time_zone=time_zone
-    )
-    with begin_write(actor) as write:
-        if name is not None:
-            check_name_is_unique(site, name)
-        return write.update_row(write.reload_row(site), **changes)
-
-
 def delete_site(*, actor: User, site: Site) -> None:
     with begin_write(actor) as write:
         if not Site.get_organisation_rows(site.organisation_id).exclude(pk=site.pk).exists():

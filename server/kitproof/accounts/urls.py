@@ -13,7 +13,6 @@ urlpatterns = [
     path("set-password", handle_password_page, name="set-password"),
     path("me", users.CurrentUserView.as_view()),
     path("organisation", organisations.OrganisationView.as_view()),
-    *build_resource_urls("sites", organisations.SiteViewSet),
     *build_resource_urls("teams", organisations.TeamViewSet),
     *build_resource_urls("borrowers", borrowers.BorrowerViewSet),
 ]

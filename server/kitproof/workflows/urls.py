@@ -8,6 +8,7 @@ from kitproof.workflows.views.issues import IssueViewSet
 from kitproof.workflows.views.losses import LoanWriteOffView, MissingReportViewSet
 from kitproof.workflows.views.registration import RegistrationView
 from kitproof.workflows.views.schedules import ScheduleViewSet
+from kitproof.workflows.views.sites import SiteViewSet
 from kitproof.workflows.views.templates import TemplateArchiveView
 from kitproof.workflows.views.uploads import MediaUploadView
 from kitproof.workflows.views.users import UserViewSet
@@ -24,4 +25,5 @@ urlpatterns = [
     *build_resource_urls("missing-reports", MissingReportViewSet),
     *build_resource_urls("schedules", ScheduleViewSet),
     *build_resource_urls("users", UserViewSet),
+    *build_resource_urls("sites", SiteViewSet),
 ]

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from kitproof.accounts import organisations, serializers
+from kitproof.accounts.models import Site
+from kitproof.api.views import TenantViewSet
+from kitproof.core.roles import Role
+from kitproof.workflows.sites import update_site
+
+
+class SiteViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+    model = Site
+    serializer_class = serializers.SiteSerializer
+    ordering = ("name", "id")
+    minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
+
+    @extend_schema(request=serializers.SiteInputSerializer)
+    def create(self, request: Request) -> Response:
+        site = organisations.create_site(
+            actor=self.user, **self.validate_body(serializers.SiteInputSerializer)
+        )
+        return self.build_response(site, status.HTTP_201_CREATED)
+
+    @extend_schema(request=serializers.SiteInputSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        site = self.get_object()
+        changes = self.validate_body(serializers.SiteInputSerializer)
+        return self.build_response(update_site(actor=self.user, site=site, **changes))
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        """Delete a site that no record refers to and that is not the only one."""
+        organisations.delete_site(actor=self.user, site=self.get_object())
+        return Response(status=status.HTTP_204_NO_CONTENT)
