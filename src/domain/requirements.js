@@ -3,13 +3,14 @@
  *
  * @typedef {object} Requirement
  * @property {string} key
- * @property {'draft' | 'missing' | 'issue' | 'schedule' | 'oneOffAssignment' | 'qualification'} kind
+ * @property {'draft' | 'certificate' | 'missing' | 'issue' | 'schedule' | 'oneOffAssignment' | 'qualification'} kind
  * @property {object} [record] the asset's entry for the issue, schedule or assignment, or the `UserState`
  * @property {string[]} codes the codes of the restrictions that it causes
  * @property {'blocking' | 'check_required' | 'advisory' | 'met'} level
  */
 import {USER_CODES} from './qualifications';
 import {getRestrictionLevel} from './restrictions';
+import {getCertificateRefId} from './timedBlocks';
 
 /** With one of these restrictions the asset's schedules are not running, or cannot be read. */
 const CODES_WITHOUT_REQUIREMENTS = ['archived', 'unknown'];
@@ -83,10 +84,15 @@ export const listRequirements = (asset, restrictions, user) => {
     return [];
   }
   const {openIssues = [], schedules, oneOffAssignments = []} = asset;
+  const certificates = (asset.certificates ?? []).map(summary => ({
+    ...summary,
+    id: getCertificateRefId(summary),
+  }));
   return [
     ...listMissingRequirements(restrictions),
     ...listLocalRequirements(restrictions),
     ...listRecordRequirements('issue', openIssues, restrictions),
+    ...listRecordRequirements('certificate', certificates, restrictions),
     ...listRecordRequirements('schedule', schedules, restrictions),
     ...listRecordRequirements(
       'oneOffAssignment',

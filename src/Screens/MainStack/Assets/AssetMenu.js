@@ -54,6 +54,13 @@ const AssetMenu = ({asset, onDeleted}) => {
     onPress: () => navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetId: id}),
   };
 
+  const certificatesAction = {
+    icon: 'certificate-outline',
+    label: t('certificates.history'),
+    onPress: () =>
+      navigation.navigate(ROUTES.CERTIFICATE_HISTORY, {assetId: id}),
+  };
+
   const labelAction = !isArchived(asset) && {
     icon: 'qrcode',
     label: t('labels.printOne'),
@@ -81,7 +88,13 @@ const AssetMenu = ({asset, onDeleted}) => {
   };
 
   const actions = isSupervisor
-    ? [assignAction, labelAction, missingAction, lifecycleAction]
+    ? [
+        assignAction,
+        certificatesAction,
+        labelAction,
+        missingAction,
+        lifecycleAction,
+      ]
     : [missingAction];
 
   return (

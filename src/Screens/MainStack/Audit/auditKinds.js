@@ -8,6 +8,10 @@ export const AUDIT_KINDS = {
     icon: 'swap-horizontal',
   },
   assets: {entities: ['asset'], icon: 'toolbox-outline'},
+  certificates: {
+    entities: ['certificate', 'certificateType'],
+    icon: 'certificate-outline',
+  },
   notes: {entities: ['annotation'], icon: 'note-text-outline'},
   templates: {
     entities: ['template', 'templateVersion'],

@@ -5,6 +5,7 @@ import {listRequirements} from '@domain/requirements';
 import {hasSubmittedBlock} from '@domain/restrictions';
 import {useHasRole} from '@providers/AccountContext';
 import {ASSET_SCHEDULES_ROUTE} from '../routeNames';
+import CertificateRow from './CertificateRow';
 import DraftRows from './DraftRows';
 import IssueRow from './IssueRow';
 import MissingRow from './MissingRow';
@@ -13,6 +14,7 @@ import QualificationRequirementRow from './QualificationRequirementRow';
 import ScheduleRow from './ScheduleRow';
 
 const ROWS_BY_KIND = {
+  certificate: CertificateRow,
   draft: DraftRows,
   issue: IssueRow,
   missing: MissingRow,
@@ -37,6 +39,9 @@ const RequirementsCard = ({
     onPress: () => navigation.navigate(ASSET_SCHEDULES_ROUTE, {id: asset.id}),
   };
   const requirements = listRequirements(asset, restrictions, user);
+  const issueBlocks = restrictions.filter(
+    ({code}) => code === 'blocking_issue',
+  );
   return requirements.length === 0 ? null : (
     <SectionCard
       title={t('requirements.title')}
@@ -48,7 +53,7 @@ const RequirementsCard = ({
             key={requirement.key}
             requirement={requirement}
             asset={asset}
-            isAwaitingRepair={hasSubmittedBlock(restrictions)}
+            isAwaitingRepair={hasSubmittedBlock(issueBlocks)}
             timeZone={timeZone}
             onOpenInspections={onOpenInspections}
           />

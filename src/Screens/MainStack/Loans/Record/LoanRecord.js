@@ -19,6 +19,7 @@ import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {describeScoreDecrease} from '../describeScoreDecrease';
 import {LOAN_ROUTES} from '../routeNames';
+import ShareCertificatesBanner from '../ShareCertificatesBanner';
 import LoanActionsCard from './LoanActionsCard';
 import LoanBanners from './LoanBanners';
 import LoanChangesCard from './LoanChangesCard';
@@ -103,6 +104,9 @@ const LoanRecord = ({id}) => {
         )}
         <RecordNotices record={loan} />
         <LinkedAssetCard assetId={loan.assetId} />
+        {isOpen && asset && (
+          <ShareCertificatesBanner loan={loan} asset={asset} />
+        )}
         <LoanTermsCard loan={loan} />
         {isOpen && isSupervisor && (
           <LoanActionsCard
