@@ -5,6 +5,7 @@ import {useSyncEngine} from './AccountContext';
 
 const LOOKUP_ENTITIES = [
   'category',
+  'certificateType',
   'organisation',
   'qualification',
   'qualificationType',

@@ -70,7 +70,7 @@ export const buildLendItem = (
     isOverridden:
       reservedPeriods.length > 0 && reservedPeriods.every(isPeriodOverridden),
     restrictions,
-    shownRestrictions: listShownRestrictions(restrictions, issues, user),
+    shownRestrictions: listShownRestrictions(restrictions, issues, user, asset),
   };
 };
 

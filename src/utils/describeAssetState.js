@@ -56,7 +56,10 @@ const describeReadyAsset = (asset, timeZone) => {
 /** A use-based schedule lapses whenever the asset stands idle, so it is never called overdue. */
 const describeRequiredInspection = (asset, {code, refId}) => {
   const schedule = asset.schedules.find(({id}) => id === refId);
-  const isAwaitingUse = code === 'inspection_overdue' && schedule?.isUseBased;
+  const hasOtherPass = asset.schedules.some(({lastPassedAt}) => lastPassedAt);
+  const isAwaitingUse =
+    (code === 'inspection_overdue' && schedule?.isUseBased) ||
+    (code === 'never_inspected' && hasOtherPass);
   return i18n.t(`assetState.${isAwaitingUse ? 'dueBeforeUse' : code}`);
 };
 

@@ -8,6 +8,7 @@ const DEFAULT_PARAMS = {id: SAMPLE_ID, assetId: SAMPLE_ID};
 const PERIOD = {startDate: '2030-06-01', endDate: '2030-06-14'};
 const PARAMS_BY_ROUTE = {
   MetricRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
+  CertificateRequirementForm: {categoryId: SAMPLE_ID},
   ImportFile: {kind: 'assets'},
   PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
   ShiftForm: {shift: {day: '2030-06-14'}},

@@ -1,3 +1,4 @@
+import {getCurrentTime} from '@utils/clock';
 import {buildSearchConditions, countRows, joinConditions} from './records';
 
 // An unsent return or handover closes a record that is still in the working set.
@@ -38,14 +39,15 @@ const buildRecordSource = (
   };
 };
 
-/** Each loan has its `asset`. Blocked assets, which have no `ready_until_ms`, come first, then conflicts, then the earliest due. */
+/** Each loan has its `asset`. Blocked assets come first, then conflicts, then the earliest due. */
 export const listOpenLoans = (database, filters, limit = -1) => {
   const {sql, parameters, entities} = buildRecordSource('loan', filters);
   return database.selectData(
     `SELECT json_set(record.data, '$.asset', json(asset.data)) AS data FROM ${sql}
-     ORDER BY asset.ready_until_ms IS NULL DESC, record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
+     ORDER BY asset.ready_until_ms IS NULL OR coalesce(asset.blocked_from_ms <= ?, 0) DESC,
+       record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
      LIMIT ?`,
-    [...parameters, limit],
+    [...parameters, getCurrentTime(), limit],
     entities,
   );
 };

@@ -50,7 +50,7 @@ const RequirementsCard = ({
         const Row = ROWS_BY_KIND[requirement.kind];
         return (
           <Row
-            key={requirement.key}
+            key={`${requirement.kind}:${requirement.key}`}
             requirement={requirement}
             asset={asset}
             isAwaitingRepair={hasSubmittedBlock(issueBlocks)}

@@ -6,6 +6,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinLines} from '@utils/text';
+import ShareCertificatesBanner from '../ShareCertificatesBanner';
 import {useLoanLookups} from '../useLoanLookups';
 
 /** Banners for a new loan: the inspection that was skipped, and restrictions that only the server knew. */
@@ -47,6 +48,7 @@ const LoanFollowUps = ({loanId}) => {
           })}
         />
       )}
+      <ShareCertificatesBanner loan={loan} asset={asset} />
     </>
   );
 };
