@@ -8,6 +8,7 @@ import auth from './en/auth.json';
 import backups from './en/backups.json';
 import bookings from './en/bookings.json';
 import categories from './en/categories.json';
+import certificates from './en/certificates.json';
 import common from './en/common.json';
 import condition from './en/condition.json';
 import custody from './en/custody.json';
@@ -26,6 +27,7 @@ import organisation from './en/organisation.json';
 import people from './en/people.json';
 import privacy from './en/privacy.json';
 import qualifications from './en/qualifications.json';
+import recordTypes from './en/recordTypes.json';
 import reports from './en/reports.json';
 import schedules from './en/schedules.json';
 import settings from './en/settings.json';
@@ -41,6 +43,7 @@ const BUNDLES = [
   backups,
   bookings,
   categories,
+  certificates,
   common,
   condition,
   custody,
@@ -59,6 +62,7 @@ const BUNDLES = [
   people,
   privacy,
   qualifications,
+  recordTypes,
   reports,
   schedules,
   settings,

@@ -11,6 +11,7 @@ import {useCloseForm} from '@components/Forms/useCloseForm';
 import {INTEGER_INPUT} from '@components/TextInput/keyboards';
 import {useLookup} from '@providers/LookupProvider';
 import i18n from '@translations/i18n';
+import {selectChangedValues} from '@utils/formChanges';
 import {useClientId} from '@utils/Hooks/useClientId';
 import {
   defineInteger,
@@ -52,14 +53,10 @@ const RecordTypeForm = ({entity, id, saveType}) => {
   const getClientId = useClientId();
   const closeForm = useCloseForm();
 
-  const buildBody = values => {
-    const changes = Object.entries(values).filter(
-      ([key, value]) => value !== storedType[key],
-    );
-    return id
-      ? {id, ...Object.fromEntries(changes)}
+  const buildBody = values =>
+    id
+      ? {id, ...selectChangedValues(storedType, values)}
       : {...values, clientId: getClientId(values)};
-  };
 
   return (
     <FormScreen

@@ -35,6 +35,12 @@ const AssetListMenu = () => {
             hint: t('labels.menuHint'),
             onPress: labelsSheet.openSheet,
           },
+          {
+            icon: 'certificate-outline',
+            label: t('examinerVisit.action'),
+            hint: t('examinerVisit.menuHint'),
+            onPress: () => navigation.navigate(ROUTES.EXAMINER_VISIT),
+          },
         ]}
       />
       <LabelsSheet {...labelsSheet.props} />

@@ -14,6 +14,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useLookup} from '@providers/LookupProvider';
 import CategoryMenu from './CategoryMenu';
+import CertificateRequirementsCard from './CertificateRequirementsCard';
 import DifferingAssetsCard from './DifferingAssetsCard';
 import {CATEGORY_ROUTES} from './routeNames';
 import {useCategoryAssetCounts} from './useCategoryAssetCounts';
@@ -84,6 +85,7 @@ const CategoryDetail = ({id, onClose}) => {
             />
           ))}
         </SectionCard>
+        <CertificateRequirementsCard category={category} />
         <DifferingAssetsCard category={category} />
       </ScrollContent>
     </ScreenLayout>
