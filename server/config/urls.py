@@ -10,6 +10,8 @@ urlpatterns = [
     path("", include("kitproof.assignments.urls")),
     path("", include("kitproof.loans.urls")),
     path("", include("kitproof.certificates.urls")),
+    path("", include("kitproof.qualifications.urls")),
+    path("", include("kitproof.expiries.urls")),
     path("", include("kitproof.annotations.urls")),
     path("", include("kitproof.shifts.urls")),
     path("", include("kitproof.imports.urls")),

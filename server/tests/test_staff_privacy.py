@@ -9,6 +9,7 @@ from kitproof.accounts.tests.factories import create_borrower
 from kitproof.loans.models import Loan, LoanRequest
 from kitproof.media.models import Media
 from kitproof.notifications.models import Notification
+from kitproof.qualifications.models import Qualification
 from kitproof.shifts.models import Shift
 from tests.access import load_access_cases, send_call
 
@@ -53,7 +54,11 @@ def test_staff_receive_no_coordinates_but_those_of_sites(bodies_by_operation):
 
 
 def test_staff_receive_no_private_record_of_a_colleague(bodies_by_operation):
-    rows = [row for model in (Loan, LoanRequest, Shift, Notification) for row in model.unscoped.all()]
+    rows = [
+        row
+        for model in (Loan, LoanRequest, Shift, Notification, Qualification)
+        for row in model.unscoped.all()
+    ]
     rows += Media.unscoped.filter(kind="signature")
 
     assert find_operations(bodies_by_operation, "|".join(str(row.id) for row in rows)) == []

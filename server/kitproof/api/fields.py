@@ -78,9 +78,16 @@ class OptionalTextField(serializers.CharField):
         return super().run_validation(data) or ""
 
 
-class MediaKeysField(serializers.ListField):
-    def __init__(self, max_length: int = MAX_PHOTO_COUNT, **kwargs: Any) -> None:
+class IdListField(serializers.ListField):
+    """A repeated id counts once."""
+
+    def __init__(self, max_length: int, **kwargs: Any) -> None:
         super().__init__(child=serializers.UUIDField(), max_length=max_length, **kwargs)
 
     def to_internal_value(self, data: Any) -> list[Any]:
         return list(dict.fromkeys(super().to_internal_value(data)))
+
+
+class MediaKeysField(IdListField):
+    def __init__(self, max_length: int = MAX_PHOTO_COUNT, **kwargs: Any) -> None:
+        super().__init__(max_length, **kwargs)

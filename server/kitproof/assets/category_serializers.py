@@ -5,7 +5,7 @@ from uuid import UUID
 from rest_framework import serializers
 
 from kitproof.api.documented_records import CalendarDateField
-from kitproof.api.fields import OptionalTextField, RelatedIdField
+from kitproof.api.fields import IdListField, OptionalTextField, RelatedIdField
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
@@ -64,6 +64,7 @@ class CategorySerializer(OutputSerializer):
             "icon",
             "schedules",
             "certificate_requirements",
+            "qualification_type_ids",
             "is_starter",
         ]
 
@@ -80,6 +81,9 @@ class CategoryInputSerializer(CamelCaseSerializer):
         source="certificate_start_dates",
         max_length=MAX_REQUIREMENT_COUNT,
         required=False,
+    )
+    qualification_type_ids = IdListField(
+        max_length=MAX_REQUIREMENT_COUNT, required=False, help_text="Any one suffices."
     )
 
 

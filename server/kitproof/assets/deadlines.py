@@ -49,7 +49,7 @@ def has_due_time_passed(schedule: Schedule, now: datetime) -> bool:
 
 
 def compute_first_deadline(
-    asset: Asset, settings: ScheduleSettings, last_pass: Pass | None, *, now: datetime
+    asset: Asset, settings: Schedule | ScheduleSettings, last_pass: Pass | None, *, now: datetime
 ) -> Deadline:
     time_zone = asset.site.time_zone
     if last_pass is None:

@@ -45,6 +45,7 @@ CATEGORY = EntityDeclaration(
             "requirements_changed": "changed the certificates that {name} must have",
         },
         values={
+            "qualificationTypeIds": ReferenceValue("Accepted qualifications", "qualificationType"),
             "certificateRequirements": LengthValue("Required certificates"),
             "isStarter": None,
             "schedules": LengthValue("Default checks"),
@@ -73,11 +74,13 @@ ASSET = EntityDeclaration(
             "marked_missing": "marked {asset} as missing",
             "rescheduled": "moved the next check of {asset}",
             "returned_to_service": "returned {asset} to service",
+            "state_exported": "exported {asset} as it stood at an earlier time",
             "status_changed": "changed the status of {asset}",
             "undeleted": "sent a record that brought back the deleted asset {asset}",
         },
         values={
             "archiveReason": FormattedValue("Reason", lambda reason: ArchiveReason(reason).label),
+            "asItStoodAt": InstantValue("As it stood at"),
             "assetTag": AuditValue("Tag"),
             "categoryId": ReferenceValue("Category", "category"),
             "customFields": CustomFieldsValue("Other details"),

@@ -80,6 +80,8 @@ class Category(SharedEntity):
     schedules = models.JSONField(default=list)
     # A list of `timed_blocks.CertificateRequirement`.
     certificate_requirements = models.JSONField(default=list, db_default=[])
+    # A user of its assets needs a qualification of any one of these types.
+    qualification_type_ids = ArrayField(models.UUIDField(), default=list, db_default=[])
     # True for a starter category until a Supervisor saves it.
     is_starter = models.BooleanField(default=False)
 

@@ -6,7 +6,7 @@ from kitproof.accounts.models import User
 from kitproof.accounts.role_history import was_demoted_since
 from kitproof.assets.flags import compute_record_flags
 from kitproof.assets.models import Asset
-from kitproof.assets.restrictions import is_asset_blocked
+from kitproof.assets.restrictions import USER_BLOCK_CODES, is_asset_blocked
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
 from kitproof.core.times import get_end_of_day, get_local_date
 from kitproof.loans import conflicts, messages
@@ -20,7 +20,9 @@ from kitproof.loans.restrictions import (
     ShownRestriction,
     build_loan_restrictions,
     find_handover_block_reason,
+    find_qualification_reason,
     get_handover_time,
+    validate_user_qualified,
 )
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write, begin_write
@@ -142,6 +144,8 @@ def find_conflict_reason(loan: Loan) -> str:
     """For an offline handover, `conflicts.py` derives the reasons that depend on other loans."""
     if block_reason := find_handover_block_reason(loan):
         return block_reason
+    if reason := find_qualification_reason(loan.asset, loan.borrower_user_id, at=loan.received_at):
+        return reason
     if loan.asset.loan_due_at and not loan.recorded_offline:
         return ConflictReason.ASSET_ON_LOAN
     if not loan.borrower_user.is_active:
@@ -162,6 +166,8 @@ def is_approval_closed(loan: Loan) -> bool:
 
 def validate_online_loan(loan: Loan) -> None:
     """An offline handover has already happened, so only an online one is refused."""
+    if loan.conflict_reason in USER_BLOCK_CODES:
+        validate_user_qualified(loan.asset, loan.borrower_user_id, at=loan.received_at)
     if loan.conflict_reason:
         code = str(loan.conflict_reason)
         raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")

@@ -13,7 +13,7 @@ from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
 from kitproof.loans import request_messages, reservations
 from kitproof.loans.effects import close_requests, notify_status_change
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, LoanRequest, LoanRequestStatus
-from kitproof.loans.restrictions import validate_asset_not_blocked
+from kitproof.loans.restrictions import validate_asset_not_blocked, validate_user_qualified
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
@@ -134,6 +134,7 @@ def validate_new_request(loan_request: LoanRequest, *, is_approved: bool) -> Non
 
 def validate_can_borrow(loan_request: LoanRequest, *, at: datetime) -> None:
     validate_asset_not_blocked(loan_request.asset, at=at)
+    validate_user_qualified(loan_request.asset, loan_request.borrower_user_id, at=at)
     if not loan_request.borrower_user.is_active:
         raise ConflictError("borrower_inactive", f"User {loan_request.borrower_user_id} is deactivated.")
 

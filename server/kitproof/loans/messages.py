@@ -6,7 +6,7 @@ from uuid import UUID
 
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
-from kitproof.assets.restrictions import is_asset_blocked
+from kitproof.assets.restrictions import Restriction, is_asset_blocked
 from kitproof.core.times import format_local_time
 from kitproof.documents.formatting import describe_score
 from kitproof.loans.contacts import get_borrower_contact_ids
@@ -19,6 +19,8 @@ CONFLICT_BODIES: dict[str, str] = {
     ConflictReason.ASSET_ON_LOAN: "{asset} was lent twice. Confirm who has it.",
     ConflictReason.ASSET_OUT_OF_SERVICE: "{asset} was lent with no signal and is out of service.",
     ConflictReason.ASSET_ARCHIVED: "{asset} was lent with no signal and is archived.",
+    ConflictReason.QUALIFICATION_MISSING: "{asset} was lent to someone who has no qualification for it.",
+    ConflictReason.QUALIFICATION_EXPIRED: "{asset} was lent to someone whose qualification has expired.",
     ConflictReason.BORROWER_INACTIVE: "{asset} was lent to someone whose account is deactivated.",
     ConflictReason.LOAN_REQUEST_CLOSED: "{asset} was collected on a request that is no longer open.",
     ConflictReason.LOAN_REQUEST_USED: "{asset} was collected on a request that had already been used.",
@@ -58,6 +60,19 @@ def get_blocked_instruction(row: Loan | LoanRequest) -> str:
     if not row.borrower_user.can_sign_in:
         return "Tell its borrower, who does not get this warning."
     return "Stop using it and return it." if isinstance(row, Loan) else "You cannot collect it for now."
+
+
+def build_unqualified_message(row: Loan | LoanRequest, block: Restriction) -> Message:
+    cause = f"{describe_asset(row.asset)} needs a qualification that is missing or has expired."
+    return Message(
+        recipient_ids=get_borrower_contact_ids(row),
+        kind=NotificationKind.LOAN_DUE,
+        subject=row,
+        topic=f"{block.code}:{block.ref_id}",
+        title=f"Not authorised to use {row.asset.name}",
+        body=f"{cause} {get_blocked_instruction(row)}",
+        is_urgent=True,
+    )
 
 
 def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:

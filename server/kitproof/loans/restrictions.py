@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NotRequired, TypedDict
+from uuid import UUID
 
 from django.db.models import Q
 
@@ -12,6 +13,7 @@ from kitproof.assets.restrictions import (
     Readiness,
     Restriction,
     RestrictionCode,
+    find_user_block,
     get_readiness,
     list_asset_restrictions,
 )
@@ -19,6 +21,7 @@ from kitproof.core.errors import ConflictError
 from kitproof.issues.models import Issue
 from kitproof.loans.models import ConflictReason, Loan
 from kitproof.loans.reservations import build_booked_periods, get_reservations
+from kitproof.qualifications.selectors import describe_required_types, load_user_state
 
 WRITE_OFF_CODES = (RestrictionCode.ARCHIVED, RestrictionCode.ASSET_MISSING)
 
@@ -60,6 +63,16 @@ def validate_asset_not_blocked(asset: Asset, *, at: datetime) -> None:
         raise ConflictError(reason.value, f"Asset {asset.id} has a blocking restriction: {reason.value}.")
 
 
+def find_qualification_reason(asset: Asset, user_id: UUID, *, at: datetime) -> ConflictReason | None:
+    block = find_user_block(load_user_state(asset, user_id), at=at)
+    return ConflictReason(block.code.value) if block else None
+
+
+def validate_user_qualified(asset: Asset, user_id: UUID, *, at: datetime) -> None:
+    if reason := find_qualification_reason(asset, user_id, at=at):
+        raise ConflictError(reason.value, f"User {user_id} has no valid {describe_required_types(asset)}.")
+
+
 def get_handover_time(loan: Loan) -> datetime:
     """The device's clock is used only where the server did not observe the handover."""
     return loan.out_at if loan.recorded_offline else loan.received_at
@@ -84,8 +97,11 @@ def list_handover_restrictions(loan: Loan) -> list[tuple[Restriction, Issue | No
     is_exempt = Q(borrower_user_id=loan.borrower_user_id) | Q(decided_at__gt=handover_time)
     exempt_periods = build_booked_periods(get_reservations([loan.asset]).filter(is_exempt))
     intended_loan = IntendedLoan(loan.due_at, exempt_periods)
+    borrower = load_user_state(loan.asset, loan.borrower_user_id)
     pairs = []
-    for restriction in list_asset_restrictions(loan.asset, at=handover_time, intended_loan=intended_loan):
+    for restriction in list_asset_restrictions(
+        loan.asset, at=handover_time, user=borrower, intended_loan=intended_loan
+    ):
         issue = issues_by_id.get(restriction.ref_id or "")
         start_time = issue.reported_at if issue else find_start_time(restriction, loan.asset)
         if start_time is None or start_time <= handover_time:

@@ -13,7 +13,7 @@ from kitproof.loans import messages
 from kitproof.loans.asset_state import refresh_loan_due_at
 from kitproof.loans.models import Loan, LoanStatus
 from kitproof.loans.reservations import override_reservations, warn_of_overdue_loans
-from kitproof.loans.restrictions import validate_asset_not_blocked
+from kitproof.loans.restrictions import validate_asset_not_blocked, validate_user_qualified
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.batches import process_in_batches
 from kitproof.writes.transaction import Write, begin_system_write, begin_write
@@ -25,6 +25,7 @@ def extend_loan(
     with begin_write(actor) as write:
         loan = reload_open_loan(write, loan)
         validate_asset_not_blocked(loan.asset, at=write.now)
+        validate_user_qualified(loan.asset, loan.borrower_user_id, at=write.now)
         extension_start = max(loan.due_at, write.now)
         if due_at <= extension_start:
             message = "dueAt must be in the future and later than the current due date."

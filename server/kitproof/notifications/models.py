@@ -16,6 +16,7 @@ class NotificationKind(models.TextChoices):
     OVERDUE = "overdue"
     ISSUE = "issue"
     LOAN_DUE = "loan_due"
+    EXPIRY = "expiry"
 
 
 class Notification(TenantEntity):

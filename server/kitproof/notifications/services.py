@@ -31,7 +31,7 @@ class Message:
     def is_emailed_if_unread(self) -> bool:
         if self.kind == NotificationKind.ASSIGNMENT:
             return not self.is_routine
-        return self.is_urgent
+        return self.is_urgent or self.kind == NotificationKind.EXPIRY
 
     @property
     def deduplication_key(self) -> str:

@@ -25,6 +25,8 @@ ALERT_CHOICES = {"critical", "fail", "open", "out_of_service", "overdue"}
 CONFLICT_CLAUSES: dict[str, str] = {
     ConflictReason.ASSET_OUT_OF_SERVICE: "the asset was out of service",
     ConflictReason.ASSET_ARCHIVED: "the asset was archived",
+    ConflictReason.QUALIFICATION_MISSING: "the borrower had no qualification for it",
+    ConflictReason.QUALIFICATION_EXPIRED: "the borrower's qualification had expired",
     ConflictReason.BORROWER_INACTIVE: "the borrower was deactivated",
     ConflictReason.LOAN_REQUEST_CLOSED: "the request was closed",
     ConflictReason.LOAN_REQUEST_USED: "the request had covered an earlier loan",

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site
-from kitproof.api.fields import RelatedIdField
+from kitproof.api.fields import InstantField, RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.reports.periods import Period
 
@@ -23,3 +23,7 @@ class ReportQuerySerializer(PeriodQuerySerializer):
 class ReportSizeSerializer(CamelCaseSerializer):
     row_count = serializers.IntegerField()
     max_pdf_row_count = serializers.IntegerField()
+
+
+class PastStateQuerySerializer(CamelCaseSerializer):
+    at = InstantField()

@@ -22,7 +22,13 @@ from kitproof.inspections.models import Inspection
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.pack import export_evidence_pack
 from kitproof.reports.evidence.records import export_inspection_pdf, export_loan_pdf
-from kitproof.reports.serializers import PeriodQuerySerializer, ReportQuerySerializer, ReportSizeSerializer
+from kitproof.reports.past_state.export import export_past_state
+from kitproof.reports.serializers import (
+    PastStateQuerySerializer,
+    PeriodQuerySerializer,
+    ReportQuerySerializer,
+    ReportSizeSerializer,
+)
 from kitproof.reports.tabular import exports
 from kitproof.reports.tabular.base import Report
 
@@ -80,12 +86,23 @@ class EvidencePackView(FileViewMixin, BaseView):
 
     @extend_schema(parameters=[PeriodQuerySerializer], responses=PDF_RESPONSES)
     def get(self, request: Request, pk: UUID) -> HttpResponse:
-        """Return the asset's checks, issues and loans. Too many give 422 `evidence_pack_too_large`."""
+        """Return the asset's records and documents. Too many give 422 `evidence_pack_too_large`."""
         asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
         query = self.validate_query(PeriodQuerySerializer)
         return build_pdf_response(
             export_evidence_pack(actor=self.user, asset=asset, **query), "evidence-pack"
         )
+
+
+class PastStateView(FileViewMixin, BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
+
+    @extend_schema(parameters=[PastStateQuerySerializer], responses=PDF_RESPONSES)
+    def get(self, request: Request, pk: UUID) -> HttpResponse:
+        """Return the asset's restrictions, certificates, checks, issues and holder as they stood at `at`."""
+        asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
+        query = self.validate_query(PastStateQuerySerializer)
+        return build_pdf_response(export_past_state(actor=self.user, asset=asset, **query), "asset-state")
 
 
 class InspectionPdfView(FileViewMixin, BaseView):

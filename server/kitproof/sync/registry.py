@@ -14,7 +14,17 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 # A device can show and check an asset once it has these, so a full pull sends them first.
-FIRST_ENTITY_NAMES = ("organisation", "site", "team", "templateVersion", "template", "category", "asset")
+FIRST_ENTITY_NAMES = (
+    "organisation",
+    "site",
+    "team",
+    "templateVersion",
+    "template",
+    "category",
+    "qualificationType",
+    "qualification",
+    "asset",
+)
 
 
 @dataclass(frozen=True)

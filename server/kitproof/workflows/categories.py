@@ -12,6 +12,7 @@ from kitproof.assets.schedule_settings import ScheduleSettings
 from kitproof.certificates.requirements import change_requirements
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.import_marker import mark_import_running
+from kitproof.qualifications.qualification_types import validate_qualification_type_ids
 from kitproof.workflows.asset_categories import change_categories
 from kitproof.workflows.category_schedules import change_defaults, plan_merge, validate_defaults
 from kitproof.workflows.schedules import replace_schedules
@@ -22,6 +23,7 @@ class CategoryDetails(TypedDict, total=False):
     """The fields of a category that are stored as given."""
 
     icon: str
+    qualification_type_ids: list[UUID]
 
 
 def create_category(
@@ -33,6 +35,7 @@ def create_category(
     client_id: UUID | None = None,
     **details: Unpack[CategoryDetails],
 ) -> Category:
+    validate_qualification_type_ids(actor.organisation_id, details.get("qualification_type_ids", []))
     category = Category(
         id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
@@ -60,6 +63,7 @@ def update_category(
     **details: Unpack[CategoryDetails],
 ) -> Category:
     """An omitted parameter keeps the stored value."""
+    validate_qualification_type_ids(actor.organisation_id, details.get("qualification_type_ids", []))
     # With thousands of assets, this holds the write lock as long as an import does.
     with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         category = write.reload_row(category)

@@ -9,6 +9,7 @@ from kitproof.certificates.certificate_types import create_starter_certificate_t
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.models import WriteCounter
 from kitproof.core.roles import Role
+from kitproof.qualifications.qualification_types import create_starter_qualification_types
 from kitproof.workflows.starter_categories import STARTER_NAMES, store_starter_categories
 from kitproof.writes.transaction import begin_write
 
@@ -43,4 +44,5 @@ def register_organisation(
             write.create_row(Site(organisation=organisation, **site))
             store_starter_categories(write, STARTER_NAMES)
             create_starter_certificate_types(write)
+            create_starter_qualification_types(write)
     return admin

@@ -3,9 +3,9 @@ from dataclasses import dataclass
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from django.contrib.postgres.fields import ArrayField
-from django.db.models import Field, Q
+from django.db.models import Q
 
+from kitproof.core.json_codec import parse_json_value
 from kitproof.core.models import TenantEntity
 from kitproof.writes.transaction import Write
 
@@ -53,7 +53,6 @@ class LedgerKind(Generic[Row]):
         return self.model(organisation_id=organisation_id, **values)
 
 
-def parse_json_value(field: Field, value: Any) -> Any:
-    if isinstance(field, ArrayField):
-        return [field.base_field.to_python(item) for item in value]
-    return field.to_python(value)
+def replay_creation(write: Write, recorded: TenantEntity, restored: TenantEntity | None) -> None:
+    if restored is None:
+        write.create_row(recorded)

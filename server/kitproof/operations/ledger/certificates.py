@@ -11,16 +11,10 @@ from kitproof.certificates.requirements import store_requirements
 from kitproof.certificates.services import mark_certificate_voided, store_certificates
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import refresh_issue_summaries
-from kitproof.operations.ledger.base import LedgerKind
+from kitproof.operations.ledger.base import LedgerKind, replay_creation
+from kitproof.operations.ledger.qualifications import QUALIFICATION_REQUIREMENT
 from kitproof.workflows.asset_categories import change_categories
 from kitproof.writes.transaction import Write
-
-
-def replay_certificate_type(
-    write: Write, recorded: CertificateType, restored: CertificateType | None
-) -> None:
-    if restored is None:
-        write.create_row(recorded)
 
 
 def replay_requirements(write: Write, recorded: Category, restored: Category | None) -> None:
@@ -66,7 +60,7 @@ CERTIFICATE_TYPE = LedgerKind(
     model=CertificateType,
     condition=Q(),
     field_names=["name", "interval_months", "basis"],
-    replay_row=replay_certificate_type,
+    replay_row=replay_creation,
 )
 
 CERTIFICATE_REQUIREMENTS = LedgerKind(
@@ -80,7 +74,11 @@ CERTIFICATE_REQUIREMENTS = LedgerKind(
 ASSET_CATEGORY = LedgerKind(
     name="asset_category",
     model=Asset,
-    condition=Q(category__in=Category.unscoped.filter(CERTIFICATE_REQUIREMENTS.condition)),
+    condition=Q(
+        category__in=Category.unscoped.filter(
+            CERTIFICATE_REQUIREMENTS.condition | QUALIFICATION_REQUIREMENT.condition
+        )
+    ),
     field_names=["category_id", "category_name"],
     replay_row=replay_asset_category,
 )

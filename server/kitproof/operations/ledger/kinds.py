@@ -1,6 +1,6 @@
 from typing import Any
 
-from kitproof.operations.ledger import accounts, assets, certificates
+from kitproof.operations.ledger import accounts, assets, certificates, qualifications
 from kitproof.operations.ledger.base import LedgerKind
 
 # In replay order: a kind may refer to the rows of the kinds before it.
@@ -12,6 +12,9 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     certificates.TIMED_DEFECT,
     certificates.CERTIFICATE_TYPE,
     certificates.CERTIFICATE_REQUIREMENTS,
+    qualifications.QUALIFICATION_TYPE,
+    qualifications.QUALIFICATION_REQUIREMENT,
+    qualifications.VOIDED_QUALIFICATION,
     certificates.ASSET_CATEGORY,
     certificates.SHORTER_CERTIFICATE,
     certificates.VOIDED_CERTIFICATE,

@@ -9,6 +9,7 @@ from kitproof.certificates.tests.factories import create_certificate, create_cer
 from kitproof.core.models import Entity
 from kitproof.issues.tests.factories import create_issue
 from kitproof.operations.ledger.kinds import LEDGER_KINDS
+from kitproof.qualifications.tests.factories import create_qualification, create_qualification_type
 from kitproof.workflows.assets import archive_asset
 from kitproof.workflows.categories import update_category
 from tests.tenant import create_client
@@ -47,15 +48,31 @@ def require_expired_certificate(tenant, asset):
     require_certificate(tenant, asset, certificate.certificate_type)
 
 
+def require_qualification(tenant, asset, qualification_type=None):
+    type_ids = [(qualification_type or create_qualification_type(tenant)).id]
+    update_category(actor=tenant.admin, category=asset.category, qualification_type_ids=type_ids)
+
+
+def require_expired_qualification(tenant, asset):
+    require_qualification(
+        tenant, asset, create_qualification(tenant, expires_on=get_day(-1)).qualification_type
+    )
+
+
 # Each function gives the asset that restriction, for the Staff user.
 CAUSES_BY_BLOCKING_CODE = {
     "archived": lambda tenant, asset: archive_asset(actor=tenant.admin, asset=asset),
     "blocking_issue": create_issue,
     "certificate_expired": require_expired_certificate,
     "certificate_missing": require_certificate,
+    "qualification_expired": require_expired_qualification,
+    "qualification_missing": require_qualification,
 }
 # The ledger holds the requirement but not the certificate, so the asset stays blocked with another code.
-RESTORED_CODES = {"certificate_expired": "certificate_missing"}
+RESTORED_CODES = {
+    "certificate_expired": "certificate_missing",
+    "qualification_expired": "qualification_missing",
+}
 
 
 def test_every_entity_is_recorded_or_listed_as_unrecorded():

@@ -18,6 +18,7 @@ from kitproof.assets.restrictions import (
     list_restrictions,
 )
 from kitproof.assets.schedules import get_due_reading, summarise_schedule
+from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
 from kitproof.certificates.models import Certificate
@@ -51,6 +52,38 @@ RESTRICTION_LABELS = {
 MAX_DESCRIPTION_LENGTH = 100
 
 
+class RestrictionRows(NamedTuple):
+    """The rows from which the restrictions of `asset` follow."""
+
+    asset: Asset
+    # The primary schedule is first.
+    schedules: list[Schedule]
+    issues: list[Issue]
+    assignments: list[Assignment]
+    certificates: list[Certificate]
+
+    def list_restrictions(self, *, at: datetime) -> list[Restriction]:
+        asset = self.asset
+        requirements = asset.category.certificate_requirements if asset.category else []
+        type_names = load_type_names(asset.organisation_id)
+        state = AssetState(
+            status=asset.status,
+            schedules=[summarise_schedule(schedule) for schedule in self.schedules],
+            open_issues=[summarise_issue(issue) for issue in self.issues],
+            one_off_assignments=[summarise_assignment(assignment) for assignment in self.assignments],
+            is_missing=asset.missing_since is not None,
+            certificates=build_certificate_summaries(
+                self.certificates, requirements, type_names, asset.site.time_zone
+            ),
+        )
+        return list_restrictions(state, at=at)
+
+    def describe_restrictions(self, restrictions: list[Restriction]) -> str:
+        return join_lines(
+            *(describe_restriction(row, self.asset, self.issues, self.schedules) for row in restrictions)
+        )
+
+
 class PrintedAssetState(NamedTuple):
     readiness: str
     restrictions: str
@@ -64,20 +97,10 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
     issues = list(Issue.unscoped.filter(asset=asset, resolved_at=None).order_by("reported_at"))
     assignments = [assignment for assignment in load_open_assignments([asset]) if not assignment.is_recurring]
     certificates = list(Certificate.unscoped.filter(asset=asset))
-    state = AssetState(
-        status=asset.status,
-        schedules=[summarise_schedule(schedule) for schedule in schedules],
-        open_issues=[summarise_issue(issue) for issue in issues],
-        one_off_assignments=[summarise_assignment(assignment) for assignment in assignments],
-        is_missing=asset.missing_since is not None,
-        certificates=build_certificate_summaries(
-            [certificate for certificate in certificates if certificate.voided_at is None],
-            asset.category.certificate_requirements if asset.category else [],
-            load_type_names(asset.organisation_id),
-            asset.site.time_zone,
-        ),
+    rows = RestrictionRows(
+        asset, schedules, issues, assignments, [row for row in certificates if row.voided_at is None]
     )
-    restrictions = list_restrictions(state, at=timezone.now())
+    restrictions = rows.list_restrictions(at=timezone.now())
     readiness = get_readiness(restrictions)
     due_times = [row.next_due_at for row in schedules if row.next_due_at and not row.is_use_based]
     next_due_at = min(due_times, default=None)
@@ -97,9 +120,7 @@ def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
     mismatches = [mismatch for row_mismatches in mismatches_by_row.values() for mismatch in row_mismatches]
     return PrintedAssetState(
         readiness=READINESS_LABELS[readiness],
-        restrictions=join_lines(
-            *(describe_restriction(restriction, asset, issues, schedules) for restriction in restrictions)
-        ),
+        restrictions=rows.describe_restrictions(restrictions),
         schedules=join_lines(*map(describe_schedule, schedules)),
         next_due_time="" if readiness == Readiness.BLOCKED else describe_due_time(asset, next_due_at),
         mismatches=[*mismatches, *find_deleted_rows(asset)],

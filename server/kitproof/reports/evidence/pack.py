@@ -14,6 +14,11 @@ from kitproof.inspections.models import IS_BLOCKING, Inspection
 from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.asset_state import PrintedAssetState, load_printed_asset_state
+from kitproof.reports.evidence.certificates import (
+    list_certificate_sections,
+    list_qualification_sections,
+    select_certificates,
+)
 from kitproof.reports.evidence.inspections import list_inspection_sections
 from kitproof.reports.evidence.issues import list_issue_sections
 from kitproof.reports.evidence.loans import list_loan_sections
@@ -21,6 +26,7 @@ from kitproof.reports.evidence.sections import RecordSection, verify_sections
 from kitproof.reports.evidence.timeline import build_timeline
 from kitproof.reports.formatting import describe_event, describe_final_score, describe_state
 from kitproof.reports.mismatches import describe_mismatches
+from kitproof.reports.pdf.attachments import AttachmentSet
 from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles, build_warning_box
@@ -49,15 +55,27 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
     )
     loan_sections = verify_sections(actor.organisation_id, list_loan_sections(history.loans, actor))
     issue_sections = verify_sections(actor.organisation_id, list_issue_sections(history.issues))
+    certificate_sections = verify_sections(
+        actor.organisation_id, list_certificate_sections(select_certificates(asset, period))
+    )
+    qualification_sections = verify_sections(
+        actor.organisation_id, list_qualification_sections(asset, history.loans, period)
+    )
     # Issues are last, so that each follows the check or return that opened it in the timeline.
-    sections = [*inspection_sections, *loan_sections, *issue_sections]
+    sections = [
+        *certificate_sections,
+        *qualification_sections,
+        *inspection_sections,
+        *loan_sections,
+        *issue_sections,
+    ]
     reference_figures = [Figure(key, "Reference photo") for key in asset.photo_keys[:IMAGE_COLUMN_COUNT]]
     priority_figures = [figure for section in sections for figure in section.priority_figures]
     all_figures = [figure for section in sections for figure in section.figures]
     images = ImageSet(
         actor, [*reference_figures, *priority_figures, *all_figures], column_count=IMAGE_COLUMN_COUNT
     )
-
+    attachments = AttachmentSet(actor, [figure for section in sections for figure in section.attachments])
     asset_state = load_printed_asset_state(asset)
 
     content = [
@@ -65,9 +83,12 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
         *images.build_grid(reference_figures),
         *build_summary(history, images),
         *build_timeline(event for section in sections for event in section.timeline_events),
+        *(build_chapter("Certificates", certificate_sections, images) if certificate_sections else []),
         *build_chapter("Issues", issue_sections, images),
         *build_chapter("Checks", inspection_sections, images),
         *build_chapter("Loans", loan_sections, images),
+        *(build_chapter("Qualifications", qualification_sections, images) if qualification_sections else []),
+        *attachments.build_appendix(),
     ]
     cover = Cover(
         title=f"Evidence pack: {describe_asset(asset)}",
@@ -79,6 +100,7 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
             *asset_state.mismatches,
             *(mismatch for section in sections for mismatch in section.mismatches),
             *images.mismatches_by_key.values(),
+            *attachments.mismatches,
             *find_absent_records(asset, period, history),
         ],
     )

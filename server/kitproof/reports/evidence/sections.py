@@ -24,7 +24,7 @@ ANSWER_COLUMNS = [Column("Item", 6), Column("Question", 44), Column("Answer", 18
 
 @dataclass(frozen=True, kw_only=True)
 class RecordSection:
-    """What a PDF prints about one inspection, issue or loan."""
+    """What a PDF prints about one record."""
 
     # The record first, then each other row that is printed. Related rows loaded with them are verified too.
     rows: list[Entity]
@@ -36,6 +36,8 @@ class RecordSection:
     figures: list[Figure]
     # Signatures and photos of failures, which are the last of `figures` to be left out of a large pack.
     priority_figures: list[Figure]
+    # Documents, whose pages follow the last record.
+    attachments: list[Figure] = field(default_factory=list)
 
     def build_flowables(self, images: ImageSet) -> list[Flowable]:
         return [

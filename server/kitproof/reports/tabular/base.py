@@ -25,7 +25,6 @@ class Report(ABC):
 
     report_type: ClassVar[str]
     title: ClassVar[str]
-    # The first field decides whether a row is in the period.
     ordering: ClassVar[tuple[str, str]]
     # ORM expressions by column name.
     csv_columns: ClassVar[Mapping[str, Any]]
@@ -52,9 +51,11 @@ class Report(ABC):
 
     @cached_property
     def rows(self) -> QuerySet[Any]:
-        return (
-            self.get_visible_rows().filter(self.build_scope_filter(self.ordering[0])).order_by(*self.ordering)
-        )
+        return self.get_visible_rows().filter(self.build_row_filter()).order_by(*self.ordering)
+
+    def build_row_filter(self) -> Q:
+        """By default, the first field of `ordering` decides whether a row is in the period."""
+        return self.build_scope_filter(self.ordering[0])
 
     def build_scope_filter(self, time_field_name: str) -> Q:
         calendar = SiteCalendar(self.reader.organisation_id)

@@ -17,9 +17,11 @@ def build_text_column(source: Any) -> Expression:
     return Case(When(is_formula, then=escaped_text), default=text, output_field=TextField())
 
 
-def build_time_column(source: str | Expression) -> Expression:
-    """The local time at the row's site, in a format that Excel reads as a date in any locale."""
-    local_time = Func("site__time_zone", source, function="timezone", output_field=DateTimeField())
+def build_time_column(
+    source: str | Expression, time_zone: str | Expression = "site__time_zone"
+) -> Expression:
+    """The local time in `time_zone`, in a format that Excel reads as a date in any locale."""
+    local_time = Func(time_zone, source, function="timezone", output_field=DateTimeField())
     return Func(local_time, Value("YYYY-MM-DD HH24:MI:SS"), function="to_char", output_field=TextField())
 
 
@@ -30,6 +32,18 @@ def build_boolean_column(field_name: str) -> Expression:
 
 def build_list_column(field_name: str) -> Expression:
     return Func(field_name, Value("; "), function="array_to_string", output_field=TextField())
+
+
+def build_documented_record_columns(time_zone: str | Expression) -> dict[str, Any]:
+    return {
+        "document_count": F("document_keys__len"),
+        "entered_at": build_time_column("received_at", time_zone),
+        "entered_by": build_text_column("author__name"),
+        "voided_at": build_time_column("voided_at", time_zone),
+        "void_reason": build_text_column("void_reason"),
+        "time_zone": time_zone,
+        "id": F("id"),
+    }
 
 
 ASSET_COLUMNS = {

@@ -13,15 +13,26 @@ from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.services import audit_export
 from kitproof.reports.tabular.audit import AuditReport
 from kitproof.reports.tabular.base import Report
+from kitproof.reports.tabular.certificates import CertificateReport, DueCertificateReport
 from kitproof.reports.tabular.inspections import InspectionReport
 from kitproof.reports.tabular.issues import IssueReport
 from kitproof.reports.tabular.loans import LoanReport
+from kitproof.reports.tabular.qualifications import DueQualificationReport, QualificationReport
 from kitproof.verification.records import Mismatch
 
 MAX_PDF_ROW_COUNT = 5000
 REPORT_CLASSES: dict[str, type[Report]] = {
     report_class.report_type: report_class
-    for report_class in (InspectionReport, LoanReport, IssueReport, AuditReport)
+    for report_class in (
+        InspectionReport,
+        LoanReport,
+        IssueReport,
+        CertificateReport,
+        DueCertificateReport,
+        QualificationReport,
+        DueQualificationReport,
+        AuditReport,
+    )
 }
 
 

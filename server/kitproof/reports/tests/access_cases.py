@@ -1,3 +1,5 @@
+from django.utils import timezone
+
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import create_loan
 from kitproof.reports.tests.downloads import ALL_DATES
@@ -17,6 +19,13 @@ ACCESS_CASES = [
         "GET /assets/{id}/evidence.pdf",
         "supervisor",
         lambda tenant, actor: Call({"id": create_inspection(tenant).asset_id}, query=ALL_DATES),
+    ),
+    AccessCase(
+        "GET /assets/{id}/state.pdf",
+        "supervisor",
+        lambda tenant, actor: Call(
+            {"id": create_loan(tenant).asset_id}, query={"at": timezone.now().isoformat()}
+        ),
     ),
     AccessCase(
         "GET /inspections/{id}/evidence.pdf",

@@ -22,6 +22,7 @@ from kitproof.assets.serializers import (
 from kitproof.core.errors import ForbiddenError
 from kitproof.core.roles import Role
 from kitproof.loans.reservations import build_intended_loan
+from kitproof.qualifications.selectors import load_user_state
 from kitproof.workflows import assets as services
 from kitproof.workflows.missing_assets import mark_asset_found
 
@@ -87,6 +88,9 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
             raise ForbiddenError("permission_denied", "Staff may pass only their own id as userId.")
         at, until = query["at"], query.get("until")
         intended_loan = build_intended_loan(asset, query.get("user", self.user), until=until or at)
-        restrictions = list_asset_restrictions(asset, at=at, until=until, intended_loan=intended_loan)
+        user = load_user_state(asset, query["user"].id) if "user" in query else None
+        restrictions = list_asset_restrictions(
+            asset, at=at, until=until, user=user, intended_loan=intended_loan
+        )
         result = {"readiness": get_readiness(restrictions), "restrictions": restrictions}
         return Response(AssetRestrictionsSerializer(result).data)

@@ -1,0 +1,41 @@
+import json
+from collections.abc import Collection
+from pathlib import Path
+from typing import Unpack
+from uuid import UUID
+
+from kitproof.accounts.models import User
+from kitproof.assets.models import Category
+from kitproof.core.errors import ConflictError, NotFoundError
+from kitproof.qualifications.models import QualificationType
+from kitproof.writes.documented_records import RecordTypeDetails
+from kitproof.writes.transaction import Write, begin_write
+
+STARTER_TYPES_PATH = Path(__file__).with_name("starter_types.json")
+
+
+def create_starter_qualification_types(write: Write) -> None:
+    definitions = json.loads(STARTER_TYPES_PATH.read_bytes())
+    write.create_rows(
+        [QualificationType(organisation_id=write.organisation_id, **values) for values in definitions]
+    )
+
+
+def update_qualification_type(
+    *, actor: User, qualification_type: QualificationType, **details: Unpack[RecordTypeDetails]
+) -> QualificationType:
+    with begin_write(actor) as write:
+        categories = Category.get_organisation_rows(write.organisation_id)
+        requiring_categories = categories.filter(qualification_type_ids__contains=[qualification_type.id])
+        if details.get("is_archived") and requiring_categories.exists():
+            message = f"A category requires qualification type {qualification_type.id}."
+            raise ConflictError("qualification_type_required", message, field_name="isArchived")
+        return write.update_row(write.reload_row(qualification_type), **details)
+
+
+def validate_qualification_type_ids(organisation_id: UUID, type_ids: Collection[UUID]) -> None:
+    known_types = QualificationType.get_organisation_rows(organisation_id).in_bulk(type_ids)
+    for type_id in type_ids:
+        if type_id not in known_types:
+            message = f"No qualificationType has the id {type_id}."
+            raise NotFoundError("not_found", message, field_name="qualificationTypeIds")

@@ -1,0 +1,128 @@
+from zoneinfo import ZoneInfo
+
+from django.db.models import Func, IntegerField, Q, QuerySet
+from django.db.models.functions import Now, TruncDate
+from django.utils import timezone
+
+from kitproof.assets.formatting import describe_asset
+from kitproof.certificates.models import Certificate
+from kitproof.core.times import DEFAULT_TIME_ZONE, get_local_date
+from kitproof.documents.formatting import format_date, join_lines
+from kitproof.expiries.selectors import get_current_certificates
+from kitproof.reports import documented_records as text
+from kitproof.reports.pdf.tables import Column
+from kitproof.reports.pdf.text import AlertText
+from kitproof.reports.tabular import csv_columns as columns
+from kitproof.reports.tabular.base import Report
+
+HAS_EXPIRED = Q(expires_on__lt=TruncDate(Now(), tzinfo=ZoneInfo(DEFAULT_TIME_ZONE)))
+DUE_SUMMARY_FILTERS = {AlertText("Expired"): HAS_EXPIRED, "Not yet expired": ~HAS_EXPIRED}
+DUE_NOTE = "Everything that expires by the end of the period and has not been renewed, earliest first."
+EXAMINATION_COLUMNS = {
+    "type": columns.build_text_column("certificate_type__name"),
+    "examined_on": "examined_on",
+    "expires_on": "expires_on",
+    "examiner": columns.build_text_column("examiner_name"),
+    "examiner_company": columns.build_text_column("examiner_company"),
+    "reference": columns.build_text_column("reference"),
+}
+
+
+class CertificateReport(Report):
+    report_type = "certificates"
+    title = "Certificates report"
+    ordering = ("examined_on", "id")
+    csv_columns = {
+        **columns.ASSET_COLUMNS,
+        **EXAMINATION_COLUMNS,
+        "defect_count": Func("defects", function="jsonb_array_length", output_field=IntegerField()),
+        "current": columns.build_boolean_column("is_current"),
+        **columns.build_documented_record_columns("site__time_zone"),
+    }
+    pdf_columns = [
+        Column("Examined", 9),
+        Column("Asset", 17),
+        Column("Type", 17),
+        Column("Examiner", 14),
+        Column("Valid to", 10),
+        Column("Defects", 19),
+        Column("Report", 14),
+    ]
+    summary_filters = {
+        "Certificates": Q(),
+        "With defects": ~Q(defects=[]),
+        "Without a document": Q(document_keys=[]),
+        "Voided": ~Q(voided_at=None),
+    }
+    pdf_note = "Every certificate whose dates cover part of the period."
+
+    def get_visible_rows(self) -> QuerySet[Certificate]:
+        return Certificate.get_visible_rows(self.reader)
+
+    def build_row_filter(self) -> Q:
+        covers_period = Q(examined_on__lte=self.period.end_date, expires_on__gte=self.period.start_date)
+        return covers_period & Q(site=self.site) if self.site else covers_period
+
+    def list_pdf_rows(self) -> dict[Certificate, list[str]]:
+        return {
+            certificate: [
+                format_date(certificate.examined_on),
+                join_lines(describe_asset(certificate.asset), certificate.site.name),
+                certificate.certificate_type.name,
+                text.describe_examiner(certificate),
+                format_date(certificate.expires_on),
+                text.describe_defects(certificate),
+                text.describe_voiding(certificate, certificate.site.time_zone)
+                or join_lines(certificate.reference, text.describe_documents(certificate)),
+            ]
+            for certificate in self.rows.select_related("asset", "site", "certificate_type")
+        }
+
+
+class DueCertificateReport(Report):
+    """The list for an examiner, with what is needed to find and identify each asset."""
+
+    report_type = "certificates-due"
+    title = "Certificates due"
+    ordering = ("expires_on", "asset__asset_tag")
+    csv_columns = {
+        **columns.ASSET_COLUMNS,
+        "site": columns.build_text_column("asset__site__name"),
+        **{
+            name: columns.build_text_column(f"asset__{name}")
+            for name in ("location", "make", "model", "serial")
+        },
+        **EXAMINATION_COLUMNS,
+    }
+    pdf_columns = [
+        Column("Valid to", 12),
+        Column("Asset", 20),
+        Column("Make, model and serial number", 18),
+        Column("Where", 14),
+        Column("Type", 20),
+        Column("Last examined", 16),
+    ]
+    summary_filters = DUE_SUMMARY_FILTERS
+    pdf_note = DUE_NOTE
+
+    def get_visible_rows(self) -> QuerySet[Certificate]:
+        return get_current_certificates(self.reader.organisation_id, self.site)
+
+    def build_row_filter(self) -> Q:
+        return Q(expires_on__lte=self.period.end_date)
+
+    def list_pdf_rows(self) -> dict[Certificate, list[str]]:
+        certificates = self.rows.select_related("asset__site", "certificate_type")
+        return {certificate: build_due_row(certificate) for certificate in certificates}
+
+
+def build_due_row(certificate: Certificate) -> list[str]:
+    asset = certificate.asset
+    return [
+        text.describe_expiry(certificate.expires_on, get_local_date(timezone.now(), asset.site.time_zone)),
+        describe_asset(asset),
+        join_lines(f"{asset.make} {asset.model}".strip(), asset.serial),
+        join_lines(asset.site.name, "On loan" if asset.loan_due_at else asset.location),
+        certificate.certificate_type.name,
+        join_lines(format_date(certificate.examined_on), certificate.reference),
+    ]
