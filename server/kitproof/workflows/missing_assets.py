@@ -8,7 +8,7 @@ from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset, MissingReport
 from kitproof.assets.status import AssetFacts, store_asset_facts
 from kitproof.assignments.recurring import reconcile_assignments
-from kitproof.core.errors import RequestError
+from kitproof.core.errors import NotFoundError
 from kitproof.loans.effects import warn_borrowers
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.models import NotificationKind
@@ -31,8 +31,8 @@ def report_missing_assets(
         assets = list(rows.prefetch_related("site").order_by("name", "id"))
         unknown_ids = set(asset_ids) - {asset.id for asset in assets}
         if unknown_ids and not recorded_offline:
-            raise RequestError(
-                "validation_error", f"No asset has the id {min(unknown_ids)}.", field_name="assetIds"
+            raise NotFoundError(
+                "not_found", f"No asset has the id {min(unknown_ids)}.", field_name="assetIds"
             )
         report = MissingReport(
             id=client_id,

@@ -85,9 +85,9 @@ def get_site_supervisor(demo: Demo, tag: str) -> User:
     return demo.users[SUPERVISORS_BY_TOWN[EQUIPMENT_BY_TAG[tag].town]]
 
 
-def record_condition(demo: Demo, author: User, asset: Asset) -> LoanCondition:
+def record_condition(demo: Demo, author: User, asset: Asset, score: int | None = None) -> LoanCondition:
     photo_key = upload_picture(author, render_condition_photo(EQUIPMENT_BY_TAG[asset.asset_tag]), "evidence")
-    condition = build_condition(asset, compute_worn_score(demo, asset))
+    condition = build_condition(asset, score or compute_worn_score(demo, asset))
     return LoanCondition(
         score=condition["score"],
         aiScore=condition["aiScore"],
@@ -112,7 +112,7 @@ def lend_equipment(demo: Demo, tag: str, borrower: User, due_at: datetime) -> No
         )
 
 
-def return_equipment(demo: Demo, tag: str) -> None:
+def return_equipment(demo: Demo, tag: str, *, score: int | None = None) -> None:
     asset, supervisor = demo.get_asset(tag), get_site_supervisor(demo, tag)
     for loan in asset.loans.filter(returned_at=None):
         signature = render_signature(loan.borrower_user.name)
@@ -121,7 +121,7 @@ def return_equipment(demo: Demo, tag: str) -> None:
             client_id=uuid4(),
             loan=loan,
             returned_at=timezone.now(),
-            return_condition=record_condition(demo, supervisor, asset),
+            return_condition=record_condition(demo, supervisor, asset, score),
             return_signature_key=upload_picture(supervisor, signature, "signature"),
             signature_point_count=180,
             is_signed_by_borrower=True,

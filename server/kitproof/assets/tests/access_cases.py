@@ -41,6 +41,10 @@ def build_schedule_edit_call(tenant, actor):
     return call
 
 
+def build_found_call(tenant, actor):
+    return Call({"id": create_missing_report(tenant).asset_ids[0]})
+
+
 def build_missing_report_call(tenant, actor):
     return Call(body={"clientId": str(uuid4()), "assetIds": [str(create_asset(tenant).id)]})
 
@@ -79,7 +83,7 @@ ACCESS_CASES = [
     AccessCase("PATCH /assets/{id}", "supervisor", build_save_call),
     AccessCase("DELETE /assets/{id}", "supervisor", build_detail_call(create_asset)),
     AccessCase("POST /assets/{id}/archive", "supervisor", build_detail_call(create_asset)),
-    AccessCase("POST /assets/{id}/found", "supervisor", build_detail_call(create_asset)),
+    AccessCase("POST /assets/{id}/found", "supervisor", build_found_call),
     AccessCase("GET /missing-reports", "supervisor", build_list_call(create_missing_report)),
     AccessCase("POST /missing-reports", "staff", build_missing_report_call),
     AccessCase("POST /assets/{id}/restore", "supervisor", build_detail_call(create_archived_asset)),

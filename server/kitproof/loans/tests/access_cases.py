@@ -8,6 +8,7 @@ from kitproof.loans.tests.factories import (
     create_conflicting_loan,
     create_loan,
     create_loan_request,
+    create_returned_loan,
 )
 from kitproof.media.tests.factories import create_media
 from tests.access import AccessCase, Call, build_detail_call, build_list_call
@@ -35,6 +36,10 @@ def build_return_call(tenant, actor):
         returnSignatureKey=str(create_media(actor, "signature").id),
     )
     return Call({"id": create_loan(tenant).id}, body)
+
+
+def build_review_call(tenant, actor):
+    return Call({"id": create_returned_loan(tenant, return_condition=build_condition(2)).id})
 
 
 def build_settle_call(tenant, actor):
@@ -65,7 +70,7 @@ ACCESS_CASES = [
     AccessCase(
         "POST /loans/{id}/write-off", "supervisor", build_detail_call(create_loan, build_write_off_body())
     ),
-    AccessCase("POST /loans/{id}/review", "supervisor", build_detail_call(create_loan)),
+    AccessCase("POST /loans/{id}/review", "supervisor", build_review_call),
     AccessCase("GET /loans/{id}/conflict", "supervisor", build_detail_call(create_conflicting_loan)),
     AccessCase("POST /loans/{id}/settle", "supervisor", build_settle_call),
     AccessCase("GET /available-assets", "staff", build_availability_call),

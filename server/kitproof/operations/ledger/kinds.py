@@ -19,5 +19,6 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     certificates.SHORTER_CERTIFICATE,
     certificates.VOIDED_CERTIFICATE,
     assets.ARCHIVED_ASSET,
+    assets.MISSING_ASSET,
     assets.BLOCKED_ASSET,
 ]

@@ -4,7 +4,7 @@ import pytest
 from django.apps import apps
 
 from kitproof.assets.restrictions import LEVELS_BY_CODE, RestrictionLevel
-from kitproof.assets.tests.factories import create_asset
+from kitproof.assets.tests.factories import create_asset, create_missing_report
 from kitproof.certificates.tests.factories import create_certificate, create_certificate_type, get_day
 from kitproof.core.models import Entity
 from kitproof.issues.tests.factories import create_issue
@@ -26,6 +26,7 @@ UNRECORDED_ENTITY_NAMES = {
     "loanRequest",
     "loanReturn",
     "media",
+    "missingReport",
     "notification",
     "notificationSettings",
     "organisation",
@@ -62,6 +63,7 @@ def require_expired_qualification(tenant, asset):
 # Each function gives the asset that restriction, for the Staff user.
 CAUSES_BY_BLOCKING_CODE = {
     "archived": lambda tenant, asset: archive_asset(actor=tenant.admin, asset=asset),
+    "asset_missing": create_missing_report,
     "blocking_issue": create_issue,
     "certificate_expired": require_expired_certificate,
     "certificate_missing": require_certificate,

@@ -4,4 +4,6 @@ export const LOAN_ROUTES = {
   LOAN_TIMELINE: 'LoanTimeline',
   EXTEND_LOAN: 'ExtendLoan',
   SETTLE_LOANS: 'SettleLoans',
+  WRITE_OFF_LOAN: 'WriteOffLoan',
+  RETURN_REVIEW: 'ReturnReview',
 };

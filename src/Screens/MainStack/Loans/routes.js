@@ -4,9 +4,11 @@ import Loans from './Loans';
 import ExtendLoan from './Record/ExtendLoan';
 import LoanRecord from './Record/LoanRecord';
 import SettleLoans from './Record/SettleLoans';
+import WriteOffLoan from './Record/WriteOffLoan';
 import LoanRequestRecord from './Requests/LoanRequestRecord';
 import RequestEquipment from './Requests/RequestEquipment';
 import ReturnEquipment from './Return/ReturnEquipment';
+import ReturnReview from './ReturnReview';
 import {LOAN_ROUTES} from './routeNames';
 import LoanTimeline from './Timeline/LoanTimeline';
 
@@ -42,6 +44,16 @@ export default [
   {
     name: LOAN_ROUTES.SETTLE_LOANS,
     component: SettleLoans,
+    minimumRole: 'supervisor',
+  },
+  {
+    name: LOAN_ROUTES.WRITE_OFF_LOAN,
+    component: WriteOffLoan,
+    minimumRole: 'supervisor',
+  },
+  {
+    name: LOAN_ROUTES.RETURN_REVIEW,
+    component: ReturnReview,
     minimumRole: 'supervisor',
   },
 ];

@@ -46,7 +46,9 @@ const ScheduleRow = ({
               asset.meterUnit || findMeterUnit(asset.schedules, templatesById),
             ),
           isSuspended
-            ? t('schedules.state.suspended')
+            ? t('schedules.state.suspended', {
+                context: asset.missingSince ? 'missing' : undefined,
+              })
             : describeScheduleState(schedule, {asset, codes, timeZone}),
         )}
         action={state === 'check_required' && action}
