@@ -14,6 +14,7 @@ import condition from './en/condition.json';
 import custody from './en/custody.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
+import expiries from './en/expiries.json';
 import home from './en/home.json';
 import identify from './en/identify.json';
 import imports from './en/imports.json';
@@ -49,6 +50,7 @@ const BUNDLES = [
   custody,
   documents,
   errors,
+  expiries,
   home,
   identify,
   imports,

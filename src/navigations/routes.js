@@ -6,6 +6,7 @@ import auditRoutes from '@screens/MainStack/Audit/routes';
 import backupsRoutes from '@screens/MainStack/Backups/routes';
 import categoriesRoutes from '@screens/MainStack/Categories/routes';
 import certificatesRoutes from '@screens/MainStack/Certificates/routes';
+import expiriesRoutes from '@screens/MainStack/Expiries/routes';
 import identifyRoutes from '@screens/MainStack/Identify/routes';
 import importsRoutes from '@screens/MainStack/Imports/routes';
 import insightsRoutes from '@screens/MainStack/Insights/routes';
@@ -16,6 +17,7 @@ import notificationsRoutes from '@screens/MainStack/Notifications/routes';
 import organisationRoutes from '@screens/MainStack/Organisation/routes';
 import userRoutes from '@screens/MainStack/Users/routes';
 import privacyRoutes from '@screens/MainStack/Privacy/routes';
+import qualificationsRoutes from '@screens/MainStack/Qualifications/routes';
 import reportsRoutes from '@screens/MainStack/Reports/routes';
 import settingsRoutes from '@screens/MainStack/Settings/routes';
 import shiftsRoutes from '@screens/MainStack/Shifts/routes';
@@ -49,6 +51,8 @@ export const FEATURE_ROUTES = [
   ...identifyRoutes,
   ...issuesRoutes,
   ...certificatesRoutes,
+  ...expiriesRoutes,
+  ...qualificationsRoutes,
   ...shiftsRoutes,
   ...insightsRoutes,
   ...reportsRoutes,

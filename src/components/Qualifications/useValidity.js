@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EXPIRED_DAY_COUNT, findExpiryWindow} from '@domain/expiryWindows';
-import {useToday} from '@utils/Hooks/useToday';
+import {useSiteDate} from '@utils/Hooks/useSiteDate';
 import {formatPeriodDate} from '@utils/periods';
 
 export const QUALIFICATION_ICON = 'card-account-details';
@@ -16,7 +16,7 @@ const STATES_BY_WINDOW = {[EXPIRED_DAY_COUNT]: 'expired', 30: 'due'};
 /** Returns the `{text, iconColor, textColor}` that describe the expiry of a qualification. */
 export const useValidity = ({expiresOn}) => {
   const {t} = useTranslation();
-  const expiryWindow = findExpiryWindow(expiresOn, useToday());
+  const expiryWindow = findExpiryWindow(expiresOn, useSiteDate());
   const state = expiresOn
     ? (STATES_BY_WINDOW[expiryWindow] ?? 'valid')
     : 'unlimited';

@@ -17,7 +17,16 @@ export const AUDIT_KINDS = {
     entities: ['template', 'templateVersion'],
     icon: 'format-list-checks',
   },
-  people: {entities: ['user', 'team', 'dataRequest'], icon: 'account-outline'},
+  people: {
+    entities: [
+      'user',
+      'team',
+      'dataRequest',
+      'qualification',
+      'qualificationType',
+    ],
+    icon: 'account-outline',
+  },
   shifts: {entities: ['shift', 'hrConnection'], icon: 'calendar-clock'},
   organisation: {
     entities: ['organisation', 'site', 'importMapping'],

@@ -14,6 +14,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useLookup} from '@providers/LookupProvider';
 import CategoryMenu from './CategoryMenu';
+import CategoryQualificationsCard from './CategoryQualificationsCard';
 import CertificateRequirementsCard from './CertificateRequirementsCard';
 import DifferingAssetsCard from './DifferingAssetsCard';
 import {CATEGORY_ROUTES} from './routeNames';
@@ -86,6 +87,7 @@ const CategoryDetail = ({id, onClose}) => {
           ))}
         </SectionCard>
         <CertificateRequirementsCard category={category} />
+        <CategoryQualificationsCard category={category} />
         <DifferingAssetsCard category={category} />
       </ScrollContent>
     </ScreenLayout>

@@ -4,4 +4,5 @@ export const NOTIFICATION_KIND_STYLES = {
   overdue: {icon: 'clock-alert-outline', fill: 'overdue'},
   issue: {icon: 'alert-outline', fill: 'danger'},
   loan_due: {icon: 'swap-horizontal', fill: 'teal'},
+  expiry: {icon: 'file-certificate-outline', fill: 'purple'},
 };

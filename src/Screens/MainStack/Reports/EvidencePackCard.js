@@ -11,6 +11,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import {useFileExport} from '@utils/Hooks/useFileExport';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {getPresetPeriod} from '@utils/periods';
+import PastStateRow from './PastStateRow';
 
 const getDefaultPeriod = () => getPresetPeriod('last12Months');
 
@@ -58,6 +59,7 @@ const EvidencePackCard = ({asset}) => {
             onPress={periodSheet.openSheet}
           />
         </View>
+        <PastStateRow asset={asset} />
       </SectionCard>
       <ConfirmSheet
         {...periodSheet.props}

@@ -8,6 +8,8 @@ const ICONS_BY_TYPE = {
   inspections: {icon: 'clipboard-check-outline', fill: 'success'},
   loans: {icon: 'swap-horizontal', fill: 'primary'},
   issues: {icon: 'alert-outline', fill: 'danger'},
+  certificates: {icon: 'file-certificate-outline', fill: 'teal'},
+  qualifications: {icon: 'card-account-details-outline', fill: 'overdue'},
   audit: {icon: 'history', fill: 'purple'},
 };
 

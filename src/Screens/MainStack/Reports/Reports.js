@@ -58,7 +58,9 @@ const Reports = () => {
           timeZone={site?.timeZone}
           onChange={setPeriod}
         />
-        <SiteFilterField value={siteId} onChange={setSiteId} />
+        {type !== 'qualifications' && (
+          <SiteFilterField value={siteId} onChange={setSiteId} />
+        )}
         {!isStatusFixed && status}
       </ScrollContent>
     </ScreenLayout>

@@ -7,6 +7,7 @@ import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
 import TwoColumns from '@components/Layout/TwoColumns';
+import UserQualificationsCard from '@components/Qualifications/UserQualificationsCard';
 import AppText from '@components/Text/AppText';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
@@ -23,7 +24,7 @@ import SecurityCard from './SecurityCard';
 
 const Settings = ({navigation}) => {
   const {t} = useTranslation();
-  const {name, email, role} = useCurrentUser();
+  const {id, name, email, role} = useCurrentUser();
   const isAdmin = useHasRole('admin');
   const [organisation] = useLookup('organisation').list;
   const signOutSheet = useSheet();
@@ -54,6 +55,10 @@ const Settings = ({navigation}) => {
                   />
                 )}
               </SectionCard>
+              <UserQualificationsCard
+                title={t('qualifications.ownTitle')}
+                userId={id}
+              />
               <SecurityCard />
               <NotificationSettingsCard />
             </>

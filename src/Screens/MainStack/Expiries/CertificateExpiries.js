@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetCertificateExpiriesQuery} from '@api/expiriesApi';
+import SectionCard from '@components/Cards/SectionCard';
+import ScrollContent from '@components/Layout/ScrollContent';
+import EmptyState from '@components/States/EmptyState';
+import ErrorState from '@components/States/ErrorState';
+import Skeleton from '@components/States/Skeleton';
+import {listUncertifiedGroups} from '@sync/queries/uncertifiedAssets';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import CertificateGroupRow from './CertificateGroupRow';
+import ExpiryTiles from './ExpiryTiles';
+import ExpiryWindowCard from './ExpiryWindowCard';
+import ShowMoreRow, {ROWS_PER_PAGE} from './ShowMoreRow';
+
+// The server's limit. The shared list has every row.
+const MAX_GROUP_COUNT = 640;
+
+const renderGroups = groups =>
+  groups.map(group => (
+    <CertificateGroupRow
+      key={`${group.certificateTypeId}:${group.assetIds[0]}`}
+      group={group}
+    />
+  ));
+
+const CertificateExpiries = ({siteId}) => {
+  const {t} = useTranslation();
+  const [limit, setLimit] = useState(ROWS_PER_PAGE);
+  const {data, error, isFetching, refetch} = useGetCertificateExpiriesQuery({
+    siteId,
+    limit,
+  });
+  const uncertifiedGroups = useLocalQuery(listUncertifiedGroups, siteId) ?? [];
+  const usedWindows = data?.windows.filter(({count}) => count > 0) ?? [];
+  const showMore = () => setLimit(Math.min(2 * limit, MAX_GROUP_COUNT));
+  const canShowMore = limit < MAX_GROUP_COUNT;
+
+  return (
+    <ScrollContent onRefresh={refetch}>
+      {error && !isFetching && <ErrorState error={error} onRetry={refetch} />}
+      {!data && isFetching && <Skeleton />}
+      {data && <ExpiryTiles windows={data.windows} />}
+      {uncertifiedGroups.length > 0 && (
+        <SectionCard title={t('expiries.certificate.missing')}>
+          {renderGroups(uncertifiedGroups.slice(0, limit))}
+          {uncertifiedGroups.length > limit && canShowMore && (
+            <ShowMoreRow onPress={showMore} />
+          )}
+        </SectionCard>
+      )}
+      {usedWindows.map(({maxDayCount, groups, hasMore}) => (
+        <ExpiryWindowCard
+          key={maxDayCount}
+          reportType="certificates-due"
+          maxDayCount={maxDayCount}
+          siteId={siteId}
+          onShowMore={hasMore && canShowMore && showMore}>
+          {renderGroups(groups)}
+        </ExpiryWindowCard>
+      ))}
+      {data && usedWindows.length === 0 && uncertifiedGroups.length === 0 && (
+        <EmptyState
+          icon="file-certificate-outline"
+          title={t('expiries.certificate.emptyTitle')}
+          message={t('expiries.certificate.emptyMessage')}
+        />
+      )}
+    </ScrollContent>
+  );
+};
+
+export default CertificateExpiries;

@@ -1,0 +1,1 @@
+export const EXPIRY_ROUTES = {CERTIFICATE_GROUP: 'CertificateGroup'};
