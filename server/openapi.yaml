@@ -452,8 +452,7 @@ paths:
   /assets/{id}/evidence.pdf:
     get:
       operationId: assets_evidence.pdf_retrieve
-      description: Return the asset's checks, issues and loans. Too many give 422
-        `evidence_pack_too_large`.
+      description: Return the asset's records and documents. Too many give 422 `evidence_pack_too_large`.
       parameters:
       - in: query
         name: endDate
@@ -652,6 +651,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AssetRestrictions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/{id}/state.pdf:
+    get:
+      operationId: assets_state.pdf_retrieve
+      description: Return the asset's restrictions, certificates, checks, issues and
+        holder as they stood at `at`.
+      parameters:
+      - in: query
+        name: at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -1910,6 +1945,42 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /certificate-expiries:
+    get:
+      operationId: certificate_expiries_retrieve
+      description: Return the current certificates that have expired, or expire within
+        30, 60 and 90 days.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 640
+          minimum: 1
+          default: 10
+        description: Groups per window.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - certificate-expiries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateExpiries'
           description: ''
         default:
           description: Error
@@ -3966,10 +4037,11 @@ paths:
         name: kind
         schema:
           type: string
-          x-spec-enum-id: ad330ef90e8cb8ed
+          x-spec-enum-id: 0d5f47c8acd18b5a
           enum:
           - assignment
           - due_soon
+          - expiry
           - issue
           - loan_due
           - overdue
@@ -4196,6 +4268,266 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /qualification-types:
+    get:
+      operationId: qualification_types_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - qualification-types
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQualificationTypeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: qualification_types_create
+      tags:
+      - qualification-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRecordTypeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QualificationType'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QualificationType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /qualification-types/{id}:
+    get:
+      operationId: qualification_types_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - qualification-types
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QualificationType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: qualification_types_partial_update
+      description: Archiving a type that a category requires gives 409.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - qualification-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecordTypeInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QualificationType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /qualifications:
+    get:
+      operationId: qualifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: qualificationTypeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: Staff get 403 for another user's id.
+      tags:
+      - qualifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQualificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: qualifications_create
+      description: 'A qualification is never edited: void it and record it again.'
+      tags:
+      - qualifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QualificationInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Qualification'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Qualification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /qualifications/{id}:
+    get:
+      operationId: qualifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - qualifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Qualification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /qualifications/{id}/void:
+    post:
+      operationId: qualifications_void_create
+      description: It stops counting at once. Safe to repeat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - qualifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoidRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Qualification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recognise:
     post:
       operationId: recognise_create
@@ -4256,9 +4588,13 @@ paths:
           type: string
           enum:
           - audit
+          - certificates
+          - certificates-due
           - inspections
           - issues
           - loans
+          - qualifications
+          - qualifications-due
         required: true
       tags:
       - reports
@@ -4309,9 +4645,13 @@ paths:
           type: string
           enum:
           - audit
+          - certificates
+          - certificates-due
           - inspections
           - issues
           - loans
+          - qualifications
+          - qualifications-due
         required: true
       tags:
       - reports
@@ -4361,9 +4701,13 @@ paths:
           type: string
           enum:
           - audit
+          - certificates
+          - certificates-due
           - inspections
           - issues
           - loans
+          - qualifications
+          - qualifications-due
         required: true
       tags:
       - reports
@@ -5528,6 +5872,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/import:
+    post:
+      operationId: users_import_create
+      description: Import a CSV, .xlsx or .xls staff list. Unless `dryRun` is set,
+        new addresses are invited.
+      tags:
+      - users
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UserImportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/import/sample.csv:
+    get:
+      operationId: users_import_sample.csv_retrieve
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -6827,6 +7220,13 @@ components:
           items:
             $ref: '#/components/schemas/CertificateRequirement'
           readOnly: true
+        qualificationTypeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Qualification type ids
+          readOnly: true
         isStarter:
           type: boolean
           readOnly: true
@@ -6838,6 +7238,7 @@ components:
       - isStarter
       - name
       - orgId
+      - qualificationTypeIds
       - schedules
     CategoryMergeRequest:
       type: object
@@ -6981,6 +7382,46 @@ components:
       - voidReason
       - voidedAt
       - voidedBy
+    CertificateExpiries:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        windows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpiryWindow'
+      required:
+      - windows
+    CertificateGroup:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        expiresOn:
+          type: string
+          format: date
+        certificateTypeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - assetIds
+      - categoryId
+      - certificateTypeId
+      - expiresOn
+      - siteId
     CertificateInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7702,6 +8143,28 @@ components:
       - code
       - fieldErrors
       - message
+    ExpiryWindow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        maxDayCount:
+          type: integer
+          description: The days from today to its last date. It starts after the previous
+            window; -1 has expired.
+        count:
+          type: integer
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CertificateGroup'
+        hasMore:
+          type: boolean
+      required:
+      - count
+      - groups
+      - hasMore
+      - maxDayCount
     FailedItem:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9796,6 +10259,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CertificateRequirementInputRequest'
+        qualificationTypeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Any one suffices.
+          maxItems: 10
         clientId:
           type: string
           format: uuid
@@ -9962,8 +10432,9 @@ components:
           - overdue
           - issue
           - loan_due
+          - expiry
           type: string
-          x-spec-enum-id: ad330ef90e8cb8ed
+          x-spec-enum-id: 0d5f47c8acd18b5a
           readOnly: true
         refEntity:
           type: string
@@ -10027,9 +10498,10 @@ components:
             - overdue
             - issue
             - loan_due
+            - expiry
             type: string
-            x-spec-enum-id: ad330ef90e8cb8ed
-          maxItems: 5
+            x-spec-enum-id: 0d5f47c8acd18b5a
+          maxItems: 6
       required:
       - id
       - mutedKinds
@@ -10047,9 +10519,10 @@ components:
             - overdue
             - issue
             - loan_due
+            - expiry
             type: string
-            x-spec-enum-id: ad330ef90e8cb8ed
-          maxItems: 5
+            x-spec-enum-id: 0d5f47c8acd18b5a
+          maxItems: 6
       required:
       - mutedKinds
     OneOffAssignment:
@@ -10303,6 +10776,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedQualificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Qualification'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedQualificationTypeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QualificationType'
         next:
           type: string
           format: uri
@@ -10564,6 +11065,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CertificateRequirementInputRequest'
+        qualificationTypeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Any one suffices.
+          maxItems: 10
         resetsAssets:
           type: boolean
           description: Gives every asset exactly the default schedules.
@@ -10916,6 +11424,158 @@ components:
           maxLength: 255
       required:
       - token
+    Qualification:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+        documentKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Document keys
+          readOnly: true
+        recordedBy:
+          type: string
+          format: uuid
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        voidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        voidedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        voidReason:
+          type: string
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        qualificationTypeId:
+          type: string
+          format: uuid
+          readOnly: true
+        expiresOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - clientId
+      - documentKeys
+      - expiresOn
+      - id
+      - qualificationTypeId
+      - receivedAt
+      - recordedBy
+      - reference
+      - userId
+      - voidReason
+      - voidedAt
+      - voidedBy
+    QualificationInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeat stores nothing and gives 200.
+        reference:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 120
+        documentKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded media of the kind `document`.
+          maxItems: 10
+        userId:
+          type: string
+          format: uuid
+        qualificationTypeId:
+          type: string
+          format: uuid
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+          description: Its last valid day. Without one it never expires.
+      required:
+      - clientId
+      - qualificationTypeId
+      - userId
+    QualificationPreview:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        typeName:
+          type: string
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - expiresOn
+      - typeName
+    QualificationType:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        intervalMonths:
+          type: integer
+          readOnly: true
+          nullable: true
+        basis:
+          type: string
+          readOnly: true
+        starterKey:
+          type: string
+          readOnly: true
+        isArchived:
+          type: boolean
+          readOnly: true
+      required:
+      - basis
+      - id
+      - intervalMonths
+      - isArchived
+      - name
+      - starterKey
     ReadAllRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11181,6 +11841,8 @@ components:
           format: date-time
         missingReportCount:
           type: integer
+        qualificationCount:
+          type: integer
         certificateCount:
           type: integer
         shiftCount:
@@ -11213,6 +11875,7 @@ components:
       - loanCount
       - loanRequestCount
       - missingReportCount
+      - qualificationCount
       - shiftCount
     Schedule:
       type: object
@@ -12381,6 +13044,288 @@ components:
       - role
       - status
       - teamIds
+    UserImportRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          default: day_first
+          description: Applies if the file fits both orders.
+        sheetName:
+          type: string
+          minLength: 1
+        encoding:
+          type: string
+          minLength: 1
+          default: windows-1252
+          description: 'For text that has no byte order mark and is not UTF-8: windows-1250,
+            windows-1251, windows-1252, windows-1253, windows-1254, windows-1255,
+            windows-1256, windows-1257, windows-1258, iso-8859-1, iso-8859-2, iso-8859-15,
+            macintosh, cp850, gb18030, shift_jis, utf-8, utf-16.'
+        hasHeader:
+          type: boolean
+          nullable: true
+          description: Detected by default.
+        columnMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from field name to column index (from 0), header
+            or null. A repeatable field also takes a list.
+        statusMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to `usable` or `unusable`.
+        siteMapping:
+          type: string
+          minLength: 1
+          description: A JSON object from cell text to a site id, or null for a location
+            in the default site.
+        skipInvalidRows:
+          type: boolean
+          default: false
+          description: Import the other rows, if `canSkipInvalidRows` is true.
+        siteId:
+          type: string
+          format: uuid
+        progressId:
+          type: string
+          format: uuid
+          description: A new UUID, for `GET /imports/progress`.
+        allowPromotions:
+          type: boolean
+          default: false
+          description: Let the file raise a stored user's role.
+      required:
+      - file
+    UserImportResult:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isImported:
+          type: boolean
+          description: False for a dry run, or if errors refused the file.
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        unappliedCount:
+          type: integer
+          description: Cells whose value the import does not apply.
+        errorCount:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        invalidRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvalidRow'
+        canSkipInvalidRows:
+          type: boolean
+        skippedCount:
+          type: integer
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        statusValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusValue'
+        siteValues:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteValue'
+          description: Site and location cells that name no site.
+        hasHeader:
+          type: boolean
+        assumedEncoding:
+          type: string
+          nullable: true
+          description: Null unless `encoding` applied.
+        encodingExample:
+          type: string
+          nullable: true
+          description: A cell that depends on it.
+        importFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+        sheetName:
+          type: string
+          nullable: true
+        sheetNames:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        columnMapping:
+          type: object
+          additionalProperties:
+            type: integer
+            nullable: true
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: An example, if every date in the file fits both orders.
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserPreviewRow'
+        invitationCount:
+          type: integer
+          description: A dry run sends none of them.
+        newBorrowerCount:
+          type: integer
+        withheldPromotionCount:
+          type: integer
+          description: Roles that `allowPromotions` would raise.
+        elevatedUsers:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserPreview'
+          description: Everyone who becomes a Supervisor or Admin.
+        namesakeNames:
+          type: array
+          items:
+            type: string
+          description: New users whose name a stored user has, with another address.
+        newTeamNames:
+          type: array
+          items:
+            type: string
+        newQualificationTypeNames:
+          type: array
+          items:
+            type: string
+      required:
+      - ambiguousDate
+      - assumedEncoding
+      - canSkipInvalidRows
+      - columnMapping
+      - columns
+      - createdCount
+      - dateOrder
+      - elevatedUsers
+      - encodingExample
+      - errorCount
+      - errors
+      - hasHeader
+      - importFields
+      - invalidRows
+      - invitationCount
+      - isImported
+      - namesakeNames
+      - newBorrowerCount
+      - newQualificationTypeNames
+      - newTeamNames
+      - preview
+      - rowCount
+      - sheetName
+      - sheetNames
+      - siteValues
+      - skippedCount
+      - skippedRows
+      - statusValues
+      - unappliedCount
+      - unchangedCount
+      - updatedCount
+      - withheldPromotionCount
+    UserPreview:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+          readOnly: true
+        company:
+          type: string
+          readOnly: true
+        canSignIn:
+          type: boolean
+          readOnly: true
+      required:
+      - canSignIn
+      - company
+      - email
+      - name
+      - role
+    UserPreviewRow:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        row:
+          type: integer
+        action:
+          enum:
+          - create
+          - update
+          - keep
+          type: string
+          x-spec-enum-id: 6facdd47a2ffb5e5
+        differences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Difference'
+        record:
+          $ref: '#/components/schemas/UserPreview'
+        teamNames:
+          type: array
+          items:
+            type: string
+        qualifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/QualificationPreview'
+      required:
+      - action
+      - differences
+      - qualifications
+      - record
+      - row
+      - teamNames
     Utilisation:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -29,7 +29,10 @@ class HolidayCalendar:
         # An upgraded site still has the two older fields, but version 16 ignores them.
         if self.list_assignments is not None:
             return find_assigned_list_name(self.list_assignments, employee, day)
-        return employee["holiday_list"] or self.load_company(employee["company"]).get("default_holiday_list")
+        if employee["holiday_list"]:
+            return str(employee["holiday_list"])
+        company: Document = self.load_company(employee["company"])
+        return company.get("default_holiday_list")
 
 
 def fetch_list_assignments(client: HrClient) -> ListAssignments | None:

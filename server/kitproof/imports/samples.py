@@ -35,3 +35,12 @@ def build_asset_sample(user: User) -> list[list[str]]:
         ["Example ladder", "EXAMPLE-1", "Access", "EX-004417", site_name, "7", template_name, format_day(-2)],
         ["Example stepladder", "", "Access", "", site_name, "30", template_name, ""],
     ]
+
+
+def build_user_sample(user: User) -> list[list[str]]:
+    """The only address is that of `user`, so importing the sample invites nobody."""
+    return [
+        ["Name", "Email", "Role", "Teams", "Company", "IPAF PAL card expiry"],
+        [user.name, user.email or "", user.get_role_display(), "", user.company, ""],
+        ["Example Borrower", "", "", "", "Example Roofing", format_day(365)],
+    ]

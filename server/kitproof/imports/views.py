@@ -15,10 +15,12 @@ from kitproof.imports.assets.serializers import AssetImportResultSerializer, Ass
 from kitproof.imports.progress import load_progress
 from kitproof.imports.request_serializers import ImportProgressQuerySerializer
 from kitproof.imports.result_serializers import ImportProgressSerializer
-from kitproof.imports.samples import build_asset_sample, build_shift_sample
+from kitproof.imports.samples import build_asset_sample, build_shift_sample, build_user_sample
 from kitproof.imports.services import import_file
 from kitproof.imports.shifts.importer import build_shift_importer
 from kitproof.imports.shifts.serializers import ShiftImportResultSerializer, ShiftImportSerializer
+from kitproof.imports.users.importer import build_user_importer
+from kitproof.imports.users.serializers import UserImportResultSerializer, UserImportSerializer
 
 
 class ShiftImportView(BaseView):
@@ -49,6 +51,18 @@ class AssetImportView(BaseView):
         return Response(AssetImportResultSerializer(result).data)
 
 
+class UserImportView(BaseView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(request=UserImportSerializer, responses=UserImportResultSerializer)
+    def post(self, request: Request) -> Response:
+        """Import a CSV, .xlsx or .xls staff list. Unless `dryRun` is set, new addresses are invited."""
+        options = self.validate_body(UserImportSerializer)
+        importer = build_user_importer(allow_promotions=options.pop("allow_promotions"))
+        result = import_file(actor=self.user, importer=importer, **options)
+        return Response(UserImportResultSerializer(result).data)
+
+
 class ImportProgressView(BaseView):
     minimum_roles = {"get": Role.SUPERVISOR}
 
@@ -63,6 +77,12 @@ class ShiftSampleView(FileViewMixin, BaseView):
     @extend_schema(responses=CSV_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         return build_csv_response(build_shift_sample(self.user))
+
+
+class UserSampleView(FileViewMixin, BaseView):
+    @extend_schema(responses=CSV_RESPONSES)
+    def get(self, request: Request) -> HttpResponse:
+        return build_csv_response(build_user_sample(self.user))
 
 
 class AssetSampleView(FileViewMixin, BaseView):

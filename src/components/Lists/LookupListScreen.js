@@ -18,6 +18,7 @@ import {useSyncEngine} from '@providers/AccountContext';
 const LookupListScreen = ({
   title,
   addAction,
+  secondaryAction,
   notice,
   searchLabel,
   filterGroups,
@@ -36,7 +37,14 @@ const LookupListScreen = ({
       header={
         <ScreenHeader
           title={title}
-          actions={<IconButton icon="plus" color="link" {...addAction} />}
+          actions={
+            <>
+              {secondaryAction && (
+                <IconButton color="link" {...secondaryAction} />
+              )}
+              <IconButton icon="plus" color="link" {...addAction} />
+            </>
+          }
         />
       }>
       <PagedList

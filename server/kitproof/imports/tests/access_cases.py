@@ -17,7 +17,15 @@ def build_asset_call(tenant, actor):
     )
 
 
+def build_user_call(tenant, actor):
+    return Call(
+        body={"file": build_upload("Name,Company\nDan Price,Northside Roofing")}, body_format="multipart"
+    )
+
+
 ACCESS_CASES = [
+    AccessCase("POST /users/import", "admin", build_user_call),
+    AccessCase("GET /users/import/sample.csv", "admin"),
     AccessCase("POST /shifts/import", "admin", build_shift_call),
     AccessCase("GET /shifts/import/sample.csv", "admin"),
     AccessCase("POST /assets/import", "supervisor", build_asset_call),

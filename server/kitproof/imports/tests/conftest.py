@@ -30,3 +30,8 @@ def import_shifts(tenant, worker):
 def import_assets(tenant):
     defaults = {"templateId": create_template(tenant).id}
     return lambda content, **options: send_file(tenant, "assets", content, **defaults | options).json()
+
+
+@pytest.fixture
+def import_users(tenant):
+    return lambda content, **options: send_file(tenant, "users", content, **options).json()

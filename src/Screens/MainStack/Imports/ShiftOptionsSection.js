@@ -1,6 +1,5 @@
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import DateTimeField from '@components/Forms/DateTimeField';
+import DateField from '@components/Forms/DateField';
 import FormSection from '@components/Forms/FormSection';
 import RadioListField from '@components/Forms/RadioListField';
 import ShiftCodesSection from './ShiftCodesSection';
@@ -23,14 +22,11 @@ const ShiftOptionsSection = ({flow}) => {
         <FormSection
           title={t('imports.shifts.week.title')}
           hint={t('imports.shifts.week.hint')}>
-          <DateTimeField
+          <DateField
             isRequired
-            mode="date"
             label={t('imports.shifts.week.label')}
             value={options.weekStart}
-            onChange={instant =>
-              updatePreview({weekStart: moment(instant).format('YYYY-MM-DD')})
-            }
+            onChange={weekStart => updatePreview({weekStart})}
           />
         </FormSection>
       )}

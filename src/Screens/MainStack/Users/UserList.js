@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {ROUTES} from '@constants/routeNames';
 import {isOutsideBorrower} from '@domain/borrowers';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
@@ -73,6 +74,14 @@ const UserList = ({selectedId, onSelect}) => {
             isAdmin ? USER_ROUTES.USER_FORM : USER_ROUTES.BORROWER_FORM,
           ),
       }}
+      secondaryAction={
+        isAdmin && {
+          icon: 'file-upload-outline',
+          label: t('imports.users.title'),
+          onPress: () =>
+            navigation.navigate(ROUTES.IMPORT_FILE, {kind: 'users'}),
+        }
+      }
       searchLabel={t('people.search')}
       filterGroups={filterGroups}
       selectRecords={filters => filterUsers(users, filters)}
