@@ -3,6 +3,7 @@ from typing import Any
 from django.db.models import Q, Value
 from django.db.models.functions import Concat
 
+from kitproof.assets.formatting import format_interval
 from kitproof.assets.models import (
     ArchiveReason,
     Asset,
@@ -33,6 +34,11 @@ class CustomFieldsValue(AuditValue):
         return "; ".join(f"{field['label']}: {field['value']}" for field in value)
 
 
+class DefaultSchedulesValue(AuditValue):
+    def describe_value(self, value: Any, context: ValueContext) -> str:
+        return "; ".join(format_interval(row["intervalCount"], row["intervalUnit"]) for row in value)
+
+
 CATEGORY = EntityDeclaration(
     model=Category,
     audit=AuditRules(
@@ -48,7 +54,7 @@ CATEGORY = EntityDeclaration(
             "qualificationTypeIds": ReferenceValue("Accepted qualifications", "qualificationType"),
             "certificateRequirements": LengthValue("Required certificates"),
             "isStarter": None,
-            "schedules": LengthValue("Default checks"),
+            "schedules": DefaultSchedulesValue("Default checks"),
         },
     ),
     export_sections={},

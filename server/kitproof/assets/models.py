@@ -82,6 +82,8 @@ class Category(SharedEntity):
     certificate_requirements = models.JSONField(default=list, db_default=[])
     # A user of its assets needs a qualification of any one of these types.
     qualification_type_ids = ArrayField(models.UUIDField(), default=list, db_default=[])
+    # The teams that `schedules` names. The relation keeps them from being deleted.
+    schedule_teams = models.ManyToManyField(Team, related_name="+")
     # True for a starter category until a Supervisor saves it.
     is_starter = models.BooleanField(default=False)
 

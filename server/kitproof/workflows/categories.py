@@ -14,7 +14,12 @@ from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.import_marker import mark_import_running
 from kitproof.qualifications.qualification_types import validate_qualification_type_ids
 from kitproof.workflows.asset_categories import change_categories
-from kitproof.workflows.category_schedules import change_defaults, plan_merge, validate_defaults
+from kitproof.workflows.category_schedules import (
+    change_defaults,
+    link_schedule_teams,
+    plan_merge,
+    validate_defaults,
+)
 from kitproof.workflows.schedules import replace_schedules
 from kitproof.writes.transaction import Write, begin_write
 
@@ -47,6 +52,7 @@ def create_category(
         validate_defaults(schedules)
         reserve_name(write, category, name)
         write.create_row(category)
+        link_schedule_teams(category)
         if certificate_start_dates:
             change_requirements(write, category, certificate_start_dates)
     return category
@@ -94,6 +100,7 @@ def merge_categories(*, actor: User, source: Category, target: Category) -> Cate
         source, target = write.reload_row(source), write.reload_row(target)
         replace_schedules(write, plan_merge(source, target))
         write.update_row(target, action="merged", **compute_merged_values(source, target))
+        link_schedule_teams(target)
         # The assets of `target` are included, because it may have gained requirements.
         assets = Asset.unscoped.filter(category__in=[source, target]).prefetch_related("site")
         change_categories(write, dict.fromkeys(assets, target))

@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from django.db.models import QuerySet
 
+from kitproof.assets.category_merging import compute_merged_values
 from kitproof.assets.category_schedules import (
     list_default_settings,
     order_primary_first,
@@ -15,7 +16,12 @@ from kitproof.assets.category_schedules import (
     serialise_settings,
 )
 from kitproof.assets.models import Asset, Category
-from kitproof.assets.schedule_settings import ScheduleSettings, list_schedule_settings, validate_schedule_list
+from kitproof.assets.schedule_settings import (
+    ScheduleSettings,
+    list_schedule_settings,
+    parse_settings,
+    validate_schedule_list,
+)
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.workflows.schedules import replace_schedules
@@ -54,6 +60,14 @@ def store_defaults(write: Write, category: Category, defaults: Sequence[Schedule
     """Changes no asset."""
     validate_defaults(defaults)
     write.update_row(category, schedules=[serialise_settings(default) for default in defaults])
+    link_schedule_teams(category)
+
+
+def link_schedule_teams(category: Category) -> None:
+    """Call after `category.schedules` is stored."""
+    category.schedule_teams.set(
+        {default.team_id for default in list_default_settings(category) if default.team_id}
+    )
 
 
 def change_defaults(
@@ -99,7 +113,7 @@ def plan_reset(assets: Iterable[Asset], defaults: Sequence[ScheduleSettings]) ->
 
 def plan_merge(source: Category, target: Category) -> SchedulePlan:
     """A moved asset keeps all its schedules as its own, so a merge only ever adds schedules."""
-    defaults = list_default_settings(target) or list_default_settings(source)
+    defaults = [parse_settings(document) for document in compute_merged_values(source, target)["schedules"]]
     return plan_rebase(get_assets(source), [], defaults) | plan_rebase(
         get_assets(target), list_default_settings(target), defaults
     )

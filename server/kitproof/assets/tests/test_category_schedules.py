@@ -2,6 +2,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.tests.factories import build_asset_body
 from kitproof.checklists.tests.factories import build_item, create_template
 
@@ -223,6 +224,14 @@ def test_archived_template_leaves_the_defaults(register, tenant):
     tenant.admin_client.post(f"/templates/{register.template_ids['Weekly']}/archive")
 
     assert register.list_schedules(register.create_asset()) == [SHIFT, SERVICE]
+
+
+def test_team_of_a_default_cannot_be_deleted(register, tenant):
+    team = TeamFactory(organisation=tenant.organisation)
+    [schedule] = register.build_schedules([WEEKLY])
+    register.client.post("/categories", {"name": "Trucks", "schedules": [schedule | {"teamId": team.id}]})
+
+    assert tenant.admin_client.delete(f"/teams/{team.id}").json()["code"] == "team_in_use"
 
 
 def test_template_of_another_organisation_is_not_found(register, other_tenant):

@@ -8,7 +8,8 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from kitproof.annotations.models import Annotation
-from kitproof.assets.models import Asset, IntervalUnit, Schedule
+from kitproof.assets.formatting import format_interval
+from kitproof.assets.models import Asset, Schedule
 from kitproof.assets.restrictions import (
     AssetState,
     Readiness,
@@ -23,7 +24,7 @@ from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
 from kitproof.certificates.models import Certificate
 from kitproof.certificates.summaries import build_certificate_summaries, load_type_names
-from kitproof.documents.formatting import describe_choice, describe_count, format_number, join_lines
+from kitproof.documents.formatting import describe_choice, format_number, join_lines
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import summarise_issue
 from kitproof.loans.models import LoanReturn
@@ -162,10 +163,7 @@ def describe_schedule(schedule: Schedule) -> str:
 
 
 def describe_interval(schedule: Schedule) -> str:
-    count, unit = schedule.interval_count, schedule.interval_unit
-    if unit == IntervalUnit.METER:
-        return f"every {format_number(count, schedule.asset.meter_unit or 'on the meter')}"
-    return f"every {unit if count == 1 else describe_count(count, unit)}"
+    return format_interval(schedule.interval_count, schedule.interval_unit, schedule.asset.meter_unit)
 
 
 def describe_due_time(asset: Asset, due_at: datetime | None) -> str:

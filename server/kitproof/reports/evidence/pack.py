@@ -152,6 +152,7 @@ def build_asset_facts(asset: Asset, state: PrintedAssetState) -> list[Flowable]:
         ("Asset", describe_asset(asset)),
         ("Serial number", asset.serial),
         ("Category", asset.category_name),
+        ("Make and model", f"{asset.make} {asset.model}".strip()),
         ("Readiness", state.readiness),
         ("Restrictions", state.restrictions),
         ("Status", describe_state(asset.current_status.status)),

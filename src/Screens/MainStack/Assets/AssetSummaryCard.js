@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import ReferencePhoto from '@components/Assets/ReferencePhoto';
 import Card from '@components/Cards/Card';
 import AppText from '@components/Text/AppText';
@@ -11,6 +12,7 @@ import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
 const MIN_CELL_WIDTH = 100;
 const CELL_GAP = 8;
+const PHOTO_SIZE = 92;
 
 const GridCell = ({label, value}) => (
   <View style={[styles.cell, {minWidth: MIN_CELL_WIDTH * useFontScale()}]}>
@@ -30,12 +32,14 @@ const AssetSummaryCard = ({asset, timeZone}) => {
 
   return (
     <Card style={[styles.card, isTablet && styles.tabletCard]}>
-      {asset.photoKeys.length > 0 && (
+      {asset.photoKeys.length > 0 ? (
         <ReferencePhoto
           photoKeys={asset.photoKeys}
           label={t('assetDetail.viewPhotos')}
           style={isTablet ? styles.tabletPhoto : styles.photo}
         />
+      ) : (
+        <AssetThumbnail asset={asset} size={PHOTO_SIZE} />
       )}
       <View style={[styles.grid, {flexBasis: minGridWidth}]}>
         <GridCell
@@ -67,7 +71,7 @@ export default AssetSummaryCard;
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   tabletCard: {columnGap: 20},
-  photo: {width: 92, height: 92},
+  photo: {width: PHOTO_SIZE, height: PHOTO_SIZE},
   tabletPhoto: {width: 176, height: 132},
   grid: {
     flexGrow: 1,
