@@ -29,6 +29,9 @@ def link_documents(
         if media_by_key[key].kind != MediaKind.DOCUMENT:
             message = f"Media {key} has the kind {media_by_key[key].kind}; expected document."
             raise RequestError("media_key_invalid", message, field_name=field_name)
+        if is_shared and media_by_key[key].signer_id:
+            message = f"Media {key} is private to the holder of a qualification."
+            raise RequestError("media_key_invalid", message, field_name=field_name)
     links = [
         MediaLink(media_id=key, model_label=row._meta.label_lower, row_id=row.pk, is_shared=is_shared)
         for row, row_keys in keys_by_row.items()

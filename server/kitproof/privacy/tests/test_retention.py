@@ -36,6 +36,7 @@ from kitproof.privacy.tests.history import (
     create_superseded_inspection,
     is_stored,
 )
+from kitproof.qualifications.models import Qualification
 from kitproof.shifts.models import Shift
 from kitproof.shifts.tests.factories import create_shift
 from kitproof.sync.models import Change
@@ -45,6 +46,7 @@ from tests.tenant import create_client
 MODELS_BY_PREVIEW_KEY = {
     "inspectionCount": Inspection,
     "certificateCount": Certificate,
+    "qualificationCount": Qualification,
     "issueCount": Issue,
     "loanCount": Loan,
     "loanRequestCount": LoanRequest,

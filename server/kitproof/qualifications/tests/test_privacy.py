@@ -3,7 +3,9 @@ from datetime import date
 import orjson
 import pytest
 
+from kitproof.assets.tests.factories import create_asset
 from kitproof.audit_chain.models import AuditPayload
+from kitproof.certificates.tests.factories import build_certificate_body, create_certificate_type
 from kitproof.media.storage import get_media_storage
 from kitproof.media.tests.factories import create_media
 from kitproof.privacy.retention.purge import purge_organisation
@@ -71,6 +73,14 @@ def test_photo_cannot_be_attached_for_another_user(tenant, qualification, photo)
     body = build_qualification_body(tenant, userId=tenant.create_user().id, documentKeys=[photo.id])
 
     assert tenant.supervisor_client.post("/qualifications", body).json()["code"] == "media_key_invalid"
+
+
+def test_photo_cannot_be_shared_through_a_certificate(tenant, qualification, photo):
+    body = build_certificate_body(
+        create_asset(tenant), create_certificate_type(tenant), documentKeys=[photo.id]
+    )
+
+    assert tenant.supervisor_client.post("/certificates", body).json()["code"] == "media_key_invalid"
 
 
 def download_export(tenant, user):

@@ -19,7 +19,7 @@ import {
   DEFECTS_SCHEMA,
   EXAMINATION_SCHEMA,
 } from './examinationSchema';
-import {useExaminationSubmission} from './useExaminationSubmission';
+import {useDocumentSubmission} from '@utils/Hooks/useDocumentSubmission';
 
 const SCHEMA = EXAMINATION_SCHEMA.shape({
   assetId: defineRequiredChoice(),
@@ -33,7 +33,7 @@ const CertificateForm = ({route}) => {
   const today = useSiteDate(asset?.siteId);
   const certificateType = useLookup('certificateType').byId[certificateTypeId];
   const [recordCertificate] = useRecordCertificateMutation();
-  const submitBody = useExaminationSubmission(recordCertificate);
+  const submitBody = useDocumentSubmission(recordCertificate);
   const closeForm = useCloseForm();
   if (asset === undefined) {
     return <PendingScreen title={t('certificates.add')} />;

@@ -11,10 +11,9 @@ import SwitchRow from '@components/Forms/SwitchRow';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import DocumentField from '@components/Media/DocumentField';
 import RecordTypeField from '@components/RecordTypes/RecordTypeField';
-import {useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import i18n from '@translations/i18n';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useDocumentSubmission} from '@utils/Hooks/useDocumentSubmission';
 import {buildRecordOptions} from '@utils/text';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 
@@ -96,16 +95,12 @@ const QualificationFields = () => {
 const QualificationForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
-  const getClientId = useClientId();
-  const {uploadMedia} = useSyncEngine();
   const [recordQualification] = useRecordQualificationMutation();
+  const submitBody = useDocumentSubmission(recordQualification);
   const {userId = '', qualificationTypeId = ''} = route.params ?? {};
 
-  const saveQualification = async ({isUnlimited, expiresOn, ...values}) => {
-    const body = {...values, expiresOn: isUnlimited ? null : expiresOn};
-    await uploadMedia(body.documentKeys);
-    return recordQualification({...body, clientId: getClientId(body)}).unwrap();
-  };
+  const saveQualification = ({isUnlimited, expiresOn, ...values}) =>
+    submitBody({...values, expiresOn: isUnlimited ? null : expiresOn});
 
   return (
     <FormScreen

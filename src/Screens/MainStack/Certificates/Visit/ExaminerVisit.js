@@ -14,7 +14,7 @@ import {
   buildInitialExamination,
   EXAMINATION_SCHEMA,
 } from '../examinationSchema';
-import {useExaminationSubmission} from '../useExaminationSubmission';
+import {useDocumentSubmission} from '@utils/Hooks/useDocumentSubmission';
 import VisitAssetsField from './VisitAssetsField';
 import VisitResults from './VisitResults';
 
@@ -33,7 +33,7 @@ const ExaminerVisit = ({route}) => {
   const today = useSiteDate();
   const certificateType = useLookup('certificateType').byId[certificateTypeId];
   const [recordVisit] = useRecordVisitMutation();
-  const submitBody = useExaminationSubmission(recordVisit);
+  const submitBody = useDocumentSubmission(recordVisit);
   const closeForm = useCloseForm();
 
   return (

@@ -2,7 +2,7 @@ import {useSyncEngine} from '@providers/AccountContext';
 import {useClientId} from '@utils/Hooks/useClientId';
 
 /** Returns `submitBody(body)`, which uploads the body's documents and then passes it to `sendRequest`. */
-export const useExaminationSubmission = sendRequest => {
+export const useDocumentSubmission = sendRequest => {
   const {outbox} = useSyncEngine();
   const getClientId = useClientId();
   return async body => {
