@@ -11,6 +11,7 @@ import {
 } from './inspectionRules';
 import {findMeterAnswer, findReadingFlag, getCurrentReading} from './meters';
 import {hasSubmittedBlock, listRestrictions} from './restrictions';
+import {getAssetStatus} from './timedBlocks';
 import {areAnswersExpired} from './schedules';
 import {clampTimestamp, isEarlier} from './timestamps';
 
@@ -25,7 +26,7 @@ export const getInspectionDraftKey = (assetId, templateId) =>
 
 const getBlockedAt = asset =>
   hasSubmittedBlock(listRestrictions(asset, {at: getCurrentTime()}))
-    ? asset.statusChangedAt
+    ? getAssetStatus(asset, {at: getCurrentTime()}).statusChangedAt
     : null;
 
 /** A slow clock must not date an inspection before a block or repair that the device already knows of. */

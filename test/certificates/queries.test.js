@@ -20,7 +20,7 @@ let database;
 beforeEach(async () => {
   const engine = await startEngine();
   engine.server.assets = [
-    buildAsset({id: 'hoist', category: 'Lifting', certificates: [SUMMARY]}),
+    buildAsset({id: 'saw', category: 'Lifting', certificates: [SUMMARY]}),
     buildAsset({id: 'sling', category: 'Lifting', status: 'archived'}),
     buildAsset({id: 'tower', category: 'Access', status: 'archived'}),
   ];

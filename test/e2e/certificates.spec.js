@@ -50,11 +50,18 @@ test('in airplane mode an asset turns to Do not use at midnight, and cannot be l
   await expect(getText(page, /^Its next check is due/)).toBeVisible();
 
   await page.clock.runFor(6000);
+  await page.clock.resume();
 
   await expect(page.getByRole('alert')).toContainText(
     `Do not use${TYPE_NAME} expired on`,
   );
-  await expect(getButton(page, 'Lend')).toBeDisabled();
+  await pressButton(page, 'Lend');
+  await expect(
+    getText(
+      page,
+      'Circular saw has an expired certificate, so it cannot be lent.',
+    ),
+  ).toBeVisible();
 });
 
 test('a Supervisor follows the suggestion on Home, and then adds the missing report', async ({
@@ -93,9 +100,9 @@ test('an examiner’s visit blocks only the asset with a dangerous defect', asyn
   await createAsset(admin, photo, {name: 'Web sling'});
   await requireCertificate(admin, asset);
   await signInUser(page, admin);
-  await openTab(page, 'More');
-  await pressRow(page, 'Certificates');
-  await pressButton(page, 'Record an examiner’s visit');
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Asset list options');
+  await pressRow(page, 'Record an examiner’s visit');
   await pressRow(page, 'Assets examined');
   await page.getByRole('checkbox', {name: 'Select all 2'}).click();
   await pressButton(page, 'Done');

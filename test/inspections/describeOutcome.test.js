@@ -25,6 +25,16 @@ test('a pass mentions an open issue', () => {
   expect(getOutcome({asset}).message).toContain('It has an open issue');
 });
 
+test('a pass does not call a due certificate an open issue', () => {
+  const requiredAt = new Date(Date.parse(NOW) + 60000).toISOString();
+  const asset = {
+    ...ASSET,
+    certificates: [{certificateTypeId: 'calibration', requiredAt}],
+  };
+
+  expect(getOutcome({asset}).message).toBe('Everything is in date.');
+});
+
 test.each([
   ['out of service', {...ASSET, status: 'out_of_service'}],
   ['blocked by a draft', {...ASSET, blockingDraftKey: 'issue:new'}],

@@ -77,9 +77,9 @@ test('examiner’s visit', async ({page, admin, photo}) => {
     await createAsset(admin, photo, {name, category: 'Lifting accessories'});
   }
   await signInUser(page, admin);
-  await openTab(page, 'More');
-  await pressRow(page, 'Certificates');
-  await pressButton(page, 'Record an examiner’s visit');
+  await openTab(page, 'Assets');
+  await pressButton(page, 'Asset list options');
+  await pressRow(page, 'Record an examiner’s visit');
   await pressRow(page, 'Assets examined');
   await page.getByRole('checkbox', {name: 'Select all 3'}).click();
   await captureScreen(page, 'certificate-visit-assets');

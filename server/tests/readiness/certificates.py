@@ -60,9 +60,9 @@ class CertificateSteps:
             expiresOn=expires_on,
             defects=self.simulation.random.choice([[], [], [defect]]),
         )
-        certificate = self.send_request("post", "/certificates", body)
-        self.oracle.certificates_by_id[certificate["id"]] = (examined_on, timezone.now(), expires_on)
-        self.oracle.repair_dates_by_issue_id |= {row["issueId"]: fix_by for row in certificate["defects"]}
+        if certificate := self.send_request("post", "/certificates", body):
+            self.oracle.certificates_by_id[certificate["id"]] = (examined_on, timezone.now(), expires_on)
+            self.oracle.repair_dates_by_issue_id |= {row["issueId"]: fix_by for row in certificate["defects"]}
 
     def void_certificate(self):
         certificate_id, _ = self.oracle.certificates_by_id.popitem()

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from io import BytesIO
 from uuid import UUID, uuid4
 
 from dateutil.relativedelta import relativedelta
@@ -61,12 +62,14 @@ def build_examination(
 
 
 def upload_report(demo: Demo, lines: list[str]) -> UUID:
-    canvas = Canvas("report.pdf")
+    buffer = BytesIO()
+    canvas = Canvas(buffer)
     canvas.setFont("Helvetica-Bold", 22)
     canvas.drawString(60, 640, "Sample report of thorough examination")
     canvas.setFont("Helvetica", 16)
     for index, line in enumerate(lines):
         canvas.drawString(60, 580 - 36 * index, line)
-    file = SimpleUploadedFile("report.pdf", canvas.getpdfdata())
+    canvas.save()
+    file = SimpleUploadedFile("report.pdf", buffer.getvalue())
     media, _ = upload_media(actor=demo.supervisor, file=file, kind="document")
     return media.id

@@ -9,7 +9,7 @@ from kitproof.certificates.tests.factories import create_certificate, get_day, g
 from kitproof.certificates.tests.queries import fetch_json, get_status, list_codes, list_urgent_titles
 from kitproof.core.times import format_iso_instant
 from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.tests.factories import build_loan_body, create_loan
+from kitproof.loans.tests.factories import build_loan_body, create_approved_request, create_loan
 from tests.tenant import create_client
 
 
@@ -82,6 +82,25 @@ def test_write_between_the_expiry_and_the_scan_loses_no_warning(tenant, asset, e
     create_loan(tenant, asset)
     time_machine.move_to(expires_at)
     create_issue(tenant, asset, severity="low")
+
+    scan_due_blocks()
+
+    assert list_urgent_titles(tenant.staff) == ["Do not use Scissor lift"]
+
+
+def test_offline_loan_that_arrives_after_the_scan_warns_the_holder(tenant, asset, expires_at, time_machine):
+    body = build_loan_body(asset, tenant.staff, recordedOffline=True, dueAt=get_day_start(5))
+    time_machine.move_to(expires_at)
+    scan_due_blocks()
+
+    create_client(tenant.supervisor).post("/loans", body)
+
+    assert list_urgent_titles(tenant.staff) == ["Do not use Scissor lift"]
+
+
+def test_scan_warns_the_user_who_reserved_the_asset(tenant, asset, expires_at, time_machine):
+    create_approved_request(tenant, asset, due_at=get_day_start(5))
+    time_machine.move_to(expires_at)
 
     scan_due_blocks()
 

@@ -35,8 +35,8 @@ const describeBlock = ({inspection, asset, answeredItems}) => {
   );
 };
 
-/** Describes a pass of an asset that is in date. `advisoryCount` is its number of open issues. */
-const describePass = ({failedItemLabels = [], isUnsent}, advisoryCount) => {
+/** Describes a pass of an asset that is in date. */
+const describePass = ({failedItemLabels = [], isUnsent}, openIssueCount) => {
   const count = failedItemLabels.length;
   if (count > 0) {
     return buildCautionOutcome(
@@ -53,7 +53,7 @@ const describePass = ({failedItemLabels = [], isUnsent}, advisoryCount) => {
     icon: 'check-bold',
     fill: 'success',
     title: i18n.t('inspectionResult.passed'),
-    message: i18n.t('inspectionResult.inDate', {count: advisoryCount}),
+    message: i18n.t('inspectionResult.inDate', {count: openIssueCount}),
   };
 };
 
@@ -99,7 +99,8 @@ export const describeOutcome = (details, restrictions, userBlockReason) => {
       describeCause('inspectionResult.inspectionRequired.message'),
     );
   }
-  const outcome = describePass(inspection, restrictions.length);
+  const openIssues = restrictions.filter(({code}) => code === 'open_issue');
+  const outcome = describePass(inspection, openIssues.length);
   return userBlockReason && outcome.fill === 'success'
     ? buildUnauthorisedOutcome(userBlockReason)
     : outcome;
