@@ -72,8 +72,9 @@ class ReplacedListSerializer(serializers.ListSerializer):
         try:
             return super().run_validation(data)
         except serializers.ValidationError as error:
-            if isinstance(error.detail, dict) and api_settings.NON_FIELD_ERRORS_KEY in error.detail:
-                raise serializers.ValidationError(error.detail[api_settings.NON_FIELD_ERRORS_KEY]) from error
+            detail: Any = error.detail
+            if isinstance(detail, dict) and api_settings.NON_FIELD_ERRORS_KEY in detail:
+                raise serializers.ValidationError(detail[api_settings.NON_FIELD_ERRORS_KEY]) from error
             raise
 
 

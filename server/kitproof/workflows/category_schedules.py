@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from django.db.models import QuerySet
 
+from kitproof.accounts.models import Team
 from kitproof.assets.category_merging import compute_merged_values
 from kitproof.assets.category_schedules import (
     list_default_settings,
@@ -65,9 +66,8 @@ def store_defaults(write: Write, category: Category, defaults: Sequence[Schedule
 
 def link_schedule_teams(category: Category) -> None:
     """Call after `category.schedules` is stored."""
-    category.schedule_teams.set(
-        {default.team_id for default in list_default_settings(category) if default.team_id}
-    )
+    team_ids = [default.team_id for default in list_default_settings(category) if default.team_id]
+    category.schedule_teams.set(Team.unscoped.filter(pk__in=team_ids))
 
 
 def change_defaults(
