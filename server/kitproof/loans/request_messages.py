@@ -14,7 +14,7 @@ from kitproof.notifications.services import Message
 
 STATUS_BODIES: dict[str, str] = {
     LoanRequestStatus.APPROVED: "Booked {period}: {assets}. It is signed for on collection.",
-    LoanRequestStatus.DECLINED: "Open your request for {assets} to see why.",
+    LoanRequestStatus.DECLINED: "Open the request for {assets} to see why.",
     LoanRequestStatus.CANCELLED: "A supervisor cancelled the request for {assets}.",
     LoanRequestStatus.EXPIRED: "The request for {assets} ended without a handover.",
 }

@@ -12,6 +12,7 @@ import {isArchived} from '@domain/restrictions';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
+import {LOAN_ROUTES} from '@screens/MainStack/Loans/routeNames';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
 import ArchiveSheet from './ArchiveSheet';
@@ -61,6 +62,13 @@ const AssetMenu = ({asset, onDeleted}) => {
       navigation.navigate(ROUTES.CERTIFICATE_HISTORY, {assetId: id}),
   };
 
+  const bookAction = !isArchived(asset) && {
+    icon: 'calendar-plus',
+    label: t('booking.forSomeone'),
+    onPress: () =>
+      navigation.navigate(LOAN_ROUTES.REQUEST_EQUIPMENT, {assetId: id}),
+  };
+
   const labelAction = !isArchived(asset) && {
     icon: 'qrcode',
     label: t('labels.printOne'),
@@ -90,6 +98,7 @@ const AssetMenu = ({asset, onDeleted}) => {
   const actions = isSupervisor
     ? [
         assignAction,
+        bookAction,
         certificatesAction,
         labelAction,
         missingAction,

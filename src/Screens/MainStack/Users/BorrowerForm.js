@@ -10,6 +10,7 @@ import {ROUTES} from '@constants/routeNames';
 import {USER_DETAILS_SCHEMA} from '@domain/borrowers';
 import {useLookup} from '@providers/LookupProvider';
 import LikelyMatches from '@screens/MainStack/Loans/Borrowers/LikelyMatches';
+import {selectChangedValues} from '@utils/formChanges';
 import {useClientId} from '@utils/Hooks/useClientId';
 
 const BorrowerForm = ({route, navigation}) => {
@@ -21,15 +22,10 @@ const BorrowerForm = ({route, navigation}) => {
   const getClientId = useClientId();
   const closeForm = useCloseForm();
 
-  const buildBody = values => {
-    if (!borrower) {
-      return {...values, clientId: getClientId(values)};
-    }
-    const changes = Object.entries(values).filter(
-      ([key, value]) => value !== initialValues[key],
-    );
-    return {...Object.fromEntries(changes), id: borrower.id};
-  };
+  const buildBody = values =>
+    borrower
+      ? {...selectChangedValues(initialValues, values), id: borrower.id}
+      : {...values, clientId: getClientId(values)};
 
   const openUser = id => navigation.navigate(ROUTES.USER_DETAIL, {id});
 

@@ -9,7 +9,7 @@ import {findLikelyMatches} from '@domain/borrowers';
 import {useLookup} from '@providers/LookupProvider';
 import {useStyles} from '@providers/ThemeProvider';
 import {describeUserRole} from '@utils/describeUserRole';
-import {joinDetails} from '@utils/text';
+import {joinLines} from '@utils/text';
 
 const MAX_MATCH_COUNT = 3;
 
@@ -38,7 +38,7 @@ const LikelyMatches = ({onSelect}) => {
             />
           }
           title={user.name}
-          subtitle={joinDetails(
+          subtitle={joinLines(
             describeUserRole(user),
             user.phone,
             !user.active && t('people.statuses.deactivated'),

@@ -4,6 +4,7 @@ import SectionCard from '@components/Cards/SectionCard';
 import {useLookup} from '@providers/LookupProvider';
 import {formatDateTime} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {joinDetails} from '@utils/text';
 import LoanBadge from '../LoanBadge';
 import {getLoanState} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
@@ -11,7 +12,9 @@ import {useLoanLookups} from '../useLoanLookups';
 const LoanTermsCard = ({loan}) => {
   const {t} = useTranslation();
   useCurrentMinute();
-  const issuer = useLookup('user').byId[loan.issuedBy];
+  const usersById = useLookup('user').byId;
+  const issuer = usersById[loan.issuedBy];
+  const {company, phone} = usersById[loan.borrowerUserId] ?? {};
   const {borrowerName, timeZone} = useLoanLookups(loan);
   // `readiness` is omitted, because a blocked asset has its own banner on this screen.
   const state = getLoanState(loan, {timeZone});
@@ -20,7 +23,13 @@ const LoanTermsCard = ({loan}) => {
       <DetailRow label={t('loanRecord.status')}>
         <LoanBadge state={state} />
       </DetailRow>
-      <DetailRow label={t('loans.borrower')} value={borrowerName} />
+      <DetailRow
+        label={t('loans.borrower')}
+        value={joinDetails(borrowerName, company)}
+      />
+      {Boolean(phone) && (
+        <DetailRow label={t('borrower.phone')} value={phone} />
+      )}
       <DetailRow label={t('loanRecord.issuedBy')} value={issuer?.name} />
       <DetailRow
         label={t('loanRecord.lent')}
@@ -31,7 +40,7 @@ const LoanTermsCard = ({loan}) => {
         value={formatDateTime(loan.dueAt, timeZone)}
         valueColor={state === 'overdue' ? 'danger' : undefined}
       />
-      {loan.extensions.length > 0 && (
+      {loan.signedDueAt !== loan.dueAt && (
         <DetailRow
           label={t('loanRecord.signedDue')}
           value={formatDateTime(loan.signedDueAt, timeZone)}

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import FloatingButton from '@components/Buttons/FloatingButton';
-import IconButton from '@components/Buttons/IconButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import FilterBar from '@components/Lists/FilterBar';
@@ -12,13 +12,14 @@ import NoResults from '@components/States/NoResults';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {listAllocatedAssets} from '@sync/queries/bookings';
-import {formatDate, getLocalMoment} from '@utils/dates';
+import {getLocalMoment} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useTimeDependentList} from '@utils/Hooks/useLists';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {buildRecordOptions} from '@utils/text';
 import {LOAN_ROUTES} from '../routeNames';
 import TimelineListItem from './TimelineListItem';
+import WeekStepper from './WeekStepper';
 
 const DAY_COUNT = 7;
 
@@ -56,37 +57,9 @@ const LoanTimeline = () => {
     options: buildRecordOptions(sites),
   };
 
-  const weekButtons = (
-    <>
-      {weekIndex > 0 && (
-        <IconButton
-          icon="chevron-left"
-          color="link"
-          label={t('timeline.previous')}
-          onPress={() => setWeekIndex(weekIndex - 1)}
-        />
-      )}
-      <IconButton
-        icon="chevron-right"
-        color="link"
-        label={t('timeline.next')}
-        onPress={() => setWeekIndex(weekIndex + 1)}
-      />
-    </>
-  );
-
   return (
     <ScreenLayout
-      header={
-        <ScreenHeader
-          title={t('routes.LoanTimeline')}
-          subtitle={t('booking.period', {
-            start: formatDate(week.startMs, timeZone),
-            end: formatDate(week.days.at(-1), timeZone),
-          })}
-          actions={weekButtons}
-        />
-      }
+      header={<ScreenHeader title={t('routes.LoanTimeline')} />}
       floatingButton={
         <FloatingButton
           icon="plus"
@@ -98,12 +71,20 @@ const LoanTimeline = () => {
         list={list}
         hasFloatingButton
         header={
-          <FilterBar
-            filters={filters}
-            onChange={setFilters}
-            groups={[siteGroup]}
-            searchLabel={t('timeline.search')}
-          />
+          <View>
+            <WeekStepper
+              days={week.days}
+              timeZone={timeZone}
+              weekIndex={weekIndex}
+              onChange={setWeekIndex}
+            />
+            <FilterBar
+              filters={filters}
+              onChange={setFilters}
+              groups={[siteGroup]}
+              searchLabel={t('timeline.search')}
+            />
+          </View>
         }
         emptyState={
           Object.values(filters).some(Boolean) ? (

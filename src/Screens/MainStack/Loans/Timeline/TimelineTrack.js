@@ -71,6 +71,9 @@ const buildStyles = ({colors}) =>
       top: BAR_INSET,
       bottom: BAR_INSET,
       minWidth: 6,
+      // The outline separates bars that touch or overlap.
+      borderWidth: 1,
+      borderColor: colors.page,
       borderRadius: 5,
     },
   });
