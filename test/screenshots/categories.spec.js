@@ -9,12 +9,12 @@ const {
 const {importAssets} = require('../e2e/support/categories');
 const {captureScreen, test} = require('./support');
 
-const REGISTER = `Name,Tag,Category
-Forklift 2.5 t,FL-001,Lift trucks
-Reach truck,FL-002,Lift trucks
-Electric forklift,FL-003,Forklifts
-Extension ladder,LD-013,Ladders
-Four-gas detector,GD-002,Gas detectors`;
+const REGISTER = `Name,Tag,Category,Interval Days
+Forklift 2.5 t,FL-001,Lift trucks,3
+Reach truck,FL-002,Lift trucks,
+Electric forklift,FL-003,Forklifts,
+Extension ladder,LD-013,Ladders,
+Four-gas detector,GD-002,Gas detectors,`;
 
 const captureWithoutPhotos = (page, screenName) =>
   captureScreen(page, screenName, {hasPhotos: false});
