@@ -121,6 +121,9 @@ class CertificateReader:
         )
 
 
+def get_required_type_ids(category: Category) -> set[str]:
+    return {requirement["certificateTypeId"] for requirement in category.certificate_requirements}
+
+
 def is_type_required(certificate_type: CertificateType, category: Category | None) -> bool:
-    requirements = category.certificate_requirements if category else []
-    return any(requirement["certificateTypeId"] == str(certificate_type.id) for requirement in requirements)
+    return category is not None and str(certificate_type.id) in get_required_type_ids(category)

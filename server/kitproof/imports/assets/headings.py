@@ -41,14 +41,13 @@ def skip_headings(table: Table) -> Table:
         return (
             is_wide
             or index != name_index
-            or not remove_placeholder(text)
             or (has_lower_case_names and is_capitalised_title(text))
             or bool(NOTE_PATTERN.search(text) or COLLECTIVE_NOUN_PATTERN.search(text))
         )
 
     rows, skipped_rows = [], list(table.skipped_rows)
     for (number, cells), filled_count in zip(table.rows, filled_counts, strict=True):
-        if filled_count == 1 and is_heading(cells):
+        if (filled_count == 1 and is_heading(cells)) or not any(map(remove_placeholder, cells)):
             skipped_rows.append(build_skipped_row(number, cells, SkipReason.HEADING))
         else:
             rows.append((number, cells))

@@ -1,29 +1,26 @@
 from collections.abc import Iterable
 from dataclasses import replace
-from typing import Any
 
 from django.utils import timezone
 
 from kitproof.accounts.models import User
-from kitproof.assets.models import Asset
 from kitproof.imports.assets.certificate_columns import list_certificate_fields, release_unpaired_columns
-from kitproof.imports.assets.certificates import CertificatePlanner, is_unenforced_expiry
+from kitproof.imports.assets.certificates import CertificatePlanner
 from kitproof.imports.assets.fields import FIELDS
 from kitproof.imports.assets.headings import skip_headings
 from kitproof.imports.assets.matching import match_assets
 from kitproof.imports.assets.new_assets import plan_new_asset
 from kitproof.imports.assets.planned_assets import PlannedAsset, PlanningContext
-from kitproof.imports.assets.rows import AssetRow, AssetRowReader, list_site_and_location
-from kitproof.imports.assets.statuses import ImportedBlocks, describe_statuses
+from kitproof.imports.assets.results import describe_asset_plan
+from kitproof.imports.assets.rows import AssetRow, AssetRowReader
+from kitproof.imports.assets.statuses import ImportedBlocks
 from kitproof.imports.assets.storage import apply_asset_plan
 from kitproof.imports.assets.unmatched_columns import map_unmatched_columns
 from kitproof.imports.assets.updates import plan_stored_asset
 from kitproof.imports.models import ImportKind
-from kitproof.imports.plans import Action, Importer, ImportOptions, Plan
-from kitproof.imports.problems import MAX_LISTED_COUNT
+from kitproof.imports.plans import Action, Importer, ImportOptions
 from kitproof.imports.rows import Row
 from kitproof.imports.sheets import MAX_ROW_COUNT
-from kitproof.imports.sites import SiteLookup
 from kitproof.imports.tables import Table, TooManyRowsError
 
 
@@ -65,46 +62,6 @@ def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
         if planned:
             plan.append(planned)
     return plan
-
-
-def describe_asset_plan(plan: Plan[PlannedAsset], options: ImportOptions) -> dict[str, Any]:
-    site_texts = (text for row in plan.rows for text in list_site_and_location(row)[:1])
-    # The assets of a row with a quantity share one decision.
-    duplicates_by_row = {
-        planned.row.number: {
-            "row": planned.row.number,
-            "code": duplicate.code,
-            "decision": duplicate.decision,
-            "record": describe_identity(planned.item, options),
-            "other_record": describe_identity(duplicate.other, options),
-            "other_row": duplicate.other.row.number if isinstance(duplicate.other, AssetRow) else None,
-        }
-        for planned in plan.items
-        if (duplicate := planned.duplicate)
-    }
-    return {
-        "status_values": describe_statuses(plan.rows, options.mappings.status_meanings),
-        "site_values": SiteLookup(options).describe_unknown_names(site_texts),
-        "duplicate_count": len(duplicates_by_row),
-        "duplicates": sorted(duplicates_by_row.values(), key=lambda item: bool(item["decision"]))[
-            :MAX_LISTED_COUNT
-        ],
-        "blocked_count": sum(planned.opens_blocking_issue for planned in plan.valid_items),
-        "unenforced_expiry_count": sum(
-            is_unenforced_expiry(certificate, planned.item.category or planned.record.category)
-            for planned in plan.valid_items
-            for certificate in planned.certificates
-        ),
-    }
-
-
-def describe_identity(item: Asset | AssetRow, options: ImportOptions) -> dict[str, Any]:
-    site = item.site or options.site
-    names = ["name", "asset_tag", "make", "model", "serial", "location"]
-    return {name: getattr(item, name) for name in names} | {
-        "category": item.category_name,
-        "site_id": site.id if site else None,
-    }
 
 
 ASSET_IMPORTER = Importer(

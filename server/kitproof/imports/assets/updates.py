@@ -15,6 +15,7 @@ from kitproof.certificates.models import Certificate
 from kitproof.core.naming import build_name_key
 from kitproof.documents.formatting import describe_count
 from kitproof.imports.assets import fields, planned_assets
+from kitproof.imports.assets.certificate_columns import get_required_type_ids
 from kitproof.imports.assets.intervals import Interval
 from kitproof.imports.assets.matches import Match
 from kitproof.imports.assets.planned_assets import PlannedAsset, PlanningContext
@@ -43,10 +44,13 @@ def plan_stored_asset(item: AssetRow, match: Match, context: PlanningContext) ->
     return PlannedAsset(item.row, Action.KEEP, match.asset, differences=differences, item=item)
 
 
-def list_required_type_ids(category: Category | None) -> set[str]:
-    if category is None:
-        return set()
-    return {item["certificateTypeId"] for item in category.certificate_requirements}
+def keeps_requirements(category: Category | None, stored: Category | None) -> bool:
+    category, stored = category or Category(), stored or Category()
+    # Any one qualification type suffices, so an additional type weakens the requirement.
+    accepted_ids, stored_ids = set(category.qualification_type_ids), set(stored.qualification_type_ids)
+    if stored_ids and not (accepted_ids and accepted_ids <= stored_ids):
+        return False
+    return get_required_type_ids(stored) <= get_required_type_ids(category)
 
 
 class AssetUpdate:
@@ -112,7 +116,7 @@ class AssetUpdate:
         item, asset = self.item, self.asset
         if item.category_name in ("", asset.category_name):
             return
-        is_applied = list_required_type_ids(asset.category) <= list_required_type_ids(item.category)
+        is_applied = keeps_requirements(item.category, asset.category)
         if is_applied:
             self.changes["category_name"] = item.category_name
         reason = None if is_applied else UnappliedReason.REQUIREMENT_REMOVED

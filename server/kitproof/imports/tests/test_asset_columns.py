@@ -156,6 +156,10 @@ def test_placeholders_are_blanks(tenant, import_assets):
     ]
 
 
+def test_row_of_placeholders_is_skipped(import_assets):
+    assert get_skipped_rows(import_assets("Name,Tag\n---,---\nHoist,H1")) == [(2, "heading")]
+
+
 def test_section_heading_and_footer_are_skipped(import_assets):
     result = import_assets(read_sample("section-rows"))
 

@@ -130,6 +130,16 @@ def test_out_of_service_asset_stays_out_of_service(tenant, import_assets):
     assert list_values(tenant, "assets", "name", "status", "lastCheckAt") == [("Saw", "out_of_service", None)]
 
 
+def test_asset_keeps_a_category_that_requires_a_qualification(tenant, import_assets):
+    type_id = tenant.admin_client.post("/qualification-types", {"name": "Chainsaw ticket"}).json()["id"]
+    tenant.admin_client.post("/categories", {"name": "Chainsaws", "qualificationTypeIds": [type_id]})
+    create_asset(tenant, asset_tag="A1", category_name="Chainsaws")
+
+    import_assets("Name,Tag,Category\nSaw,A1,Sundries")
+
+    assert list_values(tenant, "assets", "category") == [("Chainsaws",)]
+
+
 def test_overdue_asset_keeps_its_due_date(tenant, import_assets):
     import_assets("Name,Tag,Interval,Last Check\nSaw,A1,7,2020-01-01")
 
