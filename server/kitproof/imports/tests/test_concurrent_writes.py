@@ -14,7 +14,7 @@ from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports import services
-from kitproof.imports.tests.files import build_upload, get_counts, get_errors, list_values
+from kitproof.imports.tests.files import build_upload, get_counts, get_skipped_rows, list_values
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.shifts.services import create_shift
@@ -160,7 +160,7 @@ def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_
     with write_after_planning(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
         result = import_shifts(SHIFT_CSV)
 
-    assert (get_errors(result), list_values(tenant, "shifts", "id")) == ([(2, "Email", "user_unknown")], [])
+    assert (get_skipped_rows(result), list_values(tenant, "shifts", "id")) == ([(2, "user_inactive")], [])
 
 
 def test_default_site_deleted_during_an_import_is_not_found(tenant, import_assets):
