@@ -3,6 +3,7 @@ import EvidencePackCard from '@screens/MainStack/Reports/EvidencePackCard';
 import {useFileExport} from '@utils/Hooks/useFileExport';
 
 jest.mock('@utils/Hooks/useFileExport', () => ({useFileExport: jest.fn()}));
+jest.mock('@utils/Hooks/useSiteTimeZone', () => ({useSiteTimeZone: jest.fn()}));
 jest.mock('react-native-safe-area-context', () => ({
   useSafeAreaInsets: () => ({bottom: 0}),
 }));

@@ -8,6 +8,7 @@ from django.db.models import Count, F, Q, QuerySet
 from django.utils import timezone
 
 from kitproof.accounts.models import Site
+from kitproof.assets.models import Asset
 from kitproof.certificates.models import Certificate
 from kitproof.core.times import DEFAULT_TIME_ZONE, get_local_date
 
@@ -27,6 +28,14 @@ def get_current_certificates(organisation_id: UUID, site: Site | None = None) ->
         is_current=True, asset__archived_at=None
     )
     return certificates.filter(asset__site=site) if site else certificates
+
+
+def get_uncertified_assets(organisation_id: UUID, site: Site | None = None) -> QuerySet[Asset]:
+    """Return the unarchived assets that have no certificate of a type that their category requires."""
+    assets = Asset.get_organisation_rows(organisation_id).filter(
+        archived_at=None, certificate_summaries__contains=[{"certificateId": None}]
+    )
+    return assets.filter(site=site) if site else assets
 
 
 def list_certificate_windows(

@@ -1,23 +1,13 @@
-from zoneinfo import ZoneInfo
-
 from django.db.models import Func, IntegerField, Q, QuerySet
-from django.db.models.functions import Now, TruncDate
-from django.utils import timezone
 
 from kitproof.assets.formatting import describe_asset
 from kitproof.certificates.models import Certificate
-from kitproof.core.times import DEFAULT_TIME_ZONE, get_local_date
 from kitproof.documents.formatting import format_date, join_lines
-from kitproof.expiries.selectors import get_current_certificates
 from kitproof.reports import documented_records as text
 from kitproof.reports.pdf.tables import Column
-from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
 
-HAS_EXPIRED = Q(expires_on__lt=TruncDate(Now(), tzinfo=ZoneInfo(DEFAULT_TIME_ZONE)))
-DUE_SUMMARY_FILTERS = {AlertText("Expired"): HAS_EXPIRED, "Not yet expired": ~HAS_EXPIRED}
-DUE_NOTE = "Everything that expires by the end of the period and has not been renewed, earliest first."
 EXAMINATION_COLUMNS = {
     "type": columns.build_text_column("certificate_type__name"),
     "examined_on": "examined_on",
@@ -77,52 +67,3 @@ class CertificateReport(Report):
             ]
             for certificate in self.rows.select_related("asset", "site", "certificate_type")
         }
-
-
-class DueCertificateReport(Report):
-    """The list for an examiner, with what is needed to find and identify each asset."""
-
-    report_type = "certificates-due"
-    title = "Certificates due"
-    ordering = ("expires_on", "asset__asset_tag")
-    csv_columns = {
-        **columns.ASSET_COLUMNS,
-        "site": columns.build_text_column("asset__site__name"),
-        **{
-            name: columns.build_text_column(f"asset__{name}")
-            for name in ("location", "make", "model", "serial")
-        },
-        **EXAMINATION_COLUMNS,
-    }
-    pdf_columns = [
-        Column("Valid to", 12),
-        Column("Asset", 20),
-        Column("Make, model and serial number", 18),
-        Column("Where", 14),
-        Column("Type", 20),
-        Column("Last examined", 16),
-    ]
-    summary_filters = DUE_SUMMARY_FILTERS
-    pdf_note = DUE_NOTE
-
-    def get_visible_rows(self) -> QuerySet[Certificate]:
-        return get_current_certificates(self.reader.organisation_id, self.site)
-
-    def build_row_filter(self) -> Q:
-        return Q(expires_on__lte=self.period.end_date)
-
-    def list_pdf_rows(self) -> dict[Certificate, list[str]]:
-        certificates = self.rows.select_related("asset__site", "certificate_type")
-        return {certificate: build_due_row(certificate) for certificate in certificates}
-
-
-def build_due_row(certificate: Certificate) -> list[str]:
-    asset = certificate.asset
-    return [
-        text.describe_expiry(certificate.expires_on, get_local_date(timezone.now(), asset.site.time_zone)),
-        describe_asset(asset),
-        join_lines(f"{asset.make} {asset.model}".strip(), asset.serial),
-        join_lines(asset.site.name, "On loan" if asset.loan_due_at else asset.location),
-        certificate.certificate_type.name,
-        join_lines(format_date(certificate.examined_on), certificate.reference),
-    ]

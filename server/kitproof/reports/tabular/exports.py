@@ -13,7 +13,8 @@ from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
 from kitproof.reports.services import audit_export
 from kitproof.reports.tabular.audit import AuditReport
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.tabular.certificates import CertificateReport, DueCertificateReport
+from kitproof.reports.tabular.certificates import CertificateReport
+from kitproof.reports.tabular.due_certificates import DueCertificateReport
 from kitproof.reports.tabular.inspections import InspectionReport
 from kitproof.reports.tabular.issues import IssueReport
 from kitproof.reports.tabular.loans import LoanReport

@@ -9,7 +9,7 @@ from kitproof.reports import documented_records as text
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular import csv_columns as columns
 from kitproof.reports.tabular.base import Report
-from kitproof.reports.tabular.certificates import DUE_NOTE, DUE_SUMMARY_FILTERS
+from kitproof.reports.tabular.due_certificates import DUE_NOTE, DUE_SUMMARY_FILTERS
 
 
 class QualificationReport(Report):

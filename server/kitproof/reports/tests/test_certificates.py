@@ -2,7 +2,12 @@ import pytest
 from django.core.files.base import ContentFile
 
 from kitproof.assets.tests.factories import create_asset
-from kitproof.certificates.tests.factories import create_certificate, get_day
+from kitproof.certificates.tests.factories import (
+    create_certificate,
+    create_certificate_type,
+    create_requiring_category,
+    get_day,
+)
 from kitproof.loans.tests.factories import create_loan
 from kitproof.media.storage import get_media_storage
 from kitproof.media.tests.factories import create_document
@@ -104,3 +109,26 @@ def test_pdf_report_prints_the_reference(tenant, report_type):
     assert "REF-77" in download_pdf_text(
         tenant.supervisor_client, f"/reports/{report_type}.pdf", siteId=tenant.site.id
     )
+
+
+@pytest.fixture
+def uncertified_asset(tenant):
+    return create_asset(
+        tenant, category_name=create_requiring_category(tenant, create_certificate_type(tenant)).name
+    )
+
+
+def test_due_csv_holds_an_asset_without_its_required_certificate(tenant, uncertified_asset):
+    [row] = download_csv_rows(tenant.supervisor_client, "certificates-due")
+
+    assert (row["asset_tag"], row["type"], row["reference"]) == (
+        uncertified_asset.asset_tag,
+        "Thorough examination",
+        "",
+    )
+
+
+def test_due_pdf_holds_an_asset_without_its_required_certificate(tenant, uncertified_asset):
+    text = download_pdf_text(tenant.supervisor_client, "/reports/certificates-due.pdf")
+
+    assert f"No certificate yet {uncertified_asset.name}" in text

@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetCertificateExpiriesQuery} from '@api/expiriesApi';
-import SectionCard from '@components/Cards/SectionCard';
 import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 import ErrorState from '@components/States/ErrorState';
 import Skeleton from '@components/States/Skeleton';
+import {EXPIRED_DAY_COUNT} from '@domain/expiryWindows';
 import {listUncertifiedGroups} from '@sync/queries/uncertifiedAssets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import CertificateGroupRow from './CertificateGroupRow';
 import ExpiryTiles from './ExpiryTiles';
 import ExpiryWindowCard from './ExpiryWindowCard';
-import ShowMoreRow, {ROWS_PER_PAGE} from './ShowMoreRow';
+import {ROWS_PER_PAGE} from './ShowMoreRow';
 
 // The server's limit. The shared list has every row.
 const MAX_GROUP_COUNT = 640;
@@ -42,12 +42,16 @@ const CertificateExpiries = ({siteId}) => {
       {!data && isFetching && <Skeleton />}
       {data && <ExpiryTiles windows={data.windows} />}
       {uncertifiedGroups.length > 0 && (
-        <SectionCard title={t('expiries.certificate.missing')}>
+        <ExpiryWindowCard
+          title={t('expiries.certificate.missing')}
+          reportType="certificates-due"
+          maxDayCount={EXPIRED_DAY_COUNT}
+          siteId={siteId}
+          onShowMore={
+            uncertifiedGroups.length > limit && canShowMore && showMore
+          }>
           {renderGroups(uncertifiedGroups.slice(0, limit))}
-          {uncertifiedGroups.length > limit && canShowMore && (
-            <ShowMoreRow onPress={showMore} />
-          )}
-        </SectionCard>
+        </ExpiryWindowCard>
       )}
       {usedWindows.map(({maxDayCount, groups, hasMore}) => (
         <ExpiryWindowCard

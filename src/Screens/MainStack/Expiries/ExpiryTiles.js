@@ -10,15 +10,13 @@ const MIN_TILE_WIDTH = 64;
 const COLORS_BY_WINDOW = {[EXPIRED_DAY_COUNT]: 'danger', 30: 'warning'};
 
 /** "In 60 days" includes what is due in 30, but not what has expired. */
-const accumulateCounts = ([expiredWindow, ...dueWindows]) => [
-  expiredWindow,
-  ...dueWindows.map(({maxDayCount}, index) => ({
+const accumulateCounts = windows =>
+  windows.map(({maxDayCount, count}, index) => ({
     maxDayCount,
-    count: dueWindows
-      .slice(0, index + 1)
-      .reduce((total, {count}) => total + count, 0),
-  })),
-];
+    count: windows
+      .slice(1, index)
+      .reduce((total, earlier) => total + earlier.count, count),
+  }));
 
 /** @param {{maxDayCount: number, count: number}[]} props.windows */
 const ExpiryTiles = ({windows}) => {

@@ -13,6 +13,7 @@ const ICONS_BY_FORMAT = {pdf: 'file-pdf-box', csv: 'table'};
 
 /** The rows of one window. Its shared list also holds those of the earlier windows. */
 const ExpiryWindowCard = ({
+  title,
   reportType,
   maxDayCount,
   siteId,
@@ -36,7 +37,7 @@ const ExpiryWindowCard = ({
   return (
     <>
       <SectionCard
-        title={t(`expiries.windows.${maxDayCount}`)}
+        title={title ?? t(`expiries.windows.${maxDayCount}`)}
         action={{
           label: t(isExporting ? 'expiries.preparing' : 'expiries.share'),
           disabled: isExporting,
