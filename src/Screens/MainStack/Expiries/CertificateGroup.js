@@ -14,7 +14,7 @@ const listGroupAssets = (database, assetIds, limit) =>
 
 /** The assets of one row of the due list. */
 const CertificateGroup = ({route, navigation}) => {
-  const {assetIds, certificateTypeId} = route.params;
+  const {assetIds = [], certificateTypeId} = route.params;
   const {t} = useTranslation();
   const list = useLocalList(listGroupAssets, assetIds);
   const type = useLookup('certificateType').byId[certificateTypeId];
