@@ -160,7 +160,10 @@ def test_user_deactivated_during_an_import_gets_no_shift(tenant, worker, import_
     with write_after_planning(lambda: client.patch(f"/users/{worker.id}", {"active": False})):
         result = import_shifts(SHIFT_CSV)
 
-    assert (get_skipped_rows(result), list_values(tenant, "shifts", "id")) == ([(2, "user_inactive")], [])
+    assert (get_skipped_rows(result), list_values(tenant, "shifts", "id")) == (
+        [(2, "user_cannot_sign_in")],
+        [],
+    )
 
 
 def test_default_site_deleted_during_an_import_is_not_found(tenant, import_assets):
