@@ -1,4 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
+import MissingReportSheet from '@components/Assets/MissingReportSheet';
+import {useSheet} from '@utils/Hooks/useSheet';
 import InspectionSteps from './InspectionSteps';
 import {useDraftRestart} from './useDraftRestart';
 import {useTemplatePin} from './useTemplatePin';
@@ -10,6 +13,9 @@ import {useTemplatePin} from './useTemplatePin';
  */
 const InspectionFlow = ({setup, requestedAssignmentId, draftState}) => {
   const {asset, site, checklist, assignment} = setup;
+  const navigation = useNavigation();
+  // The sheet is outside `InspectionSteps`, because its report blocks the asset, which restarts the draft.
+  const missingSheet = useSheet();
   const {draft, updateDraft} = draftState;
   useDraftRestart({asset, checklist, draft, updateDraft});
   const releasePins = useTemplatePin({
@@ -33,16 +39,24 @@ const InspectionFlow = ({setup, requestedAssignmentId, draftState}) => {
     };
 
   return (
-    <InspectionSteps
-      // A restarted draft returns to the first step and locates the device again.
-      key={draft.startedAt}
-      {...draftState}
-      asset={asset}
-      site={site}
-      submitDraft={addPinRelease(draftState.submitDraft)}
-      discardDraft={addPinRelease(draftState.discardDraft)}
-      reportFindings={addPinRelease(draftState.reportFindings)}
-    />
+    <>
+      <InspectionSteps
+        // A restarted draft returns to the first step and locates the device again.
+        key={draft.startedAt}
+        {...draftState}
+        asset={asset}
+        site={site}
+        submitDraft={addPinRelease(draftState.submitDraft)}
+        discardDraft={addPinRelease(draftState.discardDraft)}
+        reportFindings={addPinRelease(draftState.reportFindings)}
+        onReportMissing={missingSheet.openSheet}
+      />
+      <MissingReportSheet
+        {...missingSheet.props}
+        asset={asset}
+        onConfirmed={navigation.goBack}
+      />
+    </>
   );
 };
 

@@ -1,7 +1,6 @@
 import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import MissingReportSheet from '@components/Assets/MissingReportSheet';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import DraftExitSheet from '@components/Drafts/DraftExitSheet';
 import {ROUTES} from '@constants/routeNames';
@@ -29,6 +28,7 @@ import {useGeofence} from './useGeofence';
 
 /** The checklist, then the condition. The props after `asset` and `site` are the result of `useDraft`. */
 const InspectionSteps = ({
+  onReportMissing,
   asset,
   site,
   draft,
@@ -42,7 +42,6 @@ const InspectionSteps = ({
   const {t} = useTranslation();
   const {database} = useSyncEngine();
   const [isConditionStep, setIsConditionStep] = useState(false);
-  const missingSheet = useSheet();
   const nothingInspectedSheet = useSheet();
   const readingSheet = useSheet();
   const [queriedReading, setQueriedReading] = useState(null);
@@ -117,14 +116,9 @@ const InspectionSteps = ({
           {...stepProps}
           isResumed={isResumed}
           onContinue={finishChecklist}
-          onReportMissing={missingSheet.openSheet}
+          onReportMissing={onReportMissing}
         />
       )}
-      <MissingReportSheet
-        {...missingSheet.props}
-        asset={asset}
-        onConfirmed={() => exitScreen()}
-      />
       <DraftExitSheet
         {...sheetProps}
         title={t('runInspection.leaveTitle')}
