@@ -13,7 +13,7 @@ from kitproof.notifications.inbox import retract_notifications
 from kitproof.notifications.services import send_notifications
 from kitproof.writes.transaction import Write
 
-# Any other reason describes the server's state when the handover arrived, and never changes.
+# Any other reason describes the server's state when a record arrived, and is never cleared.
 DERIVED_REASONS = (ConflictReason.ASSET_ON_LOAN, ConflictReason.LOAN_REQUEST_USED)
 UNBOUNDED_END = datetime.max.replace(tzinfo=UTC)
 
@@ -31,6 +31,15 @@ def reconcile_conflicts(write: Write, asset: Asset, *, since: datetime) -> None:
     cleared_ids = [loan.id for loan, state in states.items() if loan.has_conflict and not state.has_conflict]
     write.update_rows(((loan, state._asdict()) for loan, state in states.items()), action="conflict_changed")
     retract_notifications(write, cleared_ids, topic=messages.CONFLICT_TOPIC)
+
+
+def flag_other_offline_loans(write: Write, returned_loan: Loan) -> None:
+    """After an unserviceable return, give each open offline loan the reason that a later arrival gets."""
+    loans = returned_loan.asset.loans.filter(
+        returned_at=None, recorded_offline=True, conflict_reason__in=["", *DERIVED_REASONS]
+    )
+    changes = {"conflict_reason": ConflictReason.ASSET_OUT_OF_SERVICE}
+    write.update_rows(((loan, changes) for loan in loans), action="conflict_changed")
 
 
 def notify_open_conflicts(write: Write, asset: Asset) -> None:

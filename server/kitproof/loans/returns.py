@@ -8,6 +8,7 @@ from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.core.errors import ConflictError
 from kitproof.loans import messages
 from kitproof.loans.closures import apply_closure_effects, refresh_custody
+from kitproof.loans.conflicts import flag_other_offline_loans
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
 from kitproof.loans.models import Loan, LoanReturn, LoanStatus
 from kitproof.notifications.inbox import dismiss_notifications
@@ -110,6 +111,8 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
         recorded_offline=loan_return.recorded_offline,
     )
     apply_evidence(write, loan, evidence)
+    if is_blocking:
+        flag_other_offline_loans(write, loan)
     refresh_custody(write, loan.asset, [loan])
     report_return(write, loan_return)
 

@@ -112,4 +112,4 @@ def describe_loan_conflict(loan: Loan) -> str:
         return ""
     if loan.conflict_reason == ConflictReason.ASSET_ON_LOAN:
         return AlertText("Overlaps another loan of the asset.")
-    return AlertText(f"Lent offline. When the record arrived, {CONFLICT_CLAUSES[loan.conflict_reason]}.")
+    return AlertText(f"Lent offline. When the records arrived, {CONFLICT_CLAUSES[loan.conflict_reason]}.")

@@ -2,7 +2,12 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from kitproof.loans.tests.factories import create_conflicting_loan, create_loan, create_returned_loan
+from kitproof.loans.tests.factories import (
+    build_condition,
+    create_conflicting_loan,
+    create_loan,
+    create_returned_loan,
+)
 from kitproof.loans.tests.queries import get_loan, list_notification_titles
 
 NO_CONFLICT = (False, None)
@@ -93,3 +98,14 @@ def test_slow_clock_at_an_online_handover_causes_no_conflict(tenant):
     create_returned_loan(tenant, returned_loan, recorded_offline=True)
 
     assert get_conflict(tenant, online_loan) == NO_CONFLICT
+
+
+def test_late_unserviceable_return_flags_an_open_offline_loan(tenant):
+    earlier_loan = create_late_loan(tenant, None)
+    open_loan = create_conflicting_loan(tenant, earlier_loan)
+
+    create_returned_loan(
+        tenant, earlier_loan, returned_at=get_past_time(3), return_condition=build_condition(1)
+    )
+
+    assert get_conflict(tenant, open_loan) == (True, "asset_out_of_service")
