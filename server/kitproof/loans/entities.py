@@ -83,7 +83,7 @@ LOAN_REQUEST = EntityDeclaration(
     export_sections={
         "loanRequests": ExportSection(
             model=LoanRequest,
-            build_filter=match_any_column("borrower_user", "decided_by"),
+            build_filter=match_any_column("borrower_user", "decided_by", "cancelled_by"),
             ordering="requested_at",
             extra_columns=ASSET_COLUMNS,
         )
