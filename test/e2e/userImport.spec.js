@@ -22,7 +22,7 @@ test('an Admin imports people, allows a promotion and confirms the invitation', 
     'Name,Email,Role',
     `Ola Nowak,${generateEmail()},Staff`,
     'Dan Price,,',
-    `Tom Ellis,${staff.email},Supervisor`,
+    `Sam Reed,${staff.email},Supervisor`,
   ]);
   await pressButton(page, 'Continue');
   await page.getByRole('switch', {name: 'Let this file raise roles'}).click();

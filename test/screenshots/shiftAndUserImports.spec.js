@@ -63,7 +63,7 @@ test('user import', async ({page, admin, staff}) => {
       'Name,Email,Role,Teams,Company,IPAF expiry',
       `Ola Nowak,${generateEmail()},Supervisor,Yard,,14/03/2029`,
       'Dan Price,,,,Northside Roofing,30/06/2028',
-      `Tom Ellis,${staff.email},Supervisor,Yard,,21/09/2028`,
+      `Sam Reed,${staff.email},Supervisor,Yard,,21/09/2028`,
     ],
     {name: 'Staff list.csv'},
   );

@@ -129,11 +129,6 @@ class Importer(Generic[PlanItem]):
     describe_plan: Callable[[Plan[PlanItem], ImportOptions], dict[str, Any]] = lambda plan, options: {}
 
 
-def plan_update(row: Row, record: Entity, values: dict[str, Any]) -> PlannedRow:
-    changes = get_changed_values(record, values)
-    return PlannedRow(row, Action.UPDATE if changes else Action.KEEP, record, changes)
-
-
 def get_changed_values(record: Entity, values: dict[str, Any]) -> dict[str, Any]:
     return {name: value for name, value in values.items() if getattr(record, name) != value}
 

@@ -101,6 +101,11 @@ def test_former_employee_is_skipped(import_users):
     assert get_skipped_rows(result) == [(2, "former_employee")]
 
 
+@pytest.mark.parametrize("footer", ["Printed 8 Jan 2027", "Page 1 of 2", "* agency staff", "Checked by: AM"])
+def test_footer_does_not_become_a_borrower(import_users, footer):
+    assert get_skipped_rows(import_users(CONTENT + footer)) == [(4, "heading")]
+
+
 def test_new_supervisor_is_named_in_the_preview(import_users):
     result = import_users(CONTENT, dryRun=True)
 

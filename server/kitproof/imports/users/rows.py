@@ -25,6 +25,7 @@ MAX_EMAIL_LENGTH = 254
 # Outlook copies an address as "Sam Reed <sam@example.com>".
 EMAIL_WRAPPER_PATTERN = re.compile(r"^mailto:|^[^<>@]*<|>$")
 TEAM_SEPARATOR_PATTERN = re.compile(r"[,;|]")
+NOTE_PATTERN = re.compile(r"^\W|:|\d[/.-]\d|\b(page \d|printed|generated|exported|updated)", re.IGNORECASE)
 NO_EXPIRY_PATTERN = re.compile(r"no expiry( date)?|(does not|never) expires?|lifetime", re.IGNORECASE)
 NOT_HELD_PATTERN = re.compile(r"no?|not (held|required|trained)", re.IGNORECASE)
 FORMER_EMPLOYEE_PATTERN = re.compile(
@@ -85,8 +86,8 @@ class UserRowReader:
 
     def read_row(self, row: Row) -> UserRow | None:
         """Return None after recording a problem or a skip reason on `row`."""
-        if FORMER_EMPLOYEE_PATTERN.fullmatch(row.get_text(fields.EMPLOYMENT_STATUS)):
-            row.mark_skipped(SkipReason.FORMER_EMPLOYEE)
+        if reason := find_skip_reason(row):
+            row.mark_skipped(reason)
             return None
         user_row = UserRow(
             row=row,
@@ -134,6 +135,15 @@ class UserRowReader:
         if name and key not in self.types_by_key:
             self.types_by_key[key] = QualificationType(organisation_id=self.organisation_id, name=name)
         return self.types_by_key.get(key)
+
+
+def find_skip_reason(row: Row) -> SkipReason | None:
+    """A row with one filled cell is a borrower's name unless it has a mark of a note."""
+    filled_cells = list(filter(None, row.cells))
+    if len(filled_cells) == 1 and not row.get_text(EMAIL) and NOTE_PATTERN.search(filled_cells[0]):
+        return SkipReason.HEADING
+    is_former_employee = FORMER_EMPLOYEE_PATTERN.fullmatch(row.get_text(fields.EMPLOYMENT_STATUS))
+    return SkipReason.FORMER_EMPLOYEE if is_former_employee else None
 
 
 def read_name(row: Row) -> str:
