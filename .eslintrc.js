@@ -5,6 +5,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-documents/picker',
   'react-native-biometrics',
   'react-native-blob-util',
+  'react-native-camera-kit-no-google',
   'react-native-date-picker',
   'react-native-geolocation-service',
   'react-native-image-picker',

@@ -1,13 +1,19 @@
 import {getControls, updateControls} from './controls.js';
 
+const BARCODE_PREFIX = 'Barcode ';
+
 const form = document.querySelector('form');
 const frame = document.querySelector('iframe');
 const linkInput = document.getElementById('link');
+const scanSampleSelect = document.getElementById('scanSample');
 
 const getValueProperty = input =>
   input.type === 'checkbox' ? 'checked' : 'value';
 
 const fetchJson = async url => (await fetch(url)).json();
+
+const sendToApp = (eventName, detail) =>
+  frame.contentWindow.dispatchEvent(new CustomEvent(eventName, {detail}));
 
 const showControls = () => {
   const controls = getControls();
@@ -26,9 +32,20 @@ form.addEventListener('change', ({target}) => {
 
 form.addEventListener('submit', event => {
   event.preventDefault();
-  frame.contentWindow.dispatchEvent(
-    new CustomEvent('kitproof:link', {detail: linkInput.value}),
+  sendToApp('kitproof:link', linkInput.value);
+});
+
+scanSampleSelect.addEventListener('change', ({target}) => {
+  sendToApp(
+    'kitproof:frame',
+    `/preview/samples/${encodeURIComponent(target.value)}`,
   );
+  target.value = '';
+});
+
+document.getElementById('scanFile').addEventListener('change', ({target}) => {
+  sendToApp('kitproof:frame', URL.createObjectURL(target.files[0]));
+  target.value = '';
 });
 
 fetchJson('/preview/logins.json').then(({password, emails}) => {
@@ -39,11 +56,13 @@ fetchJson('/preview/logins.json').then(({password, emails}) => {
 });
 
 fetchJson('/preview/samples').then(fileNames => {
-  form.elements.cameraSample.append(
-    ...fileNames.map(
-      fileName => new Option(fileName.replace('.jpg', ''), fileName),
-    ),
-  );
+  for (const fileName of fileNames) {
+    const select = fileName.startsWith(BARCODE_PREFIX)
+      ? scanSampleSelect
+      : form.elements.cameraSample;
+    const label = fileName.replace(BARCODE_PREFIX, '').replace('.jpg', '');
+    select.append(new Option(label, fileName));
+  }
   showControls();
 });
 

@@ -48,6 +48,7 @@
         gap: 12px;
       }
       select,
+      input[type='file'],
       input[type='text'] {
         box-sizing: border-box;
         width: 160px;
@@ -103,6 +104,16 @@
           <option value="">Choose a file</option>
         </select></label
       >
+      <label
+        >Scan a sample
+        <select id="scanSample">
+          <option value="">Choose a barcode</option>
+        </select></label
+      >
+      <label
+        >Scan an image
+        <input type="file" id="scanFile" accept="image/png,image/jpeg"
+      /></label>
       <label
         >Biometrics
         <select name="biometrics">

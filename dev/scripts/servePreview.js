@@ -60,6 +60,13 @@ const loadStaticFiles = () => {
         readFile(require.resolve('sql.js/dist/sql-wasm-browser.wasm')),
       ],
     ],
+    [
+      '/preview/zxing.wasm',
+      [
+        'application/wasm',
+        readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm')),
+      ],
+    ],
     ['/preview/samples', ['application/json', JSON.stringify(sampleNames)]],
     ...sampleNames.map(name => [
       `/preview/samples/${encodeURIComponent(name)}`,

@@ -11,6 +11,7 @@ import {geolocation} from './geolocation';
 import {links} from './links';
 import {network} from './network';
 import {permissions} from './permissions';
+import ScannerView from './ScannerView';
 import {shareSheet} from './shareSheet';
 import SignaturePad from './SignaturePad';
 import {createSystemNotifications} from './systemNotifications';
@@ -33,5 +34,6 @@ export const createStandIns = () => ({
   shareSheet,
   systemNotifications: createSystemNotifications(),
   DateTimePicker,
+  ScannerView,
   SignaturePad,
 });

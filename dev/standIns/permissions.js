@@ -1,7 +1,10 @@
 import {getControls} from '../preview/controls';
 
+const hasPermission = async name => getControls()[`${name}Permission`];
+
 export const permissions = {
-  requestPermission: async name => getControls()[`${name}Permission`],
+  hasPermission,
+  requestPermission: hasPermission,
 
   /** The control panel replaces the system settings in the preview. */
   openSettings: async () =>

@@ -19,6 +19,8 @@ export const ROUTES = {
   CERTIFICATE_TYPES: 'CertificateTypes',
   EXAMINER_VISIT: 'ExaminerVisit',
   IDENTIFY_ASSET: 'IdentifyAsset',
+  SCAN_ASSETS: 'ScanAssets',
+  ROUND: 'Round',
   RUN_INSPECTION: 'RunInspection',
   INSPECTION_RESULT: 'InspectionResult',
   INSPECTION_DETAIL: 'InspectionDetail',

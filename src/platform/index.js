@@ -11,6 +11,7 @@ import {links} from './links';
 import {createNetwork} from './network';
 import {permissions} from './permissions';
 import {createPushService} from './pushService';
+import ScannerView from './ScannerView';
 import {shareSheet} from './shareSheet';
 import SignaturePad from './SignaturePad';
 import {createSystemNotifications} from './systemNotifications';
@@ -31,5 +32,6 @@ export const createPlatformServices = ({apiUrl}) => ({
   shareSheet,
   systemNotifications: createSystemNotifications(),
   DateTimePicker,
+  ScannerView,
   SignaturePad,
 });

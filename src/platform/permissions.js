@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {
+  checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
@@ -22,6 +23,9 @@ const NATIVE_PERMISSIONS = Platform.select({
   },
 });
 
+const isAnyGranted = statuses =>
+  Object.values(statuses).includes(RESULTS.GRANTED);
+
 export const permissions = {
   /**
    * @param {'camera' | 'location' | 'notifications'} name
@@ -32,9 +36,12 @@ export const permissions = {
       const {status} = await requestNotifications(['alert', 'sound']);
       return status === RESULTS.GRANTED;
     }
-    const statuses = await requestMultiple(NATIVE_PERMISSIONS[name]);
-    return Object.values(statuses).includes(RESULTS.GRANTED);
+    return isAnyGranted(await requestMultiple(NATIVE_PERMISSIONS[name]));
   },
+
+  /** As `requestPermission` for `camera` or `location`, without prompting the user. */
+  hasPermission: async name =>
+    isAnyGranted(await checkMultiple(NATIVE_PERMISSIONS[name])),
 
   openSettings: () => openSettings('application'),
 };

@@ -1,4 +1,5 @@
 import {addRestrictionFacts} from './migrations/addRestrictionFacts';
+import {INDEX_ASSET_CODES} from './migrations/indexAssetCodes';
 
 // See assetRebuild.js.
 const REQUEST_ASSET_REBUILD =
@@ -104,6 +105,7 @@ export const MIGRATIONS = [
     'CREATE INDEX records_by_name ON records (entity, name, id, status, ready_until_ms, blocked_from_ms, site_id, category, search_text)',
     REQUEST_ASSET_REBUILD,
   ],
+  INDEX_ASSET_CODES,
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {

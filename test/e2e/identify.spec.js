@@ -18,8 +18,9 @@ const openIdentify = async (page, user) => {
   await pressButton(page, 'Identify');
 };
 
-const pickByCamera = async page => {
-  await pressButton(page, 'Identify by camera');
+const addByPhoto = async page => {
+  await pressButton(page, 'Scan');
+  await pressButton(page, 'No label? Identify by photo');
   await photographItem(page);
   await pressButton(page, 'Confirm');
 };
@@ -122,17 +123,17 @@ test('a denied camera permission offers settings and search', async ({
   admin,
   asset,
 }) => {
-  await openIdentify(page, admin);
+  await signInUser(page, admin);
   await setControls(page, {cameraPermission: false});
 
-  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Identify');
 
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await pressButton(page, 'Search instead');
   await expect(getText(page, asset.assetTag)).toBeVisible();
 });
 
-test('offline, Identify opens the manual search', async ({
+test('offline, Take photo says that it needs a signal', async ({
   page,
   admin,
   asset,
@@ -141,8 +142,9 @@ test('offline, Identify opens the manual search', async ({
   await openTab(page, 'Assets');
   await getText(page, asset.assetTag).waitFor();
   await setControls(page, {isAirplaneMode: true});
-
   await pressButton(page, 'Identify');
+
+  await pressButton(page, 'Take photo');
 
   await expect(getText(page, 'Matching a photo needs a signal')).toBeVisible();
 });
@@ -188,7 +190,9 @@ test('Report issue picks its asset by camera', async ({page, admin}) => {
   await openIssueList(page);
   await getButton(page, 'Report issue').first().click();
 
-  await pickByCamera(page);
+  await pressButton(page, 'Scan');
+  await photographItem(page);
+  await pressButton(page, 'Confirm');
 
   await expect(getButton(page, `Remove ${asset.name}`)).toBeVisible();
 });
@@ -198,7 +202,7 @@ test('Lend adds an asset picked by camera', async ({page, admin, asset}) => {
   await signInUser(page, admin);
   await pressAssetAction(page, asset, 'Lend');
 
-  await pickByCamera(page);
+  await addByPhoto(page);
 
   await expect(getButton(page, 'Remove Impact driver')).toBeVisible();
   await expect(getButton(page, 'Remove Circular saw')).toBeVisible();
@@ -216,7 +220,7 @@ test('Lend refuses an out-of-service asset picked by camera', async ({
   await signInUser(page, admin);
   await pressAssetAction(page, asset, 'Lend');
 
-  await pickByCamera(page);
+  await addByPhoto(page);
 
   await expect(
     getText(page, 'Impact driver is out of service, so it cannot be lent.'),

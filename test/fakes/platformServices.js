@@ -113,12 +113,15 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
     network: createFakeNetwork(),
     permissions: {
       requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
       openSettings: jest.fn(),
     },
     pushService: createFakePushService(),
     systemNotifications: createFakeSystemNotifications(),
     shareSheet: {shareFile: jest.fn(), shareFiles: jest.fn()},
     DateTimePicker: 'DateTimePicker',
+    // A test scans with `fireEvent(view, 'code', text)`.
+    ScannerView: 'ScannerView',
     SignaturePad: 'SignaturePad',
   };
 };

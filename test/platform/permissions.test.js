@@ -11,6 +11,10 @@ const mockNativeStatus = status => {
   RNPermissions.requestMultiple.mockImplementation(async ([name]) => ({
     [name]: status,
   }));
+  RNPermissions.check.mockResolvedValue(status);
+  RNPermissions.checkMultiple.mockImplementation(async ([name]) => ({
+    [name]: status,
+  }));
   RNPermissions.requestNotifications.mockResolvedValue({status});
 };
 
@@ -31,5 +35,15 @@ describe.each([
     mockNativeStatus('blocked');
 
     expect(await permissions.requestPermission(name)).toBe(false);
+  });
+
+  test.each([
+    ['granted', true],
+    ['denied', false],
+  ])('reads a camera permission that is %s', async (status, isGranted) => {
+    updateControls({cameraPermission: isGranted});
+    mockNativeStatus(status);
+
+    expect(await permissions.hasPermission('camera')).toBe(isGranted);
   });
 });

@@ -11,6 +11,7 @@ const PARAMS_BY_ROUTE = {
   CertificateRequirementForm: {categoryId: SAMPLE_ID},
   ImportFile: {kind: 'assets'},
   PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
+  ScanAssets: {assetIds: [SAMPLE_ID]},
   ShiftForm: {shift: {day: '2030-06-14'}},
 };
 

@@ -57,9 +57,8 @@ test('candidates', async ({page}) => {
 test('fallbacks and labels', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
   await openTab(page, 'Assets');
-  await pressButton(page, 'Identify');
   await setControls(page, {cameraPermission: false});
-  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Identify');
   await captureScreen(page, 'identify-permission-denied');
   await setControls(page, {
     cameraPermission: true,

@@ -2,9 +2,11 @@ import pkgutil
 from importlib import import_module
 
 import time_machine
+import zxingcpp
 from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
+from PIL import Image
 
 from benchmarks.assessment_damage import add_corrosion, estimate_object_mask
 from demo import history
@@ -45,7 +47,14 @@ def write_camera_samples() -> None:
         path = SAMPLES_DIRECTORY / f"{equipment.name} {equipment.asset_tag}.jpg"
         if not path.exists():
             render_picture(equipment, REFERENCE_VIEW_COUNT).save(path, quality=88)
+        write_barcode_sample(equipment.name, equipment.asset_tag)
     write_corroded_sample()
+
+
+def write_barcode_sample(name: str, asset_tag: str) -> None:
+    barcode = zxingcpp.create_barcode(asset_tag, zxingcpp.BarcodeFormat.Code128)
+    image = Image.fromarray(zxingcpp.write_barcode_to_image(barcode, scale=3))
+    image.save(SAMPLES_DIRECTORY / f"Barcode {name} {asset_tag}.jpg")
 
 
 def write_corroded_sample() -> None:

@@ -1,6 +1,5 @@
 """The QR code on an asset's label. It holds the link that opens the asset in the app."""
 
-import math
 import re
 from uuid import UUID
 
@@ -8,7 +7,10 @@ import zxingcpp
 from PIL import Image, ImageOps
 
 ASSET_LINK_PREFIX = "kitproof://assets/"
-ASSET_LINK_PATTERN = re.compile(ASSET_LINK_PREFIX + r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
+# The host is ignored, so that printed labels survive a change of PUBLIC_URL.
+ASSET_LINK_PATTERN = re.compile(
+    r"(?:kitproof://assets|https?://\S+/a)/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/?"
+)
 
 # Level Q still reads with a quarter of the code scuffed or dirty.
 ERROR_CORRECTION_LEVEL = "Q"
@@ -23,15 +25,6 @@ def render_label_code(asset_id: UUID, *, module_size_px: int) -> Image.Image:
     return ImageOps.scale(code, module_size_px, Image.Resampling.NEAREST)
 
 
-def read_labelled_asset_ids(image: Image.Image) -> list[UUID]:
-    """Return the ids on the labels in `image`, nearest to its centre first."""
-
-    def measure_centre_distance(barcode: zxingcpp.Barcode) -> float:
-        start, end = barcode.position.top_left, barcode.position.bottom_right
-        return math.hypot(start.x + end.x - image.width, start.y + end.y - image.height) / 2
-
-    formats = zxingcpp.BarcodeFormats(zxingcpp.BarcodeFormat.QRCode)
-    barcodes = zxingcpp.read_barcodes(image.convert("L"), formats, try_invert=False)
-    barcodes.sort(key=measure_centre_distance)
-    matches = (ASSET_LINK_PATTERN.fullmatch(barcode.text) for barcode in barcodes)
-    return list(dict.fromkeys(UUID(match[1]) for match in matches if match))
+def parse_label_asset_id(code: str) -> UUID | None:
+    match = ASSET_LINK_PATTERN.fullmatch(code.lower())
+    return UUID(match[1]) if match else None

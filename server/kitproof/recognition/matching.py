@@ -4,11 +4,9 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.core.files.uploadedfile import UploadedFile
-from PIL import Image
 
-from kitproof.assets.models import Asset
-from kitproof.labels.codes import read_labelled_asset_ids
 from kitproof.media.images import STORED_MAX_EDGE_PX, decode_upload
+from kitproof.recognition.codes import find_coded_assets
 from kitproof.recognition.engine.confidence import compute_confidence
 from kitproof.recognition.engine.features import PhotoFeatures, decode_features, extract_features
 from kitproof.recognition.engine.shortlist import SHORTLIST_ASSET_COUNT, build_shortlist_vector
@@ -16,7 +14,7 @@ from kitproof.recognition.index import get_shortlist_index
 from kitproof.recognition.selectors import IS_MATCHABLE, get_current_embeddings
 
 MAX_CANDIDATE_COUNT = 3
-LABEL_CONFIDENCE = 1.0
+CODE_CONFIDENCE = 1.0
 LOOKUP_BATCH_SIZE = 200
 
 
@@ -28,20 +26,13 @@ class Candidate:
 
 def recognise_photo(*, organisation_id: UUID, photo: UploadedFile) -> list[Candidate]:
     image = decode_upload(photo, max_edge_px=STORED_MAX_EDGE_PX, field_name="photo")
-    labelled_assets = find_labelled_assets(organisation_id, image)
-    if not labelled_assets:
+    coded_assets = find_coded_assets(organisation_id, image, limit=MAX_CANDIDATE_COUNT)
+    if not coded_assets:
         return match_appearance(organisation_id, extract_features(image))[:MAX_CANDIDATE_COUNT]
-    # A usable look-alike or adjacent asset must not be offered in place of an archived one.
-    if labelled_assets[0].archived_at:
+    # No client can show a deleted asset, and a look-alike or adjacent one must not be offered in its place.
+    if coded_assets[0].deleted_at:
         return []
-    candidates = [Candidate(asset.id, LABEL_CONFIDENCE) for asset in labelled_assets if not asset.archived_at]
-    return candidates[:MAX_CANDIDATE_COUNT]
-
-
-def find_labelled_assets(organisation_id: UUID, image: Image.Image) -> list[Asset]:
-    asset_ids = read_labelled_asset_ids(image)
-    assets_by_id = Asset.get_organisation_rows(organisation_id).in_bulk(asset_ids)
-    return [assets_by_id[asset_id] for asset_id in asset_ids if asset_id in assets_by_id]
+    return [Candidate(asset.id, CODE_CONFIDENCE) for asset in coded_assets if not asset.deleted_at]
 
 
 def match_appearance(organisation_id: UUID, query: PhotoFeatures) -> list[Candidate]:

@@ -11,7 +11,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.serializers import AssetSerializer
 from kitproof.core.roles import Role
 from kitproof.recognition import serializers
-from kitproof.recognition.services import add_reference_photo
+from kitproof.recognition.services import add_reference_photo, link_barcode
 
 
 class RecognitionView(BaseView):
@@ -40,3 +40,14 @@ class ReferencePhotoView(BaseView):
         asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
         fields = self.validate_body(serializers.ReferencePhotoInputSerializer)
         return Response(AssetSerializer(add_reference_photo(actor=self.user, asset=asset, **fields)).data)
+
+
+class BarcodeView(BaseView):
+    minimum_roles = {"post": Role.SUPERVISOR}
+
+    @extend_schema(request=serializers.BarcodeInputSerializer, responses=AssetSerializer)
+    def post(self, request: Request, pk: UUID) -> Response:
+        """Link one barcode. An asset that already has 10 gives 409 `barcodes_full`."""
+        asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
+        fields = self.validate_body(serializers.BarcodeInputSerializer)
+        return Response(AssetSerializer(link_barcode(actor=self.user, asset=asset, **fields)).data)

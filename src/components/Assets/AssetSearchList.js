@@ -5,47 +5,9 @@ import FilterBar from '@components/Lists/FilterBar';
 import PagedList from '@components/Lists/PagedList';
 import NoResults from '@components/States/NoResults';
 import {GAP} from '@constants/sizing';
-import {ASSET_STATUSES, READINESS_VALUES} from '@domain/restrictions';
-import {useLookup} from '@providers/LookupProvider';
-import {listCategories} from '@sync/queries/assets';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {buildRecordOptions} from '@utils/text';
 import NoAssets from './NoAssets';
+import {useAssetFilterGroups} from './useAssetFilterGroups';
 import {useAssetCount, useAssetList} from './useAssets';
-
-const useFilterGroups = () => {
-  const {t} = useTranslation();
-  const sites = useLookup('site').list;
-  const categories = useLocalQuery(listCategories) ?? [];
-  return [
-    {
-      key: 'readiness',
-      label: t('assetFields.readiness'),
-      options: READINESS_VALUES.map(value => ({
-        value,
-        label: t(`readiness.${value}`),
-      })),
-    },
-    {
-      key: 'status',
-      label: t('assetFields.status'),
-      options: ASSET_STATUSES.map(value => ({
-        value,
-        label: t(`assetStatus.${value}`),
-      })),
-    },
-    {
-      key: 'siteId',
-      label: t('assetFields.site'),
-      options: buildRecordOptions(sites),
-    },
-    {
-      key: 'category',
-      label: t('assetFields.category'),
-      options: categories.map(value => ({value, label: value})),
-    },
-  ];
-};
 
 /** The searchable, filterable list of assets, below an optional `notice`. `onSelect` receives an asset's id. */
 const AssetSearchList = ({
@@ -57,7 +19,7 @@ const AssetSearchList = ({
   hasFloatingButton,
 }) => {
   const {t} = useTranslation();
-  const groups = useFilterGroups();
+  const groups = useAssetFilterGroups();
   const list = useAssetList(filters);
   const count = useAssetCount(filters);
 

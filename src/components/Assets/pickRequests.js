@@ -5,14 +5,15 @@ import {ROUTES} from '@constants/routeNames';
 // Navigation params must be serialisable, so they carry an id in place of the callback.
 const callbacksByRequestId = new Map();
 
-export const completePickRequest = (pickRequestId, assetId) =>
-  callbacksByRequestId.get(pickRequestId)?.(assetId);
+export const completePickRequest = (pickRequestId, value) =>
+  callbacksByRequestId.get(pickRequestId)?.(value);
 
 /**
- * Returns a function that opens Identify as a picker. `onPicked` receives the confirmed asset's id.
- * @param {boolean} [options.isForLoan] an asset that is blocked or on loan cannot be confirmed
+ * Returns a function that opens the camera as a picker. `onPicked` receives the id of one asset.
+ * @param {string[]} [options.assetIds] scans continuously; `onPicked` then receives this list after each change
+ * @param {boolean} [options.isForLoan] and `maxCount`: see `AssetOptionList`
  */
-export const usePickByCamera = ({isForLoan, onPicked}) => {
+export const usePickByCamera = ({onPicked, ...params}) => {
   const navigation = useNavigation();
   const pickRequestId = useId();
 
@@ -24,5 +25,8 @@ export const usePickByCamera = ({isForLoan, onPicked}) => {
   }, [pickRequestId, onPicked]);
 
   return () =>
-    navigation.navigate(ROUTES.IDENTIFY_ASSET, {pickRequestId, isForLoan});
+    navigation.navigate(
+      params.assetIds ? ROUTES.SCAN_ASSETS : ROUTES.IDENTIFY_ASSET,
+      {...params, pickRequestId},
+    );
 };

@@ -60,6 +60,17 @@ export const listAssetIds = async (database, filters) => {
   return rows.map(row => row.id);
 };
 
+/** @param [limit] SQLite reads the default, -1, as no limit */
+export const listAssetIds = async (database, filters, limit = -1) => {
+  const {sql, parameters} = buildAssetCondition(filters);
+  const rows = await database.selectRows(
+    `SELECT id FROM records WHERE ${sql} ORDER BY name, data ->> 'assetTag' LIMIT ?`,
+    [...parameters, limit],
+    ['asset'],
+  );
+  return rows.map(row => row.id);
+};
+
 export const countAssets = (database, filters) => {
   const {sql, parameters} = buildAssetCondition(filters);
   return countRows(database, `records WHERE ${sql}`, parameters, ['asset']);

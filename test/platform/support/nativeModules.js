@@ -32,6 +32,7 @@ Object.assign(NativeModules, {
     presentPreview: jest.fn(),
   },
   ReactNativeFs: createFileSystemModule(),
+  RNCameraKitModule: {},
   RNCNetInfo: {
     ...EVENT_EMITTER,
     configure() {},
@@ -50,6 +51,8 @@ Object.assign(NativeModules, {
   },
   RNKeychainManager: createKeychainModule(),
   RNPermissions: {
+    check: jest.fn(async () => 'granted'),
+    checkMultiple: jest.fn(async ([name]) => ({[name]: 'granted'})),
     request: jest.fn(async () => 'granted'),
     requestMultiple: jest.fn(async names =>
       Object.fromEntries(names.map(name => [name, 'granted'])),

@@ -15,7 +15,12 @@ def build_reference_photo_call(tenant, actor):
     return Call({"id": create_asset(tenant).id}, {"photoKey": photo_key})
 
 
+def build_barcode_call(tenant, actor):
+    return Call({"id": create_asset(tenant).id}, {"barcode": "HIRE-77"})
+
+
 ACCESS_CASES = [
     AccessCase("POST /recognise", "staff", build_recognition_call, unaudited_reason="It stores nothing."),
     AccessCase("POST /assets/{id}/reference-photos", "supervisor", build_reference_photo_call),
+    AccessCase("POST /assets/{id}/barcodes", "supervisor", build_barcode_call),
 ]

@@ -3,6 +3,7 @@
 import colorsys
 import random
 
+import zxingcpp
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image, ImageDraw, ImageEnhance
 
@@ -51,6 +52,12 @@ def compose_photo(item, background):
 
 def attach_label(photo, asset, position=(250, 170)):
     photo.paste(render_label_code(asset.id, module_size_px=3), position)
+    return photo
+
+
+def attach_barcode(photo, text, format_name):
+    barcode = zxingcpp.create_barcode(text, zxingcpp.BarcodeFormat[format_name])
+    photo.paste(Image.fromarray(zxingcpp.write_barcode_to_image(barcode, scale=3)), (10, 10))
     return photo
 
 

@@ -20,16 +20,19 @@ def test_label_nearest_to_the_centre_is_first(tenant):
     assert get_listed_ids(tenant, photo) == [str(central_asset.id), str(corner_asset.id)]
 
 
-def test_archived_assets_label_lists_no_look_alike(tenant):
+def test_archived_assets_label_matches_it_and_no_look_alike(tenant):
     create_embedded_asset(tenant, 1)
     archived_asset = archive_asset(actor=tenant.admin, asset=create_asset(tenant))
 
-    assert post_photo(tenant, attach_label(render_other_view(1), archived_asset)).json() == []
+    assert get_listed_ids(tenant, attach_label(render_other_view(1), archived_asset)) == [
+        str(archived_asset.id)
+    ]
 
 
-def test_archived_assets_label_lists_no_adjacent_asset(tenant):
-    archived_asset = archive_asset(actor=tenant.admin, asset=create_asset(tenant))
-    photo = attach_label(attach_label(render_other_view(1), create_asset(tenant), (5, 5)), archived_asset)
+def test_deleted_assets_label_lists_no_adjacent_asset(tenant):
+    deleted_asset = create_asset(tenant)
+    tenant.supervisor_client.delete(f"/assets/{deleted_asset.id}")
+    photo = attach_label(attach_label(render_other_view(1), create_asset(tenant), (5, 5)), deleted_asset)
 
     assert post_photo(tenant, photo).json() == []
 

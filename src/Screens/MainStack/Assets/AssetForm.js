@@ -11,7 +11,14 @@ const AssetForm = ({route}) => {
   if (id && !asset) {
     return <PendingScreen title={title} isMissing={asset === null} />;
   }
-  return <AssetEditor key={id} title={title} asset={asset} />;
+  return (
+    <AssetEditor
+      key={id}
+      title={title}
+      asset={asset}
+      barcode={route.params?.barcode}
+    />
+  );
 };
 
 export default AssetForm;

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {completePickRequest} from '@components/Assets/pickRequests';
 import {ROUTES} from '@constants/routeNames';
-import {describeUnavailability} from '@domain/loanRules';
-import {listRestrictions} from '@domain/restrictions';
+import {describePickRefusal} from '@domain/assetSelection';
 import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
+import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {getRecord} from '@sync/queries/records';
 import {isOffline} from '@sync/syncEngine';
-import {getCurrentTime} from '@utils/clock';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {useCamera} from '@utils/Hooks/useCamera';
 import CandidateStep from './CandidateStep';
 import CaptureStep from './CaptureStep';
 import MatchingStep from './MatchingStep';
@@ -24,18 +22,13 @@ const IdentifyAsset = ({route, navigation}) => {
   const {showNotice} = useToast();
   const {database} = useSyncEngine();
   const isDisconnected = useSyncStatus(isOffline);
-  const camera = useCamera();
+  const {camera, permissions} = usePlatformServices();
   const {step, matchPhoto, openCapture, openSearch, compareWithAsset} =
-    useIdentification({isDisconnected});
+    useIdentification();
   const {canSaveTo} = useReferencePhoto(step.photoUri);
 
   const getRefusalReason = asset =>
-    isForLoan
-      ? describeUnavailability(
-          asset,
-          listRestrictions(asset, {at: getCurrentTime()}),
-        )
-      : undefined;
+    pickRequestId && describePickRefusal(asset, {isForLoan});
 
   const confirmAsset = asset => {
     // The user may have closed the screen while a reference photo was uploading.
@@ -50,7 +43,24 @@ const IdentifyAsset = ({route, navigation}) => {
     }
   };
 
-  const [capturePhoto] = useAsyncAction(async () => {
+  const handleScan = asset => {
+    const refusalReason = getRefusalReason(asset);
+    if (refusalReason) {
+      return {
+        tone: 'danger',
+        icon: 'cancel',
+        title: t('scanner.notAdded', {assetTag: asset.assetTag}),
+        message: refusalReason,
+      };
+    }
+    confirmAsset(asset);
+  };
+
+  const [capturePhoto, isCapturing] = useAsyncAction(async () => {
+    if (!(await permissions.requestPermission('camera'))) {
+      showNotice(t('errors.camera_denied'));
+      return;
+    }
     const photoUri = await camera.takePhoto();
     if (photoUri) {
       matchPhoto(photoUri);
@@ -69,14 +79,15 @@ const IdentifyAsset = ({route, navigation}) => {
     }
   });
 
-  const cameraAction = step.photoUri
-    ? {label: t('identify.retake'), onPress: capturePhoto}
-    : {label: t('identify.useCamera'), onPress: openCapture};
+  const cameraAction =
+    step.photoUri && !isDisconnected
+      ? {label: t('identify.retake'), onPress: capturePhoto}
+      : {label: t('identify.useCamera'), onPress: openCapture};
 
   const renderSearch = fallbackReason => (
     <SearchStep
       fallbackReason={fallbackReason}
-      headerAction={isDisconnected ? undefined : cameraAction}
+      headerAction={cameraAction}
       onSelect={chooseSearchResult}
     />
   );
@@ -85,7 +96,9 @@ const IdentifyAsset = ({route, navigation}) => {
     case 'capture':
       return (
         <CaptureStep
-          camera={camera}
+          isDisconnected={isDisconnected}
+          isCapturing={isCapturing}
+          onScan={handleScan}
           onCapture={capturePhoto}
           onSearch={openSearch}
         />

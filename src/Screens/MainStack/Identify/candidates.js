@@ -10,7 +10,7 @@ const MAX_SIMILAR_CONFIDENCE_GAP = 0.15;
 export const selectListedMatches = matches =>
   matches.filter(({confidence}) => confidence >= MIN_LISTED_CONFIDENCE);
 
-/** The server gives confidence 1 only to an asset whose QR label is in the photo. */
+/** The server gives confidence 1 only to an asset whose label or barcode is in the photo. */
 export const isLabelMatch = ({confidence}) => confidence === 1;
 
 /** Resolves to `{asset, confidence}` pairs. Each `asset` is the device's copy, which includes unsent blocks. */

@@ -25,12 +25,10 @@ const buildErrorStep = ({code}) =>
   buildFallbackStep(code === 'network_error' ? 'offline' : 'failed');
 
 /** Holds the current `Step`. Every way in which matching can fail ends at the manual search. */
-export const useIdentification = ({isDisconnected}) => {
+export const useIdentification = () => {
   const {files} = usePlatformServices();
   const [recognisePhoto] = useRecognisePhotoMutation();
-  const [step, setStep] = useState(
-    isDisconnected ? buildFallbackStep('offline') : {name: 'capture'},
-  );
+  const [step, setStep] = useState({name: 'capture'});
   const {photoUri} = step;
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useAddReferencePhotoMutation} from '@api/recognitionApi';
 import {MAX_REFERENCE_PHOTO_COUNT} from '@constants/limits';
+import {isArchived} from '@domain/restrictions';
 import {
   useHasRole,
   useSyncEngine,
@@ -22,6 +23,7 @@ export const useReferencePhoto = photoUri => {
     canSaveTo: asset =>
       Boolean(photoUri) &&
       isSupervisor &&
+      !isArchived(asset) &&
       !isDisconnected &&
       asset.photoKeys.length < MAX_REFERENCE_PHOTO_COUNT,
 

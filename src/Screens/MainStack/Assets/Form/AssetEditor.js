@@ -27,8 +27,8 @@ import CategoryField from './CategoryField';
 import OptionalSections from './OptionalSections';
 import ScheduleSection from './ScheduleSection';
 
-/** `asset` is absent for a new asset. */
-const AssetEditor = ({title, asset}) => {
+/** `asset` is absent for a new asset, which can start with a scanned `barcode`. */
+const AssetEditor = ({title, asset, barcode}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showSuccess} = useToast();
@@ -37,7 +37,10 @@ const AssetEditor = ({title, asset}) => {
   const getClientId = useClientId();
   const sites = useLookup('site').list;
   // `asset` follows other users' edits, which must not count as this user's changes.
-  const [initialValues] = useState(() => buildAssetValues(asset, sites));
+  const [initialValues] = useState(() => ({
+    ...buildAssetValues(asset, sites),
+    ...(barcode && {barcodes: [barcode]}),
+  }));
   const [schema] = useState(() => buildAssetSchema(asset));
 
   const buildRequest = values =>
@@ -107,7 +110,7 @@ const AssetEditor = ({title, asset}) => {
         />
       </FormSection>
       <ScheduleSection asset={asset} />
-      <OptionalSections isInitiallyExpanded={Boolean(asset)} />
+      <OptionalSections isInitiallyExpanded={Boolean(asset || barcode)} />
     </FormScreen>
   );
 };

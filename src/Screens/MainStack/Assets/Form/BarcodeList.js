@@ -1,9 +1,11 @@
 import {useField} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import LinkButton from '@components/Buttons/LinkButton';
 import FormField from '@components/Forms/FormField';
 import {CODE_INPUT} from '@components/TextInput/keyboards';
+import {useSheet} from '@utils/Hooks/useSheet';
+import BarcodeScanSheet from './BarcodeScanSheet';
 import RemovableRow from './RemovableRow';
 
 /** The server enforces the same limits. */
@@ -12,6 +14,7 @@ const MAX_BARCODE_LENGTH = 500;
 
 const BarcodeList = () => {
   const {t} = useTranslation();
+  const scanSheet = useSheet();
   const [{value: barcodes}, , {setValue}] = useField('barcodes');
   const removeBarcode = removedIndex =>
     setValue(barcodes.filter((_barcode, index) => index !== removedIndex));
@@ -32,16 +35,27 @@ const BarcodeList = () => {
         </RemovableRow>
       ))}
       {barcodes.length < MAX_BARCODE_COUNT && (
-        <LinkButton
-          label={t('assetBarcodes.add')}
-          style={styles.addButton}
-          onPress={() => setValue([...barcodes, ''])}
-        />
+        <View style={styles.actions}>
+          <LinkButton
+            label={t('scanner.scanBarcode')}
+            onPress={scanSheet.openSheet}
+          />
+          <LinkButton
+            label={t('assetBarcodes.add')}
+            onPress={() => setValue([...barcodes, ''])}
+          />
+        </View>
       )}
+      <BarcodeScanSheet
+        {...scanSheet.props}
+        onScan={code => setValue([...new Set([...barcodes, code])])}
+      />
     </>
   );
 };
 
 export default BarcodeList;
 
-const styles = StyleSheet.create({addButton: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24},
+});
