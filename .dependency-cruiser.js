@@ -6,6 +6,7 @@ const FEATURE_LAYERS = [
   ['Home', 'Assets', 'Settings'],
   ['Insights', 'Users', 'Privacy', 'Imports', 'Templates'],
   ['Assignments'],
+  ['Rounds'],
   ['Inspections', 'Loans', 'Audit'],
 ];
 

@@ -21,11 +21,6 @@ const defineProject = (platform, testPattern) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
-  // Metro reads this entry point from the package's `react-native` field, which Jest ignores.
-  moduleNameMapper: {
-    '^react-native-camera-kit-no-google$':
-      'react-native-camera-kit-no-google/src',
-  },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: [testPattern],
   setupFiles: ['<rootDir>/test/setup.js'],

@@ -30,6 +30,7 @@ import privacy from './en/privacy.json';
 import qualifications from './en/qualifications.json';
 import recordTypes from './en/recordTypes.json';
 import reports from './en/reports.json';
+import rounds from './en/rounds.json';
 import schedules from './en/schedules.json';
 import settings from './en/settings.json';
 import shifts from './en/shifts.json';
@@ -66,6 +67,7 @@ const BUNDLES = [
   qualifications,
   recordTypes,
   reports,
+  rounds,
   schedules,
   settings,
   shifts,

@@ -19,6 +19,7 @@ import userRoutes from '@screens/MainStack/Users/routes';
 import privacyRoutes from '@screens/MainStack/Privacy/routes';
 import qualificationsRoutes from '@screens/MainStack/Qualifications/routes';
 import reportsRoutes from '@screens/MainStack/Reports/routes';
+import roundsRoutes from '@screens/MainStack/Rounds/routes';
 import settingsRoutes from '@screens/MainStack/Settings/routes';
 import shiftsRoutes from '@screens/MainStack/Shifts/routes';
 import syncRoutes from '@screens/MainStack/Sync/routes';
@@ -50,6 +51,7 @@ export const FEATURE_ROUTES = [
   ...inspectionsRoutes,
   ...identifyRoutes,
   ...issuesRoutes,
+  ...roundsRoutes,
   ...certificatesRoutes,
   ...expiriesRoutes,
   ...qualificationsRoutes,

@@ -33,7 +33,7 @@ test('acceptance 4: a check 2 km from the site needs a reason and is unverified'
   asset,
 }) => {
   await answerUnderControls(page, asset, {position: 'away'});
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Submit check');
   await expect(
     getText(page, 'Say why you are checking it here.'),
   ).toBeInViewport();
@@ -92,8 +92,8 @@ test('a condition that is scored away from the site needs a reason', async ({
 }) => {
   await answerUnderControls(page, asset, {position: 'leeds'});
   await setControls(page, {position: 'away'});
-  await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: 'Good'}).click();
+  await page.getByLabel('Reason', {exact: true}).waitFor();
 
   await pressButton(page, 'Submit check');
 

@@ -36,7 +36,7 @@ test('a check with every item N/A is refused, and offers an issue report with it
   await startInspection(page, asset);
   await skipItems(page, {note: 'Could not find it'});
 
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Submit check');
   await pressButton(page, 'Report issue');
 
   await expect(page.getByLabel('What is wrong?')).toHaveValue(

@@ -192,7 +192,6 @@ test('a refused failed check can be retried but not discarded', async ({
 test('a full disk is reported and keeps the answers', async ({page, asset}) => {
   await startInspection(page, asset);
   await passAllItems(page);
-  await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: 'Good'}).click();
 
   await setControls(page, {isStorageFull: true});

@@ -41,11 +41,10 @@ test('a lower reading is confirmed with a note, and counts once it is accepted',
   await signInUser(page, admin);
   await startInspection(page, asset);
   await answerWithReading(page, '3');
-  await pressButton(page, 'Continue');
-  await fillField(page, 'Why is the reading different?', 'New meter fitted');
-  await pressButton(page, 'Keep 3 hours');
   await page.getByRole('radio', {name: 'Good'}).click();
   await pressButton(page, 'Submit check');
+  await fillField(page, 'Why is the reading different?', 'New meter fitted');
+  await pressButton(page, 'Keep 3 hours');
   await expect.poll(() => listRecords(admin, '/inspections')).toHaveLength(3);
   const [inspection] = await listRecords(admin, '/inspections');
 

@@ -36,7 +36,6 @@ test('a failed check made offline', async ({page}) => {
   await setControls(page, {isAirplaneMode: true});
   await passAllItems(page);
   await getItem(page, 2).getByRole('radio', {name: 'Fail'}).click();
-  await pressButton(page, 'Continue');
   await page.getByRole('radio', {name: 'Poor'}).click();
   await captureScreen(page, 'check-condition');
   await pressButton(page, 'Submit check');
@@ -105,7 +104,7 @@ test('skipped items, from the check to its review', async ({
   await signInUser(page, admin);
   await startInspection(page, asset);
   await skipItems(page, {note: 'Could not get to it'});
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Submit check');
   await captureScreen(page, 'check-nothing-inspected', {hasPhotos: false});
   await pressButton(page, 'Change my answers');
   await getItem(page, 6).getByRole('radio', {name: 'Pass'}).click();

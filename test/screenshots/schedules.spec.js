@@ -44,6 +44,6 @@ test('meter readings', async ({page, admin, photo}) => {
   await pressRow(page.getByRole('dialog'), 'Pre-use check');
   await answerWithReading(page, '132');
   await captureScreen(page, 'meter-item', WITHOUT_PHOTOS);
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Submit check');
   await captureScreen(page, 'meter-confirmation', WITHOUT_PHOTOS);
 });

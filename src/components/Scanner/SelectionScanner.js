@@ -10,7 +10,7 @@ import {addIds, describePickRefusal, removeId} from '@domain/assetSelection';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useSheet} from '@utils/Hooks/useSheet';
 import AssetScanner from './AssetScanner';
-import {loadBlockMessage} from './loadBlockMessage';
+import {buildRefusalFeedback, loadBlockFeedback} from './scanFeedback';
 import {useAssetScanner} from './useAssetScanner';
 
 /**
@@ -32,29 +32,19 @@ const SelectionScanner = ({
 
   const scanner = useAssetScanner(async asset => {
     const {id, assetTag} = asset;
-    const blockMessage = await loadBlockMessage(database, asset);
-    const blockProps = blockMessage && {
-      tone: 'danger',
-      icon: 'cancel',
-      message: blockMessage,
-    };
+    const blockFeedback = await loadBlockFeedback(database, asset);
     if (assetIds.includes(id)) {
-      return {title: t('scanner.alreadyAdded', {assetTag}), ...blockProps};
+      return {title: t('scanner.alreadyAdded', {assetTag}), ...blockFeedback};
     }
     const refusalReason = describePickRefusal(asset, {isForLoan});
     if (refusalReason) {
-      return {
-        tone: 'danger',
-        icon: 'cancel',
-        title: t('scanner.notAdded', {assetTag}),
-        message: blockMessage ?? refusalReason,
-      };
+      return {...buildRefusalFeedback(asset, refusalReason), ...blockFeedback};
     }
     onChange(ids => addIds(ids, [id]));
     return {
       icon: 'playlist-plus',
       title: t('scanner.added', {assetTag}),
-      ...blockProps,
+      ...blockFeedback,
     };
   });
   const pickByPhoto = usePickByCamera({

@@ -50,16 +50,6 @@ export const listAssets = (database, filters, limit) => {
   );
 };
 
-export const listAssetIds = async (database, filters) => {
-  const {sql, parameters} = buildAssetCondition(filters);
-  const rows = await database.selectRows(
-    `SELECT id FROM records WHERE ${sql} ORDER BY name, id`,
-    parameters,
-    ['asset'],
-  );
-  return rows.map(row => row.id);
-};
-
 /** @param [limit] SQLite reads the default, -1, as no limit */
 export const listAssetIds = async (database, filters, limit = -1) => {
   const {sql, parameters} = buildAssetCondition(filters);

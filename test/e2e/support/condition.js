@@ -1,5 +1,5 @@
 const {createAsset} = require('./api');
-const {pressButton, signInUser} = require('./app');
+const {signInUser} = require('./app');
 const {passAllItems, startInspection} = require('./inspection');
 
 /** Returns a JPEG of a painted case, rotated by `angle` radians and drawn through a CSS `filter`. */
@@ -40,13 +40,15 @@ const renderCasePhoto = async (page, options = {}) => {
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 };
 
-/** Opens the last step of a check of a new asset whose reference shows the undamaged case. */
+/** Reaches the condition in a check of a new asset whose reference shows the undamaged case. */
 const openConditionStep = async (page, admin) => {
   const asset = await createAsset(admin, await renderCasePhoto(page));
   await signInUser(page, admin);
   await startInspection(page, asset);
   await passAllItems(page);
-  await pressButton(page, 'Continue');
+  await page
+    .getByRole('radiogroup', {name: 'Condition'})
+    .scrollIntoViewIfNeeded();
 };
 
 module.exports = {openConditionStep, renderCasePhoto};

@@ -58,10 +58,13 @@ const leaveDraft = async (page, action = 'Finish it later') => {
   await page.getByRole('dialog').waitFor({state: 'hidden'});
 };
 
-const submitInspection = async (page, conditionName = 'Good') => {
-  await pressButton(page, 'Continue');
+const scoreAndSubmit = async (page, conditionName = 'Good') => {
   await page.getByRole('radio', {name: conditionName}).click();
   await pressButton(page, 'Submit check');
+};
+
+const submitInspection = async (page, conditionName) => {
+  await scoreAndSubmit(page, conditionName);
   await page.getByRole('heading', {name: 'Check saved'}).waitFor();
 };
 
@@ -86,6 +89,7 @@ module.exports = {
   leaveDraft,
   passAllItems,
   recordFailedInspection,
+  scoreAndSubmit,
   skipItems,
   startInspection,
   submitInspection,

@@ -11,6 +11,11 @@ import {
   createSqliteModule,
 } from './nativeStorage';
 
+// Metro reads this entry point from the package's `react-native` field, which Jest ignores.
+jest.mock('react-native-camera-kit-no-google', () =>
+  jest.requireActual('react-native-camera-kit-no-google/src'),
+);
+
 const EVENT_EMITTER = {addListener() {}, removeListeners() {}};
 
 Object.assign(NativeModules, {

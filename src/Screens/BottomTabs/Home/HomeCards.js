@@ -10,6 +10,7 @@ import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
+import RoundCard from '@screens/MainStack/Rounds/RoundCard';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
@@ -40,6 +41,7 @@ const HomeCards = () => {
       <TwoColumns
         start={
           <>
+            <RoundCard />
             <DraftsCard />
             {isAdmin && (
               <SetupCard

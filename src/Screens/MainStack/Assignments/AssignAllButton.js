@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useAssignUnassignedMutation} from '@api/assignmentsApi';
 import ActionButton from '@components/Buttons/ActionButton';
+import {MAX_ASSIGNMENT_COUNT} from '@constants/limits';
 import {useToast} from '@providers/ToastProvider';
 import {listAssignments} from '@sync/queries/assignments';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import ReassignSheet from './ReassignSheet';
-
-// The server's limit for one request.
-const MAX_ASSIGNMENT_COUNT = 1000;
 
 /** Assigns every assignment that matches `filters` and has no assignee to one user or team. */
 const AssignAllButton = ({filters}) => {

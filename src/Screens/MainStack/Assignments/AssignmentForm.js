@@ -9,6 +9,7 @@ import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
+import {MAX_ASSIGNMENT_COUNT} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@components/Assets/AssetPickerField';
 import {useClientId} from '@utils/Hooks/useClientId';
@@ -36,6 +37,7 @@ const AssignmentFields = () => {
         <FormField
           as={AssetPickerField}
           name="assetIds"
+          maxCount={MAX_ASSIGNMENT_COUNT}
           label={t('assignmentForm.assets')}
           isRequired
         />

@@ -10,6 +10,7 @@ import {ROUTES} from '@constants/routeNames';
 import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
+import RoundButton from '@screens/MainStack/Rounds/RoundButton';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import InspectionList from './InspectionList';
 import OpenAssignmentList from './OpenAssignmentList';
@@ -79,7 +80,8 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
             }))}
           />
         </ScreenHeader>
-      }>
+      }
+      floatingButton={<RoundButton />}>
       {tab === 'done' ? (
         <InspectionList
           userId={scope === 'mine' ? user.id : undefined}

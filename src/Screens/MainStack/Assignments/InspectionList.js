@@ -21,6 +21,7 @@ const InspectionList = ({userId, scopeChips, selectedId, onSelect}) => {
   return (
     <PagedList
       list={{...serverList, items: items.length > 0 ? items : serverList.items}}
+      hasFloatingButton
       header={scopeChips}
       emptyState={
         <EmptyState

@@ -32,6 +32,7 @@ const OpenAssignmentList = ({
   return (
     <PagedList
       list={list}
+      hasFloatingButton
       header={
         <View style={styles.header}>
           {scopeChips}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {completePickRequest} from '@components/Assets/pickRequests';
+import {buildRefusalFeedback} from '@components/Scanner/scanFeedback';
 import {ROUTES} from '@constants/routeNames';
 import {describePickRefusal} from '@domain/assetSelection';
 import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
@@ -46,12 +47,7 @@ const IdentifyAsset = ({route, navigation}) => {
   const handleScan = asset => {
     const refusalReason = getRefusalReason(asset);
     if (refusalReason) {
-      return {
-        tone: 'danger',
-        icon: 'cancel',
-        title: t('scanner.notAdded', {assetTag: asset.assetTag}),
-        message: refusalReason,
-      };
+      return buildRefusalFeedback(asset, refusalReason);
     }
     confirmAsset(asset);
   };

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import MissingReportSheet from '@components/Assets/MissingReportSheet';
 import {useSheet} from '@utils/Hooks/useSheet';
-import InspectionSteps from './InspectionSteps';
+import InspectionForm from './InspectionForm';
 import {useDraftRestart} from './useDraftRestart';
 import {useTemplatePin} from './useTemplatePin';
 
@@ -14,7 +14,7 @@ import {useTemplatePin} from './useTemplatePin';
 const InspectionFlow = ({setup, requestedAssignmentId, draftState}) => {
   const {asset, site, checklist, assignment} = setup;
   const navigation = useNavigation();
-  // The sheet is outside `InspectionSteps`, because its report blocks the asset, which restarts the draft.
+  // The sheet is outside `InspectionForm`, because its report blocks the asset, which restarts the draft.
   const missingSheet = useSheet();
   const {draft, updateDraft} = draftState;
   useDraftRestart({asset, checklist, draft, updateDraft});
@@ -40,8 +40,8 @@ const InspectionFlow = ({setup, requestedAssignmentId, draftState}) => {
 
   return (
     <>
-      <InspectionSteps
-        // A restarted draft returns to the first step and locates the device again.
+      <InspectionForm
+        // A restarted draft returns to its first item and locates the device again.
         key={draft.startedAt}
         {...draftState}
         asset={asset}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ActionButton from '@components/Buttons/ActionButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -6,32 +7,50 @@ import ScrollContent from '@components/Layout/ScrollContent';
 import EmptyState from '@components/States/EmptyState';
 import PendingScreen from '@components/States/PendingScreen';
 import {ROUTES} from '@constants/routeNames';
-import {useLookup} from '@providers/LookupProvider';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {useFinishFlow} from '@utils/Hooks/useFinishFlow';
-import {useRestrictions} from '@utils/Hooks/useRestrictions';
-import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
 import {joinDetails} from '@utils/text';
-import {describeOutcome} from './describeOutcome';
 import InspectionSummaryCard from './InspectionSummaryCard';
 import {useInspection} from './useInspection';
+import {useOutcome} from './useOutcome';
 
 const OutcomeCard = ({details}) => {
-  const {restrictions} = useRestrictions(details.asset);
-  const {userBlockReason} = useUserRestrictions(details.asset);
-  const templatesById = useLookup('template').byId;
-  const outcome = describeOutcome(
-    {...details, templatesById},
-    restrictions,
-    userBlockReason,
-  );
+  const outcome = useOutcome(details);
   useAnnouncement(outcome.title);
   return <EmptyState {...outcome} />;
 };
 
+const ResultActions = ({asset}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const finishFlow = useFinishFlow();
+
+  const scanNextAsset = () => {
+    finishFlow();
+    navigation.navigate(ROUTES.IDENTIFY_ASSET);
+  };
+
+  return (
+    <>
+      {asset && (
+        <ActionButton
+          variant="secondary"
+          label={t('inspectionResult.viewAsset')}
+          onPress={() => navigation.popTo(ROUTES.ASSET_DETAIL, {id: asset.id})}
+        />
+      )}
+      <ActionButton
+        variant="secondary"
+        label={t('inspectionResult.scanNext')}
+        onPress={scanNextAsset}
+      />
+      <ActionButton label={t('common.done')} onPress={finishFlow} />
+    </>
+  );
+};
+
 const InspectionResult = ({route, navigation}) => {
   const {t} = useTranslation();
-  const finishFlow = useFinishFlow();
   const {details} = useInspection(route.params.id);
   if (!details) {
     return <PendingScreen title={t('inspectionResult.title')} />;
@@ -48,18 +67,11 @@ const InspectionResult = ({route, navigation}) => {
         />
       }
       footer={
-        <>
-          {asset && (
-            <ActionButton
-              variant="secondary"
-              label={t('inspectionResult.viewAsset')}
-              onPress={() =>
-                navigation.popTo(ROUTES.ASSET_DETAIL, {id: asset.id})
-              }
-            />
-          )}
-          <ActionButton label={t('common.done')} onPress={finishFlow} />
-        </>
+        route.params.isInRound ? (
+          <ActionButton label={t('round.resume')} onPress={navigation.goBack} />
+        ) : (
+          <ResultActions asset={asset} />
+        )
       }>
       <ScrollContent>
         <OutcomeCard details={details} />

@@ -17,13 +17,19 @@ import BookingItemsCard from './BookingItemsCard';
 import LendSignatureStep from './LendSignatureStep';
 import ReservedItemNotice from './ReservedItemNotice';
 import RestrictionNotes from './RestrictionNotes';
+import ScanStep from './ScanStep';
 import TermsStep from './TermsStep';
 import UnavailableItemBanners from './UnavailableItemBanners';
 import {useHandoverTitle} from './useHandoverTitle';
 
-const STEPS = ['terms', 'condition', 'signature'];
-// An approved request has already fixed the terms.
-const REQUESTED_LOAN_STEPS = ['condition', 'signature'];
+const listSteps = ({loanRequest, draftState}) => {
+  // An approved request has already fixed the assets and the terms.
+  if (loanRequest) {
+    return ['condition', 'signature'];
+  }
+  const steps = ['terms', 'condition', 'signature'];
+  return draftState.draft.assetIds.length > 0 ? steps : ['scan', ...steps];
+};
 
 /** `handover` is the result of `useHandover`. `onFinished` receives the props of `LendResult`. */
 const LendFlow = ({handover, onFinished}) => {
@@ -31,7 +37,7 @@ const LendFlow = ({handover, onFinished}) => {
   const title = useHandoverTitle();
   const isSupervisor = useHasRole('supervisor');
   const {items, terms, timeZone, draftState} = handover;
-  const steps = handover.loanRequest ? REQUESTED_LOAN_STEPS : STEPS;
+  const [steps] = useState(() => listSteps(handover));
   const [step, setStep] = useState(steps[0]);
   const reportSheet = useSheet();
   if (items.length === 0 && step !== steps[0]) {
@@ -45,6 +51,7 @@ const LendFlow = ({handover, onFinished}) => {
     setStep('condition');
   }
 
+  const isFirstForm = step === steps.find(name => name !== 'scan');
   const hasUnserviceableItem = items.some(item =>
     isUnserviceable(item.condition),
   );
@@ -81,9 +88,9 @@ const LendFlow = ({handover, onFinished}) => {
     onFinished({responses, terms, timeZone});
   };
 
-  // After the first step, only a booking that has arrived since needs a decision.
+  // After the first form, only a booking that has arrived since needs a decision.
   const reservationNotices = reservedItems
-    .filter(item => step === steps[0] || !item.isOverridden)
+    .filter(item => isFirstForm || !item.isOverridden)
     .map(item => (
       <ReservedItemNotice
         key={item.id}
@@ -102,7 +109,7 @@ const LendFlow = ({handover, onFinished}) => {
       {handover.hasDueTimePassed && (
         <Banner icon="clock-outline" message={t('collection.dueMoved')} />
       )}
-      {step === steps[0] && unavailableItems.length === 0 && (
+      {isFirstForm && unavailableItems.length === 0 && (
         <RestrictionNotes
           title={t('loanRestrictions.handoverTitle')}
           items={items}
@@ -120,6 +127,9 @@ const LendFlow = ({handover, onFinished}) => {
       assetIds={terms.assetIds}
       draftState={draftState}
       hasEdits={handover.hasEdits}>
+      {step === 'scan' && (
+        <ScanStep handover={handover} onContinue={() => setStep('terms')} />
+      )}
       {step === 'terms' && (
         <TermsStep
           handover={handover}

@@ -4,15 +4,24 @@ import i18n from '@translations/i18n';
 import {getCurrentTime} from '@utils/clock';
 import {describeRestriction} from '@utils/describeRestriction';
 
-/** Resolves to "Do not use" and its reason, or to undefined if `asset` is not blocked. */
-export const loadBlockMessage = async (database, asset) => {
+/** Resolves to the `Banner` props that say "Do not use" and why, or to undefined if `asset` is not blocked. */
+export const loadBlockFeedback = async (database, asset) => {
   const restrictions = listRestrictions(asset, {at: getCurrentTime()});
   if (getReadiness(restrictions) !== 'blocked') {
     return undefined;
   }
   const [block] = restrictions;
   const issue = await getRecord(database, 'issue', block.refId);
-  return i18n.t('scanner.doNotUse', {
+  const message = i18n.t('scanner.doNotUse', {
     reason: describeRestriction(block, {asset, issues: issue ? [issue] : []}),
   });
+  return {tone: 'danger', icon: 'cancel', message};
 };
+
+/** Returns the `Banner` props that say why a picker did not add an asset. */
+export const buildRefusalFeedback = ({assetTag}, reason) => ({
+  tone: 'danger',
+  icon: 'cancel',
+  title: i18n.t('scanner.notAdded', {assetTag}),
+  message: reason,
+});

@@ -1,4 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
@@ -17,22 +17,25 @@ import {
   getDraftProgress,
   isAnswerComplete,
 } from '@domain/inspectionDraft';
+import ConditionSection from './ConditionSection';
 import GeofenceCard from './GeofenceCard';
 
-const ChecklistStep = ({
+/** @param {?{field: 'score' | 'locationReason'}} props.validationError */
+const ChecklistScreen = ({
   asset,
   site,
   draft,
   geofence,
   isResumed,
-  onContinue,
+  isSubmitting,
+  validationError,
+  onSubmit,
   onReportMissing,
 }) => {
   const {t} = useTranslation();
   const scrollProps = useScrollProps({});
   const listRef = useRef(null);
   const [highlightedItemId, setHighlightedItemId] = useState(null);
-  const [showsLocationError, setShowsLocationError] = useState(false);
   const answeredItems = listAnsweredItems(draft);
   const {answeredCount, itemCount} = getDraftProgress(draft);
   const isComplete = answeredCount === itemCount;
@@ -46,6 +49,15 @@ const ChecklistStep = ({
     [updateAnswers],
   );
 
+  useEffect(() => {
+    if (validationError?.field === 'score') {
+      // The list's own `scrollToEnd` uses the footer's height from before its error was added.
+      listRef.current.getNativeScrollRef().scrollToEnd();
+    } else if (validationError) {
+      listRef.current.scrollToOffset({offset: 0});
+    }
+  }, [validationError]);
+
   const showFirstIncompleteItem = () => {
     const index = answeredItems.findIndex(
       answeredItem => !isAnswerComplete(answeredItem),
@@ -54,15 +66,12 @@ const ChecklistStep = ({
     listRef.current.scrollToIndex({index, viewOffset: GAP});
   };
 
-  const advanceStep = () => {
+  const submitOrShowNextItem = () => {
     Keyboard.dismiss();
-    if (!isComplete) {
-      showFirstIncompleteItem();
-    } else if (geofence.isComplete || geofence.outcome === 'locating') {
-      onContinue();
+    if (isComplete) {
+      onSubmit();
     } else {
-      setShowsLocationError(true);
-      listRef.current.scrollToOffset({offset: 0});
+      showFirstIncompleteItem();
     }
   };
 
@@ -82,8 +91,11 @@ const ChecklistStep = ({
       }
       footer={
         <ActionButton
-          label={t(isComplete ? 'common.continue' : 'runInspection.nextItem')}
-          onPress={advanceStep}
+          label={t(
+            isComplete ? 'runInspection.submit' : 'runInspection.nextItem',
+          )}
+          isLoading={isSubmitting}
+          onPress={submitOrShowNextItem}
         />
       }>
       <FlatList
@@ -97,7 +109,7 @@ const ChecklistStep = ({
             offset: index * (averageItemLength + GAP),
           })
         }
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={styles.cards}
         ListHeaderComponent={
           <>
             <ChecklistNotices
@@ -109,7 +121,7 @@ const ChecklistStep = ({
             <GeofenceCard
               site={site}
               geofence={geofence}
-              showsErrors={showsLocationError}
+              showsErrors={validationError?.field === 'locationReason'}
             />
             {canReportMissing(asset) && (
               <LinkButton
@@ -119,6 +131,18 @@ const ChecklistStep = ({
               />
             )}
           </>
+        }
+        ListFooterComponentStyle={styles.cards}
+        ListFooterComponent={
+          isComplete || draft.condition.score !== null ? (
+            <ConditionSection
+              asset={asset}
+              site={site}
+              draft={draft}
+              geofence={geofence}
+              showsErrors={validationError?.field === 'score'}
+            />
+          ) : null
         }
         renderItem={({item: {item, answer}, index}) => (
           <ChecklistItemCard
@@ -135,10 +159,10 @@ const ChecklistStep = ({
   );
 };
 
-export default ChecklistStep;
+export default ChecklistScreen;
 
 const styles = StyleSheet.create({
-  header: {gap: GAP},
+  cards: {gap: GAP},
   // Its touch target already provides the space around it.
   missingLink: {marginVertical: -GAP},
 });

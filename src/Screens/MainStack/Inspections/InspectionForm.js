@@ -1,4 +1,4 @@
-import {StackActions} from '@react-navigation/native';
+import {StackActions, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
@@ -20,14 +20,13 @@ import {useSyncEngine} from '@providers/AccountContext';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {useSheet} from '@utils/Hooks/useSheet';
-import ChecklistStep from './ChecklistStep';
-import ConditionStep from './ConditionStep';
+import ChecklistScreen from './ChecklistScreen';
 import {getInspectionContext} from './inspectionSetup';
 import ReadingConfirmationSheet from './ReadingConfirmationSheet';
 import {useGeofence} from './useGeofence';
 
-/** The checklist, then the condition. The props after `asset` and `site` are the result of `useDraft`. */
-const InspectionSteps = ({
+/** Validates and submits an inspection. The props after `site` are the result of `useDraft`. */
+const InspectionForm = ({
   onReportMissing,
   asset,
   site,
@@ -41,7 +40,9 @@ const InspectionSteps = ({
 }) => {
   const {t} = useTranslation();
   const {database} = useSyncEngine();
-  const [isConditionStep, setIsConditionStep] = useState(false);
+  const {isInRound} = useRoute().params;
+  // A new object for each refused submission, so that each one scrolls to its field.
+  const [validationError, setValidationError] = useState(null);
   const nothingInspectedSheet = useSheet();
   const readingSheet = useSheet();
   const [queriedReading, setQueriedReading] = useState(null);
@@ -51,20 +52,37 @@ const InspectionSteps = ({
     discardDraft,
     findings,
     reportFindings,
-    interceptExit() {
-      setIsConditionStep(false);
-      return isConditionStep;
-    },
   });
 
-  const openConditionStep = () => {
-    geofence.refreshReading();
-    setIsConditionStep(true);
+  const [submitInspection, isSubmitting] = useAsyncAction(async () => {
+    const context = await getInspectionContext(database, {asset, site});
+    await submitDraft([buildInspectionEntry(draft, context)]);
+    // A round shows the outcome itself, but a failure always interrupts it.
+    exitScreen(
+      isInRound && !isDraftBlocking(draft)
+        ? StackActions.pop()
+        : StackActions.replace(ROUTES.INSPECTION_RESULT, {
+            id: draft.id,
+            isInRound,
+          }),
+    );
+  });
+
+  const submitIfComplete = () => {
+    if (draft.condition.score === null) {
+      setValidationError({field: 'score'});
+    } else if (!geofence.isComplete) {
+      setValidationError({field: 'locationReason'});
+    } else {
+      submitInspection();
+    }
   };
 
-  const finishChecklist = () => {
+  const validateAndSubmit = () => {
     const unconfirmedReading = findUnconfirmedReading(draft, asset);
-    if (unconfirmedReading) {
+    if (!geofence.isComplete && geofence.outcome !== 'locating') {
+      setValidationError({field: 'locationReason'});
+    } else if (unconfirmedReading) {
       setQueriedReading(unconfirmedReading);
       readingSheet.openSheet();
     } else if (
@@ -73,7 +91,7 @@ const InspectionSteps = ({
     ) {
       nothingInspectedSheet.openSheet();
     } else {
-      openConditionStep();
+      submitIfComplete();
     }
   };
 
@@ -96,29 +114,19 @@ const InspectionSteps = ({
     );
   });
 
-  const submitInspection = async () => {
-    const context = await getInspectionContext(database, {asset, site});
-    await submitDraft([buildInspectionEntry(draft, context)]);
-    exitScreen(StackActions.replace(ROUTES.INSPECTION_RESULT, {id: draft.id}));
-  };
-
-  const stepProps = {asset, site, draft, geofence};
   return (
     <>
-      {isConditionStep ? (
-        <ConditionStep
-          {...stepProps}
-          onBack={() => setIsConditionStep(false)}
-          onSubmit={submitInspection}
-        />
-      ) : (
-        <ChecklistStep
-          {...stepProps}
-          isResumed={isResumed}
-          onContinue={finishChecklist}
-          onReportMissing={onReportMissing}
-        />
-      )}
+      <ChecklistScreen
+        asset={asset}
+        site={site}
+        draft={draft}
+        geofence={geofence}
+        isResumed={isResumed}
+        isSubmitting={isSubmitting}
+        validationError={validationError}
+        onSubmit={validateAndSubmit}
+        onReportMissing={onReportMissing}
+      />
       <DraftExitSheet
         {...sheetProps}
         title={t('runInspection.leaveTitle')}
@@ -131,7 +139,7 @@ const InspectionSteps = ({
           asset={asset}
           timeZone={site.timeZone}
           onSubmit={confirmReading}
-          onConfirmed={openConditionStep}
+          onConfirmed={submitIfComplete}
         />
       )}
       <ConfirmSheet
@@ -149,4 +157,4 @@ const InspectionSteps = ({
   );
 };
 
-export default InspectionSteps;
+export default InspectionForm;

@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import ActionButton from '@components/Buttons/ActionButton';
+import LinkButton from '@components/Buttons/LinkButton';
+import ScreenHeader from '@components/Header/ScreenHeader';
+import ScreenLayout from '@components/Layout/ScreenLayout';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
+import {useSyncEngine} from '@providers/AccountContext';
+import {useToast} from '@providers/ToastProvider';
+import {endRound} from '@sync/rounds';
+import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useSheet} from '@utils/Hooks/useSheet';
+import OutcomeBanner from './OutcomeBanner';
+import RoundScanner from './RoundScanner';
+import RoundSummary from './RoundSummary';
+
+/** @param props.round the result of `useRound` */
+const OpenRound = ({round}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {database} = useSyncEngine();
+  const {showSuccess} = useToast();
+  const finishSheet = useSheet();
+  const {pending, doneCount, totalCount} = round;
+  const [lastInspection] = round.inspections;
+  const isComplete = pending.length === 0;
+
+  const [finishRound] = useAsyncAction(async () => {
+    await endRound(database);
+    showSuccess(t('round.finished', {doneCount, totalCount}));
+    navigation.goBack();
+  });
+
+  const outcomeBanner = lastInspection && (
+    <OutcomeBanner key={lastInspection.id} inspectionId={lastInspection.id} />
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          leading="close"
+          title={round.title}
+          subtitle={round.subtitle}
+          progress={isComplete ? 1 : doneCount / totalCount}
+          actions={
+            !isComplete && (
+              <LinkButton
+                label={t('round.finish')}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.action}
+                onPress={finishSheet.openSheet}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        isComplete && (
+          <ActionButton label={t('round.finishRound')} onPress={finishRound} />
+        )
+      }>
+      {isComplete ? (
+        <RoundSummary round={round}>{outcomeBanner}</RoundSummary>
+      ) : (
+        <RoundScanner round={round} isPaused={finishSheet.props.isOpen}>
+          {outcomeBanner}
+        </RoundScanner>
+      )}
+      <ConfirmSheet
+        {...finishSheet.props}
+        title={t('round.finishTitle')}
+        message={t('round.finishMessage', {count: pending.length})}
+        confirmLabel={t('round.finishRound')}
+        cancelLabel={t('round.keepGoing')}
+        onConfirmed={finishRound}
+      />
+    </ScreenLayout>
+  );
+};
+
+export default OpenRound;
+
+const styles = StyleSheet.create({action: {paddingHorizontal: 8}});
