@@ -2,8 +2,11 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
+from itertools import chain
 from typing import Any
 from uuid import UUID
+
+from django.db.models import prefetch_related_objects
 
 from kitproof.assets import deadlines
 from kitproof.assets.deadlines import Deadline, Pass
@@ -160,16 +163,37 @@ def move_due_time(write: Write, schedule: Schedule, due_at: datetime) -> None:
 
 
 def require_reinspection(write: Write, asset: Asset, *, returned_at: datetime) -> None:
-    """Call when the last blocking issue of `asset` is resolved."""
+    """Call when `asset` is repaired, found or restored."""
     write.update_row(asset, action="returned_to_service", returned_to_service_at=returned_at)
     primary, *others = load_schedules([asset])[asset]
     due_at = get_end_of_next_day(write.now, asset.site.time_zone)
-    updates = {primary: Deadline(due_at, DueReason.REINSPECTION)._asdict()}
-    # A blocked asset has no assignments, so one that fell due meanwhile must not be created as missed.
-    for schedule in others:
-        if deadlines.has_due_time_passed(schedule, write.now) and not schedule.is_use_based:
-            updates[schedule] = deadlines.compute_moved_deadline(schedule, due_at, now=write.now)._asdict()
+    updates = {
+        primary: Deadline(due_at, DueReason.REINSPECTION)._asdict(),
+        **build_postponements(others, now=write.now),
+    }
     save_schedules(write, updates, action="reinspection_required")
+
+
+def resume_schedules(write: Write, assets: Iterable[Asset]) -> None:
+    """Call when a block that requires no reinspection ends, such as an expired certificate."""
+    overdue_assets = [asset for asset in assets if asset.next_due_at < write.now]
+    prefetch_related_objects(overdue_assets, "site")
+    schedules = chain.from_iterable(load_schedules(overdue_assets).values())
+    save_schedules(write, build_postponements(schedules, now=write.now), action="rescheduled")
+
+
+def build_postponements(schedules: Iterable[Schedule], *, now: datetime) -> dict[Schedule, dict[str, Any]]:
+    """Move each past due time to the end of the next day. The inspection stays required.
+
+    A blocked asset has no recurring assignments, so the one created after the block must not count as missed.
+    """
+    return {
+        schedule: deadlines.compute_moved_deadline(
+            schedule, get_end_of_next_day(now, schedule.asset.site.time_zone), now=now
+        )._asdict()
+        for schedule in schedules
+        if deadlines.has_due_time_passed(schedule, now) and not schedule.is_use_based
+    }
 
 
 def save_schedules(write: Write, updates: Mapping[Schedule, Mapping[str, Any]], *, action: str) -> None:

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import Restriction, RestrictionLevel, list_asset_restrictions
+from kitproof.assets.schedules import resume_schedules
 from kitproof.assets.timed_blocks import list_block_times
 from kitproof.assignments.recurring import reconcile_assignments
 from kitproof.certificates.defects import notify_of_overdue_defects
@@ -37,6 +38,10 @@ def apply_block_effects(write: Write, assets: Sequence[Asset]) -> Iterator[None]
     """Apply the effects of each block that the body begins or ends, or that the clock has begun."""
     announced_blocks = {asset: list_blocks(asset, get_announced_until(asset, write.now)) for asset in assets}
     previously_blocked = {asset for asset in assets if list_blocks(asset, write.now)}
+    # An import blocks and certifies a new asset in one write, which keeps the register's due date.
+    blocked_before_write = [
+        asset for asset in previously_blocked if asset.get_status(write.now).started_at < write.now
+    ]
     yield
     blocks = {asset: list_blocks(asset, write.now) for asset in assets}
     write.update_rows(
@@ -44,6 +49,7 @@ def apply_block_effects(write: Write, assets: Sequence[Asset]) -> Iterator[None]
         for asset in assets
         if asset.blocked_from or asset.next_block_at
     )
+    resume_schedules(write, [asset for asset in blocked_before_write if not blocks[asset]])
     reconcile_assignments(write, [asset for asset in assets if blocks[asset] or asset in previously_blocked])
     newly_blocked = [asset for asset in assets if blocks[asset] - announced_blocks[asset]]
     warn_borrowers(write, newly_blocked, cause_id=uuid4())

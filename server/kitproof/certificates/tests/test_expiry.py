@@ -3,11 +3,14 @@ from datetime import timedelta
 import pytest
 
 from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.assets.tests.queries import list_restriction_codes
+from kitproof.assignments.tests.factories import find_recurring_assignment
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.certificates.tasks import scan_due_blocks
 from kitproof.certificates.tests.factories import create_certificate, get_day, get_day_start
 from kitproof.certificates.tests.queries import fetch_json, get_status, list_codes, list_urgent_titles
 from kitproof.core.times import format_iso_instant
+from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import build_loan_body, create_approved_request, create_loan
 from tests.tenant import create_client
@@ -115,6 +118,22 @@ def test_renewal_in_time_warns_nobody(tenant, asset, certificate_type, expires_a
     scan_due_blocks()
 
     assert (get_status(tenant, asset), list_urgent_titles(tenant.staff)) == ("on_loan", [])
+
+
+class TestScheduleThatLapsesWhileUncertified:
+    @pytest.fixture(autouse=True)
+    def renew_certificate_late(self, tenant, asset, certificate_type, expires_at, time_machine):
+        create_inspection(tenant, asset)
+        time_machine.move_to(expires_at)
+        scan_due_blocks()
+        time_machine.shift(timedelta(days=14))
+        create_certificate(tenant, asset, certificate_type, examined_on=get_day(0))
+
+    def test_assignment_is_due_at_the_end_of_the_next_day(self, asset):
+        assert find_recurring_assignment(asset).due_at == get_day_start(2) - timedelta(seconds=1)
+
+    def test_inspection_stays_required(self, asset):
+        assert list_restriction_codes(asset) == ["inspection_overdue"]
 
 
 def get_expiry_time(tenant, asset):
