@@ -172,7 +172,8 @@ def choose_last_pass(item: PlannedSchedule, recorded_pass: Pass | None) -> Pass 
         # Without its reading, nothing says how far the meter has run since an earlier pass.
         return recorded_pass if recorded_pass and recorded_pass.meter_reading is not None else None
     imported_pass = schedules.get_imported_pass(stored.asset) if stored and stored.is_primary else None
-    return recorded_pass or stored_pass or imported_pass
+    passes = filter(None, [recorded_pass, stored_pass, imported_pass])
+    return max(passes, key=lambda last_pass: last_pass.passed_at, default=None)
 
 
 def keep_only_schedules(write: Write, rows_by_asset: Mapping[Asset, Sequence[Schedule]]) -> None:

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from kitproof.assets.tests.factories import create_asset
@@ -5,7 +7,11 @@ from kitproof.assets.tests.queries import list_restriction_codes
 from kitproof.assignments.tests.factories import create_assignment, find_recurring_assignment
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.models import Inspection
-from kitproof.inspections.tests.factories import build_inspection_body, create_inspection
+from kitproof.inspections.tests.factories import (
+    build_inspection_body,
+    create_inspection,
+    create_past_inspection,
+)
 from kitproof.issues.tests.factories import create_resolved_issue
 
 CRITICAL_ITEM = build_item()
@@ -140,4 +146,12 @@ class TestOneOfTwoCriticalItemsNotApplicable:
         assert inspection.flags == ["critical_item_not_applicable"]
 
     def test_record_renews_the_schedule(self, inspection):
+        assert list_restriction_codes(inspection.asset) == []
+
+    def test_record_stays_the_last_pass_when_the_interval_unit_changes(self, tenant, inspection):
+        create_past_inspection(tenant, inspection.asset, age=timedelta(days=60))
+        path = f"/schedules/{inspection.asset.schedules.get().id}"
+
+        tenant.supervisor_client.patch(path, {"intervalCount": 1, "intervalUnit": "month"})
+
         assert list_restriction_codes(inspection.asset) == []
