@@ -2,14 +2,16 @@
 import {array, object, string} from 'yup';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import i18n from '@translations/i18n';
-import {formatDate, formatTime, getDayOffset} from '@utils/dates';
+import {getCurrentTime} from '@utils/clock';
+import {formatDate, formatTime, getDayOffset, isPast} from '@utils/dates';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 import {isSamePeriod, listOverlappingPeriods} from './bookedPeriods';
 import {defineDueAt} from './loanDueDates';
 import {getRequestState} from './loanRules';
 
-/** The server enforces the same limit. */
+// The server enforces the same limits.
 const MAX_BOOKING_ASSET_COUNT = 50;
+const HANDOVER_GRACE_PERIOD_MS = 15 * 60 * 1000;
 
 /** A null `startAt` means now. */
 export const REQUEST_SCHEMA = object({
@@ -43,6 +45,12 @@ export const getRequestPeriod = ({startAt, requestedAt, dueAt}) => ({
 export const isCollectable = (loanRequest, timeZone) =>
   getRequestState(loanRequest) === 'approved' &&
   getDayOffset(getRequestPeriod(loanRequest).startAt, timeZone) <= 0;
+
+/** True for an approved request that expired so recently that a handover in progress can still be finished. */
+export const isInGracePeriod = loanRequest =>
+  loanRequest.status === 'approved' &&
+  isPast(loanRequest.dueAt) &&
+  getCurrentTime() - Date.parse(loanRequest.dueAt) <= HANDOVER_GRACE_PERIOD_MS;
 
 const formatInstant = (instant, timeZone) =>
   `${formatDate(instant, timeZone)}, ${formatTime(instant, timeZone)}`;

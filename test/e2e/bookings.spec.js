@@ -17,6 +17,9 @@ const {
   signAndConfirm,
 } = require('./support/loans');
 
+const SHORT_BOOKING_MS = 20000;
+const EXPIRY_TIMEOUT_MS = 60000;
+
 test('a Supervisor lends to a new outside borrower with no signal', async ({
   page,
   supervisor,
@@ -123,6 +126,35 @@ test('Staff collect a booking of two assets with one signature', async ({
   await expect
     .poll(() => listRecords(staff, '/loan-requests'))
     .toMatchObject([{status: 'fulfilled'}, {status: 'fulfilled'}]);
+});
+
+test('Staff finish a collection whose request expires meanwhile', async ({
+  page,
+  admin,
+  staff,
+  asset,
+  photo,
+}) => {
+  await signInUser(page, staff);
+  await admin.sendRequest('POST /loan-requests', {
+    assetId: asset.id,
+    borrowerUserId: staff.id,
+    dueAt: new Date(Date.now() + SHORT_BOOKING_MS).toISOString(),
+  });
+  await pressAssetAction(page, asset, 'Collect');
+  await recordCondition(page, asset, photo);
+  await expect
+    .poll(() => listRecords(staff, '/loan-requests'), {
+      timeout: EXPIRY_TIMEOUT_MS,
+    })
+    .toMatchObject([{status: 'expired'}]);
+
+  await getText(page, 'The due time has passed').waitFor();
+  await signAndConfirm(page, 'Confirm loan');
+
+  await expect
+    .poll(() => listRecords(staff, '/loan-requests'))
+    .toMatchObject([{status: 'fulfilled'}]);
 });
 
 test('Collect says when a Supervisor has already handed the asset over', async ({

@@ -3,6 +3,7 @@ import {
   formatPeriod,
   getAllocationSpan,
   isCollectable,
+  isInGracePeriod,
   listAllocations,
 } from '@domain/bookings';
 import {buildLendEntries, buildLendItem} from '@domain/lendDraft';
@@ -140,3 +141,17 @@ test.each([
     getAllocationSpan(allocation, {startMs, endMs, nowMs: NOW_MS}),
   ).toEqual(expectedSpan);
 });
+
+test.each([
+  {status: 'approved', elapsedMinutes: -1, expected: false},
+  {status: 'approved', elapsedMinutes: 15, expected: true},
+  {status: 'approved', elapsedMinutes: 16, expected: false},
+  {status: 'requested', elapsedMinutes: 1, expected: false},
+])(
+  'isInGracePeriod is $expected for the status $status, $elapsedMinutes minutes after dueAt',
+  ({status, elapsedMinutes, expected}) => {
+    const dueAt = new Date(NOW_MS - elapsedMinutes * 60000).toISOString();
+
+    expect(isInGracePeriod({status, dueAt})).toBe(expected);
+  },
+);

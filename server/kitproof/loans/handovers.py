@@ -13,7 +13,7 @@ from kitproof.loans import conflicts, messages
 from kitproof.loans.borrower_assignments import assign_skipped_inspections
 from kitproof.loans.effects import close_requests
 from kitproof.loans.evidence import Evidence, LoanCondition, apply_evidence, validate_signature
-from kitproof.loans.loan_requests import get_open_requests
+from kitproof.loans.loan_requests import get_overlapping_requests
 from kitproof.loans.models import OPEN_REQUEST_STATUSES, ConflictReason, Loan, LoanRequest, LoanRequestStatus
 from kitproof.loans.reservations import override_reservations
 from kitproof.loans.restrictions import (
@@ -29,6 +29,8 @@ from kitproof.writes.transaction import Write, begin_write
 
 # How long after a demotion a device without a connection may still allow a handover.
 MAX_STALE_ROLE_AGE = timedelta(days=30)
+# How long after its due time a handover that was in progress can still be signed.
+HANDOVER_GRACE_PERIOD = timedelta(minutes=15)
 
 
 def lend_asset(
@@ -66,25 +68,27 @@ def lend_asset(
             received_at=write.now,
             recorded_offline=recorded_offline,
         )
-        loan.due_at = resolve_due_time(loan)
+        loan.due_at = resolve_due_time(loan, due_at)
         loan.loan_request = write.reload_row(loan_request) if loan_request else find_handover_request(loan)
         loan.issued_by = get_issuer(loan)
         loan.restrictions = build_loan_restrictions(loan, shown_restrictions)
         loan.conflict_reason = find_conflict_reason(loan)
         loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
         store_loan(write, loan)
-        can_override = recorded_offline or (override_reservation and actor.is_supervisor)
-        override_reservations(write, loan, start_at=get_handover_time(loan), is_allowed=can_override)
+        # A loan that has already been returned puts no booking at risk.
+        if not (recorded_offline and is_return_queued):
+            can_override = recorded_offline or (override_reservation and actor.is_supervisor)
+            override_reservations(write, loan, start_at=get_handover_time(loan), is_allowed=can_override)
         fulfil_request(write, loan)
         if recorded_offline:
             notify_offline_handover(write, loan, is_return_queued=is_return_queued)
     return loan
 
 
-def resolve_due_time(loan: Loan) -> datetime:
-    """A due time that had passed at the handover becomes the end of that day at the site."""
-    if loan.signed_due_at > loan.out_at:
-        return loan.signed_due_at
+def resolve_due_time(loan: Loan, due_at: datetime) -> datetime:
+    """A `due_at` that had passed at the handover becomes the end of that day at the site."""
+    if due_at > loan.out_at:
+        return due_at
     time_zone = loan.site.time_zone
     # In the last second of a day, its 23:59:59 has passed too.
     return get_end_of_day(get_local_date(loan.out_at + timedelta(seconds=1), time_zone), time_zone)
@@ -93,8 +97,14 @@ def resolve_due_time(loan: Loan) -> datetime:
 def find_handover_request(loan: Loan) -> LoanRequest | None:
     """An offline handover cannot have answered a request that was made after it."""
     handover_time = get_handover_time(loan)
-    requests = get_open_requests(loan.asset, loan.borrower_user, start_at=handover_time, due_at=loan.due_at)
-    return requests.filter(requested_at__lte=handover_time).first()
+    requests = get_overlapping_requests(
+        loan.asset, loan.borrower_user, start_at=handover_time, due_at=loan.due_at
+    ).filter(requested_at__lte=handover_time)
+    open_request = requests.filter(status__in=OPEN_REQUEST_STATUSES).first()
+    if open_request or loan.author.is_supervisor or not loan.recorded_offline:
+        return open_request
+    # The approval that allowed an offline collection may have been closed since.
+    return requests.exclude(decided_by=None).exclude(status=LoanRequestStatus.DECLINED).last()
 
 
 def fulfil_request(write: Write, loan: Loan) -> None:
@@ -130,7 +140,7 @@ def find_approver(loan: Loan) -> User | None:
         or (not loan.recorded_offline and is_request_used(request))
     ):
         return None
-    if request.decided_by and loan.signed_due_at > request.due_at:
+    if request.decided_by and loan.signed_due_at > resolve_due_time(loan, request.due_at):
         message = f"dueAt is later than the approved {request.due_at.isoformat()}."
         raise ForbiddenError("loan_not_approved", message, field_name="dueAt")
     return request.decided_by
@@ -159,9 +169,10 @@ def find_conflict_reason(loan: Loan) -> str:
 
 def is_approval_closed(loan: Loan) -> bool:
     request = loan.loan_request
-    if request and request.status == LoanRequestStatus.EXPIRED:
-        return not (loan.recorded_offline and loan.out_at <= request.due_at)
-    return request is not None and request.status == LoanRequestStatus.CANCELLED
+    return request is not None and (
+        request.status == LoanRequestStatus.CANCELLED
+        or get_handover_time(loan) > request.due_at + HANDOVER_GRACE_PERIOD
+    )
 
 
 def validate_online_loan(loan: Loan) -> None:
@@ -171,7 +182,7 @@ def validate_online_loan(loan: Loan) -> None:
     if loan.conflict_reason:
         code = str(loan.conflict_reason)
         raise ConflictError(code, f"Asset {loan.asset_id} cannot be lent: {code}.")
-    if loan.signed_due_at <= loan.out_at:
+    if loan.out_at > loan.signed_due_at + HANDOVER_GRACE_PERIOD:
         raise RequestError("loan_due_in_past", "dueAt must be later than outAt.", field_name="dueAt")
     if loan.loan_request and not loan.author.is_supervisor:
         validate_request_started(loan.loan_request, at=loan.received_at)

@@ -110,11 +110,11 @@ def expire_batch(write: Write, loan_requests: list[LoanRequest]) -> None:
     notify_status_change(write, loan_requests)
 
 
-def get_open_requests(
+def get_overlapping_requests(
     asset: Asset, borrower_user: User, *, start_at: datetime, due_at: datetime
 ) -> QuerySet[LoanRequest]:
-    """Return those that overlap the period, the earliest first."""
-    loan_requests = asset.loan_requests.filter(borrower_user=borrower_user, status__in=OPEN_REQUEST_STATUSES)
+    """Return the requests of `borrower_user` for `asset` that overlap the period, the earliest first."""
+    loan_requests = asset.loan_requests.filter(borrower_user=borrower_user)
     return loan_requests.filter(reservations.build_overlap_filter(start_at, due_at)).order_by("start_at")
 
 
@@ -127,7 +127,10 @@ def validate_new_request(loan_request: LoanRequest, *, is_approved: bool) -> Non
         raise RequestError("loan_due_before_start", "dueAt must be later than startAt.", field_name="dueAt")
     if is_approved:
         reservations.validate_not_reserved(loan_request, now=loan_request.requested_at)
-    if get_open_requests(asset, loan_request.borrower_user, start_at=start_at, due_at=due_at).exists():
+    own_requests = get_overlapping_requests(
+        asset, loan_request.borrower_user, start_at=start_at, due_at=due_at
+    )
+    if own_requests.filter(status__in=OPEN_REQUEST_STATUSES).exists():
         message = f"The borrower has an open request for asset {asset.id} in this period."
         raise ConflictError("loan_request_exists", message)
 

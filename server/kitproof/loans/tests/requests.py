@@ -9,6 +9,13 @@ def post_loan(tenant, asset, **overrides):
     return tenant.supervisor_client.post("/loans", build_loan_body(asset, tenant.staff, **overrides))
 
 
+def post_collection(tenant, loan_request, **overrides):
+    """The Staff user collects `loan_request`, by default offline."""
+    fields = {"loanRequestId": loan_request.id, "dueAt": loan_request.due_at, "recordedOffline": True}
+    body = build_loan_body(loan_request.asset, tenant.staff, **fields | overrides)
+    return tenant.staff_client.post("/loans", body)
+
+
 def post_request(tenant, asset):
     return tenant.staff_client.post(
         "/loan-requests", {"assetId": asset.id, "dueAt": timezone.now() + timedelta(days=1)}

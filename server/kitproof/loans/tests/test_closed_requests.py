@@ -16,6 +16,7 @@ from kitproof.loans.tests.factories import (
     create_returned_loan,
 )
 from kitproof.loans.tests.queries import list_notification_titles
+from kitproof.loans.tests.requests import post_collection
 
 
 def get_request_status(tenant, loan_request):
@@ -27,12 +28,6 @@ def create_expired_request(tenant, create_request=create_approved_request):
         loan_request = create_request(tenant)
     expire_requests()
     return loan_request
-
-
-def post_collection(tenant, loan_request, **overrides):
-    fields = {"loanRequestId": loan_request.id, "dueAt": loan_request.due_at, "recordedOffline": True}
-    body = build_loan_body(loan_request.asset, tenant.staff, **fields | overrides)
-    return tenant.staff_client.post("/loans", body)
 
 
 @pytest.mark.parametrize("create_request", [create_loan_request, create_approved_request])

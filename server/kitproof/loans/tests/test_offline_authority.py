@@ -9,7 +9,7 @@ from django.utils import timezone
 from kitproof.assets.tests.factories import create_asset
 from kitproof.loans.tests.factories import build_condition, create_approved_request, create_loan
 from kitproof.loans.tests.queries import list_notification_titles
-from kitproof.loans.tests.requests import post_loan, post_return
+from kitproof.loans.tests.requests import post_collection, post_loan, post_return
 from kitproof.workflows.users import update_user
 
 
@@ -30,6 +30,15 @@ def test_collection_and_return_are_stored_after_a_supervisor_recorded_the_same_h
         "Came back worse: Circular saw",
         "Loan to settle",
     }
+
+
+def test_collection_without_a_request_id_is_linked_to_the_approval_that_was_used(tenant):
+    loan_request = create_approved_request(tenant)
+    create_loan(tenant, loan_request.asset)
+
+    response = post_collection(tenant, loan_request, loanRequestId=None)
+
+    assert (response.status_code, response.json()["loanRequestId"]) == (201, str(loan_request.id))
 
 
 def test_offline_handover_by_a_demoted_supervisor_is_stored_with_conflict(tenant):

@@ -61,6 +61,12 @@ def test_stored_loan_into_a_booking_tells_the_holder(tenant, booking, key):
     assert list_titles_after_approval(booking) == [OVERRIDE_TITLE]
 
 
+def test_offline_loan_whose_return_is_queued_does_not_tell_the_holder(tenant, booking):
+    post_loan(tenant, booking.asset, dueAt=get_day_start(4), recordedOffline=True, isReturnQueued=True)
+
+    assert list_titles_after_approval(booking) == []
+
+
 def test_loan_records_the_overridden_reservation(tenant, booking):
     response = post_loan(tenant, booking.asset, dueAt=get_day_start(4), overrideReservation=True)
 

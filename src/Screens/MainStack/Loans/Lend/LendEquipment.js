@@ -1,17 +1,12 @@
 import {useState} from 'react';
 import PendingScreen from '@components/States/PendingScreen';
-import {isCollectable} from '@domain/bookings';
 import {getLendDraftId} from '@domain/lendDraft';
-import {getRequestState} from '@domain/loanRules';
 import {useHasRole} from '@providers/AccountContext';
-import {listBookingRequests} from '@sync/queries/bookings';
-import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import LendFlow from './LendFlow';
 import LendResult from './LendResult';
 import UncollectableRequest from './UncollectableRequest';
 import {useHandover} from './useHandover';
+import {useHandoverRequests} from './useHandoverRequests';
 import {useHandoverTitle} from './useHandoverTitle';
 import {useLendDraftKey} from './useLendDraftKey';
 
@@ -46,22 +41,15 @@ const LendEquipment = ({route: {params = {}}}) => {
   const draftKey = useLendDraftKey(params);
   const requestId =
     params.loanRequestId ?? (draftKey && getLendDraftId(draftKey));
-  const requests = useLocalQuery(listBookingRequests, requestId);
-  const timeZone = useSiteTimeZone(requests?.[0]?.siteId);
+  const bookingRequests = useHandoverRequests(requestId);
   const [result, setResult] = useState(null);
-  useCurrentMinute();
 
   if (result) {
     return <LendResult {...result} />;
   }
-  if (!draftKey || !requests) {
+  if (!draftKey || !bookingRequests) {
     return <PendingScreen title={title} />;
   }
-  const bookingRequests = requests.filter(request =>
-    isSupervisor
-      ? getRequestState(request) === 'approved'
-      : isCollectable(request, timeZone),
-  );
   const isCollection = bookingRequests.length > 0;
   const isDirectLoan = isSupervisor && !params.loanRequestId;
   return isCollection || isDirectLoan ? (

@@ -9,9 +9,7 @@ import {resolveDueAt} from '@domain/loanDueDates';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {listOpenLoanRequests} from '@sync/queries/loans';
 import {listRecordsByIds} from '@sync/queries/records';
-import {AppError} from '@utils/AppError';
 import {getCurrentTime} from '@utils/clock';
-import {isPast} from '@utils/dates';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useDraft} from '@utils/Hooks/useDraft';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -70,7 +68,8 @@ export const useHandover = ({draftKey, initialValues, bookingRequests}) => {
   }
 
   const at = getCurrentTime();
-  const dueAt = loanRequest?.dueAt ?? resolveDueAt(draft.dueAt, {at, timeZone});
+  const chosenDueAt = loanRequest?.dueAt ?? draft.dueAt;
+  const dueAt = resolveDueAt(chosenDueAt, {at, timeZone});
   const items = records.assets.map(asset =>
     buildLendItem(asset, {
       condition: draft.conditionsById[asset.id] ?? EMPTY_CONDITION,
@@ -92,11 +91,7 @@ export const useHandover = ({draftKey, initialValues, bookingRequests}) => {
     issuedBy: isSupervisor ? user.id : loanRequest.decidedBy,
   };
 
-  const submitHandover = async signature => {
-    // Only a Supervisor can give a later due time than the approved one.
-    if (!isSupervisor && isPast(dueAt)) {
-      throw new AppError('loan_request_expired', `dueAt ${dueAt} has passed.`);
-    }
+  const submitHandover = signature => {
     const entries = buildLendEntries(items, {...terms, timeZone}, signature);
     return submitDraft(entries, {isRefusalFinal: true});
   };
@@ -108,8 +103,7 @@ export const useHandover = ({draftKey, initialValues, bookingRequests}) => {
     timeZone,
     loanRequest,
     bookingRequests,
-    hasDueTimePassed:
-      !loanRequest && Boolean(draft.dueAt) && draft.dueAt !== dueAt,
+    hasDueTimePassed: Boolean(chosenDueAt) && chosenDueAt !== dueAt,
     hasEdits: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     submitHandover,
     /** Ends the draft without a loan. Unlike discarding it, this reports its findings. */
