@@ -43,6 +43,16 @@ class AssignmentSerializer(OutputSerializer):
         ]
 
 
+class AssignmentDetailSerializer(AssignmentSerializer):
+    """`assetName` and `assetTag` identify an asset that has since been deleted."""
+
+    asset_name = serializers.CharField(source="asset.name", read_only=True)
+    asset_tag = serializers.CharField(source="asset.asset_tag", read_only=True)
+
+    class Meta(AssignmentSerializer.Meta):
+        fields = [*AssignmentSerializer.Meta.fields, "asset_name", "asset_tag"]
+
+
 class AssigneeInputSerializer(CamelCaseSerializer):
     """Takes exactly one of `assigneeUserId` and `teamId`."""
 

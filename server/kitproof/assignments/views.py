@@ -6,6 +6,7 @@ from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
 
 from kitproof.api.views import TenantViewSet
 from kitproof.assignments import pinning, serializers, services
@@ -31,6 +32,11 @@ class AssignmentViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         "assign_unassigned_assignments": Role.SUPERVISOR,
         "cancel_assignment": Role.SUPERVISOR,
     }
+
+    def get_serializer_class(self) -> type[BaseSerializer]:
+        if self.action == "retrieve":
+            return serializers.AssignmentDetailSerializer
+        return super().get_serializer_class()
 
     @extend_schema(
         request=serializers.AssignmentInputSerializer,

@@ -176,3 +176,12 @@ def test_late_completion_filter_excludes_inspections_done_on_time(tenant):
         create_inspection(tenant, assignment.asset, assignmentId=assignment.id)
 
     assert list_ids(tenant.staff_client, isCompletedLate=True) == {str(late_assignment.id)}
+
+
+def test_assignment_of_a_deleted_asset_keeps_its_name(tenant):
+    assignment = create_assignment(tenant)
+    tenant.admin_client.delete(f"/assets/{assignment.asset_id}")
+
+    response = tenant.staff_client.get(f"/assignments/{assignment.id}")
+
+    assert (response.json()["status"], response.json()["assetName"]) == ("cancelled", "Circular saw")

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import DeletedAssetRow from '@components/Cards/DeletedAssetRow';
 import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import {isAssignmentUndated} from '@domain/assignmentState';
@@ -35,6 +36,7 @@ const AssignmentSummaryCard = ({assignment}) => {
 
   return (
     <SectionCard>
+      {asset === null && <DeletedAssetRow record={assignment} />}
       <DetailRow label={t('assignment.status')}>
         <AssignmentBadge assignment={assignment} timeZone={timeZone} />
       </DetailRow>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import DoNotUseBanner from '@components/Banners/DoNotUseBanner';
 import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
+import DeletedAssetRow from '@components/Cards/DeletedAssetRow';
 import DetailRow from '@components/Cards/DetailRow';
 import LinkedAssetCard from '@components/Cards/LinkedAssetCard';
 import SectionCard from '@components/Cards/SectionCard';
@@ -72,12 +73,7 @@ const LoanRequestSummary = ({loanRequest, asset, bookingRequests}) => {
         </SectionCard>
       )}
       <SectionCard>
-        {asset === null && (
-          <DetailRow
-            label={t('booking.deletedAsset')}
-            value={joinDetails(loanRequest.assetName, loanRequest.assetTag)}
-          />
-        )}
+        {asset === null && <DeletedAssetRow record={loanRequest} />}
         <DetailRow label={t('loanRequest.status')}>
           <LoanRequestBadge loanRequest={loanRequest} />
         </DetailRow>
