@@ -1,5 +1,6 @@
 import {
   defineDeleteEndpoint,
+  defineListEndpoint,
   defineSaveEndpoint,
   defineWriteEndpoint,
   serverApi,
@@ -12,6 +13,8 @@ export const {
   useArchiveAssetMutation,
   useDeleteAssetMutation,
   useRestoreAssetMutation,
+  useListMissingReportsInfiniteQuery,
+  useMarkAssetFoundMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
     /** @param {{id?: string} & Schemas['PatchedAssetInputRequest']} asset */
@@ -24,6 +27,10 @@ export const {
     })),
     restoreAsset: defineWriteEndpoint(builder, id => ({
       url: `/assets/${id}/restore`,
+    })),
+    listMissingReports: defineListEndpoint(builder, '/missing-reports'),
+    markAssetFound: defineWriteEndpoint(builder, id => ({
+      url: `/assets/${id}/found`,
     })),
   }),
 });

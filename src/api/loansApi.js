@@ -2,6 +2,7 @@ import {
   defineDetailEndpoint,
   defineListEndpoint,
   defineWriteEndpoint,
+  HISTORY_TAG,
   serverApi,
 } from './serverApi';
 
@@ -18,7 +19,11 @@ export const {
   useListLoansInfiniteQuery,
   useGetLoanQuery,
   useExtendLoanMutation,
+  useGetLoanConflictQuery,
   useSettleLoanMutation,
+  useReviewReturnMutation,
+  useWriteOffLoanMutation,
+  useListAvailableAssetsQuery,
   useListLoanRequestsInfiniteQuery,
   useGetLoanRequestQuery,
   useRequestLoanMutation,
@@ -30,7 +35,18 @@ export const {
     listLoans: defineListEndpoint(builder, '/loans'),
     getLoan: defineDetailEndpoint(builder, '/loans'),
     extendLoan: defineActionEndpoint(builder, '/loans', 'extend'),
+    getLoanConflict: builder.query({
+      query: id => `/loans/${id}/conflict`,
+      providesTags: [HISTORY_TAG],
+    }),
     settleLoan: defineActionEndpoint(builder, '/loans', 'settle'),
+    reviewReturn: defineActionEndpoint(builder, '/loans', 'review'),
+    writeOffLoan: defineActionEndpoint(builder, '/loans', 'write-off'),
+    listAvailableAssets: builder.query({
+      query: params => ({url: '/available-assets', params}),
+      transformResponse: page => page.results,
+      providesTags: [HISTORY_TAG],
+    }),
     listLoanRequests: defineListEndpoint(builder, '/loan-requests'),
     getLoanRequest: defineDetailEndpoint(builder, '/loan-requests'),
     requestLoan: defineWriteEndpoint(builder, data => ({

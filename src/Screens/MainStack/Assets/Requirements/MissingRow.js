@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {
   useListMissingReportsInfiniteQuery,
   useMarkAssetFoundMutation,
-} from '@api/custodyApi';
+} from '@api/assetsApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';

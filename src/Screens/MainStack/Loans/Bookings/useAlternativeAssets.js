@@ -1,4 +1,4 @@
-import {useListAvailableAssetsQuery} from '@api/bookingsApi';
+import {useListAvailableAssetsQuery} from '@api/loansApi';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 

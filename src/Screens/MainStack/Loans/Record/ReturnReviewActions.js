@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useReviewReturnMutation} from '@api/custodyApi';
+import {useReviewReturnMutation} from '@api/loansApi';
 import ActionButton from '@components/Buttons/ActionButton';
 import {ROUTES} from '@constants/routeNames';
 import {useToast} from '@providers/ToastProvider';
@@ -13,7 +13,7 @@ const ReturnReviewActions = ({loanId, issueParams}) => {
   const {showSuccess} = useToast();
   const [reviewReturn] = useReviewReturnMutation();
   const [submitReview, isSaving] = useAsyncAction(async () => {
-    await reviewReturn(loanId).unwrap();
+    await reviewReturn({id: loanId}).unwrap();
     showSuccess(t('returnReview.done'));
   });
 

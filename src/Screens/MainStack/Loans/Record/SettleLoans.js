@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {useGetLoanConflictQuery} from '@api/custodyApi';
-import {useSettleLoanMutation} from '@api/loansApi';
+import {useGetLoanConflictQuery, useSettleLoanMutation} from '@api/loansApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';

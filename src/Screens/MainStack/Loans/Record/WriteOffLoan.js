@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {useWriteOffLoanMutation} from '@api/custodyApi';
-import {useGetLoanQuery} from '@api/loansApi';
+import {useGetLoanQuery, useWriteOffLoanMutation} from '@api/loansApi';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
