@@ -449,6 +449,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/{id}/barcodes:
+    post:
+      operationId: assets_barcodes_create
+      description: Link one barcode. An asset that already has 10 gives 409 `barcodes_full`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BarcodeInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/{id}/evidence.pdf:
     get:
       operationId: assets_evidence.pdf_retrieve
@@ -939,7 +973,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Assignment'
+                $ref: '#/components/schemas/AssignmentDetail'
           description: ''
         default:
           description: Error
@@ -6923,6 +6957,130 @@ components:
           type: integer
       required:
       - assignmentCount
+    AssignmentDetail:
+      type: object
+      description: '`assetName` and `assetTag` identify an asset that has since been
+        deleted.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateVersion:
+          type: integer
+          readOnly: true
+        assigneeUserId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        dueReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        remindAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - overdue
+          - cancelled
+          type: string
+          x-spec-enum-id: 0f5c560cc772ab8b
+          readOnly: true
+          default: pending
+        isRecurring:
+          type: boolean
+          readOnly: true
+        scheduleId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        startedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        assetName:
+          type: string
+          readOnly: true
+        assetTag:
+          type: string
+          readOnly: true
+      required:
+      - assetId
+      - assetName
+      - assetTag
+      - assigneeUserId
+      - completedAt
+      - completedBy
+      - createdAt
+      - dueAt
+      - dueReading
+      - id
+      - inspectionId
+      - isRecurring
+      - remindAt
+      - scheduleId
+      - siteId
+      - startedAt
+      - startedBy
+      - status
+      - teamId
+      - templateId
+      - templateVersion
     AssignmentInputRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -7118,6 +7276,17 @@ components:
       - recentRuns
       - restores
       - state
+    BarcodeInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        barcode:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - barcode
     BookedPeriod:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -7179,7 +7348,7 @@ components:
           format: double
           maximum: 1
           minimum: 0
-          description: 1 only when the asset's QR label is in the photo.
+          description: 1 only when a code in the photo matches the asset.
       required:
       - assetId
       - confidence
