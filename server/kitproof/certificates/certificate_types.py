@@ -7,6 +7,7 @@ from kitproof.assets.models import Asset, Category
 from kitproof.certificates.blocks import refresh_blocks
 from kitproof.certificates.models import CertificateType
 from kitproof.core.errors import ConflictError
+from kitproof.core.import_marker import mark_import_running
 from kitproof.writes.documented_records import RecordTypeDetails
 from kitproof.writes.transaction import Write, begin_write
 
@@ -24,7 +25,8 @@ def update_certificate_type(
     *, actor: User, certificate_type: CertificateType, **details: Unpack[RecordTypeDetails]
 ) -> CertificateType:
     references = [{"certificateTypeId": str(certificate_type.id)}]
-    with begin_write(actor) as write:
+    # A new name changes every asset that has the type.
+    with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         certificate_type = write.reload_row(certificate_type)
         categories = Category.get_organisation_rows(write.organisation_id)
         if (

@@ -1,5 +1,6 @@
-"""Tells other processes that an import or HR sync holds, or waits for, an organisation's write lock.
+"""Tells other processes that an import holds, or waits for, an organisation's write lock.
 
+An HR sync, and an edit that can change thousands of assets, count as imports.
 The marker is a PostgreSQL advisory lock, which ends with its transaction even if the process is killed.
 The ORM cannot express advisory locks.
 """

@@ -30,6 +30,7 @@ from tests.deployment.examples import (
     wait_until,
 )
 from tests.deployment.outages import refuse_database_connections
+from tests.deployment.pools import POOLS_BY_OPERATION, build_request_line
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -85,34 +86,21 @@ def send_writes_during_import(client, tenant):
         yield futures
 
 
-@pytest.mark.parametrize(
-    ("request_line", "expected_pool"),
-    [
-        ("GET /assets", "reads"),
-        ("POST /auth/refresh", "reads"),
-        ("GET /imports/progress", "reads"),
-        ("GET /sync?cursor=", "sync"),
-        ("POST /inspections", "writes"),
-        ("PATCH /organisation", "writes"),
-        ("POST /media", "uploads"),
-        ("POST /recognise", "vision"),
-        ("GET /reports/inspections.pdf?startDate=2027-01-01", "bulk"),
-        ("GET /reports/inspections.csv", "bulk"),
-        ("POST /assets/import", "bulk"),
-        ("GET /me/export", "bulk"),
-        ("POST /hr-connection/sync", "bulk"),
-        ("GET /audit-entries/verify", "bulk"),
-        ("GET /health", "websocket"),
-    ],
-)
-def test_request_is_served_by_its_pool(deployment, https_client, request_line, expected_pool):
+def find_serving_pool(deployment, client, request_line):
     access_log = deployment.directory / "kitproof.log"
-
-    request_id = https_client.request(*request_line.split()).headers["X-Request-ID"]
-
+    request_id = client.request(*request_line.split()).headers["X-Request-ID"]
     wait_until(lambda: request_id in access_log.read_text())
     [log_line] = [line for line in access_log.read_text().splitlines() if request_id in line]
-    assert log_line.split()[-1] == f"kitproof_{expected_pool}"
+    return log_line.split()[-1].removeprefix("kitproof_")
+
+
+def test_each_operation_is_served_by_its_pool(deployment, https_client):
+    serving_pools = {
+        operation: find_serving_pool(deployment, https_client, build_request_line(operation) + "?unused=1")
+        for operation in POOLS_BY_OPERATION
+    }
+
+    assert serving_pools == POOLS_BY_OPERATION
 
 
 def test_write_is_announced_on_the_websocket(deployment, https_client, ssl_context, tenant):
