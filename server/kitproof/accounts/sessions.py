@@ -97,8 +97,9 @@ def decode_token(token_class: type[Token], encoded_token: str) -> Token:
 
 
 def get_active_session(token: Token) -> Session:
-    sessions = Session.objects.select_related("user").filter(user__is_active=True)
-    session = sessions.filter(pk=token[SESSION_CLAIM], generation=token.get(GENERATION_CLAIM)).first()
-    if session is None:
-        raise AuthenticationFailed("The session of the token has ended.", "session_ended")
-    return session
+    try:
+        return Session.objects.select_related("user").get(
+            pk=token[SESSION_CLAIM], generation=token.get(GENERATION_CLAIM), user__is_active=True
+        )
+    except Session.DoesNotExist as error:
+        raise AuthenticationFailed("The session of the token has ended.", "session_ended") from error

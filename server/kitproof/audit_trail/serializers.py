@@ -1,3 +1,5 @@
+from datetime import UTC
+
 from rest_framework import serializers
 
 from kitproof.api.serializers import CamelCaseSerializer
@@ -24,7 +26,7 @@ class AuditEntrySerializer(CamelCaseSerializer):
     entity_id = serializers.UUIDField(source="entry.entity_id")
     action = serializers.CharField(source="entry.action")
     asset_id = serializers.UUIDField(source="entry.asset_id", allow_null=True)
-    at = serializers.DateTimeField(source="entry.at")
+    at = serializers.DateTimeField(source="entry.at", default_timezone=UTC)
     hash = serializers.CharField(source="entry.hash")
     before = serializers.DictField(allow_null=True)
     after = serializers.DictField(allow_null=True)

@@ -1,4 +1,4 @@
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import Max
@@ -18,25 +18,31 @@ class RowKey(NamedTuple):
     id: UUID
 
 
+class RowChange(NamedTuple):
+    row: RowKey
+    audiences: set[str]
+    version: int
+
+
 def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[str]]) -> None:
     """Give each row the next version of `counter`, which the caller locks and saves, and announce it."""
-    changes = []
-    events = []
-    for row, audiences in audiences_by_row.items():
-        counter.version += 1
-        message = {"type": "change", "entity": row.entity, "id": row.id, "version": counter.version}
-        events.append(Event(list(audiences), message))
-        if row.entity in get_replicated_entities():
-            changes += [
-                Change(
-                    organisation_id=counter.organisation_id,
-                    entity=row.entity,
-                    entity_id=row.id,
-                    audience=audience,
-                    version=counter.version,
-                )
-                for audience in audiences
-            ]
+    row_changes = [
+        RowChange(row, audiences, version)
+        for version, (row, audiences) in enumerate(audiences_by_row.items(), start=counter.version + 1)
+    ]
+    counter.version += len(row_changes)
+    changes = [
+        Change(
+            organisation_id=counter.organisation_id,
+            entity=row.entity,
+            entity_id=row.id,
+            audience=audience,
+            version=version,
+        )
+        for row, audiences, version in row_changes
+        if row.entity in get_replicated_entities()
+        for audience in audiences
+    ]
     Change.unscoped.bulk_create(
         changes,
         batch_size=BULK_BATCH_SIZE,
@@ -44,7 +50,7 @@ def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[
         unique_fields=["entity_id", "entity", "audience"],
         update_fields=["version"],
     )
-    publish_events(counter.organisation_id, coalesce_events(events))
+    publish_events(counter.organisation_id, build_events(row_changes))
 
 
 def prune_changes(organisation_id: UUID, entity: str, row_ids: list[UUID]) -> None:
@@ -56,8 +62,12 @@ def prune_changes(organisation_id: UUID, entity: str, row_ids: list[UUID]) -> No
         changes.delete()
 
 
-def coalesce_events(events: list[Event]) -> list[Event]:
-    if len(events) <= MAX_EVENTS_PER_WRITE:
-        return events
-    latest_messages = {audience: event.message for event in events for audience in event.audiences}
-    return [Event([audience], message) for audience, message in latest_messages.items()]
+def build_events(row_changes: list[RowChange]) -> list[Event]:
+    if len(row_changes) <= MAX_EVENTS_PER_WRITE:
+        return [Event(list(change.audiences), build_message(change)) for change in row_changes]
+    latest_changes = {audience: change for change in row_changes for audience in change.audiences}
+    return [Event([audience], build_message(change)) for audience, change in latest_changes.items()]
+
+
+def build_message(change: RowChange) -> dict[str, Any]:
+    return {"type": "change", "entity": change.row.entity, "id": change.row.id, "version": change.version}

@@ -51,6 +51,19 @@ def build_audit_values(row: Entity, values: Mapping[str, Any]) -> dict[str, Any]
     }
 
 
+def save_columns(rows: Sequence[Entity], names: Sequence[str]) -> None:
+    """Store the attributes `names` of `rows`, which exist and are all of one model."""
+    manager = type(rows[0]).unscoped
+    first_values = {name: getattr(rows[0], name) for name in names}
+    if all(getattr(row, name) == first_values[name] for row in rows for name in names):
+        manager.filter(pk__in=[row.pk for row in rows]).update(**first_values)
+    else:
+        # This upsert only updates. `bulk_update` builds a CASE branch for each value, which is slower.
+        manager.bulk_create(
+            rows, batch_size=BULK_BATCH_SIZE, update_conflicts=True, unique_fields=["pk"], update_fields=names
+        )
+
+
 class Write:
     """The rows changed by one transaction. A function that takes a `Write` runs under its lock."""
 
@@ -116,15 +129,7 @@ class Write:
             if changed_names := self._apply_changes(row, action, changes):
                 rows_by_changed_names[changed_names].append(row)
         for changed_names, rows in rows_by_changed_names.items():
-            # Every row exists, so this only updates. `bulk_update` builds a CASE branch for each value,
-            # which makes a large import hold the lock for much longer.
-            type(rows[0]).unscoped.bulk_create(
-                rows,
-                batch_size=BULK_BATCH_SIZE,
-                update_conflicts=True,
-                unique_fields=["pk"],
-                update_fields=changed_names,
-            )
+            save_columns(rows, changed_names)
 
     def update_unaudited_rows(self, rows: Sequence[Entity], **changes: Any) -> None:
         """Apply `changes` to `rows`, all of one model, which another audit entry of this write covers.
@@ -171,13 +176,14 @@ class Write:
         self.audiences_by_row[RowKey(row.entity_name, row.pk)].update(row.get_audiences())
 
     def _apply_changes(self, row: Entity, action: str, changes: Mapping[str, Any]) -> tuple[str, ...]:
-        previous_values = read_field_values(row)
+        # `get_field` raises for an unknown name. Fields sort in the order in which the model declares them.
+        fields: list[Any] = [row._meta.get_field(name) for name in changes]
+        previous_values = {field.attname: getattr(row, field.attname) for field in sorted(fields)}
         previous_audiences = row.get_audiences()
         for name, value in changes.items():
-            row._meta.get_field(name)  # Raises FieldDoesNotExist, where setattr would drop the value.
             setattr(row, name, value)
         new_values = {
-            name: value for name, value in read_field_values(row).items() if value != previous_values[name]
+            name: getattr(row, name) for name, value in previous_values.items() if getattr(row, name) != value
         }
         if after := build_audit_values(row, new_values):
             before = build_audit_values(row, {name: previous_values[name] for name in new_values})

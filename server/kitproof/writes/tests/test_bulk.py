@@ -44,3 +44,12 @@ def test_update_stores_each_rows_own_values(tenant):
         write.update_rows((asset, {"photo_keys": [uuid4()], "last_check": None}) for asset in assets)
 
     assert load_stored_values() == [read_field_values(asset) for asset in assets]
+
+
+def test_update_with_equal_values_changes_only_the_given_rows(tenant):
+    assets = create_assets(tenant)
+
+    with begin_write(tenant.admin) as write:
+        write.update_rows((asset, {"photo_keys": [], "last_check": None}) for asset in assets[:2])
+
+    assert load_stored_values() == [read_field_values(asset) for asset in assets]
