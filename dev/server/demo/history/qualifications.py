@@ -11,7 +11,7 @@ from kitproof.qualifications.services import record_qualification
 from kitproof.workflows.categories import update_category
 
 # The holder, the starter type and the days that the card has left.
-CARDS = [
+QUALIFICATIONS = [
     ("Alex", "lift_truck", None),
     ("Priya", "lift_truck", None),
     ("Sam", "npors", 610),
@@ -27,16 +27,21 @@ LIFT_TRUCK_KEYS = ["lift_truck", "npors"]
 
 def build_events(demo: Demo) -> list[Event]:
     return [
-        *(Event(demo.get_time(HISTORY_DAY_COUNT, 6), partial(record_card, demo, *card)) for card in CARDS),
+        *(
+            Event(demo.get_time(HISTORY_DAY_COUNT, 6), partial(seed_qualification, demo, *row))
+            for row in QUALIFICATIONS
+        ),
         Event(demo.get_time(1, 18), partial(restrict_lift_trucks, demo)),
     ]
 
 
-def record_card(demo: Demo, first_name: str, starter_key: str, remaining_day_count: int | None) -> None:
+def seed_qualification(
+    demo: Demo, first_name: str, starter_key: str, remaining_day_count: int | None
+) -> None:
     qualification_type = QualificationType.get_visible_rows(demo.admin).get(starter_key=starter_key)
     client_id = uuid4()
     reference = client_id.hex[:8].upper()
-    picture = render_card([qualification_type.name, f"Number {reference}", "Sample card"])
+    picture = render_document([qualification_type.name, f"Number {reference}", "Sample card"])
     record_qualification(
         actor=demo.supervisor,
         client_id=client_id,
@@ -48,7 +53,7 @@ def record_card(demo: Demo, first_name: str, starter_key: str, remaining_day_cou
     )
 
 
-def render_card(lines: list[str]) -> Image.Image:
+def render_document(lines: list[str]) -> Image.Image:
     picture = Image.new("RGB", (856, 540), "#1F63B5")
     ImageDraw.Draw(picture).multiline_text(
         (428, 270), "\n".join(lines), anchor="mm", align="center", spacing=30, font_size=48

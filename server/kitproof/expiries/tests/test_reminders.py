@@ -64,7 +64,7 @@ def test_reminder_that_fell_in_an_outage_is_sent_after_it(tenant):
     assert [title for title, _ in list_reminders(tenant.supervisor)] == ["Certificate expires soon"]
 
 
-def test_holder_is_reminded_of_their_own_card_alone(tenant):
+def test_holder_is_reminded_of_their_own_qualification_alone(tenant):
     create_qualification(tenant, expires_on=get_day(7))
     create_qualification(tenant, expires_on=get_day(7), user=tenant.create_user())
 
@@ -81,7 +81,7 @@ def renew_qualification(tenant, qualification):
 
 
 @pytest.mark.parametrize("replace_qualification", [renew_qualification, void_qualification])
-def test_renewed_or_voided_card_causes_no_reminder(tenant, replace_qualification):
+def test_renewed_or_voided_qualification_causes_no_reminder(tenant, replace_qualification):
     replace_qualification(tenant, create_qualification(tenant, expires_on=get_day(7)))
 
     run_scan(0)

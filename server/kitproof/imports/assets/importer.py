@@ -24,7 +24,7 @@ from kitproof.imports.sheets import MAX_ROW_COUNT
 from kitproof.imports.tables import Table, TooManyRowsError
 
 
-def prepare_register(table: Table, actor: User) -> Table:
+def prepare_asset_table(table: Table, actor: User) -> Table:
     return map_unmatched_columns(release_unpaired_columns(skip_headings(table)), actor)
 
 
@@ -67,7 +67,7 @@ def build_asset_plan(rows: Iterable[Row], options: ImportOptions) -> list[Planne
 ASSET_IMPORTER = Importer(
     kind=ImportKind.ASSETS,
     list_fields=lambda organisation_id: [*list_certificate_fields(organisation_id), *FIELDS],
-    prepare_table=prepare_register,
+    prepare_table=prepare_asset_table,
     build_plan=build_asset_plan,
     apply_plan=apply_asset_plan,
     describe_plan=describe_asset_plan,

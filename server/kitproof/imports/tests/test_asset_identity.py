@@ -94,14 +94,14 @@ def test_unique_barcode_identifies_an_asset(import_assets):
 @pytest.mark.parametrize("correction", CORRECTIONS)
 class TestCorrectedRow:
     @pytest.fixture
-    def corrected_register(self, tenant, import_assets, correction):
+    def corrected_csv(self, tenant, import_assets, correction):
         SiteFactory(organisation=tenant.organisation, name="York")
         original_row, corrected_row = CORRECTIONS[correction]
         import_assets(f"{HEADER}\n{original_row}")
         return f"{HEADER}\n{corrected_row}"
 
-    def test_file_is_refused_without_a_decision(self, import_assets, corrected_register):
-        result = import_assets(corrected_register)
+    def test_file_is_refused_without_a_decision(self, import_assets, corrected_csv):
+        result = import_assets(corrected_csv)
 
         assert (result["isImported"], [item["code"] for item in result["duplicates"]]) == (
             False,
@@ -109,15 +109,15 @@ class TestCorrectedRow:
         )
 
     @pytest.mark.parametrize(("decision", "expected_counts"), [("same", (0, 1, 0)), ("different", (1, 0, 0))])
-    def test_decision_updates_or_creates(self, import_assets, corrected_register, decision, expected_counts):
-        result = import_assets(corrected_register, duplicateDecisions=build_decision(2, decision))
+    def test_decision_updates_or_creates(self, import_assets, corrected_csv, decision, expected_counts):
+        result = import_assets(corrected_csv, duplicateDecisions=build_decision(2, decision))
 
         assert get_counts(result) == expected_counts
 
-    def test_repeated_import_needs_no_decision(self, import_assets, corrected_register):
-        import_assets(corrected_register, duplicateDecisions=build_decision(2, "different"))
+    def test_repeated_import_needs_no_decision(self, import_assets, corrected_csv):
+        import_assets(corrected_csv, duplicateDecisions=build_decision(2, "different"))
 
-        assert get_counts(import_assets(corrected_register)) == (0, 0, 1)
+        assert get_counts(import_assets(corrected_csv)) == (0, 0, 1)
 
 
 def test_new_tag_for_the_same_kind_of_asset_needs_no_decision(import_assets):

@@ -15,14 +15,14 @@ from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import create_loan
 from kitproof.notifications.models import Notification
 
-BROKEN_SAW_REGISTER = "Name,Tag,Status\nSaw,A1,Broken"
+BROKEN_SAW_CSV = "Name,Tag,Status\nSaw,A1,Broken"
 
 
 def format_day(day_offset):
     return f"{timezone.now() + timedelta(days=day_offset):%Y-%m-%d}"
 
 
-def build_register(row_count, name="Drill"):
+def build_asset_csv(row_count, name="Drill"):
     return "Name,Tag\n" + "".join(f"{name},{name}-{index}\n" for index in range(row_count))
 
 
@@ -166,7 +166,7 @@ class TestStoredAssetMarkedBroken:
     @pytest.fixture(autouse=True)
     def import_broken_asset(self, import_assets):
         import_assets("Name,Tag\nSaw,A1")
-        import_assets(BROKEN_SAW_REGISTER)
+        import_assets(BROKEN_SAW_CSV)
 
     def test_asset_is_out_of_service(self, tenant):
         assert list_values(tenant, "assets", "status") == [("out_of_service",)]
@@ -203,44 +203,44 @@ def test_repeated_import_of_an_untagged_broken_row_changes_nothing(import_assets
 def test_borrower_of_an_asset_marked_broken_is_warned(tenant, import_assets):
     loan = create_loan(tenant, create_asset(tenant, asset_tag="A1"))
 
-    import_assets(BROKEN_SAW_REGISTER)
+    import_assets(BROKEN_SAW_CSV)
 
     assert loan.borrower_user.notifications.filter(is_urgent=True).count() == 1
 
 
 def test_repeated_import_does_not_block_a_repaired_asset(tenant, import_assets):
     asset = create_asset(tenant, asset_tag="A1")
-    import_assets(BROKEN_SAW_REGISTER)
+    import_assets(BROKEN_SAW_CSV)
     resolve_issue(actor=tenant.supervisor, issue=asset.issues.get(), note="Guard replaced")
 
-    assert get_counts(import_assets(BROKEN_SAW_REGISTER)) == (0, 0, 1)
+    assert get_counts(import_assets(BROKEN_SAW_CSV)) == (0, 0, 1)
 
 
 def test_each_imported_asset_is_audited_in_a_valid_chain(tenant, import_assets):
-    import_assets(build_register(300))
+    import_assets(build_asset_csv(300))
 
     assert AuditEntry.unscoped.filter(entity="asset", actor_id=tenant.admin.id).count() == 300
     assert tenant.admin_client.get("/audit-entries/verify").json()["isChainValid"] is True
 
 
 def test_import_sends_no_notification(import_assets):
-    import_assets(build_register(30))
+    import_assets(build_asset_csv(30))
 
     assert Notification.unscoped.count() == 0
 
 
 def test_import_sends_one_event_to_each_audience(import_assets):
     with patch("kitproof.sync.services.publish_events") as publish_events:
-        import_assets(build_register(30))
+        import_assets(build_asset_csv(30))
 
     audiences = [audience for event in publish_events.call_args.args[1] for audience in event.audiences]
     assert audiences.count("members") == 1
 
 
 def test_query_count_does_not_grow_within_one_batch(import_assets):
-    small_count = count_import_queries(import_assets, build_register(50, "Drill"))
+    small_count = count_import_queries(import_assets, build_asset_csv(50, "Drill"))
 
-    assert count_import_queries(import_assets, build_register(200, "Saw")) <= small_count
+    assert count_import_queries(import_assets, build_asset_csv(200, "Saw")) <= small_count
 
 
 @patch("kitproof.imports.progress.ROWS_PER_BATCH", 1)

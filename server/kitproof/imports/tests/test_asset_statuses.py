@@ -17,7 +17,7 @@ def test_no_unknown_status_leaves_an_asset_available(tenant, import_assets):
     assert list_values(tenant, "assets", "readiness") == [("blocked",)] * 13
 
 
-def test_negated_fault_is_listed_as_unrecognised(import_assets):
+def test_negated_unusable_status_is_listed_as_unrecognised(import_assets):
     result = import_assets(read_sample("status-words"), dryRun=True)
 
     assert result["statusValues"][10:] == [

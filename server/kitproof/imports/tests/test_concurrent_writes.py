@@ -77,7 +77,7 @@ def report_critical_issue(tenant, asset):
     assert tenant.staff_client.post("/issues", body).status_code == 201
 
 
-def send_register(tenant, template, content):
+def send_asset_file(tenant, template, content):
     body = {"file": build_upload(content), "templateId": template.id}
     return create_client(tenant.admin).post("/assets/import", body, format="multipart")
 
@@ -178,7 +178,7 @@ def test_default_site_deleted_during_an_import_is_not_found(tenant, import_asset
 def test_concurrent_imports_of_one_file_create_each_asset_once(tenant):
     template = create_template(tenant)
 
-    responses = run_concurrently(lambda index: send_register(tenant, template, "Name\nDrill\nSaw"), 3)
+    responses = run_concurrently(lambda index: send_asset_file(tenant, template, "Name\nDrill\nSaw"), 3)
 
     assert sorted(response.json()["createdCount"] for response in responses) == [0, 0, 2]
 
@@ -189,7 +189,7 @@ def test_asset_added_during_an_import_gets_an_unused_tag(tenant):
 
     def send_request(index):
         if index == 0:
-            return send_register(tenant, template, "Name\n" + "Drill\n" * 200)
+            return send_asset_file(tenant, template, "Name\n" + "Drill\n" * 200)
         return create_client(tenant.admin).post("/assets", body | {"photoKeys": [uuid4()]})
 
     assert [response.status_code for response in run_concurrently(send_request, 4)] == [200, 201, 201, 201]

@@ -5,7 +5,7 @@ from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import get_column_fields, get_counts, send_file
 from tests.tenant import Tenant
 
-SPARE_REGISTER = "Name,Status\nSaw,Spare"
+SPARE_ASSET_CSV = "Name,Status\nSaw,Spare"
 SPARE_IS_USABLE = json.dumps({"Spare": "usable"})
 
 
@@ -26,16 +26,16 @@ def test_mapped_status_column_still_blocks_in_a_corrected_file(import_assets):
 
 
 def test_status_mapping_applies_to_a_file_with_other_headers(import_assets):
-    import_assets(SPARE_REGISTER, statusMapping=SPARE_IS_USABLE)
+    import_assets(SPARE_ASSET_CSV, statusMapping=SPARE_IS_USABLE)
 
     assert get_meanings(import_assets("Item,State\nDrill,SPARE")) == ["usable"]
 
 
 def test_latest_meaning_of_a_status_applies(import_assets):
-    import_assets(SPARE_REGISTER, statusMapping=SPARE_IS_USABLE)
+    import_assets(SPARE_ASSET_CSV, statusMapping=SPARE_IS_USABLE)
     import_assets("Item,State\nDrill,Spare", statusMapping=json.dumps({"Spare": "unusable"}))
 
-    assert get_meanings(import_assets(SPARE_REGISTER, dryRun=True)) == ["unusable"]
+    assert get_meanings(import_assets(SPARE_ASSET_CSV, dryRun=True)) == ["unusable"]
 
 
 def test_meaning_of_yes_does_not_apply_under_another_header(import_assets):
@@ -64,22 +64,22 @@ def test_site_mapping_is_recalled(tenant, import_assets):
 
 
 def test_dry_run_stores_no_mapping(import_assets):
-    import_assets(SPARE_REGISTER, statusMapping=SPARE_IS_USABLE, dryRun=True)
+    import_assets(SPARE_ASSET_CSV, statusMapping=SPARE_IS_USABLE, dryRun=True)
 
-    assert get_meanings(import_assets(SPARE_REGISTER)) == ["unusable"]
+    assert get_meanings(import_assets(SPARE_ASSET_CSV)) == ["unusable"]
 
 
 def test_mapping_does_not_apply_to_another_organisation(import_assets):
     other_tenant = Tenant()
-    import_assets(SPARE_REGISTER, statusMapping=SPARE_IS_USABLE)
+    import_assets(SPARE_ASSET_CSV, statusMapping=SPARE_IS_USABLE)
 
-    response = send_file(other_tenant, "assets", SPARE_REGISTER, templateId=create_template(other_tenant).id)
+    response = send_file(other_tenant, "assets", SPARE_ASSET_CSV, templateId=create_template(other_tenant).id)
 
     assert get_meanings(response.json()) == ["unusable"]
 
 
 def test_status_mapping_is_audited(tenant, import_assets):
-    import_assets(SPARE_REGISTER, statusMapping=SPARE_IS_USABLE)
+    import_assets(SPARE_ASSET_CSV, statusMapping=SPARE_IS_USABLE)
 
     assert (
         "“spare”: Can be used" in tenant.admin_client.get("/audit-entries", {"entity": "importMapping"}).text

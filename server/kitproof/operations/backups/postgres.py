@@ -1,3 +1,5 @@
+"""Advisory locks, snapshots and dumps, none of which the ORM can express."""
+
 import subprocess
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager

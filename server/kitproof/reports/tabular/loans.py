@@ -25,6 +25,7 @@ class RestrictionsColumn(Func):
     """Text such as `never_inspected; open_issue: Cable split (not shown)`. It starts with a code."""
 
     output_field = TextField()
+    # The ORM cannot aggregate over the elements of a JSON array.
     template = """array_to_string(ARRAY(
         SELECT concat(
             item ->> 'code',

@@ -57,9 +57,9 @@ def test_pack_does_not_append_a_replaced_report(tenant, certificate, document):
 
 
 def test_pack_prints_the_qualification_of_a_borrower_and_of_nobody_else(tenant):
-    card_type = create_qualification(tenant).qualification_type
-    create_qualification(tenant, card_type, user=tenant.admin, reference="OP-2")
-    loan = create_loan(tenant, create_restricted_asset(tenant, card_type))
+    qualification_type = create_qualification(tenant).qualification_type
+    create_qualification(tenant, qualification_type, user=tenant.admin, reference="OP-2")
+    loan = create_loan(tenant, create_restricted_asset(tenant, qualification_type))
 
     text = download_pack_text(tenant, loan.asset)
 
