@@ -2,13 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from kitproof.accounts.users import update_user
 from kitproof.assets.tests.factories import create_asset
 from kitproof.loans.loan_requests import cancel_request
 from kitproof.loans.models import LoanRequest
 from kitproof.loans.tests.bookings import build_period, create_booking, post_booking
 from kitproof.loans.tests.factories import create_loan_request
 from kitproof.loans.tests.queries import get_asset, list_notification_titles
+from kitproof.workflows.users import update_user
 from tests.concurrency import run_concurrently
 from tests.tenant import create_client
 

@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 
 from kitproof.accounts.tests.factories import create_borrower
-from kitproof.accounts.users import update_user
 from kitproof.assignments.models import OPEN_STATUSES
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.core.errors import ConflictError
@@ -13,6 +12,7 @@ from kitproof.loans.services import mark_overdue_loans
 from kitproof.loans.tests.bookings import create_booking
 from kitproof.loans.tests.factories import create_loan, create_returned_loan
 from kitproof.loans.tests.queries import list_notification_titles
+from kitproof.workflows.users import update_user
 
 
 @pytest.fixture
