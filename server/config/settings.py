@@ -53,6 +53,7 @@ INSTALLED_APPS = [
     "kitproof.certificates",
     "kitproof.annotations",
     "kitproof.shifts",
+    "kitproof.inventory",
     "kitproof.labels",
     "kitproof.recognition",
     "kitproof.assessment",
@@ -156,6 +157,7 @@ RATE_LIMITS: dict[str, str] = {
         "registration_per_address": "50/hour",
         "password_change_per_account": "10/15 minutes",
         "invitation_per_account": "5/hour",
+        "label_page_per_address": "120/minute",
     }.items()
 }
 

@@ -16,6 +16,7 @@ urlpatterns = [
     path("", include("kitproof.shifts.urls")),
     path("", include("kitproof.imports.urls")),
     path("", include("kitproof.hr.urls")),
+    path("", include("kitproof.inventory.urls")),
     path("", include("kitproof.labels.urls")),
     path("", include("kitproof.recognition.urls")),
     path("", include("kitproof.assessment.urls")),

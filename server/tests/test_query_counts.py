@@ -4,10 +4,13 @@ import pytest
 from django.db import connection, transaction
 from django.test.utils import CaptureQueriesContext
 
+from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import build_bulk_body, create_assignment
+from kitproof.certificates.tests.factories import create_certificate
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.tests.factories import build_inspection_body, create_inspection
+from kitproof.inventory.tests.factories import build_stocktake_body, build_transfer_body
 from kitproof.loans.tests.factories import create_loan, create_loan_request
 from kitproof.shifts.tests.factories import create_shift
 from tests.access import ANONYMOUS, load_access_cases, send_call
@@ -89,5 +92,18 @@ def test_bulk_assignment_query_count_is_independent_of_asset_count(tenant):
     def count_for_assets(asset_count):
         body = build_bulk_body(tenant, [create_asset(tenant) for _ in range(asset_count)])
         return count_queries(tenant.supervisor_client.post, "/assignments/bulk", body)
+
+    assert count_for_assets(2) == count_for_assets(6)
+
+
+@pytest.mark.parametrize(
+    ("path", "build_body"), [("/transfers", build_transfer_body), ("/stocktakes", build_stocktake_body)]
+)
+def test_inventory_query_count_is_independent_of_asset_count(tenant, path, build_body):
+    site = SiteFactory(organisation=tenant.organisation, time_zone="Asia/Dubai")
+
+    def count_for_assets(asset_count):
+        assets = [create_certificate(tenant).asset for _ in range(asset_count)]
+        return count_queries(tenant.supervisor_client.post, path, build_body(assets, site))
 
     assert count_for_assets(2) == count_for_assets(6)

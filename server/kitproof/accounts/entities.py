@@ -57,6 +57,7 @@ ORGANISATION = EntityDeclaration(
         values={
             "backupStartedAt": InstantValue("Backup taken"),
             "fileFormat": ChoiceValue("Format"),
+            "isStatusPublic": AuditValue("Public status page"),
             "recordCount": AuditValue("Number removed"),
             "recordType": ChoiceValue("Kind of record"),
             "reportType": ChoiceValue("Report"),

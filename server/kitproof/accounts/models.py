@@ -25,11 +25,17 @@ class Organisation(Entity):
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     retention_years = models.PositiveSmallIntegerField(default=6)
+    # Whether the page that a label opens shows the asset's readiness to anyone.
+    is_status_public = models.BooleanField(default=False, db_default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     @classmethod
+    def get_organisation_rows(cls, organisation_id: uuid.UUID) -> models.QuerySet[Self]:
+        return cls.unscoped.filter(pk=organisation_id)
+
+    @classmethod
     def get_visible_rows(cls, user: "User") -> models.QuerySet[Self]:
-        return cls.unscoped.filter(pk=user.organisation_id)
+        return cls.get_organisation_rows(user.organisation_id)
 
     def get_audiences(self) -> list[str]:
         return [audiences.MEMBERS]

@@ -32,6 +32,11 @@ class UserRequestThrottle(BaseThrottle):
         return True
 
 
+def get_client_address(request: Request) -> str:
+    """Return the IP address, trusting only the X-Forwarded-For entries that PROXY_COUNT proxies added."""
+    return str(BaseThrottle().get_ident(request))
+
+
 def count_attempt(limit_name: str, identifier: str) -> None:
     """Count one attempt by `identifier` atomically, and raise `Throttled` if it exceeds the limit."""
     limit = parse(settings.RATE_LIMITS[limit_name])

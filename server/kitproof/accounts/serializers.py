@@ -77,12 +77,13 @@ class RetentionYearsField(serializers.IntegerField):
 class OrganisationSerializer(OutputSerializer):
     class Meta:
         model = Organisation
-        fields = ["id", "name", "retention_years", "created_at"]
+        fields = ["id", "name", "retention_years", "is_status_public", "created_at"]
 
 
 class OrganisationInputSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     retention_years = RetentionYearsField()
+    is_status_public = serializers.BooleanField(help_text="Shows each asset's readiness at `/a/{id}`.")
 
 
 class SiteSerializer(OutputSerializer):

@@ -66,8 +66,8 @@ ASSET = EntityDeclaration(
     model=Asset,
     audit=AuditRules(
         minimum_role=Role.STAFF,
-        # A handover or return writes these entries, so their actor would reveal another user's loan.
-        private_actor_actions=["condition_changed", "status_changed"],
+        # The actor of these entries would reveal another user's loan, or where they were.
+        private_actor_actions=["condition_changed", "moved", "moved_out", "status_changed"],
         secondary_actions=["checked", "meter_read"],
         record_phrase="{asset}",
         name_expression=Concat("name", Value(" ("), "asset_tag", Value(")")),
@@ -78,6 +78,7 @@ ASSET = EntityDeclaration(
             "meter_read": "updated the meter reading of {asset}",
             "marked_found": "marked {asset} as found",
             "marked_missing": "marked {asset} as missing",
+            "moved_out": "sent {asset} to another site",
             "rescheduled": "moved the next check of {asset}",
             "returned_to_service": "returned {asset} to service",
             "state_exported": "exported {asset} as it stood at an earlier time",
@@ -91,6 +92,8 @@ ASSET = EntityDeclaration(
             "categoryId": ReferenceValue("Category", "category"),
             "customFields": CustomFieldsValue("Other details"),
             "conditionScore": FormattedValue("Condition", describe_score),
+            "fromSiteId": ReferenceValue("From", "site"),
+            "toSiteId": ReferenceValue("To", "site"),
             "intervalDays": AuditValue("Days between checks"),
             "meterReadAt": InstantValue("Meter read"),
             "missingSince": InstantValue("Missing since"),

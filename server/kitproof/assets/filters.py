@@ -1,3 +1,6 @@
+from typing import Any
+from uuid import UUID
+
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django_filters import rest_framework as filters
@@ -38,3 +41,12 @@ class AssetFilterSet(CamelCaseFilterSet):
 
     def filter_by_words(self, assets: QuerySet[Asset], name: str, text: str) -> QuerySet[Asset]:
         return assets.filter(*map(build_search_filter, text.split()))
+
+
+class MultiAssetRecordFilterSet(CamelCaseFilterSet):
+    """For a model with an `asset_ids` column."""
+
+    asset_id = filters.UUIDFilter(method="filter_by_asset")
+
+    def filter_by_asset(self, records: QuerySet[Any], name: str, asset_id: UUID) -> QuerySet[Any]:
+        return records.filter(asset_ids__contains=[asset_id])

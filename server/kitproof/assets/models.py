@@ -113,6 +113,8 @@ class Asset(SharedEntity):
             "imported_check_at",
             "condition_assessed_at",
             "has_history",
+            "moved_at",
+            "last_seen",
         }
     )
 
@@ -128,6 +130,10 @@ class Asset(SharedEntity):
     barcodes = ArrayField(models.CharField(max_length=MAX_BARCODE_LENGTH), default=list)
     # Where it is kept within `site`.
     location = models.CharField(max_length=MAX_NAME_LENGTH, default="")
+    # When a transfer, edit or import last set `site` and `location`. An earlier transfer changes neither.
+    moved_at = models.DateTimeField(null=True)
+    # Written by `sightings.record_sighting`.
+    last_seen = models.JSONField(null=True)
     # A list of `{label, value}`.
     custom_fields = models.JSONField(default=list)
     photo_keys = ArrayField(models.UUIDField(), default=list)

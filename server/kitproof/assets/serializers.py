@@ -35,6 +35,7 @@ from kitproof.assets.restrictions import (
 )
 from kitproof.assets.schedule_list_field import ScheduleListField
 from kitproof.assets.schedule_serializers import ScheduleSummarySerializer
+from kitproof.assets.sightings import SightingSource
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import RecordFlag
@@ -68,6 +69,13 @@ class LastCheckSerializer(DocumentSerializer):
     flags = serializers.ListField(
         child=serializers.ChoiceField(RecordFlag.choices), help_text="As they were when it was stored."
     )
+
+
+class SightingSerializer(DocumentSerializer):
+    seen_at = serializers.DateTimeField()
+    seen_in = serializers.ChoiceField(SightingSource.choices)
+    site_id = serializers.UUIDField(allow_null=True, help_text="Null for an unverified inspection.")
+    location = serializers.CharField()
 
 
 class OpenIssueSerializer(DocumentSerializer):
@@ -139,6 +147,7 @@ class AssetSerializer(OutputSerializer):
         many=True, read_only=True, help_text="Those of its approved loan requests, earliest first."
     )
     last_check = LastCheckSerializer(read_only=True, allow_null=True)
+    last_seen = SightingSerializer(read_only=True, allow_null=True)
     archive_reason = serializers.SerializerMethodField()
 
     class Meta:
@@ -156,6 +165,8 @@ class AssetSerializer(OutputSerializer):
             "asset_tag",
             "barcodes",
             "location",
+            "moved_at",
+            "last_seen",
             "custom_fields",
             "photo_keys",
             "interval_days",

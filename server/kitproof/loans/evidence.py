@@ -7,6 +7,7 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import UNSERVICEABLE_SCORE
+from kitproof.assets.sightings import SightingSource, record_sighting
 from kitproof.assets.status import record_condition, register_history
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
@@ -74,6 +75,9 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
         signer=evidence.signer,
     )
     register_history(write, loan.asset)
+    record_sighting(
+        write, [loan.asset], source=SightingSource.LOAN, seen_at=evidence.signed_at, site_id=loan.asset.site_id
+    )
     record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
     issue_id = derive_blocking_issue_id(evidence.record_id)
     if evidence.condition["score"] == UNSERVICEABLE_SCORE and not find_replayed_issue(loan.asset, issue_id):

@@ -21,6 +21,7 @@ from kitproof.certificates.blocks import refresh_blocks
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, RequestError
+from kitproof.inventory.placements import get_placement
 from kitproof.loans.effects import cancel_archived_asset_requests
 from kitproof.recognition.tasks import enqueue_missing_embeddings
 from kitproof.workflows.asset_categories import change_categories_by_name
@@ -125,7 +126,10 @@ def update_asset(
         if asset.photo_keys and details.get("photo_keys") == []:
             message = "photoKeys must keep at least 1 photo."
             raise RequestError("validation_error", message, field_name="photoKeys")
+        previous_placement = get_placement(asset)
         write.update_row(asset, asset_tag=asset_tag or asset.asset_tag, **details)
+        if get_placement(asset) != previous_placement:
+            write.update_row(asset, moved_at=write.now)
         link_reference_photos(write, asset, actor)
         settings = derive_primary_settings(
             asset,

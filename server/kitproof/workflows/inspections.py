@@ -5,6 +5,7 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
+from kitproof.assets.sightings import SightingSource, record_sighting
 from kitproof.assets.status import register_history
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.recurring import reconcile_assignments
@@ -20,6 +21,7 @@ from kitproof.inspections.models import Inspection
 from kitproof.inspections.passes import get_pass_time, is_awaiting_acceptance
 from kitproof.inspections.results import AnsweredItem, compute_result
 from kitproof.inspections.scheduling import credit_inspection, update_inspection_summary
+from kitproof.inventory.placements import find_asset_site
 from kitproof.issues.services import derive_blocking_issue_id
 from kitproof.media.models import MediaKind
 from kitproof.media.services import link_media
@@ -49,18 +51,20 @@ def submit_inspection(
     answered_items = match_answers(answered_version.items, answers)
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
+        checked_at = min(submitted_at, write.now) if recorded_offline else write.now
+        site = find_asset_site(asset, at=checked_at)
         inspection = Inspection(
             id=client_id,
             organisation_id=actor.organisation_id,
             author=actor,
             asset=asset,
-            site=asset.site,
+            site=site,
             assignment=write.reload_row(assignment) if assignment else None,
             template=template,
             template_version=template_version,
             answers=[answered.answer for answered in answered_items],
             photo_keys=list(photo_keys),
-            location_verified=is_location_verified(position, asset.site),
+            location_verified=is_location_verified(position, site),
             location_reason=location_reason,
             result=compute_result(answered_items),
             ai_condition=ai_condition,
@@ -69,14 +73,14 @@ def submit_inspection(
             started_at=started_at,
             submitted_at=submitted_at,
             received_at=write.now,
-            checked_at=min(submitted_at, write.now) if recorded_offline else write.now,
+            checked_at=checked_at,
             recorded_offline=recorded_offline,
         )
         if position:
             inspection.lat = position.lat
             inspection.lng = position.lng
             inspection.accuracy_m = position.accuracy_m
-            inspection.distance_m = compute_distance_m(position, asset.site)
+            inspection.distance_m = compute_distance_m(position, site)
         inspection.flags = compute_inspection_flags(inspection, answered_items)
         inspection.shift_end_at = find_shift_end(actor, get_pass_time(inspection))
         assess_reading(inspection, answered_items)
@@ -99,6 +103,13 @@ def store_inspection(
         write, inspection, keys, author=inspection.author, kind=MediaKind.EVIDENCE, field_name="photoKeys"
     )
     register_history(write, inspection.asset)
+    record_sighting(
+        write,
+        [inspection.asset],
+        source=SightingSource.INSPECTION,
+        seen_at=inspection.checked_at,
+        site_id=inspection.site_id if inspection.location_verified else None,
+    )
     update_inspection_summary(write, inspection, template_name=template_name)
     record_reading(write, inspection)
     credit_inspection(write, inspection)

@@ -6,9 +6,9 @@ from kitproof.accounts.models import User
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset, MissingReport
+from kitproof.assets.selectors import list_assets_by_ids
 from kitproof.assets.status import AssetFacts, store_asset_facts
 from kitproof.assignments.recurring import reconcile_assignments
-from kitproof.core.errors import NotFoundError
 from kitproof.loans.effects import warn_borrowers
 from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.models import NotificationKind
@@ -27,13 +27,7 @@ def report_missing_assets(
     recorded_offline: bool = False,
 ) -> MissingReport:
     with begin_write(actor) as write:
-        rows = Asset.get_visible_rows(actor).filter(pk__in=asset_ids)
-        assets = list(rows.prefetch_related("site").order_by("name", "id"))
-        unknown_ids = set(asset_ids) - {asset.id for asset in assets}
-        if unknown_ids and not recorded_offline:
-            raise NotFoundError(
-                "not_found", f"No asset has the id {min(unknown_ids)}.", field_name="assetIds"
-            )
+        assets = list_assets_by_ids(actor, asset_ids, can_omit_unknown=recorded_offline)
         report = MissingReport(
             id=client_id,
             organisation_id=actor.organisation_id,

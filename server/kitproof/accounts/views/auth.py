@@ -4,21 +4,15 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 
 from kitproof.accounts import auth_serializers as serializers
 from kitproof.accounts.models import Session
 from kitproof.accounts.password_links import request_password_reset
 from kitproof.accounts.passwords import change_password
-from kitproof.accounts.rate_limits import clear_attempts, count_attempt
+from kitproof.accounts.rate_limits import clear_attempts, count_attempt, get_client_address
 from kitproof.accounts.sessions import end_session, refresh_access_token, sign_in_user
 from kitproof.api.views import BaseView, PublicView
 from kitproof.core.roles import Role
-
-
-def get_client_address(request: Request) -> str:
-    """Return the IP address, trusting only the X-Forwarded-For entries that PROXY_COUNT proxies added."""
-    return str(BaseThrottle().get_ident(request))
 
 
 class LoginView(PublicView):

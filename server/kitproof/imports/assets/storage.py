@@ -63,6 +63,8 @@ def apply_asset_plan(write: Write, plan: list[PlannedAsset], options: ImportOpti
 def update_derived_fields(write: Write, updates: list[PlannedAsset]) -> None:
     update_schedules(write, updates)
     change_categories_by_name(write, select_changes(updates, "category_name"))
+    moved_assets = select_changes(updates, "site") | select_changes(updates, "location")
+    write.update_unaudited_rows(list(moved_assets), moved_at=write.now)
     refresh_blocks(write, list(select_changes(updates, "site")))
     refresh_issue_summaries(write, [planned.record for planned in updates if planned.opens_blocking_issue])
     reconcile_assignments(write, [planned.record for planned in updates])

@@ -1,5 +1,7 @@
 from io import BytesIO
 
+import pypdfium2
+import pytest
 import zxingcpp
 from pypdf import PdfReader
 
@@ -26,7 +28,7 @@ def test_printed_code_is_the_assets_link(tenant):
 
     [page] = get_label_pages(tenant, assetId=asset.id)
 
-    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+    assert read_page_links(page) == [f"http://testserver/a/{asset.id}"]
 
 
 def test_label_prints_tag_and_name_as_text(tenant):
@@ -76,7 +78,7 @@ def test_site_filter_excludes_other_sites(tenant):
 
     [page] = get_label_pages(tenant, siteId=asset.site_id)
 
-    assert read_page_links(page) == [f"kitproof://assets/{asset.id}"]
+    assert read_page_links(page) == [f"http://testserver/a/{asset.id}"]
 
 
 def test_export_without_unarchived_assets_is_refused(tenant):
@@ -85,3 +87,38 @@ def test_export_without_unarchived_assets_is_refused(tenant):
     response = tenant.supervisor_client.get("/assets/labels.pdf")
 
     assert (response.status_code, response.json()["code"]) == (422, "no_assets_to_label")
+
+
+def test_selection_is_printed_in_tag_order(tenant):
+    second, first, _ = (create_asset(tenant, asset_tag=tag) for tag in ["B", "A", "C"])
+
+    response = tenant.supervisor_client.post("/assets/labels.pdf", {"assetIds": [second.id, first.id]})
+
+    [page] = PdfReader(BytesIO(response.content)).pages
+    assert read_page_links(page) == [f"http://testserver/a/{asset.id}" for asset in (first, second)]
+
+
+@pytest.mark.parametrize(("size", "last_position"), [("standard", 21), ("small", 65)])
+def test_labels_continue_on_the_next_sheet_from_the_start_position(tenant, size, last_position):
+    for _ in range(3):
+        create_asset(tenant)
+
+    pages = get_label_pages(tenant, size=size, startPosition=last_position)
+
+    assert [len(page.images) for page in pages] == [1, 2]
+
+
+def test_start_position_beyond_the_sheet_is_refused(tenant):
+    response = tenant.supervisor_client.get("/assets/labels.pdf", {"startPosition": 22})
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (400, ["startPosition"])
+
+
+def test_small_label_is_readable_when_printed_at_300_dpi(tenant, settings):
+    settings.PUBLIC_URL = "https://equipment.aire-plant-hire.example"
+    asset = create_asset(tenant)
+
+    response = tenant.supervisor_client.get("/assets/labels.pdf", {"size": "small"})
+
+    sheet = pypdfium2.PdfDocument(response.content)[0].render(scale=300 / 72).to_pil()
+    assert zxingcpp.read_barcode(sheet).text == f"https://equipment.aire-plant-hire.example/a/{asset.id}"

@@ -1,6 +1,6 @@
 from django.db.models import Q
 
-from kitproof.accounts.models import Team, User
+from kitproof.accounts.models import Organisation, Team, User
 from kitproof.accounts.passwords import store_password
 from kitproof.accounts.users import is_last_admin
 from kitproof.operations.ledger.base import LedgerKind, ReplayFailure
@@ -81,4 +81,18 @@ ERASURE = LedgerKind(
     condition=Q(erased_at__isnull=False),
     field_names=[],
     replay_row=replay_erasure,
+)
+
+
+def replay_public_status(write: Write, recorded: Organisation, restored: Organisation | None) -> None:
+    if restored:
+        write.update_row(restored, is_status_public=recorded.is_status_public)
+
+
+PUBLIC_STATUS = LedgerKind(
+    name="public_status",
+    model=Organisation,
+    condition=Q(),
+    field_names=["is_status_public"],
+    replay_row=replay_public_status,
 )

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from django.db.models import Q
 
+from kitproof.accounts.models import Organisation
 from kitproof.core.json_codec import parse_json_value
 from kitproof.core.models import TenantEntity
 from kitproof.writes.transaction import Write
 
-Row = TypeVar("Row", bound=TenantEntity)
+Row = TypeVar("Row", bound=TenantEntity | Organisation)
 
 
 class ReplayFailure(NamedTuple):
@@ -45,12 +46,13 @@ class LedgerKind(Generic[Row]):
         return [failure for failure in results if failure]
 
     def _build_instance(self, organisation_id: UUID, json_values: dict[str, Any]) -> Row:
+        json_values = json_values | {"organisation_id": str(organisation_id)}
         values = {
             field.attname: parse_json_value(field, json_values[field.attname])
             for field in self.model._meta.concrete_fields
             if field.attname in json_values
         }
-        return self.model(organisation_id=organisation_id, **values)
+        return self.model(**values)
 
 
 def replay_creation(write: Write, recorded: TenantEntity, restored: TenantEntity | None) -> None:

@@ -7,6 +7,7 @@ from kitproof.operations.ledger.base import LedgerKind
 LEDGER_KINDS: list[LedgerKind[Any]] = [
     accounts.ACCOUNT,
     accounts.ERASURE,
+    accounts.PUBLIC_STATUS,
     assets.RETURN_TO_SERVICE,
     assets.BLOCKING_ISSUE,
     certificates.TIMED_DEFECT,

@@ -129,3 +129,13 @@ def test_erasure_recorded_by_version_1_1_0_is_replayed(tenant, lose_changes):
         get_backup_storage().save(f"erasures/{tenant.staff.id}", ContentFile(b""))
 
     assert get_user(tenant, tenant.staff)["status"] == "erased"
+
+
+def test_public_status_that_was_turned_off_after_the_backup_stays_off(tenant, lose_changes):
+    tenant.admin_client.patch("/organisation", {"isStatusPublic": True})
+
+    with lose_changes():
+        tenant.admin_client.patch("/organisation", {"isStatusPublic": False})
+
+    tenant.organisation.refresh_from_db()
+    assert tenant.organisation.is_status_public is False

@@ -29,13 +29,14 @@ UNRECORDED_ENTITY_NAMES = {
     "missingReport",
     "notification",
     "notificationSettings",
-    "organisation",
     "schedule",
     "shift",
     "site",
+    "stocktake",
     "team",
     "template",
     "templateVersion",
+    "transfer",
 }
 
 

@@ -6,6 +6,7 @@ import orjson
 from kitproof.assets.tests.factories import create_missing_report
 from kitproof.audit_chain.models import AuditEntry
 from kitproof.inspections.tests.factories import create_inspection
+from kitproof.inventory.tests.factories import create_stocktake, create_transfer
 from kitproof.loans.tests.factories import create_loan
 from kitproof.media.tests.factories import create_media
 from kitproof.notifications.tests.factories import send_message
@@ -20,6 +21,8 @@ def download_export(client, path="/me/export"):
 def test_export_holds_each_kind_of_record(tenant):
     user = create_user_with_history(tenant)
     create_missing_report(tenant, actor=user)
+    create_stocktake(tenant, actor=user)
+    create_transfer(tenant, actor=user)
 
     export = download_export(create_client(user))
 

@@ -1,15 +1,13 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.api.filters import CamelCaseFilterSet
 from kitproof.api.views import BaseView, FieldRecordViewSet
+from kitproof.assets.filters import MultiAssetRecordFilterSet
 from kitproof.assets.missing_report_serializers import MissingReportInputSerializer, MissingReportSerializer
 from kitproof.assets.models import MissingReport
 from kitproof.core.roles import Role
@@ -19,19 +17,10 @@ from kitproof.workflows.missing_assets import report_missing_assets
 from kitproof.workflows.write_offs import write_off_loan
 
 
-class MissingReportFilterSet(CamelCaseFilterSet):
-    asset_id = filters.UUIDFilter(method="filter_by_asset")
-
-    def filter_by_asset(
-        self, reports: QuerySet[MissingReport], name: str, asset_id: UUID
-    ) -> QuerySet[MissingReport]:
-        return reports.filter(asset_ids__contains=[asset_id])
-
-
 class MissingReportViewSet(ListModelMixin, FieldRecordViewSet):
     model = MissingReport
     serializer_class = MissingReportSerializer
-    filterset_class = MissingReportFilterSet
+    filterset_class = MultiAssetRecordFilterSet
     ordering = ("-reported_at", "-id")
     minimum_roles = {"list": Role.SUPERVISOR, "create": Role.STAFF}
 

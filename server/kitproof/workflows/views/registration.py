@@ -7,7 +7,7 @@ from kitproof.accounts import auth_serializers as serializers
 from kitproof.accounts.rate_limits import count_attempt
 from kitproof.accounts.sessions import create_session
 from kitproof.accounts.setup_code import check_setup_code, is_setup_code_required
-from kitproof.accounts.views.auth import get_client_address
+from kitproof.accounts.rate_limits import get_client_address
 from kitproof.api.views import PublicView
 from kitproof.workflows.registration import is_registration_open, register_organisation
 

@@ -9,8 +9,9 @@
     <meta
       http-equiv="Content-Security-Policy"
       content="default-src 'none'; style-src 'unsafe-inline'; form-action 'self'" />
-    <title>Your Kitproof password</title>
+    <title>{% block title %}Your Kitproof password{% endblock %}</title>
     {% include "accounts/pages/styles.html" %}
+    {% block styles %}{% endblock %}
   </head>
   <body>
     <main>

@@ -1,0 +1,1 @@
+"""Where assets are: transfers between sites and locations, and stocktakes."""
