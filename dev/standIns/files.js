@@ -45,9 +45,10 @@ export const files = {
     return objectUrlsByPath.get(path) ?? null;
   },
 
-  async downloadFile({url, path, headers, onProgress}) {
+  async downloadFile({method, url, path, headers, body, onProgress}) {
     const response =
-      isOnline() && (await fetch(url, {headers}).catch(() => null));
+      isOnline() &&
+      (await fetch(url, {method, headers, body}).catch(() => null));
     if (!response) {
       throw new AppError('network_error', 'The download failed.');
     }

@@ -4,6 +4,7 @@
  */
 import {removeBookedPeriod} from './bookedPeriods';
 import {recordMeterReading} from './meters';
+import {moveAsset, recordSighting} from './placements';
 import {renewSchedule} from './schedules';
 import {isEarlier} from './timestamps';
 
@@ -25,7 +26,13 @@ const setLastCheck = (asset, {lastCheck, checkedAt}) =>
   isEarlier(checkedAt, asset.lastCheckAt)
     ? asset
     : {
-        ...asset,
+        ...recordSighting(asset, {
+          sighting: {
+            seenAt: checkedAt,
+            seenIn: 'inspection',
+            siteId: lastCheck.locationVerified ? asset.siteId : null,
+          },
+        }),
         lastCheck,
         lastCheckAt: checkedAt,
         conditionScore: lastCheck.conditionScore,
@@ -34,7 +41,9 @@ const setLastCheck = (asset, {lastCheck, checkedAt}) =>
 // The keys are stored in outbox entries, so renaming one needs a database migration.
 const OPERATIONS_BY_TYPE = {
   addOpenIssue,
+  moveAsset,
   recordMeterReading,
+  recordSighting,
   removeBookedPeriod,
   removeOneOffAssignments,
   renewSchedule,

@@ -5,6 +5,7 @@ import {
   buildCreateOverlay,
   buildOperationOverlay,
   buildPatchOverlay,
+  buildSightingOverlay,
 } from './overlays';
 import i18n from '@translations/i18n';
 import {getCurrentTimestamp} from '@utils/clock';
@@ -129,6 +130,7 @@ export const buildLendEntries = (items, terms, signature) => {
         duplicateReturns: [],
       }),
       buildPatchOverlay('asset', asset.id, {loanDueAt: dueAt}),
+      buildSightingOverlay(asset.id, {seenAt: body.outAt, seenIn: 'loan'}),
     ];
     if (loanRequest) {
       overlays.push(...buildFulfilmentOverlays(loanRequest));

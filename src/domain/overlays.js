@@ -21,6 +21,9 @@ export const buildOperationOverlay = (assetId, operation) => ({
   operation,
 });
 
+export const buildSightingOverlay = (assetId, sighting) =>
+  buildOperationOverlay(assetId, {type: 'recordSighting', sighting});
+
 /** Takes an asset out of service for every user of this device. Its entry cannot be discarded. */
 export const buildBlockOverlay = (assetId, {reason, blockedAt}) =>
   buildPatchOverlay('asset', assetId, {localBlock: {reason, blockedAt}});

@@ -1,5 +1,9 @@
 import {v4 as generateUuid} from 'uuid';
-import {buildBlockOverlay, buildPatchOverlay} from './overlays';
+import {
+  buildBlockOverlay,
+  buildPatchOverlay,
+  buildSightingOverlay,
+} from './overlays';
 import i18n from '@translations/i18n';
 import {getCurrentTimestamp} from '@utils/clock';
 import {createLendDraft} from './lendDraft';
@@ -46,6 +50,7 @@ export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
     buildPatchOverlay('asset', assetId, {
       loanDueAt: remainingLoan?.dueAt ?? null,
     }),
+    buildSightingOverlay(assetId, {seenAt: body.returnedAt, seenIn: 'loan'}),
   ];
   if (isUnserviceable(item.condition)) {
     overlays.push(

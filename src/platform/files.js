@@ -36,11 +36,18 @@ const prepareDestination = async path => {
   return resolvePath(path);
 };
 
-const fetchToFile = async ({url, headers, absolutePath, onProgress}) => {
+const fetchToFile = async ({
+  method,
+  url,
+  headers,
+  body,
+  absolutePath,
+  onProgress,
+}) => {
   const request = ReactNativeBlobUtil.config({
     path: absolutePath,
     timeout: DOWNLOAD_IDLE_TIMEOUT_MS,
-  }).fetch('GET', url, headers);
+  }).fetch(method, url, headers, body);
   // On Android, `timeout` limits only the connection, so a stalled download would never settle.
   const idleTimer = createTimer(() => request.cancel());
   idleTimer.scheduleCall(DOWNLOAD_IDLE_TIMEOUT_MS);
@@ -83,12 +90,21 @@ export const files = {
    * The file exists afterwards only if `status` is 200.
    * @returns {Promise<{status: number, byteCount?: number, errorText?: string, retryAfter?: string}>}
    */
-  async downloadFile({url, path, headers = {}, onProgress}) {
+  async downloadFile({
+    method = 'GET',
+    url,
+    path,
+    headers = {},
+    body,
+    onProgress,
+  }) {
     const partialPath = await prepareDestination(`${path}.partial`);
     try {
       const response = await fetchToFile({
+        method,
         url,
         headers,
+        body,
         absolutePath: partialPath,
         onProgress,
       });

@@ -9,12 +9,14 @@ import {affectsAllRequests} from './requestErrors';
 
 /** Returns a function that sends each pending entry once, in order for each `orderingKey`, and rejects if any must be repeated. */
 export const createRecordSender = ({database, delivery, onResponse}) => {
-  /** Moves each `orderingKey` with a failure or an awaited entry, and those of its dependencies, ahead of a backlog. */
+  // The server verifies an inspection against the asset's site, so no later entry may pass a transfer.
+  const isUrgent = ({id, kind, isBlocking}) =>
+    isBlocking || kind === 'transfer' || delivery.isAwaited(id);
+
+  /** Moves each `orderingKey` with an urgent entry, and those of its dependencies, ahead of a backlog. */
   const sortByUrgency = entries => {
     const urgentKeys = new Set(
-      entries
-        .filter(entry => entry.isBlocking || delivery.isAwaited(entry.id))
-        .map(entry => entry.orderingKey),
+      entries.filter(isUrgent).map(entry => entry.orderingKey),
     );
     const dependencyIds = new Set(
       entries

@@ -100,3 +100,12 @@ test('the adapter excludes its directories from iCloud backups', async () => {
     {NSURLIsExcludedFromBackupKey: true},
   );
 });
+
+test('the adapter sends the method and body of a download', async () => {
+  mockNativeDownload({status: 200, text: 'Name,Tag'});
+
+  await adapter.downloadFile({...DOWNLOAD, method: 'POST', body: '{}'});
+
+  const [, , method, , , body] = ReactNativeBlobUtil.fetchBlob.mock.lastCall;
+  expect([method, body]).toEqual(['POST', '{}']);
+});

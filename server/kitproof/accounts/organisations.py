@@ -9,9 +9,15 @@ from kitproof.writes.transaction import Write, begin_write
 
 
 def update_organisation(
-    *, actor: User, name: str | None = None, retention_years: int | None = None, is_status_public: bool | None = None
+    *,
+    actor: User,
+    name: str | None = None,
+    retention_years: int | None = None,
+    is_status_public: bool | None = None,
 ) -> Organisation:
-    changes = drop_omitted_values(name=name, retention_years=retention_years, is_status_public=is_status_public)
+    changes = drop_omitted_values(
+        name=name, retention_years=retention_years, is_status_public=is_status_public
+    )
     with begin_write(actor) as write:
         return write.update_row(Organisation.get_visible_rows(actor).get(), **changes)
 

@@ -13,7 +13,10 @@ RETENTION = RetentionRules(build_expiry_filter=lambda policy: Q(received_at__lt=
 
 def build_export_section(model: type[Transfer | Stocktake]) -> ExportSection:
     return ExportSection(
-        model=model, build_filter=match_any_column("author"), ordering="received_at", extra_columns=SITE_COLUMNS
+        model=model,
+        build_filter=match_any_column("author"),
+        ordering="received_at",
+        extra_columns=SITE_COLUMNS,
     )
 
 

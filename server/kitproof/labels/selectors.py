@@ -9,7 +9,9 @@ from kitproof.core.errors import TooLargeError, UnprocessableError
 MAX_LABEL_COUNT = 20_000
 
 
-def list_assets_to_label(*, user: User, site: Site | None = None, asset: Asset | None = None, asset_ids: Sequence[UUID] = ()) -> list[Asset]:
+def list_assets_to_label(
+    *, user: User, site: Site | None = None, asset: Asset | None = None, asset_ids: Sequence[UUID] = ()
+) -> list[Asset]:
     assets = Asset.get_visible_rows(user).filter(archived_at=None).only("name", "asset_tag")
     if site:
         assets = assets.filter(site=site)

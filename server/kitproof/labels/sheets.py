@@ -98,7 +98,13 @@ def truncate_lines(lines: list[str], max_line_count: int) -> list[str]:
 
 
 def draw_lines(
-    canvas: Canvas, layout: SheetLayout, lines: list[str], font_name: str, font_size: float, *, baseline: float
+    canvas: Canvas,
+    layout: SheetLayout,
+    lines: list[str],
+    font_name: str,
+    font_size: float,
+    *,
+    baseline: float,
 ) -> None:
     for index, line in enumerate(lines):
         text_object = canvas.beginText(layout.code_size, baseline - index * layout.line_height)

@@ -76,7 +76,11 @@ def apply_evidence(write: Write, loan: Loan, evidence: Evidence) -> None:
     )
     register_history(write, loan.asset)
     record_sighting(
-        write, [loan.asset], source=SightingSource.LOAN, seen_at=evidence.signed_at, site_id=loan.asset.site_id
+        write,
+        [loan.asset],
+        source=SightingSource.LOAN,
+        seen_at=evidence.signed_at,
+        site_id=loan.asset.site_id,
     )
     record_condition(write, loan.asset, score=evidence.condition["score"], assessed_at=evidence.signed_at)
     issue_id = derive_blocking_issue_id(evidence.record_id)

@@ -25,6 +25,7 @@ const parseDownloadError = ({status, errorText, retryAfter}) => {
 /**
  * Downloads a file from the API and opens the share sheet. A failure shows a toast.
  * `exportFile({url, params, fileName})` takes the media type from the file name's extension.
+ * With `data`, the request is a POST of that JSON.
  * Its `documents`, a list of `{key, fileStem}`, are shared together with the file.
  * `exportText({text, fileName})` shares a file that the app has built.
  */
@@ -36,12 +37,16 @@ export const useFileExport = () => {
   const {files, shareSheet} = usePlatformServices();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
 
-  const downloadFile = ({url, params, path}) =>
+  const downloadFile = ({url, params, data, path}) =>
     httpClient.runWithAccessToken(async accessToken => {
       const response = await files.downloadFile({
         url: axios.getUri({baseURL: httpClient.apiUrl, url, params}),
         path,
-        headers: {Authorization: `Bearer ${accessToken}`},
+        headers: {
+          Authorization: `Bearer ${accessToken}`,
+          ...(data && {'Content-Type': 'application/json'}),
+        },
+        ...(data && {method: 'POST', body: JSON.stringify(data)}),
         onProgress: setReceivedByteCount,
       });
       if (response.status !== 200) {
@@ -63,13 +68,13 @@ export const useFileExport = () => {
   };
 
   const [exportFile, isExporting] = useAsyncAction(
-    async ({url, params, fileName, documents = []}) => {
+    async ({url, params, data, fileName, documents = []}) => {
       const name = sanitiseFileName(fileName);
       const path = `${EXPORT_DIRECTORY}/${name}`;
       setReceivedByteCount(0);
       // The receiving app may read a file after the sheet has closed, so it is kept until the next export.
       await files.deleteFile(EXPORT_DIRECTORY);
-      await retryWhileBusy(() => downloadFile({url, params, path}), {
+      await retryWhileBusy(() => downloadFile({url, params, data, path}), {
         onWaitStart: () => showNotice(t('common.waitingForServer')),
       });
       const file = await describeExportedFile(name);

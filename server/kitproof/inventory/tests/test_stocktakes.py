@@ -16,7 +16,11 @@ def extract_result(stocktake):
 
 
 def test_stocktake_reports_found_missing_and_unexpected_assets(tenant, other_site):
-    found, missing, unexpected = create_asset(tenant), create_asset(tenant), create_asset(tenant, site=other_site)
+    found, missing, unexpected = (
+        create_asset(tenant),
+        create_asset(tenant),
+        create_asset(tenant, site=other_site),
+    )
 
     stocktake = post_stocktake(tenant, build_stocktake_body([found, found, unexpected], tenant.site))
 

@@ -4,10 +4,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.accounts import auth_serializers as serializers
-from kitproof.accounts.rate_limits import count_attempt
+from kitproof.accounts.rate_limits import count_attempt, get_client_address
 from kitproof.accounts.sessions import create_session
 from kitproof.accounts.setup_code import check_setup_code, is_setup_code_required
-from kitproof.accounts.rate_limits import get_client_address
 from kitproof.api.views import PublicView
 from kitproof.workflows.registration import is_registration_open, register_organisation
 

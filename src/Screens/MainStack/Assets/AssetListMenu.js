@@ -3,14 +3,12 @@ import {useTranslation} from 'react-i18next';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
-import LabelsSheet from '@screens/MainStack/Identify/LabelsSheet';
 import {useSheet} from '@utils/Hooks/useSheet';
 
 const AssetListMenu = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menuSheet = useSheet();
-  const labelsSheet = useSheet();
 
   return (
     <>
@@ -33,7 +31,7 @@ const AssetListMenu = () => {
             icon: 'qrcode',
             label: t('labels.title'),
             hint: t('labels.menuHint'),
-            onPress: labelsSheet.openSheet,
+            onPress: () => navigation.navigate(ROUTES.PRINT_LABELS),
           },
           {
             icon: 'certificate-outline',
@@ -43,7 +41,6 @@ const AssetListMenu = () => {
           },
         ]}
       />
-      <LabelsSheet {...labelsSheet.props} />
     </>
   );
 };

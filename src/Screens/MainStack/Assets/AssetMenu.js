@@ -11,7 +11,6 @@ import {canReportMissing} from '@domain/missingReport';
 import {isArchived} from '@domain/restrictions';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
-import {useLabelExport} from '@screens/MainStack/Identify/useLabelExport';
 import {LOAN_ROUTES} from '@screens/MainStack/Loans/routeNames';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useSheet} from '@utils/Hooks/useSheet';
@@ -28,7 +27,6 @@ const AssetMenu = ({asset, onDeleted}) => {
   const deletionSheet = useSheet();
   const [deleteAsset] = useDeleteAssetMutation();
   const [restoreAsset] = useRestoreAssetMutation();
-  const exportLabels = useLabelExport();
   const {id, name} = asset;
   const removal = asset.hasHistory ? 'archive' : 'delete';
 
@@ -69,10 +67,16 @@ const AssetMenu = ({asset, onDeleted}) => {
       navigation.navigate(LOAN_ROUTES.REQUEST_EQUIPMENT, {assetId: id}),
   };
 
+  const transferAction = !isArchived(asset) && {
+    icon: 'truck-outline',
+    label: t('transfer.action'),
+    onPress: () => navigation.navigate(ROUTES.TRANSFER_ASSETS, {assetId: id}),
+  };
+
   const labelAction = !isArchived(asset) && {
     icon: 'qrcode',
     label: t('labels.printOne'),
-    onPress: () => exportLabels(asset.assetTag, {assetId: id}),
+    onPress: () => navigation.navigate(ROUTES.PRINT_LABELS, {assetId: id}),
   };
 
   const lifecycleAction = isArchived(asset)
@@ -99,6 +103,7 @@ const AssetMenu = ({asset, onDeleted}) => {
     ? [
         assignAction,
         bookAction,
+        transferAction,
         certificatesAction,
         labelAction,
         missingAction,

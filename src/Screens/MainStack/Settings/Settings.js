@@ -19,6 +19,7 @@ import {useSheet} from '@utils/Hooks/useSheet';
 import {joinDetails} from '@utils/text';
 import {version} from '../../../../package.json';
 import AppearanceCard from './AppearanceCard';
+import PublicStatusCard from './PublicStatusCard';
 import {SETTINGS_ROUTES} from './routeNames';
 import SecurityCard from './SecurityCard';
 
@@ -66,6 +67,9 @@ const Settings = ({navigation}) => {
           end={
             <>
               <AppearanceCard />
+              {isAdmin && organisation && (
+                <PublicStatusCard organisation={organisation} />
+              )}
               <PersonalDataCard />
               <SectionCard>
                 <ListRow

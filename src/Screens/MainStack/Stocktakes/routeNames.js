@@ -1,0 +1,5 @@
+export const STOCKTAKE_ROUTES = {
+  STOCKTAKES: 'Stocktakes',
+  RUN_STOCKTAKE: 'RunStocktake',
+  STOCKTAKE_DETAIL: 'StocktakeDetail',
+};
