@@ -793,8 +793,53 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: size
+        schema:
+          enum:
+          - standard
+          - small
+          type: string
+          x-spec-enum-id: dc1fbd6b0fb403fc
+          default: standard
+          minLength: 1
+      - in: query
+        name: startPosition
+        schema:
+          type: integer
+          minimum: 1
+          default: 1
+        description: On the first sheet, counted along the rows from the top left.
       tags:
       - assets
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: assets_labels.pdf_create
+      description: Return A4 sheets of QR labels for the unarchived assets in `assetIds`.
+        It stores nothing.
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LabelSelectionRequest'
+        required: true
       security:
       - accessToken: []
       responses:
@@ -5305,6 +5350,133 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /stocktakes:
+    get:
+      operationId: stocktakes_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - stocktakes
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStocktakeSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: stocktakes_create
+      description: Compare the scanned assets with the register. No asset is moved
+        or marked as missing.
+      tags:
+      - stocktakes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StocktakeInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stocktake'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stocktake'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stocktakes/{id}:
+    get:
+      operationId: stocktakes_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stocktakes
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stocktake'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stocktakes/{id}.csv:
+    get:
+      operationId: stocktakes_export
+      description: Return one row for each asset of the stocktake.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stocktakes
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     get:
       operationId: sync_retrieve
@@ -5673,6 +5845,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers:
+    get:
+      operationId: transfers_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - transfers
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTransferList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: transfers_create
+      description: Move assets to a site, except one that was moved after this transfer
+        was made.
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}:
+    get:
+      operationId: transfers_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
           description: ''
         default:
           description: Error
@@ -6214,6 +6484,16 @@ components:
         location:
           type: string
           readOnly: true
+        movedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        lastSeen:
+          allOf:
+          - $ref: '#/components/schemas/Sighting'
+          readOnly: true
+          nullable: true
         customFields:
           type: array
           items:
@@ -6371,6 +6651,7 @@ components:
       - intervalDays
       - lastCheck
       - lastCheckAt
+      - lastSeen
       - loanDueAt
       - location
       - make
@@ -6379,6 +6660,7 @@ components:
       - meterUnit
       - missingSince
       - model
+      - movedAt
       - name
       - nextDueAt
       - oneOffAssignments
@@ -9309,6 +9591,32 @@ components:
       required:
       - issueId
       - itemId
+    LabelSelectionRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        size:
+          enum:
+          - standard
+          - small
+          type: string
+          x-spec-enum-id: dc1fbd6b0fb403fc
+          default: standard
+        startPosition:
+          type: integer
+          minimum: 1
+          default: 1
+          description: On the first sheet, counted along the rows from the top left.
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20000
+          minItems: 1
+      required:
+      - assetIds
     LastCheck:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -10744,6 +11052,9 @@ components:
         retentionYears:
           type: integer
           readOnly: true
+        isStatusPublic:
+          type: boolean
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -10751,6 +11062,7 @@ components:
       required:
       - createdAt
       - id
+      - isStatusPublic
       - name
       - retentionYears
     PaginatedAnnotationList:
@@ -11019,6 +11331,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedStocktakeSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StocktakeSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedTeamList:
       type: object
       required:
@@ -11043,6 +11369,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Template'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTransferList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
         next:
           type: string
           format: uri
@@ -11275,6 +11615,9 @@ components:
           type: integer
           maximum: 50
           minimum: 1
+        isStatusPublic:
+          type: boolean
+          description: Shows each asset's readiness at `/a/{id}`.
     PatchedProfileRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -12016,6 +12359,10 @@ components:
           type: integer
         shiftCount:
           type: integer
+        transferCount:
+          type: integer
+        stocktakeCount:
+          type: integer
         dataRequestCount:
           type: integer
         issueCount:
@@ -12046,6 +12393,8 @@ components:
       - missingReportCount
       - qualificationCount
       - shiftCount
+      - stocktakeCount
+      - transferCount
     Schedule:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -12632,6 +12981,34 @@ components:
       required:
       - code
       - level
+    Sighting:
+      type: object
+      description: Describes the content of a JSON column, which is stored exactly
+        as the API returns it.
+      properties:
+        seenAt:
+          type: string
+          format: date-time
+        seenIn:
+          enum:
+          - inspection
+          - loan
+          - transfer
+          - stocktake
+          type: string
+          x-spec-enum-id: 86e2cb8f9b0c8423
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for an unverified inspection.
+        location:
+          type: string
+      required:
+      - location
+      - seenAt
+      - seenIn
+      - siteId
     Site:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -12830,6 +13207,181 @@ components:
       - meaning
       - rowCount
       - value
+    Stocktake:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        foundCount:
+          type: integer
+          readOnly: true
+          description: Scanned and listed there.
+        missingAssetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Missing asset ids
+          readOnly: true
+        unexpectedAssetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Unexpected asset ids
+          readOnly: true
+        onLoanCount:
+          type: integer
+          readOnly: true
+          description: Listed there, not scanned, and on loan.
+      required:
+      - authorId
+      - clientId
+      - foundCount
+      - id
+      - location
+      - missingAssetIds
+      - onLoanCount
+      - receivedAt
+      - recordedOffline
+      - siteId
+      - startedAt
+      - submittedAt
+      - unexpectedAssetIds
+    StocktakeInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        siteId:
+          type: string
+          format: uuid
+        location:
+          type: string
+          nullable: true
+          default: ''
+          description: Within the site.
+          maxLength: 120
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Those scanned. With `recordedOffline`, an unknown id is omitted.
+          maxItems: 20000
+        startedAt:
+          type: string
+          format: date-time
+        submittedAt:
+          type: string
+          format: date-time
+      required:
+      - assetIds
+      - clientId
+      - siteId
+      - startedAt
+      - submittedAt
+    StocktakeSummary:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        foundCount:
+          type: integer
+          readOnly: true
+        missingCount:
+          type: integer
+          readOnly: true
+        unexpectedCount:
+          type: integer
+          readOnly: true
+      required:
+      - authorId
+      - clientId
+      - foundCount
+      - id
+      - location
+      - missingCount
+      - receivedAt
+      - recordedOffline
+      - siteId
+      - startedAt
+      - submittedAt
+      - unexpectedCount
     SyncPage:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -13076,6 +13628,102 @@ components:
           maxLength: 256
       required:
       - temporaryPassword
+    Transfer:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        clientId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        location:
+          type: string
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        recordedOffline:
+          type: boolean
+          readOnly: true
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Asset ids
+          readOnly: true
+        supersededAssetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: Not moved, because a later move is stored.
+        movedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assetIds
+      - authorId
+      - clientId
+      - id
+      - location
+      - movedAt
+      - receivedAt
+      - recordedOffline
+      - siteId
+      - supersededAssetIds
+    TransferInputRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        recordedOffline:
+          type: boolean
+          default: false
+        siteId:
+          type: string
+          format: uuid
+        location:
+          type: string
+          nullable: true
+          default: ''
+          description: Within the site.
+          maxLength: 120
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: With `recordedOffline`, an unknown id is omitted.
+          maxItems: 5000
+          minItems: 1
+        movedAt:
+          type: string
+          format: date-time
+          description: Device time. Used only with `recordedOffline`.
+      required:
+      - assetIds
+      - clientId
+      - siteId
     UnassignedSelectionRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
