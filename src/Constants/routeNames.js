@@ -21,6 +21,8 @@ export const ROUTES = {
   IDENTIFY_ASSET: 'IdentifyAsset',
   SCAN_ASSETS: 'ScanAssets',
   ROUND: 'Round',
+  PRINT_LABELS: 'PrintLabels',
+  TRANSFER_ASSETS: 'TransferAssets',
   RUN_INSPECTION: 'RunInspection',
   INSPECTION_RESULT: 'InspectionResult',
   INSPECTION_DETAIL: 'InspectionDetail',

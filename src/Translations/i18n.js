@@ -20,7 +20,9 @@ import identify from './en/identify.json';
 import imports from './en/imports.json';
 import insights from './en/insights.json';
 import inspections from './en/inspections.json';
+import inventory from './en/inventory.json';
 import issues from './en/issues.json';
+import labels from './en/labels.json';
 import loans from './en/loans.json';
 import more from './en/more.json';
 import notifications from './en/notifications.json';
@@ -57,7 +59,9 @@ const BUNDLES = [
   imports,
   insights,
   inspections,
+  inventory,
   issues,
+  labels,
   loans,
   more,
   notifications,

@@ -12,6 +12,7 @@ import importsRoutes from '@screens/MainStack/Imports/routes';
 import insightsRoutes from '@screens/MainStack/Insights/routes';
 import inspectionsRoutes from '@screens/MainStack/Inspections/routes';
 import issuesRoutes from '@screens/MainStack/Issues/routes';
+import labelsRoutes from '@screens/MainStack/Labels/routes';
 import loansRoutes from '@screens/MainStack/Loans/routes';
 import notificationsRoutes from '@screens/MainStack/Notifications/routes';
 import organisationRoutes from '@screens/MainStack/Organisation/routes';
@@ -22,8 +23,10 @@ import reportsRoutes from '@screens/MainStack/Reports/routes';
 import roundsRoutes from '@screens/MainStack/Rounds/routes';
 import settingsRoutes from '@screens/MainStack/Settings/routes';
 import shiftsRoutes from '@screens/MainStack/Shifts/routes';
+import stocktakesRoutes from '@screens/MainStack/Stocktakes/routes';
 import syncRoutes from '@screens/MainStack/Sync/routes';
 import templatesRoutes from '@screens/MainStack/Templates/routes';
+import transfersRoutes from '@screens/MainStack/Transfers/routes';
 import {ROUTES} from '@constants/routeNames';
 
 /**
@@ -51,6 +54,9 @@ export const FEATURE_ROUTES = [
   ...inspectionsRoutes,
   ...identifyRoutes,
   ...issuesRoutes,
+  ...transfersRoutes,
+  ...stocktakesRoutes,
+  ...labelsRoutes,
   ...roundsRoutes,
   ...certificatesRoutes,
   ...expiriesRoutes,

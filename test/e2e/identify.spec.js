@@ -178,7 +178,7 @@ test('a Supervisor exports QR labels as a PDF', async ({
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, 'All assets'),
+    pressButton(page, 'Create PDF'),
   ]);
 
   expect(download.suggestedFilename()).toBe('kitproof-labels-all.pdf');

@@ -12,6 +12,7 @@ const PARAMS_BY_ROUTE = {
   ImportFile: {kind: 'assets'},
   PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
   ScanAssets: {assetIds: [SAMPLE_ID]},
+  RunStocktake: {siteId: SAMPLE_ID, location: ''},
   ShiftForm: {shift: {day: '2030-06-14'}},
 };
 

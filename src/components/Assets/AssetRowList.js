@@ -8,12 +8,12 @@ import {buildAssetRowProps} from './assetRowProps';
 
 const PAGE_SIZE = 20;
 
-const AssetIdRow = memo(({assetId, onSelect, onRemove}) => {
+const AssetIdRow = memo(({assetId, buildRowProps, onSelect, onRemove}) => {
   const {t} = useTranslation();
   const asset = useLocalRecord('asset', assetId);
   return asset ? (
     <ListRow
-      {...buildAssetRowProps(asset)}
+      {...buildRowProps(asset)}
       trailing={
         onRemove && (
           <IconButton
@@ -34,7 +34,12 @@ const AssetIdRow = memo(({assetId, onSelect, onRemove}) => {
  * The rows of `assetIds`, one page at a time. `onSelect` and `onRemove` are optional and receive
  * an id; while they are stable, adding an id renders only its row.
  */
-const AssetRowList = ({assetIds, onSelect, onRemove}) => {
+const AssetRowList = ({
+  assetIds,
+  buildRowProps = buildAssetRowProps,
+  onSelect,
+  onRemove,
+}) => {
   const {t} = useTranslation();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const hiddenCount = assetIds.length - rowCount;
@@ -44,6 +49,7 @@ const AssetRowList = ({assetIds, onSelect, onRemove}) => {
         <AssetIdRow
           key={assetId}
           assetId={assetId}
+          buildRowProps={buildRowProps}
           onSelect={onSelect}
           onRemove={onRemove}
         />

@@ -12,6 +12,7 @@ import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
 import RoundCard from '@screens/MainStack/Rounds/RoundCard';
 import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
+import StocktakeDraftsCard from '@screens/MainStack/Stocktakes/StocktakeDraftsCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
 import CertificateSuggestionsCard from './CertificateSuggestionsCard';
@@ -43,6 +44,7 @@ const HomeCards = () => {
           <>
             <RoundCard />
             <DraftsCard />
+            <StocktakeDraftsCard />
             {isAdmin && (
               <SetupCard
                 hasAssets

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {loadBlockMessage} from '@components/Scanner/loadBlockMessage';
+import {loadBlockFeedback} from '@components/Scanner/scanFeedback';
 import {useAssetScanner} from '@components/Scanner/useAssetScanner';
 import {isInScope} from '@domain/placements';
 import {addScan, removeScan} from '@domain/stocktakes';
@@ -12,11 +12,7 @@ export const useStocktakeScanner = (draft, updateDraft) => {
   const {database} = useSyncEngine();
   const formatPlacement = usePlacementFormatter();
 
-  const loadWarning = async asset => {
-    const blockMessage = await loadBlockMessage(database, asset);
-    if (blockMessage) {
-      return {tone: 'danger', icon: 'cancel', message: blockMessage};
-    }
+  const buildWarning = asset => {
     if (!isInScope(draft, asset)) {
       const name = formatPlacement(asset);
       return {tone: 'warning', message: t('stocktake.listedElsewhere', {name})};
@@ -34,13 +30,13 @@ export const useStocktakeScanner = (draft, updateDraft) => {
   const scanner = useAssetScanner(async asset => {
     const {id, assetTag} = asset;
     const context = draft.assetIds.includes(id) ? 'repeat' : undefined;
-    const warning = await loadWarning(asset);
     updateDraft(currentDraft => addScan(currentDraft, asset));
     return {
       icon: 'playlist-check',
       title: t('stocktake.counted', {assetTag, context}),
       action: {label: t('stocktake.undo'), onPress: () => undoScan(id)},
-      ...warning,
+      ...buildWarning(asset),
+      ...(await loadBlockFeedback(database, asset)),
     };
   });
   return scanner;
