@@ -112,6 +112,7 @@ writes:
   - PATCH /assets/{id}
   - DELETE /assets/{id}
   - POST /assets/{id}/archive
+  - POST /assets/{id}/barcodes
   - POST /assets/{id}/found
   - POST /assets/{id}/reference-photos
   - POST /assets/{id}/restore
