@@ -23,7 +23,7 @@ def override_columns(
             column for column in mapping.get(field.name, []) if column not in moved_columns
         ]
         new_columns: list[Column] = overrides.get(field.name, [])
-        columns = (
+        columns: list[Column] = (
             sorted({*kept_columns, *new_columns}) if field.is_repeatable else new_columns or kept_columns
         )
         if columns:
