@@ -8,6 +8,7 @@ bulk:
   - POST /assets/import
   - GET /assets/import/sample.csv
   - GET /assets/labels.pdf
+  - POST /assets/labels.pdf
   - POST /assignments/bulk
   - GET /audit-entries/verify
   - PATCH /categories/{id}
@@ -25,6 +26,7 @@ bulk:
   - GET /reports/{type}.pdf
   - POST /shifts/import
   - GET /shifts/import/sample.csv
+  - GET /stocktakes/{id}.csv
   - GET /users/{id}/export
   - POST /users/import
   - GET /users/import/sample.csv
@@ -99,10 +101,14 @@ reads:
   - GET /shifts/{id}
   - GET /sites
   - GET /sites/{id}
+  - GET /stocktakes
+  - GET /stocktakes/{id}
   - GET /teams
   - GET /teams/{id}
   - GET /templates
   - GET /templates/{id}
+  - GET /transfers
+  - GET /transfers/{id}
   - GET /users
   - GET /users/{id}
 
@@ -182,6 +188,7 @@ writes:
   - POST /sites
   - PATCH /sites/{id}
   - DELETE /sites/{id}
+  - POST /stocktakes
   - POST /teams
   - PATCH /teams/{id}
   - DELETE /teams/{id}
@@ -190,6 +197,7 @@ writes:
   - POST /templates/{id}/archive
   - POST /templates/{id}/restore
   - POST /templates/{id}/review
+  - POST /transfers
   - POST /users
   - PATCH /users/{id}
   - POST /users/{id}/invitation
