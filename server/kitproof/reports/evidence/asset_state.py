@@ -132,7 +132,7 @@ def find_deleted_rows(asset: Asset) -> list[Mismatch]:
     """Cover the rows whose deletion changes the readiness, or the text of another record."""
     return [
         mismatch
-        for model in (Annotation, Certificate, Issue, LoanReturn, Schedule)
+        for model in (Annotation, Assignment, Certificate, Issue, LoanReturn, Schedule)
         for mismatch in verify_absent_records(
             asset.organisation_id, Q(asset_id=asset.id), model.unscoped.all()
         )

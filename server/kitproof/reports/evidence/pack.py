@@ -151,7 +151,7 @@ def build_asset_facts(asset: Asset, state: PrintedAssetState) -> list[Flowable]:
     facts = [
         ("Asset", describe_asset(asset)),
         ("Serial number", asset.serial),
-        ("Category", asset.category_name),
+        ("Category", asset.category.name if asset.category else ""),
         ("Make and model", f"{asset.make} {asset.model}".strip()),
         ("Readiness", state.readiness),
         ("Restrictions", state.restrictions),

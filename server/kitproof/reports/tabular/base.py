@@ -46,8 +46,7 @@ class Report(ABC):
         return verify_printed_rows(self.reader.organisation_id, rows)
 
     def find_absent_records(self) -> list[Mismatch]:
-        entry_filter = self.build_scope_filter("at") & Q(entity=self.rows.model.entity_name)
-        return verify_absent_records(self.reader.organisation_id, entry_filter, self.rows)
+        return verify_absent_records(self.reader.organisation_id, self.build_scope_filter("at"), self.rows)
 
     @cached_property
     def rows(self) -> QuerySet[Any]:
@@ -80,6 +79,14 @@ class Report(ABC):
     def generate_csv(self, rows: QuerySet[Any]) -> Iterator[bytes]:
         yield encode_header(self.csv_columns)
         yield from copy_as_csv(rows.values_list(*self.csv_columns.values()))
+
+
+class DocumentedRecordReport(Report):
+    def find_absent_records(self) -> list[Mismatch]:
+        """A record that was valid in the period may have been entered at any time before it."""
+        stored_rows = self.rows.model.unscoped.all()
+        deleted_records = verify_absent_records(self.reader.organisation_id, Q(), stored_rows)
+        return sorted({*super().find_absent_records(), *deleted_records})
 
 
 def encode_header(column_names: Iterable[str]) -> bytes:

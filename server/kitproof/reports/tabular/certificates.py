@@ -6,7 +6,7 @@ from kitproof.documents.formatting import format_date, join_lines
 from kitproof.reports import documented_records as text
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
+from kitproof.reports.tabular.base import DocumentedRecordReport
 
 EXAMINATION_COLUMNS = {
     "type": columns.build_text_column("certificate_type__name"),
@@ -18,7 +18,7 @@ EXAMINATION_COLUMNS = {
 }
 
 
-class CertificateReport(Report):
+class CertificateReport(DocumentedRecordReport):
     report_type = "certificates"
     title = "Certificates report"
     ordering = ("examined_on", "id")

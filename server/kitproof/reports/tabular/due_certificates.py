@@ -16,7 +16,7 @@ from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.streaming import copy_as_csv
 from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
+from kitproof.reports.tabular.base import DocumentedRecordReport
 from kitproof.reports.tabular.certificates import EXAMINATION_COLUMNS
 
 HAS_EXPIRED = Q(expires_on__lt=TruncDate(Now(), tzinfo=ZoneInfo(DEFAULT_TIME_ZONE)))
@@ -25,7 +25,7 @@ DUE_NOTE = "Everything that expires by the end of the period and has not been re
 DETAIL_FIELD_NAMES = ("location", "make", "model", "serial")
 
 
-class DueCertificateReport(Report):
+class DueCertificateReport(DocumentedRecordReport):
     """The list for an examiner, with what is needed to find and identify each asset."""
 
     report_type = "certificates-due"

@@ -8,11 +8,11 @@ from kitproof.qualifications.selectors import get_unrenewed_qualifications
 from kitproof.reports import documented_records as text
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
+from kitproof.reports.tabular.base import DocumentedRecordReport
 from kitproof.reports.tabular.due_certificates import DUE_NOTE, DUE_SUMMARY_FILTERS
 
 
-class QualificationReport(Report):
+class QualificationReport(DocumentedRecordReport):
     report_type = "qualifications"
     title = "Qualifications report"
     ordering = ("received_at", "id")

@@ -1,14 +1,17 @@
 import pytest
 
 from kitproof.assets.tests.factories import create_asset
+from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.hashing import compute_payload_digest
 from kitproof.audit_chain.models import AuditPayload
+from kitproof.certificates.tests.factories import create_certificate, get_day
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import create_loan
 from kitproof.media.tests.factories import create_media
 from kitproof.media.verified_files import read_stored_file
 from kitproof.privacy.tests.history import annotate_record, create_closed_records
+from kitproof.qualifications.tests.factories import create_qualification
 from kitproof.reports.tests.downloads import download_pdf, download_pdf_text, extract_page_texts
 from kitproof.verification.tests.tampering import (
     delete_row,
@@ -70,6 +73,29 @@ def test_inspection_moved_out_of_the_period_is_noted(tenant, path):
     overwrite_row(inspection, checked_at="1999-01-01T00:00Z")
 
     assert "1 check changed outside Kitproof" in download_text(tenant, path, inspection)
+
+
+@pytest.mark.parametrize(
+    ("report_type", "create_record"),
+    [
+        ("certificates", create_certificate),
+        ("certificates-due", create_certificate),
+        ("qualifications", create_qualification),
+    ],
+)
+def test_deleted_record_that_was_entered_before_the_period_is_noted(tenant, report_type, create_record):
+    delete_row(create_record(tenant))
+
+    text = download_pdf_text(tenant.admin_client, f"/reports/{report_type}.pdf", startDate=get_day(30))
+
+    assert "deleted outside Kitproof" in text
+
+
+def test_deleted_assignment_is_noted(tenant):
+    assignment = create_assignment(tenant)
+    delete_row(assignment)
+
+    assert "1 record deleted outside Kitproof" in download_text(tenant, PACK_PATH, assignment)
 
 
 def test_deleted_annotation_is_noted(tenant):
