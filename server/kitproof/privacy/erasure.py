@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 import orjson
+from django.db import transaction
 from django.db.models import QuerySet
 
 from kitproof.accounts.models import User
@@ -12,6 +13,8 @@ from kitproof.core.models import Entity
 from kitproof.core.naming import convert_to_camel_case
 from kitproof.entities.declarations import get_entity_declarations
 from kitproof.entities.personal_data import ErasureRules
+from kitproof.media.models import Media
+from kitproof.privacy.media_deletion import delete_media, delete_pending_files
 from kitproof.verification.baselines import keep_verifiable
 from kitproof.writes.transaction import Write
 
@@ -21,8 +24,16 @@ def erase_user(write: Write, user: User) -> None:
     for declaration in get_entity_declarations().values():
         if declaration.erasure:
             erased_sequences += apply_erasure_rules(write, user, declaration.model, declaration.erasure)
+    delete_unlinked_media(write, user)
     # Verification accepts a missing payload only if this entry lists it.
     write.audit_action(user, PAYLOADS_ERASED_ACTION, after={"sequences": sorted(erased_sequences)})
+
+
+def delete_unlinked_media(write: Write, user: User) -> None:
+    """Delete the private media of `user` that no record names any more, such as a qualification's photo."""
+    if media_rows := list(Media.unscoped.filter(signer=user, links=None)):
+        delete_media(write, media_rows)
+        transaction.on_commit(delete_pending_files, robust=True)
 
 
 def apply_erasure_rules(write: Write, user: User, model: type[Entity], rules: ErasureRules) -> list[int]:

@@ -15,7 +15,7 @@ from kitproof.writes.transaction import Write
 
 
 def unlink_documents(write: Write, user: User) -> None:
-    """The next purge then deletes the files."""
+    """`erase_user` then deletes the unlinked media."""
     qualification_ids = user.qualifications.values("id")
     MediaLink.objects.filter(
         model_label=Qualification._meta.label_lower, row_id__in=qualification_ids

@@ -79,10 +79,10 @@ def get_replaced_reference_photos(policy: RetentionPolicy) -> QuerySet[Media]:
 
 
 def get_unlinked_media(policy: RetentionPolicy) -> QuerySet[Media]:
-    """Return abandoned uploads, media whose records are all purged, and an erased user's card photos."""
+    """Return abandoned uploads, and media whose records are all purged."""
     return Media.get_organisation_rows(policy.organisation_id).filter(
         ~Exists(MediaLink.objects.filter(media=OuterRef("pk"))),
-        Q(created_at__lt=policy.now - UNLINKED_MEDIA_LIFETIME) | Q(signer__erased_at__isnull=False),
+        created_at__lt=policy.now - UNLINKED_MEDIA_LIFETIME,
     )
 
 

@@ -13,10 +13,9 @@ from kitproof.audit_chain.models import AuditCheckpoint
 from kitproof.audit_chain.selectors import ChainLink, get_chain_checkpoint, get_entries_in_range
 from kitproof.entities.declarations import get_retention_rules
 from kitproof.entities.retention import RetentionPolicy
-from kitproof.media.models import Media, MediaLink
-from kitproof.media.services import delete_stored_files
+from kitproof.media.models import MediaLink
 from kitproof.privacy.erasure import erase_user
-from kitproof.privacy.models import PendingFileDeletion
+from kitproof.privacy.media_deletion import delete_media, delete_pending_files
 from kitproof.privacy.retention import expiry
 from kitproof.sync.services import prune_changes
 from kitproof.verification.attestations import store_attestation_digests
@@ -87,15 +86,6 @@ def erase_borrowers(write: Write, borrowers: list[User]) -> None:
         erase_user(write, borrower)
 
 
-def delete_media(write: Write, media_rows: list[Media]) -> None:
-    media_ids = [media.id for media in media_rows]
-    declare_purged_records(write, Media, media_ids)
-    PendingFileDeletion.objects.bulk_create(
-        PendingFileDeletion(storage_name=media.storage_name) for media in media_rows if media.storage_name
-    )
-    Media.unscoped.filter(pk__in=media_ids).delete()
-
-
 def delete_audit_prefix(write: Write, entries: list[Any]) -> None:
     """`entries` directly follow the checkpoint, in order. A trigger refuses deletion above it."""
     previous_checkpoint = get_chain_checkpoint(write.organisation_id)
@@ -106,11 +96,3 @@ def delete_audit_prefix(write: Write, entries: list[Any]) -> None:
     )
     attest_checkpoint(write.organisation_id, checkpoint)
     get_entries_in_range(write.organisation_id, previous_checkpoint.sequence, checkpoint.sequence).delete()
-
-
-def delete_pending_files() -> None:
-    """After a crash or a storage error the remaining rows stay, and the next purge deletes their files."""
-    while deletions := list(PendingFileDeletion.objects.all()[:ROWS_PER_BATCH]):
-        for deletion in deletions:
-            delete_stored_files(deletion.storage_name)
-        PendingFileDeletion.objects.filter(pk__in=[deletion.pk for deletion in deletions]).delete()

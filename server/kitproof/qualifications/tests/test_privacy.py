@@ -111,10 +111,9 @@ def test_erasure_removes_the_card_number_from_the_row_and_the_audit_trail(tenant
     assert not AuditPayload.unscoped.filter(content__contains="OP-204518").exists()
 
 
-def test_first_purge_after_an_erasure_deletes_the_photo(tenant, qualification, photo):
-    post_erasure(tenant, tenant.staff)
-
-    purge_organisation(tenant.organisation.id)
+def test_erasure_deletes_the_photo(tenant, qualification, photo, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks(execute=True):
+        post_erasure(tenant, tenant.staff)
 
     assert not get_media_storage().exists(photo.storage_name)
 
@@ -122,7 +121,6 @@ def test_first_purge_after_an_erasure_deletes_the_photo(tenant, qualification, p
 def test_records_verify_after_an_erasure(tenant, qualification):
     void_qualification(tenant, qualification)
     post_erasure(tenant, tenant.staff)
-    purge_organisation(tenant.organisation.id)
 
     assert tenant.admin_client.get("/audit-entries/verify").json()["mismatches"] == []
 
