@@ -23,6 +23,7 @@ class MismatchReason(models.TextChoices):
     CHANGED = "changed"
     DELETED = "deleted"
     INSERTED = "inserted"
+    INCONSISTENT = "inconsistent"
     FILE_CHANGED = "file_changed"
     FILE_MISSING = "file_missing"
 

@@ -10,9 +10,10 @@ from kitproof.audit_chain.verification import ChainVerification, verify_audit_ch
 from kitproof.media.models import Media
 from kitproof.media.storage import STORAGE_ERRORS
 from kitproof.verification.checkpoints import is_checkpoint_valid
+from kitproof.verification.consistency import verify_derived_columns
 from kitproof.verification.files import verify_files
 from kitproof.verification.mismatch_details import DetailedMismatch, add_mismatch_details
-from kitproof.verification.records import Mismatch, verify_records
+from kitproof.verification.records import Mismatch, MismatchReason, verify_records
 from kitproof.verification.steps import read_record_batches
 from kitproof.verification.stored_heads import StoredHeadComparison, StoredHeadStatus, compare_stored_heads
 
@@ -70,7 +71,7 @@ def verify_organisation(
         is_checkpoint_valid=has_valid_checkpoint,
         stored_heads=None if chain.next_after_sequence else compare_available_heads(organisation_id),
         printed_head_status=printed_head_status,
-        mismatches=add_mismatch_details(organisation_id, mismatches),
+        mismatches=exclude_explained_inconsistencies(add_mismatch_details(organisation_id, mismatches)),
     )
 
 
@@ -86,8 +87,20 @@ def find_mismatches(organisation_id: UUID, step: ChainVerification) -> Iterator[
     for model, record_ids in read_record_batches(organisation_id, step):
         mismatches = verify_records(organisation_id, model, record_ids)
         yield from mismatches
+        matching_ids = record_ids - {row.entity_id for row in mismatches}
+        yield from verify_derived_columns(organisation_id, model, matching_ids)
         if model is Media:
-            yield from verify_files(organisation_id, record_ids - {row.entity_id for row in mismatches})
+            yield from verify_files(organisation_id, matching_ids)
+
+
+def exclude_explained_inconsistencies(mismatches: list[DetailedMismatch]) -> list[DetailedMismatch]:
+    """A forged record also differs from the untouched summary of it on its asset."""
+    explained_ids = {row.asset_id for row in mismatches if row.reason != MismatchReason.INCONSISTENT}
+    return [
+        row
+        for row in mismatches
+        if row.reason != MismatchReason.INCONSISTENT or row.entity_id not in explained_ids
+    ]
 
 
 def is_chain_prefix_valid(organisation_id: UUID, *, entry_count: int) -> bool:

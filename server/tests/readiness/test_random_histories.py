@@ -10,6 +10,8 @@ from datetime import UTC, datetime
 import pytest
 from django.utils import timezone
 
+from kitproof.assets.models import Asset
+from kitproof.workflows.derived_columns import find_inconsistent_asset_ids
 from tests.readiness.device import StaffDevice, run_app_rule
 from tests.readiness.simulation import Simulation
 from tests.tenant import create_client
@@ -90,6 +92,8 @@ def test_app_server_and_oracle_agree_throughout_a_random_history(tenant, time_ma
     for _ in range(STEP_COUNT):
         simulation.run_step()
         snapshots.append(take_snapshot(simulation, device))
+        inconsistent_ids = find_inconsistent_asset_ids(tenant.organisation.id, Asset.unscoped.all())
+        assert inconsistent_ids == [], snapshots[-1].history
 
     results = run_app_rule([item for row in snapshots for item in (row.pulled_input, row.unsent_input)])
     for snapshot, app_result, unsent_result in zip(snapshots, results[::2], results[1::2], strict=True):

@@ -103,9 +103,10 @@ def test_change_to_a_record_without_entries_is_reported(tenant, issue_without_en
 
 
 def test_deletion_of_a_record_without_entries_is_reported(tenant, issue_without_entries):
+    """No entry links the issue to the asset whose summary still lists it, so both are reported."""
     delete_row(issue_without_entries)
 
-    assert list_mismatches(tenant) == [("issue", "deleted")]
+    assert list_mismatches(tenant) == [("asset", "inconsistent"), ("issue", "deleted")]
 
 
 def test_record_inserted_before_the_checkpoint_is_reported(tenant, issue_without_entries):

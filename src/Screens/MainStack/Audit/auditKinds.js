@@ -7,7 +7,17 @@ export const AUDIT_KINDS = {
     entities: ['loan', 'loanRequest', 'loanReturn'],
     icon: 'swap-horizontal',
   },
-  assets: {entities: ['asset'], icon: 'toolbox-outline'},
+  assets: {
+    entities: [
+      'asset',
+      'category',
+      'schedule',
+      'missingReport',
+      'stocktake',
+      'transfer',
+    ],
+    icon: 'toolbox-outline',
+  },
   certificates: {
     entities: ['certificate', 'certificateType'],
     icon: 'certificate-outline',
