@@ -32,6 +32,7 @@ const renderBanner = (role, state, restores = []) => {
 test.each([
   ['late', 'Backups are late'],
   ['failed', 'The last backup failed'],
+  ['ledger_late', 'Recent changes are not protected'],
   ['media_damaged', 'Some photos are damaged'],
   ['incomplete', 'Backup is incomplete'],
   ['not_configured', 'Backups are not set up'],

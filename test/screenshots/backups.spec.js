@@ -35,6 +35,7 @@ test('backup states', async ({page, admin}) => {
     ['late', 'Backups are late', ['running', 'failed', 'succeeded']],
     ['current', /^Backed up$/, Array(7).fill('succeeded')],
     ['failed', 'The last backup failed', ['failed', 'succeeded']],
+    ['ledger_late', 'Recent changes are not protected', ['succeeded']],
     ['media_damaged', 'Some photos are damaged', ['succeeded']],
     ['incomplete', 'Backup is incomplete', ['succeeded']],
     ['awaiting_first', 'No backup yet', ['queued']],

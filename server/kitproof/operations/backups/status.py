@@ -9,6 +9,7 @@ from django.utils import timezone
 from kitproof.accounts.models import Organisation, User
 from kitproof.infrastructure.backup_storage import is_backup_configured
 from kitproof.operations.backups.schedule import fail_interrupted_runs, get_previous_nightly_time
+from kitproof.operations.ledger.recording import is_ledger_late
 from kitproof.operations.models import BackupRun, BackupRunStatus, RestoreNotice
 from kitproof.operations.restore_notices import list_recent_notices
 
@@ -22,6 +23,7 @@ class BackupState(models.TextChoices):
     CURRENT = "current"
     MEDIA_DAMAGED = "media_damaged"
     INCOMPLETE = "incomplete"
+    LEDGER_LATE = "ledger_late"
     FAILED = "failed"
     LATE = "late"
 
@@ -57,6 +59,8 @@ def get_backup_state(organisation: Organisation, last_success: BackupRun | None)
         return BackupState.FAILED
     if last_success is None:
         return BackupState.AWAITING_FIRST
+    if is_ledger_late(organisation.id):
+        return BackupState.LEDGER_LATE
     if last_success.missing_file_count:
         return BackupState.INCOMPLETE
     return BackupState.MEDIA_DAMAGED if last_success.damaged_file_count else BackupState.CURRENT

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from hashlib import sha256
 from io import BytesIO
 from uuid import UUID
@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
+from kitproof.audit_chain.selectors import get_chain_entries
 from kitproof.core.models import WriteCounter
 from kitproof.infrastructure.backup_storage import get_backup_storage, is_backup_configured
 from kitproof.operations.backups.databases import get_database_id
@@ -15,6 +16,8 @@ from kitproof.operations.backups.encryption import save_encrypted
 from kitproof.operations.ledger.files import LedgerFile, list_ledger_files
 from kitproof.operations.ledger.kinds import LEDGER_KINDS
 from kitproof.operations.models import LedgerState
+
+MAX_LEDGER_DELAY = timedelta(minutes=10)
 
 
 def update_ledger() -> None:
@@ -33,6 +36,15 @@ def update_ledger() -> None:
                 state.content_digest = digest
             state.audit_sequence = counter.audit_sequence
             state.save()
+
+
+def is_ledger_late(organisation_id: UUID) -> bool:
+    """Return whether a change has waited longer than MAX_LEDGER_DELAY, after an error or without a worker."""
+    states = LedgerState.objects.filter(pk=organisation_id)
+    recorded_sequence = states.values_list("audit_sequence", flat=True).first() or 0
+    unrecorded_entries = get_chain_entries(organisation_id).filter(sequence__gt=recorded_sequence)
+    first_entry = unrecorded_entries.order_by("sequence").first()
+    return first_entry is not None and first_entry.at < timezone.now() - MAX_LEDGER_DELAY
 
 
 def serialise_rows(organisation_id: UUID) -> bytes:

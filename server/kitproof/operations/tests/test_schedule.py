@@ -2,9 +2,10 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from kitproof.checklists.tests.factories import create_template
 from kitproof.operations.backups.schedule import is_backup_due
 from kitproof.operations.models import BackupRun
-from kitproof.operations.tasks import run_due_backup
+from kitproof.operations.tasks import record_ledger, run_due_backup
 
 NOW = datetime(2027, 3, 10, 9, tzinfo=UTC)
 
@@ -99,6 +100,27 @@ def test_state_without_a_success_depends_on_the_age_of_the_organisation(tenant, 
     tenant.organisation.save()
 
     assert get_status(tenant)["state"] == expected_state
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_state"), [(9, "current"), (11, "ledger_late")])
+def test_change_that_has_not_reached_the_ledger_is_reported(
+    tenant, time_machine, age_minutes, expected_state
+):
+    create_run("succeeded", 1)
+    time_machine.move_to(NOW - timedelta(minutes=age_minutes))
+    create_template(tenant)
+    time_machine.move_to(NOW)
+
+    assert get_status(tenant)["state"] == expected_state
+
+
+def test_change_that_the_ledger_covers_is_not_reported(tenant, time_machine):
+    create_run("succeeded", 1)
+    create_template(tenant)
+    record_ledger()
+    time_machine.shift(timedelta(hours=1))
+
+    assert get_status(tenant)["state"] == "current"
 
 
 def test_state_without_a_key_is_not_configured(tenant, settings):

@@ -10,6 +10,7 @@ const ICONS_BY_STATE = {
   current: {icon: 'cloud-check-outline', fill: 'success'},
   incomplete: {icon: 'image-off-outline', fill: 'overdue'},
   media_damaged: {icon: 'image-broken-variant', fill: 'overdue'},
+  ledger_late: {icon: 'cloud-alert-outline', fill: 'overdue'},
   failed: {icon: 'cloud-alert-outline', fill: 'danger'},
   late: {icon: 'cloud-alert-outline', fill: 'overdue'},
 };

@@ -11,6 +11,7 @@ const WARNING_STATES = [
   'not_configured',
   'late',
   'failed',
+  'ledger_late',
   'incomplete',
   'media_damaged',
 ];
