@@ -11,8 +11,9 @@ from kitproof.certificates.requirements import store_requirements
 from kitproof.certificates.services import mark_certificate_voided, store_certificates
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import refresh_issue_summaries
-from kitproof.operations.ledger.base import LedgerKind, replay_creation
+from kitproof.operations.ledger.base import LedgerKind
 from kitproof.operations.ledger.qualifications import QUALIFICATION_REQUIREMENT
+from kitproof.operations.ledger.record_types import RECORD_TYPE_FIELD_NAMES, replay_record_type
 from kitproof.workflows.asset_categories import change_categories
 from kitproof.writes.transaction import Write
 
@@ -59,8 +60,8 @@ CERTIFICATE_TYPE = LedgerKind(
     name="certificate_type",
     model=CertificateType,
     condition=Q(),
-    field_names=["name", "interval_months", "basis"],
-    replay_row=replay_creation,
+    field_names=RECORD_TYPE_FIELD_NAMES,
+    replay_row=replay_record_type,
 )
 
 CERTIFICATE_REQUIREMENTS = LedgerKind(

@@ -4,7 +4,8 @@ from django.db.models import Q
 
 from kitproof.assets.categories import CategoryLookup
 from kitproof.assets.models import Category
-from kitproof.operations.ledger.base import LedgerKind, replay_creation
+from kitproof.operations.ledger.base import LedgerKind
+from kitproof.operations.ledger.record_types import RECORD_TYPE_FIELD_NAMES, replay_record_type
 from kitproof.qualifications.models import Qualification, QualificationType
 from kitproof.writes.transaction import Write
 
@@ -30,8 +31,8 @@ QUALIFICATION_TYPE = LedgerKind(
     name="qualification_type",
     model=QualificationType,
     condition=Q(),
-    field_names=["name", "interval_months", "basis"],
-    replay_row=replay_creation,
+    field_names=RECORD_TYPE_FIELD_NAMES,
+    replay_row=replay_record_type,
 )
 
 QUALIFICATION_REQUIREMENT = LedgerKind(

@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from kitproof.assets.tests.factories import create_asset
 from kitproof.certificates.defects import Defect
+from kitproof.certificates.models import CertificateType
 from kitproof.certificates.services import void_certificate
 from kitproof.certificates.tests.factories import (
     create_certificate,
@@ -11,7 +14,9 @@ from kitproof.certificates.tests.factories import (
     get_day_start,
 )
 from kitproof.certificates.tests.queries import list_codes
+from kitproof.operations.ledger.certificates import CERTIFICATE_TYPE
 from kitproof.workflows.assets import update_asset
+from kitproof.writes.transaction import begin_system_write
 
 
 @pytest.fixture
@@ -54,3 +59,13 @@ def test_move_to_a_new_requiring_category_survives_a_restore(tenant, lose_change
         update_asset(actor=tenant.supervisor, asset=asset, category_name=category.name)
 
     assert list_codes(tenant, asset) == ["certificate_missing"]
+
+
+def test_recorded_starter_type_replaces_the_one_that_a_migration_added(tenant):
+    values, recorded_id = {"name": "MOT", "starter_key": "mot"}, uuid4()
+
+    with begin_system_write(tenant.organisation.id) as write:
+        write.create_row(CertificateType(organisation=tenant.organisation, **values))
+        CERTIFICATE_TYPE.replay_rows(write, [{"id": str(recorded_id), **values}])
+
+    assert CertificateType.unscoped.get(is_archived=False).id == recorded_id
