@@ -1,20 +1,49 @@
 """These kinds only ever restrict an asset. An Admin repeats a repair or an unarchiving that was lost."""
 
+from dataclasses import replace
 from uuid import uuid4
 
 from django.db.models import Q
 
+from kitproof.accounts.models import Site
 from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.schedule_settings import list_schedule_settings
 from kitproof.assets.schedules import require_reinspection
+from kitproof.assets.tags import is_tag_used_by_other_asset
 from kitproof.assignments.recurring import reconcile_assignments
+from kitproof.checklists.models import Template
 from kitproof.issues.models import Issue, Severity
 from kitproof.issues.services import open_issue
 from kitproof.loans.effects import warn_borrowers
 from kitproof.operations.ledger.base import LedgerKind, ReplayFailure
-from kitproof.workflows.assets import mark_asset_archived
+from kitproof.workflows.assets import insert_assets, mark_asset_archived
 from kitproof.workflows.missing_assets import mark_assets_missing
 from kitproof.writes.transaction import Write
+
+
+def replay_blocked_asset(write: Write, recorded: Asset, restored: Asset | None) -> ReplayFailure | None:
+    """Add an asset that is newer than the backup, so that the later kinds can block it."""
+    if restored:
+        return None
+    if not can_insert_asset(recorded):
+        message = f"Asset {recorded.asset_tag} was blocked, but is newer than this backup."
+        return ReplayFailure(message, lost_asset_name=describe_asset(recorded))
+    # A schedule's team may also be newer than the backup.
+    schedules = [replace(settings, team_id=None) for settings in list_schedule_settings(recorded)]
+    insert_assets(write, [recorded], {recorded: schedules})
+    return None
+
+
+def can_insert_asset(asset: Asset) -> bool:
+    template_ids = {settings.template_id for settings in list_schedule_settings(asset)}
+    usable_templates = Template.unscoped.filter(pk__in=template_ids, archived_at=None)
+    return (
+        bool(template_ids)
+        and usable_templates.count() == len(template_ids)
+        and Site.unscoped.filter(pk=asset.site_id).exists()
+        and not is_tag_used_by_other_asset(asset, asset.asset_tag)
+    )
 
 
 def replay_return_to_service(write: Write, recorded: Asset, restored: Asset | None) -> None:
@@ -54,14 +83,6 @@ def replay_missing_asset(write: Write, recorded: Asset, restored: Asset | None) 
         mark_assets_missing(write, [restored], since=recorded.missing_since, cause_id=uuid4())
 
 
-def report_lost_asset(write: Write, recorded: Asset, restored: Asset | None) -> ReplayFailure | None:
-    """An asset that is newer than the backup will be added again, so its block must be reported again."""
-    if restored:
-        return None
-    message = f"Asset {recorded.asset_tag} was blocked, but is newer than this backup."
-    return ReplayFailure(message, lost_asset_name=describe_asset(recorded))
-
-
 RETURN_TO_SERVICE = LedgerKind(
     name="return_to_service",
     model=Asset,
@@ -98,6 +119,17 @@ BLOCKED_ASSET = LedgerKind(
     name="blocked_asset",
     model=Asset,
     condition=Q(status=AssetStatus.OUT_OF_SERVICE),
-    field_names=["name", "asset_tag"],
-    replay_row=report_lost_asset,
+    field_names=[
+        "name",
+        "asset_tag",
+        "serial",
+        "barcodes",
+        "make",
+        "model",
+        "category_name",
+        "site_id",
+        "location",
+        "schedule_summaries",
+    ],
+    replay_row=replay_blocked_asset,
 )

@@ -53,8 +53,3 @@ class LedgerKind(Generic[Row]):
             if field.attname in json_values
         }
         return self.model(**values)
-
-
-def replay_creation(write: Write, recorded: TenantEntity, restored: TenantEntity | None) -> None:
-    if restored is None:
-        write.create_row(recorded)

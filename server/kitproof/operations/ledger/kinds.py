@@ -1,6 +1,6 @@
 from typing import Any
 
-from kitproof.operations.ledger import accounts, assets, certificates, qualifications
+from kitproof.operations.ledger import accounts, assets, certificates, loans, qualifications
 from kitproof.operations.ledger.base import LedgerKind
 
 # In replay order: a kind may refer to the rows of the kinds before it.
@@ -8,6 +8,8 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     accounts.ACCOUNT,
     accounts.ERASURE,
     accounts.PUBLIC_STATUS,
+    assets.BLOCKED_ASSET,
+    loans.APPROVED_REQUEST,
     assets.RETURN_TO_SERVICE,
     assets.BLOCKING_ISSUE,
     certificates.TIMED_DEFECT,
@@ -21,5 +23,4 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     certificates.VOIDED_CERTIFICATE,
     assets.ARCHIVED_ASSET,
     assets.MISSING_ASSET,
-    assets.BLOCKED_ASSET,
 ]

@@ -136,7 +136,14 @@ def test_asset_is_archived_although_the_backup_has_it_on_loan(tenant, asset, los
     assert read_json(tenant, f"/assets/{asset.id}")["status"] == "archived"
 
 
-def test_blocked_asset_that_is_newer_than_the_backup_is_named_to_admins(tenant, lose_changes):
+def test_blocked_asset_that_is_newer_than_the_backup_returns_blocked(tenant, asset, lose_changes):
+    with lose_changes():
+        new_asset = create_issue(tenant, create_asset(tenant, asset.template)).asset
+
+    assert get_readiness(tenant, new_asset) == "blocked"
+
+
+def test_blocked_asset_whose_template_is_newer_than_the_backup_is_named_to_admins(tenant, lose_changes):
     with lose_changes():
         create_issue(tenant, create_asset(tenant, name="Hoist", asset_tag="H-1"))
 
@@ -147,5 +154,6 @@ def test_blocked_asset_that_is_newer_than_the_backup_is_named_to_admins(tenant, 
 def test_replayed_records_pass_verification(tenant, asset, lose_changes):
     with lose_changes():
         create_inspection(tenant, asset, author=tenant.create_user(), is_failed=True)
+        create_issue(tenant, create_asset(tenant, asset.template))
 
     assert read_json(tenant, "/audit-entries/verify")["mismatches"] == []
