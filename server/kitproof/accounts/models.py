@@ -43,7 +43,6 @@ class Organisation(Entity):
 
 class Site(SharedEntity):
     entity_name = "site"
-    verification_level = VerificationLevel.AUDITED_VALUES
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH, default="")
@@ -58,7 +57,6 @@ class Site(SharedEntity):
 
 class Team(SharedEntity):
     entity_name = "team"
-    verification_level = VerificationLevel.AUDITED_VALUES
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
 
@@ -74,7 +72,6 @@ class UserStatus(models.TextChoices):
 
 class User(SharedEntity, AbstractBaseUser):
     entity_name = "user"
-    verification_level = VerificationLevel.AUDITED_VALUES
     unaudited_fields = frozenset({"password"})
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)

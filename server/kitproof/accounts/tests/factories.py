@@ -5,6 +5,7 @@ from kitproof.accounts import borrowers
 from kitproof.accounts.models import Organisation, Site, Team, User
 from kitproof.accounts.setup_code import compute_setup_code
 from kitproof.core.models import WriteCounter
+from kitproof.verification.tests.factories import attest_row
 
 PASSWORD = "correct-horse-battery"
 NEW_PASSWORD = "staple-ladder-lantern"
@@ -24,7 +25,17 @@ class OrganisationFactory(factory.django.DjangoModelFactory):
         skip_postgeneration_save = True
 
 
-class SiteFactory(factory.django.DjangoModelFactory):
+class AttestedFactory(factory.django.DjangoModelFactory):
+    """Its rows pass verification, and leave the audit trail empty for the test."""
+
+    @classmethod
+    def _create(cls, model_class, **fields):
+        row = super()._create(model_class, **fields)
+        attest_row(row)
+        return row
+
+
+class SiteFactory(AttestedFactory):
     name = factory.Sequence(lambda index: f"Site {index}")
     lat = 53.8
     lng = -1.55
@@ -33,14 +44,14 @@ class SiteFactory(factory.django.DjangoModelFactory):
         model = Site
 
 
-class TeamFactory(factory.django.DjangoModelFactory):
+class TeamFactory(AttestedFactory):
     name = factory.Sequence(lambda index: f"Team {index}")
 
     class Meta:
         model = Team
 
 
-class UserFactory(factory.django.DjangoModelFactory):
+class UserFactory(AttestedFactory):
     name = factory.Sequence(lambda index: f"User {index}")
     email = factory.Sequence(lambda index: f"user{index}@example.com")
     role = "staff"

@@ -8,6 +8,7 @@ from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.assignments.services import create_assignments
 from kitproof.checklists.tests.factories import create_template
+from kitproof.verification.tests.factories import attest_row
 from kitproof.workflows.assets import insert_assets
 from kitproof.writes.transaction import begin_write
 
@@ -49,6 +50,7 @@ def create_staff_team(tenant):
     team = TeamFactory(organisation=tenant.organisation)
     tenant.staff.team_ids.append(team.id)
     tenant.staff.save()
+    attest_row(tenant.staff)
     return team
 
 

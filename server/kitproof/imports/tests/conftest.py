@@ -1,13 +1,15 @@
 import pytest
 
-from kitproof.accounts.models import Site
 from kitproof.checklists.tests.factories import create_template
 from kitproof.imports.tests.files import send_file
+from kitproof.verification.tests.factories import attest_row
 
 
 @pytest.fixture
 def tenant(tenant):
-    Site.unscoped.filter(pk=tenant.site.id).update(name="Leeds")
+    tenant.site.name = "Leeds"
+    tenant.site.save()
+    attest_row(tenant.site)
     return tenant
 
 

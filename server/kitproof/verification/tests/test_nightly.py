@@ -86,7 +86,7 @@ def test_admins_are_told_of_a_run_that_fails():
 def test_long_history_gets_a_baseline(asset_with_long_history):
     start_nightly_verifications()
 
-    assert RecordBaseline.unscoped.get().entity_id == asset_with_long_history.id
+    assert RecordBaseline.unscoped.get(is_complete=True).entity_id == asset_with_long_history.id
 
 
 def test_baseline_of_a_long_history_does_not_adopt_a_forged_value(tenant, asset_with_long_history):

@@ -6,6 +6,7 @@ import pytest
 from django.apps import apps
 from django.core.management import CommandError, call_command
 
+from kitproof.accounts.models import Team, User
 from kitproof.accounts.users import create_user
 from kitproof.assets.tests.factories import create_asset
 from kitproof.checklists.tests.factories import build_item, create_template
@@ -86,6 +87,24 @@ def test_renamed_user_is_reported(tenant):
     overwrite_row(user, name="Priya Nair")
 
     assert list_mismatches(tenant) == [("user", "changed")]
+
+
+def test_inserted_admin_is_reported(tenant):
+    User.unscoped.create(organisation=tenant.organisation, name="Sam Reed", role="admin")
+
+    assert list_mismatches(tenant) == [("user", "inserted")]
+
+
+def test_inserted_site_is_reported(tenant):
+    insert_copy(tenant.site)
+
+    assert list_mismatches(tenant) == [("site", "inserted")]
+
+
+def test_inserted_team_is_reported(tenant):
+    Team.unscoped.create(organisation=tenant.organisation, name="Night crew")
+
+    assert list_mismatches(tenant) == [("team", "inserted")]
 
 
 def test_deleted_inspection_is_reported(tenant):

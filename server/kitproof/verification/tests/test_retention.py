@@ -22,7 +22,7 @@ from kitproof.privacy.tests.factories import (
 from kitproof.privacy.tests.history import create_closed_records, create_superseded_inspection, is_stored
 from kitproof.verification.checkpoints import attest_checkpoint
 from kitproof.verification.models import Attestation, RecordBaseline
-from kitproof.verification.signatures import compute_baseline_digest
+from kitproof.verification.signatures import compute_attestation_digest, compute_baseline_digest
 from kitproof.verification.stored_heads import store_chain_head
 from kitproof.verification.tests.requests import get_verification, list_mismatches
 from kitproof.verification.tests.tampering import (
@@ -217,13 +217,14 @@ def test_command_signs_with_the_new_key_if_there_are_no_backups(tenant, issue_wi
 
 
 def test_unsigned_attestation_is_not_copied_to_the_backup_storage(tenant, purge_after_years, tmp_path):
-    Attestation.unscoped.create(
+    attestation = Attestation.unscoped.create(
         organisation=tenant.organisation, kind="checkpoint", content={}, signature="0"
     )
 
     purge_after_years(0)
 
-    assert list(tmp_path.glob("backups/audit-chain/*/attestations/*")) == []
+    digest = compute_attestation_digest(attestation)
+    assert list(tmp_path.glob(f"backups/audit-chain/*/attestations/{digest}")) == []
 
 
 def test_erasure_is_valid(tenant, erased_user):
