@@ -20,7 +20,12 @@ from tests.tenant import create_client
 pytestmark = pytest.mark.django_db
 
 # A migration derives these again from the inspections. test_upgrade_schedules.py has their expected values.
-DERIVED_COLUMNS = {("assets_asset", "last_check"), ("assets_asset", "next_due_at")}
+DERIVED_COLUMNS = {
+    ("assets_asset", "last_check"),
+    ("assets_asset", "next_due_at"),
+    ("assignments_assignment", "due_at"),
+    ("assignments_assignment", "remind_at"),
+}
 # Its values became categories. test_upgrade_categories.py has their expected names.
 MOVED_COLUMNS = {("assets_asset", "category")}
 

@@ -11,6 +11,7 @@ from kitproof.loans.tests.factories import create_loan
 from kitproof.media.tests.factories import create_media
 from kitproof.notifications.tests.factories import send_message
 from kitproof.privacy.tests.factories import create_renamed_user, create_user_with_history
+from kitproof.qualifications.tests.factories import create_qualification
 from tests.tenant import create_client
 
 
@@ -21,6 +22,7 @@ def download_export(client, path="/me/export"):
 def test_export_holds_each_kind_of_record(tenant):
     user = create_user_with_history(tenant)
     create_missing_report(tenant, actor=user)
+    create_qualification(tenant, user=user)
     create_stocktake(tenant, actor=user)
     create_transfer(tenant, actor=user)
 
@@ -31,7 +33,10 @@ def test_export_holds_each_kind_of_record(tenant):
         "teams",
         "templateVersions",
         "inspectionReviews",
+        "qualificationDocuments",
+        "recordedQualifications",
         "loanSettlements",
+        "certificates",
         "handledDataRequests",
     ]
 

@@ -6,27 +6,22 @@ from django.utils import timezone
 from kitproof.accounts.organisations import update_organisation
 from kitproof.assets.models import Asset
 from kitproof.assets.tests.factories import create_asset
-from kitproof.assignments.models import Assignment
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head
 from kitproof.audit_chain.verification import verify_audit_chain
-from kitproof.certificates.models import Certificate
 from kitproof.checklists.tests.factories import create_template
-from kitproof.inspections.models import Inspection
 from kitproof.inspections.tests.factories import create_inspection
-from kitproof.issues.models import Issue
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
-from kitproof.loans.models import Loan, LoanRequest
 from kitproof.loans.tests.factories import (
     create_approved_request,
     create_loan,
     create_loan_request,
     create_returned_loan,
 )
-from kitproof.privacy.models import DataRequest
 from kitproof.privacy.retention import purge
+from kitproof.privacy.retention.expiry import list_purged_models
 from kitproof.privacy.retention.purge import purge_organisation
 from kitproof.privacy.tasks import start_nightly_purges
 from kitproof.privacy.tests.factories import create_data_request, create_renamed_user, post_erasure
@@ -36,23 +31,13 @@ from kitproof.privacy.tests.history import (
     create_superseded_inspection,
     is_stored,
 )
-from kitproof.qualifications.models import Qualification
-from kitproof.shifts.models import Shift
 from kitproof.shifts.tests.factories import create_shift
 from kitproof.sync.models import Change
 from kitproof.sync.tests.pulling import get_current_cursor, pull_records
 from tests.tenant import create_client
 
 MODELS_BY_PREVIEW_KEY = {
-    "inspectionCount": Inspection,
-    "certificateCount": Certificate,
-    "qualificationCount": Qualification,
-    "issueCount": Issue,
-    "loanCount": Loan,
-    "loanRequestCount": LoanRequest,
-    "assignmentCount": Assignment,
-    "shiftCount": Shift,
-    "dataRequestCount": DataRequest,
+    **{f"{model.entity_name}Count": model for model in list_purged_models()},
     "auditEntryCount": AuditEntry,
 }
 
