@@ -39,16 +39,23 @@ def have_different_serials(row: AssetRow, asset: Asset) -> bool:
     return are_contradictory(normalise_serial(row.serial), normalise_serial(asset.serial))
 
 
+def extract_name_words(item: Asset | AssetRow) -> set[str]:
+    return set(NAME_WORD_PATTERN.findall(build_name_key(item.name)))
+
+
+def have_same_name(row: AssetRow, other: Asset | AssetRow) -> bool:
+    """In a file without names, the row's name is its model or category."""
+    return build_name_key(row.name) in map(build_name_key, (other.name, other.model, other.category_name))
+
+
 def have_similar_names(row: AssetRow, other: Asset | AssetRow) -> bool:
-    first_key, second_key = build_name_key(row.name), build_name_key(other.name)
-    shared_words = set(NAME_WORD_PATTERN.findall(first_key)).intersection(
-        NAME_WORD_PATTERN.findall(second_key)
-    )
-    # In a file without names, the row's name is its model or category.
-    return bool(shared_words) or first_key in (
-        second_key,
-        *map(build_name_key, (other.model, other.category_name)),
-    )
+    return have_same_name(row, other) or not extract_name_words(row).isdisjoint(extract_name_words(other))
+
+
+def have_compatible_names(row: AssetRow, asset: Asset) -> bool:
+    """True for "Drill" and "Makita drill", but not for "Makita drill" and "Makita grinder"."""
+    fewer_words, more_words = sorted([extract_name_words(row), extract_name_words(asset)], key=len)
+    return have_same_name(row, asset) or (bool(fewer_words) and fewer_words <= more_words)
 
 
 def have_same_category(row: AssetRow, other: Asset | AssetRow) -> bool:
@@ -64,7 +71,7 @@ def is_tag_conflict(row: AssetRow, asset: Asset) -> bool:
         return row_serial != asset_serial
     is_tag_unreliable = has_generated_tag(asset) or asset.archived_at is not None
     has_other_category = are_contradictory(row.category_name, asset.category_name)
-    return (is_tag_unreliable or has_other_category) and not have_similar_names(row, asset)
+    return (is_tag_unreliable or has_other_category) and not have_compatible_names(row, asset)
 
 
 def count_corrections(row: AssetRow, asset: Asset, default_site: Site | None) -> int:

@@ -1,6 +1,7 @@
 """A row with a status that is not known to mean usable opens a blocking issue."""
 
 from collections.abc import Iterable, Mapping
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from django.utils import timezone
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.times import get_local_date
 from kitproof.imports.assets.fields import STATUS_FIELDS
 from kitproof.imports.mappings import build_value_key, count_distinct_values
 from kitproof.imports.models import StatusMeaning
@@ -81,20 +83,28 @@ class ImportedBlocks:
     def __init__(self, organisation_id: UUID, statuses: Iterable[str]) -> None:
         descriptions = {build_issue_description(status) for status in statuses if status}
         issues = Issue.get_organisation_rows(organisation_id).filter(description__in=descriptions)
-        self.issue_keys = set(issues.values_list("asset_id", "description"))
-        self.asset_ids = {asset_id for asset_id, _ in self.issue_keys}
+        rows = issues.order_by("reported_at").values_list("asset_id", "description", "reported_at")
+        self.last_block_times = {(asset_id, text): reported_at for asset_id, text, reported_at in rows}
+        self.asset_ids = {asset_id for asset_id, _ in self.last_block_times}
 
     def is_or_was_blocked(self, asset: Asset) -> bool:
         return asset.id in self.asset_ids or has_blocking_issue(asset) or asset.archived_at is not None
 
-    def is_new_block(self, asset: Asset, status: str) -> bool:
-        """Each `status` blocks an asset once, so repeating an import after the repair changes nothing."""
-        if not status or (asset.id, build_issue_description(status)) in self.issue_keys:
+    def is_new_block(self, asset: Asset, status: str, inspection_date: date | None) -> bool:
+        """Each `status` blocks an asset once, unless `inspection_date` is after the day that it last did.
+
+        Repeating an import after the repair therefore changes nothing, but a second failed test blocks.
+        """
+        if not status or asset.archived_at:
             return False
-        if build_value_key(status).replace("_", " ") in BLOCKED_VALUES:
-            return not is_asset_blocked(asset, at=timezone.now())
-        # A block with another cause, such as an expired certificate, can end without a repair.
-        return not (has_blocking_issue(asset) or asset.archived_at)
+        is_generic = build_value_key(status).replace("_", " ") in BLOCKED_VALUES
+        if is_generic and is_asset_blocked(asset, at=timezone.now()):
+            return False
+        blocked_at = self.last_block_times.get((asset.id, build_issue_description(status)))
+        if blocked_at is None:
+            return True
+        blocked_on = get_local_date(blocked_at, asset.site.time_zone)
+        return inspection_date is not None and inspection_date > blocked_on
 
 
 def has_blocking_issue(asset: Asset) -> bool:

@@ -152,7 +152,7 @@ class AssetUpdate:
     def _plan_status(self) -> None:
         asset, status = self.asset, self.item.blocking_status
         old_text = AssetStatus(asset.get_status(self.now).status).label.capitalize()
-        if self.context.imported_blocks.is_new_block(asset, status):
+        if self.context.imported_blocks.is_new_block(asset, status, self.item.last_inspection_date):
             self.changes |= {"status": AssetStatus.OUT_OF_SERVICE, "has_history": True}
             self._add_difference(fields.STATUS, old_text, status)
         elif status and not is_asset_blocked(asset, at=self.now):

@@ -49,6 +49,22 @@ class TestGeneratedTagInAnotherRow:
         assert list_values(tenant, "assets", "name", "serial") == [("Drill", "SN1001")]
 
 
+def test_generated_tag_with_only_a_shared_word_is_a_conflict(import_assets):
+    import_assets("Name,Category\nMakita drill,Power tools")
+
+    result = import_assets("Name,Category,Tag\nMakita grinder,Power tools,PT-001")
+
+    assert get_errors(result) == [(2, "Tag", "tag_conflict")]
+
+
+def test_generated_tag_accepts_a_longer_name(tenant, import_assets):
+    import_assets("Name,Category\nDrill,Power tools")
+
+    import_assets("Name,Tag\nMakita drill,PT-001")
+
+    assert list_values(tenant, "assets", "name") == [("Makita drill",)]
+
+
 def test_tag_with_another_serial_is_a_conflict(import_assets):
     import_assets("Name,Tag,Serial\nDrill,A1,SN1001")
 
@@ -66,15 +82,15 @@ def test_serial_of_a_tagged_asset_is_corrected_by_decision(tenant, import_assets
 def test_tag_of_an_archived_asset_is_not_reused(tenant, import_assets):
     archive_asset(actor=tenant.admin, asset=create_asset(tenant, asset_tag="A1"))
 
-    assert get_errors(import_assets("Name,Tag\nLadder,A1")) == [(2, "Tag", "tag_archived")]
+    assert get_errors(import_assets("Name,Tag\nMitre saw,A1")) == [(2, "Tag", "tag_archived")]
 
 
 def test_archived_asset_is_not_renamed(tenant, import_assets):
     archive_asset(actor=tenant.admin, asset=create_asset(tenant, asset_tag="A1"))
 
-    result = import_assets("Name,Tag\nMitre saw,A1")
+    result = import_assets("Name,Tag\nOld circular saw,A1")
 
-    assert get_differences(result) == [("Name", "Circular saw", "Mitre saw", "asset_archived")]
+    assert get_differences(result) == [("Name", "Circular saw", "Old circular saw", "asset_archived")]
 
 
 def test_tag_replaces_the_generated_tag_of_the_asset_with_that_serial(tenant, import_assets):

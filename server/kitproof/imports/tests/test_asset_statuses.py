@@ -1,14 +1,22 @@
 import json
+from datetime import timedelta
 
 import pytest
+from django.utils import timezone
 
 from kitproof.imports.tests.files import get_differences, list_values, read_sample
+from kitproof.issues.models import Issue
 
 
 def list_available_tags(tenant):
     return [
         tag for tag, status in list_values(tenant, "assets", "assetTag", "status") if status == "available"
     ]
+
+
+def build_failed_test_file(*, age_days):
+    tested_at = timezone.now() - timedelta(days=age_days)
+    return f"Name,Tag,Test Date,Result\nExtension lead,A1,{tested_at:%Y-%m-%d},FAIL"
 
 
 def test_no_unknown_status_leaves_an_asset_available(tenant, import_assets):
@@ -90,6 +98,28 @@ def test_preview_says_that_a_usable_status_does_not_unblock(import_assets):
     result = import_assets("Name,Tag,Status\nSaw,A1,OK", dryRun=True)
 
     assert get_differences(result) == [("Status", "Out of service", "OK", "issue_open")]
+
+
+def test_other_status_of_a_blocked_asset_opens_its_own_issue(tenant, import_assets):
+    import_assets("Name,Tag,Status\nSaw,A1,Broken")
+
+    import_assets("Name,Tag,Status\nSaw,A1,Condemned")
+
+    assert sorted(list_values(tenant, "issues", "description")) == [
+        ("Marked “Broken” in the imported register",),
+        ("Marked “Condemned” in the imported register",),
+    ]
+
+
+@pytest.mark.parametrize(("age_days", "expected_status"), [(40, "available"), (2, "out_of_service")])
+def test_only_a_later_failed_test_blocks_a_repaired_asset(tenant, import_assets, age_days, expected_status):
+    import_assets(build_failed_test_file(age_days=40))
+    Issue.unscoped.update(reported_at=timezone.now() - timedelta(days=30))
+    tenant.admin_client.post(f"/issues/{Issue.unscoped.get().id}/resolve", {"note": "New plug"})
+
+    import_assets(build_failed_test_file(age_days=age_days))
+
+    assert list_values(tenant, "assets", "status") == [(expected_status,)]
 
 
 def test_invalid_meaning_is_refused(import_assets):
