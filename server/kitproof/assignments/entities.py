@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -7,15 +8,21 @@ from django.db.models import Q
 from kitproof.accounts.models import User
 from kitproof.assignments import messages
 from kitproof.assignments.lifecycle import change_assignees
-from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.assignments.models import UNDATED_DUE_AT, Assignment, AssignmentStatus
 from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.core.roles import Role
 from kitproof.entities.audit import AuditRules
-from kitproof.entities.audit_values import AuditValue, ReferenceValue
+from kitproof.entities.audit_values import AuditValue, InstantValue, ReferenceValue, ValueContext
 from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ASSET_COLUMNS, ErasureRules, ExportSection, match_any_column
 from kitproof.entities.retention import RetentionPolicy, RetentionRules
 from kitproof.writes.transaction import Write
+
+
+class DueTimeValue(InstantValue):
+    def describe_value(self, value: Any, context: ValueContext) -> str:
+        is_undated = datetime.fromisoformat(value) == UNDATED_DUE_AT
+        return "By meter reading" if is_undated else super().describe_value(value, context)
 
 
 def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
@@ -65,6 +72,7 @@ ASSIGNMENT = EntityDeclaration(
         values={
             "assigneeUserId": ReferenceValue("Assigned to", "user"),
             "completedById": ReferenceValue("Completed by", "user"),
+            "dueAt": DueTimeValue("Due"),
             "dueReading": AuditValue("Due at meter reading"),
             "isRecurring": AuditValue("Repeats"),
             "scheduleId": None,
@@ -76,7 +84,9 @@ ASSIGNMENT = EntityDeclaration(
             model=Assignment,
             build_filter=match_any_column("assignee_user", "started_by", "completed_by"),
             ordering="due_at",
+            excluded_columns=["remind_at"],
             extra_columns=ASSET_COLUMNS,
+            converters={"due_at": lambda due_at: None if due_at == UNDATED_DUE_AT else due_at},
         )
     },
     erasure=ErasureRules(apply_erasure=unassign_open_assignments),

@@ -1,3 +1,4 @@
+import json
 from datetime import datetime, timedelta
 
 import pytest
@@ -142,6 +143,23 @@ def test_assignment_is_dated_once_the_reading_is_reached(tenant, forklift, servi
 
     assignment = Assignment.unscoped.get(schedule_id=service.id)
     assert (assignment.due_at.isoformat(), assignment.due_reading) == expected_deadline
+
+
+@pytest.mark.usefixtures("service")
+def test_audit_trail_shows_no_date_for_an_undated_assignment(tenant):
+    entry = fetch_json(tenant, "/audit-entries", {"entity": "assignment"})["results"][0]
+
+    assert {"label": "Due", "before": None, "after": "By meter reading"} in entry["changes"]
+
+
+def test_personal_export_has_no_date_for_an_undated_assignment(tenant, service):
+    Assignment.unscoped.filter(schedule_id=service.id).update(assignee_user=tenant.staff, team=None)
+
+    export = json.loads(create_client(tenant.staff).get("/me/export").getvalue())
+
+    assert [(row["dueAt"], row["dueReading"]) for row in export["assignments"] if row["dueReading"]] == [
+        (None, 4362)
+    ]
 
 
 def test_team_is_reminded_once_when_a_tenth_of_the_interval_remains(tenant, forklift, service):
