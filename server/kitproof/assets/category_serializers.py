@@ -114,6 +114,9 @@ class MergePreviewSerializer(CamelCaseSerializer):
     affected_asset_count = serializers.IntegerField(
         help_text="Those of either category that gain a schedule."
     )
+    blocked_asset_count = serializers.IntegerField(
+        help_text="Those of either category that a gained certificate requirement blocks at once."
+    )
 
 
 class CategoryMergeSerializer(CamelCaseSerializer):

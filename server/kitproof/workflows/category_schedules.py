@@ -38,11 +38,6 @@ class CategoryPreview(NamedTuple):
     reset_asset_count: int
 
 
-class MergePreview(NamedTuple):
-    moved_asset_count: int
-    affected_asset_count: int
-
-
 def get_assets(category: Category) -> QuerySet[Asset]:
     return Asset.unscoped.filter(category=category, deleted_at=None)
 
@@ -131,8 +126,3 @@ def preview_defaults(category: Category, defaults: Sequence[ScheduleSettings]) -
         differing_asset_count=sum(set(schedules) != set(defaults) for schedules in results),
         reset_asset_count=len(plan_reset(assets, defaults)),
     )
-
-
-def preview_merge(source: Category, target: Category) -> MergePreview:
-    affected_asset_count = sum(asset.archived_at is None for asset in plan_merge(source, target))
-    return MergePreview(get_active_assets(source).count(), affected_asset_count)

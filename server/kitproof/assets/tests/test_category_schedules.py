@@ -215,7 +215,7 @@ def test_merge_preview_counts_the_targets_assets_that_gain_defaults(register):
 
     response = register.client.get(f"/categories/{source_id}/merge-preview", {"targetCategoryId": target_id})
 
-    assert response.json() == {"movedAssetCount": 1, "affectedAssetCount": 2}
+    assert response.json() == {"movedAssetCount": 1, "affectedAssetCount": 2, "blockedAssetCount": 0}
 
 
 def test_archived_template_leaves_the_defaults(register, tenant):

@@ -22,6 +22,7 @@ from kitproof.assets.models import Category
 from kitproof.core.roles import Role
 from kitproof.workflows import categories as services
 from kitproof.workflows import category_schedules
+from kitproof.workflows.merge_previews import build_merge_preview
 from kitproof.workflows.starter_categories import add_starter_categories, list_available_starters
 from kitproof.workflows.starter_serializers import StarterCategorySerializer, StarterSelectionSerializer
 
@@ -74,9 +75,7 @@ class CategoryViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     @action(detail=True, url_path="merge-preview")
     def preview_merge(self, request: Request, pk: UUID) -> Response:
         """Count the unarchived assets that a merge would affect."""
-        preview = category_schedules.preview_merge(
-            self.get_object(), **self.validate_query(CategoryMergeSerializer)
-        )
+        preview = build_merge_preview(self.get_object(), **self.validate_query(CategoryMergeSerializer))
         return Response(MergePreviewSerializer(preview).data)
 
     @extend_schema(request=CategoryMergeSerializer)

@@ -39,15 +39,21 @@ const MergePreview = ({sourceId, sourceName}) => {
       count: preview.affectedAssetCount,
     },
     {key: 'requirements', icon: 'certificate-outline'},
+    preview.blockedAssetCount > 0 && {
+      key: 'blocks',
+      icon: 'cancel',
+      fill: 'danger',
+      count: preview.blockedAssetCount,
+    },
     {key: 'removal', icon: 'trash-can-outline'},
-  ];
+  ].filter(Boolean);
   const names = {source: sourceName, target: target.name};
   return (
     <SectionCard title={t('mergeCategory.effectsTitle')}>
-      {effects.map(({key, icon, count}) => (
+      {effects.map(({key, icon, fill, count}) => (
         <ListRow
           key={key}
-          leading={<IconCircle icon={icon} />}
+          leading={<IconCircle icon={icon} fill={fill} />}
           title={t(`mergeCategory.effects.${key}`, {...names, count})}
           subtitle={t(`mergeCategory.effectHints.${key}`, names)}
         />
