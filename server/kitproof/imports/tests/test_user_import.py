@@ -106,6 +106,17 @@ def test_footer_does_not_become_a_borrower(import_users, footer):
     assert get_skipped_rows(import_users(CONTENT + footer)) == [(4, "heading")]
 
 
+@pytest.mark.parametrize("heading", ["Night crew", "SUBCONTRACTORS", "Team B", "York Yard"])
+def test_group_heading_does_not_become_a_borrower(import_users, heading):
+    assert get_skipped_rows(import_users(f"{HEADER}{heading}\n{MEMBER_ROW}")) == [(2, "heading")]
+
+
+def test_team_name_does_not_become_a_borrower(tenant, import_users):
+    TeamFactory(organisation=tenant.organisation, name="Groundworks")
+
+    assert get_skipped_rows(import_users(f"{HEADER}Groundworks\n{MEMBER_ROW}")) == [(2, "heading")]
+
+
 def test_new_supervisor_is_named_in_the_preview(import_users):
     result = import_users(CONTENT, dryRun=True)
 

@@ -26,6 +26,12 @@ MAX_EMAIL_LENGTH = 254
 EMAIL_WRAPPER_PATTERN = re.compile(r"^mailto:|^[^<>@]*<|>$")
 TEAM_SEPARATOR_PATTERN = re.compile(r"[,;|]")
 NOTE_PATTERN = re.compile(r"^\W|:|\d[/.-]\d|\b(page \d|printed|generated|exported|updated)", re.IGNORECASE)
+GROUP_NAME_PATTERN = re.compile(
+    r"\b(crews?|teams?|shifts?|staff|department|office|workshop|warehouse|depot|yard|management"
+    r"|(apprentice|(sub-?)?contractor|driver|employee|engineer|fitter|labourer|manager|operative|operator"
+    r"|supervisor|visitor)s)( \w)?$|^(days|nights|agency)$",
+    re.IGNORECASE,
+)
 NO_EXPIRY_PATTERN = re.compile(r"no expiry( date)?|(does not|never) expires?|lifetime", re.IGNORECASE)
 NOT_HELD_PATTERN = re.compile(r"no?|not (held|required|trained)", re.IGNORECASE)
 FORMER_EMPLOYEE_PATTERN = re.compile(
@@ -86,7 +92,7 @@ class UserRowReader:
 
     def read_row(self, row: Row) -> UserRow | None:
         """Return None after recording a problem or a skip reason on `row`."""
-        if reason := find_skip_reason(row):
+        if reason := self._find_skip_reason(row):
             row.mark_skipped(reason)
             return None
         user_row = UserRow(
@@ -99,6 +105,18 @@ class UserRowReader:
             qualifications=self._read_qualifications(row),
         )
         return None if row.problems else user_row
+
+    def _find_skip_reason(self, row: Row) -> SkipReason | None:
+        filled_cells = list(filter(None, row.cells))
+        if len(filled_cells) == 1 and not row.get_text(EMAIL) and self._is_heading(filled_cells[0]):
+            return SkipReason.HEADING
+        is_former_employee = FORMER_EMPLOYEE_PATTERN.fullmatch(row.get_text(fields.EMPLOYMENT_STATUS))
+        return SkipReason.FORMER_EMPLOYEE if is_former_employee else None
+
+    def _is_heading(self, text: str) -> bool:
+        """A row's only cell is a borrower's name unless it is a note or names a group."""
+        is_team_name = build_name_key(text) in self.teams_by_key
+        return is_team_name or bool(NOTE_PATTERN.search(text) or GROUP_NAME_PATTERN.search(text))
 
     def _parse_teams(self, text: str) -> list[Team]:
         is_one_name = build_name_key(text) in self.teams_by_key
@@ -135,15 +153,6 @@ class UserRowReader:
         if name and key not in self.types_by_key:
             self.types_by_key[key] = QualificationType(organisation_id=self.organisation_id, name=name)
         return self.types_by_key.get(key)
-
-
-def find_skip_reason(row: Row) -> SkipReason | None:
-    """A row with one filled cell is a borrower's name unless it has a mark of a note."""
-    filled_cells = list(filter(None, row.cells))
-    if len(filled_cells) == 1 and not row.get_text(EMAIL) and NOTE_PATTERN.search(filled_cells[0]):
-        return SkipReason.HEADING
-    is_former_employee = FORMER_EMPLOYEE_PATTERN.fullmatch(row.get_text(fields.EMPLOYMENT_STATUS))
-    return SkipReason.FORMER_EMPLOYEE if is_former_employee else None
 
 
 def read_name(row: Row) -> str:
