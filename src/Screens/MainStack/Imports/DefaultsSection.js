@@ -20,11 +20,13 @@ const getRequirements = ({flow: {kind, result}, columnFields, siteCount}) => {
   const namesOnlySites =
     SITE_FIELDS.some(field => columnFields.includes(field)) &&
     result.siteValues.every(({siteId}) => siteId);
+  // A row needs no default if its asset is stored, or if its category has schedules.
+  const lacksTemplate = result.errors.some(({field}) => field === 'template');
   return {
     hasSite,
     hasSchedule,
     isSiteRequired: hasSite && !namesOnlySites,
-    isTemplateRequired: hasSchedule && !columnFields.includes('template'),
+    isTemplateRequired: lacksTemplate && !columnFields.includes('template'),
   };
 };
 
