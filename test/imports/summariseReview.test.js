@@ -49,3 +49,7 @@ test('a file whose invalid rows cannot be skipped is not accepted', () => {
     false,
   );
 });
+
+test('a file that only removes a shift can be imported', () => {
+  expect(summariseResult({removedCount: 1}).noChangeReason).toBe(false);
+});

@@ -24,6 +24,7 @@ class Action(models.TextChoices):
     CREATE = "create"
     UPDATE = "update"
     KEEP = "keep"
+    REMOVE = "remove"
 
 
 class UnappliedReason(models.TextChoices):

@@ -110,8 +110,8 @@ def count_unapplied_values(item: PlannedRow) -> int:
 
 
 def build_preview(items: list[PlannedRow]) -> list[dict[str, Any]]:
-    """Rows with an unapplied value come first, then updates, because they overwrite stored values."""
-    action_order = [Action.UPDATE, Action.CREATE, Action.KEEP]
+    """Rows with an unapplied value come first, then those that remove or overwrite stored values."""
+    action_order = [Action.REMOVE, Action.UPDATE, Action.CREATE, Action.KEEP]
     items = sorted(
         items, key=lambda item: (not count_unapplied_values(item), action_order.index(item.action))
     )

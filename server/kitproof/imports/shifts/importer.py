@@ -19,6 +19,7 @@ from kitproof.imports.plans import (
 )
 from kitproof.imports.problems import CellError, SkipReason
 from kitproof.imports.rows import Row
+from kitproof.imports.shifts.absences import ABSENCE_REASONS, Absence, find_absence_day, plan_removals
 from kitproof.imports.shifts.fields import FIELDS, GROUP, SITE, get_end_field
 from kitproof.imports.shifts.grids import build_shift_rows, prepare_grid
 from kitproof.imports.shifts.matching import FileShift, PlannedShift, plan_shifts
@@ -52,7 +53,14 @@ def build_shift_plan(
     rows: Iterable[Row], options: ImportOptions, notation: TimeNotation
 ) -> list[PlannedShift]:
     reader = ShiftReader(options, notation)
-    return plan_shifts([item for row in rows for item in reader.read_shifts(row)])
+    file_shifts, absences = [], []
+    for row in rows:
+        file_shifts += reader.read_shifts(row)
+        if row.skip_reason in ABSENCE_REASONS and (absence := reader.find_absence(row)):
+            absences.append(absence)
+    plan = plan_shifts(file_shifts)
+    overlapped_ids = {shift.id for item in file_shifts for shift in item.overlapped_shifts}
+    return plan + plan_removals(absences, kept_shift_ids=overlapped_ids)
 
 
 def apply_shift_plan(write: Write, plan: list[PlannedShift], options: ImportOptions) -> None:
@@ -60,12 +68,15 @@ def apply_shift_plan(write: Write, plan: list[PlannedShift], options: ImportOpti
         write.create_rows(shifts, action="imported")
     write.update_rows((item.record, item.changes) for item in get_rows_with_action(plan, Action.UPDATE))
     write.delete_rows([shift for item in plan for shift in item.replaced_shifts[1:]])
+    write.delete_rows([item.record for item in get_rows_with_action(plan, Action.REMOVE)])
 
 
 def describe_shift_plan(plan: Plan[PlannedShift], options: ImportOptions) -> dict[str, Any]:
     site_names = (row.get_text(row.choose_field(SITE, GROUP)) for row in plan.rows if not row.skip_reason)
     codes = count_distinct_values(filter(None, map(find_shift_code, plan.rows)))
+    stored_items = plan.valid_items if plan.is_accepted else []
     return {
+        "removed_count": len(get_rows_with_action(stored_items, Action.REMOVE)),
         "site_values": SiteLookup(options).describe_unknown_names(site_names),
         "shift_codes": [{"value": code, "row_count": row_count} for code, row_count in codes],
     }
@@ -92,6 +103,13 @@ class ShiftReader:
             return []
         return [FileShift(row, shift) for shift in shifts]
 
+    def find_absence(self, row: Row) -> Absence | None:
+        """`row` is skipped, so an unknown user, site or date is not a problem."""
+        day = find_absence_day(row, self.options.date_order, self.notation)
+        user = self.users.find_row(row.get_text(EMAIL) or read_full_name(row))
+        site = self._find_site(row)
+        return Absence(row, user.id, site, day) if day and user and site else None
+
     def _read_user(self, row: Row) -> User | None:
         field = get_user_field(row)
         text = row.get_text(EMAIL) or read_full_name(row)
@@ -106,8 +124,11 @@ class ShiftReader:
             return None
 
     def _read_site(self, row: Row) -> Site | None:
+        return self._find_site(row) or row.parse_required(row.choose_field(SITE, GROUP), self.sites.get_row)
+
+    def _find_site(self, row: Row) -> Site | None:
         """An unknown group gives the default site. So does an unknown site, once a user has mapped it so."""
         name = row.get_text(SITE)
-        if self.options.site and (not name or compute_value_digest(name) in self.options.mappings.site_ids):
-            return self.sites.find_row(name or row.get_text(GROUP)) or self.options.site
-        return row.parse_required(row.choose_field(SITE, GROUP), self.sites.get_row)
+        can_use_default = not name or compute_value_digest(name) in self.options.mappings.site_ids
+        default_site = self.options.site if can_use_default else None
+        return self.sites.find_row(name or row.get_text(GROUP)) or default_site

@@ -44,4 +44,5 @@ class ShiftCodeSerializer(CamelCaseSerializer):
 
 class ShiftImportResultSerializer(ImportResultSerializer):
     preview = ShiftPreviewRowSerializer(many=True)
+    removed_count = serializers.IntegerField(help_text="Imported shifts on a day that is now off or leave.")
     shift_codes = ShiftCodeSerializer(many=True, help_text="Cells such as Early, where times were expected.")

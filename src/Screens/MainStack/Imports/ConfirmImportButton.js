@@ -7,12 +7,15 @@ import {useSheet} from '@utils/Hooks/useSheet';
 const ConfirmImportButton = ({flow, review}) => {
   const {t} = useTranslation();
   const sheet = useSheet();
-  const {invitationCount = 0} = flow.result;
+  const {invitationCount = 0, removedCount = 0} = flow.result;
+  const labelKey = removedCount > 0 ? 'confirmChanges' : 'confirm';
 
   return (
     <>
       <ActionButton
-        label={t(`imports.${flow.kind}.confirm`, {count: review.changeCount})}
+        label={t(`imports.${flow.kind}.${labelKey}`, {
+          count: review.changeCount,
+        })}
         disabledReason={review.noChangeReason}
         onPress={invitationCount > 0 ? sheet.openSheet : flow.confirmImport}
       />

@@ -5,20 +5,21 @@ import {IMPORT_ACTIONS} from './importActions';
 
 const ImportCounts = ({result}) => {
   const {t} = useTranslation();
+  const shownActions = Object.entries(IMPORT_ACTIONS).filter(
+    ([action]) => action !== 'remove' || result.removedCount > 0,
+  );
   return (
     <SectionCard>
-      {Object.entries(IMPORT_ACTIONS).map(
-        ([action, {icon, fill, countKey}]) => (
-          <CountRow
-            key={action}
-            icon={icon}
-            fill={fill}
-            size={28}
-            title={t(`imports.actions.${action}`)}
-            count={result[countKey]}
-          />
-        ),
-      )}
+      {shownActions.map(([action, {icon, fill, countKey}]) => (
+        <CountRow
+          key={action}
+          icon={icon}
+          fill={fill}
+          size={28}
+          title={t(`imports.actions.${action}`)}
+          count={result[countKey]}
+        />
+      ))}
       {result.blockedCount > 0 && (
         <CountRow
           icon="cancel"

@@ -11,7 +11,7 @@ const findNoChangeKey = ({rowCount, unchangedCount, unappliedCount}) => {
 
 /** `problems` are the errors of `result` that no decision on a duplicate can remove. */
 export const summariseReview = ({result, options}) => {
-  const {errors, errorCount, duplicates = []} = result;
+  const {errors, errorCount, duplicates = [], removedCount = 0} = result;
   const awaitsDecision = error =>
     DUPLICATE_CODES.includes(error.code) ||
     duplicates.some(
@@ -19,7 +19,7 @@ export const summariseReview = ({result, options}) => {
         row === error.row && code === error.code && !decision,
     );
   const problems = errors.filter(error => !awaitsDecision(error));
-  const changeCount = result.createdCount + result.updatedCount;
+  const changeCount = result.createdCount + result.updatedCount + removedCount;
   return {
     problems,
     problemCount: errorCount - (errors.length - problems.length),
