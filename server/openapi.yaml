@@ -7063,8 +7063,9 @@ components:
           - create
           - update
           - keep
+          - remove
           type: string
-          x-spec-enum-id: 6facdd47a2ffb5e5
+          x-spec-enum-id: db3406dbf6783823
         differences:
           type: array
           items:
@@ -10489,8 +10490,13 @@ components:
         affectedAssetCount:
           type: integer
           description: Those of either category that gain a schedule.
+        blockedAssetCount:
+          type: integer
+          description: Those of either category that a gained certificate requirement
+            blocks at once.
       required:
       - affectedAssetCount
+      - blockedAssetCount
       - movedAssetCount
     Mismatch:
       type: object
@@ -12853,6 +12859,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ShiftPreviewRow'
+        removedCount:
+          type: integer
+          description: Imported shifts on a day that is now off or leave.
         shiftCodes:
           type: array
           items:
@@ -12874,6 +12883,7 @@ components:
       - invalidRows
       - isImported
       - preview
+      - removedCount
       - rowCount
       - sheetName
       - sheetNames
@@ -12923,8 +12933,9 @@ components:
           - create
           - update
           - keep
+          - remove
           type: string
-          x-spec-enum-id: 6facdd47a2ffb5e5
+          x-spec-enum-id: db3406dbf6783823
         differences:
           type: array
           items:
@@ -14120,8 +14131,9 @@ components:
           - create
           - update
           - keep
+          - remove
           type: string
-          x-spec-enum-id: 6facdd47a2ffb5e5
+          x-spec-enum-id: db3406dbf6783823
         differences:
           type: array
           items:
