@@ -39,8 +39,8 @@ def have_different_serials(row: AssetRow, asset: Asset) -> bool:
     return are_contradictory(normalise_serial(row.serial), normalise_serial(asset.serial))
 
 
-def extract_name_words(item: Asset | AssetRow) -> set[str]:
-    return set(NAME_WORD_PATTERN.findall(build_name_key(item.name)))
+def list_name_words(item: Asset | AssetRow) -> list[str]:
+    return NAME_WORD_PATTERN.findall(build_name_key(item.name))
 
 
 def have_same_name(row: AssetRow, other: Asset | AssetRow) -> bool:
@@ -49,13 +49,14 @@ def have_same_name(row: AssetRow, other: Asset | AssetRow) -> bool:
 
 
 def have_similar_names(row: AssetRow, other: Asset | AssetRow) -> bool:
-    return have_same_name(row, other) or not extract_name_words(row).isdisjoint(extract_name_words(other))
+    return have_same_name(row, other) or not set(list_name_words(row)).isdisjoint(list_name_words(other))
 
 
 def have_compatible_names(row: AssetRow, asset: Asset) -> bool:
-    """True for "Drill" and "Makita drill", but not for "Makita drill" and "Makita grinder"."""
-    fewer_words, more_words = sorted([extract_name_words(row), extract_name_words(asset)], key=len)
-    return have_same_name(row, asset) or (bool(fewer_words) and fewer_words <= more_words)
+    """The last word of a name says what it is, so "Makita grinder" is no new name for "Makita drill"."""
+    row_words, asset_words = list_name_words(row), list_name_words(asset)
+    shared_words = set(row_words).intersection(asset_words)
+    return have_same_name(row, asset) or not shared_words.isdisjoint(row_words[-1:] + asset_words[-1:])
 
 
 def have_same_category(row: AssetRow, other: Asset | AssetRow) -> bool:

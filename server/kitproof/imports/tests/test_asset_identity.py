@@ -82,15 +82,15 @@ def test_serial_of_a_tagged_asset_is_corrected_by_decision(tenant, import_assets
 def test_tag_of_an_archived_asset_is_not_reused(tenant, import_assets):
     archive_asset(actor=tenant.admin, asset=create_asset(tenant, asset_tag="A1"))
 
-    assert get_errors(import_assets("Name,Tag\nMitre saw,A1")) == [(2, "Tag", "tag_archived")]
+    assert get_errors(import_assets("Name,Tag\nLadder,A1")) == [(2, "Tag", "tag_archived")]
 
 
 def test_archived_asset_is_not_renamed(tenant, import_assets):
     archive_asset(actor=tenant.admin, asset=create_asset(tenant, asset_tag="A1"))
 
-    result = import_assets("Name,Tag\nOld circular saw,A1")
+    result = import_assets("Name,Tag\nMitre saw,A1")
 
-    assert get_differences(result) == [("Name", "Circular saw", "Old circular saw", "asset_archived")]
+    assert get_differences(result) == [("Name", "Circular saw", "Mitre saw", "asset_archived")]
 
 
 def test_tag_replaces_the_generated_tag_of_the_asset_with_that_serial(tenant, import_assets):
