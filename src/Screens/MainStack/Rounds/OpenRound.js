@@ -28,9 +28,10 @@ const OpenRound = ({round}) => {
   const isComplete = pending.length === 0;
 
   const [finishRound] = useAsyncAction(async () => {
+    // Leaving first avoids a flash of the form, which replaces an ended round.
+    navigation.goBack();
     await endRound(database);
     showSuccess(t('round.finished', {doneCount, totalCount}));
-    navigation.goBack();
   });
 
   const outcomeBanner = lastInspection && (

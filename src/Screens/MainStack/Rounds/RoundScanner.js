@@ -62,7 +62,10 @@ const RoundScanner = ({
           title: t('round.outside', {assetTag}),
           action: !isArchived(asset) && {
             label: t('round.checkAnyway'),
-            onPress: () => openInspection(defaultParams),
+            onPress: () => {
+              scanner.clearResult();
+              openInspection(defaultParams);
+            },
           },
         };
     return {...feedback, ...(await loadBlockFeedback(database, asset))};
