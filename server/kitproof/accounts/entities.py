@@ -1,7 +1,7 @@
 import orjson
 from django.db.models import Q
 
-from kitproof.accounts.erasure_markers import store_erasure_markers
+from kitproof.accounts.erasure_markers import store_erasure_marker
 from kitproof.accounts.models import Organisation, PasswordLink, Session, Site, Team, User
 from kitproof.accounts.users import revoke_access
 from kitproof.audit_chain.models import AuditEntry
@@ -23,7 +23,7 @@ from kitproof.writes.transaction import Write
 
 def anonymise_account(write: Write, user: User) -> None:
     revoke_access(write, user)
-    store_erasure_markers(user)
+    store_erasure_marker(user)
     # `write.update_row` would copy the previous name and email into a new audit payload.
     user.name = f"Former user {user.id.hex[:4].upper()}"
     user.email = None

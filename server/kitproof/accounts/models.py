@@ -146,9 +146,10 @@ class User(SharedEntity, AbstractBaseUser):
 
 
 class ErasureMarker(models.Model):
-    """A keyed digest of an erased user's name or address. Nothing links it to their anonymised records."""
+    """A keyed digest of an erased user's address. Nothing links it to their anonymised records."""
 
     digest = models.CharField(max_length=64, primary_key=True)
+    expires_on = models.DateField()
 
 
 class Session(models.Model):

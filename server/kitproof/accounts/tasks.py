@@ -5,7 +5,7 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from kitproof.accounts.emails import send_link_email
-from kitproof.accounts.models import PasswordLink, Session
+from kitproof.accounts.models import ErasureMarker, PasswordLink, Session
 from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
@@ -39,3 +39,8 @@ def delete_expired_credentials() -> None:
     now = timezone.now()
     PasswordLink.objects.filter(expires_at__lte=now).delete()
     Session.objects.filter(created_at__lt=now - RefreshToken.lifetime).delete()
+
+
+@schedule_task(timedelta(hours=1))
+def delete_expired_erasure_markers() -> None:
+    ErasureMarker.objects.filter(expires_on__lte=timezone.localdate()).delete()

@@ -1,5 +1,10 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from django.utils import timezone
+
+from kitproof.accounts.models import ErasureMarker
+from kitproof.accounts.tasks import delete_expired_erasure_markers
 from kitproof.accounts.tests.factories import create_borrower
 from kitproof.imports.tests.files import get_counts, get_errors, get_skipped_rows
 from kitproof.imports.tests.user_files import get_user
@@ -74,16 +79,32 @@ def test_deactivated_user_is_skipped(tenant, import_users, email):
     assert (get_skipped_rows(result), get_counts(result)) == ([(2, "user_deactivated")], (0, 0, 0))
 
 
-@pytest.mark.parametrize("row", ["Samuel Reed,sam@example.com", "Sam Reed"])
-def test_erased_user_is_skipped(tenant, sam, import_users, row):
+def test_address_of_an_erased_user_is_skipped(tenant, sam, import_users):
     post_erasure(tenant, sam)
 
-    result = import_users(HEADER + row)
+    result = import_users(f"{HEADER}Samuel Reed,SAM@example.com")
 
     assert (get_skipped_rows(result), get_counts(result)) == ([(2, "user_erased")], (0, 0, 0))
 
 
-def test_erasure_in_another_organisation_skips_nobody(other_tenant, import_users):
-    post_erasure(other_tenant, other_tenant.create_user(name="Dan Price"))
+@pytest.mark.parametrize("email", ["other.sam@example.com", ""])
+def test_namesake_of_an_erased_user_is_added(tenant, sam, import_users, email):
+    post_erasure(tenant, sam)
 
-    assert get_counts(import_users(f"{HEADER}Dan Price")) == (1, 0, 0)
+    assert get_counts(import_users(f"{HEADER}Sam Reed,{email}")) == (1, 0, 0)
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(330, 1), (367, 0)])
+def test_erasure_marker_is_deleted_within_a_year(tenant, sam, time_machine, age_days, expected_count):
+    post_erasure(tenant, sam)
+    time_machine.move_to(timezone.now() + timedelta(days=age_days))
+
+    delete_expired_erasure_markers()
+
+    assert ErasureMarker.objects.count() == expected_count
+
+
+def test_erasure_in_another_organisation_skips_nobody(other_tenant, import_users):
+    post_erasure(other_tenant, other_tenant.create_user(email="dan@example.com"))
+
+    assert get_counts(import_users(f"{HEADER}Dan Price,dan@example.com")) == (1, 0, 0)

@@ -5,7 +5,7 @@ from collections.abc import Hashable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
-from kitproof.accounts.erasure_markers import select_erased_identities
+from kitproof.accounts.erasure_markers import select_erased_emails
 from kitproof.accounts.models import User
 from kitproof.core.naming import build_name_key, build_user_key
 from kitproof.imports.problems import SkipReason
@@ -27,9 +27,7 @@ class UserMatcher:
         users = User.get_organisation_rows(organisation_id).filter(erased_at=None)
         foreign_users = User.unscoped.filter(email__in=file_emails).exclude(organisation_id=organisation_id)
         self.foreign_emails = set(foreign_users.values_list("email", flat=True))
-        self.erased_identities = select_erased_identities(
-            organisation_id, [user_row.identity for user_row in user_rows]
-        )
+        self.erased_emails = select_erased_emails(organisation_id, file_emails)
         self.users_by_email = {user.email: user for user in users if user.email}
         self.users_by_name: dict[str, list[User]] = defaultdict(list)
         self.users_by_name_and_company: dict[tuple[str, str], list[User]] = defaultdict(list)
@@ -54,7 +52,7 @@ class UserMatcher:
             return UserMatch(user_row, users[0])
         elif candidates and not active_users:
             row.mark_skipped(SkipReason.USER_DEACTIVATED)
-        elif user_row.identity in self.erased_identities:
+        elif user_row.email in self.erased_emails:
             row.mark_skipped(SkipReason.USER_ERASED)
         else:
             return UserMatch(user_row, None, has_namesake=bool(candidates))
