@@ -7532,10 +7532,11 @@ components:
           - current
           - media_damaged
           - incomplete
+          - ledger_late
           - failed
           - late
           type: string
-          x-spec-enum-id: 99b4e093464d4b55
+          x-spec-enum-id: 34cd4c7f3021e10e
         lastSuccessAt:
           type: string
           format: date-time
@@ -10513,10 +10514,11 @@ components:
           - changed
           - deleted
           - inserted
+          - inconsistent
           - file_changed
           - file_missing
           type: string
-          x-spec-enum-id: 1539c69af7db86fb
+          x-spec-enum-id: 6462d5afef431c0a
         assetId:
           type: string
           format: uuid
