@@ -12,7 +12,7 @@ from kitproof.core.naming import build_name_key
 from kitproof.inventory.models import Stocktake
 from kitproof.inventory.placements import Placement, load_placements
 from kitproof.loans.models import Loan
-from kitproof.writes.transaction import begin_write
+from kitproof.writes.batches import begin_bulk_write
 
 
 def submit_stocktake(
@@ -28,7 +28,7 @@ def submit_stocktake(
 ) -> Stocktake:
     """Compare the scanned `asset_ids` with the register. No asset is moved or marked as missing."""
     duration = max(submitted_at - started_at, timedelta())
-    with begin_write(actor) as write:
+    with begin_bulk_write(actor, row_count=len(asset_ids)) as write:
         scanned_assets = list_assets_by_ids(actor, asset_ids, can_omit_unknown=recorded_offline)
         submitted_at = min(submitted_at, write.now) if recorded_offline else write.now
         stocktake = Stocktake(

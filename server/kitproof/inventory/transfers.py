@@ -12,7 +12,8 @@ from kitproof.certificates.blocks import refresh_blocks
 from kitproof.core.errors import ConflictError
 from kitproof.inventory.models import Transfer
 from kitproof.inventory.placements import was_moved_after
-from kitproof.writes.transaction import Write, begin_write
+from kitproof.writes.batches import begin_bulk_write
+from kitproof.writes.transaction import Write
 
 
 def transfer_assets(
@@ -26,7 +27,7 @@ def transfer_assets(
     recorded_offline: bool = False,
 ) -> Transfer:
     """An asset that was moved after `moved_at` stays where it is."""
-    with begin_write(actor) as write:
+    with begin_bulk_write(actor, row_count=len(asset_ids)) as write:
         assets = list_assets_by_ids(actor, asset_ids, can_omit_unknown=recorded_offline)
         if not recorded_offline:
             validate_not_archived(assets)

@@ -14,6 +14,7 @@ from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message, send_notifications
 from kitproof.workflows.assets import return_to_service
+from kitproof.writes.batches import begin_bulk_write
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -26,7 +27,7 @@ def report_missing_assets(
     reported_at: datetime | None = None,
     recorded_offline: bool = False,
 ) -> MissingReport:
-    with begin_write(actor) as write:
+    with begin_bulk_write(actor, row_count=len(asset_ids)) as write:
         assets = list_assets_by_ids(actor, asset_ids, can_omit_unknown=recorded_offline)
         report = MissingReport(
             id=client_id,

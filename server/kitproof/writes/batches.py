@@ -1,14 +1,29 @@
-from collections.abc import Callable
-from typing import TypeVar
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager, nullcontext
+from typing import TYPE_CHECKING, TypeVar
 
 from django.db.models import QuerySet
 
+from kitproof.core.import_marker import mark_import_running
 from kitproof.core.models import TenantEntity
-from kitproof.writes.transaction import Write, begin_system_write
+from kitproof.writes.transaction import Write, begin_system_write, begin_write
+
+if TYPE_CHECKING:
+    from kitproof.accounts.models import User
 
 RowType = TypeVar("RowType", bound=TenantEntity)
 
 ROWS_PER_WRITE = 1000
+MIN_MARKED_ROW_COUNT = 100
+
+
+@contextmanager
+def begin_bulk_write(actor: "User", *, row_count: int) -> Iterator[Write]:
+    """Like `begin_write`. From MIN_MARKED_ROW_COUNT rows, waiting writes are limited as for an import."""
+    is_marked = row_count >= MIN_MARKED_ROW_COUNT
+    marker = mark_import_running(actor.organisation_id) if is_marked else nullcontext()
+    with marker, begin_write(actor) as write:
+        yield write
 
 
 def process_in_batches(
