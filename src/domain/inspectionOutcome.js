@@ -36,3 +36,14 @@ export const countsAsPass = inspection =>
   ['passed', 'passedWithFailures', 'accepted'].includes(
     getInspectionOutcome(inspection),
   );
+
+const ALL_NOT_APPLICABLE_FLAGS = [
+  'nothing_inspected',
+  'critical_items_skipped',
+];
+
+/** Omits `critical_item_not_applicable` where another of `flags` says that every such item is N/A. */
+export const removeImpliedFlags = (flags = []) =>
+  flags.some(flag => ALL_NOT_APPLICABLE_FLAGS.includes(flag))
+    ? flags.filter(flag => flag !== 'critical_item_not_applicable')
+    : flags;

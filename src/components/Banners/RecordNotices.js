@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {removeImpliedFlags} from '@domain/inspectionOutcome';
 import Banner from './Banner';
 
 /** Says that a field record is not yet sent, and why the server flagged it for review. */
@@ -19,7 +20,9 @@ const RecordNotices = ({record: {isUnsent, flags = []}}) => {
           tone="warning"
           icon="flag-outline"
           title={t('recordFlags.title')}
-          message={flags.map(flag => t(`recordFlags.${flag}`)).join('\n')}
+          message={removeImpliedFlags(flags)
+            .map(flag => t(`recordFlags.${flag}`))
+            .join('\n')}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import StatusBadge from '@components/Badges/StatusBadge';
 import UnsentBadge from '@components/Badges/UnsentBadge';
+import {removeImpliedFlags} from '@domain/inspectionOutcome';
 import OutcomeBadge from './OutcomeBadge';
 
 // The outcome badge and the location badge already show these.
@@ -13,7 +14,7 @@ const SHOWN_FLAGS = [
 /** The outcome, then each reason to look at the inspection more closely. */
 const InspectionBadges = ({inspection}) => {
   const {t} = useTranslation();
-  const {locationVerified, isUnsent, flags = []} = inspection;
+  const {locationVerified, isUnsent, flags} = inspection;
   return (
     <>
       <OutcomeBadge inspection={inspection} />
@@ -24,7 +25,7 @@ const InspectionBadges = ({inspection}) => {
           label={t('inspectionReview.unverified')}
         />
       )}
-      {flags.some(flag => !SHOWN_FLAGS.includes(flag)) && (
+      {removeImpliedFlags(flags).some(flag => !SHOWN_FLAGS.includes(flag)) && (
         <StatusBadge
           fill="due"
           icon="flag-outline"
