@@ -7,6 +7,7 @@
  * @property {object} [record] the asset's entry for the issue, schedule or assignment, or the `UserState`
  * @property {string[]} codes the codes of the restrictions that it causes
  * @property {'blocking' | 'check_required' | 'advisory' | 'met'} level
+ * @property {boolean} [isSuspended] true for a schedule that becomes due when the asset's block ends
  */
 import {USER_CODES} from './qualifications';
 import {getRestrictionLevel} from './restrictions';
@@ -14,6 +15,8 @@ import {getCertificateRefId} from './timedBlocks';
 
 /** With one of these restrictions the asset's schedules are not running, or cannot be read. */
 const CODES_WITHOUT_REQUIREMENTS = ['archived', 'unknown'];
+/** The end of one of these restrictions makes the primary schedule due, whatever its date. */
+const REINSPECTION_CODES = ['blocking_issue', 'asset_missing'];
 const LEVEL_ORDER = ['blocking', 'check_required', 'advisory', 'met'];
 
 const getMostSevereLevel = restrictions => {
@@ -34,6 +37,18 @@ const listRecordRequirements = (kind, records, restrictions) =>
       level: getMostSevereLevel(ownRestrictions),
     };
   });
+
+const listScheduleRequirements = (schedules, restrictions) => {
+  const [primary, ...others] = listRecordRequirements(
+    'schedule',
+    schedules,
+    restrictions,
+  );
+  const isSuspended = restrictions.some(
+    ({code, isDraft}) => REINSPECTION_CODES.includes(code) && !isDraft,
+  );
+  return [{...primary, isSuspended}, ...others];
+};
 
 /** A block that only this device has stored has no issue on the asset yet. */
 const listLocalRequirements = restrictions =>
@@ -93,7 +108,7 @@ export const listRequirements = (asset, restrictions, user) => {
     ...listLocalRequirements(restrictions),
     ...listRecordRequirements('issue', openIssues, restrictions),
     ...listRecordRequirements('certificate', certificates, restrictions),
-    ...listRecordRequirements('schedule', schedules, restrictions),
+    ...listScheduleRequirements(schedules, restrictions),
     ...listRecordRequirements(
       'oneOffAssignment',
       oneOffAssignments,

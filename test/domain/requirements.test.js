@@ -46,3 +46,22 @@ test('a blocking draft is the first requirement', () => {
 test('an archived asset has no requirements', () => {
   expect(listAssetRequirements({status: 'archived'})).toEqual([]);
 });
+
+test.each([
+  [true, {openIssues: [{id: 'issue-1', isBlocking: true}]}],
+  [true, {missingSince: '2030-06-12T08:00:00Z'}],
+  [false, {blockingDraftKey: 'issue:new'}],
+  [
+    false,
+    {
+      certificates: [
+        {certificateTypeId: 'type-1', requiredAt: '2030-06-12T08:00:00Z'},
+      ],
+    },
+  ],
+])(
+  'isSuspended of the primary schedule is %s with %j',
+  (expected, overrides) => {
+    expect(listAssetRequirements(overrides).at(-1).isSuspended).toBe(expected);
+  },
+);

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import SectionCard from '@components/Cards/SectionCard';
 import {listRequirements} from '@domain/requirements';
-import {hasSubmittedBlock} from '@domain/restrictions';
 import {useHasRole} from '@providers/AccountContext';
 import {ASSET_SCHEDULES_ROUTE} from '../routeNames';
 import CertificateRow from './CertificateRow';
@@ -39,9 +38,6 @@ const RequirementsCard = ({
     onPress: () => navigation.navigate(ASSET_SCHEDULES_ROUTE, {id: asset.id}),
   };
   const requirements = listRequirements(asset, restrictions, user);
-  const issueBlocks = restrictions.filter(
-    ({code}) => code === 'blocking_issue',
-  );
   return requirements.length === 0 ? null : (
     <SectionCard
       title={t('requirements.title')}
@@ -53,7 +49,6 @@ const RequirementsCard = ({
             key={`${requirement.kind}:${requirement.key}`}
             requirement={requirement}
             asset={asset}
-            isAwaitingRepair={hasSubmittedBlock(issueBlocks)}
             timeZone={timeZone}
             onOpenInspections={onOpenInspections}
           />

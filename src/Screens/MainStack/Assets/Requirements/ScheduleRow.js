@@ -11,23 +11,14 @@ import {joinDetails} from '@utils/text';
 import RequirementRow from './RequirementRow';
 import {useInspectionAction} from './useInspectionAction';
 
-/** @param props.isAwaitingRepair whether a blocking issue of `asset` is unresolved */
-const ScheduleRow = ({
-  requirement,
-  asset,
-  isAwaitingRepair,
-  timeZone,
-  onOpenInspections,
-}) => {
+const ScheduleRow = ({requirement, asset, timeZone, onOpenInspections}) => {
   const {t} = useTranslation();
   const menuSheet = useSheet();
-  const {record: schedule, level, codes} = requirement;
+  const {record: schedule, level, codes, isSuspended} = requirement;
   const {templateId} = schedule;
   const templatesById = useLookup('template').byId;
   const title = templatesById[templateId]?.name ?? t('schedules.unnamed');
   const action = useInspectionAction({assetId: asset.id, templateId});
-  // A repair makes the primary schedule due at once, so its date does not apply until then.
-  const isSuspended = isAwaitingRepair && schedule === asset.schedules[0];
   const state = isSuspended ? 'pending' : level;
   const showsDueReading =
     level === 'met' && !schedule.nextDueAt && schedule.nextDueReading !== null;
