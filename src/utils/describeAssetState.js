@@ -46,9 +46,13 @@ const describeReadyAsset = (asset, timeZone) => {
     });
   }
   const readyUntilMs = getReadyUntilMs(asset);
-  return asset.lastCheckAt && getDayOffset(readyUntilMs, timeZone) > 1
+  // `lastCheckAt` can be that of an inspection that did not count.
+  const lastPassedMs = Math.max(
+    ...asset.schedules.map(({lastPassedAt}) => Date.parse(lastPassedAt)),
+  );
+  return getDayOffset(readyUntilMs, timeZone) > 1
     ? i18n.t('assetState.checked', {
-        when: formatDaysAgo(asset.lastCheckAt, timeZone),
+        when: formatDaysAgo(lastPassedMs, timeZone),
       })
     : i18n.t('assetState.checkDue', {when: formatDay(readyUntilMs, timeZone)});
 };

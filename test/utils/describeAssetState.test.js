@@ -9,10 +9,23 @@ const TOMORROW = '2030-06-14T08:00:00Z';
 beforeEach(() => jest.useFakeTimers({now: NOW_MS}));
 
 test.each([
-  ['Checked yesterday', {lastCheckAt: YESTERDAY}],
+  [
+    'Checked yesterday',
+    {schedules: [buildSchedule({lastPassedAt: YESTERDAY})]},
+  ],
+  ['Checked 3 days ago', {lastCheckAt: YESTERDAY}],
   ['Check due tomorrow', {schedules: [buildSchedule({nextDueAt: TOMORROW})]}],
   ['Check overdue', {schedules: [buildSchedule({nextDueAt: YESTERDAY})]}],
   ['No check passed yet', {schedules: [buildSchedule({lastPassedAt: null})]}],
+  [
+    'Check before use',
+    {
+      schedules: [
+        buildSchedule(),
+        buildSchedule({id: 'new', lastPassedAt: null}),
+      ],
+    },
+  ],
   [
     'Re-check due',
     {
