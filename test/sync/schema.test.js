@@ -48,6 +48,51 @@ test('a database from a newer app is refused', async () => {
   ).rejects.toThrow('this app supports up to 0');
 });
 
+/** Stores `asset` and runs `statements` under schema version 1, then opens the database as the app does. */
+const upgradeFirstVersion = async (asset, statements) => {
+  const databaseService = createFakePlatformServices().database;
+  const connection = await databaseService.openConnection('user-sam');
+  await migrateSchema(connection, MIGRATIONS.slice(0, 1));
+  await connection.executeBatch([
+    [
+      "INSERT INTO records (entity, id, search_text, data, server_data) VALUES ('asset', ?1, '', ?2, ?2)",
+      [asset.id, JSON.stringify(asset)],
+    ],
+    ...statements,
+  ]);
+  const database = await openLocalDatabase(databaseService, 'sam');
+  await rebuildMigratedAssets(database);
+  return database;
+};
+
+test.each([
+  ['pass', '2030-06-10T08:00:00Z'],
+  ['na', null],
+])(
+  'a sent inspection with the answer %s is upgraded to lastPassedAt %s',
+  async (value, expectedLastPassedAt) => {
+    const asset = {
+      id: 'saw',
+      status: 'available',
+      intervalDays: 7,
+      lastCheck: {inspectionId: 'sent', result: 'pass'},
+      lastCheckAt: '2030-06-10T08:00:00Z',
+      nextDueAt: '2030-06-17T08:00:00Z',
+    };
+
+    const database = await upgradeFirstVersion(asset, [
+      [
+        `INSERT INTO outbox (id, kind, url, body, media_keys, overlays, is_blocking, is_applied, state, created_at_ms)
+         VALUES ('sent', 'inspection', '/inspections', ?, '[]', '[]', 0, 0, 'acknowledged', 0)`,
+        [JSON.stringify({answers: [{value}]})],
+      ],
+    ]);
+
+    const {schedules} = await getRecord(database, 'asset', 'saw');
+    expect(schedules[0].lastPassedAt).toBe(expectedLastPassedAt);
+  },
+);
+
 describe('a database of schema version 1', () => {
   const ASSET = {
     id: 'saw',
@@ -57,14 +102,7 @@ describe('a database of schema version 1', () => {
   let database;
 
   beforeAll(async () => {
-    const databaseService = createFakePlatformServices().database;
-    const connection = await databaseService.openConnection('user-sam');
-    await migrateSchema(connection, MIGRATIONS.slice(0, 1));
-    await connection.executeBatch([
-      [
-        "INSERT INTO records (entity, id, search_text, data, server_data) VALUES ('asset', 'saw', '', ?1, ?1)",
-        [JSON.stringify(ASSET)],
-      ],
+    database = await upgradeFirstVersion(ASSET, [
       [
         `INSERT INTO outbox (id, kind, url, body, media_keys, overlays, is_blocking, created_at_ms)
          VALUES ('failure', 'inspection', '/inspections', '{}', '[]', '[]', 1, 0)`,
@@ -74,8 +112,6 @@ describe('a database of schema version 1', () => {
         [ISSUE_KEY, JSON.stringify(buildIssueDraft('critical'))],
       ],
     ]);
-    database = await openLocalDatabase(databaseService, 'sam');
-    await rebuildMigratedAssets(database);
   });
 
   test('still lists its unsent failure', async () => {

@@ -29,13 +29,32 @@ const groupByAssetId = (records, timeField) => {
   return recordsByAssetId;
 };
 
+/** Whether an inspection with an N/A answer counts depends on the template's items, so it waits for the server. */
+const hasNotApplicableAnswer = ({answers = []}) =>
+  answers.some(({value}) => value === 'na');
+
+/** The device has the answers of only the inspections that it submitted and still retains. */
+const listUnconfirmedInspectionIds = async connection => {
+  const rows = await connection.selectRows(
+    "SELECT id, body FROM outbox WHERE kind = 'inspection'",
+    [],
+  );
+  return rows
+    .filter(row => hasNotApplicableAnswer(JSON.parse(row.body)))
+    .map(row => row.id);
+};
+
 /** The device knows only the latest inspection. `lastCheckAt` without `lastCheck` is an imported pass. */
-const getLastPassedAt = ({lastCheck, lastCheckAt}, templateName) => {
+const getLastPassedAt = (
+  {lastCheck, lastCheckAt},
+  {templateName, unconfirmedIds},
+) => {
   const isPass =
     !lastCheck ||
     (lastCheck.result === 'pass' &&
       lastCheck.conditionScore !== UNSERVICEABLE_SCORE &&
-      lastCheck.templateName === templateName);
+      lastCheck.templateName === templateName &&
+      !unconfirmedIds.includes(lastCheck.inspectionId));
   return isPass ? (lastCheckAt ?? null) : null;
 };
 
@@ -57,8 +76,8 @@ const getNextDueAt = ({nextDueAt, intervalDays}, lastPassedAt) => {
   return new Date(Math.min(Date.parse(nextDueAt), intervalEndMs)).toISOString();
 };
 
-const buildSchedule = (asset, templateName) => {
-  const lastPassedAt = getLastPassedAt(asset, templateName);
+const buildSchedule = (asset, context) => {
+  const lastPassedAt = getLastPassedAt(asset, context);
   return {
     id: asset.id,
     templateId: asset.templateId,
@@ -76,6 +95,7 @@ const buildAssetUpdates = async connection => {
       listServerRecords(connection, entity),
     ),
   );
+  const unconfirmedIds = await listUnconfirmedInspectionIds(connection);
   const templateNamesById = new Map(templates.map(({id, name}) => [id, name]));
   const issuesByAssetId = groupByAssetId(issues, 'reportedAt');
   const oneOffsByAssetId = groupByAssetId(
@@ -87,7 +107,12 @@ const buildAssetUpdates = async connection => {
     ...asset,
     // Version 1.0.0 stored no `conditionScore`, and only the server can supply it.
     lastCheck: asset.lastCheck?.conditionScore ? asset.lastCheck : null,
-    schedules: [buildSchedule(asset, templateNamesById.get(asset.templateId))],
+    schedules: [
+      buildSchedule(asset, {
+        templateName: templateNamesById.get(asset.templateId),
+        unconfirmedIds,
+      }),
+    ],
     openIssues: (issuesByAssetId[asset.id] ?? []).map(({id, isBlocking}) => ({
       id,
       isBlocking,
@@ -111,10 +136,8 @@ const buildOperationOverlay = (assetId, operation) => ({
 /** Replaces the patch of an asset's `lastCheck` and `nextDueAt` with operations. */
 const convertInspectionOverlay = (overlay, {body, timeZone}) => {
   const {lastCheck, lastCheckAt, nextDueAt, ...patch} = overlay.patch;
-  const {templateId, startedAt, submittedAt, answers, aiCondition} = body;
-  // With an N/A answer the renewal depends on the template's items, so it waits for the server.
-  const renewsSchedule =
-    nextDueAt && answers.every(({value}) => value !== 'na');
+  const {templateId, startedAt, submittedAt, aiCondition} = body;
+  const renewsSchedule = nextDueAt && !hasNotApplicableAnswer(body);
   const operations = [
     {
       type: 'setLastCheck',
