@@ -1,3 +1,5 @@
+import {listDrafts} from './drafts';
+
 /** Returns the inspections that this device submitted and still retains. */
 export const listOwnInspections = async database => {
   const rows = await database.selectRows(
@@ -14,9 +16,5 @@ export const listOwnInspections = async database => {
 };
 
 /** Returns the inspection drafts, the most recently changed first. */
-export const listInspectionDrafts = database =>
-  database.selectData(
-    "SELECT data FROM drafts WHERE key GLOB 'inspection:*' ORDER BY updated_at_ms DESC",
-    [],
-    ['draft'],
-  );
+export const listInspectionDrafts = async database =>
+  (await listDrafts(database, 'inspection')).map(({draft}) => draft);
