@@ -171,6 +171,9 @@ def choose_last_pass(item: PlannedSchedule, recorded_pass: Pass | None) -> Pass 
     if settings.interval_unit == IntervalUnit.METER:
         # Without its reading, nothing says how far the meter has run since an earlier pass.
         return recorded_pass if recorded_pass and recorded_pass.meter_reading is not None else None
+    if settings.interval_unit == IntervalUnit.SHIFT and recorded_pass:
+        # No other pass has the end of its author's shift.
+        return recorded_pass
     imported_pass = schedules.get_imported_pass(stored.asset) if stored and stored.is_primary else None
     passes = filter(None, [recorded_pass, stored_pass, imported_pass])
     return max(passes, key=lambda last_pass: last_pass.passed_at, default=None)
