@@ -66,8 +66,11 @@ def test_payload_has_the_primary_schedule(tenant):
             "templateId": str(asset.template_id),
             "intervalCount": 7,
             "intervalUnit": "day",
+            "isUseBased": False,
+            "teamId": None,
             "lastPassedAt": "2026-01-05T09:00:00Z",
             "nextDueAt": "2026-01-12T09:00:00Z",
+            "nextDueReading": None,
             "dueReason": "interval",
         }
     ]
