@@ -31,7 +31,15 @@ def test_full_pull_sends_assets_before_users(tenant):
     changes, _ = pull_changes(tenant.staff_client)
 
     entity_names = list(dict.fromkeys(change["entity"] for change in changes))
-    assert entity_names == ["organisation", "site", "templateVersion", "template", "asset", "user"]
+    assert entity_names == [
+        "organisation",
+        "site",
+        "templateVersion",
+        "template",
+        "category",
+        "asset",
+        "user",
+    ]
 
 
 def test_delta_pull_pages_through_new_rows_only(tenant):
