@@ -66,6 +66,8 @@ class LastCheckSerializer(DocumentSerializer):
     location_verified = serializers.BooleanField()
     condition_score = serializers.IntegerField(min_value=1, max_value=5)
     failed_item_labels = serializers.ListField(child=serializers.CharField())
+    reviewed_at = serializers.DateTimeField(required=False, help_text="Once it is accepted or rejected.")
+    is_rejected = serializers.BooleanField(required=False)
     flags = serializers.ListField(
         child=serializers.ChoiceField(RecordFlag.choices), help_text="As they were when it was stored."
     )

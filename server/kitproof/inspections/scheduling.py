@@ -7,7 +7,7 @@ from kitproof.assignments.lifecycle import complete_assignments
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.core.models import RecordFlag
-from kitproof.core.times import get_local_date
+from kitproof.core.times import format_iso_instant, get_local_date
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.passes import counts_as_pass, counts_as_performed, get_pass, get_pass_time
 from kitproof.writes.transaction import Write
@@ -31,6 +31,14 @@ def update_inspection_summary(write: Write, inspection: Inspection, *, template_
         }
         write.update_row(asset, action="checked", last_check_at=inspection.checked_at, last_check=summary)
     record_condition(write, asset, score=score, assessed_at=inspection.checked_at)
+
+
+def add_review_to_summary(write: Write, inspection: Inspection) -> None:
+    """Call when `inspection` is accepted or rejected. Offline, a device has only its asset's summary."""
+    asset = inspection.asset
+    if asset.last_check and asset.last_check["inspectionId"] == str(inspection.id):
+        review = {"reviewedAt": format_iso_instant(write.now), "isRejected": inspection.is_rejected}
+        write.update_row(asset, last_check=asset.last_check | review)
 
 
 def credit_inspection(write: Write, inspection: Inspection) -> None:

@@ -20,7 +20,11 @@ from kitproof.inspections.meter_readings import accept_reading, assess_reading, 
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.passes import get_pass_time, is_awaiting_acceptance
 from kitproof.inspections.results import AnsweredItem, compute_result
-from kitproof.inspections.scheduling import credit_inspection, update_inspection_summary
+from kitproof.inspections.scheduling import (
+    add_review_to_summary,
+    credit_inspection,
+    update_inspection_summary,
+)
 from kitproof.inventory.placements import find_asset_site
 from kitproof.issues.services import derive_blocking_issue_id
 from kitproof.media.models import MediaKind
@@ -137,6 +141,8 @@ def review_inspection(*, actor: User, inspection: Inspection, is_rejected: bool 
                 reviewed_flags=inspection.flags,
                 is_rejected=inspection.is_rejected or is_rejected,
             )
+        if was_awaiting_acceptance:
+            add_review_to_summary(write, inspection)
         if was_awaiting_acceptance and not is_rejected:
             credit_inspection(write, inspection)
             reconcile_assignments(write, [inspection.asset], is_routine=True)

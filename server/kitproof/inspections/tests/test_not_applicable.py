@@ -104,6 +104,14 @@ class TestEveryCriticalItemNotApplicable:
 
         assert list_restriction_codes(inspection.asset) == ["never_inspected", "reinspection_due"]
 
+    @pytest.mark.parametrize("is_rejected", [False, True])
+    def test_review_is_summarised_on_the_asset(self, tenant, inspection, is_rejected):
+        reviewed_at = post_review(tenant, inspection, isRejected=is_rejected).json()["reviewedAt"]
+
+        summary = tenant.staff_client.get(f"/assets/{inspection.asset_id}").json()["lastCheck"]
+
+        assert (summary["reviewedAt"], summary["isRejected"]) == (reviewed_at, is_rejected)
+
     def test_rejection_is_a_review(self, tenant, inspection):
         body = post_review(tenant, inspection, isRejected=True).json()
 

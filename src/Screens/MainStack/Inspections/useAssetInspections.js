@@ -27,12 +27,18 @@ export const useAssetInspections = (
   );
   const ownInspections =
     useLocalQuery(listSubmittedRecords, 'inspection', 'assetId', assetId) ?? [];
+  // Only this device's copy has the photos, and only the summary has the review.
   const replicatedInspections = lastCheck
-    ? [buildInspectionSummary(lastCheck, lastCheckAt)]
+    ? [
+        {
+          ...ownInspections.find(({id}) => id === lastCheck.inspectionId),
+          ...buildInspectionSummary(lastCheck, lastCheckAt),
+        },
+      ]
     : [];
   const items = mergeRecords(
     serverList.items,
-    [...replicatedInspections, ...ownInspections],
+    [...ownInspections, ...replicatedInspections],
     'submittedAt',
   );
   return {
