@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import NamedTuple
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from kitproof.assets.models import Asset, Category, Schedule
 from kitproof.assets.restrictions import Restriction, find_user_block
@@ -48,7 +48,10 @@ def load_past_asset(asset: Asset, *, at: datetime) -> Asset:
 def load_past_state(asset: Asset, *, at: datetime, received_by: datetime) -> PastState:
     """Select what happened by `at` and arrived by `received_by`. `asset` is from `load_past_asset`."""
     inspections = Inspection.unscoped.filter(asset=asset, checked_at__lte=at, received_at__lte=received_by)
-    issues = Issue.unscoped.filter(asset=asset, reported_at__lte=at, received_at__lte=received_by)
+    certificates = get_past_certificates(asset, at=at, received_by=received_by)
+    # A defect dates from its examination, although its issue opens only when the certificate is entered.
+    had_occurred = Q(reported_at__lte=at) | Q(certificate_id__in=certificates.values("id"))
+    issues = Issue.unscoped.filter(had_occurred, asset=asset, received_at__lte=received_by)
     loans = Loan.unscoped.filter(asset=asset, out_at__lte=at, received_at__lte=received_by)
     open_loans = (
         loans.exclude(returned_at__lte=at).select_related("borrower_user", "issued_by").order_by("out_at")
@@ -58,7 +61,7 @@ def load_past_state(asset: Asset, *, at: datetime, received_by: datetime) -> Pas
         schedules=load_past_schedules(asset, inspections, at=at),
         issues=list(issues.exclude(resolved_at__lte=at).select_related("author").order_by("reported_at")),
         assignments=load_past_assignments(asset, at=at, received_by=received_by),
-        certificates=load_past_certificates(asset, at=at, received_by=received_by),
+        certificates=select_current_certificates(certificates.select_related("certificate_type")),
     )
     oldest_first = inspections.select_related("author").order_by("checked_at")
     return PastState(
@@ -84,13 +87,12 @@ def build_validity_filter(*, at: datetime, received_by: datetime) -> Q:
     return Q(received_at__lte=received_by) & (Q(voided_at=None) | Q(received_at__lte=at, voided_at__gt=at))
 
 
-def load_past_certificates(asset: Asset, *, at: datetime, received_by: datetime) -> list[Certificate]:
-    certificates = Certificate.unscoped.filter(
+def get_past_certificates(asset: Asset, *, at: datetime, received_by: datetime) -> QuerySet[Certificate]:
+    return Certificate.unscoped.filter(
         build_validity_filter(at=at, received_by=received_by),
         asset=asset,
         examined_on__lte=get_local_date(at, asset.site.time_zone),
     )
-    return select_current_certificates(certificates.select_related("certificate_type"))
 
 
 def load_holder(asset: Asset, loan: Loan, *, at: datetime, received_by: datetime) -> Holder:

@@ -5,6 +5,7 @@ import time_machine
 from django.utils import timezone
 
 from kitproof.assets.tests.factories import create_asset, create_category
+from kitproof.certificates.defects import Defect
 from kitproof.certificates.services import void_certificate
 from kitproof.certificates.tests.factories import (
     create_certificate,
@@ -101,6 +102,16 @@ def test_backdated_certificate_is_marked_and_the_known_block_is_printed(
 
     assert "Known at the time Do not use, without the records that were entered later" in text
     assert "Entered later" in text
+
+
+def test_dangerous_defect_of_a_backdated_certificate_blocks(tenant, uncertified_asset, certificate_type):
+    at = timezone.now()
+    defects = [Defect("Cracked boom", "dangerous")]
+    create_certificate(tenant, uncertified_asset, certificate_type, defects=defects)
+
+    text = download_state_text(tenant, uncertified_asset, at)
+
+    assert "Readiness Do not use Restrictions Out of service: Cracked boom" in text
 
 
 def test_certificate_that_was_voided_later_counted_and_is_marked(tenant, uncertified_asset, certificate_type):
