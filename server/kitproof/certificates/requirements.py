@@ -9,16 +9,14 @@ from kitproof.assets.models import Category
 from kitproof.assets.timed_blocks import CertificateRequirement
 from kitproof.certificates.blocks import refresh_blocks
 from kitproof.certificates.models import CertificateType
-from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.core.times import get_local_date
+from kitproof.writes.documented_records import validate_required_types
 from kitproof.writes.transaction import Write
-
-FIELD_NAME = "certificateRequirements"
 
 
 def change_requirements(write: Write, category: Category, start_dates: Mapping[UUID, date | None]) -> None:
     """Require exactly the types in `start_dates`. None keeps a stored date, and otherwise means at once."""
-    validate_type_ids(write, set(start_dates))
+    validate_required_types(write, CertificateType, start_dates.keys(), field_name="certificateRequirements")
     time_zones = get_time_zones_by_site_id(write.organisation_id).values()
     earliest_today = min(get_local_date(write.now, time_zone) for time_zone in time_zones)
     stored_dates = {
@@ -38,15 +36,3 @@ def store_requirements(write: Write, category: Category, requirements: list[Cert
     if requirements != category.certificate_requirements:
         write.update_row(category, action="requirements_changed", certificate_requirements=requirements)
         refresh_blocks(write, list(category.assets.prefetch_related("site")))
-
-
-def validate_type_ids(write: Write, type_ids: set[UUID]) -> None:
-    types_by_id = CertificateType.get_organisation_rows(write.organisation_id).in_bulk(type_ids)
-    for type_id in type_ids:
-        if type_id not in types_by_id:
-            raise NotFoundError(
-                "not_found", f"No certificateType has the id {type_id}.", field_name=FIELD_NAME
-            )
-        if types_by_id[type_id].is_archived:
-            message = f"Certificate type {type_id} is archived."
-            raise ConflictError("certificate_type_archived", message, field_name=FIELD_NAME)

@@ -31,7 +31,7 @@ class Media(TenantEntity):
 
     author = models.ForeignKey(User, models.PROTECT, related_name="+")
     kind = models.CharField(max_length=16, choices=MediaKind)
-    # The user whose signature this is. They may have signed on the author's device.
+    # The user whose signature or qualification this is. The author may be another user.
     signer = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     storage_name = models.CharField(max_length=120, default="")
     sha256 = models.CharField(max_length=64, default="")

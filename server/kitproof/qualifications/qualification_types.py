@@ -6,9 +6,9 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.assets.models import Category
-from kitproof.core.errors import ConflictError, NotFoundError
+from kitproof.core.errors import ConflictError
 from kitproof.qualifications.models import QualificationType
-from kitproof.writes.documented_records import RecordTypeDetails
+from kitproof.writes.documented_records import RecordTypeDetails, validate_required_types
 from kitproof.writes.transaction import Write, begin_write
 
 STARTER_TYPES_PATH = Path(__file__).with_name("starter_types.json")
@@ -33,9 +33,5 @@ def update_qualification_type(
         return write.update_row(write.reload_row(qualification_type), **details)
 
 
-def validate_qualification_type_ids(organisation_id: UUID, type_ids: Collection[UUID]) -> None:
-    known_types = QualificationType.get_organisation_rows(organisation_id).in_bulk(type_ids)
-    for type_id in type_ids:
-        if type_id not in known_types:
-            message = f"No qualificationType has the id {type_id}."
-            raise NotFoundError("not_found", message, field_name="qualificationTypeIds")
+def validate_qualification_type_ids(write: Write, type_ids: Collection[UUID]) -> None:
+    validate_required_types(write, QualificationType, type_ids, field_name="qualificationTypeIds")

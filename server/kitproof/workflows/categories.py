@@ -40,7 +40,6 @@ def create_category(
     client_id: UUID | None = None,
     **details: Unpack[CategoryDetails],
 ) -> Category:
-    validate_qualification_type_ids(actor.organisation_id, details.get("qualification_type_ids", []))
     category = Category(
         id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
@@ -50,6 +49,7 @@ def create_category(
     )
     with begin_write(actor) as write:
         validate_defaults(schedules)
+        validate_qualification_type_ids(write, details.get("qualification_type_ids", []))
         reserve_name(write, category, name)
         write.create_row(category)
         link_schedule_teams(category)
@@ -69,10 +69,10 @@ def update_category(
     **details: Unpack[CategoryDetails],
 ) -> Category:
     """An omitted parameter keeps the stored value."""
-    validate_qualification_type_ids(actor.organisation_id, details.get("qualification_type_ids", []))
     # With thousands of assets, this holds the write lock as long as an import does.
     with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         category = write.reload_row(category)
+        validate_qualification_type_ids(write, details.get("qualification_type_ids", []))
         if name and name != category.name:
             rename_category(write, category, name)
         write.update_row(category, is_starter=False, **details)

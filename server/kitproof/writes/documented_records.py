@@ -1,9 +1,11 @@
 """Writes to the models in `core.documented_records`."""
 
+from collections.abc import Collection
 from typing import TYPE_CHECKING, TypedDict, TypeVar, Unpack
 from uuid import UUID, uuid4
 
 from kitproof.core.documented_records import DocumentedRecord, RecordType
+from kitproof.core.errors import ConflictError, NotFoundError
 from kitproof.writes.transaction import Write, begin_write
 
 if TYPE_CHECKING:
@@ -29,6 +31,20 @@ def create_record_type(
     record_type = model(id=client_id or uuid4(), organisation_id=actor.organisation_id, **details)
     with begin_write(actor) as write:
         return write.create_row(record_type)
+
+
+def validate_required_types(
+    write: Write, model: type[RecordType], type_ids: Collection[UUID], *, field_name: str
+) -> None:
+    """A category may require only unarchived types of its own organisation."""
+    types_by_id = model.get_organisation_rows(write.organisation_id).in_bulk(type_ids)
+    for type_id in type_ids:
+        if type_id not in types_by_id:
+            message = f"No {model.entity_name} has the id {type_id}."
+            raise NotFoundError("not_found", message, field_name=field_name)
+        if types_by_id[type_id].is_archived:
+            message = f"The {model.entity_name} {type_id} is archived."
+            raise ConflictError("record_type_archived", message, field_name=field_name)
 
 
 def void_record(write: Write, record: DocumentedRecord, *, reason: str) -> None:

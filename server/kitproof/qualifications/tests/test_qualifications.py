@@ -55,6 +55,17 @@ def test_category_refuses_a_type_of_another_organisation(tenant, other_tenant):
     )
 
 
+def test_category_refuses_an_archived_type(tenant):
+    type_id = create_qualification_type(tenant).id
+    tenant.supervisor_client.patch(f"/qualification-types/{type_id}", {"isArchived": True})
+
+    response = tenant.supervisor_client.post(
+        "/categories", {"name": "Platforms", "qualificationTypeIds": [type_id]}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "record_type_archived")
+
+
 @pytest.fixture
 def type_ids(tenant):
     return [create_qualification_type(tenant, name).id for name in ("CPCS card", "NPORS card")]
