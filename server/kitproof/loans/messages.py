@@ -4,9 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from django.utils import timezone
+
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assets.formatting import describe_asset
+from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import Restriction, is_asset_blocked
+from kitproof.assets.timed_blocks import is_certificate_blocking
 from kitproof.core.times import format_local_time
 from kitproof.documents.formatting import describe_score
 from kitproof.loans.contacts import get_borrower_contact_ids
@@ -77,16 +81,24 @@ def build_unqualified_message(row: Loan | LoanRequest, block: Restriction) -> Me
 
 def build_blocked_message(row: Loan | LoanRequest, cause_id: UUID) -> Message:
     """The borrower is warned once for each `cause_id`."""
-    state = "marked as missing" if row.asset.missing_since else "out of service"
     return Message(
         recipient_ids=get_borrower_contact_ids(row),
         kind=NotificationKind.LOAN_DUE,
         subject=row,
         topic=f"unsafe:{cause_id}",
         title=f"Do not use {row.asset.name}",
-        body=f"{describe_asset(row.asset)} is {state}. {get_blocked_instruction(row)}",
+        body=f"{describe_asset(row.asset)} {describe_block(row.asset)}. {get_blocked_instruction(row)}",
         is_urgent=True,
     )
+
+
+def describe_block(asset: Asset) -> str:
+    if asset.missing_since:
+        return "is marked as missing"
+    for summary in asset.certificate_summaries:
+        if is_certificate_blocking(summary, timezone.now()):
+            return f"is out of service and needs a certificate: {summary['typeName']}"
+    return "is out of service"
 
 
 def build_conflict_message(loan: Loan, *, at: datetime) -> Message:

@@ -100,7 +100,7 @@ def list_handover_restrictions(loan: Loan) -> list[tuple[Restriction, Issue | No
     borrower = load_user_state(loan.asset, loan.borrower_user_id)
     pairs = []
     for restriction in list_asset_restrictions(
-        loan.asset, at=handover_time, user=borrower, intended_loan=intended_loan
+        loan.asset, at=handover_time, until=loan.due_at, user=borrower, intended_loan=intended_loan
     ):
         issue = issues_by_id.get(restriction.ref_id or "")
         start_time = issue.reported_at if issue else find_start_time(restriction, loan.asset)
