@@ -2,12 +2,15 @@ from uuid import uuid4
 
 import pytest
 
+from kitproof.assets.models import Asset
 from kitproof.assets.tests.factories import create_asset
 from kitproof.certificates.models import Certificate
 from kitproof.certificates.tests.factories import build_visit_body, get_day
 from kitproof.certificates.tests.queries import get_status
 from kitproof.issues.models import Issue
 from kitproof.media.tests.factories import create_document
+from kitproof.workflows.assets import insert_assets
+from kitproof.writes.transaction import begin_write
 from tests.test_query_counts import count_queries
 
 DANGEROUS_DEFECTS = [{"description": "Cut webbing", "kind": "dangerous"}]
@@ -62,6 +65,17 @@ def test_one_invalid_asset_stores_nothing(tenant, assets, certificate_type, exce
 
 def test_repeated_asset_is_refused(tenant, asset, certificate_type):
     assert post_visit(tenant, build_visit_body([asset, asset], certificate_type)).status_code == 400
+
+
+def test_visit_certifies_500_assets(tenant, asset, certificate_type):
+    field_names = ["organisation", "site", "name", "category_name", "template", "interval_days"]
+    assets = [Asset(**{name: getattr(asset, name) for name in field_names}) for _ in range(500)]
+    with begin_write(tenant.supervisor) as write:
+        insert_assets(write, assets)
+
+    post_visit(tenant, build_visit_body(assets, certificate_type))
+
+    assert Asset.unscoped.filter(status="available").count() == 500
 
 
 def test_more_than_500_assets_are_refused(tenant, certificate_type):
