@@ -57,7 +57,12 @@ export const buildLendItem = (
     overriddenPeriods = [],
   },
 ) => {
-  const restrictions = listRestrictions(asset, {at, user, intendedLoan});
+  const restrictions = listRestrictions(asset, {
+    at,
+    until: intendedLoan?.until,
+    user,
+    intendedLoan,
+  });
   const reservedPeriods = listOverlappingPeriods(asset, {at, ...intendedLoan});
   const isPeriodOverridden = period =>
     overriddenPeriods.some(overridden => isSamePeriod(overridden, period));

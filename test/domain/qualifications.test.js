@@ -37,10 +37,11 @@ describe.each(ruleCases.userRestrictions)(
 );
 
 describe('a loan of an asset that needs a qualification', () => {
-  const buildItem = qualifications =>
+  const buildItem = (qualifications, dueAt = '2030-06-14T16:00:00Z') =>
     buildLendItem(buildAsset({name: 'Telehandler'}), {
       issues: [],
       at: Date.parse('2030-06-13T08:00:00Z'),
+      intendedLoan: {until: Date.parse(dueAt), ownPeriods: []},
       user: {
         requiredTypeIds: ['cpcs', 'npors'],
         qualifications,
@@ -64,15 +65,24 @@ describe('a loan of an asset that needs a qualification', () => {
     );
   });
 
-  test('shows a card that is due above the signature', () => {
+  test('shows a card that expires during the loan above the signature', () => {
     expect(
-      buildItem([buildQualification('card', '2030-06-20')]).shownRestrictions,
+      buildItem(
+        [buildQualification('card', '2030-08-20')],
+        '2030-09-01T16:00:00Z',
+      ).shownRestrictions,
     ).toMatchObject([
       {
         code: 'qualification_due',
-        description: 'CPCS card, valid to 20 Jun 2030',
+        description: 'CPCS card, valid to 20 Aug 2030',
       },
     ]);
+  });
+
+  test('does not show a card that expires after the loan', () => {
+    expect(
+      buildItem([buildQualification('card', '2030-06-20')]).shownRestrictions,
+    ).toEqual([]);
   });
 });
 
