@@ -9,7 +9,6 @@ from kitproof.assets.meters import HOUR_UNIT_PATTERN
 from kitproof.assets.models import Asset, Schedule
 from kitproof.assets.restrictions import Readiness, build_readiness_filter
 from kitproof.inspections.models import Inspection
-from kitproof.issues.models import Issue
 from kitproof.loans.models import Loan
 
 MAX_LISTED_ASSET_COUNT = 3
@@ -31,11 +30,6 @@ def compute_compliance(scope: Scope) -> dict[str, Any]:
         out_of_service_count=Count("id", filter=build_readiness_filter(Readiness.BLOCKED, at=scope.now)),
     )
     return counts | {"in_date_rate": compute_ratio(counts["in_date_count"], counts["asset_count"])}
-
-
-def compute_downtime(scope: Scope) -> dict[str, Any]:
-    issues = scope.get_asset_records(Issue).filter(is_blocking=True)
-    return summarise_intervals(filter_intervals(issues, scope, "reported_at", "resolved_at"), scope)
 
 
 def compute_utilisation(scope: Scope) -> dict[str, Any]:

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.analytics import asset_metrics, serializers
+from kitproof.analytics.downtime import compute_downtime
 from kitproof.analytics.inspection_metrics import compute_inspection_metrics
 from kitproof.analytics.issue_metrics import compute_resolution_times
 from kitproof.analytics.lifecycle import list_conditions, list_usage_weeks
@@ -42,7 +43,7 @@ class AnalyticsView(ScopedView):
         metrics = {
             "compliance": asset_metrics.compute_compliance(scope),
             "inspections": compute_inspection_metrics(scope),
-            "downtime": asset_metrics.compute_downtime(scope),
+            "downtime": compute_downtime(scope),
             "resolution": compute_resolution_times(scope),
             "utilisation": asset_metrics.compute_utilisation(scope),
             "write_offs": count_write_offs(scope),

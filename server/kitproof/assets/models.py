@@ -273,3 +273,15 @@ class Schedule(SharedEntity):
 
     def get_audit_site_id(self) -> uuid.UUID:
         return self.asset.site_id
+
+
+class EndedTimedBlock(models.Model):
+    """A past period in which a certificate or a timed defect blocked the asset. Only analytics reads it."""
+
+    asset = models.ForeignKey(Asset, models.CASCADE, related_name="+")
+    site = models.ForeignKey(Site, models.PROTECT, related_name="+", db_index=False)
+    started_at = models.DateTimeField()
+    ended_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [models.Index(fields=["site", "ended_at"], name="ended_block_time_index")]

@@ -9,10 +9,11 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from kitproof.assets.booked_periods import BookedPeriod
-from kitproof.assets.models import Asset, AssetStatus, IntervalUnit
+from kitproof.assets.models import Asset, AssetStatus, EndedTimedBlock, IntervalUnit
 from kitproof.assets.restrictions import AssignmentSummary, ScheduleSummary, get_in_date_until
 from kitproof.assets.tags import generate_tag, is_tag_used_by_other_asset
 from kitproof.assets.timed_blocks import CertificateSummary, IssueSummary, list_block_times
+from kitproof.core.models import BULK_BATCH_SIZE
 from kitproof.writes.transaction import Write
 
 
@@ -28,13 +29,26 @@ class AssetFacts(TypedDict, total=False):
 
 
 def store_asset_facts(write: Write, facts_by_asset: Mapping[Asset, AssetFacts]) -> None:
-    write.update_rows(
-        (
-            (asset, derive_asset_values(asset, facts, now=write.now))
-            for asset, facts in facts_by_asset.items()
-        ),
-        action="status_changed",
-    )
+    values_by_asset = {
+        asset: derive_asset_values(asset, facts, now=write.now) for asset, facts in facts_by_asset.items()
+    }
+    record_ended_blocks(values_by_asset, now=write.now)
+    write.update_rows(values_by_asset.items(), action="status_changed")
+
+
+def record_ended_blocks(values_by_asset: Mapping[Asset, dict[str, Any]], *, now: datetime) -> None:
+    """Store each timed block that has begun, and that the new values of its asset end."""
+    ended_blocks = []
+    for asset, values in values_by_asset.items():
+        if asset.status == AssetStatus.ARCHIVED or asset.blocked_from is None:
+            continue
+        started_at = max(asset.blocked_from, asset.status_changed_at)
+        is_ending = values["blocked_from"] != asset.blocked_from or values["status"] == AssetStatus.ARCHIVED
+        if is_ending and started_at < now:
+            ended_blocks.append(
+                EndedTimedBlock(asset=asset, site_id=asset.site_id, started_at=started_at, ended_at=now)
+            )
+    EndedTimedBlock.objects.bulk_create(ended_blocks, batch_size=BULK_BATCH_SIZE)
 
 
 def derive_asset_values(asset: Asset, facts: AssetFacts, *, now: datetime) -> dict[str, Any]:

@@ -25,7 +25,7 @@ const DowntimeCard = ({downtime}) => {
         caption={t('analytics.downtime.mostFrequent')}
         rows={mostFrequentAssets.map(({assetId, count}) => ({
           assetId,
-          note: formatAmount('metrics.issues', count),
+          note: formatAmount('analytics.downtime.outages', count),
         }))}
       />
     </ChartCard>
