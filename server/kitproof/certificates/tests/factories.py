@@ -26,7 +26,7 @@ def create_requiring_category(tenant, certificate_type, required_from=None):
     return create_category(tenant, certificate_start_dates={certificate_type.id: required_from})
 
 
-def create_certificate(tenant, asset=None, certificate_type=None, **overrides):
+def create_certificate(tenant, asset=None, certificate_type=None, actor=None, **overrides):
     fields = {
         "examined_on": get_day(-10),
         "expires_on": get_day(170),
@@ -34,7 +34,7 @@ def create_certificate(tenant, asset=None, certificate_type=None, **overrides):
     } | overrides
     examination = Examination(certificate_type=certificate_type or create_certificate_type(tenant), **fields)
     return record_certificate(
-        actor=tenant.supervisor,
+        actor=actor or tenant.supervisor,
         client_id=uuid4(),
         asset=asset or create_asset(tenant),
         examination=examination,

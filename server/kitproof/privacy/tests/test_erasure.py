@@ -7,6 +7,7 @@ from kitproof.accounts.tests.factories import TeamFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.verification import verify_audit_chain
+from kitproof.certificates.tests.factories import create_certificate
 from kitproof.loans.tests.factories import create_loan, create_loan_request
 from kitproof.privacy.tests.factories import (
     IDENTITY_PATTERN,
@@ -15,6 +16,7 @@ from kitproof.privacy.tests.factories import (
     post_erasure,
 )
 from kitproof.privacy.tests.references import list_user_foreign_keys
+from kitproof.qualifications.tests.factories import create_qualification
 from kitproof.reports.tabular.exports import REPORT_CLASSES
 from kitproof.reports.tests.downloads import download_csv_rows, download_pdf_text
 from kitproof.sync.tests.pulling import get_current_cursor, pull_changes, pull_records
@@ -54,8 +56,11 @@ def test_identity_is_in_no_table(tenant, user):
     assert find_tables_with_identity() == []
 
 
-@pytest.mark.parametrize("report_type", REPORT_CLASSES)
+# The list for an examiner names no user.
+@pytest.mark.parametrize("report_type", [name for name in REPORT_CLASSES if name != "certificates-due"])
 def test_report_shows_replacement_name_only(tenant, user, report_type):
+    create_certificate(tenant, actor=user)
+    create_qualification(tenant, user=user)
     post_erasure(tenant, user)
 
     csv_text = str(download_csv_rows(tenant.admin_client, report_type))

@@ -4,9 +4,11 @@ import pytest
 
 from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.assets.tests.factories import create_asset
+from kitproof.certificates.tests.factories import create_certificate
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import build_condition, create_loan, create_returned_loan
+from kitproof.qualifications.tests.factories import create_qualification
 from kitproof.reports.tabular.exports import REPORT_CLASSES
 from kitproof.reports.tests.downloads import ALL_DATES, download_csv_rows
 
@@ -83,6 +85,8 @@ def test_no_cell_starts_a_formula(tenant, report_type):
     loan = create_loan(tenant, asset, actor=user, borrower_user=user, out_condition=condition)
     create_returned_loan(tenant, loan, return_condition=condition)
     create_inspection(tenant, asset, user, is_failed=True, lat=50, locationReason="=1+1")
+    create_certificate(tenant, asset, actor=user, examiner_name="=1+1", reference="=1+1")
+    create_qualification(tenant, user=user, reference="=1+1")
 
     cells = [cell for row in download_csv_rows(tenant.admin_client, report_type) for cell in row.values()]
 
@@ -111,6 +115,8 @@ def test_count_equals_the_exported_rows(tenant, report_type, monkeypatch):
     monkeypatch.setattr("kitproof.reports.tabular.audit.SEQUENCES_PER_QUERY", 3)
     create_inspection(tenant, is_failed=True)
     create_loan(tenant)
+    create_certificate(tenant)
+    create_qualification(tenant)
 
     row_count = tenant.admin_client.get(f"/reports/{report_type}/count", ALL_DATES).json()["rowCount"]
 
