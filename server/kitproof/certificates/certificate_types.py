@@ -1,5 +1,3 @@
-import json
-from pathlib import Path
 from typing import Unpack
 
 from kitproof.accounts.models import User
@@ -9,16 +7,7 @@ from kitproof.certificates.models import CertificateType
 from kitproof.core.errors import ConflictError
 from kitproof.core.import_marker import mark_import_running
 from kitproof.writes.documented_records import RecordTypeDetails
-from kitproof.writes.transaction import Write, begin_write
-
-STARTER_TYPES_PATH = Path(__file__).with_name("starter_types.json")
-
-
-def create_starter_certificate_types(write: Write) -> None:
-    definitions = json.loads(STARTER_TYPES_PATH.read_bytes())
-    write.create_rows(
-        [CertificateType(organisation_id=write.organisation_id, **values) for values in definitions]
-    )
+from kitproof.writes.transaction import begin_write
 
 
 def update_certificate_type(

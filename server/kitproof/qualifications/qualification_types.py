@@ -1,6 +1,4 @@
-import json
 from collections.abc import Collection
-from pathlib import Path
 from typing import Unpack
 from uuid import UUID
 
@@ -10,15 +8,6 @@ from kitproof.core.errors import ConflictError
 from kitproof.qualifications.models import QualificationType
 from kitproof.writes.documented_records import RecordTypeDetails, validate_required_types
 from kitproof.writes.transaction import Write, begin_write
-
-STARTER_TYPES_PATH = Path(__file__).with_name("starter_types.json")
-
-
-def create_starter_qualification_types(write: Write) -> None:
-    definitions = json.loads(STARTER_TYPES_PATH.read_bytes())
-    write.create_rows(
-        [QualificationType(organisation_id=write.organisation_id, **values) for values in definitions]
-    )
 
 
 def update_qualification_type(

@@ -5,12 +5,13 @@ from django.db import connection, transaction
 
 from kitproof.accounts.models import Organisation, Site, User
 from kitproof.accounts.passwords import hash_new_password
-from kitproof.certificates.certificate_types import create_starter_certificate_types
+from kitproof.certificates.models import CertificateType
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.models import WriteCounter
 from kitproof.core.roles import Role
-from kitproof.qualifications.qualification_types import create_starter_qualification_types
+from kitproof.qualifications.models import QualificationType
 from kitproof.workflows.starter_categories import STARTER_NAMES, store_starter_categories
+from kitproof.writes.documented_records import create_starter_types
 from kitproof.writes.transaction import begin_write
 
 REGISTRATION_ADVISORY_LOCK_ID = 1
@@ -43,6 +44,6 @@ def register_organisation(
             write.create_row(admin)
             write.create_row(Site(organisation=organisation, **site))
             store_starter_categories(write, STARTER_NAMES)
-            create_starter_certificate_types(write)
-            create_starter_qualification_types(write)
+            create_starter_types(write, CertificateType)
+            create_starter_types(write, QualificationType)
     return admin

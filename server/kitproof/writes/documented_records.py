@@ -1,6 +1,8 @@
 """Writes to the models in `core.documented_records`."""
 
+import json
 from collections.abc import Collection
+from pathlib import Path
 from typing import TYPE_CHECKING, TypedDict, TypeVar, Unpack
 from uuid import UUID, uuid4
 
@@ -31,6 +33,12 @@ def create_record_type(
     record_type = model(id=client_id or uuid4(), organisation_id=actor.organisation_id, **details)
     with begin_write(actor) as write:
         return write.create_row(record_type)
+
+
+def create_starter_types(write: Write, model: type[RecordType]) -> None:
+    """Create the types that `starter_types.json` lists in the app of `model`."""
+    definitions = json.loads(Path(model._meta.app_config.path, "starter_types.json").read_bytes())
+    write.create_rows([model(organisation_id=write.organisation_id, **values) for values in definitions])
 
 
 def validate_required_types(

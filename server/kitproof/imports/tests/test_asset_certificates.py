@@ -1,6 +1,5 @@
 import pytest
 
-from kitproof.certificates.certificate_types import create_starter_certificate_types
 from kitproof.certificates.models import Certificate, CertificateType
 from kitproof.certificates.services import void_certificate
 from kitproof.imports.tests.files import (
@@ -10,6 +9,7 @@ from kitproof.imports.tests.files import (
     get_errors,
     list_values,
 )
+from kitproof.writes.documented_records import create_starter_types
 from kitproof.writes.transaction import begin_write
 
 REGISTER = "Name,Tag,Category,Last LOLER,LOLER due\nSling,S1,Slings,14/12/2026,14/06/2027"
@@ -20,7 +20,7 @@ def type_ids(tenant, time_machine):
     """The id of each starter type, by starter key."""
     time_machine.move_to("2027-01-20T09:00:00Z")
     with begin_write(tenant.admin) as write:
-        create_starter_certificate_types(write)
+        create_starter_types(write, CertificateType)
     return {
         row.starter_key: str(row.id) for row in CertificateType.get_organisation_rows(tenant.organisation.id)
     }
