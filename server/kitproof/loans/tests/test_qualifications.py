@@ -23,19 +23,19 @@ from kitproof.qualifications.tests.factories import (
 
 
 @pytest.fixture
-def card_type(tenant):
+def qualification_type(tenant):
     return create_qualification_type(tenant)
 
 
 @pytest.fixture
-def asset(tenant, card_type):
+def asset(tenant, qualification_type):
     """The unqualified Staff user has inspected it, which anyone may do."""
-    return create_inspection(tenant, create_restricted_asset(tenant, card_type)).asset
+    return create_inspection(tenant, create_restricted_asset(tenant, qualification_type)).asset
 
 
 @pytest.fixture
-def qualification(tenant, card_type):
-    return create_qualification(tenant, card_type)
+def qualification(tenant, qualification_type):
+    return create_qualification(tenant, qualification_type)
 
 
 def get_refusal(response):
@@ -59,8 +59,8 @@ def test_refusal_names_the_required_type(tenant, asset):
     assert "IPAF PAL card" in post_loan(tenant, asset).json()["message"]
 
 
-def test_loan_on_an_expired_qualification_is_refused(tenant, asset, card_type):
-    create_qualification(tenant, card_type, expires_on=get_day(-1))
+def test_loan_on_an_expired_qualification_is_refused(tenant, asset, qualification_type):
+    create_qualification(tenant, qualification_type, expires_on=get_day(-1))
 
     assert get_refusal(post_loan(tenant, asset)) == (409, "qualification_expired")
 
@@ -69,8 +69,8 @@ def test_loan_to_a_qualified_user_has_no_restrictions(tenant, asset, qualificati
     assert post_loan(tenant, asset).json()["restrictions"] == []
 
 
-def test_loan_stores_a_qualification_that_is_due(tenant, asset, card_type):
-    create_qualification(tenant, card_type, expires_on=get_day(0))
+def test_loan_stores_a_qualification_that_is_due(tenant, asset, qualification_type):
+    create_qualification(tenant, qualification_type, expires_on=get_day(0))
 
     assert [row["code"] for row in post_loan(tenant, asset).json()["restrictions"]] == ["qualification_due"]
 
