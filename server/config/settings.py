@@ -220,7 +220,7 @@ REST_FRAMEWORK = {
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Kitproof API",
-    "VERSION": "1.1.0",
+    "VERSION": "1.2.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "DEFAULT_QUERY_MANAGER": "_default_manager",
     "SCHEMA_PATH_PREFIX": "/",
