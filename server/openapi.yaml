@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Kitproof API
-  version: 1.1.0
+  version: 1.2.0
 paths:
   /analytics:
     get:
@@ -9648,6 +9648,12 @@ components:
           type: array
           items:
             type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          description: Once it is accepted or rejected.
+        isRejected:
+          type: boolean
         flags:
           type: array
           items:
