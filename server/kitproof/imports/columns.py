@@ -9,7 +9,7 @@ from kitproof.imports.fields import IGNORED, Field
 # The column indexes of each field that has any, by field name.
 ColumnMapping = dict[str, list[int]]
 # An index or a header digest.
-Column = TypeVar("Column", int, str)
+Column = TypeVar("Column", bound=int | str)
 
 
 def override_columns(
@@ -19,11 +19,9 @@ def override_columns(
     moved_columns = {column for columns in overrides.values() for column in columns}
     result: dict[str, list[Column]] = {}
     for field in fields:
-        kept_columns: list[Column] = [
-            column for column in mapping.get(field.name, []) if column not in moved_columns
-        ]
-        new_columns: list[Column] = overrides.get(field.name, [])
-        columns: list[Column] = (
+        kept_columns = [column for column in mapping.get(field.name, []) if column not in moved_columns]
+        new_columns = overrides.get(field.name, [])
+        columns = (
             sorted({*kept_columns, *new_columns}) if field.is_repeatable else new_columns or kept_columns
         )
         if columns:

@@ -83,7 +83,7 @@ def classify_unscanned_assets(stocktake: Stocktake, *, scanned_ids: set[UUID]) -
     rows = (
         Asset.unscoped.filter(site=stocktake.site, archived_at=None, created_at__lte=ended_at)
         .exclude(moved_at__gt=ended_at)
-        .annotate(is_on_loan=Q(loan_due_at__isnull=False) | Exists(later_returns))
+        .annotate(is_on_loan=Q(loan_due_at__isnull=False) | Q(Exists(later_returns)))
         .order_by("name", "id")
     )
     for asset_id, location, is_on_loan in rows.values_list("id", "location", "is_on_loan"):

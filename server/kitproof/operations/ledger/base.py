@@ -41,7 +41,7 @@ class LedgerKind(Generic[Row]):
     def replay_rows(self, write: Write, json_rows: list[dict[str, Any]]) -> list[ReplayFailure]:
         recorded_rows = [self._build_instance(write.organisation_id, values) for values in json_rows]
         organisation_rows = self.model.get_organisation_rows(write.organisation_id)
-        restored_rows = organisation_rows.in_bulk([row.id for row in recorded_rows])
+        restored_rows: dict[UUID, Any] = organisation_rows.in_bulk([row.id for row in recorded_rows])
         results = [self.replay_row(write, row, restored_rows.get(row.id)) for row in recorded_rows]
         return [failure for failure in results if failure]
 
