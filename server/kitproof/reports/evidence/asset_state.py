@@ -15,10 +15,12 @@ from kitproof.assets.restrictions import (
     Readiness,
     Restriction,
     RestrictionCode,
+    get_certificate_cause,
     get_readiness,
     list_restrictions,
 )
 from kitproof.assets.schedules import get_due_reading, summarise_schedule
+from kitproof.assets.timed_blocks import CertificateSummary
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
@@ -63,25 +65,31 @@ class RestrictionRows(NamedTuple):
     assignments: list[Assignment]
     certificates: list[Certificate]
 
-    def list_restrictions(self, *, at: datetime) -> list[Restriction]:
+    def summarise_certificates(self) -> list[CertificateSummary]:
         asset = self.asset
         requirements = asset.category.certificate_requirements if asset.category else []
         type_names = load_type_names(asset.organisation_id)
+        return build_certificate_summaries(self.certificates, requirements, type_names, asset.site.time_zone)
+
+    def list_restrictions(self, *, at: datetime) -> list[Restriction]:
+        asset = self.asset
         state = AssetState(
             status=asset.status,
             schedules=[summarise_schedule(schedule) for schedule in self.schedules],
             open_issues=[summarise_issue(issue) for issue in self.issues],
             one_off_assignments=[summarise_assignment(assignment) for assignment in self.assignments],
             is_missing=asset.missing_since is not None,
-            certificates=build_certificate_summaries(
-                self.certificates, requirements, type_names, asset.site.time_zone
-            ),
+            certificates=self.summarise_certificates(),
         )
         return list_restrictions(state, at=at)
 
     def describe_restrictions(self, restrictions: list[Restriction]) -> str:
+        certificates = self.summarise_certificates()
         return join_lines(
-            *(describe_restriction(row, self.asset, self.issues, self.schedules) for row in restrictions)
+            *(
+                describe_restriction(row, self.asset, self.issues, self.schedules, certificates)
+                for row in restrictions
+            )
         )
 
 
@@ -140,13 +148,20 @@ def find_deleted_rows(asset: Asset) -> list[Mismatch]:
 
 
 def describe_restriction(
-    restriction: Restriction, asset: Asset, issues: list[Issue], schedules: list[Schedule]
+    restriction: Restriction,
+    asset: Asset,
+    issues: list[Issue],
+    schedules: list[Schedule],
+    certificates: list[CertificateSummary],
 ) -> str:
     if restriction.code == RestrictionCode.ARCHIVED and asset.archive_reason:
         return f"Archived: {asset.get_archive_reason_display()}"
     label = RESTRICTION_LABELS.get(restriction.code) or describe_choice(restriction.code)
     if issue := next((row for row in issues if str(row.id) == restriction.ref_id), None):
         return f"{label}: {Truncator(issue.description).chars(MAX_DESCRIPTION_LENGTH)}"
+    for certificate in certificates:
+        if get_certificate_cause(certificate)["id"] == restriction.ref_id:
+            return f"{label}: {certificate['typeName']}"
     schedule = next((row for row in schedules if str(row.id) == restriction.ref_id), None)
     if schedule and schedule.is_use_based and restriction.code == RestrictionCode.INSPECTION_OVERDUE:
         label = "Needs its check before use"

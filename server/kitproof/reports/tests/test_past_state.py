@@ -104,6 +104,12 @@ def test_backdated_certificate_is_marked_and_the_known_block_is_printed(
     assert "Entered later" in text
 
 
+def test_missing_certificate_is_named(tenant, uncertified_asset):
+    text = download_state_text(tenant, uncertified_asset, timezone.now())
+
+    assert "A required certificate is missing: Thorough examination" in text
+
+
 def test_dangerous_defect_of_a_backdated_certificate_blocks(tenant, uncertified_asset, certificate_type):
     at = timezone.now()
     defects = [Defect("Cracked boom", "dangerous")]
