@@ -35,7 +35,7 @@ const IssueOffer = ({loan}) => {
     <Banner
       tone="success"
       title={title}
-      message={t('inspectionResult.reported')}
+      message={t('loanReturn.issueReported')}
     />
   ) : (
     <Banner
