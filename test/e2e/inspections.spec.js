@@ -159,7 +159,7 @@ test('a submitted check can be annotated', async ({page, admin, asset}) => {
   await passAllItems(page);
   await submitInspection(page);
   await pressButton(page, 'View asset');
-  await page.getByRole('button', {name: 'Power tool check'}).click();
+  await page.getByRole('button', {name: 'Power tool check Today'}).click();
 
   await pressButton(page, 'Add note: Notes');
   await fillField(page, 'Note', 'Blade changed afterwards');
