@@ -20,7 +20,7 @@ const {
 const {refusePosts, waitUntilSynced} = require('./support/offline');
 
 const getAssetCard = page =>
-  page.getByRole('button', {name: /Circular saw PT-001 · Power tools/});
+  page.getByRole('button', {name: /Circular saw PT-001 · .* · Power tools/});
 
 const relaunchApp = async page => {
   await page.reload();
