@@ -123,7 +123,7 @@ test('the audit trail of an asset shows values before and after', async ({
   await openTab(page, 'Audit trail');
 
   await expect(
-    getButton(page, /^Alex Morgan changed Circular saw/),
+    getButton(page, /^Alex Morgan changed the regular check of Circular saw/),
   ).toContainText('Interval: 7 → 14');
 });
 

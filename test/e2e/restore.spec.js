@@ -45,7 +45,8 @@ const waitForEvidence = async sendRequest => {
   return evidence;
 };
 
-test.describe.configure({timeout: 400000});
+// The tests reset the same database, so they must not run in parallel.
+test.describe.configure({mode: 'default', timeout: 400000});
 
 test('a phone replays the failed check that it sent after the restored backup', async ({
   page,
