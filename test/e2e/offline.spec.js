@@ -165,7 +165,7 @@ test("offline, a colleague's pass with the condition Unserviceable does not show
   await getAssetCard(page).click();
 
   await expect(
-    page.getByRole('button', {name: /^Power tool check/}),
+    page.getByRole('button', {name: /^Power tool check Today/}),
   ).toContainText('Unserviceable');
 });
 
