@@ -8,6 +8,7 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
+import PendingScreen from '@components/States/PendingScreen';
 import {useLookup} from '@providers/LookupProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
@@ -72,9 +73,15 @@ const ShiftForm = ({route}) => {
     return saveShift({...identity, ...values}).unwrap();
   };
 
+  const title = t(shift.id ? 'shiftForm.editTitle' : 'shiftForm.addTitle');
+  // The initial site and times depend on the sites, which the first pull may not have brought yet.
+  if (sites.length === 0) {
+    return <PendingScreen title={title} />;
+  }
+
   return (
     <FormScreen
-      title={t(shift.id ? 'shiftForm.editTitle' : 'shiftForm.addTitle')}
+      title={title}
       headerActions={
         shift.id && (
           <DeleteRecordButton
