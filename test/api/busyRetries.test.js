@@ -7,7 +7,10 @@ import {useToast} from '@providers/ToastProvider';
 import {useFileExport} from '@utils/Hooks/useFileExport';
 import '@translations/i18n';
 
-jest.mock('@providers/AccountContext', () => ({useHttpClient: jest.fn()}));
+jest.mock('@providers/AccountContext', () => ({
+  useHttpClient: jest.fn(),
+  useSyncEngine: () => ({}),
+}));
 jest.mock('@providers/RuntimeContext', () => ({
   usePlatformServices: jest.fn(),
 }));
