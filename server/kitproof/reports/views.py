@@ -48,7 +48,7 @@ class ReportSizeView(ReportView):
     @extend_schema(parameters=[TYPE_PARAMETER, ReportQuerySerializer], responses=ReportSizeSerializer)
     def get(self, request: Request, **path: str) -> Response:
         """Count the rows that the report would hold."""
-        row_count = self.build_report(path["type"]).rows.count()
+        row_count = self.build_report(path["type"]).count_rows()
         size = {"row_count": row_count, "max_pdf_row_count": exports.MAX_PDF_ROW_COUNT}
         return Response(ReportSizeSerializer(size).data)
 

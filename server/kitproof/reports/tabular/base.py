@@ -63,6 +63,9 @@ class Report(ABC):
         )
         return period_filter & Q(site_id=self.site.id) if self.site else period_filter
 
+    def count_rows(self) -> int:
+        return self.rows.count()
+
     def restrict_rows(self, max_row_count: int) -> int:
         """Limit `rows` to those that exist now, so that later queries agree. Return their count."""
         row_ids = list(self.rows.values_list("id", flat=True)[:max_row_count])

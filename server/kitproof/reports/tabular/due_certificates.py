@@ -58,6 +58,9 @@ class DueCertificateReport(DocumentedRecordReport):
     def uncertified_assets(self) -> QuerySet[Asset]:
         return get_uncertified_assets(self.reader.organisation_id, self.site).order_by("asset_tag")
 
+    def count_rows(self) -> int:
+        return super().count_rows() + self.uncertified_assets.count()
+
     def restrict_rows(self, max_row_count: int) -> int:
         return super().restrict_rows(max_row_count) + self.uncertified_assets.count()
 

@@ -128,6 +128,14 @@ def test_due_csv_holds_an_asset_without_its_required_certificate(tenant, uncerti
     )
 
 
+def test_due_count_includes_an_asset_without_its_required_certificate(tenant, uncertified_asset):
+    period = {"startDate": "2030-01-01", "endDate": "2030-01-31"}
+
+    response = tenant.supervisor_client.get("/reports/certificates-due/count", period)
+
+    assert response.json()["rowCount"] == 1
+
+
 def test_due_pdf_holds_an_asset_without_its_required_certificate(tenant, uncertified_asset):
     text = download_pdf_text(tenant.supervisor_client, "/reports/certificates-due.pdf")
 
