@@ -5,13 +5,15 @@ from django.utils import timezone
 
 from kitproof.accounts.organisations import update_organisation
 from kitproof.assets.models import Asset
-from kitproof.assets.tests.factories import create_asset
+from kitproof.assets.tests.factories import create_asset, create_missing_report
 from kitproof.assignments.tests.factories import create_assignment
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.audit_chain.selectors import get_chain_checkpoint, get_chain_head
 from kitproof.audit_chain.verification import verify_audit_chain
+from kitproof.certificates.tests.factories import create_certificate, get_day
 from kitproof.checklists.tests.factories import create_template
 from kitproof.inspections.tests.factories import create_inspection
+from kitproof.inventory.tests.factories import create_stocktake, create_transfer
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import (
@@ -31,9 +33,11 @@ from kitproof.privacy.tests.history import (
     create_superseded_inspection,
     is_stored,
 )
+from kitproof.qualifications.tests.factories import create_qualification
 from kitproof.shifts.tests.factories import create_shift
 from kitproof.sync.models import Change
 from kitproof.sync.tests.pulling import get_current_cursor, pull_records
+from kitproof.workflows.assets import archive_asset
 from tests.tenant import create_client
 
 MODELS_BY_PREVIEW_KEY = {
@@ -88,7 +92,11 @@ def test_records_of_another_organisation_are_kept(tenant, other_tenant, advance_
 
 def test_preview_counts_what_the_purge_removes(tenant, advance_years):
     create_closed_records(tenant)
-    advance_years(3)
+    for create_record in (create_missing_report, create_stocktake, create_transfer):
+        create_record(tenant)
+    create_qualification(tenant, expires_on=get_day(1))
+    archive_asset(actor=tenant.admin, asset=create_certificate(tenant).asset)
+    advance_years(6)
     preview_counts = get_preview_counts(tenant, years=2)
     rows_by_key = {key: list(model.unscoped.all()) for key, model in MODELS_BY_PREVIEW_KEY.items()}
     update_organisation(actor=tenant.admin, retention_years=2)
