@@ -1,5 +1,5 @@
 /**
- * A requirement is one thing that an asset needs, whether or not it is met.
+ * A requirement is one condition that an asset must meet, whether or not it does.
  *
  * @typedef {object} Requirement
  * @property {string} key
