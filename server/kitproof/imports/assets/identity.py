@@ -53,10 +53,9 @@ def have_similar_names(row: AssetRow, other: Asset | AssetRow) -> bool:
 
 
 def have_compatible_names(row: AssetRow, asset: Asset) -> bool:
-    """The last word of a name says what it is, so "Makita grinder" is no new name for "Makita drill"."""
-    row_words, asset_words = list_name_words(row), list_name_words(asset)
-    shared_words = set(row_words).intersection(asset_words)
-    return have_same_name(row, asset) or not shared_words.isdisjoint(row_words[-1:] + asset_words[-1:])
+    """True if one name only adds words to the other: "Mitre saw" fits "Saw", but not "Circular saw"."""
+    fewer_words, more_words = sorted((set(list_name_words(item)) for item in (row, asset)), key=len)
+    return have_same_name(row, asset) or (bool(fewer_words) and fewer_words <= more_words)
 
 
 def have_same_category(row: AssetRow, other: Asset | AssetRow) -> bool:

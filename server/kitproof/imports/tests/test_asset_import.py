@@ -84,9 +84,9 @@ def test_additional_identical_row_adds_one_asset(import_assets):
 
 
 def test_tag_match_updates_only_the_filled_cells(tenant, import_assets):
-    create_asset(tenant, asset_tag="PT-001", serial="S1", interval_days=3)
+    create_asset(tenant, asset_tag="SAW-1", serial="S1", interval_days=3)
 
-    import_assets("Name,Tag,Serial\nMitre saw,pt-001,", intervalDays=30)
+    import_assets("Name,Tag,Serial\nMitre saw,saw-1,", intervalDays=30)
 
     assert list_values(tenant, "assets", "name", "serial", "intervalDays") == [("Mitre saw", "S1", 3)]
 
