@@ -1,14 +1,22 @@
 /** Drives the app in the preview as a user would. */
+const {expect} = require('@playwright/test');
+
 const CONTROLS_STORAGE_KEY = 'kitproof.controls';
 
 const getButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 
-const pressButton = (scope, name) => getButton(scope, name).click();
+/** A closing sheet can hold a second match, on which `click` would fail without waiting. */
+const pressOnlyMatch = async locator => {
+  await expect(locator).toHaveCount(1);
+  await locator.click();
+};
+
+const pressButton = (scope, name) => pressOnlyMatch(getButton(scope, name));
 
 /** Presses a row or card, whose accessible name starts with `title` and continues with its subtitle. */
 const pressRow = (scope, title) =>
-  scope.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+  pressOnlyMatch(scope.getByRole('button', {name: new RegExp(`^${title}`)}));
 
 const fillField = (scope, label, text) =>
   scope.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
