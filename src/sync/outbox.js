@@ -17,8 +17,23 @@ export const createOutbox = ({
   httpClient,
   files,
   onResponse,
+  onSendErrorChange,
   onUploadProgress,
 }) => {
+  const errorCodesByJob = {records: null, uploads: null};
+  const createSendingJob = (jobName, sendItems) =>
+    createRetryingJob(async () => {
+      try {
+        await sendItems();
+        errorCodesByJob[jobName] = null;
+      } catch (error) {
+        errorCodesByJob[jobName] = error.code ?? 'unknown';
+        throw error;
+      } finally {
+        onSendErrorChange(errorCodesByJob.records ?? errorCodesByJob.uploads);
+      }
+    });
+
   const delivery = createRecordDelivery(httpClient);
   const uploader = createMediaUploader({
     database,
@@ -26,8 +41,9 @@ export const createOutbox = ({
     files,
     onProgress: onUploadProgress,
   });
-  const uploadJob = createRetryingJob(uploader.uploadPendingFiles);
-  const recordJob = createRetryingJob(
+  const uploadJob = createSendingJob('uploads', uploader.uploadPendingFiles);
+  const recordJob = createSendingJob(
+    'records',
     createRecordSender({
       database,
       delivery,

@@ -23,6 +23,8 @@ export const openSyncEngine = async ({
   let status = {
     hasConnection: true,
     pullErrorCode: null,
+    /** The error of the outbox's last attempt, while that attempt must be repeated */
+    sendErrorCode: null,
     isPullSlow: false,
     lastSyncedAt: (await getPullState(database)).lastSyncedAt ?? null,
     /** `{receivedCount, totalCount}` during a full pull */
@@ -47,6 +49,8 @@ export const openSyncEngine = async ({
     httpClient,
     files,
     onResponse: replicator.pullChanges,
+    onSendErrorChange: sendErrorCode =>
+      sendErrorCode !== status.sendErrorCode && updateStatus({sendErrorCode}),
     onUploadProgress: upload => updateStatus({upload}),
   });
 

@@ -201,3 +201,35 @@ test('a stalled upload does not delay a record', async () => {
     '/failure',
   ]);
 });
+
+describe('the status', () => {
+  const respondWithServerError = () => buildErrorResponse(500, 'server_error');
+
+  test('has the error of a record that must be sent again', async () => {
+    server.handlersByUrl['/inspection'] = respondWithServerError;
+
+    await engine.submitEntries([buildEntry('inspection')]);
+
+    expect(engine.getStatus().sendErrorCode).toBe('server_error');
+  });
+
+  test('has the error of a photo that must be sent again', async () => {
+    server.handlersByUrl['/media'] = respondWithServerError;
+    const mediaKeys = [await engine.storePhoto()];
+
+    await engine.submitEntries([buildEntry('inspection', {mediaKeys})]);
+
+    expect(engine.getStatus().sendErrorCode).toBe('server_error');
+  });
+
+  test('has no send error once the retry has succeeded', async () => {
+    server.handlersByUrl['/inspection'] = jest
+      .fn()
+      .mockImplementationOnce(respondWithServerError);
+    await engine.submitEntries([buildEntry('inspection')]);
+
+    await advanceTime(1000);
+
+    expect(engine.getStatus().sendErrorCode).toBeNull();
+  });
+});
