@@ -1,27 +1,25 @@
 import {createUserClient} from '@api/httpClient';
-import {openSyncEngine} from '@sync/syncEngine';
-import {loadStoredValue} from './storedValue';
 
-/** Opens everything that belongs to one user of this device. `credentials` holds `{access, refresh, user}`. */
+/**
+ * Opens everything that belongs to one user of this device.
+ * `credentials` is the stored value that holds `{access, refresh, user}`.
+ */
 export const openAccount = async ({
   userId,
+  credentials,
   anonymousClient,
-  platformServices,
+  deviceSync,
   onSessionEnded,
 }) => {
-  const credentials = await loadStoredValue(
-    platformServices.credentialStore,
-    `session.${userId}`,
-  );
   const httpClient = createUserClient({
     anonymousClient,
     credentials,
     onSessionEnded: () => credentials.removeValue().finally(onSessionEnded),
   });
-  const syncEngine = await openSyncEngine({
+  const syncEngine = await deviceSync.openEngine({
     userId,
+    credentials,
     httpClient,
-    platformServices,
   });
   return {userId, credentials, httpClient, syncEngine};
 };

@@ -1,6 +1,5 @@
 import {revokeSession} from '@api/sessionRequests';
-import {escalateDraft, escalateFailures} from '@sync/fallbackIssues';
-import {copyForeignBlocks} from '@sync/foreignBlocks';
+import {createDeviceSync} from '@sync/deviceSync';
 import {listOwnFindings} from '@sync/queries/drafts';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {AppError} from '@utils/AppError';
@@ -22,7 +21,7 @@ export const createDeviceAccounts = ({
   let deviceState = null;
 
   const getActiveUserId = () => deviceState.getValue().activeUserId;
-  const getActiveAccount = () => accountsByUserId.get(getActiveUserId());
+  const deviceSync = createDeviceSync({platformServices, getActiveUserId});
   const isSignedOut = account => account.userId !== getActiveUserId();
   const listSignedOutAccounts = () =>
     [...accountsByUserId.values()].filter(isSignedOut);
@@ -57,63 +56,33 @@ export const createDeviceAccounts = ({
   // A revocation that fails is repeated when the connection or the account's data next changes.
   const revokeSignedOutTokens = coalesceCalls(async () => {
     // An escalation that began before the sign-out may still add to that user's outbox.
-    await escalateUnsendableFailures();
+    await deviceSync.escalateUnsendableFailures();
     await Promise.allSettled(
       listSignedOutAccounts().map(revokeTokensIfOutboxEmpty),
     );
   });
 
-  const copyBlockOverlays = (account, options) =>
-    copyForeignBlocks(
-      account.syncEngine.database,
-      [...accountsByUserId.values()]
-        .filter(other => other !== account)
-        .map(other => other.syncEngine.database),
-      options,
-    );
-
-  // An account without tokens cannot send its failures. An escalation that fails is repeated after the next pull.
-  const escalateUnsendableFailures = coalesceCalls(async () => {
-    const reporter = getActiveAccount();
-    if (!reporter) {
-      return;
-    }
-    await Promise.allSettled(
-      listSignedOutAccounts()
-        .filter(author => !author.credentials.getValue())
-        .map(author =>
-          escalateFailures(author.syncEngine.database, reporter.syncEngine),
-        ),
-    );
-  });
-
   const watchAccount = account => {
-    account.syncEngine.subscribeToPages(escalateUnsendableFailures);
-    account.syncEngine.subscribeToStatus(
-      () => isSignedOut(account) && revokeSignedOutTokens(),
-    );
-    account.syncEngine.database.subscribeToChanges(() => {
-      if (isSignedOut(account)) {
-        const activeAccount = getActiveAccount();
-        // If the copy fails, the earlier blocks stay applied, which is the safe state.
-        Promise.allSettled([
-          revokeSignedOutTokens(),
-          activeAccount && copyBlockOverlays(activeAccount),
-        ]);
-      }
-    });
+    const revokeIfSignedOut = () =>
+      isSignedOut(account) && revokeSignedOutTokens();
+    account.syncEngine.subscribeToStatus(revokeIfSignedOut);
+    account.syncEngine.database.subscribeToChanges(revokeIfSignedOut);
   };
 
   const getAccount = async userId => {
     if (!accountsByUserId.has(userId)) {
       const account = await openAccount({
         userId,
+        credentials: await loadStoredValue(
+          platformServices.credentialStore,
+          `session.${userId}`,
+        ),
         anonymousClient,
-        platformServices,
+        deviceSync,
         onSessionEnded: () =>
           userId === getActiveUserId()
             ? onSessionEnded()
-            : escalateUnsendableFailures(),
+            : deviceSync.escalateUnsendableFailures(),
       });
       accountsByUserId.set(userId, account);
       watchAccount(account);
@@ -158,7 +127,7 @@ export const createDeviceAccounts = ({
 
     async openActiveAccount() {
       const account = await getAccount(getActiveUserId());
-      await copyBlockOverlays(account);
+      await deviceSync.copyBlockOverlays(account.userId);
       return account;
     },
 
@@ -166,7 +135,7 @@ export const createDeviceAccounts = ({
     async saveSignIn(tokens) {
       const account = await getAccount(tokens.user.id);
       // The connection that allows this sign-in may have just sent a failure, and drop before the pull.
-      await copyBlockOverlays(account, {includesSent: true});
+      await deviceSync.copyBlockOverlays(account.userId, {includesSent: true});
       const previousTokens = account.credentials.getValue();
       await storeActiveAccount(account, tokens);
       if (previousTokens) {
@@ -186,17 +155,7 @@ export const createDeviceAccounts = ({
       }
     },
 
-    /** Reports, as the signed-in user, the findings in a draft that the user with `authorId` left on this device. */
-    async reportForeignDraft({authorId, draftKey}) {
-      const author = await getAccount(authorId);
-      await escalateDraft(
-        author.syncEngine.database,
-        draftKey,
-        getActiveAccount().syncEngine,
-      );
-    },
-
-    stopAccounts: () =>
-      accountsByUserId.forEach(account => account.syncEngine.stopEngine()),
+    reportForeignDraft: deviceSync.reportForeignDraft,
+    stopAccounts: deviceSync.stopEngines,
   };
 };
