@@ -1532,6 +1532,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/session-status:
+    post:
+      operationId: auth_session_status_create
+      description: Return which sessions of a shared device have ended. An unknown
+        id counts as ended.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionIdsRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/shared-mode:
+    post:
+      operationId: auth_shared_mode_create
+      description: Record in the audit trail that the user turned shared mode on or
+        off on the session's device.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SharedModeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionId'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /available-assets:
     get:
       operationId: available_assets_list
@@ -8212,13 +8268,17 @@ components:
           format: email
           minLength: 1
           maxLength: 254
+        userId:
+          type: string
+          format: uuid
+          description: In place of `email`, which may have changed since a device
+            stored it.
         password:
           type: string
           writeOnly: true
           minLength: 1
           maxLength: 256
       required:
-      - email
       - password
     CurrentUser:
       type: object
@@ -12605,6 +12665,42 @@ components:
       - nextDueReading
       - teamId
       - templateId
+    SessionId:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+          description: For `POST /auth/session-status`. It grants no access.
+      required:
+      - sessionId
+    SessionIdsRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        sessionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - sessionIds
+    SessionStatus:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        endedSessionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - endedSessionIds
     SessionTokens:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -12612,6 +12708,10 @@ components:
       properties:
         access:
           type: string
+        sessionId:
+          type: string
+          format: uuid
+          description: For `POST /auth/session-status`. It grants no access.
         refresh:
           type: string
         user:
@@ -12619,6 +12719,7 @@ components:
       required:
       - access
       - refresh
+      - sessionId
       - user
     SeverityResolution:
       type: object
@@ -12642,6 +12743,15 @@ components:
       - meanHours
       - resolvedCount
       - severity
+    SharedModeRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        isEnabled:
+          type: boolean
+      required:
+      - isEnabled
     Shift:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

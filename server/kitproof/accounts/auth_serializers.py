@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from kitproof.accounts.serializers import (
@@ -9,6 +11,8 @@ from kitproof.accounts.serializers import (
 from kitproof.api.fields import OptionalTextField
 from kitproof.api.serializers import CamelCaseSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+
+MAX_DEVICE_SESSION_COUNT = 500
 
 
 class RegistrationSerializer(CamelCaseSerializer):
@@ -28,8 +32,16 @@ class RegistrationStatusSerializer(CamelCaseSerializer):
 
 
 class CredentialsSerializer(CamelCaseSerializer):
-    email = LowerCaseEmailField()
+    email = LowerCaseEmailField(required=False)
+    user_id = serializers.UUIDField(
+        required=False, help_text="In place of `email`, which may have changed since a device stored it."
+    )
     password = PasswordField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("email" in attrs) == ("user_id" in attrs):
+            raise serializers.ValidationError({"email": "Exactly one of email and userId is required."})
+        return attrs
 
 
 class RefreshTokenSerializer(CamelCaseSerializer):
@@ -40,9 +52,25 @@ class AccessTokenSerializer(CamelCaseSerializer):
     access = serializers.CharField()
 
 
-class SessionTokensSerializer(AccessTokenSerializer):
+class SessionIdSerializer(CamelCaseSerializer):
+    session_id = serializers.UUIDField(help_text="For `POST /auth/session-status`. It grants no access.")
+
+
+class SessionTokensSerializer(AccessTokenSerializer, SessionIdSerializer):
     refresh = serializers.CharField()
     user = CurrentUserSerializer()
+
+
+class SessionIdsSerializer(CamelCaseSerializer):
+    session_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_DEVICE_SESSION_COUNT)
+
+
+class SessionStatusSerializer(CamelCaseSerializer):
+    ended_session_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+class SharedModeSerializer(CamelCaseSerializer):
+    is_enabled = serializers.BooleanField()
 
 
 class PasswordChangeSerializer(CamelCaseSerializer):

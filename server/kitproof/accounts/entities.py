@@ -113,6 +113,8 @@ USER = EntityDeclaration(
             "password_replayed": "kept the password that was set for {name} after the restored backup",
             "password_reset": "reset their password",
             PAYLOADS_ERASED_ACTION: "erased personal details from the audit trail",
+            "shared_mode_disabled": "turned off shared mode on a device",
+            "shared_mode_enabled": "turned on shared mode on a device",
             "temporary_password_set": "set a temporary password for {name}",
         },
         values={

@@ -1,7 +1,9 @@
 """Sign-in and tokens. Refresh tokens are not rotated, so a lost refresh response signs no one out."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
@@ -21,6 +23,7 @@ GENERATION_CLAIM = "gen"
 class SessionTokens:
     access: str
     refresh: str
+    session_id: UUID
     user: User
 
 
@@ -43,8 +46,16 @@ def issue_tokens(session: Session) -> SessionTokens:
     refresh_token[SESSION_CLAIM] = str(session.id)
     refresh_token[GENERATION_CLAIM] = session.generation
     return SessionTokens(
-        access=str(refresh_token.access_token), refresh=str(refresh_token), user=session.user
+        access=str(refresh_token.access_token),
+        refresh=str(refresh_token),
+        session_id=session.id,
+        user=session.user,
     )
+
+
+def get_sign_in_email(user_id: UUID) -> str:
+    """Return the user's address. Without one, return `user_id` as text, which matches no user."""
+    return User.unscoped.filter(pk=user_id).values_list("email", flat=True).first() or str(user_id)
 
 
 def sign_in_user(*, email: str, password: str) -> SessionTokens:
@@ -72,6 +83,14 @@ def refresh_access_token(*, refresh: str) -> str:
     get_active_session(token)
     assert isinstance(token, RefreshToken)
     return str(token.access_token)
+
+
+def list_ended_session_ids(*, session_ids: Sequence[UUID]) -> list[UUID]:
+    active_sessions = Session.objects.filter(
+        pk__in=session_ids, user__is_active=True, created_at__gt=timezone.now() - RefreshToken.lifetime
+    )
+    active_ids = set(active_sessions.values_list("id", flat=True))
+    return [session_id for session_id in session_ids if session_id not in active_ids]
 
 
 def end_session(*, refresh: str) -> None:

@@ -7,6 +7,8 @@ from kitproof.api.routing import build_resource_urls
 urlpatterns = [
     path("auth/login", auth.LoginView.as_view()),
     path("auth/refresh", auth.RefreshView.as_view()),
+    path("auth/session-status", auth.SessionStatusView.as_view()),
+    path("auth/shared-mode", auth.SharedModeView.as_view()),
     path("auth/logout", auth.LogoutView.as_view()),
     path("auth/password", auth.PasswordChangeView.as_view()),
     path("auth/reset", auth.PasswordResetView.as_view()),

@@ -58,6 +58,7 @@ reads:
   - POST /auth/login
   - POST /auth/refresh
   - GET /auth/register
+  - POST /auth/session-status
   - GET /available-assets
   - GET /backups/status
   - GET /categories
@@ -133,6 +134,7 @@ writes:
   - POST /auth/password
   - POST /auth/register
   - POST /auth/reset
+  - POST /auth/shared-mode
   - POST /backups
   - POST /borrowers
   - PATCH /borrowers/{id}

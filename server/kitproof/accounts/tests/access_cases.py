@@ -53,6 +53,10 @@ ACCESS_CASES = [
         SESSION_ONLY,
     ),
     AccessCase("POST /auth/refresh", ANONYMOUS, build_refresh_call, "Stores nothing."),
+    AccessCase(
+        "POST /auth/session-status", ANONYMOUS, build_body_call({"sessionIds": []}), "Stores nothing."
+    ),
+    AccessCase("POST /auth/shared-mode", "supervisor", build_body_call({"isEnabled": True})),
     AccessCase("POST /auth/logout", ANONYMOUS, build_refresh_call, SESSION_ONLY),
     AccessCase(
         "POST /auth/reset",

@@ -10,6 +10,10 @@ def post_login(email, password=PASSWORD, **extra):
     return create_client().post("/auth/login", {"email": email, "password": password}, **extra)
 
 
+def post_login_by_id(user_id, password=PASSWORD):
+    return create_client().post("/auth/login", {"userId": user_id, "password": password})
+
+
 def post_refresh(tokens):
     return create_client().post("/auth/refresh", {"refresh": tokens.refresh})
 

@@ -4,7 +4,7 @@ import pytest
 
 from config import settings as production_settings
 from kitproof.accounts.tests.factories import NEW_PASSWORD
-from kitproof.accounts.tests.requests import post_login, post_registration, post_reset
+from kitproof.accounts.tests.requests import post_login, post_login_by_id, post_registration, post_reset
 from tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -35,6 +35,12 @@ def test_correct_password_is_throttled_after_ten_failures(tenant):
     response = post_login(tenant.staff.email)
 
     assert (response.status_code, response.json()["code"]) == (429, "throttled")
+
+
+def test_user_id_and_email_share_failure_count(tenant):
+    fail_sign_ins(tenant.staff.email, 10)
+
+    assert post_login_by_id(tenant.staff.id).status_code == 429
 
 
 def test_throttled_response_has_retry_after_header(tenant):

@@ -1,11 +1,18 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import time_machine
 from django.utils import timezone
 
 from kitproof.accounts.sessions import create_session
-from kitproof.accounts.tests.requests import get_current_user, post_login, post_refresh
+from kitproof.accounts.tests.requests import (
+    get_current_user,
+    patch_user,
+    post_login,
+    post_login_by_id,
+    post_refresh,
+)
 from tests.tenant import create_client
 
 
@@ -20,6 +27,24 @@ def test_invalid_credentials_are_refused(tenant, overrides):
     response = post_login(**{"email": tenant.staff.email} | overrides)
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+
+
+def test_user_id_signs_in_after_email_change(tenant):
+    patch_user(tenant, tenant.staff.id, email="renamed@example.com")
+
+    assert post_login_by_id(tenant.staff.id).json()["user"]["email"] == "renamed@example.com"
+
+
+@pytest.mark.django_db
+def test_unknown_user_id_is_refused_like_incorrect_password():
+    assert post_login_by_id(uuid4()).json()["code"] == "invalid_credentials"
+
+
+@pytest.mark.django_db
+def test_sign_in_needs_email_or_user_id():
+    response = create_client().post("/auth/login", {"password": "incorrect"})
+
+    assert list(response.json()["fieldErrors"]) == ["email"]
 
 
 def test_access_token_expires(tenant):

@@ -10,7 +10,14 @@ from kitproof.accounts.models import Session
 from kitproof.accounts.password_links import request_password_reset
 from kitproof.accounts.passwords import change_password
 from kitproof.accounts.rate_limits import clear_attempts, count_attempt, get_client_address
-from kitproof.accounts.sessions import end_session, refresh_access_token, sign_in_user
+from kitproof.accounts.sessions import (
+    end_session,
+    get_sign_in_email,
+    list_ended_session_ids,
+    refresh_access_token,
+    sign_in_user,
+)
+from kitproof.accounts.shared_mode import record_shared_mode
 from kitproof.api.views import BaseView, PublicView
 from kitproof.core.roles import Role
 
@@ -20,9 +27,10 @@ class LoginView(PublicView):
     def post(self, request: Request) -> Response:
         credentials = self.validate_body(serializers.CredentialsSerializer)
         count_attempt("sign_in_per_address", get_client_address(request))
-        count_attempt("sign_in_per_account", credentials["email"])
-        tokens = sign_in_user(**credentials)
-        clear_attempts("sign_in_per_account", credentials["email"])
+        email = credentials.get("email") or get_sign_in_email(credentials["user_id"])
+        count_attempt("sign_in_per_account", email)
+        tokens = sign_in_user(email=email, password=credentials["password"])
+        clear_attempts("sign_in_per_account", email)
         return Response(serializers.SessionTokensSerializer(tokens).data)
 
 
@@ -32,6 +40,25 @@ class RefreshView(PublicView):
         return Response(
             {"access": refresh_access_token(**self.validate_body(serializers.RefreshTokenSerializer))}
         )
+
+
+class SessionStatusView(PublicView):
+    @extend_schema(request=serializers.SessionIdsSerializer, responses=serializers.SessionStatusSerializer)
+    def post(self, request: Request) -> Response:
+        """Return which sessions of a shared device have ended. An unknown id counts as ended."""
+        ended_ids = list_ended_session_ids(**self.validate_body(serializers.SessionIdsSerializer))
+        return Response(serializers.SessionStatusSerializer({"ended_session_ids": ended_ids}).data)
+
+
+class SharedModeView(BaseView):
+    minimum_roles = {"post": Role.SUPERVISOR}
+
+    @extend_schema(request=serializers.SharedModeSerializer, responses=serializers.SessionIdSerializer)
+    def post(self, request: Request) -> Response:
+        """Record in the audit trail that the user turned shared mode on or off on the session's device."""
+        record_shared_mode(actor=self.user, **self.validate_body(serializers.SharedModeSerializer))
+        session = cast("Session", request.auth)
+        return Response(serializers.SessionIdSerializer({"session_id": session.id}).data)
 
 
 class LogoutView(PublicView):
