@@ -13,6 +13,20 @@ export const getCertificateRefId = ({certificateId, certificateTypeId}) =>
 export const findCertificateSummary = ({certificates = []}, refId) =>
   certificates.find(summary => getCertificateRefId(summary) === refId);
 
+const getExpiryMs = ({expiresAt, requiredAt}) =>
+  Date.parse(expiresAt ?? requiredAt);
+
+/** Returns the entry of `asset.certificates` that expires first. A missing certificate counts from when it is required. */
+export const findEarliestCertificate = ({certificates = []}) =>
+  certificates
+    .filter(summary => summary.expiresAt ?? summary.requiredAt)
+    .sort((first, second) => getExpiryMs(first) - getExpiryMs(second))[0];
+
+export const getCertificateDueMs = asset => {
+  const summary = findEarliestCertificate(asset);
+  return summary ? getExpiryMs(summary) : null;
+};
+
 const getIssueBlockMs = ({blocksAt}) =>
   blocksAt ? Date.parse(blocksAt) : Infinity;
 

@@ -4,19 +4,19 @@ import {buildWorkingSetStatements} from './workingSet';
 /** A migration that changes the `server_data` or the overlays of assets sets this key to true. */
 const REBUILD_KEY = 'needsAssetRebuild';
 
-/** Recomputes each asset's `data` and `ready_until_ms` by the current rules, if a migration has asked for it. */
+/** Recomputes the `data` and derived columns of assets and other searchable records, if a migration has asked for it. */
 export const rebuildMigratedAssets = database =>
   database.runTransaction(async () => {
     if (!(await getMetadata(database, REBUILD_KEY))) {
       return [];
     }
-    const assets = await database.selectData(
-      "SELECT server_data AS data FROM records WHERE entity = 'asset' AND server_data IS NOT NULL",
+    const rows = await database.selectRows(
+      "SELECT entity, id, server_data FROM records WHERE entity = 'asset' OR search_text != ''",
     );
-    const changes = assets.map(record => ({
-      entity: 'asset',
-      id: record.id,
-      record,
+    const changes = rows.map(row => ({
+      entity: row.entity,
+      id: row.id,
+      record: JSON.parse(row.server_data),
       isStored: true,
     }));
     return [

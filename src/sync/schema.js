@@ -1,4 +1,5 @@
 import {addRestrictionFacts} from './migrations/addRestrictionFacts';
+import {ADD_SORT_KEYS} from './migrations/addSortKeys';
 import {INDEX_ASSET_CODES} from './migrations/indexAssetCodes';
 
 // See assetRebuild.js.
@@ -106,6 +107,7 @@ export const MIGRATIONS = [
     REQUEST_ASSET_REBUILD,
   ],
   INDEX_ASSET_CODES,
+  [...ADD_SORT_KEYS, REQUEST_ASSET_REBUILD],
 ];
 
 export const migrateSchema = async (connection, migrations = MIGRATIONS) => {

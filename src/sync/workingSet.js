@@ -1,29 +1,14 @@
 import {applyOverlays} from '@domain/overlays';
-import {getReadyUntilMs} from '@domain/restrictions';
-import {getBlockedFromMs} from '@domain/timedBlocks';
-import {normalizeSearchText} from '@utils/searchText';
 import {getAppliedOverlays} from './appliedOverlays';
+import {DERIVED_COLUMN_NAMES, deriveColumnValues} from './derivedColumns';
 import {listDraftOverlays} from './draftOverlays';
 import {getRecordKey} from './queries/records';
 
-const SEARCH_FIELDS = [
-  'name',
-  'assetTag',
-  'serial',
-  'category',
-  'make',
-  'model',
-  'location',
-  'description',
-  'email',
-];
-
-const buildSearchText = record =>
-  normalizeSearchText(
-    SEARCH_FIELDS.map(field => record[field])
-      .filter(Boolean)
-      .join(' '),
-  );
+const UPSERT_SQL = `
+  INSERT INTO records (entity, id, ${DERIVED_COLUMN_NAMES.join()}, data, server_data)
+  VALUES (?, ?, ${DERIVED_COLUMN_NAMES.map(() => '?').join()}, ?, ?)
+  ON CONFLICT DO UPDATE SET ${DERIVED_COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join()},
+    data = excluded.data, server_data = excluded.server_data, is_obsolete = is_obsolete AND ?`;
 
 /** A pulled record clears `is_obsolete`; one that `isStored` already keeps it. */
 const buildRecordStatement = (
@@ -41,16 +26,11 @@ const buildRecordStatement = (
   }
   const serverData = serverRecord && JSON.stringify(serverRecord);
   return [
-    `INSERT INTO records (entity, id, search_text, ready_until_ms, blocked_from_ms, data, server_data) VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET
-       search_text = excluded.search_text, ready_until_ms = excluded.ready_until_ms, blocked_from_ms = excluded.blocked_from_ms,
-       data = excluded.data, server_data = excluded.server_data, is_obsolete = is_obsolete AND ?`,
+    UPSERT_SQL,
     [
       entity,
       id,
-      buildSearchText(record),
-      entity === 'asset' ? getReadyUntilMs(record) : null,
-      entity === 'asset' ? getBlockedFromMs(record) : null,
+      ...deriveColumnValues(entity, record),
       record === serverRecord ? serverData : JSON.stringify(record),
       serverData,
       Number(isStored),

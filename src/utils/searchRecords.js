@@ -1,11 +1,9 @@
-import {filterOptions} from './searchText';
+import {buildSearchText, splitSearchWords} from './searchText';
 
 /** Returns the records that contain every word of `search` in one of `fieldNames`. */
-export const searchRecords = (records, search, fieldNames) =>
-  filterOptions(
-    records.map(record => ({
-      value: record,
-      label: fieldNames.map(fieldName => record[fieldName]).join(' '),
-    })),
-    search,
-  ).map(option => option.value);
+export const searchRecords = (records, search, fieldNames) => {
+  const words = splitSearchWords(search);
+  return records.filter(record =>
+    words.every(word => buildSearchText(record, fieldNames).includes(word)),
+  );
+};

@@ -11,6 +11,7 @@ from kitproof.core import audiences
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import Entity, SharedEntity, VerificationLevel
 from kitproof.core.roles import ROLE_RANKS, Role
+from kitproof.core.text_keys import build_sort_key
 from kitproof.core.times import DEFAULT_TIME_ZONE
 
 DEFAULT_SITE_RADIUS_M = 150
@@ -101,6 +102,7 @@ class User(SharedEntity, AbstractBaseUser):
                 name="user_borrower_has_no_access",
             )
         ]
+        indexes = [models.Index("organisation", build_sort_key("name"), "id", name="user_order_index")]
 
     @classmethod
     def build_visibility_filter(cls, user: "User") -> Q:

@@ -10,6 +10,7 @@ from kitproof.accounts.models import Team
 from kitproof.analytics.arithmetic import compute_ratio
 from kitproof.analytics.scope import Scope
 from kitproof.assignments.models import Assignment, AssignmentStatus
+from kitproof.core.text_keys import build_sort_key
 from kitproof.inspections.models import HAS_FAILED_ITEMS, Inspection
 
 COUNT_NAMES = [
@@ -25,7 +26,9 @@ COUNT_NAMES = [
 
 
 def compute_performance(scope: Scope) -> dict[str, Any]:
-    users = scope.get_users().order_by("name", "id").values_list("id", "team_ids", "is_active")
+    users = (
+        scope.get_users().order_by(build_sort_key("name"), "id").values_list("id", "team_ids", "is_active")
+    )
     team_ids_by_user = {user_id: team_ids for user_id, team_ids, _ in users}
     total_counts: Counter[str] = Counter()
     counts_by_user: dict[UUID, Counter[str]] = defaultdict(Counter)
@@ -37,7 +40,11 @@ def compute_performance(scope: Scope) -> dict[str, Any]:
             for name, count in counts.items():
                 sums[name] += count
 
-    teams = [scope.team] if scope.team else Team.get_organisation_rows(scope.organisation_id).order_by("name")
+    teams = (
+        [scope.team]
+        if scope.team
+        else Team.get_organisation_rows(scope.organisation_id).order_by(build_sort_key("name"))
+    )
     return {
         "total": build_metrics(counts_by_team[scope.team.id] if scope.team else total_counts),
         "teams": [build_metrics(counts_by_team[team.id], team.id) for team in teams],

@@ -54,7 +54,7 @@ class AnalyticsView(ScopedView):
 class IdleAssetViewSet(ScopedView, TenantViewSet):
     model = Asset
     serializer_class = AssetSerializer
-    ordering = ("name", "id")
+    ordering = ("sort_key", "id")
     minimum_roles = {"list": Role.SUPERVISOR}
 
     @extend_schema(parameters=[serializers.ScopeSerializer])

@@ -17,6 +17,7 @@ from kitproof.api.organisation_limits import OrganisationLimitMixin
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.models import FieldRecord, TenantEntity
 from kitproof.core.roles import Role
+from kitproof.core.text_keys import build_sort_key
 
 if TYPE_CHECKING:
     from kitproof.accounts.models import User
@@ -105,6 +106,15 @@ class TenantViewSet(BaseView, GenericViewSet):
         if record and not self.is_own_record(record):
             raise ConflictError("client_id_conflict", f"clientId {client_id} belongs to another author.")
         return record
+
+
+class NameOrderedViewSet(TenantViewSet):
+    """Lists its rows in the natural order of their `name`."""
+
+    ordering = ("sort_key", "id")
+
+    def paginate_queryset(self, queryset: Any) -> Any:
+        return super().paginate_queryset(queryset.annotate(sort_key=build_sort_key("name")))
 
 
 class FieldRecordViewSet(TenantViewSet):

@@ -6,13 +6,10 @@ from django.utils import timezone
 from django_filters import rest_framework as filters
 
 from kitproof.api.filters import CamelCaseFilterSet
-from kitproof.assets.models import MAX_BARCODE_LENGTH, SEARCH_FIELDS, Asset, AssetStatus
+from kitproof.assets.models import MAX_BARCODE_LENGTH, Asset, AssetStatus
 from kitproof.assets.restrictions import Readiness, build_readiness_filter, build_status_filter
 from kitproof.core.limits import MAX_NAME_LENGTH
-
-
-def build_search_filter(word: str) -> Q:
-    return Q(*((f"{field_name}__icontains", word) for field_name in SEARCH_FIELDS), _connector=Q.OR)
+from kitproof.core.text_keys import split_search_words
 
 
 class AssetFilterSet(CamelCaseFilterSet):
@@ -27,7 +24,7 @@ class AssetFilterSet(CamelCaseFilterSet):
     search = filters.CharFilter(
         method="filter_by_words",
         max_length=MAX_NAME_LENGTH,
-        help_text="Every word must occur in the name, tag, serial number, make, model or location.",
+        help_text="Every word must occur in the name, tag, serial number, category, make, model or location.",
     )
 
     def filter_by_barcode(self, assets: QuerySet[Asset], name: str, barcode: str) -> QuerySet[Asset]:
@@ -40,7 +37,7 @@ class AssetFilterSet(CamelCaseFilterSet):
         return assets.filter(build_readiness_filter(readiness, at=timezone.now()))
 
     def filter_by_words(self, assets: QuerySet[Asset], name: str, text: str) -> QuerySet[Asset]:
-        return assets.filter(*map(build_search_filter, text.split()))
+        return assets.filter(*(Q(search_text__contains=word) for word in split_search_words(text)))
 
 
 class MultiAssetRecordFilterSet(CamelCaseFilterSet):

@@ -3,16 +3,17 @@ from datetime import datetime
 from typing import NamedTuple
 
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Q
-from django.db.models.functions import Upper
+from django.db.models import Q, Value
+from django.db.models.functions import Replace, Upper
 from django.utils import timezone
 
 from kitproof.accounts.models import Site, Team, User
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import FieldRecord, SharedEntity
+from kitproof.core.text_keys import KEY_SEPARATOR, build_search_text, build_sort_key, join_texts
 
 MAX_ASSET_TAG_LENGTH = 40
 MAX_REFERENCE_PHOTO_COUNT = 5
@@ -21,7 +22,16 @@ UNSERVICEABLE_SCORE = 1
 MAX_BARCODE_COUNT = 10
 MAX_BARCODE_LENGTH = 500
 MAX_CUSTOM_FIELD_COUNT = 50
-SEARCH_FIELDS = ["name", "asset_tag", "serial", "make", "model", "location"]
+SEARCHED_TEXT = join_texts(
+    " ",
+    "name",
+    Replace("asset_tag", Value(" ")),
+    Replace("serial", Value(" ")),
+    "category_name",
+    "make",
+    "model",
+    "location",
+)
 
 
 class AssetStatus(models.TextChoices):
@@ -115,6 +125,8 @@ class Asset(SharedEntity):
             "has_history",
             "moved_at",
             "last_seen",
+            "sort_key",
+            "search_text",
         }
     )
 
@@ -181,6 +193,15 @@ class Asset(SharedEntity):
     # A deleted asset is also archived. It is kept because a record for it may still be on a device.
     deleted_at = models.DateTimeField(null=True)
 
+    sort_key = models.GeneratedField(
+        expression=join_texts(KEY_SEPARATOR, build_sort_key("name"), build_sort_key("asset_tag")),
+        output_field=models.TextField(db_collation="C"),
+        db_persist=True,
+    )
+    search_text = models.GeneratedField(
+        expression=build_search_text(SEARCHED_TEXT), output_field=models.TextField(), db_persist=True
+    )
+
     class Meta:
         constraints = [
             models.UniqueConstraint(
@@ -188,12 +209,8 @@ class Asset(SharedEntity):
             )
         ]
         indexes = [
-            models.Index(fields=["organisation", "name", "id"], name="asset_name_index"),
-            # `icontains` compares UPPER(column), so the trigram index must be on that expression.
-            GinIndex(
-                *(OpClass(Upper(name), name="gin_trgm_ops") for name in SEARCH_FIELDS),
-                name="asset_search_index",
-            ),
+            models.Index(fields=["organisation", "sort_key", "id"], name="asset_order_index"),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="asset_search_index"),
             GinIndex(fields=["barcodes"], name="asset_barcode_index"),
             models.Index(
                 fields=["next_block_at"], condition=~Q(next_block_at=None), name="asset_next_block_index"

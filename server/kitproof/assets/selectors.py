@@ -11,7 +11,7 @@ def list_assets_by_ids(user: User, asset_ids: Sequence[UUID], *, can_omit_unknow
     if not can_omit_unknown:
         validate_assets_exist(user, asset_ids)
     assets = Asset.get_visible_rows(user).filter(pk__in=asset_ids)
-    return list(assets.prefetch_related("site").order_by("name", "id"))
+    return list(assets.prefetch_related("site").order_by("sort_key", "id"))
 
 
 def validate_assets_exist(user: User, asset_ids: Sequence[UUID]) -> None:

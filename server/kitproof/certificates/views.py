@@ -9,7 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.documented_records import NewRecordTypeSerializer, RecordTypeInputSerializer, VoidSerializer
-from kitproof.api.views import BaseView, TenantViewSet
+from kitproof.api.views import BaseView, NameOrderedViewSet, TenantViewSet
 from kitproof.certificates.certificate_types import update_certificate_type
 from kitproof.certificates.filters import CertificateFilterSet
 from kitproof.certificates.models import Certificate, CertificateType
@@ -26,10 +26,9 @@ from kitproof.core.roles import Role
 from kitproof.writes.documented_records import create_record_type
 
 
-class CertificateTypeViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class CertificateTypeViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = CertificateType
     serializer_class = CertificateTypeSerializer
-    ordering = ("name", "id")
     minimum_roles = {
         "list": Role.STAFF,
         "retrieve": Role.STAFF,

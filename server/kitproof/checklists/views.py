@@ -6,7 +6,7 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.api.views import TenantViewSet
+from kitproof.api.views import NameOrderedViewSet
 from kitproof.checklists import services
 from kitproof.checklists.models import Template
 from kitproof.checklists.serializers import (
@@ -17,10 +17,9 @@ from kitproof.checklists.serializers import (
 from kitproof.core.roles import Role
 
 
-class TemplateViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class TemplateViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = Template
     serializer_class = TemplateSerializer
-    ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
     @extend_schema(

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.assets.sightings import get_last_seen_at
+from kitproof.core.text_keys import build_sort_key
 from kitproof.documents.spreadsheets import escape_formula
 from kitproof.inventory.models import Stocktake
 from kitproof.writes.transaction import begin_write
@@ -49,7 +50,7 @@ def generate_rows(stocktake: Stocktake) -> Iterator[list[str]]:
     assets = Asset.get_organisation_rows(stocktake.organisation_id).select_related("site")
     time_zone = stocktake.site.time_zone
     for result, asset_ids in asset_ids_by_result.items():
-        for asset in assets.filter(pk__in=asset_ids).order_by("asset_tag"):
+        for asset in assets.filter(pk__in=asset_ids).order_by(build_sort_key("asset_tag")):
             yield [
                 result,
                 asset.asset_tag,

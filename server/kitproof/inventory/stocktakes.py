@@ -84,7 +84,7 @@ def classify_unscanned_assets(stocktake: Stocktake, *, scanned_ids: set[UUID]) -
         Asset.unscoped.filter(site=stocktake.site, archived_at=None, created_at__lte=ended_at)
         .exclude(moved_at__gt=ended_at)
         .annotate(is_on_loan=Q(loan_due_at__isnull=False) | Q(Exists(later_returns)))
-        .order_by("name", "id")
+        .order_by("sort_key", "id")
     )
     for asset_id, location, is_on_loan in rows.values_list("id", "location", "is_on_loan"):
         if asset_id in scanned_ids or not is_in_scope(stocktake, Placement(stocktake.site_id, location)):

@@ -2,9 +2,9 @@ from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from kitproof.api.filters import CamelCaseFilterSet, select_ids
-from kitproof.assets.filters import build_search_filter
 from kitproof.assets.models import Asset
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.text_keys import split_search_words
 from kitproof.issues.models import Issue, IssueStatus, Severity
 
 
@@ -26,7 +26,7 @@ class IssueFilterSet(CamelCaseFilterSet):
 
     def filter_by_words(self, issues: QuerySet[Issue], name: str, text: str) -> QuerySet[Issue]:
         assets = Asset.get_visible_rows(self.request.user)
-        for word in text.split():
-            asset_ids = select_ids(assets.filter(build_search_filter(word)))
-            issues = issues.filter(Q(description__icontains=word) | Q(asset_id__in=asset_ids))
+        for word in split_search_words(text):
+            asset_ids = select_ids(assets.filter(search_text__contains=word))
+            issues = issues.filter(Q(search_text__contains=word) | Q(asset_id__in=asset_ids))
         return issues

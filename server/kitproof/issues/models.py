@@ -1,14 +1,14 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Upper
 
 from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.core.intervals import build_interval_end
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.models import FieldRecord, SharedEntity
+from kitproof.core.text_keys import build_search_text
 from kitproof.inspections.models import Inspection
 
 
@@ -27,6 +27,7 @@ class IssueStatus(models.TextChoices):
 
 class Issue(SharedEntity, FieldRecord):
     entity_name = "issue"
+    unaudited_fields = frozenset({"search_text"})
 
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="issues", db_index=False)
     # The asset's site when the issue was reported.
@@ -56,11 +57,15 @@ class Issue(SharedEntity, FieldRecord):
     repair_cost_pence = models.PositiveIntegerField(null=True)
     job_sheet_keys = ArrayField(models.UUIDField(), default=list, db_default=[])
 
+    search_text = models.GeneratedField(
+        expression=build_search_text("description"), output_field=models.TextField(), db_persist=True
+    )
+
     class Meta:
         indexes = [
             models.Index(fields=["organisation", "reported_at", "id"], name="issue_time_index"),
             models.Index(fields=["asset", "reported_at", "id"], name="issue_asset_index"),
-            GinIndex(OpClass(Upper("description"), name="gin_trgm_ops"), name="issue_search_index"),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="issue_search_index"),
             models.Index(
                 fields=["organisation", "id"], condition=Q(resolved_at=None), name="issue_unresolved_index"
             ),

@@ -5,6 +5,7 @@ from kitproof.accounts.models import Site, User
 from kitproof.assets.models import Asset
 from kitproof.assets.selectors import validate_assets_exist
 from kitproof.core.errors import TooLargeError, UnprocessableError
+from kitproof.core.text_keys import build_sort_key
 
 MAX_LABEL_COUNT = 20_000
 
@@ -25,4 +26,4 @@ def list_assets_to_label(
         raise UnprocessableError("no_assets_to_label", "No unarchived asset matches the selection.")
     if asset_count > MAX_LABEL_COUNT:
         raise TooLargeError("too_many_labels", f"{asset_count} assets match; the limit is {MAX_LABEL_COUNT}.")
-    return list(assets.order_by("asset_tag"))
+    return list(assets.order_by(build_sort_key("asset_tag")))

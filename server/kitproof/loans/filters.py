@@ -1,13 +1,14 @@
 from typing import Any
 
 from django.db.models import Q, QuerySet
+from django.db.models.lookups import Contains
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.models import User
 from kitproof.api.filters import CamelCaseFilterSet, select_ids
-from kitproof.assets.filters import build_search_filter
 from kitproof.assets.models import Asset
 from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.text_keys import build_search_text, split_search_words
 from kitproof.loans.models import LoanRequestStatus, LoanStatus
 
 
@@ -24,9 +25,9 @@ class BorrowerFilterSet(CamelCaseFilterSet):
     def filter_by_words(self, rows: QuerySet[Any], name: str, text: str) -> QuerySet[Any]:
         assets = Asset.get_organisation_rows(self.request.user.organisation_id)
         users = User.get_organisation_rows(self.request.user.organisation_id)
-        for word in set(text.split()):
-            asset_ids = select_ids(assets.filter(build_search_filter(word)))
-            user_ids = select_ids(users.filter(name__icontains=word))
+        for word in split_search_words(text):
+            asset_ids = select_ids(assets.filter(search_text__contains=word))
+            user_ids = select_ids(users.filter(Contains(build_search_text("name"), word)))
             rows = rows.filter(Q(asset_id__in=asset_ids) | Q(borrower_user_id__in=user_ids))
         return rows
 

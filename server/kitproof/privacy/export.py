@@ -59,5 +59,7 @@ def read_rows(section: ExportSection, user: User) -> Iterator[dict[str, Any]]:
 
 
 def list_columns(section: ExportSection) -> list[str]:
-    names = section.columns or [field.attname for field in section.model._meta.concrete_fields]
+    names = section.columns or [
+        field.attname for field in section.model._meta.concrete_fields if not field.generated
+    ]
     return [name for name in names if name not in ("organisation_id", *section.excluded_columns)]

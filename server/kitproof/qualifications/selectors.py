@@ -5,6 +5,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from kitproof.assets.models import Asset
 from kitproof.assets.user_state import QualificationSummary, UserState
+from kitproof.core.text_keys import build_sort_key
 from kitproof.qualifications.models import Qualification, QualificationType
 
 
@@ -31,7 +32,7 @@ def build_user_state(asset: Asset, qualifications: Iterable[Qualification]) -> U
 def describe_required_types(asset: Asset) -> str:
     """Return text such as "CPCS card or NPORS card"."""
     types = QualificationType.unscoped.filter(pk__in=get_required_type_ids(asset))
-    return " or ".join(types.order_by("name").values_list("name", flat=True))
+    return " or ".join(types.order_by(build_sort_key("name")).values_list("name", flat=True))
 
 
 def summarise_qualification(qualification: Qualification) -> QualificationSummary:

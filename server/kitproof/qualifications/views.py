@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.documented_records import NewRecordTypeSerializer, RecordTypeInputSerializer, VoidSerializer
-from kitproof.api.views import TenantViewSet
+from kitproof.api.views import NameOrderedViewSet, TenantViewSet
 from kitproof.core.roles import Role
 from kitproof.qualifications import services
 from kitproof.qualifications.filters import QualificationFilterSet
@@ -24,10 +24,9 @@ from kitproof.writes.documented_records import create_record_type
 COMMON_ROLES = {"list": Role.STAFF, "retrieve": Role.STAFF, "create": Role.SUPERVISOR}
 
 
-class QualificationTypeViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class QualificationTypeViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = QualificationType
     serializer_class = QualificationTypeSerializer
-    ordering = ("name", "id")
     minimum_roles = COMMON_ROLES | {"partial_update": Role.SUPERVISOR}
 
     @extend_schema(

@@ -16,8 +16,9 @@ export const listAssetsByCode = (database, code) => {
   if (labelAssetId) {
     return listRecordsByIds(database, 'asset', [labelAssetId]);
   }
+  // The unary plus keeps SQLite from scanning the index of tag order.
   return database.selectData(
-    `SELECT data FROM records WHERE entity = 'asset' AND id IN (${MATCHING_IDS_SQL}) ORDER BY data ->> 'assetTag'`,
+    `SELECT data FROM records WHERE entity = 'asset' AND id IN (${MATCHING_IDS_SQL}) ORDER BY +tag_key`,
     [code, listCodeVariants(code).at(-1)],
     ['asset'],
   );

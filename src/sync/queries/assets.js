@@ -1,4 +1,5 @@
 import {getCurrentTime} from '@utils/clock';
+import {sortNaturally} from '@utils/naturalOrder';
 import {buildSearchConditions, countRows, joinConditions} from './records';
 
 // Each takes the current time as its one parameter.
@@ -44,7 +45,7 @@ const buildAssetCondition = ({
 export const listAssets = (database, filters, limit) => {
   const {sql, parameters} = buildAssetCondition(filters);
   return database.selectData(
-    `SELECT data FROM records WHERE ${sql} ORDER BY name, id LIMIT ?`,
+    `SELECT data FROM records WHERE ${sql} ORDER BY sort_key, id LIMIT ?`,
     [...parameters, limit],
     ['asset'],
   );
@@ -54,7 +55,7 @@ export const listAssets = (database, filters, limit) => {
 export const listAssetIds = async (database, filters, limit = -1) => {
   const {sql, parameters} = buildAssetCondition(filters);
   const rows = await database.selectRows(
-    `SELECT id FROM records WHERE ${sql} ORDER BY name, data ->> 'assetTag' LIMIT ?`,
+    `SELECT id FROM records WHERE ${sql} ORDER BY sort_key, id LIMIT ?`,
     [...parameters, limit],
     ['asset'],
   );
@@ -77,9 +78,9 @@ export const hasAssets = async database =>
 
 export const listCategories = async database => {
   const rows = await database.selectRows(
-    "SELECT DISTINCT category FROM records WHERE entity = 'asset' AND category != '' ORDER BY category",
+    "SELECT DISTINCT category FROM records WHERE entity = 'asset' AND category != ''",
     [],
     ['asset'],
   );
-  return rows.map(row => row.category);
+  return sortNaturally(rows.map(row => row.category));
 };

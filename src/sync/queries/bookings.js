@@ -18,7 +18,7 @@ export const listAllocatedAssets = (
     [IS_ALLOCATED_SQL, nowMs, startMs, endMs, Math.max(startMs, nowMs)],
   ]);
   return database.selectData(
-    `SELECT data FROM records WHERE ${sql} ORDER BY name, id LIMIT ?`,
+    `SELECT data FROM records WHERE ${sql} ORDER BY sort_key, id LIMIT ?`,
     [...parameters, limit],
     ['asset'],
   );
@@ -39,7 +39,7 @@ export const listBookingRequests = async (database, id) => {
   const otherRequests = await database.selectData(
     `SELECT data FROM records
      WHERE entity = 'loanRequest' AND data ->> 'bookingId' = ? AND status = ? AND id != ?
-     ORDER BY data ->> 'assetName', id`,
+     ORDER BY (SELECT asset.sort_key FROM records AS asset WHERE asset.entity = 'asset' AND asset.id = records.asset_id), id`,
     [loanRequest.bookingId ?? id, loanRequest.status, id],
     ['loanRequest'],
   );

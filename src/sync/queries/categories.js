@@ -10,7 +10,7 @@ export const countAssetsByCategory = database =>
 export const listCategoryAssetSchedules = (database, categoryName) =>
   database.selectData(
     `SELECT json_object('id', id, 'schedules', data -> 'schedules') AS data FROM records
-     WHERE entity = 'asset' AND category = ? AND status != 'archived' ORDER BY name, id`,
+     WHERE entity = 'asset' AND category = ? AND status != 'archived' ORDER BY sort_key, id`,
     [categoryName],
     ['asset'],
   );

@@ -45,7 +45,7 @@ export const listOpenLoans = (database, filters, limit = -1) => {
   return database.selectData(
     `SELECT json_set(record.data, '$.asset', json(asset.data)) AS data FROM ${sql}
      ORDER BY asset.ready_until_ms IS NULL OR coalesce(asset.blocked_from_ms <= ?, 0) DESC,
-       record.data ->> 'hasConflict' DESC, record.due_at_ms, record.id
+       record.data ->> 'hasConflict' DESC, record.due_at_ms, asset.sort_key, record.id
      LIMIT ?`,
     [...parameters, getCurrentTime(), limit],
     entities,
@@ -69,7 +69,7 @@ export const listLocallyReturnedLoans = (database, filters) => {
 export const listOpenLoanRequests = (database, filters) => {
   const {sql, parameters, entities} = buildRecordSource('loanRequest', filters);
   return database.selectData(
-    `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'startAt', asset.name`,
+    `SELECT record.data FROM ${sql} ORDER BY record.status = 'approved', record.data ->> 'startAt', asset.sort_key`,
     parameters,
     entities,
   );

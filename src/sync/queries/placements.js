@@ -1,5 +1,6 @@
 import {buildNameKey} from '@domain/categories';
 import {isInScope} from '@domain/placements';
+import {sortNaturally} from '@utils/naturalOrder';
 
 const UNARCHIVED_ASSETS =
   "records WHERE entity = 'asset' AND status != 'archived'";
@@ -8,7 +9,7 @@ const UNARCHIVED_ASSETS =
 export const listAssetsInScope = async (database, scope) => {
   const rows = await database.selectRows(
     `SELECT id, site_id AS siteId, data ->> 'location' AS location, data ->> 'loanDueAt' AS loanDueAt
-     FROM ${UNARCHIVED_ASSETS} AND site_id = ? ORDER BY name, id`,
+     FROM ${UNARCHIVED_ASSETS} AND site_id = ? ORDER BY sort_key, id`,
     [scope.siteId],
     ['asset'],
   );
@@ -19,12 +20,12 @@ export const listAssetsInScope = async (database, scope) => {
 export const listLocations = async database => {
   const rows = await database.selectRows(
     `SELECT DISTINCT site_id AS siteId, data ->> 'location' AS location
-     FROM ${UNARCHIVED_ASSETS} AND location != '' ORDER BY location COLLATE NOCASE`,
+     FROM ${UNARCHIVED_ASSETS} AND location != ''`,
     [],
     ['asset'],
   );
   const rowsByKey = new Map(
     rows.map(row => [`${row.siteId}:${buildNameKey(row.location)}`, row]),
   );
-  return [...rowsByKey.values()];
+  return sortNaturally([...rowsByKey.values()], row => row.location);
 };

@@ -34,7 +34,7 @@ export const listRecordsByIds = (database, entity, ids) =>
 /** For entities with few rows, such as sites, teams and templates. */
 export const listRecords = (database, entity) =>
   database.selectData(
-    'SELECT data FROM records WHERE entity = ? ORDER BY name',
+    'SELECT data FROM records WHERE entity = ? ORDER BY sort_key, id',
     [entity],
     [entity],
   );

@@ -29,7 +29,7 @@ export const listTemplates = (database, {isArchived, search}, limit) => {
     ...buildSearchConditions(search),
   ]);
   return database.selectData(
-    `SELECT data FROM records WHERE ${sql} ORDER BY name, id LIMIT ?`,
+    `SELECT data FROM records WHERE ${sql} ORDER BY sort_key, id LIMIT ?`,
     [...parameters, limit],
     ['template'],
   );

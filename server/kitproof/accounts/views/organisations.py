@@ -8,7 +8,7 @@ from rest_framework.response import Response
 
 from kitproof.accounts import organisations, serializers, teams
 from kitproof.accounts.models import Team
-from kitproof.api.views import BaseView, TenantViewSet
+from kitproof.api.views import BaseView, NameOrderedViewSet
 from kitproof.core.roles import Role
 
 
@@ -28,10 +28,9 @@ class OrganisationView(BaseView):
         return Response(serializers.OrganisationSerializer(organisation).data)
 
 
-class TeamViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class TeamViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = Team
     serializer_class = serializers.TeamSerializer
-    ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
     @extend_schema(request=serializers.TeamInputSerializer)

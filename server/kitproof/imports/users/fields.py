@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from functools import cache, partial
 from uuid import UUID
 
+from kitproof.core.text_keys import build_sort_key
 from kitproof.imports.fields import Field
 from kitproof.imports.user_columns import USER_FIELDS
 from kitproof.imports.users.qualification_columns import find_qualification_type
@@ -27,7 +28,11 @@ NEW_QUALIFICATION = Field(
 
 
 def list_qualification_types(organisation_id: UUID) -> list[QualificationType]:
-    return list(QualificationType.get_organisation_rows(organisation_id).order_by("is_archived", "name"))
+    return list(
+        QualificationType.get_organisation_rows(organisation_id).order_by(
+            "is_archived", build_sort_key("name")
+        )
+    )
 
 
 def get_qualification_field_name(qualification_type: QualificationType) -> str:

@@ -97,7 +97,7 @@ def test_second_resolution_is_a_conflict(tenant):
     assert post_resolution(tenant, issue).json()["code"] == "issue_already_resolved"
 
 
-@pytest.mark.parametrize("search", ["RUNG", "ladder", "ld-014", "ladder loose"])
+@pytest.mark.parametrize("search", ["RUNG", "rüng", "ladder", "ld-014", "LD014", "ladder loose"])
 def test_search_matches_description_and_asset(tenant, search):
     ladder = create_asset(tenant, name="Extension ladder", asset_tag="LD-014")
     create_issue(tenant, ladder, description="Rung is loose")

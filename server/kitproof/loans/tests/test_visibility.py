@@ -56,7 +56,8 @@ def test_working_set_holds_only_open_loans(tenant):
 
 
 @pytest.mark.parametrize(
-    ("search", "expected_count"), [("megan", 1), ("HOIST", 1), ("megan hoist", 1), ("megan circular", 0)]
+    ("search", "expected_count"),
+    [("megan", 1), ("mégan", 1), ("HOIST", 1), ("megan hoist", 1), ("megan circular", 0)],
 )
 def test_search_matches_borrower_and_asset(tenant, search, expected_count):
     create_loan(

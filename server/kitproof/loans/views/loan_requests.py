@@ -80,7 +80,7 @@ class AvailableAssetViewSet(ListModelMixin, TenantViewSet):
     model = Asset
     serializer_class = AssetSerializer
     filterset_class = AssetFilterSet
-    ordering = ("name", "id")
+    ordering = ("sort_key", "id")
     minimum_roles = {"list": Role.STAFF}
 
     def filter_queryset(self, queryset: QuerySet[Any]) -> QuerySet[Any]:

@@ -31,7 +31,7 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     model = Asset
     serializer_class = AssetSerializer
     filterset_class = AssetFilterSet
-    ordering = ("name", "id")
+    ordering = ("sort_key", "id")
     minimum_roles = {
         "list": Role.STAFF,
         "retrieve": Role.STAFF,

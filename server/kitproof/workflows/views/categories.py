@@ -7,7 +7,7 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from kitproof.api.views import TenantViewSet
+from kitproof.api.views import NameOrderedViewSet
 from kitproof.assets.category_schedules import list_default_settings
 from kitproof.assets.category_serializers import (
     CategoryEditSerializer,
@@ -27,10 +27,9 @@ from kitproof.workflows.starter_categories import add_starter_categories, list_a
 from kitproof.workflows.starter_serializers import StarterCategorySerializer, StarterSelectionSerializer
 
 
-class CategoryViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class CategoryViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = Category
     serializer_class = CategorySerializer
-    ordering = ("name", "id")
     minimum_roles = {
         "list": Role.STAFF,
         "retrieve": Role.STAFF,

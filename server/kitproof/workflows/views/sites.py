@@ -8,15 +8,14 @@ from rest_framework.response import Response
 
 from kitproof.accounts import organisations, serializers
 from kitproof.accounts.models import Site
-from kitproof.api.views import TenantViewSet
+from kitproof.api.views import NameOrderedViewSet
 from kitproof.core.roles import Role
 from kitproof.workflows.sites import update_site
 
 
-class SiteViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class SiteViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = Site
     serializer_class = serializers.SiteSerializer
-    ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
     @extend_schema(request=serializers.SiteInputSerializer)

@@ -10,16 +10,15 @@ from rest_framework.response import Response
 from kitproof.accounts import serializers, users
 from kitproof.accounts.filters import UserFilterSet
 from kitproof.accounts.models import User
-from kitproof.api.views import TenantViewSet
+from kitproof.api.views import NameOrderedViewSet
 from kitproof.core.roles import Role
 from kitproof.workflows.users import update_user
 
 
-class UserViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
+class UserViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     model = User
     serializer_class = serializers.UserSerializer
     filterset_class = UserFilterSet
-    ordering = ("name", "id")
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
     @extend_schema(request=serializers.NewUserSerializer)

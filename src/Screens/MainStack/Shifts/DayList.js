@@ -7,6 +7,7 @@ import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {sortNaturally} from '@utils/naturalOrder';
 import {joinDetails} from '@utils/text';
 import DayStrip from './DayStrip';
 import NoShifts from './NoShifts';
@@ -21,16 +22,13 @@ const DayList = ({rota, toolbar, onSelectDay}) => {
   const {list, selectedDay} = rota;
   const items =
     list.items &&
-    buildShiftBlocks(list.items, [selectedDay])
-      .map(({shift}) => ({
+    sortNaturally(
+      buildShiftBlocks(list.items, [selectedDay]).map(({shift}) => ({
         ...shift,
         userName: usersById[shift.userId]?.name ?? '',
-      }))
-      .sort(
-        (left, right) =>
-          Date.parse(left.start) - Date.parse(right.start) ||
-          left.userName.localeCompare(right.userName),
-      );
+      })),
+      shift => shift.userName,
+    ).sort((left, right) => Date.parse(left.start) - Date.parse(right.start));
 
   return (
     <PagedList
