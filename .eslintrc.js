@@ -93,7 +93,6 @@ module.exports = {
       excludedFiles: [
         'src/utils/clock.js',
         'src/platform/**',
-        '**/useBackgroundLock.js',
         '**/useDragReorder.js',
       ],
       rules: {

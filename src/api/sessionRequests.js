@@ -22,6 +22,24 @@ export const revokeSession = (anonymousClient, refresh) =>
     data: {refresh},
   });
 
+export const listEndedSessionIds = async (anonymousClient, sessionIds) => {
+  /** @type {Schemas['SessionStatus']} */
+  const {endedSessionIds} = await anonymousClient.sendRequest({
+    method: 'POST',
+    url: '/auth/session-status',
+    data: {sessionIds},
+  });
+  return endedSessionIds;
+};
+
+/** @returns {Promise<Schemas['SessionId']>} */
+export const recordSharedMode = (userClient, isEnabled) =>
+  userClient.sendRequest({
+    method: 'POST',
+    url: '/auth/shared-mode',
+    data: {isEnabled},
+  });
+
 /**
  * If the response is lost, the server may already have invalidated the stored tokens.
  * A sign-in with the new password then replaces them.
@@ -40,7 +58,7 @@ export const replacePassword = (userClient, data) =>
       if (changeError.status) {
         throw changeError;
       }
-      const credentials = {email: user.email, password: data.newPassword};
+      const credentials = {userId: user.id, password: data.newPassword};
       return createSession(anonymousClient, credentials).catch(() => {
         throw changeError;
       });

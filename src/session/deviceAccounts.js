@@ -4,50 +4,70 @@ import {listOwnFindings} from '@sync/queries/drafts';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {AppError} from '@utils/AppError';
 import {coalesceCalls} from '@utils/coalesceCalls';
+import {createListenerSet} from '@utils/createListenerSet';
+import {memoiseAsync} from '@utils/memoiseAsync';
 import {openAccount} from './account';
+import {loadLockStore} from './lockStore';
+import {
+  enrolUser,
+  findRosterUser,
+  omitRosterUser,
+  updateRosterUser,
+} from './roster';
 import {loadStoredValue} from './storedValue';
 
 /**
- * Tracks the users of this device, of whom at most one is signed in. A signed-out account
- * stays open to send its outbox, and its token is revoked once nothing is pending.
+ * Tracks the users of this device. At most one is active, and in shared mode everyone on the roster stays
+ * signed in. A signed-out account stays open to send its outbox, and its token is revoked once nothing is pending.
  */
 export const createDeviceAccounts = ({
   anonymousClient,
   platformServices,
   onSessionEnded,
 }) => {
-  const accountsByUserId = new Map();
-  /** Holds `{activeUserId, userIds}`, where `userIds` have a token, unsent work or a draft with a finding. */
+  const {credentialStore} = platformServices;
+  const openAccounts = [];
+  const accountListeners = createListenerSet();
+  /** Holds `{activeUserId, userIds, roster}`, where `userIds` have a token, unsent work or a draft with a finding. */
   let deviceState = null;
+  /** A shared device launches with no active user, so a switch stores nothing. */
+  let activeUserId = null;
+  let isStopped = false;
 
-  const getActiveUserId = () => deviceState.getValue().activeUserId;
-  const deviceSync = createDeviceSync({platformServices, getActiveUserId});
-  const isSignedOut = account => account.userId !== getActiveUserId();
-  const listSignedOutAccounts = () =>
-    [...accountsByUserId.values()].filter(isSignedOut);
+  const getActiveUserId = () => activeUserId;
+  /** @returns {import('./roster').Roster | null} null unless shared mode is on */
+  const getRoster = () => deviceState?.getValue().roster ?? null;
+  const isEnrolled = userId => Boolean(findRosterUser(getRoster(), userId));
+  const isSignedIn = userId => userId === activeUserId || isEnrolled(userId);
+  const deviceSync = createDeviceSync({
+    platformServices,
+    getActiveUserId,
+    isEnrolled,
+  });
 
   const revokeTokensIfOutboxEmpty = async account => {
+    const {userId, credentials, syncEngine} = account;
     // A record submitted just before sign-out may not have committed yet.
-    await account.syncEngine.database.waitForWrites();
+    await syncEngine.database.waitForWrites();
     const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
-      account.syncEngine.database,
+      syncEngine.database,
     );
-    const findings = await listOwnFindings(account.syncEngine.database);
+    const findings = await listOwnFindings(syncEngine.database);
     const staysOpen = refusedCount > 0 || findings.length > 0;
-    const tokens = account.credentials.getValue();
-    if (Object.keys(pendingCountsByKind).length > 0 || !isSignedOut(account)) {
+    const tokens = credentials.getValue();
+    if (Object.keys(pendingCountsByKind).length > 0 || isSignedIn(userId)) {
       return;
     }
     if (tokens) {
       await revokeSession(anonymousClient, tokens.refresh);
     }
     // The user may have signed in again during the request.
-    if (isSignedOut(account) && account.credentials.getValue() === tokens) {
+    if (!isSignedIn(userId) && credentials.getValue() === tokens) {
       const userIds = deviceState
         .getValue()
-        .userIds.filter(id => id !== account.userId || staysOpen);
+        .userIds.filter(id => id !== userId || staysOpen);
       await Promise.all([
-        account.credentials.removeValue(),
+        credentials.removeValue(),
         deviceState.updateValue({userIds}),
       ]);
     }
@@ -58,77 +78,109 @@ export const createDeviceAccounts = ({
     // An escalation that began before the sign-out may still add to that user's outbox.
     await deviceSync.escalateUnsendableFailures();
     await Promise.allSettled(
-      listSignedOutAccounts().map(revokeTokensIfOutboxEmpty),
+      openAccounts
+        .filter(({userId}) => !isSignedIn(userId))
+        .map(revokeTokensIfOutboxEmpty),
     );
   });
 
-  const watchAccount = account => {
+  const getAccount = memoiseAsync(async userId => {
+    const account = await openAccount({
+      userId,
+      credentials: await loadStoredValue(credentialStore, `session.${userId}`),
+      anonymousClient,
+      deviceSync,
+      onSessionEnded: () =>
+        onSessionEnded(userId).finally(deviceSync.escalateUnsendableFailures),
+    });
     const revokeIfSignedOut = () =>
-      isSignedOut(account) && revokeSignedOutTokens();
+      !isSignedIn(userId) && revokeSignedOutTokens();
     account.syncEngine.subscribeToStatus(revokeIfSignedOut);
     account.syncEngine.database.subscribeToChanges(revokeIfSignedOut);
-  };
+    openAccounts.push(account);
+    accountListeners.notifyListeners(account);
+    return account;
+  });
 
-  const getAccount = async userId => {
-    if (!accountsByUserId.has(userId)) {
-      const account = await openAccount({
-        userId,
-        credentials: await loadStoredValue(
-          platformServices.credentialStore,
-          `session.${userId}`,
-        ),
-        anonymousClient,
-        deviceSync,
-        onSessionEnded: () =>
-          userId === getActiveUserId()
-            ? onSessionEnded()
-            : deviceSync.escalateUnsendableFailures(),
-      });
-      accountsByUserId.set(userId, account);
-      watchAccount(account);
+  // Accounts open one at a time, because the keychain would queue an unlock behind parallel reads.
+  const openAllAccounts = coalesceCalls(async () => {
+    for (const userId of deviceState.getValue().userIds) {
+      if (!isStopped) {
+        // An account that fails to open must not stop the others. Its next unlock reports the error.
+        await getAccount(userId).catch(() => {});
+      }
     }
-    return accountsByUserId.get(userId);
-  };
+  });
 
-  // Both values change together, because the tokens of a signed-out account would be revoked.
+  // Both items change together, because the tokens of a signed-out account would be revoked.
   const storeActiveAccount = async ({userId, credentials}, tokens) => {
-    const {activeUserId: previousUserId, userIds} = deviceState.getValue();
+    const previousUserId = activeUserId;
+    const {userIds, roster} = deviceState.getValue();
+    activeUserId = userId;
     try {
       await Promise.all([
         deviceState.updateValue({
-          activeUserId: userId,
+          activeUserId,
           userIds: [...new Set([...userIds, userId])],
+          roster: roster && enrolUser(roster, tokens),
         }),
         credentials.updateValue(tokens),
       ]);
     } catch (error) {
-      await deviceState.updateValue({activeUserId: previousUserId});
+      activeUserId = previousUserId;
+      await deviceState.updateValue({activeUserId, roster});
       throw error;
     }
   };
 
-  return {
-    getActiveUserId,
-    revokeSignedOutTokens,
+  /** In shared mode, stores `transformRoster(roster)`. Resolves to whether that changed it. */
+  const updateRoster = async transformRoster => {
+    const roster = getRoster() && transformRoster(getRoster());
+    const hasChanged = JSON.stringify(roster) !== JSON.stringify(getRoster());
+    if (hasChanged) {
+      await deviceState.updateValue({roster});
+    }
+    return hasChanged;
+  };
 
-    /** Reads neither the tokens nor the database of the signed-in user. */
-    async openSignedOutAccounts() {
-      deviceState = await loadStoredValue(
-        platformServices.credentialStore,
-        'device',
-        {activeUserId: null, userIds: []},
-      );
-      const {activeUserId, userIds} = deviceState.getValue();
+  return {
+    deviceSync,
+    getAccount,
+    getActiveUserId,
+    getRoster,
+    isSignedIn,
+    openAllAccounts,
+    revokeSignedOutTokens,
+    updateRoster,
+    getLockStore: memoiseAsync(userId =>
+      loadLockStore(credentialStore, userId),
+    ),
+    /** Calls `listener(account)` once for each account, when it has opened. */
+    subscribeToAccounts: accountListeners.addListener,
+
+    /** Also opens the signed-out accounts. It reads no item of a signed-in user. */
+    async loadDevice() {
+      deviceState ??= await loadStoredValue(credentialStore, 'device', {
+        activeUserId: null,
+        userIds: [],
+      });
+      const storedState = deviceState.getValue();
+      activeUserId = storedState.roster ? null : storedState.activeUserId;
       await Promise.all(
-        userIds.filter(userId => userId !== activeUserId).map(getAccount),
+        storedState.userIds.filter(id => !isSignedIn(id)).map(getAccount),
       );
       revokeSignedOutTokens();
     },
 
-    async openActiveAccount() {
-      const account = await getAccount(getActiveUserId());
+    async activateAccount(userId) {
+      const account = await getAccount(userId);
       await deviceSync.copyBlockOverlays(account.userId);
+      activeUserId = userId;
       return account;
+    },
+
+    deactivateAccount() {
+      activeUserId = null;
     },
 
     /** @param {import('@api/schema').components['schemas']['SessionTokens']} tokens */
@@ -144,18 +196,40 @@ export const createDeviceAccounts = ({
       }
     },
 
-    /** If it rejects, the user is still signed in, now and at the next launch. */
-    async saveSignOut() {
+    /** If it rejects, the user is still signed in at the next launch. */
+    async saveSignOut(userId) {
       try {
-        // An account that was never unlocked opens now, to send its outbox.
-        await getAccount(getActiveUserId());
-        await deviceState.commitValue({activeUserId: null});
+        // The account opens now if it has not yet, to send its outbox.
+        await getAccount(userId);
+        await deviceState.commitValue({
+          activeUserId: null,
+          roster: getRoster() && omitRosterUser(getRoster(), userId),
+        });
       } catch (error) {
         throw new AppError('sign_out_failed', error.message);
       }
     },
 
-    reportForeignDraft: deviceSync.reportForeignDraft,
-    stopAccounts: deviceSync.stopEngines,
+    /** Turns shared mode on, or off if `roster` is null. The active user stays signed in. */
+    saveRoster: roster => deviceState.commitValue({activeUserId, roster}),
+
+    saveSessionId: (userId, sessionId) =>
+      updateRoster(roster => updateRosterUser(roster, userId, {sessionId})),
+
+    async synchroniseAccounts() {
+      await Promise.all(
+        openAccounts.map(({syncEngine}) =>
+          syncEngine.outbox.sendPendingItems(),
+        ),
+      );
+      await Promise.all(
+        openAccounts.map(({syncEngine}) => syncEngine.pullChanges()),
+      );
+    },
+
+    stopAccounts() {
+      isStopped = true;
+      deviceSync.stopEngines();
+    },
   };
 };

@@ -3,21 +3,25 @@ import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
 
 const SALT_BYTE_COUNT = 16;
 // Hermes has no JIT compiler, so a server's cost would delay each unlock by many seconds.
-const SCRYPT_COST = {N: 2 ** 12, r: 8, p: 1};
+const PASSWORD_COST = {N: 2 ** 12, r: 8, p: 1};
+// No affordable cost protects a million possible PINs from a search. The keychain and the attempt limit do.
+const PIN_COST = {N: 2 ** 6, r: 8, p: 1};
 const YIELD_INTERVAL_MS = 30;
 
-const computeDigest = async (password, {salt, cost}) =>
+const computeDigest = async (secret, {salt, cost}) =>
   bytesToHex(
-    await scryptAsync(password, salt, {...cost, asyncTick: YIELD_INTERVAL_MS}),
+    await scryptAsync(secret, salt, {...cost, asyncTick: YIELD_INTERVAL_MS}),
   );
 
-export const createPasswordHash = async password => {
-  const parameters = {
-    salt: bytesToHex(randomBytes(SALT_BYTE_COUNT)),
-    cost: SCRYPT_COST,
-  };
-  return {...parameters, digest: await computeDigest(password, parameters)};
+const createHash = async (secret, cost) => {
+  const parameters = {salt: bytesToHex(randomBytes(SALT_BYTE_COUNT)), cost};
+  return {...parameters, digest: await computeDigest(secret, parameters)};
 };
 
-export const matchesPasswordHash = async (password, passwordHash) =>
-  (await computeDigest(password, passwordHash)) === passwordHash.digest;
+export const createPasswordHash = password =>
+  createHash(password, PASSWORD_COST);
+
+export const createPinHash = pin => createHash(pin, PIN_COST);
+
+export const matchesHash = async (secret, hash) =>
+  (await computeDigest(secret, hash)) === hash.digest;

@@ -1,51 +1,64 @@
 import {createSession} from '@api/sessionRequests';
+import {createIncorrectPasswordError} from './lockStore';
 
 // On a weak signal, a mistyped password must not cost the full request timeout.
-const VERIFICATION_TIMEOUT_MS = 5000;
+const MISMATCH_REQUEST_CONFIG = {timeout: 5000};
 
-/**
- * `onVerified()` runs when the device has recognised the user.
- * `onSignedIn(tokens, password)` runs when only the server has.
- */
 export const createUnlockMethods = ({
+  accounts,
   anonymousClient,
   biometrics,
-  getLockStore,
-  onVerified,
-  onSignedIn,
+  session,
+  transitions,
 }) => {
   let pendingPrompt = null;
 
-  const completeUnlock = async lockStore => {
-    if (lockStore === getLockStore()) {
-      await onVerified();
-      await lockStore.clearFailedAttempts();
-    }
-  };
-
   const promptForBiometrics = async promptTexts => {
-    const lockStore = getLockStore();
+    if (session.getLockSetting() !== 'on') {
+      return 'unavailable';
+    }
+    const userId = accounts.getActiveUserId();
+    const lockStore = session.getLockStore();
     const outcome = await biometrics.promptUser(promptTexts);
     if (outcome === 'succeeded') {
-      await completeUnlock(lockStore);
+      await transitions.unlockSession(userId);
+      await lockStore.clearFailedAttempts();
     }
     return outcome;
   };
 
-  const verifyWithServer = async (lockStore, password, localError) => {
+  // The request names the user by id, because their address may have changed.
+  const verifyWithServer = async ({userId, password}, localError) => {
+    const isMismatch = localError.code === 'incorrect_password';
     const tokens = await createSession(
       anonymousClient,
-      {email: lockStore.getEmail(), password},
-      {timeout: VERIFICATION_TIMEOUT_MS},
+      {userId, password},
+      isMismatch ? MISMATCH_REQUEST_CONFIG : {},
     ).catch(serverError => {
-      const isLocalErrorAccurate =
-        !serverError.status || localError.code === 'incorrect_password';
-      throw isLocalErrorAccurate ? localError : serverError;
+      if (serverError.code === 'invalid_credentials') {
+        throw createIncorrectPasswordError();
+      }
+      throw isMismatch || !serverError.status ? localError : serverError;
     });
     // The user may have signed out during the request.
-    if (lockStore === getLockStore()) {
-      await onSignedIn(tokens, password);
+    if (accounts.isSignedIn(userId)) {
+      await transitions.startSession(tokens, password);
     }
+  };
+
+  /**
+   * Calls `onVerified(lockStore)` if the device accepts the password. If it refuses, as after a
+   * password reset or too many attempts, and the server accepts, a new session starts instead.
+   */
+  const verifyPassword = async (credentials, onVerified) => {
+    const lockStore = await accounts.getLockStore(credentials.userId);
+    await lockStore.verifyPassword(credentials.password).then(
+      async () => {
+        await onVerified(lockStore);
+        await lockStore.clearFailedAttempts();
+      },
+      localError => verifyWithServer(credentials, localError),
+    );
   };
 
   return {
@@ -57,13 +70,34 @@ export const createUnlockMethods = ({
       return pendingPrompt;
     },
 
-    /** The server is asked only if the device refuses, as after a password reset or too many attempts. */
-    unlockWithPassword(password) {
-      const lockStore = getLockStore();
-      return lockStore.verifyPassword(password).then(
-        () => completeUnlock(lockStore),
-        localError => verifyWithServer(lockStore, password, localError),
-      );
+    unlockWithPassword: (
+      password,
+      {userId = accounts.getActiveUserId(), resetsPin = false} = {},
+    ) =>
+      verifyPassword({userId, password}, async lockStore => {
+        if (resetsPin) {
+          await lockStore.removePin();
+        }
+        await transitions.unlockSession(userId, {password});
+      }),
+
+    async unlockWithPin(pin, {userId}) {
+      const lockStore = await accounts.getLockStore(userId);
+      await lockStore.verifyPin(pin);
+      await transitions.unlockSession(userId);
+    },
+
+    getRemainingPinAttemptCount: async userId =>
+      (await accounts.getLockStore(userId)).getRemainingPinAttemptCount(),
+
+    /** Verifies the password of the user who is already unlocked, which ends `isUnlockedByPin`. */
+    confirmPassword(password) {
+      const userId = accounts.getActiveUserId();
+      return verifyPassword({userId, password}, () => {
+        if (!session.isLocked() && userId === accounts.getActiveUserId()) {
+          session.setPasswordVerified(true);
+        }
+      });
     },
   };
 };

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useSessionManager} from '@providers/RuntimeContext';
+import {startStopwatch} from '@utils/clock';
 
 const BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -10,28 +11,22 @@ export const useBackgroundLock = isEnabled => {
   const [isInBackground, setIsInBackground] = useState(false);
 
   useEffect(() => {
-    let backgroundStartMs = null;
+    let getBackgroundMs = null;
     // The state `inactive` is ignored: on iOS the biometric prompt itself causes it.
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'background') {
-        backgroundStartMs ??= Date.now();
+        getBackgroundMs ??= startStopwatch();
         setIsInBackground(true);
       } else if (appState === 'active') {
-        const elapsedMs =
-          backgroundStartMs === null ? 0 : Date.now() - backgroundStartMs;
-        // A negative duration means that the clock was set back.
-        if (
-          isEnabled &&
-          (elapsedMs >= BACKGROUND_TIMEOUT_MS || elapsedMs < 0)
-        ) {
+        if (getBackgroundMs && getBackgroundMs() >= BACKGROUND_TIMEOUT_MS) {
           lockSession();
         }
-        backgroundStartMs = null;
+        getBackgroundMs = null;
         setIsInBackground(false);
       }
     });
     return () => subscription.remove();
-  }, [isEnabled, lockSession]);
+  }, [lockSession]);
 
   return isEnabled && isInBackground;
 };

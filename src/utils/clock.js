@@ -2,6 +2,7 @@
 import {
   computeOffsetAfterReading,
   computeOffsetAfterResponse,
+  MIN_STEP_MS,
 } from './clockRules';
 import {createListenerSet} from './createListenerSet';
 
@@ -38,6 +39,21 @@ export const getCurrentTime = () => {
 /** Returns `getCurrentTime()` as the ISO 8601 string that records carry. */
 export const getCurrentTimestamp = () =>
   new Date(getCurrentTime()).toISOString();
+
+/**
+ * Returns `getElapsedMs()` for a timeout that setting the device's clock must not extend. The device's
+ * clock also counts sleep. If it has been set back, the length of any sleep is unknown, and the result is Infinity.
+ */
+export const startStopwatch = () => {
+  const start = {deviceTimeMs: Date.now(), monotonicMs: getMonotonicTime()};
+  return () => {
+    const deviceMs = Date.now() - start.deviceTimeMs;
+    const monotonicMs = getMonotonicTime() - start.monotonicMs;
+    return deviceMs < monotonicMs - MIN_STEP_MS
+      ? Infinity
+      : Math.max(deviceMs, monotonicMs);
+  };
+};
 
 /** Returns the server's time minus the device's, in ms. */
 export const getClockOffset = () => state?.offsetMs ?? 0;

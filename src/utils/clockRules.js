@@ -8,7 +8,7 @@
  */
 
 // Automatic time keeping moves a clock by less than this.
-const MIN_STEP_MS = 2000;
+export const MIN_STEP_MS = 2000;
 // A clock that is set by hand is right only to the minute.
 const MAX_SETTING_ERROR_MS = 90000;
 // A longer gap between readings is more likely a change of the clock than elapsed time.

@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {createEnvironment, PASSWORD} from './support';
 
 const NEW_PASSWORD = 'staple-ladder-lantern';
@@ -58,16 +59,53 @@ test('a declined lock is not offered at the next sign-in', async () => {
   expect(app.getSession().lockSetting).toBe('off');
 });
 
-test('a locked launch reads no token and opens no database', async () => {
-  const {credentialStore, database} = (await launchLockedApp())
-    .platformServices;
+test('a locked launch gives no screen the account', async () => {
+  const {sessionManager} = await launchLockedApp();
 
-  expect(credentialStore.getItem.mock.calls).toEqual([
-    ['clock'],
-    ['device'],
-    ['lock.sam'],
-  ]);
-  expect(database.openConnection).not.toHaveBeenCalled();
+  expect(sessionManager.getActiveAccount).toThrow('No user is signed in.');
+});
+
+test('a lost lock item signs the user out', async () => {
+  await launchLockedApp();
+  environment.device.keychain.delete('lock.sam');
+
+  const app = await environment.launchApp();
+
+  expect(app.getSession()).toMatchObject({user: null, isExpired: true});
+});
+
+test('a background run pulls without unlocking', async () => {
+  const app = await launchLockedApp();
+  Object.assign(environment.server, {isOnline: true, requests: []});
+
+  await app.sessionManager.synchroniseDevice();
+
+  expect(environment.server.requests[0]).toMatchObject({url: '/sync'});
+  expect(app.getSession()).toMatchObject(LOCKED_SESSION);
+});
+
+test('a locked device that comes online learns of a password reset', async () => {
+  const app = await launchLockedApp();
+  environment.server.endSessions('sam');
+  environment.server.isOnline = true;
+
+  app.platformServices.network.emitConnectivity(true);
+  await yieldToEventLoop();
+
+  expect(app.getSession()).toMatchObject({isLocked: false, user: null});
+  expect(environment.device.keychain.get('lock.sam')).not.toContain('digest');
+});
+
+test('the lock screen signs in by user id, because the address may have changed', async () => {
+  const app = await launchLockedApp();
+  await failPasswordAttempts(app, 5);
+  environment.server.isOnline = true;
+
+  await app.sessionManager.unlockWithPassword(PASSWORD);
+
+  expect(
+    environment.server.requests.findLast(({url}) => url === '/auth/login').body,
+  ).toEqual({userId: 'sam', password: PASSWORD});
 });
 
 test.each([

@@ -13,8 +13,11 @@ export const ASSET = {
   status: 'available',
 };
 
-const buildSyncPage = ({assets, timeMs = Date.now()}) => ({
-  changes: assets.map(record => ({entity: 'asset', id: record.id, record})),
+const buildChanges = (entity, records) =>
+  records.map(record => ({entity, id: record.id, record}));
+
+const buildSyncPage = ({assets, users, timeMs = Date.now()}) => ({
+  changes: [...buildChanges('asset', assets), ...buildChanges('user', users)],
   cursor: 'cursor-1',
   epoch: 'epoch-1',
   hasMore: false,
@@ -22,7 +25,7 @@ const buildSyncPage = ({assets, timeMs = Date.now()}) => ({
   serverTime: new Date(timeMs).toISOString(),
 });
 
-const throwHttpError = (status, code) => {
+export const throwHttpError = (status, code) => {
   throw Object.assign(new Error(code), {
     response: {status, data: {code, message: code, fieldErrors: {}}},
   });
@@ -35,6 +38,8 @@ const createFakeServer = () => {
     acceptsRecords: true,
     password: PASSWORD,
     assets: [ASSET],
+    users: [],
+    orgId: 'aire-plant',
     revokedTokens: [],
     requests: [],
     alterResponse: response => response,
@@ -43,21 +48,40 @@ const createFakeServer = () => {
   const issueTokens = id => ({
     access: `access-${id}`,
     refresh: `refresh-${id}`,
-    user: {id, email: `${id}@example.com`, role: 'staff'},
+    sessionId: `session-${id}`,
+    user: {
+      id,
+      orgId: server.orgId,
+      name: id,
+      email: `${id}@example.com`,
+      role: 'staff',
+    },
   });
   const storeRecord = ({clientId}) =>
     server.acceptsRecords
       ? {id: clientId}
       : throwHttpError(503, 'service_unavailable');
   const handlersByUrl = {
-    '/auth/login': ({email, password}) =>
+    '/auth/login': ({email, userId, password}) =>
       password === server.password
-        ? issueTokens(email.split('@')[0])
+        ? issueTokens(userId ?? email.split('@')[0])
         : throwHttpError(401, 'invalid_credentials'),
     '/auth/password': () => issueTokens('sam'),
+    '/auth/session-status': ({sessionIds}) => ({
+      endedSessionIds: sessionIds.filter(id =>
+        server.revokedTokens.includes(id),
+      ),
+    }),
+    '/auth/shared-mode': (_body, token) => ({
+      sessionId: token.replace('access', 'session'),
+    }),
     '/auth/logout': () => ({}),
     '/sync': () => buildSyncPage(server),
   };
+
+  /** As a password reset or a deactivation does. */
+  server.endSessions = id =>
+    server.revokedTokens.push(`access-${id}`, `refresh-${id}`, `session-${id}`);
 
   server.httpAdapter = async config => {
     if (!server.isOnline) {
@@ -68,7 +92,7 @@ const createFakeServer = () => {
     if (server.revokedTokens.includes(token)) {
       throwHttpError(401, 'session_ended');
     }
-    const data = (handlersByUrl[config.url] ?? storeRecord)(body);
+    const data = (handlersByUrl[config.url] ?? storeRecord)(body, token);
     server.requests.push({url: config.url, token, body});
     return server.alterResponse({status: 200, data, config});
   };

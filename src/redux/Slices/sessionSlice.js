@@ -9,6 +9,10 @@ export const sessionSlice = createSlice({
     isExpired: false,
     isLocked: false,
     lockSetting: null,
+    roster: null,
+    needsPin: false,
+    isUnlockedByPin: false,
+    isPasswordRequested: false,
   },
   reducers: {
     setSession: (_state, {payload}) => ({isRestored: true, ...payload}),
@@ -16,3 +20,5 @@ export const sessionSlice = createSlice({
 });
 
 export const {setSession} = sessionSlice.actions;
+
+export const selectIsShared = state => state.session.roster !== null;

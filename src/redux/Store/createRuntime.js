@@ -13,7 +13,7 @@ export const createRuntime = ({apiUrl, platformServices}) => {
       const previousUser = store.getState().session.user;
       store.dispatch(setSession(session));
       // Covers a session that ends on the lock screen, where no signed-in component is mounted.
-      if (!session.user && !session.isLocked) {
+      if (!session.user && (session.roster || !session.isLocked)) {
         platformServices.systemNotifications.cancelAllNotifications();
       }
       // Cached responses must not outlive the user or the role that was allowed to see them.

@@ -62,6 +62,7 @@ export const launchPhoneApp = async ({
     url: 'https://kitproof.example/auth/login',
   });
   await storeKeychainItem(`session.${SAMPLE_ID}`, role ? tokens : null);
+  await storeKeychainItem(`lock.${SAMPLE_ID}`, {setting: null});
   await storeKeychainItem('device', {
     activeUserId: role ? SAMPLE_ID : null,
     userIds: [],
