@@ -70,6 +70,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "kitproof.api.middleware.log_requests",
+    "kitproof.api.middleware.forbid_caching",
     "django.middleware.security.SecurityMiddleware",
     "kitproof.api.middleware.limit_body_size",
     "django.middleware.common.CommonMiddleware",

@@ -12,10 +12,7 @@ PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
 
 
 def build_file_headers(file_name: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="kitproof-{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="kitproof-{file_name}"'}
 
 
 def build_pdf_response(content: bytes, file_stem: str) -> HttpResponse:

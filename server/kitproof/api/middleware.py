@@ -46,6 +46,17 @@ def log_requests(get_response: RequestHandler) -> RequestHandler:
     return handle_request
 
 
+def forbid_caching(get_response: RequestHandler) -> RequestHandler:
+    """Keep every response out of a phone's HTTP disk cache, which outlives a sign-out."""
+
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
+        response = get_response(request)
+        response["Cache-Control"] = "no-store"
+        return response
+
+    return handle_request
+
+
 def build_body_refusal(headers: Mapping[str, str]) -> JsonResponse | None:
     """Return an error response if `headers` announce a body that is too large or of unknown length."""
     if "transfer-encoding" in headers:

@@ -5,7 +5,6 @@ from uuid import UUID
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils import timezone
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import Throttled
@@ -42,7 +41,6 @@ class LabelSheetView(FileViewMixin, BaseView):
         return build_pdf_response(render_label_sheets(assets, layout, start_index=start_index), "labels")
 
 
-@never_cache
 @require_safe
 def handle_label_page(request: HttpRequest, asset_id: UUID) -> HttpResponse:
     """An unknown `asset_id` gets the same page as an asset whose status is not public."""

@@ -87,7 +87,9 @@ def sign_media_url(storage_name: str, *, is_download: bool = False) -> str:
     if settings.S3_BUCKET:
         # The signature covers the host, so it must be made for the endpoint that phones use.
         storage: Any = get_s3_storage(settings.S3_BUCKET, settings.S3_PUBLIC_ENDPOINT_URL)
-        parameters = {"ResponseContentDisposition": disposition} if is_download else None
+        parameters = {"ResponseCacheControl": "no-store"}
+        if is_download:
+            parameters["ResponseContentDisposition"] = disposition
         return str(storage.url(storage_name, parameters))
     token = signing.dumps(SignedFile(storage_name, disposition), salt=SIGNING_SALT)
     return reverse("media-file", args=[token])

@@ -45,5 +45,5 @@ class MediaFileView(FileViewMixin, PublicView):
                 content = stored_file.read()
         except FileNotFoundError as error:
             raise NotFoundError("not_found", "The media file has been removed.") from error
-        headers = {"Cache-Control": "private, no-store", "Content-Disposition": disposition or "inline"}
+        headers = {"Content-Disposition": disposition or "inline"}
         return HttpResponse(content, content_type=get_content_type(storage_name), headers=headers)

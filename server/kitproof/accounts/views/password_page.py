@@ -4,7 +4,6 @@ from http import HTTPStatus
 
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.debug import sensitive_post_parameters
 from django.views.decorators.http import require_http_methods
@@ -18,7 +17,6 @@ from kitproof.core.errors import NotFoundError
 
 # The token in the URL is the only credential: there is no cookie that a forged request could use.
 @csrf_exempt
-@never_cache
 @sensitive_post_parameters()
 @require_http_methods(["GET", "HEAD", "POST"])
 def handle_password_page(request: HttpRequest) -> HttpResponse:

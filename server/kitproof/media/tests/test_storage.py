@@ -55,6 +55,12 @@ def test_metadata_is_stripped(tenant, download_url):
     assert image.info.keys() & {"exif", "comment"} == set()
 
 
+def test_download_forbids_caching(tenant, download_url):
+    response = download_url(get_signed_url(tenant, create_media(tenant.staff).id))
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 def test_thumbnail_is_400_pixels(tenant, download_url):
     thumbnail = download_image(download_url, tenant, create_rotated_media(tenant).id, "thumbnail")
 
