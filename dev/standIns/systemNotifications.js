@@ -65,7 +65,7 @@ export const createSystemNotifications = () => {
     showNotification,
     scheduleNotification: async (notification, showAtMs) =>
       writeNotifications([
-        ...readNotifications(),
+        ...readNotifications().filter(({id}) => id !== notification.id),
         {...notification, showAtMs, isDisplayed: false},
       ]),
     listNotifications: async () =>

@@ -48,6 +48,8 @@ const readIdentity = ({notification}) => ({
 export const createSystemNotifications = () => {
   let pressListener = null;
   let pendingPress = null;
+  // iOS reports a press that launched the app as an event.
+  let isLaunchPressUnread = Platform.OS === 'android';
 
   const reportPress = ({data}) => {
     pendingPress = pressListener ? null : data;
@@ -76,7 +78,7 @@ export const createSystemNotifications = () => {
         await buildNativeNotification(notification),
       ),
 
-    /** @param {SystemNotification} notification */
+    /** @param {SystemNotification} notification replaces a scheduled one with the same `id` */
     scheduleNotification: async (notification, showAtMs) =>
       notifyKit.createTriggerNotification(
         await buildNativeNotification(notification),
@@ -105,8 +107,9 @@ export const createSystemNotifications = () => {
       if (pendingPress) {
         reportPress({data: pendingPress});
       }
-      // iOS reports a press that launched the app as an event.
-      if (Platform.OS === 'android') {
+      // The library reads the activity's intent, so a second call would repeat an old press.
+      if (isLaunchPressUnread) {
+        isLaunchPressUnread = false;
         notifyKit
           .getInitialNotification()
           .then(launch => launch && reportPress(launch.notification));

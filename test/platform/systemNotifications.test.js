@@ -1,6 +1,6 @@
 import './support/browserGlobals';
 import './support/nativeModules';
-import {DeviceEventEmitter} from 'react-native';
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {EventType} from 'react-native-notify-kit';
 import {
   createSystemNotifications as createStandIn,
@@ -54,6 +54,15 @@ describe.each([
     ]);
   });
 
+  test('replaces a scheduled notification that has the same id', async () => {
+    const notification = buildNotification('reminder');
+    await notifications.scheduleNotification(notification, Date.now() + 60000);
+
+    await notifications.scheduleNotification(notification, Date.now() + 90000);
+
+    expect(await notifications.listNotifications()).toHaveLength(1);
+  });
+
   test('reports a press to its subscriber', () => {
     const listener = jest.fn();
     const unsubscribe = notifications.subscribeToPresses(listener);
@@ -82,4 +91,18 @@ describe.each([
 
     expect(await notifications.listNotifications()).toEqual([]);
   });
+});
+
+test('the press in the intent of an Android activity is reported to one subscriber only', async () => {
+  NativeModules.NotifeeApiModule.getInitialNotification.mockResolvedValue({
+    notification: buildNotification('pressed'),
+  });
+  const notifications = createAdapter();
+  const listener = jest.fn();
+
+  notifications.subscribeToPresses(listener);
+  notifications.subscribeToPresses(listener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).toHaveBeenCalledTimes(Platform.select({android: 1, ios: 0}));
 });

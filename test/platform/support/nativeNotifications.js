@@ -10,7 +10,7 @@ export const createNotificationModule = () => {
   return {
     getConstants: () => ({}),
     createChannel: async () => {},
-    getInitialNotification: async () => null,
+    getInitialNotification: jest.fn(async () => null),
     getNotificationSettings: async () => ({authorizationStatus: 1}),
     displayNotification: addEntry,
     createTriggerNotification: addEntry,
