@@ -123,6 +123,18 @@ test('planning again schedules no duplicate', async () => {
   expect(system.listScheduled()).toHaveLength(1);
 });
 
+test('a restart sets each alarm again, since a force-stop cancels alarms that stay listed', async () => {
+  const {database} = await startScheduler([{}]);
+  const scheduleNotification = jest.spyOn(system, 'scheduleNotification');
+
+  await createAlertScheduler({
+    database,
+    systemNotifications: system,
+  }).refreshReminders();
+
+  expect(scheduleNotification).toHaveBeenCalledTimes(1);
+});
+
 test('the reminder of a check that is done is cancelled', async () => {
   const {database, refreshReminders} = await startScheduler([{}]);
   await storeTombstone(database, 'assignment', 'check');

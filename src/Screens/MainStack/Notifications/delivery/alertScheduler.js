@@ -11,8 +11,6 @@ import {buildAlerts} from './alerts';
 import {planReminderAlerts} from './reminderPlan';
 
 const LOG_METADATA_KEY = 'alertLog';
-// The system's alarms follow the device's clock. This key holds the clock offset at which they were set.
-const OFFSET_METADATA_KEY = 'alarmOffsetMs';
 const MAX_ALARM_ERROR_MS = 30000;
 // Longer than the server keeps a notification, so that an unread one is not shown again.
 const LOG_RETENTION_MS = 31 * 24 * 60 * 60 * 1000;
@@ -28,6 +26,9 @@ const mutex = new Mutex();
 export const createAlertScheduler = ({database, systemNotifications}) => {
   const {userId} = database;
   let isStopped = false;
+  // The system's alarms follow the device's clock, and this is the clock offset at which they were set.
+  // It starts as null, because a force-stop on Android cancels alarms that the library goes on listing.
+  let alarmOffsetMs = null;
 
   const runExclusive = operation =>
     mutex.runExclusive(() => (isStopped ? undefined : operation()));
@@ -95,9 +96,8 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
       shownEntries.map(({data}) => isObsolete(data)),
     );
     const offsetMs = getClockOffset();
-    const alarmOffsetMs =
-      (await getMetadata(database, OFFSET_METADATA_KEY)) ?? 0;
     const areAlarmsAccurate =
+      alarmOffsetMs !== null &&
       Math.abs(offsetMs - alarmOffsetMs) < MAX_ALARM_ERROR_MS;
     const retainedIds = await retainNotifications([
       ...shownEntries.filter((_entry, index) => !obsoleteFlags[index]),
@@ -111,9 +111,7 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     }
     await writeLog([...shownEntries, ...plannedAlerts]);
     if (!areAlarmsAccurate) {
-      await database.runStatement(
-        ...buildMetadataStatement(OFFSET_METADATA_KEY, offsetMs, NO_ENTITIES),
-      );
+      alarmOffsetMs = offsetMs;
     }
   };
 
