@@ -9,9 +9,12 @@ const DEFAULT_CONTROLS = {
   isDatabasePersistent: true,
   position: 'leeds',
   cameraSample: '',
+  isKilledByCamera: false,
+  backgroundTask: 'periodic',
   biometrics: 'succeeded',
   cameraPermission: true,
   locationPermission: true,
+  preciseLocationPermission: true,
   notificationsPermission: true,
 };
 

@@ -3,6 +3,8 @@ import {getControls} from '../preview/controls';
 
 const LEEDS = {lat: 53.7862, lng: -1.5281, accuracyM: 8, isMocked: false};
 
+const APPROXIMATE_ACCURACY_M = 2000;
+
 const POSITIONS = {
   leeds: LEEDS,
   york: {...LEEDS, lat: 53.9765, lng: -1.1203},
@@ -26,6 +28,8 @@ export const geolocation = {
         `No position within ${timeoutMs} ms.`,
       );
     }
-    return position;
+    return getControls().preciseLocationPermission
+      ? position
+      : {...position, accuracyM: APPROXIMATE_ACCURACY_M};
   },
 };

@@ -7,6 +7,7 @@
 
 const EARTH_RADIUS_M = 6371000;
 const OUTCOMES_BY_ERROR_CODE = {
+  location_approximate: 'approximate',
   location_denied: 'denied',
   location_timeout: 'timeout',
 };
@@ -33,7 +34,7 @@ export const isLocationVerified = (position, site) => {
 
 /**
  * @param {Reading | null} reading null until the first attempt has finished
- * @returns {'locating' | 'verified' | 'outside' | 'inaccurate' | 'mocked' | 'denied' | 'timeout' | 'unavailable'}
+ * @returns {'locating' | 'verified' | 'outside' | 'inaccurate' | 'approximate' | 'mocked' | 'denied' | 'timeout' | 'unavailable'}
  */
 export const classifyReading = (reading, site) => {
   if (!reading) {
@@ -49,9 +50,10 @@ export const classifyReading = (reading, site) => {
   if (isLocationVerified(position, site)) {
     return 'verified';
   }
-  return computeDistanceM(position, site) - position.accuracyM > site.radiusM
-    ? 'outside'
-    : 'inaccurate';
+  if (computeDistanceM(position, site) - position.accuracyM > site.radiusM) {
+    return 'outside';
+  }
+  return position.isApproximate ? 'approximate' : 'inaccurate';
 };
 
 export const isReadingVerified = (reading, site) =>

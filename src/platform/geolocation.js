@@ -4,7 +4,10 @@ import {AppError} from '@utils/AppError';
 const ERROR_CODES = {1: 'location_denied', 3: 'location_timeout'};
 
 export const geolocation = {
-  /** @returns {Promise<{lat: number, lng: number, accuracyM: number, isMocked: boolean}>} */
+  /**
+   * Only Android reports a simulated position, so `isMocked` is always false on iOS.
+   * @returns {Promise<{lat: number, lng: number, accuracyM: number, isMocked: boolean}>}
+   */
   getPosition: ({timeoutMs, canPrompt}) =>
     new Promise((resolve, reject) => {
       Geolocation.getCurrentPosition(

@@ -1,8 +1,10 @@
 import {Platform} from 'react-native';
 import {
+  checkLocationAccuracy,
   checkMultiple,
   openSettings,
   PERMISSIONS,
+  requestLocationAccuracy,
   requestMultiple,
   requestNotifications,
   RESULTS,
@@ -20,14 +22,19 @@ const NATIVE_PERMISSIONS = Platform.select({
       PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
       PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
     ],
+    preciseLocation: [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION],
   },
 });
+
+// A key of NSLocationTemporaryUsageDescriptionDictionary in Info.plist.
+const PRECISE_LOCATION_PURPOSE_KEY = 'SiteVerification';
 
 const isAnyGranted = statuses =>
   Object.values(statuses).includes(RESULTS.GRANTED);
 
 export const permissions = {
   /**
+   * `location` is granted also if it is only approximate. Both systems then offer to make it precise.
    * @param {'camera' | 'location' | 'notifications'} name
    * @returns {Promise<boolean>} whether it is granted
    */
@@ -36,12 +43,29 @@ export const permissions = {
       const {status} = await requestNotifications(['alert', 'sound']);
       return status === RESULTS.GRANTED;
     }
-    return isAnyGranted(await requestMultiple(NATIVE_PERMISSIONS[name]));
+    const isGranted = isAnyGranted(
+      await requestMultiple(NATIVE_PERMISSIONS[name]),
+    );
+    if (isGranted && name === 'location' && Platform.OS === 'ios') {
+      // It rejects if iOS declines to show the prompt, which leaves the location approximate.
+      await Promise.allSettled([
+        requestLocationAccuracy({purposeKey: PRECISE_LOCATION_PURPOSE_KEY}),
+      ]);
+    }
+    return isGranted;
   },
 
-  /** As `requestPermission` for `camera` or `location`, without prompting the user. */
-  hasPermission: async name =>
-    isAnyGranted(await checkMultiple(NATIVE_PERMISSIONS[name])),
+  /**
+   * Never prompts the user.
+   * @param {'camera' | 'location' | 'preciseLocation'} name
+   */
+  async hasPermission(name) {
+    if (name === 'preciseLocation' && Platform.OS === 'ios') {
+      // It rejects without the location permission.
+      return (await checkLocationAccuracy().catch(() => null)) === 'full';
+    }
+    return isAnyGranted(await checkMultiple(NATIVE_PERMISSIONS[name]));
+  },
 
   openSettings: () => openSettings('application'),
 };

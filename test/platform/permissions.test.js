@@ -1,12 +1,13 @@
 import './support/browserGlobals';
 import './support/nativeModules';
-import {NativeModules} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {updateControls} from '../../dev/preview/controls';
 import {permissions as standIn} from '../../dev/standIns/permissions';
 import {permissions as adapter} from '../../src/platform/permissions';
 
+const {RNPermissions} = NativeModules;
+
 const mockNativeStatus = status => {
-  const {RNPermissions} = NativeModules;
   RNPermissions.request.mockResolvedValue(status);
   RNPermissions.requestMultiple.mockImplementation(async ([name]) => ({
     [name]: status,
@@ -46,4 +47,36 @@ describe.each([
 
     expect(await permissions.hasPermission('camera')).toBe(isGranted);
   });
+
+  test.each([
+    ['granted', 'full', true],
+    ['denied', 'reduced', false],
+  ])(
+    'reads a precise location permission that is %s',
+    async (status, accuracy, isGranted) => {
+      updateControls({preciseLocationPermission: isGranted});
+      mockNativeStatus(status);
+      RNPermissions.checkLocationAccuracy.mockResolvedValue(accuracy);
+
+      expect(await permissions.hasPermission('preciseLocation')).toBe(
+        isGranted,
+      );
+    },
+  );
+});
+
+test('a location request offers precise location', async () => {
+  mockNativeStatus('granted');
+  const [nativeRequest, expectedArgument] = Platform.select({
+    android: [
+      RNPermissions.requestMultiple,
+      expect.arrayContaining(['android.permission.ACCESS_FINE_LOCATION']),
+    ],
+    ios: [RNPermissions.requestLocationAccuracy, 'SiteVerification'],
+  });
+  nativeRequest.mockClear();
+
+  await adapter.requestPermission('location');
+
+  expect(nativeRequest).toHaveBeenCalledWith(expectedArgument);
 });

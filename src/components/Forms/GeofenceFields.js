@@ -11,12 +11,14 @@ import {
 } from '@components/TextInput/keyboards';
 import {GAP} from '@constants/sizing';
 import {usePlatformServices} from '@providers/RuntimeContext';
+import {AppError} from '@utils/AppError';
 import {describeError} from '@utils/describeError';
 import {readPosition} from '@utils/readPosition';
 import {defineCoordinate, defineInteger} from '@utils/validation';
 import FormField from './FormField';
 
 const MIN_COORDINATE_WIDTH = 120;
+const ERRORS_FIXED_IN_SETTINGS = ['location_denied', 'location_approximate'];
 
 export const EMPTY_GEOFENCE = {lat: '', lng: '', radiusM: '150'};
 
@@ -41,6 +43,12 @@ const GeofenceFields = ({namePrefix = ''}) => {
     setReading({isLocating: true});
     try {
       const position = await readPosition(platformServices);
+      if (position.isApproximate) {
+        throw new AppError(
+          'location_approximate',
+          `The position is approximate, with accuracyM ${position.accuracyM}.`,
+        );
+      }
       await setFieldValue(`${namePrefix}lat`, position.lat.toFixed(6));
       await setFieldValue(`${namePrefix}lng`, position.lng.toFixed(6));
       setReading({accuracyM: Math.round(position.accuracyM)});
@@ -68,7 +76,9 @@ const GeofenceFields = ({namePrefix = ''}) => {
           isAnnounced
           tone="warning"
           message={describeError(error)}
-          action={error.code === 'location_denied' && settingsAction}
+          action={
+            ERRORS_FIXED_IN_SETTINGS.includes(error.code) && settingsAction
+          }
         />
       )}
       {accuracyM !== undefined && (

@@ -36,7 +36,10 @@ Object.assign(NativeModules, {
     actionViewIntent: jest.fn(),
     presentPreview: jest.fn(),
   },
-  ReactNativeFs: createFileSystemModule(),
+  ReactNativeFs: {
+    ...createFileSystemModule(),
+    readDir: jest.fn(async () => []),
+  },
   RNCameraKitModule: {},
   RNCNetInfo: {
     ...EVENT_EMITTER,
@@ -57,8 +60,10 @@ Object.assign(NativeModules, {
   RNKeychainManager: createKeychainModule(),
   RNPermissions: {
     check: jest.fn(async () => 'granted'),
+    checkLocationAccuracy: jest.fn(async () => 'full'),
     checkMultiple: jest.fn(async ([name]) => ({[name]: 'granted'})),
     request: jest.fn(async () => 'granted'),
+    requestLocationAccuracy: jest.fn(async () => 'full'),
     requestMultiple: jest.fn(async names =>
       Object.fromEntries(names.map(name => [name, 'granted'])),
     ),

@@ -7,6 +7,8 @@ import {usePlatformServices} from '@providers/RuntimeContext';
 import {formatDistance} from '@utils/numbers';
 import LocationReasonField from './LocationReasonField';
 
+const OUTCOMES_FIXED_IN_SETTINGS = ['denied', 'approximate'];
+
 /** @param props.geofence the result of `useGeofence` */
 const GeofenceCard = ({site, geofence, showsErrors}) => {
   const {t} = useTranslation();
@@ -45,7 +47,7 @@ const GeofenceCard = ({site, geofence, showsErrors}) => {
         title={t('geofence.unverified')}
         message={message}
         action={
-          outcome === 'denied' && {
+          OUTCOMES_FIXED_IN_SETTINGS.includes(outcome) && {
             label: t('common.openSettings'),
             onPress: permissions.openSettings,
           }

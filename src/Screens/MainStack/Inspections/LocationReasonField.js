@@ -7,6 +7,7 @@ const SUGGESTIONS_BY_OUTCOME = {
   outside: ['onJob', 'moved'],
   denied: ['locationOff', 'onJob'],
   unavailable: ['locationOff', 'onJob'],
+  approximate: ['preciseLocationOff', 'onJob'],
   mocked: [],
 };
 const WEAK_FIX_SUGGESTIONS = ['weakSignal', 'onJob'];
