@@ -7,6 +7,7 @@ import {useCurrentUser} from '@providers/AccountContext';
 import NotificationReceiver from '@screens/MainStack/Notifications/NotificationReceiver';
 import {hasRole} from '@utils/roles';
 import BottomTabs from './BottomTabs';
+import CaptureRecovery from './CaptureRecovery';
 import {FEATURE_ROUTES} from './routes';
 import {RouteTableContext} from './RouteTableContext';
 import {useStackOptions} from './useStackOptions';
@@ -43,6 +44,7 @@ const SignedInStack = ({children}) => {
             <>
               <BottomTabs />
               {isNavigatorMounted && <NotificationReceiver />}
+              {isNavigatorMounted && <CaptureRecovery />}
               {isNavigatorMounted && children}
             </>
           )}

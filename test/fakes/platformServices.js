@@ -84,6 +84,7 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
     camera: {
       takePhoto: jest.fn(async () => 'file:///camera.jpg'),
       choosePhoto: jest.fn(async () => null),
+      recoverPhoto: jest.fn(async () => null),
     },
     credentialStore: createFakeCredentialStore(device),
     database: createSqlJsDatabase({

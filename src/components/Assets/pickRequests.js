@@ -1,6 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useId} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {ROUTES} from '@constants/routeNames';
+import {useRestorableForm} from '@utils/Hooks/useRestorableState';
 
 // Navigation params must be serialisable, so they carry an id in place of the callback.
 const callbacksByRequestId = new Map();
@@ -15,7 +16,9 @@ export const completePickRequest = (pickRequestId, value) =>
  */
 export const usePickByCamera = ({onPicked, ...params}) => {
   const navigation = useNavigation();
-  const pickRequestId = useId();
+  // A screen has one picker, and its key is the same when `CaptureRecovery` reopens it.
+  const pickRequestId = useRoute().key;
+  useRestorableForm();
 
   useEffect(() => {
     callbacksByRequestId.set(pickRequestId, onPicked);

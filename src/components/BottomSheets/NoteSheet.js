@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import TextField from '@components/TextInput/TextField';
+import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import ConfirmSheet from './ConfirmSheet';
 
 /** A confirmation that needs a note. The text is kept if the sheet is closed without saving. */
 const NoteSheet = ({label, onSubmit, children, ...confirmSheetProps}) => {
   const {t} = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useRestorableState(`note:${label}`, '');
   const [hasAttempted, setHasAttempted] = useState(false);
   const note = text.trim();
 

@@ -1,9 +1,10 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import EmptyState from '@components/States/EmptyState';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
+import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import {DetailPaneContext} from './DetailPaneContext';
 
 /** Calls `onBack` in place of navigating when Android's back button is pressed, if `isEnabled`. */
@@ -41,7 +42,7 @@ const SplitView = ({
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   // A list with tabs can change `detailRoute`, and an id is valid only for the route that selected it.
-  const [selection, setSelection] = useState(null);
+  const [selection, setSelection] = useRestorableState('selection', null);
   const selectedId =
     selection?.detailRoute === detailRoute ? selection.id : null;
   const isListCovered = !isTablet && selectedId !== null;
@@ -52,9 +53,9 @@ const SplitView = ({
       isTablet
         ? setSelection({detailRoute, id})
         : navigation.navigate(detailRoute, {id}),
-    [detailRoute, isTablet, navigation],
+    [detailRoute, isTablet, navigation, setSelection],
   );
-  const closePane = useCallback(() => setSelection(null), []);
+  const closePane = useCallback(() => setSelection(null), [setSelection]);
   const paneContext = useMemo(
     () => ({isBesideList: isTablet, closePane}),
     [closePane, isTablet],

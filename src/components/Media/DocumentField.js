@@ -29,7 +29,6 @@ const DocumentField = ({
   const {t} = useTranslation();
   const {media, outbox} = useSyncEngine();
   const {documentPicker} = usePlatformServices();
-  const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera();
   const [uploadingKey, setUploadingKey] = useState(null);
   const [fileError, setFileError] = useState(null);
 
@@ -65,6 +64,11 @@ const DocumentField = ({
       setFileError(addError);
     }
   };
+
+  const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera({
+    fieldId: 'documents',
+    onRecovered: uri => addDocument(() => convertToFile(uri)),
+  });
 
   return (
     <FieldFrame

@@ -13,9 +13,11 @@ import PhotoGrid from './PhotoGrid';
  * `value` is a list of media keys. Evidence must come from the camera; a reference
  * photo may also come from the library. `ref.current.retakePhoto(index)` replaces one photo.
  * @param {'evidence' | 'reference'} [props.kind]
+ * @param {string} [props.fieldId] required if a screen has several photo fields
  */
 const PhotoField = ({
   ref,
+  fieldId = 'photos',
   value,
   onChange,
   kind = 'evidence',
@@ -24,18 +26,22 @@ const PhotoField = ({
 }) => {
   const {t} = useTranslation();
   const {media} = useSyncEngine();
-  const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera();
   const canAddPhoto = value.length < maxCount;
 
   const [addPhoto] = useAsyncAction(
     async (getPhotoUri, index = value.length) => {
-      const uri = await getPhotoUri();
+      const uri = await getPhotoUri(index);
       if (uri) {
         const key = await media.storePhoto(uri, kind);
         onChange([...value.slice(0, index), key, ...value.slice(index + 1)]);
       }
     },
   );
+
+  const {isDenied, takePhoto, choosePhoto, openSettings} = useCamera({
+    fieldId,
+    onRecovered: (uri, index) => addPhoto(() => uri, index),
+  });
 
   useImperativeHandle(ref, () => ({
     retakePhoto: index => addPhoto(isDenied ? choosePhoto : takePhoto, index),

@@ -86,7 +86,10 @@ export const createFileSystemModule = () => {
 
   return {
     copyFile,
-    getConstants: () => ({DocumentDirectoryPath: '/app/documents'}),
+    getConstants: () => ({
+      CachesDirectoryPath: '/app/cache',
+      DocumentDirectoryPath: '/app/documents',
+    }),
     exists: async path => listFilePaths(path).length > 0,
     mkdir: jest.fn(async () => {}),
     stat: async path => ({

@@ -4,11 +4,11 @@ import {buildRefusalFeedback} from '@components/Scanner/scanFeedback';
 import {ROUTES} from '@constants/routeNames';
 import {describePickRefusal} from '@domain/assetSelection';
 import {useSyncEngine, useSyncStatus} from '@providers/AccountContext';
-import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {getRecord} from '@sync/queries/records';
 import {isOffline} from '@sync/syncEngine';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useCamera} from '@utils/Hooks/useCamera';
 import CandidateStep from './CandidateStep';
 import CaptureStep from './CaptureStep';
 import MatchingStep from './MatchingStep';
@@ -23,10 +23,14 @@ const IdentifyAsset = ({route, navigation}) => {
   const {showNotice} = useToast();
   const {database} = useSyncEngine();
   const isDisconnected = useSyncStatus(isOffline);
-  const {camera, permissions} = usePlatformServices();
   const {step, matchPhoto, openCapture, openSearch, compareWithAsset} =
     useIdentification();
   const {canSaveTo} = useReferencePhoto(step.photoUri);
+  const {takePhoto} = useCamera({
+    fieldId: 'identification',
+    onRecovered: matchPhoto,
+    onDenied: () => showNotice(t('errors.camera_denied')),
+  });
 
   const getRefusalReason = asset =>
     pickRequestId && describePickRefusal(asset, {isForLoan});
@@ -53,11 +57,7 @@ const IdentifyAsset = ({route, navigation}) => {
   };
 
   const [capturePhoto, isCapturing] = useAsyncAction(async () => {
-    if (!(await permissions.requestPermission('camera'))) {
-      showNotice(t('errors.camera_denied'));
-      return;
-    }
-    const photoUri = await camera.takePhoto();
+    const photoUri = await takePhoto();
     if (photoUri) {
       matchPhoto(photoUri);
     }

@@ -80,10 +80,11 @@ const FreeTextInput = ({item, answer, isMissing, onChange}) => {
   );
 };
 
-const PhotoInput = ({answer, isMissing, onChange}) => {
+const PhotoInput = ({item, answer, isMissing, onChange}) => {
   const {t} = useTranslation();
   return (
     <PhotoField
+      fieldId={item.id}
       value={answer.photoKeys}
       error={isMissing && t('validation.photoRequired')}
       onChange={photoKeys => onChange({photoKeys})}

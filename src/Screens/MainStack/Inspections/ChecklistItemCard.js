@@ -71,6 +71,7 @@ const ChecklistItemCard = ({
       )}
       {isFailed && (
         <PhotoField
+          fieldId={item.id}
           label={t('photos.label')}
           isRequired
           value={answer.photoKeys}

@@ -13,7 +13,7 @@ import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
-import {useSheet} from '@utils/Hooks/useSheet';
+import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import {joinDetails} from '@utils/text';
 import IssueActions from './IssueActions';
 import IssueBanner, {isReinspectionOffered} from './IssueBanner';
@@ -28,7 +28,10 @@ const IssueDetail = ({id}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const resolutionSheet = useSheet();
+  const [isResolving, setIsResolving] = useRestorableState(
+    'isResolving',
+    false,
+  );
   const {issue, asset, error, refetch} = useIssue(id);
   const {restrictions} = useRestrictions(asset);
   const site = useLookup('site').byId[issue?.siteId];
@@ -59,7 +62,7 @@ const IssueDetail = ({id}) => {
       isSupervisor && !issue.isUnsent && issue.status !== 'resolved';
     return (
       canResolve && (
-        <IssueActions issue={issue} onResolve={resolutionSheet.openSheet} />
+        <IssueActions issue={issue} onResolve={() => setIsResolving(true)} />
       )
     );
   };
@@ -94,7 +97,11 @@ const IssueDetail = ({id}) => {
         />
       </ScrollContent>
       {isSupervisor && (
-        <ResolveIssueSheet {...resolutionSheet.props} issue={issue} />
+        <ResolveIssueSheet
+          issue={issue}
+          isOpen={isResolving}
+          onClose={() => setIsResolving(false)}
+        />
       )}
     </ScreenLayout>
   );

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useResolveIssueMutation} from '@api/issuesApi';
 import NoteSheet from '@components/BottomSheets/NoteSheet';
@@ -6,6 +5,7 @@ import ActionButton from '@components/Buttons/ActionButton';
 import PhotoField from '@components/Media/PhotoField';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
+import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import RepairFields, {buildRepairBody, EMPTY_REPAIR} from './RepairFields';
 
 const ResolveIssueSheet = ({issue, ...sheetProps}) => {
@@ -13,8 +13,8 @@ const ResolveIssueSheet = ({issue, ...sheetProps}) => {
   const {showSuccess} = useToast();
   const {outbox} = useSyncEngine();
   const [resolveIssue] = useResolveIssueMutation();
-  const [photoKeys, setPhotoKeys] = useState([]);
-  const [repair, setRepair] = useState(null);
+  const [photoKeys, setPhotoKeys] = useRestorableState('resolutionPhotos', []);
+  const [repair, setRepair] = useRestorableState('repair', null);
 
   const submitResolution = async note => {
     const repairBody = buildRepairBody(repair ?? EMPTY_REPAIR);

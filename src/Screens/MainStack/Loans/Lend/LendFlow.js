@@ -1,8 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {useHasRole} from '@providers/AccountContext';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
+import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {isItemUnavailable} from '@domain/lendDraft';
 import {
@@ -37,8 +37,8 @@ const LendFlow = ({handover, onFinished}) => {
   const title = useHandoverTitle();
   const isSupervisor = useHasRole('supervisor');
   const {items, terms, timeZone, draftState} = handover;
-  const [steps] = useState(() => listSteps(handover));
-  const [step, setStep] = useState(steps[0]);
+  const [steps] = useRestorableState('steps', () => listSteps(handover));
+  const [step, setStep] = useRestorableState('step', steps[0]);
   const reportSheet = useSheet();
   if (items.length === 0 && step !== steps[0]) {
     setStep(steps[0]);

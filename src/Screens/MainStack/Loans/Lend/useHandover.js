@@ -18,6 +18,10 @@ import {useUserStates} from '@utils/Hooks/useUserRestrictions';
 
 /** One query reads all, so that an issue or booking is never shown before its record has loaded. */
 const getHandoverRecords = async (database, {assetIds, borrowerUserId}) => {
+  // An empty result while the draft loads would return a restored flow to its first step.
+  if (!assetIds) {
+    return null;
+  }
   const assets = await listRecordsByIds(database, 'asset', assetIds);
   const issueIds = assets
     .flatMap(asset => asset.openIssues ?? [])
@@ -57,7 +61,7 @@ export const useHandover = ({draftKey, initialValues, bookingRequests}) => {
     bookingRequests.find(request => request.assetId === assetId);
   const borrowerUserId = loanRequest?.borrowerUserId ?? draft?.borrowerUserId;
   const records = useLocalQuery(getHandoverRecords, {
-    assetIds: draft ? selectAssetIds(draft, bookingRequests) : [],
+    assetIds: draft && selectAssetIds(draft, bookingRequests),
     borrowerUserId,
   });
   const timeZone = useSiteTimeZone(records?.assets[0]?.siteId);
