@@ -259,8 +259,8 @@ paths:
         name: search
         schema:
           type: string
-        description: Every word must occur in the name, tag, serial number, make,
-          model or location.
+        description: Every word must occur in the name, tag, serial number, category,
+          make, model or location.
       - in: query
         name: siteId
         schema:
@@ -1631,8 +1631,8 @@ paths:
         name: search
         schema:
           type: string
-        description: Every word must occur in the name, tag, serial number, make,
-          model or location.
+        description: Every word must occur in the name, tag, serial number, category,
+          make, model or location.
       - in: query
         name: siteId
         schema:
@@ -3767,8 +3767,8 @@ paths:
   /loans/{id}/review:
     post:
       operationId: loans_review_create
-      description: Clear `needsReview`, which a return with a lower score than the
-        handover sets.
+      description: Clear `needsReview`, which a return with a lower score or an unrelated
+        photo sets.
       parameters:
       - in: path
         name: id
@@ -8221,6 +8221,14 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        refusalReason:
+          enum:
+          - photo_dark
+          - photo_blurred
+          - photo_unrelated
+          type: string
+          x-spec-enum-id: 69d46191b748cae3
+          description: The code of a 422 from `POST /assess`.
       required:
       - score
     ConditionPoint:
@@ -8256,6 +8264,14 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        refusalReason:
+          enum:
+          - photo_dark
+          - photo_blurred
+          - photo_unrelated
+          type: string
+          x-spec-enum-id: 69d46191b748cae3
+          description: The code of a 422 from `POST /assess`.
       required:
       - score
     CredentialsRequest:
@@ -9175,8 +9191,9 @@ components:
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
+            - photo_unrelated
             type: string
-            x-spec-enum-id: cce36f2f99bccab7
+            x-spec-enum-id: 0ea5bfcb6adc7af7
           readOnly: true
         failedItemLabels:
           type: array
@@ -9522,8 +9539,9 @@ components:
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
+            - photo_unrelated
             type: string
-            x-spec-enum-id: cce36f2f99bccab7
+            x-spec-enum-id: 0ea5bfcb6adc7af7
           readOnly: true
         acknowledgedBy:
           type: string
@@ -9732,8 +9750,9 @@ components:
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
+            - photo_unrelated
             type: string
-            x-spec-enum-id: cce36f2f99bccab7
+            x-spec-enum-id: 0ea5bfcb6adc7af7
           description: As they were when it was stored.
       required:
       - conditionScore
@@ -9917,8 +9936,9 @@ components:
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
+            - photo_unrelated
             type: string
-            x-spec-enum-id: cce36f2f99bccab7
+            x-spec-enum-id: 0ea5bfcb6adc7af7
           readOnly: true
       required:
       - assetId
@@ -9988,6 +10008,14 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        refusalReason:
+          enum:
+          - photo_dark
+          - photo_blurred
+          - photo_unrelated
+          type: string
+          x-spec-enum-id: 69d46191b748cae3
+          description: The code of a 422 from `POST /assess`.
         photoKeys:
           type: array
           items:
@@ -10018,6 +10046,14 @@ components:
           nullable: true
           default: ''
           maxLength: 2000
+        refusalReason:
+          enum:
+          - photo_dark
+          - photo_blurred
+          - photo_unrelated
+          type: string
+          x-spec-enum-id: 69d46191b748cae3
+          description: The code of a 422 from `POST /assess`.
         photoKeys:
           type: array
           items:

@@ -1,7 +1,8 @@
+from collections.abc import Mapping
 from datetime import datetime
 
 from kitproof.assets.models import Asset
-from kitproof.core.models import RecordFlag
+from kitproof.core.models import PhotoRefusalReason, RecordFlag
 from kitproof.core.times import is_device_clock_ahead
 
 
@@ -12,3 +13,9 @@ def compute_record_flags(asset: Asset, *, device_time: datetime, received_at: da
         RecordFlag.ASSET_ARCHIVED: asset.archived_at is not None,
     }
     return [flag for flag, applies in conditions.items() if applies]
+
+
+def compute_condition_flags(condition: Mapping[str, object]) -> list[str]:
+    """Return the flags that the `condition` of an inspection, a handover or a return raises."""
+    is_photo_unrelated = condition.get("refusalReason") == PhotoRefusalReason.UNRELATED
+    return [RecordFlag.PHOTO_UNRELATED] if is_photo_unrelated else []

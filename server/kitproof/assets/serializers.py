@@ -38,7 +38,7 @@ from kitproof.assets.schedule_serializers import ScheduleSummarySerializer
 from kitproof.assets.sightings import SightingSource
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH
-from kitproof.core.models import RecordFlag
+from kitproof.core.models import PhotoRefusalReason, RecordFlag
 from kitproof.core.naming import build_name_key
 
 AI_UNAVAILABLE_NOTE = "AI unavailable"
@@ -51,10 +51,15 @@ class ConditionSerializer(DocumentSerializer):
     score = serializers.IntegerField(min_value=1, max_value=5, help_text="The user's final value.")
     ai_score = serializers.IntegerField(min_value=1, max_value=5, allow_null=True, default=None)
     notes = OptionalTextField()
+    refusal_reason = serializers.ChoiceField(
+        PhotoRefusalReason.choices, required=False, help_text="The code of a 422 from `POST /assess`."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["ai_score"] is None and AI_UNAVAILABLE_NOTE not in attrs["notes"]:
-            attrs["notes"] = ". ".join(filter(None, [AI_UNAVAILABLE_NOTE, attrs["notes"]]))
+        reason = attrs.get("refusal_reason")
+        note = PhotoRefusalReason(reason).label if reason else AI_UNAVAILABLE_NOTE
+        if attrs["ai_score"] is None and note not in attrs["notes"]:
+            attrs["notes"] = ". ".join(filter(None, [note, attrs["notes"]]))
         return attrs
 
 

@@ -124,6 +124,15 @@ class RecordFlag(models.TextChoices):
     METER_READING_LOWER = "meter_reading_lower"
     METER_READING_HIGH = "meter_reading_high"
     SIGNATURE_BLANK = "signature_blank"
+    PHOTO_UNRELATED = "photo_unrelated"
+
+
+class PhotoRefusalReason(models.TextChoices):
+    """Why condition assessment could not use a photo. The label is what a record notes."""
+
+    DARK = "photo_dark", "Photo too dark for the AI"
+    BLURRED = "photo_blurred", "Photo too blurred for the AI"
+    UNRELATED = "photo_unrelated", "Photo does not look like this asset"
 
 
 class FieldRecord(TenantEntity):

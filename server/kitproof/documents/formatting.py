@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from kitproof.core.models import RecordFlag
+from kitproof.core.models import PhotoRefusalReason, RecordFlag
 
 CONDITION_LABELS = {5: "As new", 4: "Good", 3: "Fair", 2: "Poor", 1: "Unserviceable"}
 # Any other enum value reads well once its underscores are spaces.
@@ -30,6 +30,7 @@ CHOICE_LABELS: dict[str, str] = {
     RecordFlag.METER_READING_LOWER: "Meter reading lower than the last",
     RecordFlag.METER_READING_HIGH: "Meter reading higher than expected",
     RecordFlag.SIGNATURE_BLANK: "Signature is blank",
+    RecordFlag.PHOTO_UNRELATED: PhotoRefusalReason.UNRELATED.label,
 }
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
 
+from kitproof.core.models import PhotoRefusalReason
 from kitproof.documents import formatting
 
 REMOVED_NAME = "(no longer on record)"
@@ -84,7 +85,8 @@ class MetresValue(AuditValue):
 
 class ConditionValue(AuditValue):
     def describe_value(self, value: Any, context: ValueContext) -> str:
-        return formatting.describe_score(value["score"])
+        score, reason = formatting.describe_score(value["score"]), value.get("refusalReason")
+        return f"{score}. {PhotoRefusalReason(reason).label}" if reason else score
 
 
 class PhotosValue(AuditValue):

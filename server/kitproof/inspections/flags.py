@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from kitproof.assets.flags import compute_record_flags
+from kitproof.assets.flags import compute_condition_flags, compute_record_flags
 from kitproof.core.models import RecordFlag
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.passes import is_started_before_repair
@@ -27,7 +27,11 @@ def compute_inspection_flags(inspection: Inspection, answered_items: list[Answer
     record_flags = compute_record_flags(
         inspection.asset, device_time=inspection.submitted_at, received_at=inspection.received_at
     )
-    return [*(flag for flag, applies in conditions.items() if applies), *record_flags]
+    return [
+        *(flag for flag, applies in conditions.items() if applies),
+        *record_flags,
+        *compute_condition_flags(inspection.ai_condition),
+    ]
 
 
 def get_expected_version(inspection: Inspection) -> int:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypedDict
+from typing import NotRequired, TypedDict
 from uuid import UUID
 
 from kitproof.accounts.models import User
@@ -29,6 +29,7 @@ class LoanCondition(TypedDict):
     score: int
     aiScore: int | None
     notes: str
+    refusalReason: NotRequired[str]
     photoKeys: list[str]
 
 

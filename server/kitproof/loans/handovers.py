@@ -4,7 +4,7 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.accounts.role_history import was_demoted_since
-from kitproof.assets.flags import compute_record_flags
+from kitproof.assets.flags import compute_condition_flags, compute_record_flags
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import USER_BLOCK_CODES, is_asset_blocked
 from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
@@ -74,6 +74,7 @@ def lend_asset(
         loan.restrictions = build_loan_restrictions(loan, shown_restrictions)
         loan.conflict_reason = find_conflict_reason(loan)
         loan.flags = compute_record_flags(asset, device_time=out_at, received_at=write.now)
+        loan.flags += compute_condition_flags(out_condition)
         store_loan(write, loan)
         # A loan that has already been returned puts no booking at risk.
         if not (recorded_offline and is_return_queued):

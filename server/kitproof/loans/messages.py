@@ -143,6 +143,18 @@ def build_lower_score_message(loan_return: LoanReturn) -> Message:
     )
 
 
+def build_unrelated_photo_message(loan_return: LoanReturn) -> Message:
+    loan = loan_return.loan
+    return Message(
+        recipient_ids=set(get_supervisor_ids(loan.organisation_id)) - {loan_return.author_id},
+        kind=NotificationKind.LOAN_DUE,
+        subject=loan,
+        topic=f"photo_unrelated:{loan_return.id}",
+        title=f"Check what came back: {loan.asset.name}",
+        body=f"The return photo does not look like {describe_asset(loan.asset)}.",
+    )
+
+
 def build_write_off_message(loan: Loan) -> Message:
     return Message(
         recipient_ids=[loan.borrower_user_id],

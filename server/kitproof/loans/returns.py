@@ -3,9 +3,10 @@ from uuid import UUID
 
 from kitproof.accounts.models import User
 from kitproof.accounts.role_history import was_demoted_since
-from kitproof.assets.flags import compute_record_flags
+from kitproof.assets.flags import compute_condition_flags, compute_record_flags
 from kitproof.assets.models import UNSERVICEABLE_SCORE
 from kitproof.core.errors import ConflictError
+from kitproof.core.models import RecordFlag
 from kitproof.loans import messages
 from kitproof.loans.closures import apply_closure_effects, refresh_custody
 from kitproof.loans.conflicts import flag_other_offline_loans
@@ -48,6 +49,7 @@ def return_loan(
             recorded_offline=recorded_offline,
             flags=compute_record_flags(loan.asset, device_time=returned_at, received_at=write.now),
         )
+        loan_return.flags += compute_condition_flags(return_condition)
         store_return(write, loan_return)
         return write.reload_row(loan)
 
@@ -118,12 +120,15 @@ def store_return(write: Write, loan_return: LoanReturn) -> None:
 
 
 def report_return(write: Write, loan_return: LoanReturn) -> None:
-    """Tell the Supervisors of a return with a lower score than the handover, or one after a write-off."""
+    """Tell the Supervisors of a return with a lower score or an unrelated photo, or after a write-off."""
     loan, score = loan_return.loan, loan_return.condition["score"]
     if score < loan.out_condition["score"]:
         write.update_row(loan, action="flagged", needs_review=True)
         # An unserviceable score has notified them through its issue.
         if score != UNSERVICEABLE_SCORE:
             send_notifications(write, [messages.build_lower_score_message(loan_return)])
+    if RecordFlag.PHOTO_UNRELATED in loan_return.flags:
+        write.update_row(loan, action="flagged", needs_review=True)
+        send_notifications(write, [messages.build_unrelated_photo_message(loan_return)])
     if loan.written_off_at:
         send_notifications(write, [messages.build_superseded_write_off_message(loan)])

@@ -72,7 +72,7 @@ class LoanViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="review")
     def review_return(self, request: Request, pk: UUID) -> Response:
-        """Clear `needsReview`, which a return with a lower score than the handover sets."""
+        """Clear `needsReview`, which a return with a lower score or an unrelated photo sets."""
         return self.build_response(returns.review_return(actor=self.user, loan=self.get_object()))
 
     @extend_schema(responses=serializers.LoanConflictSerializer)

@@ -57,7 +57,7 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
             "Conflict settled",
             join_lines(describe_event(loan.settled_at, site, loan.settled_by), settlement_note),
         ),
-        ("Came back worse", describe_review(loan)),
+        ("Review of the return", describe_review(loan)),
     ]
     return RecordSection(
         rows=[loan, *loan.returns.all(), *loan.annotations.all()],
