@@ -82,7 +82,7 @@ ASSIGNMENT = EntityDeclaration(
     export_sections={
         "assignments": ExportSection(
             model=Assignment,
-            build_filter=match_any_column("assignee_user", "started_by", "completed_by"),
+            build_filter=match_any_column("assignee_user", "started_by", "completed_by", "missed_user_id"),
             ordering="due_at",
             excluded_columns=["remind_at"],
             extra_columns=ASSET_COLUMNS,

@@ -21,13 +21,32 @@ def compute_remind_at(due_at: datetime, now: datetime) -> datetime | None:
     return remind_at if remind_at > now else None
 
 
+def build_missed_values(
+    assignment: Assignment, now: datetime, new_due_at: datetime | None = None
+) -> dict[str, Any]:
+    """Return the values that keep a change to `assignment` from altering the figures of a past period."""
+    if assignment.missed_at or min(assignment.due_at, new_due_at or now) >= now:
+        return {}
+    return {
+        # A `new_due_at` in the past makes the assignment overdue from `now`.
+        "missed_at": min(assignment.due_at, now),
+        "missed_site_id": assignment.site_id,
+        "missed_user_id": assignment.assignee_user_id,
+        "missed_team_id": assignment.team_id,
+    }
+
+
 def change_due_times(write: Write, due_times: dict[Assignment, datetime]) -> list[Assignment]:
     """Return the assignments whose due time changed."""
     updates: dict[Assignment, dict[str, Any]] = {}
     for assignment, due_at in due_times.items():
         if due_at == assignment.due_at:
             continue
-        updates[assignment] = {"due_at": due_at, "remind_at": compute_remind_at(due_at, write.now)}
+        updates[assignment] = {
+            "due_at": due_at,
+            "remind_at": compute_remind_at(due_at, write.now),
+            **build_missed_values(assignment, write.now, due_at),
+        }
         if due_at > write.now:
             status = AssignmentStatus.IN_PROGRESS if assignment.started_at else AssignmentStatus.PENDING
             updates[assignment]["status"] = status
@@ -43,11 +62,20 @@ def change_assignees(write: Write, assignees: dict[Assignment, Assignee]) -> lis
             "assignee_user_id": assignee.user_id,
             "team_id": assignee.team_id,
             **build_unstarted_values(assignment),
+            **build_missed_values(assignment, write.now),
         }
         for assignment, assignee in assignees.items()
         if assignee != get_assignee(assignment)
     }
     return apply_transition(write, updates, action="reassigned")
+
+
+def follow_asset_sites(write: Write, assignments: Sequence[Assignment]) -> None:
+    write.update_rows(
+        (assignment, {"site_id": assignment.asset.site_id, **build_missed_values(assignment, write.now)})
+        for assignment in assignments
+        if assignment.site_id != assignment.asset.site_id
+    )
 
 
 def build_unstarted_values(assignment: Assignment) -> dict[str, Any]:
@@ -61,7 +89,10 @@ def build_unstarted_values(assignment: Assignment) -> dict[str, Any]:
 
 def cancel_assignments(write: Write, assignments: Sequence[Assignment]) -> None:
     changes = {"status": AssignmentStatus.CANCELLED, "remind_at": None}
-    updates = {row: {**changes, "due_at": get_final_due_at(row, write.now)} for row in assignments}
+    updates = {
+        row: {**changes, "due_at": get_final_due_at(row, write.now), **build_missed_values(row, write.now)}
+        for row in assignments
+    }
     apply_transition(write, updates, action="cancelled")
     refresh_one_off_summaries(write, assignments)
 

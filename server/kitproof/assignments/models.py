@@ -29,7 +29,16 @@ class Assignment(TenantEntity):
     """An inspection that is due. It never changes once it is done or cancelled."""
 
     entity_name = "assignment"
-    unaudited_fields = frozenset({"remind_at", "is_manually_assigned"})
+    unaudited_fields = frozenset(
+        {
+            "remind_at",
+            "is_manually_assigned",
+            "missed_at",
+            "missed_site_id",
+            "missed_user_id",
+            "missed_team_id",
+        }
+    )
 
     asset = models.ForeignKey(Asset, models.PROTECT, related_name="assignments", db_index=False)
     # Follows the asset's site while the assignment is open.
@@ -59,6 +68,12 @@ class Assignment(TenantEntity):
     completed_by = models.ForeignKey(User, models.PROTECT, related_name="+", null=True)
     # The inspection that completed it. Not a foreign key, since an inspection refers to its assignment.
     inspection_id = models.UUIDField(null=True)
+    # When it became overdue, and its site and assignee then. They are null until an overdue assignment is
+    # rescheduled, reassigned, moved or cancelled. `outcomes.py` reads them.
+    missed_at = models.DateTimeField(null=True)
+    missed_site_id = models.UUIDField(null=True)
+    missed_user_id = models.UUIDField(null=True)
+    missed_team_id = models.UUIDField(null=True)
 
     class Meta:
         constraints = [
@@ -77,6 +92,11 @@ class Assignment(TenantEntity):
                 fields=["organisation", "due_at", "id"],
                 include=["completed_at", "site", "team", "assignee_user", "completed_by", "status"],
                 name="assignment_due_index",
+            ),
+            models.Index(
+                fields=["organisation", "missed_at"],
+                condition=Q(missed_at__isnull=False),
+                name="assignment_missed_index",
             ),
             models.Index(fields=["site", "due_at", "id"], name="assignment_site_index"),
             models.Index(fields=["assignee_user", "due_at", "id"], name="assignment_user_index"),

@@ -13,6 +13,7 @@ from kitproof.assignments.lifecycle import (
     change_assignees,
     change_due_times,
     compute_remind_at,
+    follow_asset_sites,
 )
 from kitproof.assignments.models import UNDATED_DUE_AT, Assignment
 from kitproof.assignments.selectors import UNASSIGNED, Assignee, get_previous_assignees, load_open_assignments
@@ -45,7 +46,7 @@ def reconcile_assignments(write: Write, assets: Sequence[Asset], *, is_routine: 
     assignments = load_open_assignments(assets)
     cancel_assignments(write, [row for row in assignments if is_obsolete(row, missing_by_schedule_id)])
     open_assignments = [assignment for assignment in assignments if assignment.is_open]
-    write.update_rows((assignment, {"site_id": assignment.asset.site_id}) for assignment in open_assignments)
+    follow_asset_sites(write, open_assignments)
 
     kept = {row: missing_by_schedule_id.pop(row.schedule_id) for row in open_assignments if row.schedule_id}
     rescheduled = change_due_times(write, {row: expected.due_at for row, expected in kept.items()})
