@@ -28,6 +28,8 @@ class ScheduleSettings:
     team_id: UUID | None = None
     # A register's next due date. It dates a first check, and otherwise can only bring the due time forward.
     imported_due_at: datetime | None = field(default=None, compare=False)
+    # True if a register says that a new asset needs an inspection, whatever its dates say.
+    is_imported_as_lapsed: bool = field(default=False, compare=False)
 
 
 def list_schedule_settings(asset: Asset) -> list[ScheduleSettings]:

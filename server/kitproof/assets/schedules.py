@@ -62,6 +62,8 @@ def build_schedule(
 ) -> Schedule:
     deadline = deadlines.compute_first_deadline(asset, settings, last_pass, now=now)
     deadline = deadlines.apply_imported_due_time(deadline, settings.imported_due_at)
+    if settings.is_imported_as_lapsed and deadline.due_reason in deadlines.IN_DATE_REASONS:
+        deadline = deadlines.Deadline(deadline.next_due_at, DueReason.LAPSED)
     return Schedule(
         organisation_id=asset.organisation_id,
         asset=asset,

@@ -77,8 +77,10 @@ class HeaderMatcher:
     def match_usual_header(self, header: str) -> HeaderMatch | None:
         """Match one of `Field.headers` in any word order, with any generic words and bracketed note."""
         word_list = split_words(BRACKETED_NOTE_PATTERN.sub(" ", header[:MAX_NAME_LENGTH]))
-        if match := self.matches_by_key.get("".join(word_list)):
-            return match
+        # The brackets can be part of a name, such as that of a certificate type.
+        for key in (build_header_key(header), "".join(word_list)):
+            if match := self.matches_by_key.get(key):
+                return match
         words = frozenset(word_list)
         for usual_words, field, index in self.candidates_by_specific_words.get(words - GENERIC_WORDS, ()):
             if usual_words <= words:

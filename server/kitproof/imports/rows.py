@@ -64,7 +64,10 @@ class Row:
     def get_text(self, field: Field) -> str:
         """Like `get_cell`, but a placeholder such as "N/A" is blank."""
         cell = self.get_cell(field)
-        return cell and remove_placeholder(cell)
+        return cell and self.remove_placeholder(cell)
+
+    def remove_placeholder(self, cell: str) -> str:
+        return remove_placeholder(cell)
 
     def choose_field(self, *fields: Field) -> Field:
         """Return the first of `fields` that has text, else the first that has a column, else the first."""
@@ -88,7 +91,7 @@ class Row:
         indexes = self.table.column_mapping.get(field.name, [])
         for index, cell in zip(indexes, self.list_cells(field), strict=True):
             try:
-                if text := remove_placeholder(cell):
+                if text := self.remove_placeholder(cell):
                     values[index] = parse_cell(text)
             except CellError as error:
                 self._add_problem(self.number, self.table.header.cells[index], field, error.code, cell)
@@ -106,6 +109,9 @@ class Row:
         """
         row_number = self.number if self.has_column(field) else max(1, self.table.header.row_number)
         self._add_problem(row_number, self.get_header(field), field, code, value or self.get_cell(field))
+
+    def remove_problems(self, field: Field) -> None:
+        self.problems = [problem for problem in self.problems if problem.field != field.name]
 
     def mark_skipped(self, reason: SkipReason) -> None:
         """The row is listed in `skippedRows`, and neither stored nor reported as invalid."""

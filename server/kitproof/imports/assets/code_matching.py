@@ -4,6 +4,7 @@ from collections.abc import Callable, Iterator
 
 from kitproof.assets.models import Asset
 from kitproof.imports.assets import identity
+from kitproof.imports.assets.exported_register import are_different_assets
 from kitproof.imports.assets.fields import SERIAL, TAG
 from kitproof.imports.assets.matches import DuplicateDecision, Matches, group_items
 from kitproof.imports.assets.rows import AssetRow
@@ -93,6 +94,7 @@ def resolve_repeated_serials(matches: Matches) -> None:
             if (
                 row in matches.unmatched_rows
                 and row.row is not first_row.row
+                and not are_different_assets(row.row, first_row.row)
                 and identity.have_similar_names(row, first_row)
             ):
                 resolve_repeated_serial(matches, row, first_row)

@@ -1,5 +1,7 @@
 """The columns of an asset register. A header also matches with any of `headers.GENERIC_WORDS`."""
 
+from collections.abc import Sequence
+
 from kitproof.imports.fields import Field
 
 INSPECTION_WORDS = ("Check", "Inspection", "Test", "Calibration")
@@ -126,7 +128,15 @@ RESULT = Field(
     is_repeatable=True,
 )
 STATUS_FIELDS = [STATUS, CONDITION, RESULT]
-CUSTOM_FIELD = Field("customField", ("Custom Field",), is_repeatable=True)
+# It keeps a custom field such as "Condition" or "Quantity" from being read as the field of that name.
+CUSTOM_FIELD_PREFIX = "Custom field: "
+
+
+def find_prefixed_columns(headers: Sequence[str]) -> list[int]:
+    return [index for index, header in enumerate(headers) if header.startswith(CUSTOM_FIELD_PREFIX)]
+
+
+CUSTOM_FIELD = Field("customField", ("Custom Field",), is_repeatable=True, find_columns=find_prefixed_columns)
 
 FIELDS = [
     *(NAME, TAG, CATEGORY, MAKE, MODEL, *STATUS_FIELDS, SERIAL, BARCODE, QUANTITY, SITE, LOCATION),

@@ -6,6 +6,7 @@ from django.utils import timezone
 from kitproof.accounts.models import User
 from kitproof.imports.assets.certificate_columns import list_certificate_fields, release_unpaired_columns
 from kitproof.imports.assets.certificates import CertificatePlanner
+from kitproof.imports.assets.exported_register import build_asset_rows, ignore_read_only_columns
 from kitproof.imports.assets.fields import FIELDS
 from kitproof.imports.assets.headings import skip_headings
 from kitproof.imports.assets.matching import match_assets
@@ -25,7 +26,8 @@ from kitproof.imports.tables import Table, TooManyRowsError
 
 
 def prepare_asset_table(table: Table, actor: User) -> Table:
-    return map_unmatched_columns(release_unpaired_columns(skip_headings(table)), actor)
+    table = ignore_read_only_columns(release_unpaired_columns(skip_headings(table)))
+    return map_unmatched_columns(table, actor)
 
 
 def read_asset_rows(rows: Iterable[Row], options: ImportOptions) -> list[AssetRow]:
@@ -68,6 +70,7 @@ ASSET_IMPORTER = Importer(
     kind=ImportKind.ASSETS,
     list_fields=lambda organisation_id: [*list_certificate_fields(organisation_id), *FIELDS],
     prepare_table=prepare_asset_table,
+    build_rows=build_asset_rows,
     build_plan=build_asset_plan,
     apply_plan=apply_asset_plan,
     describe_plan=describe_asset_plan,

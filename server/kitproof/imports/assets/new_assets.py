@@ -4,8 +4,9 @@ from dataclasses import replace
 
 from kitproof.assets.category_schedules import choose_initial_schedules, get_basis, list_default_settings
 from kitproof.assets.deadlines import Pass, compute_interval_end
-from kitproof.assets.models import Asset, AssetStatus
+from kitproof.assets.models import Asset
 from kitproof.assets.schedule_settings import ScheduleSettings
+from kitproof.assets.status import derive_asset_status
 from kitproof.core.times import get_local_date
 from kitproof.imports.assets.fields import NEXT_DUE, SITE, TEMPLATE
 from kitproof.imports.assets.intervals import find_interval_between
@@ -20,6 +21,7 @@ from kitproof.imports.assets.planned_assets import (
     validate_list_lengths,
 )
 from kitproof.imports.assets.rows import AssetRow
+from kitproof.imports.assets.statuses import requires_inspection
 from kitproof.imports.plans import Action, Difference, ImportOptions, UnappliedReason
 
 
@@ -36,8 +38,13 @@ def plan_new_asset(item: AssetRow, context: PlanningContext) -> PlannedAsset | N
     if not (site and schedules):
         return None
     validate_list_lengths(item.row, item.barcodes, item.custom_fields)
-    primary = replace(schedules[0], imported_due_at=get_due_time(item, site.time_zone))
+    primary = replace(
+        schedules[0],
+        imported_due_at=get_due_time(item, site.time_zone),
+        is_imported_as_lapsed=requires_inspection(item.row),
+    )
     inspected_at = get_last_inspection_time(item, site.time_zone, context.now)
+    opens_blocking_issue = bool(item.blocking_status) and not item.is_archived
     asset = Asset(
         organisation_id=site.organisation_id,
         name=item.name,
@@ -55,8 +62,11 @@ def plan_new_asset(item: AssetRow, context: PlanningContext) -> PlannedAsset | N
         interval_days=get_interval_days(primary),
         last_check_at=inspected_at,
         imported_check_at=inspected_at,
-        status=AssetStatus.OUT_OF_SERVICE if item.blocking_status else AssetStatus.AVAILABLE,
-        has_history=bool(item.blocking_status),
+        status=derive_asset_status(
+            is_archived=item.is_archived, has_blocking_issue=opens_blocking_issue, has_open_loan=False
+        ),
+        archived_at=context.now if item.is_archived else None,
+        has_history=opens_blocking_issue,
     )
     return PlannedAsset(
         item.row,
@@ -68,7 +78,7 @@ def plan_new_asset(item: AssetRow, context: PlanningContext) -> PlannedAsset | N
         certificates=[
             context.certificate_planner.build_certificate(item, asset, dates) for dates in item.certificates
         ],
-        opens_blocking_issue=bool(item.blocking_status),
+        opens_blocking_issue=opens_blocking_issue,
     )
 
 

@@ -1,9 +1,8 @@
 """What the plans for new and for stored assets share."""
 
 from dataclasses import dataclass, field, replace
-from datetime import UTC, datetime, time
+from datetime import datetime, timedelta
 from typing import cast
-from zoneinfo import ZoneInfo
 
 from kitproof.assets.category_schedules import serialise_settings
 from kitproof.assets.models import MAX_BARCODE_COUNT, MAX_CUSTOM_FIELD_COUNT
@@ -20,10 +19,11 @@ from kitproof.imports.assets.intervals import Interval
 from kitproof.imports.assets.matches import Duplicate
 from kitproof.imports.assets.rows import AssetRow
 from kitproof.imports.assets.statuses import ImportedBlocks
+from kitproof.imports.dates import ClockTime
 from kitproof.imports.plans import ImportOptions, PlannedRow
 from kitproof.imports.rows import Row
 
-MIDDAY = time(12)
+MIDDAY = ClockTime(timedelta(hours=12))
 
 
 @dataclass(frozen=True)
@@ -57,15 +57,17 @@ def get_interval_days(settings: ScheduleSettings) -> int:
 
 
 def get_last_inspection_time(item: AssetRow, time_zone: str, now: datetime) -> datetime | None:
-    """Return midday on the row's date, or `now` if that is earlier."""
+    """Return the row's time, by default midday, or `now` if that is earlier."""
     if item.last_inspection_date is None:
         return None
     if item.last_inspection_date > get_local_date(now, time_zone):
         item.row.add_problem(LAST_INSPECTION, "date_in_future")
-    return min(datetime.combine(item.last_inspection_date, MIDDAY, ZoneInfo(time_zone)).astimezone(UTC), now)
+    return min((item.last_inspection_time or MIDDAY).get_instant(item.last_inspection_date, time_zone), now)
 
 
 def get_due_time(item: AssetRow, time_zone: str) -> datetime | None:
+    if item.next_due_date and item.next_due_time:
+        return item.next_due_time.get_instant(item.next_due_date, time_zone)
     return get_end_of_day(item.next_due_date, time_zone) if item.next_due_date else None
 
 

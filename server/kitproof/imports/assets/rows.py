@@ -7,15 +7,16 @@ from functools import partial
 
 from kitproof.accounts.models import Site
 from kitproof.assets.categories import CategoryLookup
-from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_BARCODE_LENGTH, Category
+from kitproof.assets.models import MAX_ASSET_TAG_LENGTH, MAX_BARCODE_LENGTH, AssetStatus, Category
 from kitproof.checklists.models import Template
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from kitproof.imports.assets import fields
 from kitproof.imports.assets.certificate_columns import CertificateDates, CertificateReader
+from kitproof.imports.assets.exported_register import ExportedRow
 from kitproof.imports.assets.intervals import Interval, parse_interval
 from kitproof.imports.assets.statuses import find_blocking_status
 from kitproof.imports.assets.unmatched_columns import build_custom_field_labels
-from kitproof.imports.dates import parse_date
+from kitproof.imports.dates import ClockTime, parse_date, parse_date_and_time
 from kitproof.imports.fields import Field
 from kitproof.imports.lookups import build_template_lookup
 from kitproof.imports.plans import ImportOptions
@@ -52,13 +53,22 @@ class AssetRow:
     interval: Interval | None
     last_inspection_date: date | None
     next_due_date: date | None
+    # The times on those two dates, for an exported row.
+    last_inspection_time: ClockTime | None = None
+    next_due_time: ClockTime | None = None
     certificates: list[CertificateDates]
     blocking_status: str
+
+    @property
+    def is_archived(self) -> bool:
+        """In another program's file, "Archived" is a blocking status like any other."""
+        return isinstance(self.row, ExportedRow) and self.blocking_status == AssetStatus.ARCHIVED.label
 
 
 class AssetRowReader:
     def __init__(self, table: Table, options: ImportOptions) -> None:
         self.status_meanings = options.mappings.status_meanings
+        self.date_order = options.date_order
         self.parse_date = partial(parse_date, date_order=options.date_order)
         self.sites = SiteLookup(options)
         self.templates = build_template_lookup(options.actor.organisation_id)
@@ -73,6 +83,9 @@ class AssetRowReader:
             row.mark_skipped(SkipReason.ZERO_QUANTITY)
             return []
         item = self._read_asset(row)
+        if isinstance(row, ExportedRow) and not row.problems:
+            item.last_inspection_time = row.parse_optional(fields.LAST_INSPECTION, self._parse_time)
+            item.next_due_time = row.parse_optional(fields.NEXT_DUE, self._parse_time)
         tags = [item.asset_tag and f"{item.asset_tag}-{number}" for number in range(2, (quantity or 1) + 1)]
         if tags and len(tags[-1]) > MAX_ASSET_TAG_LENGTH:
             row.add_problem(fields.TAG, "value_too_long")
@@ -82,7 +95,6 @@ class AssetRowReader:
         category_name = row.parse_optional(fields.CATEGORY, parse_text) or ""
         category = self.categories.find_category(category_name)
         site, location = self._read_site_and_location(row)
-        barcode_lists = row.parse_repeated(fields.BARCODE, parse_barcodes).values()
         return AssetRow(
             row=row,
             name=row.parse_required(choose_name_field(row), parse_text) or "",
@@ -93,7 +105,7 @@ class AssetRowReader:
             make=row.parse_optional(fields.MAKE, parse_text) or "",
             model=row.parse_optional(fields.MODEL, parse_text) or "",
             serial=row.parse_optional(fields.SERIAL, parse_code) or "",
-            barcodes=list(dict.fromkeys(barcode for barcodes in barcode_lists for barcode in barcodes)),
+            barcodes=read_barcodes(row),
             site=site,
             location=location,
             custom_fields=[
@@ -109,6 +121,9 @@ class AssetRowReader:
             certificates=self.certificate_reader.read_certificates(row, category),
             blocking_status=find_blocking_status(row, self.status_meanings),
         )
+
+    def _parse_time(self, text: str) -> ClockTime | None:
+        return parse_date_and_time(text, self.date_order).time
 
     def _read_site_and_location(self, row: Row) -> tuple[Site | None, str]:
         """The first text names the site if it can. The rest is the location."""
@@ -137,9 +152,15 @@ def parse_code(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
     return parse_text(text, max_length)
 
 
-def parse_barcodes(text: str) -> list[str]:
+def read_barcodes(row: Row) -> list[str]:
+    parse_cell = partial(parse_barcodes, is_single=isinstance(row, ExportedRow))
+    barcode_lists = row.parse_repeated(fields.BARCODE, parse_cell).values()
+    return list(dict.fromkeys(barcode for barcodes in barcode_lists for barcode in barcodes))
+
+
+def parse_barcodes(text: str, *, is_single: bool) -> list[str]:
     """A cell can list several. A URL is one, whatever it contains."""
-    texts = [text] if "://" in text else re.split(r" ?[,;] ?", text)
+    texts = [text] if is_single or "://" in text else re.split(r" ?[,;] ?", text)
     return [parse_code(barcode, MAX_BARCODE_LENGTH) for barcode in texts if barcode]
 
 

@@ -60,6 +60,10 @@ def find_blocking_status(row: Row, mapped_meanings: Mapping[str, str]) -> str:
     )
 
 
+def requires_inspection(row: Row) -> bool:
+    return "check first" in map(build_value_key, list_statuses(row))
+
+
 def describe_statuses(rows: Iterable[Row], mapped_meanings: Mapping[str, str]) -> list[dict[str, Any]]:
     statuses = (status for row in rows for status in list_statuses(row))
     return [

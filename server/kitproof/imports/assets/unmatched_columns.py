@@ -8,7 +8,7 @@ from kitproof.accounts.models import User
 from kitproof.assets.models import MAX_CUSTOM_FIELD_COUNT
 from kitproof.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from kitproof.core.naming import build_name_key, build_user_key
-from kitproof.imports.assets.fields import CUSTOM_FIELD, STATUS
+from kitproof.imports.assets.fields import CUSTOM_FIELD, CUSTOM_FIELD_PREFIX, STATUS
 from kitproof.imports.assets.statuses import find_meaning
 from kitproof.imports.columns import override_columns
 from kitproof.imports.fields import IGNORED
@@ -70,7 +70,7 @@ def build_custom_field_labels(table: Table) -> dict[int, str]:
     """Return a label that is unique in any letter case, by column index."""
     labels: dict[int, str] = {}
     for index in table.column_mapping.get(CUSTOM_FIELD.name, []):
-        label = base_label = remove_header_markup(table.header.cells[index]) or f"Column {index + 1}"
+        label = base_label = parse_label(table.header.cells[index]) or f"Column {index + 1}"
         used_keys = set(map(build_name_key, labels.values()))
         suffixes = (f" {number}" for number in count(2))
         while build_name_key(label) in used_keys:
@@ -78,3 +78,9 @@ def build_custom_field_labels(table: Table) -> dict[int, str]:
             label = base_label[: MAX_NAME_LENGTH - len(suffix)] + suffix
         labels[index] = label
     return labels
+
+
+def parse_label(header: str) -> str:
+    if header.startswith(CUSTOM_FIELD_PREFIX):
+        return header.removeprefix(CUSTOM_FIELD_PREFIX)[:MAX_NAME_LENGTH].strip()
+    return remove_header_markup(header)

@@ -21,6 +21,7 @@ from kitproof.imports.assets.matches import Match
 from kitproof.imports.assets.planned_assets import PlannedAsset, PlanningContext
 from kitproof.imports.assets.rows import AssetRow, choose_name_field
 from kitproof.imports.assets.statuses import has_blocking_issue, list_statuses
+from kitproof.imports.csv_files import remove_text_marker
 from kitproof.imports.fields import Field
 from kitproof.imports.plans import Action, Difference, UnappliedReason
 from kitproof.imports.rows import normalise_text
@@ -34,6 +35,7 @@ TEXT_FIELDS_BY_ATTRIBUTE = {
 
 
 def plan_stored_asset(item: AssetRow, match: Match, context: PlanningContext) -> PlannedAsset:
+    resolve_stored_names(item, match.asset)
     planned = AssetUpdate(item, match.asset, context).build_plan()
     if match.is_identified and not match.asset.archived_at:
         return planned
@@ -42,6 +44,22 @@ def plan_stored_asset(item: AssetRow, match: Match, context: PlanningContext) ->
     reason = UnappliedReason.ASSET_ARCHIVED if match.asset.archived_at else UnappliedReason.ASSET_UNIDENTIFIED
     differences = [replace(difference, unapplied_reason=reason) for difference in planned.differences]
     return PlannedAsset(item.row, Action.KEEP, match.asset, differences=differences, item=item)
+
+
+def resolve_stored_names(item: AssetRow, asset: Asset) -> None:
+    """The name of the asset's own site or template means that one, even if it is archived or not unique."""
+    row = item.row
+    if build_name_key(row.get_text(fields.SITE)) == build_name_key(asset.site.name):
+        item.site, item.location = asset.site, row.get_text(fields.LOCATION)
+    if build_name_key(row.get_text(fields.TEMPLATE)) == build_name_key(asset.template.name):
+        item.template = asset.template
+        row.remove_problems(fields.TEMPLATE)
+
+
+def is_same_text(cell: str, stored_text: str) -> bool:
+    """True if `cell` is what the importer reads from a file that holds `stored_text`."""
+    text = normalise_text(stored_text)
+    return cell in (text, remove_text_marker(text))
 
 
 def keeps_requirements(category: Category | None, stored: Category | None) -> bool:
@@ -108,7 +126,7 @@ class AssetUpdate:
             fields_by_attribute["asset_tag"] = fields.TAG
         for attribute, field in fields_by_attribute.items():
             old_text, new_text = getattr(self.asset, attribute), getattr(self.item, attribute)
-            if new_text and new_text != normalise_text(old_text):
+            if new_text and not is_same_text(new_text, old_text):
                 self.changes[attribute] = new_text
                 self._add_difference(field, old_text, new_text)
 
@@ -133,7 +151,11 @@ class AssetUpdate:
 
     def _plan_lists(self) -> None:
         """Barcodes and custom fields that the row lacks are kept."""
-        barcodes = list(dict.fromkeys(self.asset.barcodes + self.item.barcodes))
+        barcodes = self.asset.barcodes + [
+            barcode
+            for barcode in self.item.barcodes
+            if not any(is_same_text(barcode, stored) for stored in self.asset.barcodes)
+        ]
         if barcodes != self.asset.barcodes:
             self.changes["barcodes"] = barcodes
             self._add_difference(fields.BARCODE, ", ".join(self.asset.barcodes), ", ".join(barcodes))
@@ -141,7 +163,7 @@ class AssetUpdate:
         for field in self.item.custom_fields:
             key = build_name_key(field["label"])
             stored_field = fields_by_key.get(key, field | {"value": ""})
-            if field["value"] != normalise_text(stored_field["value"]):
+            if not is_same_text(field["value"], stored_field["value"]):
                 fields_by_key[key] = stored_field | {"value": field["value"]}
                 self.differences.append(Difference(field["label"], stored_field["value"], field["value"]))
         custom_fields = list(fields_by_key.values())
@@ -188,7 +210,10 @@ class AssetUpdate:
         asset = self.asset
         inspected_at = planned_assets.get_last_inspection_time(self.item, self.time_zone, self.now)
         old_text, new_text = self._format_date(asset.last_check_at), self._format_date(inspected_at)
-        if inspected_at is None or new_text in (old_text, self._format_date(asset.imported_check_at)):
+        # An exported register has the last pass of the primary schedule.
+        last_pass = asset.schedule_summaries[0]["lastPassedAt"]
+        known_times = [asset.imported_check_at, datetime.fromisoformat(last_pass) if last_pass else None]
+        if inspected_at is None or new_text in (old_text, *map(self._format_date, known_times)):
             return
         if asset.last_check_at is None:
             is_applied = not asset.has_history and asset.next_due_at >= self.now
