@@ -187,6 +187,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api-keys:
+    get:
+      operationId: api_keys_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - api-keys
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedApiKeyList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: api_keys_create
+      description: '`Authorization: Api-Key <key>` reads `/reports/*` while the key''s
+        creator is an active Admin.'
+      tags:
+      - api-keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewApiKeyRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedApiKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api-keys/{id}/revoke:
+    post:
+      operationId: api_keys_revoke_create
+      description: The key stops working at once and for good. Safe to repeat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - api-keys
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assess:
     post:
       operationId: assess_create
@@ -4696,15 +4784,15 @@ paths:
   /reports/{type}.csv:
     get:
       operationId: reports_csv_retrieve
-      description: Stream every matching row, oldest first. The export is audited.
+      description: Stream every matching row. The export is audited.
       parameters:
       - in: query
         name: endDate
         schema:
           type: string
           format: date
-        description: Inclusive.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: query
         name: siteId
         schema:
@@ -4715,13 +4803,16 @@ paths:
         schema:
           type: string
           format: date
-        description: In each site's time zone.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: path
         name: type
         schema:
           type: string
           enum:
+          - answers
+          - assets
+          - assignments
           - audit
           - certificates
           - certificates-due
@@ -4735,6 +4826,7 @@ paths:
       - reports
       security:
       - accessToken: []
+      - apiKey: []
       responses:
         '200':
           content:
@@ -4760,8 +4852,8 @@ paths:
         schema:
           type: string
           format: date
-        description: Inclusive.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: query
         name: siteId
         schema:
@@ -4772,13 +4864,16 @@ paths:
         schema:
           type: string
           format: date
-        description: In each site's time zone.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: path
         name: type
         schema:
           type: string
           enum:
+          - answers
+          - assets
+          - assignments
           - audit
           - certificates
           - certificates-due
@@ -4792,10 +4887,72 @@ paths:
       - reports
       security:
       - accessToken: []
+      - apiKey: []
       responses:
         '200':
           content:
             application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{type}.xlsx:
+    get:
+      operationId: reports_xlsx_retrieve
+      description: More than `maxXlsxRowCount` rows give 422 `report_too_large`. The
+        export is audited.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
+      - in: path
+        name: type
+        schema:
+          type: string
+          enum:
+          - answers
+          - assets
+          - assignments
+          - audit
+          - certificates
+          - certificates-due
+          - inspections
+          - issues
+          - loans
+          - qualifications
+          - qualifications-due
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
               schema:
                 type: string
                 format: binary
@@ -4816,8 +4973,8 @@ paths:
         schema:
           type: string
           format: date
-        description: Inclusive.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: query
         name: siteId
         schema:
@@ -4828,13 +4985,16 @@ paths:
         schema:
           type: string
           format: date
-        description: In each site's time zone.
-        required: true
+        description: Inclusive, in each site's time zone. Required for every type
+          except `assets`.
       - in: path
         name: type
         schema:
           type: string
           enum:
+          - answers
+          - assets
+          - assignments
           - audit
           - certificates
           - certificates-due
@@ -4848,6 +5008,7 @@ paths:
       - reports
       security:
       - accessToken: []
+      - apiKey: []
       responses:
         '200':
           content:
@@ -6459,6 +6620,68 @@ components:
           maxItems: 10
       required:
       - itemId
+    ApiKey:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        prefix:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - active
+          - expired
+          - revoked
+          type: string
+          x-spec-enum-id: 74653d8455011918
+          readOnly: true
+        createdById:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        expiresOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        revokedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        revokedById:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - createdAt
+      - createdById
+      - expiresOn
+      - id
+      - lastUsedAt
+      - name
+      - prefix
+      - revokedAt
+      - revokedById
+      - status
     Assessment:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9657,6 +9880,73 @@ components:
       - clientId
       - description
       - severity
+    IssuedApiKey:
+      type: object
+      description: A read-only model representation. List a foreign key in `Meta.fields`
+        as `<name>_id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        prefix:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - active
+          - expired
+          - revoked
+          type: string
+          x-spec-enum-id: 74653d8455011918
+          readOnly: true
+        createdById:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        expiresOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        revokedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        revokedById:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        key:
+          type: string
+          readOnly: true
+          description: No other response has it.
+      required:
+      - createdAt
+      - createdById
+      - expiresOn
+      - id
+      - key
+      - lastUsedAt
+      - name
+      - prefix
+      - revokedAt
+      - revokedById
+      - status
     ItemIssue:
       type: object
       description: Describes the content of a JSON column, which is stored exactly
@@ -10705,6 +10995,21 @@ components:
       required:
       - assetIds
       - clientId
+    NewApiKeyRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        expiresOn:
+          type: string
+          format: date
+          description: The last valid day, in Europe/London.
+      required:
+      - name
     NewAssetRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11185,6 +11490,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Annotation'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedApiKeyList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiKey'
         next:
           type: string
           format: uri
@@ -12328,8 +12647,11 @@ components:
           type: integer
         maxPdfRowCount:
           type: integer
+        maxXlsxRowCount:
+          type: integer
       required:
       - maxPdfRowCount
+      - maxXlsxRowCount
       - rowCount
     ResolutionRequest:
       type: object
@@ -14467,3 +14789,8 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    apiKey:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: '`Api-Key <key>`'

@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "kitproof.sync",
     "kitproof.writes",
     "kitproof.accounts",
+    "kitproof.api_keys",
     "kitproof.realtime",
     "kitproof.media",
     "kitproof.notifications",
@@ -150,6 +151,7 @@ RATE_LIMITS: dict[str, str] = {
     name: env.str(f"RATE_LIMIT_{name.upper()}", default=default_limit)
     for name, default_limit in {
         "requests_per_user": "3000/minute",
+        "requests_per_api_key": "60/minute",
         "sign_in_per_account": "10/15 minutes",
         "sign_in_per_address": "1000/5 minutes",
         "reset_per_account": "5/hour",

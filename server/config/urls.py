@@ -4,6 +4,7 @@ urlpatterns = [
     path("", include("kitproof.verification.urls")),
     path("", include("kitproof.sync.urls")),
     path("", include("kitproof.accounts.urls")),
+    path("", include("kitproof.api_keys.urls")),
     path("", include("kitproof.media.urls")),
     path("", include("kitproof.notifications.urls")),
     path("", include("kitproof.checklists.urls")),

@@ -20,6 +20,8 @@ from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ErasureRules, ExportSection, PersonalFields, match_any_column
 from kitproof.writes.transaction import Write
 
+REPORT_AUDIT_VALUES = {"fileFormat": ChoiceValue("Format"), "reportType": ChoiceValue("Report")}
+
 
 def anonymise_account(write: Write, user: User) -> None:
     revoke_access(write, user)
@@ -55,12 +57,11 @@ ORGANISATION = EntityDeclaration(
             "restore_acknowledged": "read the notice about a restored backup",
         },
         values={
+            **REPORT_AUDIT_VALUES,
             "backupStartedAt": InstantValue("Backup taken"),
-            "fileFormat": ChoiceValue("Format"),
             "isStatusPublic": AuditValue("Public status page"),
             "recordCount": AuditValue("Number removed"),
             "recordType": ChoiceValue("Kind of record"),
-            "reportType": ChoiceValue("Report"),
             "retentionYears": AuditValue("Years that records are kept"),
         },
     ),

@@ -8,6 +8,8 @@ from drf_spectacular.types import OpenApiTypes
 
 CSV_CONTENT_TYPE = "text/csv; charset=utf-8"
 CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.BINARY}
+XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+XLSX_RESPONSES = {(200, XLSX_CONTENT_TYPE): OpenApiTypes.BINARY}
 PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
 
 

@@ -16,6 +16,7 @@ CHOICE_LABELS: dict[str, str] = {
     "reference": "Reference photo",
     "csv": "CSV file",
     "pdf": "PDF file",
+    "xlsx": "Excel file",
     "csv_url": "Link to a CSV file",
     "frappe": "Frappe HR",
     "hr": "HR system",

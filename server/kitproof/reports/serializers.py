@@ -16,13 +16,18 @@ class PeriodQuerySerializer(DateRangeSerializer):
         return attrs | {"period": period}
 
 
-class ReportQuerySerializer(PeriodQuerySerializer):
+class SiteQuerySerializer(CamelCaseSerializer):
     site_id = RelatedIdField(Site, source="site", required=False)
+
+
+class ReportQuerySerializer(PeriodQuerySerializer, SiteQuerySerializer):
+    pass
 
 
 class ReportSizeSerializer(CamelCaseSerializer):
     row_count = serializers.IntegerField()
     max_pdf_row_count = serializers.IntegerField()
+    max_xlsx_row_count = serializers.IntegerField()
 
 
 class PastStateQuerySerializer(CamelCaseSerializer):

@@ -4,6 +4,7 @@ from kitproof.reports import views
 
 urlpatterns = [
     path("reports/<slug:type>.csv", views.ReportCsvView.as_view()),
+    path("reports/<slug:type>.xlsx", views.ReportXlsxView.as_view()),
     path("reports/<slug:type>.pdf", views.ReportPdfView.as_view()),
     path("reports/<slug:type>/count", views.ReportSizeView.as_view()),
     path("assets/<uuid:pk>/evidence.pdf", views.EvidencePackView.as_view()),

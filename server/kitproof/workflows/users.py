@@ -2,6 +2,7 @@ from typing import Unpack
 
 from kitproof.accounts.models import User
 from kitproof.accounts.users import UserChanges, apply_user_changes
+from kitproof.api_keys.services import can_own_api_keys, revoke_user_api_keys
 from kitproof.shifts.services import delete_future_shifts
 from kitproof.writes.transaction import begin_write
 
@@ -9,6 +10,8 @@ from kitproof.writes.transaction import begin_write
 def update_user(*, actor: User, user: User, **changes: Unpack[UserChanges]) -> User:
     with begin_write(actor) as write:
         user = apply_user_changes(write, user, changes)
+        if not can_own_api_keys(user):
+            revoke_user_api_keys(write, user)
         if not user.is_active:
             delete_future_shifts(write, user)
     return user

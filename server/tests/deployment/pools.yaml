@@ -24,6 +24,7 @@ bulk:
   - GET /me/export
   - GET /reports/{type}.csv
   - GET /reports/{type}.pdf
+  - GET /reports/{type}.xlsx
   - POST /shifts/import
   - GET /shifts/import/sample.csv
   - GET /stocktakes/{id}.csv
@@ -47,6 +48,7 @@ websocket:
 reads:
   - GET /analytics
   - GET /analytics/idle-assets
+  - GET /api-keys
   - GET /annotations
   - GET /assets
   - GET /assets/{id}
@@ -115,6 +117,8 @@ reads:
 
 writes:
   - POST /annotations
+  - POST /api-keys
+  - POST /api-keys/{id}/revoke
   - POST /assets
   - PATCH /assets/{id}
   - DELETE /assets/{id}

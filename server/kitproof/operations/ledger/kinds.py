@@ -1,11 +1,12 @@
 from typing import Any
 
-from kitproof.operations.ledger import accounts, assets, certificates, loans, qualifications
+from kitproof.operations.ledger import accounts, api_keys, assets, certificates, loans, qualifications
 from kitproof.operations.ledger.base import LedgerKind
 
 # In replay order: a kind may refer to the rows of the kinds before it.
 LEDGER_KINDS: list[LedgerKind[Any]] = [
     accounts.ACCOUNT,
+    api_keys.REVOKED_API_KEY,
     accounts.ERASURE,
     accounts.PUBLIC_STATUS,
     assets.BLOCKED_ASSET,

@@ -65,8 +65,8 @@ def test_report_shows_replacement_name_only(tenant, user, report_type):
     csv_text = str(download_csv_rows(tenant.admin_client, report_type))
     pdf_text = download_pdf_text(tenant.admin_client, f"/reports/{report_type}.pdf")
     assert re.findall(IDENTITY_PATTERN, csv_text + pdf_text) == []
-    # The due lists name only active users.
-    is_user_listed = not report_type.endswith("-due")
+    # The due lists name only active users, and the register only current borrowers.
+    is_user_listed = not (report_type.endswith("-due") or report_type == "assets")
     assert ("Former user" in csv_text) == is_user_listed
 
 

@@ -31,6 +31,7 @@ def test_export_holds_each_kind_of_record(tenant):
     empty_sections = [name for name, rows in export.items() if not rows]
     assert empty_sections == [
         "teams",
+        "apiKeys",
         "templateVersions",
         "inspectionReviews",
         "qualificationDocuments",

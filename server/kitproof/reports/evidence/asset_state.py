@@ -26,6 +26,7 @@ from kitproof.assignments.selectors import load_open_assignments
 from kitproof.assignments.summaries import summarise_assignment
 from kitproof.certificates.models import Certificate
 from kitproof.certificates.summaries import build_certificate_summaries, load_type_names
+from kitproof.core.text_keys import build_sort_key
 from kitproof.documents.formatting import describe_choice, format_number, join_lines
 from kitproof.issues.models import Issue
 from kitproof.issues.summaries import summarise_issue
@@ -102,7 +103,9 @@ class PrintedAssetState(NamedTuple):
 
 
 def load_printed_asset_state(asset: Asset) -> PrintedAssetState:
-    schedules = list(asset.schedules.select_related("template").order_by("-is_primary", "template__name"))
+    schedules = list(
+        asset.schedules.select_related("template").order_by("-is_primary", build_sort_key("template__name"))
+    )
     issues = list(Issue.unscoped.filter(asset=asset, resolved_at=None).order_by("reported_at"))
     assignments = [assignment for assignment in load_open_assignments([asset]) if not assignment.is_recurring]
     certificates = list(Certificate.unscoped.filter(asset=asset))

@@ -16,23 +16,25 @@ from kitproof.reports.formatting import (
     describe_inspection_result,
     describe_state,
 )
+from kitproof.reports.past_values import load_past_instances
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
 
 MISSING_VALUE = AlertText("Missing")
 
 
-def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:
-    @cache
-    def find_template_version(template_id: UUID, version: int) -> TemplateVersion | None:
-        return TemplateVersion.unscoped.filter(template_id=template_id, version=version).first()
+def find_template_version(template_id: UUID, version: int) -> TemplateVersion | None:
+    return TemplateVersion.unscoped.filter(template_id=template_id, version=version).first()
 
+
+def list_inspection_sections(inspections: QuerySet[Inspection]) -> list[RecordSection]:
+    find_version = cache(find_template_version)
     rows = inspections.select_related("site", "author", "reviewed_by").prefetch_related(
         prefetch_annotations()
     )
     return [
-        build_section(inspection, find_template_version(inspection.template_id, inspection.template_version))
-        for inspection in rows.order_by("checked_at", "id")
+        build_section(inspection, find_version(inspection.template_id, inspection.template_version))
+        for inspection in load_past_instances(rows.order_by("checked_at", "id"))
     ]
 
 

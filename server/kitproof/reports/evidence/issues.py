@@ -5,6 +5,7 @@ from kitproof.issues.models import Issue
 from kitproof.reports.evidence.sections import RecordSection, list_closing_facts, prefetch_annotations
 from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.formatting import describe_event, describe_state
+from kitproof.reports.past_values import load_past_instances
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
 
@@ -12,7 +13,7 @@ from kitproof.reports.pdf.text import AlertText
 def list_issue_sections(issues: QuerySet[Issue]) -> list[RecordSection]:
     rows = issues.select_related("site", "author", "inspection", "acknowledged_by", "resolved_by")
     rows = rows.prefetch_related(prefetch_annotations())
-    return [build_section(issue) for issue in rows.order_by("reported_at", "id")]
+    return [build_section(issue) for issue in load_past_instances(rows.order_by("reported_at", "id"))]
 
 
 def build_section(issue: Issue) -> RecordSection:

@@ -17,6 +17,7 @@ from kitproof.reports.formatting import (
     describe_loan_status,
     describe_write_off,
 )
+from kitproof.reports.past_values import get_period_end, load_past_instances
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
 
@@ -27,7 +28,7 @@ def list_loan_sections(loans: QuerySet[Loan], reader: User) -> list[RecordSectio
     rows = rows.prefetch_related(returns, prefetch_annotations()).order_by("out_at", "id")
     user_ids = {extension["userId"] for loan in rows for extension in loan.extensions}
     users_by_id = {str(user.id): user for user in User.unscoped.filter(pk__in=user_ids)}
-    return [build_section(loan, users_by_id, reader) for loan in rows]
+    return [build_section(loan, users_by_id, reader) for loan in load_past_instances(rows)]
 
 
 def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> RecordSection:
@@ -36,13 +37,16 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
         ("Status", describe_loan_status(loan)),
         ("Issued by", f"{loan.issued_by.name} at {site.name}"),
         ("Due back, as signed", describe_event(loan.signed_due_at, site)),
-        *(("Extended", describe_extension(loan, extension, users_by_id)) for extension in loan.extensions),
+        *(
+            ("Extended", describe_extension(loan, extension, users_by_id))
+            for extension in list_extensions(loan)
+        ),
         ("Condition when lent", describe_condition(loan.out_condition)),
         ("Notes at the handover", describe_loan_restrictions(loan.restrictions)),
     ]
     signatures = [Figure(loan.out_signature_key, f"Loan signed by {loan.borrower_user.name}")]
     figures = [*(Figure(key, "When lent") for key in loan.out_condition["photoKeys"]), *signatures]
-    for loan_return in loan.returns.all():
+    for loan_return in list_returns(loan):
         label = "Also returned offline" if loan_return.is_duplicate else "Returned"
         facts.append((label, describe_event(loan_return.returned_at, site, loan_return.signer)))
         facts.append(("Condition on return", describe_condition(loan_return.condition)))
@@ -69,10 +73,19 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
     )
 
 
+def list_extensions(loan: Loan) -> list[dict[str, Any]]:
+    period_end = get_period_end(loan)
+    return [row for row in loan.extensions if datetime.fromisoformat(row["extendedAt"]) < period_end]
+
+
+def list_returns(loan: Loan) -> list[LoanReturn]:
+    return [row for row in loan.returns.all() if row.returned_at < get_period_end(loan)]
+
+
 def list_timeline_events(loan: Loan) -> list[TimelineEvent]:
     outcome = describe_loan_conflict(loan) or describe_final_score(loan.out_condition["score"])
     events = [TimelineEvent(loan.out_at, loan.site, loan.borrower_user, "Borrowed", outcome)]
-    for loan_return in loan.returns.all():
+    for loan_return in list_returns(loan):
         score = describe_final_score(loan_return.condition["score"])
         events.append(
             TimelineEvent(loan_return.returned_at, loan.site, loan_return.signer, "Returned", score)

@@ -1,18 +1,16 @@
 """The PDF of one asset's history."""
 
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from django.db.models import Func, IntegerField, Q, QuerySet, Sum
+from django.db.models import Q, QuerySet
 from reportlab.platypus import Flowable, KeepTogether
 
 from kitproof.accounts.models import User
-from kitproof.accounts.site_calendar import SiteCalendar
+from kitproof.analytics.scope import Scope
 from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset
 from kitproof.core.errors import UnprocessableError
-from kitproof.inspections.models import IS_BLOCKING, Inspection
-from kitproof.issues.models import Issue
-from kitproof.loans.models import Loan
+from kitproof.inspections.models import IS_BLOCKING
 from kitproof.reports.evidence.asset_state import PrintedAssetState, load_printed_asset_state
 from kitproof.reports.evidence.certificates import (
     list_certificate_sections,
@@ -31,6 +29,7 @@ from kitproof.reports.pdf.document import Cover, render_document
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import build_fact_table, build_summary_tiles, build_warning_box
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
+from kitproof.reports.period_records import count_answers, select_inspections, select_issues, select_loans
 from kitproof.reports.periods import Period
 from kitproof.reports.services import audit_export
 from kitproof.verification.printed_records import verify_absent_records
@@ -42,13 +41,16 @@ IMAGE_COLUMN_COUNT = 4
 
 
 class AssetHistory(NamedTuple):
-    inspections: QuerySet[Inspection]
-    issues: QuerySet[Issue]
-    loans: QuerySet[Loan]
+    """The rows have the annotations of `annotate_past_values`."""
+
+    inspections: QuerySet[Any]
+    issues: QuerySet[Any]
+    loans: QuerySet[Any]
 
 
 def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
-    history = select_history(actor, asset, period)
+    scope = Scope(actor.organisation_id, period.start_date, period.end_date)
+    history = select_history(actor, asset, scope)
     validate_size(history)
     inspection_sections = verify_sections(
         actor.organisation_id, list_inspection_sections(history.inspections)
@@ -56,7 +58,7 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
     loan_sections = verify_sections(actor.organisation_id, list_loan_sections(history.loans, actor))
     issue_sections = verify_sections(actor.organisation_id, list_issue_sections(history.issues))
     certificate_sections = verify_sections(
-        actor.organisation_id, list_certificate_sections(select_certificates(asset, period))
+        actor.organisation_id, list_certificate_sections(select_certificates(asset, scope), period)
     )
     qualification_sections = verify_sections(
         actor.organisation_id, list_qualification_sections(asset, history.loans, period)
@@ -101,33 +103,23 @@ def export_evidence_pack(*, actor: User, asset: Asset, period: Period) -> bytes:
             *(mismatch for section in sections for mismatch in section.mismatches),
             *images.mismatches_by_key.values(),
             *attachments.mismatches,
-            *find_absent_records(asset, period, history),
+            *find_absent_records(asset, scope, history),
         ],
     )
     audit_export(actor=actor, row=asset, values=period.audit_values)
     return render_document(cover, content)
 
 
-def select_history(reader: User, asset: Asset, period: Period) -> AssetHistory:
-    """Select the inspections made in `period`, and the issues and loans that were open during it."""
-    calendar = SiteCalendar(reader.organisation_id)
-
-    def build_overlap_filter(start_field: str, end_field: str) -> Q:
-        starts_by_end = calendar.build_end_filter(start_field, period.end_date)
-        ends_after_start = calendar.build_start_filter(end_field, period.start_date) | Q((end_field, None))
-        return Q(asset=asset) & starts_by_end & ends_after_start
-
+def select_history(reader: User, asset: Asset, scope: Scope) -> AssetHistory:
     return AssetHistory(
-        Inspection.get_visible_rows(reader).filter(build_overlap_filter("checked_at", "checked_at")),
-        Issue.get_visible_rows(reader).filter(build_overlap_filter("reported_at", "resolved_at")),
-        Loan.get_visible_rows(reader).filter(build_overlap_filter("out_at", "returned_at")),
+        select_inspections(reader, scope).filter(asset=asset),
+        select_issues(reader, scope).filter(asset=asset),
+        select_loans(reader, scope).filter(asset=asset),
     )
 
 
-def find_absent_records(asset: Asset, period: Period, history: AssetHistory) -> list[Mismatch]:
-    period_filter = SiteCalendar(asset.organisation_id).build_period_filter(
-        "at", period.start_date, period.end_date
-    )
+def find_absent_records(asset: Asset, scope: Scope, history: AssetHistory) -> list[Mismatch]:
+    period_filter = scope.build_period_filter("at")
     mismatches = []
     for rows in history:
         mismatches += verify_absent_records(asset.organisation_id, period_filter & Q(asset_id=asset.id), rows)
@@ -135,10 +127,9 @@ def find_absent_records(asset: Asset, period: Period, history: AssetHistory) -> 
 
 
 def validate_size(history: AssetHistory) -> None:
-    answer_counts = Func("answers", function="jsonb_array_length", output_field=IntegerField())
     if (
         sum(records.count() for records in history) > MAX_RECORD_COUNT
-        or history.inspections.aggregate(count=Sum(answer_counts, default=0))["count"] > MAX_ANSWER_COUNT
+        or count_answers(history.inspections) > MAX_ANSWER_COUNT
     ):
         message = (
             f"An evidence pack holds at most {MAX_RECORD_COUNT} records and {MAX_ANSWER_COUNT} answers. "
@@ -173,10 +164,14 @@ def build_summary(history: AssetHistory, images: ImageSet) -> list[Flowable]:
         "Checks": history.inspections.count(),
         AlertText("Failed checks"): history.inspections.filter(IS_BLOCKING).count(),
         "Issues": history.issues.count(),
-        AlertText("Unresolved issues"): history.issues.filter(resolved_at=None).count(),
+        AlertText("Unresolved issues"): history.issues.filter(past_resolved_at=None).count(),
         "Loans": history.loans.count(),
     }
-    summary = [build_paragraph("Summary of the period", SECTION_STYLE), build_summary_tiles(counts)]
+    summary = [
+        build_paragraph("Summary of the period", SECTION_STYLE),
+        build_summary_tiles(counts),
+        build_paragraph("Checks, issues and loans are shown as they stood at the end of the period."),
+    ]
     if images.omitted_keys:
         notice = f"{len(images.omitted_keys):,}, to limit the file size. A shorter period includes them."
         summary.append(build_fact_table([("Pictures left out", notice)]))

@@ -13,6 +13,7 @@ from kitproof.loans.models import Loan
 from kitproof.reports.evidence.timeline import TimelineEvent
 from kitproof.reports.formatting import describe_event
 from kitproof.reports.mismatches import describe_mismatches
+from kitproof.reports.past_values import get_period_end
 from kitproof.reports.pdf.images import Figure, ImageSet
 from kitproof.reports.pdf.tables import Column, build_data_table, build_fact_table, build_warning_box
 from kitproof.reports.pdf.text import RECORD_STYLE, build_paragraph
@@ -70,6 +71,7 @@ def list_closing_facts(record: Inspection | Issue | Loan) -> list[tuple[str, str
     notes = [
         join_lines(describe_event(annotation.written_at, record.site, annotation.author), annotation.text)
         for annotation in record.annotations.all()
+        if annotation.written_at < get_period_end(record)
     ]
     return [
         ("Recorded offline", receipt if record.recorded_offline else ""),

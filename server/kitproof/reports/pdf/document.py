@@ -35,8 +35,14 @@ class Cover:
     site_name: str
     time_zone: str
     period: Period | None = None
+    # Set if an API key of `author` requested the document.
+    api_key_name: str | None = None
     # Those of everything that the document prints, or would print had it not been deleted.
     mismatches: list[Mismatch]
+
+    @property
+    def author_name(self) -> str:
+        return f"the API key “{self.api_key_name}”" if self.api_key_name else self.author.name
 
 
 class PageCountCanvas(Canvas):
@@ -74,7 +80,7 @@ def render_document(cover: Cover, content: list[Flowable], page_size: tuple[floa
         pagesize=page_size,
         pageTemplates=[template],
         title=cover.title,
-        author=cover.author.name,
+        author=cover.author_name,
         creator="Kitproof",
         lang="en-GB",
         initialFontName=REGULAR_FONT,
@@ -88,7 +94,7 @@ def build_cover(cover: Cover) -> list[Flowable]:
         ("Organisation", cover.author.organisation.name),
         ("Site", cover.site_name),
         ("Period", str(cover.period or "")),
-        ("Produced", f"{format_instant(timezone.now(), cover.time_zone)}\nby {cover.author.name}"),
+        ("Produced", f"{format_instant(timezone.now(), cover.time_zone)}\nby {cover.author_name}"),
     ]
     return [
         text.build_paragraph(cover.title, text.TITLE_STYLE),

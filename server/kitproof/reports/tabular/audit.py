@@ -1,8 +1,4 @@
-import csv
 from collections.abc import Collection, Iterator, Mapping
-from io import StringIO
-from typing import Any
-from zoneinfo import ZoneInfo
 
 from django.db.models import Max, Min, Q, QuerySet
 
@@ -11,12 +7,12 @@ from kitproof.audit_chain.verification import find_invalid_sequences
 from kitproof.audit_trail.descriptions import DescribedEntry, describe_entries
 from kitproof.audit_trail.visibility import get_visible_audit_entries
 from kitproof.documents.formatting import format_instant
-from kitproof.documents.spreadsheets import escape_formula
 from kitproof.reports.pdf.tables import Column
-from kitproof.reports.tabular.base import Report, encode_header
+from kitproof.reports.tabular.base import PdfRow, Report
+from kitproof.reports.tabular.columns import Cell, convert_to_local_time
 from kitproof.verification.records import Mismatch, MismatchReason
 
-CSV_HEADER = [
+HEADERS = [
     "entry",
     "at",
     "user",
@@ -50,12 +46,12 @@ class AuditReport(Report):
         "About assets": Q(entity="asset"),
     }
 
-    def get_visible_rows(self) -> QuerySet[AuditEntry]:
-        return get_visible_audit_entries(self.reader)
+    def select_rows(self) -> QuerySet[AuditEntry]:
+        return get_visible_audit_entries(self.reader).filter(self.scope.build_period_filter("at"))
 
-    def list_pdf_rows(self) -> dict[AuditEntry, list[str]]:
+    def list_pdf_rows(self) -> list[PdfRow]:
         described_entries = describe_entries(list(self.rows), self.reader)
-        return {described.entry: build_pdf_row(described) for described in described_entries}
+        return [(described.entry, build_pdf_row(described)) for described in described_entries]
 
     def verify_rows(self, rows: Collection[AuditEntry]) -> Mapping[AuditEntry, list[Mismatch]]:
         invalid_sequences = find_invalid_sequences(
@@ -71,16 +67,14 @@ class AuditReport(Report):
         """A removed entry invalidates the entries on either side of it."""
         return []
 
-    def generate_csv(self, rows: QuerySet[Any]) -> Iterator[bytes]:
-        """Sentences are built in Python, so this report is read in batches instead of by COPY."""
-        yield encode_header(CSV_HEADER)
-        bounds = rows.aggregate(first=Min("sequence", default=1), last=Max("sequence", default=0))
+    def list_headers(self) -> list[str]:
+        return HEADERS
+
+    def generate_rows(self) -> Iterator[list[Cell]]:
+        bounds = self.rows.aggregate(first=Min("sequence", default=1), last=Max("sequence", default=0))
         for sequence in range(bounds["first"], bounds["last"] + 1, SEQUENCES_PER_QUERY):
-            entries = list(rows.filter(sequence__gte=sequence, sequence__lt=sequence + SEQUENCES_PER_QUERY))
-            chunk = StringIO()
-            writer = csv.writer(chunk, lineterminator="\n", quoting=csv.QUOTE_NONNUMERIC)
-            writer.writerows(map(build_csv_row, describe_entries(entries, self.reader)))
-            yield chunk.getvalue().encode()
+            entries = self.rows.filter(sequence__gte=sequence, sequence__lt=sequence + SEQUENCES_PER_QUERY)
+            yield from map(build_data_row, describe_entries(list(entries), self.reader))
 
 
 def describe_changes(described: DescribedEntry) -> str:
@@ -94,14 +88,14 @@ def build_pdf_row(described: DescribedEntry) -> list[str]:
     return [str(described.entry.sequence), local_time, described.sentence, describe_changes(described)]
 
 
-def build_csv_row(described: DescribedEntry) -> list[Any]:
+def build_data_row(described: DescribedEntry) -> list[Cell]:
     entry, changes = described.entry, describe_changes(described)
     return [
         entry.sequence,
-        f"{entry.at.astimezone(ZoneInfo(described.time_zone)):%Y-%m-%d %H:%M:%S}",
-        escape_formula(described.actor_name),
-        escape_formula(described.sentence),
-        escape_formula(changes if len(changes) <= MAX_CELL_LENGTH else f"{changes[:MAX_CELL_LENGTH]}…"),
+        convert_to_local_time(entry.at, described.time_zone),
+        described.actor_name,
+        described.sentence,
+        changes if len(changes) <= MAX_CELL_LENGTH else f"{changes[:MAX_CELL_LENGTH]}…",
         entry.entity,
         entry.action,
         entry.entity_id,

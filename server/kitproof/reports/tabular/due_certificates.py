@@ -1,4 +1,4 @@
-from collections.abc import Iterator
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from django.db.models import Q, QuerySet, Value
@@ -8,15 +8,15 @@ from django.utils import timezone
 from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset
 from kitproof.certificates.models import Certificate, CertificateType
+from kitproof.core.text_keys import build_sort_key
 from kitproof.core.times import DEFAULT_TIME_ZONE, get_local_date
 from kitproof.documents.formatting import format_date, join_lines
 from kitproof.expiries.selectors import get_current_certificates, get_uncertified_assets
 from kitproof.reports import documented_records as text
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.streaming import copy_as_csv
-from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import DocumentedRecordReport
+from kitproof.reports.tabular import columns
+from kitproof.reports.tabular.base import IntervalReport, PdfRow
 from kitproof.reports.tabular.certificates import EXAMINATION_COLUMNS
 
 HAS_EXPIRED = Q(expires_on__lt=TruncDate(Now(), tzinfo=ZoneInfo(DEFAULT_TIME_ZONE)))
@@ -25,16 +25,17 @@ DUE_NOTE = "Everything that expires by the end of the period and has not been re
 DETAIL_FIELD_NAMES = ("location", "make", "model", "serial")
 
 
-class DueCertificateReport(DocumentedRecordReport):
+class DueCertificateReport(IntervalReport):
     """The list for an examiner, with what is needed to find and identify each asset."""
 
     report_type = "certificates-due"
     title = "Certificates due"
-    ordering = ("expires_on", "asset__asset_tag")
-    csv_columns = {
+    ordering = ("expires_on", build_sort_key("asset__asset_tag"))
+    site_lookup = "asset__site_id"
+    data_columns = {
         **columns.ASSET_COLUMNS,
-        "site": columns.build_text_column("asset__site__name"),
-        **{name: columns.build_text_column(f"asset__{name}") for name in DETAIL_FIELD_NAMES},
+        "site": "asset__site__name",
+        **{name: f"asset__{name}" for name in DETAIL_FIELD_NAMES},
         **EXAMINATION_COLUMNS,
     }
     pdf_columns = [
@@ -48,43 +49,40 @@ class DueCertificateReport(DocumentedRecordReport):
     summary_filters = DUE_SUMMARY_FILTERS
     pdf_note = DUE_NOTE
 
-    def get_visible_rows(self) -> QuerySet[Certificate]:
-        return get_current_certificates(self.reader.organisation_id, self.site)
-
-    def build_row_filter(self) -> Q:
-        return Q(expires_on__lte=self.period.end_date)
+    def select_rows(self) -> QuerySet[Certificate]:
+        certificates = get_current_certificates(self.reader.organisation_id)
+        return certificates.filter(expires_on__lte=self.period.end_date)
 
     @property
     def uncertified_assets(self) -> QuerySet[Asset]:
-        return get_uncertified_assets(self.reader.organisation_id, self.site).order_by("asset_tag")
+        return get_uncertified_assets(self.reader.organisation_id, self.site).order_by(
+            build_sort_key("asset_tag")
+        )
 
-    def count_rows(self) -> int:
-        return super().count_rows() + self.uncertified_assets.count()
-
-    def restrict_rows(self, max_row_count: int) -> int:
-        return super().restrict_rows(max_row_count) + self.uncertified_assets.count()
+    def count_rows(self, limit: int | None = None) -> int:
+        return super().count_rows(limit) + self.uncertified_assets.count()
 
     def compute_summary(self) -> dict[str, int]:
         return super().compute_summary() | {AlertText("No certificate yet"): self.uncertified_assets.count()}
 
-    def generate_csv(self, rows: QuerySet[Certificate]) -> Iterator[bytes]:
-        yield from super().generate_csv(rows)
-        for certificate_type in CertificateType.get_visible_rows(self.reader).order_by("name"):
-            absence = {"certificateTypeId": str(certificate_type.id), "certificateId": None}
-            assets = self.uncertified_assets.filter(certificate_summaries__contains=[absence])
-            sources = ["name", "asset_tag", "site__name", *DETAIL_FIELD_NAMES, Value(certificate_type.name)]
-            empty_cells = [Value("")] * (len(self.csv_columns) - len(sources))
-            yield from copy_as_csv(assets.values_list(*map(columns.build_text_column, sources), *empty_cells))
+    def list_selections(self) -> list[QuerySet[Any, Any]]:
+        certificate_types = CertificateType.get_visible_rows(self.reader).order_by("name")
+        return [*super().list_selections(), *map(self.select_uncertified_assets, certificate_types)]
 
-    def list_pdf_rows(self) -> dict[Certificate | Asset, list[str]]:
+    def select_uncertified_assets(self, certificate_type: CertificateType) -> QuerySet[Any, Any]:
+        absence = {"certificateTypeId": str(certificate_type.id), "certificateId": None}
+        assets = self.uncertified_assets.filter(certificate_summaries__contains=[absence])
+        sources = ["name", "asset_tag", "site__name", *DETAIL_FIELD_NAMES, Value(certificate_type.name)]
+        empty_cells = [Value("")] * (len(self.data_columns) - len(sources))
+        return columns.select_columns(assets, [*sources, *empty_cells])
+
+    def list_pdf_rows(self) -> list[PdfRow]:
         certificates = self.rows.select_related("asset__site", "certificate_type")
-        return {
-            **{certificate: build_due_row(certificate) for certificate in certificates},
-            **{
-                asset: build_uncertified_row(asset)
-                for asset in self.uncertified_assets.select_related("site")
-            },
-        }
+        assets = self.uncertified_assets.select_related("site")
+        return [
+            *((certificate, build_due_row(certificate)) for certificate in certificates),
+            *((asset, build_uncertified_row(asset)) for asset in assets),
+        ]
 
 
 def build_due_row(certificate: Certificate) -> list[str]:

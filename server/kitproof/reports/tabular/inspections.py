@@ -1,5 +1,4 @@
 from django.db.models import F, Q, QuerySet
-from django.db.models.fields.json import KT
 from django.db.models.functions import Least
 
 from kitproof.assets.formatting import describe_asset
@@ -8,7 +7,6 @@ from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.inspections.models import (
     HAS_FAILED_ITEMS,
     IS_BLOCKING,
-    NEEDS_REVIEW,
     Inspection,
 )
 from kitproof.reports.formatting import (
@@ -17,39 +15,43 @@ from kitproof.reports.formatting import (
     describe_final_score,
     describe_inspection_result,
 )
+from kitproof.reports.past_values import hide_later_value, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
+from kitproof.reports.period_records import select_inspections
+from kitproof.reports.tabular import columns
+from kitproof.reports.tabular.base import PdfRow, QueryReport
 
 CORRECTED_STARTED_AT = Least("checked_at", F("checked_at") - (F("submitted_at") - F("started_at")))
 IS_UNACCEPTED = Q(flags__contains=[RecordFlag.CRITICAL_ITEMS_SKIPPED]) & (
-    Q(reviewed_at=None) | Q(is_rejected=True)
+    Q(past_reviewed_at=None) | Q(past_is_rejected=True)
 )
 IS_NOT_INSPECTED = HAS_INSPECTED_NOTHING | IS_UNACCEPTED
+# `NEEDS_REVIEW` at the end of the period.
+NEEDED_REVIEW = (IS_BLOCKING & Q(past_reviewed_at=None)) | ~Q(flags__contained_by=F("past_reviewed_flags"))
 
 
-class InspectionReport(Report):
+class InspectionReport(QueryReport):
     report_type = "inspections"
     title = "Inspections report"
     ordering = ("checked_at", "id")
-    csv_columns = {
+    data_columns = {
         "checked_at": columns.build_time_column("checked_at"),
         **columns.ASSET_COLUMNS,
-        "user": columns.build_text_column("author__name"),
+        "user": "author__name",
         "result": "result",
-        "verified": columns.build_boolean_column("location_verified"),
-        "location_reason": columns.build_text_column("location_reason"),
-        "failed_items": columns.build_text_column(columns.build_list_column("failed_item_labels")),
-        "condition_score": KT("ai_condition__score"),
-        "ai_score": KT("ai_condition__aiScore"),
-        "template": columns.build_text_column("template__name"),
+        "verified": "location_verified",
+        "location_reason": "location_reason",
+        "failed_items": columns.build_list_column("failed_item_labels"),
+        "condition_score": columns.build_score_column("ai_condition__score"),
+        "ai_score": columns.build_score_column("ai_condition__aiScore"),
+        "template": "template__name",
         "template_version": "template_version",
-        "reviewed_by": columns.build_text_column("reviewed_by__name"),
+        "reviewed_by": hide_later_value("reviewed_at", "reviewed_by__name"),
         **columns.RECORD_COLUMNS,
         "started_at": columns.build_time_column(CORRECTED_STARTED_AT),
         "inspected_item_count": "assessed_item_count",
-        "rejected": columns.build_boolean_column("is_rejected"),
+        "rejected": "past_is_rejected",
     }
     pdf_columns = [
         Column("Started", 12),
@@ -69,15 +71,15 @@ class InspectionReport(Report):
         "Location verified": Q(location_verified=True),
         AlertText("Passed with failed items"): HAS_FAILED_ITEMS & ~(IS_BLOCKING | IS_NOT_INSPECTED),
         AlertText("Not inspected"): IS_NOT_INSPECTED & ~IS_BLOCKING,
-        AlertText("Awaiting review"): NEEDS_REVIEW,
+        AlertText("Awaiting review"): NEEDED_REVIEW,
     }
 
-    def get_visible_rows(self) -> QuerySet[Inspection]:
-        return Inspection.get_visible_rows(self.reader)
+    def select_rows(self) -> QuerySet[Inspection]:
+        return select_inspections(self.reader, self.scope)
 
-    def list_pdf_rows(self) -> dict[Inspection, list[str]]:
-        inspections = self.rows.select_related("asset", "site", "author", "reviewed_by")
-        return {inspection: build_pdf_row(inspection) for inspection in inspections}
+    def list_pdf_rows(self) -> list[PdfRow]:
+        inspections = load_past_instances(self.rows.select_related("asset", "site", "author", "reviewed_by"))
+        return [(inspection, build_pdf_row(inspection)) for inspection in inspections]
 
 
 def build_pdf_row(inspection: Inspection) -> list[str]:

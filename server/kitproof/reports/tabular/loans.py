@@ -4,7 +4,7 @@ from django.db.models.fields.json import KT
 from kitproof.assets.formatting import describe_asset
 from kitproof.documents.formatting import describe_choices, join_lines
 from kitproof.loans.formatting import describe_loan_restrictions
-from kitproof.loans.models import IS_WRITTEN_OFF, Loan, LoanStatus
+from kitproof.loans.models import Loan, LoanStatus
 from kitproof.reports.formatting import (
     describe_event,
     describe_final_score,
@@ -12,13 +12,16 @@ from kitproof.reports.formatting import (
     describe_loan_status,
     describe_write_off,
 )
+from kitproof.reports.past_values import hide_later_value, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
-from kitproof.reports.tabular import csv_columns as columns
-from kitproof.reports.tabular.base import Report
+from kitproof.reports.period_records import select_loans
+from kitproof.reports.tabular import columns
+from kitproof.reports.tabular.base import IntervalReport, PdfRow
 
 # A settlement or a write-off sets `returned_at` without a return.
-HAS_SIGNED_RETURN = Q(return_signature_key__isnull=False)
+HAS_SIGNED_RETURN = Q(past_return_signature_key__isnull=False)
+WAS_WRITTEN_OFF = Q(past_written_off_at__isnull=False) & ~HAS_SIGNED_RETURN
 
 
 class RestrictionsColumn(Func):
@@ -36,35 +39,35 @@ class RestrictionsColumn(Func):
     ), '; ')"""
 
 
-class LoanReport(Report):
+class LoanReport(IntervalReport):
     report_type = "loans"
     title = "Loans report"
     ordering = ("out_at", "id")
-    csv_columns = {
+    data_columns = {
         "lent_at": columns.build_time_column("out_at"),
         **columns.ASSET_COLUMNS,
-        "borrower": columns.build_text_column("borrower_user__name"),
-        "issued_by": columns.build_text_column("issued_by__name"),
-        "status": Case(When(IS_WRITTEN_OFF, then=Value("written_off")), default="status"),
+        "borrower": "borrower_user__name",
+        "issued_by": "issued_by__name",
+        "status": Case(When(WAS_WRITTEN_OFF, then=Value("written_off")), default="past_status"),
         "signed_due_at": columns.build_time_column("signed_due_at"),
-        "due_at": columns.build_time_column("due_at"),
-        "returned_at": columns.build_time_column(Case(When(~IS_WRITTEN_OFF, then="returned_at"))),
-        "return_signed_by": columns.build_text_column("return_signer__name"),
-        "out_score": KT("out_condition__score"),
-        "out_ai_score": KT("out_condition__aiScore"),
-        "out_notes": columns.build_text_column(KT("out_condition__notes")),
-        "return_score": KT("return_condition__score"),
-        "return_ai_score": KT("return_condition__aiScore"),
-        "return_notes": columns.build_text_column(KT("return_condition__notes")),
+        "due_at": columns.build_time_column("past_due_at"),
+        "returned_at": columns.build_time_column(Case(When(~WAS_WRITTEN_OFF, then="past_returned_at"))),
+        "return_signed_by": hide_later_value("returned_at", "return_signer__name"),
+        "out_score": columns.build_score_column("out_condition__score"),
+        "out_ai_score": columns.build_score_column("out_condition__aiScore"),
+        "out_notes": KT("out_condition__notes"),
+        "return_score": columns.build_score_column("past_return_condition__score"),
+        "return_ai_score": columns.build_score_column("past_return_condition__aiScore"),
+        "return_notes": KT("past_return_condition__notes"),
         "conflict_reason": "conflict_reason",
-        "settlement_note": columns.build_text_column("settlement_note"),
+        "settlement_note": "past_settlement_note",
         **columns.RECORD_COLUMNS,
         "restrictions": RestrictionsColumn("restrictions"),
-        "written_off_at": columns.build_time_column("written_off_at"),
-        "written_off_by": columns.build_text_column("written_off_by__name"),
-        "write_off_outcome": "write_off_outcome",
-        "write_off_note": columns.build_text_column("write_off_note"),
-        "write_off_reference": columns.build_text_column("write_off_reference"),
+        "written_off_at": columns.build_time_column("past_written_off_at"),
+        "written_off_by": hide_later_value("written_off_at", "written_off_by__name"),
+        "write_off_outcome": "past_write_off_outcome",
+        "write_off_note": "past_write_off_note",
+        "write_off_reference": "past_write_off_reference",
     }
     pdf_columns = [
         Column("Lent", 11.5),
@@ -81,20 +84,22 @@ class LoanReport(Report):
         "Loans": Q(),
         "Returned on time": HAS_SIGNED_RETURN & Q(returned_at__lte=F("due_at")),
         "Returned late": HAS_SIGNED_RETURN & Q(returned_at__gt=F("due_at")),
-        AlertText("Written off"): IS_WRITTEN_OFF,
-        "Closed without a return": ~HAS_SIGNED_RETURN & Q(status=LoanStatus.RETURNED, written_off_at=None),
-        "On loan, not yet due": Q(status=LoanStatus.ACTIVE),
-        AlertText("Overdue"): Q(status=LoanStatus.OVERDUE),
+        AlertText("Written off"): WAS_WRITTEN_OFF,
+        "Closed without a return": ~HAS_SIGNED_RETURN
+        & Q(past_status=LoanStatus.RETURNED, past_written_off_at=None),
+        "On loan, not yet due": Q(past_status=LoanStatus.ACTIVE),
+        AlertText("Overdue"): Q(past_status=LoanStatus.OVERDUE),
     }
+    pdf_note = "Every loan that was open at any time in the period, as it stood at the end of the period."
 
-    def get_visible_rows(self) -> QuerySet[Loan]:
-        return Loan.get_visible_rows(self.reader)
+    def select_rows(self) -> QuerySet[Loan]:
+        return select_loans(self.reader, self.scope)
 
-    def list_pdf_rows(self) -> dict[Loan, list[str]]:
+    def list_pdf_rows(self) -> list[PdfRow]:
         loans = self.rows.select_related(
             "asset", "site", "borrower_user", "issued_by", "return_signer", "settled_by", "written_off_by"
         )
-        return {loan: build_pdf_row(loan) for loan in loans}
+        return [(loan, build_pdf_row(loan)) for loan in load_past_instances(loans)]
 
 
 def build_pdf_row(loan: Loan) -> list[str]:
@@ -113,12 +118,13 @@ def build_pdf_row(loan: Loan) -> list[str]:
 
 
 def build_notes(loan: Loan) -> str:
+    is_extended = loan.due_at > loan.signed_due_at
     notes = join_lines(
         describe_write_off(loan),
         describe_loan_conflict(loan),
         describe_loan_restrictions(loan.restrictions),
         f"Settled by {loan.settled_by.name}: {loan.settlement_note}" if loan.settled_by else "",
-        f"Extended from {describe_event(loan.signed_due_at, loan.site)}" if loan.extensions else "",
+        f"Extended from {describe_event(loan.signed_due_at, loan.site)}" if is_extended else "",
         describe_choices(loan.flags),
     )
     return AlertText(notes) if loan.has_conflict else notes

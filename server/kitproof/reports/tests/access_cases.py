@@ -14,6 +14,7 @@ def build_report_call(tenant, actor):
 ACCESS_CASES = [
     AccessCase("GET /reports/{type}.csv", "supervisor", build_report_call),
     AccessCase("GET /reports/{type}.pdf", "supervisor", build_report_call),
+    AccessCase("GET /reports/{type}.xlsx", "supervisor", build_report_call),
     AccessCase("GET /reports/{type}/count", "supervisor", build_report_call),
     AccessCase(
         "GET /assets/{id}/evidence.pdf",

@@ -123,7 +123,7 @@ def test_count_equals_the_exported_rows(tenant, report_type, monkeypatch):
     assert row_count == len(download_csv_rows(tenant.admin_client, report_type)) > 0
 
 
-@pytest.mark.parametrize("file_format", ["csv", "pdf"])
+@pytest.mark.parametrize("file_format", ["csv", "xlsx", "pdf"])
 def test_export_is_audited(tenant, file_format):
     tenant.admin_client.get(f"/reports/loans.{file_format}", ALL_DATES)
 

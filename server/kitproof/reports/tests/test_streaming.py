@@ -1,7 +1,7 @@
 from django.db.models import Func, IntegerField
 
 from kitproof.accounts.models import Site
-from kitproof.reports.streaming import copy_as_csv
+from kitproof.reports.tabular.csv_files import copy_as_csv
 
 
 def test_closing_the_stream_cancels_the_query(transactional_db, tenant):
