@@ -7912,9 +7912,18 @@ components:
           maximum: 1
           minimum: 0
           description: 1 only when a code in the photo matches the asset.
+        isOnLoanToUser:
+          type: boolean
+        isAtUserSite:
+          type: boolean
+        isAssignedToUser:
+          type: boolean
       required:
       - assetId
       - confidence
+      - isAssignedToUser
+      - isAtUserSite
+      - isOnLoanToUser
     Category:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -12565,6 +12574,10 @@ components:
         photo:
           type: string
           format: binary
+        siteId:
+          type: string
+          format: uuid
+          description: Where the user is. The default is the site of their last inspection.
       required:
       - photo
     ReferencePhotoInputRequest:

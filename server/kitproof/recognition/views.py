@@ -26,8 +26,8 @@ class RecognitionView(BaseView):
         # Imported here, so that a process that recognises nothing does not load OpenCV.
         from kitproof.recognition.matching import recognise_photo
 
-        photo = self.validate_body(serializers.RecognitionInputSerializer)["photo"]
-        candidates = recognise_photo(organisation_id=self.user.organisation_id, photo=photo)
+        fields = self.validate_body(serializers.RecognitionInputSerializer)
+        candidates = recognise_photo(user=self.user, **fields)
         return Response(serializers.CandidateSerializer(candidates, many=True).data)
 
 

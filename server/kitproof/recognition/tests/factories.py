@@ -10,16 +10,24 @@ def upload_reference(tenant, item_number, key=None):
     return media
 
 
-def create_embedded_asset(tenant, item_number):
-    asset = create_asset(tenant, photo_keys=[upload_reference(tenant, item_number).id])
+def create_embedded_asset(tenant, item_number, **overrides):
+    asset = create_asset(tenant, photo_keys=[upload_reference(tenant, item_number).id], **overrides)
     embed_asset(asset.id)
     return asset
 
 
-def post_photo(tenant, photo):
-    return tenant.staff_client.post("/recognise", {"photo": build_upload(photo)}, format="multipart")
+def post_photo(tenant, photo, **fields):
+    body = {"photo": build_upload(photo), **fields}
+    return tenant.staff_client.post("/recognise", body, format="multipart")
 
 
-def get_listed_ids(tenant, photo):
+def get_confidences(tenant, photo, **fields):
+    """Return the confidences by asset id, best first."""
+    candidates = post_photo(tenant, photo, **fields).json()
+    return {candidate["assetId"]: candidate["confidence"] for candidate in candidates}
+
+
+def get_listed_ids(tenant, photo, **fields):
     """Return the asset ids that the app would list for `photo`."""
-    return [item["assetId"] for item in post_photo(tenant, photo).json() if item["confidence"] >= 0.6]
+    confidences = get_confidences(tenant, photo, **fields)
+    return [asset_id for asset_id, confidence in confidences.items() if confidence >= 0.6]
