@@ -8,11 +8,14 @@ export const {
   useLinkBarcodeMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
-    /** Takes an upload part and resolves to at most three `{assetId, confidence}`, best first. */
+    /** Resolves to at most three matches, best first. `siteId` is where the user is, if known. */
     recognisePhoto: builder.mutation({
-      query: photoPart => {
+      query: ({photoPart, siteId}) => {
         const data = new FormData();
         data.append('photo', photoPart);
+        if (siteId) {
+          data.append('siteId', siteId);
+        }
         return {
           method: 'POST',
           url: '/recognise',

@@ -10,6 +10,7 @@ const {expect, test} = require('./support/fixtures');
 const {createRecognisableAsset, photographItem} = require('./support/identify');
 const {createIssue, openIssueList} = require('./support/issues');
 const {pressAssetAction} = require('./support/loans');
+const {scanBarcode} = require('./support/scanner');
 
 const openIdentify = async (page, user) => {
   await signInUser(page, user);
@@ -23,6 +24,13 @@ const addByPhoto = async page => {
   await pressButton(page, 'No label? Identify by photo');
   await photographItem(page);
   await pressButton(page, 'Confirm');
+};
+
+const photographLookAlikes = async (page, admin) => {
+  await createRecognisableAsset(page, admin, {assetTag: 'SAW-1'});
+  await createRecognisableAsset(page, admin, {assetTag: 'SAW-2'});
+  await openIdentify(page, admin);
+  await photographItem(page);
 };
 
 const chooseSearchResult = page =>
@@ -43,6 +51,30 @@ test('acceptance 2: another view of an asset is matched, and confirming opens it
   await pressButton(page, 'Confirm');
 
   await expect(getButton(page, 'Start check')).toBeVisible();
+});
+
+test('look-alikes need a choice before Confirm', async ({page, admin}) => {
+  await photographLookAlikes(page, admin);
+
+  await pressButton(page, 'Confirm');
+
+  await expect(
+    getText(page, 'Check the tag and choose the equipment'),
+  ).toBeVisible();
+  await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
+});
+
+test('scanning the label decides between look-alikes', async ({
+  page,
+  admin,
+}) => {
+  await photographLookAlikes(page, admin);
+
+  await pressButton(page, 'Scan label');
+  await scanBarcode(page, 'SAW-2');
+
+  await getButton(page, 'Start check').waitFor();
+  await expect(getText(page, 'SAW-2')).toBeVisible();
 });
 
 test('a blocked candidate is named beside the selected one', async ({

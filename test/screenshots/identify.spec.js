@@ -47,8 +47,13 @@ test('candidates', async ({page}) => {
   await captureScreen(page, 'identify-unsafe-look-alike');
   await selectCameraSample(page, 'FL-003');
   await pressButton(page, 'Retake');
-  await page.getByRole('radio', {name: 'FL-002'}).click();
+  await getText(page, 'These look alike').waitFor();
   await captureScreen(page, 'identify-look-alikes');
+  await pressButton(page, 'Scan label');
+  await captureScreen(page, 'identify-scan-label');
+  await pressButton(page, 'Back to matches');
+  await page.getByRole('radio', {name: 'FL-002'}).click();
+  await captureScreen(page, 'identify-selected-look-alike');
   await pressButton(page, 'None of these');
   await page.getByRole('button', {name: 'PT-044'}).click();
   await captureScreen(page, 'identify-manual-choice');

@@ -5,12 +5,12 @@ import {describeRestriction} from '@utils/describeRestriction';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 
-/** Warns that `blockedAsset` must not be used. It is `selectedAsset` or another candidate. */
-const BlockedCandidateBanner = ({blockedAsset, selectedAsset}) => {
+/** Warns that `blockedAsset` must not be used. `selectedAsset` is the same asset, another or undefined. */
+const BlockedCandidateBanner = ({blockedAsset, selectedAsset, scanAction}) => {
   const {t} = useTranslation();
   const [restriction] = useRestrictions(blockedAsset).restrictions;
   const issue = useLocalRecord('issue', restriction.refId);
-  return blockedAsset.id === selectedAsset.id ? (
+  return blockedAsset.id === selectedAsset?.id ? (
     <DoNotUseBanner
       message={describeRestriction(restriction, {
         asset: blockedAsset,
@@ -21,8 +21,18 @@ const BlockedCandidateBanner = ({blockedAsset, selectedAsset}) => {
     <Banner
       tone="danger"
       icon="tag-outline"
-      title={t('identify.blockedCandidate', {assetTag: blockedAsset.assetTag})}
-      message={t('identify.checkTag', {assetTag: selectedAsset.assetTag})}
+      title={t(
+        selectedAsset
+          ? 'identify.blockedCandidate'
+          : 'identify.blockedUnselected',
+        {assetTag: blockedAsset.assetTag},
+      )}
+      message={
+        selectedAsset
+          ? t('identify.checkTag', {assetTag: selectedAsset.assetTag})
+          : t('identify.chooseByTag')
+      }
+      action={scanAction}
     />
   );
 };

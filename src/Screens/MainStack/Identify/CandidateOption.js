@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import RecordCard from '@components/Cards/RecordCard';
 import Icon from '@components/Icons/Icon';
@@ -7,12 +8,18 @@ import AppText from '@components/Text/AppText';
 import {useLookup} from '@providers/LookupProvider';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import {joinDetails} from '@utils/text';
+import {getConfidenceLevel} from './candidates';
+
+const MAX_CONFIDENCE_FONT_SCALE = 1.25;
+/** The subtitle names the site, so `isAtUserSite` needs no note. */
+const NOTED_RELATIONS = ['isOnLoanToUser', 'isAssignedToUser'];
 
 const CandidateOption = ({candidate, isSelected, onSelect}) => {
   const {asset, confidence} = candidate;
   const {t} = useTranslation();
   const {readiness} = useRestrictions(asset);
   const site = useLookup('site').byId[asset.siteId];
+  const relation = NOTED_RELATIONS.find(name => candidate[name]);
 
   return (
     <RecordCard
@@ -24,13 +31,23 @@ const CandidateOption = ({candidate, isSelected, onSelect}) => {
       title={asset.name}
       subtitle={joinDetails(asset.assetTag, site?.name)}
       badges={<ReadinessBadge asset={asset} />}
+      note={relation && t(`identify.relations.${relation}`)}
       trailing={
         <>
-          <AppText variant="cardTitle" maxFontSizeMultiplier={1.25}>
-            {t('identify.confidence', {
-              percentage: Math.round(confidence * 100),
-            })}
-          </AppText>
+          <View style={styles.confidence}>
+            <AppText
+              variant="cardTitle"
+              maxFontSizeMultiplier={MAX_CONFIDENCE_FONT_SCALE}>
+              {t('identify.confidence', {
+                percentage: Math.round(confidence * 100),
+              })}
+            </AppText>
+            <AppText
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_CONFIDENCE_FONT_SCALE}>
+              {t(`identify.confidenceLevels.${getConfidenceLevel(candidate)}`)}
+            </AppText>
+          </View>
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
             color={isSelected ? 'link' : 'secondaryText'}
@@ -43,3 +60,5 @@ const CandidateOption = ({candidate, isSelected, onSelect}) => {
 };
 
 export default CandidateOption;
+
+const styles = StyleSheet.create({confidence: {alignItems: 'flex-end'}});

@@ -10,10 +10,16 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import BlockedCandidateBanner from './BlockedCandidateBanner';
 import CandidateOption from './CandidateOption';
-import {findBlockedAsset, listCandidates} from './candidates';
+import {
+  findBlockedAsset,
+  findPreselectedCandidate,
+  isManualChoice,
+  listCandidates,
+} from './candidates';
 import ComparisonCard from './ComparisonCard';
 import ComparisonContent from './ComparisonContent';
 import IdentifyLayout from './IdentifyLayout';
+import LabelStep from './LabelStep';
 import MatchBanner from './MatchBanner';
 import MatchingStep from './MatchingStep';
 import {useReferencePhoto} from './useReferencePhoto';
@@ -25,6 +31,7 @@ const CandidateStep = ({
   emptyState,
   headerAction,
   getRefusalReason,
+  onScan,
   onSearch,
   onConfirm,
 }) => {
@@ -33,6 +40,7 @@ const CandidateStep = ({
   const {canSaveTo, savePhotoTo} = useReferencePhoto(photoUri);
   const [selectedId, setSelectedId] = useState(null);
   const [shouldSavePhoto, setShouldSavePhoto] = useState(false);
+  const [isScanningLabel, setIsScanningLabel] = useState(false);
 
   const [confirmAsset, isConfirming] = useAsyncAction(async asset => {
     if (shouldSavePhoto && canSaveTo(asset)) {
@@ -47,30 +55,44 @@ const CandidateStep = ({
   if (candidates.length === 0) {
     return emptyState;
   }
+  if (isScanningLabel) {
+    return (
+      <LabelStep onScan={onScan} onBack={() => setIsScanningLabel(false)} />
+    );
+  }
   const selected =
-    candidates.find(({asset}) => asset.id === selectedId) ?? candidates[0];
-  const isManualChoice = selected.confidence === undefined;
+    candidates.find(({asset}) => asset.id === selectedId) ??
+    findPreselectedCandidate(candidates);
+  const isFromSearch = candidates.some(isManualChoice);
   const blockedAsset = findBlockedAsset(candidates, selected, {
     at: getCurrentTime(),
   });
+  const scanAction = {
+    label: t('identify.scanLabel'),
+    onPress: () => setIsScanningLabel(true),
+  };
 
   return (
     <IdentifyLayout
-      title={t('identify.question')}
+      title={t('identify.question', {count: selected ? 1 : candidates.length})}
       headerAction={headerAction}
       footer={
         <>
           <ActionButton
             variant="secondary"
             label={t(
-              isManualChoice ? 'identify.searchAgain' : 'identify.noneOfThese',
+              isFromSearch ? 'identify.searchAgain' : 'identify.noneOfThese',
             )}
             onPress={onSearch}
           />
           <ActionButton
             label={t('identify.confirm')}
             isLoading={isConfirming}
-            disabledReason={getRefusalReason(selected.asset)}
+            disabledReason={
+              selected
+                ? getRefusalReason(selected.asset)
+                : t('identify.selectionRequired')
+            }
             onPress={() => confirmAsset(selected.asset)}
           />
         </>
@@ -80,17 +102,26 @@ const CandidateStep = ({
           blockedAsset && (
             <BlockedCandidateBanner
               blockedAsset={blockedAsset}
-              selectedAsset={selected.asset}
+              selectedAsset={selected?.asset}
+              scanAction={scanAction}
             />
           )
         }
         photoCard={
-          <ComparisonCard photoUri={photoUri} asset={selected.asset} />
+          <ComparisonCard
+            photoUri={photoUri}
+            asset={(selected ?? candidates[0]).asset}
+            isSelected={Boolean(selected)}
+          />
         }>
         {!blockedAsset && (
-          <MatchBanner candidates={candidates} selected={selected} />
+          <MatchBanner
+            candidates={candidates}
+            selected={selected}
+            scanAction={scanAction}
+          />
         )}
-        {!isManualChoice && (
+        {!isFromSearch && (
           <View
             role="radiogroup"
             aria-label={t('identify.candidates')}
@@ -105,7 +136,7 @@ const CandidateStep = ({
             ))}
           </View>
         )}
-        {canSaveTo(selected.asset) && (
+        {selected && canSaveTo(selected.asset) && (
           <SectionCard>
             <SwitchRow
               label={t('identify.saveReference')}

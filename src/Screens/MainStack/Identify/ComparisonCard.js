@@ -1,29 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ReferencePhoto from '@components/Assets/ReferencePhoto';
-import ReadinessBadge from '@components/Badges/ReadinessBadge';
-import UnauthorisedBanner from '@components/Banners/UnauthorisedBanner';
 import Card from '@components/Cards/Card';
-import AppText from '@components/Text/AppText';
-import {GAP} from '@constants/sizing';
-import {findMainRestriction} from '@domain/restrictions';
-import {useStyles} from '@providers/ThemeProvider';
-import {describeRestriction} from '@utils/describeRestriction';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
-import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
-import {joinDetails} from '@utils/text';
 import PhotoPair from './PhotoPair';
+import SelectedAssetSummary from './SelectedAssetSummary';
 
-/** The captured photo beside the asset's first reference photo, above the asset's readiness. */
-const ComparisonCard = ({photoUri, asset}) => {
+/**
+ * The captured photo beside the asset's first reference photo. Its name and readiness follow only
+ * if `isSelected`, because they would be read as those of the item in the photo.
+ */
+const ComparisonCard = ({photoUri, asset, isSelected}) => {
   const {t} = useTranslation();
-  const styles = useStyles(buildStyles);
-  const {name, assetTag, serial, photoKeys} = asset;
-  const {restrictions, readiness} = useRestrictions(asset);
-  const timeZone = useSiteTimeZone(asset.siteId);
+  const {photoKeys} = asset;
+  const {readiness} = useRestrictions(asset);
 
   return (
-    <Card isDanger={readiness === 'blocked'}>
+    <Card isDanger={isSelected && readiness === 'blocked'}>
       <PhotoPair
         photoUri={photoUri}
         caption={t(
@@ -35,42 +28,11 @@ const ComparisonCard = ({photoUri, asset}) => {
           style={styles.reference}
         />
       </PhotoPair>
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <AppText variant="section">{name}</AppText>
-          <AppText variant="secondary">
-            {joinDetails(assetTag, serial && t('identify.serial', {serial}))}
-          </AppText>
-        </View>
-        <ReadinessBadge asset={asset} />
-        {readiness === 'check_required' && (
-          <AppText variant="emphasis" style={styles.reason}>
-            {describeRestriction(findMainRestriction(restrictions), {
-              asset,
-              timeZone,
-            })}
-          </AppText>
-        )}
-      </View>
-      <UnauthorisedBanner asset={asset} />
+      {isSelected && <SelectedAssetSummary asset={asset} />}
     </Card>
   );
 };
 
 export default ComparisonCard;
 
-const buildStyles = ({colors}) =>
-  StyleSheet.create({
-    reference: {flex: 1},
-    summary: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      gap: 8,
-      paddingTop: GAP,
-      borderTopWidth: 1,
-      borderColor: colors.border,
-    },
-    texts: {flexGrow: 1, flexShrink: 1},
-    reason: {width: '100%'},
-  });
+const styles = StyleSheet.create({reference: {flex: 1}});

@@ -109,6 +109,7 @@ const IdentifyAsset = ({route, navigation}) => {
           emptyState={renderSearch('noMatch')}
           getRefusalReason={getRefusalReason}
           headerAction={cameraAction}
+          onScan={handleScan}
           onSearch={openSearch}
           onConfirm={confirmAsset}
         />

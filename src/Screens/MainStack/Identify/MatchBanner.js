@@ -1,26 +1,41 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import {findSimilarAssets, isLabelMatch} from './candidates';
+import {
+  findPreselectedCandidate,
+  hasLookAlikes,
+  isLabelMatch,
+} from './candidates';
 
-/** Says that `selected` could be mistaken for another candidate, or that its label was read. */
-const MatchBanner = ({candidates, selected}) => {
+const getWarningKey = candidates => {
+  if (candidates.some(isLabelMatch)) {
+    return 'identify.severalLabels';
+  }
+  return hasLookAlikes(candidates)
+    ? 'identify.lookAlikes'
+    : 'identify.uncertainMatch';
+};
+
+/** Says why no candidate was preselected, or that a label was read. */
+const MatchBanner = ({candidates, selected, scanAction}) => {
   const {t} = useTranslation();
-  const {assetTag} = selected.asset;
-  const hasLabel = isLabelMatch(selected);
+  const assetTag = selected?.asset.assetTag;
 
-  if (findSimilarAssets(candidates, selected).length > 0) {
+  if (!findPreselectedCandidate(candidates)) {
     return (
       <Banner
         tone="warning"
         icon="tag-outline"
-        title={t(
-          hasLabel ? 'identify.severalLabels' : 'identify.similarAssets',
-        )}
-        message={t('identify.checkTag', {assetTag})}
+        title={t(getWarningKey(candidates), {count: candidates.length})}
+        message={
+          selected
+            ? t('identify.checkTag', {assetTag})
+            : t('identify.chooseByTag')
+        }
+        action={scanAction}
       />
     );
   }
-  return hasLabel ? (
+  return isLabelMatch(selected) ? (
     <Banner icon="qrcode" message={t('identify.labelRead', {assetTag})} />
   ) : null;
 };

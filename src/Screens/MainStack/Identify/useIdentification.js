@@ -4,12 +4,14 @@ import {
   useRecognisePhotoMutation,
 } from '@api/recognitionApi';
 import {usePlatformServices} from '@providers/RuntimeContext';
+import {useTodayShift} from '@screens/MainStack/Shifts/useTodayShift';
 import {selectListedMatches} from './candidates';
 
 /**
  * @typedef {object} Step
  * @property {'capture' | 'matching' | 'candidates' | 'search'} name
  * @property {string} [photoUri]
+ * @property {string} [siteId] the site of the user's shift when the photo was taken
  * @property {{assetId: string, confidence?: number}[]} [matches] a manual choice has no confidence
  * @property {'noMatch' | 'offline' | 'timeout' | 'failed'} [fallbackReason] why the search opened
  */
@@ -28,6 +30,7 @@ const buildErrorStep = ({code}) =>
 export const useIdentification = () => {
   const {files} = usePlatformServices();
   const [recognisePhoto] = useRecognisePhotoMutation();
+  const siteId = useTodayShift()?.shift.siteId;
   const [step, setStep] = useState({name: 'capture'});
   const {photoUri} = step;
 
@@ -53,7 +56,9 @@ export const useIdentification = () => {
         name: 'photo.jpg',
         type: 'image/jpeg',
       })
-      .then(photoPart => recognisePhoto(photoPart).unwrap())
+      .then(photoPart =>
+        recognisePhoto({photoPart, siteId: step.siteId}).unwrap(),
+      )
       .then(selectListedMatches)
       .then(buildResultStep, buildErrorStep)
       .then(finishMatching);
@@ -62,7 +67,7 @@ export const useIdentification = () => {
 
   return {
     step,
-    matchPhoto: uri => setStep({name: 'matching', photoUri: uri}),
+    matchPhoto: uri => setStep({name: 'matching', photoUri: uri, siteId}),
     openCapture: () => setStep({name: 'capture'}),
     openSearch: () => setStep({name: 'search', photoUri}),
     compareWithAsset: assetId =>
