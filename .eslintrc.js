@@ -3,6 +3,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@op-engineering/op-sqlite',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'react-native-background-fetch',
   'react-native-biometrics',
   'react-native-blob-util',
   'react-native-camera-kit-no-google',

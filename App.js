@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -8,12 +8,12 @@ import RootNavigator from '@navigations/RootNavigator';
 import {RuntimeContext} from '@providers/RuntimeContext';
 import ThemeProvider from '@providers/ThemeProvider';
 import ToastProvider from '@providers/ToastProvider';
-import {createRuntime} from '@redux/Store/createRuntime';
 import '@translations/i18n';
 
-const App = ({apiUrl, platformServices}) => {
-  const [runtime] = useState(() => createRuntime({apiUrl, platformServices}));
-  useEffect(() => runtime.sessionManager.stopAccounts, [runtime]);
+/** @param props.runtime the result of `startRuntime` */
+const App = ({runtime}) => {
+  // On Android the runtime outlives the screens when the user closes the app.
+  useEffect(() => runtime.sessionManager.lockSession, [runtime]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

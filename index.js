@@ -4,6 +4,7 @@ import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
 import {createPlatformServices} from './src/platform';
+import {startRuntime} from './src/redux/Store/startRuntime';
 
 const requiredPrefix = __DEV__ ? 'http' : 'https://';
 if (!API_URL?.startsWith(requiredPrefix)) {
@@ -14,9 +15,8 @@ if (!API_URL?.startsWith(requiredPrefix)) {
 
 const apiUrl = API_URL.replace(/\/$/, '');
 const platformServices = createPlatformServices({apiUrl});
+const runtime = startRuntime({apiUrl, platformServices});
 
-const PhoneApp = () => (
-  <App apiUrl={apiUrl} platformServices={platformServices} />
-);
+const PhoneApp = () => <App runtime={runtime} />;
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

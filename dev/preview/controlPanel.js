@@ -35,6 +35,13 @@ form.addEventListener('submit', event => {
   sendToApp('kitproof:link', linkInput.value);
 });
 
+// The app's frame also changes controls.
+window.addEventListener('storage', showControls);
+
+document
+  .getElementById('backgroundRun')
+  .addEventListener('click', () => sendToApp('kitproof:backgroundRun'));
+
 scanSampleSelect.addEventListener('change', ({target}) => {
   sendToApp(
     'kitproof:frame',

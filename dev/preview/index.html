@@ -55,6 +55,10 @@
         padding: 4px;
         font: inherit;
       }
+      button {
+        padding: 4px;
+        font: inherit;
+      }
       p {
         margin: 0;
       }
@@ -105,6 +109,10 @@
         </select></label
       >
       <label
+        >Next photo kills the app
+        <input type="checkbox" name="isKilledByCamera"
+      /></label>
+      <label
         >Scan a sample
         <select id="scanSample">
           <option value="">Choose a barcode</option>
@@ -126,6 +134,15 @@
         </select></label
       >
       <label
+        >Background
+        <select name="backgroundTask">
+          <option value="periodic">As on Android</option>
+          <option value="discretionary">As on iOS</option>
+          <option value="disabled">Turned off</option>
+        </select></label
+      >
+      <button type="button" id="backgroundRun">Run the background task</button>
+      <label
         >Storage is full <input type="checkbox" name="isStorageFull"
       /></label>
       <label
@@ -136,6 +153,10 @@
       <label>Camera <input type="checkbox" name="cameraPermission" /></label>
       <label
         >Location <input type="checkbox" name="locationPermission"
+      /></label>
+      <label
+        >Precise location
+        <input type="checkbox" name="preciseLocationPermission"
       /></label>
       <label
         >Notifications <input type="checkbox" name="notificationsPermission"

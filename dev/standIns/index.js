@@ -1,4 +1,5 @@
 import {createPushService} from '../../src/platform/pushService';
+import {backgroundTask} from './backgroundTask';
 import {biometrics} from './biometrics';
 import {database} from './browserDatabase';
 import {camera} from './camera';
@@ -18,6 +19,7 @@ import {createSystemNotifications} from './systemNotifications';
 
 /** Browser implementations of the services in src/platform. */
 export const createStandIns = () => ({
+  backgroundTask,
   biometrics,
   camera,
   credentialStore,

@@ -41,13 +41,11 @@ const RootNavigator = () => {
   useEffect(() => links.subscribeToUrls(setPendingUrl), [links]);
 
   useEffect(() => {
-    if (!isRestored) {
-      Promise.all([
-        dispatch(loadPreferences()),
-        sessionManager.restoreSession(),
-      ]).catch(throwInRender);
-    }
-  }, [dispatch, isRestored, sessionManager, throwInRender]);
+    Promise.all([
+      dispatch(loadPreferences()),
+      sessionManager.restoreSession(),
+    ]).catch(throwInRender);
+  }, [dispatch, sessionManager, throwInRender]);
 
   const renderScreens = () => {
     if (!user) {

@@ -1,3 +1,4 @@
+import {backgroundTask} from './backgroundTask';
 import {biometrics} from './biometrics';
 import {camera} from './camera';
 import {credentialStore} from './credentialStore';
@@ -17,6 +18,7 @@ import SignaturePad from './SignaturePad';
 import {createSystemNotifications} from './systemNotifications';
 
 export const createPlatformServices = ({apiUrl}) => ({
+  backgroundTask,
   biometrics,
   camera,
   credentialStore,

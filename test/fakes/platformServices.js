@@ -77,6 +77,11 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
     }
   };
   return {
+    backgroundTask: {
+      registerTask: jest.fn(async () => {}),
+      requestEarlyRun: jest.fn(async () => {}),
+      getAvailability: jest.fn(async () => 'periodic'),
+    },
     biometrics: {
       getSensor: jest.fn(async () => ({status: 'unavailable'})),
       promptUser: jest.fn(async () => 'failed'),

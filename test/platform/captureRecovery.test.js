@@ -5,9 +5,10 @@ import {
   waitUntilSettled,
 } from './support/phoneApp';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {Linking, NativeModules} from 'react-native';
+import {NativeModules} from 'react-native';
 import {ROUTES} from '@constants/routeNames';
 import {SAMPLE_ID} from '../fakes/sampleApi';
+import {setLaunchUrl} from './support/launchUrl';
 import {buildPickerFile} from './support/pickerFiles';
 
 const {ImagePicker, ReactNativeFs} = NativeModules;
@@ -118,7 +119,7 @@ describe('a form without a draft', () => {
   });
 
   test('does not cover the screen of a link that launched the app', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce('kitproof://backups');
+    setLaunchUrl('kitproof://backups');
 
     await restartBehindCamera(ADMIN);
 

@@ -2,6 +2,7 @@ import './support/browserGlobals';
 import {Linking} from 'react-native';
 import {links as standIn} from '../../dev/standIns/links';
 import {links as adapter} from '../../src/platform/links';
+import {setLaunchUrl} from './support/launchUrl';
 
 const url = 'kitproof://checks';
 
@@ -25,7 +26,7 @@ test.each([
 );
 
 test('the adapter reports the link that launched the app', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce(url);
+  setLaunchUrl(url);
 
   expect(await new Promise(adapter.subscribeToUrls)).toBe('kitproof://checks');
 });

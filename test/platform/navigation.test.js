@@ -4,11 +4,11 @@ import {
   AccessibilityInfo,
   DeviceEventEmitter,
   Dimensions,
-  Linking,
   Platform,
 } from 'react-native';
 import {ScreenStackItem} from 'react-native-screens';
 import {ROUTES} from '@constants/routeNames';
+import {setLaunchUrl} from './support/launchUrl';
 
 const pressBack = Platform.select({
   android: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
@@ -16,7 +16,7 @@ const pressBack = Platform.select({
 });
 
 test('the link that launched the app opens its screen', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce('kitproof://backups');
+  setLaunchUrl('kitproof://backups');
 
   await launchPhoneApp({role: 'admin'});
 

@@ -2,8 +2,10 @@
  * Installs a fake of each library's native module, so that the libraries' own JavaScript runs.
  * Import it first. The results follow the libraries' native sources.
  */
+import './launchUrl';
 import {randomBytes} from 'node:crypto';
 import {NativeModules} from 'react-native';
+import {createBackgroundFetchModule} from './nativeBackgroundFetch';
 import {createNotificationModule} from './nativeNotifications';
 import {
   createFileSystemModule,
@@ -40,6 +42,7 @@ Object.assign(NativeModules, {
     ...createFileSystemModule(),
     readDir: jest.fn(async () => []),
   },
+  RNBackgroundFetch: {...EVENT_EMITTER, ...createBackgroundFetchModule()},
   RNCameraKitModule: {},
   RNCNetInfo: {
     ...EVENT_EMITTER,

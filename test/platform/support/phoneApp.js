@@ -2,9 +2,11 @@
 import './nativeModules';
 import './phoneGlobals';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {cloneElement} from 'react';
 import {AppRegistry, Dimensions, NativeModules} from 'react-native';
 import {handleNativeRequest} from './nativeNetworking';
 import {sqlJsPromise} from './nativeStorage';
+import {startRuntime} from '@redux/Store/startRuntime';
 import {buildSampleResponse, SAMPLE_ID} from '../../fakes/sampleApi';
 
 jest.mock(
@@ -18,6 +20,19 @@ require('../../../index');
 export const [[registeredName, getRootComponent]] =
   registerComponent.mock.calls;
 
+const appElement = getRootComponent()();
+let {runtime} = appElement.props;
+
+/** index.js runs once for a test file, so each simulated process gets its own runtime. No screen is mounted. */
+export const restartProcess = () => {
+  runtime.sessionManager.stopAccounts();
+  runtime = startRuntime({
+    apiUrl: 'https://kitproof.example',
+    platformServices: runtime.platformServices,
+  });
+  return runtime;
+};
+
 jest.useFakeTimers({now: new Date('2030-06-14T08:00:00Z')});
 
 // Each render can start a query whose result causes the next render.
@@ -28,6 +43,13 @@ export const waitUntilSettled = async () => {
     await act(() => jest.advanceTimersByTimeAsync(20));
   }
 };
+
+export const mountScreens = () => {
+  render(cloneElement(appElement, {runtime}));
+  return waitUntilSettled();
+};
+
+afterEach(() => runtime.sessionManager.stopAccounts());
 
 const storeKeychainItem = (key, value) =>
   NativeModules.RNKeychainManager.setGenericPasswordForOptions(
@@ -68,9 +90,9 @@ export const launchPhoneApp = async ({
     userIds: [],
   });
   await sqlJsPromise;
-  const RootComponent = getRootComponent();
-  render(<RootComponent />);
-  await waitUntilSettled();
+  restartProcess();
+  await mountScreens();
+  return runtime;
 };
 
 export const pressControl = async element => {
