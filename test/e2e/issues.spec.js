@@ -40,7 +40,7 @@ test.describe('a critical issue reported offline', () => {
     await fillCriticalReport(page);
     await takePhoto(page, photo);
     await pressButton(page, 'Submit report');
-    await getText(page, '1 issue and 1 photo will send later').waitFor();
+    await getText(page, '1 issue and 1 photo not yet sent').waitFor();
   });
 
   test('blocks the asset', async ({page}) => {

@@ -47,7 +47,7 @@ test('acceptance 8: an offline check survives a restart and is stored once with 
   await recordFailedInspection(page, asset, photo);
   await relaunchApp(page);
   await expect(
-    getText(page, '1 check and 1 photo will send later.'),
+    getText(page, '1 check and 1 photo not yet sent.'),
   ).toBeVisible();
 
   await setControls(page, {isAirplaneMode: false});

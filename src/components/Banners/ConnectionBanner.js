@@ -35,7 +35,7 @@ const ConnectionBanner = () => {
   }
   const sentences = [
     t(`connection.${name}`),
-    pendingWork && t('connection.willSendLater', {pendingWork}),
+    pendingWork && t('connection.notYetSent', {pendingWork}),
     lastSync,
   ];
   return (

@@ -1,20 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {removeImpliedFlags} from '@domain/inspectionOutcome';
 import Banner from './Banner';
+import UnsentRecordBanner from './UnsentRecordBanner';
 
 /** Says that a field record is not yet sent, and why the server flagged it for review. */
-const RecordNotices = ({record: {isUnsent, flags = []}}) => {
+const RecordNotices = ({record: {id, isUnsent, flags = []}}) => {
   const {t} = useTranslation();
   return (
     <>
-      {isUnsent && (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          title={t('common.notSent')}
-          message={t('common.notSentHint')}
-        />
-      )}
+      {isUnsent && <UnsentRecordBanner recordId={id} />}
       {flags.length > 0 && (
         <Banner
           tone="warning"

@@ -10,6 +10,7 @@ const STATE_ICONS = {
   downloading: 'cloud-download-outline',
   stale: 'cloud-clock-outline',
   refused: 'cloud-alert-outline',
+  failing: 'cloud-alert-outline',
   sending: 'cloud-upload-outline',
   synced: 'cloud-check-outline',
 };
@@ -48,12 +49,14 @@ export const useSyncState = () => {
   const pullStateName = useSyncStatus(getPullStateName);
   const lastSync = useSyncStatus(describeLastSync);
   const fullPull = useSyncStatus(status => status.fullPull);
+  const sendErrorCode = useSyncStatus(status => status.sendErrorCode);
   const {pendingCountsByKind = {}, refusedCount = 0} =
     useLocalQuery(getOutboxSummary) ?? {};
   const pendingWork = describePendingWork(pendingCountsByKind);
   const name = [
     pullStateName,
     refusedCount > 0 && 'refused',
+    pendingWork && sendErrorCode && 'failing',
     pendingWork && 'sending',
     'synced',
   ].find(Boolean);
@@ -65,5 +68,6 @@ export const useSyncState = () => {
     fullPull,
     pendingWork,
     refusedCount,
+    sendErrorCode,
   };
 };

@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSaveMutedKindsMutation} from '@api/notificationsApi';
@@ -12,26 +11,15 @@ import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {listMutedKinds} from '@sync/queries/notifications';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useSystemSetting} from '@utils/Hooks/useSystemSetting';
 import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
-
-/** Checks again when the user returns from the system settings. */
-const useIsPermissionDenied = () => {
-  const {network, systemNotifications} = usePlatformServices();
-  const [isDenied, setIsDenied] = useState(false);
-  useEffect(() => {
-    const checkPermission = async () =>
-      setIsDenied(!(await systemNotifications.hasPermission()));
-    checkPermission();
-    return network.subscribeToForeground(checkPermission);
-  }, [network, systemNotifications]);
-  return isDenied;
-};
 
 const NotificationSettingsCard = () => {
   const {t} = useTranslation();
-  const {permissions} = usePlatformServices();
+  const {permissions, systemNotifications} = usePlatformServices();
   const {showError} = useToast();
-  const isPermissionDenied = useIsPermissionDenied();
+  const isPermissionDenied =
+    useSystemSetting(systemNotifications.hasPermission) === false;
   const storedKinds = useLocalQuery(listMutedKinds) ?? [];
   const [saveMutedKinds, request] = useSaveMutedKindsMutation();
   const mutedKinds = request.isLoading ? request.originalArgs : storedKinds;

@@ -7,6 +7,7 @@ import {useSyncState} from '@utils/Hooks/useSyncState';
 const STATE_COLORS = {
   synced: 'success',
   refused: 'danger',
+  failing: 'danger',
   sending: 'link',
   downloading: 'link',
 };
