@@ -71,7 +71,6 @@ export const createSystemNotifications = () => {
     listNotifications: async () =>
       readNotifications().map(({id, data}) => ({id, userId: data.userId})),
     cancelNotification: async id => removeNotification(id),
-    cancelAllNotifications: async () => writeNotifications([]),
     subscribeToPresses(listener) {
       const consumePress = () => {
         const data = JSON.parse(localStorage.getItem(PRESS_KEY));

@@ -99,8 +99,6 @@ export const createSystemNotifications = () => {
 
     cancelNotification: id => notifyKit.cancelNotification(id),
 
-    cancelAllNotifications: () => notifyKit.cancelAllNotifications(),
-
     /** Calls `listener(data)` for the press that launched the app and for each later one. */
     subscribeToPresses(listener) {
       pressListener = listener;

@@ -1,4 +1,4 @@
-import {getClockOffset, getCurrentTime} from '@utils/clock';
+import {getDeviceTime} from '@utils/clock';
 import {NO_ENTITIES} from './localDatabase';
 import {buildMetadataStatement, getMetadata} from './metadata';
 
@@ -15,8 +15,6 @@ const MAX_CAPTURE_AGE_MS = 60 * 60 * 1000;
  * @property {string} photoStateKey the key under which the photo is restored
  * @property {number} [photoIndex] the photo's index in its field
  */
-
-const getDeviceTime = () => getCurrentTime() - getClockOffset();
 
 const writeCapture = async (database, capture) =>
   database.runStatement(

@@ -55,6 +55,9 @@ export const startStopwatch = () => {
   };
 };
 
+/** Returns the uncorrected time in ms, which the system uses for its alarms and files. */
+export const getDeviceTime = () => Date.now();
+
 /** Returns the server's time minus the device's, in ms. */
 export const getClockOffset = () => state?.offsetMs ?? 0;
 

@@ -4,7 +4,14 @@ export const createFakeSystemNotifications = () => {
   const pressListeners = createListenerSet();
   let notifications = [];
 
+  const cancelNotification = async id => {
+    notifications = notifications.filter(
+      notification => notification.id !== id,
+    );
+  };
+
   const scheduleNotification = async (notification, showAtMs) => {
+    await cancelNotification(notification.id);
     notifications.push({...notification, showAtMs});
   };
 
@@ -15,14 +22,7 @@ export const createFakeSystemNotifications = () => {
       scheduleNotification(notification, Date.now()),
     listNotifications: async () =>
       notifications.map(({id, data}) => ({id, userId: data.userId})),
-    async cancelNotification(id) {
-      notifications = notifications.filter(
-        notification => notification.id !== id,
-      );
-    },
-    async cancelAllNotifications() {
-      notifications = [];
-    },
+    cancelNotification,
     subscribeToPresses: pressListeners.addListener,
     listDisplayed: () =>
       notifications.filter(({showAtMs}) => showAtMs <= Date.now()),

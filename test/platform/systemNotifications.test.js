@@ -28,7 +28,7 @@ describe.each([
   ['adapter', createAdapter(), pressNativeNotification],
   ['stand-in', createStandIn(), pressBanner],
 ])('the %s', (_name, notifications, pressNotification) => {
-  beforeEach(() => notifications.cancelAllNotifications());
+  beforeEach(() => NativeModules.NotifeeApiModule.cancelAllNotifications());
 
   test('lists scheduled and displayed notifications with their user', async () => {
     await notifications.scheduleNotification(

@@ -3,6 +3,7 @@ import {serverApi} from '@api/serverApi';
 import {preferencesSlice} from '@redux/Slices/preferencesSlice';
 import {sessionSlice, setSession} from '@redux/Slices/sessionSlice';
 import {createSessionManager} from '@session/sessionManager';
+import {cancelUserNotifications} from '@utils/cancelUserNotifications';
 
 /** Creates the Redux store and the session manager that feeds it. */
 export const createRuntime = ({apiUrl, platformServices}) => {
@@ -14,7 +15,7 @@ export const createRuntime = ({apiUrl, platformServices}) => {
       store.dispatch(setSession(session));
       // Covers a session that ends on the lock screen, where no signed-in component is mounted.
       if (!session.user && (session.roster || !session.isLocked)) {
-        platformServices.systemNotifications.cancelAllNotifications();
+        cancelUserNotifications(platformServices.systemNotifications);
       }
       // Cached responses must not outlive the user or the role that was allowed to see them.
       if (

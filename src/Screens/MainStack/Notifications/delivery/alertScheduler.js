@@ -6,6 +6,7 @@ import {
   listUnreadUrgentNotifications,
 } from '@sync/queries/notifications';
 import {getRecord} from '@sync/queries/records';
+import {cancelUserNotifications} from '@utils/cancelUserNotifications';
 import {getClockOffset, getCurrentTime} from '@utils/clock';
 import {buildAlerts} from './alerts';
 import {planReminderAlerts} from './reminderPlan';
@@ -69,21 +70,14 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     return assignment ? assignment.status === 'done' : kind !== 'assignment';
   };
 
-  /** Cancels every other notification, those of other users too, and returns the ids that remain. */
-  const retainNotifications = async alerts => {
-    const retainedIds = new Set();
-    for (const notification of await systemNotifications.listNotifications()) {
-      if (
+  /** Cancels every other notification of any user, and resolves to the ids that remain. */
+  const retainNotifications = alerts =>
+    cancelUserNotifications(
+      systemNotifications,
+      notification =>
         notification.userId === userId &&
-        alerts.some(({id}) => id === notification.id)
-      ) {
-        retainedIds.add(notification.id);
-      } else {
-        await systemNotifications.cancelNotification(notification.id);
-      }
-    }
-    return retainedIds;
-  };
+        alerts.some(({id}) => id === notification.id),
+    );
 
   const refreshReminders = async () => {
     const nowMs = getCurrentTime();
@@ -157,11 +151,11 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
     refreshReminders: () => runExclusive(refreshReminders),
     showPush: ({notifications}) => runExclusive(() => showPush(notifications)),
 
-    /** Removes every displayed and scheduled notification. Nothing is shown or scheduled afterwards. */
+    /** Removes every user's notifications. Nothing is shown or scheduled afterwards. */
     clearAlerts() {
       isStopped = true;
       return mutex.runExclusive(() =>
-        systemNotifications.cancelAllNotifications(),
+        cancelUserNotifications(systemNotifications),
       );
     },
   };

@@ -1,9 +1,10 @@
 import {listMutedKinds} from '@sync/queries/notifications';
+import {REMINDER_DELAYS_MINUTES} from '@sync/unsentFailureReminders';
 import {buildAlerts} from './alerts';
 import {listReminders} from './reminders';
 
-// iOS keeps only the nearest 64 scheduled notifications of an app.
-const MAX_SCHEDULED_ALERT_COUNT = 64;
+// iOS keeps only the nearest 64 scheduled notifications of an app, and an unsent failure needs some of them.
+const MAX_SCHEDULED_ALERT_COUNT = 64 - REMINDER_DELAYS_MINUTES.length;
 
 /**
  * Returns the nearest future reminders for the open assignments and loans of `user`.
