@@ -4,15 +4,19 @@ const {getButton} = require('./app');
 const waitUntilSynced = page => getButton(page, 'Sync: Up to date').waitFor();
 
 /** Makes the server appear to refuse each POST to `path`, until `page.unrouteAll()`. */
-const refusePosts = (page, path) =>
+const refusePosts = (
+  page,
+  path,
+  {status = 403, code = 'permission_denied'} = {},
+) =>
   page.route(
     url => url.port === new URL(API_URL).port && url.pathname === path,
     route =>
       route.request().method() === 'POST'
         ? route.fulfill({
-            status: 403,
+            status,
             json: {
-              code: 'permission_denied',
+              code,
               message: 'Refused.',
               fieldErrors: {},
             },
