@@ -1,8 +1,10 @@
 from typing import Any
+from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from kitproof.accounts.models import User
 from kitproof.api.fields import (
     FiniteFloatField,
     InstantField,
@@ -150,7 +152,13 @@ class InspectionSerializer(OutputSerializer):
 
     def to_representation(self, instance: Inspection) -> dict[str, Any]:
         representation = super().to_representation(instance)
-        reader = self.context["request"].user
-        if reader.is_supervisor or reader.id == instance.author_id:
-            return representation
-        return representation | dict.fromkeys(POSITION_KEYS)
+        return redact_position(
+            representation, reader=self.context["request"].user, author_id=instance.author_id
+        )
+
+
+def redact_position(representation: dict[str, Any], *, reader: User, author_id: UUID) -> dict[str, Any]:
+    """Return `representation` with null for POSITION_KEYS, unless `reader` may see the author's position."""
+    if reader.is_supervisor or reader.id == author_id:
+        return representation
+    return representation | dict.fromkeys(POSITION_KEYS)

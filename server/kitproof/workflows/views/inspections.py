@@ -2,13 +2,14 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
 from kitproof.inspections.filters import InspectionFilterSet
+from kitproof.inspections.list_rows import build_list_row, select_list_values
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.serializers import (
     InspectionInputSerializer,
@@ -19,7 +20,7 @@ from kitproof.inspections.serializers import (
 from kitproof.workflows.inspections import accept_inspection_reading, review_inspection, submit_inspection
 
 
-class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
+class InspectionViewSet(RetrieveModelMixin, FieldRecordViewSet):
     model = Inspection
     serializer_class = InspectionSerializer
     filterset_class = InspectionFilterSet
@@ -31,6 +32,10 @@ class InspectionViewSet(ListModelMixin, RetrieveModelMixin, FieldRecordViewSet):
         "mark_reviewed": Role.SUPERVISOR,
         "accept_reading": Role.SUPERVISOR,
     }
+
+    def list(self, request: Request) -> Response:
+        page = self.paginate_queryset(select_list_values(self.filter_queryset(self.get_queryset())))
+        return self.get_paginated_response([build_list_row(values, self.user) for values in page or []])
 
     @extend_schema(
         request=InspectionInputSerializer, responses={200: InspectionSerializer, 201: InspectionSerializer}
