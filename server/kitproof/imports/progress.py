@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
-from itertools import chain, islice
+from itertools import chain
 from typing import TypeVar, cast
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from django.db import models
 from redis import RedisError
 
 from kitproof.accounts.models import User
+from kitproof.core.batching import split_into_batches
 from kitproof.infrastructure.redis_client import get_redis_client
 
 ROWS_PER_BATCH = 1000
@@ -58,9 +59,8 @@ class ProgressReporter:
         self, stage: ImportStage, rows: Iterable[Item], row_count: int | None
     ) -> Iterator[list[Item]]:
         progress = Progress(stage, row_count)
-        remaining_rows = iter(rows)
         self._store_progress(progress)
-        while batch := list(islice(remaining_rows, ROWS_PER_BATCH)):
+        for batch in split_into_batches(rows, ROWS_PER_BATCH):
             yield batch
             progress.completed_row_count += len(batch)
             self._store_progress(progress)

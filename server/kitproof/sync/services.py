@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db.models import Max
 
+from kitproof.core.batching import split_into_batches
 from kitproof.core.models import BULK_BATCH_SIZE, WriteCounter
 from kitproof.sync.events import Event, publish_events
 from kitproof.sync.models import Change
@@ -31,7 +32,7 @@ def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[
         for version, (row, audiences) in enumerate(audiences_by_row.items(), start=counter.version + 1)
     ]
     counter.version += len(row_changes)
-    changes = [
+    changes = (
         Change(
             organisation_id=counter.organisation_id,
             entity=row.entity,
@@ -42,14 +43,14 @@ def record_changes(*, counter: WriteCounter, audiences_by_row: dict[RowKey, set[
         for row, audiences, version in row_changes
         if row.entity in get_replicated_entities()
         for audience in audiences
-    ]
-    Change.unscoped.bulk_create(
-        changes,
-        batch_size=BULK_BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["entity_id", "entity", "audience"],
-        update_fields=["version"],
     )
+    for batch in split_into_batches(changes, BULK_BATCH_SIZE):
+        Change.unscoped.bulk_create(
+            batch,
+            update_conflicts=True,
+            unique_fields=["entity_id", "entity", "audience"],
+            update_fields=["version"],
+        )
     publish_events(counter.organisation_id, build_events(row_changes))
 
 

@@ -3,13 +3,13 @@
 import secrets
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
-from itertools import islice
 from typing import Any
 from uuid import UUID
 
 from django.db.models import CASCADE, Count, Exists, ForeignKey, OuterRef, QuerySet
 
 from kitproof.audit_chain.selectors import get_chain_entries, get_chain_head
+from kitproof.core.batching import split_into_batches
 from kitproof.core.json_codec import encode_json
 from kitproof.core.models import Entity
 from kitproof.core.naming import convert_to_camel_case
@@ -97,8 +97,7 @@ def compact_long_histories(organisation_id: UUID) -> None:
     entries = exclude_replaced_entries(get_chain_entries(organisation_id), RecordBaseline.unscoped.all())
     counts = entries.values("entity", "entity_id").annotate(entry_count=Count("id"))
     long_histories = counts.filter(entry_count__gt=MAX_REPLAYED_ENTRY_COUNT)
-    record_keys = iter(long_histories.values_list("entity", "entity_id"))
-    while batch := list(islice(record_keys, RECORDS_PER_WRITE)):
+    for batch in split_into_batches(long_histories.values_list("entity", "entity_id"), RECORDS_PER_WRITE):
         with begin_system_write(organisation_id) as write:
             store_baselines(write, batch)
 

@@ -81,7 +81,7 @@ class Write:
         unchanged_counters = WriteCounter.objects.filter(
             pk=counter.pk, version=counter.version, audit_sequence=counter.audit_sequence
         )
-        append_audit_entries(counter=counter, entries=self.audit_entries, at=self.now)
+        append_audit_entries(counter=counter, entries=self.audit_entries, actor_id=self.actor_id, at=self.now)
         record_changes(counter=counter, audiences_by_row=self.audiences_by_row)
         if not unchanged_counters.update(
             version=counter.version,
@@ -160,16 +160,7 @@ class Write:
         after: dict[str, Any] | None = None,
     ) -> None:
         """Append an audit entry about `row`. `action` is a past-tense verb in snake_case."""
-        self.audit_entries.append(
-            build_unchained_entry(
-                organisation_id=self.organisation_id,
-                actor_id=self.actor_id,
-                row=row,
-                action=action,
-                before=before,
-                after=after,
-            )
-        )
+        self.audit_entries.append(build_unchained_entry(row, action, before=before, after=after))
 
     def queue_sync_change(self, row: Entity) -> None:
         """Make the current audiences of `row` pull it again."""

@@ -3,7 +3,10 @@ from uuid import uuid4
 from django.utils import timezone
 
 from kitproof.assets.models import Asset, AssetStatus
+from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_chain.verification import verify_audit_chain
 from kitproof.checklists.tests.factories import create_template
+from kitproof.sync.models import Change
 from kitproof.writes.transaction import begin_write, read_field_values
 
 TEXT_WITH_ESCAPES = 'tab\t newline\n backslash\\N quote" percent%s Ł'
@@ -53,3 +56,21 @@ def test_update_with_equal_values_changes_only_the_given_rows(tenant):
         write.update_rows((asset, {"photo_keys": [], "last_check": None}) for asset in assets[:2])
 
     assert load_stored_values() == [read_field_values(asset) for asset in assets]
+
+
+def test_audit_chain_continues_across_batches(tenant, monkeypatch):
+    monkeypatch.setattr("kitproof.audit_chain.services.BULK_BATCH_SIZE", 2)
+
+    create_assets(tenant)
+
+    assert AuditEntry.unscoped.filter(entity="asset").count() == 3
+    assert verify_audit_chain(tenant.organisation.id).is_chain_valid
+
+
+def test_sync_changes_of_every_batch_are_stored(tenant, monkeypatch):
+    monkeypatch.setattr("kitproof.sync.services.BULK_BATCH_SIZE", 2)
+
+    assets = create_assets(tenant)
+
+    changes = Change.unscoped.filter(entity="asset").order_by("version")
+    assert [change.entity_id for change in changes] == [asset.id for asset in assets]
