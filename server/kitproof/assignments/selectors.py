@@ -28,6 +28,8 @@ def get_open_assignments(organisation_id: UUID) -> QuerySet[Assignment]:
 
 def load_open_assignments(assets: Sequence[Asset]) -> list[Assignment]:
     """Return them earliest due first. The `asset` of each is the instance in `assets`."""
+    if not assets:
+        return []
     assets_by_id = {asset.id: asset for asset in assets}
     assignments = Assignment.unscoped.filter(asset_id__in=assets_by_id, status__in=OPEN_STATUSES)
     for assignment in assignments:
@@ -37,6 +39,8 @@ def load_open_assignments(assets: Sequence[Asset]) -> list[Assignment]:
 
 def get_previous_assignees(schedule_ids: Sequence[UUID]) -> dict[UUID, Assignee]:
     """Return the last assignee of each schedule's assignments, unless that user is deactivated."""
+    if not schedule_ids:
+        return {}
     # An assignment that was closed before version 1.2.0 names no schedule.
     is_for_schedule = Q(schedule_id=OuterRef("pk")) | Q(schedule_id=None, template=OuterRef("template"))
     # The query omits the organisation on purpose. PostgreSQL has no statistics for a new organisation, so

@@ -29,8 +29,9 @@ def read_all_notifications(*, actor: User, ref_id: UUID | None = None) -> None:
 
 def dismiss_notifications(write: Write, subject_ids: Sequence[UUID]) -> None:
     """Mark as read the notifications about rows that no longer need their recipients' attention."""
-    notifications = Notification.get_organisation_rows(write.organisation_id)
-    mark_read(write, notifications.filter(ref_id__in=subject_ids, ref_count=1))
+    if subject_ids:
+        notifications = Notification.get_organisation_rows(write.organisation_id)
+        mark_read(write, notifications.filter(ref_id__in=subject_ids, ref_count=1))
 
 
 def retract_notifications(write: Write, subject_ids: Sequence[UUID], *, topic: str) -> None:

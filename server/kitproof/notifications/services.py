@@ -74,6 +74,8 @@ def select_unsent_messages(
         for message in messages
         for user_id in message.recipient_ids
     }
+    if not messages_by_key:
+        return {}
     sent_keys = set(
         Notification.get_organisation_rows(organisation_id)
         .filter(deduplication_key__in={key for key, _ in messages_by_key})

@@ -21,6 +21,8 @@ def plan_item_issues(inspection: Inspection, answered_items: list[AnsweredItem])
         for answered in answered_items
         if answered.is_failed and not answered.fails_inspection
     ]
+    if not item_ids:
+        return []
     open_issues = Issue.unscoped.filter(asset=inspection.asset, item_id__in=item_ids, resolved_at=None)
     open_issue_ids = {str(issue.item_id): issue.id for issue in open_issues}
     return [
