@@ -3,6 +3,7 @@
 Archived assets follow too, so that a restored one lacks no schedule. No preview counts them.
 """
 
+from collections import Counter
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
@@ -116,13 +117,21 @@ def plan_merge(source: Category, target: Category) -> SchedulePlan:
 
 def preview_defaults(category: Category, defaults: Sequence[ScheduleSettings]) -> CategoryPreview:
     validate_defaults(defaults)
-    assets = get_active_assets(category).only("schedule_summaries")
-    plan = plan_rebase(assets, list_default_settings(category), defaults)
-    if not defaults:
-        return CategoryPreview(len(plan), differing_asset_count=0, reset_asset_count=len(plan))
-    results = (plan.get(asset) or list_schedule_settings(asset) for asset in assets)
-    return CategoryPreview(
-        affected_asset_count=len(plan),
-        differing_asset_count=sum(set(schedules) != set(defaults) for schedules in results),
-        reset_asset_count=len(plan_reset(assets, defaults)),
-    )
+    previous_defaults = list_default_settings(category)
+    affected_count = differing_count = reset_count = 0
+    for schedules, asset_count in count_assets_by_schedules(get_active_assets(category)).items():
+        rebased = set(rebase_schedules(schedules, previous_defaults=previous_defaults, defaults=defaults))
+        # Without defaults, a reset does the same as a rebase.
+        reset = set(defaults) or rebased
+        if rebased != set(schedules):
+            affected_count += asset_count
+        if rebased != reset:
+            differing_count += asset_count
+        if reset != set(schedules):
+            reset_count += asset_count
+    return CategoryPreview(affected_count, differing_count, reset_count)
+
+
+def count_assets_by_schedules(assets: QuerySet[Asset]) -> Counter[tuple[ScheduleSettings, ...]]:
+    summary_lists = assets.values_list("schedule_summaries", flat=True).iterator()
+    return Counter(tuple(map(parse_settings, summaries)) for summaries in summary_lists)
