@@ -25,11 +25,6 @@ class CategoryLookup:
     def find_category(self, name: str) -> Category | None:
         return self.categories_by_key.get(build_name_key(name))
 
-    def get_current_name(self, name: str) -> str:
-        """Return `name` itself if no category has it."""
-        category = self.find_category(name)
-        return category.name if category else name
-
     def add_category(self, category: Category) -> None:
         self.categories_by_key[build_name_key(category.name)] = category
 

@@ -13,18 +13,15 @@ from kitproof.issues.models import Issue
 from kitproof.issues.summaries import refresh_issue_summaries
 from kitproof.operations.ledger.base import LedgerKind
 from kitproof.operations.ledger.qualifications import QUALIFICATION_REQUIREMENT
-from kitproof.operations.ledger.record_types import RECORD_TYPE_FIELD_NAMES, replay_record_type
+from kitproof.operations.ledger.record_types import build_record_type_kind, find_or_create_category
 from kitproof.workflows.asset_categories import change_categories
 from kitproof.writes.transaction import Write
 
 
 def replay_requirements(write: Write, recorded: Category, restored: Category | None) -> None:
-    category = restored or CategoryLookup(write.organisation_id).find_category(recorded.name)
-    if category is None:
-        write.create_row(recorded)
-    else:
-        requirements = [*category.certificate_requirements, *recorded.certificate_requirements]
-        store_requirements(write, category, merge_requirements(requirements))
+    category = restored or find_or_create_category(write, recorded)
+    requirements = [*category.certificate_requirements, *recorded.certificate_requirements]
+    store_requirements(write, category, merge_requirements(requirements))
 
 
 def replay_asset_category(write: Write, recorded: Asset, restored: Asset | None) -> None:
@@ -56,13 +53,7 @@ def replay_timed_defect(write: Write, recorded: Issue, restored: Issue | None) -
             refresh_issue_summaries(write, [asset])
 
 
-CERTIFICATE_TYPE = LedgerKind(
-    name="certificate_type",
-    model=CertificateType,
-    condition=Q(),
-    field_names=RECORD_TYPE_FIELD_NAMES,
-    replay_row=replay_record_type,
-)
+CERTIFICATE_TYPE = build_record_type_kind("certificate_type", CertificateType)
 
 CERTIFICATE_REQUIREMENTS = LedgerKind(
     name="certificate_requirements",

@@ -2,10 +2,9 @@
 
 from django.db.models import Q
 
-from kitproof.assets.categories import CategoryLookup
 from kitproof.assets.models import Category
 from kitproof.operations.ledger.base import LedgerKind
-from kitproof.operations.ledger.record_types import RECORD_TYPE_FIELD_NAMES, replay_record_type
+from kitproof.operations.ledger.record_types import build_record_type_kind, find_or_create_category
 from kitproof.qualifications.models import Qualification, QualificationType
 from kitproof.writes.transaction import Write
 
@@ -13,11 +12,8 @@ VOID_FIELD_NAMES = ["voided_at", "voided_by_id", "void_reason"]
 
 
 def replay_requirement(write: Write, recorded: Category, restored: Category | None) -> None:
-    category = restored or CategoryLookup(write.organisation_id).find_category(recorded.name)
-    if category is None:
-        write.create_row(recorded)
-    else:
-        write.update_row(category, qualification_type_ids=recorded.qualification_type_ids)
+    category = restored or find_or_create_category(write, recorded)
+    write.update_row(category, qualification_type_ids=recorded.qualification_type_ids)
 
 
 def replay_void(write: Write, recorded: Qualification, restored: Qualification | None) -> None:
@@ -27,13 +23,7 @@ def replay_void(write: Write, recorded: Qualification, restored: Qualification |
         )
 
 
-QUALIFICATION_TYPE = LedgerKind(
-    name="qualification_type",
-    model=QualificationType,
-    condition=Q(),
-    field_names=RECORD_TYPE_FIELD_NAMES,
-    replay_row=replay_record_type,
-)
+QUALIFICATION_TYPE = build_record_type_kind("qualification_type", QualificationType)
 
 QUALIFICATION_REQUIREMENT = LedgerKind(
     name="qualification_requirement",
