@@ -17,6 +17,13 @@ def use_temporary_backup_directory(settings, tmp_path):
 
 
 @pytest.fixture
+def use_large_bulk_batches(monkeypatch):
+    """Make each bulk write one statement, so that a query count can only grow with per-row queries."""
+    for module_name in ("audit_chain.services", "sync.services", "writes.transaction"):
+        monkeypatch.setattr(f"kitproof.{module_name}.BULK_BATCH_SIZE", 1000)
+
+
+@pytest.fixture
 def tenant(db):
     return Tenant()
 

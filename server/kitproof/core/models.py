@@ -13,8 +13,9 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 NO_ROWS = Q(pk__in=[])
-# The `batch_size` of `bulk_create` and `bulk_update`, which bounds the size of one statement.
-BULK_BATCH_SIZE = 1000
+# The rows of one bulk statement. With more, the ORM's temporary objects reach the garbage collector's
+# oldest generation, and collection takes a large part of an import's time.
+BULK_BATCH_SIZE = 50
 
 
 class WriteCounter(models.Model):

@@ -282,6 +282,7 @@ def test_replacement_keeps_the_row_of_a_matching_schedule(tenant, asset):
     assert list(Schedule.unscoped.filter(pk__in=[kept_schedule.id, removed_schedule.id])) == [kept_schedule]
 
 
+@pytest.mark.usefixtures("use_large_bulk_batches")
 def test_replacement_runs_no_query_for_each_asset(tenant):
     first, second, third = (ScheduleSettings(create_template(tenant).id, count) for count in (1, 2, 3))
 

@@ -235,6 +235,7 @@ def test_import_sends_each_team_member_one_notification(tenant):
 
 
 @pytest.mark.parametrize("has_team", [True, False])
+@pytest.mark.usefixtures("use_large_bulk_batches")
 def test_import_query_count_does_not_grow_with_the_asset_count(tenant, has_team):
     team = create_staff_team(tenant) if has_team else None
 

@@ -237,6 +237,7 @@ def test_import_sends_one_event_to_each_audience(import_assets):
     assert audiences.count("members") == 1
 
 
+@pytest.mark.usefixtures("use_large_bulk_batches")
 def test_query_count_does_not_grow_within_one_batch(import_assets):
     small_count = count_import_queries(import_assets, build_asset_csv(50, "Drill"))
 

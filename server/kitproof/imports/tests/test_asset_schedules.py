@@ -58,6 +58,7 @@ def test_imported_inspection_date_counts_for_a_new_template(tenant, import_asset
     assert list_values(tenant, "assets", "templateId", "readiness") == [(str(template.id), "ready")]
 
 
+@pytest.mark.usefixtures("use_large_bulk_batches")
 def test_update_query_count_does_not_grow_with_the_row_count(tenant, import_assets):
     SiteFactory(organisation=tenant.organisation, name="York")
     create_template(tenant, name="Other")
