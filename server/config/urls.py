@@ -1,8 +1,10 @@
 from django.urls import include, path
 
+# Django tries the patterns in order, so the most requested are first.
 urlpatterns = [
-    path("", include("kitproof.verification.urls")),
     path("", include("kitproof.sync.urls")),
+    path("", include("kitproof.workflows.urls")),
+    path("", include("kitproof.verification.urls")),
     path("", include("kitproof.accounts.urls")),
     path("", include("kitproof.api_keys.urls")),
     path("", include("kitproof.media.urls")),
@@ -21,7 +23,6 @@ urlpatterns = [
     path("", include("kitproof.labels.urls")),
     path("", include("kitproof.recognition.urls")),
     path("", include("kitproof.assessment.urls")),
-    path("", include("kitproof.workflows.urls")),
     path("", include("kitproof.analytics.urls")),
     path("", include("kitproof.audit_trail.urls")),
     path("", include("kitproof.reports.urls")),
