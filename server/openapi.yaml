@@ -6905,8 +6905,8 @@ components:
           - null
           type: string
           x-spec-enum-id: 66a8edc5fd2aeaf0
-          nullable: true
           readOnly: true
+          nullable: true
         hasHistory:
           type: boolean
           readOnly: true
@@ -8020,6 +8020,7 @@ components:
           items:
             $ref: '#/components/schemas/ScheduleSettingsRequest'
           description: Defaults to the stored ones.
+          maxItems: 10
     Certificate:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -11076,6 +11077,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CustomFieldRequest'
+          maxItems: 50
         photoKeys:
           type: array
           items:
@@ -11099,6 +11101,7 @@ components:
           items:
             $ref: '#/components/schemas/ScheduleSettingsRequest'
           description: All its schedules, in place of `templateId` and `intervalDays`.
+          maxItems: 10
         responsibleTeamId:
           type: string
           format: uuid
@@ -11149,6 +11152,7 @@ components:
           items:
             $ref: '#/components/schemas/ScheduleSettingsRequest'
           description: The defaults of its assets, primary first.
+          maxItems: 10
         icon:
           type: string
           nullable: true
@@ -11160,6 +11164,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CertificateRequirementInputRequest'
+          maxItems: 10
         qualificationTypeIds:
           type: array
           items:
@@ -11926,6 +11931,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CustomFieldRequest'
+          maxItems: 50
         photoKeys:
           type: array
           items:
@@ -11949,6 +11955,7 @@ components:
           items:
             $ref: '#/components/schemas/ScheduleSettingsRequest'
           description: All its schedules, in place of `templateId` and `intervalDays`.
+          maxItems: 10
         responsibleTeamId:
           type: string
           format: uuid
@@ -12001,6 +12008,7 @@ components:
           items:
             $ref: '#/components/schemas/ScheduleSettingsRequest'
           description: The defaults of its assets, primary first.
+          maxItems: 10
         icon:
           type: string
           nullable: true
@@ -12012,6 +12020,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CertificateRequirementInputRequest'
+          maxItems: 10
         qualificationTypeIds:
           type: array
           items:

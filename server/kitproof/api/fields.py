@@ -91,3 +91,13 @@ class IdListField(serializers.ListField):
 class MediaKeysField(IdListField):
     def __init__(self, max_length: int = MAX_PHOTO_COUNT, **kwargs: Any) -> None:
         super().__init__(max_length, **kwargs)
+
+
+class ReplacedListField(serializers.ListField):
+    """A list that a PATCH replaces whole, so each item still needs its required fields and defaults."""
+
+    def to_internal_value(self, data: Any) -> Any:
+        # The bound `child` serializer inherits `partial` from the root serializer. An unbound one does not.
+        item_class: Any = type(self.child)
+        self.child = item_class(context=self.context)
+        return super().to_internal_value(data)

@@ -4,8 +4,6 @@ from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
-from rest_framework.fields import empty
-from rest_framework.settings import api_settings
 
 from kitproof.core.naming import convert_to_camel_case
 
@@ -51,31 +49,12 @@ class OutputSerializer(CamelCaseSerializer, serializers.ModelSerializer):
 class DocumentSerializer(CamelCaseSerializer):
     """Describes the content of a JSON column, which is stored exactly as the API returns it."""
 
-    def run_validation(self, data: Any = empty) -> Any:
-        validated_data = super().run_validation(data)
-        return None if validated_data is None else super().to_representation(validated_data)
+    def to_internal_value(self, data: Any) -> Any:
+        """Return the stored form, so `validate` receives camelCase keys and JSON values."""
+        return super().to_representation(super().to_internal_value(data))
 
     def to_representation(self, instance: Any) -> Any:
         return instance
-
-
-class ReplacedListSerializer(serializers.ListSerializer):
-    """A list that a PATCH replaces whole, so each item still needs its required fields and defaults."""
-
-    def run_child_validation(self, data: Any) -> Any:
-        # `self.child` would inherit `partial` from the root serializer.
-        item_class: Any = type(self.child)
-        return item_class(context=self.context).run_validation(data)
-
-    def run_validation(self, data: Any = empty) -> Any:
-        """Report an error of the whole list under the field's own name, as `ListField` does."""
-        try:
-            return super().run_validation(data)
-        except serializers.ValidationError as error:
-            detail: Any = error.detail
-            if isinstance(detail, dict) and api_settings.NON_FIELD_ERRORS_KEY in detail:
-                raise serializers.ValidationError(detail[api_settings.NON_FIELD_ERRORS_KEY]) from error
-            raise
 
 
 class FieldRecordInputSerializer(CamelCaseSerializer):

@@ -5,13 +5,12 @@ from uuid import UUID
 from rest_framework import serializers
 
 from kitproof.api.documented_records import CalendarDateField
-from kitproof.api.fields import IdListField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import IdListField, OptionalTextField, RelatedIdField, ReplacedListField
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
-    ReplacedListSerializer,
 )
 from kitproof.assets.models import Category, IntervalUnit
 from kitproof.assets.schedule_list_field import ScheduleListField
@@ -40,10 +39,11 @@ class CertificateRequirementInputSerializer(CamelCaseSerializer):
     )
 
 
-class CertificateRequirementListSerializer(ReplacedListSerializer):
-    def validate(self, attrs: list[dict[str, Any]]) -> dict[UUID, date | None]:
-        start_dates = {item["certificate_type_id"]: item["required_from"] for item in attrs}
-        if len(start_dates) < len(attrs):
+class CertificateRequirementListField(ReplacedListField):
+    def to_internal_value(self, data: Any) -> dict[UUID, date | None]:
+        items = super().to_internal_value(data)
+        start_dates = {item["certificate_type_id"]: item["required_from"] for item in items}
+        if len(start_dates) < len(items):
             raise serializers.ValidationError("Each certificateTypeId must occur only once.")
         return start_dates
 
@@ -76,7 +76,7 @@ class CategoryInputSerializer(CamelCaseSerializer):
         max_length=MAX_NAME_LENGTH,
         help_text="A Material Design icon name. The app shows a generic icon for one that it does not offer.",
     )
-    certificate_requirements = CertificateRequirementListSerializer(
+    certificate_requirements = CertificateRequirementListField(
         child=CertificateRequirementInputSerializer(),
         source="certificate_start_dates",
         max_length=MAX_REQUIREMENT_COUNT,

@@ -1,11 +1,11 @@
 from typing import Any
 
-from kitproof.api.serializers import ReplacedListSerializer
+from kitproof.api.fields import ReplacedListField
 from kitproof.assets.schedule_serializers import ScheduleSettingsSerializer
 from kitproof.assets.schedule_settings import MAX_SCHEDULE_COUNT, ScheduleSettings
 
 
-class ScheduleListField(ReplacedListSerializer):
+class ScheduleListField(ReplacedListField):
     """An optional list of schedules, primary first. Its value is a list of `ScheduleSettings`."""
 
     def __init__(self, *, help_text: str, allow_empty: bool) -> None:

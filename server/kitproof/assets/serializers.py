@@ -1,18 +1,21 @@
-from datetime import UTC
 from typing import Any
 
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from kitproof.accounts.models import Site, Team, User
-from kitproof.api.fields import InstantField, MediaKeysField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import (
+    InstantField,
+    MediaKeysField,
+    OptionalTextField,
+    RelatedIdField,
+    ReplacedListField,
+)
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
     IdempotentInputSerializer,
     OutputSerializer,
-    ReplacedListSerializer,
 )
 from kitproof.assets.models import (
     MAX_ASSET_TAG_LENGTH,
@@ -23,15 +26,13 @@ from kitproof.assets.models import (
     MAX_REFERENCE_PHOTO_COUNT,
     ArchiveReason,
     Asset,
-    AssetStatus,
 )
+from kitproof.assets.representation import build_asset_representation
 from kitproof.assets.restrictions import (
     Readiness,
     Restriction,
     RestrictionCode,
     RestrictionLevel,
-    get_readiness,
-    list_asset_restrictions,
 )
 from kitproof.assets.schedule_list_field import ScheduleListField
 from kitproof.assets.schedule_serializers import ScheduleSummarySerializer
@@ -56,9 +57,9 @@ class ConditionSerializer(DocumentSerializer):
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        reason = attrs.get("refusal_reason")
+        reason = attrs.get("refusalReason")
         note = PhotoRefusalReason(reason).label if reason else AI_UNAVAILABLE_NOTE
-        if attrs["ai_score"] is None and note not in attrs["notes"]:
+        if attrs["aiScore"] is None and note not in attrs["notes"]:
             attrs["notes"] = ". ".join(filter(None, [note, attrs["notes"]]))
         return attrs
 
@@ -131,16 +132,14 @@ class BarcodesField(serializers.ListField):
 
 
 class AssetSerializer(OutputSerializer):
-    status = serializers.ChoiceField(AssetStatus.choices, source="current_status.status", read_only=True)
-    status_changed_at = serializers.DateTimeField(
-        source="current_status.started_at", read_only=True, default_timezone=UTC
-    )
     certificates = CertificateSummarySerializer(
         source="certificate_summaries", many=True, read_only=True, help_text="Each type that it needs or has."
     )
     category = serializers.CharField(source="category_name", read_only=True)
     custom_fields = CustomFieldSerializer(many=True, read_only=True)
-    readiness = serializers.SerializerMethodField(help_text="At the time of the response.")
+    readiness = serializers.ChoiceField(
+        Readiness.choices, read_only=True, help_text="At the time of the response."
+    )
     schedules = ScheduleSummarySerializer(
         source="schedule_summaries", many=True, read_only=True, help_text="The primary schedule is first."
     )
@@ -155,7 +154,7 @@ class AssetSerializer(OutputSerializer):
     )
     last_check = LastCheckSerializer(read_only=True, allow_null=True)
     last_seen = SightingSerializer(read_only=True, allow_null=True)
-    archive_reason = serializers.SerializerMethodField()
+    archive_reason = serializers.ChoiceField(ArchiveReason.choices, read_only=True, allow_null=True)
 
     class Meta:
         model = Asset
@@ -202,13 +201,8 @@ class AssetSerializer(OutputSerializer):
             "created_at",
         ]
 
-    @extend_schema_field(serializers.ChoiceField(Readiness.choices))
-    def get_readiness(self, asset: Asset) -> Readiness:
-        return get_readiness(list_asset_restrictions(asset, at=timezone.now()))
-
-    @extend_schema_field(serializers.ChoiceField(ArchiveReason.choices, allow_null=True))
-    def get_archive_reason(self, asset: Asset) -> str | None:
-        return asset.archive_reason or None
+    def to_representation(self, instance: Asset) -> dict[str, Any]:
+        return build_asset_representation(instance, at=timezone.now())
 
 
 class AssetArchiveSerializer(CamelCaseSerializer):
@@ -256,7 +250,7 @@ class AssetInputSerializer(CamelCaseSerializer):
     site_id = RelatedIdField(Site, source="site")
     location = OptionalTextField(max_length=MAX_NAME_LENGTH, help_text="Within the site.")
     barcodes = BarcodesField(max_length=MAX_BARCODE_COUNT, required=False)
-    custom_fields = ReplacedListSerializer(
+    custom_fields = ReplacedListField(
         child=CustomFieldSerializer(),
         max_length=MAX_CUSTOM_FIELD_COUNT,
         required=False,

@@ -35,7 +35,7 @@ class TemplateItemSerializer(DocumentSerializer):
             raise serializers.ValidationError({"type": "min and max apply only to the type number."})
         if limits != sorted(limits):
             raise serializers.ValidationError({"max": "max must not be less than min."})
-        if attrs["is_meter"] and attrs["type"] != ItemType.NUMBER:
+        if attrs["isMeter"] and attrs["type"] != ItemType.NUMBER:
             raise serializers.ValidationError({"isMeter": "isMeter applies only to the type number."})
         return attrs
 
