@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -11,28 +10,23 @@ import ToastProvider from '@providers/ToastProvider';
 import '@translations/i18n';
 
 /** @param props.runtime the result of `startRuntime` */
-const App = ({runtime}) => {
-  // On Android the runtime outlives the screens when the user closes the app.
-  useEffect(() => runtime.sessionManager.lockSession, [runtime]);
-
-  return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <RuntimeContext value={runtime}>
-          <StoreProvider store={runtime.store}>
-            <ThemeProvider>
-              <ToastProvider>
-                <CrashBoundary>
-                  <RootNavigator />
-                </CrashBoundary>
-              </ToastProvider>
-            </ThemeProvider>
-          </StoreProvider>
-        </RuntimeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
-};
+const App = ({runtime}) => (
+  <GestureHandlerRootView style={styles.root}>
+    <SafeAreaProvider>
+      <RuntimeContext value={runtime}>
+        <StoreProvider store={runtime.store}>
+          <ThemeProvider>
+            <ToastProvider>
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
+            </ToastProvider>
+          </ThemeProvider>
+        </StoreProvider>
+      </RuntimeContext>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
 
 export default App;
 

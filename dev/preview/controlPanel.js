@@ -55,10 +55,11 @@ document.getElementById('scanFile').addEventListener('change', ({target}) => {
   target.value = '';
 });
 
-fetchJson('/preview/logins.json').then(({password, emails}) => {
+fetchJson('/preview/logins.json').then(({password, pin, emails}) => {
   document.getElementById('logins').innerText = [
     ...Object.values(emails),
     `Password: ${password}`,
+    `PIN to choose in shared mode: ${pin}`,
   ].join('\n');
 });
 

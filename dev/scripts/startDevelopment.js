@@ -1,4 +1,4 @@
-const {emails, password} = require('../logins.json');
+const {emails, password, pin} = require('../logins.json');
 const {ENVIRONMENT, buildServerEnvironment} = require('./environment');
 const {
   buildServerCommands,
@@ -16,6 +16,7 @@ console.log(`
   Metro            http://localhost:${env.METRO_PORT}
   Test logins      ${Object.values(emails).join(', ')}
   Password         ${password}
+  PIN to choose    ${pin} (Settings, Shared mode)
 `);
 
 runCommands(

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from corsheaders.defaults import default_headers
 from pyrage import x25519
 
 from config import settings as production_settings
@@ -15,6 +16,7 @@ ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "demo"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = [*default_headers, "x-unlock-method"]
 
 # Plain text with complete tracebacks, and no line per request.
 LOGGING = production_settings.LOGGING | {

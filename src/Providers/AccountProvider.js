@@ -1,16 +1,22 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useContext, useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {HISTORY_TAG, serverApi} from '@api/serverApi';
+import {guardPresentations} from '@session/guardPresentations';
 import {createCertificatePrefetch} from '@sync/certificatePrefetch';
 import {createThumbnailPrefetch} from '@sync/thumbnailPrefetch';
 import {AccountContext} from './AccountContext';
 import LookupProvider from './LookupProvider';
-import {useSessionManager} from './RuntimeContext';
+import {RuntimeContext} from './RuntimeContext';
 
 /** Keeps the account that was active when it mounted, so it must be remounted for another user. */
 const AccountProvider = ({user, children}) => {
   const dispatch = useDispatch();
-  const [account] = useState(useSessionManager().getActiveAccount);
+  const runtime = useContext(RuntimeContext);
+  const [account] = useState(runtime.sessionManager.getActiveAccount);
+  const [userRuntime] = useState(() => ({
+    ...runtime,
+    platformServices: guardPresentations(runtime, account.userId),
+  }));
   const contextValue = useMemo(() => ({account, user}), [account, user]);
 
   useEffect(() => {
@@ -49,7 +55,9 @@ const AccountProvider = ({user, children}) => {
 
   return (
     <AccountContext value={contextValue}>
-      <LookupProvider>{children}</LookupProvider>
+      <RuntimeContext value={userRuntime}>
+        <LookupProvider>{children}</LookupProvider>
+      </RuntimeContext>
     </AccountContext>
   );
 };

@@ -1,56 +1,53 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Logo from '@components/Icons/Logo';
 import {LockContext} from '@providers/LockContext';
-import {useStyles} from '@providers/ThemeProvider';
-import ToastProvider from '@providers/ToastProvider';
-import Unlock from '@screens/auth/Unlock';
+import {useSessionManager} from '@providers/RuntimeContext';
+import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {useBackgroundLock} from '@session/useBackgroundLock';
+import {useIdleTimeout} from '@session/useIdleTimeout';
+import {reportUserActivity} from '@utils/userActivity';
+import LockScreens from './LockScreens';
+import OverlayHost from './OverlayHost';
 
-/** Covers `children` while the session is locked. They stay mounted, so no screen or typed text is lost. */
+// The capture phase sees every touch, also in a `Modal`. Returning false leaves the touch to its target.
+const reportTouch = () => {
+  reportUserActivity();
+  return false;
+};
+
+/** Locks the session after its timeout, and covers `children` while it needs a PIN, a password or a biometric unlock. */
 const LockGate = ({children}) => {
-  const styles = useStyles(buildStyles);
-  const {isLocked, lockSetting} = useSelector(state => state.session);
-  const isInBackground = useBackgroundLock(lockSetting === 'on');
+  const {lockSession} = useSessionManager();
+  const {isLocked, lockSetting, needsPin, isPasswordRequested} = useSelector(
+    state => state.session,
+  );
+  const isShared = useSelector(selectIsShared);
+  const isInBackground = useBackgroundLock(isShared || lockSetting === 'on');
+  const hasLockScreen = isLocked || needsPin || isPasswordRequested;
+  useIdleTimeout(isShared && !isLocked, lockSession);
+  // The session outlives these timeouts after a crash, and on Android when the user closes the app.
+  useEffect(() => lockSession, [lockSession]);
+
+  // Without this, the content would show on return until the lock screen has rendered.
+  const backgroundCover = isInBackground && (
+    <View style={styles.centred}>
+      <Logo />
+    </View>
+  );
 
   return (
-    <>
-      <View
-        collapsable={false}
-        aria-hidden={isLocked}
-        style={[styles.content, isLocked && styles.hiddenContent]}>
-        <LockContext value={isLocked}>{children}</LockContext>
-      </View>
-      {isLocked && (
-        <View style={styles.overlay}>
-          <ToastProvider>
-            <Unlock />
-          </ToastProvider>
-        </View>
-      )}
-      {/* Without this, the content would show on return until the unlock screen has rendered. */}
-      {isInBackground && !isLocked && (
-        <View style={[styles.overlay, styles.centred]}>
-          <Logo />
-        </View>
-      )}
-    </>
+    <OverlayHost
+      overlay={hasLockScreen ? <LockScreens /> : backgroundCover}
+      onStartShouldSetResponderCapture={reportTouch}>
+      <LockContext value={hasLockScreen}>{children}</LockContext>
+    </OverlayHost>
   );
 };
 
 export default LockGate;
 
-const buildStyles = ({colors}) =>
-  StyleSheet.create({
-    content: {flex: 1},
-    // `display: 'none'` would destroy the native views, and with them scroll positions and a signature.
-    hiddenContent: {opacity: 0, pointerEvents: 'none'},
-    // zIndex also covers the app's toast, which is a later sibling, so the unlock screen has its own.
-    overlay: {
-      position: 'absolute',
-      inset: 0,
-      zIndex: 1,
-      backgroundColor: colors.page,
-    },
-    centred: {alignItems: 'center', justifyContent: 'center'},
-  });
+const styles = StyleSheet.create({
+  centred: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

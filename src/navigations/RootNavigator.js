@@ -1,14 +1,8 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import AccountProvider from '@providers/AccountProvider';
-import {
-  usePlatformServices,
-  useSessionManager,
-} from '@providers/RuntimeContext';
-import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {useSessionManager} from '@providers/RuntimeContext';
+import ToastProvider from '@providers/ToastProvider';
 import {loadPreferences} from '@redux/Slices/preferencesSlice';
 import BiometricOptIn from '@screens/auth/BiometricOptIn';
 import ReplaceTemporaryPassword from '@screens/auth/ReplaceTemporaryPassword';
@@ -17,28 +11,17 @@ import LinkOpener from './LinkOpener';
 import LockGate from './LockGate';
 import SignedInStack from './SignedInStack';
 import SignedOutStack from './SignedOutStack';
-
-const buildNavigationTheme = ({isDark, colors}) => ({
-  ...DefaultTheme,
-  dark: isDark,
-  colors: {...DefaultTheme.colors, background: colors.page, card: colors.card},
-});
+import ThemedNavigationContainer from './ThemedNavigationContainer';
+import {usePendingLink} from './usePendingLink';
 
 const RootNavigator = () => {
   const dispatch = useDispatch();
-  const theme = useTheme();
-  const styles = useStyles(buildStyles);
   const sessionManager = useSessionManager();
-  const {links} = usePlatformServices();
   const throwInRender = useThrowInRender();
   const {isRestored, user, isLocked, lockSetting} = useSelector(
     state => state.session,
   );
-  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  // A link that arrives before sign-in is opened after it.
-  const [pendingUrl, setPendingUrl] = useState(null);
-
-  useEffect(() => links.subscribeToUrls(setPendingUrl), [links]);
+  const [pendingUrl, clearPendingUrl] = usePendingLink();
 
   useEffect(() => {
     Promise.all([
@@ -60,8 +43,8 @@ const RootNavigator = () => {
     return (
       <AccountProvider user={user}>
         <SignedInStack>
-          {pendingUrl && (
-            <LinkOpener url={pendingUrl} onOpened={() => setPendingUrl(null)} />
+          {pendingUrl && !isLocked && (
+            <LinkOpener url={pendingUrl} onOpened={clearPendingUrl} />
           )}
         </SignedInStack>
       </AccountProvider>
@@ -70,21 +53,16 @@ const RootNavigator = () => {
 
   return (
     <LockGate>
-      <SafeAreaView edges={['left', 'right']} style={styles.root}>
-        {isRestored && (
-          <NavigationContainer
-            key={user?.id}
-            theme={navigationTheme}
-            documentTitle={{enabled: false}}>
+      {isRestored && (
+        // The key discards a user's screens, navigation state and toast when they leave.
+        <ToastProvider key={user?.id}>
+          <ThemedNavigationContainer>
             {renderScreens()}
-          </NavigationContainer>
-        )}
-      </SafeAreaView>
+          </ThemedNavigationContainer>
+        </ToastProvider>
+      )}
     </LockGate>
   );
 };
 
 export default RootNavigator;
-
-const buildStyles = ({colors}) =>
-  StyleSheet.create({root: {flex: 1, backgroundColor: colors.card}});

@@ -6,6 +6,7 @@ import {ROUTES} from '@constants/routeNames';
 import {useCurrentUser} from '@providers/AccountContext';
 import NotificationReceiver from '@screens/MainStack/Notifications/NotificationReceiver';
 import {hasRole} from '@utils/roles';
+import AdminPasswordGate from './AdminPasswordGate';
 import BottomTabs from './BottomTabs';
 import CaptureRecovery from './CaptureRecovery';
 import {FEATURE_ROUTES} from './routes';
@@ -17,6 +18,10 @@ const STACK_ROUTES = FEATURE_ROUTES.filter(route => !route.tab);
 
 // Opening another record pushes a screen, where the default would reuse the current one with its state.
 const getRouteId = ({params}) => params?.id ?? params?.assetId;
+
+const renderAdminLayout = ({children}) => (
+  <AdminPasswordGate>{children}</AdminPasswordGate>
+);
 
 const AccessDenied = ({route}) => {
   const {t} = useTranslation();
@@ -50,11 +55,22 @@ const SignedInStack = ({children}) => {
           )}
         </Stack.Screen>
         {STACK_ROUTES.map(
-          ({name, component, minimumRole, isSingleInstance}) => (
+          ({
+            name,
+            component,
+            minimumRole,
+            hasAdminContent,
+            isSingleInstance,
+          }) => (
             <Stack.Screen
               key={name}
               name={name}
               getId={isSingleInstance ? () => name : getRouteId}
+              layout={
+                minimumRole === 'admin' || hasAdminContent
+                  ? renderAdminLayout
+                  : undefined
+              }
               component={hasRole(user, minimumRole) ? component : AccessDenied}
             />
           ),

@@ -34,6 +34,8 @@ import {ROUTES} from '@constants/routeNames';
  * @property {string} name `routes.<name>` translates the label of its tab or tile
  * @property {Function} component
  * @property {'supervisor' | 'admin'} [minimumRole] a lower role sees the access denied state
+ * @property {boolean} [hasAdminContent] the screen shows an Admin more than a Supervisor, so a shared device
+ *   asks for their password, as it does for an Admin's route
  * @property {{icon: string}} [tab] makes the route a bottom tab
  * @property {{icon: string, fill: string}} [tile] lists the route in More, with the text `tileHints.<name>`
  * @property {string} [linkPath] opens the route from `kitproof://<linkPath>`; it may end with `/:id`

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {object, ref} from 'yup';
-import FormField from '@components/Forms/FormField';
 import {
   CURRENT_PASSWORD_INPUT,
   NEW_PASSWORD_INPUT,
 } from '@components/TextInput/keyboards';
 import i18n from '@translations/i18n';
 import {defineNewPassword, definePassword} from '@utils/validation';
+import CredentialField from './CredentialField';
 
 export const PASSWORD_CHANGE_FORM = {
   initialValues: {currentPassword: '', newPassword: '', confirmation: ''},
@@ -26,21 +26,21 @@ const PasswordChangeFields = ({currentPasswordLabel}) => {
   return (
     <>
       {currentPasswordLabel !== null && (
-        <FormField
+        <CredentialField
           name="currentPassword"
           isRequired
           label={currentPasswordLabel}
           {...CURRENT_PASSWORD_INPUT}
         />
       )}
-      <FormField
+      <CredentialField
         name="newPassword"
         isRequired
         label={t('changePassword.new')}
         hint={t('createOrganisation.passwordHint')}
         {...NEW_PASSWORD_INPUT}
       />
-      <FormField
+      <CredentialField
         name="confirmation"
         isRequired
         label={t('changePassword.confirmation')}

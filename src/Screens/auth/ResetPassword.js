@@ -3,7 +3,6 @@ import {object} from 'yup';
 import {useRequestPasswordResetMutation} from '@api/authApi';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
-import FormField from '@components/Forms/FormField';
 import {useServerForm} from '@components/Forms/useServerForm';
 import {EMAIL_INPUT} from '@components/TextInput/keyboards';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
@@ -11,6 +10,7 @@ import {defineEmail} from '@utils/validation';
 import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
+import CredentialField from './CredentialField';
 
 const SCHEMA = object({email: defineEmail()});
 
@@ -45,7 +45,7 @@ const ResetPassword = ({route, navigation}) => {
       title={t('resetPassword.title')}
       message={t('resetPassword.message')}>
       <AuthForm form={form} submitLabel={t('resetPassword.submit')}>
-        <FormField
+        <CredentialField
           name="email"
           label={t('signIn.email')}
           {...EMAIL_INPUT}

@@ -5,7 +5,6 @@ import {object} from 'yup';
 import {useGetRegistrationStatusQuery} from '@api/authApi';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
-import FormField from '@components/Forms/FormField';
 import {useServerForm} from '@components/Forms/useServerForm';
 import {
   CURRENT_PASSWORD_INPUT,
@@ -13,10 +12,12 @@ import {
 } from '@components/TextInput/keyboards';
 import {ROUTES} from '@constants/routeNames';
 import {useSessionManager} from '@providers/RuntimeContext';
+import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {defineEmail, definePassword} from '@utils/validation';
 import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
+import CredentialField from './CredentialField';
 
 const SCHEMA = object({email: defineEmail(), password: definePassword()});
 
@@ -24,6 +25,7 @@ const SignIn = ({navigation, linkedEmail}) => {
   const {t} = useTranslation();
   const {signInUser} = useSessionManager();
   const isExpired = useSelector(state => state.session.isExpired);
+  const isShared = useSelector(selectIsShared);
   const {data: registration} = useGetRegistrationStatusQuery();
   const form = useServerForm({
     initialValues: {email: '', password: ''},
@@ -40,8 +42,10 @@ const SignIn = ({navigation, linkedEmail}) => {
   }, [linkedEmail, setFieldValue]);
 
   return (
-    <AuthLayout title={t('common.appName')} message={t('signIn.tagline')}>
-      {isExpired && (
+    <AuthLayout
+      title={t(isShared ? 'sharedMode.joinTitle' : 'common.appName')}
+      message={t(isShared ? 'sharedMode.joinMessage' : 'signIn.tagline')}>
+      {isExpired && !isShared && (
         <Banner
           isAnnounced
           tone="warning"
@@ -49,7 +53,7 @@ const SignIn = ({navigation, linkedEmail}) => {
         />
       )}
       <AuthForm form={form} submitLabel={t('signIn.submit')}>
-        <FormField
+        <CredentialField
           name="email"
           label={t('signIn.email')}
           {...EMAIL_INPUT}
@@ -57,7 +61,7 @@ const SignIn = ({navigation, linkedEmail}) => {
           submitBehavior="submit"
           onSubmitEditing={() => passwordInputRef.current.focus()}
         />
-        <FormField
+        <CredentialField
           ref={passwordInputRef}
           name="password"
           label={t('signIn.password')}
@@ -72,7 +76,14 @@ const SignIn = ({navigation, linkedEmail}) => {
           navigation.navigate(ROUTES.RESET_PASSWORD, {email: form.values.email})
         }
       />
-      {registration?.isOpen !== false && (
+      {isShared && (
+        <ActionButton
+          variant="secondary"
+          label={t('roster.back')}
+          onPress={navigation.goBack}
+        />
+      )}
+      {!isShared && registration?.isOpen !== false && (
         <ActionButton
           variant="secondary"
           icon="domain-plus"

@@ -1,18 +1,21 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {useSessionManager} from '@providers/RuntimeContext';
+import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 
 const SignOutSheet = sheetProps => {
   const {t} = useTranslation();
   const [endSession] = useAsyncAction(useSessionManager().endSession);
+  const keyPrefix = useSelector(selectIsShared) ? 'sharedMode' : 'settings';
   return (
     <ConfirmSheet
       {...sheetProps}
       isDestructive
-      title={t('settings.signOutTitle')}
-      message={t('settings.signOutMessage')}
-      confirmLabel={t('settings.signOut')}
+      title={t(`${keyPrefix}.signOutTitle`)}
+      message={t(`${keyPrefix}.signOutMessage`)}
+      confirmLabel={t(`${keyPrefix}.signOut`)}
       onConfirmed={endSession}
     />
   );

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import Banner from '@components/Banners/Banner';
 import ActionButton from '@components/Buttons/ActionButton';
@@ -19,15 +19,6 @@ import {useBiometricSensor} from './useBiometricSensor';
 
 const SCHEMA = object({password: definePassword()});
 const RETRYABLE_OUTCOMES = ['cancelled', 'failed'];
-
-/** Keeps Android's back button from navigating the screens behind the lock. */
-const subscribeToBackButton = () => {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    BackHandler.exitApp();
-    return true;
-  });
-  return () => subscription.remove();
-};
 
 const Unlock = () => {
   const {t} = useTranslation();
@@ -53,7 +44,6 @@ const Unlock = () => {
   const showFirstPrompt = useEffectEvent(showPrompt);
   useEffect(() => {
     showFirstPrompt();
-    return Platform.OS === 'android' ? subscribeToBackButton() : undefined;
   }, []);
 
   if (outcome === null || outcome === 'succeeded') {

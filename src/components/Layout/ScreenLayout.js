@@ -1,6 +1,7 @@
 import {useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import ConnectionBanner from '@components/Banners/ConnectionBanner';
+import SwitchUserBar from '@components/Banners/SwitchUserBar';
 import {AccountContext} from '@providers/AccountContext';
 import {useStyles} from '@providers/ThemeProvider';
 import ActionBar from './ActionBar';
@@ -19,6 +20,7 @@ const ScreenLayout = ({header, footer, floatingButton, children}) => {
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header}
+      {isSignedIn && !isDetailPane && <SwitchUserBar />}
       {isSignedIn && !isDetailPane && <ConnectionBanner />}
       <View style={styles.body}>
         {children}

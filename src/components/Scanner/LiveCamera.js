@@ -10,6 +10,7 @@ import {normalizeCode} from '@domain/assetCodes';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {getCurrentTime} from '@utils/clock';
+import {reportUserActivity} from '@utils/userActivity';
 import {createRepeatDetector} from './createRepeatDetector';
 
 const CORNER_MARKS =
@@ -26,6 +27,7 @@ const LiveCamera = ({hint, onCode, onError}) => {
   const reportNewCode = text => {
     const code = normalizeCode(text);
     if (code && !isRepeat(code, getCurrentTime())) {
+      reportUserActivity();
       onCode(code);
     }
   };

@@ -5,6 +5,7 @@ import Icon from '@components/Icons/Icon';
 import {MAX_NAME_LENGTH} from '@constants/limits';
 import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {reportUserActivity} from '@utils/userActivity';
 import {buildFieldStyles} from './fieldStyles';
 
 const SearchField = ({label, value, onChangeText, trailing}) => {
@@ -26,6 +27,7 @@ const SearchField = ({label, value, onChangeText, trailing}) => {
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.input}
         value={value}
+        onChange={reportUserActivity}
         onChangeText={onChangeText}
       />
       {value !== '' && (

@@ -7,6 +7,7 @@ import AppText from '@components/Text/AppText';
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {MAX_FONT_SCALE} from '@constants/typography';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {reportUserActivity} from '@utils/userActivity';
 import {buildFieldStyles} from './fieldStyles';
 
 /** Other props go to `TextInput`; see keyboards.js for the usual sets. */
@@ -48,6 +49,7 @@ const TextField = ({
           scrollEnabled={!inputProps.multiline}
           secureTextEntry={isPassword && !isRevealed}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          onChange={reportUserActivity}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

@@ -1,23 +1,31 @@
 import {useContext, useEffect, useEffectEvent} from 'react';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {AccountContext} from '@providers/AccountContext';
 import {
   usePlatformServices,
   useSessionManager,
 } from '@providers/RuntimeContext';
+import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {startDelivery} from './delivery/startDelivery';
 import {useNotificationOpener} from './useNotificationOpener';
 
-/** Delivers the signed-in user's notifications, and opens the record of one that is pressed. */
+/**
+ * Delivers the signed-in user's notifications, and opens the record of one that is pressed.
+ * A shared device delivers none, because the system would show them to whoever holds it next.
+ */
 const NotificationReceiver = () => {
   const {account} = useContext(AccountContext);
   const store = useStore();
+  const isShared = useSelector(selectIsShared);
   const sessionManager = useSessionManager();
   const platformServices = usePlatformServices();
   const openNotification = useNotificationOpener();
 
   useEffect(() => {
     platformServices.permissions.requestPermission('notifications');
+    if (isShared) {
+      return undefined;
+    }
     const {pauseDelivery, endDelivery} = startDelivery({
       account,
       platformServices,
@@ -25,13 +33,14 @@ const NotificationReceiver = () => {
     const unsubscribe = sessionManager.subscribeToSignOut(endDelivery);
     return () => {
       unsubscribe();
-      if (store.getState().session.isExpired) {
+      const {isExpired, roster} = store.getState().session;
+      if (isExpired || roster) {
         endDelivery();
       } else {
         pauseDelivery();
       }
     };
-  }, [account, platformServices, sessionManager, store]);
+  }, [account, isShared, platformServices, sessionManager, store]);
 
   const handlePress = useEffectEvent(data => {
     if (data.userId === account.userId) {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -11,6 +12,7 @@ import UserQualificationsCard from '@components/Qualifications/UserQualification
 import AppText from '@components/Text/AppText';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
+import {selectIsShared} from '@redux/Slices/sessionSlice';
 import SignOutSheet from '@screens/auth/SignOutSheet';
 import NotificationSettingsCard from '@screens/MainStack/Notifications/NotificationSettingsCard';
 import {ORGANISATION_ROUTES} from '@screens/MainStack/Organisation/routeNames';
@@ -22,11 +24,14 @@ import AppearanceCard from './AppearanceCard';
 import PublicStatusCard from './PublicStatusCard';
 import {SETTINGS_ROUTES} from './routeNames';
 import SecurityCard from './SecurityCard';
+import SharedModeCard from './SharedModeCard';
 
 const Settings = ({navigation}) => {
   const {t} = useTranslation();
   const {id, name, email, role} = useCurrentUser();
   const isAdmin = useHasRole('admin');
+  const isSupervisor = useHasRole('supervisor');
+  const isShared = useSelector(selectIsShared);
   const [organisation] = useLookup('organisation').list;
   const signOutSheet = useSheet();
 
@@ -61,6 +66,7 @@ const Settings = ({navigation}) => {
                 userId={id}
               />
               <SecurityCard />
+              {isSupervisor && <SharedModeCard />}
               <NotificationSettingsCard />
             </>
           }
@@ -74,7 +80,9 @@ const Settings = ({navigation}) => {
               <SectionCard>
                 <ListRow
                   leading={<IconCircle icon="logout" fill="danger" />}
-                  title={t('settings.signOut')}
+                  title={t(
+                    isShared ? 'sharedMode.signOut' : 'settings.signOut',
+                  )}
                   titleColor="danger"
                   trailing={null}
                   onPress={signOutSheet.openSheet}

@@ -1,5 +1,7 @@
 import {ROUTES} from '@constants/routeNames';
+import DeviceUsers from './DeviceUsers';
 import PasswordForm from './PasswordForm';
+import PinForm from './PinForm';
 import ProfileForm from './ProfileForm';
 import {SETTINGS_ROUTES} from './routeNames';
 import Settings from './Settings';
@@ -12,4 +14,10 @@ export default [
   },
   {name: SETTINGS_ROUTES.PROFILE_FORM, component: ProfileForm},
   {name: SETTINGS_ROUTES.PASSWORD_FORM, component: PasswordForm},
+  {name: SETTINGS_ROUTES.PIN_FORM, component: PinForm},
+  {
+    name: SETTINGS_ROUTES.DEVICE_USERS,
+    component: DeviceUsers,
+    minimumRole: 'supervisor',
+  },
 ];

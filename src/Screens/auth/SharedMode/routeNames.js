@@ -1,0 +1,4 @@
+export const ROSTER_ROUTES = {
+  ROSTER: 'Roster',
+  UNLOCK_USER: 'UnlockUser',
+};

@@ -1,0 +1,84 @@
+import {
+  launchPhoneApp,
+  openRoute,
+  pressControl,
+  waitUntilSettled,
+} from './support/phoneApp';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {SAMPLE_ID} from '../fakes/sampleApi';
+
+jest.mock('@session/passwordHash', () => ({
+  createPinHash: async pin => ({pin}),
+  matchesHash: async (pin, hash) => pin === hash.pin,
+}));
+
+const PIN = '482915';
+
+let runtime;
+
+const pressButton = name => pressControl(screen.getByRole('button', {name}));
+
+const typePin = async () => {
+  [...PIN].forEach(digit => fireEvent.press(screen.getByText(digit)));
+  await waitUntilSettled();
+};
+
+const pressBack = Platform.select({
+  android: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
+  ios: () => pressButton('Back'),
+});
+
+const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const isLocked = () => runtime.store.getState().session.isLocked;
+
+beforeEach(async () => {
+  runtime = await launchPhoneApp({
+    role: 'supervisor',
+    isSparse: true,
+    overrides: {
+      name: 'Priya Nair',
+      assigneeUserId: SAMPLE_ID,
+      dueAt: '2030-06-20T08:00:00Z',
+    },
+  });
+  const {enableSharedMode, savePin} = runtime.sessionManager;
+  enableSharedMode().then(() => savePin(PIN));
+  await waitUntilSettled();
+  await openRoute({name: 'ProfileForm'});
+});
+
+test('the same user returns from the idle lock to their typed text, also after going back on the pad', async () => {
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Priya Shah');
+  await advanceTime(120000);
+  await pressButton(/Priya Nair/);
+  await pressBack();
+
+  await pressButton(/Priya Nair/);
+  await typePin();
+
+  expect(screen.getByDisplayValue('Priya Shah')).toBeVisible();
+});
+
+test('typing defers the idle lock', async () => {
+  await advanceTime(100000);
+
+  fireEvent(screen.getByLabelText('Your name'), 'change');
+  await advanceTime(100000);
+
+  expect(isLocked()).toBe(false);
+});
+
+test('closing the screens locks the device', () => {
+  screen.unmount();
+
+  expect(isLocked()).toBe(true);
+});
+
+test("the system holds no reminder of a user's check", async () => {
+  const {systemNotifications} = runtime.platformServices;
+
+  expect(await systemNotifications.listNotifications()).toEqual([]);
+});
