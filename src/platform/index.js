@@ -1,7 +1,7 @@
 import {backgroundTask} from './backgroundTask';
 import {biometrics} from './biometrics';
 import {camera} from './camera';
-import {credentialStore} from './credentialStore';
+import {createCredentialStore} from './credentialStore';
 import {database} from './database';
 import DateTimePicker from './DateTimePicker';
 import {documentPicker} from './documentPicker';
@@ -21,7 +21,7 @@ export const createPlatformServices = ({apiUrl}) => ({
   backgroundTask,
   biometrics,
   camera,
-  credentialStore,
+  credentialStore: createCredentialStore(),
   database,
   documentPicker,
   documentViewer,

@@ -1,21 +1,26 @@
 import './support/browserGlobals';
 import './support/nativeModules';
-import {NativeModules} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {updateControls} from '../../dev/preview/controls';
 import {credentialStore as standIn} from '../../dev/standIns/credentialStore';
-import {credentialStore as adapter} from '../../src/platform/credentialStore';
+import {createCredentialStore} from '../../src/platform/credentialStore';
+import {files} from '../../src/platform/files';
 
-const {failingServices} = NativeModules.RNKeychainManager;
+const keychain = NativeModules.RNKeychainManager;
+const {damagedServices, failingServices} = keychain;
 
 const mockWriteFailure = key => {
   failingServices.add(`uk.kitproof.${key}`);
   updateControls({isStorageFull: true});
 };
 
-beforeEach(() => failingServices.clear());
+beforeEach(() => {
+  failingServices.clear();
+  damagedServices.clear();
+});
 
 describe.each([
-  ['adapter', adapter],
+  ['adapter', createCredentialStore()],
   ['stand-in', standIn],
 ])('the %s', (_name, credentialStore) => {
   test('keeps one JSON value for each key', async () => {
@@ -63,4 +68,68 @@ describe.each([
       expect(await credentialStore.getItem('device')).toBeNull();
     });
   });
+});
+
+describe(`on ${Platform.OS}`, () => {
+  let adapter;
+
+  beforeEach(async () => {
+    adapter = createCredentialStore();
+    await adapter.setItem('device', 'stored');
+  });
+
+  if (Platform.OS === 'android') {
+    test('an item that cannot be decrypted reads as absent', async () => {
+      damagedServices.add('uk.kitproof.device');
+
+      expect(await adapter.getItem('device')).toBeNull();
+    });
+
+    test('an item that cannot be decrypted can be replaced', async () => {
+      damagedServices.add('uk.kitproof.device');
+      await adapter.getItem('device');
+
+      await adapter.setItem('device', 'replaced');
+
+      expect(await adapter.getItem('device')).toBe('replaced');
+    });
+
+    test('a read that fails once returns the item', async () => {
+      jest
+        .spyOn(keychain, 'getGenericPasswordForOptions')
+        .mockRejectedValueOnce(new Error('Keystore operation failed'));
+
+      expect(await adapter.getItem('device')).toBe('stored');
+    });
+
+    test('a read rejects while the whole Keystore is unavailable', async () => {
+      damagedServices.add('uk.kitproof.device').add('uk.kitproof.device.probe');
+
+      await expect(adapter.getItem('device')).rejects.toMatchObject({
+        code: 'storage_failed',
+      });
+    });
+  } else {
+    test('a reinstalled app finds no item', async () => {
+      await files.deleteFile('databases');
+
+      expect(await createCredentialStore().getItem('device')).toBeNull();
+    });
+
+    test('an updated app keeps its items', async () => {
+      await files.writeText('databases/user-sam.sqlite', 'SQLite format 3');
+
+      expect(await createCredentialStore().getItem('device')).toBe('stored');
+    });
+
+    test('a write succeeds although its backup cannot be removed', async () => {
+      jest
+        .spyOn(keychain, 'resetGenericPasswordForOptions')
+        .mockRejectedValueOnce(new Error('I/O error.'));
+
+      await adapter.setItem('device', 'replaced');
+
+      expect(await adapter.getItem('device')).toBe('replaced');
+    });
+  }
 });

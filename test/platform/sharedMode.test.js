@@ -34,6 +34,14 @@ const advanceTime = durationMs =>
 
 const isLocked = () => runtime.store.getState().session.isLocked;
 
+/** Ends on a form, unlocked. */
+const enterSharedMode = async () => {
+  const {enableSharedMode, savePin} = runtime.sessionManager;
+  enableSharedMode().then(() => savePin(PIN));
+  await waitUntilSettled();
+  await openRoute({name: 'ProfileForm'});
+};
+
 beforeEach(async () => {
   runtime = await launchPhoneApp({
     role: 'supervisor',
@@ -44,13 +52,10 @@ beforeEach(async () => {
       dueAt: '2030-06-20T08:00:00Z',
     },
   });
-  const {enableSharedMode, savePin} = runtime.sessionManager;
-  enableSharedMode().then(() => savePin(PIN));
-  await waitUntilSettled();
-  await openRoute({name: 'ProfileForm'});
 });
 
 test('the same user returns from the idle lock to their typed text, also after going back on the pad', async () => {
+  await enterSharedMode();
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Priya Shah');
   await advanceTime(120000);
   await pressButton(/Priya Nair/);
@@ -63,6 +68,7 @@ test('the same user returns from the idle lock to their typed text, also after g
 });
 
 test('typing defers the idle lock', async () => {
+  await enterSharedMode();
   await advanceTime(100000);
 
   fireEvent(screen.getByLabelText('Your name'), 'change');
@@ -71,14 +77,20 @@ test('typing defers the idle lock', async () => {
   expect(isLocked()).toBe(false);
 });
 
-test('closing the screens locks the device', () => {
+test('closing the screens locks the device', async () => {
+  await enterSharedMode();
+
   screen.unmount();
 
   expect(isLocked()).toBe(true);
 });
 
-test("the system holds no reminder of a user's check", async () => {
-  const {systemNotifications} = runtime.platformServices;
+test("shared mode cancels the reminders of a user's checks", async () => {
+  const {listNotifications} = runtime.platformServices.systemNotifications;
+  await advanceTime(1000);
+  expect(await listNotifications()).not.toEqual([]);
 
-  expect(await systemNotifications.listNotifications()).toEqual([]);
+  await enterSharedMode();
+
+  expect(await listNotifications()).toEqual([]);
 });

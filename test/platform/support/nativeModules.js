@@ -6,12 +6,9 @@ import './launchUrl';
 import {randomBytes} from 'node:crypto';
 import {NativeModules} from 'react-native';
 import {createBackgroundFetchModule} from './nativeBackgroundFetch';
+import {createKeychainModule} from './nativeKeychain';
 import {createNotificationModule} from './nativeNotifications';
-import {
-  createFileSystemModule,
-  createKeychainModule,
-  createSqliteModule,
-} from './nativeStorage';
+import {createFileSystemModule, createSqliteModule} from './nativeStorage';
 
 // Metro reads this entry point from the package's `react-native` field, which Jest ignores.
 jest.mock('react-native-camera-kit-no-google', () =>

@@ -3,7 +3,7 @@ import './nativeModules';
 import './phoneGlobals';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {cloneElement} from 'react';
-import {AppRegistry, Dimensions, NativeModules} from 'react-native';
+import {AppRegistry, Dimensions} from 'react-native';
 import {handleNativeRequest} from './nativeNetworking';
 import {sqlJsPromise} from './nativeStorage';
 import {startRuntime} from '@redux/Store/startRuntime';
@@ -52,11 +52,7 @@ export const mountScreens = () => {
 afterEach(() => runtime.sessionManager.stopAccounts());
 
 const storeKeychainItem = (key, value) =>
-  NativeModules.RNKeychainManager.setGenericPasswordForOptions(
-    {service: `uk.kitproof.${key}`},
-    key,
-    JSON.stringify(value),
-  );
+  runtime.platformServices.credentialStore.setItem(key, value);
 
 /** Launches with a stored session if `role` is given. Other options are as for `buildSample`. */
 export const launchPhoneApp = async ({
