@@ -11,6 +11,7 @@ const ICONS_BY_SECTION = {
     location: 'map-marker-outline',
     camera: 'camera-outline',
     biometrics: 'fingerprint',
+    sharedDevice: 'account-switch-outline',
   },
   records: {
     held: 'card-account-details-outline',
