@@ -816,6 +816,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assets/bulk-archive:
+    post:
+      operationId: assets_bulk_archive_create
+      description: Archive each asset that is not on loan. A repeat changes nothing.
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkAssetArchiveRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkAssetResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assets/bulk-edit:
+    post:
+      operationId: assets_bulk_edit_create
+      description: Apply `changes` to each asset that is not refused. A repeat changes
+        nothing.
+      tags:
+      - assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkAssetEditRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkAssetResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assets/import:
     post:
       operationId: assets_import_create
@@ -6969,6 +7024,30 @@ components:
           - stolen
           type: string
           x-spec-enum-id: 66a8edc5fd2aeaf0
+    AssetChangesRequest:
+      type: object
+      description: An absent field keeps each asset's own value.
+      properties:
+        category:
+          type: string
+          maxLength: 120
+        make:
+          type: string
+          maxLength: 120
+        model:
+          type: string
+          maxLength: 120
+        templateId:
+          type: string
+          format: uuid
+        intervalDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        responsibleTeamId:
+          type: string
+          format: uuid
+          nullable: true
     AssetDuration:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7375,6 +7454,22 @@ components:
       - record
       - row
       - schedules
+    AssetRefusal:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        code:
+          type: string
+          description: '`asset_archived`, `asset_on_loan` or `interval_not_in_days`.'
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - assetIds
+      - code
     AssetRestrictions:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7864,6 +7959,62 @@ components:
       required:
       - dueAt
       - startAt
+    BulkAssetArchiveRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        reason:
+          enum:
+          - scrapped
+          - sold
+          - off_hired
+          - lost
+          - stolen
+          type: string
+          x-spec-enum-id: 66a8edc5fd2aeaf0
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          minItems: 1
+      required:
+      - assetIds
+    BulkAssetEditRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        assetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          minItems: 1
+        changes:
+          $ref: '#/components/schemas/AssetChangesRequest'
+      required:
+      - assetIds
+      - changes
+    BulkAssetResult:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        acceptedCount:
+          type: integer
+          description: Includes assets that were already as requested.
+        refusals:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetRefusal'
+          description: These assets are unchanged.
+      required:
+      - acceptedCount
+      - refusals
     BulkAssignmentInputRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -7892,7 +8043,7 @@ components:
           items:
             type: string
             format: uuid
-          maxItems: 1000
+          maxItems: 5000
           minItems: 1
       required:
       - assetIds

@@ -17,6 +17,7 @@ export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET = 48;
 export const READABLE_WIDTH = 680;
 export const TABLET_MIN_WIDTH = 768;
+export const RAIL_WIDTH = 88;
 /** A tablet in landscape. */
 export const WIDE_MIN_WIDTH = 1000;
 export const FLOATING_BUTTON_CLEARANCE = 88;

@@ -31,6 +31,7 @@ import people from './en/people.json';
 import privacy from './en/privacy.json';
 import qualifications from './en/qualifications.json';
 import recordTypes from './en/recordTypes.json';
+import register from './en/register.json';
 import reports from './en/reports.json';
 import rounds from './en/rounds.json';
 import schedules from './en/schedules.json';
@@ -70,6 +71,7 @@ const BUNDLES = [
   privacy,
   qualifications,
   recordTypes,
+  register,
   reports,
   rounds,
   schedules,

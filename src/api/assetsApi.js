@@ -10,7 +10,9 @@ import {
 
 export const {
   useSaveAssetMutation,
+  useEditAssetsMutation,
   useArchiveAssetMutation,
+  useArchiveAssetsMutation,
   useDeleteAssetMutation,
   useRestoreAssetMutation,
   useListMissingReportsInfiniteQuery,
@@ -24,6 +26,16 @@ export const {
     archiveAsset: defineWriteEndpoint(builder, ({id, reason}) => ({
       url: `/assets/${id}/archive`,
       data: {reason},
+    })),
+    /** @param {Schemas['BulkAssetEditRequest']} data */
+    editAssets: defineWriteEndpoint(builder, data => ({
+      url: '/assets/bulk-edit',
+      data,
+    })),
+    /** @param {Schemas['BulkAssetArchiveRequest']} data */
+    archiveAssets: defineWriteEndpoint(builder, data => ({
+      url: '/assets/bulk-archive',
+      data,
     })),
     restoreAsset: defineWriteEndpoint(builder, id => ({
       url: `/assets/${id}/restore`,

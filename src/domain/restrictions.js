@@ -242,6 +242,15 @@ export const isBlocked = (asset, {at}) =>
 export const hasSubmittedBlock = restrictions =>
   getReadiness(restrictions.filter(({isDraft}) => !isDraft)) === 'blocked';
 
+/** Returns the earliest due time of an asset's schedules and one-off assignments, or Infinity if none has one. */
+export const getNextDueMs = ({schedules = [], oneOffAssignments = []}) =>
+  Math.min(
+    ...schedules
+      .filter(({nextDueAt}) => nextDueAt)
+      .map(({nextDueAt}) => Date.parse(nextDueAt)),
+    ...oneOffAssignments.map(({dueAt}) => Date.parse(dueAt)),
+  );
+
 /**
  * Returns the last instant at which `asset` is `ready`, in milliseconds: 0 if it requires
  * an inspection at every instant, and null if it is blocked. Lists filter on this value,
@@ -253,11 +262,5 @@ export const getReadyUntilMs = asset => {
   if (readiness !== 'ready') {
     return readiness === 'blocked' ? null : 0;
   }
-  const {schedules, oneOffAssignments = []} = asset;
-  return Math.min(
-    ...schedules
-      .filter(({nextDueAt}) => nextDueAt)
-      .map(({nextDueAt}) => Date.parse(nextDueAt)),
-    ...oneOffAssignments.map(({dueAt}) => Date.parse(dueAt)),
-  );
+  return getNextDueMs(asset);
 };

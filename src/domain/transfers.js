@@ -2,7 +2,6 @@ import {v4 as generateUuid} from 'uuid';
 import {getCurrentTimestamp} from '@utils/clock';
 import {buildOperationOverlay} from './overlays';
 
-export const MAX_TRANSFER_ASSET_COUNT = 5000;
 /** A stocktake's result depends on the transfers before it, so both kinds are sent in order. */
 export const INVENTORY_ORDERING_KEY = 'inventory';
 

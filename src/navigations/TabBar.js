@@ -4,6 +4,7 @@ import Touchable from '@components/Buttons/Touchable';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
 import {FONT_FAMILIES} from '@constants/typography';
+import {RAIL_WIDTH} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 
@@ -54,7 +55,7 @@ const buildStyles = ({colors}) =>
       backgroundColor: colors.card,
     },
     rail: {
-      width: 88,
+      width: RAIL_WIDTH,
       borderRightWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,

@@ -25,15 +25,19 @@ export const getDayOffset = (instant, timeZone) =>
 export const formatTime = (instant, timeZone) =>
   getLocalMoment(instant, timeZone).format('HH:mm');
 
-/** "Fri 8 Jan", with the year if it is not the current one. */
-export const formatDate = (instant, timeZone) => {
-  const localMoment = getLocalMoment(instant, timeZone);
-  return localMoment.format(
-    localMoment.isSame(getCurrentTime(), 'year')
-      ? 'ddd D MMM'
-      : 'ddd D MMM YYYY',
+/** Appends the year if it is not the current one. */
+const formatWithOptionalYear = (localMoment, format) =>
+  localMoment.format(
+    localMoment.isSame(getCurrentTime(), 'year') ? format : `${format} YYYY`,
   );
-};
+
+/** "Fri 8 Jan" or "Sat 8 Jan 2028" */
+export const formatDate = (instant, timeZone) =>
+  formatWithOptionalYear(getLocalMoment(instant, timeZone), 'ddd D MMM');
+
+/** "8 Jan" or "8 Jan 2028" */
+export const formatDayAndMonth = date =>
+  formatWithOptionalYear(moment(date), 'D MMM');
 
 /** "today", "yesterday", "tomorrow" or "Fri 8 Jan", for use inside a sentence. */
 export const formatDay = (instant, timeZone) => {

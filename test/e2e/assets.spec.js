@@ -1,6 +1,7 @@
 const {createAsset, generateEmail, PASSWORD} = require('./support/api');
 const {
   fillField,
+  fillSearch,
   getButton,
   getText,
   launchApp,
@@ -131,7 +132,7 @@ test('a tablet keeps the search and the selected asset on rotation', async ({
   await page.setViewportSize({width: 1180, height: 820});
   await signInUser(page, admin);
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial', 'saw');
+  await fillSearch(page, 'saw');
   await getAssetCard(page, asset.assetTag).click();
 
   await page.setViewportSize({width: 820, height: 1180});
@@ -150,11 +151,11 @@ test.describe('the asset list', () => {
     });
     await signInUser(page, admin);
     await openTab(page, 'Assets');
-    await getText(page, '2 assets').waitFor();
+    await getText(page, 'All 2').waitFor();
   });
 
   test('is searched by serial number', async ({page}) => {
-    await fillField(page, 'Name, tag or serial', 'lx-004');
+    await fillSearch(page, 'lx-004');
 
     await expect(
       getAssetCard(page, /Circular saw|Extension ladder/),

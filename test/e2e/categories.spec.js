@@ -1,6 +1,7 @@
 const {createAsset} = require('./support/api');
 const {
   fillField,
+  fillSearch,
   getButton,
   getText,
   openLink,
@@ -113,6 +114,6 @@ test('an imported asset is edited, and found offline by its make', async ({
   await setControls(page, {isAirplaneMode: true});
   await getButton(page, 'Back').click();
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial', 'zarges');
-  await expect(getText(page, /^1 asset$/)).toBeVisible();
+  await fillSearch(page, 'zarges');
+  await expect(getText(page, /^All 1$/)).toBeVisible();
 });

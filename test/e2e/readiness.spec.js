@@ -92,9 +92,7 @@ test.describe('with one asset in date and one never inspected', () => {
   test('the asset list is filtered by readiness', async ({page}) => {
     await openTab(page, 'Assets');
 
-    await pressButton(page, 'Filters');
-    await page.getByRole('checkbox', {name: 'In date'}).click();
-    await pressButton(page, 'Show results');
+    await page.getByRole('radio', {name: 'In date 1'}).click();
 
     await expect(getAssetCards(page)).toHaveText([/Circular saw/]);
   });

@@ -1,6 +1,7 @@
 const {openTile} = require('./support/accounts');
 const {
   fillField,
+  fillSearch,
   getButton,
   openLink,
   openTab,
@@ -18,7 +19,7 @@ test.use({viewport: LANDSCAPE});
 
 const selectAsset = async (page, asset) => {
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial', 'saw');
+  await fillSearch(page, 'saw');
   await pressRow(page, asset.name);
 };
 

@@ -9,6 +9,12 @@ const PERIOD = {startDate: '2030-06-01', endDate: '2030-06-14'};
 const PARAMS_BY_ROUTE = {
   MetricRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
   CertificateRequirementForm: {categoryId: SAMPLE_ID},
+  BulkAssetEdit: {assetIds: [SAMPLE_ID]},
+  BulkAssetResult: {
+    operation: 'archive',
+    acceptedCount: 1,
+    refusals: [{code: 'asset_on_loan', assetIds: [SAMPLE_ID]}],
+  },
   ImportFile: {kind: 'assets'},
   PerformanceDetail: {id: SAMPLE_ID, scope: PERIOD},
   ScanAssets: {assetIds: [SAMPLE_ID]},

@@ -1,5 +1,5 @@
 const {
-  fillField,
+  fillSearch,
   getText,
   openLink,
   openTab,
@@ -27,7 +27,7 @@ test('asset list and detail', async ({page}) => {
   await captureScreen(page, 'assets-filters');
   await pressButton(page, 'Show results');
   await captureScreen(page, 'assets-list');
-  await fillField(page, 'Name, tag or serial', 'crane');
+  await fillSearch(page, 'crane');
   await captureScreen(page, 'assets-no-results');
   await pressButton(page, 'Clear search');
   await page.getByRole('button', {name: 'PT-008'}).click();

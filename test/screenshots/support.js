@@ -1,7 +1,7 @@
 const path = require('node:path');
 const {emails, password} = require('../../dev/logins.json');
 const {CACHE_DIRECTORY} = require('../../dev/scripts/environment');
-const {fillField, openTab, signInUser} = require('../e2e/support/app');
+const {fillSearch, openTab, signInUser} = require('../e2e/support/app');
 const {expect, test} = require('../e2e/support/fixtures');
 const {listSeriousViolations, listSmallTargets} = require('./accessibility');
 const {scaleText} = require('./largeText');
@@ -15,7 +15,7 @@ const signInDemoUser = (page, role) =>
 
 const openDemoAsset = async (page, assetTag) => {
   await openTab(page, 'Assets');
-  await fillField(page, 'Name, tag or serial', assetTag);
+  await fillSearch(page, assetTag);
   await page.getByRole('button', {name: assetTag}).click();
 };
 

@@ -8,6 +8,7 @@ from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSeriali
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee
 from kitproof.checklists.models import Template
+from kitproof.core.limits import MAX_BULK_ASSET_COUNT
 
 MAX_BULK_ASSIGNMENT_COUNT = 1000
 
@@ -85,7 +86,7 @@ class BulkAssignmentInputSerializer(AssignmentChangeSerializer):
     )
     template_id = RelatedIdField(Template, source="template")
     asset_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSIGNMENT_COUNT
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSET_COUNT
     )
 
 

@@ -10,6 +10,8 @@ MAX_JSON_DEPTH = 32
 
 MAX_NAME_LENGTH = 120
 MAX_TEXT_LENGTH = 2000
+# The assets that one request edits, archives, moves or assigns.
+MAX_BULK_ASSET_COUNT = 5000
 MAX_PHOTO_COUNT = 10
 
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)

@@ -3,10 +3,9 @@ from rest_framework import serializers
 from kitproof.accounts.models import Site
 from kitproof.api.fields import IdListField, InstantField, OptionalTextField, RelatedIdField
 from kitproof.api.serializers import FieldRecordInputSerializer, OutputSerializer
-from kitproof.core.limits import MAX_NAME_LENGTH
+from kitproof.core.limits import MAX_BULK_ASSET_COUNT, MAX_NAME_LENGTH
 from kitproof.inventory.models import Stocktake, Transfer
 
-MAX_TRANSFER_ASSET_COUNT = 5000
 MAX_STOCKTAKE_ASSET_COUNT = 20_000
 RECORD_FIELDS = ["id", "client_id", "author_id", "site_id", "location", "received_at", "recorded_offline"]
 STOCKTAKE_FIELDS = [*RECORD_FIELDS, "started_at", "submitted_at", "found_count"]
@@ -33,7 +32,7 @@ class TransferSerializer(InventoryRecordSerializer):
 
 
 class TransferInputSerializer(InventoryRecordInputSerializer):
-    asset_ids = IdListField(MAX_TRANSFER_ASSET_COUNT, min_length=1, help_text=UNKNOWN_ID_HELP)
+    asset_ids = IdListField(MAX_BULK_ASSET_COUNT, min_length=1, help_text=UNKNOWN_ID_HELP)
     moved_at = InstantField(required=False, help_text="Device time. Used only with `recordedOffline`.")
 
 

@@ -131,12 +131,7 @@ def update_asset(
         if get_placement(asset) != previous_placement:
             write.update_row(asset, moved_at=write.now)
         link_reference_photos(write, asset, actor)
-        settings = derive_primary_settings(
-            asset,
-            template_id=template.id if template else asset.template_id,
-            interval_days=interval_days or asset.interval_days,
-        )
-        change_primary_schedules(write, {asset: settings}, can_postpone_overdue=True)
+        edit_primary_schedules(write, [asset], template=template, interval_days=interval_days)
         if schedules:
             replace_schedules(write, {asset: schedules})
         if category_name is not None:
@@ -148,11 +143,26 @@ def update_asset(
     return asset
 
 
+def edit_primary_schedules(
+    write: Write, assets: Sequence[Asset], *, template: Template | None, interval_days: int | None
+) -> None:
+    """None keeps each asset's stored value. The caller reconciles the assignments."""
+    settings_by_asset = {
+        asset: derive_primary_settings(
+            asset,
+            template_id=template.id if template else asset.template_id,
+            interval_days=interval_days or asset.interval_days,
+        )
+        for asset in assets
+    }
+    change_primary_schedules(write, settings_by_asset, can_postpone_overdue=True)
+
+
 def archive_asset(*, actor: User, asset: Asset, reason: str = "") -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         validate_not_on_loan(asset)
-        mark_asset_archived(write, asset, is_deleted=False, reason=reason)
+        mark_assets_archived(write, [asset], is_deleted=False, reason=reason)
     return asset
 
 
@@ -161,7 +171,7 @@ def delete_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         validate_not_on_loan(asset)
-        mark_asset_archived(write, asset, is_deleted=not asset.has_history)
+        mark_assets_archived(write, [asset], is_deleted=not asset.has_history)
     return asset
 
 
@@ -170,17 +180,21 @@ def validate_not_on_loan(asset: Asset) -> None:
         raise ConflictError("asset_on_loan", f"Asset {asset.id} has an open loan.")
 
 
-def mark_asset_archived(write: Write, asset: Asset, *, is_deleted: bool, reason: str = "") -> None:
-    write.update_row(
-        asset,
-        action="deleted" if is_deleted else "archived",
-        archived_at=asset.archived_at or write.now,
-        archive_reason=reason or asset.archive_reason,
-        deleted_at=write.now if is_deleted else asset.deleted_at,
-    )
-    store_asset_facts(write, {asset: AssetFacts()})
-    reconcile_assignments(write, [asset])
-    cancel_archived_asset_requests(write, [asset])
+def mark_assets_archived(
+    write: Write, assets: Sequence[Asset], *, is_deleted: bool, reason: str = ""
+) -> None:
+    changes_by_asset = {
+        asset: {
+            "archived_at": asset.archived_at or write.now,
+            "archive_reason": reason or asset.archive_reason,
+            "deleted_at": write.now if is_deleted else asset.deleted_at,
+        }
+        for asset in assets
+    }
+    write.update_rows(changes_by_asset.items(), action="deleted" if is_deleted else "archived")
+    store_asset_facts(write, {asset: AssetFacts() for asset in assets})
+    reconcile_assignments(write, assets)
+    cancel_archived_asset_requests(write, assets)
 
 
 def restore_asset(*, actor: User, asset: Asset) -> Asset:

@@ -2,6 +2,7 @@ from django.urls import path
 
 from kitproof.api.routing import build_resource_urls
 from kitproof.workflows.views.assets import AssetViewSet
+from kitproof.workflows.views.bulk_assets import BulkAssetViewSet
 from kitproof.workflows.views.categories import CategoryViewSet
 from kitproof.workflows.views.inspections import InspectionViewSet
 from kitproof.workflows.views.issues import IssueViewSet
@@ -19,6 +20,7 @@ urlpatterns = [
     path("media", MediaUploadView.as_view()),
     path("templates/<uuid:pk>/archive", TemplateArchiveView.as_view()),
     *build_resource_urls("assets", AssetViewSet),
+    *build_resource_urls("assets", BulkAssetViewSet),
     *build_resource_urls("categories", CategoryViewSet),
     *build_resource_urls("inspections", InspectionViewSet),
     *build_resource_urls("issues", IssueViewSet),

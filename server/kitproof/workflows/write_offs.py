@@ -8,7 +8,7 @@ from kitproof.loans.messages import build_write_off_message
 from kitproof.loans.models import Loan, LoanStatus, WriteOffOutcome
 from kitproof.loans.services import reload_open_loan
 from kitproof.notifications.services import send_notifications
-from kitproof.workflows.assets import mark_asset_archived
+from kitproof.workflows.assets import mark_assets_archived
 from kitproof.workflows.missing_assets import mark_assets_missing
 from kitproof.writes.transaction import begin_write
 
@@ -35,7 +35,7 @@ def write_off_loan(
         )
         # The asset is blocked first, so that the audit trail never shows it as available.
         if outcome == WriteOffOutcome.DESTROYED:
-            mark_asset_archived(write, loan.asset, is_deleted=False, reason=ArchiveReason.SCRAPPED)
+            mark_assets_archived(write, [loan.asset], is_deleted=False, reason=ArchiveReason.SCRAPPED)
             warn_borrowers(write, [loan.asset], cause_id=client_id)
         else:
             mark_assets_missing(write, [loan.asset], since=write.now, cause_id=client_id)

@@ -5,6 +5,8 @@
 bulk:
   - GET /assets/{id}/evidence.pdf
   - GET /assets/{id}/state.pdf
+  - POST /assets/bulk-archive
+  - POST /assets/bulk-edit
   - POST /assets/import
   - GET /assets/import/sample.csv
   - GET /assets/labels.pdf

@@ -11,7 +11,11 @@ import {GUTTER} from '@constants/sizing';
 import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles} from '@providers/ThemeProvider';
 
-const LEADING_ICONS = {back: 'chevron-left', close: 'close'};
+const LEADING_ICONS = {
+  back: 'chevron-left',
+  close: 'close',
+  closePane: 'close',
+};
 
 /**
  * @param {'back' | 'close' | 'none'} props.leading
@@ -33,8 +37,9 @@ const ScreenHeader = ({
   const navigation = useNavigation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const {isBesideList, closePane} = useContext(DetailPaneContext);
-  const leading = isBesideList ? 'none' : requestedLeading;
+  const {isBesideList, isClosable, closePane} = useContext(DetailPaneContext);
+  const paneLeading = isClosable ? 'closePane' : 'none';
+  const leading = isBesideList ? paneLeading : requestedLeading;
   // Tabs and the progress bar draw their own line.
   const hasDivider = !children && progress === undefined;
 

@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 
-/** Holds `{isBesideList, closePane}` inside the detail pane of a `SplitView`. */
+/** Holds `{isBesideList, isClosable, closePane}` inside the detail pane of a `SplitView`. */
 export const DetailPaneContext = createContext({isBesideList: false});
 
 /** True where a screen sits beside its list, and so has no back button. */

@@ -1,35 +1,19 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import EmptyState from '@components/States/EmptyState';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useRestorableState} from '@utils/Hooks/useRestorableState';
 import {DetailPaneContext} from './DetailPaneContext';
-
-/** Calls `onBack` in place of navigating when Android's back button is pressed, if `isEnabled`. */
-const useBackButton = (isEnabled, onBack) =>
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isEnabled, onBack]),
-  );
+import {useBackButton} from './useBackButton';
 
 /**
  * A list beside its detail on a tablet. On a phone, selecting opens `detailRoute` instead.
  * If rotation narrows the window while a record is selected, its detail stays mounted and covers the list.
  * `ListPane` receives `{selectedId, onSelect}` and `DetailPane` receives `{id, onClose}`.
  * Until a record is selected, a tablet shows `defaultId`, or else the `EmptyState` with the props `placeholder`.
+ * With `isClosable` the list has the whole width until then, and the detail pane has a close button.
  */
 const SplitView = ({
   ListPane,
@@ -37,6 +21,7 @@ const SplitView = ({
   detailRoute,
   defaultId = null,
   placeholder,
+  isClosable = false,
 }) => {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
@@ -47,6 +32,7 @@ const SplitView = ({
     selection?.detailRoute === detailRoute ? selection.id : null;
   const isListCovered = !isTablet && selectedId !== null;
   const detailId = selectedId ?? (isTablet ? defaultId : null);
+  const hasTwoPanes = isTablet && (!isClosable || detailId !== null);
 
   const selectRecord = useCallback(
     id =>
@@ -57,21 +43,21 @@ const SplitView = ({
   );
   const closePane = useCallback(() => setSelection(null), [setSelection]);
   const paneContext = useMemo(
-    () => ({isBesideList: isTablet, closePane}),
-    [closePane, isTablet],
+    () => ({isBesideList: isTablet, isClosable, closePane}),
+    [closePane, isClosable, isTablet],
   );
-  useBackButton(isListCovered, closePane);
+  useBackButton(isListCovered || (hasTwoPanes && isClosable), closePane);
 
   return (
     <View style={styles.row}>
       <View
         style={[
-          isTablet ? styles.listPane : styles.fullPane,
+          hasTwoPanes ? styles.listPane : styles.fullPane,
           isListCovered && styles.hiddenPane,
         ]}>
         <ListPane selectedId={detailId} onSelect={selectRecord} />
       </View>
-      {(isTablet || isListCovered) && (
+      {(hasTwoPanes || isListCovered) && (
         <View style={styles.fullPane}>
           <DetailPaneContext value={paneContext}>
             {detailId ? (

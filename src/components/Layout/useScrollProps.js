@@ -39,7 +39,8 @@ export const useScrollProps = ({
       gap: GAP,
       width: '100%',
       maxWidth: isWide || isDetailPane ? undefined : READABLE_WIDTH,
-      padding: GUTTER,
+      paddingHorizontal: GUTTER,
+      paddingTop: GUTTER,
       paddingBottom:
         bottomInset + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : GUTTER),
     },

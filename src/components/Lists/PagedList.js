@@ -7,7 +7,7 @@ import Skeleton from '@components/States/Skeleton';
 /**
  * A virtualised list with its loading, error and empty states.
  * @param {import('@utils/Hooks/useLists').ListState} props.list
- * @param {(item: object) => JSX.Element} props.renderItem
+ * @param {(item: object, index: number) => JSX.Element} props.renderItem
  */
 const PagedList = ({
   list,
@@ -15,11 +15,15 @@ const PagedList = ({
   header,
   emptyState,
   hasFloatingButton,
+  isWide,
+  contentStyle,
+  ...flatListProps
 }) => {
   const {items, error, isLoadingMore, loadMore, refreshItems} = list;
   const scrollProps = useScrollProps({
     onRefresh: refreshItems,
     hasFloatingButton,
+    isWide,
   });
 
   const renderFooter = () => {
@@ -37,8 +41,10 @@ const PagedList = ({
   return (
     <FlatList
       {...scrollProps}
+      {...flatListProps}
+      contentContainerStyle={[scrollProps.contentContainerStyle, contentStyle]}
       data={items}
-      renderItem={({item}) => renderItem(item)}
+      renderItem={({item, index}) => renderItem(item, index)}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
       onEndReached={error ? undefined : loadMore}

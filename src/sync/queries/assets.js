@@ -1,45 +1,50 @@
 import {getCurrentTime} from '@utils/clock';
 import {sortNaturally} from '@utils/naturalOrder';
-import {buildSearchConditions, countRows, joinConditions} from './records';
+import {
+  buildSearchConditions,
+  countRows,
+  hasRecords,
+  joinConditions,
+} from './records';
 
 // Each takes the current time as its one parameter.
 const HAS_TIMED_BLOCK = 'coalesce(blocked_from_ms <= ?, 0)';
+const IS_BLOCKED = `(ready_until_ms IS NULL OR ${HAS_TIMED_BLOCK})`;
 const CURRENT_STATUS = `iif(status != 'archived' AND ${HAS_TIMED_BLOCK}, 'out_of_service', status)`;
 
-const buildReadinessCondition = (readiness, nowMs) =>
+export const buildReadinessCondition = (readiness, nowMs) =>
   ({
-    blocked: [`ready_until_ms IS NULL OR ${HAS_TIMED_BLOCK}`, nowMs],
-    check_required: [
-      `ready_until_ms < ? AND NOT ${HAS_TIMED_BLOCK}`,
-      nowMs,
-      nowMs,
-    ],
-    ready: [`ready_until_ms >= ? AND NOT ${HAS_TIMED_BLOCK}`, nowMs, nowMs],
+    blocked: [IS_BLOCKED, nowMs],
+    check_required: [`ready_until_ms < ? AND NOT ${IS_BLOCKED}`, nowMs, nowMs],
+    ready: [`ready_until_ms >= ? AND NOT ${IS_BLOCKED}`, nowMs, nowMs],
   })[readiness];
 
 /** Archived assets match only the status filter `archived`. `readiness` is evaluated at `nowMs`. */
-const buildAssetCondition = ({
-  search,
+export const listAssetConditions = ({
   siteId,
   category,
   status,
   readiness,
+  isOnLoan,
   isLendable,
   nowMs = getCurrentTime(),
-} = {}) =>
+}) => [
+  ["entity = 'asset'"],
+  status ? [`${CURRENT_STATUS} = ?`, nowMs, status] : ["status != 'archived'"],
+  readiness && buildReadinessCondition(readiness, nowMs),
+  isOnLoan && ['is_on_loan'],
+  isLendable && [
+    `ready_until_ms IS NOT NULL AND ${CURRENT_STATUS} = 'available'`,
+    nowMs,
+  ],
+  siteId && ['site_id = ?', siteId],
+  category && ['category = ?', category],
+];
+
+const buildAssetCondition = (filters = {}) =>
   joinConditions([
-    ["entity = 'asset'"],
-    status
-      ? [`${CURRENT_STATUS} = ?`, nowMs, status]
-      : ["status != 'archived'"],
-    readiness && buildReadinessCondition(readiness, nowMs),
-    isLendable && [
-      `ready_until_ms IS NOT NULL AND ${CURRENT_STATUS} = 'available'`,
-      nowMs,
-    ],
-    siteId && ['site_id = ?', siteId],
-    category && ['category = ?', category],
-    ...buildSearchConditions(search),
+    ...listAssetConditions(filters),
+    ...buildSearchConditions(filters.search),
   ]);
 
 export const listAssets = (database, filters, limit) => {
@@ -67,14 +72,7 @@ export const countAssets = (database, filters) => {
   return countRows(database, `records WHERE ${sql}`, parameters, ['asset']);
 };
 
-export const hasAssets = async database =>
-  (
-    await database.selectRows(
-      "SELECT 1 FROM records WHERE entity = 'asset' LIMIT 1",
-      [],
-      ['asset'],
-    )
-  ).length > 0;
+export const hasAssets = database => hasRecords(database, 'asset');
 
 export const listCategories = async database => {
   const rows = await database.selectRows(

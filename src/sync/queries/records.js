@@ -11,6 +11,15 @@ export const getRecord = async (database, entity, id) => {
   return record;
 };
 
+export const hasRecords = async (database, entity) => {
+  const rows = await database.selectRows(
+    'SELECT 1 FROM records WHERE entity = ? LIMIT 1',
+    [entity],
+    [entity],
+  );
+  return rows.length > 0;
+};
+
 /** `source` is the SQL that follows FROM. */
 export const countRows = async (database, source, parameters, entities) => {
   const [{count}] = await database.selectRows(

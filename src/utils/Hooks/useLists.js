@@ -10,24 +10,32 @@ const PAGE_SIZE = 30;
  * @typedef {{items?: object[], error?: object, isLoadingMore?: boolean, loadMore(): void, refreshItems(): Promise<unknown>}} ListState
  */
 
+/** Returns the `limit` of a local query, which restarts when `filters` change, and `buildListState(items)`. */
+export const usePaging = filters => {
+  const {synchroniseNow} = useSyncEngine();
+  const filterKey = JSON.stringify(filters);
+  const [paging, setPaging] = useState({filterKey, limit: PAGE_SIZE});
+  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+
+  return {
+    limit,
+    buildListState: items => ({
+      items,
+      loadMore: () =>
+        items?.length === limit &&
+        setPaging({filterKey, limit: limit + PAGE_SIZE}),
+      refreshItems: synchroniseNow,
+    }),
+  };
+};
+
 /**
  * Pages through `runQuery(database, filters, limit)`.
  * @returns {ListState}
  */
 export const useLocalList = (runQuery, filters) => {
-  const {synchroniseNow} = useSyncEngine();
-  const filterKey = JSON.stringify(filters);
-  const [paging, setPaging] = useState({filterKey, limit: PAGE_SIZE});
-  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
-  const items = useLocalQuery(runQuery, filters, limit);
-
-  return {
-    items,
-    loadMore: () =>
-      items?.length === limit &&
-      setPaging({filterKey, limit: limit + PAGE_SIZE}),
-    refreshItems: synchroniseNow,
-  };
+  const {limit, buildListState} = usePaging(filters);
+  return buildListState(useLocalQuery(runQuery, filters, limit));
 };
 
 /**

@@ -21,6 +21,8 @@ const pressRow = (scope, title) =>
 const fillField = (scope, label, text) =>
   scope.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
 
+const fillSearch = (scope, text) => scope.getByRole('searchbox').fill(text);
+
 /** Screens below the top of the stack stay mounted, so only visible text counts. */
 const getText = (scope, text) =>
   scope.getByText(text).filter({visible: true}).first();
@@ -96,6 +98,7 @@ const startTapCounter = async page => {
 module.exports = {
   CONTROLS_STORAGE_KEY,
   fillField,
+  fillSearch,
   getButton,
   getText,
   launchApp,

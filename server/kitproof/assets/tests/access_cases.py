@@ -18,6 +18,16 @@ def build_save_call(tenant, actor):
     return Call({"id": create_asset(tenant).id}, build_asset_body(tenant, responsibleTeamId=str(team.id)))
 
 
+def build_bulk_archive_call(tenant, actor):
+    return Call(body={"assetIds": [str(create_asset(tenant).id)]})
+
+
+def build_bulk_edit_call(tenant, actor):
+    asset, team = create_asset(tenant), TeamFactory(organisation=tenant.organisation)
+    changes = {"templateId": str(asset.template_id), "responsibleTeamId": str(team.id)}
+    return Call(body={"assetIds": [str(asset.id)], "changes": changes})
+
+
 def create_archived_asset(tenant):
     return archive_asset(actor=tenant.admin, asset=create_asset(tenant))
 
@@ -83,6 +93,8 @@ ACCESS_CASES = [
     AccessCase("PATCH /assets/{id}", "supervisor", build_save_call),
     AccessCase("DELETE /assets/{id}", "supervisor", build_detail_call(create_asset)),
     AccessCase("POST /assets/{id}/archive", "supervisor", build_detail_call(create_asset)),
+    AccessCase("POST /assets/bulk-archive", "supervisor", build_bulk_archive_call),
+    AccessCase("POST /assets/bulk-edit", "supervisor", build_bulk_edit_call),
     AccessCase("POST /assets/{id}/found", "supervisor", build_found_call),
     AccessCase("GET /missing-reports", "supervisor", build_list_call(create_missing_report)),
     AccessCase("POST /missing-reports", "staff", build_missing_report_call),

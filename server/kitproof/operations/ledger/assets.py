@@ -17,7 +17,7 @@ from kitproof.issues.models import Issue, Severity
 from kitproof.issues.services import open_issue
 from kitproof.loans.effects import warn_borrowers
 from kitproof.operations.ledger.base import LedgerKind, ReplayFailure
-from kitproof.workflows.assets import insert_assets, mark_asset_archived
+from kitproof.workflows.assets import insert_assets, mark_assets_archived
 from kitproof.workflows.missing_assets import mark_assets_missing
 from kitproof.writes.transaction import Write
 
@@ -75,7 +75,7 @@ def replay_blocking_issue(write: Write, recorded: Issue, restored: Issue | None)
 
 def replay_archiving(write: Write, recorded: Asset, restored: Asset | None) -> None:
     if restored and restored.archived_at is None:
-        mark_asset_archived(write, restored, is_deleted=False, reason=recorded.archive_reason)
+        mark_assets_archived(write, [restored], is_deleted=False, reason=recorded.archive_reason)
 
 
 def replay_missing_asset(write: Write, recorded: Asset, restored: Asset | None) -> None:

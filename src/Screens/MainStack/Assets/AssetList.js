@@ -1,7 +1,5 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AssetSearchList from '@components/Assets/AssetSearchList';
 import IconButton from '@components/Buttons/IconButton';
 import IdentifyButton from '@components/Buttons/IdentifyButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
@@ -12,35 +10,57 @@ import {hasAssets} from '@sync/queries/assets';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import AssetListMenu from './AssetListMenu';
+import SelectionBar from './Bulk/SelectionBar';
+import {TableSearch} from './Register/RegisterFilters';
+import RegisterRows from './Register/RegisterRows';
+import SortButton from './Register/SortButton';
+import {useRegister} from './Register/useRegister';
+import {useSelection} from './Register/useSelection';
+import {useTableColumns} from './Register/useTableColumns';
 
-/** The route's optional parameter `filters` replaces the current filters whenever it changes. */
-const AssetList = ({selectedId, onSelect}) => {
+const AssetList = ({selectedId: openId, onSelect: onOpen}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const isSupervisor = useHasRole('supervisor');
-  const canIdentify = useLocalQuery(hasAssets);
-  const requestedFilters = useRoute().params?.filters;
-  const [filters, setFilters] = useState(requestedFilters ?? {});
-
-  useEffect(() => {
-    if (requestedFilters) {
-      setFilters(requestedFilters);
-    }
-  }, [requestedFilters]);
+  const isEmpty = useLocalQuery(hasAssets) === false;
+  const register = useRegister();
+  const selection = useSelection(register.queryFilters);
+  const {columns: fittedColumns, sortKeys} = useTableColumns();
+  const columns = openId ? null : fittedColumns;
+  const canSortByHeadings = sortKeys.every(sortKey =>
+    columns?.some(({key}) => key === sortKey),
+  );
+  // No bulk action applies to an archived asset.
+  const canSelect =
+    isSupervisor && !isEmpty && register.filters.status !== 'archived';
+  const isSelecting = canSelect && selection.isActive;
+  const hasFloatingButton = !isEmpty && !isTablet && !isSelecting;
 
   const actions = (
     <>
-      {canIdentify && isTablet && <IdentifyButton isInHeader />}
-      {isSupervisor && (
-        <IconButton
-          icon="plus"
-          color="link"
-          label={t('assetForm.addTitle')}
-          onPress={() => navigation.navigate(ROUTES.ASSET_FORM)}
-        />
+      {!isEmpty && (
+        <>
+          {columns && <TableSearch register={register} />}
+          {!canSortByHeadings && (
+            <SortButton sortKeys={sortKeys} register={register} />
+          )}
+          {isTablet && <IdentifyButton isInHeader />}
+        </>
       )}
-      {isSupervisor && <AssetListMenu />}
+      {isSupervisor && (
+        <>
+          <IconButton
+            icon="plus"
+            color="link"
+            label={t('assetForm.addTitle')}
+            onPress={() => navigation.navigate(ROUTES.ASSET_FORM)}
+          />
+          <AssetListMenu
+            onStartSelection={canSelect && selection.startSelection}
+          />
+        </>
+      )}
     </>
   );
 
@@ -53,14 +73,24 @@ const AssetList = ({selectedId, onSelect}) => {
           actions={actions}
         />
       }
-      floatingButton={canIdentify && !isTablet && <IdentifyButton />}>
-      <AssetSearchList
-        filters={filters}
-        onFiltersChange={setFilters}
-        selectedId={selectedId}
-        onSelect={onSelect}
-        hasFloatingButton={!isTablet}
+      floatingButton={hasFloatingButton && <IdentifyButton />}>
+      <RegisterRows
+        register={register}
+        columns={columns}
+        sortKeys={sortKeys}
+        selection={canSelect ? selection : undefined}
+        openId={openId}
+        onOpen={onOpen}
+        hasFilters={!isEmpty}
+        hasFloatingButton={hasFloatingButton}
       />
+      {isSelecting && (
+        <SelectionBar
+          selection={selection}
+          queryFilters={register.queryFilters}
+          isWide={Boolean(columns)}
+        />
+      )}
     </ScreenLayout>
   );
 };

@@ -5,7 +5,7 @@ import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {ROUTES} from '@constants/routeNames';
 import {useSheet} from '@utils/Hooks/useSheet';
 
-const AssetListMenu = () => {
+const AssetListMenu = ({onStartSelection}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menuSheet = useSheet();
@@ -20,6 +20,12 @@ const AssetListMenu = () => {
         {...menuSheet.props}
         title={t('routes.Assets')}
         actions={[
+          onStartSelection && {
+            icon: 'checkbox-multiple-marked-outline',
+            label: t('bulkAssets.select'),
+            hint: t('bulkAssets.selectHint'),
+            onPress: onStartSelection,
+          },
           {
             icon: 'file-upload-outline',
             label: t('imports.assets.title'),

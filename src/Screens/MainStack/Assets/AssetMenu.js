@@ -50,7 +50,8 @@ const AssetMenu = ({asset, onDeleted}) => {
   const assignAction = !isArchived(asset) && {
     icon: 'clipboard-account-outline',
     label: t('routes.AssignmentForm'),
-    onPress: () => navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetId: id}),
+    onPress: () =>
+      navigation.navigate(ROUTES.ASSIGNMENT_FORM, {assetIds: [id]}),
   };
 
   const certificatesAction = {
@@ -70,13 +71,14 @@ const AssetMenu = ({asset, onDeleted}) => {
   const transferAction = !isArchived(asset) && {
     icon: 'truck-outline',
     label: t('transfer.action'),
-    onPress: () => navigation.navigate(ROUTES.TRANSFER_ASSETS, {assetId: id}),
+    onPress: () =>
+      navigation.navigate(ROUTES.TRANSFER_ASSETS, {assetIds: [id]}),
   };
 
   const labelAction = !isArchived(asset) && {
     icon: 'qrcode',
     label: t('labels.printOne'),
-    onPress: () => navigation.navigate(ROUTES.PRINT_LABELS, {assetId: id}),
+    onPress: () => navigation.navigate(ROUTES.PRINT_LABELS, {assetIds: [id]}),
   };
 
   const lifecycleAction = isArchived(asset)

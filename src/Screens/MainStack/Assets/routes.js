@@ -3,7 +3,13 @@ import AssetDetail from './AssetDetail';
 import AssetForm from './AssetForm';
 import Assets from './Assets';
 import AssetSchedules from './AssetSchedules';
-import {ASSET_SCHEDULES_ROUTE} from './routeNames';
+import BulkEditForm from './Bulk/BulkEditForm';
+import BulkResult from './Bulk/BulkResult';
+import {
+  ASSET_SCHEDULES_ROUTE,
+  BULK_EDIT_ROUTE,
+  BULK_RESULT_ROUTE,
+} from './routeNames';
 
 const AssetDetailRoute = ({route, navigation}) => (
   <AssetDetail id={route.params.id} onClose={navigation.goBack} />
@@ -23,4 +29,6 @@ export default [
     component: AssetSchedules,
     minimumRole: 'supervisor',
   },
+  {name: BULK_EDIT_ROUTE, component: BulkEditForm, minimumRole: 'supervisor'},
+  {name: BULK_RESULT_ROUTE, component: BulkResult, minimumRole: 'supervisor'},
 ];

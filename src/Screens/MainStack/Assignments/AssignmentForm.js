@@ -9,7 +9,7 @@ import FormSection from '@components/Forms/FormSection';
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import PendingScreen from '@components/States/PendingScreen';
-import {MAX_ASSIGNMENT_COUNT} from '@constants/limits';
+import {MAX_BULK_ASSET_COUNT} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@components/Assets/AssetPickerField';
 import {useClientId} from '@utils/Hooks/useClientId';
@@ -37,7 +37,7 @@ const AssignmentFields = () => {
         <FormField
           as={AssetPickerField}
           name="assetIds"
-          maxCount={MAX_ASSIGNMENT_COUNT}
+          maxCount={MAX_BULK_ASSET_COUNT}
           label={t('assignmentForm.assets')}
           isRequired
         />
@@ -68,14 +68,15 @@ const AssignmentFields = () => {
   );
 };
 
-/** Takes an optional `assetId` parameter. */
+/** Takes an optional `assetIds` parameter. The first asset gives the default template and time zone. */
 const AssignmentForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
   const getClientId = useClientId();
   const [createAssignments] = useCreateAssignmentsMutation();
   const buildAssigneeBody = useAssigneeBodyBuilder();
-  const asset = useLocalRecord('asset', route.params?.assetId);
+  const assetIds = route.params?.assetIds ?? [];
+  const asset = useLocalRecord('asset', assetIds[0]);
   const site = useLookup('site').byId[asset?.siteId];
   if (asset === undefined) {
     return <PendingScreen title={t('routes.AssignmentForm')} />;
@@ -93,7 +94,7 @@ const AssignmentForm = ({route}) => {
       submitLabel={t('assignmentForm.submit')}
       schema={ASSIGNMENT_SCHEMA}
       initialValues={{
-        assetIds: asset ? [asset.id] : [],
+        assetIds,
         templateId: asset?.templateId ?? '',
         assigneeId: '',
         dueAt: getDefaultDueAt(site?.timeZone),

@@ -7,21 +7,21 @@ import SelectField from '@components/Forms/SelectField';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import {MAX_LABEL_COUNT} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
 import {useFileExport} from '@utils/Hooks/useFileExport';
 import {buildRecordOptions} from '@utils/text';
 import SheetOptionsSection from './SheetOptionsSection';
 
-const MAX_LABEL_COUNT = 20000;
-
+/** Takes an optional `assetIds` parameter. */
 const PrintLabels = ({route}) => {
   const {t} = useTranslation();
   const sites = useLookup('site');
   const {exportFile, isExporting} = useFileExport();
-  const assetId = route.params?.assetId;
+  const initialIds = route.params?.assetIds;
   // `all`, `selection` or the id of a site.
-  const [scope, setScope] = useState(assetId ? 'selection' : 'all');
-  const [assetIds, setAssetIds] = useState(assetId ? [assetId] : []);
+  const [scope, setScope] = useState(initialIds ? 'selection' : 'all');
+  const [assetIds, setAssetIds] = useState(initialIds ?? []);
   const [options, setOptions] = useState({size: 'standard', startPosition: 1});
   const site = sites.byId[scope];
   const isSelection = scope === 'selection';

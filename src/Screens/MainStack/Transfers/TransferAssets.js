@@ -6,7 +6,8 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import SelectionScanner from '@components/Scanner/SelectionScanner';
 import PendingScreen from '@components/States/PendingScreen';
-import {buildTransferEntry, MAX_TRANSFER_ASSET_COUNT} from '@domain/transfers';
+import {MAX_BULK_ASSET_COUNT} from '@constants/limits';
+import {buildTransferEntry} from '@domain/transfers';
 import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
 import {useDraft} from '@utils/Hooks/useDraft';
@@ -14,23 +15,24 @@ import {useDraftExit} from '@utils/Hooks/useDraftExit';
 import {usePlacementFormatter} from '@utils/Hooks/usePlacementFormatter';
 import DestinationStep from './DestinationStep';
 
-/** With `assetId`, it starts at the destination. */
-const TransferAssets = ({assetId}) => {
+/** Unless `initialIds` is empty, it starts at the destination. */
+const TransferAssets = ({draftKey, initialIds}) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
   const sites = useLookup('site').list;
   const formatPlacement = usePlacementFormatter();
-  const [isScanning, setIsScanning] = useState(!assetId);
+  const [isScanning, setIsScanning] = useState(initialIds.length === 0);
   const {draft, updateDraft, discardDraft, submitDraft} = useDraft(
-    `transfer:${assetId ?? 'new'}`,
+    draftKey,
     () => ({
-      assetIds: assetId ? [assetId] : [],
+      assetIds: initialIds,
       siteId: sites.length === 1 ? sites[0].id : '',
       location: '',
     }),
   );
+  const initialIdSet = new Set(initialIds);
   const {exitScreen, sheetProps} = useDraftExit({
-    hasChanges: Boolean(draft?.assetIds.some(id => id !== assetId)),
+    hasChanges: Boolean(draft?.assetIds.some(id => !initialIdSet.has(id))),
     discardDraft,
   });
   const updateAssetIds = useCallback(
@@ -70,7 +72,7 @@ const TransferAssets = ({assetId}) => {
           }>
           <SelectionScanner
             assetIds={draft.assetIds}
-            maxCount={MAX_TRANSFER_ASSET_COUNT}
+            maxCount={MAX_BULK_ASSET_COUNT}
             onChange={updateAssetIds}
           />
         </ScreenLayout>
