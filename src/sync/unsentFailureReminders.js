@@ -2,7 +2,7 @@ import i18n from '@translations/i18n';
 import {getDeviceTime} from '@utils/clock';
 import {coalesceCalls} from '@utils/coalesceCalls';
 
-export const UNSENT_FAILURE_KIND = 'unsent_failure';
+const UNSENT_FAILURE_KIND = 'unsent_failure';
 export const REMINDER_DELAYS_MINUTES = [5, 60, 4 * 60, 24 * 60];
 
 const getReminderId = delayMinutes => `${UNSENT_FAILURE_KIND}:${delayMinutes}`;
