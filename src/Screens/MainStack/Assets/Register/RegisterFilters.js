@@ -12,9 +12,11 @@ import StateChips from './StateChips';
 const useFilterGroups = () =>
   useAssetFilterGroups().filter(({key}) => key !== 'readiness');
 
-const useSearchLabel = ({queryFilters}) => {
+const useSearchLabel = ({queryFilters}, {isCompact = false} = {}) => {
   const {t} = useTranslation();
-  return queryFilters.hasHolders ? t('register.search') : t('assets.search');
+  return queryFilters.hasHolders
+    ? t('register.search', {context: isCompact ? 'compact' : undefined})
+    : t('assets.search');
 };
 
 const FilterMenu = ({group: {key, label, options}, value, onChange}) => {
@@ -89,7 +91,7 @@ export const CompactFilters = ({register}) => (
       filters={register.filters}
       onChange={register.setFilters}
       groups={useFilterGroups()}
-      searchLabel={useSearchLabel(register)}
+      searchLabel={useSearchLabel(register, {isCompact: true})}
     />
     <StateChips register={register} />
   </View>
