@@ -21,6 +21,7 @@ from kitproof.assets.restrictions import (
 from kitproof.certificates.models import Certificate, CertificateType
 from kitproof.checklists.models import Template
 from kitproof.core.naming import build_name_key
+from kitproof.core.text_keys import build_sort_key
 from kitproof.documents.formatting import describe_choice, join_lines
 from kitproof.imports.assets.exported_register import READ_ONLY_HEADERS
 from kitproof.imports.assets.fields import CUSTOM_FIELD_PREFIX
@@ -71,7 +72,7 @@ class AssetReport(Report):
         certificate_types = CertificateType.get_visible_rows(self.reader).filter(
             is_archived=False, pk__in=certificates.values("certificate_type")
         )
-        return list(certificate_types.order_by("name"))
+        return list(certificate_types.order_by(build_sort_key("name")))
 
     @cached_property
     def custom_labels_by_key(self) -> dict[str, str]:

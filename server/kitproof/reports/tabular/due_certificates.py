@@ -66,7 +66,7 @@ class DueCertificateReport(IntervalReport):
         return super().compute_summary() | {AlertText("No certificate yet"): self.uncertified_assets.count()}
 
     def list_selections(self) -> list[QuerySet[Any, Any]]:
-        certificate_types = CertificateType.get_visible_rows(self.reader).order_by("name")
+        certificate_types = CertificateType.get_visible_rows(self.reader).order_by(build_sort_key("name"))
         return [*super().list_selections(), *map(self.select_uncertified_assets, certificate_types)]
 
     def select_uncertified_assets(self, certificate_type: CertificateType) -> QuerySet[Any, Any]:
