@@ -70,11 +70,11 @@ def test_write_query_count_is_independent_of_history(tenant, case):
 
 @pytest.mark.parametrize("is_delta", [False, True], ids=["full", "delta"])
 def test_pull_query_count_is_independent_of_change_count(tenant, is_delta):
-    cursor = tenant.supervisor_client.get("/sync").json()["cursor"] if is_delta else ""
+    cursor = tenant.supervisor_client.get("/sync?byScope=true").json()["cursor"] if is_delta else ""
 
     def count_after_adding_history(repeat_count):
         create_history(tenant, repeat_count)
-        return count_queries(tenant.supervisor_client.get, "/sync", {"cursor": cursor})
+        return count_queries(tenant.supervisor_client.get, "/sync", {"byScope": "true", "cursor": cursor})
 
     assert count_after_adding_history(1) == count_after_adding_history(3)
 

@@ -5,11 +5,11 @@ from kitproof.accounts.serializers import (
     TeamSerializer,
     UserSerializer,
 )
-from kitproof.sync.registry import ReplicatedEntity
+from kitproof.sync.registry import ReplicatedEntity, ScopeKind
 
 REPLICATED_ENTITIES = [
-    ReplicatedEntity(Organisation, OrganisationSerializer),
-    ReplicatedEntity(Site, SiteSerializer),
-    ReplicatedEntity(Team, TeamSerializer),
-    ReplicatedEntity(User, UserSerializer),
+    ReplicatedEntity(Organisation, OrganisationSerializer, scope_kind=ScopeKind.REGISTER),
+    ReplicatedEntity(Site, SiteSerializer, scope_kind=ScopeKind.REGISTER),
+    ReplicatedEntity(Team, TeamSerializer, scope_kind=ScopeKind.REGISTER),
+    ReplicatedEntity(User, UserSerializer, scope_kind=ScopeKind.DIRECTORY),
 ]

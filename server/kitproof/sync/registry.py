@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from enum import StrEnum
 from functools import cache
 from typing import TYPE_CHECKING, Any
 
@@ -27,6 +28,19 @@ FIRST_ENTITY_NAMES = (
 )
 
 
+class ScopeKind(StrEnum):
+    """Determines which users of a device share one copy of the rows of an entity."""
+
+    # Every member of the organisation.
+    REGISTER = "register"
+    # The users who have the same role.
+    DIRECTORY = "directory"
+    # Supervisors and Admins. A Staff user has a copy of their own rows, and shares those of each team.
+    WORK = "work"
+    # Each user has their own copy.
+    PERSONAL = "personal"
+
+
 @dataclass(frozen=True)
 class ReplicatedEntity:
     model: Any
@@ -34,6 +48,7 @@ class ReplicatedEntity:
     # Narrows the visible rows to the working set, for example to those that are still open.
     build_filter: Callable[["User"], Q] = lambda user: Q()
     prefetched_relations: tuple[str, ...] = ()
+    scope_kind: ScopeKind = ScopeKind.PERSONAL
 
     def get_working_set(self, user: "User") -> QuerySet[Any]:
         rows: QuerySet[Any] = self.model.get_visible_rows(user)

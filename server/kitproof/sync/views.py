@@ -4,7 +4,8 @@ from rest_framework.response import Response
 
 from kitproof.api.views import BaseView
 from kitproof.core.roles import Role
-from kitproof.sync.cursors import decode_cursor
+from kitproof.sync.cursors import decode_cursors
+from kitproof.sync.scopes import get_working_set_scope, list_scopes
 from kitproof.sync.selectors import get_sync_page
 from kitproof.sync.serializers import SyncPageSerializer, SyncQuerySerializer
 
@@ -15,6 +16,7 @@ class SyncView(BaseView):
     @extend_schema(parameters=[SyncQuerySerializer], responses=SyncPageSerializer)
     def get(self, request: Request) -> Response:
         """Return the changes to the user's working set since `cursor`."""
-        cursor = decode_cursor(self.validate_query(SyncQuerySerializer)["cursor"])
-        page = get_sync_page(self.user, cursor)
-        return Response(SyncPageSerializer(page, context={"request": request}).data)
+        query = self.validate_query(SyncQuerySerializer)
+        scopes = list_scopes(self.user) if query["by_scope"] else [get_working_set_scope(self.user)]
+        page = get_sync_page(self.user, scopes, decode_cursors(query["cursor"]))
+        return Response(SyncPageSerializer(page).data)

@@ -1,8 +1,8 @@
-def pull_changes(client, cursor=""):
+def pull_changes(client, cursor="", *, by_scope=False):
     """Follow every page and return the changes with the final cursor."""
     changes = []
     while True:
-        page = client.get("/sync", {"cursor": cursor}).json()
+        page = client.get("/sync", {"cursor": cursor} | ({"byScope": "true"} if by_scope else {})).json()
         changes += page["changes"]
         cursor = page["cursor"]
         if not page["hasMore"]:

@@ -52,6 +52,6 @@ def test_replicated_fields_are_those_of_the_payload_version():
 def test_new_payload_version_forces_full_pull(tenant, monkeypatch):
     cursor = get_current_cursor(tenant.staff_client)
 
-    monkeypatch.setattr("kitproof.sync.selectors.PAYLOAD_VERSION", PAYLOAD_VERSION + 1)
+    monkeypatch.setattr("kitproof.sync.scopes.PAYLOAD_VERSION", PAYLOAD_VERSION + 1)
 
     assert tenant.staff_client.get("/sync", {"cursor": cursor}).json()["fullPullRowCount"] is not None
