@@ -5755,12 +5755,21 @@ paths:
       description: Return the changes to the user's working set since `cursor`.
       parameters:
       - in: query
+        name: byScope
+        schema:
+          type: boolean
+          default: false
+        description: Divides the working set into scopes that the users of a device
+          can share.
+      - in: query
         name: cursor
         schema:
           type: string
           nullable: true
           default: ''
-          maxLength: 2000
+          maxLength: 4000
+        description: The `cursor` of the last page, or the cursors of `scopes` separated
+          by commas.
       tags:
       - sync
       security:
@@ -8540,6 +8549,8 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        scope:
+          type: string
         entity:
           type: string
         id:
@@ -8552,11 +8563,12 @@ components:
           additionalProperties: {}
           nullable: true
           readOnly: true
-          description: Null when the row has left the working set.
+          description: Null when the row has left the scope.
       required:
       - entity
       - id
       - record
+      - scope
       - version
     Compliance:
       type: object
@@ -11030,9 +11042,13 @@ components:
           - application/pdf
           type: string
           x-spec-enum-id: b5761500fe6b4971
+        isShared:
+          type: boolean
+          description: Every member of the organisation may read it.
       required:
       - contentType
       - expiresAt
+      - isShared
       - url
     MergePreview:
       type: object
@@ -14054,6 +14070,14 @@ components:
         cursor:
           type: string
           readOnly: true
+        scopes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncScope'
+        user:
+          allOf:
+          - $ref: '#/components/schemas/SyncUser'
+          description: The requesting user, whose role and teams determine `scopes`.
         hasMore:
           type: boolean
         epoch:
@@ -14076,7 +14100,54 @@ components:
       - epoch
       - fullPullRowCount
       - hasMore
+      - scopes
       - serverTime
+      - user
+    SyncScope:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        cursor:
+          type: string
+          readOnly: true
+        startsFullPull:
+          type: boolean
+          description: The stored rows of the scope that this pull does not resend
+            are obsolete.
+      required:
+      - cursor
+      - name
+      - startsFullPull
+    SyncUser:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - staff
+          - supervisor
+          - admin
+          type: string
+          x-spec-enum-id: a87dd848e206cc98
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - email
+      - name
+      - role
+      - teamIds
     Team:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`

@@ -1,14 +1,22 @@
 /**
  * The database service on sql.js, for the preview and Jest.
- * `readBytes(name)` and `writeBytes(name, bytes)` keep each database between launches.
+ * `readBytes(name)`, `writeBytes(name, bytes)`, `deleteBytes(name)` and `listNames()` keep each database between launches.
  */
 export const createSqlJsDatabase = ({
   sqlJsPromise,
   readBytes,
   writeBytes,
+  deleteBytes,
+  listNames,
   assertWritable,
   isPersistent = () => true,
 }) => ({
+  listDatabaseNames: async () => listNames(),
+
+  async deleteDatabase(name) {
+    await deleteBytes(name);
+  },
+
   async openConnection(name) {
     const {Database} = await sqlJsPromise;
     const connection = new Database(await readBytes(name));

@@ -1,4 +1,5 @@
 import {createContext, useContext, useEffect, useState} from 'react';
+import {SCOPES_ENTITY} from '@sync/liveQuery';
 import {listRecords} from '@sync/queries/records';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import {useSyncEngine} from './AccountContext';
@@ -42,32 +43,22 @@ const LookupProvider = ({children}) => {
         storeLookups,
         throwInRender,
       );
-    let isFullPull = false;
-    loadLookups(LOOKUP_ENTITIES);
-    // An outbox entry can add a row, such as a new borrower, before any pull.
-    const unsubscribeFromOutbox = database.subscribeToChanges(changed => {
-      const entities = LOOKUP_ENTITIES.filter(entity => changed.has(entity));
-      if (changed.has('outboxEntry') && entities.length > 0) {
-        loadLookups(entities);
+    let lastLoad = loadLookups(LOOKUP_ENTITIES);
+    const reloadLookups = changedEntities => {
+      const entities = LOOKUP_ENTITIES.filter(
+        entity =>
+          changedEntities.has(entity) || changedEntities.has(SCOPES_ENTITY),
+      );
+      if (entities.length > 0) {
+        lastLoad = loadLookups(entities);
       }
-    });
-    const unsubscribeFromPages = subscribeToPages(
-      ({changes, fullPullRowCount, hasMore}) => {
-        isFullPull ||= fullPullRowCount !== null;
-        // The last page of a full pull also removes obsolete rows.
-        const changedEntities = LOOKUP_ENTITIES.filter(
-          entity =>
-            (isFullPull && !hasMore) ||
-            changes.some(change => change.entity === entity),
-        );
-        isFullPull &&= hasMore;
-        return changedEntities.length > 0 && loadLookups(changedEntities);
-      },
-    );
-    return () => {
-      unsubscribeFromOutbox();
-      unsubscribeFromPages();
     };
+    const subscriptions = [
+      database.subscribeToChanges(reloadLookups),
+      // A pull waits for this promise, so a mutation resolves only when the lookups have its result.
+      subscribeToPages(() => lastLoad),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [database, subscribeToPages, throwInRender]);
 
   if (!LOOKUP_ENTITIES.every(entity => lookups[entity])) {

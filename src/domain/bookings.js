@@ -35,16 +35,10 @@ export const BOOKING_SCHEMA = REQUEST_SCHEMA.shape({
   borrowerUserId: defineRequiredChoice(),
 });
 
-/** A request that version 1.1.0 stored on this device has no `startAt`. */
-export const getRequestPeriod = ({startAt, requestedAt, dueAt}) => ({
-  startAt: startAt ?? requestedAt,
-  dueAt,
-});
-
 /** Staff may collect from the start of the booking's first day at the site. */
 export const isCollectable = (loanRequest, timeZone) =>
   getRequestState(loanRequest) === 'approved' &&
-  getDayOffset(getRequestPeriod(loanRequest).startAt, timeZone) <= 0;
+  getDayOffset(loanRequest.startAt, timeZone) <= 0;
 
 /** True for an approved request that expired so recently that a handover in progress can still be finished. */
 export const isInGracePeriod = loanRequest =>

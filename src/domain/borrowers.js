@@ -16,7 +16,7 @@ export const USER_DETAILS_SCHEMA = object({
   phone: defineOptionalText(MAX_PHONE_LENGTH),
 });
 
-/** A user record that version 1.1.0 stored has no `canSignIn`. */
+/** `user` is undefined if the working set lacks it. */
 export const isOutsideBorrower = user => user?.canSignIn === false;
 
 /** @returns {import('@sync/outboxStore').NewOutboxEntry} its `id` becomes the user's */

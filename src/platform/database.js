@@ -1,6 +1,9 @@
+import {readdir} from '@dr.pogodin/react-native-fs';
 import {open} from '@op-engineering/op-sqlite';
 import {createDirectory} from './files';
 
+const DATABASE_DIRECTORY = 'databases';
+const FILE_SUFFIX = '.sqlite';
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
   // A committed record must survive a loss of power. On iOS, only fullfsync flushes the storage's cache.
@@ -13,36 +16,51 @@ const CONNECTION_PRAGMAS = [
 // Android can remount the app in a running process, and a second connection would get SQLITE_BUSY.
 const connectionsByName = new Map();
 
-const createConnection = async name => {
-  const connection = open({
-    name: `${name}.sqlite`,
-    location: await createDirectory('databases'),
-  });
-  for (const pragma of CONNECTION_PRAGMAS) {
-    await connection.execute(`PRAGMA ${pragma}`);
+const getConnection = async name => {
+  if (!connectionsByName.has(name)) {
+    const connection = open({
+      name: name + FILE_SUFFIX,
+      location: await createDirectory(DATABASE_DIRECTORY),
+    });
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await connection.execute(`PRAGMA ${pragma}`);
+    }
+    connectionsByName.set(name, connection);
   }
-  return {
-    selectRows: async (sql, parameters) =>
-      (await connection.execute(sql, parameters)).rows,
-
-    /**
-     * Runs `[sql, parameters?]` statements in one transaction. The connection's only worker thread
-     * runs it as one task, so no read sees it partly applied.
-     */
-    async executeBatch(statements) {
-      await connection.executeBatch(
-        // The native module throws if `parameters` is present and undefined.
-        statements.map(([sql, parameters = []]) => [sql, parameters]),
-      );
-    },
-  };
+  return connectionsByName.get(name);
 };
 
 export const database = {
   async openConnection(name) {
-    if (!connectionsByName.has(name)) {
-      connectionsByName.set(name, await createConnection(name));
-    }
-    return connectionsByName.get(name);
+    const connection = await getConnection(name);
+    return {
+      selectRows: async (sql, parameters) =>
+        (await connection.execute(sql, parameters)).rows,
+
+      /**
+       * Runs `[sql, parameters?]` statements in one transaction. The connection's only worker thread
+       * runs it as one task, so no read sees it partly applied.
+       */
+      async executeBatch(statements) {
+        await connection.executeBatch(
+          // The native module throws if `parameters` is present and undefined.
+          statements.map(([sql, parameters = []]) => [sql, parameters]),
+        );
+      },
+    };
+  },
+
+  async listDatabaseNames() {
+    const fileNames = await readdir(await createDirectory(DATABASE_DIRECTORY));
+    return fileNames
+      .filter(fileName => fileName.endsWith(FILE_SUFFIX))
+      .map(fileName => fileName.slice(0, -FILE_SUFFIX.length));
+  },
+
+  /** Closes the database and deletes it with its write-ahead log. */
+  async deleteDatabase(name) {
+    const connection = await getConnection(name);
+    connectionsByName.delete(name);
+    connection.delete();
   },
 };

@@ -28,7 +28,7 @@ const CLOSED_STATE = {
 /** The active user's session, whose account replicates whether it is locked or not. `onChange` receives a `SessionState`. */
 export const createActiveSession = ({accounts, files, onChange}) => {
   let state = CLOSED_STATE;
-  let unsubscribeFromPages = null;
+  let unsubscribeFromUser = null;
   let passwordCallbacks = [];
 
   const getAccountUser = () => state.account?.credentials.getValue()?.user;
@@ -73,28 +73,14 @@ export const createActiveSession = ({accounts, files, onChange}) => {
       reportSession();
     });
 
-  const applyOwnUserChange = async ({changes}) => {
-    const user = getAccountUser();
-    const ownChange = changes.find(
-      ({entity, id}) => entity === 'user' && id === user?.id,
-    );
-    if (ownChange) {
-      const pendingWrite = state.account.credentials.updateValue({
-        user: {...user, ...ownChange.record},
-      });
-      reportSession();
-      await pendingWrite;
-    }
-  };
-
   const startReplication = ({syncEngine}) => {
-    unsubscribeFromPages = syncEngine.subscribeToPages(applyOwnUserChange);
+    unsubscribeFromUser = syncEngine.subscribeToUser(reportSession);
     syncEngine.startReplication();
     syncEngine.outbox.sendPendingItems();
   };
 
   const stopReplication = () => {
-    unsubscribeFromPages?.();
+    unsubscribeFromUser?.();
     state.account?.syncEngine.stopReplication();
   };
 

@@ -1,6 +1,5 @@
 import {revokeSession} from '@api/sessionRequests';
 import {createDeviceSync} from '@sync/deviceSync';
-import {listOwnFindings} from '@sync/queries/drafts';
 import {getOutboxSummary} from '@sync/queries/outbox';
 import {AppError} from '@utils/AppError';
 import {coalesceCalls} from '@utils/coalesceCalls';
@@ -28,7 +27,7 @@ export const createDeviceAccounts = ({
   const {credentialStore} = platformServices;
   const openAccounts = [];
   const accountListeners = createListenerSet();
-  /** Holds `{activeUserId, userIds, roster}`, where `userIds` have a token, unsent work or a draft with a finding. */
+  /** Holds `{activeUserId, userIds, roster}`, where `userIds` have a token or unsent work. */
   let deviceState = null;
   /** A shared device launches with no active user, so a switch stores nothing. */
   let activeUserId = null;
@@ -45,15 +44,16 @@ export const createDeviceAccounts = ({
     isEnrolled,
   });
 
+  const awaitsRevocation = ({userId, credentials}) =>
+    !isSignedIn(userId) &&
+    (credentials.getValue() !== null ||
+      deviceState.getValue().userIds.includes(userId));
+
   const revokeTokensIfOutboxEmpty = async account => {
     const {userId, credentials, syncEngine} = account;
     // A record submitted just before sign-out may not have committed yet.
     await syncEngine.database.waitForWrites();
-    const {pendingCountsByKind, refusedCount} = await getOutboxSummary(
-      syncEngine.database,
-    );
-    const findings = await listOwnFindings(syncEngine.database);
-    const staysOpen = refusedCount > 0 || findings.length > 0;
+    const {pendingCountsByKind} = await getOutboxSummary(syncEngine.database);
     const tokens = credentials.getValue();
     if (Object.keys(pendingCountsByKind).length > 0 || isSignedIn(userId)) {
       return;
@@ -65,7 +65,7 @@ export const createDeviceAccounts = ({
     if (!isSignedIn(userId) && credentials.getValue() === tokens) {
       const userIds = deviceState
         .getValue()
-        .userIds.filter(id => id !== userId || staysOpen);
+        .userIds.filter(id => id !== userId);
       await Promise.all([
         credentials.removeValue(),
         deviceState.updateValue({userIds}),
@@ -78,9 +78,7 @@ export const createDeviceAccounts = ({
     // An escalation that began before the sign-out may still add to that user's outbox.
     await deviceSync.escalateUnsendableFailures();
     await Promise.allSettled(
-      openAccounts
-        .filter(({userId}) => !isSignedIn(userId))
-        .map(revokeTokensIfOutboxEmpty),
+      openAccounts.filter(awaitsRevocation).map(revokeTokensIfOutboxEmpty),
     );
   });
 
@@ -94,7 +92,7 @@ export const createDeviceAccounts = ({
         onSessionEnded(userId).finally(deviceSync.escalateUnsendableFailures),
     });
     const revokeIfSignedOut = () =>
-      !isSignedIn(userId) && revokeSignedOutTokens();
+      awaitsRevocation(account) && revokeSignedOutTokens();
     account.syncEngine.subscribeToStatus(revokeIfSignedOut);
     account.syncEngine.database.subscribeToChanges(revokeIfSignedOut);
     openAccounts.push(account);
@@ -104,7 +102,11 @@ export const createDeviceAccounts = ({
 
   // Accounts open one at a time, because the keychain would queue an unlock behind parallel reads.
   const openAllAccounts = coalesceCalls(async () => {
-    for (const userId of deviceState.getValue().userIds) {
+    // The keychain may have lost `userIds`. A database that fails to open is reported at the next unlock.
+    const authorIds = await deviceSync
+      .listUserIdsWithUnsentWork()
+      .catch(() => []);
+    for (const userId of [...authorIds, ...deviceState.getValue().userIds]) {
       if (!isStopped) {
         // An account that fails to open must not stop the others. Its next unlock reports the error.
         await getAccount(userId).catch(() => {});
@@ -158,7 +160,7 @@ export const createDeviceAccounts = ({
     /** Calls `listener(account)` once for each account, when it has opened. */
     subscribeToAccounts: accountListeners.addListener,
 
-    /** Also opens the signed-out accounts. It reads no item of a signed-in user. */
+    /** Reads no item of any user. */
     async loadDevice() {
       deviceState ??= await loadStoredValue(credentialStore, 'device', {
         activeUserId: null,
@@ -166,15 +168,10 @@ export const createDeviceAccounts = ({
       });
       const storedState = deviceState.getValue();
       activeUserId = storedState.roster ? null : storedState.activeUserId;
-      await Promise.all(
-        storedState.userIds.filter(id => !isSignedIn(id)).map(getAccount),
-      );
-      revokeSignedOutTokens();
     },
 
     async activateAccount(userId) {
       const account = await getAccount(userId);
-      await deviceSync.copyBlockOverlays(account.userId);
       activeUserId = userId;
       return account;
     },
@@ -186,8 +183,6 @@ export const createDeviceAccounts = ({
     /** @param {import('@api/schema').components['schemas']['SessionTokens']} tokens */
     async saveSignIn(tokens) {
       const account = await getAccount(tokens.user.id);
-      // The connection that allows this sign-in may have just sent a failure, and drop before the pull.
-      await deviceSync.copyBlockOverlays(account.userId, {includesSent: true});
       const previousTokens = account.credentials.getValue();
       await storeActiveAccount(account, tokens);
       if (previousTokens) {
@@ -215,17 +210,6 @@ export const createDeviceAccounts = ({
 
     saveSessionId: (userId, sessionId) =>
       updateRoster(roster => updateRosterUser(roster, userId, {sessionId})),
-
-    async synchroniseAccounts() {
-      await Promise.all(
-        openAccounts.map(({syncEngine}) =>
-          syncEngine.outbox.sendPendingItems(),
-        ),
-      );
-      await Promise.all(
-        openAccounts.map(({syncEngine}) => syncEngine.pullChanges()),
-      );
-    },
 
     stopAccounts() {
       isStopped = true;

@@ -62,8 +62,11 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     }
     if (accounts.getRoster()) {
       rosterMonitor.startMonitor();
-      accounts.openAllAccounts();
     }
+    accounts.openAllAccounts().then(() => {
+      accounts.revokeSignedOutTokens();
+      accounts.deviceSync.pullAccounts();
+    });
   });
 
   return {
@@ -95,7 +98,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       await restoreSession();
       await Promise.all([
         rosterMonitor.checkSessions(),
-        accounts.openAllAccounts().then(accounts.synchroniseAccounts),
+        accounts.openAllAccounts().then(accounts.deviceSync.synchroniseDevice),
       ]);
       await accounts.revokeSignedOutTokens();
     },

@@ -1,95 +1,53 @@
-import {getCurrentTime, requestWithClockSync} from '@utils/clock';
-import {NO_ENTITIES} from './localDatabase';
-import {buildMetadataStatement, getMetadata} from './metadata';
-import {
-  buildReplay,
-  buildOverlayRemoval,
-  getAcknowledgedSourceIds,
-} from './outboxStore';
-import {buildWorkingSetStatements} from './workingSet';
+import {requestWithClockSync} from '@utils/clock';
+import {listAcknowledgedEntries} from './outboxStore';
+import {buildPageStatements} from './pageStatements';
+import {listScopeStates} from './scopeStates';
 
-/** @typedef {import('@api/schema').components['schemas']['SyncPage']} SyncPage */
-
-const PULL_STATE_KEY = 'pullState';
-const NO_UPDATE = {statements: [], sources: []};
-
-/** @returns {Promise<{cursor?: string, epoch?: string, isFullPull?: boolean, lastSyncedAt?: number}>} */
-export const getPullState = async database =>
-  (await getMetadata(database, PULL_STATE_KEY)) ?? {};
-
-/** Returns tombstones for the stored records that a full pull has not resent before its last page. */
-const getObsoleteChanges = async (database, isSinglePage) => {
-  const rows = await database.selectRows(
-    'SELECT entity, id FROM records WHERE is_obsolete OR ?',
-    [Number(isSinglePage)],
-  );
-  return rows.map(row => ({...row, record: null}));
-};
-
-const isServerRestored = (page, state) =>
-  Boolean(state.epoch) && page.epoch !== state.epoch;
-
-/** @param {SyncPage} page */
-const buildPageStatements = async (
+/**
+ * Returns a function that requests and stores the next page of the user's scopes, and resolves to it.
+ *
+ * @param pullMutex shared by all users, so that an older page never overwrites a newer one
+ * @param saveUser stores the user's current role and teams
+ */
+export const createPagePuller = ({
   database,
-  {page, state, acknowledgedIds},
-) => {
-  const isFirstPage = page.fullPullRowCount !== null;
-  const isFullPull = isFirstPage || Boolean(state.isFullPull);
-  const isLastPage = !page.hasMore;
-
-  const replay = isServerRestored(page, state)
-    ? await buildReplay(database)
-    : NO_UPDATE;
-  const overlayRemoval = isLastPage
-    ? buildOverlayRemoval(acknowledgedIds)
-    : NO_UPDATE;
-  const obsoleteChanges =
-    isFullPull && isLastPage
-      ? await getObsoleteChanges(database, isFirstPage)
-      : [];
-
-  return [
-    ...(isFirstPage
-      ? [['UPDATE records SET is_obsolete = 1', [], NO_ENTITIES]]
-      : []),
-    ...replay.statements,
-    ...overlayRemoval.statements,
-    ...(await buildWorkingSetStatements(database, {
-      changes: [...obsoleteChanges, ...page.changes],
-      sources: [...replay.sources, ...overlayRemoval.sources],
-    })),
-    buildMetadataStatement(
-      PULL_STATE_KEY,
-      {
-        cursor: page.cursor,
-        epoch: page.epoch,
-        isFullPull: isFullPull && !isLastPage,
-        lastSyncedAt: isLastPage ? getCurrentTime() : state.lastSyncedAt,
-      },
-      NO_ENTITIES,
-    ),
-  ];
-};
-
-/** Pulls until the working set is current. Each page commits together with its cursor. */
-export const pullAllPages = async ({database, httpClient, onPage}) => {
-  // Read before the first request: only these entries' effects are certain to be in the response.
-  let acknowledgedIds = await getAcknowledgedSourceIds(database);
-  let hasMore = true;
-  while (hasMore) {
-    const state = await getPullState(database);
-    /** @type {SyncPage} */
-    const page = await requestWithClockSync(() =>
-      httpClient.sendRequest({url: '/sync', params: {cursor: state.cursor}}),
+  httpClient,
+  pullMutex,
+  saveUser,
+  canSend,
+}) => {
+  const pullPage = async () => {
+    const scopes = database.listScopes();
+    const storedStates = await listScopeStates(database);
+    const cursors = storedStates
+      .filter(({name, cursor}) => cursor && scopes.includes(name))
+      .map(({cursor}) => cursor);
+    // Read before the request: only these entries' effects are certain to be in the response.
+    const acknowledgedEntries = await listAcknowledgedEntries(
+      database,
+      database.getUser().orgId,
     );
-    if (isServerRestored(page, state)) {
-      acknowledgedIds = [];
+    const page = await requestWithClockSync(() =>
+      httpClient.sendRequest({
+        url: '/sync',
+        params: {byScope: true, cursor: cursors.join() || undefined},
+      }),
+    );
+    await saveUser(page.user);
+    // The page would start a full pull of each new scope, which the device may already hold.
+    if (database.listScopes().join() !== scopes.join()) {
+      return pullPage();
     }
     await database.runTransaction(() =>
-      buildPageStatements(database, {page, state, acknowledgedIds}),
+      buildPageStatements(database, {
+        page,
+        storedStates,
+        acknowledgedEntries,
+        canSend,
+      }),
     );
-    await onPage(page);
-    hasMore = page.hasMore;
-  }
+    return page;
+  };
+
+  return () => pullMutex.runExclusive(pullPage);
 };

@@ -1,4 +1,4 @@
-/** The columns of `records` that lists filter and sort on, and that SQLite cannot compute. */
+/** The columns of `records` that lists filter and sort on. They are not generated columns, which no index covers. */
 import {getReadyUntilMs} from '@domain/restrictions';
 import {getBlockedFromMs, getCertificateDueMs} from '@domain/timedBlocks';
 import {buildSortKey} from '@utils/naturalOrder';
@@ -16,6 +16,20 @@ const SEARCH_FIELD_NAMES = [
   'email',
 ];
 
+const COMMON_COLUMNS = {
+  search_text: record => buildSearchText(record, SEARCH_FIELD_NAMES),
+  sort_key: ({name, assetTag}) =>
+    name ? buildSortKey(name, assetTag ?? '') : '',
+  name: record => record.name,
+  status: record => record.status,
+  category: record => record.category,
+  site_id: record => record.siteId,
+  asset_id: record => record.assetId,
+  template_id: record => record.templateId,
+  assignee_id: record => record.assigneeUserId ?? record.teamId,
+  due_at_ms: record => Date.parse(record.dueAt ?? record.nextDueAt) || null,
+};
+
 const ASSET_COLUMNS = {
   ready_until_ms: getReadyUntilMs,
   blocked_from_ms: getBlockedFromMs,
@@ -26,15 +40,15 @@ const ASSET_COLUMNS = {
 };
 
 export const DERIVED_COLUMN_NAMES = [
-  'search_text',
-  'sort_key',
+  ...Object.keys(COMMON_COLUMNS),
   ...Object.keys(ASSET_COLUMNS),
 ];
 
 /** Returns the values in the order of `DERIVED_COLUMN_NAMES`. */
 export const deriveColumnValues = (entity, record) => [
-  buildSearchText(record, SEARCH_FIELD_NAMES),
-  record.name ? buildSortKey(record.name, record.assetTag ?? '') : null,
+  ...Object.values(COMMON_COLUMNS).map(
+    deriveValue => deriveValue(record) ?? null,
+  ),
   ...Object.values(ASSET_COLUMNS).map(deriveValue =>
     entity === 'asset' ? deriveValue(record) : null,
   ),

@@ -1,68 +1,180 @@
+import {Mutex} from 'async-mutex';
 import {coalesceCalls} from '@utils/coalesceCalls';
-import {escalateDraft, escalateFailures} from './fallbackIssues';
-import {copyForeignBlocks} from './foreignBlocks';
+import {createListenerSet} from '@utils/createListenerSet';
+import {createAccountPulls} from './accountPulls';
+import {escalateDraft} from './fallbackIssues';
+import {subscribeToQuery} from './liveQuery';
+import {openLocalDatabase} from './localDatabase';
+import {createOutboxSender} from './outboxSender';
+import {countPendingFailures, listPendingAuthorIds} from './queries/outbox';
+import {createRetention} from './retention';
 import {openSyncEngine} from './syncEngine';
+import {reviewUnsendableEntries} from './unsendableEntries';
 
-/** Opens the sync engine of each user of this device, and runs the work that spans users. */
-export const createDeviceSync = ({platformServices, getActiveUserId}) => {
-  const accountsByUserId = new Map();
-  const getEngine = userId => accountsByUserId.get(userId)?.syncEngine;
-  const listOtherAccounts = userId =>
-    [...accountsByUserId.values()].filter(account => account.userId !== userId);
+/**
+ * The database, outbox sender and pulls that all users of this device share, and the sync engine of each.
+ * The database opens when it is first needed.
+ *
+ * @param isEnrolled true for the id of a user whose scopes are pulled although they are not active
+ */
+export const createDeviceSync = ({
+  platformServices,
+  getActiveUserId,
+  isEnrolled,
+}) => {
+  const {files, network} = platformServices;
+  const enginesByUserId = new Map();
+  const openingMutex = new Mutex();
+  const failureListeners = createListenerSet();
+  let device = null;
+  let failureCount = null;
+  let hasConnection = true;
 
-  const copyBlockOverlays = (userId, options) =>
-    copyForeignBlocks(
-      getEngine(userId).database,
-      listOtherAccounts(userId).map(({syncEngine}) => syncEngine.database),
-      options,
-    );
+  const getActiveEngine = () => enginesByUserId.get(getActiveUserId());
+  const canSend = userId => Boolean(enginesByUserId.get(userId)?.hasTokens());
 
-  // An account without tokens cannot send its failures. An escalation that fails is repeated after the next pull.
-  const escalateUnsendableFailures = coalesceCalls(async () => {
-    const reporterEngine = getEngine(getActiveUserId());
-    if (!reporterEngine) {
-      return;
+  // The server refuses to synchronise until a temporary password is replaced.
+  const needsAccountPull = ({database, hasTokens, isReplicating}) =>
+    hasTokens() &&
+    !isReplicating() &&
+    !database.getUser().mustChangePassword &&
+    isEnrolled(database.userId);
+  const accountPulls = createAccountPulls(() =>
+    [...enginesByUserId.values()].filter(needsAccountPull),
+  );
+
+  const updateSendErrors = ({errorCode, authorIds}) =>
+    enginesByUserId.forEach((engine, userId) => {
+      const sendErrorCode = authorIds.includes(userId) ? errorCode : null;
+      if (sendErrorCode !== engine.getStatus().sendErrorCode) {
+        engine.updateStatus({sendErrorCode});
+      }
+    });
+
+  const updateFailureCount = count => {
+    if (count !== failureCount) {
+      failureCount = count;
+      failureListeners.notifyListeners(count);
     }
-    await Promise.allSettled(
-      listOtherAccounts(getActiveUserId())
-        .filter(author => !author.credentials.getValue())
-        .map(author =>
-          escalateFailures(author.syncEngine.database, reporterEngine),
-        ),
-    );
-  });
+  };
+
+  const resumeSynchronisation = () => {
+    device?.sender.sendPendingItems();
+    getActiveEngine()?.synchroniseNow();
+  };
+
+  const handleForeground = () => {
+    resumeSynchronisation();
+    accountPulls.pullNextBatch();
+  };
+
+  const handleConnectivity = isConnected => {
+    hasConnection = isConnected;
+    enginesByUserId.forEach(engine => engine.updateStatus({hasConnection}));
+    if (hasConnection) {
+      resumeSynchronisation();
+      accountPulls.pullAll();
+    }
+  };
+
+  const openDevice = async () => {
+    const localDatabase = await openLocalDatabase(platformServices.database);
+    subscribeToQuery(localDatabase, countPendingFailures, {
+      onResult: updateFailureCount,
+    });
+    accountPulls.startPulls();
+    return {
+      localDatabase,
+      platformServices,
+      canSend,
+      pullMutex: new Mutex(),
+      applyRetention: createRetention({database: localDatabase, files}),
+      sender: createOutboxSender({
+        database: localDatabase,
+        getAuthor: id => (canSend(id) ? enginesByUserId.get(id) : null),
+        isAccountOpen: id => enginesByUserId.has(id),
+        onResponse: () => getActiveEngine()?.pullChanges(),
+        onAttempt: updateSendErrors,
+      }),
+      subscriptions: [
+        network.subscribeToForeground(handleForeground),
+        network.subscribeToConnectivity(handleConnectivity),
+      ],
+    };
+  };
+
+  const getDevice = () =>
+    openingMutex.runExclusive(async () => {
+      device ??= await openDevice();
+      return device;
+    });
+
+  // A review that fails is repeated after the next pull.
+  const escalateUnsendableFailures = coalesceCalls(
+    async () =>
+      device &&
+      reviewUnsendableEntries(device.localDatabase, {
+        enginesByUserId,
+        reporterEngine: getActiveEngine(),
+      }).catch(() => {}),
+  );
+
+  const handlePage = async page => {
+    // After a server restore, the first page of the full pull requeues the retained records.
+    if (page.fullPullRowCount !== null) {
+      device.sender.sendPendingItems();
+    }
+    // Retention follows a pull, which requeues whatever a restored server lacks before it could expire.
+    await Promise.all([
+      device.applyRetention(page),
+      escalateUnsendableFailures(),
+    ]);
+  };
 
   return {
-    copyBlockOverlays,
     escalateUnsendableFailures,
+    pullAccounts: accountPulls.pullAll,
 
-    async openEngine({userId, credentials, httpClient}) {
-      const syncEngine = await openSyncEngine({
-        userId,
-        httpClient,
-        platformServices,
-      });
-      accountsByUserId.set(userId, {userId, credentials, syncEngine});
-      syncEngine.subscribeToPages(escalateUnsendableFailures);
-      syncEngine.database.subscribeToChanges(() => {
-        const activeUserId = getActiveUserId();
-        if (activeUserId !== userId && getEngine(activeUserId)) {
-          // If the copy fails, the earlier blocks stay applied, which is the safe state.
-          copyBlockOverlays(activeUserId).catch(() => {});
-        }
-      });
-      return syncEngine;
+    /** The user's outbox is sent from now on, whoever is active. */
+    async openEngine(account) {
+      const engine = await openSyncEngine(account, await getDevice());
+      engine.updateStatus({hasConnection});
+      engine.subscribeToPages(handlePage);
+      enginesByUserId.set(account.userId, engine);
+      device.sender.startSending();
+      return engine;
     },
 
-    /** Reports, as the signed-in user, the findings in a draft that the user with `authorId` left on this device. */
-    reportForeignDraft: ({authorId, draftKey}) =>
-      escalateDraft(
-        getEngine(authorId).database,
-        draftKey,
-        getEngine(getActiveUserId()),
-      ),
+    /** Calls `listener(count)` with the number of pending failures of all users, once it is known and on each change. */
+    subscribeToUnsentFailures(listener) {
+      if (failureCount !== null) {
+        listener(failureCount);
+      }
+      return failureListeners.addListener(listener);
+    },
 
-    stopEngines: () =>
-      accountsByUserId.forEach(({syncEngine}) => syncEngine.stopEngine()),
+    listUserIdsWithUnsentWork: async () =>
+      listPendingAuthorIds((await getDevice()).localDatabase),
+
+    /** Sends every open account's outbox and pulls every signed-in user. Resolves to the first error, or null. */
+    async synchroniseDevice() {
+      const recordError = await device?.sender.sendRecords();
+      const errors = await Promise.all([
+        getActiveEngine()?.pullChanges(),
+        accountPulls.pullAll(),
+        device?.sender.uploadFiles(),
+      ]);
+      return [recordError, ...errors].find(Boolean) ?? null;
+    },
+
+    /** Reports, as the active user, the findings in the `{authorId, draftKey}` draft of another user. */
+    reportForeignDraft: draft => escalateDraft(draft, getActiveEngine()),
+
+    stopEngines() {
+      device?.subscriptions.forEach(unsubscribe => unsubscribe());
+      device?.sender.stopSending();
+      accountPulls.stopPulls();
+      enginesByUserId.forEach(engine => engine.stopReplication());
+    },
   };
 };

@@ -1,7 +1,8 @@
 /** Unsubmitted forms. A key is `<kind>:<id>`, such as `loanReturn:<loanId>`. */
 import {getCurrentTime} from '@utils/clock';
-import {buildDraftSource} from './draftOverlays';
 import {NO_ENTITIES} from './localDatabase';
+import {buildDraftSource} from './overlaySources';
+import {OWN_USER_ID} from './userDatabase';
 import {buildWorkingSetStatements} from './workingSet';
 
 const getDraftRow = async (database, key) => {
@@ -25,20 +26,27 @@ export const hasDraft = async (database, key) =>
 export const buildDraftStatement = (key, draft, entities = ['draft']) =>
   draft
     ? [
-        'INSERT OR REPLACE INTO drafts (key, data, updated_at_ms) VALUES (?, ?, ?)',
-        [key, JSON.stringify(draft), getCurrentTime()],
+        'INSERT OR REPLACE INTO device_drafts (user_id, key, data, updated_at_ms) VALUES (?, ?, ?, ?)',
+        [OWN_USER_ID, key, JSON.stringify(draft), getCurrentTime()],
         entities,
       ]
-    : ['DELETE FROM drafts WHERE key = ?', [key], entities];
+    : [
+        'DELETE FROM device_drafts WHERE user_id = ? AND key = ?',
+        [OWN_USER_ID, key],
+        entities,
+      ];
 
-const buildBlockStatements = (database, key, draft) =>
+const buildBlockStatements = (
+  database,
+  {authorId = database.userId, key, draft},
+) =>
   buildWorkingSetStatements(database, {
-    sources: [buildDraftSource(key, draft)],
+    sources: [buildDraftSource({authorId, key, draft})],
   });
 
 const hasSameBlocks = (key, firstDraft, secondDraft) =>
-  JSON.stringify(buildDraftSource(key, firstDraft)) ===
-  JSON.stringify(buildDraftSource(key, secondDraft));
+  JSON.stringify(buildDraftSource({key, draft: firstDraft}).overlays) ===
+  JSON.stringify(buildDraftSource({key, draft: secondDraft}).overlays);
 
 /** Stores `draft`. It runs on each keystroke, so an edit that blocks the same assets re-runs no live query. */
 export const saveDraft = (database, key, draft) =>
@@ -53,19 +61,23 @@ export const saveDraft = (database, key, draft) =>
     }
     return [
       buildDraftStatement(key, draft),
-      ...(await buildBlockStatements(database, key, draft)),
+      ...(await buildBlockStatements(database, {key, draft})),
     ];
   });
 
 export const deleteDraft = (database, key) =>
   database.runTransaction(async () => [
     buildDraftStatement(key, null),
-    ...(await buildBlockStatements(database, key, null)),
+    ...(await buildBlockStatements(database, {key, draft: null})),
   ]);
 
 /** Keeps the draft for its author but lifts its blocks, because another user has reported its findings. */
-export const markDraftEscalated = (database, key) =>
+export const markDraftEscalated = (database, authorId, key) =>
   database.runTransaction(async () => [
-    ['UPDATE drafts SET is_escalated = 1 WHERE key = ?', [key], ['draft']],
-    ...(await buildBlockStatements(database, key, null)),
+    [
+      'UPDATE device_drafts SET is_escalated = 1 WHERE user_id = ? AND key = ?',
+      [authorId, key],
+      ['draft'],
+    ],
+    ...(await buildBlockStatements(database, {authorId, key, draft: null})),
   ]);

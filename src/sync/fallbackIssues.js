@@ -5,13 +5,8 @@ import {buildMissingReportEntry} from '@domain/missingReport';
 import {buildBlockOverlay, isBlockOverlay} from '@domain/overlays';
 import i18n from '@translations/i18n';
 import {markDraftEscalated} from './drafts';
-import {
-  getOutboxEntry,
-  insertEntries,
-  listAppliedFailures,
-  markEntryEscalated,
-} from './outboxStore';
-import {listOwnFindings} from './queries/drafts';
+import {getOutboxEntry, insertEntries} from './outboxStore';
+import {listFindings} from './queries/drafts';
 import {getRecord} from './queries/records';
 
 const buildIssueEntry = ({assetId, overlays}, {uuidName, footnote}) => {
@@ -64,35 +59,29 @@ const queueEscalatedIssue = async (failure, {database, outbox}, footnote) => {
 };
 
 /**
- * Queues a fallback issue in the outbox of `reporterEngine` for each pending failure in `authorDatabase`.
+ * Queues a fallback issue for `failure` in the outbox of `reporterEngine`, and resolves to whether it could.
  * The failure itself stays in its author's outbox.
  */
-export const escalateFailures = async (authorDatabase, reporterEngine) => {
-  const failures = await listAppliedFailures(authorDatabase);
-  for (const failure of failures.filter(({state}) => state === 'pending')) {
-    // A reporter from another organisation does not have the asset, and must not receive the reason.
-    if (await getRecord(reporterEngine.database, 'asset', failure.assetId)) {
-      await queueEscalatedIssue(
-        failure,
-        reporterEngine,
-        i18n.t('issues.escalatedFootnote'),
-      );
-      await markEntryEscalated(authorDatabase, failure.id);
-    }
+export const escalateFailure = async (failure, reporterEngine) => {
+  // A reporter from another organisation does not have the asset, and must not receive the reason.
+  if (!(await getRecord(reporterEngine.database, 'asset', failure.assetId))) {
+    return false;
   }
+  await queueEscalatedIssue(
+    failure,
+    reporterEngine,
+    i18n.t('issues.escalatedFootnote'),
+  );
+  return true;
 };
 
 /**
- * Queues a fallback issue in the outbox of `reporterEngine` for each finding of the draft
- * with `draftKey` in `authorDatabase`. The draft and its photos stay with their author.
+ * Queues a fallback issue in the outbox of `reporterEngine` for each finding of another user's draft.
+ * The draft and its photos stay with their author.
  */
-export const escalateDraft = async (
-  authorDatabase,
-  draftKey,
-  reporterEngine,
-) => {
-  const findings = (await listOwnFindings(authorDatabase)).filter(
-    finding => finding.draftKey === draftKey,
+export const escalateDraft = async ({authorId, draftKey}, reporterEngine) => {
+  const findings = (await listFindings(reporterEngine.database)).filter(
+    finding => finding.authorId === authorId && finding.draftKey === draftKey,
   );
   for (const {assetId, reason, savedAtMs} of findings) {
     const blockedAt = new Date(savedAtMs).toISOString();
@@ -107,5 +96,5 @@ export const escalateDraft = async (
       i18n.t('findings.escalatedFootnote'),
     );
   }
-  await markDraftEscalated(authorDatabase, draftKey);
+  await markDraftEscalated(reporterEngine.database, authorId, draftKey);
 };

@@ -2,12 +2,15 @@
  * Each read of a live query lists the entities that it depends on, as in
  * `selectData(sql, parameters, ['loan', 'asset'])`, and each write lists those that it changes.
  * A name is a replicated entity (`asset`), one record (`asset:<id>`), or one of
- * `outboxEntry`, `upload`, `draft`, `foreignBlock` and `metadata`.
+ * `outboxEntry`, `upload`, `draft` and `metadata`.
  */
 import {coalesceCalls} from '@utils/coalesceCalls';
 
 /** Stands for the `entities` of a read that lists none, so that its result cannot go stale. */
 const ANY_ENTITY = '*';
+
+/** Changes when a user gains or loses a scope. Every query depends on it. */
+export const SCOPES_ENTITY = 'scopes';
 
 /**
  * Calls `onResult` with the result of `runQuery(database)`, now and after each commit that
@@ -31,7 +34,7 @@ export const subscribeToQuery = (database, runQuery, {onResult, onError}) => {
   };
 
   const refreshResult = coalesceCalls(() => {
-    queriedEntities = [];
+    queriedEntities = [SCOPES_ENTITY];
     return runQuery(trackedDatabase).then(
       result => isSubscribed && onResult(result),
       onError,

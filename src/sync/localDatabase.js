@@ -1,7 +1,10 @@
 import {Mutex} from 'async-mutex';
 import {AppError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
+import {rebuildMigratedRecords} from './recordRebuild';
 import {migrateSchema} from './schema';
+
+const DATABASE_NAME = 'device';
 
 /** The `entities` of a write that changes the result of no live query. */
 export const NO_ENTITIES = [];
@@ -13,17 +16,26 @@ const getChangedEntities = ([sql, , entities]) => {
   return entities;
 };
 
+const throwStorageError = error => {
+  throw new AppError('storage_failed', error.message);
+};
+
 /**
- * Opens the SQLite database of one user. A statement is `[sql, parameters, entities]`,
+ * Opens the SQLite database that all users of the device share. A statement is `[sql, parameters, entities]`,
  * where `entities` lists what it changes. See liveQuery.js for the names.
  */
-export const openLocalDatabase = async (databaseService, userId) => {
-  const connection = await databaseService.openConnection(`user-${userId}`);
-  const executeBatch = statements =>
-    connection.executeBatch(statements).catch(error => {
-      throw new AppError('storage_failed', error.message);
-    });
-  await migrateSchema({...connection, executeBatch});
+export const openLocalDatabase = async databaseService => {
+  const openConnection = async name => {
+    const {selectRows, executeBatch} =
+      await databaseService.openConnection(name);
+    return {
+      selectRows,
+      executeBatch: statements =>
+        executeBatch(statements).catch(throwStorageError),
+    };
+  };
+  const connection = await openConnection(DATABASE_NAME);
+  await migrateSchema(connection, {...databaseService, openConnection});
   const writeMutex = new Mutex();
   const changeListeners = createListenerSet();
 
@@ -42,14 +54,13 @@ export const openLocalDatabase = async (databaseService, userId) => {
         return;
       }
       const changedEntities = new Set(statements.flatMap(getChangedEntities));
-      await executeBatch(statements);
+      await connection.executeBatch(statements);
       if (changedEntities.size > 0) {
         changeListeners.notifyListeners(changedEntities);
       }
     });
 
-  return {
-    userId,
+  const database = {
     selectRows,
     selectData,
     runTransaction,
@@ -60,4 +71,6 @@ export const openLocalDatabase = async (databaseService, userId) => {
     /** Calls `listener(changedEntities)` with a Set after each commit that changes an entity. */
     subscribeToChanges: changeListeners.addListener,
   };
+  await rebuildMigratedRecords(database);
+  return database;
 };

@@ -1,6 +1,7 @@
 import {AppError} from '@utils/AppError';
 import {getMediaType} from '@utils/fileNames';
-import {affectsAllRequests, isRefusal} from './requestErrors';
+import {isRefusal} from './requestErrors';
+import {createSendAttempt} from './sendAttempt';
 
 const UPLOAD_TIMEOUT_MS = 300000;
 
@@ -42,7 +43,7 @@ export const createMediaUploader = ({
       onProgress(null);
     }
     await database.runStatement(
-      "UPDATE uploads SET state = 'acknowledged', error_code = NULL, expires_at_ms = NULL WHERE key = ?",
+      "UPDATE device_uploads SET state = 'acknowledged', error_code = NULL, expires_at_ms = NULL WHERE key = ?",
       [key],
       ['upload'],
     );
@@ -58,32 +59,37 @@ export const createMediaUploader = ({
       await Promise.all(uploads.map(uploadFile));
     },
 
-    /** Uploads each pending file once. Rejects if any must be repeated. */
-    async uploadPendingFiles() {
-      let retryableError = null;
-      for (const upload of await database.selectRows(
-        "SELECT * FROM uploads WHERE state = 'pending' ORDER BY created_at_ms",
-      )) {
-        try {
-          await uploadFile(upload);
-        } catch (error) {
-          if (affectsAllRequests(error)) {
-            throw error;
-          }
-          if (isRefusal(error) || error.code === 'file_missing') {
-            await database.runStatement(
-              "UPDATE uploads SET state = 'refused', error_code = ? WHERE key = ?",
-              [error.code, upload.key],
-              ['upload'],
-            );
-          } else {
-            retryableError = error;
-          }
+    /** Stores a refusal, and rejects if the upload must be repeated. */
+    async uploadPendingFile(upload) {
+      try {
+        await uploadFile(upload);
+      } catch (error) {
+        if (!isRefusal(error) && error.code !== 'file_missing') {
+          throw error;
         }
-      }
-      if (retryableError) {
-        throw retryableError;
+        await database.runStatement(
+          "UPDATE device_uploads SET state = 'refused', error_code = ? WHERE key = ?",
+          [error.code, upload.key],
+          ['upload'],
+        );
       }
     },
   };
+};
+
+/** Uploads each pending file of every user once, as its author. Rejects if any must be repeated. */
+export const uploadPendingFiles = async ({database, getAuthor}) => {
+  const attempt = createSendAttempt(getAuthor);
+  for (const upload of await database.selectRows(
+    "SELECT * FROM device_uploads WHERE state = 'pending' ORDER BY created_at_ms",
+  )) {
+    try {
+      await attempt
+        .getAuthor(upload.user_id)
+        ?.uploader.uploadPendingFile(upload);
+    } catch (error) {
+      attempt.recordError(error, upload.user_id);
+    }
+  }
+  attempt.throwIfFailed();
 };

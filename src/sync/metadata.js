@@ -1,3 +1,6 @@
+/** Small values of one user. */
+import {OWN_USER_ID} from './userDatabase';
+
 export const getMetadata = async (database, key) => {
   const [value = null] = await database.selectData(
     'SELECT data FROM metadata WHERE key = ?',
@@ -8,7 +11,7 @@ export const getMetadata = async (database, key) => {
 };
 
 export const buildMetadataStatement = (key, value, entities = ['metadata']) => [
-  'INSERT OR REPLACE INTO metadata (key, data) VALUES (?, ?)',
-  [key, JSON.stringify(value)],
+  'INSERT OR REPLACE INTO device_metadata (user_id, key, data) VALUES (?, ?, ?)',
+  [OWN_USER_ID, key, JSON.stringify(value)],
   entities,
 ];

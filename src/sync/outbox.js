@@ -1,64 +1,14 @@
-import {createMediaUploader} from './mediaUploader';
 import {
   discardEntry,
   getOutboxEntry,
   insertEntries,
   requeueEntry,
 } from './outboxStore';
-import {createRecordDelivery} from './recordDelivery';
-import {createRecordSender} from './recordSender';
-import {createRetryingJob} from './retryingJob';
 
 const RESPONSE_TIMEOUT_MS = 5000;
 
-/** The only path for field writes. Records and photos have separate jobs, so an upload never delays a failure. */
-export const createOutbox = ({
-  database,
-  httpClient,
-  files,
-  onResponse,
-  onSendErrorChange,
-  onUploadProgress,
-}) => {
-  const errorCodesByJob = {records: null, uploads: null};
-  const createSendingJob = (jobName, sendItems) =>
-    createRetryingJob(async () => {
-      try {
-        await sendItems();
-        errorCodesByJob[jobName] = null;
-      } catch (error) {
-        errorCodesByJob[jobName] = error.code ?? 'unknown';
-        throw error;
-      } finally {
-        onSendErrorChange(errorCodesByJob.records ?? errorCodesByJob.uploads);
-      }
-    });
-
-  const delivery = createRecordDelivery(httpClient);
-  const uploader = createMediaUploader({
-    database,
-    httpClient,
-    files,
-    onProgress: onUploadProgress,
-  });
-  const uploadJob = createSendingJob('uploads', uploader.uploadPendingFiles);
-  const recordJob = createSendingJob(
-    'records',
-    createRecordSender({
-      database,
-      delivery,
-      onResponse() {
-        uploadJob.runJob();
-        onResponse();
-      },
-    }),
-  );
-
-  const sendPendingItems = async () => {
-    await recordJob.runJob();
-    await uploadJob.runJob();
-  };
-
+/** The only path for one user's field writes. `sender` is the device's: see outboxSender.js. */
+export const createOutbox = ({database, delivery, uploader, sender}) => {
   const getResponse = async ({id}) => {
     const entry = await getOutboxEntry(database, id);
     const refusal = delivery.getFinalRefusal(id);
@@ -70,7 +20,7 @@ export const createOutbox = ({
   const waitForResponses = async entries => {
     let timeoutId;
     await Promise.race([
-      recordJob.runJob(),
+      sender.sendRecords(),
       new Promise(resolve => {
         timeoutId = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
       }),
@@ -83,7 +33,7 @@ export const createOutbox = ({
   };
 
   return {
-    sendPendingItems,
+    sendPendingItems: sender.sendPendingItems,
     uploadMedia: uploader.uploadKeys,
     discardEntry: id => discardEntry(database, id),
 
@@ -117,34 +67,24 @@ export const createOutbox = ({
 
     async retryEntry(id) {
       await requeueEntry(database, id);
-      await sendPendingItems();
+      await sender.sendPendingItems();
     },
 
     async retryUpload(key) {
       await database.runStatement(
-        "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'refused'",
+        "UPDATE device_uploads SET state = 'pending' WHERE key = ? AND state = 'refused'",
         [key],
         ['upload'],
       );
-      await uploadJob.runJob();
+      await sender.uploadFiles();
     },
 
     /** The file is held again, and is deleted with its record at the end of the replay window. */
     discardUpload: key =>
       database.runStatement(
-        "UPDATE uploads SET state = 'held' WHERE key = ? AND state = 'refused'",
+        "UPDATE device_uploads SET state = 'held' WHERE key = ? AND state = 'refused'",
         [key],
         ['upload'],
       ),
-
-    startSending() {
-      recordJob.startJob();
-      uploadJob.startJob();
-    },
-
-    stopSending() {
-      recordJob.stopJob();
-      uploadJob.stopJob();
-    },
   };
 };

@@ -1,7 +1,7 @@
 import {isBlockOverlay} from '@domain/overlays';
 import {getCurrentTime} from '@utils/clock';
-import {buildDraftSource} from './draftOverlays';
 import {buildDraftStatement} from './drafts';
+import {buildDraftSource} from './overlaySources';
 import {buildWorkingSetStatements} from './workingSet';
 
 /**
@@ -14,12 +14,14 @@ import {buildWorkingSetStatements} from './workingSet';
  * @property {object} body the sender adds `clientId` and `recordedOffline`
  * @property {string[]} [mediaKeys] uploaded after the record is acknowledged
  * @property {object[]} [overlays] see domain/overlays.js
- * @property {string} [dependencyId] an entry that must be acknowledged first, if it is in the outbox
+ * @property {string} [dependencyId] an entry that must be acknowledged first, if it is in any user's outbox
  */
 
 const parseEntry = row => ({
   sequence: row.sequence,
   id: row.id,
+  authorId: row.user_id,
+  orgId: row.org_id,
   kind: row.kind,
   assetId: row.asset_id,
   orderingKey: row.ordering_key,
@@ -29,53 +31,69 @@ const parseEntry = row => ({
   overlays: JSON.parse(row.overlays),
   dependencyId: row.dependency_id,
   isBlocking: Boolean(row.is_blocking),
+  isApplied: Boolean(row.is_applied),
   state: row.state,
   errorCode: row.error_code,
   isRefusalFinal: Boolean(row.is_refusal_final),
   createdAtMs: row.created_at_ms,
 });
 
-const selectEntries = async (database, condition, parameters) =>
+/** `source` is the SQL that follows FROM: over `outbox` for the user's entries, or `device_outbox` for all. */
+const selectEntries = async (database, source, parameters) =>
   (
     await database.selectRows(
-      `SELECT * FROM outbox WHERE ${condition} ORDER BY sequence`,
+      `SELECT * FROM ${source} ORDER BY sequence`,
       parameters,
       ['outboxEntry'],
     )
   ).map(parseEntry);
 
 export const getOutboxEntry = async (database, id) =>
-  (await selectEntries(database, 'id = ?', [id]))[0] ?? null;
+  (await selectEntries(database, 'outbox WHERE id = ?', [id]))[0] ?? null;
 
 export const listUnsentEntries = database =>
-  selectEntries(database, "state IN ('pending', 'refused')");
+  selectEntries(database, "outbox WHERE state IN ('pending', 'refused')");
 
-/** Returns the failures that are unsent, or sent but not yet pulled back, and that no other user has reported. */
-export const listAppliedFailures = database =>
-  selectEntries(database, 'is_applied AND is_blocking AND NOT is_escalated');
-
-export const markEntryEscalated = (database, id) =>
-  database.runStatement(
-    'UPDATE outbox SET is_escalated = 1 WHERE id = ?',
-    [id],
-    ['outboxEntry'],
+export const listUnsentEntriesOfAllUsers = database =>
+  selectEntries(
+    database,
+    "device_outbox WHERE state IN ('pending', 'refused')",
   );
 
-const buildInsertion = ({
-  id,
-  kind,
-  assetId = null,
-  orderingKey = assetId ?? id,
-  url,
-  body,
-  mediaKeys = [],
-  overlays = [],
-  dependencyId = null,
-}) => [
-  `INSERT INTO outbox (id, kind, asset_id, ordering_key, url, body, media_keys, overlays, dependency_id, is_blocking, created_at_ms)
-   VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+/** Returns the organisation's entries that the server has and whose overlays are still applied. */
+export const listAcknowledgedEntries = (database, orgId) =>
+  selectEntries(
+    database,
+    "device_outbox INDEXED BY outbox_applied WHERE is_applied AND state = 'acknowledged' AND org_id = ?",
+    [orgId],
+  );
+
+export const buildAppliedStatement = (id, isApplied) => [
+  'UPDATE device_outbox SET is_applied = ? WHERE id = ?',
+  [Number(isApplied), id],
+  ['outboxEntry'],
+];
+
+const buildInsertion = (
+  author,
+  {
+    id,
+    kind,
+    assetId = null,
+    orderingKey = assetId ?? id,
+    url,
+    body,
+    mediaKeys = [],
+    overlays = [],
+    dependencyId = null,
+  },
+) => [
+  `INSERT INTO device_outbox (id, user_id, org_id, kind, asset_id, ordering_key, url, body, media_keys, overlays, dependency_id, is_blocking, created_at_ms)
+   VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
   [
     id,
+    author.id,
+    author.orgId,
     kind,
     assetId,
     orderingKey,
@@ -98,21 +116,52 @@ export const insertEntries = (
   entries,
   {draftKey, remainingDraft = null} = {},
 ) =>
-  database.runTransaction(async () => [
-    ...entries.map(buildInsertion),
-    ...(draftKey ? [buildDraftStatement(draftKey, remainingDraft)] : []),
-    ...(await buildWorkingSetStatements(database, {
-      sources: [
-        ...entries.map(({id, overlays = []}) => ({
-          id,
-          overlays,
-          sequence: Number.MAX_SAFE_INTEGER,
+  database.runTransaction(async () => {
+    const author = database.getUser();
+    const statements = entries.map(entry => buildInsertion(author, entry));
+    const sources = entries.map(({id, overlays = []}) => ({
+      id,
+      overlays,
+      sequence: Number.MAX_SAFE_INTEGER,
+      isUnsent: true,
+      orgId: author.orgId,
+    }));
+    if (draftKey) {
+      statements.push(buildDraftStatement(draftKey, remainingDraft));
+      sources.push(
+        buildDraftSource({
+          authorId: author.id,
+          key: draftKey,
+          draft: remainingDraft,
+        }),
+      );
+    }
+    return [
+      ...statements,
+      ...(await buildWorkingSetStatements(database, {sources})),
+    ];
+  });
+
+/** Applies or removes the overlays of each pending entry, according to `shouldApply(entry)`. */
+export const updatePendingOverlays = (database, shouldApply) =>
+  database.runTransaction(async () => {
+    const entries = (await listUnsentEntriesOfAllUsers(database)).filter(
+      entry =>
+        entry.state === 'pending' && entry.isApplied !== shouldApply(entry),
+    );
+    return [
+      ...entries.map(({id, isApplied}) =>
+        buildAppliedStatement(id, !isApplied),
+      ),
+      ...(await buildWorkingSetStatements(database, {
+        sources: entries.map(entry => ({
+          ...entry,
+          overlays: entry.isApplied ? [] : entry.overlays,
           isUnsent: true,
         })),
-        ...(draftKey ? [buildDraftSource(draftKey, remainingDraft)] : []),
-      ],
-    })),
-  ]);
+      })),
+    ];
+  });
 
 const changeEntry = (
   database,
@@ -121,11 +170,7 @@ const changeEntry = (
 ) =>
   database.runTransaction(async () => [
     ...statements,
-    [
-      'UPDATE outbox SET is_applied = ? WHERE id = ?',
-      [Number(isApplied), entry.id],
-      ['outboxEntry'],
-    ],
+    buildAppliedStatement(entry.id, isApplied),
     ...(await buildWorkingSetStatements(database, {
       sources: [
         {...entry, overlays: isApplied ? entry.overlays : [], isUnsent},
@@ -137,12 +182,12 @@ export const acknowledgeEntry = (database, entry) =>
   changeEntry(database, entry, {
     statements: [
       [
-        "UPDATE outbox SET state = 'acknowledged', is_escalated = 0 WHERE id = ?",
+        "UPDATE device_outbox SET state = 'acknowledged' WHERE id = ?",
         [entry.id],
         ['outboxEntry'],
       ],
       ...entry.mediaKeys.map(key => [
-        "UPDATE uploads SET state = 'pending' WHERE key = ? AND state = 'held'",
+        "UPDATE device_uploads SET state = 'pending' WHERE key = ? AND state = 'held'",
         [key],
         ['upload'],
       ]),
@@ -156,7 +201,7 @@ export const refuseEntry = (database, entry, {errorCode, isFinal}) =>
   changeEntry(database, entry, {
     statements: [
       [
-        "UPDATE outbox SET state = 'refused', error_code = ?, is_refusal_final = ? WHERE id = ?",
+        "UPDATE device_outbox SET state = 'refused', error_code = ?, is_refusal_final = ? WHERE id = ?",
         [errorCode, Number(isFinal), entry.id],
         ['outboxEntry'],
       ],
@@ -172,7 +217,7 @@ export const requeueEntry = async (database, id) => {
   await changeEntry(database, entry, {
     statements: [
       [
-        "UPDATE outbox SET state = 'pending', error_code = NULL WHERE id = ?",
+        "UPDATE device_outbox SET state = 'pending', error_code = NULL WHERE id = ?",
         [id],
         ['outboxEntry'],
       ],
@@ -189,42 +234,34 @@ export const discardEntry = (database, id) =>
         `Outbox entry ${id} is blocking or has not been refused.`,
       );
     }
-    return [['DELETE FROM outbox WHERE id = ?', [id], ['outboxEntry']]];
+    return [['DELETE FROM device_outbox WHERE id = ?', [id], ['outboxEntry']]];
   });
 
-/** Returns the ids of the overlay sources whose effect the server already has. */
-export const getAcknowledgedSourceIds = async database => {
-  const rows = await database.selectRows(
-    `SELECT id FROM outbox WHERE is_applied AND state = 'acknowledged'
-     UNION ALL SELECT id FROM foreign_blocks WHERE is_acknowledged`,
+/**
+ * Queues the organisation's retained records and photos again, since a restored server may lack them.
+ * Overlays apply again only where `canSend(authorId)`: see unsendableEntries.js.
+ */
+export const buildReplay = async (database, {orgId, canSend}) => {
+  const entries = await selectEntries(
+    database,
+    "device_outbox WHERE state = 'acknowledged' AND org_id = ?",
+    [orgId],
   );
-  return rows.map(row => row.id);
+  const sendableEntries = entries.filter(entry => canSend(entry.authorId));
+  return {
+    statements: [
+      [
+        "UPDATE device_outbox SET state = 'pending', expires_at_ms = NULL WHERE state = 'acknowledged' AND org_id = ?",
+        [orgId],
+        ['outboxEntry'],
+      ],
+      [
+        "UPDATE device_uploads SET state = 'pending', expires_at_ms = NULL WHERE state = 'acknowledged' AND org_id = ?",
+        [orgId],
+        ['upload'],
+      ],
+      ...sendableEntries.map(({id}) => buildAppliedStatement(id, true)),
+    ],
+    sources: sendableEntries.map(entry => ({...entry, isUnsent: true})),
+  };
 };
-
-/** Removes the overlays of `sourceIds`, which pulled records have superseded. */
-export const buildOverlayRemoval = sourceIds => ({
-  statements: sourceIds.flatMap(id => [
-    ['UPDATE outbox SET is_applied = 0 WHERE id = ?', [id], ['outboxEntry']],
-    ['DELETE FROM foreign_blocks WHERE id = ?', [id], ['foreignBlock']],
-  ]),
-  sources: sourceIds.map(id => ({id, overlays: []})),
-});
-
-/** Queues every retained record and photo again, since a restored server may lack them. */
-export const buildReplay = async database => ({
-  statements: [
-    [
-      "UPDATE outbox SET state = 'pending', is_applied = 1, expires_at_ms = NULL WHERE state = 'acknowledged'",
-      [],
-      ['outboxEntry'],
-    ],
-    [
-      "UPDATE uploads SET state = 'pending', expires_at_ms = NULL WHERE state = 'acknowledged'",
-      [],
-      ['upload'],
-    ],
-  ],
-  sources: (await selectEntries(database, "state = 'acknowledged'")).map(
-    entry => ({...entry, isUnsent: true}),
-  ),
-});

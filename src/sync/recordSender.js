@@ -1,17 +1,28 @@
 import {markQueuedReturns} from '@domain/returnDraft';
 import {
   acknowledgeEntry,
-  listUnsentEntries,
+  listUnsentEntriesOfAllUsers,
   refuseEntry,
   requeueEntry,
 } from './outboxStore';
-import {affectsAllRequests} from './requestErrors';
+import {isSessionError} from './requestErrors';
+import {createSendAttempt} from './sendAttempt';
 
-/** Returns a function that sends each pending entry once, in order for each `orderingKey`, and rejects if any must be repeated. */
-export const createRecordSender = ({database, delivery, onResponse}) => {
+/**
+ * Returns a function that sends each pending entry of every user once, and rejects if any must be repeated.
+ * Entries with the same `orderingKey` keep their order across users, as a loan and its return must.
+ */
+export const createRecordSender = ({
+  database,
+  getAuthor,
+  isAccountOpen,
+  onResponse,
+}) => {
   // The server verifies an inspection against the asset's site, so no later entry may pass a transfer.
-  const isUrgent = ({id, kind, isBlocking}) =>
-    isBlocking || kind === 'transfer' || delivery.isAwaited(id);
+  const isUrgent = ({id, authorId, kind, isBlocking}) =>
+    isBlocking ||
+    kind === 'transfer' ||
+    getAuthor(authorId)?.delivery.isAwaited(id);
 
   /** Moves each `orderingKey` with an urgent entry, and those of its dependencies, ahead of a backlog. */
   const sortByUrgency = entries => {
@@ -33,7 +44,7 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
   };
 
   /** Resolves to the entry's new state. */
-  const sendEntry = async entry => {
+  const sendEntry = async (entry, {delivery}) => {
     const refusal = await delivery.deliverEntry(entry);
     if (!refusal) {
       await acknowledgeEntry(database, entry);
@@ -48,23 +59,40 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
 
   return async () => {
     const entries = sortByUrgency(
-      markQueuedReturns(await listUnsentEntries(database)),
+      markQueuedReturns(await listUnsentEntriesOfAllUsers(database)),
     );
     const statesById = new Map(entries.map(({id, state}) => [id, state]));
-    const errorsByKey = new Map();
+    const attempt = createSendAttempt(getAuthor);
+    const delayedKeys = new Set();
     const acknowledgedKeys = new Set();
+    // See unsendableEntries.js for a pending entry that is not applied.
+    const isUnsendable = id =>
+      statesById.get(id) === 'refused' ||
+      !entries.find(entry => entry.id === id).isApplied;
     for (const entry of entries) {
+      const author = attempt.getAuthor(entry.authorId);
+      if (!author) {
+        // Accounts open one at a time after a launch, and each starts another pass.
+        if (
+          entry.state === 'pending' &&
+          entry.isApplied &&
+          !isAccountOpen(entry.authorId)
+        ) {
+          delayedKeys.add(entry.orderingKey);
+        }
+        continue;
+      }
       // A restored server refuses a return, for example, until its loan has been replayed.
       if (
         entry.errorCode === 'not_found' &&
         !entry.isRefusalFinal &&
         acknowledgedKeys.has(entry.orderingKey)
       ) {
-        await requeueEntry(database, entry.id);
+        await requeueEntry(author.database, entry.id);
         statesById.set(entry.id, 'pending');
       }
       // A failure is never delayed by an earlier record's error: other users must learn of it.
-      const isDelayed = errorsByKey.has(entry.orderingKey) && !entry.isBlocking;
+      const isDelayed = delayedKeys.has(entry.orderingKey) && !entry.isBlocking;
       if (statesById.get(entry.id) !== 'pending' || isDelayed) {
         continue;
       }
@@ -72,24 +100,21 @@ export const createRecordSender = ({database, delivery, onResponse}) => {
         statesById.get(entry.dependencyId) ?? 'acknowledged';
       try {
         if (dependencyState === 'acknowledged') {
-          statesById.set(entry.id, await sendEntry(entry));
+          statesById.set(entry.id, await sendEntry(entry, author));
           onResponse();
-        } else if (dependencyState === 'refused' && entry.isBlocking) {
-          await delivery.reportFallbackIssue(entry);
+        } else if (entry.isBlocking && isUnsendable(entry.dependencyId)) {
+          await author.delivery.reportFallbackIssue(entry);
         }
       } catch (error) {
-        if (affectsAllRequests(error)) {
-          throw error;
+        attempt.recordError(error, entry.authorId);
+        if (!isSessionError(error)) {
+          delayedKeys.add(entry.orderingKey);
         }
-        errorsByKey.set(entry.orderingKey, error);
       }
       if (statesById.get(entry.id) === 'acknowledged') {
         acknowledgedKeys.add(entry.orderingKey);
       }
     }
-    const [firstError] = errorsByKey.values();
-    if (firstError) {
-      throw firstError;
-    }
+    attempt.throwIfFailed();
   };
 };

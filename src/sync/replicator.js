@@ -1,7 +1,6 @@
 import {getCurrentTime} from '@utils/clock';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createTimer} from '@utils/createTimer';
-import {pullAllPages} from './deltaPull';
 import {createEventSocket} from './eventSocket';
 import {createRetryingJob} from './retryingJob';
 
@@ -13,7 +12,7 @@ const EVENT_PULL_WINDOW_MS = 1500;
 
 /** Keeps the working set current: pulls after socket events, and polls while the socket is down. */
 export const createReplicator = ({
-  database,
+  pullPage,
   httpClient,
   network,
   updateStatus,
@@ -22,6 +21,7 @@ export const createReplicator = ({
   const messageListeners = createListenerSet();
   let fullPull = null;
   let lastServerVersion = null;
+  let isReplicating = false;
 
   const handlePage = page => {
     if (page.fullPullRowCount !== null) {
@@ -43,10 +43,14 @@ export const createReplicator = ({
   };
 
   const slowPullTimer = createTimer(() => updateStatus({isPullSlow: true}));
-  const pullJob = createRetryingJob(async () => {
+  const pullAllPages = async () => {
     slowPullTimer.scheduleCall(SLOW_PULL_MS);
     try {
-      await pullAllPages({database, httpClient, onPage: handlePage});
+      let page;
+      do {
+        page = await pullPage();
+        await handlePage(page);
+      } while (page.hasMore);
     } catch (error) {
       updateStatus({pullErrorCode: error.code ?? 'unknown'});
       throw error;
@@ -54,7 +58,8 @@ export const createReplicator = ({
       slowPullTimer.cancelCall();
       updateStatus({isPullSlow: false});
     }
-  });
+  };
+  const pullJob = createRetryingJob(pullAllPages);
   const eventPullTimer = createTimer(pullJob.runJob);
   const pollTimer = createTimer(() => {
     pollTimer.scheduleCall(POLL_INTERVAL_MS);
@@ -90,16 +95,21 @@ export const createReplicator = ({
   });
 
   return {
+    /** Pulls once, also while replication is stopped, and rejects with the error. */
+    pullAllPages,
     pullChanges: pullJob.runJob,
+    isReplicating: () => isReplicating,
     openSocket: socket.openSocket,
     subscribeToPages: pageListeners.addListener,
     subscribeToMessages: messageListeners.addListener,
     startReplication() {
+      isReplicating = true;
       pullJob.startJob();
       socket.startSocket();
       startPolling();
     },
     stopReplication() {
+      isReplicating = false;
       pullJob.stopJob();
       socket.stopSocket();
       pollTimer.cancelCall();

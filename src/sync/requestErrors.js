@@ -9,6 +9,10 @@ export const isRefusal = ({status, code}) =>
   !RETRYABLE_STATUSES.includes(status) &&
   !RETRYABLE_CODES.includes(code);
 
-/** True if every other request would fail now for the same reason. */
+/** True if every other request of the same user would fail now for the same reason. */
 export const affectsAllRequests = ({status, code}) =>
   code === 'network_error' || status === 401 || status === 429;
+
+/** True if the error lasts until its user signs in again or changes their password. */
+export const isSessionError = ({status, code}) =>
+  status === 401 || RETRYABLE_CODES.includes(code);

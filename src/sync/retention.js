@@ -8,12 +8,12 @@ const RUN_INTERVAL_MS = 60 * 60 * 1000;
 const setExpiryTimes = (database, expiresAtMs) =>
   database.runTransaction(() => [
     [
-      "UPDATE outbox SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state = 'acknowledged'",
+      "UPDATE device_outbox SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state = 'acknowledged'",
       [expiresAtMs],
       NO_ENTITIES,
     ],
     [
-      "UPDATE uploads SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state IN ('held', 'acknowledged')",
+      "UPDATE device_uploads SET expires_at_ms = ? WHERE expires_at_ms IS NULL AND state IN ('held', 'acknowledged')",
       [expiresAtMs],
       NO_ENTITIES,
     ],
@@ -21,23 +21,23 @@ const setExpiryTimes = (database, expiresAtMs) =>
 
 const deleteExpiredEntries = (database, serverTimeMs) =>
   database.runStatement(
-    'DELETE FROM outbox WHERE expires_at_ms < ? AND NOT is_applied',
+    'DELETE FROM device_outbox WHERE expires_at_ms < ? AND NOT is_applied',
     [serverTimeMs],
     NO_ENTITIES,
   );
 
 const deleteExpiredCaptures = async ({database, files}, serverTimeMs) => {
   const uploads = await database.selectRows(
-    `SELECT key, path FROM uploads
+    `SELECT key, path FROM device_uploads
      WHERE expires_at_ms < ? AND state IN ('held', 'acknowledged')
-       AND key NOT IN (SELECT value FROM outbox, json_each(media_keys))
-       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(data, uploads.key))`,
+       AND key NOT IN (SELECT value FROM device_outbox, json_each(media_keys))
+       AND NOT EXISTS (SELECT 1 FROM device_drafts WHERE instr(data, device_uploads.key))`,
     [serverTimeMs],
   );
   for (const {key, path} of uploads) {
     await files.deleteFile(path);
     await database.runStatement(
-      'DELETE FROM uploads WHERE key = ?',
+      'DELETE FROM device_uploads WHERE key = ?',
       [key],
       NO_ENTITIES,
     );

@@ -1,32 +1,45 @@
 import {createListenerSet} from '@utils/createListenerSet';
-import {rebuildMigratedAssets} from './assetRebuild';
-import {getPullState} from './deltaPull';
-import {openLocalDatabase} from './localDatabase';
+import {createPagePuller} from './deltaPull';
+import {SCOPES_ENTITY} from './liveQuery';
 import {createMediaStore} from './mediaStore';
+import {createMediaUploader} from './mediaUploader';
 import {createOutbox} from './outbox';
+import {createRecordDelivery} from './recordDelivery';
 import {createReplicator} from './replicator';
-import {createRetention} from './retention';
+import {getLastSyncedAt} from './scopeStates';
+import {createUserDatabase} from './userDatabase';
 
 /**
- * One user's local data and its exchange with the server. The outbox starts at once;
- * replication runs only while the user is signed in.
+ * One user's part of the device's data, and their requests to the server.
+ * Replication runs only while the user is the active one.
+ *
+ * @param credentials the stored value that holds `{access, refresh, user}`
+ * @param device what all users share: see deviceSync.js
  */
-export const openSyncEngine = async ({
-  userId,
-  httpClient,
-  platformServices,
-}) => {
+export const openSyncEngine = async (
+  {userId, credentials, httpClient},
+  {localDatabase, sender, pullMutex, canSend, platformServices},
+) => {
   const {files, network} = platformServices;
-  const database = await openLocalDatabase(platformServices.database, userId);
-  await rebuildMigratedAssets(database);
   const statusListeners = createListenerSet();
+  const userListeners = createListenerSet();
+
+  // The screens of an ended session outlive its credentials until they unmount.
+  let lastUser = null;
+  const getUser = () => {
+    lastUser = credentials.getValue()?.user ?? lastUser;
+    return lastUser;
+  };
+  const hasTokens = () => Boolean(credentials.getValue());
+  const database = createUserDatabase(localDatabase, {userId, getUser});
+
   let status = {
     hasConnection: true,
     pullErrorCode: null,
     /** The error of the outbox's last attempt, while that attempt must be repeated */
     sendErrorCode: null,
     isPullSlow: false,
-    lastSyncedAt: (await getPullState(database)).lastSyncedAt ?? null,
+    lastSyncedAt: await getLastSyncedAt(database),
     /** `{receivedCount, totalCount}` during a full pull */
     fullPull: null,
     /** `{key, fraction}` during an upload */
@@ -38,62 +51,67 @@ export const openSyncEngine = async ({
     statusListeners.notifyListeners(status);
   };
 
+  database.subscribeToChanges(async changedEntities => {
+    if (changedEntities.has(SCOPES_ENTITY)) {
+      updateStatus({lastSyncedAt: await getLastSyncedAt(database)});
+    }
+  });
+
+  const saveUser = async changes => {
+    const user = {...getUser(), ...changes};
+    if (hasTokens() && JSON.stringify(user) !== JSON.stringify(getUser())) {
+      const pendingWrite = credentials.updateValue({user});
+      database.announceScopes();
+      userListeners.notifyListeners(user);
+      await pendingWrite;
+    }
+  };
+
   const replicator = createReplicator({
-    database,
+    pullPage: createPagePuller({
+      database,
+      httpClient,
+      pullMutex,
+      saveUser,
+      canSend,
+    }),
     httpClient,
     network,
     updateStatus,
   });
-  const outbox = createOutbox({
+  const delivery = createRecordDelivery(httpClient);
+  const uploader = createMediaUploader({
     database,
     httpClient,
     files,
-    onResponse: replicator.pullChanges,
-    onSendErrorChange: sendErrorCode =>
-      sendErrorCode !== status.sendErrorCode && updateStatus({sendErrorCode}),
-    onUploadProgress: upload => updateStatus({upload}),
+    onProgress: upload => updateStatus({upload}),
   });
-
-  // Runs after a pull, which requeues whatever a restored server lacks before it could expire.
-  replicator.subscribeToPages(createRetention({database, files}));
-
-  // After a server restore, the first page of the full pull requeues the retained records.
-  replicator.subscribeToPages(({fullPullRowCount}) => {
-    if (fullPullRowCount !== null) {
-      outbox.sendPendingItems();
-    }
-  });
-
-  /** Sends and pulls at once, without waiting for a backoff. Resolves to the pull's error, or null. */
-  const synchroniseNow = () => {
-    outbox.sendPendingItems();
-    replicator.openSocket();
-    return replicator.pullChanges();
-  };
-
-  outbox.startSending();
-  const subscriptions = [
-    network.subscribeToForeground(synchroniseNow),
-    network.subscribeToConnectivity(hasConnection => {
-      updateStatus({hasConnection});
-      if (hasConnection) {
-        synchroniseNow();
-      }
-    }),
-  ];
 
   return {
     ...replicator,
     database,
-    outbox,
+    delivery,
+    uploader,
+    outbox: createOutbox({database, delivery, uploader, sender}),
     media: createMediaStore({database, httpClient, files}),
-    synchroniseNow,
+    hasTokens,
     getStatus: () => status,
+    updateStatus,
     subscribeToStatus: statusListeners.addListener,
-    stopEngine() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
-      replicator.stopReplication();
-      outbox.stopSending();
+    /** Calls `listener(user)` when a pull has changed the user's name, email address, role or teams. */
+    subscribeToUser: userListeners.addListener,
+
+    startReplication() {
+      // A sign-in may have stored another role or other teams.
+      database.announceScopes();
+      replicator.startReplication();
+    },
+
+    /** Sends and pulls at once, without waiting for a backoff. Resolves to the pull's error, or null. */
+    synchroniseNow() {
+      sender.sendPendingItems();
+      replicator.openSocket();
+      return replicator.pullChanges();
     },
   };
 };

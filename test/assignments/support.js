@@ -1,6 +1,4 @@
-import {openLocalDatabase} from '@sync/localDatabase';
-import {buildWorkingSetStatements} from '@sync/workingSet';
-import {createFakePlatformServices} from '../fakes/platformServices';
+import {openUserDatabase, storeChanges} from '../fakes/database';
 
 export const HOUR_MS = 60 * 60 * 1000;
 export const USER = {id: 'sam', name: 'Sam Reed', teamIds: ['crew']};
@@ -51,9 +49,6 @@ export const buildAssignment = overrides => ({
   ...overrides,
 });
 
-const storeChanges = (database, changes) =>
-  database.runTransaction(() => buildWorkingSetStatements(database, {changes}));
-
 export const storeRecords = (database, entity, records) =>
   storeChanges(
     database,
@@ -65,10 +60,7 @@ export const storeTombstone = (database, entity, id) =>
 
 /** Returns the database of `USER`, which holds `SITE`, `ASSET` and `assignments`. */
 export const createDatabase = async assignments => {
-  const database = await openLocalDatabase(
-    createFakePlatformServices().database,
-    USER.id,
-  );
+  const database = await openUserDatabase();
   await storeRecords(database, 'user', [USER]);
   await storeRecords(database, 'site', [SITE]);
   await storeRecords(database, 'asset', [ASSET]);

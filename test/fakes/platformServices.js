@@ -97,6 +97,9 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
       assertWritable,
       readBytes: name => disk.get(name),
       writeBytes: (name, bytes) => disk.set(name, bytes),
+      deleteBytes: name => disk.delete(name),
+      // The path of any other file includes a directory.
+      listNames: () => [...disk.keys()].filter(name => !name.includes('/')),
     }),
     documentPicker: {
       pickSpreadsheet: jest.fn(async () => null),

@@ -5,6 +5,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {parse as parseYaml} from 'yaml';
+import {buildPageFields} from './scopes';
 
 export const SAMPLE_ID = '3f2b8c1e-7a4d-4e9b-9c35-6d1f0a8e2b74';
 
@@ -122,9 +123,11 @@ const buildSyncPage = options => {
       record,
     }),
   );
+  const page = buildSample(components.schemas.SyncPage, options);
+  const user = {...page.user, id: SAMPLE_ID, orgId: SAMPLE_ID};
   return {
-    ...buildSample(components.schemas.SyncPage, options),
-    changes,
+    ...page,
+    ...buildPageFields(user, {changes, cursor: 'cursor'}),
     hasMore: false,
     fullPullRowCount: null,
   };

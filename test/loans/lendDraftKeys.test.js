@@ -1,7 +1,7 @@
 import {createLendDraft} from '@domain/lendDraft';
 import {getDraft, saveDraft} from '@sync/drafts';
 import {resolveLendDraftKey} from '@sync/queries/lendDrafts';
-import {buildWorkingSetStatements} from '@sync/workingSet';
+import {storeChanges} from '../fakes/database';
 import {startEngine} from '../sync/support';
 
 let database;
@@ -30,11 +30,9 @@ describe('a draft whose asset was replaced', () => {
 describe('the draft of a collection', () => {
   beforeEach(async () => {
     const record = {id: 'request', assetId: 'saw', status: 'approved'};
-    await database.runTransaction(() =>
-      buildWorkingSetStatements(database, {
-        changes: [{entity: 'loanRequest', id: record.id, record}],
-      }),
-    );
+    await storeChanges(database, [
+      {entity: 'loanRequest', id: record.id, record},
+    ]);
     await saveDraft(database, 'loan:request', createLendDraft('saw'));
   });
 

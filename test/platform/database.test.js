@@ -1,6 +1,12 @@
 import './support/nativeModules';
+import {NativeModules} from 'react-native';
 import {database as adapter} from '../../src/platform/database';
 import {createFakePlatformServices} from '../fakes/platformServices';
+import {listDatabaseFiles} from './support/nativeStorage';
+
+NativeModules.ReactNativeFs.readDir.mockImplementation(listDatabaseFiles);
+
+const getDatabaseName = () => expect.getState().currentTestName;
 
 describe.each([
   ['adapter', adapter],
@@ -10,9 +16,7 @@ describe.each([
   const selectNotes = () => connection.selectRows('SELECT * FROM notes', []);
 
   beforeEach(async () => {
-    connection = await database.openConnection(
-      expect.getState().currentTestName,
-    );
+    connection = await database.openConnection(getDatabaseName());
     await connection.executeBatch([
       ['CREATE TABLE notes (id INTEGER PRIMARY KEY, text TEXT)'],
     ]);
@@ -38,6 +42,16 @@ describe.each([
     expect(await selectNotes()).toEqual([{id: 1, text: 'Saw'}]);
   });
 
+  test('lists a database by its name', async () => {
+    expect(await database.listDatabaseNames()).toContain(getDatabaseName());
+  });
+
+  test('does not list a deleted database', async () => {
+    await database.deleteDatabase(getDatabaseName());
+
+    expect(await database.listDatabaseNames()).not.toContain(getDatabaseName());
+  });
+
   test('rolls back a batch in which one statement fails', async () => {
     const insertion = ['INSERT INTO notes VALUES (?, ?)', [1, 'Saw']];
 
@@ -50,7 +64,10 @@ describe.each([
 });
 
 test('the adapter opens each database once', async () => {
-  const firstConnection = await adapter.openConnection('user');
+  const openDatabase = jest.spyOn(global.__OPSQLiteProxy, 'open');
 
-  expect(await adapter.openConnection('user')).toBe(firstConnection);
+  await adapter.openConnection('device');
+  await adapter.openConnection('device');
+
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });

@@ -13,8 +13,8 @@ const storeInspection = (
   {templateId = 'weekly', state = 'pending'} = {},
 ) =>
   database.runStatement(
-    `INSERT INTO outbox (id, kind, asset_id, url, body, media_keys, overlays, is_blocking, state, created_at_ms)
-     VALUES (hex(randomblob(8)), 'inspection', ?, '/inspections', ?, '[]', '[]', 0, ?, 0)`,
+    `INSERT INTO device_outbox (id, user_id, ordering_key, kind, asset_id, url, body, media_keys, overlays, is_blocking, state, created_at_ms)
+     VALUES (hex(randomblob(8)), 'sam', '', 'inspection', ?, '/inspections', ?, '[]', '[]', 0, ?, 0)`,
     [assetId, JSON.stringify({templateId}), state],
     ['outboxEntry'],
   );

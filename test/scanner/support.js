@@ -1,16 +1,11 @@
-import {openLocalDatabase} from '@sync/localDatabase';
-import {buildWorkingSetStatements} from '@sync/workingSet';
 import {buildAsset} from '../fakes/assets';
-import {createFakePlatformServices} from '../fakes/platformServices';
+import {openUserDatabase, storeChanges} from '../fakes/database';
 
-export const openEmptyDatabase = () =>
-  openLocalDatabase(createFakePlatformServices().database, 'sam');
+export const openEmptyDatabase = () => openUserDatabase();
 
 /** A `record` of null deletes it. */
 export const storeRecord = (database, entity, id, record) =>
-  database.runTransaction(() =>
-    buildWorkingSetStatements(database, {changes: [{entity, id, record}]}),
-  );
+  storeChanges(database, [{entity, id, record}]);
 
 export const storeAsset = (database, id, fields) =>
   storeRecord(

@@ -4,8 +4,8 @@ const {captureScreen, test} = require('./support');
 
 /** The first page claims to be a third of the pull, and the next one never arrives. */
 const suspendFirstPull = async page => {
-  await page.route('**/sync?cursor=*', () => {});
-  await page.route('**/sync', async route => {
+  await page.route('**/sync?byScope=true&cursor=*', () => {});
+  await page.route('**/sync?byScope=true', async route => {
     const response = await route.fetch();
     const body = await response.json();
     await route.fulfill({

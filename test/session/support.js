@@ -3,6 +3,7 @@ import {
   createFakeDevice,
   createFakePlatformServices,
 } from '../fakes/platformServices';
+import {addScopes, listScopeNames} from '../fakes/scopes';
 
 export const PASSWORD = 'correct-horse-battery';
 export const ASSET = {
@@ -16,14 +17,29 @@ export const ASSET = {
 const buildChanges = (entity, records) =>
   records.map(record => ({entity, id: record.id, record}));
 
-const buildSyncPage = ({assets, users, timeMs = Date.now()}) => ({
-  changes: [...buildChanges('asset', assets), ...buildChanges('user', users)],
-  cursor: 'cursor-1',
-  epoch: 'epoch-1',
-  hasMore: false,
-  fullPullRowCount: null,
-  serverTime: new Date(timeMs).toISOString(),
-});
+/** The cursor of each scope is its name. */
+const buildSyncPage = (server, user) => {
+  const scopeNames = listScopeNames(user);
+  const changes = [
+    ...buildChanges('asset', server.assets),
+    ...buildChanges('user', server.users),
+    ...server.changes.filter(({scope}) => scopeNames.includes(scope)),
+  ];
+  return {
+    changes: addScopes(changes, user),
+    scopes: scopeNames.map(name => ({
+      name,
+      cursor: name,
+      startsFullPull: false,
+    })),
+    user: {role: user.role, teamIds: user.teamIds},
+    cursor: scopeNames.join(),
+    epoch: 'epoch-1',
+    hasMore: false,
+    fullPullRowCount: null,
+    serverTime: new Date(server.timeMs ?? Date.now()).toISOString(),
+  };
+};
 
 export const throwHttpError = (status, code) => {
   throw Object.assign(new Error(code), {
@@ -39,27 +55,34 @@ const createFakeServer = () => {
     password: PASSWORD,
     assets: [ASSET],
     users: [],
+    /** Further `{scope, entity, id, record}` changes, which every pull of that scope receives */
+    changes: [],
+    /** Overrides the `role`, `teamIds` or `orgId` of a user */
+    profilesById: {},
     orgId: 'aire-plant',
     revokedTokens: [],
     requests: [],
     alterResponse: response => response,
   };
 
+  const getUser = id => ({
+    id,
+    orgId: server.orgId,
+    name: id,
+    email: `${id}@example.com`,
+    role: 'staff',
+    teamIds: [],
+    ...server.profilesById[id],
+  });
   const issueTokens = id => ({
     access: `access-${id}`,
     refresh: `refresh-${id}`,
     sessionId: `session-${id}`,
-    user: {
-      id,
-      orgId: server.orgId,
-      name: id,
-      email: `${id}@example.com`,
-      role: 'staff',
-    },
+    user: getUser(id),
   });
   const storeRecord = ({clientId}) =>
     server.acceptsRecords
-      ? {id: clientId}
+      ? {id: clientId, key: clientId}
       : throwHttpError(503, 'service_unavailable');
   const handlersByUrl = {
     '/auth/login': ({email, userId, password}) =>
@@ -76,7 +99,8 @@ const createFakeServer = () => {
       sessionId: token.replace('access', 'session'),
     }),
     '/auth/logout': () => ({}),
-    '/sync': () => buildSyncPage(server),
+    '/sync': (_body, token) =>
+      buildSyncPage(server, getUser(token.replace('access-', ''))),
   };
 
   /** As a password reset or a deactivation does. */
@@ -87,13 +111,16 @@ const createFakeServer = () => {
     if (!server.isOnline) {
       throw new Error('Network Error');
     }
-    const body = JSON.parse(config.data ?? '{}');
+    const body =
+      config.data instanceof FormData
+        ? Object.fromEntries(config.data)
+        : JSON.parse(config.data ?? '{}');
     const token = config.accessToken ?? body.refresh;
     if (server.revokedTokens.includes(token)) {
       throwHttpError(401, 'session_ended');
     }
     const data = (handlersByUrl[config.url] ?? storeRecord)(body, token);
-    server.requests.push({url: config.url, token, body});
+    server.requests.push({url: config.url, token, body, params: config.params});
     return server.alterResponse({status: 200, data, config});
   };
   return server;

@@ -18,7 +18,7 @@ let database;
 
 beforeEach(async () => {
   engine = await startEngine();
-  engine.outbox.stopSending();
+  engine.deviceSync.stopEngines();
   database = engine.database;
 });
 

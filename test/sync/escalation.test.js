@@ -106,6 +106,7 @@ test("the server's status applies once it has the issue, so that resolving it en
 test('a user of another organisation leaves the report to the next user', async () => {
   await deactivateAuthor();
   server.assets = [];
+  server.profilesById.contractor = {orgId: 'wharfe-hire'};
   await switchUser('contractor');
   server.assets = [ASSET];
 

@@ -66,6 +66,7 @@ describe("another user's draft", () => {
         draftKey: ISSUE_KEY,
         assetId: 'saw',
         reason: 'Blade cracked',
+        savedAtMs: expect.any(Number),
       },
     ]);
   });

@@ -104,6 +104,6 @@ test('a change during a run causes another run', async () => {
 
 test('a write that lists no entities is refused', async () => {
   await expect(
-    engine.database.runStatement('DELETE FROM drafts', []),
+    engine.database.runStatement('DELETE FROM device_drafts', []),
   ).rejects.toThrow('does not list its entities');
 });

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 const isCached = key =>
-  engine.device.disk.has(`users/sam/cache/${key}.thumbnail.jpg`);
+  engine.device.disk.has(`media/register-aire-plant/${key}.thumbnail.jpg`);
 
 /** Pulls one asset for each of `photoKeys`, each due a day later than the previous one. */
 const pullAssets = photoKeys => {
@@ -38,7 +38,7 @@ test('a cached photo is available offline by its key', async () => {
   server.handlersByUrl['/media/saw'] = throwNetworkError;
 
   expect(await engine.media.getMediaUri('saw', 'thumbnail')).toBe(
-    'file:///users/sam/cache/saw.thumbnail.jpg',
+    'file:///media/register-aire-plant/saw.thumbnail.jpg',
   );
 });
 

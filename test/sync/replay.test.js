@@ -1,8 +1,7 @@
-import {openLocalDatabase} from '@sync/localDatabase';
 import {buildReplay, getOutboxEntry, insertEntries} from '@sync/outboxStore';
 import {createRecordDelivery} from '@sync/recordDelivery';
 import {createRecordSender} from '@sync/recordSender';
-import {createFakePlatformServices} from '../fakes/platformServices';
+import {DEFAULT_USER, openUserDatabase} from '../fakes/database';
 
 const LOAN = {
   id: 'loan',
@@ -22,13 +21,11 @@ test('a return that a restored server refused is sent again after its loan is re
     storedIds.add(clientId);
     return {id: clientId};
   };
-  const database = await openLocalDatabase(
-    createFakePlatformServices().database,
-    'user',
-  );
+  const database = await openUserDatabase();
+  const delivery = createRecordDelivery({sendRequest});
   const sendRecords = createRecordSender({
     database,
-    delivery: createRecordDelivery({sendRequest}),
+    getAuthor: () => ({database, delivery}),
     onResponse: jest.fn(),
   });
   await insertEntries(database, [LOAN]);
@@ -37,7 +34,13 @@ test('a return that a restored server refused is sent again after its loan is re
   await insertEntries(database, [RETURN]);
   await sendRecords();
   await database.runTransaction(
-    async () => (await buildReplay(database)).statements,
+    async () =>
+      (
+        await buildReplay(database, {
+          orgId: DEFAULT_USER.orgId,
+          canSend: () => true,
+        })
+      ).statements,
   );
 
   await sendRecords();

@@ -2,11 +2,13 @@ import {createAnonymousClient} from '@api/httpClient';
 import {getOutboxEntry} from '@sync/outboxStore';
 import {buildBlockOverlay} from '@domain/overlays';
 import {getRecord} from '@sync/queries/records';
-import {openSyncEngine} from '@sync/syncEngine';
+import {createDeviceSync} from '@sync/deviceSync';
+import {DEFAULT_USER} from '../fakes/database';
 import {
   createFakeDevice,
   createFakePlatformServices,
 } from '../fakes/platformServices';
+import {buildPageFields} from '../fakes/scopes';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const DOWNLOAD_BYTE_COUNT = 100;
@@ -56,18 +58,25 @@ const createScriptedServer = () => {
     requests: [],
   };
 
-  const buildPage = cursor => ({
-    changes: server.assets.map(record => ({
+  const buildPage = cursor => {
+    const startsFullPull = !cursor?.includes(server.epoch);
+    const changes = server.assets.map(record => ({
       entity: 'asset',
       id: record.id,
       record,
-    })),
-    cursor: server.epoch,
-    epoch: server.epoch,
-    hasMore: false,
-    fullPullRowCount: cursor === server.epoch ? null : server.assets.length,
-    serverTime: new Date(server.timeMs).toISOString(),
-  });
+    }));
+    return {
+      ...buildPageFields(DEFAULT_USER, {
+        changes,
+        cursor: server.epoch,
+        startsFullPull,
+      }),
+      epoch: server.epoch,
+      hasMore: false,
+      fullPullRowCount: startsFullPull ? changes.length : null,
+      serverTime: new Date(server.timeMs).toISOString(),
+    };
+  };
 
   server.httpAdapter = async config => {
     const {method, url, params, data} = config;
@@ -81,7 +90,7 @@ const createScriptedServer = () => {
       data:
         url === '/sync'
           ? buildPage(params.cursor)
-          : {id: body.clientId, key: body.clientId, url},
+          : {id: body.clientId, key: body.clientId, url, isShared: true},
     };
     return settleResponse(response, config);
   };
@@ -108,10 +117,15 @@ export const startEngine = async () => {
     getAccessToken: () => 'access-token',
     refreshAccessToken: jest.fn(async () => {}),
   };
-  const engine = await openSyncEngine({
-    userId: 'sam',
-    httpClient,
+  const deviceSync = createDeviceSync({
     platformServices,
+    getActiveUserId: () => DEFAULT_USER.id,
+    isEnrolled: () => false,
+  });
+  const engine = await deviceSync.openEngine({
+    userId: DEFAULT_USER.id,
+    credentials: {getValue: () => ({user: DEFAULT_USER})},
+    httpClient,
   });
   engine.startReplication();
   await advanceTime();
@@ -119,6 +133,7 @@ export const startEngine = async () => {
   return {
     ...engine,
     device,
+    deviceSync,
     files,
     httpClient,
     network,

@@ -2,15 +2,22 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {buildInspectionEntry} from '@domain/inspectionEntry';
 import {listResumableDrafts} from '@screens/MainStack/Inspections/listResumableDrafts';
+import {applyMigrations} from '@sync/migrations/applyMigrations';
+import {LEGACY_MIGRATIONS} from '@sync/migrations/legacySchema';
 import {getRecord} from '@sync/queries/records';
-import {migrateSchema, MIGRATIONS} from '@sync/schema';
 import {createFakePlatformServices} from '../fakes/platformServices';
 import {ASSET, createEnvironment, PASSWORD} from '../session/support';
 
 const buildTokens = id => ({
   access: `access-${id}`,
   refresh: `refresh-${id}`,
-  user: {id, email: `${id}@example.com`, role: 'staff'},
+  user: {
+    id,
+    orgId: 'aire-plant',
+    email: `${id}@example.com`,
+    role: 'staff',
+    teamIds: [],
+  },
 });
 
 const KEYCHAIN_ITEMS = {
@@ -70,8 +77,14 @@ const INSPECTION_DRAFT = {
   },
 };
 
+const ORGANISATION_STATEMENT = [
+  "INSERT INTO records (entity, id, search_text, data, server_data) VALUES ('organisation', 'aire-plant', '', ?1, ?1)",
+  [JSON.stringify({id: 'aire-plant'})],
+];
+
 const STATEMENTS_BY_DATABASE_NAME = {
   'user-sam': [
+    ORGANISATION_STATEMENT,
     [
       `INSERT INTO outbox (id, kind, asset_id, url, body, media_keys, overlays, is_blocking, created_at_ms)
        VALUES ('failure', 'issue', 'saw', '/issues', ?, '[]', ?, 1, 0)`,
@@ -79,6 +92,11 @@ const STATEMENTS_BY_DATABASE_NAME = {
     ],
   ],
   'user-priya': [
+    ORGANISATION_STATEMENT,
+    [
+      "INSERT INTO metadata VALUES ('pullState', ?)",
+      [JSON.stringify({cursor: 'cursor-1', lastSyncedAt: 1799398800000})],
+    ],
     [
       "INSERT INTO records (entity, id, search_text, data, server_data) VALUES ('asset', 'saw', 'saw', ?1, ?1)",
       [JSON.stringify(ASSET)],
@@ -102,7 +120,7 @@ const storeReleasedData = async device => {
     STATEMENTS_BY_DATABASE_NAME,
   )) {
     const connection = await database.openConnection(name);
-    await migrateSchema(connection, MIGRATIONS.slice(0, 1));
+    await applyMigrations(connection, LEGACY_MIGRATIONS.slice(0, 1));
     await connection.executeBatch(statements);
   }
 };

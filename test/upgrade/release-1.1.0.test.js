@@ -83,9 +83,9 @@ describe('offline after the upgrade', () => {
 
   test.each([
     [
-      'record',
-      145,
-      "SELECT entity, id, iif(entity = 'asset', name, data) FROM records ORDER BY entity, id",
+      'pulled record',
+      143,
+      "SELECT entity, id, iif(entity IN ('asset', 'user', 'loanRequest'), name, data) FROM records WHERE server_data IS NOT NULL ORDER BY entity, id",
     ],
     [
       'outbox entry',
@@ -93,7 +93,11 @@ describe('offline after the upgrade', () => {
       'SELECT id, kind, url, body, media_keys, dependency_id, state FROM outbox ORDER BY sequence',
     ],
     ['draft', 5, 'SELECT key, data FROM drafts ORDER BY key'],
-    ['upload', 10, 'SELECT * FROM uploads ORDER BY key'],
+    [
+      'upload',
+      10,
+      'SELECT key, kind, path, state, created_at_ms, expires_at_ms FROM uploads ORDER BY key',
+    ],
   ])('every %s is kept', async (_name, rowCount, sql) => {
     const rows = await database.selectRows(sql);
 

@@ -60,6 +60,11 @@ class Media(TenantEntity):
     def content_type(self) -> str:
         return get_content_type(self.storage_name)
 
+    @property
+    def is_shared(self) -> bool:
+        """True if every member of the organisation may read it."""
+        return self.kind not in PRIVATE_KINDS or self.links.filter(is_shared=True).exists()
+
     @classmethod
     def build_visibility_filter(cls, user: User) -> Q:
         if user.is_supervisor:

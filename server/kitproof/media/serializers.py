@@ -22,3 +22,4 @@ class MediaUrlSerializer(CamelCaseSerializer):
     url = serializers.URLField()
     expires_at = serializers.DateTimeField()
     content_type = serializers.ChoiceField(["image/jpeg", "application/pdf"])
+    is_shared = serializers.BooleanField(help_text="Every member of the organisation may read it.")

@@ -32,6 +32,7 @@ class MediaUrlView(BaseView):
             "url": request.build_absolute_uri(url),
             "expires_at": expires_at,
             "content_type": get_content_type(storage_name),
+            "is_shared": media.is_shared,
         }
         return Response(serializers.MediaUrlSerializer(signed_url).data)
 

@@ -1,3 +1,5 @@
+import {countRows} from './records';
+
 const UNSENT_UPLOAD_CONDITION = `state IN ('pending', 'refused') OR (
   state = 'held' AND key IN (SELECT value FROM outbox, json_each(media_keys) WHERE outbox.state = 'pending')
 )`;
@@ -45,4 +47,24 @@ export const listSubmittedRecords = async (database, kind, field, value) => {
     id: row.id,
     isUnsent: row.state !== 'acknowledged',
   }));
+};
+
+/** Counts the failures of all users that the server has not answered. */
+export const countPendingFailures = database =>
+  countRows(
+    database,
+    "device_outbox WHERE state = 'pending' AND is_blocking AND is_applied",
+    [],
+    ['outboxEntry'],
+  );
+
+/** Returns the ids of the users who have a pending record or photo. */
+export const listPendingAuthorIds = async database => {
+  const rows = await database.selectRows(
+    `SELECT user_id FROM device_outbox WHERE state = 'pending'
+     UNION SELECT user_id FROM device_uploads WHERE state = 'pending'`,
+    [],
+    ['outboxEntry', 'upload'],
+  );
+  return rows.map(row => row.user_id);
 };

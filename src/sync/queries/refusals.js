@@ -1,11 +1,11 @@
-import {listUnsentEntries} from '../outboxStore';
+import {listUnsentEntriesOfAllUsers} from '../outboxStore';
 
 /**
  * Says what the server has refused, if that stops the unsent record with `recordId` from being sent.
  * @returns {Promise<'record' | 'dependency' | null>}
  */
 export const findRefusal = async (database, recordId) => {
-  const entries = await listUnsentEntries(database);
+  const entries = await listUnsentEntriesOfAllUsers(database);
   const refusedIds = new Set(
     entries.filter(({state}) => state === 'refused').map(({id}) => id),
   );

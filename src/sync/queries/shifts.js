@@ -50,7 +50,7 @@ export const listShiftsAt = async (database, instant) =>
 /** No tombstone arrives for a shift that leaves the working set through age. */
 export const deleteExpiredShifts = (database, serverTimeMs) =>
   database.runStatement(
-    `DELETE FROM records WHERE entity = 'shift' AND ${START_SECONDS} < ?`,
+    `DELETE FROM device_records WHERE entity = 'shift' AND ${START_SECONDS} < ?`,
     [getReplicationStart(serverTimeMs).unix()],
     NO_ENTITIES,
   );

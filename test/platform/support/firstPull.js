@@ -9,10 +9,10 @@ const FIRST_PAGE_ENTITIES = [
 
 /** A `transformResponse` with which a full pull receives its first page and never the second. */
 export const suspendPullAfterFirstPage = (response, {url}) => {
-  if (url.includes('/sync?cursor=')) {
+  if (url.includes('/sync?byScope=true&cursor=')) {
     return new Promise(() => {});
   }
-  if (!url.endsWith('/sync')) {
+  if (!url.endsWith('/sync?byScope=true')) {
     return response;
   }
   return {

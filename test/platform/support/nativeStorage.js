@@ -9,6 +9,13 @@ const connectionsByName = new Map();
 // The adapter keeps its connections open, so each test gets empty databases behind them.
 beforeEach(() => connectionsByName.clear());
 
+/** The files of the open databases, as the native `readDir` lists them. */
+export const listDatabaseFiles = async () =>
+  [...connectionsByName.keys()].flatMap(name => [
+    {name},
+    {name: `${name}-wal`},
+  ]);
+
 export const createSqliteModule = () => {
   const sqlJsDatabase = createSqlJsDatabase({
     sqlJsPromise,
@@ -34,6 +41,7 @@ export const createSqliteModule = () => {
         }
         await (await getConnection()).executeBatch(statements);
       },
+      delete: () => connectionsByName.delete(name),
       flushPendingReactiveQueries() {},
     };
   };

@@ -1,4 +1,5 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import axios from 'axios';
 import {
   buildErrorResponse,
   settleResponse,
@@ -52,10 +53,10 @@ export const createFaultyNetwork = ({apiUrl, users}) => {
     if (url === '/auth/logout') {
       return {status: 204};
     }
-    const query = params?.cursor ? `?${new URLSearchParams(params)}` : '';
+    const requestUrl = axios.getUri({baseURL: apiUrl, url, params});
     // The server gives the same 401 for a malformed token as for an expired one.
     const token = expiredTokens.has(accessToken) ? 'expired' : accessToken;
-    const response = await fetch(apiUrl + url + query, {
+    const response = await fetch(requestUrl, {
       method,
       body: data,
       headers: {

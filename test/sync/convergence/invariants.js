@@ -121,8 +121,10 @@ export const expectDevicesToMatchServer = async ({devices, users}) => {
     const user = users.find(({id}) => id === device.getUser().id);
 
     expect((await getOutboxSummary(database)).pendingCountsByKind).toEqual({});
-    expect(await getLocalWorkingSet(database)).toEqual(
-      await getServerWorkingSet(user),
-    );
+    expect(await getLocalWorkingSet(database)).toEqual({
+      ...(await getServerWorkingSet(user)),
+      // A directory is shared, so it lacks the fields that only the user may read.
+      [`user ${user.id}`]: expect.objectContaining({id: user.id}),
+    });
   }
 };

@@ -1,5 +1,5 @@
 import {createSessionManager} from '@session/sessionManager';
-import {openLocalDatabase} from '@sync/localDatabase';
+import {DEFAULT_USER, openUserDatabase} from '../../fakes/database';
 import {
   createFakeDevice,
   createFakePlatformServices,
@@ -38,6 +38,7 @@ const createAppProcess = (storage, {sendRequest, onResponse}) => {
     return response;
   });
   services.database = {
+    ...database,
     async openConnection(name) {
       const {selectRows, executeBatch} = await database.openConnection(name);
       return {selectRows, executeBatch: guardOperation(executeBatch)};
@@ -96,7 +97,7 @@ export const createSimulatedDevice = faultyNetwork => {
     hasAcknowledgement: id => acknowledgedIds.has(id),
     emitForeground: () => appProcess.network.emitForeground(),
     openDatabaseCopy: userId =>
-      openLocalDatabase(createFakePlatformServices(storage).database, userId),
+      openUserDatabase({...DEFAULT_USER, id: userId}, storage),
 
     launchApp() {
       appProcess = createAppProcess(storage, {sendRequest, onResponse});

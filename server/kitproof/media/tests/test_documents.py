@@ -5,11 +5,12 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
+from kitproof.certificates.tests.factories import create_certificate
 from kitproof.core.limits import MEGABYTE
 from kitproof.media import preparation
 from kitproof.media.documents import render_document_pages
 from kitproof.media.models import Media
-from kitproof.media.tests.factories import build_image_file, build_pdf, create_document
+from kitproof.media.tests.factories import build_image_file, build_pdf, create_document, create_media
 from kitproof.media.verified_files import verify_stored_files
 
 
@@ -101,3 +102,20 @@ def test_staff_cannot_open_a_document_that_no_record_shares(tenant):
     document = create_document(tenant.supervisor)
 
     assert tenant.staff_client.get(f"/media/{document.id}").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected"), [("evidence", True), ("signature", False), ("document", False)]
+)
+def test_only_a_photo_is_shared_by_its_kind(tenant, kind, expected):
+    media = create_media(tenant.supervisor, kind)
+
+    assert tenant.supervisor_client.get(f"/media/{media.id}").json()["isShared"] is expected
+
+
+def test_document_of_a_certificate_is_shared(tenant):
+    document = create_document(tenant.supervisor)
+
+    create_certificate(tenant, document_keys=[document.id])
+
+    assert tenant.supervisor_client.get(f"/media/{document.id}").json()["isShared"] is True

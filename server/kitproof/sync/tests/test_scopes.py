@@ -28,9 +28,9 @@ def list_scope_names(changes, row):
     return [change["scope"] for change in changes if change["id"] == str(row.id)]
 
 
-def create_open_work(tenant):
+def create_open_work(tenant, team):
     asset = create_asset(tenant)
-    create_assignment(tenant, asset, team=create_staff_team(tenant))
+    create_assignment(tenant, asset, team=team)
     create_assignment(tenant)
     create_loan(tenant)
     create_loan(tenant, borrower_user=create_borrower(tenant))
@@ -51,9 +51,10 @@ def list_records(changes, user):
 @pytest.mark.parametrize("is_delta", [False, True], ids=["full", "delta"])
 def test_scopes_hold_each_record_of_the_working_set_once(tenant, role, is_delta):
     user = getattr(tenant, role)
+    team = create_staff_team(tenant)
     cursor = pull_scopes(user)[1] if is_delta else ""
     working_set_cursor = get_current_cursor(create_client(user)) if is_delta else ""
-    create_open_work(tenant)
+    create_open_work(tenant, team)
 
     changes, _ = pull_scopes(user, cursor)
 

@@ -4,7 +4,6 @@ import {useGetLoanRequestQuery} from '@api/loansApi';
 import ActionButton from '@components/Buttons/ActionButton';
 import UnfinishableDraftBanner from '@components/Drafts/UnfinishableDraftBanner';
 import PendingScreen from '@components/States/PendingScreen';
-import {getRequestPeriod} from '@domain/bookings';
 import {getLendDraftId} from '@domain/lendDraft';
 import {getRequestState} from '@domain/loanRules';
 import {useHasRole} from '@providers/AccountContext';
@@ -63,8 +62,7 @@ const UncollectableRequest = ({draftKey}) => {
       loanRequestId: undefined,
       borrowerUserId: loanRequest.borrowerUserId,
     });
-  const startDay =
-    loanRequest && formatDate(getRequestPeriod(loanRequest).startAt, timeZone);
+  const startDay = loanRequest && formatDate(loanRequest.startAt, timeZone);
   return (
     <ResultScreen
       title={title}

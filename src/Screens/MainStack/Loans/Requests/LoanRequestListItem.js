@@ -4,7 +4,6 @@ import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import BorrowedAssetCard from '../BorrowedAssetCard';
 import LoanBadge from '../LoanBadge';
-import {getRequestPeriod} from '@domain/bookings';
 import {isRequestOpen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestBadge from './LoanRequestBadge';
@@ -15,7 +14,7 @@ const LoanRequestListItem = ({loanRequest, ...cardProps}) => {
   const asset = useLocalRecord('asset', loanRequest.assetId);
   const {readiness} = useRestrictions(asset);
   const isBlocked = isRequestOpen(loanRequest) && readiness === 'blocked';
-  const {startAt, dueAt} = getRequestPeriod(loanRequest);
+  const {startAt, dueAt} = loanRequest;
   const note = isPast(startAt)
     ? t('loanRequest.until', {when: formatDay(dueAt, timeZone)})
     : t('booking.fromNote', {when: formatDay(startAt, timeZone)});

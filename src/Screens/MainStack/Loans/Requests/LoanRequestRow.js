@@ -2,7 +2,6 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import AssetThumbnail from '@components/Assets/AssetThumbnail';
 import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import ListRow from '@components/Cards/ListRow';
-import {getRequestPeriod} from '@domain/bookings';
 import {formatDateTime, isPast} from '@utils/dates';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
@@ -14,7 +13,7 @@ const LoanRequestRow = ({loanRequest}) => {
   const navigation = useNavigation();
   const asset = useLocalRecord('asset', loanRequest.assetId);
   const {timeZone} = useLoanLookups(loanRequest);
-  const {startAt} = getRequestPeriod(loanRequest);
+  const {startAt} = loanRequest;
   // `push`, because the row may be on the record of another request of its booking.
   const openRecord = () =>
     navigation.dispatch(

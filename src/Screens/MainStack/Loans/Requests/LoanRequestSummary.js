@@ -10,7 +10,6 @@ import {useLookup} from '@providers/LookupProvider';
 import BlockingDraftBanner from '@components/Banners/BlockingDraftBanner';
 import {formatDateTime, isPast} from '@utils/dates';
 import {joinDetails} from '@utils/text';
-import {getRequestPeriod} from '@domain/bookings';
 import {describeBlock, getRequestState, isRequestOpen} from '@domain/loanRules';
 import {hasSubmittedBlock} from '@domain/restrictions';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
@@ -50,7 +49,7 @@ const LoanRequestSummary = ({loanRequest, asset, bookingRequests}) => {
   const supervisor = usersById[decidedBy];
   const canceller = usersById[loanRequest.cancelledBy];
   const otherRequests = bookingRequests.slice(1);
-  const {startAt} = getRequestPeriod(loanRequest);
+  const {startAt} = loanRequest;
   const isDeclined = loanRequest.status === 'declined';
   return (
     <>

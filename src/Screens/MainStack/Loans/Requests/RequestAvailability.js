@@ -6,7 +6,6 @@ import {
 } from '@api/loansApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import {listOwnPeriods} from '@domain/bookedPeriods';
-import {getRequestPeriod} from '@domain/bookings';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
@@ -28,7 +27,7 @@ const RequestAvailability = ({loanRequest, asset, bookingRequests}) => {
   const newAsset = useLocalRecord('asset', assetId);
   const tags = {oldTag: asset.assetTag, newTag: newAsset?.assetTag};
   const {id, borrowerUserId, note} = loanRequest;
-  const period = getRequestPeriod(loanRequest);
+  const period = {startAt: loanRequest.startAt, dueAt: loanRequest.dueAt};
 
   // The new request comes first, so that a failure never leaves the borrower with none.
   const [replaceRequest] = useAsyncAction(async () => {

@@ -1,4 +1,4 @@
-import {describeReservation, getRequestPeriod} from '@domain/bookings';
+import {describeReservation} from '@domain/bookings';
 import {describeBlock} from '@domain/loanRules';
 import {listRestrictions} from '@domain/restrictions';
 import {listRecordsByIds} from '@sync/queries/records';
@@ -12,7 +12,7 @@ export const useApprovalRefusals = (loanRequest, bookingRequests) => {
   const assets = useLocalQuery(listRecordsByIds, 'asset', assetIds) ?? [];
   const getUserState = useUserStates();
   const nowMs = useCurrentMinute();
-  const period = getRequestPeriod(loanRequest);
+  const period = {startAt: loanRequest.startAt, dueAt: loanRequest.dueAt};
 
   const describeRefusal = asset => {
     const user = getUserState(asset, loanRequest.borrowerUserId);
