@@ -40,7 +40,7 @@ class CertificateRequirementInputSerializer(CamelCaseSerializer):
 
 
 class CertificateRequirementListField(ReplacedListField):
-    def to_internal_value(self, data: Any) -> dict[UUID, date | None]:
+    def to_internal_value(self, data: Any) -> dict[UUID, date | None]:  # type: ignore[override]
         items = super().to_internal_value(data)
         start_dates = {item["certificate_type_id"]: item["required_from"] for item in items}
         if len(start_dates) < len(items):

@@ -18,7 +18,10 @@ COLUMN_NAMES = sorted({*SOURCES_BY_KEY.values(), "reviewed_flags"} - {"answers",
 
 
 def select_list_values(inspections: QuerySet[Inspection]) -> QuerySet[Inspection, Any]:
-    return inspections.values(*COLUMN_NAMES, encoded_answers=Cast("answers", TextField()))
+    rows: QuerySet[Inspection, Any] = inspections.values(
+        *COLUMN_NAMES, encoded_answers=Cast("answers", TextField())
+    )
+    return rows
 
 
 def build_list_row(values: dict[str, Any], reader: User) -> dict[str, Any]:
