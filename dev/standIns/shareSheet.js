@@ -7,4 +7,9 @@ const downloadFile = ({uri, name}) =>
 export const shareSheet = {
   shareFile: async file => downloadFile(file),
   shareFiles: async files => files.forEach(downloadFile),
+  shareText: async text =>
+    downloadFile({
+      uri: `data:text/plain,${encodeURIComponent(text)}`,
+      name: 'shared-text.txt',
+    }),
 };

@@ -4,4 +4,5 @@ export const MEDIA_TYPES_BY_EXTENSION = {
   json: 'application/json',
   pdf: 'application/pdf',
   png: 'image/png',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };

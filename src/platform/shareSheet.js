@@ -15,4 +15,9 @@ export const shareSheet = {
       failOnCancel: false,
     });
   },
+
+  /** The sheet also offers to copy `text`. */
+  async shareText(text) {
+    await Share.open({message: text, failOnCancel: false});
+  },
 };

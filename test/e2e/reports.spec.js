@@ -54,6 +54,35 @@ test('acceptance 10: three inspections export as three CSV rows', async ({
   ]);
 });
 
+test('the register exports as a workbook, without a period', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await createInspection(admin, asset);
+  await signInUser(page, admin);
+  await openTile(page, 'Reports');
+  await page.getByRole('radio', {name: 'Asset register'}).click();
+  await getText(page, '1 asset to export').waitFor();
+
+  const download = await shareFile(page, 'Export Excel');
+
+  expect(download.suggestedFilename()).toMatch(
+    /^kitproof-assets-\d{4}-\d\d-\d\d\.xlsx$/,
+  );
+});
+
+test('reports of unused features are not offered', async ({page, admin}) => {
+  await signInUser(page, admin);
+
+  await openTile(page, 'Reports');
+
+  await getText(page, 'No checks to export').waitFor();
+  await expect(
+    page.getByRole('radio', {name: /^(Certificates|Qualifications)/}),
+  ).toHaveCount(0);
+});
+
 test('an end date before the start date moves both', async ({page, admin}) => {
   await signInUser(page, admin);
   await openTile(page, 'Reports');

@@ -14,7 +14,7 @@ const offerFile = jest.fn();
 let isAccepted;
 
 NativeModules.RNShare.open.mockImplementation(async ({url, urls, filename}) => {
-  offerFile({uri: Platform.OS === 'ios' ? urls[0] : url, name: filename});
+  offerFile({uri: Platform.OS === 'ios' ? urls?.[0] : url, name: filename});
   return {success: isAccepted};
 });
 
@@ -43,6 +43,12 @@ describe.each([
     ]);
   });
 
+  test('resolves if the user cancels the sharing of text', async () => {
+    isAccepted = false;
+
+    await expect(shareSheet.shareText('abc')).resolves.toBeUndefined();
+  });
+
   test('resolves if the user cancels', async () => {
     isAccepted = false;
 
@@ -55,5 +61,13 @@ test('the adapter passes the media type, by which Android selects the receiving 
 
   expect(NativeModules.RNShare.open.mock.lastCall).toMatchObject([
     {type: 'text/csv'},
+  ]);
+});
+
+test('the adapter passes text as the message', async () => {
+  await adapter.shareText('abc');
+
+  expect(NativeModules.RNShare.open.mock.lastCall).toMatchObject([
+    {message: 'abc'},
   ]);
 });

@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {
+  fillField,
   getButton,
   getText,
   openLink,
@@ -25,6 +26,11 @@ test('reports', async ({page}) => {
   await getText(page, /\d checks to export/).waitFor();
   await captureScreen(page, 'reports');
 
+  await page.getByRole('radio', {name: 'Asset register'}).click();
+  await getText(page, /\d assets to export/).waitFor();
+  await captureScreen(page, 'reports-register');
+
+  await page.getByRole('radio', {name: 'Inspections'}).click();
   await chooseCustomDates(page);
   await pickDate(page, 'To', '2020-01-31');
   await getText(page, 'No checks to export').waitFor();
@@ -41,6 +47,36 @@ test('reports', async ({page}) => {
   await page.route('**/reports/loans.csv*', () => {});
   await pressButton(page, 'Export CSV');
   await captureScreen(page, 'reports-exporting');
+});
+
+test('API keys', async ({page, admin}) => {
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://reports');
+  await getButton(page, /^API keys/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reports-admin');
+
+  await pressButton(page, /^API keys/);
+  await getText(page, 'No API keys yet').waitFor();
+  await captureScreen(page, 'api-keys-empty');
+
+  await pressButton(page, 'Make your first key');
+  await fillField(page, 'Name', 'Power BI safety dashboard');
+  await captureScreen(page, 'api-key-form');
+
+  const oldKey = await admin.sendRequest('POST /api-keys', {
+    name: 'Insurance renewal workbook',
+  });
+  await admin.sendRequest(`POST /api-keys/${oldKey.id}/revoke`);
+  await pressButton(page, 'Make key');
+  await getText(page, 'only once').waitFor();
+  await captureScreen(page, 'api-key-issued');
+
+  await pressButton(page, 'I have saved the key');
+  await getButton(page, /^Revoke Power BI/).waitFor();
+  await captureScreen(page, 'api-keys');
+
+  await pressButton(page, /^Revoke Power BI/);
+  await captureScreen(page, 'api-key-revoke');
 });
 
 test('audit trail', async ({page}) => {

@@ -20,6 +20,7 @@ const listServerScreens = asset => [
   {name: 'analytics', link: 'analytics'},
   {name: 'team-performance', link: 'team-performance'},
   {name: 'reports', link: 'reports'},
+  {name: 'api-keys', link: 'api-keys'},
   {name: 'audit', link: 'audit'},
   {name: 'data-requests', link: 'data-requests'},
   {name: 'data-request', link: `data-requests/${ABSENT_ID}`},

@@ -30,7 +30,8 @@ from kitproof.reports.tabular.workbooks import MAX_COLUMN_COUNT, write_workbook
 from kitproof.verification.records import Mismatch
 
 MAX_PDF_ROW_COUNT = 5000
-MAX_XLSX_ROW_COUNT = 100_000
+# Nothing is sent until a workbook is complete, and Power Query times out after 100 s.
+MAX_XLSX_ROW_COUNT = 50_000
 REPORT_CLASSES: dict[str, type[Report]] = {
     report_class.report_type: report_class
     for report_class in (

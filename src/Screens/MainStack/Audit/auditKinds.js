@@ -39,7 +39,7 @@ export const AUDIT_KINDS = {
   },
   shifts: {entities: ['shift', 'hrConnection'], icon: 'calendar-clock'},
   organisation: {
-    entities: ['organisation', 'site', 'importMapping'],
+    entities: ['organisation', 'site', 'importMapping', 'apiKey'],
     icon: 'domain',
   },
   media: {entities: ['media'], icon: 'image-outline'},

@@ -9,7 +9,8 @@ const BYTES_PER_MEGABYTE = 1000 * 1000;
 /** @param props.report the result of `useReportExport` */
 const ReportStatusBanner = ({type, period, report}) => {
   const {t} = useTranslation();
-  const {rowCount, pdfRefusal, error, receivedByteCount} = report;
+  const {rowCount, refusalsByFormat, error, receivedByteCount} = report;
+  const periodText = period ? formatPeriod(period) : t('reports.present');
 
   if (report.exportingFormat) {
     const megabytes = (receivedByteCount / BYTES_PER_MEGABYTE).toFixed(1);
@@ -39,11 +40,15 @@ const ReportStatusBanner = ({type, period, report}) => {
       <Banner
         icon="timer-sand"
         title={t('reports.counting')}
-        message={formatPeriod(period)}
+        message={periodText}
       />
     );
   }
-  const warning = rowCount === 0 ? t('reports.emptyHint') : pdfRefusal;
+  const emptyHint = t(
+    period ? 'reports.emptyHint' : 'reports.emptyRegisterHint',
+  );
+  const warning =
+    rowCount === 0 ? emptyHint : refusalsByFormat.xlsx || refusalsByFormat.pdf;
   return (
     <Banner
       tone={warning ? 'warning' : 'info'}
@@ -52,7 +57,7 @@ const ReportStatusBanner = ({type, period, report}) => {
         count: rowCount,
         total: formatCount(rowCount),
       })}
-      message={warning || formatPeriod(period)}
+      message={warning || periodText}
     />
   );
 };

@@ -3,25 +3,30 @@ import {View} from 'react-native';
 import SectionCard from '@components/Cards/SectionCard';
 import OptionRow from '@components/Forms/OptionRow';
 import IconCircle from '@components/Icons/IconCircle';
+import {useLookup} from '@providers/LookupProvider';
+import {hasCertificates} from '@sync/queries/certificates';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {REPORT_TYPES} from './reportTypes';
 
-const ICONS_BY_TYPE = {
-  inspections: {icon: 'clipboard-check-outline', fill: 'success'},
-  loans: {icon: 'swap-horizontal', fill: 'primary'},
-  issues: {icon: 'alert-outline', fill: 'danger'},
-  certificates: {icon: 'file-certificate-outline', fill: 'teal'},
-  qualifications: {icon: 'card-account-details-outline', fill: 'overdue'},
-  audit: {icon: 'history', fill: 'purple'},
+/** Omits the type of a feature that the organisation does not use. */
+const useOfferedTypes = () => {
+  const isUnusedByType = {
+    certificates: !useLocalQuery(hasCertificates),
+    qualifications: useLookup('qualification').list.length === 0,
+  };
+  return Object.entries(REPORT_TYPES).filter(([type]) => !isUnusedByType[type]);
 };
 
 const ReportTypeField = ({value, onChange}) => {
   const {t} = useTranslation();
+  const offeredTypes = useOfferedTypes();
   return (
     <View role="radiogroup" aria-label={t('reports.type')}>
       <SectionCard>
-        {Object.entries(ICONS_BY_TYPE).map(([type, iconProps]) => (
+        {offeredTypes.map(([type, {icon, fill}]) => (
           <OptionRow
             key={type}
-            leading={<IconCircle {...iconProps} />}
+            leading={<IconCircle icon={icon} fill={fill} />}
             title={t(`reports.types.${type}.label`)}
             subtitle={t(`reports.types.${type}.hint`)}
             isSelected={type === value}

@@ -2,28 +2,42 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
+import ListRow from '@components/Cards/ListRow';
+import SectionCard from '@components/Cards/SectionCard';
 import PeriodField from '@components/Forms/PeriodField';
 import SiteFilterField from '@components/Forms/SiteFilterField';
 import ScreenHeader from '@components/Header/ScreenHeader';
+import IconCircle from '@components/Icons/IconCircle';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import TwoColumns from '@components/Layout/TwoColumns';
 import {useFontScale} from '@components/Text/useFontScale';
+import {useHasRole} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {getPresetPeriod} from '@utils/periods';
 import ReportStatusBanner from './ReportStatusBanner';
 import ReportTypeField from './ReportTypeField';
+import {REPORT_TYPES} from './reportTypes';
+import {API_KEYS_ROUTE} from './routeNames';
 import {useReportExport} from './useReportExport';
 
 // With larger text, a status fixed above the buttons would cover most of the form.
 const MAX_FIXED_STATUS_FONT_SCALE = 1.4;
+const FORMATS = ['csv', 'xlsx', 'pdf'];
 
-const Reports = () => {
+/** `route.params` can preselect `type` and `siteId`. */
+const Reports = ({navigation, route}) => {
   const {t} = useTranslation();
-  const [type, setType] = useState('inspections');
-  const [period, setPeriod] = useState(() => getPresetPeriod('last30Days'));
-  const [siteId, setSiteId] = useState(null);
+  const isAdmin = useHasRole('admin');
+  const [type, setType] = useState(route.params?.type ?? 'inspections');
+  const [chosenPeriod, setChosenPeriod] = useState(() =>
+    getPresetPeriod('last30Days'),
+  );
+  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
   const site = useLookup('site').byId[siteId];
-  const report = useReportExport(type, {...period, siteId});
+  const {hasPeriod = true, hasSite = true} = REPORT_TYPES[type];
+  const period = hasPeriod ? chosenPeriod : null;
+  const report = useReportExport(type, period, siteId);
   const isStatusFixed = useFontScale() <= MAX_FIXED_STATUS_FONT_SCALE;
 
   const status = (
@@ -32,18 +46,39 @@ const Reports = () => {
   const footer = (
     <>
       {isStatusFixed && <View style={styles.status}>{status}</View>}
-      <ActionButton
-        variant="secondary"
-        label={t('reports.exportCsv')}
-        isLoading={report.exportingFormat === 'csv'}
-        onPress={() => report.exportReport('csv')}
-      />
-      <ActionButton
-        label={t('reports.exportPdf')}
-        isLoading={report.exportingFormat === 'pdf'}
-        disabledReason={report.pdfRefusal}
-        onPress={() => report.exportReport('pdf')}
-      />
+      {FORMATS.map(format => (
+        <ActionButton
+          key={format}
+          variant={format === 'pdf' ? 'primary' : 'secondary'}
+          label={t(`reports.export.${format}`)}
+          isLoading={report.exportingFormat === format}
+          disabledReason={report.refusalsByFormat[format]}
+          onPress={() => report.exportReport(format)}
+        />
+      ))}
+    </>
+  );
+  const filters = (
+    <>
+      {hasPeriod && (
+        <PeriodField
+          value={chosenPeriod}
+          timeZone={site?.timeZone}
+          onChange={setChosenPeriod}
+        />
+      )}
+      {hasSite && <SiteFilterField value={siteId} onChange={setSiteId} />}
+      {!isStatusFixed && status}
+      {isAdmin && (
+        <SectionCard>
+          <ListRow
+            leading={<IconCircle icon="key-outline" />}
+            title={t('routes.ApiKeys')}
+            subtitle={t('apiKeys.linkHint')}
+            onPress={() => navigation.navigate(API_KEYS_ROUTE)}
+          />
+        </SectionCard>
+      )}
     </>
   );
 
@@ -51,17 +86,11 @@ const Reports = () => {
     <ScreenLayout
       header={<ScreenHeader title={t('routes.Reports')} />}
       footer={footer}>
-      <ScrollContent onRefresh={report.refetch}>
-        <ReportTypeField value={type} onChange={setType} />
-        <PeriodField
-          value={period}
-          timeZone={site?.timeZone}
-          onChange={setPeriod}
+      <ScrollContent isWide onRefresh={report.refetch}>
+        <TwoColumns
+          start={<ReportTypeField value={type} onChange={setType} />}
+          end={filters}
         />
-        {type !== 'qualifications' && (
-          <SiteFilterField value={siteId} onChange={setSiteId} />
-        )}
-        {!isStatusFixed && status}
       </ScrollContent>
     </ScreenLayout>
   );

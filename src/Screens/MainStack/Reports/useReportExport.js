@@ -1,12 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetReportSizeQuery} from '@api/reportsApi';
+import {getCurrentTime} from '@utils/clock';
 import {useFileExport} from '@utils/Hooks/useFileExport';
 import {formatCount} from '@utils/numbers';
+import {getCalendarDate} from '@utils/periods';
 
-/** `params` is `{startDate, endDate, siteId?}`. `rowCount` is undefined until it has loaded. */
-export const useReportExport = (type, params) => {
+/** `period` is null for a report of the present. `rowCount` is undefined until it has loaded. */
+export const useReportExport = (type, period, siteId) => {
   const {t} = useTranslation();
+  const params = {...period, siteId};
   const {
     currentData: size,
     error,
@@ -18,20 +21,28 @@ export const useReportExport = (type, params) => {
 
   const exportReport = format => {
     if (!isExporting) {
+      const dates = period
+        ? `${period.startDate}-to-${period.endDate}`
+        : getCalendarDate(getCurrentTime());
       setLastFormat(format);
       exportFile({
         url: `/reports/${type}.${format}`,
         params,
-        fileName: `kitproof-${type}-${params.startDate}-to-${params.endDate}.${format}`,
+        fileName: `kitproof-${type}-${dates}.${format}`,
       });
     }
   };
 
+  const describeRefusal = (format, maxRowCount) =>
+    size?.rowCount > maxRowCount &&
+    t(`reports.limits.${format}`, {limit: formatCount(maxRowCount)});
+
   return {
     rowCount: size?.rowCount,
-    pdfRefusal:
-      size?.rowCount > size?.maxPdfRowCount &&
-      t('reports.pdfLimit', {limit: formatCount(size.maxPdfRowCount)}),
+    refusalsByFormat: {
+      xlsx: describeRefusal('xlsx', size?.maxXlsxRowCount),
+      pdf: describeRefusal('pdf', size?.maxPdfRowCount),
+    },
     error: isFetching ? undefined : error,
     refetch,
     exportingFormat: isExporting ? lastFormat : null,
