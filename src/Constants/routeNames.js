@@ -41,6 +41,7 @@ export const ROUTES = {
   NOTIFICATION_LIST: 'NotificationList',
   SHIFTS: 'Shifts',
   IMPORT_FILE: 'ImportFile',
+  REPORTS: 'Reports',
   TEMPLATES: 'Templates',
   USER_DIRECTORY: 'UserDirectory',
   USER_DETAIL: 'UserDetail',

@@ -127,7 +127,11 @@ export const createFakePlatformServices = (device = createFakeDevice()) => {
     },
     pushService: createFakePushService(),
     systemNotifications: createFakeSystemNotifications(),
-    shareSheet: {shareFile: jest.fn(), shareFiles: jest.fn()},
+    shareSheet: {
+      shareFile: jest.fn(),
+      shareFiles: jest.fn(),
+      shareText: jest.fn(),
+    },
     DateTimePicker: 'DateTimePicker',
     // A test scans with `fireEvent(view, 'code', text)`.
     ScannerView: 'ScannerView',

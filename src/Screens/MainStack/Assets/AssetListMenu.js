@@ -34,6 +34,13 @@ const AssetListMenu = ({onStartSelection}) => {
               navigation.navigate(ROUTES.IMPORT_FILE, {kind: 'assets'}),
           },
           {
+            icon: 'file-download-outline',
+            label: t('reports.exportRegister'),
+            hint: t('reports.exportRegisterHint'),
+            onPress: () =>
+              navigation.navigate(ROUTES.REPORTS, {type: 'assets'}),
+          },
+          {
             icon: 'qrcode',
             label: t('labels.title'),
             hint: t('labels.menuHint'),

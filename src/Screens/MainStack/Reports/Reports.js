@@ -24,8 +24,10 @@ import {useReportExport} from './useReportExport';
 // With larger text, a status fixed above the buttons would cover most of the form.
 const MAX_FIXED_STATUS_FONT_SCALE = 1.4;
 const FORMATS = ['csv', 'xlsx', 'pdf'];
+// With a fixed basis, the spinner in one button does not wrap the row.
+const BUTTON_BASIS = 96;
 
-/** `route.params` can preselect `type` and `siteId`. */
+/** `route.params.type` preselects a report. */
 const Reports = ({navigation, route}) => {
   const {t} = useTranslation();
   const isAdmin = useHasRole('admin');
@@ -33,12 +35,13 @@ const Reports = ({navigation, route}) => {
   const [chosenPeriod, setChosenPeriod] = useState(() =>
     getPresetPeriod('last30Days'),
   );
-  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
+  const [siteId, setSiteId] = useState(null);
   const site = useLookup('site').byId[siteId];
   const {hasPeriod = true, hasSite = true} = REPORT_TYPES[type];
   const period = hasPeriod ? chosenPeriod : null;
   const report = useReportExport(type, period, siteId);
-  const isStatusFixed = useFontScale() <= MAX_FIXED_STATUS_FONT_SCALE;
+  const fontScale = useFontScale();
+  const isStatusFixed = fontScale <= MAX_FIXED_STATUS_FONT_SCALE;
 
   const status = (
     <ReportStatusBanner type={type} period={period} report={report} />
@@ -53,6 +56,7 @@ const Reports = ({navigation, route}) => {
           label={t(`reports.export.${format}`)}
           isLoading={report.exportingFormat === format}
           disabledReason={report.refusalsByFormat[format]}
+          style={{flexBasis: BUTTON_BASIS * fontScale}}
           onPress={() => report.exportReport(format)}
         />
       ))}

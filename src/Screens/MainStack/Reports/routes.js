@@ -1,3 +1,4 @@
+import {ROUTES} from '@constants/routeNames';
 import ApiKeyForm from './ApiKeyForm';
 import ApiKeys from './ApiKeys';
 import Reports from './Reports';
@@ -5,7 +6,7 @@ import {API_KEY_FORM_ROUTE, API_KEYS_ROUTE} from './routeNames';
 
 export default [
   {
-    name: 'Reports',
+    name: ROUTES.REPORTS,
     component: Reports,
     minimumRole: 'supervisor',
     tile: {icon: 'file-chart-outline', fill: 'overdue'},
