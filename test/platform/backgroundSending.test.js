@@ -27,6 +27,11 @@ let sessionManager;
 const listRequestedPaths = () =>
   handleNativeRequest.mock.calls.map(([{url}]) => new URL(url).pathname);
 
+const listScheduledTitles = async () =>
+  (await NativeModules.NotifeeApiModule.getTriggerNotifications()).map(
+    ({notification}) => notification.title,
+  );
+
 const runTaskInNewProcess = async () => {
   screen.unmount();
   restartProcess();
@@ -70,6 +75,18 @@ test.each(['off', 'on'])(
     );
   },
 );
+
+test('an unsent failure has reminders', async () => {
+  expect(await listScheduledTitles()).toContain('A fault has not been sent');
+});
+
+test('a run that sends the failure cancels its reminders', async () => {
+  await runTaskInNewProcess();
+
+  expect(await listScheduledTitles()).not.toContain(
+    'A fault has not been sent',
+  );
+});
 
 test('the screens open in a process that a run has started', async () => {
   await runTaskInNewProcess();

@@ -1,3 +1,4 @@
+import {startUnsentFailureReminders} from '@sync/unsentFailureReminders';
 import {createRuntime} from './createRuntime';
 
 /**
@@ -6,8 +7,14 @@ import {createRuntime} from './createRuntime';
  */
 export const startRuntime = ({apiUrl, platformServices}) => {
   const runtime = createRuntime({apiUrl, platformServices});
-  platformServices.backgroundTask.registerTask(
-    runtime.sessionManager.synchroniseDevice,
+  const {deviceSync, synchroniseDevice} = runtime.sessionManager;
+  const updateReminders = startUnsentFailureReminders({
+    deviceSync,
+    platformServices,
+  });
+  // The system may suspend the process as soon as the task has settled.
+  platformServices.backgroundTask.registerTask(() =>
+    synchroniseDevice().finally(updateReminders),
   );
   return runtime;
 };
