@@ -1,9 +1,10 @@
 import {applyMigrations, getSchemaVersion} from './migrations/applyMigrations';
 import {CREATE_DEVICE_TABLES} from './migrations/createDeviceTables';
 import {importLegacyDatabases} from './migrations/importLegacyDatabases';
+import {LIMIT_INDEXES_TO_ASSETS} from './migrations/limitIndexesToAssets';
 
 /** See `applyMigrations`. A released migration never changes: append a new one. */
-export const MIGRATIONS = [CREATE_DEVICE_TABLES];
+export const MIGRATIONS = [CREATE_DEVICE_TABLES, LIMIT_INDEXES_TO_ASSETS];
 
 export const migrateSchema = async (connection, databaseService) => {
   const storedVersion = await getSchemaVersion(connection);

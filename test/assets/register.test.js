@@ -1,6 +1,6 @@
 import {getRegisterPage, listRegisterIds} from '@sync/queries/assetRegister';
-import {buildWorkingSetStatements} from '@sync/workingSet';
 import {buildAsset, buildSchedule} from '../fakes/assets';
+import {storeChanges} from '../fakes/database';
 import {startEngine} from '../sync/support';
 
 const NOW_MS = Date.parse('2030-06-14T08:00:00Z');
@@ -57,9 +57,7 @@ beforeAll(async () => {
       records.map(record => ({entity, id: record.id, record})),
   );
   database = (await startEngine()).database;
-  await database.runTransaction(() =>
-    buildWorkingSetStatements(database, {changes}),
-  );
+  await storeChanges(database, changes);
 });
 
 const getPage = filters =>

@@ -1,5 +1,6 @@
 import {getRecord} from '@sync/queries/records';
 import {createEnvironment} from '../session/support';
+import {buildChange, SUPERVISOR_SCOPE} from './sharedDeviceSupport';
 import {buildFailure, throwNetworkError} from './support';
 
 jest.mock('@session/passwordHash');
@@ -100,6 +101,21 @@ test('an outbox whose token is gone resumes when its author signs in again', asy
       ({body}) => body.clientId === FAILURE.id,
     ),
   ).toMatchObject([{url: '/issues', token: 'access-sam'}]);
+});
+
+test('Staff do not read the loans of a Supervisor who has signed out', async () => {
+  const {server} = environment;
+  server.profilesById.priya = {role: 'supervisor'};
+  server.changes = [buildChange(SUPERVISOR_SCOPE, 'loan', {id: 'loan'})];
+  await switchUser('priya');
+  const supervisorDatabase = getSyncEngine().database;
+
+  await switchUser('sam');
+
+  expect([
+    await getRecord(supervisorDatabase, 'loan', 'loan'),
+    await getRecord(getSyncEngine().database, 'loan', 'loan'),
+  ]).toEqual([{id: 'loan'}, null]);
 });
 
 test('sign-out deletes exported files', async () => {

@@ -6,6 +6,7 @@ import {LEGACY_MIGRATIONS} from '@sync/migrations/legacySchema';
 import {listUnsentEntries} from '@sync/outboxStore';
 import {getRecord, listRecords} from '@sync/queries/records';
 import {getRound} from '@sync/rounds';
+import {MIGRATIONS} from '@sync/schema';
 import {getLastSyncedAt} from '@sync/scopeStates';
 import {openUserDatabase} from '../fakes/database';
 import {
@@ -192,8 +193,9 @@ describe('with an older and a newer database', () => {
   });
 
   describe('and an interrupted upgrade', () => {
-    // One creates the device's tables, three migrate each legacy database, two import and delete it, and one rebuilds.
-    const WRITE_COUNT = 12;
+    // Each legacy database is also imported and deleted, and the last write rebuilds the records.
+    const WRITE_COUNT =
+      MIGRATIONS.length + 2 * (LEGACY_MIGRATIONS.slice(1).length + 2) + 1;
 
     /** Fails every write after the first `writeCount`, as a full disk or a killed process does. */
     const upgradePartially = writeCount => {

@@ -14,7 +14,6 @@ const selectValue = async (connection, sql, parameters = []) => {
 
 const openLegacyDatabase = async (databaseService, name) => {
   const legacyConnection = await databaseService.openConnection(name);
-  await applyMigrations(legacyConnection, LEGACY_MIGRATIONS);
   const id = name.slice(LEGACY_NAME_PREFIX.length);
   const organisation = await selectValue(
     legacyConnection,
@@ -122,6 +121,7 @@ const importLegacyDatabase = async (connection, legacyDatabase) => {
     [marker.user_id, marker.key],
   );
   if (!isImported) {
+    await applyMigrations(legacyDatabase.legacyConnection, LEGACY_MIGRATIONS);
     await connection.executeBatch([
       ...(await buildRecordImport(connection, legacyDatabase)),
       ...(await buildUserRowImport(connection, legacyDatabase)),
