@@ -1,8 +1,8 @@
 import {readdir} from '@dr.pogodin/react-native-fs';
 import {open} from '@op-engineering/op-sqlite';
+import {DATABASE_DIRECTORY} from '@constants/directories';
 import {createDirectory} from './files';
 
-const DATABASE_DIRECTORY = 'databases';
 const FILE_SUFFIX = '.sqlite';
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',

@@ -38,9 +38,10 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     session,
   });
 
+  /** It does not wait for the revocation, which can hang on a weak signal. */
   const signOutUser = async userId => {
     await transitions.signOutUser(userId);
-    await accounts.revokeSignedOutTokens();
+    accounts.revokeSignedOutTokens();
   };
 
   const rosterMonitor = createRosterMonitor({
@@ -75,14 +76,12 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     signOutUser,
     deviceSync: accounts.deviceSync,
     reportForeignDraft: accounts.deviceSync.reportForeignDraft,
-    subscribeToAccounts: accounts.subscribeToAccounts,
     subscribeToSignOut: transitions.subscribeToSignOut,
     getActiveAccount: session.getAccount,
     getTemporaryPassword: session.getTemporaryPassword,
     lockSession: session.lockSession,
     requestPassword: session.requestPassword,
     cancelPasswordRequest: () => session.setPasswordVerified(false),
-    endSession: () => signOutUser(),
 
     ...createUnlockMethods({
       accounts,
@@ -120,6 +119,11 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
         await createOrganisation(anonymousClient, registration),
         registration.password,
       ),
+
+    async endSession() {
+      await transitions.signOutUser();
+      await accounts.revokeSignedOutTokens();
+    },
 
     async changePassword({currentPassword, newPassword}) {
       const {userId, credentials, httpClient} = session.getAccount();

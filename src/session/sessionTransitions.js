@@ -70,6 +70,7 @@ export const createSessionTransitions = ({
   };
 
   return {
+    /** Wraps `operation` so that it overlaps no other transition. */
     defineTransition,
 
     /** `listener()` runs at sign-out while the user's account is still active. It is not awaited. */

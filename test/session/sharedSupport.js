@@ -8,7 +8,7 @@ jest.mock('@session/passwordHash', () => {
 
 export const PIN = '482915';
 
-export const enrolUser = async (app, userId) => {
+const enrolUser = async (app, userId) => {
   await app.signInUser(userId);
   await app.sessionManager.savePin(PIN);
   await app.sessionManager.switchUser();

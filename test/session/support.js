@@ -133,15 +133,17 @@ export const createEnvironment = () => {
   let runtime = null;
   const stopApp = () => runtime?.sessionManager.stopAccounts();
 
-  const launchApp = async ({sensorStatus = 'available'} = {}) => {
+  const launchApp = async ({
+    sensorStatus = 'available',
+    alterServices,
+  } = {}) => {
     stopApp();
     const platformServices = createFakePlatformServices(device);
     platformServices.network.httpAdapter = server.httpAdapter;
     platformServices.biometrics.getSensor = async () => ({
       status: sensorStatus,
     });
-    jest.spyOn(platformServices.credentialStore, 'getItem');
-    jest.spyOn(platformServices.database, 'openConnection');
+    alterServices?.(platformServices);
     runtime = createRuntime({apiUrl: 'http://server.test', platformServices});
     const {sessionManager, store} = runtime;
     await sessionManager.restoreSession();
