@@ -6,6 +6,8 @@ import {createDirectory} from './files';
 const FILE_SUFFIX = '.sqlite';
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
+  // Without a limit, the log keeps the size of the largest transaction, which after an upgrade is the whole register.
+  'journal_size_limit = 4194304',
   // A committed record must survive a loss of power. On iOS, only fullfsync flushes the storage's cache.
   'synchronous = FULL',
   'fullfsync = ON',
