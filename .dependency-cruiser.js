@@ -7,7 +7,7 @@ const FEATURE_LAYERS = [
   ['Insights', 'Users', 'Privacy', 'Imports', 'Templates'],
   ['Assignments'],
   ['Rounds'],
-  ['Inspections', 'Loans', 'Audit'],
+  ['Inspections', 'Loans', 'Audit', 'Identify'],
 ];
 
 const FEATURE_ROOT = '^src/Screens/(?:BottomTabs|MainStack)';
