@@ -26,6 +26,8 @@ const env = {
   PREVIEW_PORT: ENVIRONMENT.TEST_PREVIEW_PORT,
   EMAIL_URL: `smtp://${smtpAddress}`,
   S3_BUCKET: '',
+  // Playwright answers a checklist faster than a person can.
+  MIN_SECONDS_PER_PASSED_ITEM: '0',
 };
 
 fs.rmSync(mailDirectory, {recursive: true, force: true});

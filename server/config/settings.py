@@ -170,6 +170,9 @@ ORGANISATION_CONCURRENCY_DURING_IMPORT: int | None = env.int(
     "ORGANISATION_CONCURRENCY_DURING_IMPORT", default=None
 )
 
+# A faster inspection is flagged for review. 0 flags none.
+MIN_SECONDS_PER_PASSED_ITEM: float = env.float("MIN_SECONDS_PER_PASSED_ITEM", default=2)
+
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(seconds=env.int("ACCESS_TOKEN_SECONDS", default=15 * 60)),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=90),

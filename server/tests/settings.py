@@ -22,5 +22,7 @@ os.environ.update(
 from config.settings import *  # noqa: E402, F403
 
 SECURE_SSL_REDIRECT = False
+# The factories submit an inspection at the instant of its start.
+MIN_SECONDS_PER_PASSED_ITEM = 0
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 RATE_LIMITS = dict.fromkeys(RATE_LIMITS, "1000000/minute")  # noqa: F405

@@ -122,6 +122,7 @@ class RecordFlag(models.TextChoices):
     CRITICAL_ITEMS_SKIPPED = "critical_items_skipped"
     STARTED_BEFORE_REPAIR = "started_before_repair"
     ANSWERS_STALE = "answers_stale"
+    DURATION_IMPLAUSIBLE = "duration_implausible"
     METER_READING_LOWER = "meter_reading_lower"
     METER_READING_HIGH = "meter_reading_high"
     SIGNATURE_BLANK = "signature_blank"

@@ -28,6 +28,7 @@ CHOICE_LABELS: dict[str, str] = {
     RecordFlag.CRITICAL_ITEMS_SKIPPED: "Every critical item marked N/A",
     RecordFlag.STARTED_BEFORE_REPAIR: "Started before the repair",
     RecordFlag.ANSWERS_STALE: "Started over 12 hours before it was submitted",
+    RecordFlag.DURATION_IMPLAUSIBLE: "Finished unusually quickly",
     RecordFlag.METER_READING_LOWER: "Meter reading lower than the last",
     RecordFlag.METER_READING_HIGH: "Meter reading higher than expected",
     RecordFlag.SIGNATURE_BLANK: "Signature is blank",

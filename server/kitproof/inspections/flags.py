@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from django.conf import settings
+
 from kitproof.assets.flags import compute_condition_flags, compute_record_flags
 from kitproof.core.models import RecordFlag
 from kitproof.inspections.models import Inspection
@@ -21,6 +23,7 @@ def compute_inspection_flags(inspection: Inspection, answered_items: list[Answer
         ),
         RecordFlag.STARTED_BEFORE_REPAIR: is_started_before_repair(inspection),
         RecordFlag.ANSWERS_STALE: inspection.duration > MAX_ANSWER_AGE,
+        RecordFlag.DURATION_IMPLAUSIBLE: is_duration_implausible(inspection),
         RecordFlag.ASSIGNMENT_CLOSED: assignment is not None and not assignment.is_open,
         RecordFlag.TEMPLATE_OUTDATED: inspection.template_version < get_expected_version(inspection),
     }
@@ -32,6 +35,13 @@ def compute_inspection_flags(inspection: Inspection, answered_items: list[Answer
         *record_flags,
         *compute_condition_flags(inspection.ai_condition),
     ]
+
+
+def is_duration_implausible(inspection: Inspection) -> bool:
+    """Failed items need no time, because a restarted draft keeps their answers."""
+    passed_item_count = inspection.assessed_item_count - len(inspection.failed_item_labels)
+    min_duration = timedelta(seconds=passed_item_count * settings.MIN_SECONDS_PER_PASSED_ITEM)
+    return not inspection.is_blocking and inspection.duration < min_duration
 
 
 def get_expected_version(inspection: Inspection) -> int:

@@ -181,7 +181,7 @@ class Loan(BorrowerEntity, FieldRecord):
             models.Index(
                 "organisation",
                 build_interval_end("returned_at"),
-                include=["out_at", "returned_at", "asset", "site"],
+                include=["out_at", "returned_at", "written_off_at", "asset", "site"],
                 name="loan_interval_index",
             ),
         ]

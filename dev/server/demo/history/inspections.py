@@ -41,6 +41,8 @@ MINOR_ISSUES = [
     ("PL-002", 9, "low", "Handle grip is torn", None),
 ]
 OVERDUE_TAGS = ["FL-002", "LD-021"]
+# Its inspection of two days ago is flagged DURATION_IMPLAUSIBLE.
+FAST_INSPECTION_TAG = "PT-044"
 READINGS_BY_UNIT = {"%": 85, "mm": 1010}
 FINAL_METER_HOURS = 2140
 DAILY_METER_HOURS = 5
@@ -52,6 +54,12 @@ def build_events(demo: Demo) -> Iterator[Event]:
             if equipment.asset_tag not in OVERDUE_TAGS or days_ago > 9:
                 at = demo.get_time(days_ago, demo.random.uniform(7, 8.5))
                 yield Event(at, partial(inspect_if_due, demo, equipment))
+    yield Event(
+        demo.get_time(2, 15.4),
+        partial(
+            inspect_asset, demo, EQUIPMENT_BY_TAG[FAST_INSPECTION_TAG], {}, duration=timedelta(seconds=6)
+        ),
+    )
     for tag, days_ago, item_index, note, repair in FAILURES:
         yield Event(
             demo.get_time(days_ago, 10.7),
@@ -89,6 +97,7 @@ def inspect_asset(
     *,
     template_name: str | None = None,
     reading: int | None = None,
+    duration: timedelta = timedelta(minutes=3),
 ) -> None:
     asset = demo.get_asset(equipment.asset_tag)
     template = (
@@ -113,7 +122,7 @@ def inspect_asset(
         location_reason="Checked at the customer's site" if is_off_site else "",
         photo_keys=[upload_picture(inspector, render_condition_photo(equipment), "evidence")],
         ai_condition=build_condition(asset, score),
-        started_at=timezone.now() - timedelta(minutes=3),
+        started_at=timezone.now() - duration,
         submitted_at=timezone.now(),
     )
 
