@@ -50,10 +50,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /analytics/assignments:
+    get:
+      operationId: analytics_assignments_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: isDone
+        schema:
+          type: boolean
+      - in: query
+        name: outcome
+        schema:
+          type: string
+          enum:
+          - cancelled
+          - late
+          - missed
+          - not_yet_due
+          - on_time
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCountedAssignmentList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /analytics/idle-assets:
     get:
       operationId: analytics_idle_assets_list
-      description: List the assets that were not on loan at any time in the period.
       parameters:
       - name: cursor
         required: false
@@ -101,6 +176,387 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedAssetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/inspections:
+    get:
+      operationId: analytics_inspections_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: failedItemLabel
+        schema:
+          type: string
+      - in: query
+        name: hasFailedItems
+        schema:
+          type: boolean
+      - in: query
+        name: hasMeterHours
+        schema:
+          type: boolean
+      - in: query
+        name: locationVerified
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: result
+        schema:
+          type: string
+          x-spec-enum-id: b6a4d68321b9dbff
+          enum:
+          - fail
+          - pass
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInspectionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/loans:
+    get:
+      operationId: analytics_loans_list
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLoanList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/outages:
+    get:
+      operationId: analytics_outages_list
+      description: List the assets that were out of service in the period, each with
+        those times.
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetOutagesList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/resolved-issues:
+    get:
+      operationId: analytics_resolved_issues_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: severity
+        schema:
+          type: string
+          x-spec-enum-id: e88e28221543c897
+          enum:
+          - critical
+          - high
+          - low
+          - medium
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIssueList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/sites:
+    get:
+      operationId: analytics_sites_retrieve
+      description: Return the figures of each site, ordered by name.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteComparison'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /analytics/write-offs:
+    get:
+      operationId: analytics_write_offs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: outcome
+        schema:
+          type: string
+          x-spec-enum-id: 25b88e7cc4ad27f7
+          enum:
+          - destroyed
+          - lost
+          - stolen
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLoanList'
           description: ''
         default:
           description: Error
@@ -7344,6 +7800,23 @@ components:
       required:
       - conditions
       - usageWeeks
+    AssetOutages:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the asset.
+        outages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Outage'
+          description: Clipped to the elapsed part of the period.
+      required:
+      - id
+      - outages
     AssetPreview:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -8670,6 +9143,155 @@ components:
           description: The code of a 422 from `POST /assess`.
       required:
       - score
+    CountedAssignment:
+      type: object
+      description: '`outcome` is as of the end of the period. The `counted` fields
+        are as of when it fell due.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        assetId:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateId:
+          type: string
+          format: uuid
+          readOnly: true
+        templateVersion:
+          type: integer
+          readOnly: true
+        assigneeUserId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        teamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        dueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        dueReading:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        remindAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - overdue
+          - cancelled
+          type: string
+          x-spec-enum-id: 0f5c560cc772ab8b
+          readOnly: true
+          default: pending
+        isRecurring:
+          type: boolean
+          readOnly: true
+        scheduleId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        startedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        inspectionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        outcome:
+          enum:
+          - on_time
+          - late
+          - missed
+          - not_yet_due
+          - cancelled
+          type: string
+          x-spec-enum-id: 8c32caffbd17f7cc
+          readOnly: true
+        countedDueAt:
+          type: string
+          format: date-time
+          readOnly: true
+        countedSiteId:
+          type: string
+          format: uuid
+          readOnly: true
+        countedUserId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        countedTeamId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - assetId
+      - assigneeUserId
+      - completedAt
+      - completedBy
+      - countedDueAt
+      - countedSiteId
+      - countedTeamId
+      - countedUserId
+      - createdAt
+      - dueAt
+      - dueReading
+      - id
+      - inspectionId
+      - isRecurring
+      - outcome
+      - remindAt
+      - scheduleId
+      - siteId
+      - startedAt
+      - startedBy
+      - status
+      - teamId
+      - templateId
+      - templateVersion
     CredentialsRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -9584,12 +10206,13 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - duration_implausible
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
             - photo_unrelated
             type: string
-            x-spec-enum-id: 0ea5bfcb6adc7af7
+            x-spec-enum-id: ee0d58dd384bb886
           readOnly: true
         failedItemLabels:
           type: array
@@ -9932,12 +10555,13 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - duration_implausible
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
             - photo_unrelated
             type: string
-            x-spec-enum-id: 0ea5bfcb6adc7af7
+            x-spec-enum-id: ee0d58dd384bb886
           readOnly: true
         acknowledgedBy:
           type: string
@@ -10210,12 +10834,13 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - duration_implausible
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
             - photo_unrelated
             type: string
-            x-spec-enum-id: 0ea5bfcb6adc7af7
+            x-spec-enum-id: ee0d58dd384bb886
           description: As they were when it was stored.
       required:
       - conditionScore
@@ -10396,12 +11021,13 @@ components:
             - critical_items_skipped
             - started_before_repair
             - answers_stale
+            - duration_implausible
             - meter_reading_lower
             - meter_reading_high
             - signature_blank
             - photo_unrelated
             type: string
-            x-spec-enum-id: 0ea5bfcb6adc7af7
+            x-spec-enum-id: ee0d58dd384bb886
           readOnly: true
       required:
       - assetId
@@ -11661,6 +12287,20 @@ components:
       - isStatusPublic
       - name
       - retentionYears
+    Outage:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+      required:
+      - endedAt
+      - startedAt
     PaginatedAnnotationList:
       type: object
       required:
@@ -11699,6 +12339,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Asset'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAssetOutagesList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetOutages'
         next:
           type: string
           format: uri
@@ -11769,6 +12423,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CertificateType'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedCountedAssignmentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CountedAssignment'
         next:
           type: string
           format: uri
@@ -12443,7 +13111,7 @@ components:
       properties:
         assignedCount:
           type: integer
-          description: Due in the period and not cancelled.
+          description: Fell due, or was done early, in the period.
         doneCount:
           type: integer
         onTimeCount:
@@ -12492,7 +13160,7 @@ components:
       properties:
         assignedCount:
           type: integer
-          description: Due in the period and not cancelled.
+          description: Fell due, or was done early, in the period.
         doneCount:
           type: integer
         onTimeCount:
@@ -13727,6 +14395,17 @@ components:
       - orgId
       - radiusM
       - timeZone
+    SiteComparison:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteMetrics'
+      required:
+      - sites
     SiteInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -13765,6 +14444,41 @@ components:
       - lat
       - lng
       - name
+    SiteMetrics:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        assetCount:
+          type: integer
+          description: Unarchived now, as are those of the next two counts.
+        checkRequiredCount:
+          type: integer
+        blockedCount:
+          type: integer
+        assignedCount:
+          type: integer
+        missedCount:
+          type: integer
+        inspectionCount:
+          type: integer
+        failedCount:
+          type: integer
+        downtime:
+          $ref: '#/components/schemas/AssetDuration'
+      required:
+      - assetCount
+      - assignedCount
+      - blockedCount
+      - checkRequiredCount
+      - downtime
+      - failedCount
+      - id
+      - inspectionCount
+      - missedCount
     SiteValue:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -1,6 +1,8 @@
 from collections import defaultdict
 from collections.abc import Callable
+from copy import copy
 from datetime import date, datetime, timedelta
+from typing import Self
 from uuid import UUID
 
 from django.db.models import Case, Expression, Q, Value, When
@@ -16,10 +18,17 @@ class SiteCalendar:
     """
 
     def __init__(self, organisation_id: UUID) -> None:
+        self._site_field_name = "site_id"
         self._site_ids_by_other_time_zone = defaultdict(list)
         sites = Site.get_organisation_rows(organisation_id).exclude(time_zone=DEFAULT_TIME_ZONE)
         for site_id, time_zone in sites.values_list("id", "time_zone"):
             self._site_ids_by_other_time_zone[time_zone].append(site_id)
+
+    def copy_with_site_field(self, field_name: str) -> Self:
+        """Return a calendar that reads each row's site from `field_name`."""
+        calendar = copy(self)
+        calendar._site_field_name = field_name
+        return calendar
 
     def build_period_filter(self, field_name: str, start_date: date, end_date: date) -> Q:
         return self.build_start_filter(field_name, start_date) & self.build_end_filter(field_name, end_date)
@@ -43,7 +52,7 @@ class SiteCalendar:
     def build_local_expression(self, build_expression: Callable[[str], Expression]) -> Expression:
         """Select `build_expression(time_zone)` for each row. Django omits a CASE that has no WHEN."""
         branches = [
-            When(site_id__in=site_ids, then=build_expression(time_zone))
+            When(Q((f"{self._site_field_name}__in", site_ids)), then=build_expression(time_zone))
             for time_zone, site_ids in self._site_ids_by_other_time_zone.items()
         ]
         return Case(*branches, default=build_expression(DEFAULT_TIME_ZONE))

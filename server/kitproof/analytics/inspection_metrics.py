@@ -14,10 +14,13 @@ from kitproof.inspections.models import HAS_FAILED_ITEMS, Inspection, Inspection
 MAX_FAILED_ITEM_COUNT = 5
 
 
-def compute_inspection_metrics(scope: Scope) -> dict[str, Any]:
+def select_inspections(scope: Scope) -> QuerySet[Inspection]:
     inspections = scope.get_rows(Inspection).filter(scope.build_period_filter("checked_at"))
-    if scope.team:
-        inspections = inspections.filter(author__in=scope.get_users())
+    return inspections.filter(author_id__in=list(scope.team_ids_by_user_id)) if scope.team else inspections
+
+
+def compute_inspection_metrics(scope: Scope) -> dict[str, Any]:
+    inspections = select_inspections(scope)
     weeks = count_by_week(inspections, scope)
     total_count = sum(week["passed_count"] + week["failed_count"] for week in weeks)
     verified_count = sum(week["verified_count"] for week in weeks)

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Count, F, Sum
+from django.db.models import Count, F, QuerySet, Sum
 
 from kitproof.analytics.arithmetic import compute_ratio, convert_to_hours
 from kitproof.analytics.scope import Scope
@@ -8,12 +8,15 @@ from kitproof.core.intervals import build_interval_end
 from kitproof.issues.models import Issue, Severity
 
 
+def select_resolved_issues(scope: Scope) -> QuerySet[Issue]:
+    """Select the issues resolved in the period, whenever they were reported."""
+    issues = scope.get_asset_records(Issue).alias(interval_end=build_interval_end("resolved_at"))
+    return issues.filter(scope.build_period_filter("interval_end"), resolved_at__isnull=False)
+
+
 def compute_resolution_times(scope: Scope) -> dict[str, Any]:
-    """Cover the issues resolved in the period, whenever they were reported."""
     groups = (
-        scope.get_asset_records(Issue)
-        .alias(interval_end=build_interval_end("resolved_at"))
-        .filter(scope.build_period_filter("interval_end"), resolved_at__isnull=False)
+        select_resolved_issues(scope)
         .values("severity")
         .annotate(count=Count("*"), duration=Sum(F("resolved_at") - F("reported_at")))
     )

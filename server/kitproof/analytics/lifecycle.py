@@ -10,7 +10,8 @@ from django.db.models.functions import TruncWeek
 from django.utils import timezone
 
 from kitproof.analytics.arithmetic import convert_to_hours
-from kitproof.analytics.intervals import build_duration_sum, filter_intervals, remove_overlaps
+from kitproof.analytics.intervals import build_duration_sum, remove_overlaps
+from kitproof.analytics.loan_metrics import filter_loan_intervals
 from kitproof.analytics.scope import Scope
 from kitproof.analytics.weeks import WEEK, list_week_start_dates
 from kitproof.assets.models import Asset
@@ -42,7 +43,7 @@ def list_usage_weeks(asset: Asset) -> list[dict[str, Any]]:
     today = timezone.localdate(timezone=ZoneInfo(time_zone))
     start_dates = list_week_start_dates(today - (USAGE_WEEK_COUNT - 1) * WEEK, today)
     scope = Scope(asset.organisation_id, start_dates[0], today, asset.site)
-    loans = filter_intervals(asset.loans.all(), scope, "out_at", "returned_at")
+    loans = filter_loan_intervals(asset.loans.all(), scope)
     duration_sums = {
         f"week_{index}": build_duration_sum(
             Value(get_start_of_day(start_date, time_zone)),

@@ -6,6 +6,8 @@ from kitproof.accounts.date_ranges import DateRangeSerializer
 from kitproof.accounts.models import Site, Team
 from kitproof.api.fields import RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer
+from kitproof.assignments.outcomes import Outcome
+from kitproof.assignments.serializers import AssignmentSerializer
 from kitproof.core.errors import RequestError
 from kitproof.issues.models import Severity
 from kitproof.loans.models import WriteOffOutcome
@@ -13,10 +15,7 @@ from kitproof.loans.models import WriteOffOutcome
 MAX_PERIOD_DAYS = 731
 
 
-class ScopeSerializer(DateRangeSerializer):
-    site_id = RelatedIdField(Site, source="site", required=False)
-    team_id = RelatedIdField(Team, source="team", required=False)
-
+class MetricPeriodSerializer(DateRangeSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
         if day_count > MAX_PERIOD_DAYS:
@@ -25,13 +24,18 @@ class ScopeSerializer(DateRangeSerializer):
         return super().validate(attrs)
 
 
+class ScopeSerializer(MetricPeriodSerializer):
+    site_id = RelatedIdField(Site, source="site", required=False)
+    team_id = RelatedIdField(Team, source="team", required=False)
+
+
 class RateField(serializers.FloatField):
     def __init__(self) -> None:
         super().__init__(allow_null=True, help_text="From 0 to 1. Null if the denominator is zero.")
 
 
 class PerformanceMetricsSerializer(CamelCaseSerializer):
-    assigned_count = serializers.IntegerField(help_text="Due in the period and not cancelled.")
+    assigned_count = serializers.IntegerField(help_text="Fell due, or was done early, in the period.")
     done_count = serializers.IntegerField()
     on_time_count = serializers.IntegerField()
     not_yet_due_count = serializers.IntegerField()
@@ -125,6 +129,52 @@ class AnalyticsSerializer(CamelCaseSerializer):
     resolution = ResolutionTimesSerializer()
     utilisation = UtilisationSerializer()
     write_offs = WriteOffCountSerializer(many=True, help_text="Most frequent first. A count is never 0.")
+
+
+class SiteMetricsSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    asset_count = serializers.IntegerField(help_text="Unarchived now, as are those of the next two counts.")
+    check_required_count = serializers.IntegerField()
+    blocked_count = serializers.IntegerField()
+    assigned_count = serializers.IntegerField()
+    missed_count = serializers.IntegerField()
+    inspection_count = serializers.IntegerField()
+    failed_count = serializers.IntegerField()
+    downtime = AssetDurationSerializer()
+
+
+class SiteComparisonSerializer(CamelCaseSerializer):
+    sites = SiteMetricsSerializer(many=True)
+
+
+class CountedAssignmentSerializer(AssignmentSerializer):
+    """`outcome` is as of the end of the period. The `counted` fields are as of when it fell due."""
+
+    outcome = serializers.ChoiceField(Outcome.choices, read_only=True)
+    counted_due_at = serializers.DateTimeField(read_only=True)
+    counted_site_id = serializers.UUIDField(read_only=True)
+    counted_user_id = serializers.UUIDField(read_only=True, allow_null=True)
+    counted_team_id = serializers.UUIDField(read_only=True, allow_null=True)
+
+    class Meta(AssignmentSerializer.Meta):
+        fields = [
+            *AssignmentSerializer.Meta.fields,
+            "outcome",
+            "counted_due_at",
+            "counted_site_id",
+            "counted_user_id",
+            "counted_team_id",
+        ]
+
+
+class OutageSerializer(CamelCaseSerializer):
+    started_at = serializers.DateTimeField()
+    ended_at = serializers.DateTimeField()
+
+
+class AssetOutagesSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(help_text="The id of the asset.")
+    outages = OutageSerializer(many=True, help_text="Clipped to the elapsed part of the period.")
 
 
 class ConditionPointSerializer(CamelCaseSerializer):

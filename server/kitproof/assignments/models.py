@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Coalesce, Greatest, Least
 from django.utils import timezone
 
 from kitproof.accounts.models import Site, Team, User
@@ -23,6 +24,9 @@ NOT_YET_OVERDUE_STATUSES = [AssignmentStatus.PENDING, AssignmentStatus.IN_PROGRE
 OPEN_STATUSES = [*NOT_YET_OVERDUE_STATUSES, AssignmentStatus.OVERDUE]
 # The `due_at` of an assignment that waits for a meter reading. It sorts last and never becomes overdue.
 UNDATED_DUE_AT = datetime(2199, 12, 31, tzinfo=UTC)
+# The instant that puts an assignment in a period: when it fell due, or its completion if that is earlier.
+# One that an import or a repair created with a past due time falls due at its creation.
+COUNTED_AT = Least("completed_at", Greatest(Coalesce("missed_at", "due_at"), "created_at"))
 
 
 class Assignment(TenantEntity):
@@ -87,16 +91,26 @@ class Assignment(TenantEntity):
             ),
         ]
         indexes = [
+            models.Index(fields=["organisation", "due_at", "id"], name="assignment_due_index"),
             # `include` lets analytics use an index-only scan.
             models.Index(
-                fields=["organisation", "due_at", "id"],
-                include=["completed_at", "site", "team", "assignee_user", "completed_by", "status"],
-                name="assignment_due_index",
-            ),
-            models.Index(
-                fields=["organisation", "missed_at"],
-                condition=Q(missed_at__isnull=False),
-                name="assignment_missed_index",
+                "organisation",
+                COUNTED_AT,
+                include=[
+                    "status",
+                    "created_at",
+                    "due_at",
+                    "site",
+                    "team",
+                    "assignee_user",
+                    "completed_at",
+                    "completed_by",
+                    "missed_at",
+                    "missed_site_id",
+                    "missed_team_id",
+                    "missed_user_id",
+                ],
+                name="assignment_period_index",
             ),
             models.Index(fields=["site", "due_at", "id"], name="assignment_site_index"),
             models.Index(fields=["assignee_user", "due_at", "id"], name="assignment_user_index"),

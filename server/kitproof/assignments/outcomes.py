@@ -4,11 +4,11 @@ from datetime import date, datetime, timedelta
 from typing import Any
 
 from django.db import models
-from django.db.models import Case, F, Q, QuerySet, Value, When
+from django.db.models import Case, F, QuerySet, Value, When
 from django.db.models.functions import Coalesce
 
 from kitproof.accounts.site_calendar import SiteCalendar
-from kitproof.assignments.models import UNDATED_DUE_AT, Assignment, AssignmentStatus
+from kitproof.assignments.models import COUNTED_AT, UNDATED_DUE_AT, Assignment, AssignmentStatus
 
 
 class Outcome(models.TextChoices):
@@ -22,6 +22,9 @@ class Outcome(models.TextChoices):
     CANCELLED = "cancelled", "Cancelled before it was due"
 
 
+DONE_OUTCOMES = [Outcome.ON_TIME, Outcome.LATE]
+
+
 def select_due_assignments(
     assignments: QuerySet[Assignment],
     calendar: SiteCalendar,
@@ -30,19 +33,22 @@ def select_due_assignments(
     end_date: date,
     now: datetime,
 ) -> QuerySet[Any]:
-    """Return those of `assignments` that fell due in the period, annotated with their `outcome`.
+    """Return those of `assignments` whose `COUNTED_AT` is in the period, annotated with their `outcome`.
 
     `counted_due_at`, `counted_site_id`, `counted_user_id` and `counted_team_id` are the due time, site and
     assignee that each had when it fell due.
     """
-    is_due = Q(missed_at=None) & calendar.build_period_filter("due_at", start_date, end_date)
-    was_missed = calendar.build_period_filter("missed_at", start_date, end_date)
+    located_assignments = assignments.annotate(
+        counted_at=COUNTED_AT,
+        counted_site_id=Case(When(missed_at=None, then="site_id"), default="missed_site_id"),
+    )
+    calendar = calendar.copy_with_site_field("counted_site_id")
     period_end = calendar.build_day_start(end_date + timedelta(days=1))
-    # An import or a repair can create an assignment whose due time is in a period that has ended.
-    due_assignments = assignments.filter(is_due | was_missed, created_at__lt=period_end)
+    due_assignments = located_assignments.filter(
+        calendar.build_period_filter("counted_at", start_date, end_date)
+    )
     return due_assignments.exclude(missed_at=None, due_at=UNDATED_DUE_AT).annotate(
         counted_due_at=Coalesce("missed_at", "due_at"),
-        counted_site_id=Case(When(missed_at=None, then="site_id"), default="missed_site_id"),
         counted_user_id=Case(When(missed_at=None, then="assignee_user_id"), default="missed_user_id"),
         counted_team_id=Case(When(missed_at=None, then="team_id"), default="missed_team_id"),
         outcome=Case(

@@ -2,6 +2,11 @@ import uuid
 
 from django.db import models
 
+# The entries that can change an asset's site, team or `archived_at`, or a user's teams.
+IS_ASSET_OR_USER_EDIT = models.Q(
+    entity__in=["asset", "user"], action__in=["changes_replayed", "erased", "moved", "restored", "updated"]
+)
+
 
 class AuditEntry(models.Model):
     """One link of an organisation's hash chain. A trigger rejects UPDATE, and DELETE above the checkpoint."""
@@ -37,6 +42,12 @@ class AuditEntry(models.Model):
                 fields=["organisation", "sequence"],
                 condition=models.Q(action="payloads_erased"),
                 name="audit_erasure_index",
+            ),
+            models.Index(
+                fields=["organisation", "entity", "at"],
+                include=["action"],
+                condition=IS_ASSET_OR_USER_EDIT,
+                name="audit_edit_index",
             ),
         ]
 

@@ -49,7 +49,14 @@ websocket:
 
 reads:
   - GET /analytics
+  - GET /analytics/assignments
   - GET /analytics/idle-assets
+  - GET /analytics/inspections
+  - GET /analytics/loans
+  - GET /analytics/outages
+  - GET /analytics/resolved-issues
+  - GET /analytics/sites
+  - GET /analytics/write-offs
   - GET /api-keys
   - GET /annotations
   - GET /assets

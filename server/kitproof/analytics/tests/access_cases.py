@@ -20,7 +20,14 @@ def build_period_call(tenant, actor):
 ACCESS_CASES = [
     AccessCase("GET /performance", "supervisor", build_period_call),
     AccessCase("GET /analytics", "supervisor", build_period_call),
+    AccessCase("GET /analytics/assignments", "supervisor", build_period_call),
     AccessCase("GET /analytics/idle-assets", "supervisor", build_period_call),
+    AccessCase("GET /analytics/inspections", "supervisor", build_period_call),
+    AccessCase("GET /analytics/loans", "supervisor", build_period_call),
+    AccessCase("GET /analytics/outages", "supervisor", build_period_call),
+    AccessCase("GET /analytics/resolved-issues", "supervisor", build_period_call),
+    AccessCase("GET /analytics/sites", "supervisor", build_period_call),
+    AccessCase("GET /analytics/write-offs", "supervisor", build_period_call),
     AccessCase(
         "GET /assets/{id}/lifecycle",
         "staff",

@@ -1,6 +1,7 @@
 """Builds history at given UTC times. UK clocks went back at 01:00 UTC on Sunday 25 October 2026."""
 
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import time_machine
 
@@ -11,6 +12,7 @@ from kitproof.inspections.tests.factories import build_failed_answer, create_ins
 from kitproof.issues.services import resolve_issue
 from kitproof.issues.tests.factories import create_issue
 from kitproof.loans.tests.factories import create_loan, create_returned_loan
+from kitproof.workflows.write_offs import write_off_loan
 
 REGISTERED_AT = "2026-08-01 09:00"
 NOW = "2026-11-04 12:00"
@@ -77,3 +79,9 @@ def record_loan(tenant, asset, out_at, returned_at=None, **return_overrides):
     if returned_at:
         with travel_to(returned_at):
             create_returned_loan(tenant, loan, **return_overrides)
+
+
+def record_write_off(tenant, instant, outcome):
+    with travel_to(instant):
+        loan = create_loan(tenant, register_asset(tenant))
+        return write_off_loan(actor=tenant.admin, client_id=uuid4(), loan=loan, outcome=outcome, note="Gone")

@@ -162,7 +162,8 @@ def test_utilisation_is_loan_hours_over_registered_hours(tenant, asset):
 def test_idle_assets_existed_and_were_not_on_loan_in_the_period(tenant, asset):
     record_loan(tenant, asset, "2026-09-10 09:00", "2026-09-11 09:00")
     record_loan(tenant, register_asset(tenant), "2026-09-10 09:00")
-    archive_asset(actor=tenant.supervisor, asset=register_asset(tenant))
+    with travel_to("2026-10-20 09:00"):
+        archive_asset(actor=tenant.supervisor, asset=register_asset(tenant))
     create_asset(tenant)
 
     idle_assets = fetch_json(tenant, "/analytics/idle-assets")["results"]

@@ -6,7 +6,7 @@ from kitproof.analytics.tests.history import NOVEMBER, fetch_json, record_issue,
 from kitproof.certificates.defects import Defect
 from kitproof.certificates.services import void_certificate
 from kitproof.certificates.tests.factories import create_certificate, create_certificate_type
-from kitproof.workflows.assets import archive_asset
+from kitproof.workflows.assets import archive_asset, restore_asset
 from kitproof.workflows.categories import update_category
 
 
@@ -82,3 +82,22 @@ def test_timed_defect_counts_from_the_end_of_its_repair_date(tenant, asset):
         create_certificate(tenant, asset, defects=[Defect("Worn chain", "timed", date(2026, 11, 3))])
 
     assert fetch_downtime(tenant)["hours"] == 12
+
+
+@pytest.fixture
+def archived_asset(tenant, asset):
+    """It was archived 10 hours into November, with an unresolved blocking issue."""
+    record_issue(tenant, asset, "2026-10-20 09:00")
+    with travel_to("2026-11-01 10:00"):
+        return archive_asset(actor=tenant.supervisor, asset=asset)
+
+
+def test_blocking_issue_counts_until_the_asset_is_archived(tenant, archived_asset):
+    assert fetch_downtime(tenant)["hours"] == 10
+
+
+def test_blocking_issue_counts_again_from_the_restoration_of_the_asset(tenant, archived_asset):
+    with travel_to("2026-11-04 09:00"):
+        restore_asset(actor=tenant.supervisor, asset=archived_asset)
+
+    assert fetch_downtime(tenant)["hours"] == 13

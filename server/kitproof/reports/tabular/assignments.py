@@ -6,14 +6,12 @@ from django.db.models.functions import Coalesce
 from kitproof.accounts.models import Site, Team, User
 from kitproof.assets.formatting import describe_asset
 from kitproof.assignments.models import Assignment
-from kitproof.assignments.outcomes import Outcome, select_due_assignments
+from kitproof.assignments.outcomes import DONE_OUTCOMES, Outcome, select_due_assignments
 from kitproof.documents.formatting import format_instant
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import columns
 from kitproof.reports.tabular.base import PdfRow, QueryReport
-
-DONE_OUTCOMES = [Outcome.ON_TIME, Outcome.LATE]
 
 
 def describe_outcome(outcome: Outcome) -> str:
@@ -63,8 +61,8 @@ class AssignmentReport(QueryReport):
     ]
     summary_filters = {describe_outcome(outcome): Q(outcome=outcome) for outcome in Outcome}
     pdf_note = (
-        "Every check that fell due in the period. A missed check became overdue and was not done by the end "
-        "of the period, even if it was rescheduled or cancelled afterwards."
+        "Every check that fell due, or was done early, in the period. A missed check became overdue and was "
+        "not done by the end of the period, even if it was rescheduled or cancelled afterwards."
     )
 
     def select_rows(self) -> QuerySet[Any]:

@@ -6,16 +6,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.analytics import asset_metrics, serializers
-from kitproof.analytics.downtime import compute_downtime
+from kitproof.analytics.downtime import compute_downtime, list_outages
 from kitproof.analytics.inspection_metrics import compute_inspection_metrics
 from kitproof.analytics.issue_metrics import compute_resolution_times
 from kitproof.analytics.lifecycle import list_conditions, list_usage_weeks
 from kitproof.analytics.loan_metrics import count_write_offs
 from kitproof.analytics.performance import compute_performance
 from kitproof.analytics.scope import Scope
+from kitproof.analytics.site_metrics import compare_sites
 from kitproof.api.views import BaseView, TenantViewSet
 from kitproof.assets.models import Asset
-from kitproof.assets.serializers import AssetSerializer
 from kitproof.core.roles import Role
 
 
@@ -43,7 +43,7 @@ class AnalyticsView(ScopedView):
         metrics = {
             "compliance": asset_metrics.compute_compliance(scope),
             "inspections": compute_inspection_metrics(scope),
-            "downtime": compute_downtime(scope),
+            "downtime": compute_downtime(list_outages(scope)),
             "resolution": compute_resolution_times(scope),
             "utilisation": asset_metrics.compute_utilisation(scope),
             "write_offs": count_write_offs(scope),
@@ -51,17 +51,16 @@ class AnalyticsView(ScopedView):
         return Response(serializers.AnalyticsSerializer(metrics).data)
 
 
-class IdleAssetViewSet(ScopedView, TenantViewSet):
-    model = Asset
-    serializer_class = AssetSerializer
-    ordering = ("sort_key", "id")
-    minimum_roles = {"list": Role.SUPERVISOR}
+class SiteComparisonView(BaseView):
+    minimum_roles = {"get": Role.SUPERVISOR}
 
-    @extend_schema(parameters=[serializers.ScopeSerializer])
-    def list(self, request: Request) -> Response:
-        """List the assets that were not on loan at any time in the period."""
-        page = self.paginate_queryset(asset_metrics.get_idle_assets(self.validate_scope()))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+    @extend_schema(
+        parameters=[serializers.MetricPeriodSerializer], responses=serializers.SiteComparisonSerializer
+    )
+    def get(self, request: Request) -> Response:
+        """Return the figures of each site, ordered by name."""
+        scope = Scope(self.user.organisation_id, **self.validate_query(serializers.MetricPeriodSerializer))
+        return Response(serializers.SiteComparisonSerializer({"sites": compare_sites(scope)}).data)
 
 
 class AssetLifecycleViewSet(TenantViewSet):
