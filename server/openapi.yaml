@@ -7213,10 +7213,21 @@ components:
           minimum: 1
         notes:
           type: string
+          readOnly: true
           description: What was seen and where, in words for the user.
+        isConclusive:
+          type: boolean
+          description: If false, do not preselect `score`.
+        suspectRegions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuspectRegion'
+          description: At most one for each photo.
       required:
+      - isConclusive
       - notes
       - score
+      - suspectRegions
     AssessmentInputRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -7232,6 +7243,11 @@ components:
         assetId:
           type: string
           format: uuid
+        loanId:
+          type: string
+          format: uuid
+          description: 'At a return: a loan of `assetId`, whose handover photos are
+            compared too.'
       required:
       - photos
     Asset:
@@ -14772,6 +14788,36 @@ components:
       - startedAt
       - submittedAt
       - unexpectedCount
+    SuspectRegion:
+      type: object
+      description: A rectangle in fractions of the width and height of the upright
+        photo.
+      properties:
+        photoIndex:
+          type: integer
+        photoAspectRatio:
+          type: number
+          format: double
+          description: The photo's width divided by its height.
+        left:
+          type: number
+          format: double
+        top:
+          type: number
+          format: double
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+      required:
+      - height
+      - left
+      - photoAspectRatio
+      - photoIndex
+      - top
+      - width
     SyncPage:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

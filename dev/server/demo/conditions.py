@@ -6,13 +6,14 @@ from typing import Any
 from django.utils import timezone
 
 from demo.context import Demo
-from kitproof.assessment.analysis import Assessment
-from kitproof.assessment.findings import DamageKind, Extent, Finding
+from kitproof.assessment.analysis import Analysis
+from kitproof.assessment.findings import Extent, Finding, Region
 from kitproof.assessment.notes import build_notes
+from kitproof.assessment.suggestions import Suggestion
 from kitproof.assets.models import Asset
 
 NEW_SCORE, GOOD_SCORE, FAIR_SCORE, POOR_SCORE = 5, 4, 3, 2
-SCRATCHES = Finding(DamageKind.SCRATCHES, Extent.SMALL, photo_index=0, region_index=4)
+CENTRE_REGION = Region(photo_index=0, photo_aspect_ratio=4 / 3, left=0.4, top=0.4, width=0.2, height=0.2)
 # The days ago on which the score fell by one. Other tags get random days, some of them in the future.
 SCORE_DROP_DAYS_BY_TAG = {"PT-008": [31, 13]}
 
@@ -31,11 +32,7 @@ def compute_worn_score(demo: Demo, asset: Asset) -> int:
 
 def build_condition(asset: Asset, score: int) -> dict[str, Any]:
     """`score` is the user's final value, so it can differ from the suggestion."""
-    assessment = Assessment(
-        confirmed_score=asset.condition_score,
-        findings=[SCRATCHES] if score <= FAIR_SCORE else [],
-        photo_count=1,
-        has_references=True,
-        unaligned_photo_indexes=[],
-    )
-    return {"score": score, "aiScore": assessment.score, "notes": build_notes(assessment)}
+    findings = [Finding(Extent.SMALL, CENTRE_REGION)] if score <= FAIR_SCORE else []
+    analysis = Analysis(findings, photo_count=1, has_references=True, looks_corroded=False)
+    suggestion = Suggestion(analysis, asset.condition_score)
+    return {"score": score, "aiScore": suggestion.score, "notes": build_notes(suggestion)}

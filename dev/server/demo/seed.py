@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 from PIL import Image
 
-from benchmarks.assessment_damage import add_corrosion, estimate_object_mask
+from benchmarks.assessment.synthetic_corrosion import add_corrosion, estimate_object_mask
 from demo import history
 from demo.catalogue import EQUIPMENT
 from demo.context import HISTORY_DAY_COUNT, Demo, Event

@@ -1,16 +1,11 @@
-"""Turns a mask of damage into its extent, its position and the highest score that it allows."""
+"""Turns a mask of corroded cells into its extent, its position and the highest score that it allows."""
 
 from bisect import bisect
 from dataclasses import dataclass
-from enum import IntEnum, StrEnum
+from enum import IntEnum
 
+import cv2
 import numpy as np
-
-
-class DamageKind(StrEnum):
-    CORROSION = "corrosion"
-    STAINING = "staining"
-    SCRATCHES = "scratches"
 
 
 class Extent(IntEnum):
@@ -19,37 +14,44 @@ class Extent(IntEnum):
     WIDESPREAD = 2
 
 
-# The shares of the frame from which damage is LARGE and WIDESPREAD.
-EXTENT_LIMITS = {
-    DamageKind.CORROSION: [0.05, 0.2],
-    DamageKind.STAINING: [0.005, 0.08],
-    DamageKind.SCRATCHES: [0.001, 0.01],
-}
-# Indexed by Extent. These are caps, not deductions: damage that has already lowered the confirmed
-# score is still absent from the references, and must not lower the score again at every check.
-MAX_SCORES = {
-    DamageKind.CORROSION: [3, 2, 1],
-    DamageKind.STAINING: [3, 3, 2],
-    DamageKind.SCRATCHES: [3, 3, 2],
-}
-# The fractions of the width and the height that divide the frame into 3 by 3 regions.
-REGION_EDGES = [0, 0.37, 0.63, 1]
+# The shares of the frame from which corrosion is LARGE and WIDESPREAD.
+EXTENT_LIMITS = [0.06, 0.22]
+# These are caps, not deductions: corrosion that has already lowered the confirmed score is still
+# absent from the references, and must not lower the score again at every check.
+MAX_SCORES = {Extent.SMALL: 3, Extent.LARGE: 2, Extent.WIDESPREAD: 1}
+# Joins nearby patches, and leaves a margin of one cell between the corrosion and its outline.
+REGION_KERNEL = np.ones((3, 3), np.uint8)
+
+
+@dataclass(frozen=True)
+class Region:
+    """A rectangle in a photo, in fractions of the photo's width and height."""
+
+    photo_index: int
+    photo_aspect_ratio: float
+    left: float
+    top: float
+    width: float
+    height: float
 
 
 @dataclass(frozen=True)
 class Finding:
-    kind: DamageKind
     extent: Extent
-    photo_index: int
-    # The region with the most damage, from 0 at the top left to 8 at the bottom right.
-    region_index: int
+    # Surrounds the largest patch.
+    region: Region
 
     @property
     def max_score(self) -> int:
-        return MAX_SCORES[self.kind][self.extent]
+        return MAX_SCORES[self.extent]
 
 
-def build_finding(kind: DamageKind, mask: np.ndarray, photo_index: int) -> Finding:
-    cell_counts, _ = np.histogramdd(np.argwhere(mask) / mask.shape, bins=[REGION_EDGES, REGION_EDGES])
-    extent = Extent(bisect(EXTENT_LIMITS[kind], mask.mean()))
-    return Finding(kind, extent, photo_index, int(cell_counts.argmax()))
+def build_finding(mask: np.ndarray, photo_index: int, photo_aspect_ratio: float) -> Finding:
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(
+        cv2.dilate(mask.astype(np.uint8), REGION_KERNEL)
+    )
+    largest_label = np.bincount(labels[mask].astype(int)).argmax()
+    row_count, column_count = mask.shape
+    bounds = statistics[largest_label, :4] / np.array([column_count, row_count, column_count, row_count])
+    region = Region(photo_index, photo_aspect_ratio, *bounds.round(3).tolist())
+    return Finding(Extent(bisect(EXTENT_LIMITS, mask.mean())), region)

@@ -1,74 +1,59 @@
 """The notes that users read. They say what was seen and what was not checked, never that an item is safe."""
 
-from kitproof.assessment.analysis import Assessment
-from kitproof.assessment.findings import DamageKind, Finding
+from bisect import bisect
 
-# Indexed by Extent.
-DAMAGE_PHRASES = {
-    DamageKind.CORROSION: [
-        "A patch of possible rust",
-        "A large area of possible rust",
-        "Possible widespread rust",
-    ],
-    DamageKind.STAINING: [
-        "A small stain or dark mark",
-        "Staining or dark marks",
-        "Widespread staining or dark marks",
-    ],
-    DamageKind.SCRATCHES: [
-        "Light scratches or surface damage",
-        "Scratches or surface damage",
-        "Heavy scratches or surface damage",
-    ],
+from kitproof.assessment.analysis import Analysis
+from kitproof.assessment.findings import Extent, Finding
+from kitproof.assessment.suggestions import DEFAULT_SCORE, Suggestion
+
+EXTENT_PHRASES = {
+    Extent.SMALL: "A patch of possible rust",
+    Extent.LARGE: "A large area of possible rust",
+    Extent.WIDESPREAD: "Possible widespread rust",
 }
-REGION_PHRASES = [
-    *["at the top left", "at the top", "at the top right"],
-    *["on the left", "in the centre", "on the right"],
-    *["at the bottom left", "at the bottom", "at the bottom right"],
+POSITION_PHRASES = [
+    ["at the top left", "at the top", "at the top right"],
+    ["on the left", "in the centre", "on the right"],
+    ["at the bottom left", "at the bottom", "at the bottom right"],
 ]
+# The fractions of the height and the width between the rows and the columns of POSITION_PHRASES.
+POSITION_LIMITS = [0.37, 0.63]
 
 
-def build_notes(assessment: Assessment) -> str:
-    observations = [describe_finding(finding, assessment.photo_count) for finding in assessment.findings]
-    sentences = [
-        *(observations or [describe_no_findings(assessment)]),
-        describe_limits(assessment),
-        describe_starting_score(assessment),
-    ]
-    return " ".join(filter(None, sentences))
-
-
-def name_photo(photo_index: int, photo_count: int) -> str:
-    return "the photo" if photo_count == 1 else f"photo {photo_index + 1}"
+def build_notes(suggestion: Suggestion) -> str:
+    analysis = suggestion.analysis
+    sentences = [describe_finding(finding, analysis.photo_count) for finding in analysis.findings]
+    if not sentences:
+        sentences.append(describe_no_findings(analysis))
+    if suggestion.has_handover_references:
+        sentences.append("The photo from the last handover was compared.")
+    return " ".join([*sentences, describe_starting_score(suggestion)])
 
 
 def describe_finding(finding: Finding, photo_count: int) -> str:
-    damage = DAMAGE_PHRASES[finding.kind][finding.extent]
-    region = REGION_PHRASES[finding.region_index]
-    return f"{damage} {region} of {name_photo(finding.photo_index, photo_count)}."
+    region = finding.region
+    row_index = bisect(POSITION_LIMITS, region.top + region.height / 2)
+    column_index = bisect(POSITION_LIMITS, region.left + region.width / 2)
+    photo_name = "the photo" if photo_count == 1 else f"photo {region.photo_index + 1}"
+    return f"{EXTENT_PHRASES[finding.extent]} {POSITION_PHRASES[row_index][column_index]} of {photo_name}."
 
 
-def describe_no_findings(assessment: Assessment) -> str:
-    if not assessment.has_references:
-        return "No obvious rust seen."
-    if len(assessment.unaligned_photo_indexes) == assessment.photo_count:
-        return "No new rust seen."
-    return "No new rust, stains or scratches seen on the parts that match the photos on record."
+def describe_no_findings(analysis: Analysis) -> str:
+    if not analysis.has_references:
+        return "No obvious rust seen, but there are no photos on record to show that this is the right item."
+    if analysis.looks_corroded:
+        return "Some of it looks like rust, as it does in the photos on record."
+    return "No new rust seen. Other damage was not checked."
 
 
-def describe_limits(assessment: Assessment) -> str:
-    if not assessment.has_references:
-        return "With no photos on record to compare, stains and scratches were not checked."
-    if not assessment.unaligned_photo_indexes:
-        return ""
-    photo_names = [name_photo(index, assessment.photo_count) for index in assessment.unaligned_photo_indexes]
-    return (
-        f"Stains and scratches were not checked in {' or '.join(photo_names)}, "
-        "which could not be lined up with those on record."
-    )
-
-
-def describe_starting_score(assessment: Assessment) -> str:
-    if assessment.confirmed_score is None:
-        return f"There is no earlier score, so this starts from {assessment.starting_score}."
-    return f"The last confirmed score was {assessment.confirmed_score}."
+def describe_starting_score(suggestion: Suggestion) -> str:
+    confirmed_score, starting_score = suggestion.confirmed_score, suggestion.starting_score
+    if confirmed_score is None:
+        return f"There is no earlier score, so this starts from {starting_score}."
+    if starting_score > confirmed_score:
+        return (
+            f"It was scored {confirmed_score} before its repair, so this starts again from {starting_score}."
+        )
+    if confirmed_score < DEFAULT_SCORE:
+        return f"The last confirmed score was {confirmed_score}, and no completed repair is on record since."
+    return f"The last confirmed score was {confirmed_score}."

@@ -23,5 +23,5 @@ class AssessmentView(BaseView):
         An unusable photo gives 422 `photo_dark`, `photo_blurred` or `photo_unrelated`, with the key
         `photos.<index>` in `fieldErrors`.
         """
-        suggestion = suggest_condition(**self.validate_body(AssessmentInputSerializer))
+        suggestion = suggest_condition(actor=self.user, **self.validate_body(AssessmentInputSerializer))
         return Response(AssessmentSerializer(suggestion).data)

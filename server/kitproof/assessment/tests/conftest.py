@@ -10,8 +10,8 @@ def asset(tenant):
 
 @pytest.fixture
 def post_photos(tenant):
-    def send_request(*photos, asset=None):
-        body = {"photos": [build_upload(photo) for photo in photos]}
+    def send_request(*photos, asset=None, **fields):
+        body = {"photos": [build_upload(photo) for photo in photos], **fields}
         if asset:
             body["assetId"] = str(asset.id)
         return tenant.staff_client.post("/assess", body, format="multipart")

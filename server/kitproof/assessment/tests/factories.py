@@ -4,6 +4,7 @@ import numpy as np
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image, ImageDraw, ImageEnhance
 
+from benchmarks.assessment.synthetic_corrosion import CORROSION_PALETTES, generate_noise
 from kitproof.assets.tests.factories import create_asset
 from kitproof.media.images import encode_jpeg
 from kitproof.media.services import upload_media
@@ -26,6 +27,13 @@ def draw_item(paint=BLUE_PAINT, background="gainsboro", seed=1):
     return photo
 
 
+def draw_unrelated_photo():
+    photo = Image.new("RGB", PHOTO_SIZE, "darkgreen")
+    for radius_px in range(30, 220, 30):
+        ImageDraw.Draw(photo).circle((320, 240), radius_px, outline="yellow", width=10)
+    return photo
+
+
 def change_view(photo):
     """Rotate the photo and reduce its brightness."""
     rotated = photo.rotate(6, Image.Resampling.BICUBIC, fillcolor=photo.getpixel((0, 0)))
@@ -33,24 +41,12 @@ def change_view(photo):
 
 
 def add_rust(photo, box=(270, 200, 370, 280)):
-    shades = np.random.default_rng(0).uniform(0.5, 1.4, (160, 213, 1))
-    rust = Image.fromarray((shades * RUST_COLOUR).astype(np.uint8)).resize(PHOTO_SIZE)
+    tones = 0.7 * generate_noise(np.random.default_rng(0), PHOTO_SIZE[::-1], grain_px=3)
+    channels = [np.interp(tones, [-1, 0, 1], channel) for channel in np.transpose(CORROSION_PALETTES[0])]
+    rust = Image.fromarray(np.dstack(channels).astype(np.uint8))
     mask = Image.new("L", PHOTO_SIZE)
     ImageDraw.Draw(mask).ellipse(box, 255)
     return Image.composite(rust, photo, mask)
-
-
-def add_stain(photo, box):
-    stained = photo.copy()
-    ImageDraw.Draw(stained, "RGBA").ellipse(box, (20, 22, 20, 200))
-    return stained
-
-
-def add_scratches(photo):
-    scratched = photo.copy()
-    for top in (205, 225, 245):
-        ImageDraw.Draw(scratched).line((250, top, 390, top + 30), "white", width=3)
-    return scratched
 
 
 def build_upload(photo):

@@ -1,8 +1,8 @@
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
-from PIL import Image, ImageDraw, ImageEnhance, ImageFilter
+from PIL import Image, ImageEnhance, ImageFilter
 
-from kitproof.assessment.tests.factories import PHOTO_SIZE, draw_item
+from kitproof.assessment.tests.factories import PHOTO_SIZE, draw_item, draw_unrelated_photo
 
 
 def draw_dark_photo():
@@ -15,13 +15,6 @@ def draw_blurred_photo():
 
 def draw_blank_photo():
     return Image.new("RGB", PHOTO_SIZE, "white")
-
-
-def draw_unrelated_photo():
-    photo = Image.new("RGB", PHOTO_SIZE, "darkgreen")
-    for radius_px in range(30, 220, 30):
-        ImageDraw.Draw(photo).circle((320, 240), radius_px, outline="yellow", width=10)
-    return photo
 
 
 @pytest.mark.parametrize(
