@@ -4,6 +4,7 @@ import {isNoteRequired, isPhotoRequired} from './inspectionDraft';
 import {buildInspectionOverlays} from './inspectionOverlays';
 import {
   areCriticalItemsSkipped,
+  buildConditionBody,
   computeResult,
   isNothingInspected,
   listAnsweredItems,
@@ -46,7 +47,7 @@ const listFlags = answeredItems => {
  */
 export const buildInspectionEntry = (draft, context) => {
   const answeredItems = listAnsweredItems(draft);
-  const {photoKeys, score, aiScore, notes} = draft.condition;
+  const {photoKeys} = draft.condition;
   const position = draft.reading?.position;
   const isVerified = isLocationVerified(position, context.site);
   /** @type {InspectionInput} */
@@ -62,7 +63,7 @@ export const buildInspectionEntry = (draft, context) => {
     accuracyM: position?.accuracyM ?? null,
     isPositionMocked: position?.isMocked ?? false,
     locationReason: isVerified ? '' : (draft.locationReason ?? '').trim(),
-    aiCondition: {score, aiScore, notes},
+    aiCondition: buildConditionBody(draft.condition),
     startedAt: draft.startedAt,
     submittedAt: clampTimestamp(getCurrentTimestamp(), draft.startedAt),
     // For display on this device until the record is sent. The server computes its own.

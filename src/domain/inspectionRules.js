@@ -53,6 +53,7 @@ export const EMPTY_ANSWER = {value: null, text: '', note: '', photoKeys: []};
 /**
  * `score` is the user's final value; `aiScore` and `notes` are the assessment's.
  * `isPreselected` is true while `score` comes from the assessment and not from the user.
+ * An assessment adds `suspectRegions`, or `refusalReason` and `refusedPhotoIndex`.
  */
 export const EMPTY_CONDITION = {
   score: null,
@@ -61,6 +62,14 @@ export const EMPTY_CONDITION = {
   notes: '',
   photoKeys: [],
 };
+
+/** Returns the fields of a draft's condition that the server stores, apart from its photos. */
+export const buildConditionBody = ({score, aiScore, notes, refusalReason}) => ({
+  score,
+  aiScore,
+  notes,
+  refusalReason,
+});
 
 export const listAnsweredItems = draft =>
   draft.checklist.items.map(item => ({

@@ -1,6 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 import {array, object} from 'yup';
 import {isSamePeriod, listOverlappingPeriods} from './bookedPeriods';
+import {buildConditionBody} from './inspectionRules';
 import {
   buildCreateOverlay,
   buildOperationOverlay,
@@ -103,7 +104,7 @@ export const buildLendEntries = (items, terms, signature) => {
   const dueAt = resolveDueAt(terms.dueAt, {at: Date.parse(outAt), timeZone});
   return items.map(item => {
     const {asset, condition, loanRequest, shownRestrictions = []} = item;
-    const {score, aiScore, notes, photoKeys} = condition;
+    const {photoKeys} = condition;
     const id = generateUuid();
     /** @type {LoanInput} */
     const body = {
@@ -113,7 +114,7 @@ export const buildLendEntries = (items, terms, signature) => {
       overrideReservation: item.isOverridden,
       outAt,
       dueAt,
-      outCondition: {score, aiScore, notes, photoKeys},
+      outCondition: {...buildConditionBody(condition), photoKeys},
       outSignatureKey: signature.key,
       signaturePointCount: signature.pointCount,
       shownRestrictions,

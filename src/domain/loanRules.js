@@ -44,6 +44,9 @@ export const removeFindings = (draft, assetIds) => ({
 export const hasScoreDecreased = ({outCondition, returnCondition}) =>
   Boolean(returnCondition?.score) && returnCondition.score < outCondition.score;
 
+export const isPhotoUnrelated = condition =>
+  condition?.refusalReason === 'photo_unrelated';
+
 export const isBlockedOnlyByDraft = restrictions =>
   restrictions.some(({isDraft}) => isDraft) && !hasSubmittedBlock(restrictions);
 

@@ -1,4 +1,5 @@
 import {v4 as generateUuid} from 'uuid';
+import {buildConditionBody} from './inspectionRules';
 import {
   buildBlockOverlay,
   buildPatchOverlay,
@@ -31,11 +32,11 @@ export const buildReturnItem = (loan, condition) => ({
  */
 export const buildReturnEntry = (item, {signature, signerId, assetLoans}) => {
   const {id: loanId, assetId} = item;
-  const {score, aiScore, notes, photoKeys} = item.condition;
+  const {photoKeys} = item.condition;
   /** @type {LoanReturnInput} */
   const body = {
     returnedAt: getCurrentTimestamp(),
-    returnCondition: {score, aiScore, notes, photoKeys},
+    returnCondition: {...buildConditionBody(item.condition), photoKeys},
     returnSignatureKey: signature.key,
     signaturePointCount: signature.pointCount,
     isSignedByBorrower: signerId === item.borrowerUserId,

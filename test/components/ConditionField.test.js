@@ -32,7 +32,7 @@ const pressControl = async (role, name) => {
 const takePhoto = () => pressControl('button', 'Take photo');
 
 /** Each request stays pending until the test calls `resolveRequest` or `rejectRequest` with its index. */
-const renderField = ({initialValue = EMPTY_CONDITION} = {}) => {
+const renderField = ({initialValue = EMPTY_CONDITION, loanId} = {}) => {
   const requests = [];
   const statusListeners = createListenerSet();
   const status = {hasConnection: true};
@@ -69,6 +69,7 @@ const renderField = ({initialValue = EMPTY_CONDITION} = {}) => {
     return (
       <ConditionField
         assetId="asset-1"
+        loanId={loanId}
         value={value}
         onChange={changes => setValue({...value, ...changes})}
       />
@@ -90,8 +91,14 @@ const renderField = ({initialValue = EMPTY_CONDITION} = {}) => {
   return {
     requests,
     getValue: () => currentValue,
-    resolveRequest(index, score) {
-      requests[index].resolve({score, notes: RUST_NOTES});
+    resolveRequest(index, score, overrides) {
+      requests[index].resolve({
+        score,
+        notes: RUST_NOTES,
+        isConclusive: true,
+        suspectRegions: [],
+        ...overrides,
+      });
       return advanceTime();
     },
     rejectRequest(index, code, details) {
@@ -124,6 +131,14 @@ test('sends the photo with the asset id', async () => {
   ]);
 });
 
+test('sends the loan id at a return', async () => {
+  const {requests} = renderField({loanId: 'loan-1'});
+
+  await takePhoto();
+
+  expect([...requests[0].config.data]).toContainEqual(['loanId', 'loan-1']);
+});
+
 test('shows and preselects the suggestion', async () => {
   const field = renderField();
   await takePhoto();
@@ -141,6 +156,32 @@ test('does not preselect Unserviceable', async () => {
   await field.resolveRequest(0, 1);
 
   expect(field.getValue()).toMatchObject({score: null, aiScore: 1});
+});
+
+test('does not preselect an inconclusive suggestion', async () => {
+  const field = renderField();
+  await takePhoto();
+
+  await field.resolveRequest(0, 4, {isConclusive: false});
+
+  expect(field.getValue()).toMatchObject({score: null, aiScore: 4});
+});
+
+test('outlines the suspect region on the photo', async () => {
+  const field = renderField();
+  await takePhoto();
+  const bounds = {left: 0.25, top: 0.5, width: 0.2, height: 0.1};
+
+  await field.resolveRequest(0, 3, {
+    suspectRegions: [{photoIndex: 0, photoAspectRatio: 1.5, ...bounds}],
+  });
+
+  expect(screen.getByTestId('suspect-region')).toHaveStyle({
+    left: '25%',
+    top: '50%',
+    width: '20%',
+    height: '10%',
+  });
 });
 
 test('keeps a score chosen while the request is pending', async () => {
@@ -262,6 +303,16 @@ describe('when the first of two photos is too dark', () => {
   test('names the photo and the reason', () => {
     expect(screen.getByText('The AI cannot use photo 1')).toBeVisible();
     expect(screen.getByText(/too dark/)).toBeVisible();
+  });
+
+  test('stores the reason', () => {
+    expect(field.getValue().refusalReason).toBe('photo_dark');
+  });
+
+  test('Retake clears the reason', async () => {
+    await pressControl('button', 'Retake');
+
+    expect(field.getValue().refusalReason).toBeUndefined();
   });
 
   test('Retake replaces only that photo', async () => {

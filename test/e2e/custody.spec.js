@@ -109,7 +109,7 @@ test('a return with a lower score is on Home until it is reviewed', async ({
   await returnLoan(staff, {loan, photo, score: 2});
   await signInUser(page, admin);
 
-  await pressButton(page, '1 item came back worse');
+  await pressButton(page, '1 return to review');
   await page.getByRole('button', {name: asset.assetTag}).click();
   await pressButton(page, 'Mark reviewed');
   await getText(page, 'Return reviewed').waitFor();

@@ -1,5 +1,6 @@
 const {createAsset, listRecords} = require('./support/api');
 const {getText, pressButton, pressRow, signInUser} = require('./support/app');
+const {takeUnrelatedReturnPhoto} = require('./support/condition');
 const {expect, test} = require('./support/fixtures');
 const {
   failItem,
@@ -14,6 +15,7 @@ const {
   recordCondition,
   returnAsset,
   returnLoan,
+  signAndConfirm,
 } = require('./support/loans');
 
 test('an asset that fails a check on loan warns its borrower, is returned and stays out of service', async ({
@@ -58,6 +60,20 @@ test('a lower score at the return offers a pre-filled issue', async ({
   await expect(page.getByRole('textbox')).toHaveValue(
     'Circular saw came back worse. Lent as 4 of 5, Good. Returned as 2 of 5, Poor.',
   );
+});
+
+test('a return with a photo of another item is flagged', async ({
+  page,
+  admin,
+}) => {
+  const loan = await takeUnrelatedReturnPhoto(page, admin);
+
+  await page.getByRole('radio', {name: 'Good'}).click();
+  await signAndConfirm(page, 'Confirm return');
+
+  await expect
+    .poll(() => admin.sendRequest(`GET /loans/${loan.id}`))
+    .toMatchObject({flags: ['photo_unrelated'], needsReview: true});
 });
 
 test('the issue offer ends once the issue is reported', async ({

@@ -65,3 +65,30 @@ test('an unsent return keeps the asset on loan if a conflicting loan is open', (
 test('a return depends on the outbox entry of its loan', () => {
   expect(buildReturn().dependencyId).toBe('loan');
 });
+
+describe('with a refused photo', () => {
+  const expectedCondition = {
+    ...buildCondition(),
+    refusalReason: 'photo_unrelated',
+  };
+  const condition = {...expectedCondition, refusedPhotoIndex: 0};
+
+  test('a loan sends the reason', () => {
+    const [{body}] = buildLendEntries(
+      [{asset: {id: 'saw'}, condition}],
+      TERMS,
+      SIGNATURE,
+    );
+
+    expect(body.outCondition).toEqual(expectedCondition);
+  });
+
+  test('a return sends the reason', () => {
+    const {body} = buildReturnEntry(
+      {...LOAN, condition},
+      {signature: SIGNATURE, signerId: 'sam', assetLoans: [LOAN]},
+    );
+
+    expect(body.returnCondition).toEqual(expectedCondition);
+  });
+});

@@ -28,7 +28,7 @@ test('a review, a settlement and a write-off', async ({
   });
   await returnLoan(admin, {loan: lateLoan, photo, score: 2});
   await signInUser(page, admin);
-  await pressButton(page, '1 item came back worse');
+  await pressButton(page, '1 return to review');
   await captureScreen(page, 'custody-review-list', WITHOUT_PHOTOS);
   await page.getByRole('button', {name: asset.assetTag}).click();
   await captureScreen(page, 'custody-review');

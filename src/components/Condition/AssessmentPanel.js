@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
-import {describeError} from '@utils/describeError';
 import SuggestionCard from './SuggestionCard';
 
 /** `assessment` is the result of `useConditionAssessment`. */
 const AssessmentPanel = ({assessment, condition, onRetake}) => {
   const {t} = useTranslation();
-  const {status, error, rejectedIndex, retryRequest} = assessment;
+  const {status, retryRequest} = assessment;
 
   switch (status) {
     case 'noPhoto':
@@ -25,9 +24,9 @@ const AssessmentPanel = ({assessment, condition, onRetake}) => {
           icon="camera-retake-outline"
           title={t('condition.assessment.rejectedTitle', {
             count: condition.photoKeys.length,
-            number: rejectedIndex + 1,
+            number: condition.refusedPhotoIndex + 1,
           })}
-          message={describeError(error)}
+          message={t(`errors.${condition.refusalReason}`)}
           action={{label: t('condition.assessment.retake'), onPress: onRetake}}
         />
       );

@@ -25,11 +25,13 @@ const SCORE_FILLS = {
 /**
  * The photos, AI suggestion and score of an inspection, a handover or a return.
  * @param {typeof import('@domain/inspectionRules').EMPTY_CONDITION} props.value
+ * @param [props.loanId] at a return, the loan whose handover photos are compared too
  * @param props.onChange receives only the fields that changed
  * @param {{score?: string, photoKeys?: string}} [props.errors]
  */
 const ConditionField = ({
   assetId,
+  loanId,
   value,
   onChange,
   isPhotoRequired = false,
@@ -37,12 +39,13 @@ const ConditionField = ({
 }) => {
   const {t} = useTranslation();
   const photoFieldRef = useRef(null);
-  const assessment = useConditionAssessment({assetId, value, onChange});
+  const assessment = useConditionAssessment({assetId, loanId, value, onChange});
 
   return (
     <>
       <PhotoField
         ref={photoFieldRef}
+        fieldId={`condition:${assetId}`}
         label={t('condition.photo')}
         isRequired={isPhotoRequired}
         maxCount={MAX_CONDITION_PHOTO_COUNT}
@@ -56,7 +59,7 @@ const ConditionField = ({
         assessment={assessment}
         condition={value}
         onRetake={() =>
-          photoFieldRef.current.retakePhoto(assessment.rejectedIndex)
+          photoFieldRef.current.retakePhoto(value.refusedPhotoIndex)
         }
       />
       <RadioListField

@@ -6,13 +6,14 @@ import {CONTROL_RADIUS, GAP} from '@constants/sizing';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
 import {describeCondition} from './conditionScores';
+import SuspectRegionPhoto from './SuspectRegionPhoto';
 
 // The height of a typical suggestion, so that the scores below do not move under a finger when it arrives.
 const MIN_HEIGHT = 188;
 
 const getAdviceKey = ({score, aiScore}) => {
   if (score === null) {
-    return 'confirmUnserviceable';
+    return 'chooseScore';
   }
   return score === aiScore ? 'advisory' : 'overridden';
 };
@@ -49,6 +50,13 @@ const SuggestionCard = ({condition, isPending}) => {
       <AppText variant="secondary" color="text" style={styles.body}>
         {body}
       </AppText>
+      {condition.suspectRegions?.map(region => (
+        <SuspectRegionPhoto
+          key={region.photoIndex}
+          photoKeys={condition.photoKeys}
+          region={region}
+        />
+      ))}
       <AppText variant="emphasis">{advice}</AppText>
     </View>
   );

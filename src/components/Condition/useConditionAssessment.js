@@ -8,22 +8,21 @@ import {usePlatformServices} from '@providers/RuntimeContext';
 import {isOffline} from '@sync/syncEngine';
 import {buildSuggestionChanges} from './conditionScores';
 
-const UNUSABLE_PHOTO_STATUS = 422;
+const REFUSAL_REASONS = ['photo_dark', 'photo_blurred', 'photo_unrelated'];
 
 /**
- * Requests a suggestion whenever `value` has photos but no `aiScore`, and passes it to `onChange`.
+ * Requests a suggestion whenever `value` has unassessed photos, and passes it or the refusal to `onChange`.
  * `status` is 'noPhoto', 'suggested', 'rejected', 'offline', 'failed' or 'pending'.
  */
-export const useConditionAssessment = ({assetId, value, onChange}) => {
-  const {photoKeys, aiScore} = value;
+export const useConditionAssessment = ({assetId, loanId, value, onChange}) => {
+  const {photoKeys, aiScore, refusalReason} = value;
   const {media} = useSyncEngine();
   const {files} = usePlatformServices();
   const isDisconnected = useSyncStatus(isOffline);
   const [assessCondition] = useAssessConditionMutation();
-  const [failure, setFailure] = useState(null);
+  const [failedRequestKey, setFailedRequestKey] = useState(null);
 
   const requestKey = [assetId, ...photoKeys].join();
-  const error = failure?.requestKey === requestKey ? failure.error : null;
 
   const getStatus = () => {
     if (photoKeys.length === 0) {
@@ -32,13 +31,13 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
     if (aiScore !== null) {
       return 'suggested';
     }
-    if (error?.status === UNUSABLE_PHOTO_STATUS) {
+    if (refusalReason) {
       return 'rejected';
     }
     if (isDisconnected) {
       return 'offline';
     }
-    return error ? 'failed' : 'pending';
+    return failedRequestKey === requestKey ? 'failed' : 'pending';
   };
   const status = getStatus();
 
@@ -46,6 +45,9 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
     const data = new FormData();
     if (assetId) {
       data.append('assetId', assetId);
+    }
+    if (loanId) {
+      data.append('loanId', loanId);
     }
     for (const key of photoKeys) {
       const uri = await media.getMediaUri(key, 'full');
@@ -59,6 +61,19 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
     onChange(buildSuggestionChanges(value, suggestion)),
   );
 
+  const applyFailure = useEffectEvent(({code, fieldErrors}) => {
+    if (REFUSAL_REASONS.includes(code)) {
+      onChange({
+        refusalReason: code,
+        refusedPhotoIndex: photoKeys.findIndex(
+          (_, index) => fieldErrors[`photos.${index}`],
+        ),
+      });
+    } else {
+      setFailedRequestKey(requestKey);
+    }
+  });
+
   useEffect(() => {
     if (status !== 'pending') {
       return undefined;
@@ -67,7 +82,7 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
     const handleFailure = requestError => {
       if (isCurrent) {
         isCurrent = false;
-        setFailure({requestKey, error: requestError});
+        applyFailure(requestError);
       }
     };
     // The request's own timeout excludes reading the files and refreshing the access token.
@@ -85,12 +100,5 @@ export const useConditionAssessment = ({assetId, value, onChange}) => {
     };
   }, [status, requestKey]);
 
-  return {
-    status,
-    error,
-    rejectedIndex: photoKeys.findIndex(
-      (_, index) => error?.fieldErrors?.[`photos.${index}`],
-    ),
-    retryRequest: () => setFailure(null),
-  };
+  return {status, retryRequest: () => setFailedRequestKey(null)};
 };

@@ -1,6 +1,7 @@
 const {createAsset} = require('./api');
-const {signInUser} = require('./app');
+const {getButton, signInUser, takePhoto} = require('./app');
 const {passAllItems, startInspection} = require('./inspection');
+const {createLoan, pressAssetAction} = require('./loans');
 
 /** Returns a JPEG of a painted case, rotated by `angle` radians and drawn through a CSS `filter`. */
 const renderCasePhoto = async (page, options = {}) => {
@@ -24,7 +25,9 @@ const renderCasePhoto = async (page, options = {}) => {
         for (let y = -rustRadius; y < rustRadius; y += 3) {
           if (Math.hypot(x, y) < rustRadius) {
             const noise = Math.abs(Math.sin(x * 13 + y * 79) * 10000) % 1;
-            context.fillStyle = `hsl(21 67% ${18 + noise * 30}%)`;
+            const mottle = Math.sin(x / 7 + Math.sin(y / 9)) * Math.sin(y / 6);
+            const tone = 0.25 + noise * 0.5 + mottle * 0.35;
+            context.fillStyle = `hsl(${16 + tone * 14} 70% ${22 + tone * 32}%)`;
             context.fillRect(x, y, 4, 4);
           }
         }
@@ -51,4 +54,38 @@ const openConditionStep = async (page, admin) => {
     .scrollIntoViewIfNeeded();
 };
 
-module.exports = {openConditionStep, renderCasePhoto};
+/** Returns a JPEG of yellow rings on green, which resembles no asset. */
+const renderUnrelatedPhoto = async page => {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas, {width: 640, height: 480});
+    const context = canvas.getContext('2d');
+    Object.assign(context, {
+      fillStyle: 'darkgreen',
+      strokeStyle: 'yellow',
+      lineWidth: 10,
+    });
+    context.fillRect(0, 0, 640, 480);
+    for (let radius = 30; radius < 220; radius += 30) {
+      context.beginPath();
+      context.arc(320, 240, radius, 0, 2 * Math.PI);
+      context.stroke();
+    }
+    return canvas.toDataURL('image/jpeg');
+  });
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+};
+
+/** Starts the return of a new asset, and takes a photo of something else. */
+const takeUnrelatedReturnPhoto = async (page, admin) => {
+  const photo = await renderCasePhoto(page);
+  const asset = await createAsset(admin, photo);
+  const loan = await createLoan(admin, {asset, borrower: admin, photo});
+  await signInUser(page, admin);
+  await pressAssetAction(page, asset, 'Return');
+  await takePhoto(page, await renderUnrelatedPhoto(page));
+  await getButton(page, 'Retake').waitFor();
+  return loan;
+};
+
+module.exports = {openConditionStep, renderCasePhoto, takeUnrelatedReturnPhoto};

@@ -3,14 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
-import {describeCondition} from '@components/Condition/conditionScores';
+import {
+  describeCondition,
+  describeMissingSuggestion,
+} from '@components/Condition/conditionScores';
 import PhotoGrid from '@components/Media/PhotoGrid';
 import {GAP} from '@constants/sizing';
 
 /** The condition that an inspection recorded, with the AI's suggestion and the photos behind it. */
 const ConditionRecordCard = ({inspection: {aiCondition, photoKeys}}) => {
   const {t} = useTranslation();
-  const {score, aiScore, notes} = aiCondition;
+  const {score, aiScore, notes, refusalReason} = aiCondition;
   return (
     <SectionCard
       title={t('condition.label')}
@@ -18,7 +21,9 @@ const ConditionRecordCard = ({inspection: {aiCondition, photoKeys}}) => {
       <DetailRow
         label={t('condition.aiSuggestion')}
         value={
-          aiScore ? describeCondition(aiScore) : t('condition.aiUnavailable')
+          aiScore
+            ? describeCondition(aiScore)
+            : describeMissingSuggestion(refusalReason)
         }
       />
       {Boolean(aiScore && notes) && <TextRow text={notes} />}

@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
-import {describeCondition} from '@components/Condition/conditionScores';
+import {
+  describeCondition,
+  describeMissingSuggestion,
+} from '@components/Condition/conditionScores';
 import PhotoViewer from '@components/Media/PhotoViewer';
 import StoredImage from '@components/Media/StoredImage';
 import AppText from '@components/Text/AppText';
@@ -12,7 +15,7 @@ import {EvidenceColumn} from './EvidenceColumns';
 /** The photo and score of one handover or return. */
 const ConditionSummary = ({
   label,
-  condition: {photoKeys, score, aiScore},
+  condition: {photoKeys, score, aiScore, refusalReason},
   isWorse = false,
   showsAiScore = false,
   children,
@@ -46,7 +49,7 @@ const ConditionSummary = ({
           <AppText variant="secondary">
             {aiScore
               ? t('loanRecord.aiScore', {score: aiScore})
-              : t('condition.aiUnavailable')}
+              : describeMissingSuggestion(refusalReason)}
           </AppText>
         )}
       </View>

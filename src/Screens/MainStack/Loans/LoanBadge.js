@@ -12,6 +12,7 @@ const STATE_STYLES = {
   // Green is reserved for an asset that is ready, and a returned asset may be blocked.
   returned: {fill: 'neutral', icon: 'keyboard-return'},
   worse: {fill: 'overdue', icon: 'trending-down'},
+  photoUnrelated: {fill: 'overdue', icon: 'flag-outline'},
   closed: {fill: 'neutral', icon: 'close-circle-outline'},
   lost: {fill: 'overdue', icon: WRITE_OFF_ICONS.lost},
   stolen: {fill: 'overdue', icon: WRITE_OFF_ICONS.stolen},

@@ -4,7 +4,11 @@ import {formatDate, formatDaysAgo, formatTime} from '@utils/dates';
 import {useRestrictions} from '@utils/Hooks/useRestrictions';
 import BorrowedAssetCard from './BorrowedAssetCard';
 import LoanBadge from './LoanBadge';
-import {getLoanState, hasScoreDecreased} from '@domain/loanRules';
+import {
+  getLoanState,
+  hasScoreDecreased,
+  isPhotoUnrelated,
+} from '@domain/loanRules';
 import {useLoanLookups} from './useLoanLookups';
 import {usePrefetchHandoverPhoto} from './usePrefetchHandoverPhoto';
 
@@ -29,6 +33,9 @@ const LoanListItem = ({loan, ...cardProps}) => {
       badges={
         <>
           <LoanBadge state={hasScoreDecreased(loan) ? 'worse' : state} />
+          {isPhotoUnrelated(loan.returnCondition) && (
+            <LoanBadge state="photoUnrelated" />
+          )}
           {loan.isUnsent && <UnsentBadge />}
         </>
       }

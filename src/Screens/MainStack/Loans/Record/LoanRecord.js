@@ -17,7 +17,7 @@ import ShareRecordButton from '@screens/MainStack/Reports/ShareRecordButton';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useUserRestrictions} from '@utils/Hooks/useUserRestrictions';
-import {describeScoreDecrease} from '../describeScoreDecrease';
+import {describeReturnReview} from '../describeReturnReview';
 import {LOAN_ROUTES} from '../routeNames';
 import ShareCertificatesBanner from '../ShareCertificatesBanner';
 import LoanActionsCard from './LoanActionsCard';
@@ -74,13 +74,13 @@ const LoanRecord = ({id}) => {
       />
     </>
   );
-  const scoreDecrease =
+  const review =
     isSupervisor &&
     loan.needsReview &&
     asset &&
-    describeScoreDecrease(loan, asset);
-  const reviewActions = scoreDecrease && (
-    <ReturnReviewActions loanId={id} issueParams={scoreDecrease.issueParams} />
+    describeReturnReview(loan, asset);
+  const reviewActions = review && (
+    <ReturnReviewActions loanId={id} issueParams={review.issueParams} />
   );
 
   return (
@@ -94,12 +94,12 @@ const LoanRecord = ({id}) => {
       footer={isOpen ? actions : reviewActions}>
       <ScrollContent>
         {isOpen && <LoanBanners loan={loan} asset={asset} />}
-        {scoreDecrease && (
+        {review && (
           <Banner
             tone="warning"
-            icon="trending-down"
-            title={scoreDecrease.title}
-            message={scoreDecrease.message}
+            icon={review.icon}
+            title={review.title}
+            message={review.message}
           />
         )}
         <RecordNotices record={loan} />

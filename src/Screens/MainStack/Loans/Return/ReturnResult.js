@@ -14,7 +14,7 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {hasScoreDecreased, isUnserviceable} from '@domain/loanRules';
 import {isBlocked} from '@domain/restrictions';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
-import {describeScoreDecrease} from '../describeScoreDecrease';
+import {describeReturnReview} from '../describeReturnReview';
 import AssetRow from '../Signing/AssetRow';
 import ResultScreen from '../Signing/ResultScreen';
 import {useLoanLookups} from '../useLoanLookups';
@@ -28,7 +28,7 @@ const IssueOffer = ({loan}) => {
   const navigation = useNavigation();
   const [offeredAt] = useState(getCurrentTimestamp);
   const isReported = useHasReportedIssue(loan.assetId, offeredAt);
-  const {title, message, issueParams} = describeScoreDecrease(loan, loan.asset);
+  const {title, message, issueParams} = describeReturnReview(loan, loan.asset);
   const reportIssue = () =>
     navigation.navigate(ROUTES.REPORT_ISSUE, issueParams);
   return isReported ? (

@@ -10,7 +10,7 @@ import AssetRow from './AssetRow';
 import StepScreen from './StepScreen';
 
 /**
- * A photo and a score for each item. An item with `outCondition` shows it beside the new one.
+ * A photo and a score for each item. An item with `outCondition` is a loan, and shows both conditions.
  * @param {{id: string, asset: object, condition: object, outCondition?: object}[]} props.items
  * @param props.updateDraft updates a draft that has `conditionsById`, keyed by item id
  * @param props.children content above the items
@@ -77,6 +77,7 @@ const ConditionsStep = ({
           )}
           <ConditionField
             assetId={item.asset.id}
+            loanId={item.outCondition ? item.id : undefined}
             isPhotoRequired
             value={item.condition}
             errors={getErrors(item.condition)}
