@@ -4,6 +4,8 @@ import {createTimer} from '@utils/createTimer';
 const BATCH_INTERVAL_MS = 60000;
 const BATCH_SIZE = 10;
 
+const getLastSyncedAt = engine => engine.getStatus().lastSyncedAt ?? 0;
+
 const pullSequentially = async engines => {
   let firstError = null;
   for (const engine of engines) {
@@ -24,14 +26,15 @@ const pullSequentially = async engines => {
  * Both pull functions resolve to the first error, or null.
  */
 export const createAccountPulls = listEngines => {
-  let nextIndex = 0;
+  // A brief connection or background run cannot serve every user, so the next one starts with the rest.
+  const listOldestFirst = () =>
+    listEngines().sort(
+      (first, second) => getLastSyncedAt(first) - getLastSyncedAt(second),
+    );
 
-  const pullNextBatch = coalesceCalls(() => {
-    const engines = listEngines();
-    const startIndex = nextIndex < engines.length ? nextIndex : 0;
-    nextIndex = startIndex + BATCH_SIZE;
-    return pullSequentially(engines.slice(startIndex, nextIndex));
-  });
+  const pullNextBatch = coalesceCalls(() =>
+    pullSequentially(listOldestFirst().slice(0, BATCH_SIZE)),
+  );
 
   const batchTimer = createTimer(() => {
     batchTimer.scheduleCall(BATCH_INTERVAL_MS);
@@ -40,7 +43,7 @@ export const createAccountPulls = listEngines => {
 
   return {
     pullNextBatch,
-    pullAll: coalesceCalls(() => pullSequentially(listEngines())),
+    pullAll: coalesceCalls(() => pullSequentially(listOldestFirst())),
     startPulls: () => batchTimer.scheduleCall(BATCH_INTERVAL_MS),
     stopPulls: batchTimer.cancelCall,
   };

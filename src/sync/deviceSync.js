@@ -1,5 +1,4 @@
 import {Mutex} from 'async-mutex';
-import {coalesceCalls} from '@utils/coalesceCalls';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createAccountPulls} from './accountPulls';
 import {escalateDraft} from './fallbackIssues';
@@ -25,6 +24,7 @@ export const createDeviceSync = ({
   const {files, network} = platformServices;
   const enginesByUserId = new Map();
   const openingMutex = new Mutex();
+  const reviewMutex = new Mutex();
   const failureListeners = createListenerSet();
   let device = null;
   let failureCount = null;
@@ -45,7 +45,9 @@ export const createDeviceSync = ({
 
   const updateSendErrors = ({errorCode, authorIds}) =>
     enginesByUserId.forEach((engine, userId) => {
-      const sendErrorCode = authorIds.includes(userId) ? errorCode : null;
+      // Sync lists an unsent failure for every user.
+      const isAffected = authorIds.includes(userId) || failureCount > 0;
+      const sendErrorCode = isAffected ? errorCode : null;
       if (sendErrorCode !== engine.getStatus().sendErrorCode) {
         engine.updateStatus({sendErrorCode});
       }
@@ -93,6 +95,7 @@ export const createDeviceSync = ({
         database: localDatabase,
         getAuthor: id => (canSend(id) ? enginesByUserId.get(id) : null),
         isAccountOpen: id => enginesByUserId.has(id),
+        onDependencyWait: () => escalateUnsendableFailures(),
         onResponse: () => getActiveEngine()?.pullChanges(),
         onAttempt: updateSendErrors,
       }),
@@ -110,16 +113,31 @@ export const createDeviceSync = ({
     });
 
   // A review that fails is repeated after the next pull.
-  const escalateUnsendableFailures = coalesceCalls(
-    async () =>
-      device &&
-      reviewUnsendableEntries(device.localDatabase, {
-        enginesByUserId,
-        reporterEngine: getActiveEngine(),
-      }).catch(() => {}),
-  );
+  const escalateUnsendableFailures = enrolledEngine =>
+    reviewMutex.runExclusive(
+      () =>
+        device &&
+        reviewUnsendableEntries(device.localDatabase, {
+          enginesByUserId,
+          reporterEngine: getActiveEngine() ?? enrolledEngine,
+        }).catch(() => {}),
+    );
 
-  const handlePage = async page => {
+  // A demoted user must not read a shared scope that their colleagues' pulls keep current.
+  const saveColleagueRoles = ({changes}, userId) =>
+    Promise.all(
+      changes
+        .filter(
+          ({entity, id, record}) =>
+            entity === 'user' && record && id !== userId,
+        )
+        .map(({id, record: {role, teamIds}}) =>
+          enginesByUserId.get(id)?.saveUser({role, teamIds}),
+        ),
+    );
+
+  const handlePage = async (page, engine) => {
+    const {userId} = engine.database;
     // After a server restore, the first page of the full pull requeues the retained records.
     if (page.fullPullRowCount !== null) {
       device.sender.sendPendingItems();
@@ -127,7 +145,9 @@ export const createDeviceSync = ({
     // Retention follows a pull, which requeues whatever a restored server lacks before it could expire.
     await Promise.all([
       device.applyRetention(page),
-      escalateUnsendableFailures(),
+      saveColleagueRoles(page, userId),
+      // The pull has proved that this user's session is valid.
+      escalateUnsendableFailures(isEnrolled(userId) ? engine : null),
     ]);
   };
 
@@ -139,7 +159,7 @@ export const createDeviceSync = ({
     async openEngine(account) {
       const engine = await openSyncEngine(account, await getDevice());
       engine.updateStatus({hasConnection});
-      engine.subscribeToPages(handlePage);
+      engine.subscribeToPages(page => handlePage(page, engine));
       enginesByUserId.set(account.userId, engine);
       device.sender.startSending();
       return engine;
@@ -164,7 +184,10 @@ export const createDeviceSync = ({
         accountPulls.pullAll(),
         device?.sender.uploadFiles(),
       ]);
-      return [recordError, ...errors].find(Boolean) ?? null;
+      // A pull may have queued a fallback issue or a replay.
+      const lastRecordError =
+        recordError ?? (await device?.sender.sendRecords());
+      return [lastRecordError, ...errors].find(Boolean) ?? null;
     },
 
     /** Reports, as the active user, the findings in the `{authorId, draftKey}` draft of another user. */

@@ -67,10 +67,11 @@ export const escalateFailure = async (failure, reporterEngine) => {
   if (!(await getRecord(reporterEngine.database, 'asset', failure.assetId))) {
     return false;
   }
+  const isOwnFailure = failure.authorId === reporterEngine.database.userId;
   await queueEscalatedIssue(
     failure,
     reporterEngine,
-    i18n.t('issues.escalatedFootnote'),
+    isOwnFailure ? null : i18n.t('issues.escalatedFootnote'),
   );
   return true;
 };

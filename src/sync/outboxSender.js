@@ -8,12 +8,14 @@ import {createRetryingJob} from './retryingJob';
  * Records and photos have separate jobs, so an upload never delays a failure.
  *
  * @param getAuthor returns the `{database, delivery, uploader}` of a user id, or null if that user cannot send
+ * @param onDependencyWait is called after a pass in which an entry had to wait for another
  * @param onAttempt receives the `errorCode` that must be retried, or null, and the `authorIds` that it delays
  */
 export const createOutboxSender = ({
   database,
   getAuthor,
   isAccountOpen,
+  onDependencyWait,
   onResponse,
   onAttempt,
 }) => {
@@ -47,6 +49,7 @@ export const createOutboxSender = ({
       database,
       getAuthor,
       isAccountOpen,
+      onDependencyWait,
       onResponse() {
         uploadJob.runJob();
         onResponse();

@@ -1,10 +1,6 @@
 import {markQueuedReturns} from '@domain/returnDraft';
-import {
-  acknowledgeEntry,
-  listUnsentEntriesOfAllUsers,
-  refuseEntry,
-  requeueEntry,
-} from './outboxStore';
+import {listEntriesWithDependencies} from './entryDependencies';
+import {acknowledgeEntry, refuseEntry, requeueEntry} from './outboxStore';
 import {isSessionError} from './requestErrors';
 import {createSendAttempt} from './sendAttempt';
 
@@ -16,6 +12,7 @@ export const createRecordSender = ({
   database,
   getAuthor,
   isAccountOpen,
+  onDependencyWait,
   onResponse,
 }) => {
   // The server verifies an inspection against the asset's site, so no later entry may pass a transfer.
@@ -32,7 +29,7 @@ export const createRecordSender = ({
     const dependencyIds = new Set(
       entries
         .filter(entry => urgentKeys.has(entry.orderingKey))
-        .map(entry => entry.dependencyId),
+        .flatMap(entry => entry.dependencies.map(({id}) => id)),
     );
     entries
       .filter(entry => dependencyIds.has(entry.id))
@@ -59,16 +56,13 @@ export const createRecordSender = ({
 
   return async () => {
     const entries = sortByUrgency(
-      markQueuedReturns(await listUnsentEntriesOfAllUsers(database)),
+      markQueuedReturns(await listEntriesWithDependencies(database)),
     );
     const statesById = new Map(entries.map(({id, state}) => [id, state]));
     const attempt = createSendAttempt(getAuthor);
     const delayedKeys = new Set();
     const acknowledgedKeys = new Set();
-    // See unsendableEntries.js for a pending entry that is not applied.
-    const isUnsendable = id =>
-      statesById.get(id) === 'refused' ||
-      !entries.find(entry => entry.id === id).isApplied;
+    let hasWaitingEntry = false;
     for (const entry of entries) {
       const author = attempt.getAuthor(entry.authorId);
       if (!author) {
@@ -96,14 +90,17 @@ export const createRecordSender = ({
       if (statesById.get(entry.id) !== 'pending' || isDelayed) {
         continue;
       }
-      const dependencyState =
-        statesById.get(entry.dependencyId) ?? 'acknowledged';
+      const dependencyStates = entry.dependencies.map(({id}) =>
+        statesById.get(id),
+      );
       try {
-        if (dependencyState === 'acknowledged') {
+        if (dependencyStates.every(state => state === 'acknowledged')) {
           statesById.set(entry.id, await sendEntry(entry, author));
           onResponse();
-        } else if (entry.isBlocking && isUnsendable(entry.dependencyId)) {
+        } else if (entry.isBlocking && dependencyStates.includes('refused')) {
           await author.delivery.reportFallbackIssue(entry);
+        } else {
+          hasWaitingEntry = true;
         }
       } catch (error) {
         attempt.recordError(error, entry.authorId);
@@ -114,6 +111,9 @@ export const createRecordSender = ({
       if (statesById.get(entry.id) === 'acknowledged') {
         acknowledgedKeys.add(entry.orderingKey);
       }
+    }
+    if (hasWaitingEntry) {
+      onDependencyWait();
     }
     attempt.throwIfFailed();
   };

@@ -54,3 +54,11 @@ export const getLastSyncedAt = async database => {
   );
   return oldestScope?.last_synced_at_ms ?? null;
 };
+
+/** Resolves to the server's time on the newest page, which a wrong device clock cannot advance. */
+export const getLastServerTime = async database => {
+  const [{timeMs}] = await database.selectRows(
+    'SELECT coalesce(max(pulled_at_ms), 0) AS timeMs FROM scopes',
+  );
+  return timeMs;
+};

@@ -95,6 +95,7 @@ export const openSyncEngine = async (
     outbox: createOutbox({database, delivery, uploader, sender}),
     media: createMediaStore({database, httpClient, files}),
     hasTokens,
+    saveUser,
     getStatus: () => status,
     updateStatus,
     subscribeToStatus: statusListeners.addListener,

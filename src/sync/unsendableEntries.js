@@ -1,45 +1,74 @@
 /**
- * An author without tokens cannot send their entries, perhaps ever. Their overlays would hide later changes
- * from every other user, so they are removed until the author signs in again. Those of a failure stay until
- * another user has reported it.
+ * An entry is unsendable, perhaps permanently, while its author or the author of a dependency has no tokens.
+ * No pull can then supersede its overlays, so this module decides how long they apply.
  */
+import {markQueuedReturns} from '@domain/returnDraft';
+import {listEntriesWithDependencies} from './entryDependencies';
 import {escalateFailure} from './fallbackIssues';
-import {
-  listUnsentEntriesOfAllUsers,
-  updatePendingOverlays,
-} from './outboxStore';
+import {updatePendingOverlays} from './outboxStore';
+import {getLastServerTime} from './scopeStates';
 
-const isAppliedFailure = ({state, isBlocking, isApplied}) =>
-  state === 'pending' && isBlocking && isApplied;
+const OVERLAY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+// Their overlays would stop another user from recording the same thing again.
+const REPEATABLE_KINDS = ['assignmentStart', 'borrower', 'loanReturn'];
+
+const isPending = ({state}) => state === 'pending';
+
+/** A loan's lifetime starts at its due time. */
+const keepsOverlays = ({kind, body, createdAtMs, isOnServer}, serverTimeMs) =>
+  !isOnServer &&
+  !REPEATABLE_KINDS.includes(kind) &&
+  !body.isReturnQueued &&
+  serverTimeMs < (Date.parse(body.dueAt) || createdAtMs) + OVERLAY_LIFETIME_MS;
 
 /**
- * @param enginesByUserId the open accounts. The entries of any other author stay as they are.
- * @param [reporterEngine] the engine of the signed-in user
+ * @param enginesByUserId the open accounts. An entry that needs any other account stays as it is.
+ * @param [reporterEngine] reports the failures whose authors have no tokens
  */
 export const reviewUnsendableEntries = async (
   database,
   {enginesByUserId, reporterEngine},
 ) => {
-  const hasOpenAuthor = entry => enginesByUserId.has(entry.authorId);
-  const isSendable = entry => enginesByUserId.get(entry.authorId).hasTokens();
+  const entries = markQueuedReturns(
+    await listEntriesWithDependencies(database),
+  );
+  const serverTimeMs = await getLastServerTime(database);
 
-  const escalatedIds = new Set();
-  const failures = (await listUnsentEntriesOfAllUsers(database))
-    .filter(isAppliedFailure)
-    .filter(entry => hasOpenAuthor(entry) && !isSendable(entry));
-  for (const failure of reporterEngine?.hasTokens() ? failures : []) {
-    if (await escalateFailure(failure, reporterEngine)) {
-      escalatedIds.add(failure.id);
-    }
-  }
+  const reportFailure = async failure => {
+    const engine = [enginesByUserId.get(failure.authorId), reporterEngine].find(
+      candidate => candidate?.hasTokens(),
+    );
+    return Boolean(engine) && escalateFailure(failure, engine);
+  };
 
-  await updatePendingOverlays(database, entry => {
-    if (!hasOpenAuthor(entry)) {
+  /** Resolves to whether the overlays of `entry` apply from now on. */
+  const reviewEntry = async entry => {
+    const engines = [entry, ...entry.dependencies]
+      .filter(isPending)
+      .map(({authorId}) => enginesByUserId.get(authorId));
+    if (engines.includes(undefined)) {
       return entry.isApplied;
     }
-    return (
-      isSendable(entry) ||
-      (isAppliedFailure(entry) && !escalatedIds.has(entry.id))
+    if (engines.every(engine => engine.hasTokens())) {
+      return true;
+    }
+    if (entry.isApplied && entry.isBlocking) {
+      return !(await reportFailure(entry));
+    }
+    return entry.isApplied && keepsOverlays(entry, serverTimeMs);
+  };
+
+  const appliedFlagsById = new Map();
+  for (const entry of entries.filter(isPending)) {
+    const isApplied = await reviewEntry(entry);
+    if (isApplied !== entry.isApplied) {
+      appliedFlagsById.set(entry.id, isApplied);
+    }
+  }
+  if (appliedFlagsById.size > 0) {
+    await updatePendingOverlays(
+      database,
+      ({id, isApplied}) => appliedFlagsById.get(id) ?? isApplied,
     );
-  });
+  }
 };

@@ -17,7 +17,10 @@ export const describeUserRestriction = ({code}, user) => {
   const typeIds = qualification
     ? [qualification.qualificationTypeId]
     : user.requiredTypeIds;
-  return i18n.t(`restrictions.${code}`, {
+  // The device lacks the scope that holds the qualifications, so the server may have one.
+  const key =
+    user.isUnsynced && !qualification ? 'qualification_unknown' : code;
+  return i18n.t(`restrictions.${key}`, {
     context: user.isCurrentUser ? 'own' : undefined,
     name: user.name,
     types: describeAlternatives(typeIds, user.typesById),

@@ -2,11 +2,15 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import CrashBoundary from '@components/States/CrashBoundary';
 import AppText from '@components/Text/AppText';
 import '@translations/i18n';
+import {AppError} from '@utils/AppError';
 
 jest.mock('@providers/ToastProvider', () => ({useToast: () => ({})}));
 
-test('Restart remounts a screen that threw', () => {
+beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+test('Restart remounts a screen that threw', () => {
   const Screen = jest.fn(() => {
     throw new Error('Render failed.');
   });
@@ -20,4 +24,18 @@ test('Restart remounts a screen that threw', () => {
   fireEvent.press(screen.getByRole('button', {name: 'Restart Kitproof'}));
 
   expect(screen.getByText('Home')).toBeOnTheScreen();
+});
+
+test('a launch that fails on a full disk asks for storage', () => {
+  const Screen = () => {
+    throw new AppError('storage_failed', 'database or disk is full');
+  };
+
+  render(
+    <CrashBoundary>
+      <Screen />
+    </CrashBoundary>,
+  );
+
+  expect(screen.getByText('Kitproof needs more storage')).toBeOnTheScreen();
 });

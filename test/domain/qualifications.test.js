@@ -65,6 +65,16 @@ describe('a loan of an asset that needs a qualification', () => {
     );
   });
 
+  test('does not deny a card that the device has not pulled', () => {
+    const {asset, restrictions, user} = buildItem([]);
+
+    expect(
+      describeUnavailability(asset, restrictions, {...user, isUnsynced: true}),
+    ).toBe(
+      'Telehandler needs a qualification. This device needs a signal to check whether Dan Price holds the CPCS card or NPORS card.',
+    );
+  });
+
   test('shows a card that expires during the loan above the signature', () => {
     expect(
       buildItem(

@@ -63,6 +63,25 @@ test('Sync says that work is not arriving while pulls succeed', async () => {
   ).toBeOnTheScreen();
 });
 
+test("Sync lists a colleague's unsent failure", async () => {
+  const {database} = sessionManager.getActiveAccount().syncEngine;
+  await Promise.all([
+    database.runStatement(
+      "UPDATE device_outbox SET user_id = 'sam'",
+      [],
+      ['outboxEntry'],
+    ),
+    waitUntilSettled(),
+  ]);
+
+  await openRoute({name: ROUTES.SYNC});
+
+  expect(screen.getByText('Critical issue')).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 fault found by a colleague not yet sent.'),
+  ).toBeOnTheScreen();
+});
+
 test.each(['off', 'on'])(
   'with the lock %s, a run without screens sends and pulls',
   async lockSetting => {

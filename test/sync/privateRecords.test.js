@@ -141,6 +141,14 @@ describe('a pulled loan', () => {
     expect(await listRecordReaderIds('loan', 'loan')).toEqual(['sam']);
   });
 
+  test('is not read by a Supervisor whose demotion a colleague has pulled', async () => {
+    server.users = [{id: 'priya', role: 'staff', teamIds: []}];
+
+    await engines.megan.pullAllPages();
+
+    expect(await device.getRecord('priya', 'loan', LOAN.id)).toBeNull();
+  });
+
   test('is not downloaded again for a promoted user', async () => {
     server.profilesById.megan = {role: 'supervisor'};
 

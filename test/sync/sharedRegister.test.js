@@ -219,6 +219,21 @@ describe('with 12 enrolled users', () => {
     expect(countPullingUsers()).toBe(expectedCount);
   });
 
+  test('two connections that each last six requests pull all of them', async () => {
+    server.alterResponse = response => {
+      server.isOnline = device.listRequests('/sync').length % 6 !== 0;
+      return response;
+    };
+
+    for (let index = 0; index < 2; index++) {
+      await advanceTime(1000);
+      server.isOnline = true;
+      await device.synchroniseDevice();
+    }
+
+    expect(countPullingUsers()).toBe(12);
+  });
+
   test("one user's ended session does not stop the pulls of the others", async () => {
     server.endSessions('priya');
 

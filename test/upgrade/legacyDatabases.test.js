@@ -125,6 +125,13 @@ test('a draft gains its block, for every user', async () => {
   });
 });
 
+test('a database without tables does not stop the upgrade', async () => {
+  await storeLegacyDatabase(SAM, [buildRecordRow('asset', SAW)]);
+  device.disk.set('user-megan', new Uint8Array());
+
+  expect(await getUpgradedRecord(SAM, 'asset', 'saw')).toMatchObject(SAW);
+});
+
 describe('with an older and a newer database', () => {
   beforeEach(async () => {
     await storeLegacyDatabase(SAM, [

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '@providers/ThemeProvider';
 import EmptyState from './EmptyState';
 
-const CrashNotice = ({onRestart}) => {
+const CrashNotice = ({isStorageFull, onRestart}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
   return (
@@ -12,8 +12,10 @@ const CrashNotice = ({onRestart}) => {
       <EmptyState
         isPlain
         icon="alert-circle-outline"
-        title={t('states.crashed')}
-        message={t('states.crashedHint')}
+        title={t(isStorageFull ? 'storageFull.title' : 'states.crashed')}
+        message={t(
+          isStorageFull ? 'storageFull.message' : 'states.crashedHint',
+        )}
         action={{label: t('states.restart'), onPress: onRestart}}
       />
     </View>
@@ -22,13 +24,19 @@ const CrashNotice = ({onRestart}) => {
 
 /** Restarting remounts the screens. Drafts and the outbox are in SQLite, so nothing is lost. */
 class CrashBoundary extends Component {
-  state = {hasCrashed: false};
+  state = {hasCrashed: false, errorCode: null};
 
-  static getDerivedStateFromError = () => ({hasCrashed: true});
+  static getDerivedStateFromError = error => ({
+    hasCrashed: true,
+    errorCode: error?.code,
+  });
 
   render() {
     return this.state.hasCrashed ? (
-      <CrashNotice onRestart={() => this.setState({hasCrashed: false})} />
+      <CrashNotice
+        isStorageFull={this.state.errorCode === 'storage_failed'}
+        onRestart={() => this.setState({hasCrashed: false})}
+      />
     ) : (
       this.props.children
     );

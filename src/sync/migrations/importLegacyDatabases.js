@@ -14,6 +14,8 @@ const selectValue = async (connection, sql, parameters = []) => {
 
 const openLegacyDatabase = async (databaseService, name) => {
   const legacyConnection = await databaseService.openConnection(name);
+  // A sign-in that was interrupted, or met a full disk, left a database without tables.
+  await applyMigrations(legacyConnection, LEGACY_MIGRATIONS.slice(0, 1));
   const id = name.slice(LEGACY_NAME_PREFIX.length);
   const organisation = await selectValue(
     legacyConnection,

@@ -4,6 +4,9 @@ const UNSENT_UPLOAD_CONDITION = `state IN ('pending', 'refused') OR (
   state = 'held' AND key IN (SELECT value FROM outbox, json_each(media_keys) WHERE outbox.state = 'pending')
 )`;
 
+const PENDING_FAILURES =
+  "device_outbox WHERE state = 'pending' AND is_blocking AND is_applied";
+
 export const listUnsentUploads = database =>
   database.selectRows(
     `SELECT key, kind, state, error_code AS errorCode, created_at_ms AS createdAtMs FROM uploads
@@ -49,14 +52,20 @@ export const listSubmittedRecords = async (database, kind, field, value) => {
   }));
 };
 
-/** Counts the failures of all users that the server has not answered. */
-export const countPendingFailures = database =>
-  countRows(
-    database,
-    "device_outbox WHERE state = 'pending' AND is_blocking AND is_applied",
-    [],
+/** Returns the pending failures of other users, for the assets that this user may read. */
+export const listForeignFailures = database =>
+  database.selectRows(
+    `SELECT id, kind, state, is_blocking AS isBlocking, asset_id AS assetId, created_at_ms AS createdAtMs
+     FROM ${PENDING_FAILURES} AND user_id != ?
+       AND EXISTS (SELECT 1 FROM records WHERE entity = 'asset' AND records.id = device_outbox.asset_id)
+     ORDER BY sequence`,
+    [database.userId],
     ['outboxEntry'],
   );
+
+/** Counts the failures of all users that the server has not answered. */
+export const countPendingFailures = database =>
+  countRows(database, PENDING_FAILURES, [], ['outboxEntry']);
 
 /** Returns the ids of the users who have a pending record or photo. */
 export const listPendingAuthorIds = async database => {

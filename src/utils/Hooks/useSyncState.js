@@ -1,5 +1,5 @@
 import {useSyncStatus} from '@providers/AccountContext';
-import {getOutboxSummary} from '@sync/queries/outbox';
+import {getOutboxSummary, listForeignFailures} from '@sync/queries/outbox';
 import {isOffline} from '@sync/syncEngine';
 import i18n from '@translations/i18n';
 import {formatDay, formatTime} from '@utils/dates';
@@ -52,7 +52,11 @@ export const useSyncState = () => {
   const sendErrorCode = useSyncStatus(status => status.sendErrorCode);
   const {pendingCountsByKind = {}, refusedCount = 0} =
     useLocalQuery(getOutboxSummary) ?? {};
-  const pendingWork = describePendingWork(pendingCountsByKind);
+  const foreignFailureCount = useLocalQuery(listForeignFailures)?.length;
+  const pendingWork = describePendingWork({
+    ...pendingCountsByKind,
+    ...(foreignFailureCount > 0 && {foreignFailure: foreignFailureCount}),
+  });
   const name = [
     pullStateName,
     refusedCount > 0 && 'refused',

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {findUserBlock} from '@domain/qualifications';
 import {getReadiness, listRestrictions} from '@domain/restrictions';
-import {useCurrentUser} from '@providers/AccountContext';
+import {useCurrentUser, useSyncStatus} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {getCurrentTime} from '@utils/clock';
 import {describeUserRestriction} from '@utils/describeQualification';
@@ -26,6 +26,7 @@ export const useUserStates = () => {
   const usersById = useLookup('user').byId;
   const typesById = useLookup('qualificationType').byId;
   const qualifications = useLookup('qualification').list;
+  const isUnsynced = useSyncStatus(status => status.lastSyncedAt === null);
   const rowsByUserId = useMemo(
     () => groupByUserId(qualifications),
     [qualifications],
@@ -37,6 +38,7 @@ export const useUserStates = () => {
     timeZone: sitesById[asset.siteId]?.timeZone,
     name: usersById[userId]?.name,
     isCurrentUser: userId === currentUserId,
+    isUnsynced,
     typesById,
   });
 };

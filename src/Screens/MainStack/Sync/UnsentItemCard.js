@@ -50,9 +50,7 @@ const UnsentItemCard = ({item}) => {
       {state === 'sending' && (
         <ProgressBar label={title} fraction={uploadFraction} />
       )}
-      {item.hasRefusedDependency && (
-        <TextRow text={t('sync.dependencyRefused')} />
-      )}
+      {item.noteKey && <TextRow text={t(item.noteKey)} />}
       {isRefused && (
         <RefusalActions
           item={item}

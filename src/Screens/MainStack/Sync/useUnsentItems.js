@@ -1,23 +1,42 @@
 import {useSyncEngine} from '@providers/AccountContext';
-import {listUnsentEntries} from '@sync/outboxStore';
-import {listUnsentUploads} from '@sync/queries/outbox';
+import {listEntriesWithDependencies} from '@sync/entryDependencies';
+import {listForeignFailures, listUnsentUploads} from '@sync/queries/outbox';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
-/** Returns unsent records and files, refused ones first. `onRetry` and `onDiscard` exist where allowed. */
+const listOwnEntries = async database =>
+  (await listEntriesWithDependencies(database)).filter(
+    ({authorId}) => authorId === database.userId,
+  );
+
+const getDependencyNoteKey = ({authorId, dependencies}) => {
+  if (dependencies.some(({state}) => state === 'refused')) {
+    return 'sync.dependencyRefused';
+  }
+  return dependencies.some(dependency => dependency.authorId !== authorId)
+    ? 'sync.foreignDependency'
+    : null;
+};
+
+/**
+ * Returns the user's unsent records and files and the unsent failures of other users, refused ones first.
+ * `onRetry` and `onDiscard` exist where allowed, and `noteKey` translates why an item is listed or waiting.
+ */
 export const useUnsentItems = () => {
   const {outbox} = useSyncEngine();
-  const entries = useLocalQuery(listUnsentEntries);
+  const foreignFailures = useLocalQuery(listForeignFailures);
+  const entries = useLocalQuery(listOwnEntries);
   const uploads = useLocalQuery(listUnsentUploads);
-  if (!entries || !uploads) {
+  if (!foreignFailures || !entries || !uploads) {
     return undefined;
   }
-  const refusedIds = new Set(
-    entries.filter(entry => entry.state === 'refused').map(entry => entry.id),
-  );
   const items = [
+    ...foreignFailures.map(failure => ({
+      ...failure,
+      noteKey: 'sync.foreignFailure',
+    })),
     ...entries.map(entry => ({
       ...entry,
-      hasRefusedDependency: refusedIds.has(entry.dependencyId),
+      noteKey: getDependencyNoteKey(entry),
       onRetry: !entry.isRefusalFinal && (() => outbox.retryEntry(entry.id)),
       onDiscard: !entry.isBlocking && (() => outbox.discardEntry(entry.id)),
     })),
