@@ -30,6 +30,7 @@ export const guardPresentations = ({platformServices, store}, userId) => {
     shareSheet: {
       shareFile: guardMethod(shareSheet.shareFile),
       shareFiles: guardMethod(shareSheet.shareFiles),
+      shareText: guardMethod(shareSheet.shareText),
     },
   };
 };

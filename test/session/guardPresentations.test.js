@@ -26,3 +26,17 @@ test.each([
     );
   },
 );
+
+test.each(['documentViewer', 'shareSheet'])(
+  'the guarded %s has every method of the service',
+  async serviceName => {
+    environment = createEnvironment();
+    const app = await launchSharedApp(environment);
+
+    const guardedService = guardPresentations(app, 'sam')[serviceName];
+
+    expect(Object.keys(guardedService).sort()).toEqual(
+      Object.keys(app.platformServices[serviceName]).sort(),
+    );
+  },
+);
