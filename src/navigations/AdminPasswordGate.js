@@ -1,8 +1,11 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
-import ConfirmPassword from '@screens/auth/SharedMode/ConfirmPassword';
 import OverlayHost from './OverlayHost';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const ConfirmPassword =
+  require('@screens/auth/SharedMode/ConfirmPassword').default;
 
 /** On a shared device, covers an Admin's screen until they type their password. The screen loads nothing before that. */
 const AdminPasswordGate = ({children}) => {

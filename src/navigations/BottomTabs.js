@@ -17,11 +17,11 @@ const BottomTabs = () => {
         headerShown: false,
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
-      {tabRoutes.map(({name, component, tab}) => (
+      {tabRoutes.map(({name, getComponent, tab}) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{iconName: tab.icon}}
         />
       ))}

@@ -8,8 +8,10 @@ import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {useBackgroundLock} from '@session/useBackgroundLock';
 import {useIdleTimeout} from '@session/useIdleTimeout';
 import {reportUserActivity} from '@utils/userActivity';
-import LockScreens from './LockScreens';
 import OverlayHost from './OverlayHost';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const LockScreens = require('./LockScreens').default;
 
 // The capture phase sees every touch, also in a `Modal`. Returning false leaves the touch to its target.
 const reportTouch = () => {

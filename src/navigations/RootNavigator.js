@@ -4,15 +4,18 @@ import AccountProvider from '@providers/AccountProvider';
 import {useSessionManager} from '@providers/RuntimeContext';
 import ToastProvider from '@providers/ToastProvider';
 import {loadPreferences} from '@redux/Slices/preferencesSlice';
-import BiometricOptIn from '@screens/auth/BiometricOptIn';
-import ReplaceTemporaryPassword from '@screens/auth/ReplaceTemporaryPassword';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import LinkOpener from './LinkOpener';
 import LockGate from './LockGate';
 import SignedInStack from './SignedInStack';
-import SignedOutStack from './SignedOutStack';
 import ThemedNavigationContainer from './ThemedNavigationContainer';
 import {usePendingLink} from './usePendingLink';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const BiometricOptIn = require('@screens/auth/BiometricOptIn').default;
+const ReplaceTemporaryPassword =
+  require('@screens/auth/ReplaceTemporaryPassword').default;
+const SignedOutStack = require('./SignedOutStack').default;
 
 const RootNavigator = () => {
   const dispatch = useDispatch();

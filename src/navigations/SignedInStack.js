@@ -57,7 +57,7 @@ const SignedInStack = ({children}) => {
         {STACK_ROUTES.map(
           ({
             name,
-            component,
+            getComponent,
             minimumRole,
             hasAdminContent,
             isSingleInstance,
@@ -71,7 +71,9 @@ const SignedInStack = ({children}) => {
                   ? renderAdminLayout
                   : undefined
               }
-              component={hasRole(user, minimumRole) ? component : AccessDenied}
+              getComponent={
+                hasRole(user, minimumRole) ? getComponent : () => AccessDenied
+              }
             />
           ),
         )}

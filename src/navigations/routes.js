@@ -1,5 +1,3 @@
-import Home from '@screens/BottomTabs/Home/Home';
-import More from '@screens/BottomTabs/More/More';
 import assetsRoutes from '@screens/MainStack/Assets/routes';
 import assignmentsRoutes from '@screens/MainStack/Assignments/routes';
 import auditRoutes from '@screens/MainStack/Audit/routes';
@@ -32,7 +30,7 @@ import {ROUTES} from '@constants/routeNames';
 /**
  * @typedef {object} Route
  * @property {string} name `routes.<name>` translates the label of its tab or tile
- * @property {Function} component
+ * @property {() => Function} getComponent calls `require`, so that the screen's modules load when it first opens
  * @property {'supervisor' | 'admin'} [minimumRole] a lower role sees the access denied state
  * @property {boolean} [hasAdminContent] the screen shows an Admin more than a Supervisor, so a shared device
  *   asks for their password, as it does for an Admin's route
@@ -49,7 +47,11 @@ import {ROUTES} from '@constants/routeNames';
  * @type {Route[]}
  */
 export const FEATURE_ROUTES = [
-  {name: ROUTES.HOME, component: Home, tab: {icon: 'home-outline'}},
+  {
+    name: ROUTES.HOME,
+    getComponent: () => require('@screens/BottomTabs/Home/Home').default,
+    tab: {icon: 'home-outline'},
+  },
   ...assetsRoutes,
   ...assignmentsRoutes,
   ...loansRoutes,
@@ -77,5 +79,9 @@ export const FEATURE_ROUTES = [
   ...notificationsRoutes,
   ...syncRoutes,
   ...settingsRoutes,
-  {name: ROUTES.MORE, component: More, tab: {icon: 'menu'}},
+  {
+    name: ROUTES.MORE,
+    getComponent: () => require('@screens/BottomTabs/More/More').default,
+    tab: {icon: 'menu'},
+  },
 ];

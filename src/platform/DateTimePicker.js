@@ -1,4 +1,5 @@
-import DatePicker from 'react-native-date-picker';
+// Metro defers a `require` until its first use; a default import would load at launch.
+const DatePicker = require('react-native-date-picker').default;
 
 /** A modal picker that is open while it is mounted. `mode` is `date`, `time` or `datetime`. */
 const DateTimePicker = ({

@@ -1,5 +1,7 @@
 import {useRef} from 'react';
-import SignatureCanvas from 'react-native-signature-canvas';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const SignatureCanvas = require('react-native-signature-canvas').default;
 
 const PAGE_STYLE = `
   body, html { height: 100%; }

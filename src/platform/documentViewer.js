@@ -1,6 +1,8 @@
 import {Platform} from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import {AppError} from '@utils/AppError';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const ReactNativeBlobUtil = require('react-native-blob-util').default;
 
 export const documentViewer = {
   /** Shows the local file at `uri` in Quick Look on iOS, and in the user's viewer app on Android. */

@@ -9,9 +9,11 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {AxiosHeaders} from 'axios';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import {AppError} from '@utils/AppError';
 import {createTimer} from '@utils/createTimer';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const ReactNativeBlobUtil = require('react-native-blob-util').default;
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 120000;
 

@@ -1,5 +1,7 @@
-import Geolocation from 'react-native-geolocation-service';
 import {AppError} from '@utils/AppError';
+
+// Metro defers a `require` until its first use; a default import would load at launch.
+const Geolocation = require('react-native-geolocation-service').default;
 
 const ERROR_CODES = {1: 'location_denied', 3: 'location_timeout'};
 

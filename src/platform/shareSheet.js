@@ -1,4 +1,5 @@
-import Share from 'react-native-share';
+// Metro defers a `require` until its first use; a default import would load at launch.
+const Share = require('react-native-share').default;
 
 export const shareSheet = {
   /** Resolves when the sheet closes, also if the user cancels. */

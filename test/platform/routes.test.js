@@ -48,7 +48,7 @@ test.each([
 
     expect({
       name: route.name,
-      isMounted: screen.UNSAFE_queryAllByType(route.component).length > 0,
+      isMounted: screen.UNSAFE_queryAllByType(route.getComponent()).length > 0,
       isLoading: screen.queryAllByLabelText('Loading…').length > 0,
       textOutsideText: listTextOutsideText(screen.toJSON()),
       consoleErrors: logError.mock.calls,

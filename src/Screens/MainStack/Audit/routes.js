@@ -1,9 +1,7 @@
-import AuditTrail from './AuditTrail';
-
 export default [
   {
     name: 'AuditTrail',
-    component: AuditTrail,
+    getComponent: () => require('./AuditTrail').default,
     minimumRole: 'supervisor',
     hasAdminContent: true,
     tile: {icon: 'history', fill: 'purple'},

@@ -1,10 +1,9 @@
-import Backups from './Backups';
 import {BACKUPS_ROUTE} from './routeNames';
 
 export default [
   {
     name: BACKUPS_ROUTE,
-    component: Backups,
+    getComponent: () => require('./Backups').default,
     minimumRole: 'admin',
     tile: {icon: 'cloud-lock-outline', fill: 'teal'},
     linkPath: 'backups',

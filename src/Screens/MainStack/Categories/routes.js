@@ -1,27 +1,27 @@
 import {ROUTES} from '@constants/routeNames';
-import Categories from './Categories';
-import CategoryDetail from './CategoryDetail';
-import CategoryForm from './CategoryForm';
-import MergeCategory from './MergeCategory';
 import {CATEGORY_ROUTES} from './routeNames';
-import StarterCategories from './StarterCategories';
-
-const CategoryDetailRoute = ({route, navigation}) => (
-  <CategoryDetail id={route.params.id} onClose={navigation.goBack} />
-);
 
 export default [
   {
     name: CATEGORY_ROUTES.LIST,
-    component: Categories,
+    getComponent: () => require('./Categories').default,
     tile: {icon: 'shape-outline', fill: 'primary'},
   },
-  {name: ROUTES.CATEGORY_DETAIL, component: CategoryDetailRoute},
-  {name: CATEGORY_ROUTES.FORM, component: CategoryForm},
-  {name: CATEGORY_ROUTES.MERGE, component: MergeCategory},
+  {
+    name: ROUTES.CATEGORY_DETAIL,
+    getComponent: () => require('./CategoryDetailRoute').default,
+  },
+  {
+    name: CATEGORY_ROUTES.FORM,
+    getComponent: () => require('./CategoryForm').default,
+  },
+  {
+    name: CATEGORY_ROUTES.MERGE,
+    getComponent: () => require('./MergeCategory').default,
+  },
   {
     name: CATEGORY_ROUTES.STARTERS,
-    component: StarterCategories,
+    getComponent: () => require('./StarterCategories').default,
     minimumRole: 'admin',
   },
 ].map(route => ({minimumRole: 'supervisor', ...route}));

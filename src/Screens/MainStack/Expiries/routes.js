@@ -1,14 +1,15 @@
 import {ROUTES} from '@constants/routeNames';
-import CertificateGroup from './CertificateGroup';
-import Expiries from './Expiries';
 import {EXPIRY_ROUTES} from './routeNames';
 
 export default [
   {
     name: ROUTES.EXPIRIES,
-    component: Expiries,
+    getComponent: () => require('./Expiries').default,
     tile: {icon: 'file-certificate-outline', fill: 'teal'},
     linkPath: 'certificates',
   },
-  {name: EXPIRY_ROUTES.CERTIFICATE_GROUP, component: CertificateGroup},
+  {
+    name: EXPIRY_ROUTES.CERTIFICATE_GROUP,
+    getComponent: () => require('./CertificateGroup').default,
+  },
 ].map(route => ({...route, minimumRole: 'supervisor'}));

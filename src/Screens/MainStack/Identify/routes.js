@@ -1,8 +1,13 @@
 import {ROUTES} from '@constants/routeNames';
-import IdentifyAsset from './IdentifyAsset';
-import ScanAssets from './ScanAssets';
 
 export default [
-  {name: ROUTES.IDENTIFY_ASSET, component: IdentifyAsset, linkPath: 'identify'},
-  {name: ROUTES.SCAN_ASSETS, component: ScanAssets},
+  {
+    name: ROUTES.IDENTIFY_ASSET,
+    getComponent: () => require('./IdentifyAsset').default,
+    linkPath: 'identify',
+  },
+  {
+    name: ROUTES.SCAN_ASSETS,
+    getComponent: () => require('./ScanAssets').default,
+  },
 ];

@@ -1,6 +1,9 @@
 import {ROUTES} from '@constants/routeNames';
-import ImportFile from './ImportFile';
 
 export default [
-  {name: ROUTES.IMPORT_FILE, component: ImportFile, minimumRole: 'supervisor'},
+  {
+    name: ROUTES.IMPORT_FILE,
+    getComponent: () => require('./ImportFile').default,
+    minimumRole: 'supervisor',
+  },
 ];

@@ -1,25 +1,23 @@
 import {ROUTES} from '@constants/routeNames';
-import InspectionDetail from './InspectionDetail';
-import InspectionResult from './InspectionResult';
-import InspectionReview from './InspectionReview';
 import {INSPECTION_REVIEW_ROUTE} from './routeNames';
-import RunInspection from './RunInspection';
-
-const InspectionDetailRoute = ({route}) => (
-  <InspectionDetail id={route.params.id} />
-);
 
 export default [
-  {name: ROUTES.RUN_INSPECTION, component: RunInspection},
-  {name: ROUTES.INSPECTION_RESULT, component: InspectionResult},
+  {
+    name: ROUTES.RUN_INSPECTION,
+    getComponent: () => require('./RunInspection').default,
+  },
+  {
+    name: ROUTES.INSPECTION_RESULT,
+    getComponent: () => require('./InspectionResult').default,
+  },
   {
     name: INSPECTION_REVIEW_ROUTE,
-    component: InspectionReview,
+    getComponent: () => require('./InspectionReview').default,
     minimumRole: 'supervisor',
   },
   {
     name: ROUTES.INSPECTION_DETAIL,
-    component: InspectionDetailRoute,
+    getComponent: () => require('./InspectionDetailRoute').default,
     entity: 'inspection',
     linkPath: 'inspections/:id',
   },

@@ -1,21 +1,20 @@
 import {ROUTES} from '@constants/routeNames';
-import IssueDetail from './IssueDetail';
-import Issues from './Issues';
-import ReportIssue from './ReportIssue';
-
-const IssueDetailRoute = ({route}) => <IssueDetail id={route.params.id} />;
 
 export default [
   {
     name: ROUTES.ISSUES,
-    component: Issues,
+    getComponent: () => require('./Issues').default,
     tile: {icon: 'alert-outline', fill: 'danger'},
   },
   {
     name: ROUTES.ISSUE_DETAIL,
-    component: IssueDetailRoute,
+    getComponent: () => require('./IssueDetailRoute').default,
     entity: 'issue',
     linkPath: 'issues/:id',
   },
-  {name: ROUTES.REPORT_ISSUE, component: ReportIssue, isSingleInstance: true},
+  {
+    name: ROUTES.REPORT_ISSUE,
+    getComponent: () => require('./ReportIssue').default,
+    isSingleInstance: true,
+  },
 ];

@@ -1,10 +1,9 @@
 import {ROUTES} from '@constants/routeNames';
-import PrintLabels from './PrintLabels';
 
 export default [
   {
     name: ROUTES.PRINT_LABELS,
-    component: PrintLabels,
+    getComponent: () => require('./PrintLabels').default,
     minimumRole: 'supervisor',
   },
 ];

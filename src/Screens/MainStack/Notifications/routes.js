@@ -1,10 +1,9 @@
 import {ROUTES} from '@constants/routeNames';
-import NotificationList from './NotificationList';
 
 export default [
   {
     name: ROUTES.NOTIFICATION_LIST,
-    component: NotificationList,
+    getComponent: () => require('./NotificationList').default,
     linkPath: 'notifications',
   },
 ];

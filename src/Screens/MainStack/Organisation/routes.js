@@ -1,23 +1,27 @@
 import {ROUTES} from '@constants/routeNames';
-import OrganisationForm from './OrganisationForm';
 import {ORGANISATION_ROUTES} from './routeNames';
-import SiteForm from './SiteForm';
-import Sites from './Sites';
-import TeamForm from './TeamForm';
-import Teams from './Teams';
 
 export default [
   {
     name: ORGANISATION_ROUTES.TEAMS,
-    component: Teams,
+    getComponent: () => require('./Teams').default,
     tile: {icon: 'account-group-outline', fill: 'purple'},
   },
   {
     name: ROUTES.SITES,
-    component: Sites,
+    getComponent: () => require('./Sites').default,
     tile: {icon: 'map-marker-radius-outline', fill: 'success'},
   },
-  {name: ORGANISATION_ROUTES.TEAM_FORM, component: TeamForm},
-  {name: ORGANISATION_ROUTES.SITE_FORM, component: SiteForm},
-  {name: ORGANISATION_ROUTES.ORGANISATION_FORM, component: OrganisationForm},
+  {
+    name: ORGANISATION_ROUTES.TEAM_FORM,
+    getComponent: () => require('./TeamForm').default,
+  },
+  {
+    name: ORGANISATION_ROUTES.SITE_FORM,
+    getComponent: () => require('./SiteForm').default,
+  },
+  {
+    name: ORGANISATION_ROUTES.ORGANISATION_FORM,
+    getComponent: () => require('./OrganisationForm').default,
+  },
 ].map(route => ({...route, minimumRole: 'admin'}));

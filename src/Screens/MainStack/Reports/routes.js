@@ -1,22 +1,23 @@
 import {ROUTES} from '@constants/routeNames';
-import ApiKeyForm from './ApiKeyForm';
-import ApiKeys from './ApiKeys';
-import Reports from './Reports';
 import {API_KEY_FORM_ROUTE, API_KEYS_ROUTE} from './routeNames';
 
 export default [
   {
     name: ROUTES.REPORTS,
-    component: Reports,
+    getComponent: () => require('./Reports').default,
     minimumRole: 'supervisor',
     tile: {icon: 'file-chart-outline', fill: 'overdue'},
     linkPath: 'reports',
   },
   {
     name: API_KEYS_ROUTE,
-    component: ApiKeys,
+    getComponent: () => require('./ApiKeys').default,
     minimumRole: 'admin',
     linkPath: 'api-keys',
   },
-  {name: API_KEY_FORM_ROUTE, component: ApiKeyForm, minimumRole: 'admin'},
+  {
+    name: API_KEY_FORM_ROUTE,
+    getComponent: () => require('./ApiKeyForm').default,
+    minimumRole: 'admin',
+  },
 ];

@@ -1,10 +1,9 @@
 import {ROUTES} from '@constants/routeNames';
-import Round from './Round';
 
 export default [
   {
     name: ROUTES.ROUND,
-    component: Round,
+    getComponent: () => require('./Round').default,
     tile: {icon: 'qrcode-scan', fill: 'primary'},
   },
 ];

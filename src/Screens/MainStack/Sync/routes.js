@@ -1,10 +1,9 @@
 import {ROUTES} from '@constants/routeNames';
-import Sync from './Sync';
 
 export default [
   {
     name: ROUTES.SYNC,
-    component: Sync,
+    getComponent: () => require('./Sync').default,
     tile: {icon: 'cloud-sync-outline', fill: 'success'},
   },
 ];

@@ -1,30 +1,23 @@
 import {ROUTES} from '@constants/routeNames';
 import {TEMPLATE_ROUTES} from './routeNames';
-import TemplateDetail from './TemplateDetail';
-import TemplateEditor from './TemplateEditor';
-import Templates from './Templates';
-
-const TemplateDetailRoute = ({route}) => (
-  <TemplateDetail id={route.params.id} />
-);
 
 export default [
   {
     name: ROUTES.TEMPLATES,
-    component: Templates,
+    getComponent: () => require('./Templates').default,
     minimumRole: 'admin',
     tile: {icon: 'format-list-checks', fill: 'teal'},
   },
   {
     name: TEMPLATE_ROUTES.DETAIL,
-    component: TemplateDetailRoute,
+    getComponent: () => require('./TemplateDetailRoute').default,
     minimumRole: 'admin',
     entity: 'template',
     linkPath: 'templates/:id',
   },
   {
     name: TEMPLATE_ROUTES.EDITOR,
-    component: TemplateEditor,
+    getComponent: () => require('./TemplateEditor').default,
     minimumRole: 'admin',
   },
 ];

@@ -1,31 +1,35 @@
 import {ROUTES} from '@constants/routeNames';
-import BorrowerForm from './BorrowerForm';
-import DeactivateUser from './DeactivateUser';
-import UserDirectory from './UserDirectory';
-import UserDetail from './UserDetail';
-import UserForm from './UserForm';
 import {USER_ROUTES} from './routeNames';
-import TemporaryPasswordForm from './TemporaryPasswordForm';
-
-const UserDetailRoute = ({route}) => <UserDetail id={route.params.id} />;
 
 const SUPERVISOR_ROUTES = [
   {
     name: ROUTES.USER_DIRECTORY,
-    component: UserDirectory,
+    getComponent: () => require('./UserDirectory').default,
     tile: {icon: 'account-multiple-outline', fill: 'primary'},
   },
-  {name: ROUTES.USER_DETAIL, component: UserDetailRoute},
-  {name: USER_ROUTES.BORROWER_FORM, component: BorrowerForm},
+  {
+    name: ROUTES.USER_DETAIL,
+    getComponent: () => require('./UserDetailRoute').default,
+  },
+  {
+    name: USER_ROUTES.BORROWER_FORM,
+    getComponent: () => require('./BorrowerForm').default,
+  },
 ];
 
 const ADMIN_ROUTES = [
-  {name: USER_ROUTES.USER_FORM, component: UserForm},
+  {
+    name: USER_ROUTES.USER_FORM,
+    getComponent: () => require('./UserForm').default,
+  },
   {
     name: USER_ROUTES.TEMPORARY_PASSWORD_FORM,
-    component: TemporaryPasswordForm,
+    getComponent: () => require('./TemporaryPasswordForm').default,
   },
-  {name: USER_ROUTES.DEACTIVATE_USER, component: DeactivateUser},
+  {
+    name: USER_ROUTES.DEACTIVATE_USER,
+    getComponent: () => require('./DeactivateUser').default,
+  },
 ];
 
 export default [

@@ -1,0 +1,1 @@
+export const CERTIFICATE_TYPE_FORM_ROUTE = 'CertificateTypeForm';

@@ -1,0 +1,7 @@
+import PerformanceDetail from './Performance/PerformanceDetail';
+
+const PerformanceDetailRoute = ({route}) => (
+  <PerformanceDetail {...route.params} />
+);
+
+export default PerformanceDetailRoute;

@@ -1,0 +1,7 @@
+import InspectionDetail from './InspectionDetail';
+
+const InspectionDetailRoute = ({route}) => (
+  <InspectionDetail id={route.params.id} />
+);
+
+export default InspectionDetailRoute;

@@ -1,0 +1,1 @@
+export const QUALIFICATION_TYPE_FORM_ROUTE = 'QualificationTypeForm';

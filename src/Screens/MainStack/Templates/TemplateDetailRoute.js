@@ -1,0 +1,7 @@
+import TemplateDetail from './TemplateDetail';
+
+const TemplateDetailRoute = ({route}) => (
+  <TemplateDetail id={route.params.id} />
+);
+
+export default TemplateDetailRoute;
