@@ -3088,6 +3088,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataRequest'
+          description: ''
         '201':
           content:
             application/json:
@@ -4546,6 +4552,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    post:
+      operationId: me_notification_settings_create
+      description: Mute or unmute one kind, and keep the others as they are stored.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KindSettingRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     put:
       operationId: me_notification_settings_update
       tags:
@@ -5979,11 +6011,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SiteInputRequest'
+              $ref: '#/components/schemas/NewSiteRequest'
         required: true
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
         '201':
           content:
             application/json:
@@ -6284,11 +6322,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/TeamInputRequest'
+              $ref: '#/components/schemas/NewTeamRequest'
         required: true
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
         '201':
           content:
             application/json:
@@ -6757,6 +6801,12 @@ paths:
       security:
       - accessToken: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
         '201':
           content:
             application/json:
@@ -6861,7 +6911,8 @@ paths:
   /users/{id}/invitation:
     post:
       operationId: users_invitation_create
-      description: Email a new invitation. Earlier links stop working.
+      description: Email a new invitation. Earlier links and a temporary password
+        stop working.
       parameters:
       - in: path
         name: id
@@ -8533,6 +8584,14 @@ components:
           format: uuid
           description: Identifies the request. A repeat creates nothing and gives
             200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         templateId:
           type: string
           format: uuid
@@ -8822,6 +8881,14 @@ components:
           type: string
           format: uuid
           description: A repeat stores nothing and gives 200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         reference:
           type: string
           nullable: true
@@ -9519,6 +9586,18 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         kind:
           enum:
           - erasure
@@ -10774,6 +10853,26 @@ components:
       required:
       - issueId
       - itemId
+    KindSettingRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        kind:
+          enum:
+          - assignment
+          - due_soon
+          - overdue
+          - issue
+          - loan_due
+          - expiry
+          type: string
+          x-spec-enum-id: 0d5f47c8acd18b5a
+        isMuted:
+          type: boolean
+      required:
+      - isMuted
+      - kind
     LabelSelectionRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -11414,6 +11513,14 @@ components:
           type: string
           format: uuid
           description: Becomes `id`. A repeat returns the stored row with 200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         assetId:
           type: string
           format: uuid
@@ -11819,6 +11926,11 @@ components:
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
       properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat replaces `name`, `expiresOn` and `key`
+            of an unused key.
         name:
           type: string
           minLength: 1
@@ -12080,6 +12192,70 @@ components:
       - siteId
       - start
       - userId
+    NewSiteRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 300
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 10
+          default: 150
+        timeZone:
+          type: string
+          minLength: 1
+          default: Europe/London
+          maxLength: 64
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - lat
+      - lng
+      - name
+    NewTeamRequest:
+      type: object
+      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
+        of `validate_<field>` methods.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the members.
+          maxItems: 5000
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
+      required:
+      - name
     NewUserRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -12117,6 +12293,10 @@ components:
             type: string
             format: uuid
           maxItems: 100
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes `id`. A repeat returns the stored row with 200.
         temporaryPassword:
           type: string
           writeOnly: true
@@ -13313,6 +13493,14 @@ components:
           type: string
           format: uuid
           description: A repeat stores nothing and gives 200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         reference:
           type: string
           nullable: true
@@ -14928,24 +15116,6 @@ components:
       - id
       - name
       - orgId
-    TeamInputRequest:
-      type: object
-      description: '`validated_data` keeps snake_case keys. Use `validators=` in place
-        of `validate_<field>` methods.'
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 120
-        memberIds:
-          type: array
-          items:
-            type: string
-            format: uuid
-          description: Replaces the members.
-          maxItems: 5000
-      required:
-      - name
     Template:
       type: object
       description: A read-only model representation. List a foreign key in `Meta.fields`
@@ -15325,6 +15495,12 @@ components:
           nullable: true
           readOnly: true
           description: Null unless an Admin reads it.
+        hasInvitationFailed:
+          type: boolean
+          nullable: true
+          readOnly: true
+          description: Whether the last attempt to email their invitation failed.
+            Null unless an Admin reads it.
         biometricEnabled:
           type: boolean
           nullable: true
@@ -15343,6 +15519,7 @@ components:
       - canSignIn
       - company
       - email
+      - hasInvitationFailed
       - id
       - invitationExpiresAt
       - name
@@ -15716,6 +15893,14 @@ components:
           type: string
           format: uuid
           description: A repeat stores nothing and gives 200.
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. Whatever they stored is
+            voided or cancelled.
+          maxItems: 50
         reference:
           type: string
           nullable: true

@@ -3,6 +3,7 @@
 from uuid import UUID, uuid4
 
 from kitproof.accounts.models import User
+from kitproof.accounts.user_names import check_rename_allowed
 from kitproof.accounts.users import reload_editable_user
 from kitproof.core.errors import ConflictError
 from kitproof.core.partial_updates import drop_omitted_values
@@ -46,4 +47,6 @@ def update_borrower(
         if borrower.can_sign_in:
             message = f"User {borrower.id} can sign in. An Admin edits them with PATCH /users/{{id}}."
             raise ConflictError("user_can_sign_in", message)
+        if name:
+            check_rename_allowed(actor=actor, user=borrower, name=name)
         return write.update_row(borrower, **drop_omitted_values(name=name, company=company, phone=phone))

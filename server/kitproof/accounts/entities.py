@@ -116,6 +116,7 @@ USER = EntityDeclaration(
             PAYLOADS_ERASED_ACTION: "erased personal details from the audit trail",
             "shared_mode_disabled": "turned off shared mode on a device",
             "shared_mode_enabled": "turned on shared mode on a device",
+            "temporary_password_removed": "removed the temporary password of {name}",
             "temporary_password_set": "set a temporary password for {name}",
         },
         values={

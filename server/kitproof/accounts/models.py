@@ -73,7 +73,7 @@ class UserStatus(models.TextChoices):
 
 class User(SharedEntity, AbstractBaseUser):
     entity_name = "user"
-    unaudited_fields = frozenset({"password"})
+    unaudited_fields = frozenset({"password", "has_invitation_failed"})
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     company = models.CharField(max_length=MAX_NAME_LENGTH, default="")
@@ -89,6 +89,8 @@ class User(SharedEntity, AbstractBaseUser):
     must_change_password = models.BooleanField(default=False)
     # Null once the user has a password.
     invitation_expires_at = models.DateTimeField(null=True)
+    # Whether the last attempt to email the open invitation failed.
+    has_invitation_failed = models.BooleanField(default=False, db_default=False)
     created_at = models.DateTimeField(default=timezone.now)
     erased_at = models.DateTimeField(null=True)
     last_login = None

@@ -1,5 +1,7 @@
 """Administration of an organisation and its sites."""
 
+from uuid import UUID, uuid4
+
 from django.db.models import ForeignObjectRel
 
 from kitproof.accounts.models import Organisation, Site, Team, User
@@ -23,9 +25,18 @@ def update_organisation(
 
 
 def create_site(
-    *, actor: User, name: str, address: str, lat: float, lng: float, radius_m: int, time_zone: str
+    *,
+    actor: User,
+    name: str,
+    address: str,
+    lat: float,
+    lng: float,
+    radius_m: int,
+    time_zone: str,
+    client_id: UUID | None = None,
 ) -> Site:
     site = Site(
+        id=client_id or uuid4(),
         organisation_id=actor.organisation_id,
         name=name,
         address=address,

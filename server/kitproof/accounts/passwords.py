@@ -63,6 +63,6 @@ def store_password(
     if all(getattr(user, name) == value for name, value in changes.items()):
         # `update_row` writes no audit entry when only the unaudited password changes.
         write.audit_action(user, action)
-    write.update_row(user, action=action, password=password_hash, **changes)
+    write.update_row(user, action=action, password=password_hash, has_invitation_failed=False, **changes)
     user.password_links.all().delete()
     transaction.on_commit(lambda: clear_attempts("sign_in_per_account", str(user.email)))

@@ -69,6 +69,13 @@ class PasswordField(serializers.CharField):
         super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, write_only=True, **kwargs)
 
 
+class TemporaryPasswordField(serializers.CharField):
+    """Trimmed, because the Admin who passes it on cannot see a leading or trailing space."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, write_only=True, **kwargs)
+
+
 class RetentionYearsField(serializers.IntegerField):
     def __init__(self) -> None:
         super().__init__(min_value=MIN_RETENTION_YEARS, max_value=MAX_RETENTION_YEARS)
@@ -103,6 +110,10 @@ class SiteInputSerializer(CamelCaseSerializer):
     )
 
 
+class NewSiteSerializer(SiteInputSerializer, IdempotentInputSerializer):
+    pass
+
+
 class TeamSerializer(OutputSerializer):
     class Meta:
         model = Team
@@ -119,12 +130,19 @@ class TeamInputSerializer(CamelCaseSerializer):
     )
 
 
+class NewTeamSerializer(TeamInputSerializer, IdempotentInputSerializer):
+    pass
+
+
 class UserSerializer(OutputSerializer):
     email = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
     phone = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
     active = serializers.BooleanField(source="is_active", read_only=True)
     status = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
     invitation_expires_at = serializers.SerializerMethodField(help_text="Null unless an Admin reads it.")
+    has_invitation_failed = serializers.SerializerMethodField(
+        help_text="Whether the last attempt to email their invitation failed. Null unless an Admin reads it."
+    )
     biometric_enabled = serializers.SerializerMethodField(
         help_text="Null unless an Admin or the user reads it."
     )
@@ -132,7 +150,14 @@ class UserSerializer(OutputSerializer):
 
     class Meta:
         model = User
-        fields = [*USER_FIELDS, "status", "invitation_expires_at", "biometric_enabled", "push_tokens"]
+        fields = [
+            *USER_FIELDS,
+            "status",
+            "invitation_expires_at",
+            "has_invitation_failed",
+            "biometric_enabled",
+            "push_tokens",
+        ]
 
     def get_email(self, user: User) -> str | None:
         return user.email if can_read_contact_details(self.context["request"].user, user) else None
@@ -146,6 +171,9 @@ class UserSerializer(OutputSerializer):
 
     def get_invitation_expires_at(self, user: User) -> datetime | None:
         return user.invitation_expires_at if self.context["request"].user.is_admin else None
+
+    def get_has_invitation_failed(self, user: User) -> bool | None:
+        return user.has_invitation_failed if self.context["request"].user.is_admin else None
 
     def get_biometric_enabled(self, user: User) -> bool | None:
         reader = self.context["request"].user
@@ -190,8 +218,8 @@ class UserDetailsSerializer(BorrowerInputSerializer):
     )
 
 
-class NewUserSerializer(UserDetailsSerializer):
-    temporary_password = PasswordField(required=False, allow_null=True)
+class NewUserSerializer(UserDetailsSerializer, IdempotentInputSerializer):
+    temporary_password = TemporaryPasswordField(required=False, allow_null=True)
 
 
 class UserInputSerializer(UserDetailsSerializer):
@@ -199,4 +227,4 @@ class UserInputSerializer(UserDetailsSerializer):
 
 
 class TemporaryPasswordSerializer(CamelCaseSerializer):
-    temporary_password = PasswordField()
+    temporary_password = TemporaryPasswordField()

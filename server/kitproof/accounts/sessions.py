@@ -59,15 +59,18 @@ def get_sign_in_email(user_id: UUID) -> str:
 
 
 def sign_in_user(*, email: str, password: str) -> SessionTokens:
-    matching_users = User.unscoped.filter(email=email, is_active=True)
-    user = matching_users.first()
+    """`account_deactivated` needs the right `password`, so that it does not reveal who has an account."""
+    user = User.unscoped.filter(email=email).first()
     if user is None:
         # Hashing takes as long as a password check, so the response time does not reveal an unknown email.
         make_password(password)
     elif user.check_password(password):
+        if not user.is_active:
+            raise AuthenticationFailed("The user with this email is deactivated.", "account_deactivated")
+        # A password reset, new email or deactivation may have committed during the slow check.
+        unchanged_users = User.unscoped.filter(email=email, password=user.password, is_active=True)
         with transaction.atomic():
-            # A password reset or deactivation may have committed during the slow check.
-            if matching_users.filter(password=user.password).select_for_update(no_key=True).exists():
+            if unchanged_users.select_for_update(no_key=True).exists():
                 return create_session(user)
     raise AuthenticationFailed("No active user has this email and password.", "invalid_credentials")
 

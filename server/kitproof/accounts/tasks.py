@@ -5,8 +5,9 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from kitproof.accounts.emails import send_link_email
-from kitproof.accounts.models import ErasureMarker, PasswordLink, Session
+from kitproof.accounts.models import ErasureMarker, LinkPurpose, PasswordLink, Session, User
 from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
+from kitproof.writes.transaction import begin_system_write
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 
@@ -23,8 +24,26 @@ def send_password_link(link_id: str) -> None:
     if not due_links.update(next_attempt_at=retry_at, attempt_count=link.attempt_count + 1):
         return  # Another worker has claimed this attempt.
     if link.user:
-        send_link_email(link, link.user)
+        deliver_link(link, link.user)
     PasswordLink.objects.filter(pk=link_id).update(next_attempt_at=None)
+
+
+def deliver_link(link: PasswordLink, user: User) -> None:
+    try:
+        send_link_email(link, user)
+    except Exception:
+        store_delivery_result(link, user, has_failed=True)
+        raise
+    store_delivery_result(link, user, has_failed=False)
+
+
+def store_delivery_result(link: PasswordLink, user: User, *, has_failed: bool) -> None:
+    if link.purpose != LinkPurpose.INVITATION or user.has_invitation_failed == has_failed:
+        return
+    with begin_system_write(user.organisation_id) as write:
+        # The link may have been replaced or used during the attempt.
+        if PasswordLink.objects.filter(pk=link.pk).exists():
+            write.update_row(write.reload_row(user), has_invitation_failed=has_failed)
 
 
 @schedule_task(timedelta(seconds=15))

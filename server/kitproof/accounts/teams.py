@@ -1,5 +1,5 @@
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from kitproof.accounts.models import Team, User
 from kitproof.accounts.organisations import check_name_is_unique, delete_unreferenced_row
@@ -9,8 +9,10 @@ from kitproof.sync.events import revalidate_sockets
 from kitproof.writes.transaction import Write, begin_write
 
 
-def create_team(*, actor: User, name: str, member_ids: Collection[UUID] = ()) -> Team:
-    team = Team(organisation_id=actor.organisation_id, name=name)
+def create_team(
+    *, actor: User, name: str, member_ids: Collection[UUID] = (), client_id: UUID | None = None
+) -> Team:
+    team = Team(id=client_id or uuid4(), organisation_id=actor.organisation_id, name=name)
     with begin_write(actor) as write:
         check_name_is_unique(team, name)
         write.create_row(team)

@@ -3,8 +3,9 @@
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from typing import Any, TypedDict
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError
 
 from kitproof.accounts.models import LinkPurpose, Team, User, UserStatus
@@ -12,6 +13,7 @@ from kitproof.accounts.password_links import create_invitation_links, create_pas
 from kitproof.accounts.passwords import hash_new_password, store_password
 from kitproof.accounts.rate_limits import count_attempt
 from kitproof.accounts.sessions import end_all_sessions
+from kitproof.accounts.user_names import check_rename_allowed
 from kitproof.core.errors import ConflictError, ForbiddenError
 from kitproof.core.partial_updates import drop_omitted_values
 from kitproof.core.roles import Role
@@ -39,10 +41,17 @@ def create_user(
     phone: str = "",
     teams: Sequence[Team] = (),
     temporary_password: str | None = None,
+    client_id: UUID | None = None,
 ) -> User:
     """Add a user. Without `temporary_password`, the user is invited by email."""
     user = User(
-        organisation_id=actor.organisation_id, name=name, email=email, role=role, company=company, phone=phone
+        id=client_id or uuid4(),
+        organisation_id=actor.organisation_id,
+        name=name,
+        email=email,
+        role=role,
+        company=company,
+        phone=phone,
     )
     if temporary_password:
         user.password = hash_new_password(temporary_password, user, field_name="temporaryPassword")
@@ -95,16 +104,24 @@ def update_profile(*, actor: User, name: str | None = None, biometric_enabled: b
         raise ForbiddenError("password_change_required", "The temporary password must be changed first.")
     changes = drop_omitted_values(name=name, biometric_enabled=biometric_enabled)
     with begin_write(actor) as write:
-        return write.update_row(reload_editable_user(write, actor), **changes)
+        user = reload_editable_user(write, actor)
+        if name:
+            check_rename_allowed(actor=user, user=user, name=name)
+        return write.update_row(user, **changes)
 
 
 def resend_invitation(*, actor: User, user: User) -> User:
     count_attempt("invitation_per_account", str(user.id))
     with begin_write(actor) as write:
         user = write.reload_row(user)
-        if user.status != UserStatus.INVITED:
+        if user.status == UserStatus.INVITED:
+            replace_links(write, user)
+        elif user.status == UserStatus.TEMPORARY_PASSWORD:
+            store_password(write, user, make_password(None), action="temporary_password_removed")
+            end_all_sessions(user)
+            invite_user(write, user)
+        else:
             raise ConflictError("user_not_invited", f"User {user.id} has the status {user.status}.")
-        replace_links(write, user)
     return user
 
 
@@ -156,7 +173,9 @@ def replace_links(write: Write, user: User) -> None:
 
 def invite_user(write: Write, user: User) -> None:
     link = create_password_link(user, LinkPurpose.INVITATION)
-    write.update_row(user, action="invited", invitation_expires_at=link.expires_at)
+    write.update_row(
+        user, action="invited", invitation_expires_at=link.expires_at, has_invitation_failed=False
+    )
 
 
 def invite_users(write: Write, users: Sequence[User]) -> None:

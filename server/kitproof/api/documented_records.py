@@ -5,7 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from kitproof.api.fields import MediaKeysField, OptionalTextField
+from kitproof.api.fields import MediaKeysField, OptionalTextField, ReplacedClientIdsField
 from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.core.documented_records import MAX_INTERVAL_MONTHS
 from kitproof.core.limits import MAX_INSTANT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH, MIN_INSTANT
@@ -56,6 +56,7 @@ class DocumentedRecordSerializer(OutputSerializer):
 
 class DocumentedRecordInputSerializer(CamelCaseSerializer):
     client_id = serializers.UUIDField(help_text="A repeat stores nothing and gives 200.")
+    replaced_client_ids = ReplacedClientIdsField()
     reference = OptionalTextField(max_length=MAX_NAME_LENGTH)
     document_keys = MediaKeysField(default=list, help_text="Uploaded media of the kind `document`.")
 

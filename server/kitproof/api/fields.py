@@ -9,6 +9,8 @@ from rest_framework import serializers
 from kitproof.core.limits import MAX_INSTANT, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH, MIN_INSTANT
 from kitproof.core.models import TenantEntity
 
+MAX_REPLACED_CLIENT_ID_COUNT = 50
+
 
 class RelatedIdField(serializers.UUIDField):
     """Resolves an id to a row of `model` in the requesting user's organisation.
@@ -86,6 +88,17 @@ class IdListField(serializers.ListField):
 
     def to_internal_value(self, data: Any) -> list[Any]:
         return list(dict.fromkeys(super().to_internal_value(data)))
+
+
+class ReplacedClientIdsField(IdListField):
+    """For a record that cannot be edited, and whose form was corrected after a lost response."""
+
+    def __init__(self) -> None:
+        super().__init__(
+            MAX_REPLACED_CLIENT_ID_COUNT,
+            required=False,
+            help_text="The `clientId`s of earlier attempts. Whatever they stored is voided or cancelled.",
+        )
 
 
 class MediaKeysField(IdListField):

@@ -36,6 +36,10 @@ class IssuedApiKeySerializer(ApiKeySerializer):
 
 
 class NewApiKeySerializer(CamelCaseSerializer):
+    client_id = serializers.UUIDField(
+        required=False,
+        help_text="Becomes `id`. A repeat replaces `name`, `expiresOn` and `key` of an unused key.",
+    )
     name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     expires_on = serializers.DateField(
         required=False, validators=DATE_VALIDATORS, help_text="The last valid day, in Europe/London."

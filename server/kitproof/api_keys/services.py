@@ -1,11 +1,12 @@
 from datetime import date
 from typing import NamedTuple
+from uuid import UUID, uuid4
 
 from rest_framework_api_key.crypto import KeyGenerator
 
 from kitproof.accounts.models import User
 from kitproof.api_keys.models import ApiKey
-from kitproof.core.errors import ForbiddenError, RequestError
+from kitproof.core.errors import ConflictError, ForbiddenError, RequestError
 from kitproof.core.times import DEFAULT_TIME_ZONE, get_local_date
 from kitproof.writes.transaction import Write, begin_write
 
@@ -18,7 +19,11 @@ class IssuedKey(NamedTuple):
     secret: str
 
 
-def create_api_key(*, actor: User, name: str, expires_on: date | None = None) -> IssuedKey:
+def create_api_key(
+    *, actor: User, name: str, expires_on: date | None = None, client_id: UUID | None = None
+) -> IssuedKey:
+    """A repeated `client_id` reissues its key, since the secret in the lost response cannot be recovered."""
+    key_id = client_id or uuid4()
     secret, prefix, hashed_key = KEY_GENERATOR.generate()
     with begin_write(actor) as write:
         if not can_own_api_keys(write.reload_row(actor)):
@@ -27,16 +32,20 @@ def create_api_key(*, actor: User, name: str, expires_on: date | None = None) ->
             raise RequestError(
                 "api_key_expiry_past", "expiresOn must not be in the past.", field_name="expiresOn"
             )
+        values = {"name": name, "prefix": prefix, "hashed_key": hashed_key, "expires_on": expires_on}
+        if stored_key := ApiKey.unscoped.filter(pk=key_id).first():
+            check_reissuable(stored_key, actor)
+            return IssuedKey(write.update_row(stored_key, action="reissued", **values), secret)
         api_key = ApiKey(
-            organisation_id=actor.organisation_id,
-            name=name,
-            prefix=prefix,
-            hashed_key=hashed_key,
-            created_by=actor,
-            created_at=write.now,
-            expires_on=expires_on,
+            id=key_id, organisation_id=actor.organisation_id, created_by=actor, created_at=write.now, **values
         )
         return IssuedKey(write.create_row(api_key), secret)
+
+
+def check_reissuable(api_key: ApiKey, actor: User) -> None:
+    if api_key.created_by_id != actor.id or api_key.last_used_at or api_key.revoked_at:
+        message = f"clientId {api_key.id} belongs to another author, or to a used or revoked key."
+        raise ConflictError("client_id_conflict", message)
 
 
 def revoke_api_key(*, actor: User, api_key: ApiKey) -> ApiKey:

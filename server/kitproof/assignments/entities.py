@@ -1,22 +1,17 @@
 from collections.abc import Mapping
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from django.db.models import Q
 
-from kitproof.accounts.models import User
-from kitproof.assignments import messages
-from kitproof.assignments.lifecycle import change_assignees
+from kitproof.assignments.deactivation import unassign_user
 from kitproof.assignments.models import UNDATED_DUE_AT, Assignment, AssignmentStatus
-from kitproof.assignments.selectors import Assignee, get_open_assignments
 from kitproof.core.roles import Role
 from kitproof.entities.audit import AuditRules
 from kitproof.entities.audit_values import AuditValue, InstantValue, ReferenceValue, ValueContext
 from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ASSET_COLUMNS, ErasureRules, ExportSection, match_any_column
 from kitproof.entities.retention import RetentionPolicy, RetentionRules
-from kitproof.writes.transaction import Write
 
 
 class DueTimeValue(InstantValue):
@@ -28,25 +23,6 @@ class DueTimeValue(InstantValue):
 def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
     """The actor did not choose to create a recurring assignment: it followed from their record."""
     return "recurred" if action == "created" and values.get("isRecurring") else action
-
-
-def unassign_open_assignments(write: Write, user: User) -> None:
-    """Pass each open assignment to the team of its schedule or asset, or leave it unassigned."""
-    assignments = get_open_assignments(user.organisation_id).filter(assignee_user=user)
-    assignees = {
-        assignment: Assignee(team_id=find_default_team_id(assignment))
-        for assignment in assignments.select_related("asset")
-    }
-    reassigned = change_assignees(write, assignees)
-    write.update_rows((assignment, {"is_manually_assigned": False}) for assignment in reassigned)
-    messages.notify_assignees(write, reassigned, messages.ASSIGNED)
-
-
-def find_default_team_id(assignment: Assignment) -> UUID | None:
-    for schedule in assignment.asset.schedule_summaries:
-        if schedule["id"] == str(assignment.schedule_id) and schedule["teamId"]:
-            return UUID(schedule["teamId"])
-    return assignment.asset.responsible_team_id
 
 
 def build_expiry_filter(policy: RetentionPolicy) -> Q:
@@ -89,7 +65,7 @@ ASSIGNMENT = EntityDeclaration(
             converters={"due_at": lambda due_at: None if due_at == UNDATED_DUE_AT else due_at},
         )
     },
-    erasure=ErasureRules(apply_erasure=unassign_open_assignments),
+    erasure=ErasureRules(apply_erasure=unassign_user),
     retention=RetentionRules(build_expiry_filter=build_expiry_filter),
 )
 

@@ -1,16 +1,15 @@
 """The notifications about assignments."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Q, prefetch_related_objects
+from django.db.models import prefetch_related_objects
 
-from kitproof.accounts.models import User
 from kitproof.accounts.selectors import get_supervisor_ids
 from kitproof.assignments.models import UNDATED_DUE_AT, Assignment
-from kitproof.assignments.selectors import Assignee, get_assignee
+from kitproof.assignments.selectors import get_active_member_ids, get_assignee
 from kitproof.core.times import format_local_time
 from kitproof.documents.formatting import format_number
 from kitproof.notifications.models import NotificationKind
@@ -54,24 +53,6 @@ def notify_assignees(write: Write, assignments: Sequence[Assignment], message_ty
         for group in groups
     ]
     send_notifications(write, messages)
-
-
-def get_active_member_ids(
-    organisation_id: UUID, assignees: Collection[Assignee]
-) -> dict[Assignee, list[UUID]]:
-    if not assignees:
-        return {}
-    users = User.get_organisation_rows(organisation_id).filter(
-        Q(pk__in=[assignee.user_id for assignee in assignees if assignee.user_id])
-        | Q(team_ids__overlap=[assignee.team_id for assignee in assignees if assignee.team_id]),
-        is_active=True,
-    )
-    member_ids = defaultdict(list)
-    for user_id, team_ids in users.values_list("id", "team_ids"):
-        member_ids[Assignee(user_id=user_id)].append(user_id)
-        for team_id in team_ids:
-            member_ids[Assignee(team_id=team_id)].append(user_id)
-    return member_ids
 
 
 def build_message(

@@ -1,9 +1,11 @@
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import OuterRef, Q, QuerySet, Subquery
 
+from kitproof.accounts.models import User
 from kitproof.assets.models import Asset, Schedule
 from kitproof.assignments.models import OPEN_STATUSES, Assignment
 
@@ -20,6 +22,25 @@ UNASSIGNED = Assignee()
 
 def get_assignee(assignment: Assignment) -> Assignee:
     return Assignee(assignment.assignee_user_id, assignment.team_id)
+
+
+def get_active_member_ids(
+    organisation_id: UUID, assignees: Collection[Assignee]
+) -> dict[Assignee, list[UUID]]:
+    """An assignee without an active user has no entry."""
+    if not assignees:
+        return {}
+    users = User.get_organisation_rows(organisation_id).filter(
+        Q(pk__in=[assignee.user_id for assignee in assignees if assignee.user_id])
+        | Q(team_ids__overlap=[assignee.team_id for assignee in assignees if assignee.team_id]),
+        is_active=True,
+    )
+    member_ids = defaultdict(list)
+    for user_id, team_ids in users.values_list("id", "team_ids"):
+        member_ids[Assignee(user_id=user_id)].append(user_id)
+        for team_id in team_ids:
+            member_ids[Assignee(team_id=team_id)].append(user_id)
+    return member_ids
 
 
 def get_open_assignments(organisation_id: UUID) -> QuerySet[Assignment]:

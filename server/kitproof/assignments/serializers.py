@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from kitproof.accounts.models import Team, User
-from kitproof.api.fields import InstantField, RelatedIdField
+from kitproof.api.fields import InstantField, RelatedIdField, ReplacedClientIdsField
 from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.selectors import Assignee
@@ -84,6 +84,7 @@ class BulkAssignmentInputSerializer(AssignmentChangeSerializer):
     client_id = serializers.UUIDField(
         required=False, help_text="Identifies the request. A repeat creates nothing and gives 200."
     )
+    replaced_client_ids = ReplacedClientIdsField()
     template_id = RelatedIdField(Template, source="template")
     asset_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_BULK_ASSET_COUNT

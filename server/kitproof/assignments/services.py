@@ -8,7 +8,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.schedules import move_due_time
 from kitproof.assignments import lifecycle, messages
 from kitproof.assignments.models import Assignment
-from kitproof.assignments.selectors import Assignee, get_open_assignments
+from kitproof.assignments.selectors import Assignee, get_active_member_ids, get_assignee, get_open_assignments
 from kitproof.assignments.summaries import refresh_one_off_summaries
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
@@ -40,20 +40,40 @@ def create_assignments(
     assignee: Assignee,
     due_at: datetime,
     client_id: UUID | None = None,
+    replaced_client_ids: Sequence[UUID] = (),
 ) -> list[Assignment]:
     """Create one assignment for each asset, or none if any is refused, and return the new ones.
 
     Each id derives from `client_id` and the asset's id, so a repeated request creates nothing.
     """
     namespace = client_id or uuid4()
-    asset_ids_by_id = {uuid5(namespace, str(asset_id)): asset_id for asset_id in asset_ids}
+    asset_ids_by_id = {derive_assignment_id(namespace, asset_id): asset_id for asset_id in asset_ids}
     with begin_write(actor) as write:
         assignments = Assignment.get_organisation_rows(write.organisation_id)
         for stored_id in assignments.filter(pk__in=list(asset_ids_by_id)).values_list("id", flat=True):
             del asset_ids_by_id[stored_id]
         if not asset_ids_by_id:
             return []
+        if replaced_client_ids:
+            cancel_replaced_assignments(write, replaced_client_ids)
         return assign_assets(write, asset_ids_by_id, template=template, assignee=assignee, due_at=due_at)
+
+
+def derive_assignment_id(client_id: UUID, asset_id: UUID) -> UUID:
+    return uuid5(client_id, str(asset_id))
+
+
+def cancel_replaced_assignments(write: Write, replaced_client_ids: Sequence[UUID]) -> None:
+    one_off_assignments = get_open_assignments(write.organisation_id).filter(is_recurring=False)
+    replaced_ids = [
+        assignment_id
+        for assignment_id, asset_id in one_off_assignments.values_list("id", "asset_id")
+        if any(
+            assignment_id == derive_assignment_id(client_id, asset_id) for client_id in replaced_client_ids
+        )
+    ]
+    replaced_assignments = one_off_assignments.filter(pk__in=replaced_ids).prefetch_related("asset")
+    lifecycle.cancel_assignments(write, list(replaced_assignments))
 
 
 def assign_assets(
@@ -133,14 +153,18 @@ def reassign_user_assignments(*, actor: User, from_user: User, assignee: Assigne
 def assign_unassigned_assignments(
     *, actor: User, assignment_ids: Sequence[UUID], assignee: Assignee
 ) -> list[Assignment]:
+    """An assignment of a team that has no active member counts as unassigned."""
     with begin_write(actor) as write:
         assignments = Assignment.get_organisation_rows(write.organisation_id).in_bulk(assignment_ids)
         if unknown_ids := set(assignment_ids) - assignments.keys():
             raise NotFoundError("not_found", f"No assignment has the id {min(unknown_ids)}.")
+        member_ids = get_active_member_ids(
+            write.organisation_id, set(map(get_assignee, assignments.values()))
+        )
         unassigned_assignments = [
             assignment
             for assignment in assignments.values()
-            if assignment.is_open and not assignment.assignee_user_id and not assignment.team_id
+            if assignment.is_open and get_assignee(assignment) not in member_ids
         ]
         return assign_manually(write, unassigned_assignments, assignee)
 

@@ -39,6 +39,20 @@ def build_stored_defects(certificate_id: UUID, defects: Sequence[Defect]) -> lis
     ]
 
 
+def reuse_defect_issues(certificates: Sequence[Certificate], replaced_rows: Sequence[Certificate]) -> None:
+    """Give a defect of the unsaved `certificates` the issue of the same defect in `replaced_rows`."""
+    issue_ids = {
+        build_defect_key(row, defect): defect["issueId"] for row in replaced_rows for defect in row.defects
+    }
+    for certificate in certificates:
+        for defect in certificate.defects:
+            defect["issueId"] = issue_ids.pop(build_defect_key(certificate, defect), defect["issueId"])
+
+
+def build_defect_key(certificate: Certificate, defect: StoredDefect) -> tuple[UUID, str, str, str | None]:
+    return certificate.asset_id, defect["description"], defect["kind"], defect["fixBy"]
+
+
 def open_defect_issues(write: Write, certificates: Sequence[Certificate]) -> None:
     issues = [
         build_issue(certificate, defect) for certificate in certificates for defect in certificate.defects

@@ -84,14 +84,17 @@ class ExaminationSerializer(DocumentedRecordInputSerializer):
     examiner_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     examiner_company = OptionalTextField(max_length=MAX_NAME_LENGTH)
 
+    def pop_client_ids(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        return {name: attrs.pop(name) for name in ("client_id", "replaced_client_ids") if name in attrs}
+
 
 class CertificateInputSerializer(ExaminationSerializer):
     asset_id = RelatedIdField(Asset, source="asset")
     defects = build_defects_field()
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        client_id, asset = attrs.pop("client_id"), attrs.pop("asset")
-        return {"client_id": client_id, "asset": asset, "examination": Examination(**attrs)}
+        client_ids, asset = self.pop_client_ids(attrs), attrs.pop("asset")
+        return {**client_ids, "asset": asset, "examination": Examination(**attrs)}
 
 
 class VisitAssetSerializer(CamelCaseSerializer):
@@ -109,7 +112,7 @@ class VisitInputSerializer(ExaminationSerializer):
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        client_id, items = attrs.pop("client_id"), attrs.pop("assets")
+        client_ids, items = self.pop_client_ids(attrs), attrs.pop("assets")
         exceptions_by_asset_id = {item.pop("asset_id"): item for item in items}
         if len(exceptions_by_asset_id) < len(items):
             raise serializers.ValidationError({"assets": "Each assetId must occur only once."})
@@ -118,7 +121,7 @@ class VisitInputSerializer(ExaminationSerializer):
             asset_id: replace(shared_examination, **exceptions)
             for asset_id, exceptions in exceptions_by_asset_id.items()
         }
-        return {"client_id": client_id, "examinations_by_asset_id": examinations}
+        return {**client_ids, "examinations_by_asset_id": examinations}
 
 
 class VisitSerializer(CamelCaseSerializer):

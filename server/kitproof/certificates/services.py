@@ -6,13 +6,18 @@ from uuid import UUID
 from kitproof.accounts.models import User
 from kitproof.assets.models import Asset
 from kitproof.certificates.blocks import apply_block_effects, refresh_blocks
-from kitproof.certificates.defects import Defect, build_stored_defects, open_defect_issues
+from kitproof.certificates.defects import (
+    Defect,
+    build_stored_defects,
+    open_defect_issues,
+    reuse_defect_issues,
+)
 from kitproof.certificates.models import Certificate, CertificateType
 from kitproof.certificates.summaries import mark_current_certificates, refresh_certificate_summaries
 from kitproof.core.errors import NotFoundError, RequestError
 from kitproof.core.times import get_local_date
 from kitproof.media.documents import link_documents
-from kitproof.writes.documented_records import void_record
+from kitproof.writes.documented_records import REPLACEMENT_REASON, void_records
 from kitproof.writes.transaction import Write, begin_write
 
 
@@ -31,13 +36,19 @@ class Examination:
 
 
 def record_certificate(
-    *, actor: User, client_id: UUID, asset: Asset, examination: Examination
+    *,
+    actor: User,
+    client_id: UUID,
+    asset: Asset,
+    examination: Examination,
+    replaced_client_ids: Sequence[UUID] = (),
 ) -> Certificate:
     with begin_write(actor) as write:
         certificate = build_certificate(
             write, examination, certificate_id=client_id, asset=write.reload_row(asset), author=actor
         )
-        store_certificates(write, [certificate])
+        replaced_rows = Certificate.unscoped.filter(pk__in=replaced_client_ids, author=actor)
+        store_certificates(write, [certificate], replaced_rows=list(replaced_rows))
         return write.reload_row(certificate)
 
 
@@ -82,10 +93,14 @@ def validate_dates(examination: Examination, *, today: date) -> None:
         raise RequestError("expires_before_examination", message, field_name="expiresOn")
 
 
-def store_certificates(write: Write, certificates: Sequence[Certificate]) -> None:
-    """Insert `certificates` and apply their effects, with no query per certificate."""
-    assets = list(dict.fromkeys(certificate.asset for certificate in certificates))
+def store_certificates(
+    write: Write, certificates: Sequence[Certificate], *, replaced_rows: Sequence[Certificate] = ()
+) -> None:
+    """Insert `certificates`, void `replaced_rows` and apply the effects, with no query per certificate."""
+    assets = list(dict.fromkeys(certificate.asset for certificate in [*certificates, *replaced_rows]))
+    reuse_defect_issues(certificates, replaced_rows)
     with apply_block_effects(write, assets):
+        void_records(write, replaced_rows, reason=REPLACEMENT_REASON)
         write.create_rows(certificates)
         link_documents(
             write, {row: row.document_keys for row in certificates}, field_name="documentKeys", is_shared=True
@@ -105,7 +120,7 @@ def void_certificate(*, actor: User, certificate: Certificate, reason: str) -> C
 
 
 def mark_certificate_voided(write: Write, certificate: Certificate, *, reason: str) -> None:
-    void_record(write, certificate, reason=reason)
+    void_records(write, [certificate], reason=reason)
     assets = [write.reload_row(certificate.asset)]
     mark_current_certificates(write, assets)
     refresh_blocks(write, assets)

@@ -1,6 +1,6 @@
 """An examiner's visit records one certificate for each of many assets."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
@@ -19,7 +19,11 @@ class Visit(NamedTuple):
 
 
 def record_visit(
-    *, actor: User, client_id: UUID, examinations_by_asset_id: Mapping[UUID, Examination]
+    *,
+    actor: User,
+    client_id: UUID,
+    examinations_by_asset_id: Mapping[UUID, Examination],
+    replaced_client_ids: Sequence[UUID] = (),
 ) -> Visit:
     """Store every certificate or none. A repeated `client_id` stores nothing."""
     with begin_write(actor) as write:
@@ -40,5 +44,8 @@ def record_visit(
             )
             for asset_id, examination in examinations_by_asset_id.items()
         ]
-        store_certificates(write, certificates)
+        replaced_rows = stored_certificates.filter(visit_id__in=replaced_client_ids, author=actor)
+        store_certificates(
+            write, certificates, replaced_rows=list(replaced_rows.select_related("asset__site"))
+        )
     return Visit(client_id, len(certificates), is_created=True)

@@ -29,6 +29,7 @@ def request_loan(
     borrower_user: User | None = None,
     note: str = "",
     client_id: UUID | None = None,
+    replaced_client_ids: Sequence[UUID] = (),
 ) -> LoanRequest:
     """Return the request for the first of `assets`. A Supervisor who passes `borrower_user` also approves.
 
@@ -40,6 +41,7 @@ def request_loan(
     booking_id = client_id or uuid4()
     with begin_write(actor) as write:
         borrower = write.reload_row(borrower_user or actor)
+        cancel_replaced_bookings(write, replaced_client_ids, actor=actor, borrower=borrower)
         booking = [
             LoanRequest(
                 organisation_id=actor.organisation_id,
@@ -63,6 +65,16 @@ def request_loan(
         else:
             send_notifications(write, [request_messages.build_review_message(booking)])
     return booking[0]
+
+
+def cancel_replaced_bookings(
+    write: Write, booking_ids: Sequence[UUID], *, actor: User, borrower: User
+) -> None:
+    """`borrower` is told only of the booking that replaces them."""
+    open_requests = LoanRequest.get_visible_rows(actor).filter(status__in=OPEN_REQUEST_STATUSES)
+    if loan_requests := list(open_requests.filter(booking_id__in=booking_ids)):
+        close_requests(write, loan_requests, LoanRequestStatus.CANCELLED)
+        notify_status_change(write, [row for row in loan_requests if row.borrower_user_id != borrower.id])
 
 
 def approve_request(

@@ -4,7 +4,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from kitproof.accounts.models import User
-from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField, ReplacedClientIdsField
 from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.assets.models import Asset
 from kitproof.core.limits import MAX_TEXT_LENGTH
@@ -45,6 +45,7 @@ class LoanRequestSerializer(OutputSerializer):
 
 
 class LoanRequestInputSerializer(IdempotentInputSerializer):
+    replaced_client_ids = ReplacedClientIdsField()
     asset_id = RelatedIdField(Asset, source="asset", required=False)
     asset_ids = serializers.ListField(
         child=RelatedIdField(Asset),

@@ -1,6 +1,6 @@
 """Changes to notifications after they are sent, and to a user's settings."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from kitproof.accounts.models import User
 from kitproof.notifications.models import Notification, NotificationSettings
+from kitproof.notifications.selectors import get_notification_settings
 from kitproof.writes.batches import process_in_batches
 from kitproof.writes.transaction import Write, begin_write
 
@@ -54,10 +55,20 @@ def delete_expired_notifications() -> None:
 
 
 def update_notification_settings(*, actor: User, muted_kinds: Sequence[str]) -> NotificationSettings:
-    unique_kinds = sorted(set(muted_kinds))
     with begin_write(actor) as write:
-        if stored_settings := NotificationSettings.get_visible_rows(actor).first():
-            return write.update_row(stored_settings, muted_kinds=unique_kinds)
-        return write.create_row(
-            NotificationSettings(id=actor.id, organisation_id=actor.organisation_id, muted_kinds=unique_kinds)
-        )
+        return store_muted_kinds(write, actor, muted_kinds)
+
+
+def set_kind_muted(*, actor: User, kind: str, is_muted: bool) -> NotificationSettings:
+    with begin_write(actor) as write:
+        other_kinds = set(get_notification_settings(actor).muted_kinds) - {kind}
+        return store_muted_kinds(write, actor, other_kinds | {kind} if is_muted else other_kinds)
+
+
+def store_muted_kinds(write: Write, user: User, muted_kinds: Collection[str]) -> NotificationSettings:
+    unique_kinds = sorted(set(muted_kinds))
+    if stored_settings := NotificationSettings.get_visible_rows(user).first():
+        return write.update_row(stored_settings, muted_kinds=unique_kinds)
+    return write.create_row(
+        NotificationSettings(id=user.id, organisation_id=user.organisation_id, muted_kinds=unique_kinds)
+    )

@@ -44,5 +44,10 @@ class NotificationSettingsSerializer(OutputSerializer):
         fields = ["id", "muted_kinds"]
 
 
+class KindSettingSerializer(CamelCaseSerializer):
+    kind = serializers.ChoiceField(NotificationKind.choices)
+    is_muted = serializers.BooleanField()
+
+
 class PushTokenSerializer(CamelCaseSerializer):
     token = serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH)

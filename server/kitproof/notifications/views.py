@@ -17,6 +17,7 @@ from kitproof.notifications import inbox, push
 from kitproof.notifications.models import Notification, NotificationKind
 from kitproof.notifications.selectors import get_notification_settings
 from kitproof.notifications.serializers import (
+    KindSettingSerializer,
     NotificationSerializer,
     NotificationSettingsSerializer,
     PushTokenSerializer,
@@ -50,7 +51,7 @@ class NotificationViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
 
 
 class NotificationSettingsView(BaseView):
-    minimum_roles = {"get": Role.STAFF, "put": Role.STAFF}
+    minimum_roles = {"get": Role.STAFF, "put": Role.STAFF, "post": Role.STAFF}
     serializer_class = NotificationSettingsSerializer
 
     def get(self, request: Request) -> Response:
@@ -59,6 +60,12 @@ class NotificationSettingsView(BaseView):
     def put(self, request: Request) -> Response:
         changes = self.validate_body(NotificationSettingsSerializer)
         stored_settings = inbox.update_notification_settings(actor=self.user, **changes)
+        return Response(NotificationSettingsSerializer(stored_settings).data)
+
+    @extend_schema(request=KindSettingSerializer)
+    def post(self, request: Request) -> Response:
+        """Mute or unmute one kind, and keep the others as they are stored."""
+        stored_settings = inbox.set_kind_muted(actor=self.user, **self.validate_body(KindSettingSerializer))
         return Response(NotificationSettingsSerializer(stored_settings).data)
 
 

@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
@@ -32,16 +34,22 @@ def create_data_request(
     user: User | None = None,
     requested_at: datetime | None = None,
     note: str = "",
+    client_id: UUID | None = None,
+    replaced_client_ids: Sequence[UUID] = (),
 ) -> DataRequest:
     user = user or actor
     if not actor.is_admin and (user.id != actor.id or requested_at):
         raise ForbiddenError("permission_denied", "Only an Admin may set userId or requestedAt.")
     with begin_write(actor) as write:
         user = reload_editable_user(write, user)
+        own_requests = DataRequest.unscoped.filter(recorded_by=actor, status=DataRequestStatus.OPEN)
+        for replaced_request in own_requests.filter(pk__in=replaced_client_ids):
+            close_request(write, replaced_request, actor=actor, status=DataRequestStatus.WITHDRAWN)
         if has_open_request(user, kind):
             raise ConflictError("data_request_exists", f"User {user.id} has an open {kind} request.")
         requested_at = min(requested_at or write.now, write.now)
         data_request = DataRequest(
+            id=client_id or uuid4(),
             organisation_id=actor.organisation_id,
             user=user,
             kind=kind,

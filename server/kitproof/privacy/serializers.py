@@ -2,8 +2,8 @@ from rest_framework import serializers
 
 from kitproof.accounts.models import User
 from kitproof.accounts.serializers import RetentionYearsField
-from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField
-from kitproof.api.serializers import CamelCaseSerializer, OutputSerializer
+from kitproof.api.fields import InstantField, OptionalTextField, RelatedIdField, ReplacedClientIdsField
+from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.core.limits import MAX_TEXT_LENGTH
 from kitproof.privacy.models import DataRequest, DataRequestKind
 from kitproof.privacy.retention.expiry import list_purged_models
@@ -27,7 +27,8 @@ class DataRequestSerializer(OutputSerializer):
         ]
 
 
-class DataRequestInputSerializer(CamelCaseSerializer):
+class DataRequestInputSerializer(IdempotentInputSerializer):
+    replaced_client_ids = ReplacedClientIdsField()
     kind = serializers.ChoiceField(DataRequestKind.choices, default=DataRequestKind.ERASURE.value)
     user_id = RelatedIdField(
         User, source="user", required=False, help_text="Admin only. Defaults to the current user."

@@ -7,7 +7,6 @@ from django.utils import timezone
 from django_filters import rest_framework as filters
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -79,11 +78,14 @@ class DataRequestViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
         self.ordering = ("requested_at", "id") if is_open else ("-requested_at", "id")
         return super().list(request, *args, **kwargs)
 
-    @extend_schema(request=serializers.DataRequestInputSerializer, responses={201: serializer_class})
+    @extend_schema(
+        request=serializers.DataRequestInputSerializer,
+        responses={200: serializer_class, 201: serializer_class},
+    )
     def create(self, request: Request) -> Response:
-        fields = self.validate_body(serializers.DataRequestInputSerializer)
-        data_request = data_requests.create_data_request(actor=self.user, **fields)
-        return self.build_response(data_request, status.HTTP_201_CREATED)
+        return self.create_record_once(
+            serializers.DataRequestInputSerializer, data_requests.create_data_request
+        )
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])

@@ -3,6 +3,7 @@ from typing import Unpack
 from kitproof.accounts.models import User
 from kitproof.accounts.users import UserChanges, apply_user_changes
 from kitproof.api_keys.services import can_own_api_keys, revoke_user_api_keys
+from kitproof.assignments.deactivation import unassign_user
 from kitproof.shifts.services import delete_future_shifts
 from kitproof.writes.transaction import begin_write
 
@@ -13,5 +14,6 @@ def update_user(*, actor: User, user: User, **changes: Unpack[UserChanges]) -> U
         if not can_own_api_keys(user):
             revoke_user_api_keys(write, user)
         if not user.is_active:
+            unassign_user(write, user)
             delete_future_shifts(write, user)
     return user

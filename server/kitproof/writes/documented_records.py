@@ -1,7 +1,7 @@
 """Writes to the models in `core.documented_records`."""
 
 import json
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from pathlib import Path
 from typing import TYPE_CHECKING, TypedDict, TypeVar, Unpack
 from uuid import UUID, uuid4
@@ -14,6 +14,8 @@ if TYPE_CHECKING:
     from kitproof.accounts.models import User
 
 RecordTypeModel = TypeVar("RecordTypeModel", bound=RecordType)
+
+REPLACEMENT_REASON = "Replaced by a corrected entry"
 
 
 class RecordTypeDetails(TypedDict, total=False):
@@ -55,9 +57,7 @@ def validate_required_types(
             raise ConflictError("record_type_archived", message, field_name=field_name)
 
 
-def void_record(write: Write, record: DocumentedRecord, *, reason: str) -> None:
-    """`record` was read under the lock. A repeat keeps the first reason."""
-    if record.voided_at is None:
-        write.update_row(
-            record, action="voided", voided_at=write.now, voided_by_id=write.actor_id, void_reason=reason
-        )
+def void_records(write: Write, records: Iterable[DocumentedRecord], *, reason: str) -> None:
+    """`records` were read under the lock. A repeat keeps the first reason."""
+    changes = {"voided_at": write.now, "voided_by_id": write.actor_id, "void_reason": reason}
+    write.update_rows(((record, changes) for record in records if record.voided_at is None), action="voided")

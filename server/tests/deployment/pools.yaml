@@ -182,6 +182,7 @@ writes:
   - POST /loans/{id}/settle
   - POST /loans/{id}/write-off
   - PATCH /me
+  - POST /me/notification-settings
   - PUT /me/notification-settings
   - PUT /me/push-token
   - DELETE /me/push-token

@@ -183,6 +183,33 @@ def test_email_is_retried_after_smtp_failure(invited_user, mailbox, monkeypatch)
     assert [message["To"] for message in mailbox.messages] == ["sam@example.com"]
 
 
+@pytest.fixture
+def refused_user_url(invited_user, mailbox):
+    """The URL of a user whose invitation the SMTP server has refused once."""
+    mailbox.is_refusing = True
+    with pytest.raises(SMTPDataError):
+        mailbox.collect_messages()
+    mailbox.is_refusing = False
+    return f"/users/{invited_user['id']}"
+
+
+def test_admin_sees_that_an_invitation_was_refused(tenant, refused_user_url):
+    assert tenant.admin_client.get(refused_user_url).json()["hasInvitationFailed"] is True
+
+
+def test_successful_retry_clears_the_invitation_failure(tenant, refused_user_url, mailbox):
+    with advance_clock(minutes=2):
+        mailbox.collect_messages()
+
+    assert tenant.admin_client.get(refused_user_url).json()["hasInvitationFailed"] is False
+
+
+def test_corrected_address_clears_the_invitation_failure(tenant, refused_user_url):
+    response = tenant.admin_client.patch(refused_user_url, {"email": "sam.reed@example.com"})
+
+    assert response.json()["hasInvitationFailed"] is False
+
+
 def test_delivered_email_is_not_sent_again(invitation_url, mailbox):
     with advance_clock(hours=1):
         assert len(mailbox.collect_messages()) == 1

@@ -58,7 +58,38 @@ def test_simultaneous_demotions_leave_one_admin(tenant):
 def test_deactivated_user_cannot_sign_in(tenant):
     patch_user(tenant, tenant.staff.id, active=False)
 
-    assert post_login(tenant.staff.email).json()["code"] == "invalid_credentials"
+    response = post_login(tenant.staff.email)
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deactivated")
+
+
+def test_incorrect_password_does_not_reveal_a_deactivation(tenant):
+    patch_user(tenant, tenant.staff.id, active=False)
+
+    response = post_login(tenant.staff.email, "incorrect")
+
+    assert response.json() == post_login("unknown@example.com", "incorrect").json()
+
+
+def test_temporary_password_of_a_new_user_is_trimmed(tenant):
+    tenant.admin_client.post("/users", build_user_body(temporaryPassword=" yellow ladder 42 "))
+
+    assert post_login("sam@example.com", "yellow ladder 42").status_code == 200
+
+
+def test_replacement_temporary_password_is_trimmed(tenant):
+    body = {"temporaryPassword": "yellow ladder 42 "}
+    tenant.admin_client.post(f"/users/{tenant.staff.id}/temporary-password", body)
+
+    assert post_login(tenant.staff.email, "yellow ladder 42").status_code == 200
+
+
+def test_invitation_replaces_a_temporary_password(tenant):
+    user = tenant.create_user(must_change_password=True)
+
+    response = tenant.admin_client.post(f"/users/{user.id}/invitation")
+
+    assert (response.json()["status"], post_login(user.email).status_code) == ("invited", 401)
 
 
 def test_reactivated_user_keeps_their_password(tenant):

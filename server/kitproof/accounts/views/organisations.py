@@ -33,10 +33,11 @@ class TeamViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     serializer_class = serializers.TeamSerializer
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
-    @extend_schema(request=serializers.TeamInputSerializer)
+    @extend_schema(
+        request=serializers.NewTeamSerializer, responses={200: serializer_class, 201: serializer_class}
+    )
     def create(self, request: Request) -> Response:
-        team = teams.create_team(actor=self.user, **self.validate_body(serializers.TeamInputSerializer))
-        return self.build_response(team, status.HTTP_201_CREATED)
+        return self.create_record_once(serializers.NewTeamSerializer, teams.create_team)
 
     @extend_schema(request=serializers.TeamInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

@@ -1,5 +1,11 @@
+from kitproof.accounts.tests.requests import patch_user
 from kitproof.assets.tests.factories import create_asset
-from kitproof.assignments.tests.factories import create_assignment, find_recurring_assignment, import_assets
+from kitproof.assignments.tests.factories import (
+    create_assignment,
+    create_staff_team,
+    find_recurring_assignment,
+    import_assets,
+)
 from kitproof.inspections.tests.factories import create_inspection
 
 
@@ -21,6 +27,19 @@ def test_an_assignment_that_has_an_assignee_is_skipped(tenant):
     response = assign_to_admin(tenant, [create_assignment(tenant)])
 
     assert response.json() == {"assignmentCount": 0}
+
+
+def test_an_assignment_of_a_team_with_an_active_member_is_skipped(tenant):
+    response = assign_to_admin(tenant, [create_assignment(tenant, team=create_staff_team(tenant))])
+
+    assert response.json() == {"assignmentCount": 0}
+
+
+def test_an_assignment_of_a_team_without_an_active_member_is_assigned(tenant):
+    assignment = create_assignment(tenant, team=create_staff_team(tenant))
+    patch_user(tenant, tenant.staff.id, active=False)
+
+    assert assign_to_admin(tenant, [assignment]).json() == {"assignmentCount": 1}
 
 
 def test_a_closed_assignment_is_skipped(tenant):

@@ -19,6 +19,11 @@ ACCESS_CASES = [
         "PUT /me/notification-settings", "staff", lambda tenant, actor: Call(body={"mutedKinds": ["issue"]})
     ),
     AccessCase(
+        "POST /me/notification-settings",
+        "staff",
+        lambda tenant, actor: Call(body={"kind": "issue", "isMuted": True}),
+    ),
+    AccessCase(
         "PUT /me/push-token",
         "staff",
         lambda tenant, actor: Call(body={"token": "device-token"}),

@@ -18,12 +18,11 @@ class SiteViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     serializer_class = serializers.SiteSerializer
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
-    @extend_schema(request=serializers.SiteInputSerializer)
+    @extend_schema(
+        request=serializers.NewSiteSerializer, responses={200: serializer_class, 201: serializer_class}
+    )
     def create(self, request: Request) -> Response:
-        site = organisations.create_site(
-            actor=self.user, **self.validate_body(serializers.SiteInputSerializer)
-        )
-        return self.build_response(site, status.HTTP_201_CREATED)
+        return self.create_record_once(serializers.NewSiteSerializer, organisations.create_site)
 
     @extend_schema(request=serializers.SiteInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

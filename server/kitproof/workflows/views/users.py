@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -21,11 +20,12 @@ class UserViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     filterset_class = UserFilterSet
     minimum_roles = {"list": Role.STAFF, "retrieve": Role.STAFF}
 
-    @extend_schema(request=serializers.NewUserSerializer)
+    @extend_schema(
+        request=serializers.NewUserSerializer, responses={200: serializer_class, 201: serializer_class}
+    )
     def create(self, request: Request) -> Response:
         """Add a user. Without `temporaryPassword`, the user is invited by email."""
-        user = users.create_user(actor=self.user, **self.validate_body(serializers.NewUserSerializer))
-        return self.build_response(user, status.HTTP_201_CREATED)
+        return self.create_record_once(serializers.NewUserSerializer, users.create_user)
 
     @extend_schema(request=serializers.UserInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
@@ -37,7 +37,7 @@ class UserViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="invitation")
     def resend_invitation(self, request: Request, pk: UUID) -> Response:
-        """Email a new invitation. Earlier links stop working."""
+        """Email a new invitation. Earlier links and a temporary password stop working."""
         return self.build_response(users.resend_invitation(actor=self.user, user=self.get_object()))
 
     @extend_schema(request=serializers.TemporaryPasswordSerializer)
