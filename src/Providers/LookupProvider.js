@@ -1,7 +1,8 @@
-import {createContext, useContext, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {SCOPES_ENTITY} from '@sync/liveQuery';
 import {listRecords} from '@sync/queries/records';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
+import {qualifyTemplateNames, qualifyUserNames} from '@utils/namesakes';
 import {useSyncEngine} from './AccountContext';
 
 const LOOKUP_ENTITIES = [
@@ -21,23 +22,40 @@ const CONTEXTS_BY_ENTITY = Object.fromEntries(
   LOOKUP_ENTITIES.map(entity => [entity, createContext(null)]),
 );
 
-const loadLookup = async (database, entity) => {
-  const list = await listRecords(database, entity);
-  return [
-    entity,
-    {list, byId: Object.fromEntries(list.map(record => [record.id, record]))},
-  ];
-};
+const buildLookup = list => ({
+  list,
+  byId: Object.fromEntries(list.map(record => [record.id, record])),
+});
+
+const loadLookup = async (database, entity) => [
+  entity,
+  buildLookup(await listRecords(database, entity)),
+];
+
+const useQualifiedLookups = ({team, template, user}) => ({
+  template: useMemo(
+    () => template && buildLookup(qualifyTemplateNames(template.list)),
+    [template],
+  ),
+  user: useMemo(
+    () => user && team && buildLookup(qualifyUserNames(user.list, team.list)),
+    [team, user],
+  ),
+});
 
 /** Keeps the entities with few rows in memory, so any component can resolve their ids synchronously. */
 const LookupProvider = ({children}) => {
   const {database, subscribeToPages} = useSyncEngine();
-  const [lookups, setLookups] = useState({});
+  const [storedLookups, setStoredLookups] = useState({});
+  const lookups = {...storedLookups, ...useQualifiedLookups(storedLookups)};
   const throwInRender = useThrowInRender();
 
   useEffect(() => {
     const storeLookups = entries =>
-      setLookups(previous => ({...previous, ...Object.fromEntries(entries)}));
+      setStoredLookups(previous => ({
+        ...previous,
+        ...Object.fromEntries(entries),
+      }));
     const loadLookups = entities =>
       Promise.all(entities.map(entity => loadLookup(database, entity))).then(
         storeLookups,
@@ -75,6 +93,7 @@ const LookupProvider = ({children}) => {
 export default LookupProvider;
 
 /**
+ * The `name` of a user or template tells it from its namesakes, so a form edits its `storedName`.
  * @param {string} entity one of LOOKUP_ENTITIES
  * @returns {{list: object[], byId: Record<string, object>}} `list` is sorted by name
  */

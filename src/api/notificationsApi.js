@@ -1,6 +1,6 @@
 import {defineWriteEndpoint, serverApi} from './serverApi';
 
-export const {useReadNotificationsMutation, useSaveMutedKindsMutation} =
+export const {useReadNotificationsMutation, useSaveKindSettingMutation} =
   serverApi.injectEndpoints({
     endpoints: builder => ({
       /** Marks the notifications about the record `refId` as read, or all of them without it. */
@@ -8,10 +8,9 @@ export const {useReadNotificationsMutation, useSaveMutedKindsMutation} =
         url: '/notifications/read-all',
         data: {refId},
       })),
-      saveMutedKinds: defineWriteEndpoint(builder, mutedKinds => ({
-        method: 'PUT',
+      saveKindSetting: defineWriteEndpoint(builder, ({kind, isMuted}) => ({
         url: '/me/notification-settings',
-        data: {mutedKinds},
+        data: {kind, isMuted},
       })),
     }),
   });

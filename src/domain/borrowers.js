@@ -68,7 +68,7 @@ export const findLikelyMatches = (users, details) => {
   return [
     ...new Set([
       ...users.filter(user => phoneKey && getPhoneKey(user.phone) === phoneKey),
-      ...users.filter(user => isSimilarName(details.name, user.name)),
+      ...users.filter(user => isSimilarName(details.name, user.storedName)),
     ]),
   ];
 };

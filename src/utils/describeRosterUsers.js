@@ -1,6 +1,6 @@
 import i18n from '@translations/i18n';
 import {formatDate, formatTime} from './dates';
-import {normalizeSearchText} from './searchText';
+import {groupByName} from './namesakes';
 import {joinDetails} from './text';
 
 const describeMemberships = ({role, teamNames}) =>
@@ -23,11 +23,7 @@ const describeNamesake = (user, namesakes) => {
 
 /** Returns the users of a shared device in order of name. Those who share a name gain `details`. */
 export const describeRosterUsers = users => {
-  const usersByName = new Map();
-  for (const user of users) {
-    const name = normalizeSearchText(user.name);
-    usersByName.set(name, [...(usersByName.get(name) ?? []), user]);
-  }
+  const usersByName = groupByName(users);
   return [...usersByName.keys()].sort().flatMap(name => {
     const namesakes = usersByName.get(name);
     return namesakes.length === 1

@@ -1,5 +1,4 @@
-const isEqual = (first, second) =>
-  JSON.stringify(first) === JSON.stringify(second);
+import isEqual from 'react-fast-compare';
 
 /** Returns the entries of `values` that differ from `initialValues`, so that a save undoes no other user's edit. */
 export const selectChangedValues = (initialValues, values) =>
@@ -10,7 +9,10 @@ export const selectChangedValues = (initialValues, values) =>
   );
 
 /** Applies the additions, edits and removals from `base` to `local` on top of `remote`. */
-export const mergeListChanges = ({base, local, remote}, getKey) => {
+export const mergeListChanges = (
+  {base, local, remote},
+  getKey = item => item,
+) => {
   if (isEqual(base, remote)) {
     return local;
   }
@@ -24,3 +26,21 @@ export const mergeListChanges = ({base, local, remote}, getKey) => {
     .forEach(item => itemsByKey.set(getKey(item), item));
   return [...itemsByKey.values()];
 };
+
+/** Returns `changes`, with each list that `listMergers` names merged into its value in `storedValues`. */
+export const mergeChangedLists = (
+  {initialValues, changes, storedValues},
+  listMergers,
+) =>
+  Object.fromEntries(
+    Object.entries(changes).map(([name, local]) => [
+      name,
+      name in listMergers
+        ? listMergers[name]({
+            base: initialValues[name],
+            local,
+            remote: storedValues[name],
+          })
+        : local,
+    ]),
+  );

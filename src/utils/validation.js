@@ -29,6 +29,9 @@ export const defineNewPassword = () =>
     i18n.t('errors.password_too_short'),
   );
 
+/** Trimmed, because the Admin who passes it on cannot see a leading or trailing space. */
+export const defineTemporaryPassword = () => defineNewPassword().trim();
+
 /** For a text field: the schema casts its text with `parseText`, which returns a number or null. */
 const defineNumber = ({parseText, min, max, messageKey}) => {
   const message = i18n.t(messageKey, {min, max});

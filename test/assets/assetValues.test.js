@@ -1,10 +1,13 @@
 import {
   applyDefaultSchedules,
+  ASSET_LIST_MERGERS,
   buildAssetBody,
   buildAssetChanges,
+  buildAssetCorrection,
   buildAssetSchema,
   buildAssetValues,
 } from '@screens/MainStack/Assets/Form/assetValues';
+import {mergeChangedLists} from '@utils/formChanges';
 
 const COST = {label: 'Cost', value: '£90'};
 const LOAD = {label: 'Safe working load', value: '150 kg'};
@@ -23,12 +26,16 @@ const ASSET = {
 const SCHEMA = buildAssetSchema(ASSET);
 const INITIAL_VALUES = buildAssetValues(ASSET, []);
 
-const getChanges = (edits, currentAsset = ASSET) =>
-  buildAssetChanges({
-    initialValues: SCHEMA.cast(INITIAL_VALUES),
-    values: SCHEMA.cast({...INITIAL_VALUES, ...edits}),
-    currentAsset,
-  });
+const getChanges = (edits, storedValues = ASSET) => {
+  const changes = buildAssetChanges(
+    SCHEMA.cast(INITIAL_VALUES),
+    SCHEMA.cast({...INITIAL_VALUES, ...edits}),
+  );
+  return mergeChangedLists(
+    {initialValues: INITIAL_VALUES, changes, storedValues},
+    ASSET_LIST_MERGERS,
+  );
+};
 
 const isValid = (schema, edits) => {
   const values = {...INITIAL_VALUES, ...edits};
@@ -57,6 +64,12 @@ describe('an edit', () => {
     });
   });
 
+  test("keeps another user's new photo", () => {
+    expect(
+      getChanges({photoKeys: ['side']}, {...ASSET, photoKeys: ['front']}),
+    ).toEqual({photoKeys: ['front', 'side']});
+  });
+
   test('that takes the defaults sends them in place of the template and interval', () => {
     const values = applyDefaultSchedules(
       INITIAL_VALUES,
@@ -66,6 +79,12 @@ describe('an edit', () => {
 
     expect(getChanges(values)).toEqual({schedules: [SHIFT, WEEKLY]});
   });
+});
+
+test('a correction of the whole schedule replaces all stored schedules', () => {
+  expect(
+    buildAssetCorrection({id: 'saw', templateId: 'weekly', intervalDays: 7}),
+  ).toEqual({id: 'saw', schedules: [WEEKLY]});
 });
 
 describe('default schedules', () => {

@@ -72,3 +72,27 @@ test('counts cover each period and the unassigned checks', async () => {
     }),
   ).toEqual({overdue: 1, today: 0, upcoming: 1, total: 2, unassigned: 1});
 });
+
+describe.each([
+  ['an active member', {active: true}, []],
+  ['only a deactivated member', {active: false}, ['check']],
+  ['no member', {active: true, teamIds: []}, ['check']],
+])('the check of a team with %s', (_name, userFields, expectedIds) => {
+  let database;
+
+  beforeEach(async () => {
+    database = await createDatabase([{assigneeUserId: null, teamId: 'crew'}]);
+    await storeRecords(database, 'team', [{id: 'crew', name: 'Yard crew'}]);
+    await storeRecords(database, 'user', [{...USER, ...userFields}]);
+  });
+
+  test(`makes the unassigned list [${expectedIds}]`, async () => {
+    expect(await listIds(database, {isUnassigned: true})).toEqual(expectedIds);
+  });
+
+  test(`makes the unassigned count ${expectedIds.length}`, async () => {
+    expect((await countAssignments(database, {})).unassigned).toBe(
+      expectedIds.length,
+    );
+  });
+});

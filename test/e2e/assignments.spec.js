@@ -15,6 +15,7 @@ const {
   submitInspection,
 } = require('./support/inspection');
 const {pressNotification, signInForPush} = require('./support/notifications');
+const {dropNextResponse} = require('./support/offline');
 
 const chooseAssignee = async (page, name) => {
   await pressButton(page, /^Assign to(?! someone)/);
@@ -29,17 +30,6 @@ const openAssignmentForm = async (page, asset) => {
     .getByRole('button', {name: 'Assign a check'})
     .click();
 };
-
-/** The server handles the next request to `urlPattern`, but its response does not reach the app. */
-const dropNextResponse = (page, urlPattern) =>
-  page.route(
-    urlPattern,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
 
 const expectAssignment = (user, {id}, expectedFields) =>
   expect
@@ -263,4 +253,25 @@ test('deactivating a person offers to reassign their checks', async ({
   await pressButton(page, 'Reassign checks');
 
   await expectAssignment(admin, assignment, {assigneeUserId: supervisor.id});
+});
+
+test('the check of a team whose last member is deactivated is listed as unassigned', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const team = await admin.sendRequest('POST /teams', {
+    name: 'Yard crew',
+    memberIds: [staff.id],
+  });
+  await admin.sendRequest(`PATCH /assets/${asset.id}`, {
+    responsibleTeamId: team.id,
+  });
+  await signInUser(page, admin);
+
+  await admin.sendRequest(`PATCH /users/${staff.id}`, {active: false});
+
+  await pressButton(page, '1 unassigned check');
+  await expect(getText(page, 'Yard crew (no members)')).toBeVisible();
 });

@@ -116,3 +116,16 @@ test('an Admin shortens the retention period', async ({page, admin}) => {
     page.getByRole('button', {name: 'Records are kept for 3 years'}),
   ).toBeVisible();
 });
+
+test("a sole Admin's deletion request says that it needs another admin", async ({
+  page,
+  admin,
+}) => {
+  await signInUser(page, admin);
+  await openTile(page, 'Settings');
+  await pressRow(page, 'Request account deletion');
+
+  await pressButton(page, 'Save request');
+
+  await expect(getText(page, 'It needs another admin')).toBeVisible();
+});

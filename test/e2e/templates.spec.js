@@ -8,6 +8,7 @@ const {
   signInUser,
   waitForHome,
 } = require('./support/app');
+const {createAssignment} = require('./support/assignments');
 const {expect, test} = require('./support/fixtures');
 const {
   appendItem,
@@ -157,6 +158,25 @@ test('a duplicate has the items of its source', async ({page, admin}) => {
     'Cable',
     'Blade',
   ]);
+});
+
+test('archiving a template mentions its open check', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  const template = await createTemplate(admin);
+  await createAssignment(
+    admin,
+    {...asset, templateId: template.id},
+    {assigneeUserId: admin.id},
+  );
+  await openTemplate(page, template);
+  await pressButton(page, 'More actions');
+
+  await pressButton(page, 'Archive');
+
+  await expect(page.getByText('1 open check uses it')).toBeVisible();
 });
 
 test('an archived template can be restored', async ({page, admin}) => {

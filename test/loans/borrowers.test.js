@@ -4,8 +4,8 @@ import {buildEntry, startEngine, throwNetworkError} from '../sync/support';
 
 const DETAILS = {name: 'Kofi Mensah', company: '', phone: ''};
 const USERS = [
-  {id: 'david', name: 'David O’Neill', phone: '07700 900123'},
-  {id: 'sian', name: 'Siân Evans', phone: ''},
+  {id: 'david', storedName: 'David O’Neill', phone: '07700 900123'},
+  {id: 'sian', storedName: 'Siân Evans', phone: ''},
 ];
 
 test.each([

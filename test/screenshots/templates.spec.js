@@ -6,6 +6,7 @@ const {
   pressRow,
   signInUser,
 } = require('../e2e/support/app');
+const {createAssignment} = require('../e2e/support/assignments');
 const {
   appendItem,
   createTemplate,
@@ -83,8 +84,13 @@ test('template conflict', async ({page, admin}) => {
   await captureScreen(page, 'templates-conflict');
 });
 
-test('archiving a template', async ({page, admin}) => {
+test('archiving a template', async ({page, admin, asset}) => {
   const template = await createTemplate(admin);
+  await createAssignment(
+    admin,
+    {...asset, templateId: template.id},
+    {assigneeUserId: admin.id},
+  );
   await signInUser(page, admin);
   await openTemplate(page, template);
   await pressButton(page, 'More actions');

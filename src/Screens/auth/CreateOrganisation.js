@@ -14,12 +14,12 @@ import {
   EMAIL_INPUT,
   NEW_PASSWORD_INPUT,
 } from '@components/TextInput/keyboards';
-import {useSessionManager} from '@providers/RuntimeContext';
 import {
   defineEmail,
   defineNewPassword,
   defineRequiredText,
 } from '@utils/validation';
+import {useRegistration} from './useRegistration';
 
 const INITIAL_VALUES = {
   setupCode: '',
@@ -42,7 +42,7 @@ const SCHEMA_WITH_SETUP_CODE = SCHEMA.shape({setupCode: defineRequiredText()});
 
 const CreateOrganisation = () => {
   const {t} = useTranslation();
-  const {registerOrganisation} = useSessionManager();
+  const submitRegistration = useRegistration();
   const {data: registration, error, refetch} = useGetRegistrationStatusQuery();
   const title = t('createOrganisation.title');
   if (!registration) {
@@ -56,7 +56,7 @@ const CreateOrganisation = () => {
       submitLabel={title}
       initialValues={INITIAL_VALUES}
       schema={isSetupCodeRequired ? SCHEMA_WITH_SETUP_CODE : SCHEMA}
-      onSubmit={registerOrganisation}>
+      onSubmit={submitRegistration}>
       {isSetupCodeRequired && (
         <FormSection
           title={t('createOrganisation.setupCodeSection')}

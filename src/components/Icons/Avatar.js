@@ -2,8 +2,10 @@ import AppText from '@components/Text/AppText';
 import {useTheme} from '@providers/ThemeProvider';
 import Circle from './Circle';
 
+/** A qualifier in brackets is not part of the name. */
 const getInitials = name => {
   const letters = name
+    .replace(/ \(.*\)$/, '')
     .trim()
     .split(/\s+/)
     .map(([firstLetter]) => firstLetter);

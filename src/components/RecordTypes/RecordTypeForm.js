@@ -11,8 +11,7 @@ import {useCloseForm} from '@components/Forms/useCloseForm';
 import {INTEGER_INPUT} from '@components/TextInput/keyboards';
 import {useLookup} from '@providers/LookupProvider';
 import i18n from '@translations/i18n';
-import {selectChangedValues} from '@utils/formChanges';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useRecordSave} from '@utils/Hooks/useRecordSave';
 import {
   defineInteger,
   defineOptionalText,
@@ -50,13 +49,14 @@ const RecordTypeForm = ({entity, id, saveType}) => {
   const {list, byId} = useLookup(entity);
   const [storedType] = useState(byId[id] ?? NEW_TYPE);
   const {name, intervalMonths, basis, isArchived} = storedType;
-  const getClientId = useClientId();
+  // Fixed at mount, because after a lost response `list` gains the type that this form is adding.
+  const [schema] = useState(() =>
+    defineSchema(
+      list.map(type => type.name).filter(otherName => otherName !== name),
+    ),
+  );
+  const submitType = useRecordSave(saveType, id);
   const closeForm = useCloseForm();
-
-  const buildBody = values =>
-    id
-      ? {id, ...selectChangedValues(storedType, values)}
-      : {...values, clientId: getClientId(values)};
 
   return (
     <FormScreen
@@ -68,10 +68,8 @@ const RecordTypeForm = ({entity, id, saveType}) => {
         basis,
         isArchived,
       }}
-      schema={defineSchema(
-        list.map(type => type.name).filter(otherName => otherName !== name),
-      )}
-      onSubmit={values => saveType(buildBody(values)).unwrap()}
+      schema={schema}
+      onSubmit={submitType}
       onSaved={savedType =>
         closeForm(t('organisation.saved', {name: savedType.name}))
       }>

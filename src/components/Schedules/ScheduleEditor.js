@@ -11,19 +11,29 @@ import ScheduleSheet from './ScheduleSheet';
  * Lists `schedules`, primary first, and edits one at a time in a sheet.
  * @param props.onSave takes the settings and the edited schedule, which is undefined for a new one
  * @param props.canRemove takes a schedule and returns whether `onRemove` may receive it
+ * @param [props.onOpen] called when the sheet opens
  */
-const ScheduleEditor = ({schedules, canRemove, onSave, onRemove, style}) => {
+const ScheduleEditor = ({
+  schedules,
+  canRemove,
+  onSave,
+  onRemove,
+  onOpen,
+  style,
+}) => {
   const {t} = useTranslation();
   // The sheet's props are fixed when it opens, because a pull can reorder `schedules`.
   const [selection, setSelection] = useState(null);
 
-  const openSheet = schedule =>
+  const openSheet = schedule => {
+    onOpen?.();
     setSelection({
       schedule,
       isPrimary: schedule === schedules[0],
       isRemovable: Boolean(schedule) && canRemove(schedule),
       otherSchedules: schedules.filter(other => other !== schedule),
     });
+  };
 
   return (
     <>

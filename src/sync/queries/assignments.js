@@ -8,7 +8,7 @@ import {buildSearchConditions, joinConditions, listRecords} from './records';
  * @property {'overdue' | 'today' | 'upcoming'} [period] "today" ends at midnight at each assignment's site
  * @property {{userId: string, teamIds: string[]}} [assignee] assigned to the user or to one of the teams
  * @property {number} [dueAfterMs]
- * @property {boolean} [isUnassigned]
+ * @property {boolean} [isUnassigned] without an assignee, or assigned to a team that has no active member
  * @property {string} [search] matches the asset
  * @property {string} [siteId]
  * @property {string} [assetId]
@@ -17,6 +17,11 @@ import {buildSearchConditions, joinConditions, listRecords} from './records';
 
 // An assignment that was completed on this device stays in the table, as `done`, until the server has it.
 const OPEN_SQL = "entity = 'assignment' AND status != 'done'";
+const UNASSIGNED_SQL = `assignee_id IS NULL OR assignee_id IN (
+  SELECT id FROM records WHERE entity = 'team'
+  EXCEPT
+  SELECT membership.value FROM records AS users, json_each(users.data, '$.teamIds') AS membership
+  WHERE users.entity = 'user' AND json_extract(users.data, '$.active'))`;
 
 const buildPeriodExpression = async (database, nowMs = getCurrentTime()) => {
   const sites = await listRecords(database, 'site');
@@ -63,15 +68,18 @@ const buildConditions = ({
     'assignee_id IN (SELECT value FROM json_each(?))',
     JSON.stringify([assignee.userId, ...assignee.teamIds]),
   ],
-  isUnassigned && ['assignee_id IS NULL'],
+  isUnassigned && [UNASSIGNED_SQL],
   search && buildAssetSearchCondition(search),
   siteId && ['site_id = ?', siteId],
   assetId && ['asset_id = ?', assetId],
   templateId && ['template_id = ?', templateId],
 ];
 
-const listQueriedEntities = ({search}) =>
-  search ? ['assignment', 'asset'] : ['assignment'];
+const listQueriedEntities = ({search, isUnassigned}) => [
+  'assignment',
+  ...(search ? ['asset'] : []),
+  ...(isUnassigned ? ['team', 'user'] : []),
+];
 
 /** Returns the `assignee` filter that matches the assignments of `user` and of their teams. */
 export const buildAssigneeFilter = user => ({
@@ -111,10 +119,10 @@ export const countAssignments = async (database, filters) => {
   const {sql, parameters} = joinConditions(buildConditions(filters));
   const [counts] = await database.selectRows(
     `SELECT count(*) FILTER (WHERE period = 'overdue') AS overdue, count(*) FILTER (WHERE period = 'today') AS today,
-            count(*) AS total, count(*) - count(assignee_id) AS unassigned
+            count(*) AS total, count(*) FILTER (WHERE ${UNASSIGNED_SQL}) AS unassigned
      FROM (SELECT ${period.sql} AS period, assignee_id FROM records WHERE ${sql})`,
     [...period.parameters, ...parameters],
-    listQueriedEntities(filters),
+    listQueriedEntities({...filters, isUnassigned: true}),
   );
   return {...counts, upcoming: counts.total - counts.overdue - counts.today};
 };

@@ -1,12 +1,12 @@
 import {useSyncEngine} from '@providers/AccountContext';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 
 /** Returns `submitBody(body)`, which uploads the body's documents and then passes it to `sendRequest`. */
 export const useDocumentSubmission = sendRequest => {
   const {outbox} = useSyncEngine();
-  const getClientId = useClientId();
+  const addClientIds = useClientIds();
   return async body => {
     await outbox.uploadMedia(body.documentKeys);
-    return sendRequest({...body, clientId: getClientId(body)}).unwrap();
+    return sendRequest(addClientIds(body)).unwrap();
   };
 };

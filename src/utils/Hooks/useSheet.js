@@ -10,3 +10,16 @@ export const useSheet = () => {
     props: {isOpen, onClose: closeSheet},
   };
 };
+
+/** Like `useState`, but each opening of the sheet starts from `initialValue`, so a cancelled choice is gone. */
+export const useSheetState = (isOpen, initialValue) => {
+  const [value, setValue] = useState(initialValue);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setValue(initialValue);
+    }
+  }
+  return [value, setValue];
+};

@@ -24,4 +24,15 @@ const refusePosts = (
         : route.fallback(),
   );
 
-module.exports = {refusePosts, waitUntilSynced};
+/** The server handles the next request to `urlPattern`, but its response does not reach the app. */
+const dropNextResponse = (page, urlPattern) =>
+  page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+
+module.exports = {dropNextResponse, refusePosts, waitUntilSynced};

@@ -1,14 +1,17 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import ChoiceButtons from '@components/Forms/ChoiceButtons';
+import {useSheetState} from '@utils/Hooks/useSheet';
 
 const ARCHIVE_REASONS = ['scrapped', 'sold', 'off_hired', 'lost', 'stolen'];
 
 /** A `ConfirmSheet` that requires a reason for archiving, and passes it to the async `onSubmit`. */
-const ArchiveReasonSheet = ({onSubmit, onClose, ...sheetProps}) => {
+const ArchiveReasonSheet = ({onSubmit, ...sheetProps}) => {
   const {t} = useTranslation();
-  const [{reason, hasAttempted}, setForm] = useState({});
+  const [{reason, hasAttempted}, setForm] = useSheetState(
+    sheetProps.isOpen,
+    {},
+  );
 
   const submitArchiving = async () => {
     if (!reason) {
@@ -19,17 +22,8 @@ const ArchiveReasonSheet = ({onSubmit, onClose, ...sheetProps}) => {
     return true;
   };
 
-  const closeSheet = () => {
-    setForm({});
-    onClose();
-  };
-
   return (
-    <ConfirmSheet
-      {...sheetProps}
-      isDestructive
-      onConfirm={submitArchiving}
-      onClose={closeSheet}>
+    <ConfirmSheet {...sheetProps} isDestructive onConfirm={submitArchiving}>
       <ChoiceButtons
         label={t('archiveReasons.label')}
         isRequired

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useDeleteScheduleMutation,
@@ -7,18 +6,14 @@ import {
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import {selectChangedSettings} from '@components/Schedules/scheduleChanges';
 import ScheduleEditor from '@components/Schedules/ScheduleEditor';
 import PendingScreen from '@components/States/PendingScreen';
 import AppText from '@components/Text/AppText';
 import {useToast} from '@providers/ToastProvider';
-import {useClientId} from '@utils/Hooks/useClientId';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
+import {useRecordCreation} from '@utils/Hooks/useRecordSave';
 import {joinDetails} from '@utils/text';
-
-const selectChangedSettings = (settings, schedule) =>
-  Object.fromEntries(
-    Object.entries(settings).filter(([key, value]) => value !== schedule[key]),
-  );
 
 /** Route parameter: the asset's `id`. Each change is saved at once. */
 const AssetSchedules = ({route}) => {
@@ -26,9 +21,7 @@ const AssetSchedules = ({route}) => {
   const {showSuccess} = useToast();
   const [saveSchedule] = useSaveScheduleMutation();
   const [deleteSchedule] = useDeleteScheduleMutation();
-  const getClientId = useClientId();
-  // Part of what identifies a request, so that the same settings can be added again later.
-  const [savedCount, setSavedCount] = useState(0);
+  const {createRecord, clearAttempts} = useRecordCreation(saveSchedule);
   const asset = useLocalRecord('asset', route.params.id);
   const title = t('schedules.title');
   if (!asset) {
@@ -36,16 +29,14 @@ const AssetSchedules = ({route}) => {
   }
 
   const submitSettings = async (settings, schedule) => {
-    await saveSchedule(
-      schedule
-        ? {id: schedule.id, ...selectChangedSettings(settings, schedule)}
-        : {
-            clientId: getClientId({settings, savedCount}),
-            assetId: asset.id,
-            ...settings,
-          },
-    ).unwrap();
-    setSavedCount(savedCount + 1);
+    if (schedule) {
+      await saveSchedule({
+        id: schedule.id,
+        ...selectChangedSettings(schedule, settings),
+      }).unwrap();
+    } else {
+      await createRecord({assetId: asset.id, ...settings});
+    }
     showSuccess(t('schedules.saved'));
   };
 
@@ -68,6 +59,7 @@ const AssetSchedules = ({route}) => {
           canRemove={schedule => schedule !== asset.schedules[0]}
           onSave={submitSettings}
           onRemove={removeSchedule}
+          onOpen={clearAttempts}
         />
         <AppText variant="secondary">{t('schedules.hint')}</AppText>
       </ScrollContent>

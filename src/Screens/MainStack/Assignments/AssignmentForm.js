@@ -12,7 +12,7 @@ import PendingScreen from '@components/States/PendingScreen';
 import {MAX_BULK_ASSET_COUNT} from '@constants/limits';
 import {useLookup} from '@providers/LookupProvider';
 import AssetPickerField from '@components/Assets/AssetPickerField';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {buildRecordOptions} from '@utils/text';
 import AssigneeField, {useAssigneeBodyBuilder} from './AssigneeField';
@@ -72,7 +72,7 @@ const AssignmentFields = () => {
 const AssignmentForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
-  const getClientId = useClientId();
+  const addClientIds = useClientIds();
   const [createAssignments] = useCreateAssignmentsMutation();
   const buildAssigneeBody = useAssigneeBodyBuilder();
   const assetIds = route.params?.assetIds ?? [];
@@ -84,7 +84,7 @@ const AssignmentForm = ({route}) => {
 
   const submitAssignments = ({assigneeId, ...fields}) => {
     const body = {...fields, ...buildAssigneeBody(assigneeId)};
-    return createAssignments({...body, clientId: getClientId(body)}).unwrap();
+    return createAssignments(addClientIds(body)).unwrap();
   };
 
   return (

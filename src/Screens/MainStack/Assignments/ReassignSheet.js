@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
+import {useSheetState} from '@utils/Hooks/useSheet';
 import AssigneeField, {useAssigneeBodyBuilder} from './AssigneeField';
 
 /** `onSubmit` receives `{assigneeUserId}` or `{teamId}`. */
@@ -12,8 +12,9 @@ const ReassignSheet = ({
 }) => {
   const {t} = useTranslation();
   const buildAssigneeBody = useAssigneeBodyBuilder();
-  const [assigneeId, setAssigneeId] = useState('');
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const {isOpen} = confirmSheetProps;
+  const [assigneeId, setAssigneeId] = useSheetState(isOpen, '');
+  const [hasAttempted, setHasAttempted] = useSheetState(isOpen, false);
 
   const submitAssignee = async () => {
     setHasAttempted(!assigneeId);
@@ -21,7 +22,6 @@ const ReassignSheet = ({
       return false;
     }
     await onSubmit(buildAssigneeBody(assigneeId));
-    setAssigneeId('');
     return true;
   };
 

@@ -1,16 +1,17 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import DateTimeField from '@components/Forms/DateTimeField';
 import {isAssignmentUndated} from '@domain/assignmentState';
 import {isPast} from '@utils/dates';
+import {useSheetState} from '@utils/Hooks/useSheet';
 import {getDefaultDueAt} from './assignmentSchema';
 
 /** `onSubmit` receives `{dueAt}`. */
 const RescheduleSheet = ({assignment, timeZone, onSubmit, ...sheetProps}) => {
   const {t} = useTranslation();
-  const [pickedDueAt, setPickedDueAt] = useState(null);
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const {isOpen} = sheetProps;
+  const [pickedDueAt, setPickedDueAt] = useSheetState(isOpen, null);
+  const [hasAttempted, setHasAttempted] = useSheetState(isOpen, false);
   const dueAt =
     pickedDueAt ??
     (isAssignmentUndated(assignment)

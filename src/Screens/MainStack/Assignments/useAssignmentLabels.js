@@ -8,7 +8,7 @@ import {getAssignmentState} from '@domain/assignmentState';
 export const useAssignmentLabels = assignment => {
   const {t} = useTranslation();
   const currentUser = useCurrentUser();
-  const usersById = useLookup('user').byId;
+  const {list: users, byId: usersById} = useLookup('user');
   const team = useLookup('team').byId[assignment.teamId];
   const site = useLookup('site').byId[assignment.siteId];
   const template = useLookup('template').byId[assignment.templateId];
@@ -18,6 +18,11 @@ export const useAssignmentLabels = assignment => {
     t(`assignment.${action}${userId === currentUser.id ? 'ByYou' : 'By'}`, {
       name: usersById[userId]?.name,
     });
+
+  const describeTeam = ({id, name}) =>
+    users.some(user => user.active && user.teamIds.includes(id))
+      ? name
+      : t('assignment.emptyTeam', {name});
 
   const describeMissedTime = ({dueAt}, timeZone) =>
     t('assignment.dueWhen', {
@@ -37,7 +42,8 @@ export const useAssignmentLabels = assignment => {
     timeZone: site?.timeZone,
     templateName: template?.name,
     assigneeName:
-      (usersById[assignment.assigneeUserId] ?? team)?.name ??
+      usersById[assignment.assigneeUserId]?.name ??
+      (team && describeTeam(team)) ??
       t('assignment.unassigned'),
     startedByText: describeActor('started', assignment.startedBy),
     doneByText: describeActor('done', assignment.completedBy),

@@ -7,10 +7,11 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import FormSection from '@components/Forms/FormSection';
 import {useCloseForm} from '@components/Forms/useCloseForm';
+import {mergeScheduleLists} from '@components/Schedules/scheduleChanges';
 import ScheduleListField from '@components/Schedules/ScheduleListField';
 import {useLookup} from '@providers/LookupProvider';
-import {selectChangedValues} from '@utils/formChanges';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useListMerge} from '@utils/Hooks/useListMerge';
+import {useRecordCreation} from '@utils/Hooks/useRecordSave';
 import {defineRequiredText} from '@utils/validation';
 import IconField from './IconField';
 import SchedulePreviewSheet from './SchedulePreviewSheet';
@@ -31,14 +32,16 @@ const CategoryForm = ({route}) => {
   const [initialValues] = useState(() => buildInitialValues(category));
   const [saveCategory] = useSaveCategoryMutation();
   const {confirmSchedules, sheetProps} = useSchedulePreview(id);
-  const getClientId = useClientId();
+  const {createRecord} = useRecordCreation(saveCategory);
+  const mergeLists = useListMerge({
+    entity: 'category',
+    id,
+    listMergers: {schedules: mergeScheduleLists},
+  });
   const closeForm = useCloseForm();
 
-  const createCategory = values =>
-    saveCategory({clientId: getClientId(values), ...values}).unwrap();
-
-  const updateCategory = async values => {
-    const changes = selectChangedValues(initialValues, values);
+  const updateCategory = async (_values, ownChanges) => {
+    const changes = await mergeLists(initialValues, ownChanges);
     const choice = changes.schedules
       ? await confirmSchedules(changes.schedules)
       : {};
@@ -52,7 +55,7 @@ const CategoryForm = ({route}) => {
         submitLabel={t('categoryForm.save')}
         initialValues={initialValues}
         schema={SCHEMA}
-        onSubmit={id ? updateCategory : createCategory}
+        onSubmit={id ? updateCategory : createRecord}
         onSaved={({name}) => closeForm(t('categoryForm.saved', {name}))}>
         <Card>
           <FormField name="name" isRequired label={t('categoryForm.name')} />

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSaveCategoryMutation} from '@api/categoriesApi';
@@ -14,7 +13,9 @@ import {listQualifiedUserIds} from '@domain/qualifications';
 import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
 import {describeAlternatives} from '@utils/describeQualification';
-import {useSheet} from '@utils/Hooks/useSheet';
+import {mergeListChanges} from '@utils/formChanges';
+import {useListMerge} from '@utils/Hooks/useListMerge';
+import {useSheet, useSheetState} from '@utils/Hooks/useSheet';
 import {useSiteDate} from '@utils/Hooks/useSiteDate';
 
 const useQualifiedUserCount = typeIds => {
@@ -33,16 +34,28 @@ const CategoryQualificationsCard = ({category: {id, qualificationTypeIds}}) => {
   const sheet = useSheet();
   const types = useLookup('qualificationType');
   const [saveCategory] = useSaveCategoryMutation();
-  const [selectedIds, setSelectedIds] = useState([]);
+  const mergeLists = useListMerge({
+    entity: 'category',
+    id,
+    listMergers: {qualificationTypeIds: mergeListChanges},
+  });
+  const [initialIds] = useSheetState(sheet.props.isOpen, qualificationTypeIds);
+  const [selectedIds, setSelectedIds] = useSheetState(
+    sheet.props.isOpen,
+    qualificationTypeIds,
+  );
   const qualifiedCount = useQualifiedUserCount(qualificationTypeIds);
   const selectedQualifiedCount = useQualifiedUserCount(selectedIds);
   const offeredTypes = types.list.filter(
     type => !type.isArchived || qualificationTypeIds.includes(type.id),
   );
 
-  const openEditor = () => {
-    setSelectedIds(qualificationTypeIds);
-    sheet.openSheet();
+  const saveSelection = async () => {
+    const changes = await mergeLists(
+      {qualificationTypeIds: initialIds},
+      {qualificationTypeIds: selectedIds},
+    );
+    await saveCategory({id, ...changes}).unwrap();
   };
   const toggleType = typeId =>
     setSelectedIds(
@@ -57,7 +70,7 @@ const CategoryQualificationsCard = ({category: {id, qualificationTypeIds}}) => {
         title={t('categoryQualifications.title')}
         action={{
           label: t('categoryQualifications.change'),
-          onPress: openEditor,
+          onPress: sheet.openSheet,
         }}>
         {qualificationTypeIds.length > 0 ? (
           <ListRow
@@ -76,9 +89,7 @@ const CategoryQualificationsCard = ({category: {id, qualificationTypeIds}}) => {
         title={t('categoryQualifications.title')}
         message={t('categoryQualifications.hint')}
         confirmLabel={t('common.save')}
-        onConfirm={() =>
-          saveCategory({id, qualificationTypeIds: selectedIds}).unwrap()
-        }
+        onConfirm={saveSelection}
         onConfirmed={() => showSuccess(t('categoryQualifications.saved'))}>
         <View>
           {offeredTypes.map(type => (

@@ -1,12 +1,15 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import SwitchRow from '@components/Forms/SwitchRow';
+import {useSheetState} from '@utils/Hooks/useSheet';
 
 /** `onConfirm` receives `{resetsAssets}`. */
 const SchedulePreviewSheet = ({preview, onConfirm, ...sheetProps}) => {
   const {t} = useTranslation();
-  const [resetsAssets, setResetsAssets] = useState(false);
+  const [resetsAssets, setResetsAssets] = useSheetState(
+    sheetProps.isOpen,
+    false,
+  );
   const {affectedAssetCount, differingAssetCount, resetAssetCount} = preview;
   const count = resetsAssets ? resetAssetCount : affectedAssetCount;
   return (

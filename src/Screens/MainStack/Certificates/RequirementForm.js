@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useSaveCategoryMutation} from '@api/categoriesApi';
@@ -15,11 +15,17 @@ import PendingScreen from '@components/States/PendingScreen';
 import {useLookup} from '@providers/LookupProvider';
 import {countUncertifiedAssets} from '@sync/queries/certificates';
 import {formatDate} from '@utils/dates';
+import {mergeListChanges} from '@utils/formChanges';
+import {useListMerge} from '@utils/Hooks/useListMerge';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteDate} from '@utils/Hooks/useSiteDate';
 import {defineRequiredChoice} from '@utils/validation';
 
 const SCHEMA = object({certificateTypeId: defineRequiredChoice()});
+const LIST_MERGERS = {
+  certificateRequirements: lists =>
+    mergeListChanges(lists, requirement => requirement.certificateTypeId),
+};
 
 const BlockedCountBanner = ({category, today}) => {
   const {t} = useTranslation();
@@ -57,6 +63,11 @@ const RequirementForm = ({route}) => {
   const category = useLookup('category').byId[categoryId];
   const today = useSiteDate();
   const [saveCategory] = useSaveCategoryMutation();
+  const mergeLists = useListMerge({
+    entity: 'category',
+    id: categoryId,
+    listMergers: LIST_MERGERS,
+  });
   const closeForm = useCloseForm();
   const isEdited = requirement =>
     requirement.certificateTypeId === certificateTypeId;
@@ -64,6 +75,7 @@ const RequirementForm = ({route}) => {
   const [storedRequirement] = useState(
     category?.certificateRequirements.find(isEdited),
   );
+  const submittedRequirementsRef = useRef([]);
   if (!category) {
     return <PendingScreen title={t('certificateRequirements.add')} isMissing />;
   }
@@ -71,16 +83,26 @@ const RequirementForm = ({route}) => {
   const otherRequirements = category.certificateRequirements.filter(
     requirement => !isEdited(requirement),
   );
-  const saveRequirements = certificateRequirements =>
-    saveCategory({id: categoryId, certificateRequirements}).unwrap();
-  // After a lost response, the category may already have the requirement.
-  const saveRequirement = requirement =>
-    saveRequirements([
-      ...otherRequirements.filter(
-        other => other.certificateTypeId !== requirement.certificateTypeId,
-      ),
-      requirement,
-    ]);
+  /** Replaces `storedRequirement`, if there is one, with `certificateRequirements`, and keeps the others. */
+  const saveRequirements = async certificateRequirements => {
+    // An attempt whose response was lost may have stored a requirement of another type.
+    const abandonedRequirements = submittedRequirementsRef.current.filter(
+      submitted =>
+        submitted.certificateTypeId !==
+        certificateRequirements[0]?.certificateTypeId,
+    );
+    submittedRequirementsRef.current.push(...certificateRequirements);
+    const changes = await mergeLists(
+      {
+        certificateRequirements: [
+          storedRequirement,
+          ...abandonedRequirements,
+        ].filter(Boolean),
+      },
+      {certificateRequirements},
+    );
+    return saveCategory({id: categoryId, ...changes}).unwrap();
+  };
 
   return (
     <FormScreen
@@ -99,7 +121,7 @@ const RequirementForm = ({route}) => {
             label={t('certificateRequirements.remove')}
             message={t('certificateRequirements.removeMessage')}
             successMessage={t('certificateRequirements.removed')}
-            onDelete={() => saveRequirements(otherRequirements)}
+            onDelete={() => saveRequirements([])}
           />
         )
       }
@@ -108,7 +130,7 @@ const RequirementForm = ({route}) => {
         storedRequirement ?? {certificateTypeId, requiredFrom: today}
       }
       schema={SCHEMA}
-      onSubmit={saveRequirement}
+      onSubmit={requirement => saveRequirements([requirement])}
       onSaved={() => closeForm(t('certificateRequirements.saved'))}>
       <Card>
         <FormField

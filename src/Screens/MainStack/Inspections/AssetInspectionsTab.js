@@ -3,7 +3,7 @@ import RecordCard from '@components/Cards/RecordCard';
 import {describeCondition} from '@components/Condition/conditionScores';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
-import {isArchived} from '@domain/restrictions';
+import {describeEmptyHistory} from './describeEmptyHistory';
 import InspectionBadges from './InspectionBadges';
 import {useAssetInspections} from './useAssetInspections';
 import {useInspectionRowProps} from './useInspectionRowProps';
@@ -19,9 +19,7 @@ const AssetInspectionsTab = ({asset}) => {
         <EmptyState
           icon="clipboard-check-outline"
           title={t('inspectionList.empty')}
-          message={t('inspectionList.emptyHint', {
-            context: isArchived(asset) ? 'archived' : undefined,
-          })}
+          message={describeEmptyHistory(asset)}
         />
       }
       renderItem={inspection => (

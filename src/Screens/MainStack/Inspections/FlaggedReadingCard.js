@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAcceptReadingMutation} from '@api/inspectionsApi';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
@@ -9,7 +8,7 @@ import {isEarlier} from '@domain/timestamps';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {formatReading} from '@utils/describeSchedule';
-import {useSheet} from '@utils/Hooks/useSheet';
+import {useSheet, useSheetState} from '@utils/Hooks/useSheet';
 
 const ACCEPTANCES = ['correction', 'replacement'];
 
@@ -20,7 +19,10 @@ const FlaggedReadingCard = ({inspection, asset}) => {
   const isSupervisor = useHasRole('supervisor');
   const [acceptReading] = useAcceptReadingMutation();
   const sheet = useSheet();
-  const [acceptance, setAcceptance] = useState(ACCEPTANCES[0]);
+  const [acceptance, setAcceptance] = useSheetState(
+    sheet.props.isOpen,
+    ACCEPTANCES[0],
+  );
   const {id, previousMeterReading, meterUnit, readingAcceptance} = inspection;
   const reading = formatReading(inspection.meterReading, meterUnit);
   const isSuperseded = isEarlier(inspection.checkedAt, asset?.meterReadAt);

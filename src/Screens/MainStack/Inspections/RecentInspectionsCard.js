@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
-import {isArchived} from '@domain/restrictions';
+import {describeEmptyHistory} from './describeEmptyHistory';
 import InspectionBadges from './InspectionBadges';
 import {useAssetInspections} from './useAssetInspections';
 import {useInspectionRowProps} from './useInspectionRowProps';
@@ -32,13 +32,7 @@ const RecentInspectionsCard = ({asset, onSeeAll}) => {
           }
         />
       ))}
-      {items.length === 0 && (
-        <TextRow
-          text={t('inspectionList.emptyHint', {
-            context: isArchived(asset) ? 'archived' : undefined,
-          })}
-        />
-      )}
+      {items.length === 0 && <TextRow text={describeEmptyHistory(asset)} />}
     </SectionCard>
   );
 };

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSaveMutedKindsMutation} from '@api/notificationsApi';
+import {useSaveKindSettingMutation} from '@api/notificationsApi';
 import Banner from '@components/Banners/Banner';
 import SectionCard from '@components/Cards/SectionCard';
 import TextRow from '@components/Cards/TextRow';
@@ -14,24 +14,30 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSystemSetting} from '@utils/Hooks/useSystemSetting';
 import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
 
+const KindSwitch = ({kind, isMuted}) => {
+  const {t} = useTranslation();
+  const {showError} = useToast();
+  const [saveKindSetting, {isLoading, originalArgs}] =
+    useSaveKindSettingMutation();
+  return (
+    <SwitchRow
+      leading={<IconCircle {...NOTIFICATION_KIND_STYLES[kind]} />}
+      label={t(`notificationSettings.kinds.${kind}.label`)}
+      hint={t(`notificationSettings.kinds.${kind}.hint`)}
+      value={!(isLoading ? originalArgs.isMuted : isMuted)}
+      onChange={isEnabled =>
+        saveKindSetting({kind, isMuted: !isEnabled}).unwrap().catch(showError)
+      }
+    />
+  );
+};
+
 const NotificationSettingsCard = () => {
   const {t} = useTranslation();
   const {permissions, systemNotifications} = usePlatformServices();
-  const {showError} = useToast();
   const isPermissionDenied =
     useSystemSetting(systemNotifications.hasPermission) === false;
-  const storedKinds = useLocalQuery(listMutedKinds) ?? [];
-  const [saveMutedKinds, request] = useSaveMutedKindsMutation();
-  const mutedKinds = request.isLoading ? request.originalArgs : storedKinds;
-
-  const setKindEnabled = (kind, isEnabled) =>
-    saveMutedKinds(
-      isEnabled
-        ? mutedKinds.filter(other => other !== kind)
-        : [...mutedKinds, kind],
-    )
-      .unwrap()
-      .catch(showError);
+  const mutedKinds = useLocalQuery(listMutedKinds) ?? [];
 
   return (
     <SectionCard title={t('routes.NotificationList')}>
@@ -47,14 +53,11 @@ const NotificationSettingsCard = () => {
           style={styles.banner}
         />
       )}
-      {Object.entries(NOTIFICATION_KIND_STYLES).map(([kind, iconProps]) => (
-        <SwitchRow
+      {Object.keys(NOTIFICATION_KIND_STYLES).map(kind => (
+        <KindSwitch
           key={kind}
-          leading={<IconCircle {...iconProps} />}
-          label={t(`notificationSettings.kinds.${kind}.label`)}
-          hint={t(`notificationSettings.kinds.${kind}.hint`)}
-          value={!mutedKinds.includes(kind)}
-          onChange={isEnabled => setKindEnabled(kind, isEnabled)}
+          kind={kind}
+          isMuted={mutedKinds.includes(kind)}
         />
       ))}
       <TextRow text={t('notificationSettings.hint')} />

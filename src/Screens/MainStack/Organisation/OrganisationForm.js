@@ -22,7 +22,7 @@ const OrganisationForm = () => {
       submitLabel={t('common.save')}
       initialValues={{name: organisation.name}}
       schema={SCHEMA}
-      onSubmit={values => updateOrganisation(values).unwrap()}
+      onSubmit={(_values, changes) => updateOrganisation(changes).unwrap()}
       onSaved={({name}) => closeForm(t('organisation.saved', {name}))}>
       <Card>
         <FormField

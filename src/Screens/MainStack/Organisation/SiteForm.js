@@ -13,6 +13,7 @@ import GeofenceFields, {
 import SelectField from '@components/Forms/SelectField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
+import {useRecordSave} from '@utils/Hooks/useRecordSave';
 import {
   defineOptionalText,
   defineRequiredChoice,
@@ -47,6 +48,7 @@ const SiteForm = ({route}) => {
   // Copied into state, because a deleted site leaves the lookup before this form closes.
   const [site] = useState(useLookup('site').byId[route.params?.id]);
   const [saveSite] = useSaveSiteMutation();
+  const submitSite = useRecordSave(saveSite, site?.id);
   const [deleteSite] = useDeleteSiteMutation();
   const closeForm = useCloseForm();
   const initialValues = buildInitialValues(
@@ -70,7 +72,7 @@ const SiteForm = ({route}) => {
       submitLabel={t('sites.save')}
       initialValues={initialValues}
       schema={SCHEMA}
-      onSubmit={values => saveSite(values).unwrap()}
+      onSubmit={submitSite}
       onSaved={({name}) => closeForm(t('organisation.saved', {name}))}>
       <FormSection title={t('sites.details')}>
         <FormField

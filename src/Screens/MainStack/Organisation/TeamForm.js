@@ -8,10 +8,17 @@ import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
+import {listRecords} from '@sync/queries/records';
+import {mergeListChanges} from '@utils/formChanges';
+import {useListMerge} from '@utils/Hooks/useListMerge';
+import {useRecordSave} from '@utils/Hooks/useRecordSave';
 import {defineRequiredText} from '@utils/validation';
 import TeamMembersField from './TeamMembersField';
 
 const SCHEMA = object({name: defineRequiredText()});
+
+const listMemberIds = (users, teamId) =>
+  users.filter(user => user.teamIds.includes(teamId)).map(user => user.id);
 
 const TeamForm = ({route}) => {
   const {t} = useTranslation();
@@ -20,15 +27,23 @@ const TeamForm = ({route}) => {
   const users = useLookup('user').list;
   // Copied into state, because a deleted team leaves the lookup before this form closes.
   const [initialValues] = useState(() => ({
-    id,
     name: teams.byId[id]?.name ?? '',
-    memberIds: users
-      .filter(user => user.teamIds.includes(id))
-      .map(user => user.id),
+    memberIds: listMemberIds(users, id),
   }));
   const [saveTeam] = useSaveTeamMutation();
   const [deleteTeam] = useDeleteTeamMutation();
+  const submitRecord = useRecordSave(saveTeam, id);
+  const mergeLists = useListMerge({
+    id,
+    listMergers: {memberIds: mergeListChanges},
+    getStoredValues: async database => ({
+      memberIds: listMemberIds(await listRecords(database, 'user'), id),
+    }),
+  });
   const closeForm = useCloseForm();
+
+  const submitTeam = async (values, changes) =>
+    submitRecord(values, await mergeLists(initialValues, changes));
 
   return (
     <FormScreen
@@ -49,7 +64,7 @@ const TeamForm = ({route}) => {
       submitLabel={t('teams.save')}
       initialValues={initialValues}
       schema={SCHEMA}
-      onSubmit={values => saveTeam(values).unwrap()}
+      onSubmit={submitTeam}
       onSaved={({name}) => closeForm(t('organisation.saved', {name}))}>
       <Card>
         <FormField name="name" isRequired label={t('teams.name')} />

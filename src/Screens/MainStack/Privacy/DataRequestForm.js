@@ -16,6 +16,7 @@ import {useLookup} from '@providers/LookupProvider';
 import i18n from '@translations/i18n';
 import {getCurrentTimestamp} from '@utils/clock';
 import {getDayOffset} from '@utils/dates';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 import {defineOptionalText, defineRequiredChoice} from '@utils/validation';
 
 const KINDS = ['access', 'erasure'];
@@ -42,6 +43,7 @@ const DataRequestForm = () => {
   const users = useLookup('user').list;
   const [initialValues] = useState(buildInitialValues);
   const [createRequest] = useCreateDataRequestMutation();
+  const addClientIds = useClientIds();
   const closeForm = useCloseForm();
   const userOptions = users
     .filter(user => user.status !== 'erased' && user.id !== currentUser.id)
@@ -54,7 +56,7 @@ const DataRequestForm = () => {
       submitLabel={t('dataRequestForm.submit')}
       initialValues={initialValues}
       schema={SCHEMA}
-      onSubmit={values => createRequest(values).unwrap()}
+      onSubmit={values => createRequest(addClientIds(values)).unwrap()}
       onSaved={() => closeForm(t('dataRequestForm.saved'))}>
       <Card>
         <FormField

@@ -9,6 +9,7 @@ import {formatDate} from '@utils/dates';
 import {useServerList} from '@utils/Hooks/useLists';
 import ExportRow from './ExportRow';
 import {PRIVACY_ROUTES} from './routeNames';
+import {useIsSoleAdmin} from './useIsSoleAdmin';
 import {useRetentionPeriod} from './useRetentionPeriod';
 
 const useLatestErasureRequest = () => {
@@ -25,6 +26,7 @@ const PersonalDataCard = () => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const isAdmin = useHasRole('admin');
+  const isSoleAdmin = useIsSoleAdmin();
   const period = useRetentionPeriod();
   const request = useLatestErasureRequest();
 
@@ -51,6 +53,7 @@ const PersonalDataCard = () => {
           title={t(`personalData.${request.status}.title`)}
           subtitle={t(`personalData.${request.status}.hint`, {
             date: formatDate(request.dueAt),
+            context: isSoleAdmin ? 'soleAdmin' : undefined,
           })}
           onPress={() =>
             navigate(PRIVACY_ROUTES.DATA_REQUEST_DETAIL, {id: request.id})

@@ -41,7 +41,8 @@ const RetentionEditor = ({storedYears}) => {
   const confirmSheet = useSheet();
   const closeForm = useCloseForm();
   const period = t('retention.years', {count: years});
-  const isShorter = years < initialYears;
+  // Another Admin may have lengthened the period since this screen opened.
+  const isShorter = years < Math.max(initialYears, storedYears);
   const disabledReason =
     (years === initialYears && t('retention.unchanged')) ||
     (isShorter && !preview && t('retention.previewNeeded'));

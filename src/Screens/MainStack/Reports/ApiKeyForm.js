@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
 import {object} from 'yup';
 import {useCreateApiKeyMutation} from '@api/apiKeysApi';
 import Banner from '@components/Banners/Banner';
@@ -24,6 +25,7 @@ const computeExpiryDate = monthCount =>
 const ApiKeyForm = ({navigation}) => {
   const {t} = useTranslation();
   const [createApiKey] = useCreateApiKeyMutation();
+  const [clientId] = useState(() => generateUuid());
   // The secret stays in this screen's state, and out of the navigation state.
   const [issuedKey, setIssuedKey] = useState(null);
 
@@ -39,7 +41,11 @@ const ApiKeyForm = ({navigation}) => {
       initialValues={{name: '', monthCount: 12}}
       schema={SCHEMA}
       onSubmit={({name, monthCount}) =>
-        createApiKey({name, expiresOn: computeExpiryDate(monthCount)}).unwrap()
+        createApiKey({
+          clientId,
+          name,
+          expiresOn: computeExpiryDate(monthCount),
+        }).unwrap()
       }
       onSaved={setIssuedKey}>
       <Card>

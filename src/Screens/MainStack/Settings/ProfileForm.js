@@ -24,7 +24,7 @@ const ProfileForm = () => {
       submitLabel={t('common.save')}
       initialValues={{name: user.name}}
       schema={SCHEMA}
-      onSubmit={values => updateProfile(values).unwrap()}
+      onSubmit={(_values, changes) => updateProfile(changes).unwrap()}
       onSaved={() => closeForm(t('profile.saved'))}>
       <Card>
         <FormField

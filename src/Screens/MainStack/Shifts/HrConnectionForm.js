@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  useGetHrConnectionQuery,
   useSaveHrConnectionMutation,
   useSyncHrConnectionMutation,
   useTestHrConnectionMutation,
@@ -29,12 +30,21 @@ const HrConnectionForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
   const sites = useLookup('site').list;
+  const {refetch} = useGetHrConnectionQuery();
   const [testConnection] = useTestHrConnectionMutation();
   const [saveConnection] = useSaveHrConnectionMutation();
   const [syncConnection] = useSyncHrConnectionMutation();
 
+  // The request replaces the whole connection, so an option that the user left takes its stored value.
+  const mergeStoredOptions = async (values, changes) => {
+    const {connection} = await refetch().unwrap();
+    const {defaultSiteId, isHourly} = connection ?? values;
+    return {...values, defaultSiteId, isHourly, ...changes};
+  };
+
   // Testing first keeps a working connection from being replaced by one that fails.
-  const connectSystem = async values => {
+  const connectSystem = async (formValues, changes) => {
+    const values = await mergeStoredOptions(formValues, changes);
     const {failureCode} = await testConnection(values).unwrap();
     if (failureCode) {
       throw new AppError(failureCode, 'The connection test failed.');

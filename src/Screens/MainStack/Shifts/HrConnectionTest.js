@@ -8,20 +8,27 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 import {HR_CONNECTION_SCHEMA} from './hrConnectionSchema';
 import HrFailureBanner from './HrFailureBanner';
 
-/** Tests the values of the enclosing form. The result is shown until one of them changes. */
+/** Tests the values of the enclosing form. The result is shown until they change or are submitted. */
 const HrConnectionTest = () => {
   const {t} = useTranslation();
-  const {values} = useFormikContext();
+  const {values, submitCount, setErrors, setStatus} = useFormikContext();
   const [testConnection] = useTestHrConnectionMutation();
   const [lastTest, setLastTest] = useState({});
-  const result = lastTest.values === values ? lastTest.result : null;
+  const isCurrent =
+    lastTest.values === values && lastTest.submitCount === submitCount;
+  const result = isCurrent ? lastTest.result : null;
 
-  const [runTest, isTesting] = useAsyncAction(async () =>
+  const [runTest, isTesting] = useAsyncAction(async () => {
+    // This test supersedes the last test, and the errors of the last submission.
+    setLastTest({});
+    setStatus({});
+    setErrors({});
     setLastTest({
       values,
+      submitCount,
       result: await testConnection(HR_CONNECTION_SCHEMA.cast(values)).unwrap(),
-    }),
-  );
+    });
+  });
 
   return (
     <>

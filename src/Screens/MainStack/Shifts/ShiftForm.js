@@ -13,8 +13,8 @@ import {useLookup} from '@providers/LookupProvider';
 import {MAX_SHIFT_HOURS} from '@sync/queries/shifts';
 import i18n from '@translations/i18n';
 import {formatDate} from '@utils/dates';
-import {useClientId} from '@utils/Hooks/useClientId';
 import {useMembers} from '@utils/Hooks/useMembers';
+import {useRecordSave} from '@utils/Hooks/useRecordSave';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import {buildRecordOptions} from '@utils/text';
 import {createZonedMoment} from '@utils/timeZones';
@@ -56,7 +56,6 @@ const buildInitialValues = (shift, sites, timeZone) => {
 const ShiftForm = ({route}) => {
   const {t} = useTranslation();
   const closeForm = useCloseForm();
-  const getClientId = useClientId();
   const [saveShift] = useSaveShiftMutation();
   const [deleteShift] = useDeleteShiftMutation();
   const {shift} = route.params;
@@ -65,13 +64,7 @@ const ShiftForm = ({route}) => {
   const users = useMembers().filter(
     user => user.active || user.id === shift.userId,
   );
-
-  const submitShift = values => {
-    const identity = shift.id
-      ? {id: shift.id}
-      : {clientId: getClientId(values)};
-    return saveShift({...identity, ...values}).unwrap();
-  };
+  const submitShift = useRecordSave(saveShift, shift.id);
 
   const title = t(shift.id ? 'shiftForm.editTitle' : 'shiftForm.addTitle');
   // The initial site and times depend on the sites, which the first pull may not have brought yet.

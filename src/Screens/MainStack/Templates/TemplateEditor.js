@@ -10,7 +10,10 @@ const TemplateEditor = ({route: {params = {}}}) => {
   const {t} = useTranslation();
   const template = useLookup('template').byId[params.id ?? params.sourceId];
   const draftState = useDraft(getTemplateDraftKey(params), () =>
-    createTemplateDraft(params, template),
+    createTemplateDraft(
+      params,
+      template && {...template, name: template.storedName},
+    ),
   );
   const title = t(
     params.id ? 'templateDetail.edit' : 'templateEditor.newTitle',

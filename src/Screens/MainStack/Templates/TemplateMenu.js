@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useArchiveTemplateMutation} from '@api/templatesApi';
+import Banner from '@components/Banners/Banner';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
 import MoreActionsButton from '@components/Buttons/MoreActionsButton';
 import {useToast} from '@providers/ToastProvider';
+import {countAssignments} from '@sync/queries/assignments';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import {TEMPLATE_ROUTES} from './routeNames';
 import TemplateConfirmSheet from './TemplateConfirmSheet';
@@ -15,6 +18,9 @@ const TemplateMenu = ({template, assetCount}) => {
   const menuSheet = useSheet();
   const archiveSheet = useSheet();
   const [archiveTemplate] = useArchiveTemplateMutation();
+  const assignmentCount = useLocalQuery(countAssignments, {
+    templateId: template.id,
+  })?.total;
   const inUseMessage =
     assetCount > 0 && t('templateDetail.archive.inUse', {count: assetCount});
   const actions = [
@@ -43,8 +49,19 @@ const TemplateMenu = ({template, assetCount}) => {
         isDestructive
         template={template}
         action="archive"
-        sendMutation={archiveTemplate}
-      />
+        sendMutation={archiveTemplate}>
+        {assignmentCount > 0 && (
+          <Banner
+            tone="warning"
+            title={t('templateDetail.archive.openChecks', {
+              count: assignmentCount,
+            })}
+            message={t('templateDetail.archive.openChecksHint', {
+              count: assignmentCount,
+            })}
+          />
+        )}
+      </TemplateConfirmSheet>
     </>
   );
 };

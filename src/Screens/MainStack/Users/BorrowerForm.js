@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveBorrowerMutation} from '@api/organisationApi';
 import Banner from '@components/Banners/Banner';
@@ -10,22 +9,15 @@ import {ROUTES} from '@constants/routeNames';
 import {USER_DETAILS_SCHEMA} from '@domain/borrowers';
 import {useLookup} from '@providers/LookupProvider';
 import LikelyMatches from '@screens/MainStack/Loans/Borrowers/LikelyMatches';
-import {selectChangedValues} from '@utils/formChanges';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useRecordSave} from '@utils/Hooks/useRecordSave';
 
 const BorrowerForm = ({route, navigation}) => {
   const {t} = useTranslation();
   const borrower = useLookup('user').byId[route.params?.id];
-  const {name = '', company = '', phone = ''} = borrower ?? {};
-  const [initialValues] = useState({name, company, phone});
+  const {storedName = '', company = '', phone = ''} = borrower ?? {};
   const [saveBorrower] = useSaveBorrowerMutation();
-  const getClientId = useClientId();
+  const submitBorrower = useRecordSave(saveBorrower, borrower?.id);
   const closeForm = useCloseForm();
-
-  const buildBody = values =>
-    borrower
-      ? {...selectChangedValues(initialValues, values), id: borrower.id}
-      : {...values, clientId: getClientId(values)};
 
   const openUser = id => navigation.navigate(ROUTES.USER_DETAIL, {id});
 
@@ -33,9 +25,9 @@ const BorrowerForm = ({route, navigation}) => {
     <FormScreen
       title={t(borrower ? 'borrower.editTitle' : 'borrower.addTitle')}
       submitLabel={t(borrower ? 'common.save' : 'borrower.submit')}
-      initialValues={initialValues}
+      initialValues={{name: storedName, company, phone}}
       schema={USER_DETAILS_SCHEMA}
-      onSubmit={values => saveBorrower(buildBody(values)).unwrap()}
+      onSubmit={submitBorrower}
       onSaved={saved => closeForm(t('organisation.saved', {name: saved.name}))}>
       {!borrower && <Banner message={t('borrower.addHint')} />}
       <Card>

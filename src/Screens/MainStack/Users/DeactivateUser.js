@@ -18,6 +18,7 @@ import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
 const CONSEQUENCE_ICONS = {
   access: 'logout',
   records: 'file-document-check-outline',
+  assignments: 'account-arrow-right-outline',
   shifts: 'calendar-remove-outline',
   unsent: 'cloud-upload-outline',
 };

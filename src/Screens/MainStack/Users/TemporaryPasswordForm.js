@@ -7,12 +7,12 @@ import Card from '@components/Cards/Card';
 import FormScreen from '@components/Forms/FormScreen';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import {useLookup} from '@providers/LookupProvider';
-import {defineNewPassword} from '@utils/validation';
+import {defineTemporaryPassword} from '@utils/validation';
 import TemporaryPasswordField, {
   generateTemporaryPassword,
 } from './TemporaryPasswordField';
 
-const SCHEMA = object({temporaryPassword: defineNewPassword()});
+const SCHEMA = object({temporaryPassword: defineTemporaryPassword()});
 
 const TemporaryPasswordForm = ({route}) => {
   const {t} = useTranslation();

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {string} from 'yup';
-import {useSaveUserMutation} from '@api/organisationApi';
 import LinkButton from '@components/Buttons/LinkButton';
 import FormField from '@components/Forms/FormField';
 import FormScreen from '@components/Forms/FormScreen';
@@ -17,24 +16,32 @@ import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {ROLES} from '@utils/roles';
 import {buildRecordOptions} from '@utils/text';
-import {defineEmail, defineNewPassword} from '@utils/validation';
+import {defineEmail, defineTemporaryPassword} from '@utils/validation';
 import JoinMethodSection from './JoinMethodSection';
 import {USER_ROUTES} from './routeNames';
 import {generateTemporaryPassword} from './TemporaryPasswordField';
+import {useUserSave} from './useUserSave';
 
 const SCHEMA = USER_DETAILS_SCHEMA.shape({
   email: defineEmail(),
   temporaryPassword: string().when('joinMethod', {
     is: 'password',
-    then: defineNewPassword,
+    then: defineTemporaryPassword,
     otherwise: schema => schema.strip(),
   }),
 });
 
 const buildInitialValues = user => {
   if (user) {
-    const {id, name, email, company, phone, role, teamIds} = user;
-    return {id, name, email: email ?? '', company, phone, role, teamIds};
+    const {storedName, email, company, phone, role, teamIds} = user;
+    return {
+      name: storedName,
+      email: email ?? '',
+      company,
+      phone,
+      role,
+      teamIds,
+    };
   }
   return {
     name: '',
@@ -64,7 +71,7 @@ const UserForm = ({route, navigation}) => {
   const teams = useLookup('team').list;
   const [initialValues] = useState(() => buildInitialValues(user));
   const textKeys = getTextKeys(user);
-  const [saveUser] = useSaveUserMutation();
+  const submitUser = useUserSave(user?.id, initialValues);
   const closeForm = useCloseForm();
 
   const handleSaved = ({name, email, status}) => {
@@ -83,7 +90,7 @@ const UserForm = ({route, navigation}) => {
       submitLabel={t(textKeys.submit)}
       initialValues={initialValues}
       schema={SCHEMA}
-      onSubmit={({joinMethod, ...values}) => saveUser(values).unwrap()}
+      onSubmit={submitUser}
       onSaved={handleSaved}>
       <FormSection title={t('personForm.details')}>
         <UserDetailsFields>

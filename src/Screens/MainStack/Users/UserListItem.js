@@ -12,6 +12,7 @@ const ROLE_FILLS = {staff: 'primary', supervisor: 'teal', admin: 'purple'};
 const STATUS_BADGES = {
   invited: {fill: 'due', icon: 'email-outline'},
   expired: {fill: 'overdue', icon: 'clock-alert-outline'},
+  undelivered: {fill: 'danger', icon: 'email-alert-outline'},
   temporary_password: {fill: 'due', icon: 'key-outline'},
   deactivated: {fill: 'neutral', icon: 'account-off-outline'},
   erased: {fill: 'neutral', icon: 'eraser'},

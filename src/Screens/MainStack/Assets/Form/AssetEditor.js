@@ -13,11 +13,14 @@ import {ROUTES} from '@constants/routeNames';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useToast} from '@providers/ToastProvider';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useListMerge} from '@utils/Hooks/useListMerge';
+import {useRecordCreation} from '@utils/Hooks/useRecordSave';
 import {buildRecordOptions} from '@utils/text';
 import {
+  ASSET_LIST_MERGERS,
   buildAssetBody,
   buildAssetChanges,
+  buildAssetCorrection,
   buildAssetSchema,
   buildAssetValues,
   isPhotoRequired,
@@ -34,7 +37,14 @@ const AssetEditor = ({title, asset, barcode}) => {
   const {showSuccess} = useToast();
   const {outbox} = useSyncEngine();
   const [saveAsset] = useSaveAssetMutation();
-  const getClientId = useClientId();
+  const {createRecord} = useRecordCreation(saveAsset, edit =>
+    saveAsset(buildAssetCorrection(edit)).unwrap(),
+  );
+  const mergeLists = useListMerge({
+    entity: 'asset',
+    id: asset?.id,
+    listMergers: ASSET_LIST_MERGERS,
+  });
   const sites = useLookup('site').list;
   // `asset` follows other users' edits, which must not count as this user's changes.
   const [initialValues] = useState(() => ({
@@ -43,21 +53,17 @@ const AssetEditor = ({title, asset, barcode}) => {
   }));
   const [schema] = useState(() => buildAssetSchema(asset));
 
-  const buildRequest = values =>
-    asset
-      ? {
-          id: asset.id,
-          ...buildAssetChanges({
-            initialValues: schema.cast(initialValues),
-            values,
-            currentAsset: asset,
-          }),
-        }
-      : {clientId: getClientId(values), ...buildAssetBody(values)};
+  const updateAsset = async values => {
+    const changes = buildAssetChanges(schema.cast(initialValues), values);
+    return saveAsset({
+      id: asset.id,
+      ...(await mergeLists(initialValues, changes)),
+    }).unwrap();
+  };
 
   const submitAsset = async values => {
     await outbox.uploadMedia(values.photoKeys);
-    return saveAsset(buildRequest(values)).unwrap();
+    return asset ? updateAsset(values) : createRecord(buildAssetBody(values));
   };
 
   const showSavedAsset = savedAsset => {

@@ -127,26 +127,26 @@ export const buildAssetBody = ({
   customFields: listNamedFields(values.customFields),
 });
 
-const KEY_GETTERS_BY_LIST = {
-  barcodes: barcode => barcode,
-  customFields: field => buildNameKey(field.label),
+export const ASSET_LIST_MERGERS = {
+  photoKeys: mergeListChanges,
+  barcodes: mergeListChanges,
+  customFields: lists =>
+    mergeListChanges(lists, field => buildNameKey(field.label)),
 };
 
-/** Returns what the user changed. A changed list keeps what others have since changed in `currentAsset`. */
-export const buildAssetChanges = ({initialValues, values, currentAsset}) => {
-  const initialBody = buildAssetBody(initialValues);
-  const changes = selectChangedValues(initialBody, buildAssetBody(values));
-  for (const [name, getKey] of Object.entries(KEY_GETTERS_BY_LIST)) {
-    if (changes[name]) {
-      changes[name] = mergeListChanges(
-        {
-          base: initialBody[name],
-          local: changes[name],
-          remote: currentAsset[name] ?? [],
-        },
-        getKey,
-      );
-    }
-  }
-  return changes;
+/** Returns what the user changed. Takes values that the schema has cast. */
+export const buildAssetChanges = (initialValues, values) =>
+  selectChangedValues(buildAssetBody(initialValues), buildAssetBody(values));
+
+/** A whole new schedule is sent as a list, so that it also replaces the defaults of an earlier category. */
+export const buildAssetCorrection = edit => {
+  const {templateId, intervalDays, ...otherFields} = edit;
+  const schedule = {
+    templateId,
+    intervalCount: intervalDays,
+    intervalUnit: 'day',
+  };
+  return templateId && intervalDays
+    ? {...otherFields, schedules: [schedule]}
+    : edit;
 };

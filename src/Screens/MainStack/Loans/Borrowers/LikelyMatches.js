@@ -37,7 +37,7 @@ const LikelyMatches = ({onSelect}) => {
               fill={user.active ? 'primary' : 'neutral'}
             />
           }
-          title={user.name}
+          title={user.storedName}
           subtitle={joinLines(
             describeUserRole(user),
             user.phone,

@@ -8,7 +8,7 @@ import RadioListField from '@components/Forms/RadioListField';
 import {useCloseForm} from '@components/Forms/useCloseForm';
 import IconCircle from '@components/Icons/IconCircle';
 import {MAX_NAME_LENGTH, MAX_TEXT_LENGTH} from '@constants/limits';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {joinDetails} from '@utils/text';
@@ -30,7 +30,7 @@ const WriteOffLoan = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const closeForm = useCloseForm();
-  const getClientId = useClientId();
+  const addClientIds = useClientIds();
   const [writeOffLoan] = useWriteOffLoanMutation();
   const {record: loan} = useClosableRecord('loan', id, useGetLoanQuery);
   const asset = useLocalRecord('asset', loan?.assetId);
@@ -44,7 +44,7 @@ const WriteOffLoan = ({route}) => {
   );
 
   const submitWriteOff = values =>
-    writeOffLoan({id, clientId: getClientId(values), ...values}).unwrap();
+    writeOffLoan({id, ...addClientIds(values)}).unwrap();
 
   return (
     <FormScreen

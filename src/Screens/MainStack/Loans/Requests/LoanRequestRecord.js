@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useCancelLoanRequestMutation,
@@ -17,7 +16,7 @@ import {listBookingRequests} from '@sync/queries/bookings';
 import {useReadOnView} from '@utils/Hooks/useReadOnView';
 import {useClosableRecord} from '@utils/Hooks/useClosableRecord';
 import {useLocalQuery, useLocalRecord} from '@utils/Hooks/useLocalQuery';
-import {useSheet} from '@utils/Hooks/useSheet';
+import {useSheet, useSheetState} from '@utils/Hooks/useSheet';
 import {isRequestOpen} from '@domain/loanRules';
 import {useLoanLookups} from '../useLoanLookups';
 import LoanRequestActions from './LoanRequestActions';
@@ -38,7 +37,10 @@ const LoanRequestRecord = ({id}) => {
   const asset = useLocalRecord('asset', loanRequest?.assetId);
   const {borrowerName} = useLoanLookups(loanRequest ?? {});
   const bookingRequests = useLocalQuery(listBookingRequests, id) ?? [];
-  const [includesOtherItems, setIncludesOtherItems] = useState(true);
+  const [includesOtherItems, setIncludesOtherItems] = useSheetState(
+    declineSheet.props.isOpen || cancelSheet.props.isOpen,
+    true,
+  );
   useReadOnView(id);
   if (!loanRequest) {
     return (

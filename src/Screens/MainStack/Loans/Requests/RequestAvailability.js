@@ -9,7 +9,7 @@ import {listOwnPeriods} from '@domain/bookedPeriods';
 import {useHasRole} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {useAsyncAction} from '@utils/Hooks/useAsyncAction';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 import {useLocalRecord} from '@utils/Hooks/useLocalQuery';
 import {useSheet} from '@utils/Hooks/useSheet';
 import AvailabilityNotice from './AvailabilityNotice';
@@ -21,7 +21,7 @@ const RequestAvailability = ({loanRequest, asset, bookingRequests}) => {
   const isSupervisor = useHasRole('supervisor');
   const [requestLoan] = useRequestLoanMutation();
   const [cancelRequest] = useCancelLoanRequestMutation();
-  const getClientId = useClientId();
+  const addClientIds = useClientIds();
   const confirmSheet = useSheet();
   const [assetId, setAssetId] = useState(null);
   const newAsset = useLocalRecord('asset', assetId);
@@ -37,7 +37,7 @@ const RequestAvailability = ({loanRequest, asset, bookingRequests}) => {
       note,
       ...(isSupervisor && {borrowerUserId}),
     };
-    await requestLoan({...body, clientId: getClientId(body)}).unwrap();
+    await requestLoan(addClientIds(body)).unwrap();
     await cancelRequest({id}).unwrap();
     showSuccess(t(isSupervisor ? 'booking.swapped' : 'loanRequest.sent'));
   });

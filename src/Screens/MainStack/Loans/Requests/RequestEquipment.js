@@ -12,7 +12,7 @@ import {BOOKING_SCHEMA, REQUEST_SCHEMA} from '@domain/bookings';
 import {getPresetDueAt} from '@domain/loanDueDates';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {listRecordsByIds} from '@sync/queries/records';
-import {useClientId} from '@utils/Hooks/useClientId';
+import {useClientIds} from '@utils/Hooks/useClientIds';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSiteTimeZone} from '@utils/Hooks/useSiteTimeZone';
 import BorrowerField from '../Borrowers/BorrowerField';
@@ -77,7 +77,7 @@ const RequestEquipment = ({route}) => {
   const isSupervisor = useHasRole('supervisor');
   const closeForm = useCloseForm();
   const [requestLoan] = useRequestLoanMutation();
-  const getClientId = useClientId();
+  const addClientIds = useClientIds();
   const defaultTimeZone = useSiteTimeZone();
   const [initialValues] = useState({
     assetIds: assetId ? [assetId] : [],
@@ -93,9 +93,7 @@ const RequestEquipment = ({route}) => {
       submitLabel={t(isSupervisor ? 'booking.submit' : 'loanRequest.submit')}
       initialValues={initialValues}
       schema={isSupervisor ? BOOKING_SCHEMA : REQUEST_SCHEMA}
-      onSubmit={values =>
-        requestLoan({...values, clientId: getClientId(values)}).unwrap()
-      }
+      onSubmit={values => requestLoan(addClientIds(values)).unwrap()}
       onSaved={() =>
         closeForm(t(isSupervisor ? 'booking.saved' : 'loanRequest.sent'))
       }>
