@@ -108,9 +108,9 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
       clockStore?.stopSaving();
     },
 
-    signInUser: async credentials =>
+    signInUser: async (credentials, {signal} = {}) =>
       transitions.startSession(
-        await createSession(anonymousClient, credentials),
+        await createSession(anonymousClient, credentials, {signal}),
         credentials.password,
       ),
 

@@ -2,7 +2,7 @@ import {createSession} from '@api/sessionRequests';
 import {createIncorrectPasswordError} from './lockStore';
 
 // On a weak signal, a mistyped password must not cost the full request timeout.
-const MISMATCH_REQUEST_CONFIG = {timeout: 5000};
+const MISMATCH_TIMEOUT_MS = 5000;
 
 export const createUnlockMethods = ({
   accounts,
@@ -28,12 +28,12 @@ export const createUnlockMethods = ({
   };
 
   // The request names the user by id, because their address may have changed.
-  const verifyWithServer = async ({userId, password}, localError) => {
+  const verifyWithServer = async ({userId, password, signal}, localError) => {
     const isMismatch = localError.code === 'incorrect_password';
     const tokens = await createSession(
       anonymousClient,
       {userId, password},
-      isMismatch ? MISMATCH_REQUEST_CONFIG : {},
+      {signal, ...(isMismatch && {timeout: MISMATCH_TIMEOUT_MS})},
     ).catch(serverError => {
       if (serverError.code === 'invalid_credentials') {
         throw createIncorrectPasswordError();
@@ -50,14 +50,14 @@ export const createUnlockMethods = ({
    * Calls `onVerified(lockStore)` if the device accepts the password. If it refuses, as after a
    * password reset or too many attempts, and the server accepts, a new session starts instead.
    */
-  const verifyPassword = async (credentials, onVerified) => {
-    const lockStore = await accounts.getLockStore(credentials.userId);
-    await lockStore.verifyPassword(credentials.password).then(
+  const verifyPassword = async (attempt, onVerified) => {
+    const lockStore = await accounts.getLockStore(attempt.userId);
+    await lockStore.verifyPassword(attempt.password).then(
       async () => {
         await onVerified(lockStore);
         await lockStore.clearFailedAttempts();
       },
-      localError => verifyWithServer(credentials, localError),
+      localError => verifyWithServer(attempt, localError),
     );
   };
 
@@ -72,9 +72,9 @@ export const createUnlockMethods = ({
 
     unlockWithPassword: (
       password,
-      {userId = accounts.getActiveUserId(), resetsPin = false} = {},
+      {userId = accounts.getActiveUserId(), resetsPin = false, signal} = {},
     ) =>
-      verifyPassword({userId, password}, async lockStore => {
+      verifyPassword({userId, password, signal}, async lockStore => {
         if (resetsPin) {
           await lockStore.removePin();
         }
@@ -91,9 +91,9 @@ export const createUnlockMethods = ({
       (await accounts.getLockStore(userId)).getRemainingPinAttemptCount(),
 
     /** Verifies the password of the user who is already unlocked, which ends `isUnlockedByPin`. */
-    confirmPassword(password) {
+    confirmPassword(password, {signal} = {}) {
       const userId = accounts.getActiveUserId();
-      return verifyPassword({userId, password}, () => {
+      return verifyPassword({userId, password, signal}, () => {
         if (!session.isLocked() && userId === accounts.getActiveUserId()) {
           session.setPasswordVerified(true);
         }

@@ -67,6 +67,23 @@ test('the same user returns from the idle lock to their typed text, also after g
   expect(screen.getByDisplayValue('Priya Shah')).toBeVisible();
 });
 
+test('leaving the password prompt aborts its request', async () => {
+  const unlockWithPassword = jest
+    .spyOn(runtime.sessionManager, 'unlockWithPassword')
+    .mockReturnValue(new Promise(() => {}));
+  await enterSharedMode();
+  await advanceTime(120000);
+  await pressButton(/Priya Nair/);
+  await pressControl(screen.getByText('Use my password'));
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a-password');
+  await pressButton('Continue');
+
+  await pressBack();
+
+  const [, {signal}] = unlockWithPassword.mock.lastCall;
+  expect(signal.aborted).toBe(true);
+});
+
 test('typing defers the idle lock', async () => {
   await enterSharedMode();
   await advanceTime(100000);

@@ -148,6 +148,41 @@ describe('a switch', () => {
   });
 });
 
+describe('a request that is aborted before its response', () => {
+  let signal;
+
+  beforeEach(() => {
+    const controller = new AbortController();
+    ({signal} = controller);
+    server.password = 'a-newer-password';
+    server.alterResponse = response => {
+      controller.abort();
+      return response;
+    };
+  });
+
+  test('signs in no new user', async () => {
+    const credentials = {email: 'megan@example.com', password: server.password};
+
+    await Promise.allSettled([
+      app.sessionManager.signInUser(credentials, {signal}),
+    ]);
+
+    expect(app.getSession().isLocked).toBe(true);
+  });
+
+  test('unlocks no user of the roster', async () => {
+    await Promise.allSettled([
+      app.sessionManager.unlockWithPassword(server.password, {
+        userId: 'sam',
+        signal,
+      }),
+    ]);
+
+    expect(app.getSession().isLocked).toBe(true);
+  });
+});
+
 describe('after a password reset that a locked device has learnt of', () => {
   beforeEach(async () => {
     server.endSessions('sam');

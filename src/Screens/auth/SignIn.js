@@ -18,6 +18,7 @@ import AuthForm from './AuthForm';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
 import CredentialField from './CredentialField';
+import {useUnmountSignal} from './useUnmountSignal';
 
 const SCHEMA = object({email: defineEmail(), password: definePassword()});
 
@@ -27,10 +28,11 @@ const SignIn = ({navigation, linkedEmail}) => {
   const isExpired = useSelector(state => state.session.isExpired);
   const isShared = useSelector(selectIsShared);
   const {data: registration} = useGetRegistrationStatusQuery();
+  const getSignal = useUnmountSignal();
   const form = useServerForm({
     initialValues: {email: '', password: ''},
     schema: SCHEMA,
-    onSubmit: signInUser,
+    onSubmit: credentials => signInUser(credentials, {signal: getSignal()}),
   });
   const {setFieldValue} = form;
   const passwordInputRef = useRef(null);

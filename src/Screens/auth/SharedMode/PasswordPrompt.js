@@ -8,21 +8,24 @@ import {GAP} from '@constants/sizing';
 import {definePassword} from '@utils/validation';
 import AuthForm from '../AuthForm';
 import CredentialField from '../CredentialField';
+import {useUnmountSignal} from '../useUnmountSignal';
 import UserPrompt from './UserPrompt';
 
 const SCHEMA = object({password: definePassword()});
 
 /**
  * The body of a screen that takes the password of `user`.
+ * @param props.onSubmit receives `(password, {signal})`, and `signal` aborts when the screen closes
  * @param [props.option] a row between the field and the button
  * @param props.children links under the form
  */
 const PasswordPrompt = ({user, message, option, onSubmit, children}) => {
   const {t} = useTranslation();
+  const getSignal = useUnmountSignal();
   const form = useServerForm({
     initialValues: {password: ''},
     schema: SCHEMA,
-    onSubmit: ({password}) => onSubmit(password),
+    onSubmit: ({password}) => onSubmit(password, {signal: getSignal()}),
   });
 
   return (

@@ -37,8 +37,8 @@ const PasswordUnlock = ({user, hasPin, onUsePin}) => {
           />
         )
       }
-      onSubmit={password =>
-        unlockWithPassword(password, {userId: user.id, resetsPin})
+      onSubmit={(password, {signal}) =>
+        unlockWithPassword(password, {userId: user.id, resetsPin, signal})
       }>
       {hasPin && (
         <AuthLink label={t('passwordUnlock.usePin')} onPress={onUsePin} />
