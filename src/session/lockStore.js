@@ -46,7 +46,10 @@ export const loadLockStore = async (credentialStore, userId) => {
       );
     }
     // Counted first, so that closing the app during the check gains no attempt.
-    await item.commitValue({failedAttemptCount: failedAttemptCount + 1});
+    // On a full disk it is counted in memory only, so that the device still unlocks.
+    await item
+      .updateValue({failedAttemptCount: failedAttemptCount + 1})
+      .catch(() => {});
     if (!(await matchesHash(password, passwordHash))) {
       throw createIncorrectPasswordError();
     }
@@ -68,7 +71,12 @@ export const loadLockStore = async (credentialStore, userId) => {
       );
     }
     const {pinHash, failedPinCount} = item.getValue();
-    await item.commitValue({failedPinCount: failedPinCount + 1});
+    try {
+      await item.commitValue({failedPinCount: failedPinCount + 1});
+    } catch (error) {
+      // Unlike a password, a PIN could be guessed if each restart restored its attempts.
+      throw new AppError('pin_attempt_not_stored', error.message);
+    }
     if (!(await matchesHash(pin, pinHash))) {
       throw new AppError('incorrect_pin', 'pin does not match.');
     }
@@ -83,9 +91,15 @@ export const loadLockStore = async (credentialStore, userId) => {
     /** @returns {'on' | 'off' | 'offered' | null} `offered` until the user answers; null before that */
     getSetting: () => item.getValue().setting,
     saveSetting: setting => updateItem({setting}),
-    /** A PIN whose attempts are used up stays unavailable until it is replaced. */
+    /**
+     * A PIN whose attempts are used up stays unavailable until it is replaced.
+     * It never rejects: if the write fails, the next launch has fewer attempts.
+     */
     clearFailedAttempts: () =>
-      updateItem({failedAttemptCount: 0, ...(hasPin() && {failedPinCount: 0})}),
+      updateItem({
+        failedAttemptCount: 0,
+        ...(hasPin() && {failedPinCount: 0}),
+      }).catch(() => {}),
     removePin: () => updateItem({pinHash: null}),
     // Releases before 1.2.0 stored `email` in this item.
     removeSecrets: () =>

@@ -74,7 +74,32 @@ test('a PIN is not checked unless its attempt is stored first', async () => {
   environment.device.isKeychainReadOnly = true;
 
   await expect(unlockWithPin(app, 'sam')).rejects.toMatchObject({
-    code: 'storage_failed',
+    code: 'pin_attempt_not_stored',
+  });
+});
+
+describe('on a full disk', () => {
+  const unlockWithPassword = password =>
+    app.sessionManager.unlockWithPassword(password, {userId: 'sam'});
+
+  beforeEach(() => {
+    environment.device.isKeychainReadOnly = true;
+  });
+
+  test('the password unlocks offline', async () => {
+    await unlockWithPassword(PASSWORD);
+
+    expect(app.getSession()).toMatchObject({isLocked: false, needsPin: false});
+  });
+
+  test('five incorrect passwords disable the offline password', async () => {
+    await Promise.allSettled(
+      Array(5).fill('incorrect').map(unlockWithPassword),
+    );
+
+    await expect(unlockWithPassword(PASSWORD)).rejects.toMatchObject({
+      code: 'offline_unlock_unavailable',
+    });
   });
 });
 
