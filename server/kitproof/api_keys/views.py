@@ -23,7 +23,7 @@ class ApiKeyViewSet(ListModelMixin, TenantViewSet):
         """`Authorization: Api-Key <key>` reads `/reports/*` while the key's creator is an active Admin."""
         api_key, secret = services.create_api_key(actor=self.user, **self.validate_body(NewApiKeySerializer))
         serializer = IssuedApiKeySerializer(api_key, context={"secret": secret})
-        return Response(serializer.data, status.HTTP_201_CREATED, headers={"Cache-Control": "no-store"})
+        return Response(serializer.data, status.HTTP_201_CREATED)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="revoke")
