@@ -1,6 +1,14 @@
 from typing import Any
 
-from kitproof.operations.ledger import accounts, api_keys, assets, certificates, loans, qualifications
+from kitproof.operations.ledger import (
+    accounts,
+    api_keys,
+    assets,
+    certificates,
+    loans,
+    qualifications,
+    schedules,
+)
 from kitproof.operations.ledger.base import LedgerKind
 
 # In replay order: a kind may refer to the rows of the kinds before it.
@@ -9,7 +17,10 @@ LEDGER_KINDS: list[LedgerKind[Any]] = [
     api_keys.REVOKED_API_KEY,
     accounts.ERASURE,
     accounts.PUBLIC_STATUS,
+    schedules.SCHEDULED_TEMPLATE,
     assets.BLOCKED_ASSET,
+    schedules.SCHEDULE,
+    schedules.MOVED_DUE_TIME,
     loans.APPROVED_REQUEST,
     assets.RETURN_TO_SERVICE,
     assets.BLOCKING_ISSUE,

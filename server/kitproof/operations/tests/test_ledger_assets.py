@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from kitproof.accounts.tests.factories import SiteFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.inspections.tests.factories import build_inspection_body, create_inspection
 from kitproof.issues.services import resolve_issue
@@ -143,9 +144,10 @@ def test_blocked_asset_that_is_newer_than_the_backup_returns_blocked(tenant, ass
     assert get_readiness(tenant, new_asset) == "blocked"
 
 
-def test_blocked_asset_whose_template_is_newer_than_the_backup_is_named_to_admins(tenant, lose_changes):
+def test_blocked_asset_whose_site_is_newer_than_the_backup_is_named_to_admins(tenant, lose_changes):
     with lose_changes():
-        create_issue(tenant, create_asset(tenant, name="Hoist", asset_tag="H-1"))
+        site = SiteFactory(organisation=tenant.organisation)
+        create_issue(tenant, create_asset(tenant, name="Hoist", asset_tag="H-1", site=site))
 
     [restore] = read_json(tenant, "/backups/status")["restores"]
     assert restore["lostBlockedAssetNames"] == ["Hoist (H-1)"]

@@ -28,12 +28,10 @@ UNRECORDED_ENTITY_NAMES = {
     "missingReport",
     "notification",
     "notificationSettings",
-    "schedule",
     "shift",
     "site",
     "stocktake",
     "team",
-    "template",
     "templateVersion",
     "transfer",
 }

@@ -4,7 +4,6 @@ from unittest.mock import Mock
 import pytest
 from django.utils import timezone
 
-from kitproof.assets.tests.factories import create_asset
 from kitproof.operations.backups.databases import StoredBackup
 from kitproof.operations.backups.destination import format_backup_name
 from kitproof.operations.backups.encryption import read_private_keys
@@ -50,7 +49,7 @@ def test_scan_without_changes_is_one_query(tenant, other_tenant, django_assert_n
 def test_change_of_no_recorded_kind_writes_no_file(tenant, ledger_directory):
     record_ledger()
     expected_files = read_files(ledger_directory)
-    create_asset(tenant)
+    tenant.admin_client.patch(f"/sites/{tenant.site.id}", {"name": "York Yard"})
 
     record_ledger()
 
