@@ -15,7 +15,14 @@ const buildSingleAlert = (
   keys: [deduplicationKey],
   title,
   body,
-  data: {userId, kind, refEntity, refId, refCount: String(refCount)},
+  data: {
+    userId,
+    kind,
+    refEntity,
+    refId,
+    refCount: String(refCount),
+    deduplicationKey,
+  },
   showAtMs,
 });
 
