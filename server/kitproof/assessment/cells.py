@@ -11,7 +11,7 @@ OCTAVE_COUNT = 3
 # CIELAB lightness plus this offset scales with exposure as chroma does, so their ratio is constant.
 LIGHTNESS_OFFSET = 16
 # The centres of the colour histogram's bins. Hues are closest together from red to yellow.
-HUE_BINS_DEGREES = [0, 25, 42, 56, 70, 88, 115]
+HUE_BINS_DEGREES: list[float] = [0, 25, 42, 56, 70, 88, 115]
 SATURATION_BINS = [0.04, 0.18, 0.38, 0.65, 1]
 # Added to a contrast before its logarithm, so that JPEG noise on a plain surface has no effect.
 CONTRAST_FLOOR = 0.15
