@@ -66,6 +66,28 @@ test('Staff see their shifts offline', async ({page, admin, staff}) => {
   await expect(getText(page, '· Leeds Depot')).toBeVisible();
 });
 
+test('the week view names each user with a shift', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  const [site] = await listRecords(admin, '/sites');
+  const midday = moment.tz(site.timeZone).hour(12);
+  await admin.sendRequest('POST /shifts', {
+    userId: staff.id,
+    siteId: site.id,
+    start: midday,
+    end: midday.clone().hour(16),
+  });
+  await signInUser(page, admin);
+
+  await openLink(page, 'kitproof://shifts');
+
+  await expect(
+    page.getByRole('button', {name: /^Sam Reed, \w+ 12:/}),
+  ).toBeVisible();
+});
+
 test('an Admin adds a shift', async ({page, admin, staff}) => {
   await signInUser(page, admin);
   await openLink(page, 'kitproof://shifts');

@@ -15,6 +15,8 @@ test('rota', async ({page}) => {
   await openLink(page, 'kitproof://shifts');
   await getText(page, 'shifts in the week').waitFor();
   await captureScreen(page, 'shifts-week');
+  await page.getByRole('radio', {name: 'Head count'}).click();
+  await captureScreen(page, 'shifts-head-count');
   await pressButton(page, 'Filters');
   await captureScreen(page, 'shifts-filters');
   await pressButton(page, 'Show results');

@@ -92,4 +92,16 @@ describe('findTodayShift', () => {
       expectedShift,
     );
   });
+
+  test('at 23:30 returns a shift that starts at 00:00', () => {
+    const midnight = buildShift('2027-07-08T23:00:00Z', '2027-07-09T07:00:00Z');
+
+    expect(
+      findTodayShift(
+        [evening, midnight],
+        SITES_BY_ID,
+        Date.parse('2027-07-08T22:30:00Z'),
+      ),
+    ).toBe(midnight);
+  });
 });

@@ -1,35 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Chip from '@components/Lists/Chip';
+import ChoiceChips from '@components/Lists/ChoiceChips';
 
 const ScopeChips = ({scopes, value, onChange}) => {
   const {t} = useTranslation();
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('assignmentList.scope')}
-      style={styles.row}>
-      {scopes.map(scope => (
-        <Chip
-          key={scope}
-          role="radio"
-          aria-checked={scope === value}
-          isSelected={scope === value}
-          label={t(`assignmentList.scopes.${scope}`)}
-          onPress={() => onChange(scope)}
-        />
-      ))}
-    </View>
+    <ChoiceChips
+      label={t('assignmentList.scope')}
+      options={scopes.map(scope => ({
+        value: scope,
+        label: t(`assignmentList.scopes.${scope}`),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 };
 
 export default ScopeChips;
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginVertical: -5,
-  },
-});

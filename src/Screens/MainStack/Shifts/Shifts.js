@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
+import ChoiceChips from '@components/Lists/ChoiceChips';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {useHasRole} from '@providers/AccountContext';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
@@ -12,12 +13,14 @@ import {getCalendarDate} from '@utils/periods';
 import DayList from './DayList';
 import ShiftActions from './ShiftActions';
 import ShiftToolbar from './ShiftToolbar';
+import UserWeekList from './UserWeekList';
 import {useWeekShifts} from './useWeekShifts';
 import {buildShiftBlocks} from './weekBlocks';
 import {listWeekDays} from './weeks';
 import WeekView from './WeekView';
 
 const VIEWS = ['week', 'day'];
+const WEEK_LAYOUTS = ['users', 'coverage'];
 
 const Shifts = ({initialFilters = {}}) => {
   const {t} = useTranslation();
@@ -29,6 +32,7 @@ const Shifts = ({initialFilters = {}}) => {
   const today = getCalendarDate(useCurrentMinute(), timeZone);
   const [selectedDay, setSelectedDay] = useState(today);
   const [view, setView] = useState('week');
+  const [weekLayout, setWeekLayout] = useState('users');
   const days = listWeekDays(selectedDay);
   const list = useWeekShifts(days, filters);
   const rota = {list, days, today, selectedDay, filters};
@@ -47,6 +51,23 @@ const Shifts = ({initialFilters = {}}) => {
       onSelectDay={setSelectedDay}
       onChangeFilters={setFilters}
     />
+  );
+  const showsSeveralUsers = isSupervisor && !filters.userId;
+  const weekToolbar = (
+    <View style={styles.weekToolbar}>
+      {toolbar}
+      {showsSeveralUsers && !isWeekEmpty && (
+        <ChoiceChips
+          label={t('shifts.weekLayout')}
+          options={WEEK_LAYOUTS.map(value => ({
+            value,
+            label: t(`shifts.weekLayouts.${value}`),
+          }))}
+          value={weekLayout}
+          onChange={setWeekLayout}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -70,7 +91,20 @@ const Shifts = ({initialFilters = {}}) => {
       <View style={styles.panes}>
         {(isTablet || view === 'week') && (
           <View style={styles.weekPane}>
-            <WeekView rota={rota} toolbar={toolbar} onSelectDay={showDay} />
+            {showsSeveralUsers && weekLayout === 'users' ? (
+              <UserWeekList
+                rota={rota}
+                toolbar={weekToolbar}
+                onSelectDay={showDay}
+                onSelectUser={userId => setFilters({...filters, userId})}
+              />
+            ) : (
+              <WeekView
+                rota={rota}
+                toolbar={weekToolbar}
+                onSelectDay={showDay}
+              />
+            )}
           </View>
         )}
         {showsDay && (
@@ -92,5 +126,6 @@ export default Shifts;
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
   weekPane: {flex: 3},
+  weekToolbar: {gap: 6},
   dayPane: {flex: 2},
 });

@@ -3,6 +3,8 @@ import i18n from '@translations/i18n';
 import {formatTime, getLocalMoment} from '@utils/dates';
 import {createZonedMoment} from '@utils/timeZones';
 
+const LOOKAHEAD_HOURS = 12;
+
 /** "07:00–15:30" */
 export const formatShiftTimes = (shift, timeZone) =>
   `${formatTime(shift.start, timeZone)}–${formatTime(shift.end, timeZone)}`;
@@ -15,18 +17,22 @@ export const getShiftPhase = (shift, nowMs) => {
   return moment(shift.end).isAfter(nowMs) ? 'current' : 'finished';
 };
 
+export const startsToday = (shift, timeZone, nowMs) =>
+  getLocalMoment(shift.start, timeZone).isSame(nowMs, 'day');
+
+const isCurrentOrImminent = (shift, nowMs) =>
+  getShiftPhase(shift, nowMs) !== 'finished' &&
+  moment(shift.start).diff(nowMs, 'hours', true) <= LOOKAHEAD_HOURS;
+
 /**
- * Returns the shift in progress, else the next one that starts today, else the last one that
- * started today. `shifts` is in start order, and "today" is that of each shift's site.
+ * Returns the shift in progress, else the next one that starts today or within `LOOKAHEAD_HOURS`, else the
+ * last one that started today. `shifts` is in start order, and "today" is that of each shift's site.
  */
 export const findTodayShift = (shifts, sitesById, nowMs) => {
   const todayShifts = shifts.filter(
     shift =>
-      getShiftPhase(shift, nowMs) === 'current' ||
-      getLocalMoment(shift.start, sitesById[shift.siteId]?.timeZone).isSame(
-        nowMs,
-        'day',
-      ),
+      isCurrentOrImminent(shift, nowMs) ||
+      startsToday(shift, sitesById[shift.siteId]?.timeZone, nowMs),
   );
   return (
     todayShifts.find(shift => getShiftPhase(shift, nowMs) !== 'finished') ??

@@ -4,9 +4,9 @@ import {useLookup} from '@providers/LookupProvider';
 import {listShifts} from '@sync/queries/shifts';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
-import {findTodayShift, getShiftPhase} from './shiftTimes';
+import {findTodayShift, getShiftPhase, startsToday} from './shiftTimes';
 
-/** Returns the signed-in user's `{shift, site, phase}` for today, or undefined. */
+/** Returns the signed-in user's `{shift, site, phase}` for today, or undefined. `phase` may also be `tomorrow`. */
 export const useTodayShift = () => {
   const nowMs = useCurrentMinute();
   const sitesById = useLookup('site').byId;
@@ -16,12 +16,13 @@ export const useTodayShift = () => {
     startsBefore: moment(nowMs).endOf('day').add(2, 'days'),
   });
   const shift = findTodayShift(nearbyShifts ?? [], sitesById, nowMs);
+  if (!shift) {
+    return undefined;
+  }
 
-  return (
-    shift && {
-      shift,
-      site: sitesById[shift.siteId],
-      phase: getShiftPhase(shift, nowMs),
-    }
-  );
+  const site = sitesById[shift.siteId];
+  const phase = getShiftPhase(shift, nowMs);
+  const isTomorrow =
+    phase === 'upcoming' && !startsToday(shift, site?.timeZone, nowMs);
+  return {shift, site, phase: isTomorrow ? 'tomorrow' : phase};
 };
