@@ -50,6 +50,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /analytics/assets:
+    get:
+      operationId: analytics_assets_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: readiness
+        schema:
+          type: string
+          enum:
+          - blocked
+          - check_required
+          - ready
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: In each site's time zone.
+        required: true
+      - in: query
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - analytics
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /analytics/assignments:
     get:
       operationId: analytics_assignments_list

@@ -50,10 +50,15 @@ test('analytics', async ({page}) => {
   await openLink(page, 'kitproof://analytics');
   await getText(page, 'In-date checks').waitFor();
   await captureScreen(page, 'insights-analytics');
+  await scrollToCard(page, 'Sites compared');
+  await captureScreen(page, 'insights-analytics-sites');
   await scrollToCard(page, 'Checks each week');
   await captureScreen(page, 'insights-analytics-checks');
   await scrollToCard(page, 'Time out of service');
   await captureScreen(page, 'insights-analytics-issues');
+  await pressButton(page, 'See every time out of service');
+  await captureScreen(page, 'insights-outages');
+  await pressButton(page, 'Back');
   await scrollToCard(page, 'Utilisation');
   await captureScreen(page, 'insights-analytics-loans');
   await pressButton(page, 'See all idle assets');

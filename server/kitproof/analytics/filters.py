@@ -1,15 +1,25 @@
 """Narrow the records of a scope to those that one figure counts."""
 
 from django.db.models import Q, QuerySet
+from django.utils import timezone
 from django_filters import rest_framework as filters
 
 from kitproof.analytics.asset_metrics import HAS_METER_HOURS
 from kitproof.api.condition_filter import ConditionFilter
 from kitproof.api.filters import CamelCaseFilterSet
+from kitproof.assets.models import Asset
+from kitproof.assets.restrictions import Readiness, build_readiness_filter
 from kitproof.assignments.outcomes import DONE_OUTCOMES, Outcome
 from kitproof.inspections.models import HAS_FAILED_ITEMS, Inspection, InspectionResult
 from kitproof.issues.models import Severity
 from kitproof.loans.models import WriteOffOutcome
+
+
+class CountedAssetFilterSet(CamelCaseFilterSet):
+    readiness = filters.ChoiceFilter(choices=Readiness.choices, method="filter_by_readiness")
+
+    def filter_by_readiness(self, assets: QuerySet[Asset], name: str, readiness: str) -> QuerySet[Asset]:
+        return assets.filter(build_readiness_filter(readiness, at=timezone.now()))
 
 
 class CountedAssignmentFilterSet(CamelCaseFilterSet):

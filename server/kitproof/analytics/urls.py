@@ -7,6 +7,7 @@ urlpatterns = [
     path("performance", metrics.PerformanceView.as_view()),
     path("analytics", metrics.AnalyticsView.as_view()),
     path("analytics/sites", metrics.SiteComparisonView.as_view()),
+    *build_resource_urls("analytics/assets", records.CountedAssetViewSet),
     *build_resource_urls("analytics/assignments", records.CountedAssignmentViewSet),
     *build_resource_urls("analytics/idle-assets", records.IdleAssetViewSet),
     *build_resource_urls("analytics/inspections", records.CountedInspectionViewSet),

@@ -49,6 +49,7 @@ websocket:
 
 reads:
   - GET /analytics
+  - GET /analytics/assets
   - GET /analytics/assignments
   - GET /analytics/idle-assets
   - GET /analytics/inspections

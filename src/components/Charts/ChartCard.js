@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import LinkButton from '@components/Buttons/LinkButton';
 import Card from '@components/Cards/Card';
 import IconCircle from '@components/Icons/IconCircle';
 import AppText from '@components/Text/AppText';
 import {GAP} from '@constants/sizing';
+import ChartAction from './ChartAction';
 
 /**
  * A child of `ChartRow`.
@@ -28,7 +28,7 @@ const ChartCard = ({title, finding, notice, action, children}) => (
     ) : (
       <>
         {children}
-        {action && <LinkButton {...action} style={styles.action} />}
+        {action && <ChartAction {...action} />}
       </>
     )}
   </Card>
@@ -40,5 +40,4 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, flexShrink: 1, flexBasis: 290},
   notice: {flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: GAP},
   message: {flex: 1},
-  action: {alignSelf: 'flex-start', marginVertical: -10},
 });

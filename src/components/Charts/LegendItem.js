@@ -1,15 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
 import {formatCount} from '@utils/numbers';
+import ChartEntry from './ChartEntry';
 
-const LegendItem = ({label, value, color}) => (
-  <View accessible style={styles.item}>
+const LegendItem = ({label, value, color, onPress}) => (
+  <ChartEntry
+    label={label}
+    valueText={formatCount(value)}
+    style={styles.item}
+    onPress={onPress}>
     <View style={[styles.swatch, {backgroundColor: color}]} />
     <AppText variant="secondary" style={styles.label}>
       {label}
     </AppText>
     <AppText variant="label">{formatCount(value)}</AppText>
-  </View>
+  </ChartEntry>
 );
 
 export default LegendItem;

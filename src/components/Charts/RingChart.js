@@ -1,12 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {PieChart} from 'react-native-gifted-charts';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {useTheme} from '@providers/ThemeProvider';
 import LegendItem from './LegendItem';
 
-/** @param {{label: string, value: number, color: string}[]} props.segments their legend is the text alternative */
+const MIN_LEGEND_WIDTH = 140;
+
+/** @param {{label: string, value: number, color: string, onPress(): void}[]} props.segments their legend is the text alternative */
 const RingChart = ({segments, centreText}) => {
   const {colors} = useTheme();
+  const fontScale = useFontScale();
   const renderCentre = () => (
     <AppText variant="title" allowFontScaling={false}>
       {centreText}
@@ -25,7 +29,7 @@ const RingChart = ({segments, centreText}) => {
           centerLabelComponent={renderCentre}
         />
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, {flexBasis: MIN_LEGEND_WIDTH * fontScale}]}>
         {segments.map(segment => (
           <LegendItem key={segment.label} {...segment} />
         ))}
@@ -37,7 +41,12 @@ const RingChart = ({segments, centreText}) => {
 export default RingChart;
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 16},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 16,
+  },
   ring: {pointerEvents: 'none'},
-  legend: {flex: 1, gap: 8, maxWidth: 260},
+  legend: {flexGrow: 1, maxWidth: 300},
 });

@@ -20,6 +20,7 @@ def build_period_call(tenant, actor):
 ACCESS_CASES = [
     AccessCase("GET /performance", "supervisor", build_period_call),
     AccessCase("GET /analytics", "supervisor", build_period_call),
+    AccessCase("GET /analytics/assets", "supervisor", build_period_call),
     AccessCase("GET /analytics/assignments", "supervisor", build_period_call),
     AccessCase("GET /analytics/idle-assets", "supervisor", build_period_call),
     AccessCase("GET /analytics/inspections", "supervisor", build_period_call),

@@ -14,12 +14,20 @@ from kitproof.analytics.tests.history import (
 )
 from kitproof.assignments.selectors import Assignee
 from kitproof.assignments.services import update_assignment
+from kitproof.workflows.assets import archive_asset
 
 DUE_AT = "2026-10-12 16:00"
 
 
 def fetch_records(tenant, list_name, **query):
     return fetch_json(tenant, f"/analytics/{list_name}", **query)["results"]
+
+
+def test_blocked_assets_exclude_archived_ones(tenant, asset):
+    record_issue(tenant, asset, "2026-10-05 08:00")
+    archive_asset(actor=tenant.admin, asset=register_asset(tenant))
+
+    assert [row["id"] for row in fetch_records(tenant, "assets", readiness="blocked")] == [str(asset.id)]
 
 
 @pytest.mark.parametrize(

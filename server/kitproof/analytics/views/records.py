@@ -42,6 +42,16 @@ class MetricRecordViewSet(ScopedView, TenantViewSet):
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
 
+class CountedAssetViewSet(MetricRecordViewSet):
+    """List the assets that are unarchived now. The period does not apply."""
+
+    model = Asset
+    select_rows = staticmethod(Scope.get_current_assets)
+    serializer_class = AssetSerializer
+    filterset_class = filters.CountedAssetFilterSet
+    ordering = ("sort_key", "id")
+
+
 class CountedAssignmentViewSet(MetricRecordViewSet):
     """List the assignments that count in the period."""
 

@@ -8,8 +8,13 @@ import {joinDetails} from '@utils/text';
 import AssignmentBadge from './AssignmentBadge';
 import {useAssignmentLabels} from './useAssignmentLabels';
 
-/** `onSelect` receives the assignment's id. */
-const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
+/** `onSelect` receives the assignment's id. `stateBadge` replaces the badge of its state. */
+const AssignmentListItem = ({
+  assignment,
+  stateBadge,
+  onSelect,
+  ...cardProps
+}) => {
   const asset = useLocalRecord('asset', assignment.assetId);
   const {readiness} = useRestrictions(asset);
   const labels = useAssignmentLabels(assignment);
@@ -20,11 +25,13 @@ const AssignmentListItem = ({assignment, onSelect, ...cardProps}) => {
       subtitle={joinDetails(asset?.assetTag, labels.templateName)}
       badges={
         <>
-          <AssignmentBadge
-            assignment={assignment}
-            timeZone={labels.timeZone}
-            showsDelay
-          />
+          {stateBadge || (
+            <AssignmentBadge
+              assignment={assignment}
+              timeZone={labels.timeZone}
+              showsDelay
+            />
+          )}
           {readiness === 'blocked' && <ReadinessBadge asset={asset} />}
         </>
       }

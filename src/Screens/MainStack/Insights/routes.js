@@ -22,7 +22,7 @@ export default [
   },
   {
     name: INSIGHT_ROUTES.METRIC_RECORDS,
-    getComponent: () => require('./MetricRecordsRoute').default,
+    getComponent: () => require('./Records/MetricRecordsRoute').default,
     minimumRole: 'supervisor',
   },
 ];

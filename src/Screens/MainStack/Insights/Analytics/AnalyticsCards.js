@@ -1,12 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import ChartRow from '@components/Charts/ChartRow';
-import {INSIGHT_ROUTES} from '../routeNames';
-import {useScopeText} from '../useScopeText';
+import {useLookup} from '@providers/LookupProvider';
+import {useRecordListOpener} from '../Records/useRecordListOpener';
 import ComplianceCard from './ComplianceCard';
 import DowntimeCard from './DowntimeCard';
 import FailedItemsCard from './FailedItemsCard';
 import IdleAssetsCard from './IdleAssetsCard';
 import ResolutionTimeCard from './ResolutionTimeCard';
+import SiteComparisonCard from './SiteComparisonCard';
 import UtilisationCard from './UtilisationCard';
 import VerifiedShareCard from './VerifiedShareCard';
 import WeeklyInspectionsCard from './WeeklyInspectionsCard';
@@ -14,40 +14,48 @@ import WriteOffsCard from './WriteOffsCard';
 
 /** @param {import('@api/insightsApi').Schemas['Analytics']} props.analytics */
 const AnalyticsCards = ({analytics, scope}) => {
-  const navigation = useNavigation();
-  const subtitle = useScopeText(scope);
+  const openRecords = useRecordListOpener(scope);
+  const hasSeveralSites = useLookup('site').list.length > 1;
   const {compliance, inspections, downtime, resolution, utilisation} =
     analytics;
-  const openRecords = ({entity, title, query}) =>
-    navigation.navigate(INSIGHT_ROUTES.METRIC_RECORDS, {
-      entity,
-      title,
-      subtitle,
-      query: {...scope, ...query},
-    });
 
   return (
     <>
       <ChartRow>
-        <ComplianceCard compliance={compliance} />
+        <ComplianceCard compliance={compliance} onOpenRecords={openRecords} />
         <VerifiedShareCard
           inspections={inspections}
           onOpenRecords={openRecords}
         />
       </ChartRow>
+      {hasSeveralSites && !scope.siteId && (
+        <ChartRow>
+          <SiteComparisonCard scope={scope} onOpenRecords={openRecords} />
+        </ChartRow>
+      )}
       <ChartRow>
         <WeeklyInspectionsCard
+          scope={scope}
           inspections={inspections}
           onOpenRecords={openRecords}
         />
-        <FailedItemsCard items={inspections.mostFailedItems} />
+        <FailedItemsCard
+          items={inspections.mostFailedItems}
+          onOpenRecords={openRecords}
+        />
       </ChartRow>
       <ChartRow>
-        <DowntimeCard downtime={downtime} />
-        <ResolutionTimeCard resolution={resolution} />
+        <DowntimeCard downtime={downtime} onOpenRecords={openRecords} />
+        <ResolutionTimeCard
+          resolution={resolution}
+          onOpenRecords={openRecords}
+        />
       </ChartRow>
       <ChartRow>
-        <UtilisationCard utilisation={utilisation} />
+        <UtilisationCard
+          utilisation={utilisation}
+          onOpenRecords={openRecords}
+        />
         <IdleAssetsCard
           idleAssetCount={utilisation.idleAssetCount}
           scope={scope}
@@ -56,7 +64,10 @@ const AnalyticsCards = ({analytics, scope}) => {
       </ChartRow>
       {analytics.writeOffs.length > 0 && (
         <ChartRow>
-          <WriteOffsCard writeOffs={analytics.writeOffs} />
+          <WriteOffsCard
+            writeOffs={analytics.writeOffs}
+            onOpenRecords={openRecords}
+          />
         </ChartRow>
       )}
     </>

@@ -4,22 +4,23 @@ import RingChart from '@components/Charts/RingChart';
 import {useTheme} from '@providers/ThemeProvider';
 import {formatRate, formatShare} from '../formatMetrics';
 
-const ComplianceCard = ({compliance}) => {
+const ComplianceCard = ({compliance, onOpenRecords}) => {
   const {t} = useTranslation();
   const {colors, fills} = useTheme();
   const {assetCount, inDateCount, inDateRate} = compliance;
+  const buildSegment = (readiness, value, color) => {
+    const label = t(`readiness.${readiness}`);
+    const onPress = () => onOpenRecords('assets', label, {readiness});
+    return {label, value, color, onPress};
+  };
   const segments = [
-    {label: t('readiness.ready'), value: inDateCount, color: colors.success},
-    {
-      label: t('readiness.check_required'),
-      value: compliance.awaitingCheckCount + compliance.overdueCount,
-      color: fills.due.background,
-    },
-    {
-      label: t('readiness.blocked'),
-      value: compliance.outOfServiceCount,
-      color: colors.danger,
-    },
+    buildSegment('ready', inDateCount, colors.success),
+    buildSegment(
+      'check_required',
+      compliance.awaitingCheckCount + compliance.overdueCount,
+      fills.due.background,
+    ),
+    buildSegment('blocked', compliance.outOfServiceCount, colors.danger),
   ];
 
   return (

@@ -4,7 +4,7 @@ import ChartCard from '@components/Charts/ChartCard';
 import {formatCount} from '@utils/numbers';
 import {formatAmount} from '../formatMetrics';
 
-const FailedItemsCard = ({items}) => {
+const FailedItemsCard = ({items, onOpenRecords}) => {
   const {t} = useTranslation();
   return (
     <ChartCard
@@ -24,6 +24,10 @@ const FailedItemsCard = ({items}) => {
           label: itemLabel,
           value: count,
           valueText: formatCount(count),
+          onPress: () =>
+            onOpenRecords('inspections', itemLabel, {
+              failedItemLabel: itemLabel,
+            }),
         }))}
       />
     </ChartCard>

@@ -26,7 +26,7 @@ const IdleAssetsCard = ({idleAssetCount, scope, onOpenRecords}) => {
       }
       action={{
         label: t('analytics.idle.action'),
-        onPress: () => onOpenRecords({entity: 'asset', title}),
+        onPress: () => onOpenRecords('idleAssets', title),
       }}>
       <AssetRows
         rows={items

@@ -5,12 +5,15 @@ import ChartCard from '@components/Charts/ChartCard';
 import {joinDetails} from '@utils/text';
 import {formatAmount, formatDuration} from '../formatMetrics';
 
-const ResolutionTimeCard = ({resolution}) => {
+const ResolutionTimeCard = ({resolution, onOpenRecords}) => {
   const {t} = useTranslation();
   const {resolvedCount, meanHours, severities} = resolution;
+  const openIssues = filters =>
+    onOpenRecords('resolvedIssues', t('analytics.resolution.records'), filters);
   const buildBar = severity => {
     const group = severities.find(candidate => candidate.severity === severity);
     const name = t(`severity.${severity}`);
+    const onPress = () => openIssues({severity});
     return group
       ? {
           label: joinDetails(
@@ -19,8 +22,9 @@ const ResolutionTimeCard = ({resolution}) => {
           ),
           value: group.meanHours,
           valueText: formatDuration(group.meanHours),
+          onPress,
         }
-      : {label: name, value: 0, valueText: t('metrics.noData')};
+      : {label: name, value: 0, valueText: t('metrics.noData'), onPress};
   };
 
   return (
@@ -37,7 +41,11 @@ const ResolutionTimeCard = ({resolution}) => {
           icon: 'timer-outline',
           message: t('analytics.resolution.empty'),
         }
-      }>
+      }
+      action={{
+        label: t('analytics.resolution.action'),
+        onPress: () => openIssues({}),
+      }}>
       <BarList bars={Object.keys(SEVERITY_STYLES).reverse().map(buildBar)} />
     </ChartCard>
   );

@@ -9,12 +9,13 @@ const VerifiedShareCard = ({inspections, onOpenRecords}) => {
   const {colors, fills} = useTheme();
   const {totalCount, verifiedCount, verifiedRate} = inspections;
   const unverifiedCount = totalCount - verifiedCount;
-  const openUnverified = () =>
-    onOpenRecords({
-      entity: 'inspection',
-      title: t('analytics.location.records'),
-      query: {locationVerified: false},
-    });
+  const buildSegment = (name, locationVerified) => ({
+    label: t(`analytics.location.${name}`),
+    onPress: () =>
+      onOpenRecords('inspections', t(`analytics.location.records.${name}`), {
+        locationVerified,
+      }),
+  });
 
   return (
     <ChartCard
@@ -31,23 +32,17 @@ const VerifiedShareCard = ({inspections, onOpenRecords}) => {
           icon: 'map-marker-outline',
           message: t('analytics.checks.empty'),
         }
-      }
-      action={
-        unverifiedCount > 0 && {
-          label: t('analytics.location.action'),
-          onPress: openUnverified,
-        }
       }>
       <RingChart
         centreText={formatRate(verifiedRate)}
         segments={[
           {
-            label: t('analytics.location.verified'),
+            ...buildSegment('verified', true),
             value: verifiedCount,
             color: colors.success,
           },
           {
-            label: t('analytics.location.unverified'),
+            ...buildSegment('unverified', false),
             value: unverifiedCount,
             color: fills.due.background,
           },

@@ -1,24 +1,33 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import OptionSheet from '@components/BottomSheets/OptionSheet';
 import ChartCard from '@components/Charts/ChartCard';
 import ColumnChart from '@components/Charts/ColumnChart';
 import LegendItem from '@components/Charts/LegendItem';
 import {useTheme} from '@providers/ThemeProvider';
+import {useSheet} from '@utils/Hooks/useSheet';
+import {formatPeriod} from '@utils/periods';
 import {formatAmount, formatAxisDate, formatRate} from '../formatMetrics';
+import {getWeekDates} from './getWeekDates';
 
-const WeeklyInspectionsCard = ({inspections, onOpenRecords}) => {
+const WeeklyInspectionsCard = ({inspections, scope, onOpenRecords}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const sheet = useSheet();
   const {totalCount, failedCount, weeks} = inspections;
   const passedCount = totalCount - failedCount;
   const describeWeek = week =>
     t('analytics.checks.week', {...week, date: formatAxisDate(week.startDate)});
-  const openFailures = () =>
-    onOpenRecords({
-      entity: 'inspection',
-      title: t('analytics.checks.records'),
-      query: {result: 'fail'},
+  const openResult = result =>
+    onOpenRecords('inspections', t(`analytics.checks.records.${result}`), {
+      result,
     });
+  const openWeek = week =>
+    onOpenRecords(
+      'inspections',
+      t('performance.counts.inspections'),
+      getWeekDates(week, scope),
+    );
 
   return (
     <ChartCard
@@ -35,12 +44,7 @@ const WeeklyInspectionsCard = ({inspections, onOpenRecords}) => {
           message: t('analytics.checks.empty'),
         }
       }
-      action={
-        failedCount > 0 && {
-          label: t('analytics.checks.action'),
-          onPress: openFailures,
-        }
-      }>
+      action={{label: t('analytics.checks.action'), onPress: sheet.openSheet}}>
       <ColumnChart
         columns={weeks.map(week => ({
           label: formatAxisDate(week.startDate),
@@ -56,13 +60,27 @@ const WeeklyInspectionsCard = ({inspections, onOpenRecords}) => {
           label={t('result.pass')}
           value={passedCount}
           color={colors.chartBar}
+          onPress={() => openResult('pass')}
         />
         <LegendItem
           label={t('result.fail')}
           value={failedCount}
           color={colors.danger}
+          onPress={() => openResult('fail')}
         />
       </View>
+      <OptionSheet
+        {...sheet.props}
+        title={t('analytics.checks.chooseWeek')}
+        options={weeks
+          .map(week => ({
+            value: week,
+            label: formatPeriod(getWeekDates(week, scope)),
+            hint: t('analytics.checks.weekCounts', week),
+          }))
+          .reverse()}
+        onChange={openWeek}
+      />
     </ChartCard>
   );
 };

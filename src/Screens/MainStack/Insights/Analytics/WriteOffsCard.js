@@ -3,7 +3,7 @@ import BarList from '@components/Charts/BarList';
 import ChartCard from '@components/Charts/ChartCard';
 import {formatAmount} from '../formatMetrics';
 
-const WriteOffsCard = ({writeOffs}) => {
+const WriteOffsCard = ({writeOffs, onOpenRecords}) => {
   const {t} = useTranslation();
   const totalCount = writeOffs.reduce((sum, {count}) => sum + count, 0);
   return (
@@ -15,6 +15,8 @@ const WriteOffsCard = ({writeOffs}) => {
           label: t(`loans.badges.${outcome}`),
           value: count,
           valueText: formatAmount('metrics.loans', count),
+          onPress: () =>
+            onOpenRecords('writeOffs', t(`loans.badges.${outcome}`), {outcome}),
         }))}
       />
     </ChartCard>

@@ -2,32 +2,37 @@ import {formatAmount, formatShare} from '../formatMetrics';
 
 /**
  * The three rates of `Schemas['PerformanceMetrics']`, each with the counts behind it.
- * A count's `query` makes the list endpoint of `entity` return exactly the counted rows.
+ * A count's `filters` select its records from the entry `listName` of `RECORD_LISTS`.
  */
 export const RATES = [
   {
     name: 'completionRate',
     numerator: 'doneCount',
     denominator: 'assignedCount',
-    entity: 'assignment',
+    listName: 'assignments',
     describeCaveat: ({notYetDueCount}) =>
       notYetDueCount > 0 &&
       formatAmount('performance.notYetDue', notYetDueCount),
     counts: [
       {
         name: 'assigned',
-        query: {isCancelled: false},
         getValue: metrics => metrics.assignedCount,
       },
       {
         name: 'done',
-        query: {status: 'done'},
+        filters: {isDone: true},
         getValue: metrics => metrics.doneCount,
       },
       {
-        name: 'notDone',
-        query: {isOpen: true},
-        getValue: metrics => metrics.assignedCount - metrics.doneCount,
+        name: 'missed',
+        filters: {outcome: 'missed'},
+        getValue: metrics =>
+          metrics.assignedCount - metrics.doneCount - metrics.notYetDueCount,
+      },
+      {
+        name: 'notYetDue',
+        filters: {outcome: 'not_yet_due'},
+        getValue: metrics => metrics.notYetDueCount,
       },
     ],
   },
@@ -35,16 +40,16 @@ export const RATES = [
     name: 'onTimeRate',
     numerator: 'onTimeCount',
     denominator: 'doneCount',
-    entity: 'assignment',
+    listName: 'assignments',
     counts: [
       {
         name: 'onTime',
-        query: {status: 'done', isCompletedLate: false},
+        filters: {outcome: 'on_time'},
         getValue: metrics => metrics.onTimeCount,
       },
       {
         name: 'late',
-        query: {isCompletedLate: true},
+        filters: {outcome: 'late'},
         getValue: metrics => metrics.doneCount - metrics.onTimeCount,
       },
     ],
@@ -53,16 +58,15 @@ export const RATES = [
     name: 'failedItemRate',
     numerator: 'failedItemCount',
     denominator: 'assessedItemCount',
-    entity: 'inspection',
+    listName: 'inspections',
     counts: [
       {
         name: 'inspections',
-        query: {},
         getValue: metrics => metrics.inspectionCount,
       },
       {
         name: 'withFailedItems',
-        query: {hasFailedItems: true},
+        filters: {hasFailedItems: true},
         getValue: metrics => metrics.inspectionWithFailedItemCount,
       },
     ],

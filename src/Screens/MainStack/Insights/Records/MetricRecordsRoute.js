@@ -1,7 +1,7 @@
 import MetricRecords from './MetricRecords';
 
 const MetricRecordsRoute = ({route}) => (
-  <MetricRecords key={route.params.entity} {...route.params} />
+  <MetricRecords key={route.params.listName} {...route.params} />
 );
 
 export default MetricRecordsRoute;

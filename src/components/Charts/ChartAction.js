@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import LinkButton from '@components/Buttons/LinkButton';
+
+/** A link inside a `ChartCard`. */
+const ChartAction = buttonProps => (
+  <LinkButton {...buttonProps} style={styles.action} />
+);
+
+export default ChartAction;
+
+const styles = StyleSheet.create({
+  action: {alignSelf: 'flex-start', marginVertical: -10},
+});
