@@ -1,7 +1,7 @@
 const {createAsset} = require('../e2e/support/api');
 const {getButton, pressButton, signInUser} = require('../e2e/support/app');
 const {createLoan, createLoanRequest} = require('../e2e/support/loans');
-const {captureScreen, test} = require('./support');
+const {captureScreen, signInDemoUser, test} = require('./support');
 
 test('work that waits for a Supervisor', async ({
   page,
@@ -29,4 +29,13 @@ test('work that waits for a Supervisor', async ({
   await captureScreen(page, 'checks-unassigned');
   await pressButton(page, 'Assign all 2');
   await captureScreen(page, 'checks-assign-all');
+});
+
+test('Home filtered by site', async ({page}) => {
+  await signInDemoUser(page, 'supervisor');
+  await pressButton(page, 'Site: All sites');
+  await page.getByRole('radio', {name: /^York/}).click();
+  await captureScreen(page, 'home-site');
+  await pressButton(page, 'See all: Loans due back');
+  await captureScreen(page, 'loans-site');
 });

@@ -1,5 +1,13 @@
-import {countAssets, listAssets} from '@sync/queries/assets';
-import {listAssignments} from '@sync/queries/assignments';
+import {
+  countAssets,
+  countAssetsByReadiness,
+  listAssets,
+} from '@sync/queries/assets';
+import {
+  countDueAssignments,
+  countOpenAssignments,
+  listAssignments,
+} from '@sync/queries/assignments';
 import {listOpenLoans} from '@sync/queries/loans';
 import {getRecord} from '@sync/queries/records';
 import {openUserDatabase} from '../fakes/database';
@@ -42,6 +50,24 @@ test.each([
     "a user's assignments",
     database => listAssignments(database, {assignee: ASSIGNEE}),
     ['records_assignments'],
+  ],
+  [
+    'the counts by readiness',
+    database => countAssetsByReadiness(database, {siteId: 'leeds', nowMs: 0}),
+    ['COVERING INDEX records_by_name'],
+  ],
+  [
+    'the counts of due assignments',
+    database => countDueAssignments(database, {siteId: 'leeds'}),
+    [
+      '(entity=?)',
+      'COVERING INDEX records_assignments (entity=? AND due_at_ms<?)',
+    ],
+  ],
+  [
+    'the count of unassigned assignments',
+    database => countOpenAssignments(database, {isUnassigned: true}),
+    ['assignee_id=?', '(entity=?)', '(entity=?)', 'assignee_id=?'],
   ],
   [
     'the loans of an asset',

@@ -5,34 +5,33 @@ import SectionCard from '@components/Cards/SectionCard';
 import {ROUTES} from '@constants/routeNames';
 import {READINESS_VALUES} from '@domain/restrictions';
 import {useOpenRoute} from '@navigations/RouteTableContext';
-import {useAssetCount} from './useAssets';
-
-const ReadinessCountRow = ({readiness, siteId}) => {
-  const {t} = useTranslation();
-  const openRoute = useOpenRoute();
-  const filters = {readiness, siteId};
-  const count = useAssetCount(filters);
-  return (
-    <CountRow
-      {...READINESS_STYLES[readiness]}
-      title={t(`readiness.${readiness}`)}
-      count={count}
-      onPress={() => openRoute(ROUTES.ASSETS, {filters})}
-    />
-  );
-};
+import {countAssetsByReadiness} from '@sync/queries/assets';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 /** Counts the unarchived assets of the organisation, or of `siteId`. Each row opens their list. */
-const ReadinessCountsCard = ({title, siteId}) => (
-  <SectionCard title={title}>
-    {READINESS_VALUES.map(readiness => (
-      <ReadinessCountRow
-        key={readiness}
-        readiness={readiness}
-        siteId={siteId}
-      />
-    ))}
-  </SectionCard>
-);
+const ReadinessCountsCard = ({title, siteId}) => {
+  const {t} = useTranslation();
+  const openRoute = useOpenRoute();
+  const counts = useLocalQuery(countAssetsByReadiness, {
+    siteId,
+    nowMs: useCurrentMinute(),
+  });
+  return (
+    <SectionCard title={title}>
+      {READINESS_VALUES.map(readiness => (
+        <CountRow
+          key={readiness}
+          {...READINESS_STYLES[readiness]}
+          title={t(`readiness.${readiness}`)}
+          count={counts?.[readiness]}
+          onPress={() =>
+            openRoute(ROUTES.ASSETS, {filters: {readiness, siteId}})
+          }
+        />
+      ))}
+    </SectionCard>
+  );
+};
 
 export default ReadinessCountsCard;

@@ -5,8 +5,8 @@ import Card from './Card';
 
 const MAX_TILE_FONT_SCALE = 1.5;
 
-const MetricTile = ({icon, fill, value, label, onPress}) => (
-  <Card style={styles.tile} onPress={onPress}>
+const MetricTile = ({icon, fill, value, label, style, onPress}) => (
+  <Card style={[styles.tile, style]} onPress={onPress}>
     <View style={styles.row}>
       <IconCircle icon={icon} fill={fill} />
       <AppText variant="display" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>

@@ -1,19 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {useLookup} from '@providers/LookupProvider';
-import {buildRecordOptions} from '@utils/text';
 import SelectField from './SelectField';
+import {useSiteOptions} from './useSiteOptions';
 
 /** `value` is the id of a site, or null for all sites. */
 const SiteFilterField = fieldProps => {
   const {t} = useTranslation();
-  const sites = useLookup('site').list;
+  const options = useSiteOptions();
   return (
     <SelectField
       label={t('siteFilter.label')}
-      options={[
-        {value: null, label: t('siteFilter.all')},
-        ...buildRecordOptions(sites),
-      ]}
+      options={options}
       {...fieldProps}
     />
   );

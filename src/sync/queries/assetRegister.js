@@ -6,10 +6,13 @@
  * @property {string} [sortKey] see `listSortTerms`
  * @property {boolean} [isDescending]
  */
-import {READINESS_VALUES} from '@domain/restrictions';
 import {searchRecords} from '@utils/searchRecords';
 import {splitSearchWords} from '@utils/searchText';
-import {buildReadinessCondition, listAssetConditions} from './assets';
+import {
+  buildReadinessCondition,
+  buildReadinessCounts,
+  listAssetConditions,
+} from './assets';
 import {joinConditions} from './records';
 
 const ENTITIES = ['asset', 'loan', 'site', 'user'];
@@ -88,13 +91,7 @@ const countMatches = async (database, filters, searchConditions) => {
     {...filters, readiness: undefined, isOnLoan: undefined},
     searchConditions,
   );
-  const readinessCounts = joinTerms(
-    READINESS_VALUES.map(value =>
-      buildReadinessCondition(value, filters.nowMs),
-    ),
-    (sql, index) =>
-      `count(*) FILTER (WHERE ${sql}) AS ${READINESS_VALUES[index]}`,
-  );
+  const readinessCounts = buildReadinessCounts(filters.nowMs);
   const idsSql =
     searchConditions.length > 0
       ? `iif(count(*) <= ${MAX_LISTED_MATCH_COUNT}, json_group_array(id), NULL)`

@@ -1,3 +1,4 @@
+import {READINESS_VALUES} from '@domain/restrictions';
 import {getCurrentTime} from '@utils/clock';
 import {sortNaturally} from '@utils/naturalOrder';
 import {
@@ -18,6 +19,22 @@ export const buildReadinessCondition = (readiness, nowMs) =>
     check_required: [`ready_until_ms < ? AND NOT ${IS_BLOCKED}`, nowMs, nowMs],
     ready: [`ready_until_ms >= ? AND NOT ${IS_BLOCKED}`, nowMs, nowMs],
   })[readiness];
+
+/** Returns the result columns that count the assets of each readiness, which are named after it. */
+export const buildReadinessCounts = nowMs => {
+  const conditions = READINESS_VALUES.map(readiness =>
+    buildReadinessCondition(readiness, nowMs),
+  );
+  return {
+    sql: conditions
+      .map(
+        ([sql], index) =>
+          `count(*) FILTER (WHERE ${sql}) AS ${READINESS_VALUES[index]}`,
+      )
+      .join(', '),
+    parameters: conditions.flatMap(([, ...parameters]) => parameters),
+  };
+};
 
 /** Archived assets match only the status filter `archived`. `readiness` is evaluated at `nowMs`. */
 export const listAssetConditions = ({
@@ -70,6 +87,18 @@ export const listAssetIds = async (database, filters, limit = -1) => {
 export const countAssets = (database, filters) => {
   const {sql, parameters} = buildAssetCondition(filters);
   return countRows(database, `records WHERE ${sql}`, parameters, ['asset']);
+};
+
+/** Resolves to `{blocked, check_required, ready}` at `filters.nowMs`. */
+export const countAssetsByReadiness = async (database, filters) => {
+  const columns = buildReadinessCounts(filters.nowMs);
+  const condition = buildAssetCondition(filters);
+  const [counts] = await database.selectRows(
+    `SELECT ${columns.sql} FROM records WHERE ${condition.sql}`,
+    [...columns.parameters, ...condition.parameters],
+    ['asset'],
+  );
+  return counts;
 };
 
 export const hasAssets = database => hasRecords(database, 'asset');

@@ -1,6 +1,11 @@
 import {getCurrentTime} from '@utils/clock';
 import {getLocalMoment} from '@utils/dates';
-import {buildSearchConditions, joinConditions, listRecords} from './records';
+import {
+  buildSearchConditions,
+  countRows,
+  joinConditions,
+  listRecords,
+} from './records';
 
 /**
  * @typedef {object} AssignmentFilters
@@ -17,31 +22,42 @@ import {buildSearchConditions, joinConditions, listRecords} from './records';
 
 // An assignment that was completed on this device stays in the table, as `done`, until the server has it.
 const OPEN_SQL = "entity = 'assignment' AND status != 'done'";
-const UNASSIGNED_SQL = `assignee_id IS NULL OR assignee_id IN (
+// With `entity` in both terms, SQLite searches an index for each instead of scanning every assignment.
+const UNASSIGNED_SQL = `entity = 'assignment' AND assignee_id IS NULL OR entity = 'assignment' AND assignee_id IN (
   SELECT id FROM records WHERE entity = 'team'
   EXCEPT
   SELECT membership.value FROM records AS users, json_each(users.data, '$.teamIds') AS membership
   WHERE users.entity = 'user' AND json_extract(users.data, '$.active'))`;
 
+/** `latestDayEndMs` is the latest due time that is not `upcoming`. */
 const buildPeriodExpression = async (database, nowMs = getCurrentTime()) => {
   const sites = await listRecords(database, 'site');
-  const dayEndsBySiteId = Object.fromEntries(
-    sites.map(({id, timeZone}) => [
-      id,
-      getLocalMoment(nowMs, timeZone).endOf('day').valueOf(),
-    ]),
+  const dayEndsByTimeZone = {};
+  const dayEndsBySiteId = {};
+  for (const {id, timeZone} of sites) {
+    dayEndsByTimeZone[timeZone] ??= getLocalMoment(nowMs, timeZone)
+      .endOf('day')
+      .valueOf();
+    dayEndsBySiteId[id] = dayEndsByTimeZone[timeZone];
+  }
+  const latestDayEndMs = Math.max(nowMs, ...Object.values(dayEndsByTimeZone));
+  // It spares most rows the lookup of their site.
+  const earliestDayEndMs = Math.min(
+    latestDayEndMs,
+    ...Object.values(dayEndsByTimeZone),
   );
-  // The second branch spares most rows the lookup of their site.
   return {
-    sql: `CASE WHEN status = 'overdue' OR due_at_ms < ? THEN 'overdue'
-               WHEN due_at_ms > ? THEN 'upcoming'
-               WHEN due_at_ms <= json_extract(?, '$."' || site_id || '"') THEN 'today'
+    sql: `CASE WHEN due_at_ms > ? THEN 'upcoming'
+               WHEN status = 'overdue' OR due_at_ms < ? THEN 'overdue'
+               WHEN due_at_ms <= ? OR due_at_ms <= json_extract(?, '$."' || site_id || '"') THEN 'today'
                ELSE 'upcoming' END`,
     parameters: [
+      latestDayEndMs,
       nowMs,
-      Math.max(nowMs, ...Object.values(dayEndsBySiteId)),
+      earliestDayEndMs,
       JSON.stringify(dayEndsBySiteId),
     ],
+    latestDayEndMs,
   };
 };
 
@@ -111,18 +127,53 @@ export const listAssignments = async (database, filters, limit = -1) => {
 };
 
 /**
- * Counts open assignments in each period, and in `total` and `unassigned`.
+ * Resolves to `{overdue, today}`. It reads no assignment that is due after today.
+ * @param {AssignmentFilters} filters
+ */
+export const countDueAssignments = async (database, filters) => {
+  const period = await buildPeriodExpression(database, filters.nowMs);
+  const {sql, parameters} = joinConditions([
+    ...buildConditions(filters),
+    ['due_at_ms <= ?', period.latestDayEndMs],
+  ]);
+  const [counts] = await database.selectRows(
+    `SELECT count(*) FILTER (WHERE period = 'overdue') AS overdue, count(*) FILTER (WHERE period = 'today') AS today
+     FROM (SELECT ${period.sql} AS period FROM records WHERE ${sql})`,
+    [...period.parameters, ...parameters],
+    listQueriedEntities(filters),
+  );
+  return counts;
+};
+
+/** @param {AssignmentFilters} filters */
+export const countOpenAssignments = (database, filters) => {
+  const {sql, parameters} = joinConditions(buildConditions(filters));
+  return countRows(
+    database,
+    `records WHERE ${sql}`,
+    parameters,
+    listQueriedEntities(filters),
+  );
+};
+
+/**
+ * Counts open assignments in each period, and in `total`.
  * @param {AssignmentFilters} filters
  */
 export const countAssignments = async (database, filters) => {
-  const period = await buildPeriodExpression(database, filters.nowMs);
-  const {sql, parameters} = joinConditions(buildConditions(filters));
-  const [counts] = await database.selectRows(
-    `SELECT count(*) FILTER (WHERE period = 'overdue') AS overdue, count(*) FILTER (WHERE period = 'today') AS today,
-            count(*) AS total, count(*) FILTER (WHERE ${UNASSIGNED_SQL}) AS unassigned
-     FROM (SELECT ${period.sql} AS period, assignee_id FROM records WHERE ${sql})`,
-    [...period.parameters, ...parameters],
-    listQueriedEntities({...filters, isUnassigned: true}),
+  const [{overdue, today}, total] = await Promise.all([
+    countDueAssignments(database, filters),
+    countOpenAssignments(database, filters),
+  ]);
+  return {overdue, today, upcoming: total - overdue - today, total};
+};
+
+/** Resolves to true if any open assignment has a user or a team. */
+export const hasAssignees = async database => {
+  const rows = await database.selectRows(
+    `SELECT 1 FROM records WHERE ${OPEN_SQL} AND assignee_id IS NOT NULL LIMIT 1`,
+    [],
+    ['assignment'],
   );
-  return {...counts, upcoming: counts.total - counts.overdue - counts.today};
+  return rows.length > 0;
 };

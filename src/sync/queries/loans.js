@@ -12,10 +12,13 @@ const buildRecordSource = (
   {
     search,
     assetId,
+    siteId,
     borrowerUserId,
     loanRequestId,
     dueBeforeMs,
     hasConflict,
+    isUndecided,
+    nowMs = getCurrentTime(),
     isOpen = true,
   },
 ) => {
@@ -23,10 +26,15 @@ const buildRecordSource = (
     ['record.entity = ?', entity],
     [isOpen ? OPEN_CONDITION : `NOT (${OPEN_CONDITION})`],
     assetId && ['record.asset_id = ?', assetId],
+    siteId && ['record.site_id = ?', siteId],
     borrowerUserId && ["record.data ->> 'borrowerUserId' = ?", borrowerUserId],
     loanRequestId && ["record.data ->> 'loanRequestId' = ?", loanRequestId],
     dueBeforeMs && ['record.due_at_ms < ?', dueBeforeMs],
     hasConflict && ["record.data ->> 'hasConflict'"],
+    isUndecided && [
+      "record.status = 'requested' AND record.due_at_ms >= ?",
+      nowMs,
+    ],
     ...buildSearchConditions(search, SEARCH_TEXT),
   ]);
   return {

@@ -12,13 +12,17 @@ import NoAssignments from './NoAssignments';
 const PHONE_ROW_COUNT = 3;
 const TABLET_ROW_COUNT = 6;
 
-/** The most urgent open assignments: the user's own if `filters` has an `assignee`, otherwise everyone's. */
-const DueAssignmentsCard = ({filters}) => {
+/** The most urgent open assignments: the user's own with `assignee`, otherwise everyone's. */
+const DueAssignmentsCard = ({siteId, assignee}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const rowCount = useIsTablet() ? TABLET_ROW_COUNT : PHONE_ROW_COUNT;
-  const assignments = useLocalQuery(listAssignments, filters, rowCount);
-  const isOwnList = Boolean(filters.assignee);
+  const assignments = useLocalQuery(
+    listAssignments,
+    {siteId, assignee},
+    rowCount,
+  );
+  const isOwnList = Boolean(assignee);
   if (isOwnList && assignments?.length === 0) {
     return <NoAssignments />;
   }
@@ -28,7 +32,7 @@ const DueAssignmentsCard = ({filters}) => {
       title={t(isOwnList ? 'home.yourChecks' : 'home.checksDue')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => openRoute(ROUTES.ASSIGNMENTS, {}),
+        onPress: () => openRoute(ROUTES.ASSIGNMENTS, {filters: {siteId}}),
       }}>
       {assignments?.map(assignment => (
         <AssignmentRow

@@ -12,7 +12,7 @@ const EmptyHome = () => {
     <>
       <TodayShiftCard />
       {isSupervisor ? <NoAssets /> : <NoAssignments />}
-      {isAdmin && <SetupCard hasAssets={false} hasAnyAssignee={false} />}
+      {isAdmin && <SetupCard hasAssets={false} />}
     </>
   );
 };

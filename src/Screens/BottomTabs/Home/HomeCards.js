@@ -6,7 +6,6 @@ import Skeleton from '@components/States/Skeleton';
 import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
-import {useAssignmentCounts} from '@screens/MainStack/Assignments/useAssignments';
 import OpenIssuesCard from '@screens/MainStack/Issues/OpenIssuesCard';
 import LoansDueBackCard from '@screens/MainStack/Loans/LoansDueBackCard';
 import ApprovedRequestsCard from '@screens/MainStack/Loans/Requests/ApprovedRequestsCard';
@@ -15,11 +14,14 @@ import TodayShiftCard from '@screens/MainStack/Shifts/TodayShiftCard';
 import StocktakeDraftsCard from '@screens/MainStack/Stocktakes/StocktakeDraftsCard';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
 import AttentionCard from './AttentionCard';
+import BlockedElsewhereCard from './BlockedElsewhereCard';
 import CertificateSuggestionsCard from './CertificateSuggestionsCard';
 import DraftsCard from './DraftsCard';
 import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
 import SetupCard from './SetupCard';
+import SiteFilterChip from './SiteFilterChip';
+import {useHomeSite} from './useHomeSite';
 
 /** Staff see their own assignments. A Supervisor sees those of every user. */
 const HomeCards = () => {
@@ -28,9 +30,9 @@ const HomeCards = () => {
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
   const isAdmin = useHasRole('admin');
-  const filters = isSupervisor ? {} : {assignee: buildAssigneeFilter(user)};
-  const counts = useAssignmentCounts(filters);
-  if (!counts) {
+  const assignee = isSupervisor ? undefined : buildAssigneeFilter(user);
+  const {isLoading, canChoose, siteId, storeSiteId} = useHomeSite();
+  if (isLoading) {
     return <Skeleton />;
   }
 
@@ -38,34 +40,35 @@ const HomeCards = () => {
     <>
       <FindingBanners />
       <TodayShiftCard />
-      <HomeMetrics assignmentCounts={counts} />
+      {canChoose && <SiteFilterChip siteId={siteId} onChange={storeSiteId} />}
+      {siteId && <BlockedElsewhereCard siteId={siteId} />}
+      <HomeMetrics siteId={siteId} assignee={assignee} />
       <TwoColumns
         start={
           <>
             <RoundCard />
             <DraftsCard />
             <StocktakeDraftsCard />
-            {isAdmin && (
-              <SetupCard
-                hasAssets
-                hasAnyAssignee={counts.total > counts.unassigned}
-              />
-            )}
-            {isSupervisor && (
-              <AttentionCard unassignedCount={counts.unassigned} />
-            )}
-            <DueAssignmentsCard filters={filters} />
+            {isAdmin && <SetupCard hasAssets />}
+            {isSupervisor && <AttentionCard siteId={siteId} />}
+            <DueAssignmentsCard siteId={siteId} assignee={assignee} />
           </>
         }
         end={
           <>
             <ApprovedRequestsCard />
             {isSupervisor && (
-              <ReadinessCountsCard title={t('assets.readinessNow')} />
+              <ReadinessCountsCard
+                title={t('assets.readinessNow')}
+                siteId={siteId}
+              />
             )}
             {isSupervisor && <CertificateSuggestionsCard />}
-            <LoansDueBackCard />
-            <OpenIssuesCard onSeeAll={() => openRoute(ROUTES.ISSUES)} />
+            <LoansDueBackCard siteId={siteId} />
+            <OpenIssuesCard
+              siteId={siteId}
+              onSeeAll={() => openRoute(ROUTES.ISSUES, {filters: {siteId}})}
+            />
           </>
         }
       />

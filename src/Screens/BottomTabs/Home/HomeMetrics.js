@@ -4,48 +4,85 @@ import MetricTile from '@components/Cards/MetricTile';
 import {ROUTES} from '@constants/routeNames';
 import {GAP} from '@constants/sizing';
 import {useOpenRoute} from '@navigations/RouteTableContext';
+import {countAssignments, countDueAssignments} from '@sync/queries/assignments';
 import {countOpenIssues} from '@sync/queries/issues';
+import {countOpenLoans} from '@sync/queries/loans';
+import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {formatCount} from '@utils/numbers';
 
-const HomeMetrics = ({assignmentCounts}) => {
+const TILES = {
+  overdue: {
+    icon: 'clock-alert-outline',
+    fill: 'overdue',
+    routeName: ROUTES.ASSIGNMENTS,
+    tab: 'overdue',
+  },
+  today: {
+    icon: 'clipboard-check-outline',
+    fill: 'primary',
+    routeName: ROUTES.ASSIGNMENTS,
+    tab: 'today',
+  },
+  upcoming: {
+    icon: 'calendar-outline',
+    fill: 'teal',
+    routeName: ROUTES.ASSIGNMENTS,
+    tab: 'upcoming',
+  },
+  overdueLoans: {
+    icon: 'swap-horizontal',
+    fill: 'overdue',
+    routeName: ROUTES.LOANS,
+    tab: 'overdue',
+  },
+  issues: {icon: 'alert-outline', fill: 'danger', routeName: ROUTES.ISSUES},
+};
+
+const HomeMetrics = ({siteId, assignee}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const isTablet = useIsTablet();
-  const issueCount = useLocalQuery(countOpenIssues);
+  const nowMs = useCurrentMinute();
+  const counts = {
+    // Only a tablet shows `upcoming`, which needs a scan of every open assignment.
+    ...useLocalQuery(isTablet ? countAssignments : countDueAssignments, {
+      siteId,
+      assignee,
+      nowMs,
+    }),
+    overdueLoans: useLocalQuery(countOpenLoans, {siteId, dueBeforeMs: nowMs}),
+    issues: useLocalQuery(countOpenIssues, {siteId}),
+  };
+  const hasOverdueLoans = counts.overdueLoans > 0;
+  const names = [
+    'overdue',
+    'today',
+    isTablet && 'upcoming',
+    hasOverdueLoans && 'overdueLoans',
+    'issues',
+  ].filter(Boolean);
 
-  const buildPeriodProps = period => ({
-    value: assignmentCounts[period],
-    label: t(`home.metrics.${period}`),
-    onPress: () => openRoute(ROUTES.ASSIGNMENTS, {tab: period}),
-  });
+  const renderTile = name => {
+    const {icon, fill, routeName, tab} = TILES[name];
+    const count = counts[name];
+    return (
+      <MetricTile
+        key={name}
+        icon={icon}
+        fill={fill}
+        value={count === undefined ? undefined : formatCount(count)}
+        label={t(`home.metrics.${name}`, {count: count ?? 0})}
+        style={hasOverdueLoans && !isTablet && styles.halfWidthTile}
+        onPress={() => openRoute(routeName, {tab, filters: {siteId}})}
+      />
+    );
+  };
 
   return (
     <View style={[styles.row, isTablet && styles.tabletRow]}>
-      <MetricTile
-        icon="clock-alert-outline"
-        fill="overdue"
-        {...buildPeriodProps('overdue')}
-      />
-      <MetricTile
-        icon="clipboard-check-outline"
-        fill="primary"
-        {...buildPeriodProps('today')}
-      />
-      {isTablet && (
-        <MetricTile
-          icon="calendar-outline"
-          fill="teal"
-          {...buildPeriodProps('upcoming')}
-        />
-      )}
-      <MetricTile
-        icon="alert-outline"
-        fill="danger"
-        value={issueCount}
-        label={t('home.metrics.issues')}
-        onPress={() => openRoute(ROUTES.ISSUES)}
-      />
+      {names.map(renderTile)}
     </View>
   );
 };
@@ -53,6 +90,7 @@ const HomeMetrics = ({assignmentCounts}) => {
 export default HomeMetrics;
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 8},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   tabletRow: {gap: GAP},
+  halfWidthTile: {minWidth: '40%'},
 });

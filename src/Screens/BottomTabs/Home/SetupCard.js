@@ -11,17 +11,19 @@ import {useLookup} from '@providers/LookupProvider';
 import {useMembers} from '@utils/Hooks/useMembers';
 import {useToast} from '@providers/ToastProvider';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
+import {hasAssignees} from '@sync/queries/assignments';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 const HIDDEN_METADATA_KEY = 'isSetupHidden';
 
 /** A new Admin's first steps. Once they are all done, or the card is hidden, it does not return. */
-const SetupCard = ({hasAssets, hasAnyAssignee}) => {
+const SetupCard = ({hasAssets}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const {database} = useSyncEngine();
   const {showError} = useToast();
   const isVisible = useLocalQuery(getMetadata, HIDDEN_METADATA_KEY) === null;
+  const hasAnyAssignee = useLocalQuery(hasAssignees);
   const steps = [
     {
       name: 'site',
@@ -38,6 +40,7 @@ const SetupCard = ({hasAssets, hasAnyAssignee}) => {
       name: 'check',
       routeName: ROUTES.ASSIGNMENT_FORM,
       isDone: hasAnyAssignee,
+      isDisabled: !hasAssets,
     },
   ];
   const doneCount = steps.filter(step => step.isDone).length;
@@ -56,7 +59,7 @@ const SetupCard = ({hasAssets, hasAnyAssignee}) => {
     }
   }, [hideCard, isComplete, isVisible]);
 
-  if (isComplete || !isVisible) {
+  if (isComplete || !isVisible || hasAnyAssignee === undefined) {
     return null;
   }
   return (
@@ -64,7 +67,7 @@ const SetupCard = ({hasAssets, hasAnyAssignee}) => {
       title={t('home.setup.title')}
       caption={t('home.setup.progress', {doneCount, stepCount: steps.length})}
       action={hasAssets && {label: t('home.setup.hide'), onPress: hideCard}}>
-      {steps.map(({name, routeName, isDone}) => (
+      {steps.map(({name, routeName, isDone, isDisabled}) => (
         <ListRow
           key={name}
           leading={
@@ -74,12 +77,15 @@ const SetupCard = ({hasAssets, hasAnyAssignee}) => {
             />
           }
           title={t(`home.setup.steps.${name}`)}
+          subtitle={isDisabled && t('home.setup.needsAsset')}
           trailing={
             isDone ? (
               <AppText variant="secondary">{t('common.done')}</AppText>
             ) : undefined
           }
-          onPress={isDone ? undefined : () => openRoute(routeName)}
+          onPress={
+            isDone || isDisabled ? undefined : () => openRoute(routeName)
+          }
         />
       ))}
     </SectionCard>

@@ -6,8 +6,8 @@ import AssignmentDetail from './AssignmentDetail';
 import AssignmentsPane from './AssignmentsPane';
 
 /**
- * Takes the optional parameters `tab` (`overdue`, `today`, `upcoming` or `done`) and, for a
- * Supervisor, `scope` (`mine`, `everyone` or `unassigned`).
+ * Takes the optional parameters `filters`, `tab` (`overdue`, `today`, `upcoming` or `done`) and, for a
+ * Supervisor, `scope` (`mine`, `everyone` or `unassigned`). The last scope also has the tab `all`.
  */
 const Assignments = ({route}) => {
   const {t} = useTranslation();

@@ -1,5 +1,4 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@components/Buttons/IconButton';
 import LinkButton from '@components/Buttons/LinkButton';
@@ -12,6 +11,7 @@ import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import RoundButton from '@screens/MainStack/Rounds/RoundButton';
 import {buildAssigneeFilter} from '@sync/queries/assignments';
+import {useRouteFilters} from '@utils/Hooks/useRouteFilters';
 import InspectionList from './InspectionList';
 import OpenAssignmentList from './OpenAssignmentList';
 import ScopeChips from './ScopeChips';
@@ -46,7 +46,7 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
   const {params = {}} = useRoute();
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useRouteFilters();
 
   const scope = isSupervisor ? (params.scope ?? 'everyone') : 'mine';
   const scopeFilters = {
@@ -56,9 +56,15 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
   // Done has no search field, so a search left in another tab must not hide the overdue count there.
   const visibleFilters = params.tab === 'done' ? {} : filters;
   const counts = useAssignmentCounts({...visibleFilters, ...scopeFilters});
+  const tabs = [
+    ...(scopeFilters.isUnassigned ? ['all'] : []),
+    ...PERIODS,
+    'done',
+  ];
   // Until the user chooses a tab, the most urgent one that has assignments is shown.
-  const tab =
-    params.tab ?? PERIODS.find(period => counts?.[period] > 0) ?? 'today';
+  const tab = tabs.includes(params.tab)
+    ? params.tab
+    : (PERIODS.find(period => counts?.[period] > 0) ?? 'today');
   const setScope = newScope => setParams({scope: newScope});
 
   return (
@@ -71,7 +77,7 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
           <UnderlineTabs
             value={tab}
             onChange={newTab => setParams({tab: newTab})}
-            tabs={[...PERIODS, 'done'].map(value => ({
+            tabs={tabs.map(value => ({
               value,
               label: t(`assignmentList.tabs.${value}`),
               count: COUNTED_PERIODS.includes(value)
@@ -99,8 +105,8 @@ const AssignmentsPane = ({selectedId, onSelect}) => {
         />
       ) : (
         <OpenAssignmentList
-          period={tab}
-          count={counts?.[tab]}
+          period={tab === 'all' ? undefined : tab}
+          count={counts?.[tab === 'all' ? 'total' : tab]}
           scopeFilters={scopeFilters}
           filters={filters}
           onChangeFilters={setFilters}

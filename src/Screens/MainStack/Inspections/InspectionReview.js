@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
@@ -5,19 +6,22 @@ import SplitView from '@components/Layout/SplitView';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
+import {useLookup} from '@providers/LookupProvider';
 import InspectionDetail from './InspectionDetail';
 import InspectionListItem from './InspectionListItem';
 import {useReviewList} from './useReviewList';
 
 const ReviewPane = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
-  const list = useReviewList();
+  const siteId = useRoute().params?.siteId;
+  const site = useLookup('site').byId[siteId];
+  const list = useReviewList({siteId});
   return (
     <ScreenLayout
       header={
         <ScreenHeader
           title={t('routes.InspectionReview')}
-          subtitle={t('inspectionReview.subtitle')}
+          subtitle={site?.name ?? t('inspectionReview.subtitle')}
         />
       }>
       <PagedList

@@ -8,13 +8,20 @@ import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {ROUTES} from '@constants/routeNames';
 import {countOpenIssues} from '@sync/queries/issues';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useRouteFilters} from '@utils/Hooks/useRouteFilters';
 import IssueSearchList from './IssueSearchList';
 
 const IssueList = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [tab, setTab] = useState('open');
-  const openCount = useLocalQuery(countOpenIssues);
+  const [filters, setFilters] = useRouteFilters();
+  const {siteId} = filters;
+  const changeTab = newTab => {
+    setTab(newTab);
+    setFilters({siteId});
+  };
+  const openCount = useLocalQuery(countOpenIssues, {siteId});
   const tabs = [
     {value: 'open', label: t('issues.tabs.open'), count: openCount},
     {value: 'resolved', label: t('issues.tabs.resolved')},
@@ -33,12 +40,14 @@ const IssueList = ({selectedId, onSelect}) => {
               onPress={openReportForm}
             />
           }>
-          <UnderlineTabs tabs={tabs} value={tab} onChange={setTab} />
+          <UnderlineTabs tabs={tabs} value={tab} onChange={changeTab} />
         </ScreenHeader>
       }>
       <IssueSearchList
         key={tab}
         tab={tab}
+        filters={filters}
+        onChangeFilters={setFilters}
         selectedId={selectedId}
         onSelect={onSelect}
         onReport={openReportForm}

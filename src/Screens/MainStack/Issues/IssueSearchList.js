@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListIssuesInfiniteQuery} from '@api/issuesApi';
 import {SEVERITY_STYLES} from '@components/Badges/SeverityBadge';
@@ -58,9 +57,15 @@ const useIssueList = (tab, filters) => {
 };
 
 /** @param {'open' | 'resolved'} props.tab */
-const IssueSearchList = ({tab, selectedId, onSelect, onReport}) => {
+const IssueSearchList = ({
+  tab,
+  filters,
+  onChangeFilters,
+  selectedId,
+  onSelect,
+  onReport,
+}) => {
   const {t} = useTranslation();
-  const [filters, setFilters] = useState({});
   const groups = useFilterGroups(tab);
   const {list, count} = useIssueList(tab, filters);
   return (
@@ -69,7 +74,7 @@ const IssueSearchList = ({tab, selectedId, onSelect, onReport}) => {
       header={
         <FilterBar
           filters={filters}
-          onChange={setFilters}
+          onChange={onChangeFilters}
           groups={groups}
           searchLabel={t('issues.search')}
           countLabel={count ? t('issues.count', {count}) : ''}
@@ -77,7 +82,7 @@ const IssueSearchList = ({tab, selectedId, onSelect, onReport}) => {
       }
       emptyState={
         Object.values(filters).some(Boolean) ? (
-          <NoResults onClear={() => setFilters({})} />
+          <NoResults onClear={() => onChangeFilters({})} />
         ) : (
           <EmptyState
             icon="check-circle-outline"

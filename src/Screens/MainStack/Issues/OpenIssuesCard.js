@@ -28,10 +28,10 @@ const IssueRow = ({issue}) => {
   );
 };
 
-/** The most urgent open issues of the organisation. */
-const OpenIssuesCard = ({onSeeAll}) => {
+/** The most urgent open issues of the organisation, or of `siteId`. */
+const OpenIssuesCard = ({siteId, onSeeAll}) => {
   const {t} = useTranslation();
-  const issues = useLocalQuery(listOpenIssues, {}, MAX_ROW_COUNT);
+  const issues = useLocalQuery(listOpenIssues, {siteId}, MAX_ROW_COUNT);
   return (
     <SectionCard
       title={t('issues.open')}

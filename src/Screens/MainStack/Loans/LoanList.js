@@ -6,11 +6,11 @@ import FloatingButton from '@components/Buttons/FloatingButton';
 import LinkButton from '@components/Buttons/LinkButton';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
+import FilterBar from '@components/Lists/FilterBar';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
 import NoResults from '@components/States/NoResults';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
-import SearchField from '@components/TextInput/SearchField';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {countOpenLoanRequests, countOpenLoans} from '@sync/queries/loans';
@@ -19,7 +19,8 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import LoanListItem from './LoanListItem';
 import LoanRequestListItem from './Requests/LoanRequestListItem';
 import {LOAN_ROUTES} from './routeNames';
-import {useLoanList} from './useLoanList';
+import {useLoanFilterGroups} from './useLoanFilterGroups';
+import {selectCommonFilters, useLoanList} from './useLoanList';
 
 const ICONS_BY_TAB = {
   out: 'swap-horizontal',
@@ -28,20 +29,26 @@ const ICONS_BY_TAB = {
   returned: 'history',
 };
 
-/** Holds `{tab, setTab, search, setSearch}`, which outlive the list pane. */
+/** Holds `{tab, setTab, filters, setFilters}`, which outlive the list pane. */
 export const LoanFilterContext = createContext(null);
 
 const LoanList = ({selectedId, onSelect}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const {tab, setTab, search, setSearch} = useContext(LoanFilterContext);
+  const {tab, setTab, filters, setFilters} = useContext(LoanFilterContext);
   const nowMs = useCurrentMinute();
-  const list = useLoanList({tab, search, nowMs});
+  const list = useLoanList({tab, filters, nowMs});
+  const filterGroups = useLoanFilterGroups(tab);
+  const getTabFilters = name =>
+    name === tab ? filters : selectCommonFilters(filters);
   const countsByTab = {
-    out: useLocalQuery(countOpenLoans, {search}),
-    overdue: useLocalQuery(countOpenLoans, {search, dueBeforeMs: nowMs}),
-    requests: useLocalQuery(countOpenLoanRequests, {search}),
+    out: useLocalQuery(countOpenLoans, getTabFilters('out')),
+    overdue: useLocalQuery(countOpenLoans, {
+      ...getTabFilters('overdue'),
+      dueBeforeMs: nowMs,
+    }),
+    requests: useLocalQuery(countOpenLoanRequests, getTabFilters('requests')),
   };
   const tabs = Object.keys(ICONS_BY_TAB).map(value => ({
     value,
@@ -94,15 +101,16 @@ const LoanList = ({selectedId, onSelect}) => {
         list={list}
         hasFloatingButton
         header={
-          <SearchField
-            label={t('loans.search')}
-            value={search}
-            onChangeText={setSearch}
+          <FilterBar
+            filters={filters}
+            onChange={setFilters}
+            groups={filterGroups}
+            searchLabel={t('loans.search')}
           />
         }
         emptyState={
-          search ? (
-            <NoResults onClear={() => setSearch('')} />
+          Object.values(filters).some(Boolean) ? (
+            <NoResults onClear={() => setFilters({})} />
           ) : (
             <EmptyState
               icon={ICONS_BY_TAB[tab]}

@@ -9,16 +9,17 @@ import OpenLoanRow from './OpenLoanRow';
 const MAX_ROW_COUNT = 3;
 
 /** The most urgent open loans that the user may see. Renders nothing if there are none. */
-const LoansDueBackCard = () => {
+const LoansDueBackCard = ({siteId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const loans = useLocalQuery(listOpenLoans, {}, MAX_ROW_COUNT) ?? [];
+  const loans = useLocalQuery(listOpenLoans, {siteId}, MAX_ROW_COUNT) ?? [];
   return loans.length === 0 ? null : (
     <SectionCard
       title={t('loans.dueBackTitle')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => navigation.navigate(ROUTES.LOANS, {tab: 'out'}),
+        onPress: () =>
+          navigation.navigate(ROUTES.LOANS, {tab: 'out', filters: {siteId}}),
       }}>
       {loans.map(loan => (
         <OpenLoanRow

@@ -5,22 +5,27 @@ import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {prependLocalItems} from './prependLocalItems';
 import {useLoanRequestList} from './Requests/useLoanRequestList';
 
+/** Returns those of `filters` that apply to every tab. */
+export const selectCommonFilters = ({search, siteId}) => ({search, siteId});
+
 /**
  * The list of one tab of Loans. Open records come from the working set, and closed ones from the server.
  * @returns {import('@utils/Hooks/useLists').ListState}
  */
-export const useLoanList = ({tab, search, nowMs}) => {
+export const useLoanList = ({tab, filters, nowMs}) => {
+  const commonFilters = selectCommonFilters(filters);
   const openLoans = useLocalList(listOpenLoans, {
-    search,
+    ...filters,
     dueBeforeMs: tab === 'overdue' ? nowMs : undefined,
   });
-  const locallyReturnedLoans = useLocalQuery(listLocallyReturnedLoans, {
-    search,
-  });
-  const requests = useLoanRequestList({search}, {skip: tab !== 'requests'});
+  const locallyReturnedLoans = useLocalQuery(
+    listLocallyReturnedLoans,
+    commonFilters,
+  );
+  const requests = useLoanRequestList(filters, {skip: tab !== 'requests'});
   const returnedLoans = useServerList(
     useListLoansInfiniteQuery(
-      {search, status: 'returned'},
+      {...commonFilters, status: 'returned'},
       {skip: tab !== 'returned'},
     ),
   );

@@ -1,19 +1,15 @@
-import {useRoute} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useHasRole} from '@providers/AccountContext';
 import {getRegisterPage} from '@sync/queries/assetRegister';
 import {useCurrentMinute} from '@utils/Hooks/useCurrentMinute';
 import {usePaging} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useRouteFilters} from '@utils/Hooks/useRouteFilters';
 
-/**
- * The filters, order, rows and counts of the Assets screen.
- * The route's optional parameter `filters` replaces the current filters whenever it changes.
- */
+/** The filters, order, rows and counts of the Assets screen. */
 export const useRegister = () => {
   const hasHolders = useHasRole('supervisor');
-  const requestedFilters = useRoute().params?.filters;
-  const [filters, setFilters] = useState(requestedFilters ?? {});
+  const [filters, setFilters] = useRouteFilters();
   const [order, setOrder] = useState({sortKey: 'name', isDescending: false});
   const {limit, buildListState} = usePaging({...filters, ...order});
   const queryFilters = {...filters, hasHolders, nowMs: useCurrentMinute()};
@@ -22,12 +18,6 @@ export const useRegister = () => {
     {...queryFilters, ...order},
     limit,
   );
-
-  useEffect(() => {
-    if (requestedFilters) {
-      setFilters(requestedFilters);
-    }
-  }, [requestedFilters]);
 
   return {
     filters,

@@ -1,5 +1,6 @@
 import {useListLoanRequestsInfiniteQuery} from '@api/loansApi';
 import {isRequestOpen} from '@domain/loanRules';
+import {useSyncEngine} from '@providers/AccountContext';
 import {listOpenLoanRequests} from '@sync/queries/loans';
 import {useServerList} from '@utils/Hooks/useLists';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
@@ -7,14 +8,20 @@ import {prependLocalItems} from '../prependLocalItems';
 
 /**
  * The open requests from the working set, then the closed ones from the server.
- * @param {{search?: string, borrowerUserId?: string}} filters
+ * @param {{search?: string, borrowerUserId?: string, siteId?: string, isUndecided?: boolean}} filters
  * @returns {import('@utils/Hooks/useLists').ListState}
  */
-export const useLoanRequestList = (filters, queryOptions) => {
+export const useLoanRequestList = (filters, {skip} = {}) => {
+  const {synchroniseNow} = useSyncEngine();
   const openRequests = useLocalQuery(listOpenLoanRequests, filters);
   const serverList = useServerList(
-    useListLoanRequestsInfiniteQuery(filters, queryOptions),
+    useListLoanRequestsInfiniteQuery(filters, {
+      skip: skip || filters.isUndecided,
+    }),
   );
+  if (filters.isUndecided) {
+    return {items: openRequests, refreshItems: synchroniseNow};
+  }
   return prependLocalItems(openRequests, {
     ...serverList,
     items: serverList.items?.filter(item => !isRequestOpen(item)),
