@@ -1,9 +1,11 @@
 import {useContext, useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {HISTORY_TAG, serverApi} from '@api/serverApi';
+import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
 import {guardPresentations} from '@session/guardPresentations';
 import {createCertificatePrefetch} from '@sync/certificatePrefetch';
 import {createThumbnailPrefetch} from '@sync/thumbnailPrefetch';
+import {createTimer} from '@utils/createTimer';
 import {AccountContext} from './AccountContext';
 import LookupProvider from './LookupProvider';
 import {RuntimeContext} from './RuntimeContext';
@@ -44,13 +46,22 @@ const AccountProvider = ({user, children}) => {
   useEffect(() => {
     const {syncEngine} = account;
     const prefetchCertificates = createCertificatePrefetch(syncEngine);
-    const prefetchThumbnails = createThumbnailPrefetch(syncEngine);
-    return syncEngine.subscribeToPages(({hasMore}) => {
-      if (!hasMore) {
-        prefetchCertificates();
-        prefetchThumbnails();
+    const thumbnailTimer = createTimer(createThumbnailPrefetch(syncEngine));
+    // The first pull may have finished behind the lock screen.
+    thumbnailTimer.scheduleCall(BACKGROUND_WORK_DELAY_MS);
+    const unsubscribe = syncEngine.subscribeToPages(({hasMore}) => {
+      if (hasMore) {
+        return;
+      }
+      prefetchCertificates();
+      if (!thumbnailTimer.isPending()) {
+        thumbnailTimer.scheduleCall(BACKGROUND_WORK_DELAY_MS);
       }
     });
+    return () => {
+      unsubscribe();
+      thumbnailTimer.cancelCall();
+    };
   }, [account]);
 
   return (

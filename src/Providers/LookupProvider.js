@@ -1,6 +1,6 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {SCOPES_ENTITY} from '@sync/liveQuery';
-import {listRecords} from '@sync/queries/records';
+import {listRecordsByEntity} from '@sync/queries/records';
 import {useThrowInRender} from '@utils/Hooks/useThrowInRender';
 import {qualifyTemplateNames, qualifyUserNames} from '@utils/namesakes';
 import {useSyncEngine} from './AccountContext';
@@ -27,10 +27,13 @@ const buildLookup = list => ({
   byId: Object.fromEntries(list.map(record => [record.id, record])),
 });
 
-const loadLookup = async (database, entity) => [
-  entity,
-  buildLookup(await listRecords(database, entity)),
-];
+/** Resolves to the lookup of each entity. It uses one query, because the first screen waits for it. */
+const readLookups = async (database, entities) => {
+  const listsByEntity = await listRecordsByEntity(database, entities);
+  return Object.fromEntries(
+    entities.map(entity => [entity, buildLookup(listsByEntity[entity])]),
+  );
+};
 
 const useQualifiedLookups = ({team, template, user}) => ({
   template: useMemo(
@@ -51,16 +54,10 @@ const LookupProvider = ({children}) => {
   const throwInRender = useThrowInRender();
 
   useEffect(() => {
-    const storeLookups = entries =>
-      setStoredLookups(previous => ({
-        ...previous,
-        ...Object.fromEntries(entries),
-      }));
+    const storeLookups = newLookups =>
+      setStoredLookups(previous => ({...previous, ...newLookups}));
     const loadLookups = entities =>
-      Promise.all(entities.map(entity => loadLookup(database, entity))).then(
-        storeLookups,
-        throwInRender,
-      );
+      readLookups(database, entities).then(storeLookups, throwInRender);
     let lastLoad = loadLookups(LOOKUP_ENTITIES);
     const reloadLookups = changedEntities => {
       const entities = LOOKUP_ENTITIES.filter(

@@ -90,8 +90,11 @@ i18n.use(initReactI18next).init({
 });
 
 // Bundles are merged deeply, so each feature adds its own `errors`, `routes` and `outboxKinds`.
+// Without `skipCopy`, each launch would serialise and parse all of the text.
 BUNDLES.forEach(bundle =>
-  i18n.addResourceBundle('en', 'translation', bundle, true),
+  i18n.addResourceBundle('en', 'translation', bundle, true, false, {
+    skipCopy: true,
+  }),
 );
 
 export default i18n;

@@ -10,7 +10,7 @@ const listPhotoKeys = async database => {
      WHERE entity = 'asset' AND due_at_ms IS NOT NULL AND status != 'archived' ORDER BY due_at_ms LIMIT ?`,
     [MAX_PREFETCHED_ASSET_COUNT],
   );
-  return rows.map(row => row.key).filter(Boolean);
+  return [...new Set(rows.map(row => row.key).filter(Boolean))];
 };
 
 /** Returns a function that caches the thumbnails of the assets due soonest, one at a time. */

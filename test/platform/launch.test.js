@@ -8,7 +8,10 @@ import {
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Modal, Platform} from 'react-native';
 import {ROUTES} from '@constants/routeNames';
+import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
 import * as answerInputModule from '@screens/MainStack/Inspections/AnswerInput';
+import * as reminderPlanModule from '@screens/MainStack/Notifications/delivery/reminderPlan';
+import * as thumbnailPrefetchModule from '@sync/thumbnailPrefetch';
 import {SAMPLE_ID} from '../fakes/sampleApi';
 import {suspendPullAfterFirstPage} from './support/firstPull';
 
@@ -49,6 +52,9 @@ const {pressBack, dismissModals} = Platform.select({
   },
 });
 
+const advanceToBackgroundWork = () =>
+  act(() => jest.advanceTimersByTimeAsync(BACKGROUND_WORK_DELAY_MS));
+
 test('index.js registers the component that both native projects start', () => {
   expect(registeredName).toBe('Kitproof');
 });
@@ -80,6 +86,29 @@ test('assets open after the first page of the first pull, below its progress', a
 
   expect(screen.getByText('Circular saw')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 50});
+});
+
+test('reminders are planned only after the launch', async () => {
+  const planAlerts = jest.spyOn(reminderPlanModule, 'planReminderAlerts');
+  await launchPhoneApp({role: 'staff'});
+  expect(planAlerts).not.toHaveBeenCalled();
+
+  await advanceToBackgroundWork();
+
+  expect(planAlerts).toHaveBeenCalledTimes(1);
+});
+
+test('thumbnails are prefetched only after the launch', async () => {
+  const prefetchThumbnails = jest.fn();
+  jest
+    .spyOn(thumbnailPrefetchModule, 'createThumbnailPrefetch')
+    .mockReturnValueOnce(prefetchThumbnails);
+  await launchPhoneApp({role: 'staff'});
+  expect(prefetchThumbnails).not.toHaveBeenCalled();
+
+  await advanceToBackgroundWork();
+
+  expect(prefetchThumbnails).toHaveBeenCalledTimes(1);
 });
 
 test('going back from an answered check asks before leaving', async () => {

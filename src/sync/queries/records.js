@@ -48,6 +48,20 @@ export const listRecords = (database, entity) =>
     [entity],
   );
 
+/** Resolves to an object with the result of `listRecords` for each of `entities`. */
+export const listRecordsByEntity = async (database, entities) => {
+  const rows = await database.selectRows(
+    'SELECT entity, data FROM records WHERE entity IN (SELECT value FROM json_each(?)) ORDER BY sort_key, id',
+    [JSON.stringify(entities)],
+    entities,
+  );
+  const listsByEntity = Object.fromEntries(
+    entities.map(entity => [entity, []]),
+  );
+  rows.forEach(row => listsByEntity[row.entity].push(JSON.parse(row.data)));
+  return listsByEntity;
+};
+
 /**
  * Joins `[sql, ...parameters]` conditions with AND. A falsy condition is skipped.
  * @returns {{sql: string, parameters: unknown[]}}

@@ -1,3 +1,4 @@
+import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
 import {createRetryingJob} from '@sync/retryingJob';
 import {subscribeToClockOffset} from '@utils/clock';
 import {createTimer} from '@utils/createTimer';
@@ -25,6 +26,7 @@ export const startDelivery = ({
   const reminderJob = createRetryingJob(() =>
     Promise.all([scheduler.showMissedWarnings(), scheduler.refreshReminders()]),
   );
+  const firstPlanTimer = createTimer(reminderJob.startJob);
   const replanTimer = createTimer(reminderJob.runJob);
 
   const subscriptions = [
@@ -44,11 +46,12 @@ export const startDelivery = ({
     ),
   ];
   tokenJob.startJob();
-  reminderJob.startJob();
+  firstPlanTimer.scheduleCall(BACKGROUND_WORK_DELAY_MS);
 
   /** Leaves the scheduled reminders in place, as closing the app does. */
   const pauseDelivery = () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
+    firstPlanTimer.cancelCall();
     replanTimer.cancelCall();
     tokenJob.stopJob();
     reminderJob.stopJob();
