@@ -50,6 +50,21 @@ const registerAdmin = async apiUrl =>
     apiUrl,
   );
 
+/** Changes `TEMPORARY_PASSWORD` to `PASSWORD`, and returns the test user. */
+const replaceTemporaryPassword = async (email, apiUrl) => {
+  const {access} = await createApiClient(null, apiUrl)('POST /auth/login', {
+    email,
+    password: TEMPORARY_PASSWORD,
+  });
+  return buildTestUser(
+    await createApiClient(access, apiUrl)('POST /auth/password', {
+      currentPassword: TEMPORARY_PASSWORD,
+      newPassword: PASSWORD,
+    }),
+    apiUrl,
+  );
+};
+
 /** Returns a test user in the organisation of `admin` whose temporary password is already changed. */
 const createMember = async (
   admin,
@@ -62,20 +77,7 @@ const createMember = async (
     teamIds,
     temporaryPassword: TEMPORARY_PASSWORD,
   });
-  const {access} = await createApiClient(null, admin.apiUrl)(
-    'POST /auth/login',
-    {
-      email,
-      password: TEMPORARY_PASSWORD,
-    },
-  );
-  return buildTestUser(
-    await createApiClient(access, admin.apiUrl)('POST /auth/password', {
-      currentPassword: TEMPORARY_PASSWORD,
-      newPassword: PASSWORD,
-    }),
-    admin.apiUrl,
-  );
+  return replaceTemporaryPassword(email, admin.apiUrl);
 };
 
 const listRecords = async (user, path) =>
@@ -119,5 +121,6 @@ module.exports = {
   generateEmail,
   listRecords,
   registerAdmin,
+  replaceTemporaryPassword,
   uploadPhoto,
 };

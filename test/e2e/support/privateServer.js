@@ -21,6 +21,13 @@ const findFreePort = async () => {
   return port;
 };
 
+const buildUvicornCommand = port => [
+  'uvicorn',
+  'config.asgi:application',
+  `--port=${port}`,
+  '--log-level=warning',
+];
+
 /**
  * An API process with its own database, media and backups, for a test that destroys them.
  * `apiEnvironment` overrides variables for the API process only.
@@ -28,6 +35,7 @@ const findFreePort = async () => {
 const createPrivateServer = async ({
   databaseSuffix,
   apiEnvironment,
+  buildApiCommand = buildUvicornCommand,
   stdio = 'inherit',
 }) => {
   const apiPort = await findFreePort();
@@ -43,19 +51,11 @@ const createPrivateServer = async ({
     runProgram('poetry', [...POETRY_RUN, 'python', 'manage.py', ...command]);
 
   const startApi = async () => {
-    apiProcess = spawn(
-      'poetry',
-      [
-        ...POETRY_RUN,
-        'uvicorn',
-        'config.asgi:application',
-        '--port',
-        apiPort,
-        '--log-level',
-        'warning',
-      ],
-      {...options, env: {...options.env, ...apiEnvironment}, stdio},
-    );
+    apiProcess = spawn('poetry', [...POETRY_RUN, ...buildApiCommand(apiPort)], {
+      ...options,
+      env: {...options.env, ...apiEnvironment},
+      stdio,
+    });
     apiExit = once(apiProcess, 'exit');
     while (!(await fetch(`${apiUrl}/health`).catch(() => null))) {
       if (apiProcess.exitCode !== null) {
@@ -79,6 +79,7 @@ const createPrivateServer = async ({
 
   return {
     apiUrl,
+    databaseUrl: env.DATABASE_URL,
     startApi,
     stopApi,
     createBackup: () => runCommand('create_backup'),

@@ -37,22 +37,11 @@ const FAULTS = {
 export const FAULT_NAMES = Object.keys(FAULTS);
 
 /** The network between all devices and the server. */
-export const createFaultyNetwork = ({apiUrl, users}) => {
+export const createFaultyNetwork = apiUrl => {
   const expiredTokens = new Set();
   const pendingRequests = new Set();
 
   const fetchResponse = async ({method, url, params, data, accessToken}) => {
-    // Each user keeps one real session, because a sign-in costs the server a password hash.
-    if (url === '/auth/login') {
-      const {email} = JSON.parse(data);
-      return {
-        status: 200,
-        data: users.find(user => user.email === email).tokens,
-      };
-    }
-    if (url === '/auth/logout') {
-      return {status: 204};
-    }
     const requestUrl = axios.getUri({baseURL: apiUrl, url, params});
     // The server gives the same 401 for a malformed token as for an expired one.
     const token = expiredTokens.has(accessToken) ? 'expired' : accessToken;

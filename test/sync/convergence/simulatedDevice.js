@@ -1,5 +1,7 @@
+import initSqlJs from 'sql.js';
 import {createSessionManager} from '@session/sessionManager';
-import {DEFAULT_USER, openUserDatabase} from '../../fakes/database';
+import {createUserDatabase} from '@sync/userDatabase';
+import {createSqlJsDatabase} from '../../../dev/standIns/sqlJsDatabase';
 import {
   createFakeDevice,
   createFakePlatformServices,
@@ -10,11 +12,20 @@ const ONE_PIXEL_PNG = Buffer.from(
   'base64',
 );
 
+/** The connection outlives each launch, because exporting the database after every commit is slow. */
+const openConnection = () =>
+  createSqlJsDatabase({
+    sqlJsPromise: initSqlJs(),
+    readBytes: () => null,
+    assertWritable() {},
+    isPersistent: () => false,
+  }).openConnection();
+
 /** One launch of the app. It is killed when `remainingOperationCount` disk writes and network events are used up. */
-const createAppProcess = (storage, {sendRequest, onResponse}) => {
+const createAppProcess = ({storage, connection, sendRequest}) => {
   const services = createFakePlatformServices(storage);
-  const {credentialStore, database, files, network} = services;
-  const appProcess = {network, user: null, remainingOperationCount: Infinity};
+  const {credentialStore, files, network} = services;
+  const appProcess = {network, session: {}, remainingOperationCount: Infinity};
 
   /** In a killed process, the returned function never calls `operation` and never resolves. */
   const guardOperation =
@@ -34,31 +45,30 @@ const createAppProcess = (storage, {sendRequest, onResponse}) => {
   files.createUploadPart = async () => new Blob([ONE_PIXEL_PNG]);
   network.httpAdapter = guardOperation(async config => {
     const response = await sendRequest(config);
-    await guardOperation(onResponse)(response);
-    return response;
+    return guardOperation(() => response)();
   });
   services.database = {
-    ...database,
-    async openConnection(name) {
-      const {selectRows, executeBatch} = await database.openConnection(name);
-      return {selectRows, executeBatch: guardOperation(executeBatch)};
-    },
+    listDatabaseNames: async () => [],
+    openConnection: async () => ({
+      selectRows: connection.selectRows,
+      executeBatch: guardOperation(connection.executeBatch),
+    }),
   };
 
   appProcess.sessionManager = createSessionManager({
     apiUrl: 'http://server.test',
     platformServices: services,
-    onChange({user}) {
-      appProcess.user = user;
+    onChange(session) {
+      appProcess.session = session;
     },
   });
   return appProcess;
 };
 
 /** A device whose storage outlives each launch of the real session and sync modules. */
-export const createSimulatedDevice = faultyNetwork => {
+export const createSimulatedDevice = async faultyNetwork => {
   const storage = createFakeDevice();
-  const acknowledgedIds = new Set();
+  const connection = await openConnection();
   let outage = null;
   let faultNames = [];
   let appProcess = null;
@@ -77,10 +87,8 @@ export const createSimulatedDevice = faultyNetwork => {
   const sendRequest = config =>
     faultyNetwork.sendRequest(config, takeFaultName(config));
 
-  const onResponse = ({config, data}) => {
-    if (typeof config.data === 'string' && String(data).startsWith('{')) {
-      acknowledgedIds.add(JSON.parse(config.data).clientId);
-    }
+  const startProcess = () => {
+    appProcess = createAppProcess({storage, connection, sendRequest});
   };
 
   const killApp = () => {
@@ -90,18 +98,60 @@ export const createSimulatedDevice = faultyNetwork => {
 
   return {
     killApp,
-    getUser: () => appProcess.user,
+    selectRows: connection.selectRows,
+    getSession: () => appProcess.session,
+    /** Returns the user whose screens are shown, if any. */
+    getUser: () =>
+      appProcess.session.isLocked ? null : appProcess.session.user,
+    isShared: () => Boolean(appProcess.session.roster),
     getSessionManager: () => appProcess.sessionManager,
     getSyncEngine: () =>
       appProcess.sessionManager.getActiveAccount().syncEngine,
-    hasAcknowledgement: id => acknowledgedIds.has(id),
     emitForeground: () => appProcess.network.emitForeground(),
-    openDatabaseCopy: userId =>
-      openUserDatabase({...DEFAULT_USER, id: userId}, storage),
+
+    /** Returns the ids of the users who need no sign-in. */
+    listSignedInUserIds() {
+      const {roster, user} = appProcess.session;
+      const users = roster?.users.filter(({sessionId}) => sessionId) ?? [user];
+      return users.filter(Boolean).map(({id}) => id);
+    },
+
+    /** Returns the `{entity, id, record}` rows of `entities` that `user` would read on this device. */
+    async listReadableRecords(user, entities) {
+      const rows = await createUserDatabase(connection, {
+        userId: user.id,
+        getUser: () => user,
+      }).selectRows(
+        'SELECT entity, id, data FROM records WHERE entity IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(entities)],
+      );
+      return rows.map(({entity, id, data}) => ({
+        entity,
+        id,
+        record: JSON.parse(data),
+      }));
+    },
+
+    async getOutboxRow(id) {
+      const [row] = await connection.selectRows(
+        'SELECT state, is_applied, is_refusal_final FROM device_outbox WHERE id = ?',
+        [id],
+      );
+      return row;
+    },
 
     launchApp() {
-      appProcess = createAppProcess(storage, {sendRequest, onResponse});
+      startProcess();
       return appProcess.sessionManager.restoreSession();
+    },
+
+    /** The system ends the app, and starts a process without screens for the background task. */
+    runHeadlessTask() {
+      const {remainingOperationCount} = appProcess;
+      killApp();
+      startProcess();
+      appProcess.remainingOperationCount = remainingOperationCount;
+      return appProcess.sessionManager.synchroniseDevice();
     },
 
     /** `faults` apply to the next requests in order. Without arguments, the device is healthy. */

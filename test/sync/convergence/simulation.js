@@ -1,123 +1,156 @@
-import {AppError} from '@utils/AppError';
-import {createMember} from '../../e2e/support/api';
-import {createOrganisation} from '../organisation';
+import {listRecordsByIds} from '@sync/queries/records';
 import {DAY_MS} from '../support';
+import {DEVICE_ACTIONS, openSession, tryOpenSession} from './deviceActions';
 import {createFaultyNetwork} from './faultyNetwork';
+import {isActionAllowed, RECORD_ACTIONS} from './recordActions';
+import {signInAllUsers, synchroniseDevices} from './recovery';
+import {SERVER_ACTIONS} from './serverActions';
 import {createSimulatedDevice} from './simulatedDevice';
-import {USER_ACTIONS} from './userActions';
+import {
+  createAssets,
+  createServerLoan,
+  createSimulatedOrganisation,
+} from './simulatedOrganisation';
 
-/** A new organisation whose Admin, Supervisor and Staff user each start on their own device. */
-export const createSimulation = async apiUrl => {
-  const {admin, checklist, createAsset} = await createOrganisation(apiUrl);
-  const supervisor = await createMember(admin, {role: 'supervisor'});
-  const borrower = await createMember(admin, {role: 'staff'});
-  const users = [admin, supervisor, borrower];
-  const network = createFaultyNetwork({apiUrl, users});
-  const devices = users.map(() => createSimulatedDevice(network));
-  /** A submission is `{entry, device, userId, shownState}`. */
-  const state = {admin, users, devices, assets: [], submissions: []};
+/**
+ * @typedef {object} Submission
+ * @property {import('@sync/outboxStore').NewOutboxEntry} entry
+ * @property {object} device
+ * @property {string} userId
+ * @property {string} [shownState] the entry's state when its user stopped waiting
+ * @property {boolean} [awaitsReplay] it was sent or reported before a restore
+ */
 
-  const submitRecords = async (device, {action, assetIndexes, isFailure}) => {
+/**
+ * A new organisation with one shared device, on which every user has a PIN, and two personal devices.
+ * `countEvent(name)` is called for each action that had an effect, and for each kind of record.
+ */
+export const createSimulation = async (server, countEvent) => {
+  const network = createFaultyNetwork(server.apiUrl);
+  const state = {
+    ...(await createSimulatedOrganisation(server.apiUrl)),
+    server,
+    network,
+    devices: await Promise.all(
+      Array.from({length: 3}, () => createSimulatedDevice(network)),
+    ),
+    /** The ids of the server's records that no submission of the current schedule accounts for. */
+    earlierRecordIds: new Set(),
+  };
+  const {devices, users} = state;
+
+  const buildActionContext = async (device, step) => {
+    const sessionManager = device.getSessionManager();
     const syncEngine = device.getSyncEngine();
     const user = device.getUser();
-    const assets = assetIndexes.map(index => state.assets[index]);
-    const entries = await USER_ACTIONS[action]({
+    const assetIds = step.assetIndexes.map(index => state.assets[index].id);
+
+    const submitEntries = async (entries, options) => {
+      const {responses} = await syncEngine.outbox.submitEntries(
+        entries,
+        options,
+      );
+      const submissions = entries.map(entry => ({
+        entry,
+        device,
+        userId: user.id,
+      }));
+      state.submissions.push(...submissions);
+      entries.forEach(({kind}) => countEvent(`${step.action}: ${kind}`));
+      (await responses).forEach((response, index) => {
+        // A killed app shows the user nothing.
+        if (device.getSessionManager() === sessionManager) {
+          submissions[index].shownState = response.state;
+        }
+      });
+    };
+
+    return {
       syncEngine,
       user,
-      assets,
-      checklist,
-      borrower,
-      isFailure,
-    });
-    const {responses} = await syncEngine.outbox.submitEntries(entries, {
-      isRefusalFinal: action === 'lendAssets',
-    });
-    const submissions = entries.map(entry => ({
-      entry,
-      device,
-      userId: user.id,
-    }));
-    state.submissions.push(...submissions);
-    (await responses).forEach((response, index) => {
-      // A killed app shows the user nothing.
-      if (device.getUser() && device.getSyncEngine() === syncEngine) {
-        submissions[index].shownState = response.state;
-      }
-    });
+      submitEntries,
+      checklist: state.checklist,
+      isFailure: step.isFailure,
+      borrower: state.members[step.userIndex % state.members.length],
+      assets: await listRecordsByIds(syncEngine.database, 'asset', assetIds),
+      isInSchedule: ({assetId}) => state.assets.some(({id}) => id === assetId),
+    };
   };
 
-  const switchUser = async (device, user) => {
-    await device.getSessionManager().endSession();
-    try {
-      await device.getSessionManager().signInUser(user);
-    } catch (error) {
-      // After a network fault the device stays signed out.
-      if (!(error instanceof AppError)) {
-        throw error;
-      }
+  const performRecordAction = async (device, step) => {
+    const authors = users.filter(user => isActionAllowed(step.action, user));
+    if (device.isShared() || !device.getUser()) {
+      await tryOpenSession(device, authors[step.userIndex % authors.length]);
+    }
+    if (authors.some(({id}) => id === device.getUser()?.id)) {
+      await RECORD_ACTIONS[step.action](await buildActionContext(device, step));
     }
   };
 
-  const performAction = async (device, step) => {
-    if (step.action === 'switchUser' || !device.getUser()) {
-      await switchUser(device, users[step.userIndex]);
-    } else if (step.action === 'enterForeground') {
-      device.emitForeground();
-    } else {
-      await submitRecords(device, step);
+  const performDeviceAction = async (device, step) => {
+    countEvent(`${step.action}: ${device.isShared() ? 'shared' : 'personal'}`);
+    const user = users[step.userIndex % users.length];
+    await DEVICE_ACTIONS[step.action](device, user);
+  };
+
+  const runDeviceStep = async step => {
+    const device = devices[step.deviceIndex];
+    jest.setSystemTime(jest.getRealSystemTime() + step.clockSkewDays * DAY_MS);
+    device.setConditions(step);
+    const operations = [];
+    if (step.hasBackgroundRun) {
+      countEvent('simultaneous background run');
+      operations.push(device.getSessionManager().synchroniseDevice());
+    }
+    operations.push(
+      step.action in RECORD_ACTIONS
+        ? performRecordAction(device, step)
+        : performDeviceAction(device, step),
+    );
+    // The operations of a killed app never resolve, so only a rejection can end the wait.
+    await Promise.race([
+      Promise.all(operations).then(network.waitUntilIdle),
+      network.waitUntilIdle(),
+    ]);
+    if (step.operationsBeforeKill !== null) {
+      countEvent('kill');
+      device.killApp();
+      await device.launchApp();
+      await network.waitUntilIdle();
     }
   };
 
-  /** Ends every fault, and lets each device send and pull. A signed-out author does not sign in again. */
-  const synchroniseDevices = async () => {
-    for (const [index, device] of devices.entries()) {
-      device.setConditions();
-      if (!device.getUser()) {
-        await device.getSessionManager().signInUser(users[index]);
-      }
-      device.emitForeground();
-    }
-    await network.waitUntilIdle();
-  };
-
-  await Promise.all(devices.map(device => device.launchApp()));
+  for (const [index, device] of devices.entries()) {
+    await device.launchApp();
+    await openSession(device, users[index]);
+  }
+  await devices[0].getSessionManager().enableSharedMode();
+  await openSession(devices[0], state.admin);
+  await signInAllUsers(state);
 
   return {
     state,
     stopDevices: () => devices.forEach(device => device.killApp()),
 
     async startSchedule() {
-      state.assets = [await createAsset(), await createAsset()];
-      state.submissions = [];
-      await synchroniseDevices();
+      const assets = await createAssets(state);
+      Object.assign(state, {
+        assets,
+        /** @type {Submission[]} */
+        submissions: [],
+        hasEndedSession: false,
+        isRestored: false,
+      });
+      state.earlierRecordIds.add((await createServerLoan(state, assets[2])).id);
+      await synchroniseDevices(state);
     },
 
     async runStep(step) {
-      const device = devices[step.deviceIndex];
-      jest.setSystemTime(
-        jest.getRealSystemTime() + step.clockSkewDays * DAY_MS,
-      );
-      device.setConditions(step);
-      // The action of a killed app never resolves, so only its rejection can end the wait.
-      await Promise.race([
-        performAction(device, step).then(network.waitUntilIdle),
-        network.waitUntilIdle(),
-      ]);
-      if (step.hasPull && device.getUser()) {
-        device.getSyncEngine().pullChanges();
-        await network.waitUntilIdle();
+      if (!(step.action in SERVER_ACTIONS)) {
+        await runDeviceStep(step);
+      } else if (await SERVER_ACTIONS[step.action](state, step)) {
+        countEvent(step.action);
       }
-      if (step.operationsBeforeKill !== null) {
-        device.killApp();
-        await device.launchApp();
-        await network.waitUntilIdle();
-      }
-    },
-
-    async finishSchedule() {
-      await synchroniseDevices();
-      // The first round sends, and the second pulls what the other devices sent.
-      await synchroniseDevices();
     },
   };
 };
