@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 
 from kitproof.core.models import WriteCounter
 from kitproof.recognition.engine.shortlist import SHORTLIST_VECTOR_LENGTH, rank_vectors
-from kitproof.recognition.selectors import get_current_embeddings
+from kitproof.recognition.selectors import get_readable_embeddings
 
 MAX_CACHED_INDEX_COUNT = 8
 LOAD_BATCH_SIZE = 2000
@@ -39,7 +39,7 @@ class ShortlistIndex:
             self._rows = self._rows[~np.isin(self._rows["id"], list(embedding_ids))]
 
     def _load_new_rows(self) -> None:
-        embeddings = get_current_embeddings(self._organisation_id).filter(id__gt=self._last_loaded_id)
+        embeddings = get_readable_embeddings(self._organisation_id).filter(id__gt=self._last_loaded_id)
         values = embeddings.values_list("id", "shortlist_vector").iterator(LOAD_BATCH_SIZE)
         new_rows = np.fromiter(
             ((embedding_id, np.frombuffer(vector, np.int8)) for embedding_id, vector in values), ROW_DTYPE

@@ -7,13 +7,14 @@ from django.core.files.uploadedfile import UploadedFile
 from kitproof.accounts.models import User
 from kitproof.media.images import STORED_MAX_EDGE_PX, decode_upload
 from kitproof.recognition.codes import find_coded_assets
-from kitproof.recognition.engine.confidence import compute_confidence
-from kitproof.recognition.engine.features import PhotoFeatures, decode_features, extract_features
+from kitproof.recognition.engine.confidence import compute_confidences
+from kitproof.recognition.engine.encoding import decode_features
+from kitproof.recognition.engine.features import PhotoFeatures, extract_features
 from kitproof.recognition.engine.shortlist import SHORTLIST_ASSET_COUNT, build_shortlist_vector
 from kitproof.recognition.index import get_shortlist_index
 from kitproof.recognition.ranking import Candidate, rank_candidates
 from kitproof.recognition.relations import Relation, load_relations
-from kitproof.recognition.selectors import IS_MATCHABLE, get_current_embeddings
+from kitproof.recognition.selectors import IS_MATCHABLE, get_readable_embeddings
 
 MAX_CANDIDATE_COUNT = 3
 CODE_CONFIDENCE = 1.0
@@ -42,9 +43,10 @@ def match_appearance(user: User, query: PhotoFeatures, *, site_id: UUID | None) 
     nearest_ids = list_nearest_asset_ids(user.organisation_id, query)
     relations = load_relations(user, nearest_ids, site_id=site_id)
     references_by_asset_id = load_references(user.organisation_id, select_shortlist(nearest_ids, relations))
+    confidences = compute_confidences(query, references_by_asset_id.values())
     candidates = [
-        Candidate(asset_id, compute_confidence(query, references), relations[asset_id])
-        for asset_id, references in references_by_asset_id.items()
+        Candidate(asset_id, confidence, relations[asset_id])
+        for asset_id, confidence in zip(references_by_asset_id, confidences, strict=True)
     ]
     return rank_candidates(candidates)
 
@@ -69,7 +71,7 @@ def iterate_nearest_asset_ids(organisation_id: UUID, query: PhotoFeatures) -> It
     """Yield the asset of each matchable embedding, nearest first. The database decides what is matchable."""
     index = get_shortlist_index(organisation_id)
     ranked_ids = index.rank_embedding_ids(build_shortlist_vector(query))
-    embeddings = get_current_embeddings(organisation_id).annotate(is_matchable=IS_MATCHABLE).only("asset_id")
+    embeddings = get_readable_embeddings(organisation_id).annotate(is_matchable=IS_MATCHABLE).only("asset_id")
     for start in range(0, len(ranked_ids), LOOKUP_BATCH_SIZE):
         batch_ids = ranked_ids[start : start + LOOKUP_BATCH_SIZE]
         embeddings_by_id = embeddings.in_bulk(batch_ids)
@@ -81,7 +83,7 @@ def iterate_nearest_asset_ids(organisation_id: UUID, query: PhotoFeatures) -> It
 
 
 def load_references(organisation_id: UUID, asset_ids: set[UUID]) -> dict[UUID, list[PhotoFeatures]]:
-    embeddings = get_current_embeddings(organisation_id).filter(IS_MATCHABLE, asset_id__in=asset_ids)
+    embeddings = get_readable_embeddings(organisation_id).filter(IS_MATCHABLE, asset_id__in=asset_ids)
     references_by_asset_id = defaultdict(list)
     for asset_id, features in embeddings.values_list("asset_id", "features"):
         references_by_asset_id[asset_id].append(decode_features(bytes(features)))

@@ -3,8 +3,9 @@ from django.db import models
 from kitproof.assets.models import Asset
 from kitproof.media.models import Media
 
-# Increase it with any change to `engine` or its codebook that alters an embedding.
-EMBEDDING_VERSION = 1
+# Increase it with any change to `engine` or its codebook that alters an embedding. The engine must still
+# match the earlier versions. Version 2 added `Appearance`.
+EMBEDDING_VERSION = 2
 
 
 class ReferenceEmbedding(models.Model):

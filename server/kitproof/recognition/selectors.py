@@ -9,8 +9,9 @@ from kitproof.recognition.models import EMBEDDING_VERSION, ReferenceEmbedding
 IS_MATCHABLE = Q(asset__archived_at=None, asset__photo_keys__contains=[F("media_id")])
 
 
-def get_current_embeddings(organisation_id: UUID) -> QuerySet[ReferenceEmbedding]:
-    return ReferenceEmbedding.unscoped.filter(organisation_id=organisation_id, version=EMBEDDING_VERSION)
+def get_readable_embeddings(organisation_id: UUID) -> QuerySet[ReferenceEmbedding]:
+    """They include those of an earlier version, which match until they are replaced."""
+    return ReferenceEmbedding.unscoped.filter(organisation_id=organisation_id, version__lte=EMBEDDING_VERSION)
 
 
 def get_assets_lacking_embeddings() -> QuerySet[Asset]:

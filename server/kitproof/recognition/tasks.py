@@ -3,12 +3,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from kitproof.assets.models import Asset
 from kitproof.infrastructure.celery_tasks import enqueue_task, schedule_task
 from kitproof.media.models import Media
-from kitproof.recognition.models import EMBEDDING_VERSION, ReferenceEmbedding
+from kitproof.recognition.models import ReferenceEmbedding
 from kitproof.recognition.selectors import IS_MATCHABLE, get_assets_lacking_embeddings
 
 SWEEP_INTERVAL = timedelta(minutes=1)
@@ -36,7 +36,7 @@ def embed_missed_assets() -> None:
 
 @schedule_task(timedelta(hours=1))
 def delete_obsolete_embeddings() -> None:
-    ReferenceEmbedding.unscoped.filter(~IS_MATCHABLE | Q(version__lt=EMBEDDING_VERSION)).delete()
+    ReferenceEmbedding.unscoped.filter(~IS_MATCHABLE).delete()
 
 
 def enqueue_missing_embeddings(asset: Asset) -> None:

@@ -16,8 +16,12 @@ def normalise_vectors(vectors: Array) -> Array:
 
 
 def quantise_values(values: Array) -> NDArray[np.int8]:
-    """Map `values` from -1 to 1 onto 8-bit integers."""
-    return np.asarray(np.rint(values * INT8_SCALE), np.int8)
+    """Map `values` from -1 to 1 onto 8-bit integers. Values outside that range are clipped."""
+    return np.asarray(np.rint(values.clip(-1, 1) * INT8_SCALE), np.int8)
+
+
+def dequantise_values(values: NDArray[np.int8]) -> Array:
+    return values.astype(np.float32) / INT8_SCALE
 
 
 def compute_squared_distances(rows: Array, columns: Array) -> Array:
@@ -40,7 +44,16 @@ def build_smooth_histogram(
     return np.asarray(histogram.ravel() / histogram.sum())
 
 
-def find_bin_indices(colours: Array, shape: tuple[int, ...]) -> Array:
-    """Return the flat index of each colour, whose channels are from 0 to 1, in a histogram of `shape`."""
-    channel_indices = np.moveaxis((colours * shape).astype(int), -1, 0)
+def find_bin_indices(samples: Array, shape: tuple[int, ...]) -> Array:
+    """Return the flat index of each sample, whose channels are from 0 to 1, in a histogram of `shape`."""
+    channel_indices = np.moveaxis((samples * shape).astype(int), -1, 0)
     return np.asarray(np.ravel_multi_index(tuple(channel_indices), shape, mode="clip"))
+
+
+def build_unit_histogram(
+    samples: Array, weights: Array, shape: tuple[int, ...], *, sigma: float = 0.5, exponent: float = 0.5
+) -> Array:
+    """Return a unit vector, so that the dot product of two histograms is their similarity."""
+    bin_indices = find_bin_indices(samples, shape)
+    histogram = build_smooth_histogram(bin_indices, weights, shape=shape, sigmas=(sigma,) * len(shape))
+    return normalise_vectors(histogram**exponent)

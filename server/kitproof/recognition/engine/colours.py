@@ -1,23 +1,12 @@
 import numpy as np
 
-from kitproof.recognition.engine.arrays import (
-    Array,
-    build_smooth_histogram,
-    find_bin_indices,
-    normalise_vectors,
-)
+from kitproof.recognition.engine.arrays import Array, build_unit_histogram
 
 HISTOGRAM_SHAPE = (6, 24, 24)
-HISTOGRAM_SIGMAS = (0.6, 0.6, 0.6)
+HISTOGRAM_SIGMA = 0.6
 # A low exponent makes the presence of a colour count for more than its area, which the viewpoint changes.
 HISTOGRAM_EXPONENT = 0.2
-
-# Different items in one maker's colours reach this, so a higher similarity is no further evidence.
-MAX_COLOUR_SIMILARITY = 0.92
-# All colourless items have similar histograms.
 NEUTRAL_CHROMA_BINS = slice(9, 15)
-COLOURLESS_PENALTY = 0.1
-COLOURLESS_EXPONENT = 5
 
 WHITE_BALANCE_NORM_ORDER = 6
 # A full correction would also remove the colour of an item that fills the frame.
@@ -51,13 +40,12 @@ def convert_to_opponent_colours(pixels: Array, gains: Array) -> Array:
 
 
 def build_colour_histogram(colours: Array, weights: Array) -> Array:
-    """Return a unit vector, so that the dot product of two histograms is their similarity."""
-    bin_indices = find_bin_indices(colours, HISTOGRAM_SHAPE)
-    histogram = build_smooth_histogram(bin_indices, weights, shape=HISTOGRAM_SHAPE, sigmas=HISTOGRAM_SIGMAS)
-    return normalise_vectors(histogram**HISTOGRAM_EXPONENT)
+    return build_unit_histogram(
+        colours, weights, HISTOGRAM_SHAPE, sigma=HISTOGRAM_SIGMA, exponent=HISTOGRAM_EXPONENT
+    )
 
 
-def compare_colour_histograms(query_histogram: Array, reference_histogram: Array) -> float:
-    neutral_bins = query_histogram.reshape(HISTOGRAM_SHAPE)[:, NEUTRAL_CHROMA_BINS, NEUTRAL_CHROMA_BINS]
-    penalty = COLOURLESS_PENALTY * np.square(neutral_bins).sum() ** COLOURLESS_EXPONENT
-    return float(np.minimum(query_histogram @ reference_histogram, MAX_COLOUR_SIMILARITY) - penalty)
+def measure_neutral_fraction(histogram: Array) -> float:
+    """Return the part of `histogram`, from 0 to 1, that is black, grey or white."""
+    neutral_bins = histogram.reshape(HISTOGRAM_SHAPE)[:, NEUTRAL_CHROMA_BINS, NEUTRAL_CHROMA_BINS]
+    return float(np.square(neutral_bins).sum())

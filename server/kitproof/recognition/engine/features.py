@@ -1,12 +1,12 @@
-import math
 from dataclasses import dataclass, replace
-from io import BytesIO
+from functools import cached_property
 
 import cv2
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image
 
-from kitproof.recognition.engine.arrays import INT8_SCALE, Array, quantise_values
+from kitproof.recognition.engine.appearance import Appearance, describe_appearance
+from kitproof.recognition.engine.arrays import Array
 from kitproof.recognition.engine.codebook import load_codebook
 from kitproof.recognition.engine.colours import (
     build_colour_histogram,
@@ -15,11 +15,8 @@ from kitproof.recognition.engine.colours import (
 )
 from kitproof.recognition.engine.foreground import build_centre_weights, estimate_foreground
 from kitproof.recognition.engine.keypoints import Keypoints, detect_keypoints, sample_surrounding_pixels
-
-# Each stage works on the area of a square with this edge, whatever the photo's aspect ratio.
-KEYPOINT_EDGE_PX = 400
-COLOUR_EDGE_PX = 128
-MAX_ASPECT_RATIO = 2.5
+from kitproof.recognition.engine.mirroring import mirror_keypoints
+from kitproof.recognition.engine.sizes import COLOUR_EDGE_PX, KEYPOINT_EDGE_PX, resize_image
 
 # Fractions of the image's width and height.
 COLOUR_CENTRE_SIGMA = 0.2
@@ -28,6 +25,8 @@ KEYPOINT_CENTRE_SIGMA = 0.22
 KEYPOINT_WEIGHT_SIGMA_PX = 3
 # Of brightness and the two chroma coordinates, relative to a unit-length gradient descriptor.
 COLOUR_CHANNEL_WEIGHTS = np.array([0.4, 1.6, 1.6], np.float32)
+# Mirrored matching uses only this many keypoints, to bound its CPU time.
+PROMINENT_KEYPOINT_COUNT = 300
 
 
 @dataclass(frozen=True)
@@ -35,10 +34,20 @@ class PhotoFeatures:
     colour_histogram: Array
     # Each descriptor is a projected RootSIFT descriptor followed by the colours around the keypoint.
     keypoints: Keypoints
+    # None in an embedding of version 1.
+    appearance: Appearance | None
 
     @property
     def has_keypoints(self) -> bool:
         return len(self.keypoints.positions) > 0
+
+    @property
+    def prominent_keypoints(self) -> Keypoints:
+        return self.keypoints.select_most_prominent(PROMINENT_KEYPOINT_COUNT)
+
+    @cached_property
+    def mirrored_keypoints(self) -> Keypoints:
+        return mirror_keypoints(self.prominent_keypoints)
 
 
 def extract_features(image: Image.Image) -> PhotoFeatures:
@@ -50,12 +59,8 @@ def extract_features(image: Image.Image) -> PhotoFeatures:
     return PhotoFeatures(
         colour_histogram=build_colour_histogram(convert_to_opponent_colours(small_pixels, gains), weights),
         keypoints=describe_keypoints(image, foreground, gains),
+        appearance=describe_appearance(image, small_pixels, foreground),
     )
-
-
-def resize_image(image: Image.Image, edge_px: int) -> Image.Image:
-    stretch = math.sqrt(min(max(image.width / image.height, 1 / MAX_ASPECT_RATIO), MAX_ASPECT_RATIO))
-    return ImageOps.fit(image, (round(edge_px * stretch), round(edge_px / stretch)))
 
 
 def describe_keypoints(image: Image.Image, foreground: Array, gains: Array) -> Keypoints:
@@ -67,26 +72,3 @@ def describe_keypoints(image: Image.Image, foreground: Array, gains: Array) -> K
     colours = convert_to_opponent_colours(sample_surrounding_pixels(pixels, keypoints), gains)
     channels = np.unstack((colours - 0.5) * COLOUR_CHANNEL_WEIGHTS, axis=-1)
     return replace(keypoints, descriptors=np.hstack([gradients, *channels]))
-
-
-def encode_features(features: PhotoFeatures) -> bytes:
-    buffer = BytesIO()
-    keypoints = features.keypoints
-    np.savez(
-        buffer,
-        colour_histogram=features.colour_histogram.astype(np.float16),
-        positions=keypoints.positions,
-        axes=keypoints.axes,
-        weights=keypoints.weights,
-        descriptors=quantise_values(keypoints.descriptors),
-    )
-    return buffer.getvalue()
-
-
-def decode_features(content: bytes) -> PhotoFeatures:
-    with np.load(BytesIO(content)) as arrays:
-        descriptors = arrays["descriptors"].astype(np.float32) / INT8_SCALE
-        return PhotoFeatures(
-            colour_histogram=arrays["colour_histogram"].astype(np.float32),
-            keypoints=Keypoints(arrays["positions"], arrays["axes"], arrays["weights"], descriptors),
-        )

@@ -1,10 +1,9 @@
 from dataclasses import dataclass
-from functools import cached_property
 
 import cv2
 import numpy as np
 
-from kitproof.recognition.engine.arrays import Array, compute_squared_distances, normalise_vectors
+from kitproof.recognition.engine.arrays import Array, normalise_vectors
 
 MAX_KEYPOINT_COUNT = 700
 MIN_KEYPOINT_WEIGHT = 0.02
@@ -17,14 +16,13 @@ SIFT_EDGE_THRESHOLD = 15
 COLOUR_SAMPLE_OFFSETS = np.append(0, 2 * np.exp(2j * np.pi * np.arange(8) / 8))
 COLOUR_SAMPLE_SIGMA_PX = 2
 
-# Closer keypoints describe the same pixels.
-MIN_SELF_MATCH_DISTANCE_PX = 20
-UNMATCHED_DESCRIPTOR_DISTANCE = 2.0
-
 
 @dataclass(frozen=True)
 class Keypoints:
-    """Parallel arrays. Points and vectors are complex, x + iy, so multiplication rotates and scales."""
+    """Parallel arrays, most prominent first.
+
+    Points and vectors are complex, x + iy, so multiplication rotates and scales.
+    """
 
     positions: Array
     # A vector with the keypoint's size and orientation.
@@ -32,12 +30,10 @@ class Keypoints:
     weights: Array
     descriptors: Array
 
-    @cached_property
-    def nearest_own_distances(self) -> Array:
-        """The squared distance from each descriptor to the nearest one elsewhere in the same photo."""
-        distances = compute_squared_distances(self.descriptors, self.descriptors)
-        is_elsewhere = np.abs(self.positions - self.positions[:, None]) >= MIN_SELF_MATCH_DISTANCE_PX
-        return np.asarray(distances.min(axis=0, where=is_elsewhere, initial=UNMATCHED_DESCRIPTOR_DISTANCE))
+    def select_most_prominent(self, count: int) -> "Keypoints":
+        return Keypoints(
+            self.positions[:count], self.axes[:count], self.weights[:count], self.descriptors[:count]
+        )
 
 
 def detect_keypoints(pixels: Array, pixel_weights: Array) -> Keypoints:

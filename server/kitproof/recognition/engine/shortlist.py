@@ -27,7 +27,7 @@ VLAD_NORM = 3.0
 def build_shortlist_vector(features: PhotoFeatures) -> NDArray[np.int8]:
     colours = COLOUR_NORM * halve_histogram(features.colour_histogram)
     vlad = VLAD_NORM * aggregate_descriptors(features.keypoints)
-    return quantise_values(np.concatenate([colours, vlad]).clip(-1, 1))
+    return quantise_values(np.concatenate([colours, vlad]))
 
 
 def halve_histogram(histogram: Array) -> Array:
