@@ -15,7 +15,7 @@ from kitproof.recognition.engine.confidence import compute_confidence
 from kitproof.recognition.engine.features import PhotoFeatures, extract_features
 
 # Far below the confidence at which Identify lists an asset, because damage lowers it.
-MIN_RECOGNITION_CONFIDENCE = 0.34
+MIN_RECOGNITION_CONFIDENCE = 0.3
 
 
 class UnusablePhotoError(Exception):
