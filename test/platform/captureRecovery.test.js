@@ -78,6 +78,51 @@ test('a handover returns to its condition step', async () => {
   expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
 });
 
+test('a return reopens with its photo', async () => {
+  const launchOptions = {
+    ...ADMIN,
+    overrides: {returnedAt: null, photoKeys: []},
+  };
+  await launchPhoneApp(launchOptions);
+  await openRoute({name: ROUTES.RETURN_EQUIPMENT}, {id: SAMPLE_ID});
+  await pressButton('Take photo');
+
+  await restartBehindCamera(launchOptions);
+
+  expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+describe('an issue report', () => {
+  beforeEach(async () => {
+    await launchPhoneApp(ADMIN);
+    await openRoute(
+      {name: ROUTES.REPORT_ISSUE},
+      {assetId: SAMPLE_ID, description: 'Guard'},
+    );
+    fireEvent.changeText(screen.getByDisplayValue('Guard'), 'Guard is split');
+    await pressButton('Take photo');
+    await restartBehindCamera(ADMIN);
+  });
+
+  test('reopens with its photo', () => {
+    expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('reopens with its text', () => {
+    expect(screen.getByDisplayValue('Guard is split')).toBeOnTheScreen();
+  });
+});
+
+test('a photographed page returns to its document field', async () => {
+  await launchPhoneApp(ADMIN);
+  await openRoute({name: ROUTES.QUALIFICATION_FORM}, {userId: SAMPLE_ID});
+  await pressButton('Photograph a page');
+
+  await restartBehindCamera(ADMIN);
+
+  expect(screen.getByLabelText('Open document 1 of 1')).toBeOnTheScreen();
+});
+
 describe('a form without a draft', () => {
   beforeEach(async () => {
     await launchPhoneApp(ADMIN);
