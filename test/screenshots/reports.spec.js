@@ -79,6 +79,24 @@ test('API keys', async ({page, admin}) => {
   await captureScreen(page, 'api-key-revoke');
 });
 
+test('audit trail with effects and many changes', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await admin.sendRequest(`PATCH /assets/${asset.id}`, {
+    serial: 'SN-20417',
+    make: 'Hilti',
+    model: 'SC 70W',
+    location: 'Cage 2',
+  });
+  await admin.sendRequest(`POST /assets/${asset.id}/archive`, {});
+  await signInUser(page, admin);
+  await openLink(page, 'kitproof://audit');
+  await getText(page, 'and 1 more change').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'audit-effects');
+});
+
 test('audit trail', async ({page}) => {
   await signInDemoUser(page, 'supervisor');
   await openLink(page, 'kitproof://audit');

@@ -103,6 +103,7 @@ USER = EntityDeclaration(
         minimum_role=Role.SUPERVISOR,
         admin_only_actions=["data_exported", PAYLOADS_ERASED_ACTION],
         record_phrase="the account of {name}",
+        cause_phrases={"deactivated": "deactivated an account", "updated": "edited an account"},
         name_expression="name",
         action_phrases={
             "borrower_added": "added {name} as a borrower",

@@ -11,6 +11,7 @@ API_KEY = EntityDeclaration(
     model=ApiKey,
     audit=AuditRules(
         minimum_role=Role.ADMIN,
+        cascading_actions=["revoked"],
         record_phrase="the API key “{name}”",
         name_expression="name",
         action_phrases={"created": "made {record}", "report_exported": "exported a report for {record}"},

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Any
 
 from django.db.models import Q, Value
@@ -14,7 +15,7 @@ from kitproof.assets.models import (
     Schedule,
 )
 from kitproof.core.roles import Role
-from kitproof.documents.formatting import describe_score
+from kitproof.documents.formatting import describe_score, format_date
 from kitproof.entities.audit import AuditRules
 from kitproof.entities.audit_values import (
     AuditValue,
@@ -34,9 +35,31 @@ class CustomFieldsValue(AuditValue):
         return "; ".join(f"{field['label']}: {field['value']}" for field in value)
 
 
-class DefaultSchedulesValue(AuditValue):
+class DefaultSchedulesValue(ReferenceValue):
+    def list_ids(self, value: Any) -> list[str]:
+        return [row["templateId"] for row in value]
+
     def describe_value(self, value: Any, context: ValueContext) -> str:
-        return "; ".join(format_interval(row["intervalCount"], row["intervalUnit"]) for row in value)
+        return "; ".join(describe_default_schedule(row, context) for row in value)
+
+
+def describe_default_schedule(schedule: dict[str, Any], context: ValueContext) -> str:
+    interval = format_interval(schedule["intervalCount"], schedule["intervalUnit"])
+    suffix = " when in use" if schedule["isUseBased"] else ""
+    return f"{context.get_name(schedule['templateId'])}, {interval}{suffix}"
+
+
+class CertificateRequirementsValue(ReferenceValue):
+    def list_ids(self, value: Any) -> list[str]:
+        return [row["certificateTypeId"] for row in value]
+
+    def describe_value(self, value: Any, context: ValueContext) -> str:
+        return "; ".join(describe_certificate_requirement(row, context) for row in value)
+
+
+def describe_certificate_requirement(requirement: dict[str, str], context: ValueContext) -> str:
+    start_date = date.fromisoformat(requirement["requiredFrom"])
+    return f"{context.get_name(requirement['certificateTypeId'])} from {format_date(start_date)}"
 
 
 CATEGORY = EntityDeclaration(
@@ -44,6 +67,11 @@ CATEGORY = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
         record_phrase="the category {name}",
+        cause_phrases={
+            "merged": "merged two categories",
+            "requirements_changed": "changed the required certificates",
+            "updated": "edited a category",
+        },
         name_expression="name",
         action_phrases={
             "deleted": "deleted a category",
@@ -52,9 +80,11 @@ CATEGORY = EntityDeclaration(
         },
         values={
             "qualificationTypeIds": ReferenceValue("Accepted qualifications", "qualificationType"),
-            "certificateRequirements": LengthValue("Required certificates"),
+            "certificateRequirements": CertificateRequirementsValue(
+                "Required certificates", "certificateType"
+            ),
             "isStarter": None,
-            "schedules": DefaultSchedulesValue("Default checks"),
+            "schedules": DefaultSchedulesValue("Default checks", "template"),
         },
     ),
     export_sections={},
@@ -69,7 +99,24 @@ ASSET = EntityDeclaration(
         # The actor of these entries would reveal another user's loan, or where they were.
         private_actor_actions=["condition_changed", "moved", "moved_out", "status_changed"],
         secondary_actions=["checked", "meter_read"],
+        automatic_actions=[
+            "checked",
+            "condition_changed",
+            "meter_read",
+            "returned_to_service",
+            "status_changed",
+            "undeleted",
+        ],
+        cascading_actions=["archived", "marked_missing"],
         record_phrase="{asset}",
+        cause_phrases={
+            "archived": "archived the asset",
+            "created": "added the asset",
+            "deleted": "deleted the asset",
+            "marked_found": "marked the asset as found",
+            "restored": "restored the asset",
+            "updated": "edited the asset",
+        },
         name_expression=Concat("name", Value(" ("), "asset_tag", Value(")")),
         action_phrases={
             "checked": "updated the check dates of {asset}",
@@ -83,7 +130,7 @@ ASSET = EntityDeclaration(
             "returned_to_service": "returned {asset} to service",
             "state_exported": "exported {asset} as it stood at an earlier time",
             "status_changed": "changed the status of {asset}",
-            "undeleted": "sent a record that brought back the deleted asset {asset}",
+            "undeleted": "brought back the deleted asset {asset}",
         },
         values={
             "archiveReason": FormattedValue("Reason", lambda reason: ArchiveReason(reason).label),
@@ -127,7 +174,13 @@ SCHEDULE = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.STAFF,
         secondary_actions=["created", "meter_read", "reinspection_required", "renewed"],
+        automatic_actions=["meter_read", "reinspection_required", "renewed", "rescheduled"],
         record_phrase="the regular check of {asset}",
+        cause_phrases={
+            "added": "added a regular check",
+            "deleted": "removed a regular check",
+            "updated": "changed a regular check",
+        },
         action_phrases={
             "added": "added a regular check to {asset}",
             "created": "set up {record}",
@@ -158,6 +211,7 @@ MISSING_REPORT = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
         record_phrase="a report of missing equipment",
+        cause_phrases={"created": "reported missing equipment"},
         action_phrases={"created": "reported equipment that they could not find"},
         values={"assetIds": LengthValue("Assets")},
     ),

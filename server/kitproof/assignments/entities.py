@@ -21,7 +21,6 @@ class DueTimeValue(InstantValue):
 
 
 def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
-    """The actor did not choose to create a recurring assignment: it followed from their record."""
     return "recurred" if action == "created" and values.get("isRecurring") else action
 
 
@@ -36,11 +35,14 @@ ASSIGNMENT = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
         secondary_actions=["completed"],
+        automatic_actions=["completed", "updated"],
+        cascading_actions=["cancelled", "created", "reassigned", "rescheduled"],
         record_phrase="a check of {asset}",
+        cause_phrases={"rescheduled": "rescheduled a check"},
         action_phrases={
-            "completed": "completed the scheduled check of {asset}",
+            "completed": "marked the scheduled check of {asset} as done",
             "created": "scheduled {record}",
-            "recurred": "triggered the next regular check of {asset}",
+            "recurred": "scheduled the next regular check of {asset}",
             "released": "left {record} unfinished",
             "updated": "changed the scheduled check of {asset}",
         },

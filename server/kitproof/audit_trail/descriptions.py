@@ -6,13 +6,14 @@ from uuid import UUID
 
 from kitproof.accounts.models import Site, User
 from kitproof.audit_chain.models import AuditEntry
+from kitproof.audit_trail.causes import get_cause_phrase, load_causes
 from kitproof.audit_trail.changes import Change, list_changes
 from kitproof.audit_trail.names import load_names
 from kitproof.audit_trail.sentences import SYSTEM_ACTOR_NAME, build_sentence
 from kitproof.audit_trail.values import get_audit_value
 from kitproof.audit_trail.visibility import get_visible_actor_id, parse_visible_payload
 from kitproof.core.times import DEFAULT_TIME_ZONE
-from kitproof.entities.audit_values import REMOVED_NAME, ReferenceValue, ValueContext, convert_to_list
+from kitproof.entities.audit_values import ReferenceValue, ValueContext
 from kitproof.entities.declarations import get_audit_rules
 
 
@@ -23,6 +24,8 @@ class DescribedEntry:
     after: dict[str, Any] | None
     is_erased: bool
     time_zone: str
+    is_automatic: bool
+    # For an automatic entry, `actor_id` is the user who caused it, and `actor_name` is SYSTEM_ACTOR_NAME.
     actor_id: UUID | None
     actor_name: str
     sentence: str
@@ -34,8 +37,15 @@ def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntr
     payloads = [parse_visible_payload(entry.entity, entry.payload_content, reader) for entry in entries]
     names_by_id = load_names(reader.organisation_id, collect_ids(entries, payloads))
     time_zones = dict(Site.get_organisation_rows(reader.organisation_id).values_list("id", "time_zone"))
+    causes = load_causes(reader.organisation_id, entries)
     return [
-        describe_entry(entry, reader, payload, names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE))
+        describe_entry(
+            entry,
+            reader,
+            payload=payload,
+            cause=causes.get(entry),
+            context=ValueContext(names_by_id, time_zones.get(entry.site_id, DEFAULT_TIME_ZONE)),
+        )
         for entry, payload in zip(entries, payloads, strict=True)
     ]
 
@@ -57,31 +67,38 @@ def find_references(entity: str, payload: dict[str, Any]) -> Iterator[tuple[str,
         for key, value in values.items():
             audit_value = get_audit_value(entity, key)
             if value and isinstance(audit_value, ReferenceValue):
-                yield audit_value.entity_name, convert_to_list(value)
+                yield audit_value.entity_name, audit_value.list_ids(value)
 
 
 def describe_entry(
-    entry: Any, reader: User, payload: dict[str, Any], names_by_id: dict[str, str], time_zone: str
+    entry: Any, reader: User, *, payload: dict[str, Any], cause: AuditEntry | None, context: ValueContext
 ) -> DescribedEntry:
+    """`cause` is None unless `entry` is automatic."""
+    names_by_id = context.names_by_id
     values = payload["after"] or payload["before"] or {}
     actor_id = get_visible_actor_id(entry, reader)
-    actor_name = names_by_id.get(str(actor_id), REMOVED_NAME) if actor_id else SYSTEM_ACTOR_NAME
+    user_name = context.get_name(str(actor_id))
+    actor_name = user_name if actor_id and not cause else SYSTEM_ACTOR_NAME
     # A deleted row is named by its payload.
-    payload_name = values.get("name") or names_by_id.get(values.get("userId", ""), REMOVED_NAME)
+    payload_name = values.get("name") or context.get_name(values.get("userId", ""))
+    sentence = build_sentence(
+        entity=entry.entity,
+        phrase_key=get_audit_rules()[entry.entity].get_phrase_key(entry.action, values),
+        actor_name=actor_name,
+        name=names_by_id.get(str(entry.entity_id), payload_name),
+        asset_name=names_by_id.get(str(entry.asset_id), "an asset"),
+    )
+    if actor_id and cause:
+        sentence += f" after {user_name} {get_cause_phrase(cause, reader)}"
     return DescribedEntry(
         entry=entry,
         before=payload["before"],
         after=payload["after"],
         is_erased=entry.payload_content is None,
-        time_zone=time_zone,
+        time_zone=context.time_zone,
+        is_automatic=cause is not None,
         actor_id=actor_id,
         actor_name=actor_name,
-        sentence=build_sentence(
-            entity=entry.entity,
-            phrase_key=get_audit_rules()[entry.entity].get_phrase_key(entry.action, values),
-            actor_name=actor_name,
-            name=names_by_id.get(str(entry.entity_id), payload_name),
-            asset_name=names_by_id.get(str(entry.asset_id), "an asset"),
-        ),
-        changes=list_changes(entity=entry.entity, context=ValueContext(names_by_id, time_zone), **payload),
+        sentence=sentence,
+        changes=list_changes(entity=entry.entity, context=context, **payload),
     )

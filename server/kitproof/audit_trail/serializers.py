@@ -8,8 +8,8 @@ from kitproof.audit_trail.changes import Change
 
 class AuditChangeSerializer(CamelCaseSerializer):
     label = serializers.CharField()  # type: ignore[assignment]
-    before = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a created record.")
-    after = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a deleted record.")
+    before = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for an addition.")
+    after = serializers.CharField(allow_null=True, allow_blank=True, help_text="Null for a removal.")
 
     def to_representation(self, instance: Change) -> dict[str, str | None]:
         return instance._asdict()
@@ -22,6 +22,7 @@ class AuditEntrySerializer(CamelCaseSerializer):
     org_id = serializers.UUIDField(source="entry.organisation_id")
     sequence = serializers.IntegerField(source="entry.sequence")
     actor_id = serializers.UUIDField(allow_null=True)
+    is_automatic = serializers.BooleanField(help_text="Kitproof made the change. `actorId` only caused it.")
     entity = serializers.CharField(source="entry.entity")
     entity_id = serializers.UUIDField(source="entry.entity_id")
     action = serializers.CharField(source="entry.action")

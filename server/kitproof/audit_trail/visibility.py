@@ -18,11 +18,14 @@ def get_visible_audit_entries(reader: User) -> QuerySet[AuditEntry]:
     return entries.filter(build_visibility_filter(reader)).annotate(payload_content=F("payload__content"))
 
 
+def can_read_entity(reader: User, entity: str) -> bool:
+    minimum_role = get_audit_rules()[entity].minimum_role
+    return minimum_role is not None and reader.has_role(minimum_role)
+
+
 def build_visibility_filter(reader: User) -> Q:
     visible_rules = {
-        entity: rules
-        for entity, rules in get_audit_rules().items()
-        if rules.minimum_role and reader.has_role(rules.minimum_role)
+        entity: rules for entity, rules in get_audit_rules().items() if can_read_entity(reader, entity)
     }
     is_visible = Q(entity__in=list(visible_rules))
     for entity, rules in visible_rules.items():

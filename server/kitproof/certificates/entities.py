@@ -38,6 +38,7 @@ CERTIFICATE = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.STAFF,
         record_phrase="a certificate for {asset}",
+        cause_phrases={"created": "recorded a certificate", "voided": "voided a certificate"},
         action_phrases={"created": "recorded {record}"},
         values={
             "certificateTypeId": ReferenceValue("Type", "certificateType"),

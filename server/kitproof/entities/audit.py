@@ -23,11 +23,18 @@ class AuditRules:
     is_secondary: bool = False
     secondary_actions: Sequence[str] = ()
 
+    # Kitproof performs these actions. The entry's actor only caused them.
+    automatic_actions: Sequence[str] = ()
+    # A user can request these. They are automatic in a write whose first entry is about another entity.
+    cascading_actions: Sequence[str] = ()
+
     # Phrases may contain `{asset}` and `{name}`, which is the value of `name_expression`.
     record_phrase: str
     name_expression: str | Expression | None = None
     # These may also contain `{record}`. An action without a phrase is its own verb.
     action_phrases: Mapping[str, str] = field(default_factory=dict)
+    # By action. Completes "… after Sam Patel" in the automatic entries of a write that the action begins.
+    cause_phrases: Mapping[str, str] = field(default_factory=dict)
     # Returns the key in `action_phrases` for an action and the values of its payload.
     get_phrase_key: Callable[[str, Mapping[str, Any]], str] = lambda action, values: action
     # By payload key. None hides the value.

@@ -16,6 +16,9 @@ class ValueContext:
     names_by_id: Mapping[str, str]
     time_zone: str
 
+    def get_name(self, row_id: str) -> str:
+        return self.names_by_id.get(row_id, REMOVED_NAME)
+
 
 def convert_to_list(value: Any) -> list[Any]:
     return value if isinstance(value, list) else [value]
@@ -44,6 +47,15 @@ class AuditValue:
         """Return the parts of a changed value that are shown."""
         return before, after
 
+    def describe_difference(self, before: Any, after: Any) -> str:
+        """Say how two values differ for which `describe_value` returns the same text."""
+        if not isinstance(after, list):
+            return "changed"
+        added_count = sum(item not in before for item in after)
+        if added_count == 0:
+            return "reordered"
+        return f"{added_count:,} {'replaced' if len(after) == len(before) else 'added'}"
+
 
 @dataclass(frozen=True)
 class FormattedValue(AuditValue):
@@ -59,8 +71,11 @@ class ReferenceValue(AuditValue):
 
     entity_name: str
 
+    def list_ids(self, value: Any) -> list[str]:
+        return convert_to_list(value)
+
     def describe_value(self, value: Any, context: ValueContext) -> str:
-        return ", ".join(context.names_by_id.get(row_id, REMOVED_NAME) for row_id in convert_to_list(value))
+        return ", ".join(map(context.get_name, self.list_ids(value)))
 
 
 class ChoiceValue(AuditValue):

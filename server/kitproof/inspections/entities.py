@@ -50,6 +50,11 @@ INSPECTION = EntityDeclaration(
         minimum_role=Role.STAFF,
         supervisor_only_keys=POSITION_KEYS,
         record_phrase="a check of {asset}",
+        cause_phrases={
+            "reading_accepted": "accepted a meter reading",
+            "reviewed": "reviewed a check",
+            "submitted": "submitted a check",
+        },
         action_phrases={"reading_accepted": "accepted a meter reading of {asset}"},
         values={
             "accuracyM": MetresValue("Accuracy"),

@@ -25,6 +25,7 @@ TRANSFER = EntityDeclaration(
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
         record_phrase="a move of equipment",
+        cause_phrases={"created": "recorded a move"},
         action_phrases={"created": "recorded {record}"},
         values={"assetIds": LengthValue("Assets"), "origins": None},
     ),

@@ -23,6 +23,7 @@ ISSUE = EntityDeclaration(
         minimum_role=Role.STAFF,
         supervisor_only_keys=["jobSheetKeys", "repairCostPence"],
         record_phrase="an issue with {asset}",
+        cause_phrases={"created": "reported an issue", "resolved": "resolved an issue"},
         action_phrases={"created": "reported {record}"},
         values={
             "acknowledgedById": ReferenceValue("Acknowledged by", "user"),

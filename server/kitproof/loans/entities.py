@@ -65,11 +65,12 @@ LOAN_REQUEST = EntityDeclaration(
     model=LoanRequest,
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
+        cascading_actions=["cancelled", "fulfilled"],
         record_phrase="the request by {name} to borrow {asset}",
         name_expression="borrower_user__name",
         action_phrases={
             "booked": "booked {asset} for {name}",
-            "fulfilled": "completed the handover for {record}",
+            "fulfilled": "marked {record} as collected",
             "requested": "asked to borrow {asset}",
         },
         values={
@@ -101,11 +102,17 @@ LOAN = EntityDeclaration(
     model=Loan,
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
+        automatic_actions=["conflict_changed", "flagged"],
         record_phrase="the loan of {asset} to {name}",
+        cause_phrases={
+            "lent": "recorded a loan",
+            "settled": "settled a conflict",
+            "written_off": "wrote off a loan",
+        },
         name_expression="borrower_user__name",
         secondary_actions=["conflict_changed", "flagged"],
         action_phrases={
-            "conflict_changed": "sent a record that changed the conflict over {record}",
+            "conflict_changed": "updated the conflict over {record}",
             "lent": "recorded {record}",
             "returned": "recorded the return of {asset}, borrowed by {name}",
             "reviewed": "reviewed the return of {asset}, borrowed by {name}",
@@ -164,6 +171,7 @@ LOAN_RETURN = EntityDeclaration(
         minimum_role=Role.SUPERVISOR,
         is_secondary=True,
         record_phrase="the return of {asset}",
+        cause_phrases={"signed": "recorded a return"},
         action_phrases={"signed": "saved the signature for {record}"},
         values={
             "condition": ConditionValue("Condition"),

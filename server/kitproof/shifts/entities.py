@@ -24,6 +24,7 @@ SHIFT = EntityDeclaration(
     model=Shift,
     audit=AuditRules(
         minimum_role=Role.SUPERVISOR,
+        cascading_actions=["deleted"],
         record_phrase="a shift for {name}",
         name_expression="user__name",
         values={

@@ -8,6 +8,7 @@ from django.test.utils import CaptureQueriesContext
 from kitproof.accounts.tests.factories import SiteFactory, TeamFactory
 from kitproof.assets.tests.factories import create_asset
 from kitproof.audit_chain.models import AuditPayload
+from kitproof.audit_trail.tests.requests import list_entries
 from kitproof.checklists.tests.factories import build_item, create_template
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.loans.tests.factories import (
@@ -22,10 +23,6 @@ from tests.tenant import create_client
 
 # A UUID, an ISO time, a snake_case or camelCase name, JSON, or an id that was not resolved.
 TECHNICAL_TEXT_PATTERN = re.compile(r"[0-9a-f]{8}-|\dT\d|_|[a-z][A-Z]|[{\[]|no longer on record")
-
-
-def list_entries(client, **query):
-    return client.get("/audit-entries", {"pageSize": 200} | query).json()["results"]
 
 
 def test_update_has_a_sentence_and_named_values(tenant):
@@ -115,12 +112,14 @@ def test_staff_cannot_find_the_loans_of_a_colleague_by_actor(tenant):
     assert list_entries(create_client(tenant.create_user()), actorId=tenant.staff.id) == []
 
 
-def test_supervisor_sees_who_changed_the_status_of_an_asset(tenant):
+def test_supervisor_sees_who_caused_a_status_change(tenant):
     create_returned_loan(tenant)
 
     [entry] = list_entries(tenant.supervisor_client, entity="asset", actorId=tenant.staff.id)
 
-    assert entry["sentence"] == f"{tenant.staff.name} changed the status of Circular saw (PT-001)"
+    assert entry["sentence"] == (
+        f"Kitproof changed the status of Circular saw (PT-001) after {tenant.staff.name} recorded a return"
+    )
 
 
 @pytest.mark.parametrize(

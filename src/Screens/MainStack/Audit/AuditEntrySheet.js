@@ -7,23 +7,8 @@ import DetailRow from '@components/Cards/DetailRow';
 import SectionCard from '@components/Cards/SectionCard';
 import AppText from '@components/Text/AppText';
 import {useRecordOpener} from '@navigations/RouteTableContext';
-import {describeLatestValue, isReplacement} from './auditChanges';
+import {describeLatestValue, describePreviousValue} from './auditChanges';
 import AuditEntryFooter from './AuditEntryFooter';
-
-const ChangeRow = ({change}) => {
-  const {t} = useTranslation();
-  const value = describeLatestValue(change);
-  return (
-    <DetailRow
-      label={change.label}
-      value={
-        isReplacement(change)
-          ? t('audit.replacement', {before: change.before, after: value})
-          : value
-      }
-    />
-  );
-};
 
 const EntryDetails = ({entry}) => {
   const {t} = useTranslation();
@@ -37,7 +22,13 @@ const EntryDetails = ({entry}) => {
       {entry.changes.length > 0 && (
         <SectionCard>
           {entry.changes.map(change => (
-            <ChangeRow key={change.label} change={change} />
+            <DetailRow
+              key={change.label}
+              label={change.label}
+              value={
+                describePreviousValue(change) + describeLatestValue(change)
+              }
+            />
           ))}
         </SectionCard>
       )}
