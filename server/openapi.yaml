@@ -4868,7 +4868,7 @@ paths:
         name: kind
         schema:
           type: string
-          x-spec-enum-id: 0d5f47c8acd18b5a
+          x-spec-enum-id: 9b014f795f69dd04
           enum:
           - assignment
           - due_soon
@@ -4876,6 +4876,7 @@ paths:
           - issue
           - loan_due
           - overdue
+          - weekly_summary
       - name: pageSize
         required: false
         in: query
@@ -8405,11 +8406,11 @@ components:
         before:
           type: string
           nullable: true
-          description: Null for a created record.
+          description: Null for an addition.
         after:
           type: string
           nullable: true
-          description: Null for a deleted record.
+          description: Null for a removal.
       required:
       - after
       - before
@@ -8431,6 +8432,9 @@ components:
           type: string
           format: uuid
           nullable: true
+        isAutomatic:
+          type: boolean
+          description: Kitproof made the change. `actorId` only caused it.
         entity:
           type: string
         entityId:
@@ -8477,6 +8481,7 @@ components:
       - entityId
       - hash
       - id
+      - isAutomatic
       - isErased
       - orgId
       - sentence
@@ -10931,8 +10936,9 @@ components:
           - issue
           - loan_due
           - expiry
+          - weekly_summary
           type: string
-          x-spec-enum-id: 0d5f47c8acd18b5a
+          x-spec-enum-id: 9b014f795f69dd04
         isMuted:
           type: boolean
       required:
@@ -12393,8 +12399,9 @@ components:
           - issue
           - loan_due
           - expiry
+          - weekly_summary
           type: string
-          x-spec-enum-id: 0d5f47c8acd18b5a
+          x-spec-enum-id: 9b014f795f69dd04
           readOnly: true
         refEntity:
           type: string
@@ -12459,9 +12466,10 @@ components:
             - issue
             - loan_due
             - expiry
+            - weekly_summary
             type: string
-            x-spec-enum-id: 0d5f47c8acd18b5a
-          maxItems: 6
+            x-spec-enum-id: 9b014f795f69dd04
+          maxItems: 7
       required:
       - id
       - mutedKinds
@@ -12480,9 +12488,10 @@ components:
             - issue
             - loan_due
             - expiry
+            - weekly_summary
             type: string
-            x-spec-enum-id: 0d5f47c8acd18b5a
-          maxItems: 6
+            x-spec-enum-id: 9b014f795f69dd04
+          maxItems: 7
       required:
       - mutedKinds
     OneOffAssignment:
@@ -13648,6 +13657,14 @@ components:
           type: string
           format: uuid
           description: Limits the request to one record's notifications.
+        deduplicationKeys:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          description: Limits the request to the notifications with these keys. An
+            unknown key is ignored.
+          maxItems: 500
     ReadingAcceptanceRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place

@@ -66,6 +66,7 @@ INSTALLED_APPS = [
     "kitproof.audit_trail",
     "kitproof.reports",
     "kitproof.privacy",
+    "kitproof.weekly_summary",
     "kitproof.operations",
 ]
 

@@ -27,6 +27,7 @@ urlpatterns = [
     path("", include("kitproof.audit_trail.urls")),
     path("", include("kitproof.reports.urls")),
     path("", include("kitproof.privacy.urls")),
+    path("", include("kitproof.weekly_summary.urls")),
     path("", include("kitproof.operations.urls")),
 ]
 

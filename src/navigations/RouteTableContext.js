@@ -20,14 +20,14 @@ export const useOpenRoute = () => {
   );
 };
 
-/** Returns `getRecordOpener(entity, id)`: a function that opens the record, or undefined if no route shows it. */
+/** Returns `getRecordOpener(entity, id, params)`: a function that opens the record, or undefined if no route shows it. */
 export const useRecordOpener = () => {
   const routes = useRouteTable();
   const openRoute = useOpenRoute();
   return useCallback(
-    (entity, id) => {
+    (entity, id, params) => {
       const route = routes.find(candidate => candidate.entity === entity);
-      return route && (() => openRoute(route.name, {id}));
+      return route && (() => openRoute(route.name, {...params, id}));
     },
     [openRoute, routes],
   );

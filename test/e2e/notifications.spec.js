@@ -111,6 +111,44 @@ test('opening a listed notification clears the unread badge', async ({
   await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
+test('a notification that is opened offline is read on the server after reconnection', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  await createAssignment(admin, asset, {assigneeUserId: staff.id});
+  await signInUser(page, staff);
+  await pressButton(page, 'Notifications, 1 unread');
+  await setControls(page, {isAirplaneMode: true});
+  await page.getByRole('button', {name: /^New check: Circular saw/}).click();
+  await getButton(page, 'Start check').waitFor();
+
+  await setControls(page, {isAirplaneMode: false});
+
+  await expect
+    .poll(() => staff.sendRequest('GET /notifications?isUnread=true'))
+    .toMatchObject({results: []});
+});
+
+test('the notification of a reassigned check says that it has passed on', async ({
+  page,
+  admin,
+  staff,
+  asset,
+}) => {
+  const {id} = await createAssignment(admin, asset, {assigneeUserId: staff.id});
+  await admin.sendRequest(`PATCH /assignments/${id}`, {
+    assigneeUserId: admin.id,
+  });
+  await signInUser(page, staff);
+  await pressButton(page, 'Notifications');
+
+  await page.getByRole('button', {name: /^New check: Circular saw/}).click();
+
+  await expect(getText(page, 'Nothing for you to do')).toBeVisible();
+});
+
 test('turning a kind off in Settings cancels its scheduled reminder', async ({
   page,
   admin,

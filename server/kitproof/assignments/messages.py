@@ -71,7 +71,7 @@ def build_message(
         recipient_ids=recipient_ids,
         kind=message_type.kind,
         subject=assignment,
-        subject_count=len(group),
+        all_subjects=group,
         topic=build_topic(write, assignment, message_type.kind),
         title=title,
         body=body,

@@ -63,7 +63,7 @@ def build_message(
         recipient_ids=recipient_ids,
         kind=NotificationKind.EXPIRY,
         subject=records[0],
-        subject_count=len(records),
+        all_subjects=records,
         # A Supervisor who holds every one of `records` gets only the holder's message.
         topic=f"expiry:{today}:{len(records)}",
         title=title.capitalize(),

@@ -2,7 +2,7 @@ from kitproof.accounts.models import User
 from kitproof.entities.audit import AuditRules
 from kitproof.entities.declarations import EntityDeclaration
 from kitproof.entities.personal_data import ErasureRules, ExportSection, match_any_column
-from kitproof.notifications.models import Notification, NotificationSettings
+from kitproof.notifications.models import Notification, NotificationSettings, WeeklySummaryState
 from kitproof.writes.transaction import Write
 
 
@@ -12,6 +12,7 @@ def delete_notifications(write: Write, user: User) -> None:
 
 def delete_notification_settings(write: Write, user: User) -> None:
     write.delete_rows(list(NotificationSettings.get_visible_rows(user)))
+    WeeklySummaryState.objects.filter(user=user).delete()
 
 
 NOTIFICATION = EntityDeclaration(
@@ -36,7 +37,10 @@ NOTIFICATION_SETTINGS = EntityDeclaration(
     export_sections={
         "notificationSettings": ExportSection(
             model=NotificationSettings, build_filter=match_any_column("id"), ordering="id"
-        )
+        ),
+        "lastWeeklyEmail": ExportSection(
+            model=WeeklySummaryState, build_filter=match_any_column("user"), ordering="week_start"
+        ),
     },
     erasure=ErasureRules(apply_erasure=delete_notification_settings),
     retention=None,

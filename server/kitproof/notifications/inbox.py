@@ -22,10 +22,16 @@ def read_notification(*, actor: User, notification: Notification) -> Notificatio
         return write.reload_row(notification)
 
 
-def read_all_notifications(*, actor: User, ref_id: UUID | None = None) -> None:
+def read_all_notifications(
+    *, actor: User, ref_id: UUID | None = None, deduplication_keys: Sequence[str] | None = None
+) -> None:
     notifications = Notification.get_visible_rows(actor)
+    if ref_id:
+        notifications = notifications.filter(ref_id=ref_id)
+    if deduplication_keys is not None:
+        notifications = notifications.filter(deduplication_key__in=deduplication_keys)
     with begin_write(actor) as write:
-        mark_read(write, notifications.filter(ref_id=ref_id) if ref_id else notifications)
+        mark_read(write, notifications)
 
 
 def dismiss_notifications(write: Write, subject_ids: Sequence[UUID]) -> None:

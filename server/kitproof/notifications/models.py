@@ -17,6 +17,8 @@ class NotificationKind(models.TextChoices):
     ISSUE = "issue"
     LOAN_DUE = "loan_due"
     EXPIRY = "expiry"
+    # An e-mail without a `Notification`. The kind exists so that a user can mute it.
+    WEEKLY_SUMMARY = "weekly_summary"
 
 
 class Notification(TenantEntity):
@@ -63,6 +65,15 @@ class Notification(TenantEntity):
         return [get_user_audience(self.user_id)]
 
 
+class SummarySubjects(models.Model):
+    """The rows that a notification summarises. There can be thousands, so a pull must not load them."""
+
+    notification = models.OneToOneField(
+        Notification, models.CASCADE, primary_key=True, related_name="summary"
+    )
+    subject_ids = ArrayField(models.UUIDField())
+
+
 class NotificationSettings(TenantEntity):
     """Exists once a user has changed a setting. Its `id` is the user's."""
 
@@ -95,3 +106,10 @@ class PendingEmail(models.Model):
 
     notification = models.OneToOneField(Notification, models.CASCADE, primary_key=True, related_name="+")
     due_at = models.DateTimeField(db_index=True)
+
+
+class WeeklySummaryState(models.Model):
+    """The Monday of the last week whose summary was e-mailed to a user."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    week_start = models.DateField(null=True)

@@ -8,6 +8,8 @@ from kitproof.notifications.models import (
     NotificationSettings,
 )
 
+MAX_READ_KEY_COUNT = 500
+
 
 class NotificationSerializer(OutputSerializer):
     class Meta:
@@ -31,6 +33,12 @@ class NotificationSerializer(OutputSerializer):
 class ReadAllSerializer(CamelCaseSerializer):
     ref_id = serializers.UUIDField(
         required=False, help_text="Limits the request to one record's notifications."
+    )
+    deduplication_keys = serializers.ListField(
+        child=serializers.CharField(),
+        max_length=MAX_READ_KEY_COUNT,
+        required=False,
+        help_text="Limits the request to the notifications with these keys. An unknown key is ignored.",
     )
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from kitproof.accounts.models import User
 from kitproof.core.models import Entity
 from kitproof.notifications.digests import queue_emails
-from kitproof.notifications.models import Notification, NotificationKind
+from kitproof.notifications.models import Notification, NotificationKind, SummarySubjects
 from kitproof.notifications.push import push_notifications
 from kitproof.writes.transaction import Write
 
@@ -24,8 +24,8 @@ class Message:
     is_urgent: bool = False
     # True for a message that the recipients expect, such as tomorrow's daily check.
     is_routine: bool = False
-    # Above 1 for a summary of several rows, of which `subject` is the first.
-    subject_count: int = 1
+    # For a message that can summarise several rows: all of them, beginning with `subject`.
+    all_subjects: Sequence[Entity] = ()
 
     @property
     def is_emailed_if_unread(self) -> bool:
@@ -47,7 +47,7 @@ def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notifi
             kind=message.kind,
             ref_entity=message.subject.entity_name,
             ref_id=message.subject.pk,
-            ref_count=message.subject_count,
+            ref_count=len(message.all_subjects) or 1,
             title=message.title,
             body=message.body,
             is_urgent=message.is_urgent,
@@ -59,6 +59,7 @@ def send_notifications(write: Write, messages: Sequence[Message]) -> list[Notifi
     if not notifications:
         return []
     store_notifications(write, notifications)
+    store_summary_subjects(messages, notifications)
     push_notifications(write.organisation_id, notifications)
     emailed_keys = {message.deduplication_key for message in messages if message.is_emailed_if_unread}
     queue_emails([row for row in notifications if row.deduplication_key in emailed_keys])
@@ -114,3 +115,12 @@ def store_notifications(write: Write, notifications: Sequence[Notification]) -> 
             "isUrgent": first_row.is_urgent,
         }
         write.audit_action(first_row, "created", after=audit_values)
+
+
+def store_summary_subjects(messages: Sequence[Message], notifications: Sequence[Notification]) -> None:
+    ids_by_key = {message.deduplication_key: [row.pk for row in message.all_subjects] for message in messages}
+    SummarySubjects.objects.bulk_create(
+        SummarySubjects(notification=row, subject_ids=ids_by_key[row.deduplication_key])
+        for row in notifications
+        if row.ref_count > 1
+    )

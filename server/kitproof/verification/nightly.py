@@ -6,6 +6,7 @@ from django.utils import timezone
 from kitproof.accounts.models import Organisation
 from kitproof.accounts.selectors import get_admin_ids
 from kitproof.documents.formatting import describe_count
+from kitproof.notifications.inbox import dismiss_notifications
 from kitproof.notifications.models import NotificationKind
 from kitproof.notifications.services import Message, send_notifications
 from kitproof.verification.attestations import store_attestation_digests
@@ -21,7 +22,10 @@ logger = logging.getLogger(__name__)
 def run_nightly_verification(organisation_id: UUID) -> None:
     try:
         verification = verify_organisation(organisation_id)
-        if not (verification.is_chain_valid and verification.are_records_valid):
+        if verification.is_chain_valid and verification.are_records_valid:
+            with begin_system_write(organisation_id) as write:
+                dismiss_notifications(write, [organisation_id])
+        else:
             report_findings(organisation_id, verification)
         if verification.is_chain_valid:
             compact_long_histories(organisation_id)

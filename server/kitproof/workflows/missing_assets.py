@@ -82,7 +82,7 @@ def build_missing_message(report: MissingReport, assets: Sequence[Asset]) -> Mes
         recipient_ids=set(get_supervisor_ids(report.organisation_id)) - {report.author_id},
         kind=NotificationKind.ISSUE,
         subject=first_asset,
-        subject_count=len(assets),
+        all_subjects=assets,
         topic=f"missing:{report.id}",
         title=title,
         body=f"{names} could not be found.",

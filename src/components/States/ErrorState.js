@@ -1,3 +1,5 @@
+import {NavigationRouteContext} from '@react-navigation/native';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeError} from '@utils/describeError';
 import {useAnnouncement} from '@utils/Hooks/useAnnouncement';
@@ -18,14 +20,25 @@ const DEFAULT_STATE = {
   titleKey: 'states.failed',
   isRetryable: true,
 };
+// A notification can outlive its recipient's access to the record, as after a reassignment.
+const OUTDATED_NOTIFICATION_STATE = {
+  icon: 'bell-check-outline',
+  titleKey: 'notifications.outdated',
+  messageKey: 'notifications.outdatedHint',
+};
+
+const selectState = (error, route) =>
+  error.code === 'not_found' && route?.params?.isFromNotification
+    ? OUTDATED_NOTIFICATION_STATE
+    : (STATES_BY_CODE[error.code] ?? DEFAULT_STATE);
 
 /** The offline, access denied, not found and error states, chosen by `error.code`. */
 const ErrorState = ({error, onRetry}) => {
   const {t} = useTranslation();
-  const {icon, titleKey, isRetryable} =
-    STATES_BY_CODE[error.code] ?? DEFAULT_STATE;
+  const route = useContext(NavigationRouteContext);
+  const {icon, titleKey, messageKey, isRetryable} = selectState(error, route);
   const [retryRequest, isRetrying] = useAsyncAction(onRetry);
-  const message = describeError(error);
+  const message = messageKey ? t(messageKey) : describeError(error);
   useAnnouncement(`${t(titleKey)}. ${message}`);
 
   const retryAction = {

@@ -1,16 +1,25 @@
 import {countRows, getRecord, joinConditions} from './records';
 
+/** See notificationReads.js. */
+export const READ_MARKER_PREFIX = 'notificationRead:';
+
+const UNREAD_CONDITION = `data ->> 'readAt' IS NULL AND NOT EXISTS (
+  SELECT 1 FROM metadata WHERE key = '${READ_MARKER_PREFIX}' || (records.data ->> 'deduplicationKey')
+)`;
+
 const buildCondition = ({isUnread, refId}) =>
   joinConditions([
     ["entity = 'notification'"],
-    isUnread && ["data ->> 'readAt' IS NULL"],
+    isUnread && [UNREAD_CONDITION],
     refId && ["data ->> 'refId' = ?", refId],
   ]);
 
+/** Each notification also has `isUnread`, which accounts for its read marker. */
 export const listNotifications = (database, filters, limit) => {
   const {sql, parameters} = buildCondition(filters);
   return database.selectData(
-    `SELECT data FROM records WHERE ${sql} ORDER BY data ->> 'sentAt' DESC, id LIMIT ?`,
+    `SELECT json_set(data, '$.isUnread', json(iif(${UNREAD_CONDITION}, 'true', 'false'))) AS data
+     FROM records WHERE ${sql} ORDER BY records.data ->> 'sentAt' DESC, id LIMIT ?`,
     [...parameters, limit],
     ['notification'],
   );

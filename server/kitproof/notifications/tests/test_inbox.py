@@ -101,3 +101,12 @@ def test_notifications_are_deleted_after_30_days(tenant):
     scan_expired_notifications()
 
     assert get_notification_titles(tenant.staff_client) == ["29 days old"]
+
+
+def test_read_all_can_be_limited_to_deduplication_keys(tenant):
+    [opened] = send_message(tenant, title="Opened")
+    send_message(tenant, title="Unopened")
+
+    tenant.staff_client.post("/notifications/read-all", {"deduplicationKeys": [opened.deduplication_key]})
+
+    assert get_notification_titles(tenant.staff_client, isUnread="true") == ["Unopened"]

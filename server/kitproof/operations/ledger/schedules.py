@@ -31,7 +31,7 @@ def replay_schedule(write: Write, recorded: Schedule, restored: Schedule | None)
     asset = Asset.unscoped.filter(pk=recorded.asset_id).first()
     if asset is None:
         return None
-    if Team.unscoped.filter(pk__in=[recorded.team_id]).exists():
+    if recorded.team_id and Team.unscoped.filter(pk=recorded.team_id).exists():
         settings = replace(settings, team_id=recorded.team_id)
     plan = load_plans([asset])[asset]
     if stored := restored or find_equivalent_schedule(asset, recorded):

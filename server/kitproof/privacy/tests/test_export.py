@@ -32,6 +32,7 @@ def test_export_holds_each_kind_of_record(tenant):
     assert empty_sections == [
         "teams",
         "apiKeys",
+        "lastWeeklyEmail",
         "templateVersions",
         "inspectionReviews",
         "qualificationDocuments",

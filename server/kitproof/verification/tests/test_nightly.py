@@ -46,6 +46,16 @@ def test_admins_are_told_of_a_mismatch(issue):
     assert list_notifications() == [("admin", "Records do not match the audit trail")]
 
 
+def test_warning_is_dismissed_once_the_records_match_again(issue):
+    overwrite_row(issue, severity="low")
+    start_nightly_verifications()
+    overwrite_row(issue, severity="critical")
+
+    start_nightly_verifications()
+
+    assert Notification.unscoped.get(ref_entity="organisation").read_at is not None
+
+
 def test_admins_are_told_of_a_chain_shortened_since_the_last_run():
     start_nightly_verifications()
     shorten_chain(2)

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useReadNotificationsMutation} from '@api/notificationsApi';
 import StatusBadge from '@components/Badges/StatusBadge';
 import IconButton from '@components/Buttons/IconButton';
 import RecordCard from '@components/Cards/RecordCard';
@@ -10,6 +9,8 @@ import ScreenLayout from '@components/Layout/ScreenLayout';
 import PagedList from '@components/Lists/PagedList';
 import EmptyState from '@components/States/EmptyState';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
+import {useSyncEngine} from '@providers/AccountContext';
+import {markNotificationsRead} from '@sync/notificationReads';
 import {
   countUnreadNotifications,
   listNotifications,
@@ -25,7 +26,7 @@ const URGENT_ICON_PROPS = {icon: 'cancel', fill: 'danger'};
 
 const NotificationListItem = ({notification, onPress}) => {
   const {t} = useTranslation();
-  const {kind, title, body, isUrgent, sentAt, readAt} = notification;
+  const {kind, title, body, isUrgent, sentAt, isUnread} = notification;
   const iconProps = isUrgent
     ? URGENT_ICON_PROPS
     : NOTIFICATION_KIND_STYLES[kind];
@@ -36,7 +37,7 @@ const NotificationListItem = ({notification, onPress}) => {
       subtitle={body}
       canTruncateSubtitle={!isUrgent}
       badges={
-        !readAt && (
+        isUnread && (
           <StatusBadge
             fill={isUrgent ? 'danger' : 'primary'}
             icon="bell-outline"
@@ -45,7 +46,7 @@ const NotificationListItem = ({notification, onPress}) => {
         )
       }
       note={formatDateTime(sentAt)}
-      isDanger={isUrgent && !readAt}
+      isDanger={isUrgent && isUnread}
       onPress={onPress}
     />
   );
@@ -57,8 +58,8 @@ const NotificationList = () => {
   const list = useLocalList(listNotifications, {isUnread: tab === 'unread'});
   const unreadCount = useLocalQuery(countUnreadNotifications);
   const openNotification = useNotificationOpener();
-  const [readNotifications] = useReadNotificationsMutation();
-  const [markAllRead] = useAsyncAction(() => readNotifications().unwrap());
+  const {database} = useSyncEngine();
+  const [markAllRead] = useAsyncAction(() => markNotificationsRead(database));
 
   return (
     <ScreenLayout

@@ -6,6 +6,7 @@ import {
   useSessionManager,
 } from '@providers/RuntimeContext';
 import {selectIsShared} from '@redux/Slices/sessionSlice';
+import {startReadMarkerSender} from '@sync/notificationReads';
 import {startDelivery} from './delivery/startDelivery';
 import {useNotificationOpener} from './useNotificationOpener';
 
@@ -41,6 +42,8 @@ const NotificationReceiver = () => {
       }
     };
   }, [account, isShared, platformServices, sessionManager, store]);
+
+  useEffect(() => startReadMarkerSender(account), [account]);
 
   const handlePress = useEffectEvent(data => {
     if (data.userId === account.userId) {

@@ -7,6 +7,7 @@ import TextRow from '@components/Cards/TextRow';
 import SwitchRow from '@components/Forms/SwitchRow';
 import IconCircle from '@components/Icons/IconCircle';
 import {GAP} from '@constants/sizing';
+import {useHasRole} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {listMutedKinds} from '@sync/queries/notifications';
@@ -38,6 +39,10 @@ const NotificationSettingsCard = () => {
   const isPermissionDenied =
     useSystemSetting(systemNotifications.hasPermission) === false;
   const mutedKinds = useLocalQuery(listMutedKinds) ?? [];
+  const isSupervisor = useHasRole('supervisor');
+  const kinds = Object.keys(NOTIFICATION_KIND_STYLES).filter(
+    kind => isSupervisor || kind !== 'weekly_summary',
+  );
 
   return (
     <SectionCard title={t('routes.NotificationList')}>
@@ -53,7 +58,7 @@ const NotificationSettingsCard = () => {
           style={styles.banner}
         />
       )}
-      {Object.keys(NOTIFICATION_KIND_STYLES).map(kind => (
+      {kinds.map(kind => (
         <KindSwitch
           key={kind}
           kind={kind}

@@ -5,4 +5,5 @@ export const NOTIFICATION_KIND_STYLES = {
   issue: {icon: 'alert-outline', fill: 'danger'},
   loan_due: {icon: 'swap-horizontal', fill: 'teal'},
   expiry: {icon: 'file-certificate-outline', fill: 'purple'},
+  weekly_summary: {icon: 'email-outline', fill: 'primary'},
 };

@@ -1,0 +1,1 @@
+"""The weekly e-mail to Supervisors and Admins."""
