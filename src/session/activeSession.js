@@ -96,6 +96,9 @@ export const createActiveSession = ({accounts, files, onChange}) => {
     requestPassword,
     getLockStore: () => state.lockStore,
     getTemporaryPassword: () => state.temporaryPassword,
+    /** The database of a personal device's user, locked or not. Null when signed out or in shared mode. */
+    getPersonalDatabase: () =>
+      state.account && !isShared() ? state.account.syncEngine.database : null,
 
     getAccount() {
       if (!state.hasUnlocked) {

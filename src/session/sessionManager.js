@@ -78,6 +78,7 @@ export const createSessionManager = ({apiUrl, platformServices, onChange}) => {
     reportForeignDraft: accounts.deviceSync.reportForeignDraft,
     subscribeToSignOut: transitions.subscribeToSignOut,
     getActiveAccount: session.getAccount,
+    getPersonalDatabase: session.getPersonalDatabase,
     getTemporaryPassword: session.getTemporaryPassword,
     lockSession: session.lockSession,
     requestPassword: session.requestPassword,

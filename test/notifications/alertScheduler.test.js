@@ -1,4 +1,4 @@
-import {createAlertScheduler} from '@screens/MainStack/Notifications/delivery/alertScheduler';
+import {createAlertScheduler} from '@sync/alerts/alertScheduler';
 import {restoreClockState} from '@utils/clock';
 import {
   createDatabase,
@@ -30,7 +30,7 @@ const startScheduler = async assignments => {
     database,
     systemNotifications: system,
   });
-  await scheduler.refreshReminders();
+  await scheduler.updateAlerts();
   return {database, ...scheduler};
 };
 
@@ -57,14 +57,14 @@ test('a check has a reminder a day before it is due and another when it is due',
 });
 
 test('a reminder moves when the device clock is found to be an hour slow', async () => {
-  const {refreshReminders} = await startScheduler([{}]);
+  const {updateAlerts} = await startScheduler([{}]);
   restoreClockState({
     offsetMs: HOUR_MS,
     deviceTimeMs: Date.now(),
     serverTimeMs: Date.now() + HOUR_MS,
   });
 
-  await refreshReminders();
+  await updateAlerts();
 
   expect(system.listScheduled()).toMatchObject([
     {showAtMs: DUE_AT_MS - HOUR_MS},
@@ -116,10 +116,10 @@ test.each([
 );
 
 test('planning again schedules no duplicate', async () => {
-  const {refreshReminders} = await startScheduler([{}]);
+  const {updateAlerts} = await startScheduler([{}]);
   const scheduleNotification = jest.spyOn(system, 'scheduleNotification');
 
-  await refreshReminders();
+  await updateAlerts();
 
   expect(scheduleNotification).not.toHaveBeenCalled();
 });
@@ -131,27 +131,27 @@ test('a restart sets each alarm again, since a force-stop cancels alarms that st
   await createAlertScheduler({
     database,
     systemNotifications: system,
-  }).refreshReminders();
+  }).updateAlerts();
 
   expect(scheduleNotification).toHaveBeenCalledTimes(1);
 });
 
 test('the reminder of a check that is done is cancelled', async () => {
-  const {database, refreshReminders} = await startScheduler([{}]);
+  const {database, updateAlerts} = await startScheduler([{}]);
   await storeTombstone(database, 'assignment', 'check');
 
-  await refreshReminders();
+  await updateAlerts();
 
   expect(system.listScheduled()).toEqual([]);
 });
 
 test('the reminder of a muted kind is cancelled', async () => {
-  const {database, refreshReminders} = await startScheduler([{}]);
+  const {database, updateAlerts} = await startScheduler([{}]);
   await storeRecords(database, 'notificationSettings', [
     {id: USER.id, mutedKinds: ['overdue']},
   ]);
 
-  await refreshReminders();
+  await updateAlerts();
 
   expect(system.listScheduled()).toEqual([]);
 });
@@ -168,11 +168,11 @@ test('after a restart, a push does not repeat a reminder that fired locally', as
 });
 
 test('a push that precedes its local reminder replaces it', async () => {
-  const {showPush, refreshReminders} = await startScheduler([{}]);
+  const {showPush, updateAlerts} = await startScheduler([{}]);
   setClock(DUE_AT_MS - 60000);
 
   await showPush({notifications: [OVERDUE_PUSH]});
-  await refreshReminders();
+  await updateAlerts();
 
   setClock(DUE_AT_MS + HOUR_MS);
   expect(system.listDisplayed()).toHaveLength(1);
@@ -190,9 +190,9 @@ test('the reminders of a previous user are cancelled', async () => {
 });
 
 test('nothing is scheduled after the alerts are cleared', async () => {
-  const {clearAlerts, refreshReminders} = await startScheduler([{}]);
+  const {clearAlerts, updateAlerts} = await startScheduler([{}]);
 
-  await Promise.all([clearAlerts(), refreshReminders()]);
+  await Promise.all([clearAlerts(), updateAlerts()]);
 
   expect(system.listScheduled()).toEqual([]);
 });
@@ -212,7 +212,7 @@ describe('a pulled notification', () => {
 
   const pullNotification = async (scheduler, notification) => {
     await storeRecords(scheduler.database, 'notification', [notification]);
-    await scheduler.showMissedWarnings();
+    await scheduler.updateAlerts();
   };
 
   test('is shown if it is a warning whose push was missed', async () => {

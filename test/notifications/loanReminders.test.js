@@ -1,4 +1,4 @@
-import {planReminderAlerts} from '@screens/MainStack/Notifications/delivery/reminderPlan';
+import {planReminderAlerts} from '@sync/alerts/reminderPlan';
 import {
   ASSET,
   createDatabase,

@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {startDelivery} from '@screens/MainStack/Notifications/delivery/startDelivery';
+import {startDelivery} from '@screens/MainStack/Notifications/startDelivery';
 import {createListenerSet} from '@utils/createListenerSet';
 import {createPushService} from '../../src/platform/pushService';
 import {createDatabase} from '../assignments/support';

@@ -10,7 +10,7 @@ import {DeviceEventEmitter, Modal, Platform} from 'react-native';
 import {ROUTES} from '@constants/routeNames';
 import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
 import * as answerInputModule from '@screens/MainStack/Inspections/AnswerInput';
-import * as reminderPlanModule from '@screens/MainStack/Notifications/delivery/reminderPlan';
+import * as reminderPlanModule from '@sync/alerts/reminderPlan';
 import * as thumbnailPrefetchModule from '@sync/thumbnailPrefetch';
 import {SAMPLE_ID} from '../fakes/sampleApi';
 import {suspendPullAfterFirstPage} from './support/firstPull';

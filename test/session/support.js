@@ -136,6 +136,7 @@ export const createEnvironment = () => {
   const launchApp = async ({
     sensorStatus = 'available',
     alterServices,
+    createAppRuntime = createRuntime,
   } = {}) => {
     stopApp();
     const platformServices = createFakePlatformServices(device);
@@ -144,7 +145,10 @@ export const createEnvironment = () => {
       status: sensorStatus,
     });
     alterServices?.(platformServices);
-    runtime = createRuntime({apiUrl: 'http://server.test', platformServices});
+    runtime = createAppRuntime({
+      apiUrl: 'http://server.test',
+      platformServices,
+    });
     const {sessionManager, store} = runtime;
     await sessionManager.restoreSession();
     return {

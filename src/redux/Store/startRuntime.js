@@ -1,3 +1,4 @@
+import {createAlertScheduler} from '@sync/alerts/alertScheduler';
 import {startUnsentFailureReminders} from '@sync/unsentFailureReminders';
 import {createRuntime} from './createRuntime';
 
@@ -7,14 +8,27 @@ import {createRuntime} from './createRuntime';
  */
 export const startRuntime = ({apiUrl, platformServices}) => {
   const runtime = createRuntime({apiUrl, platformServices});
-  const {deviceSync, synchroniseDevice} = runtime.sessionManager;
-  const updateReminders = startUnsentFailureReminders({
+  const {deviceSync, getPersonalDatabase, synchroniseDevice} =
+    runtime.sessionManager;
+  const updateFailureReminders = startUnsentFailureReminders({
     deviceSync,
     platformServices,
   });
+
+  const updateUserAlerts = async () => {
+    const database = getPersonalDatabase();
+    if (database) {
+      const {systemNotifications} = platformServices;
+      await createAlertScheduler({
+        database,
+        systemNotifications,
+      }).updateAlerts();
+    }
+  };
+
   // The system may suspend the process as soon as the task has settled.
   platformServices.backgroundTask.registerTask(() =>
-    synchroniseDevice().finally(updateReminders),
+    synchroniseDevice().finally(updateFailureReminders).then(updateUserAlerts),
   );
   return runtime;
 };

@@ -7,7 +7,7 @@ import {
 } from '@providers/RuntimeContext';
 import {selectIsShared} from '@redux/Slices/sessionSlice';
 import {startReadMarkerSender} from '@sync/notificationReads';
-import {startDelivery} from './delivery/startDelivery';
+import {startDelivery} from './startDelivery';
 import {useNotificationOpener} from './useNotificationOpener';
 
 /**

@@ -1,13 +1,13 @@
 import {Mutex} from 'async-mutex';
-import {NO_ENTITIES} from '@sync/localDatabase';
-import {buildMetadataStatement, getMetadata} from '@sync/metadata';
+import {cancelUserNotifications} from '@utils/cancelUserNotifications';
+import {getClockOffset, getCurrentTime} from '@utils/clock';
+import {NO_ENTITIES} from '../localDatabase';
+import {buildMetadataStatement, getMetadata} from '../metadata';
 import {
   listMutedKinds,
   listUnreadUrgentNotifications,
-} from '@sync/queries/notifications';
-import {getRecord} from '@sync/queries/records';
-import {cancelUserNotifications} from '@utils/cancelUserNotifications';
-import {getClockOffset, getCurrentTime} from '@utils/clock';
+} from '../queries/notifications';
+import {getRecord} from '../queries/records';
 import {buildAlerts} from './alerts';
 import {planReminderAlerts} from './reminderPlan';
 
@@ -147,8 +147,12 @@ export const createAlertScheduler = ({database, systemNotifications}) => {
   };
 
   return {
-    showMissedWarnings: () => runExclusive(showMissedWarnings),
-    refreshReminders: () => runExclusive(refreshReminders),
+    /** Makes the system's notifications match the database. */
+    updateAlerts: () =>
+      Promise.all([
+        runExclusive(showMissedWarnings),
+        runExclusive(refreshReminders),
+      ]),
     showPush: ({notifications}) => runExclusive(() => showPush(notifications)),
 
     /** Removes every user's notifications. Nothing is shown or scheduled afterwards. */

@@ -1,10 +1,10 @@
 /** A reminder's `deduplicationKey` equals that of the server's notification for the same event. */
 import {isAssignmentUndated} from '@domain/assignmentState';
-import {buildAssigneeFilter, listAssignments} from '@sync/queries/assignments';
-import {listUpcomingLoans} from '@sync/queries/loans';
-import {listRecordsByIds} from '@sync/queries/records';
 import i18n from '@translations/i18n';
 import {formatDate, formatTime} from '@utils/dates';
+import {buildAssigneeFilter, listAssignments} from '../queries/assignments';
+import {listUpcomingLoans} from '../queries/loans';
+import {listRecordsByIds} from '../queries/records';
 
 const MAX_PLANNED_RECORD_COUNT = 500;
 

@@ -1,8 +1,8 @@
 import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
+import {createAlertScheduler} from '@sync/alerts/alertScheduler';
 import {createRetryingJob} from '@sync/retryingJob';
 import {subscribeToClockOffset} from '@utils/clock';
 import {createTimer} from '@utils/createTimer';
-import {createAlertScheduler} from './alertScheduler';
 
 const PUSH_TOKEN_URL = '/me/push-token';
 // A pull commits page by page, and one plan after the burst is enough.
@@ -23,9 +23,7 @@ export const startDelivery = ({
       data: {token: await tokenPromise},
     }),
   );
-  const reminderJob = createRetryingJob(() =>
-    Promise.all([scheduler.showMissedWarnings(), scheduler.refreshReminders()]),
-  );
+  const reminderJob = createRetryingJob(scheduler.updateAlerts);
   const firstPlanTimer = createTimer(reminderJob.startJob);
   const replanTimer = createTimer(reminderJob.runJob);
 

@@ -1,5 +1,5 @@
-import {listMutedKinds} from '@sync/queries/notifications';
-import {REMINDER_DELAYS_MINUTES} from '@sync/unsentFailureReminders';
+import {listMutedKinds} from '../queries/notifications';
+import {REMINDER_DELAYS_MINUTES} from '../unsentFailureReminders';
 import {buildAlerts} from './alerts';
 import {listReminders} from './reminders';
 
