@@ -41,7 +41,7 @@ const buildPeriodExpression = async (database, nowMs = getCurrentTime()) => {
     dayEndsBySiteId[id] = dayEndsByTimeZone[timeZone];
   }
   const latestDayEndMs = Math.max(nowMs, ...Object.values(dayEndsByTimeZone));
-  // It spares most rows the lookup of their site.
+  // A row that is due by `earliestDayEndMs` needs no lookup of its site.
   const earliestDayEndMs = Math.min(
     latestDayEndMs,
     ...Object.values(dayEndsByTimeZone),

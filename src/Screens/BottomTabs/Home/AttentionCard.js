@@ -90,6 +90,7 @@ const AttentionCard = ({siteId}) => {
     ...['overdue', 'today'].map(tab => ({
       name: `own.${tab}`,
       icon: 'clipboard-account-outline',
+      subtitle: siteId && t('siteFilter.all'),
       count: ownCounts?.[tab],
       onPress: () =>
         openRoute(ROUTES.ASSIGNMENTS, {scope: 'mine', tab, filters: {}}),
@@ -98,11 +99,12 @@ const AttentionCard = ({siteId}) => {
 
   return rows.length === 0 ? null : (
     <SectionCard title={t('home.attention.title')}>
-      {rows.map(({name, icon, count, onPress}) => (
+      {rows.map(({name, icon, subtitle, count, onPress}) => (
         <ListRow
           key={name}
           leading={<IconCircle icon={icon} />}
           title={t(`home.attention.${name}`, {count})}
+          subtitle={subtitle}
           onPress={onPress}
         />
       ))}

@@ -88,5 +88,10 @@ const WeeklyInspectionsCard = ({inspections, scope, onOpenRecords}) => {
 export default WeeklyInspectionsCard;
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 24,
+    marginVertical: -10,
+  },
 });
