@@ -1,3 +1,4 @@
+import {getRegisterPage} from '@sync/queries/assetRegister';
 import {
   countAssets,
   countAssetsByReadiness,
@@ -9,7 +10,7 @@ import {
   listAssignments,
 } from '@sync/queries/assignments';
 import {listOpenLoans} from '@sync/queries/loans';
-import {getRecord} from '@sync/queries/records';
+import {getRecord, listRecordsByEntity} from '@sync/queries/records';
 import {openUserDatabase} from '../fakes/database';
 
 const ASSIGNEE = {userId: 'sam', teamIds: ['crew']};
@@ -22,7 +23,7 @@ const listTableSteps = async runQuery => {
     steps.push(
       ...(await database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters)),
     );
-    return [{}];
+    return [{entity: 'site', data: '{}'}];
   };
   await runQuery({selectRows: explainQuery, selectData: explainQuery});
   return steps
@@ -35,6 +36,21 @@ test.each([
     'one record',
     database => getRecord(database, 'asset', 'saw'),
     ['(entity=? AND id=?)'],
+  ],
+  [
+    'the lookups',
+    database => listRecordsByEntity(database, ['site', 'user']),
+    ['(entity=?)'],
+  ],
+  [
+    'a sorted page of the register',
+    database =>
+      getRegisterPage(database, {sortKey: 'certificate', nowMs: 0}, 30),
+    [
+      'COVERING INDEX records_by_name',
+      'COVERING INDEX records_by_name',
+      '(entity=? AND id=?)',
+    ],
   ],
   [
     'a page of assets',

@@ -105,6 +105,17 @@ const countMatches = async (database, filters, searchConditions) => {
   return {counts, matchingIds};
 };
 
+const listPageAssets = async (database, ids, hasHolders) => {
+  const rows = await database.selectRows(
+    `SELECT data, ${hasHolders ? buildHolderSql("data ->> 'name'") : 'NULL'} AS holderName
+     FROM json_each(?) AS page CROSS JOIN records ON entity = 'asset' AND records.id = page.value
+     ORDER BY page.key`,
+    [JSON.stringify(ids)],
+    ENTITIES,
+  );
+  return rows.map(({data, holderName}) => ({...JSON.parse(data), holderName}));
+};
+
 /**
  * Resolves to `{assets, counts: {total, blocked, check_required, ready, onLoan}}`.
  * Each asset has `holderName`, which may be null.
@@ -130,19 +141,14 @@ export const getRegisterPage = async (database, filters, limit) => {
     sql =>
       `${matchingIds ? '+' : ''}(${sql}) ${isDescending ? 'DESC' : 'ASC'} NULLS LAST`,
   );
+  // The ids are sorted first, so that only the page's records and holders are read.
   const rows = await database.selectRows(
-    `SELECT data, ${hasHolders ? buildHolderSql("data ->> 'name'") : 'NULL'} AS holderName
-     FROM records WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ?`,
+    `SELECT id FROM records WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ?`,
     [...condition.parameters, ...order.parameters, limit],
     ENTITIES,
   );
-  return {
-    assets: rows.map(({data, holderName}) => ({
-      ...JSON.parse(data),
-      holderName,
-    })),
-    counts,
-  };
+  const pageIds = rows.map(row => row.id);
+  return {assets: await listPageAssets(database, pageIds, hasHolders), counts};
 };
 
 /** Returns the id of every match, in name order. */

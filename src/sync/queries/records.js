@@ -51,7 +51,9 @@ export const listRecords = (database, entity) =>
 /** Resolves to an object with the result of `listRecords` for each of `entities`. */
 export const listRecordsByEntity = async (database, entities) => {
   const rows = await database.selectRows(
-    'SELECT entity, data FROM records WHERE entity IN (SELECT value FROM json_each(?)) ORDER BY sort_key, id',
+    `SELECT entity, data FROM json_each(?) AS selection
+     CROSS JOIN records ON entity = selection.value
+     ORDER BY sort_key, records.id`,
     [JSON.stringify(entities)],
     entities,
   );
