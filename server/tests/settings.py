@@ -21,6 +21,7 @@ os.environ.update(
 
 from config.settings import *  # noqa: E402, F403
 
+DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}  # noqa: F405
 SECURE_SSL_REDIRECT = False
 # The factories submit an inspection at the instant of its start.
 MIN_SECONDS_PER_PASSED_ITEM = 0

@@ -48,7 +48,7 @@ TABLES_CHANGED_BY_RESTORE = {
 def target_database():
     name = f"{connection.settings_dict['NAME']}_{uuid4().hex[:8]}"
     with connection.cursor() as cursor:
-        cursor.execute(f'CREATE DATABASE "{name}"')
+        cursor.execute(f'CREATE DATABASE "{name}" ENCODING UTF8 TEMPLATE template0')
     with psycopg.connect(
         **connection.get_connection_params() | {"dbname": name}, autocommit=True
     ) as database:

@@ -33,7 +33,9 @@ def create_database(*, should_reset: bool) -> None:
         if not maintenance_connection.execute(
             "SELECT 1 FROM pg_database WHERE datname = %s", [name]
         ).fetchone():
-            maintenance_connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            maintenance_connection.execute(
+                sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE template0").format(sql.Identifier(name))
+            )
 
 
 def check_redis() -> None:
