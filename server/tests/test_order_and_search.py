@@ -3,6 +3,7 @@ import pytest
 from kitproof.accounts.tests.factories import create_borrower
 from kitproof.assets.tests.factories import create_asset, create_category
 from kitproof.checklists.tests.factories import create_template
+from kitproof.loans.tests.factories import create_loan, create_returned_loan
 from tests.rule_cases import parametrize_rule_cases
 
 NAMES_IN_ORDER = ["Lab 2", "lab 10", "Łódź", "Luton"]
@@ -36,6 +37,33 @@ def test_asset_search(tenant, case):
     results = tenant.staff_client.get("/assets", {"search": case["search"]}).json()["results"]
 
     assert bool(results) == case["expectedIsMatch"]
+
+
+@pytest.fixture
+def saw_loan(tenant):
+    borrower = tenant.create_user(name="Siân Price")
+    return create_loan(tenant, create_asset(tenant, name="Saw"), borrower_user=borrower)
+
+
+def search_asset_names(client, search):
+    return [asset["name"] for asset in client.get("/assets", {"search": search}).json()["results"]]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_names"), [("sian", ["Saw"]), ("price saw", ["Saw"]), ("price ladder", [])]
+)
+def test_supervisor_finds_an_asset_by_its_borrower(tenant, saw_loan, search, expected_names):
+    assert search_asset_names(tenant.supervisor_client, search) == expected_names
+
+
+def test_staff_cannot_find_an_asset_by_its_borrower(tenant, saw_loan):
+    assert search_asset_names(tenant.staff_client, "sian") == []
+
+
+def test_returned_asset_is_not_found_by_its_borrower(tenant, saw_loan):
+    create_returned_loan(tenant, saw_loan)
+
+    assert search_asset_names(tenant.supervisor_client, "sian") == []
 
 
 @pytest.mark.parametrize(

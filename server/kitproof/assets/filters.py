@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Func, Q, QuerySet
 from django.utils import timezone
 from django_filters import rest_framework as filters
 
@@ -24,7 +24,8 @@ class AssetFilterSet(CamelCaseFilterSet):
     search = filters.CharFilter(
         method="filter_by_words",
         max_length=MAX_NAME_LENGTH,
-        help_text="Every word must occur in the name, tag, serial number, category, make, model or location.",
+        help_text="Every word must occur in the name, tag, serial number, category, make, model or location. "
+        "For Supervisors and Admins, `GET /assets` also searches the borrower's name.",
     )
 
     def filter_by_barcode(self, assets: QuerySet[Asset], name: str, barcode: str) -> QuerySet[Asset]:
@@ -37,7 +38,10 @@ class AssetFilterSet(CamelCaseFilterSet):
         return assets.filter(build_readiness_filter(readiness, at=timezone.now()))
 
     def filter_by_words(self, assets: QuerySet[Asset], name: str, text: str) -> QuerySet[Asset]:
-        return assets.filter(*(Q(search_text__contains=word) for word in split_search_words(text)))
+        return assets.filter(*map(self.build_word_filter, split_search_words(text)))
+
+    def build_word_filter(self, word: Func) -> Q:
+        return Q(search_text__contains=word)
 
 
 class MultiAssetRecordFilterSet(CamelCaseFilterSet):

@@ -1,15 +1,31 @@
 from typing import Any
 
-from django.db.models import Q, QuerySet
+from django.db.models import Func, Q, QuerySet
 from django.db.models.lookups import Contains
 from django_filters import rest_framework as filters
 
 from kitproof.accounts.models import User
 from kitproof.api.filters import CamelCaseFilterSet, select_ids
+from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.text_keys import build_search_text, split_search_words
-from kitproof.loans.models import LoanRequestStatus, LoanStatus
+from kitproof.loans.models import Loan, LoanRequestStatus, LoanStatus
+
+
+class RegisterFilterSet(AssetFilterSet):
+    """Also searches the name of an asset's borrower, except for Staff, who must not learn it."""
+
+    def build_word_filter(self, word: Func) -> Q:
+        user = self.request.user
+        if not user.is_supervisor:
+            return super().build_word_filter(word)
+        open_loans = Loan.get_organisation_rows(user.organisation_id).filter(
+            Contains(build_search_text("borrower_user__name"), word), returned_at=None
+        )
+        # With a subquery instead of a list, PostgreSQL could not use `asset_search_index`.
+        lent_asset_ids = list(open_loans.values_list("asset_id", flat=True))
+        return super().build_word_filter(word) | Q(pk__in=lent_asset_ids)
 
 
 class BorrowerFilterSet(CamelCaseFilterSet):

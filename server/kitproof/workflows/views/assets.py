@@ -8,7 +8,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from kitproof.api.views import TenantViewSet
-from kitproof.assets.filters import AssetFilterSet
 from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import get_readiness, list_asset_restrictions
 from kitproof.assets.serializers import (
@@ -21,6 +20,7 @@ from kitproof.assets.serializers import (
 )
 from kitproof.core.errors import ForbiddenError
 from kitproof.core.roles import Role
+from kitproof.loans.filters import RegisterFilterSet
 from kitproof.loans.reservations import build_intended_loan
 from kitproof.qualifications.selectors import load_user_state
 from kitproof.workflows import assets as services
@@ -30,7 +30,7 @@ from kitproof.workflows.missing_assets import mark_asset_found
 class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     model = Asset
     serializer_class = AssetSerializer
-    filterset_class = AssetFilterSet
+    filterset_class = RegisterFilterSet
     ordering = ("sort_key", "id")
     minimum_roles = {
         "list": Role.STAFF,
