@@ -38,6 +38,8 @@ MONTH_NAMES = parserinfo()
 # A date cell that has lost its format is a count of days, with the time as a fraction.
 SERIAL_DATE_PATTERN = re.compile(r"[3-6]\d{4}(\.\d+)?")
 SERIAL_DATE_EPOCH = date(1899, 12, 30)
+# 0.00001 days is 0.86 s.
+MIN_DECIMAL_COUNT_FOR_SECONDS = 5
 
 
 class DateOrder(models.TextChoices):
@@ -102,8 +104,11 @@ def parse_date_and_time(text: str, date_order: str) -> DateAndTime:
 
 
 def parse_serial_date(text: str) -> DateAndTime:
-    day_count, minute_count = divmod(round(float(text) * 24 * 60), 24 * 60)
-    clock_time = ClockTime(timedelta(minutes=minute_count)) if "." in text else None
+    _, _, decimals = text.partition(".")
+    resolution = timedelta(seconds=1 if len(decimals) >= MIN_DECIMAL_COUNT_FOR_SECONDS else 60)
+    since_epoch = round(timedelta(days=float(text)) / resolution) * resolution
+    day_count, since_midnight = divmod(since_epoch, timedelta(days=1))
+    clock_time = ClockTime(since_midnight) if decimals else None
     return DateAndTime(SERIAL_DATE_EPOCH + timedelta(days=day_count), clock_time)
 
 

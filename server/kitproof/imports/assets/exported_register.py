@@ -1,7 +1,9 @@
 """Recognises a register that Kitproof exported, by its column of ids."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 
+from kitproof.core.naming import build_name_key
 from kitproof.imports.columns import override_columns
 from kitproof.imports.fields import IGNORED
 from kitproof.imports.rows import Row, build_rows
@@ -32,15 +34,19 @@ class ExportedRow(Row):
         return cell
 
 
+def find_column_indexes(table: Table, headers: Iterable[str]) -> list[int]:
+    """Letter case is ignored."""
+    keys = set(map(build_name_key, headers))
+    return [index for index, header in enumerate(table.header.cells) if build_name_key(header) in keys]
+
+
 def ignore_read_only_columns(table: Table) -> Table:
     """A column that the user has mapped keeps its field."""
-    if ID_HEADER not in table.header.cells:
+    if not find_column_indexes(table, [ID_HEADER]):
         return table
     mapped_indexes = {index for indexes in table.column_mapping.values() for index in indexes}
     indexes = [
-        index
-        for index, header in enumerate(table.header.cells)
-        if header in READ_ONLY_HEADERS and index not in mapped_indexes
+        index for index in find_column_indexes(table, READ_ONLY_HEADERS) if index not in mapped_indexes
     ]
     column_mapping = override_columns(table.column_mapping, {IGNORED.name: indexes}, table.fields)
     return replace(table, column_mapping=column_mapping)
@@ -48,9 +54,10 @@ def ignore_read_only_columns(table: Table) -> Table:
 
 def build_asset_rows(table: Table) -> list[Row]:
     """A row that a user added to an exported register has no id, and is read like any other."""
-    if ID_HEADER not in table.header.cells:
+    id_indexes = find_column_indexes(table, [ID_HEADER])
+    if not id_indexes:
         return build_rows(table)
-    id_index = table.header.cells.index(ID_HEADER)
+    id_index = id_indexes[0]
     return [
         ExportedRow(table, number, cells, cells[id_index])
         if id_index < len(cells) and cells[id_index]

@@ -146,6 +146,13 @@ def test_text_that_the_importer_normalises_changes_nothing(tenant):
     assert get_counts(import_register(tenant, export_register(tenant))) == (0, 0, 1)
 
 
+def test_headers_in_capitals_change_nothing(tenant):
+    create_asset(tenant)
+    header, separator, rows = export_register(tenant).partition(b"\n")
+
+    assert get_counts(import_register(tenant, header.upper() + separator + rows)) == (0, 0, 1)
+
+
 def test_edited_cell_updates_its_asset(tenant):
     create_asset(tenant, custom_fields=[{"label": "Colour", "value": "Blue"}])
 
