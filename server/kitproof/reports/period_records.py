@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from django.db.models import QuerySet, Sum
+from django.db.models import Q, QuerySet, Sum
 
 from kitproof.accounts.models import User
 from kitproof.analytics.intervals import filter_intervals
@@ -33,4 +33,6 @@ def select_issues(reader: User, scope: Scope) -> QuerySet[Any]:
 def select_loans(reader: User, scope: Scope) -> QuerySet[Any]:
     """Select those that were open at any time in the period."""
     loans = filter_intervals(Loan.get_visible_rows(reader), scope, "out_at", "returned_at")
-    return annotate_past_values(loans, scope)
+    # A write-off ended the loan, even if a later signed return overwrote `returned_at`.
+    has_no_earlier_write_off = Q(written_off_at=None) | scope.build_start_filter("written_off_at")
+    return annotate_past_values(loans.filter(has_no_earlier_write_off), scope)

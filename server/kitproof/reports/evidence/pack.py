@@ -11,6 +11,7 @@ from kitproof.assets.formatting import describe_asset
 from kitproof.assets.models import Asset
 from kitproof.core.errors import UnprocessableError
 from kitproof.inspections.models import IS_BLOCKING
+from kitproof.loans.models import Loan
 from kitproof.reports.evidence.asset_state import PrintedAssetState, load_printed_asset_state
 from kitproof.reports.evidence.certificates import (
     list_certificate_sections,
@@ -120,7 +121,8 @@ def select_history(reader: User, asset: Asset, scope: Scope) -> AssetHistory:
 
 def find_absent_records(asset: Asset, scope: Scope, history: AssetHistory) -> list[Mismatch]:
     period_filter = scope.build_period_filter("at")
-    mismatches = []
+    # A loan that was open in the period may have been entered before it. The asset's state covers issues.
+    mismatches = verify_absent_records(asset.organisation_id, Q(asset_id=asset.id), Loan.unscoped.all())
     for rows in history:
         mismatches += verify_absent_records(asset.organisation_id, period_filter & Q(asset_id=asset.id), rows)
     return mismatches

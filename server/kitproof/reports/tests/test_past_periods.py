@@ -74,6 +74,16 @@ def test_loan_that_ended_before_the_period_is_not_listed(tenant):
     assert list_rows(tenant, "loans") == []
 
 
+def test_loan_written_off_before_the_period_is_not_listed_after_a_later_return(tenant, time_machine):
+    loan = create_loan(tenant)
+    LOAN_EVENTS["write-off"](tenant, loan)
+    time_machine.move_to(AFTER_PERIOD)
+
+    create_returned_loan(tenant, loan, recorded_offline=True)
+
+    assert list_rows(tenant, "loans") == []
+
+
 def test_extension_in_the_period_sets_the_due_time(tenant, time_machine):
     loan = create_loan(tenant)
     time_machine.move_to(IN_PERIOD)

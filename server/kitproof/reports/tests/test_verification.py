@@ -91,6 +91,15 @@ def test_deleted_record_that_was_entered_before_the_period_is_noted(tenant, repo
     assert "deleted outside Kitproof" in text
 
 
+def test_pack_notes_a_deleted_loan_that_began_before_the_period(tenant):
+    loan = create_loan(tenant)
+    delete_row(loan)
+
+    text = download_pdf_text(tenant.admin_client, PACK_PATH.format(record=loan), startDate=get_day(30))
+
+    assert "1 loan deleted outside Kitproof" in text
+
+
 def test_deleted_assignment_is_noted(tenant):
     assignment = create_assignment(tenant)
     delete_row(assignment)
