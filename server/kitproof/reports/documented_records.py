@@ -12,6 +12,7 @@ from kitproof.documents.formatting import (
     join_lines,
 )
 from kitproof.qualifications.models import Qualification
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
 
@@ -21,7 +22,7 @@ def describe_certificate(certificate: Certificate) -> str:
 
 
 def describe_qualification(qualification: Qualification) -> str:
-    return f"{qualification.qualification_type.name} of {qualification.user.name}"
+    return f"{qualification.qualification_type.name} of {describe_user(qualification.user)}"
 
 
 def describe_examiner(certificate: Certificate) -> str:

@@ -17,6 +17,7 @@ from kitproof.documents.formatting import (
 )
 from kitproof.inspections.models import Inspection, InspectionResult
 from kitproof.loans.models import ConflictReason, Loan
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.pdf.text import AlertText
 
 # Decided from the answers, because inspections stored before version 1.2.0 lack the flag.
@@ -45,7 +46,7 @@ def describe_event(instant: datetime | None, site: Site, user: User | None = Non
     if instant is None:
         return ""
     local_time = format_instant(instant, site.time_zone)
-    return f"{local_time} by {user.name}" if user else local_time
+    return f"{local_time} by {describe_user(user)}" if user else local_time
 
 
 def describe_final_score(score: int) -> str:

@@ -30,6 +30,7 @@ from kitproof.inspections.models import Inspection
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.pack import export_evidence_pack
 from kitproof.reports.evidence.records import export_inspection_pdf, export_loan_pdf
+from kitproof.reports.namesakes import qualify_namesakes
 from kitproof.reports.past_state.export import export_past_state
 from kitproof.reports.serializers import (
     PastStateQuerySerializer,
@@ -111,7 +112,8 @@ class ReportPdfView(FileViewMixin, ReportView):
     def get(self, request: Request, **path: str) -> HttpResponse:
         """More than `maxPdfRowCount` rows give 422 `report_too_large`. The export is audited."""
         report = self.build_report(path["type"])
-        return build_pdf_response(exports.export_report_pdf(report, self.api_key), report.report_type)
+        with qualify_namesakes(self.user):
+            return build_pdf_response(exports.export_report_pdf(report, self.api_key), report.report_type)
 
 
 class EvidencePackView(FileViewMixin, BaseView):
@@ -122,9 +124,10 @@ class EvidencePackView(FileViewMixin, BaseView):
         """Return the asset's records and documents. Too many give 422 `evidence_pack_too_large`."""
         asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
         query = self.validate_query(PeriodQuerySerializer)
-        return build_pdf_response(
-            export_evidence_pack(actor=self.user, asset=asset, **query), "evidence-pack"
-        )
+        with qualify_namesakes(self.user):
+            return build_pdf_response(
+                export_evidence_pack(actor=self.user, asset=asset, **query), "evidence-pack"
+            )
 
 
 class PastStateView(FileViewMixin, BaseView):
@@ -135,7 +138,8 @@ class PastStateView(FileViewMixin, BaseView):
         """Return the asset's restrictions, certificates, checks, issues and holder as they stood at `at`."""
         asset = get_object_or_404(Asset.get_visible_rows(self.user), pk=pk)
         query = self.validate_query(PastStateQuerySerializer)
-        return build_pdf_response(export_past_state(actor=self.user, asset=asset, **query), "asset-state")
+        with qualify_namesakes(self.user):
+            return build_pdf_response(export_past_state(actor=self.user, asset=asset, **query), "asset-state")
 
 
 class InspectionPdfView(FileViewMixin, BaseView):
@@ -145,7 +149,10 @@ class InspectionPdfView(FileViewMixin, BaseView):
     def get(self, request: Request, pk: UUID) -> HttpResponse:
         """Staff may export only their own inspections."""
         inspection = get_object_or_404(Inspection.get_visible_rows(self.user), pk=pk)
-        return build_pdf_response(export_inspection_pdf(actor=self.user, inspection=inspection), "inspection")
+        with qualify_namesakes(self.user):
+            return build_pdf_response(
+                export_inspection_pdf(actor=self.user, inspection=inspection), "inspection"
+            )
 
 
 class LoanPdfView(FileViewMixin, BaseView):
@@ -155,4 +162,5 @@ class LoanPdfView(FileViewMixin, BaseView):
     def get(self, request: Request, pk: UUID) -> HttpResponse:
         """Staff may export only a loan on which every signature is their own."""
         loan = get_object_or_404(Loan.get_visible_rows(self.user), pk=pk)
-        return build_pdf_response(export_loan_pdf(actor=self.user, loan=loan), "loan")
+        with qualify_namesakes(self.user):
+            return build_pdf_response(export_loan_pdf(actor=self.user, loan=loan), "loan")

@@ -17,6 +17,7 @@ from kitproof.reports.formatting import (
     describe_loan_status,
     describe_write_off,
 )
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_values import get_period_end, load_past_instances
 from kitproof.reports.pdf.images import Figure
 from kitproof.reports.pdf.text import AlertText
@@ -35,7 +36,7 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
     site = loan.site
     facts = [
         ("Status", describe_loan_status(loan)),
-        ("Issued by", f"{loan.issued_by.name} at {site.name}"),
+        ("Issued by", f"{describe_user(loan.issued_by)} at {site.name}"),
         ("Due back, as signed", describe_event(loan.signed_due_at, site)),
         *(
             ("Extended", describe_extension(loan, extension, users_by_id))
@@ -44,13 +45,13 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
         ("Condition when lent", describe_condition(loan.out_condition)),
         ("Notes at the handover", describe_loan_restrictions(loan.restrictions)),
     ]
-    signatures = [Figure(loan.out_signature_key, f"Loan signed by {loan.borrower_user.name}")]
+    signatures = [Figure(loan.out_signature_key, f"Loan signed by {describe_user(loan.borrower_user)}")]
     figures = [*(Figure(key, "When lent") for key in loan.out_condition["photoKeys"]), *signatures]
     for loan_return in list_returns(loan):
         label = "Also returned offline" if loan_return.is_duplicate else "Returned"
         facts.append((label, describe_event(loan_return.returned_at, site, loan_return.signer)))
         facts.append(("Condition on return", describe_condition(loan_return.condition)))
-        signature = Figure(loan_return.signature_key, f"Return signed by {loan_return.signer.name}")
+        signature = Figure(loan_return.signature_key, f"Return signed by {describe_user(loan_return.signer)}")
         signatures.append(signature)
         figures += [*(Figure(key, "On return") for key in loan_return.condition["photoKeys"]), signature]
     settlement_note = loan.settlement_note if reader.is_supervisor else ""
@@ -65,7 +66,7 @@ def build_section(loan: Loan, users_by_id: dict[str, User], reader: User) -> Rec
     ]
     return RecordSection(
         rows=[loan, *loan.returns.all(), *loan.annotations.all()],
-        heading=f"Loan to {loan.borrower_user.name} on {describe_event(loan.out_at, site)}",
+        heading=f"Loan to {describe_user(loan.borrower_user)} on {describe_event(loan.out_at, site)}",
         timeline_events=list_timeline_events(loan),
         facts=[*facts, *list_closing_facts(loan)],
         figures=figures,

@@ -6,6 +6,7 @@ from reportlab.platypus import Flowable
 
 from kitproof.accounts.models import Site, User
 from kitproof.reports.formatting import describe_event
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.pdf.tables import Column, build_data_table
 from kitproof.reports.pdf.text import SECTION_STYLE, build_paragraph
 
@@ -23,7 +24,7 @@ class TimelineEvent(NamedTuple):
 def build_timeline(events: Iterable[TimelineEvent]) -> list[Flowable]:
     """Return a table of `events`, oldest first. Simultaneous events keep their order."""
     rows = [
-        [describe_event(event.at, event.site), event.title, event.user.name, event.outcome]
+        [describe_event(event.at, event.site), event.title, describe_user(event.user), event.outcome]
         for event in sorted(events, key=lambda event: event.at)
     ]
     if not rows:

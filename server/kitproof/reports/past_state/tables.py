@@ -16,6 +16,7 @@ from kitproof.qualifications.selectors import describe_required_types
 from kitproof.reports import documented_records as text
 from kitproof.reports.evidence.asset_state import describe_interval
 from kitproof.reports.formatting import describe_event, describe_inspection_result, describe_state
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_state.reconstruction import Holder, PastState
 from kitproof.reports.pdf.tables import Column, build_data_table
 from kitproof.reports.pdf.text import SECTION_STYLE, AlertText, build_paragraph
@@ -95,7 +96,7 @@ class PastStateTables:
     def build_holder_row(self, holder: Holder) -> list[str]:
         loan = holder.loan
         return [
-            loan.borrower_user.name,
+            describe_user(loan.borrower_user),
             describe_event(loan.out_at, self.asset.site, loan.issued_by),
             self.describe_qualification(holder),
             self.describe_receipt(loan),

@@ -14,6 +14,7 @@ from kitproof.audit_chain.selectors import ChainLink, get_chain_head
 from kitproof.documents.formatting import format_instant
 from kitproof.documents.pdf_fonts import BOLD_FONT, REGULAR_FONT
 from kitproof.reports.mismatches import describe_mismatches
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.pdf import text
 from kitproof.reports.pdf.tables import build_fact_row, build_warning_box
 from kitproof.reports.periods import Period
@@ -42,7 +43,7 @@ class Cover:
 
     @property
     def author_name(self) -> str:
-        return f"the API key “{self.api_key_name}”" if self.api_key_name else self.author.name
+        return f"the API key “{self.api_key_name}”" if self.api_key_name else describe_user(self.author)
 
 
 class PageCountCanvas(Canvas):

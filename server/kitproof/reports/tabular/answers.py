@@ -11,6 +11,7 @@ from kitproof.inspections.models import HAS_FAILED_ITEMS, Inspection
 from kitproof.inspections.results import AnsweredItem
 from kitproof.reports.evidence.inspections import MISSING_VALUE, describe_answer, find_template_version
 from kitproof.reports.formatting import describe_event
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.period_records import count_answers, select_inspections
@@ -23,6 +24,7 @@ INSPECTION_COLUMNS = {
     "checked_at": columns.build_time_column("checked_at"),
     **columns.ASSET_COLUMNS,
     "user": "author__name",
+    "user_id": "author_id",
     "template": "template__name",
     "template_version": "template_version",
 }
@@ -128,7 +130,7 @@ def build_pdf_row(inspection: Inspection, answered_item: AnsweredItem) -> list[s
     return [
         describe_event(inspection.checked_at, inspection.site),
         describe_asset(inspection.asset),
-        inspection.author.name,
+        describe_user(inspection.author),
         describe_item(answered_item.item),
         describe_answer(answered_item),
         answered_item.answer["note"],

@@ -29,6 +29,7 @@ from kitproof.imports.rows import normalise_text
 from kitproof.loans.models import Loan
 from kitproof.reports.evidence.asset_state import READINESS_LABELS, RESTRICTION_LABELS
 from kitproof.reports.formatting import describe_event
+from kitproof.reports.namesakes import qualify_name
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular.base import PdfRow, Report, count_matching_rows
 from kitproof.reports.tabular.columns import Cell, convert_to_local_time
@@ -59,7 +60,8 @@ class AssetReport(Report):
     def select_rows(self) -> QuerySet[Any]:
         open_loans = Loan.unscoped.filter(asset=OuterRef("pk"), returned_at=None).order_by("-out_at")
         return Asset.get_visible_rows(self.reader).annotate(
-            borrower_name=Subquery(open_loans.values("borrower_user__name")[:1])
+            borrower_id=Subquery(open_loans.values("borrower_user")[:1]),
+            borrower_name=Subquery(open_loans.values("borrower_user__name")[:1]),
         )
 
     @cached_property
@@ -185,7 +187,9 @@ class AssetReport(Report):
             join_lines(f"{asset.make} {asset.model}".strip(), asset.serial),
             join_lines(
                 asset.site.name,
-                f"On loan to {asset.borrower_name}" if asset.borrower_name else asset.location,
+                f"On loan to {qualify_name(asset.borrower_id, asset.borrower_name)}"
+                if asset.borrower_name
+                else asset.location,
             ),
             join_lines(*self.describe_schedules(asset)),
             describe_event(get_last_pass_time(asset), asset.site),

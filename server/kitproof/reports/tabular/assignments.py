@@ -8,6 +8,7 @@ from kitproof.assets.formatting import describe_asset
 from kitproof.assignments.models import Assignment
 from kitproof.assignments.outcomes import DONE_OUTCOMES, Outcome, select_due_assignments
 from kitproof.documents.formatting import format_instant
+from kitproof.reports.namesakes import describe_user, qualify_name
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
 from kitproof.reports.tabular import columns
@@ -49,6 +50,7 @@ class AssignmentReport(QueryReport):
         "inspection_id": select_if_done("inspection_id"),
         "time_zone": "time_zone",
         "id": "id",
+        "assignee_id": "counted_user_id",
     }
     pdf_columns = [
         Column("Due", 12),
@@ -96,9 +98,14 @@ def build_pdf_row(assignment: Any) -> list[str]:
         describe_asset(assignment.asset),
         assignment.site_name or "",
         assignment.template.name,
-        assignment.user_name or assignment.team_name or "Nobody",
+        qualify_name(assignment.counted_user_id, assignment.user_name or "")
+        or assignment.team_name
+        or "Nobody",
         describe_outcome(Outcome(assignment.outcome)),
-        f"{format_instant(assignment.completed_at, assignment.time_zone)} by {assignment.completed_by.name}"
-        if assignment.outcome in DONE_OUTCOMES
-        else "",
+        describe_completion(assignment) if assignment.outcome in DONE_OUTCOMES else "",
     ]
+
+
+def describe_completion(assignment: Any) -> str:
+    local_time = format_instant(assignment.completed_at, assignment.time_zone)
+    return f"{local_time} by {describe_user(assignment.completed_by)}"

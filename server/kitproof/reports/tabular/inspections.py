@@ -15,6 +15,7 @@ from kitproof.reports.formatting import (
     describe_final_score,
     describe_inspection_result,
 )
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_values import hide_later_value, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
@@ -52,6 +53,7 @@ class InspectionReport(QueryReport):
         "started_at": columns.build_time_column(CORRECTED_STARTED_AT),
         "inspected_item_count": "assessed_item_count",
         "rejected": "past_is_rejected",
+        "user_id": "author_id",
     }
     pdf_columns = [
         Column("Started", 12),
@@ -88,7 +90,7 @@ def build_pdf_row(inspection: Inspection) -> list[str]:
         describe_event(inspection.checked_at, inspection.site),
         describe_asset(inspection.asset),
         inspection.site.name,
-        inspection.author.name,
+        describe_user(inspection.author),
         describe_inspection_result(inspection),
         "Verified" if inspection.location_verified else AlertText("Not verified"),
         describe_final_score(inspection.ai_condition["score"]),

@@ -4,6 +4,7 @@ from kitproof.assets.formatting import describe_asset
 from kitproof.documents.formatting import join_lines
 from kitproof.issues.models import Issue, IssueStatus
 from kitproof.reports.formatting import describe_event, describe_state
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_values import hide_later_value, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
@@ -31,6 +32,7 @@ class IssueReport(IntervalReport):
         "resolution": "past_resolution_note",
         "inspection_id": "inspection_id",
         **columns.RECORD_COLUMNS,
+        "reported_by_id": "author_id",
     }
     pdf_columns = [
         Column("Reported", 12),
@@ -62,7 +64,7 @@ class IssueReport(IntervalReport):
 
 def build_pdf_row(issue: Issue) -> list[str]:
     return [
-        join_lines(describe_event(issue.reported_at, issue.site), issue.author.name),
+        join_lines(describe_event(issue.reported_at, issue.site), describe_user(issue.author)),
         describe_asset(issue.asset),
         issue.site.name,
         describe_state(issue.severity),

@@ -12,6 +12,7 @@ from kitproof.reports.formatting import (
     describe_loan_status,
     describe_write_off,
 )
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_values import hide_later_value, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.pdf.text import AlertText
@@ -68,6 +69,7 @@ class LoanReport(IntervalReport):
         "write_off_outcome": "past_write_off_outcome",
         "write_off_note": "past_write_off_note",
         "write_off_reference": "past_write_off_reference",
+        "borrower_id": "borrower_user_id",
     }
     pdf_columns = [
         Column("Lent", 11.5),
@@ -105,11 +107,11 @@ class LoanReport(IntervalReport):
 def build_pdf_row(loan: Loan) -> list[str]:
     site, signer = loan.site, loan.return_signer
     return [
-        join_lines(describe_event(loan.out_at, site), f"by {loan.issued_by.name}"),
+        join_lines(describe_event(loan.out_at, site), f"by {describe_user(loan.issued_by)}"),
         join_lines(describe_asset(loan.asset), site.name),
-        loan.borrower_user.name,
+        describe_user(loan.borrower_user),
         describe_event(loan.due_at, site),
-        join_lines(describe_event(loan.returned_at, site), f"by {signer.name}") if signer else "",
+        join_lines(describe_event(loan.returned_at, site), f"by {describe_user(signer)}") if signer else "",
         describe_loan_status(loan),
         describe_final_score(loan.out_condition["score"]),
         describe_final_score(loan.return_condition["score"]) if loan.return_condition else "",
@@ -123,7 +125,7 @@ def build_notes(loan: Loan) -> str:
         describe_write_off(loan),
         describe_loan_conflict(loan),
         describe_loan_restrictions(loan.restrictions),
-        f"Settled by {loan.settled_by.name}: {loan.settlement_note}" if loan.settled_by else "",
+        f"Settled by {describe_user(loan.settled_by)}: {loan.settlement_note}" if loan.settled_by else "",
         f"Extended from {describe_event(loan.signed_due_at, loan.site)}" if is_extended else "",
         describe_choices(loan.flags),
     )

@@ -7,6 +7,7 @@ from kitproof.documents.formatting import format_instant, join_lines
 from kitproof.qualifications.models import Qualification
 from kitproof.qualifications.selectors import get_unrenewed_qualifications
 from kitproof.reports import documented_records as text
+from kitproof.reports.namesakes import describe_user
 from kitproof.reports.past_values import annotate_past_values, load_past_instances
 from kitproof.reports.pdf.tables import Column
 from kitproof.reports.tabular import columns
@@ -25,6 +26,7 @@ class QualificationReport(IntervalReport):
         "reference": "reference",
         "expires_on": "expires_on",
         **columns.build_documented_record_columns(Value(DEFAULT_TIME_ZONE)),
+        "person_id": "user_id",
     }
     pdf_columns = [
         Column("Person", 18),
@@ -66,10 +68,12 @@ class DueQualificationReport(QualificationReport):
 
 def build_pdf_row(qualification: Qualification, last_date: date) -> list[str]:
     return [
-        qualification.user.name,
+        describe_user(qualification.user),
         qualification.qualification_type.name,
         qualification.reference,
         text.describe_expiry(qualification.expires_on, last_date),
-        join_lines(format_instant(qualification.received_at, DEFAULT_TIME_ZONE), qualification.author.name),
+        join_lines(
+            format_instant(qualification.received_at, DEFAULT_TIME_ZONE), describe_user(qualification.author)
+        ),
         text.describe_voiding(qualification, DEFAULT_TIME_ZONE) or text.describe_documents(qualification),
     ]
