@@ -869,7 +869,8 @@ paths:
         schema:
           type: string
         description: Every word must occur in the name, tag, serial number, category,
-          make, model or location.
+          make, model or location. For Supervisors and Admins, `GET /assets` also
+          searches the borrower's name.
       - in: query
         name: siteId
         schema:
@@ -2296,7 +2297,8 @@ paths:
         schema:
           type: string
         description: Every word must occur in the name, tag, serial number, category,
-          make, model or location.
+          make, model or location. For Supervisors and Admins, `GET /assets` also
+          searches the borrower's name.
       - in: query
         name: siteId
         schema:
