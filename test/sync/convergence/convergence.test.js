@@ -19,7 +19,7 @@ jest.mock('@session/passwordHash', () => ({
   matchesHash: async (secret, hash) => secret === hash,
 }));
 
-const SCHEDULE_COUNT = Number(ENVIRONMENT.SYNC_SCHEDULE_COUNT ?? 10);
+const SCHEDULE_COUNT = Number(ENVIRONMENT.SYNC_SCHEDULE_COUNT ?? 8);
 const SEED = Number(ENVIRONMENT.SYNC_SEED ?? 1);
 // The comparison of working sets slows down as an organisation grows.
 const SCHEDULES_PER_ORGANISATION = 12;

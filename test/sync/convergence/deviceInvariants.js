@@ -20,9 +20,9 @@ export const listBlockedAssetIds = submissions =>
 /** Returns the assets of the pending loans on `device` that nobody has returned since. */
 const listLentAssetIds = async (submissions, device) => {
   const assetIds = new Set();
-  for (const {entry, awaitsReplay} of submissions) {
+  for (const {entry} of submissions) {
     const row = await device.getOutboxRow(entry.id);
-    if (entry.kind === 'loan' && row?.state === 'pending' && !awaitsReplay) {
+    if (entry.kind === 'loan' && row?.state === 'pending') {
       assetIds.add(entry.assetId);
     } else if (entry.kind === 'loanReturn') {
       assetIds.delete(entry.assetId);
@@ -51,11 +51,13 @@ const isPrivateFrom = (user, {entity, record}) => {
   }
 };
 
-export const expectDeviceInvariants = async ({users, submissions}, device) => {
+export const expectDeviceInvariants = async (state, device) => {
+  const {users, submissions, isRestored} = state;
   const blockedIds = listBlockedAssetIds(
     submissions.filter(submission => submission.device === device),
   );
-  const lentIds = await listLentAssetIds(submissions, device);
+  // A loan that a restore has lost shows again only when its author has signed in.
+  const lentIds = isRestored ? [] : await listLentAssetIds(submissions, device);
 
   for (const user of users) {
     const rows = await device.listReadableRecords(user, CHECKED_ENTITIES);

@@ -1,15 +1,20 @@
 /** What follows the steps of a schedule, without any fault. */
+import {countPendingFailures} from '@sync/queries/outbox';
 import {openSession} from './deviceActions';
 import {setUserActive} from './serverActions';
 
 // After a restore, a record can wait for a replay from another device, which can wait for a third.
 const MAX_RESEND_PASS_COUNT = 4;
 
-/** Returns the records and photos that are pending, or refused with a Retry button. */
+/**
+ * Returns the records and photos that are pending, or refused with a Retry button.
+ * A restored server can lack an assignment, and so refuse its start, which is no record.
+ */
 export const listUnsentItems = device =>
   device.selectRows(
     `SELECT id, kind, state, error_code AS errorCode, user_id AS userId FROM device_outbox
      WHERE state != 'acknowledged' AND NOT is_refusal_final
+       AND NOT (kind = 'assignmentStart' AND error_code IS 'not_found')
      UNION ALL
      SELECT key, 'upload', state, error_code, user_id FROM device_uploads WHERE state IN ('pending', 'refused')`,
   );
@@ -19,18 +24,16 @@ const synchroniseDevice = async (device, network) => {
   await network.waitUntilIdle();
 };
 
-export const synchroniseDevices = async ({devices, network}) => {
-  for (const device of devices) {
-    await synchroniseDevice(device, network);
-  }
-};
-
 /** Ends every fault and runs each background task. No author signs in again: only the Admin, where nobody is left. */
 export const reconnectDevices = async state => {
   const {admin, devices, network, hasEndedSession} = state;
   for (const device of devices) {
     device.setConditions();
     if (hasEndedSession || (await listUnsentItems(device)).length > 0) {
+      await synchroniseDevice(device, network);
+    }
+    // A run can learn after its last pull that the reporter's session has ended too.
+    if ((await countPendingFailures(device)) > 0) {
       await synchroniseDevice(device, network);
     }
     if (device.listSignedInUserIds().length === 0) {

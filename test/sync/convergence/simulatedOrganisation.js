@@ -16,7 +16,7 @@ export const createSimulatedOrganisation = async apiUrl => {
   return {admin, members, users: [admin, ...members], checklist, site, team};
 };
 
-/** Creates three assets whose checks are assigned to the team. */
+/** Creates two assets whose checks are assigned to the team. */
 export const createAssets = async ({admin, checklist, site, team}) => {
   const createAsset = () =>
     admin.sendRequest('POST /assets', {
@@ -27,7 +27,7 @@ export const createAssets = async ({admin, checklist, site, team}) => {
       responsibleTeamId: team.id,
       photoKeys: [randomUUID()],
     });
-  return [await createAsset(), await createAsset(), await createAsset()];
+  return [await createAsset(), await createAsset()];
 };
 
 /** Creates a loan that is in no device's outbox. */

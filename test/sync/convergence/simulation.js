@@ -3,7 +3,7 @@ import {DAY_MS} from '../support';
 import {DEVICE_ACTIONS, openSession, tryOpenSession} from './deviceActions';
 import {createFaultyNetwork} from './faultyNetwork';
 import {isActionAllowed, RECORD_ACTIONS} from './recordActions';
-import {signInAllUsers, synchroniseDevices} from './recovery';
+import {signInAllUsers} from './recovery';
 import {SERVER_ACTIONS} from './serverActions';
 import {createSimulatedDevice} from './simulatedDevice';
 import {
@@ -141,8 +141,12 @@ export const createSimulation = async (server, countEvent) => {
         hasEndedSession: false,
         isRestored: false,
       });
-      state.earlierRecordIds.add((await createServerLoan(state, assets[2])).id);
-      await synchroniseDevices(state);
+      state.earlierRecordIds.add((await createServerLoan(state, assets[1])).id);
+      // The shared device's other users start with outdated scopes.
+      for (const device of devices) {
+        await device.getSyncEngine().pullChanges();
+      }
+      await network.waitUntilIdle();
     },
 
     async runStep(step) {
