@@ -107,18 +107,18 @@ const countMatches = async (database, filters, searchConditions) => {
 
 const listPageAssets = async (database, ids, hasHolders) => {
   const rows = await database.selectRows(
-    `SELECT data, ${hasHolders ? buildHolderSql("data ->> 'name'") : 'NULL'} AS holderName
+    `SELECT data, ${hasHolders ? buildHolderSql('id') : 'NULL'} AS holderId
      FROM json_each(?) AS page CROSS JOIN records ON entity = 'asset' AND records.id = page.value
      ORDER BY page.key`,
     [JSON.stringify(ids)],
     ENTITIES,
   );
-  return rows.map(({data, holderName}) => ({...JSON.parse(data), holderName}));
+  return rows.map(({data, holderId}) => ({...JSON.parse(data), holderId}));
 };
 
 /**
  * Resolves to `{assets, counts: {total, blocked, check_required, ready, onLoan}}`.
- * Each asset has `holderName`, which may be null.
+ * Each asset has `holderId`, which may be null.
  * @param {RegisterFilters} filters
  */
 export const getRegisterPage = async (database, filters, limit) => {

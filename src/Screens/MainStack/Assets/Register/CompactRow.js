@@ -6,6 +6,7 @@ import ReadinessBadge from '@components/Badges/ReadinessBadge';
 import Touchable from '@components/Buttons/Touchable';
 import AppText from '@components/Text/AppText';
 import {useFontScale} from '@components/Text/useFontScale';
+import {useLookup} from '@providers/LookupProvider';
 import {
   describeAssetState,
   describeAssetStatus,
@@ -28,6 +29,7 @@ const CompactRow = ({asset, isSelecting, isSelected, onOpen, onToggle}) => {
   const {restrictions} = useRestrictions(asset);
   const timeZone = useSiteTimeZone(asset.siteId);
   const formatPlacement = usePlacementFormatter();
+  const holderName = useLookup('user').byId[asset.holderId]?.name;
   const state = describeAssetState(asset, {restrictions, timeZone});
   const toggleAsset = onToggle && (() => onToggle(asset.id));
   const pressProps = isSelecting
@@ -56,8 +58,8 @@ const CompactRow = ({asset, isSelecting, isSelected, onOpen, onToggle}) => {
         <AppText variant="secondary" numberOfLines={maxLineCount}>
           {joinDetails(
             asset.assetTag,
-            asset.holderName
-              ? t('register.heldBy', {name: asset.holderName})
+            holderName
+              ? t('register.heldBy', {name: holderName})
               : formatPlacement(asset),
           )}
         </AppText>

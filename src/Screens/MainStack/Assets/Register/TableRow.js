@@ -24,14 +24,15 @@ const useCells = asset => {
   const {restrictions, readiness} = useRestrictions(asset);
   const timeZone = useSiteTimeZone(asset.siteId);
   const formatPlacement = usePlacementFormatter();
+  const holderName = useLookup('user').byId[asset.holderId]?.name;
   const status = {text: describeAssetStatus(asset)};
   return {
     tag: {text: asset.assetTag, variant: 'label'},
     name: {text: asset.name},
     state: {text: t(`readiness.${readiness}`)},
     placement: {text: formatPlacement(asset)},
-    holder: asset.holderName
-      ? {text: asset.holderName, variant: 'emphasis'}
+    holder: holderName
+      ? {text: holderName, variant: 'emphasis'}
       : {...status, color: 'secondaryText'},
     status,
     nextCheck: describeNextCheck(asset, {restrictions, timeZone}),
