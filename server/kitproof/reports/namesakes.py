@@ -1,7 +1,7 @@
 """The names that PDFs print for users: "Sam Reed (Supervisor)" if another user is also Sam Reed."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from contextvars import ContextVar
 from uuid import UUID
@@ -47,7 +47,7 @@ def load_qualifiers(reader: User) -> dict[UUID, str]:
     }
 
 
-def choose_qualifier(user: User, namesakes: list[User], reader: User) -> str:
+def choose_qualifier(user: User, namesakes: Sequence[User], reader: User) -> str:
     role = describe_role(user)
     if all(describe_role(other) != role for other in namesakes if other != user):
         return role
