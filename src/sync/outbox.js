@@ -7,7 +7,7 @@ import {
 
 const RESPONSE_TIMEOUT_MS = 5000;
 
-/** The only path for one user's field writes. `sender` is the device's: see outboxSender.js. */
+/** Queues the field records that one user submits. `sender` is the device's: see outboxSender.js. */
 export const createOutbox = ({database, delivery, uploader, sender}) => {
   const getResponse = async ({id}) => {
     const entry = await getOutboxEntry(database, id);

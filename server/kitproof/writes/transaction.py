@@ -1,4 +1,7 @@
-"""The only path by which an `Entity` is written: versioned, audited and announced in one transaction."""
+"""Versions, audits and announces changes to `Entity` rows in one transaction.
+
+Retention, erasure and data migrations also change rows directly, without the methods of `Write`.
+"""
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
