@@ -38,6 +38,23 @@ test.each([
   },
 );
 
+test.each([
+  [undefined, 0],
+  ['2027-01-18', 1],
+])(
+  'day headers without dates and weekStart %s count as %i problems',
+  (weekStart, expectedCount) => {
+    const values = {
+      errorCount: 1,
+      errors: [{row: 1, code: 'week_start_missing'}],
+    };
+
+    expect(summariseResult(values, {weekStart}).problemCount).toBe(
+      expectedCount,
+    );
+  },
+);
+
 test('a file whose invalid rows cannot be skipped is not accepted', () => {
   const values = {
     errorCount: 1,

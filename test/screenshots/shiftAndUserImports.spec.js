@@ -44,7 +44,7 @@ test('shift grid with open questions', async ({page, admin}) => {
   await getText(page, 'Which week is this?').waitFor();
   await captureScreen(page, 'imports-shifts-questions');
   await chooseCsvFile(page, [GRID_HEADER, 'Alex Morgan,9-5,OFF,'], {
-    buttonName: 'Choose corrected file',
+    buttonName: 'Change',
   });
   await pressButton(page, 'Continue');
   await getText(page, 'How are times written?').waitFor();

@@ -18,10 +18,13 @@ const ReviewAction = ({flow, review}) => {
       />
     );
   }
+  const reasonKey = review.isOptionMissing
+    ? 'imports.questionUnanswered'
+    : 'imports.duplicates.undecided';
   return (
     <ActionButton
       label={t('imports.updatePreview')}
-      disabledReason={!flow.isResultStale && t('imports.duplicates.undecided')}
+      disabledReason={!flow.isResultStale && t(reasonKey)}
       onPress={() => flow.updatePreview()}
     />
   );
