@@ -59,7 +59,7 @@ EQUIPMENT = [
     Equipment("LD-015", "Fibreglass stepladder", "Leeds", access.draw_stepladder, YELLOW),
     Equipment("LD-021", "Platform steps", "York", access.draw_stepladder, BLUE),
     Equipment("AP-001", "Scissor lift 8 m", "Leeds", access.draw_scissor_lift, BLUE),
-    Equipment("AP-002", "Scissor lift 6 m", "York", access.draw_scissor_lift, ORANGE),
+    Equipment("AP-002", "Scissor lift 6 m", "York", access.draw_scissor_lift, TEAL),
     Equipment("TW-003", "Tower scaffold 4.2 m", "Leeds", access.draw_tower, RED),
     Equipment("HN-101", "Two-point harness", "Leeds", access.draw_harness, ORANGE),
     Equipment("HN-102", "Rescue harness", "Leeds", access.draw_harness, GREEN),
