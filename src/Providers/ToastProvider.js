@@ -9,7 +9,8 @@ import {useStyles} from './ThemeProvider';
 
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 60;
-const FOOTER_CLEARANCE = 88;
+/** Above a tab bar, or a footer with one row of buttons. */
+const MIN_BOTTOM_OFFSET = 88;
 
 const ToastContext = createContext(null);
 
@@ -17,12 +18,18 @@ const ToastProvider = ({children}) => {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottom = Math.max(
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    footerHeight + GAP,
+  );
   const actions = useMemo(
     () => ({
       showSuccess: message => setToast({message, icon: 'check-circle'}),
       showNotice: message => setToast({message, icon: 'information'}),
       showError: error =>
         setToast({message: describeError(error), icon: 'alert-circle'}),
+      setFooterHeight,
     }),
     [],
   );
@@ -44,8 +51,7 @@ const ToastProvider = ({children}) => {
     <ToastContext value={actions}>
       {children}
       {toast && (
-        <View
-          style={[styles.overlay, {bottom: insets.bottom + FOOTER_CLEARANCE}]}>
+        <View style={[styles.overlay, {bottom}]}>
           <View role="status" style={styles.toast}>
             <Icon name={toast.icon} color="card" size={20} />
             <AppText variant="label" color="card" style={styles.message}>
@@ -60,7 +66,7 @@ const ToastProvider = ({children}) => {
 
 export default ToastProvider;
 
-/** @returns {{showSuccess(message: string): void, showNotice(message: string): void, showError(error: object): void}} */
+/** @returns {{showSuccess(message: string): void, showNotice(message: string): void, showError(error: object): void, setFooterHeight(height: number): void}} */
 export const useToast = () => useContext(ToastContext);
 
 const buildStyles = ({colors}) =>

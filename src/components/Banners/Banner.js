@@ -54,7 +54,12 @@ const Banner = ({
       aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon ?? toneIcon} size={20} color={foreground} />
-      <View style={[styles.texts, isActionBelow && styles.wideTexts]}>
+      <View
+        style={[
+          styles.texts,
+          action && styles.textsBesideAction,
+          isActionBelow && styles.wideTexts,
+        ]}>
         {Boolean(title) && (
           <AppText variant="link" color={foreground}>
             {title}
@@ -93,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
   },
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 10},
+  textsBesideAction: {minWidth: 170},
   wideTexts: {flexBasis: '80%'},
   actions: {
     flexDirection: 'row',

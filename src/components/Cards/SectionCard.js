@@ -25,7 +25,11 @@ const SectionCard = ({title, caption, action, style, children}) => {
             </AppText>
           )}
           {action && (
-            <LinkButton aria-label={`${action.label}: ${title}`} {...action} />
+            <LinkButton
+              aria-label={`${action.label}: ${title}`}
+              style={styles.action}
+              {...action}
+            />
           )}
         </View>
       )}
@@ -55,5 +59,6 @@ const buildStyles = ({colors}) =>
     },
     title: {flexGrow: 1, maxWidth: '100%', paddingVertical: 6},
     caption: {paddingVertical: 6},
+    action: {alignItems: 'flex-end', marginLeft: 'auto'},
     dividedRow: {borderTopWidth: 1, borderColor: colors.border},
   });

@@ -2,12 +2,23 @@ import {StyleSheet, View} from 'react-native';
 import Touchable from '@components/Buttons/Touchable';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {CONTROL_RADIUS, TOUCH_TARGET} from '@constants/sizing';
 import {useTheme} from '@providers/ThemeProvider';
 import FieldFrame from './FieldFrame';
 
+const CHARACTER_WIDTH = 10;
+const BUTTON_PADDING = 4;
+
+const getLongestWordLength = options =>
+  Math.max(
+    ...options
+      .flatMap(({label}) => label.split(/[ -]/))
+      .map(word => word.length),
+  );
+
 /**
- * A row of large radio buttons.
+ * A row of large radio buttons. It has fewer than `columnCount` columns where a word would not fit in one.
  * @param {{value: unknown, label: string, fill?: string, icon?: string}[]} props.options
  * @param [props.groupLabel] names the group for screen readers when there is no visible `label`
  */
@@ -20,6 +31,9 @@ const ChoiceButtons = ({
   ...frameProps
 }) => {
   const {colors, fills} = useTheme();
+  const minWidth =
+    getLongestWordLength(options) * CHARACTER_WIDTH * useFontScale() +
+    2 * BUTTON_PADDING;
   const unselectedColors = {
     background: colors.card,
     foreground: colors.secondaryText,
@@ -49,6 +63,7 @@ const ChoiceButtons = ({
                 styles.button,
                 {
                   flexBasis: `${80 / columnCount}%`,
+                  minWidth,
                   backgroundColor: background,
                   borderColor: border,
                 },
@@ -86,7 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 4,
     minHeight: TOUCH_TARGET,
-    padding: 4,
+    padding: BUTTON_PADDING,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },

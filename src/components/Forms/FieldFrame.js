@@ -32,7 +32,7 @@ const FieldFrame = ({
           {label}
           {isRequired && (
             <AppText variant="label" color="danger">
-              {' *'}
+              &nbsp;*
             </AppText>
           )}
         </AppText>

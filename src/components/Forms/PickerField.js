@@ -21,10 +21,7 @@ const PickerField = ({
         aria-label={`${frameProps.label}: ${text || placeholder}`}
         style={[styles.box, Boolean(frameProps.error) && styles.invalidBox]}
         onPress={onPress}>
-        <AppText
-          color={text ? 'text' : 'secondaryText'}
-          numberOfLines={2}
-          style={styles.value}>
+        <AppText color={text ? 'text' : 'secondaryText'} style={styles.value}>
           {text || placeholder}
         </AppText>
         <View style={styles.suffix}>

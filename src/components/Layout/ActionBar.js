@@ -4,6 +4,7 @@ import {GAP, GUTTER, READABLE_WIDTH} from '@constants/sizing';
 import {useStyles} from '@providers/ThemeProvider';
 import {useIsDetailPane} from './DetailPaneContext';
 import {useBottomInset} from './useBottomInset';
+import {useToastClearance} from './useToastClearance';
 
 export const ActionBarContext = createContext(false);
 
@@ -12,8 +13,11 @@ const ActionBar = ({children}) => {
   const styles = useStyles(buildStyles);
   const isDetailPane = useIsDetailPane();
   const bottomInset = useBottomInset();
+  const handleLayout = useToastClearance();
   return (
-    <View style={[styles.bar, {paddingBottom: Math.max(bottomInset, GAP)}]}>
+    <View
+      style={[styles.bar, {paddingBottom: Math.max(bottomInset, GAP)}]}
+      onLayout={handleLayout}>
       <View style={[styles.row, !isDetailPane && styles.readable]}>
         <ActionBarContext value={true}>{children}</ActionBarContext>
       </View>

@@ -3,6 +3,7 @@ import Touchable from '@components/Buttons/Touchable';
 import Icon from '@components/Icons/Icon';
 import AppText from '@components/Text/AppText';
 import {TOUCH_TARGET} from '@constants/sizing';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useStyles} from '@providers/ThemeProvider';
 
 const Chip = ({label, icon, isSelected = false, ...touchableProps}) => {
@@ -15,6 +16,7 @@ const Chip = ({label, icon, isSelected = false, ...touchableProps}) => {
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.label}>
           {label}
         </AppText>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ReadinessCountsCard from '@components/Assets/ReadinessCountsCard';
 import FindingBanners from '@components/Drafts/FindingBanners';
 import TwoColumns from '@components/Layout/TwoColumns';
+import SiteFilterChip from '@components/Lists/SiteFilterChip';
 import Skeleton from '@components/States/Skeleton';
 import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
@@ -20,7 +21,6 @@ import DraftsCard from './DraftsCard';
 import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
 import SetupCard from './SetupCard';
-import SiteFilterChip from './SiteFilterChip';
 import {useHomeSite} from './useHomeSite';
 
 /** Staff see their own assignments. A Supervisor sees those of every user. */

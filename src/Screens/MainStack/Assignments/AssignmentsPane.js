@@ -1,12 +1,11 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@components/Buttons/IconButton';
-import LinkButton from '@components/Buttons/LinkButton';
+import HeaderLink from '@components/Header/HeaderLink';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {ROUTES} from '@constants/routeNames';
-import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
 import {INSPECTION_REVIEW_ROUTE} from '@screens/MainStack/Inspections/routeNames';
 import RoundButton from '@screens/MainStack/Rounds/RoundButton';
@@ -25,9 +24,8 @@ const SupervisorActions = () => {
   const navigation = useNavigation();
   return (
     <>
-      <LinkButton
+      <HeaderLink
         label={t('assignmentList.toReview')}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         onPress={() => navigation.navigate(INSPECTION_REVIEW_ROUTE)}
       />
       <IconButton

@@ -2,10 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetCertificateExpiriesQuery} from '@api/expiriesApi';
 import ScrollContent from '@components/Layout/ScrollContent';
+import SiteFilterChip from '@components/Lists/SiteFilterChip';
 import EmptyState from '@components/States/EmptyState';
 import ErrorState from '@components/States/ErrorState';
 import Skeleton from '@components/States/Skeleton';
 import {EXPIRED_DAY_COUNT} from '@domain/expiryWindows';
+import {useLookup} from '@providers/LookupProvider';
 import {listUncertifiedGroups} from '@sync/queries/uncertifiedAssets';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import CertificateGroupRow from './CertificateGroupRow';
@@ -24,8 +26,9 @@ const renderGroups = groups =>
     />
   ));
 
-const CertificateExpiries = ({siteId}) => {
+const CertificateExpiries = ({siteId, onSiteChange}) => {
   const {t} = useTranslation();
+  const hasSeveralSites = useLookup('site').list.length > 1;
   const [limit, setLimit] = useState(ROWS_PER_PAGE);
   const {data, error, isFetching, refetch} = useGetCertificateExpiriesQuery({
     siteId,
@@ -38,6 +41,9 @@ const CertificateExpiries = ({siteId}) => {
 
   return (
     <ScrollContent onRefresh={refetch}>
+      {hasSeveralSites && (
+        <SiteFilterChip siteId={siteId} onChange={onSiteChange} />
+      )}
       {error && !isFetching && <ErrorState error={error} onRetry={refetch} />}
       {!data && isFetching && <Skeleton />}
       {data && <ExpiryTiles windows={data.windows} />}

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import MenuSheet from '@components/BottomSheets/MenuSheet';
-import OptionSheet from '@components/BottomSheets/OptionSheet';
 import ActionButton from '@components/Buttons/ActionButton';
 import IconButton from '@components/Buttons/IconButton';
 import MoreActionsButton from '@components/Buttons/MoreActionsButton';
@@ -9,9 +8,7 @@ import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import UnderlineTabs from '@components/Tabs/UnderlineTabs';
 import {ROUTES} from '@constants/routeNames';
-import {useLookup} from '@providers/LookupProvider';
 import {useSheet} from '@utils/Hooks/useSheet';
-import {buildRecordOptions} from '@utils/text';
 import CertificateExpiries from './CertificateExpiries';
 import QualificationExpiries from './QualificationExpiries';
 
@@ -32,24 +29,12 @@ const ENTITIES = Object.keys(ROUTES_BY_ENTITY);
 const Expiries = ({route, navigation}) => {
   const {t} = useTranslation();
   const {entity = 'certificate'} = route.params ?? {};
-  const sites = useLookup('site');
   const [siteId, setSiteId] = useState(null);
-  const siteSheet = useSheet();
   const menuSheet = useSheet();
-  const isCertificateTab = entity === 'certificate';
   const routes = ROUTES_BY_ENTITY[entity];
-  const siteName = isCertificateTab && sites.byId[siteId]?.name;
 
   const actions = (
     <>
-      {isCertificateTab && sites.list.length > 1 && (
-        <IconButton
-          icon="map-marker-outline"
-          size={24}
-          label={t('expiries.chooseSite')}
-          onPress={siteSheet.openSheet}
-        />
-      )}
       {routes.form && (
         <IconButton
           icon="plus"
@@ -66,10 +51,7 @@ const Expiries = ({route, navigation}) => {
   return (
     <ScreenLayout
       header={
-        <ScreenHeader
-          title={t('routes.Expiries')}
-          subtitle={siteName || t('siteFilter.all')}
-          actions={actions}>
+        <ScreenHeader title={t('routes.Expiries')} actions={actions}>
           <UnderlineTabs
             tabs={ENTITIES.map(value => ({
               value,
@@ -86,21 +68,15 @@ const Expiries = ({route, navigation}) => {
           onPress={() => navigation.navigate(routes.main)}
         />
       }>
-      {isCertificateTab ? (
-        <CertificateExpiries key={siteId} siteId={siteId} />
+      {entity === 'certificate' ? (
+        <CertificateExpiries
+          key={siteId}
+          siteId={siteId}
+          onSiteChange={setSiteId}
+        />
       ) : (
         <QualificationExpiries />
       )}
-      <OptionSheet
-        {...siteSheet.props}
-        title={t('siteFilter.label')}
-        options={[
-          {value: null, label: t('siteFilter.all')},
-          ...buildRecordOptions(sites.list),
-        ]}
-        value={siteId}
-        onChange={setSiteId}
-      />
       <MenuSheet
         {...menuSheet.props}
         title={t('routes.Expiries')}

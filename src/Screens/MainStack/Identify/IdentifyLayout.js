@@ -1,8 +1,6 @@
-import {StyleSheet} from 'react-native';
-import LinkButton from '@components/Buttons/LinkButton';
+import HeaderLink from '@components/Header/HeaderLink';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 
 /** @param {{label: string, onPress(): void}} [props.headerAction] */
 const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
@@ -11,15 +9,7 @@ const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
       <ScreenHeader
         leading="close"
         title={title}
-        actions={
-          headerAction && (
-            <LinkButton
-              {...headerAction}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.action}
-            />
-          )
-        }
+        actions={headerAction && <HeaderLink {...headerAction} />}
       />
     }
     {...layoutProps}
@@ -27,5 +17,3 @@ const IdentifyLayout = ({title, headerAction, ...layoutProps}) => (
 );
 
 export default IdentifyLayout;
-
-const styles = StyleSheet.create({action: {paddingHorizontal: 8}});

@@ -17,13 +17,11 @@ const StatusValueRow = ({value, rowCount, meaning, onChange}) => {
           value: 'usable',
           label: t('imports.statuses.usable'),
           fill: 'success',
-          icon: 'check',
         },
         {
           value: 'unusable',
           label: t('readiness.blocked'),
           fill: 'danger',
-          icon: 'cancel',
         },
       ]}
       value={meaning}

@@ -2,18 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChoiceButtons from '@components/Forms/ChoiceButtons';
 import DateTimeField from '@components/Forms/DateTimeField';
-import {useFontScale} from '@components/Text/useFontScale';
 import {getCurrentTimestamp} from '@utils/clock';
 import {formatDateTime} from '@utils/dates';
 import {DUE_PRESETS, getPresetDueAt} from '@domain/loanDueDates';
 
 const CUSTOM_CHOICE = 'custom';
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 /** `value` is an ISO instant. */
 const DueBackField = ({value, onChange, timeZone, error}) => {
   const {t} = useTranslation();
-  const fontScale = useFontScale();
   const [isCustom, setIsCustom] = useState(false);
   const matchingPreset = DUE_PRESETS.find(
     preset => getPresetDueAt(preset, timeZone) === value,
@@ -32,7 +29,7 @@ const DueBackField = ({value, onChange, timeZone, error}) => {
       <ChoiceButtons
         label={t('loans.dueBack')}
         isRequired
-        columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+        columnCount={2}
         options={[...DUE_PRESETS, CUSTOM_CHOICE].map(name => ({
           value: name,
           label: t(`dueBack.${name}`),

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import FloatingButton from '@components/Buttons/FloatingButton';
-import LinkButton from '@components/Buttons/LinkButton';
+import HeaderLink from '@components/Header/HeaderLink';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import FilterBar from '@components/Lists/FilterBar';
@@ -78,9 +77,8 @@ const LoanList = ({selectedId, onSelect}) => {
       ? {label: t('loans.lend'), onPress: startHandover}
       : {label: requestLabel, onPress: startRequest};
   const timelineButton = (
-    <LinkButton
+    <HeaderLink
       label={t('routes.LoanTimeline')}
-      style={styles.timelineButton}
       onPress={() => navigation.navigate(LOAN_ROUTES.LOAN_TIMELINE)}
     />
   );
@@ -126,5 +124,3 @@ const LoanList = ({selectedId, onSelect}) => {
 };
 
 export default LoanList;
-
-const styles = StyleSheet.create({timelineButton: {paddingHorizontal: 8}});

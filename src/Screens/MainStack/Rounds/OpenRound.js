@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import ConfirmSheet from '@components/BottomSheets/ConfirmSheet';
 import ActionButton from '@components/Buttons/ActionButton';
-import LinkButton from '@components/Buttons/LinkButton';
+import HeaderLink from '@components/Header/HeaderLink';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
-import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {useSyncEngine} from '@providers/AccountContext';
 import {useToast} from '@providers/ToastProvider';
 import {endRound} from '@sync/rounds';
@@ -48,10 +46,8 @@ const OpenRound = ({round}) => {
           progress={isComplete ? 1 : doneCount / totalCount}
           actions={
             !isComplete && (
-              <LinkButton
+              <HeaderLink
                 label={t('round.finish')}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                style={styles.action}
                 onPress={finishSheet.openSheet}
               />
             )
@@ -83,5 +79,3 @@ const OpenRound = ({round}) => {
 };
 
 export default OpenRound;
-
-const styles = StyleSheet.create({action: {paddingHorizontal: 8}});

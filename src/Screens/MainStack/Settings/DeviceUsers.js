@@ -61,7 +61,7 @@ const DeviceUsers = () => {
               subtitle={user.details ?? t(`roles.${user.role}`)}
               note={!user.sessionId && t('roster.needsPassword')}
               noteColor="warning"
-              trailing={renderAction(user)}
+              badge={renderAction(user)}
             />
           ))}
         </SectionCard>

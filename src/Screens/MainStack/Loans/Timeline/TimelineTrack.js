@@ -23,7 +23,7 @@ const TimelineTrack = ({days, allocations}) => {
             align="center"
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.column}>
-            {day.format('dd D')}
+            {day.format('ddd[\n]D')}
           </AppText>
         ))}
       </View>

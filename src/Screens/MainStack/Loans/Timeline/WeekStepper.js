@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '@components/Buttons/IconButton';
 import AppText from '@components/Text/AppText';
+import {MAX_HEADER_FONT_SCALE} from '@constants/typography';
 import {formatDate} from '@utils/dates';
 
 /** There is no week before index 0, because the device holds no past loan. */
@@ -9,7 +10,11 @@ const WeekStepper = ({days, timeZone, weekIndex, onChange}) => {
   const {t} = useTranslation();
   return (
     <View style={styles.row}>
-      <AppText variant="section" role="heading" style={styles.title}>
+      <AppText
+        variant="section"
+        role="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}>
         {t('booking.period', {
           start: formatDate(days[0], timeZone),
           end: formatDate(days.at(-1), timeZone),

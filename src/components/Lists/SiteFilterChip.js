@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import OptionSheet from '@components/BottomSheets/OptionSheet';
 import {useSiteOptions} from '@components/Forms/useSiteOptions';
-import Chip from '@components/Lists/Chip';
 import {useSheet} from '@utils/Hooks/useSheet';
+import Chip from './Chip';
 
 const SiteFilterChip = ({siteId = null, onChange}) => {
   const {t} = useTranslation();
