@@ -111,7 +111,7 @@ test('a return with a lower score is on Home until it is reviewed', async ({
 
   await pressButton(page, '1 return to review');
   await page.getByRole('button', {name: asset.assetTag}).click();
-  await pressButton(page, 'Mark reviewed');
+  await pressButton(page, 'Mark as reviewed');
   await getText(page, 'Return reviewed').waitFor();
   await pressButton(page, 'Back');
 

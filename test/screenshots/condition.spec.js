@@ -55,6 +55,6 @@ test('a return with a photo of another item', async ({page, admin}) => {
   await signAndConfirm(page, 'Confirm return');
   await response;
   await openLink(page, `kitproof://loans/${loan.id}`);
-  await getButton(page, 'Mark reviewed').waitFor();
+  await getButton(page, 'Mark as reviewed').waitFor();
   await captureScreen(page, 'condition-unrelated-review');
 });

@@ -3,7 +3,7 @@ import {useArchiveAssetMutation} from '@api/assetsApi';
 import {useToast} from '@providers/ToastProvider';
 import ArchiveReasonSheet from './ArchiveReasonSheet';
 
-const ArchiveSheet = ({asset: {id, name}, ...sheetProps}) => {
+const ArchiveSheet = ({asset: {id, name, assetTag}, ...sheetProps}) => {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
   const [archiveAsset] = useArchiveAssetMutation();
@@ -16,7 +16,7 @@ const ArchiveSheet = ({asset: {id, name}, ...sheetProps}) => {
   return (
     <ArchiveReasonSheet
       {...sheetProps}
-      title={t('assetMenu.archive.title', {name})}
+      title={t('assetMenu.archive.title', {name, assetTag})}
       message={t('assetMenu.archive.message')}
       confirmLabel={t('assetMenu.archive.action')}
       onSubmit={submitReason}

@@ -50,7 +50,7 @@ const AssetSchedules = ({route}) => {
       header={
         <ScreenHeader
           title={title}
-          subtitle={joinDetails(asset.assetTag, asset.name)}
+          subtitle={joinDetails(asset.name, asset.assetTag)}
         />
       }>
       <ScrollContent>

@@ -72,7 +72,7 @@ const IssueDetail = ({id}) => {
       header={
         <ScreenHeader
           title={t('issueDetail.title')}
-          subtitle={joinDetails(asset?.name, site?.name)}
+          subtitle={joinDetails(asset?.name, asset?.assetTag, site?.name)}
         />
       }
       footer={renderFooter()}>

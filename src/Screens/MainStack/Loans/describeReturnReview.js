@@ -15,6 +15,7 @@ const describeCause = (loan, {name}) => {
       title: i18n.t('loanReturn.photoUnrelated'),
       message: i18n.t('loanReturn.photoUnrelatedHint', {name}),
       photoKeys: unrelatedCondition.photoKeys,
+      flag: 'photo_unrelated',
     };
   }
   return {
@@ -28,13 +29,17 @@ const describeCause = (loan, {name}) => {
   };
 };
 
-/** Says why a return of `loan` needs a review. `issueParams` are for the Report issue screen. */
+/**
+ * Says why a return of `loan` needs a review. `flag` is the loan's flag with the same cause, if any.
+ * `issueParams` are for the Report issue screen.
+ */
 export const describeReturnReview = (loan, asset) => {
-  const {icon, title, message, photoKeys} = describeCause(loan, asset);
+  const {icon, title, message, photoKeys, flag} = describeCause(loan, asset);
   return {
     icon,
     title,
     message,
+    flag,
     issueParams: {
       assetId: asset.id,
       description: `${title}. ${message}`,

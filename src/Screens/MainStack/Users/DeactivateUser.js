@@ -49,7 +49,7 @@ const DeactivateUser = ({route}) => {
       footer={
         <ActionButton
           variant="danger"
-          label={t('deactivation.submit', {name})}
+          label={t('deactivation.submit', {name: user?.storedName})}
           isLoading={isDeactivating}
           onPress={deactivateUser}
         />

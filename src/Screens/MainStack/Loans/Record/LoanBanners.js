@@ -32,7 +32,9 @@ const LoanBanners = ({loan, asset}) => {
         <Banner
           tone="warning"
           icon="call-split"
-          title={t('loanRecord.conflictTitle')}
+          title={t('loanRecord.conflictTitle', {
+            context: isSupervisor ? 'supervisor' : undefined,
+          })}
           message={t(`loanRecord.conflictReasons.${conflictReason}`)}
           action={isSupervisor && settleAction}
         />

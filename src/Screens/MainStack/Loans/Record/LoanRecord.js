@@ -79,6 +79,7 @@ const LoanRecord = ({id}) => {
     loan.needsReview &&
     asset &&
     describeReturnReview(loan, asset);
+  const otherFlags = loan.flags?.filter(flag => flag !== review?.flag);
   const reviewActions = review && (
     <ReturnReviewActions loanId={id} issueParams={review.issueParams} />
   );
@@ -102,7 +103,7 @@ const LoanRecord = ({id}) => {
             message={review.message}
           />
         )}
-        <RecordNotices record={loan} />
+        <RecordNotices record={{...loan, flags: otherFlags}} />
         <LinkedAssetCard assetId={loan.assetId} />
         {isOpen && asset && (
           <ShareCertificatesBanner loan={loan} asset={asset} />
