@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {ENVIRONMENT} from '../../../dev/scripts/environment';
 import {expectDeviceInvariants} from './deviceInvariants';
+import {expectNotificationReadsStored} from './notificationReads';
 import {reconnectDevices, resendAllItems, signInAllUsers} from './recovery';
 import {createRestorableServer} from './restorableServer';
 import {SCHEDULE_ARBITRARY} from './schedules';
@@ -66,6 +67,7 @@ const runSchedule = async steps => {
   await resendAllItems(state);
   await expectOutboxesToBeEmpty(state);
   countEvent('fallback issue', await expectRecordsStoredOnce(state));
+  await expectNotificationReadsStored(state);
   // A wrong row stays on its device, so one user's full pull in each schedule finds it.
   const user = state.users[scheduleIndex % state.users.length];
   await expectWorkingSetsToMatchServer(state, user);

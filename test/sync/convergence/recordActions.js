@@ -11,6 +11,7 @@ import {listAssignments} from '@sync/queries/assignments';
 import {getRecord, listRecords} from '@sync/queries/records';
 import {getCurrentTimestamp} from '@utils/clock';
 import {LOAN_ACTIONS, takePhotos} from './loanActions';
+import {readNotifications} from './notificationReads';
 
 const listIds = records => records.map(({id}) => id);
 
@@ -123,6 +124,7 @@ export const RECORD_ACTIONS = {
   submitStocktake,
   addAnnotation,
   toggleAssignment,
+  readNotifications,
 };
 
 const SUPERVISOR_ACTION_NAMES = [

@@ -21,7 +21,7 @@ const defineActionName = (actions, weight) => ({
 
 const STEP_ARBITRARY = fc.record({
   action: fc.oneof(
-    defineActionName(RECORD_ACTIONS, 11),
+    defineActionName(RECORD_ACTIONS, 12),
     defineActionName(DEVICE_ACTIONS, 4),
     defineActionName(ACCOUNT_ACTIONS, 3),
   ),

@@ -44,6 +44,7 @@ export const createSimulation = async (server, countEvent) => {
     const syncEngine = device.getSyncEngine();
     const user = device.getUser();
     const assetIds = step.assetIndexes.map(index => state.assets[index].id);
+    const countRecord = kind => countEvent(`${step.action}: ${kind}`);
 
     const submitEntries = async (entries, options) => {
       const {responses} = await syncEngine.outbox.submitEntries(
@@ -56,7 +57,7 @@ export const createSimulation = async (server, countEvent) => {
         userId: user.id,
       }));
       state.submissions.push(...submissions);
-      entries.forEach(({kind}) => countEvent(`${step.action}: ${kind}`));
+      entries.forEach(({kind}) => countRecord(kind));
       (await responses).forEach((response, index) => {
         // A killed app shows the user nothing.
         if (device.getSessionManager() === sessionManager) {
@@ -66,6 +67,9 @@ export const createSimulation = async (server, countEvent) => {
     };
 
     return {
+      state,
+      device,
+      countRecord,
       syncEngine,
       user,
       submitEntries,
@@ -138,6 +142,7 @@ export const createSimulation = async (server, countEvent) => {
         assets,
         /** @type {Submission[]} */
         submissions: [],
+        notificationReads: [],
         hasEndedSession: false,
         isRestored: false,
       });
