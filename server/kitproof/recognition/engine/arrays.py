@@ -26,10 +26,11 @@ def dequantise_values(values: NDArray[np.int8]) -> Array:
 
 def compute_squared_distances(rows: Array, columns: Array) -> Array:
     """Return the matrix of squared Euclidean distances from each of `rows` to each of `columns`."""
-    distances: Array = rows @ (-2 * columns.T)
-    distances += np.square(rows).sum(axis=1, keepdims=True)
-    distances += np.square(columns).sum(axis=1)
-    return distances
+    row_squares, column_squares = np.square(rows).sum(axis=1), np.square(columns).sum(axis=1)
+    # One product gives all the terms of -2ab + a^2 + b^2. Adding the squares afterwards doubles the time.
+    row_factors = np.column_stack([-2 * rows, row_squares, np.ones_like(row_squares)])
+    column_factors = np.column_stack([columns, np.ones_like(column_squares), column_squares])
+    return np.asarray(row_factors @ column_factors.T)
 
 
 def build_smooth_histogram(

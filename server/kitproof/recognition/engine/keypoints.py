@@ -40,9 +40,8 @@ def detect_keypoints(pixels: Array, pixel_weights: Array) -> Keypoints:
     """Return the most prominent SIFT keypoints where `pixel_weights` is high, with RootSIFT descriptors."""
     sift = cv2.SIFT.create(contrastThreshold=SIFT_CONTRAST_THRESHOLD, edgeThreshold=SIFT_EDGE_THRESHOLD)
     mask = (pixel_weights > MIN_KEYPOINT_WEIGHT).astype(np.uint8)
-    points, descriptors = sift.detectAndCompute(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY), mask)
-    if not points:
-        descriptors = np.empty((0, SIFT_DESCRIPTOR_LENGTH), np.float32)
+    grey_pixels = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
+    points = sift.detect(grey_pixels, mask)
 
     positions = np.array([complex(*point.pt) for point in points], np.complex64)
     sizes = np.array([point.size for point in points])
@@ -50,9 +49,15 @@ def detect_keypoints(pixels: Array, pixel_weights: Array) -> Keypoints:
     weights = sample_pixels(pixel_weights, positions)
     prominences = weights * np.sqrt(sizes * [point.response for point in points])
     indices = np.argsort(-prominences, kind="stable")[:MAX_KEYPOINT_COUNT]
-    return Keypoints(
-        positions[indices], axes[indices], weights[indices], normalise_vectors(np.sqrt(descriptors[indices]))
-    )
+    descriptors = compute_descriptors(sift, grey_pixels, [points[index] for index in indices])
+    return Keypoints(positions[indices], axes[indices], weights[indices], descriptors)
+
+
+def compute_descriptors(sift: cv2.SIFT, grey_pixels: Array, points: list[cv2.KeyPoint]) -> Array:
+    if not points:
+        return np.empty((0, SIFT_DESCRIPTOR_LENGTH), np.float32)
+    _, descriptors = sift.compute(grey_pixels, points)
+    return normalise_vectors(np.sqrt(descriptors))
 
 
 def sample_surrounding_pixels(pixels: Array, keypoints: Keypoints) -> Array:

@@ -82,6 +82,15 @@ def test_sweep_replaces_a_version_1_embedding(tenant):
     assert list(ReferenceEmbedding.unscoped.values_list("version", flat=True)) == [EMBEDDING_VERSION]
 
 
+def test_recomputed_embedding_matches_in_process_that_cached_version_1(tenant):
+    asset = create_version_1_asset(tenant, 1)
+    get_listed_ids(tenant, render_other_view(1))
+
+    embed_missed_assets()
+
+    assert get_listed_ids(tenant, render_other_view(1)) == [str(asset.id)]
+
+
 def test_missing_file_does_not_block_other_photos(tenant):
     missing_photo = upload_reference(tenant, 2)
     delete_stored_files(missing_photo.storage_name)
