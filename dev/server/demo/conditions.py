@@ -33,6 +33,8 @@ def compute_worn_score(demo: Demo, asset: Asset) -> int:
 def build_condition(asset: Asset, score: int) -> dict[str, Any]:
     """`score` is the user's final value, so it can differ from the suggestion."""
     findings = [Finding(Extent.SMALL, CENTRE_REGION)] if score <= FAIR_SCORE else []
-    analysis = Analysis(findings, photo_count=1, has_references=True, looks_corroded=False)
+    analysis = Analysis(
+        findings, photo_count=1, has_references=True, is_identity_uncertain=False, looks_corroded=False
+    )
     suggestion = Suggestion(analysis, asset.condition_score)
     return {"score": score, "aiScore": suggestion.score, "notes": build_notes(suggestion)}

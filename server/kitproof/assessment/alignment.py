@@ -5,12 +5,17 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from kitproof.recognition.engine.arrays import EPSILON
+from kitproof.recognition.engine.keypoints import SIFT_DESCRIPTOR_LENGTH
+
 # Keypoints outside this ellipse would align an unchanged background instead of the item.
 CENTRE_WIDTH_SHARE = 0.6
 CENTRE_HEIGHT_SHARE = 0.8
 MAX_KEYPOINT_COUNT = 800
+MIN_KEYPOINT_CONTRAST = 0.02
 MAX_SQUARED_DISTANCE_RATIO = 0.72
 MAX_REPROJECTION_ERROR_PX = 3
+MAX_ITERATION_COUNT = 1000
 MIN_INLIER_COUNT = 12
 # A logo or a letter that is repeated on another face gives many matches, of which few agree.
 MIN_INLIER_SHARE = 0.25
@@ -30,11 +35,11 @@ def draw_centre_mask(shape: tuple[int, ...]) -> np.ndarray:
 
 def describe_view(pixels: np.ndarray) -> View:
     grey = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY)
-    detector = cv2.SIFT.create(MAX_KEYPOINT_COUNT, contrastThreshold=0.02)
+    detector = cv2.SIFT.create(MAX_KEYPOINT_COUNT, contrastThreshold=MIN_KEYPOINT_CONTRAST)
     keypoints, descriptors = detector.detectAndCompute(grey, draw_centre_mask(grey.shape))
     if not keypoints:
-        return View(np.zeros((0, 2)), np.zeros((0, 128)))
-    root_descriptors = np.sqrt(descriptors / (descriptors.sum(axis=1, keepdims=True) + 1e-6))
+        return View(np.zeros((0, 2)), np.zeros((0, SIFT_DESCRIPTOR_LENGTH)))
+    root_descriptors = np.sqrt(descriptors / (descriptors.sum(axis=1, keepdims=True) + EPSILON))
     return View(np.array([keypoint.pt for keypoint in keypoints], np.float32), root_descriptors)
 
 
@@ -56,7 +61,11 @@ def can_align_views(photo: View, reference: View) -> bool:
     if len(photo_points) < MIN_INLIER_COUNT:
         return False
     homography, inlier_flags = cv2.findHomography(
-        reference_points, photo_points, cv2.USAC_MAGSAC, MAX_REPROJECTION_ERROR_PX, maxIters=1000
+        reference_points,
+        photo_points,
+        cv2.USAC_MAGSAC,
+        MAX_REPROJECTION_ERROR_PX,
+        maxIters=MAX_ITERATION_COUNT,
     )
     min_inlier_count = max(MIN_INLIER_COUNT, MIN_INLIER_SHARE * len(photo_points))
     return homography is not None and bool(inlier_flags.sum() >= min_inlier_count)

@@ -1,21 +1,14 @@
 """Assesses decoded photos. It uses neither the database nor media storage."""
 
 from dataclasses import dataclass
-from functools import cached_property
 
 import numpy as np
-from PIL import Image
 
-from kitproof.assessment.alignment import View, can_align_views, describe_view
-from kitproof.assessment.cells import describe_cells, resize_for_analysis
 from kitproof.assessment.corrosion import find_corrosion, find_new_corrosion, select_known_cells
 from kitproof.assessment.findings import Finding, build_finding
+from kitproof.assessment.identity import Identity, classify_identity
+from kitproof.assessment.photos import Photo
 from kitproof.assessment.quality import is_blurred, is_dark
-from kitproof.recognition.engine.confidence import compute_confidence
-from kitproof.recognition.engine.features import PhotoFeatures, extract_features
-
-# Far below the confidence at which Identify lists an asset, because damage lowers it.
-MIN_RECOGNITION_CONFIDENCE = 0.3
 
 
 class UnusablePhotoError(Exception):
@@ -26,43 +19,22 @@ class UnusablePhotoError(Exception):
 
 
 @dataclass(frozen=True)
-class Photo:
-    """An assessed photo or a reference. Each description is computed only if it is needed."""
-
-    image: Image.Image
-
-    @cached_property
-    def pixels(self) -> np.ndarray:
-        return resize_for_analysis(self.image)
-
-    @cached_property
-    def cells(self) -> np.ndarray:
-        return describe_cells(self.pixels)
-
-    @cached_property
-    def view(self) -> View:
-        return describe_view(self.pixels)
-
-    @cached_property
-    def features(self) -> PhotoFeatures:
-        return extract_features(self.image)
-
-
-@dataclass(frozen=True)
 class Analysis:
     # At most one for each photo.
     findings: list[Finding]
     photo_count: int
     has_references: bool
+    # True if a photo is not unrelated to the references, but may show another item.
+    is_identity_uncertain: bool
     # True if a photo looks corroded when it is not compared with the references.
     looks_corroded: bool
 
 
 def analyse_photos(photos: list[Photo], references: list[Photo]) -> Analysis:
     """Raise UnusablePhotoError for the first photo that is dark, blurred or unrelated to `references`."""
+    identities = [validate_photo(photo, references, index) for index, photo in enumerate(photos)]
     findings = []
     for photo_index, photo in enumerate(photos):
-        validate_photo(photo, references, photo_index)
         mask = find_corroded_cells(photo, references)
         if mask is not None:
             findings.append(build_finding(mask, photo_index, photo.image.width / photo.image.height))
@@ -70,6 +42,7 @@ def analyse_photos(photos: list[Photo], references: list[Photo]) -> Analysis:
         findings=findings,
         photo_count=len(photos),
         has_references=bool(references),
+        is_identity_uncertain=Identity.UNCERTAIN in identities,
         looks_corroded=any(find_corrosion(photo.cells) is not None for photo in photos),
     )
 
@@ -81,17 +54,13 @@ def find_corroded_cells(photo: Photo, references: list[Photo]) -> np.ndarray | N
     return find_new_corrosion(photo.cells, known_cells)
 
 
-def validate_photo(photo: Photo, references: list[Photo], photo_index: int) -> None:
+def validate_photo(photo: Photo, references: list[Photo], photo_index: int) -> Identity | None:
+    """Return the identity of a usable `photo`, or None if there are no `references`."""
     if is_dark(photo.pixels):
         raise UnusablePhotoError("dark", photo_index)
     if is_blurred(photo.pixels):
         raise UnusablePhotoError("blurred", photo_index)
-    if references and not is_recognised(photo, references):
+    identity = classify_identity(photo, references) if references else None
+    if identity is Identity.UNRELATED:
         raise UnusablePhotoError("unrelated", photo_index)
-
-
-def is_recognised(photo: Photo, references: list[Photo]) -> bool:
-    if any(can_align_views(photo.view, reference.view) for reference in references):
-        return True
-    confidence = compute_confidence(photo.features, [reference.features for reference in references])
-    return confidence >= MIN_RECOGNITION_CONFIDENCE
+    return identity

@@ -15,6 +15,7 @@ from kitproof.assessment.classifier import (
     load_classifier,
     pool_logits,
 )
+from kitproof.recognition.engine.arrays import compute_squared_distances
 
 MIN_POOLED_AREA_LOGIT = 0.5
 MIN_POOLED_SPOT_LOGIT = 3
@@ -107,10 +108,8 @@ def compute_cell_radii(cells: np.ndarray) -> np.ndarray:
 def match_known_cells(cells: np.ndarray, known_cells: np.ndarray) -> np.ndarray:
     """Return a mask of the `cells` that are close to any of `known_cells`."""
     deviations = load_classifier(AREA_CLASSIFIER_PATH).feature_deviations
-    vectors, known_vectors = cells / deviations, known_cells / deviations
-    squared_distances = (
-        (vectors**2).sum(axis=2, keepdims=True)
-        + (known_vectors**2).sum(axis=1)
-        - 2 * vectors @ known_vectors.T
+    squared_distances = compute_squared_distances(
+        np.concatenate(cells) / deviations, known_cells / deviations
     )
-    return np.asarray((squared_distances / len(deviations) < MAX_KNOWN_CELL_DISTANCE**2).any(axis=2))
+    is_close = squared_distances / len(deviations) < MAX_KNOWN_CELL_DISTANCE**2
+    return np.asarray(is_close.any(axis=1)).reshape(cells.shape[:2])

@@ -25,7 +25,11 @@ def build_notes(suggestion: Suggestion) -> str:
     sentences = [describe_finding(finding, analysis.photo_count) for finding in analysis.findings]
     if not sentences:
         sentences.append(describe_no_findings(analysis))
-    if suggestion.has_handover_references:
+    if analysis.is_identity_uncertain:
+        sentences.append(
+            "It does not clearly match the photos on record, so check that it is the right item."
+        )
+    elif suggestion.has_handover_references:
         sentences.append("The photo from the last handover was compared.")
     return " ".join([*sentences, describe_starting_score(suggestion)])
 
@@ -41,6 +45,8 @@ def describe_finding(finding: Finding, photo_count: int) -> str:
 def describe_no_findings(analysis: Analysis) -> str:
     if not analysis.has_references:
         return "No obvious rust seen, but there are no photos on record to show that this is the right item."
+    if analysis.is_identity_uncertain:
+        return "Some of it looks like rust." if analysis.looks_corroded else "No obvious rust seen."
     if analysis.looks_corroded:
         return "Some of it looks like rust, as it does in the photos on record."
     return "No new rust seen. Other damage was not checked."

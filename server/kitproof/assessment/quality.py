@@ -3,7 +3,9 @@
 import cv2
 import numpy as np
 
+HIGHLIGHT_PERCENTILE = 98
 MIN_HIGHLIGHT_LEVEL = 70
+EDGE_PERCENTILE = 99.5
 MIN_EDGE_STRENGTH = 4
 MIN_SHARPNESS_RATIO = 1.5
 FINE_SIGMA_PX = 0.5
@@ -12,7 +14,7 @@ COARSE_SIGMA_PX = 2.5
 
 def is_dark(pixels: np.ndarray) -> bool:
     """Judge by the highlights, so that a black item in good light passes."""
-    return bool(np.percentile(pixels[::2, ::2].max(axis=2), 98) < MIN_HIGHLIGHT_LEVEL)
+    return bool(np.percentile(pixels[::2, ::2].max(axis=2), HIGHLIGHT_PERCENTILE) < MIN_HIGHLIGHT_LEVEL)
 
 
 def is_blurred(pixels: np.ndarray) -> bool:
@@ -30,4 +32,4 @@ def measure_edge_strength(grey: np.ndarray, sigma_px: float) -> float:
     smoothed = cv2.GaussianBlur(grey, (0, 0), sigma_px)
     gradient_x = cv2.Sobel(smoothed, cv2.CV_32F, 1, 0, ksize=1, scale=0.5)
     gradient_y = cv2.Sobel(smoothed, cv2.CV_32F, 0, 1, ksize=1, scale=0.5)
-    return float(np.percentile(np.hypot(gradient_x, gradient_y), 99.5))
+    return float(np.percentile(np.hypot(gradient_x, gradient_y), EDGE_PERCENTILE))

@@ -5,7 +5,8 @@ from uuid import UUID
 from django.core.files.uploadedfile import UploadedFile
 
 from kitproof.accounts.models import User
-from kitproof.assessment.analysis import Analysis, Photo, UnusablePhotoError, analyse_photos
+from kitproof.assessment.analysis import Analysis, UnusablePhotoError, analyse_photos
+from kitproof.assessment.photos import Photo
 from kitproof.assessment.suggestions import Suggestion
 from kitproof.assets.models import Asset
 from kitproof.core.errors import UnprocessableError

@@ -29,6 +29,8 @@ class Suggestion:
     @property
     def is_conclusive(self) -> bool:
         """Whether the photos support `score`. They cannot show that a repair has improved the asset."""
+        if self.analysis.is_identity_uncertain:
+            return False
         if self.confirmed_score and self.score > self.confirmed_score:
             return False
         return bool(self.analysis.findings) or (

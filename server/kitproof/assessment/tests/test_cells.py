@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 from PIL import Image
 
-from kitproof.assessment.analysis import Photo
+from kitproof.assessment.photos import Photo
 
 
 @pytest.mark.parametrize("size", [(1, 1), (400, 2), (2, 400), (400, 300)])

@@ -13,7 +13,13 @@ BOTTOM_RIGHT_REGION = Region(photo_index=0, photo_aspect_ratio=1, left=0.8, top=
 @pytest.mark.parametrize("extent", Extent)
 def test_longest_notes_fit_in_record(extent):
     findings = [Finding(extent, BOTTOM_RIGHT_REGION)] * MAX_ASSESSED_PHOTO_COUNT
-    analysis = Analysis(findings, MAX_ASSESSED_PHOTO_COUNT, has_references=True, looks_corroded=True)
+    analysis = Analysis(
+        findings,
+        MAX_ASSESSED_PHOTO_COUNT,
+        has_references=True,
+        is_identity_uncertain=True,
+        looks_corroded=True,
+    )
 
     notes = build_notes(Suggestion(analysis, confirmed_score=2, has_handover_references=True))
 
