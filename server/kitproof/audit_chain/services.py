@@ -3,6 +3,8 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from django.db.models import Value
+
 from kitproof.audit_chain.hashing import compute_entry_hash, compute_payload_digest
 from kitproof.audit_chain.models import AuditEntry, AuditPayload
 from kitproof.core.batching import split_into_batches
@@ -66,4 +68,6 @@ def chain_entry(
         payload_digest=compute_payload_digest(salt, unchained.content),
     )
     entry.hash = counter.audit_head_hash = compute_entry_hash(counter.audit_head_hash, entry)
-    return entry, AuditPayload(entry_id=entry.id, salt=salt, content=unchained.content)
+    # With an expression, `bulk_create` sends each `content` as a parameter. Otherwise it sends one array,
+    # in which psycopg escapes every quotation mark of the JSON text in Python.
+    return entry, AuditPayload(entry_id=entry.id, salt=salt, content=Value(unchained.content))
