@@ -1,6 +1,7 @@
 """Sign-in and tokens. Refresh tokens are not rotated, so a lost refresh response signs no one out."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
@@ -119,9 +120,8 @@ def decode_token(token_class: type[Token], encoded_token: str) -> Token:
 
 
 def get_active_session(token: Token) -> Session:
-    try:
-        return Session.objects.select_related("user").get(
-            pk=token[SESSION_CLAIM], generation=token.get(GENERATION_CLAIM), user__is_active=True
-        )
-    except Session.DoesNotExist as error:
-        raise AuthenticationFailed("The session of the token has ended.", "session_ended") from error
+    with suppress(Session.DoesNotExist):
+        session = Session.objects.select_related("user").get(pk=token[SESSION_CLAIM])
+        if session.generation == token.get(GENERATION_CLAIM) and session.user.is_active:
+            return session
+    raise AuthenticationFailed("The session of the token has ended.", "session_ended")

@@ -1,6 +1,6 @@
 import uuid
 from enum import Enum, auto
-from typing import TYPE_CHECKING, ClassVar, Self
+from typing import TYPE_CHECKING, Any, ClassVar, Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -54,7 +54,7 @@ class Entity(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
 
-    # There is no `objects` manager: a query across organisations must say so.
+    # Replaces `objects`, so that a query without an organisation filter stands out.
     unscoped: ClassVar[models.Manager[Self]] = models.Manager()
 
     class Meta:
@@ -91,7 +91,13 @@ class TenantEntity(Entity):
 
     @classmethod
     def get_visible_rows(cls, user: "User") -> models.QuerySet[Self]:
-        return cls.get_organisation_rows(user.organisation_id).filter(cls.build_visibility_filter(user))
+        return cls.filter_visible_rows(cls.unscoped.all(), user)
+
+    @classmethod
+    def filter_visible_rows(
+        cls, rows: models.QuerySet[Self, Any], user: "User"
+    ) -> models.QuerySet[Self, Any]:
+        return rows.filter(cls.build_visibility_filter(user), organisation_id=user.organisation_id)
 
 
 class SharedEntity(TenantEntity):

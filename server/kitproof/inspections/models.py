@@ -35,18 +35,6 @@ NEEDS_REVIEW = (IS_BLOCKING & Q(reviewed_at=None)) | ~Q(flags__contained_by=F("r
 HAS_FAILED_ITEMS = ~Q(failed_item_labels=[])
 
 
-def is_outcome_blocking(result: str, condition_score: int) -> bool:
-    """Return the value of `IS_BLOCKING` for one row."""
-    return result == InspectionResult.FAIL or condition_score == UNSERVICEABLE_SCORE
-
-
-def is_review_needed(
-    *, is_blocking: bool, reviewed_at: datetime | None, flags: list[str], reviewed_flags: list[str]
-) -> bool:
-    """Return the value of `NEEDS_REVIEW` for one row."""
-    return (is_blocking and reviewed_at is None) or not set(flags) <= set(reviewed_flags)
-
-
 class Inspection(SharedEntity, FieldRecord):
     """A submitted inspection. Only its flags, its review and the acceptance of its reading change."""
 
@@ -139,16 +127,13 @@ class Inspection(SharedEntity, FieldRecord):
     @property
     def is_blocking(self) -> bool:
         """Whether the inspection opens a blocking issue. A pass does if its score is Unserviceable."""
-        return is_outcome_blocking(self.result, self.ai_condition["score"])
+        return self.result == InspectionResult.FAIL or self.ai_condition["score"] == UNSERVICEABLE_SCORE
 
     @property
     def needs_review(self) -> bool:
-        return is_review_needed(
-            is_blocking=self.is_blocking,
-            reviewed_at=self.reviewed_at,
-            flags=self.flags,
-            reviewed_flags=self.reviewed_flags,
-        )
+        """The value of `NEEDS_REVIEW` for this row."""
+        has_unreviewed_flag = not set(self.flags) <= set(self.reviewed_flags)
+        return (self.is_blocking and self.reviewed_at is None) or has_unreviewed_flag
 
     @property
     def is_reading_accepted(self) -> bool:

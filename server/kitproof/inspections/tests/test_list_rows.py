@@ -37,6 +37,21 @@ def test_list_row_equals_the_detail_response(tenant, create_record, reader_role)
     assert response.json()["results"][0] == client.get(f"/inspections/{inspection.id}").json()
 
 
+@pytest.mark.parametrize(
+    ("started_at", "expected"),
+    [
+        ("2025-06-01T15:00:00+01:00", "2025-06-01T14:00:00Z"),
+        ("2025-06-01T15:00:00.25Z", "2025-06-01T15:00:00.250000Z"),
+    ],
+)
+def test_timestamp_is_in_utc_and_has_microseconds_unless_they_are_zero(tenant, started_at, expected):
+    create_inspection(tenant, startedAt=started_at)
+
+    response = tenant.staff_client.get("/inspections")
+
+    assert response.json()["results"][0]["startedAt"] == expected
+
+
 def test_next_page_continues_after_the_last_row(tenant):
     earlier = create_inspection(tenant)
     create_inspection(tenant, earlier.asset)

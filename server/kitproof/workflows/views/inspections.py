@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from kitproof.api.views import FieldRecordViewSet
 from kitproof.core.roles import Role
 from kitproof.inspections.filters import InspectionFilterSet
-from kitproof.inspections.list_rows import build_list_row, select_list_values
+from kitproof.inspections.list_rows import UNSCOPED_LIST_VALUES, build_list_row
 from kitproof.inspections.models import Inspection
 from kitproof.inspections.serializers import (
     InspectionInputSerializer,
@@ -34,8 +34,10 @@ class InspectionViewSet(RetrieveModelMixin, FieldRecordViewSet):
     }
 
     def list(self, request: Request) -> Response:
-        page = self.paginate_queryset(select_list_values(self.filter_queryset(self.get_queryset())))
-        return self.get_paginated_response([build_list_row(values, self.user) for values in page or []])
+        reader = self.user
+        rows = Inspection.filter_visible_rows(UNSCOPED_LIST_VALUES, reader)
+        page = self.paginate_queryset(self.filter_queryset(rows))
+        return self.get_paginated_response([build_list_row(values, reader) for values in page or []])
 
     @extend_schema(
         request=InspectionInputSerializer, responses={200: InspectionSerializer, 201: InspectionSerializer}
