@@ -1,3 +1,4 @@
+const {createAsset} = require('./support/api');
 const {
   getText,
   openTab,
@@ -31,6 +32,25 @@ test('Home marks a due check whose asset is out of service', async ({
     page.getByRole('button', {
       name: /Circular saw.*Power tool check.*Do not use/,
     }),
+  ).toBeVisible();
+});
+
+test('a Supervisor’s Home names the checklist of an asset that has several', async ({
+  page,
+  admin,
+  photo,
+}) => {
+  await createAsset(admin, photo, {
+    name: 'Forklift',
+    category: 'Lift trucks',
+    templateId: undefined,
+    intervalDays: undefined,
+  });
+
+  await signInUser(page, admin);
+
+  await expect(
+    page.getByRole('button', {name: /Forklift.*Plant service · Unassigned/}),
   ).toBeVisible();
 });
 

@@ -13,7 +13,12 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
   const {readiness} = useRestrictions(asset);
   const {timeZone, assigneeName, startedByText, overdueText, templateName} =
     useAssignmentLabels(assignment);
-  const ownDetail = overdueText ?? templateName;
+  const statusText =
+    startedByText ?? (showsAssignee ? assigneeName : overdueText);
+  // The template tells two assignments of one asset apart.
+  const hasOtherTemplates = asset?.schedules?.some(
+    schedule => schedule.templateId !== assignment.templateId,
+  );
 
   return (
     <ListRow
@@ -21,7 +26,8 @@ const AssignmentRow = ({assignment, showsAssignee = false, onPress}) => {
       title={asset?.name}
       subtitle={joinDetails(
         asset?.assetTag,
-        startedByText ?? (showsAssignee ? assigneeName : ownDetail),
+        (hasOtherTemplates || !statusText) && templateName,
+        statusText,
       )}
       badge={
         readiness === 'blocked' ? (
