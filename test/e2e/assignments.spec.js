@@ -103,6 +103,8 @@ test('a Supervisor assigns several assets to a team', async ({
   const grinder = await createAsset(admin, photo, {name: 'Angle grinder'});
   const team = await admin.sendRequest('POST /teams', {name: 'Yard crew'});
   await signInUser(page, admin);
+  await openTab(page, 'Checks');
+  await page.getByRole('tab', {name: 'Upcoming'}).waitFor();
   await pressButton(page, 'Assign a check');
   await pressButton(page, 'Choose equipment');
   await page.getByRole('checkbox', {name: asset.name}).click();

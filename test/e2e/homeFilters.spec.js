@@ -108,3 +108,17 @@ test('a new Admin sees the set-up steps', async ({page, admin}) => {
 
   await expect(getButton(page, 'Invite your team')).toBeVisible();
 });
+
+test('the set-up step "Assign a check" lists the unassigned checks', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await getButton(page, '1 unassigned check').waitFor();
+
+  await pressButton(page, 'Assign a check');
+
+  await expect(page.getByRole('radio', {name: 'Unassigned'})).toBeChecked();
+  await expect(getText(page, asset.name)).toBeVisible();
+});

@@ -11,7 +11,7 @@ import {useLookup} from '@providers/LookupProvider';
 import {useMembers} from '@utils/Hooks/useMembers';
 import {useToast} from '@providers/ToastProvider';
 import {buildMetadataStatement, getMetadata} from '@sync/metadata';
-import {hasAssignees} from '@sync/queries/assignments';
+import {countOpenAssignments, hasAssignees} from '@sync/queries/assignments';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 const HIDDEN_METADATA_KEY = 'isSetupHidden';
@@ -24,6 +24,17 @@ const SetupCard = ({hasAssets}) => {
   const {showError} = useToast();
   const isVisible = useLocalQuery(getMetadata, HIDDEN_METADATA_KEY) === null;
   const hasAnyAssignee = useLocalQuery(hasAssignees);
+  const unassignedCount = useLocalQuery(countOpenAssignments, {
+    isUnassigned: true,
+  });
+  // The form adds a one-off assignment, which would leave the recurring ones unassigned.
+  const assignmentRoute =
+    unassignedCount > 0
+      ? {
+          routeName: ROUTES.ASSIGNMENTS,
+          routeParams: {scope: 'unassigned', tab: 'all', filters: {}},
+        }
+      : {routeName: ROUTES.ASSIGNMENT_FORM};
   const steps = [
     {
       name: 'site',
@@ -38,7 +49,7 @@ const SetupCard = ({hasAssets}) => {
     },
     {
       name: 'check',
-      routeName: ROUTES.ASSIGNMENT_FORM,
+      ...assignmentRoute,
       isDone: hasAnyAssignee,
       isDisabled: !hasAssets,
     },
@@ -67,7 +78,7 @@ const SetupCard = ({hasAssets}) => {
       title={t('home.setup.title')}
       caption={t('home.setup.progress', {doneCount, stepCount: steps.length})}
       action={hasAssets && {label: t('home.setup.hide'), onPress: hideCard}}>
-      {steps.map(({name, routeName, isDone, isDisabled}) => (
+      {steps.map(({name, routeName, routeParams, isDone, isDisabled}) => (
         <ListRow
           key={name}
           leading={
@@ -84,7 +95,9 @@ const SetupCard = ({hasAssets}) => {
             ) : undefined
           }
           onPress={
-            isDone || isDisabled ? undefined : () => openRoute(routeName)
+            isDone || isDisabled
+              ? undefined
+              : () => openRoute(routeName, routeParams)
           }
         />
       ))}
