@@ -13,11 +13,15 @@ const {
   pressNotification,
   signInForPush,
 } = require('./support/notifications');
+const {createQualification} = require('./support/qualifications');
 
 const OVERDUE_TITLE = 'Check overdue: Circular saw';
 const DUE_IN_MS = 10000;
 // Celery beat scans every 15 s.
 const REMINDER_TIMEOUT_MS = 90000;
+
+const getExpirySwitch = page =>
+  page.getByRole('switch', {name: 'Certificates and cards'});
 
 /** Resolves to a new assignment of `staff` once the device has scheduled its two reminders. */
 const signInWithReminders = async ({page, admin, staff, asset}) => {
@@ -179,4 +183,29 @@ test('signing out removes the user’s reminders from the device', async ({
 
   await getText(page, 'Email address').waitFor();
   await expect.poll(() => listSystemNotifications(page)).toEqual([]);
+});
+
+test('Settings omits expiry reminders without certificates or qualifications', async ({
+  page,
+  admin,
+}) => {
+  await signInUser(page, admin);
+
+  await pressButton(page, 'Settings');
+
+  await page.getByRole('switch', {name: 'Weekly email'}).waitFor();
+  await expect(getExpirySwitch(page)).toBeHidden();
+});
+
+test('Settings offers expiry reminders to the holder of a qualification', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  await createQualification(admin, staff);
+  await signInUser(page, staff);
+
+  await pressButton(page, 'Settings');
+
+  await expect(getExpirySwitch(page)).toBeVisible();
 });

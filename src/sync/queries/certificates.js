@@ -8,14 +8,6 @@ export const listCurrentCertificates = (database, assetId) =>
     ['certificate'],
   );
 
-export const hasCertificates = async database =>
-  (await countRows(
-    database,
-    "(SELECT 1 FROM records WHERE entity = 'certificate' LIMIT 1)",
-    [],
-    ['certificate'],
-  )) > 0;
-
 /** Counts the unarchived assets of a category that have no certificate of a type that is valid on `date`. */
 export const countUncertifiedAssets = (
   database,

@@ -11,6 +11,7 @@ import {useHasRole} from '@providers/AccountContext';
 import {usePlatformServices} from '@providers/RuntimeContext';
 import {useToast} from '@providers/ToastProvider';
 import {listMutedKinds} from '@sync/queries/notifications';
+import {useFeatureUsage} from '@utils/Hooks/useFeatureUsage';
 import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 import {useSystemSetting} from '@utils/Hooks/useSystemSetting';
 import {NOTIFICATION_KIND_STYLES} from './notificationKinds';
@@ -33,16 +34,26 @@ const KindSwitch = ({kind, isMuted}) => {
   );
 };
 
+/** Omits the kinds that the user cannot receive. */
+const useOfferedKinds = () => {
+  const isSupervisor = useHasRole('supervisor');
+  const {usesCertificates, usesQualifications} = useFeatureUsage();
+  const isUnusedByKind = {
+    expiry: !usesCertificates && !usesQualifications,
+    weekly_summary: !isSupervisor,
+  };
+  return Object.keys(NOTIFICATION_KIND_STYLES).filter(
+    kind => !isUnusedByKind[kind],
+  );
+};
+
 const NotificationSettingsCard = () => {
   const {t} = useTranslation();
   const {permissions, systemNotifications} = usePlatformServices();
   const isPermissionDenied =
     useSystemSetting(systemNotifications.hasPermission) === false;
   const mutedKinds = useLocalQuery(listMutedKinds) ?? [];
-  const isSupervisor = useHasRole('supervisor');
-  const kinds = Object.keys(NOTIFICATION_KIND_STYLES).filter(
-    kind => isSupervisor || kind !== 'weekly_summary',
-  );
+  const kinds = useOfferedKinds();
 
   return (
     <SectionCard title={t('routes.NotificationList')}>

@@ -3,16 +3,15 @@ import {View} from 'react-native';
 import SectionCard from '@components/Cards/SectionCard';
 import OptionRow from '@components/Forms/OptionRow';
 import IconCircle from '@components/Icons/IconCircle';
-import {useLookup} from '@providers/LookupProvider';
-import {hasCertificates} from '@sync/queries/certificates';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
+import {useFeatureUsage} from '@utils/Hooks/useFeatureUsage';
 import {REPORT_TYPES} from './reportTypes';
 
 /** Omits the type of a feature that the organisation does not use. */
 const useOfferedTypes = () => {
+  const {usesCertificates, usesQualifications} = useFeatureUsage();
   const isUnusedByType = {
-    certificates: !useLocalQuery(hasCertificates),
-    qualifications: useLookup('qualification').list.length === 0,
+    certificates: !usesCertificates,
+    qualifications: !usesQualifications,
   };
   return Object.entries(REPORT_TYPES).filter(([type]) => !isUnusedByType[type]);
 };

@@ -3,10 +3,8 @@ import {useWindowDimensions} from 'react-native';
 import {useFontScale} from '@components/Text/useFontScale';
 import {GUTTER, RAIL_WIDTH, TOUCH_TARGET} from '@constants/sizing';
 import {useHasRole} from '@providers/AccountContext';
-import {useLookup} from '@providers/LookupProvider';
-import {hasRecords} from '@sync/queries/records';
+import {useFeatureUsage} from '@utils/Hooks/useFeatureUsage';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
-import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 /** A narrow table omits columns from the end. `minWidth` is for 100% text. */
 const COLUMNS = [
@@ -41,11 +39,7 @@ export const useTableColumns = () => {
   const fontScale = useFontScale();
   const tableWidth =
     useWindowDimensions().width - RAIL_WIDTH - 2 * GUTTER - TOUCH_TARGET;
-  const isCertificateRequired = useLookup('category').list.some(
-    category => category.certificateRequirements?.length > 0,
-  );
-  const usesCertificates =
-    useLocalQuery(hasRecords, 'certificate') || isCertificateRequired;
+  const {usesCertificates} = useFeatureUsage();
 
   return useMemo(() => {
     const omittedKeys = [
