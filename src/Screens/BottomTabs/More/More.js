@@ -3,13 +3,14 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
+import AppText from '@components/Text/AppText';
 import {GAP, WIDE_MIN_WIDTH} from '@constants/sizing';
 import {useRouteTable} from '@navigations/RouteTableContext';
 import {useCurrentUser} from '@providers/AccountContext';
 import {useLookup} from '@providers/LookupProvider';
 import {useIsTablet} from '@utils/Hooks/useIsTablet';
-import {hasRole} from '@utils/roles';
 import MoreTile from './MoreTile';
+import {listTileGroups} from './tileGroups';
 
 const LARGE_FONT_SCALE = 1.3;
 
@@ -22,9 +23,7 @@ const More = ({navigation}) => {
   const maxColumnCount = width >= WIDE_MIN_WIDTH ? 3 : 2;
   const columnCount = hasLargeText ? maxColumnCount - 1 : maxColumnCount;
   const [organisation] = useLookup('organisation').list;
-  const tileRoutes = useRouteTable().filter(
-    route => route.tile && hasRole(user, route.minimumRole),
-  );
+  const groups = listTileGroups(useRouteTable(), user);
 
   return (
     <ScreenLayout
@@ -36,19 +35,26 @@ const More = ({navigation}) => {
         />
       }>
       <ScrollContent isWide>
-        <View style={styles.grid}>
-          {tileRoutes.map(route => (
-            <View
-              key={route.name}
-              style={[styles.cell, {width: `${100 / columnCount}%`}]}>
-              <MoreTile
-                route={route}
-                isWide={isTablet || hasLargeText}
-                onPress={() => navigation.navigate(route.name)}
-              />
+        {groups.map(({name, routes}) => (
+          <View key={name} style={styles.group}>
+            <AppText variant="section" role="heading">
+              {t(`tileGroups.${name}`)}
+            </AppText>
+            <View style={styles.grid}>
+              {routes.map(route => (
+                <View
+                  key={route.name}
+                  style={[styles.cell, {width: `${100 / columnCount}%`}]}>
+                  <MoreTile
+                    route={route}
+                    isWide={isTablet || hasLargeText}
+                    onPress={() => navigation.navigate(route.name)}
+                  />
+                </View>
+              ))}
             </View>
-          ))}
-        </View>
+          </View>
+        ))}
       </ScrollContent>
     </ScreenLayout>
   );
@@ -57,6 +63,7 @@ const More = ({navigation}) => {
 export default More;
 
 const styles = StyleSheet.create({
+  group: {gap: GAP},
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
   cell: {padding: GAP / 2},
 });

@@ -15,7 +15,7 @@ const MoreTile = ({route: {name, tile}, isWide, onPress}) => {
       accessibilityHint={hint}
       style={[styles.tile, isWide && styles.wideTile]}
       onPress={onPress}>
-      <IconCircle {...tile} size={isWide ? 52 : 42} />
+      <IconCircle icon={tile.icon} fill={tile.fill} size={isWide ? 52 : 42} />
       <View style={styles.texts}>
         <AppText variant="cardTitle">{label}</AppText>
         <AppText variant="secondary">{hint}</AppText>

@@ -5,7 +5,7 @@ export default [
   {
     name: CATEGORY_ROUTES.LIST,
     getComponent: () => require('./Categories').default,
-    tile: {icon: 'shape-outline', fill: 'primary'},
+    tile: {group: 'setup', icon: 'shape-outline', fill: 'primary'},
   },
   {
     name: ROUTES.CATEGORY_DETAIL,

@@ -4,7 +4,7 @@ export default [
   {
     name: ROUTES.ISSUES,
     getComponent: () => require('./Issues').default,
-    tile: {icon: 'alert-outline', fill: 'danger'},
+    tile: {group: 'dailyWork', icon: 'alert-outline', fill: 'danger'},
   },
   {
     name: ROUTES.ISSUE_DETAIL,

@@ -5,12 +5,12 @@ export default [
   {
     name: ORGANISATION_ROUTES.TEAMS,
     getComponent: () => require('./Teams').default,
-    tile: {icon: 'account-group-outline', fill: 'purple'},
+    tile: {group: 'setup', icon: 'account-group-outline', fill: 'purple'},
   },
   {
     name: ROUTES.SITES,
     getComponent: () => require('./Sites').default,
-    tile: {icon: 'map-marker-radius-outline', fill: 'success'},
+    tile: {group: 'setup', icon: 'map-marker-radius-outline', fill: 'success'},
   },
   {
     name: ORGANISATION_ROUTES.TEAM_FORM,

@@ -5,7 +5,7 @@ export default [
   {
     name: ROUTES.SHIFTS,
     getComponent: () => require('./Shifts').default,
-    tile: {icon: 'calendar-clock', fill: 'primary'},
+    tile: {group: 'dailyWork', icon: 'calendar-clock', fill: 'primary'},
     linkPath: 'shifts',
   },
   {

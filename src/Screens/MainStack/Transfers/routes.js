@@ -6,6 +6,6 @@ export default [
     getComponent: () => require('./TransferAssetsRoute').default,
     minimumRole: 'supervisor',
     isSingleInstance: true,
-    tile: {icon: 'truck-outline', fill: 'overdue'},
+    tile: {group: 'dailyWork', icon: 'truck-outline', fill: 'overdue'},
   },
 ];

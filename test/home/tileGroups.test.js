@@ -1,0 +1,16 @@
+import {FEATURE_ROUTES} from '@navigations/routes';
+import {listTileGroups} from '@screens/BottomTabs/More/tileGroups';
+
+test('an Admin’s groups contain every tile', () => {
+  const groups = listTileGroups(FEATURE_ROUTES, {role: 'admin'});
+
+  expect(new Set(groups.flatMap(group => group.routes))).toEqual(
+    new Set(FEATURE_ROUTES.filter(route => route.tile)),
+  );
+});
+
+test('a group without a tile for the role is omitted', () => {
+  const groups = listTileGroups(FEATURE_ROUTES, {role: 'staff'});
+
+  expect(groups.map(group => group.name)).toEqual(['dailyWork', 'setup']);
+});
