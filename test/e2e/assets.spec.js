@@ -49,6 +49,35 @@ test('an asset is added with a 12-megapixel photo', async ({page, admin}) => {
   await expect(getText(page, 'PT-001')).toBeVisible();
 });
 
+test('Edit asset collapses the optional fields if all are blank', async ({
+  page,
+  admin,
+  asset,
+}) => {
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+
+  await pressButton(page, 'Edit asset');
+
+  await expect(
+    getButton(page, 'Add make, model, location and more'),
+  ).toBeVisible();
+});
+
+test('Edit asset expands the optional fields if one has a value', async ({
+  page,
+  admin,
+  photo,
+}) => {
+  const asset = await createAsset(admin, photo, {make: 'Makita'});
+  await signInUser(page, admin);
+  await openLink(page, `kitproof://assets/${asset.id}`);
+
+  await pressButton(page, 'Edit asset');
+
+  await expect(page.getByRole('textbox', {name: 'Make'})).toHaveValue('Makita');
+});
+
 test('a duplicate tag is reported under its field', async ({
   page,
   admin,

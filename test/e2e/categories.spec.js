@@ -102,6 +102,7 @@ test('an imported asset is edited, and found offline by its make', async ({
   await signInUser(page, admin);
   await openLink(page, `kitproof://assets/${id}`);
   await pressButton(page, 'Edit asset');
+  await pressButton(page, 'Add make, model, location and more');
   await fillField(page, 'Make', 'Zarges');
   await pressButton(page, 'Add Safe working load');
   await fillField(page, 'Value of detail 1', '150 kg');

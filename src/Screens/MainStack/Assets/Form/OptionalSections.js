@@ -1,3 +1,4 @@
+import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import LinkButton from '@components/Buttons/LinkButton';
@@ -6,9 +7,15 @@ import FormSection from '@components/Forms/FormSection';
 import BarcodeList from './BarcodeList';
 import CustomFieldList from './CustomFieldList';
 
-const OptionalSections = ({isInitiallyExpanded}) => {
+const FIELD_NAMES = ['make', 'model', 'location', 'barcodes', 'customFields'];
+
+/** Starts collapsed to a link unless one of its fields has a value. */
+const OptionalSections = () => {
   const {t} = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const {initialValues} = useFormikContext();
+  const [isExpanded, setIsExpanded] = useState(
+    FIELD_NAMES.some(name => initialValues[name].length > 0),
+  );
   if (!isExpanded) {
     return (
       <LinkButton
