@@ -4,6 +4,7 @@ import PagedList from '@components/Lists/PagedList';
 import {GAP, GUTTER} from '@constants/sizing';
 import {useLookup} from '@providers/LookupProvider';
 import {useStyles} from '@providers/ThemeProvider';
+import {useIsTablet} from '@utils/Hooks/useIsTablet';
 import DayStrip from './DayStrip';
 import NoShifts from './NoShifts';
 import UserWeekRow, {WEEK_ROW_PADDING} from './UserWeekRow';
@@ -17,17 +18,27 @@ const STICKY_INDICES = [1];
 const UserWeekList = ({rota, toolbar, onSelectDay, onSelectUser}) => {
   const {t} = useTranslation();
   const styles = useStyles(buildStyles);
+  const isTablet = useIsTablet();
   const usersById = useLookup('user').byId;
   const {list, days} = rota;
   const rows = list.items && buildUserRows(list.items, days, usersById);
   const hasRows = rows?.length > 0;
+  const isFullWidth = hasRows && !isTablet;
 
   return (
     <PagedList
       isWide
       list={{...list, items: hasRows ? [DAY_STRIP_ITEM, ...rows] : rows}}
-      header={<View style={hasRows && styles.header}>{toolbar}</View>}
-      contentStyle={hasRows && styles.fullWidthContent}
+      header={
+        <View
+          style={[hasRows && styles.header, isFullWidth && styles.insetHeader]}>
+          {toolbar}
+        </View>
+      }
+      contentStyle={[
+        hasRows && styles.content,
+        isFullWidth && styles.fullWidthContent,
+      ]}
       stickyHeaderIndices={hasRows ? STICKY_INDICES : undefined}
       emptyState={<NoShifts rota={rota} title={t('shifts.emptyWeek')} />}
       renderItem={row =>
@@ -53,9 +64,11 @@ export default UserWeekList;
 
 const buildStyles = ({colors}) =>
   StyleSheet.create({
+    content: {gap: 0},
     // Seven days of 48 dp need the whole width of a phone.
-    fullWidthContent: {gap: 0, paddingHorizontal: 0},
-    header: {paddingHorizontal: GUTTER, paddingBottom: GAP},
+    fullWidthContent: {paddingHorizontal: 0},
+    header: {paddingBottom: GAP},
+    insetHeader: {paddingHorizontal: GUTTER},
     strip: {
       paddingHorizontal: WEEK_ROW_PADDING,
       borderTopWidth: 1,

@@ -51,7 +51,8 @@ const WeekGrid = ({days, blocks, onSelectDay}) => {
   return (
     <View style={{height}}>
       <Calendar
-        key={days[0]}
+        // The calendar never re-renders its hour labels, so a new `hourHeight` must remount it.
+        key={`${days[0]}:${hourHeight}`}
         mode="week"
         date={moment(days[0]).hour(12).toDate()}
         weekStartsOn={MONDAY}
