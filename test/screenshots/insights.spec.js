@@ -56,7 +56,7 @@ test('analytics', async ({page}) => {
   await captureScreen(page, 'insights-analytics-checks');
   await scrollToCard(page, 'Time out of service');
   await captureScreen(page, 'insights-analytics-issues');
-  await pressButton(page, 'See every time out of service');
+  await pressButton(page, 'See the full list');
   await captureScreen(page, 'insights-outages');
   await pressButton(page, 'Back');
   await scrollToCard(page, 'Utilisation');

@@ -67,9 +67,9 @@ test('the loan lists and records', async ({page}) => {
   await captureScreen(page, 'loans-out');
   await openTab(page, 'Overdue');
   await captureScreen(page, 'loans-overdue');
-  await fillField(page, 'Person, equipment or tag', 'Crane');
+  await fillField(page, 'Person, asset or tag', 'Crane');
   await captureScreen(page, 'loans-no-results');
-  await fillField(page, 'Person, equipment or tag', '');
+  await fillField(page, 'Person, asset or tag', '');
   await openTab(page, 'Returned');
   await captureScreen(page, 'loans-returned');
   await openItem(page, 'LD-014');

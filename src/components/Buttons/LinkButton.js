@@ -6,6 +6,7 @@ import Touchable from './Touchable';
 const LinkButton = ({
   label,
   color,
+  align = 'center',
   maxFontSizeMultiplier,
   style,
   ...touchableProps
@@ -14,7 +15,7 @@ const LinkButton = ({
     <AppText
       variant="link"
       color={color}
-      align="center"
+      align={align}
       maxFontSizeMultiplier={maxFontSizeMultiplier}>
       {label}
     </AppText>

@@ -1,14 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '@components/Text/AppText';
+import {useFontScale} from '@components/Text/useFontScale';
 import {GAP} from '@constants/sizing';
 import ChartEntry from './ChartEntry';
 import FractionBar from './FractionBar';
+
+const MIN_LABEL_WIDTH = 100;
 
 /**
  * Horizontal bars under their labels, which can be whole sentences.
  * @param {{label: string, value: number, valueText: string, onPress(): void}[]} props.bars
  */
 const BarList = ({bars}) => {
+  const flexBasis = MIN_LABEL_WIDTH * useFontScale();
   const largestValue = Math.max(...bars.map(({value}) => value)) || 1;
   return (
     <View style={styles.list}>
@@ -20,12 +24,13 @@ const BarList = ({bars}) => {
           style={styles.item}
           onPress={onPress}>
           <View style={styles.texts}>
-            <AppText variant="secondary" color="text" style={styles.label}>
+            <AppText
+              variant="secondary"
+              color="text"
+              style={[styles.label, {flexBasis}]}>
               {label}
             </AppText>
-            <AppText variant="label" style={styles.value}>
-              {valueText}
-            </AppText>
+            <AppText variant="label">{valueText}</AppText>
           </View>
           <FractionBar fraction={value / largestValue} />
         </ChartEntry>
@@ -39,7 +44,11 @@ export default BarList;
 const styles = StyleSheet.create({
   list: {marginVertical: -GAP / 2},
   item: {flexBasis: 0, gap: 4, paddingVertical: GAP / 2},
-  texts: {flexDirection: 'row', alignItems: 'flex-end', gap: GAP},
-  label: {flex: 1},
-  value: {maxWidth: '55%', textAlign: 'right'},
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: GAP,
+  },
+  label: {flexGrow: 1, flexShrink: 1},
 });

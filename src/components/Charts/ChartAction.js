@@ -3,7 +3,7 @@ import LinkButton from '@components/Buttons/LinkButton';
 
 /** A link inside a `ChartCard`. */
 const ChartAction = buttonProps => (
-  <LinkButton {...buttonProps} style={styles.action} />
+  <LinkButton {...buttonProps} align="left" style={styles.action} />
 );
 
 export default ChartAction;

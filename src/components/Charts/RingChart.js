@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
     columnGap: 16,
   },
   ring: {pointerEvents: 'none'},

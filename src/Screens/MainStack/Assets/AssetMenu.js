@@ -132,7 +132,7 @@ const AssetMenu = ({asset, onDeleted}) => {
       <ConfirmSheet
         {...deletionSheet.props}
         isDestructive
-        title={t('assetMenu.delete.title', {name})}
+        title={t('assetMenu.delete.title', {name, assetTag: asset.assetTag})}
         message={t('assetMenu.delete.message')}
         confirmLabel={t('assetMenu.delete.action')}
         onConfirmed={removeAsset}

@@ -63,7 +63,7 @@ const InspectionResult = ({route, navigation}) => {
         <ScreenHeader
           leading="close"
           title={t('inspectionResult.title')}
-          subtitle={joinDetails(asset?.assetTag, asset?.name)}
+          subtitle={joinDetails(asset?.name, asset?.assetTag)}
         />
       }
       footer={

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionButton from '@components/Buttons/ActionButton';
 import ListRow from '@components/Cards/ListRow';
 import SectionCard from '@components/Cards/SectionCard';
@@ -21,8 +21,8 @@ import {REPORT_TYPES} from './reportTypes';
 import {API_KEYS_ROUTE} from './routeNames';
 import {useReportExport} from './useReportExport';
 
-// With larger text, a status fixed above the buttons would cover most of the form.
-const MAX_FIXED_STATUS_FONT_SCALE = 1.4;
+// In a shorter window, a status fixed above the buttons would cover most of the form.
+const MIN_HEIGHT_WITH_FIXED_STATUS = 660;
 const FORMATS = ['csv', 'xlsx', 'pdf'];
 // With a fixed basis, the spinner in one button does not wrap the row.
 const BUTTON_BASIS = 96;
@@ -41,7 +41,8 @@ const Reports = ({navigation, route}) => {
   const period = hasPeriod ? chosenPeriod : null;
   const report = useReportExport(type, period, siteId);
   const fontScale = useFontScale();
-  const isStatusFixed = fontScale <= MAX_FIXED_STATUS_FONT_SCALE;
+  const isStatusFixed =
+    useWindowDimensions().height >= MIN_HEIGHT_WITH_FIXED_STATUS * fontScale;
 
   const status = (
     <ReportStatusBanner type={type} period={period} report={report} />

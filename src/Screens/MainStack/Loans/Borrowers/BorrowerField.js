@@ -22,6 +22,7 @@ const BorrowerField = ({assets, ...fieldProps}) => {
       />
       <LinkButton
         label={t('borrower.add')}
+        align="left"
         style={styles.addButton}
         onPress={sheet.openSheet}
       />
