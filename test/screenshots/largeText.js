@@ -40,9 +40,11 @@ const scaleText = page =>
       return fontScale;
     };
 
-    for (const element of document.querySelectorAll(
+    const elements = document.querySelectorAll(
       ':is([dir=auto], [dir=auto] > span, input, textarea):not([data-scaled])',
-    )) {
+    );
+    // Children come first, because a nested text inherits its parent's scaled size.
+    for (const element of [...elements].reverse()) {
       const {fontSize, lineHeight} = window.getComputedStyle(element);
       const textScale = getTextScale(element);
       element.dataset.scaled = '';
