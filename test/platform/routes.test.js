@@ -7,7 +7,7 @@ import {SAMPLE_ID} from '../fakes/sampleApi';
 const DEFAULT_PARAMS = {id: SAMPLE_ID, assetId: SAMPLE_ID};
 const PERIOD = {startDate: '2030-06-01', endDate: '2030-06-14'};
 const PARAMS_BY_ROUTE = {
-  MetricRecords: {entity: 'inspection', title: 'Checks', query: PERIOD},
+  MetricRecords: {listName: 'inspections', title: 'Checks', query: PERIOD},
   CertificateRequirementForm: {categoryId: SAMPLE_ID},
   BulkAssetEdit: {assetIds: [SAMPLE_ID]},
   BulkAssetResult: {
