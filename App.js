@@ -1,6 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import CrashBoundary from '@components/States/CrashBoundary';
 import RootNavigator from '@navigations/RootNavigator';
@@ -12,7 +15,8 @@ import '@translations/i18n';
 /** @param props.runtime the result of `startRuntime` */
 const App = ({runtime}) => (
   <GestureHandlerRootView style={styles.root}>
-    <SafeAreaProvider>
+    {/* Without `initialMetrics`, the session is not restored until the first native layout. */}
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <RuntimeContext value={runtime}>
         <StoreProvider store={runtime.store}>
           <ThemeProvider>

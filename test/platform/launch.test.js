@@ -11,6 +11,8 @@ import {ROUTES} from '@constants/routeNames';
 import {BACKGROUND_WORK_DELAY_MS} from '@constants/timing';
 import * as answerInputModule from '@screens/MainStack/Inspections/AnswerInput';
 import * as reminderPlanModule from '@sync/alerts/reminderPlan';
+import * as metadataModule from '@sync/metadata';
+import * as assetQueries from '@sync/queries/assets';
 import * as thumbnailPrefetchModule from '@sync/thumbnailPrefetch';
 import {SAMPLE_ID} from '../fakes/sampleApi';
 import {suspendPullAfterFirstPage} from './support/firstPull';
@@ -86,6 +88,18 @@ test('assets open after the first page of the first pull, below its progress', a
 
   expect(screen.getByText('Circular saw')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 50});
+});
+
+test('Home reads its site without waiting for the query for assets', async () => {
+  const hasAssets = jest
+    .spyOn(assetQueries, 'hasAssets')
+    .mockReturnValue(new Promise(() => {}));
+  const getMetadata = jest.spyOn(metadataModule, 'getMetadata');
+
+  await launchPhoneApp({role: 'supervisor'});
+  hasAssets.mockRestore();
+
+  expect(getMetadata).toHaveBeenCalledWith(expect.anything(), 'homeSiteId');
 });
 
 test('reminders are planned only after the launch', async () => {

@@ -12,10 +12,14 @@ import EmptyHome from './EmptyHome';
 import FirstSyncCard from './FirstSyncCard';
 import HomeCards from './HomeCards';
 import HomeHeader from './HomeHeader';
+import {useHomeSite} from './useHomeSite';
 
 const Home = () => {
   const {synchroniseNow} = useSyncEngine();
   const hasAnyAsset = useLocalQuery(hasAssets);
+  // In `HomeCards`, this query would start only after `hasAssets` had resolved.
+  const homeSite = useHomeSite();
+  const isLoading = hasAnyAsset === undefined || homeSite.isLoading;
 
   return (
     <ScreenLayout
@@ -28,9 +32,9 @@ const Home = () => {
         <RefusedWorkBanner />
         <BackupWarningBanner />
         <FirstSyncGate placeholder={hasAnyAsset && <FirstSyncCard />}>
-          {hasAnyAsset === undefined && <Skeleton />}
-          {hasAnyAsset === false && <EmptyHome />}
-          {hasAnyAsset && <HomeCards />}
+          {isLoading && <Skeleton />}
+          {!isLoading && !hasAnyAsset && <EmptyHome />}
+          {!isLoading && hasAnyAsset && <HomeCards homeSite={homeSite} />}
         </FirstSyncGate>
       </ScrollContent>
     </ScreenLayout>

@@ -3,7 +3,6 @@ import ReadinessCountsCard from '@components/Assets/ReadinessCountsCard';
 import FindingBanners from '@components/Drafts/FindingBanners';
 import TwoColumns from '@components/Layout/TwoColumns';
 import SiteFilterChip from '@components/Lists/SiteFilterChip';
-import Skeleton from '@components/States/Skeleton';
 import {ROUTES} from '@constants/routeNames';
 import {useOpenRoute} from '@navigations/RouteTableContext';
 import {useCurrentUser, useHasRole} from '@providers/AccountContext';
@@ -21,20 +20,19 @@ import DraftsCard from './DraftsCard';
 import DueAssignmentsCard from './DueAssignmentsCard';
 import HomeMetrics from './HomeMetrics';
 import SetupCard from './SetupCard';
-import {useHomeSite} from './useHomeSite';
 
-/** Staff see their own assignments. A Supervisor sees those of every user. */
-const HomeCards = () => {
+/**
+ * Staff see their own assignments. A Supervisor sees those of every user.
+ * @param props.homeSite the result of `useHomeSite`, once it has loaded
+ */
+const HomeCards = ({homeSite}) => {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
   const user = useCurrentUser();
   const isSupervisor = useHasRole('supervisor');
   const isAdmin = useHasRole('admin');
   const assignee = isSupervisor ? undefined : buildAssigneeFilter(user);
-  const {isLoading, canChoose, siteId, storeSiteId} = useHomeSite();
-  if (isLoading) {
-    return <Skeleton />;
-  }
+  const {canChoose, siteId, storeSiteId} = homeSite;
 
   return (
     <>

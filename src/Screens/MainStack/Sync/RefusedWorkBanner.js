@@ -2,12 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Banner from '@components/Banners/Banner';
 import {ROUTES} from '@constants/routeNames';
-import {useSyncState} from '@utils/Hooks/useSyncState';
+import {getOutboxSummary} from '@sync/queries/outbox';
+import {useLocalQuery} from '@utils/Hooks/useLocalQuery';
 
 const RefusedWorkBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {refusedCount} = useSyncState();
+  const refusedCount = useLocalQuery(getOutboxSummary)?.refusedCount;
   return refusedCount > 0 ? (
     <Banner
       tone="danger"
