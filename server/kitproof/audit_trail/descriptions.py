@@ -35,7 +35,7 @@ class DescribedEntry:
 def describe_entries(entries: Sequence[Any], reader: User) -> list[DescribedEntry]:
     """Describe `entries`, which come from `get_visible_audit_entries(reader)`."""
     payloads = [parse_visible_payload(entry.entity, entry.payload_content, reader) for entry in entries]
-    names_by_id = load_names(reader.organisation_id, collect_ids(entries, payloads))
+    names_by_id = load_names(reader, collect_ids(entries, payloads))
     time_zones = dict(Site.get_organisation_rows(reader.organisation_id).values_list("id", "time_zone"))
     causes = load_causes(reader.organisation_id, entries)
     return [
