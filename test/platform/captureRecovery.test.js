@@ -99,7 +99,7 @@ describe('an issue report', () => {
       {name: ROUTES.REPORT_ISSUE},
       {assetId: SAMPLE_ID, description: 'Guard'},
     );
-    fireEvent.changeText(screen.getByDisplayValue('Guard'), 'Guard is split');
+    fireEvent.changeText(screen.getByDisplayValue('Guard'), 'Cover is split');
     await pressButton('Take photo');
     await restartBehindCamera(ADMIN);
   });
@@ -108,8 +108,8 @@ describe('an issue report', () => {
     expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 
-  test('reopens with its text', () => {
-    expect(screen.getByDisplayValue('Guard is split')).toBeOnTheScreen();
+  test('reopens with the text that replaced its prefill', () => {
+    expect(screen.getByDisplayValue('Cover is split')).toBeOnTheScreen();
   });
 });
 

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import PendingScreen from '@components/States/PendingScreen';
@@ -23,13 +24,14 @@ const useIssueDraftKey = params => {
 
   useEffect(() => {
     listDrafts(database, 'issue').then(storedDrafts => {
-      const draftKey =
-        params.draftKey ?? chooseIssueDraftKey(storedDrafts, params.assetId);
+      const draftKey = chooseIssueDraftKey(storedDrafts, params.assetId);
       setLookup({params, draftKey});
     }, throwInRender);
   }, [database, params, throwInRender]);
 
-  return lookup?.params === params ? lookup.draftKey : undefined;
+  return (
+    params.draftKey ?? (lookup?.params === params ? lookup.draftKey : undefined)
+  );
 };
 
 const PendingReport = () => {
@@ -38,15 +40,21 @@ const PendingReport = () => {
 };
 
 const IssueDraftLoader = ({draftKey, params}) => {
+  const navigation = useNavigation();
   const draftState = useDraft(draftKey, () => createIssueDraft(params.assetId));
   const {updateDraft} = draftState;
   const isLoaded = Boolean(draftState.draft);
 
   useEffect(() => {
-    if (isLoaded && hasIssueContent(params)) {
+    if (!isLoaded || params.draftKey) {
+      return;
+    }
+    if (hasIssueContent(params)) {
       updateDraft(draft => applyPrefill(draft, params));
     }
-  }, [isLoaded, params, updateDraft]);
+    // If this route is restored after a kill, it resumes the draft and applies no second prefill.
+    navigation.setParams({draftKey});
+  }, [draftKey, isLoaded, navigation, params, updateDraft]);
 
   return isLoaded ? <IssueForm {...draftState} /> : <PendingReport />;
 };
@@ -58,7 +66,7 @@ const IssueDraftLoader = ({draftKey, params}) => {
 const ReportIssue = ({route: {params = NO_PARAMS}}) => {
   const draftKey = useIssueDraftKey(params);
   return draftKey ? (
-    <IssueDraftLoader draftKey={draftKey} params={params} />
+    <IssueDraftLoader key={draftKey} draftKey={draftKey} params={params} />
   ) : (
     <PendingReport />
   );
