@@ -6,7 +6,9 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from kitproof.accounts.tests.factories import build_user_body
+from kitproof.accounts.models import Organisation
+from kitproof.accounts.tests.factories import UserFactory, build_user_body
+from kitproof.accounts.tests.requests import post_login, post_registration
 from kitproof.api_keys.tests.factories import request_register
 from kitproof.assets.tests.factories import create_asset
 from kitproof.assignments.tests.factories import build_bulk_body, import_assets
@@ -19,6 +21,7 @@ from kitproof.certificates.tests.factories import (
 from kitproof.loans.tests.factories import create_loan_request
 from kitproof.media.tests.factories import create_document
 from kitproof.qualifications.tests.factories import build_qualification_body
+from kitproof.workflows.registration import RETRY_PERIOD
 
 
 def post_with_correction(client, path, body, **corrections):
@@ -166,3 +169,41 @@ class TestApiKey:
         tenant.admin_client.post(f"/api-keys/{first_key['id']}/revoke")
 
         assert self.repeat_request(tenant, first_key)["code"] == "client_id_conflict"
+
+
+@pytest.mark.django_db
+class TestRegistration:
+    @pytest.fixture
+    def retry_secret(self):
+        secret = uuid4()
+        assert post_registration(retrySecret=secret, organisationName="Nortern Plant").status_code == 201
+        return secret
+
+    def test_repeat_leaves_one_organisation_with_the_corrected_name(self, retry_secret):
+        post_registration(retrySecret=retry_secret, organisationName="Northern Plant")
+
+        assert list(Organisation.unscoped.values_list("name", flat=True)) == ["Northern Plant"]
+
+    def test_admin_signs_in_with_the_corrected_credentials(self, retry_secret):
+        credentials = {"email": "corrected@example.com", "password": "three-random-words"}
+
+        post_registration(retrySecret=retry_secret, **credentials)
+
+        assert post_login(**credentials).status_code == 200
+
+    def test_repeat_is_refused_after_the_retry_period(self, retry_secret, time_machine):
+        time_machine.move_to(timezone.now() + RETRY_PERIOD)
+
+        assert post_registration(retrySecret=retry_secret).json()["code"] == "registration_complete"
+
+    def test_repeat_is_refused_after_a_user_is_added(self, retry_secret):
+        UserFactory(organisation=Organisation.unscoped.get())
+
+        assert post_registration(retrySecret=retry_secret).json()["code"] == "registration_complete"
+
+    def test_organisation_id_is_not_a_retry_secret(self, retry_secret):
+        organisation_id = Organisation.unscoped.get().id
+
+        post_registration(retrySecret=organisation_id, organisationName="Other Plant")
+
+        assert Organisation.unscoped.get(pk=organisation_id).name == "Nortern Plant"

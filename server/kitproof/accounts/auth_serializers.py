@@ -24,6 +24,10 @@ class RegistrationSerializer(CamelCaseSerializer):
     setup_code = OptionalTextField(
         max_length=MAX_NAME_LENGTH, help_text="Needed while `isSetupCodeRequired` is true."
     )
+    retry_secret = serializers.UUIDField(
+        required=False,
+        help_text="A random UUID. A repeat corrects the registration for an hour, or until a user is added.",
+    )
 
 
 class RegistrationStatusSerializer(CamelCaseSerializer):

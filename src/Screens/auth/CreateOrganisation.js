@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
 import {object} from 'yup';
 import {useGetRegistrationStatusQuery} from '@api/authApi';
 import FormField from '@components/Forms/FormField';
@@ -14,12 +16,12 @@ import {
   EMAIL_INPUT,
   NEW_PASSWORD_INPUT,
 } from '@components/TextInput/keyboards';
+import {useSessionManager} from '@providers/RuntimeContext';
 import {
   defineEmail,
   defineNewPassword,
   defineRequiredText,
 } from '@utils/validation';
-import {useRegistration} from './useRegistration';
 
 const INITIAL_VALUES = {
   setupCode: '',
@@ -42,7 +44,8 @@ const SCHEMA_WITH_SETUP_CODE = SCHEMA.shape({setupCode: defineRequiredText()});
 
 const CreateOrganisation = () => {
   const {t} = useTranslation();
-  const submitRegistration = useRegistration();
+  const {registerOrganisation} = useSessionManager();
+  const [retrySecret] = useState(() => generateUuid());
   const {data: registration, error, refetch} = useGetRegistrationStatusQuery();
   const title = t('createOrganisation.title');
   if (!registration) {
@@ -56,7 +59,7 @@ const CreateOrganisation = () => {
       submitLabel={title}
       initialValues={INITIAL_VALUES}
       schema={isSetupCodeRequired ? SCHEMA_WITH_SETUP_CODE : SCHEMA}
-      onSubmit={submitRegistration}>
+      onSubmit={values => registerOrganisation({...values, retrySecret})}>
       {isSetupCodeRequired && (
         <FormSection
           title={t('createOrganisation.setupCodeSection')}
