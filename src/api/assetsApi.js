@@ -19,7 +19,7 @@ export const {
   useMarkAssetFoundMutation,
 } = serverApi.injectEndpoints({
   endpoints: builder => ({
-    /** @param {{id?: string} & Schemas['PatchedAssetInputRequest']} asset */
+    /** @param {{id?: string} & Schemas['PatchedAssetEditRequest']} asset */
     saveAsset: defineSaveEndpoint(builder, '/assets'),
     /** Resolves to the archived asset if it has history, otherwise to null. */
     deleteAsset: defineDeleteEndpoint(builder, '/assets'),

@@ -8,6 +8,13 @@ export const selectChangedValues = (initialValues, values) =>
     ),
   );
 
+/** Returns the entries of `values` that differ from any of `earlierVersions`, each of which may be the stored one. */
+export const selectCorrections = (earlierVersions, values) =>
+  Object.assign(
+    {},
+    ...earlierVersions.map(version => selectChangedValues(version, values)),
+  );
+
 /** Applies the additions, edits and removals from `base` to `local` on top of `remote`. */
 export const mergeListChanges = (
   {base, local, remote},
@@ -27,20 +34,25 @@ export const mergeListChanges = (
   return [...itemsByKey.values()];
 };
 
-/** Returns `changes`, with each list that `listMergers` names merged into its value in `storedValues`. */
+/**
+ * Returns `changes`, with each list that `listMergers` names merged into its value in `storedValues`.
+ * `earlierVersions` has the form's initial values, then the changes of each earlier attempt.
+ */
 export const mergeChangedLists = (
-  {initialValues, changes, storedValues},
+  {earlierVersions, changes, storedValues},
   listMergers,
 ) =>
   Object.fromEntries(
     Object.entries(changes).map(([name, local]) => [
       name,
       name in listMergers
-        ? listMergers[name]({
-            base: initialValues[name],
-            local,
-            remote: storedValues[name],
-          })
+        ? earlierVersions
+            .filter(version => name in version)
+            .reduce(
+              (remote, version) =>
+                listMergers[name]({base: version[name], local, remote}),
+              storedValues[name],
+            )
         : local,
     ]),
   );

@@ -28,11 +28,11 @@ const INITIAL_VALUES = buildAssetValues(ASSET, []);
 
 const getChanges = (edits, storedValues = ASSET) => {
   const changes = buildAssetChanges(
-    SCHEMA.cast(INITIAL_VALUES),
+    [SCHEMA.cast(INITIAL_VALUES)],
     SCHEMA.cast({...INITIAL_VALUES, ...edits}),
   );
   return mergeChangedLists(
-    {initialValues: INITIAL_VALUES, changes, storedValues},
+    {earlierVersions: [INITIAL_VALUES], changes, storedValues},
     ASSET_LIST_MERGERS,
   );
 };

@@ -5,7 +5,7 @@ import {
   mergeScheduleLists,
   selectChangedSettings,
 } from '@components/Schedules/scheduleChanges';
-import {mergeListChanges} from '@utils/formChanges';
+import {mergeChangedLists, mergeListChanges} from '@utils/formChanges';
 import {defineInteger, defineRequiredText} from '@utils/validation';
 
 const SCHEMA = object({
@@ -18,6 +18,8 @@ const SERVICE = {
   intervalCount: 500,
   intervalUnit: 'meter',
 };
+
+const getLastChanges = onSubmit => onSubmit.mock.lastCall[1];
 
 test("a form's changes exclude added spaces and another user's edit", async () => {
   const onSubmit = jest.fn();
@@ -35,7 +37,41 @@ test("a form's changes exclude added spaces and another user's edit", async () =
 
   await act(() => result.current.submitForm());
 
-  expect(onSubmit).toHaveBeenCalledWith(expect.anything(), {radiusM: 200});
+  expect(getLastChanges(onSubmit)).toEqual({radiusM: 200});
+});
+
+test.each([
+  ['a lost response', {code: 'network_error', status: null}, {name: 'Leeds'}],
+  ['a refusal', {code: 'validation_error', status: 400}, {}],
+])(
+  'after %s (%j), a reverted edit sends %j',
+  async (_name, error, expectedChanges) => {
+    const initialValues = {name: 'Leeds', radiusM: '150'};
+    const onSubmit = jest.fn().mockRejectedValueOnce(error);
+    const {result} = renderHook(() =>
+      useServerForm({initialValues, schema: SCHEMA, onSubmit}),
+    );
+    await act(() => result.current.setFieldValue('name', 'York'));
+    await act(() => result.current.submitForm());
+    await act(() => result.current.setFieldValue('name', 'Leeds'));
+
+    await act(() => result.current.submitForm());
+
+    expect(getLastChanges(onSubmit)).toEqual(expectedChanges);
+  },
+);
+
+test('a merged list drops an item that only an earlier attempt added', () => {
+  const changes = mergeChangedLists(
+    {
+      earlierVersions: [{ids: ['a']}, {ids: ['a', 'b']}],
+      changes: {ids: ['a']},
+      storedValues: {ids: ['a', 'b', 'c']},
+    },
+    {ids: mergeListChanges},
+  );
+
+  expect(changes).toEqual({ids: ['a', 'c']});
 });
 
 test("a merged list has both users' additions and removals", () => {
@@ -76,7 +112,7 @@ test.each([
   [{intervalCount: 14}, {intervalCount: 14, intervalUnit: 'day'}],
   [{templateId: 'saws'}, {templateId: 'saws'}],
 ])('the schedule edit %j sends %j', (edit, expectedChanges) => {
-  expect(selectChangedSettings(WEEKLY, {...WEEKLY, ...edit})).toEqual(
+  expect(selectChangedSettings([WEEKLY], {...WEEKLY, ...edit})).toEqual(
     expectedChanges,
   );
 });

@@ -17,7 +17,7 @@ from kitproof.accounts.models import (
     User,
     UserStatus,
 )
-from kitproof.api.fields import FiniteFloatField, OptionalTextField, RelatedIdField
+from kitproof.api.fields import ExpectedListsField, FiniteFloatField, OptionalTextField, RelatedIdField
 from kitproof.api.serializers import CamelCaseSerializer, IdempotentInputSerializer, OutputSerializer
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.roles import Role
@@ -134,6 +134,10 @@ class NewTeamSerializer(TeamInputSerializer, IdempotentInputSerializer):
     pass
 
 
+class TeamEditSerializer(TeamInputSerializer):
+    expected_lists = ExpectedListsField()
+
+
 class UserSerializer(OutputSerializer):
     email = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
     phone = serializers.SerializerMethodField(help_text="Null when Staff read a colleague.")
@@ -223,6 +227,7 @@ class NewUserSerializer(UserDetailsSerializer, IdempotentInputSerializer):
 
 
 class UserInputSerializer(UserDetailsSerializer):
+    expected_lists = ExpectedListsField()
     active = serializers.BooleanField(source="is_active", help_text="False ends the user's sessions.")
 
 

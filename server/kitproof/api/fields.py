@@ -97,7 +97,17 @@ class ReplacedClientIdsField(IdListField):
         super().__init__(
             MAX_REPLACED_CLIENT_ID_COUNT,
             required=False,
-            help_text="The `clientId`s of earlier attempts. Whatever they stored is voided or cancelled.",
+            help_text="The `clientId`s of earlier attempts. What they stored is withdrawn or corrected.",
+        )
+
+
+class ExpectedListsField(serializers.DictField):
+    def __init__(self) -> None:
+        super().__init__(
+            child=serializers.ListField(),
+            required=False,
+            help_text="Lists as the client last read them, by field name, with `memberIds` sorted. "
+            "One that has changed since gives 409 `list_stale`.",
         )
 
 

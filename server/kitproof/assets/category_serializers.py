@@ -5,7 +5,13 @@ from uuid import UUID
 from rest_framework import serializers
 
 from kitproof.api.documented_records import CalendarDateField
-from kitproof.api.fields import IdListField, OptionalTextField, RelatedIdField, ReplacedListField
+from kitproof.api.fields import (
+    ExpectedListsField,
+    IdListField,
+    OptionalTextField,
+    RelatedIdField,
+    ReplacedListField,
+)
 from kitproof.api.serializers import (
     CamelCaseSerializer,
     DocumentSerializer,
@@ -92,6 +98,7 @@ class NewCategorySerializer(CategoryInputSerializer, IdempotentInputSerializer):
 
 
 class CategoryEditSerializer(CategoryInputSerializer):
+    expected_lists = ExpectedListsField()
     resets_assets = serializers.BooleanField(
         required=False, help_text="Gives every asset exactly the default schedules."
     )

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from kitproof.accounts.models import Site, Team, User
 from kitproof.api.fields import (
+    ExpectedListsField,
     InstantField,
     MediaKeysField,
     OptionalTextField,
@@ -274,6 +275,10 @@ class AssetInputSerializer(CamelCaseSerializer):
                 {"schedules": "Omit templateId and intervalDays to send schedules."}
             )
         return attrs
+
+
+class AssetEditSerializer(AssetInputSerializer):
+    expected_lists = ExpectedListsField()
 
 
 class NewAssetSerializer(AssetInputSerializer, IdempotentInputSerializer):

@@ -21,6 +21,7 @@ from kitproof.certificates.blocks import refresh_blocks
 from kitproof.checklists.models import Template
 from kitproof.checklists.services import validate_templates_not_archived
 from kitproof.core.errors import ConflictError, RequestError
+from kitproof.core.partial_updates import ExpectedLists, check_expected_lists
 from kitproof.inventory.placements import get_placement
 from kitproof.loans.effects import cancel_archived_asset_requests
 from kitproof.recognition.tasks import enqueue_missing_embeddings
@@ -117,11 +118,18 @@ def update_asset(
     template: Template | None = None,
     interval_days: int | None = None,
     schedules: Sequence[ScheduleSettings] = (),
+    expected_lists: ExpectedLists | None = None,
     **details: Unpack[AssetDetails],
 ) -> Asset:
     """An omitted parameter keeps the stored value."""
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
+        check_expected_lists(
+            expected_lists,
+            photo_keys=asset.photo_keys,
+            barcodes=asset.barcodes,
+            custom_fields=asset.custom_fields,
+        )
         validate_tag(asset, asset_tag)
         if asset.photo_keys and details.get("photo_keys") == []:
             message = "photoKeys must keep at least 1 photo."
@@ -201,13 +209,17 @@ def restore_asset(*, actor: User, asset: Asset) -> Asset:
     with begin_write(actor) as write:
         asset = write.reload_row(asset)
         if asset.archived_at and asset.deleted_at is None:
-            validate_templates_not_archived(item.template_id for item in list_schedule_settings(asset))
-            write.update_row(asset, action="restored", archived_at=None, archive_reason="")
-            # Retention may have deleted its certificates.
-            refresh_blocks(write, [asset])
-            return_to_service(write, asset)
-            enqueue_missing_embeddings(asset)
+            mark_asset_restored(write, asset)
     return asset
+
+
+def mark_asset_restored(write: Write, asset: Asset) -> None:
+    validate_templates_not_archived(item.template_id for item in list_schedule_settings(asset))
+    write.update_row(asset, action="restored", archived_at=None, archive_reason="")
+    # Retention may have deleted its certificates.
+    refresh_blocks(write, [asset])
+    return_to_service(write, asset)
+    enqueue_missing_embeddings(asset)
 
 
 def return_to_service(write: Write, asset: Asset) -> None:

@@ -12,6 +12,7 @@ from kitproof.assets.schedule_settings import ScheduleSettings
 from kitproof.certificates.requirements import change_requirements
 from kitproof.core.errors import ConflictError, RequestError
 from kitproof.core.import_marker import mark_import_running
+from kitproof.core.partial_updates import ExpectedLists, check_expected_lists
 from kitproof.qualifications.qualification_types import validate_qualification_type_ids
 from kitproof.workflows.asset_categories import change_categories
 from kitproof.workflows.category_schedules import (
@@ -66,12 +67,19 @@ def update_category(
     certificate_start_dates: Mapping[UUID, date | None] | None = None,
     schedules: Sequence[ScheduleSettings] | None = None,
     resets_assets: bool = False,
+    expected_lists: ExpectedLists | None = None,
     **details: Unpack[CategoryDetails],
 ) -> Category:
     """An omitted parameter keeps the stored value."""
     # With thousands of assets, this holds the write lock as long as an import does.
     with mark_import_running(actor.organisation_id), begin_write(actor) as write:
         category = write.reload_row(category)
+        check_expected_lists(
+            expected_lists,
+            schedules=category.schedules,
+            certificate_requirements=category.certificate_requirements,
+            qualification_type_ids=category.qualification_type_ids,
+        )
         validate_qualification_type_ids(write, details.get("qualification_type_ids", []))
         if name and name != category.name:
             rename_category(write, category, name)

@@ -1,22 +1,35 @@
 import {getIn, useFormik} from 'formik';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import {isRefusal} from '@sync/requestErrors';
 import {describeError} from '@utils/describeError';
-import {selectChangedValues} from '@utils/formChanges';
+import {selectCorrections} from '@utils/formChanges';
 
 /**
- * Formik with a yup `schema`. `onSubmit` receives the cast values, and those of them that the user changed.
+ * Formik with a yup `schema`. `onSubmit` receives the cast values, those of them that the user changed, and the
+ * versions that they were compared with: the initial values, and each submission whose response was lost.
  * If it rejects, the error appears under the fields that the server named, or else in `status.error`.
  * It resolves to false to leave the form unsaved, such as when the user cancels a confirmation.
  */
 export const useServerForm = ({initialValues, schema, onSubmit}) => {
   // `initialValues` may follow other users' edits, which must not count as this user's changes.
   const [valuesAtMount] = useState(initialValues);
+  const unansweredSubmissionsRef = useRef([]);
 
-  const submitValues = values =>
-    onSubmit(
-      values,
-      selectChangedValues(schema.cast(valuesAtMount, {assert: false}), values),
-    );
+  const submitValues = async values => {
+    const earlierVersions = [
+      schema.cast(valuesAtMount, {assert: false}),
+      ...unansweredSubmissionsRef.current,
+    ];
+    const changes = selectCorrections(earlierVersions, values);
+    try {
+      return await onSubmit(values, changes, earlierVersions);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        unansweredSubmissionsRef.current.push(values);
+      }
+      throw error;
+    }
+  };
 
   return useFormik({
     initialValues,

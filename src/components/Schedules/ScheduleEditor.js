@@ -9,7 +9,7 @@ import ScheduleSheet from './ScheduleSheet';
 
 /**
  * Lists `schedules`, primary first, and edits one at a time in a sheet.
- * @param props.onSave takes the settings and the edited schedule, which is undefined for a new one
+ * @param props.onSave takes the settings, the edited schedule (undefined for a new one) and the changed settings
  * @param props.canRemove takes a schedule and returns whether `onRemove` may receive it
  * @param [props.onOpen] called when the sheet opens
  */
@@ -66,7 +66,9 @@ const ScheduleEditor = ({
           schedule={selection.schedule}
           isPrimary={selection.isPrimary}
           otherSchedules={selection.otherSchedules}
-          onSave={settings => onSave(settings, selection.schedule)}
+          onSave={(settings, changes) =>
+            onSave(settings, selection.schedule, changes)
+          }
           onRemove={
             selection.isRemovable
               ? () => onRemove(selection.schedule)

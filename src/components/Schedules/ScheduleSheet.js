@@ -9,6 +9,7 @@ import {useServerForm} from '@components/Forms/useServerForm';
 import {useLookup} from '@providers/LookupProvider';
 import {describeError} from '@utils/describeError';
 import {useSheet} from '@utils/Hooks/useSheet';
+import {selectChangedSettings} from './scheduleChanges';
 import ScheduleFields from './ScheduleFields';
 import {buildScheduleValues, SCHEDULE_SCHEMA} from './scheduleSchema';
 
@@ -30,8 +31,8 @@ const ScheduleSheet = ({
   const form = useServerForm({
     initialValues: buildScheduleValues(schedule),
     schema: SCHEDULE_SCHEMA,
-    async onSubmit(settings) {
-      await onSave(settings);
+    async onSubmit(settings, _changes, earlierVersions) {
+      await onSave(settings, selectChangedSettings(earlierVersions, settings));
       onClose();
     },
   });

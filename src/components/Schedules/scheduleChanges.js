@@ -1,8 +1,8 @@
-import {mergeListChanges, selectChangedValues} from '@utils/formChanges';
+import {mergeListChanges, selectCorrections} from '@utils/formChanges';
 
 /** The count and the unit are one value: "14" typed for days must not apply to another user's months. */
-export const selectChangedSettings = (schedule, settings) => {
-  const changes = selectChangedValues(schedule, settings);
+export const selectChangedSettings = (earlierVersions, settings) => {
+  const changes = selectCorrections(earlierVersions, settings);
   const {intervalCount, intervalUnit} = settings;
   return changes.intervalCount || changes.intervalUnit
     ? {...changes, intervalCount, intervalUnit}

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {isRefusal} from '@sync/requestErrors';
-import {selectChangedValues} from '@utils/formChanges';
+import {selectCorrections} from '@utils/formChanges';
 
 /**
  * Every call of `createRecord(body)` sends one `clientId`, until `clearAttempts`. An attempt whose response
@@ -18,10 +18,7 @@ export const useRecordCreation = (
   const createRecord = async body => {
     attemptsRef.current ??= {clientId: generateUuid(), bodies: []};
     const {clientId, bodies} = attemptsRef.current;
-    const corrections = Object.assign(
-      {},
-      ...bodies.map(earlierBody => selectChangedValues(earlierBody, body)),
-    );
+    const corrections = selectCorrections(bodies, body);
     bodies.push(body);
     const {data: record, error} = await saveRecord({clientId, ...body});
     if (error) {

@@ -39,10 +39,10 @@ class TeamViewSet(ListModelMixin, RetrieveModelMixin, NameOrderedViewSet):
     def create(self, request: Request) -> Response:
         return self.create_record_once(serializers.NewTeamSerializer, teams.create_team)
 
-    @extend_schema(request=serializers.TeamInputSerializer)
+    @extend_schema(request=serializers.TeamEditSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         team = self.get_object()
-        changes = self.validate_body(serializers.TeamInputSerializer)
+        changes = self.validate_body(serializers.TeamEditSerializer)
         return self.build_response(teams.update_team(actor=self.user, team=team, **changes))
 
     def destroy(self, request: Request, pk: UUID) -> Response:

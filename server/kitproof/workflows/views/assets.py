@@ -12,7 +12,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import get_readiness, list_asset_restrictions
 from kitproof.assets.serializers import (
     AssetArchiveSerializer,
-    AssetInputSerializer,
+    AssetEditSerializer,
     AssetRestrictionsSerializer,
     AssetSerializer,
     NewAssetSerializer,
@@ -48,10 +48,10 @@ class AssetViewSet(ListModelMixin, RetrieveModelMixin, TenantViewSet):
     def create(self, request: Request) -> Response:
         return self.create_record_once(NewAssetSerializer, services.create_asset)
 
-    @extend_schema(request=AssetInputSerializer)
+    @extend_schema(request=AssetEditSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         asset = self.get_object()
-        changes = self.validate_body(AssetInputSerializer)
+        changes = self.validate_body(AssetEditSerializer)
         return self.build_response(services.update_asset(actor=self.user, asset=asset, **changes))
 
     @extend_schema(responses={200: AssetSerializer, 204: None})

@@ -6,7 +6,6 @@ import {
 import ScreenHeader from '@components/Header/ScreenHeader';
 import ScreenLayout from '@components/Layout/ScreenLayout';
 import ScrollContent from '@components/Layout/ScrollContent';
-import {selectChangedSettings} from '@components/Schedules/scheduleChanges';
 import ScheduleEditor from '@components/Schedules/ScheduleEditor';
 import PendingScreen from '@components/States/PendingScreen';
 import AppText from '@components/Text/AppText';
@@ -28,12 +27,9 @@ const AssetSchedules = ({route}) => {
     return <PendingScreen title={title} isMissing={asset === null} />;
   }
 
-  const submitSettings = async (settings, schedule) => {
+  const submitSettings = async (settings, schedule, changes) => {
     if (schedule) {
-      await saveSchedule({
-        id: schedule.id,
-        ...selectChangedSettings(schedule, settings),
-      }).unwrap();
+      await saveSchedule({id: schedule.id, ...changes}).unwrap();
     } else {
       await createRecord({assetId: asset.id, ...settings});
     }

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {useSaveCategoryMutation} from '@api/categoriesApi';
@@ -75,7 +75,6 @@ const RequirementForm = ({route}) => {
   const [storedRequirement] = useState(
     category?.certificateRequirements.find(isEdited),
   );
-  const submittedRequirementsRef = useRef([]);
   if (!category) {
     return <PendingScreen title={t('certificateRequirements.add')} isMissing />;
   }
@@ -85,20 +84,8 @@ const RequirementForm = ({route}) => {
   );
   /** Replaces `storedRequirement`, if there is one, with `certificateRequirements`, and keeps the others. */
   const saveRequirements = async certificateRequirements => {
-    // An attempt whose response was lost may have stored a requirement of another type.
-    const abandonedRequirements = submittedRequirementsRef.current.filter(
-      submitted =>
-        submitted.certificateTypeId !==
-        certificateRequirements[0]?.certificateTypeId,
-    );
-    submittedRequirementsRef.current.push(...certificateRequirements);
     const changes = await mergeLists(
-      {
-        certificateRequirements: [
-          storedRequirement,
-          ...abandonedRequirements,
-        ].filter(Boolean),
-      },
+      {certificateRequirements: storedRequirement ? [storedRequirement] : []},
       {certificateRequirements},
     );
     return saveCategory({id: categoryId, ...changes}).unwrap();

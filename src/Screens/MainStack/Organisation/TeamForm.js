@@ -37,7 +37,7 @@ const TeamForm = ({route}) => {
     id,
     listMergers: {memberIds: mergeListChanges},
     getStoredValues: async database => ({
-      memberIds: listMemberIds(await listRecords(database, 'user'), id),
+      memberIds: listMemberIds(await listRecords(database, 'user'), id).sort(),
     }),
   });
   const closeForm = useCloseForm();

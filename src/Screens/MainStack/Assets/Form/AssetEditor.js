@@ -53,17 +53,19 @@ const AssetEditor = ({title, asset, barcode}) => {
   }));
   const [schema] = useState(() => buildAssetSchema(asset));
 
-  const updateAsset = async values => {
-    const changes = buildAssetChanges(schema.cast(initialValues), values);
+  const updateAsset = async (values, earlierVersions) => {
+    const changes = buildAssetChanges(earlierVersions, values);
     return saveAsset({
       id: asset.id,
       ...(await mergeLists(initialValues, changes)),
     }).unwrap();
   };
 
-  const submitAsset = async values => {
+  const submitAsset = async (values, _changes, earlierVersions) => {
     await outbox.uploadMedia(values.photoKeys);
-    return asset ? updateAsset(values) : createRecord(buildAssetBody(values));
+    return asset
+      ? updateAsset(values, earlierVersions)
+      : createRecord(buildAssetBody(values));
   };
 
   const showSavedAsset = savedAsset => {

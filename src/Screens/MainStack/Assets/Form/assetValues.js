@@ -10,7 +10,7 @@ import {
 import {MAX_TEXT_LENGTH} from '@constants/limits';
 import {buildNameKey} from '@domain/categories';
 import i18n from '@translations/i18n';
-import {mergeListChanges, selectChangedValues} from '@utils/formChanges';
+import {mergeListChanges, selectCorrections} from '@utils/formChanges';
 import {
   defineOptionalText,
   defineRequiredChoice,
@@ -135,8 +135,11 @@ export const ASSET_LIST_MERGERS = {
 };
 
 /** Returns what the user changed. Takes values that the schema has cast. */
-export const buildAssetChanges = (initialValues, values) =>
-  selectChangedValues(buildAssetBody(initialValues), buildAssetBody(values));
+export const buildAssetChanges = (earlierVersions, values) =>
+  selectCorrections(
+    earlierVersions.map(buildAssetBody),
+    buildAssetBody(values),
+  );
 
 /** A whole new schedule is sent as a list, so that it also replaces the defaults of an earlier category. */
 export const buildAssetCorrection = edit => {
