@@ -981,7 +981,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedAssetInputRequest'
+              $ref: '#/components/schemas/PatchedAssetEditRequest'
       security:
       - accessToken: []
       responses:
@@ -6455,7 +6455,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedTeamInputRequest'
+              $ref: '#/components/schemas/PatchedTeamEditRequest'
       security:
       - accessToken: []
       responses:
@@ -8661,8 +8661,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         templateId:
           type: string
@@ -8958,8 +8958,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         reference:
           type: string
@@ -9667,8 +9667,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         kind:
           enum:
@@ -11591,8 +11591,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         assetId:
           type: string
@@ -11794,6 +11794,14 @@ components:
         clientId:
           type: string
           format: uuid
+        replacedClientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
+          maxItems: 50
         outcome:
           enum:
           - lost
@@ -12981,7 +12989,7 @@ components:
           maxLength: 254
       required:
       - email
-    PatchedAssetInputRequest:
+    PatchedAssetEditRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
@@ -13067,6 +13075,13 @@ components:
           type: string
           format: uuid
           nullable: true
+        expectedLists:
+          type: object
+          additionalProperties:
+            type: array
+            items: {}
+          description: Lists as the client last read them, by field name, with `memberIds`
+            sorted. One that has changed since gives 409 `list_stale`.
     PatchedAssignmentChangeRequest:
       type: object
       description: Takes exactly one of `assigneeUserId` and `teamId`.
@@ -13135,6 +13150,13 @@ components:
             format: uuid
           description: Any one suffices.
           maxItems: 10
+        expectedLists:
+          type: object
+          additionalProperties:
+            type: array
+            items: {}
+          description: Lists as the client last read them, by field name, with `memberIds`
+            sorted. One that has changed since gives 409 `list_stale`.
         resetsAssets:
           type: boolean
           description: Gives every asset exactly the default schedules.
@@ -13283,7 +13305,7 @@ components:
           minLength: 1
           default: Europe/London
           maxLength: 64
-    PatchedTeamInputRequest:
+    PatchedTeamEditRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
         of `validate_<field>` methods.'
@@ -13299,6 +13321,13 @@ components:
             format: uuid
           description: Replaces the members.
           maxItems: 5000
+        expectedLists:
+          type: object
+          additionalProperties:
+            type: array
+            items: {}
+          description: Lists as the client last read them, by field name, with `memberIds`
+            sorted. One that has changed since gives 409 `list_stale`.
     PatchedTemplateEditRequest:
       type: object
       description: '`validated_data` keeps snake_case keys. Use `validators=` in place
@@ -13354,6 +13383,13 @@ components:
             type: string
             format: uuid
           maxItems: 100
+        expectedLists:
+          type: object
+          additionalProperties:
+            type: array
+            items: {}
+          description: Lists as the client last read them, by field name, with `memberIds`
+            sorted. One that has changed since gives 409 `list_stale`.
         active:
           type: boolean
           description: False ends the user's sessions.
@@ -13574,8 +13610,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         reference:
           type: string
@@ -13764,6 +13800,11 @@ components:
           default: ''
           description: Needed while `isSetupCodeRequired` is true.
           maxLength: 120
+        retrySecret:
+          type: string
+          format: uuid
+          description: A random UUID. A repeat corrects the registration for an hour,
+            or until a user is added.
       required:
       - email
       - name
@@ -15982,8 +16023,8 @@ components:
           items:
             type: string
             format: uuid
-          description: The `clientId`s of earlier attempts. Whatever they stored is
-            voided or cancelled.
+          description: The `clientId`s of earlier attempts. What they stored is withdrawn
+            or corrected.
           maxItems: 50
         reference:
           type: string

@@ -107,6 +107,7 @@ LOAN = EntityDeclaration(
         cause_phrases={
             "lent": "recorded a loan",
             "settled": "settled a conflict",
+            "write_off_corrected": "corrected a write-off",
             "written_off": "wrote off a loan",
         },
         name_expression="borrower_user__name",
@@ -117,6 +118,7 @@ LOAN = EntityDeclaration(
             "returned": "recorded the return of {asset}, borrowed by {name}",
             "reviewed": "reviewed the return of {asset}, borrowed by {name}",
             "settled": "settled a conflict over {record}",
+            "write_off_corrected": "corrected the write-off of {record}",
             "written_off": "wrote off {record}",
         },
         values={

@@ -11,6 +11,7 @@ from kitproof.api.fields import (
     OptionalLinkField,
     OptionalTextField,
     RelatedIdField,
+    ReplacedClientIdsField,
 )
 from kitproof.api.serializers import (
     CamelCaseSerializer,
@@ -236,6 +237,7 @@ class LoanSettlementSerializer(CamelCaseSerializer):
 
 class LoanWriteOffInputSerializer(CamelCaseSerializer):
     client_id = serializers.UUIDField()
+    replaced_client_ids = ReplacedClientIdsField()
     outcome = serializers.ChoiceField(WriteOffOutcome.choices)
     note = serializers.CharField(max_length=MAX_TEXT_LENGTH)
     reference = OptionalTextField(max_length=MAX_NAME_LENGTH, help_text="Such as a crime reference.")

@@ -99,3 +99,29 @@ def test_csv_does_not_show_a_write_off_as_a_return(tenant):
     [row] = download_csv_rows(tenant.admin_client, "loans")
 
     assert (row["status"], row["returned_at"], row["write_off_outcome"]) == ("written_off", "", "stolen")
+
+
+class TestCorrectionAfterLostResponse:
+    def post_correction(self, tenant, first_outcome, outcome):
+        first_id = uuid4()
+        loan = create_written_off_loan(tenant, clientId=first_id, outcome=first_outcome)
+        return post_write_off(tenant, loan, replacedClientIds=[first_id], outcome=outcome).json()
+
+    def test_correction_replaces_the_write_off(self, tenant):
+        assert self.post_correction(tenant, "lost", "stolen")["writeOff"]["outcome"] == "stolen"
+
+    @pytest.mark.parametrize(
+        ("first_outcome", "outcome", "expected_status"),
+        [("lost", "destroyed", "archived"), ("destroyed", "lost", "out_of_service")],
+    )
+    def test_asset_follows_the_corrected_outcome(self, tenant, first_outcome, outcome, expected_status):
+        loan = self.post_correction(tenant, first_outcome, outcome)
+
+        assert get_asset(tenant, loan["assetId"])["status"] == expected_status
+
+    def test_write_off_is_not_corrected_after_a_signed_return(self, tenant):
+        first_id = uuid4()
+        loan = create_written_off_loan(tenant, clientId=first_id)
+        post_return(tenant.staff_client, loan, recordedOffline=True)
+
+        assert post_write_off(tenant, loan, replacedClientIds=[first_id]).status_code == 409
