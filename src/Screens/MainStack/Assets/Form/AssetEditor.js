@@ -118,7 +118,7 @@ const AssetEditor = ({title, asset, barcode}) => {
         />
       </FormSection>
       <ScheduleSection asset={asset} />
-      <OptionalSections isInitiallyExpanded={Boolean(asset || barcode)} />
+      <OptionalSections />
     </FormScreen>
   );
 };
