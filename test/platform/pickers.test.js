@@ -1,5 +1,6 @@
 import './support/browserGlobals';
 import './support/nativeModules';
+import './support/nativeNetworking';
 import {NativeModules} from 'react-native';
 import {camera as cameraStandIn} from '../../dev/standIns/camera';
 import {chooseFile} from '../../dev/standIns/chooseFile';
