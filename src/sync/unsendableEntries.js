@@ -9,7 +9,7 @@ import {updatePendingOverlays} from './outboxStore';
 import {getLastServerTime} from './scopeStates';
 
 const OVERLAY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-// Their overlays would stop another user from recording the same thing again.
+// Their overlays would stop another user from repeating the record.
 const REPEATABLE_KINDS = ['assignmentStart', 'borrower', 'loanReturn'];
 
 const isPending = ({state}) => state === 'pending';
