@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,9 @@ from kitproof.notifications.services import send_notifications
 from kitproof.workflows.assets import mark_asset_restored, mark_assets_archived
 from kitproof.workflows.missing_assets import mark_assets_missing
 from kitproof.writes.transaction import Write, begin_write
+
+# A later correction would change the figures of a past period.
+CORRECTION_PERIOD = timedelta(hours=1)
 
 
 def write_off_loan(
@@ -37,7 +41,7 @@ def write_off_loan(
     with begin_write(actor) as write:
         if stored_loan := loans.filter(write_off_id=client_id).first():
             return stored_loan
-        if stored_loan := replaced_loans.first():
+        if stored_loan := replaced_loans.filter(written_off_at__gt=write.now - CORRECTION_PERIOD).first():
             write.update_row(stored_loan, action="write_off_corrected", **values)
             apply_outcome(write, stored_loan, cause_id=client_id)
             return stored_loan

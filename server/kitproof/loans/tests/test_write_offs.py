@@ -1,7 +1,10 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
+from kitproof.loans.models import Loan
 from kitproof.loans.tests.factories import create_conflicting_loan, create_loan, create_returned_loan
 from kitproof.loans.tests.queries import get_asset, get_loan, list_notification_titles
 from kitproof.loans.tests.requests import post_return, post_write_off
@@ -123,5 +126,12 @@ class TestCorrectionAfterLostResponse:
         first_id = uuid4()
         loan = create_written_off_loan(tenant, clientId=first_id)
         post_return(tenant.staff_client, loan, recordedOffline=True)
+
+        assert post_write_off(tenant, loan, replacedClientIds=[first_id]).status_code == 409
+
+    def test_write_off_is_not_corrected_after_an_hour(self, tenant):
+        first_id = uuid4()
+        loan = create_written_off_loan(tenant, clientId=first_id)
+        Loan.unscoped.update(written_off_at=timezone.now() - timedelta(minutes=61))
 
         assert post_write_off(tenant, loan, replacedClientIds=[first_id]).status_code == 409
