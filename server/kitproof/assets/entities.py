@@ -10,7 +10,6 @@ from kitproof.assets.models import (
     Asset,
     Category,
     DueReason,
-    IntervalUnit,
     MissingReport,
     Schedule,
 )
@@ -162,12 +161,6 @@ DUE_REASON_LABELS: dict[str, str] = {
     DueReason.REINSPECTION: "Re-check after repair",
     DueReason.METER_REACHED: "Meter reading reached",
 }
-INTERVAL_UNIT_LABELS: dict[str, str] = {
-    IntervalUnit.SHIFT: "Shifts",
-    IntervalUnit.DAY: "Days",
-    IntervalUnit.MONTH: "Months",
-    IntervalUnit.METER: "Meter units",
-}
 
 SCHEDULE = EntityDeclaration(
     model=Schedule,
@@ -192,8 +185,9 @@ SCHEDULE = EntityDeclaration(
         },
         values={
             "dueReason": FormattedValue("Why it is due", lambda due_reason: DUE_REASON_LABELS[due_reason]),
-            "intervalCount": AuditValue("Interval"),
-            "intervalUnit": FormattedValue("Counted in", lambda unit: INTERVAL_UNIT_LABELS[unit]),
+            "interval": FormattedValue("Interval", lambda interval: format_interval(**interval)),
+            "intervalCount": None,
+            "intervalUnit": None,
             "isPrimary": None,
             "isUseBased": AuditValue("Only when in use"),
             "lastPassedAt": InstantValue("Last passed"),

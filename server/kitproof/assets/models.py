@@ -1,6 +1,6 @@
 import uuid
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
@@ -290,6 +290,16 @@ class Schedule(SharedEntity):
 
     def get_audit_site_id(self) -> uuid.UUID:
         return self.asset.site_id
+
+    def add_derived_audit_values(self, values: dict[str, Any]) -> dict[str, Any]:
+        """An update's `values` hold only the changed fields, but `interval` has the count and the unit."""
+        if "intervalCount" not in values and "intervalUnit" not in values:
+            return values
+        interval = {
+            "count": values.get("intervalCount", self.interval_count),
+            "unit": values.get("intervalUnit", self.interval_unit),
+        }
+        return values | {"interval": interval}
 
 
 class EndedTimedBlock(models.Model):

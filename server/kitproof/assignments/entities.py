@@ -20,8 +20,13 @@ class DueTimeValue(InstantValue):
         return "By meter reading" if is_undated else super().describe_value(value, context)
 
 
-def get_phrase_key(action: str, values: Mapping[str, Any]) -> str:
-    return "recurred" if action == "created" and values.get("isRecurring") else action
+def get_phrase_key(action: str, payload: Mapping[str, Any]) -> str:
+    before, after = payload["before"], payload["after"]
+    if action == "created" and after and after.get("isRecurring"):
+        return "recurred"
+    if action == "reassigned" and before and not (before.get("assigneeUserId") or before.get("teamId")):
+        return "assigned"
+    return action
 
 
 def build_expiry_filter(policy: RetentionPolicy) -> Q:

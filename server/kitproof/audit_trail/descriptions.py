@@ -83,7 +83,7 @@ def describe_entry(
     payload_name = values.get("name") or context.get_name(values.get("userId", ""))
     sentence = build_sentence(
         entity=entry.entity,
-        phrase_key=get_audit_rules()[entry.entity].get_phrase_key(entry.action, values),
+        phrase_key=get_audit_rules()[entry.entity].get_phrase_key(entry.action, payload),
         actor_name=actor_name,
         name=names_by_id.get(str(entry.entity_id), payload_name),
         asset_name=names_by_id.get(str(entry.asset_id), "an asset"),

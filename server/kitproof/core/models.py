@@ -72,6 +72,10 @@ class Entity(models.Model):
         """Return the site in whose audit report changes to this row are listed."""
         return getattr(self, "site_id", None)
 
+    def add_derived_audit_values(self, values: dict[str, Any]) -> dict[str, Any]:
+        """Return `values`, one side of an audit payload, with any keys that only its description needs."""
+        return values
+
 
 class TenantEntity(Entity):
     """An entity of one organisation. Staff see no row unless a subclass allows it."""

@@ -35,7 +35,7 @@ class AuditRules:
     action_phrases: Mapping[str, str] = field(default_factory=dict)
     # By action. Completes "… after Sam Patel" in the automatic entries of a write that the action begins.
     cause_phrases: Mapping[str, str] = field(default_factory=dict)
-    # Returns the key in `action_phrases` for an action and the values of its payload.
-    get_phrase_key: Callable[[str, Mapping[str, Any]], str] = lambda action, values: action
+    # Returns the key in `action_phrases` for an action and its payload, which has `before` and `after`.
+    get_phrase_key: Callable[[str, Mapping[str, Any]], str] = lambda action, payload: action
     # By payload key. None hides the value.
     values: Mapping[str, AuditValue | None] = field(default_factory=dict)

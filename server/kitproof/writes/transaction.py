@@ -163,6 +163,8 @@ class Write:
         after: dict[str, Any] | None = None,
     ) -> None:
         """Append an audit entry about `row`. `action` is a past-tense verb in snake_case."""
+        before = before and row.add_derived_audit_values(before)
+        after = after and row.add_derived_audit_values(after)
         self.audit_entries.append(build_unchained_entry(row, action, before=before, after=after))
 
     def queue_sync_change(self, row: Entity) -> None:

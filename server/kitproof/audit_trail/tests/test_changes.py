@@ -1,6 +1,7 @@
 import pytest
 
 from kitproof.assets.tests.factories import create_asset, create_category
+from kitproof.assignments.tests.factories import find_recurring_assignment
 from kitproof.audit_trail.changes import list_changes
 from kitproof.audit_trail.tests.requests import list_csv_rows, list_entries
 from kitproof.certificates.tests.factories import create_certificate_type, create_requiring_category
@@ -68,3 +69,24 @@ def test_default_schedule_names_its_template(tenant):
 
     [change] = list_entries(tenant.admin_client, entity="category")[0]["changes"]
     assert change["after"] == f"{template.name}, every 7 days"
+
+
+def test_changed_interval_has_its_unit(tenant):
+    asset = create_asset(tenant, interval_days=7)
+
+    tenant.admin_client.patch(f"/assets/{asset.id}", {"intervalDays": 14})
+
+    changes = list_entries(tenant.admin_client, entity="schedule")[0]["changes"]
+    assert changes == [{"label": "Interval", "before": "every 7 days", "after": "every 14 days"}]
+
+
+def test_only_a_replaced_assignee_is_described_as_reassigned(tenant):
+    assignment = find_recurring_assignment(create_asset(tenant))
+
+    for user in (tenant.staff, tenant.supervisor):
+        tenant.admin_client.patch(f"/assignments/{assignment.id}", {"assigneeUserId": user.id})
+
+    assert [entry["sentence"] for entry in list_entries(tenant.admin_client, entity="assignment")[:2]] == [
+        f"{tenant.admin.name} reassigned a check of Circular saw (PT-001)",
+        f"{tenant.admin.name} assigned a check of Circular saw (PT-001)",
+    ]
