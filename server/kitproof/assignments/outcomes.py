@@ -47,7 +47,8 @@ def select_due_assignments(
     due_assignments = located_assignments.filter(
         calendar.build_period_filter("counted_at", start_date, end_date)
     )
-    return due_assignments.exclude(missed_at=None, due_at=UNDATED_DUE_AT).annotate(
+    dated_assignments = due_assignments.exclude(missed_at=None, due_at=UNDATED_DUE_AT)
+    counted_assignments: QuerySet[Any] = dated_assignments.annotate(
         counted_due_at=Coalesce("missed_at", "due_at"),
         counted_user_id=Case(When(missed_at=None, then="assignee_user_id"), default="missed_user_id"),
         counted_team_id=Case(When(missed_at=None, then="team_id"), default="missed_team_id"),
@@ -59,3 +60,5 @@ def select_due_assignments(
             default=Value(Outcome.MISSED),
         ),
     )
+    # Nobody missed a due time that precedes `created_at`, such as that of an imported overdue asset.
+    return counted_assignments.exclude(counted_due_at__lt=F("created_at"), outcome=Outcome.MISSED)

@@ -6,8 +6,11 @@ import pytest
 from django.apps import apps
 
 from kitproof.accounts.tests.factories import SiteFactory
+from kitproof.assets.models import Asset
 from kitproof.assets.tests.factories import create_asset, create_schedule
 from kitproof.assignments.tests.factories import find_recurring_assignment
+from kitproof.checklists.tests.factories import create_template
+from kitproof.imports.tests.files import send_file
 from kitproof.inspections.tests.factories import create_inspection
 from kitproof.issues.tests.factories import create_issue, create_resolved_issue
 from kitproof.reports.tests.downloads import download_csv_rows, download_pdf_text
@@ -43,6 +46,15 @@ def asset(tenant, time_machine):
     asset = create_asset(tenant, interval_days=90)
     edit_assignment(tenant, asset, assigneeUserId=tenant.staff.id)
     return asset
+
+
+@pytest.fixture
+def imported_overdue_asset(tenant, time_machine):
+    """Its inspection was due on 8 November."""
+    time_machine.move_to("2030-12-10T10:00Z")
+    content = "Name,Interval,Last Check\nSaw,7,2030-11-01"
+    send_file(tenant, "assets", content, templateId=create_template(tenant).id)
+    return Asset.get_visible_rows(tenant.admin).get()
 
 
 def list_rows(tenant, **query):
@@ -100,6 +112,18 @@ def test_later_shortening_of_the_interval_adds_no_missed_assignment(tenant, asse
     update_asset(actor=tenant.admin, asset=asset, interval_days=7)
 
     assert list_outcomes(tenant) == ["on_time"]
+
+
+def test_inspection_that_was_overdue_before_its_import_is_not_missed(tenant, imported_overdue_asset):
+    period = {"startDate": "2030-11-01", "endDate": "2030-12-31"}
+
+    assert download_csv_rows(tenant.admin_client, "assignments", **period) == []
+
+
+def test_inspection_that_was_overdue_before_its_import_counts_once_done(tenant, imported_overdue_asset):
+    create_inspection(tenant, imported_overdue_asset)
+
+    assert list_outcomes(tenant) == ["late", "not_yet_due"]
 
 
 def test_pdf_names_who_missed_an_assignment_that_was_reassigned(tenant, asset, time_machine):
