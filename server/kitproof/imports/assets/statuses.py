@@ -1,6 +1,6 @@
 """A row with a status that is not known to mean usable opens a blocking issue."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -11,6 +11,7 @@ from kitproof.assets.models import Asset
 from kitproof.assets.restrictions import is_asset_blocked
 from kitproof.core.limits import MAX_NAME_LENGTH
 from kitproof.core.times import get_local_date
+from kitproof.imports.assets.exported_register import ExportedRow
 from kitproof.imports.assets.fields import STATUS_FIELDS
 from kitproof.imports.mappings import build_value_key, count_distinct_values
 from kitproof.imports.models import StatusMeaning
@@ -26,6 +27,8 @@ USABLE_VALUES = frozenset(
 )
 # Kitproof's own words for an asset that is blocked for any reason.
 BLOCKED_VALUES = frozenset({"out of service", "do not use", "archived"})
+# The values of an exported register's Status and Readiness columns.
+EXPORTED_VALUES = BLOCKED_VALUES | {"available", "on loan", "check first", "in date"}
 BOOLEAN_VALUES = frozenset({"yes", "no", "y", "n", "true", "false", "x"})
 
 
@@ -45,10 +48,14 @@ def list_statuses(row: Row) -> list[str]:
     return list(statuses_by_key.values())
 
 
+def normalise_status(status: str) -> str:
+    """Only one final full stop is removed. Other punctuation, as in "OK?", can change the meaning."""
+    return build_value_key(status).replace("_", " ").removesuffix(".")
+
+
 def find_meaning(status: str, mapped_meanings: Mapping[str, str]) -> str | None:
-    key = build_value_key(status)
-    return mapped_meanings.get(key) or (
-        StatusMeaning.USABLE if key.replace("_", " ") in USABLE_VALUES else None
+    return mapped_meanings.get(build_value_key(status)) or (
+        StatusMeaning.USABLE if normalise_status(status) in USABLE_VALUES else None
     )
 
 
@@ -61,10 +68,13 @@ def find_blocking_status(row: Row, mapped_meanings: Mapping[str, str]) -> str:
 
 
 def requires_inspection(row: Row) -> bool:
-    return "check first" in map(build_value_key, list_statuses(row))
+    return "check first" in map(normalise_status, list_statuses(row))
 
 
-def describe_statuses(rows: Iterable[Row], mapped_meanings: Mapping[str, str]) -> list[dict[str, Any]]:
+def describe_statuses(rows: Sequence[Row], mapped_meanings: Mapping[str, str]) -> list[dict[str, Any]]:
+    """For an exported register, omit the `EXPORTED_VALUES` that `mapped_meanings` does not override."""
+    is_exported = any(isinstance(row, ExportedRow) for row in rows)
+    omitted_keys = EXPORTED_VALUES.difference(mapped_meanings) if is_exported else frozenset()
     statuses = (status for row in rows for status in list_statuses(row))
     return [
         {
@@ -74,6 +84,7 @@ def describe_statuses(rows: Iterable[Row], mapped_meanings: Mapping[str, str]) -
             "is_recognised": find_meaning(status, mapped_meanings) is not None,
         }
         for status, row_count in count_distinct_values(statuses)
+        if build_value_key(status) not in omitted_keys
     ]
 
 
@@ -101,7 +112,7 @@ class ImportedBlocks:
         """
         if not status or asset.archived_at:
             return False
-        is_generic = build_value_key(status).replace("_", " ") in BLOCKED_VALUES
+        is_generic = normalise_status(status) in BLOCKED_VALUES
         if is_generic and is_asset_blocked(asset, at=timezone.now()):
             return False
         blocked_at = self.last_block_times.get((asset.id, build_issue_description(status)))

@@ -48,6 +48,18 @@ def test_known_status_can_be_mapped_to_unusable(tenant, import_assets):
     assert list_values(tenant, "assets", "readiness") == [("blocked",)]
 
 
+@pytest.mark.parametrize("status", ["Available", "Check first", "Do not use"])
+def test_final_full_stop_does_not_change_the_readiness(tenant, import_assets, status):
+    checked_on = (timezone.now() - timedelta(days=2)).date()
+
+    import_assets(
+        f"Name,Interval,Last Check,Status\nSaw,30,{checked_on},{status}\nDrill,30,{checked_on},{status}."
+    )
+
+    first_readiness, second_readiness = list_values(tenant, "assets", "readiness")
+    assert first_readiness == second_readiness
+
+
 def test_each_distinct_status_is_listed_once(import_assets):
     result = import_assets("Name,Status,Condition\nSaw,Good,good\nDrill,GOOD,", dryRun=True)
 
@@ -61,6 +73,9 @@ def test_each_distinct_status_is_listed_once(import_assets):
     [
         ("Status", "LOLER expired"),
         ("Status", "Not available"),
+        ("Status", "Not available."),
+        ("Status", "Available?"),
+        ("Status", "Available..."),
         ("Status", "N/A"),
         ("Condition", "Unknown"),
         ("Overall condition (1-5)", "4"),

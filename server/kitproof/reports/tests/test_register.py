@@ -124,6 +124,14 @@ def test_import_into_an_empty_organisation_gives_the_same_register(
     assert list_importable_cells(other_tenant) == list_importable_cells(tenant)
 
 
+def test_import_lists_only_a_status_that_was_not_exported(tenant, varied_register):
+    content = export_register(tenant).replace(b"Available", b"Spare", 1)
+
+    result = send_file(tenant, "assets", content, dryRun=True).json()
+
+    assert [item["value"] for item in result["statusValues"]] == ["Spare"]
+
+
 def test_ambiguous_site_and_template_names_change_nothing(tenant):
     create_asset(tenant, create_template(tenant, name="Daily"), location="Bay 2")
     create_template(tenant, name="Daily")
