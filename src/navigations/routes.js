@@ -35,7 +35,8 @@ import {ROUTES} from '@constants/routeNames';
  * @property {boolean} [hasAdminContent] the screen shows an Admin more than a Supervisor, so a shared device
  *   asks for their password, as it does for an Admin's route
  * @property {{icon: string}} [tab] makes the route a bottom tab
- * @property {{group: 'dailyWork' | 'evidence' | 'setup', icon: string, fill: string}} [tile] lists the route in More, with the text `tileHints.<name>`
+ * @property {{group: 'dailyWork' | 'management' | 'equipment' | 'system', icon: string, fill: string}} [tile]
+ *   lists the route in More, with the text `tileHints.<name>`
  * @property {string} [linkPath] opens the route from `kitproof://<linkPath>`; it may end with `/:id`
  * @property {boolean} [isSingleInstance] opening the route again moves its screen to the top with the new
  *   parameters, so that two screens never edit one draft

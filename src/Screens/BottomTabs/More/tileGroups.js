@@ -1,6 +1,6 @@
 import {hasRole} from '@utils/roles';
 
-const GROUP_NAMES = ['dailyWork', 'evidence', 'setup'];
+const GROUP_NAMES = ['dailyWork', 'management', 'equipment', 'system'];
 
 /** Returns `{name, routes}` for each group that has a tile which `user` may open. */
 export const listTileGroups = (routes, user) =>

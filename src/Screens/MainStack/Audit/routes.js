@@ -4,7 +4,7 @@ export default [
     getComponent: () => require('./AuditTrail').default,
     minimumRole: 'supervisor',
     hasAdminContent: true,
-    tile: {group: 'evidence', icon: 'history', fill: 'purple'},
+    tile: {group: 'system', icon: 'history', fill: 'purple'},
     linkPath: 'audit',
     // The nightly verification notifies Admins about the organisation.
     entity: 'organisation',

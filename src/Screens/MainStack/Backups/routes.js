@@ -5,7 +5,7 @@ export default [
     name: BACKUPS_ROUTE,
     getComponent: () => require('./Backups').default,
     minimumRole: 'admin',
-    tile: {group: 'setup', icon: 'cloud-lock-outline', fill: 'teal'},
+    tile: {group: 'system', icon: 'cloud-lock-outline', fill: 'teal'},
     linkPath: 'backups',
   },
 ];

@@ -5,7 +5,7 @@ export default [
   {
     name: CATEGORY_ROUTES.LIST,
     getComponent: () => require('./Categories').default,
-    tile: {group: 'setup', icon: 'shape-outline', fill: 'primary'},
+    tile: {group: 'equipment', icon: 'shape-outline', fill: 'primary'},
   },
   {
     name: ROUTES.CATEGORY_DETAIL,

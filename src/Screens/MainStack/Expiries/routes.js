@@ -5,7 +5,7 @@ export default [
   {
     name: ROUTES.EXPIRIES,
     getComponent: () => require('./Expiries').default,
-    tile: {group: 'evidence', icon: 'file-certificate-outline', fill: 'teal'},
+    tile: {group: 'equipment', icon: 'file-certificate-outline', fill: 'teal'},
     linkPath: 'certificates',
   },
   {

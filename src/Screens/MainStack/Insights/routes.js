@@ -5,14 +5,14 @@ export default [
     name: INSIGHT_ROUTES.TEAM_PERFORMANCE,
     getComponent: () => require('./Performance/TeamPerformance').default,
     minimumRole: 'supervisor',
-    tile: {group: 'evidence', icon: 'account-check-outline', fill: 'success'},
+    tile: {group: 'management', icon: 'account-check-outline', fill: 'success'},
     linkPath: 'team-performance',
   },
   {
     name: INSIGHT_ROUTES.ANALYTICS,
     getComponent: () => require('./Analytics/Analytics').default,
     minimumRole: 'supervisor',
-    tile: {group: 'evidence', icon: 'chart-bar', fill: 'purple'},
+    tile: {group: 'management', icon: 'chart-bar', fill: 'purple'},
     linkPath: 'analytics',
   },
   {

@@ -5,12 +5,16 @@ export default [
   {
     name: ORGANISATION_ROUTES.TEAMS,
     getComponent: () => require('./Teams').default,
-    tile: {group: 'setup', icon: 'account-group-outline', fill: 'purple'},
+    tile: {group: 'management', icon: 'account-group-outline', fill: 'purple'},
   },
   {
     name: ROUTES.SITES,
     getComponent: () => require('./Sites').default,
-    tile: {group: 'setup', icon: 'map-marker-radius-outline', fill: 'success'},
+    tile: {
+      group: 'management',
+      icon: 'map-marker-radius-outline',
+      fill: 'success',
+    },
   },
   {
     name: ORGANISATION_ROUTES.TEAM_FORM,

@@ -5,7 +5,7 @@ export default [
     name: PRIVACY_ROUTES.DATA_REQUESTS,
     getComponent: () => require('./DataRequests').default,
     minimumRole: 'admin',
-    tile: {group: 'setup', icon: 'shield-account-outline', fill: 'primary'},
+    tile: {group: 'system', icon: 'shield-account-outline', fill: 'primary'},
     linkPath: 'data-requests',
   },
   {

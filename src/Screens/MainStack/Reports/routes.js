@@ -6,7 +6,7 @@ export default [
     name: ROUTES.REPORTS,
     getComponent: () => require('./Reports').default,
     minimumRole: 'supervisor',
-    tile: {group: 'evidence', icon: 'file-chart-outline', fill: 'overdue'},
+    tile: {group: 'management', icon: 'file-chart-outline', fill: 'overdue'},
     linkPath: 'reports',
   },
   {

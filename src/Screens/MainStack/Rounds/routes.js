@@ -4,6 +4,6 @@ export default [
   {
     name: ROUTES.ROUND,
     getComponent: () => require('./Round').default,
-    tile: {group: 'dailyWork', icon: 'qrcode-scan', fill: 'primary'},
+    tile: {group: 'equipment', icon: 'qrcode-scan', fill: 'primary'},
   },
 ];

@@ -5,7 +5,7 @@ export default [
   {
     name: ROUTES.SETTINGS,
     getComponent: () => require('./Settings').default,
-    tile: {group: 'setup', icon: 'cog-outline', fill: 'neutral'},
+    tile: {group: 'system', icon: 'cog-outline', fill: 'neutral'},
   },
   {
     name: SETTINGS_ROUTES.PROFILE_FORM,

@@ -4,7 +4,7 @@ export default [
   {
     name: STOCKTAKE_ROUTES.STOCKTAKES,
     getComponent: () => require('./Stocktakes').default,
-    tile: {group: 'dailyWork', icon: 'barcode-scan', fill: 'purple'},
+    tile: {group: 'equipment', icon: 'barcode-scan', fill: 'purple'},
   },
   {
     name: STOCKTAKE_ROUTES.RUN_STOCKTAKE,

@@ -4,6 +4,6 @@ export default [
   {
     name: ROUTES.SYNC,
     getComponent: () => require('./Sync').default,
-    tile: {group: 'dailyWork', icon: 'cloud-sync-outline', fill: 'success'},
+    tile: {group: 'system', icon: 'cloud-sync-outline', fill: 'success'},
   },
 ];

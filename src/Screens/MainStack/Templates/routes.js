@@ -6,7 +6,7 @@ export default [
     name: ROUTES.TEMPLATES,
     getComponent: () => require('./Templates').default,
     minimumRole: 'admin',
-    tile: {group: 'setup', icon: 'format-list-checks', fill: 'teal'},
+    tile: {group: 'management', icon: 'format-list-checks', fill: 'teal'},
   },
   {
     name: TEMPLATE_ROUTES.DETAIL,

@@ -6,6 +6,6 @@ export default [
     getComponent: () => require('./TransferAssetsRoute').default,
     minimumRole: 'supervisor',
     isSingleInstance: true,
-    tile: {group: 'dailyWork', icon: 'truck-outline', fill: 'overdue'},
+    tile: {group: 'equipment', icon: 'truck-outline', fill: 'overdue'},
   },
 ];

@@ -5,7 +5,11 @@ const SUPERVISOR_ROUTES = [
   {
     name: ROUTES.USER_DIRECTORY,
     getComponent: () => require('./UserDirectory').default,
-    tile: {group: 'setup', icon: 'account-multiple-outline', fill: 'primary'},
+    tile: {
+      group: 'management',
+      icon: 'account-multiple-outline',
+      fill: 'primary',
+    },
   },
   {
     name: ROUTES.USER_DETAIL,
