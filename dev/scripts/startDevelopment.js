@@ -16,7 +16,8 @@ console.log(`
   Metro            http://localhost:${env.METRO_PORT}
   Test logins      ${Object.values(emails).join(', ')}
   Password         ${password}
-  PIN to choose    ${pin} (Settings, Shared mode)
+  Shared mode      As a Supervisor, turn it on in More, Settings, and choose the PIN ${pin}
+  File to import   dev/sample-register.csv (Assets, Import)
 `);
 
 runCommands(
