@@ -132,7 +132,7 @@ test('an asset without history is deleted', async ({page, admin, asset}) => {
   await pressButton(page, 'Delete asset');
 
   await pressButton(
-    page.getByRole('dialog', {name: 'Delete Circular saw?'}),
+    page.getByRole('dialog', {name: 'Delete Circular saw (PT-001)?'}),
     'Delete asset',
   );
 
