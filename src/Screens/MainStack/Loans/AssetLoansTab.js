@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import PagedList from '@components/Lists/PagedList';
 import Thumbnail from '@components/Media/Thumbnail';
-import EmptyState from '@components/States/EmptyState';
 import {ROUTES} from '@constants/routeNames';
 import {useHasRole} from '@providers/AccountContext';
 import {formatDay} from '@utils/dates';
+import LoanHistoryList from './LoanHistoryList';
 import LoanListItem from './LoanListItem';
-import {useLoanHistory} from './useLoanHistory';
 import {useLoanLookups} from './useLoanLookups';
 
 const AssetLoanItem = ({loan}) => {
@@ -32,19 +30,12 @@ const AssetLoanItem = ({loan}) => {
 const AssetLoansTab = ({asset}) => {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
-  const list = useLoanHistory({assetId: asset.id});
   return (
-    <PagedList
-      list={list}
-      emptyState={
-        <EmptyState
-          icon="swap-horizontal"
-          title={t('loans.empty.asset')}
-          message={t(
-            isSupervisor ? 'loans.emptyHint.asset' : 'loans.emptyHint.ownAsset',
-          )}
-        />
-      }
+    <LoanHistoryList
+      filters={{assetId: asset.id}}
+      emptyMessage={t(
+        isSupervisor ? 'loans.emptyHint.asset' : 'loans.emptyHint.ownAsset',
+      )}
       renderItem={loan => <AssetLoanItem loan={loan} />}
     />
   );
