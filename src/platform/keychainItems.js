@@ -5,15 +5,11 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import {AppError} from '@utils/AppError';
+import {AppError, throwStorageError} from '@utils/AppError';
 
 const SERVICE_PREFIX = 'uk.kitproof.';
 
 const getOptions = key => ({service: SERVICE_PREFIX + key});
-
-const throwStorageError = error => {
-  throw new AppError('storage_failed', error.message);
-};
 
 export const readItem = async key => {
   const item = await getGenericPassword(getOptions(key));

@@ -1,5 +1,5 @@
 import {Mutex} from 'async-mutex';
-import {AppError} from '@utils/AppError';
+import {throwStorageError} from '@utils/AppError';
 import {createListenerSet} from '@utils/createListenerSet';
 import {rebuildMigratedRecords} from './recordRebuild';
 import {migrateSchema} from './schema';
@@ -14,10 +14,6 @@ const getChangedEntities = ([sql, , entities]) => {
     throw new Error(`The statement does not list its entities: ${sql}`);
   }
   return entities;
-};
-
-const throwStorageError = error => {
-  throw new AppError('storage_failed', error.message);
 };
 
 /**

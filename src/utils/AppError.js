@@ -17,3 +17,7 @@ export class AppError extends Error {
     this.retryAfter = retryAfter;
   }
 }
+
+export const throwStorageError = error => {
+  throw new AppError('storage_failed', error.message);
+};
