@@ -55,7 +55,7 @@ const FINDING_LISTERS_BY_KIND = {
 const MULTI_ASSET_KINDS = ['loan', 'loanReturn'];
 
 /** A draft key is `<kind>:<id>`. */
-export const getDraftKind = draftKey => draftKey.split(':')[0];
+const getDraftKind = draftKey => draftKey.split(':')[0];
 
 /** @returns {Finding[]} */
 export const listDraftFindings = (draftKey, draft) => {
