@@ -2,10 +2,11 @@
 
 from typing import Any
 
-from django.db.models import Q, QuerySet, Sum
+from django.db.models import QuerySet, Sum
 
 from kitproof.accounts.models import User
 from kitproof.analytics.intervals import filter_intervals
+from kitproof.analytics.loan_metrics import filter_loan_intervals
 from kitproof.analytics.scope import Scope
 from kitproof.inspections.models import Inspection
 from kitproof.issues.models import Issue
@@ -32,7 +33,5 @@ def select_issues(reader: User, scope: Scope) -> QuerySet[Any]:
 
 def select_loans(reader: User, scope: Scope) -> QuerySet[Any]:
     """Select those that were open at any time in the period."""
-    loans = filter_intervals(Loan.get_visible_rows(reader), scope, "out_at", "returned_at")
-    # A write-off ended the loan, even if a later signed return overwrote `returned_at`.
-    has_no_earlier_write_off = Q(written_off_at=None) | scope.build_start_filter("written_off_at")
-    return annotate_past_values(loans.filter(has_no_earlier_write_off), scope)
+    loans = filter_loan_intervals(Loan.get_visible_rows(reader), scope)
+    return annotate_past_values(loans, scope)
