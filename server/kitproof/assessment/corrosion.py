@@ -43,11 +43,11 @@ def select_known_cells(reference_cells: np.ndarray) -> np.ndarray:
     return np.asarray(reference_cells[logits > MIN_KNOWN_CELL_LOGIT])
 
 
-def select_background_cells(cells: np.ndarray) -> np.ndarray:
+def select_background_cells(cells: np.ndarray, area_logits: np.ndarray) -> np.ndarray:
     """Return the features of rust-like corners, such as a brick wall, unless rust may fill the frame."""
     radii = compute_cell_radii(cells)
-    is_centre_sound = compute_area_logits(cells)[radii <= radii.min() + CENTRE_RADIUS].mean() < 0
-    return select_known_cells(cells[is_centre_sound & (radii > CORNER_RADIUS)])
+    is_centre_uncorroded = area_logits[radii <= radii.min() + CENTRE_RADIUS].mean() < 0
+    return select_known_cells(cells[is_centre_uncorroded & (radii > CORNER_RADIUS)])
 
 
 def find_corrosion(cells: np.ndarray) -> np.ndarray | None:
@@ -58,17 +58,18 @@ def find_corrosion(cells: np.ndarray) -> np.ndarray | None:
 
 def find_new_corrosion(cells: np.ndarray, known_cells: np.ndarray) -> np.ndarray | None:
     """Like `find_corrosion`, but ignore what resembles `known_cells` or the background, and find spots."""
-    max_logits = np.where(find_ignored_cells(cells, known_cells), SUPPRESSED_LOGIT, np.inf)
-    area_logits = np.minimum(compute_area_logits(cells), max_logits)
+    unmasked_logits = compute_area_logits(cells)
+    max_logits = np.where(find_ignored_cells(cells, known_cells, unmasked_logits), SUPPRESSED_LOGIT, np.inf)
+    area_logits = np.minimum(unmasked_logits, max_logits)
     spot_logits = np.minimum(compute_spot_logits(cells, area_logits), max_logits)
     if has_corroded_area(area_logits) or pool_logits(spot_logits, SPOT_POOLING_SHARE) > MIN_POOLED_SPOT_LOGIT:
         return select_corroded_cells(np.maximum(area_logits, spot_logits))
     return None
 
 
-def find_ignored_cells(cells: np.ndarray, known_cells: np.ndarray) -> np.ndarray:
-    is_known = match_known_cells(cells, np.vstack([known_cells, select_background_cells(cells)]))
-    is_known_patch = is_known & (compute_area_logits(cells) >= MIN_CORRODED_CELL_LOGIT)
+def find_ignored_cells(cells: np.ndarray, known_cells: np.ndarray, area_logits: np.ndarray) -> np.ndarray:
+    is_known = match_known_cells(cells, np.vstack([known_cells, select_background_cells(cells, area_logits)]))
+    is_known_patch = is_known & (area_logits >= MIN_CORRODED_CELL_LOGIT)
     return np.asarray(is_known | (cv2.dilate(is_known_patch.astype(np.uint8), KNOWN_PATCH_KERNEL) > 0))
 
 
