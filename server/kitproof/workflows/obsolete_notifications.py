@@ -39,12 +39,13 @@ def dismiss_obsolete_notifications() -> None:
                 build_cause_filter(entity, topic_name, user.organisation_id)
             )
             group = notifications.filter(user=user, ref_entity=entity, topic_name=topic_name)
-            dismiss_unless_about(user.organisation_id, group, subjects)
+            dismiss_unmatched_notifications(user.organisation_id, group, subjects)
 
 
-def dismiss_unless_about(
+def dismiss_unmatched_notifications(
     organisation_id: UUID, notifications: QuerySet[Notification], subjects: QuerySet[TenantEntity]
 ) -> None:
+    """Mark as read those of `notifications` that refer to no row of `subjects`."""
     summarised_ids = SummarySubjects.objects.filter(pk=OuterRef(OuterRef("pk"))).values(
         subject_id=Func("subject_ids", function="unnest", output_field=UUIDField())
     )
