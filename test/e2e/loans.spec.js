@@ -1,12 +1,8 @@
-const {createAsset, listRecords} = require('./support/api');
+const {createAsset, getAssetStatus, listRecords} = require('./support/api');
 const {
-  fillField,
   getButton,
   getText,
-  openTab,
   pressButton,
-  pressRow,
-  setControls,
   signInUser,
   startTapCounter,
 } = require('./support/app');
@@ -19,25 +15,13 @@ const {
   createLoan,
   drawSignature,
   lendAsset,
+  listLoanValues,
   prepareHandover,
   pressAssetAction,
   recordCondition,
   returnAsset,
   signAndConfirm,
 } = require('./support/loans');
-
-const getAssetStatus = async (user, asset) =>
-  (await user.sendRequest(`GET /assets/${asset.id}`)).status;
-
-const listLoanValues = async (user, field) =>
-  (await listRecords(user, '/loans')).map(loan => loan[field]);
-
-const signInAndDisconnect = async (page, user, asset) => {
-  await signInUser(page, user);
-  await openTab(page, 'Assets');
-  await getText(page, asset.name).waitFor();
-  await setControls(page, {isAirplaneMode: true});
-};
 
 /** Runs `action` after the app has sent its first loan and before the server receives it. */
 const interceptFirstLoan = (page, action) => {
@@ -192,72 +176,6 @@ test('an asset that goes out of service at the signature step cannot be lent', a
   expect(await listRecords(admin, '/loans')).toEqual([]);
 });
 
-test('an asset scored Unserviceable at the handover goes out of service and is not lent', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, admin);
-  await prepareHandover(page, {
-    asset,
-    borrower: admin,
-    photo,
-    conditionName: 'Unserviceable',
-  });
-
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Take out of service');
-
-  await expect(getText(page, 'No loan was recorded.')).toBeVisible();
-  await expect.poll(() => getAssetStatus(admin, asset)).toBe('out_of_service');
-});
-
-test('an asset scored Unserviceable and then removed from the handover can still be reported', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, admin);
-  await prepareHandover(page, {
-    asset,
-    borrower: admin,
-    photo,
-    conditionName: 'Unserviceable',
-  });
-  await pressButton(page, 'Back');
-  await pressButton(page, `Remove ${asset.name}`);
-
-  await pressButton(page, 'Report it now');
-  await pressButton(page, 'Take out of service');
-
-  await expect.poll(() => getAssetStatus(admin, asset)).toBe('out_of_service');
-});
-
-test('an Unserviceable score in an unfinished handover blocks lending after a relaunch', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, admin);
-  await prepareHandover(page, {
-    asset,
-    borrower: admin,
-    photo,
-    conditionName: 'Unserviceable',
-  });
-  await pressButton(page, 'Back');
-  await getText(page, 'Do not use').waitFor();
-
-  await page.reload();
-  await getButton(page, 'Report it now').waitFor();
-  await pressAssetAction(page, asset, 'Lend');
-
-  await expect(getText(page, 'Circular saw cannot be lent')).toBeVisible();
-});
-
 test('a required inspection can be run from the first step, which then resumes', async ({
   page,
   admin,
@@ -272,95 +190,4 @@ test('a required inspection can be run from the first step, which then resumes',
   await pressButton(page, 'Done');
 
   await expect(getText(page, 'Step 1 of 3')).toBeVisible();
-});
-
-test('a loan and its return made offline arrive as one returned loan', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInAndDisconnect(page, admin, asset);
-  await lendAsset(page, {asset, borrower: admin, photo});
-  await returnAsset(page, {asset, photo});
-
-  await setControls(page, {isAirplaneMode: false});
-
-  await expect
-    .poll(() => listLoanValues(admin, 'status'))
-    .toEqual(['returned']);
-  const [loan] = await listRecords(admin, '/loans');
-  expect(loan).toMatchObject({recordedOffline: true, hasConflict: false});
-  await expect(() =>
-    admin.sendRequest(`GET /media/${loan.returnSignatureKey}`),
-  ).toPass();
-});
-
-test('a Supervisor settles an asset that two offline phones lent', async ({
-  page,
-  otherPage,
-  admin,
-  supervisor,
-  staff,
-  asset,
-  photo,
-}) => {
-  await signInAndDisconnect(page, admin, asset);
-  await signInAndDisconnect(otherPage, supervisor, asset);
-  await lendAsset(page, {asset, borrower: admin, photo});
-  await lendAsset(otherPage, {asset, borrower: staff, photo});
-  await setControls(page, {isAirplaneMode: false});
-  await setControls(otherPage, {isAirplaneMode: false});
-
-  await pressButton(page, 'Back');
-  await openTab(page, 'Loans');
-  await page.getByRole('button', {name: 'To settle'}).first().click();
-  await pressButton(page, 'Settle');
-  await page.getByRole('radio', {name: staff.name}).click();
-  await fillField(page, 'What happened?', 'It is in Sam’s van');
-  await pressButton(page, 'Settle loan');
-
-  await expect(getText(page, 'Loan settled')).toBeVisible();
-  expect(await listRecords(admin, '/loans')).toMatchObject([
-    {borrowerUserId: staff.id, status: 'active', hasConflict: false},
-    {borrowerUserId: admin.id, status: 'returned', hasConflict: false},
-  ]);
-});
-
-test('a handover that is left unsigned keeps its borrower and photo', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  await signInUser(page, admin);
-  await prepareHandover(page, {asset, borrower: admin, photo});
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Close');
-  await page.getByRole('button', {name: /^Finish it later/}).click();
-  await pressButton(page, 'Lend');
-  await pressButton(page, 'Continue');
-
-  await expect(page.getByRole('button', {name: 'Photo 1 of 1'})).toBeVisible();
-});
-
-test('a handover whose asset was replaced does not resume under the first asset', async ({
-  page,
-  admin,
-  asset,
-  photo,
-}) => {
-  const drill = await createAsset(admin, photo, {name: 'Combi drill'});
-  await signInUser(page, admin);
-  await pressAssetAction(page, asset, 'Lend');
-  await addEquipment(page, drill.name);
-  await pressButton(page, `Remove ${asset.name}`);
-  await pressButton(page, 'Close');
-  await pressRow(page, 'Finish it later');
-
-  await pressButton(page, 'Lend');
-
-  await expect(getButton(page, `Remove ${asset.name}`)).toBeVisible();
-  await expect(getButton(page, `Remove ${drill.name}`)).toHaveCount(0);
 });

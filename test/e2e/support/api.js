@@ -83,6 +83,9 @@ const createMember = async (
 const listRecords = async (user, path) =>
   (await user.sendRequest(`GET ${path}`)).results;
 
+const getAssetStatus = async (user, asset) =>
+  (await user.sendRequest(`GET /assets/${asset.id}`)).status;
+
 const uploadPhoto = async (user, photo, kind) => {
   const form = new FormData();
   form.append('kind', kind);
@@ -119,6 +122,7 @@ module.exports = {
   createAsset,
   createMember,
   generateEmail,
+  getAssetStatus,
   listRecords,
   registerAdmin,
   replaceTemporaryPassword,

@@ -1,5 +1,5 @@
 const {randomUUID} = require('node:crypto');
-const {uploadPhoto} = require('./api');
+const {listRecords, uploadPhoto} = require('./api');
 const {openLink, pressButton, takePhoto} = require('./app');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -40,6 +40,9 @@ const createLoanRequest = (borrower, asset) =>
     assetId: asset.id,
     dueAt: new Date(Date.now() + DAY_MS).toISOString(),
   });
+
+const listLoanValues = async (user, field) =>
+  (await listRecords(user, '/loans')).map(loan => loan[field]);
 
 const drawSignature = async (page, pointCount = 40) => {
   const pad = page.getByRole('group', {name: 'Signature pad'});
@@ -122,6 +125,7 @@ module.exports = {
   createLoanRequest,
   drawSignature,
   lendAsset,
+  listLoanValues,
   prepareHandover,
   pressAssetAction,
   recordCondition,
