@@ -75,7 +75,7 @@ test('Staff count a site in at most 7 taps', async ({
   await pressButton(page, 'Finish');
 
   await expect(
-    getText(page, '1 found · 1 not found · 1 unexpected'),
+    page.getByRole('button', {name: '1 not found 1 unexpected 1 found'}),
   ).toBeVisible();
   expect(await getTapCount()).toBeLessThanOrEqual(MAX_TAP_COUNT);
   await pressRow(page, 'Leeds Depot');
