@@ -20,7 +20,7 @@ const {
 const {refusePosts, waitUntilSynced} = require('./support/offline');
 
 const getAssetCard = page =>
-  page.getByRole('button', {name: /Circular saw PT-001 · .* · Power tools/});
+  page.getByRole('button', {name: /^Circular saw .* PT-001 · Leeds Depot/});
 
 const relaunchApp = async page => {
   await page.reload();
@@ -119,7 +119,7 @@ test('an unsent failure blocks the asset for the next user and is sent as its au
   await pressButton(page.getByRole('dialog'), 'Sign out');
 
   await submitCredentials(page, admin);
-  await waitUntilSynced(page);
+  await getButton(page, /^Sync: (Sending|Work is not getting)/).waitFor();
   await openTab(page, 'Assets');
 
   await expect(getAssetCard(page)).toContainText('Out of service');

@@ -58,9 +58,7 @@ beforeEach(async () => {
 test('Sync says that work is not arriving while pulls succeed', async () => {
   await openRoute({name: ROUTES.SYNC});
 
-  expect(
-    screen.getByText('Your work is not getting through'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Work is not getting through')).toBeOnTheScreen();
 });
 
 test("Sync lists a colleague's unsent failure", async () => {

@@ -26,7 +26,7 @@ test('a server error, and then a refusal', async ({page, staff, asset}) => {
   await passAllItems(page);
   await submitInspection(page);
   await pressButton(page, 'Done');
-  await pressButton(page, 'Sync: Your work is not getting through');
+  await pressButton(page, 'Sync: Work is not getting through');
   await captureScreen(page, 'sync-server-error', NO_PHOTOS);
 
   await pressButton(page, 'Back');
