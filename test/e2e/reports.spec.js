@@ -153,7 +153,7 @@ test('the audit trail of an asset shows values before and after', async ({
 
   await expect(
     getButton(page, /^Alex Morgan changed the regular check of Circular saw/),
-  ).toContainText('Interval: 7 → 14');
+  ).toContainText('Interval: every 7 days → every 14 days');
 });
 
 test('the audit trail is filtered by kind and person', async ({

@@ -143,6 +143,7 @@ test('a press on the week grid opens that day', async ({
   await createCurrentShift(admin, staff);
   await signInUser(page, admin);
   await openLink(page, 'kitproof://shifts');
+  await page.getByRole('radio', {name: 'Head count'}).click();
 
   // `force`, because the block passes the press to the calendar cell under it.
   await page.getByRole('img', {name: '1 person'}).first().click({force: true});
